@@ -1,0 +1,93 @@
+import type { ComponentType } from 'react';
+import type { CalendarSource } from './calendar-source';
+
+/** Everything that the app needs from the phone. An entry point builds it and hands it to `App`. */
+export interface Device {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  fetch: typeof fetch;
+  clock: { now(): Date };
+  locale: Locale;
+  network: Network;
+  /** What the user made or chose, which is never evicted. */
+  storage: KeyValueStore;
+  /** Copies of the server's replies, which may be evicted at any time. */
+  cache: KeyValueStore;
+  calendarSource: CalendarSource;
+  location: { currentPosition(): Promise<PositionResult> };
+  /** Opens the phone's own "new event" sheet, filled in. */
+  addToCalendar(entry: CalendarEntry): Promise<void>;
+  share(content: { title: string; message: string }): Promise<void>;
+  toast(message: string, kind: 'done' | 'error'): void;
+  /** Resolves to the chosen button's `value`, or to undefined when the alert is dismissed. */
+  alert<Value>(alert: Alert<Value>): Promise<Value | undefined>;
+  links: Links;
+  speech: Speech;
+  /** Keeps the screen lit until the returned function is called. */
+  keepAwake(): () => void;
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+export interface Locale {
+  /** The phone's language and region, such as `en-US`. */
+  languageTag(): string;
+  timeZone(): string;
+}
+
+export interface Network {
+  /** Calls back with the present state, then at each change. Returns the way to stop. */
+  watch(listener: (connected: boolean) => void): () => void;
+}
+
+export interface KeyValueStore {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  keys(): string[];
+}
+
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+export type PositionResult =
+  { status: 'found'; position: Position } | { status: 'denied' } | { status: 'unavailable' };
+
+export interface CalendarEntry {
+  title: string;
+  start: Date;
+  end: Date;
+  timeZone: string;
+  location: string;
+  notes: string;
+}
+
+export interface Alert<Value> {
+  title: string;
+  message?: string;
+  /** Three at most: Android shows no more. */
+  buttons: { label: string; value: Value; style?: 'cancel' | 'destructive' }[];
+}
+
+export interface Links {
+  open(url: string): Promise<void>;
+  /** Opens the phone's maps app with directions to a street address. */
+  openDirections(address: string): Promise<void>;
+}
+
+export interface Speech {
+  /** Reads a text of any length aloud. Resolves when it ends or is stopped. */
+  speak(text: string, language: string): Promise<void>;
+  stop(): void;
+}
+
+/** The picker is open while it is mounted. Dates are written as `2027-03-14`. */
+export interface DatePickerProps {
+  value: string;
+  min?: string;
+  max?: string;
+  labels: { title: string; confirm: string; cancel: string };
+  onPick(date: string): void;
+  onCancel(): void;
+}

@@ -1,0 +1,51 @@
+import { masses, readingKinds } from '@parish/liturgy/vocabulary';
+import { z } from 'zod';
+import { LocalDate } from './fields';
+
+export const Passage = z.object({
+  /** Empty for an acclamation that is not scripture. */
+  citation: z.string(),
+  /** Plain text: a line break ends a line of poetry, a blank line a stanza or paragraph. */
+  text: z.string().nullable(),
+  /** The `name` of one of the reply's `translations`. */
+  translation: z.string().nullable(),
+  /** A psalm's refrain, where it is known. */
+  response: z.object({ citation: z.string(), text: z.string().nullable() }).optional(),
+});
+export type Passage = z.infer<typeof Passage>;
+
+export const Reading = Passage.extend({
+  kind: z.enum(readingKinds),
+  /** Marks the Gospel that is read before Palm Sunday's procession. */
+  procession: z.boolean().optional(),
+  alternatives: z.array(Passage.extend({ shorterForm: z.boolean() })),
+});
+export type Reading = z.infer<typeof Reading>;
+
+export const ReadingSet = z.object({
+  celebrationId: z.string(),
+  celebrationTitle: z.string(),
+  mass: z.enum(masses),
+  /** True for an optional memorial with no readings of its own, which takes the weekday's. */
+  fromWeekday: z.boolean(),
+  /** In the order they are read. */
+  readings: z.array(Reading),
+});
+export type ReadingSet = z.infer<typeof ReadingSet>;
+
+export const Translation = z.object({
+  name: z.string(),
+  /** The copyright or credit line. */
+  notice: z.string(),
+  /** False for a public-domain Bible, whose wording differs from what is heard at Mass. */
+  readAtMass: z.boolean(),
+});
+export type Translation = z.infer<typeof Translation>;
+
+export const DayReadings = z.object({
+  date: LocalDate,
+  /** The day's usual Mass comes first. */
+  sets: z.array(ReadingSet),
+  translations: z.array(Translation),
+});
+export type DayReadings = z.infer<typeof DayReadings>;

@@ -1,0 +1,31 @@
+// Arithmetic on calendar dates written as `2027-03-14`. It is done in UTC, where every day has
+// 24 hours, so that no result depends on the time zone of the phone or the server.
+
+const millisecondsInDay = 86_400_000;
+
+export function addDays(date: string, days: number): string {
+  return new Date(Date.parse(date) + days * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+/** Negative when `to` is before `from`. */
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
+}
+
+/** 0 is Sunday and 6 is Saturday. */
+export function dayOfWeek(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
+export function sundayOnOrBefore(date: string): string {
+  return addDays(date, -dayOfWeek(date));
+}
+
+export function sundayOnOrAfter(date: string): string {
+  return sundayOnOrBefore(addDays(date, 6));
+}
+
+/** Both ends are included. */
+export function datesBetween(from: string, to: string): string[] {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+}
