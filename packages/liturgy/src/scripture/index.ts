@@ -1,0 +1,2 @@
+export { books, type BookId } from './books';
+export { parseCitation, type Citation } from './citation';
