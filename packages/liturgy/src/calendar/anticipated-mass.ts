@@ -1,0 +1,47 @@
+import type { CalendarDay, Mass } from '../vocabulary';
+
+const eveningBegins = '16:00';
+const christmasNightBegins = '21:00';
+
+/** The Mass of `nextDay`, if any, that is said on `day` at `time`: `HH:mm` on the parish's clock. */
+export function anticipatedMass(
+  day: CalendarDay,
+  nextDay: CalendarDay,
+  time: string,
+): { date: string; mass: Mass } | undefined {
+  if (time < eveningBegins) {
+    return undefined;
+  }
+
+  // Christmas takes its eve even from the Fourth Sunday of Advent, which shares its rank.
+  if (nextDay.celebrations[0].id === 'nativity_of_the_lord') {
+    return { date: nextDay.date, mass: time < christmasNightBegins ? 'vigil' : 'night' };
+  }
+
+  const beginsOnItsEve = nextDay.obligation || nextDay.has_vigil;
+  if (!beginsOnItsEve || keepsItsEvening(day, nextDay)) {
+    return undefined;
+  }
+
+  return { date: nextDay.date, mass: nextDay.has_vigil ? 'vigil' : 'day' };
+}
+
+/**
+ * A day of obligation takes the evening from a day that is not one. Otherwise the higher rank has
+ * it, and between equals the current day (Universal Norms, 61).
+ */
+function keepsItsEvening(day: CalendarDay, nextDay: CalendarDay): boolean {
+  const [today] = day.celebrations;
+  const [tomorrow] = nextDay.celebrations;
+
+  // Its readings are already the Easter Vigil's.
+  if (today.id === 'holy_saturday') {
+    return true;
+  }
+
+  if (nextDay.obligation && !day.obligation) {
+    return false;
+  }
+
+  return today.rank_num <= tomorrow.rank_num;
+}

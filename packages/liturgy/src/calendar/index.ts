@@ -1,0 +1,4 @@
+export { anticipatedMass } from './anticipated-mass';
+export { calendarDay } from './calendar-day';
+export { calendarRange } from './calendar-file';
+export { calendarRegionOfState } from './region-of-state';
