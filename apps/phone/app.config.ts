@@ -1,0 +1,87 @@
+import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
+
+const httpsAddress = z.url({ protocol: /^https$/ });
+const isRelease = process.env.NODE_ENV === 'production';
+
+if (isRelease && !httpsAddress.safeParse(process.env.EXPO_PUBLIC_API_URL).success) {
+  throw new Error(
+    'A release needs EXPO_PUBLIC_API_URL set to the HTTPS address of the server, such as https://api.example.org',
+  );
+}
+
+const applicationId = 'org.parishcommunity.app';
+
+const literata = '@expo-google-fonts/literata';
+const literataFaces = [
+  { path: `${literata}/400Regular/Literata_400Regular.ttf`, weight: 400 },
+  {
+    path: `${literata}/400Regular_Italic/Literata_400Regular_Italic.ttf`,
+    weight: 400,
+    style: 'italic',
+  },
+  { path: `${literata}/600SemiBold/Literata_600SemiBold.ttf`, weight: 600 },
+];
+
+const config: ExpoConfig = {
+  name: 'Parish Community',
+  slug: 'parish-community',
+  scheme: 'parishcommunity',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: applicationId,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Before iOS 17 the system's "new event" sheet runs inside the app and may ask for contacts.
+      NSContactsUsageDescription:
+        'Used only if you invite someone to an event that you add to your calendar.',
+    },
+  },
+  android: {
+    package: applicationId,
+    // Expo's template and plugins add these. The "new event" sheet needs no permission.
+    blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    [
+      'expo-font',
+      {
+        ios: { fonts: literataFaces.map((face) => face.path) },
+        android: { fonts: [{ fontFamily: 'Literata', fontDefinitions: literataFaces }] },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Your location is used to list the parishes near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Your calendar is used to add the parish events that you choose.',
+        // Together these leave out the two kinds of access of iOS 17, whose sheet needs neither.
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+        remindersPermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

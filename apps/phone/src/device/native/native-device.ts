@@ -1,0 +1,39 @@
+import { calendarDay } from '@parish/liturgy/calendar';
+import { Platform } from 'react-native';
+import type { Device } from '../device';
+import { addToCalendar } from './add-to-calendar';
+import { alert } from './alert';
+import { AndroidDatePicker } from './android-date-picker';
+import { nativeFetch } from './fetch';
+import { IosDatePicker } from './ios-date-picker';
+import { keepAwake } from './keep-awake';
+import { links } from './links';
+import { locale } from './locale';
+import { currentPosition } from './location';
+import { network } from './network';
+import { share } from './share';
+import { speech } from './speech';
+import { openStore } from './store';
+import { toast } from './toast';
+
+export function createNativeDevice(apiUrl: string): Device {
+  return {
+    apiUrl,
+    fetch: nativeFetch,
+    clock: { now: () => new Date() },
+    locale,
+    network,
+    storage: openStore('storage'),
+    cache: openStore('cache'),
+    calendarSource: { day: calendarDay },
+    location: { currentPosition },
+    addToCalendar,
+    share,
+    toast,
+    alert,
+    links,
+    speech,
+    keepAwake,
+    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+  };
+}
