@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+import { App } from '@parish/phone/src/app-root';
+import { registerRootComponent } from 'expo';
+import { createBrowserDevice } from './browser-device';
+import { addLiterata } from './fonts';
+
+const device = createBrowserDevice(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000');
+
+addLiterata();
+registerRootComponent(() => <App device={device} />);

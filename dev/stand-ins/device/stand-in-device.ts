@@ -1,0 +1,85 @@
+import { calendarDay } from '@parish/liturgy/calendar';
+import type { CalendarSource } from '@parish/phone/src/device/calendar-source';
+import type { CalendarEntry, Device } from '@parish/phone/src/device/device';
+import { createStandInAlerts } from './alerts';
+import { createStandInClock } from './clock';
+import { StandInDatePicker } from './date-picker';
+import { createStandInLocation } from './location';
+import { createMemoryStore } from './memory-store';
+import { createStandInNetwork } from './network';
+import { createStandInSpeech } from './speech';
+
+interface StandInSettings {
+  apiUrl: string;
+  fetch: typeof fetch;
+  now: Date | string;
+  timeZone: string;
+  languageTag: string;
+  calendarSource?: CalendarSource;
+}
+
+/** A phone in memory. It can be steered from outside, and it records what the app asks of it. */
+export function createStandInDevice({
+  apiUrl,
+  fetch,
+  now,
+  timeZone,
+  languageTag,
+  calendarSource = { day: calendarDay },
+}: StandInSettings) {
+  const network = createStandInNetwork();
+  const { alerts, alert } = createStandInAlerts();
+  const calendarEntries: CalendarEntry[] = [];
+  const shares: { title: string; message: string }[] = [];
+  const toasts: string[] = [];
+  const openedLinks: string[] = [];
+  const directions: string[] = [];
+  let awakeHolds = 0;
+
+  const device = {
+    apiUrl,
+    fetch: (input, init) =>
+      network.isConnected()
+        ? fetch(input, init)
+        : Promise.reject(new TypeError('Network request failed')),
+    clock: createStandInClock(now),
+    locale: { languageTag: () => languageTag, timeZone: () => timeZone },
+    network,
+    storage: createMemoryStore(),
+    cache: createMemoryStore(),
+    calendarSource,
+    location: createStandInLocation(),
+    addToCalendar: recordIn(calendarEntries),
+    share: recordIn(shares),
+    toast: (message) => void toasts.push(message),
+    alert,
+    links: { open: recordIn(openedLinks), openDirections: recordIn(directions) },
+    speech: createStandInSpeech(),
+    keepAwake() {
+      awakeHolds += 1;
+
+      return () => {
+        awakeHolds -= 1;
+      };
+    },
+    DatePicker: StandInDatePicker,
+  } satisfies Device;
+
+  return {
+    ...device,
+    alerts,
+    calendarEntries,
+    shares,
+    toasts,
+    openedLinks,
+    directions,
+    isKeptAwake: () => awakeHolds > 0,
+  };
+}
+
+function recordIn<Entry>(record: Entry[]) {
+  return (entry: Entry) => {
+    record.push(entry);
+    return Promise.resolve();
+  };
+}
