@@ -39,8 +39,10 @@ export const masses = [
   'extended-vigil',
   'night',
   'dawn',
+  'evening',
   'chrism',
   'year-a',
+  'optional',
 ] as const;
 export type Mass = (typeof masses)[number];
 
