@@ -1,0 +1,24 @@
+import type { Celebration, Mass, ReadingKind } from '../vocabulary';
+
+export interface AppointedPassage {
+  /** One passage. "cf. " marks an adapted verse. Empty for an acclamation with no known verse. */
+  citation: string;
+  /** The citation of a psalm's refrain, where it is known. */
+  response?: string;
+}
+
+export interface AppointedReading extends AppointedPassage {
+  kind: ReadingKind;
+  /** Marks the Gospel that is read before Palm Sunday's procession. */
+  procession?: boolean;
+  alternatives: (AppointedPassage & { shorterForm: boolean })[];
+}
+
+export interface AppointedSet {
+  celebration: Celebration;
+  mass: Mass;
+  /** True for an optional memorial with no readings of its own, which takes the weekday's. */
+  fromWeekday: boolean;
+  /** In the order they are read. */
+  readings: AppointedReading[];
+}

@@ -1,0 +1,2 @@
+export type { AppointedPassage, AppointedReading, AppointedSet } from './appointed';
+export { appointedReadings } from './appointed-readings';
