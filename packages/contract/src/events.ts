@@ -1,5 +1,7 @@
+import { daysBetween } from '@parish/liturgy/dates';
 import { z } from 'zod';
 import { Id, LocalDate, OffsetDateTime } from './fields';
+import { limits } from './limits';
 
 export const eventCategories = ['mass', 'confession', 'adoration', 'event'] as const;
 export type EventCategory = (typeof eventCategories)[number];
@@ -21,3 +23,24 @@ export const Occurrence = z.object({
 export type Occurrence = z.infer<typeof Occurrence>;
 
 export const Occurrences = z.object({ occurrences: z.array(Occurrence) });
+
+const EventDate = LocalDate.pipe(
+  z.string().refine((date) => date >= '1970' && date < '2200', 'must be in the years 1970 to 2199'),
+);
+
+export const OccurrencesQuery = z
+  .object({
+    parishIds: z
+      .string()
+      .describe('Ids with commas between them')
+      .transform((list) => list.split(',').filter((id) => id !== ''))
+      .pipe(z.array(Id).max(limits.favoriteParishes)),
+    from: EventDate,
+    to: EventDate,
+  })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before from' })
+  .refine(({ from, to }) => daysBetween(from, to) <= limits.eventRangeDays, {
+    path: ['to'],
+    error: `must be at most ${String(limits.eventRangeDays)} days after from`,
+  });
+export type OccurrencesQuery = z.infer<typeof OccurrencesQuery>;

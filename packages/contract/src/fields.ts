@@ -12,8 +12,24 @@ export const DateParams = z.object({ date: LocalDate });
 /** A parish's wall-clock time with its offset: `2027-03-14T08:00:00-05:00`. */
 export const OffsetDateTime = z.iso.datetime({ offset: true });
 
+export const Latitude = degreesInQuery(90);
+
+export const Longitude = degreesInQuery(180);
+
 export const LiturgyQuery = z.object({
   region: z.enum(calendarRegions).default('us'),
   language: z.enum(languages).default('en'),
 });
 export type LiturgyQuery = z.input<typeof LiturgyQuery>;
+
+// Not `z.coerce`, which would read an empty value as 0.
+function degreesInQuery(max: number) {
+  const message = `must be a number from -${String(max)} to ${String(max)}`;
+
+  return z
+    .string()
+    .trim()
+    .min(1, message)
+    .transform(Number)
+    .pipe(z.number(message).min(-max, message).max(max, message));
+}

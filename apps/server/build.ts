@@ -1,0 +1,18 @@
+import { build } from 'esbuild';
+import manifest from './package.json';
+
+// Our own packages are TypeScript source, so they are bundled. Node loads the rest itself.
+const external = Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@parish/'));
+
+await build({
+  absWorkingDir: import.meta.dirname,
+  entryPoints: { main: 'src/main.ts', command: 'src/commands/main.ts' },
+  outdir: 'dist',
+  bundle: true,
+  external,
+  platform: 'node',
+  format: 'esm',
+  sourcemap: true,
+  sourcesContent: false,
+  logLevel: 'info',
+});

@@ -1,0 +1,14 @@
+import type { Context } from './context';
+import { calendarRoutes } from './features/calendar/routes';
+import { healthRoutes } from './features/health/routes';
+import { createApi, type Api } from './http/api';
+import type { Settings } from './settings';
+
+export async function createApp(context: Context, settings: Settings): Promise<Api> {
+  const api = await createApi(context, settings);
+
+  calendarRoutes(api);
+  healthRoutes(api, context);
+
+  return api;
+}

@@ -1,0 +1,40 @@
+import { createProductionContext } from '../production-context';
+import { Refusal } from '../refusal';
+import { runEntry } from '../run-entry';
+import { readSettings } from '../settings';
+import type { Command } from './command';
+import { migrateCommand } from './migrate';
+
+const commands = new Map<string, Command>([['migrate', migrateCommand]]);
+
+await runEntry(async () => {
+  const [name = '', ...values] = process.argv.slice(2);
+  const command = commands.get(name);
+
+  if (command?.parameters.length !== values.length) {
+    fail(usage());
+    return;
+  }
+
+  const context = await createProductionContext(readSettings(process.env));
+  try {
+    console.log(await command.run(context, ...values));
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    fail(error.message);
+  } finally {
+    await context.db.destroy();
+  }
+});
+
+function usage(): string {
+  const entries = [...commands].map(
+    ([name, { parameters, summary }]) => `  ${[name, ...parameters].join(' ')}\n      ${summary}`,
+  );
+  return ['Usage: npm run command -- COMMAND', ...entries].join('\n\n');
+}
+
+function fail(message: string): void {
+  console.error(message);
+  process.exitCode = 1;
+}

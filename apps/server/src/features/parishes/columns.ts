@@ -1,0 +1,19 @@
+export const parishSummaryColumns = [
+  'id',
+  'name',
+  'city',
+  'region',
+  'postalCode',
+  'timezone',
+  'calendarRegion',
+] as const;
+
+export const parishColumns = [
+  ...parishSummaryColumns,
+  'street',
+  'lat',
+  'lng',
+  'phone',
+  'website',
+  'givingUrl',
+] as const;

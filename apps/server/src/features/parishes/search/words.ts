@@ -1,0 +1,74 @@
+// What is stored and what is typed are both reduced to plain words here, so that they meet.
+// A change to these rules needs a migration that rewrites the stored columns.
+import type { Parish } from '@parish/contract';
+import { stateNames } from '../states';
+
+const abbreviations = new Map([
+  ['st', 'saint'],
+  ['ste', 'saint'],
+  ['sainte', 'saint'],
+  ['sts', 'saint'],
+  ['ss', 'saint'],
+  ['mt', 'mount'],
+  ['ft', 'fort'],
+  ['ntra', 'nuestra'],
+  ['sra', 'senora'],
+]);
+
+/** People add these to a parish's name, or leave them out, as they please. */
+export const fillers = [
+  'the',
+  'of',
+  'and',
+  'in',
+  'near',
+  'roman',
+  'catholic',
+  'church',
+  'parish',
+  'iglesia',
+  'parroquia',
+];
+
+/** "St. Mary's, Cañon City" gives st, mary, canon, city. */
+export function plainWords(text: string): string[] {
+  const plain = text
+    .replace(/['‘’ʼʻ`´](s\b)?/gi, '')
+    .normalize('NFKD')
+    .replace(/\p{Mark}/gu, '')
+    .toLowerCase();
+
+  const words = plain.match(/[\p{Letter}\d]+/gu) ?? [];
+  return words.map(withoutFinalS);
+}
+
+/** "Marys" is Mary. James loses a letter too, but does so wherever he appears. */
+function withoutFinalS(word: string): string {
+  return word.length > 3 && /[^s]s$/.test(word) ? word.slice(0, -1) : word;
+}
+
+export function spelledOut(word: string): string {
+  return abbreviations.get(word) ?? word;
+}
+
+export function phraseOf(words: string[]): string {
+  return words.map(spelledOut).join(' ');
+}
+
+/** Keeps a final "in", which is Indiana, and keeps everything when there are only fillers. */
+export function withoutFillers(words: string[]): string[] {
+  const kept = words.filter(
+    (word, index) => !fillers.includes(word) || (word === 'in' && index === words.length - 1),
+  );
+  return kept.length > 0 ? kept : words;
+}
+
+/** To be written whenever a parish's name, city or state is. */
+export function searchColumnsOf({ name, city, region }: Pick<Parish, 'name' | 'city' | 'region'>) {
+  const state = plainWords(`${region} ${stateNames[region] ?? ''}`).join(' ');
+
+  return {
+    searchName: phraseOf(withoutFillers(plainWords(name))),
+    searchPlace: `${phraseOf(plainWords(city))} ${state}`,
+  };
+}

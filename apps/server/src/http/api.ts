@@ -1,0 +1,47 @@
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Context } from '../context';
+import type { Settings } from '../settings';
+import { requireAccessRules } from './access';
+import { sendError, sendNoSuchRoute } from './errors';
+import { checkInput } from './input';
+import { publishOpenApi } from './openapi';
+import { cacheReplies } from './reply-cache';
+import { logRequests } from './request-log';
+
+/** Fastify with everything that all routes share, ready for the features to add theirs. */
+export async function createApi(context: Context, settings: Settings) {
+  const loggerInstance: FastifyBaseLogger = context.log;
+  const api = fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUSTED_PROXIES,
+    frameworkErrors: sendError,
+    // The database stays open until the last reply, so a request during shutdown can be served.
+    return503OnClosing: false,
+  });
+
+  api.setValidatorCompiler(checkInput);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(sendError);
+  api.setNotFoundHandler(sendNoSuchRoute);
+
+  requireAccessRules(api);
+  logRequests(api);
+  await api.register(helmet);
+
+  // The cache goes first: it exempts its routes from the limit, and must see a reply's body
+  // before the ETag plugin empties it for a 304.
+  cacheReplies(api, context.clock);
+  await api.register(rateLimit, { max: settings.REQUESTS_PER_MINUTE, timeWindow: 60_000 });
+  await api.register(etag);
+
+  await publishOpenApi(api);
+
+  return api.withTypeProvider<ZodTypeProvider>();
+}
+
+export type Api = Awaited<ReturnType<typeof createApi>>;

@@ -1,0 +1,30 @@
+import type { ErrorReply } from '@parish/contract';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal, refusalStatuses } from '../refusal';
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = error instanceof Refusal ? error : refusalByFastify(error);
+
+  if (refusal) {
+    send(reply, refusalStatuses[refusal.code], refusal);
+  } else {
+    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+    send(reply, 500, { code: 'internal', message: 'Something went wrong on our side' });
+  }
+}
+
+export function sendNoSuchRoute(_request: FastifyRequest, reply: FastifyReply): void {
+  send(reply, 404, { code: 'not_found', message: 'There is nothing at this address' });
+}
+
+/** Fastify and its plugins turn some requests down themselves, such as one with broken JSON. */
+function refusalByFastify({ statusCode = 500, message }: FastifyError): Refusal | undefined {
+  if (statusCode >= 500) return undefined;
+  if (statusCode === 413) return new Refusal('too_large', message);
+  if (statusCode === 429) return new Refusal('too_often', message);
+  return new Refusal('bad_input', message);
+}
+
+function send(reply: FastifyReply, status: number, { code, message }: ErrorReply['error']): void {
+  void reply.status(status).send({ error: { code, message } });
+}

@@ -1,0 +1,59 @@
+import type { FastifySchemaCompiler } from 'fastify';
+import type { z } from 'zod';
+import { Refusal } from '../refusal';
+
+/** Parses one part of a request with its schema. A refusal names the fields that are wrong. */
+export const checkInput: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
+  const storable = schema.superRefine((value, check) => {
+    const path = findUnstorableText(value, []);
+    if (path) check.addIssue({ code: 'custom', path, message: 'has a character that is not text' });
+  });
+
+  return (input: unknown) => {
+    const result = storable.safeParse(input, { error: plainMessage });
+    if (result.success) return { value: result.data };
+
+    const faults = result.error.issues.slice(0, 5).map(describeIssue);
+    return { error: new Refusal('bad_input', faults.join('; ')) };
+  };
+};
+
+function describeIssue({ path, message }: z.core.$ZodIssue): string {
+  return `${path.join('.') || 'The request'} ${message}`;
+}
+
+/** Words that follow a field's name, for the checks to which the contract gives none of its own. */
+function plainMessage(issue: z.core.$ZodRawIssue): string {
+  if (issue.input === undefined) return 'is required';
+
+  switch (issue.code) {
+    case 'invalid_type':
+      return `must be of type ${issue.expected}`;
+    case 'invalid_value':
+      return `must be one of: ${issue.values.join(', ')}`;
+    case 'too_small':
+      return describeBound(issue.origin, `at least ${String(issue.minimum)}`);
+    case 'too_big':
+      return describeBound(issue.origin, `at most ${String(issue.maximum)}`);
+    default:
+      return 'is not valid';
+  }
+}
+
+function describeBound(type: string, bound: string): string {
+  if (type === 'string') return `must have ${bound} characters`;
+  if (type === 'array') return `must have ${bound} items`;
+  return `must be ${bound}`;
+}
+
+/** PostgreSQL fails on a NUL in any text, and on half of a surrogate pair in JSON. */
+function findUnstorableText(value: unknown, path: string[]): string[] | undefined {
+  if (typeof value === 'string') return /[\0\p{Surrogate}]/u.test(value) ? path : undefined;
+  if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return undefined;
+
+  for (const [key, child] of Object.entries(value)) {
+    const found = findUnstorableText(child, [...path, key]);
+    if (found) return found;
+  }
+  return undefined;
+}

@@ -1,0 +1,23 @@
+import closeWithGrace from 'close-with-grace';
+import type { Context } from '../context';
+import { SettingsError, type Settings } from '../settings';
+import type { Api } from './api';
+
+/** Listens until the process is told to stop, then finishes the requests that are under way. */
+export async function serve(app: Api, { db, log }: Context, settings: Settings): Promise<void> {
+  await app.ready();
+
+  try {
+    await app.listen({ host: settings.HOST, port: settings.PORT });
+  } catch (cause) {
+    throw new SettingsError(`Choose another PORT or HOST. ${String(cause)}`, { cause });
+  }
+
+  closeWithGrace({ delay: 10_000, logger: log }, async ({ err, signal }) => {
+    if (err) log.error({ err }, 'stopping after a crash');
+    else log.info({ signal }, 'stopping');
+
+    await app.close();
+    await db.destroy();
+  });
+}

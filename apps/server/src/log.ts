@@ -1,0 +1,14 @@
+import { pino, stdSerializers, type DestinationStream, type Logger } from 'pino';
+import type { Settings } from './settings';
+
+export type Log = Logger;
+
+export function createLog(level: Settings['LOG_LEVEL'], destination: DestinationStream): Log {
+  return pino({ level, serializers: { err: describeError } }, destination);
+}
+
+// Libraries hang people's data on their errors: PostgreSQL's `detail` quotes the whole row.
+function describeError(error: Error) {
+  const { type, message, stack } = stdSerializers.err(error);
+  return { type, message, stack };
+}

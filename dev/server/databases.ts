@@ -1,0 +1,84 @@
+// Creates and drops databases on a running PostgreSQL server, for development, tests and the bench.
+import { randomBytes } from 'node:crypto';
+import { SettingsError } from '@parish/server/settings';
+import pg from 'pg';
+import { remedyFor } from './database-remedies';
+import { devEnvironment } from './environment';
+
+export async function createDatabaseIfMissing(url: string): Promise<void> {
+  const found = await administer(url, 'select from pg_database where datname = $1', [nameIn(url)]);
+
+  if (found.rowCount === 0) await administer(url, `create database ${quotedNameIn(url)}`);
+}
+
+/** Returns the address of a new database with a name of its own, for the caller to drop. */
+export async function createScratchDatabase(purpose: string): Promise<string> {
+  const url = withName(devEnvironment().DATABASE_URL, uniqueName(`parish_${purpose}`));
+
+  await administer(url, `create database ${quotedNameIn(url)}`);
+  return url;
+}
+
+/** Returns the address of the copy. Nobody may be connected to the template. */
+export async function cloneDatabase(templateUrl: string): Promise<string> {
+  const url = withName(templateUrl, uniqueName(nameIn(templateUrl)));
+
+  await administer(
+    url,
+    `create database ${quotedNameIn(url)} template ${quotedNameIn(templateUrl)}`,
+  );
+  return url;
+}
+
+/** Drops a scratch database along with all its clones. */
+export async function dropScratchDatabase(url: string): Promise<void> {
+  const { rows } = await administer<{ datname: string }>(
+    url,
+    'select datname from pg_database where starts_with(datname, $1)',
+    [nameIn(url)],
+  );
+
+  for (const { datname } of rows) {
+    await administer(url, `drop database ${pg.escapeIdentifier(datname)} with (force)`);
+  }
+}
+
+/** Runs a statement in the `postgres` database of the server that `url` names. */
+async function administer<Row extends pg.QueryResultRow>(
+  url: string,
+  statement: string,
+  values: string[] = [],
+) {
+  const client = new pg.Client({
+    connectionString: withName(url, 'postgres'),
+    connectionTimeoutMillis: 10_000,
+  });
+
+  try {
+    await client.connect();
+    return await client.query<Row>(statement, values);
+  } catch (cause) {
+    const remedy = remedyFor(cause, client);
+    throw remedy ? new SettingsError(remedy, { cause }) : cause;
+  } finally {
+    await client.end();
+  }
+}
+
+function uniqueName(prefix: string): string {
+  return `${prefix}_${randomBytes(5).toString('hex')}`;
+}
+
+function nameIn(url: string): string {
+  return decodeURIComponent(new URL(url).pathname.slice(1));
+}
+
+function quotedNameIn(url: string): string {
+  return pg.escapeIdentifier(nameIn(url));
+}
+
+function withName(url: string, name: string): string {
+  const renamed = new URL(url);
+  renamed.pathname = `/${name}`;
+  return renamed.href;
+}

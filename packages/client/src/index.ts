@@ -1,0 +1,2 @@
+export { createClient, type Client } from './client';
+export { ApiError, UnreachableError } from './errors';

@@ -1,0 +1,9 @@
+import { DayReadings, type LiturgyQuery } from '@parish/contract';
+import type { Send } from './send';
+
+export function readingRequests(send: Send) {
+  return {
+    getReadings: (date: string, query: LiturgyQuery = {}) =>
+      send(`/v1/readings/${encodeURIComponent(date)}`, DayReadings, { searchParams: query }),
+  };
+}

@@ -1,0 +1,46 @@
+import { ErrorReply } from '@parish/contract';
+import ky, { isHTTPError, type Options } from 'ky';
+import type { z } from 'zod';
+import { ApiError, UnreachableError } from './errors';
+
+export interface Connection {
+  baseUrl: string;
+  fetch: typeof fetch;
+}
+
+// No `signal`: ky calls `throwIfAborted` on it, which React Native's AbortSignal may lack.
+type RequestOptions = Pick<Options, 'method' | 'searchParams' | 'json'>;
+
+export type Send = <Reply>(
+  path: string,
+  replySchema: z.ZodType<Reply>,
+  options?: RequestOptions,
+) => Promise<Reply>;
+
+export function createSend({ baseUrl, fetch }: Connection): Send {
+  // This is the only layer that retries. The limit is short because a person is waiting,
+  // and the app has saved content to show instead.
+  const http = ky.create({
+    prefix: baseUrl,
+    fetch,
+    totalTimeout: 10_000,
+    retry: { limit: 2, statusCodes: [408, 500, 502, 503, 504], maxRetryAfter: 2_000 },
+  });
+
+  return async (path, replySchema, options) => {
+    try {
+      return replySchema.parse(await http(path, options).json());
+    } catch (cause) {
+      throw errorFromOurServer(cause) ?? new UnreachableError({ cause });
+    }
+  };
+}
+
+function errorFromOurServer(cause: unknown): ApiError | undefined {
+  if (!isHTTPError(cause)) return undefined;
+
+  const reply = ErrorReply.safeParse(cause.data);
+  if (!reply.success) return undefined;
+
+  return new ApiError(cause.response.status, reply.data.error.code, reply.data.error.message);
+}

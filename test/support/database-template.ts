@@ -1,0 +1,34 @@
+// A test run's global set-up. Migrating once and cloning is much quicker than migrating for each file.
+import {
+  cloneDatabase,
+  createScratchDatabase,
+  dropScratchDatabase,
+} from '@parish/dev-server/databases';
+import { connectDatabase } from '@parish/server/db/database';
+import { migrate } from '@parish/server/db/migrate';
+import { createLog } from '@parish/server/log';
+
+export async function setup(): Promise<void> {
+  const url = await createScratchDatabase('test');
+
+  // The workers of both Vitest and Jest inherit the environment.
+  process.env.TEST_TEMPLATE_URL = url;
+
+  const db = await connectDatabase(url, createLog('error', process.stderr));
+  await migrate(db).finally(() => db.destroy());
+}
+
+export async function teardown(): Promise<void> {
+  await dropScratchDatabase(templateUrl());
+}
+
+/** Returns the address of a migrated, empty database, which lasts until the run ends. */
+export function createTestDatabase(): Promise<string> {
+  return cloneDatabase(templateUrl());
+}
+
+function templateUrl(): string {
+  const url = process.env.TEST_TEMPLATE_URL;
+  if (!url) throw new Error('The global set-up has not made a template database');
+  return url;
+}

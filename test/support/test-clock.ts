@@ -1,0 +1,11 @@
+/** Stands still until a test sets it, so that no test depends on the day it is run. */
+export function createTestClock() {
+  let now = new Date('2027-01-07T15:00:00Z');
+
+  return {
+    now: () => now,
+    set(instant: string | Date) {
+      now = new Date(instant);
+    },
+  };
+}
