@@ -1,2 +1,3 @@
 export { books, type BookId } from './books';
 export { parseCitation, type Citation } from './citation';
+export { chaptersCited, cutPassage, type BibleExcerpt, type BibleVerse } from './passage';
