@@ -12,7 +12,13 @@ export function weekdayOrMemorialReadings(
   day: CalendarDay,
   region: CalendarRegion,
 ): Readings {
-  return { ...weekdayReadings(day, region), ...properOnMemorials[celebration.id] };
+  const weekday = weekdayReadings(day, region);
+  const proper = properOnMemorials[celebration.id];
+
+  // The acclamation introduces the Gospel, so it goes wherever the Gospel goes.
+  const { acclamation } = proper?.gospel ? proper : weekday;
+
+  return { ...weekday, ...proper, acclamation };
 }
 
 /** What a priest who chooses this celebration may read in place of the weekday's readings. */

@@ -4,7 +4,7 @@ export const adventSundays: Sundays = {
   1: {
     A: {
       first: 'Is 2:1-5',
-      psalm: 'Ps 122:1-2, 3-4a, 4b-5, 6-7, 8-9',
+      psalm: { citation: 'Ps 122:1-2, 3-4a, 4b-5, 6-7, 8-9', response: 'cf. Ps 122:1' },
       second: 'Rom 13:11-14',
       acclamation: 'Ps 85:8',
       gospel: 'Mt 24:37-44',
@@ -100,7 +100,7 @@ export const adventWeekdays: Weekdays<Readings> = {
   1: {
     monday: {
       first: 'Is 2:1-5',
-      psalm: 'Ps 122:1-2, 3-4b, 4cd-5, 6-7, 8-9',
+      psalm: { citation: 'Ps 122:1-2, 3-4b, 4cd-5, 6-7, 8-9', response: 'cf. Ps 122:1' },
       acclamation: 'Ps 80:4',
       gospel: 'Mt 8:5-11',
     },
@@ -186,13 +186,13 @@ export const adventWeekdays: Weekdays<Readings> = {
     },
     thursday: {
       first: 'Is 54:1-10',
-      psalm: 'Ps 30:2, 4, 5-6, 11-12a, 13b',
+      psalm: { citation: 'Ps 30:2, 4, 5-6, 11-12a, 13b', response: 'Ps 30:2a' },
       acclamation: 'Lk 3:4, 6',
       gospel: 'Lk 7:24-30',
     },
     friday: {
       first: 'Is 56:1-3a, 6-8',
-      psalm: 'Ps 67:2-3, 5, 7-8',
+      psalm: { citation: 'Ps 67:2-3, 5, 7-8', response: 'Ps 67:4' },
       gospel: 'Jn 5:33-36',
     },
   },

@@ -9,9 +9,9 @@ export const allSouls: Readings = {
     { citation: 'Ps 27:1, 4, 7, 8b, 9a, 13-14', response: 'Ps 27:1a' },
   ],
   second: [
+    'Rom 6:3-9',
     'Rom 5:5-11',
     'Rom 5:17-21',
-    'Rom 6:3-9',
     'Rom 8:14-23',
     'Rom 8:31b-35, 37-39',
     'Rom 14:7-9, 10c-12',

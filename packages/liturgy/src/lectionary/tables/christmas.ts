@@ -19,7 +19,7 @@ export const christmasCelebrations: Celebrations = {
       first: ['Sir 3:2-6, 12-14', 'Gn 15:1-6; 21:1-3'],
       psalm: [
         { citation: 'Ps 128:1-2, 3, 4-5', response: 'cf. Ps 128:1' },
-        'Ps 105:1-2, 3-4, 5-6, 8-9',
+        { citation: 'Ps 105:1-2, 3-4, 5-6, 8-9', response: 'Ps 105:7a, 8a' },
       ],
       second: [
         'Col 3:12-21',
@@ -31,7 +31,10 @@ export const christmasCelebrations: Celebrations = {
     },
     C: {
       first: ['Sir 3:2-6, 12-14', '1 Sm 1:20-22, 24-28'],
-      psalm: [{ citation: 'Ps 128:1-2, 3, 4-5', response: 'cf. Ps 128:1' }, 'Ps 84:2-3, 5-6, 9-10'],
+      psalm: [
+        { citation: 'Ps 128:1-2, 3, 4-5', response: 'cf. Ps 128:1' },
+        { citation: 'Ps 84:2-3, 5-6, 9-10', response: 'cf. Ps 84:5a' },
+      ],
       second: ['Col 3:12-21', { citation: 'Col 3:12-17', shorterForm: true }, '1 Jn 3:1-2, 21-24'],
       acclamation: ['Col 3:15a, 16a', 'Acts 16:14b'],
       gospel: 'Lk 2:41-52',
@@ -46,7 +49,7 @@ export const christmasCelebrations: Celebrations = {
   },
   second_sunday_after_christmas: {
     first: 'Sir 24:1-2, 8-12',
-    psalm: 'Ps 147:12-13, 14-15, 19-20',
+    psalm: { citation: 'Ps 147:12-13, 14-15, 19-20', response: 'Jn 1:14' },
     second: 'Eph 1:3-6, 15-18',
     acclamation: 'cf. 1 Tm 3:16',
     gospel: ['Jn 1:1-18', { citation: 'Jn 1:1-5, 9-14', shorterForm: true }],
@@ -70,7 +73,7 @@ export const christmasCelebrations: Celebrations = {
       first: ['Is 42:1-4, 6-7', 'Is 55:1-11'],
       psalm: [
         { citation: 'Ps 29:1-2, 3ac, 4, 3b, 9b-10', response: 'Ps 29:11b' },
-        'Is 12:2-3, 4bcd, 5-6',
+        { citation: 'Is 12:2-3, 4bcd, 5-6', response: 'Is 12:3' },
       ],
       second: ['Acts 10:34-38', '1 Jn 5:1-9'],
       acclamation: ['Mk 9:7', 'Jn 1:29'],
@@ -80,7 +83,7 @@ export const christmasCelebrations: Celebrations = {
       first: ['Is 42:1-4, 6-7', 'Is 40:1-5, 9-11'],
       psalm: [
         { citation: 'Ps 29:1-2, 3ac, 4, 3b, 9b-10', response: 'Ps 29:11b' },
-        'Ps 104:1b-2, 3-4, 24-25, 27-28, 29b-30',
+        { citation: 'Ps 104:1b-2, 3-4, 24-25, 27-28, 29b-30', response: 'Ps 104:1' },
       ],
       second: ['Acts 10:34-38', 'Ti 2:11-14; 3:4-7'],
       acclamation: ['Mk 9:7', 'Lk 3:16'],

@@ -64,7 +64,7 @@ export const lentSundays: Sundays = {
     },
     C: {
       first: 'Ex 3:1-8a, 13-15',
-      psalm: 'Ps 103:1-2, 3-4, 6-7, 8, 11',
+      psalm: { citation: 'Ps 103:1-2, 3-4, 6-7, 8, 11', response: 'Ps 103:8a' },
       second: '1 Cor 10:1-6, 10-12',
       acclamation: 'Mt 4:17',
       gospel: 'Lk 13:1-9',
@@ -87,7 +87,7 @@ export const lentSundays: Sundays = {
     },
     C: {
       first: 'Jos 5:9a, 10-12',
-      psalm: 'Ps 34:2-3, 4-5, 6-7',
+      psalm: { citation: 'Ps 34:2-3, 4-5, 6-7', response: 'Ps 34:9a' },
       second: '2 Cor 5:17-21',
       acclamation: 'Lk 15:18',
       gospel: 'Lk 15:1-3, 11-32',
@@ -110,7 +110,7 @@ export const lentSundays: Sundays = {
     },
     C: {
       first: 'Is 43:16-21',
-      psalm: 'Ps 126:1-2a, 2b-3, 4-5, 6',
+      psalm: { citation: 'Ps 126:1-2a, 2b-3, 4-5, 6', response: 'Ps 126:3' },
       second: 'Phil 3:8-14',
       acclamation: 'Jl 2:12-13',
       gospel: 'Jn 8:1-11',
@@ -359,19 +359,19 @@ export const lentWeekdays: Weekdays<Readings> = {
 export const lentOptionalMasses: Record<number, Readings> = {
   3: {
     first: 'Ex 17:1-7',
-    psalm: 'Ps 95:1-2, 6-7ab, 7c-9',
+    psalm: { citation: 'Ps 95:1-2, 6-7ab, 7c-9', response: 'Ps 95:8' },
     acclamation: 'cf. Jn 4:42, 15',
     gospel: 'Jn 4:5-42',
   },
   4: {
     first: 'Mi 7:7-9',
-    psalm: 'Ps 27:1, 7-8a, 8b-9abc, 13-14',
+    psalm: { citation: 'Ps 27:1, 7-8a, 8b-9abc, 13-14', response: 'Ps 27:1a' },
     acclamation: 'Jn 8:12',
     gospel: 'Jn 9:1-41',
   },
   5: {
     first: '2 Kgs 4:18b-21, 32-37',
-    psalm: 'Ps 17:1, 6-7, 8b, 15',
+    psalm: { citation: 'Ps 17:1, 6-7, 8b, 15', response: 'Ps 17:15b' },
     acclamation: 'Jn 11:25a, 26',
     gospel: 'Jn 11:1-45',
   },

@@ -4,7 +4,7 @@ export const ordinarySolemnities: Celebrations = {
   most_holy_trinity: {
     A: {
       first: 'Ex 34:4b-6, 8-9',
-      psalm: { citation: 'Dn 3:52, 53, 54, 55', response: 'Dn 3:52b' },
+      psalm: { citation: 'Dn 3:52, 53, 54, 55, 56', response: 'Dn 3:52b' },
       second: '2 Cor 13:11-13',
       acclamation: 'Rv 1:8',
       gospel: 'Jn 3:16-18',

@@ -65,7 +65,7 @@ export const ordinarySundays: Sundays = {
     },
     C: {
       first: 'Jer 1:4-5, 17-19',
-      psalm: 'Ps 71:1-2, 3-4, 5-6, 15, 17',
+      psalm: { citation: 'Ps 71:1-2, 3-4, 5-6, 15, 17', response: 'cf. Ps 71:15ab' },
       second: ['1 Cor 12:31-13:13', { citation: '1 Cor 13:4-13', shorterForm: true }],
       acclamation: 'Lk 4:18cd',
       gospel: 'Lk 4:21-30',
@@ -127,7 +127,7 @@ export const ordinarySundays: Sundays = {
     },
     B: {
       first: 'Is 43:18-19, 21-22, 24b-25',
-      psalm: 'Ps 41:2-3, 4-5, 13-14',
+      psalm: { citation: 'Ps 41:2-3, 4-5, 13-14', response: 'Ps 41:5b' },
       second: '2 Cor 1:18-22',
       acclamation: 'Lk 4:18',
       gospel: 'Mk 2:1-12',
@@ -143,14 +143,14 @@ export const ordinarySundays: Sundays = {
   8: {
     A: {
       first: 'Is 49:14-15',
-      psalm: 'Ps 62:2-3, 6-7, 8-9',
+      psalm: { citation: 'Ps 62:2-3, 6-7, 8-9', response: 'Ps 62:6a' },
       second: '1 Cor 4:1-5',
       acclamation: 'Heb 4:12',
       gospel: 'Mt 6:24-34',
     },
     B: {
       first: 'Hos 2:16b, 17b, 21-22',
-      psalm: 'Ps 103:1-2, 3-4, 8, 10, 12-13',
+      psalm: { citation: 'Ps 103:1-2, 3-4, 8, 10, 12-13', response: 'Ps 103:8a' },
       second: '2 Cor 3:1b-6',
       acclamation: 'Jas 1:18',
       gospel: 'Mk 2:18-22',
@@ -166,21 +166,21 @@ export const ordinarySundays: Sundays = {
   9: {
     A: {
       first: 'Dt 11:18, 26-28, 32',
-      psalm: 'Ps 31:2-3a, 3b-4, 17, 25',
+      psalm: { citation: 'Ps 31:2-3a, 3b-4, 17, 25', response: 'Ps 31:3b' },
       second: 'Rom 3:21-25, 28',
       acclamation: 'Jn 15:5',
       gospel: 'Mt 7:21-27',
     },
     B: {
       first: 'Dt 5:12-15',
-      psalm: 'Ps 81:3-4, 5-6, 7-8, 10-11',
+      psalm: { citation: 'Ps 81:3-4, 5-6, 7-8, 10-11', response: 'Ps 81:2a' },
       second: '2 Cor 4:6-11',
       acclamation: 'Jn 17:17b, a',
       gospel: ['Mk 2:23-3:6', { citation: 'Mk 2:23-28', shorterForm: true }],
     },
     C: {
       first: '1 Kgs 8:41-43',
-      psalm: 'Ps 117:1-2',
+      psalm: { citation: 'Ps 117:1-2', response: 'Mk 16:15' },
       second: 'Gal 1:1-2, 6-10',
       acclamation: 'Jn 3:16',
       gospel: 'Lk 7:1-10',
@@ -189,7 +189,7 @@ export const ordinarySundays: Sundays = {
   10: {
     A: {
       first: 'Hos 6:3-6',
-      psalm: 'Ps 50:1, 8, 12-13, 14-15',
+      psalm: { citation: 'Ps 50:1, 8, 12-13, 14-15', response: 'Ps 50:23b' },
       second: 'Rom 4:18-25',
       acclamation: 'Lk 4:18',
       gospel: 'Mt 9:9-13',
@@ -203,7 +203,7 @@ export const ordinarySundays: Sundays = {
     },
     C: {
       first: '1 Kgs 17:17-24',
-      psalm: 'Ps 30:2, 4, 5-6, 11-12a, 13b',
+      psalm: { citation: 'Ps 30:2, 4, 5-6, 11-12a, 13b', response: 'Ps 30:2a' },
       second: 'Gal 1:11-19',
       acclamation: 'Lk 7:16',
       gospel: 'Lk 7:11-17',
@@ -225,7 +225,7 @@ export const ordinarySundays: Sundays = {
     },
     C: {
       first: '2 Sm 12:7-10, 13',
-      psalm: 'Ps 32:1-2, 5, 7, 11',
+      psalm: { citation: 'Ps 32:1-2, 5, 7, 11', response: 'cf. Ps 32:5c' },
       second: 'Gal 2:16, 19-21',
       acclamation: '1 Jn 4:10b',
       gospel: ['Lk 7:36-8:3', { citation: 'Lk 7:36-50', shorterForm: true }],
@@ -248,7 +248,7 @@ export const ordinarySundays: Sundays = {
     },
     C: {
       first: 'Zec 12:10-11; 13:1',
-      psalm: 'Ps 63:2, 3-4, 5-6, 8-9',
+      psalm: { citation: 'Ps 63:2, 3-4, 5-6, 8-9', response: 'Ps 63:2b' },
       second: 'Gal 3:26-29',
       acclamation: 'Jn 10:27',
       gospel: 'Lk 9:18-24',
@@ -271,7 +271,7 @@ export const ordinarySundays: Sundays = {
     },
     C: {
       first: '1 Kgs 19:16b, 19-21',
-      psalm: 'Ps 16:1-2a, 5, 7-8, 9-10, 11',
+      psalm: { citation: 'Ps 16:1-2a, 5, 7-8, 9-10, 11', response: 'cf. Ps 16:5a' },
       second: 'Gal 5:1, 13-18',
       acclamation: '1 Sm 3:9; Jn 6:68c',
       gospel: 'Lk 9:51-62',
@@ -318,7 +318,7 @@ export const ordinarySundays: Sundays = {
       first: 'Dt 30:10-14',
       psalm: [
         { citation: 'Ps 69:14, 17, 30-31, 33-34, 36a, 37', response: 'cf. Ps 69:33' },
-        'Ps 19:8, 9, 10, 11',
+        { citation: 'Ps 19:8, 9, 10, 11', response: 'Ps 19:9a' },
       ],
       second: 'Col 1:15-20',
       acclamation: 'Jn 6:63c, 68c',
@@ -518,7 +518,7 @@ export const ordinarySundays: Sundays = {
       gospel: 'Mt 18:21-35',
     },
     B: {
-      first: 'Is 50:4-9a',
+      first: 'Is 50:5-9a',
       psalm: { citation: 'Ps 116:1-2, 3-4, 5-6, 8-9', response: 'Ps 116:9' },
       second: 'Jas 2:14-18',
       acclamation: 'Gal 6:14',
@@ -526,7 +526,7 @@ export const ordinarySundays: Sundays = {
     },
     C: {
       first: 'Ex 32:7-11, 13-14',
-      psalm: 'Ps 51:3-4, 12-13, 17, 19',
+      psalm: { citation: 'Ps 51:3-4, 12-13, 17, 19', response: 'Lk 15:18' },
       second: '1 Tm 1:12-17',
       acclamation: '2 Cor 5:19',
       gospel: ['Lk 15:1-32', { citation: 'Lk 15:1-10', shorterForm: true }],
@@ -572,7 +572,7 @@ export const ordinarySundays: Sundays = {
     },
     C: {
       first: 'Am 6:1a, 4-7',
-      psalm: { citation: 'Ps 146:6c-7, 8-9a, 9b-10', response: 'Ps 146:1b' },
+      psalm: { citation: 'Ps 146:7, 8-9, 9-10', response: 'Ps 146:1b' },
       second: '1 Tm 6:11-16',
       acclamation: '2 Cor 8:9',
       gospel: 'Lk 16:19-31',
@@ -687,7 +687,7 @@ export const ordinarySundays: Sundays = {
     },
     C: {
       first: 'Wis 11:22-12:2',
-      psalm: 'Ps 145:1-2, 8-9, 10-11, 13b-14',
+      psalm: { citation: 'Ps 145:1-2, 8-9, 10-11, 13b-14', response: 'cf. Ps 145:1' },
       second: '2 Thes 1:11-2:2',
       acclamation: 'Jn 3:16',
       gospel: 'Lk 19:1-10',
@@ -703,14 +703,14 @@ export const ordinarySundays: Sundays = {
     },
     B: {
       first: '1 Kgs 17:10-16',
-      psalm: { citation: 'Ps 146:6c-7, 8-9a, 9b-10', response: 'Ps 146:1b' },
+      psalm: { citation: 'Ps 146:7, 8-9, 9-10', response: 'Ps 146:1b' },
       second: 'Heb 9:24-28',
       acclamation: 'Mt 5:3',
       gospel: ['Mk 12:38-44', { citation: 'Mk 12:41-44', shorterForm: true }],
     },
     C: {
       first: '2 Mc 7:1-2, 9-14',
-      psalm: 'Ps 17:1, 5-6, 8, 15',
+      psalm: { citation: 'Ps 17:1, 5-6, 8, 15', response: 'Ps 17:15b' },
       second: '2 Thes 2:16-3:5',
       acclamation: 'Rv 1:5a, 6b',
       gospel: ['Lk 20:27-38', { citation: 'Lk 20:27, 34-38', shorterForm: true }],

@@ -388,7 +388,7 @@ export const yearOneLessons: Weekdays<Lesson> = {
     },
     saturday: {
       first: 'Ex 12:37-42',
-      psalm: 'Ps 136:1, 23-24, 10-12, 13-15',
+      psalm: { citation: 'Ps 136:1, 23-24, 10-12, 13-15', response: 'Ps 136:1b' },
     },
   },
   16: {
@@ -398,7 +398,7 @@ export const yearOneLessons: Weekdays<Lesson> = {
     },
     tuesday: {
       first: 'Ex 14:21-15:1',
-      psalm: 'Ex 15:8-9, 10, 12, 17',
+      psalm: { citation: 'Ex 15:8-9, 10, 12, 17', response: 'Ex 15:1b' },
     },
     wednesday: {
       first: 'Ex 16:1-5, 9-15',
@@ -488,7 +488,7 @@ export const yearOneLessons: Weekdays<Lesson> = {
     },
     friday: {
       first: 'Jos 24:1-13',
-      psalm: 'Ps 136:1-3, 16-18, 21-22, 24',
+      psalm: { citation: 'Ps 136:1-3, 16-18, 21-22, 24', response: 'Ps 136:1b' },
     },
     saturday: {
       first: 'Jos 24:14-29',
@@ -536,7 +536,7 @@ export const yearOneLessons: Weekdays<Lesson> = {
     },
     thursday: {
       first: '1 Thes 3:7-13',
-      psalm: { citation: 'Ps 90:3-4, 12-13, 14, 17', response: 'Ps 90:14' },
+      psalm: { citation: 'Ps 90:3-5a, 12-13, 14, 17', response: 'Ps 90:14' },
     },
     friday: {
       first: '1 Thes 4:1-8',
@@ -618,7 +618,7 @@ export const yearOneLessons: Weekdays<Lesson> = {
     },
     friday: {
       first: '1 Tm 6:2c-12',
-      psalm: 'Ps 49:6-7, 8-10, 17-18, 19-20',
+      psalm: { citation: 'Ps 49:6-7, 8-10, 17-18, 19-20', response: 'Mt 5:3' },
     },
     saturday: {
       first: '1 Tm 6:13-16',
@@ -774,7 +774,7 @@ export const yearOneLessons: Weekdays<Lesson> = {
     },
     friday: {
       first: 'Rom 9:1-5',
-      psalm: 'Ps 147:12-13, 14-15, 19-20',
+      psalm: { citation: 'Ps 147:12-13, 14-15, 19-20', response: 'Ps 147:12a' },
     },
     saturday: {
       first: 'Rom 11:1-2a, 11-12, 25-29',
@@ -784,7 +784,7 @@ export const yearOneLessons: Weekdays<Lesson> = {
   31: {
     monday: {
       first: 'Rom 11:29-36',
-      psalm: { citation: 'Ps 69:30-31, 33-34, 36-37', response: 'Ps 69:14c' },
+      psalm: { citation: 'Ps 69:30-31, 33-34, 36', response: 'Ps 69:14c' },
     },
     tuesday: {
       first: 'Rom 12:5-16ab',

@@ -142,25 +142,25 @@ export const yearTwoLessons: Weekdays<Lesson> = {
     },
     wednesday: {
       first: 'Jas 1:19-27',
-      psalm: 'Ps 15:2-3a, 3bc-4ab, 5',
+      psalm: { citation: 'Ps 15:2-3a, 3bc-4ab, 5', response: 'Ps 15:1b' },
     },
     thursday: {
       first: 'Jas 2:1-9',
-      psalm: 'Ps 34:2-3, 4-5, 6-7',
+      psalm: { citation: 'Ps 34:2-3, 4-5, 6-7', response: 'Ps 34:7a' },
     },
     friday: {
       first: 'Jas 2:14-24, 26',
-      psalm: 'Ps 112:1-2, 3-4, 5-6',
+      psalm: { citation: 'Ps 112:1-2, 3-4, 5-6', response: 'cf. Ps 112:1' },
     },
     saturday: {
       first: 'Jas 3:1-10',
-      psalm: 'Ps 12:2-3, 4-5, 7-8',
+      psalm: { citation: 'Ps 12:2-3, 4-5, 7-8', response: 'Ps 12:8a' },
     },
   },
   7: {
     monday: {
       first: 'Jas 3:13-18',
-      psalm: 'Ps 19:8, 9, 10, 15',
+      psalm: { citation: 'Ps 19:8, 9, 10, 15', response: 'Ps 19:9a' },
     },
     tuesday: {
       first: 'Jas 4:1-10',
@@ -450,7 +450,7 @@ export const yearTwoLessons: Weekdays<Lesson> = {
     },
     tuesday: {
       first: 'Jer 30:1-2, 12-15, 18-22',
-      psalm: 'Ps 102:16-18, 19-21, 29, 22-23',
+      psalm: { citation: 'Ps 102:16-18, 19-21, 29, 22-23', response: 'Ps 102:17' },
     },
     wednesday: {
       first: 'Jer 31:1-7',
@@ -576,7 +576,7 @@ export const yearTwoLessons: Weekdays<Lesson> = {
   23: {
     monday: {
       first: '1 Cor 5:1-8',
-      psalm: 'Ps 5:5-6, 7, 12',
+      psalm: { citation: 'Ps 5:5-6, 7, 12', response: 'Ps 5:9a' },
     },
     tuesday: {
       first: '1 Cor 6:1-11',
@@ -688,7 +688,7 @@ export const yearTwoLessons: Weekdays<Lesson> = {
     },
     wednesday: {
       first: 'Gal 2:1-2, 7-14',
-      psalm: 'Ps 117:1bc, 2',
+      psalm: { citation: 'Ps 117:1bc, 2', response: 'Mk 16:15' },
     },
     thursday: {
       first: 'Gal 3:1-5',
@@ -778,7 +778,7 @@ export const yearTwoLessons: Weekdays<Lesson> = {
     },
     saturday: {
       first: 'Phil 1:18b-26',
-      psalm: 'Ps 42:2, 3, 5cdef',
+      psalm: { citation: 'Ps 42:2, 3, 5cdef', response: 'cf. Ps 42:3a' },
     },
   },
   31: {
@@ -804,7 +804,7 @@ export const yearTwoLessons: Weekdays<Lesson> = {
     },
     saturday: {
       first: 'Phil 4:10-19',
-      psalm: 'Ps 112:1b-2, 5-6, 8a, 9',
+      psalm: { citation: 'Ps 112:1b-2, 5-6, 8a, 9', response: 'Ps 112:1b' },
     },
   },
   32: {
@@ -830,7 +830,7 @@ export const yearTwoLessons: Weekdays<Lesson> = {
     },
     saturday: {
       first: '3 Jn 5-8',
-      psalm: 'Ps 112:1-2, 3-4, 5-6',
+      psalm: { citation: 'Ps 112:1-2, 3-4, 5-6', response: 'Ps 112:1b' },
     },
   },
   33: {

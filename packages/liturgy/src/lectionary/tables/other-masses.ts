@@ -1,4 +1,5 @@
 import type { NamedMass } from '../table-types';
+import { forTheGiftOfHumanLife } from './united-states';
 
 /** The Masses that a celebration has beside its usual one, in the order they are held. */
 export const otherMasses: Record<string, NamedMass[]> = {
@@ -33,6 +34,7 @@ export const otherMasses: Record<string, NamedMass[]> = {
       },
     },
   ],
+  day_of_prayer_for_the_unborn: [{ mass: 'optional', readings: forTheGiftOfHumanLife }],
   thursday_of_the_lords_supper: [
     {
       mass: 'chrism',
@@ -91,7 +93,7 @@ export const otherMasses: Record<string, NamedMass[]> = {
         first: 'Jer 1:4-10',
         psalm: { citation: 'Ps 71:1-2, 3-4a, 5-6ab, 15ab, 17', response: 'Ps 71:6' },
         second: '1 Pt 1:8-12',
-        acclamation: 'cf. Jn 1:7',
+        acclamation: 'cf. Jn 1:7; Lk 1:17',
         gospel: 'Lk 1:5-17',
       },
     },

@@ -8,7 +8,7 @@ export const properOnMemorials: Record<string, Partial<Readings>> = {
   },
   joseph_the_worker: {
     first: ['Gn 1:26-2:3', 'Col 3:14-15, 17, 23-24'],
-    psalm: 'Ps 90:2, 3-4, 12-13, 14, 16',
+    psalm: { citation: 'Ps 90:2, 3-4, 12-13, 14, 16', response: 'cf. Ps 90:17b' },
     acclamation: 'Ps 68:20',
     gospel: 'Mt 13:54-58',
   },
@@ -33,7 +33,7 @@ export const properOnMemorials: Record<string, Partial<Readings>> = {
   holy_guardian_angels: { acclamation: 'Ps 103:21', gospel: 'Mt 18:1-5, 10' },
   dedication_of_the_basilicas_of_saints_peter_and_paul_apostles: {
     first: 'Acts 28:11-16, 30-31',
-    psalm: 'Ps 98:1, 2-3ab, 3cd-4, 5-6',
+    psalm: { citation: 'Ps 98:1, 2-3ab, 3cd-4, 5-6', response: 'cf. Ps 98:2b' },
     gospel: 'Mt 14:22-33',
   },
 };

@@ -11,7 +11,7 @@ export const insteadOfRepeats: Record<SundayCycle, WeekdaysBySeason> = {
     easter: { 4: { monday: { gospel: 'Jn 10:11-18' } } },
     ordinary: {
       18: {
-        monday: { gospel: 'Mt 14:22-36' },
+        monday: { acclamation: 'Jn 1:49b', gospel: 'Mt 14:22-36' },
         tuesday: { gospel: ['Mt 15:1-2, 10-14', 'Mt 14:22-36'] },
       },
     },
