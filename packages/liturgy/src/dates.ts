@@ -29,3 +29,31 @@ export function sundayOnOrAfter(date: string): string {
 export function datesBetween(from: string, to: string): string[] {
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
 }
+
+/** A month is written as `2027-03`. */
+export function monthOf(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: string, months: number): string {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+
+  return monthOf(first.toISOString());
+}
+
+export function monthRange(month: string): { from: string; to: string } {
+  return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
+}
+
+/** The weeks, Sunday to Saturday, that hold a day of the month. */
+export function weeksOfMonth(month: string): string[][] {
+  const { from, to } = monthRange(month);
+  const weeks = [];
+
+  for (let sunday = sundayOnOrBefore(from); sunday <= to; sunday = addDays(sunday, 7)) {
+    weeks.push(datesBetween(sunday, addDays(sunday, 6)));
+  }
+
+  return weeks;
+}

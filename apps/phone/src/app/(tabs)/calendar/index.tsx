@@ -1,0 +1,1 @@
+export { ParishCalendarScreen as default } from '../../../features/events/parish-calendar-screen';

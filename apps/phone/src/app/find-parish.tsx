@@ -1,0 +1,1 @@
+export { ParishFinderScreen as default } from '../features/parishes/parish-finder-screen';

@@ -1,0 +1,1 @@
+export { LiturgicalCalendarScreen as default } from '../features/liturgy/liturgical-calendar-screen';

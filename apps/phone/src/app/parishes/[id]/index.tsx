@@ -1,0 +1,1 @@
+export { ParishDetailScreen as default } from '../../../features/parishes/parish-detail-screen';

@@ -1,0 +1,1 @@
+export { SwitchParishScreen as default } from '../features/favorites/switch-parish-screen';

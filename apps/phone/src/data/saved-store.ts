@@ -1,0 +1,23 @@
+import type { z } from 'zod';
+import { createStore } from 'zustand';
+import type { KeyValueStore } from '../device/device';
+import { readSaved } from './read-saved';
+
+interface SavedStoreOptions<State> {
+  /** Ends in the format's version. A new format takes a new key and migrates from the old one. */
+  key: `${string}.v${number}`;
+  schema: z.ZodType<State>;
+  initial: NoInfer<State>;
+}
+
+/** State that survives a restart. */
+export function createSavedStore<State>(
+  storage: KeyValueStore,
+  { key, schema, initial }: SavedStoreOptions<State>,
+) {
+  const store = createStore<State>(() => readSaved(storage, key, schema) ?? initial);
+
+  store.subscribe((state) => storage.set(key, JSON.stringify(state)));
+
+  return store;
+}

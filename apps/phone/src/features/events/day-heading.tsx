@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { useFormat } from '../../i18n/use-format';
+import { Rubric } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { useCalendarRegion } from '../favorites/use-favorites';
+import { Observance } from '../liturgy/observance';
+import { useCalendarDay } from '../liturgy/use-calendar-days';
+
+export function DayHeading({ date }: { date: string }) {
+  const format = useFormat();
+  const day = useCalendarDay(date, useCalendarRegion());
+
+  return (
+    <View style={{ paddingTop: space.l }}>
+      <Rubric>{format.date(date, 'day')}</Rubric>
+      {day && (
+        <>
+          <Text variant="caption" tone="faded">
+            {day.celebrations[0].title}
+          </Text>
+          <Observance day={day} />
+        </>
+      )}
+    </View>
+  );
+}

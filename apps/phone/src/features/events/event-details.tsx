@@ -1,0 +1,78 @@
+import type { Occurrence, Parish } from '@parish/contract';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../data/use-services';
+import { useErrorToast } from '../../i18n/use-error-message';
+import { useFormat } from '../../i18n/use-format';
+import { Button } from '../../ui/button';
+import { dotted } from '../../ui/dotted';
+import { Notice } from '../../ui/notice';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { addressOf } from '../parishes/address';
+import { DirectionsRow } from '../parishes/directions-row';
+import { languageName } from './language-name';
+
+export function EventDetails({ occurrence, parish }: { occurrence: Occurrence; parish: Parish }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const format = useFormat();
+  const showError = useErrorToast();
+  const { title, start, end, localDate, cancelled, language, location, notes } = occurrence;
+
+  const endDate = end.slice(0, 10);
+  const until =
+    endDate === localDate
+      ? format.time(end)
+      : `${format.date(endDate, 'shortDay')}, ${format.time(end)}`;
+
+  function addToCalendar() {
+    const entry = {
+      title,
+      start: new Date(start),
+      end: new Date(end),
+      timeZone: parish.timezone,
+      location: `${parish.name}, ${addressOf(parish)}`,
+      notes: [location, notes].filter(Boolean).join('\n'),
+    };
+
+    device.addToCalendar(entry).catch(showError);
+  }
+
+  return (
+    <>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      {cancelled && (
+        <Notice icon="close-circle-outline" tone="danger">
+          {t('events.cancelled')}
+        </Notice>
+      )}
+      <Section title={t('events.when')}>
+        <Text variant="title">{format.date(localDate, 'full')}</Text>
+        <Text style={cancelled && { textDecorationLine: 'line-through' }}>
+          {dotted(
+            `${format.time(start)} – ${until}`,
+            format.foreignZone(start, parish.timezone),
+            languageName(t, language),
+          )}
+        </Text>
+      </Section>
+      <Section title={t('events.where')}>
+        <Text variant="title">{parish.name}</Text>
+        {location !== null && <Text>{location}</Text>}
+        <DirectionsRow address={addressOf(parish)} />
+      </Section>
+      {notes !== null && (
+        <Section title={t('events.notes')}>
+          <Text variant="reading" selectable>
+            {notes}
+          </Text>
+        </Section>
+      )}
+      {!cancelled && (
+        <Button icon="calendar-outline" label={t('events.addToCalendar')} onPress={addToCalendar} />
+      )}
+    </>
+  );
+}

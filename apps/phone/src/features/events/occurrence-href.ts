@@ -1,0 +1,29 @@
+import type { Occurrence, ParishSummary } from '@parish/contract';
+import type { Href } from 'expo-router';
+import { readingsHref } from '../readings/readings-params';
+
+/** The wall-clock time of day at which it starts, as `17:30`. */
+export function startTimeOf(occurrence: Occurrence) {
+  return occurrence.start.slice(11, 16);
+}
+
+/** A Mass opens the readings of its own date, by its own parish's calendar. */
+export function occurrenceHref(occurrence: Occurrence, parish: ParishSummary): Href {
+  if (occurrence.category === 'mass') {
+    return readingsHref({
+      date: occurrence.localDate,
+      region: parish.calendarRegion,
+      massTime: startTimeOf(occurrence),
+    });
+  }
+
+  return {
+    pathname: '/events/[id]',
+    params: {
+      id: occurrence.eventId,
+      parishId: parish.id,
+      date: occurrence.localDate,
+      time: startTimeOf(occurrence),
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { Occurrence } from '@parish/contract';
+
+export function keyOf(occurrence: Occurrence) {
+  return `${occurrence.eventId} ${occurrence.start}`;
+}
+
+/** The sort is stable, so occurrences at one instant keep the order that they came in. */
+export function inTimeOrder(occurrences: Occurrence[]) {
+  return occurrences
+    .map((occurrence) => ({ occurrence, instant: Date.parse(occurrence.start) }))
+    .sort((a, b) => a.instant - b.instant)
+    .map(({ occurrence }) => occurrence);
+}
+
+export function hasStarted(occurrence: Occurrence, now: Date) {
+  return new Date(occurrence.start) <= now;
+}
+
+export function hasEnded(occurrence: Occurrence, now: Date) {
+  return new Date(occurrence.end) <= now;
+}
+
+export function groupByDate(occurrences: Occurrence[]) {
+  const byDate = new Map<string, Occurrence[]>();
+
+  for (const occurrence of occurrences) {
+    const ofDate = byDate.get(occurrence.localDate) ?? [];
+    ofDate.push(occurrence);
+    byDate.set(occurrence.localDate, ofDate);
+  }
+
+  return byDate;
+}

@@ -1,0 +1,106 @@
+import type { EventCategory } from '@parish/contract';
+import { monthOf } from '@parish/liturgy/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useToday } from '../../data/present';
+import { Awaiting } from '../../ui/awaiting';
+import { HeaderButton } from '../../ui/header-button';
+import { MonthGrid } from '../../ui/month-grid';
+import { MonthStepper } from '../../ui/month-stepper';
+import { ListScreen, Screen } from '../../ui/screen';
+import { space, useIsCramped } from '../../ui/theme';
+import { FindYourParish } from '../favorites/find-your-parish';
+import { ParishSwitcher } from '../favorites/parish-switcher';
+import { useShownParishes } from '../favorites/use-favorites';
+import { usePreference } from '../preferences/use-preference';
+import { CategoryFilter } from './category-filter';
+import { DayHeading } from './day-heading';
+import { FavoriteOccurrenceRow } from './favorite-occurrence-row';
+import { NothingScheduled } from './nothing-scheduled';
+import { groupByDate, keyOf } from './occurrences';
+import { ScheduleDayCell } from './schedule-day-cell';
+import { useOccurrences } from './use-occurrences';
+
+export function ParishCalendarScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const parishIds = useShownParishes().map(({ id }) => id);
+  const isCramped = useIsCramped();
+  const [view, setView] = usePreference('calendarView');
+  const [categories, setCategories] = useState<EventCategory[]>([]);
+  const [chosenDate, setChosenDate] = useState<string>();
+
+  const date = chosenDate ?? today;
+  const month = monthOf(date);
+  const query = useOccurrences(parishIds, [month]);
+
+  if (parishIds.length === 0) {
+    return (
+      <Screen title={t('tabs.calendar')}>
+        <FindYourParish />
+      </Screen>
+    );
+  }
+
+  const wanted = query.occurrences.filter(
+    ({ category }) => categories.length === 0 || categories.includes(category),
+  );
+  const byDate = groupByDate(wanted);
+
+  const showsGrid = view === 'month' && !isCramped;
+  const otherView = showsGrid ? 'list' : 'month';
+
+  // The grid lists the chosen day; the list runs from that day to the month's end.
+  const entries = [...byDate]
+    .filter(([day]) => (showsGrid ? day === date : day >= date))
+    .flatMap(([day, occurrences]) => [day, ...occurrences]);
+
+  function showMonth(next: string) {
+    setChosenDate(next === monthOf(today) ? undefined : `${next}-01`);
+  }
+
+  return (
+    <ListScreen
+      title={t('tabs.calendar')}
+      actions={
+        !isCramped && (
+          <HeaderButton label={t(`events.${otherView}View`)} onPress={() => setView(otherView)} />
+        )
+      }
+      onRefresh={query.refetch}
+      ListHeaderComponent={
+        <View style={{ gap: space.xs }}>
+          <ParishSwitcher />
+          <CategoryFilter chosen={categories} onChange={setCategories} />
+          <MonthStepper month={month} onChange={showMonth} />
+          {showsGrid && (
+            <MonthGrid
+              month={month}
+              renderDay={(day) => (
+                <ScheduleDayCell
+                  date={day}
+                  occurrences={byDate.get(day) ?? []}
+                  selected={day === date}
+                  onPress={() => setChosenDate(day)}
+                />
+              )}
+            />
+          )}
+        </View>
+      }
+      data={entries}
+      getItemType={(entry) => typeof entry}
+      keyExtractor={(entry) => (typeof entry === 'string' ? entry : keyOf(entry))}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <DayHeading date={item} />
+        ) : (
+          <FavoriteOccurrenceRow occurrence={item} />
+        )
+      }
+      ListEmptyComponent={query.isWhole ? <NothingScheduled /> : null}
+      ListFooterComponent={query.isWhole ? null : <Awaiting query={query} />}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { Occurrences, type Occurrence } from '@parish/contract';
+import { addDays, datesBetween, monthOf, monthRange } from '@parish/liturgy/dates';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useToday } from '../../data/present';
+import { savedQuery } from '../../data/saved-query';
+import { useServices } from '../../data/use-services';
+import type { Services } from '../../services';
+import { inTimeOrder } from './occurrences';
+
+const comingDays = 21;
+
+// One parish's month is the unit that is fetched and saved. Every screen is made of such units,
+// so what one screen has loaded serves the others, also offline and after the favorites change.
+function monthQuery({ api, device }: Services, parishId: string, month: string) {
+  return savedQuery(device.cache, {
+    queryKey: ['occurrences', parishId, month],
+    schema: Occurrences,
+    fetch: () => api.listOccurrences({ parishIds: [parishId], ...monthRange(month) }),
+  });
+}
+
+function combine(months: UseQueryResult<{ occurrences: Occurrence[] }>[]) {
+  const missing = months.filter((month) => month.data === undefined);
+
+  return {
+    occurrences: inTimeOrder(months.flatMap((month) => month.data?.occurrences ?? [])),
+    isWhole: missing.length === 0,
+    /** Why a part is missing, once it has failed. */
+    error: missing.find((month) => month.error)?.error ?? null,
+    refetch: () => Promise.all(months.map((month) => month.refetch())),
+  };
+}
+
+/** In time order, with ties in the order of `parishIds`. */
+export function useOccurrences(parishIds: string[], months: string[]) {
+  const services = useServices();
+
+  return useQueries({
+    queries: parishIds.flatMap((id) => months.map((month) => monthQuery(services, id, month))),
+    combine,
+  });
+}
+
+/** Covers at least the next three weeks, and yesterday, whose night may not be over. */
+export function useComingOccurrences(parishIds: string[]) {
+  const today = useToday();
+  const dates = datesBetween(addDays(today, -1), addDays(today, comingDays));
+
+  return useOccurrences(parishIds, [...new Set(dates.map(monthOf))]);
+}

@@ -1,0 +1,51 @@
+import type { ParishSummary } from '@parish/contract';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../data/present';
+import { useFormat } from '../../i18n/use-format';
+import { Awaiting } from '../../ui/awaiting';
+import { Section } from '../../ui/section';
+import { TextLink } from '../../ui/text-link';
+import { FavoriteOccurrenceRow } from '../events/favorite-occurrence-row';
+import { NothingScheduled } from '../events/nothing-scheduled';
+import { hasEnded, hasStarted, keyOf } from '../events/occurrences';
+import { useComingOccurrences } from '../events/use-occurrences';
+import { NextMass } from './next-mass';
+
+export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const format = useFormat();
+  const now = useNow();
+  const query = useComingOccurrences(parishes.map(({ id }) => id));
+
+  const coming = query.occurrences.filter((occurrence) => !hasEnded(occurrence, now));
+  const nextMass = coming.find(
+    (each) => each.category === 'mass' && !each.cancelled && !hasStarted(each, now),
+  );
+  const nextMassParish = parishes.find(({ id }) => id === nextMass?.parishId);
+
+  return (
+    <>
+      {nextMass && nextMassParish && (
+        <NextMass mass={nextMass} parish={nextMassParish} namesParish={parishes.length > 1} />
+      )}
+      <Section title={t('home.comingUp')}>
+        {coming.slice(0, 3).map((occurrence) => (
+          <FavoriteOccurrenceRow
+            key={keyOf(occurrence)}
+            occurrence={occurrence}
+            day={
+              hasStarted(occurrence, now) && !occurrence.cancelled
+                ? t('events.underWay')
+                : format.nearDay(occurrence.localDate)
+            }
+          />
+        ))}
+        {!query.isWhole && coming.length < 3 && <Awaiting query={query} />}
+        {query.isWhole && coming.length === 0 && <NothingScheduled />}
+        <TextLink label={t('home.fullCalendar')} onPress={() => router.navigate('/calendar')} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { FindYourParish } from '../favorites/find-your-parish';
+import { ParishSwitcher } from '../favorites/parish-switcher';
+import { useShownParishes } from '../favorites/use-favorites';
+import { ComingUp } from './coming-up';
+import { ParishLinks } from './parish-links';
+import { TodayCard } from './today-card';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const queryClient = useQueryClient();
+  const parishes = useShownParishes();
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      actions={
+        <IconButton
+          icon="search"
+          label={t('parishes.finderTitle')}
+          onPress={() => router.push('/find-parish')}
+        />
+      }
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <TodayCard />
+      {parishes.length === 0 ? (
+        <FindYourParish />
+      ) : (
+        <>
+          <ParishSwitcher />
+          <ComingUp parishes={parishes} />
+          <ParishLinks parishes={parishes} />
+        </>
+      )}
+    </Screen>
+  );
+}

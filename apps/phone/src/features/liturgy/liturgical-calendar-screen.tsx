@@ -1,0 +1,56 @@
+import { datesBetween, monthOf, monthRange } from '@parish/liturgy/dates';
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '../../ui/empty-state';
+import { MonthGrid } from '../../ui/month-grid';
+import { MonthStepper } from '../../ui/month-stepper';
+import { ListScreen } from '../../ui/screen';
+import { space, useIsCramped } from '../../ui/theme';
+import { readingsHref, useReadingsParams } from '../readings/readings-params';
+import { LiturgicalDayCell } from './liturgical-day-cell';
+import { LiturgicalDayRow } from './liturgical-day-row';
+import { useCalendarDays } from './use-calendar-days';
+
+export function LiturgicalCalendarScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const isCramped = useIsCramped();
+  const { date: openedAt, region } = useReadingsParams();
+  const [month, setMonth] = useState(monthOf(openedAt));
+
+  const { from, to } = monthRange(month);
+  const daysByDate = useCalendarDays(datesBetween(from, to), region);
+  const days = [...daysByDate.values()].filter((day) => day !== undefined);
+
+  function openReadings(date: string) {
+    router.push(readingsHref({ date, region }));
+  }
+
+  function renderDay(date: string) {
+    const day = daysByDate.get(date);
+
+    return day && <LiturgicalDayCell day={day} onPress={() => openReadings(date)} />;
+  }
+
+  return (
+    <ListScreen
+      title={t('liturgy.calendarTitle')}
+      ListHeaderComponent={
+        <View style={{ gap: space.s, paddingBottom: space.l }}>
+          <MonthStepper month={month} onChange={setMonth} />
+          {!isCramped && <MonthGrid month={month} renderDay={renderDay} />}
+        </View>
+      }
+      data={days}
+      keyExtractor={(day) => day.date}
+      renderItem={({ item }) => (
+        <LiturgicalDayRow day={item} onPress={() => openReadings(item.date)} />
+      )}
+      ListEmptyComponent={
+        <EmptyState icon="calendar-clear-outline" message={t('liturgy.calendarUnavailable')} />
+      }
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import type { Occurrence, Parish } from '@parish/contract';
+import { addDays } from '@parish/liturgy/dates';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../data/present';
+import { dateInZone } from '../../i18n/date-formats';
+import { useFormat } from '../../i18n/use-format';
+import { dotted } from '../../ui/dotted';
+import { Ruled } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { space, useIsCramped } from '../../ui/theme';
+import { languageName } from '../events/language-name';
+import { NothingScheduled } from '../events/nothing-scheduled';
+import { groupByDate, keyOf } from '../events/occurrences';
+
+const boardCategories = ['mass', 'confession', 'adoration'] as const;
+
+/** The coming week's times, set out as on the board by a church door. */
+export function NoticeBoard({
+  parish,
+  occurrences,
+}: {
+  parish: Parish;
+  occurrences: Occurrence[];
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+
+  const firstDay = dateInZone(now, parish.timezone);
+  const lastDay = addDays(firstDay, 6);
+  const week = occurrences.filter(({ localDate }) => localDate >= firstDay && localDate <= lastDay);
+  const panels = boardCategories
+    .map((category) => ({ category, times: week.filter((time) => time.category === category) }))
+    .filter(({ times }) => times.length > 0);
+
+  if (panels.length === 0) return <NothingScheduled />;
+
+  const zone = format.foreignZone(now.toISOString(), parish.timezone);
+
+  return (
+    <>
+      <Text variant="caption" tone="faded">
+        {zone ? t('parishes.weekAheadInZone', { zone }) : t('parishes.weekAhead')}
+      </Text>
+      {panels.map(({ category, times }) => (
+        <Section key={category} title={t(`events.category.${category}`)}>
+          {[...groupByDate(times)].map(([date, timesOfDay]) => (
+            <BoardDay key={date} date={date} times={timesOfDay} />
+          ))}
+        </Section>
+      ))}
+    </>
+  );
+}
+
+function BoardDay({ date, times }: { date: string; times: Occurrence[] }) {
+  const format = useFormat();
+  const isCramped = useIsCramped();
+
+  return (
+    <Ruled>
+      <View accessible style={[styles.day, !isCramped && styles.columns]}>
+        <Text variant="reading" style={!isCramped && styles.weekday}>
+          {format.date(date, 'weekday')}
+        </Text>
+        <View style={!isCramped && styles.times}>
+          {times.map((occurrence) => (
+            <BoardTime key={keyOf(occurrence)} occurrence={occurrence} />
+          ))}
+        </View>
+      </View>
+    </Ruled>
+  );
+}
+
+function BoardTime({ occurrence }: { occurrence: Occurrence }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { category, start, end, cancelled, language, location } = occurrence;
+
+  const time =
+    category === 'mass' ? format.time(start) : `${format.time(start)} – ${format.time(end)}`;
+  const note = dotted(cancelled && t('events.cancelled'), languageName(t, language), location);
+
+  return (
+    <View style={styles.time}>
+      <Text variant="reading" style={cancelled && styles.struck}>
+        {time}
+      </Text>
+      {note !== '' && (
+        <Text variant="caption" tone={cancelled ? 'danger' : 'faded'}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { paddingVertical: space.s },
+  columns: { flexDirection: 'row', gap: space.s },
+  weekday: { flex: 2 },
+  times: { flex: 3 },
+  time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.s },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,44 @@
+import type { Parish } from '@parish/contract';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../data/use-services';
+import { useErrorToast } from '../../i18n/use-error-message';
+import { Row } from '../../ui/row';
+import { Section } from '../../ui/section';
+import { addressOf } from './address';
+import { DirectionsRow } from './directions-row';
+
+export function ParishContact({ parish }: { parish: Parish }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const showError = useErrorToast();
+  const { phone, website, givingUrl } = parish;
+
+  function open(url: string) {
+    device.links.open(url).catch(showError);
+  }
+
+  return (
+    <Section title={t('parishes.visit')}>
+      <DirectionsRow address={addressOf(parish)} />
+      {phone !== null && (
+        <Row
+          icon="call-outline"
+          title={t('parishes.call')}
+          detail={phone}
+          onPress={() => open(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+        />
+      )}
+      {website !== null && (
+        <Row
+          icon="globe-outline"
+          title={t('parishes.website')}
+          detail={new URL(website).hostname}
+          onPress={() => open(website)}
+        />
+      )}
+      {givingUrl !== null && (
+        <Row icon="heart-outline" title={t('parishes.give')} onPress={() => open(givingUrl)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Awaiting } from '../../ui/awaiting';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useComingOccurrences } from '../events/use-occurrences';
+import { FavoriteStar } from '../favorites/favorite-star';
+import { placeOf } from './address';
+import { NoticeBoard } from './notice-board';
+import { ParishContact } from './parish-contact';
+import { useParish } from './use-parish';
+
+export function ParishDetailScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const parishQuery = useParish(id);
+  const coming = useComingOccurrences([id]);
+  const parish = parishQuery.data;
+
+  if (!parish) {
+    return (
+      <Screen title={t('parishes.detailTitle')}>
+        <Awaiting query={parishQuery} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('parishes.detailTitle')}
+      actions={<FavoriteStar parish={parish} />}
+      onRefresh={() => Promise.all([parishQuery.refetch(), coming.refetch()])}
+    >
+      <View>
+        <Text role="heading" variant="display">
+          {parish.name}
+        </Text>
+        <Text tone="faded">{placeOf(parish)}</Text>
+      </View>
+      {coming.isWhole ? (
+        <NoticeBoard parish={parish} occurrences={coming.occurrences} />
+      ) : (
+        <Awaiting query={coming} />
+      )}
+      <ParishContact parish={parish} />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { DayReadings } from '@parish/contract';
+import type { CalendarRegion, Mass } from '@parish/liturgy/vocabulary';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/use-format';
+import { Awaiting } from '../../ui/awaiting';
+import { Chip, Chips } from '../../ui/chip';
+import { Text } from '../../ui/text';
+import { AccentContext } from '../../ui/theme';
+import { CelebrationHeading } from '../liturgy/celebration-heading';
+import { ColourBar } from '../liturgy/colour-bar';
+import { useCalendarDay } from '../liturgy/use-calendar-days';
+import { setLabel } from './labels';
+import { ReadingSetView } from './reading-set-view';
+
+interface Props {
+  date: string;
+  region: CalendarRegion;
+  query: UseQueryResult<DayReadings>;
+  initialMass: Mass | undefined;
+}
+
+/** One day's heading, its tabs where it has several celebrations or Masses, and the readings. */
+export function DayOfReadings({ date, region, query, initialMass }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const todaysColour = use(AccentContext);
+  const day = useCalendarDay(date, region);
+  const [chosenTab, setChosenTab] = useState<number>();
+
+  const { sets = [], translations = [] } = query.data ?? {};
+  const set =
+    chosenTab === undefined
+      ? (sets.find(({ mass }) => mass === initialMass) ?? sets[0])
+      : sets[chosenTab];
+  const celebration =
+    day?.celebrations.find(({ id }) => id === set?.celebrationId) ?? day?.celebrations[0];
+
+  return (
+    <AccentContext value={celebration?.colour ?? todaysColour}>
+      {day && celebration ? (
+        <>
+          <ColourBar colour={celebration.colour} />
+          <CelebrationHeading day={day} celebration={celebration} />
+        </>
+      ) : (
+        <Text role="heading" variant="title">
+          {set?.celebrationTitle ?? format.date(date, 'full')}
+        </Text>
+      )}
+      {sets.length > 1 && (
+        <Chips role="tablist">
+          {sets.map((each, tab) => (
+            <Chip
+              key={tab}
+              role="tab"
+              label={setLabel(t, each, sets)}
+              selected={each === set}
+              onPress={() => setChosenTab(tab)}
+            />
+          ))}
+        </Chips>
+      )}
+      {set ? (
+        <ReadingSetView key={sets.indexOf(set)} set={set} translations={translations} />
+      ) : (
+        <Awaiting query={query} />
+      )}
+    </AccentContext>
+  );
+}

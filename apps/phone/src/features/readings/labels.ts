@@ -1,0 +1,23 @@
+import type { Reading, ReadingSet } from '@parish/contract';
+import type { TFunction } from 'i18next';
+
+/** A tab names the Mass where its celebration has several, and otherwise the celebration. */
+export function setLabel(t: TFunction, set: ReadingSet, setsOfDay: ReadingSet[]) {
+  const masses = setsOfDay.filter(({ celebrationId }) => celebrationId === set.celebrationId);
+
+  return masses.length > 1 ? t(`readings.mass.${set.mass}`) : set.celebrationTitle;
+}
+
+/** The long vigils number their Old Testament readings, and call the one from Paul the Epistle. */
+export function readingHeading(t: TFunction, reading: Reading, set: ReadingSet) {
+  const firstReadings = set.readings.filter(({ kind }) => kind === 'first');
+  const isLongVigil = firstReadings.length > 1;
+
+  if (reading.procession) return t('readings.procession');
+  if (isLongVigil && reading.kind === 'second') return t('readings.epistle');
+  if (isLongVigil && reading.kind === 'first') {
+    return t('readings.numbered', { number: firstReadings.indexOf(reading) + 1 });
+  }
+
+  return t(`readings.kind.${reading.kind}`);
+}

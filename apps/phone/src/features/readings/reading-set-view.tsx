@@ -1,0 +1,52 @@
+import type { ReadingSet, Translation } from '@parish/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../ui/text';
+import { readingHeading } from './labels';
+import { ReadingSection } from './reading-section';
+import { ReadingTools } from './reading-tools';
+
+interface Props {
+  set: ReadingSet;
+  translations: Translation[];
+}
+
+export function ReadingSetView({ set, translations }: Props) {
+  const { t } = useTranslation();
+  const [chosenCitations, setChosenCitations] = useState<Record<number, string>>({});
+
+  const sections = set.readings.map((reading, place) => {
+    const passage =
+      reading.alternatives.find(({ citation }) => citation === chosenCitations[place]) ?? reading;
+    const translation = translations.find(({ name }) => name === passage.translation);
+
+    return { reading, passage, translation, heading: readingHeading(t, reading, set) };
+  });
+
+  const spoken = sections
+    .flatMap(({ heading, passage }) => [`${heading}.`, passage.response?.text, passage.text])
+    .filter(Boolean)
+    .join('\n\n');
+  const credited = translations.filter((translation) =>
+    sections.some((section) => section.translation === translation),
+  );
+
+  return (
+    <>
+      {set.fromWeekday && <Text tone="faded">{t('readings.fromWeekday')}</Text>}
+      <ReadingTools spoken={spoken} />
+      {sections.map((section, place) => (
+        <ReadingSection
+          key={place}
+          {...section}
+          onChoose={(citation) => setChosenCitations({ ...chosenCitations, [place]: citation })}
+        />
+      ))}
+      {credited.map(({ name, notice, readAtMass }) => (
+        <Text key={name} variant="caption" tone="faded">
+          {name}. {notice} {!readAtMass && t('readings.wordingDiffers')}
+        </Text>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { usePreference } from '../preferences/use-preference';
+import { useReadAloud } from './use-read-aloud';
+
+const scales = [0.9, 1, 1.15, 1.3, 1.5, 1.75];
+
+/** Read aloud, and the size of the text. */
+export function ReadingTools({ spoken }: { spoken: string }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { isReading, toggle } = useReadAloud(spoken);
+  const [scale, setScale] = usePreference('readingScale');
+
+  const smaller = scales.findLast((step) => step < scale) ?? scale;
+  const larger = scales.find((step) => step > scale) ?? scale;
+
+  return (
+    <View style={[styles.tools, { borderColor: theme.hairline }]}>
+      <Button
+        variant="plain"
+        icon={isReading ? 'stop-circle-outline' : 'volume-medium-outline'}
+        label={isReading ? t('readings.stopReading') : t('readings.readAloud')}
+        onPress={toggle}
+      />
+      <View style={styles.sizes}>
+        <IconButton
+          icon="remove"
+          label={t('readings.smallerText')}
+          disabled={smaller === scale}
+          onPress={() => setScale(smaller)}
+        />
+        <Text variant="title" aria-hidden>
+          {t('readings.textSizeSample')}
+        </Text>
+        <IconButton
+          icon="add"
+          label={t('readings.largerText')}
+          disabled={larger === scale}
+          onPress={() => setScale(larger)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+  },
+  sizes: { flexDirection: 'row', alignItems: 'center' },
+});

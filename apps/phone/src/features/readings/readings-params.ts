@@ -1,0 +1,30 @@
+import { LocalDate } from '@parish/contract';
+import { calendarRegions, masses } from '@parish/liturgy/vocabulary';
+import { useLocalSearchParams, type Href } from 'expo-router';
+import { z } from 'zod';
+import { useToday } from '../../data/present';
+import { useCalendarRegion } from '../favorites/use-favorites';
+
+const ReadingsParams = z
+  .object({
+    date: LocalDate,
+    region: z.enum(calendarRegions),
+    /** The tab to open at. */
+    mass: z.enum(masses),
+    /** When the Mass that was tapped begins, which tells whether it is a vigil. */
+    massTime: z.iso.time(),
+  })
+  .partial();
+type ReadingsParams = z.infer<typeof ReadingsParams>;
+
+export function readingsHref(params: ReadingsParams & { date: string }): Href {
+  return { pathname: '/readings/[date]', params };
+}
+
+/** Without parameters, or from a mangled link, this is today at the selected parish. */
+export function useReadingsParams() {
+  const defaults = { date: useToday(), region: useCalendarRegion() };
+  const params = ReadingsParams.catch({}).parse(useLocalSearchParams());
+
+  return { ...defaults, ...params };
+}

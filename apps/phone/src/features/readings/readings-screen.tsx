@@ -1,0 +1,55 @@
+import { useFocusEffect, useRouter } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../data/present';
+import { useServices } from '../../data/use-services';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { VigilLink } from '../liturgy/vigil-link';
+import { DayOfReadings } from './day-of-readings';
+import { DayStepper } from './day-stepper';
+import { useReadingsParams } from './readings-params';
+import { useReadings } from './use-readings';
+
+export function ReadingsScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { device } = useServices();
+  const today = useToday();
+  const { date: openedAt, region, mass, massTime } = useReadingsParams();
+
+  // A day browsed to yesterday is forgotten, so that the tab is on today's Mass each morning.
+  const [browsed, setBrowsed] = useState<{ to: string; on: string }>();
+  const date = browsed?.on === today ? browsed.to : openedAt;
+  const query = useReadings(date, region);
+
+  useFocusEffect(useCallback(() => device.keepAwake(), [device]));
+
+  return (
+    <Screen
+      title={t('tabs.readings')}
+      actions={
+        <IconButton
+          icon="calendar-number-outline"
+          label={t('liturgy.calendarTitle')}
+          onPress={() =>
+            router.push({ pathname: '/liturgical-calendar', params: { date, region } })
+          }
+        />
+      }
+      onRefresh={query.refetch}
+    >
+      <DayStepper date={date} onChange={(to) => setBrowsed({ to, on: today })} />
+      {date === openedAt && massTime !== undefined && (
+        <VigilLink date={date} massTime={massTime} region={region} />
+      )}
+      <DayOfReadings
+        key={`${date} ${region}`}
+        date={date}
+        region={region}
+        query={query}
+        initialMass={date === openedAt ? mass : undefined}
+      />
+    </Screen>
+  );
+}

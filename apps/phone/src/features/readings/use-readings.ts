@@ -1,0 +1,19 @@
+import { DayReadings } from '@parish/contract';
+import type { CalendarRegion } from '@parish/liturgy/vocabulary';
+import { useQuery } from '@tanstack/react-query';
+import { savedQuery } from '../../data/saved-query';
+import { useServices } from '../../data/use-services';
+import { useLanguage } from '../../i18n/use-language';
+
+export function useReadings(date: string, region: CalendarRegion) {
+  const { api, device } = useServices();
+  const language = useLanguage();
+
+  return useQuery(
+    savedQuery(device.cache, {
+      queryKey: ['readings', date, region, language],
+      schema: DayReadings,
+      fetch: () => api.getReadings(date, { region, language }),
+    }),
+  );
+}

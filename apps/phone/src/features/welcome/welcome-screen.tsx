@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../ui/button';
+import { Ribbon } from '../../ui/ribbon';
+import { Text } from '../../ui/text';
+import { space, useTheme } from '../../ui/theme';
+import { useFavorites } from '../favorites/use-favorites';
+import { usePreference } from '../preferences/use-preference';
+
+export function WelcomeScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const favorites = useFavorites();
+  const [, setWelcomed] = usePreference('welcomed');
+
+  function continueAsGuest() {
+    setWelcomed(true);
+    router.replace(favorites.length > 0 ? '/' : '/find-parish');
+  }
+
+  return (
+    <ScrollView
+      style={{ marginTop: insets.top }}
+      contentContainerStyle={[styles.page, { paddingBottom: space.xl + insets.bottom }]}
+    >
+      <View style={[styles.ribbons, { borderColor: theme.liturgical.gold.edge }]}>
+        <Ribbon colour="violet" length={130} />
+        <Ribbon colour="white" length={185} />
+        <Ribbon colour="green" length={150} />
+        <Ribbon colour="red" length={205} />
+        <Ribbon colour="rose" length={115} />
+      </View>
+      <View style={styles.words}>
+        <Text role="heading" variant="display" scale={1.25}>
+          {t('common.appName')}
+        </Text>
+        <Text variant="reading" tone="faded">
+          {t('welcome.promise')}
+        </Text>
+      </View>
+      <Button label={t('welcome.continueAsGuest')} onPress={continueAsGuest} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: space.m, padding: space.l },
+  ribbons: { flexDirection: 'row', gap: space.m, borderTopWidth: 3, paddingLeft: space.l },
+  words: { flexGrow: 1, justifyContent: 'center', gap: space.m, paddingVertical: space.l },
+});

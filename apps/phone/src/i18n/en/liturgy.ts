@@ -1,0 +1,38 @@
+export const liturgy = {
+  calendarTitle: 'Liturgical Calendar',
+  calendarUnavailable: 'The calendar for this month is not available.',
+  season: {
+    advent: 'Advent',
+    christmas: 'Christmas Time',
+    lent: 'Lent',
+    triduum: 'Paschal Triduum',
+    easter: 'Easter Time',
+    ordinary: 'Ordinary Time',
+  },
+  colour: {
+    white: 'White',
+    red: 'Red',
+    green: 'Green',
+    violet: 'Violet',
+    rose: 'Rose',
+    black: 'Black',
+    gold: 'Gold',
+  },
+  rank: {
+    principalDay: 'Principal day',
+    solemnity: 'Solemnity',
+    sunday: 'Sunday',
+    feast: 'Feast',
+    memorial: 'Memorial',
+    optionalMemorial: 'Optional memorial',
+    commemoration: 'Commemoration',
+    weekday: 'Weekday',
+  },
+  observance: {
+    holyDay: 'Holy day of obligation',
+    fastAndAbstinence: 'Day of fast and abstinence',
+    abstinence: 'Day of abstinence from meat',
+  },
+  vigilOfSunday: 'Vigil — see Sunday',
+  vigilOf: 'Vigil — see {{title}}',
+};

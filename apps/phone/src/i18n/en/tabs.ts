@@ -1,0 +1,5 @@
+export const tabs = {
+  home: 'Home',
+  readings: 'Readings',
+  calendar: 'Calendar',
+};

@@ -1,0 +1,44 @@
+import { addDays } from '@parish/liturgy/dates';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../data/present';
+import { useServices } from '../data/use-services';
+import { formatDate, formatWallClock, zoneName, type DateStyle } from './date-formats';
+import { useLanguage } from './use-language';
+
+/** Dates and times in the app's language. */
+export function useFormat() {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const today = useToday();
+  const locale = `${useLanguage()}-US`;
+
+  /** The parish's zone, such as CDT, or undefined when the phone keeps the same time. */
+  function foreignZone(dateTime: string, parishZone: string) {
+    const instant = new Date(dateTime);
+    const name = zoneName(instant, parishZone);
+
+    return name === zoneName(instant, device.locale.timeZone()) ? undefined : name;
+  }
+
+  return {
+    date: (date: string, style: DateStyle) => formatDate(date, style, locale),
+
+    time: (dateTime: string) => formatWallClock(dateTime, locale),
+
+    nearDay: (date: string) => {
+      if (date === today) return t('common.today');
+      if (date === addDays(today, 1)) return t('common.tomorrow');
+
+      return formatDate(date, 'shortDay', locale);
+    },
+
+    foreignZone,
+
+    parishTime: (dateTime: string, parishZone: string) => {
+      const time = formatWallClock(dateTime, locale);
+      const zone = foreignZone(dateTime, parishZone);
+
+      return zone ? `${time} ${zone}` : time;
+    },
+  };
+}

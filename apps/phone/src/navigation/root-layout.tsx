@@ -1,0 +1,30 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useTheme } from '../ui/theme';
+import { useStackOptions } from './use-stack-options';
+
+/** A screen that a link opens has the tabs behind it, so that Back leads somewhere. */
+export const rootSettings = { anchor: '(tabs)' };
+
+export function RootLayout() {
+  const theme = useTheme();
+  const colors = {
+    primary: theme.accent,
+    notification: theme.accent,
+    background: theme.paper,
+    card: theme.paper,
+    text: theme.ink,
+    border: theme.hairline,
+  };
+
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, dark: theme.isDark, colors }}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        <Stack.Screen name="welcome" options={{ headerShown: false, animation: 'none' }} />
+        <Stack.Screen name="switch-parish" options={{ presentation: 'modal' }} />
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { radius, space, touchTarget, useTheme } from './theme';
+import { Touchable } from './touchable';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** A tab is one of a set, a checkbox is on or off, and a button just acts. */
+  role?: 'button' | 'tab' | 'checkbox';
+  selected?: boolean;
+  leading?: ReactNode;
+}
+
+export function Chip({ label, onPress, role = 'button', selected = false, leading }: Props) {
+  const theme = useTheme();
+  const state = role === 'checkbox' ? { 'aria-checked': selected } : { 'aria-selected': selected };
+  const colours = selected
+    ? { borderColor: theme.accent, backgroundColor: theme.accent }
+    : { borderColor: theme.hairline, backgroundColor: theme.raised };
+
+  return (
+    <Touchable role={role} aria-label={label} {...state} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, colours]}>
+        {leading}
+        <Text variant="label" tone={selected ? 'paper' : 'ink'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function Chips({ role, children }: { role?: 'tablist'; children: ReactNode }) {
+  return (
+    <View role={role} style={styles.chips}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  target: {
+    minWidth: touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderWidth: 1,
+    borderRadius: radius,
+    padding: space.s,
+  },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { touchTarget } from './theme';
+import { Touchable } from './touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, selected, disabled }: Props) {
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon name={icon} size={24} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: touchTarget, alignItems: 'center', justifyContent: 'center' },
+});
