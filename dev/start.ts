@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import concurrently from 'concurrently';
+import { lanNetwork } from 'lan-network';
+import { offlineExpo } from './offline-expo';
+
+if (existsSync('.env')) process.loadEnvFile('.env');
+
+const { PORT = '4000', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
+const lan = await lanNetwork({ noProbe: true, noDhcp: true });
+const host = process.env.LAN_ADDRESS ?? lan.address;
+
+console.log(`
+  Browser preview   http://localhost:${PREVIEW_PORT}
+  API               http://localhost:${PORT}
+  Phone             http://${host}:${METRO_PORT}  (open it in a development build: docs/phone.md)
+
+  Ctrl-C stops them all.
+`);
+
+const { result } = concurrently(
+  [
+    { name: 'server', command: 'npm run --silent dev:server', env: { PORT } },
+    {
+      name: 'preview',
+      cwd: 'dev/preview',
+      command: `expo start --web --localhost --port ${PREVIEW_PORT}`,
+      env: { ...offlineExpo, BROWSER: 'none', EXPO_PUBLIC_API_URL: `http://localhost:${PORT}` },
+    },
+    {
+      name: 'phone',
+      cwd: 'apps/phone',
+      command: `expo start --dev-client --port ${METRO_PORT}`,
+      env: {
+        ...offlineExpo,
+        REACT_NATIVE_PACKAGER_HOSTNAME: host,
+        EXPO_PUBLIC_API_URL: `http://${host}:${PORT}`,
+      },
+      // Metro shows its QR code and takes keys only when it has the terminal.
+      raw: true,
+    },
+  ],
+  { killOthersOn: ['failure', 'success'], successCondition: 'first', prefixColors: ['auto'] },
+);
+
+// The command that failed has already said why.
+await result.catch(() => {
+  process.exitCode = 1;
+});
