@@ -6,7 +6,7 @@ export default defineConfig({
       {
         test: {
           name: 'pure',
-          include: ['{packages/*,apps/server,dev/server}/**/*.test.ts'],
+          include: ['{packages/*,apps/*,dev/server}/**/*.test.ts'],
           testTimeout: 30_000,
         },
       },
