@@ -1,0 +1,45 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { expo } from './expo';
+
+const output = mkdtempSync(join(tmpdir(), 'parish-bundles-'));
+
+// With source maps, Hermes leaves its debug data out of the bytecode, as in a store build.
+beforeAll(() => expo(['export', '--source-maps', '--output-dir', output]));
+afterAll(() => rmSync(output, { recursive: true }));
+
+const read = (file) => readFileSync(join(output, file));
+const bundleFor = (platform) => JSON.parse(read('metadata.json')).fileMetadata[platform].bundle;
+
+describe.each(['ios', 'android'])('the %s bundle', (platform) => {
+  function sourcesMatching(pattern) {
+    const { sources } = JSON.parse(read(`${bundleFor(platform)}.map`));
+    return sources.filter((source) => pattern.test(source));
+  }
+
+  test('holds the real device', () => {
+    expect(sourcesMatching(/^\/apps\/phone\/src\/device\/native\//)).not.toEqual([]);
+  });
+
+  test('holds nothing from dev/, test/ or the server', () => {
+    expect(sourcesMatching(/^\/(dev|test|apps\/server)\//)).toEqual([]);
+  });
+
+  test('holds none of the libraries of the browser preview', () => {
+    expect(sourcesMatching(/\/node_modules\/(react-native-web|react-dom)\//)).toEqual([]);
+  });
+
+  test('carries the address of the server that it was built for', () => {
+    expect(read(bundleFor(platform)).includes('https://api.example.org')).toBe(true);
+  });
+
+  test('is at most 7.5 MB of Hermes bytecode', async ({ annotate }) => {
+    const megabytes = read(bundleFor(platform)).length / 1e6;
+    await annotate(`${megabytes.toFixed(2)} MB`);
+
+    expect(bundleFor(platform)).toMatch(/\.hbc$/);
+    expect(megabytes).toBeLessThanOrEqual(7.5);
+  });
+});

@@ -1,0 +1,88 @@
+import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import plist from '@expo/plist';
+import { AndroidConfig } from 'expo/config-plugins';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expo } from './expo';
+
+// Prebuild writes into the project, so it runs on a copy from which node_modules is still found.
+mkdirSync('.data', { recursive: true });
+const copy = mkdtempSync(join('.data', 'prebuild-'));
+
+beforeAll(async () => {
+  const isGenerated = (path) => /phone[\\/](ios|android|node_modules)$/.test(path);
+  cpSync('apps/phone', copy, { recursive: true, filter: (path) => !isGenerated(path) });
+
+  await expo(['prebuild', '--no-install'], { cwd: copy });
+});
+afterAll(() => rmSync(copy, { recursive: true }));
+
+const infoPlist = () =>
+  plist.parse(readFileSync(join(copy, 'ios/ParishCommunity/Info.plist'), 'utf8'));
+
+const androidManifest = () =>
+  AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(copy, 'android/app/src/main/AndroidManifest.xml'),
+  );
+
+test('iOS declares only the permissions that the app uses', () => {
+  const permissions = Object.keys(infoPlist()).filter((key) => key.includes('UsageDescription'));
+
+  expect(permissions.sort()).toEqual([
+    'NSCalendarsUsageDescription',
+    'NSContactsUsageDescription',
+    // For development builds: expo-dev-client has Xcode strip it from a release.
+    'NSLocalNetworkUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+  ]);
+});
+
+test('Android declares only the permissions that the app uses', async () => {
+  const { manifest } = await androidManifest();
+
+  const permissions = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name']);
+
+  expect(permissions.sort()).toEqual([
+    'android.permission.ACCESS_COARSE_LOCATION',
+    'android.permission.ACCESS_FINE_LOCATION',
+    'android.permission.INTERNET',
+  ]);
+});
+
+test('iOS refuses plain HTTP beyond the local network', () => {
+  expect(infoPlist().NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+test('parishcommunity:// links open the app on iOS', () => {
+  const schemes = infoPlist().CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes);
+
+  expect(schemes).toContain('parishcommunity');
+});
+
+test('parishcommunity:// links open the app on Android', async () => {
+  const schemes = AndroidConfig.Scheme.getSchemesFromManifest(await androidManifest());
+
+  expect(schemes).toContain('parishcommunity');
+});
+
+test('iOS embeds the three faces of Literata', () => {
+  expect(infoPlist().UIAppFonts).toEqual(
+    expect.arrayContaining([
+      'Literata_400Regular.ttf',
+      'Literata_400Regular_Italic.ttf',
+      'Literata_600SemiBold.ttf',
+    ]),
+  );
+});
+
+test('Android embeds the three faces of Literata as one family', () => {
+  const family = readFileSync(join(copy, 'android/app/src/main/res/font/xml_literata.xml'), 'utf8');
+
+  expect(family.match(/@font\/\w+/g)).toEqual([
+    '@font/literata_400regular',
+    '@font/literata_400regular_italic',
+    '@font/literata_600semi_bold',
+  ]);
+});
