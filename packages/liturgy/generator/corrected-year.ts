@@ -5,6 +5,7 @@ import { romcalYear } from './romcal-year';
 import {
   addJohnHenryNewman,
   addSaturdayMemorialOfMary,
+  keepFeastsOverImmaculateHeart,
   makeImmaculateHeartOptionalInAClash,
   omitSaintsNotYetInscribed,
   reduceMemorialsToCommemorations,
@@ -35,6 +36,7 @@ export async function correctedYear(year: number, region: CalendarRegion): Promi
   moveJosephOutOfHolyWeek(draft);
   keepJohnTheBaptist(draft);
   keepPeterAndPaul(draft);
+  keepFeastsOverImmaculateHeart(draft);
 
   if (isUnitedStates(region)) {
     keepDayOfPrayerForTheUnborn(draft);

@@ -2,7 +2,7 @@ import { ranks } from '../../src/calendar/ranks';
 import { dayOfWeek } from '../../src/dates';
 import { weekdays } from '../../src/vocabulary';
 import { dayOn } from '../draft';
-import type { DraftDay, DraftYear } from '../draft';
+import type { DraftCelebration, DraftDay, DraftYear } from '../draft';
 
 /** The first year in which each recent addition to the General Roman Calendar was kept. */
 const firstYears: Record<string, number> = {
@@ -13,10 +13,23 @@ const firstYears: Record<string, number> = {
   john_henry_newman_priest: 2026,
 };
 
+/** The feasts that the Immaculate Heart can meet, as it moves between May 30 and July 3. */
+const feastsInEarlySummer: Record<string, DraftCelebration> = {
+  '05-31': { id: 'visitation_of_mary', rank: ranks.feast, colour: 'white' },
+  '07-03': { id: 'thomas_apostle', rank: ranks.feast, colour: 'red' },
+};
+
 /** An optional memorial can be kept only on a plain weekday. */
 export function offerOptionalMemorial(day: DraftDay, id: string): void {
   if (day.own.rank === ranks.weekday) {
     day.options.push({ id, rank: ranks.optionalMemorial, colour: 'white' });
+  }
+}
+
+/** The Immaculate Heart is a memorial, so it is omitted in a year when it meets a feast. */
+export function keepFeastsOverImmaculateHeart({ days }: DraftYear): void {
+  for (const day of days.filter(({ own }) => own.id === 'immaculate_heart_of_mary')) {
+    day.own = feastsInEarlySummer[day.date.slice(5)] ?? day.own;
   }
 }
 

@@ -25,7 +25,9 @@ export function addThanksgivingDay(draft: DraftYear): void {
     date = addDays(date, 1);
   }
 
-  offerOptionalMemorial(dayOn(draft, date), 'thanksgiving_day');
+  // Unlike a saint's optional memorial, this Mass may also be said on an obligatory memorial.
+  const { options } = dayOn(draft, date);
+  options.push({ id: 'thanksgiving_day', rank: ranks.optionalMemorial, colour: 'white' });
 }
 
 /** Masses for the dead may be white in the US, and mostly are (General Instruction, 346). */

@@ -27,8 +27,8 @@ export function anticipatedMass(
 }
 
 /**
- * A day of obligation takes the evening from a day that is not one. Otherwise the higher rank has
- * it, and between equals the current day (Universal Norms, 61).
+ * When only one of the two is a day of obligation, the evening is that day's. Otherwise the higher
+ * rank has it, and between equals the current day (Universal Norms, 61).
  */
 function keepsItsEvening(day: CalendarDay, nextDay: CalendarDay): boolean {
   const [today] = day.celebrations;
@@ -39,8 +39,8 @@ function keepsItsEvening(day: CalendarDay, nextDay: CalendarDay): boolean {
     return true;
   }
 
-  if (nextDay.obligation && !day.obligation) {
-    return false;
+  if (day.obligation !== nextDay.obligation) {
+    return day.obligation;
   }
 
   return today.rank_num <= tomorrow.rank_num;

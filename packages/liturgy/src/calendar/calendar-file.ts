@@ -7,7 +7,7 @@ export const baseRegion = 'us';
 
 export const dayMarks = { obligation: 'o', fast: 'f', abstinence: 'a', vigil: 'v' };
 
-export interface StoredCelebration extends Record<Language, string> {
+interface StoredCelebration extends Record<Language, string> {
   id: string;
   colour: string;
   rank_num: number;

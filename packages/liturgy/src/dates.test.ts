@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import {
+  addDays,
+  datesBetween,
+  dayOfWeek,
+  daysBetween,
+  sundayOnOrAfter,
+  sundayOnOrBefore,
+} from './dates';
+
+const seeded = { seed: 1 };
+const anyDate = fc
+  .date({ min: new Date('1970-01-01'), max: new Date('2200-12-31'), noInvalidDate: true })
+  .map((date) => date.toISOString().slice(0, 10));
+const anyDays = fc.integer({ min: -5000, max: 5000 });
+
+test.each([
+  ['the end of a year', '2026-12-31', '2027-01-01'],
+  ['February 28 of a leap year', '2028-02-28', '2028-02-29'],
+  ['February 28 of a common year', '2027-02-28', '2027-03-01'],
+  ['the clocks go forward', '2027-03-14', '2027-03-15'],
+  ['the clocks go back', '2027-11-07', '2027-11-08'],
+])('one day is added after %s', (_when, date, next) => {
+  expect(addDays(date, 1)).toBe(next);
+});
+
+test('the days between two dates are the days that were added', () => {
+  fc.assert(
+    fc.property(anyDate, anyDays, (date, days) => {
+      expect(daysBetween(date, addDays(date, days))).toBe(days);
+    }),
+    seeded,
+  );
+});
+
+test('a week runs from Sunday, 0, to Saturday, 6', () => {
+  expect(datesBetween('2027-01-03', '2027-01-09').map(dayOfWeek)).toEqual([0, 1, 2, 3, 4, 5, 6]);
+});
+
+test('the Sunday on or before a date is a Sunday of the seven days that end with it', () => {
+  fc.assert(
+    fc.property(anyDate, (date) => {
+      const week = datesBetween(addDays(date, -6), date);
+
+      expect(sundayOnOrBefore(date)).toBe(week.find((day) => dayOfWeek(day) === 0));
+    }),
+    seeded,
+  );
+});
+
+test('the Sunday on or after a date is a Sunday of the seven days that begin with it', () => {
+  fc.assert(
+    fc.property(anyDate, (date) => {
+      const week = datesBetween(date, addDays(date, 6));
+
+      expect(sundayOnOrAfter(date)).toBe(week.find((day) => dayOfWeek(day) === 0));
+    }),
+    seeded,
+  );
+});
+
+test('a range includes both its ends', () => {
+  expect(datesBetween('2027-01-31', '2027-02-02')).toEqual([
+    '2027-01-31',
+    '2027-02-01',
+    '2027-02-02',
+  ]);
+});
+
+test('a range that ends before it begins is empty', () => {
+  expect(datesBetween('2027-02-05', '2027-02-01')).toEqual([]);
+});
