@@ -1,13 +1,12 @@
 import { existsSync } from 'node:fs';
 import concurrently from 'concurrently';
-import { lanNetwork } from 'lan-network';
+import { lanAddress } from './lan-address';
 import { offlineExpo } from './offline-expo';
 
 if (existsSync('.env')) process.loadEnvFile('.env');
 
 const { PORT = '4000', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
-const lan = await lanNetwork({ noProbe: true, noDhcp: true });
-const host = process.env.LAN_ADDRESS ?? lan.address;
+const host = process.env.LAN_ADDRESS ?? lanAddress();
 
 console.log(`
   Browser preview   http://localhost:${PREVIEW_PORT}
