@@ -8,6 +8,7 @@ import { serve } from '@parish/server/http/serve';
 import { createLog } from '@parish/server/log';
 import { runEntry } from '@parish/server/run-entry';
 import { readSettings } from '@parish/server/settings';
+import { loadContent } from './content';
 import { createDatabaseIfMissing } from './databases';
 import { devEnvironment } from './environment';
 
@@ -22,6 +23,7 @@ await runEntry(async () => {
   const context: Context = { db, clock: systemClock, log };
 
   await migrate(db);
+  await loadContent(context, process.env.CONTENT_DIR);
 
   const app = await createApp(context, settings);
 

@@ -4,6 +4,7 @@ import {
   createScratchDatabase,
   dropScratchDatabase,
 } from '@parish/dev-server/databases';
+import { loadStarterBible } from '@parish/dev-server/starter-bible';
 import { connectDatabase } from '@parish/server/db/database';
 import { migrate } from '@parish/server/db/migrate';
 import { createLog } from '@parish/server/log';
@@ -15,14 +16,19 @@ export async function setup(): Promise<void> {
   process.env.TEST_TEMPLATE_URL = url;
 
   const db = await connectDatabase(url, createLog('error', process.stderr));
-  await migrate(db).finally(() => db.destroy());
+  try {
+    await migrate(db);
+    await loadStarterBible(db);
+  } finally {
+    await db.destroy();
+  }
 }
 
 export async function teardown(): Promise<void> {
   await dropScratchDatabase(templateUrl());
 }
 
-/** Returns the address of a migrated, empty database, which lasts until the run ends. */
+/** Returns the address of a database that holds only the starter Bible, and lasts for the run. */
 export function createTestDatabase(): Promise<string> {
   return cloneDatabase(templateUrl());
 }

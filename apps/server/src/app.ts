@@ -1,6 +1,7 @@
 import type { Context } from './context';
 import { calendarRoutes } from './features/calendar/routes';
 import { healthRoutes } from './features/health/routes';
+import { readingRoutes } from './features/readings/routes';
 import { createApi, type Api } from './http/api';
 import type { Settings } from './settings';
 
@@ -9,6 +10,7 @@ export async function createApp(context: Context, settings: Settings): Promise<A
 
   calendarRoutes(api);
   healthRoutes(api, context);
+  readingRoutes(api, context);
 
   return api;
 }

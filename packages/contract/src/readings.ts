@@ -1,6 +1,8 @@
+import { daysBetween } from '@parish/liturgy/dates';
 import { masses, readingKinds } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
-import { LocalDate } from './fields';
+import { LiturgyQuery, LocalDate } from './fields';
+import { limits } from './limits';
 
 export const Passage = z.object({
   /** Empty for an acclamation that is not scripture. */
@@ -9,7 +11,7 @@ export const Passage = z.object({
   text: z.string().nullable(),
   /** The `name` of one of the reply's `translations`. */
   translation: z.string().nullable(),
-  /** A psalm's refrain, where it is known. */
+  /** A psalm's refrain, where it is known, or the "Alleluia" around an acclamation's verse. */
   response: z.object({ citation: z.string(), text: z.string().nullable() }).optional(),
 });
 export type Passage = z.infer<typeof Passage>;
@@ -49,3 +51,14 @@ export const DayReadings = z.object({
   translations: z.array(Translation),
 });
 export type DayReadings = z.infer<typeof DayReadings>;
+
+export const ReadingsRange = z.object({ days: z.array(DayReadings) });
+
+/** Both dates are included. */
+export const ReadingsRangeQuery = LiturgyQuery.extend({ from: LocalDate, to: LocalDate })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before from' })
+  .refine(({ from, to }) => daysBetween(from, to) <= limits.readingsRangeDays, {
+    path: ['to'],
+    error: `must be at most ${String(limits.readingsRangeDays)} days after from`,
+  });
+export type ReadingsRangeQuery = z.input<typeof ReadingsRangeQuery>;

@@ -3,9 +3,16 @@ import { Refusal } from '../refusal';
 import { runEntry } from '../run-entry';
 import { readSettings } from '../settings';
 import type { Command } from './command';
+import { importContentCommand } from './import-content';
+import { importLicensedTextCommand, licensedTextTemplateCommand } from './licensed-text';
 import { migrateCommand } from './migrate';
 
-const commands = new Map<string, Command>([['migrate', migrateCommand]]);
+const commands = new Map<string, Command>([
+  ['migrate', migrateCommand],
+  ['import-content', importContentCommand],
+  ['licensed-text-template', licensedTextTemplateCommand],
+  ['import-licensed-text', importLicensedTextCommand],
+]);
 
 await runEntry(async () => {
   const [name = '', ...values] = process.argv.slice(2);

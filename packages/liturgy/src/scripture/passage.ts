@@ -6,8 +6,8 @@ import { versesNotRead } from './renumberings';
 export interface BibleVerse {
   chapter: number;
   verse: number;
-  /** The last verse of several that the translators ran together: 16 in "15-16". */
-  through?: number;
+  /** The same as `verse`, unless the translators ran several together: 16 in "15-16". */
+  through: number;
   /** What parts it from the verse before: a space, a line break or a blank line. */
   separator: string;
   /** Empty where the translators keep a verse's number and leave out its words. */
@@ -73,6 +73,6 @@ function versesIn(range: CitedRange, book: BibleVerse[]): BibleVerse[] | null {
   );
 }
 
-function isAt({ chapter, verse, through = verse }: BibleVerse, place: Place): boolean {
+function isAt({ chapter, verse, through }: BibleVerse, place: Place): boolean {
   return chapter === place.chapter && verse <= place.verse && place.verse <= through;
 }

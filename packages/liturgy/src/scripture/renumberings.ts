@@ -105,6 +105,7 @@ export const renumberings: Renumbering[] = [
   { book: 'TOB', chapter: 7, verses: [12, 17], startAt: [7, 13] },
   { book: 'TOB', chapter: 8, verses: [9, 9], part: 'a', startAt: [8, 8] },
   { book: 'TOB', chapter: 13, verses: [7, 7], startAt: [13, 6], splitInTwo: true },
+  { book: 'TOB', chapter: 13, verses: [10, 10], startAt: [13, 8] },
 
   // The lectionary numbers Sirach as the New American Bible of 1970 did, not as its 2011 revision.
   { book: 'SIR', chapter: 3, verses: [19, 30], startAt: [3, 20] },
@@ -140,7 +141,6 @@ export const renumberings: Renumbering[] = [
   { book: 'REV', chapter: 12, verses: [18, 18], startAt: [13, 1] },
 
   // Our Bibles follow other Greek manuscripts of the New Testament.
-  { book: 'MAT', chapter: 23, verses: [13, 13], startAt: [23, 14] },
   { book: 'ACT', chapter: 19, verses: [40, 40], startAt: [19, 40], splitInTwo: true },
   { book: 'ROM', chapter: 16, verses: [25, 27], startAt: [14, 24] },
   { book: '2CO', chapter: 13, verses: [12, 12], startAt: [13, 12], splitInTwo: true },
@@ -160,7 +160,7 @@ export const psalmsWithTwoHeadingVerses = new Set([51, 52, 54, 60]);
 export const versesNotRead = new Set([
   'MAT 17:21',
   'MAT 18:11',
-  'MAT 23:13',
+  'MAT 23:14',
   'MRK 7:16',
   'MRK 9:44',
   'MRK 9:46',

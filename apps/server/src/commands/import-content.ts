@@ -1,0 +1,12 @@
+import { importContent } from '../features/content/import-content';
+import type { Command } from './command';
+
+export const importContentCommand: Command = {
+  parameters: ['FOLDER'],
+  summary: 'Load the Bibles of a content folder',
+
+  async run(context, folder) {
+    const report = await importContent(context, folder);
+    return report.join('\n');
+  },
+};

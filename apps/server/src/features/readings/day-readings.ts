@@ -1,0 +1,87 @@
+import type { DayReadings, Passage, Reading, Translation } from '@parish/contract';
+import type { AppointedPassage, AppointedReading, AppointedSet } from '@parish/liturgy/lectionary';
+import { citedPassages, passageUseOf } from './cited-passages';
+import type { WordingOf } from './wordings';
+
+export interface AppointedDay {
+  date: string;
+  sets: AppointedSet[];
+  /** The season's "Alleluia", or what Lent sings in its place. */
+  acclamation: string;
+}
+
+/** Puts the words to a day's citations. */
+export function toDayReadings(day: AppointedDay, wordingOf: WordingOf): DayReadings {
+  return {
+    date: day.date,
+    sets: day.sets.map((set) => ({
+      celebrationId: set.celebration.id,
+      celebrationTitle: set.celebration.title,
+      mass: set.mass,
+      fromWeekday: set.fromWeekday,
+      readings: toReadings(set.readings, day.acclamation, wordingOf),
+    })),
+    translations: translationsUsed(day.sets, wordingOf),
+  };
+}
+
+function toReadings(
+  readings: AppointedReading[],
+  acclamation: string,
+  wordingOf: WordingOf,
+): Reading[] {
+  return readings.map((reading, index) => {
+    // This is the acclamation, except at the Easter Vigil, where a psalm takes its place.
+    const greetsGospel = readings[index + 1]?.kind === 'gospel';
+
+    const worded = (appointed: AppointedPassage) => {
+      const passage = toPassage(appointed, reading.kind, wordingOf);
+      return greetsGospel ? withAcclamation(passage, acclamation) : passage;
+    };
+
+    return {
+      kind: reading.kind,
+      procession: reading.procession,
+      ...worded(reading),
+      alternatives: reading.alternatives.map((other) => ({
+        ...worded(other),
+        shorterForm: other.shorterForm,
+      })),
+    };
+  });
+}
+
+function toPassage(
+  { citation, response }: AppointedPassage,
+  kind: Reading['kind'],
+  wordingOf: WordingOf,
+): Passage {
+  const wording = wordingOf({ citation, use: passageUseOf(kind) });
+  const passage = {
+    citation,
+    text: wording?.text ?? null,
+    translation: wording?.translation.name ?? null,
+  };
+  if (!response) return passage;
+
+  const refrain = wordingOf({ citation: response, use: 'response' });
+
+  return { ...passage, response: { citation: response, text: refrain?.text ?? null } };
+}
+
+function withAcclamation(passage: Passage, acclamation: string): Passage {
+  return passage.citation
+    ? { ...passage, response: { citation: '', text: acclamation } }
+    : { ...passage, text: acclamation };
+}
+
+function translationsUsed(sets: AppointedSet[], wordingOf: WordingOf): Translation[] {
+  const translations = new Map<string, Translation>();
+
+  for (const passage of citedPassages(sets)) {
+    const translation = wordingOf(passage)?.translation;
+    if (translation) translations.set(translation.name, translation);
+  }
+
+  return [...translations.values()];
+}
