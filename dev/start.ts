@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import concurrently from 'concurrently';
+import { renderUnicodeCompact } from 'uqr';
 import { lanAddress } from './lan-address';
 import { offlineExpo } from './offline-expo';
 
@@ -7,11 +8,15 @@ if (existsSync('.env')) process.loadEnvFile('.env');
 
 const { PORT = '4000', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
 const host = process.env.LAN_ADDRESS ?? lanAddress();
+const metroUrl = `http://${host}:${METRO_PORT}`;
+const linkForPhone = `exp+parish-community://expo-development-client/?url=${encodeURIComponent(metroUrl)}`;
 
 console.log(`
+${renderUnicodeCompact(linkForPhone)}
+
   Browser preview   http://localhost:${PREVIEW_PORT}
   API               http://localhost:${PORT}
-  Phone             http://${host}:${METRO_PORT}  (open it in a development build: docs/phone.md)
+  Phone             ${metroUrl}, or scan the code (see docs/phone.md)
 
   Ctrl-C stops them all.
 `);
@@ -34,8 +39,6 @@ const { result } = concurrently(
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
         EXPO_PUBLIC_API_URL: `http://${host}:${PORT}`,
       },
-      // Metro shows its QR code and takes keys only when it has the terminal.
-      raw: true,
     },
   ],
   { killOthersOn: ['failure', 'success'], successCondition: 'first', prefixColors: ['auto'] },
