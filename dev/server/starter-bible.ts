@@ -47,7 +47,7 @@ function versesOf(pieces: Piece[]): BibleVerse[] {
 
   for (const piece of pieces) {
     if (piece.type === 'paragraph start' || piece.type === 'stanza end') separator = '\n\n';
-    if (piece.type === 'paragraph end' || piece.type === 'line break') separator = '\n';
+    if (piece.type === 'line text' && separator === ' ') separator = '\n';
     if (!('verseNumber' in piece)) continue;
 
     const { chapterNumber: chapter, verseNumber: verse } = piece;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { books } from './books';
-import { parseCitation } from './citation';
+import { citationKey, parseCitation } from './citation';
 
 function rangesOf(text: string) {
   return parseCitation(text)?.ranges.map(
@@ -49,6 +49,14 @@ test.each([
   'Jn 3:16 or 17',
 ])('"%s" is refused', (text) => {
   expect(parseCitation(text)).toBeNull();
+});
+
+test('two spellings of a citation have one key', () => {
+  expect(citationKey('John 17:17b, a')).toBe(citationKey('Jn 17:17b, 17a'));
+});
+
+test('part of a verse has another key than the whole', () => {
+  expect(citationKey('Jn 17:17b')).not.toBe(citationKey('Jn 17:17'));
 });
 
 test('every verse listed in a citation of any book comes back, in order', () => {

@@ -44,6 +44,17 @@ export function parseCitation(text: string): Citation | null {
   return { adapted: adaptedPattern.test(tidy), ranges };
 }
 
+/** The same however a citation is spelled: "John 17:17b, a" or "Jn 17:17b, 17a". */
+export function citationKey(text: string): string {
+  const citation = parseCitation(text);
+  if (!citation) return text;
+
+  const place = ({ chapter, verse, part }: CitedVerse) => [chapter, verse].join(':') + part;
+  const ranges = citation.ranges.map(({ book, from, to }) => `${book} ${place(from)}-${place(to)}`);
+
+  return (citation.adapted ? 'cf. ' : '') + ranges.join(', ');
+}
+
 /** An item that names no book carries on from the one before it. */
 function parseItem(item: string, previous: CitedRange | undefined): CitedRange | null {
   const [, label, verses = ''] = bookPattern.exec(item) ?? [];

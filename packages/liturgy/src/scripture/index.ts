@@ -1,3 +1,3 @@
 export { books, type BookId } from './books';
-export { parseCitation, type Citation } from './citation';
+export { citationKey, parseCitation, type Citation } from './citation';
 export { chaptersCited, cutPassage, type BibleExcerpt, type BibleVerse } from './passage';

@@ -96,6 +96,15 @@ test('an empty verse leaves no gap', () => {
   expect(cutFromJohn('Jn 1:1-3', [{ text: 'One.' }, {}, { text: 'Three.' }])).toBe('One. Three.');
 });
 
+test.each([
+  ['Jn 1:1', 'He said, “One.”'],
+  ['Jn 1:2', '“Two.” They left.'],
+])('a speech that %s cuts through has both its quotation marks', (citation, text) => {
+  const verses = [{ text: 'He said, “One.' }, { text: 'Two.” They left.' }];
+
+  expect(cutFromJohn(citation, verses)).toBe(text);
+});
+
 test('a passage that the Bible has only part of has no text', () => {
   expect(cutFromJohn('Jn 1:1-2', [{ text: 'One.' }])).toBeNull();
 });

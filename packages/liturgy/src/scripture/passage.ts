@@ -48,7 +48,7 @@ export function cutPassage(citation: Citation, bible: BibleExcerpt): string | nu
       printed.add(verse);
     }
 
-    if (paragraph) paragraphs.push(paragraph.trim());
+    if (paragraph) paragraphs.push(withQuotationsClosed(paragraph.trim()));
   }
 
   return paragraphs.length > 0 ? paragraphs.join('\n\n') : null;
@@ -75,4 +75,13 @@ function versesIn(range: CitedRange, book: BibleVerse[]): BibleVerse[] | null {
 
 function isAt({ chapter, verse, through }: BibleVerse, place: Place): boolean {
   return chapter === place.chapter && verse <= place.verse && place.verse <= through;
+}
+
+/** A passage often begins or ends in the middle of a speech. */
+function withQuotationsClosed(paragraph: string): string {
+  // Spanish begins each further paragraph of a speech with a closing mark.
+  const text = paragraph.replace(/^[”’»]+/, '');
+  const marks = text.match(/[“”]/g) ?? [];
+
+  return (marks.at(0) === '”' ? '“' : '') + text + (marks.at(-1) === '“' ? '”' : '');
 }

@@ -21,7 +21,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create type passage_use as enum ('reading', 'response', 'acclamation');
 
-    -- The wording that is read at Mass. A citation is spelled exactly as the lectionary has it.
+    -- The wording that is read at Mass. A citation is spelled as citationKey gives it.
     create table licensed_passages (
       language text not null,
       citation text not null,

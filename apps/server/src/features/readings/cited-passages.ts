@@ -1,4 +1,5 @@
 import type { AppointedSet } from '@parish/liturgy/lectionary';
+import { citationKey } from '@parish/liturgy/scripture';
 import type { ReadingKind } from '@parish/liturgy/vocabulary';
 
 /** The lectionary words one verse differently as a reading, a psalm's refrain and an acclamation. */
@@ -7,6 +8,10 @@ export const passageUses = ['reading', 'response', 'acclamation'] as const;
 export interface CitedPassage {
   citation: string;
   use: (typeof passageUses)[number];
+}
+
+export function passageKey({ citation, use }: CitedPassage): string {
+  return `${use} ${citationKey(citation)}`;
 }
 
 export function passageUseOf(kind: ReadingKind): CitedPassage['use'] {

@@ -1,7 +1,9 @@
+import { citationKey } from '@parish/liturgy/scripture';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { passageKey } from './cited-passages';
 import { lectionaryPassages } from './lectionary-passages';
-import { passageKey, readLicensedText, type LicensedRow } from './licensed-text-file';
+import { readLicensedText, type LicensedRow } from './licensed-text-file';
 
 type LicensedPassage = Omit<LicensedRow, 'row'>;
 
@@ -19,16 +21,17 @@ export async function importLicensedText(
   bytes: Uint8Array,
 ): Promise<ImportReport> {
   const rows = readLicensedText(bytes);
-  const appointed = new Map(lectionaryPassages().map((passage) => [passageKey(passage), passage]));
+  const appointed = new Set(lectionaryPassages().map(passageKey));
 
   const passages: LicensedPassage[] = [];
   const skipped: ImportReport['skipped'] = [];
 
   for (const { row, ...passage } of rows) {
-    const match = appointed.get(passageKey(passage));
-
-    if (match) passages.push({ ...passage, citation: match.citation });
-    else skipped.push({ row, reason: `No Mass has the ${passage.use} ${passage.citation}` });
+    if (appointed.has(passageKey(passage))) {
+      passages.push({ ...passage, citation: citationKey(passage.citation) });
+    } else {
+      skipped.push({ row, reason: `No Mass has the ${passage.use} ${passage.citation}` });
+    }
   }
 
   const added = await db.transaction().execute(async (transaction) => {

@@ -3,7 +3,7 @@ import { datesBetween } from '@parish/liturgy/dates';
 import { appointedReadings } from '@parish/liturgy/lectionary';
 import { calendarRegions } from '@parish/liturgy/vocabulary';
 import { getCalendarDay } from '../calendar/get-calendar-day';
-import { citedPassages, type CitedPassage } from './cited-passages';
+import { citedPassages, passageKey, type CitedPassage } from './cited-passages';
 
 /** Each passage that is appointed on any date of the calendar, in any region, once. */
 export function lectionaryPassages(): CitedPassage[] {
@@ -19,5 +19,8 @@ export function lectionaryPassages(): CitedPassage[] {
     }
   }
 
-  return [...passages.values()];
+  // A few passages are spelled in two ways.
+  const byKey = new Map([...passages.values()].map((passage) => [passageKey(passage), passage]));
+
+  return [...byKey.values()];
 }

@@ -3,7 +3,7 @@ import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import { readSpreadsheet, rowRefusal, type SpreadsheetRow } from '../../files/spreadsheet';
 import { Refusal } from '../../refusal';
-import { passageUses, type CitedPassage } from './cited-passages';
+import { passageKey, passageUses, type CitedPassage } from './cited-passages';
 
 const requiredColumns = ['citation', 'language', 'text', 'translation', 'copyright'];
 
@@ -30,11 +30,6 @@ export function readLicensedText(bytes: Uint8Array): LicensedRow[] {
   refuseSecondCopyrights(rows);
 
   return rows;
-}
-
-/** The same however the citation is spelled: "John 3:16–18" or "Jn 3:16-18". */
-export function passageKey({ citation, use }: CitedPassage): string {
-  return JSON.stringify([use, parseCitation(citation)]);
 }
 
 /** A file for the publisher to fill in. No citation holds a quotation mark to be escaped. */

@@ -1,4 +1,5 @@
 import type { Translation } from '@parish/contract';
+import { citationKey } from '@parish/liturgy/scripture';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Database } from '../../db/database';
 import { bibleCredits } from '../bible/credits';
@@ -29,7 +30,8 @@ export async function loadWordings(
   const inEnglish = language === 'en' ? inBible : await findBiblePassages(db, 'en', lacking);
 
   return ({ citation, use }) => {
-    const row = licensed.find((passage) => passage.citation === citation && passage.use === use);
+    const key = citationKey(citation);
+    const row = licensed.find((passage) => passage.citation === key && passage.use === use);
     if (row) {
       const translation = { name: row.translation, notice: row.copyright, readAtMass: true };
       return { text: row.text, translation };
@@ -44,7 +46,7 @@ function findLicensedPassages(db: Database, language: Language, citations: strin
     .selectFrom('licensedPassages')
     .selectAll()
     .where('language', '=', language)
-    .where('citation', 'in', citations)
+    .where('citation', 'in', citations.map(citationKey))
     .execute();
 }
 

@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+import { readSpreadsheet } from './spreadsheet';
+
+function read(text: string, encoding: BufferEncoding = 'utf8') {
+  return readSpreadsheet(Buffer.from(text, encoding), ['name', 'city']);
+}
+
+test.each([
+  ['commas', 'name,city\n"Peña, Ana",Reno\n'],
+  ['semicolons', '"name";"city"\nPeña, Ana;Reno\n'],
+  ['tabs', 'name\tcity\nPeña, Ana\tReno\n'],
+  ['a byte-order mark and Windows line ends', '\uFEFFname,city\r\n"Peña, Ana",Reno\r\n'],
+  ['headings in capitals and another order', 'CITY , Name\nReno ,"Peña, Ana"'],
+])('a file with %s is read', (_form, text) => {
+  expect(read(text)).toEqual([{ row: 2, cells: { name: 'Peña, Ana', city: 'Reno' } }]);
+});
+
+test('rows are numbered as a spreadsheet shows them', () => {
+  const rows = read('Our list\n\nname,city\n"Two\nlines",Reno\n,\nBo,Erie');
+
+  expect(rows.map(({ row }) => row)).toEqual([4, 6]);
+});
+
+test.each([
+  ['name,town\nAna,Reno', 'The file has no column headed: city.'],
+  ['name,city,Name\nAna,Reno,Bo', 'Row 1: two columns are headed "name".'],
+  ['name,city\nPeña, Ana,Reno', 'Row 2: it has more cells than the header has.'],
+  ['name,city\n\n"Ana,Reno\nBo,Erie', 'Row 3: a quotation mark is unclosed or out of place.'],
+  ['name,city\nAna\0,Reno', 'Row 2: it has a character that is not text.'],
+])('%j is refused: %s', (text, message) => {
+  expect(() => read(text)).toThrow(message);
+});
+
+test('a file in another encoding is told how to be saved', () => {
+  expect(() => read('name,city\nPeña,Reno', 'latin1')).toThrow('Save it as "CSV UTF-8"');
+});
+
+test('a file over the limit is refused', () => {
+  expect(() => read('x'.repeat(21 * 1024 * 1024))).toThrow('The file is larger than 20 MB.');
+});

@@ -1,0 +1,76 @@
+import { cutPassage, parseCitation } from '@parish/liturgy/scripture';
+import { languages, type Language } from '@parish/liturgy/vocabulary';
+import { adaptForLiturgy } from '@parish/server/features/bible/adapt-for-liturgy';
+import { readBibleFolder } from '@parish/server/features/bible/read-bible-folder';
+import { lectionaryPassages } from '@parish/server/features/readings/lectionary-passages';
+import { expect, test } from 'vitest';
+import { referencePath } from './reference-table';
+
+const bibles = { en: await adaptedBible('en'), es: await adaptedBible('es') };
+const citations = [...new Set(lectionaryPassages().map(({ citation }) => citation))];
+
+async function adaptedBible(language: Language) {
+  const bible = await readBibleFolder(referencePath(`content/bible/${language}`));
+
+  return new Map(
+    [...bible].map(([book, verses]) => [book, adaptForLiturgy(language, book, verses)]),
+  );
+}
+
+function textOf(written: string, language: Language) {
+  const citation = parseCitation(written);
+
+  return citation && cutPassage(citation, bibles[language]);
+}
+
+test('every citation of every date and region has text in English', () => {
+  expect(citations.filter((citation) => !textOf(citation, 'en'))).toEqual([]);
+});
+
+// The server gives that one reading in English.
+test('every citation has text in Spanish, but for where the draft breaks off in Ezekiel 10', () => {
+  expect(citations.filter((citation) => !textOf(citation, 'es'))).toEqual(['Ez 9:1-7; 10:18-22']);
+});
+
+test.each(languages)('no verse in %s keeps markup or the divine name', (language) => {
+  const verses = [...bibles[language].values()].flat();
+  const leak = /[\\|*[\]]|strong=| {2}|\n{3}|\bYah\b|Yahweh|Yahvé|Jehov/i;
+
+  expect(verses.filter(({ text }) => leak.test(text))).toEqual([]);
+});
+
+test.each(languages)('no verse in %s has a misplaced article before the Lord', (language) => {
+  const verses = [...bibles[language].values()].flat();
+  const misplaced =
+    /(?<!\p{L})(?:(?:[Tt]he|O|the good) [Tt]he LORD|(?:de|a|el|[Oo]h) [Ee]l Señor)/u;
+
+  expect(verses.filter(({ text }) => misplaced.test(text))).toEqual([]);
+});
+
+// Model-labelled: each passage's first and last words, from memory of how it is read at Mass.
+test.each([
+  ['Ps 51:3-4', 'Have mercy on me', 'Cleanse me from my sin.'],
+  ['Is 8:23-9:3', 'But there shall be no more gloom', 'as in the day of Midian.'],
+  ['Is 63:19b; 64:2-7', 'Oh that you would tear the heavens', 'the work of your hand.'],
+  ['Mi 5:1', 'But you, Bethlehem', 'from ancient times.'],
+  ['Dn 3:52, 53, 54, 55, 56', 'Blessed are you, O Lord', 'praised and glorified forever!'],
+  ['Dn 6:12-28', 'Then these men assembled', 'from the power of the lions.'],
+  ['Est C:12, 14-16, 23-25', 'And queen Esther took refuge', 'no one but you, O Lord.'],
+  ['Tb 6:10-11; 7:1bcde, 9-17; 8:4-9a', 'But when they drew near', 'both slept that night.'],
+  ['Jdt 13:18bcde, 19', 'Ozias said to her', 'the strength of God forever.'],
+  ['Sir 3:17-18, 20, 28-29', 'My son, go on', 'almsgiving will make atonement for sins.'],
+  ['Sir 17:20-24', 'However to those who repent', 'those who turn to him!'],
+  ['Sir 36:1, 4-5a, 10-17', 'Have mercy upon us', 'the eternal God.'],
+  ['Bar 3:36-38', 'This is our God', 'lived with men.'],
+  ['Rom 16:25-27', 'Now to him who is able', 'glory forever! Amen.'],
+  ['2 Cor 13:11-13', 'Finally, brothers', 'be with you all. Amen.'],
+])('%s runs from "%s" to "%s"', (citation, opening, close) => {
+  const text = textOf(citation, 'en')?.replace(/[“”]/g, '');
+
+  expect([text?.slice(0, opening.length), text?.slice(-close.length)]).toEqual([opening, close]);
+});
+
+test('both Bibles give the same woe for Matthew 23:13, which they number differently', () => {
+  expect(textOf('Mt 23:13', 'en')).toContain('you shut up the Kingdom');
+  expect(textOf('Mt 23:13', 'es')).toContain('cerráis el Reino');
+});

@@ -1,0 +1,125 @@
+import { importLicensedText } from '@parish/server/features/readings/import-licensed-text';
+import { lectionaryPassages } from '@parish/server/features/readings/lectionary-passages';
+import { licensedTextTemplate } from '@parish/server/features/readings/licensed-text-file';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { startTestServer, type TestServer } from '../support/test-server';
+
+// Licensed text belongs to no parish, so each test needs a database of its own.
+let server: TestServer;
+beforeEach(async () => {
+  server = await startTestServer();
+});
+afterEach(() => server.stop());
+
+const sunday = '2027-01-10';
+const gospelRow = 'Mk 1:7-11,,en,Licensed words.,Lectionary,© The bishops';
+
+function importRows(...rows: string[]) {
+  const file = ['citation,use,language,text,translation,copyright', ...rows].join('\n');
+
+  return importLicensedText(server.context, Buffer.from(file));
+}
+
+async function sundayReading(kind: string, query = {}) {
+  const { sets } = await server.guest.getReadings(sunday, query);
+
+  return sets[0]?.readings.find((reading) => reading.kind === kind);
+}
+
+test('licensed text wins for its own reading alone', async () => {
+  await importRows(gospelRow);
+
+  expect(await sundayReading('gospel')).toMatchObject({ text: 'Licensed words.' });
+  expect(await sundayReading('first')).toMatchObject({ translation: 'Public-domain Bible' });
+});
+
+test('the copyright line comes with the readings', async () => {
+  await importRows(gospelRow);
+
+  const { translations } = await server.guest.getReadings(sunday);
+
+  expect(translations).toContainEqual({
+    name: 'Lectionary',
+    notice: '© The bishops',
+    readAtMass: true,
+  });
+});
+
+test('a later file’s copyright line replaces the earlier one', async () => {
+  await importRows(gospelRow);
+  await importRows('Jn 1:35-42,,en,Other words.,Lectionary,© Renewed');
+
+  const { translations } = await server.guest.getReadings(sunday);
+
+  expect(translations).toContainEqual(expect.objectContaining({ notice: '© Renewed' }));
+});
+
+test('each language has its own text', async () => {
+  await importRows(gospelRow, 'Mk 1:7-11,,es,Palabras.,Leccionario,© Los obispos');
+
+  expect(await sundayReading('gospel', { language: 'es' })).toMatchObject({ text: 'Palabras.' });
+});
+
+test('a refrain has its own wording', async () => {
+  await importRows('Ps 29:11b,response,en,A refrain.,Lectionary,© The bishops');
+
+  expect(await sundayReading('psalm')).toMatchObject({ response: { text: 'A refrain.' } });
+});
+
+test('a citation may name its book in full', async () => {
+  await importRows('Mark 1:7–11,,en,Licensed words.,Lectionary,© The bishops');
+
+  expect(await sundayReading('gospel')).toMatchObject({ text: 'Licensed words.' });
+});
+
+test('a correction shows within a minute', async () => {
+  server.clock.set('2027-01-10T08:00:00Z');
+  await importRows(gospelRow);
+  await sundayReading('gospel');
+
+  await importRows('Mk 1:7-11,,en,Corrected words.,Lectionary,© The bishops');
+  server.clock.set('2027-01-10T08:01:00Z');
+
+  expect(await sundayReading('gospel')).toMatchObject({ text: 'Corrected words.' });
+});
+
+test('the report tells new rows from repeated ones and those that no Mass has', async () => {
+  await importRows(gospelRow);
+
+  const report = await importRows(
+    gospelRow,
+    'Jn 1:35-42,,en,Other words.,Lectionary,© The bishops',
+    'Ob 1-2,,en,Unread words.,Lectionary,© The bishops',
+  );
+
+  expect(report).toEqual({
+    added: 1,
+    updated: 1,
+    skipped: [{ row: 4, reason: 'No Mass has the reading Ob 1-2' }],
+  });
+});
+
+test.each([
+  ['Jn one,,en,Words.,Lectionary,© The bishops', 'citation must be written like'],
+  ['Jn 1:35-42,,en,,Lectionary,© The bishops', 'text is blank'],
+  ['Jn 1:35-42,,fr,Words.,Lectionary,© The bishops', 'language must be one of: en, es'],
+  ['Mark 1:7-11,,en,Words.,Lectionary,© The bishops', 'Mark 1:7-11 is already in row 2'],
+  ['Jn 1:35-42,,en,Words.,Lectionary,© Others', 'the rows above give "Lectionary" another'],
+])('a file is refused for the row %s', async (badRow, fault) => {
+  await expect(importRows(gospelRow, badRow)).rejects.toThrow(`Row 3: ${fault}`);
+});
+
+test('a refused file changes nothing', async () => {
+  await expect(importRows(gospelRow, 'Jn one')).rejects.toThrow('Row 3');
+
+  expect(await sundayReading('gospel')).toMatchObject({ translation: 'Public-domain Bible' });
+});
+
+test('every row of a filled-in template is taken', async () => {
+  const passages = lectionaryPassages();
+  const file = licensedTextTemplate(passages).replaceAll(',,,,', ',en,Words.,Lectionary,©');
+
+  const report = await importLicensedText(server.context, Buffer.from(file));
+
+  expect(report).toEqual({ added: passages.length, updated: 0, skipped: [] });
+});
