@@ -11,6 +11,7 @@ import { readSettings } from '@parish/server/settings';
 import { loadContent } from './content';
 import { createDatabaseIfMissing } from './databases';
 import { devEnvironment } from './environment';
+import { loadSampleData } from './sample-data';
 
 const devDefaults = { LOG_LEVEL: 'warn', REQUESTS_PER_MINUTE: '1000000' };
 
@@ -24,6 +25,7 @@ await runEntry(async () => {
 
   await migrate(db);
   await loadContent(context, process.env.CONTENT_DIR);
+  await loadSampleData(context);
 
   const app = await createApp(context, settings);
 

@@ -24,6 +24,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
   return {
     url,
     context,
+    settings,
     clock,
     /** Look here for the cause of a 500. */
     logLines,

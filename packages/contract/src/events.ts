@@ -24,9 +24,10 @@ export type Occurrence = z.infer<typeof Occurrence>;
 
 export const Occurrences = z.object({ occurrences: z.array(Occurrence) });
 
-const EventDate = LocalDate.pipe(
-  z.string().refine((date) => date >= '1970' && date < '2200', 'must be in the years 1970 to 2199'),
-);
+const EventDate = LocalDate.refine((date) => date >= '1980' && date < '2200', {
+  error: 'must be in the years 1980 to 2199',
+  abort: true,
+});
 
 export const OccurrencesQuery = z
   .object({

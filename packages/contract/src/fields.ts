@@ -5,7 +5,10 @@ export const Id = z.string().min(1).max(64);
 
 export const IdParams = z.object({ id: Id });
 
-export const LocalDate = z.iso.date('must be a real date, written like 2027-03-14');
+export const LocalDate = z.iso.date({
+  error: 'must be a real date, written like 2027-03-14',
+  abort: true,
+});
 
 export const DateParams = z.object({ date: LocalDate });
 

@@ -16,7 +16,7 @@ const abbreviations = new Map([
 ]);
 
 /** People add these to a parish's name, or leave them out, as they please. */
-export const fillers = [
+const fillers = [
   'the',
   'of',
   'and',
@@ -30,6 +30,9 @@ export const fillers = [
   'parroquia',
 ];
 
+// PostgreSQL refuses to count the edits between very long words.
+const longestWord = 50;
+
 /** "St. Mary's, Cañon City" gives st, mary, canon, city. */
 export function plainWords(text: string): string[] {
   const plain = text
@@ -39,7 +42,7 @@ export function plainWords(text: string): string[] {
     .toLowerCase();
 
   const words = plain.match(/[\p{Letter}\d]+/gu) ?? [];
-  return words.map(withoutFinalS);
+  return words.map((word) => withoutFinalS(word.slice(0, longestWord)));
 }
 
 /** "Marys" is Mary. James loses a letter too, but does so wherever he appears. */
@@ -61,6 +64,14 @@ export function withoutFillers(words: string[]): string[] {
     (word, index) => !fillers.includes(word) || (word === 'in' && index === words.length - 1),
   );
   return kept.length > 0 ? kept : words;
+}
+
+/** "St. Mary Cath" is on its way to "St. Mary Catholic Church". */
+export function withoutHalfTypedFiller(words: string[]): string[] {
+  const last = words.at(-1) ?? '';
+  const isHalfTyped = words.length > 1 && fillers.some((filler) => filler.startsWith(last));
+
+  return isHalfTyped && !(last.toUpperCase() in stateNames) ? words.slice(0, -1) : words;
 }
 
 /** To be written whenever a parish's name, city or state is. */

@@ -1,0 +1,19 @@
+import { Occurrences, OccurrencesQuery } from '@parish/contract';
+import type { Context } from '../../context';
+import type { Api } from '../../http/api';
+import { listOccurrences } from './list-occurrences';
+
+export function eventRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/events',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'What starts at some parishes between two dates, in time order',
+        querystring: OccurrencesQuery,
+        response: { 200: Occurrences },
+      },
+    },
+    async ({ query }) => ({ occurrences: await listOccurrences(context, query) }),
+  );
+}

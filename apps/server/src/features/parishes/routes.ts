@@ -1,0 +1,29 @@
+import { FoundParishes, IdParams, Parish, ParishSearchQuery } from '@parish/contract';
+import type { Context } from '../../context';
+import type { Api } from '../../http/api';
+import { getParish } from './get-parish';
+import { searchParishes } from './search/search-parishes';
+
+export function parishRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'Parishes by name, city or ZIP, or near a position, best first',
+        querystring: ParishSearchQuery,
+        response: { 200: FoundParishes },
+      },
+    },
+    async ({ query }) => ({ parishes: await searchParishes(context, query) }),
+  );
+
+  api.get(
+    '/v1/parishes/:id',
+    {
+      config: { access: 'anyone' },
+      schema: { summary: 'One parish', params: IdParams, response: { 200: Parish } },
+    },
+    ({ params }) => getParish(context, params.id),
+  );
+}

@@ -1,0 +1,102 @@
+import type { SampleParish } from './sample-parish';
+import {
+  adoration,
+  confession,
+  dailyMass,
+  gathering,
+  monthly,
+  spanishMass,
+  sundayMass,
+  vigilMass,
+  weekly,
+} from './times';
+
+const easternSpringfield = { city: 'Springfield', timezone: 'America/New_York' };
+
+export const easternParishes: SampleParish[] = [
+  {
+    ...easternSpringfield,
+    name: 'St. Bede the Venerable',
+    street: '27 Jarrow Terrace',
+    region: 'MA',
+    postalCode: '01108',
+    lat: 42.0834,
+    lng: -72.5612,
+    phone: '(413) 555-0108',
+    website: 'https://stbede.example.org',
+    givingUrl: 'https://stbede.example.org/give',
+    events: [
+      vigilMass('16:00'),
+      sundayMass('09:00'),
+      spanishMass('11:30'),
+      dailyMass('MO,TU,TH,FR', '12:10'),
+      confession('SA', '15:00'),
+      adoration(monthly('1FR'), '12:40', {
+        minutes: 140,
+        notes: 'Ends with the Chaplet of Divine Mercy.',
+      }),
+      gathering('Community Supper', weekly('TU'), '17:30', {
+        location: 'Undercroft',
+        notes: 'A hot meal for anyone who would like one.',
+      }),
+    ],
+  },
+  {
+    ...easternSpringfield,
+    name: 'Ss. Perpetua and Felicity',
+    street: '918 Millwright Row',
+    region: 'OH',
+    postalCode: '45504',
+    lat: 39.9412,
+    lng: -83.8297,
+    phone: '(937) 555-0151',
+    website: 'https://perpetua.example.org',
+    events: [
+      vigilMass('17:30'),
+      sundayMass('08:30'),
+      sundayMass('11:00'),
+      dailyMass('TU,TH', '08:00'),
+      dailyMass('FR', '09:00', { title: 'School Mass', minutes: 45 }),
+      confession('SA', '16:30'),
+      gathering('Parents and Toddlers', weekly('TH'), '09:30', { location: 'Nursery' }),
+      gathering('Parish Council', monthly('2MO'), '19:00', {
+        location: 'Rectory Meeting Room',
+        notes: 'All parishioners may attend.',
+      }),
+    ],
+  },
+  {
+    ...easternSpringfield,
+    name: 'St. Josephine Bakhita',
+    street: '7300 Lantern Ridge Parkway',
+    region: 'VA',
+    postalCode: '22152',
+    lat: 38.7761,
+    lng: -77.2318,
+    phone: '(703) 555-0126',
+    website: 'https://bakhita.example.org',
+    givingUrl: 'https://bakhita.example.org/give',
+    events: [
+      vigilMass('17:00'),
+      sundayMass('07:00'),
+      sundayMass('09:00'),
+      sundayMass('11:00', { notes: 'Interpreted in American Sign Language.' }),
+      spanishMass('13:00'),
+      sundayMass('15:30', { title: 'Mass in Vietnamese', language: 'vi' }),
+      dailyMass('MO,TU,WE,TH,FR', '06:30'),
+      dailyMass('MO,TU,WE,TH,FR,SA', '09:00'),
+      confession('WE', '19:00'),
+      confession('SA', '15:30', { minutes: 75 }),
+      adoration(weekly('TH'), '21:00', {
+        title: 'Overnight Adoration',
+        minutes: 9 * 60,
+        location: 'Blessed Sacrament Chapel',
+        notes: 'Ask the office for the door code.',
+      }),
+      gathering('Becoming Catholic (OCIA)', weekly('TU'), '19:30', {
+        location: 'Room 4, Parish Center',
+        notes: 'Come with your questions, at any time of year.',
+      }),
+    ],
+  },
+];

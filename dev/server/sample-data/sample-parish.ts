@@ -1,0 +1,7 @@
+import type { NewParish } from '@parish/server/features/parishes/add-parish';
+import type { SampleEvent } from './times';
+
+/** Its town is real. Its name and street are invented, so that nobody goes to an invented Mass. */
+export interface SampleParish extends NewParish {
+  events: SampleEvent[];
+}

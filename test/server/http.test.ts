@@ -1,0 +1,127 @@
+// What every route shares. Some tests add a route of their own to see it.
+import { createApi } from '@parish/server/http/api';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { z } from 'zod';
+import { startTestServer } from '../support/test-server';
+
+const { url, context, settings, logLines, stop } = await startTestServer();
+afterAll(stop);
+
+const open = { config: { access: 'anyone' } };
+
+async function post(payload) {
+  const api = await createApi(context, settings);
+  const body = z.object({ blocks: z.array(z.object({ text: z.string() })) });
+  api.post('/notes', { ...open, schema: { body } }, () => ({}));
+
+  return api.inject({
+    method: 'POST',
+    url: '/notes',
+    headers: { 'content-type': 'application/json' },
+    payload,
+  });
+}
+
+test('a route that does not say who may call it stops the start-up', async () => {
+  const api = await createApi(context, settings);
+
+  expect(() => api.get('/secrets', () => ({}))).toThrow('GET /secrets must say who may call it');
+});
+
+test.each([
+  ['/v1/nowhere', 404, 'not_found'],
+  ['/v1/parishes/%E0%A4%A', 400, 'bad_input'],
+  ['/v1/parishes/a%00b', 400, 'bad_input'],
+  [`/v1/parishes/${'a'.repeat(101)}`, 400, 'bad_input'],
+  ['/v1/parishes?q=one&q=two', 400, 'bad_input'],
+  ['/v1/events', 400, 'bad_input'],
+  ['/v1/events?parishIds=%00&from=2027-01-01&to=2027-01-01', 400, 'bad_input'],
+])('%s gets a %i in the one shape of error', async (path, status, code) => {
+  const response = await fetch(url + path);
+
+  expect(response.status).toBe(status);
+  expect(await response.json()).toEqual({ error: { code, message: expect.any(String) } });
+});
+
+test.each([
+  ['{"blocks":[{}]}', 'blocks.0.text is required'],
+  ['{"blocks":[{"text":"\\u0000"}]}', 'blocks.0.text has a character that is not text'],
+  ['{"blocks":[{"text":"\\ud83d"}]}', 'blocks.0.text has a character that is not text'],
+  ['{"blocks":', expect.stringContaining('not valid JSON')],
+])('the body %s is refused', async (payload, message) => {
+  expect((await post(payload)).json()).toEqual({ error: { code: 'bad_input', message } });
+});
+
+test('an emoji is text', async () => {
+  expect((await post('{"blocks":[{"text":"🙏"}]}')).statusCode).toBe(200);
+});
+
+test('a body of more than a megabyte is too large', async () => {
+  expect((await post(' '.repeat(2 ** 20 + 1))).statusCode).toBe(413);
+});
+
+test("a fault of ours is logged without people's data, and the caller learns nothing of it", async () => {
+  const api = await createApi(context, settings);
+  api.get('/broken', open, () => {
+    throw Object.assign(new Error('duplicate key'), { detail: 'ann@example.org' });
+  });
+
+  const response = await api.inject('/broken');
+
+  expect(response.json().error).toEqual({
+    code: 'internal',
+    message: 'Something went wrong on our side',
+  });
+  expect(logLines.join()).toContain('duplicate key');
+  expect(logLines.join()).not.toContain('ann@example.org');
+});
+
+test('a request is logged by its route, without the search, position or caller', async () => {
+  await fetch(`${url}/v1/parishes?q=Peoria&lat=40.6936&lng=-89.589`);
+
+  const { level, time, pid, hostname, reqId, ms, ...rest } = JSON.parse(logLines.at(-1));
+
+  expect(rest).toEqual({ method: 'GET', route: '/v1/parishes', status: 200 });
+});
+
+test('a caller past the limit is told to wait, and others behind the same proxy are not', async () => {
+  const server = await startTestServer({ REQUESTS_PER_MINUTE: '1' });
+  onTestFinished(server.stop);
+  const searchFrom = (address) =>
+    fetch(`${server.url}/v1/parishes?q=Spr`, { headers: { 'x-forwarded-for': address } });
+  await searchFrom('203.0.113.1');
+
+  const again = await searchFrom('203.0.113.1');
+  const another = await searchFrom('203.0.113.2');
+
+  expect([again.status, another.status]).toEqual([429, 200]);
+  expect(await again.json()).toMatchObject({ error: { code: 'too_often' } });
+});
+
+test('replies carry security headers', async () => {
+  const { headers } = await fetch(`${url}/v1/calendar/2027-01-10`);
+
+  expect(headers.get('x-content-type-options')).toBe('nosniff');
+});
+
+test('the server is healthy while it has its database', async () => {
+  expect((await fetch(`${url}/health`)).status).toBe(200);
+});
+
+test('the server is unhealthy without its database', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+  await server.context.db.destroy();
+
+  expect((await fetch(`${server.url}/health`)).status).toBe(503);
+});
+
+test("the OpenAPI document gives a route's parameters, reply and errors", async () => {
+  const { paths } = await (await fetch(`${url}/v1/openapi.json`)).json();
+
+  const { parameters, responses } = paths['/v1/events'].get;
+
+  expect(parameters.map(({ name }) => name)).toEqual(['parishIds', 'from', 'to']);
+  expect(responses[200].content['application/json'].schema.required).toEqual(['occurrences']);
+  expect(responses.default.content['application/json'].schema.required).toEqual(['error']);
+});
