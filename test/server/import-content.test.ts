@@ -70,6 +70,7 @@ test.each([
   ['has no verses', '\\id LUK'],
   ['has an unnumbered verse', '\\id LUK\n\\c 1\n\\v Uno.'],
   ['has verse 1:1 twice', '\\id LUK\n\\c 1\n\\v 1 Uno.\n\\v 1 Dos.'],
+  ['has a NUL character', '\\id LUK\0'],
   ['is a second Mark', markSaying('Otra vez.')],
   ['is not UTF-8 text', Buffer.from('\\id LUK Señor', 'latin1')],
 ])('a file that %s is refused by name', async (fault, usfm) => {

@@ -12,6 +12,7 @@ export interface SpreadsheetRow {
 const maxMegabytes = 20;
 const rowsSearchedForHeader = 20;
 const delimiters = [',', ';', '\t'];
+const noBreakSpace = '\u00A0';
 const csvOptions = { relax_column_count: true, record_delimiter: ['\r\n', '\n', '\r'] };
 
 /** The rows of a CSV file below its header, which is the first row to name every required column. */
@@ -81,7 +82,7 @@ function cellsUnder(headings: string[], values: string[], row: number): Spreadsh
     if (heading === undefined) throw rowRefusal(row, 'it has more cells than the header has');
     if (value.includes('\0')) throw rowRefusal(row, 'it has a character that is not text');
 
-    cells.set(heading, value.replace(/\r\n?/g, '\n'));
+    cells.set(heading, value.replace(/\r\n?/g, '\n').replaceAll(noBreakSpace, ' '));
   }
 
   return Object.fromEntries(cells);

@@ -14,6 +14,7 @@ export async function readBibleFolder(folder: string): Promise<Bible> {
   for (const name of names.sort()) {
     const path = join(folder, name);
     const usfm = decodeText(await readFile(path), `${path} is not UTF-8 text.`);
+    if (usfm.includes('\0')) throw new Refusal('bad_input', `${path} has a NUL character.`);
 
     const code = usfmBookCode(usfm);
     if (!code) throw new Refusal('bad_input', `${path} has no \\id line to name its book.`);
