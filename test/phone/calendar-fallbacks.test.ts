@@ -1,0 +1,24 @@
+import { failingCalendarSource } from '@parish/stand-ins/device/failing-calendar-source';
+import { screen } from '@testing-library/react-native';
+import { openApp } from './support/open-app';
+import { guestsPhone } from './support/phone';
+
+test('when the phone’s calendar fails, the header comes from the server’s copy', async () => {
+  const device = guestsPhone({ calendarSource: failingCalendarSource });
+
+  await openApp({ device, at: '/readings/2027-02-10' });
+
+  expect(await screen.findByRole('img', { name: 'Violet' })).toBeVisible();
+  expect(screen.getByText(/Lent · Violet/)).toBeVisible();
+});
+
+test('when both calendars fail, the readings still show under a plain header', async () => {
+  const device = guestsPhone({ calendarSource: failingCalendarSource });
+  device.loseRequestsTo('/v1/calendar/');
+
+  await openApp({ device, at: '/readings/2027-02-10' });
+
+  expect(await screen.findByText('Jl 2:12-18')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Ash Wednesday' })).toBeVisible();
+  expect(screen.queryByRole('img', { name: 'Violet' })).toBeNull();
+});

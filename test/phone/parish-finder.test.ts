@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+import { textsMatching } from './support/on-screen';
+import { openApp } from './support/open-app';
+import { given } from './support/server';
+import { tap, typeInto } from './support/user';
+
+test('the finder does not ask for location until "Near me" is tapped', async () => {
+  const device = await openApp({ at: '/find-parish' });
+
+  await screen.findByRole('button', { name: 'Near me' });
+
+  expect(device.location.timesAsked()).toBe(0);
+});
+
+test('"Near me" lists parishes nearest first, with their city and distance', async () => {
+  await given.parish({ city: 'Chatham', lat: 39.7, lng: -89.65 });
+  await given.parish({ city: 'Springfield', lat: 39.81, lng: -89.65 });
+  const device = await openApp({ at: '/find-parish' });
+  device.location.answerWith({ status: 'found', position: { lat: 39.8, lng: -89.65 } });
+
+  await tap('button', 'Near me');
+
+  await screen.findByText(/^Chatham/);
+  expect(textsMatching(/ mi$/)).toEqual(['Springfield, IL · 0.7 mi', 'Chatham, IL · 6.9 mi']);
+});
+
+test('a phone that gets no position suggests searching instead', async () => {
+  const device = await openApp({ at: '/find-parish' });
+  device.location.answerWith({ status: 'unavailable' });
+
+  await tap('button', 'Near me');
+
+  expect(await screen.findByText(/^Your position could not be found/)).toBeVisible();
+});
+
+test('one letter is too little to search by', async () => {
+  await openApp({ at: '/find-parish' });
+
+  await typeInto('Name, city or ZIP', 'S');
+
+  expect(screen.getByText('Type at least 2 characters.')).toBeVisible();
+});
+
+test('a search that matches nothing says what to try', async () => {
+  await openApp({ at: '/find-parish' });
+
+  await typeInto('Name, city or ZIP', 'Atlantis');
+
+  expect(await screen.findByText('No parish found. Try its city or ZIP.')).toBeVisible();
+});
+
+test('a search that could not reach the server can be tried again', async () => {
+  await given.parish({ name: 'St. Brendan' });
+  const device = await openApp({ at: '/find-parish' });
+  device.setServerReachable(false);
+  await typeInto('Name, city or ZIP', 'Brendan');
+  await screen.findByText(/^No connection/);
+
+  device.setServerReachable(true);
+  await tap('button', 'Try again');
+
+  expect(await screen.findByText('St. Brendan')).toBeVisible();
+});
+
+test('tapping a result opens the parish', async () => {
+  await given.parish({ name: 'St. Brendan' });
+  await openApp({ at: '/find-parish' });
+  await typeInto('Name, city or ZIP', 'Brendan');
+
+  await tap('button', /^St. Brendan/);
+
+  expect(await screen.findByRole('heading', { name: 'St. Brendan' })).toBeVisible();
+});

@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import { openApp } from './support/open-app';
+import { given } from './support/server';
+import { openTab, tap } from './support/user';
+
+async function openAshWednesday() {
+  await given.licensedReading('Jl 2:12-18', 'Turn to me with all your heart.');
+
+  return openApp({ at: '/readings/2027-02-10' });
+}
+
+test('a reading shows its text and credits the translation', async () => {
+  await openAshWednesday();
+
+  expect(await screen.findByText('Turn to me with all your heart.')).toBeVisible();
+  expect(screen.getByText('Test Lectionary. © Test Press')).toBeVisible();
+});
+
+test('a reading is shared as text, with its citation and copyright', async () => {
+  const device = await openAshWednesday();
+
+  await tap('button', 'Share First Reading');
+
+  expect(device.shares).toEqual([
+    {
+      title: 'First Reading: Jl 2:12-18',
+      message: 'First Reading: Jl 2:12-18\n\nTurn to me with all your heart.\n\n© Test Press',
+    },
+  ]);
+});
+
+test('"Read aloud" speaks the readings', async () => {
+  const device = await openAshWednesday();
+
+  await tap('button', 'Read aloud');
+
+  expect(device.speech.spoken).toEqual([
+    { text: expect.stringContaining('Turn to me with all your heart.'), language: 'en' },
+  ]);
+});
+
+test('the voice stops when another day is opened', async () => {
+  const device = await openAshWednesday();
+  await tap('button', 'Read aloud');
+
+  await tap('button', 'Next day');
+
+  expect(device.speech.isSpeaking()).toBe(false);
+});
+
+test('the screen stays lit while the readings are open', async () => {
+  const device = await openApp();
+
+  await openTab('Readings');
+
+  expect(device.isKeptAwake()).toBe(true);
+});
+
+test('the screen may sleep again once the readings are left', async () => {
+  const device = await openApp({ at: '/readings' });
+
+  await openTab('Home');
+
+  expect(device.isKeptAwake()).toBe(false);
+});

@@ -1,0 +1,6 @@
+import { importInNode } from './import-in-node.mjs';
+
+export default async function globalSetup() {
+  const { setup } = await importInNode('../../support/database-template.ts');
+  await setup();
+}
