@@ -29,6 +29,7 @@ const config: ExpoConfig = {
   scheme: 'parishcommunity',
   version: '0.1.0',
   platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: applicationId,
@@ -41,6 +42,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6E1B19' },
     // Expo's template and plugins add these. The "new event" sheet needs no permission.
     blockedPermissions: [
       'android.permission.READ_CALENDAR',
