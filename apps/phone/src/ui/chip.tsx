@@ -41,7 +41,7 @@ export function Chips({ role, children }: { role?: 'tablist'; children: ReactNod
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   target: {
     minWidth: touchTarget,
     maxWidth: '100%',

@@ -12,10 +12,10 @@ const serif = 'Literata';
 export const typography = {
   display: { fontFamily: serif, fontWeight: '600', fontSize: 27, lineHeight: 34 },
   title: { fontFamily: serif, fontWeight: '600', fontSize: 19, lineHeight: 26 },
-  reading: { fontFamily: serif, fontSize: 18, lineHeight: 29 },
+  reading: { fontFamily: serif, fontSize: 18, lineHeight: 27 },
   body: { fontSize: 17, lineHeight: 23 },
   strong: { fontSize: 17, lineHeight: 23, fontWeight: '600' },
-  label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 14, lineHeight: 20 },
   rubric: {
     fontSize: 13,

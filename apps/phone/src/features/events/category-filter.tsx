@@ -10,7 +10,7 @@ interface Props {
   onChange: (chosen: EventCategory[]) => void;
 }
 
-const markSize = 10;
+const markSize = 9;
 
 export function CategoryFilter({ chosen, onChange }: Props) {
   const { t } = useTranslation();

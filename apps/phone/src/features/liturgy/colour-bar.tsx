@@ -18,5 +18,5 @@ export function ColourBar({ colour }: { colour: LiturgicalColour }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: space.s, borderWidth: 1.5 },
+  bar: { height: space.m, marginHorizontal: -space.l, borderTopWidth: 3, borderBottomWidth: 3 },
 });

@@ -1,6 +1,7 @@
 import type { Passage } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Stanza } from '../../ui/stanza';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { usePreference } from '../preferences/use-preference';
@@ -33,9 +34,12 @@ export function PassageText({ passage }: { passage: Passage }) {
         </View>
       )}
       {passage.text.split('\n\n').map((stanza, index) => (
-        <Text key={index} variant="reading" scale={scale} selectable>
-          {stanza} {response !== null && responseMark}
-        </Text>
+        <Stanza
+          key={index}
+          text={stanza}
+          scale={scale}
+          ending={response !== null && responseMark}
+        />
       ))}
     </>
   );

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { space } from './theme';
+
+interface Props {
+  /** A paragraph, or lines of verse parted by line breaks. */
+  text: string;
+  scale: number;
+  /** Set after the last word, and kept on its line. */
+  ending?: ReactNode;
+}
+
+const noBreakSpace = '\u00A0';
+
+/** Space between the lines of verse tells a new line from one that the screen has wrapped. */
+export function Stanza({ text, scale, ending }: Props) {
+  const lines = text.split('\n');
+
+  return (
+    <View accessible style={styles.stanza}>
+      {lines.map((line, index) => (
+        <Text key={index} variant="reading" scale={scale} selectable>
+          {line}
+          {index === lines.length - 1 && Boolean(ending) && (
+            <>
+              {noBreakSpace}
+              {ending}
+            </>
+          )}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stanza: { gap: space.s, paddingBottom: space.s },
+});
