@@ -13,7 +13,7 @@ export function remedyFor(error: unknown, connection: Connection): string | unde
   const setUrl = 'set DATABASE_URL in .env (see .env.example)';
 
   if (code === 'ECONNREFUSED' || code === 'ENOENT' || code === 'ENOTFOUND') {
-    return `No PostgreSQL server answers at ${host}:${String(port)}. Start one, or ${setUrl}.`;
+    return `No PostgreSQL server answers at ${host}:${port}. Start one, or ${setUrl}.`;
   }
   // pg gives no code when the server asks for a password and there is none to send.
   if (code === '28P01' || error.message.includes('client password must be')) {

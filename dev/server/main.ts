@@ -36,5 +36,5 @@ await runEntry(async () => {
   });
 
   await serve(app, context, settings);
-  console.log(`The API is at http://localhost:${String(settings.PORT)}`);
+  console.log(`The API is at http://localhost:${settings.PORT}`);
 });

@@ -37,7 +37,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
 }
 
 function wholeNumber(min: number, max: number) {
-  const message = `must be a whole number from ${String(min)} to ${String(max)}`;
+  const message = `must be a whole number from ${min} to ${max}`;
 
   return z
     .string()

@@ -3,6 +3,7 @@ import type { Context } from '@parish/server/context';
 import { addEvent } from '@parish/server/features/events/add-event';
 import { changeOccurrence } from '@parish/server/features/events/change-occurrence';
 import { startsWithin } from '@parish/server/features/events/recurrence';
+import { toWallTime } from '@parish/server/features/events/wall-time';
 import { addParish } from '@parish/server/features/parishes/add-parish';
 import { easternParishes } from './east';
 import { illinoisParishes } from './illinois';
@@ -44,6 +45,6 @@ async function cancelEveryFourth(context: Context, eventId: string, { start, rru
   );
 
   for (const originalStart of starts.filter((_, index) => index % 4 === 0)) {
-    await changeOccurrence(context, eventId, originalStart, { cancelled: true });
+    await changeOccurrence(context, eventId, toWallTime(originalStart), { cancelled: true });
   }
 }

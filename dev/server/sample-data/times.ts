@@ -1,7 +1,7 @@
 // Shorthand for writing a schedule. Everything recurs without end, so the samples never go stale.
 import type { EventCategory } from '@parish/contract';
 import type { NewEvent } from '@parish/server/features/events/add-event';
-import { fromWallMilliseconds, toWallMilliseconds } from '@parish/server/features/events/wall-time';
+import { toWallTime } from '@parish/server/features/events/wall-time';
 import { startsWithin } from '@parish/server/features/events/recurrence';
 
 export type SampleEvent = NewEvent & { sometimesCancelled?: boolean };
@@ -48,13 +48,14 @@ function series(
   time: string,
   { minutes = 60, ...details }: Details = {},
 ): SampleEvent {
-  const start = firstStartIn2025(rrule, time);
-  const end = fromWallMilliseconds(toWallMilliseconds(start) + minutes * 60_000);
+  const first = firstStartIn2025(rrule, time);
+  const start = toWallTime(first);
+  const end = toWallTime(first + minutes);
 
   return { category, title, start, end, rrule, ...details };
 }
 
-function firstStartIn2025(rrule: string, time: string): string {
+function firstStartIn2025(rrule: string, time: string): number {
   const [start] = startsWithin(
     { localStart: `2025-01-01T${time}`, rrule, timezone: 'UTC' },
     { first: '2025-01-01T00:00', last: '2025-01-31T23:59' },

@@ -42,6 +42,6 @@ export const OccurrencesQuery = z
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before from' })
   .refine(({ from, to }) => daysBetween(from, to) <= limits.eventRangeDays, {
     path: ['to'],
-    error: `must be at most ${String(limits.eventRangeDays)} days after from`,
+    error: `must be at most ${limits.eventRangeDays} days after from`,
   });
 export type OccurrencesQuery = z.infer<typeof OccurrencesQuery>;

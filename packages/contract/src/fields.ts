@@ -27,7 +27,7 @@ export type LiturgyQuery = z.input<typeof LiturgyQuery>;
 
 // Not `z.coerce`, which would read an empty value as 0.
 function degreesInQuery(max: number) {
-  const message = `must be a number from -${String(max)} to ${String(max)}`;
+  const message = `must be a number from -${max} to ${max}`;
 
   return z
     .string()

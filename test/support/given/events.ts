@@ -1,6 +1,7 @@
 import type { Context } from '@parish/server/context';
 import { addEvent, type NewEvent } from '@parish/server/features/events/add-event';
 import { changeOccurrence } from '@parish/server/features/events/change-occurrence';
+import { toWallMinute, toWallTime } from '@parish/server/features/events/wall-time';
 
 export function eventBuilders(context: Context) {
   return {
@@ -26,5 +27,5 @@ export function eventBuilders(context: Context) {
 }
 
 function anHourAfter(wallTime: string): string {
-  return new Date(Date.parse(`${wallTime}Z`) + 3_600_000).toISOString().slice(0, 16);
+  return toWallTime(toWallMinute(wallTime) + 60);
 }

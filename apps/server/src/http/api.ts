@@ -2,13 +2,14 @@ import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import type { Settings } from '../settings';
 import { requireAccessRules } from './access';
 import { sendError, sendNoSuchRoute } from './errors';
 import { checkInput } from './input';
 import { publishOpenApi } from './openapi';
+import { serializeOutput } from './output';
 import { cacheReplies } from './reply-cache';
 import { logRequests } from './request-log';
 
@@ -25,13 +26,17 @@ export async function createApi(context: Context, settings: Settings) {
   });
 
   api.setValidatorCompiler(checkInput);
-  api.setSerializerCompiler(serializerCompiler);
+  api.setSerializerCompiler(serializeOutput);
   api.setErrorHandler(sendError);
   api.setNotFoundHandler(sendNoSuchRoute);
 
   requireAccessRules(api);
   logRequests(api);
-  await api.register(helmet);
+
+  // JSON needs to load nothing. A route that serves a page gives its own `helmet` option.
+  await api.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { 'default-src': ["'none'"] } },
+  });
 
   // The cache goes first: it exempts its routes from the limit, and must see a reply's body
   // before the ETag plugin empties it for a 304.

@@ -32,9 +32,9 @@ function plainMessage(issue: z.core.$ZodRawIssue): string {
     case 'invalid_value':
       return `must be one of: ${issue.values.join(', ')}`;
     case 'too_small':
-      return describeBound(issue.origin, `at least ${String(issue.minimum)}`);
+      return describeBound(issue.origin, `at least ${issue.minimum}`);
     case 'too_big':
-      return describeBound(issue.origin, `at most ${String(issue.maximum)}`);
+      return describeBound(issue.origin, `at most ${issue.maximum}`);
     default:
       return 'is not valid';
   }

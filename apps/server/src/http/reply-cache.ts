@@ -63,7 +63,7 @@ function toSavedReply(json: string): SavedReply {
     body: Buffer.from(json),
     headers: {
       'content-type': 'application/json; charset=utf-8',
-      'cache-control': `public, max-age=${String(secondsInCdn)}, stale-if-error=86400`,
+      'cache-control': `public, max-age=${secondsInCdn}, stale-if-error=86400`,
       etag: `"${createHash('sha256').update(json).digest('base64url')}"`,
     },
   };

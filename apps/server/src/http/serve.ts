@@ -7,12 +7,6 @@ import type { Api } from './api';
 export async function serve(app: Api, { db, log }: Context, settings: Settings): Promise<void> {
   await app.ready();
 
-  try {
-    await app.listen({ host: settings.HOST, port: settings.PORT });
-  } catch (cause) {
-    throw new SettingsError(`Choose another PORT or HOST. ${String(cause)}`, { cause });
-  }
-
   closeWithGrace({ delay: 10_000, logger: log }, async ({ err, signal }) => {
     if (err) log.error({ err }, 'stopping after a crash');
     else log.info({ signal }, 'stopping');
@@ -20,4 +14,10 @@ export async function serve(app: Api, { db, log }: Context, settings: Settings):
     await app.close();
     await db.destroy();
   });
+
+  try {
+    await app.listen({ host: settings.HOST, port: settings.PORT });
+  } catch (cause) {
+    throw new SettingsError(`Choose another PORT or HOST. ${String(cause)}`, { cause });
+  }
 }

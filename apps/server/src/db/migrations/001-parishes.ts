@@ -62,10 +62,9 @@ async function createParishes(db: Kysely<unknown>) {
 async function createSearchVocabulary(db: Kysely<unknown>) {
   await sql`
     create extension if not exists fuzzystrmatch;
-    create extension if not exists pg_trgm;
 
     create table search_vocabulary (word text collate "C" primary key);
-    create index on search_vocabulary using gin (word gin_trgm_ops) with (fastupdate = off);
+    create index on search_vocabulary (right(word, 2));
 
     create function add_to_search_vocabulary() returns trigger language plpgsql as $$
     begin

@@ -2,6 +2,7 @@ import type { Occurrence, OccurrencesQuery } from '@parish/contract';
 import type { Context } from '../../context';
 import { loadEvents, type StoredEvent } from './load-events';
 import { expandSchedule, type Slot } from './schedule';
+import { formatZonedTime } from './zoned-time';
 
 export async function listOccurrences(
   { db }: Context,
@@ -29,9 +30,9 @@ function toOccurrence(event: StoredEvent, slot: Slot): Occurrence {
     parishId: event.parishId,
     title: event.title,
     category: event.category,
-    start: slot.start.text,
-    end: slot.end.text,
-    localDate: slot.start.wallTime.slice(0, 10),
+    start: formatZonedTime(slot.start),
+    end: formatZonedTime(slot.end),
+    localDate: slot.start.date,
     cancelled: slot.cancelled,
     location: event.location,
     notes: event.notes,

@@ -1,6 +1,6 @@
 import { RRuleTemporal } from 'rrule-temporal';
 import { Temporal } from 'temporal-polyfill';
-import { fromWallMilliseconds, isWithin, toWallMilliseconds, type Span } from './wall-time';
+import { isWithin, millisecondsInMinute, toWallMinute, type Span } from './wall-time';
 
 export interface Recurrence {
   localStart: string;
@@ -9,30 +9,30 @@ export interface Recurrence {
   timezone: string;
 }
 
-/** The wall times within the span at which an event starts, before any is cancelled or moved. */
-export function startsWithin({ localStart, rrule, timezone }: Recurrence, span: Span): string[] {
-  if (rrule === null) return isWithin(localStart, span) ? [localStart] : [];
+/** The wall minutes within the span at which an event starts, before any is cancelled or moved. */
+export function startsWithin({ localStart, rrule, timezone }: Recurrence, span: Span): number[] {
+  if (rrule === null) return isWithin(localStart, span) ? [toWallMinute(localStart)] : [];
 
-  // The rule runs on wall times. Given the real zone, it would drop a time that daylight saving
-  // skips, and leave an hour of overnight Adoration without anyone.
-  const start = `${localStart.replace(/[-:]/g, '')}00Z`;
+  // The library is told that wall times are UTC. Given the real zone, it would drop a time that
+  // daylight saving skips, and an hour of overnight Adoration would vanish without a word.
   const rule = new RRuleTemporal({
-    rruleString: `DTSTART:${start}\nRRULE:${withUntilAsWallTime(rrule, timezone)}`,
+    rruleString: `DTSTART:${asUtc(`${localStart}:00`)}\nRRULE:${withWallUntil(rrule, timezone)}`,
   });
 
   return rule
-    .between(
-      new Date(toWallMilliseconds(span.first)),
-      new Date(toWallMilliseconds(span.last)),
-      true,
-    )
-    .map((time) => fromWallMilliseconds(time.epochMilliseconds));
+    .between(new Date(`${span.first}Z`), new Date(`${span.last}Z`), true)
+    .map((time) => time.epochMilliseconds / millisecondsInMinute);
 }
 
-/** iCalendar gives UNTIL as a date, which needs no change, or as an instant in UTC. */
-function withUntilAsWallTime(rrule: string, timezone: string): string {
+/** iCalendar gives UNTIL as a date, which needs no change, or as a real instant. */
+function withWallUntil(rrule: string, timezone: string): string {
   return rrule.replace(/(?<=UNTIL=)\d{8}T\d{6}Z/i, (instant) => {
-    const until = Temporal.Instant.from(instant).toZonedDateTimeISO(timezone).toPlainDateTime();
-    return `${until.toString().replace(/[-:]/g, '')}Z`;
+    const until = Temporal.Instant.from(instant).toZonedDateTimeISO(timezone);
+    return asUtc(until.toPlainDateTime().toString());
   });
+}
+
+/** `2027-03-14T08:00:00` gives `20270314T080000Z`. */
+function asUtc(dateTime: string): string {
+  return `${dateTime.replace(/[-:]/g, '')}Z`;
 }

@@ -2,6 +2,7 @@ import { addDays, datesBetween, dayOfWeek } from '@parish/liturgy/dates';
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { expandSchedule } from './schedule';
+import { formatZonedTime } from './zoned-time';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -15,7 +16,7 @@ function expand(fields, from, to) {
   };
 
   return expandSchedule(schedule, { first: `${from}T00:00`, last: `${to}T23:59` }).map(
-    ({ start, end }) => ({ start: start.text, end: end.text }),
+    ({ start, end }) => ({ start: formatZonedTime(start), end: formatZonedTime(end) }),
   );
 }
 

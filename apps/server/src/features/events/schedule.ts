@@ -1,12 +1,6 @@
 import { startsWithin, type Recurrence } from './recurrence';
-import {
-  fromWallMilliseconds,
-  inZone,
-  isWithin,
-  toWallMilliseconds,
-  type Span,
-  type ZonedTime,
-} from './wall-time';
+import { isWithin, toWallMinute, type Span } from './wall-time';
+import { inZone, type ZonedTime } from './zoned-time';
 
 /** When an event happens. All its times are wall times. */
 interface Schedule extends Recurrence {
@@ -36,20 +30,20 @@ export function expandSchedule(schedule: Schedule, span: Span): Slot[] {
   // An event starts once at any instant, even if a move or daylight saving brings two together.
   const slots = new Map<number, Slot>();
 
-  function add(wallStart: string, length: number, cancelled: boolean) {
-    const start = inZone(wallStart, timezone);
-    const wallEnd = fromWallMilliseconds(toWallMilliseconds(start.wallTime) + length);
-    slots.set(start.instant, { start, end: inZone(wallEnd, timezone), cancelled });
+  function add(wallMinute: number, length: number, cancelled: boolean) {
+    const start = inZone(wallMinute, timezone);
+    const end = inZone(start.wallMinute + length, timezone);
+    slots.set(start.instant, { start, end, cancelled });
   }
 
   for (const start of startsWithin(schedule, span)) {
-    const change = changes.find(({ originalStart }) => originalStart === start);
+    const change = changes.find(({ originalStart }) => toWallMinute(originalStart) === start);
     if (!change?.movedStart) add(start, usualLength, change?.cancelled ?? false);
   }
 
   for (const { movedStart, movedEnd, cancelled } of changes) {
     if (movedStart && movedEnd && isWithin(movedStart, span)) {
-      add(movedStart, lengthOf(movedStart, movedEnd), cancelled);
+      add(toWallMinute(movedStart), lengthOf(movedStart, movedEnd), cancelled);
     }
   }
 
@@ -58,5 +52,5 @@ export function expandSchedule(schedule: Schedule, span: Span): Slot[] {
 
 /** By the wall clock, so that Adoration until 07:00 ends at 07:00 on the night the clocks change. */
 function lengthOf(start: string, end: string): number {
-  return toWallMilliseconds(end) - toWallMilliseconds(start);
+  return toWallMinute(end) - toWallMinute(start);
 }

@@ -7,11 +7,13 @@ export async function findLikelyWords(db: Database, typed: string): Promise<stri
 
   const edits = sql<number>`levenshtein_less_equal(word, ${typed}, 2)`;
 
-  // Short words with two letters swapped share too few trigrams, so the first letter counts too.
+  // A slip spoils a word's beginning or its end, not both, and each of those has an index.
   const candidates = await db
     .selectFrom('searchVocabulary')
     .select(['word', edits.as('edits')])
-    .where(sql<boolean>`(word % ${typed} or starts_with(word, left(${typed}, 1)))`)
+    .where(
+      sql<boolean>`(starts_with(word, left(${typed}, 1)) or right(word, 2) = right(${typed}, 2))`,
+    )
     .where(edits, '<=', 2)
     .orderBy('edits')
     .orderBy('word')
