@@ -2,11 +2,14 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   addDays,
+  addMonths,
   datesBetween,
   dayOfWeek,
   daysBetween,
+  monthRange,
   sundayOnOrAfter,
   sundayOnOrBefore,
+  weeksOfMonth,
 } from './dates';
 
 const seeded = { seed: 1 };
@@ -70,4 +73,23 @@ test('a range includes both its ends', () => {
 
 test('a range that ends before it begins is empty', () => {
   expect(datesBetween('2027-02-05', '2027-02-01')).toEqual([]);
+});
+
+test.each([
+  [1, '2026-12', '2027-01'],
+  [-1, '2027-01', '2026-12'],
+])('a step of %i month from %s crosses the new year to %s', (step, month, reached) => {
+  expect(addMonths(month, step)).toBe(reached);
+});
+
+test('February of a leap year runs through the 29th', () => {
+  expect(monthRange('2028-02')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+});
+
+test("a month's weeks are filled out with days of the months beside it", () => {
+  expect(weeksOfMonth('2027-01').flat()).toEqual(datesBetween('2026-12-27', '2027-02-06'));
+});
+
+test('a month of 28 days that begins on a Sunday has only four weeks', () => {
+  expect(weeksOfMonth('2026-02')).toHaveLength(4);
 });

@@ -9,6 +9,10 @@ test.each([
   expect([sundayCycle(eve), sundayCycle(advent)]).toEqual([oldYear, newYear]);
 });
 
-test('odd years are Year I and even years are Year II', () => {
-  expect([weekdayCycle('2027-07-01'), weekdayCycle('2028-07-01')]).toEqual(['I', 'II']);
+test('an odd year is Year I', () => {
+  expect(weekdayCycle('2027-07-01')).toBe('I');
+});
+
+test('an even year is Year II', () => {
+  expect(weekdayCycle('2028-07-01')).toBe('II');
 });

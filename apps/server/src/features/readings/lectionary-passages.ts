@@ -7,20 +7,22 @@ import { citedPassages, passageKey, type CitedPassage } from './cited-passages';
 
 /** Each passage that is appointed on any date of the calendar, in any region, once. */
 export function lectionaryPassages(): CitedPassage[] {
-  const passages = new Map<string, CitedPassage>();
+  // Gathered by spelling first, so that a citation is parsed once and not for each of its dates.
+  const bySpelling = new Map<string, CitedPassage>();
 
   for (const date of datesBetween(calendarRange.first, calendarRange.last)) {
     for (const region of calendarRegions) {
       const sets = appointedReadings(getCalendarDay(date, region, 'en'), region);
 
       for (const passage of citedPassages(sets)) {
-        passages.set(`${passage.use} ${passage.citation}`, passage);
+        bySpelling.set(`${passage.use} ${passage.citation}`, passage);
       }
     }
   }
 
   // A few passages are spelled in two ways.
-  const byKey = new Map([...passages.values()].map((passage) => [passageKey(passage), passage]));
+  const byKey = new Map<string, CitedPassage>();
+  for (const passage of bySpelling.values()) byKey.set(passageKey(passage), passage);
 
   return [...byKey.values()];
 }
