@@ -5,7 +5,9 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { TextLink } from '../../ui/text-link';
 import { readingsHref } from '../readings/readings-params';
-import { useCalendarDays } from './use-calendar-days';
+import { useCalendarDay, useCalendarDays } from './use-calendar-days';
+
+const usualVigilTime = '17:00';
 
 interface Props {
   date: string;
@@ -32,4 +34,13 @@ export function VigilLink({ date, massTime, region }: Props) {
   return (
     <TextLink label={label} onPress={() => router.push(readingsHref({ ...anticipated, region }))} />
   );
+}
+
+/** A feast's own vigil is listed on the feast's date, but people look for it on the eve. */
+export function EveOfFeastLink({ date, region }: Omit<Props, 'massTime'>) {
+  const nextDay = useCalendarDay(addDays(date, 1), region);
+
+  if (!nextDay?.has_vigil) return null;
+
+  return <VigilLink date={date} massTime={usualVigilTime} region={region} />;
 }

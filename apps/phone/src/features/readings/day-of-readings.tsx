@@ -1,4 +1,5 @@
 import type { DayReadings } from '@parish/contract';
+import { calendarRange } from '@parish/liturgy/calendar';
 import type { CalendarRegion, Mass } from '@parish/liturgy/vocabulary';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { use, useState } from 'react';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { Awaiting } from '../../ui/awaiting';
 import { Chip, Chips } from '../../ui/chip';
+import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
 import { AccentContext } from '../../ui/theme';
 import { CelebrationHeading } from '../liturgy/celebration-heading';
@@ -28,6 +30,14 @@ export function DayOfReadings({ date, region, query, initialMass }: Props) {
   const todaysColour = use(AccentContext);
   const day = useCalendarDay(date, region);
   const [chosenTab, setChosenTab] = useState<number>();
+
+  if (date < calendarRange.first || date > calendarRange.last) {
+    const years = { first: calendarRange.first.slice(0, 4), last: calendarRange.last.slice(0, 4) };
+
+    return (
+      <EmptyState icon="calendar-clear-outline" message={t('readings.outsideCalendar', years)} />
+    );
+  }
 
   const { sets = [], translations = [] } = query.data ?? {};
   const set =

@@ -8,6 +8,15 @@ export function setLabel(t: TFunction, set: ReadingSet, setsOfDay: ReadingSet[])
   return masses.length > 1 ? t(`readings.mass.${set.mass}`) : set.celebrationTitle;
 }
 
+/** What a reader must know about a set that neither the day's heading nor its tab tells. */
+export function setNote(t: TFunction, set: ReadingSet) {
+  if (set.celebrationId === 'holy_saturday') return t('readings.easterVigil');
+  if (set.mass === 'vigil' || set.mass === 'extended-vigil') return t('readings.eveningBefore');
+  if (set.fromWeekday) return t('readings.fromWeekday');
+
+  return undefined;
+}
+
 /** The long vigils number their Old Testament readings, and call the one from Paul the Epistle. */
 export function readingHeading(t: TFunction, reading: Reading, set: ReadingSet) {
   const firstReadings = set.readings.filter(({ kind }) => kind === 'first');

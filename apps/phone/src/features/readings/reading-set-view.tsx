@@ -2,7 +2,7 @@ import type { ReadingSet, Translation } from '@parish/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../ui/text';
-import { readingHeading } from './labels';
+import { readingHeading, setNote } from './labels';
 import { ReadingSection } from './reading-section';
 import { ReadingTools } from './reading-tools';
 
@@ -30,10 +30,11 @@ export function ReadingSetView({ set, translations }: Props) {
   const credited = translations.filter((translation) =>
     sections.some((section) => section.translation === translation),
   );
+  const note = setNote(t, set);
 
   return (
     <>
-      {set.fromWeekday && <Text tone="faded">{t('readings.fromWeekday')}</Text>}
+      {note !== undefined && <Text tone="faded">{note}</Text>}
       <ReadingTools spoken={spoken} />
       {sections.map((section, place) => (
         <ReadingSection

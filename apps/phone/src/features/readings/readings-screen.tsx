@@ -5,7 +5,7 @@ import { useToday } from '../../data/present';
 import { useServices } from '../../data/use-services';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { VigilLink } from '../liturgy/vigil-link';
+import { EveOfFeastLink, VigilLink } from '../liturgy/vigil-link';
 import { DayOfReadings } from './day-of-readings';
 import { DayStepper } from './day-stepper';
 import { useReadingsParams } from './readings-params';
@@ -40,8 +40,10 @@ export function ReadingsScreen() {
       onRefresh={query.refetch}
     >
       <DayStepper date={date} onChange={(to) => setBrowsed({ to, on: today })} />
-      {date === openedAt && massTime !== undefined && (
+      {date === openedAt && massTime !== undefined ? (
         <VigilLink date={date} massTime={massTime} region={region} />
+      ) : (
+        <EveOfFeastLink date={date} region={region} />
       )}
       <DayOfReadings
         key={`${date} ${region}`}

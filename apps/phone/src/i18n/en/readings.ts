@@ -21,6 +21,10 @@ export const readings = {
     optional: 'Optional readings',
   },
   fromWeekday: 'This celebration takes the weekday’s readings.',
+  easterVigil: 'There is no Mass during the day. These are the readings of the Easter Vigil.',
+  eveningBefore: 'This Mass is celebrated on the evening before.',
+  outsideCalendar:
+    'Readings are available for the years {{first}} to {{last}}. Choose another date.',
   shorterForm: 'Shorter form: {{citation}}',
   responseMark: 'R.',
   response: 'Response: {{text}}',
