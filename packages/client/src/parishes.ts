@@ -1,4 +1,5 @@
 import { FoundParishes, Parish, type ParishSearchQuery } from '@parish/contract';
+import { path } from './path';
 import type { Send } from './send';
 
 export function parishRequests(send: Send) {
@@ -6,6 +7,6 @@ export function parishRequests(send: Send) {
     searchParishes: (query: ParishSearchQuery) =>
       send('/v1/parishes', FoundParishes, { searchParams: query }),
 
-    getParish: (id: string) => send(`/v1/parishes/${encodeURIComponent(id)}`, Parish),
+    getParish: (id: string) => send(path`/v1/parishes/${id}`, Parish),
   };
 }

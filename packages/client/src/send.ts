@@ -6,6 +6,8 @@ import { ApiError, UnreachableError } from './errors';
 export interface Connection {
   baseUrl: string;
   fetch: typeof fetch;
+  /** Asked at each request. A guest has none. */
+  token?: () => string | undefined;
 }
 
 // No `signal`: ky calls `throwIfAborted` on it, which React Native's AbortSignal may lack.
@@ -17,7 +19,7 @@ export type Send = <Reply>(
   options?: RequestOptions,
 ) => Promise<Reply>;
 
-export function createSend({ baseUrl, fetch }: Connection): Send {
+export function createSend({ baseUrl, fetch, token }: Connection): Send {
   // This is the only layer that retries. The limit is short because a person is waiting,
   // and the app has saved content to show instead.
   const http = ky.create({
@@ -28,8 +30,11 @@ export function createSend({ baseUrl, fetch }: Connection): Send {
   });
 
   return async (path, replySchema, options) => {
+    const sessionToken = token?.();
+    const headers = sessionToken ? { authorization: `Bearer ${sessionToken}` } : {};
+
     try {
-      return replySchema.parse(await http(path, options).json());
+      return replySchema.parse(await http(path, { ...options, headers }).json());
     } catch (cause) {
       throw errorFromOurServer(cause) ?? new UnreachableError({ cause });
     }

@@ -1,5 +1,33 @@
 import { z } from 'zod';
 
+/** Each reason for turning a request down, with its HTTP status. The app words it by its code. */
+export const refusalStatuses = {
+  bad_input: 400,
+  wrong_code: 400,
+  code_expired: 400,
+  bad_phone: 400,
+  country_not_served: 400,
+  address_refused: 400,
+  channel_off: 400,
+  verify_phone: 400,
+  verify_email: 400,
+  signed_out: 401,
+  not_permitted: 403,
+  not_found: 404,
+  favorites_full: 409,
+  address_taken: 409,
+  can_fold: 409,
+  last_address: 409,
+  last_admin: 409,
+  group_archived: 409,
+  edited_meanwhile: 409,
+  conflict: 409,
+  too_large: 413,
+  too_often: 429,
+  unavailable: 503,
+} as const;
+export type RefusalCode = keyof typeof refusalStatuses;
+
 export const ErrorReply = z.object({
   error: z.object({ code: z.string(), message: z.string() }),
 });

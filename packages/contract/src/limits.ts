@@ -5,4 +5,8 @@ export const limits = {
   searchResults: 25,
   eventRangeDays: 400,
   readingsRangeDays: 31,
+  nameLength: 100,
+  titleLength: 150,
+  descriptionLength: 1_000,
+  messageLength: 1_600,
 } as const;

@@ -1,6 +1,6 @@
-import type { ErrorReply } from '@parish/contract';
+import { refusalStatuses, type ErrorReply } from '@parish/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal, refusalStatuses } from '../refusal';
+import { Refusal } from '../refusal';
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = error instanceof Refusal ? error : refusalByFastify(error);

@@ -2,10 +2,14 @@ import type { Migration } from 'kysely/migration';
 import * as parishes from './001-parishes';
 import * as events from './002-events';
 import * as scripture from './003-scripture';
+import * as accounts from './004-accounts';
+import * as groups from './005-groups';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
   '001-parishes': parishes,
   '002-events': events,
   '003-scripture': scripture,
+  '004-accounts': accounts,
+  '005-groups': groups,
 };

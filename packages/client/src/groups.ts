@@ -1,0 +1,46 @@
+import {
+  Done,
+  GroupMembers,
+  Groups,
+  Membership,
+  Memberships,
+  StaffGroup,
+  StaffGroups,
+  type Channels,
+  type GroupEdit,
+  type NewGroup,
+} from '@parish/contract';
+import { path } from './path';
+import type { Send } from './send';
+
+export function groupRequests(send: Send) {
+  return {
+    listGroups: (parishId: string) => send(path`/v1/parishes/${parishId}/groups`, Groups),
+
+    listMemberships: () => send('/v1/me/memberships', Memberships),
+
+    /** Joins the group, or changes how its messages arrive. */
+    setMembership: (groupId: string, json: Partial<Channels> = {}) =>
+      send(path`/v1/me/memberships/${groupId}`, Membership, { method: 'put', json }),
+
+    leaveGroup: (groupId: string) =>
+      send(path`/v1/me/memberships/${groupId}`, Done, { method: 'delete' }),
+
+    listStaffGroups: (parishId: string) =>
+      send(path`/v1/parishes/${parishId}/staff-groups`, StaffGroups),
+
+    createGroup: (parishId: string, json: NewGroup) =>
+      send(path`/v1/parishes/${parishId}/groups`, StaffGroup, { method: 'post', json }),
+
+    editGroup: (groupId: string, json: GroupEdit) =>
+      send(path`/v1/groups/${groupId}`, StaffGroup, { method: 'patch', json }),
+
+    listGroupMembers: (groupId: string) => send(path`/v1/groups/${groupId}/members`, GroupMembers),
+
+    approveGroupMember: (groupId: string, userId: string) =>
+      send(path`/v1/groups/${groupId}/members/${userId}`, Done, { method: 'put' }),
+
+    removeGroupMember: (groupId: string, userId: string) =>
+      send(path`/v1/groups/${groupId}/members/${userId}`, Done, { method: 'delete' }),
+  };
+}

@@ -1,0 +1,38 @@
+import {
+  Inbox,
+  InboxMessage,
+  Reach,
+  SentMessage,
+  SentMessages,
+  UnreadCounts,
+  type InboxQuery,
+  type NewMessage,
+  type PageQuery,
+} from '@parish/contract';
+import { path } from './path';
+import type { Send } from './send';
+
+export function messageRequests(send: Send) {
+  return {
+    listInbox: (searchParams: InboxQuery = {}) => send('/v1/me/messages', Inbox, { searchParams }),
+
+    getMessage: (id: string) => send(path`/v1/me/messages/${id}`, InboxMessage),
+
+    markRead: (id: string) =>
+      send(path`/v1/me/messages/${id}/read`, InboxMessage, { method: 'put' }),
+
+    countUnread: () => send('/v1/me/unread', UnreadCounts),
+
+    getReach: (parishId: string, searchParams: { groupId?: string } = {}) =>
+      send(path`/v1/parishes/${parishId}/reach`, Reach, { searchParams }),
+
+    sendMessage: (parishId: string, json: NewMessage) =>
+      send(path`/v1/parishes/${parishId}/messages`, SentMessage, { method: 'post', json }),
+
+    listSentMessages: (parishId: string, searchParams: PageQuery = {}) =>
+      send(path`/v1/parishes/${parishId}/messages`, SentMessages, { searchParams }),
+
+    getSentMessage: (parishId: string, messageId: string) =>
+      send(path`/v1/parishes/${parishId}/messages/${messageId}`, SentMessage),
+  };
+}

@@ -1,0 +1,15 @@
+import { Done, Staff, StaffMember, type NewStaffMember } from '@parish/contract';
+import { path } from './path';
+import type { Send } from './send';
+
+export function staffRequests(send: Send) {
+  return {
+    listStaff: (parishId: string) => send(path`/v1/parishes/${parishId}/staff`, Staff),
+
+    appointStaff: (parishId: string, json: NewStaffMember) =>
+      send(path`/v1/parishes/${parishId}/staff`, StaffMember, { method: 'post', json }),
+
+    removeStaff: (parishId: string, userId: string) =>
+      send(path`/v1/parishes/${parishId}/staff/${userId}`, Done, { method: 'delete' }),
+  };
+}

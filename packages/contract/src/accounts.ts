@@ -1,0 +1,70 @@
+import { languages } from '@parish/liturgy/vocabulary';
+import { z } from 'zod';
+import { Email, TypedPhone } from './addresses';
+import { Id } from './fields';
+import { limits } from './limits';
+import { Instant } from './replies';
+import { Grant } from './staff';
+
+export const User = z.object({
+  id: Id,
+  displayName: z.string().nullable(),
+  /** An address is kept only once it is verified. */
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  phoneVerified: z.boolean(),
+  /** The language of the emails and texts that we write to them. */
+  language: z.enum(languages),
+  createdAt: Instant,
+  isPublisher: z.boolean(),
+  grants: z.array(Grant),
+});
+export type User = z.infer<typeof User>;
+
+export const UserChanges = z
+  .object({ displayName: z.string().trim().max(limits.nameLength), language: z.enum(languages) })
+  .partial();
+export type UserChanges = z.infer<typeof UserChanges>;
+
+export const NewChallenge = z
+  .object({
+    email: Email.optional(),
+    phone: TypedPhone.optional(),
+    language: z.enum(languages).default('en'),
+  })
+  .refine(({ email, phone }) => (email === undefined) !== (phone === undefined), {
+    error: 'must have either email or phone',
+  });
+export type NewChallenge = z.input<typeof NewChallenge>;
+
+export const Challenge = z.object({ challengeId: Id });
+
+export const Code = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/, 'must be six digits');
+
+const CodeProof = z.object({ challengeId: Id, code: Code });
+
+export const SignInProof = z.union(
+  [CodeProof, z.object({ linkToken: z.string().min(1).max(200) })],
+  'must have challengeId and a six-digit code, or linkToken',
+);
+export type SignInProof = z.infer<typeof SignInProof>;
+
+export const Session = z.object({ token: z.string(), user: User });
+export type Session = z.infer<typeof Session>;
+
+export const AddressProof = CodeProof.extend({
+  /** The answer to a `can_fold` refusal, which leaves the code unspent. */
+  fold: z.boolean().optional(),
+});
+export type AddressProof = z.infer<typeof AddressProof>;
+
+export const DeviceRegistration = z.object({
+  token: z.string().min(1).max(200),
+  platform: z.enum(['ios', 'android']),
+  /** Who gets a push follows the favorites and groups held on the server, not this list. */
+  parishIds: z.array(Id).max(limits.favoriteParishes),
+});
+export type DeviceRegistration = z.infer<typeof DeviceRegistration>;

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+export const Email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('must be an email address'));
+
+/** As people type it. The server reads it, and keeps it in E.164. */
+export const TypedPhone = z.string().trim().min(7).max(30);
+
+export type Address = { email: string } | { phone: string };

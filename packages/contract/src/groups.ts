@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { Channels } from './channels';
+import { Id } from './fields';
+import { limits } from './limits';
+import { Instant } from './replies';
+
+export const Group = z.object({
+  id: Id,
+  parishId: Id,
+  name: z.string(),
+  description: z.string(),
+  byApproval: z.boolean(),
+  archived: z.boolean(),
+});
+export type Group = z.infer<typeof Group>;
+
+export const Groups = z.object({ groups: z.array(Group) });
+
+/** A group as its parish's staff see it. */
+export const StaffGroup = Group.extend({
+  version: z.number().int(),
+  memberCount: z.number().int(),
+  requestCount: z.number().int(),
+});
+export type StaffGroup = z.infer<typeof StaffGroup>;
+
+export const StaffGroups = z.object({ groups: z.array(StaffGroup) });
+
+export const NewGroup = z.object({
+  name: z.string().trim().min(1).max(limits.nameLength),
+  description: z.string().trim().max(limits.descriptionLength).default(''),
+  byApproval: z.boolean().default(false),
+});
+export type NewGroup = z.input<typeof NewGroup>;
+
+export const GroupEdit = NewGroup.extend({
+  archived: z.boolean(),
+  /** The version that was edited. If it is no longer the latest, the edit is refused. */
+  version: z.int32(),
+});
+export type GroupEdit = z.input<typeof GroupEdit>;
+
+const MembershipStatus = z.enum(['member', 'requested']);
+
+export const Membership = Channels.extend({
+  userId: Id,
+  groupId: Id,
+  groupName: z.string(),
+  parishId: Id,
+  parishName: z.string(),
+  status: MembershipStatus,
+  joinedAt: Instant,
+});
+export type Membership = z.infer<typeof Membership>;
+
+export const Memberships = z.object({ memberships: z.array(Membership) });
+
+/** Staff see who is in a group by name only. */
+export const GroupMember = z.object({
+  userId: Id,
+  displayName: z.string().nullable(),
+  status: MembershipStatus,
+  joinedAt: Instant,
+});
+export type GroupMember = z.infer<typeof GroupMember>;
+
+export const GroupMembers = z.object({ members: z.array(GroupMember) });

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { Id } from './fields';
+import { limits } from './limits';
+import { Instant } from './replies';
+
+export const NewMessage = z.object({
+  /** Made by the sender, so that a repeated request sends nothing new. */
+  id: z.uuid('must be a UUID'),
+  groupId: Id.nullish(),
+  title: z.string().trim().min(1).max(limits.titleLength),
+  body: z.string().trim().min(1).max(limits.messageLength),
+});
+export type NewMessage = z.infer<typeof NewMessage>;
+
+const Message = z.object({
+  id: Id,
+  parishId: Id,
+  parishName: z.string(),
+  groupId: Id.nullable(),
+  groupName: z.string().nullable(),
+  title: z.string(),
+  body: z.string(),
+  sentAt: Instant,
+});
+
+export const PageQuery = z.object({ cursor: z.string().max(100).optional() });
+export type PageQuery = z.infer<typeof PageQuery>;
+
+export const InboxQuery = PageQuery.extend({ parishId: Id.optional(), groupId: Id.optional() });
+export type InboxQuery = z.infer<typeof InboxQuery>;
+
+export const InboxMessage = Message.extend({ readAt: Instant.nullable() });
+export type InboxMessage = z.infer<typeof InboxMessage>;
+
+export const Inbox = z.object({
+  messages: z.array(InboxMessage),
+  nextCursor: z.string().nullable(),
+});
+export type Inbox = z.infer<typeof Inbox>;
+
+export const UnreadCounts = z.object({
+  counts: z.array(z.object({ parishId: Id, groupId: Id.nullable(), unread: z.number().int() })),
+});
+
+const Count = z.number().int();
+
+const Tally = z.object({ pending: Count, delivered: Count, failed: Count });
+
+/** A message as its parish's staff see it, with what became of it. */
+export const SentMessage = Message.extend({
+  /** The sender's name, or the parish's where the sender has none or has left. */
+  sentBy: z.string(),
+  status: z.enum(['queued', 'sent', 'failed']),
+  recipients: Count,
+  read: Count,
+  deliveries: z.object({ push: Tally, email: Tally, sms: Tally }),
+});
+export type SentMessage = z.infer<typeof SentMessage>;
+
+export const SentMessages = z.object({
+  messages: z.array(SentMessage),
+  nextCursor: z.string().nullable(),
+});
+
+/** How many people an audience has, and how many of them each channel would reach. */
+export const Reach = z.object({ people: Count, push: Count, email: Count, sms: Count });
+export type Reach = z.infer<typeof Reach>;

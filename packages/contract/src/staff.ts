@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { Email } from './addresses';
+import { Id } from './fields';
+import { ParishSummary } from './parishes';
+
+export const staffRoles = ['admin', 'editor'] as const;
+export type StaffRole = (typeof staffRoles)[number];
+
+export const Grant = z.object({ parish: ParishSummary, role: z.enum(staffRoles) });
+export type Grant = z.infer<typeof Grant>;
+
+export const NewStaffMember = z.object({ email: Email, role: z.enum(staffRoles) });
+export type NewStaffMember = z.infer<typeof NewStaffMember>;
+
+export const StaffMember = z.object({
+  /** The same as `userId`. */
+  id: Id,
+  userId: Id,
+  parishId: Id,
+  role: z.enum(staffRoles),
+  displayName: z.string().nullable(),
+  /** The address by which they were appointed. */
+  email: z.string(),
+});
+export type StaffMember = z.infer<typeof StaffMember>;
+
+export const Staff = z.object({ staff: z.array(StaffMember) });
