@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     borderWidth: 1,
     borderRadius: radius,
-    padding: space.s,
+    paddingVertical: space.s,
+    paddingHorizontal: space.s - 1,
   },
 });

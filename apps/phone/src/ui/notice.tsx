@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { radius, space, useTheme } from './theme';
+import { space, useTheme } from './theme';
 
 interface Props {
   icon: IconName;
@@ -31,8 +31,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
-    borderWidth: 1,
-    borderRadius: radius,
+    borderLeftWidth: space.xs,
     padding: space.m,
   },
 });

@@ -18,6 +18,8 @@ function say(utterance: string, language: string) {
   return new Promise<'done' | 'stopped'>((resolve, reject) => {
     speak(utterance, {
       language,
+      // In the app's own audio session, an iPhone set to silent would say nothing.
+      useApplicationAudioSession: false,
       onDone: () => resolve('done'),
       onStopped: () => resolve('stopped'),
       onError: reject,

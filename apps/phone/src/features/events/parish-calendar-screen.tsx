@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '../../data/present';
+import { useBrowsedDate } from '../../data/use-browsed-date';
 import { Awaiting } from '../../ui/awaiting';
 import { HeaderButton } from '../../ui/header-button';
 import { MonthGrid } from '../../ui/month-grid';
@@ -29,7 +30,7 @@ export function ParishCalendarScreen() {
   const isCramped = useIsCramped();
   const [view, setView] = usePreference('calendarView');
   const [categories, setCategories] = useState<EventCategory[]>([]);
-  const [chosenDate, setChosenDate] = useState<string>();
+  const [chosenDate, setChosenDate] = useBrowsedDate();
 
   const date = chosenDate ?? today;
   const month = monthOf(date);
@@ -57,7 +58,7 @@ export function ParishCalendarScreen() {
     .flatMap(([day, occurrences]) => [day, ...occurrences]);
 
   function showMonth(next: string) {
-    setChosenDate(next === monthOf(today) ? undefined : `${next}-01`);
+    setChosenDate(next === monthOf(today) ? today : `${next}-01`);
   }
 
   return (

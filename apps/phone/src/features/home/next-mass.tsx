@@ -1,10 +1,13 @@
 import type { Occurrence, ParishSummary } from '@parish/contract';
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
 import { dotted } from '../../ui/dotted';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
 import { languageName } from '../events/language-name';
+import { occurrenceHref } from '../events/occurrence-href';
 
 interface Props {
   mass: Occurrence;
@@ -14,15 +17,18 @@ interface Props {
 
 export function NextMass({ mass, parish, namesParish }: Props) {
   const { t } = useTranslation();
+  const router = useRouter();
   const format = useFormat();
   const details = dotted(namesParish && parish.name, languageName(t, mass.language), mass.location);
 
   return (
     <Section title={t('home.nextMass')}>
-      <Text variant="display">
-        {format.nearDay(mass.localDate)}, {format.parishTime(mass.start, parish.timezone)}
-      </Text>
-      {details !== '' && <Text tone="faded">{details}</Text>}
+      <Touchable role="link" onPress={() => router.push(occurrenceHref(mass, parish))}>
+        <Text variant="display">
+          {format.nearDay(mass.localDate)}, {format.parishTime(mass.start, parish.timezone)}
+        </Text>
+        {details !== '' && <Text tone="faded">{details}</Text>}
+      </Touchable>
     </Section>
   );
 }

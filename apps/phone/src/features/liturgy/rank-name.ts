@@ -28,5 +28,10 @@ export function rankName(celebration: Celebration, day: CalendarDay) {
   if (celebration.id === 'commemoration_of_all_the_faithful_departed') return 'commemoration';
   if (solemnitiesAmongPrincipalDays.includes(celebration.id)) return 'solemnity';
 
-  return rankNames.get(celebration.rank) ?? (day.weekday === 'sunday' ? 'sunday' : 'principalDay');
+  const name = rankNames.get(celebration.rank);
+  if (name) return name;
+  if (day.weekday === 'sunday') return 'sunday';
+
+  // The days of Easter's octave are kept as solemnities (Universal Norms, 24).
+  return day.season === 'easter' ? 'solemnity' : 'principalDay';
 }

@@ -5,6 +5,7 @@ import { useErrorToast } from '../../i18n/use-error-message';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { addressOf } from './address';
+import { dialUrl } from './dial-url';
 import { DirectionsRow } from './directions-row';
 
 export function ParishContact({ parish }: { parish: Parish }) {
@@ -25,7 +26,7 @@ export function ParishContact({ parish }: { parish: Parish }) {
           icon="call-outline"
           title={t('parishes.call')}
           detail={phone}
-          onPress={() => open(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+          onPress={() => open(dialUrl(phone))}
         />
       )}
       {website !== null && (

@@ -1,7 +1,7 @@
 import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../data/present';
+import { useBrowsedDate } from '../../data/use-browsed-date';
 import { useServices } from '../../data/use-services';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
@@ -15,12 +15,10 @@ export function ReadingsScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { device } = useServices();
-  const today = useToday();
   const { date: openedAt, region, mass, massTime } = useReadingsParams();
 
-  // A day browsed to yesterday is forgotten, so that the tab is on today's Mass each morning.
-  const [browsed, setBrowsed] = useState<{ to: string; on: string }>();
-  const date = browsed?.on === today ? browsed.to : openedAt;
+  const [browsedDate, browseTo] = useBrowsedDate();
+  const date = browsedDate ?? openedAt;
   const query = useReadings(date, region);
 
   useFocusEffect(useCallback(() => device.keepAwake(), [device]));
@@ -39,7 +37,7 @@ export function ReadingsScreen() {
       }
       onRefresh={query.refetch}
     >
-      <DayStepper date={date} onChange={(to) => setBrowsed({ to, on: today })} />
+      <DayStepper date={date} onChange={browseTo} />
       {date === openedAt && massTime !== undefined ? (
         <VigilLink date={date} massTime={massTime} region={region} />
       ) : (
