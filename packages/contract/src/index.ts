@@ -8,6 +8,7 @@ export * from './favorites';
 export * from './fields';
 export * from './groups';
 export * from './limits';
+export * from './message-previews';
 export * from './messages';
 export * from './parishes';
 export * from './readings';

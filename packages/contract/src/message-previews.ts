@@ -1,0 +1,60 @@
+// What a message looks like on the channels that cut it short. The composer shows what is sent.
+import type { Language } from '@parish/liturgy/vocabulary';
+
+const smsLength = 300;
+const pushTitleLength = 120;
+const pushBodyLength = 400;
+
+const readMore: Record<Language, string> = {
+  en: '... read more in the app',
+  // Without an á, which would make the whole text cost over twice as much.
+  es: '... siga leyendo en la app',
+};
+
+interface Words {
+  parishName: string;
+  groupName?: string | null;
+  title: string;
+  body: string;
+}
+
+export function smsText({ parishName, title, body }: Words, language: Language): string {
+  return shorten(`${parishName}: ${title}\n${body}`, smsLength, readMore[language]);
+}
+
+/** Short enough for a push's 4,096 bytes in any script. */
+export function pushPreview({ parishName, groupName, title, body }: Words) {
+  const sender = groupName ? `${groupName} · ${parishName}` : parishName;
+
+  return {
+    title: shorten(sender, pushTitleLength, '…'),
+    body: shorten(`${title}\n${body}`, pushBodyLength, '…'),
+  };
+}
+
+const onlyGsm = /^[\n\r\f -_a-~¡£¤¥§¿ÄÅÆÇÉÑÖØÜßàäåæèéìñòöøùüΓΔΘΛΞΠΣΦΨΩ€]*$/;
+const gsmDoubles = /[\f[\\\]^{|}~€]/g;
+
+/** How many texts a carrier bills for. One character outside GSM-7 shrinks every segment. */
+export function smsSegments(text: string): number {
+  if (!onlyGsm.test(text)) return text.length <= 70 ? 1 : Math.ceil(text.length / 67);
+
+  const length = text.length + (text.match(gsmDoubles)?.length ?? 0);
+  return length <= 160 ? 1 : Math.ceil(length / 153);
+}
+
+// What a reader sees as one character: a flag, or a sign with its accents, skin tone and joined
+// emoji. Hermes has no Intl.Segmenter.
+const characters =
+  /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}]|\u200D[^])*/gu;
+
+function shorten(text: string, length: number, tail: string): string {
+  if (text.length <= length) return text;
+
+  let kept = '';
+  for (const character of text.match(characters) ?? []) {
+    if (kept.length + character.length + tail.length > length) break;
+    kept += character;
+  }
+  return kept.trimEnd() + tail;
+}
