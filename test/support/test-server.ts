@@ -29,7 +29,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     /** Look here for the cause of a 500. */
     logLines,
     guest: createClient({ baseUrl: url, fetch }),
-    given: createGiven(context),
+    given: createGiven(context, url),
 
     stop: async () => {
       await app.close();

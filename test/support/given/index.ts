@@ -1,12 +1,16 @@
 import type { Context } from '@parish/server/context';
+import { accountBuilders } from './accounts';
 import { eventBuilders } from './events';
+import { groupBuilders } from './groups';
 import { licensedReadingBuilders } from './licensed-readings';
 import { parishBuilders } from './parishes';
 
 /** Builders for a test's own data. A test names the fields that matter to it; the rest are filled in. */
-export function createGiven(context: Context) {
+export function createGiven(context: Context, baseUrl: string) {
   return {
+    ...accountBuilders(context, baseUrl),
     ...eventBuilders(context),
+    ...groupBuilders(context),
     ...licensedReadingBuilders(context),
     ...parishBuilders(context),
   };

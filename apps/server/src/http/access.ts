@@ -1,18 +1,89 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Expression } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { resumeSession, type Caller } from '../features/sign-in/sessions';
+import { Refusal } from '../refusal';
+
+const rules = {
+  'signed-in': () => true,
+  staff: ({ role }: Caller) => role !== null,
+  admin: ({ role }: Caller) => role === 'admin',
+  publisher: ({ isPublisher }: Caller) => isPublisher,
+  'admin-or-publisher': ({ role, isPublisher }: Caller) => role === 'admin' || isPublisher,
+};
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Who may call the route. */
-    access?: 'anyone';
+    /** Who may call the route. Staff and admins are those of the parish whose id is `params.id`. */
+    access?: 'anyone' | keyof typeof rules;
+    /** Where `params.id` names something that a parish owns: a subquery for that parish's id. */
+    parishOf?: (db: Database, id: string) => Expression<string>;
+  }
+
+  interface FastifyRequest {
+    caller: Caller | null;
   }
 }
 
-/** Stops the server from starting with a route that is open only because nobody thought about it. */
-export function requireAccessRules(api: FastifyInstance): void {
+// Access is checked before input is, and PostgreSQL fails on a NUL.
+const ParamsWithId = z.object({ id: z.string().regex(/^[^\0]+$/) });
+
+export function enforceAccessRules(api: FastifyInstance, context: Context): void {
+  api.decorateRequest('caller', null);
+
+  // The server must not start with a route that is open only because nobody thought about it.
   api.addHook('onRoute', ({ method, url, config }) => {
     // OPTIONS is a browser asking what it may send. It never carries credentials or data.
     if (method !== 'OPTIONS' && !config?.access) {
       throw new Error(`${String(method)} ${url} must say who may call it, in config.access`);
     }
   });
+
+  // This runs after the rate limit, and before a byte of the body is read.
+  api.addHook('preParsing', async (request, reply) => {
+    const { access = 'anyone' } = request.routeOptions.config;
+    if (access === 'anyone') return;
+
+    void reply.header('cache-control', 'no-store');
+
+    const caller = await findCaller(context, request);
+    if (!caller) throw new Refusal('signed_out', 'Sign in first');
+    if (!rules[access](caller)) throw new Refusal('not_permitted', 'Not permitted');
+
+    request.caller = caller;
+  });
+}
+
+/** The caller of a route that guests may not call. */
+export function callerOf({ caller, routeOptions }: FastifyRequest): Caller {
+  if (!caller) throw new Error(`${String(routeOptions.url)} is open to guests`);
+  return caller;
+}
+
+/** For a route that anyone may call but whose reply depends on who does, and so is private. */
+export function optionalCallerOf(
+  context: Context,
+  request: FastifyRequest,
+  reply: { header(name: string, value: string): unknown },
+): Promise<Caller | undefined> {
+  reply.header('cache-control', 'no-store');
+  return findCaller(context, request);
+}
+
+async function findCaller(context: Context, request: FastifyRequest): Promise<Caller | undefined> {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) return undefined;
+
+  return resumeSession(context, token, parishOfRequest(context, request));
+}
+
+function parishOfRequest({ db }: Context, { params, routeOptions }: FastifyRequest) {
+  if (!routeOptions.url?.includes(':id')) return null;
+
+  const id = ParamsWithId.safeParse(params).data?.id;
+  if (!id) return null;
+
+  return routeOptions.config.parishOf?.(db, id) ?? id;
 }

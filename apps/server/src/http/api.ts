@@ -5,7 +5,7 @@ import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import type { Settings } from '../settings';
-import { requireAccessRules } from './access';
+import { enforceAccessRules } from './access';
 import { sendError, sendNoSuchRoute } from './errors';
 import { checkInput } from './input';
 import { publishOpenApi } from './openapi';
@@ -30,7 +30,7 @@ export async function createApi(context: Context, settings: Settings) {
   api.setErrorHandler(sendError);
   api.setNotFoundHandler(sendNoSuchRoute);
 
-  requireAccessRules(api);
+  enforceAccessRules(api, context);
   logRequests(api);
 
   // JSON needs to load nothing. A route that serves a page gives its own `helmet` option.

@@ -1,0 +1,10 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+export function createToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** A token is too long to guess, so its hash needs no key. */
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}

@@ -1,0 +1,6 @@
+import { openToAll } from '../outcomes';
+
+export const table = {
+  'GET /v1/parishes': openToAll,
+  'GET /v1/parishes/:id': openToAll,
+};
