@@ -1,5 +1,4 @@
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -12,6 +11,7 @@ import { publishOpenApi } from './openapi';
 import { serializeOutput } from './output';
 import { cacheReplies } from './reply-cache';
 import { logRequests } from './request-log';
+import { addSecurityHeaders } from './security-headers';
 
 /** Fastify with everything that all routes share, ready for the features to add theirs. */
 export async function createApi(context: Context, settings: Settings) {
@@ -32,11 +32,7 @@ export async function createApi(context: Context, settings: Settings) {
 
   enforceAccessRules(api, context);
   logRequests(api);
-
-  // JSON needs to load nothing. A route that serves a page gives its own `helmet` option.
-  await api.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: { 'default-src': ["'none'"] } },
-  });
+  addSecurityHeaders(api);
 
   // The cache goes first: it exempts its routes from the limit, and must see a reply's body
   // before the ETag plugin empties it for a 304.

@@ -1,0 +1,16 @@
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
+
+/**
+ * JSON needs to load nothing, so a route that serves a page must set a policy of its own.
+ * Not @fastify/helmet, which sets helmet up afresh for every request.
+ */
+export function addSecurityHeaders(api: FastifyInstance): void {
+  const setHeaders = helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: { 'default-src': ["'none'"] } },
+  });
+
+  api.addHook('onRequest', (request, reply, next) => {
+    setHeaders(request.raw, reply.raw, () => next());
+  });
+}
