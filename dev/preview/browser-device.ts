@@ -3,6 +3,7 @@ import { createStandInDevice } from '@parish/stand-ins/device/stand-in-device';
 import { alert } from './alert';
 import { DatePicker } from './date-picker';
 import { openLocalStore } from './local-store';
+import { createBrowserPush } from './push';
 import { toast } from './toast';
 
 /** The stand-in device, with the parts that a person must see or keep put into the page. */
@@ -23,6 +24,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     clock: { now: () => new Date() },
     storage: openLocalStore('storage'),
     cache: openLocalStore('cache'),
+    keychain: openLocalStore('keychain'),
     location: { currentPosition: askForPosition },
     addToCalendar: ({ title, start, location }) =>
       tell('A phone opens its calendar', [title, start.toLocaleString(), location].join('\n')),
@@ -30,7 +32,9 @@ export function createBrowserDevice(apiUrl: string): Device {
     links: {
       open: (url) => tell('A phone opens this link', url),
       openDirections: (address) => tell('A phone opens its maps', address),
+      openSettings: () => tell('A phone opens its Settings', 'Notifications'),
     },
+    push: createBrowserPush(standIn.push),
     toast,
     alert,
     DatePicker,

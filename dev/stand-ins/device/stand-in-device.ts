@@ -7,6 +7,7 @@ import { StandInDatePicker } from './date-picker';
 import { createStandInLocation } from './location';
 import { createMemoryStore } from './memory-store';
 import { createStandInNetwork } from './network';
+import { createStandInPush } from './push';
 import { createStandInSpeech } from './speech';
 
 interface StandInSettings {
@@ -47,13 +48,20 @@ export function createStandInDevice({
     network,
     storage: createMemoryStore(),
     cache: createMemoryStore(),
+    keychain: createMemoryStore(),
     calendarSource,
     location: createStandInLocation(),
     addToCalendar: recordIn(calendarEntries),
     share: recordIn(shares),
     toast: (message) => void toasts.push(message),
     alert,
-    links: { open: recordIn(openedLinks), openDirections: recordIn(directions) },
+    links: {
+      open: recordIn(openedLinks),
+      openDirections: recordIn(directions),
+      openSettings: () => recordIn(openedLinks)('app-settings:'),
+    },
+    push: createStandInPush(`ExponentPushToken[${crypto.randomUUID()}]`),
+    newId: () => crypto.randomUUID(),
     speech: createStandInSpeech(),
     keepAwake() {
       awakeHolds += 1;

@@ -8,6 +8,8 @@ export interface Connection {
   fetch: typeof fetch;
   /** Asked at each request. A guest has none. */
   token?: () => string | undefined;
+  /** Called when the server says that this token's session is over. */
+  onTokenRefused?: (token: string) => void;
 }
 
 // No `signal`: ky calls `throwIfAborted` on it, which React Native's AbortSignal may lack.
@@ -19,7 +21,7 @@ export type Send = <Reply>(
   options?: RequestOptions,
 ) => Promise<Reply>;
 
-export function createSend({ baseUrl, fetch, token }: Connection): Send {
+export function createSend({ baseUrl, fetch, token, onTokenRefused }: Connection): Send {
   // This is the only layer that retries. The limit is short because a person is waiting,
   // and the app has saved content to show instead.
   const http = ky.create({
@@ -36,7 +38,10 @@ export function createSend({ baseUrl, fetch, token }: Connection): Send {
     try {
       return replySchema.parse(await http(path, { ...options, headers }).json());
     } catch (cause) {
-      throw errorFromOurServer(cause) ?? new UnreachableError({ cause });
+      const error = errorFromOurServer(cause);
+      if (sessionToken && error?.status === 401) onTokenRefused?.(sessionToken);
+
+      throw error ?? new UnreachableError({ cause });
     }
   };
 }

@@ -1,3 +1,7 @@
+import {
+  createTokenStore,
+  createUserStore,
+} from '@parish/phone/src/features/account/saved-session';
 import { createFavorites } from '@parish/phone/src/features/favorites/favorites-store';
 import { createPreferences } from '@parish/phone/src/features/preferences/preferences-store';
 import { createStandInDevice } from '@parish/stand-ins/device/stand-in-device';
@@ -39,6 +43,22 @@ export function guestsPhone({ favorites = [], ...settings } = {}) {
 
   createPreferences(device.storage).setState({ welcomed: true });
   for (const parish of favorites) createFavorites(device.storage).add(parish);
+
+  return device;
+}
+
+/**
+ * A phone on which someone from `given` signed in earlier, holding their account as it stands now.
+ * Any `favorites` are added to the account first.
+ */
+export async function signedInPhone(user, { favorites = [], ...settings } = {}) {
+  for (const parish of favorites) await user.api.addFavorite(parish.id);
+
+  const { parishes } = await user.api.listFavorites();
+  const device = guestsPhone({ favorites: parishes, ...settings });
+
+  createTokenStore(device.keychain).setState({ current: user.token });
+  createUserStore(device.storage).setState({ user: await user.api.getMe() });
 
   return device;
 }

@@ -1,14 +1,13 @@
 import { UnreachableError } from '@parish/client';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Network } from '../device/device';
+import { keepTrying } from './keep-trying';
 import { useServices } from './use-services';
 
 type Connection = StoreApi<{ hasNetwork: boolean; serverAnswers: boolean }>;
 
 const freshForMs = 60_000;
-const retryEveryMs = 30_000;
 
 export function createConnection(): Connection {
   return createStore<ReturnType<Connection['getState']>>(() => ({
@@ -35,28 +34,16 @@ export function createQueryClient(connection: Connection) {
 
 /** Refreshes what is on screen when the app returns, or when the network or the server may have. */
 export function watchConnection(connection: Connection, network: Network, queries: QueryClient) {
-  function refresh() {
-    void queries.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
-  }
+  const stopWatching = network.watch((hasNetwork) => connection.setState({ hasNetwork }));
 
-  const stopWatchingNetwork = network.watch((hasNetwork) => {
-    connection.setState({ hasNetwork });
-    if (hasNetwork) refresh();
+  const stopTrying = keepTrying(network, {
+    sync: () => queries.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
+    isBehind: () => connection.getState().hasNetwork && !connection.getState().serverAnswers,
   });
-
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state === 'active') refresh();
-  });
-
-  const retries = setInterval(() => {
-    const { hasNetwork, serverAnswers } = connection.getState();
-    if (hasNetwork && !serverAnswers) refresh();
-  }, retryEveryMs);
 
   return () => {
-    stopWatchingNetwork();
-    appState.remove();
-    clearInterval(retries);
+    stopWatching();
+    stopTrying();
   };
 }
 

@@ -21,9 +21,12 @@ export function savedQuery<Reply>(
 
   return queryOptions({
     queryKey,
-    async queryFn() {
+    async queryFn(context) {
       const reply = await fetch();
-      saveReply(cache, key, reply);
+
+      // Signing out aborts a private query. The signal is read only now, because reading it sooner
+      // would also make leaving a screen throw its reply away.
+      if (!context.signal.aborted) saveReply(cache, key, reply);
 
       return reply;
     },
@@ -32,9 +35,20 @@ export function savedQuery<Reply>(
   });
 }
 
+/** Removes the reply of every query whose key starts with `root`. */
+export function removeSavedReplies(cache: KeyValueStore, root: string) {
+  const isUnderRoot = (key: string) => key.split('/')[0] === root;
+
+  for (const key of cache.keys().filter(isUnderRoot)) cache.remove(key);
+  cache.set(indexKey, JSON.stringify(savedKeys(cache).filter((key) => !isUnderRoot(key))));
+}
+
+function savedKeys(cache: KeyValueStore) {
+  return readSaved(cache, indexKey, z.array(z.string())) ?? [];
+}
+
 function saveReply(cache: KeyValueStore, key: string, reply: unknown) {
-  const savedKeys = readSaved(cache, indexKey, z.array(z.string())) ?? [];
-  const newestFirst = [key, ...savedKeys.filter((savedKey) => savedKey !== key)];
+  const newestFirst = [key, ...savedKeys(cache).filter((savedKey) => savedKey !== key)];
 
   cache.set(key, JSON.stringify(reply));
   cache.set(indexKey, JSON.stringify(newestFirst.slice(0, mostSavedReplies)));

@@ -3,16 +3,18 @@ import { createStore } from 'zustand';
 import type { KeyValueStore } from '../device/device';
 import { readSaved } from './read-saved';
 
+/** Ends in the format's version. A new format takes a new key and migrates from the old one. */
+export type SavedKey = `${string}.v${number}`;
+
 interface SavedStoreOptions<State> {
-  /** Ends in the format's version. A new format takes a new key and migrates from the old one. */
-  key: `${string}.v${number}`;
+  key: SavedKey;
   schema: z.ZodType<State>;
   initial: NoInfer<State>;
 }
 
 /** State that survives a restart. */
 export function createSavedStore<State>(
-  storage: KeyValueStore,
+  storage: Pick<KeyValueStore, 'get' | 'set'>,
   { key, schema, initial }: SavedStoreOptions<State>,
 ) {
   const store = createStore<State>(() => readSaved(storage, key, schema) ?? initial);

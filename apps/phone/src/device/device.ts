@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { CalendarSource } from './calendar-source';
+import type { PushGateway } from './push-gateway';
 
 /** Everything that the app needs from the phone. An entry point builds it and hands it to `App`. */
 export interface Device {
@@ -13,6 +14,7 @@ export interface Device {
   storage: KeyValueStore;
   /** Copies of the server's replies, which may be evicted at any time. */
   cache: KeyValueStore;
+  keychain: Keychain;
   calendarSource: CalendarSource;
   location: { currentPosition(): Promise<PositionResult> };
   /** Opens the phone's own "new event" sheet, filled in. */
@@ -22,6 +24,9 @@ export interface Device {
   /** Resolves to the chosen button's `value`, or to undefined when the alert is dismissed. */
   alert<Value>(alert: Alert<Value>): Promise<Value | undefined>;
   links: Links;
+  push: PushGateway;
+  /** A random UUID. */
+  newId(): string;
   speech: Speech;
   /** Keeps the screen lit until the returned function is called. */
   keepAwake(): () => void;
@@ -45,6 +50,9 @@ export interface KeyValueStore {
   remove(key: string): void;
   keys(): string[];
 }
+
+/** Short secrets, encrypted by the phone. */
+export type Keychain = Pick<KeyValueStore, 'get' | 'set'>;
 
 export interface Position {
   lat: number;
@@ -74,6 +82,8 @@ export interface Links {
   open(url: string): Promise<void>;
   /** Opens the phone's maps app with directions to a street address. */
   openDirections(address: string): Promise<void>;
+  /** Opens this app's page in the phone's Settings. */
+  openSettings(): Promise<void>;
 }
 
 export interface Speech {

@@ -1,17 +1,26 @@
 import { ApiError, UnreachableError } from '@parish/client';
+import { refusalStatuses, type RefusalCode } from '@parish/contract';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../data/use-services';
 
+function isRefusalCode(code: string): code is RefusalCode {
+  return code in refusalStatuses;
+}
+
 /** Puts any failure into words for the user. */
+export function wordError(t: TFunction, error: unknown): string {
+  if (error instanceof UnreachableError) return t('errors.unreachable');
+  if (!(error instanceof ApiError)) return t('errors.unexpected');
+
+  // A server newer than the app may have reasons that the catalogue lacks.
+  return isRefusalCode(error.code) ? t(`errors.refusals.${error.code}`) : error.message;
+}
+
 export function useErrorMessage() {
   const { t } = useTranslation();
 
-  return (error: unknown) => {
-    if (error instanceof UnreachableError) return t('errors.unreachable');
-    if (error instanceof ApiError) return error.message;
-
-    return t('errors.unexpected');
-  };
+  return (error: unknown) => wordError(t, error);
 }
 
 export function useErrorToast() {

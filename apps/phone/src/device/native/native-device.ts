@@ -1,4 +1,5 @@
 import { calendarDay } from '@parish/liturgy/calendar';
+import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { Device } from '../device';
 import { addToCalendar } from './add-to-calendar';
@@ -7,10 +8,12 @@ import { AndroidDatePicker } from './android-date-picker';
 import { nativeFetch } from './fetch';
 import { IosDatePicker } from './ios-date-picker';
 import { keepAwake } from './keep-awake';
+import { keychain } from './keychain';
 import { links } from './links';
 import { locale } from './locale';
 import { currentPosition } from './location';
 import { network } from './network';
+import { createPushGateway } from './push';
 import { share } from './share';
 import { speech } from './speech';
 import { openStore } from './store';
@@ -25,6 +28,7 @@ export function createNativeDevice(apiUrl: string): Device {
     network,
     storage: openStore('storage'),
     cache: openStore('cache'),
+    keychain,
     calendarSource: { day: calendarDay },
     location: { currentPosition },
     addToCalendar,
@@ -32,6 +36,8 @@ export function createNativeDevice(apiUrl: string): Device {
     toast,
     alert,
     links,
+    push: createPushGateway(),
+    newId: randomUUID,
     speech,
     keepAwake,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,

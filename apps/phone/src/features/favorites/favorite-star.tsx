@@ -25,7 +25,7 @@ export function FavoriteStar({ parish }: { parish: ParishSummary }) {
       icon={isFavorite ? 'star' : 'star-outline'}
       label={t('favorites.star', { name: parish.name, place: placeOf(parish) })}
       selected={isFavorite}
-      onPress={isFavorite ? () => favorites.remove(parish.id) : add}
+      onPress={isFavorite ? () => favorites.remove(parish.id, { leaveGroups: false }) : add}
     />
   );
 }

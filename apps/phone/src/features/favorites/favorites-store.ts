@@ -1,44 +1,80 @@
-import { hasRoomForFavorite, ParishSummary } from '@parish/contract';
+import {
+  hasRoomForFavorite,
+  parishDefaultChannels,
+  type Channels,
+  type Favorite,
+} from '@parish/contract';
 import { z } from 'zod';
 import { createSavedStore } from '../../data/saved-store';
 import type { KeyValueStore } from '../../device/device';
+import { SavedChannels, SavedParish } from './saved-parish';
 
-const Favorites = z.object({
-  parishes: z.array(ParishSummary),
-  /** The parish chosen in the switcher, or null for "All". */
-  selectedId: z.string().nullable(),
+const SavedFavorite = SavedParish.extend({
+  channels: SavedChannels.default(parishDefaultChannels),
 });
 
+const SavedFavorites = z.object({
+  parishes: z.array(SavedFavorite),
+  /** The parish chosen in the switcher, or null for "All". */
+  selectedId: z.string().nullable(),
+  /** A guest's favorites that the account had no room for, until the user chooses which to keep. */
+  leftOver: z.array(SavedParish).default([]),
+});
+
+const none = { parishes: [], selectedId: null, leftOver: [] };
+
+/** The favorites on this phone, which every screen reads, for a guest and a member alike. */
 export function createFavorites(storage: KeyValueStore) {
   const store = createSavedStore(storage, {
     key: 'favorites.v1',
-    schema: Favorites,
-    initial: { parishes: [], selectedId: null },
+    schema: SavedFavorites,
+    initial: none,
   });
+  const list = () => store.getState().parishes;
+
+  function replace(parishes: Favorite[]) {
+    const selected = parishes.find(({ id }) => id === store.getState().selectedId);
+
+    store.setState({ parishes, selectedId: selected?.id ?? null });
+  }
 
   return {
     store,
+    replace,
 
     /** Adds the parish and switches to it, unless the list is full. */
-    add(parish: ParishSummary): 'added' | 'full' {
-      const others = store.getState().parishes.filter(({ id }) => id !== parish.id);
+    add(parish: SavedParish): 'added' | 'full' {
+      const others = list().filter(({ id }) => id !== parish.id);
       if (!hasRoomForFavorite(others.length)) return 'full';
 
       // Parsing drops a search result's distance, which would tell where the user was.
-      store.setState({ parishes: [...others, ParishSummary.parse(parish)], selectedId: parish.id });
+      store.setState({ parishes: [...others, SavedFavorite.parse(parish)], selectedId: parish.id });
 
       return 'added';
     },
 
     remove(parishId: string) {
-      store.setState(({ parishes, selectedId }) => ({
-        parishes: parishes.filter(({ id }) => id !== parishId),
-        selectedId: selectedId === parishId ? null : selectedId,
-      }));
+      replace(list().filter(({ id }) => id !== parishId));
+    },
+
+    order(parishIds: string[]) {
+      replace([...list()].sort((a, b) => parishIds.indexOf(a.id) - parishIds.indexOf(b.id)));
+    },
+
+    setChannels(parishId: string, channels: Partial<Channels>) {
+      replace(
+        list().map((parish) =>
+          parish.id === parishId
+            ? { ...parish, channels: { ...parish.channels, ...channels } }
+            : parish,
+        ),
+      );
     },
 
     select(selectedId: string | null) {
       store.setState({ selectedId });
     },
+
+    clear: () => store.setState(none),
   };
 }

@@ -1,3 +1,4 @@
+import { channels } from './channels';
 import { common } from './common';
 import { errors } from './errors';
 import { events } from './events';
@@ -6,10 +7,12 @@ import { home } from './home';
 import { liturgy } from './liturgy';
 import { parishes } from './parishes';
 import { readings } from './readings';
+import { signIn } from './sign-in';
 import { tabs } from './tabs';
 import { welcome } from './welcome';
 
 export const en = {
+  channels,
   common,
   errors,
   events,
@@ -18,6 +21,7 @@ export const en = {
   liturgy,
   parishes,
   readings,
+  signIn,
   tabs,
   welcome,
 };

@@ -1,0 +1,33 @@
+import { AppState } from 'react-native';
+import type { Network } from '../device/device';
+
+const retryEveryMs = 30_000;
+
+interface Work {
+  sync(): Promise<unknown>;
+  isBehind(): boolean;
+}
+
+/**
+ * Syncs at launch, whenever the app or the network returns, and every half minute while behind.
+ * Returns the way to stop.
+ */
+export function keepTrying(network: Network, { sync, isBehind }: Work) {
+  const stopWatchingNetwork = network.watch((hasNetwork) => {
+    if (hasNetwork) void sync();
+  });
+
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void sync();
+  });
+
+  const retries = setInterval(() => {
+    if (isBehind()) void sync();
+  }, retryEveryMs);
+
+  return () => {
+    stopWatchingNetwork();
+    appState.remove();
+    clearInterval(retries);
+  };
+}

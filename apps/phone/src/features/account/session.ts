@@ -1,0 +1,97 @@
+import { createClient } from '@parish/client';
+import type { Session, User } from '@parish/contract';
+import { isTemporary } from '../../data/failures';
+import type { Device } from '../../device/device';
+import { createTokenStore, createUserStore } from './saved-session';
+
+interface Listeners {
+  /** The session is over, for whatever reason. */
+  onEnded(): void;
+  /** It was the server that ended it. */
+  onExpired(): void;
+}
+
+/** Who is signed in, and the client that speaks for them. */
+export function createSession(device: Device, { onEnded, onExpired }: Listeners) {
+  const store = createUserStore(device.storage);
+  const tokens = createTokenStore(device.keychain);
+  const server = { baseUrl: device.apiUrl, fetch: device.fetch };
+
+  const api = createClient({
+    ...server,
+    token: () => tokens.getState().current ?? undefined,
+    onTokenRefused(token) {
+      if (token !== tokens.getState().current) return;
+
+      forget();
+      onExpired();
+    },
+  });
+
+  const isSignedIn = () => store.getState().user !== null;
+
+  /** Ends the session on the phone alone, for when the server has ended it already. */
+  function forget() {
+    tokens.setState({ current: null });
+    onEnded();
+    store.setState({ user: null });
+  }
+
+  function signOut() {
+    const { current, ended } = tokens.getState();
+    if (current) tokens.setState({ ended: [...ended, current] });
+
+    forget();
+    void reportSignOuts();
+  }
+
+  async function reportSignOuts() {
+    for (const token of tokens.getState().ended) {
+      try {
+        await createClient({ ...server, token: () => token }).signOut();
+      } catch (error) {
+        if (isTemporary(error)) return;
+      }
+
+      tokens.setState(({ ended }) => ({ ended: ended.filter((other) => other !== token) }));
+    }
+  }
+
+  /** A reply that arrives after its user has signed out is dropped. */
+  function updateUser(user: User) {
+    if (user.id === store.getState().user?.id) store.setState({ user });
+  }
+
+  async function refreshUser() {
+    const before = store.getState().user;
+    if (!before) return;
+
+    // The saved user stands until a later try succeeds.
+    const user = await api.getMe().catch(() => undefined);
+    if (user && store.getState().user === before) store.setState({ user });
+  }
+
+  return {
+    store,
+    api,
+    isSignedIn,
+    updateUser,
+    signOut,
+    forget,
+    sync: () => Promise.all([reportSignOuts(), refreshUser()]),
+    isBehind: () => tokens.getState().ended.length > 0,
+
+    begin({ token, user }: Session) {
+      if (isSignedIn()) signOut();
+
+      tokens.setState({ current: token });
+      store.setState({ user });
+    },
+
+    /** iOS keeps the token when the app is deleted, and a restored backup has the user without it. */
+    endIfHalfSaved() {
+      const hasToken = tokens.getState().current !== null;
+      if (hasToken !== isSignedIn()) signOut();
+    },
+  };
+}
