@@ -4,6 +4,7 @@ import * as events from './002-events';
 import * as scripture from './003-scripture';
 import * as accounts from './004-accounts';
 import * as groups from './005-groups';
+import * as messages from './006-messages';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const migrations: Record<string, Migration> = {
   '003-scripture': scripture,
   '004-accounts': accounts,
   '005-groups': groups,
+  '006-messages': messages,
 };

@@ -1,0 +1,38 @@
+import { PgBoss } from 'pg-boss';
+import type { Log } from '../log';
+
+export type Jobs = PgBoss;
+
+export const queues = { deliveries: 'deliveries', pushReceipts: 'push-receipts' };
+
+/** On first use this also creates pg-boss's own tables, in the schema `pgboss`. */
+export async function connectJobs(databaseUrl: string, log: Log): Promise<Jobs> {
+  const jobs = new PgBoss({
+    connectionString: databaseUrl,
+    max: 3,
+    useListenNotify: true,
+    // With the heartbeat below, these hand a dead worker's jobs on within half a minute.
+    superviseIntervalSeconds: 3,
+    monitorIntervalSeconds: 3,
+  });
+
+  // Without a listener, a database outage would end the process. pg-boss reconnects by itself.
+  jobs.on('error', (error) => {
+    log.warn({ err: error }, 'the job queue met a fault');
+  });
+
+  await jobs.start();
+
+  // These retries are for our own faults, such as a crash. A provider's are counted by delivery.
+  await jobs.createQueue(queues.deliveries, {
+    notify: true,
+    heartbeatSeconds: 10,
+    retryLimit: 100,
+    retryBackoff: true,
+    retryDelayMax: 3600,
+    deleteAfterSeconds: 3600,
+  });
+  await jobs.createQueue(queues.pushReceipts, { policy: 'exclusive', retryLimit: 0 });
+
+  return jobs;
+}
