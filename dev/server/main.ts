@@ -5,29 +5,49 @@ import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
 import { migrate } from '@parish/server/db/migrate';
 import { serve } from '@parish/server/http/serve';
-import { createLog } from '@parish/server/log';
+import { createLog, reportToLog } from '@parish/server/log';
 import { runEntry } from '@parish/server/run-entry';
 import { readSettings } from '@parish/server/settings';
+import { startStandInSenders } from '@parish/stand-ins/server/stand-in-senders';
 import { loadContent } from './content';
 import { createDatabaseIfMissing } from './databases';
 import { devEnvironment } from './environment';
+import { outboxRoutes } from './outbox';
 import { loadSampleData } from './sample-data';
 
-const devDefaults = { LOG_LEVEL: 'warn', REQUESTS_PER_MINUTE: '1000000' };
+const devDefaults = {
+  LOG_LEVEL: 'warn',
+  REQUESTS_PER_MINUTE: '1000000',
+  SECRET_KEY: 'for development only, and no secret',
+};
 
 await runEntry(async () => {
-  const settings = readSettings({ ...devDefaults, ...devEnvironment() });
+  const environment = devEnvironment();
+  const PUBLIC_URL = `http://localhost:${process.env.PORT ?? '4000'}`;
+  const settings = readSettings({ ...devDefaults, PUBLIC_URL, ...environment });
   await createDatabaseIfMissing(settings.DATABASE_URL);
 
   const log = createLog(settings.LOG_LEVEL, process.stdout);
   const db = await connectDatabase(settings.DATABASE_URL, log);
-  const context: Context = { db, clock: systemClock, log };
+  const standIns = await startStandInSenders();
+  const context: Context = {
+    settings,
+    db,
+    clock: systemClock,
+    log,
+    ...standIns.senders,
+    reportError: reportToLog(log),
+    close: async () => {
+      await standIns.stop();
+      await db.destroy();
+    },
+  };
 
   await migrate(db);
   await loadContent(context, process.env.CONTENT_DIR);
   await loadSampleData(context);
 
-  const app = await createApp(context, settings);
+  const app = await createApp(context);
 
   // The browser preview is served from another port of this computer.
   await app.register(cors, {
@@ -35,6 +55,9 @@ await runEntry(async () => {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
 
-  await serve(app, context, settings);
+  outboxRoutes(app, standIns.outbox);
+
+  await serve(app, context);
   console.log(`The API is at http://localhost:${settings.PORT}`);
+  console.log(`Sign-in codes and messages appear at ${settings.PUBLIC_URL}/dev/outbox`);
 });

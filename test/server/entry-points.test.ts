@@ -4,12 +4,20 @@ import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../support/database-template';
+import { requiredSettings } from '../support/required-settings';
 
 const production = 'apps/server/src/main.ts';
 const development = 'dev/server/main.ts';
 
 function run(entry, settings) {
-  const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...settings };
+  const env = {
+    ...process.env,
+    ...requiredSettings,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'info',
+    ...settings,
+  };
   const child = spawn(process.execPath, ['--import=tsx', entry], { env });
   onTestFinished(() => child.kill());
 

@@ -1,25 +1,52 @@
 import { createClient } from '@parish/client';
+import type { Channels } from '@parish/contract';
 import { createApp } from '@parish/server/app';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
-import { createLog } from '@parish/server/log';
+import { createLog, reportToLog } from '@parish/server/log';
 import { readSettings } from '@parish/server/settings';
+import { startStandInSenders } from '@parish/stand-ins/server/stand-in-senders';
 import { createTestDatabase } from './database-template';
 import { createGiven } from './given';
+import { requiredSettings } from './required-settings';
 import { createTestClock } from './test-clock';
 
 /** The real server on a loopback port, with a database of its own. Vitest and Jest both use it. */
-export async function startTestServer(environment: Record<string, string> = {}) {
-  const settings = readSettings({ DATABASE_URL: await createTestDatabase(), ...environment });
+export async function startTestServer(
+  environment: Record<string, string> = {},
+  { email = true, sms = true, push = true }: Partial<Channels> = {},
+) {
+  const settings = readSettings({
+    ...requiredSettings,
+    DATABASE_URL: await createTestDatabase(),
+    ...environment,
+  });
 
   const logLines: string[] = [];
   const log = createLog('info', { write: (line) => logLines.push(line) });
   const clock = createTestClock();
   const db = await connectDatabase(settings.DATABASE_URL, log);
-  const context: Context = { db, clock, log };
+  const standIns = await startStandInSenders();
+  const context: Context = {
+    settings,
+    db,
+    clock,
+    log,
+    mailer: email ? standIns.senders.mailer : undefined,
+    smsSender: sms ? standIns.senders.smsSender : undefined,
+    pushSender: push ? standIns.senders.pushSender : undefined,
+    reportError: reportToLog(log),
+    close: async () => {
+      await standIns.stop();
+      await db.destroy();
+    },
+  };
 
-  const app = await createApp(context, settings);
+  const app = await createApp(context);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  // The port is known only now.
+  settings.PUBLIC_URL = url;
 
   return {
     url,
@@ -28,12 +55,13 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     clock,
     /** Look here for the cause of a 500. */
     logLines,
+    outbox: standIns.outbox,
     guest: createClient({ baseUrl: url, fetch }),
     given: createGiven(context, url),
 
     stop: async () => {
       await app.close();
-      await db.destroy();
+      await context.close();
     },
   };
 }

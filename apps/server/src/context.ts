@@ -1,10 +1,26 @@
 import type { Clock } from './clock';
 import type { Database } from './db/database';
+import type { Mailer } from './gateways/mailer';
+import type { PushSender } from './gateways/push-sender';
+import type { SmsSender } from './gateways/sms-sender';
 import type { Log } from './log';
+import type { Settings } from './settings';
 
 /** What the features need from outside. An entry point builds it and hands it in. */
-export interface Context {
+export interface Context extends Senders {
+  settings: Settings;
   db: Database;
   clock: Clock;
   log: Log;
+  /** Logs a fault of ours, and tells Sentry where that is set up. */
+  reportError: (error: unknown, route?: string) => void;
+  /** Lets go of every connection. The entry point calls it last. */
+  close: () => Promise<void>;
+}
+
+/** Each is undefined when the operator has not set its channel up. */
+export interface Senders {
+  mailer: Mailer | undefined;
+  smsSender: SmsSender | undefined;
+  pushSender: PushSender | undefined;
 }

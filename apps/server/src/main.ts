@@ -11,6 +11,6 @@ await runEntry(async () => {
 
   await migrate(context.db);
 
-  const app = await createApp(context, settings);
-  await serve(app, context, settings);
+  const app = await createApp(context);
+  await serve(app, context);
 });

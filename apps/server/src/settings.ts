@@ -1,9 +1,24 @@
 import { z } from 'zod';
 
+const TwilioSender = z
+  .string()
+  .regex(
+    /^(\+\d{8,15}|MG[\da-f]{32})$/,
+    'must be a number like +12175550123, or the SID of a Messaging Service',
+  );
+
 const Settings = z.object({
   DATABASE_URL: z
     .string('is required')
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host:5432/database'),
+  PUBLIC_URL: z
+    .string('is required')
+    .refine(isWebOrigin, 'must look like https://parish.example.org, with no path')
+    .transform((url) => new URL(url).origin),
+  // Keys the hashes of sign-in codes, and signs links.
+  SECRET_KEY: z
+    .string('is required')
+    .min(32, 'must have at least 32 characters. Make one with: openssl rand -hex 32'),
   HOST: z.string().min(1, 'must be an address to listen on').default('0.0.0.0'),
   PORT: wholeNumber(0, 65_535).default(4000),
   LOG_LEVEL: z
@@ -23,17 +38,66 @@ const Settings = z.object({
         ),
       ),
     ),
+
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      hostname: /./,
+      error: 'must look like smtps://user:password@host:465',
+    })
+    .optional(),
+  MAIL_FROM: z.email('must be a bare address, like parish@example.org').optional(),
+
+  TWILIO_ACCOUNT_SID: z.string().startsWith('AC', 'must start with AC').optional(),
+  TWILIO_AUTH_TOKEN: z.string().min(1, 'must not be empty').optional(),
+  TWILIO_MESSAGE_SENDER: TwilioSender.optional(),
+  TWILIO_CODE_SENDER: TwilioSender.optional(),
+
+  EXPO_ACCESS_TOKEN: z.string().min(1, 'must not be empty').optional(),
+
+  SENTRY_DSN: z
+    .string()
+    .regex(/^https?:\/\/\w+@.+\/\d+$/, 'must look like https://key@host/project-number')
+    .optional(),
 });
 export type Settings = z.infer<typeof Settings>;
+
+const settingsByChannel: Record<string, (keyof Settings)[]> = {
+  email: ['SMTP_URL', 'MAIL_FROM'],
+  SMS: ['TWILIO_ACCOUNT_SID', 'TWILIO_AUTH_TOKEN', 'TWILIO_MESSAGE_SENDER', 'TWILIO_CODE_SENDER'],
+};
 
 export class SettingsError extends Error {}
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-  const settings = Settings.safeParse(environment);
+  const settings = Settings.superRefine(checkChannels).safeParse(environment);
   if (settings.success) return settings.data;
 
   const faults = settings.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
   throw new SettingsError(faults.join('\n'));
+}
+
+/** A channel that is half set up would be silently off, or fail at its first message. */
+function checkChannels(settings: Settings, check: z.RefinementCtx): void {
+  for (const [channel, names] of Object.entries(settingsByChannel)) {
+    const missing = names.filter((name) => settings[name] === undefined);
+    if (missing.length === names.length) continue;
+
+    for (const name of missing) {
+      const message = `is required, since another ${channel} setting is given`;
+      check.addIssue({ code: 'custom', path: [name], message });
+    }
+  }
+
+  const { TWILIO_CODE_SENDER, TWILIO_MESSAGE_SENDER } = settings;
+  if (TWILIO_CODE_SENDER && TWILIO_CODE_SENDER === TWILIO_MESSAGE_SENDER) {
+    const message = 'must differ from TWILIO_MESSAGE_SENDER, or a STOP would block sign-in too';
+    check.addIssue({ code: 'custom', path: ['TWILIO_CODE_SENDER'], message });
+  }
+}
+
+function isWebOrigin(url: string): boolean {
+  return /^https?:\/\/[^/?#@]+\/?$/.test(url) && URL.canParse(url);
 }
 
 function wholeNumber(min: number, max: number) {

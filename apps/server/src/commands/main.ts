@@ -30,7 +30,7 @@ await runEntry(async () => {
     if (!(error instanceof Refusal)) throw error;
     fail(error.message);
   } finally {
-    await context.db.destroy();
+    await context.close();
   }
 });
 

@@ -3,7 +3,6 @@ import rateLimit from '@fastify/rate-limit';
 import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
-import type { Settings } from '../settings';
 import { enforceAccessRules } from './access';
 import { sendError, sendNoSuchRoute } from './errors';
 import { checkInput } from './input';
@@ -14,7 +13,8 @@ import { logRequests } from './request-log';
 import { addSecurityHeaders } from './security-headers';
 
 /** Fastify with everything that all routes share, ready for the features to add theirs. */
-export async function createApi(context: Context, settings: Settings) {
+export async function createApi(context: Context) {
+  const { settings } = context;
   const loggerInstance: FastifyBaseLogger = context.log;
   const api = fastify({
     loggerInstance,

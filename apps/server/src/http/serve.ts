@@ -1,10 +1,10 @@
 import closeWithGrace from 'close-with-grace';
 import type { Context } from '../context';
-import { SettingsError, type Settings } from '../settings';
+import { SettingsError } from '../settings';
 import type { Api } from './api';
 
 /** Listens until the process is told to stop, then finishes the requests that are under way. */
-export async function serve(app: Api, { db, log }: Context, settings: Settings): Promise<void> {
+export async function serve(app: Api, { settings, log, close }: Context): Promise<void> {
   await app.ready();
 
   closeWithGrace({ delay: 10_000, logger: log }, async ({ err, signal }) => {
@@ -12,7 +12,7 @@ export async function serve(app: Api, { db, log }: Context, settings: Settings):
     else log.info({ signal }, 'stopping');
 
     await app.close();
-    await db.destroy();
+    await close();
   });
 
   try {

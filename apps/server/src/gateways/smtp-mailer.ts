@@ -1,0 +1,84 @@
+import { createTransport, type SendMailOptions } from 'nodemailer';
+import { z } from 'zod';
+import type { Mail, Mailer } from './mailer';
+import type { Outcome } from './outcome';
+
+interface SmtpAccount {
+  url: string;
+  fromAddress: string;
+}
+
+export function createSmtpMailer({ url, fromAddress }: SmtpAccount): Mailer {
+  const pools = { code: createPool(url, 3), message: createPool(url, 10) };
+
+  return {
+    async send(mail) {
+      try {
+        const { messageId } = await pools[mail.purpose].sendMail(compose(mail, fromAddress));
+        return { status: 'accepted', providerId: messageId };
+      } catch (error) {
+        return outcomeOfFailure(error);
+      }
+    },
+
+    close() {
+      pools.code.close();
+      pools.message.close();
+    },
+  };
+}
+
+function createPool(url: string, maxConnections: number) {
+  return createTransport({
+    url,
+    pool: true,
+    maxConnections,
+    // Otherwise the password goes in the clear to a server that does not offer STARTTLS.
+    requireTLS: new URL(url).password !== '',
+    connectionTimeout: 10_000,
+    greetingTimeout: 10_000,
+    socketTimeout: 120_000,
+  });
+}
+
+function compose(mail: Mail, fromAddress: string): SendMailOptions {
+  // Given as objects, names and addresses are quoted. As strings they would be parsed as lists.
+  const message = {
+    from: { name: mail.fromName, address: fromAddress },
+    to: { name: '', address: mail.to },
+    subject: mail.subject,
+    text: mail.text,
+    html: mail.html,
+  };
+  if (!mail.unsubscribeUrl) return message;
+
+  return {
+    ...message,
+    list: { unsubscribe: mail.unsubscribeUrl },
+    headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+  };
+}
+
+const SmtpFailure = z
+  .object({ code: z.string(), command: z.string(), response: z.string() })
+  .partial()
+  .catch({});
+
+function outcomeOfFailure(error: unknown): Outcome {
+  const { code = 'failure', command, response = '' } = SmtpFailure.parse(error);
+
+  if (code === 'EENVELOPE' && command === 'API') {
+    return { status: 'refused', reason: 'Not an email address' };
+  }
+
+  // Only the reply's numbers are kept, such as 550 5.1.1. Its words often quote the address.
+  const replyCode = /^\d{3}([ -]\d\.\d+\.\d+)?/.exec(response)?.[0].replace('-', ' ');
+
+  // A refused password or sender, or a spent quota (5.4.5), says nothing against this mail,
+  // which can go once the operator has mended the fault.
+  const isAboutThisMail =
+    (command === 'RCPT TO' || command === 'DATA') && !replyCode?.endsWith('5.4.5');
+  const isRefused = isAboutThisMail && response.startsWith('5');
+
+  return { status: isRefused ? 'refused' : 'deferred', reason: `SMTP ${replyCode ?? code}` };
+}

@@ -1,0 +1,62 @@
+import type { Push } from '@parish/server/gateways/push-sender';
+import type { Api } from '@parish/server/http/api';
+import { html, type SafeHtml } from '@parish/server/pages/html';
+import { sendPage } from '@parish/server/pages/page';
+import type { SentEmail } from '@parish/stand-ins/server/mail-sink';
+import type { SentText } from '@parish/stand-ins/server/memory-sms-sender';
+import type { Outbox } from '@parish/stand-ins/server/stand-in-senders';
+
+export function outboxRoutes(api: Api, { emails, texts, pushes }: Outbox): void {
+  api.get(
+    '/dev/outbox',
+    { config: { access: 'anyone' }, schema: { hide: true } },
+    (request, reply) => {
+      if (request.headers.accept?.includes('application/json')) {
+        return reply.header('cache-control', 'no-store').send({ emails, texts, pushes });
+      }
+
+      const body = html`
+        <p>What would have been sent since the server started, oldest first.</p>
+        ${showSection('Emails', emails.map(showEmail))} ${showSection('Texts', texts.map(showText))}
+        ${showSection('Pushes', pushes.map(showPush))}
+      `;
+      return sendPage(reply, { title: 'Outbox', body });
+    },
+  );
+}
+
+function showSection(name: string, entries: SafeHtml[]): SafeHtml {
+  return html`
+    <h2 class="rubric">${name} (${entries.length})</h2>
+    ${entries.map((entry) => html`<article>${entry}</article>`)}
+  `;
+}
+
+function showEmail({ to, subject, text }: SentEmail): SafeHtml {
+  return html`
+    <small>To ${to}</small>
+    <h3>${subject}</h3>
+    ${showBody(text)}
+  `;
+}
+
+function showText({ to, body }: SentText): SafeHtml {
+  return html`<small>To ${to}</small> ${showBody(body)}`;
+}
+
+function showPush({ to, title, body, data }: Push): SafeHtml {
+  return html`
+    <small>To ${to}</small>
+    <h3>${title}</h3>
+    ${showBody(body)}
+    <code>${JSON.stringify(data)}</code>
+  `;
+}
+
+function showBody(text: string): SafeHtml {
+  const words = text
+    .split(/(\s+)/)
+    .map((word) => (/^https?:\/\//.test(word) ? html`<a href="${word}">${word}</a>` : word));
+
+  return html`<p class="as-written">${words}</p>`;
+}
