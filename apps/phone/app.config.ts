@@ -1,16 +1,21 @@
 import type { ExpoConfig } from 'expo/config';
 import { z } from 'zod';
 
-const httpsAddress = z.url({ protocol: /^https$/ });
+const httpsAddress = z.url({ protocol: /^https$/ }).safeParse(process.env.EXPO_PUBLIC_API_URL);
 const isRelease = process.env.NODE_ENV === 'production';
 
-if (isRelease && !httpsAddress.safeParse(process.env.EXPO_PUBLIC_API_URL).success) {
+if (isRelease && !httpsAddress.success) {
   throw new Error(
     'A release needs EXPO_PUBLIC_API_URL set to the HTTPS address of the server, such as https://api.example.org',
   );
 }
 
 const applicationId = 'org.parishcommunity.app';
+
+// Links to the server open in the app. Phones allow that over HTTPS only.
+const linkHosts = httpsAddress.success ? [new URL(httpsAddress.data).hostname] : [];
+// iOS reads its list of paths from the server.
+const linkPaths = [{ path: '/sign-in/link' }, { pathPrefix: '/messages/' }, { pathPrefix: '/parishes/' }, { pathPrefix: '/bulletins/' }];
 
 const literata = '@expo-google-fonts/literata';
 const literataFaces = [
@@ -33,6 +38,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: applicationId,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // Before iOS 17 the system's "new event" sheet runs inside the app and may ask for contacts.
@@ -42,6 +48,12 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: linkPaths.map((path) => ({ scheme: 'https', host, ...path })),
+    })),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6E1B19' },
     // Expo's template and plugins add these. The "new event" sheet needs no permission.
     blockedPermissions: [
@@ -56,6 +68,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { defaultChannel: 'messages', color: '#6E1B19' }],
     [
       'expo-font',
       {

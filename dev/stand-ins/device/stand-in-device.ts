@@ -35,6 +35,7 @@ export function createStandInDevice({
   const toasts: string[] = [];
   const openedLinks: string[] = [];
   const directions: string[] = [];
+  const reportedErrors: unknown[] = [];
   let awakeHolds = 0;
 
   const device = {
@@ -70,6 +71,7 @@ export function createStandInDevice({
         awakeHolds -= 1;
       };
     },
+    reportError: (error) => void reportedErrors.push(error),
     DatePicker: StandInDatePicker,
   } satisfies Device;
 
@@ -81,6 +83,7 @@ export function createStandInDevice({
     toasts,
     openedLinks,
     directions,
+    reportedErrors,
     isKeptAwake: () => awakeHolds > 0,
   };
 }

@@ -30,6 +30,8 @@ export interface Device {
   speech: Speech;
   /** Keeps the screen lit until the returned function is called. */
   keepAwake(): () => void;
+  /** Tells the app's makers of a fault that the user met. */
+  reportError(error: unknown): void;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

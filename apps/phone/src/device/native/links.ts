@@ -9,4 +9,5 @@ const directionsTo =
 export const links: Links = {
   open: (url) => Linking.openURL(url),
   openDirections: (address) => Linking.openURL(directionsTo + encodeURIComponent(address)),
+  openSettings: () => Linking.openSettings(),
 };

@@ -5,6 +5,7 @@ import type { Device } from '../device';
 import { addToCalendar } from './add-to-calendar';
 import { alert } from './alert';
 import { AndroidDatePicker } from './android-date-picker';
+import { reportError } from './crash-reports';
 import { nativeFetch } from './fetch';
 import { IosDatePicker } from './ios-date-picker';
 import { keepAwake } from './keep-awake';
@@ -40,6 +41,7 @@ export function createNativeDevice(apiUrl: string): Device {
     newId: randomUUID,
     speech,
     keepAwake,
+    reportError,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
   };
 }

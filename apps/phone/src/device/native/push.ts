@@ -1,0 +1,64 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { PushGateway } from '../push-gateway';
+
+function allows({ granted, ios }: Notifications.NotificationPermissionsStatus) {
+  return granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+}
+
+export function createPushGateway(): PushGateway {
+  let lastTapped: string | undefined;
+
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        // Android shows no banner for a silent push. On iOS the app may be open in a pew.
+        shouldPlaySound: Platform.OS === 'android',
+        shouldSetBadge: false,
+      }),
+  });
+
+  return {
+    isAllowed: async () => allows(await Notifications.getPermissionsAsync()),
+
+    askPermission: async () => allows(await Notifications.requestPermissionsAsync()),
+
+    async openChannel(name) {
+      if (Platform.OS !== 'android') return;
+
+      const importance = Notifications.AndroidImportance.HIGH;
+      await Notifications.setNotificationChannelAsync('messages', { name, importance });
+    },
+
+    async address() {
+      const { data: token } = await Notifications.getExpoPushTokenAsync();
+
+      return { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
+    },
+
+    watchArrivals(listener) {
+      const subscription = Notifications.addNotificationReceivedListener(listener);
+
+      return () => subscription.remove();
+    },
+
+    watchTaps(listener) {
+      // The tap that launched the app can come both as the last response and as an event.
+      function report({ notification: { request } }: Notifications.NotificationResponse) {
+        Notifications.clearLastNotificationResponse();
+        if (request.identifier === lastTapped) return;
+
+        lastTapped = request.identifier;
+        listener(request.content.data);
+      }
+
+      const subscription = Notifications.addNotificationResponseReceivedListener(report);
+      const launchingTap = Notifications.getLastNotificationResponse();
+      if (launchingTap) report(launchingTap);
+
+      return () => subscription.remove();
+    },
+  };
+}

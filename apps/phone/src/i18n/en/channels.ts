@@ -1,0 +1,14 @@
+export const channels = {
+  push: 'Push',
+  email: 'Email',
+  sms: 'SMS',
+  notOffered: 'Not offered at present',
+  pushDenied: 'Notifications are turned off for this app.',
+  openSettings: 'Open Settings',
+  noEmail: 'You have no email address yet',
+  addEmail: 'Add an email address',
+  verifyPhone: 'Verify your phone',
+  addPhone: 'Add a phone number',
+  smsConsent:
+    'By turning this on you agree to get these messages by text. Frequency varies. Message and data rates may apply. Reply STOP to stop or HELP for help.',
+};
