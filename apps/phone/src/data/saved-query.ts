@@ -1,4 +1,4 @@
-import { queryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { KeyValueStore } from '../device/device';
 import { readSaved } from './read-saved';
@@ -31,6 +31,40 @@ export function savedQuery<Reply>(
       return reply;
     },
     initialData: () => readSaved(cache, key, schema),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+interface SavedPages<Page> extends Omit<SavedQuery<Page>, 'fetch'> {
+  fetch: (cursor: string | undefined) => Promise<Page>;
+}
+
+const firstPage: { cursor?: string } = {};
+
+/** The same for a list that comes in pages, of which the first is kept. */
+export function savedPages<Page extends { nextCursor: string | null }>(
+  cache: KeyValueStore,
+  { queryKey, schema, fetch }: SavedPages<Page>,
+) {
+  const key = queryKey.join('/');
+
+  return infiniteQueryOptions({
+    queryKey,
+    initialPageParam: firstPage,
+    async queryFn(context): Promise<Page> {
+      const { cursor } = context.pageParam;
+      const page = await fetch(cursor);
+      if (cursor === undefined && !context.signal.aborted) saveReply(cache, key, page);
+
+      return page;
+    },
+    getNextPageParam: ({ nextCursor }: Page) =>
+      nextCursor === null ? null : { cursor: nextCursor },
+    initialData() {
+      const page = readSaved(cache, key, schema);
+
+      return page && { pages: [page], pageParams: [firstPage] };
+    },
     initialDataUpdatedAt: 0,
   });
 }

@@ -38,6 +38,10 @@ export function formatWallClock(dateTime: string, locale: string) {
   return formatter(locale, 'time', 'UTC').format(new Date(`${dateTime.slice(0, 16)}:00Z`));
 }
 
+export function timeInZone(instant: Date, timeZone: string, locale: string) {
+  return formatter(locale, 'time', timeZone).format(instant);
+}
+
 export function dateInZone(instant: Date, timeZone: string) {
   const parts = formatter('en-US', 'digits', timeZone).formatToParts(instant);
 

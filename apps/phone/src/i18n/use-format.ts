@@ -2,7 +2,7 @@ import { addDays } from '@parish/liturgy/dates';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../data/present';
 import { useServices } from '../data/use-services';
-import { formatDate, formatWallClock, zoneName, type DateStyle } from './date-formats';
+import { formatDate, formatWallClock, timeInZone, zoneName, type DateStyle } from './date-formats';
 import { useLanguage } from './use-language';
 
 /** Dates and times in the app's language. */
@@ -24,6 +24,8 @@ export function useFormat() {
     date: (date: string, style: DateStyle) => formatDate(date, style, locale),
 
     time: (dateTime: string) => formatWallClock(dateTime, locale),
+
+    phoneTime: (instant: string) => timeInZone(new Date(instant), device.locale.timeZone(), locale),
 
     nearDay: (date: string) => {
       if (date === today) return t('common.today');

@@ -6,10 +6,12 @@ import { Touchable } from './touchable';
 
 interface Props {
   label: string;
+  /** For a screen reader, where many buttons on a screen have the same label. */
+  spokenLabel?: string;
   onPress: () => void;
   /** A screen has one filled button: its main action. */
   variant?: 'filled' | 'outlined' | 'plain';
-  tone?: 'accent' | 'danger';
+  tone?: 'accent' | 'danger' | 'faded';
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
@@ -17,6 +19,7 @@ interface Props {
 
 export function Button({
   label,
+  spokenLabel = label,
   onPress,
   variant = 'filled',
   tone = 'accent',
@@ -29,7 +32,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}

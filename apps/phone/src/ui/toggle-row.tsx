@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { Ruled } from './row';
 import { Text } from './text';
@@ -9,9 +10,11 @@ interface Props {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** Goes under the hint, such as a link to what would enable the switch. */
+  children?: ReactNode;
 }
 
-export function ToggleRow({ label, hint, value, onChange, disabled = false }: Props) {
+export function ToggleRow({ label, hint, value, onChange, disabled = false, children }: Props) {
   const theme = useTheme();
 
   return (
@@ -26,6 +29,7 @@ export function ToggleRow({ label, hint, value, onChange, disabled = false }: Pr
               {hint}
             </Text>
           )}
+          {children}
         </View>
         <Switch
           aria-label={label}

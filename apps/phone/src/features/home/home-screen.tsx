@@ -6,9 +6,11 @@ import { Screen } from '../../ui/screen';
 import { FindYourParish } from '../favorites/find-your-parish';
 import { ParishSwitcher } from '../favorites/parish-switcher';
 import { useShownParishes } from '../favorites/use-favorites';
+import { StaffConsoleButton } from '../staff/staff-console-button';
 import { ComingUp } from './coming-up';
 import { ParishLinks } from './parish-links';
 import { TodayCard } from './today-card';
+import { UnreadMessages } from './unread-messages';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -20,15 +22,26 @@ export function HomeScreen() {
     <Screen
       title={t('common.appName')}
       actions={
-        <IconButton
-          icon="search"
-          label={t('parishes.finderTitle')}
-          onPress={() => router.push('/find-parish')}
-        />
+        <>
+          <StaffConsoleButton />
+          <>
+            <IconButton
+              icon="search"
+              label={t('parishes.finderTitle')}
+              onPress={() => router.push('/find-parish')}
+            />
+            <IconButton
+              icon="person-circle-outline"
+              label={t('profile.title')}
+              onPress={() => router.push('/profile')}
+            />
+          </>
+        </>
       }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <TodayCard />
+      <UnreadMessages />
       {parishes.length === 0 ? (
         <FindYourParish />
       ) : (

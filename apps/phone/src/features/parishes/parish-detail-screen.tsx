@@ -6,6 +6,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useComingOccurrences } from '../events/use-occurrences';
 import { FavoriteStar } from '../favorites/favorite-star';
+import { ParishGroupsLink } from '../groups/parish-groups-link';
 import { placeOf } from './address';
 import { NoticeBoard } from './notice-board';
 import { ParishContact } from './parish-contact';
@@ -44,6 +45,7 @@ export function ParishDetailScreen() {
         <Awaiting query={coming} />
       )}
       <ParishContact parish={parish} />
+      <ParishGroupsLink parishId={parish.id} />
     </Screen>
   );
 }

@@ -3,11 +3,17 @@ import { common } from './common';
 import { errors } from './errors';
 import { events } from './events';
 import { favorites } from './favorites';
+import { groups } from './groups';
 import { home } from './home';
 import { liturgy } from './liturgy';
+import { messages } from './messages';
 import { parishes } from './parishes';
+import { profile } from './profile';
 import { readings } from './readings';
 import { signIn } from './sign-in';
+import { staff } from './staff';
+import { staffGroups } from './staff-groups';
+import { staffMessages } from './staff-messages';
 import { tabs } from './tabs';
 import { welcome } from './welcome';
 
@@ -17,11 +23,17 @@ export const en = {
   errors,
   events,
   favorites,
+  groups,
   home,
   liturgy,
+  messages,
   parishes,
+  profile,
   readings,
   signIn,
+  staff,
+  staffGroups,
+  staffMessages,
   tabs,
   welcome,
 };

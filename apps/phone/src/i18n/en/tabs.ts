@@ -2,4 +2,5 @@ export const tabs = {
   home: 'Home',
   readings: 'Readings',
   calendar: 'Calendar',
+  messages: 'Messages',
 };

@@ -1,0 +1,1 @@
+export { ParishGroupsScreen as default } from '../../../features/groups/parish-groups-screen';

@@ -1,0 +1,1 @@
+export { EditGroupScreen as default } from '../../../../../features/staff/groups/edit-group-screen';

@@ -1,0 +1,1 @@
+export { StaffGroupScreen as default } from '../../../../../features/staff/groups/staff-group-screen';

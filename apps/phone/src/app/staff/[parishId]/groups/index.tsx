@@ -1,0 +1,1 @@
+export { StaffGroupsScreen as default } from '../../../../features/staff/groups/staff-groups-screen';

@@ -1,0 +1,1 @@
+export { SentMessageScreen as default } from '../../../../features/staff/messages/sent-message-screen';

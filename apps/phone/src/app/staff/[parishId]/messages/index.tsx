@@ -1,0 +1,1 @@
+export { SentMessagesScreen as default } from '../../../../features/staff/messages/sent-messages-screen';

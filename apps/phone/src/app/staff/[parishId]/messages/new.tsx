@@ -1,0 +1,1 @@
+export { ComposerScreen as default } from '../../../../features/staff/messages/composer-screen';

@@ -1,0 +1,1 @@
+export { StaffConsoleScreen as default } from '../../features/staff/staff-console-screen';

@@ -1,0 +1,33 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../../ui/awaiting';
+import { EmptyState } from '../../ui/empty-state';
+import { ListScreen } from '../../ui/screen';
+import { GroupRow } from './group-row';
+import { useGroups } from './use-groups';
+
+export function GroupList({ parishId, heading }: { parishId: string; heading?: ReactElement }) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const query = useGroups(parishId);
+
+  return (
+    <ListScreen
+      title={t('groups.title')}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      data={query.data?.groups}
+      keyExtractor={({ id }) => id}
+      // The key keeps a reused row from showing another group's unanswered join.
+      renderItem={({ item }) => <GroupRow key={item.id} group={item} />}
+      ListHeaderComponent={heading}
+      ListEmptyComponent={
+        query.data ? (
+          <EmptyState icon="people-outline" message={t('groups.none')} />
+        ) : (
+          <Awaiting query={query} />
+        )
+      }
+    />
+  );
+}

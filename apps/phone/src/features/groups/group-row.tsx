@@ -1,0 +1,79 @@
+import { channels, type Group } from '@parish/contract';
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/button';
+import { dotted } from '../../ui/dotted';
+import { Icon } from '../../ui/icon';
+import { Ruled } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { space, useIsCramped } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useGroupAction } from './use-group-action';
+import type { Standing } from './use-memberships';
+
+export const GroupRow = memo(function GroupRow({ group }: { group: Group }) {
+  const { t } = useTranslation();
+  const isCramped = useIsCramped();
+  const { standing, label, act } = useGroupAction(group);
+
+  return (
+    <Ruled>
+      <View style={[styles.row, !isCramped && styles.sideBySide]}>
+        <View style={!isCramped && styles.words}>
+          <Text variant="title">{group.name}</Text>
+          {group.description !== '' && (
+            <Text variant="caption" tone="faded">
+              {group.description}
+            </Text>
+          )}
+          {!standing && group.byApproval && <Text variant="label">{t('groups.byApproval')}</Text>}
+          {standing?.status === 'requested' && (
+            <Text variant="label" tone="accent">
+              {t('groups.awaitingApproval')}
+            </Text>
+          )}
+          {standing?.status === 'member' && <SettingsLink group={group} standing={standing} />}
+        </View>
+        <Button
+          variant="outlined"
+          tone={standing ? 'faded' : 'accent'}
+          label={label}
+          spokenLabel={t('groups.actionOn', { action: label, name: group.name })}
+          onPress={act}
+        />
+      </View>
+    </Ruled>
+  );
+});
+
+function SettingsLink({ group, standing }: { group: Group; standing: Standing }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const chosen = channels
+    .filter((channel) => standing[channel])
+    .map((channel) => t(`channels.${channel}`));
+
+  return (
+    <Touchable
+      role="link"
+      aria-label={t('groups.actionOn', { action: t('groups.settingsTitle'), name: group.name })}
+      onPress={() => router.push(`/groups/${group.id}`)}
+      style={styles.settings}
+    >
+      <Icon name="notifications-outline" size={18} />
+      <Text variant="label" tone="accent">
+        {chosen.length > 0 ? dotted(...chosen) : t('groups.inboxOnly')}
+      </Text>
+      <Icon name="chevron-forward" size={14} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.m, paddingVertical: space.m },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  words: { flex: 1 },
+  settings: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: -space.s },
+});

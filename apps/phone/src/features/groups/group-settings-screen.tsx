@@ -1,0 +1,55 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Awaiting } from '../../ui/awaiting';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { SignInPrompt } from '../account/sign-in-prompt';
+import { useUser } from '../account/use-user';
+import { ChannelToggles } from '../messages/channel-toggles';
+import { useIsChangingMembership, useMembership, useMemberships } from './use-memberships';
+
+export function GroupSettingsScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const user = useUser();
+
+  return (
+    <Screen title={t('groups.settingsTitle')}>
+      {user ? <GroupSettings groupId={id} /> : <SignInPrompt message={t('groups.signIn')} />}
+    </Screen>
+  );
+}
+
+function GroupSettings({ groupId }: { groupId: string }) {
+  const { t } = useTranslation();
+  const memberships = useMemberships();
+  const isChanging = useIsChangingMembership(groupId);
+  const { standing, setChannels } = useMembership(groupId);
+  const membership = memberships.data?.find((each) => each.groupId === groupId);
+
+  if (!membership || !standing) {
+    if (!memberships.data || isChanging) return <Awaiting query={memberships} />;
+
+    return <EmptyState icon="people-outline" message={t('groups.notMember')} />;
+  }
+
+  return (
+    <>
+      <View>
+        <Text role="heading" variant="display">
+          {membership.groupName}
+        </Text>
+        <Text tone="faded">{membership.parishName}</Text>
+      </View>
+      <Section title={t('groups.delivery')}>
+        <ChannelToggles channels={standing} onChange={setChannels} />
+      </Section>
+      <Text variant="caption" tone="faded">
+        {t('groups.alwaysInInbox')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { groupDefaultChannels, type Group } from '@parish/contract';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../data/use-services';
+import { useConfirm } from '../../ui/use-confirm';
+import { useUser } from '../account/use-user';
+import { useMembership } from './use-memberships';
+
+/** Where the user stands with a group, and what its one button says and does. */
+export function useGroupAction({ id, name, byApproval }: Group) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const router = useRouter();
+  const user = useUser();
+  const { standing, join, leave } = useMembership(id);
+  const confirm = useConfirm();
+
+  async function offerSignIn() {
+    const agreed = await device.alert({
+      title: t('groups.signInTitle'),
+      message: t('groups.signIn'),
+      buttons: [
+        { label: t('common.cancel'), value: false, style: 'cancel' },
+        { label: t('groups.signInAction'), value: true },
+      ],
+    });
+
+    if (agreed) router.push('/sign-in');
+  }
+
+  function joinGroup() {
+    join({ ...groupDefaultChannels, status: byApproval ? 'requested' : 'member' }, (answer) =>
+      device.toast(t(answer?.status === 'member' ? 'groups.joined' : 'groups.asked'), 'done'),
+    );
+  }
+
+  async function leaveGroup() {
+    const question = {
+      title: t('groups.leaveTitle', { name }),
+      message: t('groups.leaveWarning'),
+      action: t('groups.leave'),
+    };
+    if (byApproval && !(await confirm(question))) return;
+
+    leave(() => device.toast(t('groups.left'), 'done'));
+  }
+
+  if (standing?.status === 'member') {
+    return { standing, label: t('groups.leave'), act: () => void leaveGroup() };
+  }
+
+  if (standing?.status === 'requested') {
+    const act = () => leave(() => device.toast(t('groups.withdrawn'), 'done'));
+
+    return { standing, label: t('groups.withdraw'), act };
+  }
+
+  return {
+    standing,
+    label: t(byApproval ? 'groups.ask' : 'groups.join'),
+    act: user ? joinGroup : () => void offerSignIn(),
+  };
+}

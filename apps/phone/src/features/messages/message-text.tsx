@@ -1,0 +1,28 @@
+import type { InboxMessage } from '@parish/contract';
+import { View } from 'react-native';
+import { dotted } from '../../ui/dotted';
+import { LinkedText } from '../../ui/linked-text';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { useSentTime } from './use-sent-time';
+
+export function MessageText({ message }: { message: Omit<InboxMessage, 'readAt'> }) {
+  const sent = useSentTime(message.sentAt);
+
+  return (
+    <>
+      <View style={{ gap: space.xs }}>
+        <Text variant="rubric" tone="accent">
+          {dotted(message.groupName, message.parishName)}
+        </Text>
+        <Text role="heading" variant="display" selectable>
+          {message.title}
+        </Text>
+        <Text variant="caption" tone="faded">
+          {sent.full}
+        </Text>
+      </View>
+      <LinkedText variant="reading">{message.body}</LinkedText>
+    </>
+  );
+}

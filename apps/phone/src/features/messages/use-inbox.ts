@@ -1,0 +1,55 @@
+import { Inbox, UnreadCounts, type InboxQuery } from '@parish/contract';
+import { useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
+import { savedPages, savedQuery } from '../../data/saved-query';
+import { useServices } from '../../data/use-services';
+import type { Services } from '../../services';
+import { useUser } from '../account/use-user';
+
+export type InboxFilter = Pick<InboxQuery, 'parishId' | 'groupId'>;
+
+export const inboxKey = ['me', 'inbox'];
+const unreadKey = ['me', 'unread'];
+
+export function useInbox(filter: InboxFilter) {
+  const { api, device } = useServices();
+
+  return useInfiniteQuery({
+    ...savedPages(device.cache, {
+      queryKey: [...inboxKey, filter.groupId ?? filter.parishId ?? 'all'],
+      schema: Inbox,
+      fetch: (cursor) => api.listInbox({ ...filter, cursor }),
+    }),
+    // A push that comes while the app is in the background is not heard, so each return looks.
+    staleTime: 0,
+  });
+}
+
+export function unreadQuery({ api, device }: Services) {
+  return savedQuery(device.cache, {
+    queryKey: unreadKey,
+    schema: UnreadCounts,
+    fetch: () => api.countUnread(),
+  });
+}
+
+export function useUnreadCount({ parishId, groupId }: InboxFilter = {}) {
+  const { data = 0 } = useQuery({
+    ...unreadQuery(useServices()),
+    enabled: Boolean(useUser()),
+    staleTime: 0,
+    select: ({ counts }) =>
+      counts
+        .filter((count) => parishId === undefined || count.parishId === parishId)
+        .filter((count) => groupId === undefined || count.groupId === groupId)
+        .reduce((sum, { unread }) => sum + unread, 0),
+  });
+
+  return data;
+}
+
+export function refreshInbox(queryClient: QueryClient) {
+  return Promise.all([
+    queryClient.invalidateQueries({ queryKey: inboxKey }),
+    queryClient.invalidateQueries({ queryKey: unreadKey }),
+  ]);
+}

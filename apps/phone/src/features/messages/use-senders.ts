@@ -1,0 +1,24 @@
+import { dotted } from '../../ui/dotted';
+import { useMemberships } from '../groups/use-memberships';
+import { useOwnParishes } from '../groups/use-own-parishes';
+import type { InboxFilter } from './use-inbox';
+
+export interface Sender {
+  id: string;
+  name: string;
+  filter: InboxFilter;
+}
+
+/** The parishes, then the groups, that the user hears from. */
+export function useSenders(): Sender[] {
+  const parishes = useOwnParishes();
+  const memberships = useMemberships().data?.filter(({ status }) => status === 'member') ?? [];
+
+  const groups = memberships.map(({ groupId, groupName, parishName }) => {
+    const sharesName = memberships.filter((other) => other.groupName === groupName).length > 1;
+
+    return { id: groupId, name: dotted(groupName, sharesName && parishName), filter: { groupId } };
+  });
+
+  return [...parishes.map(({ id, name }) => ({ id, name, filter: { parishId: id } })), ...groups];
+}

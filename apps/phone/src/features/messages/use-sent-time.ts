@@ -1,0 +1,21 @@
+import { useToday } from '../../data/present';
+import { useServices } from '../../data/use-services';
+import { dateInZone } from '../../i18n/date-formats';
+import { useFormat } from '../../i18n/use-format';
+import { dotted } from '../../ui/dotted';
+
+/** When a message was sent, by the phone's clock: briefly for a list, and in full. */
+export function useSentTime(sentAt: string) {
+  const { device } = useServices();
+  const format = useFormat();
+  const today = useToday();
+
+  const date = dateInZone(new Date(sentAt), device.locale.timeZone());
+  const time = format.phoneTime(sentAt);
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+
+  return {
+    brief: date === today ? time : format.date(date, isThisYear ? 'shortDay' : 'digits'),
+    full: dotted(format.date(date, 'full'), time),
+  };
+}

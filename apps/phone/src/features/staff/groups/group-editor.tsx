@@ -1,0 +1,84 @@
+import { limits, type StaffGroup } from '@parish/contract';
+import { Controller, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useErrorMessage } from '../../../i18n/use-error-message';
+import { Button } from '../../../ui/button';
+import { FormField } from '../../../ui/form-field';
+import { Notice } from '../../../ui/notice';
+import { Screen } from '../../../ui/screen';
+import { Section } from '../../../ui/section';
+import { Text } from '../../../ui/text';
+import { ToggleRow } from '../../../ui/toggle-row';
+import { DiscardDraftButton } from '../discard-draft-button';
+import { OnlineOnly } from '../online-only';
+import { useGroupEditor } from './use-group-editor';
+import { useGroupSummary } from './use-group-summary';
+
+export function GroupEditor({ parishId, group }: { parishId: string; group?: StaffGroup }) {
+  const { t } = useTranslation();
+  const errorMessage = useErrorMessage();
+  const { form, forgetDraft, saving, save } = useGroupEditor(parishId, group);
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+
+  return (
+    <Screen title={t(group ? 'staffGroups.editTitle' : 'staffGroups.new')}>
+      <FormField
+        control={control}
+        name="name"
+        label={t('staffGroups.name')}
+        invalid={t('staffGroups.nameError', { limit: limits.nameLength })}
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="description"
+        label={t('staffGroups.description')}
+        invalid={t('staffGroups.descriptionError', { limit: limits.descriptionLength })}
+        multiline
+      />
+      <Controller
+        control={control}
+        name="byApproval"
+        render={({ field }) => (
+          <ToggleRow
+            label={t('groups.byApproval')}
+            hint={t('staffGroups.byApprovalHint')}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {saving.data?.theirs && <TheirVersion group={saving.data.theirs} />}
+      {saving.error && (
+        <Notice icon="alert-circle-outline" tone="danger">
+          {errorMessage(saving.error)}
+        </Notice>
+      )}
+      <OnlineOnly>
+        <Button label={t('staffGroups.save')} busy={saving.isPending} onPress={() => void save()} />
+      </OnlineOnly>
+      {isDirty && <DiscardDraftButton forgetDraft={forgetDraft} />}
+    </Screen>
+  );
+}
+
+function TheirVersion({ group }: { group: StaffGroup }) {
+  const { t } = useTranslation();
+  const summaryOf = useGroupSummary();
+
+  return (
+    <>
+      <Notice icon="people-outline">{t('staffGroups.editedMeanwhile')}</Notice>
+      <Section title={t('staffGroups.theirVersion')}>
+        <Text variant="strong" selectable>
+          {group.name}
+        </Text>
+        {group.description !== '' && <Text selectable>{group.description}</Text>}
+        <Text variant="caption" tone="faded">
+          {summaryOf(group)}
+        </Text>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Awaiting } from '../../../ui/awaiting';
+import { EmptyState } from '../../../ui/empty-state';
+import { HeaderButton } from '../../../ui/header-button';
+import { ListScreen } from '../../../ui/screen';
+import { Rubric } from '../../../ui/section';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { OnlineOnly } from '../online-only';
+import { ArchiveButton } from './archive-button';
+import { MemberRow } from './member-row';
+import { MissingGroupScreen } from './missing-group-screen';
+import { useGroupSummary } from './use-group-summary';
+import { useGroupMembers, useStaffGroups } from './use-staff-groups';
+
+export function StaffGroupScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { parishId, id } = useLocalSearchParams<{ parishId: string; id: string }>();
+  const groups = useStaffGroups(parishId);
+  const members = useGroupMembers({ parishId, id });
+  const summaryOf = useGroupSummary();
+  const group = groups.data?.groups.find((each) => each.id === id);
+
+  if (!group) return <MissingGroupScreen groups={groups} />;
+
+  return (
+    <ListScreen
+      title={t('staffGroups.detailTitle')}
+      actions={
+        <HeaderButton
+          label={t('staffGroups.edit')}
+          onPress={() => router.push(`/staff/${parishId}/groups/${id}/edit`)}
+        />
+      }
+      onRefresh={() => Promise.all([groups.refetch(), members.refetch()])}
+      data={members.data}
+      keyExtractor={({ userId }) => userId}
+      renderItem={({ item }) => <MemberRow key={item.userId} group={group} member={item} />}
+      ListHeaderComponent={
+        <View style={{ gap: space.l }}>
+          <View>
+            <Text role="heading" variant="display">
+              {group.name}
+            </Text>
+            <Text variant="caption" tone="faded">
+              {summaryOf(group)}
+            </Text>
+          </View>
+          {group.description !== '' && <Text>{group.description}</Text>}
+          <Rubric>{t('staffGroups.members')}</Rubric>
+        </View>
+      }
+      ListEmptyComponent={
+        members.data ? (
+          <EmptyState icon="people-outline" message={t('staffGroups.noMembers')} />
+        ) : (
+          <Awaiting query={members} />
+        )
+      }
+      ListFooterComponentStyle={{ paddingTop: space.l }}
+      ListFooterComponent={
+        <OnlineOnly>
+          <ArchiveButton group={group} />
+        </OnlineOnly>
+      }
+    />
+  );
+}

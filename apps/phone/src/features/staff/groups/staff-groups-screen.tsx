@@ -1,0 +1,50 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../../../ui/awaiting';
+import { EmptyState } from '../../../ui/empty-state';
+import { HeaderButton } from '../../../ui/header-button';
+import { Row } from '../../../ui/row';
+import { ListScreen } from '../../../ui/screen';
+import { useGroupSummary } from './use-group-summary';
+import { useStaffGroups } from './use-staff-groups';
+
+export function StaffGroupsScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { parishId } = useLocalSearchParams<{ parishId: string }>();
+  const query = useStaffGroups(parishId);
+  const summaryOf = useGroupSummary();
+  const groups = query.data?.groups ?? [];
+
+  return (
+    <ListScreen
+      title={t('groups.title')}
+      actions={
+        <HeaderButton
+          label={t('staffGroups.new')}
+          onPress={() => router.push(`/staff/${parishId}/groups/new`)}
+        />
+      }
+      onRefresh={query.refetch}
+      data={[
+        ...groups.filter(({ archived }) => !archived),
+        ...groups.filter(({ archived }) => archived),
+      ]}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item: group }) => (
+        <Row
+          title={group.name}
+          detail={summaryOf(group)}
+          onPress={() => router.push(`/staff/${parishId}/groups/${group.id}`)}
+        />
+      )}
+      ListEmptyComponent={
+        query.data ? (
+          <EmptyState icon="people-outline" message={t('staffGroups.none')} />
+        ) : (
+          <Awaiting query={query} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { NewMessage, type ParishSummary } from '@parish/contract';
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../../../ui/awaiting';
+import { Button } from '../../../ui/button';
+import { Notice } from '../../../ui/notice';
+import { Screen } from '../../../ui/screen';
+import { DiscardDraftButton } from '../discard-draft-button';
+import { useStaffGroups } from '../groups/use-staff-groups';
+import { OnlineOnly } from '../online-only';
+import { StaffOnlyScreen } from '../staff-only-screen';
+import { useStaffParish } from '../use-staff-parish';
+import { MessageFields } from './message-fields';
+import { MessagePreview } from './message-preview';
+import { useComposer } from './use-composer';
+
+export function ComposerScreen() {
+  const parish = useStaffParish();
+
+  return parish ? <Composer parish={parish} /> : <StaffOnlyScreen />;
+}
+
+function Composer({ parish }: { parish: ParishSummary }) {
+  const { t } = useTranslation();
+  const { form, forgetDraft, send, isSending, problem, forgetProblem } = useComposer(parish.id);
+  const { control } = form;
+  const { isDirty } = useFormState({ control });
+  const [isPreviewing, setIsPreviewing] = useState(false);
+
+  const groupsQuery = useStaffGroups(parish.id);
+  const groups = groupsQuery.data?.groups;
+  const groupId = useWatch({ control, name: 'groupId' });
+  const group = groups?.find(({ id }) => id === groupId);
+  const isAudienceGone = Boolean(groupId) && (!group || group.archived);
+
+  const preview = form.handleSubmit(() => {
+    forgetProblem();
+    setIsPreviewing(true);
+  });
+
+  if (isPreviewing) {
+    return (
+      // Each step has its own key, so that it starts scrolled to the top.
+      <Screen key="preview" title={t('staffMessages.preview')}>
+        <MessagePreview
+          parish={parish}
+          group={group}
+          message={NewMessage.parse(form.getValues())}
+        />
+        {problem !== null && (
+          <Notice icon="alert-circle-outline" tone="danger">
+            {problem}
+          </Notice>
+        )}
+        <OnlineOnly>
+          <Button
+            icon="paper-plane"
+            label={t('staffMessages.send')}
+            busy={isSending}
+            onPress={() => void send()}
+          />
+        </OnlineOnly>
+        <Button
+          variant="plain"
+          label={t('staffMessages.edit')}
+          disabled={isSending}
+          onPress={() => setIsPreviewing(false)}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen key="fields" title={t('staffMessages.compose')}>
+      <MessageFields control={control} groups={groups?.filter(({ archived }) => !archived) ?? []} />
+      {!groups && groupsQuery.error && <Awaiting query={groupsQuery} />}
+      {groups && isAudienceGone && (
+        <Notice icon="people-outline">{t('staffMessages.audienceGone')}</Notice>
+      )}
+      <OnlineOnly>
+        <Button
+          label={t('staffMessages.preview')}
+          disabled={isAudienceGone}
+          onPress={() => void preview()}
+        />
+      </OnlineOnly>
+      {isDirty && <DiscardDraftButton forgetDraft={forgetDraft} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { limits, type Group, type NewMessage } from '@parish/contract';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, Chips } from '../../../ui/chip';
+import { FormField } from '../../../ui/form-field';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+
+interface Props {
+  control: Control<NewMessage>;
+  groups: Group[];
+}
+
+export function MessageFields({ control, groups }: Props) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Audience control={control} groups={groups} />
+      <FormField
+        control={control}
+        name="title"
+        label={t('staffMessages.title')}
+        invalid={t('staffMessages.titleError', { limit: limits.titleLength })}
+      />
+      <View style={{ gap: space.xs }}>
+        <FormField
+          control={control}
+          name="body"
+          label={t('staffMessages.body')}
+          invalid={t('staffMessages.bodyError', { limit: limits.messageLength })}
+          multiline
+        />
+        <BodyLength control={control} />
+      </View>
+    </>
+  );
+}
+
+function Audience({ control, groups }: Props) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'groupId' });
+  const audiences = [{ id: null, name: t('staffMessages.wholeParish') }, ...groups];
+
+  return (
+    <View>
+      <Text variant="label">{t('staffMessages.audience')}</Text>
+      <Chips role="tablist">
+        {audiences.map(({ id, name }) => (
+          <Chip
+            key={id ?? 'parish'}
+            role="tab"
+            label={name}
+            selected={id === field.value}
+            onPress={() => field.onChange(id)}
+          />
+        ))}
+      </Chips>
+    </View>
+  );
+}
+
+function BodyLength({ control }: Pick<Props, 'control'>) {
+  const { t } = useTranslation();
+  const { length } = useWatch({ control, name: 'body' }).trim();
+  const limit = limits.messageLength;
+
+  return (
+    <Text
+      variant="caption"
+      tone={length > limit ? 'danger' : 'faded'}
+      style={{ textAlign: 'right' }}
+    >
+      {t('staffMessages.length', { length, limit })}
+    </Text>
+  );
+}

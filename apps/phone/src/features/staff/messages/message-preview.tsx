@@ -1,0 +1,101 @@
+import {
+  pushPreview,
+  smsSegments,
+  smsText,
+  type Channel,
+  type Group,
+  type NewMessage,
+  type ParishSummary,
+  type Reach,
+} from '@parish/contract';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../../data/use-services';
+import { useLanguage } from '../../../i18n/use-language';
+import { Awaiting } from '../../../ui/awaiting';
+import { dotted } from '../../../ui/dotted';
+import { Section } from '../../../ui/section';
+import { Text } from '../../../ui/text';
+import { radius, space, useTheme } from '../../../ui/theme';
+
+interface Props {
+  parish: ParishSummary;
+  /** Undefined for the whole parish. */
+  group: Group | undefined;
+  message: NewMessage;
+}
+
+export function MessagePreview({ parish, group, message }: Props) {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const words = { ...message, parishName: parish.name, groupName: group?.name };
+  const push = pushPreview(words);
+  const sms = smsText(words, useLanguage());
+
+  const reachQuery = useQuery({
+    queryKey: ['me', 'reach', parish.id, group?.id],
+    queryFn: () => api.getReach(parish.id, { groupId: group?.id }),
+    staleTime: 0,
+  });
+  const reach = reachQuery.data;
+
+  return (
+    <>
+      <View>
+        <Text role="heading" variant="display">
+          {group?.name ?? t('staffMessages.wholeParish')}
+        </Text>
+        {reach ? (
+          <Text tone="faded">{t('staffMessages.inboxReach', { count: reach.people })}</Text>
+        ) : (
+          <Awaiting query={reachQuery} />
+        )}
+      </View>
+      <Sample channel="push" reach={reach}>
+        <Text variant="label">{push.title}</Text>
+        <Text variant="caption" numberOfLines={4}>
+          {push.body}
+        </Text>
+      </Sample>
+      <Sample channel="email" reach={reach}>
+        <Text variant="caption" tone="faded">
+          {parish.name}
+        </Text>
+        <Text variant="strong">{message.title}</Text>
+        <Text>{message.body}</Text>
+      </Sample>
+      <Sample channel="sms" reach={reach}>
+        <Text variant="caption">{sms}</Text>
+        <Text variant="label" tone="faded">
+          {t('staffMessages.segments', { count: smsSegments(sms) })}
+        </Text>
+      </Sample>
+    </>
+  );
+}
+
+interface SampleProps {
+  channel: Channel;
+  reach: Reach | undefined;
+  children: ReactNode;
+}
+
+function Sample({ channel, reach, children }: SampleProps) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const people = reach && t('staffMessages.people', { count: reach[channel] });
+
+  return (
+    <Section title={dotted(t(`channels.${channel}`), people)}>
+      <View style={[styles.sample, { backgroundColor: theme.raised, borderColor: theme.hairline }]}>
+        {children}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  sample: { gap: space.xs, borderWidth: 1, borderRadius: radius, padding: space.m },
+});

@@ -1,0 +1,69 @@
+import type { SentMessage } from '@parish/contract';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../../../ui/awaiting';
+import { Button } from '../../../ui/button';
+import { dotted } from '../../../ui/dotted';
+import { EmptyState } from '../../../ui/empty-state';
+import { pagedList } from '../../../ui/paged-list';
+import { Ruled } from '../../../ui/row';
+import { ListScreen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { useSentTime } from '../../messages/use-sent-time';
+import { totalTally } from './tally';
+import { TallyText } from './tally-text';
+import { useSentMessages } from './use-sent-messages';
+
+export function SentMessagesScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { parishId } = useLocalSearchParams<{ parishId: string }>();
+  const query = useSentMessages(parishId);
+
+  const noneSent = (
+    <EmptyState icon="paper-plane-outline" message={t('staffMessages.noneSent')}>
+      <Button
+        label={t('staffMessages.compose')}
+        onPress={() => router.push(`/staff/${parishId}/messages/new`)}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <ListScreen
+      title={t('staffMessages.sentTitle')}
+      {...pagedList(query)}
+      data={query.data?.pages.flatMap((page) => page.messages)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <SentRow message={item} />}
+      ListEmptyComponent={query.data ? noneSent : <Awaiting query={query} />}
+    />
+  );
+}
+
+function SentRow({ message }: { message: SentMessage }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const sent = useSentTime(message.sentAt);
+  const { id, parishId, groupName, title, read, recipients } = message;
+
+  return (
+    <Ruled>
+      <Touchable
+        onPress={() => router.push(`/staff/${parishId}/messages/${id}`)}
+        style={{ paddingVertical: space.m }}
+      >
+        <Text variant="label" tone="accent">
+          {dotted(groupName ?? t('staffMessages.wholeParish'), sent.brief)}
+        </Text>
+        <Text variant="title">{title}</Text>
+        <TallyText tally={totalTally(message)} />
+        <Text variant="caption" tone="faded">
+          {t('staffMessages.readBy', { read, recipients })}
+        </Text>
+      </Touchable>
+    </Ruled>
+  );
+}

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { NewMessage, type SentMessage } from '@parish/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useServices } from '../../../data/use-services';
+import { useErrorMessage } from '../../../i18n/use-error-message';
+import { refreshInbox } from '../../messages/use-inbox';
+import { useKeptDraft } from '../use-kept-draft';
+import { showAsSent } from './use-sent-messages';
+
+// The id is kept with the draft, so that Send after a lost reply or a crash makes no second message.
+const MessageDraft = NewMessage.extend({ title: z.string(), body: z.string() });
+
+/** False when the server answers with an earlier version, whose own reply never arrived. */
+function isAsDrafted(sent: SentMessage, { groupId = null, title, body }: NewMessage) {
+  return sent.groupId === groupId && sent.title === title && sent.body === body;
+}
+
+export function useComposer(parishId: string) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { api, device, queryClient } = services;
+  const router = useRouter();
+  const errorMessage = useErrorMessage();
+
+  const form = useForm({
+    resolver: zodResolver(NewMessage),
+    defaultValues: { id: device.newId(), groupId: null, title: '', body: '' },
+  });
+  const forgetDraft = useKeptDraft({ name: `message/${parishId}.v1`, schema: MessageDraft, form });
+
+  const sending = useMutation({
+    async mutationFn(draft: NewMessage) {
+      const sent = await api.sendMessage(parishId, draft);
+
+      return { sent, wentOutEarlier: !isAsDrafted(sent, draft) };
+    },
+    onSuccess({ sent, wentOutEarlier }) {
+      showAsSent(services, sent);
+      void refreshInbox(queryClient);
+
+      if (wentOutEarlier) {
+        form.setValue('id', device.newId());
+      } else {
+        forgetDraft();
+        device.toast(t('staffMessages.sent'), 'done');
+      }
+    },
+  });
+
+  const send = form.handleSubmit((draft) =>
+    sending.mutate(draft, {
+      onSuccess({ sent, wentOutEarlier }) {
+        if (!wentOutEarlier) router.replace(`/staff/${parishId}/messages/${sent.id}`);
+      },
+    }),
+  );
+
+  return {
+    form,
+    forgetDraft,
+    send,
+    isSending: sending.isPending,
+    problem: sending.data?.wentOutEarlier
+      ? t('staffMessages.earlierSent')
+      : sending.error && errorMessage(sending.error),
+    forgetProblem: sending.reset,
+  };
+}

@@ -1,0 +1,46 @@
+import { SentMessage, SentMessages } from '@parish/contract';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { savedPages, savedQuery } from '../../../data/saved-query';
+import { useServices } from '../../../data/use-services';
+import type { Services } from '../../../services';
+import { totalTally } from './tally';
+
+const progressEveryMs = 3_000;
+
+const sentKey = (parishId: string) => ['me', 'sent-messages', parishId];
+
+export function useSentMessages(parishId: string) {
+  const { api, device } = useServices();
+
+  return useInfiniteQuery({
+    ...savedPages(device.cache, {
+      queryKey: sentKey(parishId),
+      schema: SentMessages,
+      fetch: (cursor) => api.listSentMessages(parishId, { cursor }),
+    }),
+    staleTime: 0,
+  });
+}
+
+/** Follows the message for as long as any of its deliveries is on the way. */
+export function useSentMessage(parishId: string, id: string) {
+  const { api, device } = useServices();
+
+  return useQuery({
+    ...savedQuery(device.cache, {
+      queryKey: [...sentKey(parishId), id],
+      schema: SentMessage,
+      fetch: () => api.getSentMessage(parishId, id),
+    }),
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data && totalTally(state.data).pending > 0 ? progressEveryMs : false,
+  });
+}
+
+export function showAsSent({ queryClient }: Services, message: SentMessage) {
+  const listKey = sentKey(message.parishId);
+
+  queryClient.setQueryData([...listKey, message.id], message);
+  void queryClient.invalidateQueries({ queryKey: listKey });
+}

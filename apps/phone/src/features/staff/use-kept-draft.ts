@@ -1,0 +1,46 @@
+import { useEffect, useRef } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { readSaved } from '../../data/read-saved';
+import { useServices } from '../../data/use-services';
+import { useUser } from '../account/use-user';
+
+interface KeptDraft<Values extends FieldValues> {
+  /** Names what is being edited, and ends in the version of the draft's format. */
+  name: `${string}.v${number}`;
+  /** The draft's shape only. It must accept unfinished work, or that work would be lost. */
+  schema: z.ZodType<NoInfer<Values>>;
+  form: Pick<UseFormReturn<Values>, 'reset' | 'subscribe'>;
+}
+
+/**
+ * Fills a form from this account's draft, and keeps each change on the phone as it is typed.
+ * Returns the way to forget the draft, for just before the editor closes.
+ */
+export function useKeptDraft<Values extends FieldValues>({
+  name,
+  schema,
+  form,
+}: KeptDraft<Values>) {
+  const { storage } = useServices().device;
+  const key = `drafts/${useUser()?.id}/${name}`;
+  const { reset, subscribe } = form;
+  const stopKeeping = useRef<() => void>(undefined);
+
+  useEffect(() => {
+    const kept = readSaved(storage, key, schema);
+    if (kept) reset(kept, { keepDefaultValues: true });
+
+    stopKeeping.current = subscribe({
+      formState: { values: true },
+      callback: ({ values }) => storage.set(key, JSON.stringify(values)),
+    });
+
+    return stopKeeping.current;
+  }, [storage, key, schema, reset, subscribe]);
+
+  return function forgetDraft() {
+    stopKeeping.current?.();
+    storage.remove(key);
+  };
+}

@@ -1,0 +1,15 @@
+export const messages = {
+  title: 'Messages',
+  detailTitle: 'Message',
+  pushChannel: 'Parish messages',
+  signIn: 'Sign in to get messages from your parishes and groups.',
+  none: 'No messages yet. What your parishes and groups send will be kept here.',
+  noneFrom: 'No messages from {{name}} yet.',
+  browseGroups: 'Browse groups',
+  all: 'All',
+  withUnread: '{{name}} ({{unread}})',
+  unread: 'Unread',
+  unreadCount_one: '{{count}} unread message',
+  unreadCount_other: '{{count}} unread messages',
+  tabWithUnread: 'Messages, {{unread}} unread',
+};

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../data/use-services';
+
+interface Question {
+  title: string;
+  message?: string;
+  /** The label of the button that goes ahead. */
+  action: string;
+}
+
+/** Asks in a native alert before something that is hard to undo. */
+export function useConfirm() {
+  const { t } = useTranslation();
+  const { device } = useServices();
+
+  return async ({ title, message, action }: Question) => {
+    const answer = await device.alert({
+      title,
+      message,
+      buttons: [
+        { label: t('common.cancel'), value: false, style: 'cancel' },
+        { label: action, value: true, style: 'destructive' },
+      ],
+    });
+
+    return answer === true;
+  };
+}
