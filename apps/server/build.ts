@@ -9,6 +9,8 @@ await build({
   entryPoints: { main: 'src/main.ts', command: 'src/commands/main.ts' },
   outdir: 'dist',
   bundle: true,
+  // In a single file, every SDK would be loaded at the start, also those of channels that are off.
+  splitting: true,
   external,
   platform: 'node',
   format: 'esm',

@@ -10,6 +10,15 @@ export function devEnvironment() {
   return { ...process.env, DATABASE_URL: process.env.DATABASE_URL ?? localDatabaseUrl() };
 }
 
+/** For a test or the bench that runs a production entry, which must reach no real provider. */
+export function environmentWithoutProviders() {
+  const providerSetting = /^(SMTP_URL|MAIL_FROM|TWILIO_|EXPO_ACCESS_TOKEN|SENTRY_)/;
+
+  return Object.fromEntries(
+    Object.entries(process.env).filter(([name]) => !providerSetting.test(name)),
+  );
+}
+
 function localDatabaseUrl(): string {
   const url = `postgres://${encodeURIComponent(userInfo().username)}@localhost/parish_dev`;
 

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { environmentWithoutProviders } from '@parish/dev-server/environment';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../support/database-template';
 import { requiredSettings } from '../support/required-settings';
@@ -11,7 +12,7 @@ const development = 'dev/server/main.ts';
 
 function run(entry, settings) {
   const env = {
-    ...process.env,
+    ...environmentWithoutProviders(),
     ...requiredSettings,
     HOST: '127.0.0.1',
     PORT: '0',

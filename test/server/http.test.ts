@@ -4,13 +4,13 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
 import { startTestServer } from '../support/test-server';
 
-const { url, context, settings, logLines, stop } = await startTestServer();
+const { url, context, logLines, stop } = await startTestServer();
 afterAll(stop);
 
 const open = { config: { access: 'anyone' } };
 
 async function post(payload) {
-  const api = await createApi(context, settings);
+  const api = await createApi(context);
   const body = z.object({ blocks: z.array(z.object({ text: z.string() })) });
   api.post('/notes', { ...open, schema: { body } }, () => ({}));
 
@@ -23,7 +23,7 @@ async function post(payload) {
 }
 
 test('a route that does not say who may call it stops the start-up', async () => {
-  const api = await createApi(context, settings);
+  const api = await createApi(context);
 
   expect(() => api.get('/secrets', () => ({}))).toThrow('GET /secrets must say who may call it');
 });
@@ -61,7 +61,7 @@ test('a body of more than a megabyte is too large', async () => {
 });
 
 test("a fault of ours is logged without people's data, and the caller learns nothing of it", async () => {
-  const api = await createApi(context, settings);
+  const api = await createApi(context);
   api.get('/broken', open, () => {
     throw Object.assign(new Error('duplicate key'), { detail: 'ann@example.org' });
   });

@@ -1,10 +1,17 @@
 import { pino, stdSerializers, type DestinationStream, type Logger } from 'pino';
+import { maskError, maskText } from './masking';
 import type { Settings } from './settings';
 
 export type Log = Logger;
 
 export function createLog(level: Settings['LOG_LEVEL'], destination: DestinationStream): Log {
-  return pino({ level, serializers: { err: describeError } }, destination);
+  const serializers = {
+    err: describeError,
+    // Some of Fastify's own warnings quote the request's URL.
+    msg: (message: unknown) => maskText(String(message)),
+  };
+
+  return pino({ level, serializers }, destination);
 }
 
 /** The context's `reportError` where there is no Sentry. */
@@ -14,8 +21,9 @@ export function reportToLog(log: Log) {
   };
 }
 
-// Libraries hang people's data on their errors: PostgreSQL's `detail` quotes the whole row.
-function describeError(error: Error) {
-  const { type, message, stack } = stdSerializers.err(error);
-  return { type, message, stack };
+function describeError(error: unknown) {
+  const masked = maskError(error);
+  const { message, stack } = stdSerializers.err(masked);
+
+  return { type: masked.name, message, stack };
 }

@@ -1,24 +1,44 @@
 import { systemClock } from './clock';
 import type { Context } from './context';
 import { connectDatabase } from './db/database';
+import { createRealSenders } from './gateways/real-senders';
+import { closeJobs, connectJobs } from './jobs/jobs';
 import { createLog, reportToLog } from './log';
 import type { Settings } from './settings';
 
 export async function createProductionContext(settings: Settings): Promise<Context> {
   const log = createLog(settings.LOG_LEVEL, process.stdout);
   const db = await connectDatabase(settings.DATABASE_URL, log);
+  const jobs = await connectJobs(settings.DATABASE_URL, log);
+  const senders = await createRealSenders(settings);
+  const sentry = await startSentryIfSetUp(settings);
+  const logError = reportToLog(log);
+
+  function reportError(error: unknown, route?: string) {
+    logError(error, route);
+    sentry?.report(error, route);
+  }
 
   return {
     settings,
     db,
+    jobs,
     clock: systemClock,
     log,
-    mailer: undefined,
-    smsSender: undefined,
-    pushSender: undefined,
-    reportError: reportToLog(log),
+    ...senders,
+    reportError,
     close: async () => {
+      await closeJobs(jobs);
+      senders.mailer?.close();
+      await sentry?.close();
       await db.destroy();
     },
   };
+}
+
+async function startSentryIfSetUp({ SENTRY_DSN }: Settings) {
+  if (!SENTRY_DSN) return undefined;
+
+  const { startSentry } = await import('./gateways/sentry');
+  return startSentry(SENTRY_DSN);
 }

@@ -4,7 +4,7 @@ import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { enforceAccessRules } from './access';
-import { sendError, sendNoSuchRoute } from './errors';
+import { createErrorHandler, sendNoSuchRoute } from './errors';
 import { checkInput } from './input';
 import { publishOpenApi } from './openapi';
 import { serializeOutput } from './output';
@@ -15,6 +15,7 @@ import { addSecurityHeaders } from './security-headers';
 /** Fastify with everything that all routes share, ready for the features to add theirs. */
 export async function createApi(context: Context) {
   const { settings } = context;
+  const sendError = createErrorHandler(context);
   const loggerInstance: FastifyBaseLogger = context.log;
   const api = fastify({
     loggerInstance,

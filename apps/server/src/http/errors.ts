@@ -1,16 +1,19 @@
 import { refusalStatuses, type ErrorReply } from '@parish/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
 import { Refusal } from '../refusal';
 
-export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = error instanceof Refusal ? error : refusalByFastify(error);
+export function createErrorHandler({ reportError }: Context) {
+  return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
+    const refusal = error instanceof Refusal ? error : refusalByFastify(error);
 
-  if (refusal) {
-    send(reply, refusalStatuses[refusal.code], refusal);
-  } else {
-    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-    send(reply, 500, { code: 'internal', message: 'Something went wrong on our side' });
-  }
+    if (refusal) {
+      send(reply, refusalStatuses[refusal.code], refusal);
+    } else {
+      reportError(error, request.routeOptions.url);
+      send(reply, 500, { code: 'internal', message: 'Something went wrong on our side' });
+    }
+  };
 }
 
 export function sendNoSuchRoute(_request: FastifyRequest, reply: FastifyReply): void {

@@ -4,11 +4,14 @@ import { SettingsError } from '../settings';
 import type { Api } from './api';
 
 /** Listens until the process is told to stop, then finishes the requests that are under way. */
-export async function serve(app: Api, { settings, log, close }: Context): Promise<void> {
+export async function serve(
+  app: Api,
+  { settings, log, reportError, close }: Context,
+): Promise<void> {
   await app.ready();
 
   closeWithGrace({ delay: 10_000, logger: log }, async ({ err, signal }) => {
-    if (err) log.error({ err }, 'stopping after a crash');
+    if (err) reportError(err);
     else log.info({ signal }, 'stopping');
 
     await app.close();

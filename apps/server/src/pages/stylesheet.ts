@@ -3,12 +3,12 @@ export const stylesheet = `
 :root {
   color-scheme: light dark;
   --paper: #f6f0e3; --raised: #fdfaf2; --ink: #251d14; --faded: #625545;
-  --hairline: #ddd2bc; --accent: #9b2423;
+  --hairline: #ddd2bc; --accent: #961e19;
 }
 @media (prefers-color-scheme: dark) {
   :root {
     --paper: #16130f; --raised: #221d17; --ink: #ece2cf; --faded: #b5a892;
-    --hairline: #3a3228; --accent: #ef9a8f;
+    --hairline: #3a3228; --accent: #f29a8e;
   }
 }
 

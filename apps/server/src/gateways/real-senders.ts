@@ -1,0 +1,45 @@
+// Each SDK is imported only when its channel is set up, to spare memory and start-up time.
+import type { Senders } from '../context';
+import type { Settings } from '../settings';
+
+const timeoutMs = 20_000;
+
+export async function createRealSenders(settings: Settings): Promise<Senders> {
+  return {
+    mailer: await createMailer(settings),
+    smsSender: await createSmsSender(settings),
+    pushSender: await createPushSender(settings),
+  };
+}
+
+async function createMailer({ SMTP_URL: url, MAIL_FROM: fromAddress }: Settings) {
+  if (!url || !fromAddress) return undefined;
+
+  const { createSmtpMailer } = await import('./smtp-mailer');
+  return createSmtpMailer({ url, fromAddress });
+}
+
+async function createSmsSender({
+  TWILIO_ACCOUNT_SID: accountSid,
+  TWILIO_AUTH_TOKEN: authToken,
+  TWILIO_CODE_SENDER: code,
+  TWILIO_MESSAGE_SENDER: message,
+}: Settings) {
+  if (!accountSid || !authToken || !code || !message) return undefined;
+
+  const { createTwilioSmsSender } = await import('./twilio-sms-sender');
+  return createTwilioSmsSender({
+    apiUrl: 'https://api.twilio.com',
+    accountSid,
+    authToken,
+    senders: { code, message },
+    timeoutMs,
+  });
+}
+
+async function createPushSender({ EXPO_ACCESS_TOKEN: accessToken }: Settings) {
+  if (!accessToken) return undefined;
+
+  const { createExpoPushSender } = await import('./expo-push-sender');
+  return createExpoPushSender({ accessToken, timeoutMs });
+}
