@@ -5,6 +5,8 @@ import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
 import { migrate } from '@parish/server/db/migrate';
 import { serve } from '@parish/server/http/serve';
+import { closeJobs, connectJobs } from '@parish/server/jobs/jobs';
+import { startWorker } from '@parish/server/jobs/worker';
 import { createLog, reportToLog } from '@parish/server/log';
 import { runEntry } from '@parish/server/run-entry';
 import { readSettings } from '@parish/server/settings';
@@ -14,6 +16,7 @@ import { createDatabaseIfMissing } from './databases';
 import { devEnvironment } from './environment';
 import { outboxRoutes } from './outbox';
 import { loadSampleData } from './sample-data';
+import { sampleAccounts } from './sample-data/people';
 
 const devDefaults = {
   LOG_LEVEL: 'warn',
@@ -29,15 +32,18 @@ await runEntry(async () => {
 
   const log = createLog(settings.LOG_LEVEL, process.stdout);
   const db = await connectDatabase(settings.DATABASE_URL, log);
+  const jobs = await connectJobs(settings.DATABASE_URL, log);
   const standIns = await startStandInSenders();
   const context: Context = {
     settings,
     db,
+    jobs,
     clock: systemClock,
     log,
     ...standIns.senders,
     reportError: reportToLog(log),
     close: async () => {
+      await closeJobs(jobs);
       await standIns.stop();
       await db.destroy();
     },
@@ -46,6 +52,7 @@ await runEntry(async () => {
   await migrate(db);
   await loadContent(context, process.env.CONTENT_DIR);
   await loadSampleData(context);
+  if (settings.PROCESS_ROLE !== 'api') await startWorker(context);
 
   const app = await createApp(context);
 
@@ -59,5 +66,6 @@ await runEntry(async () => {
 
   await serve(app, context);
   console.log(`The API is at http://localhost:${settings.PORT}`);
+  console.log(`Sign in as ${Object.values(sampleAccounts).join(', ')} or anyone new`);
   console.log(`Sign-in codes and messages appear at ${settings.PUBLIC_URL}/dev/outbox`);
 });

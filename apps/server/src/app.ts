@@ -1,21 +1,53 @@
 import type { Context } from './context';
+import { deletionPageRoutes } from './features/accounts/deletion-page-routes';
+import { accountRoutes } from './features/accounts/routes';
 import { calendarRoutes } from './features/calendar/routes';
 import { channelRoutes } from './features/channels/routes';
+import { twilioRoutes } from './features/delivery/twilio-routes';
 import { eventRoutes } from './features/events/routes';
+import { favoriteRoutes } from './features/favorites/routes';
+import { groupMemberRoutes } from './features/groups/member-routes';
+import { groupStaffRoutes } from './features/groups/staff-routes';
 import { healthRoutes } from './features/health/routes';
+import { linkRoutes } from './features/links/routes';
+import { inboxRoutes } from './features/messages/inbox-routes';
+import { sendingRoutes } from './features/messages/sending-routes';
 import { parishRoutes } from './features/parishes/routes';
 import { readingRoutes } from './features/readings/routes';
+import { signInRoutes } from './features/sign-in/routes';
+import { staffRoutes } from './features/staff/routes';
+import { unsubscribeRoutes } from './features/unsubscribe/routes';
 import { createApi, type Api } from './http/api';
 
 export async function createApp(context: Context): Promise<Api> {
   const api = await createApi(context);
 
+  accountRoutes(api, context);
   calendarRoutes(api);
   channelRoutes(api, context);
+  deletionPageRoutes(api, context);
   eventRoutes(api, context);
+  favoriteRoutes(api, context);
+  groupMemberRoutes(api, context);
+  groupStaffRoutes(api, context);
   healthRoutes(api, context);
+  inboxRoutes(api, context);
+  linkRoutes(api, context);
   parishRoutes(api, context);
   readingRoutes(api, context);
+  sendingRoutes(api, context);
+  signInRoutes(api, context);
+  staffRoutes(api, context);
+  twilioRoutes(api, context);
+  unsubscribeRoutes(api, context);
+
+  return api;
+}
+
+/** A process that only sends still answers its health check. */
+export async function createWorkerApp(context: Context): Promise<Api> {
+  const api = await createApi(context);
+  healthRoutes(api, context);
 
   return api;
 }

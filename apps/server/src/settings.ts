@@ -1,3 +1,4 @@
+import { getCountries } from 'libphonenumber-js';
 import { z } from 'zod';
 
 const TwilioSender = z
@@ -19,6 +20,7 @@ const Settings = z.object({
   SECRET_KEY: z
     .string('is required')
     .min(32, 'must have at least 32 characters. Make one with: openssl rand -hex 32'),
+  PROCESS_ROLE: z.enum(['api', 'worker', 'both'], 'must be api, worker or both').default('both'),
   HOST: z.string().min(1, 'must be an address to listen on').default('0.0.0.0'),
   PORT: wholeNumber(0, 65_535).default(4000),
   LOG_LEVEL: z
@@ -26,18 +28,12 @@ const Settings = z.object({
     .default('info'),
   // The default lets 500 people on one church's Wi-Fi open the app in the same minute.
   REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(10_000),
-  TRUSTED_PROXIES: z
-    .string()
-    .default('loopback,uniquelocal')
-    .transform((list) => list.split(',').map((proxy) => proxy.trim()))
-    .pipe(
-      z.array(
-        z.union(
-          [z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-          'must list addresses, ranges like 10.0.0.0/8, loopback or uniquelocal',
-        ),
-      ),
+  TRUSTED_PROXIES: listOf(
+    z.union(
+      [z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+      'must list addresses, ranges like 10.0.0.0/8, loopback or uniquelocal',
     ),
+  ).prefault('loopback,uniquelocal'),
 
   SMTP_URL: z
     .url({
@@ -52,6 +48,23 @@ const Settings = z.object({
   TWILIO_AUTH_TOKEN: z.string().min(1, 'must not be empty').optional(),
   TWILIO_MESSAGE_SENDER: TwilioSender.optional(),
   TWILIO_CODE_SENDER: TwilioSender.optional(),
+
+  // A number typed without its country code is read as the first country's.
+  SMS_COUNTRIES: listOf(z.enum(getCountries(), 'must list countries like US,CA')).prefault(
+    'US,PR,VI,GU,MP,AS',
+  ),
+  SMS_CODES_PER_DAY: wholeNumber(0, 1_000_000).default(2_000),
+
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: listOf(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must list SHA-256 fingerprints like 14:6D:E9:…'),
+  ).optional(),
 
   EXPO_ACCESS_TOKEN: z.string().min(1, 'must not be empty').optional(),
 
@@ -98,6 +111,13 @@ function checkChannels(settings: Settings, check: z.RefinementCtx): void {
 
 function isWebOrigin(url: string): boolean {
   return /^https?:\/\/[^/?#@]+\/?$/.test(url) && URL.canParse(url);
+}
+
+function listOf<Item>(item: z.ZodType<Item, string>) {
+  return z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(item));
 }
 
 function wholeNumber(min: number, max: number) {

@@ -7,12 +7,18 @@ import { toWallTime } from '@parish/server/features/events/wall-time';
 import { addParish } from '@parish/server/features/parishes/add-parish';
 import { easternParishes } from './east';
 import { illinoisParishes } from './illinois';
+import { addSamplePeople } from './people';
 import type { SampleParish } from './sample-parish';
 import type { SampleEvent } from './times';
 import { westernParishes } from './west';
 
-/** Does nothing once the database has a parish, so that a developer's own changes last. */
+/** Adds parishes or people only to a database without any, so that a developer's changes last. */
 export async function loadSampleData(context: Context): Promise<void> {
+  await addSampleParishes(context);
+  await addSamplePeople(context);
+}
+
+async function addSampleParishes(context: Context): Promise<void> {
   const anyParish = await context.db
     .selectFrom('parishes')
     .select('id')

@@ -1,4 +1,9 @@
-import { FoundParishes, Parish, type ParishSearchQuery } from '@parish/contract';
+import {
+  FoundParishes,
+  Parish,
+  type ParishDetails,
+  type ParishSearchQuery,
+} from '@parish/contract';
 import { path } from './path';
 import type { Send } from './send';
 
@@ -8,5 +13,7 @@ export function parishRequests(send: Send) {
       send('/v1/parishes', FoundParishes, { searchParams: query }),
 
     getParish: (id: string) => send(path`/v1/parishes/${id}`, Parish),
+
+    createParish: (json: ParishDetails) => send('/v1/parishes', Parish, { method: 'post', json }),
   };
 }

@@ -61,6 +61,8 @@ export const AddressProof = CodeProof.extend({
 });
 export type AddressProof = z.infer<typeof AddressProof>;
 
+export const AddressKindParams = z.object({ kind: z.enum(['email', 'phone']) });
+
 export const DeviceRegistration = z.object({
   token: z.string().min(1).max(200),
   platform: z.enum(['ios', 'android']),

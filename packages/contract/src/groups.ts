@@ -33,7 +33,10 @@ export const NewGroup = z.object({
 });
 export type NewGroup = z.input<typeof NewGroup>;
 
+/** It has no defaults: a field that was forgotten must not throw a group open. */
 export const GroupEdit = NewGroup.extend({
+  description: NewGroup.shape.description.unwrap(),
+  byApproval: z.boolean(),
   archived: z.boolean(),
   /** The version that was edited. If it is no longer the latest, the edit is refused. */
   version: z.int32(),

@@ -25,6 +25,40 @@ export const Parish = ParishSummary.extend({
 });
 export type Parish = z.infer<typeof Parish>;
 
+const Line = z.string().trim().min(1).max(limits.titleLength);
+
+/** People leave the scheme out, as in `stmary.org`. */
+const WebAddress = z
+  .string()
+  .max(2_000)
+  .transform((text) => (/^[a-z]+:/i.test(text) ? text : `https://${text}`))
+  .pipe(z.httpUrl('must be a web address, such as https://example.org'));
+
+/** A field that was left out or left blank. */
+const OptionalText = z
+  .string()
+  .trim()
+  .nullish()
+  .transform((text) => (text === '' ? null : (text ?? null)));
+
+export const ParishDetails = z.object({
+  name: Line,
+  street: Line,
+  city: Line,
+  /** A state's name or its two letters. */
+  region: Line,
+  postalCode: z.string().trim().min(1).max(10),
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  timezone: Line,
+  /** Follows from the state unless it is given. */
+  calendarRegion: z.enum(calendarRegions).optional(),
+  phone: OptionalText.pipe(z.string().max(30).nullable()),
+  website: OptionalText.pipe(WebAddress.nullable()),
+  givingUrl: OptionalText.pipe(WebAddress.nullable()),
+});
+export type ParishDetails = z.input<typeof ParishDetails>;
+
 export const FoundParish = ParishSummary.extend({ distanceKm: z.number().optional() });
 export type FoundParish = z.infer<typeof FoundParish>;
 

@@ -9,6 +9,9 @@ export type StaffRole = (typeof staffRoles)[number];
 export const Grant = z.object({ parish: ParishSummary, role: z.enum(staffRoles) });
 export type Grant = z.infer<typeof Grant>;
 
+/** Someone in the parish or the group that `id` names. */
+export const PersonParams = z.object({ id: Id, userId: Id });
+
 export const NewStaffMember = z.object({ email: Email, role: z.enum(staffRoles) });
 export type NewStaffMember = z.infer<typeof NewStaffMember>;
 

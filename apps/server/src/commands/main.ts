@@ -6,9 +6,12 @@ import type { Command } from './command';
 import { importContentCommand } from './import-content';
 import { importLicensedTextCommand, licensedTextTemplateCommand } from './licensed-text';
 import { migrateCommand } from './migrate';
+import { addPublisherCommand, removePublisherCommand } from './publishers';
 
 const commands = new Map<string, Command>([
   ['migrate', migrateCommand],
+  ['add-publisher', addPublisherCommand],
+  ['remove-publisher', removePublisherCommand],
   ['import-content', importContentCommand],
   ['licensed-text-template', licensedTextTemplateCommand],
   ['import-licensed-text', importLicensedTextCommand],

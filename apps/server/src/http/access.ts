@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Expression } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -66,9 +66,9 @@ export function callerOf({ caller, routeOptions }: FastifyRequest): Caller {
 export function optionalCallerOf(
   context: Context,
   request: FastifyRequest,
-  reply: { header(name: string, value: string): unknown },
+  reply: FastifyReply,
 ): Promise<Caller | undefined> {
-  reply.header('cache-control', 'no-store');
+  void reply.header('cache-control', 'no-store');
   return findCaller(context, request);
 }
 

@@ -3,6 +3,7 @@ import { openToAll } from '../outcomes';
 export const table = {
   'GET /health': openToAll,
   'GET /v1/openapi.json': openToAll,
+  'GET /v1/channels': openToAll,
   'GET /v1/calendar/:date': openToAll,
   'GET /v1/readings': openToAll,
   'GET /v1/readings/:date': openToAll,

@@ -56,5 +56,30 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (user_id, parish_id)
     );
     create index on grants (parish_id);
+
+    create type address_kind as enum ('email', 'phone');
+    create type challenge_purpose as enum ('sign-in', 'add-address', 'delete-account');
+
+    -- A code that was sent. Spending it clears the address. The rest stays a day, for the limits.
+    create table challenges (
+      id text primary key,
+      purpose challenge_purpose not null,
+      kind address_kind not null,
+      address text,
+      address_hash text not null,
+      asked_by text references users on delete set null,
+      language user_language not null,
+      code_hash text not null,
+      link_token_hash text unique,
+      wrong_codes integer not null default 0,
+      created_at timestamptz not null
+    );
+    create index on challenges (address_hash);
+    create index on challenges (created_at);
+
+    -- Keyed hashes of the addresses of deleted accounts, so that no import mails them again.
+    create table deleted_addresses (
+      address_hash text primary key
+    );
   `.execute(db);
 }

@@ -26,5 +26,17 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (user_id, group_id)
     );
     create index on memberships (group_id);
+
+    -- Each time that texts were turned on or off. Without a group, the list is the whole parish.
+    create table sms_consents (
+      id bigint primary key generated always as identity,
+      user_id text not null references users on delete cascade,
+      phone text not null,
+      parish_id text not null references parishes on delete cascade,
+      group_id text references groups on delete cascade,
+      consented boolean not null,
+      recorded_at timestamptz not null
+    );
+    create index on sms_consents (user_id);
   `.execute(db);
 }

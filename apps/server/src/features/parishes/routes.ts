@@ -1,6 +1,13 @@
-import { FoundParishes, IdParams, Parish, ParishSearchQuery } from '@parish/contract';
+import {
+  FoundParishes,
+  IdParams,
+  Parish,
+  ParishDetails,
+  ParishSearchQuery,
+} from '@parish/contract';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { createParish } from './create-parish';
 import { getParish } from './get-parish';
 import { searchParishes } from './search/search-parishes';
 
@@ -25,5 +32,14 @@ export function parishRoutes(api: Api, context: Context): void {
       schema: { summary: 'One parish', params: IdParams, response: { 200: Parish } },
     },
     ({ params }) => getParish(context, params.id),
+  );
+
+  api.post(
+    '/v1/parishes',
+    {
+      config: { access: 'publisher' },
+      schema: { summary: 'Create a parish', body: ParishDetails, response: { 200: Parish } },
+    },
+    ({ body }) => createParish(context, body),
   );
 }

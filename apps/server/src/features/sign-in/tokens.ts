@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
 
 export function createToken(): string {
   return randomBytes(32).toString('base64url');
@@ -7,4 +7,9 @@ export function createToken(): string {
 /** A token is too long to guess, so its hash needs no key. */
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
+}
+
+/** For codes and addresses, whose plain hash is reversed at once by trying them all. */
+export function hashWithKey(key: string, text: string): string {
+  return createHmac('sha256', key).update(text).digest('base64url');
 }

@@ -1,0 +1,96 @@
+import type { Group, GroupEdit, NewGroup, StaffGroup } from '@parish/contract';
+import { sql, type Expression } from 'kysely';
+import type { z } from 'zod';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import type { MembershipStatus } from '../../db/tables';
+import { Refusal } from '../../refusal';
+import { getParish } from '../parishes/get-parish';
+
+const groupColumns = ['id', 'parishId', 'name', 'description', 'byApproval', 'archived'] as const;
+
+const staffGroupColumns = [
+  ...groupColumns,
+  'version',
+  countOf('member').as('memberCount'),
+  countOf('requested').as('requestCount'),
+] as const;
+
+const byName = sql`lower(name), id`;
+
+export function parishOfGroup(db: Database, groupId: string): Expression<string> {
+  return db.selectFrom('groups').select('parishId').where('id', '=', groupId).$asScalar();
+}
+
+export async function listGroups(context: Context, parishId: string): Promise<Group[]> {
+  await getParish(context, parishId);
+
+  return context.db
+    .selectFrom('groups')
+    .select(groupColumns)
+    .where('parishId', '=', parishId)
+    .where('archived', '=', false)
+    .orderBy(byName)
+    .execute();
+}
+
+export function listStaffGroups({ db }: Context, parishId: string): Promise<StaffGroup[]> {
+  return db
+    .selectFrom('groups')
+    .select(staffGroupColumns)
+    .where('parishId', '=', parishId)
+    .orderBy('archived')
+    .orderBy(byName)
+    .execute();
+}
+
+export function createGroup(
+  { db }: Context,
+  parishId: string,
+  group: z.output<typeof NewGroup>,
+): Promise<StaffGroup> {
+  return db
+    .insertInto('groups')
+    .values({ ...group, parishId })
+    .returning(staffGroupColumns)
+    .executeTakeFirstOrThrow();
+}
+
+export function editGroup(
+  context: Context,
+  groupId: string,
+  { version, ...edit }: z.output<typeof GroupEdit>,
+): Promise<StaffGroup> {
+  return context.db.transaction().execute(async (db) => {
+    const saved = await db
+      .updateTable('groups')
+      .set((group) => ({ ...edit, version: group('version', '+', 1) }))
+      .where('id', '=', groupId)
+      .where('version', '=', version)
+      .returning('id')
+      .executeTakeFirst();
+    if (!saved) throw new Refusal('edited_meanwhile', 'Someone else has just changed this group');
+
+    // Nobody is left waiting at the door of a group that is now open.
+    if (!edit.byApproval) {
+      await db
+        .updateTable('memberships')
+        .set({ status: 'member' })
+        .where('groupId', '=', groupId)
+        .where('status', '=', 'requested')
+        .execute();
+    }
+
+    return db
+      .selectFrom('groups')
+      .select(staffGroupColumns)
+      .where('id', '=', groupId)
+      .executeTakeFirstOrThrow();
+  });
+}
+
+function countOf(status: MembershipStatus) {
+  return sql<number>`(
+    select count(*)::integer from memberships where group_id = groups.id and status = ${status}
+  )`;
+}

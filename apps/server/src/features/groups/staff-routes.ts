@@ -1,0 +1,99 @@
+import {
+  Done,
+  GroupEdit,
+  GroupMembers,
+  IdParams,
+  NewGroup,
+  PersonParams,
+  StaffGroup,
+  StaffGroups,
+} from '@parish/contract';
+import type { Context } from '../../context';
+import type { Api } from '../../http/api';
+import { createGroup, editGroup, listStaffGroups, parishOfGroup } from './groups';
+import { endMembership } from './memberships';
+import { approveGroupMember, listGroupMembers } from './roster';
+
+export function groupStaffRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/staff-groups',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "A parish's groups with their sizes, archived ones included",
+        params: IdParams,
+        response: { 200: StaffGroups },
+      },
+    },
+    async ({ params }) => ({ groups: await listStaffGroups(context, params.id) }),
+  );
+
+  api.post(
+    '/v1/parishes/:id/groups',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Create a group',
+        params: IdParams,
+        body: NewGroup,
+        response: { 200: StaffGroup },
+      },
+    },
+    ({ params, body }) => createGroup(context, params.id, body),
+  );
+
+  api.patch(
+    '/v1/groups/:id',
+    {
+      config: { access: 'staff', parishOf: parishOfGroup },
+      schema: {
+        summary: 'Edit, archive or bring back a group',
+        params: IdParams,
+        body: GroupEdit,
+        response: { 200: StaffGroup },
+      },
+    },
+    ({ params, body }) => editGroup(context, params.id, body),
+  );
+
+  api.get(
+    '/v1/groups/:id/members',
+    {
+      config: { access: 'staff', parishOf: parishOfGroup },
+      schema: {
+        summary: 'Who is in a group or asks to join, by name only',
+        params: IdParams,
+        response: { 200: GroupMembers },
+      },
+    },
+    async ({ params }) => ({ members: await listGroupMembers(context, params.id) }),
+  );
+
+  api.put(
+    '/v1/groups/:id/members/:userId',
+    {
+      config: { access: 'staff', parishOf: parishOfGroup },
+      schema: { summary: 'Approve a request', params: PersonParams, response: { 200: Done } },
+    },
+    async ({ params }) => {
+      await approveGroupMember(context, params.id, params.userId);
+      return {};
+    },
+  );
+
+  api.delete(
+    '/v1/groups/:id/members/:userId',
+    {
+      config: { access: 'staff', parishOf: parishOfGroup },
+      schema: {
+        summary: 'Remove a member, or decline a request',
+        params: PersonParams,
+        response: { 200: Done },
+      },
+    },
+    async ({ params }) => {
+      await endMembership(context, params.userId, params.id);
+      return {};
+    },
+  );
+}

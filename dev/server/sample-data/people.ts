@@ -1,0 +1,81 @@
+import type { Context } from '@parish/server/context';
+import { updateUser } from '@parish/server/features/accounts/profile';
+import { reserveAccount } from '@parish/server/features/accounts/reserve-account';
+import { addFavorite } from '@parish/server/features/favorites/favorites';
+import { createGroup } from '@parish/server/features/groups/groups';
+import { setMembership } from '@parish/server/features/groups/memberships';
+import { appointStaff } from '@parish/server/features/staff/grants';
+import { addPublisher } from '@parish/server/features/staff/publishers';
+
+export const sampleAccounts = {
+  member: 'member@example.org',
+  staff: 'staff@example.org',
+  publisher: 'publisher@example.org',
+};
+
+const choir = {
+  name: 'Choir',
+  description: 'We sing at Sunday Mass and rehearse on Thursday evenings. No audition.',
+  byApproval: false,
+};
+
+const groups = [
+  choir,
+  {
+    name: 'Food Pantry',
+    description: 'Volunteers who stock the shelves and welcome our neighbors on Saturdays.',
+    byApproval: false,
+  },
+  {
+    name: 'Lectors',
+    description: 'Schedules and substitutes for those who read at Mass.',
+    byApproval: false,
+  },
+  {
+    name: 'Youth Ministry',
+    description: 'For high school students and their parents.',
+    byApproval: true,
+  },
+];
+
+/** Gives each parish its groups, and St. Mary of the Prairie an admin and a member who sings. */
+export async function addSamplePeople(context: Context): Promise<void> {
+  const { db } = context;
+
+  const stMary = await db
+    .selectFrom('parishes')
+    .select('id')
+    .where('name', '=', 'St. Mary of the Prairie')
+    .executeTakeFirst();
+  const anyUser = await db.selectFrom('users').select('id').limit(1).executeTakeFirst();
+  if (!stMary || anyUser) return;
+
+  const memberId = await addParishioner(context, sampleAccounts.member, 'Teresa Novak', stMary.id);
+  await addParishioner(context, sampleAccounts.staff, 'Martin Okafor', stMary.id);
+
+  const admin = { email: sampleAccounts.staff, role: 'admin' } as const;
+  await appointStaff(context, { isPublisher: true }, stMary.id, admin);
+  await addPublisher(context, sampleAccounts.publisher);
+  await db.updateTable('users').set({ hasSignedIn: true }).execute();
+
+  for (const parish of await db.selectFrom('parishes').select('id').execute()) {
+    for (const group of groups) {
+      const { id } = await createGroup(context, parish.id, group);
+      if (parish.id === stMary.id && group === choir)
+        await setMembership(context, memberId, id, {});
+    }
+  }
+}
+
+async function addParishioner(
+  context: Context,
+  email: string,
+  displayName: string,
+  parishId: string,
+): Promise<string> {
+  const userId = await reserveAccount(context, email);
+
+  await updateUser(context, userId, { displayName });
+  await addFavorite(context, userId, parishId);
+  return userId;
+}

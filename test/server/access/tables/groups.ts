@@ -1,0 +1,16 @@
+import { closedToAllThree, openToAll, signedInOnly } from '../outcomes';
+
+const subject = (given, parish) => given.group(parish);
+
+export const table = {
+  'GET /v1/parishes/:id/groups': openToAll,
+  'GET /v1/me/memberships': signedInOnly,
+  'PUT /v1/me/memberships/:id': { ...signedInOnly, subject },
+  'DELETE /v1/me/memberships/:id': { ...signedInOnly, subject },
+  'GET /v1/parishes/:id/staff-groups': closedToAllThree,
+  'POST /v1/parishes/:id/groups': closedToAllThree,
+  'PATCH /v1/groups/:id': { ...closedToAllThree, subject },
+  'GET /v1/groups/:id/members': { ...closedToAllThree, subject },
+  'PUT /v1/groups/:id/members/:userId': { ...closedToAllThree, subject },
+  'DELETE /v1/groups/:id/members/:userId': { ...closedToAllThree, subject },
+};
