@@ -7,6 +7,7 @@ import {
 import { loadStarterBible } from '@parish/dev-server/starter-bible';
 import { connectDatabase } from '@parish/server/db/database';
 import { migrate } from '@parish/server/db/migrate';
+import { closeJobs, connectJobs } from '@parish/server/jobs/jobs';
 import { createLog } from '@parish/server/log';
 
 export async function setup(): Promise<void> {
@@ -15,7 +16,10 @@ export async function setup(): Promise<void> {
   // The workers of both Vitest and Jest inherit the environment.
   process.env.TEST_TEMPLATE_URL = url;
 
-  const db = await connectDatabase(url, createLog('error', process.stderr));
+  const log = createLog('error', process.stderr);
+  await closeJobs(await connectJobs(url, log));
+
+  const db = await connectDatabase(url, log);
   try {
     await migrate(db);
     await loadStarterBible(db);

@@ -3,6 +3,8 @@ import type { Channels } from '@parish/contract';
 import { createApp } from '@parish/server/app';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
+import { closeJobs, connectJobs } from '@parish/server/jobs/jobs';
+import { startWorker } from '@parish/server/jobs/worker';
 import { createLog, reportToLog } from '@parish/server/log';
 import { readSettings } from '@parish/server/settings';
 import { startStandInSenders } from '@parish/stand-ins/server/stand-in-senders';
@@ -10,6 +12,7 @@ import { createTestDatabase } from './database-template';
 import { createGiven } from './given';
 import { requiredSettings } from './required-settings';
 import { createTestClock } from './test-clock';
+import { createWorkerControls } from './worker-controls';
 
 /** The real server on a loopback port, with a database of its own. Vitest and Jest both use it. */
 export async function startTestServer(
@@ -26,10 +29,12 @@ export async function startTestServer(
   const log = createLog('info', { write: (line) => logLines.push(line) });
   const clock = createTestClock();
   const db = await connectDatabase(settings.DATABASE_URL, log);
+  const jobs = await connectJobs(settings.DATABASE_URL, log);
   const standIns = await startStandInSenders();
   const context: Context = {
     settings,
     db,
+    jobs,
     clock,
     log,
     mailer: email ? standIns.senders.mailer : undefined,
@@ -37,6 +42,7 @@ export async function startTestServer(
     pushSender: push ? standIns.senders.pushSender : undefined,
     reportError: reportToLog(log),
     close: async () => {
+      await closeJobs(jobs);
       await standIns.stop();
       await db.destroy();
     },
@@ -48,6 +54,8 @@ export async function startTestServer(
   // The port is known only now.
   settings.PUBLIC_URL = url;
 
+  if (settings.PROCESS_ROLE !== 'api') await startWorker(context);
+
   return {
     url,
     context,
@@ -56,6 +64,7 @@ export async function startTestServer(
     /** Look here for the cause of a 500. */
     logLines,
     outbox: standIns.outbox,
+    worker: createWorkerControls(jobs),
     guest: createClient({ baseUrl: url, fetch }),
     given: createGiven(context, url),
 

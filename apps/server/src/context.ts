@@ -3,6 +3,7 @@ import type { Database } from './db/database';
 import type { Mailer } from './gateways/mailer';
 import type { PushSender } from './gateways/push-sender';
 import type { SmsSender } from './gateways/sms-sender';
+import type { Jobs } from './jobs/jobs';
 import type { Log } from './log';
 import type { Settings } from './settings';
 
@@ -10,6 +11,7 @@ import type { Settings } from './settings';
 export interface Context extends Senders {
   settings: Settings;
   db: Database;
+  jobs: Jobs;
   clock: Clock;
   log: Log;
   /** Logs a fault of ours, and tells Sentry where that is set up. */

@@ -1,6 +1,7 @@
-import { createApp } from './app';
+import { createApp, createWorkerApp } from './app';
 import { migrate } from './db/migrate';
 import { serve } from './http/serve';
+import { startWorker } from './jobs/worker';
 import { createProductionContext } from './production-context';
 import { runEntry } from './run-entry';
 import { readSettings } from './settings';
@@ -10,7 +11,9 @@ await runEntry(async () => {
   const context = await createProductionContext(settings);
 
   await migrate(context.db);
+  if (settings.PROCESS_ROLE !== 'api') await startWorker(context);
 
-  const app = await createApp(context);
+  const isOnlyWorker = settings.PROCESS_ROLE === 'worker';
+  const app = isOnlyWorker ? await createWorkerApp(context) : await createApp(context);
   await serve(app, context);
 });

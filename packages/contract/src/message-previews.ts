@@ -11,11 +11,18 @@ const readMore: Record<Language, string> = {
   es: '... siga leyendo en la app',
 };
 
-interface Words {
+interface Names {
   parishName: string;
   groupName?: string | null;
+}
+
+interface Words extends Names {
   title: string;
   body: string;
+}
+
+export function audienceName({ parishName, groupName }: Names): string {
+  return groupName ? `${groupName} · ${parishName}` : parishName;
 }
 
 export function smsText({ parishName, title, body }: Words, language: Language): string {
@@ -23,11 +30,9 @@ export function smsText({ parishName, title, body }: Words, language: Language):
 }
 
 /** Short enough for a push's 4,096 bytes in any script. */
-export function pushPreview({ parishName, groupName, title, body }: Words) {
-  const sender = groupName ? `${groupName} · ${parishName}` : parishName;
-
+export function pushPreview({ title, body, ...names }: Words) {
   return {
-    title: shorten(sender, pushTitleLength, '…'),
+    title: shorten(audienceName(names), pushTitleLength, '…'),
     body: shorten(`${title}\n${body}`, pushBodyLength, '…'),
   };
 }

@@ -23,7 +23,12 @@ const Message = z.object({
   sentAt: Instant,
 });
 
-export const PageQuery = z.object({ cursor: z.string().max(100).optional() });
+export const PageQuery = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,9}$/, 'must be the nextCursor of an earlier page')
+    .optional(),
+});
 export type PageQuery = z.infer<typeof PageQuery>;
 
 export const InboxQuery = PageQuery.extend({ parishId: Id.optional(), groupId: Id.optional() });
@@ -57,10 +62,14 @@ export const SentMessage = Message.extend({
 });
 export type SentMessage = z.infer<typeof SentMessage>;
 
+export const SentMessageParams = z.object({ id: Id, messageId: Id });
+
 export const SentMessages = z.object({
   messages: z.array(SentMessage),
   nextCursor: z.string().nullable(),
 });
+
+export const ReachQuery = z.object({ groupId: Id.optional() });
 
 /** How many people an audience has, and how many of them each channel would reach. */
 export const Reach = z.object({ people: Count, push: Count, email: Count, sms: Count });

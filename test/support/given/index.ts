@@ -3,6 +3,7 @@ import { accountBuilders } from './accounts';
 import { eventBuilders } from './events';
 import { groupBuilders } from './groups';
 import { licensedReadingBuilders } from './licensed-readings';
+import { messageBuilders } from './messages';
 import { parishBuilders } from './parishes';
 
 /** Builders for a test's own data. A test names the fields that matter to it; the rest are filled in. */
@@ -12,6 +13,7 @@ export function createGiven(context: Context, baseUrl: string) {
     ...eventBuilders(context),
     ...groupBuilders(context),
     ...licensedReadingBuilders(context),
+    ...messageBuilders(context),
     ...parishBuilders(context),
   };
 }

@@ -19,6 +19,9 @@ export async function connectDatabase(url: string, log: Log): Promise<Database> 
     log.warn({ err: error }, 'lost an idle database connection');
   });
 
+  // The pool stops listening to a connection while it is in use. Its query reports the loss.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],

@@ -36,3 +36,8 @@ export async function connectJobs(databaseUrl: string, log: Log): Promise<Jobs> 
 
   return jobs;
 }
+
+/** Lets the batches under way finish, within the time that a stopping process is given. */
+export function closeJobs(jobs: Jobs): Promise<void> {
+  return jobs.stop({ timeout: 8000 });
+}

@@ -1,0 +1,52 @@
+import { channels, type Channel } from '@parish/contract';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+
+/** A whole parish, or one of its groups. */
+export interface Audience {
+  parishId: string;
+  groupId: string | null;
+}
+
+/** Everyone in an audience as of now, and for each channel whether it may be used to reach them. */
+export function selectAudience(db: Database, audience: Audience) {
+  return db
+    .selectFrom(selectChoices(db, audience).as('choices'))
+    .innerJoin('users', 'users.id', 'choices.userId')
+    .select(({ eb, and, not, exists, ref, selectFrom }) => {
+      const devices = selectFrom('devices')
+        .select('token')
+        .whereRef('devices.userId', '=', 'users.id');
+      const stops = selectFrom('stoppedNumbers')
+        .select('stoppedAt')
+        .whereRef('stoppedNumbers.phone', '=', 'users.phone');
+
+      // A user's row holds an address only once it has been verified.
+      return [
+        'users.id as userId',
+        and([ref('choices.push'), exists(devices)]).as('push'),
+        and([ref('choices.email'), eb('users.email', 'is not', null)]).as('email'),
+        and([ref('choices.sms'), eb('users.phone', 'is not', null), not(exists(stops))]).as('sms'),
+      ];
+    });
+}
+
+function selectChoices(db: Database, { parishId, groupId }: Audience) {
+  const columns = ['userId', ...channels] as const;
+
+  if (groupId === null) {
+    return db.selectFrom('favorites').select(columns).where('parishId', '=', parishId);
+  }
+  return db
+    .selectFrom('memberships')
+    .select(columns)
+    .where('groupId', '=', groupId)
+    .where('status', '=', 'member');
+}
+
+/** The channels that the operator has set up. */
+export function openChannels({ pushSender, mailer, smsSender }: Context): Channel[] {
+  const gateways = { push: pushSender, email: mailer, sms: smsSender };
+
+  return channels.filter((channel) => gateways[channel]);
+}

@@ -1,0 +1,47 @@
+import { audienceName } from '@parish/contract';
+import type { Context } from '../../context';
+import type { Mail } from '../../gateways/mailer';
+import { html } from '../../pages/html';
+import { unsubscribeLink } from '../unsubscribe/links';
+import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
+import { wording } from './wording';
+
+export function sendEmails(context: Context, notice: Notice, recipients: Recipient[]) {
+  async function sendTo(recipient: Recipient): Promise<Attempt> {
+    const outcome = await context.mailer?.send(compose(context, notice, recipient));
+
+    return { userId: recipient.userId, outcome: outcome ?? channelOff };
+  }
+
+  return Promise.all(recipients.map(sendTo));
+}
+
+function compose({ settings }: Context, notice: Notice, { userId, language, to }: Recipient): Mail {
+  const { title, body } = notice;
+  const fromName = audienceName(notice);
+  const unsubscribeUrl = unsubscribeLink(settings, { messageId: notice.id, userId });
+  const { unsubscribe, whyYouGetThis } = wording[language];
+  const why = whyYouGetThis(fromName);
+
+  // Mail apps drop stylesheets, and Outlook ignores white-space.
+  const page = html`<!doctype html>
+    <html lang="${language}">
+      <body style="max-width: 600px; font: 17px/1.5 Georgia, serif">
+        <p>${fromName}</p>
+        <h1 style="font-size: 24px">${title}</h1>
+        <p>${body.split('\n').map((line) => html`${line}<br />`)}</p>
+        <hr />
+        <small>${why} <a href="${unsubscribeUrl}">${unsubscribe}</a></small>
+      </body>
+    </html>`;
+
+  return {
+    to,
+    fromName,
+    subject: title,
+    text: `${body}\n\n-- \n${why}\n${unsubscribe}: ${unsubscribeUrl}`,
+    html: String(page),
+    unsubscribeUrl,
+    purpose: 'message',
+  };
+}

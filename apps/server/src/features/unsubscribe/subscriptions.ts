@@ -1,0 +1,35 @@
+import type { Context } from '../../context';
+import type { Audience } from '../delivery/audience';
+import { selectMessages } from '../messages/select-messages';
+import { isGenuine, type Link } from './links';
+
+/** Finds nothing for a link that was altered, or whose account has been deleted. */
+export async function findSubscription({ db, settings }: Context, link: Link) {
+  if (!isGenuine(settings, link)) return undefined;
+
+  return selectMessages(db)
+    .innerJoin('users', (join) => join.on('users.id', '=', link.userId))
+    .select(['users.id as userId', 'users.language'])
+    .where('messages.id', '=', link.messageId)
+    .executeTakeFirst();
+}
+
+/** Moves the same Email switch that the app shows for that parish or group. */
+export async function setEmail(
+  { db }: Context,
+  { userId, parishId, groupId }: Audience & { userId: string },
+  email: boolean,
+): Promise<void> {
+  const update =
+    groupId === null
+      ? db
+          .updateTable('favorites')
+          .set({ email })
+          .where((eb) => eb.and({ userId, parishId }))
+      : db
+          .updateTable('memberships')
+          .set({ email })
+          .where((eb) => eb.and({ userId, groupId }));
+
+  await update.execute();
+}

@@ -1,0 +1,40 @@
+import type { Context } from '../context';
+import { deliverBatch } from '../features/delivery/deliver-batch';
+import { readPushReceipts } from '../features/delivery/push-receipts';
+import { batchSize, type Batch } from '../features/delivery/queue-deliveries';
+import { queues } from './jobs';
+
+/** As many deliveries as this can repeat after a crash. */
+const maxInFlight = 50;
+
+const batchesAtOnce = Math.floor(maxInFlight / batchSize);
+
+/** Works until the context is closed. Any number of processes may do so at once. */
+export async function startWorker(context: Context): Promise<void> {
+  const { jobs, reportError } = context;
+
+  // pg-boss retries a job that throws, but tells nobody.
+  function reportAndFail(error: unknown): never {
+    reportError(error);
+    throw new Error('The job failed. Its cause is in the log.');
+  }
+
+  await jobs.work<Batch>(
+    queues.deliveries,
+    {
+      localConcurrency: batchesAtOnce,
+      // A job's group is its channel, so a provider that hangs leaves room for the others.
+      localGroupConcurrency: batchesAtOnce - 1,
+      burstWhenBatchFull: true,
+      notifyPollingIntervalSeconds: 5,
+    },
+    async (batches) => {
+      for (const { data } of batches) await deliverBatch(context, data).catch(reportAndFail);
+    },
+  );
+
+  await jobs.schedule(queues.pushReceipts, '*/5 * * * *');
+  await jobs.work(queues.pushReceipts, { pollingIntervalSeconds: 30 }, () =>
+    readPushReceipts(context).catch(reportAndFail),
+  );
+}
