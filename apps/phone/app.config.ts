@@ -15,7 +15,12 @@ const applicationId = 'org.parishcommunity.app';
 // Links to the server open in the app. Phones allow that over HTTPS only.
 const linkHosts = httpsAddress.success ? [new URL(httpsAddress.data).hostname] : [];
 // iOS reads its list of paths from the server.
-const linkPaths = [{ path: '/sign-in/link' }, { pathPrefix: '/messages/' }, { pathPrefix: '/parishes/' }, { pathPrefix: '/bulletins/' }];
+const linkPaths = [
+  { path: '/sign-in/link' },
+  { pathPrefix: '/messages/' },
+  { pathPrefix: '/parishes/' },
+  { pathPrefix: '/bulletins/' },
+];
 
 const literata = '@expo-google-fonts/literata';
 const literataFaces = [

@@ -1,6 +1,13 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { App } from './src/app-root';
+import { startCrashReports } from './src/device/native/crash-reports';
 import { createNativeDevice } from './src/device/native/native-device';
+
+startCrashReports({
+  dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+  version: Constants.expoConfig?.version,
+});
 
 // Expo writes this setting into the bundle; app.config.ts checks it before a release is built.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;

@@ -86,3 +86,28 @@ test('Android embeds the three faces of Literata as one family', () => {
     '@font/literata_600semi_bold',
   ]);
 });
+
+test('iOS claims the links of the server’s host', () => {
+  const entitlements = plist.parse(
+    readFileSync(join(copy, 'ios/ParishCommunity/ParishCommunity.entitlements'), 'utf8'),
+  );
+
+  expect(entitlements['com.apple.developer.associated-domains']).toEqual([
+    'applinks:api.example.org',
+  ]);
+});
+
+test('Android claims the server’s links that have a screen', async () => {
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await androidManifest());
+
+  const { data } = activity['intent-filter'].find(({ $ }) => $?.['android:autoVerify'] === 'true');
+
+  expect(
+    data.map(({ $ }) => $['android:host'] + ($['android:path'] ?? $['android:pathPrefix'])),
+  ).toEqual([
+    'api.example.org/sign-in/link',
+    'api.example.org/messages/',
+    'api.example.org/parishes/',
+    'api.example.org/bulletins/',
+  ]);
+});

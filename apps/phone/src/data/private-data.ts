@@ -8,3 +8,10 @@ export function forgetPrivateQueries(queryClient: QueryClient, cache: KeyValueSt
   queryClient.getMutationCache().clear();
   removeSavedReplies(cache, 'me');
 }
+
+/** For when someone chooses to leave. Drafts outlast a session that merely expires. */
+export function forgetDrafts(storage: KeyValueStore) {
+  const draftKeys = storage.keys().filter((key) => key.startsWith('drafts/'));
+
+  for (const key of draftKeys) storage.remove(key);
+}

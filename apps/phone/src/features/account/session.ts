@@ -38,10 +38,14 @@ export function createSession(device: Device, { onEnded, onExpired }: Listeners)
   }
 
   function signOut() {
-    const { current, ended } = tokens.getState();
-    if (current) tokens.setState({ ended: [...ended, current] });
+    const { current } = tokens.getState();
+    if (current) endOnServer(current);
 
     forget();
+  }
+
+  function endOnServer(token: string) {
+    tokens.setState(({ ended }) => ({ ended: [...ended, token] }));
     void reportSignOuts();
   }
 
@@ -82,6 +86,9 @@ export function createSession(device: Device, { onEnded, onExpired }: Listeners)
     isBehind: () => tokens.getState().ended.length > 0,
 
     begin({ token, user }: Session) {
+      // Someone who is here already keeps their session, since this phone's pushes are tied to it.
+      if (user.id === store.getState().user?.id) return endOnServer(token);
+
       if (isSignedIn()) signOut();
 
       tokens.setState({ current: token });

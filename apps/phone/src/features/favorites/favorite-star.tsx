@@ -4,11 +4,13 @@ import { useServices } from '../../data/use-services';
 import { IconButton } from '../../ui/icon-button';
 import { placeOf } from '../parishes/address';
 import { useIsFavorite } from './use-favorites';
+import { useRemoveFavorite } from './use-remove-favorite';
 
 export function FavoriteStar({ parish }: { parish: ParishSummary }) {
   const { t } = useTranslation();
   const { favorites, device } = useServices();
   const isFavorite = useIsFavorite(parish.id);
+  const removeFavorite = useRemoveFavorite();
 
   function add() {
     if (favorites.add(parish) === 'added') return;
@@ -25,7 +27,7 @@ export function FavoriteStar({ parish }: { parish: ParishSummary }) {
       icon={isFavorite ? 'star' : 'star-outline'}
       label={t('favorites.star', { name: parish.name, place: placeOf(parish) })}
       selected={isFavorite}
-      onPress={isFavorite ? () => favorites.remove(parish.id, { leaveGroups: false }) : add}
+      onPress={isFavorite ? () => void removeFavorite(parish) : add}
     />
   );
 }

@@ -6,6 +6,13 @@ export function useFavorites() {
   return useStore(useServices().favorites.store, (state) => state.parishes);
 }
 
+/** A guest's favorites that did not fit into the account at sign-in. */
+export function useLeftOverFavorites() {
+  const { parishes, leftOver } = useStore(useServices().favorites.store);
+
+  return leftOver.filter((parish) => !parishes.some(({ id }) => id === parish.id));
+}
+
 export function useIsFavorite(parishId: string) {
   return useStore(useServices().favorites.store, (state) =>
     state.parishes.some(({ id }) => id === parishId),

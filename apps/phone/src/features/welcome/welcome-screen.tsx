@@ -6,21 +6,14 @@ import { Button } from '../../ui/button';
 import { Ribbon } from '../../ui/ribbon';
 import { Text } from '../../ui/text';
 import { space, useTheme } from '../../ui/theme';
-import { useFavorites } from '../favorites/use-favorites';
-import { usePreference } from '../preferences/use-preference';
+import { useEnterApp } from './use-enter-app';
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const favorites = useFavorites();
-  const [, setWelcomed] = usePreference('welcomed');
-
-  function continueAsGuest() {
-    setWelcomed(true);
-    router.replace(favorites.length > 0 ? '/' : '/find-parish');
-  }
+  const enterApp = useEnterApp();
 
   return (
     <ScrollView
@@ -42,7 +35,19 @@ export function WelcomeScreen() {
           {t('welcome.promise')}
         </Text>
       </View>
-      <Button label={t('welcome.continueAsGuest')} onPress={continueAsGuest} />
+      <Button label={t('welcome.continueAsGuest')} onPress={enterApp} />
+      <Button
+        variant="outlined"
+        icon="mail-outline"
+        label={t('welcome.signInByEmail')}
+        onPress={() => router.push('/sign-in?kind=email')}
+      />
+      <Button
+        variant="outlined"
+        icon="call-outline"
+        label={t('welcome.signInByPhone')}
+        onPress={() => router.push('/sign-in?kind=phone')}
+      />
     </ScrollView>
   );
 }

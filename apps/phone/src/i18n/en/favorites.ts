@@ -9,4 +9,18 @@ export const favorites = {
   findYours: 'Find your parish',
   findYoursDetail: 'Star a parish to see its Mass times here.',
   findAnother: 'Find another parish',
+  groups: {
+    question: 'Also leave the groups of {{name}}?',
+    detail: 'If you stay in a group there, you still get that group’s messages.',
+    stay: 'Stay in groups',
+    leave: 'Leave groups',
+  },
+  choose: {
+    title: 'Choose favorites',
+    why: 'This phone and your account have more than {{limit}} favorite parishes between them. Tap to choose which to keep.',
+    tally: '{{kept}} of {{limit}} chosen',
+    keep: 'Keep these',
+    waiting_one: 'One from this phone did not fit',
+    waiting_other: '{{count}} from this phone did not fit',
+  },
 };

@@ -26,9 +26,8 @@ export const signIn = {
   confirm: 'Continue',
   resend: 'Send a new code',
   resent: 'A new code is on its way',
-  done: 'Signed in as {{address}}',
+  done: 'Signed in',
   link: {
-    working: 'Signing you in',
     spent: 'This link has expired or been used.',
     askAgain: 'Get a new code',
     switchQuestion: 'You are signed in as {{address}}. Sign out and use this link instead?',

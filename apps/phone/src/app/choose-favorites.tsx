@@ -1,0 +1,1 @@
+export { ChooseFavoritesScreen as default } from '../features/favorites/choose-favorites-screen';

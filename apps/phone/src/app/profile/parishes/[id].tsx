@@ -1,0 +1,1 @@
+export { ParishDeliveryScreen as default } from '../../../features/profile/parish-delivery-screen';

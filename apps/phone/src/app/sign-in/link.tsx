@@ -1,0 +1,1 @@
+export { SignInLinkScreen as default } from '../../features/sign-in/sign-in-link-screen';

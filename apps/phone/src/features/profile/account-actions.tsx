@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { forgetDrafts } from '../../data/private-data';
+import { useServices } from '../../data/use-services';
+import { Button } from '../../ui/button';
+import { ErrorNotice } from '../../ui/error-notice';
+import { useConfirm } from '../../ui/use-confirm';
+
+export function SignOutButton() {
+  const { t } = useTranslation();
+  const { session, favorites, device } = useServices();
+  const confirm = useConfirm();
+
+  async function askThenSignOut() {
+    const agreed = await confirm({
+      title: t('profile.signOut.question'),
+      message: favorites.isBehind() ? t('profile.signOut.unsent') : t('profile.signOut.detail'),
+      action: t('profile.signOut.action'),
+    });
+
+    if (!agreed) return;
+
+    session.signOut();
+    forgetDrafts(device.storage);
+  }
+
+  return (
+    <Button
+      variant="outlined"
+      label={t('profile.signOut.action')}
+      onPress={() => void askThenSignOut()}
+    />
+  );
+}
+
+export function DeleteAccountButton() {
+  const { t } = useTranslation();
+  const { api, session, device } = useServices();
+  const confirm = useConfirm();
+
+  const deleting = useMutation({
+    mutationFn: api.deleteMe,
+    onSuccess() {
+      session.forget();
+      forgetDrafts(device.storage);
+      device.toast(t('profile.delete.done'), 'done');
+    },
+  });
+
+  async function askThenDelete() {
+    const agreed = await confirm({
+      title: t('profile.delete.question'),
+      message: t('profile.delete.detail'),
+      action: t('profile.delete.confirm'),
+    });
+
+    if (agreed) deleting.mutate();
+  }
+
+  return (
+    <>
+      <ErrorNotice error={deleting.error} />
+      <Button
+        variant="plain"
+        tone="danger"
+        label={t('profile.delete.action')}
+        busy={deleting.isPending}
+        onPress={() => void askThenDelete()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { User } from '@parish/contract';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../data/use-services';
+import { dotted } from '../../ui/dotted';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { SignInPrompt } from '../account/sign-in-prompt';
+import { useUser } from '../account/use-user';
+import { addressKinds, type AddressKind } from '../sign-in/address-kinds';
+import { DeleteAccountButton, SignOutButton } from './account-actions';
+import { FavoritesSection } from './favorites-section';
+import { NameField } from './name-field';
+import { shownAddress } from './shown-address';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const { session, favorites } = useServices();
+  const user = useUser();
+
+  if (!user) {
+    return (
+      <Screen title={t('profile.title')}>
+        <SignInPrompt message={t('profile.guest')} />
+        <FavoritesSection />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('profile.title')}
+      onRefresh={() => Promise.all([session.sync(), favorites.sync()])}
+    >
+      <NameField user={user} />
+      <Section title={t('profile.contact')}>
+        <AddressRow user={user} kind="email" />
+        <AddressRow user={user} kind="phone" />
+      </Section>
+      <FavoritesSection />
+      <SignOutButton />
+      <DeleteAccountButton />
+    </Screen>
+  );
+}
+
+function AddressRow({ user, kind }: { user: User; kind: AddressKind }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const address = shownAddress(user, kind);
+
+  return (
+    <Row
+      icon={addressKinds[kind].icon}
+      title={t(`profile.${kind}.title`)}
+      detail={address ? dotted(address, t('profile.verified')) : t('profile.notAdded')}
+      onPress={() => router.push(`/profile/address?kind=${kind}`)}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { SignInProof } from '@parish/contract';
+import { useNavigation, useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useServices } from '../../data/use-services';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { usePreference } from '../preferences/use-preference';
+import { useEnterApp } from '../welcome/use-enter-app';
+import { useAddressKind } from './address-kinds';
+import { ProveAddress } from './prove-address';
+import { useSignIn } from './use-sign-in';
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const navigation = useNavigation();
+  const { api, favorites } = useServices();
+  const [welcomed] = usePreference('welcomed');
+  const signIn = useSignIn();
+  const enterApp = useEnterApp();
+  const kind = useAddressKind();
+  const otherKind = kind === 'email' ? 'phone' : 'email';
+
+  function moveOn() {
+    if (!welcomed) enterApp();
+    else if (favorites.store.getState().leftOver.length > 0) router.replace('/choose-favorites');
+    else if (navigation.isFocused()) router.back();
+  }
+
+  async function redeem(proof: SignInProof) {
+    await signIn(proof);
+    moveOn();
+  }
+
+  return (
+    <Screen title={t('signIn.title')}>
+      <ProveAddress
+        key={kind}
+        kind={kind}
+        requestCode={api.requestCode}
+        redeem={redeem}
+        introduction={<Text tone="faded">{t('signIn.why')}</Text>}
+        alternatives={
+          <View style={{ gap: space.s }}>
+            <Button
+              variant="plain"
+              label={t(`signIn.${otherKind}.instead`)}
+              onPress={() => router.setParams({ kind: otherKind })}
+            />
+            <Button variant="plain" label={t('welcome.continueAsGuest')} onPress={moveOn} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}

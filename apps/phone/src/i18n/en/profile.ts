@@ -1,0 +1,65 @@
+export const profile = {
+  title: 'Profile',
+  guest: 'Sign in to join groups, get your parish’s messages and keep your favorites on any phone.',
+  contact: 'How to reach you',
+  notAdded: 'Not added',
+  verified: 'Verified',
+  name: {
+    label: 'Your name',
+    hint: 'As your parish knows you',
+    save: 'Save name',
+    saved: 'Name saved',
+    unsaved: 'Leave without saving your name?',
+    discard: 'Discard',
+  },
+  email: {
+    title: 'Email',
+    why: 'Add an email address to sign in with it and to get messages by email.',
+    remove: 'Remove this email',
+  },
+  phone: {
+    title: 'Phone',
+    why: 'Add a mobile number to sign in with it. Parishes text you only if you turn that on.',
+    remove: 'Remove this number',
+  },
+  changeAddress: 'To change it, enter the new one. This one stays until the new one is verified.',
+  removeAddress: {
+    question: 'Remove {{address}}?',
+    detail: 'You will no longer sign in with it or get messages there.',
+  },
+  fold: {
+    question: 'Combine your two accounts?',
+    detail:
+      'You once signed in with this, which made a second account. Its favorites, stars and groups will move into this one, and it will be closed.',
+    confirm: 'Combine',
+  },
+  favorites: 'Favorite parishes',
+  edit: 'Edit',
+  moveUp: 'Move {{name}} up',
+  moveDown: 'Move {{name}} down',
+  remove: 'Remove',
+  removeNamed: 'Remove {{name}}',
+  delivery: {
+    title: 'Parish messages',
+    detail:
+      'Choose how messages to the whole parish reach you. They are always in your inbox, and each group has its own settings.',
+    guest: 'Sign in to get this parish’s messages.',
+    parish: 'Times and contact details',
+  },
+  signOut: {
+    action: 'Sign out',
+    question: 'Sign out?',
+    detail:
+      'Your favorites, groups and messages leave this phone. They stay in your account. Any unsent drafts are erased.',
+    unsent:
+      'Your latest changes to favorites have not reached your account yet, and would be lost.',
+  },
+  delete: {
+    action: 'Delete my account',
+    question: 'Delete your account?',
+    detail:
+      'Your name, email, phone, favorites, stars, groups and inbox are erased at once. Anything you wrote as staff stays, under the parish’s name. This cannot be undone.',
+    confirm: 'Delete',
+    done: 'Account deleted',
+  },
+};

@@ -1,0 +1,30 @@
+// These strings are what installed apps have saved. Never edit one: add a test for a new format.
+import { screen } from '@testing-library/react-native';
+import { openApp } from './support/open-app';
+import { guestsPhone } from './support/phone';
+
+test('favorites saved in the first format still open', async () => {
+  const device = guestsPhone();
+  device.storage.set(
+    'favorites.v1',
+    '{"parishes":[{"id":"3f0c1f0e-6f0b-4c56-9d0a-1b2c3d4e5f60","name":"St. Brendan","city":"Springfield","region":"IL","postalCode":"62701","timezone":"America/Chicago","calendarRegion":"us"}],"selectedId":"3f0c1f0e-6f0b-4c56-9d0a-1b2c3d4e5f60"}',
+  );
+
+  await openApp({ device });
+
+  expect(await screen.findByRole('button', { name: /Showing St. Brendan/ })).toBeVisible();
+});
+
+test('a session saved in the first format still opens', async () => {
+  const device = guestsPhone();
+  device.network.setConnected(false);
+  device.keychain.set('tokens.v1', '{"current":"a-token","ended":[]}');
+  device.storage.set(
+    'account.v1',
+    '{"user":{"id":"7a1d2e3f-0b1c-4d2e-8f3a-4b5c6d7e8f90","displayName":"Mary Byrne","email":"mary@example.org","phone":null,"phoneVerified":false,"language":"en","createdAt":"2027-01-07T15:00:00.000Z","isPublisher":false,"grants":[]}}',
+  );
+
+  await openApp({ device, at: '/profile' });
+
+  expect(await screen.findByDisplayValue('Mary Byrne')).toBeVisible();
+});
