@@ -7,15 +7,17 @@ import { toWallTime } from '@parish/server/features/events/wall-time';
 import { addParish } from '@parish/server/features/parishes/add-parish';
 import { easternParishes } from './east';
 import { illinoisParishes } from './illinois';
+import { addSampleMessages } from './messages';
 import { addSamplePeople } from './people';
 import type { SampleParish } from './sample-parish';
 import type { SampleEvent } from './times';
 import { westernParishes } from './west';
 
-/** Adds parishes or people only to a database without any, so that a developer's changes last. */
+/** Adds each kind of thing only to a database without any, so that a developer's changes last. */
 export async function loadSampleData(context: Context): Promise<void> {
   await addSampleParishes(context);
   await addSamplePeople(context);
+  await addSampleMessages(context);
 }
 
 async function addSampleParishes(context: Context): Promise<void> {

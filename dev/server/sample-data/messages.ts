@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '@parish/server/context';
+import { sendMessage } from '@parish/server/features/messages/send-message';
+import { sampleAccounts } from './people';
+
+const messages = [
+  {
+    hoursAgo: 200,
+    title: 'Welcome to our parish app',
+    body: 'Mass times, the daily readings and news from the parish are now in one place. Join a group to hear from it, and choose how its messages reach you.',
+  },
+  {
+    hoursAgo: 75,
+    title: 'The pantry shelves are low',
+    body: 'We served 84 families last Saturday. Please bring rice, beans or cooking oil to the baskets by the side door.\n\nTo take a shift, see https://example.org/pantry or call 217-555-0142.',
+  },
+  {
+    hoursAgo: 26,
+    isForChoir: true,
+    title: 'Rehearsal moves to the hall',
+    body: 'The organ is being tuned, so this week we meet in the parish hall at the usual time. Bring a pencil.',
+  },
+  {
+    hoursAgo: 2,
+    title: 'North parking lot closed this weekend',
+    body: 'The lot is being repaved. Please park behind the school, and leave the spaces by the ramp for those who need them.',
+  },
+];
+
+/** Gives the sample member an inbox. These are past messages, so none goes to the outbox. */
+export async function addSampleMessages(context: Context): Promise<void> {
+  const { db } = context;
+
+  const sender = await db
+    .selectFrom('grants')
+    .innerJoin('groups', 'groups.parishId', 'grants.parishId')
+    .select(['grants.parishId', 'grants.userId as sentBy', 'groups.id as choirId'])
+    .where('appointedEmail', '=', sampleAccounts.staff)
+    .where('groups.name', '=', 'Choir')
+    .where('groups.archived', '=', false)
+    .executeTakeFirst();
+  const anyMessage = await db.selectFrom('messages').select('id').limit(1).executeTakeFirst();
+  if (!sender || anyMessage) return;
+
+  const noSenders = { mailer: undefined, smsSender: undefined, pushSender: undefined };
+
+  for (const { hoursAgo, isForChoir, ...words } of messages) {
+    const sentAt = new Date(context.clock.now().getTime() - hoursAgo * 3_600_000);
+    const message = { id: randomUUID(), groupId: isForChoir ? sender.choirId : null, ...words };
+
+    await sendMessage({ ...context, ...noSenders, clock: { now: () => sentAt } }, sender, message);
+  }
+}
