@@ -1,9 +1,12 @@
 import { loadSampleData } from '@parish/dev-server/sample-data/index';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startTestServer } from '../support/test-server';
+import { codesFrom } from './accounts/codes';
 
-const { context, clock, given, guest, stop } = await startTestServer();
+const server = await startTestServer();
+const { context, clock, given, guest, stop } = server;
 beforeEach(given.noParishes);
+beforeEach(given.noUsers);
 afterAll(stop);
 
 test('loading the samples twice leaves a dozen parishes', async () => {
@@ -28,4 +31,17 @@ test("in any year, St. Mary's coming week has each kind of event and a cancelled
 
   expect(new Set(occurrences.map(({ category }) => category)).size).toBe(4);
   expect(occurrences.filter(({ cancelled }) => cancelled)).toMatchObject([{ category: 'mass' }]);
+});
+
+test.each([
+  ['member@example.org', { isPublisher: false, grants: [] }],
+  [
+    'staff@example.org',
+    { grants: [{ role: 'admin', parish: { name: 'St. Mary of the Prairie' } }] },
+  ],
+  ['publisher@example.org', { isPublisher: true }],
+])('the sample account %s has its role', async (email, account) => {
+  await loadSampleData(context);
+
+  expect(await codesFrom(server).signInAs({ email })).toMatchObject(account);
 });

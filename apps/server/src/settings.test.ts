@@ -49,6 +49,9 @@ test.each([
   ['LOG_LEVEL', 'loud'],
   ['REQUESTS_PER_MINUTE', '0'],
   ['TRUSTED_PROXIES', 'loopback, everyone'],
+  ['SMS_COUNTRIES', 'US, Canada'],
+  ['APPLE_TEAM_ID', 'org.example.app'],
+  ['ANDROID_CERT_FINGERPRINTS', '14:6D:E9'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ ...required, [name]: value })).toThrow(`${name} must`);
 });

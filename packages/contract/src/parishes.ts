@@ -31,6 +31,7 @@ const Line = z.string().trim().min(1).max(limits.titleLength);
 const WebAddress = z
   .string()
   .max(2_000)
+  .refine((text) => !/^[^/]*@/.test(text), 'must be a web address, not an email address')
   .transform((text) => (/^[a-z]+:/i.test(text) ? text : `https://${text}`))
   .pipe(z.httpUrl('must be a web address, such as https://example.org'));
 

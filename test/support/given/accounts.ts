@@ -65,6 +65,10 @@ export function accountBuilders(context: Context, baseUrl: string) {
       return staff;
     },
 
+    noUsers: async () => {
+      await db.deleteFrom('users').execute();
+    },
+
     publisher: () => user({ isPublisher: true }),
 
     device: (owner: { id: string; token: string }, token = `ExponentPushToken[${randomUUID()}]`) =>

@@ -28,6 +28,9 @@ export async function deleteAccountByCode(context: Context, proof: CodeProof): P
 /** The foreign keys delete what was the user's own, and leave what they wrote to the parish. */
 async function erase(transaction: Context, userId: string): Promise<void> {
   const { db } = transaction;
+  const endChallenges = db.updateTable('challenges').set({ address: null });
+
+  await endChallenges.where('askedBy', '=', userId).execute();
 
   const user = await db
     .deleteFrom('users')
@@ -39,11 +42,7 @@ async function erase(transaction: Context, userId: string): Promise<void> {
     if (!address) continue;
     const addressHash = hashAddress(transaction, address);
 
-    await db
-      .updateTable('challenges')
-      .set({ address: null })
-      .where('addressHash', '=', addressHash)
-      .execute();
+    await endChallenges.where('addressHash', '=', addressHash).execute();
 
     await db
       .insertInto('deletedAddresses')
