@@ -42,3 +42,7 @@ export async function returnFromBackground() {
     for (const [, listener] of listening) listener('active');
   });
 }
+
+export async function setSwitch(name: string, isOn: boolean) {
+  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+}

@@ -16,9 +16,10 @@ export function findLinks(text: string): Span[] {
 
   for (const match of matches) {
     const url = match.getAnchorHref();
-    if (!openable.test(url)) continue;
-
     const start = match.getOffset();
+    const isInsideLastLink = start < end;
+    if (isInsideLastLink || !openable.test(url)) continue;
+
     spans.push({ text: text.slice(end, start) });
     end = start + match.getMatchedText().length;
     spans.push({ text: text.slice(start, end), url });

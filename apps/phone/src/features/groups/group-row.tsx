@@ -20,29 +20,35 @@ export const GroupRow = memo(function GroupRow({ group }: { group: Group }) {
 
   return (
     <Ruled>
-      <View style={[styles.row, !isCramped && styles.sideBySide]}>
-        <View style={!isCramped && styles.words}>
-          <Text variant="title">{group.name}</Text>
-          {group.description !== '' && (
-            <Text variant="caption" tone="faded">
-              {group.description}
-            </Text>
-          )}
-          {!standing && group.byApproval && <Text variant="label">{t('groups.byApproval')}</Text>}
-          {standing?.status === 'requested' && (
-            <Text variant="label" tone="accent">
-              {t('groups.awaitingApproval')}
-            </Text>
-          )}
-          {standing?.status === 'member' && <SettingsLink group={group} standing={standing} />}
+      <View style={styles.row}>
+        <View style={[styles.heading, !isCramped && styles.sideBySide]}>
+          <View style={!isCramped && styles.words}>
+            <Text variant="title">{group.name}</Text>
+            {!standing && group.byApproval && (
+              <Text variant="label" tone="faded">
+                {t('groups.byApproval')}
+              </Text>
+            )}
+            {standing?.status === 'requested' && (
+              <Text variant="label" tone="accent">
+                {t('groups.awaitingApproval')}
+              </Text>
+            )}
+          </View>
+          <Button
+            variant="outlined"
+            tone={standing ? 'faded' : 'accent'}
+            label={label}
+            spokenLabel={t('groups.actionOn', { action: label, name: group.name })}
+            onPress={act}
+          />
         </View>
-        <Button
-          variant="outlined"
-          tone={standing ? 'faded' : 'accent'}
-          label={label}
-          spokenLabel={t('groups.actionOn', { action: label, name: group.name })}
-          onPress={act}
-        />
+        {group.description !== '' && (
+          <Text variant="caption" tone="faded">
+            {group.description}
+          </Text>
+        )}
+        {standing?.status === 'member' && <SettingsLink group={group} standing={standing} />}
       </View>
     </Ruled>
   );
@@ -72,8 +78,9 @@ function SettingsLink({ group, standing }: { group: Group; standing: Standing })
 }
 
 const styles = StyleSheet.create({
-  row: { gap: space.m, paddingVertical: space.m },
-  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  row: { gap: space.xs, paddingVertical: space.m },
+  heading: { gap: space.s },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
   settings: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: -space.s },
 });

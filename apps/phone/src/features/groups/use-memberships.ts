@@ -48,7 +48,9 @@ export function useMembership(groupId: string) {
     mutationFn: ({ request }: Change) => request(),
     onSuccess(answer) {
       queryClient.setQueryData(query.queryKey, (reply) => {
-        const others = reply?.memberships.filter((each) => each.groupId !== groupId) ?? [];
+        if (!reply) return undefined;
+
+        const others = reply.memberships.filter((each) => each.groupId !== groupId);
 
         return { memberships: answer ? [...others, answer] : others };
       });

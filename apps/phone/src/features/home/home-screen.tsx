@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { FindYourParish } from '../favorites/find-your-parish';
@@ -40,8 +41,10 @@ export function HomeScreen() {
       }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      <TodayCard />
-      <UnreadMessages />
+      <View>
+        <TodayCard />
+        <UnreadMessages />
+      </View>
       {parishes.length === 0 ? (
         <FindYourParish />
       ) : (

@@ -1,9 +1,10 @@
-import { UnreachableError } from '@parish/client';
 import { InboxMessage, type Inbox } from '@parish/contract';
 import { useMutation, useQuery, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import { isTemporary } from '../../data/failures';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import type { Services } from '../../services';
+import { useUser } from '../account/use-user';
 import { inboxKey, refreshInbox, unreadQuery } from './use-inbox';
 
 /** A message that the inbox lists opens at once, with or without a signal. */
@@ -30,6 +31,8 @@ function findListed(queryClient: QueryClient, id: string) {
 
 export function useMarkRead() {
   const services = useServices();
+  const reader = useUser();
+  const isStillSignedIn = () => services.session.store.getState().user?.id === reader?.id;
 
   const { mutate } = useMutation({
     mutationFn: (message: InboxMessage) => services.api.markRead(message.id),
@@ -38,7 +41,7 @@ export function useMarkRead() {
       lowerUnreadCount(services, message);
     },
     // What is read without a signal is reported when the signal returns.
-    retry: (_failures, error) => error instanceof UnreachableError,
+    retry: (_failures, error) => isTemporary(error) && isStillSignedIn(),
     onSettled: () => refreshInbox(services.queryClient),
   });
 

@@ -20,5 +20,7 @@ export function useSenders(): Sender[] {
     return { id: groupId, name: dotted(groupName, sharesName && parishName), filter: { groupId } };
   });
 
+  groups.sort((a, b) => a.name.localeCompare(b.name));
+
   return [...parishes.map(({ id, name }) => ({ id, name, filter: { parishId: id } })), ...groups];
 }

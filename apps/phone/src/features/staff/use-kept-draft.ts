@@ -10,7 +10,7 @@ interface KeptDraft<Values extends FieldValues> {
   name: `${string}.v${number}`;
   /** The draft's shape only. It must accept unfinished work, or that work would be lost. */
   schema: z.ZodType<NoInfer<Values>>;
-  form: Pick<UseFormReturn<Values>, 'reset' | 'subscribe'>;
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'reset' | 'subscribe'>;
 }
 
 /**
@@ -24,20 +24,27 @@ export function useKeptDraft<Values extends FieldValues>({
 }: KeptDraft<Values>) {
   const { storage } = useServices().device;
   const key = `drafts/${useUser()?.id}/${name}`;
-  const { reset, subscribe } = form;
+  const { getValues, reset, subscribe } = form;
   const stopKeeping = useRef<() => void>(undefined);
 
   useEffect(() => {
     const kept = readSaved(storage, key, schema);
     if (kept) reset(kept, { keepDefaultValues: true });
 
+    // A form that was only looked at leaves no draft, which would go stale.
+    let last = JSON.stringify(getValues());
+
     stopKeeping.current = subscribe({
       formState: { values: true },
-      callback: ({ values }) => storage.set(key, JSON.stringify(values)),
+      callback({ values }) {
+        const draft = JSON.stringify(values);
+        if (draft !== last) storage.set(key, draft);
+        last = draft;
+      },
     });
 
     return stopKeeping.current;
-  }, [storage, key, schema, reset, subscribe]);
+  }, [storage, key, schema, getValues, reset, subscribe]);
 
   return function forgetDraft() {
     stopKeeping.current?.();

@@ -1,8 +1,8 @@
 import { limits, type StaffGroup } from '@parish/contract';
 import { Controller, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../../i18n/use-error-message';
 import { Button } from '../../../ui/button';
+import { ErrorNotice } from '../../../ui/error-notice';
 import { FormField } from '../../../ui/form-field';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
@@ -16,7 +16,6 @@ import { useGroupSummary } from './use-group-summary';
 
 export function GroupEditor({ parishId, group }: { parishId: string; group?: StaffGroup }) {
   const { t } = useTranslation();
-  const errorMessage = useErrorMessage();
   const { form, forgetDraft, saving, save } = useGroupEditor(parishId, group);
   const { control } = form;
   const { isDirty } = useFormState({ control });
@@ -50,11 +49,7 @@ export function GroupEditor({ parishId, group }: { parishId: string; group?: Sta
         )}
       />
       {saving.data?.theirs && <TheirVersion group={saving.data.theirs} />}
-      {saving.error && (
-        <Notice icon="alert-circle-outline" tone="danger">
-          {errorMessage(saving.error)}
-        </Notice>
-      )}
+      <ErrorNotice error={saving.error} />
       <OnlineOnly>
         <Button label={t('staffGroups.save')} busy={saving.isPending} onPress={() => void save()} />
       </OnlineOnly>

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ApiError } from '@parish/client';
 import { NewGroup, type StaffGroup } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../../data/failures';
 import { useServices } from '../../../data/use-services';
 import type { Services } from '../../../services';
 import { useKeptDraft } from '../use-kept-draft';
@@ -71,7 +71,7 @@ async function saveGroup(
 
     return {};
   } catch (error) {
-    if (!(error instanceof ApiError && error.code === 'edited_meanwhile')) throw error;
+    if (!isRefusal(error, 'edited_meanwhile')) throw error;
 
     const { groups } = await queryClient.fetchQuery(staffGroupsQuery(services, parishId));
     const theirs = groups.find(({ id }) => id === base?.id);
