@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { answerAlert, favoritesInAccountOf } from './support/account';
 import { openApp } from './support/open-app';
 import { guestsPhone, signedInPhone } from './support/phone';
@@ -39,6 +40,17 @@ test('a name that could not be saved stays in its field', async () => {
 
   await screen.findByText(/^No connection/);
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Mary Byrne');
+});
+
+test('going back with an unsaved name asks first', async () => {
+  const device = await openProfileOf(await given.user());
+  await typeInto('Your name', 'Mary Byrne');
+  await screen.findByRole('button', { name: 'Save name' });
+
+  await act(() => router.back());
+  await answerAlert(device, 'Discard');
+
+  expect(await screen.findByRole('link', { name: 'Today’s readings' })).toBeVisible();
 });
 
 test('a phone number is shown as verified once its code is entered', async () => {

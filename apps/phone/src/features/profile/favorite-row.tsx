@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Sortable from 'react-native-sortables';
 import { Icon } from '../../ui/icon';
 import { Ruled } from '../../ui/row';
@@ -14,7 +14,8 @@ import { placeOf } from '../parishes/address';
 
 interface Props {
   parish: ParishSummary;
-  onRemove: () => void;
+  /** Resolves to false if the user calls it off. */
+  onRemove: () => Promise<boolean>;
   /** Buttons that do what dragging and swiping do. */
   children: ReactNode;
 }
@@ -23,6 +24,11 @@ export function FavoriteRow({ parish, onRemove, children }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const theme = useTheme();
+
+  async function removeOrClose(swipeable: SwipeableMethods) {
+    const wasRemoved = await onRemove();
+    if (!wasRemoved) swipeable.close();
+  }
 
   return (
     <Ruled>
@@ -33,10 +39,7 @@ export function FavoriteRow({ parish, onRemove, children }: Props) {
           <Touchable
             aria-hidden
             style={[styles.remove, { backgroundColor: theme.danger }]}
-            onPress={() => {
-              swipeable.close();
-              onRemove();
-            }}
+            onPress={() => void removeOrClose(swipeable)}
           >
             <Text variant="strong" tone="paper">
               {t('profile.remove')}

@@ -44,11 +44,11 @@ export function FavoritesSection() {
         data={parishes}
         onDragEnd={({ data }) => favorites.order(data.map(({ id }) => id))}
         renderItem={({ item: parish }) => {
-          const remove = () => void removeFavorite(parish);
+          const remove = () => removeFavorite(parish);
 
           return (
             <FavoriteRow parish={parish} onRemove={remove}>
-              {isEditing && <EditButtons parish={parish} onRemove={remove} />}
+              {isEditing && <EditButtons parish={parish} onRemove={() => void remove()} />}
             </FavoriteRow>
           );
         }}

@@ -1,12 +1,14 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/button';
 import { Ribbon } from '../../ui/ribbon';
 import { Text } from '../../ui/text';
-import { space, useTheme } from '../../ui/theme';
+import { space, useIsCramped, useTheme } from '../../ui/theme';
 import { useEnterApp } from './use-enter-app';
+
+const roomyHeight = 660;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
@@ -14,6 +16,11 @@ export function WelcomeScreen() {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const enterApp = useEnterApp();
+  const { height } = useWindowDimensions();
+
+  // Where room is short, the ornament gives way to the buttons.
+  const isTight = useIsCramped() || height < roomyHeight;
+  const ribbonScale = isTight ? 0.55 : 1;
 
   return (
     <ScrollView
@@ -21,14 +28,14 @@ export function WelcomeScreen() {
       contentContainerStyle={[styles.page, { paddingBottom: space.xl + insets.bottom }]}
     >
       <View style={[styles.ribbons, { borderColor: theme.liturgical.gold.edge }]}>
-        <Ribbon colour="violet" length={130} />
-        <Ribbon colour="white" length={185} />
-        <Ribbon colour="green" length={150} />
-        <Ribbon colour="red" length={205} />
-        <Ribbon colour="rose" length={115} />
+        <Ribbon colour="violet" length={130 * ribbonScale} />
+        <Ribbon colour="white" length={185 * ribbonScale} />
+        <Ribbon colour="green" length={150 * ribbonScale} />
+        <Ribbon colour="red" length={205 * ribbonScale} />
+        <Ribbon colour="rose" length={115 * ribbonScale} />
       </View>
       <View style={styles.words}>
-        <Text role="heading" variant="display" scale={1.25}>
+        <Text role="heading" variant="display" scale={isTight ? 1 : 1.25}>
           {t('common.appName')}
         </Text>
         <Text variant="reading" tone="faded">

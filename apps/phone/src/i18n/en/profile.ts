@@ -1,6 +1,6 @@
 export const profile = {
   title: 'Profile',
-  guest: 'Sign in to join groups, get your parish’s messages and keep your favorites on any phone.',
+  guest: 'Sign in to join groups and get your parish’s messages.',
   contact: 'How to reach you',
   notAdded: 'Not added',
   verified: 'Verified',
@@ -42,7 +42,7 @@ export const profile = {
   delivery: {
     title: 'Parish messages',
     detail:
-      'Choose how messages to the whole parish reach you. They are always in your inbox, and each group has its own settings.',
+      'Messages to the whole parish are always in your inbox. Choose how else they reach you.',
     guest: 'Sign in to get this parish’s messages.',
     parish: 'Times and contact details',
   },
