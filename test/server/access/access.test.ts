@@ -24,8 +24,11 @@ async function outcomeOf(route, { subject = (_, parish) => parish }, parish, { t
   const path = pattern.replace(':id', id).replaceAll(/:\w+|\*/g, 'any');
 
   const headers = token && { authorization: `Bearer ${token}` };
-  const { status } = await fetch(url + path, { method, headers });
-  return refusals[status] ?? 'let in';
+  const response = await fetch(url + path, { method, headers });
+
+  // A long reply that is left unread would keep the server from stopping.
+  await response.text();
+  return refusals[response.status] ?? 'let in';
 }
 
 test('every route has a row, and every row a route', () => {
