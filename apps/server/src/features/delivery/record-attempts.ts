@@ -22,14 +22,16 @@ export async function recordAttempts(context: Context, batch: Batch, attempts: A
     ...judge(outcome, retryDelay !== undefined),
   }));
 
-  await context.db.transaction().execute(async (db) => {
-    await storeVerdicts({ ...context, db }, batch, verdicts);
+  if (verdicts.some(({ state }) => state === 'pending')) {
+    const retry = { ...batch, attempts: batch.attempts + 1 };
 
-    if (verdicts.some(({ state }) => state === 'pending')) {
-      const retry = { ...batch, attempts: batch.attempts + 1 };
+    await context.db.transaction().execute(async (db) => {
+      await storeVerdicts({ ...context, db }, batch, verdicts);
       await queueBatches({ ...context, db }, [retry], retryDelay);
-    }
-  });
+    });
+  } else {
+    await storeVerdicts(context, batch, verdicts);
+  }
 
   const reasons = verdicts.flatMap(({ reason }) => reason ?? []);
   if (reasons.length > 0) context.log.warn({ ...batch, reasons }, 'some deliveries did not go');
