@@ -12,6 +12,6 @@ test('without a verified phone, the SMS toggle is disabled with "Verify your pho
 
   await tap('link', 'Group Settings: Choir');
 
-  expect(await screen.findByRole('switch', { name: 'SMS' })).toBeDisabled();
+  expect(await screen.findByLabelText('SMS')).toBeDisabled();
   expect(screen.getByText('Verify your phone')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { neverAnsweringChanges } from './support/faulty-fetch';
+import { isSwitchOn } from './support/on-screen';
 import { openApp } from './support/open-app';
 import { signedInPhone } from './support/phone';
 import { given, server } from './support/server';
@@ -30,34 +31,32 @@ async function openWithPushDenied() {
   return device;
 }
 
-const toggle = (name) => screen.getByRole('switch', { name });
-
 test('a toggle moves before the server answers', async () => {
   const { member, at } = await groupMember();
   await openApp({ device: await signedInPhone(member, { fetch: neverAnsweringChanges }), at });
 
   await setSwitch('Email', true);
 
-  await waitFor(() => expect(toggle('Email')).toBeChecked());
+  await waitFor(() => expect(isSwitchOn('Email')).toBe(true));
 });
 
 test('a toggle that cannot be saved goes back with a word', async () => {
   const { member, at } = await groupMember();
   const device = await openApp({ device: await signedInPhone(member), at });
-  await screen.findByRole('switch', { name: 'Email' });
+  await screen.findByLabelText('Email');
   await setAirplaneMode(device, true);
 
   await setSwitch('Email', true);
 
   await waitFor(() => expect(device.toasts).toEqual([expect.stringMatching(/^No connection/)]));
-  await waitFor(() => expect(toggle('Email')).not.toBeChecked());
+  await waitFor(() => expect(isSwitchOn('Email')).toBe(false));
 });
 
 test('with permission denied, push shows off and email stays usable', async () => {
   await openWithPushDenied();
 
-  expect(toggle('Push')).not.toBeChecked();
-  expect(toggle('Email')).toBeEnabled();
+  expect(isSwitchOn('Push')).toBe(false);
+  expect(screen.getByLabelText('Email')).toBeEnabled();
 });
 
 test('with permission denied, a link opens Settings', async () => {
@@ -74,7 +73,7 @@ test('push comes back on after it is allowed in Settings', async () => {
   device.push.setAllowedInSettings(true);
   await returnFromBackground();
 
-  await waitFor(() => expect(toggle('Push')).toBeChecked());
+  await waitFor(() => expect(isSwitchOn('Push')).toBe(true));
 });
 
 test('SMS says what turning it on agrees to', async () => {
@@ -100,5 +99,5 @@ test('a channel that the operator has not set up says so', async () => {
   await openApp({ device: await signedInPhone(member), at });
 
   await screen.findByText('Not offered at present');
-  expect(toggle('SMS')).toBeDisabled();
+  expect(screen.getByLabelText('SMS')).toBeDisabled();
 });

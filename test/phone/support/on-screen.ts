@@ -15,3 +15,10 @@ function topOfRow(element) {
 
   return StyleSheet.flatten(element.props.style)?.top || topOfRow(element.parent);
 }
+
+/** Testing Library reads the state of the iOS switch only. Android's has it in `on`. */
+export function isSwitchOn(name: string) {
+  const { props } = screen.getByLabelText(name);
+
+  return props.value ?? props.on;
+}

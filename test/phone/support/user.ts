@@ -43,6 +43,7 @@ export async function returnFromBackground() {
   });
 }
 
+/** By label, because Testing Library does not find Android's switch by its role. */
 export async function setSwitch(name: string, isOn: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', isOn);
 }
