@@ -53,6 +53,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    // Android gives no push token without the Firebase project's file.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
