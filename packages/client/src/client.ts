@@ -1,24 +1,28 @@
 import { accountRequests } from './accounts';
+import { bulletinRequests } from './bulletins';
 import { calendarRequests } from './calendar';
 import { eventRequests } from './events';
 import { favoriteRequests } from './favorites';
 import { groupRequests } from './groups';
+import { imageRequests } from './images';
 import { messageRequests } from './messages';
 import { parishRequests } from './parishes';
 import { readingRequests } from './readings';
 import { createSend, type Connection } from './send';
 import { staffRequests } from './staff';
 
-/** Every method resolves to the checked reply, or throws `ApiError` or `UnreachableError`. */
+/** Every request resolves to the checked reply, or throws `ApiError` or `UnreachableError`. */
 export function createClient(connection: Connection) {
   const send = createSend(connection);
 
   return {
     ...accountRequests(send),
+    ...bulletinRequests(send),
     ...calendarRequests(send),
     ...eventRequests(send),
     ...favoriteRequests(send),
     ...groupRequests(send),
+    ...imageRequests(send, connection.baseUrl),
     ...messageRequests(send),
     ...parishRequests(send),
     ...readingRequests(send),

@@ -13,7 +13,10 @@ export interface Connection {
 }
 
 // No `signal`: ky calls `throwIfAborted` on it, which React Native's AbortSignal may lack.
-type RequestOptions = Pick<Options, 'method' | 'searchParams' | 'json'>;
+type RequestOptions = Pick<
+  Options,
+  'method' | 'searchParams' | 'json' | 'body' | 'timeout' | 'totalTimeout'
+> & { headers?: Record<string, string> };
 
 export type Send = <Reply>(
   path: string,
@@ -33,7 +36,8 @@ export function createSend({ baseUrl, fetch, token, onTokenRefused }: Connection
 
   return async (path, replySchema, options) => {
     const sessionToken = token?.();
-    const headers = sessionToken ? { authorization: `Bearer ${sessionToken}` } : {};
+    const headers = { ...options?.headers };
+    if (sessionToken) headers.authorization = `Bearer ${sessionToken}`;
 
     try {
       return replySchema.parse(await http(path, { ...options, headers }).json());

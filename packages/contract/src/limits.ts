@@ -1,5 +1,7 @@
 export const limits = {
   favoriteParishes: 10,
+  groupsPerParish: 500,
+  staffPerParish: 200,
   searchMinLength: 2,
   searchMaxLength: 100,
   searchResults: 25,
@@ -9,4 +11,10 @@ export const limits = {
   titleLength: 150,
   descriptionLength: 1_000,
   messageLength: 1_600,
+  bulletinBlocks: 200,
+  blockTextLength: 10_000,
+  scheduleRows: 100,
+  scheduleValueLength: 3_000,
+  imageMegabytes: 20,
+  imageMegapixels: 52,
 } as const;

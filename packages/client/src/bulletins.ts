@@ -1,0 +1,42 @@
+import {
+  Bulletin,
+  Bulletins,
+  Done,
+  type BulletinEdit,
+  type NewBulletin,
+  type PageQuery,
+} from '@parish/contract';
+import { path } from './path';
+import type { Send } from './send';
+
+export function bulletinRequests(send: Send) {
+  return {
+    /** Published editions, newest first. */
+    listBulletins: (parishId: string, searchParams: PageQuery = {}) =>
+      send(path`/v1/parishes/${parishId}/bulletins`, Bulletins, { searchParams }),
+
+    /** A draft is `not_found` to all but its parish's staff. */
+    getBulletin: (id: string) => send(path`/v1/bulletins/${id}`, Bulletin),
+
+    /** Drafts, then published editions. */
+    listStaffBulletins: (parishId: string, searchParams: PageQuery = {}) =>
+      send(path`/v1/parishes/${parishId}/staff-bulletins`, Bulletins, { searchParams }),
+
+    createBulletin: (parishId: string, json: NewBulletin = {}) =>
+      send(path`/v1/parishes/${parishId}/bulletins`, Bulletin, { method: 'post', json }),
+
+    /** Saves a draft, or corrects a published edition. */
+    saveBulletin: (id: string, json: BulletinEdit) =>
+      send(path`/v1/bulletins/${id}`, Bulletin, { method: 'put', json }),
+
+    publishBulletin: (id: string, json: { version?: number } = {}) =>
+      send(path`/v1/bulletins/${id}/publish`, Bulletin, { method: 'post', json }),
+
+    /** Makes a published edition a draft again. */
+    withdrawBulletin: (id: string) =>
+      send(path`/v1/bulletins/${id}/withdraw`, Bulletin, { method: 'post' }),
+
+    deleteDraftBulletin: (id: string) =>
+      send(path`/v1/bulletins/${id}`, Done, { method: 'delete' }),
+  };
+}

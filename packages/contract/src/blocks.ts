@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { Picture } from './images';
+import { limits } from './limits';
+
+export const blockTypes = ['heading', 'paragraph', 'image', 'schedule', 'announcement'] as const;
+export type BlockType = (typeof blockTypes)[number];
+
+const ScheduleRow = z.object({ label: z.string(), value: z.string() });
+export type ScheduleRow = z.infer<typeof ScheduleRow>;
+
+export const Block = z.object({
+  type: z.enum(blockTypes),
+  /** Above an announcement or a schedule. */
+  title: z.string().optional(),
+  /** The words. Under an image they are its caption, and under a schedule a note. */
+  text: z.string().optional(),
+  rows: z.array(ScheduleRow).optional(),
+  /** The `url` of one of this parish's uploads, or of library art. */
+  imageUrl: z.string().optional(),
+  /** What a screen reader says for an image. */
+  description: z.string().optional(),
+  /** What `imageUrl` names. The server adds it to replies and ignores it in requests. */
+  picture: Picture.optional(),
+});
+export type Block = z.infer<typeof Block>;
+
+function absentIfNull<Value>(schema: z.ZodType<Value, Value>) {
+  return schema.nullish().transform((value) => value ?? undefined);
+}
+
+const NewScheduleRow = z.object({
+  label: z.string().max(limits.titleLength),
+  value: z.string().max(limits.scheduleValueLength),
+});
+
+export const NewBlock = z.object({
+  type: Block.shape.type,
+  title: absentIfNull(z.string().max(limits.titleLength)),
+  text: absentIfNull(z.string().max(limits.blockTextLength)),
+  rows: absentIfNull(z.array(NewScheduleRow).max(limits.scheduleRows)),
+  imageUrl: absentIfNull(z.string().max(limits.descriptionLength)),
+  description: absentIfNull(z.string().max(limits.descriptionLength)),
+});
+
+/** False for a block that was added and left blank, which a reader should not draw. */
+export function hasContent({ type, title, text, rows = [], imageUrl }: Block): boolean {
+  const isWritten = (words: string | undefined) => Boolean(words?.trim());
+
+  switch (type) {
+    case 'heading':
+    case 'paragraph':
+      return isWritten(text);
+    case 'announcement':
+      return isWritten(title) || isWritten(text);
+    case 'schedule':
+      return rows.some((row) => isWritten(row.label) || isWritten(row.value));
+    case 'image':
+      return isWritten(imageUrl);
+  }
+}

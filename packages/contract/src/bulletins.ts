@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { Artwork } from './art';
+import { Block, NewBlock } from './blocks';
+import { Id, LocalDate } from './fields';
+import { limits } from './limits';
+import { Instant } from './replies';
+
+export const BulletinSummary = z.object({
+  id: Id,
+  parishId: Id,
+  parishName: z.string(),
+  /** Only a draft can have an empty title, or no date or cover. */
+  title: z.string(),
+  editionDate: LocalDate.nullable(),
+  coverArtId: Id.nullable(),
+  cover: Artwork.nullable(),
+  status: z.enum(['draft', 'published']),
+  publishedAt: Instant.nullable(),
+  /** True once members have been told of it. They are never told twice. */
+  announced: z.boolean(),
+  updatedAt: Instant,
+  /** Goes up at each save, publishing and withdrawal. */
+  version: z.number().int(),
+});
+export type BulletinSummary = z.infer<typeof BulletinSummary>;
+
+export const Bulletins = z.object({
+  bulletins: z.array(BulletinSummary),
+  nextCursor: z.string().nullable(),
+});
+export type Bulletins = z.infer<typeof Bulletins>;
+
+/** A bulletin as the server writes it. */
+export const BulletinReply = BulletinSummary.extend({ blocks: z.array(Block) });
+
+/** A bulletin as an app reads it: blocks of a type added since its release are skipped. */
+export const Bulletin = BulletinSummary.extend({
+  blocks: z
+    .array(z.looseObject({ type: z.string() }))
+    .transform((blocks): unknown => blocks.filter(({ type }) => isKnownType(type)))
+    .pipe(z.array(Block)),
+});
+export type Bulletin = z.infer<typeof Bulletin>;
+
+function isKnownType(type: string) {
+  return Block.shape.type.safeParse(type).success;
+}
+
+const Title = z.string().trim().max(limits.titleLength);
+
+const EditionDate = LocalDate.refine(
+  (date) => date >= '1900' && date < '2200',
+  'must be in the years 1900 to 2199',
+);
+
+const NewBlocks = z.array(NewBlock).max(limits.bulletinBlocks);
+
+export const NewBulletin = z.object({
+  /** Made by the sender, so that a repeated request makes no second draft. */
+  id: z.uuid('must be a UUID').optional(),
+  title: Title.default(''),
+  editionDate: EditionDate.nullable().default(null),
+  coverArtId: Id.nullable().default(null),
+  blocks: NewBlocks.default([]),
+});
+export type NewBulletin = z.input<typeof NewBulletin>;
+
+/** It has no defaults: a field that was forgotten must not wipe what is there. */
+export const BulletinEdit = z.object({
+  title: Title,
+  editionDate: EditionDate.nullable(),
+  coverArtId: Id.nullable(),
+  blocks: NewBlocks,
+  /** The version that was edited. If it is no longer the latest, the edit is refused. */
+  version: z.int32(),
+});
+export type BulletinEdit = z.input<typeof BulletinEdit>;
+
+/** With a version, nobody publishes a colleague's changes unseen. */
+export const Publishing = z.object({ version: z.int32().optional() }).nullish();

@@ -1,0 +1,35 @@
+import type { Language } from '@parish/liturgy/vocabulary';
+import type { ScheduleRow } from './blocks';
+import type { Occurrence } from './events';
+
+const wording = {
+  en: { allDay: 'All day', cancelled: 'cancelled' },
+  es: { allDay: 'Todo el día', cancelled: 'se cancela' },
+} satisfies Record<Language, object>;
+
+/** From occurrences in time order, a row for each day with a line for each occurrence. */
+export function scheduleRows(occurrences: Occurrence[], language: Language): ScheduleRow[] {
+  const words = wording[language];
+  const days = formatter(language, { weekday: 'short', month: 'short', day: 'numeric' });
+  const times = formatter(language, { hour: 'numeric', minute: '2-digit' });
+
+  function lineFor({ start, allDay, title, cancelled }: Occurrence) {
+    const wallClock = new Date(`${start.slice(0, 16)}:00Z`);
+    const line = `${allDay ? words.allDay : times.format(wallClock)} · ${title}`;
+
+    return cancelled ? `${line} (${words.cancelled})` : line;
+  }
+
+  const dates = new Set(occurrences.map(({ localDate }) => localDate));
+
+  return [...dates].map((date) => {
+    const lines = occurrences.filter(({ localDate }) => localDate === date).map(lineFor);
+
+    return { label: days.format(new Date(date)), value: lines.join('\n') };
+  });
+}
+
+// The parish's wall clock is read as UTC, so that the editor's own time zone plays no part.
+function formatter(language: Language, options: Intl.DateTimeFormatOptions) {
+  return new Intl.DateTimeFormat(`${language}-US`, { ...options, timeZone: 'UTC' });
+}
