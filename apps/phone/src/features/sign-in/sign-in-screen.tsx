@@ -1,5 +1,6 @@
 import type { SignInProof } from '@parish/contract';
 import { useNavigation, useRouter } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../data/use-services';
@@ -19,13 +20,14 @@ export function SignInScreen() {
   const navigation = useNavigation();
   const { api, favorites } = useServices();
   const [welcomed] = usePreference('welcomed');
+  const [cameFromWelcome] = useState(!welcomed);
   const signIn = useSignIn();
   const enterApp = useEnterApp();
   const kind = useAddressKind();
   const otherKind = kind === 'email' ? 'phone' : 'email';
 
   function moveOn() {
-    if (!welcomed) enterApp();
+    if (cameFromWelcome) enterApp();
     else if (favorites.store.getState().leftOver.length > 0) router.replace('/choose-favorites');
     else if (navigation.isFocused()) router.back();
   }
