@@ -89,3 +89,14 @@ test('no cache may keep a private reply', async () => {
 
   expect(reply.headers.get('cache-control')).toBe('no-store');
 });
+
+test('a phone that is told its session has expired gets no more pushes', async () => {
+  clock.set('2027-01-01T15:00:00Z');
+  const user = await given.user();
+  await register(user, 'long-unused');
+  clock.set('2028-02-05T15:00:00Z');
+
+  await expect(user.api.getMe()).rejects.toMatchObject(signedOut);
+
+  expect(await rowsOf('devices', user)).toEqual([]);
+});

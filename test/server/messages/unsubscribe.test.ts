@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
+import { codesFrom } from '../accounts/codes';
 import { startMessagingServer } from './messaging-server';
 
-const { given, deliver, emailsTo } = await startMessagingServer();
+const server = await startMessagingServer();
+const { given, deliver, emailsTo, newPhone } = server;
+const { askToAdd } = codesFrom(server);
 
 const linkMailedTo = ({ email }) =>
   /<(.+)>/.exec(emailsTo(email).at(-1).headers['list-unsubscribe'])[1];
@@ -113,4 +116,15 @@ test("the page names the list, as text, in the member's language", async () => {
   const page = await fetch(link);
 
   expect(await page.text()).toContain('los correos de Ss. Peter &amp; Paul');
+});
+
+test('a link still unsubscribes after its account was folded into another', async () => {
+  const { parish, member, link } = await givenMailedMember();
+  const user = await given.user({ email: null, phone: newPhone() });
+  await user.api.verifyAddress({ ...(await askToAdd(user, { email: member.email })), fold: true });
+
+  await fetch(link, { method: 'POST' });
+  await deliver(parish, { title: 'After' });
+
+  expect(subjectsMailedTo(member)).not.toContain('After');
 });

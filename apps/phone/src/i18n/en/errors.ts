@@ -14,6 +14,8 @@ const refusals = {
   not_permitted: 'Not permitted',
   not_found: 'That could not be found. It may have been removed.',
   favorites_full: 'Remove one favorite to add another.',
+  groups_full: 'This parish has no room for another group. Rename one that is no longer used.',
+  staff_full: 'This parish has no room for more staff. Remove someone first.',
   address_taken: 'That belongs to another account. Sign in to that account and remove it first.',
   can_fold: 'That belongs to another account, which can be combined with this one.',
   last_address: 'You need an email or a phone to sign in with. Add the other first.',

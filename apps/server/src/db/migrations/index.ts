@@ -5,6 +5,7 @@ import * as scripture from './003-scripture';
 import * as accounts from './004-accounts';
 import * as groups from './005-groups';
 import * as messages from './006-messages';
+import * as foldedAccounts from './007-folded-accounts';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '004-accounts': accounts,
   '005-groups': groups,
   '006-messages': messages,
+  '007-folded-accounts': foldedAccounts,
 };

@@ -14,6 +14,7 @@ export const foldedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   pushTickets: ['id'],
   smsConsents: ['id'],
   stoppedNumbers: ['phone'],
+  foldedAccounts: ['formerId'],
 };
 
 /** Moves all that `other` has to the user, and deletes `other`, which signs its phones out. */
@@ -49,7 +50,19 @@ export async function foldAccount(
     .where('id', '=', userId)
     .execute();
 
+  await db.insertInto('foldedAccounts').values({ formerId: other.id, userId }).execute();
   await db.deleteFrom('users').where('id', '=', other.id).execute();
+}
+
+/** The id of the account into which this one was folded, or else the same id. */
+export async function currentUserId({ db }: Context, userId: string): Promise<string> {
+  const folded = await db
+    .selectFrom('foldedAccounts')
+    .select('userId')
+    .where('formerId', '=', userId)
+    .executeTakeFirst();
+
+  return folded?.userId ?? userId;
 }
 
 async function placeFavoritesLast({ db }: Context, otherId: string, userId: string) {

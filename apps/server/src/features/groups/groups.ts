@@ -1,10 +1,17 @@
-import type { Group, GroupEdit, NewGroup, StaffGroup } from '@parish/contract';
+import {
+  limits,
+  type Group,
+  type GroupEdit,
+  type NewGroup,
+  type StaffGroup,
+} from '@parish/contract';
 import { sql, type Expression } from 'kysely';
 import type { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import type { MembershipStatus } from '../../db/tables';
 import { Refusal } from '../../refusal';
+import { changeParish } from '../parishes/change-parish';
 import { getParish } from '../parishes/get-parish';
 
 const groupColumns = ['id', 'parishId', 'name', 'description', 'byApproval', 'archived'] as const;
@@ -45,15 +52,29 @@ export function listStaffGroups({ db }: Context, parishId: string): Promise<Staf
 }
 
 export function createGroup(
-  { db }: Context,
+  context: Context,
   parishId: string,
   group: z.output<typeof NewGroup>,
 ): Promise<StaffGroup> {
-  return db
-    .insertInto('groups')
-    .values({ ...group, parishId })
-    .returning(staffGroupColumns)
-    .executeTakeFirstOrThrow();
+  return changeParish(context, parishId, async ({ db }) => {
+    const others = await db
+      .selectFrom('groups')
+      .select('id')
+      .where('parishId', '=', parishId)
+      .execute();
+    if (others.length >= limits.groupsPerParish) {
+      throw new Refusal(
+        'groups_full',
+        `A parish can have ${limits.groupsPerParish} groups at most`,
+      );
+    }
+
+    return db
+      .insertInto('groups')
+      .values({ ...group, parishId })
+      .returning(staffGroupColumns)
+      .executeTakeFirstOrThrow();
+  });
 }
 
 export function editGroup(

@@ -29,10 +29,11 @@ export async function startSession({ db, clock }: Context, userId: string): Prom
 }
 
 export async function resumeSession(
-  { db, clock }: Context,
+  context: Context,
   token: string,
   parishId: Expression<string> | string | null,
 ): Promise<Caller | undefined> {
+  const { db, clock } = context;
   const now = clock.now();
 
   const session = await db
@@ -44,12 +45,18 @@ export async function resumeSession(
     .select(['sessions.userId', 'tokenHash as sessionTokenHash', 'expiresAt'])
     .select(['users.isPublisher', 'grants.role'])
     .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', now)
     .executeTakeFirst();
   if (!session) return undefined;
 
-  // Use renews a session, but at most once a day, so that reading seldom costs a write.
   const { expiresAt, ...caller } = session;
+
+  // The phone signs out when its token is refused, so its pushes must end too.
+  if (expiresAt <= now) {
+    await endSession(context, caller);
+    return undefined;
+  }
+
+  // Use renews a session, but at most once a day, so that reading seldom costs a write.
   const renewedUntil = new Date(now.getTime() + sessionLife);
 
   if (renewedUntil.getTime() - expiresAt.getTime() > day) {

@@ -1,7 +1,8 @@
-import type { NewStaffMember, StaffMember } from '@parish/contract';
+import { limits, type NewStaffMember, type StaffMember } from '@parish/contract';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import { reserveAccount } from '../accounts/reserve-account';
+import { changeParish } from '../parishes/change-parish';
 import { getParish } from '../parishes/get-parish';
 import type { Caller } from '../sign-in/sessions';
 
@@ -21,11 +22,13 @@ export function appointStaff(
   { email, role }: NewStaffMember,
 ): Promise<StaffMember> {
   return changeStaff(context, appointer, parishId, async (transaction) => {
+    const userId = await findAppointee(transaction, parishId, email);
     const staff = selectStaff(transaction, parishId);
 
-    // The list shows the address by which someone was appointed, even after they have changed it.
-    const listed = await staff.where('appointedEmail', '=', email).executeTakeFirst();
-    const userId = listed?.userId ?? (await reserveAccount(transaction, email));
+    const others = await staff.where('grants.userId', '!=', userId).execute();
+    if (others.length >= limits.staffPerParish) {
+      throw new Refusal('staff_full', `A parish can have ${limits.staffPerParish} staff at most`);
+    }
 
     await transaction.db
       .insertInto('grants')
@@ -54,6 +57,25 @@ export function removeStaff(
   });
 }
 
+/** The list shows the address by which someone was appointed, even after they have changed it. */
+async function findAppointee(context: Context, parishId: string, email: string): Promise<string> {
+  const listed = await selectStaff(context, parishId)
+    .where('appointedEmail', '=', email)
+    .executeTakeFirst();
+  if (!listed) return reserveAccount(context, email);
+
+  const newOwner = await context.db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .where('id', '!=', listed.userId)
+    .executeTakeFirst();
+
+  // Either of the two could be meant, and a guess could make the wrong one an admin.
+  if (newOwner) throw new Refusal('conflict', 'First remove the person listed under this address');
+  return listed.userId;
+}
+
 /** One parish's changes take turns, so that two admins cannot remove each other. */
 function changeStaff<Result>(
   context: Context,
@@ -61,17 +83,7 @@ function changeStaff<Result>(
   parishId: string,
   change: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction().execute(async (db) => {
-    const transaction = { ...context, db };
-
-    const parish = await db
-      .selectFrom('parishes')
-      .select('id')
-      .where('id', '=', parishId)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    if (!parish) throw new Refusal('not_found', 'No parish has this id');
-
+  return changeParish(context, parishId, async (transaction) => {
     const result = await change(transaction);
 
     const admins = await selectStaff(transaction, parishId).where('role', '=', 'admin').execute();

@@ -1,14 +1,17 @@
 import type { Context } from '../../context';
+import { currentUserId } from '../accounts/fold-account';
 import type { Audience } from '../delivery/audience';
 import { selectMessages } from '../messages/select-messages';
 import { isGenuine, type Link } from './links';
 
 /** Finds nothing for a link that was altered, or whose account has been deleted. */
-export async function findSubscription({ db, settings }: Context, link: Link) {
-  if (!isGenuine(settings, link)) return undefined;
+export async function findSubscription(context: Context, link: Link) {
+  if (!isGenuine(context.settings, link)) return undefined;
 
-  return selectMessages(db)
-    .innerJoin('users', (join) => join.on('users.id', '=', link.userId))
+  const userId = await currentUserId(context, link.userId);
+
+  return selectMessages(context.db)
+    .innerJoin('users', (join) => join.on('users.id', '=', userId))
     .select(['users.id as userId', 'users.language'])
     .where('messages.id', '=', link.messageId)
     .executeTakeFirst();

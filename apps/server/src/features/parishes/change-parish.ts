@@ -1,0 +1,21 @@
+import type { Context } from '../../context';
+import { Refusal } from '../../refusal';
+
+/** Runs a change in a transaction. One parish's changes take turns, so that its limits hold. */
+export function changeParish<Result>(
+  context: Context,
+  parishId: string,
+  change: (transaction: Context) => Promise<Result>,
+): Promise<Result> {
+  return context.db.transaction().execute(async (db) => {
+    const parish = await db
+      .selectFrom('parishes')
+      .select('id')
+      .where('id', '=', parishId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!parish) throw new Refusal('not_found', 'No parish has this id');
+
+    return change({ ...context, db });
+  });
+}
