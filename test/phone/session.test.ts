@@ -91,6 +91,15 @@ test('signing out takes the account’s favorites off the phone', async () => {
   expect(contentsOf(device.storage)).not.toContain('St. Brendan');
 });
 
+test('signing out clears pushes from the notification tray', async () => {
+  const device = await openApp({ device: await signedInPhone(await given.user()), at: '/profile' });
+  device.push.arrive();
+
+  await signOut(device);
+
+  expect(device.push.inTray()).toBe(0);
+});
+
 test('signing out erases unsent drafts', async () => {
   const user = await given.user();
   const device = await openApp({ device: await signedInPhone(user), at: '/profile' });

@@ -33,6 +33,7 @@ export function createServices(device: Device) {
   function forgetPrivateData(): void {
     forgetPrivateQueries(queryClient, device.cache);
     favorites.clear();
+    device.push.clearTray();
   }
 
   session.endIfHalfSaved();

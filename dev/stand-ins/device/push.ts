@@ -8,6 +8,7 @@ export function createStandInPush(token: string) {
   let answer = true;
   let isAllowed = false;
   let timesAsked = 0;
+  let inTray = 0;
 
   const gateway: PushGateway = {
     isAllowed: () => Promise.resolve(isAllowed),
@@ -22,6 +23,10 @@ export function createStandInPush(token: string) {
     openChannel: () => Promise.resolve(),
 
     address: () => Promise.resolve({ token, platform: 'ios' }),
+
+    clearTray() {
+      inTray = 0;
+    },
 
     watchArrivals(listener) {
       arrivalListeners.add(listener);
@@ -43,6 +48,7 @@ export function createStandInPush(token: string) {
     ...gateway,
     token,
     timesAsked: () => timesAsked,
+    inTray: () => inTray,
 
     answerWith(allow: boolean) {
       answer = allow;
@@ -53,6 +59,7 @@ export function createStandInPush(token: string) {
     },
 
     arrive() {
+      inTray += 1;
       for (const listener of arrivalListeners) listener();
     },
 

@@ -8,6 +8,7 @@ export function createMemoryPushSender(faults: Faults) {
   const pushes: Push[] = [];
   const tokensByTicket = new Map<string, string>();
   const uninstalled = new Set<string>();
+  const throttled = new Set<string>();
 
   function keep({ to, title, body, data }: Push): Outcome {
     const providerId = randomUUID();
@@ -19,6 +20,7 @@ export function createMemoryPushSender(faults: Faults) {
 
   function receiptFor(token: string): Outcome {
     if (uninstalled.has(token)) return { status: 'refused', reason: 'Uninstalled', gone: true };
+    if (throttled.has(token)) return { status: 'deferred', reason: 'Too many pushes' };
     return { status: 'accepted' };
   }
 
@@ -40,5 +42,9 @@ export function createMemoryPushSender(faults: Faults) {
     uninstalled.add(token);
   }
 
-  return { sender, pushes, reportGoneInReceipts };
+  function deferInReceipts(token: string) {
+    throttled.add(token);
+  }
+
+  return { sender, pushes, reportGoneInReceipts, deferInReceipts };
 }

@@ -24,6 +24,7 @@ export async function startStandInSenders() {
       dropMailAfter: sink.dropAfter,
       /** Pushes to the token are accepted, and only their receipts say that it is dead. */
       reportGoneInReceipts: push.reportGoneInReceipts,
+      deferInReceipts: push.deferInReceipts,
 
       /** The SMTP_URL by which another process can send to this outbox. */
       smtpUrl: sink.url,

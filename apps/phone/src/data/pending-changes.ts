@@ -56,7 +56,7 @@ export function createPendingChanges<Change, Copy>(
   }
 
   function sync() {
-    lastSync = lastSync.then(sendThenFetch);
+    lastSync = lastSync.then(sendThenFetch, sendThenFetch);
 
     return lastSync;
   }

@@ -8,6 +8,8 @@ export interface PushGateway {
   openChannel(name: string): Promise<void>;
   /** Where the server should send this phone's pushes. Needs a connection. */
   address(): Promise<Pick<DeviceRegistration, 'token' | 'platform'>>;
+  /** Takes this app's pushes out of the notification tray. */
+  clearTray(): void;
   /** Calls back when a push arrives while the app is open. Returns the way to stop. */
   watchArrivals(listener: () => void): () => void;
   /** Calls back once for each tap, the one that launched the app included. Returns the way to stop. */

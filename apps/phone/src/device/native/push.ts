@@ -38,6 +38,8 @@ export function createPushGateway(): PushGateway {
       return { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
     },
 
+    clearTray: () => void Notifications.dismissAllNotificationsAsync(),
+
     watchArrivals(listener) {
       const subscription = Notifications.addNotificationReceivedListener(listener);
 

@@ -1,3 +1,4 @@
+import { ApiError, UnreachableError } from '@parish/client';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +33,9 @@ export function usePushRegistration() {
       const address = await device.push.address();
       await api.registerDevice({ ...address, parishIds: favorites.map(({ id }) => id) });
     },
+    // The client retries only our own server, and the token comes from Expo's.
+    retry: (failures, error) =>
+      failures < 5 && !(error instanceof ApiError || error instanceof UnreachableError),
   });
 
   useEffect(() => {

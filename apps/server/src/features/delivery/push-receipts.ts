@@ -2,6 +2,7 @@ import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { PushTickets } from '../../db/tables';
 import type { Outcome } from '../../gateways/outcome';
+import { retryAlone } from './retry-alone';
 
 // Expo has a receipt ready in about a quarter of an hour, and keeps it for a day.
 const minutesUntilReady = 15;
@@ -58,7 +59,9 @@ export async function readPushReceipts(context: Context): Promise<void> {
 
     for (const ticket of tickets) {
       const receipt = receipts.get(ticket.id);
-      if (receipt) await applyReceipt(context, ticket, receipt);
+      if (receipt) {
+        await db.transaction().execute((db) => applyReceipt({ ...context, db }, ticket, receipt));
+      }
       lastId = ticket.id;
     }
   }
@@ -66,7 +69,6 @@ export async function readPushReceipts(context: Context): Promise<void> {
   await db.deleteFrom('pushTickets').where('sentAt', '<', minutesAgo(minutesUntilGone)).execute();
 }
 
-// The ticket goes last, so that after a crash its receipt is read again.
 async function applyReceipt(context: Context, ticket: Selectable<PushTickets>, receipt: Outcome) {
   const { db } = context;
   const { id, userId, messageId, token, sentAt } = ticket;
@@ -83,10 +85,13 @@ async function applyReceipt(context: Context, ticket: Selectable<PushTickets>, r
   if (receipt.status === 'accepted') {
     await delivery.set({ state: 'delivered' }).execute();
   } else {
-    await delivery
+    const failed = await delivery
       .set({ state: 'failed', reason: receipt.reason })
       .where((eb) => eb.not(eb.exists(otherTickets)))
-      .execute();
+      .returning(['userId', 'messageId', 'channel', 'attempts'])
+      .executeTakeFirst();
+
+    if (failed && receipt.status === 'deferred') await retryAlone(context, failed);
   }
 
   if (receipt.status === 'refused' && receipt.gone) await forgetDevice(context, token, sentAt);

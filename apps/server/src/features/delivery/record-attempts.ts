@@ -6,7 +6,7 @@ import type { Attempt } from './notice';
 import { queueBatches, type Batch } from './queue-deliveries';
 
 // The first retry catches a dropped connection, and the last outlasts a half-hour outage.
-const retryDelaysInSeconds = [20, 4 * 60, 40 * 60];
+export const retryDelaysInSeconds = [20, 4 * 60, 40 * 60];
 
 interface Verdict {
   userId: string;
@@ -44,18 +44,20 @@ function judge(outcome: Outcome, mayRetry: boolean): Omit<Verdict, 'userId'> {
   return { state: willRetry ? 'pending' : 'failed', reason: outcome.reason };
 }
 
-// Only pending rows change, since a provider's report can overtake its reply.
+// Only pending rows change, since a provider's report can overtake its reply. An account
+// that was folded into another while the send was in flight has taken its delivery along.
 async function storeVerdicts({ db }: Context, batch: Batch, verdicts: Verdict[]) {
   await sql`
     update deliveries
     set state = verdict.state, reason = verdict.reason, attempts = attempts + 1
     from json_to_recordset(${JSON.stringify(verdicts)})
       as verdict("userId" text, state delivery_state, reason text)
+    left join folded_accounts as folded on folded.former_id = verdict."userId"
     where message_id = ${batch.messageId}
       and channel = ${batch.channel}
       and batch = ${batch.batch}
       and attempts = ${batch.attempts}
-      and user_id = verdict."userId"
+      and deliveries.user_id = coalesce(folded.user_id, verdict."userId")
       and deliveries.state = 'pending'
   `.execute(db);
 }

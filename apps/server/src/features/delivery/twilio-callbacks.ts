@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { DeliveryState } from '../../db/tables';
+import { currentUserId } from '../accounts/fold-account';
 import { resumeTexting, stopTexting } from './stopped-numbers';
 
 export const StatusReport = z.object({
@@ -29,16 +30,18 @@ const startWords = ['START', 'UNSTOP', 'YES'];
 /** Reports repeat and come out of order, so the first final state stands. */
 export async function recordStatus(
   context: Context,
-  { messageId, userId }: { messageId: string; userId: string },
+  sent: { messageId: string; userId: string },
   { MessageStatus, To, ErrorCode }: z.infer<typeof StatusReport>,
 ): Promise<void> {
   const state = finalStates.get(MessageStatus);
   if (!state) return;
 
+  const userId = await currentUserId(context, sent.userId);
+
   await context.db
     .updateTable('deliveries')
     .set({ state, reason: state === 'failed' ? `Twilio ${ErrorCode ?? MessageStatus}` : null })
-    .where((eb) => eb.and({ userId, messageId, channel: 'sms' }))
+    .where((eb) => eb.and({ userId, messageId: sent.messageId, channel: 'sms' }))
     .where('state', 'in', ['pending', 'accepted'])
     .execute();
 
