@@ -10,6 +10,7 @@ import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space, useIsCramped } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useObstacles } from '../messages/use-obstacles';
 import { useGroupAction } from './use-group-action';
 import type { Standing } from './use-memberships';
 
@@ -57,8 +58,9 @@ export const GroupRow = memo(function GroupRow({ group }: { group: Group }) {
 function SettingsLink({ group, standing }: { group: Group; standing: Standing }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const chosen = channels
-    .filter((channel) => standing[channel])
+  const obstacleTo = useObstacles();
+  const arriving = channels
+    .filter((channel) => standing[channel] && !obstacleTo(channel))
     .map((channel) => t(`channels.${channel}`));
 
   return (
@@ -70,7 +72,7 @@ function SettingsLink({ group, standing }: { group: Group; standing: Standing })
     >
       <Icon name="notifications-outline" size={18} />
       <Text variant="label" tone="accent">
-        {chosen.length > 0 ? dotted(...chosen) : t('groups.inboxOnly')}
+        {arriving.length > 0 ? dotted(...arriving) : t('groups.inboxOnly')}
       </Text>
       <Icon name="chevron-forward" size={14} />
     </Touchable>

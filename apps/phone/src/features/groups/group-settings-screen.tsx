@@ -1,7 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Awaiting } from '../../ui/awaiting';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -25,6 +26,7 @@ export function GroupSettingsScreen() {
 
 function GroupSettings({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
+  const router = useRouter();
   const memberships = useMemberships();
   const isChanging = useIsChangingMembership(groupId);
   const { standing, setChannels } = useMembership(groupId);
@@ -33,7 +35,15 @@ function GroupSettings({ groupId }: { groupId: string }) {
   if (!membership || !standing) {
     if (!memberships.data || isChanging) return <Awaiting query={memberships} />;
 
-    return <EmptyState icon="people-outline" message={t('groups.notMember')} />;
+    return (
+      <EmptyState icon="people-outline" message={t('groups.notMember')}>
+        <Button
+          variant="outlined"
+          label={t('messages.browseGroups')}
+          onPress={() => router.replace('/groups')}
+        />
+      </EmptyState>
+    );
   }
 
   return (

@@ -28,7 +28,23 @@ export function useGroupAction({ id, name, byApproval }: Group) {
     if (agreed) router.push('/sign-in');
   }
 
+  async function offerProfile() {
+    const agreed = await device.alert({
+      title: t('groups.nameTitle'),
+      message: t('groups.nameNeeded'),
+      buttons: [
+        { label: t('common.cancel'), value: false, style: 'cancel' },
+        { label: t('groups.nameAction'), value: true },
+      ],
+    });
+
+    if (agreed) router.push('/profile');
+  }
+
   function joinGroup() {
+    if (!user) return void offerSignIn();
+    if (byApproval && !user.displayName) return void offerProfile();
+
     join({ ...groupDefaultChannels, status: byApproval ? 'requested' : 'member' }, (answer) =>
       device.toast(t(answer?.status === 'member' ? 'groups.joined' : 'groups.asked'), 'done'),
     );
@@ -55,9 +71,5 @@ export function useGroupAction({ id, name, byApproval }: Group) {
     return { standing, label: t('groups.withdraw'), act };
   }
 
-  return {
-    standing,
-    label: t(byApproval ? 'groups.ask' : 'groups.join'),
-    act: user ? joinGroup : () => void offerSignIn(),
-  };
+  return { standing, label: t(byApproval ? 'groups.ask' : 'groups.join'), act: joinGroup };
 }
