@@ -76,6 +76,15 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        // Never shown, but the App Store wants it of any app that links the photo library.
+        photosPermission: 'The photos that you choose are added to your parish’s bulletin.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     ['expo-notifications', { defaultChannel: 'messages', color: '#6E1B19' }],
     [
       'expo-font',

@@ -1,8 +1,9 @@
 import type { Device, PositionResult } from '@parish/phone/src/device/device';
 import { createStandInDevice } from '@parish/stand-ins/device/stand-in-device';
 import { alert } from './alert';
-import { DatePicker } from './date-picker';
 import { openLocalStore } from './local-store';
+import { pickPhoto } from './pick-photo';
+import { DatePicker, TimePicker } from './pickers';
 import { createBrowserPush } from './push';
 import { toast } from './toast';
 
@@ -35,9 +36,11 @@ export function createBrowserDevice(apiUrl: string): Device {
       openSettings: () => tell('A phone opens its Settings', 'Notifications'),
     },
     push: createBrowserPush(standIn.push),
+    pickPhoto,
     toast,
     alert,
     DatePicker,
+    TimePicker,
   };
 }
 

@@ -34,6 +34,8 @@ test('iOS declares only the permissions that the app uses', () => {
     // For development builds: expo-dev-client has Xcode strip it from a release.
     'NSLocalNetworkUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    // Never asked for. The App Store wants it because the picker links the photo library.
+    'NSPhotoLibraryUsageDescription',
   ]);
 });
 

@@ -3,10 +3,11 @@ import type { CalendarSource } from '@parish/phone/src/device/calendar-source';
 import type { CalendarEntry, Device } from '@parish/phone/src/device/device';
 import { createStandInAlerts } from './alerts';
 import { createStandInClock } from './clock';
-import { StandInDatePicker } from './date-picker';
 import { createStandInLocation } from './location';
 import { createMemoryStore } from './memory-store';
 import { createStandInNetwork } from './network';
+import { StandInDatePicker, StandInTimePicker } from './pickers';
+import { createStandInPhotos, createStandInPictureCache } from './pictures';
 import { createStandInPush } from './push';
 import { createStandInSpeech } from './speech';
 
@@ -38,12 +39,16 @@ export function createStandInDevice({
   const reportedErrors: unknown[] = [];
   let awakeHolds = 0;
 
+  const fetchIfConnected: typeof fetch = (input, init) =>
+    network.isConnected()
+      ? fetch(input, init)
+      : Promise.reject(new TypeError('Network request failed'));
+  const photos = createStandInPhotos();
+  const pictureCache = createStandInPictureCache(fetchIfConnected);
+
   const device = {
     apiUrl,
-    fetch: (input, init) =>
-      network.isConnected()
-        ? fetch(input, init)
-        : Promise.reject(new TypeError('Network request failed')),
+    fetch: fetchIfConnected,
     clock: createStandInClock(now),
     locale: { languageTag: () => languageTag, timeZone: () => timeZone },
     network,
@@ -54,6 +59,8 @@ export function createStandInDevice({
     location: createStandInLocation(),
     addToCalendar: recordIn(calendarEntries),
     share: recordIn(shares),
+    pickPhoto: photos.pick,
+    keepPicture: pictureCache.keep,
     toast: (message) => void toasts.push(message),
     alert,
     links: {
@@ -73,6 +80,7 @@ export function createStandInDevice({
     },
     reportError: (error) => void reportedErrors.push(error),
     DatePicker: StandInDatePicker,
+    TimePicker: StandInTimePicker,
   } satisfies Device;
 
   return {
@@ -80,6 +88,8 @@ export function createStandInDevice({
     alerts,
     calendarEntries,
     shares,
+    photos,
+    keptPictures: pictureCache.kept,
     toasts,
     openedLinks,
     directions,

@@ -20,6 +20,10 @@ export interface Device {
   /** Opens the phone's own "new event" sheet, filled in. */
   addToCalendar(entry: CalendarEntry): Promise<void>;
   share(content: { title: string; message: string }): Promise<void>;
+  /** Opens the photo library. Gives a JPEG small enough to send, or undefined if none is chosen. */
+  pickPhoto(): Promise<Uint8Array<ArrayBuffer> | undefined>;
+  /** Downloads a picture so that it shows without a signal. Resolves to whether it arrived. */
+  keepPicture(url: string): Promise<boolean>;
   toast(message: string, kind: 'done' | 'error'): void;
   /** Resolves to the chosen button's `value`, or to undefined when the alert is dismissed. */
   alert<Value>(alert: Alert<Value>): Promise<Value | undefined>;
@@ -33,6 +37,7 @@ export interface Device {
   /** Tells the app's makers of a fault that the user met. */
   reportError(error: unknown): void;
   DatePicker: ComponentType<DatePickerProps>;
+  TimePicker: ComponentType<PickerProps>;
 }
 
 export interface Locale {
@@ -68,7 +73,9 @@ export interface CalendarEntry {
   title: string;
   start: Date;
   end: Date;
-  timeZone: string;
+  /** Whole days, by the phone's clock, have no time zone. */
+  allDay?: boolean;
+  timeZone?: string;
   location: string;
   notes: string;
 }
@@ -94,12 +101,15 @@ export interface Speech {
   stop(): void;
 }
 
-/** The picker is open while it is mounted. Dates are written as `2027-03-14`. */
-export interface DatePickerProps {
+/** A picker is open while it is mounted. A date is written as `2027-03-14`, and a time as `17:30`. */
+export interface PickerProps {
   value: string;
+  labels: { title: string; confirm: string; cancel: string };
+  onPick(value: string): void;
+  onCancel(): void;
+}
+
+export interface DatePickerProps extends PickerProps {
   min?: string;
   max?: string;
-  labels: { title: string; confirm: string; cancel: string };
-  onPick(date: string): void;
-  onCancel(): void;
 }

@@ -6,22 +6,38 @@ import { Touchable } from './touchable';
 
 interface Props {
   label: string;
+  /** For a screen reader, where the label alone would be unclear. */
+  spokenLabel?: string;
   onPress: () => void;
-  /** A tab is one of a set, a checkbox is on or off, and a button just acts. */
-  role?: 'button' | 'tab' | 'checkbox';
+  /** A tab or a radio is one of a set, a checkbox is on or off, and a button just acts. */
+  role?: 'button' | 'tab' | 'radio' | 'checkbox';
   selected?: boolean;
   leading?: ReactNode;
 }
 
-export function Chip({ label, onPress, role = 'button', selected = false, leading }: Props) {
+export function Chip({
+  label,
+  spokenLabel = label,
+  onPress,
+  role = 'button',
+  selected = false,
+  leading,
+}: Props) {
   const theme = useTheme();
-  const state = role === 'checkbox' ? { 'aria-checked': selected } : { 'aria-selected': selected };
+  const isCheckable = role === 'checkbox' || role === 'radio';
+  const state = isCheckable ? { 'aria-checked': selected } : { 'aria-selected': selected };
   const colours = selected
     ? { borderColor: theme.accent, backgroundColor: theme.accent }
     : { borderColor: theme.hairline, backgroundColor: theme.raised };
 
   return (
-    <Touchable role={role} aria-label={label} {...state} onPress={onPress} style={styles.target}>
+    <Touchable
+      role={role}
+      aria-label={spokenLabel}
+      {...state}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.chip, colours]}>
         {leading}
         <Text variant="label" tone={selected ? 'paper' : 'ink'}>
@@ -32,7 +48,7 @@ export function Chip({ label, onPress, role = 'button', selected = false, leadin
   );
 }
 
-export function Chips({ role, children }: { role?: 'tablist'; children: ReactNode }) {
+export function Chips({ role, children }: { role?: 'tablist' | 'radiogroup'; children: ReactNode }) {
   return (
     <View role={role} style={styles.chips}>
       {children}

@@ -29,6 +29,7 @@ test('the spans always add up to the text', () => {
       'https://example.org',
       'a@example.org',
       '217-555-0142',
+      '12 Oak Street',
       '<b>',
       '&amp;',
       '\n',

@@ -10,22 +10,25 @@ interface Props extends ComponentProps<typeof Text> {
   children: string;
 }
 
-/** Text whose web addresses, emails and phone numbers open with a tap. */
+/** Text whose web addresses, emails, phone numbers and street addresses open with a tap. */
 export function LinkedText({ children, ...props }: Props) {
   const { device } = useServices();
   const theme = useTheme();
   const showError = useErrorToast();
 
+  const open = (text: string, url?: string) =>
+    url === undefined ? device.links.openDirections(text) : device.links.open(url);
+
   return (
     <Text selectable {...props}>
-      {findLinks(children).map(({ text, url }, index) =>
-        url === undefined ? (
+      {findLinks(children).map(({ text, url, isPlace }, index) =>
+        url === undefined && !isPlace ? (
           text
         ) : (
           <NativeText
             key={index}
             role="link"
-            onPress={() => void device.links.open(url).catch(showError)}
+            onPress={() => void open(text, url).catch(showError)}
             style={{ color: theme.accent, textDecorationLine: 'underline' }}
           >
             {text}

@@ -11,8 +11,11 @@ const serif = 'Literata';
 
 export const typography = {
   display: { fontFamily: serif, fontWeight: '600', fontSize: 27, lineHeight: 34 },
+  headline: { fontFamily: serif, fontWeight: '600', fontSize: 22, lineHeight: 29 },
   title: { fontFamily: serif, fontWeight: '600', fontSize: 19, lineHeight: 26 },
   reading: { fontFamily: serif, fontSize: 18, lineHeight: 27 },
+  aside: { fontFamily: serif, fontStyle: 'italic', fontSize: 16, lineHeight: 23 },
+  credit: { fontSize: 12, lineHeight: 16 },
   body: { fontSize: 17, lineHeight: 23 },
   strong: { fontSize: 17, lineHeight: 23, fontWeight: '600' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },

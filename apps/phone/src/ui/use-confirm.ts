@@ -6,6 +6,8 @@ interface Question {
   message?: string;
   /** The label of the button that goes ahead. */
   action: string;
+  /** False for a step that removes nothing, whose button should not be red. */
+  isDestructive?: boolean;
 }
 
 /** Asks in a native alert before something that is hard to undo. */
@@ -13,13 +15,13 @@ export function useConfirm() {
   const { t } = useTranslation();
   const { device } = useServices();
 
-  return async ({ title, message, action }: Question) => {
+  return async ({ title, message, action, isDestructive = true }: Question) => {
     const answer = await device.alert({
       title,
       message,
       buttons: [
         { label: t('common.cancel'), value: false, style: 'cancel' },
-        { label: action, value: true, style: 'destructive' },
+        { label: action, value: true, style: isDestructive ? 'destructive' : undefined },
       ],
     });
 

@@ -5,15 +5,19 @@ import type { Device } from '../device';
 import { addToCalendar } from './add-to-calendar';
 import { alert } from './alert';
 import { AndroidDatePicker } from './android-date-picker';
+import { AndroidTimePicker } from './android-time-picker';
 import { reportError } from './crash-reports';
 import { nativeFetch } from './fetch';
 import { IosDatePicker } from './ios-date-picker';
+import { IosTimePicker } from './ios-time-picker';
 import { keepAwake } from './keep-awake';
+import { keepPicture } from './keep-picture';
 import { keychain } from './keychain';
 import { links } from './links';
 import { locale } from './locale';
 import { currentPosition } from './location';
 import { network } from './network';
+import { pickPhoto } from './pick-photo';
 import { createPushGateway } from './push';
 import { share } from './share';
 import { speech } from './speech';
@@ -34,6 +38,8 @@ export function createNativeDevice(apiUrl: string): Device {
     location: { currentPosition },
     addToCalendar,
     share,
+    pickPhoto,
+    keepPicture,
     toast,
     alert,
     links,
@@ -43,5 +49,6 @@ export function createNativeDevice(apiUrl: string): Device {
     keepAwake,
     reportError,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+    TimePicker: Platform.OS === 'ios' ? IosTimePicker : AndroidTimePicker,
   };
 }

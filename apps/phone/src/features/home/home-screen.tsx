@@ -9,6 +9,7 @@ import { ParishSwitcher } from '../favorites/parish-switcher';
 import { useShownParishes } from '../favorites/use-favorites';
 import { StaffConsoleButton } from '../staff/staff-console-button';
 import { ComingUp } from './coming-up';
+import { LatestBulletin } from './latest-bulletin';
 import { ParishLinks } from './parish-links';
 import { TodayCard } from './today-card';
 import { UnreadMessages } from './unread-messages';
@@ -51,6 +52,9 @@ export function HomeScreen() {
         <>
           <ParishSwitcher />
           <ComingUp parishes={parishes} />
+          {parishes.map((parish) => (
+            <LatestBulletin key={parish.id} parish={parish} isAmongSeveral={parishes.length > 1} />
+          ))}
           <ParishLinks parishes={parishes} />
         </>
       )}

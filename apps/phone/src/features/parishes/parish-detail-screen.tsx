@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Awaiting } from '../../ui/awaiting';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { ParishBulletinsLink } from '../bulletins/parish-bulletins-link';
 import { useComingOccurrences } from '../events/use-occurrences';
 import { FavoriteStar } from '../favorites/favorite-star';
 import { ParishGroupsLink } from '../groups/parish-groups-link';
@@ -45,6 +46,7 @@ export function ParishDetailScreen() {
         <Awaiting query={coming} />
       )}
       <ParishContact parish={parish} />
+      <ParishBulletinsLink parishId={parish.id} />
       <ParishGroupsLink parishId={parish.id} />
     </Screen>
   );

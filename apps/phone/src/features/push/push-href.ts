@@ -1,11 +1,15 @@
 import { Id } from '@parish/contract';
 import { z } from 'zod';
 
-const MessagePush = z.object({ type: z.literal('message'), messageId: Id });
+// A bulletin's push carries the bulletin's id in `messageId`.
+const Push = z.object({ type: z.enum(['message', 'bulletin']), messageId: Id });
 
 /** The screen that a push opens. A newer server may send types that this app does not know. */
 export function pushHref(payload: unknown) {
-  const push = MessagePush.safeParse(payload);
+  const push = Push.safeParse(payload);
+  if (!push.success) return undefined;
 
-  return push.success ? (`/messages/${push.data.messageId}` as const) : undefined;
+  const { type, messageId: id } = push.data;
+
+  return type === 'bulletin' ? (`/bulletins/${id}` as const) : (`/messages/${id}` as const);
 }

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useServices } from '../../data/use-services';
+import { refreshBulletins } from '../bulletins/use-bulletins';
 import { refreshInbox } from '../messages/use-inbox';
 import { pushHref } from './push-href';
 import { usePushRegistration } from './use-push-registration';
@@ -15,7 +16,11 @@ export function PushListener() {
   useEffect(() => pushPermission.watch(), [pushPermission]);
 
   useEffect(
-    () => device.push.watchArrivals(() => void refreshInbox(queryClient)),
+    () =>
+      device.push.watchArrivals(() => {
+        void refreshInbox(queryClient);
+        void refreshBulletins(queryClient);
+      }),
     [device, queryClient],
   );
 

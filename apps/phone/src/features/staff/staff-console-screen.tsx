@@ -68,6 +68,18 @@ function Tasks({ parishId }: { parishId: string }) {
         onPress={() => router.push(`/staff/${parishId}/messages`)}
       />
       <Row
+        icon="newspaper-outline"
+        title={t('bulletins.title')}
+        detail={t('staffBulletins.consoleDetail')}
+        onPress={() => router.push(`/staff/${parishId}/bulletins`)}
+      />
+      <Row
+        icon="calendar-outline"
+        title={t('staffEvents.consoleTitle')}
+        detail={t('staffEvents.consoleDetail')}
+        onPress={() => router.push(`/staff/${parishId}/events`)}
+      />
+      <Row
         icon="people-outline"
         title={t('groups.title')}
         detail={

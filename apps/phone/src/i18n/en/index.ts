@@ -1,3 +1,4 @@
+import { bulletins } from './bulletins';
 import { channels } from './channels';
 import { common } from './common';
 import { errors } from './errors';
@@ -12,12 +13,15 @@ import { profile } from './profile';
 import { readings } from './readings';
 import { signIn } from './sign-in';
 import { staff } from './staff';
+import { staffBulletins } from './staff-bulletins';
+import { staffEvents } from './staff-events';
 import { staffGroups } from './staff-groups';
 import { staffMessages } from './staff-messages';
 import { tabs } from './tabs';
 import { welcome } from './welcome';
 
 export const en = {
+  bulletins,
   channels,
   common,
   errors,
@@ -32,6 +36,8 @@ export const en = {
   readings,
   signIn,
   staff,
+  staffBulletins,
+  staffEvents,
   staffGroups,
   staffMessages,
   tabs,

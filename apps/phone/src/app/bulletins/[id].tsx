@@ -1,0 +1,1 @@
+export { BulletinReaderScreen as default } from '../../features/bulletins/bulletin-reader-screen';

@@ -1,0 +1,1 @@
+export { BulletinListScreen as default } from '../../../features/bulletins/bulletin-list-screen';

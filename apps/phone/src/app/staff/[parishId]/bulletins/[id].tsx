@@ -1,0 +1,1 @@
+export { EditBulletinScreen as default } from '../../../../features/staff/bulletins/edit-bulletin-screen';

@@ -1,0 +1,1 @@
+export { StaffBulletinsScreen as default } from '../../../../features/staff/bulletins/staff-bulletins-screen';

@@ -1,0 +1,38 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../../ui/awaiting';
+import { EmptyState } from '../../ui/empty-state';
+import { pagedList } from '../../ui/paged-list';
+import { ListScreen } from '../../ui/screen';
+import { Rubric } from '../../ui/section';
+import { EditionRow } from './edition-row';
+import { useBulletins } from './use-bulletins';
+
+export function BulletinListScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { id: parishId } = useLocalSearchParams<{ id: string }>();
+  const query = useBulletins(parishId);
+  const editions = query.data?.pages.flatMap((page) => page.bulletins);
+  const latest = editions?.[0];
+
+  return (
+    <ListScreen
+      title={t('bulletins.title')}
+      {...pagedList(query)}
+      ListHeaderComponent={latest && <Rubric>{latest.parishName}</Rubric>}
+      data={editions}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <EditionRow edition={item} onPress={() => router.push(`/bulletins/${item.id}`)} />
+      )}
+      ListEmptyComponent={
+        editions ? (
+          <EmptyState icon="newspaper-outline" message={t('bulletins.none')} />
+        ) : (
+          <Awaiting query={query} />
+        )
+      }
+    />
+  );
+}

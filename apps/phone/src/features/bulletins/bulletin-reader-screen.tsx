@@ -1,0 +1,68 @@
+import { hasContent, type Bulletin } from '@parish/contract';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Awaiting } from '../../ui/awaiting';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ListScreen, Screen } from '../../ui/screen';
+import { space } from '../../ui/theme';
+import { BlockView } from './block-view';
+import { EditionAccent } from './edition-accent';
+import { Masthead } from './masthead';
+import { Ornament } from './ornament';
+import { useBulletin } from './use-bulletins';
+import { useKeptPictures } from './use-kept-pictures';
+
+export function BulletinReaderScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useBulletin(id);
+
+  if (query.data) return <Reader bulletin={query.data} onRefresh={query.refetch} />;
+
+  return (
+    <Screen title={t('bulletins.readerTitle')} onRefresh={query.refetch}>
+      {query.data === null && !query.isFetching ? (
+        <EmptyState icon="newspaper-outline" message={t('bulletins.withdrawn')} />
+      ) : (
+        <Awaiting query={query} />
+      )}
+    </Screen>
+  );
+}
+
+interface ReaderProps {
+  bulletin: Bulletin;
+  onRefresh: () => Promise<unknown>;
+}
+
+function Reader({ bulletin, onRefresh }: ReaderProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  useKeptPictures(bulletin);
+
+  return (
+    <EditionAccent date={bulletin.editionDate}>
+      <ListScreen
+        title={t('bulletins.readerTitle')}
+        onRefresh={onRefresh}
+        ListHeaderComponent={<Masthead {...bulletin} />}
+        data={bulletin.blocks.filter(hasContent)}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) => <BlockView block={item} />}
+        ListFooterComponent={
+          <View style={{ gap: space.m, paddingTop: space.m }}>
+            <Ornament />
+            <Button
+              variant="plain"
+              label={t('bulletins.allEditions')}
+              onPress={() => router.dismissTo(`/parishes/${bulletin.parishId}/bulletins`)}
+            />
+          </View>
+        }
+      />
+    </EditionAccent>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Block } from '@parish/contract';
+import { StyleSheet, View } from 'react-native';
+import { LinkedText } from '../../ui/linked-text';
+import { Rubric } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { space, useIsCramped, useTheme } from '../../ui/theme';
+
+export function ScheduleTable({ block: { title, rows = [], text } }: { block: Block }) {
+  const theme = useTheme();
+  const hasColumns = !useIsCramped();
+  const writtenRows = rows.filter(({ label, value }) => (label + value).trim() !== '');
+
+  return (
+    <View style={styles.schedule}>
+      {title ? <Rubric>{title}</Rubric> : null}
+      <View style={[styles.table, { borderColor: theme.accent }]}>
+        {writtenRows.map(({ label, value }, index) => (
+          <View
+            key={index}
+            style={[styles.row, hasColumns && styles.columns, { borderColor: theme.hairline }]}
+          >
+            <Text variant="strong" style={hasColumns && styles.label}>
+              {label}
+            </Text>
+            <View style={[styles.lines, hasColumns && styles.value]}>
+              {value.split('\n').map((line, place) => (
+                <LinkedText key={place}>{line}</LinkedText>
+              ))}
+            </View>
+          </View>
+        ))}
+      </View>
+      {text ? (
+        <LinkedText variant="aside" tone="faded">
+          {text}
+        </LinkedText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  schedule: { gap: space.s, paddingTop: space.l },
+  table: { borderTopWidth: 1 },
+  row: { borderBottomWidth: 1, paddingVertical: space.m, columnGap: space.m },
+  columns: { flexDirection: 'row' },
+  label: { flex: 1 },
+  value: { flex: 2 },
+  lines: { gap: space.xs },
+});

@@ -1,0 +1,119 @@
+import {
+  addBlock,
+  blockTypes,
+  limits,
+  moveBlock,
+  removeBlock,
+  replaceBlock,
+  type Block,
+  type BlockType,
+} from '@parish/contract';
+import { Fragment, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useServices } from '../../../data/use-services';
+import { Chip, Chips } from '../../../ui/chip';
+import { Icon } from '../../../ui/icon';
+import { Section } from '../../../ui/section';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { BlockCard } from './block-card';
+import { BlockFields } from './block-fields';
+import type { ParishWeek } from './fill-schedule-button';
+import type { EditionForm } from './use-edition-draft';
+
+/** The edition in outline. One block at a time is open for editing. */
+export function BlockList({ form, week }: { form: EditionForm; week: ParishWeek }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const blocks = useWatch({ control: form.control, name: 'blocks' });
+  const [openKey, setOpenKey] = useState<string>();
+  const hasRoom = blocks.length < limits.bulletinBlocks;
+
+  function add(type: BlockType, index: number) {
+    const key = device.newId();
+
+    form.setValue('blocks', addBlock(blocks, { key, type }, index));
+    setOpenKey(key);
+  }
+
+  // A photo or an answer can come after the list has changed, so these two read it afresh.
+  function change(key: string, changes: Partial<Block>) {
+    const latest = form.getValues('blocks');
+    const index = latest.findIndex((block) => block.key === key);
+    const block = latest[index];
+
+    if (block) form.setValue('blocks', replaceBlock(latest, index, { ...block, ...changes }));
+  }
+
+  function remove(key: string) {
+    const latest = form.getValues('blocks');
+    const index = latest.findIndex((block) => block.key === key);
+
+    form.setValue('blocks', removeBlock(latest, index));
+  }
+
+  return (
+    <Section title={t('staffBulletins.content')}>
+      {blocks.map((block, index) => {
+        const isOpen = block.key === openKey;
+        const isLast = index === blocks.length - 1;
+
+        return (
+          <Fragment key={block.key}>
+            <BlockCard
+              block={block}
+              index={index}
+              isLast={isLast}
+              isOpen={isOpen}
+              onToggle={() => setOpenKey(isOpen ? undefined : block.key)}
+              onMove={(to) => form.setValue('blocks', moveBlock(blocks, index, to))}
+              onRemove={() => remove(block.key)}
+            >
+              <BlockFields
+                block={block}
+                week={week}
+                onChange={(changes) => change(block.key, changes)}
+              />
+            </BlockCard>
+            {isOpen && !isLast && hasRoom && (
+              <AddBlock
+                label={t('staffBulletins.addHere')}
+                onAdd={(type) => add(type, index + 1)}
+              />
+            )}
+          </Fragment>
+        );
+      })}
+      {hasRoom ? (
+        <AddBlock label={t('staffBulletins.add')} onAdd={(type) => add(type, blocks.length)} />
+      ) : (
+        <Text tone="danger">{t('staffBulletins.full', { limit: limits.bulletinBlocks })}</Text>
+      )}
+    </Section>
+  );
+}
+
+function AddBlock({ label, onAdd }: { label: string; onAdd: (type: BlockType) => void }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={{ paddingTop: space.m }}>
+      <Text variant="label" tone="faded">
+        {label}
+      </Text>
+      <Chips>
+        {blockTypes.map((type) => (
+          <Chip
+            key={type}
+            leading={<Icon name="add" size={16} />}
+            label={t(`staffBulletins.types.${type}`)}
+            spokenLabel={`${label}: ${t(`staffBulletins.types.${type}`)}`}
+            onPress={() => onAdd(type)}
+          />
+        ))}
+      </Chips>
+    </View>
+  );
+}

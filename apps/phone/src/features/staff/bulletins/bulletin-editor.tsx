@@ -1,0 +1,101 @@
+import type { Artwork, Bulletin, ParishSummary } from '@parish/contract';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../data/present';
+import { Button } from '../../../ui/button';
+import { HeaderButton } from '../../../ui/header-button';
+import { Notice } from '../../../ui/notice';
+import { Screen } from '../../../ui/screen';
+import { useCalendarDay } from '../../liturgy/use-calendar-days';
+import { BlockList } from './block-list';
+import { CoverPicker } from './cover-picker';
+import { EditionPreview } from './edition-preview';
+import { MastheadFields } from './masthead-fields';
+import { SaveButtons } from './save-buttons';
+import { TakeBackButtons } from './take-back-buttons';
+import { useEditionDraft } from './use-edition-draft';
+import { useArtLibrary } from './use-staff-bulletins';
+
+export function BulletinEditor({
+  parish,
+  bulletin,
+}: {
+  parish: ParishSummary;
+  bulletin: Bulletin;
+}) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const edition = useEditionDraft(bulletin);
+  const { form } = edition;
+  const [editionDate, coverArtId, isMerged] = useWatch({
+    control: form.control,
+    name: ['editionDate', 'coverArtId', 'isMerged'],
+  });
+
+  const [sheet, setSheet] = useState<'covers' | 'preview' | 'theirs'>();
+  const closeSheet = () => setSheet(undefined);
+
+  const date = editionDate ?? today;
+  const day = useCalendarDay(date, parish.calendarRegion);
+  const artworks = useArtLibrary().data?.artworks ?? [];
+  const cover = [bulletin.cover, ...artworks].find((each) => each?.id === coverArtId) ?? null;
+
+  function pickCover({ id }: Artwork) {
+    form.setValue('coverArtId', id);
+    closeSheet();
+  }
+
+  return (
+    <>
+      <Screen
+        title={t(`staffBulletins.editTitle.${bulletin.status}`)}
+        actions={
+          <HeaderButton label={t('staffBulletins.preview')} onPress={() => setSheet('preview')} />
+        }
+      >
+        <MastheadFields
+          form={form}
+          cover={cover}
+          suggestedTitle={day?.celebrations[0].title}
+          onChooseCover={() => setSheet('covers')}
+        />
+        <BlockList form={form} week={{ parishId: parish.id, firstDay: date }} />
+        {isMerged && (
+          <>
+            <Notice icon="people-outline">{t('staffBulletins.editedMeanwhile')}</Notice>
+            <Button
+              variant="plain"
+              label={t('staffBulletins.seeTheirs')}
+              onPress={() => setSheet('theirs')}
+            />
+          </>
+        )}
+        <SaveButtons edition={edition} />
+        <TakeBackButtons edition={edition} />
+      </Screen>
+      {sheet === 'covers' && (
+        <CoverPicker
+          season={day?.season ?? 'ordinary'}
+          chosenId={cover?.id}
+          onPick={pickCover}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'preview' && (
+        <EditionPreview
+          title={t('staffBulletins.preview')}
+          bulletin={{ ...bulletin, ...form.getValues(), cover }}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'theirs' && (
+        <EditionPreview
+          title={t('staffBulletins.theirVersion')}
+          bulletin={bulletin}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

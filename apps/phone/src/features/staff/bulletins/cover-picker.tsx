@@ -1,0 +1,69 @@
+import { artForSeason, type Artwork } from '@parish/contract';
+import type { Season } from '@parish/liturgy/vocabulary';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Awaiting } from '../../../ui/awaiting';
+import { EmptyState } from '../../../ui/empty-state';
+import { Picture } from '../../../ui/picture';
+import { Text } from '../../../ui/text';
+import { space, useIsCramped, useTheme } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { Sheet } from './sheet';
+import { useArtLibrary } from './use-staff-bulletins';
+
+interface Props {
+  season: Season;
+  chosenId: string | undefined;
+  onPick: (artwork: Artwork) => void;
+  onClose: () => void;
+}
+
+export function CoverPicker({ season, chosenId, onPick, onClose }: Props) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const library = useArtLibrary();
+  const columns = useIsCramped() ? 1 : 2;
+  const columnWidth = (useWindowDimensions().width - 2 * space.m) / columns;
+
+  return (
+    <Sheet title={t('staffBulletins.chooseCover')} onClose={onClose}>
+      <FlashList
+        contentContainerStyle={{ padding: space.m }}
+        numColumns={columns}
+        data={artForSeason(library.data?.artworks ?? [], season)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: artwork }) => (
+          <Touchable
+            aria-selected={artwork.id === chosenId}
+            onPress={() => onPick(artwork)}
+            style={[
+              { padding: space.s },
+              artwork.id === chosenId && { backgroundColor: theme.hairline },
+            ]}
+          >
+            <Picture picture={artwork.picture} width={columnWidth - 2 * space.s} aspectRatio={1} />
+            <Text variant="label" numberOfLines={3} style={{ paddingTop: space.xs }}>
+              {artwork.title}
+            </Text>
+            <Text variant="caption" tone="faded">
+              {artwork.artist}
+            </Text>
+            {artwork.season === season && (
+              <Text variant="label" tone="accent">
+                {t('staffBulletins.suggested')}
+              </Text>
+            )}
+          </Touchable>
+        )}
+        ListEmptyComponent={
+          library.data ? (
+            <EmptyState icon="image-outline" message={t('staffBulletins.noArt')} />
+          ) : (
+            <Awaiting query={library} />
+          )
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../data/use-services';
+import { Awaiting } from '../../../ui/awaiting';
+import { Screen } from '../../../ui/screen';
+import { StaffOnlyScreen } from '../staff-only-screen';
+import { useStaffParish } from '../use-staff-parish';
+import { BulletinEditor } from './bulletin-editor';
+import { staffBulletinQuery } from './use-staff-bulletins';
+
+export function EditBulletinScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const parish = useStaffParish();
+  const query = useQuery(staffBulletinQuery(useServices(), id));
+
+  if (!parish) return <StaffOnlyScreen />;
+  if (query.data) return <BulletinEditor key={id} parish={parish} bulletin={query.data} />;
+
+  return (
+    <Screen title={t('bulletins.readerTitle')}>
+      <Awaiting query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../../../ui/awaiting';
+import { EmptyState } from '../../../ui/empty-state';
+import { pagedList } from '../../../ui/paged-list';
+import { ListScreen } from '../../../ui/screen';
+import { EditionRow } from '../../bulletins/edition-row';
+import { StaffOnlyScreen } from '../staff-only-screen';
+import { useStaffParish } from '../use-staff-parish';
+import { NewEditionButtons } from './new-edition-buttons';
+import { useStaffBulletins } from './use-staff-bulletins';
+
+export function StaffBulletinsScreen() {
+  const parish = useStaffParish();
+
+  return parish ? <Editions parishId={parish.id} /> : <StaffOnlyScreen />;
+}
+
+function Editions({ parishId }: { parishId: string }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const query = useStaffBulletins(parishId);
+
+  return (
+    <ListScreen
+      title={t('bulletins.title')}
+      {...pagedList(query)}
+      ListHeaderComponent={<NewEditionButtons parishId={parishId} />}
+      data={query.data?.pages.flatMap((page) => page.bulletins)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <EditionRow
+          edition={item}
+          rubric={t(`staffBulletins.status.${item.status}`)}
+          onPress={() => router.push(`/staff/${parishId}/bulletins/${item.id}`)}
+        />
+      )}
+      ListEmptyComponent={
+        query.data ? (
+          <EmptyState icon="newspaper-outline" message={t('staffBulletins.none')} />
+        ) : (
+          <Awaiting query={query} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { Artworks, Bulletin, Bulletins } from '@parish/contract';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { savedPages, savedQuery } from '../../../data/saved-query';
+import { useServices } from '../../../data/use-services';
+import type { Services } from '../../../services';
+import { refreshBulletins } from '../../bulletins/use-bulletins';
+
+export function useStaffBulletins(parishId: string) {
+  const { api, device } = useServices();
+
+  return useInfiniteQuery({
+    ...savedPages(device.cache, {
+      queryKey: ['me', 'staff-bulletins', parishId],
+      schema: Bulletins,
+      fetch: (cursor) => api.listStaffBulletins(parishId, { cursor }),
+    }),
+    staleTime: 0,
+  });
+}
+
+export function staffBulletinQuery({ api, device }: Services, id: string) {
+  return {
+    ...savedQuery(device.cache, {
+      queryKey: ['me', 'staff-bulletin', id],
+      schema: Bulletin,
+      fetch: () => api.getBulletin(id),
+    }),
+    staleTime: 0,
+  };
+}
+
+export function useArtLibrary() {
+  const { api, device } = useServices();
+
+  return useQuery(
+    savedQuery(device.cache, { queryKey: ['art'], schema: Artworks, fetch: () => api.listArt() }),
+  );
+}
+
+export function refreshLists({ queryClient }: Services) {
+  void queryClient.invalidateQueries({ queryKey: ['me', 'staff-bulletins'] });
+  void refreshBulletins(queryClient);
+}
+
+export function showAsSaved(services: Services, bulletin: Bulletin) {
+  services.queryClient.setQueryData(staffBulletinQuery(services, bulletin.id).queryKey, bulletin);
+  refreshLists(services);
+}

@@ -1,0 +1,11 @@
+export const bulletins = {
+  title: 'Bulletins',
+  readerTitle: 'Bulletin',
+  news: 'Parish news',
+  invitation: 'This week’s edition and earlier ones',
+  none: 'No bulletin published yet.',
+  withdrawn: 'This bulletin is not available. The parish may have withdrawn it.',
+  allEditions: 'All editions',
+  allEditionsOf: 'All editions from {{parish}}',
+  photo: 'Photo',
+};

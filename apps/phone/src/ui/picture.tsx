@@ -1,0 +1,71 @@
+import type { Artwork, Picture as ServedPicture } from '@parish/contract';
+import { Image } from 'expo-image';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useServices } from '../data/use-services';
+import { Text } from './text';
+import { space, useTheme } from './theme';
+
+interface Size {
+  /** In points. Without it, the picture is as wide as the page. */
+  width?: number;
+  /** Runs across the page's margins. */
+  edgeToEdge?: boolean;
+}
+
+interface Props extends Size {
+  picture: ServedPicture;
+  /** Crops toward the focal point. Without it, the whole picture shows. */
+  aspectRatio?: number;
+  /** What a screen reader says. It passes over a picture that has none. */
+  description?: string;
+}
+
+export function Picture({ picture, aspectRatio, description, ...size }: Props) {
+  const theme = useTheme();
+  const urlOf = usePictureUrl(size);
+
+  return (
+    <View style={[{ width: size.width }, size.edgeToEdge && styles.edgeToEdge]}>
+      <Image
+        source={{ uri: urlOf(picture) }}
+        recyclingKey={picture.id}
+        placeholder={{ thumbhash: picture.thumbhash }}
+        placeholderContentFit="cover"
+        contentPosition={{ left: `${picture.focalX * 100}%`, top: `${picture.focalY * 100}%` }}
+        transition={150}
+        accessible={Boolean(description)}
+        accessibilityRole="image"
+        accessibilityLabel={description}
+        style={{
+          width: '100%',
+          aspectRatio: aspectRatio ?? picture.width / picture.height,
+          backgroundColor: theme.hairline,
+        }}
+      />
+    </View>
+  );
+}
+
+/** Gives the address from which a `Picture` of this size loads. */
+export function usePictureUrl({ width, edgeToEdge }: Size) {
+  const { api } = useServices();
+  const screen = useWindowDimensions();
+
+  // The upright width, so that turning the phone asks for nothing that it has not saved.
+  const screenWidth = Math.min(screen.width, screen.height);
+  const pageWidth = edgeToEdge ? screenWidth : screenWidth - 2 * space.l;
+
+  return (picture: ServedPicture) => api.pictureUrl(picture, (width ?? pageWidth) * screen.scale);
+}
+
+export function ArtCredit({ artwork }: { artwork: Pick<Artwork, 'credit'> }) {
+  return (
+    <Text variant="credit" tone="faded">
+      {artwork.credit}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -space.l },
+});
