@@ -1,23 +1,29 @@
 import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Context } from '@parish/server/context';
 import { importContent } from '@parish/server/features/content/import-content';
 import { Refusal } from '@parish/server/refusal';
 import { SettingsError } from '@parish/server/settings';
+import { loadDrawnCovers } from './covers/drawn-covers';
 import { loadStarterBible } from './starter-bible';
 
-const defaultFolder = 'content';
+/** Loads the content folder, and stands in for the English Bible and the art where it lacks them. */
+export async function loadContent(context: Context, chosenFolder: string | undefined) {
+  const folder = chosenFolder ?? 'content';
 
-export async function loadContent(context: Context, folder: string | undefined): Promise<void> {
-  if (folder === undefined && !existsSync(defaultFolder)) {
-    await loadStarterBible(context.db);
-    console.log(
-      'For all 73 books of the Bible, and Spanish, set CONTENT_DIR: see docs/scripture.md',
-    );
-    return;
+  if (chosenFolder === undefined && !existsSync(folder)) {
+    console.log('For paintings, all 73 books of the Bible, and Spanish: npm run content:download');
+  } else {
+    await importFolder(context, folder);
   }
 
+  if (!existsSync(join(folder, 'bible', 'en'))) await loadStarterBible(context.db);
+  if (!existsSync(join(folder, 'art'))) await loadDrawnCovers(context);
+}
+
+async function importFolder(context: Context, folder: string): Promise<void> {
   try {
-    const report = await importContent(context, folder ?? defaultFolder);
+    const report = await importContent(context, folder);
     console.log(report.join('\n'));
   } catch (cause) {
     if (!(cause instanceof Refusal)) throw cause;

@@ -4,6 +4,7 @@ import { systemClock } from '@parish/server/clock';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
 import { migrate } from '@parish/server/db/migrate';
+import { createImageStore } from '@parish/server/gateways/image-store';
 import { serve } from '@parish/server/http/serve';
 import { closeJobs, connectJobs } from '@parish/server/jobs/jobs';
 import { startWorker } from '@parish/server/jobs/worker';
@@ -19,6 +20,7 @@ import { loadSampleData } from './sample-data';
 import { sampleAccounts } from './sample-data/people';
 
 const devDefaults = {
+  IMAGE_STORE: '.data/images',
   LOG_LEVEL: 'warn',
   REQUESTS_PER_MINUTE: '1000000',
   SECRET_KEY: 'for development only, and no secret',
@@ -38,6 +40,7 @@ await runEntry(async () => {
     settings,
     db,
     jobs,
+    imageStore: await createImageStore(settings),
     clock: systemClock,
     log,
     ...standIns.senders,

@@ -1,8 +1,12 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { createClient } from '@parish/client';
 import type { Channels } from '@parish/contract';
 import { createApp } from '@parish/server/app';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
+import { createImageStore } from '@parish/server/gateways/image-store';
 import { closeJobs, connectJobs } from '@parish/server/jobs/jobs';
 import { startWorker } from '@parish/server/jobs/worker';
 import { createLog, reportToLog } from '@parish/server/log';
@@ -19,9 +23,11 @@ export async function startTestServer(
   environment: Record<string, string> = {},
   { email = true, sms = true, push = true }: Partial<Channels> = {},
 ) {
+  const imageFolder = await mkdtemp(join(tmpdir(), 'parish-images-'));
   const settings = readSettings({
     ...requiredSettings,
     DATABASE_URL: await createTestDatabase(),
+    IMAGE_STORE: imageFolder,
     ...environment,
   });
 
@@ -35,6 +41,7 @@ export async function startTestServer(
     settings,
     db,
     jobs,
+    imageStore: await createImageStore(settings),
     clock,
     log,
     mailer: email ? standIns.senders.mailer : undefined,
@@ -71,6 +78,7 @@ export async function startTestServer(
     stop: async () => {
       await app.close();
       await context.close();
+      await rm(imageFolder, { recursive: true, force: true });
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import type { Database } from './db/database';
+import type { ImageStore } from './gateways/image-store';
 import type { Mailer } from './gateways/mailer';
 import type { PushSender } from './gateways/push-sender';
 import type { SmsSender } from './gateways/sms-sender';
@@ -12,6 +13,7 @@ export interface Context extends Senders {
   settings: Settings;
   db: Database;
   jobs: Jobs;
+  imageStore: ImageStore;
   clock: Clock;
   log: Log;
   /** Logs a fault of ours, and tells Sentry where that is set up. */

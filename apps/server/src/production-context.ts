@@ -1,6 +1,7 @@
 import { systemClock } from './clock';
 import type { Context } from './context';
 import { connectDatabase } from './db/database';
+import { createImageStore } from './gateways/image-store';
 import { createRealSenders } from './gateways/real-senders';
 import { closeJobs, connectJobs } from './jobs/jobs';
 import { createLog, reportToLog } from './log';
@@ -23,6 +24,7 @@ export async function createProductionContext(settings: Settings): Promise<Conte
     settings,
     db,
     jobs,
+    imageStore: await createImageStore(settings),
     clock: systemClock,
     log,
     ...senders,

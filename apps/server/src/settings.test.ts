@@ -5,9 +5,10 @@ const required = {
   DATABASE_URL: 'postgres://parish@localhost/parish',
   PUBLIC_URL: 'https://parish.example.org',
   SECRET_KEY: 'k'.repeat(32),
+  IMAGE_STORE: '/var/lib/parish/images',
 };
 
-test('three settings are enough to start', () => {
+test('four settings are enough to start', () => {
   expect(readSettings(required)).toMatchObject({ PORT: 4000, LOG_LEVEL: 'info' });
 });
 
@@ -28,6 +29,12 @@ test.each([
   expect(() => readSettings({ ...required, ...half })).toThrow(`${name} is required`);
 });
 
+test('a bucket needs its keys', () => {
+  const environment = { ...required, IMAGE_STORE: 's3://parish-images' };
+
+  expect(() => readSettings(environment)).toThrow('S3_ACCESS_KEY_ID is required');
+});
+
 test('codes and messages may not share an SMS sender', () => {
   const senders = { TWILIO_MESSAGE_SENDER: '+12175550100', TWILIO_CODE_SENDER: '+12175550100' };
 
@@ -36,6 +43,7 @@ test('codes and messages may not share an SMS sender', () => {
 
 test.each([
   ['DATABASE_URL', 'mysql://localhost/parish'],
+  ['IMAGE_STORE', 'https://images.example.org'],
   ['PUBLIC_URL', 'parish.example.org'],
   ['PUBLIC_URL', 'https://example.org/parish'],
   ['SECRET_KEY', 'short'],

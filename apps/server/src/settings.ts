@@ -20,6 +20,10 @@ const Settings = z.object({
   SECRET_KEY: z
     .string('is required')
     .min(32, 'must have at least 32 characters. Make one with: openssl rand -hex 32'),
+  // It has no default, since a folder inside a container would be lost at the next deployment.
+  IMAGE_STORE: z
+    .string('is required')
+    .refine(isFolderOrBucket, 'must be a folder, or a bucket like s3://parish-images'),
   PROCESS_ROLE: z.enum(['api', 'worker', 'both'], 'must be api, worker or both').default('both'),
   HOST: z.string().min(1, 'must be an address to listen on').default('0.0.0.0'),
   PORT: wholeNumber(0, 65_535).default(4000),
@@ -34,6 +38,11 @@ const Settings = z.object({
       'must list addresses, ranges like 10.0.0.0/8, loopback or uniquelocal',
     ),
   ).prefault('loopback,uniquelocal'),
+
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must look like https://host' }).optional(),
+  S3_REGION: z.string().min(1, 'must not be empty').default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().min(1, 'must not be empty').optional(),
+  S3_SECRET_ACCESS_KEY: z.string().min(1, 'must not be empty').optional(),
 
   SMTP_URL: z
     .url({
@@ -83,7 +92,9 @@ const settingsByChannel: Record<string, (keyof Settings)[]> = {
 export class SettingsError extends Error {}
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-  const settings = Settings.superRefine(checkChannels).safeParse(environment);
+  const settings = Settings.superRefine(checkChannels)
+    .superRefine(checkBucket)
+    .safeParse(environment);
   if (settings.success) return settings.data;
 
   const faults = settings.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
@@ -107,6 +118,19 @@ function checkChannels(settings: Settings, check: z.RefinementCtx): void {
     const message = 'must differ from TWILIO_MESSAGE_SENDER, or a STOP would block sign-in too';
     check.addIssue({ code: 'custom', path: ['TWILIO_CODE_SENDER'], message });
   }
+}
+
+function checkBucket(settings: Settings, check: z.RefinementCtx): void {
+  if (!settings.IMAGE_STORE.startsWith('s3://')) return;
+
+  for (const name of ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const) {
+    const message = 'is required, since IMAGE_STORE is a bucket';
+    if (!settings[name]) check.addIssue({ code: 'custom', path: [name], message });
+  }
+}
+
+function isFolderOrBucket(store: string): boolean {
+  return store.includes('://') ? /^s3:\/\/[a-z\d.-]+\/?$/.test(store) : store !== '';
 }
 
 function isWebOrigin(url: string): boolean {

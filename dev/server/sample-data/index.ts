@@ -1,10 +1,12 @@
+import { toWallTime } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '@parish/server/context';
+import { addChurch } from '@parish/server/features/churches/churches';
 import { addEvent } from '@parish/server/features/events/add-event';
-import { changeOccurrence } from '@parish/server/features/events/change-occurrence';
+import { saveChange } from '@parish/server/features/events/change-occurrence';
 import { startsWithin } from '@parish/server/features/events/recurrence';
-import { toWallTime } from '@parish/server/features/events/wall-time';
 import { addParish } from '@parish/server/features/parishes/add-parish';
+import { addSampleBulletins } from './bulletins';
 import { easternParishes } from './east';
 import { illinoisParishes } from './illinois';
 import { addSampleMessages } from './messages';
@@ -13,11 +15,12 @@ import type { SampleParish } from './sample-parish';
 import type { SampleEvent } from './times';
 import { westernParishes } from './west';
 
-/** Adds each kind of thing only to a database without any, so that a developer's changes last. */
+/** Adds only what the database lacks, so that a developer's changes last. */
 export async function loadSampleData(context: Context): Promise<void> {
   await addSampleParishes(context);
   await addSamplePeople(context);
   await addSampleMessages(context);
+  await addSampleBulletins(context);
 }
 
 async function addSampleParishes(context: Context): Promise<void> {
@@ -35,11 +38,27 @@ async function addSampleParishes(context: Context): Promise<void> {
   });
 }
 
-async function addSampleParish(context: Context, { events, ...details }: SampleParish) {
+async function addSampleParish(
+  context: Context,
+  { events, otherChurches = [], ...details }: SampleParish,
+) {
   const parish = await addParish(context, details);
+  await addSampleEvents(context, parish.id, null, events);
 
+  for (const { events: heldThere, ...church } of otherChurches) {
+    const { id } = await addChurch(context, parish.id, church);
+    await addSampleEvents(context, parish.id, id, heldThere);
+  }
+}
+
+async function addSampleEvents(
+  context: Context,
+  parishId: string,
+  churchId: string | null,
+  events: SampleEvent[],
+) {
   for (const { sometimesCancelled, ...event } of events) {
-    const { id } = await addEvent(context, parish.id, event);
+    const { id } = await addEvent(context, parishId, { ...event, churchId });
     if (sometimesCancelled) await cancelEveryFourth(context, id, event);
   }
 }
@@ -53,6 +72,10 @@ async function cancelEveryFourth(context: Context, eventId: string, { start, rru
   );
 
   for (const originalStart of starts.filter((_, index) => index % 4 === 0)) {
-    await changeOccurrence(context, eventId, toWallTime(originalStart), { cancelled: true });
+    await saveChange(context.db, {
+      eventId,
+      originalStart: toWallTime(originalStart),
+      cancelled: true,
+    });
   }
 }

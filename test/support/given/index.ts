@@ -1,5 +1,6 @@
 import type { Context } from '@parish/server/context';
 import { accountBuilders } from './accounts';
+import { bulletinBuilders } from './bulletins';
 import { eventBuilders } from './events';
 import { groupBuilders } from './groups';
 import { licensedReadingBuilders } from './licensed-readings';
@@ -10,6 +11,7 @@ import { parishBuilders } from './parishes';
 export function createGiven(context: Context, baseUrl: string) {
   return {
     ...accountBuilders(context, baseUrl),
+    ...bulletinBuilders(context),
     ...eventBuilders(context),
     ...groupBuilders(context),
     ...licensedReadingBuilders(context),

@@ -3,7 +3,7 @@ import type { Command } from './command';
 
 export const importContentCommand: Command = {
   parameters: ['FOLDER'],
-  summary: 'Load the Bibles of a content folder',
+  summary: 'Load the Bibles and pictures of a content folder',
 
   async run(context, folder) {
     const report = await importContent(context, folder);

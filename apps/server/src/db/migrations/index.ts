@@ -6,6 +6,9 @@ import * as accounts from './004-accounts';
 import * as groups from './005-groups';
 import * as messages from './006-messages';
 import * as foldedAccounts from './007-folded-accounts';
+import * as eventEditing from './008-event-editing';
+import * as bulletins from './009-bulletins';
+import * as groupNames from './010-group-names';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +19,7 @@ export const migrations: Record<string, Migration> = {
   '005-groups': groups,
   '006-messages': messages,
   '007-folded-accounts': foldedAccounts,
+  '008-event-editing': eventEditing,
+  '009-bulletins': bulletins,
+  '010-group-names': groupNames,
 };

@@ -1,18 +1,17 @@
 import { pushPreview } from '@parish/contract';
+import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../context';
 import type { Outcome } from '../../gateways/outcome';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
 import { forgetDevice, keepTickets, type Ticket } from './push-receipts';
+import { wording } from './wording';
 
 const merit: Record<Outcome['status'], number> = { refused: 0, deferred: 1, accepted: 2 };
 
 /** A person's outcome is the best of their devices', so that a retry never repeats a push. */
 export async function sendPushes(context: Context, notice: Notice, recipients: Recipient[]) {
   const sentAt = context.clock.now();
-  const preview = pushPreview(notice);
-  const data = { messageId: notice.id, parishId: notice.parishId, type: 'message' };
-
-  const pushes = recipients.map(({ to }) => ({ to, ...preview, data }));
+  const pushes = recipients.map(({ to, language }) => ({ to, ...pushFor(notice, language) }));
   const outcomes = (await context.pushSender?.send(pushes)) ?? [];
 
   const tickets: Ticket[] = [];
@@ -33,4 +32,14 @@ export async function sendPushes(context: Context, notice: Notice, recipients: R
 
   await keepTickets(context, { messageId: notice.id, sentAt }, tickets);
   return [...attempts.values()];
+}
+
+function pushFor(notice: Notice, language: Language) {
+  const { id, parishId, bulletinId } = notice;
+  if (!bulletinId) {
+    return { ...pushPreview(notice), data: { messageId: id, parishId, type: 'message' } };
+  }
+
+  const words = { ...notice, title: wording[language].newBulletin, body: notice.title };
+  return { ...pushPreview(words), data: { messageId: bulletinId, parishId, type: 'bulletin' } };
 }

@@ -2,6 +2,7 @@ import type { Language } from '@parish/liturgy/vocabulary';
 
 const en = {
   whyYouGetThis: (list: string) => `You get these emails because you follow ${list}.`,
+  newBulletin: 'New bulletin',
   unsubscribe: 'Unsubscribe',
 };
 
@@ -9,6 +10,7 @@ export const wording: Record<Language, typeof en> = {
   en,
   es: {
     whyYouGetThis: (list) => `Recibe estos correos porque sigue a ${list}.`,
+    newBulletin: 'Nuevo boletín',
     unsubscribe: 'Cancelar la suscripción',
   },
 };

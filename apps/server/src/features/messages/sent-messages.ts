@@ -42,7 +42,8 @@ function selectSent(db: Database, parishId: string) {
       tally('email').as('email'),
       tally('sms').as('sms'),
     ])
-    .where('messages.parishId', '=', parishId);
+    .where('messages.parishId', '=', parishId)
+    .where('messages.bulletinId', 'is', null);
 }
 
 function countInInbox(column: 'userId' | 'readAt') {

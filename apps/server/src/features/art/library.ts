@@ -1,0 +1,45 @@
+import type { ArtKind, Artwork, Picture } from '@parish/contract';
+import type { InferResult } from 'kysely';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { toPicture } from '../images/pictures';
+
+export interface NewArtwork extends Omit<Artwork, 'imageUrl' | 'picture'> {
+  kind: ArtKind;
+  /** A stored library picture, with the focal point that it should have. */
+  picture: Picture;
+}
+
+export function selectArt(db: Database) {
+  return db
+    .selectFrom('artworks')
+    .innerJoin('images', 'images.id', 'artworks.imageId')
+    .select(['artworks.id', 'artworks.title', 'artist', 'season', 'subject', 'credit'])
+    .select(['imageId', 'width', 'height', 'thumbhash', 'focalX', 'focalY']);
+}
+
+export function toArtwork(row: InferResult<ReturnType<typeof selectArt>>[number]): Artwork {
+  const { imageId, width, height, thumbhash, focalX, focalY, ...facts } = row;
+  const picture = toPicture({ id: imageId, width, height, thumbhash, focalX, focalY });
+
+  return { ...facts, imageUrl: picture.url, picture };
+}
+
+export async function listArt({ db }: Context, kind: ArtKind): Promise<Artwork[]> {
+  const rows = await selectArt(db).where('kind', '=', kind).orderBy('artworks.id').execute();
+
+  return rows.map(toArtwork);
+}
+
+/** Adds an artwork, or replaces the one that has its id. */
+export async function saveArtwork({ db }: Context, { picture, ...facts }: NewArtwork) {
+  const { id: imageId, focalX, focalY } = picture;
+  const row = { ...facts, imageId };
+
+  await db.updateTable('images').set({ focalX, focalY }).where('id', '=', imageId).execute();
+  await db
+    .insertInto('artworks')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .execute();
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import type { Bulletin } from '@parish/contract';
+import type { Context } from '../../context';
+import { queueDeliveries } from '../delivery/queue-deliveries';
+import { changeBulletin, checkVersion, writeNextVersion } from './change-bulletin';
+import { checkComplete } from './check-edition';
+
+/** The edition goes public and its push is queued together, or not at all. */
+export function publishBulletin(context: Context, id: string, version?: number): Promise<Bulletin> {
+  return changeBulletin(context, id, async (transaction, bulletin) => {
+    if (bulletin.status === 'published') return bulletin;
+
+    if (version !== undefined) checkVersion(bulletin, version);
+    checkComplete(bulletin);
+
+    if (!bulletin.announced) await announce(transaction, bulletin);
+
+    const publishedAt = context.clock.now();
+    return writeNextVersion(transaction, bulletin, { publishedAt, announced: true });
+  });
+}
+
+export function withdrawBulletin(context: Context, id: string): Promise<Bulletin> {
+  return changeBulletin(context, id, async (transaction, bulletin) => {
+    if (bulletin.status === 'draft') return bulletin;
+
+    return writeNextVersion(transaction, bulletin, { publishedAt: null });
+  });
+}
+
+async function announce(context: Context, { id: bulletinId, parishId, title }: Bulletin) {
+  if (!context.pushSender) return;
+
+  const sentAt = context.clock.now();
+  const message = await context.db
+    .insertInto('messages')
+    .values({ id: randomUUID(), bulletinId, parishId, title, body: '', sentAt })
+    .returning(['id', 'parishId', 'groupId'])
+    .executeTakeFirstOrThrow();
+
+  await queueDeliveries(context, message, 'push');
+}

@@ -1,0 +1,87 @@
+import type { Block, Bulletin, Bulletins, BulletinSummary, PageQuery } from '@parish/contract';
+import { sql, type Expression, type InferResult } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { Refusal } from '../../refusal';
+import { selectArt, toArtwork } from '../art/library';
+import { rowsPerPage, toPage } from '../messages/select-messages';
+import { getParish } from '../parishes/get-parish';
+
+const byDate = sql`edition_date, number`;
+const draftsThenByDate = sql`published_at is null, coalesce(edition_date, 'infinity'), number`;
+
+export function parishOfBulletin(db: Database, id: string): Expression<string> {
+  return db.selectFrom('bulletins').select('parishId').where('id', '=', id).$asScalar();
+}
+
+export function noSuchBulletin(): Refusal {
+  return new Refusal('not_found', 'There is no such bulletin');
+}
+
+/** It finds drafts too. The route decides who may see one. */
+export async function getBulletin({ db }: Context, id: string): Promise<Bulletin> {
+  const row = await selectSummaries(db)
+    .select(sql<Block[]>`blocks`.as('blocks'))
+    .where('bulletins.id', '=', id)
+    .executeTakeFirstOrThrow(noSuchBulletin);
+
+  return { ...toSummary(row), blocks: row.blocks };
+}
+
+export async function listBulletins(
+  context: Context,
+  parishId: string,
+  { cursor, withDrafts }: PageQuery & { withDrafts: boolean },
+): Promise<Bulletins> {
+  const place = withDrafts ? draftsThenByDate : byDate;
+  let query = selectSummaries(context.db)
+    .where('bulletins.parishId', '=', parishId)
+    .orderBy(sql`(${place})`, 'desc')
+    .limit(rowsPerPage);
+
+  if (!withDrafts) query = query.where('publishedAt', 'is not', null);
+  if (cursor) {
+    const placeOfCursor = sql`(select ${place} from bulletins where number = ${Number(cursor)})`;
+    query = query.where(sql`(${place})`, '<', placeOfCursor);
+  }
+
+  const { rows, nextCursor } = toPage(await query.execute());
+
+  // An unknown parish is refused, where a parish with no bulletin gets an empty list.
+  if (rows.length === 0) await getParish(context, parishId);
+
+  return { bulletins: rows.map(toSummary), nextCursor };
+}
+
+function selectSummaries(db: Database) {
+  const cover = selectArt(db).where('artworks.id', '=', sql<string>`bulletins.cover_art_id`);
+
+  return db
+    .selectFrom('bulletins')
+    .innerJoin('parishes', 'parishes.id', 'bulletins.parishId')
+    .select([
+      'bulletins.id',
+      'number',
+      'parishId',
+      'parishes.name as parishName',
+      'title',
+      'editionDate',
+      'coverArtId',
+      jsonObjectFrom(cover).as('cover'),
+      'publishedAt',
+      'announced',
+      'bulletins.updatedAt',
+      'bulletins.version',
+    ]);
+}
+
+function toSummary(row: InferResult<ReturnType<typeof selectSummaries>>[number]): BulletinSummary {
+  return {
+    ...row,
+    cover: row.cover && toArtwork(row.cover),
+    status: row.publishedAt ? 'published' : 'draft',
+    publishedAt: row.publishedAt?.toISOString() ?? null,
+    updatedAt: row.updatedAt.toISOString(),
+  };
+}

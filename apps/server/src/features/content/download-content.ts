@@ -1,0 +1,89 @@
+import { existsSync } from 'node:fs';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
+import { unzipSync } from 'fflate';
+import ky from 'ky';
+import { checkHeader } from '../images/encode';
+import { listInManifest } from './list-in-manifest';
+import { shelves, type StarterPicture } from './shelves';
+
+export interface Download {
+  folder: string;
+  ebibleUrl: string;
+  commonsUrl: string;
+  userAgent: string;
+  report: (line: string) => void;
+}
+
+const bibleArchives = { en: 'eng-web-c_usfm.zip', es: 'spablm_usfm.zip' };
+
+// Commons makes thumbnails only in a few widths, of which this is one.
+const pictureWidth = 1280;
+
+/** Fetches what the folder lacks, one request at a time. Resolves to the paths that it still lacks. */
+export async function downloadContent(download: Download): Promise<string[]> {
+  const paths: string[] = [];
+
+  for (const [language, archive] of Object.entries(bibleArchives)) {
+    const path = join(download.folder, 'bible', language);
+    await fillIfMissing(download, path, (draft) => saveBible(download, archive, draft));
+    paths.push(path);
+  }
+
+  for (const shelf of shelves) {
+    const folder = join(download.folder, shelf.name);
+
+    for (const picture of shelf.starters) {
+      const path = join(folder, picture.file);
+      await fillIfMissing(download, path, (draft) => savePicture(download, picture, draft));
+      paths.push(path);
+    }
+    if (existsSync(folder)) await listInManifest(folder, shelf);
+  }
+
+  return paths.filter((path) => !existsSync(path));
+}
+
+// It is written under another name first, so that an interrupted run leaves nothing half done.
+async function fillIfMissing(
+  { report }: Download,
+  path: string,
+  save: (draft: string) => Promise<void>,
+) {
+  if (existsSync(path)) return;
+
+  try {
+    await save(`${path}.part`);
+    await rename(`${path}.part`, path);
+    report(`Saved ${path}`);
+  } catch (error) {
+    report(`Could not get ${path}. ${String(error)}`);
+  }
+}
+
+async function saveBible(download: Download, archive: string, folder: string) {
+  const zip = await fetchBytes(download, `${download.ebibleUrl}/Scriptures/${archive}`);
+  const books = unzipSync(zip, { filter: ({ name }) => name.endsWith('.usfm') });
+
+  await mkdir(folder, { recursive: true });
+  for (const [name, usfm] of Object.entries(books)) {
+    await writeFile(join(folder, basename(name)), usfm);
+  }
+}
+
+// This page leads to a thumbnail, or to the original where that is no wider.
+async function savePicture(download: Download, { commonsFile }: StarterPicture, path: string) {
+  const page = `Special:FilePath/${encodeURIComponent(commonsFile)}?width=${pictureWidth}`;
+  const bytes = await fetchBytes(download, `${download.commonsUrl}/wiki/${page}`);
+
+  await checkHeader(bytes);
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(path, bytes);
+}
+
+// ky waits as long as a 429's Retry-After asks.
+async function fetchBytes({ userAgent }: Download, url: string): Promise<Uint8Array> {
+  const response = ky(url, { headers: { 'user-agent': userAgent }, timeout: 120_000 });
+
+  return new Uint8Array(await response.arrayBuffer());
+}

@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+import type { Picture } from '@parish/contract';
+import type { Context } from '../../context';
+import { checkHeader, encodeMaster, inTurn } from './encode';
+import { pictureColumns, toPicture } from './pictures';
+
+export function masterKey(imageId: string): string {
+  return `${imageId}/master.jpg`;
+}
+
+/** Stores a parish's upload or, with no parish, a library picture. The same file is stored once. */
+export async function storeImage(
+  { db, imageStore, clock }: Context,
+  parishId: string | null,
+  bytes: Uint8Array,
+): Promise<Picture> {
+  const id = idFor(parishId ?? 'library', bytes);
+
+  const known = await db
+    .selectFrom('images')
+    .select(pictureColumns)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (known && (await imageStore.exists(masterKey(id)))) return toPicture(known);
+
+  await checkHeader(bytes);
+  const { jpeg, ...facts } = await inTurn(() => encodeMaster(bytes));
+  await imageStore.put(masterKey(id), jpeg, { contentType: 'image/jpeg' });
+
+  // A store that lacked a known master is a new or emptied one, and lacks the variants too.
+  if (known) await db.deleteFrom('imageVariants').where('imageId', '=', id).execute();
+
+  const row = { id, ...facts, ...usualFocalPoint(facts) };
+  await db
+    .insertInto('images')
+    .values({ ...row, parishId, createdAt: clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+  return toPicture(row);
+}
+
+/** Heads are near the top, most of all in a tall picture. sharp's "attention" finds hands and hems. */
+export function usualFocalPoint({ width, height }: { width: number; height: number }) {
+  return { focalX: 0.5, focalY: height > width ? 0.15 : 0.3 };
+}
+
+// Other bytes get another id, so a picture's address can be cached for ever.
+function idFor(owner: string, bytes: Uint8Array): string {
+  return createHash('sha256').update(owner).update(bytes).digest('hex').slice(0, 32);
+}

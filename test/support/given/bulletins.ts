@@ -1,0 +1,63 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { Edition } from '@parish/contract';
+import type { Context } from '@parish/server/context';
+import { saveArtwork, type NewArtwork } from '@parish/server/features/art/library';
+import { createBulletin } from '@parish/server/features/bulletins/edit-bulletins';
+import { publishBulletin } from '@parish/server/features/bulletins/publish-bulletin';
+import { storeImage } from '@parish/server/features/images/store-image';
+import sharp from 'sharp';
+
+export function bulletinBuilders(context: Context) {
+  /** The bytes of a JPEG that is like no other. */
+  function photo({ width = 80, height = 60 } = {}) {
+    const background = `#${randomBytes(3).toString('hex')}`;
+
+    return sharp({ create: { width, height, channels: 3, background } })
+      .withExif({ IFD0: { ImageDescription: randomUUID() } })
+      .jpeg()
+      .toBuffer();
+  }
+
+  async function artwork(fields: Partial<NewArtwork> = {}) {
+    const art: NewArtwork = {
+      id: randomUUID(),
+      kind: 'art',
+      title: 'The Annunciation',
+      artist: 'Fra Angelico',
+      season: 'advent',
+      subject: null,
+      credit: 'The Annunciation, Fra Angelico. Public domain.',
+      picture: await storeImage(context, null, await photo()),
+      ...fields,
+    };
+
+    await saveArtwork(context, art);
+    return { ...art, imageUrl: art.picture.url };
+  }
+
+  /** Complete, unless the fields say otherwise. */
+  async function draftBulletin(parish: { id: string }, fields: Partial<Edition> = {}) {
+    return createBulletin(context, parish.id, {
+      title: 'Parish News',
+      editionDate: '2027-01-10',
+      coverArtId: 'coverArtId' in fields ? null : (await artwork()).id,
+      blocks: [{ type: 'paragraph', text: 'Welcome to our parish.' }],
+      ...fields,
+    });
+  }
+
+  return {
+    photo,
+    artwork,
+    draftBulletin,
+
+    upload: async (parish: { id: string }, size?: { width: number; height: number }) =>
+      storeImage(context, parish.id, await photo(size)),
+
+    /** Really published, so that those who are members by now get its push. */
+    bulletin: async (parish: { id: string }, fields: Partial<Edition> = {}) => {
+      const { id } = await draftBulletin(parish, fields);
+      return publishBulletin(context, id);
+    },
+  };
+}
