@@ -17,8 +17,8 @@ export function createStandInPictureCache(download: typeof fetch) {
 
   async function keep(url: string) {
     const response = await download(new Request(url)).catch(() => undefined);
-    await response?.body?.cancel();
-    if (response?.ok) kept.add(url);
+    const bytes = await response?.arrayBuffer().catch(() => undefined);
+    if (response?.ok && bytes) kept.add(url);
 
     return kept.has(url);
   }

@@ -48,7 +48,13 @@ export function Chip({
   );
 }
 
-export function Chips({ role, children }: { role?: 'tablist' | 'radiogroup'; children: ReactNode }) {
+export function Chips({
+  role,
+  children,
+}: {
+  role?: 'tablist' | 'radiogroup';
+  children: ReactNode;
+}) {
   return (
     <View role={role} style={styles.chips}>
       {children}

@@ -1,6 +1,8 @@
 import type { Artwork, Picture as ServedPicture } from '@parish/contract';
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsOffline } from '../data/connection';
 import { useServices } from '../data/use-services';
 import { Text } from './text';
 import { space, useTheme } from './theme';
@@ -23,10 +25,15 @@ interface Props extends Size {
 export function Picture({ picture, aspectRatio, description, ...size }: Props) {
   const theme = useTheme();
   const urlOf = usePictureUrl(size);
+  const isOffline = useIsOffline();
+  const [hasFailed, setHasFailed] = useState(false);
 
   return (
     <View style={[{ width: size.width }, size.edgeToEdge && styles.edgeToEdge]}>
       <Image
+        // A new key makes a picture that failed try again when the signal returns.
+        key={hasFailed && !isOffline ? 'retry' : 'first'}
+        onError={() => setHasFailed(true)}
         source={{ uri: urlOf(picture) }}
         recyclingKey={picture.id}
         placeholder={{ thumbhash: picture.thumbhash }}
@@ -58,9 +65,12 @@ export function usePictureUrl({ width, edgeToEdge }: Size) {
   return (picture: ServedPicture) => api.pictureUrl(picture, (width ?? pageWidth) * screen.scale);
 }
 
+// Doubled, a credit would push the title off a small screen.
+const mostCreditGrowth = 1.4;
+
 export function ArtCredit({ artwork }: { artwork: Pick<Artwork, 'credit'> }) {
   return (
-    <Text variant="credit" tone="faded">
+    <Text variant="credit" tone="faded" maxFontSizeMultiplier={mostCreditGrowth}>
       {artwork.credit}
     </Text>
   );

@@ -14,11 +14,12 @@ const mostDisplayGrowth = 1.5;
 export function Text({ variant = 'body', tone = 'ink', scale = 1, style, ...props }: Props) {
   const theme = useTheme();
   const face = typography[variant];
+  const isLarge = variant === 'display' || variant === 'headline';
   const size = { fontSize: face.fontSize * scale, lineHeight: face.lineHeight * scale };
 
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? mostDisplayGrowth : undefined}
+      maxFontSizeMultiplier={isLarge ? mostDisplayGrowth : undefined}
       style={[face, size, { color: theme[tone], flexShrink: 1 }, style]}
       {...props}
     />

@@ -12,6 +12,8 @@ type Props = Pick<BulletinSummary, 'parishName' | 'title' | 'editionDate' | 'cov
 
 // A tall painting is cropped to this share of the screen, which leaves room for the title.
 const tallestCover = 0.52;
+// A wide one is cropped to this shape, so that it is more than a strip.
+const widestCover = 9 / 8;
 
 export function Masthead({ parishName, title, editionDate, cover }: Props) {
   const format = useFormat();
@@ -40,6 +42,7 @@ export function Masthead({ parishName, title, editionDate, cover }: Props) {
 function Cover({ artwork }: { artwork: Artwork }) {
   const screen = useWindowDimensions();
   const { picture, title } = artwork;
+  const shape = Math.min(picture.width / picture.height, widestCover);
   const narrowest = screen.width / (screen.height * tallestCover);
 
   return (
@@ -47,7 +50,7 @@ function Cover({ artwork }: { artwork: Artwork }) {
       <Picture
         edgeToEdge
         picture={picture}
-        aspectRatio={Math.max(picture.width / picture.height, narrowest)}
+        aspectRatio={Math.max(shape, narrowest)}
         description={title}
       />
       <View style={styles.underCover}>

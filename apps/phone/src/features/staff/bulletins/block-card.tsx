@@ -46,7 +46,7 @@ export function BlockCard({
   const name = t('staffBulletins.blockName', { type, place: index + 1 });
   const words = wordsOf(block);
   const isBlank = words === '' && !hasContent(block);
-  const excerpt = isBlank ? t('staffBulletins.empty') : words;
+  const excerpt = isBlank ? t('staffBulletins.empty') : words.replace(/\s+/g, ' ');
 
   async function remove() {
     const question = { title: t('staffBulletins.removeTitle'), action: t('staffBulletins.remove') };

@@ -27,7 +27,9 @@ export function useEditionSaving({ bulletin, form, forgetDraft }: OpenEdition) {
 
       return saved;
     } catch (error) {
-      if (isRefusal(error, 'not_found')) return api.createBulletin(bulletin.parishId, edition);
+      // A deleted draft belongs to no parish, so nobody is permitted to save it.
+      const mayBeDeleted = isRefusal(error, 'not_permitted') || isRefusal(error, 'not_found');
+      if (mayBeDeleted) return api.createBulletin(bulletin.parishId, edition);
       if (!isRefusal(error, 'edited_meanwhile')) throw error;
 
       // The newer version may be this very one, if the reply to an earlier try was lost.

@@ -43,6 +43,10 @@ export function refreshLists({ queryClient }: Services) {
 }
 
 export function showAsSaved(services: Services, bulletin: Bulletin) {
-  services.queryClient.setQueryData(staffBulletinQuery(services, bulletin.id).queryKey, bulletin);
+  const { queryKey } = staffBulletinQuery(services, bulletin.id);
+
+  services.queryClient.setQueryData(queryKey, bulletin);
+  // Only a fetch replaces the copy that is saved on the phone.
+  void services.queryClient.invalidateQueries({ queryKey });
   refreshLists(services);
 }
