@@ -68,6 +68,14 @@ test('the manifest can move the focal point of a picture that is already loaded'
   expect(await library('art')).toMatchObject([{ picture: { focalX: 0, focalY: 0.8 } }]);
 });
 
+test('headings may be written as ordinary words', async () => {
+  await importShelf([{ ...magi, 'Focal Y': 0.8, License: 'CC0' }]);
+
+  expect(await library('art')).toMatchObject([
+    { credit: 'The Magi, Giotto. CC0.', picture: { focalY: 0.8 } },
+  ]);
+});
+
 test('an unchanged file is not stored again', async () => {
   await importShelf([magi]);
   const put = vi.spyOn(context.imageStore, 'put');

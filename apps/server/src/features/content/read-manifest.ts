@@ -1,7 +1,7 @@
 import { parse } from 'node:path';
 import { seasons } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
-import { readSpreadsheet, rowRefusal } from '../../files/spreadsheet';
+import { readSpreadsheet, rowRefusal, type SpreadsheetRow } from '../../files/spreadsheet';
 import type { Shelf } from './shelves';
 
 const Fraction = z
@@ -33,7 +33,7 @@ export function readManifest(bytes: Uint8Array, { kind, makerColumn, starters }:
   const ids = new Set<string>();
 
   return readSpreadsheet(bytes, ['file', 'title', makerColumn]).map(({ row, cells }) => {
-    const { data, error } = Cells.safeParse(cells);
+    const { data, error } = Cells.safeParse(underPlainHeadings(cells));
     if (error) {
       const faults = error.issues.map(({ path, message }) => `${path.join()} ${message}`);
       throw rowRefusal(row, faults.join('; '));
@@ -56,6 +56,13 @@ export function readManifest(bytes: Uint8Array, { kind, makerColumn, starters }:
       facts: { id, kind, title, artist, season, subject, credit: creditLine(artist, data) },
     };
   });
+}
+
+/** People write "focal y" for `focal_y`, and Americans "license". */
+function underPlainHeadings(cells: SpreadsheetRow['cells']) {
+  const plain = (heading: string) => heading.replace(/[ -]/g, '_').replace('license', 'licence');
+
+  return Object.fromEntries(Object.entries(cells).map(([heading, cell]) => [plain(heading), cell]));
 }
 
 function creditLine(artist: string, { title, year, licence, source_page }: z.output<typeof Cells>) {

@@ -1,17 +1,13 @@
-import { limits } from '@parish/contract';
-import pLimit from 'p-limit';
+import { limits, widestImage } from '@parish/contract';
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { Refusal } from '../../refusal';
 
 const formats = ['jpeg', 'png', 'webp', 'gif'];
-const largestMaster = { width: 2560, height: 5120 };
+const largestMaster = { width: widestImage, height: widestImage * 2 };
 
 // No picture is decoded twice in a row, so libvips's cache would only hold memory.
 sharp.cache(false);
-
-/** A decoded picture is large, so a process works on two at a time and the others wait. */
-export const inTurn = pLimit(2);
 
 /** Reads only the header, so that a small file with a vast canvas is never decoded. */
 export async function checkHeader(bytes: Uint8Array): Promise<void> {
@@ -36,7 +32,8 @@ export async function encodeMaster(bytes: Uint8Array) {
     .resize({ ...largestMaster, fit: 'inside', withoutEnlargement: true })
     // A logo in black on nothing would vanish in dark mode.
     .flatten({ background: 'white' })
-    .jpeg({ quality: 92, chromaSubsampling: '4:4:4' })
+    // Optimised coding would hold the whole picture in memory.
+    .jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
     .catch(refuseAsUnreadable);
 

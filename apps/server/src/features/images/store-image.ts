@@ -1,8 +1,12 @@
 import { createHash } from 'node:crypto';
 import type { Picture } from '@parish/contract';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
-import { checkHeader, encodeMaster, inTurn } from './encode';
+import { checkHeader, encodeMaster } from './encode';
 import { pictureColumns, toPicture } from './pictures';
+
+// A camera's picture is large once decoded, so a process takes one at a time.
+const inTurn = pLimit(1);
 
 export function masterKey(imageId: string): string {
   return `${imageId}/master.jpg`;

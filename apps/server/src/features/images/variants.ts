@@ -1,9 +1,13 @@
 import { imageWidthFor } from '@parish/contract';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
-import { encodeVariant, inTurn } from './encode';
+import { encodeVariant } from './encode';
 import { masterKey } from './store-image';
+
+// Each variant in the making holds memory and a database connection.
+const inTurn = pLimit(2);
 
 /** The WebP to show this many pixels wide. The first request for it makes it. */
 export async function getVariant(context: Context, imageId: string, pixels: number) {
