@@ -47,9 +47,24 @@ test.each([
   ['{"blocks":[{}]}', 'blocks.0.text is required'],
   ['{"blocks":[{"text":"\\u0000"}]}', 'blocks.0.text has a character that is not text'],
   ['{"blocks":[{"text":"\\ud83d"}]}', 'blocks.0.text has a character that is not text'],
+  ['', 'The request must be of type object'],
+  ['{"blocks":[],"__proto__":{}}', expect.stringContaining('not valid JSON')],
   ['{"blocks":', expect.stringContaining('not valid JSON')],
 ])('the body %s is refused', async (payload, message) => {
   expect((await post(payload)).json()).toEqual({ error: { code: 'bad_input', message } });
+});
+
+test.each(['PUT', 'POST', 'DELETE'])('a %s that declares JSON may have no body', async (method) => {
+  const api = await createApi(context);
+  api.route({ ...open, method, url: '/bell', handler: () => ({}) });
+
+  const reply = await api.inject({
+    method,
+    url: '/bell',
+    headers: { 'content-type': 'application/json' },
+  });
+
+  expect(reply.statusCode).toBe(200);
 });
 
 test('an emoji is text', async () => {

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { enforceAccessRules } from './access';
 import { createErrorHandler, sendNoSuchRoute } from './errors';
 import { checkInput } from './input';
+import { allowEmptyJsonBodies } from './json-body';
 import { publishOpenApi } from './openapi';
 import { serializeOutput } from './output';
 import { cacheReplies } from './reply-cache';
@@ -31,6 +32,7 @@ export async function createApi(context: Context) {
   api.setErrorHandler(sendError);
   api.setNotFoundHandler(sendNoSuchRoute);
 
+  allowEmptyJsonBodies(api);
   enforceAccessRules(api, context);
   logRequests(api);
   addSecurityHeaders(api);

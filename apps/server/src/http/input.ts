@@ -32,17 +32,19 @@ function plainMessage(issue: z.core.$ZodRawIssue): string {
     case 'invalid_value':
       return `must be one of: ${issue.values.join(', ')}`;
     case 'too_small':
-      return describeBound(issue.origin, `at least ${issue.minimum}`);
+      return describeBound(issue.origin, 'at least', issue.minimum);
     case 'too_big':
-      return describeBound(issue.origin, `at most ${issue.maximum}`);
+      return describeBound(issue.origin, 'at most', issue.maximum);
     default:
       return 'is not valid';
   }
 }
 
-function describeBound(type: string, bound: string): string {
-  if (type === 'string') return `must have ${bound} characters`;
-  if (type === 'array') return `must have ${bound} items`;
+function describeBound(type: string, side: string, limit: number | bigint): string {
+  const bound = `${side} ${limit}`;
+
+  if (type === 'string') return `must have ${bound} ${limit === 1 ? 'character' : 'characters'}`;
+  if (type === 'array') return `must have ${bound} ${limit === 1 ? 'item' : 'items'}`;
   return `must be ${bound}`;
 }
 
