@@ -26,6 +26,7 @@ const refusals = {
   can_fold: 'That belongs to another account, which can be combined with this one.',
   last_address: 'You need an email or a phone to sign in with. Add the other first.',
   last_admin: 'A parish needs an admin. Appoint another first.',
+  group_name_taken: 'This parish already has a group with this name.',
   group_archived: 'This group has been archived.',
   church_in_use: 'Events are held at this church. Move them first.',
   edited_meanwhile: 'Someone else changed this while you were editing.',

@@ -6,6 +6,7 @@ import {
   type StaffGroup,
 } from '@parish/contract';
 import { sql, type Expression } from 'kysely';
+import pg from 'pg';
 import type { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -73,7 +74,8 @@ export function createGroup(
       .insertInto('groups')
       .values({ ...group, parishId })
       .returning(staffGroupColumns)
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow()
+      .catch(refuseIfNameTaken);
   });
 }
 
@@ -89,7 +91,8 @@ export function editGroup(
       .where('id', '=', groupId)
       .where('version', '=', version)
       .returning('id')
-      .executeTakeFirst();
+      .executeTakeFirst()
+      .catch(refuseIfNameTaken);
     if (!saved) throw new Refusal('edited_meanwhile', 'Someone else has just changed this group');
 
     // Nobody is left waiting at the door of a group that is now open.
@@ -108,6 +111,14 @@ export function editGroup(
       .where('id', '=', groupId)
       .executeTakeFirstOrThrow();
   });
+}
+
+function refuseIfNameTaken(error: unknown): never {
+  if (error instanceof pg.DatabaseError && error.constraint === 'groups_live_name') {
+    throw new Refusal('group_name_taken', 'This parish already has a group with this name');
+  }
+
+  throw error;
 }
 
 function countOf(status: MembershipStatus) {
