@@ -13,6 +13,8 @@ export const User = z.object({
   email: z.string().nullable(),
   phone: z.string().nullable(),
   phoneVerified: z.boolean(),
+  /** Their number has texted STOP, and gets no texts until it texts START. */
+  smsStopped: z.boolean(),
   /** The language of the emails and texts that we write to them. */
   language: z.enum(languages),
   createdAt: Instant,

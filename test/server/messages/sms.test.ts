@@ -80,6 +80,25 @@ test.each(['STOP', ' stop. ', 'Unsubscribe'])(
   },
 );
 
+test('a user is told that their number has texted STOP', async () => {
+  const phone = newPhone();
+  const { api } = await given.user({ phone });
+
+  await reply(phone, 'STOP');
+
+  expect((await api.getMe()).smsStopped).toBe(true);
+});
+
+test('after START a user is no longer told that texts are stopped', async () => {
+  const phone = newPhone();
+  const { api } = await given.user({ phone });
+  await reply(phone, 'STOP');
+
+  await reply(phone, 'START');
+
+  expect((await api.getMe()).smsStopped).toBe(false);
+});
+
 test('a reply that only mentions stopping ends nothing', async () => {
   const { parish, phone } = await givenParishWithTexter();
 

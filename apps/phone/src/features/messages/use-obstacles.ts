@@ -49,6 +49,8 @@ export function useObstacles() {
       };
     }
 
+    if (channel === 'sms' && user?.smsStopped) return { reason: t('channels.smsStopped') };
+
     return undefined;
   };
 }

@@ -11,6 +11,12 @@ export async function getUser({ db }: Context, userId: string): Promise<User> {
     .executeTakeFirst();
   if (!user) throw new Refusal('signed_out', 'This account no longer exists');
 
+  const stop = await db
+    .selectFrom('stoppedNumbers')
+    .select('stoppedAt')
+    .where('phone', '=', user.phone)
+    .executeTakeFirst();
+
   const grants = await db
     .selectFrom('grants')
     .innerJoin('parishes', 'parishes.id', 'parishId')
@@ -23,6 +29,7 @@ export async function getUser({ db }: Context, userId: string): Promise<User> {
   return {
     ...user,
     phoneVerified: user.phone !== null,
+    smsStopped: stop !== undefined,
     createdAt: user.createdAt.toISOString(),
     grants: grants.map(({ role, ...parish }) => ({ role, parish })),
   };
