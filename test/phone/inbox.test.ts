@@ -18,6 +18,17 @@ async function memberWithMessage(fields = {}) {
   return { parish, member, message };
 }
 
+async function readWithNoSignalThenRestart(member) {
+  const device = await openInbox(member);
+  await screen.findByText('Snow day');
+  await setAirplaneMode(device, true);
+  await tap('button', /Snow day/);
+  await screen.findByRole('heading', { name: 'Snow day' });
+  await restartApp(device, { at: '/messages' });
+
+  return device;
+}
+
 async function memberWithThreeSenders() {
   const home = await given.parish({ name: 'St. Anne' });
   const college = await given.parish({ name: 'Newman Center' });
@@ -148,6 +159,27 @@ test('a message read with no signal is marked read when the signal returns', asy
   await setAirplaneMode(device, true);
   await tap('button', /Snow day/);
   await screen.findByRole('heading', { name: 'Snow day' });
+
+  await setAirplaneMode(device, false);
+
+  await waitFor(async () =>
+    expect((await member.api.getMessage(message.id)).readAt).not.toBeNull(),
+  );
+});
+
+test('a message read with no signal still shows as read after a restart', async () => {
+  const { member } = await memberWithMessage();
+
+  await readWithNoSignalThenRestart(member);
+
+  expect(await screen.findByRole('button', { name: /Snow day/ })).not.toHaveAccessibleName(
+    /Unread/,
+  );
+});
+
+test('a message read with no signal before a restart is reported when the signal returns', async () => {
+  const { member, message } = await memberWithMessage();
+  const device = await readWithNoSignalThenRestart(member);
 
   await setAirplaneMode(device, false);
 

@@ -5,8 +5,10 @@ import { forgetPrivateQueries } from './data/private-data';
 import type { Device } from './device/device';
 import { createSession } from './features/account/session';
 import { createSyncedFavorites } from './features/favorites/synced-favorites';
+import { createReadMarks } from './features/messages/read-marks';
 import { createPreferences } from './features/preferences/preferences-store';
 import { createPushPermission } from './features/push/push-permission';
+import { createGuestWishes } from './features/sign-in/guest-wishes';
 import { createI18n } from './i18n/create-i18n';
 import { wordError } from './i18n/use-error-message';
 
@@ -30,9 +32,12 @@ export function createServices(device: Device) {
     onGroupsLeft: () => void queryClient.invalidateQueries({ queryKey: ['me'] }),
   });
 
+  const readMarks = createReadMarks(device, session.api, queryClient);
+
   function forgetPrivateData(): void {
     forgetPrivateQueries(queryClient, device.cache);
     favorites.clear();
+    readMarks.clear();
     device.push.clearTray();
   }
 
@@ -49,18 +54,21 @@ export function createServices(device: Device) {
     preferences: createPreferences(device.storage),
     pushPermission: createPushPermission(device),
     favorites,
+    readMarks,
+    guestWishes: createGuestWishes(),
   };
 }
 
 /** Starts the work that goes on behind the screens, and returns the way to stop it. */
 export function startServices(services: Services) {
-  const { device, connection, queryClient, present, session, favorites } = services;
+  const { device, connection, queryClient, present, session, favorites, readMarks } = services;
 
   const stops = [
     keepPresent(present, device),
     watchConnection(connection, device.network, queryClient),
     keepTrying(device.network, session),
     keepTrying(device.network, favorites),
+    keepTrying(device.network, readMarks),
   ];
 
   return () => {

@@ -11,8 +11,11 @@ interface Options<Change, Copy> {
   onRefused(change: Change, error: unknown): void;
   /** Reads the account's copy of what is being changed. */
   fetch(): Promise<Copy>;
-  /** Puts the account's copy in place of the phone's, which also undoes any refused change. */
-  show(copy: Copy): void;
+  /**
+   * Puts the account's copy in place of the phone's, which also undoes any refused change.
+   * Not needed where `fetch` refreshes a query.
+   */
+  show?(copy: Copy): void;
 }
 
 /** Changes that the phone already shows. They wait here, across restarts, for the account to take them. */
@@ -52,7 +55,7 @@ export function createPendingChanges<Change, Copy>(
     const copy = await fetch().catch(() => undefined);
 
     // A change or a sign-out while the reply was on its way has made it stale.
-    if (copy !== undefined && waiting() === before) show(copy);
+    if (copy !== undefined && waiting() === before) show?.(copy);
   }
 
   function sync() {

@@ -69,6 +69,21 @@ export function savedPages<Page extends { nextCursor: string | null }>(
   });
 }
 
+/** Rewrites the saved reply, or first page, of every query whose key starts with `queryKey`. */
+export function changeSavedReplies<Reply>(
+  cache: KeyValueStore,
+  queryKey: string[],
+  schema: z.ZodType<Reply>,
+  change: (reply: Reply) => Reply,
+) {
+  const keys = cache.keys().filter((key) => `${key}/`.startsWith(`${queryKey.join('/')}/`));
+
+  for (const key of keys) {
+    const reply = readSaved(cache, key, schema);
+    if (reply !== undefined) cache.set(key, JSON.stringify(change(reply)));
+  }
+}
+
 /** Removes the reply of every query whose key starts with `root`. */
 export function removeSavedReplies(cache: KeyValueStore, root: string) {
   const isUnderRoot = (key: string) => key.split('/')[0] === root;

@@ -7,9 +7,10 @@ import { useUser } from '../account/use-user';
 import { useMembership } from './use-memberships';
 
 /** Where the user stands with a group, and what its one button says and does. */
-export function useGroupAction({ id, name, byApproval }: Group) {
+export function useGroupAction(group: Group) {
+  const { id, name, byApproval } = group;
   const { t } = useTranslation();
-  const { device } = useServices();
+  const { device, guestWishes } = useServices();
   const router = useRouter();
   const user = useUser();
   const { standing, join, leave } = useMembership(id);
@@ -24,8 +25,10 @@ export function useGroupAction({ id, name, byApproval }: Group) {
         { label: t('groups.signInAction'), value: true },
       ],
     });
+    if (!agreed) return;
 
-    if (agreed) router.push('/sign-in');
+    guestWishes.setState({ groupToJoin: group });
+    router.push('/sign-in');
   }
 
   async function offerProfile() {

@@ -14,12 +14,14 @@ interface Change {
   request: () => Promise<Membership | null>;
 }
 
+export const membershipsKey = ['me', 'memberships'];
+
 function useMembershipsQuery() {
   const { api, device } = useServices();
 
   return {
     ...savedQuery(device.cache, {
-      queryKey: ['me', 'memberships'],
+      queryKey: membershipsKey,
       schema: Memberships,
       fetch: () => api.listMemberships(),
     }),

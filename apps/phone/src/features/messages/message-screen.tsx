@@ -2,13 +2,14 @@ import type { InboxMessage } from '@parish/contract';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../data/use-services';
 import { Awaiting } from '../../ui/awaiting';
 import { Screen } from '../../ui/screen';
 import { TextLink } from '../../ui/text-link';
 import { SignInPrompt } from '../account/sign-in-prompt';
 import { useUser } from '../account/use-user';
 import { MessageText } from './message-text';
-import { useMarkRead, useMessage } from './use-message';
+import { useMessage } from './use-message';
 
 export function MessageScreen() {
   const { t } = useTranslation();
@@ -31,11 +32,11 @@ function Message({ id }: { id: string }) {
 function OpenedMessage({ message }: { message: InboxMessage }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const markRead = useMarkRead();
+  const { readMarks } = useServices();
   const { id, groupId } = message;
 
   const onOpen = useEffectEvent(() => {
-    if (message.readAt === null) markRead(message);
+    if (message.readAt === null) readMarks.add(message);
   });
   useEffect(() => onOpen(), [id]);
 

@@ -8,7 +8,8 @@ import { useUser } from '../account/use-user';
 export type InboxFilter = Pick<InboxQuery, 'parishId' | 'groupId'>;
 
 export const inboxKey = ['me', 'inbox'];
-const unreadKey = ['me', 'unread'];
+export const unreadKey = ['me', 'unread'];
+export const messageKey = (id: string) => ['me', 'message', id];
 
 export function useInbox(filter: InboxFilter) {
   const { api, device } = useServices();
@@ -24,7 +25,7 @@ export function useInbox(filter: InboxFilter) {
   });
 }
 
-export function unreadQuery({ api, device }: Services) {
+function unreadQuery({ api, device }: Services) {
   return savedQuery(device.cache, {
     queryKey: unreadKey,
     schema: UnreadCounts,

@@ -20,10 +20,19 @@ interface Props {
   /** What stands above and below the address field, until a code has been sent. */
   introduction: ReactNode;
   alternatives: ReactNode;
+  /** It stands above the code field, because the code's last digit submits. */
+  extraField?: ReactNode;
 }
 
 /** Asks for an email or a phone number, then for the code that was sent to it. */
-export function ProveAddress({ kind, requestCode, redeem, introduction, alternatives }: Props) {
+export function ProveAddress({
+  kind,
+  requestCode,
+  redeem,
+  introduction,
+  alternatives,
+  extraField,
+}: Props) {
   const { t } = useTranslation();
   const { device } = useServices();
   const language = useLanguage();
@@ -65,6 +74,7 @@ export function ProveAddress({ kind, requestCode, redeem, introduction, alternat
         </Text>
         <Text tone="faded">{t('signIn.codeSent', { address })}</Text>
       </View>
+      {extraField}
       <CodeForm key={challengeId} redeem={(code) => redeem({ challengeId, code })} />
       <ErrorNotice error={resending.error} />
       <View style={{ gap: space.s }}>

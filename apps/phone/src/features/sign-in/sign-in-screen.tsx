@@ -1,6 +1,6 @@
 import type { SignInProof } from '@parish/contract';
 import { useNavigation, useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../data/use-services';
@@ -11,6 +11,8 @@ import { space } from '../../ui/theme';
 import { usePreference } from '../preferences/use-preference';
 import { useEnterApp } from '../welcome/use-enter-app';
 import { useAddressKind } from './address-kinds';
+import { noWishes } from './guest-wishes';
+import { NewcomerNameField } from './newcomer-name-field';
 import { ProveAddress } from './prove-address';
 import { useSignIn } from './use-sign-in';
 
@@ -18,13 +20,16 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const navigation = useNavigation();
-  const { api, favorites } = useServices();
+  const { api, favorites, guestWishes } = useServices();
   const [welcomed] = usePreference('welcomed');
   const [cameFromWelcome] = useState(!welcomed);
   const signIn = useSignIn();
   const enterApp = useEnterApp();
   const kind = useAddressKind();
   const otherKind = kind === 'email' ? 'phone' : 'email';
+
+  // Wishes end with this screen, so that a later sign-in does not act on them.
+  useEffect(() => () => guestWishes.setState(noWishes), [guestWishes]);
 
   function moveOn() {
     if (cameFromWelcome) enterApp();
@@ -45,6 +50,7 @@ export function SignInScreen() {
         requestCode={api.requestCode}
         redeem={redeem}
         introduction={<Text tone="faded">{t('signIn.why')}</Text>}
+        extraField={<NewcomerNameField />}
         alternatives={
           <View style={{ gap: space.s }}>
             <Button

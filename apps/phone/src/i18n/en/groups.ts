@@ -21,6 +21,7 @@ export const groups = {
   nameTitle: 'Add your name first',
   nameNeeded: 'The parish approves each member of this group, and needs to know who is asking.',
   nameAction: 'Add my name',
+  notAsked: 'Add your name in Profile, then ask to join.',
   leaveTitle: 'Leave {{name}}?',
   leaveWarning: 'To come back, you would need the parish’s approval again.',
   settingsTitle: 'Group Settings',

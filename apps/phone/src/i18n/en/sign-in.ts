@@ -21,6 +21,11 @@ export const signIn = {
   },
   textRates: 'Message and data rates may apply.',
   codeSent: 'We sent a six-digit code to {{address}}. It works for ten minutes.',
+  name: {
+    label: 'Your name (optional)',
+    why: 'New here? Parish staff know the members of a group only by name.',
+    notSaved: 'Your name was not saved. Add it in Profile.',
+  },
   code: 'Six-digit code',
   codeInvalid: 'Enter all six digits.',
   confirm: 'Continue',

@@ -1,0 +1,30 @@
+import { limits } from '@parish/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useServices } from '../../data/use-services';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { space } from '../../ui/theme';
+
+export function NewcomerNameField() {
+  const { t } = useTranslation();
+  const { guestWishes } = useServices();
+  const name = useStore(guestWishes, (wishes) => wishes.name);
+
+  return (
+    <View style={{ gap: space.xs }}>
+      <TextField
+        label={t('signIn.name.label')}
+        value={name}
+        onChangeText={(typed) => guestWishes.setState({ name: typed })}
+        maxLength={limits.nameLength}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <Text variant="caption" tone="faded">
+        {t('signIn.name.why')}
+      </Text>
+    </View>
+  );
+}
