@@ -1,20 +1,24 @@
 // Faults of the network, for a phone's `fetch` setting.
 
-const unanswered = [];
+let endOfTest;
+let endTest;
 
-/** Reads are answered, and changes wait until the test is over. */
-export function neverAnsweringChanges(request, init) {
+beforeEach(() => {
+  endOfTest = new Promise((resolve) => (endTest = resolve));
+});
+
+afterEach(() => endTest());
+
+/**
+ * Reads are answered, and changes wait until the test is over. One that waited for ever would hold
+ * the client's ten-second timer, and keep Jest running.
+ */
+export async function neverAnsweringChanges(request, init) {
   if (request.method === 'GET') return globalThis.nodeFetch(request, init);
 
-  return new Promise((_resolve, reject) => unanswered.push(reject));
+  await endOfTest;
+  throw new Error('The test is over');
 }
-
-/** A waiting request holds the client's ten-second timer, which would keep Jest running. */
-export function endUnansweredRequests() {
-  for (const reject of unanswered.splice(0)) reject(new Error('The test is over'));
-}
-
-export const losingFirstPostReply = () => losingFirstReplyTo('POST');
 
 /** The server carries out the first request with this method, but its reply never arrives. */
 export function losingFirstReplyTo(method: string) {
