@@ -38,6 +38,7 @@ export function ToggleRow({ label, hint, value, onChange, disabled = false, chil
           disabled={disabled}
           hitSlop={space.s}
           trackColor={{ true: theme.accent, false: theme.outline }}
+          ios_backgroundColor={theme.outline}
           thumbColor={theme.liturgical.white.cloth}
         />
       </View>
