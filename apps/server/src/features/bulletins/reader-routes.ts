@@ -2,9 +2,12 @@ import { BulletinReply, Bulletins, IdParams, PageQuery } from '@parish/contract'
 import type { Context } from '../../context';
 import { optionalCallerOf } from '../../http/access';
 import type { Api } from '../../http/api';
-import { getBulletin, listBulletins, noSuchBulletin, parishOfBulletin } from './read-bulletins';
+import { createBulletinCache } from './bulletin-cache';
+import { listBulletins, noSuchBulletin, parishOfBulletin } from './read-bulletins';
 
 export function bulletinReaderRoutes(api: Api, context: Context): void {
+  const bulletins = createBulletinCache(context);
+
   api.get(
     '/v1/parishes/:id/bulletins',
     {
@@ -30,7 +33,7 @@ export function bulletinReaderRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const bulletin = await getBulletin(context, request.params.id);
+      const bulletin = await bulletins.get(request.params.id);
       if (bulletin.status === 'published') return bulletin;
 
       const caller = await optionalCallerOf(context, request, reply);
