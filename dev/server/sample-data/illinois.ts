@@ -55,6 +55,23 @@ export const illinoisParishes: SampleParish[] = [
         location: 'School Gym',
         notes: 'Open to all. Volunteers, please come at 8:30.',
       }),
+      gathering('Diaper and Coat Drive', monthly('2SU'), '00:00', {
+        allDay: true,
+        minutes: 24 * 60,
+        location: 'Narthex',
+      }),
+    ],
+    otherChurches: [
+      {
+        name: 'St. Isidore Mission',
+        street: '27 Threshers Bend',
+        city: 'Chatham',
+        region: 'IL',
+        postalCode: '62629',
+        lat: 39.6761,
+        lng: -89.7045,
+        events: [sundayMass('17:00'), confession('SU', '16:15', { minutes: 30 })],
+      },
     ],
   },
   {

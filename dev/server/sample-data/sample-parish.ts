@@ -1,7 +1,9 @@
+import type { ChurchDetails } from '@parish/contract';
 import type { NewParish } from '@parish/server/features/parishes/add-parish';
 import type { SampleEvent } from './times';
 
 /** Its town is real. Its name and street are invented, so that nobody goes to an invented Mass. */
 export interface SampleParish extends NewParish {
   events: SampleEvent[];
+  otherChurches?: (ChurchDetails & { events: SampleEvent[] })[];
 }

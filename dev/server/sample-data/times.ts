@@ -1,7 +1,5 @@
 // Shorthand for writing a schedule. Everything recurs without end, so the samples never go stale.
-import type { EventCategory } from '@parish/contract';
-import type { NewEvent } from '@parish/server/features/events/add-event';
-import { toWallTime } from '@parish/server/features/events/wall-time';
+import { toWallTime, type EventCategory, type NewEvent } from '@parish/contract';
 import { startsWithin } from '@parish/server/features/events/recurrence';
 
 export type SampleEvent = NewEvent & { sometimesCancelled?: boolean };

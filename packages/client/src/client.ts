@@ -1,6 +1,7 @@
 import { accountRequests } from './accounts';
 import { bulletinRequests } from './bulletins';
 import { calendarRequests } from './calendar';
+import { churchRequests } from './churches';
 import { eventRequests } from './events';
 import { favoriteRequests } from './favorites';
 import { groupRequests } from './groups';
@@ -19,6 +20,7 @@ export function createClient(connection: Connection) {
     ...accountRequests(send),
     ...bulletinRequests(send),
     ...calendarRequests(send),
+    ...churchRequests(send),
     ...eventRequests(send),
     ...favoriteRequests(send),
     ...groupRequests(send),

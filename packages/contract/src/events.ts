@@ -1,5 +1,6 @@
 import { daysBetween } from '@parish/liturgy/dates';
 import { z } from 'zod';
+import { Church } from './churches';
 import { Id, LocalDate, OffsetDateTime } from './fields';
 import { limits } from './limits';
 
@@ -14,7 +15,12 @@ export const Occurrence = z.object({
   start: OffsetDateTime,
   end: OffsetDateTime,
   localDate: LocalDate,
+  /** Where its rule puts it, on the wall clock. This names the occurrence even after a move. */
+  originalStart: z.string(),
+  allDay: z.boolean(),
   cancelled: z.boolean(),
+  /** Null at the parish's own address. */
+  church: Church.nullable(),
   location: z.string().nullable(),
   notes: z.string().nullable(),
   /** An ISO 639 code such as `es`, where staff name the language. */
@@ -24,7 +30,7 @@ export type Occurrence = z.infer<typeof Occurrence>;
 
 export const Occurrences = z.object({ occurrences: z.array(Occurrence) });
 
-const EventDate = LocalDate.refine((date) => date >= '1980' && date < '2200', {
+export const EventDate = LocalDate.refine((date) => date >= '1980' && date < '2200', {
   error: 'must be in the years 1980 to 2199',
   abort: true,
 });

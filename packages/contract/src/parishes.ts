@@ -1,5 +1,6 @@
 import { calendarRegions } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
+import { Church } from './churches';
 import { Id, Latitude, Longitude } from './fields';
 import { limits } from './limits';
 
@@ -22,6 +23,7 @@ export const Parish = ParishSummary.extend({
   phone: z.string().nullable(),
   website: z.string().nullable(),
   givingUrl: z.string().nullable(),
+  churches: z.array(Church),
 });
 export type Parish = z.infer<typeof Parish>;
 

@@ -1,7 +1,8 @@
+import { addMinutes, type ChurchDetails, type NewEvent } from '@parish/contract';
 import type { Context } from '@parish/server/context';
-import { addEvent, type NewEvent } from '@parish/server/features/events/add-event';
+import { addChurch } from '@parish/server/features/churches/churches';
+import { addEvent } from '@parish/server/features/events/add-event';
 import { changeOccurrence } from '@parish/server/features/events/change-occurrence';
-import { toWallMinute, toWallTime } from '@parish/server/features/events/wall-time';
 
 export function eventBuilders(context: Context) {
   return {
@@ -18,6 +19,18 @@ export function eventBuilders(context: Context) {
       });
     },
 
+    church: (parish: { id: string }, fields: Partial<ChurchDetails> = {}) =>
+      addChurch(context, parish.id, {
+        name: 'St. Isidore',
+        street: '4 Furrow Road',
+        city: 'Chatham',
+        region: 'IL',
+        postalCode: '62629',
+        lat: 39.68,
+        lng: -89.7,
+        ...fields,
+      }),
+
     cancelledOccurrence: (event: { id: string }, originalStart: string) =>
       changeOccurrence(context, event.id, originalStart, { cancelled: true }),
 
@@ -27,5 +40,5 @@ export function eventBuilders(context: Context) {
 }
 
 function anHourAfter(wallTime: string): string {
-  return toWallTime(toWallMinute(wallTime) + 60);
+  return addMinutes(wallTime, 60);
 }

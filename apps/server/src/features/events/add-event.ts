@@ -1,25 +1,31 @@
-import type { EventCategory } from '@parish/contract';
+import type { NewEvent, StaffEvent } from '@parish/contract';
+import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
+import { Refusal } from '../../refusal';
+import { getParish } from '../parishes/get-parish';
+import { checkEvent } from './check-event';
+import { getEvent } from './stored-event';
 
-export interface NewEvent {
-  title: string;
-  category: EventCategory;
-  /** The first occurrence on the parish's wall clock, like `2027-03-14T08:00`. */
-  start: string;
-  end: string;
-  /** An iCalendar rule, like `FREQ=WEEKLY;BYDAY=SU`. */
-  rrule?: string;
-  location?: string;
-  notes?: string;
-  language?: string;
-}
+/** A repeat with the same id adds nothing, and is answered with the event as it stands. */
+export async function addEvent(
+  context: Context,
+  parishId: string,
+  event: NewEvent,
+): Promise<StaffEvent> {
+  const { db, clock } = context;
+  const { id = randomUUID(), start, end, ...details } = event;
 
-export function addEvent({ db, clock }: Context, parishId: string, event: NewEvent) {
-  const { start, end, ...details } = event;
+  const { timezone } = await getParish(context, parishId);
+  await checkEvent(context, { parishId, timezone }, event);
 
-  return db
+  await db
     .insertInto('events')
-    .values({ ...details, parishId, localStart: start, localEnd: end, updatedAt: clock.now() })
-    .returning(['id', 'parishId', 'title'])
-    .executeTakeFirstOrThrow();
+    .values({ ...details, id, parishId, localStart: start, localEnd: end, updatedAt: clock.now() })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+
+  const saved = await getEvent(context, id);
+  if (saved.parishId !== parishId) throw new Refusal('conflict', 'Another event has this id');
+
+  return saved;
 }

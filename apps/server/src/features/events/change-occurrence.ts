@@ -1,22 +1,55 @@
+import { EventDetails, type OccurrenceEdit, type StaffOccurrence } from '@parish/contract';
+import type { Insertable } from 'kysely';
 import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import type { OccurrenceChanges } from '../../db/tables';
+import { checkChurch } from '../churches/churches';
+import { getOccurrence, usualEndOf } from './get-occurrence';
+import { reviseEvent, type StoredEvent } from './stored-event';
 
-type Change = { cancelled: boolean } | { start: string; end: string };
-
-/** All times are on the parish's wall clock. `originalStart` is where the rule put the occurrence. */
-export async function changeOccurrence(
-  { db }: Context,
-  eventId: string,
+/** `originalStart` is where the rule puts the occurrence. What the edit leaves out stays as it is. */
+export function changeOccurrence(
+  context: Context,
+  id: string,
   originalStart: string,
-  change: Change,
-): Promise<void> {
-  const columns =
-    'cancelled' in change
-      ? { cancelled: change.cancelled }
-      : { cancelled: false, movedStart: change.start, movedEnd: change.end };
+  { version, cancelled = false, start, end, ...details }: OccurrenceEdit,
+): Promise<StaffOccurrence> {
+  return reviseEvent(context, { id, version }, async (inside, event) => {
+    await checkChurch(inside.db, event.parishId, details.churchId);
 
+    const { occurrence } = await getOccurrence(inside, id, originalStart);
+    const wanted = { ...occurrence, churchId: occurrence.church?.id ?? null, ...details };
+
+    await saveChange(inside.db, {
+      eventId: id,
+      originalStart,
+      cancelled,
+      cancelledWithDay: false,
+      details: differencesFrom(event, wanted),
+      ...(start && end && moveOf(event, originalStart, start, end)),
+    });
+
+    return getOccurrence(inside, id, originalStart);
+  });
+}
+
+export async function saveChange(db: Database, change: Insertable<OccurrenceChanges>) {
   await db
     .insertInto('occurrenceChanges')
-    .values({ eventId, originalStart, ...columns })
-    .onConflict((conflict) => conflict.columns(['eventId', 'originalStart']).doUpdateSet(columns))
+    .values(change)
+    .onConflict((conflict) => conflict.columns(['eventId', 'originalStart']).doUpdateSet(change))
     .execute();
+}
+
+/** At its usual times an occurrence is not moved, and so follows later edits of its series. */
+function moveOf(event: StoredEvent, originalStart: string, start: string, end: string) {
+  const isUsual = start === originalStart && end === usualEndOf(event, originalStart);
+
+  return isUsual ? { movedStart: null, movedEnd: null } : { movedStart: start, movedEnd: end };
+}
+
+function differencesFrom(series: EventDetails, wanted: EventDetails) {
+  const names = EventDetails.keyof().options.filter((name) => wanted[name] !== series[name]);
+
+  return names.length > 0 ? Object.fromEntries(names.map((name) => [name, wanted[name]])) : null;
 }

@@ -1,19 +1,17 @@
-import type { Occurrence, OccurrencesQuery } from '@parish/contract';
+import { toWallTime, type Church, type Occurrence, type OccurrencesQuery } from '@parish/contract';
 import type { Context } from '../../context';
-import { loadEvents, type StoredEvent } from './load-events';
-import { expandSchedule, type Slot } from './schedule';
+import { listChurches } from '../churches/churches';
+import { loadSlots } from './load-slots';
+import type { Slot } from './schedule';
+import { spanOfDates } from './span';
+import type { StoredEvent } from './stored-event';
 import { formatZonedTime } from './zoned-time';
 
 export async function listOccurrences(
   { db }: Context,
   { parishIds, from, to }: OccurrencesQuery,
 ): Promise<Occurrence[]> {
-  const span = { first: `${from}T00:00`, last: `${to}T23:59` };
-  const events = await loadEvents(db, parishIds, span);
-
-  const found = events.flatMap((event) =>
-    expandSchedule(event, span).map((slot) => ({ event, slot })),
-  );
+  const found = await loadSlots(db, parishIds, spanOfDates(from, to));
 
   found.sort(
     (a, b) =>
@@ -21,21 +19,38 @@ export async function listOccurrences(
       parishIds.indexOf(a.event.parishId) - parishIds.indexOf(b.event.parishId),
   );
 
-  return found.map(({ event, slot }) => toOccurrence(event, slot));
+  // Most parishes have one church, and are spared the second query.
+  const namesChurch = found.some(({ event, slot }) => detailsOf(event, slot).churchId !== null);
+  const churches = namesChurch ? await listChurches(db, parishIds) : [];
+
+  return found.map(({ event, slot }) => toOccurrence(event, slot, churches));
 }
 
-function toOccurrence(event: StoredEvent, slot: Slot): Occurrence {
+function detailsOf(event: StoredEvent, { change }: Slot) {
+  return change?.details ? { ...event, ...change.details } : event;
+}
+
+function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[]): Occurrence {
+  const details = detailsOf(event, slot);
+  const start = formatZonedTime(slot.start);
+  const end = formatZonedTime(slot.end);
+  const isAsRuled = slot.originalMinute === slot.start.wallMinute;
+
   return {
     eventId: event.id,
     parishId: event.parishId,
-    title: event.title,
-    category: event.category,
-    start: formatZonedTime(slot.start),
-    end: formatZonedTime(slot.end),
+    title: details.title,
+    category: details.category,
+    start,
+    end,
     localDate: slot.start.date,
-    cancelled: slot.cancelled,
-    location: event.location,
-    notes: event.notes,
-    language: event.language,
+    originalStart: isAsRuled ? start.slice(0, 16) : toWallTime(slot.originalMinute),
+    // One date of an all-day series may have been moved to a time of day.
+    allDay: details.allDay && start.includes('T00:00') && end.includes('T00:00'),
+    cancelled: slot.change?.cancelled ?? false,
+    church: churches.find(({ id }) => id === details.churchId) ?? null,
+    location: details.location,
+    notes: details.notes,
+    language: details.language,
   };
 }

@@ -1,38 +1,75 @@
+import {
+  addMinutes,
+  millisecondsInMinute,
+  toWallMinute,
+  toWallTime,
+  wallTimeOfUntil,
+} from '@parish/contract';
 import { RRuleTemporal } from 'rrule-temporal';
-import { Temporal } from 'temporal-polyfill';
-import { isWithin, millisecondsInMinute, toWallMinute, type Span } from './wall-time';
+import { isWithin, spanOfDates, type Span } from './span';
 
-export interface Recurrence {
+export interface Series {
   localStart: string;
   /** An iCalendar rule, or null for an event that happens once. */
   rrule: string | null;
   timezone: string;
 }
 
+const minutesInYear = 366 * 24 * 60;
+
+/** Far enough to find a 29 February. */
+const yearsAhead = 5;
+
 /** The wall minutes within the span at which an event starts, before any is cancelled or moved. */
-export function startsWithin({ localStart, rrule, timezone }: Recurrence, span: Span): number[] {
+export function startsWithin({ localStart, rrule, timezone }: Series, span: Span): number[] {
   if (rrule === null) return isWithin(localStart, span) ? [toWallMinute(localStart)] : [];
 
-  // The library is told that wall times are UTC. Given the real zone, it would drop a time that
-  // daylight saving skips, and an hour of overnight Adoration would vanish without a word.
-  const rule = new RRuleTemporal({
-    rruleString: `DTSTART:${asUtc(`${localStart}:00`)}\nRRULE:${withWallUntil(rrule, timezone)}`,
-  });
-
-  return rule
+  return readRule(localStart, rrule, timezone)
     .between(new Date(`${span.first}Z`), new Date(`${span.last}Z`), true)
     .map((time) => time.epochMilliseconds / millisecondsInMinute);
 }
 
-/** iCalendar gives UNTIL as a date, which needs no change, or as a real instant. */
-function withWallUntil(rrule: string, timezone: string): string {
-  return rrule.replace(/(?<=UNTIL=)\d{8}T\d{6}Z/i, (instant) => {
-    const until = Temporal.Instant.from(instant).toZonedDateTimeISO(timezone);
-    return asUtc(until.toPlainDateTime().toString());
+export function startsOn(series: Series, date: string): string[] {
+  return startsWithin(series, spanOfDates(date, date)).map(toWallTime);
+}
+
+/** The first few starts from a wall time on. It looks a year at a time, to stop early. */
+export function nextStarts(series: Series, from: string, most: number): string[] {
+  const starts: number[] = [];
+  let first = from > series.localStart ? from : series.localStart;
+
+  for (let year = 0; year < yearsAhead && starts.length < most; year += 1) {
+    const last = addMinutes(first, minutesInYear);
+    starts.push(...startsWithin(series, { first, last }));
+    first = addMinutes(last, 1);
+  }
+
+  return starts.slice(0, most).map(toWallTime);
+}
+
+/** Every start of a rule with a COUNT. It throws when they are too far apart to be counted. */
+export function countedStarts({ localStart, rrule, timezone }: Series): string[] | undefined {
+  if (!rrule?.includes('COUNT=')) return undefined;
+
+  return readRule(localStart, rrule, timezone)
+    .all()
+    .map((time) => toWallTime(time.epochMilliseconds / millisecondsInMinute));
+}
+
+// The library is told that wall times are UTC. Given the real zone, it would drop a time that
+// daylight saving skips, and an hour of overnight Adoration would vanish without a word.
+function readRule(localStart: string, rrule: string, timezone: string) {
+  const onWallClock = rrule.replace(
+    /(?<=UNTIL=)[^;]+/,
+    (until) => `${asRuleTime(wallTimeOfUntil(until, timezone))}Z`,
+  );
+
+  return new RRuleTemporal({
+    rruleString: `DTSTART:${asRuleTime(localStart)}Z\nRRULE:${onWallClock}`,
   });
 }
 
-/** `2027-03-14T08:00:00` gives `20270314T080000Z`. */
-function asUtc(dateTime: string): string {
-  return `${dateTime.replace(/[-:]/g, '')}Z`;
+/** `2027-03-14T08:00` gives `20270314T080000`. */
+export function asRuleTime(wallTime: string): string {
+  return `${wallTime.replace(/[-:]/g, '')}00`;
 }

@@ -1,7 +1,10 @@
 import { Occurrences, OccurrencesQuery } from '@parish/contract';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { dayRoutes } from './day-routes';
 import { listOccurrences } from './list-occurrences';
+import { occurrenceRoutes } from './occurrence-routes';
+import { seriesRoutes } from './series-routes';
 
 export function eventRoutes(api: Api, context: Context): void {
   api.get(
@@ -16,4 +19,8 @@ export function eventRoutes(api: Api, context: Context): void {
     },
     async ({ query }) => ({ occurrences: await listOccurrences(context, query) }),
   );
+
+  seriesRoutes(api, context);
+  occurrenceRoutes(api, context);
+  dayRoutes(api, context);
 }

@@ -1,9 +1,10 @@
-import { startsWithin, type Recurrence } from './recurrence';
-import { isWithin, toWallMinute, type Span } from './wall-time';
+import { minutesBetween, toWallMinute, type EventDetails } from '@parish/contract';
+import { startsWithin, type Series } from './recurrence';
+import { isWithin, type Span } from './span';
 import { inZone, type ZonedTime } from './zoned-time';
 
 /** When an event happens. All its times are wall times. */
-interface Schedule extends Recurrence {
+interface Schedule extends Series {
   localEnd: string;
   changes: OccurrenceChange[];
 }
@@ -11,46 +12,47 @@ interface Schedule extends Recurrence {
 export interface OccurrenceChange {
   originalStart: string;
   cancelled: boolean;
+  cancelledWithDay: boolean;
   movedStart: string | null;
   movedEnd: string | null;
+  details: Partial<EventDetails> | null;
 }
 
 /** When one occurrence happens. */
 export interface Slot {
+  /** The wall minute at which the rule puts it. */
+  originalMinute: number;
   start: ZonedTime;
   end: ZonedTime;
-  cancelled: boolean;
+  change?: OccurrenceChange;
 }
 
 /** The occurrences that start within the span, in no set order. Cancelled ones are among them. */
 export function expandSchedule(schedule: Schedule, span: Span): Slot[] {
   const { localStart, localEnd, timezone, changes } = schedule;
-  const usualLength = lengthOf(localStart, localEnd);
+  const usualLength = minutesBetween(localStart, localEnd);
 
   // An event starts once at any instant, even if a move or daylight saving brings two together.
   const slots = new Map<number, Slot>();
 
-  function add(wallMinute: number, length: number, cancelled: boolean) {
+  function add(wallMinute: number, length: number, change?: OccurrenceChange) {
+    const originalMinute = change ? toWallMinute(change.originalStart) : wallMinute;
     const start = inZone(wallMinute, timezone);
     const end = inZone(start.wallMinute + length, timezone);
-    slots.set(start.instant, { start, end, cancelled });
+    slots.set(start.instant, { originalMinute, start, end, change });
   }
 
   for (const start of startsWithin(schedule, span)) {
     const change = changes.find(({ originalStart }) => toWallMinute(originalStart) === start);
-    if (!change?.movedStart) add(start, usualLength, change?.cancelled ?? false);
+    if (!change?.movedStart) add(start, usualLength, change);
   }
 
-  for (const { movedStart, movedEnd, cancelled } of changes) {
+  for (const change of changes) {
+    const { movedStart, movedEnd } = change;
     if (movedStart && movedEnd && isWithin(movedStart, span)) {
-      add(toWallMinute(movedStart), lengthOf(movedStart, movedEnd), cancelled);
+      add(toWallMinute(movedStart), minutesBetween(movedStart, movedEnd), change);
     }
   }
 
   return [...slots.values()];
-}
-
-/** By the wall clock, so that Adoration until 07:00 ends at 07:00 on the night the clocks change. */
-function lengthOf(start: string, end: string): number {
-  return toWallMinute(end) - toWallMinute(start);
 }

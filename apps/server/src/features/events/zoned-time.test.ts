@@ -1,7 +1,7 @@
+import { toWallMinute, toWallTime } from '@parish/contract';
 import fc from 'fast-check';
 import { Temporal } from 'temporal-polyfill';
 import { expect, test } from 'vitest';
-import { toWallMinute, toWallTime } from './wall-time';
 import { formatZonedTime, inZone } from './zoned-time';
 
 test.each([

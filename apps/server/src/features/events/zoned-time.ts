@@ -1,6 +1,6 @@
+import { millisecondsInMinute, toWallMinute, toWallTime } from '@parish/contract';
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
-import { millisecondsInMinute, toWallMinute, toWallTime } from './wall-time';
 
 export interface ZonedTime {
   wallMinute: number;

@@ -6,14 +6,17 @@ import { searchColumnsOf } from './search/words';
 
 type OptionalField = 'id' | 'calendarRegion' | 'phone' | 'website' | 'givingUrl';
 
-export type NewParish = Omit<Parish, OptionalField> & Partial<Pick<Parish, OptionalField>>;
+export type NewParish = Omit<Parish, OptionalField | 'churches'> &
+  Partial<Pick<Parish, OptionalField>>;
 
-export function addParish({ db }: Context, parish: NewParish): Promise<Parish> {
+export async function addParish({ db }: Context, parish: NewParish): Promise<Parish> {
   const calendarRegion = parish.calendarRegion ?? calendarRegionOfState(parish.region);
 
-  return db
+  const added = await db
     .insertInto('parishes')
     .values({ ...parish, ...searchColumnsOf(parish), calendarRegion })
     .returning(parishColumns)
     .executeTakeFirstOrThrow();
+
+  return { ...added, churches: [] };
 }

@@ -1,0 +1,86 @@
+import type { Church, ChurchDetails } from '@parish/contract';
+import { sql, type Expression } from 'kysely';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { Refusal } from '../../refusal';
+
+const columns = ['id', 'name', 'street', 'city', 'region', 'postalCode', 'lat', 'lng'] as const;
+
+export function parishOfChurch(db: Database, churchId: string): Expression<string> {
+  return db.selectFrom('churches').select('parishId').where('id', '=', churchId).$asScalar();
+}
+
+export function listChurches(db: Database, parishIds: string[]): Promise<Church[]> {
+  return db
+    .selectFrom('churches')
+    .select(columns)
+    .where(sql<boolean>`parish_id = any(${parishIds})`)
+    .orderBy('name')
+    .execute();
+}
+
+/** Within a transaction, it also keeps the church from being removed meanwhile. */
+export async function checkChurch(db: Database, parishId: string, churchId?: string | null) {
+  if (!churchId) return;
+
+  await db
+    .selectFrom('churches')
+    .select('id')
+    .where('id', '=', churchId)
+    .where('parishId', '=', parishId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(
+      () => new Refusal('unknown_church', "churchId must be one of this parish's churches"),
+    );
+}
+
+export function addChurch(
+  { db }: Context,
+  parishId: string,
+  church: ChurchDetails,
+): Promise<Church> {
+  return db
+    .insertInto('churches')
+    .values({ ...church, parishId })
+    .returning(columns)
+    .executeTakeFirstOrThrow();
+}
+
+export function editChurch({ db }: Context, id: string, church: ChurchDetails): Promise<Church> {
+  return db
+    .updateTable('churches')
+    .set(church)
+    .where('id', '=', id)
+    .returning(columns)
+    .executeTakeFirstOrThrow(noSuchChurch);
+}
+
+/** Its events must be moved first, or they would send people to the wrong address. */
+export function removeChurch(context: Context, id: string): Promise<void> {
+  return context.db.transaction().execute(async (db) => {
+    const { parishId } = await db
+      .selectFrom('churches')
+      .select('parishId')
+      .where('id', '=', id)
+      .forUpdate()
+      .executeTakeFirstOrThrow(noSuchChurch);
+
+    const heldThere = await db
+      .selectFrom('events')
+      .leftJoin('occurrenceChanges', 'eventId', 'events.id')
+      .select('title')
+      .where('parishId', '=', parishId)
+      .where(sql<boolean>`${id} in (church_id, details ->> 'churchId')`)
+      .limit(1)
+      .executeTakeFirst();
+    if (heldThere) {
+      throw new Refusal('church_in_use', `"${heldThere.title}" is at this church. Move it first.`);
+    }
+
+    await db.deleteFrom('churches').where('id', '=', id).execute();
+  });
+}
+
+function noSuchChurch() {
+  return new Refusal('not_found', 'No church has this id');
+}

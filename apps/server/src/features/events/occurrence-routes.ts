@@ -1,0 +1,75 @@
+import {
+  Done,
+  FollowingEdit,
+  OccurrenceEdit,
+  OccurrenceParams,
+  StaffEvent,
+  StaffOccurrence,
+  VersionQuery,
+} from '@parish/contract';
+import type { Context } from '../../context';
+import type { Api } from '../../http/api';
+import { changeOccurrence } from './change-occurrence';
+import { deleteFollowing, editFollowing } from './edit-following';
+import { getOccurrence } from './get-occurrence';
+import { parishOfEvent } from './stored-event';
+
+export function occurrenceRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/events/:id/occurrences/:originalStart',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'One occurrence, with the event behind it',
+        params: OccurrenceParams,
+        response: { 200: StaffOccurrence },
+      },
+    },
+    ({ params }) => getOccurrence(context, params.id, params.originalStart),
+  );
+
+  api.put(
+    '/v1/events/:id/occurrences/:originalStart',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'Cancel, restore, move or change one occurrence',
+        params: OccurrenceParams,
+        body: OccurrenceEdit,
+        response: { 200: StaffOccurrence },
+      },
+    },
+    ({ params, body }) => changeOccurrence(context, params.id, params.originalStart, body),
+  );
+
+  api.post(
+    '/v1/events/:id/occurrences/:originalStart/following',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'Change this occurrence and those after it, which become a new series',
+        params: OccurrenceParams,
+        body: FollowingEdit,
+        response: { 200: StaffEvent },
+      },
+    },
+    ({ params, body }) => editFollowing(context, params.id, params.originalStart, body),
+  );
+
+  api.delete(
+    '/v1/events/:id/occurrences/:originalStart/following',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'End a series before this occurrence',
+        params: OccurrenceParams,
+        querystring: VersionQuery,
+        response: { 200: Done },
+      },
+    },
+    async ({ params, query }) => {
+      await deleteFollowing(context, params.id, params.originalStart, query.version);
+      return {};
+    },
+  );
+}

@@ -1,0 +1,130 @@
+import { z } from 'zod';
+import { eventCategories, EventDate, Occurrence } from './events';
+import { Id } from './fields';
+import { limits } from './limits';
+import { Rule } from './rule';
+import { minutesBetween, WallTime } from './wall-time';
+
+const optionalText = (most: number) =>
+  z
+    .string()
+    .trim()
+    .max(most)
+    .nullable()
+    .overwrite((text) => (text === '' ? null : text));
+
+/** All that an event says but when it happens. One occurrence may differ in any of these. */
+export const EventDetails = z.object({
+  title: z.string().trim().min(1).max(limits.titleLength),
+  category: z.enum(eventCategories),
+  /** It then runs from a midnight to the midnight after its last day. */
+  allDay: z.boolean(),
+  /** Null for the church at the parish's own address. */
+  churchId: Id.nullable(),
+  location: optionalText(limits.titleLength),
+  notes: optionalText(limits.descriptionLength),
+  language: z
+    .string()
+    .regex(/^[a-z]{2,3}$/, 'must be an ISO 639 code, such as es')
+    .nullable(),
+});
+export type EventDetails = z.infer<typeof EventDetails>;
+
+export const EventFields = EventDetails.extend({
+  start: WallTime,
+  end: WallTime,
+  rrule: Rule.nullable(),
+});
+export type EventFields = z.infer<typeof EventFields>;
+
+export const StaffEvent = EventFields.extend({
+  id: Id,
+  parishId: Id,
+  rrule: z.string().nullable(),
+  version: z.int32(),
+});
+export type StaffEvent = z.infer<typeof StaffEvent>;
+
+export const StaffEvents = z.object({ events: z.array(StaffEvent) });
+
+export const StaffOccurrence = z.object({
+  event: StaffEvent,
+  occurrence: Occurrence,
+  /** The series from this occurrence on: a COUNT is less those that came before. */
+  following: StaffEvent.pick({ start: true, end: true, rrule: true }),
+});
+export type StaffOccurrence = z.infer<typeof StaffOccurrence>;
+
+const timeFaults = {
+  endsBeforeStart: 'must not be before start',
+  tooLong: `must be at most ${limits.eventLengthDays} days after start`,
+  notWholeDays: 'must be a later midnight than start, for an all-day event',
+};
+
+interface Times {
+  start?: string;
+  end?: string;
+  allDay?: boolean;
+}
+
+export function faultOfTimes({ start, end, allDay }: Times) {
+  if (!start || !end) return undefined;
+  if (end < start) return 'endsBeforeStart';
+  if (minutesBetween(start, end) > limits.eventLengthDays * 24 * 60) return 'tooLong';
+
+  const isWholeDays = start < end && start.endsWith('T00:00') && end.endsWith('T00:00');
+
+  return allDay && !isWholeDays ? 'notWholeDays' : undefined;
+}
+
+function checkTimes(times: Times, check: z.RefinementCtx) {
+  const fault = faultOfTimes(times);
+  if (fault) check.addIssue({ code: 'custom', path: ['end'], message: timeFaults[fault] });
+}
+
+/** A UUID made by the sender, so that sending again after a lost reply makes no twin. */
+const NewId = z.uuid('must be a UUID').optional();
+
+/** The version that was edited. If it is no longer the latest, the edit is refused. */
+const Version = z.int32();
+
+export const NewEvent = EventFields.partial()
+  .required({ title: true, category: true, start: true, end: true })
+  .extend({ id: NewId })
+  .superRefine(checkTimes);
+export type NewEvent = z.infer<typeof NewEvent>;
+
+/** It has no defaults: a rule that was forgotten must not end a series. */
+export const EventEdit = EventFields.extend({ version: Version }).superRefine(checkTimes);
+export type EventEdit = z.infer<typeof EventEdit>;
+
+/** Without `rrule`, the new series takes what is left of the old one's rule. */
+export const FollowingEdit = EventFields.partial({ rrule: true })
+  .extend({ newId: NewId, version: Version })
+  .superRefine(checkTimes);
+export type FollowingEdit = z.infer<typeof FollowingEdit>;
+
+export const OccurrenceEdit = EventFields.omit({ rrule: true })
+  .extend({ cancelled: z.boolean(), version: Version })
+  .partial()
+  .refine(
+    ({ cancelled, start, end }) => (start || end ? start && end : cancelled !== undefined),
+    'must have cancelled, or both start and end',
+  )
+  .superRefine(checkTimes);
+export type OccurrenceEdit = z.infer<typeof OccurrenceEdit>;
+
+export const OccurrenceParams = z.object({ id: Id, originalStart: WallTime });
+
+export const VersionQuery = z.object({ version: z.coerce.number().pipe(Version).optional() });
+
+export const NextStartsQuery = z.object({ start: WallTime, rrule: Rule });
+export type NextStartsQuery = z.infer<typeof NextStartsQuery>;
+
+export const NextStarts = z.object({ starts: z.array(z.string()) });
+
+export const ParishDayParams = z.object({ id: Id, date: EventDate });
+
+/** How many occurrences are cancelled because their whole day is. */
+export const CancelledDay = z.object({ count: z.int() });
+export type CancelledDay = z.infer<typeof CancelledDay>;

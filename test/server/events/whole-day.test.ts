@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+import { given, officeWithEveningMass } from './parish-office';
+
+test('cancelling a day takes what was moved onto it, and spares what was moved off it', async () => {
+  const { api, parish, event, calendar } = await officeWithEveningMass();
+  await given.event(parish, { start: '2027-01-13T08:00' });
+  await given.movedOccurrence(event, '2027-01-06T18:00', '2027-01-13T12:00');
+  await given.movedOccurrence(event, '2027-01-13T18:00', '2027-01-14T18:00');
+
+  await api.cancelDay(parish.id, '2027-01-13');
+
+  expect(await calendar('2027-01-01', '2027-01-14')).toEqual([
+    '01-13 08:00 cancelled',
+    '01-13 12:00 cancelled',
+    '01-14 18:00',
+  ]);
+});
+
+test('undoing a day leaves cancelled what was cancelled before', async () => {
+  const { api, parish, event, calendar } = await officeWithEveningMass();
+  await given.event(parish, { start: '2027-01-13T08:00' });
+  await given.cancelledOccurrence(event, '2027-01-13T18:00');
+  await api.cancelDay(parish.id, '2027-01-13');
+
+  await api.restoreDay(parish.id, '2027-01-13');
+
+  expect(await calendar('2027-01-13', '2027-01-13')).toEqual([
+    '01-13 08:00',
+    '01-13 18:00 cancelled',
+  ]);
+});
+
+test("cancelling a day leaves another parish's alone", async () => {
+  const { api, parish } = await officeWithEveningMass();
+  const neighbor = await officeWithEveningMass();
+
+  await api.cancelDay(parish.id, '2027-01-13');
+
+  expect(await neighbor.calendar()).toContain('01-13 18:00');
+});
