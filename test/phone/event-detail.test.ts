@@ -29,6 +29,25 @@ test('an event that is not a Mass opens with its time, place and notes', async (
   expect(screen.getByText('Bring a dessert.')).toBeVisible();
 });
 
+test("an all-day event reaches the device's calendar on its own days", async () => {
+  const parish = await given.parish({ timezone: 'America/New_York' });
+  await given.event(parish, {
+    title: 'Retreat',
+    category: 'event',
+    allDay: true,
+    start: '2027-01-09T00:00',
+    end: '2027-01-11T00:00',
+  });
+  const device = await openApp({ device: guestsPhone({ favorites: [parish] }) });
+
+  await tap('button', /Retreat/);
+  await tap('button', 'Add to device calendar');
+
+  expect(device.calendarEntries).toMatchObject([
+    { allDay: true, start: new Date(2027, 0, 9), end: new Date(2027, 0, 10, 23, 59) },
+  ]);
+});
+
 test('"Add to device calendar" hands over the event at its true time', async () => {
   const device = await openFishFry();
 

@@ -22,6 +22,12 @@ export async function pickDate(date: string) {
   await tap('button', /^done$/i);
 }
 
+/** Answers the time picker that is open. */
+export async function pickTime(time: string) {
+  await fireEvent.changeText(await screen.findByPlaceholderText('HH:MM'), time);
+  await tap('button', /^done$/i);
+}
+
 export async function switchParishTo(name: string) {
   await tap('button', /^Switch parish/);
   await tap('button', new RegExp(`^${name}`));

@@ -10,32 +10,21 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { addressOf } from '../parishes/address';
 import { DirectionsRow } from '../parishes/directions-row';
+import { calendarEntryOf } from './calendar-entry';
 import { languageName } from './language-name';
+import { useOccurrenceTimes } from './use-occurrence-times';
 
 export function EventDetails({ occurrence, parish }: { occurrence: Occurrence; parish: Parish }) {
   const { t } = useTranslation();
   const { device } = useServices();
   const format = useFormat();
   const showError = useErrorToast();
-  const { title, start, end, localDate, cancelled, language, location, notes } = occurrence;
-
-  const endDate = end.slice(0, 10);
-  const until =
-    endDate === localDate
-      ? format.time(end)
-      : `${format.date(endDate, 'shortDay')}, ${format.time(end)}`;
+  const timesOf = useOccurrenceTimes();
+  const { title, start, localDate, allDay, cancelled, language, location, notes } = occurrence;
+  const church = occurrence.church ?? parish;
 
   function addToCalendar() {
-    const entry = {
-      title,
-      start: new Date(start),
-      end: new Date(end),
-      timeZone: parish.timezone,
-      location: `${parish.name}, ${addressOf(parish)}`,
-      notes: [location, notes].filter(Boolean).join('\n'),
-    };
-
-    device.addToCalendar(entry).catch(showError);
+    device.addToCalendar(calendarEntryOf(occurrence, parish)).catch(showError);
   }
 
   return (
@@ -52,16 +41,17 @@ export function EventDetails({ occurrence, parish }: { occurrence: Occurrence; p
         <Text variant="title">{format.date(localDate, 'full')}</Text>
         <Text style={cancelled && { textDecorationLine: 'line-through' }}>
           {dotted(
-            `${format.time(start)} – ${until}`,
-            format.foreignZone(start, parish.timezone),
+            timesOf(occurrence),
+            !allDay && format.foreignZone(start, parish.timezone),
             languageName(t, language),
           )}
         </Text>
       </Section>
       <Section title={t('events.where')}>
-        <Text variant="title">{parish.name}</Text>
+        <Text variant="title">{church.name}</Text>
+        {occurrence.church && <Text tone="faded">{parish.name}</Text>}
         {location !== null && <Text>{location}</Text>}
-        <DirectionsRow address={addressOf(parish)} />
+        <DirectionsRow address={addressOf(church)} />
       </Section>
       {notes !== null && (
         <Section title={t('events.notes')}>

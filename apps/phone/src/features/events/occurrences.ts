@@ -1,4 +1,5 @@
 import type { Occurrence } from '@parish/contract';
+import { addDays } from '@parish/liturgy/dates';
 
 export function keyOf(occurrence: Occurrence) {
   return `${occurrence.eventId} ${occurrence.start}`;
@@ -18,6 +19,13 @@ export function hasStarted(occurrence: Occurrence, now: Date) {
 
 export function hasEnded(occurrence: Occurrence, now: Date) {
   return new Date(occurrence.end) <= now;
+}
+
+/** An all-day event ends at the midnight after its last day. */
+export function lastDateOf({ end, allDay }: Pick<Occurrence, 'end' | 'allDay'>) {
+  const endDate = end.slice(0, 10);
+
+  return allDay ? addDays(endDate, -1) : endDate;
 }
 
 export function groupByDate(occurrences: Occurrence[]) {

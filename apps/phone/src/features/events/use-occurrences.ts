@@ -9,11 +9,13 @@ import { inTimeOrder } from './occurrences';
 
 const comingDays = 21;
 
+export const occurrencesKey = (parishId: string) => ['occurrences', parishId];
+
 // One parish's month is the unit that is fetched and saved. Every screen is made of such units,
 // so what one screen has loaded serves the others, also offline and after the favorites change.
 function monthQuery({ api, device }: Services, parishId: string, month: string) {
   return savedQuery(device.cache, {
-    queryKey: ['occurrences', parishId, month],
+    queryKey: [...occurrencesKey(parishId), month],
     schema: Occurrences,
     fetch: () => api.listOccurrences({ parishIds: [parishId], ...monthRange(month) }),
   });

@@ -19,7 +19,12 @@ export function NextMass({ mass, parish, namesParish }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const format = useFormat();
-  const details = dotted(namesParish && parish.name, languageName(t, mass.language), mass.location);
+  const details = dotted(
+    namesParish && parish.name,
+    languageName(t, mass.language),
+    mass.church?.name,
+    mass.location,
+  );
 
   return (
     <Section title={t('home.nextMass')}>

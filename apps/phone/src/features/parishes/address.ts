@@ -1,9 +1,9 @@
-import type { Parish, ParishSummary } from '@parish/contract';
+import type { Church, Parish, ParishSummary } from '@parish/contract';
 
-export function placeOf(parish: ParishSummary) {
-  return `${parish.city}, ${parish.region}`;
+export function placeOf({ city, region }: ParishSummary | Church) {
+  return `${city}, ${region}`;
 }
 
-export function addressOf(parish: Parish) {
-  return `${parish.street}, ${placeOf(parish)} ${parish.postalCode}`;
+export function addressOf(church: Parish | Church) {
+  return `${church.street}, ${placeOf(church)} ${church.postalCode}`;
 }

@@ -3,7 +3,8 @@ import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
 import { Row } from '../../ui/row';
 
-export function DirectionsRow({ address }: { address: string }) {
+/** `church` names the place, where a screen has several. */
+export function DirectionsRow({ address, church }: { address: string; church?: string }) {
   const { t } = useTranslation();
   const { device } = useServices();
   const showError = useErrorToast();
@@ -11,7 +12,7 @@ export function DirectionsRow({ address }: { address: string }) {
   return (
     <Row
       icon="navigate-outline"
-      title={t('parishes.directions')}
+      title={church ? t('parishes.directionsTo', { church }) : t('parishes.directions')}
       detail={address}
       onPress={() => void device.links.openDirections(address).catch(showError)}
     />

@@ -78,16 +78,21 @@ function BoardDay({ date, times }: { date: string; times: Occurrence[] }) {
 function BoardTime({ occurrence }: { occurrence: Occurrence }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { category, start, end, cancelled, language, location } = occurrence;
+  const { category, start, end, allDay, cancelled, language, church, location } = occurrence;
 
   const time =
     category === 'mass' ? format.time(start) : `${format.time(start)} – ${format.time(end)}`;
-  const note = dotted(cancelled && t('events.cancelled'), languageName(t, language), location);
+  const note = dotted(
+    cancelled && t('events.cancelled'),
+    languageName(t, language),
+    church?.name,
+    location,
+  );
 
   return (
     <View style={styles.time}>
       <Text variant="reading" style={cancelled && styles.struck}>
-        {time}
+        {allDay ? t('events.allDay') : time}
       </Text>
       {note !== '' && (
         <Text variant="caption" tone={cancelled ? 'danger' : 'faded'}>

@@ -21,6 +21,9 @@ export function ParishContact({ parish }: { parish: Parish }) {
   return (
     <Section title={t('parishes.visit')}>
       <DirectionsRow address={addressOf(parish)} />
+      {parish.churches.map((church) => (
+        <DirectionsRow key={church.id} address={addressOf(church)} church={church.name} />
+      ))}
       {phone !== null && (
         <Row
           icon="call-outline"

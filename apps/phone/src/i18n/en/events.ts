@@ -16,6 +16,8 @@ export const events = {
   },
   nothingScheduled: 'Nothing scheduled.',
   cancelled: 'Cancelled',
+  allDay: 'All day',
+  allDayThrough: 'All day, through {{date}}',
   underWay: 'Under way',
   monthView: 'Month',
   listView: 'List',

@@ -12,6 +12,7 @@ export const parishes = {
   weekAhead: 'Times for the next seven days',
   weekAheadInZone: 'Times for the next seven days, in {{zone}}',
   visit: 'Visit and contact',
+  directionsTo: 'Directions to {{church}}',
   directions: 'Directions',
   call: 'Call',
   website: 'Website',

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { NewMessage, type SentMessage } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -13,6 +13,9 @@ import { showAsSent } from './use-sent-messages';
 
 // The id is kept with the draft, so that Send after a lost reply or a crash makes no second message.
 const MessageDraft = NewMessage.extend({ title: z.string(), body: z.string() });
+
+/** Words that another screen offers. They have a draft of their own, so that none is overwritten. */
+const Suggestion = z.object({ topic: z.string(), title: z.string(), body: z.string() });
 
 /** False when the server answers with an earlier version, whose own reply never arrived. */
 function isAsDrafted(sent: SentMessage, { groupId = null, title, body }: NewMessage) {
@@ -26,11 +29,15 @@ export function useComposer(parishId: string) {
   const router = useRouter();
   const errorMessage = useErrorMessage();
 
+  const suggestion = Suggestion.safeParse(useLocalSearchParams()).data;
+  const { title = '', body = '' } = suggestion ?? {};
+  const subject = suggestion ? `${parishId}/${suggestion.topic}` : parishId;
+
   const form = useForm({
     resolver: zodResolver(NewMessage),
-    defaultValues: { id: device.newId(), groupId: null, title: '', body: '' },
+    defaultValues: { id: device.newId(), groupId: null, title, body },
   });
-  const forgetDraft = useKeptDraft({ name: `message/${parishId}.v1`, schema: MessageDraft, form });
+  const forgetDraft = useKeptDraft({ name: `message/${subject}.v1`, schema: MessageDraft, form });
 
   const sending = useMutation({
     async mutationFn(draft: NewMessage) {

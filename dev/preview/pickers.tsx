@@ -1,4 +1,4 @@
-import type { DatePickerProps } from '@parish/phone/src/device/device';
+import type { DatePickerProps, PickerProps } from '@parish/phone/src/device/device';
 import { useState } from 'react';
 
 const control = { margin: 2, padding: 12 };
@@ -7,7 +7,23 @@ function showModal(dialog: HTMLDialogElement | null) {
   dialog?.showModal();
 }
 
-export function DatePicker({ value, min, max, labels, onPick, onCancel }: DatePickerProps) {
+export function DatePicker(props: DatePickerProps) {
+  return <Picker type="date" {...props} />;
+}
+
+export function TimePicker(props: PickerProps) {
+  return <Picker type="time" {...props} />;
+}
+
+function Picker({
+  type,
+  value,
+  min,
+  max,
+  labels,
+  onPick,
+  onCancel,
+}: DatePickerProps & { type: 'date' | 'time' }) {
   const [chosen, setChosen] = useState(value);
 
   return (
@@ -20,7 +36,7 @@ export function DatePicker({ value, min, max, labels, onPick, onCancel }: DatePi
         <label style={{ display: 'grid', gap: 8, marginBottom: 8 }}>
           {labels.title}
           <input
-            type="date"
+            type={type}
             required
             value={chosen}
             min={min}

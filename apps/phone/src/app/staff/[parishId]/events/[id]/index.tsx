@@ -1,0 +1,1 @@
+export { StaffOccurrenceScreen as default } from '../../../../../features/staff/events/staff-occurrence-screen';

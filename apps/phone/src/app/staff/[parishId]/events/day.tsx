@@ -1,0 +1,1 @@
+export { StaffDayScreen as default } from '../../../../features/staff/events/staff-day-screen';

@@ -1,0 +1,1 @@
+export { StaffEventsScreen as default } from '../../../../features/staff/events/staff-events-screen';

@@ -1,0 +1,118 @@
+import type { ParishSummary } from '@parish/contract';
+import { addDays, monthOf } from '@parish/liturgy/dates';
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../../i18n/use-format';
+import { Awaiting } from '../../../ui/awaiting';
+import { Button } from '../../../ui/button';
+import { ListScreen } from '../../../ui/screen';
+import { Rubric } from '../../../ui/section';
+import { space } from '../../../ui/theme';
+import { NothingScheduled } from '../../events/nothing-scheduled';
+import { groupByDate, keyOf } from '../../events/occurrences';
+import { useOccurrences } from '../../events/use-occurrences';
+import { DateField } from './picker-fields';
+import { StaffOccurrenceRow } from './staff-occurrence-row';
+import { useParishToday } from './use-parish-today';
+
+interface Props {
+  parish: ParishSummary;
+  actions: ReactNode;
+  tabs: ReactNode;
+}
+
+const daysShown = 14;
+
+export function ComingList({ parish, actions, tabs }: Props) {
+  const { t } = useTranslation();
+  const [from, setFrom] = useState(useParishToday(parish));
+  const to = addDays(from, daysShown - 1);
+  const query = useOccurrences([parish.id], [...new Set([from, to].map(monthOf))]);
+
+  const byDate = groupByDate(query.occurrences);
+  const entries = [...byDate]
+    .filter(([date]) => date >= from && date <= to)
+    .flatMap(([date, occurrences]) => [date, ...occurrences]);
+
+  return (
+    <ListScreen
+      // Each fortnight has its own key, so that it starts scrolled to the top.
+      key={from}
+      title={t('staffEvents.title')}
+      actions={actions}
+      onRefresh={query.refetch}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {tabs}
+          <DateField label={t('staffEvents.showFrom')} value={from} onChange={setFrom} />
+        </View>
+      }
+      data={entries}
+      getItemType={(entry) => typeof entry}
+      keyExtractor={(entry) => (typeof entry === 'string' ? entry : keyOf(entry))}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <StaffDayHeading
+            parishId={parish.id}
+            date={item}
+            isCancelled={byDate.get(item)?.every(({ cancelled }) => cancelled)}
+          />
+        ) : (
+          <StaffOccurrenceRow occurrence={item} />
+        )
+      }
+      ListEmptyComponent={query.isWhole ? <NothingScheduled /> : null}
+      ListFooterComponent={
+        query.isWhole ? (
+          <Button
+            variant="plain"
+            label={t('staffEvents.later')}
+            onPress={() => setFrom(addDays(to, 1))}
+          />
+        ) : (
+          <Awaiting query={query} />
+        )
+      }
+    />
+  );
+}
+
+interface DayProps {
+  parishId: string;
+  date: string;
+  isCancelled?: boolean;
+}
+
+function StaffDayHeading({ parishId, date, isCancelled }: DayProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const day = useFormat().date(date, 'day');
+  const action = isCancelled ? 'restore' : 'cancel';
+
+  return (
+    <View style={styles.day}>
+      <Rubric>{day}</Rubric>
+      <Button
+        variant="plain"
+        tone="faded"
+        label={t(`staffEvents.dayAction.${action}`)}
+        spokenLabel={t(`staffEvents.spokenDayAction.${action}`, { date: day })}
+        onPress={() => router.push(`/staff/${parishId}/events/day?date=${date}`)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.m },
+  day: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+    paddingTop: space.m,
+  },
+});

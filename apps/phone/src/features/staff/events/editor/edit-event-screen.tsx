@@ -1,0 +1,42 @@
+import type { ParishSummary } from '@parish/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../../data/use-services';
+import { NotFoundScreen } from '../../../../navigation/not-found-screen';
+import { Awaiting } from '../../../../ui/awaiting';
+import { Screen } from '../../../../ui/screen';
+import { StaffOnlyScreen } from '../../staff-only-screen';
+import { useStaffParish } from '../../use-staff-parish';
+import { EditTarget } from '../edit-target';
+import { EventEditor } from './event-editor';
+import { loadEditable } from './load-editable';
+
+export function EditEventScreen() {
+  const parish = useStaffParish();
+  const target = EditTarget.safeParse(useLocalSearchParams()).data;
+
+  if (!parish) return <StaffOnlyScreen />;
+
+  return target ? <EditEvent parish={parish} target={target} /> : <NotFoundScreen />;
+}
+
+function EditEvent({ parish, target }: { parish: ParishSummary; target: EditTarget }) {
+  const { t } = useTranslation();
+  const { api } = useServices();
+
+  const query = useQuery({
+    queryKey: ['me', 'editable-event', target],
+    queryFn: () => loadEditable(api, target),
+    // Nothing is remembered, so that editing never begins from an old version.
+    gcTime: 0,
+  });
+
+  if (query.data) return <EventEditor parish={parish} target={target} event={query.data} />;
+
+  return (
+    <Screen title={t('staffEvents.edit')}>
+      <Awaiting query={query} />
+    </Screen>
+  );
+}

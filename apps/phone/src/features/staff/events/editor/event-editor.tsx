@@ -1,0 +1,65 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../ui/button';
+import { ErrorNotice } from '../../../../ui/error-notice';
+import { Notice } from '../../../../ui/notice';
+import { Screen } from '../../../../ui/screen';
+import { DiscardDraftButton } from '../../discard-draft-button';
+import { OnlineOnly } from '../../online-only';
+import { DeleteEventButton } from '../delete-buttons';
+import { DetailFields } from './detail-fields';
+import { RecurrenceFields } from './recurrence-fields';
+import { TheirVersion } from './their-version';
+import { TitleFields } from './title-fields';
+import { useEventEditor, type Editing } from './use-event-editor';
+import { WhenFields } from './when-fields';
+
+export function EventEditor({ parish, target, event }: Editing) {
+  const { t } = useTranslation();
+  const { form, forgetDraft, saving, save, saveAsNew } = useEventEditor({ parish, target, event });
+  const { control } = form;
+  const { isDirty, errors } = useFormState({ control });
+
+  const outcome = saving.data;
+  const scope = target?.scope;
+  const isOfSeries = scope === 'one' || Boolean(event?.rrule);
+
+  return (
+    <Screen title={t(target ? 'staffEvents.edit' : 'staffEvents.new')}>
+      {scope && isOfSeries && (
+        <Notice icon="repeat">
+          {`${t(`staffEvents.scope.${scope}`)}. ${t(`staffEvents.scopeHint.${scope}`)}`}
+        </Notice>
+      )}
+      <TitleFields control={control} />
+      <WhenFields control={control} timezone={parish.timezone} />
+      {scope !== 'one' && <RecurrenceFields control={control} parishId={parish.id} />}
+      <DetailFields control={control} parishId={parish.id} />
+
+      {outcome && outcome.kind !== 'saved' && (
+        <Notice icon="information-circle-outline">{t(`staffEvents.${outcome.kind}`)}</Notice>
+      )}
+      {outcome?.kind === 'editedMeanwhile' && (
+        <TheirVersion parish={parish} event={outcome.theirs} />
+      )}
+      {Object.keys(errors).length > 0 && (
+        <Notice icon="alert-circle-outline" tone="danger">
+          {t('staffEvents.unfinished')}
+        </Notice>
+      )}
+      <ErrorNotice error={saving.error} />
+      <OnlineOnly>
+        <Button label={t('staffEvents.save')} busy={saving.isPending} onPress={() => void save()} />
+        {outcome?.kind === 'deletedMeanwhile' && (
+          <Button
+            variant="outlined"
+            label={t('staffEvents.saveAsNew')}
+            onPress={() => void saveAsNew()}
+          />
+        )}
+        {scope === 'all' && event && !isDirty && <DeleteEventButton event={event} />}
+      </OnlineOnly>
+      {isDirty && <DiscardDraftButton forgetDraft={forgetDraft} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { weekdays, weeksOfMonth, type Pattern, type Weekday } from '@parish/contract';
+import { addDays } from '@parish/liturgy/dates';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../../../i18n/use-format';
+import { IconButton } from '../../../../ui/icon-button';
+import { Text } from '../../../../ui/text';
+import { ChooseMany, ChooseOne } from './choices';
+
+interface Props {
+  pattern: Pattern;
+  onChange: (pattern: Pattern) => void;
+}
+
+const anySunday = '2023-01-01';
+
+const units = {
+  daily: 'day',
+  weekly: 'week',
+  monthlyByWeekday: 'month',
+  monthlyByDate: 'month',
+  yearly: 'year',
+} as const;
+
+export function PatternFields({ pattern, onChange }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dayName = (day: Weekday) =>
+    format.date(addDays(anySunday, weekdays.indexOf(day)), 'shortWeekday');
+
+  return (
+    <>
+      {pattern.kind === 'weekly' && (
+        <ChooseMany
+          label={t('staffEvents.onDays')}
+          options={weekdays}
+          nameOf={dayName}
+          chosen={pattern.weekdays}
+          onChange={(days) => onChange({ ...pattern, weekdays: days })}
+        />
+      )}
+      {pattern.kind === 'monthlyByWeekday' && (
+        <>
+          <ChooseMany
+            label={t('staffEvents.whichWeeks')}
+            options={weeksOfMonth}
+            nameOf={(week) => t(`staffEvents.week.${week}`)}
+            chosen={pattern.weeks}
+            onChange={(weeks) => onChange({ ...pattern, weeks })}
+          />
+          <ChooseOne
+            label={t('staffEvents.onDays')}
+            options={weekdays}
+            nameOf={dayName}
+            chosen={pattern.weekday}
+            onChange={(weekday) => onChange({ ...pattern, weekday })}
+          />
+        </>
+      )}
+      <IntervalStepper pattern={pattern} onChange={onChange} />
+    </>
+  );
+}
+
+function IntervalStepper({ pattern, onChange }: Props) {
+  const { t } = useTranslation();
+  const { kind, interval } = pattern;
+
+  return (
+    <View style={{ flexDirection: 'row', alignItems: 'center' }}>
+      <Text variant="strong" aria-live="polite" style={{ flex: 1 }}>
+        {t(`staffEvents.every.${units[kind]}`, { count: interval })}
+      </Text>
+      <IconButton
+        icon="remove-circle-outline"
+        label={t('staffEvents.moreOften')}
+        disabled={interval === 1}
+        onPress={() => onChange({ ...pattern, interval: interval - 1 })}
+      />
+      <IconButton
+        icon="add-circle-outline"
+        label={t('staffEvents.lessOften')}
+        onPress={() => onChange({ ...pattern, interval: interval + 1 })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { isFinishedRecurrence, limits } from '@parish/contract';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../../ui/notice';
+import { ChooseOne } from './choices';
+import { EndingFields } from './ending-fields';
+import type { EventDraft } from './event-draft';
+import { FieldGroup } from './field-group';
+import { PatternFields } from './pattern-fields';
+import { RecurrencePreview } from './recurrence-preview';
+import { choiceOf, recurrenceFor, repeatChoices } from './repeat-choices';
+
+export function RecurrenceFields({
+  control,
+  parishId,
+}: {
+  control: Control<EventDraft>;
+  parishId: string;
+}) {
+  const { t } = useTranslation();
+  const { value: recurrence, onChange } = useController({ control, name: 'recurrence' }).field;
+  const { start } = useWatch({ control, name: 'when' });
+  const isFinished = isFinishedRecurrence(recurrence);
+
+  return (
+    <FieldGroup title={t('staffEvents.repeats')}>
+      <ChooseOne
+        options={repeatChoices}
+        nameOf={(choice) => t(`staffEvents.repeat.${choice}`)}
+        chosen={choiceOf(recurrence)}
+        onChange={(choice) => onChange(recurrenceFor(choice, start, recurrence))}
+      />
+      {'ending' in recurrence && (
+        <>
+          <PatternFields pattern={recurrence} onChange={onChange} />
+          <EndingFields
+            ending={recurrence.ending}
+            firstDate={start.slice(0, 10)}
+            onChange={(ending) => onChange({ ...recurrence, ending })}
+          />
+        </>
+      )}
+      {!isFinished && (
+        <Notice icon="alert-circle-outline" tone="danger">
+          {t('staffEvents.recurrenceError', { limit: limits.ruleCount })}
+        </Notice>
+      )}
+      {isFinished && recurrence.kind !== 'once' && (
+        <RecurrencePreview parishId={parishId} start={start} recurrence={recurrence} />
+      )}
+    </FieldGroup>
+  );
+}

@@ -1,0 +1,65 @@
+import { describeRecurrence, ruleOfRecurrence, type Recurrence } from '@parish/contract';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useServices } from '../../../../data/use-services';
+import { useFormat } from '../../../../i18n/use-format';
+import { useLanguage } from '../../../../i18n/use-language';
+import { ErrorNotice } from '../../../../ui/error-notice';
+import { Section } from '../../../../ui/section';
+import { Text } from '../../../../ui/text';
+import { space, useTheme } from '../../../../ui/theme';
+
+interface Props {
+  parishId: string;
+  start: string;
+  recurrence: Recurrence;
+}
+
+/** The recurrence in words, and the dates that the server makes of it. */
+export function RecurrencePreview({ parishId, start, recurrence }: Props) {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const theme = useTheme();
+  const format = useFormat();
+  const language = useLanguage();
+  const rrule = ruleOfRecurrence(recurrence);
+
+  const { data, error, isLoading, isPlaceholderData } = useQuery({
+    queryKey: ['me', 'next-starts', parishId, start, rrule],
+    queryFn: rrule ? () => api.previewStarts(parishId, { start, rrule }) : skipToken,
+    placeholderData: keepPreviousData,
+  });
+
+  return (
+    <>
+      <View style={[styles.box, { backgroundColor: theme.raised, borderColor: theme.accent }]}>
+        <Text variant="title" aria-live="polite">
+          {describeRecurrence(recurrence, start, language)}
+        </Text>
+        {recurrence.kind === 'custom' && (
+          <Text variant="caption" tone="faded" selectable>
+            {`${recurrence.rrule}\n${t('staffEvents.customHint')}`}
+          </Text>
+        )}
+        {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={theme.accent} />}
+        {data && (
+          <Section title={t('staffEvents.nextDates')}>
+            {data.starts.map((each) => (
+              <Text key={each} tone={isPlaceholderData ? 'faded' : 'ink'}>
+                {format.date(each.slice(0, 10), 'full')}
+                {recurrence.kind === 'custom' && `, ${format.time(each)}`}
+              </Text>
+            ))}
+            {data.starts.length === 0 && <Text>{t('staffEvents.noDatesLeft')}</Text>}
+          </Section>
+        )}
+      </View>
+      <ErrorNotice error={error} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { gap: space.s, borderLeftWidth: space.xs, padding: space.m },
+});

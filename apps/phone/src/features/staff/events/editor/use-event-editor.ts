@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  formOfEvent,
+  mergeEventForms,
+  type ParishSummary,
+  type StaffEvent,
+} from '@parish/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../../data/use-services';
+import { useKeptDraft } from '../../use-kept-draft';
+import type { EditTarget } from '../edit-target';
+import { refreshEvents } from '../event-queries';
+import { useParishToday } from '../use-parish-today';
+import { blankForm, draftSubjectOf, EventDraft, FinishedDraft, firstVersion } from './event-draft';
+import { saveEdit, saveNewEvent, type Outcome } from './save-event';
+
+export interface Editing {
+  parish: ParishSummary;
+  /** Both are left out for a new event. */
+  target?: EditTarget;
+  event?: StaffEvent;
+}
+
+export function useEventEditor({ parish, target, event }: Editing) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { api, device } = services;
+  const router = useRouter();
+  const today = useParishToday(parish);
+
+  const base = event ? formOfEvent(event, parish.timezone) : blankForm(today);
+  const form = useForm<EventDraft>({
+    resolver: zodResolver(FinishedDraft),
+    defaultValues: {
+      ...base,
+      base,
+      newId: device.newId(),
+      version: event?.version ?? firstVersion,
+    },
+  });
+  const forgetDraft = useKeptDraft({
+    name: `event/${parish.id}/${draftSubjectOf(target)}.v1`,
+    schema: EventDraft,
+    form,
+  });
+
+  function mergeIn(theirs: StaffEvent) {
+    const mine = form.getValues();
+    const theirForm = formOfEvent(theirs, parish.timezone);
+    const merged = mergeEventForms(mine.base, mine, theirForm);
+
+    form.reset(
+      { ...mine, ...merged, base: theirForm, version: theirs.version },
+      { keepDefaultValues: true },
+    );
+  }
+
+  const saving = useMutation({
+    mutationFn: ({ draft, onto }: { draft: EventDraft; onto?: EditTarget }) =>
+      onto ? saveEdit(api, onto, draft) : saveNewEvent(api, parish.id, draft),
+    onSuccess(outcome) {
+      if (outcome.kind === 'saved') forgetDraft();
+      if (outcome.kind === 'savedEarlier') form.setValue('newId', device.newId());
+      if (outcome.kind === 'editedMeanwhile') mergeIn(outcome.theirs);
+
+      return refreshEvents(services, parish.id);
+    },
+  });
+
+  function closeIfSaved({ kind }: Outcome) {
+    if (kind !== 'saved') return;
+
+    device.toast(t('staffEvents.saved'), 'done');
+    router.dismissTo(`/staff/${parish.id}/events`);
+  }
+
+  const saveOnto = (onto?: EditTarget) =>
+    form.handleSubmit((draft) => saving.mutate({ draft, onto }, { onSuccess: closeIfSaved }));
+
+  return { form, forgetDraft, saving, save: saveOnto(target), saveAsNew: saveOnto(undefined) };
+}

@@ -1,0 +1,89 @@
+import type { Occurrence, StaffOccurrence } from '@parish/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useServices } from '../../../data/use-services';
+import { Button } from '../../../ui/button';
+import { ErrorNotice } from '../../../ui/error-notice';
+import { Row } from '../../../ui/row';
+import { Section } from '../../../ui/section';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { DeleteEventButton, DeleteFollowingButton } from './delete-buttons';
+import { editorHref } from './edit-target';
+import { refreshEvents } from './event-queries';
+
+const scopes = ['one', 'following', 'all'] as const;
+
+export function OccurrenceActions({ event, occurrence }: StaffOccurrence) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { originalStart } = occurrence;
+  const repeats = event.rrule !== null;
+  const isMoved = !occurrence.start.startsWith(originalStart);
+
+  // A cancelled date is restored before it is changed.
+  const offered = scopes.filter((scope) => scope !== 'one' || !occurrence.cancelled);
+
+  function edit(scope: (typeof scopes)[number]) {
+    router.push(editorHref(event.parishId, { scope, id: event.id, originalStart }));
+  }
+
+  return (
+    <>
+      {repeats ? (
+        <Section title={t('staffEvents.change')}>
+          {offered.map((scope) => (
+            <Row
+              key={scope}
+              title={t(`staffEvents.scope.${scope}`)}
+              detail={t(`staffEvents.scopeHint.${scope}`)}
+              onPress={() => edit(scope)}
+            />
+          ))}
+        </Section>
+      ) : (
+        <Button
+          label={t('staffEvents.changeEvent')}
+          onPress={() => edit(isMoved ? 'one' : 'all')}
+        />
+      )}
+      <CancelOrRestore occurrence={occurrence} />
+      <View>
+        {repeats && <DeleteFollowingButton event={event} originalStart={originalStart} />}
+        <DeleteEventButton event={event} />
+      </View>
+    </>
+  );
+}
+
+function CancelOrRestore({ occurrence }: { occurrence: Occurrence }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { eventId, parishId, originalStart, cancelled } = occurrence;
+
+  const change = useMutation({
+    mutationFn: () =>
+      services.api.editOccurrence(eventId, originalStart, { cancelled: !cancelled }),
+    onSuccess: () => refreshEvents(services, parishId),
+  });
+
+  return (
+    <View style={{ gap: space.s }}>
+      <ErrorNotice error={change.error} />
+      <Button
+        variant="outlined"
+        tone={cancelled ? 'accent' : 'danger'}
+        label={t(cancelled ? 'staffEvents.restoreOne' : 'staffEvents.cancelOne')}
+        busy={change.isPending}
+        onPress={() => change.mutate()}
+      />
+      {!cancelled && (
+        <Text variant="caption" tone="faded">
+          {t('staffEvents.cancelHint')}
+        </Text>
+      )}
+    </View>
+  );
+}

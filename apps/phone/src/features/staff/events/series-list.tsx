@@ -1,0 +1,50 @@
+import type { ParishSummary } from '@parish/contract';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Awaiting } from '../../../ui/awaiting';
+import { dotted } from '../../../ui/dotted';
+import { EmptyState } from '../../../ui/empty-state';
+import { Row } from '../../../ui/row';
+import { ListScreen } from '../../../ui/screen';
+import { editorHref } from './edit-target';
+import { useSeries } from './event-queries';
+import { useEventWords } from './use-event-words';
+
+interface Props {
+  parish: ParishSummary;
+  actions: ReactNode;
+  tabs: ReactNode;
+}
+
+export function SeriesList({ parish, actions, tabs }: Props) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const query = useSeries(parish.id);
+  const words = useEventWords(parish);
+
+  return (
+    <ListScreen
+      title={t('staffEvents.title')}
+      actions={actions}
+      onRefresh={query.refetch}
+      ListHeaderComponent={<>{tabs}</>}
+      data={query.data?.events}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item: event }) => (
+        <Row
+          title={event.title}
+          detail={dotted(words.recurrence(event), words.times(event), words.place(event))}
+          onPress={() => router.push(editorHref(parish.id, { scope: 'all', id: event.id }))}
+        />
+      )}
+      ListEmptyComponent={
+        query.data ? (
+          <EmptyState icon="repeat" message={t('staffEvents.noSeries')} />
+        ) : (
+          <Awaiting query={query} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import {
+  describeRecurrence,
+  recurrenceOfRule,
+  type EventFields,
+  type ParishSummary,
+} from '@parish/contract';
+import { useLanguage } from '../../../i18n/use-language';
+import { dotted } from '../../../ui/dotted';
+import { useOccurrenceTimes } from '../../events/use-occurrence-times';
+import { useParish } from '../../parishes/use-parish';
+
+export function useEventWords({ id, timezone }: ParishSummary) {
+  const language = useLanguage();
+  const churches = useParish(id).data?.churches ?? [];
+
+  return {
+    times: useOccurrenceTimes(),
+
+    recurrence: ({ rrule, start }: EventFields) =>
+      describeRecurrence(recurrenceOfRule(rrule, start, timezone), start, language),
+
+    place: ({ churchId, location }: EventFields) =>
+      dotted(churches.find((church) => church.id === churchId)?.name, location),
+  };
+}
