@@ -43,3 +43,6 @@ export const en = {
   tabs,
   welcome,
 };
+
+/** The keys that every language must have. */
+export type Catalogue = typeof en;

@@ -39,6 +39,7 @@ export const profile = {
   moveDown: 'Move {{name}} down',
   remove: 'Remove',
   removeNamed: 'Remove {{name}}',
+  language: { title: 'Language', ofPhone: 'Same as the phone' },
   delivery: {
     title: 'Parish messages',
     detail:

@@ -1,0 +1,13 @@
+import type { Catalogue } from '../en';
+
+export const bulletins: Catalogue['bulletins'] = {
+  title: 'Boletines',
+  readerTitle: 'Boletín',
+  news: 'Noticias parroquiales',
+  invitation: 'La edición de esta semana y las anteriores',
+  none: 'Aún no se ha publicado ningún boletín.',
+  withdrawn: 'Este boletín no está disponible. Puede que la parroquia lo haya retirado.',
+  allEditions: 'Todas las ediciones',
+  allEditionsOf: 'Todas las ediciones de {{parish}}',
+  photo: 'Foto',
+};

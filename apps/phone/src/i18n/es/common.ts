@@ -1,0 +1,16 @@
+import type { Catalogue } from '../en';
+
+export const common: Catalogue['common'] = {
+  appName: 'Parish Community',
+  today: 'Hoy',
+  tomorrow: 'Mañana',
+  done: 'Listo',
+  cancel: 'Cancelar',
+  loading: 'Cargando',
+  retry: 'Reintentar',
+  savedContent: 'Mostrando lo guardado',
+  previousMonth: 'Mes anterior',
+  nextMonth: 'Mes siguiente',
+  notFound: 'Esta página no existe.',
+  goHome: 'Ir a Inicio',
+};

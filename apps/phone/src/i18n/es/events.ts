@@ -1,0 +1,33 @@
+import type { Catalogue } from '../en';
+
+export const events: Catalogue['events'] = {
+  category: { mass: 'Misa', confession: 'Confesión', adoration: 'Adoración', event: 'Evento' },
+  language: {
+    en: 'Inglés',
+    es: 'Español',
+    la: 'Latín',
+    vi: 'Vietnamita',
+    pl: 'Polaco',
+    ko: 'Coreano',
+    tl: 'Tagalo',
+    pt: 'Portugués',
+    fr: 'Francés',
+    it: 'Italiano',
+    zh: 'Chino',
+    ht: 'Criollo haitiano',
+  },
+  nothingScheduled: 'No hay nada programado.',
+  cancelled: 'Se canceló',
+  allDay: 'Todo el día',
+  allDayThrough: 'Todo el día, hasta el {{date, midSentence}}',
+  underWay: 'En curso',
+  monthView: 'Mes',
+  listView: 'Lista',
+  dayWithEvents_one: '{{date}}, {{count}} evento',
+  dayWithEvents_other: '{{date}}, {{count}} eventos',
+  when: 'Cuándo',
+  where: 'Dónde',
+  notes: 'Notas',
+  addToCalendar: 'Agregar a mi calendario',
+  gone: 'Este evento ya no está en el calendario de la parroquia.',
+};

@@ -1,0 +1,46 @@
+import type { Catalogue } from '../en';
+import { bulletins } from './bulletins';
+import { channels } from './channels';
+import { common } from './common';
+import { errors } from './errors';
+import { events } from './events';
+import { favorites } from './favorites';
+import { groups } from './groups';
+import { home } from './home';
+import { liturgy } from './liturgy';
+import { messages } from './messages';
+import { parishes } from './parishes';
+import { profile } from './profile';
+import { readings } from './readings';
+import { signIn } from './sign-in';
+import { staff } from './staff';
+import { staffBulletins } from './staff-bulletins';
+import { staffEvents } from './staff-events';
+import { staffGroups } from './staff-groups';
+import { staffMessages } from './staff-messages';
+import { tabs } from './tabs';
+import { welcome } from './welcome';
+
+export const es: Catalogue = {
+  bulletins,
+  channels,
+  common,
+  errors,
+  events,
+  favorites,
+  groups,
+  home,
+  liturgy,
+  messages,
+  parishes,
+  profile,
+  readings,
+  signIn,
+  staff,
+  staffBulletins,
+  staffEvents,
+  staffGroups,
+  staffMessages,
+  tabs,
+  welcome,
+};

@@ -1,0 +1,39 @@
+import type { Catalogue } from '../en';
+
+export const staffGroups: Catalogue['staffGroups'] = {
+  detailTitle: 'Grupo',
+  new: 'Nuevo grupo',
+  edit: 'Editar',
+  editTitle: 'Editar grupo',
+  none: 'Aún no hay grupos. Empiece por uno que ya se reúna, como el coro o los lectores.',
+  gone: 'No se encontró este grupo.',
+  name: 'Nombre',
+  nameError: 'Póngale al grupo un nombre de hasta {{limit}} caracteres.',
+  description: 'Descripción',
+  descriptionError: 'La descripción puede tener hasta {{limit}} caracteres.',
+  byApprovalHint:
+    'El personal aprueba a cada persona que pide unirse. Conviene a la pastoral juvenil y a la de los enfermos.',
+  save: 'Guardar',
+  saved: 'Grupo guardado',
+  editedMeanwhile:
+    'Otra persona cambió este grupo mientras usted lo editaba. Los cambios de usted se conservan. Compárelos y guarde de nuevo.',
+  theirVersion: 'La otra versión',
+  members: 'Miembros',
+  memberCount_one: '{{count}} miembro',
+  memberCount_other: '{{count}} miembros',
+  requestCount_one: '{{count}} solicitud',
+  requestCount_other: '{{count}} solicitudes',
+  noMembers: 'Aún no se ha unido nadie.',
+  unnamed: 'Sin nombre',
+  asksToJoin: 'Pide unirse',
+  approve: 'Aprobar',
+  decline: 'Rechazar',
+  remove: 'Quitar',
+  removeTitle: '¿Quitar a {{name}} de este grupo?',
+  archive: 'Archivar',
+  archiveGroup: 'Archivar grupo',
+  archiveTitle: '¿Archivar {{name}}?',
+  archiveWarning:
+    'Se oculta a los feligreses y no recibe mensajes. Puede restaurarlo con sus miembros.',
+  restore: 'Restaurar grupo',
+};

@@ -1,0 +1,14 @@
+import type { Catalogue } from '../en';
+
+export const staff: Catalogue['staff'] = {
+  title: 'Panel del personal',
+  staffOnly: 'Esto es para el personal de una parroquia. Pida acceso al administrador de la suya.',
+  roles: { admin: 'Tiene permisos de administrador', editor: 'Tiene permisos de editor' },
+  offline: 'Para editar necesita conexión. Su borrador queda guardado en este teléfono.',
+  discard: 'Descartar',
+  discardDraft: 'Descartar borrador',
+  discardTitle: '¿Descartar este borrador?',
+  composeDetail: 'A toda la parroquia o a un grupo',
+  sentDetail: 'Cuántos se entregaron y se leyeron',
+  groupsDetail: 'Crear, editar y aprobar solicitudes',
+};

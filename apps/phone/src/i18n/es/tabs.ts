@@ -1,0 +1,8 @@
+import type { Catalogue } from '../en';
+
+export const tabs: Catalogue['tabs'] = {
+  home: 'Inicio',
+  readings: 'Lecturas',
+  calendar: 'Calendario',
+  messages: 'Mensajes',
+};
