@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import js from '@eslint/js';
 import { defineConfig, includeIgnoreFile } from 'eslint/config';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import i18next from 'eslint-plugin-i18next';
 import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import tseslint from 'typescript-eslint';
@@ -38,6 +39,22 @@ const missingFromHermes = [
   { object: 'Intl', property: 'RelativeTimeFormat' },
   { object: 'Intl', property: 'Segmenter' },
 ].map((feature) => ({ ...feature, message: notOnHermes }));
+
+const wordedProps = [
+  'accessibilityHint',
+  'accessibilityLabel',
+  'aria-label',
+  'description',
+  'detail',
+  'error',
+  'hint',
+  'invalid',
+  'label',
+  'message',
+  'placeholder',
+  'spokenLabel',
+  'title',
+];
 
 const onlyEntriesChoose = 'The app is written for the phone. A dev entry hands in what differs.';
 
@@ -82,11 +99,28 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   {
+    name: 'wording',
+    files: ['apps/phone/**/*.tsx'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': { include: wordedProps },
+          // What is handed to a function is a key or the name of a format.
+          callees: { exclude: ['.*'] },
+          message: 'Wording belongs in the catalogue, i18n/en and i18n/es',
+        },
+      ],
+    },
+  },
+  {
     name: 'what the phone bundles',
     files: [
       'apps/phone/**/*.{ts,tsx}',
       'packages/{client,contract}/src/**/*.ts',
-      'packages/liturgy/src/{vocabulary.ts,dates.ts,calendar/**/*.ts}',
+      'packages/liturgy/src/{vocabulary.ts,dates.ts,calendar/**/*.ts,scripture/*book*.ts}',
     ],
     ignores: tests,
     rules: {

@@ -41,6 +41,20 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: {
+    es: {
+      ios: {
+        NSCalendarsUsageDescription:
+          'Su calendario se usa para agregar los eventos parroquiales que usted elija.',
+        NSContactsUsageDescription:
+          'Solo se usan si invita a alguien a un evento que agregue a su calendario.',
+        NSLocationWhenInUseUsageDescription:
+          'Su ubicación se usa para mostrarle las parroquias cercanas.',
+        NSPhotoLibraryUsageDescription:
+          'Las fotos que elija se agregan al boletín de su parroquia.',
+      },
+    },
+  },
   ios: {
     bundleIdentifier: applicationId,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
@@ -74,7 +88,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

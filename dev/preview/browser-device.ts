@@ -14,7 +14,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     fetch,
     now: new Date(),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    languageTag: navigator.language,
+    languageTags: [...navigator.languages],
   });
 
   window.addEventListener('online', () => standIn.network.setConnected(true));

@@ -13,7 +13,7 @@ test('tapping a Sunday Mass opens that Sunday’s readings, with its celebration
 
   await tap('button', /Family Mass/);
 
-  expect(await screen.findByText('Acts 2:1-11')).toBeVisible();
+  expect(await screen.findByText('Acts of the Apostles 2:1-11')).toBeVisible();
   expect(screen.getByRole('heading', { name: 'Pentecost Sunday' })).toBeVisible();
   expect(screen.getByRole('img', { name: 'Red' })).toBeVisible();
 });

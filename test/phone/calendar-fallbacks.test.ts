@@ -18,7 +18,7 @@ test('when both calendars fail, the readings still show under a plain header', a
 
   await openApp({ device, at: '/readings/2027-02-10' });
 
-  expect(await screen.findByText('Jl 2:12-18')).toBeVisible();
+  expect(await screen.findByText('Joel 2:12-18')).toBeVisible();
   expect(screen.getByRole('heading', { name: 'Ash Wednesday' })).toBeVisible();
   expect(screen.queryByRole('img', { name: 'Violet' })).toBeNull();
 });

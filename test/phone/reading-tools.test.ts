@@ -23,8 +23,8 @@ test('a reading is shared as text, with its citation and copyright', async () =>
 
   expect(device.shares).toEqual([
     {
-      title: 'First Reading: Jl 2:12-18',
-      message: 'First Reading: Jl 2:12-18\n\nTurn to me with all your heart.\n\n© Test Press',
+      title: 'First Reading: Joel 2:12-18',
+      message: 'First Reading: Joel 2:12-18\n\nTurn to me with all your heart.\n\n© Test Press',
     },
   ]);
 });

@@ -11,7 +11,7 @@ test('Midnight Mass on Christmas opens the Mass during the Night', async () => {
 
   await tap('button', /Midnight Mass/);
 
-  expect(await screen.findByText('Lk 2:1-14')).toBeVisible();
+  expect(await screen.findByText('Luke 2:1-14')).toBeVisible();
 });
 
 test('the readings of Christmas Eve lead to the Vigil Mass, with no Mass tapped', async () => {

@@ -11,7 +11,7 @@ test('the Readings tab opens on today', async () => {
 
   await openTab('Readings');
 
-  expect(await screen.findByText('Jl 2:12-18')).toBeVisible();
+  expect(await screen.findByText('Joel 2:12-18')).toBeVisible();
 });
 
 test('the header gives the rank, season and colour', async () => {
@@ -48,7 +48,7 @@ test('the date picker leads to another day’s readings', async () => {
   await tap('button', /^Thursday, January 7/);
   await pickDate('2027-02-10');
 
-  expect(await screen.findByText('Jl 2:12-18')).toBeVisible();
+  expect(await screen.findByText('Joel 2:12-18')).toBeVisible();
 });
 
 test('a day with an optional memorial opens in the weekday’s colour', async () => {
@@ -73,7 +73,7 @@ test('each Mass of Christmas has a tab with its own readings', async () => {
 
   await tap('tab', 'Mass during the Night');
 
-  expect(screen.getByText('Lk 2:1-14')).toBeVisible();
+  expect(screen.getByText('Luke 2:1-14')).toBeVisible();
 });
 
 test('a day of the liturgical calendar opens its readings', async () => {
@@ -82,5 +82,5 @@ test('a day of the liturgical calendar opens its readings', async () => {
 
   await tap('button', /^Wednesday, February 10/);
 
-  expect(await screen.findByText('Jl 2:12-18')).toBeVisible();
+  expect(await screen.findByText('Joel 2:12-18')).toBeVisible();
 });

@@ -26,5 +26,5 @@ test('the readings move on to today when the app returns from the background', a
   device.clock.set('2027-02-10T07:00-06:00');
   await returnFromBackground();
 
-  expect(await screen.findByText('Jl 2:12-18')).toBeVisible();
+  expect(await screen.findByText('Joel 2:12-18')).toBeVisible();
 });

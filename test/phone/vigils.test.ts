@@ -18,7 +18,7 @@ test('a Saturday evening Mass opens Saturday’s readings', async () => {
 
   await tap('button', /Parish Mass/);
 
-  expect(await screen.findByText('Mk 2:13-17')).toBeVisible();
+  expect(await screen.findByText('Mark 2:13-17')).toBeVisible();
 });
 
 test('"Vigil — see Sunday" on a Saturday evening Mass opens Sunday’s readings', async () => {
@@ -26,7 +26,7 @@ test('"Vigil — see Sunday" on a Saturday evening Mass opens Sunday’s reading
 
   await tap('link', 'Vigil — see Sunday');
 
-  expect(await screen.findByText('Jn 1:35-42')).toBeVisible();
+  expect(await screen.findByText('John 1:35-42')).toBeVisible();
 });
 
 test('Saturday’s readings repeat the link when they are opened from the evening Mass', async () => {

@@ -3,6 +3,7 @@ import type { CalendarSource } from '@parish/phone/src/device/calendar-source';
 import type { CalendarEntry, Device } from '@parish/phone/src/device/device';
 import { createStandInAlerts } from './alerts';
 import { createStandInClock } from './clock';
+import { createStandInLocale } from './locale';
 import { createStandInLocation } from './location';
 import { createMemoryStore } from './memory-store';
 import { createStandInNetwork } from './network';
@@ -16,7 +17,7 @@ interface StandInSettings {
   fetch: typeof fetch;
   now: Date | string;
   timeZone: string;
-  languageTag: string;
+  languageTags: string[];
   calendarSource?: CalendarSource;
 }
 
@@ -26,7 +27,7 @@ export function createStandInDevice({
   fetch,
   now,
   timeZone,
-  languageTag,
+  languageTags,
   calendarSource = { day: calendarDay },
 }: StandInSettings) {
   const network = createStandInNetwork();
@@ -50,7 +51,7 @@ export function createStandInDevice({
     apiUrl,
     fetch: fetchIfConnected,
     clock: createStandInClock(now),
-    locale: { languageTag: () => languageTag, timeZone: () => timeZone },
+    locale: createStandInLocale(languageTags, timeZone),
     network,
     storage: createMemoryStore(),
     cache: createMemoryStore(),

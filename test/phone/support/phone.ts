@@ -19,7 +19,7 @@ export function newPhone(settings: Partial<Parameters<typeof createStandInDevice
         : globalThis.nodeFetch(request, init),
     now: server.clock.now(),
     timeZone: 'America/Chicago',
-    languageTag: 'en-US',
+    languageTags: ['en-US'],
     ...settings,
   });
 

@@ -41,8 +41,8 @@ export interface Device {
 }
 
 export interface Locale {
-  /** The phone's language and region, such as `en-US`. */
-  languageTag(): string;
+  /** The phone's languages, such as `es-MX`, with the most preferred first. */
+  languageTags(): string[];
   timeZone(): string;
 }
 
@@ -104,6 +104,8 @@ export interface Speech {
 /** A picker is open while it is mounted. A date is written as `2027-03-14`, and a time as `17:30`. */
 export interface PickerProps {
   value: string;
+  /** Such as `es-US`. Android's dialogs cannot take one, and follow the phone. */
+  locale: string;
   labels: { title: string; confirm: string; cancel: string };
   onPick(value: string): void;
   onCancel(): void;

@@ -29,8 +29,11 @@ function partOf(parts: Intl.DateTimeFormatPart[], type: Intl.DateTimeFormatPartT
   return parts.find((part) => part.type === type)?.value ?? '';
 }
 
+/** Capitalised, to start a line. A Spanish sentence takes it as `{{date, midSentence}}`. */
 export function formatDate(date: string, style: DateStyle, locale: string) {
-  return formatter(locale, style, 'UTC').format(new Date(date));
+  const text = formatter(locale, style, 'UTC').format(new Date(date));
+
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Shows `2027-03-14T08:00…` as 8:00 AM, wherever the phone is. */

@@ -13,8 +13,10 @@ export function wordError(t: TFunction, error: unknown): string {
   if (error instanceof UnreachableError) return t('errors.unreachable');
   if (!(error instanceof ApiError)) return t('errors.unexpected');
 
-  // A server newer than the app may have reasons that the catalogue lacks.
-  return isRefusalCode(error.code) ? t(`errors.refusals.${error.code}`) : error.message;
+  // A server newer than the app may have reasons that the catalogue lacks, worded in English.
+  return isRefusalCode(error.code)
+    ? t(`errors.refusals.${error.code}`)
+    : t('errors.unknownRefusal', { reason: error.message });
 }
 
 export function useErrorMessage() {

@@ -2,6 +2,7 @@ import { addDays } from '@parish/liturgy/dates';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../data/present';
 import { useServices } from '../data/use-services';
+import { localeOf } from './app-language';
 import { formatDate, formatWallClock, timeInZone, zoneName, type DateStyle } from './date-formats';
 import { useLanguage } from './use-language';
 
@@ -10,7 +11,7 @@ export function useFormat() {
   const { t } = useTranslation();
   const { device } = useServices();
   const today = useToday();
-  const locale = `${useLanguage()}-US`;
+  const locale = localeOf(useLanguage());
 
   /** The parish's zone, such as CDT, or undefined when the phone keeps the same time. */
   function foreignZone(dateTime: string, parishZone: string) {
@@ -21,6 +22,8 @@ export function useFormat() {
   }
 
   return {
+    locale,
+
     date: (date: string, style: DateStyle) => formatDate(date, style, locale),
 
     time: (dateTime: string) => formatWallClock(dateTime, locale),

@@ -1,13 +1,15 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useUnreadCount } from '../features/messages/use-inbox';
 import { usePreference } from '../features/preferences/use-preference';
 import { PushListener } from '../features/push/push-listener';
 import { Icon, type IconName } from '../ui/icon';
-import { useTheme } from '../ui/theme';
+import { typography, useTheme } from '../ui/theme';
 
 const mostOnBadge = 99;
+const usualLabelSize = 11;
 
 function tab(title: string, focusedIcon: IconName, icon: IconName) {
   return {
@@ -18,11 +20,20 @@ function tab(title: string, focusedIcon: IconName, icon: IconName) {
   };
 }
 
+/** Labels grow with the phone's text until "Calendario", the longest, fills its fifth of the bar. */
+function useLabelSize() {
+  const { width, fontScale } = useWindowDimensions();
+  const largestThatFits = Math.min(width / 33, typography.caption.fontSize);
+
+  return Math.min(usualLabelSize * fontScale, largestThatFits);
+}
+
 export function TabsLayout() {
   const { t } = useTranslation();
   const theme = useTheme();
   const [welcomed] = usePreference('welcomed');
   const unread = useUnreadCount();
+  const labelSize = useLabelSize();
 
   if (!welcomed) return <Redirect href="/welcome" />;
 
@@ -35,7 +46,15 @@ export function TabsLayout() {
   return (
     <>
       <PushListener />
-      <Tabs screenOptions={{ headerShown: false, tabBarInactiveTintColor: theme.faded }}>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          tabBarInactiveTintColor: theme.faded,
+          tabBarAllowFontScaling: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: { fontSize: labelSize },
+        }}
+      >
         <Tabs.Screen name="(home)" options={tab(t('tabs.home'), 'home', 'home-outline')} />
         <Tabs.Screen name="readings" options={tab(t('tabs.readings'), 'book', 'book-outline')} />
         <Tabs.Screen

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { Text } from './text';
+import { LiveText } from './live-text';
 import { space } from './theme';
 
 interface Props {
@@ -15,9 +15,9 @@ export function EmptyState({ icon, message, children }: Props) {
   return (
     <View style={styles.state}>
       <Icon name={icon} tone="faded" size={32} />
-      <Text tone="faded" style={styles.message}>
+      <LiveText tone="faded" style={styles.message}>
         {message}
-      </Text>
+      </LiveText>
       {children}
     </View>
   );

@@ -1,17 +1,19 @@
-import { addMonths } from '@parish/liturgy/dates';
+import { addMonths, monthOf } from '@parish/liturgy/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../i18n/use-format';
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { LiveText } from './live-text';
 
 interface Props {
   /** Written as `2027-03`. */
   month: string;
+  /** The dates whose months the arrows stop at. */
+  range?: { first: string; last: string };
   onChange: (month: string) => void;
 }
 
-export function MonthStepper({ month, onChange }: Props) {
+export function MonthStepper({ month, range, onChange }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -20,14 +22,16 @@ export function MonthStepper({ month, onChange }: Props) {
       <IconButton
         icon="chevron-back"
         label={t('common.previousMonth')}
+        disabled={range && month <= monthOf(range.first)}
         onPress={() => onChange(addMonths(month, -1))}
       />
-      <Text role="heading" aria-live="polite" variant="title" style={styles.month}>
+      <LiveText role="heading" variant="title" style={styles.month}>
         {format.date(`${month}-01`, 'month')}
-      </Text>
+      </LiveText>
       <IconButton
         icon="chevron-forward"
         label={t('common.nextMonth')}
+        disabled={range && month >= monthOf(range.last)}
         onPress={() => onChange(addMonths(month, 1))}
       />
     </View>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { space, useTheme } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   icon: IconName;
@@ -12,6 +13,8 @@ interface Props {
 /** Something that the user should know before going on. */
 export function Notice({ icon, tone = 'accent', children }: Props) {
   const theme = useTheme();
+
+  useAnnouncement(children);
 
   return (
     <View

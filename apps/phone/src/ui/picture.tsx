@@ -69,9 +69,16 @@ export function usePictureUrl({ width, edgeToEdge }: Size) {
 const mostCreditGrowth = 1.4;
 
 export function ArtCredit({ artwork }: { artwork: Pick<Artwork, 'credit'> }) {
+  const { t } = useTranslation();
+
+  // The work's title and its maker stay as the publisher catalogued them.
+  const credit = artwork.credit
+    .replace(/Public domain( by age)?/, t('common.publicDomain'))
+    .replace('via Wikimedia Commons', t('common.viaCommons'));
+
   return (
     <Text variant="credit" tone="faded" maxFontSizeMultiplier={mostCreditGrowth}>
-      {artwork.credit}
+      {credit}
     </Text>
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { LiveText } from './live-text';
 import { Text } from './text';
 import { radius, space, touchTarget, typography, useTheme } from './theme';
 
@@ -18,6 +19,7 @@ export function TextField({ label, error, ...input }: Props) {
       </Text>
       <TextInput
         aria-label={label}
+        accessibilityHint={error}
         placeholderTextColor={theme.faded}
         cursorColor={theme.accent}
         style={[
@@ -28,9 +30,9 @@ export function TextField({ label, error, ...input }: Props) {
         {...input}
       />
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+        <LiveText role="alert" variant="caption" tone="danger">
           {error}
-        </Text>
+        </LiveText>
       )}
     </View>
   );

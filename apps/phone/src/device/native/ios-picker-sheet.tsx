@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button, Modal, PlatformColor, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { PickerProps } from '../device';
 
 interface Props extends Pick<PickerProps, 'labels' | 'onCancel'> {
@@ -9,9 +10,11 @@ interface Props extends Pick<PickerProps, 'labels' | 'onCancel'> {
 
 /** iOS has no dialog for a date or a time, so its control stands in a sheet in the system's colours. */
 export function IosPickerSheet({ labels, onConfirm, onCancel, children }: Props) {
+  const reducesMotion = useReducedMotion();
+
   return (
     <Modal
-      animationType="slide"
+      animationType={reducesMotion ? 'fade' : 'slide'}
       presentationStyle="formSheet"
       allowSwipeDismissal
       onRequestClose={onCancel}

@@ -15,7 +15,7 @@ interface Props {
   onPress: () => void;
 }
 
-const dotSize = 6;
+const dotSize = 7;
 
 export function ScheduleDayCell({ date, occurrences, selected, onPress }: Props) {
   const { t } = useTranslation();
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radius,
   },
   today: { textDecorationLine: 'underline' },
-  dots: { flexDirection: 'row', gap: 2, height: dotSize },
+  dots: { flexDirection: 'row', gap: 3, height: dotSize },
 });

@@ -1,3 +1,4 @@
+import { calendarRange } from '@parish/liturgy/calendar';
 import { datesBetween, monthOf, monthRange } from '@parish/liturgy/dates';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
@@ -39,7 +40,7 @@ export function LiturgicalCalendarScreen() {
       title={t('liturgy.calendarTitle')}
       ListHeaderComponent={
         <View style={{ gap: space.s, paddingBottom: space.l }}>
-          <MonthStepper month={month} onChange={setMonth} />
+          <MonthStepper month={month} range={calendarRange} onChange={setMonth} />
           {!isCramped && <MonthGrid month={month} renderDay={renderDay} />}
         </View>
       }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../data/use-services';
+import { useErrorToast } from '../../i18n/use-error-message';
 import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { dotted } from '../../ui/dotted';
@@ -24,6 +25,7 @@ export function ParishFinderScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { device } = useServices();
+  const showError = useErrorToast();
   const [typed, setTyped] = useState('');
 
   const locating = useMutation({
@@ -75,7 +77,14 @@ export function ParishFinderScreen() {
             onPress={() => locating.mutate()}
           />
           {located?.status === 'denied' && (
-            <Notice icon="location-outline">{t('parishes.locationDenied')}</Notice>
+            <>
+              <Notice icon="location-outline">{t('parishes.locationDenied')}</Notice>
+              <Button
+                variant="plain"
+                label={t('parishes.allowLocation')}
+                onPress={() => void device.links.openSettings().catch(showError)}
+              />
+            </>
           )}
           {located?.status === 'unavailable' && (
             <Notice icon="location-outline">{t('parishes.locationUnavailable')}</Notice>

@@ -11,6 +11,7 @@ import { useUser } from '../account/use-user';
 import { addressKinds, type AddressKind } from '../sign-in/address-kinds';
 import { DeleteAccountButton, SignOutButton } from './account-actions';
 import { FavoritesSection } from './favorites-section';
+import { LanguageSection } from './language-section';
 import { NameField } from './name-field';
 import { shownAddress } from './shown-address';
 
@@ -24,6 +25,7 @@ export function ProfileScreen() {
       <Screen title={t('profile.title')}>
         <SignInPrompt message={t('profile.guest')} />
         <FavoritesSection />
+        <LanguageSection />
       </Screen>
     );
   }
@@ -39,6 +41,7 @@ export function ProfileScreen() {
         <AddressRow user={user} kind="phone" />
       </Section>
       <FavoritesSection />
+      <LanguageSection />
       <SignOutButton />
       <DeleteAccountButton />
     </Screen>

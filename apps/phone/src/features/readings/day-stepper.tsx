@@ -65,6 +65,7 @@ export function DayStepper({ date, onChange }: { date: string; onChange: (date: 
           value={date}
           min={calendarRange.first}
           max={calendarRange.last}
+          locale={format.locale}
           labels={{
             title: t('readings.chooseDate'),
             confirm: t('common.done'),

@@ -1,8 +1,10 @@
 import type { Passage, Reading, Translation } from '@parish/contract';
+import { spellOutCitation } from '@parish/liturgy/book-names';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
+import { useLanguage } from '../../i18n/use-language';
 import { Chip, Chips } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
 import { Rubric } from '../../ui/section';
@@ -23,10 +25,18 @@ export function ReadingSection({ heading, reading, passage, translation, onChoos
   const { t } = useTranslation();
   const { device } = useServices();
   const showError = useErrorToast();
+  const language = useLanguage();
+  const citation = spellOutCitation(passage.citation, language);
   const choices = [{ citation: reading.citation, shorterForm: false }, ...reading.alternatives];
 
+  function labelOf(choice: (typeof choices)[number]) {
+    const spelledOut = spellOutCitation(choice.citation, language);
+
+    return choice.shorterForm ? t('readings.shorterForm', { citation: spelledOut }) : spelledOut;
+  }
+
   function share() {
-    const title = passage.citation ? `${heading}: ${passage.citation}` : heading;
+    const title = citation ? `${heading}: ${citation}` : heading;
     const parts = [title, passage.response?.text, passage.text, translation?.notice];
 
     device.share({ title, message: parts.filter(Boolean).join('\n\n') }).catch(showError);
@@ -37,19 +47,19 @@ export function ReadingSection({ heading, reading, passage, translation, onChoos
       <View style={styles.header}>
         <View style={styles.names}>
           <Rubric>{heading}</Rubric>
-          {passage.citation !== '' && <Text variant="title">{passage.citation}</Text>}
+          {citation !== '' && <Text variant="title">{citation}</Text>}
         </View>
         <IconButton icon="share-outline" label={t('readings.share', { heading })} onPress={share} />
       </View>
       {choices.length > 1 && (
         <Chips role="tablist">
-          {choices.map(({ citation, shorterForm }) => (
+          {choices.map((choice) => (
             <Chip
-              key={citation}
+              key={choice.citation}
               role="tab"
-              label={shorterForm ? t('readings.shorterForm', { citation }) : citation}
-              selected={citation === passage.citation}
-              onPress={() => onChoose(citation)}
+              label={labelOf(choice)}
+              selected={choice.citation === passage.citation}
+              onPress={() => onChoose(choice.citation)}
             />
           ))}
         </Chips>

@@ -1,6 +1,8 @@
 import type { ReadingSet, Translation } from '@parish/contract';
+import { spokenBook } from '@parish/liturgy/book-names';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/use-language';
 import { Text } from '../../ui/text';
 import { readingHeading, setNote } from './labels';
 import { ReadingSection } from './reading-section';
@@ -13,6 +15,7 @@ interface Props {
 
 export function ReadingSetView({ set, translations }: Props) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const [chosenCitations, setChosenCitations] = useState<Record<number, string>>({});
 
   const sections = set.readings.map((reading, place) => {
@@ -24,7 +27,12 @@ export function ReadingSetView({ set, translations }: Props) {
   });
 
   const spoken = sections
-    .flatMap(({ heading, passage }) => [`${heading}.`, passage.response?.text, passage.text])
+    .flatMap(({ heading, passage }) => {
+      const book = spokenBook(passage.citation, language);
+      const namesBook = book !== undefined && !heading.includes(book);
+
+      return [`${heading}.`, namesBook && `${book}.`, passage.response?.text, passage.text];
+    })
     .filter(Boolean)
     .join('\n\n');
   const credited = translations.filter((translation) =>

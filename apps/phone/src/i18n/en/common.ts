@@ -10,5 +10,7 @@ export const common = {
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   notFound: 'This page does not exist.',
+  publicDomain: 'Public domain',
+  viaCommons: 'via Wikimedia Commons',
   goHome: 'Go to Home',
 };

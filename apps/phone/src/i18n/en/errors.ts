@@ -39,8 +39,11 @@ const refusals = {
 } satisfies Record<RefusalCode, string>;
 
 export const errors = {
+  diskFull: 'Not saved. Free some space on this phone.',
+  damagedValue: 'Something saved on this phone could not be read.',
   unreachable: 'No connection. Check your signal and try again.',
   unexpected: 'Something went wrong. Please try again.',
+  unknownRefusal: '{{reason}}',
   crashed: 'Something went wrong. What you have saved is safe.',
   field: {
     empty: 'Fill this in.',

@@ -3,6 +3,7 @@ export const parishes = {
   searchLabel: 'Name, city or ZIP',
   nearMe: 'Near me',
   locationDenied: 'Search by city or ZIP instead',
+  allowLocation: 'Allow location in Settings',
   locationUnavailable: 'Your position could not be found. Search by city or ZIP instead.',
   searchHint: 'Search for your parish, then tap its star to keep it on Home.',
   searchTooShort: 'Type at least {{count}} characters.',

@@ -60,7 +60,7 @@ export const staffBulletins = {
   saveDraft: 'Save draft',
   saveCorrection: 'Save correction',
   saved: { draft: 'Draft saved', published: 'Correction saved' },
-  tooLong: 'Something is too long. Shorten what is marked in red.',
+  tooLong: 'Something is too long. Shorten what is marked.',
   missing: {
     title: 'The title is missing.',
     editionDate: 'The edition date is missing.',

@@ -12,5 +12,7 @@ export const common: Catalogue['common'] = {
   previousMonth: 'Mes anterior',
   nextMonth: 'Mes siguiente',
   notFound: 'Esta página no existe.',
+  publicDomain: 'Dominio público',
+  viaCommons: 'vía Wikimedia Commons',
   goHome: 'Ir a Inicio',
 };

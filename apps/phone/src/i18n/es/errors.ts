@@ -1,8 +1,11 @@
 import type { Catalogue } from '../en';
 
 export const errors: Catalogue['errors'] = {
+  diskFull: 'No se guardó. Libere espacio en este teléfono.',
+  damagedValue: 'No se pudo leer algo guardado en este teléfono.',
   unreachable: 'No hay conexión. Revise su señal e inténtelo de nuevo.',
   unexpected: 'Algo salió mal. Inténtelo de nuevo.',
+  unknownRefusal: 'No se pudo hacer. El motivo, en inglés: {{reason}}',
   crashed: 'Algo salió mal. Lo que ha guardado está a salvo.',
   field: {
     empty: 'Llene este campo.',

@@ -5,6 +5,7 @@ export const parishes: Catalogue['parishes'] = {
   searchLabel: 'Nombre, ciudad o código postal',
   nearMe: 'Cerca de mí',
   locationDenied: 'Busque por ciudad o código postal',
+  allowLocation: 'Permitir la ubicación en Ajustes',
   locationUnavailable: 'No se encontró su ubicación. Busque por ciudad o código postal.',
   searchHint: 'Busque su parroquia y toque su estrella para tenerla en Inicio.',
   searchTooShort: 'Escriba al menos {{count}} caracteres.',

@@ -85,6 +85,7 @@ function EditionDateRow({ form }: { form: EditionForm }) {
           value={date ?? today}
           min={calendarRange.first}
           max={calendarRange.last}
+          locale={format.locale}
           labels={{
             title: t('staffBulletins.editionDate'),
             confirm: t('common.done'),

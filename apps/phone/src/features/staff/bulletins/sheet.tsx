@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { HeaderButton } from '../../../ui/header-button';
 import { Text } from '../../../ui/text';
@@ -16,10 +17,11 @@ interface Props {
 export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const theme = useTheme();
+  const reducesMotion = useReducedMotion();
 
   return (
     <Modal
-      animationType="slide"
+      animationType={reducesMotion ? 'fade' : 'slide'}
       presentationStyle="pageSheet"
       allowSwipeDismissal
       onRequestClose={onClose}

@@ -38,6 +38,7 @@ interface PickerFieldProps extends Props {
 function PickerField({ label, value, onChange, Picker, icon, shown }: PickerFieldProps) {
   const { t } = useTranslation();
   const theme = useTheme();
+  const { locale } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
 
   function open() {
@@ -66,6 +67,7 @@ function PickerField({ label, value, onChange, Picker, icon, shown }: PickerFiel
       {isOpen && (
         <Picker
           value={value}
+          locale={locale}
           labels={{ title: label, confirm: t('common.done'), cancel: t('common.cancel') }}
           onPick={pick}
           onCancel={() => setIsOpen(false)}

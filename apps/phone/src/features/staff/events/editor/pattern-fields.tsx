@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../../i18n/use-format';
 import { IconButton } from '../../../../ui/icon-button';
-import { Text } from '../../../../ui/text';
+import { LiveText } from '../../../../ui/live-text';
 import { ChooseMany, ChooseOne } from './choices';
 
 interface Props {
@@ -68,9 +68,9 @@ function IntervalStepper({ pattern, onChange }: Props) {
 
   return (
     <View style={{ flexDirection: 'row', alignItems: 'center' }}>
-      <Text variant="strong" aria-live="polite" style={{ flex: 1 }}>
+      <LiveText variant="strong" style={{ flex: 1 }}>
         {t(`staffEvents.every.${units[kind]}`, { count: interval })}
-      </Text>
+      </LiveText>
       <IconButton
         icon="remove-circle-outline"
         label={t('staffEvents.moreOften')}

@@ -7,6 +7,7 @@ import { useFormat } from '../../../../i18n/use-format';
 import { useLanguage } from '../../../../i18n/use-language';
 import { ErrorNotice } from '../../../../ui/error-notice';
 import { Section } from '../../../../ui/section';
+import { LiveText } from '../../../../ui/live-text';
 import { Text } from '../../../../ui/text';
 import { space, useTheme } from '../../../../ui/theme';
 
@@ -34,9 +35,7 @@ export function RecurrencePreview({ parishId, start, recurrence }: Props) {
   return (
     <>
       <View style={[styles.box, { backgroundColor: theme.raised, borderColor: theme.accent }]}>
-        <Text variant="title" aria-live="polite">
-          {describeRecurrence(recurrence, start, language)}
-        </Text>
+        <LiveText variant="title">{describeRecurrence(recurrence, start, language)}</LiveText>
         {recurrence.kind === 'custom' && (
           <Text variant="caption" tone="faded" selectable>
             {`${recurrence.rrule}\n${t('staffEvents.customHint')}`}

@@ -1,0 +1,18 @@
+import { languages, type Language } from '@parish/liturgy/vocabulary';
+
+/** The language chosen in Profile, or else the first of the phone's that the app speaks. */
+export function appLanguage(chosen: Language | null, phoneLanguageTags: string[]): Language {
+  if (chosen) return chosen;
+
+  for (const tag of phoneLanguageTags) {
+    const spoken = languages.find((language) => language === tag.split('-')[0]);
+    if (spoken) return spoken;
+  }
+
+  return 'en';
+}
+
+/** Dates and numbers are written as in the United States in either language. */
+export function localeOf(language: string) {
+  return `${language}-US`;
+}
