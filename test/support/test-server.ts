@@ -76,8 +76,6 @@ export async function startTestServer(
     given: createGiven(context, url),
 
     stop: async () => {
-      // A connection that is busy just now would otherwise idle on, and hold up the closing.
-      app.server.keepAliveTimeout = 1;
       await app.close();
       await context.close();
       await rm(imageFolder, { recursive: true, force: true });

@@ -4,6 +4,7 @@ import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { enforceAccessRules } from './access';
+import { hangUpWhenClosing } from './closing';
 import { createErrorHandler, sendNoSuchRoute } from './errors';
 import { checkInput } from './input';
 import { allowEmptyJsonBodies } from './json-body';
@@ -36,6 +37,7 @@ export async function createApi(context: Context) {
   enforceAccessRules(api, context);
   logRequests(api);
   addSecurityHeaders(api);
+  hangUpWhenClosing(api);
 
   // The cache goes first: it exempts its routes from the limit, and must see a reply's body
   // before the ETag plugin empties it for a 304.
