@@ -145,3 +145,25 @@ test('an event that someone has just changed is not deleted', async () => {
     code: 'edited_meanwhile',
   });
 });
+
+test('a cancelled date that is deleted with those following and brought back is still cancelled', async () => {
+  const { api, event, latest, calendar } = await officeWithEveningMass();
+  await given.cancelledOccurrence(event, '2027-01-27T18:00');
+  await api.deleteFollowing(event.id, third, (await latest()).version);
+
+  await api.editEvent(event.id, { ...(await latest()), rrule: 'FREQ=WEEKLY' });
+
+  expect(await calendar()).toContain('01-27 18:00 cancelled');
+});
+
+test("a dropped morning's cancellation does not pass to the evening when that is retimed", async () => {
+  const { api, event, latest, calendar } = await officeWithEveningMass({
+    rrule: 'FREQ=WEEKLY;BYHOUR=8,18',
+  });
+  await given.cancelledOccurrence(event, '2027-01-20T08:00');
+  await api.editEvent(event.id, { ...(await latest()), rrule: 'FREQ=WEEKLY' });
+
+  await api.editEvent(event.id, { ...(await latest()), ...atSevenOn('2027-01-06') });
+
+  expect(await calendar('2027-01-20', '2027-01-20')).toEqual(['01-20 19:00']);
+});

@@ -52,9 +52,10 @@ function successorOf(originalStart: string, before: StoredEvent, after: StoredEv
 
   const oldStarts = startsOn(before, date);
   const came = newStarts.filter((start) => !oldStarts.includes(start));
-  const wentEarlier = oldStarts.filter(
-    (start) => start < originalStart && !newStarts.includes(start),
-  );
+  const went = oldStarts.filter((start) => !newStarts.includes(start));
 
-  return came[wentEarlier.length];
+  // A start that went in an earlier edit is paired last.
+  const place = went.includes(originalStart) ? went.indexOf(originalStart) : went.length;
+
+  return came[place];
 }

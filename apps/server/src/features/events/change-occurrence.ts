@@ -7,7 +7,10 @@ import { checkChurch } from '../churches/churches';
 import { getOccurrence, usualEndOf } from './get-occurrence';
 import { reviseEvent, type StoredEvent } from './stored-event';
 
-/** `originalStart` is where the rule puts the occurrence. What the edit leaves out stays as it is. */
+/**
+ * `originalStart` is where the rule puts the occurrence. Times and details that the edit leaves out
+ * stay as they are. An edit without `cancelled` restores a cancelled occurrence.
+ */
 export function changeOccurrence(
   context: Context,
   id: string,

@@ -56,11 +56,7 @@ export function deleteFollowing(
     }
 
     await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
-    await db
-      .deleteFrom('occurrenceChanges')
-      .where('eventId', '=', id)
-      .where('originalStart', '>=', originalStart)
-      .execute();
+    await carryChanges(db, event, { ...event, rrule: earlierRule }, originalStart);
   });
 }
 
