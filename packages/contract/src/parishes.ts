@@ -1,6 +1,6 @@
 import { calendarRegions } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
-import { Church } from './churches';
+import { Church, ChurchDetails } from './churches';
 import { Id, Latitude, Longitude } from './fields';
 import { limits } from './limits';
 
@@ -44,15 +44,8 @@ const OptionalText = z
   .nullish()
   .transform((text) => (text === '' ? null : (text ?? null)));
 
-export const ParishDetails = z.object({
-  name: Line,
-  street: Line,
-  city: Line,
-  /** A state's name or its two letters. */
-  region: Line,
-  postalCode: z.string().trim().min(1).max(10),
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+/** `region` is a state's name or its two letters. */
+export const ParishDetails = ChurchDetails.extend({
   timezone: Line,
   /** Follows from the state unless it is given. */
   calendarRegion: z.enum(calendarRegions).optional(),
