@@ -11,7 +11,7 @@ test('a field’s error is announced on iOS, and left to its live region on Andr
 
   await tap('button', 'Email me a code');
 
-  expect(await screen.findByText(error)).toHaveProp('aria-live', 'polite');
+  expect(await screen.findByText(error)).toHaveProp('accessibilityLiveRegion', 'polite');
   const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock;
   expect(calls.some(([text]) => text === error)).toBe(Platform.OS === 'ios');
 });

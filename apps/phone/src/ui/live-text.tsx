@@ -10,5 +10,6 @@ interface Props extends ComponentProps<typeof Text> {
 export function LiveText(props: Props) {
   useAnnouncement(props.children);
 
-  return <Text aria-live="polite" {...props} />;
+  // React Native reads `aria-live` on a View, but not on a Text.
+  return <Text accessibilityLiveRegion="polite" {...props} />;
 }

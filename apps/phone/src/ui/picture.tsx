@@ -1,6 +1,7 @@
 import type { Artwork, Picture as ServedPicture } from '@parish/contract';
 import { Image } from 'expo-image';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOffline } from '../data/connection';
 import { useServices } from '../data/use-services';
