@@ -150,6 +150,17 @@ test.each([
   expect(await publicStarts(parish)).toEqual(starts);
 });
 
+test('a Friday Mass that is moved to a Saturday repeats on Saturdays', async () => {
+  const { parish, event } = await parishWithFridayMass();
+  const device = await openStaffEvents(parish, `/${event.id}?originalStart=2027-01-15T18:00`);
+
+  await tap('button', /^This and following/);
+  await setDate('First date', '2027-01-16');
+  await saveEvent(device);
+
+  expect(await publicStarts(parish)).toEqual(['01-08T18:00', '01-16T18:00', '01-23T18:00']);
+});
+
 test('a rule that the editor cannot express survives an edit', async () => {
   const rrule = 'FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1';
   const { parish, event } = await parishWithFridayMass({ rrule });

@@ -1,4 +1,5 @@
 import { weekdayOf, weeksOfMonth, type Recurrence, type Weekday } from '@parish/contract';
+import { addDays } from '@parish/liturgy/dates';
 
 export const repeatChoices = [
   'once',
@@ -42,6 +43,36 @@ export function recurrenceFor(choice: RepeatChoice, start: string, before: Recur
     default:
       return { ...usual, kind: choice };
   }
+}
+
+/** A series on one day of the week or month goes where its first date is moved to. */
+export function movedRecurrence(recurrence: Recurrence, from: string, to: string): Recurrence {
+  if (!isItsOnlyDay(recurrence, from) || isItsOnlyDay(recurrence, to)) return recurrence;
+
+  switch (recurrence.kind) {
+    case 'weekly':
+      return { ...recurrence, weekdays: [weekdayOf(to)] };
+    case 'monthlyByWeekday':
+      return { ...recurrence, weekday: weekdayOf(to), weeks: [weekOf(to)] };
+    default:
+      return recurrence;
+  }
+}
+
+function isItsOnlyDay(recurrence: Recurrence, start: string) {
+  if (recurrence.kind === 'weekly') return recurrence.weekdays.join() === weekdayOf(start);
+  if (recurrence.kind !== 'monthlyByWeekday' || recurrence.weeks.length !== 1) return false;
+
+  const [week] = recurrence.weeks;
+  const isInThatWeek = week === -1 ? isInLastWeek(start) : week === weekOf(start);
+
+  return isInThatWeek && recurrence.weekday === weekdayOf(start);
+}
+
+function isInLastWeek(start: string) {
+  const weekLater = addDays(start.slice(0, 10), 7);
+
+  return weekLater.slice(0, 7) !== start.slice(0, 7);
 }
 
 /** A fifth Sunday is offered as the last, which every month has. */

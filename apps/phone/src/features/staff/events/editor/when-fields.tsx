@@ -1,6 +1,6 @@
 import { addMinutes, faultOfWhen, limits, minutesBetween, type When } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../../i18n/use-format';
@@ -10,6 +10,7 @@ import { space } from '../../../../ui/theme';
 import { ToggleRow } from '../../../../ui/toggle-row';
 import { DateField, TimeField } from '../picker-fields';
 import type { EventDraft } from './event-draft';
+import { movedRecurrence } from './repeat-choices';
 import { FieldGroup } from './field-group';
 
 export function WhenFields({
@@ -22,7 +23,8 @@ export function WhenFields({
   const { t } = useTranslation();
   const format = useFormat();
   const { field } = useController({ control, name: 'when' });
-  const repeats = useWatch({ control, name: 'recurrence' }).kind !== 'once';
+  const { field: recurrence } = useController({ control, name: 'recurrence' });
+  const repeats = recurrence.value.kind !== 'once';
 
   const { allDay, start, end } = field.value;
   const [startDate, startTime] = [start.slice(0, 10), start.slice(11)];
@@ -35,8 +37,10 @@ export function WhenFields({
   const setEndDate = (date: string) => change({ end: `${date}T${endTime}` });
 
   /** The event keeps its length. */
-  const moveTo = (moved: string) =>
+  function moveTo(moved: string) {
     change({ start: moved, end: addMinutes(moved, minutesBetween(start, end)) });
+    recurrence.onChange(movedRecurrence(recurrence.value, start, moved));
+  }
 
   return (
     <FieldGroup title={t('events.when')}>
