@@ -67,6 +67,16 @@ test('cancelling a day offers a message that lists what is cancelled', async () 
   expect(screen.getByDisplayValue(/6:00\sPM: Evening Mass/)).toBeVisible();
 });
 
+test('cancelling one date offers a message that names it', async () => {
+  const { parish, event } = await parishWithFridayMass();
+  await openStaffEvents(parish, `/${event.id}?originalStart=2027-01-15T18:00`);
+
+  await tap('button', 'Cancel this date');
+  await tap('button', 'Tell the parish');
+
+  expect(await screen.findByDisplayValue(/January 15:\s6:00\sPM: Evening Mass/)).toBeVisible();
+});
+
 test('telling the parish leaves an unsent message as it was', async () => {
   const { parish } = await parishWithFridayMass();
   const staff = await given.staff(parish);

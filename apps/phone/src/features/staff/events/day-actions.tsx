@@ -1,14 +1,13 @@
 import type { Occurrence } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/use-services';
-import { useFormat } from '../../../i18n/use-format';
 import { Button } from '../../../ui/button';
 import { ErrorNotice } from '../../../ui/error-notice';
 import { Notice } from '../../../ui/notice';
 import { Text } from '../../../ui/text';
 import { refreshEvents, useCancelledDay } from './event-queries';
+import { TellParishButton } from './tell-parish-button';
 
 interface Props {
   parishId: string;
@@ -40,7 +39,12 @@ export function DayActions({ parishId, date, occurrences }: Props) {
       {count > 0 && calledOff.length > 0 && (
         <>
           <Notice icon="megaphone-outline">{t('staffEvents.dayCancelled', { count })}</Notice>
-          <TellParishButton parishId={parishId} date={date} occurrences={calledOff} />
+          <TellParishButton
+            parishId={parishId}
+            date={date}
+            occurrences={calledOff}
+            topic={`cancelled-${date}`}
+          />
           <Button
             variant="outlined"
             label={t('staffEvents.restoreDay')}
@@ -64,33 +68,4 @@ export function DayActions({ parishId, date, occurrences }: Props) {
       )}
     </>
   );
-}
-
-function TellParishButton({ parishId, date, occurrences }: Props) {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const format = useFormat();
-
-  function lineOf({ allDay, start, title, church }: Occurrence) {
-    const line = `${allDay ? t('events.allDay') : format.time(start)}: ${title}`;
-
-    return church ? `${line} (${church.name})` : line;
-  }
-
-  function compose() {
-    const day = { date: format.date(date, 'day') };
-    const lines = occurrences.map(lineOf);
-
-    router.push({
-      pathname: '/staff/[parishId]/messages/new',
-      params: {
-        parishId,
-        topic: `cancelled-${date}`,
-        title: t('staffEvents.announcementTitle', day),
-        body: [t('staffEvents.announcementIntro', day), ...lines].join('\n'),
-      },
-    });
-  }
-
-  return <Button label={t('staffEvents.tellParish')} onPress={compose} />;
 }

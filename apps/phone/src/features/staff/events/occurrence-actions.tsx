@@ -13,6 +13,7 @@ import { space } from '../../../ui/theme';
 import { DeleteEventButton, DeleteFollowingButton } from './delete-buttons';
 import { editorHref } from './edit-target';
 import { refreshEvents } from './event-queries';
+import { TellParishButton } from './tell-parish-button';
 
 const scopes = ['one', 'following', 'all'] as const;
 
@@ -72,6 +73,14 @@ function CancelOrRestore({ occurrence }: { occurrence: Occurrence }) {
   return (
     <View style={{ gap: space.s }}>
       <ErrorNotice error={change.error} />
+      {cancelled && (
+        <TellParishButton
+          parishId={parishId}
+          date={occurrence.localDate}
+          occurrences={[occurrence]}
+          topic={`cancelled-${eventId}-${originalStart}`}
+        />
+      )}
       <Button
         variant="outlined"
         tone={cancelled ? 'accent' : 'danger'}
