@@ -1,9 +1,10 @@
 import { hasContent } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { BlockTextField, type BlockFieldsProps } from './block-text-field';
-import { FillScheduleButton, type ParishWeek } from './fill-schedule-button';
+import { FillScheduleButton } from './fill-schedule-button';
 import { PhotoFields } from './photo-fields';
 import { ScheduleRowFields } from './schedule-row-fields';
+import type { ParishWeek } from './week-schedule';
 
 export function BlockFields({ week, ...fields }: BlockFieldsProps & { week: ParishWeek }) {
   const { t } = useTranslation();

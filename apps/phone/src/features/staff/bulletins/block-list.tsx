@@ -20,8 +20,8 @@ import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { BlockCard } from './block-card';
 import { BlockFields } from './block-fields';
-import type { ParishWeek } from './fill-schedule-button';
 import type { EditionForm } from './use-edition-draft';
+import type { ParishWeek } from './week-schedule';
 
 /** The edition in outline. One block at a time is open for editing. */
 export function BlockList({ form, week }: { form: EditionForm; week: ParishWeek }) {

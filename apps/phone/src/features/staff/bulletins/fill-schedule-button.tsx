@@ -1,5 +1,4 @@
-import { hasContent, scheduleRows } from '@parish/contract';
-import { addDays } from '@parish/liturgy/dates';
+import { hasContent } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/use-services';
@@ -12,11 +11,7 @@ import { Text } from '../../../ui/text';
 import { useConfirm } from '../../../ui/use-confirm';
 import { OnlineOnly } from '../online-only';
 import type { BlockFieldsProps } from './block-text-field';
-
-export interface ParishWeek {
-  parishId: string;
-  firstDay: string;
-}
+import { fetchWeekRows, type ParishWeek } from './week-schedule';
 
 export function FillScheduleButton({
   block,
@@ -30,15 +25,7 @@ export function FillScheduleButton({
   const confirm = useConfirm();
 
   const filling = useMutation({
-    async mutationFn() {
-      const { occurrences } = await api.listOccurrences({
-        parishIds: [week.parishId],
-        from: week.firstDay,
-        to: addDays(week.firstDay, 6),
-      });
-
-      return scheduleRows(occurrences, language);
-    },
+    mutationFn: () => fetchWeekRows(api, week, language),
     onSuccess(rows) {
       if (rows.length > 0) onChange({ rows });
     },

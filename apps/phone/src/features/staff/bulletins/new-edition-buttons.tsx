@@ -1,4 +1,3 @@
-import { nextEditionFrom } from '@parish/contract';
 import { sundayOnOrAfter } from '@parish/liturgy/dates';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
@@ -7,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '../../../data/present';
 import { useServices } from '../../../data/use-services';
+import { useLanguage } from '../../../i18n/use-language';
 import { Button } from '../../../ui/button';
 import { ErrorNotice } from '../../../ui/error-notice';
 import { space } from '../../../ui/theme';
 import { useBulletins } from '../../bulletins/use-bulletins';
 import { OnlineOnly } from '../online-only';
 import { showAsSaved } from './use-staff-bulletins';
+import { nextEditionWithItsWeek } from './week-schedule';
 
 export function NewEditionButtons({ parishId }: { parishId: string }) {
   const { t } = useTranslation();
@@ -49,6 +50,7 @@ function useNewEdition(parishId: string, earlierId?: string) {
   const { api, device } = services;
   const router = useRouter();
   const today = useToday();
+  const language = useLanguage();
 
   // The same for each try, so that a lost reply makes no second draft.
   const [id, setId] = useState(() => device.newId());
@@ -56,7 +58,7 @@ function useNewEdition(parishId: string, earlierId?: string) {
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
       const edition = earlierId
-        ? nextEditionFrom(await api.getBulletin(earlierId), today)
+        ? await nextEditionWithItsWeek(api, await api.getBulletin(earlierId), today, language)
         : { editionDate: sundayOnOrAfter(today) };
 
       return api.createBulletin(parishId, { ...edition, id });
