@@ -7,6 +7,7 @@ import { saveChange } from '@parish/server/features/events/change-occurrence';
 import { startsWithin } from '@parish/server/features/events/recurrence';
 import { addParish } from '@parish/server/features/parishes/add-parish';
 import { addSampleBulletins } from './bulletins';
+import { addSampleDevotionals } from './devotionals';
 import { easternParishes } from './east';
 import { illinoisParishes } from './illinois';
 import { addSampleMessages } from './messages';
@@ -21,6 +22,7 @@ export async function loadSampleData(context: Context): Promise<void> {
   await addSamplePeople(context);
   await addSampleMessages(context);
   await addSampleBulletins(context);
+  await addSampleDevotionals(context);
 }
 
 async function addSampleParishes(context: Context): Promise<void> {

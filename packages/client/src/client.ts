@@ -2,12 +2,14 @@ import { accountRequests } from './accounts';
 import { bulletinRequests } from './bulletins';
 import { calendarRequests } from './calendar';
 import { churchRequests } from './churches';
+import { devotionalRequests } from './devotionals';
 import { eventRequests } from './events';
 import { favoriteRequests } from './favorites';
 import { groupRequests } from './groups';
 import { imageRequests } from './images';
 import { messageRequests } from './messages';
 import { parishRequests } from './parishes';
+import { prayerRequests } from './prayers';
 import { readingRequests } from './readings';
 import { createSend, type Connection } from './send';
 import { staffRequests } from './staff';
@@ -21,12 +23,14 @@ export function createClient(connection: Connection) {
     ...bulletinRequests(send),
     ...calendarRequests(send),
     ...churchRequests(send),
+    ...devotionalRequests(send),
     ...eventRequests(send),
     ...favoriteRequests(send),
     ...groupRequests(send),
     ...imageRequests(send, connection.baseUrl),
     ...messageRequests(send),
     ...parishRequests(send),
+    ...prayerRequests(send),
     ...readingRequests(send),
     ...staffRequests(send),
   };

@@ -25,6 +25,10 @@ export const LiturgyQuery = z.object({
 });
 export type LiturgyQuery = z.input<typeof LiturgyQuery>;
 
+export function requiredText(maxLength: number) {
+  return z.string().trim().min(1, 'must not be empty').max(maxLength);
+}
+
 // Not `z.coerce`, which would read an empty value as 0.
 function degreesInQuery(max: number) {
   const message = `must be a number from -${max} to ${max}`;

@@ -19,6 +19,9 @@ export const limits = {
   blockTextLength: 10_000,
   scheduleRows: 100,
   scheduleValueLength: 3_000,
+  prayerLength: 20_000,
+  reflectionLength: 10_000,
+  devotionalRangeDays: 400,
   imageMegabytes: 20,
   imageMegapixels: 52,
 } as const;

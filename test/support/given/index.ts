@@ -6,6 +6,7 @@ import { groupBuilders } from './groups';
 import { licensedReadingBuilders } from './licensed-readings';
 import { messageBuilders } from './messages';
 import { parishBuilders } from './parishes';
+import { prayerBuilders } from './prayers';
 
 /** Builders for a test's own data. A test names the fields that matter to it; the rest are filled in. */
 export function createGiven(context: Context, baseUrl: string) {
@@ -17,5 +18,6 @@ export function createGiven(context: Context, baseUrl: string) {
     ...licensedReadingBuilders(context),
     ...messageBuilders(context),
     ...parishBuilders(context),
+    ...prayerBuilders(context),
   };
 }

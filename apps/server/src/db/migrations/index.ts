@@ -9,6 +9,7 @@ import * as foldedAccounts from './007-folded-accounts';
 import * as eventEditing from './008-event-editing';
 import * as bulletins from './009-bulletins';
 import * as groupNames from './010-group-names';
+import * as prayers from './011-prayers';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '008-event-editing': eventEditing,
   '009-bulletins': bulletins,
   '010-group-names': groupNames,
+  '011-prayers': prayers,
 };

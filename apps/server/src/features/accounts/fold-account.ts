@@ -7,6 +7,7 @@ import { Refusal } from '../../refusal';
 /** Each table whose rows follow their user, with the columns that tell one user's rows apart. */
 export const foldedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   favorites: ['parishId'],
+  starredPrayers: ['prayerId'],
   memberships: ['groupId'],
   grants: ['parishId'],
   inbox: ['messageId'],

@@ -1,0 +1,53 @@
+import { languages } from '@parish/liturgy/vocabulary';
+import { z } from 'zod';
+import { Artwork } from './art';
+import { Id, LiturgyQuery, requiredText } from './fields';
+import { limits } from './limits';
+import { Instant } from './replies';
+
+export const Prayer = z.object({
+  /** The same in every language. */
+  id: Id,
+  title: z.string(),
+  /** Plain text: a line break ends a line, a blank line a stanza or paragraph. */
+  text: z.string(),
+  artworkId: Id.nullable(),
+  /** Null also when the library lacks the painting that `artworkId` names. */
+  artwork: Artwork.nullable(),
+  sortKey: z.string(),
+});
+export type Prayer = z.infer<typeof Prayer>;
+
+export const Prayers = z.object({ prayers: z.array(Prayer) });
+
+export const PrayersQuery = LiturgyQuery.pick({ language: true });
+export type PrayersQuery = z.input<typeof PrayersQuery>;
+
+/** In the order in which they were starred. */
+export const StarredPrayers = z.object({
+  stars: z.array(z.object({ prayerId: Id, starredAt: Instant })),
+});
+
+export const EditablePrayer = Prayer.extend({ version: z.number().int() });
+export type EditablePrayer = z.infer<typeof EditablePrayer>;
+
+export const EditablePrayers = z.object({ prayers: z.array(EditablePrayer) });
+
+export const PrayerParams = z.object({ id: Id, language: z.enum(languages) });
+export type PrayerParams = z.infer<typeof PrayerParams>;
+
+const PrayerFields = z.object({
+  title: requiredText(limits.titleLength),
+  text: requiredText(limits.prayerLength),
+  artworkId: Id.nullable(),
+});
+
+export const NewPrayer = PrayerFields.extend({
+  language: z.enum(languages),
+  /** For a translation, the id of the prayer in the other language. */
+  id: Id.optional(),
+});
+export type NewPrayer = z.infer<typeof NewPrayer>;
+
+export const PrayerEdit = PrayerFields.extend({ version: z.int32().min(0) });
+export type PrayerEdit = z.infer<typeof PrayerEdit>;

@@ -1,0 +1,17 @@
+import { closedToAllThree, openToAll, signedInOnly } from '../outcomes';
+
+export const table = {
+  'GET /v1/prayers': openToAll,
+  'GET /v1/me/starred-prayers': signedInOnly,
+  'PUT /v1/me/starred-prayers/:id': signedInOnly,
+  'DELETE /v1/me/starred-prayers/:id': signedInOnly,
+  'GET /v1/publisher/prayers': closedToAllThree,
+  'POST /v1/publisher/prayers': closedToAllThree,
+  'PUT /v1/publisher/prayers/:id/:language': closedToAllThree,
+  'DELETE /v1/publisher/prayers/:id/:language': closedToAllThree,
+  'GET /v1/devotionals/:date': openToAll,
+  'GET /v1/publisher/devotionals': closedToAllThree,
+  'GET /v1/publisher/devotionals/:date/starting-point': closedToAllThree,
+  'PUT /v1/publisher/devotionals/:date': closedToAllThree,
+  'DELETE /v1/publisher/devotionals/:date': closedToAllThree,
+};
