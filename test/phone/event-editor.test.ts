@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { losingFirstPostReply } from './support/faulty-fetch';
+import { losingFirstReplyTo } from './support/faulty-fetch';
 import { restartApp } from './support/open-app';
 import { given } from './support/server';
 import {
@@ -19,7 +19,7 @@ async function beginEvent(parish, settings) {
 }
 
 async function saveAndLoseReply(parish) {
-  const device = await beginEvent(parish, { fetch: losingFirstPostReply() });
+  const device = await beginEvent(parish, { fetch: losingFirstReplyTo('POST') });
   await tap('button', 'Save');
   await screen.findByText(/^No connection/);
 
