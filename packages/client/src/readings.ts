@@ -6,12 +6,19 @@ import {
 } from '@parish/contract';
 import type { Send } from './send';
 
+// Enough for a month of readings on a weak signal. Nobody is waiting for them.
+const downloadMilliseconds = 60_000;
+
 export function readingRequests(send: Send) {
   return {
     getReadings: (date: string, query: LiturgyQuery = {}) =>
       send(`/v1/readings/${encodeURIComponent(date)}`, DayReadings, { searchParams: query }),
 
     listReadings: (query: ReadingsRangeQuery) =>
-      send('/v1/readings', ReadingsRange, { searchParams: query }),
+      send('/v1/readings', ReadingsRange, {
+        searchParams: query,
+        timeout: downloadMilliseconds,
+        totalTimeout: downloadMilliseconds,
+      }),
   };
 }

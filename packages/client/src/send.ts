@@ -10,6 +10,8 @@ export interface Connection {
   token?: () => string | undefined;
   /** Called when the server says that this token's session is over. */
   onTokenRefused?: (token: string) => void;
+  /** Called as each read sets out, except a download that is given longer than usual. */
+  onRead?: (reply: Promise<unknown>) => void;
 }
 
 // No `signal`: ky calls `throwIfAborted` on it, which React Native's AbortSignal may lack.
@@ -24,7 +26,7 @@ export type Send = <Reply>(
   options?: RequestOptions,
 ) => Promise<Reply>;
 
-export function createSend({ baseUrl, fetch, token, onTokenRefused }: Connection): Send {
+export function createSend({ baseUrl, fetch, token, onTokenRefused, onRead }: Connection): Send {
   // This is the only layer that retries. The limit is short because a person is waiting,
   // and the app has saved content to show instead.
   const http = ky.create({
@@ -34,7 +36,7 @@ export function createSend({ baseUrl, fetch, token, onTokenRefused }: Connection
     retry: { limit: 2, statusCodes: [408, 500, 502, 503, 504], maxRetryAfter: 2_000 },
   });
 
-  return async (path, replySchema, options) => {
+  const send: Send = async (path, replySchema, options) => {
     const sessionToken = token?.();
     const headers = { ...options?.headers };
     if (sessionToken) headers.authorization = `Bearer ${sessionToken}`;
@@ -47,6 +49,13 @@ export function createSend({ baseUrl, fetch, token, onTokenRefused }: Connection
 
       throw error ?? new UnreachableError({ cause });
     }
+  };
+
+  return (path, replySchema, options = {}) => {
+    const reply = send(path, replySchema, options);
+    if (options.method === undefined && options.totalTimeout === undefined) onRead?.(reply);
+
+    return reply;
   };
 }
 

@@ -32,3 +32,41 @@ export function losingFirstReplyTo(method: string) {
     throw new TypeError('Network request failed');
   };
 }
+
+/** A line to the server on which a test sees each request, and can hold the replies back. */
+export function watchedLine() {
+  const requests = [];
+  let isHeld = () => false;
+  let waiting = [];
+
+  return {
+    requests,
+    paths: (pattern = /./) => requests.map(({ path }) => path).filter((path) => pattern.test(path)),
+
+    /** Holds the requests that match from now on, and lets any others go. */
+    hold(pattern) {
+      isHeld = (path) => pattern.test(path);
+      for (const { resume } of waiting.filter(({ path }) => !isHeld(path))) resume();
+      waiting = waiting.filter(({ path }) => isHeld(path));
+    },
+
+    async fetch(request, init) {
+      const { pathname, search } = new URL(request.url);
+      const path = pathname + search;
+      const record = { path, method: request.method, signal: request.signal, isAnswered: false };
+      requests.push(record);
+
+      if (isHeld(path)) {
+        await new Promise((resume, fail) => {
+          waiting.push({ path, resume });
+          endOfTest.then(() => fail(new Error('The test is over')));
+        });
+      }
+
+      const response = await globalThis.nodeFetch(request, init);
+      record.isAnswered = true;
+
+      return response;
+    },
+  };
+}

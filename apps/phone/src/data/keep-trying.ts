@@ -4,7 +4,7 @@ import type { Network } from '../device/device';
 const retryEveryMs = 30_000;
 
 interface Work {
-  sync(): Promise<unknown>;
+  sync(): unknown;
   isBehind(): boolean;
 }
 

@@ -1,17 +1,18 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { KeyValueStore } from '../device/device';
-import { removeSavedReplies } from './saved-query';
+import { isDamagedCopy } from './damaged-values';
+import { removeReplies, replyKeysUnder } from './saved-replies';
 
 /** The key of every query that needs a sign-in starts with `'me'`, so that this finds it. */
 export function forgetPrivateQueries(queryClient: QueryClient, cache: KeyValueStore) {
   queryClient.removeQueries({ queryKey: ['me'] });
   queryClient.getMutationCache().clear();
-  removeSavedReplies(cache, 'me');
+  removeReplies(cache, replyKeysUnder(cache, ['me']));
 }
 
-/** For when someone chooses to leave. Drafts outlast a session that merely expires. */
+/** For when someone chooses to leave. Drafts and damaged values outlast a session that merely expires. */
 export function forgetDrafts(storage: KeyValueStore) {
-  const draftKeys = storage.keys().filter((key) => key.startsWith('drafts/'));
+  const keys = storage.keys().filter((key) => key.startsWith('drafts/') || isDamagedCopy(key));
 
-  for (const key of draftKeys) storage.remove(key);
+  for (const key of keys) storage.remove(key);
 }

@@ -1,10 +1,7 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { KeyValueStore } from '../device/device';
-import { readSaved } from './read-saved';
-
-const mostSavedReplies = 400;
-const indexKey = 'saved-replies.v1';
+import { readReply, replyKey, replyKeysUnder, saveReplies } from './saved-replies';
 
 interface SavedQuery<Reply> {
   queryKey: string[];
@@ -17,7 +14,7 @@ export function savedQuery<Reply>(
   cache: KeyValueStore,
   { queryKey, schema, fetch }: SavedQuery<Reply>,
 ) {
-  const key = queryKey.join('/');
+  const key = replyKey(queryKey);
 
   return queryOptions({
     queryKey,
@@ -26,11 +23,11 @@ export function savedQuery<Reply>(
 
       // Signing out aborts a private query. The signal is read only now, because reading it sooner
       // would also make leaving a screen throw its reply away.
-      if (!context.signal.aborted) saveReply(cache, key, reply);
+      if (!context.signal.aborted) saveReplies(cache, [{ key, reply }]);
 
       return reply;
     },
-    initialData: () => readSaved(cache, key, schema),
+    initialData: () => readReply(cache, key, schema),
     initialDataUpdatedAt: 0,
   });
 }
@@ -46,7 +43,7 @@ export function savedPages<Page extends { nextCursor: string | null }>(
   cache: KeyValueStore,
   { queryKey, schema, fetch }: SavedPages<Page>,
 ) {
-  const key = queryKey.join('/');
+  const key = replyKey(queryKey);
 
   return infiniteQueryOptions({
     queryKey,
@@ -54,14 +51,16 @@ export function savedPages<Page extends { nextCursor: string | null }>(
     async queryFn(context): Promise<Page> {
       const { cursor } = context.pageParam;
       const page = await fetch(cursor);
-      if (cursor === undefined && !context.signal.aborted) saveReply(cache, key, page);
+      if (cursor === undefined && !context.signal.aborted) {
+        saveReplies(cache, [{ key, reply: page }]);
+      }
 
       return page;
     },
     getNextPageParam: ({ nextCursor }: Page) =>
       nextCursor === null ? null : { cursor: nextCursor },
     initialData() {
-      const page = readSaved(cache, key, schema);
+      const page = readReply(cache, key, schema);
 
       return page && { pages: [page], pageParams: [firstPage] };
     },
@@ -76,30 +75,8 @@ export function changeSavedReplies<Reply>(
   schema: z.ZodType<Reply>,
   change: (reply: Reply) => Reply,
 ) {
-  const keys = cache.keys().filter((key) => `${key}/`.startsWith(`${queryKey.join('/')}/`));
-
-  for (const key of keys) {
-    const reply = readSaved(cache, key, schema);
-    if (reply !== undefined) cache.set(key, JSON.stringify(change(reply)));
+  for (const key of replyKeysUnder(cache, queryKey)) {
+    const reply = readReply(cache, key, schema);
+    if (reply !== undefined) saveReplies(cache, [{ key, reply: change(reply) }]);
   }
-}
-
-/** Removes the reply of every query whose key starts with `root`. */
-export function removeSavedReplies(cache: KeyValueStore, root: string) {
-  const isUnderRoot = (key: string) => key.split('/')[0] === root;
-
-  for (const key of cache.keys().filter(isUnderRoot)) cache.remove(key);
-  cache.set(indexKey, JSON.stringify(savedKeys(cache).filter((key) => !isUnderRoot(key))));
-}
-
-function savedKeys(cache: KeyValueStore) {
-  return readSaved(cache, indexKey, z.array(z.string())) ?? [];
-}
-
-function saveReply(cache: KeyValueStore, key: string, reply: unknown) {
-  const newestFirst = [key, ...savedKeys(cache).filter((savedKey) => savedKey !== key)];
-
-  cache.set(key, JSON.stringify(reply));
-  cache.set(indexKey, JSON.stringify(newestFirst.slice(0, mostSavedReplies)));
-  for (const oldKey of newestFirst.slice(mostSavedReplies)) cache.remove(oldKey);
 }

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsOffline } from '../data/connection';
+import { useShowsSavedContent } from '../data/connection';
 import { Icon } from './icon';
 import { Text } from './text';
 import { space, useTheme } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
   const theme = useTheme();
 
-  if (!useIsOffline()) return null;
+  if (!useShowsSavedContent()) return null;
 
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: theme.hairline }]}>
@@ -17,6 +18,15 @@ export function OfflineBanner() {
       <Text variant="caption">{t('common.savedContent')}</Text>
     </View>
   );
+}
+
+/** Every open screen has a banner, so the root tells VoiceOver, once. */
+export function OfflineAnnouncement() {
+  const { t } = useTranslation();
+
+  useAnnouncement(useShowsSavedContent() ? t('common.savedContent') : undefined);
+
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -9,16 +9,18 @@ interface Listeners {
   onEnded(): void;
   /** It was the server that ended it. */
   onExpired(): void;
+  onRead(reply: Promise<unknown>): void;
 }
 
 /** Who is signed in, and the client that speaks for them. */
-export function createSession(device: Device, { onEnded, onExpired }: Listeners) {
+export function createSession(device: Device, { onEnded, onExpired, onRead }: Listeners) {
   const store = createUserStore(device.storage);
   const tokens = createTokenStore(device.keychain);
   const server = { baseUrl: device.apiUrl, fetch: device.fetch };
 
   const api = createClient({
     ...server,
+    onRead,
     token: () => tokens.getState().current ?? undefined,
     onTokenRefused(token) {
       if (token !== tokens.getState().current) return;

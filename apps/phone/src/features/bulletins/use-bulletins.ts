@@ -1,16 +1,24 @@
 import { Bulletin, Bulletins } from '@parish/contract';
-import { useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+import type { z } from 'zod';
 import { isRefusal } from '../../data/failures';
 import { savedPages, savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import type { Services } from '../../services';
+
+export const bulletinsKey = (parishId: string) => ['bulletins', parishId];
 
 export function useBulletins(parishId: string) {
   const { api, device } = useServices();
 
   return useInfiniteQuery(
     savedPages(device.cache, {
-      queryKey: ['bulletins', parishId],
+      queryKey: bulletinsKey(parishId),
       schema: Bulletins,
       fetch: (cursor) => api.listBulletins(parishId, { cursor }),
     }),
@@ -33,13 +41,23 @@ export function useBulletin(id: string) {
         const bulletin = await fetchPublished(api, id);
 
         // The saved lists must lead back to a new edition, and no longer to a withdrawn one.
-        void refreshBulletins(queryClient);
+        const isPublished = bulletin !== null;
+        if (isListed(queryClient, id) !== isPublished) {
+          void queryClient.invalidateQueries({ queryKey: ['bulletins'] }, { cancelRefetch: false });
+        }
 
         return bulletin;
       },
     }),
     staleTime: 0,
   });
+}
+
+function isListed(queryClient: QueryClient, id: string) {
+  return queryClient
+    .getQueriesData<InfiniteData<z.infer<typeof Bulletins>>>({ queryKey: ['bulletins'] })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .some((page) => page.bulletins.some((bulletin) => bulletin.id === id));
 }
 
 async function fetchPublished(api: Services['api'], id: string) {

@@ -13,7 +13,7 @@ export const occurrencesKey = (parishId: string) => ['occurrences', parishId];
 
 // One parish's month is the unit that is fetched and saved. Every screen is made of such units,
 // so what one screen has loaded serves the others, also offline and after the favorites change.
-function monthQuery({ api, device }: Services, parishId: string, month: string) {
+export function monthQuery({ api, device }: Services, parishId: string, month: string) {
   return savedQuery(device.cache, {
     queryKey: [...occurrencesKey(parishId), month],
     schema: Occurrences,
@@ -44,9 +44,12 @@ export function useOccurrences(parishIds: string[], months: string[]) {
 }
 
 /** Covers at least the next three weeks, and yesterday, whose night may not be over. */
-export function useComingOccurrences(parishIds: string[]) {
-  const today = useToday();
+export function comingMonths(today: string) {
   const dates = datesBetween(addDays(today, -1), addDays(today, comingDays));
 
-  return useOccurrences(parishIds, [...new Set(dates.map(monthOf))]);
+  return [...new Set(dates.map(monthOf))];
+}
+
+export function useComingOccurrences(parishIds: string[]) {
+  return useOccurrences(parishIds, comingMonths(useToday()));
 }

@@ -11,6 +11,7 @@ export function SwitchParishScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { favorites } = useServices();
+  const parishes = useFavorites();
   const selected = useSelectedParish();
 
   function choose(parishId: string | null) {
@@ -22,15 +23,17 @@ export function SwitchParishScreen() {
     <ListScreen
       title={t('favorites.switchParish')}
       actions={<IconButton icon="close" label={t('common.cancel')} onPress={() => router.back()} />}
-      data={useFavorites()}
+      data={parishes}
       keyExtractor={(parish) => parish.id}
       ListHeaderComponent={
-        <Row
-          title={t('favorites.all')}
-          detail={t('favorites.allDetail')}
-          selected={selected === undefined}
-          onPress={() => choose(null)}
-        />
+        parishes.length > 1 ? (
+          <Row
+            title={t('favorites.all')}
+            detail={t('favorites.allDetail')}
+            selected={selected === undefined}
+            onPress={() => choose(null)}
+          />
+        ) : undefined
       }
       renderItem={({ item: parish }) => (
         <Row

@@ -19,10 +19,10 @@ export function useIsFavorite(parishId: string) {
   );
 }
 
-/** Undefined under "All". */
+/** Undefined under "All", which takes at least two favorites. */
 export function useSelectedParish() {
-  return useStore(useServices().favorites.store, (state) =>
-    state.parishes.find(({ id }) => id === state.selectedId),
+  return useStore(useServices().favorites.store, ({ parishes, selectedId }) =>
+    parishes.length === 1 ? parishes[0] : parishes.find(({ id }) => id === selectedId),
   );
 }
 

@@ -4,13 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../ui/awaiting';
 import { EmptyState } from '../../ui/empty-state';
 import { ListScreen } from '../../ui/screen';
+import { useServerChannels } from '../account/use-server-channels';
 import { GroupRow } from './group-row';
 import { useGroups } from './use-groups';
+import { useMemberships } from './use-memberships';
 
 export function GroupList({ parishId, heading }: { parishId: string; heading?: ReactElement }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const query = useGroups(parishId);
+
+  // The rows need these, which need not wait for the list.
+  useMemberships();
+  useServerChannels();
 
   return (
     <ListScreen

@@ -8,6 +8,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SignInPrompt } from '../account/sign-in-prompt';
+import { useServerChannels } from '../account/use-server-channels';
 import { useUser } from '../account/use-user';
 import { ChannelToggles } from '../messages/channel-toggles';
 import { useIsChangingMembership, useMembership, useMemberships } from './use-memberships';
@@ -31,6 +32,9 @@ function GroupSettings({ groupId }: { groupId: string }) {
   const isChanging = useIsChangingMembership(groupId);
   const { standing, setChannels } = useMembership(groupId);
   const membership = memberships.data?.find((each) => each.groupId === groupId);
+
+  // The switches need this, which need not wait for the membership.
+  useServerChannels();
 
   if (!membership || !standing) {
     if (!memberships.data || isChanging) return <Awaiting query={memberships} />;

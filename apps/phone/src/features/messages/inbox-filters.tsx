@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../ui/chip';
 import { space } from '../../ui/theme';
-import { useUnreadCount } from './use-inbox';
+import { useUnreadCounter } from './use-inbox';
 import type { Sender } from './use-senders';
 
 interface Props {
@@ -13,6 +13,7 @@ interface Props {
 
 export function InboxFilters({ senders, selected, onSelect }: Props) {
   const { t } = useTranslation();
+  const countUnread = useUnreadCounter();
   const all = { id: 'all', name: t('messages.all'), filter: {} };
 
   if (senders.length < 2) return null;
@@ -28,7 +29,8 @@ export function InboxFilters({ senders, selected, onSelect }: Props) {
       {[all, ...senders].map((sender) => (
         <SenderChip
           key={sender.id}
-          sender={sender}
+          name={sender.name}
+          unread={countUnread(sender.filter)}
           selected={sender === (selected ?? all)}
           onPress={() => onSelect(sender.id)}
         />
@@ -38,14 +40,14 @@ export function InboxFilters({ senders, selected, onSelect }: Props) {
 }
 
 interface SenderChipProps {
-  sender: Sender;
+  name: string;
+  unread: number;
   selected: boolean;
   onPress: () => void;
 }
 
-function SenderChip({ sender: { name, filter }, ...chip }: SenderChipProps) {
+function SenderChip({ name, unread, ...chip }: SenderChipProps) {
   const { t } = useTranslation();
-  const unread = useUnreadCount(filter);
   const label = unread > 0 ? t('messages.withUnread', { name, unread }) : name;
 
   return <Chip role="tab" label={label} {...chip} />;

@@ -33,19 +33,25 @@ function unreadQuery({ api, device }: Services) {
   });
 }
 
-export function useUnreadCount({ parishId, groupId }: InboxFilter = {}) {
-  const { data = 0 } = useQuery({
+/** Returns the way to count one sender's unread messages. */
+export function useUnreadCounter() {
+  const { data } = useQuery({
     ...unreadQuery(useServices()),
     enabled: Boolean(useUser()),
     staleTime: 0,
-    select: ({ counts }) =>
-      counts
-        .filter((count) => parishId === undefined || count.parishId === parishId)
-        .filter((count) => groupId === undefined || count.groupId === groupId)
-        .reduce((sum, { unread }) => sum + unread, 0),
   });
 
-  return data;
+  return ({ parishId, groupId }: InboxFilter) =>
+    (data?.counts ?? [])
+      .filter((count) => parishId === undefined || count.parishId === parishId)
+      .filter((count) => groupId === undefined || count.groupId === groupId)
+      .reduce((sum, { unread }) => sum + unread, 0);
+}
+
+export function useUnreadCount() {
+  const countUnread = useUnreadCounter();
+
+  return countUnread({});
 }
 
 export function refreshInbox(queryClient: QueryClient) {

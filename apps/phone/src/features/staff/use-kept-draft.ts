@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { readSaved } from '../../data/read-saved';
+import { readOrSetAside, tellOfDamage } from '../../data/damaged-values';
 import { useServices } from '../../data/use-services';
 import { useUser } from '../account/use-user';
 
@@ -22,14 +22,16 @@ export function useKeptDraft<Values extends FieldValues>({
   schema,
   form,
 }: KeptDraft<Values>) {
-  const { storage } = useServices().device;
+  const { device, i18n } = useServices();
+  const { storage } = device;
   const key = `drafts/${useUser()?.id}/${name}`;
   const { getValues, reset, subscribe } = form;
   const stopKeeping = useRef<() => void>(undefined);
 
   useEffect(() => {
-    const kept = readSaved(storage, key, schema);
+    const kept = readOrSetAside(storage, key, schema);
     if (kept) reset(kept, { keepDefaultValues: true });
+    tellOfDamage(device, i18n.t('errors.damagedValue'));
 
     // A form that was only looked at leaves no draft, which would go stale.
     let last = JSON.stringify(getValues());
@@ -44,7 +46,7 @@ export function useKeptDraft<Values extends FieldValues>({
     });
 
     return stopKeeping.current;
-  }, [storage, key, schema, getValues, reset, subscribe]);
+  }, [device, i18n, storage, key, schema, getValues, reset, subscribe]);
 
   return function forgetDraft() {
     stopKeeping.current?.();

@@ -9,6 +9,7 @@ import { dotted } from '../../../ui/dotted';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { useParish } from '../../parishes/use-parish';
 import { OnlineOnly } from '../online-only';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
@@ -37,6 +38,9 @@ function OneDate({
   const { t } = useTranslation();
   const query = useStaffOccurrence(parish.id, id, originalStart);
   const category = query.data?.occurrence.category ?? 'event';
+
+  // The summary needs the parish's churches, which need not wait for the event.
+  useParish(parish.id);
 
   return (
     <Screen title={t(`events.category.${category}`)} onRefresh={query.refetch}>

@@ -6,6 +6,7 @@ import { useServices } from '../../../../data/use-services';
 import { NotFoundScreen } from '../../../../navigation/not-found-screen';
 import { Awaiting } from '../../../../ui/awaiting';
 import { Screen } from '../../../../ui/screen';
+import { useParish } from '../../../parishes/use-parish';
 import { StaffOnlyScreen } from '../../staff-only-screen';
 import { useStaffParish } from '../../use-staff-parish';
 import { EditTarget } from '../edit-target';
@@ -24,6 +25,9 @@ export function EditEventScreen() {
 function EditEvent({ parish, target }: { parish: ParishSummary; target: EditTarget }) {
   const { t } = useTranslation();
   const { api } = useServices();
+
+  // The form lists the parish's churches, which need not wait for the event.
+  useParish(parish.id);
 
   const query = useQuery({
     queryKey: ['me', 'editable-event', target],

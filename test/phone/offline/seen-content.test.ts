@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, restartApp } from './support/open-app';
-import { guestsPhone } from './support/phone';
-import { given } from './support/server';
-import { setAirplaneMode } from './support/user';
+import { openApp, restartApp } from '../support/open-app';
+import { guestsPhone } from '../support/phone';
+import { given } from '../support/server';
+import { setAirplaneMode } from '../support/user';
 
 test('airplane mode brings the "Showing saved content" banner', async () => {
   const device = await openApp();
@@ -26,12 +26,12 @@ test('Mass times seen once are on Home after a restart with no signal', async ()
 
 test('readings seen once open after a restart with no signal', async () => {
   const device = await openApp({ at: '/readings/2027-02-10' });
-  await screen.findByText('Jl 2:12-18');
+  await screen.findByText('Joel 2:12-18');
 
   await setAirplaneMode(device, true);
   await restartApp(device, { at: '/readings/2027-02-10' });
 
-  expect(screen.getByText('Jl 2:12-18')).toBeVisible();
+  expect(screen.getByText('Joel 2:12-18')).toBeVisible();
 });
 
 test('readings that could not be fetched arrive when the signal returns', async () => {
@@ -42,5 +42,5 @@ test('readings that could not be fetched arrive when the signal returns', async 
 
   await setAirplaneMode(device, false);
 
-  expect(await screen.findByText('Jl 2:12-18')).toBeVisible();
+  expect(await screen.findByText('Joel 2:12-18')).toBeVisible();
 });

@@ -1,0 +1,52 @@
+import { addDays, datesBetween } from '@parish/liturgy/dates';
+import { languages } from '@parish/liturgy/vocabulary';
+import { replyKey } from '../../data/saved-replies';
+import type { Services } from '../../services';
+import { bulletinsKey } from '../bulletins/use-bulletins';
+import { comingMonths, monthQuery } from '../events/use-occurrences';
+import { parishQuery } from '../parishes/use-parish';
+import { prayersQuery } from '../prayers/use-prayers';
+import { readingsKey } from '../readings/use-readings';
+
+const daysEitherSide = 14;
+
+export type PromisedContent = ReturnType<typeof promisedContent>;
+
+/** What must open with no signal, whether or not it was ever looked at. */
+export function promisedContent(services: Services) {
+  const { today } = services.present.getState();
+  const { parishes } = services.favorites.store.getState();
+  const language = languages.find((each) => each === services.i18n.language) ?? 'en';
+
+  const firstDate = addDays(today, -daysEitherSide);
+  const lastDate = addDays(today, daysEitherSide);
+  const regions = new Set(parishes.map(({ calendarRegion }) => calendarRegion));
+  if (regions.size === 0) regions.add('us');
+
+  return {
+    today,
+    firstDate,
+    dates: datesBetween(firstDate, lastDate),
+    regions: [...regions],
+    language,
+    parishIds: parishes.map(({ id }) => id),
+    // Home is whole on every day that has readings.
+    months: [...new Set([...comingMonths(today), ...comingMonths(lastDate)])],
+  };
+}
+
+export function promisedKeys(services: Services, content: PromisedContent) {
+  const { dates, regions, language, parishIds, months } = content;
+
+  const ofReadings = regions.flatMap((region) =>
+    dates.map((date) => readingsKey(date, region, language)),
+  );
+  const ofParishes = parishIds.flatMap((id) => [
+    parishQuery(services, id).queryKey,
+    ...months.map((month) => monthQuery(services, id, month).queryKey),
+    // Not fetched ahead, but once saved it is the way back to the editions that were opened.
+    bulletinsKey(id),
+  ]);
+
+  return [...ofReadings, ...ofParishes, prayersQuery(services, language).queryKey].map(replyKey);
+}

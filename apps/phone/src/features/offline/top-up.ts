@@ -1,0 +1,131 @@
+import { DayReadings, Occurrences, Parish, Prayers } from '@parish/contract';
+import type { CalendarRegion } from '@parish/liturgy/vocabulary';
+import type { z } from 'zod';
+import { isRefusal } from '../../data/failures';
+import {
+  readPromised,
+  readReply,
+  removeReplies,
+  replyKey,
+  replyKeysUnder,
+  savePromised,
+  saveReplies,
+} from '../../data/saved-replies';
+import type { Device } from '../../device/device';
+import type { Services } from '../../services';
+import { monthQuery } from '../events/use-occurrences';
+import { parishQuery } from '../parishes/use-parish';
+import { prayersQuery } from '../prayers/use-prayers';
+import { readingsKey } from '../readings/use-readings';
+import { promisedContent, promisedKeys, type PromisedContent } from './promised-content';
+
+const hourMs = 3_600_000;
+const weekMs = 7 * 24 * hourMs;
+
+/**
+ * Fetches what is promised but missing or old. One request goes at a time, which leaves a weak signal
+ * to the screens, and the first that fails ends the round.
+ */
+export async function topUp(services: Services, signal: AbortSignal) {
+  const content = promisedContent(services);
+  promiseOnly(services.device, promisedKeys(services, content));
+  if (!services.connection.getState().hasNetwork) return;
+
+  for (const region of content.regions) {
+    if (!signal.aborted) await topUpReadings(services, content, region);
+  }
+  removeReadingsBefore(services.device, content.firstDate);
+
+  for (const parishId of content.parishIds) {
+    try {
+      if (!signal.aborted) await topUpParish(services, content, parishId);
+    } catch (error) {
+      // A parish that has closed must not cost the others their Mass times.
+      if (!isRefusal(error, 'not_found')) throw error;
+    }
+  }
+
+  if (!signal.aborted) await topUpPrayers(services, content);
+}
+
+async function topUpPrayers(services: Services, { language }: PromisedContent) {
+  const { device, queryClient } = services;
+  const prayers = prayersQuery(services, language);
+  if (!isMissingOrOld(device, replyKey(prayers.queryKey), Prayers, weekMs)) return;
+
+  await queryClient.fetchQuery(prayers);
+  noteToppedUp(device, replyKey(prayers.queryKey));
+}
+
+async function topUpReadings(
+  { api, device }: Services,
+  { dates, today, language }: PromisedContent,
+  region: CalendarRegion,
+) {
+  const keyOf = (date: string) => replyKey(readingsKey(date, region, language));
+  const wanted = dates.filter((date) =>
+    isMissingOrOld(device, keyOf(date), DayReadings, date < today ? Infinity : weekMs),
+  );
+
+  const from = wanted.at(0);
+  const to = wanted.at(-1);
+  if (from === undefined || to === undefined) return;
+
+  const { days } = await api.listReadings({ from, to, region, language });
+  const replies = days.map((day) => ({ key: keyOf(day.date), reply: day }));
+
+  saveReplies(device.cache, replies);
+  noteToppedUp(device, ...replies.map(({ key }) => key));
+}
+
+// These go through the screens' own queries, so what a screen has just fetched is not fetched again.
+async function topUpParish(services: Services, { months }: PromisedContent, parishId: string) {
+  const { device, queryClient } = services;
+
+  for (const month of months) {
+    const times = monthQuery(services, parishId, month);
+    if (!isMissingOrOld(device, replyKey(times.queryKey), Occurrences, hourMs)) continue;
+
+    await queryClient.query(times);
+    noteToppedUp(device, replyKey(times.queryKey));
+  }
+
+  const details = parishQuery(services, parishId);
+  if (!isMissingOrOld(device, replyKey(details.queryKey), Parish, hourMs)) return;
+
+  await queryClient.query(details);
+  noteToppedUp(device, replyKey(details.queryKey));
+}
+
+function isMissingOrOld(
+  { cache, clock }: Device,
+  key: string,
+  schema: z.ZodType,
+  freshForMs: number,
+) {
+  const toppedUpAt = readPromised(cache)[key] ?? 0;
+  // The phone's clock may have been set back since.
+  const ageMs = Math.abs(clock.now().getTime() - toppedUpAt);
+
+  return ageMs > freshForMs || readReply(cache, key, schema) === undefined;
+}
+
+function promiseOnly({ cache }: Device, keys: string[]) {
+  const before = readPromised(cache);
+
+  savePromised(cache, Object.fromEntries(keys.map((key) => [key, before[key] ?? 0])));
+}
+
+function noteToppedUp({ cache, clock }: Device, ...keys: string[]) {
+  const promised = readPromised(cache);
+  for (const key of keys) promised[key] = clock.now().getTime();
+
+  savePromised(cache, promised);
+}
+
+function removeReadingsBefore({ cache }: Device, date: string) {
+  const firstKept = replyKey(['readings', date]);
+  const past = replyKeysUnder(cache, ['readings']).filter((key) => key < firstKept);
+
+  removeReplies(cache, past);
+}
