@@ -2,6 +2,7 @@ const styles = {
   full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
   day: { weekday: 'long', month: 'long', day: 'numeric' },
   shortDay: { weekday: 'short', month: 'short', day: 'numeric' },
+  shortDate: { month: 'short', day: 'numeric', year: 'numeric' },
   dayOfMonth: { day: 'numeric' },
   month: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'long' },
@@ -36,13 +37,20 @@ export function formatDate(date: string, style: DateStyle, locale: string) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Keeps "AM" on the line of its hour. */
+function unbroken(time: string) {
+  return time.replace(/\s/g, '\u00A0');
+}
+
 /** Shows `2027-03-14T08:00…` as 8:00 AM, wherever the phone is. */
 export function formatWallClock(dateTime: string, locale: string) {
-  return formatter(locale, 'time', 'UTC').format(new Date(`${dateTime.slice(0, 16)}:00Z`));
+  const asUtc = new Date(`${dateTime.slice(0, 16)}:00Z`);
+
+  return unbroken(formatter(locale, 'time', 'UTC').format(asUtc));
 }
 
 export function timeInZone(instant: Date, timeZone: string, locale: string) {
-  return formatter(locale, 'time', timeZone).format(instant);
+  return unbroken(formatter(locale, 'time', timeZone).format(instant));
 }
 
 export function dateInZone(instant: Date, timeZone: string) {

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.s,
+    paddingVertical: space.s,
   },
   boxed: {
     borderWidth: 1,

@@ -25,5 +25,5 @@ export function EmptyState({ icon, message, children }: Props) {
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', gap: space.m, paddingVertical: space.xl },
-  message: { textAlign: 'center' },
+  message: { alignSelf: 'stretch', textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { touchTarget } from './theme';
 import { Touchable } from './touchable';
@@ -11,7 +11,12 @@ interface Props {
   disabled?: boolean;
 }
 
+const usualSize = 24;
+const largestSize = 34;
+
 export function IconButton({ icon, label, onPress, selected, disabled }: Props) {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <Touchable
       aria-label={label}
@@ -20,7 +25,7 @@ export function IconButton({ icon, label, onPress, selected, disabled }: Props) 
       onPress={onPress}
       style={styles.button}
     >
-      <Icon name={icon} size={24} />
+      <Icon name={icon} size={Math.min(usualSize * fontScale, largestSize)} />
     </Touchable>
   );
 }

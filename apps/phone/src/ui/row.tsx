@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { space, useTheme } from './theme';
+import { space, useIsCramped, useTheme } from './theme';
 import { Touchable } from './touchable';
 
 interface Props {
@@ -17,13 +17,14 @@ interface Props {
 }
 
 export function Row({ title, detail, icon, selected, accessory, onPress }: Props) {
+  const isCramped = useIsCramped();
   const leadsOn = selected === undefined && accessory === undefined;
 
   return (
     <Ruled>
       <View style={styles.row}>
         <Touchable aria-selected={selected} onPress={onPress} style={styles.main}>
-          {icon && <Icon name={icon} />}
+          {icon && !isCramped && <Icon name={icon} />}
           <View style={styles.words}>
             <Text variant="strong">{title}</Text>
             {detail !== undefined && (

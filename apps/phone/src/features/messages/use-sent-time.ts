@@ -15,7 +15,7 @@ export function useSentTime(sentAt: string) {
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
 
   return {
-    brief: date === today ? time : format.date(date, isThisYear ? 'shortDay' : 'digits'),
+    brief: date === today ? time : format.date(date, isThisYear ? 'shortDay' : 'shortDate'),
     full: dotted(format.date(date, 'full'), time),
   };
 }

@@ -109,9 +109,10 @@ function EditButtons({ parish, onRemove }: { parish: ParishSummary; onRemove: ()
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.m,
+    columnGap: space.m,
   },
   buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.m },
 });

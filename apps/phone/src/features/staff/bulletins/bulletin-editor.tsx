@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/present';
 import { Button } from '../../../ui/button';
-import { HeaderButton } from '../../../ui/header-button';
+import { IconButton } from '../../../ui/icon-button';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { useCalendarDay } from '../../liturgy/use-calendar-days';
@@ -51,7 +51,11 @@ export function BulletinEditor({
       <Screen
         title={t(`staffBulletins.editTitle.${bulletin.status}`)}
         actions={
-          <HeaderButton label={t('staffBulletins.preview')} onPress={() => setSheet('preview')} />
+          <IconButton
+            icon="eye-outline"
+            label={t('staffBulletins.preview')}
+            onPress={() => setSheet('preview')}
+          />
         }
       >
         <MastheadFields

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
+import { Icon } from '../../../ui/icon';
 import { Picture } from '../../../ui/picture';
 import { Text } from '../../../ui/text';
 import { space, useIsCramped, useTheme } from '../../../ui/theme';
@@ -39,11 +40,12 @@ export function CoverPicker({ season, chosenId, onPick, onClose }: Props) {
             onPress={() => onPick(artwork)}
             style={[
               { padding: space.s },
-              artwork.id === chosenId && { backgroundColor: theme.hairline },
+              artwork.id === chosenId && { backgroundColor: theme.tint },
             ]}
           >
             <Picture picture={artwork.picture} width={columnWidth - 2 * space.s} aspectRatio={1} />
-            <Text variant="label" numberOfLines={3} style={{ paddingTop: space.xs }}>
+            {artwork.id === chosenId && <Icon name="checkmark-circle" />}
+            <Text variant="label" style={{ paddingTop: space.xs }}>
               {artwork.title}
             </Text>
             <Text variant="caption" tone="faded">

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Chips } from '../../../ui/chip';
-import { HeaderButton } from '../../../ui/header-button';
+import { IconButton } from '../../../ui/icon-button';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
 import { ComingList } from './coming-list';
@@ -27,7 +27,8 @@ function StaffEvents({ parish }: { parish: ParishSummary }) {
     <List
       parish={parish}
       actions={
-        <HeaderButton
+        <IconButton
+          icon="add"
           label={t('staffEvents.new')}
           onPress={() => router.push(`/staff/${parish.id}/events/new`)}
         />

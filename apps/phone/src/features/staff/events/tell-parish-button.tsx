@@ -18,7 +18,9 @@ export function TellParishButton({ parishId, date, occurrences, topic }: Props) 
   const format = useFormat();
 
   function lineOf({ allDay, start, title, church }: Occurrence) {
-    const line = `${allDay ? t('events.allDay') : format.time(start)}: ${title}`;
+    // A no-break space is outside the SMS alphabet, and would double the segments.
+    const time = format.time(start).replace(/\s/g, ' ');
+    const line = `${allDay ? t('events.allDay') : time}: ${title}`;
 
     return church ? `${line} (${church.name})` : line;
   }

@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
-import { HeaderButton } from '../../../ui/header-button';
+import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/row';
 import { ListScreen } from '../../../ui/screen';
 import { useGroupSummary } from './use-group-summary';
@@ -20,7 +20,8 @@ export function StaffGroupsScreen() {
     <ListScreen
       title={t('groups.title')}
       actions={
-        <HeaderButton
+        <IconButton
+          icon="add"
           label={t('staffGroups.new')}
           onPress={() => router.push(`/staff/${parishId}/groups/new`)}
         />
