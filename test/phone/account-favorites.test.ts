@@ -113,7 +113,7 @@ test('a favorite added on another phone arrives on returning to the app', async 
 
   await returnFromBackground();
 
-  expect(await screen.findByText('St. Clare')).toBeVisible();
+  expect(await screen.findByRole('button', { name: /Showing St. Clare/ })).toBeVisible();
 });
 
 test('removing a favorite asks nothing of someone in none of its groups', async () => {

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { losingFirstPostReply } from './support/faulty-fetch';
+import { losingFirstReplyTo } from './support/faulty-fetch';
 import { openApp, restartApp } from './support/open-app';
 import { signedInPhone } from './support/phone';
 import { given } from './support/server';
@@ -26,7 +26,7 @@ async function send() {
 }
 
 async function sendWithoutHearingBack(parish) {
-  const composer = await openComposer(parish, { fetch: losingFirstPostReply() });
+  const composer = await openComposer(parish, { fetch: losingFirstReplyTo('POST') });
   await preview();
   await tap('button', 'Send');
   await screen.findByText(/^No connection/);
