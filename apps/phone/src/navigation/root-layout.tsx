@@ -1,5 +1,6 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { OfflineAnnouncement } from '../ui/offline-banner';
 import { useTheme } from '../ui/theme';
 import { useStackOptions } from './use-stack-options';
 
@@ -20,6 +21,7 @@ export function RootLayout() {
   return (
     <ThemeProvider value={{ ...DefaultTheme, dark: theme.isDark, colors }}>
       <StatusBar style="auto" />
+      <OfflineAnnouncement />
       <Stack screenOptions={useStackOptions()}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
         <Stack.Screen name="welcome" options={{ headerShown: false, animation: 'none' }} />
