@@ -95,7 +95,7 @@ export default defineConfig(
   },
   {
     name: 'React',
-    files: ['apps/phone/**/*.{ts,tsx}', 'dev/**/*.tsx'],
+    files: ['apps/{phone,office}/**/*.{ts,tsx}', 'dev/**/*.tsx'],
     extends: [reactHooks.configs.flat.recommended],
   },
   {

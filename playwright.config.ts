@@ -1,19 +1,13 @@
-import { devEnvironment } from '@parish/dev-server/environment';
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 import { devSettings } from './test/preview/dev-settings';
-
-const executablePath = devEnvironment().CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
-if (!executablePath) {
-  throw new Error('Chromium was not found. Put it on the PATH, or set CHROMIUM_PATH in .env.');
-}
+import { findChromium } from './test/support/chromium';
 
 export default defineConfig({
   reporter: 'list',
   // On a cold cache, the first page waits while Metro compiles the app.
   timeout: 300_000,
   expect: { timeout: 15_000 },
-  use: { launchOptions: { executablePath }, actionTimeout: 30_000 },
+  use: { launchOptions: { executablePath: findChromium() }, actionTimeout: 30_000 },
   webServer: {
     command: 'npm run dev',
     env: devSettings,

@@ -6,7 +6,12 @@ import { offlineExpo } from './offline-expo';
 
 if (existsSync('.env')) process.loadEnvFile('.env');
 
-const { PORT = '4000', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
+const {
+  PORT = '4000',
+  METRO_PORT = '8081',
+  PREVIEW_PORT = '8082',
+  OFFICE_PORT = '8083',
+} = process.env;
 const host = process.env.LAN_ADDRESS ?? lanAddress();
 const metroUrl = `http://${host}:${METRO_PORT}`;
 const linkForPhone = `exp+parish-community://expo-development-client/?url=${encodeURIComponent(metroUrl)}`;
@@ -15,6 +20,7 @@ console.log(`
 ${renderUnicodeCompact(linkForPhone)}
 
   Browser preview   http://localhost:${PREVIEW_PORT}
+  Office            http://localhost:${OFFICE_PORT}/office/
   API               http://localhost:${PORT}
   Phone             ${metroUrl}, or scan the code (see docs/phone.md)
 
@@ -24,6 +30,7 @@ ${renderUnicodeCompact(linkForPhone)}
 const { result } = concurrently(
   [
     { name: 'server', command: 'npm run --silent dev:server', env: { PORT } },
+    { name: 'office', command: 'npm run --silent dev:office', env: { PORT, OFFICE_PORT } },
     {
       name: 'preview',
       cwd: 'dev/preview',

@@ -4,6 +4,7 @@ import { systemClock } from '@parish/server/clock';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
 import { migrate } from '@parish/server/db/migrate';
+import { createHttpFeedFetcher } from '@parish/server/gateways/http-feed-fetcher';
 import { createImageStore } from '@parish/server/gateways/image-store';
 import { serve } from '@parish/server/http/serve';
 import { closeJobs, connectJobs } from '@parish/server/jobs/jobs';
@@ -41,6 +42,7 @@ await runEntry(async () => {
     db,
     jobs,
     imageStore: await createImageStore(settings),
+    feedFetcher: createHttpFeedFetcher(),
     clock: systemClock,
     log,
     ...standIns.senders,
@@ -66,6 +68,11 @@ await runEntry(async () => {
   });
 
   outboxRoutes(app, standIns.outbox);
+
+  // Emailed links lead here, but in development Vite serves the office.
+  app.get('/office*', { config: { access: 'anyone' }, schema: { hide: true } }, ({ url }, reply) =>
+    reply.redirect(`http://localhost:${process.env.OFFICE_PORT ?? '8083'}${url}`),
+  );
 
   await serve(app, context);
   console.log(`The API is at http://localhost:${settings.PORT}`);

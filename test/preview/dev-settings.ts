@@ -11,4 +11,5 @@ export const devSettings = {
   PORT: '14000',
   METRO_PORT: '18081',
   PREVIEW_PORT: '18082',
+  OFFICE_PORT: '18083',
 };

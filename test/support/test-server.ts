@@ -7,10 +7,12 @@ import { createApp } from '@parish/server/app';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
 import { createImageStore } from '@parish/server/gateways/image-store';
+import { serveOffice } from '@parish/server/http/serve-office';
 import { closeJobs, connectJobs } from '@parish/server/jobs/jobs';
 import { startWorker } from '@parish/server/jobs/worker';
 import { createLog, reportToLog } from '@parish/server/log';
 import { readSettings } from '@parish/server/settings';
+import { createMemoryFeedFetcher } from '@parish/stand-ins/server/memory-feed-fetcher';
 import { startStandInSenders } from '@parish/stand-ins/server/stand-in-senders';
 import { createTestDatabase } from './database-template';
 import { createGiven } from './given';
@@ -22,6 +24,7 @@ import { createWorkerControls } from './worker-controls';
 export async function startTestServer(
   environment: Record<string, string> = {},
   { email = true, sms = true, push = true }: Partial<Channels> = {},
+  officeFolder?: string,
 ) {
   const imageFolder = await mkdtemp(join(tmpdir(), 'parish-images-'));
   const settings = readSettings({
@@ -37,11 +40,13 @@ export async function startTestServer(
   const db = await connectDatabase(settings.DATABASE_URL, log);
   const jobs = await connectJobs(settings.DATABASE_URL, log);
   const standIns = await startStandInSenders();
+  const feeds = new Map<string, string>();
   const context: Context = {
     settings,
     db,
     jobs,
     imageStore: await createImageStore(settings),
+    feedFetcher: createMemoryFeedFetcher(feeds),
     clock,
     log,
     mailer: email ? standIns.senders.mailer : undefined,
@@ -56,6 +61,8 @@ export async function startTestServer(
   };
 
   const app = await createApp(context);
+  if (officeFolder) await serveOffice(app, officeFolder);
+
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   // The port is known only now.
@@ -71,6 +78,8 @@ export async function startTestServer(
     /** Look here for the cause of a 500. */
     logLines,
     outbox: standIns.outbox,
+    /** The calendar that each followed address gives. */
+    feeds,
     worker: createWorkerControls(jobs),
     guest: createClient({ baseUrl: url, fetch }),
     given: createGiven(context, url),

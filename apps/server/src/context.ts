@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import type { Database } from './db/database';
+import type { FeedFetcher } from './gateways/feed-fetcher';
 import type { ImageStore } from './gateways/image-store';
 import type { Mailer } from './gateways/mailer';
 import type { PushSender } from './gateways/push-sender';
@@ -14,8 +15,11 @@ export interface Context extends Senders {
   db: Database;
   jobs: Jobs;
   imageStore: ImageStore;
+  feedFetcher: FeedFetcher;
   clock: Clock;
   log: Log;
+  /** Who asked for the change in hand, for the activity log. A route sets it with `authored`. */
+  authorId?: string;
   /** Logs a fault of ours, and tells Sentry where that is set up. */
   reportError: (error: unknown, route?: string) => void;
   /** Lets go of every connection. The entry point calls it last. */

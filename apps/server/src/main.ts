@@ -1,6 +1,8 @@
+import { join } from 'node:path';
 import { createApp, createWorkerApp } from './app';
 import { migrate } from './db/migrate';
 import { serve } from './http/serve';
+import { serveOffice } from './http/serve-office';
 import { startWorker } from './jobs/worker';
 import { createProductionContext } from './production-context';
 import { runEntry } from './run-entry';
@@ -15,5 +17,7 @@ await runEntry(async () => {
 
   const isOnlyWorker = settings.PROCESS_ROLE === 'worker';
   const app = isOnlyWorker ? await createWorkerApp(context) : await createApp(context);
+  if (!isOnlyWorker) await serveOffice(app, join(import.meta.dirname, '../../office/dist'));
+
   await serve(app, context);
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createClient } from '@parish/client';
+import { createOfficeClient } from '@parish/client/office';
 import { parishDefaultChannels, type Channels, type StaffRole, type User } from '@parish/contract';
 import type { Context } from '@parish/server/context';
 import { startSession } from '@parish/server/features/sign-in/sessions';
@@ -22,7 +22,7 @@ export function accountBuilders(context: Context, baseUrl: string) {
       .executeTakeFirstOrThrow();
 
     const token = await startSession(context, row.id);
-    return { ...row, token, api: createClient({ baseUrl, fetch, token: () => token }) };
+    return { ...row, token, api: createOfficeClient({ baseUrl, fetch, token: () => token }) };
   }
 
   async function favorite(

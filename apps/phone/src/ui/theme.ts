@@ -1,7 +1,7 @@
+import { dark, light } from '@parish/contract/palettes';
 import type { LiturgicalColour } from '@parish/liturgy/vocabulary';
 import { createContext, use } from 'react';
 import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
-import { dark, light } from './palettes';
 
 export const space = { xs: 4, s: 8, m: 12, l: 20, xl: 32 } as const;
 export const radius = 6;

@@ -1,3 +1,4 @@
+import { plainMessage } from '@parish/contract/office';
 import type { FastifySchemaCompiler } from 'fastify';
 import type { z } from 'zod';
 import { Refusal } from '../refusal';
@@ -20,32 +21,6 @@ export const checkInput: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
 
 function describeIssue({ path, message }: z.core.$ZodIssue): string {
   return `${path.join('.') || 'The request'} ${message}`;
-}
-
-/** Words that follow a field's name, for the checks to which the contract gives none of its own. */
-function plainMessage(issue: z.core.$ZodRawIssue): string {
-  if (issue.input === undefined) return 'is required';
-
-  switch (issue.code) {
-    case 'invalid_type':
-      return `must be of type ${issue.expected}`;
-    case 'invalid_value':
-      return `must be one of: ${issue.values.join(', ')}`;
-    case 'too_small':
-      return describeBound(issue.origin, 'at least', issue.minimum);
-    case 'too_big':
-      return describeBound(issue.origin, 'at most', issue.maximum);
-    default:
-      return 'is not valid';
-  }
-}
-
-function describeBound(type: string, side: string, limit: number | bigint): string {
-  const bound = `${side} ${limit}`;
-
-  if (type === 'string') return `must have ${bound} ${limit === 1 ? 'character' : 'characters'}`;
-  if (type === 'array') return `must have ${bound} ${limit === 1 ? 'item' : 'items'}`;
-  return `must be ${bound}`;
 }
 
 /** PostgreSQL fails on a NUL in any text, and on half of a surrogate pair in JSON. */

@@ -10,6 +10,9 @@ import * as eventEditing from './008-event-editing';
 import * as bulletins from './009-bulletins';
 import * as groupNames from './010-group-names';
 import * as prayers from './011-prayers';
+import * as office from './012-office';
+import * as imports from './013-imports';
+import * as calendarImport from './014-calendar-import';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +27,7 @@ export const migrations: Record<string, Migration> = {
   '009-bulletins': bulletins,
   '010-group-names': groupNames,
   '011-prayers': prayers,
+  '012-office': office,
+  '013-imports': imports,
+  '014-calendar-import': calendarImport,
 };

@@ -1,7 +1,7 @@
 import { IdParams, ImageQuery, limits, Picture } from '@parish/contract';
-import { errorCodes } from 'fastify';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { withFileBodies } from '../../http/file-body';
 import { Refusal } from '../../refusal';
 import { storeImage } from './store-image';
 import { getVariant } from './variants';
@@ -33,28 +33,16 @@ export function imageRoutes(api: Api, context: Context): void {
     },
   );
 
-  // In a scope of its own, so that no other route takes bytes.
-  void api.register((scope: Api, _options, done) => {
-    uploadRoute(scope, context);
-    done();
-  });
+  withFileBodies(api, { megabytes: limits.imageMegabytes, noun: 'picture' }, (scope) =>
+    uploadRoute(scope, context),
+  );
 }
 
 function uploadRoute(api: Api, context: Context): void {
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
-
-  api.setErrorHandler((error) => {
-    if (!(error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE)) throw error;
-
-    throw new Refusal('too_large', `The picture is larger than ${limits.imageMegabytes} MB`);
-  });
-
   api.post(
     '/v1/parishes/:id/images',
     {
       config: { access: 'staff', rateLimit: { max: uploadsPerMinute } },
-      bodyLimit: limits.imageMegabytes * 1024 * 1024,
       schema: {
         summary: 'Upload a picture. The body is a JPEG, PNG, WebP or GIF file.',
         params: IdParams,

@@ -30,11 +30,13 @@ function landingPage(request: FastifyRequest, subject: 'signIn' | 'content'): Pa
   const words = wording[language];
   const { title, explanation, otherwise } = words[subject];
   const appLink = `${phoneApp.scheme}://${request.url.slice(1)}`;
+  const officeLink = html`<p><a href="/office${request.url}">${words.openOffice}</a></p>`;
 
   const body = html`
     <p>${explanation}</p>
     <p><a class="button" href="${appLink}">${words.openApp}</a></p>
     <p>${otherwise}</p>
+    ${subject === 'signIn' ? officeLink : ''}
   `;
   return { title, body, language };
 }

@@ -10,6 +10,7 @@ const en = {
     otherwise: 'If nothing happens, open the link on a phone that has Parish Community.',
   },
   openApp: 'Open the app',
+  openOffice: 'Parish staff: open the office instead',
 };
 
 const es: typeof en = {
@@ -24,6 +25,7 @@ const es: typeof en = {
     otherwise: 'Si no pasa nada, abra el enlace en un teléfono que tenga Parish Community.',
   },
   openApp: 'Abrir la aplicación',
+  openOffice: 'Personal de la parroquia: abrir la oficina',
 };
 
 export const wording = { en, es };

@@ -1,0 +1,29 @@
+import { Button, Text } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import { api } from '../data/api';
+import { forgetSession } from '../data/session';
+import { useUser } from '../data/use-user';
+import { mayDiscardWork } from '../ui/unsaved-work';
+import classes from './shell.module.css';
+
+export function Account() {
+  const { displayName, email } = useUser();
+
+  // The computer forgets the session even when the server cannot be told.
+  const signOut = useMutation({ mutationFn: api.signOut, onSettled: forgetSession });
+
+  async function leave() {
+    if (await mayDiscardWork()) signOut.mutate();
+  }
+
+  return (
+    <div className={classes.account}>
+      <Text size="sm" c="dimmed" truncate mb="xs">
+        {displayName ?? email}
+      </Text>
+      <Button variant="default" size="sm" loading={signOut.isPending} onClick={() => void leave()}>
+        Sign out
+      </Button>
+    </div>
+  );
+}

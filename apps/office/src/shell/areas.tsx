@@ -1,0 +1,28 @@
+import { Navigate, Outlet, useParams } from 'react-router';
+import { useGrant } from '../data/use-grant';
+import { useUser } from '../data/use-user';
+import { NoDeskPage, NotPermittedPage } from './dead-ends';
+import { useDesks } from './use-desks';
+
+export function FirstPage() {
+  const { desk } = useDesks();
+  const first = desk?.items[0];
+
+  return first ? <Navigate to={`${desk.path}/${first.path}`} replace /> : <NoDeskPage />;
+}
+
+export function ParishArea() {
+  const { parishId } = useParams();
+  const isStaff = useUser().grants.some(({ parish }) => parish.id === parishId);
+
+  // The key keeps what was typed for one parish from showing up at another.
+  return isStaff ? <Outlet key={parishId} /> : <NotPermittedPage who="this parish’s staff" />;
+}
+
+export function AdminArea() {
+  return useGrant().role === 'admin' ? <Outlet /> : <NotPermittedPage who="the parish’s admins" />;
+}
+
+export function PublisherArea() {
+  return useUser().isPublisher ? <Outlet /> : <NotPermittedPage who="the publisher" />;
+}

@@ -1,0 +1,68 @@
+// Mantine's inputs, bound to a form. The contract's messages are written to follow a field's label.
+import {
+  Checkbox,
+  NativeSelect,
+  NumberInput,
+  Textarea,
+  TextInput,
+  type CheckboxProps,
+  type NativeSelectProps,
+  type NumberInputProps,
+  type TextareaProps,
+  type TextInputProps,
+} from '@mantine/core';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+
+interface Binding<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label: string;
+}
+
+function useField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: Binding<Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  const message = fieldState.error?.message;
+
+  return { ...field, value: field.value ?? '', error: message && `${label} ${message}` };
+}
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  ...props
+}: Binding<Values, Output> & TextInputProps) {
+  return <TextInput {...useField({ control, ...props })} {...props} />;
+}
+
+export function TextAreaField<Values extends FieldValues, Output>({
+  control,
+  ...props
+}: Binding<Values, Output> & TextareaProps) {
+  return <Textarea autosize minRows={3} {...useField({ control, ...props })} {...props} />;
+}
+
+export function SelectField<Values extends FieldValues, Output>({
+  control,
+  ...props
+}: Binding<Values, Output> & NativeSelectProps) {
+  return <NativeSelect {...useField({ control, ...props })} {...props} />;
+}
+
+export function NumberField<Values extends FieldValues, Output>({
+  control,
+  ...props
+}: Binding<Values, Output> & NumberInputProps) {
+  return <NumberInput hideControls {...useField({ control, ...props })} {...props} />;
+}
+
+export function CheckboxField<Values extends FieldValues, Output>({
+  control,
+  ...props
+}: Binding<Values, Output> & CheckboxProps) {
+  const { value, ...field } = useField({ control, ...props });
+
+  return <Checkbox size="md" checked={Boolean(value)} {...field} {...props} />;
+}

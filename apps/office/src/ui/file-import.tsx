@@ -1,0 +1,99 @@
+import { Button, Group, Progress, Stack, Text } from '@mantine/core';
+import type { ImportReport } from '@parish/contract/office';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ErrorText } from './error-text';
+import { FileDrop, type FileDropProps } from './file-drop';
+import { ImportSummary } from './import-summary';
+
+interface FileImportProps<Report> extends Omit<FileDropProps, 'onFile'> {
+  send: (file: File, options: { dryRun: boolean }) => Promise<Report>;
+  /** Refresh here whatever the import changed. */
+  onImported: (report: Report) => unknown;
+  /** What else a report has to show, below its counts. */
+  details?: (report: Report) => ReactNode;
+  /** What the numbers of skipped entries count, where that is not rows. */
+  rowLabel?: string;
+}
+
+/** Takes a file, previews what importing it would do, and imports it once the user agrees. */
+export function FileImport<Report extends ImportReport>({
+  send,
+  onImported,
+  details,
+  rowLabel = 'Row',
+  ...drop
+}: FileImportProps<Report>) {
+  const preview = useMutation({ mutationFn: (file: File) => send(file, { dryRun: true }) });
+  const run = useMutation({
+    mutationFn: (file: File) => send(file, { dryRun: false }),
+    onSuccess: (report) => onImported(report),
+  });
+
+  function startOver() {
+    preview.reset();
+    run.reset();
+  }
+
+  if (preview.isPending) return <Working label={`Reading ${preview.variables.name}…`} />;
+  if (run.isPending) return <Working label={`Importing ${run.variables.name}…`} />;
+
+  if (run.isSuccess) {
+    return (
+      <ImportSummary title={`Imported ${run.variables.name}`} report={run.data} rowLabel={rowLabel}>
+        {details?.(run.data)}
+        <Group>
+          <Button variant="default" onClick={startOver}>
+            Import another file
+          </Button>
+        </Group>
+      </ImportSummary>
+    );
+  }
+
+  if (preview.isSuccess) {
+    const file = preview.variables;
+
+    return (
+      <ImportSummary
+        title={`Preview of ${file.name}`}
+        report={preview.data}
+        rowLabel={rowLabel}
+        isPreview
+      >
+        {details?.(preview.data)}
+        <ErrorText error={run.error} />
+        <Group gap="sm">
+          <Button onClick={() => run.mutate(file)}>Import</Button>
+          <Button variant="default" onClick={startOver}>
+            Choose another file
+          </Button>
+        </Group>
+      </ImportSummary>
+    );
+  }
+
+  return (
+    <Stack gap="xs">
+      <FileDrop {...drop} onFile={(file) => preview.mutate(file)} />
+      <ErrorText error={preview.error} />
+    </Stack>
+  );
+}
+
+function Working({ label }: { label: string }) {
+  return (
+    <Stack role="status" gap="sm" py="xl">
+      <Text>{label}</Text>
+      <Progress.Root>
+        <Progress.Section
+          value={100}
+          animated
+          withAria={false}
+          role="progressbar"
+          aria-label={label}
+        />
+      </Progress.Root>
+    </Stack>
+  );
+}

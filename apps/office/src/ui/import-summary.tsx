@@ -1,0 +1,75 @@
+import { Paper, Stack, Table, Text } from '@mantine/core';
+import type { ImportReport } from '@parish/contract/office';
+import type { ReactNode } from 'react';
+
+interface ImportSummaryProps {
+  title: string;
+  report: ImportReport;
+  rowLabel: string;
+  isPreview?: boolean;
+  children: ReactNode;
+}
+
+export function ImportSummary({
+  title,
+  report,
+  rowLabel,
+  isPreview,
+  children,
+}: ImportSummaryProps) {
+  const added = report.added.toLocaleString('en-US');
+  const updated = report.updated.toLocaleString('en-US');
+  const skipped = report.skipped.length.toLocaleString('en-US');
+
+  return (
+    <Stack>
+      <Stack ref={takeFocus} tabIndex={-1} role="status" gap={4} style={{ outline: 'none' }}>
+        <Text fw={600}>{title}</Text>
+        <Text ff="heading" fz="xl">
+          {isPreview
+            ? `${added} to add, ${updated} to update, ${skipped} to skip`
+            : `${added} added, ${updated} updated, ${skipped} skipped`}
+        </Text>
+        {isPreview && <Text c="dimmed">Nothing has been changed yet.</Text>}
+      </Stack>
+
+      {report.skipped.length > 0 && <Skipped rows={report.skipped} rowLabel={rowLabel} />}
+      {children}
+    </Stack>
+  );
+}
+
+/** The button that had the focus is gone by now. */
+function takeFocus(element: HTMLElement | null): void {
+  element?.focus();
+}
+
+function Skipped({ rows, rowLabel }: { rows: ImportReport['skipped']; rowLabel: string }) {
+  return (
+    <Paper
+      withBorder
+      role="region"
+      aria-label="Skipped"
+      tabIndex={0}
+      mah="20rem"
+      style={{ overflow: 'auto' }}
+    >
+      <Table stickyHeader verticalSpacing="xs" horizontalSpacing="sm">
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th w="6rem">{rowLabel}</Table.Th>
+            <Table.Th>Why it is skipped</Table.Th>
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {rows.map(({ row, reason }, index) => (
+            <Table.Tr key={index}>
+              <Table.Td>{row}</Table.Td>
+              <Table.Td>{reason}</Table.Td>
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Paper>
+  );
+}

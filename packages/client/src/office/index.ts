@@ -1,0 +1,21 @@
+import { createClient } from '../client';
+import { createSend, type Connection } from '../send';
+import { activityRequests } from './activity';
+import { calendarImportRequests } from './calendar-import';
+import { contactRequests } from './contacts';
+import { publisherRequests } from './publisher';
+import { wordImportRequests } from './word-import';
+
+/** The phone's client, plus the requests that only the office makes and the phone never bundles. */
+export function createOfficeClient(connection: Connection) {
+  const send = createSend(connection);
+
+  return {
+    ...createClient(connection),
+    ...activityRequests(send),
+    ...calendarImportRequests(send),
+    ...contactRequests(send),
+    ...publisherRequests(send),
+    ...wordImportRequests(send),
+  };
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { eventCategories } from '../events';
+import { Id } from '../fields';
+import { Instant } from '../replies';
+import { StaffEvent } from '../staff-events';
+import { ImportQuery, ImportReport } from './imports';
+
+export const calendarLimits = { megabytes: 20, events: 25_000, feeds: 10 } as const;
+
+export const CalendarImportQuery = ImportQuery.extend({ titles: z.stringbool().default(false) });
+
+export const CalendarReport = ImportReport.extend({
+  /** On request: what the new events are called, so that a private one is seen before it is public. */
+  titles: z
+    .array(
+      z.object({
+        title: z.string(),
+        category: z.enum(eventCategories),
+        count: z.int(),
+        held: z.boolean(),
+      }),
+    )
+    .optional(),
+});
+export type CalendarReport = z.infer<typeof CalendarReport>;
+
+export const NewFeed = z.object({
+  url: z
+    .string()
+    .trim()
+    .max(2_000)
+    .overwrite((url) => url.replace(/^webcals?:/i, 'https:'))
+    .pipe(
+      z.url({
+        protocol: /^https$/,
+        normalize: true,
+        error: 'must begin with https:// or webcal://',
+      }),
+    ),
+});
+export type NewFeed = z.infer<typeof NewFeed>;
+
+export const Feed = z.object({
+  id: Id,
+  /** The rest of the address is a secret, and never leaves the server. */
+  host: z.string(),
+  name: z.string().nullable(),
+  readAt: Instant,
+  /** Why the latest try failed, if it did. */
+  failure: z.string().nullable(),
+});
+export type Feed = z.infer<typeof Feed>;
+
+export const Feeds = z.object({ feeds: z.array(Feed) });
+
+export const UnfollowQuery = z.object({ removeEvents: z.stringbool().default(false) });
+
+/** A followed calendar's event that waits for staff to approve it. */
+export const HeldEvent = StaffEvent.pick({
+  id: true,
+  title: true,
+  location: true,
+  start: true,
+  allDay: true,
+  rrule: true,
+}).extend({ nextStart: z.string() });
+export type HeldEvent = z.infer<typeof HeldEvent>;
+
+export const HeldEvents = z.object({ events: z.array(HeldEvent) });
+
+export const Approval = z.object({ category: z.enum(eventCategories) });
+export type Approval = z.infer<typeof Approval>;

@@ -1,0 +1,35 @@
+import { languages } from '@parish/liturgy/vocabulary';
+import { z } from 'zod';
+import { LocalDate, requiredText } from '../fields';
+import { limits } from '../limits';
+
+/** The lectionary words one verse differently as a reading, a psalm's refrain and an acclamation. */
+export const passageUses = ['reading', 'response', 'acclamation'] as const;
+
+const CitedPassage = z.object({ citation: requiredText(200), use: z.enum(passageUses) });
+
+const Licence = z.object({ translation: requiredText(200), copyright: requiredText(2_000) });
+export type Licence = z.infer<typeof Licence>;
+
+export const LicensedWording = Licence.extend({ text: requiredText(limits.passageLength) });
+export type LicensedWording = z.infer<typeof LicensedWording>;
+
+const CoveredPassage = CitedPassage.extend({ wording: LicensedWording.nullable() });
+export type CoveredPassage = z.infer<typeof CoveredPassage>;
+
+export const Coverage = z.object({
+  days: z.array(
+    z.object({ date: LocalDate, celebration: z.string(), passages: z.array(CoveredPassage) }),
+  ),
+  /** That of most passages in this language, for a new one to start from. */
+  usualLicence: Licence.nullable(),
+});
+export type Coverage = z.infer<typeof Coverage>;
+
+export const PassageEdit = CitedPassage.extend({
+  ...LicensedWording.shape,
+  language: z.enum(languages),
+  /** The text from which the editor started, or null if there was none. */
+  replaces: z.string().nullable(),
+});
+export type PassageEdit = z.infer<typeof PassageEdit>;

@@ -1,0 +1,22 @@
+import { Block } from '../blocks';
+import { BulletinReply, NewBulletin } from '../bulletins';
+import { Id } from '../fields';
+import { ImportQuery, ImportReport } from './imports';
+
+export const wordLimits = {
+  megabytes: 40,
+  unpackedMegabytes: 100,
+  markupMegabytes: 10,
+  pictures: 90,
+} as const;
+
+export const WordImportQuery = ImportQuery.extend({ id: NewBulletin.shape.id });
+
+/** `added` counts blocks. What is skipped is a picture, numbered by its place among the pictures. */
+export const WordImportReport = ImportReport.extend({
+  /** Null in a preview, whose pictures are not stored and have `data:` addresses. */
+  bulletinId: Id.nullable(),
+  title: BulletinReply.shape.title,
+  editionDate: BulletinReply.shape.editionDate,
+  blocks: Block.array(),
+});

@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './test/support/chromium';
+
+// Workers inherit the variable, so each run has one folder, which no other run touches.
+process.env.OFFICE_RUN_FOLDER ??= `${import.meta.dirname}/.data/office-tests/${process.pid}`;
+
+export default defineConfig({
+  testDir: 'test/office',
+  outputDir: `${process.env.OFFICE_RUN_FOLDER}/results`,
+  globalSetup: './test/office/support/global-setup.ts',
+  reporter: 'list',
+  workers: 1,
+  timeout: 60_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    contextOptions: { reducedMotion: 'reduce' },
+    viewport: { width: 1360, height: 900 },
+    actionTimeout: 15_000,
+  },
+});

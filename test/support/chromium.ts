@@ -1,0 +1,10 @@
+import { devEnvironment } from '@parish/dev-server/environment';
+import which from 'which';
+
+export function findChromium(): string {
+  const path = devEnvironment().CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+  if (!path) {
+    throw new Error('Chromium was not found. Put it on the PATH, or set CHROMIUM_PATH in .env.');
+  }
+  return path;
+}
