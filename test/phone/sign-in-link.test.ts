@@ -10,7 +10,7 @@ test('a link signs in from a cold start on a new install', async () => {
 
   await openApp({ device: newPhone(), at: await signInLinkFor(member.email) });
 
-  expect(await screen.findByText('St. Brendan')).toBeVisible();
+  expect(await screen.findByRole('button', { name: /Showing St. Brendan/ })).toBeVisible();
 });
 
 test('a link that has been used offers a new code', async () => {
@@ -54,6 +54,6 @@ test('switching accounts by a link carries no favorite across', async () => {
 
   await tap('button', 'Switch account');
 
-  await screen.findByText('St. Clare');
+  await screen.findByRole('button', { name: /Showing St. Clare/ });
   expect(screen.queryByText('St. Brendan')).toBeNull();
 });

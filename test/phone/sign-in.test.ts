@@ -30,7 +30,7 @@ test('a member who signs in by phone on a new install goes to their parish’s H
   await askForTextCode('(217) 555-0142');
   await enterCodeSentTo('+12175550142');
 
-  expect(await screen.findByText('St. Brendan')).toBeVisible();
+  expect(await screen.findByRole('button', { name: /Showing St. Brendan/ })).toBeVisible();
 });
 
 test('signing in returns to the screen that asked for it', async () => {

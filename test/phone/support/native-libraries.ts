@@ -1,5 +1,4 @@
 // The test set-ups that these libraries ship. Nothing of ours is mocked.
-import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-keyboard-controller', () =>

@@ -1,7 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { FlatList, RefreshControl, View, type FlatListProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from './offline-banner';
@@ -32,21 +31,25 @@ export function Screen({
   );
 }
 
-/** A page whose body is a list of any length. */
+const rowsOnTallestScreen = 20;
+
+/**
+ * A page whose body is a list of any length. It is not a FlashList, which can crash when its data
+ * shrinks (https://github.com/Shopify/flash-list/issues/2291).
+ */
 export function ListScreen<Item>({
   title,
   actions,
   onRefresh,
   ...list
-}: ScreenProps & Omit<FlashListProps<Item>, 'onRefresh'>) {
+}: ScreenProps & Omit<FlatListProps<Item>, 'onRefresh'>) {
   const scrolling = useScrolling(onRefresh);
 
   return (
     <Frame title={title} actions={actions}>
-      <FlashList
+      <FlatList
         keyboardDismissMode="on-drag"
-        // New rows at the top should come into view, not be scrolled past.
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={rowsOnTallestScreen}
         {...scrolling}
         {...list}
       />
@@ -54,7 +57,8 @@ export function ListScreen<Item>({
   );
 }
 
-function Frame({ title, actions, children }: ScreenProps & { children: ReactNode }) {
+/** The header and the offline banner, over a body that does its own scrolling. */
+export function Frame({ title, actions, children }: ScreenProps & { children: ReactNode }) {
   const headerRight = () => <View style={{ flexDirection: 'row' }}>{actions}</View>;
 
   return (

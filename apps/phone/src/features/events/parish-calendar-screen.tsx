@@ -91,7 +91,6 @@ export function ParishCalendarScreen() {
         </View>
       }
       data={entries}
-      getItemType={(entry) => typeof entry}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : keyOf(entry))}
       renderItem={({ item }) =>
         typeof item === 'string' ? (

@@ -1,8 +1,7 @@
 import { artForSeason, type Artwork } from '@parish/contract';
 import type { Season } from '@parish/liturgy/vocabulary';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
 import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
 import { Icon } from '../../../ui/icon';
@@ -29,8 +28,10 @@ export function CoverPicker({ season, chosenId, onPick, onClose }: Props) {
 
   return (
     <Sheet title={t('staffBulletins.chooseCover')} onClose={onClose}>
-      <FlashList
+      <FlatList
         contentContainerStyle={{ padding: space.m }}
+        // A FlatList cannot change its number of columns.
+        key={columns}
         numColumns={columns}
         data={artForSeason(library.data?.artworks ?? [], season)}
         keyExtractor={({ id }) => id}
@@ -39,7 +40,7 @@ export function CoverPicker({ season, chosenId, onPick, onClose }: Props) {
             aria-selected={artwork.id === chosenId}
             onPress={() => onPick(artwork)}
             style={[
-              { padding: space.s },
+              { width: columnWidth, padding: space.s },
               artwork.id === chosenId && { backgroundColor: theme.tint },
             ]}
           >

@@ -1,5 +1,5 @@
 import { hasContent, type Bulletin } from '@parish/contract';
-import { FlashList } from '@shopify/flash-list';
+import { FlatList } from 'react-native';
 import { space } from '../../../ui/theme';
 import { BlockView } from '../../bulletins/block-view';
 import { EditionAccent } from '../../bulletins/edition-accent';
@@ -16,11 +16,10 @@ export function EditionPreview({ title, bulletin, onClose }: Props) {
   return (
     <Sheet title={title} onClose={onClose}>
       <EditionAccent date={bulletin.editionDate}>
-        <FlashList
+        <FlatList
           contentContainerStyle={{ padding: space.l }}
           ListHeaderComponent={<Masthead {...bulletin} />}
           data={bulletin.blocks.filter(hasContent)}
-          getItemType={({ type }) => type}
           renderItem={({ item }) => <BlockView block={item} />}
         />
       </EditionAccent>

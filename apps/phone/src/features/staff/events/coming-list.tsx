@@ -50,7 +50,6 @@ export function ComingList({ parish, actions, tabs }: Props) {
         </View>
       }
       data={entries}
-      getItemType={(entry) => typeof entry}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : keyOf(entry))}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
