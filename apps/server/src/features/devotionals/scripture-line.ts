@@ -11,21 +11,26 @@ export function scriptureLine(readings: Reading[]): { scripture: string; citatio
   const acclamation = readings.findLast(({ kind }) => kind === 'acclamation');
   const gospel = readings.findLast(({ kind }) => kind === 'gospel');
 
-  const opening = psalm && { ...psalm, text: psalm.text?.match(/^[^.!?]+[.!?][”»]?/)?.[0] };
-  const lines = [psalm?.response, acclamation, opening].flatMap((line) =>
+  const lines = [psalm?.response, acclamation, psalm && openingOf(psalm)].flatMap((line) =>
     line?.text && line.citation
       ? { scripture: line.text.replace(/\s+/g, ' '), citation: line.citation }
       : [],
   );
 
   const best = lines.find(({ scripture }) => standsAlone(scripture)) ?? lines[0];
+  if (!best) return { scripture: '', citation: gospel?.citation ?? '' };
 
-  return best ?? { scripture: '', citation: gospel?.citation ?? '' };
+  return { ...best, scripture: best.scripture.replace(/[,;:]$/, '…') };
+}
+
+/** The first sentence, cited by the first run of verses. */
+function openingOf({ text, citation }: Reading) {
+  return { text: text?.match(/^[^.!?]+[.!?][”»"]?/)?.[0], citation: citation.split(/[,;]/)[0] };
 }
 
 function standsAlone(line: string) {
-  const isWholeSentence = /^[“«¡¿]*\p{Lu}.*[.!?][”»]?$/u.test(line);
-  const closesItsQuotes = line.split(/[“«]/).length === line.split(/[”»]/).length;
+  const isWholeSentence = /^[“«"¡¿]*\p{Lu}.*[.!?][”»"]?$/u.test(line);
+  const quoteMarks = line.match(/[“”«»"]/g) ?? [];
 
-  return isWholeSentence && closesItsQuotes && line.length <= longestLine;
+  return isWholeSentence && quoteMarks.length % 2 === 0 && line.length <= longestLine;
 }
