@@ -28,3 +28,12 @@ test('a session saved in the first format still opens', async () => {
 
   expect(await screen.findByDisplayValue('Mary Byrne')).toBeVisible();
 });
+
+test('stars saved in the first format still open', async () => {
+  const device = guestsPhone();
+  device.storage.set('starred-prayers.v1', '{"prayerIds":["act-of-hope"]}');
+
+  await openApp({ device, at: '/pray' });
+
+  expect(await screen.findByRole('button', { name: 'Act of Hope, starred' })).toBeVisible();
+});

@@ -61,6 +61,7 @@ export function TabsLayout() {
           name="calendar"
           options={tab(t('tabs.calendar'), 'calendar', 'calendar-outline')}
         />
+        <Tabs.Screen name="pray" options={tab(t('tabs.pray'), 'flame', 'flame-outline')} />
         <Tabs.Screen
           name="messages"
           options={{ ...tab(t('tabs.messages'), 'mail', 'mail-outline'), ...unreadBadge }}

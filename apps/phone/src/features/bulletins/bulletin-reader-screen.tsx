@@ -10,7 +10,7 @@ import { space } from '../../ui/theme';
 import { BlockView } from './block-view';
 import { EditionAccent } from './edition-accent';
 import { Masthead } from './masthead';
-import { Ornament } from './ornament';
+import { Ornament } from '../../ui/ornament';
 import { useBulletin } from './use-bulletins';
 import { useKeptPictures } from './use-kept-pictures';
 
@@ -50,7 +50,6 @@ function Reader({ bulletin, onRefresh }: ReaderProps) {
         onRefresh={onRefresh}
         ListHeaderComponent={<Masthead {...bulletin} />}
         data={bulletin.blocks.filter(hasContent)}
-        getItemType={({ type }) => type}
         renderItem={({ item }) => <BlockView block={item} />}
         ListFooterComponent={
           <View style={{ gap: space.m, paddingTop: space.m }}>

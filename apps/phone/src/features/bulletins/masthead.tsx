@@ -6,7 +6,7 @@ import { ArtCredit, Picture } from '../../ui/picture';
 import { Ribbon } from '../../ui/ribbon';
 import { Text } from '../../ui/text';
 import { AccentContext, space } from '../../ui/theme';
-import { Ornament } from './ornament';
+import { Ornament } from '../../ui/ornament';
 
 type Props = Pick<BulletinSummary, 'parishName' | 'title' | 'editionDate' | 'cover'>;
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
+import { DevotionalTeaser } from '../devotional/devotional-teaser';
 import { FindYourParish } from '../favorites/find-your-parish';
 import { ParishSwitcher } from '../favorites/parish-switcher';
 import { useShownParishes } from '../favorites/use-favorites';
@@ -47,11 +48,15 @@ export function HomeScreen() {
         <UnreadMessages />
       </View>
       {parishes.length === 0 ? (
-        <FindYourParish />
+        <>
+          <FindYourParish />
+          <DevotionalTeaser />
+        </>
       ) : (
         <>
           <ParishSwitcher />
           <ComingUp parishes={parishes} />
+          <DevotionalTeaser />
           {parishes.map((parish) => (
             <LatestBulletin key={parish.id} parish={parish} isAmongSeveral={parishes.length > 1} />
           ))}

@@ -6,7 +6,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { Text } from '../../ui/text';
 import { readingHeading, setNote } from './labels';
 import { ReadingSection } from './reading-section';
-import { ReadingTools } from './reading-tools';
+import { ReadingTools } from '../reading-tools/reading-tools';
 
 interface Props {
   set: ReadingSet;

@@ -6,7 +6,7 @@ import { useFulfilWishes } from './use-fulfil-wishes';
 /** Spends a code or a link on a session, and brings the guest's favorites and wishes into the account. */
 export function useSignIn() {
   const { t } = useTranslation();
-  const { api, session, favorites, preferences, guestWishes, device } = useServices();
+  const { api, session, favorites, preferences, guestWishes, device, stars } = useServices();
   const fulfilWishes = useFulfilWishes();
 
   return async (proof: SignInProof) => {
@@ -14,7 +14,7 @@ export function useSignIn() {
 
     session.begin(await api.signIn(proof));
     preferences.setState({ welcomed: true });
-    await favorites.mergeIntoAccount();
+    await Promise.all([favorites.mergeIntoAccount(), stars.mergeIntoAccount()]);
 
     device.toast(t('signIn.done'), 'done');
     await fulfilWishes(wishes);

@@ -1,6 +1,7 @@
 import { bulletins } from './bulletins';
 import { channels } from './channels';
 import { common } from './common';
+import { devotional } from './devotional';
 import { errors } from './errors';
 import { events } from './events';
 import { favorites } from './favorites';
@@ -9,6 +10,7 @@ import { home } from './home';
 import { liturgy } from './liturgy';
 import { messages } from './messages';
 import { parishes } from './parishes';
+import { prayers } from './prayers';
 import { profile } from './profile';
 import { readings } from './readings';
 import { signIn } from './sign-in';
@@ -24,6 +26,7 @@ export const en = {
   bulletins,
   channels,
   common,
+  devotional,
   errors,
   events,
   favorites,
@@ -32,6 +35,7 @@ export const en = {
   liturgy,
   messages,
   parishes,
+  prayers,
   profile,
   readings,
   signIn,

@@ -2,5 +2,6 @@ export const tabs = {
   home: 'Home',
   readings: 'Readings',
   calendar: 'Calendar',
+  pray: 'Pray',
   messages: 'Messages',
 };

@@ -2,6 +2,7 @@ import type { Catalogue } from '../en';
 import { bulletins } from './bulletins';
 import { channels } from './channels';
 import { common } from './common';
+import { devotional } from './devotional';
 import { errors } from './errors';
 import { events } from './events';
 import { favorites } from './favorites';
@@ -10,6 +11,7 @@ import { home } from './home';
 import { liturgy } from './liturgy';
 import { messages } from './messages';
 import { parishes } from './parishes';
+import { prayers } from './prayers';
 import { profile } from './profile';
 import { readings } from './readings';
 import { signIn } from './sign-in';
@@ -25,6 +27,7 @@ export const es: Catalogue = {
   bulletins,
   channels,
   common,
+  devotional,
   errors,
   events,
   favorites,
@@ -33,6 +36,7 @@ export const es: Catalogue = {
   liturgy,
   messages,
   parishes,
+  prayers,
   profile,
   readings,
   signIn,

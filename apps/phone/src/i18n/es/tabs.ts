@@ -4,5 +4,6 @@ export const tabs: Catalogue['tabs'] = {
   home: 'Inicio',
   readings: 'Lecturas',
   calendar: 'Calendario',
+  pray: 'Orar',
   messages: 'Mensajes',
 };

@@ -1,5 +1,7 @@
+import type { Language } from '@parish/liturgy/vocabulary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
@@ -9,11 +11,18 @@ import { useReadAloud } from './use-read-aloud';
 
 const scales = [0.9, 1, 1.15, 1.3, 1.5, 1.75];
 
+interface Props {
+  spoken: string;
+  /** For a text that is not in the app's language. */
+  language?: Language;
+}
+
 /** Read aloud, and the size of the text. */
-export function ReadingTools({ spoken }: { spoken: string }) {
+export function ReadingTools({ spoken, language }: Props) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { isReading, toggle } = useReadAloud(spoken);
+  const appLanguage = useLanguage();
+  const { isReading, toggle } = useReadAloud(spoken, language ?? appLanguage);
   const [scale, setScale] = usePreference('readingScale');
 
   const smaller = scales.findLast((step) => step < scale) ?? scale;

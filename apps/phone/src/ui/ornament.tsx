@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { space, useTheme } from '../../ui/theme';
+import { space, useTheme } from './theme';
 
-/** A small cross between two rules, which opens and closes an edition. */
+/** A small cross between two rules, which opens or closes a text. */
 export function Ornament() {
   const theme = useTheme();
   const rule = <View style={[styles.rule, { backgroundColor: theme.hairline }]} />;

@@ -1,13 +1,12 @@
+import type { Language } from '@parish/liturgy/vocabulary';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
-import { useLanguage } from '../../i18n/use-language';
 
 /** The voice stops when the text leaves the screen. */
-export function useReadAloud(text: string) {
+export function useReadAloud(text: string, language: Language) {
   const { speech } = useServices().device;
-  const language = useLanguage();
   const showError = useErrorToast();
   const [isReading, setIsReading] = useState(false);
 

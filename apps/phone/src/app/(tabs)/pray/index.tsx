@@ -1,0 +1,1 @@
+export { PrayScreen as default } from '../../../features/pray/pray-screen';

@@ -1,0 +1,45 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../data/present';
+import { Icon } from '../../ui/icon';
+import { Picture } from '../../ui/picture';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { space, useIsCramped } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useDevotional } from './use-devotional';
+
+const photoSize = 88;
+
+/** It stays when today's is not to be had, as the way to those that were saved. */
+export function DevotionalTeaser() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const isCramped = useIsCramped();
+  const { data } = useDevotional(useToday());
+
+  return (
+    <Section title={t('devotional.daily')}>
+      <Touchable onPress={() => router.push('/devotional')} style={styles.teaser}>
+        {data?.photo && !isCramped && (
+          <Picture picture={data.photo.picture} width={photoSize} aspectRatio={1} />
+        )}
+        <View style={styles.words}>
+          <Text variant="title">{data?.reflection ? data.theme : t('devotional.invitation')}</Text>
+          {data && (
+            <Text variant="aside" tone="faded" numberOfLines={2}>
+              {data.scripture || data.citation}
+            </Text>
+          )}
+        </View>
+        {!isCramped && <Icon name="chevron-forward" tone="faded" size={18} />}
+      </Touchable>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  teaser: { flexDirection: 'row', alignItems: 'center', gap: space.m, paddingTop: space.xs },
+  words: { flex: 1 },
+});

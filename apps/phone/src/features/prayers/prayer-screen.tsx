@@ -1,0 +1,72 @@
+import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../data/use-services';
+import { Awaiting } from '../../ui/awaiting';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Frontispiece } from '../../ui/frontispiece';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { ReadingTools } from '../reading-tools/reading-tools';
+import { Stanzas } from '../reading-tools/stanzas';
+import { PrayerStar } from './prayer-star';
+import { TodaysMysteries } from './todays-mysteries';
+import { usePrayers } from './use-prayers';
+
+export function PrayerScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { device } = useServices();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { prayers, query } = usePrayers();
+  const prayer = prayers.find((each) => each.id === id);
+
+  useFocusEffect(useCallback(() => device.keepAwake(), [device]));
+
+  if (!prayer) {
+    return (
+      <Screen title={t('prayers.detailTitle')}>
+        {query.isFetching || query.isError ? (
+          <Awaiting query={query} />
+        ) : (
+          <EmptyState icon="book-outline" message={t('prayers.missing')}>
+            <Button
+              variant="outlined"
+              label={t('prayers.all')}
+              onPress={() => router.dismissTo('/pray')}
+            />
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+
+  const { title, text, artwork } = prayer;
+  const withoutVersicleMarks = text.replace(/^[VR]\. /gm, '');
+
+  return (
+    <Screen
+      title={t('prayers.detailTitle')}
+      actions={
+        <>
+          <IconButton
+            icon="share-outline"
+            label={t('prayers.share', { title })}
+            onPress={() => void device.share({ title, message: `${title}\n\n${text}` })}
+          />
+          <PrayerStar prayer={prayer} />
+        </>
+      }
+    >
+      <Frontispiece artwork={artwork} />
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      <ReadingTools spoken={withoutVersicleMarks} />
+      {id === 'rosary' && <TodaysMysteries />}
+      <Stanzas text={text} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Prayer } from '@parish/contract';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useServices } from '../../data/use-services';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { space, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { PrayerThumbnail } from './prayer-thumbnail';
+
+export function StarredRow({ prayers }: { prayers: Prayer[] }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const theme = useTheme();
+  const { prayerIds } = useStore(useServices().stars.store);
+
+  // The newest is first, so that it is seen to arrive.
+  const starred = prayerIds
+    .flatMap((id) => prayers.find((prayer) => prayer.id === id) ?? [])
+    .reverse();
+
+  if (starred.length === 0) {
+    return (
+      <Section title={t('prayers.starred')}>
+        <Text tone="faded" style={styles.empty}>
+          {t('prayers.noneStarred')}
+        </Text>
+      </Section>
+    );
+  }
+
+  return (
+    <Section title={t('prayers.starred')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.row}
+        contentContainerStyle={styles.cards}
+      >
+        {starred.map((prayer) => (
+          <Touchable
+            key={prayer.id}
+            aria-label={t('prayers.starredPrayer', { title: prayer.title })}
+            onPress={() => router.push(`/prayers/${prayer.id}`)}
+            style={[styles.card, { backgroundColor: theme.raised, borderColor: theme.hairline }]}
+          >
+            <PrayerThumbnail prayer={prayer} />
+            <Text variant="reading">{prayer.title}</Text>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as a card, so that the first star does not move the list under the thumb.
+  empty: { minHeight: 54 },
+  row: { marginHorizontal: -space.l },
+  cards: { gap: space.s, paddingHorizontal: space.l },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingRight: space.m,
+    borderWidth: 1,
+  },
+});

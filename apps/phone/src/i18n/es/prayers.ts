@@ -1,0 +1,15 @@
+import type { Catalogue } from '../en';
+
+export const prayers: Catalogue['prayers'] = {
+  detailTitle: 'Oración',
+  search: 'Buscar oraciones',
+  searchHint: 'Un nombre o una frase',
+  noneFound: 'Ninguna oración tiene esas palabras. Pruebe con su nombre o con una frase.',
+  all: 'Todas las oraciones',
+  starred: 'Destacadas',
+  noneStarred: 'Toque la estrella de una oración para tenerla aquí, a la mano.',
+  star: 'Destacar {{title}}',
+  starredPrayer: '{{title}}, destacada',
+  share: 'Compartir {{title}}',
+  missing: 'Esta oración no está en el devocionario.',
+};

@@ -1,0 +1,61 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { contentsOf } from './support/account';
+import { openApp, restartApp } from './support/open-app';
+import { guestsPhone } from './support/phone';
+import { given } from './support/server';
+import { openTab, tap, typeInto } from './support/user';
+
+// The server keeps its first reply in memory, so the publisher's prayer comes before any test.
+beforeAll(() => given.prayer({ title: 'Abide with Us' }));
+
+test('the prayers are there on a first launch with no signal', async () => {
+  const device = guestsPhone();
+  device.network.setConnected(false);
+  await openApp({ device, at: '/pray' });
+
+  await tap('button', 'Act of Contrition');
+
+  expect(await screen.findByText(/^O my God, I am heartily sorry/)).toBeVisible();
+});
+
+test('the publisher’s prayers open offline, though Pray was never opened before', async () => {
+  const device = await openApp({ device: guestsPhone() });
+  await waitFor(() => expect(contentsOf(device.cache)).toContain('Abide with Us'));
+  device.network.setConnected(false);
+
+  await restartApp(device);
+  await openTab('Pray');
+
+  expect(await screen.findByText('Abide with Us')).toBeVisible();
+});
+
+test('a search in Spanish needs no accents', async () => {
+  await openApp({ device: guestsPhone({ languageTags: ['es-US'] }), at: '/pray' });
+
+  await typeInto('Buscar oraciones', 'senal');
+
+  expect(await screen.findByText('La señal de la cruz')).toBeVisible();
+  expect(screen.queryByText('Acto de fe')).toBeNull();
+});
+
+test('a prayer is shared as its title and text', async () => {
+  const device = await openApp({ device: guestsPhone(), at: '/prayers/jesus-prayer' });
+
+  await tap('button', 'Share The Jesus Prayer');
+
+  expect(device.shares).toMatchObject([
+    { message: 'The Jesus Prayer\n\nLord Jesus Christ, Son of God, have mercy on me, a sinner.' },
+  ]);
+});
+
+test('on a Thursday the Rosary points out the Luminous Mysteries', async () => {
+  await openApp({ device: guestsPhone(), at: '/prayers/rosary' });
+
+  expect(await screen.findByText('The Luminous Mysteries')).toBeVisible();
+});
+
+test('a link to an unknown prayer says so', async () => {
+  await openApp({ device: guestsPhone(), at: '/prayers/unknown' });
+
+  expect(await screen.findByText('This prayer is not in the library.')).toBeVisible();
+});
