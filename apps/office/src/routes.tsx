@@ -1,17 +1,49 @@
 import type { RouteObject } from 'react-router';
+import { ActivityPage } from './features/activity/activity-page';
+import { BulletinsPage } from './features/bulletins/bulletins-page';
+import { BulletinEditorPage } from './features/bulletins/editor-page';
+import { WordImportPage } from './features/bulletins/word-import-page';
+import { DetailsPage } from './features/details/details-page';
+import { ExportPage } from './features/export/export-page';
+import { GroupPage } from './features/groups/group-page';
+import { GroupsPage } from './features/groups/groups-page';
+import { ComposerPage } from './features/messages/composer-page';
+import { MessagesPage } from './features/messages/messages-page';
+import { SentMessagePage } from './features/messages/sent-message-page';
+import { ContactsPage } from './features/contacts/contacts-page';
+import { ImportContactsPage } from './features/contacts/import-contacts-page';
+import { publisherPages } from './features/publisher/routes';
 import { LinkPage } from './features/sign-in/link-page';
+import { StaffPage } from './features/staff/staff-page';
 import { ParishArea, PublisherArea, AdminArea, FirstPage } from './shell/areas';
 import { FaultPage, NotFoundPage } from './shell/dead-ends';
 import { SignedIn } from './shell/signed-in';
 
 /** Under /office/parishes/:parishId, for all of its staff. */
-const staffRoutes: RouteObject[] = [{ index: true, Component: FirstPage }];
+const staffRoutes: RouteObject[] = [
+  { path: 'bulletins', Component: BulletinsPage },
+  { path: 'bulletins/import', Component: WordImportPage },
+  { path: 'bulletins/:bulletinId', Component: BulletinEditorPage },
+  { index: true, Component: FirstPage },
+  { path: 'messages', Component: MessagesPage },
+  { path: 'messages/new', Component: ComposerPage },
+  { path: 'messages/:messageId', Component: SentMessagePage },
+  { path: 'groups', Component: GroupsPage },
+  { path: 'groups/:groupId', Component: GroupPage },
+];
 
 /** Under /office/parishes/:parishId, for its admins. */
-const adminRoutes: RouteObject[] = [];
+const adminRoutes: RouteObject[] = [
+  { path: 'contacts', Component: ContactsPage },
+  { path: 'contacts/import', Component: ImportContactsPage },
+  { path: 'details', Component: DetailsPage },
+  { path: 'staff', Component: StaffPage },
+  { path: 'activity', Component: ActivityPage },
+  { path: 'export', Component: ExportPage },
+];
 
 /** Under /office/publisher. */
-const publisherRoutes: RouteObject[] = [{ index: true, Component: FirstPage }];
+const publisherRoutes: RouteObject[] = [...publisherPages, { index: true, Component: FirstPage }];
 
 export const routes: RouteObject[] = [
   { path: 'sign-in/link', Component: LinkPage, ErrorBoundary: FaultPage },

@@ -1,15 +1,21 @@
 import type { Context } from './context';
 import { deletionPageRoutes } from './features/accounts/deletion-page-routes';
 import { accountRoutes } from './features/accounts/routes';
+import { activityRoutes } from './features/activity/routes';
+import { artPublisherRoutes } from './features/art/publisher-routes';
 import { artRoutes } from './features/art/routes';
 import { bulletinReaderRoutes } from './features/bulletins/reader-routes';
 import { bulletinStaffRoutes } from './features/bulletins/staff-routes';
+import { calendarImportRoutes } from './features/calendar-import/routes';
 import { calendarRoutes } from './features/calendar/routes';
 import { channelRoutes } from './features/channels/routes';
 import { churchRoutes } from './features/churches/routes';
+import { contactRoutes } from './features/contacts/routes';
 import { twilioRoutes } from './features/delivery/twilio-routes';
 import { devotionalRoutes } from './features/devotionals/routes';
+import { directoryRoutes } from './features/directory/routes';
 import { eventRoutes } from './features/events/routes';
+import { exportRoutes } from './features/export/routes';
 import { favoriteRoutes } from './features/favorites/routes';
 import { groupMemberRoutes } from './features/groups/member-routes';
 import { groupStaffRoutes } from './features/groups/staff-routes';
@@ -18,28 +24,37 @@ import { imageRoutes } from './features/images/routes';
 import { linkRoutes } from './features/links/routes';
 import { inboxRoutes } from './features/messages/inbox-routes';
 import { sendingRoutes } from './features/messages/sending-routes';
+import { parishDetailRoutes } from './features/parishes/detail-routes';
 import { parishRoutes } from './features/parishes/routes';
 import { prayerPublisherRoutes } from './features/prayers/publisher-routes';
 import { prayerRoutes } from './features/prayers/routes';
+import { readingPublisherRoutes } from './features/readings/publisher-routes';
 import { readingRoutes } from './features/readings/routes';
 import { signInRoutes } from './features/sign-in/routes';
 import { staffRoutes } from './features/staff/routes';
 import { unsubscribeRoutes } from './features/unsubscribe/routes';
+import { wordImportRoutes } from './features/word-import/routes';
 import { createApi, type Api } from './http/api';
 
 export async function createApp(context: Context): Promise<Api> {
   const api = await createApi(context);
 
   accountRoutes(api, context);
+  artPublisherRoutes(api, context);
+  activityRoutes(api, context);
   artRoutes(api, context);
   bulletinReaderRoutes(api, context);
   bulletinStaffRoutes(api, context);
+  calendarImportRoutes(api, context);
   calendarRoutes(api);
   channelRoutes(api, context);
   churchRoutes(api, context);
+  contactRoutes(api, context);
   deletionPageRoutes(api, context);
   devotionalRoutes(api, context);
+  directoryRoutes(api, context);
   eventRoutes(api, context);
+  exportRoutes(api, context);
   favoriteRoutes(api, context);
   groupMemberRoutes(api, context);
   groupStaffRoutes(api, context);
@@ -47,15 +62,18 @@ export async function createApp(context: Context): Promise<Api> {
   imageRoutes(api, context);
   inboxRoutes(api, context);
   linkRoutes(api, context);
+  parishDetailRoutes(api, context);
   parishRoutes(api, context);
   prayerPublisherRoutes(api, context);
   prayerRoutes(api, context);
+  readingPublisherRoutes(api, context);
   readingRoutes(api, context);
   sendingRoutes(api, context);
   signInRoutes(api, context);
   staffRoutes(api, context);
   twilioRoutes(api, context);
   unsubscribeRoutes(api, context);
+  wordImportRoutes(api, context);
 
   return api;
 }

@@ -18,7 +18,7 @@ export interface Connection {
 type RequestOptions = Pick<
   Options,
   'method' | 'searchParams' | 'json' | 'body' | 'timeout' | 'totalTimeout'
-> & { headers?: Record<string, string> };
+> & { headers?: Record<string, string>; readAs?: 'json' | 'blob' };
 
 export type Send = <Reply>(
   path: string,
@@ -36,13 +36,13 @@ export function createSend({ baseUrl, fetch, token, onTokenRefused, onRead }: Co
     retry: { limit: 2, statusCodes: [408, 500, 502, 503, 504], maxRetryAfter: 2_000 },
   });
 
-  const send: Send = async (path, replySchema, options) => {
+  const send: Send = async (path, replySchema, { readAs = 'json', ...options } = {}) => {
     const sessionToken = token?.();
-    const headers = { ...options?.headers };
+    const headers = { ...options.headers };
     if (sessionToken) headers.authorization = `Bearer ${sessionToken}`;
 
     try {
-      return replySchema.parse(await http(path, { ...options, headers }).json());
+      return replySchema.parse(await http(path, { ...options, headers })[readAs]());
     } catch (cause) {
       const error = errorFromOurServer(cause);
       if (sessionToken && error?.status === 401) onTokenRefused?.(sessionToken);

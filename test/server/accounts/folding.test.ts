@@ -159,5 +159,6 @@ test('folding moves every table that is deleted with a user, but for sessions an
   const deleted = rows.map(({ name }) => name.replaceAll('_', ''));
   const moved = Object.keys(foldedTables).map((name) => name.toLowerCase());
 
-  expect(deleted.sort()).toEqual([...moved, 'sessions', 'devices'].sort());
+  // The activity log names users in two columns, and is moved by a statement of its own.
+  expect(deleted.sort()).toEqual([...moved, 'activity', 'sessions', 'devices'].sort());
 });

@@ -11,6 +11,7 @@ import {
   type TextareaProps,
   type TextInputProps,
 } from '@mantine/core';
+import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 interface Binding<Values extends FieldValues, Output> {
@@ -55,7 +56,23 @@ export function NumberField<Values extends FieldValues, Output>({
   control,
   ...props
 }: Binding<Values, Output> & NumberInputProps) {
-  return <NumberInput hideControls {...useField({ control, ...props })} {...props} />;
+  const { value, onChange, ...field } = useField({ control, ...props });
+
+  // Mantine reports "89.70" and long decimals as text. The form gets the number that they spell.
+  const [typed, setTyped] = useState<string | number>('');
+  const shown = numberIn(typed) === value ? typed : value;
+
+  function change(entry: string | number) {
+    setTyped(entry);
+    onChange(numberIn(entry));
+  }
+
+  return <NumberInput hideControls value={shown} onChange={change} {...field} {...props} />;
+}
+
+function numberIn(entry: string | number): number | '' {
+  const number = Number.parseFloat(String(entry));
+  return Number.isNaN(number) ? '' : number;
 }
 
 export function CheckboxField<Values extends FieldValues, Output>({

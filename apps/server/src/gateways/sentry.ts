@@ -1,5 +1,5 @@
 import * as Sentry from '@sentry/node';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import { maskError } from '../masking';
 
 export function startSentry(dsn: string) {

@@ -3,6 +3,7 @@ import { createSend, type Connection } from '../send';
 import { activityRequests } from './activity';
 import { calendarImportRequests } from './calendar-import';
 import { contactRequests } from './contacts';
+import { parishDetailRequests } from './parish-details';
 import { publisherRequests } from './publisher';
 import { wordImportRequests } from './word-import';
 
@@ -15,6 +16,7 @@ export function createOfficeClient(connection: Connection) {
     ...activityRequests(send),
     ...calendarImportRequests(send),
     ...contactRequests(send),
+    ...parishDetailRequests(send),
     ...publisherRequests(send),
     ...wordImportRequests(send),
   };

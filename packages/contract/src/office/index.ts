@@ -6,5 +6,6 @@ export * from './directory';
 export * from './imports';
 export * from './licensed-text';
 export * from './paging';
+export * from './parish-details';
 export * from './plain-message';
 export * from './word-import';

@@ -3,7 +3,7 @@ import { liturgicalColours, seasons, weekdays } from '../vocabulary';
 import type { CalendarDay, CalendarRegion, Celebration, Language } from '../vocabulary';
 import { baseRegion, dayMarks } from './calendar-file';
 import type { CalendarFile } from './calendar-file';
-import generated from './calendar.json';
+import generated from './calendar.json' with { type: 'json' };
 import { rankNames } from './ranks';
 
 const file: CalendarFile = generated;

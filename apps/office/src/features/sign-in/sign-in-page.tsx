@@ -1,4 +1,4 @@
-import { Button, Stack, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { Code, Email } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { z } from 'zod';
@@ -6,6 +6,7 @@ import { api } from '../../data/api';
 import { Doorway } from '../../ui/doorway';
 import { ErrorText } from '../../ui/error-text';
 import { TextField } from '../../ui/fields';
+import { Form } from '../../ui/form';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { useSignIn } from './use-sign-in';
 
@@ -24,7 +25,7 @@ export function SignInPage() {
   return (
     <Doorway title="Sign in">
       <Text c="dimmed">We will email you a code. There is no password to remember.</Text>
-      <Stack component="form" noValidate onSubmit={(event) => void submit(event)}>
+      <Form onSubmit={submit}>
         <TextField
           control={control}
           name="email"
@@ -37,7 +38,7 @@ export function SignInPage() {
         <Button type="submit" loading={request.isPending}>
           Email me a code
         </Button>
-      </Stack>
+      </Form>
     </Doorway>
   );
 }
@@ -56,7 +57,7 @@ function CodeStep({ challengeId, email, onBack }: CodeStepProps) {
   return (
     <Doorway title="Check your email">
       <Text c="dimmed">We sent a six-digit code to {email}.</Text>
-      <Stack component="form" noValidate onSubmit={(event) => void submit(event)}>
+      <Form onSubmit={submit}>
         <TextField
           control={control}
           name="code"
@@ -72,7 +73,7 @@ function CodeStep({ challengeId, email, onBack }: CodeStepProps) {
         <Button variant="subtle" onClick={onBack}>
           Get a new code
         </Button>
-      </Stack>
+      </Form>
     </Doorway>
   );
 }

@@ -14,8 +14,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       author_id text references users on delete set null,
       action text not null,
       subject text,
-      -- A person is never named in the subject, so that nothing outlives their account.
-      person_id text references users on delete set null,
+      -- An entry whose subject is a person goes when their account does.
+      person_id text references users on delete cascade,
       at timestamptz not null
     );
 

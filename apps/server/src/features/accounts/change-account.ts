@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { listSmsSubscriptions, recordSmsConsents } from './sms-consents';
 
@@ -17,7 +18,7 @@ export function changeAccount<Result>(
   userId: string,
   change: (transaction: Context, account: Account) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction().execute(async (db) => {
+  return inTransaction(context, async ({ db }) => {
     const transaction = { ...context, db };
 
     const account = await db

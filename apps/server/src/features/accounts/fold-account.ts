@@ -10,6 +10,8 @@ export const foldedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   starredPrayers: ['prayerId'],
   memberships: ['groupId'],
   grants: ['parishId'],
+  contacts: ['id'],
+  optOuts: ['parishId'],
   inbox: ['messageId'],
   deliveries: ['messageId', 'channel'],
   pushTickets: ['id'],
@@ -41,6 +43,9 @@ export async function foldAccount(
   }
 
   await db.updateTable('messages').set({ sentBy: userId }).where('sentBy', '=', other.id).execute();
+  for (const column of ['authorId', 'personId'] as const) {
+    await db.updateTable('activity').set(column, userId).where(column, '=', other.id).execute();
+  }
 
   await db
     .updateTable('users')

@@ -6,7 +6,7 @@ interface NewActivity {
   action: string;
   /** The thing's title. */
   subject?: string;
-  /** In place of a subject, when the action is about a person. */
+  /** Where the subject is someone's address: whose, so that it is deleted with their account. */
   personId?: string;
 }
 

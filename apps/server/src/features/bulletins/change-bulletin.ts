@@ -3,6 +3,7 @@ import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
 import type { Bulletins } from '../../db/tables';
 import { Refusal } from '../../refusal';
+import { recordActivity } from '../activity/record-activity';
 import { getBulletin } from './read-bulletins';
 
 /** Runs a change in a transaction. One bulletin's changes take turns, and each sees the last. */
@@ -11,12 +12,16 @@ export function changeBulletin<Result>(
   id: string,
   change: (transaction: Context, bulletin: Bulletin) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction().execute(async (db) => {
+  async function lockAndChange(db: Context['db']) {
     await db.selectFrom('bulletins').select('id').where('id', '=', id).forUpdate().execute();
 
     const transaction = { ...context, db };
     return change(transaction, await getBulletin(transaction, id));
-  });
+  }
+
+  // An import has opened its transaction already.
+  const { db } = context;
+  return db.isTransaction ? lockAndChange(db) : db.transaction().execute(lockAndChange);
 }
 
 export function checkVersion(bulletin: Bulletin, version: number): void {
@@ -37,4 +42,12 @@ export async function writeNextVersion(
     .execute();
 
   return getBulletin(context, id);
+}
+
+export function recordBulletinActivity(
+  context: Context,
+  { parishId, title }: Pick<Bulletin, 'parishId' | 'title'>,
+  action: string,
+): Promise<void> {
+  return recordActivity(context, { parishId, action, subject: title });
 }

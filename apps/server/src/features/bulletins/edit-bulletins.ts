@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { BulletinEdit, type Bulletin, type Edition } from '@parish/contract';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
-import { changeBulletin, checkVersion, writeNextVersion } from './change-bulletin';
+import {
+  changeBulletin,
+  checkVersion,
+  recordBulletinActivity,
+  writeNextVersion,
+} from './change-bulletin';
 import { checkComplete, checkedColumns } from './check-edition';
 import { getBulletin } from './read-bulletins';
 
@@ -39,7 +44,10 @@ export function saveBulletin(
     if (saysTheSame(bulletin, edition)) return bulletin;
 
     checkVersion(bulletin, version);
-    if (bulletin.status === 'published') checkComplete(edition);
+    if (bulletin.status === 'published') {
+      checkComplete(edition);
+      await recordBulletinActivity(transaction, bulletin, 'corrected the bulletin');
+    }
 
     const columns = await checkedColumns(transaction.db, bulletin.parishId, edition);
     return writeNextVersion(transaction, bulletin, columns);
@@ -47,12 +55,13 @@ export function saveBulletin(
 }
 
 export function deleteDraft(context: Context, id: string): Promise<void> {
-  return changeBulletin(context, id, async ({ db }, { status }) => {
-    if (status === 'published') {
+  return changeBulletin(context, id, async (transaction, bulletin) => {
+    if (bulletin.status === 'published') {
       throw new Refusal('bulletin_published', 'Withdraw this bulletin before deleting it');
     }
 
-    await db.deleteFrom('bulletins').where('id', '=', id).execute();
+    await transaction.db.deleteFrom('bulletins').where('id', '=', id).execute();
+    await recordBulletinActivity(transaction, bulletin, 'deleted the draft bulletin');
   });
 }
 

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { Bulletin } from '@parish/contract';
 import type { Context } from '../../context';
 import { queueDeliveries } from '../delivery/queue-deliveries';
-import { changeBulletin, checkVersion, writeNextVersion } from './change-bulletin';
+import {
+  changeBulletin,
+  checkVersion,
+  recordBulletinActivity,
+  writeNextVersion,
+} from './change-bulletin';
 import { checkComplete } from './check-edition';
 
 /** The edition goes public and its push is queued together, or not at all. */
@@ -14,6 +19,7 @@ export function publishBulletin(context: Context, id: string, version?: number):
     checkComplete(bulletin);
 
     if (!bulletin.announced) await announce(transaction, bulletin);
+    await recordBulletinActivity(transaction, bulletin, 'published the bulletin');
 
     const publishedAt = context.clock.now();
     return writeNextVersion(transaction, bulletin, { publishedAt, announced: true });
@@ -24,6 +30,7 @@ export function withdrawBulletin(context: Context, id: string): Promise<Bulletin
   return changeBulletin(context, id, async (transaction, bulletin) => {
     if (bulletin.status === 'draft') return bulletin;
 
+    await recordBulletinActivity(transaction, bulletin, 'withdrew the bulletin');
     return writeNextVersion(transaction, bulletin, { publishedAt: null });
   });
 }

@@ -9,6 +9,7 @@ import {
   Publishing,
 } from '@parish/contract';
 import type { Context } from '../../context';
+import { authored } from '../../http/access';
 import type { Api } from '../../http/api';
 import { createBulletin, deleteDraft, saveBulletin } from './edit-bulletins';
 import { publishBulletin, withdrawBulletin } from './publish-bulletin';
@@ -36,7 +37,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Create a draft',
         params: IdParams,
-        body: NewBulletin,
+        body: NewBulletin.nullish().transform((fields) => fields ?? NewBulletin.parse({})),
         response: { 200: BulletinReply },
       },
     },
@@ -54,7 +55,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
         response: { 200: BulletinReply },
       },
     },
-    ({ params, body }) => saveBulletin(context, params.id, body),
+    (request) => saveBulletin(authored(context, request), request.params.id, request.body),
   );
 
   api.post(
@@ -68,7 +69,8 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
         response: { 200: BulletinReply },
       },
     },
-    ({ params, body }) => publishBulletin(context, params.id, body?.version),
+    (request) =>
+      publishBulletin(authored(context, request), request.params.id, request.body?.version),
   );
 
   api.post(
@@ -81,7 +83,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
         response: { 200: BulletinReply },
       },
     },
-    ({ params }) => withdrawBulletin(context, params.id),
+    (request) => withdrawBulletin(authored(context, request), request.params.id),
   );
 
   api.delete(
@@ -90,8 +92,8 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
       config: { access: 'staff', parishOf: parishOfBulletin },
       schema: { summary: 'Delete a draft', params: IdParams, response: { 200: Done } },
     },
-    async ({ params }) => {
-      await deleteDraft(context, params.id);
+    async (request) => {
+      await deleteDraft(authored(context, request), request.params.id);
       return {};
     },
   );

@@ -2,7 +2,9 @@ import type { Church, ChurchDetails } from '@parish/contract';
 import { sql, type Expression } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
+import { recordActivity } from '../activity/record-activity';
 
 const columns = ['id', 'name', 'street', 'city', 'region', 'postalCode', 'lat', 'lng'] as const;
 
@@ -35,32 +37,49 @@ export async function checkChurch(db: Database, parishId: string, churchId?: str
 }
 
 export function addChurch(
-  { db }: Context,
+  context: Context,
   parishId: string,
   church: ChurchDetails,
 ): Promise<Church> {
-  return db
-    .insertInto('churches')
-    .values({ ...church, parishId })
-    .returning(columns)
-    .executeTakeFirstOrThrow();
+  return inTransaction(context, async (transaction) => {
+    await recordActivity(transaction, {
+      parishId,
+      action: 'added the church',
+      subject: church.name,
+    });
+
+    return transaction.db
+      .insertInto('churches')
+      .values({ ...church, parishId })
+      .returning(columns)
+      .executeTakeFirstOrThrow();
+  });
 }
 
-export function editChurch({ db }: Context, id: string, church: ChurchDetails): Promise<Church> {
-  return db
-    .updateTable('churches')
-    .set(church)
-    .where('id', '=', id)
-    .returning(columns)
-    .executeTakeFirstOrThrow(noSuchChurch);
+export function editChurch(context: Context, id: string, church: ChurchDetails): Promise<Church> {
+  return inTransaction(context, async (transaction) => {
+    const { parishId, ...saved } = await transaction.db
+      .updateTable('churches')
+      .set(church)
+      .where('id', '=', id)
+      .returning([...columns, 'parishId'])
+      .executeTakeFirstOrThrow(noSuchChurch);
+
+    await recordActivity(transaction, {
+      parishId,
+      action: 'changed the church',
+      subject: saved.name,
+    });
+    return saved;
+  });
 }
 
 /** Its events must be moved first, or they would send people to the wrong address. */
 export function removeChurch(context: Context, id: string): Promise<void> {
   return context.db.transaction().execute(async (db) => {
-    const { parishId } = await db
+    const { parishId, name } = await db
       .selectFrom('churches')
-      .select('parishId')
+      .select(['parishId', 'name'])
       .where('id', '=', id)
       .forUpdate()
       .executeTakeFirstOrThrow(noSuchChurch);
@@ -78,6 +97,10 @@ export function removeChurch(context: Context, id: string): Promise<void> {
     }
 
     await db.deleteFrom('churches').where('id', '=', id).execute();
+    await recordActivity(
+      { ...context, db },
+      { parishId, action: 'removed the church', subject: name },
+    );
   });
 }
 

@@ -1,5 +1,6 @@
 import { Church, ChurchDetails, Done, IdParams } from '@parish/contract';
 import type { Context } from '../../context';
+import { authored } from '../../http/access';
 import type { Api } from '../../http/api';
 import { addChurch, editChurch, parishOfChurch, removeChurch } from './churches';
 
@@ -15,7 +16,7 @@ export function churchRoutes(api: Api, context: Context): void {
         response: { 200: Church },
       },
     },
-    ({ params, body }) => addChurch(context, params.id, body),
+    (request) => addChurch(authored(context, request), request.params.id, request.body),
   );
 
   api.put(
@@ -29,7 +30,7 @@ export function churchRoutes(api: Api, context: Context): void {
         response: { 200: Church },
       },
     },
-    ({ params, body }) => editChurch(context, params.id, body),
+    (request) => editChurch(authored(context, request), request.params.id, request.body),
   );
 
   api.delete(
@@ -42,8 +43,8 @@ export function churchRoutes(api: Api, context: Context): void {
         response: { 200: Done },
       },
     },
-    async ({ params }) => {
-      await removeChurch(context, params.id);
+    async (request) => {
+      await removeChurch(authored(context, request), request.params.id);
       return {};
     },
   );

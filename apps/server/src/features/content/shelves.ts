@@ -1,5 +1,5 @@
 import type { ArtKind } from '@parish/contract';
-import starterPictures from './starter-pictures.json';
+import starterPictures from './starter-pictures.json' with { type: 'json' };
 
 /** A free picture on Wikimedia Commons. Its season, subject and focal point are model-labelled. */
 export interface StarterPicture {

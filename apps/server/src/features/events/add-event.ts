@@ -1,7 +1,9 @@
 import type { NewEvent, StaffEvent } from '@parish/contract';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
+import { recordActivity } from '../activity/record-activity';
 import { getParish } from '../parishes/get-parish';
 import { checkEvent } from './check-event';
 import { getEvent } from './stored-event';
@@ -12,17 +14,31 @@ export async function addEvent(
   parishId: string,
   event: NewEvent,
 ): Promise<StaffEvent> {
-  const { db, clock } = context;
   const { id = randomUUID(), start, end, ...details } = event;
 
   const { timezone } = await getParish(context, parishId);
   await checkEvent(context, { parishId, timezone }, event);
 
-  await db
-    .insertInto('events')
-    .values({ ...details, id, parishId, localStart: start, localEnd: end, updatedAt: clock.now() })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .execute();
+  await inTransaction(context, async (inside) => {
+    const { db, clock } = inside;
+    const isNew = await db
+      .insertInto('events')
+      .values({
+        ...details,
+        id,
+        parishId,
+        localStart: start,
+        localEnd: end,
+        updatedAt: clock.now(),
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+
+    if (isNew) {
+      await recordActivity(inside, { parishId, action: 'added the event', subject: event.title });
+    }
+  });
 
   const saved = await getEvent(context, id);
   if (saved.parishId !== parishId) throw new Refusal('conflict', 'Another event has this id');

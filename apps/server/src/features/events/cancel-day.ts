@@ -1,26 +1,30 @@
-import { toWallTime, type CancelledDay } from '@parish/contract';
+import { limits, toWallMinute, toWallTime, type CancelledDay } from '@parish/contract';
+import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { recordActivity } from '../activity/record-activity';
 import { saveChange } from './change-occurrence';
 import { loadSlots } from './load-slots';
 import type { Slot } from './schedule';
 import { spanOfDates } from './span';
 import { markRevised } from './stored-event';
 
-const isCancelledWithDay = (slot: Slot) => slot.change?.cancelledWithDay === true;
+const cancelledDaysOf = (slot: Slot) => slot.change?.cancelledDays ?? [];
 
-const takesPlace = (slot: Slot) => !slot.change?.cancelled;
+const isCancelledByItself = (slot: Slot) =>
+  slot.change?.cancelled === true && cancelledDaysOf(slot).length === 0;
 
 export async function getCancelledDay(
   { db }: Context,
   parishId: string,
   date: string,
 ): Promise<CancelledDay> {
-  const day = await loadSlots(db, [parishId], spanOfDates(date, date));
+  const day = await loadDay(db, parishId, date);
 
-  return { count: day.filter(({ slot }) => isCancelledWithDay(slot)).length };
+  return { count: day.filter(({ slot }) => cancelledDaysOf(slot).includes(date)).length };
 }
 
-/** Cancels all that starts on a date, or undoes that. What was cancelled by itself stays so. */
+/** Cancels all that runs on a date, or undoes that. What was cancelled by itself stays so. */
 export function setDayCancelled(
   context: Context,
   parishId: string,
@@ -37,19 +41,34 @@ export function setDayCancelled(
       .forUpdate()
       .execute();
 
-    const day = await loadSlots(db, [parishId], spanOfDates(date, date));
-    const isAffected = cancelled ? takesPlace : isCancelledWithDay;
+    const day = await loadDay(db, parishId, date);
 
-    for (const { event, slot } of day.filter((each) => isAffected(each.slot))) {
+    for (const { event, slot } of day) {
+      const before = cancelledDaysOf(slot);
+      if (isCancelledByItself(slot) || before.includes(date) === cancelled) continue;
+
+      const cancelledDays = cancelled ? [...before, date] : before.filter((each) => each !== date);
       await saveChange(db, {
         eventId: event.id,
         originalStart: toWallTime(slot.originalMinute),
-        cancelled,
-        cancelledWithDay: cancelled,
+        cancelled: cancelledDays.length > 0,
+        cancelledDays,
       });
       await markRevised(inside, event.id);
     }
 
+    const action = `${cancelled ? 'cancelled' : 'restored'} everything on ${date}`;
+    await recordActivity(inside, { parishId, action });
+
     return getCancelledDay(inside, parishId, date);
   });
+}
+
+/** All that starts on the date, or began earlier and runs into it. */
+async function loadDay(db: Database, parishId: string, date: string) {
+  const midnight = toWallMinute(`${date}T00:00`);
+  const span = spanOfDates(addDays(date, -limits.eventLengthDays), date);
+  const begun = await loadSlots(db, [parishId], span);
+
+  return begun.filter(({ slot }) => slot.start.date === date || slot.end.wallMinute > midnight);
 }

@@ -5,6 +5,7 @@ import type { Database } from '../../db/database';
 import type { OccurrenceChanges } from '../../db/tables';
 import { checkChurch } from '../churches/churches';
 import { getOccurrence, usualEndOf } from './get-occurrence';
+import { givesStart } from './recurrence';
 import { reviseEvent, type StoredEvent } from './stored-event';
 
 /**
@@ -17,7 +18,9 @@ export function changeOccurrence(
   originalStart: string,
   { version, cancelled = false, start, end, ...details }: OccurrenceEdit,
 ): Promise<StaffOccurrence> {
-  return reviseEvent(context, { id, version }, async (inside, event) => {
+  const action = `${cancelled ? 'cancelled' : 'changed'} the date ${originalStart.slice(0, 10)} of`;
+
+  return reviseEvent(context, { id, version, action }, async (inside, event) => {
     await checkChurch(inside.db, event.parishId, details.churchId);
 
     const { occurrence } = await getOccurrence(inside, id, originalStart);
@@ -27,7 +30,7 @@ export function changeOccurrence(
       eventId: id,
       originalStart,
       cancelled,
-      cancelledWithDay: false,
+      cancelledDays: [],
       details: differencesFrom(event, wanted),
       ...(start && end && moveOf(event, originalStart, start, end)),
     });
@@ -46,7 +49,8 @@ export async function saveChange(db: Database, change: Insertable<OccurrenceChan
 
 /** At its usual times an occurrence is not moved, and so follows later edits of its series. */
 function moveOf(event: StoredEvent, originalStart: string, start: string, end: string) {
-  const isUsual = start === originalStart && end === usualEndOf(event, originalStart);
+  const isUsual =
+    start === originalStart && end === usualEndOf(event, originalStart) && givesStart(event, start);
 
   return isUsual ? { movedStart: null, movedEnd: null } : { movedStart: start, movedEnd: end };
 }

@@ -1,5 +1,6 @@
 import { CancelledDay, ParishDayParams } from '@parish/contract';
 import type { Context } from '../../context';
+import { authored } from '../../http/access';
 import type { Api } from '../../http/api';
 import { getCancelledDay, setDayCancelled } from './cancel-day';
 
@@ -22,12 +23,13 @@ export function dayRoutes(api: Api, context: Context): void {
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'Cancel everything that starts on a date',
+        summary: 'Cancel everything that runs on a date',
         params: ParishDayParams,
         response: { 200: CancelledDay },
       },
     },
-    ({ params }) => setDayCancelled(context, params.id, params.date, true),
+    (request) =>
+      setDayCancelled(authored(context, request), request.params.id, request.params.date, true),
   );
 
   api.delete(
@@ -40,6 +42,7 @@ export function dayRoutes(api: Api, context: Context): void {
         response: { 200: CancelledDay },
       },
     },
-    ({ params }) => setDayCancelled(context, params.id, params.date, false),
+    (request) =>
+      setDayCancelled(authored(context, request), request.params.id, request.params.date, false),
   );
 }

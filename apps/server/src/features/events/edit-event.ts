@@ -5,13 +5,13 @@ import { checkEvent } from './check-event';
 import { findEvent, reviseEvent, toStaffEvent, type StoredEvent } from './stored-event';
 
 export function editEvent(context: Context, id: string, { version, ...fields }: EventEdit) {
-  return reviseEvent(context, { id, version }, (inside, event) =>
+  return reviseEvent(context, { id, version, action: 'changed the event' }, (inside, event) =>
     rewriteEvent(inside, event, fields),
   );
 }
 
 export function deleteEvent(context: Context, id: string, version?: number): Promise<void> {
-  return reviseEvent(context, { id, version }, async ({ db }) => {
+  return reviseEvent(context, { id, version, action: 'deleted the event' }, async ({ db }) => {
     await db.deleteFrom('events').where('id', '=', id).execute();
   });
 }

@@ -19,25 +19,29 @@ export async function editFollowing(
   const madeEarlier = newId && (await findInSameParish(context, id, newId));
   if (madeEarlier) return toStaffEvent(madeEarlier);
 
-  return reviseEvent(context, { id, version }, async (inside, event) => {
-    const { db } = inside;
-    checkIsOccurrence(event, originalStart);
+  return reviseEvent(
+    context,
+    { id, version, action: 'changed the later dates of' },
+    async (inside, event) => {
+      const { db } = inside;
+      checkIsOccurrence(event, originalStart);
 
-    const fields = { rrule: ruleFrom(event, originalStart), ...edit };
-    const earlierRule = ruleBefore(event, originalStart);
-    if (!earlierRule) return rewriteEvent(inside, event, fields);
+      const fields = { rrule: ruleFrom(event, originalStart), ...edit };
+      const earlierRule = ruleBefore(event, originalStart);
+      if (!earlierRule) return rewriteEvent(inside, event, fields);
 
-    if (nextStarts({ ...event, rrule: earlierRule }, fields.start, 1).length > 0) {
-      throw new Refusal('overlaps_earlier_dates', 'start must be after the dates that stay');
-    }
+      if (nextStarts({ ...event, rrule: earlierRule }, fields.start, 1).length > 0) {
+        throw new Refusal('overlaps_earlier_dates', 'start must be after the dates that stay');
+      }
 
-    await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
+      await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
 
-    const following = await addEvent(inside, event.parishId, { ...fields, id: newId });
-    await carryChanges(db, event, await findEvent(db, following.id), originalStart);
+      const following = await addEvent(inside, event.parishId, { ...fields, id: newId });
+      await carryChanges(db, event, await findEvent(db, following.id), originalStart);
 
-    return following;
-  });
+      return following;
+    },
+  );
 }
 
 export function deleteFollowing(
@@ -46,18 +50,29 @@ export function deleteFollowing(
   originalStart: string,
   version?: number,
 ): Promise<void> {
-  return reviseEvent(context, { id, version }, async ({ db }, event) => {
-    checkIsOccurrence(event, originalStart);
+  return reviseEvent(
+    context,
+    { id, version, action: 'deleted the later dates of' },
+    async ({ db }, event) => {
+      checkIsOccurrence(event, originalStart);
 
-    const earlierRule = ruleBefore(event, originalStart);
-    if (!earlierRule) {
-      await db.deleteFrom('events').where('id', '=', id).execute();
-      return;
-    }
+      const earlierRule = ruleBefore(event, originalStart);
+      if (!earlierRule) {
+        await db.deleteFrom('events').where('id', '=', id).execute();
+        return;
+      }
 
-    await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
-    await carryChanges(db, event, { ...event, rrule: earlierRule }, originalStart);
-  });
+      await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
+
+      // Without their moves, the later dates are gone. Their cancellations wait in case they return.
+      await db
+        .updateTable('occurrenceChanges')
+        .set({ movedStart: null, movedEnd: null, details: null })
+        .where('eventId', '=', id)
+        .where('originalStart', '>=', originalStart)
+        .execute();
+    },
+  );
 }
 
 function findInSameParish({ db }: Context, eventId: string, otherId: string) {

@@ -8,6 +8,7 @@ import {
   VersionQuery,
 } from '@parish/contract';
 import type { Context } from '../../context';
+import { authored } from '../../http/access';
 import type { Api } from '../../http/api';
 import { changeOccurrence } from './change-occurrence';
 import { deleteFollowing, editFollowing } from './edit-following';
@@ -39,7 +40,13 @@ export function occurrenceRoutes(api: Api, context: Context): void {
         response: { 200: StaffOccurrence },
       },
     },
-    ({ params, body }) => changeOccurrence(context, params.id, params.originalStart, body),
+    (request) =>
+      changeOccurrence(
+        authored(context, request),
+        request.params.id,
+        request.params.originalStart,
+        request.body,
+      ),
   );
 
   api.post(
@@ -53,7 +60,13 @@ export function occurrenceRoutes(api: Api, context: Context): void {
         response: { 200: StaffEvent },
       },
     },
-    ({ params, body }) => editFollowing(context, params.id, params.originalStart, body),
+    (request) =>
+      editFollowing(
+        authored(context, request),
+        request.params.id,
+        request.params.originalStart,
+        request.body,
+      ),
   );
 
   api.delete(
@@ -67,8 +80,13 @@ export function occurrenceRoutes(api: Api, context: Context): void {
         response: { 200: Done },
       },
     },
-    async ({ params, query }) => {
-      await deleteFollowing(context, params.id, params.originalStart, query.version);
+    async (request) => {
+      await deleteFollowing(
+        authored(context, request),
+        request.params.id,
+        request.params.originalStart,
+        request.query.version,
+      );
       return {};
     },
   );

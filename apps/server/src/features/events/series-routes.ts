@@ -10,6 +10,7 @@ import {
   VersionQuery,
 } from '@parish/contract';
 import type { Context } from '../../context';
+import { authored } from '../../http/access';
 import type { Api } from '../../http/api';
 import { addEvent } from './add-event';
 import { listSeries, previewStarts } from './coming-dates';
@@ -55,7 +56,7 @@ export function seriesRoutes(api: Api, context: Context): void {
         response: { 200: StaffEvent },
       },
     },
-    ({ params, body }) => addEvent(context, params.id, body),
+    (request) => addEvent(authored(context, request), request.params.id, request.body),
   );
 
   api.get(
@@ -82,7 +83,7 @@ export function seriesRoutes(api: Api, context: Context): void {
         response: { 200: StaffEvent },
       },
     },
-    ({ params, body }) => editEvent(context, params.id, body),
+    (request) => editEvent(authored(context, request), request.params.id, request.body),
   );
 
   api.delete(
@@ -96,8 +97,8 @@ export function seriesRoutes(api: Api, context: Context): void {
         response: { 200: Done },
       },
     },
-    async ({ params, query }) => {
-      await deleteEvent(context, params.id, query.version);
+    async (request) => {
+      await deleteEvent(authored(context, request), request.params.id, request.query.version);
       return {};
     },
   );

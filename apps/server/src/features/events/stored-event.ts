@@ -3,6 +3,7 @@ import type { Expression } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { Refusal } from '../../refusal';
+import { recordActivity } from '../activity/record-activity';
 
 export type StoredEvent = Awaited<ReturnType<typeof findEvent>>;
 
@@ -57,10 +58,11 @@ export function toStaffEvent(event: StoredEvent): StaffEvent {
 /**
  * Makes a change in a transaction that has the event to itself, and gives the event its next
  * version. A caller who names the version that they saw is refused if it is not the latest.
+ * `action` is what the activity log calls the change.
  */
 export function reviseEvent<Result>(
   context: Context,
-  { id, version }: { id: string; version?: number },
+  { id, version, action }: { id: string; version?: number; action: string },
   change: (context: Context, event: StoredEvent) => Promise<Result>,
 ): Promise<Result> {
   return context.db.transaction().execute(async (db) => {
@@ -71,8 +73,11 @@ export function reviseEvent<Result>(
       throw new Refusal('edited_meanwhile', 'Someone else has just changed this event');
     }
 
-    await markRevised({ ...context, db }, id);
-    return change({ ...context, db }, event);
+    const inside = { ...context, db };
+    await markRevised(inside, id);
+    await recordActivity(inside, { parishId: event.parishId, action, subject: event.title });
+
+    return change(inside, event);
   });
 }
 

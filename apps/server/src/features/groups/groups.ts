@@ -12,6 +12,7 @@ import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import type { MembershipStatus } from '../../db/tables';
 import { Refusal } from '../../refusal';
+import { recordActivity } from '../activity/record-activity';
 import { changeParish } from '../parishes/change-parish';
 import { getParish } from '../parishes/get-parish';
 
@@ -70,6 +71,11 @@ export function createGroup(
       );
     }
 
+    await recordActivity(
+      { ...context, db },
+      { parishId, action: 'created the group', subject: group.name },
+    );
+
     return db
       .insertInto('groups')
       .values({ ...group, parishId })
@@ -90,10 +96,13 @@ export function editGroup(
       .set((group) => ({ ...edit, version: group('version', '+', 1) }))
       .where('id', '=', groupId)
       .where('version', '=', version)
-      .returning('id')
+      .returning('parishId')
       .executeTakeFirst()
       .catch(refuseIfNameTaken);
     if (!saved) throw new Refusal('edited_meanwhile', 'Someone else has just changed this group');
+
+    const action = edit.archived ? 'archived the group' : 'changed the group';
+    await recordActivity({ ...context, db }, { ...saved, action, subject: edit.name });
 
     // Nobody is left waiting at the door of a group that is now open.
     if (!edit.byApproval) {

@@ -1,7 +1,10 @@
 import type { GroupMember } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
+import { recordActivity } from '../activity/record-activity';
+import { endMembership } from './memberships';
 
 /** Those who wait for approval come first. */
 export async function listGroupMembers({ db }: Context, groupId: string): Promise<GroupMember[]> {
@@ -16,18 +19,42 @@ export async function listGroupMembers({ db }: Context, groupId: string): Promis
   return rows.map((row) => ({ ...row, joinedAt: row.joinedAt.toISOString() }));
 }
 
-export async function approveGroupMember(
-  { db }: Context,
+export function approveGroupMember(
+  context: Context,
   groupId: string,
   userId: string,
 ): Promise<void> {
-  const approved = await db
-    .updateTable('memberships')
-    .set({ status: 'member' })
-    .where('groupId', '=', groupId)
-    .where('userId', '=', userId)
-    .returning('userId')
-    .executeTakeFirst();
+  return inTransaction(context, async (transaction) => {
+    const approved = await transaction.db
+      .updateTable('memberships')
+      .set({ status: 'member' })
+      .where('groupId', '=', groupId)
+      .where('userId', '=', userId)
+      .returning('userId')
+      .executeTakeFirst();
+    if (!approved) throw new Refusal('not_found', 'This person has not asked to join');
 
-  if (!approved) throw new Refusal('not_found', 'This person has not asked to join');
+    await recordRosterChange(transaction, groupId, 'approved a request to join');
+  });
+}
+
+export function removeGroupMember(
+  context: Context,
+  groupId: string,
+  userId: string,
+): Promise<void> {
+  return inTransaction(context, async (transaction) => {
+    await endMembership(transaction, userId, groupId);
+    await recordRosterChange(transaction, groupId, 'removed a member or a request from');
+  });
+}
+
+async function recordRosterChange(context: Context, groupId: string, action: string) {
+  const { parishId, name } = await context.db
+    .selectFrom('groups')
+    .select(['parishId', 'name'])
+    .where('id', '=', groupId)
+    .executeTakeFirstOrThrow();
+
+  await recordActivity(context, { parishId, action, subject: name });
 }

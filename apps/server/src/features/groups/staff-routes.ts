@@ -9,10 +9,10 @@ import {
   StaffGroups,
 } from '@parish/contract';
 import type { Context } from '../../context';
+import { authored } from '../../http/access';
 import type { Api } from '../../http/api';
 import { createGroup, editGroup, listStaffGroups, parishOfGroup } from './groups';
-import { endMembership } from './memberships';
-import { approveGroupMember, listGroupMembers } from './roster';
+import { approveGroupMember, listGroupMembers, removeGroupMember } from './roster';
 
 export function groupStaffRoutes(api: Api, context: Context): void {
   api.get(
@@ -39,7 +39,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
         response: { 200: StaffGroup },
       },
     },
-    ({ params, body }) => createGroup(context, params.id, body),
+    (request) => createGroup(authored(context, request), request.params.id, request.body),
   );
 
   api.patch(
@@ -53,7 +53,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
         response: { 200: StaffGroup },
       },
     },
-    ({ params, body }) => editGroup(context, params.id, body),
+    (request) => editGroup(authored(context, request), request.params.id, request.body),
   );
 
   api.get(
@@ -75,8 +75,12 @@ export function groupStaffRoutes(api: Api, context: Context): void {
       config: { access: 'staff', parishOf: parishOfGroup },
       schema: { summary: 'Approve a request', params: PersonParams, response: { 200: Done } },
     },
-    async ({ params }) => {
-      await approveGroupMember(context, params.id, params.userId);
+    async (request) => {
+      await approveGroupMember(
+        authored(context, request),
+        request.params.id,
+        request.params.userId,
+      );
       return {};
     },
   );
@@ -91,8 +95,8 @@ export function groupStaffRoutes(api: Api, context: Context): void {
         response: { 200: Done },
       },
     },
-    async ({ params }) => {
-      await endMembership(context, params.userId, params.id);
+    async (request) => {
+      await removeGroupMember(authored(context, request), request.params.id, request.params.userId);
       return {};
     },
   );

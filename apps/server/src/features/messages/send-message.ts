@@ -2,6 +2,7 @@ import type { NewMessage, SentMessage } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
+import { recordActivity } from '../activity/record-activity';
 import { openChannels, selectAudience, type Audience } from '../delivery/audience';
 import { queueDeliveries } from '../delivery/queue-deliveries';
 import { checkAudience } from './check-audience';
@@ -25,8 +26,11 @@ export async function sendMessage(
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returning(['id', 'number', 'parishId', 'groupId'])
       .executeTakeFirst();
+    if (!message) return;
 
-    if (message) await distribute({ ...context, db }, message);
+    const transaction = { ...context, db, authorId: sentBy ?? undefined };
+    await distribute(transaction, message);
+    await recordActivity(transaction, { parishId, action: 'sent the message', subject: title });
   });
 
   const sent = await findSentMessage(context, parishId, id);

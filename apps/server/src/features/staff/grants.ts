@@ -2,6 +2,7 @@ import { limits, type NewStaffMember, type StaffMember } from '@parish/contract'
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import { reserveAccount } from '../accounts/reserve-account';
+import { recordActivity } from '../activity/record-activity';
 import { changeParish } from '../parishes/change-parish';
 import { getParish } from '../parishes/get-parish';
 import type { Caller } from '../sign-in/sessions';
@@ -38,6 +39,13 @@ export function appointStaff(
       )
       .execute();
 
+    await recordActivity(transaction, {
+      parishId,
+      action: `appointed the ${role}`,
+      subject: email,
+      personId: userId,
+    });
+
     return staff.where('grants.userId', '=', userId).executeTakeFirstOrThrow();
   });
 }
@@ -48,12 +56,21 @@ export function removeStaff(
   parishId: string,
   userId: string,
 ): Promise<void> {
-  return changeStaff(context, appointer, parishId, async ({ db }) => {
-    await db
+  return changeStaff(context, appointer, parishId, async (transaction) => {
+    const removed = await transaction.db
       .deleteFrom('grants')
       .where('parishId', '=', parishId)
       .where('userId', '=', userId)
-      .execute();
+      .returning('appointedEmail')
+      .executeTakeFirst();
+    if (!removed) return;
+
+    await recordActivity(transaction, {
+      parishId,
+      action: 'removed from the staff',
+      subject: removed.appointedEmail,
+      personId: userId,
+    });
   });
 }
 

@@ -1,6 +1,6 @@
 import { Done, IdParams, NewStaffMember, PersonParams, Staff, StaffMember } from '@parish/contract';
 import type { Context } from '../../context';
-import { callerOf } from '../../http/access';
+import { authored, callerOf } from '../../http/access';
 import type { Api } from '../../http/api';
 import { appointStaff, listStaff, removeStaff } from './grants';
 
@@ -25,7 +25,8 @@ export function staffRoutes(api: Api, context: Context): void {
         response: { 200: StaffMember },
       },
     },
-    (request) => appointStaff(context, callerOf(request), request.params.id, request.body),
+    (request) =>
+      appointStaff(authored(context, request), callerOf(request), request.params.id, request.body),
   );
 
   api.delete(
@@ -35,7 +36,12 @@ export function staffRoutes(api: Api, context: Context): void {
       schema: { summary: 'Remove a grant', params: PersonParams, response: { 200: Done } },
     },
     async (request) => {
-      await removeStaff(context, callerOf(request), request.params.id, request.params.userId);
+      await removeStaff(
+        authored(context, request),
+        callerOf(request),
+        request.params.id,
+        request.params.userId,
+      );
       return {};
     },
   );

@@ -1,4 +1,4 @@
-import type { SentMessage } from '@parish/contract';
+import { totalTally, type SentMessage } from '@parish/contract';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../ui/awaiting';
@@ -12,7 +12,6 @@ import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useSentTime } from '../../messages/use-sent-time';
-import { totalTally } from './tally';
 import { TallyText } from './tally-text';
 import { useSentMessages } from './use-sent-messages';
 

@@ -1,7 +1,7 @@
+import type { Tally } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../../../ui/dotted';
 import { Text } from '../../../ui/text';
-import type { Tally } from './tally';
 
 export function TallyText({ tally: { delivered, failed, pending } }: { tally: Tally }) {
   const { t } = useTranslation();

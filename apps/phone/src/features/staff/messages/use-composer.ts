@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { NewMessage, type SentMessage } from '@parish/contract';
+import { isAsDrafted, NewMessage, type SentMessage } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
@@ -16,11 +16,6 @@ const MessageDraft = NewMessage.extend({ title: z.string(), body: z.string() });
 
 /** Words that another screen offers. They have a draft of their own, so that none is overwritten. */
 const Suggestion = z.object({ topic: z.string(), title: z.string(), body: z.string() });
-
-/** False when the server answers with an earlier version, whose own reply never arrived. */
-function isAsDrafted(sent: SentMessage, { groupId = null, title, body }: NewMessage) {
-  return sent.groupId === groupId && sent.title === title && sent.body === body;
-}
 
 export function useComposer(parishId: string) {
   const { t } = useTranslation();

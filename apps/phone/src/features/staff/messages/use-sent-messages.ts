@@ -1,9 +1,8 @@
-import { SentMessage, SentMessages } from '@parish/contract';
+import { SentMessage, SentMessages, totalTally } from '@parish/contract';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { savedPages, savedQuery } from '../../../data/saved-query';
 import { useServices } from '../../../data/use-services';
 import type { Services } from '../../../services';
-import { totalTally } from './tally';
 
 const progressEveryMs = 3_000;
 

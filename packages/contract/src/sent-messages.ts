@@ -1,4 +1,4 @@
-import type { SentMessage } from '@parish/contract';
+import type { NewMessage, SentMessage } from './messages';
 
 export type Tally = SentMessage['deliveries']['push'];
 
@@ -8,4 +8,9 @@ export function totalTally({ deliveries: { push, email, sms } }: SentMessage): T
     delivered: push.delivered + email.delivered + sms.delivered,
     failed: push.failed + email.failed + sms.failed,
   };
+}
+
+/** False when the server answers with an earlier version, whose own reply never arrived. */
+export function isAsDrafted(sent: SentMessage, { groupId = null, title, body }: NewMessage) {
+  return sent.groupId === groupId && sent.title === title && sent.body === body;
 }

@@ -1,0 +1,67 @@
+import { Button, Group, SimpleGrid } from '@mantine/core';
+import { ParishEdit, type StaffParish } from '@parish/contract/office';
+import { api } from '../../data/api';
+import { queryClient } from '../../data/query-client';
+import { ErrorText } from '../../ui/error-text';
+import { NumberField, SelectField, TextField } from '../../ui/fields';
+import { Form } from '../../ui/form';
+import { toast } from '../../ui/toast';
+import { useUnsavedWork } from '../../ui/unsaved-work';
+import { useVersionedForm } from '../../ui/use-versioned-form';
+import { calendarChoices, timeZoneChoices } from './choices';
+import { PositionHint } from './position-hint';
+
+/** For the parish's admins and for the publisher. */
+export function DetailsForm({ parish }: { parish: StaffParish }) {
+  const { control, hasWork, isSaving, error, onSubmit } = useVersionedForm(ParishEdit, {
+    initial: parish,
+    save: (edit) => api.editParish(parish.id, edit),
+    loadLatest: () => api.getParishDetails(parish.id),
+    onSaved: () => {
+      toast('Details saved');
+
+      // The parish's name and time zone show on every page.
+      return queryClient.invalidateQueries();
+    },
+  });
+  useUnsavedWork(hasWork);
+
+  return (
+    <Form onSubmit={onSubmit}>
+      <TextField control={control} name="name" label="Name" />
+      <TextField control={control} name="street" label="Street" />
+      <SimpleGrid cols={{ base: 1, sm: 3 }}>
+        <TextField control={control} name="city" label="City" />
+        <TextField control={control} name="region" label="State" />
+        <TextField control={control} name="postalCode" label="ZIP" />
+        <TextField control={control} name="phone" label="Phone" type="tel" />
+        <TextField control={control} name="website" label="Website" inputMode="url" />
+        <TextField control={control} name="givingUrl" label="Giving page" inputMode="url" />
+      </SimpleGrid>
+      <SimpleGrid cols={{ base: 1, sm: 2 }}>
+        <SelectField
+          control={control}
+          name="timezone"
+          label="Time zone"
+          data={timeZoneChoices(parish.timezone)}
+        />
+        <SelectField
+          control={control}
+          name="calendarRegion"
+          label="Liturgical calendar"
+          data={calendarChoices}
+        />
+        <NumberField control={control} name="lat" label="Latitude" />
+        <NumberField control={control} name="lng" label="Longitude" />
+      </SimpleGrid>
+      <PositionHint />
+
+      <ErrorText error={error} />
+      <Group>
+        <Button type="submit" loading={isSaving}>
+          Save details
+        </Button>
+      </Group>
+    </Form>
+  );
+}

@@ -1,0 +1,54 @@
+import { Button, Group, List, Text } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import { api } from '../../data/api';
+import { useGrant } from '../../data/use-grant';
+import { ErrorText } from '../../ui/error-text';
+import { Page } from '../../ui/page';
+import { Section } from '../../ui/section';
+
+export function ExportPage() {
+  const { parish } = useGrant();
+  const download = useMutation({
+    mutationFn: () => api.exportParish(parish.id),
+    onSuccess: (zip) => saveFile(zip, `${parish.name}.zip`),
+  });
+
+  return (
+    <Page
+      title="Export"
+      description="What the parish puts in stays the parish’s. Take a copy at any time."
+    >
+      <Section title="In the ZIP file">
+        <List spacing="xs">
+          <List.Item>
+            Imported contacts, events, groups and sent messages, as spreadsheets
+          </List.Item>
+          <List.Item>The parish’s details and every bulletin, drafts too, as JSON files</List.Item>
+          <List.Item>The pictures that staff uploaded, and the bulletins’ covers</List.Item>
+        </List>
+      </Section>
+
+      <Section title="Not in it">
+        <Text>
+          The names, addresses and phone numbers that parishioners gave the app themselves.
+        </Text>
+      </Section>
+
+      <Group>
+        <Button loading={download.isPending} onClick={() => download.mutate()}>
+          Download the export
+        </Button>
+        <ErrorText error={download.error} />
+      </Group>
+    </Page>
+  );
+}
+
+function saveFile(content: Blob, name: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(content);
+  link.download = name;
+  link.click();
+
+  URL.revokeObjectURL(link.href);
+}

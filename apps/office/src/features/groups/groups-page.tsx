@@ -1,0 +1,71 @@
+import { Anchor, Badge, Button, Table, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import type { StaffGroup } from '@parish/contract';
+import { Link } from 'react-router';
+import { EmptyState } from '../../ui/empty-state';
+import { Page } from '../../ui/page';
+import { QueryState } from '../../ui/query-state';
+import { GroupDialog } from './group-dialog';
+import { useGroups } from './use-groups';
+
+export function GroupsPage() {
+  const query = useGroups();
+  const [isCreating, dialog] = useDisclosure();
+
+  return (
+    <Page
+      title="Groups"
+      description="People join groups in the app, and get the messages that you send to them."
+      actions={<Button onClick={dialog.open}>New group</Button>}
+    >
+      <QueryState query={query}>{(groups) => <GroupTable groups={groups} />}</QueryState>
+      {isCreating && <GroupDialog onClose={dialog.close} />}
+    </Page>
+  );
+}
+
+function GroupTable({ groups }: { groups: StaffGroup[] }) {
+  if (groups.length === 0) {
+    return (
+      <EmptyState title="No groups yet">
+        Start with one that already meets, such as the choir or the lectors.
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Table>
+      <Table.Thead>
+        <Table.Tr>
+          <Table.Th w="50%">Group</Table.Th>
+          <Table.Th>Joining</Table.Th>
+          <Table.Th ta="right">Members</Table.Th>
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {groups.map((group) => (
+          <Table.Tr key={group.id}>
+            <Table.Td>
+              <Anchor component={Link} to={group.id} fw={600}>
+                {group.name}
+              </Anchor>
+              <Text size="sm" c="dimmed" lineClamp={1}>
+                {group.description}
+              </Text>
+            </Table.Td>
+            <Table.Td>
+              {joiningOf(group)}{' '}
+              {group.requestCount > 0 && <Badge ml="xs">{group.requestCount} waiting</Badge>}
+            </Table.Td>
+            <Table.Td ta="right">{group.memberCount}</Table.Td>
+          </Table.Tr>
+        ))}
+      </Table.Tbody>
+    </Table>
+  );
+}
+
+function joiningOf({ archived, byApproval }: StaffGroup): string {
+  if (archived) return 'Archived';
+  return byApproval ? 'By approval' : 'Open to all';
+}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../../data/api';
+import { queryClient } from '../../data/query-client';
+import { useGrant } from '../../data/use-grant';
+
+export function useGroups() {
+  const { parish } = useGrant();
+
+  return useQuery({
+    queryKey: ['groups', parish.id],
+    queryFn: () => api.listStaffGroups(parish.id),
+    select: ({ groups }) => groups,
+  });
+}
+
+export function useGroupMembers(groupId: string) {
+  return useQuery({
+    queryKey: ['groups', 'members', groupId],
+    queryFn: () => api.listGroupMembers(groupId),
+    select: ({ members }) => members,
+  });
+}
+
+export function refreshGroups() {
+  return queryClient.invalidateQueries({ queryKey: ['groups'] });
+}

@@ -1,0 +1,7 @@
+import type { Channel } from '@parish/contract';
+
+export const channelNames: Record<Channel, string> = {
+  push: 'Notification',
+  email: 'Email',
+  sms: 'Text',
+};

@@ -1,0 +1,73 @@
+import { Button, Group, SimpleGrid } from '@mantine/core';
+import { limits, type StaffGroup } from '@parish/contract';
+import { useGrant } from '../../data/use-grant';
+import { confirm } from '../../ui/confirm';
+import { ErrorText } from '../../ui/error-text';
+import { SelectField, TextAreaField, TextField } from '../../ui/fields';
+import { Form } from '../../ui/form';
+import { Page } from '../../ui/page';
+import { QueryState } from '../../ui/query-state';
+import { useGroups } from '../groups/use-groups';
+import { MessagePreviews } from './message-previews';
+import { useComposer, wholeParish } from './use-composer';
+
+export function ComposerPage() {
+  const query = useGroups();
+
+  return (
+    <Page title="New message" back={{ to: '..', label: 'Messages' }} wide>
+      <QueryState query={query}>{(groups) => <Composer groups={groups} />}</QueryState>
+    </Page>
+  );
+}
+
+function Composer({ groups }: { groups: StaffGroup[] }) {
+  const { parish } = useGrant();
+  const { control, handleSubmit, draft, send, isSending, problem } = useComposer(parish.id);
+
+  const group = groups.find(({ id }) => id === draft.groupId);
+  const offered = groups.filter((each) => !each.archived || each === group);
+  const audiences = [
+    { value: wholeParish, label: 'Whole parish' },
+    ...offered.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
+  const submit = handleSubmit(async (message) => {
+    const agreed = await confirm({
+      title: `Send to ${group?.name ?? 'the whole parish'}?`,
+      message: 'A message cannot be changed or taken back once it is sent.',
+      confirmLabel: 'Send now',
+      cancelLabel: 'Keep editing',
+    });
+    if (agreed) send(message);
+  });
+
+  return (
+    <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xl">
+      <Form onSubmit={submit}>
+        <SelectField control={control} name="groupId" label="Send to" data={audiences} />
+        <TextField control={control} name="title" label="Title" />
+        <TextAreaField
+          control={control}
+          name="body"
+          label="Message"
+          minRows={9}
+          description={`${draft.body.length} of ${limits.messageLength} characters`}
+          inputWrapperOrder={['label', 'input', 'error', 'description']}
+        />
+        <ErrorText error={problem} />
+        <Group>
+          <Button type="submit" loading={isSending}>
+            Send
+          </Button>
+        </Group>
+      </Form>
+
+      <MessagePreviews
+        group={group}
+        title={draft.title.trim() || 'Your title'}
+        body={draft.body.trim() || 'Your message'}
+      />
+    </SimpleGrid>
+  );
+}

@@ -1,0 +1,100 @@
+import { Paper, Stack, Text } from '@mantine/core';
+import {
+  pushPreview,
+  smsSegments,
+  smsText,
+  type Channel,
+  type Group,
+  type Reach,
+} from '@parish/contract';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { api } from '../../data/api';
+import { useGrant } from '../../data/use-grant';
+import { ErrorText } from '../../ui/error-text';
+import { Section } from '../../ui/section';
+import { channelNames } from './channel-names';
+
+interface MessagePreviewsProps {
+  /** Undefined for the whole parish. */
+  group: Group | undefined;
+  title: string;
+  body: string;
+}
+
+export function MessagePreviews({ group, title, body }: MessagePreviewsProps) {
+  const { parish } = useGrant();
+  const { data: reach, error } = useQuery({
+    queryKey: ['reach', parish.id, group?.id],
+    queryFn: () => api.getReach(parish.id, { groupId: group?.id }),
+  });
+
+  const words = { title, body, parishName: parish.name, groupName: group?.name };
+  const push = pushPreview(words);
+  const sms = smsText(words, 'en');
+  const segments = smsSegments(sms);
+
+  return (
+    <Stack>
+      <Text role="status" ff="heading" fz="xl">
+        {reach ? `This goes to ${people(reach.people)}` : 'How it will look'}
+      </Text>
+      <ErrorText error={error} />
+
+      <Sample channel="push" reach={reach}>
+        <Text size="sm" fw={600}>
+          {push.title}
+        </Text>
+        <Text size="sm" lineClamp={4}>
+          {push.body}
+        </Text>
+      </Sample>
+
+      <Sample channel="email" reach={reach}>
+        <Text size="sm" c="dimmed">
+          {parish.name}
+        </Text>
+        <Text fw={600} mb="xs">
+          {title}
+        </Text>
+        <Text>{body}</Text>
+      </Sample>
+
+      <Sample channel="sms" reach={reach}>
+        <Text size="sm">{sms}</Text>
+        <Text size="sm" c="dimmed" mt="xs">
+          Each is billed as {segments === 1 ? 'one text' : `${segments} texts`}
+        </Text>
+      </Sample>
+    </Stack>
+  );
+}
+
+interface SampleProps {
+  channel: Channel;
+  reach: Reach | undefined;
+  children: ReactNode;
+}
+
+function Sample({ channel, reach, children }: SampleProps) {
+  return (
+    <Section
+      title={channelNames[channel]}
+      actions={
+        reach && (
+          <Text size="sm" c="dimmed">
+            {people(reach[channel])}
+          </Text>
+        )
+      }
+    >
+      <Paper withBorder p="sm" bg="var(--raised)" style={{ whiteSpace: 'pre-wrap' }}>
+        {children}
+      </Paper>
+    </Section>
+  );
+}
+
+function people(count: number): string {
+  return count === 1 ? '1 person' : `${count.toLocaleString('en-US')} people`;
+}

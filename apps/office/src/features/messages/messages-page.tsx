@@ -1,0 +1,95 @@
+import { Anchor, Button, Table, Text } from '@mantine/core';
+import { totalTally, type SentMessage } from '@parish/contract';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { Link } from 'react-router';
+import { api } from '../../data/api';
+import { useGrant } from '../../data/use-grant';
+import { EmptyState } from '../../ui/empty-state';
+import { Page } from '../../ui/page';
+import { ParishTime } from '../../ui/parish-time';
+import { QueryState } from '../../ui/query-state';
+import { ShowEarlier } from '../../ui/show-earlier';
+
+export function MessagesPage() {
+  const { parish } = useGrant();
+  const query = useInfiniteQuery({
+    queryKey: ['messages', parish.id],
+    queryFn: ({ pageParam }) => api.listSentMessages(parish.id, { cursor: pageParam || undefined }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.messages),
+  });
+
+  return (
+    <Page
+      title="Messages"
+      description="Write once. Each person gets it by notification, email or text, as they chose."
+      actions={
+        <Button component={Link} to="new">
+          New message
+        </Button>
+      }
+    >
+      <QueryState query={query}>{(messages) => <MessageTable messages={messages} />}</QueryState>
+      <ShowEarlier query={query} />
+    </Page>
+  );
+}
+
+function MessageTable({ messages }: { messages: SentMessage[] }) {
+  if (messages.length === 0) {
+    return (
+      <EmptyState title="No messages sent yet">
+        Choose New message to write to the whole parish or to one group.
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Table>
+      <Table.Thead>
+        <Table.Tr>
+          <Table.Th w="50%">Message</Table.Th>
+          <Table.Th>To</Table.Th>
+          <Table.Th>Delivery</Table.Th>
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {messages.map((message) => (
+          <MessageRow key={message.id} message={message} />
+        ))}
+      </Table.Tbody>
+    </Table>
+  );
+}
+
+function MessageRow({ message }: { message: SentMessage }) {
+  const { delivered, pending, failed } = totalTally(message);
+
+  return (
+    <Table.Tr>
+      <Table.Td>
+        <Anchor component={Link} to={message.id} fw={600}>
+          {message.title}
+        </Anchor>
+        <Text size="sm" c="dimmed">
+          <ParishTime instant={message.sentAt} /> · {message.sentBy}
+        </Text>
+      </Table.Td>
+      <Table.Td>{message.groupName ?? 'Whole parish'}</Table.Td>
+      <Table.Td>
+        {delivered} delivered
+        {pending > 0 && (
+          <Text size="sm" c="dimmed">
+            {pending} on the way
+          </Text>
+        )}
+        {failed > 0 && (
+          <Text size="sm" c="red">
+            {failed} failed
+          </Text>
+        )}
+      </Table.Td>
+    </Table.Tr>
+  );
+}

@@ -1,0 +1,49 @@
+import { ApiError } from '@parish/client';
+import { useMutation } from '@tanstack/react-query';
+import type { DefaultValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { useSchemaForm } from './use-schema-form';
+
+const clashWords =
+  'Someone else has just changed this. Their changes now show beside yours. Check them and save again.';
+
+interface Editing<Input, Output> {
+  initial: DefaultValues<Input>;
+  save: (edit: Output) => Promise<Input>;
+  loadLatest: () => Promise<Input | undefined>;
+  onSaved: () => unknown;
+}
+
+/** A form for something that a colleague may change meanwhile. A clash keeps what the user typed. */
+export function useVersionedForm<Input extends { version: number }, Output>(
+  schema: z.ZodType<Output, Input>,
+  { initial, save, loadLatest, onSaved }: NoInfer<Editing<Input, Output>>,
+) {
+  const { control, handleSubmit, reset, formState } = useSchemaForm(schema, initial);
+
+  const saving = useMutation({
+    mutationFn: save,
+    onSuccess: (saved) => {
+      reset(saved);
+      return onSaved();
+    },
+    onError: async (error) => {
+      if (!isClash(error)) return;
+
+      const latest = await loadLatest();
+      if (latest) reset(latest, { keepDirtyValues: true });
+    },
+  });
+
+  return {
+    control,
+    hasWork: Object.keys(formState.dirtyFields).length > 0,
+    isSaving: saving.isPending,
+    error: isClash(saving.error) ? clashWords : saving.error,
+    onSubmit: handleSubmit((edit) => saving.mutate(edit)),
+  };
+}
+
+function isClash(error: Error | null): boolean {
+  return error instanceof ApiError && error.code === 'edited_meanwhile';
+}

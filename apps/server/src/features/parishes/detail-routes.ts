@@ -1,0 +1,36 @@
+import { IdParams } from '@parish/contract';
+import { ParishEdit, StaffParish } from '@parish/contract/office';
+import type { Context } from '../../context';
+import { authored, callerOf } from '../../http/access';
+import type { Api } from '../../http/api';
+import { editParish, getParishDetails } from './edit-parish';
+
+export function parishDetailRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/details',
+    {
+      config: { access: 'admin-or-publisher' },
+      schema: {
+        summary: 'A parish, with the version to edit',
+        params: IdParams,
+        response: { 200: StaffParish },
+      },
+    },
+    ({ params }) => getParishDetails(context, params.id),
+  );
+
+  api.put(
+    '/v1/parishes/:id/details',
+    {
+      config: { access: 'admin-or-publisher' },
+      schema: {
+        summary: "Change a parish's details",
+        params: IdParams,
+        body: ParishEdit,
+        response: { 200: StaffParish },
+      },
+    },
+    (request) =>
+      editParish(authored(context, request), callerOf(request), request.params.id, request.body),
+  );
+}

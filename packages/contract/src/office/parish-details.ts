@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { Parish, ParishDetails } from '../parishes';
+
+export const StaffParish = Parish.extend({ version: z.number().int() });
+export type StaffParish = z.infer<typeof StaffParish>;
+
+export const ParishEdit = ParishDetails.extend({
+  /** The version that was edited. If it is no longer the latest, the edit is refused. */
+  version: z.int32(),
+});
+export type ParishEdit = z.input<typeof ParishEdit>;

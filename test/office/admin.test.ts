@@ -1,0 +1,120 @@
+import { readFile } from 'node:fs/promises';
+import { unzipSync } from 'fflate';
+import { button, pressByKeyboard, test, typeByKeyboard } from './support/desk-test';
+import { expect, seriousFindings } from './support/office-test';
+
+test('details changed by keyboard reach parishioners', async ({ server, parish, openDesk }) => {
+  const page = await openDesk('details');
+
+  await typeByKeyboard(page.getByLabel('Website'), 'example.org\n');
+
+  await expect(page.getByText('Details saved')).toBeVisible();
+  expect(await server.guest.getParish(parish.id)).toMatchObject({ website: 'https://example.org' });
+});
+
+test('a mistake is named beside its field', async ({ openDesk }) => {
+  const page = await openDesk('details');
+
+  await page.getByLabel('City').clear();
+  await button(page, 'Save details').click();
+
+  await expect(page.getByLabel('City')).toHaveAccessibleDescription('City must not be empty');
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test("a clash keeps both a colleague's change and one's own", async ({
+  server,
+  parish,
+  admin,
+  openDesk,
+}) => {
+  const page = await openDesk('details');
+  await page.getByLabel('Phone').fill('217-555-0100');
+  await admin.api.editParish(parish.id, { ...parish, city: 'Chatham', version: 1 });
+
+  await button(page, 'Save details').click();
+  await expect(page.getByRole('alert')).toContainText('Someone else');
+  await button(page, 'Save details').click();
+
+  await expect(page.getByText('Details saved')).toBeVisible();
+  expect(await server.guest.getParish(parish.id)).toMatchObject({
+    city: 'Chatham',
+    phone: '217-555-0100',
+  });
+});
+
+test('another church is added by keyboard', async ({ server, parish, openDesk }) => {
+  const page = await openDesk('details');
+  const dialog = page.getByRole('dialog');
+
+  await pressByKeyboard(button(page, 'Add a church'));
+  await typeByKeyboard(dialog.getByLabel('Name'), 'St. Isidore');
+  await typeByKeyboard(dialog.getByLabel('Street'), '4 Furrow Road');
+  await typeByKeyboard(dialog.getByLabel('ZIP'), '62629');
+  await typeByKeyboard(dialog.getByLabel('Latitude'), '39.68012345678901');
+  await typeByKeyboard(dialog.getByLabel('Longitude'), '-89.70\n');
+
+  await expect(page.getByRole('row', { name: 'St. Isidore' })).toBeVisible();
+  expect((await server.guest.getParish(parish.id)).churches).toMatchObject([{ lng: -89.7 }]);
+});
+
+test('a church that has events says why it stays', async ({ given, parish, openDesk }) => {
+  const church = await given.church(parish);
+  await given.event(parish, { churchId: church.id });
+  const page = await openDesk('details');
+
+  await button(page, 'Remove').click();
+  await button(page.getByRole('dialog'), 'Remove').click();
+
+  await expect(page.getByRole('alert')).toContainText('Move it first');
+});
+
+test('an editor is appointed by keyboard', async ({ openDesk }) => {
+  const page = await openDesk('staff');
+
+  await typeByKeyboard(page.getByLabel('Email'), 'tom@example.org\n');
+
+  await expect(page.getByRole('row', { name: 'tom@example.org Editor' })).toBeVisible();
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('a removed editor leaves the list', async ({ given, parish, openDesk }) => {
+  const editor = await given.staff(parish, 'editor');
+  const page = await openDesk('staff');
+  const row = page.getByRole('row', { name: editor.email });
+
+  await button(row, 'Remove').click();
+  await button(page.getByRole('dialog'), 'Remove').click();
+
+  await expect(row).toBeHidden();
+});
+
+test('the last admin cannot step down', async ({ openDesk }) => {
+  const page = await openDesk('staff');
+
+  await button(page, 'Make editor').click();
+  await button(page.getByRole('dialog'), 'Make editor').click();
+
+  await expect(page.getByRole('alert')).toHaveText('Appoint another admin first');
+});
+
+test('the activity page says who did what', async ({ parish, admin, openDesk }) => {
+  await admin.api.createGroup(parish.id, { name: 'Choir' });
+  const page = await openDesk('groups');
+
+  await pressByKeyboard(page.getByRole('link', { name: 'Activity' }));
+
+  await expect(page.getByText('Ana Ruiz created the group “Choir”')).toBeVisible();
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('the export is downloaded by keyboard', async ({ openDesk }) => {
+  const page = await openDesk('export');
+  const download = page.waitForEvent('download');
+
+  await pressByKeyboard(button(page, 'Download the export'));
+
+  const zip = await readFile(await (await download).path());
+  expect(Object.keys(unzipSync(zip))).toContain('contacts.csv');
+  expect(await seriousFindings(page)).toEqual([]);
+});

@@ -1,0 +1,76 @@
+import { button, pressByKeyboard, test, typeByKeyboard } from './support/desk-test';
+import { expect, seriousFindings } from './support/office-test';
+
+async function givenRequest(given, parish) {
+  const group = await given.group(parish, {
+    name: 'Choir',
+    description: 'Sings at the 10:30 Mass',
+    byApproval: true,
+  });
+  await given.membership(await given.user({ displayName: 'Tom Walsh' }), group, {
+    status: 'requested',
+  });
+  return group;
+}
+
+test('a group is created by keyboard', async ({ openDesk }) => {
+  const page = await openDesk('groups');
+
+  await pressByKeyboard(button(page, 'New group'));
+  await typeByKeyboard(page.getByLabel('Name'), 'Lectors\n');
+
+  await expect(page.getByRole('link', { name: 'Lectors' })).toBeVisible();
+  await expect(button(page, 'New group')).toBeFocused();
+});
+
+test('a name that is taken is refused in the form', async ({ given, parish, openDesk }) => {
+  await given.group(parish, { name: 'Choir' });
+  const page = await openDesk('groups');
+
+  await button(page, 'New group').click();
+  await page.getByLabel('Name').fill('Choir');
+  await button(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toContainText('already has a group with this name');
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('the list shows where people are waiting', async ({ given, parish, openDesk }) => {
+  await givenRequest(given, parish);
+
+  const page = await openDesk('groups');
+
+  await expect(page.getByRole('row', { name: 'Choir' })).toContainText('1 waiting');
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('a request approved by keyboard makes a member', async ({ given, parish, openDesk }) => {
+  const group = await givenRequest(given, parish);
+  const page = await openDesk(`groups/${group.id}`);
+
+  await pressByKeyboard(button(page, 'Approve'));
+
+  await expect(page.getByRole('region', { name: 'Members' })).toContainText('Tom Walsh');
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('a declined request is gone', async ({ given, parish, openDesk }) => {
+  const group = await givenRequest(given, parish);
+  const page = await openDesk(`groups/${group.id}`);
+
+  await button(page, 'Decline').click();
+  await button(page.getByRole('dialog'), 'Decline').click();
+
+  await expect(page.getByText('Tom Walsh')).toHaveCount(0);
+});
+
+test('a group can be archived', async ({ given, parish, openDesk }) => {
+  const group = await given.group(parish);
+  const page = await openDesk(`groups/${group.id}`);
+
+  await button(page, 'Edit').click();
+  await page.getByLabel('Archived').check();
+  await button(page, 'Save').click();
+
+  await expect(page.getByText('This group is archived')).toBeVisible();
+});

@@ -1,0 +1,95 @@
+import { button, pressByKeyboard, test, typeByKeyboard } from './support/desk-test';
+import { expect, seriousFindings } from './support/office-test';
+
+async function write(page) {
+  await page.getByLabel('Title').fill('Snow day');
+  await page.getByLabel('Message', { exact: true }).fill('The office is closed today.');
+}
+
+async function send(page) {
+  await button(page, 'Send').click();
+  await button(page, 'Send now').click();
+}
+
+test('a message sent by keyboard is reported as delivered', async ({ given, parish, openDesk }) => {
+  await given.crowd(parish, 3);
+  const page = await openDesk('messages');
+
+  await pressByKeyboard(page.getByRole('link', { name: 'New message' }));
+  await typeByKeyboard(page.getByLabel('Title'), 'Snow day');
+  await typeByKeyboard(page.getByLabel('Message', { exact: true }), 'Stay home.');
+  await pressByKeyboard(button(page, 'Send'));
+  await pressByKeyboard(button(page, 'Send now'));
+
+  await expect(page.getByRole('row', { name: 'Email 3 0 0' })).toBeVisible();
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('the previews follow what is typed', async ({ openDesk }) => {
+  const page = await openDesk('messages/new');
+
+  await write(page);
+
+  await expect(page.getByRole('region', { name: 'Text' })).toContainText('St. Brendan: Snow day');
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('the reach follows the chosen group', async ({ given, parish, openDesk }) => {
+  await given.crowd(parish, 3);
+  await given.membership(await given.member(parish), await given.group(parish, { name: 'Choir' }));
+  const page = await openDesk('messages/new');
+
+  await page.getByLabel('Send to').selectOption('Choir');
+
+  await expect(page.getByText('This goes to 1 person')).toBeVisible();
+});
+
+test('sending again after a lost reply makes no second message', async ({
+  parish,
+  admin,
+  openDesk,
+}) => {
+  const page = await openDesk('messages/new');
+  await page.route(
+    '**/v1/parishes/*/messages',
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await write(page);
+  await send(page);
+  await expect(page.getByRole('alert')).toContainText('could not be reached');
+
+  await send(page);
+
+  await expect(page.getByRole('heading', { name: 'Snow day' })).toBeVisible();
+  expect((await admin.api.listSentMessages(parish.id)).messages).toHaveLength(1);
+});
+
+test('someone who thinks better of leaving keeps what they wrote', async ({ openDesk }) => {
+  const page = await openDesk('messages/new');
+  await write(page);
+
+  await page.getByRole('link', { name: 'Groups' }).click();
+  await button(page, 'Keep editing').click();
+
+  await expect(page.getByLabel('Title')).toHaveValue('Snow day');
+});
+
+test('discarding a message goes on to the page that was chosen', async ({ openDesk }) => {
+  const page = await openDesk('messages/new');
+  await write(page);
+
+  await page.getByRole('link', { name: 'Groups' }).click();
+  await button(page, 'Discard').click();
+
+  await expect(page.getByRole('heading', { name: 'Groups' })).toBeVisible();
+});
+
+test('the list says who sent each message', async ({ given, parish, admin, openDesk }) => {
+  await given.message(parish, { title: 'Snow day', sentBy: admin.id });
+
+  const page = await openDesk('messages');
+
+  await expect(page.getByRole('row', { name: 'Snow day' })).toContainText('Ana Ruiz');
+  expect(await seriousFindings(page)).toEqual([]);
+});

@@ -1,0 +1,94 @@
+import { codesFrom } from '../server/accounts/codes';
+import { button, test, typeByKeyboard } from './support/desk-test';
+import { expect, seriousFindings } from './support/office-test';
+
+test('a code typed at the keyboard opens the page that was asked for', async ({
+  page,
+  server,
+  parish,
+  admin,
+}) => {
+  await page.goto(`/office/parishes/${parish.id}/groups`);
+
+  await typeByKeyboard(page.getByLabel('Email'), `${admin.email}\n`);
+  await expect(page.getByLabel('Code')).toBeFocused();
+  await page.keyboard.type(`${codesFrom(server).lastCodeTo(admin)}\n`);
+
+  await expect(page.getByRole('heading', { name: 'Groups' })).toBeVisible();
+});
+
+test('the emailed link leads into the office', async ({ page, server, admin }) => {
+  const { link } = await codesFrom(server).askForLink(admin.email);
+
+  await page.goto(link);
+  await page.getByRole('link', { name: 'open the office' }).click();
+  await button(page, 'Sign in').click();
+
+  await expect(page.getByRole('navigation')).toContainText('St. Brendan');
+});
+
+test('sign-in with an error showing has no serious findings', async ({ page }) => {
+  await page.goto('/office');
+  await button(page, 'Email me a code').click();
+
+  await expect(page.getByLabel('Email')).toHaveAttribute('aria-invalid', 'true');
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('signing out ends the session on the server too', async ({ openDesk, admin }) => {
+  const page = await openDesk('groups');
+
+  await button(page, 'Sign out').click();
+
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expect(admin.api.getMe()).rejects.toMatchObject({ status: 401 });
+});
+
+test("an editor is neither offered nor shown an admin's page", async ({
+  given,
+  parish,
+  signedInPage,
+}) => {
+  const page = await signedInPage(
+    await given.staff(parish, 'editor'),
+    `/parishes/${parish.id}/staff`,
+  );
+
+  await expect(page.getByRole('heading', { name: 'Not permitted' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Staff' })).toBeHidden();
+});
+
+test('someone without a grant is told whom to ask', async ({ given, signedInPage }) => {
+  const page = await signedInPage(await given.user());
+
+  await expect(page.getByText('Ask your parish’s admin')).toBeVisible();
+});
+
+test('the secretary of two parishes switches between them', async ({ given, admin, openDesk }) => {
+  const other = await given.parish({ name: 'St. Zita' });
+  const publisher = await given.publisher();
+  await publisher.api.appointStaff(other.id, { email: admin.email, role: 'editor' });
+  await given.group(other, { name: 'Altar Society' });
+  const page = await openDesk('groups');
+
+  await page.getByLabel('Working for').selectOption('St. Zita, Springfield');
+  await page.getByRole('link', { name: 'Groups' }).click();
+
+  await expect(page.getByRole('link', { name: 'Altar Society' })).toBeVisible();
+});
+
+test('in a narrow window the navigation opens from a menu', async ({ page, openDesk }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openDesk('groups');
+
+  await button(page, 'Menu').click();
+  await page.getByRole('link', { name: 'Staff' }).click();
+
+  await expect(button(page, 'Remove')).toBeInViewport({ ratio: 1 });
+});
+
+test('the office may load nothing from another site', async ({ request }) => {
+  const response = await request.get('/office/publisher');
+
+  expect(response.headers()['content-security-policy']).toContain("default-src 'self';");
+});

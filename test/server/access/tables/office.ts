@@ -1,0 +1,8 @@
+import { closedToAllThree } from '../outcomes';
+
+export const table = {
+  'GET /v1/parishes/:id/activity': closedToAllThree,
+  'GET /v1/parishes/:id/details': closedToAllThree,
+  'PUT /v1/parishes/:id/details': closedToAllThree,
+  'GET /v1/parishes/:id/export': closedToAllThree,
+};
