@@ -11,15 +11,22 @@ export interface NavigationItem {
 // A desk opens on the first page of its list.
 
 export const staffNavigation: NavigationItem[] = [
+  { label: 'Bulletins', path: 'bulletins', icon: icons.IoNewspaperOutline },
   { label: 'Messages', path: 'messages', icon: icons.IoMailOutline },
   { label: 'Groups', path: 'groups', icon: icons.IoPeopleOutline },
 ];
 
 export const adminNavigation: NavigationItem[] = [
+  { label: 'Contacts', path: 'contacts', icon: icons.IoAtOutline },
   { label: 'Parish details', path: 'details', icon: icons.IoHomeOutline },
   { label: 'Staff', path: 'staff', icon: icons.IoKeyOutline },
   { label: 'Activity', path: 'activity', icon: icons.IoTimeOutline },
   { label: 'Export', path: 'export', icon: icons.IoDownloadOutline },
 ];
 
-export const publisherNavigation: NavigationItem[] = [];
+export const publisherNavigation: NavigationItem[] = [
+  { label: 'Devotionals', path: 'devotionals', icon: icons.IoSunnyOutline },
+  { label: 'Prayers', path: 'prayers', icon: icons.IoFlameOutline },
+  { label: 'Art and photos', path: 'art', icon: icons.IoImagesOutline },
+  { label: 'Lectionary text', path: 'lectionary', icon: icons.IoBookOutline },
+  { label: 'Parishes', path: 'parishes', icon: icons.IoLocationOutline },];

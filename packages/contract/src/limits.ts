@@ -22,6 +22,10 @@ export const limits = {
   prayerLength: 20_000,
   reflectionLength: 10_000,
   devotionalRangeDays: 400,
+  passageLength: 40_000,
+  contactsPerParish: 100_000,
+  spreadsheetMegabytes: 40,
+  spreadsheetRows: 250_000,
   imageMegabytes: 20,
   imageMegapixels: 52,
 } as const;

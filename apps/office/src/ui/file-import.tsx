@@ -1,5 +1,5 @@
 import { Button, Group, Progress, Stack, Text } from '@mantine/core';
-import type { ImportReport } from '@parish/contract/office';
+import type { ImportProgress, ImportReport } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorText } from './error-text';
@@ -14,6 +14,8 @@ interface FileImportProps<Report> extends Omit<FileDropProps, 'onFile'> {
   details?: (report: Report) => ReactNode;
   /** What the numbers of skipped entries count, where that is not rows. */
   rowLabel?: string;
+  /** For an import that is long enough to say how far it has come. */
+  progress?: ImportProgress;
 }
 
 /** Takes a file, previews what importing it would do, and imports it once the user agrees. */
@@ -22,6 +24,7 @@ export function FileImport<Report extends ImportReport>({
   onImported,
   details,
   rowLabel = 'Row',
+  progress,
   ...drop
 }: FileImportProps<Report>) {
   const preview = useMutation({ mutationFn: (file: File) => send(file, { dryRun: true }) });
@@ -35,8 +38,10 @@ export function FileImport<Report extends ImportReport>({
     run.reset();
   }
 
-  if (preview.isPending) return <Working label={`Reading ${preview.variables.name}…`} />;
-  if (run.isPending) return <Working label={`Importing ${run.variables.name}…`} />;
+  if (preview.isPending)
+    return <Working progress={progress} label={`Reading ${preview.variables.name}…`} />;
+  if (run.isPending)
+    return <Working progress={progress} label={`Importing ${run.variables.name}…`} />;
 
   if (run.isSuccess) {
     return (
@@ -81,13 +86,18 @@ export function FileImport<Report extends ImportReport>({
   );
 }
 
-function Working({ label }: { label: string }) {
+function Working({ label, progress }: { label: string; progress?: ImportProgress }) {
+  const percent = progress?.total ? Math.round((100 * progress.done) / progress.total) : undefined;
+
   return (
     <Stack role="status" gap="sm" py="xl">
-      <Text>{label}</Text>
+      <Text>
+        {label} {percent !== undefined && <span aria-hidden>{percent}%</span>}
+      </Text>
       <Progress.Root>
         <Progress.Section
-          value={100}
+          value={percent ?? 100}
+          aria-valuenow={percent}
           animated
           withAria={false}
           role="progressbar"

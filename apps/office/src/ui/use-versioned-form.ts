@@ -19,7 +19,7 @@ export function useVersionedForm<Input extends { version: number }, Output>(
   schema: z.ZodType<Output, Input>,
   { initial, save, loadLatest, onSaved }: NoInfer<Editing<Input, Output>>,
 ) {
-  const { control, handleSubmit, reset, formState } = useSchemaForm(schema, initial);
+  const { control, handleSubmit, reset, setValue, formState } = useSchemaForm(schema, initial);
 
   const saving = useMutation({
     mutationFn: save,
@@ -37,6 +37,7 @@ export function useVersionedForm<Input extends { version: number }, Output>(
 
   return {
     control,
+    setValue,
     hasWork: Object.keys(formState.dirtyFields).length > 0,
     isSaving: saving.isPending,
     error: isClash(saving.error) ? clashWords : saving.error,

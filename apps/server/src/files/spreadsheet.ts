@@ -1,89 +1,142 @@
-import { CsvError, parse } from 'csv-parse/sync';
+import { limits } from '@parish/contract';
 import { Refusal } from '../refusal';
+import { placeColumns, type KnownColumns, type PlacedColumn } from './columns';
+import { delimiters, peekAtCsv, readCsv } from './csv';
 import { decodeText } from './decode-text';
+import { rowRefusal } from './row-refusal';
+import { isWorkbook, readWorkbook } from './workbook';
 
 export interface SpreadsheetRow {
   /** As a spreadsheet shows it: blank rows count, and line breaks within a cell do not. */
   row: number;
-  /** Trimmed, under their column's heading in lower case. A blank cell is left out. */
+  /** Trimmed, under their column's name or else its heading in lower case. No cell is blank. */
   cells: Partial<Record<string, string>>;
 }
 
-const maxMegabytes = 20;
-const rowsSearchedForHeader = 20;
-const delimiters = [',', ';', '\t'];
-const noBreakSpace = '\u00A0';
-const csvOptions = { relax_column_count: true, record_delimiter: ['\r\n', '\n', '\r'] };
+/** One way to read a file: a workbook's sheet, or a CSV file under one delimiter. */
+interface Table {
+  sheetName?: string;
+  firstRecords: string[][];
+  records: Iterable<string[]> | AsyncIterable<string[]>;
+}
 
-/** The rows of a CSV file below its header, which is the first row to name every required column. */
-export function readSpreadsheet(bytes: Uint8Array, requiredColumns: string[]): SpreadsheetRow[] {
-  if (bytes.length > maxMegabytes * 1024 * 1024) {
-    throw new Refusal('too_large', `The file is larger than ${String(maxMegabytes)} MB.`);
+interface Header {
+  table: Table;
+  row: number;
+  width: number;
+  columns: PlacedColumn[];
+}
+
+const rowsSearchedForHeader = 20;
+const noBreakSpace = '\u00A0';
+
+/** The rows of a CSV or .xlsx file below its header: the first row to name every required column. */
+export async function readSpreadsheet(
+  bytes: Uint8Array,
+  required: string[],
+  known?: KnownColumns,
+): Promise<SpreadsheetRow[]> {
+  if (bytes.length > limits.spreadsheetMegabytes * 1024 * 1024) {
+    throw new Refusal('too_large', `The file is larger than ${limits.spreadsheetMegabytes} MB.`);
   }
 
-  const text = decodeText(bytes, 'The file is not UTF-8 text. Save it as "CSV UTF-8".');
-  const { delimiter, headerRow, headings } = findHeader(text, requiredColumns);
+  const header = findHeader(await tablesIn(bytes), required, known);
+  refuseRepeatedHeadings(header);
 
-  const repeated = headings.find((heading, index) => heading && headings.indexOf(heading) < index);
-  if (repeated) throw rowRefusal(headerRow, `two columns are headed "${repeated}"`);
+  const rows: SpreadsheetRow[] = [];
+  let row = 0;
 
-  return parseRecords(text, delimiter)
-    .map((record, index) => ({ row: index + 1, values: record.map((value) => value.trim()) }))
-    .filter(({ row, values }) => row > headerRow && values.some((value) => value !== ''))
-    .map(({ row, values }) => ({ row, cells: cellsUnder(headings, values, row) }));
+  for await (const record of header.table.records) {
+    row += 1;
+    if (row <= header.row || record.every(isBlank)) continue;
+
+    if (rows.length === limits.spreadsheetRows) {
+      throw new Refusal('too_large', `The file has more than ${limits.spreadsheetRows} rows.`);
+    }
+    rows.push({ row, cells: cellsUnder(header, record, row) });
+  }
+  return rows;
 }
 
-export function rowRefusal(row: number, fault: string): Refusal {
-  return new Refusal('bad_input', `Row ${String(row)}: ${fault}.`);
+async function tablesIn(bytes: Uint8Array): Promise<Table[]> {
+  if (isWorkbook(bytes)) {
+    const sheets = await readWorkbook(bytes);
+
+    return sheets.map(({ name, records }) => ({
+      sheetName: name,
+      firstRecords: records.slice(0, rowsSearchedForHeader),
+      records,
+    }));
+  }
+
+  decodeText(bytes, 'The file is not UTF-8 text. Save it as "CSV UTF-8" or .xlsx.');
+
+  return Promise.all(
+    delimiters.map(async (delimiter) => ({
+      firstRecords: await peekAtCsv(bytes, delimiter, rowsSearchedForHeader),
+      records: readCsv(bytes, delimiter),
+    })),
+  );
 }
 
-function findHeader(text: string, requiredColumns: string[]) {
-  let fewestMissing = requiredColumns;
+function findHeader(tables: Table[], required: string[], known: KnownColumns | undefined): Header {
+  const headers: Header[] = [];
+  let fewestMissing = required;
 
-  for (const delimiter of delimiters) {
-    // Lenient, because under the wrong delimiter every quoted cell looks broken.
-    const records = parse(text, {
-      ...csvOptions,
-      delimiter,
-      relax_quotes: true,
-      skip_records_with_error: true,
-      to: rowsSearchedForHeader,
-    });
+  for (const table of tables) {
+    for (const [index, record] of table.firstRecords.entries()) {
+      const columns = placeColumns(record, known);
+      const missing = required.filter((name) => !columns.some(({ column }) => column === name));
 
-    for (const [index, record] of records.entries()) {
-      const headings = record.map((heading) => heading.trim().toLowerCase());
-      const missing = requiredColumns.filter((column) => !headings.includes(column));
-
-      if (missing.length === 0) return { delimiter, headerRow: index + 1, headings };
       if (missing.length < fewestMissing.length) fewestMissing = missing;
+      if (missing.length > 0) continue;
+
+      headers.push({ table, row: index + 1, width: record.length, columns });
     }
   }
 
-  throw new Refusal('bad_input', `The file has no column headed: ${fewestMissing.join(', ')}.`);
+  // A title such as "Email" can pass for a header, but the real one names more columns.
+  const [best] = headers.sort((a, b) => b.columns.length - a.columns.length);
+  if (!best) {
+    throw new Refusal('bad_input', `The file has no column headed: ${fewestMissing.join(', ')}.`);
+  }
+
+  const sheetNames = new Set(headers.map(({ table }) => table.sheetName));
+  if (sheetNames.size > 1) {
+    const names = [...sheetNames].join(', ');
+    throw new Refusal('bad_input', `Several sheets hold a list: ${names}. Save each by itself.`);
+  }
+  return best;
 }
 
-function parseRecords(text: string, delimiter: string): string[][] {
-  try {
-    return parse(text, { ...csvOptions, delimiter });
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
+function refuseRepeatedHeadings({ row, columns }: Header): void {
+  const seen = new Set<string>();
 
-    throw rowRefusal(Number(error.records) + 1, 'a quotation mark is unclosed or out of place');
+  for (const { heading } of columns) {
+    if (seen.has(heading)) throw rowRefusal(row, `two columns are headed "${heading}"`);
+    seen.add(heading);
   }
 }
 
-function cellsUnder(headings: string[], values: string[], row: number): SpreadsheetRow['cells'] {
+function cellsUnder(header: Header, record: string[], row: number): SpreadsheetRow['cells'] {
+  // In a CSV file this is an unquoted delimiter, which has shifted the cells after it.
+  if (!header.table.sheetName && !record.slice(header.width).every(isBlank)) {
+    throw rowRefusal(row, 'it has more cells than the header has');
+  }
+
   const cells = new Map<string, string>();
 
-  for (const [index, value] of values.entries()) {
-    if (value === '') continue;
-
-    const heading = headings[index];
-    if (heading === undefined) throw rowRefusal(row, 'it has more cells than the header has');
+  for (const { column, index } of header.columns) {
+    const value = record[index]?.trim();
+    if (!value || cells.has(column)) continue;
     if (value.includes('\0')) throw rowRefusal(row, 'it has a character that is not text');
 
-    cells.set(heading, value.replace(/\r\n?/g, '\n').replaceAll(noBreakSpace, ' '));
+    cells.set(column, value.replace(/\r\n?/g, '\n').replaceAll(noBreakSpace, ' ').normalize());
   }
 
   return Object.fromEntries(cells);
+}
+
+function isBlank(value: string): boolean {
+  return value.trim() === '';
 }

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Context } from '../../context';
 import type { AddressKind, Users } from '../../db/tables';
 import { Refusal } from '../../refusal';
+import { makeContactMember } from '../contacts/become-member';
 import { findChallengeByCode, spendChallenge } from '../sign-in/challenges';
 import { changeAccount, type Account } from './change-account';
 import { foldAccount } from './fold-account';
@@ -34,7 +35,10 @@ export async function verifyAddress(
       .executeTakeFirst();
 
     if (holder?.hasSignedIn) checkFolding(holder, account, kind, fold);
-    if (holder) await foldAccount(transaction, holder, userId);
+    if (holder) {
+      await makeContactMember(transaction, address);
+      await foldAccount(transaction, holder, userId);
+    }
 
     await transaction.db
       .updateTable('users')

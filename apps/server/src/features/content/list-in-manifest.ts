@@ -9,7 +9,7 @@ import type { Shelf, StarterPicture } from './shelves';
 export async function listInManifest(folder: string, { makerColumn, starters }: Shelf) {
   const path = join(folder, 'manifest.csv');
   const required = ['file', 'title', makerColumn];
-  const listed = existsSync(path) ? readSpreadsheet(await readFile(path), required) : [];
+  const listed = existsSync(path) ? await readSpreadsheet(await readFile(path), required) : [];
 
   const rows = listed.map(({ cells }) => cells);
   for (const picture of starters) {

@@ -1,7 +1,8 @@
 import { parse } from 'node:path';
 import { seasons } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
-import { readSpreadsheet, rowRefusal, type SpreadsheetRow } from '../../files/spreadsheet';
+import { rowRefusal } from '../../files/row-refusal';
+import { readSpreadsheet, type SpreadsheetRow } from '../../files/spreadsheet';
 import type { Shelf } from './shelves';
 
 const Fraction = z
@@ -29,10 +30,11 @@ const Cells = z.object({
   focal_y: Fraction.optional(),
 });
 
-export function readManifest(bytes: Uint8Array, { kind, makerColumn, starters }: Shelf) {
+export async function readManifest(bytes: Uint8Array, { kind, makerColumn, starters }: Shelf) {
+  const rows = await readSpreadsheet(bytes, ['file', 'title', makerColumn]);
   const ids = new Set<string>();
 
-  return readSpreadsheet(bytes, ['file', 'title', makerColumn]).map(({ row, cells }) => {
+  return rows.map(({ row, cells }) => {
     const { data, error } = Cells.safeParse(underPlainHeadings(cells));
     if (error) {
       const faults = error.issues.map(({ path, message }) => `${path.join()} ${message}`);

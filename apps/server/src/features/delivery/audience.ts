@@ -1,4 +1,5 @@
 import { channels, type Channel } from '@parish/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 
@@ -21,7 +22,7 @@ export function selectAudience(db: Database, audience: Audience) {
         .select('stoppedAt')
         .whereRef('stoppedNumbers.phone', '=', 'users.phone');
 
-      // A user's row holds an address only once it has been verified.
+      // A user's row holds an address only once it has been verified or imported.
       return [
         'users.id as userId',
         and([ref('choices.push'), exists(devices)]).as('push'),
@@ -35,13 +36,40 @@ function selectChoices(db: Database, { parishId, groupId }: Audience) {
   const columns = ['userId', ...channels] as const;
 
   if (groupId === null) {
-    return db.selectFrom('favorites').select(columns).where('parishId', '=', parishId);
+    return db
+      .selectFrom('favorites')
+      .select(columns)
+      .where('parishId', '=', parishId)
+      .unionAll(selectContactChoices(db, parishId));
   }
   return db
     .selectFrom('memberships')
     .select(columns)
     .where('groupId', '=', groupId)
     .where('status', '=', 'member');
+}
+
+/** A contact gets email alone. For one who is a member, the member's own choices count instead. */
+function selectContactChoices(db: Database, parishId: string) {
+  const hasNoRowIn = (table: 'favorites' | 'optOuts') => sql<boolean>`not exists (
+    select from ${sql.table(table)} where user_id = contacts.user_id and parish_id = ${parishId}
+  )`;
+
+  return (
+    db
+      .selectFrom('contacts')
+      .select('userId')
+      .select([
+        sql<boolean>`false`.as('push'),
+        sql<boolean>`true`.as('email'),
+        sql<boolean>`false`.as('sms'),
+      ])
+      // One person may have been imported under an old address and a new one.
+      .distinct()
+      .where('parishId', '=', parishId)
+      .where(hasNoRowIn('favorites'))
+      .where(hasNoRowIn('optOuts'))
+  );
 }
 
 /** The channels that the operator has set up. */

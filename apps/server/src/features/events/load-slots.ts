@@ -4,7 +4,7 @@ import { expandSchedule, type OccurrenceChange } from './schedule';
 import type { Span } from './span';
 import { selectEvents } from './stored-event';
 
-/** All that starts at the parishes within the span, each with its event. */
+/** All that starts at the open parishes within the span, each with its event. */
 export async function loadSlots(db: Database, parishIds: string[], span: Span) {
   const events = await loadEvents(db, parishIds, span);
 
@@ -19,7 +19,7 @@ function loadEvents(db: Database, parishIds: string[], { first, last }: Span) {
       'movedStart', to_char(moved_start, 'YYYY-MM-DD"T"HH24:MI'),
       'movedEnd', to_char(moved_end, 'YYYY-MM-DD"T"HH24:MI'),
       'cancelled', cancelled,
-      'cancelledWithDay', cancelled_with_day,
+      'cancelledDays', cancelled_days,
       'details', details
     )), '[]') as changes
     from occurrence_changes
@@ -34,6 +34,7 @@ function loadEvents(db: Database, parishIds: string[], { first, last }: Span) {
     .where(
       sql<boolean>`(rrule is not null or local_start between ${first} and ${last} or changes <> '[]')`,
     )
+    .where('parishes.closedAt', 'is', null)
     .orderBy('category')
     .orderBy('events.id')
     .execute();

@@ -9,6 +9,7 @@ import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import { changeAccount } from '../accounts/change-account';
 import { changeChannels } from '../accounts/change-channels';
+import { optOut } from '../contacts/opt-outs';
 import { parishSummaryColumns } from '../parishes/columns';
 import { getParish } from '../parishes/get-parish';
 
@@ -57,12 +58,16 @@ export function removeFavorite(
   parishId: string,
   { leaveGroups }: { leaveGroups: boolean },
 ): Promise<void> {
-  return changeAccount(context, userId, async ({ db }) => {
-    await db
+  return changeAccount(context, userId, async (transaction) => {
+    const { db } = transaction;
+
+    const removed = await db
       .deleteFrom('favorites')
       .where('userId', '=', userId)
       .where('parishId', '=', parishId)
-      .execute();
+      .returning(['userId', 'parishId'])
+      .executeTakeFirst();
+    if (removed) await optOut(transaction, removed, 'left');
 
     if (leaveGroups) {
       const groupIds = db.selectFrom('groups').select('id').where('parishId', '=', parishId);

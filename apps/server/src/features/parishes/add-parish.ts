@@ -1,6 +1,7 @@
 import type { Parish } from '@parish/contract';
 import { calendarRegionOfState } from '@parish/liturgy/calendar';
 import type { Context } from '../../context';
+import { directoryKeyOf } from '../directory/directory-key';
 import { parishColumns } from './columns';
 import { searchColumnsOf } from './search/words';
 
@@ -14,7 +15,12 @@ export async function addParish({ db }: Context, parish: NewParish): Promise<Par
 
   const added = await db
     .insertInto('parishes')
-    .values({ ...parish, ...searchColumnsOf(parish), calendarRegion })
+    .values({
+      ...parish,
+      ...searchColumnsOf(parish),
+      calendarRegion,
+      directoryKey: directoryKeyOf(parish),
+    })
     .returning(parishColumns)
     .executeTakeFirstOrThrow();
 

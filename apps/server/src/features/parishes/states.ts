@@ -57,3 +57,14 @@ export const stateNames: Record<string, string> = {
   WV: 'West Virginia',
   WY: 'Wyoming',
 };
+
+const codesByName = new Map(
+  Object.entries(stateNames).map(([code, name]) => [name.toUpperCase(), code]),
+);
+
+/** TX for "Texas", "tx" or "T.X." */
+export function stateCodeOf(text: string): string | undefined {
+  const typed = text.toUpperCase().replaceAll('.', '').replace(/\s+/g, ' ');
+
+  return Object.hasOwn(stateNames, typed) ? typed : codesByName.get(typed);
+}

@@ -1,9 +1,7 @@
+import type { passageUses } from '@parish/contract/office';
 import type { AppointedSet } from '@parish/liturgy/lectionary';
 import { citationKey } from '@parish/liturgy/scripture';
 import type { ReadingKind } from '@parish/liturgy/vocabulary';
-
-/** The lectionary words one verse differently as a reading, a psalm's refrain and an acclamation. */
-export const passageUses = ['reading', 'response', 'acclamation'] as const;
 
 export interface CitedPassage {
   citation: string;

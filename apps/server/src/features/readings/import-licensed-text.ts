@@ -1,3 +1,4 @@
+import type { ImportReport } from '@parish/contract/office';
 import { citationKey } from '@parish/liturgy/scripture';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -7,20 +8,15 @@ import { readLicensedText, type LicensedRow } from './licensed-text-file';
 
 type LicensedPassage = Omit<LicensedRow, 'row'>;
 
-interface ImportReport {
-  added: number;
-  updated: number;
-  skipped: { row: number; reason: string }[];
-}
-
 const rowsInBatch = 1000;
 
-/** Adds or replaces the passages of a CSV file, and leaves all others as they are. */
+/** Adds or replaces the passages of a spreadsheet, and leaves all others as they are. */
 export async function importLicensedText(
   { db }: Context,
   bytes: Uint8Array,
+  { dryRun } = { dryRun: false },
 ): Promise<ImportReport> {
-  const rows = readLicensedText(bytes);
+  const rows = await readLicensedText(bytes);
   const appointed = new Set(lectionaryPassages().map(passageKey));
 
   const passages: LicensedPassage[] = [];
@@ -34,15 +30,25 @@ export async function importLicensedText(
     }
   }
 
-  const added = await db.transaction().execute(async (transaction) => {
-    const countBefore = await countPassages(transaction);
-    await savePassages(transaction, passages);
-    await updateCopyrights(transaction, passages);
+  const stored = await db
+    .selectFrom('licensedPassages')
+    .select(['language', 'citation', 'use'])
+    .execute();
+  const storedKeys = new Set(stored.map(keyOf));
+  const updated = passages.filter((passage) => storedKeys.has(keyOf(passage))).length;
 
-    return (await countPassages(transaction)) - countBefore;
-  });
+  if (!dryRun) {
+    await db.transaction().execute(async (transaction) => {
+      await savePassages(transaction, passages);
+      await updateCopyrights(transaction, passages);
+    });
+  }
 
-  return { added, updated: passages.length - added, skipped };
+  return { added: passages.length - updated, updated, skipped };
+}
+
+function keyOf({ language, citation, use }: { language: string; citation: string; use: string }) {
+  return `${language} ${use} ${citation}`;
 }
 
 async function savePassages(db: Database, passages: LicensedPassage[]): Promise<void> {
@@ -61,7 +67,7 @@ async function savePassages(db: Database, passages: LicensedPassage[]): Promise<
 }
 
 /** A translation has one copyright line, so a new one reaches the passages of earlier files too. */
-async function updateCopyrights(db: Database, passages: LicensedPassage[]): Promise<void> {
+export async function updateCopyrights(db: Database, passages: LicensedPassage[]): Promise<void> {
   const copyrights = new Map(passages.map((passage) => [passage.translation, passage.copyright]));
 
   for (const [translation, copyright] of copyrights) {
@@ -71,13 +77,4 @@ async function updateCopyrights(db: Database, passages: LicensedPassage[]): Prom
       .where('translation', '=', translation)
       .execute();
   }
-}
-
-async function countPassages(db: Database): Promise<number> {
-  const { count } = await db
-    .selectFrom('licensedPassages')
-    .select((passages) => passages.fn.countAll().as('count'))
-    .executeTakeFirstOrThrow();
-
-  return Number(count);
 }

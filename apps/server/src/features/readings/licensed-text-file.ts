@@ -1,20 +1,20 @@
+import { limits } from '@parish/contract';
+import { passageUses } from '@parish/contract/office';
 import { parseCitation } from '@parish/liturgy/scripture';
 import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
-import { readSpreadsheet, rowRefusal, type SpreadsheetRow } from '../../files/spreadsheet';
+import { rowRefusal } from '../../files/row-refusal';
+import { readSpreadsheet, type SpreadsheetRow } from '../../files/spreadsheet';
 import { Refusal } from '../../refusal';
-import { passageKey, passageUses, type CitedPassage } from './cited-passages';
+import { passageKey, type CitedPassage } from './cited-passages';
 
 const requiredColumns = ['citation', 'language', 'text', 'translation', 'copyright'];
-
-// The longest reading, the Passion according to Matthew, has about 15,000 characters.
-const maxTextLength = 40_000;
 
 const LicensedCells = z.object({
   citation: cell(200).refine(parseCitation, 'must be written like "1 Sm 3:3b-10, 19"'),
   use: oneOf(passageUses).default('reading'),
   language: oneOf(languages),
-  text: cell(maxTextLength),
+  text: cell(limits.passageLength),
   translation: cell(200),
   copyright: cell(2000),
 });
@@ -22,8 +22,8 @@ const LicensedCells = z.object({
 export type LicensedRow = z.infer<typeof LicensedCells> & { row: number };
 
 /** Refuses the whole file at its first bad row. */
-export function readLicensedText(bytes: Uint8Array): LicensedRow[] {
-  const rows = readSpreadsheet(bytes, requiredColumns).map(toLicensedRow);
+export async function readLicensedText(bytes: Uint8Array): Promise<LicensedRow[]> {
+  const rows = (await readSpreadsheet(bytes, requiredColumns)).map(toLicensedRow);
   if (rows.length === 0) throw new Refusal('bad_input', 'The file has no rows below its header.');
 
   refuseRepeatedPassages(rows);

@@ -41,7 +41,7 @@ export async function loadWordings(
   };
 }
 
-function findLicensedPassages(db: Database, language: Language, citations: string[]) {
+export function findLicensedPassages(db: Database, language: Language, citations: string[]) {
   return db
     .selectFrom('licensedPassages')
     .selectAll()

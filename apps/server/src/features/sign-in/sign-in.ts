@@ -2,6 +2,7 @@ import type { Session, SignInProof } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { getUser } from '../accounts/profile';
+import { makeContactMember } from '../contacts/become-member';
 import {
   findChallengeByCode,
   findChallengeByLink,
@@ -20,6 +21,7 @@ export async function signIn(context: Context, proof: SignInProof): Promise<Sess
     const transaction = { ...context, db };
 
     await spendChallenge(transaction, challenge);
+    await makeContactMember(transaction, challenge.address);
     const userId = await claimAccount(transaction, challenge);
 
     return {

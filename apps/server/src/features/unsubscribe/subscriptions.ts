@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import { currentUserId } from '../accounts/fold-account';
+import { optIn, optOut } from '../contacts/opt-outs';
 import type { Audience } from '../delivery/audience';
 import { selectMessages } from '../messages/select-messages';
 import { isGenuine, type Link } from './links';
@@ -19,20 +20,29 @@ export async function findSubscription(context: Context, link: Link) {
 
 /** Moves the same Email switch that the app shows for that parish or group. */
 export async function setEmail(
-  { db }: Context,
+  context: Context,
   { userId, parishId, groupId }: Audience & { userId: string },
   email: boolean,
 ): Promise<void> {
-  const update =
-    groupId === null
-      ? db
-          .updateTable('favorites')
-          .set({ email })
-          .where((eb) => eb.and({ userId, parishId }))
-      : db
-          .updateTable('memberships')
-          .set({ email })
-          .where((eb) => eb.and({ userId, groupId }));
+  const { db } = context;
 
-  await update.execute();
+  if (groupId !== null) {
+    await db
+      .updateTable('memberships')
+      .set({ email })
+      .where((eb) => eb.and({ userId, groupId }))
+      .execute();
+    return;
+  }
+
+  const favorite = await db
+    .updateTable('favorites')
+    .set({ email })
+    .where((eb) => eb.and({ userId, parishId }))
+    .returning('userId')
+    .executeTakeFirst();
+
+  // A contact has no such switch.
+  if (email) await optIn(context, { userId, parishId });
+  else if (!favorite) await optOut(context, { userId, parishId }, 'unsubscribed');
 }

@@ -24,6 +24,13 @@ export async function findByWords(
   return findDespiteTypos(db, withoutHalfTypedFiller(words), position);
 }
 
+/** The same test as a condition, without the allowance for typos. No words match every parish. */
+export function matchesWords(text: string) {
+  const words = withoutFillers(plainWords(text));
+
+  return words.length > 0 ? hasAll(words.map(toTerm)) : sql<boolean>`true`;
+}
+
 async function findDespiteTypos(db: Database, words: string[], position: Position | undefined) {
   const terms: string[] = [];
   const likeliest: string[] = [];

@@ -31,7 +31,7 @@ export async function findByZip(
  * The Census maps no ZIP that is only post-office boxes or one campus. The closest number
  * with the same first three digits shares its sorting office, and stands in for it.
  */
-function findCentre(db: Database, zip: string): Promise<Position | undefined> {
+export function findCentre(db: Database, zip: string): Promise<Position | undefined> {
   return db
     .selectFrom('zipCodes')
     .select(['lat', 'lng'])

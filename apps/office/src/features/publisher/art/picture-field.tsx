@@ -1,0 +1,51 @@
+import { Slider, Stack, Text } from '@mantine/core';
+import { limits, type Picture } from '@parish/contract';
+import { useMutation } from '@tanstack/react-query';
+import { api } from '../../../data/api';
+import { ErrorText } from '../../../ui/error-text';
+import { FileDrop } from '../../../ui/file-drop';
+import { Thumbnail } from './thumbnail';
+
+interface PictureFieldProps {
+  picture: Picture | undefined;
+  onChange: (picture: Picture) => void;
+  isMissing: boolean;
+}
+
+const axes = [
+  { field: 'focalX', label: 'Keep in view, left to right' },
+  { field: 'focalY', label: 'Keep in view, top to bottom' },
+] as const;
+
+export function PictureField({ picture, onChange, isMissing }: PictureFieldProps) {
+  const upload = useMutation({ mutationFn: api.uploadLibraryPicture, onSuccess: onChange });
+
+  return (
+    <Stack>
+      {picture && <Thumbnail picture={picture} ratio={3 / 2} />}
+      {picture &&
+        axes.map(({ field, label }) => (
+          <div key={field}>
+            <Text size="sm">{label}</Text>
+            <Slider
+              thumbLabel={label}
+              label={null}
+              max={1}
+              step={0.05}
+              value={picture[field]}
+              onChange={(value) => onChange({ ...picture, [field]: value })}
+            />
+          </div>
+        ))}
+
+      <FileDrop
+        kind={picture ? 'a replacement' : 'a picture'}
+        extensions={['.jpg', '.jpeg', '.png', '.webp']}
+        megabytes={limits.imageMegabytes}
+        onFile={(file) => upload.mutate(file)}
+      />
+      {upload.isPending && <Text role="status">Uploading…</Text>}
+      <ErrorText error={upload.error ?? (isMissing ? 'Choose a picture.' : null)} />
+    </Stack>
+  );
+}

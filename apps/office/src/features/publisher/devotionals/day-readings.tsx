@@ -1,0 +1,31 @@
+import { Accordion, Text } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../../../data/api';
+import { QueryState } from '../../../ui/query-state';
+
+export function DayReadings({ date }: { date: string }) {
+  const readings = useQuery({
+    queryKey: ['publisher', 'readings', date],
+    queryFn: () => api.getReadings(date),
+    select: ({ sets }) => sets[0]?.readings.filter(({ citation }) => citation !== '') ?? [],
+  });
+
+  return (
+    <QueryState query={readings}>
+      {(passages) => (
+        <Accordion>
+          {passages.map(({ citation, text }, index) => (
+            <Accordion.Item key={index} value={String(index)}>
+              <Accordion.Control>{citation}</Accordion.Control>
+              <Accordion.Panel>
+                <Text ff="heading" style={{ whiteSpace: 'pre-line' }}>
+                  {text ?? 'The server has no text for this passage.'}
+                </Text>
+              </Accordion.Panel>
+            </Accordion.Item>
+          ))}
+        </Accordion>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,163 @@
+import { Checkbox, Grid, Stack } from '@mantine/core';
+import { DevotionalEdit, type Devotional, type DevotionalWording } from '@parish/contract';
+import { monthOf } from '@parish/liturgy/dates';
+import type { Language } from '@parish/liturgy/vocabulary';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Controller, useWatch, type Control } from 'react-hook-form';
+import { useParams } from 'react-router';
+import { api } from '../../../data/api';
+import { TextAreaField, TextField } from '../../../ui/fields';
+import { Form } from '../../../ui/form';
+import { Page } from '../../../ui/page';
+import { QueryState } from '../../../ui/query-state';
+import { Section } from '../../../ui/section';
+import { useUnsavedWork } from '../../../ui/unsaved-work';
+import { useVersionedForm } from '../../../ui/use-versioned-form';
+import { ArtPicker } from '../art/art-picker';
+import { longDay } from '../dates';
+import { EditorActions } from '../editor-actions';
+import { useReturnTo } from '../use-return-to';
+import { DayReadings } from './day-readings';
+
+async function loadDay(date: string) {
+  const [{ devotionals }, en, es] = await Promise.all([
+    api.listDevotionals({ from: date, to: date }),
+    api.getDevotionalStartingPoint(date, { language: 'en' }),
+    api.getDevotionalStartingPoint(date, { language: 'es' }),
+  ]);
+
+  return { date, saved: devotionals[0], start: { en, es } };
+}
+
+export function DevotionalPage() {
+  const { date = '' } = useParams();
+  const day = useQuery({
+    queryKey: ['publisher', 'devotional', date],
+    queryFn: () => loadDay(date),
+    gcTime: 0,
+  });
+
+  return (
+    <QueryState query={day}>{(loaded) => <DevotionalEditor key={date} {...loaded} />}</QueryState>
+  );
+}
+
+function DevotionalEditor({ date, saved, start }: Awaited<ReturnType<typeof loadDay>>) {
+  const list = `/publisher/devotionals?month=${monthOf(date)}`;
+  const finish = useReturnTo(list);
+
+  const { control, setValue, hasWork, isSaving, error, onSubmit } = useVersionedForm(
+    DevotionalEdit,
+    {
+      initial: saved ?? { en: wordingOf(start.en), es: null, photoId: null, version: 0 },
+      save: (edit) => api.saveDevotional(date, edit),
+      loadLatest: async () => (await loadDay(date)).saved,
+      onSaved: () => finish(`Saved ${longDay(date)}`),
+    },
+  );
+  useUnsavedWork(hasWork);
+
+  const removal = useMutation({
+    mutationFn: () => api.deleteDevotional(date),
+    onSuccess: () => finish('Removed the devotional'),
+  });
+
+  const spanish = useWatch({ control, name: 'es' });
+  const hasSpanish = spanish !== null;
+  const [putAside, setPutAside] = useState<DevotionalWording | null>(null);
+
+  function toggleSpanish() {
+    setPutAside(spanish);
+    setValue('es', hasSpanish ? null : (putAside ?? wordingOf(start.es)), { shouldDirty: true });
+  }
+
+  return (
+    <Page
+      title={longDay(date)}
+      description={start.en.celebration}
+      back={{ to: list, label: 'Devotionals' }}
+      wide
+    >
+      <Form onSubmit={onSubmit}>
+        <Grid gap="xl">
+          <Grid.Col span={{ base: 12, md: 7 }}>
+            <Stack>
+              <WordingFields control={control} language="en" />
+              <Checkbox
+                size="md"
+                label="Also in Spanish"
+                description="Without it, Spanish readers get the English."
+                checked={hasSpanish}
+                onChange={toggleSpanish}
+              />
+              {hasSpanish && <WordingFields control={control} language="es" />}
+              <EditorActions
+                noun="devotional"
+                saving={{ isPending: isSaving, error }}
+                removal={saved && removal}
+                consequence="Readers will get only the day's celebration and a line of scripture."
+              />
+            </Stack>
+          </Grid.Col>
+
+          <Grid.Col span={{ base: 12, md: 5 }}>
+            <Stack gap="xl">
+              <Section title="The day's readings">
+                <DayReadings date={date} />
+              </Section>
+              <Section title="Photo">
+                <Controller
+                  control={control}
+                  name="photoId"
+                  render={({ field }) => (
+                    <ArtPicker
+                      kind="photo"
+                      value={field.value}
+                      onChange={field.onChange}
+                      fallback={start.en.photo}
+                    />
+                  )}
+                />
+              </Section>
+            </Stack>
+          </Grid.Col>
+        </Grid>
+      </Form>
+    </Page>
+  );
+}
+
+function wordingOf({ theme, scripture, citation, reflection }: Devotional): DevotionalWording {
+  return { theme, scripture, citation, reflection };
+}
+
+function WordingFields({
+  control,
+  language,
+}: {
+  control: Control<DevotionalEdit>;
+  language: Language;
+}) {
+  const field = { control, lang: language };
+  const suffix = language === 'es' ? ' in Spanish' : '';
+
+  return (
+    <>
+      <TextField {...field} name={`${language}.theme`} label={`Theme${suffix}`} />
+      <TextAreaField
+        {...field}
+        name={`${language}.scripture`}
+        label={`Scripture${suffix}`}
+        minRows={2}
+      />
+      <TextField {...field} name={`${language}.citation`} label={`Citation${suffix}`} />
+      <TextAreaField
+        {...field}
+        name={`${language}.reflection`}
+        label={`Reflection${suffix}`}
+        minRows={8}
+      />
+    </>
+  );
+}

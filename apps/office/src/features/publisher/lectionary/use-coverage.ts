@@ -1,0 +1,20 @@
+import { LiturgyQuery } from '@parish/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useSearchParams } from 'react-router';
+import { api } from '../../../data/api';
+
+/** The language and calendar region in the page's address. */
+export function useReader() {
+  const [address] = useSearchParams();
+
+  return LiturgyQuery.safeParse(Object.fromEntries(address)).data ?? LiturgyQuery.parse({});
+}
+
+export function useCoverage(range: { from: string; to: string }) {
+  const query = { ...range, ...useReader() };
+
+  return useQuery({
+    queryKey: ['publisher', 'coverage', query],
+    queryFn: () => api.getCoverage(query),
+  });
+}

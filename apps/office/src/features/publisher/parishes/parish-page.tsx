@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { useParams } from 'react-router';
+import { api } from '../../../data/api';
+import { Page } from '../../../ui/page';
+import { QueryState } from '../../../ui/query-state';
+import { Section } from '../../../ui/section';
+import { DetailsForm } from '../../details/details-form';
+import { useParishDetails } from '../../details/use-parish-details';
+import { ParishStaff } from '../../staff/parish-staff';
+import { addressLine } from './address-line';
+import { Closing } from './closing';
+
+export function ParishPage() {
+  const { id = '' } = useParams();
+  const details = useParishDetails(id);
+  const entry = useQuery({
+    queryKey: ['publisher', 'parish', id],
+    queryFn: () => api.getDirectoryEntry(id),
+  });
+
+  return (
+    <QueryState query={entry}>
+      {(parish) => (
+        <Page
+          title={parish.name}
+          description={addressLine(parish)}
+          back={{ to: '..', label: 'Parishes' }}
+          actions={<Closing parish={parish} />}
+        >
+          <ParishStaff parishId={id} />
+          <Section title="Details">
+            <QueryState query={details}>{(loaded) => <DetailsForm parish={loaded} />}</QueryState>
+          </Section>
+        </Page>
+      )}
+    </QueryState>
+  );
+}

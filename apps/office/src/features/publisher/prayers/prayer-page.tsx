@@ -1,0 +1,141 @@
+import { Grid, Stack, Text } from '@mantine/core';
+import { PrayerEdit, type EditablePrayer } from '@parish/contract';
+import type { Language } from '@parish/liturgy/vocabulary';
+import { useMutation } from '@tanstack/react-query';
+import { Controller } from 'react-hook-form';
+import { useParams } from 'react-router';
+import { api } from '../../../data/api';
+import { TextAreaField, TextField } from '../../../ui/fields';
+import { Form } from '../../../ui/form';
+import { Page } from '../../../ui/page';
+import { QueryState } from '../../../ui/query-state';
+import { Section } from '../../../ui/section';
+import { useUnsavedWork } from '../../../ui/unsaved-work';
+import { useVersionedForm } from '../../../ui/use-versioned-form';
+import { ArtPicker } from '../art/art-picker';
+import { EditorActions } from '../editor-actions';
+import { languageNames } from '../language-names';
+import { useReturnTo } from '../use-return-to';
+import { usePrayers } from './use-prayers';
+
+interface PrayerEditorProps {
+  language: Language;
+  saved: EditablePrayer | undefined;
+  /** The same prayer in the other language. */
+  counterpart: EditablePrayer | undefined;
+}
+
+const otherLanguage = { en: 'es', es: 'en' } as const;
+
+export function PrayerPage({ language }: { language: Language }) {
+  const { prayerId } = useParams();
+  const isThisOne = ({ id }: EditablePrayer) => id === prayerId;
+
+  return (
+    <QueryState query={usePrayers()}>
+      {(library) => (
+        <PrayerEditor
+          key={[prayerId, language].join()}
+          language={language}
+          saved={library[language].find(isThisOne)}
+          counterpart={library[otherLanguage[language]].find(isThisOne)}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
+  const finish = useReturnTo('/publisher/prayers');
+
+  const { control, hasWork, isSaving, error, onSubmit } = useVersionedForm(PrayerEdit, {
+    initial: saved ?? {
+      title: '',
+      text: '',
+      artworkId: counterpart?.artwork?.id ?? null,
+      version: 0,
+    },
+    save,
+    loadLatest,
+    onSaved: () => finish('Saved the prayer'),
+  });
+  useUnsavedWork(hasWork);
+
+  const removal = useMutation({
+    mutationFn: remove,
+    onSuccess: () => finish('Removed the prayer'),
+  });
+
+  function save({ version, ...fields }: PrayerEdit) {
+    return saved
+      ? api.editPrayer({ id: saved.id, language }, { ...fields, version })
+      : api.addPrayer({ ...fields, id: counterpart?.id, language });
+  }
+
+  async function remove() {
+    if (saved) await api.removePrayer({ id: saved.id, language });
+  }
+
+  async function loadLatest() {
+    const { prayers } = await api.listEditablePrayers({ language });
+
+    return prayers.find(({ id }) => id === saved?.id);
+  }
+
+  return (
+    <Page
+      title={(saved ?? counterpart)?.title ?? 'Add a prayer'}
+      description={`In ${languageNames[language]}`}
+      back={{ to: '/publisher/prayers', label: 'Prayers' }}
+    >
+      <Form onSubmit={onSubmit}>
+        <Grid gap="xl">
+          <Grid.Col span={{ base: 12, md: 8 }}>
+            <Stack>
+              <TextField control={control} name="title" label="Title" lang={language} />
+              <TextAreaField
+                control={control}
+                name="text"
+                label="Text"
+                description="Lines break where you break them. A blank line starts a new stanza."
+                minRows={10}
+                lang={language}
+              />
+              <EditorActions
+                noun="prayer"
+                saving={{ isPending: isSaving, error }}
+                removal={saved && removal}
+                consequence={`It will leave the app's ${languageNames[language]} library.`}
+              />
+            </Stack>
+          </Grid.Col>
+
+          <Grid.Col span={{ base: 12, md: 4 }}>
+            <Stack gap="xl">
+              <Section title="Painting">
+                <Controller
+                  control={control}
+                  name="artworkId"
+                  render={({ field }) => (
+                    <ArtPicker kind="art" value={field.value} onChange={field.onChange} />
+                  )}
+                />
+              </Section>
+              {counterpart && (
+                <Section title={`In ${languageNames[otherLanguage[language]]}`}>
+                  <Text
+                    ff="heading"
+                    lang={otherLanguage[language]}
+                    style={{ whiteSpace: 'pre-line' }}
+                  >
+                    {counterpart.text}
+                  </Text>
+                </Section>
+              )}
+            </Stack>
+          </Grid.Col>
+        </Grid>
+      </Form>
+    </Page>
+  );
+}

@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../../../data/api';
+
+export function usePrayers() {
+  return useQuery({
+    queryKey: ['publisher', 'prayers'],
+    queryFn: async () => {
+      const [english, spanish] = await Promise.all([
+        api.listEditablePrayers({ language: 'en' }),
+        api.listEditablePrayers({ language: 'es' }),
+      ]);
+      return { en: english.prayers, es: spanish.prayers };
+    },
+  });
+}

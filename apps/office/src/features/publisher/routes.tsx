@@ -1,0 +1,33 @@
+import type { RouteObject } from 'react-router';
+import { ArtworkPage } from './art/artwork-page';
+import { LibraryPage } from './art/library-page';
+import { DevotionalPage } from './devotionals/devotional-page';
+import { PlannerPage } from './devotionals/planner-page';
+import { CoveragePage } from './lectionary/coverage-page';
+import { ImportTextPage } from './lectionary/import-text-page';
+import { LectionaryDayPage } from './lectionary/lectionary-day-page';
+import { ImportDirectoryPage } from './parishes/import-directory-page';
+import { NewParishPage } from './parishes/new-parish-page';
+import { ParishPage } from './parishes/parish-page';
+import { ParishesPage } from './parishes/parishes-page';
+import { PrayerPage } from './prayers/prayer-page';
+import { PrayersPage } from './prayers/prayers-page';
+
+export const publisherPages: RouteObject[] = [
+  { path: 'devotionals', Component: PlannerPage },
+  { path: 'devotionals/:date', Component: DevotionalPage },
+  { path: 'prayers', Component: PrayersPage },
+  { path: 'prayers/new', element: <PrayerPage language="en" /> },
+  { path: 'prayers/:prayerId/en', element: <PrayerPage language="en" /> },
+  { path: 'prayers/:prayerId/es', element: <PrayerPage language="es" /> },
+  { path: 'art', Component: LibraryPage },
+  { path: 'art/paintings/:artworkId', element: <ArtworkPage kind="art" /> },
+  { path: 'art/photos/:artworkId', element: <ArtworkPage kind="photo" /> },
+  { path: 'lectionary', Component: CoveragePage },
+  { path: 'lectionary/import', Component: ImportTextPage },
+  { path: 'lectionary/:date', Component: LectionaryDayPage },
+  { path: 'parishes', Component: ParishesPage },
+  { path: 'parishes/import', Component: ImportDirectoryPage },
+  { path: 'parishes/new', Component: NewParishPage },
+  { path: 'parishes/:id', Component: ParishPage },
+];

@@ -1,0 +1,66 @@
+import { Email, limits } from '@parish/contract';
+import type { ImportReport } from '@parish/contract/office';
+import { inBatches } from '../../files/in-batches';
+import { readSpreadsheet } from '../../files/spreadsheet';
+import { contactColumns, type ContactCells } from './columns';
+import { reasonToSkip, saysUnsubscribed } from './reason-to-skip';
+
+export interface ListedContact {
+  row: number;
+  name: string;
+  email: string;
+}
+
+/** Each address of a file that may be mailed, once. */
+export async function readContacts(bytes: Uint8Array, today: string) {
+  const rows = await readSpreadsheet(bytes, ['email'], contactColumns);
+
+  // Age and death belong to a person, but an unsubscribe to the address, whoever else shares it.
+  const unsubscribed = new Set(
+    rows.filter(({ cells }) => saysUnsubscribed(cells)).flatMap(({ cells }) => addressesIn(cells)),
+  );
+
+  const contacts = new Map<string, ListedContact>();
+  const skipped: ImportReport['skipped'] = [];
+
+  for await (const batch of inBatches(rows)) {
+    for (const { row, cells } of batch) {
+      const addresses = addressesIn(cells);
+      const reason = reasonToSkip(cells, today) ?? faultOfAddresses(cells, addresses);
+      if (reason) {
+        skipped.push({ row, reason });
+        continue;
+      }
+
+      for (const email of addresses) {
+        const earlier = contacts.get(email);
+
+        if (unsubscribed.has(email)) skipped.push({ row, reason: 'Unsubscribed' });
+        else if (earlier) skipped.push({ row, reason: `Shares the address of row ${earlier.row}` });
+        else contacts.set(email, { row, name: nameIn(cells), email });
+      }
+    }
+  }
+
+  return { contacts: [...contacts.values()], unsubscribed: [...unsubscribed], skipped };
+}
+
+/** A family's cell may hold several, and a pasted one may read `Ana <ana@example.org>`. */
+function addressesIn({ email = '' }: ContactCells): string[] {
+  const parts = email.split(/[;,\n<>]|mailto:/i).filter((part) => part.includes('@'));
+
+  return [...new Set(parts.flatMap((part) => Email.safeParse(part).data ?? []))];
+}
+
+function faultOfAddresses({ email }: ContactCells, addresses: string[]): string | undefined {
+  if (addresses.length > 0) return undefined;
+
+  return email ? `"${email.slice(0, 100)}" is not an email address` : 'No email address';
+}
+
+function nameIn({ name, firstName, lastName, mailingName }: ContactCells): string {
+  const parts = [firstName, lastName].filter(Boolean);
+  const fullName = name ?? (parts.length > 0 ? parts.join(' ') : (mailingName ?? ''));
+
+  return fullName.replace(/\s+/g, ' ').slice(0, limits.nameLength);
+}

@@ -1,0 +1,67 @@
+import {
+  pageSize,
+  type Directory,
+  type DirectoryEntry,
+  type PageQuery,
+} from '@parish/contract/office';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { Refusal } from '../../refusal';
+import { recordActivity } from '../activity/record-activity';
+import { changeParish } from '../parishes/change-parish';
+import { parishSummaryColumns } from '../parishes/columns';
+import { matchesWords } from '../parishes/search/by-words';
+
+/** Unlike the public search, it has every parish, the closed ones too. */
+export async function listDirectory(context: Context, { q, page }: PageQuery): Promise<Directory> {
+  const parishes = await selectEntries(context)
+    .where(matchesWords(q))
+    .orderBy('searchName')
+    .orderBy('searchPlace')
+    .orderBy('id')
+    .limit(pageSize)
+    .offset((page - 1) * pageSize)
+    .execute();
+
+  const { total } = await context.db
+    .selectFrom('parishes')
+    .select(sql<number>`count(*)::int`.as('total'))
+    .where(matchesWords(q))
+    .executeTakeFirstOrThrow();
+
+  return { parishes, total };
+}
+
+export function getEntry(context: Context, id: string): Promise<DirectoryEntry> {
+  return selectEntries(context)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'No parish has this id'));
+}
+
+/** Closing deletes nothing, so that reopening brings everything back. */
+export function setClosed(context: Context, id: string, closed: boolean): Promise<DirectoryEntry> {
+  return changeParish(context, id, async (transaction) => {
+    const entry = await getEntry(transaction, id);
+    if (entry.closed === closed) return entry;
+
+    await transaction.db
+      .updateTable('parishes')
+      .set({ closedAt: closed ? context.clock.now() : null })
+      .where('id', '=', id)
+      .execute();
+
+    const action = closed ? 'closed the parish' : 'reopened the parish';
+    await recordActivity(transaction, { parishId: id, action });
+
+    return { ...entry, closed };
+  });
+}
+
+function selectEntries({ db }: Context) {
+  const staffCount = sql<number>`(select count(*)::int from grants where parish_id = parishes.id)`;
+
+  return db
+    .selectFrom('parishes')
+    .select([...parishSummaryColumns, 'street'])
+    .select([sql<boolean>`closed_at is not null`.as('closed'), staffCount.as('staffCount')]);
+}

@@ -1,0 +1,45 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { CsvError, parse } from 'csv-parse';
+import { rowRefusal } from './row-refusal';
+
+export const delimiters = [',', ';', '\t', '|'];
+
+const bytesAtOnce = 64 * 1024;
+const options = {
+  bom: true,
+  relax_column_count: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  max_record_size: 1_000_000,
+};
+
+/** Lenient, because under the wrong delimiter every quoted cell looks broken. */
+export async function peekAtCsv(bytes: Uint8Array, delimiter: string, count: number) {
+  const lenient = { relax_quotes: true, skip_records_with_error: true };
+  const parser = parse({ ...options, ...lenient, delimiter, to: count });
+  const found: AsyncIterable<string[]> = Readable.from(piecesOf(bytes)).pipe(parser);
+
+  const records: string[][] = [];
+  for await (const record of found) records.push(record);
+  return records;
+}
+
+export async function* readCsv(bytes: Uint8Array, delimiter: string): AsyncGenerator<string[]> {
+  const parser = parse({ ...options, delimiter, trim: delimiter !== '\t' });
+
+  try {
+    yield* Readable.from(piecesOf(bytes)).pipe(parser);
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+
+    throw rowRefusal(Number(error.records) + 1, 'a quotation mark is unclosed or out of place');
+  }
+}
+
+// The server answers other requests between pieces.
+async function* piecesOf(bytes: Uint8Array) {
+  for (let start = 0; start < bytes.length; start += bytesAtOnce) {
+    yield Buffer.from(bytes.subarray(start, start + bytesAtOnce));
+    await setImmediate();
+  }
+}

@@ -1,0 +1,87 @@
+import { chooseFile, press, typeInto } from '../support/by-keyboard';
+import { expect, seriousFindings, test } from '../support/office-test';
+
+const directory = 'Name,Street,City,State,ZIP\nSt. Zita,1 Elm St,Waco,Texas,76701\nSt. Odo,,,TX,';
+
+test('the publisher adds a parish by keyboard, and its time zone is filled in', async ({
+  given,
+  signedInPage,
+}) => {
+  const page = await signedInPage(await given.publisher(), '/publisher/parishes');
+
+  await press(page.getByRole('link', { name: 'Add a parish' }));
+  await typeInto(page, 'Name', 'St. Kateri');
+  await typeInto(page, 'Street', '40 Mesquite Road');
+  await typeInto(page, 'City', 'Tucson');
+  await typeInto(page, 'State', 'Arizona');
+  await typeInto(page, 'ZIP', '85701');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByLabel('Time zone')).toHaveValue('America/Phoenix');
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('the publisher renames a parish by keyboard', async ({ given, signedInPage }) => {
+  const { id } = await given.parish();
+  const page = await signedInPage(await given.publisher(), `/publisher/parishes/${id}`);
+
+  await typeInto(page, 'Name', 'Holy Family');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Holy Family');
+});
+
+test("the publisher appoints a parish's first admin by keyboard", async ({
+  given,
+  signedInPage,
+}) => {
+  const { id } = await given.parish();
+  const page = await signedInPage(await given.publisher(), `/publisher/parishes/${id}`);
+
+  await typeInto(page, 'Email', 'secretary@example.org');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('row', { name: 'secretary@example.org' })).toContainText('Admin');
+});
+
+test('the publisher closes a parish by keyboard', async ({ given, signedInPage }) => {
+  const { id } = await given.parish({ name: 'St. Aidan' });
+  const page = await signedInPage(await given.publisher(), `/publisher/parishes/${id}`);
+
+  await press(page.getByRole('button', { name: 'Close parish' }));
+  await press(page.getByRole('dialog').getByRole('button', { name: 'Close parish' }));
+  await page.getByRole('button', { name: 'Reopen parish' }).waitFor();
+  await page.goto('/office/publisher/parishes');
+  await page.getByRole('searchbox').fill('aidan');
+
+  await expect(page.getByRole('row', { name: 'St. Aidan' })).toContainText('Closed');
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('the publisher imports a directory by keyboard', async ({ given, signedInPage }) => {
+  const page = await signedInPage(await given.publisher(), '/publisher/parishes/import');
+
+  await chooseFile(page, 'directory.csv', directory);
+  await press(page.getByRole('button', { name: 'Import', exact: true }));
+
+  await expect(page.getByText('1 added, 0 updated, 1 skipped')).toBeVisible();
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('a long import shows how far it has come', async ({ server, given, signedInPage }) => {
+  const last = await given.parish({ name: 'St. Last' });
+  const rows = [
+    ...Array(1999).fill('St. Unplaced,,TX,'),
+    `St. Last,${last.street},IL,${last.postalCode}`,
+  ];
+  const page = await signedInPage(await given.publisher(), '/publisher/parishes/import');
+  await chooseFile(page, 'directory.csv', ['Name,Street,State,ZIP', ...rows].join('\n'));
+
+  // A lock on the last row's parish holds the import halfway.
+  await server.context.db.transaction().execute(async (db) => {
+    await db.selectFrom('parishes').select('id').where('id', '=', last.id).forUpdate().execute();
+    await page.getByRole('button', { name: 'Import', exact: true }).click();
+
+    await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '50');
+  });
+});

@@ -1,0 +1,150 @@
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { csv, xlsx } from '../../support/spreadsheets';
+import { startTestServer } from '../../support/test-server';
+
+const { given, guest, stop } = await startTestServer();
+const { api } = await given.publisher();
+afterAll(stop);
+beforeEach(given.noParishes);
+
+const header = 'ID,Name,Street,City,State,ZIP,Latitude,Longitude';
+const send = (...rows) => api.importDirectory(csv(header, ...rows));
+
+async function allParishes() {
+  const { parishes } = await api.listDirectory();
+  return Promise.all(parishes.map(({ id }) => guest.getParish(id)));
+}
+
+test('a row gets its state code, lost zero, position, time zone and calendar region', async () => {
+  await send(',St. Michael,254 State St,Springfield,Massachusetts,1103,,');
+
+  expect(await allParishes()).toMatchObject([
+    {
+      region: 'MA',
+      postalCode: '01103',
+      lat: expect.closeTo(42.1, 1),
+      timezone: 'America/New_York',
+      calendarRegion: 'us-ascension-thursday',
+    },
+  ]);
+});
+
+test("a workbook's numbers are read as ZIP and position", async () => {
+  await api.importDirectory(
+    await xlsx([
+      ['name', 'region', 'postalCode', 'lat', 'lng'],
+      ['St. Ann', 'MA', 1103, 42.11, -72.58],
+    ]),
+  );
+
+  expect(await allParishes()).toMatchObject([{ postalCode: '01103', lat: 42.11, lng: -72.58 }]);
+});
+
+test('a row with a position needs no city or ZIP', async () => {
+  await send(',St. Ann,,,AZ,,33.45,-112.07');
+
+  expect(await allParishes()).toMatchObject([{ city: '', timezone: 'America/Phoenix' }]);
+});
+
+test.each([
+  [',,1 Elm St,Waco,TX,76701,,', 'No name'],
+  [',St. Ann,1 Elm St,Waco,Texs,76701,,', '"Texs" is not a state'],
+  [',St. Ann,1 Elm St,Waco,TX,,0,0', 'No latitude and longitude, and no known ZIP code'],
+  [',St. Ann,1 Elm St,Waco,TX,76701,north,-97', '"north" is not a latitude'],
+  [',St. Ann,1 Elm St,Waco,TX,76701,31,97', 'The position 31, 97 is outside the United States'],
+])('%s is skipped: %s', async (row, reason) => {
+  expect(await send(row)).toEqual({ added: 0, updated: 0, skipped: [{ row: 2, reason }] });
+});
+
+test('a preview stores nothing', async () => {
+  const file = csv(header, ',St. Ann,1 Elm St,Waco,TX,76701,,');
+
+  const report = await api.importDirectory(file, { dryRun: true });
+
+  expect(report.added).toBe(1);
+  expect(await allParishes()).toEqual([]);
+});
+
+test('parishes that share a name and a position stay apart', async () => {
+  const report = await send(
+    ',St. Joseph,1 Elm St,Waco,TX,,31.5,-97.1',
+    ',St. Joseph,9 Oak St,Waco,TX,,31.5,-97.1',
+    ',St. Joseph,,Elk,TX,,31.5,-97.1',
+    ',St. Joseph,,West,TX,,31.5,-97.1',
+  );
+
+  expect(report.added).toBe(4);
+});
+
+test('a parish that is in the file twice is added once', async () => {
+  const report = await send(
+    ',St. Ann,1 Elm St,Waco,TX,76701,,',
+    ',SAINT ANN,1 Elm Street,Waco,Texas,76701-1234,,',
+  );
+
+  expect(report).toMatchObject({
+    added: 1,
+    skipped: [{ row: 3, reason: 'The same parish as row 2' }],
+  });
+});
+
+test("a repeat is matched by the file's id, though its name and street changed", async () => {
+  await send('7,St. Ann,1 Elm St,Waco,TX,76701,,');
+
+  await send('7,Holy Family,9 Oak St,Waco,TX,76701,,');
+
+  expect(await allParishes()).toMatchObject([{ name: 'Holy Family', street: '9 Oak St' }]);
+});
+
+test("another list's use of the same id does not overwrite a parish", async () => {
+  await send('7,St. Ann,1 Elm St,Waco,TX,76701,,');
+
+  const { skipped } = await send('7,St. Paul,9 Oak St,Reno,NV,89501,,');
+
+  expect(skipped).toEqual([{ row: 2, reason: 'Its id belongs to St. Ann in Waco' }]);
+});
+
+test('blank cells in a repeat blank nothing', async () => {
+  await send('7,St. Ann,1 Elm St,Waco,TX,76701,31.5,-97.1');
+  const before = await allParishes();
+
+  await send('7,St. Ann,,,,76701,,');
+
+  expect(await allParishes()).toEqual(before);
+});
+
+test('two imports at once add a parish once', async () => {
+  const row = ',St. Ann,1 Elm St,Waco,TX,76701,,';
+
+  await Promise.all([send(row), send(row)]);
+
+  expect(await allParishes()).toHaveLength(1);
+});
+
+test('an imported parish is found by search', async () => {
+  await send(',Nuestra Señora,1 Elm St,Waco,TX,76701,,');
+
+  expect((await guest.searchParishes({ q: 'senora waco' })).parishes).toHaveLength(1);
+});
+
+test('a repeat updates a parish but keeps the name that its staff gave it', async () => {
+  await send(',St. Ann,1 Elm St,Wako,TX,76701,,');
+  const [parish] = await allParishes();
+  const admin = await given.staff(parish);
+  await admin.api.editParish(parish.id, { ...parish, name: 'Santa Ana', version: 1 });
+
+  await send(',St. Ann,1 Elm St,Waco,TX,76701,,');
+
+  expect(await allParishes()).toMatchObject([{ name: 'Santa Ana', city: 'Waco' }]);
+});
+
+test('an admin whose form was open during an import is told of the change', async () => {
+  await send(',St. Ann,1 Elm St,Wako,TX,76701,,');
+  const [parish] = await allParishes();
+  const admin = await given.staff(parish);
+  await send(',St. Ann,1 Elm St,Waco,TX,76701,,');
+
+  const saving = admin.api.editParish(parish.id, { ...parish, name: 'Santa Ana', version: 1 });
+
+  await expect(saving).rejects.toMatchObject({ code: 'edited_meanwhile' });
+});
