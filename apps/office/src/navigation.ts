@@ -12,6 +12,7 @@ export interface NavigationItem {
 
 export const staffNavigation: NavigationItem[] = [
   { label: 'Bulletins', path: 'bulletins', icon: icons.IoNewspaperOutline },
+  { label: 'Events', path: 'events', icon: icons.IoCalendarOutline },
   { label: 'Messages', path: 'messages', icon: icons.IoMailOutline },
   { label: 'Groups', path: 'groups', icon: icons.IoPeopleOutline },
 ];

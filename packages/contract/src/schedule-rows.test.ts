@@ -25,3 +25,9 @@ test('an all-day event says so in place of a time, in the language asked for', (
 
   expect(row.value).toBe('Todo el día · Kermés');
 });
+
+test("a Mass away from the parish's main church names its church", () => {
+  const [row] = scheduleRows([at('2027-03-14T08:00', { church: { name: 'St. Anne' } })], 'en');
+
+  expect(row.value).toBe('8:00 AM · Mass · St. Anne');
+});

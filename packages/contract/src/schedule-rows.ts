@@ -13,9 +13,10 @@ export function scheduleRows(occurrences: Occurrence[], language: Language): Sch
   const days = formatter(language, { weekday: 'short', month: 'short', day: 'numeric' });
   const times = formatter(language, { hour: 'numeric', minute: '2-digit' });
 
-  function lineFor({ start, allDay, title, cancelled }: Occurrence) {
+  function lineFor({ start, allDay, title, church, cancelled }: Occurrence) {
     const wallClock = new Date(`${start.slice(0, 16)}:00Z`);
-    const line = `${allDay ? words.allDay : times.format(wallClock)} · ${title}`;
+    const time = allDay ? words.allDay : times.format(wallClock);
+    const line = [time, title, church?.name].filter(Boolean).join(' · ');
 
     return cancelled ? `${line} (${words.cancelled})` : line;
   }

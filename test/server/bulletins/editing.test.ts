@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { saveEdition } from '@parish/client';
+import { draftOf } from '@parish/contract';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 
@@ -163,4 +165,27 @@ test('a published edition cannot be deleted', async () => {
   const { id } = await given.bulletin(parish);
 
   await expect(api.deleteDraftBulletin(id)).rejects.toMatchObject({ code: 'bulletin_published' });
+});
+
+test('a request with no body makes an empty draft', async () => {
+  const { parish, token } = await givenEditor();
+
+  const response = await fetch(`${url}/v1/parishes/${parish.id}/bulletins`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}` },
+  });
+
+  expect(await response.json()).toMatchObject({ status: 'draft', title: '', blocks: [] });
+});
+
+test('work on a deleted draft, saved twice, makes one new draft', async () => {
+  const { parish, api } = await givenEditor();
+  const deleted = await given.draftBulletin(parish);
+  await api.deleteDraftBulletin(deleted.id);
+  const spareId = randomUUID();
+
+  await saveEdition(api, deleted, draftOf(deleted), spareId);
+  await saveEdition(api, deleted, draftOf(deleted), spareId);
+
+  expect((await api.listStaffBulletins(parish.id)).bulletins).toHaveLength(1);
 });

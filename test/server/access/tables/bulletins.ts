@@ -12,6 +12,7 @@ export const table = {
   'GET /v1/bulletins/:id': { ...openToAll, subject: published },
   'GET /v1/parishes/:id/staff-bulletins': closedToAllThree,
   'POST /v1/parishes/:id/bulletins': closedToAllThree,
+  'POST /v1/parishes/:id/bulletins/import': closedToAllThree,
   'PUT /v1/bulletins/:id': { ...closedToAllThree, subject: draft },
   'POST /v1/bulletins/:id/publish': { ...closedToAllThree, subject: draft },
   'POST /v1/bulletins/:id/withdraw': { ...closedToAllThree, subject: published },

@@ -1,10 +1,10 @@
+import type { ParishWeek } from '@parish/client';
 import { hasContent } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { BlockTextField, type BlockFieldsProps } from './block-text-field';
 import { FillScheduleButton } from './fill-schedule-button';
 import { PhotoFields } from './photo-fields';
 import { ScheduleRowFields } from './schedule-row-fields';
-import type { ParishWeek } from './week-schedule';
 
 export function BlockFields({ week, ...fields }: BlockFieldsProps & { week: ParishWeek }) {
   const { t } = useTranslation();

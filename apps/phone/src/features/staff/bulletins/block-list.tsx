@@ -1,3 +1,4 @@
+import type { ParishWeek } from '@parish/client';
 import {
   addBlock,
   blockTypes,
@@ -21,7 +22,6 @@ import { space } from '../../../ui/theme';
 import { BlockCard } from './block-card';
 import { BlockFields } from './block-fields';
 import type { EditionForm } from './use-edition-draft';
-import type { ParishWeek } from './week-schedule';
 
 /** The edition in outline. One block at a time is open for editing. */
 export function BlockList({ form, week }: { form: EditionForm; week: ParishWeek }) {

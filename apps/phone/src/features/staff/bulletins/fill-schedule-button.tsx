@@ -1,3 +1,4 @@
+import { fetchWeekRows, type ParishWeek } from '@parish/client';
 import { hasContent } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { Text } from '../../../ui/text';
 import { useConfirm } from '../../../ui/use-confirm';
 import { OnlineOnly } from '../online-only';
 import type { BlockFieldsProps } from './block-text-field';
-import { fetchWeekRows, type ParishWeek } from './week-schedule';
 
 export function FillScheduleButton({
   block,

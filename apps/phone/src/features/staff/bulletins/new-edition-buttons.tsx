@@ -1,3 +1,4 @@
+import { nextEditionWithItsWeek } from '@parish/client';
 import { sundayOnOrAfter } from '@parish/liturgy/dates';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
@@ -6,14 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '../../../data/present';
 import { useServices } from '../../../data/use-services';
-import { useLanguage } from '../../../i18n/use-language';
 import { Button } from '../../../ui/button';
 import { ErrorNotice } from '../../../ui/error-notice';
 import { space } from '../../../ui/theme';
 import { useBulletins } from '../../bulletins/use-bulletins';
 import { OnlineOnly } from '../online-only';
 import { showAsSaved } from './use-staff-bulletins';
-import { nextEditionWithItsWeek } from './week-schedule';
 
 export function NewEditionButtons({ parishId }: { parishId: string }) {
   const { t } = useTranslation();
@@ -50,7 +49,6 @@ function useNewEdition(parishId: string, earlierId?: string) {
   const { api, device } = services;
   const router = useRouter();
   const today = useToday();
-  const language = useLanguage();
 
   // The same for each try, so that a lost reply makes no second draft.
   const [id, setId] = useState(() => device.newId());
@@ -58,7 +56,7 @@ function useNewEdition(parishId: string, earlierId?: string) {
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
       const edition = earlierId
-        ? await nextEditionWithItsWeek(api, await api.getBulletin(earlierId), today, language)
+        ? await nextEditionWithItsWeek(api, await api.getBulletin(earlierId), today)
         : { editionDate: sundayOnOrAfter(today) };
 
       return api.createBulletin(parishId, { ...edition, id });

@@ -1,3 +1,4 @@
+import { draftOf, hasChanges } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useWatch } from 'react-hook-form';
@@ -8,7 +9,6 @@ import { useServices } from '../../../data/use-services';
 import { useErrorToast } from '../../../i18n/use-error-message';
 import { Button } from '../../../ui/button';
 import { useConfirm } from '../../../ui/use-confirm';
-import { draftOf, hasChanges } from './edition-draft';
 import type { OpenEdition } from './use-edition-draft';
 import { refreshLists, showAsSaved } from './use-staff-bulletins';
 

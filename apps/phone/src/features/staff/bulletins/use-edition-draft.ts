@@ -1,9 +1,7 @@
-import type { Bulletin } from '@parish/contract';
+import { draftOf, EditionDraft, mergeDraft, type Bulletin } from '@parish/contract';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useKeptDraft } from '../use-kept-draft';
-import { draftOf, EditionDraft } from './edition-draft';
-import { mergeDraft } from './merge-draft';
 
 export type EditionForm = UseFormReturn<EditionDraft>;
 

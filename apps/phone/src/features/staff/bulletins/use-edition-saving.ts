@@ -1,10 +1,11 @@
-import type { Bulletin } from '@parish/contract';
+import { baseAfterSaving, isSameEdition, type Bulletin } from '@parish/contract';
+import { saveEdition } from '@parish/client';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../../data/failures';
 import { useServices } from '../../../data/use-services';
-import { isSameEdition } from './edition-draft';
 import type { OpenEdition } from './use-edition-draft';
 import { showAsSaved, staffBulletinQuery } from './use-staff-bulletins';
 
@@ -15,28 +16,21 @@ export function useEditionSaving({ bulletin, form, forgetDraft }: OpenEdition) {
   const router = useRouter();
   const services = useServices();
   const { api, device, queryClient } = services;
+  const [spareId] = useState(() => device.newId());
   const fetchLatest = () => queryClient.fetchQuery(staffBulletinQuery(services, bulletin.id));
 
   async function save() {
-    const { title, editionDate, coverArtId, blocks, base } = form.getValues();
-    const edition = { title, editionDate, coverArtId, blocks };
+    const draft = { ...form.getValues() };
 
     try {
-      const saved = await api.saveBulletin(bulletin.id, { ...edition, version: base.version });
-      form.setValue('base', { ...edition, version: saved.version });
+      const saved = await saveEdition(api, bulletin, draft, spareId);
+      if (saved.id === bulletin.id) form.setValue('base', baseAfterSaving(draft, saved));
 
       return saved;
     } catch (error) {
-      // A deleted draft belongs to no parish, so nobody is permitted to save it.
-      const mayBeDeleted = isRefusal(error, 'not_permitted') || isRefusal(error, 'not_found');
-      if (mayBeDeleted) return api.createBulletin(bulletin.parishId, edition);
-      if (!isRefusal(error, 'edited_meanwhile')) throw error;
-
-      // The newer version may be this very one, if the reply to an earlier try was lost.
-      const latest = await fetchLatest();
-      if (!isSameEdition(latest, edition)) throw error;
-
-      return latest;
+      // The editor merges the colleague's version as it arrives.
+      if (isRefusal(error, 'edited_meanwhile')) await fetchLatest();
+      throw error;
     }
   }
 

@@ -1,4 +1,5 @@
-import { addBlock, type Bulletin } from '@parish/contract';
+import { addBlock } from './block-edits';
+import type { Bulletin } from './bulletins';
 import {
   draftOf,
   isSameBlock,

@@ -1,5 +1,7 @@
-import { Block, type Bulletin, type Edition } from '@parish/contract';
 import { z } from 'zod';
+import { Block } from './blocks';
+import type { Bulletin } from './bulletins';
+import type { Edition } from './editions';
 
 /** The key stays with a block while it is edited and moved. The server never keeps it. */
 const DraftBlock = Block.extend({ key: z.string() });
@@ -49,4 +51,11 @@ export function isSameEdition(a: Edition, b: Edition) {
 
 export function hasChanges(draft: EditionDraft) {
   return !isSameEdition(draft, draft.base);
+}
+
+/** The base for further changes, once the server holds this draft. Its blocks keep their keys. */
+export function baseAfterSaving(sent: EditionDraft, { version }: Bulletin): EditionDraft['base'] {
+  const { title, editionDate, coverArtId, blocks } = sent;
+
+  return { title, editionDate, coverArtId, blocks, version };
 }

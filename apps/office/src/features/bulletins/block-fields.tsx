@@ -1,0 +1,52 @@
+import { limits } from '@parish/contract';
+import type { BlockProps } from './block-props';
+import { LimitedText } from './limited-text';
+import { PhotoFields } from './photo-fields';
+import { ScheduleFields } from './schedule-fields';
+
+export function BlockFields(props: BlockProps) {
+  const { block, isNew, onChange } = props;
+  const text = {
+    value: block.text,
+    limit: limits.blockTextLength,
+    onChange: (typed: string) => onChange({ text: typed }),
+  };
+  const headline = (
+    <LimitedText
+      label="Headline"
+      autoFocus={isNew}
+      value={block.title}
+      limit={limits.titleLength}
+      onChange={(title) => onChange({ title })}
+    />
+  );
+
+  switch (block.type) {
+    case 'heading':
+      return <LimitedText label="Text" hideLabel autoFocus={isNew} {...text} />;
+    case 'paragraph':
+      return <LimitedText label="Text" hideLabel autoFocus={isNew} minRows={2} {...text} />;
+    case 'announcement':
+      return (
+        <>
+          {headline}
+          <LimitedText label="Text" minRows={2} {...text} />
+        </>
+      );
+    case 'schedule':
+      return (
+        <>
+          {headline}
+          <ScheduleFields {...props} />
+          <LimitedText label="Note" minRows={1} {...text} />
+        </>
+      );
+    case 'image':
+      return (
+        <>
+          <PhotoFields {...props} />
+          <LimitedText label="Caption" minRows={1} {...text} />
+        </>
+      );
+  }
+}

@@ -1,0 +1,165 @@
+import { Button, Group, Stack, Text } from '@mantine/core';
+import {
+  addBlock,
+  blockTypes,
+  hasContent,
+  limits,
+  moveBlock,
+  type Block,
+  type BlockType,
+  type DraftBlock,
+} from '@parish/contract';
+import { memo, useState } from 'react';
+import { IoAdd, IoArrowDown, IoArrowUp, IoTrashOutline } from 'react-icons/io5';
+import { useStore } from 'zustand';
+import { confirm } from '../../ui/confirm';
+import { BlockFields } from './block-fields';
+import classes from './editor.module.css';
+import { IconButton } from './icon-button';
+import type { DraftStore } from './use-draft';
+
+const typeNames: Record<BlockType, string> = {
+  heading: 'Heading',
+  paragraph: 'Paragraph',
+  image: 'Photo',
+  schedule: 'Schedule',
+  announcement: 'Announcement',
+};
+const removeQuestion = {
+  title: 'Remove this block?',
+  message: 'What is in it is removed too.',
+  confirmLabel: 'Remove',
+};
+
+interface Place {
+  store: DraftStore;
+  index: number;
+  onAdded: (key: string) => void;
+}
+
+export function BlockList({ store, firstDay }: { store: DraftStore; firstDay: string }) {
+  const blocks = useStore(store, (draft) => draft.blocks);
+  const [addedKey, setAddedKey] = useState<string>();
+
+  return (
+    <>
+      {blocks.map((block, index) => (
+        <BlockEditor
+          key={block.key}
+          store={store}
+          block={block}
+          index={index}
+          isLast={index === blocks.length - 1}
+          isNew={block.key === addedKey}
+          firstDay={firstDay}
+          onAdded={setAddedKey}
+        />
+      ))}
+      <AddButtons
+        label="Add to the end"
+        store={store}
+        index={blocks.length}
+        onAdded={setAddedKey}
+      />
+    </>
+  );
+}
+
+interface BlockEditorProps extends Place {
+  block: DraftBlock;
+  isLast: boolean;
+  isNew: boolean;
+  firstDay: string;
+}
+
+// A keystroke redraws one block, however long the edition.
+const BlockEditor = memo(function BlockEditor({
+  store,
+  index,
+  isLast,
+  onAdded,
+  ...fields
+}: BlockEditorProps) {
+  const [isAdding, setIsAdding] = useState(false);
+  const { key, type } = fields.block;
+  const name = `${typeNames[type]} ${index + 1}`;
+
+  function edit(change: (blocks: DraftBlock[]) => DraftBlock[]) {
+    store.setState(({ blocks }) => ({ blocks: change(blocks) }));
+  }
+
+  function write(written: Partial<Block>) {
+    edit((blocks) => blocks.map((block) => (block.key === key ? { ...block, ...written } : block)));
+  }
+
+  async function remove() {
+    if (hasContent(fields.block) && !(await confirm(removeQuestion))) return;
+
+    edit((blocks) => blocks.filter((block) => block.key !== key));
+  }
+
+  function finishAdding(addedKey: string) {
+    setIsAdding(false);
+    onAdded(addedKey);
+  }
+
+  const moveTo = (place: number) => edit((blocks) => moveBlock(blocks, index, place));
+
+  return (
+    <Stack role="group" aria-label={name} gap="xs" className={classes.block}>
+      <Group gap={0}>
+        <Text ff="heading" fw={600} mr="auto">
+          {typeNames[type]}
+        </Text>
+        <IconButton
+          icon={IoArrowUp}
+          label={`Move ${name} up`}
+          isIdle={index === 0}
+          onClick={() => moveTo(index - 1)}
+        />
+        <IconButton
+          icon={IoArrowDown}
+          label={`Move ${name} down`}
+          isIdle={isLast}
+          onClick={() => moveTo(index + 1)}
+        />
+        <IconButton
+          icon={IoAdd}
+          label={`Add below ${name}`}
+          onClick={() => setIsAdding(!isAdding)}
+        />
+        <IconButton icon={IoTrashOutline} label={`Remove ${name}`} onClick={() => void remove()} />
+      </Group>
+      <BlockFields {...fields} onChange={write} />
+      {isAdding && (
+        <AddButtons label="Add here" store={store} index={index + 1} onAdded={finishAdding} />
+      )}
+    </Stack>
+  );
+});
+
+function AddButtons({ label, store, index, onAdded }: Place & { label: string }) {
+  const isFull = useStore(store, ({ blocks }) => blocks.length >= limits.bulletinBlocks);
+
+  function add(type: BlockType) {
+    const key = crypto.randomUUID();
+
+    onAdded(key);
+    store.setState(({ blocks }) => ({ blocks: addBlock(blocks, { type, key }, index) }));
+  }
+
+  if (isFull) return <Text c="dimmed">An edition holds up to {limits.bulletinBlocks} blocks.</Text>;
+
+  return (
+    <Group role="group" aria-label={label} gap="xs">
+      <Text w="100%" c="dimmed">
+        {label}
+      </Text>
+      {blockTypes.map((type) => (
+        <Button key={type} size="sm" px="sm" variant="default" onClick={() => add(type)}>
+          {typeNames[type]}
+        </Button>
+      ))}
+    </Group>
+  );
+}

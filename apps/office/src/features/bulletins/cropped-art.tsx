@@ -1,0 +1,25 @@
+import { Image } from '@mantine/core';
+import type { Picture } from '@parish/contract';
+import { api } from '../../data/api';
+
+interface CroppedArtProps {
+  picture: Picture;
+  /** About how wide it is drawn. */
+  width: number;
+  aspectRatio: number;
+  alt?: string;
+}
+
+export function CroppedArt({ picture, width, aspectRatio, alt = '' }: CroppedArtProps) {
+  const objectPosition = `${picture.focalX * 100}% ${picture.focalY * 100}%`;
+
+  return (
+    <Image
+      src={api.pictureUrl(picture, width * devicePixelRatio)}
+      alt={alt}
+      loading="lazy"
+      bg="var(--hairline)"
+      style={{ aspectRatio, objectPosition }}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { Stack, Switch } from '@mantine/core';
+import type { Bulletin, Edition } from '@parish/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useParams } from 'react-router';
+import { useStore } from 'zustand';
+import { Page } from '../../ui/page';
+import { QueryState } from '../../ui/query-state';
+import { Section } from '../../ui/section';
+import { BlockList } from './block-list';
+import { useParishToday } from './edition-dates';
+import classes from './editor.module.css';
+import { MastheadFields } from './masthead-fields';
+import { PhonePreview } from './phone-preview';
+import { bulletinQuery, useCovers, useLiturgicalDay } from './queries';
+import { SaveBar } from './save-bar';
+import { TakeBackButtons } from './take-back-buttons';
+import { useDraft } from './use-draft';
+
+export function BulletinEditorPage() {
+  const { bulletinId = '' } = useParams();
+  const query = useQuery(bulletinQuery(bulletinId));
+
+  return (
+    <QueryState query={query}>
+      {(bulletin) => <Editor key={bulletin.id} bulletin={bulletin} />}
+    </QueryState>
+  );
+}
+
+function Editor({ bulletin }: { bulletin: Bulletin }) {
+  const store = useDraft(bulletin);
+  const draft = useStore(store);
+  const today = useParishToday();
+  const date = draft.editionDate ?? today;
+  const day = useLiturgicalDay(date);
+  const library = useCovers().data?.artworks ?? [];
+  const [wantsTheirs, setWantsTheirs] = useState(false);
+
+  // A cover stays on its edition after the publisher takes it out of the library.
+  const covers = bulletin.cover ? [bulletin.cover, ...library] : library;
+  const coverOf = ({ coverArtId }: Edition) => covers.find(({ id }) => id === coverArtId);
+  const previewed = draft.isMerged && wantsTheirs ? draft.base : draft;
+
+  return (
+    <Page
+      wide
+      title={bulletin.status === 'draft' ? 'Draft bulletin' : 'Published bulletin'}
+      back={{ to: '..', label: 'Bulletins' }}
+      actions={<TakeBackButtons bulletin={bulletin} store={store} />}
+    >
+      <div className={classes.columns}>
+        <Stack gap="xl" className={classes.writing}>
+          <Section title="Front page">
+            <MastheadFields store={store} cover={coverOf(draft)} day={day} />
+          </Section>
+          <Section title="Content">
+            <BlockList store={store} firstDay={date} />
+          </Section>
+          <SaveBar bulletin={bulletin} store={store} />
+        </Stack>
+
+        <Stack gap="sm" className={classes.preview}>
+          {draft.isMerged && (
+            <Switch
+              label="See their version"
+              checked={wantsTheirs}
+              onChange={({ target }) => setWantsTheirs(target.checked)}
+            />
+          )}
+          <PhonePreview edition={previewed} cover={coverOf(previewed)} />
+        </Stack>
+      </div>
+    </Page>
+  );
+}

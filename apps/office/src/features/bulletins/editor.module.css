@@ -1,0 +1,54 @@
+.columns {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: start;
+  gap: 32px;
+}
+
+.writing {
+  flex: 1 1 22rem;
+  min-width: 0;
+}
+
+.preview {
+  position: sticky;
+  top: 20px;
+  max-width: 100%;
+}
+
+.block {
+  padding-bottom: 20px;
+  border-bottom: 1px solid var(--hairline);
+}
+
+.scheduleRow {
+  display: grid;
+  grid-template-columns: 1fr 2fr auto;
+  gap: 8px;
+}
+
+.saveBar {
+  position: sticky;
+  bottom: 0;
+  z-index: 2;
+  padding: 12px 0;
+  border-top: 1px solid var(--outline);
+  background: var(--paper);
+}
+
+/* A control that takes the focus must not hide behind the bar. */
+html:has(.saveBar) {
+  scroll-padding-bottom: 6rem;
+}
+
+.cover {
+  display: grid;
+  align-content: start;
+  padding: 8px;
+}
+
+.cover:hover,
+.cover[aria-pressed='true'] {
+  background: var(--raised);
+  box-shadow: inset 0 0 0 2px var(--accent);
+}

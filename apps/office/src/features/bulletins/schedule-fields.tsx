@@ -1,0 +1,109 @@
+import { Button, Group, Text } from '@mantine/core';
+import { fetchWeekRows } from '@parish/client';
+import { hasContent, limits, removeBlock, replaceBlock } from '@parish/contract';
+import type { Language } from '@parish/liturgy/vocabulary';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { IoClose } from 'react-icons/io5';
+import { api } from '../../data/api';
+import { useGrant } from '../../data/use-grant';
+import { confirm } from '../../ui/confirm';
+import { ErrorText } from '../../ui/error-text';
+import type { BlockProps } from './block-props';
+import { fullDate } from './edition-dates';
+import classes from './editor.module.css';
+import { IconButton } from './icon-button';
+import { LimitedText } from './limited-text';
+
+const replaceQuestion = {
+  title: 'Replace these rows?',
+  message: 'The calendar’s times take their place.',
+  confirmLabel: 'Replace',
+};
+const removeQuestion = {
+  title: 'Remove this row?',
+  message: 'What is written in it is removed too.',
+  confirmLabel: 'Remove',
+};
+
+export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
+  const { parish } = useGrant();
+  const { rows = [] } = block;
+  const [addedIndex, setAddedIndex] = useState<number>();
+
+  const filling = useMutation({
+    mutationFn: (language: Language) =>
+      fetchWeekRows(api, { parishId: parish.id, firstDay }, language),
+    onSuccess(week) {
+      if (week.length > 0) onChange({ rows: week });
+    },
+  });
+
+  async function fill(language: Language) {
+    if (!hasContent(block) || (await confirm(replaceQuestion))) filling.mutate(language);
+  }
+
+  function addRow() {
+    setAddedIndex(rows.length);
+    onChange({ rows: [...rows, { label: '', value: '' }] });
+  }
+
+  async function removeRow(index: number) {
+    const isWritten = hasContent({ ...block, rows: rows.slice(index, index + 1) });
+
+    if (!isWritten || (await confirm(removeQuestion))) onChange({ rows: removeBlock(rows, index) });
+  }
+
+  return (
+    <>
+      {rows.map((row, index) => (
+        <div key={index} className={classes.scheduleRow}>
+          <LimitedText
+            label={`Row ${index + 1}: day or name`}
+            hideLabel
+            minRows={1}
+            autoFocus={index === addedIndex}
+            value={row.label}
+            limit={limits.titleLength}
+            onChange={(label) => onChange({ rows: replaceBlock(rows, index, { ...row, label }) })}
+          />
+          <LimitedText
+            label={`Row ${index + 1}: details`}
+            hideLabel
+            minRows={1}
+            value={row.value}
+            limit={limits.scheduleValueLength}
+            onChange={(value) => onChange({ rows: replaceBlock(rows, index, { ...row, value }) })}
+          />
+          <IconButton
+            icon={IoClose}
+            label={`Remove row ${index + 1}`}
+            onClick={() => void removeRow(index)}
+          />
+        </div>
+      ))}
+
+      <Group gap="xs">
+        <Button
+          size="sm"
+          variant="default"
+          disabled={rows.length >= limits.scheduleRows}
+          onClick={addRow}
+        >
+          Add a row
+        </Button>
+        <Button size="sm" variant="default" onClick={() => void fill('en')}>
+          Fill from the calendar
+        </Button>
+        <Button size="sm" variant="default" onClick={() => void fill('es')}>
+          Fill in Spanish
+        </Button>
+      </Group>
+      <Text role="status" size="sm" c="dimmed">
+        {filling.data?.length === 0 ? 'The calendar has nothing in' : 'Filling takes'} the week from{' '}
+        {fullDate(firstDay)}.
+      </Text>
+      <ErrorText error={filling.error} />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { nextEditionWithItsWeek } from '@parish/client';
+import { sundayOnOrAfter } from '@parish/liturgy/dates';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useNavigate } from 'react-router';
+import { api } from '../../data/api';
+import { useParishToday } from './edition-dates';
+import { showAsSaved } from './queries';
+
+/** Makes a draft on the server, blank or from an earlier edition, and opens it in the editor. */
+export function useNewEdition(parishId: string, earlierId?: string) {
+  const navigate = useNavigate();
+  const today = useParishToday();
+
+  // The same for each try, so that a lost reply makes no second draft.
+  const [id] = useState(() => crypto.randomUUID());
+
+  return useMutation({
+    async mutationFn() {
+      const edition = earlierId
+        ? await nextEditionWithItsWeek(api, await api.getBulletin(earlierId), today)
+        : { editionDate: sundayOnOrAfter(today) };
+
+      return api.createBulletin(parishId, { ...edition, id });
+    },
+    onSuccess(draft) {
+      showAsSaved(draft);
+      void navigate(draft.id);
+    },
+  });
+}

@@ -1,0 +1,43 @@
+import type { ScheduleRow } from '@parish/contract';
+
+export interface Look {
+  isBold: boolean;
+  isCapitals: boolean;
+  /** In half points, as Word counts. */
+  size: number;
+}
+
+/** A paragraph, or the part of one between line breaks. Its look is what all its words share. */
+export interface Line extends Look {
+  kind: 'line';
+  text: string;
+  role: 'title' | 'heading' | 'listItem' | 'body';
+  followsLineBreak: boolean;
+}
+
+export interface Drawing {
+  kind: 'drawing';
+  description: string;
+  /** Its path within the file. A chart or a linked picture has none. */
+  part: string | undefined;
+}
+
+/** A document is read into a flat list of these, in reading order. */
+export type Piece = Line | Drawing | ({ kind: 'row' } & ScheduleRow);
+
+export function plainLine(text: string, role: Line['role'] = 'body'): Line {
+  return {
+    kind: 'line',
+    text,
+    role,
+    followsLineBreak: false,
+    isBold: false,
+    isCapitals: false,
+    size: 0,
+  };
+}
+
+/** Tabs and runs of spaces line things up on paper, and mean nothing on a phone. */
+export function tidy(text: string): string {
+  return text.replaceAll(/\s+/g, ' ').trim();
+}

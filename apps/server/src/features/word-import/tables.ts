@@ -1,0 +1,64 @@
+import type { ScheduleRow } from '@parish/contract';
+import { tidy, type Piece } from './pieces';
+import { fitsRow, tellsWhen } from './schedule-lines';
+
+type Cell = Piece[];
+
+const longestLabel = 60;
+const longestEntry = 120;
+
+/** A table of short entries becomes a schedule's rows. One that only lays out the page is unwrapped. */
+export function piecesOfTable(table: Cell[][]): Piece[] {
+  const written = table.filter((cells) => cells.flat().length > 0);
+  const entries = written.filter((cells) => cells.length > 1);
+  if (!isSchedule(entries)) return written.flat(2);
+
+  const [header = []] = entries;
+  const columnNames = namesColumns(header) ? header.map(textOf) : [];
+
+  return written.flatMap((cells): Piece[] => {
+    const row = rowOf(cells, cells === header ? [] : columnNames);
+
+    return cells.length > 1 && fitsRow(row) ? [{ kind: 'row', ...row }] : cells.flat();
+  });
+}
+
+function isSchedule(entries: Cell[][]): boolean {
+  const isBrief = entries
+    .flat(2)
+    .every((piece) => piece.kind === 'line' && piece.text.length <= longestEntry);
+  const hasLabels = entries.every(
+    ([label = []]) => label.length <= 2 && textOf(label).length <= longestLabel,
+  );
+  if (!isBrief || !hasLabels) return false;
+
+  const factual = entries.filter((cells) =>
+    cells.map(textOf).some((text) => tellsWhen(text) || /\$ ?\d/.test(text)),
+  );
+  return factual.length * 2 >= entries.length;
+}
+
+/** A phone shows two columns, so under a header of three or more each entry is named. */
+function namesColumns(header: Cell[]): boolean {
+  const isBoldWords = (piece: Piece) =>
+    piece.kind === 'line' && piece.isBold && !/\d:\d/.test(piece.text);
+  const hasBlankCorner = header[0]?.length === 0;
+
+  return header.length > 2 && (hasBlankCorner || header.flat().every(isBoldWords));
+}
+
+function rowOf([label = [], ...rest]: Cell[], columnNames: string[]): ScheduleRow {
+  const values = rest.map(textOf).map((text, index) => {
+    const name = columnNames[index + 1];
+    return name && text ? `${name}: ${text}` : text;
+  });
+
+  return {
+    label: textOf(label),
+    value: values.filter(Boolean).join(columnNames.length > 0 ? '\n' : ' · '),
+  };
+}
+
+function textOf(cell: Cell): string {
+  return cell.flatMap((piece) => (piece.kind === 'line' ? [tidy(piece.text)] : [])).join('\n');
+}
