@@ -2,5 +2,10 @@ import { defineConfig } from 'vitest/config';
 
 // These tests compare whole years with outside tables, which they find under REFERENCE_DIR.
 export default defineConfig({
-  test: { include: ['test/reference/**/*.test.ts'], testTimeout: 120_000, hookTimeout: 120_000 },
+  test: {
+    include: ['test/reference/**/*.test.ts'],
+    globalSetup: 'test/support/database-template.ts',
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
 });

@@ -24,6 +24,12 @@ export function createWorkerControls(jobs: Jobs) {
       await finish();
     },
 
+    refreshFeeds: async () => {
+      await finish();
+      await jobs.send(queues.feeds);
+      await finish();
+    },
+
     readPushReceipts: async () => {
       await finish();
       await jobs.send(queues.pushReceipts);

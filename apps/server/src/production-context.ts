@@ -1,6 +1,7 @@
 import { systemClock } from './clock';
 import type { Context } from './context';
 import { connectDatabase } from './db/database';
+import { createHttpFeedFetcher } from './gateways/http-feed-fetcher';
 import { createImageStore } from './gateways/image-store';
 import { createRealSenders } from './gateways/real-senders';
 import { closeJobs, connectJobs } from './jobs/jobs';
@@ -25,6 +26,7 @@ export async function createProductionContext(settings: Settings): Promise<Conte
     db,
     jobs,
     imageStore: await createImageStore(settings),
+    feedFetcher: createHttpFeedFetcher(),
     clock: systemClock,
     log,
     ...senders,

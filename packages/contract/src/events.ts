@@ -7,6 +7,22 @@ import { limits } from './limits';
 export const eventCategories = ['mass', 'confession', 'adoration', 'event'] as const;
 export type EventCategory = (typeof eventCategories)[number];
 
+/** The languages that an editor offers. */
+export const eventLanguages = [
+  'en',
+  'es',
+  'la',
+  'vi',
+  'pl',
+  'ko',
+  'tl',
+  'pt',
+  'fr',
+  'it',
+  'zh',
+  'ht',
+];
+
 export const Occurrence = z.object({
   eventId: Id,
   parishId: Id,
@@ -27,6 +43,11 @@ export const Occurrence = z.object({
   language: z.string().nullable(),
 });
 export type Occurrence = z.infer<typeof Occurrence>;
+
+/** True if it starts on the date, or began earlier and has not ended by the date's first minute. */
+export function runsOn({ localDate, end }: Occurrence, date: string): boolean {
+  return localDate === date || (localDate < date && end.slice(0, 16) > `${date}T00:00`);
+}
 
 export const Occurrences = z.object({ occurrences: z.array(Occurrence) });
 

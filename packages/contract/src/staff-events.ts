@@ -30,10 +30,18 @@ export const EventDetails = z.object({
 });
 export type EventDetails = z.infer<typeof EventDetails>;
 
+/** A form sends an empty rule for an event that does not repeat. */
+const OptionalRule = z
+  .string()
+  .trim()
+  .nullable()
+  .overwrite((rule) => (rule === '' ? null : rule))
+  .pipe(Rule.nullable());
+
 export const EventFields = EventDetails.extend({
   start: WallTime,
   end: WallTime,
-  rrule: Rule.nullable(),
+  rrule: OptionalRule,
 });
 export type EventFields = z.infer<typeof EventFields>;
 

@@ -1,7 +1,7 @@
 import { afterAll } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 
-const server = await startTestServer();
+export const server = await startTestServer();
 afterAll(server.stop);
 
 export const { given, guest } = server;

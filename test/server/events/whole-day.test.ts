@@ -38,3 +38,34 @@ test("cancelling a day leaves another parish's alone", async () => {
 
   expect(await neighbor.calendar()).toContain('01-13 18:00');
 });
+
+const retreat = { start: '2027-01-15T18:00', end: '2027-01-17T12:00', rrule: null };
+
+test('cancelling a day takes an event that began the day before and runs through it', async () => {
+  const { api, parish, calendar } = await officeWithEveningMass(retreat);
+
+  await api.cancelDay(parish.id, '2027-01-16');
+
+  expect(await calendar()).toEqual(['01-15 18:00 cancelled']);
+});
+
+test('cancelling a day spares an event that ends as the day begins', async () => {
+  const { api, parish, calendar } = await officeWithEveningMass({
+    ...retreat,
+    end: '2027-01-16T00:00',
+  });
+
+  await api.cancelDay(parish.id, '2027-01-16');
+
+  expect(await calendar()).toEqual(['01-15 18:00']);
+});
+
+test('an event that runs through two cancelled days stays cancelled when one is undone', async () => {
+  const { api, parish, calendar } = await officeWithEveningMass(retreat);
+  await api.cancelDay(parish.id, '2027-01-15');
+  await api.cancelDay(parish.id, '2027-01-16');
+
+  await api.restoreDay(parish.id, '2027-01-15');
+
+  expect(await calendar()).toEqual(['01-15 18:00 cancelled']);
+});

@@ -1,6 +1,7 @@
 import type { Context } from '@parish/server/context';
 import { accountBuilders } from './accounts';
 import { bulletinBuilders } from './bulletins';
+import { calendarBuilders } from './calendars';
 import { eventBuilders } from './events';
 import { groupBuilders } from './groups';
 import { licensedReadingBuilders } from './licensed-readings';
@@ -13,6 +14,7 @@ export function createGiven(context: Context, baseUrl: string) {
   return {
     ...accountBuilders(context, baseUrl),
     ...bulletinBuilders(context),
+    ...calendarBuilders(context),
     ...eventBuilders(context),
     ...groupBuilders(context),
     ...licensedReadingBuilders(context),

@@ -3,7 +3,11 @@ import type { Log } from '../log';
 
 export type Jobs = PgBoss;
 
-export const queues = { deliveries: 'deliveries', pushReceipts: 'push-receipts' };
+export const queues = {
+  deliveries: 'deliveries',
+  pushReceipts: 'push-receipts',
+  feeds: 'calendar-feeds',
+};
 
 /** On first use this also creates pg-boss's own tables, in the schema `pgboss`. */
 export async function connectJobs(databaseUrl: string, log: Log): Promise<Jobs> {
@@ -33,6 +37,7 @@ export async function connectJobs(databaseUrl: string, log: Log): Promise<Jobs> 
     deleteAfterSeconds: 3600,
   });
   await jobs.createQueue(queues.pushReceipts, { policy: 'exclusive', retryLimit: 0 });
+  await jobs.createQueue(queues.feeds, { policy: 'exclusive', retryLimit: 0 });
 
   return jobs;
 }

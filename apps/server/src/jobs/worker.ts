@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { refreshDueFeeds } from '../features/calendar-import/refresh-feeds';
 import { deliverBatch } from '../features/delivery/deliver-batch';
 import { readPushReceipts } from '../features/delivery/push-receipts';
 import { batchSize, type Batch } from '../features/delivery/queue-deliveries';
@@ -36,5 +37,10 @@ export async function startWorker(context: Context): Promise<void> {
   await jobs.schedule(queues.pushReceipts, '*/5 * * * *');
   await jobs.work(queues.pushReceipts, { pollingIntervalSeconds: 30 }, () =>
     readPushReceipts(context).catch(reportAndFail),
+  );
+
+  await jobs.schedule(queues.feeds, '*/5 * * * *');
+  await jobs.work(queues.feeds, { pollingIntervalSeconds: 30 }, () =>
+    refreshDueFeeds(context).catch(reportAndFail),
   );
 }

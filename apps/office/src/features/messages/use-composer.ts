@@ -26,8 +26,8 @@ export function useComposer(parishId: string) {
 
   const { control, handleSubmit } = useSchemaForm(MessageForm, {
     groupId: search.get('group') ?? wholeParish,
-    title: '',
-    body: '',
+    title: search.get('title') ?? '',
+    body: search.get('body') ?? '',
   });
   const [groupId, title, body] = useWatch({ control, name: ['groupId', 'title', 'body'] });
   useUnsavedWork(title !== '' || body !== '');

@@ -18,7 +18,7 @@ export const staffEvents = {
   scopeHint: {
     one: 'The other dates stay as they are.',
     following: 'Earlier dates stay as they are.',
-    all: 'Cancelled dates stay cancelled, and moved ones moved.',
+    all: 'A cancellation or a move stays with its date. It does not pass to another day of the week.',
   },
   cancelOne: 'Cancel this date',
   cancelHint: 'It stays on the calendar, struck through, so that nobody drives to it.',
@@ -105,6 +105,7 @@ export const staffEvents = {
   save: 'Save',
   saveAsNew: 'Save as a new event',
   deletedMeanwhile: 'Someone else has deleted this event, or you may no longer change it.',
+  dateGone: 'Someone else has changed this series, and it no longer has this date and time.',
   savedEarlier:
     'An earlier version of this draft is already on the calendar. Change it there, or save again to add this one as well.',
   saved: 'Event saved',

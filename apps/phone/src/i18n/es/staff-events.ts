@@ -20,7 +20,7 @@ export const staffEvents: Catalogue['staffEvents'] = {
   scopeHint: {
     one: 'Las demás fechas quedan como están.',
     following: 'Las fechas anteriores quedan como están.',
-    all: 'Las fechas canceladas siguen canceladas, y las cambiadas, cambiadas.',
+    all: 'Una cancelación o un cambio se queda en su fecha. No pasa a otro día de la semana.',
   },
   cancelOne: 'Cancelar esta fecha',
   cancelHint: 'Queda tachada en el calendario, para que nadie vaya en vano.',
@@ -115,6 +115,7 @@ export const staffEvents: Catalogue['staffEvents'] = {
   save: 'Guardar',
   saveAsNew: 'Guardar como evento nuevo',
   deletedMeanwhile: 'Otra persona eliminó este evento, o usted ya no puede cambiarlo.',
+  dateGone: 'Otra persona cambió esta serie, y ya no incluye esta fecha y hora.',
   savedEarlier:
     'Una versión anterior de este borrador ya está en el calendario. Cámbiela ahí, o guarde de nuevo para agregar también esta.',
   saved: 'Evento guardado',

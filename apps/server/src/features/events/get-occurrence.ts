@@ -2,7 +2,7 @@ import { addMinutes, minutesBetween, type StaffOccurrence } from '@parish/contra
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import { listOccurrences } from './list-occurrences';
-import { startsOn } from './recurrence';
+import { givesStart } from './recurrence';
 import { ruleFrom } from './split-rule';
 import { findEvent, toStaffEvent, type StoredEvent } from './stored-event';
 
@@ -38,8 +38,7 @@ export async function getOccurrence(
 }
 
 export function checkIsOccurrence(event: StoredEvent, originalStart: string): void {
-  const starts = startsOn(event, originalStart.slice(0, 10));
-  if (!starts.includes(originalStart)) throw noOccurrenceAt(originalStart);
+  if (!givesStart(event, originalStart)) throw noOccurrenceAt(originalStart);
 }
 
 export function usualEndOf({ localStart, localEnd }: StoredEvent, originalStart: string): string {

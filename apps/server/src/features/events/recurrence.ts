@@ -33,6 +33,10 @@ export function startsOn(series: Series, date: string): string[] {
   return startsWithin(series, spanOfDates(date, date)).map(toWallTime);
 }
 
+export function givesStart(series: Series, start: string): boolean {
+  return startsOn(series, start.slice(0, 10)).includes(start);
+}
+
 /** The first few starts from a wall time on. It looks a year at a time, to stop early. */
 export function nextStarts(series: Series, from: string, most: number): string[] {
   const starts: number[] = [];

@@ -12,7 +12,8 @@ interface Schedule extends Series {
 export interface OccurrenceChange {
   originalStart: string;
   cancelled: boolean;
-  cancelledWithDay: boolean;
+  /** The whole days with which it was cancelled. */
+  cancelledDays: string[];
   movedStart: string | null;
   movedEnd: string | null;
   details: Partial<EventDetails> | null;

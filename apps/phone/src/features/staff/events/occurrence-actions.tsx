@@ -11,7 +11,7 @@ import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { DeleteEventButton, DeleteFollowingButton } from './delete-buttons';
-import { editorHref } from './edit-target';
+import { editorHref } from './editor-href';
 import { refreshEvents } from './event-queries';
 import { TellParishButton } from './tell-parish-button';
 

@@ -7,7 +7,7 @@ import { dotted } from '../../../ui/dotted';
 import { EmptyState } from '../../../ui/empty-state';
 import { Row } from '../../../ui/row';
 import { ListScreen } from '../../../ui/screen';
-import { editorHref } from './edit-target';
+import { editorHref } from './editor-href';
 import { useSeries } from './event-queries';
 import { useEventWords } from './use-event-words';
 

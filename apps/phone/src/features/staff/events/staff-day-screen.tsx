@@ -1,5 +1,5 @@
-import { EventDate, type ParishSummary } from '@parish/contract';
-import { monthOf } from '@parish/liturgy/dates';
+import { EventDate, runsOn, type ParishSummary } from '@parish/contract';
+import { addDays, monthOf } from '@parish/liturgy/dates';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,8 +29,9 @@ export function StaffDayScreen() {
 function StaffDay({ parish, date }: { parish: ParishSummary; date: string }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const month = useOccurrences([parish.id], [monthOf(date)]);
-  const occurrences = month.occurrences.filter(({ localDate }) => localDate === date);
+  const months = [...new Set([monthOf(addDays(date, -1)), monthOf(date)])];
+  const month = useOccurrences([parish.id], months);
+  const occurrences = month.occurrences.filter((occurrence) => runsOn(occurrence, date));
 
   return (
     <Screen title={t('staffEvents.wholeDay')} onRefresh={month.refetch}>

@@ -1,3 +1,4 @@
+import { eventLanguages, type EventDraft } from '@parish/contract';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { FormField } from '../../../../ui/form-field';
 import { languageName } from '../../../events/language-name';
 import { useParish } from '../../../parishes/use-parish';
 import { ChooseOne } from './choices';
-import type { EventDraft } from './event-draft';
 import { FieldGroup } from './field-group';
 
 const commonLanguages = ['en', 'es', 'la'];
@@ -22,9 +22,8 @@ export function DetailFields({
   const parish = useParish(parishId).data;
   const { field: churchId } = useController({ control, name: 'churchId' });
   const { field: language } = useController({ control, name: 'language' });
-  const namedLanguages = Object.keys(t('events.language', { returnObjects: true }));
   const [showsAll, setShowsAll] = useState(false);
-  const offered = showsAll ? namedLanguages : commonLanguages;
+  const offered = showsAll ? eventLanguages : commonLanguages;
 
   return (
     <FieldGroup title={t('staffEvents.details')}>

@@ -1,4 +1,5 @@
-import type { ParishSummary } from '@parish/contract';
+import { loadEditable } from '@parish/client';
+import { EditTarget, type ParishSummary } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +10,7 @@ import { Screen } from '../../../../ui/screen';
 import { useParish } from '../../../parishes/use-parish';
 import { StaffOnlyScreen } from '../../staff-only-screen';
 import { useStaffParish } from '../../use-staff-parish';
-import { EditTarget } from '../edit-target';
 import { EventEditor } from './event-editor';
-import { loadEditable } from './load-editable';
 
 export function EditEventScreen() {
   const parish = useStaffParish();

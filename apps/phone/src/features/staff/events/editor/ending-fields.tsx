@@ -1,5 +1,4 @@
-import type { Ending } from '@parish/contract';
-import { addMonths, monthOf, monthRange } from '@parish/liturgy/dates';
+import { endingKinds, suggestedEnding, type Ending } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../../data/present';
 import { TextField } from '../../../../ui/text-field';
@@ -12,27 +11,20 @@ interface Props {
   onChange: (ending: Ending) => void;
 }
 
-const kinds = ['never', 'until', 'count'] as const;
-
 export function EndingFields({ ending, firstDate, onChange }: Props) {
   const { t } = useTranslation();
   const today = useToday();
-  const nextMonth = addMonths(monthOf(firstDate > today ? firstDate : today), 1);
-
-  const suggestions = {
-    never: { kind: 'never' },
-    until: { kind: 'until', date: monthRange(nextMonth).to },
-    count: { kind: 'count', count: 6 },
-  } as const;
 
   return (
     <>
       <ChooseOne
         label={t('staffEvents.stops')}
-        options={kinds}
+        options={endingKinds}
         nameOf={(kind) => t(`staffEvents.ending.${kind}`)}
         chosen={ending.kind}
-        onChange={(kind) => onChange(kind === ending.kind ? ending : suggestions[kind])}
+        onChange={(kind) =>
+          onChange(kind === ending.kind ? ending : suggestedEnding(kind, firstDate, today))
+        }
       />
       {ending.kind === 'until' && (
         <DateField

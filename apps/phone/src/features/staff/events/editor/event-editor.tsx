@@ -1,3 +1,4 @@
+import { isStranded } from '@parish/client';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../ui/button';
@@ -50,7 +51,7 @@ export function EventEditor({ parish, target, event }: Editing) {
       <ErrorNotice error={saving.error} />
       <OnlineOnly>
         <Button label={t('staffEvents.save')} busy={saving.isPending} onPress={() => void save()} />
-        {outcome?.kind === 'deletedMeanwhile' && (
+        {isStranded(outcome) && (
           <Button
             variant="outlined"
             label={t('staffEvents.saveAsNew')}

@@ -1,4 +1,10 @@
-import { weekdays, weeksOfMonth, type Pattern, type Weekday } from '@parish/contract';
+import {
+  intervalUnits,
+  weekdays,
+  weeksOfMonth,
+  type Pattern,
+  type Weekday,
+} from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,14 +19,6 @@ interface Props {
 }
 
 const anySunday = '2023-01-01';
-
-const units = {
-  daily: 'day',
-  weekly: 'week',
-  monthlyByWeekday: 'month',
-  monthlyByDate: 'month',
-  yearly: 'year',
-} as const;
 
 export function PatternFields({ pattern, onChange }: Props) {
   const { t } = useTranslation();
@@ -69,7 +67,7 @@ function IntervalStepper({ pattern, onChange }: Props) {
   return (
     <View style={{ flexDirection: 'row', alignItems: 'center' }}>
       <LiveText variant="strong" style={{ flex: 1 }}>
-        {t(`staffEvents.every.${units[kind]}`, { count: interval })}
+        {t(`staffEvents.every.${intervalUnits[kind]}`, { count: interval })}
       </LiveText>
       <IconButton
         icon="remove-circle-outline"

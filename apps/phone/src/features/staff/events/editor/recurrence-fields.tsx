@@ -1,14 +1,19 @@
-import { isFinishedRecurrence, limits } from '@parish/contract';
+import {
+  choiceOf,
+  isFinishedRecurrence,
+  limits,
+  recurrenceFor,
+  repeatChoices,
+  type EventDraft,
+} from '@parish/contract';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../ui/notice';
 import { ChooseOne } from './choices';
 import { EndingFields } from './ending-fields';
-import type { EventDraft } from './event-draft';
 import { FieldGroup } from './field-group';
 import { PatternFields } from './pattern-fields';
 import { RecurrencePreview } from './recurrence-preview';
-import { choiceOf, recurrenceFor, repeatChoices } from './repeat-choices';
 
 export function RecurrenceFields({
   control,

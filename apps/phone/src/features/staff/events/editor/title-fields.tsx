@@ -1,9 +1,8 @@
-import { eventCategories, limits } from '@parish/contract';
+import { eventCategories, limits, type EventDraft } from '@parish/contract';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../../../../ui/form-field';
 import { ChooseOne } from './choices';
-import type { EventDraft } from './event-draft';
 
 export function TitleFields({ control }: { control: Control<EventDraft> }) {
   const { t } = useTranslation();

@@ -1,7 +1,14 @@
+import { saveEdit, saveNewEvent, type SaveOutcome } from '@parish/client';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  blankForm,
+  draftSubjectOf,
+  EventDraft,
+  FinishedDraft,
+  firstVersion,
   formOfEvent,
-  mergeEventForms,
+  mergedDraft,
+  type EditTarget,
   type ParishSummary,
   type StaffEvent,
 } from '@parish/contract';
@@ -11,11 +18,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../../data/use-services';
 import { useKeptDraft } from '../../use-kept-draft';
-import type { EditTarget } from '../edit-target';
 import { refreshEvents } from '../event-queries';
 import { useParishToday } from '../use-parish-today';
-import { blankForm, draftSubjectOf, EventDraft, FinishedDraft, firstVersion } from './event-draft';
-import { saveEdit, saveNewEvent, type Outcome } from './save-event';
 
 export interface Editing {
   parish: ParishSummary;
@@ -48,14 +52,9 @@ export function useEventEditor({ parish, target, event }: Editing) {
   });
 
   function mergeIn(theirs: StaffEvent) {
-    const mine = form.getValues();
-    const theirForm = formOfEvent(theirs, parish.timezone);
-    const merged = mergeEventForms(mine.base, mine, theirForm);
+    const merged = mergedDraft(form.getValues(), theirs, parish.timezone);
 
-    form.reset(
-      { ...mine, ...merged, base: theirForm, version: theirs.version },
-      { keepDefaultValues: true },
-    );
+    form.reset(merged, { keepDefaultValues: true });
   }
 
   const saving = useMutation({
@@ -70,7 +69,7 @@ export function useEventEditor({ parish, target, event }: Editing) {
     },
   });
 
-  function closeIfSaved({ kind }: Outcome) {
+  function closeIfSaved({ kind }: SaveOutcome) {
     if (kind !== 'saved') return;
 
     device.toast(t('staffEvents.saved'), 'done');

@@ -1,4 +1,12 @@
-import { addMinutes, faultOfWhen, limits, minutesBetween, type When } from '@parish/contract';
+import {
+  addMinutes,
+  faultOfWhen,
+  limits,
+  minutesBetween,
+  movedRecurrence,
+  type EventDraft,
+  type When,
+} from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +17,6 @@ import { Text } from '../../../../ui/text';
 import { space } from '../../../../ui/theme';
 import { ToggleRow } from '../../../../ui/toggle-row';
 import { DateField, TimeField } from '../picker-fields';
-import type { EventDraft } from './event-draft';
-import { movedRecurrence } from './repeat-choices';
 import { FieldGroup } from './field-group';
 
 export function WhenFields({

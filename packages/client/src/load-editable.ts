@@ -1,6 +1,5 @@
-import type { Client } from '@parish/client';
-import type { StaffEvent } from '@parish/contract';
-import type { EditTarget } from '../edit-target';
+import type { EditTarget, StaffEvent } from '@parish/contract';
+import type { Client } from './client';
 
 /** The event as it is on the dates to be changed. */
 export async function loadEditable(api: Client, target: EditTarget): Promise<StaffEvent> {

@@ -1,5 +1,6 @@
-import { weekdayOf, weeksOfMonth, type Recurrence, type Weekday } from '@parish/contract';
-import { addDays } from '@parish/liturgy/dates';
+import { addDays, addMonths, monthOf, monthRange } from '@parish/liturgy/dates';
+import { weekdayOf, weeksOfMonth, type Ending, type Recurrence } from './recurrence';
+import type { Weekday } from './rule';
 
 export const repeatChoices = [
   'once',
@@ -11,6 +12,17 @@ export const repeatChoices = [
   'yearly',
 ] as const;
 type RepeatChoice = (typeof repeatChoices)[number];
+
+export const endingKinds = ['never', 'until', 'count'] as const;
+
+/** What each kind of pattern counts its interval in. */
+export const intervalUnits = {
+  daily: 'day',
+  weekly: 'week',
+  monthlyByWeekday: 'month',
+  monthlyByDate: 'month',
+  yearly: 'year',
+} as const;
 
 const mondayToFriday: Weekday[] = ['MO', 'TU', 'WE', 'TH', 'FR'];
 
@@ -43,6 +55,16 @@ export function recurrenceFor(choice: RepeatChoice, start: string, before: Recur
     default:
       return { ...usual, kind: choice };
   }
+}
+
+/** What an editor fills in when a kind of ending is chosen. */
+export function suggestedEnding(kind: Ending['kind'], firstDate: string, today: string): Ending {
+  if (kind === 'never') return { kind };
+  if (kind === 'count') return { kind, count: 6 };
+
+  const nextMonth = addMonths(monthOf(firstDate > today ? firstDate : today), 1);
+
+  return { kind, date: monthRange(nextMonth).to };
 }
 
 /** A series on one day of the week or month goes where its first date is moved to. */

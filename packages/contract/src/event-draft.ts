@@ -1,6 +1,15 @@
-import { EventForm, FinishedEventForm } from '@parish/contract';
 import { z } from 'zod';
-import type { EditTarget } from '../edit-target';
+import { EventForm, FinishedEventForm, formOfEvent, mergeEventForms } from './event-form';
+import { Id } from './fields';
+import type { StaffEvent } from './staff-events';
+import { WallTime } from './wall-time';
+
+/** Which dates of which event an editor changes. */
+export const EditTarget = z.discriminatedUnion('scope', [
+  z.object({ scope: z.literal('all'), id: Id }),
+  z.object({ scope: z.enum(['one', 'following']), id: Id, originalStart: WallTime }),
+]);
+export type EditTarget = z.infer<typeof EditTarget>;
 
 export const firstVersion = 1;
 
@@ -26,6 +35,13 @@ export function blankForm(date: string): EventForm {
     language: null,
     notes: '',
   };
+}
+
+/** The draft with a colleague's changes added, ready to be saved over their version. */
+export function mergedDraft(mine: EventDraft, theirs: StaffEvent, timezone: string): EventDraft {
+  const base = formOfEvent(theirs, timezone);
+
+  return { ...mine, ...mergeEventForms(mine.base, mine, base), base, version: theirs.version };
 }
 
 export function draftSubjectOf(target: EditTarget | undefined) {

@@ -1,0 +1,65 @@
+.calendar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: start;
+  gap: var(--mantine-spacing-xl);
+}
+.month {
+  flex: 5 1 36rem;
+  min-width: 0;
+}
+.panel {
+  flex: 1 1 17rem;
+  min-width: 0;
+}
+
+.grid {
+  width: 100%;
+  table-layout: fixed;
+  border-collapse: collapse;
+}
+
+.grid th {
+  padding: 4px 8px;
+  color: var(--faded);
+  text-align: left;
+}
+
+.day {
+  height: 6.75rem;
+  padding: 4px 6px;
+  border: 1px solid var(--hairline);
+  background: var(--raised);
+  vertical-align: top;
+  cursor: pointer;
+}
+
+.day[data-outside='true'] {
+  background: none;
+  color: var(--faded);
+}
+
+.day[aria-selected='true'] {
+  background: var(--mantine-color-accent-light);
+  box-shadow: inset 0 0 0 1px var(--accent);
+}
+
+.day:focus-visible {
+  outline: 3px solid var(--accent);
+  outline-offset: -2px;
+}
+
+.number {
+  display: inline-block;
+  min-width: 1.5rem;
+  border-radius: 1rem;
+  font-weight: 600;
+  font-size: 0.875rem;
+  line-height: 1.5rem;
+}
+
+.day[aria-current='date'] .number {
+  background: var(--accent);
+  color: var(--raised);
+  text-align: center;
+}

@@ -1,0 +1,51 @@
+import { Badge, Button, Group, Paper, Text } from '@mantine/core';
+import type { Occurrence } from '@parish/contract';
+import { api } from '../../../data/api';
+import { ErrorText } from '../../../ui/error-text';
+import { useEventChange } from '../event-queries';
+import { categoryNames, clockTime, dayName, dotted, timesOf } from '../words';
+import { ChangeMenu } from './change-menu';
+
+export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
+  const { eventId, originalStart, start, title, category, cancelled, church, location } =
+    occurrence;
+  const change = useEventChange();
+
+  function toggleCancelled() {
+    change.mutate({
+      send: () => api.editOccurrence(eventId, originalStart, { cancelled: !cancelled }),
+      done: cancelled ? 'Date restored' : 'Date cancelled',
+    });
+  }
+
+  return (
+    <Paper withBorder p="sm" role="group" aria-label={`${title}, ${timesOf(occurrence)}`}>
+      <Group gap="xs" justify="space-between">
+        <Text size="sm">{timesOf(occurrence)}</Text>
+        {cancelled && <Badge>Cancelled</Badge>}
+      </Group>
+      <Text fw={600} td={cancelled ? 'line-through' : undefined}>
+        {title}
+      </Text>
+      <Text size="sm" c="dimmed">
+        {dotted(categoryNames[category], church?.name, location)}
+      </Text>
+      {!start.startsWith(originalStart) && (
+        <Text size="sm" c="dimmed">
+          Moved from {dayName(originalStart)}, {clockTime(originalStart)}
+        </Text>
+      )}
+
+      <Group gap="xs" mt="xs">
+        <ChangeMenu
+          occurrence={occurrence}
+          onDelete={(send) => change.mutate({ send, done: 'Deleted' })}
+        />
+        <Button variant="subtle" size="compact-sm" onClick={toggleCancelled}>
+          {cancelled ? 'Restore this date' : 'Cancel this date'}
+        </Button>
+      </Group>
+      <ErrorText error={change.error} />
+    </Paper>
+  );
+}

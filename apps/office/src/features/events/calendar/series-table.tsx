@@ -1,0 +1,85 @@
+import { Anchor, NativeSelect, Table } from '@mantine/core';
+import { EventDetails, type StaffEvent } from '@parish/contract';
+import { useQuery } from '@tanstack/react-query';
+import { Link } from 'react-router';
+import { api } from '../../../data/api';
+import { useGrant } from '../../../data/use-grant';
+import { EmptyState } from '../../../ui/empty-state';
+import { ErrorText } from '../../../ui/error-text';
+import { QueryState } from '../../../ui/query-state';
+import { Section } from '../../../ui/section';
+import { useEventChange } from '../event-queries';
+import { categoryOptions, repeatsOf, timesOf } from '../words';
+
+export function SeriesTable() {
+  const { parish } = useGrant();
+  const query = useQuery({
+    queryKey: ['events', parish.id, 'series'],
+    queryFn: () => api.listSeries(parish.id),
+  });
+
+  return (
+    <Section title="Repeating events">
+      <QueryState query={query}>
+        {({ events }) =>
+          events.length === 0 ? (
+            <EmptyState title="Nothing repeats yet">
+              Start with the Sunday Masses, or import the calendar that you already keep.
+            </EmptyState>
+          ) : (
+            <Table>
+              <Table.Thead>
+                <Table.Tr>
+                  <Table.Th>Event</Table.Th>
+                  <Table.Th>Repeats</Table.Th>
+                  <Table.Th>Time</Table.Th>
+                  <Table.Th w="11rem">Kind</Table.Th>
+                </Table.Tr>
+              </Table.Thead>
+              <Table.Tbody>
+                {events.map((event) => (
+                  <SeriesRow key={event.id} event={event} />
+                ))}
+              </Table.Tbody>
+            </Table>
+          )
+        }
+      </QueryState>
+    </Section>
+  );
+}
+
+function SeriesRow({ event }: { event: StaffEvent }) {
+  const { parish } = useGrant();
+  const change = useEventChange();
+
+  function correct(chosen: string) {
+    const category = EventDetails.shape.category.parse(chosen);
+    change.mutate({
+      send: () => api.editEvent(event.id, { ...event, category }),
+      done: 'Kind changed',
+    });
+  }
+
+  return (
+    <Table.Tr>
+      <Table.Td>
+        <Anchor component={Link} to={`${event.id}?scope=all`}>
+          {event.title}
+        </Anchor>
+      </Table.Td>
+      <Table.Td>{repeatsOf(event, parish.timezone)}</Table.Td>
+      <Table.Td>{timesOf(event)}</Table.Td>
+      <Table.Td>
+        <NativeSelect
+          size="sm"
+          aria-label={`Kind of ${event.title}`}
+          data={categoryOptions}
+          value={event.category}
+          onChange={({ target }) => correct(target.value)}
+        />
+        <ErrorText error={change.error} />
+      </Table.Td>
+    </Table.Tr>
+  );
+}

@@ -1,0 +1,102 @@
+import { Alert, Button, Group, Stack, Text } from '@mantine/core';
+import { isStranded } from '@parish/client';
+import type { StaffEvent } from '@parish/contract';
+import { useGrant } from '../../../data/use-grant';
+import { ErrorText } from '../../../ui/error-text';
+import { SelectField, TextField } from '../../../ui/fields';
+import {
+  categoryNames,
+  categoryOptions,
+  dotted,
+  fullDate,
+  repeatsOf,
+  scopeNames,
+  timesOf,
+} from '../words';
+import { DetailFields } from './detail-fields';
+import { RecurrenceFields } from './recurrence-fields';
+import { useEventEditor, type Editing } from './use-event-editor';
+import { WhenFields } from './when-fields';
+
+const scopeHints = {
+  one: 'The other dates stay as they are.',
+  following: 'Earlier dates stay as they are.',
+  all: 'A cancellation or a move stays with its date. It does not pass to another day of the week.',
+};
+
+const setbacks = {
+  editedMeanwhile:
+    'Someone else changed this event. Your changes are kept above, with theirs added. Check them and save again.',
+  deletedMeanwhile: 'Someone else has deleted this event, or you may no longer change it.',
+  dateGone: 'Someone else has changed this series, and it no longer has this date and time.',
+  savedEarlier:
+    'An earlier version of this draft is already on the calendar. Change it there, or save again to add this one as well.',
+};
+
+export function EventEditor({ target, event }: Editing) {
+  const { form, saving, save, saveAsNew } = useEventEditor({ target, event });
+  const { control, formState } = form;
+  const outcome = saving.data;
+  const scope = target?.scope;
+  const isOfSeries = scope === 'one' || Boolean(event?.rrule);
+  const isUnfinished = Object.keys(formState.errors).length > 0;
+
+  return (
+    <form onSubmit={(submission) => void save(submission)}>
+      <Stack gap="xl" maw="42rem">
+        {scope && isOfSeries && (
+          <Text>
+            <b>{scopeNames[scope]}.</b> {scopeHints[scope]}
+          </Text>
+        )}
+        <Group align="start">
+          <TextField control={control} name="title" label="Title" flex="1 1 16rem" />
+          <SelectField control={control} name="category" label="Kind" data={categoryOptions} />
+        </Group>
+        <WhenFields control={control} />
+        {scope !== 'one' && <RecurrenceFields control={control} />}
+        <DetailFields control={control} />
+
+        {outcome && outcome.kind !== 'saved' && (
+          <Alert title="Not saved yet">
+            {setbacks[outcome.kind]}
+            {outcome.kind === 'editedMeanwhile' && <TheirVersion event={outcome.theirs} />}
+          </Alert>
+        )}
+        <ErrorText
+          error={isUnfinished ? 'Not saved yet. Check what is marked above.' : saving.error}
+        />
+        <Group gap="sm">
+          <Button type="submit" loading={saving.isPending}>
+            Save
+          </Button>
+          {isStranded(outcome) && (
+            <Button variant="default" onClick={() => void saveAsNew()}>
+              Save as a new event
+            </Button>
+          )}
+        </Group>
+      </Stack>
+    </form>
+  );
+}
+
+function TheirVersion({ event }: { event: StaffEvent }) {
+  const { title, category, start, location, notes } = event;
+  const repeats = repeatsOf(event, useGrant().parish.timezone);
+
+  return (
+    <Text size="sm" mt="xs">
+      <b>Their version:</b>{' '}
+      {dotted(
+        title,
+        categoryNames[category],
+        fullDate(start),
+        timesOf(event),
+        event.rrule && repeats,
+        location,
+        notes,
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,94 @@
+import { Group, NumberInput } from '@mantine/core';
+import {
+  endingKinds,
+  intervalUnits,
+  suggestedEnding,
+  weekdays,
+  weeksOfMonth,
+  type Ending,
+  type Pattern,
+} from '@parish/contract';
+import { useParishToday } from '../event-queries';
+import { ChooseMany, ChooseOne } from './choices';
+import { ClockInput } from './clock-input';
+
+interface Props {
+  pattern: Pattern;
+  firstDate: string;
+  onChange: (pattern: Pattern) => void;
+}
+
+const dayNames = { SU: 'Sun', MO: 'Mon', TU: 'Tue', WE: 'Wed', TH: 'Thu', FR: 'Fri', SA: 'Sat' };
+const weekNames = { 1: 'First', 2: 'Second', 3: 'Third', 4: 'Fourth', 5: 'Fifth', [-1]: 'Last' };
+const endingNames = { never: 'Never', until: 'On a date', count: 'After a number' };
+
+const wholeNumber = { allowDecimal: false, allowNegative: false, hideControls: true, w: '11rem' };
+
+export function PatternFields({ pattern, firstDate, onChange }: Props) {
+  const today = useParishToday();
+  const { ending } = pattern;
+  const setEnding = (changed: Ending) => onChange({ ...pattern, ending: changed });
+
+  return (
+    <>
+      {pattern.kind === 'weekly' && (
+        <ChooseMany
+          label="Days"
+          options={weekdays}
+          nameOf={(day) => dayNames[day]}
+          chosen={pattern.weekdays}
+          onChange={(days) => onChange({ ...pattern, weekdays: days })}
+        />
+      )}
+      {pattern.kind === 'monthlyByWeekday' && (
+        <>
+          <ChooseMany
+            label="Which in the month"
+            options={weeksOfMonth}
+            nameOf={(week) => weekNames[week]}
+            chosen={pattern.weeks}
+            onChange={(weeks) => onChange({ ...pattern, weeks })}
+          />
+          <ChooseOne
+            label="Day of the week"
+            options={weekdays}
+            nameOf={(day) => dayNames[day]}
+            chosen={pattern.weekday}
+            onChange={(weekday) => onChange({ ...pattern, weekday })}
+          />
+        </>
+      )}
+      <Group>
+        <NumberInput
+          {...wholeNumber}
+          label={`Interval in ${intervalUnits[pattern.kind]}s`}
+          value={pattern.interval || ''}
+          onChange={(interval) => onChange({ ...pattern, interval: Number(interval) })}
+        />
+        <ChooseOne
+          label="Stops"
+          options={endingKinds}
+          nameOf={(kind) => endingNames[kind]}
+          chosen={ending.kind}
+          onChange={(kind) => setEnding(suggestedEnding(kind, firstDate, today))}
+        />
+        {ending.kind === 'until' && (
+          <ClockInput
+            type="date"
+            label="Last date"
+            value={ending.date}
+            onChange={(date) => setEnding({ kind: 'until', date })}
+          />
+        )}
+        {ending.kind === 'count' && (
+          <NumberInput
+            {...wholeNumber}
+            label="Number of times"
+            value={ending.count || ''}
+            onChange={(count) => setEnding({ kind: 'count', count: Number(count) })}
+          />
+        )}
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { Paper, Text } from '@mantine/core';
+import {
+  choiceOf,
+  describeRecurrence,
+  isFinishedRecurrence,
+  limits,
+  recurrenceFor,
+  repeatChoices,
+  ruleOfRecurrence,
+  type EventDraft,
+  type Recurrence,
+} from '@parish/contract';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { api } from '../../../data/api';
+import { useGrant } from '../../../data/use-grant';
+import { ErrorText } from '../../../ui/error-text';
+import { Section } from '../../../ui/section';
+import { fullDate } from '../words';
+import { ChooseOne } from './choices';
+import { PatternFields } from './pattern-fields';
+
+const choiceNames = {
+  custom: 'By its own rule, kept as it is',
+  once: 'Once',
+  daily: 'Daily',
+  weekdays: 'Every weekday',
+  weekly: 'Weekly',
+  monthlyByWeekday: 'Monthly',
+  monthlyByDate: 'Monthly by date',
+  yearly: 'Yearly',
+};
+
+const unfinished = `Choose at least one day, an interval of 1 or more, and 1 to ${limits.ruleCount} times if it stops after a number.`;
+
+export function RecurrenceFields({ control }: { control: Control<EventDraft> }) {
+  const { value: recurrence, onChange } = useController({ control, name: 'recurrence' }).field;
+  const { start } = useWatch({ control, name: 'when' });
+  const isFinished = isFinishedRecurrence(recurrence);
+
+  return (
+    <Section title="Repeats">
+      <ChooseOne<keyof typeof choiceNames>
+        label="How often"
+        options={recurrence.kind === 'custom' ? ['custom', ...repeatChoices] : repeatChoices}
+        nameOf={(choice) => choiceNames[choice]}
+        chosen={choiceOf(recurrence) ?? 'custom'}
+        onChange={(choice) =>
+          onChange(choice === 'custom' ? recurrence : recurrenceFor(choice, start, recurrence))
+        }
+      />
+      {'ending' in recurrence && (
+        <PatternFields pattern={recurrence} firstDate={start.slice(0, 10)} onChange={onChange} />
+      )}
+      {!isFinished && <ErrorText error={unfinished} />}
+      {isFinished && recurrence.kind !== 'once' && (
+        <Preview start={start} recurrence={recurrence} />
+      )}
+    </Section>
+  );
+}
+
+/** The recurrence in words, and the dates that the server makes of it. */
+function Preview({ start, recurrence }: { start: string; recurrence: Recurrence }) {
+  const { parish } = useGrant();
+  const rrule = ruleOfRecurrence(recurrence);
+
+  const { data, error } = useQuery({
+    queryKey: ['next-starts', parish.id, start, rrule],
+    queryFn: rrule ? () => api.previewStarts(parish.id, { start, rrule }) : skipToken,
+    placeholderData: keepPreviousData,
+  });
+
+  return (
+    <Paper withBorder p="sm">
+      <Text fw={600} aria-live="polite">
+        {describeRecurrence(recurrence, start, 'en')}
+      </Text>
+      {data?.starts.map((each) => (
+        <Text key={each} c="dimmed">
+          {fullDate(each)}
+        </Text>
+      ))}
+      {data?.starts.length === 0 && <Text c="dimmed">All its dates are past.</Text>}
+      <ErrorText error={error} />
+    </Paper>
+  );
+}

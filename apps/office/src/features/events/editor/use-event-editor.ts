@@ -1,0 +1,78 @@
+import { saveEdit, saveNewEvent } from '@parish/client';
+import {
+  blankForm,
+  FinishedDraft,
+  firstVersion,
+  formOfEvent,
+  mergedDraft,
+  type EditTarget,
+  type EventDraft,
+  type StaffEvent,
+} from '@parish/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useNavigate } from 'react-router';
+import { api } from '../../../data/api';
+import { useGrant } from '../../../data/use-grant';
+import { toast } from '../../../ui/toast';
+import { afterSaving, useUnsavedWork } from '../../../ui/unsaved-work';
+import { useSchemaForm } from '../../../ui/use-schema-form';
+import { refreshEvents, useChosenDate, useEventsPath } from '../event-queries';
+
+/** Both are left out for a new event. */
+export interface Editing {
+  target?: EditTarget;
+  event?: StaffEvent;
+}
+
+export function useEventEditor({ target, event }: Editing) {
+  const { parish } = useGrant();
+  const navigate = useNavigate();
+  const eventsPath = useEventsPath();
+  const chosenDate = useChosenDate();
+
+  const base = event ? formOfEvent(event, parish.timezone) : blankForm(chosenDate);
+  const form = useSchemaForm(FinishedDraft, {
+    ...base,
+    base,
+    newId: crypto.randomUUID(),
+    version: event?.version ?? firstVersion,
+  });
+  useUnsavedWork(form.formState.isDirty);
+
+  const saving = useMutation({
+    mutationFn: ({ draft, onto }: { draft: EventDraft; onto?: EditTarget }) =>
+      onto ? saveEdit(api, onto, draft) : saveNewEvent(api, parish.id, draft),
+    onSuccess(outcome) {
+      if (outcome.kind === 'savedEarlier') form.setValue('newId', crypto.randomUUID());
+      if (outcome.kind === 'editedMeanwhile') {
+        form.reset(mergedDraft(form.getValues(), outcome.theirs, parish.timezone), {
+          keepDefaultValues: true,
+        });
+      }
+
+      return refreshEvents();
+    },
+  });
+
+  function close({ when }: EventDraft) {
+    // A whole series may have begun years ago.
+    const date = target?.scope === 'all' && event?.rrule ? chosenDate : when.start.slice(0, 10);
+
+    toast('Event saved');
+    void navigate(`${eventsPath}?date=${date}`, afterSaving);
+  }
+
+  const saveOnto = (onto?: EditTarget) =>
+    form.handleSubmit((draft) =>
+      saving.mutate(
+        { draft, onto },
+        {
+          onSuccess({ kind }) {
+            if (kind === 'saved') close(draft);
+          },
+        },
+      ),
+    );
+
+  return { form, saving, save: saveOnto(target), saveAsNew: saveOnto(undefined) };
+}

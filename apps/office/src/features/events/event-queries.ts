@@ -1,0 +1,45 @@
+import { EventDate, wallTimeAt } from '@parish/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useSearchParams } from 'react-router';
+import { api } from '../../data/api';
+import { queryClient } from '../../data/query-client';
+import { useGrant } from '../../data/use-grant';
+import { toast } from '../../ui/toast';
+
+export function refreshEvents() {
+  return queryClient.invalidateQueries({ queryKey: ['events'] });
+}
+
+/** Makes a change, says `done` when it has worked, and brings the page up to date either way. */
+export function useEventChange() {
+  return useMutation({
+    mutationFn: ({ send }: { send: () => Promise<unknown>; done: string }) => send(),
+    onSuccess: (_, { done }) => toast(done),
+    onSettled: refreshEvents,
+  });
+}
+
+export function useFeeds() {
+  const { parish } = useGrant();
+
+  return useQuery({
+    queryKey: ['events', parish.id, 'feeds'],
+    queryFn: () => api.listFeeds(parish.id),
+  });
+}
+
+export function useParishToday() {
+  return wallTimeAt(new Date(), useGrant().parish.timezone).slice(0, 10);
+}
+
+/** The day in the page's address, or else today. */
+export function useChosenDate() {
+  const today = useParishToday();
+  const [search] = useSearchParams();
+
+  return EventDate.catch(today).parse(search.get('date'));
+}
+
+export function useEventsPath() {
+  return `/parishes/${useGrant().parish.id}/events`;
+}

@@ -1,0 +1,89 @@
+import { Button, Group, NativeSelect, Paper, Stack, Text } from '@mantine/core';
+import { Approval, type HeldEvent } from '@parish/contract/office';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api } from '../../../data/api';
+import { useGrant } from '../../../data/use-grant';
+import { ErrorText } from '../../../ui/error-text';
+import { Section } from '../../../ui/section';
+import { useEventChange } from '../event-queries';
+import { categoryOptions, clockTime, dotted, fullDate, repeatsOf } from '../words';
+
+const shownAtFirst = 3;
+
+export function HeldEvents() {
+  const { parish } = useGrant();
+  const [showsAll, setShowsAll] = useState(false);
+  const { data, error } = useQuery({
+    queryKey: ['events', parish.id, 'held'],
+    queryFn: () => api.listHeldEvents(parish.id),
+  });
+  if (!data?.events.length) return <ErrorText error={error} />;
+
+  const { events } = data;
+  const shown = showsAll ? events : events.slice(0, shownAtFirst);
+
+  return (
+    <Section
+      title="Waiting for approval"
+      actions={
+        events.length > shownAtFirst && (
+          <Button variant="subtle" size="compact-sm" onClick={() => setShowsAll(!showsAll)}>
+            {showsAll ? 'Show fewer' : `Show all ${events.length}`}
+          </Button>
+        )
+      }
+    >
+      {shown.map((event) => (
+        <HeldEventRow key={event.id} event={event} />
+      ))}
+    </Section>
+  );
+}
+
+function HeldEventRow({ event }: { event: HeldEvent }) {
+  const { id, title, nextStart, allDay, rrule, location } = event;
+  const { parish } = useGrant();
+  const change = useEventChange();
+  const [category, setCategory] = useState('event');
+
+  const approve = () =>
+    change.mutate({
+      send: () => api.approveEvent(id, Approval.parse({ category })),
+      done: `Approved “${title}”`,
+    });
+  const decline = () =>
+    change.mutate({ send: () => api.declineEvent(id), done: `Declined “${title}”` });
+
+  return (
+    <Paper withBorder p="sm" role="group" aria-label={title}>
+      <Group gap="sm">
+        <Stack gap={0} flex="1 1 18rem">
+          <Text fw={600}>{title}</Text>
+          <Text size="sm" c="dimmed">
+            {dotted(
+              fullDate(nextStart),
+              !allDay && clockTime(nextStart),
+              rrule && repeatsOf(event, parish.timezone),
+              location,
+            )}
+          </Text>
+          <ErrorText error={change.error} />
+        </Stack>
+        <NativeSelect
+          size="sm"
+          aria-label="Kind"
+          data={categoryOptions}
+          value={category}
+          onChange={({ target }) => setCategory(target.value)}
+        />
+        <Button variant="default" size="sm" disabled={change.isPending} onClick={decline}>
+          Decline
+        </Button>
+        <Button variant="light" size="sm" disabled={change.isPending} onClick={approve}>
+          Approve
+        </Button>
+      </Group>
+    </Paper>
+  );
+}

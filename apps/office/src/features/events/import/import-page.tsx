@@ -1,0 +1,65 @@
+import { List, Text } from '@mantine/core';
+import { calendarLimits } from '@parish/contract/office';
+import { api } from '../../../data/api';
+import { useGrant } from '../../../data/use-grant';
+import { FileImport } from '../../../ui/file-import';
+import { Page } from '../../../ui/page';
+import { Section } from '../../../ui/section';
+import { refreshEvents } from '../event-queries';
+import { FollowForm } from './follow-form';
+import { FollowedCalendars } from './followed-calendars';
+import { HeldEvents } from './held-events';
+import { NewTitles } from './new-titles';
+
+export function CalendarImportPage() {
+  const { parish } = useGrant();
+
+  return (
+    <Page
+      title="Import a calendar"
+      back={{ to: '..', label: 'Events' }}
+      description="Only titles, times and places come over, and never an event marked private. What you cancel, move or correct here stays that way."
+    >
+      <FollowedCalendars />
+
+      <Section title="Follow it by address">
+        <Text>
+          Changes arrive about once an hour. Mass, Confession and Adoration appear by themselves,
+          and other new events wait for your approval.
+        </Text>
+        <List size="sm" c="dimmed">
+          <List.Item>
+            <b>Google:</b> Settings, your calendar, Secret address in iCal format
+          </List.Item>
+          <List.Item>
+            <b>Outlook:</b> Settings, Shared calendars, Publish a calendar, the ICS link
+          </List.Item>
+          <List.Item>
+            <b>Apple:</b> share the calendar as a Public Calendar, and copy its link
+          </List.Item>
+        </List>
+        <FollowForm />
+      </Section>
+
+      <HeldEvents />
+
+      <Section title="Or import a file">
+        <Text>
+          All the events in the preview become public at once. Import the file again whenever it
+          changes.
+        </Text>
+        <FileImport
+          kind="a calendar file (.ics)"
+          extensions={['.ics']}
+          megabytes={calendarLimits.megabytes}
+          rowLabel="Line"
+          send={(file, { dryRun }) =>
+            api.importCalendar(parish.id, file, { dryRun, titles: dryRun })
+          }
+          details={(report) => <NewTitles report={report} />}
+          onImported={refreshEvents}
+        />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,6 @@
+import type { EditTarget } from '@parish/contract';
+import type { Href } from 'expo-router';
+
+export function editorHref(parishId: string, target: EditTarget): Href {
+  return { pathname: '/staff/[parishId]/events/[id]/edit', params: { parishId, ...target } };
+}

@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import { guessCategory } from './guess-category';
+
+test.each([
+  ['Vigil MASS', 'mass'],
+  ['Santa Misa en español', 'mass'],
+  ['Mass and Adoration', 'mass'],
+  ['Confessions before Mass', 'confession'],
+  ['Reconciliación', 'confession'],
+  ['Adoración Eucarística', 'adoration'],
+  ['Holy Hour', 'adoration'],
+  ['Christmas bazaar', 'event'],
+  ['Massage', 'event'],
+  ['Coffee after the 9:00 Mass', 'event'],
+  ['Café después de Misa', 'event'],
+  ['Meet the Ruiz family about the funeral Mass', 'event'],
+  ['Bank reconciliation', 'event'],
+  ['No Mass today', 'event'],
+])('“%s” is taken for: %s', (title, category) => {
+  expect(guessCategory(title)).toBe(category);
+});

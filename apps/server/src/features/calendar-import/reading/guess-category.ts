@@ -1,0 +1,32 @@
+import type { EventCategory } from '@parish/contract';
+
+const signs: [EventCategory, RegExp][] = [
+  ['mass', /\b(mass(es)?|misas?|divine liturgy|divina liturgia|eucaristia)\b/],
+  ['confession', /\b(confessions?|reconciliation|penance|confesion(es)?|reconciliacion)\b/],
+  ['adoration', /\b(adoration|holy hour|exposition|benediction|adoracion|hora santa)\b/],
+  ['adoration', /\bexposicion del santisimo\b/],
+];
+
+/** In "Coffee after the 9:00 Mass", the Mass only says when. */
+const whenItIs = /\b(after|before|following|during|between|despues|antes|durante|tras)\b.*/;
+
+// A feed's worship is published unseen, so a title that only concerns worship must not pass for it.
+const otherBusiness = [
+  /\b(meet(ing)?|mtg|rehearsal|practice|training|class|prep|plan(ning)?|appointment|appt|call)\b/,
+  /\b(reunion|junta|ensayo|practica|capacitacion|clase|platica|preparacion|cita|llamar)\b/,
+  /\b(bank|accounts?|budget|payroll|mass (mailing|email|general))\b/,
+  /^(no|sin)\b/,
+];
+
+/** The first kind of worship that the title names, in English or Spanish. */
+export function guessCategory(title: string): EventCategory {
+  const plain = title.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+  const subject = plain.replace(whenItIs, '');
+  if (otherBusiness.some((sign) => sign.test(subject))) return 'event';
+
+  const [first] = signs
+    .filter(([, sign]) => sign.test(subject))
+    .sort(([, a], [, b]) => subject.search(a) - subject.search(b));
+
+  return first?.[0] ?? 'event';
+}

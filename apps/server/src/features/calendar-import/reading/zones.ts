@@ -1,0 +1,72 @@
+import { toWallMinute, wallTimeAt } from '@parish/contract';
+import ICAL from 'ical.js';
+import { findIana } from 'windows-iana';
+import { Refusal } from '../../../refusal';
+import { inZone } from '../../events/zoned-time';
+import type { Section } from './split-calendar';
+import { Unreadable } from './unreadable';
+
+/** Says what the parish's clock shows when some zone's clock shows a wall time. */
+export type ToParishTime = (wallTime: string) => string;
+
+export type FindZone = (tzid: string | undefined) => ToParishTime;
+
+export const parishZone: ToParishTime = (wallTime) => wallTime;
+
+/** A few seconds' work. Each date of a series in another zone is one conversion. */
+const mostConversions = 200_000;
+
+/** A zone is known by its IANA name, by its Windows name, or else by the file's own account of it. */
+export function createZoneFinder(definitions: Section[], parishTimezone: string): FindZone {
+  const known = new Map<string, ToParishTime>();
+  let conversions = 0;
+
+  function lookUp(tzid: string): ToParishTime {
+    const name = ianaNameOf(tzid) ?? findIana(tzid, '001')[0];
+    if (name === parishTimezone) return parishZone;
+
+    const instantOf = name
+      ? (wallTime: string) => inZone(toWallMinute(wallTime), name).instant
+      : definedZone(definitions, tzid);
+
+    return (wallTime) => {
+      conversions += 1;
+      if (conversions > mostConversions) {
+        throw new Refusal('too_large', 'This calendar has too many dates in other time zones.');
+      }
+
+      return wallTimeAt(new Date(instantOf(wallTime)), parishTimezone);
+    };
+  }
+
+  return (tzid) => {
+    if (!tzid) return parishZone;
+
+    const zone = known.get(tzid) ?? lookUp(tzid);
+    known.set(tzid, zone);
+    return zone;
+  };
+}
+
+function ianaNameOf(timeZone: string): string | undefined {
+  try {
+    return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return undefined;
+  }
+}
+
+function definedZone(definitions: Section[], tzid: string) {
+  const component = definitions
+    .map(({ text }) => ICAL.Component.fromString(text))
+    .find((each) => each.getFirstPropertyValue('tzid') === tzid);
+  if (!component) throw new Unreadable(`Its time zone, “${tzid}”, is unknown`);
+
+  const zone = new ICAL.Timezone(component);
+
+  return (wallTime: string) => {
+    const offsetSeconds = zone.utcOffset(ICAL.Time.fromDateTimeString(`${wallTime}:00`));
+
+    return Date.parse(`${wallTime}Z`) - offsetSeconds * 1000;
+  };
+}

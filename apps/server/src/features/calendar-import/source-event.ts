@@ -1,0 +1,24 @@
+import { EventDetails, EventFields } from '@parish/contract';
+import { z } from 'zod';
+import type { Series } from '../events/recurrence';
+
+export const DateChange = z.object({
+  originalStart: z.string(),
+  cancelled: z.boolean(),
+  movedStart: z.string().nullable(),
+  movedEnd: z.string().nullable(),
+  details: EventDetails.partial().nullable(),
+});
+export type DateChange = z.infer<typeof DateChange>;
+
+/** An event as an outside calendar has it, on the parish's clock. */
+export const SourceEvent = z.object({ fields: EventFields, changes: z.array(DateChange) });
+export type SourceEvent = z.infer<typeof SourceEvent>;
+
+export function unchanged(originalStart: string): DateChange {
+  return { originalStart, cancelled: false, movedStart: null, movedEnd: null, details: null };
+}
+
+export function seriesOf({ start, rrule }: EventFields, timezone: string): Series {
+  return { localStart: start, rrule, timezone };
+}

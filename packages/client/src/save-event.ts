@@ -1,0 +1,100 @@
+import {
+  EventFields,
+  eventOfForm,
+  firstVersion,
+  type EditTarget,
+  type EventDraft,
+  type StaffEvent,
+} from '@parish/contract';
+import type { Client } from './client';
+import { ApiError } from './errors';
+import { loadEditable } from './load-editable';
+
+export type SaveOutcome =
+  | { kind: 'saved' }
+  // An earlier try lost its reply, and the draft has been changed since.
+  | { kind: 'savedEarlier' }
+  | { kind: 'editedMeanwhile'; theirs: StaffEvent }
+  | { kind: 'deletedMeanwhile' }
+  // The series was given other days or times, and no longer has the date that was being edited.
+  | { kind: 'dateGone' };
+
+export async function saveNewEvent(
+  api: Client,
+  parishId: string,
+  draft: EventDraft,
+): Promise<SaveOutcome> {
+  const fields = eventOfForm(draft);
+  const made = await api.createEvent(parishId, { ...fields, id: draft.newId });
+
+  return { kind: areAlike(made, fields) ? 'saved' : 'savedEarlier' };
+}
+
+export async function saveEdit(
+  api: Client,
+  target: EditTarget,
+  draft: EventDraft,
+): Promise<SaveOutcome> {
+  try {
+    return await saveOrCompare(api, target, draft);
+  } catch (error) {
+    // A deleted event has no parish, so nobody is permitted to change it.
+    if (codeOf(error) === 'not_permitted') return { kind: 'deletedMeanwhile' };
+    if (codeOf(error) === 'no_such_occurrence') return { kind: 'dateGone' };
+
+    throw error;
+  }
+}
+
+/** True when nothing is left to save onto, so that the work can only become a new event. */
+export function isStranded(outcome: SaveOutcome | undefined): boolean {
+  return outcome?.kind === 'deletedMeanwhile' || outcome?.kind === 'dateGone';
+}
+
+async function saveOrCompare(
+  api: Client,
+  target: EditTarget,
+  draft: EventDraft,
+): Promise<SaveOutcome> {
+  try {
+    await sendEdit(api, target, draft);
+
+    return { kind: 'saved' };
+  } catch (error) {
+    if (codeOf(error) !== 'edited_meanwhile') throw error;
+
+    const theirs = await loadEditable(api, target);
+
+    // When they are alike, the other editor was an earlier try whose reply was lost.
+    return areAlike(theirs, eventOfForm(draft))
+      ? { kind: 'saved' }
+      : { kind: 'editedMeanwhile', theirs };
+  }
+}
+
+async function sendEdit(api: Client, target: EditTarget, draft: EventDraft) {
+  const { newId, version } = draft;
+  const edit = { ...eventOfForm(draft), version };
+
+  if (target.scope === 'all') return api.editEvent(target.id, edit);
+
+  if (target.scope === 'one') {
+    // An edit that left `cancelled` out would restore a date that a colleague has cancelled.
+    const { cancelled } = (await api.getOccurrence(target.id, target.originalStart)).occurrence;
+
+    return api.editOccurrence(target.id, target.originalStart, { ...edit, cancelled });
+  }
+
+  // After a lost reply, the answer is the series that the earlier try made.
+  const made = await api.editFollowing(target.id, target.originalStart, { ...edit, newId });
+
+  return areAlike(made, edit) ? made : api.editEvent(made.id, { ...edit, version: firstVersion });
+}
+
+function areAlike(a: EventFields, b: EventFields) {
+  return EventFields.keyof().options.every((name) => a[name] === b[name]);
+}
+
+function codeOf(error: unknown) {
+  return error instanceof ApiError ? error.code : undefined;
+}

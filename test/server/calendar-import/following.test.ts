@@ -1,0 +1,131 @@
+import { beforeEach, expect, test } from 'vitest';
+import { fishFry, icalendar, sundayMass } from '../../support/icalendar';
+import { given, server } from '../events/parish-office';
+import { importingParish } from './importing-parish';
+
+const threeSundays = ['01-10 09:00', '01-17 09:00', '01-24 09:00'];
+
+beforeEach(() => server.clock.set('2027-01-07T12:00:00Z'));
+
+async function parishFollowing(...events) {
+  const office = await importingParish();
+  await office.follow(...events);
+
+  return office;
+}
+
+test('Mass is published at once, and another event is held', async () => {
+  const { calendar, held } = await parishFollowing(sundayMass, fishFry);
+
+  expect(await calendar()).toEqual(threeSundays);
+  expect(await held()).toMatchObject([{ title: 'Fish Fry', nextStart: '2027-01-29T17:00' }]);
+});
+
+test('nobody is asked to approve what is past', async () => {
+  const { held } = await parishFollowing({ ...fishFry, DTSTART: '20260306T170000' });
+
+  expect(await held()).toEqual([]);
+});
+
+test('an approved event follows the feed, in the category that staff gave it', async () => {
+  const { api, held, anHourLater, occurrences } = await parishFollowing(fishFry);
+  await api.approveEvent((await held())[0].id, { category: 'adoration' });
+
+  await anHourLater(icalendar({ ...fishFry, DTSTART: '20270129T180000' }));
+
+  expect(await occurrences()).toMatchObject([
+    { start: '2027-01-29T18:00:00-06:00', category: 'adoration' },
+  ]);
+});
+
+test('a declined event is not offered again, even after it left the feed and returned', async () => {
+  const { api, held, anHourLater } = await parishFollowing(fishFry);
+  await api.declineEvent((await held())[0].id);
+
+  await anHourLater(icalendar(sundayMass));
+  await anHourLater(icalendar(fishFry));
+
+  expect(await held()).toEqual([]);
+});
+
+test.each([
+  ['leaves the feed', fishFry],
+  ['turns private', { ...sundayMass, CLASS: 'PRIVATE' }],
+])("an event that %s leaves the parish's calendar", async (_, event) => {
+  const { anHourLater, calendar } = await parishFollowing(sundayMass);
+
+  await anHourLater(icalendar(event));
+
+  expect(await calendar()).toEqual([]);
+});
+
+test.each([
+  ['an error', undefined],
+  ['a sign-in page', '<html>Sign in</html>'],
+  ['half a calendar', 'BEGIN:VCALENDAR\r\n'],
+  ['a damaged event', icalendar({ ...sundayMass, RRULE: 'FREQ=SOMETIMES' })],
+])('the last good events stay when the feed gives %s', async (_, content) => {
+  const { anHourLater, calendar } = await parishFollowing(sundayMass);
+
+  await anHourLater(content);
+
+  expect(await calendar()).toEqual(threeSundays);
+});
+
+test('a feed that keeps failing sends staff one email', async () => {
+  const { parish, anHourLater } = await parishFollowing(sundayMass);
+  const { email } = await given.staff(parish);
+
+  await anHourLater(undefined);
+  await anHourLater(undefined);
+
+  expect(server.outbox.emails.filter(({ to }) => to === email)).toMatchObject([
+    { subject: expect.stringContaining('cannot be read') },
+  ]);
+});
+
+test('a feed that works again is no longer shown as failing', async () => {
+  const { anHourLater, feeds } = await parishFollowing(sundayMass);
+  await anHourLater(undefined);
+
+  await anHourLater(icalendar(sundayMass));
+
+  expect(await feeds()).toMatchObject([{ failure: null }]);
+});
+
+test("a feed's address is in no log line, email or reply", async () => {
+  const { anHourLater, feeds } = await parishFollowing(sundayMass);
+
+  await anHourLater(undefined);
+
+  expect(JSON.stringify([server.logLines, server.outbox.emails, await feeds()])).not.toContain(
+    'private-',
+  );
+});
+
+test('a webcal address is the same feed as its https twin', async () => {
+  const { api, parish, url, feeds } = await parishFollowing(sundayMass);
+
+  await api.followFeed(parish.id, { url: url.replace('https', 'webcal') });
+
+  expect(await feeds()).toHaveLength(1);
+});
+
+test('an address without encryption is refused', async () => {
+  const { api, parish, url } = await importingParish();
+
+  await expect(api.followFeed(parish.id, { url: url.replace('https', 'http') })).rejects.toThrow(
+    'must begin with https:// or webcal://',
+  );
+});
+
+test.each([
+  ['keep', false, threeSundays],
+  ['remove', true, []],
+])('staff who stop following can %s its events', async (_, removeEvents, expected) => {
+  const { api, feeds, calendar } = await parishFollowing(sundayMass);
+
+  await api.unfollowFeed((await feeds())[0].id, { removeEvents });
+
+  expect(await calendar()).toEqual(expected);
+});
