@@ -42,7 +42,7 @@ test('a cancellation names its date', async () => {
   const { parish, api, readLog } = await givenDesk();
   const event = await given.event(parish, { title: 'Mass', start: '2027-01-10T09:00' });
 
-  await api.changeOccurrence(event.id, event.start, { cancelled: true });
+  await api.editOccurrence(event.id, event.start, { cancelled: true });
 
   expect(await readLog()).toContain('Ana cancelled the date 2027-01-10 of Mass');
 });
