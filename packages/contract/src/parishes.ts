@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Church, ChurchDetails } from './churches';
 import { Id, Latitude, Longitude } from './fields';
 import { limits } from './limits';
+import { Instant } from './replies';
 
 export const ParishSummary = z.object({
   id: Id,
@@ -24,6 +25,8 @@ export const Parish = ParishSummary.extend({
   website: z.string().nullable(),
   givingUrl: z.string().nullable(),
   churches: z.array(Church),
+  /** When staff last said that the times are right. A reply saved on a phone may lack it. */
+  timesConfirmedAt: Instant.nullable().default(null),
 });
 export type Parish = z.infer<typeof Parish>;
 

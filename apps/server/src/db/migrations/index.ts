@@ -13,6 +13,7 @@ import * as prayers from './011-prayers';
 import * as office from './012-office';
 import * as imports from './013-imports';
 import * as calendarImport from './014-calendar-import';
+import * as scheduleChecks from './015-schedule-checks';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -30,4 +31,5 @@ export const migrations: Record<string, Migration> = {
   '012-office': office,
   '013-imports': imports,
   '014-calendar-import': calendarImport,
+  '015-schedule-checks': scheduleChecks,
 };

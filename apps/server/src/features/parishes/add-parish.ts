@@ -7,7 +7,7 @@ import { searchColumnsOf } from './search/words';
 
 type OptionalField = 'id' | 'calendarRegion' | 'phone' | 'website' | 'givingUrl';
 
-export type NewParish = Omit<Parish, OptionalField | 'churches'> &
+export type NewParish = Omit<Parish, OptionalField | 'churches' | 'timesConfirmedAt'> &
   Partial<Pick<Parish, OptionalField>>;
 
 export async function addParish({ db }: Context, parish: NewParish): Promise<Parish> {
@@ -24,5 +24,5 @@ export async function addParish({ db }: Context, parish: NewParish): Promise<Par
     .returning(parishColumns)
     .executeTakeFirstOrThrow();
 
-  return { ...added, churches: [] };
+  return { ...added, churches: [], timesConfirmedAt: null };
 }

@@ -16,11 +16,15 @@ import { searchColumnsOf } from './search/words';
 export async function getParishDetails({ db }: Context, id: string): Promise<StaffParish> {
   const parish = await db
     .selectFrom('parishes')
-    .select([...parishColumns, 'version'])
+    .select([...parishColumns, 'timesConfirmedAt', 'version'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found', 'No parish has this id'));
 
-  return { ...parish, churches: await listChurches(db, [id]) };
+  return {
+    ...parish,
+    churches: await listChurches(db, [id]),
+    timesConfirmedAt: parish.timesConfirmedAt?.toISOString() ?? null,
+  };
 }
 
 /** A field that the parish's own staff change is marked, and no directory import overwrites it. */

@@ -7,10 +7,14 @@ import { parishColumns } from './columns';
 export async function getParish({ db }: Context, id: string): Promise<Parish> {
   const parish = await db
     .selectFrom('parishes')
-    .select(parishColumns)
+    .select([...parishColumns, 'timesConfirmedAt'])
     .where('id', '=', id)
     .executeTakeFirst();
 
   if (!parish) throw new Refusal('not_found', 'No parish has this id');
-  return { ...parish, churches: await listChurches(db, [id]) };
+  return {
+    ...parish,
+    churches: await listChurches(db, [id]),
+    timesConfirmedAt: parish.timesConfirmedAt?.toISOString() ?? null,
+  };
 }
