@@ -6,7 +6,7 @@ test('the publisher sees how much text a coming day lacks', async ({ given, sign
 
   const page = await signedInPage(await given.publisher(), '/publisher/lectionary?from=2027-01-11');
 
-  await expect(page.getByRole('row', { name: 'Mon, Jan 11' })).toContainText('Lacks 3 of 4');
+  await expect(page.getByRole('row', { name: 'Mon, Jan 11' })).toContainText('Lacks 4 of 5');
   expect(await seriousFindings(page)).toEqual([]);
 });
 
@@ -16,7 +16,7 @@ test('the publisher edits one reading by keyboard', async ({ given, signedInPage
 
   await press(page.getByRole('button', { name: 'Edit Is 52:7-10' }));
   await typeInto(page, 'Text', 'How beautiful');
-  await press(page.getByRole('button', { name: 'Save passage' }));
+  await press(page.getByRole('button', { name: 'Save' }));
 
   await expect(page.getByRole('row', { name: 'Is 52:7-10' })).toContainText('How beautiful');
   expect(await seriousFindings(page)).toEqual([]);

@@ -13,7 +13,7 @@ export function PrayersPage() {
   return (
     <Page
       title="Prayers"
-      description="A prayer and its translation share their stars."
+      description="The library that everyone prays from, in English and Spanish."
       actions={
         <Button component={Link} to="new">
           Add a prayer
