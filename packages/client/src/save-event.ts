@@ -80,7 +80,9 @@ async function sendEdit(api: Client, target: EditTarget, draft: EventDraft) {
 
   if (target.scope === 'one') {
     // An edit that left `cancelled` out would restore a date that a colleague has cancelled.
-    const { cancelled } = (await api.getOccurrence(target.id, target.originalStart)).occurrence;
+    // One that only the Triduum cancelled takes place once staff change it.
+    const { occurrence } = await api.getOccurrence(target.id, target.originalStart);
+    const cancelled = occurrence.cancelled && occurrence.cancelReason === undefined;
 
     return api.editOccurrence(target.id, target.originalStart, { ...edit, cancelled });
   }

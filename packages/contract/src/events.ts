@@ -35,6 +35,8 @@ export const Occurrence = z.object({
   originalStart: z.string(),
   allDay: z.boolean(),
   cancelled: z.boolean(),
+  /** Given when the Church's calendar cancelled it, and not the parish. */
+  cancelReason: z.enum(['triduum']).optional(),
   /** Null at the parish's own address. */
   church: Church.nullable(),
   location: z.string().nullable(),

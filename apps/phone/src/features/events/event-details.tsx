@@ -11,6 +11,7 @@ import { Text } from '../../ui/text';
 import { addressOf } from '../parishes/address';
 import { DirectionsRow } from '../parishes/directions-row';
 import { calendarEntryOf } from './calendar-entry';
+import { cancellationOf } from './cancellation';
 import { languageName } from './language-name';
 import { useOccurrenceTimes } from './use-occurrence-times';
 
@@ -34,7 +35,7 @@ export function EventDetails({ occurrence, parish }: { occurrence: Occurrence; p
       </Text>
       {cancelled && (
         <Notice icon="close-circle-outline" tone="danger">
-          {t('events.cancelled')}
+          {cancellationOf(t, occurrence)}
         </Notice>
       )}
       <Section title={t('events.when')}>

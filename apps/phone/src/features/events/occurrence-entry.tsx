@@ -8,6 +8,7 @@ import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { cancellationOf } from './cancellation';
 import { languageName } from './language-name';
 
 interface Props {
@@ -56,7 +57,7 @@ export function OccurrenceEntry({
             </View>
             {cancelled && (
               <Text variant="label" tone="danger">
-                {t('events.cancelled')}
+                {cancellationOf(t, occurrence)}
               </Text>
             )}
             {details !== '' && (

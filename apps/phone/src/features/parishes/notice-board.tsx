@@ -10,6 +10,7 @@ import { Ruled } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space, useIsCramped } from '../../ui/theme';
+import { cancellationOf } from '../events/cancellation';
 import { languageName } from '../events/language-name';
 import { NothingScheduled } from '../events/nothing-scheduled';
 import { groupByDate, keyOf } from '../events/occurrences';
@@ -83,7 +84,7 @@ function BoardTime({ occurrence }: { occurrence: Occurrence }) {
   const time =
     category === 'mass' ? format.time(start) : `${format.time(start)} – ${format.time(end)}`;
   const note = dotted(
-    cancelled && t('events.cancelled'),
+    cancelled && cancellationOf(t, occurrence),
     languageName(t, language),
     church?.name,
     location,

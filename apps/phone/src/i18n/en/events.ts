@@ -16,6 +16,7 @@ export const events = {
   },
   nothingScheduled: 'Nothing scheduled.',
   cancelled: 'Cancelled',
+  cancelledFor: { triduum: 'Cancelled for the Easter Triduum' },
   allDay: 'All day',
   allDayThrough: 'All day, through {{date}}',
   underWay: 'Under way',

@@ -8,6 +8,7 @@ import { loadSlots } from './load-slots';
 import type { Slot } from './schedule';
 import { spanOfDates } from './span';
 import { markRevised } from './stored-event';
+import { yieldsToTriduum } from './triduum';
 
 const cancelledDaysOf = (slot: Slot) => slot.change?.cancelledDays ?? [];
 
@@ -44,8 +45,10 @@ export function setDayCancelled(
     const day = await loadDay(db, parishId, date);
 
     for (const { event, slot } of day) {
+      if (isCancelledByItself(slot) || yieldsToTriduum(event, slot)) continue;
+
       const before = cancelledDaysOf(slot);
-      if (isCancelledByItself(slot) || before.includes(date) === cancelled) continue;
+      if (before.includes(date) === cancelled) continue;
 
       const cancelledDays = cancelled ? [...before, date] : before.filter((each) => each !== date);
       await saveChange(db, {

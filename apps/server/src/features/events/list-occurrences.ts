@@ -5,6 +5,7 @@ import { loadSlots } from './load-slots';
 import type { Slot } from './schedule';
 import { spanOfDates } from './span';
 import type { StoredEvent } from './stored-event';
+import { yieldsToTriduum } from './triduum';
 import { formatZonedTime } from './zoned-time';
 
 export async function listOccurrences(
@@ -35,6 +36,7 @@ function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[]): Occur
   const start = formatZonedTime(slot.start);
   const end = formatZonedTime(slot.end);
   const isAsRuled = slot.originalMinute === slot.start.wallMinute;
+  const cancelReason = yieldsToTriduum(event, slot) ? 'triduum' : undefined;
 
   return {
     eventId: event.id,
@@ -47,7 +49,8 @@ function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[]): Occur
     originalStart: isAsRuled ? start.slice(0, 16) : toWallTime(slot.originalMinute),
     // One date of an all-day series may have been moved to a time of day.
     allDay: details.allDay && start.includes('T00:00') && end.includes('T00:00'),
-    cancelled: slot.change?.cancelled ?? false,
+    cancelled: slot.change?.cancelled ?? cancelReason !== undefined,
+    cancelReason,
     church: churches.find(({ id }) => id === details.churchId) ?? null,
     location: details.location,
     notes: details.notes,

@@ -30,6 +30,12 @@ export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
       <Text size="sm" c="dimmed">
         {dotted(categoryNames[category], church?.name, location)}
       </Text>
+      {occurrence.cancelReason === 'triduum' && (
+        <Text size="sm" c="dimmed">
+          No routine Mass is said in the Easter Triduum. Change or restore this date if it does take
+          place.
+        </Text>
+      )}
       {!start.startsWith(originalStart) && (
         <Text size="sm" c="dimmed">
           Moved from {dayName(originalStart)}, {clockTime(originalStart)}

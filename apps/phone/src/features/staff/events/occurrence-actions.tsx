@@ -24,8 +24,9 @@ export function OccurrenceActions({ event, occurrence }: StaffOccurrence) {
   const repeats = event.rrule !== null;
   const isMoved = !occurrence.start.startsWith(originalStart);
 
-  // A cancelled date is restored before it is changed.
-  const offered = scopes.filter((scope) => scope !== 'one' || !occurrence.cancelled);
+  // A date that staff cancelled is restored before it is changed.
+  const isCalledOff = occurrence.cancelled && occurrence.cancelReason === undefined;
+  const offered = scopes.filter((scope) => scope !== 'one' || !isCalledOff);
 
   function edit(scope: (typeof scopes)[number]) {
     router.push(editorHref(event.parishId, { scope, id: event.id, originalStart }));

@@ -9,6 +9,7 @@ import { dotted } from '../../../ui/dotted';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { cancellationOf } from '../../events/cancellation';
 import { useParish } from '../../parishes/use-parish';
 import { OnlineOnly } from '../online-only';
 import { StaffOnlyScreen } from '../staff-only-screen';
@@ -87,7 +88,7 @@ function Summary({ parish, event, occurrence }: StaffOccurrence & { parish: Pari
       </View>
       {cancelled && (
         <Notice icon="close-circle-outline" tone="danger">
-          {t('events.cancelled')}
+          {cancellationOf(t, occurrence)}
         </Notice>
       )}
     </>
