@@ -22,21 +22,34 @@ export async function loadParishes({ db }: Context, ids: string[], { lock }: { l
   return new Map(parishes.map((parish) => [parish.id, parish]));
 }
 
+/** The rows travel as one JSON value, which is far quicker to send than a parameter for each cell. */
 export async function saveParishes({ db }: Context, parishes: ListedParish[]): Promise<void> {
-  const rows = parishes.map((parish) => ({ ...parish, ...searchColumnsOf(parish) }));
+  const rows = parishes.map(toRow);
   if (!rows[0]) return;
 
-  const replacements = Object.fromEntries(
-    Object.keys(rows[0]).map((column) => [column, sql.ref(`excluded.${column}`)]),
-  );
+  const names = Object.keys(rows[0]);
+  const columns = sql.join(names.map((name) => sql.ref(name)));
+  const newValues = sql.join(names.map((name) => sql.ref(`excluded.${name}`)));
 
-  await db
-    .insertInto('parishes')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet({ ...replacements, id: undefined, version: sql`parishes.version + 1` }),
-    )
-    .execute();
+  await sql`
+    insert into parishes (${columns})
+    select ${columns} from json_populate_recordset(null::parishes, ${JSON.stringify(rows)})
+    on conflict (id) do update set (${columns}) = (${newValues}), version = parishes.version + 1
+  `.execute(db);
+}
+
+function toRow(parish: ListedParish) {
+  const { postalCode, calendarRegion, givingUrl, directoryId, directoryKey, ...rest } = parish;
+  const { searchName, searchPlace } = searchColumnsOf(parish);
+
+  return {
+    ...rest,
+    postal_code: postalCode,
+    calendar_region: calendarRegion,
+    giving_url: givingUrl,
+    directory_id: directoryId,
+    directory_key: directoryKey,
+    search_name: searchName,
+    search_place: searchPlace,
+  };
 }
