@@ -13,8 +13,12 @@ interface Work {
  * Returns the way to stop.
  */
 export function keepTrying(network: Network, { sync, isBehind }: Work) {
+  let hadNetwork = false;
+
+  // Android reports the same network again whenever its strength or speed changes.
   const stopWatchingNetwork = network.watch((hasNetwork) => {
-    if (hasNetwork) void sync();
+    if (hasNetwork && (!hadNetwork || isBehind())) void sync();
+    hadNetwork = hasNetwork;
   });
 
   const appState = AppState.addEventListener('change', (state) => {
