@@ -61,5 +61,8 @@ export function dateInZone(instant: Date, timeZone: string) {
 
 /** A zone's short name at an instant, such as CDT. */
 export function zoneName(instant: Date, timeZone: string) {
-  return partOf(formatter('en-US', 'zone', timeZone).formatToParts(instant), 'timeZoneName');
+  // On iOS, Hermes's `formatToParts` would cut GMT+9 down to GMT.
+  const dateAndZone = formatter('en-US', 'zone', timeZone).format(instant);
+
+  return dateAndZone.replace(/.*\s/, '');
 }
