@@ -43,19 +43,18 @@ export function createServices(phone: Device) {
     onExpired: () => device.toast(i18n.t('errors.refusals.signed_out'), 'error'),
   });
 
-  const favorites = createSyncedFavorites(device.storage, {
+  const account = {
     api: session.api,
     isSignedIn: session.isSignedIn,
-    onRefused: (error) => device.toast(wordError(i18n.t, error), 'error'),
+    onRefused: (error: unknown) => device.toast(wordError(i18n.t, error), 'error'),
+  };
+
+  const favorites = createSyncedFavorites(device.storage, {
+    ...account,
     onGroupsLeft: () => void queryClient.invalidateQueries({ queryKey: ['me'] }),
   });
 
-  const stars = createStars(device.storage, {
-    api: session.api,
-    isSignedIn: session.isSignedIn,
-    onRefused: (error) => device.toast(wordError(i18n.t, error), 'error'),
-  });
-
+  const stars = createStars(device.storage, account);
   const readMarks = createReadMarks(device, session.api, queryClient);
 
   function forgetPrivateData(): void {

@@ -12,6 +12,11 @@ export function appLanguage(chosen: Language | null, phoneLanguageTags: string[]
   return 'en';
 }
 
+/** The language being spoken, which i18next knows only as a string. */
+export function languageOf(i18n: { language: string }): Language {
+  return languages.find((language) => language === i18n.language) ?? 'en';
+}
+
 /** Dates and numbers are written as in the United States in either language. */
 export function localeOf(language: string) {
   return `${language}-US`;

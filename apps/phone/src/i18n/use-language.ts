@@ -1,8 +1,9 @@
-import { languages, type Language } from '@parish/liturgy/vocabulary';
+import type { Language } from '@parish/liturgy/vocabulary';
 import { useTranslation } from 'react-i18next';
+import { languageOf } from './app-language';
 
 export function useLanguage(): Language {
   const { i18n } = useTranslation();
 
-  return languages.find((language) => language === i18n.language) ?? 'en';
+  return languageOf(i18n);
 }

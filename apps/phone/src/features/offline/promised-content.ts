@@ -1,6 +1,6 @@
 import { addDays, datesBetween } from '@parish/liturgy/dates';
-import { languages } from '@parish/liturgy/vocabulary';
 import { replyKey } from '../../data/saved-replies';
+import { languageOf } from '../../i18n/app-language';
 import type { Services } from '../../services';
 import { bulletinsKey } from '../bulletins/use-bulletins';
 import { comingMonths, monthQuery } from '../events/use-occurrences';
@@ -16,7 +16,7 @@ export type PromisedContent = ReturnType<typeof promisedContent>;
 export function promisedContent(services: Services) {
   const { today } = services.present.getState();
   const { parishes } = services.favorites.store.getState();
-  const language = languages.find((each) => each === services.i18n.language) ?? 'en';
+  const language = languageOf(services.i18n);
 
   const firstDate = addDays(today, -daysEitherSide);
   const lastDate = addDays(today, daysEitherSide);

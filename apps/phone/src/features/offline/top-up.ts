@@ -2,6 +2,7 @@ import { DayReadings, Occurrences, Parish, Prayers } from '@parish/contract';
 import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import type { z } from 'zod';
 import { isRefusal } from '../../data/failures';
+import type { savedQuery } from '../../data/saved-query';
 import {
   readPromised,
   readReply,
@@ -45,16 +46,8 @@ export async function topUp(services: Services, signal: AbortSignal) {
     }
   }
 
-  if (!signal.aborted) await topUpPrayers(services, content);
-}
-
-async function topUpPrayers(services: Services, { language }: PromisedContent) {
-  const { device, queryClient } = services;
-  const prayers = prayersQuery(services, language);
-  if (!isMissingOrOld(device, replyKey(prayers.queryKey), Prayers, weekMs)) return;
-
-  await queryClient.fetchQuery(prayers);
-  noteToppedUp(device, replyKey(prayers.queryKey));
+  const prayers = prayersQuery(services, content.language);
+  if (!signal.aborted) await topUpQuery(services, prayers, Prayers, weekMs);
 }
 
 async function topUpReadings(
@@ -78,23 +71,26 @@ async function topUpReadings(
   noteToppedUp(device, ...replies.map(({ key }) => key));
 }
 
-// These go through the screens' own queries, so what a screen has just fetched is not fetched again.
 async function topUpParish(services: Services, { months }: PromisedContent, parishId: string) {
-  const { device, queryClient } = services;
-
   for (const month of months) {
-    const times = monthQuery(services, parishId, month);
-    if (!isMissingOrOld(device, replyKey(times.queryKey), Occurrences, hourMs)) continue;
-
-    await queryClient.query(times);
-    noteToppedUp(device, replyKey(times.queryKey));
+    await topUpQuery(services, monthQuery(services, parishId, month), Occurrences, hourMs);
   }
 
-  const details = parishQuery(services, parishId);
-  if (!isMissingOrOld(device, replyKey(details.queryKey), Parish, hourMs)) return;
+  await topUpQuery(services, parishQuery(services, parishId), Parish, hourMs);
+}
 
-  await queryClient.query(details);
-  noteToppedUp(device, replyKey(details.queryKey));
+/** It is the screen's own query, so what a screen has just fetched is not fetched again. */
+async function topUpQuery<Reply>(
+  { device, queryClient }: Services,
+  query: ReturnType<typeof savedQuery<Reply>>,
+  schema: z.ZodType<Reply>,
+  freshForMs: number,
+) {
+  const key = replyKey(query.queryKey);
+  if (!isMissingOrOld(device, key, schema, freshForMs)) return;
+
+  await queryClient.query(query);
+  noteToppedUp(device, key);
 }
 
 function isMissingOrOld(
