@@ -13,6 +13,6 @@ export function pagedList(query: UseInfiniteQueryResult) {
     onEndReached: () => {
       if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
     },
-    ListFooterComponent: query.hasNextPage ? <Awaiting query={nextPage} /> : null,
+    ListFooterComponent: query.hasNextPage ? <Awaiting query={nextPage} /> : undefined,
   };
 }
