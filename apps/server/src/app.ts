@@ -24,6 +24,7 @@ import { imageRoutes } from './features/images/routes';
 import { linkRoutes } from './features/links/routes';
 import { inboxRoutes } from './features/messages/inbox-routes';
 import { sendingRoutes } from './features/messages/sending-routes';
+import { nearbyRoutes } from './features/nearby/routes';
 import { parishDetailRoutes } from './features/parishes/detail-routes';
 import { parishRoutes } from './features/parishes/routes';
 import { prayerPublisherRoutes } from './features/prayers/publisher-routes';
@@ -62,6 +63,7 @@ export async function createApp(context: Context): Promise<Api> {
   imageRoutes(api, context);
   inboxRoutes(api, context);
   linkRoutes(api, context);
+  nearbyRoutes(api, context);
   parishDetailRoutes(api, context);
   parishRoutes(api, context);
   prayerPublisherRoutes(api, context);

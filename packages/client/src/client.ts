@@ -8,6 +8,7 @@ import { favoriteRequests } from './favorites';
 import { groupRequests } from './groups';
 import { imageRequests } from './images';
 import { messageRequests } from './messages';
+import { nearbyRequests } from './nearby';
 import { parishRequests } from './parishes';
 import { prayerRequests } from './prayers';
 import { readingRequests } from './readings';
@@ -29,6 +30,7 @@ export function createClient(connection: Connection) {
     ...groupRequests(send),
     ...imageRequests(send, connection.baseUrl),
     ...messageRequests(send),
+    ...nearbyRequests(send),
     ...parishRequests(send),
     ...prayerRequests(send),
     ...readingRequests(send),

@@ -22,6 +22,7 @@ export * from './limits';
 export * from './merge-draft';
 export * from './message-previews';
 export * from './messages';
+export * from './nearby';
 export * from './parishes';
 export * from './prayers';
 export * from './readings';

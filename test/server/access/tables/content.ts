@@ -8,4 +8,5 @@ export const table = {
   'GET /v1/readings': openToAll,
   'GET /v1/readings/:date': openToAll,
   'GET /v1/events': openToAll,
+  'GET /v1/events/nearby': openToAll,
 };

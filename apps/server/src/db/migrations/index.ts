@@ -14,6 +14,7 @@ import * as office from './012-office';
 import * as imports from './013-imports';
 import * as calendarImport from './014-calendar-import';
 import * as scheduleChecks from './015-schedule-checks';
+import * as nearby from './016-nearby';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -32,4 +33,5 @@ export const migrations: Record<string, Migration> = {
   '013-imports': imports,
   '014-calendar-import': calendarImport,
   '015-schedule-checks': scheduleChecks,
+  '016-nearby': nearby,
 };

@@ -27,11 +27,11 @@ export async function listOccurrences(
   return found.map(({ event, slot }) => toOccurrence(event, slot, churches));
 }
 
-function detailsOf(event: StoredEvent, { change }: Slot) {
+export function detailsOf(event: StoredEvent, { change }: Slot) {
   return change?.details ? { ...event, ...change.details } : event;
 }
 
-function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[]): Occurrence {
+export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[]): Occurrence {
   const details = detailsOf(event, slot);
   const start = formatZonedTime(slot.start);
   const end = formatZonedTime(slot.end);

@@ -1,18 +1,23 @@
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../db/database';
 import { expandSchedule, type OccurrenceChange } from './schedule';
 import type { Span } from './span';
 import { selectEvents } from './stored-event';
 
-/** All that starts at the open parishes within the span, each with its event. */
-export async function loadSlots(db: Database, parishIds: string[], span: Span) {
-  const events = await loadEvents(db, parishIds, span);
+/** All that starts at the open parishes within the span, each with its event. `only` narrows the events. */
+export async function loadSlots(
+  db: Database,
+  parishIds: string[],
+  span: Span,
+  only: Expression<SqlBool> = sql`true`,
+) {
+  const events = await selectWithChanges(db, parishIds, span).where(only).execute();
 
   return events.flatMap((event) => expandSchedule(event, span).map((slot) => ({ event, slot })));
 }
 
 /** The parishes' events that may start within the span, each with the changes that touch the span. */
-function loadEvents(db: Database, parishIds: string[], { first, last }: Span) {
+function selectWithChanges(db: Database, parishIds: string[], { first, last }: Span) {
   const changes = sql<{ changes: OccurrenceChange[] }>`(
     select coalesce(jsonb_agg(jsonb_build_object(
       'originalStart', to_char(original_start, 'YYYY-MM-DD"T"HH24:MI'),
@@ -36,6 +41,5 @@ function loadEvents(db: Database, parishIds: string[], { first, last }: Span) {
     )
     .where('parishes.closedAt', 'is', null)
     .orderBy('category')
-    .orderBy('events.id')
-    .execute();
+    .orderBy('events.id');
 }

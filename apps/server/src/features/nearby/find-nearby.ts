@@ -1,0 +1,43 @@
+import { limits, type Nearby, type NearbyOccurrence, type NearbyQuery } from '@parish/contract';
+import type { Context } from '../../context';
+import type { Position } from '../parishes/position';
+import { findAreas } from './areas';
+import { findPlaces } from './places';
+import { findSoonest } from './soonest';
+
+export async function findNearby(context: Context, query: NearbyQuery): Promise<Nearby> {
+  const { lat, lng, place = '' } = query;
+  if (lat !== undefined && lng !== undefined) return findAround(context, { lat, lng }, query);
+
+  const places = await findPlaces(context.db, place);
+  const [only] = places;
+  if (!only || places.length > 1) return { occurrences: [], next: null, places };
+
+  return { ...(await findAround(context, only, query)), places };
+}
+
+async function findAround({ db, clock }: Context, centre: Position, query: NearbyQuery) {
+  const after = query.after ? new Date(query.after) : clock.now();
+  const pageEnd = query.offset + query.limit;
+
+  // One more than the page holds shows whether there is another page.
+  const search = { ...query, after, enough: pageEnd + 1 };
+  const areas = await findAreas(db, centre, query.radiusKm);
+  const byArea = await Promise.all(areas.map((area) => findSoonest(db, area, search)));
+
+  const found = byArea.flat().sort(soonestThenNearest);
+  const hasMore = found.length > pageEnd && pageEnd <= limits.nearbyOffset;
+
+  return {
+    occurrences: found.slice(query.offset, pageEnd),
+    next: hasMore ? { after: after.toISOString(), offset: pageEnd } : null,
+  };
+}
+
+function soonestThenNearest(a: NearbyOccurrence, b: NearbyOccurrence): number {
+  return (
+    Date.parse(a.start) - Date.parse(b.start) ||
+    a.distanceKm - b.distanceKm ||
+    a.eventId.localeCompare(b.eventId)
+  );
+}

@@ -1,0 +1,79 @@
+import { wallTimeAt, type NearbyOccasion, type Occurrence } from '@parish/contract';
+import { anticipatedMass, calendarDay } from '@parish/liturgy/calendar';
+import { addDays, sundayOnOrAfter } from '@parish/liturgy/dates';
+import type { CalendarDay, CalendarRegion } from '@parish/liturgy/vocabulary';
+import type { Span } from '../events/span';
+import type { Area } from './areas';
+
+/** The time that a search covers in one area. */
+interface Period {
+  /** Where to look, on the area's clock. It has a margin, which `includes` takes off again. */
+  span: Span;
+  includes: (occurrence: Occurrence) => boolean;
+  countsFor?: string;
+}
+
+const hourMs = 60 * 60 * 1000;
+
+export function comingDays({ timezone }: Area, after: Date, days: number): Period {
+  const until = addHours(after, days * 24);
+
+  return {
+    span: { first: earliestStart(after, timezone), last: wallTimeAt(addHours(until, 1), timezone) },
+    includes: ({ start }) => new Date(start) <= until,
+  };
+}
+
+/** Undefined where the calendar does not reach. */
+export function comingOccasion(
+  { timezone, calendarRegion }: Area,
+  after: Date,
+  occasion: NearbyOccasion,
+): Period | undefined {
+  const today = wallTimeAt(after, timezone).slice(0, 10);
+  const day =
+    occasion === 'sunday'
+      ? calendarDay(sundayOnOrAfter(today), calendarRegion, 'en')
+      : comingHolyDay(today, calendarRegion);
+  const eve = day && calendarDay(addDays(day.date, -1), calendarRegion, 'en');
+  if (!day || !eve) return undefined;
+
+  const earliest = earliestStart(after, timezone);
+  const noonOfEve = `${eve.date}T12:00`;
+
+  return {
+    span: { first: earliest > noonOfEve ? earliest : noonOfEve, last: `${day.date}T23:59` },
+    includes: (occurrence) => occurrence.localDate === day.date || isVigil(occurrence, eve, day),
+    countsFor: day.date,
+  };
+}
+
+function comingHolyDay(today: string, region: CalendarRegion): CalendarDay | undefined {
+  let day = calendarDay(today, region, 'en');
+  while (day && !isHolyDay(day)) day = calendarDay(addDays(day.date, 1), region, 'en');
+
+  return day;
+}
+
+/** Christmas has its own Mass times even when it falls on a Sunday. */
+function isHolyDay({ obligation, weekday, celebrations }: CalendarDay): boolean {
+  return obligation && (weekday !== 'sunday' || celebrations[0].id === 'nativity_of_the_lord');
+}
+
+function isVigil({ category, localDate, start }: Occurrence, eve: CalendarDay, day: CalendarDay) {
+  if (category !== 'mass' || localDate !== eve.date) return false;
+
+  // The Easter Vigil has Holy Saturday's own readings, yet it is the first Mass of Easter.
+  if (eve.celebrations[0].id === 'holy_saturday') return true;
+
+  return anticipatedMass(eve, day, start.slice(11, 16)) !== undefined;
+}
+
+/** An hour early, since a 02:30 that daylight saving skips is still to come at 03:15. */
+function earliestStart(after: Date, timezone: string): string {
+  return wallTimeAt(addHours(after, -1), timezone);
+}
+
+function addHours(instant: Date, hours: number): Date {
+  return new Date(instant.getTime() + hours * hourMs);
+}

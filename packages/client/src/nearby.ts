@@ -1,0 +1,9 @@
+import { Nearby, type NearbyQuery } from '@parish/contract';
+import type { Send } from './send';
+
+export function nearbyRequests(send: Send) {
+  return {
+    findNearby: (searchParams: Partial<NearbyQuery>) =>
+      send('/v1/events/nearby', Nearby, { searchParams }),
+  };
+}
