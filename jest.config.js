@@ -1,7 +1,7 @@
 import expoPreset from 'jest-expo/jest-preset.js';
 
 // The preset's first pattern lists the packages to compile. These also ship only ES modules.
-const esModules = ['ky/', '@formatjs/', '@sentry/'];
+const esModules = ['ky/', '@sentry/'];
 const [packagesToSkip, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
 const project = (platform) => ({

@@ -1,7 +1,5 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/es.js';
+import 'intl-pluralrules';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { createInstance } from 'i18next';
 import { localeOf } from './app-language';
