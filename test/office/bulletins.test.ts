@@ -65,6 +65,15 @@ test('a new edition shows in the preview as it is typed', async ({ page, desk })
   await expect(preview(page).getByRole('heading', { name: 'Q & A <b>' })).toBeVisible();
 });
 
+test('the preview follows the block that is being edited', async ({ page, given, desk }) => {
+  const blocks = paragraphs('A long letter. '.repeat(200), 'The end');
+  await desk.open((await given.draftBulletin(desk.parish, { blocks })).id);
+
+  await tabTo(textOf(page, 'Paragraph 2'));
+
+  await expect(preview(page).getByText('The end')).toBeInViewport();
+});
+
 test('an edition can start from the last one', async ({ page, given, desk }) => {
   await given.bulletin(desk.parish, { blocks: paragraphs('Office hours') });
   await desk.open();

@@ -90,6 +90,14 @@ test('an indented time belongs to the day above it', async () => {
   expect(rows).toEqual([{ label: 'Domingo', value: '8:00 · † Ana Ruiz\n10:30 · Pro populo' }]);
 });
 
+test('a day on its own line labels the times beneath it', async () => {
+  const blocks = await blocksOf([bold('Monday, March 15'), paragraph('8:00 am\tVocations')]);
+
+  expect(blocks).toEqual([
+    { type: 'schedule', rows: [{ label: 'Monday, March 15', value: '8:00 am · Vocations' }] },
+  ]);
+});
+
 test("in a table of several churches, a time keeps its church's name", async () => {
   const [{ rows }] = await blocksOf([
     table([cells('', 'St. Anne', 'St. Paul'), cells('Monday', '', '8:00')]),

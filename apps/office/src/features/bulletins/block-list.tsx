@@ -37,7 +37,14 @@ interface Place {
   onAdded: (key: string) => void;
 }
 
-export function BlockList({ store, firstDay }: { store: DraftStore; firstDay: string }) {
+interface BlockListProps {
+  store: DraftStore;
+  firstDay: string;
+  /** Called when a block takes the focus. */
+  onEnter: (index: number) => void;
+}
+
+export function BlockList({ store, firstDay, onEnter }: BlockListProps) {
   const blocks = useStore(store, (draft) => draft.blocks);
   const [addedKey, setAddedKey] = useState<string>();
 
@@ -52,6 +59,7 @@ export function BlockList({ store, firstDay }: { store: DraftStore; firstDay: st
           isLast={index === blocks.length - 1}
           isNew={block.key === addedKey}
           firstDay={firstDay}
+          onEnter={onEnter}
           onAdded={setAddedKey}
         />
       ))}
@@ -65,11 +73,10 @@ export function BlockList({ store, firstDay }: { store: DraftStore; firstDay: st
   );
 }
 
-interface BlockEditorProps extends Place {
+interface BlockEditorProps extends Place, BlockListProps {
   block: DraftBlock;
   isLast: boolean;
   isNew: boolean;
-  firstDay: string;
 }
 
 // A keystroke redraws one block, however long the edition.
@@ -78,6 +85,7 @@ const BlockEditor = memo(function BlockEditor({
   index,
   isLast,
   onAdded,
+  onEnter,
   ...fields
 }: BlockEditorProps) {
   const [isAdding, setIsAdding] = useState(false);
@@ -106,7 +114,13 @@ const BlockEditor = memo(function BlockEditor({
   const moveTo = (place: number) => edit((blocks) => moveBlock(blocks, index, place));
 
   return (
-    <Stack role="group" aria-label={name} gap="xs" className={classes.block}>
+    <Stack
+      role="group"
+      aria-label={name}
+      gap="xs"
+      className={classes.block}
+      onFocus={() => onEnter(index)}
+    >
       <Group gap={0}>
         <Text ff="heading" fw={600} mr="auto">
           {typeNames[type]}

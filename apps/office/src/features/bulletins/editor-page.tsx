@@ -36,6 +36,7 @@ function Editor({ bulletin }: { bulletin: Bulletin }) {
   const day = useLiturgicalDay(date);
   const library = useCovers().data?.artworks ?? [];
   const [wantsTheirs, setWantsTheirs] = useState(false);
+  const [activeIndex, setActiveIndex] = useState<number>();
 
   // A cover stays on its edition after the publisher takes it out of the library.
   const covers = bulletin.cover ? [bulletin.cover, ...library] : library;
@@ -55,7 +56,7 @@ function Editor({ bulletin }: { bulletin: Bulletin }) {
             <MastheadFields store={store} cover={coverOf(draft)} day={day} />
           </Section>
           <Section title="Content">
-            <BlockList store={store} firstDay={date} />
+            <BlockList store={store} firstDay={date} onEnter={setActiveIndex} />
           </Section>
           <SaveBar bulletin={bulletin} store={store} />
         </Stack>
@@ -68,7 +69,7 @@ function Editor({ bulletin }: { bulletin: Bulletin }) {
               onChange={({ target }) => setWantsTheirs(target.checked)}
             />
           )}
-          <PhonePreview edition={previewed} cover={coverOf(previewed)} />
+          <PhonePreview edition={previewed} activeIndex={activeIndex} cover={coverOf(previewed)} />
         </Stack>
       </div>
     </Page>

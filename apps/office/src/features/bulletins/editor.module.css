@@ -6,7 +6,7 @@
 }
 
 .writing {
-  flex: 1 1 22rem;
+  flex: 1 1 20rem;
   min-width: 0;
 }
 
@@ -39,6 +39,17 @@
 /* A control that takes the focus must not hide behind the bar. */
 html:has(.saveBar) {
   scroll-padding-bottom: 6rem;
+}
+
+/* Nor may a toast cover its buttons. */
+html:has(.saveBar) :global(.mantine-Notifications-root) {
+  margin-bottom: 4rem;
+}
+
+@media (max-width: 75em) {
+  .preview {
+    zoom: 0.78;
+  }
 }
 
 .cover {

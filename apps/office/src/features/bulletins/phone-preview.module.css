@@ -1,5 +1,6 @@
 /* The sizes are those of the phone's theme. */
 .phone {
+  position: relative;
   max-width: 100%;
   max-height: min(844px, 100vh - 40px);
   overflow-y: auto;

@@ -1,6 +1,7 @@
 import { Box } from '@mantine/core';
 import { hasContent, type Artwork, type Block, type Edition } from '@parish/contract';
 import { light } from '@parish/contract/palettes';
+import { useEffect, useRef } from 'react';
 import { api } from '../../data/api';
 import { useGrant } from '../../data/use-grant';
 import { CroppedArt } from './cropped-art';
@@ -9,26 +10,42 @@ import classes from './phone-preview.module.css';
 import { useLiturgicalDay } from './queries';
 
 const phoneWidth = 390;
+const spaceAboveActive = 160;
 const coverShapes = { tallest: 8 / 9, widest: 9 / 8 };
 
 interface PhonePreviewProps {
   edition: Omit<Edition, 'coverArtId'>;
   cover?: Artwork;
+  /** The block that is being edited, which is scrolled into view. */
+  activeIndex?: number;
+  maxHeight?: string;
 }
 
 /** An edition as the app's reader draws it. */
 export function PhonePreview({
   edition: { title, editionDate, blocks },
   cover,
+  activeIndex,
+  maxHeight,
 }: PhonePreviewProps) {
   const { parish } = useGrant();
   const today = useParishToday();
   const day = useLiturgicalDay(editionDate ?? today);
   const { ink, cloth, edge } = light.liturgical[day?.celebrations[0].colour ?? 'gold'];
+  const screen = useRef<HTMLElement>(null);
+  const activeBlock = useRef<HTMLDivElement>(null);
+
+  // scrollIntoView would move the whole page too.
+  useEffect(() => {
+    if (activeBlock.current)
+      screen.current?.scrollTo({ top: activeBlock.current.offsetTop - spaceAboveActive });
+  }, [activeIndex]);
 
   return (
     <Box
       component="section"
+      ref={screen}
+      mah={maxHeight}
       aria-label="Preview on a phone"
       tabIndex={0}
       className={classes.phone}
@@ -42,8 +59,10 @@ export function PhonePreview({
         {editionDate && <p className={classes.aside}>{fullDate(editionDate)}</p>}
       </header>
       <Ornament />
-      {blocks.filter(hasContent).map((block, index) => (
-        <BlockView key={index} block={block} />
+      {blocks.map((block, index) => (
+        <div key={index} ref={index === activeIndex ? activeBlock : undefined}>
+          {hasContent(block) && <BlockView block={block} />}
+        </div>
       ))}
       {blocks.some(hasContent) && <Ornament />}
     </Box>

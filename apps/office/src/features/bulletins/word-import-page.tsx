@@ -40,7 +40,9 @@ export function WordImportPage() {
         megabytes={wordLimits.megabytes}
         rowLabel="Picture"
         send={send}
-        details={(report) => <PhonePreview edition={report} />}
+        details={(report) => (
+          <PhonePreview edition={report} maxHeight="max(20rem, 100vh - 26rem)" />
+        )}
         onImported={openDraft}
       />
     </Page>

@@ -37,7 +37,10 @@ export function plainLine(text: string, role: Line['role'] = 'body'): Line {
   };
 }
 
-/** Tabs and runs of spaces line things up on paper, and mean nothing on a phone. */
+/** A phone has no tab stops, so a dot parts the words that a tab held apart on paper. */
 export function tidy(text: string): string {
-  return text.replaceAll(/\s+/g, ' ').trim();
+  return text
+    .replaceAll(/(?<=\p{L}{2})\t+(?=\S)/gu, ' · ')
+    .replaceAll(/\s+/g, ' ')
+    .trim();
 }

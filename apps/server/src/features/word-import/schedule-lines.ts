@@ -8,6 +8,7 @@ const weekday =
 // A tab, dot leaders or a run of spaces. Two spaces after a sentence, or an ellipsis, are only typing.
 const gap = /\t|\.{4,}|(?: ?\. ){3,}\.?|[…_·]{2,}\.*|-{4,}|\s{3,}|(?<![.!?,;])\s{2}/;
 const longestLine = 300;
+const longestDay = 40;
 
 export function tellsWhen(text: string): boolean {
   return time.test(text) || weekday.test(text.trim());
@@ -21,13 +22,29 @@ export function fitsRow({ label, value }: ScheduleRow): boolean {
 export function withTypedRows(pieces: Piece[]): Piece[] {
   const found: Piece[] = [];
 
-  for (const piece of pieces) {
-    const row =
-      piece.kind === 'line' && piece.role === 'body' ? rowOf(piece.text, found.at(-1)) : undefined;
+  for (const [index, piece] of pieces.entries()) {
+    const text = bodyText(piece);
+    const row = rowOf(text, found.at(-1)) ?? dayAboveTimes(text, bodyText(pieces[index + 1]));
 
     found.push(row && fitsRow(row) ? { kind: 'row', ...row } : piece);
   }
   return found;
+}
+
+function bodyText(piece: Piece | undefined): string {
+  return piece?.kind === 'line' && piece.role === 'body' ? piece.text : '';
+}
+
+function startsWithTime(text: string): boolean {
+  return text.trim().search(time) === 0;
+}
+
+/** A day on a line of its own. The lines beneath it fill its row. */
+function dayAboveTimes(text: string, below: string): ScheduleRow | undefined {
+  const label = tidy(text);
+  const isDay = label.length <= longestDay && weekday.test(label) && !time.test(label);
+
+  return isDay && startsWithTime(below) ? { label, value: '' } : undefined;
 }
 
 function rowOf(text: string, above: Piece | undefined): ScheduleRow | undefined {
@@ -36,7 +53,7 @@ function rowOf(text: string, above: Piece | undefined): ScheduleRow | undefined 
   const columns = text.split(gap).map(tidy).filter(Boolean);
   const [label = '', ...rest] = columns;
 
-  const isUnderSameDay = above?.kind === 'row' && !time.test(above.label) && /^\s+\d/.test(text);
+  const isUnderSameDay = above?.kind === 'row' && !time.test(above.label) && startsWithTime(text);
   if (isUnderSameDay) return { label: '', value: columns.join(' · ') };
   if (rest.length > 0) return { label, value: rest.join(' · ') };
 
