@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../ui/chip';
+import { ChooseOne } from '../../../../ui/choices';
 import { FormField } from '../../../../ui/form-field';
 import { languageName } from '../../../events/language-name';
 import { useParish } from '../../../parishes/use-parish';
-import { ChooseOne } from './choices';
 import { FieldGroup } from './field-group';
 
 const commonLanguages = ['en', 'es', 'la'];

@@ -1,9 +1,9 @@
 import { endingKinds, suggestedEnding, type Ending } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../../data/present';
+import { ChooseOne } from '../../../../ui/choices';
 import { TextField } from '../../../../ui/text-field';
 import { DateField } from '../picker-fields';
-import { ChooseOne } from './choices';
 
 interface Props {
   ending: Ending;

@@ -9,9 +9,9 @@ import { addDays } from '@parish/liturgy/dates';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../../i18n/use-format';
+import { ChooseMany, ChooseOne } from '../../../../ui/choices';
 import { IconButton } from '../../../../ui/icon-button';
 import { LiveText } from '../../../../ui/live-text';
-import { ChooseMany, ChooseOne } from './choices';
 
 interface Props {
   pattern: Pattern;

@@ -8,8 +8,8 @@ import {
 } from '@parish/contract';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ChooseOne } from '../../../../ui/choices';
 import { Notice } from '../../../../ui/notice';
-import { ChooseOne } from './choices';
 import { EndingFields } from './ending-fields';
 import { FieldGroup } from './field-group';
 import { PatternFields } from './pattern-fields';

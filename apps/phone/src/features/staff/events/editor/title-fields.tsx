@@ -1,8 +1,8 @@
 import { eventCategories, limits, type EventDraft } from '@parish/contract';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ChooseOne } from '../../../../ui/choices';
 import { FormField } from '../../../../ui/form-field';
-import { ChooseOne } from './choices';
 
 export function TitleFields({ control }: { control: Control<EventDraft> }) {
   const { t } = useTranslation();

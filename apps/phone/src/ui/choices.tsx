@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Chip, Chips } from '../../../../ui/chip';
-import { Text } from '../../../../ui/text';
+import { Chip, Chips } from './chip';
+import { Text } from './text';
 
 interface Props<Option, Chosen> {
   label?: string;
