@@ -8,6 +8,7 @@ import { DevotionalTeaser } from '../devotional/devotional-teaser';
 import { FindYourParish } from '../favorites/find-your-parish';
 import { ParishSwitcher } from '../favorites/parish-switcher';
 import { useShownParishes } from '../favorites/use-favorites';
+import { NearbyLink } from '../nearby/nearby-link';
 import { StaffConsoleButton } from '../staff/staff-console-button';
 import { ComingUp } from './coming-up';
 import { LatestBulletin } from './latest-bulletin';
@@ -50,12 +51,14 @@ export function HomeScreen() {
       {parishes.length === 0 ? (
         <>
           <FindYourParish />
+          <NearbyLink />
           <DevotionalTeaser />
         </>
       ) : (
         <>
           <ParishSwitcher />
           <ComingUp parishes={parishes} />
+          <NearbyLink />
           <DevotionalTeaser />
           {parishes.map((parish) => (
             <LatestBulletin key={parish.id} parish={parish} isAmongSeveral={parishes.length > 1} />

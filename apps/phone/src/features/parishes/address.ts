@@ -1,9 +1,11 @@
-import type { Church, Parish, ParishSummary } from '@parish/contract';
+import type { Church } from '@parish/contract';
 
-export function placeOf({ city, region }: ParishSummary | Church) {
+type Address = Pick<Church, 'street' | 'city' | 'region' | 'postalCode'>;
+
+export function placeOf({ city, region }: Pick<Address, 'city' | 'region'>) {
   return `${city}, ${region}`;
 }
 
-export function addressOf(church: Parish | Church) {
+export function addressOf(church: Address) {
   return `${church.street}, ${placeOf(church)} ${church.postalCode}`;
 }

@@ -5,27 +5,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../data/use-services';
-import { useErrorToast } from '../../i18n/use-error-message';
 import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { dotted } from '../../ui/dotted';
 import { EmptyState } from '../../ui/empty-state';
 import { HeaderButton } from '../../ui/header-button';
-import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { ListScreen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
 import { FavoriteStar } from '../favorites/favorite-star';
+import { NearbyLink } from '../nearby/nearby-link';
 import { placeOf } from './address';
 import { milesOf } from './distance';
+import { LocationTrouble } from './location-trouble';
 import { useParishSearch } from './use-parish-search';
 
 export function ParishFinderScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { device } = useServices();
-  const showError = useErrorToast();
   const [typed, setTyped] = useState('');
 
   const locating = useMutation({
@@ -45,7 +44,12 @@ export function ParishFinderScreen() {
       ? t('parishes.searchTooShort', { count: limits.searchMinLength })
       : t('parishes.searchHint');
 
-    return <EmptyState icon="search" message={hint} />;
+    return (
+      <>
+        <EmptyState icon="search" message={hint} />
+        <NearbyLink />
+      </>
+    );
   }
 
   return (
@@ -76,19 +80,7 @@ export function ParishFinderScreen() {
             busy={locating.isPending}
             onPress={() => locating.mutate()}
           />
-          {located?.status === 'denied' && (
-            <>
-              <Notice icon="location-outline">{t('parishes.locationDenied')}</Notice>
-              <Button
-                variant="plain"
-                label={t('parishes.allowLocation')}
-                onPress={() => void device.links.openSettings().catch(showError)}
-              />
-            </>
-          )}
-          {located?.status === 'unavailable' && (
-            <Notice icon="location-outline">{t('parishes.locationUnavailable')}</Notice>
-          )}
+          <LocationTrouble located={located} />
         </View>
       }
       data={search?.data?.parishes ?? []}

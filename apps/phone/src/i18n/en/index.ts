@@ -9,6 +9,7 @@ import { groups } from './groups';
 import { home } from './home';
 import { liturgy } from './liturgy';
 import { messages } from './messages';
+import { nearby } from './nearby';
 import { parishes } from './parishes';
 import { prayers } from './prayers';
 import { profile } from './profile';
@@ -34,6 +35,7 @@ export const en = {
   home,
   liturgy,
   messages,
+  nearby,
   parishes,
   prayers,
   profile,

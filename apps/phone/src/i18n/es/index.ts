@@ -10,6 +10,7 @@ import { groups } from './groups';
 import { home } from './home';
 import { liturgy } from './liturgy';
 import { messages } from './messages';
+import { nearby } from './nearby';
 import { parishes } from './parishes';
 import { prayers } from './prayers';
 import { profile } from './profile';
@@ -35,6 +36,7 @@ export const es: Catalogue = {
   home,
   liturgy,
   messages,
+  nearby,
   parishes,
   prayers,
   profile,

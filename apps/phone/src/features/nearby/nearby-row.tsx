@@ -1,0 +1,97 @@
+import type { NearbyOccurrence } from '@parish/contract';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../data/present';
+import { useServices } from '../../data/use-services';
+import { dateInZone } from '../../i18n/date-formats';
+import { useErrorToast } from '../../i18n/use-error-message';
+import { useFormat } from '../../i18n/use-format';
+import { dotted } from '../../ui/dotted';
+import { IconButton } from '../../ui/icon-button';
+import { Ruled } from '../../ui/row';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { languageName } from '../events/language-name';
+import { hasStarted } from '../events/occurrences';
+import { useOccurrenceTimes } from '../events/use-occurrence-times';
+import { addressOf } from '../parishes/address';
+import { milesOf } from '../parishes/distance';
+
+export function NearbyRow({ occurrence }: { occurrence: NearbyOccurrence }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { device } = useServices();
+  const showError = useErrorToast();
+  const { parish, title, distanceKm, language, location } = occurrence;
+  const church = occurrence.church ?? parish;
+
+  return (
+    <Ruled>
+      <View style={styles.row}>
+        <Touchable onPress={() => router.push(`/parishes/${parish.id}`)} style={styles.words}>
+          <When occurrence={occurrence} />
+          <Text>{dotted(church.name, t('parishes.miles', { miles: milesOf(distanceKm) }))}</Text>
+          <Text variant="caption" tone="faded">
+            {dotted(title, languageName(t, language), location, church.city)}
+          </Text>
+          <Confirmation parish={parish} />
+        </Touchable>
+        <IconButton
+          icon="navigate-outline"
+          label={t('parishes.directionsTo', { church: church.name })}
+          onPress={() => void device.links.openDirections(addressOf(church)).catch(showError)}
+        />
+      </View>
+    </Ruled>
+  );
+}
+
+function When({ occurrence }: { occurrence: NearbyOccurrence }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const timesOf = useOccurrenceTimes();
+  const now = useNow();
+  const { category, start, localDate, countsFor = localDate, parish } = occurrence;
+
+  const times = category === 'mass' ? format.time(start) : timesOf(occurrence);
+  const note = dotted(
+    hasStarted(occurrence, now) && t('events.underWay'),
+    countsFor !== localDate && t('nearby.vigil'),
+  );
+
+  return (
+    <View style={styles.when}>
+      <Text variant="strong">
+        {dotted(format.nearDay(localDate), times, format.foreignZone(start, parish.timezone))}
+      </Text>
+      {note !== '' && (
+        <Text variant="label" tone="accent">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Confirmation({ parish }: Pick<NearbyOccurrence, 'parish'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { timesConfirmedAt, timezone } = parish;
+  const date = timesConfirmedAt && dateInZone(new Date(timesConfirmedAt), timezone);
+
+  return (
+    <Text variant="caption" tone="faded">
+      {date
+        ? t('nearby.confirmed', { date: format.date(date, 'shortDate') })
+        : t('nearby.unconfirmed')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  words: { flex: 1, paddingVertical: space.m },
+  when: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.s },
+});

@@ -1,0 +1,25 @@
+import type { Catalogue } from '../en';
+
+export const nearby: Catalogue['nearby'] = {
+  title: {
+    mass: 'Misas cerca de mí',
+    confession: 'Confesión cerca de mí',
+    adoration: 'Adoración cerca de mí',
+  },
+  linkDetail: 'También confesión y adoración, dondequiera que esté',
+  placeLabel: 'Ciudad o código postal',
+  myPosition: 'Mi ubicación',
+  useMyPosition: 'Usar mi ubicación',
+  soonest: 'Lo más pronto',
+  occasion: { sunday: 'Este domingo', 'holy-day': 'Día de precepto' },
+  anyLanguage: 'Cualquier idioma',
+  within: 'Hasta {{miles}} mi',
+  hint: 'Escriba una ciudad o un código postal para ver sus horarios.',
+  near: 'Cerca de {{place}}',
+  whichPlace: '¿Cuál de estos lugares?',
+  unknownPlace: 'No se encontró ese lugar. Pruebe con un código postal o una ciudad más grande.',
+  nothingFound: 'No se encontraron horarios. Pruebe con más distancia o con otras opciones.',
+  vigil: 'Vigilia',
+  confirmed: 'Horarios confirmados el {{date, midSentence}}',
+  unconfirmed: 'La parroquia aún no ha confirmado sus horarios',
+};
