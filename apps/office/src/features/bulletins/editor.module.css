@@ -43,7 +43,7 @@ html:has(.saveBar) {
 
 /* Nor may a toast cover its buttons. */
 html:has(.saveBar) :global(.mantine-Notifications-root) {
-  margin-bottom: 4rem;
+  margin-bottom: 10rem;
 }
 
 @media (max-width: 75em) {
