@@ -99,8 +99,8 @@ export function ParishCalendarScreen() {
           <FavoriteOccurrenceRow occurrence={item} />
         )
       }
-      ListEmptyComponent={query.isWhole ? <NothingScheduled /> : null}
-      ListFooterComponent={query.isWhole ? null : <Awaiting query={query} />}
+      ListEmptyComponent={query.isWhole ? <NothingScheduled /> : undefined}
+      ListFooterComponent={query.isWhole ? undefined : <Awaiting query={query} />}
     />
   );
 }

@@ -14,7 +14,10 @@ export function useSignIn() {
 
     session.begin(await api.signIn(proof));
     preferences.setState({ welcomed: true });
-    await Promise.all([favorites.mergeIntoAccount(), stars.mergeIntoAccount()]);
+
+    // The next screen depends on the favorites. The stars can arrive behind it.
+    void stars.mergeIntoAccount();
+    await favorites.mergeIntoAccount();
 
     device.toast(t('signIn.done'), 'done');
     await fulfilWishes(wishes);

@@ -62,7 +62,7 @@ export function ComingList({ parish, actions, tabs }: Props) {
           <StaffOccurrenceRow occurrence={item} />
         )
       }
-      ListEmptyComponent={query.isWhole ? <NothingScheduled /> : null}
+      ListEmptyComponent={query.isWhole ? <NothingScheduled /> : undefined}
       ListFooterComponent={
         query.isWhole ? (
           <Button
