@@ -2,6 +2,9 @@ import type { Language } from '../vocabulary';
 
 const leadingArticle: Record<Language, RegExp> = { en: /^(the|an?) /, es: /^(el|la|los|las) / };
 
+// People ask for "the prayer to Saint Michael", whose title is only the saint's name.
+const wordsBeforeName = /^(the |la )?(prayer (to|of)( the)?|oracion (a|al|de|del)) /;
+
 /** Lower-case words, without accents or punctuation. */
 function plainWords(text: string): string {
   return text
@@ -32,11 +35,13 @@ export function searchPrayers<Prayer extends { title: string; text: string }>(
   const phrase = plainWords(typed).replace(/\bst /g, 'saint ');
   if (phrase === '') return prayers;
 
+  const nameWords = phrase.replace(wordsBeforeName, '').split(' ');
+
   const byTitle = prayers.filter((prayer) => {
     // Without its spaces, "Padre nuestro" is also found as "padrenuestro".
     const title = plainWords(prayer.title).replaceAll(' ', '');
 
-    return phrase.split(' ').every((word) => title.includes(word));
+    return nameWords.every((word) => title.includes(word));
   });
   const byText = prayers.filter(
     (prayer) => !byTitle.includes(prayer) && ` ${plainWords(prayer.text)}`.includes(` ${phrase}`),

@@ -38,7 +38,7 @@ export const en: Wordings = {
     ],
   },
   'angel-of-god': {
-    title: 'Angel of God',
+    title: 'Angel of God (Guardian Angel)',
     stanzas: [
       'Angel of God, my guardian dear,\nto whom God’s love commits me here,\never this day be at my side,\nto light and guard, to rule and guide. Amen.',
     ],
@@ -146,7 +146,7 @@ export const en: Wordings = {
     ],
   },
   'hail-holy-queen': {
-    title: 'Hail, Holy Queen',
+    title: 'Hail, Holy Queen (Salve Regina)',
     stanzas: [hailHolyQueen, prayForUs],
   },
   'hail-mary': {
@@ -217,7 +217,7 @@ export const en: Wordings = {
     ],
   },
   'our-father': {
-    title: 'Our Father',
+    title: 'Our Father (The Lord’s Prayer)',
     stanzas: [
       'Our Father, who art in heaven,\nhallowed be Thy name;\nThy kingdom come;\nThy will be done on earth as it is in heaven.',
       'Give us this day our daily bread;\nand forgive us our trespasses,\nas we forgive those who trespass against us;\nand lead us not into temptation,\nbut deliver us from evil. Amen.',
@@ -260,6 +260,13 @@ export const en: Wordings = {
   'sign-of-the-cross': {
     title: 'The Sign of the Cross',
     stanzas: ['In the name of the Father, and of the Son, and of the Holy Spirit. Amen.'],
+  },
+  'spiritual-communion': {
+    title: 'Spiritual Communion',
+    stanzas: [
+      'My Jesus, I believe that Thou art truly present in the Most Blessed Sacrament. I love Thee above all things, and I desire to possess Thee within my soul.',
+      'Since I am unable now to receive Thee sacramentally, come at least spiritually into my heart. I embrace Thee as being already there, and unite myself wholly to Thee; never permit me to be separated from Thee. Amen.',
+    ],
   },
   'sub-tuum': {
     title: 'We Fly to Thy Patronage (Sub Tuum)',

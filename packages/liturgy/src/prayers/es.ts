@@ -14,7 +14,7 @@ export const es: Wordings = {
   'act-of-contrition': {
     title: 'Acto de contrición',
     stanzas: [
-      'Señor mío Jesucristo, Dios y hombre verdadero, Creador, Padre y Redentor mío; por ser Vos quien sois, bondad infinita, y porque os amo sobre todas las cosas, me pesa de todo corazón de haberos ofendido; también me pesa porque podéis castigarme con las penas del infierno.',
+      'Señor mío Jesucristo, Dios y hombre verdadero, Creador, Padre y Redentor mío; por ser Vos quien sois, bondad infinita, y porque os amo sobre todas las cosas, me pesa de todo corazón haberos ofendido; también me pesa porque podéis castigarme con las penas del infierno.',
       'Ayudado de vuestra divina gracia, propongo firmemente nunca más pecar, confesarme y cumplir la penitencia que me fuere impuesta. Amén.',
     ],
   },
@@ -22,7 +22,7 @@ export const es: Wordings = {
     title: 'Acto de fe',
     stanzas: [
       'Dios mío, creo firmemente que eres un solo Dios en tres Personas divinas: Padre, Hijo y Espíritu Santo. Creo que tu divino Hijo se hizo hombre y murió por nuestros pecados, y que vendrá a juzgar a los vivos y a los muertos.',
-      'Creo estas y todas las verdades que enseña la santa Iglesia católica, porque Tú las has revelado, que no puedes engañarte ni engañarnos. Amén.',
+      'Creo estas y todas las verdades que enseña la santa Iglesia católica, porque las has revelado Tú, que no puedes engañarte ni engañarnos. Amén.',
     ],
   },
   'act-of-hope': {
@@ -38,15 +38,16 @@ export const es: Wordings = {
     ],
   },
   'angel-of-god': {
-    title: 'Ángel de Dios',
+    title: 'Ángel de la guarda',
     stanzas: [
+      'Ángel de mi guarda, dulce compañía,\nno me desampares ni de noche ni de día;\nno me dejes solo, que me perdería.',
       'Ángel de Dios, que eres mi custodio,\npues la bondad divina me ha encomendado a ti,\nilumíname, guárdame, defiéndeme y gobiérname. Amén.',
     ],
   },
   angelus: {
     title: 'El Ángelus',
     stanzas: [
-      'V. El Ángel del Señor anunció a María.\nR. Y concibió por obra del Espíritu Santo.',
+      'V. El Ángel del Señor anunció a María.\nR. Y concibió por obra y gracia del Espíritu Santo.',
       hailMary,
       'V. He aquí la esclava del Señor.\nR. Hágase en mí según tu palabra.',
       hailMary,
@@ -146,7 +147,7 @@ export const es: Wordings = {
     ],
   },
   'hail-holy-queen': {
-    title: 'La Salve',
+    title: 'La Salve (Salve Regina)',
     stanzas: [hailHolyQueen, prayForUs],
   },
   'hail-mary': {
@@ -204,9 +205,9 @@ export const es: Wordings = {
     ],
   },
   'o-sacrament-most-holy': {
-    title: 'Alabado sea el Santísimo',
+    title: 'Alabanza al Santísimo Sacramento',
     stanzas: [
-      'Sea alabado y dense gracias\nen todo instante y momento\nal santísimo y divinísimo Sacramento.',
+      'Alabanzas y gracias sean dadas\nen todo momento\nal santísimo y divinísimo Sacramento.',
     ],
   },
   'o-salutaris': {
@@ -262,6 +263,13 @@ export const es: Wordings = {
     stanzas: [
       'Por la señal de la Santa Cruz, de nuestros enemigos líbranos, Señor, Dios nuestro.',
       'En el nombre del Padre, y del Hijo, y del Espíritu Santo. Amén.',
+    ],
+  },
+  'spiritual-communion': {
+    title: 'Comunión espiritual',
+    stanzas: [
+      'Creo, Jesús mío, que estás realmente presente en el Santísimo Sacramento del Altar. Te amo sobre todas las cosas y deseo recibirte en mi alma.',
+      'Pero como ahora no puedo recibirte sacramentalmente, ven al menos espiritualmente a mi corazón. Y como si ya te hubiese recibido, te abrazo y me uno del todo a Ti. No permitas, Señor, que jamás me separe de Ti. Amén.',
     ],
   },
   'sub-tuum': {

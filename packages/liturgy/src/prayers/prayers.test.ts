@@ -22,6 +22,13 @@ test.each([
   ['St. Michael', 'en', 'saint-michael'],
   ['valley of tears', 'en', 'hail-holy-queen'],
   ['hail mary', 'en', 'hail-mary'],
+  ["Lord's Prayer", 'en', 'our-father'],
+  ['guardian angel', 'en', 'angel-of-god'],
+  ['ángel de la guarda', 'es', 'angel-of-god'],
+  ['Salve Regina', 'en', 'hail-holy-queen'],
+  ['prayer to St. Michael', 'en', 'saint-michael'],
+  ['oración a San José', 'es', 'saint-joseph'],
+  ['oración al Espíritu Santo', 'es', 'come-holy-spirit'],
 ] as const)('searching for "%s" (%s) finds %s first', (typed, language, id) => {
   expect(idsFound(typed, language)[0]).toBe(id);
 });

@@ -5,7 +5,7 @@ const mysteries = {
   en: {
     joyful: {
       title: 'The Joyful Mysteries',
-      days: 'Monday, Saturday, and Sundays of Advent',
+      days: 'Monday and Saturday; in Advent, also Sunday',
       names: [
         'The Annunciation',
         'The Visitation',
@@ -27,7 +27,7 @@ const mysteries = {
     },
     sorrowful: {
       title: 'The Sorrowful Mysteries',
-      days: 'Tuesday, Friday, and Sundays of Lent',
+      days: 'Tuesday and Friday; in Lent, also Sunday',
       names: [
         'The Agony in the Garden',
         'The Scourging at the Pillar',
@@ -51,7 +51,7 @@ const mysteries = {
   es: {
     joyful: {
       title: 'Misterios gozosos',
-      days: 'lunes, sábados y domingos de Adviento',
+      days: 'lunes y sábados; en Adviento, también los domingos',
       names: [
         'La Anunciación',
         'La Visitación',
@@ -73,7 +73,7 @@ const mysteries = {
     },
     sorrowful: {
       title: 'Misterios dolorosos',
-      days: 'martes, viernes y domingos de Cuaresma',
+      days: 'martes y viernes; en Cuaresma, también los domingos',
       names: [
         'La oración en el huerto',
         'La flagelación del Señor',
