@@ -47,6 +47,16 @@ test('a missed day is headed by its celebration', async () => {
   expect(await screen.findByRole('heading', { name: /John Neumann/ })).toBeVisible();
 });
 
+test('a missed day can be read aloud', async () => {
+  const device = await openApp({ device: guestsPhone(), at: '/devotional' });
+  await tap('button', 'Previous day');
+  await tap('button', 'Previous day');
+
+  await tap('button', 'Read aloud');
+
+  expect(device.speech.spoken).toMatchObject([{ text: expect.stringContaining('John Neumann') }]);
+});
+
 test('a devotional that was seen opens offline with its photo', async () => {
   const device = await openApp({ device: guestsPhone(), at: '/devotional' });
   await screen.findByText('Stay with him.');

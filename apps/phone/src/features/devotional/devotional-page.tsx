@@ -50,17 +50,13 @@ export function DevotionalPage({ date, isOpen }: { date: string; isOpen: boolean
           {spellOutCitation(citation, language)}
         </Text>
       </View>
-      {reflection !== '' && (
-        <>
-          {/* A new key stops the voice when the page is turned. */}
-          <ReadingTools
-            key={String(isOpen)}
-            spoken={[`${theme}.`, scripture, reflection].join('\n\n')}
-            language={language}
-          />
-          <Stanzas text={reflection} />
-        </>
-      )}
+      {/* A new key stops the voice when the page is turned. */}
+      <ReadingTools
+        key={String(isOpen)}
+        spoken={[`${theme}.`, scripture, reflection].join('\n\n')}
+        language={language}
+      />
+      {reflection !== '' && <Stanzas text={reflection} />}
       <TextLink label={t('devotional.readings')} onPress={() => router.push(`/readings/${date}`)} />
     </>
   );
