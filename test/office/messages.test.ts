@@ -93,3 +93,10 @@ test('the list says who sent each message', async ({ given, parish, admin, openD
   await expect(page.getByRole('row', { name: 'Snow day' })).toContainText('Ana Ruiz');
   expect(await seriousFindings(page)).toEqual([]);
 });
+
+test('the composer starts from the words that another page offers', async ({ openDesk }) => {
+  const page = await openDesk('messages/new?title=No+Mass&body=The+roads+are+closed.');
+
+  await expect(page.getByLabel('Title')).toHaveValue('No Mass');
+  await expect(page.getByLabel('Message', { exact: true })).toHaveValue('The roads are closed.');
+});
