@@ -5,6 +5,7 @@ import { openLocalStore } from './local-store';
 import { pickPhoto } from './pick-photo';
 import { DatePicker, TimePicker } from './pickers';
 import { createBrowserPush } from './push';
+import { createBrowserReminders } from './reminders';
 import { toast } from './toast';
 
 /** The stand-in device, with the parts that a person must see or keep put into the page. */
@@ -33,9 +34,11 @@ export function createBrowserDevice(apiUrl: string): Device {
     links: {
       open: (url) => tell('A phone opens this link', url),
       openDirections: (address) => tell('A phone opens its maps', address),
+      subscribeToCalendar: (feedUrl) => tell('A phone has its calendar subscribe', feedUrl),
       openSettings: () => tell('A phone opens its Settings', 'Notifications'),
     },
     push: createBrowserPush(standIn.push),
+    reminders: createBrowserReminders((payload) => standIn.push.tap(payload)),
     pickPhoto,
     toast,
     alert,

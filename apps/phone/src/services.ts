@@ -19,6 +19,8 @@ import { keepAccountLanguage } from './features/preferences/account-language';
 import { keepLanguage } from './features/preferences/keep-language';
 import { createPreferences } from './features/preferences/preferences-store';
 import { createPushPermission } from './features/push/push-permission';
+import { keepReminders } from './features/reminders/keep-reminders';
+import { createReminderChoices } from './features/reminders/reminder-choices';
 import { createGuestWishes } from './features/sign-in/guest-wishes';
 import { appLanguage } from './i18n/app-language';
 import { createI18n } from './i18n/create-i18n';
@@ -77,6 +79,7 @@ export function createServices(phone: Device) {
     present: createPresent(device),
     preferences,
     pushPermission: createPushPermission(device),
+    reminderChoices: createReminderChoices(device.storage),
     favorites,
     stars,
     readMarks,
@@ -96,6 +99,7 @@ export function startServices(services: Services) {
     keepAccountLanguage(services.i18n, session, device.network),
     watchConnection(connection, device.network, queryClient, services.api),
     keepToppedUp(services),
+    keepReminders(services),
     keepTrying(device.network, session),
     keepTrying(device.network, favorites),
     keepTrying(device.network, services.stars),

@@ -10,6 +10,7 @@ import { createStandInNetwork } from './network';
 import { StandInDatePicker, StandInTimePicker } from './pickers';
 import { createStandInPhotos, createStandInPictureCache } from './pictures';
 import { createStandInPush } from './push';
+import { createStandInReminders } from './reminders';
 import { createStandInSpeech } from './speech';
 
 interface StandInSettings {
@@ -30,6 +31,7 @@ export function createStandInDevice({
   languageTags,
   calendarSource = { day: calendarDay },
 }: StandInSettings) {
+  const clock = createStandInClock(now);
   const network = createStandInNetwork();
   const { alerts, alert } = createStandInAlerts();
   const calendarEntries: CalendarEntry[] = [];
@@ -37,6 +39,7 @@ export function createStandInDevice({
   const toasts: string[] = [];
   const openedLinks: string[] = [];
   const directions: string[] = [];
+  const subscriptions: string[] = [];
   const reportedErrors: unknown[] = [];
   let awakeHolds = 0;
 
@@ -50,7 +53,7 @@ export function createStandInDevice({
   const device = {
     apiUrl,
     fetch: fetchIfConnected,
-    clock: createStandInClock(now),
+    clock,
     locale: createStandInLocale(languageTags, timeZone),
     network,
     storage: createMemoryStore(),
@@ -67,9 +70,11 @@ export function createStandInDevice({
     links: {
       open: recordIn(openedLinks),
       openDirections: recordIn(directions),
+      subscribeToCalendar: recordIn(subscriptions),
       openSettings: () => recordIn(openedLinks)('app-settings:'),
     },
     push: createStandInPush(`ExponentPushToken[${crypto.randomUUID()}]`),
+    reminders: createStandInReminders(clock),
     newId: () => crypto.randomUUID(),
     speech: createStandInSpeech(),
     keepAwake() {
@@ -94,6 +99,7 @@ export function createStandInDevice({
     toasts,
     openedLinks,
     directions,
+    subscriptions,
     reportedErrors,
     isKeptAwake: () => awakeHolds > 0,
   };

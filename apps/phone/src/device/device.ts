@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { CalendarSource } from './calendar-source';
 import type { PushGateway } from './push-gateway';
+import type { ReminderSchedule } from './reminder-schedule';
 
 /** Everything that the app needs from the phone. An entry point builds it and hands it to `App`. */
 export interface Device {
@@ -29,6 +30,7 @@ export interface Device {
   alert<Value>(alert: Alert<Value>): Promise<Value | undefined>;
   links: Links;
   push: PushGateway;
+  reminders: ReminderSchedule;
   /** A random UUID. */
   newId(): string;
   speech: Speech;
@@ -91,6 +93,8 @@ export interface Links {
   open(url: string): Promise<void>;
   /** Opens the phone's maps app with directions to a street address. */
   openDirections(address: string): Promise<void>;
+  /** Has the phone's usual calendar offer to follow an iCalendar feed. */
+  subscribeToCalendar(feedUrl: string): Promise<void>;
   /** Opens this app's page in the phone's Settings. */
   openSettings(): Promise<void>;
 }

@@ -19,6 +19,7 @@ import { currentPosition } from './location';
 import { network } from './network';
 import { pickPhoto } from './pick-photo';
 import { createPushGateway } from './push';
+import { reminders } from './reminders';
 import { share } from './share';
 import { speech } from './speech';
 import { openStore } from './store';
@@ -44,6 +45,7 @@ export function createNativeDevice(apiUrl: string): Device {
     alert,
     links,
     push: createPushGateway(),
+    reminders,
     newId: randomUUID,
     speech,
     keepAwake,

@@ -48,11 +48,14 @@ export function createPushGateway(): PushGateway {
 
     watchTaps(listener) {
       // The tap that launched the app can come both as the last response and as an event.
-      function report({ notification: { request } }: Notifications.NotificationResponse) {
+      function report({ notification: { request, date } }: Notifications.NotificationResponse) {
         Notifications.clearLastNotificationResponse();
-        if (request.identifier === lastTapped) return;
 
-        lastTapped = request.identifier;
+        // A Mass that is put off is reminded of again, under the same identifier.
+        const tapped = `${request.identifier} ${date}`;
+        if (tapped === lastTapped) return;
+
+        lastTapped = tapped;
         listener(request.content.data);
       }
 

@@ -25,9 +25,9 @@ function EventDetail({ id, parishId, date, time }: z.infer<typeof Params>) {
   const parish = useParish(parishId);
   const month = useOccurrences([parishId], [monthOf(date)]);
 
-  const occurrence = month.occurrences.find(
-    (each) => each.eventId === id && each.localDate === date && startTimeOf(each) === time,
-  );
+  // A reminder may have been set before the time was changed.
+  const onDate = month.occurrences.filter((each) => each.eventId === id && each.localDate === date);
+  const occurrence = onDate.find((each) => startTimeOf(each) === time) ?? onDate[0];
 
   function body() {
     if (!month.isWhole) return <Awaiting query={month} />;

@@ -10,6 +10,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { addressOf } from '../parishes/address';
 import { DirectionsRow } from '../parishes/directions-row';
+import { EventReminderToggles } from '../reminders/event-reminder-toggles';
 import { calendarEntryOf } from './calendar-entry';
 import { cancellationOf } from './cancellation';
 import { languageName } from './language-name';
@@ -61,6 +62,7 @@ export function EventDetails({ occurrence, parish }: { occurrence: Occurrence; p
           </Text>
         </Section>
       )}
+      <EventReminderToggles occurrence={occurrence} parish={parish} />
       {!cancelled && (
         <Button icon="calendar-outline" label={t('events.addToCalendar')} onPress={addToCalendar} />
       )}

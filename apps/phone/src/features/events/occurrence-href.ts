@@ -18,6 +18,8 @@ export function occurrenceHref(occurrence: Occurrence, parish: ParishSummary): H
       date: occurrence.localDate,
       region: parish.calendarRegion,
       massTime,
+      eventId: occurrence.eventId,
+      parishId: parish.id,
       // Only Christmas has a Mass during the Night. Any other day opens at its first tab.
       ...(massTime < nightEnds && { mass: 'night' }),
     });

@@ -10,6 +10,7 @@ import { FavoriteOccurrenceRow } from '../events/favorite-occurrence-row';
 import { NothingScheduled } from '../events/nothing-scheduled';
 import { hasEnded, hasStarted, keyOf } from '../events/occurrences';
 import { useComingOccurrences } from '../events/use-occurrences';
+import { HolyDayNotices } from './holy-day-notices';
 import { NextMass } from './next-mass';
 
 export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
@@ -30,6 +31,7 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
       {nextMass && nextMassParish && (
         <NextMass mass={nextMass} parish={nextMassParish} namesParish={parishes.length > 1} />
       )}
+      <HolyDayNotices parishes={parishes} />
       <Section title={t('home.comingUp')}>
         {coming.slice(0, 3).map((occurrence) => (
           <FavoriteOccurrenceRow

@@ -11,6 +11,7 @@ import { useShownParishes } from '../favorites/use-favorites';
 import { NearbyLink } from '../nearby/nearby-link';
 import { StaffConsoleButton } from '../staff/staff-console-button';
 import { ComingUp } from './coming-up';
+import { HolyDayNotices } from './holy-day-notices';
 import { LatestBulletin } from './latest-bulletin';
 import { ParishLinks } from './parish-links';
 import { TodayCard } from './today-card';
@@ -51,6 +52,7 @@ export function HomeScreen() {
       {parishes.length === 0 ? (
         <>
           <FindYourParish />
+          <HolyDayNotices parishes={parishes} />
           <NearbyLink />
           <DevotionalTeaser />
         </>

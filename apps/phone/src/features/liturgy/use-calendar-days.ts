@@ -4,6 +4,7 @@ import { useQueries } from '@tanstack/react-query';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import { useLanguage } from '../../i18n/use-language';
+import { phonesCalendar } from './phones-calendar';
 
 /**
  * Each day comes from the phone's own calendar or, where that fails, from the server's copy.
@@ -12,17 +13,10 @@ import { useLanguage } from '../../i18n/use-language';
 export function useCalendarDays(dates: string[], region: CalendarRegion) {
   const { api, device } = useServices();
   const language = useLanguage();
-
-  function fromPhone(date: string) {
-    try {
-      return device.calendarSource.day(date, region, language);
-    } catch {
-      return undefined;
-    }
-  }
+  const fromPhone = phonesCalendar(device.calendarSource, language);
 
   const days = new Map<string, CalendarDay | undefined>(
-    dates.map((date) => [date, fromPhone(date)]),
+    dates.map((date) => [date, fromPhone(date, region)]),
   );
 
   const fromServer = useQueries({

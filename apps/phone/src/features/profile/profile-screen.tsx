@@ -8,11 +8,13 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { SignInPrompt } from '../account/sign-in-prompt';
 import { useUser } from '../account/use-user';
+import { RemindersRow } from '../reminders/reminders-row';
 import { addressKinds, type AddressKind } from '../sign-in/address-kinds';
 import { DeleteAccountButton, SignOutButton } from './account-actions';
 import { FavoritesSection } from './favorites-section';
 import { LanguageSection } from './language-section';
 import { NameField } from './name-field';
+import { PrivacyRow } from './privacy-row';
 import { shownAddress } from './shown-address';
 
 export function ProfileScreen() {
@@ -25,7 +27,9 @@ export function ProfileScreen() {
       <Screen title={t('profile.title')}>
         <SignInPrompt message={t('profile.guest')} />
         <FavoritesSection />
+        <RemindersRow />
         <LanguageSection />
+        <PrivacyRow />
       </Screen>
     );
   }
@@ -41,7 +45,9 @@ export function ProfileScreen() {
         <AddressRow user={user} kind="phone" />
       </Section>
       <FavoritesSection />
+      <RemindersRow />
       <LanguageSection />
+      <PrivacyRow />
       <SignOutButton />
       <DeleteAccountButton />
     </Screen>

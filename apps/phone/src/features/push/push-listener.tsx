@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../data/use-services';
 import { refreshBulletins } from '../bulletins/use-bulletins';
 import { refreshInbox } from '../messages/use-inbox';
+import { reminderHref } from '../reminders/reminder-href';
 import { pushHref } from './push-href';
 import { usePushRegistration } from './use-push-registration';
 
@@ -27,7 +28,7 @@ export function PushListener() {
   useEffect(
     () =>
       device.push.watchTaps((payload) => {
-        const href = pushHref(payload);
+        const href = pushHref(payload) ?? reminderHref(payload);
         if (href) router.push(href);
       }),
     [device, router],

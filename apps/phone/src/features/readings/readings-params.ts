@@ -1,4 +1,4 @@
-import { LocalDate } from '@parish/contract';
+import { Id, LocalDate } from '@parish/contract';
 import { calendarRegions, masses } from '@parish/liturgy/vocabulary';
 import { useLocalSearchParams, type Href } from 'expo-router';
 import { z } from 'zod';
@@ -13,6 +13,9 @@ const ReadingsParams = z
     mass: z.enum(masses),
     /** When the Mass that was tapped begins, which tells whether it is a vigil. */
     massTime: z.iso.time(),
+    /** That Mass's event and parish, for the way to its reminder. */
+    eventId: Id,
+    parishId: Id,
   })
   .partial();
 type ReadingsParams = z.infer<typeof ReadingsParams>;

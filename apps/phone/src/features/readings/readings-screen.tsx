@@ -6,6 +6,7 @@ import { useServices } from '../../data/use-services';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { EveOfFeastLink, VigilLink } from '../liturgy/vigil-link';
+import { MassReminderLink } from '../reminders/mass-reminder-link';
 import { DayOfReadings } from './day-of-readings';
 import { DayStepper } from './day-stepper';
 import { useReadingsParams } from './readings-params';
@@ -43,6 +44,7 @@ export function ReadingsScreen() {
       ) : (
         <EveOfFeastLink date={date} region={region} />
       )}
+      {date === openedAt && <MassReminderLink />}
       <DayOfReadings
         key={`${date} ${region}`}
         date={date}

@@ -15,9 +15,11 @@ import { parishes } from './parishes';
 import { prayers } from './prayers';
 import { profile } from './profile';
 import { readings } from './readings';
+import { reminders } from './reminders';
 import { signIn } from './sign-in';
 import { staff } from './staff';
 import { staffBulletins } from './staff-bulletins';
+import { staffChecks } from './staff-checks';
 import { staffEvents } from './staff-events';
 import { staffGroups } from './staff-groups';
 import { staffMessages } from './staff-messages';
@@ -41,9 +43,11 @@ export const es: Catalogue = {
   prayers,
   profile,
   readings,
+  reminders,
   signIn,
   staff,
   staffBulletins,
+  staffChecks,
   staffEvents,
   staffGroups,
   staffMessages,

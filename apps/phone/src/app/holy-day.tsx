@@ -1,0 +1,1 @@
+export { HolyDayScreen as default } from '../features/home/holy-day-screen';

@@ -1,0 +1,89 @@
+import type { Occurrence, ParishSummary } from '@parish/contract';
+import { addDays, monthOf } from '@parish/liturgy/dates';
+import type { CalendarDay } from '@parish/liturgy/vocabulary';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../data/present';
+import { useFormat } from '../../i18n/use-format';
+import { Chip, Chips } from '../../ui/chip';
+import { dotted } from '../../ui/dotted';
+import { Text } from '../../ui/text';
+import { languageName } from '../events/language-name';
+import { occurrenceHref } from '../events/occurrence-href';
+import { hasEnded, keyOf } from '../events/occurrences';
+import { useOccurrences } from '../events/use-occurrences';
+import { useCalendarDay } from '../liturgy/use-calendar-days';
+import { massesFor } from './holy-days';
+
+/** One parish's Masses for a holy day, less those that are over. */
+export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: ParishSummary }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const eveDate = addDays(day.date, -1);
+  const eve = useCalendarDay(eveDate, parish.calendarRegion);
+  const query = useOccurrences([parish.id], [...new Set([eveDate, day.date].map(monthOf))]);
+
+  const { vigils, onTheDay } = massesFor(day, eve, query.occurrences);
+  const masses = [...vigils, ...onTheDay];
+  const isToCome = (mass: Occurrence) => !hasEnded(mass, now);
+
+  return (
+    <>
+      <MassTimes
+        heading={t('home.holyDay.vigil', { weekday: format.date(eveDate, 'weekday') })}
+        masses={vigils.filter(isToCome)}
+        parish={parish}
+      />
+      <MassTimes
+        heading={format.date(day.date, 'weekday')}
+        masses={onTheDay.filter(isToCome)}
+        parish={parish}
+      />
+      {query.error !== null && <Text tone="faded">{t('home.holyDay.notLoaded')}</Text>}
+      {query.isWhole && !masses.some(isToCome) && (
+        <Text tone="faded">
+          {masses.length > 0 ? t('home.holyDay.over') : t('home.holyDay.noneListed')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface MassTimesProps {
+  heading: string;
+  masses: Occurrence[];
+  parish: ParishSummary;
+}
+
+function MassTimes({ heading, masses, parish }: MassTimesProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const format = useFormat();
+
+  if (masses.length === 0) return null;
+
+  function labelOf({ start, language, church }: Occurrence) {
+    const time = format.parishTime(start, parish.timezone);
+
+    return dotted(time, languageName(t, language), church?.name);
+  }
+
+  return (
+    <>
+      <Text variant="caption" tone="faded">
+        {heading}
+      </Text>
+      <Chips>
+        {masses.map((mass) => (
+          <Chip
+            key={keyOf(mass)}
+            label={labelOf(mass)}
+            spokenLabel={dotted(labelOf(mass), heading, parish.name)}
+            onPress={() => router.push(occurrenceHref(mass, parish))}
+          />
+        ))}
+      </Chips>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Occurrence } from '@parish/contract';
+import { anticipatedMass } from '@parish/liturgy/calendar';
+import type { CalendarDay, CalendarRegion } from '@parish/liturgy/vocabulary';
+import type { Calendar } from '../liturgy/phones-calendar';
+
+export interface HolyDay {
+  day: CalendarDay;
+  /** Those that keep it on that date. */
+  regions: CalendarRegion[];
+}
+
+// Ash Wednesday binds no one to Mass, but fills the churches. Christmas counts even on a Sunday.
+const alwaysTold = ['ash_wednesday', 'nativity_of_the_lord'];
+
+function isHolyDay({ obligation, weekday, celebrations }: CalendarDay) {
+  return (obligation && weekday !== 'sunday') || alwaysTold.includes(celebrations[0].id);
+}
+
+/** The holy days that any of the parishes keeps on these dates. With no parish, the country's. */
+export function holyDaysAmong(
+  dates: string[],
+  parishes: { calendarRegion: CalendarRegion }[],
+  calendar: Calendar,
+) {
+  const regions = new Set(parishes.map(({ calendarRegion }) => calendarRegion));
+  if (regions.size === 0) regions.add('us');
+
+  const byDate = new Map<string, HolyDay>();
+
+  for (const date of dates) {
+    for (const region of regions) {
+      const day = calendar(date, region);
+      if (!day || !isHolyDay(day)) continue;
+
+      const holyDay = byDate.get(date) ?? { day, regions: [] };
+      holyDay.regions.push(region);
+      byDate.set(date, holyDay);
+    }
+  }
+
+  return [...byDate.values()];
+}
+
+/** What the day asks of Catholics, as a key of the catalogue. */
+export function observanceKey({ obligation }: CalendarDay) {
+  return obligation ? 'liturgy.observance.holyDay' : 'liturgy.observance.fastAndAbstinence';
+}
+
+/** The day's Masses that take place: on the evening before, and on the day itself. */
+export function massesFor(
+  day: CalendarDay,
+  eve: CalendarDay | undefined,
+  occurrences: Occurrence[],
+) {
+  const masses = occurrences.filter(({ category, cancelled }) => category === 'mass' && !cancelled);
+
+  return {
+    vigils: masses.filter(
+      ({ localDate, start }) =>
+        localDate === eve?.date && anticipatedMass(eve, day, start.slice(11, 16)) !== undefined,
+    ),
+    onTheDay: masses.filter(({ localDate }) => localDate === day.date),
+  };
+}

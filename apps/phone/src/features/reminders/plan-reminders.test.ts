@@ -1,0 +1,233 @@
+import { wallTimeAt } from '@parish/contract';
+import { calendarDay } from '@parish/liturgy/calendar';
+import { addDays } from '@parish/liturgy/dates';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { createI18n } from '../../i18n/create-i18n';
+import { planReminders } from './plan-reminders';
+
+const { t } = createI18n('en');
+const parish = { id: 'p', name: 'St. Brendan', timezone: 'America/Chicago', calendarRegion: 'us' };
+const everyTime = { id: 'c', parish, eventId: 'e', title: 'Mass', namesakeIds: [], date: null };
+const allOff = {
+  holyDays: false,
+  readings: false,
+  readingsTime: '07:00',
+  minutesBefore: 60,
+  events: [],
+};
+
+function mass(start, fields = {}) {
+  return {
+    eventId: 'e',
+    parishId: 'p',
+    title: 'Mass',
+    start: `${start}:00-06:00`,
+    localDate: start.slice(0, 10),
+    originalStart: start,
+    ...fields,
+  };
+}
+
+/** On a phone in Chicago at 9:00 on Thursday 7 January 2027, with January and February loaded. */
+function plan({ choices = { events: [everyTime] }, occurrences = [], ...rest }) {
+  return planReminders({
+    now: new Date('2027-01-07T09:00-06:00'),
+    timeZone: 'America/Chicago',
+    choices: { ...allOff, ...choices },
+    favorites: [parish],
+    calendar: (date, region) => calendarDay(date, region, 'en'),
+    months: ['2027-01', '2027-02'].map((month) => ({
+      parishId: 'p',
+      month,
+      occurrences: occurrences.filter(({ localDate }) => localDate.startsWith(month)),
+    })),
+    pending: [],
+    t,
+    locale: 'en-US',
+    ...rest,
+  });
+}
+
+function timesOf(reminders, timeZone = 'America/Chicago') {
+  return reminders.map(({ at }) => wallTimeAt(new Date(at), timeZone));
+}
+
+test('a chosen date follows its Mass into another month', () => {
+  const reminders = plan({
+    choices: { events: [{ ...everyTime, date: '2027-01-31' }] },
+    occurrences: [
+      mass('2027-01-24T09:00'),
+      mass('2027-02-01T18:00', { originalStart: '2027-01-31T09:00' }),
+    ],
+  });
+
+  expect(timesOf(reminders)).toEqual(['2027-02-01T17:00']);
+});
+
+test('an event that does not repeat is followed to its new date', () => {
+  const reminders = plan({
+    choices: { events: [{ ...everyTime, date: '2027-01-10' }] },
+    occurrences: [mass('2027-01-12T19:00')],
+  });
+
+  expect(timesOf(reminders)).toEqual(['2027-01-12T18:00']);
+});
+
+test('a series that ends does not hand its reminder to an older Mass of the same name', () => {
+  const reminders = plan({
+    choices: { events: [{ ...everyTime, namesakeIds: ['other'] }] },
+    occurrences: [mass('2027-01-17T11:00', { eventId: 'other' })],
+  });
+
+  expect(reminders).toEqual([]);
+});
+
+test('a new Mass of the same name beside the chosen one gets no reminder', () => {
+  const reminders = plan({
+    occurrences: [mass('2027-01-10T09:00'), mass('2027-01-10T11:00', { eventId: 'other' })],
+  });
+
+  expect(timesOf(reminders)).toEqual(['2027-01-10T08:00']);
+});
+
+test('a Mass brought forward past its reminder is told of in a minute', () => {
+  const pending = plan({ occurrences: [mass('2027-01-07T12:00')] });
+
+  const reminders = plan({ pending, occurrences: [mass('2027-01-07T09:30')] });
+
+  expect(timesOf(reminders)).toEqual(['2027-01-07T09:01']);
+});
+
+test('a reminder that has shown is not planned again', () => {
+  expect(plan({ occurrences: [mass('2027-01-07T09:30')] })).toEqual([]);
+});
+
+test('a deleted event loses its reminder', () => {
+  const pending = plan({ occurrences: [mass('2027-01-10T09:00')] });
+
+  expect(plan({ pending, occurrences: [] })).toEqual([]);
+});
+
+test('a reminder that is turned off goes even though its times have not loaded', () => {
+  const pending = plan({ occurrences: [mass('2027-01-10T09:00')] });
+
+  expect(plan({ pending, choices: allOff, months: [] })).toEqual([]);
+});
+
+test('an all-day event is told of at noon on the day before', () => {
+  const reminders = plan({ occurrences: [mass('2027-01-10T00:00', { allDay: true })] });
+
+  expect(timesOf(reminders)).toEqual(['2027-01-09T12:00']);
+});
+
+test('a phone in another zone is given the parish’s time with its zone', () => {
+  const [reminder] = plan({ timeZone: 'America/Denver', occurrences: [mass('2027-01-10T09:00')] });
+
+  expect(reminder.body).toMatch(/9:00\sAM CST/);
+});
+
+// The Assumption is a Sunday. All Saints (a Monday) and 1 January 2028 (a Saturday) do not oblige.
+test('the holy days of 2027 are each told of at noon on the eve', () => {
+  expect(timesOf(plan({ choices: { holyDays: true } }))).toEqual([
+    '2027-02-09T12:00',
+    '2027-12-07T12:00',
+    '2027-12-24T12:00',
+  ]);
+});
+
+test('Ascension Thursday is told of when any favorite keeps it', () => {
+  const favorites = [parish, { ...parish, calendarRegion: 'us-ascension-thursday' }];
+
+  expect(timesOf(plan({ favorites, choices: { holyDays: true } }))).toContain('2027-05-05T12:00');
+});
+
+const anyZone = fc.constantFrom('America/Chicago', 'Pacific/Guam', 'Europe/Rome', 'Asia/Kolkata');
+
+const anyMass = fc
+  .tuple(fc.nat(58), fc.constantFrom('00:00', '09:00', '23:30'), fc.boolean())
+  .map(([days, time, cancelled]) => mass(`${addDays('2027-01-01', days)}T${time}`, { cancelled }));
+
+const anyInstantUntil = (last) =>
+  fc.date({ min: new Date('2027-01-02'), max: new Date(last), noInvalidDate: true });
+
+const anySituation = fc.record({
+  now: anyInstantUntil('2027-01-31'),
+  timeZone: anyZone,
+  occurrences: fc.uniqueArray(anyMass, {
+    selector: (each) => each.localDate,
+    maxLength: 59,
+    size: 'max',
+  }),
+  choices: fc.record({
+    holyDays: fc.boolean(),
+    readings: fc.boolean(),
+    minutesBefore: fc.constantFrom(30, 60, 120),
+    events: fc.subarray([everyTime, { ...everyTime, id: 'd', date: '2027-02-07' }]),
+  }),
+});
+
+function always(check) {
+  fc.assert(fc.property(anySituation, check), { seed: 1 });
+}
+
+test('a plan never has more than 48 reminders', () => {
+  always((situation) => {
+    expect(plan(situation).length).toBeLessThanOrEqual(48);
+  });
+});
+
+test('nothing is planned for the past', () => {
+  always((situation) => {
+    expect(plan(situation).filter(({ at }) => at <= situation.now.getTime())).toEqual([]);
+  });
+});
+
+test('nothing is planned twice', () => {
+  always((situation) => {
+    const shown = plan(situation).map(({ at, title }) => `${at} ${title}`);
+
+    expect([...new Set(shown)]).toEqual(shown);
+  });
+});
+
+test('what a full plan leaves out is no sooner than what it holds', () => {
+  always((situation) => {
+    const whole = plan(situation);
+    const eventsAlone = plan({
+      ...situation,
+      choices: { ...situation.choices, holyDays: false, readings: false },
+    });
+
+    const leftOut = eventsAlone.filter(({ id }) => !whole.some((each) => each.id === id));
+
+    expect(leftOut.filter(({ at }) => at < whole.at(-1).at)).toEqual([]);
+  });
+});
+
+test('planning again changes nothing', () => {
+  always((situation) => {
+    const pending = plan(situation);
+
+    expect(plan({ ...situation, pending })).toEqual(pending);
+  });
+});
+
+test('times that have not loaded drop nothing', () => {
+  always((situation) => {
+    const pending = plan(situation);
+
+    expect(plan({ ...situation, pending, months: [] })).toEqual(pending);
+  });
+});
+
+test('the readings come at the chosen hour in any zone, also when the clocks change', () => {
+  fc.assert(
+    fc.property(anyInstantUntil('2028-12-31'), anyZone, (now, timeZone) => {
+      const times = timesOf(plan({ now, timeZone, choices: { readings: true } }), timeZone);
+
+      expect(new Set(times.map((time) => time.slice(11)))).toEqual(new Set(['07:00']));
+    }),
+    { seed: 1 },
+  );
+});

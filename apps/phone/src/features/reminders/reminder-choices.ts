@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { createSavedStore } from '../../data/saved-store';
+import type { KeyValueStore } from '../../device/device';
+import { SavedParish } from '../favorites/saved-parish';
+
+export const leadsInMinutes = [30, 60, 120] as const;
+
+const EventChoice = z.object({
+  id: z.string(),
+  parish: SavedParish,
+  eventId: z.string(),
+  title: z.string(),
+  /** The parish's other events that had this title when it was chosen. */
+  namesakeIds: z.array(z.string()),
+  /** The date on which its rule puts it, or null for every time. */
+  date: z.iso.date().nullable(),
+});
+export type EventChoice = z.infer<typeof EventChoice>;
+
+// Each has a default, so that adding a choice keeps the ones already saved.
+const ReminderChoices = z.object({
+  holyDays: z.boolean().default(false),
+  readings: z.boolean().default(false),
+  readingsTime: z.iso.time({ precision: -1 }).default('07:00'),
+  minutesBefore: z.literal(leadsInMinutes).default(60),
+  events: z.array(EventChoice).default([]),
+});
+export type ReminderChoices = z.infer<typeof ReminderChoices>;
+
+/** They belong to the phone and not to an account, so a guest has them too. */
+export function createReminderChoices(storage: KeyValueStore) {
+  return createSavedStore(storage, {
+    key: 'reminders.v1',
+    schema: ReminderChoices,
+    initial: ReminderChoices.parse({}),
+  });
+}

@@ -1,0 +1,23 @@
+import type { Occurrence } from '@parish/contract';
+import type { TFunction } from 'i18next';
+import type { Reminder } from '../../device/reminder-schedule';
+import type { SavedParish } from '../favorites/saved-parish';
+import type { Calendar } from '../liturgy/phones-calendar';
+import type { ReminderChoices } from './reminder-choices';
+
+/** All that the plan of reminders depends on. */
+export interface Situation {
+  now: Date;
+  /** The phone's. */
+  timeZone: string;
+  choices: ReminderChoices;
+  /** The first is the one whose calendar Readings follows. */
+  favorites: SavedParish[];
+  calendar: Calendar;
+  /** A parish's month that has not loaded is absent, which is not the same as empty. */
+  months: { parishId: string; month: string; occurrences: Occurrence[] }[];
+  /** What the phone has scheduled so far. */
+  pending: Reminder[];
+  t: TFunction;
+  locale: string;
+}

@@ -1,0 +1,27 @@
+import type { Catalogue } from '../en';
+
+export const reminders: Catalogue['reminders'] = {
+  title: 'Recordatorios',
+  summary: 'Días de precepto, lecturas diarias, Misas y eventos',
+  churchYear: 'El año litúrgico',
+  holyDays: 'Días de precepto',
+  holyDaysHint: 'Al mediodía de la víspera de un día de precepto o del Miércoles de Ceniza',
+  readings: 'Lecturas diarias',
+  readingsHint: 'Cada día, con su santo o su fiesta',
+  readingsTime: 'Hora del día',
+  events: 'Misas y eventos',
+  howToAdd: 'Para recibir un recordatorio de una Misa o un evento, ábralo desde el Calendario.',
+  lead: { minutes30: '30 minutos antes', minutes60: '1 hora antes', minutes120: '2 horas antes' },
+  allDayLead: 'Al mediodía del día anterior',
+  tooLate: 'Ya es tarde para un recordatorio',
+  thisDate: 'Avisarme de esta fecha',
+  everyTime: 'Avisarme cada vez',
+  everyTimeHint: 'Siempre que se repita',
+  repeating: 'Cada vez',
+  nothingComing: 'Sin fechas en las próximas semanas',
+  remove: 'Quitar el recordatorio de {{title}}',
+  ofThisMass: 'Recordatorio y cómo llegar',
+  ofHolyDays: 'Avisarme de los días de precepto',
+  cancelled: 'Se canceló: {{title}}',
+  tomorrow: 'Mañana: {{title}}',
+};
