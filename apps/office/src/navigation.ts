@@ -13,6 +13,7 @@ export interface NavigationItem {
 export const staffNavigation: NavigationItem[] = [
   { label: 'Bulletins', path: 'bulletins', icon: icons.IoNewspaperOutline },
   { label: 'Events', path: 'events', icon: icons.IoCalendarOutline },
+  { label: 'Schedule checks', path: 'checks', icon: icons.IoCheckmarkCircleOutline },
   { label: 'Messages', path: 'messages', icon: icons.IoMailOutline },
   { label: 'Groups', path: 'groups', icon: icons.IoPeopleOutline },
 ];
@@ -30,4 +31,5 @@ export const publisherNavigation: NavigationItem[] = [
   { label: 'Prayers', path: 'prayers', icon: icons.IoFlameOutline },
   { label: 'Art and photos', path: 'art', icon: icons.IoImagesOutline },
   { label: 'Lectionary text', path: 'lectionary', icon: icons.IoBookOutline },
-  { label: 'Parishes', path: 'parishes', icon: icons.IoLocationOutline },];
+  { label: 'Parishes', path: 'parishes', icon: icons.IoLocationOutline },
+];

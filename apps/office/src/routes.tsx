@@ -3,6 +3,7 @@ import { ActivityPage } from './features/activity/activity-page';
 import { BulletinsPage } from './features/bulletins/bulletins-page';
 import { BulletinEditorPage } from './features/bulletins/editor-page';
 import { WordImportPage } from './features/bulletins/word-import-page';
+import { ChecksPage } from './features/checks/checks-page';
 import { DetailsPage } from './features/details/details-page';
 import { ExportPage } from './features/export/export-page';
 import { GroupPage } from './features/groups/group-page';
@@ -32,6 +33,7 @@ const staffRoutes: RouteObject[] = [
   { path: 'events/new', Component: NewEventPage },
   { path: 'events/import', Component: CalendarImportPage },
   { path: 'events/:eventId', Component: EditEventPage },
+  { path: 'checks', Component: ChecksPage },
   { path: 'messages', Component: MessagesPage },
   { path: 'messages/new', Component: ComposerPage },
   { path: 'messages/:messageId', Component: SentMessagePage },

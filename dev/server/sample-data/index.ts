@@ -13,6 +13,7 @@ import { illinoisParishes } from './illinois';
 import { addSampleMessages } from './messages';
 import { addSamplePeople } from './people';
 import type { SampleParish } from './sample-parish';
+import { addSampleChecks } from './schedule-checks';
 import type { SampleEvent } from './times';
 import { westernParishes } from './west';
 
@@ -37,6 +38,7 @@ async function addSampleParishes(context: Context): Promise<void> {
     for (const parish of [...illinoisParishes, ...easternParishes, ...westernParishes]) {
       await addSampleParish({ ...context, db }, parish);
     }
+    await addSampleChecks({ ...context, db });
   });
 }
 

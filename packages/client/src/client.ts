@@ -12,6 +12,7 @@ import { nearbyRequests } from './nearby';
 import { parishRequests } from './parishes';
 import { prayerRequests } from './prayers';
 import { readingRequests } from './readings';
+import { scheduleCheckRequests } from './schedule-checks';
 import { createSend, type Connection } from './send';
 import { staffRequests } from './staff';
 
@@ -34,6 +35,7 @@ export function createClient(connection: Connection) {
     ...parishRequests(send),
     ...prayerRequests(send),
     ...readingRequests(send),
+    ...scheduleCheckRequests(send),
     ...staffRequests(send),
   };
 }

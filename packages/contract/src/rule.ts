@@ -34,6 +34,14 @@ export function ruleOfParts(parts: Map<string, string>): string {
   return [...parts].map(([name, value]) => `${name}=${value}`).join(';');
 }
 
+export function endlessRule(rule: string): string {
+  const parts = partsOfRule(rule);
+  parts.delete('COUNT');
+  parts.delete('UNTIL');
+
+  return ruleOfParts(parts);
+}
+
 /** `20270831` and `20270831T190000Z` both give `2027-08-31`. */
 export function dateOfUntil(until: string): string {
   return `${until.slice(0, 4)}-${until.slice(4, 6)}-${until.slice(6, 8)}`;

@@ -7,6 +7,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { ErrorText } from '../../ui/error-text';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
+import { ChecksBanner } from '../checks/checks-banner';
 import { CroppedArt } from './cropped-art';
 import { fullDate } from './edition-dates';
 import { useEditions, useLastPublished } from './queries';
@@ -38,6 +39,7 @@ export function BulletinsPage() {
 
   return (
     <Page title="Bulletins" actions={actions}>
+      <ChecksBanner />
       <ErrorText error={blank.error ?? copy.error} />
       <QueryState query={editions}>
         {(bulletins) =>

@@ -9,8 +9,11 @@ import { useComingOccurrences } from '../events/use-occurrences';
 import { FavoriteStar } from '../favorites/favorite-star';
 import { ParishGroupsLink } from '../groups/parish-groups-link';
 import { placeOf } from './address';
+import { ClosedParish } from './closed-parish';
 import { NoticeBoard } from './notice-board';
 import { ParishContact } from './parish-contact';
+import { ParishSharing } from './parish-sharing';
+import { TimesConfirmed } from './times-confirmed';
 import { useParish } from './use-parish';
 
 export function ParishDetailScreen() {
@@ -39,15 +42,23 @@ export function ParishDetailScreen() {
           {parish.name}
         </Text>
         <Text tone="faded">{placeOf(parish)}</Text>
+        {!parish.closedAt && <TimesConfirmed parish={parish} />}
       </View>
-      {coming.isWhole ? (
-        <NoticeBoard parish={parish} occurrences={coming.occurrences} />
+      {parish.closedAt ? (
+        <ClosedParish parishId={parish.id} />
       ) : (
-        <Awaiting query={coming} />
+        <>
+          {coming.isWhole ? (
+            <NoticeBoard parish={parish} occurrences={coming.occurrences} />
+          ) : (
+            <Awaiting query={coming} />
+          )}
+          <ParishContact parish={parish} />
+          <ParishBulletinsLink parishId={parish.id} />
+          <ParishGroupsLink parishId={parish.id} />
+          <ParishSharing parish={parish} />
+        </>
       )}
-      <ParishContact parish={parish} />
-      <ParishBulletinsLink parishId={parish.id} />
-      <ParishGroupsLink parishId={parish.id} />
     </Screen>
   );
 }

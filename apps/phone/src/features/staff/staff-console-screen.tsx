@@ -10,6 +10,7 @@ import { Text } from '../../ui/text';
 import { useUser } from '../account/use-user';
 import { useSelectedParish } from '../favorites/use-favorites';
 import { placeOf } from '../parishes/address';
+import { ChecksRow } from './checks/checks-row';
 import { useStaffGroups } from './groups/use-staff-groups';
 import { StaffOnlyScreen } from './staff-only-screen';
 
@@ -79,6 +80,7 @@ function Tasks({ parishId }: { parishId: string }) {
         detail={t('staffEvents.consoleDetail')}
         onPress={() => router.push(`/staff/${parishId}/events`)}
       />
+      <ChecksRow parishId={parishId} />
       <Row
         icon="people-outline"
         title={t('groups.title')}

@@ -12,6 +12,8 @@ export const parishes: Catalogue['parishes'] = {
   noResults: 'No se encontró ninguna parroquia. Pruebe con su ciudad o código postal.',
   miles: '{{miles}} mi',
   detailTitle: 'Parroquia',
+  timesConfirmed: 'Horarios confirmados el {{date, midSentence}}',
+  timesUnconfirmed: 'La parroquia aún no ha confirmado sus horarios',
   weekAhead: 'Horarios de los próximos siete días',
   weekAheadInZone: 'Horarios de los próximos siete días, en {{zone}}',
   visit: 'Dirección y contacto',
@@ -20,4 +22,13 @@ export const parishes: Catalogue['parishes'] = {
   call: 'Llamar',
   website: 'Sitio web',
   give: 'Donar en línea',
+  closed: 'Esta parroquia ha cerrado y ya no tiene Misas ni eventos.',
+  findAnother: 'Buscar otra parroquia',
+  keepTimes: 'Guarde estos horarios',
+  subscribe: 'Suscribirse',
+  subscribeDetail:
+    'Véalos en su propio calendario. Un cambio puede tardar un día en aparecer allí.',
+  share: 'Compartir',
+  shareDetail: 'Envíe un enlace que se abre con o sin la aplicación.',
+  timesAt: 'Horarios de Misa de {{parish}}',
 };

@@ -1,16 +1,18 @@
 import { saveEdit, saveNewEvent } from '@parish/client';
 import {
   blankForm,
+  EventSuggestion,
   FinishedDraft,
   firstVersion,
   formOfEvent,
+  formOfSuggestion,
   mergedDraft,
   type EditTarget,
   type EventDraft,
   type StaffEvent,
 } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useNavigate } from 'react-router';
+import { useNavigate, useSearchParams } from 'react-router';
 import { api } from '../../../data/api';
 import { useGrant } from '../../../data/use-grant';
 import { toast } from '../../../ui/toast';
@@ -29,8 +31,12 @@ export function useEventEditor({ target, event }: Editing) {
   const navigate = useNavigate();
   const eventsPath = useEventsPath();
   const chosenDate = useChosenDate();
+  const [search] = useSearchParams();
 
-  const base = event ? formOfEvent(event, parish.timezone) : blankForm(chosenDate);
+  // A schedule check puts its suggestion in the page's address.
+  const suggestion = EventSuggestion.safeParse(Object.fromEntries(search)).data;
+  const newForm = suggestion ? formOfSuggestion(suggestion) : blankForm(chosenDate);
+  const base = event ? formOfEvent(event, parish.timezone) : newForm;
   const form = useSchemaForm(FinishedDraft, {
     ...base,
     base,
@@ -59,7 +65,10 @@ export function useEventEditor({ target, event }: Editing) {
     const date = target?.scope === 'all' && event?.rrule ? chosenDate : when.start.slice(0, 10);
 
     toast('Event saved');
-    void navigate(`${eventsPath}?date=${date}`, afterSaving);
+    void navigate(
+      suggestion ? `/parishes/${parish.id}/checks` : `${eventsPath}?date=${date}`,
+      afterSaving,
+    );
   }
 
   const saveOnto = (onto?: EditTarget) =>

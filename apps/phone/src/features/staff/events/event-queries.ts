@@ -5,7 +5,7 @@ import { useServices } from '../../../data/use-services';
 import type { Services } from '../../../services';
 import { occurrencesKey } from '../../events/use-occurrences';
 
-const staffEventsKey = (parishId: string) => ['me', 'staff-events', parishId];
+export const staffEventsKey = (parishId: string) => ['me', 'staff-events', parishId];
 
 export function useSeries(parishId: string) {
   const { api, device } = useServices();

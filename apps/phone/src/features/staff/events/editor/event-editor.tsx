@@ -15,9 +15,10 @@ import { TitleFields } from './title-fields';
 import { useEventEditor, type Editing } from './use-event-editor';
 import { WhenFields } from './when-fields';
 
-export function EventEditor({ parish, target, event }: Editing) {
+export function EventEditor(editing: Editing) {
+  const { parish, target, event } = editing;
   const { t } = useTranslation();
-  const { form, forgetDraft, saving, save, saveAsNew } = useEventEditor({ parish, target, event });
+  const { form, forgetDraft, saving, save, saveAsNew } = useEventEditor(editing);
   const { control } = form;
   const { isDirty, errors } = useFormState({ control });
 

@@ -7,8 +7,10 @@ import {
   FinishedDraft,
   firstVersion,
   formOfEvent,
+  formOfSuggestion,
   mergedDraft,
   type EditTarget,
+  type EventSuggestion,
   type ParishSummary,
   type StaffEvent,
 } from '@parish/contract';
@@ -26,16 +28,20 @@ export interface Editing {
   /** Both are left out for a new event. */
   target?: EditTarget;
   event?: StaffEvent;
+  /** What a schedule check fills a new event with. It has a draft apart from any other. */
+  suggestion?: EventSuggestion;
 }
 
-export function useEventEditor({ parish, target, event }: Editing) {
+export function useEventEditor({ parish, target, event, suggestion }: Editing) {
   const { t } = useTranslation();
   const services = useServices();
   const { api, device } = services;
   const router = useRouter();
   const today = useParishToday(parish);
 
-  const base = event ? formOfEvent(event, parish.timezone) : blankForm(today);
+  const subject = suggestion ? `suggested/${suggestion.start}` : draftSubjectOf(target);
+  const newForm = suggestion ? formOfSuggestion(suggestion) : blankForm(today);
+  const base = event ? formOfEvent(event, parish.timezone) : newForm;
   const form = useForm<EventDraft>({
     resolver: zodResolver(FinishedDraft),
     defaultValues: {
@@ -46,7 +52,7 @@ export function useEventEditor({ parish, target, event }: Editing) {
     },
   });
   const forgetDraft = useKeptDraft({
-    name: `event/${parish.id}/${draftSubjectOf(target)}.v1`,
+    name: `event/${parish.id}/${subject}.v1`,
     schema: EventDraft,
     form,
   });
@@ -73,7 +79,7 @@ export function useEventEditor({ parish, target, event }: Editing) {
     if (kind !== 'saved') return;
 
     device.toast(t('staffEvents.saved'), 'done');
-    router.dismissTo(`/staff/${parish.id}/events`);
+    router.dismissTo(`/staff/${parish.id}/${suggestion ? 'checks' : 'events'}`);
   }
 
   const saveOnto = (onto?: EditTarget) =>

@@ -1,0 +1,124 @@
+import { Button, Group, Text, Title } from '@mantine/core';
+import type { DayCheck, EndingCheck, ScheduleCheck, UnconfirmedCheck } from '@parish/contract';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { api } from '../../data/api';
+import { useGrant } from '../../data/use-grant';
+import { ErrorText } from '../../ui/error-text';
+import { Section } from '../../ui/section';
+import { useEventChange, useEventsPath } from '../events/event-queries';
+import { dayName, dotted, fullDate, repeatsOf, timesOf } from '../events/words';
+
+export function CheckEntry({ check }: { check: ScheduleCheck }) {
+  if (check.kind === 'seriesEnding') return <EndingEntry {...check} />;
+  if (check.kind === 'unconfirmed') return <UnconfirmedEntry {...check} />;
+
+  return <DayEntry {...check} />;
+}
+
+function DayEntry({ kind, date, name, suggestion }: DayCheck) {
+  const { parish } = useGrant();
+  const editorPath = `${useEventsPath()}/new?${new URLSearchParams({ date, ...suggestion })}`;
+  const { detail, add, confirm } = {
+    usualTimesOnly: {
+      detail: 'No special Mass time is listed for this day.',
+      add: 'Add a Mass',
+      confirm: 'Our usual times are right',
+    },
+    missingLiturgy: {
+      detail: `No time is listed for the ${suggestion.title}.`,
+      add: 'Add its time',
+      confirm: 'Nothing to add',
+    },
+  }[kind];
+
+  return (
+    <Entry rubric={dayName(date)} title={name} detail={detail}>
+      <Button component={Link} to={editorPath}>
+        {add}
+      </Button>
+      <Answer variant="default" send={() => api.confirmDay(parish.id, date)} done="Day confirmed">
+        {confirm}
+      </Answer>
+    </Entry>
+  );
+}
+
+function EndingEntry({ event, lastDate }: EndingCheck) {
+  const { parish } = useGrant();
+
+  return (
+    <Entry
+      rubric={`Ends ${dayName(lastDate)}`}
+      title={event.title}
+      detail={dotted(repeatsOf(event, parish.timezone), timesOf(event), event.location)}
+    >
+      <Answer send={() => api.extendSeries(event)} done="Series extended">
+        Extend with no end date
+      </Answer>
+      <Answer
+        variant="default"
+        send={() => api.confirmEnding(event.id, lastDate)}
+        done="The series will end"
+      >
+        Let it end
+      </Answer>
+    </Entry>
+  );
+}
+
+function UnconfirmedEntry({ confirmedOn }: UnconfirmedCheck) {
+  const { parish } = useGrant();
+  const eventsPath = useEventsPath();
+  const detail = confirmedOn
+    ? `People see that they were last confirmed on ${fullDate(confirmedOn)}.`
+    : 'People see that the parish has not confirmed them yet.';
+
+  return (
+    <Entry rubric="Your times" title="Are they still right?" detail={detail}>
+      <Answer send={() => api.confirmTimes(parish.id)} done="Times confirmed">
+        Confirm our times
+      </Answer>
+      <Button component={Link} to={eventsPath} variant="default">
+        Look them over
+      </Button>
+    </Entry>
+  );
+}
+
+interface EntryProps {
+  rubric: string;
+  title: string;
+  detail: string;
+  children: ReactNode;
+}
+
+function Entry({ rubric, title, detail, children }: EntryProps) {
+  return (
+    <Section title={rubric}>
+      <div>
+        <Title order={3}>{title}</Title>
+        <Text c="dimmed">{detail}</Text>
+      </div>
+      <Group gap="sm">{children}</Group>
+    </Section>
+  );
+}
+
+interface AnswerProps {
+  send: () => Promise<unknown>;
+  done: string;
+  variant?: 'default';
+  children: string;
+}
+
+function Answer({ send, done, ...button }: AnswerProps) {
+  const { mutate, isPending, error } = useEventChange();
+
+  return (
+    <>
+      <Button {...button} loading={isPending} onClick={() => mutate({ send, done })} />
+      <ErrorText error={error} />
+    </>
+  );
+}

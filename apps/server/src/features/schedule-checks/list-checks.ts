@@ -1,0 +1,74 @@
+import { wallTimeAt, type Parish, type ScheduleCheck } from '@parish/contract';
+import { addDays } from '@parish/liturgy/dates';
+import type { Language } from '@parish/liturgy/vocabulary';
+import type { Context } from '../../context';
+import { listSeries } from '../events/coming-dates';
+import { toOccurrence } from '../events/list-occurrences';
+import { loadSlots } from '../events/load-slots';
+import { spanOfDates } from '../events/span';
+import { getParish } from '../parishes/get-parish';
+import { checkConfirmation } from './check-confirmation';
+import { checkEnding } from './check-ending';
+import { checkHolyDay } from './check-holy-day';
+import { checkTriduum } from './check-triduum';
+import { comingDays, lastCheckedDate, type SpecialTime } from './coming-weeks';
+import { listConfirmedDays, listConfirmedEndings } from './confirmations';
+
+export async function listChecks(
+  context: Context,
+  parishId: string,
+  language: Language,
+): Promise<ScheduleCheck[]> {
+  const parish = await getParish(context, parishId);
+  const dateAt = (instant: Date) => wallTimeAt(instant, parish.timezone).slice(0, 10);
+  const today = dateAt(context.clock.now());
+  const confirmedOn = parish.timesConfirmedAt && dateAt(new Date(parish.timesConfirmedAt));
+
+  return [
+    ...(await listDayChecks(context, parish, today, language)),
+    ...(await listEndingChecks(context, parish, today)),
+    checkConfirmation(confirmedOn, today),
+  ].filter((check) => check !== undefined);
+}
+
+async function listDayChecks(context: Context, parish: Parish, today: string, language: Language) {
+  const times = await listSpecialTimes(context, parish.id, today);
+  const confirmed = await listConfirmedDays(context, parish.id);
+
+  return comingDays(today, parish.calendarRegion, language)
+    .filter(({ date }) => !confirmed.includes(date))
+    .flatMap(
+      (day) => checkHolyDay(day, times, language) ?? checkTriduum(day, times, language) ?? [],
+    );
+}
+
+async function listEndingChecks(context: Context, { id, timezone }: Parish, today: string) {
+  const series = await listSeries(context, id);
+  const confirmed = await listConfirmedEndings(context, id);
+
+  return series
+    .flatMap((event) => checkEnding(event, series, { today, timezone }) ?? [])
+    .filter(
+      ({ event, lastDate }) =>
+        !confirmed.some((ending) => ending.eventId === event.id && ending.lastDate === lastDate),
+    );
+}
+
+/** Events that happen once or yearly, and dates of a series that were given times of their own. */
+async function listSpecialTimes(
+  { db }: Context,
+  parishId: string,
+  today: string,
+): Promise<SpecialTime[]> {
+  // From yesterday, for today's vigil.
+  const span = spanOfDates(addDays(today, -1), lastCheckedDate(today));
+  const found = await loadSlots(db, [parishId], span);
+
+  return found
+    .filter(
+      ({ event: { rrule }, slot }) =>
+        rrule === null || rrule.includes('FREQ=YEARLY') || slot.change?.movedStart,
+    )
+    .map(({ event, slot }) => toOccurrence(event, slot, []))
+    .filter(({ cancelled, allDay }) => !cancelled && !allDay);
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { blankForm } from './event-draft';
+import type { EventForm } from './event-form';
+import { EventDate } from './events';
+import { Id, LiturgyQuery, LocalDate } from './fields';
+import { EventFields, StaffEvent } from './staff-events';
+
+/** What an editor opens with. Nobody else sees it until staff save it. */
+export const EventSuggestion = EventFields.pick({
+  title: true,
+  category: true,
+  start: true,
+  end: true,
+});
+export type EventSuggestion = z.infer<typeof EventSuggestion>;
+
+export function formOfSuggestion({ title, category, start, end }: EventSuggestion): EventForm {
+  return { ...blankForm(start.slice(0, 10)), title, category, when: { allDay: false, start, end } };
+}
+
+const DayCheck = z.object({
+  kind: z.enum(['usualTimesOnly', 'missingLiturgy']),
+  date: LocalDate,
+  /** The day's name in the liturgical calendar. */
+  name: z.string(),
+  suggestion: EventSuggestion,
+});
+export type DayCheck = z.infer<typeof DayCheck>;
+
+const EndingCheck = z.object({
+  kind: z.literal('seriesEnding'),
+  event: StaffEvent,
+  lastDate: LocalDate,
+});
+export type EndingCheck = z.infer<typeof EndingCheck>;
+
+const UnconfirmedCheck = z.object({
+  kind: z.literal('unconfirmed'),
+  confirmedOn: LocalDate.nullable(),
+});
+export type UnconfirmedCheck = z.infer<typeof UnconfirmedCheck>;
+
+const ScheduleCheck = z.discriminatedUnion('kind', [DayCheck, EndingCheck, UnconfirmedCheck]);
+export type ScheduleCheck = z.infer<typeof ScheduleCheck>;
+
+export const ScheduleChecks = z.object({ checks: z.array(ScheduleCheck) });
+
+export const ScheduleChecksQuery = LiturgyQuery.pick({ language: true });
+export type ScheduleChecksQuery = z.input<typeof ScheduleChecksQuery>;
+
+export const EndingParams = z.object({ id: Id, lastDate: EventDate });
+
+export function keyOfCheck(check: ScheduleCheck): string {
+  if (check.kind === 'unconfirmed') return check.kind;
+
+  return check.kind === 'seriesEnding' ? check.event.id : check.date;
+}

@@ -1,0 +1,136 @@
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer } from '../support/test-server';
+
+const { given, guest, clock, stop } = await startTestServer();
+afterAll(stop);
+
+async function parishAt(now, fields = {}) {
+  clock.set(now);
+  const parish = await given.parish(fields);
+  const { api } = await given.staff(parish, 'editor');
+
+  async function checks(kind) {
+    return (await api.listScheduleChecks(parish.id)).checks.filter((check) => check.kind === kind);
+  }
+
+  return { parish, api, checks };
+}
+
+const beforeChristmas = '2027-12-10T18:00Z';
+const inJanuary = '2027-01-07T18:00Z';
+const endingSoon = { start: '2027-01-03T09:00', rrule: 'FREQ=WEEKLY;COUNT=3' };
+
+test.each([
+  ['a daily Mass', 1, { start: '2027-01-01T17:00', rrule: 'FREQ=DAILY' }],
+  ['a funeral on the morning before', 1, { start: '2027-12-24T10:00' }],
+  ['a dinner', 1, { start: '2027-12-25T13:00', category: 'event' }],
+  ['a vigil', 0, { start: '2027-12-24T16:00' }],
+  ['a Mass of its own', 0, { start: '2027-12-25T00:00' }],
+  ['a yearly Mass', 0, { start: '2025-12-25T10:00', rrule: 'FREQ=YEARLY' }],
+])('Christmas with only %s has %i to check', async (_, count, event) => {
+  const { parish, checks } = await parishAt(beforeChristmas);
+  await given.event(parish, event);
+
+  expect(await checks('usualTimesOnly')).toHaveLength(count);
+});
+
+test('a usual Mass that was moved for the day is a special time', async () => {
+  const { parish, checks } = await parishAt(beforeChristmas);
+  const event = await given.event(parish, { rrule: 'FREQ=DAILY' });
+  await given.movedOccurrence(event, '2027-12-25T09:00', '2027-12-25T10:00');
+
+  expect(await checks('usualTimesOnly')).toEqual([]);
+});
+
+test('a cancelled Mass is no special time', async () => {
+  const { parish, checks } = await parishAt(beforeChristmas);
+  const event = await given.event(parish, { start: '2027-12-25T10:00' });
+  await given.cancelledOccurrence(event, '2027-12-25T10:00');
+
+  expect(await checks('usualTimesOnly')).toHaveLength(1);
+});
+
+test.each([
+  ['MA', 1],
+  ['IL', 0],
+])('Ascension Thursday gives a parish in %s %i to check', async (region, count) => {
+  const { checks } = await parishAt('2027-04-25T18:00Z', { region });
+
+  expect(await checks('usualTimesOnly')).toHaveLength(count);
+});
+
+test.each([
+  ['America/New_York', 1],
+  ['America/Chicago', 0],
+])('three weeks to Ash Wednesday are counted from the date in %s', async (timezone, count) => {
+  const { checks } = await parishAt('2027-01-20T05:30Z', { timezone });
+
+  expect(await checks('usualTimesOnly')).toHaveLength(count);
+});
+
+test('a confirmed day is settled for that parish alone', async () => {
+  const ours = await parishAt(beforeChristmas);
+  const theirs = await parishAt(beforeChristmas);
+
+  await ours.api.confirmDay(ours.parish.id, '2027-12-25');
+
+  expect(await ours.checks('usualTimesOnly')).toEqual([]);
+  expect(await theirs.checks('usualTimesOnly')).toHaveLength(1);
+});
+
+test.each([
+  ['Fish Fry', 3],
+  ['Stations of the Cross', 3],
+  ['Good Friday Service', 2],
+  ['Santos Oficios', 2],
+])('%s on Good Friday leaves %i liturgies missing', async (title, count) => {
+  const { parish, checks } = await parishAt('2027-03-15T18:00Z');
+  await given.event(parish, { title, category: 'event', start: '2027-03-26T15:00' });
+
+  expect(await checks('missingLiturgy')).toHaveLength(count);
+});
+
+test('an extended series goes on at its own time', async () => {
+  const { parish, api, checks } = await parishAt(inJanuary);
+  await given.event(parish, endingSoon);
+  const [{ event }] = await checks('seriesEnding');
+
+  await api.extendSeries(event);
+
+  const { occurrences } = await guest.listOccurrences({
+    parishIds: [parish.id],
+    from: '2028-01-02',
+    to: '2028-01-02',
+  });
+  expect(occurrences).toMatchObject([{ originalStart: '2028-01-02T09:00' }]);
+});
+
+test('a series that was let end is not asked about again', async () => {
+  const { parish, api, checks } = await parishAt(inJanuary);
+  const event = await given.event(parish, endingSoon);
+
+  await api.confirmEnding(event.id, '2027-01-17');
+
+  expect(await checks('seriesEnding')).toEqual([]);
+});
+
+test('a series changed from one date on is not about to end', async () => {
+  const { parish, api, checks } = await parishAt(inJanuary);
+  const event = await given.event(parish, { ...endingSoon, rrule: 'FREQ=WEEKLY' });
+
+  await api.editFollowing(event.id, '2027-01-17T09:00', {
+    ...event,
+    start: '2027-01-17T10:00',
+    end: '2027-01-17T11:00',
+  });
+
+  expect(await checks('seriesEnding')).toEqual([]);
+});
+
+test('anyone can see when the times were confirmed', async () => {
+  const { parish, api } = await parishAt(inJanuary);
+
+  await api.confirmTimes(parish.id);
+
+  expect((await guest.getParish(parish.id)).timesConfirmedAt).toBe('2027-01-07T18:00:00.000Z');
+});
