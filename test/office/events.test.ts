@@ -45,7 +45,7 @@ async function openEditor(page, scope) {
 }
 
 test('the keyboard moves through days and months', async ({ page }) => {
-  await tabTo(page.getByRole('gridcell', { name: 'Sunday, January 10, 1 event' }));
+  await tabTo(page.getByRole('gridcell', { name: 'Sunday, January 10' }));
 
   await page.keyboard.press('PageDown');
   await page.keyboard.press('ArrowDown');

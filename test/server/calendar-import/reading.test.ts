@@ -140,3 +140,13 @@ test.each([
 
   await expect(importFile(content)).rejects.toThrow(cause);
 });
+
+test('spaces at the ends of lines are ignored, except before a fold', async () => {
+  const { importFile, occurrences } = await importingParish();
+
+  await importFile(
+    icalendar(fishFry).replaceAll('\r\n', '  \n').replace('Fish Fry', 'Fish \n Fry'),
+  );
+
+  expect(await occurrences()).toMatchObject([{ title: 'Fish Fry' }]);
+});

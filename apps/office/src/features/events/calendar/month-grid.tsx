@@ -1,4 +1,4 @@
-import { Text } from '@mantine/core';
+import { Text, VisuallyHidden } from '@mantine/core';
 import { runsOn, type Occurrence } from '@parish/contract';
 import { addDays, addMonths, monthOf, sundayOnOrBefore, weeksOfMonth } from '@parish/liturgy/dates';
 import { useRef, type KeyboardEvent } from 'react';
@@ -50,7 +50,6 @@ export function MonthGrid({ date, occurrences, onChoose }: Props) {
         ref={day === date ? chosenCell : undefined}
         role="gridcell"
         tabIndex={day === date ? 0 : -1}
-        aria-label={`${dayName(day)}, ${onDay.length} ${onDay.length === 1 ? 'event' : 'events'}`}
         aria-selected={day === date}
         aria-current={day === today ? 'date' : undefined}
         data-outside={monthOf(day) !== monthOf(date)}
@@ -58,7 +57,10 @@ export function MonthGrid({ date, occurrences, onChoose }: Props) {
         onClick={() => onChoose(day)}
         onKeyDown={moveByKey}
       >
-        <span className={classes.number}>{Number(day.slice(8))}</span>
+        <VisuallyHidden>{dayName(day)}</VisuallyHidden>
+        <span aria-hidden className={classes.number}>
+          {Number(day.slice(8))}
+        </span>
         {onDay.slice(0, linesInDay).map((each) => (
           <Line key={each.eventId + each.originalStart} day={day} occurrence={each} />
         ))}
@@ -101,6 +103,7 @@ function Line({ day, occurrence }: { day: string; occurrence: Occurrence }) {
     <Text size="xs" truncate title={title} td={cancelled ? 'line-through' : undefined}>
       {!allDay && localDate === day && <b>{briefTime} </b>}
       {title}
+      {cancelled && <VisuallyHidden>, cancelled</VisuallyHidden>}
     </Text>
   );
 }

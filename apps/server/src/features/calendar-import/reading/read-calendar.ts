@@ -3,7 +3,7 @@ import type ICAL from 'ical.js';
 import { Refusal } from '../../../refusal';
 import type { SourceEvent } from '../source-event';
 import { gatherFamilies, type Parsed } from './gather-families';
-import { isCancelled, isPrivate, readEntry, textOf } from './read-entry';
+import { isCancelled, isPrivate, readEntry } from './read-entry';
 import { readEvent } from './read-event';
 import type { ParishClock } from './read-series';
 import { splitCalendar } from './split-calendar';

@@ -44,8 +44,11 @@ function sectionsOf(lines: string[], name: string): Section[] {
     if (marker === begin) {
       open = { row: index + 1, text: begin };
       sections.push(open);
-    } else if (open && line !== '') {
-      open.text += `\r\n${line}`;
+    } else if (open && marker !== '') {
+      // A space before a fold is part of the value.
+      const isFolded = /^[ \t]+\S/.test(lines[index + 1] ?? '');
+
+      open.text += `\r\n${isFolded ? line : line.trimEnd()}`;
       if (marker === end) open = undefined;
     }
   }
