@@ -23,7 +23,7 @@ test('that page gives its token to no cache and no other site', async () => {
   expect(headers.get('referrer-policy')).toBe('no-referrer');
 });
 
-test.each(['messages/1', 'parishes/2/groups', 'bulletins/3'])(
+test.each(['messages/1', 'parishes/2/groups', 'parishes/3/bulletins'])(
   'the page at /%s offers to open the same place in the app',
   async (path) => {
     const page = await (await fetch(`${url}/${path}`)).text();

@@ -27,6 +27,8 @@ export const Parish = ParishSummary.extend({
   churches: z.array(Church),
   /** When staff last said that the times are right. A reply saved on a phone may lack it. */
   timesConfirmedAt: Instant.nullable().default(null),
+  /** Given only for a parish that has closed. */
+  closedAt: Instant.optional(),
 });
 export type Parish = z.infer<typeof Parish>;
 

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
+import type { LiturgicalColour } from '@parish/liturgy/vocabulary';
 import type { FastifyReply } from 'fastify';
 import { html, type SafeHtml } from './html';
+import { previewTags, type Preview } from './preview';
 import { stylesheet } from './stylesheet';
 
 export interface Page {
@@ -8,14 +10,20 @@ export interface Page {
   title: string;
   body: SafeHtml;
   language?: string;
+  /** Heads the page, under a ribbon, in place of the bare title. */
+  masthead?: SafeHtml;
+  colour?: LiturgicalColour;
+  /** Only for a page that is meant to be passed on, and so holds nothing private. */
+  preview?: Preview;
 }
 
 const styleElement = `<style>${stylesheet}</style>`;
 
-// A page may use our one stylesheet and send a form back to us. It runs no script.
+// A page may use our one stylesheet and our pictures, and send a form back to us. It runs no script.
 const contentSecurityPolicy = [
   "default-src 'none'",
   `style-src 'sha256-${createHash('sha256').update(stylesheet).digest('base64')}'`,
+  "img-src 'self'",
   "form-action 'self'",
   "base-uri 'none'",
   "frame-ancestors 'none'",
@@ -25,24 +33,24 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
   return reply
     .type('text/html; charset=utf-8')
     .header('content-security-policy', contentSecurityPolicy)
-    .header('cache-control', 'no-store')
+    .header('cache-control', page.preview ? 'no-cache' : 'no-store')
+    .header('vary', 'accept-language')
     .send(String(layOut(page)));
 }
 
-function layOut({ title, body, language = 'en' }: Page): SafeHtml {
+function layOut({ title, body, language = 'en', masthead, colour, preview }: Page): SafeHtml {
+  const heading = masthead ? html`<header>${masthead}</header>` : html`<h1>${title}</h1>`;
+
   return html`<!doctype html>
-    <html lang="${language}">
+    <html lang="${language}" class="${colour}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        ${html.raw`${styleElement}`}
+        ${preview && previewTags(title, preview)} ${html.raw`${styleElement}`}
       </head>
       <body>
-        <main>
-          <h1>${title}</h1>
-          ${body}
-        </main>
+        <main>${heading} ${body}</main>
       </body>
     </html>`;
 }

@@ -1,16 +1,8 @@
+import { colours } from './colours';
+
 /** The app's paper and ink, as LOOK.md gives them. Pages use plain elements, and few classes. */
 export const stylesheet = `
-:root {
-  color-scheme: light dark;
-  --paper: #f6f0e3; --raised: #fdfaf2; --ink: #251d14; --faded: #625545;
-  --hairline: #ddd2bc; --accent: #961e19;
-}
-@media (prefers-color-scheme: dark) {
-  :root {
-    --paper: #16130f; --raised: #221d17; --ink: #ece2cf; --faded: #b5a892;
-    --hairline: #3a3228; --accent: #f29a8e;
-  }
-}
+${colours}
 
 * { box-sizing: border-box; }
 body {
@@ -41,4 +33,73 @@ button, .button {
 }
 .notice { padding: 12px 20px; border: 1px solid var(--hairline); background: var(--raised); }
 .as-written { white-space: pre-wrap; }
+.aside { color: var(--faded); font: italic 1.125rem/1.4 Literata, Georgia, serif; }
+.centred { text-align: center; }
+section { margin: 32px 0; }
+
+header { position: relative; padding-top: 44px; text-align: center; }
+header h1, header p { margin: 8px 0; }
+header h1 { font-size: clamp(1.75rem, 8vw, 2.5rem); text-wrap: balance; }
+header::before, header::after {
+  content: ''; position: absolute; top: -32px; left: 50%; translate: -50%;
+  clip-path: polygon(0 0, 100% 0, 100% 100%, 50% 82%, 0 100%);
+}
+header::before { width: 26px; height: 60px; background: var(--edge); }
+header::after { width: 22px; height: 56px; background: var(--cloth); }
+footer {
+  display: flex; flex-wrap: wrap; align-items: center; gap: 0 12px; margin-top: 32px;
+  border-top: 1px solid var(--hairline); color: var(--faded); font-size: 0.8125rem;
+}
+footer span { flex: auto; }
+footer a { padding: 12px 0; }
+
+.row { display: block; margin: 0; padding: 12px 0; border-top: 1px solid var(--hairline); }
+a.row { font-weight: 600; text-decoration: none; }
+a.row:hover { text-decoration: underline; }
+.row small { display: block; font-weight: 400; }
+code { font-size: 0.8125rem; -webkit-user-select: all; user-select: all; }
+
+.day h3 { margin: 0; }
+.day h3::first-letter { text-transform: uppercase; }
+.day small { display: block; }
+dl { display: grid; grid-template-columns: 6em 1fr; gap: 8px; margin: 12px 0 4px; }
+dt { font-weight: 600; font-variant-numeric: tabular-nums; }
+dd { margin: 0; }
+dd p { margin: 0; color: var(--faded); font-size: 0.875rem; }
+s { color: var(--faded); }
+.cancelled { color: var(--danger); font-weight: 600; }
+
+figure { margin: 20px -20px; }
+img { display: block; width: 100%; height: auto; max-height: 36rem; object-fit: contain; }
+figcaption {
+  padding: 8px 20px 0; color: var(--faded); font: 0.8125rem/1.4 system-ui, sans-serif;
+  text-align: center;
+}
+.ornament { display: flex; justify-content: center; align-items: center; gap: 12px; margin: 20px 0; }
+.ornament::before, .ornament::after { content: ''; width: 56px; border-top: 1px solid var(--edge); }
+.ornament svg { stroke: var(--accent); stroke-width: 2; }
+.edition { font-family: Literata, Georgia, serif; }
+.edition h2 { margin: 1.4em 0 0.4em; color: var(--accent); font-size: 1.35em; }
+.edition h3 { margin: 1.2em 0 0.4em; font-size: 1.1em; }
+.edition .notice { margin: 1em 0; border-left: 4px solid var(--edge); }
+.edition .notice > * { margin: 0.4em 0; }
+table { width: 100%; margin: 0.5em 0 1em; border-collapse: collapse; font-size: 0.94em; }
+th, td { padding: 0.5em 0; border-top: 1px solid var(--hairline); vertical-align: top; }
+th { width: 38%; padding-right: 12px; text-align: left; }
+
+@page { margin: 16mm; @bottom-center { content: counter(page); font: 9pt Georgia, serif; } }
+@media print {
+  html { --paper: white; --raised: white; --ink: black; font-size: 10pt; }
+  main { max-width: none; padding: 0 1px; }
+  .screen-only, header::before, header::after { display: none; }
+  header { padding: 0; }
+  figure { margin: 1em 0; }
+  img { max-height: 80mm; }
+  .edition { columns: 2; column-gap: 10mm; column-rule: 1px solid var(--hairline); line-height: 1.4; }
+  .edition > :first-child { margin-top: 0; }
+  .edition p { margin: 0.5em 0; }
+  h2, h3 { break-after: avoid; }
+  h2, h3, figure, table, tr, .notice, .day, .row, .colophon { break-inside: avoid; }
+  .colophon { break-before: avoid; }
+}
 `;

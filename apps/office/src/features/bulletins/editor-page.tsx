@@ -1,10 +1,11 @@
 import { Stack, Switch } from '@mantine/core';
-import type { Bulletin, Edition } from '@parish/contract';
+import { bulletinPagePath, type Bulletin, type Edition } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { useStore } from 'zustand';
 import { Page } from '../../ui/page';
+import { PublicLink } from '../../ui/public-link';
 import { QueryState } from '../../ui/query-state';
 import { Section } from '../../ui/section';
 import { BlockList } from './block-list';
@@ -52,6 +53,12 @@ function Editor({ bulletin }: { bulletin: Bulletin }) {
     >
       <div className={classes.columns}>
         <Stack gap="xl" className={classes.writing}>
+          {bulletin.status === 'published' && (
+            <PublicLink
+              label="Public page, to share or print"
+              path={bulletinPagePath(bulletin.id)}
+            />
+          )}
           <Section title="Front page">
             <MastheadFields store={store} cover={coverOf(draft)} day={day} />
           </Section>

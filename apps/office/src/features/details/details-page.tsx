@@ -3,6 +3,7 @@ import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { DetailsForm } from './details-form';
 import { OtherChurches } from './other-churches';
+import { PublicLinks } from './public-links';
 import { useParishDetails } from './use-parish-details';
 
 export function DetailsPage() {
@@ -18,6 +19,7 @@ export function DetailsPage() {
           <>
             <DetailsForm parish={parish} />
             <OtherChurches parish={parish} />
+            <PublicLinks parishId={parish.id} />
           </>
         )}
       </QueryState>

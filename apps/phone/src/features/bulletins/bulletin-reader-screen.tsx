@@ -11,6 +11,7 @@ import { BlockView } from './block-view';
 import { EditionAccent } from './edition-accent';
 import { Masthead } from './masthead';
 import { Ornament } from '../../ui/ornament';
+import { ShareBulletinButton } from './share-bulletin-button';
 import { useBulletin } from './use-bulletins';
 import { useKeptPictures } from './use-kept-pictures';
 
@@ -47,6 +48,7 @@ function Reader({ bulletin, onRefresh }: ReaderProps) {
     <EditionAccent date={bulletin.editionDate}>
       <ListScreen
         title={t('bulletins.readerTitle')}
+        actions={bulletin.status === 'published' && <ShareBulletinButton bulletin={bulletin} />}
         onRefresh={onRefresh}
         ListHeaderComponent={<Masthead {...bulletin} />}
         data={bulletin.blocks.filter(hasContent)}

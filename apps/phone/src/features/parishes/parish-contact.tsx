@@ -1,11 +1,10 @@
-import type { Parish } from '@parish/contract';
+import { dialUrl, type Parish } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { addressOf } from './address';
-import { dialUrl } from './dial-url';
 import { DirectionsRow } from './directions-row';
 
 export function ParishContact({ parish }: { parish: Parish }) {

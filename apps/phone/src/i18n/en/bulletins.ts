@@ -8,4 +8,5 @@ export const bulletins = {
   allEditions: 'All editions',
   allEditionsOf: 'All editions from {{parish}}',
   photo: 'Photo',
+  share: 'Share',
 };

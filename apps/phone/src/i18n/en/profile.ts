@@ -63,4 +63,6 @@ export const profile = {
     confirm: 'Delete',
     done: 'Account deleted',
   },
+  privacy: 'Privacy',
+  privacyDetail: 'What is stored about you, and who sees it',
 };

@@ -10,4 +10,5 @@ export const bulletins: Catalogue['bulletins'] = {
   allEditions: 'Todas las ediciones',
   allEditionsOf: 'Todas las ediciones de {{parish}}',
   photo: 'Foto',
+  share: 'Compartir',
 };

@@ -64,4 +64,6 @@ export const profile: Catalogue['profile'] = {
     confirm: 'Eliminar',
     done: 'Cuenta eliminada',
   },
+  privacy: 'Privacidad',
+  privacyDetail: 'Qué se guarda sobre usted y quién lo ve',
 };

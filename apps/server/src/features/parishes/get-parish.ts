@@ -7,7 +7,7 @@ import { parishColumns } from './columns';
 export async function getParish({ db }: Context, id: string): Promise<Parish> {
   const parish = await db
     .selectFrom('parishes')
-    .select([...parishColumns, 'timesConfirmedAt'])
+    .select([...parishColumns, 'timesConfirmedAt', 'closedAt'])
     .where('id', '=', id)
     .executeTakeFirst();
 
@@ -16,5 +16,6 @@ export async function getParish({ db }: Context, id: string): Promise<Parish> {
     ...parish,
     churches: await listChurches(db, [id]),
     timesConfirmedAt: parish.timesConfirmedAt?.toISOString() ?? null,
+    closedAt: parish.closedAt?.toISOString(),
   };
 }

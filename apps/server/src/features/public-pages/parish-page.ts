@@ -1,0 +1,130 @@
+import {
+  addressOf,
+  appleCalendarLink,
+  bulletinPagePath,
+  dialUrl,
+  googleCalendarLink,
+  parishFeedPath,
+  parishPagePath,
+  placeOf,
+  runsOn,
+  wallTimeAt,
+  type BulletinSummary,
+  type Church,
+  type Parish,
+} from '@parish/contract';
+import { calendarDay } from '@parish/liturgy/calendar';
+import { addDays } from '@parish/liturgy/dates';
+import type { Language } from '@parish/liturgy/vocabulary';
+import type { Context } from '../../context';
+import { html, type SafeHtml } from '../../pages/html';
+import type { Page } from '../../pages/page';
+import { listBulletins } from '../bulletins/read-bulletins';
+import { listOccurrences } from '../events/list-occurrences';
+import { getParish } from '../parishes/get-parish';
+import { formats } from './formats';
+import { footer, openAppButton, previewImage } from './parts';
+import { timetable } from './timetable';
+import { wording } from './wording';
+
+export async function parishPage(context: Context, id: string, language: Language): Promise<Page> {
+  const { settings, clock } = context;
+  const words = wording[language];
+  const path = parishPagePath(id);
+
+  const parish = await getParish(context, id);
+  const today = wallTimeAt(clock.now(), parish.timezone).slice(0, 10);
+  const [latest] = (await listBulletins(context, id, { withDrafts: false })).bulletins;
+  const bulletin = latest && bulletinSection(latest, language);
+
+  const sections = parish.closedAt
+    ? [html`<p class="notice">${words.closed}</p>`, bulletin]
+    : [
+        await weekSection(context, parish, today, language),
+        bulletin,
+        contactSection(parish, language),
+        subscribeSection(settings.PUBLIC_URL + parishFeedPath(id), language),
+      ];
+
+  return {
+    title: parish.name,
+    language,
+    colour: calendarDay(today, parish.calendarRegion, language)?.celebrations[0].colour,
+    preview: {
+      url: settings.PUBLIC_URL + path,
+      description: parish.closedAt ? words.closed : words.timesAt(addressOf(parish)),
+      image: previewImage(settings, latest?.cover),
+    },
+    masthead: html`<h1>${parish.name}</h1>
+      <p class="aside">${placeOf(parish)}</p>`,
+    body: html`${sections} ${openAppButton(path, language)} ${footer(language)}`,
+  };
+}
+
+async function weekSection(context: Context, parish: Parish, today: string, language: Language) {
+  const words = wording[language];
+  const format = formats[language];
+  const { timesConfirmedAt, timezone } = parish;
+
+  // From yesterday, for last night's Adoration.
+  const found = await listOccurrences(context, {
+    parishIds: [parish.id],
+    from: addDays(today, -1),
+    to: addDays(today, 6),
+  });
+  const coming = found.filter((each) => each.localDate > today || runsOn(each, today));
+  const days = timetable(coming, parish.calendarRegion, language);
+  const confirmed = timesConfirmedAt && wallTimeAt(new Date(timesConfirmedAt), timezone);
+
+  return html`<section>
+    <h2 class="rubric">${words.weekAhead}</h2>
+    ${days.length > 0 ? days : html`<p>${words.nothingScheduled}</p>`}
+    <small>
+      ${words.inZone(format.zone(timezone))}
+      ${confirmed && words.confirmedOn(format.date(confirmed.slice(0, 10)))}
+    </small>
+  </section>`;
+}
+
+function bulletinSection({ id, title, editionDate }: BulletinSummary, language: Language) {
+  return html`<section class="screen-only">
+    <h2 class="rubric">${wording[language].latestBulletin}</h2>
+    ${linkRow(bulletinPagePath(id), title, editionDate && formats[language].date(editionDate))}
+  </section>`;
+}
+
+function contactSection(parish: Parish, language: Language): SafeHtml {
+  const words = wording[language];
+  const { churches, phone, website, givingUrl } = parish;
+
+  return html`<section>
+    <h2 class="rubric">${words.visit}</h2>
+    ${[parish, ...churches].map(directionsRow)} ${phone && linkRow(dialUrl(phone), phone)}
+    ${website && linkRow(website, words.website, new URL(website).hostname)}
+    ${givingUrl && linkRow(givingUrl, words.give, new URL(givingUrl).hostname)}
+  </section>`;
+}
+
+function directionsRow(church: Church): SafeHtml {
+  const address = addressOf(church);
+  const link = `https://www.google.com/maps/dir/?api=1&destination=${encodeURIComponent(address)}`;
+
+  return linkRow(link, church.name, address);
+}
+
+function subscribeSection(feedUrl: string, language: Language): SafeHtml {
+  const words = wording[language];
+
+  return html`<section class="screen-only">
+    <h2 class="rubric">${words.subscribe}</h2>
+    ${linkRow(appleCalendarLink(feedUrl), words.appleCalendar)}
+    ${linkRow(googleCalendarLink(feedUrl), words.googleCalendar)}
+    <p class="row"><small>${words.otherCalendars}</small> <code>${feedUrl}</code></p>
+  </section>`;
+}
+
+function linkRow(link: string, title: string, detail?: string | null): SafeHtml {
+  const under = detail && html`<small>${detail}</small>`;
+
+  return html`<a class="row" href="${link}">${title} ${under}</a>`;
+}

@@ -1,0 +1,96 @@
+// A migration that stores something new about a person must be told of here, in both languages.
+const en = {
+  introduction: 'There is no advertising here, and nothing that follows you across apps or sites.',
+  deleteAccount: 'Delete your account',
+  sections: [
+    {
+      heading: 'Without an account',
+      paragraphs: [
+        'You can read times, readings, prayers and bulletins without signing in. Your parishes, starred prayers and reminders are then kept on your phone alone. These public pages set no cookie.',
+        'Your position, or the place that you type, is sent to the server to answer that one search. The server does not store or log it. It holds your network address briefly in memory, to limit floods of requests, and does not log that either.',
+      ],
+    },
+    {
+      heading: 'With an account',
+      paragraphs: [
+        'The server stores your email address, your phone number or both, your language, your name if you give one, and when the account was made. It stores your parishes, groups and starred prayers, when you added each, and how you want messages to arrive.',
+        'It stores your sign-ins, and the notification token and system of each phone on which you allow notifications. For each message sent to you, it stores whether it arrived and when you read it in the app.',
+        'It records each time that you turn texts on or off, with your number, and that you texted STOP, unsubscribed or left a parish. A sign-in code is stored scrambled, with the address that it went to until it is used or cleared away.',
+      ],
+    },
+    {
+      heading: 'If a parish has you on its list',
+      paragraphs: [
+        'A parish can import its own contact list. Your name, email address and groups are then stored, so that the parish can write to you. A birth date in the list is used to leave children out, and is not stored. Each message has a link to unsubscribe.',
+      ],
+    },
+    {
+      heading: 'If you are on a parish’s staff',
+      paragraphs: [
+        'Your role, what you write and upload, and a log of your changes are stored for the parish. The office keeps your sign-in and unsaved drafts in your browser. Times, published bulletins and their photographs are public.',
+      ],
+    },
+    {
+      heading: 'Who else sees it',
+      paragraphs: [
+        'A parish’s staff see the list that they imported, who is in their groups or asks to join, and how their messages were delivered and read.',
+        'An email goes through a mail provider, a text through Twilio, and a notification through Expo and then Apple or Google. Each gets the message and where to deliver it. Reports of faults may go to Sentry, with the model and system of the phone but not your account. Whoever hosts the server may keep network logs and backups.',
+      ],
+    },
+    {
+      heading: 'Deleting it',
+      paragraphs: [
+        'Your account is kept until you delete it, in Profile or with the link below. That erases it at once, with your entries in parishes’ lists. A scrambled fingerprint of each address stays, so that no imported list adds you again. What you wrote for a parish stays with the parish, no longer tied to you.',
+      ],
+    },
+  ],
+};
+
+const es: typeof en = {
+  introduction: 'Aquí no hay publicidad, ni nada que le siga por otras aplicaciones o sitios.',
+  deleteAccount: 'Eliminar su cuenta',
+  sections: [
+    {
+      heading: 'Sin cuenta',
+      paragraphs: [
+        'Puede leer horarios, lecturas, oraciones y boletines sin iniciar sesión. Sus parroquias, oraciones favoritas y recordatorios se guardan entonces solo en su teléfono. Estas páginas públicas no usan cookies.',
+        'Su ubicación, o el lugar que escriba, se envía al servidor para responder a esa búsqueda. El servidor no la guarda ni la registra. Retiene brevemente en memoria su dirección de red, para limitar el exceso de solicitudes, y tampoco la registra.',
+      ],
+    },
+    {
+      heading: 'Con cuenta',
+      paragraphs: [
+        'El servidor guarda su correo electrónico, su teléfono o ambos, su idioma, su nombre si lo da y cuándo se creó la cuenta. Guarda sus parroquias, grupos y oraciones favoritas, cuándo los añadió y cómo desea recibir los mensajes.',
+        'Guarda sus sesiones, y el identificador de notificaciones y el sistema de cada teléfono en el que las permita. De cada mensaje que se le envía, guarda si llegó y cuándo lo leyó en la aplicación.',
+        'Registra cada vez que activa o desactiva los mensajes de texto, con su número, y si envió STOP, se dio de baja o dejó una parroquia. El código de acceso se guarda de forma ilegible, con la dirección a la que se envió hasta que se usa o se borra.',
+      ],
+    },
+    {
+      heading: 'Si figura en la lista de una parroquia',
+      paragraphs: [
+        'Una parroquia puede importar su lista de contactos. Se guardan entonces su nombre, su correo y sus grupos, para que la parroquia pueda escribirle. La fecha de nacimiento sirve para excluir a los menores y no se guarda. Cada mensaje lleva un enlace para darse de baja.',
+      ],
+    },
+    {
+      heading: 'Si es del personal de una parroquia',
+      paragraphs: [
+        'Se guardan para la parroquia su función, lo que escribe y sube, y un registro de sus cambios. La oficina guarda su sesión y sus borradores en su navegador. Los horarios, los boletines publicados y sus fotografías son públicos.',
+      ],
+    },
+    {
+      heading: 'Quién más lo ve',
+      paragraphs: [
+        'El personal de una parroquia ve la lista que importó, quién está en sus grupos o pide unirse, y cómo se entregaron y leyeron sus mensajes.',
+        'Un correo pasa por un proveedor de correo, un mensaje de texto por Twilio, y una notificación por Expo y luego por Apple o Google. Cada uno recibe el mensaje y su destino. Los informes de fallos pueden ir a Sentry, con el modelo y el sistema del teléfono, pero sin su cuenta. Quien aloja el servidor puede conservar registros de red y copias de seguridad.',
+      ],
+    },
+    {
+      heading: 'Cómo eliminarlo',
+      paragraphs: [
+        'Su cuenta se conserva hasta que la elimine, en Perfil o con el enlace de abajo. Se borra al instante, junto con sus datos en las listas de las parroquias. Queda una huella ilegible de cada dirección, para que ninguna lista importada vuelva a añadirle. Lo que escribió para una parroquia se queda en ella, ya sin vínculo con usted.',
+      ],
+    },
+  ],
+};
+
+export const privacyWording = { en, es };

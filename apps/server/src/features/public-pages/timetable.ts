@@ -1,0 +1,73 @@
+import { minutesBetween, type Occurrence } from '@parish/contract';
+import { calendarDay } from '@parish/liturgy/calendar';
+import { addDays } from '@parish/liturgy/dates';
+import type { CalendarRegion, Language } from '@parish/liturgy/vocabulary';
+import { html, type SafeHtml } from '../../pages/html';
+import { formats } from './formats';
+import { asWritten } from './parts';
+import { wording } from './wording';
+
+const minutesInDay = 24 * 60;
+
+/** From occurrences in time order, each day under its date and its name in the Church's calendar. */
+export function timetable(
+  occurrences: Occurrence[],
+  region: CalendarRegion,
+  language: Language,
+): SafeHtml[] {
+  const dates = new Set(occurrences.map(({ localDate }) => localDate));
+
+  return [...dates].map((date) => {
+    const celebration = calendarDay(date, region, language)?.celebrations[0];
+    const ofDay = occurrences.filter(({ localDate }) => localDate === date);
+
+    return html`<article class="day">
+      <h3>${formats[language].day(date)}</h3>
+      <small>${celebration?.title}</small>
+      <dl>${ofDay.map((occurrence) => entry(occurrence, language))}</dl>
+    </article>`;
+  });
+}
+
+function entry(occurrence: Occurrence, language: Language): SafeHtml {
+  const { start, allDay, title, church, location, notes, cancelled, cancelReason } = occurrence;
+  const words = wording[language];
+  const format = formats[language];
+  const time = allDay ? words.allDay : format.time(start);
+
+  if (cancelled) {
+    return html`<dt><s>${time}</s></dt>
+      <dd>
+        <s>${dotted(title, church?.name)}</s>
+        <p class="cancelled">
+          ${cancelReason ? words.cancelledFor[cancelReason] : words.cancelled}
+        </p>
+      </dd>`;
+  }
+
+  const end = endOf(occurrence, language);
+  const spoken = occurrence.language && format.language(occurrence.language);
+  const details = dotted(end && words.until(end), spoken, church?.name, location);
+
+  return html`<dt>${time}</dt>
+    <dd>${title} ${asWritten(details)} ${asWritten(notes)}</dd>`;
+}
+
+/** Nothing for a Mass or a single whole day, whose end goes without saying. */
+function endOf({ category, allDay, localDate, start, end }: Occurrence, language: Language) {
+  const format = formats[language];
+  const endDate = end.slice(0, 10);
+
+  if (allDay) {
+    const lastDay = addDays(endDate, -1);
+    return lastDay > localDate ? format.day(lastDay) : undefined;
+  }
+  if (category === 'mass' || end === start) return undefined;
+
+  const isLong = minutesBetween(start.slice(0, 16), end.slice(0, 16)) >= minutesInDay;
+  return isLong ? `${format.day(endDate)}, ${format.time(end)}` : format.time(end);
+}
+
+function dotted(...parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
