@@ -1,12 +1,12 @@
 import type { Prayer } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../data/use-services';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { space, useTheme } from '../../ui/theme';
+import { space, useIsCramped, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { PrayerThumbnail } from './prayer-thumbnail';
 
@@ -14,7 +14,12 @@ export function StarredRow({ prayers }: { prayers: Prayer[] }) {
   const { t } = useTranslation();
   const router = useRouter();
   const theme = useTheme();
+  const isCramped = useIsCramped();
+  const { width } = useWindowDimensions();
   const { prayerIds } = useStore(useServices().stars.store);
+
+  // A long title wraps, and leaves the edge of the next card in sight.
+  const maxWidth = width * 0.8;
 
   // The newest is first, so that it is seen to arrive.
   const starred = prayerIds
@@ -45,10 +50,15 @@ export function StarredRow({ prayers }: { prayers: Prayer[] }) {
             key={prayer.id}
             aria-label={t('prayers.starredPrayer', { title: prayer.title })}
             onPress={() => router.push(`/prayers/${prayer.id}`)}
-            style={[styles.card, { backgroundColor: theme.raised, borderColor: theme.hairline }]}
+            style={[
+              styles.card,
+              { maxWidth, backgroundColor: theme.raised, borderColor: theme.hairline },
+            ]}
           >
-            <PrayerThumbnail prayer={prayer} />
-            <Text variant="reading">{prayer.title}</Text>
+            {!isCramped && <PrayerThumbnail prayer={prayer} />}
+            <Text variant="reading" style={styles.title}>
+              {prayer.title}
+            </Text>
           </Touchable>
         ))}
       </ScrollView>
@@ -61,11 +71,6 @@ const styles = StyleSheet.create({
   empty: { minHeight: 54 },
   row: { marginHorizontal: -space.l },
   cards: { gap: space.s, paddingHorizontal: space.l },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.m,
-    paddingRight: space.m,
-    borderWidth: 1,
-  },
+  card: { flexDirection: 'row', alignItems: 'center', borderWidth: 1 },
+  title: { paddingHorizontal: space.m },
 });
