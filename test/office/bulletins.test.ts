@@ -256,6 +256,14 @@ test("a Word bulletin's preview shows its blocks and what is skipped", async ({ 
   expect(await seriousFindings(page)).toEqual([]);
 });
 
+test("a Word bulletin's preview counts blocks", async ({ page, desk }) => {
+  await desk.open('import');
+
+  await chooseFile(button(page, 'Choose a file'), 'lent.docx', wordBulletin);
+
+  await expect(page.getByText(/^A draft of/)).toHaveText('A draft of 3 blocks');
+});
+
 test('an imported Word bulletin opens as a draft', async ({ page, desk }) => {
   await desk.open('import');
 

@@ -10,6 +10,8 @@ interface FileImportProps<Report> extends Omit<FileDropProps, 'onFile'> {
   send: (file: File, options: { dryRun: boolean }) => Promise<Report>;
   /** Refresh here whatever the import changed. */
   onImported: (report: Report) => unknown;
+  /** What the preview says, where counts of rows would mean nothing. */
+  previewHeadline?: (report: Report) => string;
   /** What else a report has to show, below its counts. */
   details?: (report: Report) => ReactNode;
   /** What the numbers of skipped entries count, where that is not rows. */
@@ -22,6 +24,7 @@ interface FileImportProps<Report> extends Omit<FileDropProps, 'onFile'> {
 export function FileImport<Report extends ImportReport>({
   send,
   onImported,
+  previewHeadline,
   details,
   rowLabel = 'Row',
   progress,
@@ -63,6 +66,7 @@ export function FileImport<Report extends ImportReport>({
       <ImportSummary
         title={`Preview of ${file.name}`}
         report={preview.data}
+        headline={previewHeadline?.(preview.data)}
         rowLabel={rowLabel}
         isPreview
       >

@@ -7,6 +7,8 @@ interface ImportSummaryProps {
   report: ImportReport;
   rowLabel: string;
   isPreview?: boolean;
+  /** Shown in place of the counts. */
+  headline?: string;
   children: ReactNode;
 }
 
@@ -15,20 +17,22 @@ export function ImportSummary({
   report,
   rowLabel,
   isPreview,
+  headline,
   children,
 }: ImportSummaryProps) {
   const added = report.added.toLocaleString('en-US');
   const updated = report.updated.toLocaleString('en-US');
   const skipped = report.skipped.length.toLocaleString('en-US');
+  const counts = isPreview
+    ? `${added} to add, ${updated} to update, ${skipped} to skip`
+    : `${added} added, ${updated} updated, ${skipped} skipped`;
 
   return (
     <Stack>
       <Stack ref={takeFocus} tabIndex={-1} role="status" gap={4} style={{ outline: 'none' }}>
         <Text fw={600}>{title}</Text>
         <Text ff="heading" fz="xl">
-          {isPreview
-            ? `${added} to add, ${updated} to update, ${skipped} to skip`
-            : `${added} added, ${updated} updated, ${skipped} skipped`}
+          {headline ?? counts}
         </Text>
         {isPreview && <Text c="dimmed">Nothing has been changed yet.</Text>}
       </Stack>

@@ -40,6 +40,9 @@ export function WordImportPage() {
         megabytes={wordLimits.megabytes}
         rowLabel="Picture"
         send={send}
+        previewHeadline={({ blocks }) =>
+          `A draft of ${blocks.length} ${blocks.length === 1 ? 'block' : 'blocks'}`
+        }
         details={(report) => (
           <PhonePreview edition={report} maxHeight="max(20rem, 100vh - 26rem)" />
         )}
