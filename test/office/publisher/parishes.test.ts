@@ -31,6 +31,25 @@ test('the publisher renames a parish by keyboard', async ({ given, signedInPage 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Holy Family');
 });
 
+test('the details form asks for what the address lacks', async ({ given, signedInPage }) => {
+  const { id } = await given.parish({ street: '', postalCode: '' });
+
+  const page = await signedInPage(await given.publisher(), `/publisher/parishes/${id}`);
+
+  await expect(page.getByRole('note')).toContainText('Add the street and ZIP');
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('the form stops asking once the address is whole', async ({ given, signedInPage }) => {
+  const { id } = await given.parish({ street: '' });
+  const page = await signedInPage(await given.publisher(), `/publisher/parishes/${id}`);
+
+  await typeInto(page, 'Street', '40 Mesquite Road');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('note')).toBeHidden();
+});
+
 test("the publisher appoints a parish's first admin by keyboard", async ({
   given,
   signedInPage,

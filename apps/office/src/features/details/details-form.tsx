@@ -8,6 +8,7 @@ import { Form } from '../../ui/form';
 import { toast } from '../../ui/toast';
 import { useUnsavedWork } from '../../ui/unsaved-work';
 import { useVersionedForm } from '../../ui/use-versioned-form';
+import { AddressPrompt } from './address-prompt';
 import { calendarChoices, timeZoneChoices } from './choices';
 import { PositionHint } from './position-hint';
 
@@ -28,6 +29,7 @@ export function DetailsForm({ parish }: { parish: StaffParish }) {
 
   return (
     <Form onSubmit={onSubmit}>
+      <AddressPrompt parish={parish} />
       <TextField control={control} name="name" label="Name" />
       <TextField control={control} name="street" label="Street" />
       <SimpleGrid cols={{ base: 1, sm: 3 }}>
