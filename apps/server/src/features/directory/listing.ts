@@ -23,7 +23,7 @@ export const directoryColumns = {
 
 type Cells = Partial<Record<keyof typeof directoryColumns, string>>;
 
-export type ParishFacts = Omit<Parish, 'id' | 'churches'>;
+export type ParishFacts = Omit<Parish, 'id' | 'churches' | 'timesConfirmedAt'>;
 
 export type Listing = ReturnType<typeof readListing>;
 
