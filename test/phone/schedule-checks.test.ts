@@ -9,6 +9,9 @@ import { setAirplaneMode, tap, typeInto } from './support/user';
 const inLent = '2027-03-15T15:00:00Z';
 const endingSoon = { start: '2027-01-03T09:00', rrule: 'FREQ=WEEKLY;COUNT=3' };
 
+const usualNow = server.clock.now();
+afterEach(() => server.clock.set(usualNow));
+
 async function openChecks(parish) {
   const staff = await given.staff(parish);
   await staff.api.confirmTimes(parish.id);

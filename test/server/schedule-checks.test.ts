@@ -134,3 +134,21 @@ test('anyone can see when the times were confirmed', async () => {
 
   expect((await guest.getParish(parish.id)).timesConfirmedAt).toBe('2027-01-07T18:00:00.000Z');
 });
+
+test('a check is worded in the language that is asked for', async () => {
+  const { parish, api } = await parishAt('2027-02-01T18:00Z');
+
+  const { checks } = await api.listScheduleChecks(parish.id, { language: 'es' });
+
+  expect(checks[0]).toMatchObject({
+    name: 'Miércoles de Ceniza',
+    suggestion: { title: 'Misa del Miércoles de Ceniza' },
+  });
+});
+
+test('an evening Mass on the day before is no vigil of Ash Wednesday', async () => {
+  const { parish, checks } = await parishAt('2027-02-01T18:00Z');
+  await given.event(parish, { start: '2027-02-09T19:00' });
+
+  expect(await checks('usualTimesOnly')).toHaveLength(1);
+});
