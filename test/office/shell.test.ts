@@ -1,5 +1,6 @@
 import { codesFrom } from '../server/accounts/codes';
-import { button, test, typeByKeyboard } from './support/desk-test';
+import { typeKeys } from './support/by-keyboard';
+import { button, test } from './support/desk-test';
 import { expect, seriousFindings } from './support/office-test';
 
 test('a code typed at the keyboard opens the page that was asked for', async ({
@@ -10,7 +11,7 @@ test('a code typed at the keyboard opens the page that was asked for', async ({
 }) => {
   await page.goto(`/office/parishes/${parish.id}/groups`);
 
-  await typeByKeyboard(page.getByLabel('Email'), `${admin.email}\n`);
+  await typeKeys(page.getByLabel('Email'), `${admin.email}\n`);
   await expect(page.getByLabel('Code')).toBeFocused();
   await page.keyboard.type(`${codesFrom(server).lastCodeTo(admin)}\n`);
 
@@ -25,6 +26,15 @@ test('the emailed link leads into the office', async ({ page, server, admin }) =
   await button(page, 'Sign in').click();
 
   await expect(page.getByRole('navigation')).toContainText('St. Brendan');
+});
+
+test('a parish with no city goes by its name alone', async ({ server, parish, openDesk }) => {
+  const { db } = server.context;
+  await db.updateTable('parishes').set({ city: '' }).where('id', '=', parish.id).execute();
+
+  const page = await openDesk('groups');
+
+  await expect(page.getByRole('navigation').getByText('St. Brendan')).toHaveText('St. Brendan');
 });
 
 test('sign-in with an error showing has no serious findings', async ({ page }) => {

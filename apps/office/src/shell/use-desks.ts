@@ -8,7 +8,7 @@ export function useDesks() {
   const { pathname } = useLocation();
 
   const desks = grants.map(({ parish, role }) => ({
-    name: `${parish.name}, ${parish.city}`,
+    name: parish.city ? `${parish.name}, ${parish.city}` : parish.name,
     path: `/parishes/${parish.id}`,
     items: role === 'admin' ? [...staffNavigation, ...adminNavigation] : staffNavigation,
   }));
