@@ -37,3 +37,16 @@ test('stars saved in the first format still open', async () => {
 
   expect(await screen.findByRole('button', { name: 'Act of Hope, starred' })).toBeVisible();
 });
+
+test('reminders saved in the first format still open', async () => {
+  const device = guestsPhone();
+  device.network.setConnected(false);
+  device.storage.set(
+    'reminders.v1',
+    '{"holyDays":true,"readings":true,"readingsTime":"06:30","minutesBefore":60,"events":[{"id":"5b2e7c1a-3d4f-4a6b-8c9d-0e1f2a3b4c5d","parish":{"id":"3f0c1f0e-6f0b-4c56-9d0a-1b2c3d4e5f60","name":"St. Brendan","city":"Springfield","region":"IL","postalCode":"62701","timezone":"America/Chicago","calendarRegion":"us"},"eventId":"9c8b7a6d-5e4f-4321-a0b1-c2d3e4f5a6b7","title":"Family Mass","namesakeIds":[],"date":null}]}',
+  );
+
+  await openApp({ device, at: '/reminders' });
+
+  expect(await screen.findByText('Family Mass')).toBeVisible();
+});
