@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../data/present';
 import { useServices } from '../../data/use-services';
-import { dateInZone } from '../../i18n/date-formats';
 import { useErrorToast } from '../../i18n/use-error-message';
 import { useFormat } from '../../i18n/use-format';
 import { dotted } from '../../ui/dotted';
@@ -18,6 +17,7 @@ import { hasStarted } from '../events/occurrences';
 import { useOccurrenceTimes } from '../events/use-occurrence-times';
 import { addressOf } from '../parishes/address';
 import { milesOf } from '../parishes/distance';
+import { TimesConfirmed } from '../parishes/times-confirmed';
 
 export function NearbyRow({ occurrence }: { occurrence: NearbyOccurrence }) {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function NearbyRow({ occurrence }: { occurrence: NearbyOccurrence }) {
           <Text variant="caption" tone="faded">
             {dotted(title, languageName(t, language), location, church.city)}
           </Text>
-          <Confirmation parish={parish} />
+          <TimesConfirmed parish={parish} />
         </Touchable>
         <IconButton
           icon="navigate-outline"
@@ -72,21 +72,6 @@ function When({ occurrence }: { occurrence: NearbyOccurrence }) {
         </Text>
       )}
     </View>
-  );
-}
-
-function Confirmation({ parish }: Pick<NearbyOccurrence, 'parish'>) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { timesConfirmedAt, timezone } = parish;
-  const date = timesConfirmedAt && dateInZone(new Date(timesConfirmedAt), timezone);
-
-  return (
-    <Text variant="caption" tone="faded">
-      {date
-        ? t('nearby.confirmed', { date: format.date(date, 'shortDate') })
-        : t('nearby.unconfirmed')}
-    </Text>
   );
 }
 

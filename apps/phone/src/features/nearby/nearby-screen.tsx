@@ -46,7 +46,7 @@ export function NearbyScreen() {
           {/* A choice of places comes straight under the field, clear of the keyboard. */}
           {otherPlaces.length === 0 && (
             <>
-              {place && (
+              {place && place.name !== whereabouts.typed && (
                 <Text variant="caption" tone="faded">
                   {t('nearby.near', { place: place.name })}
                 </Text>

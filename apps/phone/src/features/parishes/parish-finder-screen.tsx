@@ -45,10 +45,10 @@ export function ParishFinderScreen() {
       : t('parishes.searchHint');
 
     return (
-      <>
+      <View>
         <EmptyState icon="search" message={hint} />
         <NearbyLink />
-      </>
+      </View>
     );
   }
 

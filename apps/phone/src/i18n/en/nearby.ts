@@ -4,7 +4,7 @@ export const nearby = {
     confession: 'Confession near me',
     adoration: 'Adoration near me',
   },
-  linkDetail: 'Confession and Adoration too, wherever you are',
+  linkDetail: 'Confession and Adoration too',
   placeLabel: 'City or ZIP',
   myPosition: 'My location',
   useMyPosition: 'Use my location',
@@ -18,6 +18,4 @@ export const nearby = {
   unknownPlace: 'No such place was found. Try a ZIP or a larger town.',
   nothingFound: 'No times were found. Try a greater distance or other choices.',
   vigil: 'Vigil',
-  confirmed: 'Times confirmed {{date}}',
-  unconfirmed: 'Times not yet confirmed by the parish',
 };

@@ -6,7 +6,7 @@ export const nearby: Catalogue['nearby'] = {
     confession: 'Confesión cerca de mí',
     adoration: 'Adoración cerca de mí',
   },
-  linkDetail: 'También confesión y adoración, dondequiera que esté',
+  linkDetail: 'También confesión y adoración',
   placeLabel: 'Ciudad o código postal',
   myPosition: 'Mi ubicación',
   useMyPosition: 'Usar mi ubicación',
@@ -20,6 +20,4 @@ export const nearby: Catalogue['nearby'] = {
   unknownPlace: 'No se encontró ese lugar. Pruebe con un código postal o una ciudad más grande.',
   nothingFound: 'No se encontraron horarios. Pruebe con más distancia o con otras opciones.',
   vigil: 'Vigilia',
-  confirmed: 'Horarios confirmados el {{date, midSentence}}',
-  unconfirmed: 'La parroquia aún no ha confirmado sus horarios',
 };
