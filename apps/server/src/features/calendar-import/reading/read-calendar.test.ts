@@ -60,3 +60,25 @@ test('a damaged event is either read as a valid one or reported', () => {
     { seed: 2027, numRuns: 300 },
   );
 });
+
+test('an event is skipped if its zone would change the clock every second', () => {
+  const file = Buffer.from(`BEGIN:VCALENDAR
+BEGIN:VTIMEZONE
+TZID:Restless
+BEGIN:STANDARD
+DTSTART:16010101T020000
+TZOFFSETFROM:-0500
+TZOFFSETTO:-0600
+RRULE:FREQ=SECONDLY
+END:STANDARD
+END:VTIMEZONE
+BEGIN:VEVENT
+SUMMARY:Mass
+DTSTART;TZID=Restless:20270106T090000
+END:VEVENT
+END:VCALENDAR`);
+
+  const { skipped } = readCalendar(file, { timezone: 'America/Chicago', year: 2027 });
+
+  expect(skipped).toEqual([{ row: 11, reason: expect.stringContaining('no clock follows') }]);
+});

@@ -16,6 +16,9 @@ export const parishZone: ToParishTime = (wallTime) => wallTime;
 /** A few seconds' work. Each date of a series in another zone is one conversion. */
 const mostConversions = 200_000;
 
+/** More than the whole history of any real zone needs. */
+const mostZoneRules = 100;
+
 /** A zone is known by its IANA name, by its Windows name, or else by the file's own account of it. */
 export function createZoneFinder(definitions: Section[], parishTimezone: string): FindZone {
   const known = new Map<string, ToParishTime>();
@@ -62,6 +65,10 @@ function definedZone(definitions: Section[], tzid: string) {
     .find((each) => each.getFirstPropertyValue('tzid') === tzid);
   if (!component) throw new Unreadable(`Its time zone, “${tzid}”, is unknown`);
 
+  if (!hasPlainRules(component)) {
+    throw new Unreadable(`Its time zone, “${tzid}”, has rules that no clock follows`);
+  }
+
   const zone = new ICAL.Timezone(component);
 
   return (wallTime: string) => {
@@ -69,4 +76,21 @@ function definedZone(definitions: Section[], tzid: string) {
 
     return Date.parse(`${wallTime}Z`) - offsetSeconds * 1000;
   };
+}
+
+/** The library lists every change of a zone's clock up to the year asked for, however many. */
+function hasPlainRules(zone: ICAL.Component): boolean {
+  const rules = zone
+    .getAllSubcomponents()
+    .flatMap((observance) => observance.getAllProperties('rrule'))
+    .map((property) => property.getFirstValue());
+
+  return rules.length <= mostZoneRules && rules.every(isInOneMonthAYear);
+}
+
+function isInOneMonthAYear(rule: unknown): boolean {
+  if (!(rule instanceof ICAL.Recur) || rule.freq !== 'YEARLY') return false;
+
+  const { BYMONTH = [], BYHOUR = [], BYMINUTE = [], BYSECOND = [] } = rule.parts;
+  return BYMONTH.length === 1 && [BYHOUR, BYMINUTE, BYSECOND].every(({ length }) => length <= 1);
 }
