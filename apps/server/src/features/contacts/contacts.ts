@@ -57,6 +57,14 @@ export function removeContact(context: Context, parishId: string, id: string): P
   });
 }
 
+export async function removeContactsAt({ db }: Context, parishId: string, emails: string[]) {
+  await db
+    .deleteFrom('contacts')
+    .where('parishId', '=', parishId)
+    .where(sql<boolean>`email = any(${emails})`)
+    .execute();
+}
+
 function mentions(text: string) {
   if (text === '') return sql<boolean>`true`;
 

@@ -9,7 +9,7 @@ import { recordActivity } from '../activity/record-activity';
 import { changeParish } from '../parishes/change-parish';
 import { getParish } from '../parishes/get-parish';
 import { hashAddress } from '../sign-in/address';
-import { countContacts, selectContacts } from './contacts';
+import { countContacts, removeContactsAt, selectContacts } from './contacts';
 import { unsubscribeContacts } from './opt-outs';
 import { readContacts, type ListedContact } from './read-contacts';
 
@@ -23,7 +23,7 @@ export async function importContacts(
   const { timezone } = await getParish(context, parishId);
   const now = Temporal.Instant.fromEpochMilliseconds(context.clock.now().getTime());
   const today = now.toZonedDateTimeISO(timezone).toPlainDate().toString();
-  const { contacts, unsubscribed, skipped } = await readContacts(bytes, today);
+  const { contacts, unsubscribed, gone, skipped } = await readContacts(bytes, today);
 
   return changeParish(context, parishId, async (transaction) => {
     const room = limits.contactsPerParish - (await countContacts(transaction, parishId));
@@ -46,6 +46,7 @@ export async function importContacts(
 
     if (!dryRun) {
       await unsubscribeContacts(transaction, parishId, unsubscribed);
+      await removeContactsAt(transaction, parishId, gone);
       await recordActivity(transaction, { parishId, action: 'imported contacts' });
     }
 

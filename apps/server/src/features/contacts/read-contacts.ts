@@ -3,7 +3,7 @@ import type { ImportReport } from '@parish/contract/office';
 import { inBatches } from '../../files/in-batches';
 import { readSpreadsheet } from '../../files/spreadsheet';
 import { contactColumns, type ContactCells } from './columns';
-import { reasonToSkip, saysUnsubscribed } from './reason-to-skip';
+import { reasonGone, reasonToSkip, saysUnsubscribed } from './reason-to-skip';
 
 export interface ListedContact {
   row: number;
@@ -21,6 +21,7 @@ export async function readContacts(bytes: Uint8Array, today: string) {
   );
 
   const contacts = new Map<string, ListedContact>();
+  const ofPeopleGone: string[] = [];
   const skipped: ImportReport['skipped'] = [];
 
   for await (const batch of inBatches(rows)) {
@@ -28,6 +29,7 @@ export async function readContacts(bytes: Uint8Array, today: string) {
       const addresses = addressesIn(cells);
       const reason = reasonToSkip(cells, today) ?? faultOfAddresses(cells, addresses);
       if (reason) {
+        if (reasonGone(cells)) ofPeopleGone.push(...addresses);
         skipped.push({ row, reason });
         continue;
       }
@@ -42,7 +44,10 @@ export async function readContacts(bytes: Uint8Array, today: string) {
     }
   }
 
-  return { contacts: [...contacts.values()], unsubscribed: [...unsubscribed], skipped };
+  // A widow keeps the address that she shared.
+  const gone = ofPeopleGone.filter((email) => !contacts.has(email));
+
+  return { contacts: [...contacts.values()], unsubscribed: [...unsubscribed], gone, skipped };
 }
 
 /** A family's cell may hold several, and a pasted one may read `Ana <ana@example.org>`. */

@@ -15,18 +15,27 @@ export function saysUnsubscribed(cells: ContactCells): boolean {
 
 /** Why this person should get no mail, if the row gives a reason. */
 export function reasonToSkip(cells: ContactCells, today: string): string | undefined {
-  const ageGroup = cells.birthDate ? ageGroupOf(cells.birthDate, today) : 'adult';
+  return reasonGone(cells) ?? reasonOfAge(cells, today);
+}
 
+/** Why this person no longer belongs to the parish, if the row says so. */
+export function reasonGone(cells: ContactCells): string | undefined {
   if (isMarked(cells.deceased) || isMarked(cells.dateOfDeath)) return 'Deceased';
   if (hasStatus(cells, /deceased|fallecid|difunt/)) return 'Deceased';
-
-  if (ageGroup === 'child' || isMarked(cells.child) || Number(cells.age) < 18) return 'Under 18';
 
   if (isMarked(cells.inactive) || saysNo(cells.active)) return 'Inactive';
   if (hasStatus(cells, /inactiv|notactive|moved|archived/)) return 'Inactive';
 
   if (isMarked(cells.unregistered) || saysNo(cells.registered)) return 'Unregistered';
   if (hasStatus(cells, /(un|non|not)registered/)) return 'Unregistered';
+
+  return undefined;
+}
+
+function reasonOfAge(cells: ContactCells, today: string): string | undefined {
+  const ageGroup = cells.birthDate ? ageGroupOf(cells.birthDate, today) : 'adult';
+
+  if (ageGroup === 'child' || isMarked(cells.child) || Number(cells.age) < 18) return 'Under 18';
 
   if (ageGroup === 'unclear') {
     return `The birth date ${cells.birthDate ?? ''} may mean under 18. Write it like 2009-03-14`;
