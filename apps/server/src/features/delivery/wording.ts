@@ -1,7 +1,8 @@
 import type { Language } from '@parish/liturgy/vocabulary';
 
 const en = {
-  whyYouGetThis: (list: string) => `You get these emails because you follow ${list}.`,
+  whyYouGetThis: (list: string) =>
+    `You get these emails because you are on the mailing list of ${list}.`,
   newBulletin: 'New bulletin',
   unsubscribe: 'Unsubscribe',
 };
@@ -9,7 +10,7 @@ const en = {
 export const wording: Record<Language, typeof en> = {
   en,
   es: {
-    whyYouGetThis: (list) => `Recibe estos correos porque sigue a ${list}.`,
+    whyYouGetThis: (list) => `Recibe estos correos porque está en la lista de correo de ${list}.`,
     newBulletin: 'Nuevo boletín',
     unsubscribe: 'Cancelar la suscripción',
   },
