@@ -1,12 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
-import { button, pressByKeyboard, test, typeByKeyboard } from './support/desk-test';
+import { press, typeKeys } from './support/by-keyboard';
+import { button, test } from './support/desk-test';
 import { expect, seriousFindings } from './support/office-test';
 
 test('details changed by keyboard reach parishioners', async ({ server, parish, openDesk }) => {
   const page = await openDesk('details');
 
-  await typeByKeyboard(page.getByLabel('Website'), 'example.org\n');
+  await typeKeys(page.getByLabel('Website'), 'example.org\n');
 
   await expect(page.getByText('Details saved')).toBeVisible();
   expect(await server.guest.getParish(parish.id)).toMatchObject({ website: 'https://example.org' });
@@ -47,12 +48,12 @@ test('another church is added by keyboard', async ({ server, parish, openDesk })
   const page = await openDesk('details');
   const dialog = page.getByRole('dialog');
 
-  await pressByKeyboard(button(page, 'Add a church'));
-  await typeByKeyboard(dialog.getByLabel('Name'), 'St. Isidore');
-  await typeByKeyboard(dialog.getByLabel('Street'), '4 Furrow Road');
-  await typeByKeyboard(dialog.getByLabel('ZIP'), '62629');
-  await typeByKeyboard(dialog.getByLabel('Latitude'), '39.68012345678901');
-  await typeByKeyboard(dialog.getByLabel('Longitude'), '-89.70\n');
+  await press(button(page, 'Add a church'));
+  await typeKeys(dialog.getByLabel('Name'), 'St. Isidore');
+  await typeKeys(dialog.getByLabel('Street'), '4 Furrow Road');
+  await typeKeys(dialog.getByLabel('ZIP'), '62629');
+  await typeKeys(dialog.getByLabel('Latitude'), '39.68012345678901');
+  await typeKeys(dialog.getByLabel('Longitude'), '-89.70\n');
 
   await expect(page.getByRole('row', { name: 'St. Isidore' })).toBeVisible();
   expect((await server.guest.getParish(parish.id)).churches).toMatchObject([{ lng: -89.7 }]);
@@ -72,7 +73,7 @@ test('a church that has events says why it stays', async ({ given, parish, openD
 test('an editor is appointed by keyboard', async ({ openDesk }) => {
   const page = await openDesk('staff');
 
-  await typeByKeyboard(page.getByLabel('Email'), 'tom@example.org\n');
+  await typeKeys(page.getByLabel('Email'), 'tom@example.org\n');
 
   await expect(page.getByRole('row', { name: 'tom@example.org Editor' })).toBeVisible();
   expect(await seriousFindings(page)).toEqual([]);
@@ -102,7 +103,7 @@ test('the activity page says who did what', async ({ parish, admin, openDesk }) 
   await admin.api.createGroup(parish.id, { name: 'Choir' });
   const page = await openDesk('groups');
 
-  await pressByKeyboard(page.getByRole('link', { name: 'Activity' }));
+  await press(page.getByRole('link', { name: 'Activity' }));
 
   await expect(page.getByText('Ana Ruiz created the group “Choir”')).toBeVisible();
   expect(await seriousFindings(page)).toEqual([]);
@@ -112,7 +113,7 @@ test('the export is downloaded by keyboard', async ({ openDesk }) => {
   const page = await openDesk('export');
   const download = page.waitForEvent('download');
 
-  await pressByKeyboard(button(page, 'Download the export'));
+  await press(button(page, 'Download the export'));
 
   const zip = await readFile(await (await download).path());
   expect(Object.keys(unzipSync(zip))).toContain('contacts.csv');

@@ -1,4 +1,5 @@
-import { button, pressByKeyboard, test, typeByKeyboard } from './support/desk-test';
+import { press, typeKeys } from './support/by-keyboard';
+import { button, test } from './support/desk-test';
 import { expect, seriousFindings } from './support/office-test';
 
 async function givenRequest(given, parish) {
@@ -16,8 +17,8 @@ async function givenRequest(given, parish) {
 test('a group is created by keyboard', async ({ openDesk }) => {
   const page = await openDesk('groups');
 
-  await pressByKeyboard(button(page, 'New group'));
-  await typeByKeyboard(page.getByLabel('Name'), 'Lectors\n');
+  await press(button(page, 'New group'));
+  await typeKeys(page.getByLabel('Name'), 'Lectors\n');
 
   await expect(page.getByRole('link', { name: 'Lectors' })).toBeVisible();
   await expect(button(page, 'New group')).toBeFocused();
@@ -48,7 +49,7 @@ test('a request approved by keyboard makes a member', async ({ given, parish, op
   const group = await givenRequest(given, parish);
   const page = await openDesk(`groups/${group.id}`);
 
-  await pressByKeyboard(button(page, 'Approve'));
+  await press(button(page, 'Approve'));
 
   await expect(page.getByRole('region', { name: 'Members' })).toContainText('Tom Walsh');
   expect(await seriousFindings(page)).toEqual([]);

@@ -1,4 +1,5 @@
-import { button, pressByKeyboard, test, typeByKeyboard } from './support/desk-test';
+import { press, typeKeys } from './support/by-keyboard';
+import { button, test } from './support/desk-test';
 import { expect, seriousFindings } from './support/office-test';
 
 async function write(page) {
@@ -15,11 +16,11 @@ test('a message sent by keyboard is reported as delivered', async ({ given, pari
   await given.crowd(parish, 3);
   const page = await openDesk('messages');
 
-  await pressByKeyboard(page.getByRole('link', { name: 'New message' }));
-  await typeByKeyboard(page.getByLabel('Title'), 'Snow day');
-  await typeByKeyboard(page.getByLabel('Message', { exact: true }), 'Stay home.');
-  await pressByKeyboard(button(page, 'Send'));
-  await pressByKeyboard(button(page, 'Send now'));
+  await press(page.getByRole('link', { name: 'New message' }));
+  await typeKeys(page.getByLabel('Title'), 'Snow day');
+  await typeKeys(page.getByLabel('Message', { exact: true }), 'Stay home.');
+  await press(button(page, 'Send'));
+  await press(button(page, 'Send now'));
 
   await expect(page.getByRole('row', { name: 'Email 3 0 0' })).toBeVisible();
   expect(await seriousFindings(page)).toEqual([]);

@@ -6,6 +6,12 @@ export async function press(control: Locator, key = 'Enter') {
   await control.page().keyboard.press(key);
 }
 
+/** Key by key, so that a line break presses Enter. */
+export async function typeKeys(field: Locator, text: string) {
+  await tabTo(field);
+  await field.page().keyboard.type(text);
+}
+
 /** Takes the place of what the field held. */
 export async function typeInto(page: Page, label: string, text: string) {
   await press(page.getByRole('textbox', { name: label, exact: true }), 'ControlOrMeta+A');

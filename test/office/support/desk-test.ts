@@ -1,4 +1,4 @@
-import { test as officeTest, tabTo } from './office-test';
+import { test as officeTest } from './office-test';
 
 /** For the pages of a parish's desk: a new parish, its admin, and a way to open a page as them. */
 export const test = officeTest.extend({
@@ -12,13 +12,3 @@ export const test = officeTest.extend({
 });
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-
-export async function pressByKeyboard(control) {
-  await tabTo(control);
-  await control.page().keyboard.press('Enter');
-}
-
-export async function typeByKeyboard(field, text) {
-  await tabTo(field);
-  await field.page().keyboard.type(text);
-}
