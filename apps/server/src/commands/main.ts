@@ -28,6 +28,9 @@ await runEntry(async () => {
 
   const context = await createProductionContext(readSettings(process.env));
   try {
+    // A command may be the first thing that is run on a new database.
+    if (command !== migrateCommand) await migrateCommand.run(context);
+
     console.log(await command.run(context, ...values));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

@@ -3,6 +3,8 @@ import { guessCategory } from './guess-category';
 
 test.each([
   ['Vigil MASS', 'mass'],
+  ['Saturday Vigil', 'mass'],
+  ['Prayer vigil for peace', 'event'],
   ['Santa Misa en español', 'mass'],
   ['Mass and Adoration', 'mass'],
   ['Confessions before Mass', 'confession'],

@@ -2,6 +2,7 @@ import type { EventCategory } from '@parish/contract';
 
 const signs: [EventCategory, RegExp][] = [
   ['mass', /\b(mass(es)?|misas?|divine liturgy|divina liturgia|eucaristia)\b/],
+  ['mass', /\b((saturday|sunday|easter) vigil|vigilia (dominical|pascual))\b/],
   ['confession', /\b(confessions?|reconciliation|penance|confesion(es)?|reconciliacion)\b/],
   ['adoration', /\b(adoration|holy hour|exposition|benediction|adoracion|hora santa)\b/],
   ['adoration', /\bexposicion del santisimo\b/],
