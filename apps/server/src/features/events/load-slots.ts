@@ -32,10 +32,13 @@ function selectWithChanges(db: Database, parishIds: string[], { first, last }: S
       and (original_start between ${first} and ${last} or moved_start between ${first} and ${last})
   )`;
 
+  // PostgreSQL does not carry a list across a join: told of one side, it would read every parish.
+  const isAtTheParishes = sql<boolean>`parish_id = any(${parishIds}) and parishes.id = any(${parishIds})`;
+
   return selectEvents(db)
     .crossJoinLateral(changes.as('changed'))
     .select('changes')
-    .where(sql<boolean>`parish_id = any(${parishIds})`)
+    .where(isAtTheParishes)
     .where(
       sql<boolean>`(rrule is not null or local_start between ${first} and ${last} or changes <> '[]')`,
     )
