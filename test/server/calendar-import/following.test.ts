@@ -38,6 +38,36 @@ test('an approved event follows the feed, in the category that staff gave it', a
   ]);
 });
 
+test('a Mass that is renamed to something else is held', async () => {
+  const { anHourLater, calendar, held } = await parishFollowing(sundayMass);
+
+  await anHourLater(icalendar({ ...sundayMass, SUMMARY: 'Visit to Mrs. Ruiz' }));
+
+  expect(await calendar()).toEqual([]);
+  expect(await held()).toMatchObject([{ title: 'Visit to Mrs. Ruiz' }]);
+});
+
+test("a renamed Mass that is approved returns with staff's own changes", async () => {
+  const { api, anHourLater, firstEvent, held } = await parishFollowing(sundayMass);
+  const event = await firstEvent();
+  await api.editEvent(event.id, { ...event, notes: 'With incense' });
+  await anHourLater(icalendar({ ...sundayMass, SUMMARY: 'Sunday Liturgy' }));
+
+  await api.approveEvent((await held())[0].id, { category: 'mass' });
+
+  expect(await firstEvent()).toMatchObject({ title: 'Sunday Liturgy', notes: 'With incense' });
+});
+
+test('an event that staff approved is not held again', async () => {
+  const { api, anHourLater, held, occurrences } = await parishFollowing(fishFry);
+  await api.approveEvent((await held())[0].id, { category: 'event' });
+  await anHourLater(icalendar({ ...fishFry, SUMMARY: 'Mass and Fish Fry' }));
+
+  await anHourLater(icalendar(fishFry));
+
+  expect(await occurrences()).toMatchObject([{ title: 'Fish Fry' }]);
+});
+
 test('a declined event is not offered again, even after it left the feed and returned', async () => {
   const { api, held, anHourLater } = await parishFollowing(fishFry);
   await api.declineEvent((await held())[0].id);

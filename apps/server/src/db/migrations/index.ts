@@ -15,6 +15,7 @@ import * as imports from './013-imports';
 import * as calendarImport from './014-calendar-import';
 import * as scheduleChecks from './015-schedule-checks';
 import * as nearby from './016-nearby';
+import * as heldAgain from './017-held-again';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   '014-calendar-import': calendarImport,
   '015-schedule-checks': scheduleChecks,
   '016-nearby': nearby,
+  '017-held-again': heldAgain,
 };

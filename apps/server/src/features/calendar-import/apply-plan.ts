@@ -2,18 +2,17 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { inBatches } from '../../files/in-batches';
 import { findEvent, markRevised, toStaffEvent } from '../events/stored-event';
 import { mergeEvent } from './merge-event';
-import type { Destination, Plan } from './plan-import';
-import { DateChange, type SourceEvent } from './source-event';
+import type { Destination, Plan, Update } from './plan-import';
+import { BeforeHold, DateChange, type SourceEvent } from './source-event';
 
 interface Imported {
   key: string;
   source: SourceEvent;
+  beforeHold?: unknown;
 }
-
-/** PostgreSQL takes 65,535 values in one statement. */
-const rowsAtOnce = 1_000;
 
 /** To be called within the transaction in which the plan was made. */
 export async function applyPlan(context: Context, destination: Destination, plan: Plan) {
@@ -27,6 +26,7 @@ export async function applyPlan(context: Context, destination: Destination, plan
   await db.updateTable('importedEvents').set({ feedId }).where(among(plan.adopt)).execute();
 
   for (const update of plan.update) await updateEvent(context, update);
+  for (const update of plan.holdAgain) await holdAgain(context, update);
   await remember(db, destination, [...plan.update, ...plan.hold]);
   await publishEvents(context, destination, plan.publish);
 }
@@ -36,27 +36,68 @@ export async function publishEvents(
   destination: Destination,
   imported: Imported[],
 ): Promise<void> {
-  const published = imported.map((each) => ({ ...each, eventId: randomUUID() }));
+  const churches = await db
+    .selectFrom('churches')
+    .select('id')
+    .where('parishId', '=', destination.parishId)
+    .execute();
+  const published = imported.map((each) => ({
+    ...each,
+    eventId: randomUUID(),
+    shown: withStaffChanges(each, churches),
+  }));
 
-  const events = published.map(({ eventId, source }) => {
-    const { start, end, ...details } = source.fields;
+  const events = published.map(({ eventId, shown }) => {
+    const { start, end, ...details } = shown.fields;
     const times = { localStart: start, localEnd: end, updatedAt: clock.now() };
 
     return { ...details, ...times, id: eventId, parishId: destination.parishId };
   });
-  for (const rows of inBatches(events)) await db.insertInto('events').values(rows).execute();
+  for await (const rows of inBatches(events)) await db.insertInto('events').values(rows).execute();
 
-  const changes = published.flatMap(({ eventId, source }) =>
-    source.changes.map((change) => ({ ...change, eventId })),
+  const changes = published.flatMap(({ eventId, shown }) =>
+    shown.changes.map((change) => ({ ...change, eventId })),
   );
-  for (const rows of inBatches(changes)) {
+  for await (const rows of inBatches(changes)) {
     await db.insertInto('occurrenceChanges').values(rows).execute();
   }
 
   await remember(db, destination, published);
 }
 
-async function updateEvent(context: Context, { eventId, base, source }: Plan['update'][number]) {
+function withStaffChanges(
+  { source, beforeHold }: Imported,
+  churches: { id: string }[],
+): SourceEvent {
+  if (!beforeHold) return source;
+
+  const { base, ours, timezone } = BeforeHold.parse(beforeHold);
+  const { fields, changes } = mergeEvent({ base, ours, theirs: source }, timezone);
+
+  // The church that staff chose may have been removed while the event waited.
+  const church = churches.find(({ id }) => id === fields.churchId);
+  return { fields: { ...fields, churchId: church?.id ?? null }, changes };
+}
+
+async function holdAgain(context: Context, { eventId, base, source }: Update) {
+  const { db } = context;
+  const { ours, timezone } = await takeForRewriting(context, eventId);
+
+  await db
+    .updateTable('importedEvents')
+    .set({
+      eventId: null,
+      held: true,
+      source: JSON.stringify(source),
+      beforeHold: JSON.stringify({ base, ours, timezone }),
+    })
+    .where('eventId', '=', eventId)
+    .execute();
+  await db.deleteFrom('events').where('id', '=', eventId).execute();
+}
+
+/** Removes the event's changed dates, and gives the event as it stood with them. */
+async function takeForRewriting(context: Context, eventId: string) {
   const { db } = context;
 
   // This also locks the event against an edit by staff.
@@ -69,7 +110,14 @@ async function updateEvent(context: Context, { eventId, base, source }: Plan['up
     .execute();
 
   const ours = { fields: toStaffEvent(event), changes: DateChange.array().parse(stored) };
-  const { fields, changes } = mergeEvent({ base, ours, theirs: source }, event.timezone);
+  return { ours, stored, timezone: event.timezone };
+}
+
+async function updateEvent(context: Context, { eventId, base, source }: Update) {
+  const { db } = context;
+  const { ours, stored, timezone } = await takeForRewriting(context, eventId);
+
+  const { fields, changes } = mergeEvent({ base, ours, theirs: source }, timezone);
   const { start, end, ...details } = fields;
 
   await db
@@ -84,7 +132,7 @@ async function updateEvent(context: Context, { eventId, base, source }: Plan['up
     withDay.find((row) => row.originalStart.startsWith(originalStart.slice(0, 10)))?.cancelledDays;
 
   const merged = changes.map((change) => ({ ...change, eventId, cancelledDays: daysOf(change) }));
-  for (const rows of inBatches(merged)) {
+  for await (const rows of inBatches(merged)) {
     await db.insertInto('occurrenceChanges').values(rows).execute();
   }
 }
@@ -103,7 +151,7 @@ async function remember(
     source: JSON.stringify(source),
   }));
 
-  for (const rows of inBatches(known)) {
+  for await (const rows of inBatches(known)) {
     await db
       .insertInto('importedEvents')
       .values(rows)
@@ -116,11 +164,5 @@ async function remember(
         })),
       )
       .execute();
-  }
-}
-
-function* inBatches<Row>(rows: Row[]) {
-  for (let from = 0; from < rows.length; from += rowsAtOnce) {
-    yield rows.slice(from, from + rowsAtOnce);
   }
 }

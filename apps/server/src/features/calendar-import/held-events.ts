@@ -35,8 +35,13 @@ export async function listHeldEvents(context: Context, parishId: string): Promis
 
 /** Another category than the guess counts as staff's own correction, and so survives the feed. */
 export function approveEvent(context: Context, id: string, { category }: Approval): Promise<void> {
-  return decide(context, id, async (inside, { key, source, ...destination }) => {
-    await publishEvents(inside, destination, [{ key, source }]);
+  return decide(context, id, async (inside, { key, source, beforeHold, ...destination }) => {
+    await publishEvents(inside, destination, [{ key, source, beforeHold }]);
+    await inside.db
+      .updateTable('importedEvents')
+      .set({ approved: true })
+      .where('id', '=', id)
+      .execute();
 
     const published = inside.db.selectFrom('importedEvents').select('eventId').where('id', '=', id);
     await inside.db.updateTable('events').set({ category }).where('id', '=', published).execute();
@@ -54,7 +59,7 @@ export function declineEvent(context: Context, id: string): Promise<void> {
   return decide(context, id, async (inside, { parishId }) => {
     await inside.db
       .updateTable('importedEvents')
-      .set({ held: false, source: null })
+      .set({ held: false, source: null, beforeHold: null })
       .where('id', '=', id)
       .execute();
     await recordActivity(inside, {
@@ -69,6 +74,7 @@ interface Held {
   feedId: string | null;
   key: string;
   source: SourceEvent;
+  beforeHold: unknown;
 }
 
 async function decide(
@@ -86,9 +92,15 @@ async function decide(
   const { parishId } = await findHeld(context.db);
 
   await changeParish(context, parishId, async (inside) => {
-    const { feedId, key, source } = await findHeld(inside.db);
+    const { feedId, key, source, beforeHold } = await findHeld(inside.db);
 
-    await decision(inside, { parishId, feedId, key, source: SourceEvent.parse(source) });
+    await decision(inside, {
+      parishId,
+      feedId,
+      key,
+      source: SourceEvent.parse(source),
+      beforeHold,
+    });
   });
 }
 

@@ -45,7 +45,7 @@ export async function readForParish(
 export function reportOf(plan: Plan, { titles }: ImportOptions): CalendarReport {
   return {
     added: plan.publish.length + plan.hold.length,
-    updated: plan.update.length,
+    updated: plan.update.length + plan.holdAgain.length,
     skipped: plan.skipped,
     ...(titles && { titles: [...titlesOf(plan.publish, false), ...titlesOf(plan.hold, true)] }),
   };

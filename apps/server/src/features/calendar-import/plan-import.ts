@@ -5,11 +5,15 @@ import type { Database } from '../../db/database';
 import type { Calendar, CalendarEvent } from './reading/read-calendar';
 import { SourceEvent } from './source-event';
 
+export type Update = CalendarEvent & { eventId: string; base: SourceEvent };
+
 /** All that an import would do. A preview stops here. */
 export interface Plan {
-  publish: CalendarEvent[];
+  publish: (CalendarEvent & { beforeHold?: unknown })[];
   hold: CalendarEvent[];
-  update: (CalendarEvent & { eventId: string; base: SourceEvent })[];
+  update: Update[];
+  /** Events that a feed published unseen as worship, and that are now something else. */
+  holdAgain: Update[];
   /** The keys of events that were imported from a file, and now come with the feed. */
   adopt: string[];
   /** The keys of events that leave the parish's calendar. */
@@ -39,6 +43,7 @@ export async function planImport(
     publish: [],
     hold: [],
     update: [],
+    holdAgain: [],
     adopt: [],
     withdraw: leaving.map(({ key }) => key),
     skipped: [...calendar.skipped],
@@ -58,15 +63,15 @@ export async function planImport(
       if (feedId && !before.feedId) plan.adopt.push(key);
       if (isDeepStrictEqual(before.source, source)) continue;
 
-      plan.update.push({
-        ...event,
-        eventId: before.eventId,
-        base: SourceEvent.parse(before.source),
-      });
+      const update = { ...event, eventId: before.eventId, base: SourceEvent.parse(before.source) };
+      const isUnseen = (feedId ?? before.feedId) !== null && !before.approved;
+
+      if (isUnseen && isWorship(update.base) && !isWorship(source)) plan.holdAgain.push(update);
+      else plan.update.push(update);
     } else if (!before && likenesses.has(likenessOf(source.fields))) {
       skip('is already on the calendar');
-    } else if (!feedId || source.fields.category !== 'event') {
-      plan.publish.push(event);
+    } else if (!feedId || isWorship(source)) {
+      plan.publish.push({ ...event, beforeHold: before?.beforeHold });
     } else if (!isDeepStrictEqual(before?.source, source)) {
       plan.hold.push(event);
     }
@@ -74,6 +79,10 @@ export async function planImport(
 
   plan.skipped.sort((a, b) => a.row - b.row);
   return plan;
+}
+
+function isWorship({ fields }: SourceEvent): boolean {
+  return fields.category !== 'event';
 }
 
 function loadKnown(db: Database, parishId: string) {

@@ -15,6 +15,9 @@ export type DateChange = z.infer<typeof DateChange>;
 export const SourceEvent = z.object({ fields: EventFields, changes: z.array(DateChange) });
 export type SourceEvent = z.infer<typeof SourceEvent>;
 
+/** An event when it was held again: as last imported, and as it stood with staff's changes. */
+export const BeforeHold = z.object({ base: SourceEvent, ours: SourceEvent, timezone: z.string() });
+
 export function unchanged(originalStart: string): DateChange {
   return { originalStart, cancelled: false, movedStart: null, movedEnd: null, details: null };
 }
