@@ -5,7 +5,7 @@ import { recordActivity } from '../activity/record-activity';
 import { changeParish } from '../parishes/change-parish';
 
 /** Staff see what they imported and who unsubscribed from it, and nothing of anyone's account. */
-export function selectContacts({ db }: Context, parishId: string) {
+export function selectContacts({ db }: Pick<Context, 'db'>, parishId: string) {
   const unsubscribed = sql<boolean>`exists (
     select from opt_outs
     where (user_id, parish_id) = (contacts.user_id, contacts.parish_id) and reason = 'unsubscribed'

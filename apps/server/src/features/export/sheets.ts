@@ -1,13 +1,13 @@
 import { stringify } from 'csv-stringify/sync';
 import type { Database } from '../../db/database';
+import { selectContacts } from '../contacts/contacts';
 
 /** The query behind each spreadsheet of an export. No parishioner's own data is among them. */
 export function sheetsOf(db: Database, parishId: string) {
   return {
     'contacts.csv': db
-      .selectFrom('contacts')
-      .select(['name', 'email'])
-      .where('parishId', '=', parishId)
+      .selectFrom(selectContacts({ db }, parishId).as('contacts'))
+      .select(['name', 'email', 'unsubscribed'])
       .orderBy('name'),
 
     'events.csv': db
