@@ -1,7 +1,8 @@
 import type { StaffEvent } from '@parish/contract';
-import type { Expression } from 'kysely';
+import { sql, type Expression, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import type { Parishes } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
 
@@ -12,9 +13,14 @@ export function parishOfEvent(db: Database, eventId: string): Expression<string>
 }
 
 export function selectEvents(db: Database) {
+  // The limit keeps this a look-up by id. As a plain join, a city's events can read every parish.
+  const parish = sql<Pick<Selectable<Parishes>, 'timezone' | 'closedAt'>>`(
+    select timezone, closed_at from parishes where id = events.parish_id limit 1
+  )`;
+
   return db
     .selectFrom('events')
-    .innerJoin('parishes', 'parishes.id', 'events.parishId')
+    .crossJoinLateral(parish.as('parishes'))
     .select(['events.id', 'parishId', 'title', 'category', 'location', 'notes', 'language'])
     .select([
       'churchId',

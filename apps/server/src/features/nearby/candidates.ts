@@ -9,6 +9,10 @@ import type { Span } from '../events/span';
 const setsItsOwnTimes = sql`(rrule like '%HOUR%' or rrule like '%MINUTE%')`;
 
 export function mayStartWithin(span: Span, category: EventCategory | undefined) {
+  return candidates(usuallyStartsWithin(span), span, category);
+}
+
+export function usuallyStartsWithin(span: Span) {
   const dates = datesBetween(span.first.slice(0, 10), span.last.slice(0, 10));
   const onEachDate = dates.map((date) => {
     const start = sql`${date}::date + local_start::time`;
@@ -16,7 +20,7 @@ export function mayStartWithin(span: Span, category: EventCategory | undefined) 
     return sql`((${start} between ${span.first} and ${span.last} or ${setsItsOwnTimes}) and ${allowsWeekdayOf(date)})`;
   });
 
-  return candidates(sql.join(onEachDate, sql` or `), span, category);
+  return sql<boolean>`(${sql.join(onEachDate, sql` or `)})`;
 }
 
 /** For what starts within the span, and has not ended by its last minute. */

@@ -7,13 +7,13 @@ import type { Span } from '../events/span';
 import type { Area } from './areas';
 import { mayRunPast, mayStartWithin } from './candidates';
 import { comingDays, comingOccasion } from './period';
+import { stretchesOf } from './stretches';
 
 interface Search extends Pick<NearbyQuery, 'category' | 'language' | 'days' | 'occasion'> {
   after: Date;
   enough: number;
 }
 
-const firstStretchMinutes = 3 * 60;
 const longestEventMinutes = limits.eventLengthDays * 24 * 60;
 
 /** An area's soonest occurrences, in no set order. It looks no further once it has enough. */
@@ -37,26 +37,12 @@ export async function findSoonest(db: Database, area: Area, search: Search) {
     found = await load(before, mayRunPast(before, category));
   }
 
-  for (const stretch of doublingStretches(period.span)) {
+  for (const stretch of await stretchesOf(db, area.parishIds, period.span, search)) {
     if (found.length >= enough) break;
     found = found.concat(await load(stretch, mayStartWithin(stretch, category)));
   }
 
   return found.map((each) => ({ ...each, countsFor: period.countsFor }));
-}
-
-/** In a city the first few hours fill a page. In the country, a few steps cover the week. */
-function doublingStretches(span: Span): Span[] {
-  const stretches: Span[] = [];
-  let { first } = span;
-
-  for (let minutes = firstStretchMinutes; first <= span.last; minutes *= 2) {
-    const last = addMinutes(first, minutes);
-    stretches.push({ first, last: last < span.last ? last : span.last });
-    first = addMinutes(last, 1);
-  }
-
-  return stretches;
 }
 
 async function loadOccurrences(
