@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isAsDrafted, NewMessage, type SentMessage } from '@parish/contract';
+import { isAsDrafted, NewMessage } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
