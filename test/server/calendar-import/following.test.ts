@@ -1,18 +1,11 @@
 import { beforeEach, expect, test } from 'vitest';
 import { fishFry, icalendar, sundayMass } from '../../support/icalendar';
 import { given, server } from '../events/parish-office';
-import { importingParish } from './importing-parish';
+import { importingParish, parishFollowing } from './importing-parish';
 
 const threeSundays = ['01-10 09:00', '01-17 09:00', '01-24 09:00'];
 
 beforeEach(() => server.clock.set('2027-01-07T12:00:00Z'));
-
-async function parishFollowing(...events) {
-  const office = await importingParish();
-  await office.follow(...events);
-
-  return office;
-}
 
 test('Mass is published at once, and another event is held', async () => {
   const { calendar, held } = await parishFollowing(sundayMass, fishFry);

@@ -30,3 +30,10 @@ export async function importingParish() {
     },
   };
 }
+
+export async function parishFollowing(...events) {
+  const office = await importingParish();
+  await office.follow(...events);
+
+  return office;
+}

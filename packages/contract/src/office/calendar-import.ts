@@ -59,6 +59,7 @@ export const UnfollowQuery = z.object({ removeEvents: z.stringbool().default(fal
 export const HeldEvent = StaffEvent.pick({
   id: true,
   title: true,
+  category: true,
   location: true,
   start: true,
   allDay: true,

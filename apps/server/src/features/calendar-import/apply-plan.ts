@@ -27,7 +27,7 @@ export async function applyPlan(context: Context, destination: Destination, plan
 
   for (const update of plan.update) await updateEvent(context, update);
   for (const update of plan.holdAgain) await holdAgain(context, update);
-  await remember(db, destination, [...plan.update, ...plan.hold]);
+  await remember(db, destination, [...plan.update, ...plan.hold, ...plan.holdDates]);
   await publishEvents(context, destination, plan.publish);
 }
 
@@ -113,7 +113,10 @@ async function takeForRewriting(context: Context, eventId: string) {
   return { ours, stored, timezone: event.timezone };
 }
 
-async function updateEvent(context: Context, { eventId, base, source }: Update) {
+export async function updateEvent(
+  context: Context,
+  { eventId, base, source }: Pick<Update, 'eventId' | 'base' | 'source'>,
+) {
   const { db } = context;
   const { ours, stored, timezone } = await takeForRewriting(context, eventId);
 

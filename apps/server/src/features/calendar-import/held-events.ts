@@ -1,4 +1,4 @@
-import { wallTimeAt } from '@parish/contract';
+import { wallTimeAt, type EventCategory } from '@parish/contract';
 import type { Approval, HeldEvent } from '@parish/contract/office';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -8,7 +8,8 @@ import { nextStarts } from '../events/recurrence';
 import { changeParish } from '../parishes/change-parish';
 import { getParish } from '../parishes/get-parish';
 import { publishEvents } from './apply-plan';
-import { seriesOf, SourceEvent } from './source-event';
+import { publishDate } from './publish-date';
+import { HeldDate, seriesOf, SourceEvent } from './source-event';
 
 export function parishOfHeldEvent(db: Database, id: string) {
   return db.selectFrom('importedEvents').select('parishId').where('id', '=', id).$asScalar();
@@ -35,23 +36,33 @@ export async function listHeldEvents(context: Context, parishId: string): Promis
 
 /** Another category than the guess counts as staff's own correction, and so survives the feed. */
 export function approveEvent(context: Context, id: string, { category }: Approval): Promise<void> {
-  return decide(context, id, async (inside, { key, source, beforeHold, ...destination }) => {
-    await publishEvents(inside, destination, [{ key, source, beforeHold }]);
+  return decide(context, id, async (inside, held) => {
+    const { parishId, source } = held;
+
+    if ('seriesKey' in source) await publishDate(inside, parishId, source, category);
+    else await publishEvent(inside, held, category);
+
     await inside.db
       .updateTable('importedEvents')
-      .set({ approved: true })
+      .set({ held: false, approved: true })
       .where('id', '=', id)
       .execute();
-
-    const published = inside.db.selectFrom('importedEvents').select('eventId').where('id', '=', id);
-    await inside.db.updateTable('events').set({ category }).where('id', '=', published).execute();
-
     await recordActivity(inside, {
-      parishId: destination.parishId,
+      parishId,
       action: 'approved the event',
       subject: source.fields.title,
     });
   });
+}
+
+async function publishEvent(context: Context, held: Held, category: EventCategory) {
+  const { db } = context;
+  const { id, parishId, feedId } = held;
+
+  await publishEvents(context, { parishId, feedId }, [held]);
+
+  const published = db.selectFrom('importedEvents').select('eventId').where('id', '=', id);
+  await db.updateTable('events').set({ category }).where('id', '=', published).execute();
 }
 
 /** It may be a private appointment, so nothing of it is kept but its key. */
@@ -70,10 +81,11 @@ export function declineEvent(context: Context, id: string): Promise<void> {
 }
 
 interface Held {
+  id: string;
   parishId: string;
   feedId: string | null;
   key: string;
-  source: SourceEvent;
+  source: HeldDate | SourceEvent;
   beforeHold: unknown;
 }
 
@@ -92,15 +104,9 @@ async function decide(
   const { parishId } = await findHeld(context.db);
 
   await changeParish(context, parishId, async (inside) => {
-    const { feedId, key, source, beforeHold } = await findHeld(inside.db);
+    const held = await findHeld(inside.db);
 
-    await decision(inside, {
-      parishId,
-      feedId,
-      key,
-      source: SourceEvent.parse(source),
-      beforeHold,
-    });
+    await decision(inside, { ...held, source: HeldDate.or(SourceEvent).parse(held.source) });
   });
 }
 

@@ -43,11 +43,13 @@ export async function readForParish(
 }
 
 export function reportOf(plan: Plan, { titles }: ImportOptions): CalendarReport {
+  const held = [...plan.hold, ...plan.holdDates];
+
   return {
     added: plan.publish.length + plan.hold.length,
     updated: plan.update.length + plan.holdAgain.length,
     skipped: plan.skipped,
-    ...(titles && { titles: [...titlesOf(plan.publish, false), ...titlesOf(plan.hold, true)] }),
+    ...(titles && { titles: [...titlesOf(plan.publish, false), ...titlesOf(held, true)] }),
   };
 }
 

@@ -1,7 +1,13 @@
 import { eventOfForm, formOfEvent, mergeEventForms } from '@parish/contract';
 import { isDeepStrictEqual } from 'node:util';
 import { carriedChange } from '../events/carry-changes';
-import { seriesOf, unchanged, type DateChange, type SourceEvent } from './source-event';
+import {
+  isUnchanged,
+  seriesOf,
+  unchanged,
+  type DateChange,
+  type SourceEvent,
+} from './source-event';
 
 interface Versions<Value> {
   /** As it was last imported. */
@@ -26,7 +32,7 @@ export function mergeEvent(versions: Versions<SourceEvent>, timezone: string): S
 
   const changes = [...new Set([...dates.ours.keys(), ...dates.theirs.keys()])]
     .map((start) => mergeDate(each(dates, (version) => version.get(start) ?? unchanged(start))))
-    .filter((change) => !isDeepStrictEqual(change, unchanged(change.originalStart)));
+    .filter((change) => !isUnchanged(change));
 
   return { fields, changes };
 }

@@ -2,7 +2,9 @@ import type { EventFields } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../db/database';
+import { looksPublic } from './looks-public';
 import type { Calendar, CalendarEvent } from './reading/read-calendar';
+import { setDatesAside } from './set-dates-aside';
 import { SourceEvent } from './source-event';
 
 export type Update = CalendarEvent & { eventId: string; base: SourceEvent };
@@ -11,8 +13,10 @@ export type Update = CalendarEvent & { eventId: string; base: SourceEvent };
 export interface Plan {
   publish: (CalendarEvent & { beforeHold?: unknown })[];
   hold: CalendarEvent[];
+  /** Single dates of a series, whose own titles wait for approval. */
+  holdDates: CalendarEvent[];
   update: Update[];
-  /** Events that a feed published unseen as worship, and that are now something else. */
+  /** Events that a feed published unseen as worship, and whose new titles need approval. */
   holdAgain: Update[];
   /** The keys of events that were imported from a file, and now come with the feed. */
   adopt: string[];
@@ -36,12 +40,22 @@ export async function planImport(
 ): Promise<Plan> {
   const known = await loadKnown(db, parishId);
   const knownByKey = new Map(known.map((each) => [each.key, each]));
-  const leaving = findLeaving(known, feedId, calendar);
+  const approvedKeys = new Set(known.filter(({ approved }) => approved).map(({ key }) => key));
+
+  // A file may be an export of a calendar that is also followed.
+  const comesWithFeed = (key: string) => Boolean(feedId ?? knownByKey.get(key)?.feedId);
+  const entries = calendar.events.map((event) =>
+    comesWithFeed(event.key) ? setDatesAside(event, approvedKeys) : { event, dates: [] },
+  );
+
+  const present = entries.flatMap(({ event, dates }) => [event, ...dates]);
+  const leaving = findLeaving(known, feedId, { ...calendar, events: present });
   const likenesses = await loadLikenesses(db, parishId, leaving);
 
   const plan: Plan = {
     publish: [],
     hold: [],
+    holdDates: [],
     update: [],
     holdAgain: [],
     adopt: [],
@@ -49,30 +63,32 @@ export async function planImport(
     skipped: [...calendar.skipped],
   };
 
-  for (const event of calendar.events) {
+  for (const { event, dates } of entries) {
     const { key, row, source } = event;
     const before = knownByKey.get(key);
-    const skip = (why: string) =>
-      plan.skipped.push({ row, reason: `“${source.fields.title}” ${why}` });
 
-    if (before && isTurnedAway(before)) {
-      skip('was deleted or declined here');
-    } else if (feedId && before?.feedId && before.feedId !== feedId) {
-      skip('already comes with another followed calendar');
-    } else if (before?.eventId) {
+    const why = whySkipped(source, before, feedId, likenesses);
+    if (why) {
+      plan.skipped.push({ row, reason: `“${source.fields.title}” ${why}` });
+      continue;
+    }
+
+    for (const date of dates) {
+      if (feedId && isNews(date, knownByKey.get(date.key))) plan.holdDates.push(date);
+    }
+
+    if (before?.eventId) {
       if (feedId && !before.feedId) plan.adopt.push(key);
-      if (isDeepStrictEqual(before.source, source)) continue;
+      if (!isNews(event, before)) continue;
 
       const update = { ...event, eventId: before.eventId, base: SourceEvent.parse(before.source) };
-      const isUnseen = (feedId ?? before.feedId) !== null && !before.approved;
+      const isUnseen = comesWithFeed(key) && !before.approved;
 
-      if (isUnseen && isWorship(update.base) && !isWorship(source)) plan.holdAgain.push(update);
+      if (isUnseen && isRenamedFromWorship(update)) plan.holdAgain.push(update);
       else plan.update.push(update);
-    } else if (!before && likenesses.has(likenessOf(source.fields))) {
-      skip('is already on the calendar');
-    } else if (!feedId || isWorship(source)) {
+    } else if (!feedId || isPublicWorship(source)) {
       plan.publish.push({ ...event, beforeHold: before?.beforeHold });
-    } else if (!isDeepStrictEqual(before?.source, source)) {
+    } else if (isNews(event, before)) {
       plan.hold.push(event);
     }
   }
@@ -81,8 +97,33 @@ export async function planImport(
   return plan;
 }
 
-function isWorship({ fields }: SourceEvent): boolean {
-  return fields.category !== 'event';
+function whySkipped(
+  { fields }: SourceEvent,
+  before: Known | undefined,
+  feedId: string | null,
+  likenesses: Set<string>,
+): string | undefined {
+  if (!before) return likenesses.has(likenessOf(fields)) ? 'is already on the calendar' : undefined;
+  if (isTurnedAway(before)) return 'was deleted or declined here';
+
+  const isAnotherFeeds = feedId && before.feedId && before.feedId !== feedId;
+  return isAnotherFeeds ? 'already comes with another followed calendar' : undefined;
+}
+
+function isNews({ source }: CalendarEvent, before: Known | undefined): boolean {
+  if (!before) return true;
+
+  return !isTurnedAway(before) && !isDeepStrictEqual(before.source, source);
+}
+
+function isPublicWorship({ fields }: SourceEvent): boolean {
+  return fields.category !== 'event' && looksPublic(fields.title);
+}
+
+function isRenamedFromWorship({ base, source }: Update): boolean {
+  const isRenamed = source.fields.title !== base.fields.title;
+
+  return isRenamed && base.fields.category !== 'event' && !isPublicWorship(source);
 }
 
 function loadKnown(db: Database, parishId: string) {

@@ -1,4 +1,5 @@
 import { EventDetails, EventFields } from '@parish/contract';
+import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import type { Series } from '../events/recurrence';
 
@@ -15,11 +16,19 @@ export type DateChange = z.infer<typeof DateChange>;
 export const SourceEvent = z.object({ fields: EventFields, changes: z.array(DateChange) });
 export type SourceEvent = z.infer<typeof SourceEvent>;
 
+/** One date of a series that waits for approval. Staff see it as an event of its own. */
+export const HeldDate = SourceEvent.extend({ seriesKey: z.string(), change: DateChange });
+export type HeldDate = z.infer<typeof HeldDate>;
+
 /** An event when it was held again: as last imported, and as it stood with staff's changes. */
 export const BeforeHold = z.object({ base: SourceEvent, ours: SourceEvent, timezone: z.string() });
 
 export function unchanged(originalStart: string): DateChange {
   return { originalStart, cancelled: false, movedStart: null, movedEnd: null, details: null };
+}
+
+export function isUnchanged(change: DateChange): boolean {
+  return isDeepStrictEqual(change, unchanged(change.originalStart));
 }
 
 export function seriesOf({ start, rrule }: EventFields, timezone: string): Series {

@@ -77,6 +77,6 @@ function lineOf(component: ICAL.Component, name: string): string {
 }
 
 /** A UID may be of any length, and may hold its owner's address. */
-function keyOf(uid: string): string {
+export function keyOf(uid: string): string {
   return createHash('sha256').update(uid).digest('hex');
 }

@@ -1,9 +1,11 @@
 import type { EventCategory } from '@parish/contract';
 
+const confession = /\b(confessions?|reconciliation|penance|confesion(es)?|reconciliacion)\b/;
+
 const signs: [EventCategory, RegExp][] = [
   ['mass', /\b(mass(es)?|misas?|divine liturgy|divina liturgia|eucaristia)\b/],
   ['mass', /\b((saturday|sunday|easter) vigil|vigilia (dominical|pascual))\b/],
-  ['confession', /\b(confessions?|reconciliation|penance|confesion(es)?|reconciliacion)\b/],
+  ['confession', confession],
   ['adoration', /\b(adoration|holy hour|exposition|benediction|adoracion|hora santa)\b/],
   ['adoration', /\bexposicion del santisimo\b/],
 ];
@@ -21,8 +23,7 @@ const otherBusiness = [
 
 /** The first kind of worship that the title names, in English or Spanish. */
 export function guessCategory(title: string): EventCategory {
-  const plain = title.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-  const subject = plain.replace(whenItIs, '');
+  const subject = plainTitle(title).replace(whenItIs, '');
   if (otherBusiness.some((sign) => sign.test(subject))) return 'event';
 
   const [first] = signs
@@ -30,4 +31,13 @@ export function guessCategory(title: string): EventCategory {
     .sort(([, a], [, b]) => subject.search(a) - subject.search(b));
 
   return first?.[0] ?? 'event';
+}
+
+export function mentionsConfession(title: string): boolean {
+  return confession.test(plainTitle(title));
+}
+
+/** In lower case and without accents. */
+export function plainTitle(title: string): string {
+  return title.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }

@@ -1,0 +1,50 @@
+import { addMinutes, minutesBetween } from '@parish/contract';
+import { looksPublic } from './looks-public';
+import { keyOf } from './reading/gather-families';
+import type { CalendarEvent } from './reading/read-calendar';
+import { isUnchanged, type DateChange, type HeldDate } from './source-event';
+
+/**
+ * Takes each private-looking title off its date, to wait for approval by itself. Meanwhile the
+ * date has the series' own title and place, so that one renamed Sunday takes no Mass away.
+ */
+export function setDatesAside(event: CalendarEvent, approvedKeys: Set<string>) {
+  const changes: DateChange[] = [];
+  const dates: CalendarEvent[] = [];
+
+  for (const change of event.source.changes) {
+    const title = change.details?.title;
+
+    // With the title in its key, a date that is renamed again is asked about again.
+    const key = keyOf(`${event.key} ${change.originalStart} ${title ?? ''}`);
+
+    if (title === undefined || looksPublic(title) || approvedKeys.has(key)) {
+      changes.push(change);
+    } else {
+      const timesOnly = withoutOwnWords(change);
+      if (!isUnchanged(timesOnly)) changes.push(timesOnly);
+
+      dates.push({ key, row: event.row, source: toHeldDate(event, change) });
+    }
+  }
+
+  return { event: { ...event, source: { ...event.source, changes } }, dates };
+}
+
+function withoutOwnWords(change: DateChange): DateChange {
+  const allDay = change.details?.allDay;
+
+  return { ...change, details: allDay === undefined ? null : { allDay } };
+}
+
+function toHeldDate({ key, source: { fields } }: CalendarEvent, change: DateChange): HeldDate {
+  const start = change.movedStart ?? change.originalStart;
+  const end = change.movedEnd ?? addMinutes(start, minutesBetween(fields.start, fields.end));
+
+  return {
+    fields: { ...fields, ...change.details, start, end, rrule: null },
+    changes: [],
+    seriesKey: key,
+    change,
+  };
+}

@@ -1,0 +1,117 @@
+import { beforeEach, expect, test } from 'vitest';
+import { icalendar, sundayMass } from '../../support/icalendar';
+import { server } from '../events/parish-office';
+import { parishFollowing } from './importing-parish';
+
+const confessions = { UID: 'confession', SUMMARY: 'Confessions', DTSTART: '20270116T150000' };
+const appointment = { ...confessions, SUMMARY: 'Confession – John Smith' };
+
+const visit = {
+  UID: sundayMass.UID,
+  'RECURRENCE-ID': '20270117T090000',
+  DTSTART: '20270117T090000',
+  DURATION: 'PT1H',
+  SUMMARY: 'Visit to Mrs. Ruiz',
+  LOCATION: '12 Elm Street',
+};
+const asUsual = { title: 'Sunday Mass', location: null, cancelled: false };
+const asRenamed = { title: 'Visit to Mrs. Ruiz', location: '12 Elm Street' };
+
+beforeEach(() => server.clock.set('2027-01-07T12:00:00Z'));
+
+test('a Confession that names someone is held', async () => {
+  const { calendar, held } = await parishFollowing(appointment);
+
+  expect(await calendar()).toEqual([]);
+  expect(await held()).toMatchObject([{ title: appointment.SUMMARY, category: 'confession' }]);
+});
+
+test('a public time for Confession is published at once', async () => {
+  const { calendar } = await parishFollowing(confessions);
+
+  expect(await calendar()).toEqual(['01-16 15:00']);
+});
+
+test('a Confession that is renamed for someone leaves the calendar', async () => {
+  const { anHourLater, calendar } = await parishFollowing(confessions);
+
+  await anHourLater(icalendar(appointment));
+
+  expect(await calendar()).toEqual([]);
+});
+
+test("a date with a private-looking title shows with its series' title and place", async () => {
+  const { occurrences } = await parishFollowing(sundayMass, visit);
+
+  expect(await occurrences()).toMatchObject([asUsual, asUsual, asUsual]);
+});
+
+test('a date that is given a private-looking title is held by itself', async () => {
+  const { anHourLater, held } = await parishFollowing(sundayMass);
+
+  await anHourLater(icalendar(sundayMass, visit));
+
+  expect(await held()).toMatchObject([
+    { ...asRenamed, nextStart: '2027-01-17T09:00', rrule: null },
+  ]);
+});
+
+test('an approved date shows its own title at once', async () => {
+  const { api, held, occurrences } = await parishFollowing(sundayMass, visit);
+
+  await api.approveEvent((await held())[0].id, { category: 'mass' });
+
+  expect(await occurrences()).toMatchObject([asUsual, asRenamed, asUsual]);
+});
+
+test('an approved date keeps its title and category when the feed is read again', async () => {
+  const { api, anHourLater, held, occurrences } = await parishFollowing(sundayMass, visit);
+  await api.approveEvent((await held())[0].id, { category: 'event' });
+
+  await anHourLater(icalendar(sundayMass, visit));
+
+  expect((await occurrences())[1]).toMatchObject({ ...asRenamed, category: 'event' });
+});
+
+test('an approved date is held again when it is renamed', async () => {
+  const { api, anHourLater, held } = await parishFollowing(sundayMass, visit);
+  await api.approveEvent((await held())[0].id, { category: 'mass' });
+
+  await anHourLater(icalendar(sundayMass, { ...visit, SUMMARY: appointment.SUMMARY }));
+
+  expect(await held()).toMatchObject([{ title: appointment.SUMMARY }]);
+});
+
+test('a declined date is not offered again', async () => {
+  const { api, anHourLater, held } = await parishFollowing(sundayMass, visit);
+  await api.declineEvent((await held())[0].id);
+
+  await anHourLater(icalendar(sundayMass, visit));
+
+  expect(await held()).toEqual([]);
+});
+
+test('a date that gets its usual title back is no longer held', async () => {
+  const { anHourLater, held } = await parishFollowing(sundayMass, visit);
+
+  await anHourLater(icalendar(sundayMass));
+
+  expect(await held()).toEqual([]);
+});
+
+test('a date cannot be approved before its series', async () => {
+  const { api, held } = await parishFollowing({ ...sundayMass, SUMMARY: 'Visits' }, visit);
+  const [, date] = await held();
+
+  await expect(api.approveEvent(date.id, { category: 'event' })).rejects.toThrow(
+    'not on the calendar',
+  );
+});
+
+test('a file of the followed calendar does not publish a held date', async () => {
+  const { importEvents, occurrences } = await parishFollowing(sundayMass, visit);
+
+  await importEvents(sundayMass, visit);
+
+  expect(await occurrences()).toMatchObject([asUsual, asUsual, asUsual]);
+});
