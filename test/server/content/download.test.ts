@@ -16,14 +16,14 @@ const photo = await given.photo();
 const zip = zipSync({ 'MRK.usfm': Buffer.from('\\id MRK\n\\c 1\n\\v 1 The beginning.') });
 
 /** Plays both sites. `angelusReplies` are the first answers for one of the paintings. */
-async function givenSites(angelusReplies = []) {
+async function givenSites(angelusReplies = [], bibleZip = zip) {
   const requests = [];
   const server = createServer((request, response) => {
     requests.push(request);
     const reply = request.url.includes('Angelus') && angelusReplies.shift();
 
     if (reply) response.writeHead(reply.status, reply.headers).end(reply.body);
-    else response.end(request.url.endsWith('.zip') ? zip : photo);
+    else response.end(request.url.endsWith('.zip') ? bibleZip : photo);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => server.close().closeAllConnections());
@@ -80,6 +80,12 @@ test.each([
   const { folder, download } = await givenSites([reply]);
 
   expect(await download()).toEqual([join(folder, 'art', 'ordinary-angelus.jpg')]);
+});
+
+test('a Bible archive without a book still counts as missing', async () => {
+  const { folder, download } = await givenSites([], zipSync({ 'copr.htm': Buffer.from('Moved') }));
+
+  expect(await download()).toEqual([join(folder, 'bible', 'en'), join(folder, 'bible', 'es')]);
 });
 
 test('a second run fetches only what the first missed', async () => {

@@ -64,6 +64,7 @@ async function fillIfMissing(
 async function saveBible(download: Download, archive: string, folder: string) {
   const zip = await fetchBytes(download, `${download.ebibleUrl}/Scriptures/${archive}`);
   const books = unzipSync(zip, { filter: ({ name }) => name.endsWith('.usfm') });
+  if (Object.keys(books).length === 0) throw new Error(`${archive} has no USFM file`);
 
   await mkdir(folder, { recursive: true });
   for (const [name, usfm] of Object.entries(books)) {
