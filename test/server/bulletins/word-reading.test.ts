@@ -178,6 +178,14 @@ test('a link that is written as a field keeps its address', async () => {
   expect(texts).toEqual(['Ana (ana@example.org)']);
 });
 
+test('text that Word hides is left out', async () => {
+  const note = run(' Ask Ann about her surgery.', '<w:vanish/>');
+
+  expect(await textsOf([paragraphOf(run('Pray for the sick.') + note)])).toEqual([
+    'Pray for the sick.',
+  ]);
+});
+
 test('tracked changes are read as accepted', async () => {
   const changes = `<w:del><w:r><w:delText>hall</w:delText></w:r></w:del><w:moveFrom>${run('old ')}</w:moveFrom><w:ins>${run('gym')}</w:ins>`;
 

@@ -45,6 +45,9 @@ export function readParagraph(paragraph: XmlElement, around: Surroundings) {
     const { name, attributes } = element;
 
     switch (name) {
+      case 'w:r':
+        if (!around.styles.isHidden(element, paragraph)) readWithin(element);
+        break;
       case 'w:t':
       case 'm:t':
         line.text += element.text;

@@ -26,9 +26,19 @@ export function readStyles(root: XmlElement | undefined) {
     return found;
   }
 
-  function lookOf(run: XmlElement, paragraph: XmlElement): Look {
+  /** All that can set a run's properties, the nearest first. */
+  function ownersOf(run: XmlElement, paragraph: XmlElement): XmlElement[] {
     const runStyles = lineage(setting(child(run, 'w:rPr'), 'w:rStyle'));
-    const owners = [run, ...runStyles, ...lineage(styleIdOf(paragraph)), ...defaults];
+
+    return [run, ...runStyles, ...lineage(styleIdOf(paragraph)), ...defaults];
+  }
+
+  function isHidden(run: XmlElement, paragraph: XmlElement): boolean {
+    return isOn(nearest(ownersOf(run, paragraph), 'w:rPr', 'w:vanish'));
+  }
+
+  function lookOf(run: XmlElement, paragraph: XmlElement): Look {
+    const owners = ownersOf(run, paragraph);
     const size = nearest(owners, 'w:rPr', 'w:sz')?.attributes['w:val'];
 
     return {
@@ -52,7 +62,7 @@ export function readStyles(root: XmlElement | undefined) {
     return nearest([paragraph, ...lineage(styleIdOf(paragraph))], 'w:pPr', 'w:numPr');
   }
 
-  return { lookOf, roleOf, listOf };
+  return { isHidden, lookOf, roleOf, listOf };
 }
 
 function styleIdOf(paragraph: XmlElement): string {
