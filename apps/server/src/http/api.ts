@@ -5,7 +5,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { enforceAccessRules } from './access';
 import { hangUpWhenClosing } from './closing';
-import { createErrorHandler, sendNoSuchRoute } from './errors';
+import { createErrorHandler, sendConnectionError, sendNoSuchRoute } from './errors';
 import { checkInput } from './input';
 import { allowEmptyJsonBodies } from './json-body';
 import { publishOpenApi } from './openapi';
@@ -24,6 +24,9 @@ export async function createApi(context: Context) {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUSTED_PROXIES,
     frameworkErrors: sendError,
+    clientErrorHandler: sendConnectionError,
+    // An upload that has stalled must give its room back.
+    requestTimeout: 10 * 60_000,
     // The database stays open until the last reply, so a request during shutdown can be served.
     return503OnClosing: false,
   });

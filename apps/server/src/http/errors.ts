@@ -1,5 +1,6 @@
+import type { Socket } from 'node:net';
 import { refusalStatuses, type ErrorReply } from '@parish/contract';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 
@@ -18,6 +19,25 @@ export function createErrorHandler({ reportError }: Context) {
 
 export function sendNoSuchRoute(_request: FastifyRequest, reply: FastifyReply): void {
   send(reply, 404, { code: 'not_found', message: 'There is nothing at this address' });
+}
+
+/** Node turns these down before there is a request, so the reply is written to the socket. */
+export function sendConnectionError(error: ConnectionError, socket: Socket): void {
+  const { code, message } =
+    error.code === 'HPE_HEADER_OVERFLOW'
+      ? new Refusal('too_large', 'The address or the headers are too long')
+      : new Refusal('bad_input', 'The request is malformed, or took too long to arrive');
+
+  const body = JSON.stringify({ error: { code, message } });
+  const head = [
+    `HTTP/1.1 ${refusalStatuses[code]} Refused`,
+    'Content-Type: application/json',
+    `Content-Length: ${body.length}`,
+    'Connection: close',
+  ];
+
+  if (socket.writable) socket.write([...head, '', body].join('\r\n'));
+  socket.destroy();
 }
 
 /** Fastify and its plugins turn some requests down themselves, such as one with broken JSON. */

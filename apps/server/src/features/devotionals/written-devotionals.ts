@@ -34,7 +34,7 @@ export async function saveDevotional(
     .returningAll();
   const replace = db
     .updateTable('devotionals')
-    .set({ ...fields, version: version + 1 })
+    .set((eb) => ({ ...fields, version: eb('version', '+', 1) }))
     .where('date', '=', date)
     .where('version', '=', version)
     .returningAll();
