@@ -2,6 +2,7 @@ export const limits = {
   favoriteParishes: 10,
   groupsPerParish: 500,
   staffPerParish: 200,
+  churchesPerParish: 50,
   searchMinLength: 2,
   searchMaxLength: 100,
   searchResults: 25,
@@ -10,6 +11,7 @@ export const limits = {
   nearbyResults: 200,
   nearbyOffset: 2_000,
   eventRangeDays: 400,
+  occurrencesAtOnce: 100_000,
   eventLengthDays: 60,
   ruleLength: 500,
   ruleInterval: 999,
@@ -32,4 +34,6 @@ export const limits = {
   spreadsheetRows: 250_000,
   imageMegabytes: 20,
   imageMegapixels: 52,
+  progressiveImageMegapixels: 25,
+  filesAtOnceMegabytes: 80,
 } as const;

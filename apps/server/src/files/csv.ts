@@ -1,23 +1,24 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { CsvError, parse } from 'csv-parse';
+import { CsvError, parse, type Parser } from 'csv-parse';
 import { rowRefusal } from './row-refusal';
 
 export const delimiters = [',', ';', '\t', '|'];
 
 const bytesAtOnce = 64 * 1024;
+const longestRow = 1_000_000;
 const options = {
   bom: true,
   relax_column_count: true,
   record_delimiter: ['\r\n', '\n', '\r'],
-  max_record_size: 1_000_000,
+  max_record_size: longestRow,
 };
 
 /** Lenient, because under the wrong delimiter every quoted cell looks broken. */
 export async function peekAtCsv(bytes: Uint8Array, delimiter: string, count: number) {
   const lenient = { relax_quotes: true, skip_records_with_error: true };
   const parser = parse({ ...options, ...lenient, delimiter, to: count });
-  const found: AsyncIterable<string[]> = Readable.from(piecesOf(bytes)).pipe(parser);
+  const found: AsyncIterable<string[]> = Readable.from(piecesOf(bytes, parser)).pipe(parser);
 
   const records: string[][] = [];
   for await (const record of found) records.push(record);
@@ -28,7 +29,7 @@ export async function* readCsv(bytes: Uint8Array, delimiter: string): AsyncGener
   const parser = parse({ ...options, delimiter, trim: delimiter !== '\t' });
 
   try {
-    yield* Readable.from(piecesOf(bytes)).pipe(parser);
+    yield* Readable.from(piecesOf(bytes, parser)).pipe(parser);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
 
@@ -37,8 +38,20 @@ export async function* readCsv(bytes: Uint8Array, delimiter: string): AsyncGener
 }
 
 // The server answers other requests between pieces.
-async function* piecesOf(bytes: Uint8Array) {
+async function* piecesOf(bytes: Uint8Array, parser: Parser) {
+  let openRow = { number: 1, start: 0 };
+
   for (let start = 0; start < bytes.length; start += bytesAtOnce) {
+    const number = parser.info.records + 1;
+    if (number > openRow.number) openRow = { number, start };
+
+    // The parser's own limit counts only what is in the cells, so it lets any number of empty ones by.
+    if (start - openRow.start > longestRow) {
+      const fault = 'it is longer than 1 MB, or a quotation mark is unclosed';
+      parser.destroy(rowRefusal(number, fault));
+      return;
+    }
+
     yield Buffer.from(bytes.subarray(start, start + bytesAtOnce));
     await setImmediate();
   }

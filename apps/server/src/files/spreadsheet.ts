@@ -4,7 +4,7 @@ import { placeColumns, type KnownColumns, type PlacedColumn } from './columns';
 import { delimiters, peekAtCsv, readCsv } from './csv';
 import { decodeText } from './decode-text';
 import { rowRefusal } from './row-refusal';
-import { isWorkbook, readWorkbook } from './workbook';
+import { isWorkbook, maxSheetRows, readWorkbook } from './workbook';
 
 export interface SpreadsheetRow {
   /** As a spreadsheet shows it: blank rows count, and line breaks within a cell do not. */
@@ -48,6 +48,7 @@ export async function readSpreadsheet(
 
   for await (const record of header.table.records) {
     row += 1;
+    if (row > maxSheetRows) throw new Refusal('too_large', 'The file has too many blank rows.');
     if (row <= header.row || record.every(isBlank)) continue;
 
     if (rows.length === limits.spreadsheetRows) {

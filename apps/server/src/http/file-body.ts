@@ -1,6 +1,7 @@
 import { errorCodes, type FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
 import type { Api } from './api';
+import { reserveRoom } from './file-room';
 
 interface FileLimit {
   megabytes: number;
@@ -14,12 +15,19 @@ export function withFileBodies(
   { megabytes, noun = 'file' }: FileLimit,
   addRoutes: (scope: Api) => void,
 ): void {
+  const bodyLimit = megabytes * 1024 * 1024;
+
   void api.register(async (scope: Api) => {
+    scope.addHook('preParsing', async ({ headers }, reply) => {
+      const bytes = Number(headers['content-length'] ?? bodyLimit);
+
+      // The parser refuses a larger file unread.
+      if (bytes <= bodyLimit) reserveRoom(bytes, reply);
+    });
+
     scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser(
-      '*',
-      { parseAs: 'buffer', bodyLimit: megabytes * 1024 * 1024 },
-      (_request, body, done) => done(null, body),
+    scope.addContentTypeParser('*', { parseAs: 'buffer', bodyLimit }, (_request, body, done) =>
+      done(null, body),
     );
 
     scope.setErrorHandler((error) => {

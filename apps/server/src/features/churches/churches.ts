@@ -1,10 +1,11 @@
-import type { Church, ChurchDetails } from '@parish/contract';
+import { limits, type Church, type ChurchDetails } from '@parish/contract';
 import { sql, type Expression } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
+import { changeParish } from '../parishes/change-parish';
 
 const columns = ['id', 'name', 'street', 'city', 'region', 'postalCode', 'lat', 'lng'] as const;
 
@@ -41,7 +42,15 @@ export function addChurch(
   parishId: string,
   church: ChurchDetails,
 ): Promise<Church> {
-  return inTransaction(context, async (transaction) => {
+  return changeParish(context, parishId, async (transaction) => {
+    const churches = await listChurches(transaction.db, [parishId]);
+    if (churches.length >= limits.churchesPerParish) {
+      throw new Refusal(
+        'conflict',
+        `A parish can add ${limits.churchesPerParish} churches at most`,
+      );
+    }
+
     await recordActivity(transaction, {
       parishId,
       action: 'added the church',

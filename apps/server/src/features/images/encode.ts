@@ -13,13 +13,20 @@ sharp.cache(false);
 export async function checkHeader(bytes: Uint8Array): Promise<void> {
   if (bytes.length === 0) refuseAsUnreadable();
 
-  const { format, width, height } = await sharp(bytes, { limitInputPixels: false })
+  const { format, width, height, isProgressive } = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(refuseAsUnreadable);
   if (!formats.includes(format)) refuseAsUnreadable();
 
   if (width * height > limits.imageMegapixels * 1_000_000) {
     const message = `The picture has more than ${limits.imageMegapixels} megapixels`;
+    throw new Refusal('too_many_pixels', message);
+  }
+
+  // Such a picture cannot be decoded a few lines at a time, so all of it is held in memory.
+  const most = limits.progressiveImageMegapixels;
+  if (isProgressive && width * height > most * 1_000_000) {
+    const message = `A progressive or interlaced picture can have ${most} megapixels at most`;
     throw new Refusal('too_many_pixels', message);
   }
 }

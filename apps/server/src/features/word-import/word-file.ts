@@ -29,13 +29,22 @@ export async function openWordFile(bytes: Buffer): Promise<WordFile> {
   if (complaint) throw new Refusal('bad_input', complaint);
 
   await checkUnpackedSize(bytes, wordLimits.unpackedMegabytes);
-  const file = new Map(Object.entries(unzipSync(bytes)));
+  if (markupBytesIn(bytes) > wordLimits.markupMegabytes * 1024 * 1024) throw tooLong();
 
-  const markup = [...file].filter(([path]) => isMarkup(path));
-  const markupBytes = markup.reduce((sum, [, part]) => sum + part.length, 0);
-  if (markupBytes > wordLimits.markupMegabytes * 1024 * 1024) throw tooLong();
+  return new Map(Object.entries(unzipSync(bytes)));
+}
 
-  return file;
+/** Adds up the sizes in the zip's index, and unpacks nothing. */
+function markupBytesIn(zip: Buffer): number {
+  let total = 0;
+
+  unzipSync(zip, {
+    filter: ({ name, originalSize }) => {
+      if (isMarkup(name)) total += originalSize;
+      return false;
+    },
+  });
+  return total;
 }
 
 function complaintAbout(bytes: Buffer): string | undefined {

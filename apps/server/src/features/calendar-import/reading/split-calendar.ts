@@ -21,16 +21,16 @@ export function splitCalendar(bytes: Uint8Array) {
     throw new Refusal('bad_input', `The calendar is cut off before its end. ${advice}`);
   }
 
-  const lines = text.split(/\r\n|\r|\n/);
-  const events = sectionsOf(lines, 'VEVENT');
-  if (events.length > calendarLimits.events) {
+  const eventCount = text.match(/^BEGIN:VEVENT/gim)?.length ?? 0;
+  if (eventCount > calendarLimits.events) {
     const most = calendarLimits.events.toLocaleString('en-US');
     throw new Refusal('too_large', `A calendar can have ${most} events at most.`);
   }
 
   const name = /^X-WR-CALNAME:(\P{Cc}{1,100})/imu.exec(text)?.[1]?.replaceAll('\\', '') ?? null;
+  const lines = text.split(/\r\n|\r|\n/);
 
-  return { name, events, zones: sectionsOf(lines, 'VTIMEZONE') };
+  return { name, events: sectionsOf(lines, 'VEVENT'), zones: sectionsOf(lines, 'VTIMEZONE') };
 }
 
 function sectionsOf(lines: string[], name: string): Section[] {
