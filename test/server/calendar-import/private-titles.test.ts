@@ -40,6 +40,16 @@ test('a Confession that is renamed for someone leaves the calendar', async () =>
   expect(await calendar()).toEqual([]);
 });
 
+test('an approved Confession is held again when it is renamed for someone', async () => {
+  const withPriest = { ...confessions, SUMMARY: 'Confessions with Fr. Tom' };
+  const { api, anHourLater, held } = await parishFollowing(withPriest);
+  await api.approveEvent((await held())[0].id, { category: 'confession' });
+
+  await anHourLater(icalendar(appointment));
+
+  expect(await held()).toMatchObject([{ title: appointment.SUMMARY }]);
+});
+
 test("a date with a private-looking title shows with its series' title and place", async () => {
   const { occurrences } = await parishFollowing(sundayMass, visit);
 

@@ -3,6 +3,7 @@ import type { ImportReport } from '@parish/contract/office';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../db/database';
 import { looksPublic } from './looks-public';
+import { mentionsConfession } from './reading/guess-category';
 import type { Calendar, CalendarEvent } from './reading/read-calendar';
 import { setDatesAside } from './set-dates-aside';
 import { SourceEvent } from './source-event';
@@ -16,7 +17,7 @@ export interface Plan {
   /** Single dates of a series, whose own titles wait for approval. */
   holdDates: CalendarEvent[];
   update: Update[];
-  /** Events that a feed published unseen as worship, and whose new titles need approval. */
+  /** A feed's public events whose new titles need approval. */
   holdAgain: Update[];
   /** The keys of events that were imported from a file, and now come with the feed. */
   adopt: string[];
@@ -82,9 +83,8 @@ export async function planImport(
       if (!isNews(event, before)) continue;
 
       const update = { ...event, eventId: before.eventId, base: SourceEvent.parse(before.source) };
-      const isUnseen = comesWithFeed(key) && !before.approved;
 
-      if (isUnseen && isRenamedFromWorship(update)) plan.holdAgain.push(update);
+      if (comesWithFeed(key) && needsApprovalAgain(update, before)) plan.holdAgain.push(update);
       else plan.update.push(update);
     } else if (!feedId || isPublicWorship(source)) {
       plan.publish.push({ ...event, beforeHold: before?.beforeHold });
@@ -120,10 +120,12 @@ function isPublicWorship({ fields }: SourceEvent): boolean {
   return fields.category !== 'event' && looksPublic(fields.title);
 }
 
-function isRenamedFromWorship({ base, source }: Update): boolean {
-  const isRenamed = source.fields.title !== base.fields.title;
+function needsApprovalAgain({ base, source }: Update, { approved }: Known): boolean {
+  const { title } = source.fields;
+  if (title === base.fields.title || isPublicWorship(source)) return false;
 
-  return isRenamed && base.fields.category !== 'event' && !isPublicWorship(source);
+  const wasPublishedUnseen = !approved && base.fields.category !== 'event';
+  return wasPublishedUnseen || mentionsConfession(title);
 }
 
 function loadKnown(db: Database, parishId: string) {
