@@ -1,6 +1,7 @@
-import { Paper, Stack, Table, Text } from '@mantine/core';
+import { Stack, Table, Text } from '@mantine/core';
 import type { ImportReport } from '@parish/contract/office';
 import type { ReactNode } from 'react';
+import { ScrollingTable } from './scrolling-table';
 
 interface ImportSummaryProps {
   title: string;
@@ -50,30 +51,21 @@ function takeFocus(element: HTMLElement | null): void {
 
 function Skipped({ rows, rowLabel }: { rows: ImportReport['skipped']; rowLabel: string }) {
   return (
-    <Paper
-      withBorder
-      role="region"
-      aria-label="Skipped"
-      tabIndex={0}
-      mah="20rem"
-      style={{ overflow: 'auto' }}
-    >
-      <Table stickyHeader verticalSpacing="xs" horizontalSpacing="sm">
-        <Table.Thead>
-          <Table.Tr>
-            <Table.Th w="6rem">{rowLabel}</Table.Th>
-            <Table.Th>Why it is skipped</Table.Th>
+    <ScrollingTable label="Skipped">
+      <Table.Thead>
+        <Table.Tr>
+          <Table.Th w="6rem">{rowLabel}</Table.Th>
+          <Table.Th>Why it is skipped</Table.Th>
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {rows.map(({ row, reason }, index) => (
+          <Table.Tr key={index}>
+            <Table.Td>{row}</Table.Td>
+            <Table.Td>{reason}</Table.Td>
           </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {rows.map(({ row, reason }, index) => (
-            <Table.Tr key={index}>
-              <Table.Td>{row}</Table.Td>
-              <Table.Td>{reason}</Table.Td>
-            </Table.Tr>
-          ))}
-        </Table.Tbody>
-      </Table>
-    </Paper>
+        ))}
+      </Table.Tbody>
+    </ScrollingTable>
   );
 }

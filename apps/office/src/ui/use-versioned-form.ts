@@ -1,7 +1,7 @@
-import { ApiError } from '@parish/client';
 import { useMutation } from '@tanstack/react-query';
 import type { DefaultValues } from 'react-hook-form';
 import type { z } from 'zod';
+import { isClash } from '../data/is-clash';
 import { useSchemaForm } from './use-schema-form';
 
 const clashWords =
@@ -43,8 +43,4 @@ export function useVersionedForm<Input extends { version: number }, Output>(
     error: isClash(saving.error) ? clashWords : saving.error,
     onSubmit: handleSubmit((edit) => saving.mutate(edit)),
   };
-}
-
-function isClash(error: Error | null): boolean {
-  return error instanceof ApiError && error.code === 'edited_meanwhile';
 }

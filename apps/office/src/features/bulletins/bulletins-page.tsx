@@ -3,13 +3,14 @@ import type { BulletinSummary } from '@parish/contract';
 import { Link } from 'react-router';
 import { useGrant } from '../../data/use-grant';
 import { useUser } from '../../data/use-user';
+import { CroppedArt } from '../../ui/cropped-art';
+import { fullDate } from '../../ui/dates';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorText } from '../../ui/error-text';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
+import { ShowEarlier } from '../../ui/show-earlier';
 import { ChecksBanner } from '../checks/checks-banner';
-import { CroppedArt } from './cropped-art';
-import { fullDate } from './edition-dates';
 import { useEditions, useLastPublished } from './queries';
 import { hasKeptWork } from './use-draft';
 import { useNewEdition } from './use-new-edition';
@@ -56,17 +57,7 @@ export function BulletinsPage() {
           )
         }
       </QueryState>
-      {editions.isFetchNextPageError && <ErrorText error={editions.error} />}
-      {editions.hasNextPage && (
-        <Button
-          variant="default"
-          w="fit-content"
-          loading={editions.isFetchingNextPage}
-          onClick={() => void editions.fetchNextPage()}
-        >
-          Show earlier editions
-        </Button>
-      )}
+      <ShowEarlier query={editions} />
     </Page>
   );
 }

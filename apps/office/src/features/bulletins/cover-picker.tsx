@@ -2,9 +2,9 @@ import { Button, Group, Modal, SimpleGrid, Text, UnstyledButton } from '@mantine
 import { artForSeason, type Artwork } from '@parish/contract';
 import type { Season } from '@parish/liturgy/vocabulary';
 import { useState } from 'react';
+import { CroppedArt } from '../../ui/cropped-art';
 import { EmptyState } from '../../ui/empty-state';
 import { QueryState } from '../../ui/query-state';
-import { CroppedArt } from './cropped-art';
 import classes from './editor.module.css';
 import { useCovers } from './queries';
 

@@ -4,8 +4,9 @@ import { light } from '@parish/contract/palettes';
 import { useEffect, useRef } from 'react';
 import { api } from '../../data/api';
 import { useGrant } from '../../data/use-grant';
-import { CroppedArt } from './cropped-art';
-import { fullDate, useParishToday } from './edition-dates';
+import { useParishToday } from '../../data/use-parish-today';
+import { CroppedArt } from '../../ui/cropped-art';
+import { fullDate } from '../../ui/dates';
 import classes from './phone-preview.module.css';
 import { useLiturgicalDay } from './queries';
 

@@ -9,12 +9,13 @@ import {
 import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { isClash } from '../../data/is-clash';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import classes from './editor.module.css';
 import { photoUpload } from './photo-fields';
 import type { DraftStore } from './use-draft';
-import { isClash, useSaving, type Intent } from './use-saving';
+import { useSaving, type Intent } from './use-saving';
 
 const missing: Record<BulletinPart, string> = {
   title: 'The title is missing.',

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { api } from '../../data/api';
-import { useParishToday } from './edition-dates';
+import { useParishToday } from '../../data/use-parish-today';
 import { showAsSaved } from './queries';
 
 /** Makes a draft on the server, blank or from an earlier edition, and opens it in the editor. */

@@ -1,19 +1,16 @@
-import { ApiError, saveEdition } from '@parish/client';
+import { saveEdition } from '@parish/client';
 import { baseAfterSaving, type Bulletin } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { api } from '../../data/api';
+import { isClash } from '../../data/is-clash';
 import { queryClient } from '../../data/query-client';
 import { toast } from '../../ui/toast';
 import { bulletinQuery, showAsSaved } from './queries';
 import type { DraftStore } from './use-draft';
 
 export type Intent = 'save' | 'publish';
-
-export function isClash(error: Error | null): boolean {
-  return error instanceof ApiError && error.code === 'edited_meanwhile';
-}
 
 export function useSaving(bulletin: Bulletin, store: DraftStore) {
   const navigate = useNavigate();

@@ -4,10 +4,24 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { api } from '../../data/api';
 import { useGrant } from '../../data/use-grant';
+import { dayName, fullDate } from '../../ui/dates';
 import { ErrorText } from '../../ui/error-text';
 import { Section } from '../../ui/section';
 import { useEventChange, useEventsPath } from '../events/event-queries';
-import { dayName, dotted, fullDate, repeatsOf, timesOf } from '../events/words';
+import { dotted, repeatsOf, timesOf } from '../events/words';
+
+const dayWords = {
+  usualTimesOnly: {
+    detail: () => 'No special Mass time is listed for this day.',
+    add: 'Add a Mass',
+    confirm: 'Our usual times are right',
+  },
+  missingLiturgy: {
+    detail: (liturgy: string) => `No time is listed for the ${liturgy}.`,
+    add: 'Add its time',
+    confirm: 'Nothing to add',
+  },
+};
 
 export function CheckEntry({ check }: { check: ScheduleCheck }) {
   if (check.kind === 'seriesEnding') return <EndingEntry {...check} />;
@@ -19,21 +33,10 @@ export function CheckEntry({ check }: { check: ScheduleCheck }) {
 function DayEntry({ kind, date, name, suggestion }: DayCheck) {
   const { parish } = useGrant();
   const editorPath = `${useEventsPath()}/new?${new URLSearchParams({ date, ...suggestion })}`;
-  const { detail, add, confirm } = {
-    usualTimesOnly: {
-      detail: 'No special Mass time is listed for this day.',
-      add: 'Add a Mass',
-      confirm: 'Our usual times are right',
-    },
-    missingLiturgy: {
-      detail: `No time is listed for the ${suggestion.title}.`,
-      add: 'Add its time',
-      confirm: 'Nothing to add',
-    },
-  }[kind];
+  const { detail, add, confirm } = dayWords[kind];
 
   return (
-    <Entry rubric={dayName(date)} title={name} detail={detail}>
+    <Entry rubric={dayName(date)} title={name} detail={detail(suggestion.title)}>
       <Button component={Link} to={editorPath}>
         {add}
       </Button>

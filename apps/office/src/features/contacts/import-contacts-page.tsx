@@ -34,7 +34,8 @@ export function ImportContactsPage() {
             Nobody is signed up for texts, and nobody who unsubscribed is put back.
           </List.Item>
           <List.Item>
-            You can import a newer list at any time. Nobody is added twice, and nobody is removed.
+            You can import a newer list at any time. Nobody is added twice, and leaving someone out
+            does not remove them. Marking them as deceased, inactive or unregistered does.
           </List.Item>
         </List>
       </Section>

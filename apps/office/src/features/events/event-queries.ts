@@ -1,9 +1,10 @@
-import { EventDate, wallTimeAt } from '@parish/contract';
+import { EventDate } from '@parish/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useSearchParams } from 'react-router';
 import { api } from '../../data/api';
 import { queryClient } from '../../data/query-client';
 import { useGrant } from '../../data/use-grant';
+import { useParishToday } from '../../data/use-parish-today';
 import { toast } from '../../ui/toast';
 
 export function refreshEvents() {
@@ -26,10 +27,6 @@ export function useFeeds() {
     queryKey: ['events', parish.id, 'feeds'],
     queryFn: () => api.listFeeds(parish.id),
   });
-}
-
-export function useParishToday() {
-  return wallTimeAt(new Date(), useGrant().parish.timezone).slice(0, 10);
 }
 
 /** The day in the page's address, or else today. */

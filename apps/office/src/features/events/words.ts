@@ -5,6 +5,7 @@ import {
   type EventFields,
 } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
+import { clockTime, shortDate } from '../../ui/dates';
 
 export const categoryNames = {
   mass: 'Mass',
@@ -23,21 +24,6 @@ export const scopeNames = {
   following: 'This and following',
   all: 'All dates',
 };
-
-/** Writes the parish's own date or time, wherever the browser is. */
-function wallClock(options: Intl.DateTimeFormatOptions) {
-  const format = new Intl.DateTimeFormat('en-US', { ...options, timeZone: 'UTC' });
-
-  return (time: string) =>
-    format.format(new Date(`${time.slice(0, 10)}T${time.slice(11, 16) || '00:00'}Z`));
-}
-
-export const monthName = wallClock({ month: 'long', year: 'numeric' });
-export const weekdayName = wallClock({ weekday: 'short' });
-export const dayName = wallClock({ weekday: 'long', month: 'long', day: 'numeric' });
-export const fullDate = wallClock({ dateStyle: 'full' });
-export const clockTime = wallClock({ timeStyle: 'short' });
-const shortDate = wallClock({ month: 'short', day: 'numeric' });
 
 export function timesOf({ start, end, allDay }: Pick<EventFields, 'start' | 'end' | 'allDay'>) {
   const lastDay = addDays(end.slice(0, 10), allDay ? -1 : 0);

@@ -5,9 +5,10 @@ import { useState } from 'react';
 import { Link } from 'react-router';
 import { api } from '../../../data/api';
 import { confirm } from '../../../ui/confirm';
+import { dayName } from '../../../ui/dates';
 import { QueryState } from '../../../ui/query-state';
 import { useEventsPath } from '../event-queries';
-import { dayName, scopeNames } from '../words';
+import { scopeNames } from '../words';
 
 interface Props {
   occurrence: Occurrence;

@@ -4,9 +4,9 @@ import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
 import { api } from '../../../data/api';
 import { useGrant } from '../../../data/use-grant';
+import { clockTime, dayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { useEventChange } from '../event-queries';
-import { clockTime, dayName } from '../words';
 import { OccurrenceRow } from './occurrence-row';
 
 interface Props {

@@ -3,8 +3,8 @@ import { runsOn, type Occurrence } from '@parish/contract';
 import { addDays, addMonths, monthOf, sundayOnOrBefore, weeksOfMonth } from '@parish/liturgy/dates';
 import { useRef, type KeyboardEvent } from 'react';
 import { flushSync } from 'react-dom';
-import { useParishToday } from '../event-queries';
-import { clockTime, dayName, monthName, weekdayName } from '../words';
+import { useParishToday } from '../../../data/use-parish-today';
+import { clockTime, dayName, monthName, weekdayName } from '../../../ui/dates';
 import classes from './calendar.module.css';
 
 interface Props {

@@ -1,9 +1,10 @@
 import { Badge, Button, Group, Paper, Text } from '@mantine/core';
 import type { Occurrence } from '@parish/contract';
 import { api } from '../../../data/api';
+import { clockTime, dayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { useEventChange } from '../event-queries';
-import { categoryNames, clockTime, dayName, dotted, timesOf } from '../words';
+import { categoryNames, dotted, timesOf } from '../words';
 import { ChangeMenu } from './change-menu';
 
 export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {

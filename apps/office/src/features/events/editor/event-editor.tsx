@@ -2,17 +2,10 @@ import { Alert, Button, Group, Stack, Text } from '@mantine/core';
 import { isStranded } from '@parish/client';
 import type { StaffEvent } from '@parish/contract';
 import { useGrant } from '../../../data/use-grant';
+import { fullDate } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { SelectField, TextField } from '../../../ui/fields';
-import {
-  categoryNames,
-  categoryOptions,
-  dotted,
-  fullDate,
-  repeatsOf,
-  scopeNames,
-  timesOf,
-} from '../words';
+import { categoryNames, categoryOptions, dotted, repeatsOf, scopeNames, timesOf } from '../words';
 import { DetailFields } from './detail-fields';
 import { RecurrenceFields } from './recurrence-fields';
 import { useEventEditor, type Editing } from './use-event-editor';

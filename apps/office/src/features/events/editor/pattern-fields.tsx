@@ -8,7 +8,7 @@ import {
   type Ending,
   type Pattern,
 } from '@parish/contract';
-import { useParishToday } from '../event-queries';
+import { useParishToday } from '../../../data/use-parish-today';
 import { ChooseMany, ChooseOne } from './choices';
 import { ClockInput } from './clock-input';
 

@@ -14,9 +14,9 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { api } from '../../../data/api';
 import { useGrant } from '../../../data/use-grant';
+import { fullDate } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { Section } from '../../../ui/section';
-import { fullDate } from '../words';
 import { ChooseOne } from './choices';
 import { PatternFields } from './pattern-fields';
 

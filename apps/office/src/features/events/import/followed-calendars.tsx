@@ -4,10 +4,10 @@ import type { Feed } from '@parish/contract/office';
 import { useState } from 'react';
 import { api } from '../../../data/api';
 import { useGrant } from '../../../data/use-grant';
+import { clockTime, dayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { Section } from '../../../ui/section';
 import { useEventChange, useFeeds } from '../event-queries';
-import { clockTime, dayName } from '../words';
 
 export function FollowedCalendars() {
   const { data, error } = useFeeds();

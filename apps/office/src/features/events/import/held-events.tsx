@@ -4,10 +4,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../../../data/api';
 import { useGrant } from '../../../data/use-grant';
+import { clockTime, fullDate } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { Section } from '../../../ui/section';
 import { useEventChange } from '../event-queries';
-import { categoryOptions, clockTime, dotted, fullDate, repeatsOf } from '../words';
+import { categoryOptions, dotted, repeatsOf } from '../words';
 
 const shownAtFirst = 3;
 
@@ -45,7 +46,7 @@ function HeldEventRow({ event }: { event: HeldEvent }) {
   const { id, title, nextStart, allDay, rrule, location } = event;
   const { parish } = useGrant();
   const change = useEventChange();
-  const [category, setCategory] = useState('event');
+  const [category, setCategory] = useState<string>(event.category);
 
   const approve = () =>
     change.mutate({

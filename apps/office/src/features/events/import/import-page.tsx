@@ -24,8 +24,9 @@ export function CalendarImportPage() {
 
       <Section title="Follow it by address">
         <Text>
-          Changes arrive about once an hour. Mass, Confession and Adoration appear by themselves,
-          and other new events wait for your approval.
+          Changes arrive about once an hour. Mass, Confession and Adoration appear by themselves.
+          Other new events wait for your approval, and so does a Confession whose title may name
+          someone.
         </Text>
         <List size="sm" c="dimmed">
           <List.Item>

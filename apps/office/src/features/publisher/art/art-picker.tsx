@@ -10,11 +10,11 @@ import {
 } from '@mantine/core';
 import type { ArtKind, Artwork } from '@parish/contract';
 import { useState } from 'react';
+import { CroppedArt } from '../../../ui/cropped-art';
 import { EmptyState } from '../../../ui/empty-state';
 import { QueryState } from '../../../ui/query-state';
 import { ArtCard } from './art-card';
 import { kindNames } from './kind-names';
-import { Thumbnail } from './thumbnail';
 import { useArt } from './use-art';
 
 interface ArtPickerProps {
@@ -38,7 +38,7 @@ export function ArtPicker({ kind, value, onChange, fallback }: ArtPickerProps) {
 
   return (
     <Stack gap="sm">
-      {shown && <Thumbnail picture={shown.picture} />}
+      {shown && <CroppedArt picture={shown.picture} width={320} aspectRatio={4 / 3} />}
       <Text c="dimmed" size="sm">
         {shown?.credit ?? `No ${noun} is chosen.`}
       </Text>

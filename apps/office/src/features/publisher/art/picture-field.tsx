@@ -2,9 +2,9 @@ import { Slider, Stack, Text } from '@mantine/core';
 import { limits, type Picture } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../../../data/api';
+import { CroppedArt } from '../../../ui/cropped-art';
 import { ErrorText } from '../../../ui/error-text';
 import { FileDrop } from '../../../ui/file-drop';
-import { Thumbnail } from './thumbnail';
 
 interface PictureFieldProps {
   picture: Picture | undefined;
@@ -22,7 +22,7 @@ export function PictureField({ picture, onChange, isMissing }: PictureFieldProps
 
   return (
     <Stack>
-      {picture && <Thumbnail picture={picture} ratio={3 / 2} />}
+      {picture && <CroppedArt picture={picture} width={480} aspectRatio={3 / 2} />}
       {picture &&
         axes.map(({ field, label }) => (
           <div key={field}>

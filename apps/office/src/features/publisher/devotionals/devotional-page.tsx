@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { Controller, useWatch, type Control } from 'react-hook-form';
 import { useParams } from 'react-router';
 import { api } from '../../../data/api';
+import { dayName } from '../../../ui/dates';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { Form } from '../../../ui/form';
 import { Page } from '../../../ui/page';
@@ -15,7 +16,6 @@ import { Section } from '../../../ui/section';
 import { useUnsavedWork } from '../../../ui/unsaved-work';
 import { useVersionedForm } from '../../../ui/use-versioned-form';
 import { ArtPicker } from '../art/art-picker';
-import { longDay } from '../dates';
 import { EditorActions } from '../editor-actions';
 import { useReturnTo } from '../use-return-to';
 import { DayReadings } from './day-readings';
@@ -53,7 +53,7 @@ function DevotionalEditor({ date, saved, start }: Awaited<ReturnType<typeof load
       initial: saved ?? { en: wordingOf(start.en), es: null, photoId: null, version: 0 },
       save: (edit) => api.saveDevotional(date, edit),
       loadLatest: async () => (await loadDay(date)).saved,
-      onSaved: () => finish(`Saved ${longDay(date)}`),
+      onSaved: () => finish(`Saved ${dayName(date)}`),
     },
   );
   useUnsavedWork(hasWork);
@@ -74,7 +74,7 @@ function DevotionalEditor({ date, saved, start }: Awaited<ReturnType<typeof load
 
   return (
     <Page
-      title={longDay(date)}
+      title={dayName(date)}
       description={start.en.celebration}
       back={{ to: list, label: 'Devotionals' }}
       wide

@@ -5,9 +5,10 @@ import { calendarDay } from '@parish/liturgy/calendar';
 import { addMonths, monthOf, monthRange, weeksOfMonth } from '@parish/liturgy/dates';
 import { IoCheckmark, IoChevronBack, IoChevronForward } from 'react-icons/io5';
 import { Link, useSearchParams } from 'react-router';
+import { dayName, monthName } from '../../../ui/dates';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
-import { longDay, monthTitle, today } from '../dates';
+import { today } from '../today';
 import classes from './planner.module.css';
 import { Readiness } from './readiness';
 import { useDevotionals } from './use-devotionals';
@@ -30,7 +31,7 @@ export function PlannerPage() {
       <Stack gap="xs">
         <Group gap="xs">
           <Title order={2} flex={1} aria-live="polite">
-            {monthTitle(month)}
+            {monthName(`${month}-01`)}
           </Title>
           <ActionIcon
             variant="default"
@@ -62,7 +63,7 @@ function Month({ month, written }: { month: string; written: EditableDevotional[
 
   return (
     <Table.ScrollContainer type="native" minWidth="44rem">
-      <table className={classes.month} aria-label={monthTitle(month)}>
+      <table className={classes.month} aria-label={monthName(`${month}-01`)}>
         <thead>
           <tr>
             {weekdayNames.map((name) => (
@@ -103,7 +104,7 @@ function Day({ date, theme }: { date: string; theme: string | undefined }) {
       aria-current={date === today() && 'date'}
     >
       <VisuallyHidden>
-        {longDay(date)}, {theme ? 'written' : 'not written'}:
+        {dayName(date)}, {theme ? 'written' : 'not written'}:
       </VisuallyHidden>
       <Group justify="space-between" c={ink} fw={600} aria-hidden>
         {Number(date.slice(8))}

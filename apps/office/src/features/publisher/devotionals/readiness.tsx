@@ -1,7 +1,8 @@
 import { Alert, Anchor } from '@mantine/core';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import { Link } from 'react-router';
-import { longDay, today } from '../dates';
+import { dayName } from '../../../ui/dates';
+import { today } from '../today';
 import { useDevotionals } from './use-devotionals';
 
 const daysWanted = 14;
@@ -25,7 +26,7 @@ export function Readiness() {
     <Alert color="yellow" title={`Fewer than ${daysWanted} days are ready`}>
       {daysReady === 0
         ? 'Today has no devotional. '
-        : `They run out after ${longDay(addDays(firstGap, -1))}. `}
+        : `They run out after ${dayName(addDays(firstGap, -1))}. `}
       On a day without one, readers get only the celebration and a line of scripture.{' '}
       <Anchor component={Link} to={firstGap} inherit>
         Write the next one

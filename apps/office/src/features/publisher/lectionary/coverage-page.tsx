@@ -14,10 +14,11 @@ import type { Coverage, CoveredPassage } from '@parish/contract/office';
 import { addDays } from '@parish/liturgy/dates';
 import { languages } from '@parish/liturgy/vocabulary';
 import { Link, useLocation, useSearchParams } from 'react-router';
+import { shortDay } from '../../../ui/dates';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
 import { calendarChoices } from '../../details/choices';
-import { shortDay, today } from '../dates';
+import { today } from '../today';
 import { languageNames } from '../language-names';
 import { useCoverage, useReader } from './use-coverage';
 

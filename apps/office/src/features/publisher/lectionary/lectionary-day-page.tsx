@@ -2,9 +2,9 @@ import { Badge, Button, Table, Text, VisuallyHidden } from '@mantine/core';
 import type { CoveredPassage, Licence } from '@parish/contract/office';
 import { useState } from 'react';
 import { useLocation, useParams } from 'react-router';
+import { dayName } from '../../../ui/dates';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
-import { longDay } from '../dates';
 import { languageNames } from '../language-names';
 import { PassageEditor } from './passage-editor';
 import { useCoverage, useReader } from './use-coverage';
@@ -24,7 +24,7 @@ export function LectionaryDayPage() {
 
   return (
     <Page
-      title={longDay(date)}
+      title={dayName(date)}
       description={day && `${day.celebration}, in ${languageNames[language]}`}
       back={{ to: `..${search}`, label: 'Lectionary text' }}
     >

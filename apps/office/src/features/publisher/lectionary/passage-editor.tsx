@@ -1,8 +1,8 @@
-import { ApiError } from '@parish/client';
 import { LicensedWording, type CoveredPassage, type Licence } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../../../data/api';
+import { isClash } from '../../../data/is-clash';
 import { queryClient } from '../../../data/query-client';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { FormDialog } from '../../../ui/form-dialog';
@@ -33,7 +33,7 @@ export function PassageEditor({ passage, usualLicence, onClose }: PassageEditorP
     onSuccess: () => toast(`Saved ${citation}`),
     onSettled: () => queryClient.invalidateQueries({ queryKey: ['publisher'] }),
   });
-  const hasClashed = saving.error instanceof ApiError && saving.error.code === 'edited_meanwhile';
+  const hasClashed = isClash(saving.error);
 
   function save(wording: LicensedWording) {
     const replaces = (hasClashed ? latest : opened)?.text ?? null;

@@ -1,3 +1,4 @@
+import { addressOf } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { api } from '../../../data/api';
@@ -7,7 +8,6 @@ import { Section } from '../../../ui/section';
 import { DetailsForm } from '../../details/details-form';
 import { useParishDetails } from '../../details/use-parish-details';
 import { ParishStaff } from '../../staff/parish-staff';
-import { addressLine } from './address-line';
 import { Closing } from './closing';
 
 export function ParishPage() {
@@ -23,7 +23,7 @@ export function ParishPage() {
       {(parish) => (
         <Page
           title={parish.name}
-          description={addressLine(parish)}
+          description={addressOf(parish)}
           back={{ to: '..', label: 'Parishes' }}
           actions={<Closing parish={parish} />}
         >

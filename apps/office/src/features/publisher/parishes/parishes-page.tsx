@@ -1,10 +1,10 @@
 import { Anchor, Badge, Button, Table } from '@mantine/core';
+import { addressOf } from '@parish/contract';
 import { Link } from 'react-router';
 import { api } from '../../../data/api';
 import { EmptyState } from '../../../ui/empty-state';
 import { Page } from '../../../ui/page';
 import { PagedList } from '../../../ui/paged-list';
-import { addressLine } from './address-line';
 
 export function ParishesPage() {
   return (
@@ -50,7 +50,7 @@ export function ParishesPage() {
                     </Anchor>
                     {parish.closed && <Badge color="yellow">Closed</Badge>}
                   </Table.Td>
-                  <Table.Td>{addressLine(parish)}</Table.Td>
+                  <Table.Td>{addressOf(parish)}</Table.Td>
                   <Table.Td c="dimmed">
                     {parish.staffCount === 0 ? 'None' : parish.staffCount}
                   </Table.Td>

@@ -1,6 +1,6 @@
 import { Image } from '@mantine/core';
 import type { Picture } from '@parish/contract';
-import { api } from '../../data/api';
+import { api } from '../data/api';
 
 interface CroppedArtProps {
   picture: Picture;
