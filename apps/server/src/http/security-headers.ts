@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 
@@ -10,7 +12,13 @@ export function addSecurityHeaders(api: FastifyInstance): void {
     contentSecurityPolicy: { useDefaults: false, directives: { 'default-src': ["'none'"] } },
   });
 
-  api.addHook('onRequest', (request, reply, next) => {
-    setHeaders(request.raw, reply.raw, () => next());
+  // They are the same for every reply, so helmet is asked once, with a reply that is never sent.
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(sample.req, sample, () => undefined);
+  const headers = sample.getHeaders();
+
+  api.addHook('onRequest', (_request, reply, next) => {
+    void reply.headers(headers);
+    next();
   });
 }

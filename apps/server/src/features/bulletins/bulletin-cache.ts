@@ -1,7 +1,12 @@
 import type { Bulletin } from '@parish/contract';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
+import { prepare, type Given } from '../../db/prepared';
 import { getBulletin, noSuchBulletin } from './read-bulletins';
+
+const loadVersion = prepare((db, given: Given<{ id: string }>) =>
+  db.selectFrom('bulletins').select(['number', 'version']).where('id', '=', given('id')),
+);
 
 /**
  * Each read asks only for the version, so a correction or withdrawal shows at once on every copy
@@ -17,13 +22,10 @@ export function createBulletinCache(context: Context) {
   });
 
   async function get(id: string): Promise<Bulletin> {
-    const { number, version } = await context.db
-      .selectFrom('bulletins')
-      .select(['number', 'version'])
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow(noSuchBulletin);
+    const [current] = await loadVersion(context.db, { id });
+    if (!current) throw noSuchBulletin();
 
-    const key = `${number} ${version}`;
+    const key = `${current.number} ${current.version}`;
     const kept = bulletins.get(key);
     if (kept) return kept;
 

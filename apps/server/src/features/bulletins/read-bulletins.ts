@@ -3,13 +3,24 @@ import { sql, type Expression, type InferResult } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { prepare, type Given, type Operand } from '../../db/prepared';
 import { Refusal } from '../../refusal';
 import { selectArt, toArtwork } from '../art/library';
 import { rowsPerPage, toPage } from '../messages/select-messages';
 import { getParish } from '../parishes/get-parish';
 
-const byDate = sql`edition_date, number`;
-const draftsThenByDate = sql`published_at is null, coalesce(edition_date, 'infinity'), number`;
+type Listing = PageQuery & { withDrafts: boolean };
+
+const byDate = [sql`edition_date`, sql`number`];
+const draftsThenByDate = [
+  sql`published_at is null`,
+  sql`coalesce(edition_date, 'infinity')`,
+  sql`number`,
+];
+
+const loadNewestPublished = prepare((db, given: Given<{ parishId: string }>) =>
+  selectPage(db, given('parishId'), { withDrafts: false }),
+);
 
 export function parishOfBulletin(db: Database, id: string): Expression<string> {
   return db.selectFrom('bulletins').select('parishId').where('id', '=', id).$asScalar();
@@ -32,26 +43,37 @@ export async function getBulletin({ db }: Context, id: string): Promise<Bulletin
 export async function listBulletins(
   context: Context,
   parishId: string,
-  { cursor, withDrafts }: PageQuery & { withDrafts: boolean },
+  listing: Listing,
 ): Promise<Bulletins> {
-  const place = withDrafts ? draftsThenByDate : byDate;
-  let query = selectSummaries(context.db)
-    .where('bulletins.parishId', '=', parishId)
-    .orderBy(sql`(${place})`, 'desc')
-    .limit(rowsPerPage);
+  const found =
+    listing.cursor || listing.withDrafts
+      ? await selectPage(context.db, parishId, listing).execute()
+      : await loadNewestPublished(context.db, { parishId });
 
-  if (!withDrafts) query = query.where('publishedAt', 'is not', null);
-  if (cursor) {
-    const placeOfCursor = sql`(select ${place} from bulletins where number = ${Number(cursor)})`;
-    query = query.where(sql`(${place})`, '<', placeOfCursor);
-  }
-
-  const { rows, nextCursor } = toPage(await query.execute());
+  const { rows, nextCursor } = toPage(found);
 
   // An unknown parish is refused, where a parish with no bulletin gets an empty list.
   if (rows.length === 0) await getParish(context, parishId);
 
   return { bulletins: rows.map(toSummary), nextCursor };
+}
+
+function selectPage(db: Database, parishId: Operand<string>, { cursor, withDrafts }: Listing) {
+  const keys = withDrafts ? draftsThenByDate : byDate;
+  let query = selectSummaries(db)
+    .where('bulletins.parishId', '=', parishId)
+    .limit(sql.lit(rowsPerPage));
+
+  for (const key of keys) query = query.orderBy(key, 'desc');
+
+  if (!withDrafts) query = query.where('publishedAt', 'is not', null);
+  if (cursor) {
+    const place = sql.join(keys);
+    const placeOfCursor = sql`(select ${place} from bulletins where number = ${Number(cursor)})`;
+    query = query.where(sql`(${place})`, '<', placeOfCursor);
+  }
+
+  return query;
 }
 
 function selectSummaries(db: Database) {

@@ -5,6 +5,7 @@ import {
   toWallTime,
   wallTimeOfUntil,
 } from '@parish/contract';
+import { LRUCache } from 'lru-cache';
 import { RRuleTemporal } from 'rrule-temporal';
 import { isWithin, spanOfDates, type Span } from './span';
 
@@ -19,6 +20,12 @@ const minutesInYear = 366 * 24 * 60;
 
 /** Far enough to find a 29 February. */
 const yearsAhead = 5;
+
+// Reading a rule costs more than expanding it for a week. An edited rule is another key.
+const rules = new LRUCache<string, RRuleTemporal>({
+  max: 2_000,
+  memoMethod: (rruleString) => new RRuleTemporal({ rruleString, cache: false }),
+});
 
 /** The wall minutes within the span at which an event starts, before any is cancelled or moved. */
 export function startsWithin({ localStart, rrule, timezone }: Series, span: Span): number[] {
@@ -68,9 +75,7 @@ function readRule(localStart: string, rrule: string, timezone: string) {
     (until) => `${asRuleTime(wallTimeOfUntil(until, timezone))}Z`,
   );
 
-  return new RRuleTemporal({
-    rruleString: `DTSTART:${asRuleTime(localStart)}Z\nRRULE:${onWallClock}`,
-  });
+  return rules.memo(`DTSTART:${asRuleTime(localStart)}Z\nRRULE:${onWallClock}`);
 }
 
 /** `2027-03-14T08:00` gives `20270314T080000`. */

@@ -4,11 +4,13 @@ import type { Api } from '../../http/api';
 import { withFileBodies } from '../../http/file-body';
 import { Refusal } from '../../refusal';
 import { storeImage } from './store-image';
-import { getVariant } from './variants';
+import { createVariantCache } from './variant-cache';
 
 const uploadsPerMinute = 60;
 
 export function imageRoutes(api: Api, context: Context): void {
+  const variants = createVariantCache(context);
+
   api.get(
     '/v1/images/:id',
     {
@@ -21,7 +23,7 @@ export function imageRoutes(api: Api, context: Context): void {
       },
     },
     async ({ params, query }, reply) => {
-      const variant = await getVariant(context, params.id, query.width);
+      const variant = await variants.get(params.id, query.width);
 
       void reply.headers({
         'content-type': 'image/webp',

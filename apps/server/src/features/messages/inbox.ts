@@ -1,22 +1,26 @@
 import type { Inbox, InboxMessage, InboxQuery } from '@parish/contract';
-import type { InferResult } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { prepare, type Given, type Operand } from '../../db/prepared';
 import { Refusal } from '../../refusal';
 import { rowsPerPage, selectMessages, toPage } from './select-messages';
+
+const loadNewest = prepare((db, given: Given<{ userId: string }>) =>
+  selectPage(db, given('userId'), {}),
+);
 
 export async function listInbox(
   { db }: Context,
   userId: string,
-  { parishId, groupId, cursor }: InboxQuery,
+  query: InboxQuery,
 ): Promise<Inbox> {
-  let query = selectInbox(db, userId).orderBy('inbox.messageNumber', 'desc').limit(rowsPerPage);
+  const isNarrowed = Object.values(query).some(Boolean);
+  const found = isNarrowed
+    ? await selectPage(db, userId, query).execute()
+    : await loadNewest(db, { userId });
 
-  if (parishId) query = query.where('messages.parishId', '=', parishId);
-  if (groupId) query = query.where('messages.groupId', '=', groupId);
-  if (cursor) query = query.where('inbox.messageNumber', '<', Number(cursor));
-
-  const { rows, nextCursor } = toPage(await query.execute());
+  const { rows, nextCursor } = toPage(found);
   return { messages: rows.map(toInboxMessage), nextCursor };
 }
 
@@ -52,7 +56,23 @@ export function countUnread({ db }: Context, userId: string) {
     .execute();
 }
 
-function selectInbox(db: Database, userId: string) {
+function selectPage(
+  db: Database,
+  userId: Operand<string>,
+  { parishId, groupId, cursor }: InboxQuery,
+) {
+  let query = selectInbox(db, userId)
+    .orderBy('inbox.messageNumber', 'desc')
+    .limit(sql.lit(rowsPerPage));
+
+  if (parishId) query = query.where('messages.parishId', '=', parishId);
+  if (groupId) query = query.where('messages.groupId', '=', groupId);
+  if (cursor) query = query.where('inbox.messageNumber', '<', Number(cursor));
+
+  return query;
+}
+
+function selectInbox(db: Database, userId: Operand<string>) {
   return selectMessages(db)
     .innerJoin('inbox', 'inbox.messageId', 'messages.id')
     .select('inbox.readAt')

@@ -1,6 +1,7 @@
 import type { FoundParish } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
+import { prepare, type Given, type Operand } from '../../../db/prepared';
 import { nearnessTo, type Position } from '../position';
 import { selectFound } from './select-found';
 import { findLikelyWords } from './typos';
@@ -16,9 +17,7 @@ export async function findByWords(
   if (typed.length === 0) return [];
 
   const words = withoutFillers(typed);
-  const found = await selectBestFirst(db, typed, position)
-    .where(hasAll(words.map(toTerm)))
-    .execute();
+  const found = await findBestFirst(db, words.map(toTerm), typed, position);
   if (found.length > 0) return found;
 
   return findDespiteTypos(db, withoutHalfTypedFiller(words), position);
@@ -28,7 +27,7 @@ export async function findByWords(
 export function matchesWords(text: string) {
   const words = withoutFillers(plainWords(text));
 
-  return words.length > 0 ? hasAll(words.map(toTerm)) : sql<boolean>`true`;
+  return words.length > 0 ? matches(allOf(words.map(toTerm))) : sql<boolean>`true`;
 }
 
 async function findDespiteTypos(db: Database, words: string[], position: Position | undefined) {
@@ -41,23 +40,43 @@ async function findDespiteTypos(db: Database, words: string[], position: Positio
     likeliest.push(likely[0] ?? word);
   }
 
-  return selectBestFirst(db, likeliest, position).where(hasAll(terms)).execute();
+  return findBestFirst(db, terms, likeliest, position);
 }
 
-function selectBestFirst(db: Database, typed: string[], position: Position | undefined) {
+function findBestFirst(
+  db: Database,
+  terms: string[],
+  typed: string[],
+  position: Position | undefined,
+) {
   const words = withoutFillers(typed);
-  const name = phraseOf(words);
+  const wanted = allOf(terms);
+  const wholeWords = allOf(words.map(spelledOut));
 
-  // Whole words come first: "St. Mary" before any parish in Marysville or Maryland.
-  const query = selectFound(db, position).orderBy(hasAll(words.map(spelledOut)), 'desc');
-  if (position) return query.orderBy(nearnessTo(position));
+  if (position) {
+    return selectMatches(db, wanted, wholeWords, position).orderBy(nearnessTo(position)).execute();
+  }
+  return findBestNamed(db, { wanted, wholeWords, name: phraseOf(words), place: phraseOf(typed) });
+}
 
-  return query
-    .orderBy(sql`starts_with(${name}, search_name)`, 'desc')
-    .orderBy(sql`starts_with(search_place, ${phraseOf(typed)})`, 'desc')
-    .orderBy(sql`starts_with(search_name, ${name})`, 'desc')
-    .orderBy('searchPlace')
-    .orderBy('searchName');
+const findBestNamed = prepare(
+  (db, given: Given<{ wanted: string; wholeWords: string; name: string; place: string }>) =>
+    selectMatches(db, given('wanted'), given('wholeWords'))
+      .orderBy(sql`starts_with(${given('name')}, search_name)`, 'desc')
+      .orderBy(sql`starts_with(search_place, ${given('place')})`, 'desc')
+      .orderBy(sql`starts_with(search_name, ${given('name')})`, 'desc')
+      .orderBy('searchPlace')
+      .orderBy('searchName'),
+);
+
+/** Whole words come first: "St. Mary" before any parish in Marysville or Maryland. */
+function selectMatches(
+  db: Database,
+  wanted: Operand<string>,
+  wholeWords: Operand<string>,
+  position?: Position,
+) {
+  return selectFound(db, position).where(matches(wanted)).orderBy(matches(wholeWords), 'desc');
 }
 
 /** A word in PostgreSQL's text search language. Plain words hold none of its operators. */
@@ -69,7 +88,10 @@ function toTerm(word: string, index: number, words: string[]): string {
   return index === words.length - 1 ? `${full} | ${word}:*` : `${full} | ${word}`;
 }
 
-function hasAll(terms: string[]) {
-  const query = terms.map((term) => `(${term})`).join(' & ');
+function allOf(terms: string[]): string {
+  return terms.map((term) => `(${term})`).join(' & ');
+}
+
+function matches(query: Operand<string>) {
   return sql<boolean>`search_words @@ ${query}::tsquery`;
 }

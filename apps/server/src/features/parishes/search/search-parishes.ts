@@ -1,9 +1,16 @@
 import type { FoundParish, ParishSearchQuery } from '@parish/contract';
 import type { Context } from '../../../context';
+import { prepare, type Given } from '../../../db/prepared';
 import { nearnessTo } from '../position';
 import { findByWords } from './by-words';
 import { findByZip } from './by-zip';
 import { selectFound } from './select-found';
+
+const findNearest = prepare((db, given: Given<{ lat: number; lng: number }>) => {
+  const position = { lat: given('lat'), lng: given('lng') };
+
+  return selectFound(db, position).orderBy(nearnessTo(position));
+});
 
 export function searchParishes(
   { db }: Context,
@@ -12,9 +19,7 @@ export function searchParishes(
   const position = lat === undefined || lng === undefined ? undefined : { lat, lng };
   const text = withoutZipSuffix(q);
 
-  if (position && text === '') {
-    return selectFound(db, position).orderBy(nearnessTo(position)).execute();
-  }
+  if (position && text === '') return findNearest(db, position);
   if (/^\d{5}$/.test(text)) return findByZip(db, text, position);
   return findByWords(db, text, position);
 }
