@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { csv } from '../support/spreadsheets';
 import { startTestServer } from '../support/test-server';
+import { paragraph, wordDocument } from '../support/word-document';
 
 const { url, guest, given, stop } = await startTestServer();
 afterAll(stop);
@@ -53,6 +54,20 @@ test('a row of millions of empty cells is refused', async () => {
   const file = csv('Email', 'ann@example.org', ','.repeat(2_000_000));
 
   await expect(api.importContacts(parish.id, file)).rejects.toThrow('longer than 1 MB');
+});
+
+test('a file of millions of blank lines is refused', async () => {
+  const { parish, api } = await office();
+  const file = csv('Email', '\n'.repeat(2_000_000));
+
+  await expect(api.importContacts(parish.id, file)).rejects.toThrow('over a million lines');
+});
+
+test('a small Word file of very many tags is refused', async () => {
+  const { parish, api } = await office();
+  const file = new Blob([wordDocument([paragraph('Welcome'), '<w:p/>'.repeat(200_000)])]);
+
+  await expect(api.importWordBulletin(parish.id, file)).rejects.toThrow('too long');
 });
 
 test('a parish cannot add churches without end', async () => {

@@ -35,5 +35,5 @@ export const limits = {
   imageMegabytes: 20,
   imageMegapixels: 52,
   progressiveImageMegapixels: 25,
-  filesAtOnceMegabytes: 80,
+  filesAtOnceMegabytes: 60,
 } as const;

@@ -1,18 +1,30 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse, type Parser } from 'csv-parse';
+import { Refusal } from '../refusal';
 import { rowRefusal } from './row-refusal';
 
 export const delimiters = [',', ';', '\t', '|'];
 
 const bytesAtOnce = 64 * 1024;
 const longestRow = 1_000_000;
+// Excel may save every blank row of a sheet, and it has this many.
+const mostLines = 1_048_576;
 const options = {
   bom: true,
   relax_column_count: true,
   record_delimiter: ['\r\n', '\n', '\r'],
   max_record_size: longestRow,
 };
+
+/** Counting takes a moment, where parsing as many lines would take seconds. */
+export function checkLineCount(text: string): void {
+  const lineBreak = /\r\n?|\n/g;
+
+  for (let lines = 1; lineBreak.test(text); lines += 1) {
+    if (lines > mostLines) throw new Refusal('too_large', 'The file has over a million lines.');
+  }
+}
 
 /** Lenient, because under the wrong delimiter every quoted cell looks broken. */
 export async function peekAtCsv(bytes: Uint8Array, delimiter: string, count: number) {

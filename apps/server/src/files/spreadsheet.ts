@@ -1,10 +1,10 @@
 import { limits } from '@parish/contract';
 import { Refusal } from '../refusal';
 import { placeColumns, type KnownColumns, type PlacedColumn } from './columns';
-import { delimiters, peekAtCsv, readCsv } from './csv';
+import { checkLineCount, delimiters, peekAtCsv, readCsv } from './csv';
 import { decodeText } from './decode-text';
 import { rowRefusal } from './row-refusal';
-import { isWorkbook, maxSheetRows, readWorkbook } from './workbook';
+import { isWorkbook, readWorkbook } from './workbook';
 
 export interface SpreadsheetRow {
   /** As a spreadsheet shows it: blank rows count, and line breaks within a cell do not. */
@@ -48,7 +48,6 @@ export async function readSpreadsheet(
 
   for await (const record of header.table.records) {
     row += 1;
-    if (row > maxSheetRows) throw new Refusal('too_large', 'The file has too many blank rows.');
     if (row <= header.row || record.every(isBlank)) continue;
 
     if (rows.length === limits.spreadsheetRows) {
@@ -70,7 +69,8 @@ async function tablesIn(bytes: Uint8Array): Promise<Table[]> {
     }));
   }
 
-  decodeText(bytes, 'The file is not UTF-8 text. Save it as "CSV UTF-8" or .xlsx.');
+  const text = decodeText(bytes, 'The file is not UTF-8 text. Save it as "CSV UTF-8" or .xlsx.');
+  checkLineCount(text);
 
   return Promise.all(
     delimiters.map(async (delimiter) => ({

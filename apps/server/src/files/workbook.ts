@@ -4,7 +4,7 @@ import { Refusal } from '../refusal';
 import { checkUnpackedSize } from './unpacked-size';
 
 const maxUnpackedMegabytes = 120;
-export const maxSheetRows = 1_048_576;
+const maxSheetRows = 1_048_576;
 const maxCells = 10_000_000;
 
 export function isWorkbook(bytes: Uint8Array): boolean {

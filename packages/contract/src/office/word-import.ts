@@ -7,6 +7,7 @@ export const wordLimits = {
   megabytes: 40,
   unpackedMegabytes: 100,
   markupMegabytes: 10,
+  markupTags: 200_000,
   pictures: 90,
 } as const;
 

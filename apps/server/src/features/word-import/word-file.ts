@@ -31,7 +31,21 @@ export async function openWordFile(bytes: Buffer): Promise<WordFile> {
   await checkUnpackedSize(bytes, wordLimits.unpackedMegabytes);
   if (markupBytesIn(bytes) > wordLimits.markupMegabytes * 1024 * 1024) throw tooLong();
 
-  return new Map(Object.entries(unzipSync(bytes)));
+  const file = new Map(Object.entries(unzipSync(bytes)));
+  if (tagsIn(file) > wordLimits.markupTags) throw tooLong();
+
+  return file;
+}
+
+/** A tag of four bytes takes hundreds once it is parsed, so bytes alone do not bound memory. */
+function tagsIn(file: WordFile): number {
+  const tagStart = '<'.charCodeAt(0);
+  let total = 0;
+
+  for (const [path, part] of file) {
+    if (isMarkup(path)) total += part.filter((byte) => byte === tagStart).length;
+  }
+  return total;
 }
 
 /** Adds up the sizes in the zip's index, and unpacks nothing. */
