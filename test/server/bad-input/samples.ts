@@ -1,0 +1,112 @@
+// What a schema cannot tell about a good request. A new route needs a line here only if its
+// "accepts a good request" test fails.
+import { randomUUID } from 'node:crypto';
+import { fishFry, icalendar, sundayMass } from '../../support/icalendar';
+import { csv, xlsx } from '../../support/spreadsheets';
+import { bold, media, paragraph, picture, wordDocument } from '../../support/word-document';
+import { newEmail } from '../accounts/codes';
+import { feedUrl, sunday } from './scene';
+
+const leftOut = undefined;
+const idOf = (thing) => async (scene) => (await scene[thing]()).id;
+const proofOf = (proof) => ({
+  challengeId: async (scene) => (await scene[proof]()).challengeId,
+  code: async (scene) => (await scene[proof]()).code,
+});
+
+/** By a field's name, or by its whole path. A function is given the scene. */
+const usual = {
+  'params.id': ({ parish }) => parish.id,
+  'querystring.parishIds': ({ parish }) => parish.id,
+  'body.parishIds.0': ({ parish }) => parish.id,
+  parishId: ({ parish }) => parish.id,
+  artworkId: idOf('artwork'),
+  churchId: idOf('church'),
+  coverArtId: idOf('artwork'),
+  groupId: idOf('group'),
+  messageId: idOf('message'),
+  userId: idOf('colleague'),
+  imageId: async (scene) => (await scene.artwork()).picture.id,
+  imageUrl: null,
+  photoId: null,
+  cursor: leftOut,
+  version: 1,
+  start: `${sunday}T09:00`,
+  originalStart: `${sunday}T09:00`,
+  end: `${sunday}T10:00`,
+  after: `${sunday}T09:00:00Z`,
+  rrule: 'FREQ=WEEKLY',
+  language: 'en',
+  email: newEmail,
+  phone: leftOut,
+  website: 'https://example.org',
+  givingUrl: 'https://example.org',
+  'body.region': 'IL',
+  postalCode: '62704',
+  zip: '62704',
+  timezone: 'America/Chicago',
+  lat: 39.77,
+  lng: -89.68,
+  place: leftOut,
+  occasion: leftOut,
+  citation: 'Jn 1:29-34',
+  width: 160,
+  dryRun: false,
+  titles: leftOut,
+  leaveGroups: true,
+  removeEvents: true,
+  token: () => `ExponentPushToken[${randomUUID()}]`,
+};
+
+/** For the routes whose name holds these words. Later lines win. `file` is the body of an upload. */
+const particular = {
+  '/art/:id': { 'params.id': idOf('artwork') },
+  '/bulletins/:id': { 'params.id': idOf('bulletin') },
+  'PUT /v1/bulletins/:id': { 'params.id': idOf('draft') },
+  'DELETE /v1/bulletins/:id': { 'params.id': idOf('draft') },
+  '/bulletins/:id/publish': { 'params.id': idOf('draft') },
+  '/churches/:id': { 'params.id': idOf('church') },
+  '/favorites/:id/channels': { email: true },
+  'GET /v1/devotionals/:date': { date: '2027-01-03' },
+  'PUT /v1/publisher/devotionals': { version: async (scene) => (await scene.devotional()).version },
+  '/events/:id': { 'params.id': idOf('event') },
+  '/followed-calendars': { url: feedUrl },
+  '/followed-calendars/:id': { 'params.id': idOf('feed') },
+  '/groups/:id': { 'params.id': idOf('group') },
+  '/held-events/:id': { 'params.id': idOf('heldEvent') },
+  '/images/:id': { 'params.id': usual.imageId },
+  '/memberships/:id': { 'params.id': idOf('group'), email: true },
+  '/messages/:id': { 'params.id': idOf('message') },
+  'prayers/:id': { 'params.id': idOf('prayer') },
+  'POST /v1/publisher/prayers': { id: leftOut },
+  'PUT /v1/publisher/licensed-text': { replaces: null },
+  'POST /v1/auth/sessions': proofOf('signInProof'),
+  'POST /v1/me/addresses': proofOf('addressProof'),
+  '/delete-account': { address: newEmail, ...proofOf('deletionProof') },
+  '/twilio/': { MessageStatus: 'failed', ErrorCode: '21610', Body: 'STOP', OptOutType: 'STOP' },
+  '/unsubscribe/': { userId: ({ caller }) => caller.id, signature: (scene) => scene.signature() },
+
+  'POST /v1/parishes/:id/images': { file: (scene) => scene.photo() },
+  'POST /v1/publisher/images': { file: (scene) => scene.photo() },
+  '/events/import': { file: icalendar(sundayMass, fishFry) },
+  '/contacts/import': { file: () => xlsx([['Email'], [newEmail()]]) },
+  'POST /v1/parishes/import': {
+    file: csv('Name,Street,City,State,ZIP', 'St. Ann,1 Elm Street,Springfield,IL,62704'),
+  },
+  '/licensed-text/import': {
+    file: csv('citation,language,text,translation,copyright', 'Mt 3:13-17,en,Words,Ours,© Us'),
+  },
+  '/bulletins/import': {
+    file: async (scene) =>
+      wordDocument(
+        [bold('Parish news'), paragraph('All are welcome.'), picture('hall.jpeg')],
+        [media('hall.jpeg', await scene.photo())],
+      ),
+  },
+};
+
+export function samplesFor(route) {
+  const matching = Object.keys(particular).filter((words) => route.name.includes(words));
+
+  return Object.assign({}, usual, ...matching.map((words) => particular[words]));
+}
