@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { limits } from '@parish/contract';
+import { strToU8, zipSync } from 'fflate';
 import sharp from 'sharp';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { csv } from '../support/spreadsheets';
@@ -68,6 +69,14 @@ test('a small Word file of very many tags is refused', async () => {
   const file = new Blob([wordDocument([paragraph('Welcome'), '<w:p/>'.repeat(200_000)])]);
 
   await expect(api.importWordBulletin(parish.id, file)).rejects.toThrow('too long');
+});
+
+test('a workbook of too many rows is refused before it is read', async () => {
+  const { parish, api } = await office();
+  const sheet = strToU8('<row><c><v>1</v></c></row>'.repeat(260_000));
+  const file = new Blob([zipSync({ 'xl/worksheets/sheet1.xml': sheet })]);
+
+  await expect(api.importContacts(parish.id, file)).rejects.toMatchObject({ code: 'too_large' });
 });
 
 test('a parish cannot add churches without end', async () => {

@@ -1,3 +1,4 @@
+import { limits } from '@parish/contract';
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile, { type Row } from 'read-excel-file/universal';
 import { Refusal } from '../refusal';
@@ -6,6 +7,9 @@ import { checkUnpackedSize } from './unpacked-size';
 const maxUnpackedMegabytes = 120;
 const maxSheetRows = 1_048_576;
 const maxCells = 10_000_000;
+
+// A title and a header may stand above the rows that count.
+const maxFilledRows = limits.spreadsheetRows + 20;
 
 export function isWorkbook(bytes: Uint8Array): boolean {
   return Buffer.from('PK\x03\x04').equals(bytes.subarray(0, 4));
@@ -42,7 +46,7 @@ function checkCellCount(bytes: Uint8Array): void {
     const { lastRow, filledRows, filledColumns } = measureSheet(strFromU8(part));
     cells += lastRow + filledRows * filledColumns;
 
-    if (lastRow > maxSheetRows || cells > maxCells) {
+    if (lastRow > maxSheetRows || filledRows > maxFilledRows || cells > maxCells) {
       throw new Refusal('too_large', 'The workbook is too large. Copy the list into a new one.');
     }
   }
