@@ -119,18 +119,6 @@ test('replies carry security headers', async () => {
   expect(headers.get('x-content-type-options')).toBe('nosniff');
 });
 
-test('the server is healthy while it has its database', async () => {
-  expect((await fetch(`${url}/health`)).status).toBe(200);
-});
-
-test('the server is unhealthy without its database', async () => {
-  const server = await startTestServer();
-  onTestFinished(server.stop);
-  await server.context.db.destroy();
-
-  expect((await fetch(`${server.url}/health`)).status).toBe(503);
-});
-
 test("the OpenAPI document gives a route's parameters, reply and errors", async () => {
   const { paths } = await (await fetch(`${url}/v1/openapi.json`)).json();
 

@@ -30,6 +30,12 @@ export function createWorkerControls(jobs: Jobs) {
       await finish();
     },
 
+    keepHouse: async () => {
+      await finish();
+      await jobs.send(queues.housekeeping);
+      await finish();
+    },
+
     readPushReceipts: async () => {
       await finish();
       await jobs.send(queues.pushReceipts);

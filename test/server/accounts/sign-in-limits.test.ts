@@ -132,7 +132,7 @@ test('the address of someone who never answered is forgotten after a day', async
   await guest.requestCode({ email });
 
   clock.set('2027-01-08T15:00:00Z');
-  await guest.requestCode({ email: newEmail() });
+  await server.worker.keepHouse();
 
   expect(await storedText(context)).not.toContain(email);
 });

@@ -7,6 +7,7 @@ export const queues = {
   deliveries: 'deliveries',
   pushReceipts: 'push-receipts',
   feeds: 'calendar-feeds',
+  housekeeping: 'housekeeping',
 };
 
 /** On first use this also creates pg-boss's own tables, in the schema `pgboss`. */
@@ -18,6 +19,8 @@ export async function connectJobs(databaseUrl: string, log: Log): Promise<Jobs> 
     // With the heartbeat below, these hand a dead worker's jobs on within half a minute.
     superviseIntervalSeconds: 3,
     monitorIntervalSeconds: 3,
+    // How often finished jobs are deleted. They are kept for a week unless their queue says less.
+    maintenanceIntervalSeconds: 3600,
   });
 
   // Without a listener, a database outage would end the process. pg-boss reconnects by itself.
@@ -38,6 +41,7 @@ export async function connectJobs(databaseUrl: string, log: Log): Promise<Jobs> 
   });
   await jobs.createQueue(queues.pushReceipts, { policy: 'exclusive', retryLimit: 0 });
   await jobs.createQueue(queues.feeds, { policy: 'exclusive', retryLimit: 0 });
+  await jobs.createQueue(queues.housekeeping, { policy: 'exclusive', retryLimit: 0 });
 
   return jobs;
 }

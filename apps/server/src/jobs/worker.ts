@@ -3,6 +3,7 @@ import { refreshDueFeeds } from '../features/calendar-import/refresh-feeds';
 import { deliverBatch } from '../features/delivery/deliver-batch';
 import { readPushReceipts } from '../features/delivery/push-receipts';
 import { batchSize, type Batch } from '../features/delivery/queue-deliveries';
+import { clearExpired } from '../features/housekeeping/clear-expired';
 import { queues } from './jobs';
 
 /** As many deliveries as this can repeat after a crash. */
@@ -42,5 +43,10 @@ export async function startWorker(context: Context): Promise<void> {
   await jobs.schedule(queues.feeds, '*/5 * * * *');
   await jobs.work(queues.feeds, { pollingIntervalSeconds: 30 }, () =>
     refreshDueFeeds(context).catch(reportAndFail),
+  );
+
+  await jobs.schedule(queues.housekeeping, '17 * * * *');
+  await jobs.work(queues.housekeeping, { pollingIntervalSeconds: 30 }, () =>
+    clearExpired(context).catch(reportAndFail),
   );
 }

@@ -2,6 +2,8 @@ import { openToAll } from '../outcomes';
 
 export const table = {
   'GET /health': openToAll,
+  'GET /health/live': openToAll,
+  'GET /health/queues': openToAll,
   'GET /v1/openapi.json': openToAll,
   'GET /v1/channels': openToAll,
   'GET /v1/calendar/:date': openToAll,

@@ -1,8 +1,10 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
-import { Refusal } from '../../refusal';
+import { checkReadiness } from './check-readiness';
+import { getQueueDepths, QueueDepths } from './queue-depths';
+
+const Health = z.object({ status: z.string() });
 
 export function healthRoutes(api: Api, context: Context): void {
   api.get(
@@ -12,19 +14,32 @@ export function healthRoutes(api: Api, context: Context): void {
       logLevel: 'warn',
       schema: {
         summary: 'Whether this copy of the server is ready to serve',
-        response: { 200: z.object({ status: z.string() }) },
+        response: { 200: Health },
       },
     },
-    () => checkHealth(context),
+    () => checkReadiness(context),
   );
-}
 
-async function checkHealth({ db, log }: Context) {
-  try {
-    await sql`select 1`.execute(db);
-    return { status: 'ok' };
-  } catch (error) {
-    log.error({ err: error }, 'health check failed');
-    throw new Refusal('unavailable', 'The database cannot be reached');
-  }
+  api.get(
+    '/health/live',
+    {
+      config: { access: 'anyone', rateLimit: false },
+      logLevel: 'warn',
+      schema: {
+        summary: 'Whether this process is running, with or without its database',
+        response: { 200: Health },
+      },
+    },
+    () => ({ status: 'ok' }),
+  );
+
+  api.get(
+    '/health/queues',
+    {
+      config: { access: 'anyone' },
+      logLevel: 'warn',
+      schema: { summary: 'How many jobs each queue holds', response: { 200: QueueDepths } },
+    },
+    () => getQueueDepths(context),
+  );
 }

@@ -9,7 +9,6 @@ import {
   checkCodesAsked,
   checkSmsCeiling,
   checkWrongCodes,
-  forgetOldChallenges,
   minutesAgo,
   takeTurns,
 } from './challenge-limits';
@@ -41,8 +40,6 @@ export async function openChallenge(context: Context, challenge: Errand & Omit<C
   const hasLink = challenge.purpose === 'sign-in' && challenge.kind === 'email';
   const linkToken = hasLink ? createToken() : undefined;
   const addressHash = hashAddress(context, challenge.address);
-
-  await forgetOldChallenges(context);
 
   await context.db.transaction().execute(async (db) => {
     const transaction = { ...context, db };
