@@ -88,6 +88,16 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        // The grounds are the theme's paper, so that the first screen appears without a flash.
+        image: './assets/splash-icon.png',
+        backgroundColor: '#F6F0E3',
+        dark: { image: './assets/adaptive-icon.png', backgroundColor: '#16130F' },
+        imageWidth: 280,
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

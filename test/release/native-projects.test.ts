@@ -1,6 +1,7 @@
 import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import plist from '@expo/plist';
+import { dark, light } from '@parish/contract/palettes';
 import { AndroidConfig } from 'expo/config-plugins';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { expo } from './expo';
@@ -87,6 +88,24 @@ test('Android embeds the three faces of Literata as one family', () => {
     '@font/literata_400regular_italic',
     '@font/literata_600semi_bold',
   ]);
+});
+
+test('iOS has a splash screen for light and for dark', () => {
+  const assets = 'ios/ParishCommunity/Images.xcassets';
+  const { colors } = JSON.parse(
+    readFileSync(join(copy, assets, 'SplashScreenBackground.colorset/Contents.json'), 'utf8'),
+  );
+
+  expect(colors).toMatchObject([{ idiom: 'universal' }, { appearances: [{ value: 'dark' }] }]);
+});
+
+test.each([
+  ['light', 'values', light.paper],
+  ['dark', 'values-night', dark.paper],
+])('Android’s %s splash screen has the colour of the app’s paper', (_scheme, folder, paper) => {
+  const colors = readFileSync(join(copy, 'android/app/src/main/res', folder, 'colors.xml'), 'utf8');
+
+  expect(colors).toContain(`<color name="splashscreen_background">${paper}<`);
 });
 
 test('iOS claims the links of the server’s host', () => {
