@@ -25,6 +25,7 @@ export * from './message-previews';
 export * from './messages';
 export * from './nearby';
 export * from './parishes';
+export * from './passion-title';
 export * from './prayers';
 export * from './readings';
 export * from './recurrence';

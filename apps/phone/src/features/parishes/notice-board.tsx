@@ -1,5 +1,5 @@
 import type { Occurrence, Parish } from '@parish/contract';
-import { addDays } from '@parish/liturgy/dates';
+import { addDays, datesBetween } from '@parish/liturgy/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../data/present';
@@ -14,8 +14,8 @@ import { cancellationOf } from '../events/cancellation';
 import { languageName } from '../events/language-name';
 import { NothingScheduled } from '../events/nothing-scheduled';
 import { groupByDate, keyOf } from '../events/occurrences';
-
-const boardCategories = ['mass', 'confession', 'adoration'] as const;
+import { useCalendarDays } from '../liturgy/use-calendar-days';
+import { boardPanels } from './board-panels';
 
 /** The coming week's times, set out as on the board by a church door. */
 export function NoticeBoard({
@@ -30,11 +30,8 @@ export function NoticeBoard({
   const now = useNow();
 
   const firstDay = dateInZone(now, parish.timezone);
-  const lastDay = addDays(firstDay, 6);
-  const week = occurrences.filter(({ localDate }) => localDate >= firstDay && localDate <= lastDay);
-  const panels = boardCategories
-    .map((category) => ({ category, times: week.filter((time) => time.category === category) }))
-    .filter(({ times }) => times.length > 0);
+  const week = datesBetween(firstDay, addDays(firstDay, 6));
+  const panels = boardPanels(occurrences, useCalendarDays(week, parish.calendarRegion));
 
   if (panels.length === 0) return <NothingScheduled />;
 
@@ -45,10 +42,10 @@ export function NoticeBoard({
       <Text variant="caption" tone="faded">
         {zone ? t('parishes.weekAheadInZone', { zone }) : t('parishes.weekAhead')}
       </Text>
-      {panels.map(({ category, times }) => (
-        <Section key={category} title={t(`events.category.${category}`)}>
+      {panels.map(({ heading, times, showsTitles }) => (
+        <Section key={heading} title={t(heading)}>
           {[...groupByDate(times)].map(([date, timesOfDay]) => (
-            <BoardDay key={date} date={date} times={timesOfDay} />
+            <BoardDay key={date} date={date} times={timesOfDay} showsTitles={showsTitles} />
           ))}
         </Section>
       ))}
@@ -56,7 +53,13 @@ export function NoticeBoard({
   );
 }
 
-function BoardDay({ date, times }: { date: string; times: Occurrence[] }) {
+interface BoardDayProps {
+  date: string;
+  times: Occurrence[];
+  showsTitles: boolean;
+}
+
+function BoardDay({ date, times, showsTitles }: BoardDayProps) {
   const format = useFormat();
   const isCramped = useIsCramped();
 
@@ -68,7 +71,7 @@ function BoardDay({ date, times }: { date: string; times: Occurrence[] }) {
         </Text>
         <View style={!isCramped && styles.times}>
           {times.map((occurrence) => (
-            <BoardTime key={keyOf(occurrence)} occurrence={occurrence} />
+            <BoardTime key={keyOf(occurrence)} occurrence={occurrence} showsTitle={showsTitles} />
           ))}
         </View>
       </View>
@@ -76,7 +79,7 @@ function BoardDay({ date, times }: { date: string; times: Occurrence[] }) {
   );
 }
 
-function BoardTime({ occurrence }: { occurrence: Occurrence }) {
+function BoardTime({ occurrence, showsTitle }: { occurrence: Occurrence; showsTitle: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { category, start, end, allDay, cancelled, language, church, location } = occurrence;
@@ -84,6 +87,7 @@ function BoardTime({ occurrence }: { occurrence: Occurrence }) {
   const time =
     category === 'mass' ? format.time(start) : `${format.time(start)} – ${format.time(end)}`;
   const note = dotted(
+    showsTitle && occurrence.title,
     cancelled && cancellationOf(t, occurrence),
     languageName(t, language),
     church?.name,

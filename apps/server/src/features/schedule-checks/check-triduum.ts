@@ -1,4 +1,4 @@
-import type { DayCheck } from '@parish/contract';
+import { isPassionTitle, type DayCheck } from '@parish/contract';
 import type { CalendarDay, Language } from '@parish/liturgy/vocabulary';
 import { isEveningMassOn, isMassOn, type SpecialTime } from './coming-weeks';
 import { liturgyTitles } from './wording';
@@ -52,10 +52,7 @@ export function checkTriduum(
   };
 }
 
-const passionTitle =
-  /lord.?s passion|passion of (the|our) lord|(friday|passion) (liturgy|service)|veneration|pasi[oó]n del se[nñ]or|oficios/i;
-
-/** It is no Mass, though some parishes list it as one. Else only its title tells it from a fish fry. */
+/** It is no Mass, though some parishes list it as one. */
 function isPassionOn(date: string, time: SpecialTime): boolean {
-  return isMassOn(date, time) || (time.start.startsWith(date) && passionTitle.test(time.title));
+  return isMassOn(date, time) || (time.start.startsWith(date) && isPassionTitle(time.title));
 }
