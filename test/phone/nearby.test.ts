@@ -92,12 +92,21 @@ test('for this Sunday, a Saturday evening Mass is marked as a vigil', async () =
 });
 
 test('the coming holy day is named above its Masses', async () => {
-  await given.event(await given.parish(), { start: '2027-12-08T12:00' });
+  await given.event(await given.parish(), { start: '2027-02-10T12:00' });
   await openNearby();
 
   await tap('radio', 'Next holy day');
 
-  expect(await screen.findByText(/Immaculate Conception/)).toBeVisible();
+  expect(await screen.findByText('Ash Wednesday')).toBeVisible();
+});
+
+test('a routine Mass on a holy day is said not to be confirmed', async () => {
+  await given.event(await given.parish(), { start: '2027-01-06T08:00', rrule: 'FREQ=WEEKLY' });
+  await openNearby();
+
+  await tap('radio', 'Next holy day');
+
+  expect(await screen.findByText('Usual time, not confirmed for this holy day')).toBeVisible();
 });
 
 test('choosing a language leaves the other Masses out', async () => {

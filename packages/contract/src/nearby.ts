@@ -65,6 +65,8 @@ export const NearbyOccurrence = Occurrence.extend({
   parish: ParishSummary.extend({ street: z.string(), timesConfirmedAt: Instant.nullable() }),
   /** The date of the occasion that was asked for, by this parish's calendar. */
   countsFor: LocalDate.optional(),
+  /** True of a Mass for a holy day whose times its parish has neither given nor confirmed. */
+  usualTimesOnly: z.boolean().optional(),
 });
 export type NearbyOccurrence = z.infer<typeof NearbyOccurrence>;
 

@@ -46,6 +46,14 @@ test('the coming holy day and its vigil are found from weeks before', async () =
   expect(starts).toEqual(['12-07 18:00', '12-08 18:00']);
 });
 
+test('Ash Wednesday is found as a holy day, with no vigil', async () => {
+  await givenMasses(await given.parish(), ['2027-02-09T19:00', '2027-02-10T07:00']);
+
+  const starts = await startsNearby({ occasion: 'holy-day', after: '2027-02-09T12:00:00Z' });
+
+  expect(starts).toEqual(['02-10 07:00']);
+});
+
 test('Ascension Thursday is a holy day only at a parish whose region keeps it', async () => {
   const keeping = await given.parish({ calendarRegion: 'us-ascension-thursday' });
   await givenMasses(keeping, ['2027-05-06T12:00']);

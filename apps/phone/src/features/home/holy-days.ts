@@ -1,5 +1,5 @@
 import type { Occurrence } from '@parish/contract';
-import { anticipatedMass } from '@parish/liturgy/calendar';
+import { anticipatedMass, isHolyDay } from '@parish/liturgy/calendar';
 import type { CalendarDay, CalendarRegion } from '@parish/liturgy/vocabulary';
 import type { Calendar } from '../liturgy/phones-calendar';
 
@@ -7,13 +7,6 @@ export interface HolyDay {
   day: CalendarDay;
   /** Those that keep it on that date. */
   regions: CalendarRegion[];
-}
-
-// Ash Wednesday binds no one to Mass, but fills the churches. Christmas counts even on a Sunday.
-const alwaysTold = ['ash_wednesday', 'nativity_of_the_lord'];
-
-function isHolyDay({ obligation, weekday, celebrations }: CalendarDay) {
-  return (obligation && weekday !== 'sunday') || alwaysTold.includes(celebrations[0].id);
 }
 
 /** The holy days that any of the parishes keeps on these dates. With no parish, the country's. */

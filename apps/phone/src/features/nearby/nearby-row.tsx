@@ -36,7 +36,13 @@ export function NearbyRow({ occurrence }: { occurrence: NearbyOccurrence }) {
           <Text variant="caption" tone="faded">
             {dotted(title, languageName(t, language), location, church.city)}
           </Text>
-          <TimesConfirmed parish={parish} />
+          {occurrence.usualTimesOnly ? (
+            <Text variant="caption" tone="danger">
+              {t('nearby.usualTimesOnly')}
+            </Text>
+          ) : (
+            <TimesConfirmed parish={parish} />
+          )}
         </Touchable>
         <IconButton
           icon="navigate-outline"

@@ -15,6 +15,7 @@ import { NearbyRow } from './nearby-row';
 import { NoTimes } from './no-times';
 import { OccasionHeading } from './occasion-heading';
 import { PlaceField } from './place-field';
+import { TriduumNotice } from './triduum-notice';
 import { useNearby, type Filters } from './use-nearby';
 import { useWhereabouts } from './use-whereabouts';
 
@@ -52,6 +53,7 @@ export function NearbyScreen() {
                 </Text>
               )}
               <FilterChips filters={filters} onChange={setFilters} />
+              {filters.category === 'mass' && <TriduumNotice />}
             </>
           )}
         </View>

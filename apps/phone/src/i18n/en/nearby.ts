@@ -17,5 +17,8 @@ export const nearby = {
   whichPlace: 'Which one?',
   unknownPlace: 'No such place was found. Try a ZIP or a larger town.',
   nothingFound: 'No times were found. Try a greater distance or other choices.',
+  triduum:
+    'The usual Masses are not said during the Triduum. Open a parish to see its own liturgies, such as Good Friday’s.',
+  usualTimesOnly: 'Usual time, not confirmed for this holy day',
   vigil: 'Vigil',
 };

@@ -19,5 +19,8 @@ export const nearby: Catalogue['nearby'] = {
   whichPlace: '¿Cuál de estos lugares?',
   unknownPlace: 'No se encontró ese lugar. Pruebe con un código postal o una ciudad más grande.',
   nothingFound: 'No se encontraron horarios. Pruebe con más distancia o con otras opciones.',
+  triduum:
+    'Durante el Triduo no se celebran las Misas habituales. Abra una parroquia para ver sus celebraciones, como la del Viernes Santo.',
+  usualTimesOnly: 'Horario habitual, sin confirmar para esta celebración',
   vigil: 'Vigilia',
 };

@@ -4,6 +4,7 @@ import type { Position } from '../parishes/position';
 import { findAreas } from './areas';
 import { findPlaces } from './places';
 import { findSoonest } from './soonest';
+import { markUsualTimes } from './usual-times';
 
 export async function findNearby(context: Context, query: NearbyQuery): Promise<Nearby> {
   const { lat, lng, place = '' } = query;
@@ -29,7 +30,7 @@ async function findAround({ db, clock }: Context, centre: Position, query: Nearb
   const hasMore = found.length > pageEnd && pageEnd <= limits.nearbyOffset;
 
   return {
-    occurrences: found.slice(query.offset, pageEnd),
+    occurrences: await markUsualTimes(db, found.slice(query.offset, pageEnd)),
     next: hasMore ? { after: after.toISOString(), offset: pageEnd } : null,
   };
 }

@@ -1,5 +1,5 @@
 import { wallTimeAt, type NearbyOccasion, type Occurrence } from '@parish/contract';
-import { anticipatedMass, calendarDay } from '@parish/liturgy/calendar';
+import { anticipatedMass, calendarDay, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays, sundayOnOrAfter } from '@parish/liturgy/dates';
 import type { CalendarDay, CalendarRegion } from '@parish/liturgy/vocabulary';
 import type { Span } from '../events/span';
@@ -53,11 +53,6 @@ function comingHolyDay(today: string, region: CalendarRegion): CalendarDay | und
   while (day && !isHolyDay(day)) day = calendarDay(addDays(day.date, 1), region, 'en');
 
   return day;
-}
-
-/** Christmas has its own Mass times even when it falls on a Sunday. */
-function isHolyDay({ obligation, weekday, celebrations }: CalendarDay): boolean {
-  return obligation && (weekday !== 'sunday' || celebrations[0].id === 'nativity_of_the_lord');
 }
 
 function isVigil({ category, localDate, start }: Occurrence, eve: CalendarDay, day: CalendarDay) {

@@ -3,16 +3,15 @@ import { addDays } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../context';
 import { listSeries } from '../events/coming-dates';
-import { toOccurrence } from '../events/list-occurrences';
-import { loadSlots } from '../events/load-slots';
 import { spanOfDates } from '../events/span';
 import { getParish } from '../parishes/get-parish';
 import { checkConfirmation } from './check-confirmation';
 import { checkEnding } from './check-ending';
 import { checkHolyDay } from './check-holy-day';
 import { checkTriduum } from './check-triduum';
-import { comingDays, lastCheckedDate, type SpecialTime } from './coming-weeks';
+import { comingDays, lastCheckedDate } from './coming-weeks';
 import { listConfirmedDays, listConfirmedEndings } from './confirmations';
+import { listSpecialTimes } from './special-times';
 
 export async function listChecks(
   context: Context,
@@ -32,7 +31,9 @@ export async function listChecks(
 }
 
 async function listDayChecks(context: Context, parish: Parish, today: string, language: Language) {
-  const times = await listSpecialTimes(context, parish.id, today);
+  // From yesterday, for today's vigil.
+  const span = spanOfDates(addDays(today, -1), lastCheckedDate(today));
+  const times = await listSpecialTimes(context.db, [parish.id], span);
   const confirmed = await listConfirmedDays(context, parish.id);
 
   return comingDays(today, parish.calendarRegion, language)
@@ -52,23 +53,4 @@ async function listEndingChecks(context: Context, { id, timezone }: Parish, toda
       ({ event, lastDate }) =>
         !confirmed.some((ending) => ending.eventId === event.id && ending.lastDate === lastDate),
     );
-}
-
-/** Events that happen once or yearly, and dates of a series that were given times of their own. */
-async function listSpecialTimes(
-  { db }: Context,
-  parishId: string,
-  today: string,
-): Promise<SpecialTime[]> {
-  // From yesterday, for today's vigil.
-  const span = spanOfDates(addDays(today, -1), lastCheckedDate(today));
-  const found = await loadSlots(db, [parishId], span);
-
-  return found
-    .filter(
-      ({ event: { rrule }, slot }) =>
-        rrule === null || rrule.includes('FREQ=YEARLY') || slot.change?.movedStart,
-    )
-    .map(({ event, slot }) => toOccurrence(event, slot, []))
-    .filter(({ cancelled, allDay }) => !cancelled && !allDay);
 }

@@ -1,0 +1,56 @@
+import type { NearbyOccurrence } from '@parish/contract';
+import { calendarDay, isHolyDay } from '@parish/liturgy/calendar';
+import { addDays } from '@parish/liturgy/dates';
+import type { CalendarDay } from '@parish/liturgy/vocabulary';
+import type { Database } from '../../db/database';
+import { spanOfDates } from '../events/span';
+import { hasOwnMass } from '../schedule-checks/check-holy-day';
+import { listSpecialTimes } from '../schedule-checks/special-times';
+
+/** A routine Mass may not be said on a holy day, so it is marked until its parish speaks for that day. */
+export async function markUsualTimes(db: Database, found: NearbyOccurrence[]) {
+  const doubtful = new Set<NearbyOccurrence>();
+
+  for (const { day, masses } of massesByHolyDay(found)) {
+    const parishIds = masses.map(({ parishId }) => parishId);
+    const settled = await findSettledParishes(db, parishIds, day);
+
+    for (const mass of masses) {
+      if (!settled.includes(mass.parishId)) doubtful.add(mass);
+    }
+  }
+
+  return found.map((each) => ({ ...each, usualTimesOnly: doubtful.has(each) }));
+}
+
+function massesByHolyDay(found: NearbyOccurrence[]) {
+  const byDate = new Map<string, { day: CalendarDay; masses: NearbyOccurrence[] }>();
+
+  for (const mass of found.filter(({ category }) => category === 'mass')) {
+    const day = calendarDay(mass.countsFor ?? mass.localDate, mass.parish.calendarRegion, 'en');
+    if (!day || !isHolyDay(day)) continue;
+
+    const holyDay = byDate.get(day.date) ?? { day, masses: [] };
+    holyDay.masses.push(mass);
+    byDate.set(day.date, holyDay);
+  }
+
+  return [...byDate.values()];
+}
+
+/** Those that gave the day a Mass of its own, or said that their usual times are right. */
+async function findSettledParishes(db: Database, parishIds: string[], day: CalendarDay) {
+  const times = await listSpecialTimes(db, parishIds, spanOfDates(addDays(day.date, -1), day.date));
+  const confirmations = await db
+    .selectFrom('confirmedDays')
+    .select('parishId')
+    .where('parishId', 'in', parishIds)
+    .where('date', '=', day.date)
+    .execute();
+
+  return parishIds.filter((id) => {
+    const ownTimes = times.filter(({ parishId }) => parishId === id);
+
+    return hasOwnMass(day, ownTimes) || confirmations.some(({ parishId }) => parishId === id);
+  });
+}
