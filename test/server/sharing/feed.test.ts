@@ -93,6 +93,15 @@ test('an event at another church has that church’s address', async () => {
   expect(location).toBe('Crypt, St. Isidore, 4 Furrow Road, Chatham, IL 62629');
 });
 
+test('the calendar’s name comes before its events, as RFC 5545 requires', async () => {
+  const parish = await given.parish({ name: 'St. Rita' });
+  await given.event(parish);
+
+  const [head] = (await textOf(parish)).split('BEGIN:VEVENT');
+
+  expect(head).toContain('X-WR-CALNAME:St. Rita');
+});
+
 test('a feed with no event still has a component, as RFC 5545 requires', async () => {
   const calendar = await calendarOf(await given.parish());
 

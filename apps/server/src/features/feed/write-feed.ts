@@ -1,5 +1,5 @@
 import { addressOf, type Occurrence, type Parish } from '@parish/contract';
-import ical, { ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import ical, { escape, ICalEventTransparency, type ICalEventData } from 'ical-generator';
 import type { Context } from '../../context';
 import { getParish } from '../parishes/get-parish';
 import { feedOccurrences } from './feed-occurrences';
@@ -30,8 +30,8 @@ export async function writeFeed(context: Context, parishId: string): Promise<str
   const calendar = ical({
     prodId: { company: 'Parish Community', product: 'Parish calendar', language: 'EN' },
     ttl: secondsBetweenPolls,
-    // Not the library's `name`, which it writes unescaped.
-    x: { 'X-WR-CALNAME': withoutControls(parish.name) },
+    // The library escapes an event's text, but not the calendar's name.
+    name: escape(withoutControls(parish.name), false),
   });
 
   for (const occurrence of occurrences) {
