@@ -72,6 +72,24 @@ test('a photo that was never scrolled to is kept on the phone', async () => {
   expect(screen.queryByLabelText('The last page')).toBeNull();
 });
 
+test('an edition opened for the first time is said to be saved offline', async () => {
+  const device = await openReader(await given.bulletin(await given.parish()));
+
+  await waitFor(() => expect(device.toasts).toEqual(['Saved offline']));
+});
+
+test('an edition that was already saved is not announced again', async () => {
+  const bulletin = await given.bulletin(await given.parish());
+  const device = await openReader(bulletin);
+  await waitFor(() => expect(device.toasts).toHaveLength(1));
+  device.keptPictures.clear();
+
+  await restartApp(device, { at: `/bulletins/${bulletin.id}` });
+
+  await waitFor(() => expect(device.keptPictures.size).toBe(1));
+  expect(device.toasts).toHaveLength(1);
+});
+
 test('a picture that did not arrive is fetched when the signal returns', async () => {
   const device = guestsPhone();
   device.loseRequestsTo('/v1/images');

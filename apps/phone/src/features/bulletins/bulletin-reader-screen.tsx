@@ -5,22 +5,26 @@ import { View } from 'react-native';
 import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { Ornament } from '../../ui/ornament';
 import { ListScreen, Screen } from '../../ui/screen';
 import { space } from '../../ui/theme';
 import { BlockView } from './block-view';
 import { EditionAccent } from './edition-accent';
 import { Masthead } from './masthead';
-import { Ornament } from '../../ui/ornament';
 import { ShareBulletinButton } from './share-bulletin-button';
 import { useBulletin } from './use-bulletins';
 import { useKeptPictures } from './use-kept-pictures';
+import { useSavedToast } from './use-saved-toast';
 
 export function BulletinReaderScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useBulletin(id);
+  const tellSaved = useSavedToast(Boolean(query.data));
 
-  if (query.data) return <Reader bulletin={query.data} onRefresh={query.refetch} />;
+  if (query.data) {
+    return <Reader bulletin={query.data} onRefresh={query.refetch} onSaved={tellSaved} />;
+  }
 
   return (
     <Screen title={t('bulletins.readerTitle')} onRefresh={query.refetch}>
@@ -36,13 +40,14 @@ export function BulletinReaderScreen() {
 interface ReaderProps {
   bulletin: Bulletin;
   onRefresh: () => Promise<unknown>;
+  onSaved: () => void;
 }
 
-function Reader({ bulletin, onRefresh }: ReaderProps) {
+function Reader({ bulletin, onRefresh, onSaved }: ReaderProps) {
   const { t } = useTranslation();
   const router = useRouter();
 
-  useKeptPictures(bulletin);
+  useKeptPictures(bulletin, onSaved);
 
   return (
     <EditionAccent date={bulletin.editionDate}>

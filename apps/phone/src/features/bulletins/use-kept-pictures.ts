@@ -5,15 +5,17 @@ import { useServices } from '../../data/use-services';
 import { usePictureUrl } from '../../ui/picture';
 
 /** Downloads all of an open edition's pictures, also those that have not been scrolled to. */
-export function useKeptPictures(bulletin: Bulletin) {
+export function useKeptPictures(bulletin: Bulletin, onAllKept: () => void) {
   const { device } = useServices();
   const urlOf = usePictureUrl({ edgeToEdge: true });
 
   const keepAll = useEffectEvent(async ({ cover, blocks }: Bulletin) => {
     const pictures = [cover, ...blocks].flatMap((part) => part?.picture ?? []);
     const arrivals = await Promise.all(pictures.map((each) => device.keepPicture(urlOf(each))));
+    const hasAll = arrivals.every(Boolean);
+    if (hasAll) onAllKept();
 
-    return arrivals.every(Boolean);
+    return hasAll;
   });
 
   useEffect(() => {

@@ -7,6 +7,7 @@ export const bulletins = {
   withdrawn: 'This bulletin is not available. The parish may have withdrawn it.',
   allEditions: 'All editions',
   allEditionsOf: 'All editions from {{parish}}',
+  savedOffline: 'Saved offline',
   photo: 'Photo',
   share: 'Share',
 };

@@ -9,6 +9,7 @@ export const bulletins: Catalogue['bulletins'] = {
   withdrawn: 'Este boletín no está disponible. Puede que la parroquia lo haya retirado.',
   allEditions: 'Todas las ediciones',
   allEditionsOf: 'Todas las ediciones de {{parish}}',
+  savedOffline: 'Disponible sin conexión',
   photo: 'Foto',
   share: 'Compartir',
 };
