@@ -103,7 +103,7 @@ test('a star that the account refuses is taken back with a word', async () => {
   await returnFromBackground();
 
   await screen.findByRole('button', { name: star, selected: false });
-  expect(device.toasts).toEqual(['Remove one favorite to add another.']);
+  expect(device.toasts).toEqual(['Remove one to add another']);
 });
 
 test('a favorite added on another phone arrives on returning to the app', async () => {

@@ -19,7 +19,7 @@ const refusals = {
   signed_out: 'Signed out. Please sign in again.',
   not_permitted: 'Not permitted',
   not_found: 'That could not be found. It may have been removed.',
-  favorites_full: 'Remove one favorite to add another.',
+  favorites_full: 'Remove one to add another',
   groups_full: 'This parish has no room for another group. Rename one that is no longer used.',
   staff_full: 'This parish has no room for more staff. Remove someone first.',
   address_taken: 'That belongs to another account. Sign in to that account and remove it first.',

@@ -32,7 +32,7 @@ export const errors: Catalogue['errors'] = {
     signed_out: 'Se cerró su sesión. Inicie sesión de nuevo.',
     not_permitted: 'No tiene permiso',
     not_found: 'No se encontró. Puede que se haya eliminado.',
-    favorites_full: 'Quite una favorita para agregar otra.',
+    favorites_full: 'Quite una para agregar otra',
     groups_full: 'En esta parroquia no cabe otro grupo. Cambie el nombre de uno que ya no se use.',
     staff_full: 'En esta parroquia no cabe más personal. Primero quite a alguien.',
     address_taken: 'Ese dato es de otra cuenta. Inicie sesión en ella y quítelo primero.',
