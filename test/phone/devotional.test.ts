@@ -23,10 +23,10 @@ test('Home’s teaser opens today’s reflection', async () => {
 
 test('swiping ends thirty days back', async () => {
   await openApp({ device: guestsPhone(), at: '/devotional' });
+  await screen.findByText('Stay with him.');
+  const [pager] = screen.container.queryAll(({ props }) => props.pagingEnabled);
 
-  await fireEvent.scroll(await screen.findByText('Stay with him.'), {
-    nativeEvent: { contentOffset: { x: 0, y: 0 } },
-  });
+  await fireEvent.scroll(pager, { nativeEvent: { contentOffset: { x: 0, y: 0 } } });
 
   expect(await screen.findByRole('heading', { name: 'Full of Grace' })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Previous day' })).toBeDisabled();

@@ -29,18 +29,16 @@ export function HomeScreen() {
       actions={
         <>
           <StaffConsoleButton />
-          <>
-            <IconButton
-              icon="search"
-              label={t('parishes.finderTitle')}
-              onPress={() => router.push('/find-parish')}
-            />
-            <IconButton
-              icon="person-circle-outline"
-              label={t('profile.title')}
-              onPress={() => router.push('/profile')}
-            />
-          </>
+          <IconButton
+            icon="search"
+            label={t('parishes.finderTitle')}
+            onPress={() => router.push('/find-parish')}
+          />
+          <IconButton
+            icon="person-circle-outline"
+            label={t('profile.title')}
+            onPress={() => router.push('/profile')}
+          />
         </>
       }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}

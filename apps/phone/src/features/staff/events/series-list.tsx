@@ -1,6 +1,6 @@
 import type { ParishSummary } from '@parish/contract';
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../ui/awaiting';
 import { dotted } from '../../../ui/dotted';
@@ -14,7 +14,7 @@ import { useEventWords } from './use-event-words';
 interface Props {
   parish: ParishSummary;
   actions: ReactNode;
-  tabs: ReactNode;
+  tabs: ReactElement;
 }
 
 export function SeriesList({ parish, actions, tabs }: Props) {
@@ -28,7 +28,7 @@ export function SeriesList({ parish, actions, tabs }: Props) {
       title={t('staffEvents.title')}
       actions={actions}
       onRefresh={query.refetch}
-      ListHeaderComponent={<>{tabs}</>}
+      ListHeaderComponent={tabs}
       data={query.data?.events}
       keyExtractor={({ id }) => id}
       renderItem={({ item: event }) => (
