@@ -26,6 +26,12 @@ function run(entry, settings) {
   return { child, ended: ending.then(([[code], complaint]) => ({ code, complaint })) };
 }
 
+function untilListening(child) {
+  return new Promise((resolve) => {
+    child.stdout.on('data', (line) => String(line).includes('listening') && resolve());
+  });
+}
+
 async function unusedPort() {
   const listener = createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');
@@ -47,7 +53,7 @@ test('the server does not start without a setting, and names it', async () => {
 // Windows has no signal that asks a process to stop.
 test.skipIf(process.platform === 'win32')('the server stops cleanly when asked', async () => {
   const { child, ended } = run(production, { DATABASE_URL: await createTestDatabase() });
-  await once(child.stdout, 'data');
+  await untilListening(child);
 
   child.kill('SIGTERM');
 

@@ -1,4 +1,5 @@
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 
 /** Runs a change in a transaction. One parish's changes take turns, so that its limits hold. */
@@ -7,8 +8,8 @@ export function changeParish<Result>(
   parishId: string,
   change: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction().execute(async (db) => {
-    const parish = await db
+  return inTransaction(context, async (transaction) => {
+    const parish = await transaction.db
       .selectFrom('parishes')
       .select('id')
       .where('id', '=', parishId)
@@ -16,6 +17,6 @@ export function changeParish<Result>(
       .executeTakeFirst();
     if (!parish) throw new Refusal('not_found', 'No parish has this id');
 
-    return change({ ...context, db });
+    return change(transaction);
   });
 }
