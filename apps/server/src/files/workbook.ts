@@ -4,7 +4,8 @@ import readXlsxFile, { type Row } from 'read-excel-file/universal';
 import { Refusal } from '../refusal';
 import { checkUnpackedSize } from './unpacked-size';
 
-const maxUnpackedMegabytes = 120;
+// A workbook is read whole, in several times its size of memory. A CSV may be larger.
+const maxUnpackedMegabytes = 40;
 const maxSheetRows = 1_048_576;
 const maxCells = 10_000_000;
 
