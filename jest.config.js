@@ -17,6 +17,8 @@ const project = (platform) => ({
 
 export default {
   projects: [project('ios'), project('android')],
+  // Each worker's server has its own connections, and PostgreSQL allows 100 by default.
+  maxWorkers: 3,
   globalSetup: '<rootDir>/test/phone/support/global-setup.mjs',
   globalTeardown: '<rootDir>/test/phone/support/global-teardown.mjs',
   // On a cold cache, a file's first test waits while React Native is compiled.

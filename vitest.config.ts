@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Each worker's server has its own connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
     projects: [
       {
         test: {
