@@ -15,7 +15,7 @@ async function parishWithConfessionAtMission() {
 async function openConfession() {
   const device = guestsPhone({ favorites: [await parishWithConfessionAtMission()] });
   await openApp({ device });
-  await tap('button', /Confession/);
+  await tap('button', /9:00.*Confession/);
 
   return device;
 }

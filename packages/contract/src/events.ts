@@ -34,6 +34,8 @@ export const Occurrence = z.object({
   /** Where its rule puts it, on the wall clock. This names the occurrence even after a move. */
   originalStart: z.string(),
   allDay: z.boolean(),
+  /** False for what happens once or yearly, and for a date that was given a time of its own. */
+  routine: z.boolean().default(false),
   cancelled: z.boolean(),
   /** Given when the Church's calendar cancelled it, and not the parish. */
   cancelReason: z.enum(['triduum']).optional(),

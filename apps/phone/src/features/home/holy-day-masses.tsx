@@ -40,6 +40,9 @@ export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: Paris
         masses={onTheDay.filter(isToCome)}
         parish={parish}
       />
+      {masses.some(isToCome) && masses.every(({ routine }) => routine) && (
+        <Text tone="faded">{t('home.holyDay.routineOnly')}</Text>
+      )}
       {query.error !== null && <Text tone="faded">{t('home.holyDay.notLoaded')}</Text>}
       {query.isWhole && !masses.some(isToCome) && (
         <Text tone="faded">

@@ -49,6 +49,7 @@ export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[])
     originalStart: isAsRuled ? start.slice(0, 16) : toWallTime(slot.originalMinute),
     // One date of an all-day series may have been moved to a time of day.
     allDay: details.allDay && start.includes('T00:00') && end.includes('T00:00'),
+    routine: isRoutine(event, slot),
     cancelled: slot.change?.cancelled ?? cancelReason !== undefined,
     cancelReason,
     church: churches.find(({ id }) => id === details.churchId) ?? null,
@@ -56,4 +57,8 @@ export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[])
     notes: details.notes,
     language: details.language,
   };
+}
+
+function isRoutine({ rrule }: StoredEvent, { change }: Slot): boolean {
+  return rrule !== null && !rrule.includes('FREQ=YEARLY') && !change?.movedStart;
 }

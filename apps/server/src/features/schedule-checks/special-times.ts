@@ -13,10 +13,6 @@ export async function listSpecialTimes(
   const found = await loadSlots(db, parishIds, span);
 
   return found
-    .filter(
-      ({ event: { rrule }, slot }) =>
-        rrule === null || rrule.includes('FREQ=YEARLY') || slot.change?.movedStart,
-    )
     .map(({ event, slot }) => toOccurrence(event, slot, []))
-    .filter(({ cancelled, allDay }) => !cancelled && !allDay);
+    .filter(({ routine, cancelled, allDay }) => !routine && !cancelled && !allDay);
 }
