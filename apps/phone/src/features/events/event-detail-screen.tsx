@@ -3,11 +3,13 @@ import { monthOf } from '@parish/liturgy/dates';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useToday } from '../../data/present';
 import { NotFoundScreen } from '../../navigation/not-found-screen';
 import { Awaiting } from '../../ui/awaiting';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { useParish } from '../parishes/use-parish';
+import { monthsToWatch } from '../reminders/chosen-occurrences';
 import { EventDetails } from './event-details';
 import { startTimeOf } from './occurrence-href';
 import { useOccurrences } from './use-occurrences';
@@ -24,6 +26,9 @@ function EventDetail({ id, parishId, date, time }: z.infer<typeof Params>) {
   const { t } = useTranslation();
   const parish = useParish(parishId);
   const month = useOccurrences([parishId], [monthOf(date)]);
+
+  // The reminder switches need these. Asked for now, they come in the same round trip.
+  useOccurrences([parishId], monthsToWatch(date, useToday()));
 
   // A reminder may have been set before the time was changed.
   const onDate = month.occurrences.filter((each) => each.eventId === id && each.localDate === date);
