@@ -89,12 +89,12 @@ test("an appointee's address leaves the log with their account", async () => {
 
 test('the next page goes on where the first ended', async () => {
   const { parish, api } = await givenDesk();
-  for (let n = 1; n <= 52; n++) await given.church(parish, { name: `Mission ${n}` });
+  for (let n = 1; n <= 52; n++) await api.createGroup(parish.id, { name: `Group ${n}` });
 
   const first = await api.listActivity(parish.id);
   const { activity } = await api.listActivity(parish.id, first.nextCursor);
 
-  expect(activity.map(({ subject }) => subject)).toEqual(['Mission 2', 'Mission 1']);
+  expect(activity.map(({ subject }) => subject)).toEqual(['Group 2', 'Group 1']);
 });
 
 test('an editor may not read the log', async () => {
