@@ -36,7 +36,8 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     }),
 
   // With SCREENSHOTS set to a folder, each test leaves a picture of where it ended.
-  page: async ({ page }, use, { title }) => {
+  page: async ({ page, server }, use, { title }) => {
+    await page.clock.setSystemTime(server.clock.now());
     await use(page);
 
     if (process.env.SCREENSHOTS) {
