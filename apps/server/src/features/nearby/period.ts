@@ -1,4 +1,4 @@
-import { wallTimeAt, type NearbyOccasion, type Occurrence } from '@parish/contract';
+import { addMinutes, wallTimeAt, type NearbyOccasion, type Occurrence } from '@parish/contract';
 import { anticipatedMass, calendarDay, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays, sundayOnOrAfter } from '@parish/liturgy/dates';
 import type { CalendarDay, CalendarRegion } from '@parish/liturgy/vocabulary';
@@ -64,9 +64,13 @@ function isVigil({ category, localDate, start }: Occurrence, eve: CalendarDay, d
   return anticipatedMass(eve, day, start.slice(11, 16)) !== undefined;
 }
 
-/** An hour early, since a 02:30 that daylight saving skips is still to come at 03:15. */
+/** Just after the clocks change it is an hour early, since a skipped 02:30 is still to come at 03:15. */
 function earliestStart(after: Date, timezone: string): string {
-  return wallTimeAt(addHours(after, -1), timezone);
+  const now = wallTimeAt(after, timezone);
+  const haveClocksChanged =
+    wallTimeAt(addHours(after, -24), timezone) !== addMinutes(now, -24 * 60);
+
+  return haveClocksChanged ? wallTimeAt(addHours(after, -1), timezone) : now;
 }
 
 function addHours(instant: Date, hours: number): Date {

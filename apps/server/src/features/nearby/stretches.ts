@@ -11,29 +11,35 @@ interface Wanted {
 
 const minutesInDay = 24 * 60;
 
-/** A span begins with an hour that is already past, which can fill no page. */
-const pastMinutes = 60;
+const secondStretchMinutes = 30;
 
 /**
  * The span in pieces, to be searched in turn. The first is about as long as it takes to fill a
- * page, which in a city may be minutes. Each later one is twice as long as the one before.
+ * page, which in a city may be minutes. In case that falls short, ever longer ones follow.
  */
 export async function stretchesOf(db: Database, parishIds: string[], span: Span, wanted: Wanted) {
   const stretches: Span[] = [];
   let { first } = span;
-  let minutes = await guessMinutesToFill(db, parishIds, first, wanted);
+
+  const guess = await guessMinutesToFill(db, parishIds, first, wanted);
+  let minutes = guess ?? minutesInDay;
+  let nextMinutes = guess === undefined ? 2 * minutesInDay : secondStretchMinutes;
 
   while (first <= span.last) {
     const last = addMinutes(first, minutes);
     stretches.push({ first, last: last < span.last ? last : span.last });
     first = addMinutes(last, 1);
-    minutes *= 2;
+    minutes = nextMinutes;
+    nextMinutes *= 4;
   }
 
   return stretches;
 }
 
-/** Goes by each event's time of day and weekdays. A wrong guess costs time, never a result. */
+/**
+ * Goes by each event's time of day and weekdays. A wrong guess costs time, never a result.
+ * Undefined when a day is not enough.
+ */
 async function guessMinutesToFill(
   db: Database,
   parishIds: string[],
@@ -49,11 +55,10 @@ async function guessMinutesToFill(
     .where(sql<boolean>`parish_id = any(${parishIds})`)
     .where((eb) => eb.and({ category }))
     .where(usuallyStartsWithin({ first, last: addMinutes(first, minutesInDay) }))
-    .where(wait, '>=', pastMinutes)
     .orderBy('minutes')
     .offset(enough)
     .limit(1)
     .executeTakeFirst();
 
-  return lastNeeded?.minutes ?? minutesInDay;
+  return lastNeeded?.minutes;
 }
