@@ -49,10 +49,9 @@ function candidates(
   category: EventCategory | undefined,
 ) {
   const fitsTheCategory = category ? sql`category = ${category}` : sql`true`;
-  const hasChangedDate = sql`exists (
-    select from occurrence_changes
-    where event_id = events.id
-      and (original_start between ${first} and ${last} or moved_start between ${first} and ${last})
+  const hasChangedDate = sql`events.id in (
+    select event_id from occurrence_changes
+    where original_start between ${first} and ${last} or moved_start between ${first} and ${last}
   )`;
 
   return sql<boolean>`((${fitsTheCategory} and (${fitsTheTime})) or ${hasChangedDate})`;

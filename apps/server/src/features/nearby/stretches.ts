@@ -56,7 +56,8 @@ async function guessMinutesToFill(
     .where((eb) => eb.and({ category }))
     .where(usuallyStartsWithin({ first, last: addMinutes(first, minutesInDay) }))
     .orderBy('minutes')
-    .offset(enough)
+    // Some will have no date that day, such as a First Friday Mass.
+    .offset(Math.ceil(enough * 1.25))
     .limit(1)
     .executeTakeFirst();
 
