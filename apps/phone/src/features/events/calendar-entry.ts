@@ -1,6 +1,5 @@
-import type { Occurrence, Parish } from '@parish/contract';
+import { addressOf, type Occurrence, type Parish } from '@parish/contract';
 import type { CalendarEntry } from '../../device/device';
-import { addressOf } from '../parishes/address';
 import { lastDateOf } from './occurrences';
 
 export function calendarEntryOf(occurrence: Occurrence, parish: Parish): CalendarEntry {

@@ -1,4 +1,4 @@
-import type { Occurrence, Parish } from '@parish/contract';
+import { addressOf, type Occurrence, type Parish } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
@@ -8,7 +8,6 @@ import { dotted } from '../../ui/dotted';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { addressOf } from '../parishes/address';
 import { DirectionsRow } from '../parishes/directions-row';
 import { EventReminderToggles } from '../reminders/event-reminder-toggles';
 import { calendarEntryOf } from './calendar-entry';

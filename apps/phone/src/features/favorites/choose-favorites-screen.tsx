@@ -1,4 +1,4 @@
-import { limits } from '@parish/contract';
+import { limits, placeOf } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { placeOf } from '../parishes/address';
 import { useFavorites, useLeftOverFavorites } from './use-favorites';
 import { useRemoveFavorite } from './use-remove-favorite';
 

@@ -1,8 +1,7 @@
-import { limits, type ParishSummary } from '@parish/contract';
+import { limits, placeOf, type ParishSummary } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { IconButton } from '../../ui/icon-button';
-import { placeOf } from '../parishes/address';
 import { useIsFavorite } from './use-favorites';
 import { useRemoveFavorite } from './use-remove-favorite';
 

@@ -1,10 +1,10 @@
+import { placeOf } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
 import { ListScreen } from '../../ui/screen';
-import { placeOf } from '../parishes/address';
 import { useFavorites, useSelectedParish } from './use-favorites';
 
 export function SwitchParishScreen() {

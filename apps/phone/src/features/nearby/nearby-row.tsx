@@ -1,4 +1,4 @@
-import type { NearbyOccurrence } from '@parish/contract';
+import { addressOf, type NearbyOccurrence } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,6 @@ import { Touchable } from '../../ui/touchable';
 import { languageName } from '../events/language-name';
 import { hasStarted } from '../events/occurrences';
 import { useOccurrenceTimes } from '../events/use-occurrence-times';
-import { addressOf } from '../parishes/address';
 import { milesOf } from '../parishes/distance';
 import { TimesConfirmed } from '../parishes/times-confirmed';
 

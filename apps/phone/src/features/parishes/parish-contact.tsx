@@ -1,10 +1,9 @@
-import { dialUrl, type Parish } from '@parish/contract';
+import { addressOf, dialUrl, type Parish } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
-import { addressOf } from './address';
 import { DirectionsRow } from './directions-row';
 
 export function ParishContact({ parish }: { parish: Parish }) {

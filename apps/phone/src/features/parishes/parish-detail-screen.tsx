@@ -1,3 +1,4 @@
+import { placeOf } from '@parish/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import { ParishBulletinsLink } from '../bulletins/parish-bulletins-link';
 import { useComingOccurrences } from '../events/use-occurrences';
 import { FavoriteStar } from '../favorites/favorite-star';
 import { ParishGroupsLink } from '../groups/parish-groups-link';
-import { placeOf } from './address';
 import { ClosedParish } from './closed-parish';
 import { NoticeBoard } from './notice-board';
 import { ParishContact } from './parish-contact';

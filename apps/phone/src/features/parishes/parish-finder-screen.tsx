@@ -1,4 +1,4 @@
-import { limits, type FoundParish } from '@parish/contract';
+import { limits, placeOf, type FoundParish } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
@@ -16,7 +16,6 @@ import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
 import { FavoriteStar } from '../favorites/favorite-star';
 import { NearbyLink } from '../nearby/nearby-link';
-import { placeOf } from './address';
 import { milesOf } from './distance';
 import { LocationTrouble } from './location-trouble';
 import { useParishSearch } from './use-parish-search';

@@ -1,4 +1,4 @@
-import type { ParishSummary } from '@parish/contract';
+import { placeOf, type ParishSummary } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space, touchTarget, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { placeOf } from '../parishes/address';
 
 interface Props {
   parish: ParishSummary;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, Chips } from '../../ui/chip';
+import { TimeField } from '../../ui/picker-fields';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { ToggleRow } from '../../ui/toggle-row';
-import { TimeField } from '../staff/events/picker-fields';
 import { ChosenEventRow } from './chosen-event-row';
 import { PermissionNotice } from './permission-notice';
 import { leadsInMinutes } from './reminder-choices';

@@ -1,3 +1,4 @@
+import { placeOf } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useUser } from '../account/use-user';
 import { useSelectedParish } from '../favorites/use-favorites';
-import { placeOf } from '../parishes/address';
 import { ChecksRow } from './checks/checks-row';
 import { useStaffGroups } from './groups/use-staff-groups';
 import { StaffOnlyScreen } from './staff-only-screen';

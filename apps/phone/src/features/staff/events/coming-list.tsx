@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { Awaiting } from '../../../ui/awaiting';
 import { Button } from '../../../ui/button';
+import { DateField } from '../../../ui/picker-fields';
 import { ListScreen } from '../../../ui/screen';
 import { Rubric } from '../../../ui/section';
 import { space } from '../../../ui/theme';
 import { NothingScheduled } from '../../events/nothing-scheduled';
 import { groupByDate, keyOf } from '../../events/occurrences';
 import { useOccurrences } from '../../events/use-occurrences';
-import { DateField } from './picker-fields';
 import { StaffOccurrenceRow } from './staff-occurrence-row';
 import { useParishToday } from './use-parish-today';
 

@@ -2,8 +2,8 @@ import { endingKinds, suggestedEnding, type Ending } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../../data/present';
 import { ChooseOne } from '../../../../ui/choices';
+import { DateField } from '../../../../ui/picker-fields';
 import { TextField } from '../../../../ui/text-field';
-import { DateField } from '../picker-fields';
 
 interface Props {
   ending: Ending;

@@ -13,10 +13,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../../i18n/use-format';
 import { Notice } from '../../../../ui/notice';
+import { DateField, TimeField } from '../../../../ui/picker-fields';
 import { Text } from '../../../../ui/text';
 import { space } from '../../../../ui/theme';
 import { ToggleRow } from '../../../../ui/toggle-row';
-import { DateField, TimeField } from '../picker-fields';
 import { FieldGroup } from './field-group';
 
 export function WhenFields({

@@ -1,13 +1,13 @@
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useServices } from '../../../data/use-services';
-import type { PickerProps } from '../../../device/device';
-import { useFormat } from '../../../i18n/use-format';
-import { Icon, type IconName } from '../../../ui/icon';
-import { Text } from '../../../ui/text';
-import { radius, space, useTheme } from '../../../ui/theme';
-import { Touchable } from '../../../ui/touchable';
+import { useServices } from '../data/use-services';
+import type { PickerProps } from '../device/device';
+import { useFormat } from '../i18n/use-format';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { radius, space, useTheme } from './theme';
+import { Touchable } from './touchable';
 
 interface Props {
   label: string;

@@ -1,1 +1,0 @@
-export { addressOf, placeOf } from '@parish/contract';
