@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { answerAlert, favoritesInAccountOf } from './support/account';
+import { answerAlert, contentsOf, favoritesInAccountOf } from './support/account';
 import { openApp } from './support/open-app';
 import { guestsPhone, signedInPhone } from './support/phone';
 import { given, server } from './support/server';
@@ -76,6 +76,19 @@ test('verifying a second account’s only address offers to bring its favorites 
   await answerAlert(device, 'Combine');
 
   expect(await screen.findByText('St. Clare')).toBeOnTheScreen();
+});
+
+test('the stars of an account that is folded in reach the phone at once', async () => {
+  const other = await given.user({ email: null, phone: '+12175550154' });
+  await other.api.starPrayer('act-of-hope');
+  const device = await openProfileOf(await given.user());
+  await tap('button', /Phone/);
+  await askForTextCode('217 555 0154');
+  await enterCodeSentTo('+12175550154');
+
+  await answerAlert(device, 'Combine');
+
+  await waitFor(() => expect(contentsOf(device.storage)).toContain('act-of-hope'));
 });
 
 test('an address of an account that cannot be folded is refused in words', async () => {

@@ -1,3 +1,4 @@
+import type { User } from '@parish/contract';
 import {
   createConnection,
   createQueryClient,
@@ -59,11 +60,11 @@ export function createServices(phone: Device) {
   const stars = createStars(device.storage, account);
   const readMarks = createReadMarks(device, session.api, queryClient);
 
-  function forgetPrivateData(): void {
+  function forgetPrivateData(user: User | null): void {
     forgetPrivateQueries(queryClient, device.cache);
-    favorites.clear();
-    stars.clear();
-    readMarks.clear();
+    favorites.leaveAccount(user);
+    stars.leaveAccount(user);
+    readMarks.leaveAccount(user);
     device.push.clearTray();
   }
 

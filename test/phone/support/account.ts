@@ -7,6 +7,12 @@ export async function favoritesInAccountOf(user) {
   return parishes.map(({ name }) => name);
 }
 
+export async function starsInAccountOf(user) {
+  const { stars } = await user.api.listStarredPrayers();
+
+  return stars.map(({ prayerId }) => prayerId);
+}
+
 /** All that these stores of a phone hold, as one text. */
 export function contentsOf(...stores) {
   return stores.flatMap((store) => store.keys().map((key) => store.get(key))).join('\n');

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { KeyValueStore } from '../device/device';
-import { isTemporary } from './failures';
+import { isRefusal, isTemporary } from './failures';
+import { createHeldChanges, type Owner } from './held-changes';
 import { createSavedStore, type SavedKey } from './saved-store';
 
 interface Options<Change, Copy> {
@@ -28,6 +29,7 @@ export function createPendingChanges<Change, Copy>(
     schema: z.object({ changes: z.array(schema) }),
     initial: { changes: [] },
   });
+  const held = createHeldChanges(storage, key, schema);
   const waiting = () => store.getState().changes;
   let lastSync = Promise.resolve();
 
@@ -37,7 +39,7 @@ export function createPendingChanges<Change, Copy>(
       try {
         await send(change);
       } catch (error) {
-        if (isTemporary(error)) return false;
+        if (isTemporary(error) || isRefusal(error, 'signed_out')) return false;
         if (waiting().includes(change)) onRefused(change, error);
       }
 
@@ -64,15 +66,24 @@ export function createPendingChanges<Change, Copy>(
     return lastSync;
   }
 
+  function add(...changes: Change[]) {
+    store.setState({ changes: [...waiting(), ...changes] });
+
+    return sync();
+  }
+
   return {
     sync,
+    add,
     hasUnsent: () => waiting().length > 0,
-    clear: () => store.setState({ changes: [] }),
 
-    add(...changes: Change[]) {
-      store.setState({ changes: [...waiting(), ...changes] });
-
-      return sync();
+    /** For a session's end. Holds what is unsent, and any more, unless nobody is known to own it. */
+    holdFor(user: Owner | null, more: Change[] = []) {
+      if (user) held.keep(user, [...waiting(), ...more]);
+      store.setState({ changes: [] });
     },
+
+    /** For a session's start. Sends what was held for this person, then any more. */
+    resumeFor: (user: Owner, more: Change[] = []) => add(...held.take(user), ...more),
   };
 }

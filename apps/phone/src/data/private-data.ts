@@ -10,9 +10,10 @@ export function forgetPrivateQueries(queryClient: QueryClient, cache: KeyValueSt
   removeReplies(cache, replyKeysUnder(cache, ['me']));
 }
 
-/** For when someone chooses to leave. Drafts and damaged values outlast a session that merely expires. */
-export function forgetDrafts(storage: KeyValueStore) {
-  const keys = storage.keys().filter((key) => key.startsWith('drafts/') || isDamagedCopy(key));
+/** For when someone chooses to leave. All of this outlasts a session that merely expires. */
+export function forgetUnsentWork(storage: KeyValueStore) {
+  const isUnsentWork = (key: string) =>
+    key.startsWith('drafts/') || key.startsWith('held/') || isDamagedCopy(key);
 
-  for (const key of keys) storage.remove(key);
+  for (const key of storage.keys().filter(isUnsentWork)) storage.remove(key);
 }

@@ -5,8 +5,8 @@ import type { Device } from '../../device/device';
 import { createTokenStore, createUserStore } from './saved-session';
 
 interface Listeners {
-  /** The session is over, for whatever reason. */
-  onEnded(): void;
+  /** The session is over, for whatever reason. Its user is null if the phone had only the token. */
+  onEnded(user: User | null): void;
   /** It was the server that ended it. */
   onExpired(): void;
   onRead(reply: Promise<unknown>): void;
@@ -35,7 +35,7 @@ export function createSession(device: Device, { onEnded, onExpired, onRead }: Li
   /** Ends the session on the phone alone, for when the server has ended it already. */
   function forget() {
     tokens.setState({ current: null });
-    onEnded();
+    onEnded(store.getState().user);
     store.setState({ user: null });
   }
 

@@ -1,5 +1,5 @@
 import type { Client } from '@parish/client';
-import type { Channels } from '@parish/contract';
+import type { Channels, User } from '@parish/contract';
 import { isRefusal } from '../../data/failures';
 import { createPendingChanges } from '../../data/pending-changes';
 import type { KeyValueStore } from '../../device/device';
@@ -13,6 +13,8 @@ interface Account {
   onRefused(error: unknown): void;
   onGroupsLeft(): void;
 }
+
+const mergeOf = (parish: SavedParish): FavoriteChange => ({ kind: 'merge', parish });
 
 /** Makes each change on the phone at once and, for someone signed in, in their account after. */
 export function createSyncedFavorites(
@@ -73,20 +75,16 @@ export function createSyncedFavorites(
       tellAccount({ kind: 'channels', parishId, channels });
     },
 
-    mergeIntoAccount() {
-      const { parishes } = store.getState();
-
-      return pending.add(...parishes.map((parish): FavoriteChange => ({ kind: 'merge', parish })));
-    },
-
     forgetLeftOver: () => store.setState({ leftOver: [] }),
 
     async sync() {
       if (isSignedIn()) await pending.sync();
     },
 
-    clear() {
-      pending.clear();
+    joinAccount: (user: User) => pending.resumeFor(user, store.getState().parishes.map(mergeOf)),
+
+    leaveAccount(user: User | null) {
+      pending.holdFor(user, store.getState().leftOver.map(mergeOf));
       onPhone.clear();
     },
   };

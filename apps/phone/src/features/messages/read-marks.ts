@@ -51,7 +51,8 @@ export function createReadMarks(device: Device, api: Client, queryClient: QueryC
 
   return {
     isBehind: pending.hasUnsent,
-    clear: pending.clear,
+    joinAccount: pending.resumeFor,
+    leaveAccount: pending.holdFor,
 
     add(message: InboxMessage) {
       void pending.add(message.id);

@@ -1,4 +1,5 @@
 import type { Client } from '@parish/client';
+import type { User } from '@parish/contract';
 import { z } from 'zod';
 import { createPendingChanges } from '../../data/pending-changes';
 import { createSavedStore } from '../../data/saved-store';
@@ -39,18 +40,18 @@ export function createStars(storage: KeyValueStore, { api, isSignedIn, onRefused
       if (isSignedIn()) void pending.add({ prayerId, starred });
     },
 
-    mergeIntoAccount() {
-      const { prayerIds } = store.getState();
-
-      return pending.add(...prayerIds.map((prayerId) => ({ prayerId, starred: true })));
-    },
-
     async sync() {
       if (isSignedIn()) await pending.sync();
     },
 
-    clear() {
-      pending.clear();
+    joinAccount(user: User) {
+      const asGuest = store.getState().prayerIds.map((prayerId) => ({ prayerId, starred: true }));
+
+      return pending.resumeFor(user, asGuest);
+    },
+
+    leaveAccount(user: User | null) {
+      pending.holdFor(user);
       store.setState({ prayerIds: [] });
     },
   };

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { forgetDrafts } from '../../data/private-data';
+import { forgetUnsentWork } from '../../data/private-data';
 import { useServices } from '../../data/use-services';
 import { Button } from '../../ui/button';
 import { ErrorNotice } from '../../ui/error-notice';
@@ -8,20 +8,21 @@ import { useConfirm } from '../../ui/use-confirm';
 
 export function SignOutButton() {
   const { t } = useTranslation();
-  const { session, favorites, device } = useServices();
+  const { session, favorites, stars, device } = useServices();
   const confirm = useConfirm();
 
   async function askThenSignOut() {
+    const hasUnsent = favorites.isBehind() || stars.isBehind();
     const agreed = await confirm({
       title: t('profile.signOut.question'),
-      message: favorites.isBehind() ? t('profile.signOut.unsent') : t('profile.signOut.detail'),
+      message: hasUnsent ? t('profile.signOut.unsent') : t('profile.signOut.detail'),
       action: t('profile.signOut.action'),
     });
 
     if (!agreed) return;
 
     session.signOut();
-    forgetDrafts(device.storage);
+    forgetUnsentWork(device.storage);
   }
 
   return (
@@ -42,7 +43,7 @@ export function DeleteAccountButton() {
     mutationFn: api.deleteMe,
     onSuccess() {
       session.forget();
-      forgetDrafts(device.storage);
+      forgetUnsentWork(device.storage);
       device.toast(t('profile.delete.done'), 'done');
     },
   });

@@ -111,13 +111,14 @@ function RemoveButton({ kind, address }: { kind: AddressKind; address: string })
 
 function useFinish() {
   const navigation = useNavigation();
-  const { session, favorites, queryClient } = useServices();
+  const { session, favorites, stars, queryClient } = useServices();
 
   return (changed: User) => {
     session.updateUser(changed);
 
-    // A fold brings favorites and groups with it, and a lost address changes how messages arrive.
+    // A fold brings favorites, stars and groups, and a lost address changes how messages arrive.
     void favorites.sync();
+    void stars.sync();
     void queryClient.invalidateQueries({ queryKey: ['me'] });
 
     if (navigation.isFocused()) navigation.goBack();

@@ -53,7 +53,7 @@ export const profile = {
     detail:
       'Your favorites, groups and messages leave this phone. They stay in your account. Any unsent drafts are erased.',
     unsent:
-      'Your latest changes to favorites have not reached your account yet, and would be lost.',
+      'Your latest changes to favorites or stars have not reached your account yet. They would be lost, with any unsent drafts.',
   },
   delete: {
     action: 'Delete my account',

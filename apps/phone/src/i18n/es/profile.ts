@@ -54,7 +54,8 @@ export const profile: Catalogue['profile'] = {
     question: '¿Cerrar sesión?',
     detail:
       'Sus favoritas, grupos y mensajes se quitan de este teléfono, pero siguen en su cuenta. Los borradores sin enviar se borran.',
-    unsent: 'Los últimos cambios en sus favoritas aún no han llegado a su cuenta y se perderían.',
+    unsent:
+      'Los últimos cambios en sus parroquias u oraciones favoritas aún no han llegado a su cuenta. Se perderían, junto con los borradores sin enviar.',
   },
   delete: {
     action: 'Eliminar mi cuenta',
