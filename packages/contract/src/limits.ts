@@ -25,6 +25,7 @@ export const limits = {
   blockTextLength: 10_000,
   scheduleRows: 100,
   scheduleValueLength: 3_000,
+  prayersPerLanguage: 500,
   prayerLength: 20_000,
   reflectionLength: 10_000,
   devotionalRangeDays: 400,

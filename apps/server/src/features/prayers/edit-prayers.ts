@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { EditablePrayer, NewPrayer, PrayerEdit, PrayerParams } from '@parish/contract';
+import {
+  limits,
+  type EditablePrayer,
+  type NewPrayer,
+  type PrayerEdit,
+  type PrayerParams,
+} from '@parish/contract';
+import type { Language } from '@parish/liturgy/vocabulary';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { listArt } from '../art/library';
 import { checkPrayerId } from './check-prayer-id';
@@ -21,17 +29,21 @@ export async function addPrayer(
   const alreadyThere = new Refusal('conflict', 'This prayer already exists in that language');
   if (await findPrayer(context, key)) throw alreadyThere;
 
-  await context.db
-    .insertInto('prayerEdits')
-    .values({ ...key, ...fields })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['id', 'language'])
-        .doUpdateSet({ ...fields, removed: false, version: nextVersion })
-        .where('prayerEdits.removed', '=', true),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow(() => alreadyThere);
+  await inTransaction(context, async (transaction) => {
+    await checkRoom(transaction, language);
+
+    await transaction.db
+      .insertInto('prayerEdits')
+      .values({ ...key, ...fields })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['id', 'language'])
+          .doUpdateSet({ ...fields, removed: false, version: nextVersion })
+          .where('prayerEdits.removed', '=', true),
+      )
+      .returning('id')
+      .executeTakeFirstOrThrow(() => alreadyThere);
+  });
 
   return getPrayer(context, key);
 }
@@ -85,6 +97,19 @@ async function getPrayer(context: Context, key: PrayerParams) {
   if (!prayer) throw new Refusal('not_found', 'There is no such prayer in that language');
 
   return prayer;
+}
+
+/** Additions take turns, so that the limit holds. */
+async function checkRoom(transaction: Context, language: Language) {
+  await sql`select pg_advisory_xact_lock(hashtext('add prayer'))`.execute(transaction.db);
+
+  const prayers = await listPrayers(transaction, language);
+  if (prayers.length >= limits.prayersPerLanguage) {
+    throw new Refusal(
+      'conflict',
+      `The library holds ${limits.prayersPerLanguage} prayers at most in each language`,
+    );
+  }
 }
 
 async function checkPainting(context: Context, artworkId: string | null) {
