@@ -59,6 +59,39 @@ test('another church is added by keyboard', async ({ server, parish, openDesk })
   expect((await server.guest.getParish(parish.id)).churches).toMatchObject([{ lng: -89.7 }]);
 });
 
+test('a church is added from its address alone', async ({ openDesk }) => {
+  const page = await openDesk('details');
+  const dialog = page.getByRole('dialog');
+
+  await button(page, 'Add a church').click();
+  await dialog.getByLabel('Name').fill('St. Isidore');
+  await dialog.getByLabel('Street').fill('4 Furrow Road');
+  await dialog.getByLabel('ZIP').fill('62629');
+  await button(dialog, 'Save').click();
+
+  await expect(page.getByRole('row', { name: 'St. Isidore' })).toBeVisible();
+});
+
+test("a clash over a church keeps both a colleague's change and one's own", async ({
+  given,
+  parish,
+  admin,
+  openDesk,
+}) => {
+  const church = await given.church(parish);
+  const page = await openDesk('details');
+  const dialog = page.getByRole('dialog');
+  await button(page, 'Edit').click();
+  await dialog.getByLabel('Name').fill('Holy Cross');
+  await admin.api.editChurch(church.id, { ...church, street: '9 Mill Street' });
+
+  await button(dialog, 'Save').click();
+  await expect(dialog.getByRole('alert')).toContainText('Someone else');
+  await button(dialog, 'Save').click();
+
+  await expect(page.getByRole('row', { name: 'Holy Cross' })).toContainText('9 Mill Street');
+});
+
 test('a church that has events says why it stays', async ({ given, parish, openDesk }) => {
   const church = await given.church(parish);
   await given.event(parish, { churchId: church.id });

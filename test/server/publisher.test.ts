@@ -69,7 +69,14 @@ test("a parish's own upload cannot be put in the library", async () => {
   const art = await given.artwork();
   const { id: imageId, focalX, focalY } = await given.upload(await given.parish());
 
-  const saving = api.saveArtwork(art.id, { ...art, subject: '', imageId, focalX, focalY });
+  const saving = api.saveArtwork(art.id, {
+    ...art,
+    subject: '',
+    imageId,
+    focalX,
+    focalY,
+    version: 1,
+  });
 
   await expect(saving).rejects.toThrow('imageId must be a picture uploaded to the library');
 });

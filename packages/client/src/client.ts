@@ -1,7 +1,6 @@
 import { accountRequests } from './accounts';
 import { bulletinRequests } from './bulletins';
 import { calendarRequests } from './calendar';
-import { churchRequests } from './churches';
 import { devotionalRequests } from './devotionals';
 import { eventRequests } from './events';
 import { favoriteRequests } from './favorites';
@@ -24,7 +23,6 @@ export function createClient(connection: Connection) {
     ...accountRequests(send),
     ...bulletinRequests(send),
     ...calendarRequests(send),
-    ...churchRequests(send),
     ...devotionalRequests(send),
     ...eventRequests(send),
     ...favoriteRequests(send),

@@ -1,3 +1,4 @@
+import { editOfArtwork } from '@parish/contract/office';
 import { chooseFile, press, typeInto } from '../support/by-keyboard';
 import { expect, seriousFindings, test } from '../support/office-test';
 
@@ -52,6 +53,25 @@ test('a painting cannot be saved without its credit', async ({ given, signedInPa
 
   await expect(page.getByText('Credit must not be empty')).toBeVisible();
   expect(await seriousFindings(page)).toEqual([]);
+});
+
+test("a clash over a painting keeps a colleague's picture and one's own title", async ({
+  given,
+  signedInPage,
+}) => {
+  const { id } = await given.artwork();
+  const { api } = await given.publisher();
+  const page = await signedInPage(await given.publisher(), `/publisher/art/paintings/${id}`);
+  await page.getByLabel('Title').fill('The Visitation');
+  const picture = await api.uploadLibraryPicture(new Blob([await given.photo()]));
+  await api.saveArtwork(id, { ...editOfArtwork(await api.getArtwork(id)), imageId: picture.id });
+
+  await page.getByRole('button', { name: 'Save painting' }).click();
+  await expect(page.getByRole('alert')).toContainText('Someone else');
+  await page.getByRole('button', { name: 'Save painting' }).click();
+
+  await page.getByText('Saved the painting').waitFor();
+  expect(await api.getArtwork(id)).toMatchObject({ title: 'The Visitation', picture });
 });
 
 test('the publisher removes a photo by keyboard', async ({ given, signedInPage }) => {

@@ -1,5 +1,9 @@
+import { Church } from '@parish/contract';
 import { expect, test } from 'vitest';
 import { eveningMass, given, guest, officeWithEveningMass, parishOffice } from './parish-office';
+
+const unplaced = { lat: null, lng: null };
+const inTucson = { lat: expect.closeTo(32.2, 1), lng: expect.closeTo(-111, 1) };
 
 async function officeWithChurch() {
   const office = await parishOffice();
@@ -13,7 +17,8 @@ test("a parish's other churches come with it, in order of name", async () => {
 
   const added = await admin.addChurch(parish.id, { ...church, name: 'Holy Cross' });
 
-  expect((await guest.getParish(parish.id)).churches).toEqual([added, church]);
+  const { churches } = await guest.getParish(parish.id);
+  expect(churches).toEqual([Church.parse(added), Church.parse(church)]);
 });
 
 test('an editor may not add a church', async () => {
@@ -29,6 +34,70 @@ test("an occurrence has its church's latest address", async () => {
   await admin.editChurch(church.id, { ...church, street: '9 Mill Street' });
 
   expect(await occurrences()).toMatchObject([{ church: { street: '9 Mill Street' } }]);
+});
+
+test('a church without a position is placed at the centre of its ZIP', async () => {
+  const { parish, admin, church } = await officeWithChurch();
+
+  const added = await admin.addChurch(parish.id, {
+    ...church,
+    ...unplaced,
+    postalCode: '85701-1234',
+  });
+
+  expect(added).toMatchObject(inTucson);
+});
+
+test.each(['00000', 'K1A 0B1'])(
+  'a church at the unknown ZIP %s needs a position',
+  async (postalCode) => {
+    const { parish, admin, church } = await officeWithChurch();
+
+    const adding = admin.addChurch(parish.id, { ...church, ...unplaced, postalCode });
+
+    await expect(adding).rejects.toThrow('give a latitude and longitude');
+  },
+);
+
+test('half a position is refused', async () => {
+  const { parish, admin, church } = await officeWithChurch();
+
+  const adding = admin.addChurch(parish.id, { ...church, lng: null });
+
+  await expect(adding).rejects.toThrow('lng must be given with the latitude');
+});
+
+test('a church that was placed by its ZIP follows a corrected ZIP', async () => {
+  const { parish, admin } = await officeWithChurch();
+  const church = await given.church(parish, unplaced);
+
+  const saved = await admin.editChurch(church.id, { ...church, postalCode: '85701' });
+
+  expect(saved).toMatchObject(inTucson);
+});
+
+test('a typed position outlasts a corrected ZIP', async () => {
+  const { admin, church } = await officeWithChurch();
+
+  const saved = await admin.editChurch(church.id, { ...church, postalCode: '62701' });
+
+  expect(saved).toMatchObject({ lat: church.lat, lng: church.lng });
+});
+
+test('the second of two people to edit a church is told', async () => {
+  const { admin, church } = await officeWithChurch();
+  await admin.editChurch(church.id, { ...church, name: 'First' });
+
+  await expect(admin.editChurch(church.id, { ...church, name: 'Second' })).rejects.toMatchObject({
+    code: 'edited_meanwhile',
+  });
+});
+
+test('a church saved again after a lost reply is no clash', async () => {
+  const { admin, church } = await officeWithChurch();
+  const saved = await admin.editChurch(church.id, { ...church, name: 'First' });
+
+  expect(await admin.editChurch(church.id, { ...church, name: 'First' })).toEqual(saved);
 });
 
 test("an event cannot be at another parish's church", async () => {

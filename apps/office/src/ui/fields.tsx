@@ -60,7 +60,7 @@ export function NumberField<Values extends FieldValues, Output>({
 
   // Mantine reports "89.70" and long decimals as text. The form gets the number that they spell.
   const [typed, setTyped] = useState<string | number>('');
-  const shown = numberIn(typed) === value ? typed : value;
+  const shown = (numberIn(typed) ?? '') === value ? typed : value;
 
   function change(entry: string | number) {
     setTyped(entry);
@@ -70,9 +70,9 @@ export function NumberField<Values extends FieldValues, Output>({
   return <NumberInput hideControls value={shown} onChange={change} {...field} {...props} />;
 }
 
-function numberIn(entry: string | number): number | '' {
+function numberIn(entry: string | number): number | null {
   const number = Number.parseFloat(String(entry));
-  return Number.isNaN(number) ? '' : number;
+  return Number.isNaN(number) ? null : number;
 }
 
 export function CheckboxField<Values extends FieldValues, Output>({

@@ -10,8 +10,12 @@ export function useSchemaForm<Input extends FieldValues, Output>(
 ) {
   return useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, {
-      error: (issue) => (issue.input === '' ? 'must not be empty' : plainMessage(issue)),
+      error: (issue) => (isBlank(issue.input) ? 'must not be empty' : plainMessage(issue)),
     }),
     defaultValues,
   });
+}
+
+function isBlank(input: unknown): boolean {
+  return input === '' || input === null;
 }

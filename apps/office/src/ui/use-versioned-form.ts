@@ -5,7 +5,7 @@ import { isClash } from '../data/is-clash';
 import { useSchemaForm } from './use-schema-form';
 
 const clashWords =
-  'Someone else has just changed this. Their changes now show beside yours. Check them and save again.';
+  'Someone else has just changed this. What you changed is kept, and the other fields now show their version. Check them and save again.';
 
 interface Editing<Input, Output> {
   initial: DefaultValues<Input>;

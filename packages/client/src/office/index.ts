@@ -2,6 +2,7 @@ import { createClient } from '../client';
 import { createSend, type Connection } from '../send';
 import { activityRequests } from './activity';
 import { calendarImportRequests } from './calendar-import';
+import { churchRequests } from './churches';
 import { contactRequests } from './contacts';
 import { parishDetailRequests } from './parish-details';
 import { publisherRequests } from './publisher';
@@ -15,6 +16,7 @@ export function createOfficeClient(connection: Connection) {
     ...createClient(connection),
     ...activityRequests(send),
     ...calendarImportRequests(send),
+    ...churchRequests(send),
     ...contactRequests(send),
     ...parishDetailRequests(send),
     ...publisherRequests(send),

@@ -3,6 +3,7 @@ import {
   Coverage,
   Directory,
   DirectoryEntry,
+  EditableArtwork,
   ImportProgress,
   ImportReport,
   Place,
@@ -36,8 +37,10 @@ export function publisherRequests(send: Send) {
 
     uploadLibraryPicture: (file: Blob) => send('/v1/publisher/images', Picture, fileUpload(file)),
 
+    getArtwork: (id: string) => send(path`/v1/publisher/art/${id}`, EditableArtwork),
+
     saveArtwork: (id: string, json: ArtworkEdit) =>
-      send(path`/v1/publisher/art/${id}`, Done, { method: 'put', json }),
+      send(path`/v1/publisher/art/${id}`, EditableArtwork, { method: 'put', json }),
 
     removeArtwork: (id: string) => send(path`/v1/publisher/art/${id}`, Done, { method: 'delete' }),
 

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { Parish, ParishDetails } from '../parishes';
+import { StaffChurch } from './churches';
 
-export const StaffParish = Parish.extend({ version: z.number().int() });
+export const StaffParish = Parish.extend({
+  churches: z.array(StaffChurch),
+  version: z.number().int(),
+});
 export type StaffParish = z.infer<typeof StaffParish>;
 
 export const ParishEdit = ParishDetails.extend({

@@ -8,6 +8,7 @@ export const table = {
   'POST /v1/parishes/import': closedToAllThree,
   'GET /v1/parishes/import/progress': closedToAllThree,
   'POST /v1/publisher/images': closedToAllThree,
+  'GET /v1/publisher/art/:id': closedToAllThree,
   'PUT /v1/publisher/art/:id': closedToAllThree,
   'DELETE /v1/publisher/art/:id': closedToAllThree,
   'GET /v1/publisher/licensed-text': closedToAllThree,

@@ -1,32 +1,37 @@
 import { SimpleGrid } from '@mantine/core';
-import { ChurchDetails } from '@parish/contract';
-import { useMutation } from '@tanstack/react-query';
+import { ChurchEdit, type StaffChurch, type StaffParish } from '@parish/contract/office';
+import { api } from '../../data/api';
 import { NumberField, TextField } from '../../ui/fields';
 import { FormDialog } from '../../ui/form-dialog';
-import { useSchemaForm } from '../../ui/use-schema-form';
+import { useVersionedForm } from '../../ui/use-versioned-form';
 import { PositionHint } from './position-hint';
 import { refreshParishDetails } from './use-parish-details';
 
 interface ChurchDialogProps {
-  title: string;
-  initial: Partial<ChurchDetails>;
-  save: (details: ChurchDetails) => Promise<unknown>;
+  parish: StaffParish;
+  church?: StaffChurch;
   onClose: () => void;
 }
 
-export function ChurchDialog({ title, initial, save, onClose }: ChurchDialogProps) {
-  const { control, handleSubmit, formState } = useSchemaForm(ChurchDetails, initial);
-  const saving = useMutation({ mutationFn: save, onSuccess: refreshParishDetails });
+const blank = { name: '', street: '', postalCode: '', lat: null, lng: null, version: 0 };
+
+/** Edits the church or, without one, adds one. */
+export function ChurchDialog({ parish, church, onClose }: ChurchDialogProps) {
+  const { control, ...form } = useVersionedForm(ChurchEdit, {
+    initial: church ?? { ...blank, city: parish.city, region: parish.region },
+    save: (edit) => (church ? api.editChurch(church.id, edit) : api.addChurch(parish.id, edit)),
+    loadLatest: async () => {
+      const { churches } = await api.getParishDetails(parish.id);
+      return churches.find(({ id }) => id === church?.id);
+    },
+    onSaved: async () => {
+      await refreshParishDetails();
+      onClose();
+    },
+  });
 
   return (
-    <FormDialog
-      title={title}
-      hasWork={Object.keys(formState.dirtyFields).length > 0}
-      isSaving={saving.isPending}
-      error={saving.error}
-      onSubmit={handleSubmit((details) => saving.mutate(details, { onSuccess: onClose }))}
-      onClose={onClose}
-    >
+    <FormDialog title={church ? 'Edit the church' : 'Add a church'} {...form} onClose={onClose}>
       <TextField control={control} name="name" label="Name" data-autofocus />
       <TextField control={control} name="street" label="Street" />
       <SimpleGrid cols={{ base: 1, sm: 3 }}>
@@ -35,10 +40,10 @@ export function ChurchDialog({ title, initial, save, onClose }: ChurchDialogProp
         <TextField control={control} name="postalCode" label="ZIP" />
       </SimpleGrid>
       <SimpleGrid cols={2}>
-        <NumberField control={control} name="lat" label="Latitude" />
-        <NumberField control={control} name="lng" label="Longitude" />
+        <NumberField control={control} name="lat" label="Latitude" placeholder="Optional" />
+        <NumberField control={control} name="lng" label="Longitude" placeholder="Optional" />
       </SimpleGrid>
-      <PositionHint />
+      <PositionHint>Without them, distances are measured to the middle of its ZIP.</PositionHint>
     </FormDialog>
   );
 }

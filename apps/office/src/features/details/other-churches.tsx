@@ -1,6 +1,6 @@
 import { Button, Group, Table, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import type { Church, Parish } from '@parish/contract';
+import type { StaffChurch, StaffParish } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../../data/api';
 import { confirm } from '../../ui/confirm';
@@ -9,7 +9,7 @@ import { Section } from '../../ui/section';
 import { ChurchDialog } from './church-dialog';
 import { refreshParishDetails } from './use-parish-details';
 
-export function OtherChurches({ parish }: { parish: Parish }) {
+export function OtherChurches({ parish }: { parish: StaffParish }) {
   const [isAdding, dialog] = useDisclosure();
 
   return (
@@ -27,31 +27,18 @@ export function OtherChurches({ parish }: { parish: Parish }) {
         <Table>
           <Table.Tbody>
             {parish.churches.map((church) => (
-              <ChurchRow key={church.id} church={church} />
+              <ChurchRow key={church.id} parish={parish} church={church} />
             ))}
           </Table.Tbody>
         </Table>
       )}
 
-      {isAdding && (
-        <ChurchDialog
-          title="Add a church"
-          initial={{
-            name: '',
-            street: '',
-            city: parish.city,
-            region: parish.region,
-            postalCode: '',
-          }}
-          save={(details) => api.addChurch(parish.id, details)}
-          onClose={dialog.close}
-        />
-      )}
+      {isAdding && <ChurchDialog parish={parish} onClose={dialog.close} />}
     </Section>
   );
 }
 
-function ChurchRow({ church }: { church: Church }) {
+function ChurchRow({ parish, church }: { parish: StaffParish; church: StaffChurch }) {
   const [isEditing, dialog] = useDisclosure();
   const remove = useMutation({
     mutationFn: () => api.removeChurch(church.id),
@@ -86,14 +73,7 @@ function ChurchRow({ church }: { church: Church }) {
           </Button>
         </Group>
 
-        {isEditing && (
-          <ChurchDialog
-            title="Edit the church"
-            initial={church}
-            save={(details) => api.editChurch(church.id, details)}
-            onClose={dialog.close}
-          />
-        )}
+        {isEditing && <ChurchDialog parish={parish} church={church} onClose={dialog.close} />}
       </Table.Td>
     </Table.Tr>
   );

@@ -1,5 +1,5 @@
 import type { RouteObject } from 'react-router';
-import { ArtworkPage } from './art/artwork-page';
+import { ArtworkPage, NewArtworkPage } from './art/artwork-page';
 import { LibraryPage } from './art/library-page';
 import { DevotionalPage } from './devotionals/devotional-page';
 import { PlannerPage } from './devotionals/planner-page';
@@ -21,8 +21,10 @@ export const publisherPages: RouteObject[] = [
   { path: 'prayers/:prayerId/en', element: <PrayerPage language="en" /> },
   { path: 'prayers/:prayerId/es', element: <PrayerPage language="es" /> },
   { path: 'art', Component: LibraryPage },
-  { path: 'art/paintings/:artworkId', element: <ArtworkPage kind="art" /> },
-  { path: 'art/photos/:artworkId', element: <ArtworkPage kind="photo" /> },
+  { path: 'art/paintings/new', element: <NewArtworkPage kind="art" /> },
+  { path: 'art/paintings/:artworkId', Component: ArtworkPage },
+  { path: 'art/photos/new', element: <NewArtworkPage kind="photo" /> },
+  { path: 'art/photos/:artworkId', Component: ArtworkPage },
   { path: 'lectionary', Component: CoveragePage },
   { path: 'lectionary/import', Component: ImportTextPage },
   { path: 'lectionary/:date', Component: LectionaryDayPage },

@@ -16,6 +16,7 @@ import * as calendarImport from './014-calendar-import';
 import * as scheduleChecks from './015-schedule-checks';
 import * as nearby from './016-nearby';
 import * as heldAgain from './017-held-again';
+import * as churchAndArtVersions from './018-church-and-art-versions';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -36,4 +37,5 @@ export const migrations: Record<string, Migration> = {
   '015-schedule-checks': scheduleChecks,
   '016-nearby': nearby,
   '017-held-again': heldAgain,
+  '018-church-and-art-versions': churchAndArtVersions,
 };

@@ -1,18 +1,43 @@
-import type { ArtworkEdit } from '@parish/contract/office';
+import { isDeepStrictEqual } from 'node:util';
+import { editOfArtwork, type ArtworkEdit, type EditableArtwork } from '@parish/contract/office';
 import pg from 'pg';
 import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { pictureColumns, toPicture } from '../images/pictures';
-import { saveArtwork } from './library';
+import { saveArtwork, selectArt, toArtwork } from './library';
 
 const foreignKeyViolation = '23503';
 
-export async function editArtwork(
+export async function getArtwork({ db }: Context, id: string): Promise<EditableArtwork> {
+  const { kind, version, ...row } = await selectArt(db)
+    .select(['kind', 'version'])
+    .where('artworks.id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This is not in the library'));
+
+  return { ...toArtwork(row), kind, version };
+}
+
+export function editArtwork(
   context: Context,
   id: string,
-  { imageId, focalX, focalY, subject, ...facts }: ArtworkEdit,
-): Promise<void> {
-  const image = await context.db
+  edit: ArtworkEdit,
+): Promise<EditableArtwork> {
+  const { kind, title, artist, credit, season } = edit;
+  const subject = edit.subject === '' ? null : edit.subject;
+
+  return inTransaction(context, async (transaction) => {
+    const picture = await libraryPictureOf(transaction.db, edit);
+
+    await checkNoClash(transaction, id, edit);
+    await saveArtwork(transaction, { id, kind, title, artist, credit, season, subject, picture });
+    return getArtwork(transaction, id);
+  });
+}
+
+async function libraryPictureOf(db: Database, { imageId, focalX, focalY }: ArtworkEdit) {
+  const image = await db
     .selectFrom('images')
     .select(pictureColumns)
     .where('id', '=', imageId)
@@ -20,8 +45,24 @@ export async function editArtwork(
     .executeTakeFirst();
   if (!image) throw new Refusal('bad_input', 'imageId must be a picture uploaded to the library');
 
-  const picture = toPicture({ ...image, focalX, focalY });
-  await saveArtwork(context, { ...facts, id, subject: subject === '' ? null : subject, picture });
+  return toPicture({ ...image, focalX, focalY });
+}
+
+/** It also holds the artwork until the transaction ends, so that two saves take turns. */
+async function checkNoClash(transaction: Context, id: string, edit: ArtworkEdit) {
+  const stored = await transaction.db
+    .selectFrom('artworks')
+    .select('version')
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!stored || stored.version === edit.version) return;
+
+  // A save that is repeated after a lost reply is no clash.
+  const latest = editOfArtwork(await getArtwork(transaction, id));
+  if (isDeepStrictEqual({ ...edit, version: latest.version }, latest)) return;
+
+  throw new Refusal('edited_meanwhile', 'Someone else has just changed this picture');
 }
 
 /** The picture's file stays, because a bulletin may show it among its blocks. */

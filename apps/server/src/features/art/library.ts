@@ -1,5 +1,5 @@
 import type { ArtKind, Artwork, Picture } from '@parish/contract';
-import type { InferResult } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { toPicture } from '../images/pictures';
@@ -40,6 +40,8 @@ export async function saveArtwork({ db }: Context, { picture, ...facts }: NewArt
   await db
     .insertInto('artworks')
     .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet({ ...row, version: sql`artworks.version + 1` }),
+    )
     .execute();
 }

@@ -1,10 +1,10 @@
 import { Done, IdParams, limits, Picture } from '@parish/contract';
-import { ArtworkEdit } from '@parish/contract/office';
+import { ArtworkEdit, EditableArtwork } from '@parish/contract/office';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { fileOf, withFileBodies } from '../../http/file-body';
 import { storeImage } from '../images/store-image';
-import { editArtwork, removeArtwork } from './edit-library';
+import { editArtwork, getArtwork, removeArtwork } from './edit-library';
 
 export function artPublisherRoutes(api: Api, context: Context): void {
   withFileBodies(api, { megabytes: limits.imageMegabytes, noun: 'picture' }, (scope) => {
@@ -21,6 +21,19 @@ export function artPublisherRoutes(api: Api, context: Context): void {
     );
   });
 
+  api.get(
+    '/v1/publisher/art/:id',
+    {
+      config: { access: 'publisher' },
+      schema: {
+        summary: 'An artwork as it stands now, with its version',
+        params: IdParams,
+        response: { 200: EditableArtwork },
+      },
+    },
+    ({ params }) => getArtwork(context, params.id),
+  );
+
   api.put(
     '/v1/publisher/art/:id',
     {
@@ -29,13 +42,10 @@ export function artPublisherRoutes(api: Api, context: Context): void {
         summary: 'Add an artwork under an id made by the sender, or replace it',
         params: IdParams,
         body: ArtworkEdit,
-        response: { 200: Done },
+        response: { 200: EditableArtwork },
       },
     },
-    async ({ params, body }) => {
-      await editArtwork(context, params.id, body);
-      return {};
-    },
+    ({ params, body }) => editArtwork(context, params.id, body),
   );
 
   api.delete(

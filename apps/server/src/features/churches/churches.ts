@@ -1,4 +1,6 @@
-import { limits, type Church, type ChurchDetails } from '@parish/contract';
+import { isDeepStrictEqual } from 'node:util';
+import { limits } from '@parish/contract';
+import type { ChurchEdit, NewChurch, StaffChurch } from '@parish/contract/office';
 import { sql, type Expression } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -6,14 +8,25 @@ import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
 import { changeParish } from '../parishes/change-parish';
+import { placeChurch, placeEditedChurch } from './place-church';
 
-const columns = ['id', 'name', 'street', 'city', 'region', 'postalCode', 'lat', 'lng'] as const;
+const columns = [
+  'id',
+  'name',
+  'street',
+  'city',
+  'region',
+  'postalCode',
+  'lat',
+  'lng',
+  'version',
+] as const;
 
 export function parishOfChurch(db: Database, churchId: string): Expression<string> {
   return db.selectFrom('churches').select('parishId').where('id', '=', churchId).$asScalar();
 }
 
-export function listChurches(db: Database, parishIds: string[]): Promise<Church[]> {
+export function listChurches(db: Database, parishIds: string[]): Promise<StaffChurch[]> {
   return db
     .selectFrom('churches')
     .select(columns)
@@ -40,8 +53,8 @@ export async function checkChurch(db: Database, parishId: string, churchId?: str
 export function addChurch(
   context: Context,
   parishId: string,
-  church: ChurchDetails,
-): Promise<Church> {
+  church: NewChurch,
+): Promise<StaffChurch> {
   return changeParish(context, parishId, async (transaction) => {
     const churches = await listChurches(transaction.db, [parishId]);
     if (churches.length >= limits.churchesPerParish) {
@@ -59,33 +72,52 @@ export function addChurch(
 
     return transaction.db
       .insertInto('churches')
-      .values({ ...church, parishId })
+      .values({ ...(await placeChurch(transaction.db, church)), parishId })
       .returning(columns)
       .executeTakeFirstOrThrow();
   });
 }
 
-export function editChurch(context: Context, id: string, church: ChurchDetails): Promise<Church> {
+export function editChurch(
+  context: Context,
+  id: string,
+  { version, ...edit }: ChurchEdit,
+): Promise<StaffChurch> {
   return inTransaction(context, async (transaction) => {
-    const { parishId, ...saved } = await transaction.db
-      .updateTable('churches')
-      .set(church)
+    const { db } = transaction;
+    const { parishId, ...before } = await db
+      .selectFrom('churches')
+      .select([...columns, 'parishId'])
       .where('id', '=', id)
-      .returning([...columns, 'parishId'])
+      .forNoKeyUpdate()
       .executeTakeFirstOrThrow(noSuchChurch);
+    const church = await placeEditedChurch(db, before, edit);
+
+    // A save that is repeated after a lost reply is no clash.
+    if (isDeepStrictEqual({ ...before, ...church }, before)) return before;
+    if (version !== before.version) {
+      throw new Refusal('edited_meanwhile', 'Someone else has just changed this church');
+    }
 
     await recordActivity(transaction, {
       parishId,
       action: 'changed the church',
-      subject: saved.name,
+      subject: church.name,
     });
-    return saved;
+
+    return db
+      .updateTable('churches')
+      .set({ ...church, version: version + 1 })
+      .where('id', '=', id)
+      .returning(columns)
+      .executeTakeFirstOrThrow();
   });
 }
 
 /** Its events must be moved first, or they would send people to the wrong address. */
 export function removeChurch(context: Context, id: string): Promise<void> {
-  return context.db.transaction().execute(async (db) => {
+  return inTransaction(context, async (transaction) => {
+    const { db } = transaction;
     const { parishId, name } = await db
       .selectFrom('churches')
       .select(['parishId', 'name'])
@@ -106,10 +138,7 @@ export function removeChurch(context: Context, id: string): Promise<void> {
     }
 
     await db.deleteFrom('churches').where('id', '=', id).execute();
-    await recordActivity(
-      { ...context, db },
-      { parishId, action: 'removed the church', subject: name },
-    );
+    await recordActivity(transaction, { parishId, action: 'removed the church', subject: name });
   });
 }
 

@@ -1,4 +1,5 @@
-import { Church, ChurchDetails, Done, IdParams } from '@parish/contract';
+import { Done, IdParams } from '@parish/contract';
+import { ChurchEdit, NewChurch, StaffChurch } from '@parish/contract/office';
 import type { Context } from '../../context';
 import { authored } from '../../http/access';
 import type { Api } from '../../http/api';
@@ -12,8 +13,8 @@ export function churchRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Add another church to a parish',
         params: IdParams,
-        body: ChurchDetails,
-        response: { 200: Church },
+        body: NewChurch,
+        response: { 200: StaffChurch },
       },
     },
     (request) => addChurch(authored(context, request), request.params.id, request.body),
@@ -26,8 +27,8 @@ export function churchRoutes(api: Api, context: Context): void {
       schema: {
         summary: "Change a church's name, address or position",
         params: IdParams,
-        body: ChurchDetails,
-        response: { 200: Church },
+        body: ChurchEdit,
+        response: { 200: StaffChurch },
       },
     },
     (request) => editChurch(authored(context, request), request.params.id, request.body),

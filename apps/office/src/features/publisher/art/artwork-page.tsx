@@ -1,10 +1,10 @@
 import { Select, SimpleGrid, Stack } from '@mantine/core';
-import type { ArtKind, Artwork, Picture } from '@parish/contract';
-import { ArtworkEdit } from '@parish/contract/office';
+import type { ArtKind, Picture } from '@parish/contract';
+import { ArtworkEdit, editOfArtwork, type EditableArtwork } from '@parish/contract/office';
 import { seasons, type Season } from '@parish/liturgy/vocabulary';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useParams } from 'react-router';
 import { api } from '../../../data/api';
 import { TextAreaField, TextField } from '../../../ui/fields';
@@ -12,12 +12,11 @@ import { Form } from '../../../ui/form';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
 import { useUnsavedWork } from '../../../ui/unsaved-work';
-import { useSchemaForm } from '../../../ui/use-schema-form';
+import { useVersionedForm } from '../../../ui/use-versioned-form';
 import { EditorActions } from '../editor-actions';
 import { useReturnTo } from '../use-return-to';
 import { kindNames } from './kind-names';
 import { PictureField } from './picture-field';
-import { useArt } from './use-art';
 
 const seasonNames: Record<Season, string> = {
   advent: 'Advent',
@@ -28,65 +27,75 @@ const seasonNames: Record<Season, string> = {
   ordinary: 'Ordinary Time',
 };
 
-export function ArtworkPage({ kind }: { kind: ArtKind }) {
-  const { artworkId } = useParams();
+const blank = { title: '', artist: '', credit: '', season: null, subject: '', version: 0 };
+
+export function NewArtworkPage({ kind }: { kind: ArtKind }) {
+  return <ArtworkEditor key={kind} kind={kind} />;
+}
+
+export function ArtworkPage() {
+  const { artworkId = '' } = useParams();
+  const query = useQuery({
+    queryKey: ['artwork', artworkId],
+    queryFn: () => api.getArtwork(artworkId),
+    // The form must start from the latest version, never from a remembered one.
+    gcTime: 0,
+  });
 
   return (
-    <QueryState query={useArt(kind)}>
-      {(artworks) => (
-        <ArtworkEditor
-          key={artworkId}
-          kind={kind}
-          saved={artworks.find(({ id }) => id === artworkId)}
-        />
-      )}
+    <QueryState query={query}>
+      {(saved) => <ArtworkEditor key={saved.id} kind={saved.kind} saved={saved} />}
     </QueryState>
   );
 }
 
-function ArtworkEditor({ kind, saved }: { kind: ArtKind; saved: Artwork | undefined }) {
+function ArtworkEditor({ kind, saved }: { kind: ArtKind; saved?: EditableArtwork }) {
   const noun = kindNames[kind];
-  const [id] = useState(() => saved?.id ?? crypto.randomUUID());
-  const [picture, setPicture] = useState(saved?.picture);
-
-  const { control, handleSubmit, setValue, formState } = useSchemaForm(ArtworkEdit, {
-    kind,
-    title: saved?.title ?? '',
-    artist: saved?.artist ?? '',
-    credit: saved?.credit ?? '',
-    season: seasons.find((season) => season === saved?.season) ?? null,
-    subject: saved?.subject ?? '',
-    imageId: saved?.picture.id,
-    focalX: saved?.picture.focalX,
-    focalY: saved?.picture.focalY,
-  });
-  useUnsavedWork(Object.keys(formState.dirtyFields).length > 0);
-
   const finish = useReturnTo('/publisher/art');
-  const saving = useMutation({
-    mutationFn: (edit: ArtworkEdit) => api.saveArtwork(id, edit),
-    onSuccess: () => finish(`Saved the ${noun}`),
+  const [id] = useState(() => saved?.id ?? crypto.randomUUID());
+
+  // The form holds only a picture's id, which may be the saved one's, an upload's or a colleague's.
+  const [pictures, setPictures] = useState(saved ? [saved.picture] : []);
+  const remember = (picture: Picture) => setPictures((known) => [...known, picture]);
+
+  const { control, setValue, hasWork, isSaving, error, onSubmit } = useVersionedForm(ArtworkEdit, {
+    initial: saved ? editOfArtwork(saved) : { ...blank, kind },
+    save: async (edit) => editOfArtwork(await api.saveArtwork(id, edit)),
+    loadLatest: async () => {
+      const latest = await api.getArtwork(id);
+
+      remember(latest.picture);
+      return editOfArtwork(latest);
+    },
+    onSaved: () => finish(`Saved the ${noun}`),
   });
+  useUnsavedWork(hasWork);
+
+  const { errors } = useFormState({ control });
+  const [imageId, focalX, focalY] = useWatch({ control, name: ['imageId', 'focalX', 'focalY'] });
+  const picture = pictures.find((known) => known.id === imageId);
+
   const removal = useMutation({
     mutationFn: () => api.removeArtwork(id),
     onSuccess: () => finish(`Removed the ${noun}`),
   });
 
-  function changePicture(changed: Picture) {
-    setPicture(changed);
-    setValue('imageId', changed.id, { shouldDirty: true, shouldValidate: true });
-    setValue('focalX', changed.focalX, { shouldDirty: true });
-    setValue('focalY', changed.focalY, { shouldDirty: true });
+  function takeUpload(uploaded: Picture) {
+    remember(uploaded);
+    setValue('imageId', uploaded.id, { shouldDirty: true, shouldValidate: true });
+    setValue('focalX', uploaded.focalX, { shouldDirty: true });
+    setValue('focalY', uploaded.focalY, { shouldDirty: true });
   }
 
   return (
     <Page title={saved?.title ?? `Add a ${noun}`} back={{ to: '../..', label: 'Art and photos' }}>
-      <Form onSubmit={handleSubmit((edit) => saving.mutate(edit))}>
+      <Form onSubmit={onSubmit}>
         <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xl">
           <PictureField
-            picture={picture}
-            onChange={changePicture}
-            isMissing={Boolean(formState.errors.imageId)}
+            picture={picture && { ...picture, focalX, focalY }}
+            onUploaded={takeUpload}
+            onFocalChange={(axis, value) => setValue(axis, value, { shouldDirty: true })}
+            isMissing={Boolean(errors.imageId)}
           />
 
           <Stack>
@@ -123,7 +132,7 @@ function ArtworkEditor({ kind, saved }: { kind: ArtKind; saved: Artwork | undefi
             />
             <EditorActions
               noun={noun}
-              saving={saving}
+              saving={{ isPending: isSaving, error }}
               removal={saved && removal}
               consequence="Prayers and devotionals that show it will no longer do so."
             />

@@ -8,7 +8,8 @@ import { FileDrop } from '../../../ui/file-drop';
 
 interface PictureFieldProps {
   picture: Picture | undefined;
-  onChange: (picture: Picture) => void;
+  onUploaded: (picture: Picture) => void;
+  onFocalChange: (axis: 'focalX' | 'focalY', value: number) => void;
   isMissing: boolean;
 }
 
@@ -17,8 +18,8 @@ const axes = [
   { field: 'focalY', label: 'Keep in view, top to bottom' },
 ] as const;
 
-export function PictureField({ picture, onChange, isMissing }: PictureFieldProps) {
-  const upload = useMutation({ mutationFn: api.uploadLibraryPicture, onSuccess: onChange });
+export function PictureField({ picture, onUploaded, onFocalChange, isMissing }: PictureFieldProps) {
+  const upload = useMutation({ mutationFn: api.uploadLibraryPicture, onSuccess: onUploaded });
 
   return (
     <Stack>
@@ -33,7 +34,7 @@ export function PictureField({ picture, onChange, isMissing }: PictureFieldProps
               max={1}
               step={0.05}
               value={picture[field]}
-              onChange={(value) => onChange({ ...picture, [field]: value })}
+              onChange={(value) => onFocalChange(field, value)}
             />
           </div>
         ))}
