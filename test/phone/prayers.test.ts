@@ -1,12 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { contentsOf } from './support/account';
+import { addressOfPicture } from './support/bulletins';
 import { openApp, restartApp } from './support/open-app';
 import { guestsPhone } from './support/phone';
 import { given } from './support/server';
-import { openTab, tap, typeInto } from './support/user';
+import { openTab, setAirplaneMode, tap, typeInto } from './support/user';
 
-// The server keeps its first reply in memory, so the publisher's prayer comes before any test.
-beforeAll(() => given.prayer({ title: 'Abide with Us' }));
+// The server keeps its first reply in memory, so the publisher's work comes before any test.
+beforeAll(async () => {
+  const painting = await given.artwork({ title: 'The Road to Emmaus' });
+
+  await given.prayer({ title: 'Abide with Us', artworkId: painting.id });
+});
 
 test('the prayers are there on a first launch with no signal', async () => {
   const device = guestsPhone();
@@ -27,6 +32,16 @@ test('the publisher’s prayers open offline, though Pray was never opened befor
   await openTab('Pray');
 
   expect(await screen.findByText('Abide with Us')).toBeVisible();
+});
+
+test('a prayer that was never opened has its painting offline', async () => {
+  const device = await openApp({ device: guestsPhone(), at: '/pray' });
+  await waitFor(() => expect(device.keptPictures.size).toBe(1));
+  await setAirplaneMode(device, true);
+
+  await tap('button', 'Abide with Us');
+
+  expect(device.keptPictures).toContain(await addressOfPicture('The Road to Emmaus'));
 });
 
 test('a search in Spanish needs no accents', async () => {

@@ -8,12 +8,12 @@ import { EmptyState } from '../../ui/empty-state';
 import { Ornament } from '../../ui/ornament';
 import { ListScreen, Screen } from '../../ui/screen';
 import { space } from '../../ui/theme';
+import { useKeptPictures } from '../../ui/use-kept-pictures';
 import { BlockView } from './block-view';
 import { EditionAccent } from './edition-accent';
 import { Masthead } from './masthead';
 import { ShareBulletinButton } from './share-bulletin-button';
 import { useBulletin } from './use-bulletins';
-import { useKeptPictures } from './use-kept-pictures';
 import { useSavedToast } from './use-saved-toast';
 
 export function BulletinReaderScreen() {
@@ -47,7 +47,8 @@ function Reader({ bulletin, onRefresh, onSaved }: ReaderProps) {
   const { t } = useTranslation();
   const router = useRouter();
 
-  useKeptPictures(bulletin, onSaved);
+  const pictures = [bulletin.cover, ...bulletin.blocks].flatMap((part) => part?.picture ?? []);
+  useKeptPictures(pictures, onSaved);
 
   return (
     <EditionAccent date={bulletin.editionDate}>

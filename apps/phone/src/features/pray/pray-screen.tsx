@@ -7,6 +7,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { TextField } from '../../ui/text-field';
+import { useKeptPictures } from '../../ui/use-kept-pictures';
 import { DevotionalTeaser } from '../devotional/devotional-teaser';
 import { PrayerRow } from '../prayers/prayer-row';
 import { StarredRow } from '../prayers/starred-row';
@@ -17,6 +18,8 @@ export function PrayScreen() {
   const queryClient = useQueryClient();
   const { prayers } = usePrayers();
   const [typed, setTyped] = useState('');
+
+  useKeptPictures(prayers.flatMap(({ artwork }) => artwork?.picture ?? []));
 
   const rows = searchPrayers(prayers, typed).map((prayer) => (
     <PrayerRow key={prayer.id} prayer={prayer} />
