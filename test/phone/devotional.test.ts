@@ -1,3 +1,4 @@
+import { createFavorites } from '@parish/phone/src/features/favorites/favorites-store';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openApp, restartApp } from './support/open-app';
 import { guestsPhone } from './support/phone';
@@ -70,6 +71,18 @@ test('a devotional that was seen opens offline with its photo', async () => {
 
   expect(await screen.findByText('Another Way Home')).toBeVisible();
   expect(screen.getByLabelText('Stars over the hills')).toBeVisible();
+});
+
+test('a devotional that was seen opens offline at a parish with another calendar', async () => {
+  const inNewYork = await given.parish({ calendarRegion: 'us-ascension-thursday' });
+  const device = await openApp({ device: guestsPhone() });
+  await screen.findByText('Remain in Me');
+  createFavorites(device.storage).add(inNewYork);
+  device.network.setConnected(false);
+
+  await restartApp(device, { at: '/devotional' });
+
+  expect(await screen.findByText('Stay with him.')).toBeVisible();
 });
 
 test('a Spanish reader is told when there is only the English', async () => {
