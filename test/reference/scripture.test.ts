@@ -2,6 +2,8 @@ import { cutPassage, parseCitation } from '@parish/liturgy/scripture';
 import { languages, type Language } from '@parish/liturgy/vocabulary';
 import { adaptForLiturgy } from '@parish/server/features/bible/adapt-for-liturgy';
 import { readBibleFolder } from '@parish/server/features/bible/read-bible-folder';
+import { refrainIn } from '@parish/server/features/bible/refrain';
+import { refrainWords } from '@parish/server/features/bible/refrain-words';
 import { lectionaryPassages } from '@parish/server/features/readings/lectionary-passages';
 import { expect, test } from 'vitest';
 import { referencePath } from './reference-table';
@@ -30,6 +32,16 @@ test('every citation of every date and region has text in English', () => {
 // The server gives that one reading in English.
 test('every citation has text in Spanish, but for where the draft breaks off in Ezekiel 10', () => {
   expect(citations.filter((citation) => !textOf(citation, 'es'))).toEqual(['Ez 9:1-7; 10:18-22']);
+});
+
+test.each(languages)('the listed words of every refrain are in its verse in %s', (language) => {
+  const leftWhole = Object.keys(refrainWords).filter((citation) => {
+    const verse = textOf(citation, language) ?? '';
+
+    return refrainIn(verse, citation, language) === refrainIn(verse, 'not listed', language);
+  });
+
+  expect(leftWhole).toEqual([]);
 });
 
 test.each(languages)('no verse in %s keeps markup or the divine name', (language) => {

@@ -29,13 +29,19 @@ test('a psalm begins below its heading and keeps its lines', async () => {
   expect(psalm?.text).toMatch(/^Have mercy on me, God, according to your loving kindness\.\nAcc/);
 });
 
-test('a psalm comes with its refrain', async () => {
+test('a psalm’s refrain is only the cited part of its verse', async () => {
   const psalm = await readingOn('2027-01-10', 'psalm');
 
   expect(psalm?.response).toEqual({
     citation: 'Ps 29:11b',
-    text: expect.stringContaining('will bless his people with peace'),
+    text: 'The LORD will bless his people with peace.',
   });
+});
+
+test('Good Friday’s refrain has none of the narration around it', async () => {
+  const psalm = await readingOn('2027-03-26', 'psalm');
+
+  expect(psalm?.response?.text).toBe('Father, into your hands I commit my spirit.');
 });
 
 test('"Selah" is not read', async () => {

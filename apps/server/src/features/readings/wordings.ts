@@ -4,6 +4,7 @@ import type { Language } from '@parish/liturgy/vocabulary';
 import type { Database } from '../../db/database';
 import { bibleCredits } from '../bible/credits';
 import { findBiblePassages } from '../bible/find-bible-passages';
+import { refrainIn } from '../bible/refrain';
 import type { CitedPassage } from './cited-passages';
 
 interface Wording {
@@ -29,15 +30,15 @@ export async function loadWordings(
   const lacking = citations.filter((citation) => !inBible.has(citation));
   const inEnglish = language === 'en' ? inBible : await findBiblePassages(db, 'en', lacking);
 
-  return ({ citation, use }) => {
-    const key = citationKey(citation);
-    const row = licensed.find((passage) => passage.citation === key && passage.use === use);
+  return (passage) => {
+    const key = citationKey(passage.citation);
+    const row = licensed.find(({ citation, use }) => citation === key && use === passage.use);
     if (row) {
       const translation = { name: row.translation, notice: row.copyright, readAtMass: true };
       return { text: row.text, translation };
     }
 
-    return credited(inBible.get(citation), language) ?? credited(inEnglish.get(citation), 'en');
+    return fromBible(passage, inBible, language) ?? fromBible(passage, inEnglish, 'en');
   };
 }
 
@@ -50,6 +51,16 @@ export function findLicensedPassages(db: Database, language: Language, citations
     .execute();
 }
 
-function credited(text: string | undefined, language: Language): Wording | undefined {
-  return text === undefined ? undefined : { text, translation: bibleCredits[language] };
+function fromBible(
+  { citation, use }: CitedPassage,
+  texts: Map<string, string>,
+  language: Language,
+): Wording | undefined {
+  const verses = texts.get(citation);
+  if (verses === undefined) return undefined;
+
+  return {
+    text: use === 'response' ? refrainIn(verses, citation, language) : verses,
+    translation: bibleCredits[language],
+  };
 }

@@ -856,7 +856,8 @@ export const yearOneLessons: Weekdays<Lesson> = {
     },
     saturday: {
       first: '1 Mc 6:1-13',
-      psalm: { citation: 'Ps 9:2-3, 4, 6, 16, 19', response: 'cf. Ps 9:16a' },
+      // The refrain is printed as "cf. 16a", but its words are those that end verse 15.
+      psalm: { citation: 'Ps 9:2-3, 4, 6, 16, 19', response: 'cf. Ps 9:15c' },
     },
   },
   34: {
