@@ -38,6 +38,7 @@ export * from './schedule-checks';
 export * from './schedule-rows';
 export * from './sent-messages';
 export * from './sharing';
+export * from './special-times';
 export * from './staff';
 export * from './staff-events';
 export * from './street-address';

@@ -1,7 +1,7 @@
 import { calendarRegions } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import { Church, ChurchDetails } from './churches';
-import { Id, Latitude, Longitude } from './fields';
+import { Id, Latitude, LocalDate, Longitude } from './fields';
 import { limits } from './limits';
 import { Instant } from './replies';
 
@@ -27,6 +27,8 @@ export const Parish = ParishSummary.extend({
   churches: z.array(Church),
   /** When staff last said that the times are right. A reply saved on a phone may lack it. */
   timesConfirmedAt: Instant.nullable().default(null),
+  /** The coming special days whose times staff have said are right as they stand. */
+  confirmedDays: z.array(LocalDate).optional(),
   /** Given only for a parish that has closed. */
   closedAt: Instant.optional(),
 });

@@ -67,7 +67,7 @@ dt { font-weight: 600; font-variant-numeric: tabular-nums; }
 dd { margin: 0; }
 dd p { margin: 0; color: var(--faded); font-size: 0.875rem; }
 s { color: var(--faded); }
-.cancelled { color: var(--danger); font-weight: 600; }
+.warning { color: var(--danger); font-weight: 600; }
 
 figure { margin: 20px -20px; }
 img { display: block; width: 100%; height: auto; max-height: 36rem; object-fit: contain; }

@@ -3,13 +3,15 @@ import { useFormat } from '../../i18n/use-format';
 import { Rubric } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { useCalendarRegion } from '../favorites/use-favorites';
+import { useCalendarRegion, useShownParishes } from '../favorites/use-favorites';
 import { Observance } from '../liturgy/observance';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
+import { UsualTimesWarning } from './usual-times-warning';
 
 export function DayHeading({ date }: { date: string }) {
   const format = useFormat();
   const day = useCalendarDay(date, useCalendarRegion());
+  const parishes = useShownParishes();
 
   return (
     <View style={{ paddingTop: space.l }}>
@@ -22,6 +24,14 @@ export function DayHeading({ date }: { date: string }) {
           <Observance day={day} />
         </>
       )}
+      {parishes.map((parish) => (
+        <UsualTimesWarning
+          key={parish.id}
+          parish={parish}
+          date={date}
+          names={parishes.length > 1 ? 'parish' : undefined}
+        />
+      ))}
     </View>
   );
 }

@@ -53,3 +53,8 @@ export function comingMonths(today: string) {
 export function useComingOccurrences(parishIds: string[]) {
   return useOccurrences(parishIds, comingMonths(useToday()));
 }
+
+/** Covers at least the date, and the day before, for a vigil or a night that runs into it. */
+export function useDayWithEve(parishId: string, date: string) {
+  return useOccurrences([parishId], [...new Set([addDays(date, -1), date].map(monthOf))]);
+}

@@ -1,5 +1,5 @@
 import type { Occurrence, ParishSummary } from '@parish/contract';
-import { addDays, monthOf } from '@parish/liturgy/dates';
+import { addDays } from '@parish/liturgy/dates';
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,8 @@ import { Text } from '../../ui/text';
 import { languageName } from '../events/language-name';
 import { occurrenceHref } from '../events/occurrence-href';
 import { hasEnded, keyOf } from '../events/occurrences';
-import { useOccurrences } from '../events/use-occurrences';
+import { useDayWithEve } from '../events/use-occurrences';
+import { UsualTimesWarning } from '../events/usual-times-warning';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
 import { massesFor } from './holy-days';
 
@@ -22,7 +23,7 @@ export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: Paris
   const now = useNow();
   const eveDate = addDays(day.date, -1);
   const eve = useCalendarDay(eveDate, parish.calendarRegion);
-  const query = useOccurrences([parish.id], [...new Set([eveDate, day.date].map(monthOf))]);
+  const query = useDayWithEve(parish.id, day.date);
 
   const { vigils, onTheDay } = massesFor(day, eve, query.occurrences);
   const masses = [...vigils, ...onTheDay];
@@ -40,9 +41,7 @@ export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: Paris
         masses={onTheDay.filter(isToCome)}
         parish={parish}
       />
-      {masses.some(isToCome) && masses.every(({ routine }) => routine) && (
-        <Text tone="faded">{t('home.holyDay.routineOnly')}</Text>
-      )}
+      {masses.some(isToCome) && <UsualTimesWarning parish={parish} date={day.date} />}
       {query.error !== null && <Text tone="faded">{t('home.holyDay.notLoaded')}</Text>}
       {query.isWhole && !masses.some(isToCome) && (
         <Text tone="faded">

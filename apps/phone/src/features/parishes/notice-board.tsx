@@ -1,5 +1,6 @@
 import type { Occurrence, Parish } from '@parish/contract';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../data/present';
@@ -14,6 +15,7 @@ import { cancellationOf } from '../events/cancellation';
 import { languageName } from '../events/language-name';
 import { NothingScheduled } from '../events/nothing-scheduled';
 import { groupByDate, keyOf } from '../events/occurrences';
+import { UsualTimesWarning } from '../events/usual-times-warning';
 import { useCalendarDays } from '../liturgy/use-calendar-days';
 import { boardPanels } from './board-panels';
 
@@ -45,7 +47,11 @@ export function NoticeBoard({
       {panels.map(({ heading, times, showsTitles }) => (
         <Section key={heading} title={t(heading)}>
           {[...groupByDate(times)].map(([date, timesOfDay]) => (
-            <BoardDay key={date} date={date} times={timesOfDay} showsTitles={showsTitles} />
+            <BoardDay key={date} date={date} times={timesOfDay} showsTitles={showsTitles}>
+              {heading === 'events.category.mass' && (
+                <UsualTimesWarning parish={parish} date={date} names="day" />
+              )}
+            </BoardDay>
           ))}
         </Section>
       ))}
@@ -57,9 +63,11 @@ interface BoardDayProps {
   date: string;
   times: Occurrence[];
   showsTitles: boolean;
+  /** Goes under the times. */
+  children: ReactNode;
 }
 
-function BoardDay({ date, times, showsTitles }: BoardDayProps) {
+function BoardDay({ date, times, showsTitles, children }: BoardDayProps) {
   const format = useFormat();
   const isCramped = useIsCramped();
 
@@ -73,6 +81,7 @@ function BoardDay({ date, times, showsTitles }: BoardDayProps) {
           {times.map((occurrence) => (
             <BoardTime key={keyOf(occurrence)} occurrence={occurrence} showsTitle={showsTitles} />
           ))}
+          {children}
         </View>
       </View>
     </Ruled>

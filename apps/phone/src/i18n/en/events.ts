@@ -17,6 +17,7 @@ export const events = {
   nothingScheduled: 'Nothing scheduled.',
   cancelled: 'Cancelled',
   cancelledFor: { triduum: 'Cancelled for the Easter Triduum' },
+  usualTimesOnly: 'These are the usual weekly Mass times, not confirmed for this day.',
   allDay: 'All day',
   allDayThrough: 'All day, through {{date}}',
   underWay: 'Under way',

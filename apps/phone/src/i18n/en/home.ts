@@ -7,7 +7,6 @@ export const home = {
     massTimes: 'Mass times',
     vigil: 'Vigil, {{weekday}}',
     noneListed: 'The parish has listed no Mass for this day.',
-    routineOnly: 'These are the usual weekly times. The parish has listed no special ones.',
     over: 'The day’s Masses are over.',
     notLoaded: 'The Mass times could not be loaded.',
     noneComing: 'There is no holy day in the coming week.',

@@ -19,6 +19,7 @@ export const events: Catalogue['events'] = {
   nothingScheduled: 'No hay nada programado.',
   cancelled: 'Se canceló',
   cancelledFor: { triduum: 'Se cancela por el Triduo Pascual' },
+  usualTimesOnly: 'Es el horario habitual de Misas, sin confirmar para este día.',
   allDay: 'Todo el día',
   allDayThrough: 'Todo el día, hasta el {{date, midSentence}}',
   underWay: 'En curso',

@@ -9,7 +9,6 @@ export const home: Catalogue['home'] = {
     massTimes: 'Horario de Misas',
     vigil: 'Vigilia, {{weekday, midSentence}}',
     noneListed: 'La parroquia no ha publicado Misas para este día.',
-    routineOnly: 'Es el horario semanal habitual. La parroquia no ha publicado uno especial.',
     over: 'Las Misas del día ya terminaron.',
     notLoaded: 'No se pudo cargar el horario de Misas.',
     noneComing: 'No hay días de precepto en los próximos siete días, aparte del domingo.',

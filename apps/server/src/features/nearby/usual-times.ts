@@ -1,10 +1,9 @@
-import type { NearbyOccurrence } from '@parish/contract';
+import { hasMassFor, type NearbyOccurrence } from '@parish/contract';
 import { calendarDay, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays } from '@parish/liturgy/dates';
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
 import type { Database } from '../../db/database';
 import { spanOfDates } from '../events/span';
-import { hasOwnMass } from '../schedule-checks/check-holy-day';
 import { listSpecialTimes } from '../schedule-checks/special-times';
 
 /** A routine Mass may not be said on a holy day, so it is marked until its parish speaks for that day. */
@@ -51,6 +50,6 @@ async function findSettledParishes(db: Database, parishIds: string[], day: Calen
   return parishIds.filter((id) => {
     const ownTimes = times.filter(({ parishId }) => parishId === id);
 
-    return hasOwnMass(day, ownTimes) || confirmations.some(({ parishId }) => parishId === id);
+    return hasMassFor(day, ownTimes) || confirmations.some(({ parishId }) => parishId === id);
   });
 }

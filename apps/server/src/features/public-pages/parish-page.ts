@@ -7,7 +7,6 @@ import {
   parishFeedPath,
   parishPagePath,
   placeOf,
-  runsOn,
   wallTimeAt,
   type BulletinSummary,
   type Church,
@@ -66,14 +65,12 @@ async function weekSection(context: Context, parish: Parish, today: string, lang
   const format = formats[language];
   const { timesConfirmedAt, timezone } = parish;
 
-  // From yesterday, for last night's Adoration.
-  const found = await listOccurrences(context, {
+  const occurrences = await listOccurrences(context, {
     parishIds: [parish.id],
     from: addDays(today, -1),
     to: addDays(today, 6),
   });
-  const coming = found.filter((each) => each.localDate > today || runsOn(each, today));
-  const days = timetable(coming, parish.calendarRegion, language);
+  const days = timetable(parish, occurrences, today, language);
   const confirmed = timesConfirmedAt && wallTimeAt(new Date(timesConfirmedAt), timezone);
 
   return html`<section>

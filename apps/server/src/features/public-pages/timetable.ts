@@ -1,7 +1,13 @@
-import { minutesBetween, type Occurrence } from '@parish/contract';
-import { calendarDay } from '@parish/liturgy/calendar';
+import {
+  hasUsualTimesOnly,
+  minutesBetween,
+  runsOn,
+  type Occurrence,
+  type Parish,
+} from '@parish/contract';
+import { calendarDay, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays } from '@parish/liturgy/dates';
-import type { CalendarRegion, Language } from '@parish/liturgy/vocabulary';
+import type { Language } from '@parish/liturgy/vocabulary';
 import { html, type SafeHtml } from '../../pages/html';
 import { formats } from './formats';
 import { asWritten } from './parts';
@@ -9,21 +15,28 @@ import { wording } from './wording';
 
 const minutesInDay = 24 * 60;
 
-/** From occurrences in time order, each day under its date and its name in the Church's calendar. */
+/**
+ * From today on, each day under its date and its name in the Church's calendar. The occurrences are
+ * in time order and begin yesterday, for last night's Adoration and for today's vigil.
+ */
 export function timetable(
+  parish: Parish,
   occurrences: Occurrence[],
-  region: CalendarRegion,
+  today: string,
   language: Language,
 ): SafeHtml[] {
-  const dates = new Set(occurrences.map(({ localDate }) => localDate));
+  const coming = occurrences.filter((each) => each.localDate > today || runsOn(each, today));
+  const dates = new Set(coming.map(({ localDate }) => localDate));
 
   return [...dates].map((date) => {
-    const celebration = calendarDay(date, region, language)?.celebrations[0];
-    const ofDay = occurrences.filter(({ localDate }) => localDate === date);
+    const day = calendarDay(date, parish.calendarRegion, language);
+    const ofDay = coming.filter(({ localDate }) => localDate === date);
+    const isDoubtful = day && isHolyDay(day) && hasUsualTimesOnly(day, parish, occurrences);
 
     return html`<article class="day">
       <h3>${formats[language].day(date)}</h3>
-      <small>${celebration?.title}</small>
+      <small>${day?.celebrations[0].title}</small>
+      ${isDoubtful ? html`<small class="warning">${wording[language].usualTimesOnly}</small>` : ''}
       <dl>${ofDay.map((occurrence) => entry(occurrence, language))}</dl>
     </article>`;
   });
@@ -39,9 +52,7 @@ function entry(occurrence: Occurrence, language: Language): SafeHtml {
     return html`<dt><s>${time}</s></dt>
       <dd>
         <s>${dotted(title, church?.name)}</s>
-        <p class="cancelled">
-          ${cancelReason ? words.cancelledFor[cancelReason] : words.cancelled}
-        </p>
+        <p class="warning">${cancelReason ? words.cancelledFor[cancelReason] : words.cancelled}</p>
       </dd>`;
   }
 

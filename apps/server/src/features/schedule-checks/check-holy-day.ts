@@ -1,18 +1,16 @@
-import type { DayCheck } from '@parish/contract';
+import { hasMassFor, type DayCheck, type Occurrence } from '@parish/contract';
 import { isHolyDay } from '@parish/liturgy/calendar';
-import { addDays } from '@parish/liturgy/dates';
 import type { CalendarDay, Language } from '@parish/liturgy/vocabulary';
-import { isEveningMassOn, isMassOn, type SpecialTime } from './coming-weeks';
 import { liturgyTitles } from './wording';
 
 /** Finds a holy day, Ash Wednesday or Christmas that has only the usual times. */
 export function checkHolyDay(
   day: CalendarDay,
-  times: SpecialTime[],
+  specialTimes: Occurrence[],
   language: Language,
 ): DayCheck | undefined {
   const { date, celebrations } = day;
-  if (!isHolyDay(day) || hasOwnMass(day, times)) return undefined;
+  if (!isHolyDay(day) || hasMassFor(day, specialTimes)) return undefined;
 
   return {
     kind: 'usualTimesOnly',
@@ -25,13 +23,6 @@ export function checkHolyDay(
       end: `${date}T10:00`,
     },
   };
-}
-
-export function hasOwnMass({ date, obligation }: CalendarDay, times: SpecialTime[]): boolean {
-  const hasMass = times.some((time) => isMassOn(date, time));
-  const hasVigil = obligation && times.some((time) => isEveningMassOn(addDays(date, -1), time));
-
-  return hasMass || hasVigil;
 }
 
 function occasionOf({ celebrations: [{ id }] }: CalendarDay) {

@@ -1,6 +1,11 @@
-import { isPassionTitle, type DayCheck } from '@parish/contract';
+import {
+  isEveningMassOn,
+  isMassOn,
+  isPassionTitle,
+  type DayCheck,
+  type Occurrence,
+} from '@parish/contract';
 import type { CalendarDay, Language } from '@parish/liturgy/vocabulary';
-import { isEveningMassOn, isMassOn, type SpecialTime } from './coming-weeks';
 import { liturgyTitles } from './wording';
 
 const liturgies = [
@@ -33,11 +38,11 @@ const liturgies = [
 /** Finds a day of the Triduum that lacks its own liturgy. */
 export function checkTriduum(
   { date, celebrations: [celebration] }: CalendarDay,
-  times: SpecialTime[],
+  specialTimes: Occurrence[],
   language: Language,
 ): DayCheck | undefined {
   const liturgy = liturgies.find(({ dayId }) => dayId === celebration.id);
-  if (!liturgy || times.some((time) => liturgy.matches(date, time))) return undefined;
+  if (!liturgy || specialTimes.some((time) => liturgy.matches(date, time))) return undefined;
 
   return {
     kind: 'missingLiturgy',
@@ -53,6 +58,6 @@ export function checkTriduum(
 }
 
 /** It is no Mass, though some parishes list it as one. */
-function isPassionOn(date: string, time: SpecialTime): boolean {
+function isPassionOn(date: string, time: Occurrence): boolean {
   return isMassOn(date, time) || (time.start.startsWith(date) && isPassionTitle(time.title));
 }

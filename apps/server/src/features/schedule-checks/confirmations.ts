@@ -45,16 +45,6 @@ export async function confirmEnding(
   });
 }
 
-export async function listConfirmedDays({ db }: Context, parishId: string): Promise<string[]> {
-  const days = await db
-    .selectFrom('confirmedDays')
-    .select('date')
-    .where('parishId', '=', parishId)
-    .execute();
-
-  return days.map(({ date }) => date);
-}
-
 export function listConfirmedEndings({ db }: Context, parishId: string) {
   return db
     .selectFrom('confirmedEndings')

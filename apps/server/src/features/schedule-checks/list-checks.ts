@@ -10,7 +10,7 @@ import { checkEnding } from './check-ending';
 import { checkHolyDay } from './check-holy-day';
 import { checkTriduum } from './check-triduum';
 import { comingDays, lastCheckedDate } from './coming-weeks';
-import { listConfirmedDays, listConfirmedEndings } from './confirmations';
+import { listConfirmedEndings } from './confirmations';
 import { listSpecialTimes } from './special-times';
 
 export async function listChecks(
@@ -34,10 +34,9 @@ async function listDayChecks(context: Context, parish: Parish, today: string, la
   // From yesterday, for today's vigil.
   const span = spanOfDates(addDays(today, -1), lastCheckedDate(today));
   const times = await listSpecialTimes(context.db, [parish.id], span);
-  const confirmed = await listConfirmedDays(context, parish.id);
 
   return comingDays(today, parish.calendarRegion, language)
-    .filter(({ date }) => !confirmed.includes(date))
+    .filter(({ date }) => !parish.confirmedDays?.includes(date))
     .flatMap(
       (day) => checkHolyDay(day, times, language) ?? checkTriduum(day, times, language) ?? [],
     );

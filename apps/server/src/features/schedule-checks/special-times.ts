@@ -1,4 +1,4 @@
-import type { Occurrence } from '@parish/contract';
+import { isSpecialTime, type Occurrence } from '@parish/contract';
 import type { Database } from '../../db/database';
 import { toOccurrence } from '../events/list-occurrences';
 import { loadSlots } from '../events/load-slots';
@@ -12,7 +12,5 @@ export async function listSpecialTimes(
 ): Promise<Occurrence[]> {
   const found = await loadSlots(db, parishIds, span);
 
-  return found
-    .map(({ event, slot }) => toOccurrence(event, slot, []))
-    .filter(({ routine, cancelled, allDay }) => !routine && !cancelled && !allDay);
+  return found.map(({ event, slot }) => toOccurrence(event, slot, [])).filter(isSpecialTime);
 }

@@ -1,5 +1,4 @@
 import { EventDate, runsOn, type ParishSummary } from '@parish/contract';
-import { addDays, monthOf } from '@parish/liturgy/dates';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +9,7 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { NothingScheduled } from '../../events/nothing-scheduled';
 import { keyOf } from '../../events/occurrences';
-import { useOccurrences } from '../../events/use-occurrences';
+import { useDayWithEve } from '../../events/use-occurrences';
 import { OnlineOnly } from '../online-only';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
@@ -29,12 +28,11 @@ export function StaffDayScreen() {
 function StaffDay({ parish, date }: { parish: ParishSummary; date: string }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const months = [...new Set([monthOf(addDays(date, -1)), monthOf(date)])];
-  const month = useOccurrences([parish.id], months);
-  const occurrences = month.occurrences.filter((occurrence) => runsOn(occurrence, date));
+  const query = useDayWithEve(parish.id, date);
+  const occurrences = query.occurrences.filter((occurrence) => runsOn(occurrence, date));
 
   return (
-    <Screen title={t('staffEvents.wholeDay')} onRefresh={month.refetch}>
+    <Screen title={t('staffEvents.wholeDay')} onRefresh={query.refetch}>
       <Text role="heading" variant="display">
         {format.date(date, 'day')}
       </Text>
@@ -45,8 +43,8 @@ function StaffDay({ parish, date }: { parish: ParishSummary; date: string }) {
         {occurrences.map((occurrence) => (
           <StaffOccurrenceRow key={keyOf(occurrence)} occurrence={occurrence} />
         ))}
-        {!month.isWhole && <Awaiting query={month} />}
-        {month.isWhole && occurrences.length === 0 && <NothingScheduled />}
+        {!query.isWhole && <Awaiting query={query} />}
+        {query.isWhole && occurrences.length === 0 && <NothingScheduled />}
       </View>
     </Screen>
   );
