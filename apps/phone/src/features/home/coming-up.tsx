@@ -1,4 +1,4 @@
-import type { ParishSummary } from '@parish/contract';
+import type { Occurrence, ParishSummary } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/present';
@@ -12,6 +12,8 @@ import { hasEnded, hasStarted, keyOf } from '../events/occurrences';
 import { useComingOccurrences } from '../events/use-occurrences';
 import { HolyDayNotices } from './holy-day-notices';
 import { NextMass } from './next-mass';
+
+const rowCount = 3;
 
 export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
   const { t } = useTranslation();
@@ -33,7 +35,7 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
       )}
       <HolyDayNotices parishes={parishes} />
       <Section title={t('home.comingUp')}>
-        {coming.slice(0, 3).map((occurrence) => (
+        {rowsOf(coming).map((occurrence) => (
           <FavoriteOccurrenceRow
             key={keyOf(occurrence)}
             occurrence={occurrence}
@@ -44,10 +46,17 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
             }
           />
         ))}
-        {!query.isWhole && coming.length < 3 && <Awaiting query={query} />}
+        {!query.isWhole && coming.length < rowCount && <Awaiting query={query} />}
         {query.isWhole && coming.length === 0 && <NothingScheduled />}
         <TextLink label={t('home.fullCalendar')} onPress={() => router.navigate('/calendar')} />
       </Section>
     </>
   );
+}
+
+/** The next few. Any of them that is cancelled stays in sight, but keeps out nothing that takes place. */
+function rowsOf(coming: Occurrence[]) {
+  const takingPlace = coming.filter(({ cancelled }) => !cancelled).slice(0, rowCount);
+
+  return coming.filter((occurrence, index) => index < rowCount || takingPlace.includes(occurrence));
 }
