@@ -18,7 +18,7 @@ export const nearby = {
   unknownPlace: 'No such place was found. Try a ZIP or a larger town.',
   nothingFound: 'No times were found. Try a greater distance or other choices.',
   triduum:
-    'The usual Masses are not said during the Triduum. Open a parish to see its own liturgies, such as Good Friday’s.',
+    'The usual Masses are not said during the Triduum. Good Friday has no Mass, so its liturgy of the Lord’s Passion is listed instead.',
   usualTimesOnly: 'Usual time, not confirmed for this holy day',
   vigil: 'Vigil',
 };

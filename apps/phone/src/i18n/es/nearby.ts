@@ -20,7 +20,7 @@ export const nearby: Catalogue['nearby'] = {
   unknownPlace: 'No se encontró ese lugar. Pruebe con un código postal o una ciudad más grande.',
   nothingFound: 'No se encontraron horarios. Pruebe con más distancia o con otras opciones.',
   triduum:
-    'Durante el Triduo no se celebran las Misas habituales. Abra una parroquia para ver sus celebraciones, como la del Viernes Santo.',
+    'Durante el Triduo no se celebran las Misas habituales. El Viernes Santo no hay Misa, y en su lugar aparece la celebración de la Pasión del Señor.',
   usualTimesOnly: 'Horario habitual, sin confirmar para esta celebración',
   vigil: 'Vigilia',
 };

@@ -6,6 +6,7 @@ import { loadSlots } from '../events/load-slots';
 import type { Span } from '../events/span';
 import type { Area } from './areas';
 import { mayRunPast, mayStartWithin } from './candidates';
+import { categoryToLoad, countsAs } from './good-friday';
 import { comingDays, comingOccasion } from './period';
 import { stretchesOf } from './stretches';
 
@@ -39,7 +40,9 @@ export async function findSoonest(db: Database, area: Area, search: Search) {
 
   for (const stretch of await stretchesOf(db, area.parishIds, period.span, search)) {
     if (found.length >= enough) break;
-    found = found.concat(await load(stretch, mayStartWithin(stretch, category)));
+
+    const candidates = mayStartWithin(stretch, categoryToLoad(category, stretch));
+    found = found.concat(await load(stretch, candidates));
   }
 
   return found.map((each) => ({ ...each, countsFor: period.countsFor }));
@@ -62,7 +65,7 @@ async function loadOccurrences(
 
 function isWanted(occurrence: NearbyOccurrence, { category, language, after }: Search): boolean {
   if (occurrence.cancelled) return false;
-  if (category && occurrence.category !== category) return false;
+  if (category && !countsAs(category, occurrence)) return false;
   if (language && languageOf(occurrence) !== language) return false;
 
   const canStillJoin = welcomesLatecomers(occurrence.category) && new Date(occurrence.end) > after;

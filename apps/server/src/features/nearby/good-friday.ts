@@ -1,0 +1,26 @@
+// No Mass is said on Good Friday, so whoever looks for one is given that day's liturgy too.
+import { isPassionTitle, type EventCategory, type Occurrence } from '@parish/contract';
+import { calendarDay } from '@parish/liturgy/calendar';
+import { datesBetween } from '@parish/liturgy/dates';
+import type { Span } from '../events/span';
+
+/** Undefined for all of them, since the liturgy may be listed under any. */
+export function categoryToLoad(wanted: EventCategory | undefined, { first, last }: Span) {
+  const dates = datesBetween(first.slice(0, 10), last.slice(0, 10));
+
+  return wanted === 'mass' && dates.some(isGoodFriday) ? undefined : wanted;
+}
+
+export function countsAs(wanted: EventCategory, occurrence: Occurrence): boolean {
+  return occurrence.category === wanted || (wanted === 'mass' && isPassionLiturgy(occurrence));
+}
+
+function isPassionLiturgy({ title, localDate, routine }: Occurrence): boolean {
+  return !routine && isGoodFriday(localDate) && isPassionTitle(title);
+}
+
+function isGoodFriday(date: string): boolean {
+  const day = calendarDay(date, 'general', 'en');
+
+  return day?.season === 'triduum' && day.weekday === 'friday';
+}
