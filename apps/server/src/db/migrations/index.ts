@@ -17,6 +17,7 @@ import * as scheduleChecks from './015-schedule-checks';
 import * as nearby from './016-nearby';
 import * as heldAgain from './017-held-again';
 import * as churchAndArtVersions from './018-church-and-art-versions';
+import * as vocabularyByStatement from './019-vocabulary-by-statement';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -38,4 +39,5 @@ export const migrations: Record<string, Migration> = {
   '016-nearby': nearby,
   '017-held-again': heldAgain,
   '018-church-and-art-versions': churchAndArtVersions,
+  '019-vocabulary-by-statement': vocabularyByStatement,
 };
