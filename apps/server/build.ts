@@ -6,7 +6,11 @@ const external = Object.keys(manifest.dependencies).filter((name) => !name.start
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: { main: 'src/main.ts', command: 'src/commands/main.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    command: 'src/commands/main.ts',
+    'workbook-thread': 'src/files/workbook-thread.ts',
+  },
   outdir: 'dist',
   bundle: true,
   // In a single file, every SDK would be loaded at the start, also those of channels that are off.

@@ -125,17 +125,17 @@ function cellsUnder(header: Header, record: string[], row: number): SpreadsheetR
     throw rowRefusal(row, 'it has more cells than the header has');
   }
 
-  const cells = new Map<string, string>();
+  const cells: SpreadsheetRow['cells'] = {};
 
   for (const { column, index } of header.columns) {
     const value = record[index]?.trim();
-    if (!value || cells.has(column)) continue;
+    if (!value || Object.hasOwn(cells, column)) continue;
     if (value.includes('\0')) throw rowRefusal(row, 'it has a character that is not text');
 
-    cells.set(column, value.replace(/\r\n?/g, '\n').replaceAll(noBreakSpace, ' ').normalize());
+    cells[column] = value.replace(/\r\n?/g, '\n').replaceAll(noBreakSpace, ' ').normalize();
   }
 
-  return Object.fromEntries(cells);
+  return cells;
 }
 
 function isBlank(value: string): boolean {

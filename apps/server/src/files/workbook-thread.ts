@@ -1,0 +1,83 @@
+// The entry of the thread that reads one workbook. Node runs it as it is, so it imports only packages.
+import { parentPort } from 'node:worker_threads';
+import { strFromU8, unzipSync } from 'fflate';
+import readXlsxFile, { type Row } from 'read-excel-file/universal';
+
+export interface WorkbookTask {
+  bytes: Uint8Array;
+  maxFilledRows: number;
+}
+
+export interface Sheet {
+  name: string;
+  records: string[][];
+}
+
+export type WorkbookAnswer = Sheet[] | 'too large' | 'unreadable';
+
+const maxSheetRows = 1_048_576;
+const maxCells = 10_000_000;
+
+parentPort?.once('message', (task: WorkbookTask) => {
+  void readSheets(task).then((answer) => parentPort?.postMessage(answer));
+});
+
+async function readSheets(task: WorkbookTask): Promise<WorkbookAnswer> {
+  try {
+    if (isTooLarge(task)) return 'too large';
+
+    const sheets = await readXlsxFile(task.bytes);
+    return sheets.map(({ sheet, data }) => ({ name: sheet, records: data.map(toRecord) }));
+  } catch {
+    return 'unreadable';
+  }
+}
+
+function toRecord(row: Row): string[] {
+  return row.map((cell) =>
+    cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? ''),
+  );
+}
+
+/** The reader fills in every blank up to the furthest cell, so one stray cell could fill memory. */
+function isTooLarge({ bytes, maxFilledRows }: WorkbookTask): boolean {
+  const parts = unzipSync(bytes, { filter: ({ name }) => name.endsWith('.xml') });
+  let cells = 0;
+
+  for (const part of Object.values(parts)) {
+    const { lastRow, filledRows, filledColumns } = measureSheet(strFromU8(part));
+    cells += lastRow + filledRows * filledColumns;
+
+    if (lastRow > maxSheetRows || filledRows > maxFilledRows || cells > maxCells) return true;
+  }
+  return false;
+}
+
+function measureSheet(xml: string) {
+  const size = { lastRow: 0, filledRows: 0, filledColumns: 0 };
+  let column = 0;
+
+  for (const [tag, name] of xml.matchAll(/<(?:\w+:)?(row|c)\b[^<>]*>/g)) {
+    const [, letters, digits] = /\sr=["']([A-Z]*)(\d+)/.exec(tag) ?? [];
+
+    if (name === 'row') {
+      size.lastRow = Math.max(size.lastRow + 1, Number(digits ?? 0));
+      column = 0;
+      continue;
+    }
+
+    column = letters ? columnNumber(letters) : column + 1;
+    if (tag.endsWith('/>')) continue;
+
+    size.filledRows = Math.max(size.lastRow, Number(digits ?? 0));
+    size.filledColumns = Math.max(size.filledColumns, column);
+  }
+  return size;
+}
+
+/** A is 1, and AA is 27. */
+function columnNumber(letters: string): number {
+  let number = 0;
+  for (const letter of letters) number = number * 26 + parseInt(letter, 36) - 9;
+  return number;
+}
