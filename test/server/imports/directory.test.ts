@@ -1,8 +1,12 @@
+import { ParishEdit } from '@parish/contract/office';
+import { changeParish } from '@parish/server/features/parishes/change-parish';
+import { editParish } from '@parish/server/features/parishes/edit-parish';
+import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { csv, xlsx } from '../../support/spreadsheets';
 import { startTestServer } from '../../support/test-server';
 
-const { given, guest, stop } = await startTestServer();
+const { context, given, guest, stop } = await startTestServer();
 const { api } = await given.publisher();
 afterAll(stop);
 beforeEach(given.noParishes);
@@ -13,6 +17,14 @@ const send = (...rows) => api.importDirectory(csv(header, ...rows));
 async function allParishes() {
   const { parishes } = await api.listDirectory();
   return Promise.all(parishes.map(({ id }) => guest.getParish(id)));
+}
+
+async function isWaitingForLock() {
+  const { rows } = await sql`
+    select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(context.db);
+
+  return rows.length > 0;
 }
 
 test('a row gets its state code, lost zero, position, time zone and calendar region', async () => {
@@ -53,7 +65,12 @@ test.each([
   [',St. Ann,1 Elm St,Waco,TX,76701,north,-97', '"north" is not a latitude'],
   [',St. Ann,1 Elm St,Waco,TX,76701,31,97', 'The position 31, 97 is outside the United States'],
 ])('%s is skipped: %s', async (row, reason) => {
-  expect(await send(row)).toEqual({ added: 0, updated: 0, skipped: [{ row: 2, reason }] });
+  expect(await send(row)).toEqual({
+    added: 0,
+    updated: 0,
+    unchanged: 0,
+    skipped: [{ row: 2, reason }],
+  });
 });
 
 test('a preview stores nothing', async () => {
@@ -147,4 +164,47 @@ test('an admin whose form was open during an import is told of the change', asyn
   const saving = admin.api.editParish(parish.id, { ...parish, name: 'Santa Ana', version: 1 });
 
   await expect(saving).rejects.toMatchObject({ code: 'edited_meanwhile' });
+});
+
+test('only a parish that the file changes counts as updated', async () => {
+  await send('7,St. Ann,1 Elm St,Waco,TX,76701,,', '8,St. Paul,9 Oak St,Wako,TX,76701,,');
+
+  const report = await send(
+    '7,St. Ann,1 Elm St,Waco,TX,76701,,',
+    '8,St. Paul,9 Oak St,Waco,TX,76701,,',
+  );
+
+  expect(report).toEqual({ added: 0, updated: 1, unchanged: 1, skipped: [] });
+});
+
+test('every batch of a long file is stored', async () => {
+  const rows = Array.from({ length: 2_001 }, (_, id) => `,St. Ann,${id} Elm St,Waco,TX,76701,,`);
+
+  await send(...rows);
+
+  expect((await api.listDirectory()).total).toBe(2_001);
+});
+
+test('an import needs no lock on a parish that it leaves alone', async () => {
+  const row = ',St. Ann,1 Elm St,Waco,TX,76701,,';
+  await send(row);
+  const [parish] = await allParishes();
+
+  const report = await changeParish(context, parish.id, () => send(row));
+
+  expect(report.unchanged).toBe(1);
+});
+
+test('an import does not write over an edit that is saved while it runs', async () => {
+  await send(',St. Ann,1 Elm St,Wako,TX,76701,,');
+  const [parish] = await allParishes();
+  const db = await context.db.startTransaction().execute();
+  const edit = { ...parish, name: 'Santa Ana', version: 1 };
+  await editParish({ ...context, db }, { role: 'admin' }, parish.id, ParishEdit.parse(edit));
+
+  const importing = send(',St. Ann,1 Elm St,Waco,TX,76701,,').catch((error) => error);
+  await expect.poll(isWaitingForLock, { timeout: 10_000 }).toBe(true);
+  await db.commit().execute();
+
+  expect(await importing).toMatchObject({ code: 'edited_meanwhile' });
 });

@@ -4,7 +4,12 @@ export const ImportQuery = z.object({ dryRun: z.stringbool().default(false) });
 
 export const ImportReport = z.object({
   added: z.number(),
+  /** Only what the import changes. */
   updated: z.number(),
+  /** What was already there just as the file has it. */
+  unchanged: z.number().optional(),
+  /** What was there and is taken away, such as a contact whom the file marks as deceased. */
+  removed: z.number().optional(),
   /** Rows are numbered as a spreadsheet shows them. */
   skipped: z.array(z.object({ row: z.number(), reason: z.string() })),
 });

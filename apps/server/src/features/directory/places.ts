@@ -13,18 +13,22 @@ export async function getPlace({ db }: Context, zip: string): Promise<Place> {
   return { ...centre, timezone: timeZoneAt(centre.lat, centre.lng) };
 }
 
-export async function findCentres({ db }: Context, zips: string[]) {
+/** By ZIP. One that is not known has no position. */
+export type Centres = Map<string, Position | undefined>;
+
+/** Looks up those of the ZIPs that `centres` does not have yet. */
+export async function addCentres({ db }: Context, centres: Centres, zips: string[]): Promise<void> {
+  const newZips = zips.filter((zip) => !centres.has(zip) && /^\d{5}$/.test(zip));
+  if (newZips.length === 0) return;
+
   const mapped = await db
     .selectFrom('zipCodes')
     .selectAll()
-    .where(sql<boolean>`zip = any(${zips})`)
+    .where(sql<boolean>`zip = any(${newZips})`)
     .execute();
-  const centres = new Map<string, Position | undefined>(
-    mapped.map(({ zip, ...centre }) => [zip, centre]),
-  );
+  for (const { zip, lat, lng } of mapped) centres.set(zip, { lat, lng });
 
-  for (const zip of zips) {
-    if (!centres.has(zip) && /^\d{5}$/.test(zip)) centres.set(zip, await findCentre(db, zip));
+  for (const zip of newZips) {
+    if (!centres.has(zip)) centres.set(zip, await findCentre(db, zip));
   }
-  return centres;
 }

@@ -1,52 +1,73 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { Refusal } from '../../refusal';
 import { parishColumns } from '../parishes/columns';
 import { searchColumnsOf } from '../parishes/search/words';
 import type { ParishFacts } from './listing';
 
-export interface ListedParish extends ParishFacts {
+interface ListedParish {
   id: string;
   directoryId: string | null;
   directoryKey: string;
+  facts: ParishFacts;
+  /** One more than the version that the row was compared with. */
+  version: number;
 }
 
-/** The lock keeps staff from saving an edit that the import would then write over. */
-export async function loadParishes({ db }: Context, ids: string[], { lock }: { lock: boolean }) {
+export type ParishRow = ReturnType<typeof toRow>;
+
+/** It takes no lock, which would hold up the staff of every parish in the file. */
+export async function loadParishes({ db }: Context, ids: string[]) {
   const parishes = await db
     .selectFrom('parishes')
-    .select([...parishColumns, 'staffEdited', 'directoryId', 'directoryKey'])
+    .select([...parishColumns, 'staffEdited', 'directoryId', 'directoryKey', 'version'])
     .where(sql<boolean>`id = any(${ids})`)
-    .$if(lock, (query) => query.forNoKeyUpdate())
     .execute();
 
   return new Map(parishes.map((parish) => [parish.id, parish]));
 }
 
 /** The rows travel as one JSON value, which is far quicker to send than a parameter for each cell. */
-export async function saveParishes({ db }: Context, parishes: ListedParish[]): Promise<void> {
-  const rows = parishes.map(toRow);
+export async function saveParishes({ db }: Context, rows: ParishRow[]): Promise<void> {
   if (!rows[0]) return;
 
   const names = Object.keys(rows[0]);
   const columns = sql.join(names.map((name) => sql.ref(name)));
   const newValues = sql.join(names.map((name) => sql.ref(`excluded.${name}`)));
 
-  await sql`
+  const { numAffectedRows } = await sql`
     insert into parishes (${columns})
     select ${columns} from json_populate_recordset(null::parishes, ${JSON.stringify(rows)})
-    on conflict (id) do update set (${columns}) = (${newValues}), version = parishes.version + 1
+    on conflict (id) do update set (${columns}) = (${newValues})
+    where parishes.version < excluded.version
   `.execute(db);
+
+  if (Number(numAffectedRows) < rows.length) {
+    throw new Refusal(
+      'edited_meanwhile',
+      'A parish was edited during the import. Import the file again.',
+    );
+  }
 }
 
-function toRow(parish: ListedParish) {
-  const { postalCode, calendarRegion, givingUrl, directoryId, directoryKey, ...rest } = parish;
-  const { searchName, searchPlace } = searchColumnsOf(parish);
+export function toRow({ id, directoryId, directoryKey, facts, version }: ListedParish) {
+  const { searchName, searchPlace } = searchColumnsOf(facts);
 
   return {
-    ...rest,
-    postal_code: postalCode,
-    calendar_region: calendarRegion,
-    giving_url: givingUrl,
+    id,
+    version,
+    name: facts.name,
+    street: facts.street,
+    city: facts.city,
+    region: facts.region,
+    postal_code: facts.postalCode,
+    lat: facts.lat,
+    lng: facts.lng,
+    timezone: facts.timezone,
+    calendar_region: facts.calendarRegion,
+    phone: facts.phone,
+    website: facts.website,
+    giving_url: facts.givingUrl,
     directory_id: directoryId,
     directory_key: directoryKey,
     search_name: searchName,
