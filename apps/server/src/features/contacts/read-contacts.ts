@@ -1,7 +1,7 @@
 import { Email, limits } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import { inBatches } from '../../files/in-batches';
-import { readSpreadsheet } from '../../files/spreadsheet';
+import { readSpreadsheet, type SpreadsheetRow } from '../../files/spreadsheet';
 import { contactColumns, type ContactCells } from './columns';
 import { reasonGone, reasonToSkip, saysUnsubscribed } from './reason-to-skip';
 
@@ -11,14 +11,18 @@ export interface ListedContact {
   email: string;
 }
 
-/** Each address of a file that may be mailed, once. */
-export async function readContacts(bytes: Uint8Array, today: string) {
-  const rows = await readSpreadsheet(bytes, ['email'], contactColumns);
+export interface ContactList {
+  /** Each address that may be mailed, once. */
+  contacts: ListedContact[];
+  unsubscribed: string[];
+  /** The addresses of people who no longer belong to the parish. */
+  gone: string[];
+  skipped: ImportReport['skipped'];
+}
 
-  // Age and death belong to a person, but an unsubscribe to the address, whoever else shares it.
-  const unsubscribed = new Set(
-    rows.filter(({ cells }) => saysUnsubscribed(cells)).flatMap(({ cells }) => addressesIn(cells)),
-  );
+export async function readContacts(bytes: Uint8Array, today: string): Promise<ContactList> {
+  const rows = await readSpreadsheet(bytes, ['email'], contactColumns);
+  const unsubscribed = await findUnsubscribed(rows);
 
   const contacts = new Map<string, ListedContact>();
   const ofPeopleGone: string[] = [];
@@ -45,9 +49,20 @@ export async function readContacts(bytes: Uint8Array, today: string) {
   }
 
   // A widow keeps the address that she shared.
-  const gone = ofPeopleGone.filter((email) => !contacts.has(email));
+  const gone = [...new Set(ofPeopleGone)].filter((email) => !contacts.has(email));
 
   return { contacts: [...contacts.values()], unsubscribed: [...unsubscribed], gone, skipped };
+}
+
+/** Age and death belong to a person, but an unsubscribe to the address, whoever else shares it. */
+async function findUnsubscribed(rows: SpreadsheetRow[]): Promise<Set<string>> {
+  const unsubscribed = new Set<string>();
+
+  for await (const batch of inBatches(rows)) {
+    const marked = batch.map(({ cells }) => cells).filter(saysUnsubscribed);
+    for (const email of marked.flatMap(addressesIn)) unsubscribed.add(email);
+  }
+  return unsubscribed;
 }
 
 /** A family's cell may hold several, and a pasted one may read `Ana <ana@example.org>`. */

@@ -43,12 +43,14 @@ function reasonOfAge(cells: ContactCells, today: string): string | undefined {
   return undefined;
 }
 
-function saysNo(cell = ''): boolean {
-  return wordsForNo.includes(bareWords(cell));
+function saysNo(cell: string | undefined): boolean {
+  return cell !== undefined && wordsForNo.includes(bareWords(cell));
 }
 
 /** A yes, a cross, a date or a reason. */
-function isMarked(cell = ''): boolean {
+function isMarked(cell: string | undefined): boolean {
+  if (cell === undefined) return false;
+
   return /[✓✔]/.test(cell) || !(saysNo(cell) || wordsForNothing.includes(bareWords(cell)));
 }
 
