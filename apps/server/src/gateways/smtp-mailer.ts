@@ -1,3 +1,4 @@
+import { Transform } from 'node:stream';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 import type { Mail, Mailer } from './mailer';
@@ -29,7 +30,7 @@ export function createSmtpMailer({ url, fromAddress }: SmtpAccount): Mailer {
 }
 
 function createPool(url: string, maxConnections: number) {
-  return createTransport({
+  const pool = createTransport({
     url,
     pool: true,
     maxConnections,
@@ -38,6 +39,26 @@ function createPool(url: string, maxConnections: number) {
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,
     socketTimeout: 120_000,
+  });
+
+  return pool.use('stream', ({ message }, next) => {
+    message.transform(inOnePiece);
+    next();
+  });
+}
+
+/** Left alone, nodemailer writes each header block, part and boundary as a packet of its own. */
+function inOnePiece(): Transform {
+  const pieces: Buffer[] = [];
+
+  return new Transform({
+    transform(piece: Buffer, _encoding, next) {
+      pieces.push(piece);
+      next();
+    },
+    flush(finish) {
+      finish(null, Buffer.concat(pieces));
+    },
   });
 }
 
