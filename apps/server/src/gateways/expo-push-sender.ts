@@ -15,10 +15,6 @@ interface ExpoAccount {
   timeoutMs: number;
 }
 
-// A push may have 4,096 bytes. At four a character, these leave over half for ids and wrapping.
-const longestTitle = 150;
-const longestBody = 300;
-
 // A phone that is off for longer still finds the message in its inbox.
 const lifetimeSeconds = 3 * 24 * 60 * 60;
 
@@ -80,23 +76,15 @@ export function createExpoPushSender({ accessToken, timeoutMs }: ExpoAccount): P
   };
 }
 
-function compose({ to, title, body, data }: Push): ExpoPushMessage {
+function compose(push: Push): ExpoPushMessage {
   return {
-    to,
-    title: shorten(title, longestTitle),
-    body: shorten(body, longestBody),
-    data,
+    ...push,
     // Android shows nothing unless the app has made a channel of this name.
     channelId: 'messages',
     priority: 'high',
     sound: 'default',
     ttl: lifetimeSeconds,
   };
-}
-
-function shorten(text: string, longest: number): string {
-  const characters = Array.from(text);
-  return characters.length <= longest ? text : `${characters.slice(0, longest - 1).join('')}…`;
 }
 
 function outcomeOfTicket(ticket: ExpoPushTicket): Outcome {

@@ -1,10 +1,10 @@
 import type { Outcome } from './outcome';
 
+/** It must fit in 4,096 bytes, as the words of `pushPreview` do. */
 export interface Push {
   /** One device's token. */
   to: string;
   title: string;
-  /** The sender shortens a body that would not fit. */
   body: string;
   /** A few ids, which tell the app what to open. */
   data: Record<string, unknown>;
