@@ -34,3 +34,10 @@ test('a logged error still says what went wrong, and where', () => {
     stack: expect.stringContaining('log.test.ts'),
   });
 });
+
+test("the job queue's warnings are logged, without their data", () => {
+  context.jobs.emit('warning', { message: 'Slow query', data: { values: ['Pray for Agnes'] } });
+
+  expect(logLines.at(-1)).toContain('Slow query');
+  expect(logLines.at(-1)).not.toMatch(privateData);
+});

@@ -28,9 +28,15 @@ export async function connectJobs(databaseUrl: string, log: Log): Promise<Jobs> 
     log.warn({ err: error }, 'the job queue met a fault');
   });
 
+  // Such as a pooler without LISTEN, or a backlog. A warning's data can quote a job.
+  jobs.on('warning', ({ message }) => {
+    log.warn(message);
+  });
+
   await jobs.start();
 
-  // These retries are for our own faults, such as a crash. A provider's are counted by delivery.
+  // A queue that exists is left as it is: a change to these options needs `updateQueue`.
+  // The retries are for our own faults, such as a crash. A provider's are counted by delivery.
   await jobs.createQueue(queues.deliveries, {
     notify: true,
     heartbeatSeconds: 10,
