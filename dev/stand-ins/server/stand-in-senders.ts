@@ -8,7 +8,11 @@ import { createMemorySmsSender } from './memory-sms-sender';
 export async function startStandInSenders() {
   const faults = createFaults();
   const sink = await startMailSink(faults);
-  const mailer = createSmtpMailer({ url: sink.url, fromAddress: 'parish@example.org' });
+  const mailer = createSmtpMailer({
+    url: sink.url,
+    fromAddress: 'parish@example.org',
+    codeTimeoutMs: 60_000,
+  });
   const sms = createMemorySmsSender(faults);
   const push = createMemoryPushSender(faults);
 

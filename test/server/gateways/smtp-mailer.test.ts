@@ -21,7 +21,7 @@ async function mailerWithOutbox() {
   return { mailer: senders.mailer, outbox };
 }
 
-async function mailerFor(serverOptions, login = '') {
+async function mailerFor(serverOptions, { login = '', codeTimeoutMs = 60_000 } = {}) {
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
@@ -33,7 +33,7 @@ async function mailerFor(serverOptions, login = '') {
   await once(listener, 'listening');
 
   const url = `smtp://${login}127.0.0.1:${listener.address().port}`;
-  const mailer = createSmtpMailer({ url, fromAddress: 'parish@example.org' });
+  const mailer = createSmtpMailer({ url, fromAddress: 'parish@example.org', codeTimeoutMs });
   onTestFinished(() => {
     mailer.close();
     server.close();
@@ -115,6 +115,8 @@ test.each([
   ['a full mailbox', 'deferred', 452, '4.2.2'],
   ['a server that is shutting down', 'deferred', 421, '4.3.2'],
   ["the operator's spent quota", 'deferred', 550, '5.4.5'],
+  ['a demand that the operator sign in', 'deferred', 530, '5.7.0'],
+  ['a session that has lost its place', 'deferred', 503, '5.5.1'],
 ])(
   'mail that meets %s is %s, for a reason with no address',
   async (_case, status, code, detail) => {
@@ -142,7 +144,7 @@ test("mail is deferred while the operator's own address is rejected", async () =
 
 test('the password is not given to a server without TLS', async () => {
   const onAuth = vi.fn(replyWith(535, 'Wrong password'));
-  const mailer = await mailerFor({ allowInsecureAuth: true, onAuth }, 'parish:secret@');
+  const mailer = await mailerFor({ allowInsecureAuth: true, onAuth }, { login: 'parish:secret@' });
 
   expect(await mailer.send(mail)).toMatchObject({ status: 'deferred' });
   expect(onAuth).not.toHaveBeenCalled();
@@ -175,4 +177,10 @@ test('a code goes out while a broadcast is stuck', async () => {
   }
 
   expect(await mailer.send({ ...mail, purpose: 'code' })).toMatchObject({ status: 'accepted' });
+});
+
+test('a code that the server leaves unanswered is given up', async () => {
+  const mailer = await mailerFor({ onRcptTo: () => undefined }, { codeTimeoutMs: 50 });
+
+  expect(await mailer.send({ ...mail, purpose: 'code' })).toMatchObject({ status: 'deferred' });
 });

@@ -16,7 +16,7 @@ async function createMailer({ SMTP_URL: url, MAIL_FROM: fromAddress }: Settings)
   if (!url || !fromAddress) return undefined;
 
   const { createSmtpMailer } = await import('./smtp-mailer');
-  return createSmtpMailer({ url, fromAddress });
+  return createSmtpMailer({ url, fromAddress, codeTimeoutMs: 60_000 });
 }
 
 async function createSmsSender({

@@ -7,15 +7,20 @@ import type { Outcome } from './outcome';
 interface SmtpAccount {
   url: string;
   fromAddress: string;
+  /** The pool's queue has no limit of its own, so a code could leave it after it has expired. */
+  codeTimeoutMs: number;
 }
 
-export function createSmtpMailer({ url, fromAddress }: SmtpAccount): Mailer {
+export function createSmtpMailer({ url, fromAddress, codeTimeoutMs }: SmtpAccount): Mailer {
   const pools = { code: createPool(url, 3), message: createPool(url, 10) };
 
   return {
     async send(mail) {
+      const message = compose(mail, fromAddress);
+      const signal = mail.purpose === 'code' ? AbortSignal.timeout(codeTimeoutMs) : undefined;
+
       try {
-        const { messageId } = await pools[mail.purpose].sendMail(compose(mail, fromAddress));
+        const { messageId } = await pools[mail.purpose].sendMail({ ...message, signal });
         return { status: 'accepted', providerId: messageId };
       } catch (error) {
         return outcomeOfFailure(error);
@@ -73,20 +78,16 @@ function compose(mail: Mail, fromAddress: string): SendMailOptions {
   };
   if (!mail.unsubscribeUrl) return message;
 
-  return {
-    ...message,
-    list: { unsubscribe: mail.unsubscribeUrl },
-    headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
-  };
+  return { ...message, list: { unsubscribe: mail.unsubscribeUrl, unsubscribePost: true } };
 }
 
 const SmtpFailure = z
-  .object({ code: z.string(), command: z.string(), response: z.string() })
+  .object({ code: z.string(), command: z.string(), response: z.string(), permanent: z.boolean() })
   .partial()
   .catch({});
 
 function outcomeOfFailure(error: unknown): Outcome {
-  const { code = 'failure', command, response = '' } = SmtpFailure.parse(error);
+  const { code = 'failure', command, response = '', permanent } = SmtpFailure.parse(error);
 
   if (code === 'EENVELOPE' && command === 'API') {
     return { status: 'refused', reason: 'Not an email address' };
@@ -95,11 +96,11 @@ function outcomeOfFailure(error: unknown): Outcome {
   // Only the reply's numbers are kept, such as 550 5.1.1. Its words often quote the address.
   const replyCode = /^\d{3}([ -]\d\.\d+\.\d+)?/.exec(response)?.[0].replace('-', ' ');
 
-  // A refused password or sender, or a spent quota (5.4.5), says nothing against this mail,
-  // which can go once the operator has mended the fault.
-  const isAboutThisMail =
-    (command === 'RCPT TO' || command === 'DATA') && !replyCode?.endsWith('5.4.5');
-  const isRefused = isAboutThisMail && response.startsWith('5');
+  // A refused password or sender, a missing sign-in (530) or a spent quota (5.4.5) says nothing
+  // against this mail, which can go once the operator has mended the fault.
+  const isAboutAccount = /^530|5\.4\.5$/.test(replyCode ?? '');
+  const isAboutThisMail = (command === 'RCPT TO' || command === 'DATA') && !isAboutAccount;
+  const isRefused = isAboutThisMail && permanent;
 
   return { status: isRefused ? 'refused' : 'deferred', reason: `SMTP ${replyCode ?? code}` };
 }
