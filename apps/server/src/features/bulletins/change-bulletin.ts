@@ -1,6 +1,7 @@
 import type { Bulletin } from '@parish/contract';
 import type { Updateable } from 'kysely';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import type { Bulletins } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
@@ -12,16 +13,12 @@ export function changeBulletin<Result>(
   id: string,
   change: (transaction: Context, bulletin: Bulletin) => Promise<Result>,
 ): Promise<Result> {
-  async function lockAndChange(db: Context['db']) {
+  return inTransaction(context, async (transaction) => {
+    const { db } = transaction;
     await db.selectFrom('bulletins').select('id').where('id', '=', id).forUpdate().execute();
 
-    const transaction = { ...context, db };
     return change(transaction, await getBulletin(transaction, id));
-  }
-
-  // An import has opened its transaction already.
-  const { db } = context;
-  return db.isTransaction ? lockAndChange(db) : db.transaction().execute(lockAndChange);
+  });
 }
 
 export function checkVersion(bulletin: Bulletin, version: number): void {
