@@ -1,21 +1,34 @@
 import { resolve } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import type { Settings } from '../settings';
 
-export type ImageStore = Pick<Disk, 'put' | 'getBytes' | 'exists'>;
-
-export async function createImageStore(settings: Settings): Promise<ImageStore> {
-  if (settings.IMAGE_STORE.startsWith('s3://')) return openBucket(settings);
-
-  return new Disk(new FSDriver({ location: resolve(settings.IMAGE_STORE), visibility: 'private' }));
+export interface ImageStore {
+  put: (key: string, bytes: Uint8Array, options: { contentType: string }) => Promise<void>;
+  getBytes: (key: string) => Promise<Uint8Array>;
+  exists: (key: string) => Promise<boolean>;
 }
 
-async function openBucket(settings: Settings): Promise<ImageStore> {
+export async function createImageStore(settings: Settings): Promise<ImageStore> {
+  const driver = settings.IMAGE_STORE.startsWith('s3://')
+    ? await bucketDriver(settings)
+    : new FSDriver({ location: resolve(settings.IMAGE_STORE), visibility: 'private' });
+  const disk = new Disk(driver);
+
+  return {
+    put: (key, bytes, options) => disk.put(key, bytes, options),
+    // For an empty file, as a power cut can leave, flydrive's getBytes gives 64 kB of our memory.
+    getBytes: async (key) => buffer(await disk.getStream(key)),
+    exists: (key) => disk.exists(key),
+  };
+}
+
+async function bucketDriver(settings: Settings) {
   const { S3_ENDPOINT, S3_ACCESS_KEY_ID = '', S3_SECRET_ACCESS_KEY = '' } = settings;
   const { S3Driver } = await import('flydrive/drivers/s3');
 
-  const driver = new S3Driver({
+  return new S3Driver({
     bucket: new URL(settings.IMAGE_STORE).host,
     region: settings.S3_REGION,
     credentials: { accessKeyId: S3_ACCESS_KEY_ID, secretAccessKey: S3_SECRET_ACCESS_KEY },
@@ -24,7 +37,7 @@ async function openBucket(settings: Settings): Promise<ImageStore> {
     // New Amazon buckets refuse ACLs, and some other providers refuse the SDK's optional checksums.
     supportsACL: false,
     requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
     requestHandler: { connectionTimeout: 5_000, socketTimeout: 20_000 },
   });
-  return new Disk(driver);
 }

@@ -1,0 +1,14 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createImageStore } from '@parish/server/gateways/image-store';
+import { expect, onTestFinished, test } from 'vitest';
+
+test("a file that a power cut left empty gives away none of the server's memory", async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'parish-images-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await writeFile(join(folder, '160.webp'), '');
+  const store = await createImageStore({ IMAGE_STORE: folder });
+
+  expect(await store.getBytes('160.webp')).toHaveLength(0);
+});
