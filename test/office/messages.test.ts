@@ -1,16 +1,7 @@
 import { press, typeKeys } from './support/by-keyboard';
+import { loseNextReply, send, writeMessage } from './support/composer';
 import { button, test } from './support/desk-test';
 import { expect, seriousFindings } from './support/office-test';
-
-async function write(page) {
-  await page.getByLabel('Title').fill('Snow day');
-  await page.getByLabel('Message', { exact: true }).fill('The office is closed today.');
-}
-
-async function send(page) {
-  await button(page, 'Send').click();
-  await button(page, 'Send now').click();
-}
 
 test('a message sent by keyboard is reported as delivered', async ({ given, parish, openDesk }) => {
   await given.crowd(parish, 3);
@@ -29,7 +20,7 @@ test('a message sent by keyboard is reported as delivered', async ({ given, pari
 test('the previews follow what is typed', async ({ openDesk }) => {
   const page = await openDesk('messages/new');
 
-  await write(page);
+  await writeMessage(page);
 
   await expect(page.getByRole('region', { name: 'Text' })).toContainText('St. Brendan: Snow day');
   expect(await seriousFindings(page)).toEqual([]);
@@ -51,12 +42,8 @@ test('sending again after a lost reply makes no second message', async ({
   openDesk,
 }) => {
   const page = await openDesk('messages/new');
-  await page.route(
-    '**/v1/parishes/*/messages',
-    (route) => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
-  await write(page);
+  await loseNextReply(page);
+  await writeMessage(page);
   await send(page);
   await expect(page.getByRole('alert')).toContainText('could not be reached');
 
@@ -68,7 +55,7 @@ test('sending again after a lost reply makes no second message', async ({
 
 test('someone who thinks better of leaving keeps what they wrote', async ({ openDesk }) => {
   const page = await openDesk('messages/new');
-  await write(page);
+  await writeMessage(page);
 
   await page.getByRole('link', { name: 'Groups' }).click();
   await button(page, 'Keep editing').click();
@@ -78,7 +65,7 @@ test('someone who thinks better of leaving keeps what they wrote', async ({ open
 
 test('discarding a message goes on to the page that was chosen', async ({ openDesk }) => {
   const page = await openDesk('messages/new');
-  await write(page);
+  await writeMessage(page);
 
   await page.getByRole('link', { name: 'Groups' }).click();
   await button(page, 'Discard').click();

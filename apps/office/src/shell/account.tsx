@@ -2,6 +2,7 @@ import { Button, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../data/api';
 import { forgetSession } from '../data/session';
+import { discardDrafts } from '../data/tab-drafts';
 import { useUser } from '../data/use-user';
 import { mayDiscardWork } from '../ui/unsaved-work';
 import classes from './shell.module.css';
@@ -13,7 +14,10 @@ export function Account() {
   const signOut = useMutation({ mutationFn: api.signOut, onSettled: forgetSession });
 
   async function leave() {
-    if (await mayDiscardWork()) signOut.mutate();
+    if (!(await mayDiscardWork())) return;
+
+    discardDrafts();
+    signOut.mutate();
   }
 
   return (

@@ -1,16 +1,24 @@
 import { isAsDrafted, NewMessage, type SentMessage } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';
 import { z } from 'zod';
 import { api } from '../../data/api';
+import { useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
 import { afterSaving, useUnsavedWork } from '../../ui/unsaved-work';
 import { useSchemaForm } from '../../ui/use-schema-form';
 
 export const wholeParish = '';
 
-const MessageForm = NewMessage.omit({ id: true }).extend({
+const MessageDraft = z.object({
+  /** It outlasts a failed attempt, so that Send after a lost reply makes no second message. */
+  id: z.string(),
+  groupId: z.string(),
+  title: z.string(),
+  body: z.string(),
+});
+
+const MessageForm = NewMessage.extend({
   groupId: z.string().transform((choice) => (choice === wholeParish ? null : choice)),
 });
 
@@ -21,16 +29,19 @@ export function useComposer(parishId: string) {
   const navigate = useNavigate();
   const [search] = useSearchParams();
 
-  // The id outlasts a failed attempt, so that Send after a lost reply makes no second message.
-  const [id, setId] = useState(() => crypto.randomUUID());
-
-  const { control, handleSubmit } = useSchemaForm(MessageForm, {
+  const restored = useRestoredDraft(MessageDraft);
+  const offered = {
+    id: crypto.randomUUID(),
     groupId: search.get('group') ?? wholeParish,
     title: search.get('title') ?? '',
     body: search.get('body') ?? '',
-  });
-  const [groupId, title, body] = useWatch({ control, name: ['groupId', 'title', 'body'] });
-  useUnsavedWork(title !== '' || body !== '');
+  };
+  const { control, handleSubmit, setValue } = useSchemaForm(MessageForm, restored ?? offered);
+
+  const draft = MessageDraft.parse(useWatch({ control }));
+  const hasWork = draft.title !== '' || draft.body !== '';
+  useUnsavedWork(hasWork);
+  useKeptDraft(draft, hasWork);
 
   const sending = useMutation({
     mutationFn: (message: NewMessage) => api.sendMessage(parishId, message),
@@ -40,7 +51,7 @@ export function useComposer(parishId: string) {
     if (isAsDrafted(sent, message)) {
       void navigate(`/parishes/${parishId}/messages/${sent.id}`, { ...afterSaving, replace: true });
     } else {
-      setId(crypto.randomUUID());
+      setValue('id', crypto.randomUUID());
     }
   }
 
@@ -49,9 +60,8 @@ export function useComposer(parishId: string) {
   return {
     control,
     handleSubmit,
-    draft: { groupId, title, body },
-    send: (message: Omit<NewMessage, 'id'>) =>
-      sending.mutate({ ...message, id }, { onSuccess: showReport }),
+    draft,
+    send: (message: NewMessage) => sending.mutate(message, { onSuccess: showReport }),
     isSending: sending.isPending,
     problem: isOutdated ? wentOutEarlier : sending.error,
   };

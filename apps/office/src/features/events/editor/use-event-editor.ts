@@ -1,6 +1,7 @@
 import { saveEdit, saveNewEvent } from '@parish/client';
 import {
   blankForm,
+  EventDraft,
   EventSuggestion,
   FinishedDraft,
   firstVersion,
@@ -8,12 +9,13 @@ import {
   formOfSuggestion,
   mergedDraft,
   type EditTarget,
-  type EventDraft,
   type StaffEvent,
 } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';
 import { api } from '../../../data/api';
+import { useKeptDraft, useRestoredDraft } from '../../../data/tab-drafts';
 import { useGrant } from '../../../data/use-grant';
 import { toast } from '../../../ui/toast';
 import { afterSaving, useUnsavedWork } from '../../../ui/unsaved-work';
@@ -37,13 +39,18 @@ export function useEventEditor({ target, event }: Editing) {
   const suggestion = EventSuggestion.safeParse(Object.fromEntries(search)).data;
   const newForm = suggestion ? formOfSuggestion(suggestion) : blankForm(chosenDate);
   const base = event ? formOfEvent(event, parish.timezone) : newForm;
-  const form = useSchemaForm(FinishedDraft, {
+  const untouched = {
     ...base,
     base,
     newId: crypto.randomUUID(),
     version: event?.version ?? firstVersion,
-  });
-  useUnsavedWork(form.formState.isDirty);
+  };
+  const restored = useRestoredDraft(EventDraft);
+  const form = useSchemaForm(FinishedDraft, restored ?? untouched);
+
+  const hasWork = form.formState.isDirty || restored !== undefined;
+  useUnsavedWork(hasWork);
+  useKeptDraft(useWatch({ control: form.control }), hasWork);
 
   const saving = useMutation({
     mutationFn: ({ draft, onto }: { draft: EventDraft; onto?: EditTarget }) =>
