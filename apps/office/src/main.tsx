@@ -1,35 +1,14 @@
-import '@fontsource-variable/literata/index.css';
-import '@fontsource-variable/literata/wght-italic.css';
-import '@mantine/core/styles.layer.css';
-import '@mantine/dropzone/styles.layer.css';
-import '@mantine/notifications/styles.layer.css';
-import './ui/theme.css';
-import { MantineProvider } from '@mantine/core';
-import { ModalsProvider } from '@mantine/modals';
-import { Notifications } from '@mantine/notifications';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
-import { createBrowserRouter } from 'react-router';
-import { RouterProvider } from 'react-router/dom';
-import { queryClient } from './data/query-client';
-import { routes } from './routes';
-import { cssVariables, theme } from './ui/theme';
+import { App } from './app';
 
 const root = document.getElementById('root');
 if (!root) throw new Error('index.html has no #root');
 
-const router = createBrowserRouter(routes, { basename: '/office' });
+const clock = { now: () => new Date(), timezone: Intl.DateTimeFormat().resolvedOptions().timeZone };
 
 createRoot(root).render(
   <StrictMode>
-    <MantineProvider theme={theme} cssVariablesResolver={cssVariables} forceColorScheme="light">
-      <QueryClientProvider client={queryClient}>
-        <ModalsProvider>
-          <RouterProvider router={router} />
-        </ModalsProvider>
-        <Notifications position="bottom-center" />
-      </QueryClientProvider>
-    </MantineProvider>
+    <App clock={clock} />
   </StrictMode>,
 );

@@ -1,6 +1,7 @@
 import { wallTimeAt } from '@parish/contract';
+import { useClock } from './clock';
 import { useGrant } from './use-grant';
 
 export function useParishToday(): string {
-  return wallTimeAt(new Date(), useGrant().parish.timezone).slice(0, 10);
+  return wallTimeAt(useClock().now(), useGrant().parish.timezone).slice(0, 10);
 }

@@ -8,7 +8,7 @@ import { Link, useSearchParams } from 'react-router';
 import { dayName, monthName } from '../../../ui/dates';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
-import { today } from '../today';
+import { useToday } from '../use-today';
 import classes from './planner.module.css';
 import { Readiness } from './readiness';
 import { useDevotionals } from './use-devotionals';
@@ -17,6 +17,7 @@ const weekdayNames = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 export function PlannerPage() {
   const [address, setAddress] = useSearchParams();
+  const today = useToday();
   const month = monthOf(LocalDate.catch(today).parse(`${address.get('month') ?? ''}-01`));
   const devotionals = useDevotionals(monthRange(month));
 
@@ -91,6 +92,7 @@ function Month({ month, written }: { month: string; written: EditableDevotional[
 
 /** A written day is filled with its liturgical colour, so that the gaps stand out. */
 function Day({ date, theme }: { date: string; theme: string | undefined }) {
+  const today = useToday();
   const celebration = calendarDay(date, 'us', 'en')?.celebrations[0];
   if (!celebration) return null;
 
@@ -101,7 +103,7 @@ function Day({ date, theme }: { date: string; theme: string | undefined }) {
       to={date}
       className={classes.day}
       style={{ background: theme && tint }}
-      aria-current={date === today() && 'date'}
+      aria-current={date === today && 'date'}
     >
       <VisuallyHidden>
         {dayName(date)}, {theme ? 'written' : 'not written'}:

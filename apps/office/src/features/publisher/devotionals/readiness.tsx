@@ -2,14 +2,14 @@ import { Alert, Anchor } from '@mantine/core';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import { Link } from 'react-router';
 import { dayName } from '../../../ui/dates';
-import { today } from '../today';
+import { useToday } from '../use-today';
 import { useDevotionals } from './use-devotionals';
 
 const daysWanted = 14;
 
 /** Only an unbroken run from today counts: readers meet the first gap, whatever comes after it. */
 export function Readiness() {
-  const from = today();
+  const from = useToday();
   const to = addDays(from, daysWanted - 1);
   const { data: written } = useDevotionals({ from, to });
   if (!written) return null;

@@ -18,8 +18,8 @@ import { shortDay } from '../../../ui/dates';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
 import { calendarChoices } from '../../details/choices';
-import { today } from '../today';
 import { languageNames } from '../language-names';
+import { useToday } from '../use-today';
 import { useCoverage, useReader } from './use-coverage';
 
 const daysShown = 30;
@@ -27,6 +27,7 @@ const daysShown = 30;
 export function CoveragePage() {
   const [address, setAddress] = useSearchParams();
   const reader = useReader();
+  const today = useToday();
   const from = LocalDate.catch(today).parse(address.get('from'));
   const coverage = useCoverage({ from, to: addDays(from, daysShown - 1) });
 
