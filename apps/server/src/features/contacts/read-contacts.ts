@@ -1,6 +1,6 @@
 import { Email, limits } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
-import { inBatches } from '../../files/in-batches';
+import { withPauses } from '../../files/in-batches';
 import { readSpreadsheet, type SpreadsheetRow } from '../../files/spreadsheet';
 import { contactColumns, type ContactCells } from './columns';
 import { reasonGone, reasonToSkip, saysUnsubscribed } from './reason-to-skip';
@@ -28,23 +28,21 @@ export async function readContacts(bytes: Uint8Array, today: string): Promise<Co
   const ofPeopleGone: string[] = [];
   const skipped: ImportReport['skipped'] = [];
 
-  for await (const batch of inBatches(rows)) {
-    for (const { row, cells } of batch) {
-      const addresses = addressesIn(cells);
-      const reason = reasonToSkip(cells, today) ?? faultOfAddresses(cells, addresses);
-      if (reason) {
-        if (reasonGone(cells)) ofPeopleGone.push(...addresses);
-        skipped.push({ row, reason });
-        continue;
-      }
+  for await (const { row, cells } of withPauses(rows)) {
+    const addresses = addressesIn(cells);
+    const reason = reasonToSkip(cells, today) ?? faultOfAddresses(cells, addresses);
+    if (reason) {
+      if (reasonGone(cells)) ofPeopleGone.push(...addresses);
+      skipped.push({ row, reason });
+      continue;
+    }
 
-      for (const email of addresses) {
-        const earlier = contacts.get(email);
+    for (const email of addresses) {
+      const earlier = contacts.get(email);
 
-        if (unsubscribed.has(email)) skipped.push({ row, reason: 'Unsubscribed' });
-        else if (earlier) skipped.push({ row, reason: `Shares the address of row ${earlier.row}` });
-        else contacts.set(email, { row, name: nameIn(cells), email });
-      }
+      if (unsubscribed.has(email)) skipped.push({ row, reason: 'Unsubscribed' });
+      else if (earlier) skipped.push({ row, reason: `Shares the address of row ${earlier.row}` });
+      else contacts.set(email, { row, name: nameIn(cells), email });
     }
   }
 
@@ -58,9 +56,10 @@ export async function readContacts(bytes: Uint8Array, today: string): Promise<Co
 async function findUnsubscribed(rows: SpreadsheetRow[]): Promise<Set<string>> {
   const unsubscribed = new Set<string>();
 
-  for await (const batch of inBatches(rows)) {
-    const marked = batch.map(({ cells }) => cells).filter(saysUnsubscribed);
-    for (const email of marked.flatMap(addressesIn)) unsubscribed.add(email);
+  for await (const { cells } of withPauses(rows)) {
+    if (!saysUnsubscribed(cells)) continue;
+
+    for (const email of addressesIn(cells)) unsubscribed.add(email);
   }
   return unsubscribed;
 }

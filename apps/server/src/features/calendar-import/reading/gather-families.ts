@@ -1,6 +1,7 @@
 import type { ImportReport } from '@parish/contract/office';
 import ICAL from 'ical.js';
 import { createHash } from 'node:crypto';
+import { withPauses } from '../../../files/in-batches';
 import { textOf } from './read-entry';
 import type { Section } from './split-calendar';
 import { malformedReason } from './unreadable';
@@ -16,12 +17,12 @@ interface Family extends Parsed {
   exceptions: Parsed[];
 }
 
-export function gatherFamilies(sections: Section[]) {
+export async function gatherFamilies(sections: Section[]) {
   const skipped: ImportReport['skipped'] = [];
   const unreadable = new Set<string>();
   const entries = [];
 
-  for (const { row, text } of sections) {
+  for await (const { row, text } of withPauses(sections)) {
     try {
       const component = ICAL.Component.fromString(text);
       const uid = uidIn(text) ?? `${textOf(component, 'summary')} ${lineOf(component, 'dtstart')}`;
@@ -40,8 +41,9 @@ export function gatherFamilies(sections: Section[]) {
 
   for (const entry of entries.filter(({ replaces }) => !replaces)) {
     const earlier = families.get(entry.uid);
-    if (earlier)
+    if (earlier) {
       skipped.push({ row: earlier.row, reason: `The same event is at line ${entry.row}` });
+    }
 
     families.set(entry.uid, { ...entry, key: keyOf(entry.uid), exceptions: [] });
   }

@@ -1,5 +1,6 @@
 import type { ImportReport } from '@parish/contract/office';
 import type ICAL from 'ical.js';
+import { withPauses } from '../../../files/in-batches';
 import { Refusal } from '../../../refusal';
 import type { SourceEvent } from '../source-event';
 import { gatherFamilies, type Parsed } from './gather-families';
@@ -29,15 +30,15 @@ export interface Calendar {
 
 const privateReason = 'It is marked private or confidential';
 
-export function readCalendar(bytes: Uint8Array, clock: ParishClock): Calendar {
+export async function readCalendar(bytes: Uint8Array, clock: ParishClock): Promise<Calendar> {
   const sections = splitCalendar(bytes);
   const findZone = createZoneFinder(sections.zones, clock.timezone);
   const entryOf = ({ component }: Parsed) => readEntry(component, findZone);
 
-  const { families, ...faults } = gatherFamilies(sections.events);
+  const { families, ...faults } = await gatherFamilies(sections.events);
   const calendar: Calendar = { name: sections.name, events: [], withheld: new Set(), ...faults };
 
-  for (const family of families) {
+  for await (const family of withPauses(families)) {
     const { key, row, component, exceptions } = family;
 
     try {
