@@ -18,7 +18,19 @@ test('the same file again adds and updates nothing', async () => {
   ];
   const { importEvents } = await parishWith(...events);
 
-  expect(await importEvents(...events)).toEqual({ added: 0, updated: 0, skipped: [] });
+  expect(await importEvents(...events)).toEqual({
+    added: 0,
+    updated: 0,
+    unchanged: 2,
+    removed: 0,
+    skipped: [],
+  });
+});
+
+test('an event that has turned private counts as removed', async () => {
+  const { importEvents } = await parishWith(fishFry);
+
+  expect(await importEvents({ ...fishFry, CLASS: 'PRIVATE' })).toMatchObject({ removed: 1 });
 });
 
 test('two imports at once make no twins', async () => {

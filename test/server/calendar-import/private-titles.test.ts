@@ -26,6 +26,36 @@ test('a Confession that names someone is held', async () => {
   expect(await held()).toMatchObject([{ title: appointment.SUMMARY, category: 'confession' }]);
 });
 
+test.each(['Mass for Ann Lee’s recovery', 'Adoration: Rosa Ruiz'])(
+  '“%s” is held',
+  async (SUMMARY) => {
+    const { calendar, held } = await parishFollowing({ ...sundayMass, SUMMARY });
+
+    expect(await calendar()).toEqual([]);
+    expect(await held()).toMatchObject([{ title: SUMMARY }]);
+  },
+);
+
+test("a Mass in someone's home is held", async () => {
+  const { held } = await parishFollowing({ ...sundayMass, LOCATION: 'The Ruiz home' });
+
+  expect(await held()).toMatchObject([{ location: 'The Ruiz home' }]);
+});
+
+test("a Confession that moves to someone's home leaves the calendar", async () => {
+  const { anHourLater, calendar } = await parishFollowing(confessions);
+
+  await anHourLater(icalendar({ ...confessions, LOCATION: '12 Elm Street' }));
+
+  expect(await calendar()).toEqual([]);
+});
+
+test("a date that moves to someone's home shows with its series' place", async () => {
+  const { occurrences } = await parishFollowing(sundayMass, { ...visit, SUMMARY: 'Sunday Mass' });
+
+  expect(await occurrences()).toMatchObject([asUsual, asUsual, asUsual]);
+});
+
 test('a public time for Confession is published at once', async () => {
   const { calendar } = await parishFollowing(confessions);
 

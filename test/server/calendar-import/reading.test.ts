@@ -15,7 +15,7 @@ test('a preview gives the report and changes nothing', async () => {
 
   const report = await importFile(icalendar(sundayMass, fishFry), { dryRun: true });
 
-  expect(report).toEqual({ added: 2, updated: 0, skipped: [] });
+  expect(report).toEqual({ added: 2, updated: 0, unchanged: 0, removed: 0, skipped: [] });
   expect(await calendar()).toEqual([]);
 });
 
@@ -99,6 +99,8 @@ test.each(['PRIVATE', 'confidential'])(
     expect(await importEvents(sundayMass, { ...fishFry, CLASS })).toEqual({
       added: 1,
       updated: 0,
+      unchanged: 0,
+      removed: 0,
       skipped: [{ row: 10, reason: 'It is marked private or confidential' }],
     });
   },
@@ -129,7 +131,13 @@ test.each([
 
   const report = await importEvents({ ...fishFry, ...fault }, sundayMass);
 
-  expect(report).toEqual({ added: 1, updated: 0, skipped: [{ row: 3, reason }] });
+  expect(report).toEqual({
+    added: 1,
+    updated: 0,
+    unchanged: 0,
+    removed: 0,
+    skipped: [{ row: 3, reason }],
+  });
 });
 
 test.each([

@@ -48,6 +48,8 @@ export function reportOf(plan: Plan, { titles }: ImportOptions): CalendarReport 
   return {
     added: plan.publish.length + plan.hold.length,
     updated: plan.update.length + plan.holdAgain.length,
+    unchanged: plan.unchanged,
+    removed: plan.removed,
     skipped: plan.skipped,
     ...(titles && { titles: [...titlesOf(plan.publish, false), ...titlesOf(held, true)] }),
   };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { looksPublic } from './looks-public';
+import { looksLikeHome, looksPublic } from './looks-public';
 
 test.each([
   'Confessions',
@@ -10,6 +10,11 @@ test.each([
   'Confesiones en español',
   'Family Mass',
   'Ash Wednesday',
+  '8:00 AM Daily Mass (Fr. Tom)',
+  'Children’s Mass at St. Mary’s',
+  'Mass: Solemnity of Mary, Mother of God',
+  'Adoration of the Blessed Sacrament',
+  'Misa de Nuestra Señora de Guadalupe',
 ])('“%s” looks public', (title) => {
   expect(looksPublic(title)).toBe(true);
 });
@@ -22,7 +27,28 @@ test.each([
   'Confession after Mass: April',
   'Mass and Confession for Mrs. Ruiz',
   'Confesión de Ramón',
+  'Confession – St. John',
   'Visit to Mrs. Ruiz',
+  'Mass for Ann Lee’s recovery',
+  'Funeral Mass: John Smith',
+  'Mass with Mary St. John',
+  'Private Mass',
+  'Adoration 2am: Rosa',
+  'Misa por el padre de Ana',
 ])('“%s” does not look public', (title) => {
   expect(looksPublic(title)).toBe(false);
 });
+
+test.each(['The Ruiz home', 'Mercy Hospital, room 12', '12 Elm Street', 'Casa de los Ruiz'])(
+  '“%s” looks like a home',
+  (location) => {
+    expect(looksLikeHome(location)).toBe(true);
+  },
+);
+
+test.each(['Chapel', 'St. Ann Church, 12 Elm Street, Homer, AK', null])(
+  '“%s” does not look like a home',
+  (location) => {
+    expect(looksLikeHome(location)).toBe(false);
+  },
+);

@@ -2,7 +2,7 @@ import type { EventFields } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../db/database';
-import { looksPublic } from './looks-public';
+import { looksLikeHome, looksPublic } from './looks-public';
 import { mentionsConfession } from './reading/guess-category';
 import type { Calendar, CalendarEvent } from './reading/read-calendar';
 import { setDatesAside } from './set-dates-aside';
@@ -14,15 +14,18 @@ export type Update = CalendarEvent & { eventId: string; base: SourceEvent };
 export interface Plan {
   publish: (CalendarEvent & { beforeHold?: unknown })[];
   hold: CalendarEvent[];
-  /** Single dates of a series, whose own titles wait for approval. */
+  /** Single dates of a series, whose own titles or places wait for approval. */
   holdDates: CalendarEvent[];
   update: Update[];
-  /** A feed's public events whose new titles need approval. */
+  /** A feed's public events whose new titles or places need approval. */
   holdAgain: Update[];
   /** The keys of events that were imported from a file, and now come with the feed. */
   adopt: string[];
   /** The keys of events that leave the parish's calendar. */
   withdraw: string[];
+  /** How many of those were public, and not only waiting. */
+  removed: number;
+  unchanged: number;
   skipped: ImportReport['skipped'];
 }
 
@@ -61,6 +64,8 @@ export async function planImport(
     holdAgain: [],
     adopt: [],
     withdraw: leaving.map(({ key }) => key),
+    removed: leaving.filter(({ eventId }) => eventId).length,
+    unchanged: 0,
     skipped: [...calendar.skipped],
   };
 
@@ -80,7 +85,10 @@ export async function planImport(
 
     if (before?.eventId) {
       if (feedId && !before.feedId) plan.adopt.push(key);
-      if (!isNews(event, before)) continue;
+      if (!isNews(event, before)) {
+        plan.unchanged += 1;
+        continue;
+      }
 
       const update = { ...event, eventId: before.eventId, base: SourceEvent.parse(before.source) };
 
@@ -90,6 +98,8 @@ export async function planImport(
       plan.publish.push({ ...event, beforeHold: before?.beforeHold });
     } else if (isNews(event, before)) {
       plan.hold.push(event);
+    } else {
+      plan.unchanged += 1;
     }
   }
 
@@ -117,12 +127,16 @@ function isNews({ source }: CalendarEvent, before: Known | undefined): boolean {
 }
 
 function isPublicWorship({ fields }: SourceEvent): boolean {
-  return fields.category !== 'event' && looksPublic(fields.title);
+  return (
+    fields.category !== 'event' && looksPublic(fields.title) && !looksLikeHome(fields.location)
+  );
 }
 
 function needsApprovalAgain({ base, source }: Update, { approved }: Known): boolean {
-  const { title } = source.fields;
-  if (title === base.fields.title || isPublicWorship(source)) return false;
+  const { title, location } = source.fields;
+  const isRenamed = title !== base.fields.title;
+  const isMovedToHome = location !== base.fields.location && looksLikeHome(location);
+  if (isPublicWorship(source) || !(isRenamed || isMovedToHome)) return false;
 
   const wasPublishedUnseen = !approved && base.fields.category !== 'event';
   return wasPublishedUnseen || mentionsConfession(title);

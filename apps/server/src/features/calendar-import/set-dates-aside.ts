@@ -1,24 +1,24 @@
 import { addMinutes, minutesBetween } from '@parish/contract';
-import { looksPublic } from './looks-public';
+import { looksLikeHome, looksPublic } from './looks-public';
 import { keyOf } from './reading/gather-families';
 import type { CalendarEvent } from './reading/read-calendar';
 import { isUnchanged, type DateChange, type HeldDate } from './source-event';
 
 /**
- * Takes each private-looking title off its date, to wait for approval by itself. Meanwhile the
- * date has the series' own title and place, so that one renamed Sunday takes no Mass away.
+ * Takes each private-looking title or place off its date, to wait for approval by itself. Meanwhile
+ * the date has the series' own title and place, so that one renamed Sunday takes no Mass away.
  */
 export function setDatesAside(event: CalendarEvent, approvedKeys: Set<string>) {
   const changes: DateChange[] = [];
   const dates: CalendarEvent[] = [];
 
   for (const change of event.source.changes) {
-    const title = change.details?.title;
+    const words = privateWordsOf(change);
 
-    // With the title in its key, a date that is renamed again is asked about again.
-    const key = keyOf(`${event.key} ${change.originalStart} ${title ?? ''}`);
+    // With the words in its key, a date that is renamed again is asked about again.
+    const key = keyOf([event.key, change.originalStart, ...words].join(' '));
 
-    if (title === undefined || looksPublic(title) || approvedKeys.has(key)) {
+    if (words.length === 0 || approvedKeys.has(key)) {
       changes.push(change);
     } else {
       const timesOnly = withoutOwnWords(change);
@@ -29,6 +29,14 @@ export function setDatesAside(event: CalendarEvent, approvedKeys: Set<string>) {
   }
 
   return { event: { ...event, source: { ...event.source, changes } }, dates };
+}
+
+function privateWordsOf({ details }: DateChange): string[] {
+  const words: string[] = [];
+
+  if (details?.title && !looksPublic(details.title)) words.push(details.title);
+  if (details?.location && looksLikeHome(details.location)) words.push(details.location);
+  return words;
 }
 
 function withoutOwnWords(change: DateChange): DateChange {

@@ -25,8 +25,8 @@ export function CalendarImportPage() {
       <Section title="Follow it by address">
         <Text>
           Changes arrive about once an hour. Mass, Confession and Adoration appear by themselves.
-          Other new events wait for your approval, and so does a Confession whose title may name
-          someone.
+          Other new events wait for your approval, and so does worship that may name someone or be
+          in their home.
         </Text>
         <List size="sm" c="dimmed">
           <List.Item>
