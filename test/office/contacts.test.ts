@@ -23,6 +23,15 @@ test('a preview of contacts says why a row is skipped', async ({ given, signedIn
   expect(await seriousFindings(page)).toEqual([]);
 });
 
+test('a preview of a newer list says who stays and who goes', async ({ given, signedInPage }) => {
+  const { admin, path } = await givenAdmin(given, people.replace('Deceased', ''));
+  const page = await signedInPage(admin, `${path}/import`);
+
+  await chooseFile(page, 'people.csv', people);
+
+  await expect(page.getByText('0 to add, 0 to update, 1 to remove, 2 unchanged')).toBeVisible();
+});
+
 test('an admin imports contacts by keyboard', async ({ given, signedInPage }) => {
   const { admin, path } = await givenAdmin(given);
   const page = await signedInPage(admin, path);

@@ -94,7 +94,8 @@ test('the report tells new rows from repeated ones and those that no Mass has', 
 
   expect(report).toEqual({
     added: 1,
-    updated: 1,
+    updated: 0,
+    unchanged: 1,
     skipped: [{ row: 4, reason: 'No Mass has the reading Ob 1-2' }],
   });
 });
@@ -109,6 +110,14 @@ test.each([
   await expect(importRows(gospelRow, badRow)).rejects.toThrow(`Row 3: ${fault}`);
 });
 
+test('a passage with new wording counts as updated', async () => {
+  await importRows(gospelRow);
+
+  const report = await importRows(gospelRow.replace('Licensed words', 'Better words'));
+
+  expect(report).toMatchObject({ added: 0, updated: 1 });
+});
+
 test('a refused file changes nothing', async () => {
   await expect(importRows(gospelRow, 'Jn one')).rejects.toThrow('Row 3');
 
@@ -121,5 +130,5 @@ test('every row of a filled-in template is taken', async () => {
 
   const report = await importLicensedText(server.context, Buffer.from(file));
 
-  expect(report).toEqual({ added: passages.length, updated: 0, skipped: [] });
+  expect(report).toEqual({ added: passages.length, updated: 0, unchanged: 0, skipped: [] });
 });

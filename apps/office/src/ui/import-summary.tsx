@@ -21,19 +21,12 @@ export function ImportSummary({
   headline,
   children,
 }: ImportSummaryProps) {
-  const added = report.added.toLocaleString('en-US');
-  const updated = report.updated.toLocaleString('en-US');
-  const skipped = report.skipped.length.toLocaleString('en-US');
-  const counts = isPreview
-    ? `${added} to add, ${updated} to update, ${skipped} to skip`
-    : `${added} added, ${updated} updated, ${skipped} skipped`;
-
   return (
     <Stack>
       <Stack ref={takeFocus} tabIndex={-1} role="status" gap={4} style={{ outline: 'none' }}>
         <Text fw={600}>{title}</Text>
         <Text ff="heading" fz="xl">
-          {headline ?? counts}
+          {headline ?? countsOf(report, isPreview)}
         </Text>
         {isPreview && <Text c="dimmed">Nothing has been changed yet.</Text>}
       </Stack>
@@ -42,6 +35,21 @@ export function ImportSummary({
       {children}
     </Stack>
   );
+}
+
+function countsOf(
+  { added, updated, removed, unchanged, skipped }: ImportReport,
+  isPreview = false,
+) {
+  const count = (number: number, planned: string, done: string) =>
+    `${number.toLocaleString('en-US')} ${isPreview ? planned : done}`;
+
+  const counts = [count(added, 'to add', 'added'), count(updated, 'to update', 'updated')];
+  if (removed) counts.push(count(removed, 'to remove', 'removed'));
+  if (unchanged) counts.push(count(unchanged, 'unchanged', 'unchanged'));
+  counts.push(count(skipped.length, 'to skip', 'skipped'));
+
+  return counts.join(', ');
 }
 
 /** The button that had the focus is gone by now. */

@@ -13,21 +13,21 @@ export const licensedTextTemplateCommand: Command = {
     const passages = lectionaryPassages();
     await writeFile(path, licensedTextTemplate(passages), { flag: 'wx' }).catch(refusePath);
 
-    return `Wrote ${String(passages.length)} passages to ${path}.`;
+    return `Wrote ${passages.length} passages to ${path}.`;
   },
 };
 
 export const importLicensedTextCommand: Command = {
   parameters: ['FILE'],
-  summary: 'Load licensed lectionary text from a CSV file',
+  summary: 'Load licensed lectionary text from a CSV or .xlsx file',
 
   async run(context, path) {
     const bytes = await readFile(path).catch(refusePath);
-    const { added, updated, skipped } = await importLicensedText(context, bytes);
+    const { added, updated, unchanged = 0, skipped } = await importLicensedText(context, bytes);
 
     return [
-      `Added ${String(added)}, updated ${String(updated)}, skipped ${String(skipped.length)}.`,
-      ...skipped.map(({ row, reason }) => `Row ${String(row)}: ${reason}.`),
+      `${added} added, ${updated} updated, ${unchanged} unchanged, ${skipped.length} skipped.`,
+      ...skipped.map(({ row, reason }) => `Row ${row}: ${reason}.`),
     ].join('\n');
   },
 };

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { ImportReport } from '@parish/contract/office';
 import { citationKey } from '@parish/liturgy/scripture';
 import type { Context } from '../../context';
@@ -30,21 +31,24 @@ export async function importLicensedText(
     }
   }
 
-  const stored = await db
-    .selectFrom('licensedPassages')
-    .select(['language', 'citation', 'use'])
-    .execute();
-  const storedKeys = new Set(stored.map(keyOf));
-  const updated = passages.filter((passage) => storedKeys.has(keyOf(passage))).length;
+  const stored = await db.selectFrom('licensedPassages').selectAll().execute();
+  const storedByKey = new Map(stored.map((passage) => [keyOf(passage), passage]));
+  const changed = passages.filter((each) => !isDeepStrictEqual(each, storedByKey.get(keyOf(each))));
+  const updated = changed.filter((each) => storedByKey.has(keyOf(each))).length;
 
   if (!dryRun) {
     await db.transaction().execute(async (transaction) => {
-      await savePassages(transaction, passages);
-      await updateCopyrights(transaction, passages);
+      await savePassages(transaction, changed);
+      await updateCopyrights(transaction, changed);
     });
   }
 
-  return { added: passages.length - updated, updated, skipped };
+  return {
+    added: changed.length - updated,
+    updated,
+    unchanged: passages.length - changed.length,
+    skipped,
+  };
 }
 
 function keyOf({ language, citation, use }: { language: string; citation: string; use: string }) {
