@@ -4,7 +4,7 @@ import { rgbaToThumbHash } from 'thumbhash';
 import { Refusal } from '../../refusal';
 
 const formats = ['jpeg', 'png', 'webp', 'gif'];
-const largestMaster = { width: widestImage, height: widestImage * 2 };
+const previewWidth = 400;
 
 // No picture is decoded twice in a row, so libvips's cache would only hold memory.
 sharp.cache(false);
@@ -33,12 +33,7 @@ export async function checkHeader(bytes: Uint8Array): Promise<void> {
 
 /** The copy that we keep: upright, in sRGB, and with none of the file's tags, such as GPS. */
 export async function encodeMaster(bytes: Uint8Array) {
-  // Many cameras write JPEGs that draw a warning and yet are whole.
-  const { data, info } = await sharp(bytes, { failOn: 'error' })
-    .autoOrient()
-    .resize({ ...largestMaster, fit: 'inside', withoutEnlargement: true })
-    // A logo in black on nothing would vanish in dark mode.
-    .flatten({ background: 'white' })
+  const { data, info } = await decode(bytes, widestImage)
     // Optimised coding would hold the whole picture in memory.
     .jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
@@ -49,6 +44,20 @@ export async function encodeMaster(bytes: Uint8Array) {
 
 export function encodeVariant(master: Uint8Array, width: number): Promise<Buffer> {
   return sharp(master).resize({ width, withoutEnlargement: true }).webp().toBuffer();
+}
+
+export function encodePreview(bytes: Uint8Array): Promise<Buffer> {
+  return decode(bytes, previewWidth).webp().toBuffer().catch(refuseAsUnreadable);
+}
+
+function decode(bytes: Uint8Array, width: number) {
+  // Many cameras write JPEGs that draw a warning and yet are whole.
+  const fitted = sharp(bytes, { failOn: 'error' })
+    .autoOrient()
+    .resize({ width, height: width * 2, fit: 'inside', withoutEnlargement: true });
+
+  // A logo in black on nothing would vanish in dark mode.
+  return fitted.flatten({ background: 'white' });
 }
 
 async function thumbhashOf(master: Uint8Array): Promise<string> {

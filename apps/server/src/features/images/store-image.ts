@@ -2,13 +2,11 @@ import { createHash } from 'node:crypto';
 import type { Picture } from '@parish/contract';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
-import { checkHeader, encodeMaster, encodeVariant } from './encode';
+import { checkHeader, encodeMaster, encodePreview } from './encode';
 import { pictureColumns, toPicture } from './pictures';
 
 // A camera's picture is large once decoded, so a process takes one at a time.
 const inTurn = pLimit(1);
-
-const previewWidth = 400;
 
 export function masterKey(imageId: string): string {
   return `${imageId}/master.jpg`;
@@ -49,8 +47,7 @@ export async function storeImage(
 /** A small copy as a `data:` address. It refuses what `storeImage` would, and stores nothing. */
 export async function previewImage(bytes: Uint8Array): Promise<string> {
   await checkHeader(bytes);
-  const { jpeg } = await inTurn(() => encodeMaster(bytes));
-  const small = await encodeVariant(jpeg, previewWidth);
+  const small = await inTurn(() => encodePreview(bytes));
 
   return `data:image/webp;base64,${small.toString('base64')}`;
 }
