@@ -85,6 +85,19 @@ test.each([
   });
 });
 
+test('a preview reports a picture that was cut short', async () => {
+  const { send } = await givenSecretary();
+  const cutShort = (await given.photo({ width: 800, height: 600 })).subarray(0, -300);
+  const document = wordDocument(
+    [paragraph('Welcome'), picture('choir.jpeg')],
+    [media('choir.jpeg', cutShort)],
+  );
+
+  const { skipped } = await send(document, { dryRun: true });
+
+  expect(skipped).toEqual([{ row: 1, reason: expect.stringContaining('damaged') }]);
+});
+
 const compoundFile = (stream) =>
   Buffer.concat([Buffer.from('d0cf11e0a1b11ae1', 'hex'), Buffer.from(stream, 'utf16le')]);
 

@@ -16,7 +16,7 @@ import {
 } from '../../support/word-document';
 
 const editionOf = async (body, related = []) =>
-  readEdition(await openWordFile(wordDocument(body, related)));
+  readEdition(await openWordFile(wordDocument(body, related)), 'St. Odo');
 const blocksOf = async (body, related = []) => (await editionOf(body, related)).blocks;
 const textsOf = async (body, related = []) =>
   (await blocksOf(body, related)).map(({ text }) => text);
@@ -115,18 +115,36 @@ test('a table that lays out the page is read cell by cell', async () => {
   expect(blocks.map(({ type }) => type)).toEqual(['heading', 'schedule', 'heading', 'paragraph']);
 });
 
-test.each([
-  ['bullet', '• Rice\n• Beans'],
-  ['decimal', '1. Rice\n2. Beans'],
-])('a %s list is one paragraph, with its markers', async (format, text) => {
-  const numbering = part(
+function numberingIn(format) {
+  return part(
     'numbering',
     'w:numbering',
     `<w:abstractNum w:abstractNumId="7"><w:lvl><w:numFmt w:val="${format}"/></w:lvl></w:abstractNum>
     <w:num w:numId="1"><w:abstractNumId w:val="7"/></w:num>`,
   );
+}
 
-  expect(await textsOf([listItem('Rice'), listItem('Beans')], [numbering])).toEqual([text]);
+test.each([
+  ['bullet', '• Rice\n• Beans'],
+  ['decimal', '1. Rice\n2. Beans'],
+])('a %s list is one paragraph, with its markers', async (format, text) => {
+  const items = [listItem('Rice'), listItem('Beans')];
+
+  expect(await textsOf(items, [numberingIn(format)])).toEqual([text]);
+});
+
+test("a line in LibreOffice's list of headings gets no number", async () => {
+  expect(await textsOf([listItem('News')], [numberingIn('none')])).toEqual(['News']);
+});
+
+const wingdings = '<w:rFonts w:ascii="Wingdings"/>';
+
+test.each([
+  ['inserted in Word', '<w:r><w:sym w:font="Wingdings" w:char="F055"/></w:r>'],
+  ['inserted in LibreOffice', run('\uf055', wingdings)],
+  ['typed as a letter', run('V', wingdings)],
+])('a Wingdings cross that was %s still marks the dead', async (_how, cross) => {
+  expect(await textsOf([paragraphOf(cross + run(' Ana Ruiz'))])).toEqual(['† Ana Ruiz']);
 });
 
 test('a text box is read once, though Word writes it twice', async () => {
@@ -143,6 +161,12 @@ test('a footer comes last, without its page number', async () => {
   const footer = part('footer', 'w:ftr', paragraph('12 Elm Street') + paragraph('Page 2 of 4'));
 
   expect(await textsOf(cells('News'), [footer])).toEqual(['News', '12 Elm Street']);
+});
+
+test.each(['Page 2', '- 2 -'])('"%s" is left out of a footer that it shares', async (number) => {
+  const footer = part('footer', 'w:ftr', paragraph(`12 Elm Street\t${number}`));
+
+  expect(await textsOf([], [footer])).toEqual(['12 Elm Street']);
 });
 
 test('a footnote follows the body, under the number that marks its place', async () => {
@@ -195,6 +219,8 @@ test('tracked changes are read as accepted', async () => {
 test.each([
   ['Fifth Sunday of Lent', 'March 14th, 2027'],
   ['V Domingo de Cuaresma', '14 de marzo de 2027'],
+  ['V Domingo de Cuaresma', '14 de marzo del 2027'],
+  ['Fifth Sunday of Lent', 'March 14 - 20, 2027'],
 ])('"%s" and "%s" at the top are the title and the date', async (title, date) => {
   const edition = await editionOf([bold('St. Anne'), paragraph(`${title}\t${date}`)]);
 
@@ -203,6 +229,43 @@ test.each([
 
 test.each(['3/4/2027', 'March 14', 'March 2027'])('no date is guessed from "%s"', async (date) => {
   expect((await editionOf(cells(date))).editionDate).toBeNull();
+});
+
+test("the parish's name in Word's Title style is not the edition's title", async () => {
+  const name = paragraphOf(run('St. Odo Parish'), '<w:pStyle w:val="Title"/>');
+
+  expect((await editionOf([name])).title).toBe('');
+});
+
+test.each([
+  ['line by line', cells("Saint Odo's Catholic Church", 'Palm Sunday', 'Sunday, March 21st, 2027')],
+  ['on one line', cells('ST. ODO - PALM SUNDAY - MARCH 21, 2027')],
+  ['in a table', [table([cells('Parroquia St. Odo', 'Domingo, 21 de marzo del 2027')])]],
+])('a masthead that is set %s is not repeated among the blocks', async (_how, masthead) => {
+  expect(await textsOf([...masthead, paragraph(sentence)])).toEqual([sentence]);
+});
+
+test("a footer of the parish's name and the date is left out", async () => {
+  const news = Array(8).fill(sentence);
+  const footer = part('footer', 'w:ftr', paragraph('St. Odo\tMarch 21, 2027'));
+
+  expect(await textsOf(cells('March 21, 2027', ...news), [footer])).toEqual(news);
+});
+
+test.each([
+  'St. Odo School',
+  'St. Odo • 12 Elm Street',
+  'March 21, 2027 - Bake sale',
+  'March 21, 2027 at 7:00 PM',
+  'March 21-27, 2027',
+])('"%s" says more than the masthead, and stays', async (line) => {
+  expect(await textsOf(cells(line))).toEqual([line]);
+});
+
+test("the edition's date stays where it labels times", async () => {
+  const [{ rows }] = await blocksOf(cells('Sunday, March 21, 2027', '8:00 am\tVocations'));
+
+  expect(rows).toEqual([{ label: 'Sunday, March 21, 2027', value: '8:00 am · Vocations' }]);
 });
 
 test("text past a block's limit goes on in the next block", async () => {

@@ -16,7 +16,11 @@ export function createListMarkers(numbering: XmlElement | undefined) {
     const depth = Number(setting(item, 'w:ilvl') ?? 0);
     const design = designs.get(setting(lists.get(listId), 'w:abstractNumId'));
     const level = findAll(design, 'w:lvl')[depth];
-    if (!level || setting(level, 'w:numFmt') === 'bullet') return '• ';
+    const format = setting(level, 'w:numFmt');
+    if (!level || format === 'bullet') return '• ';
+
+    // LibreOffice puts every heading in a list that shows no numbers.
+    if (format === 'none') return '';
 
     // An item starts the lists beneath it afresh.
     const counts = (countsByList.get(listId) ?? []).slice(0, depth + 1);

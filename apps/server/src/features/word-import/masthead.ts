@@ -1,39 +1,80 @@
-import { limits, NewBulletin } from '@parish/contract';
-import * as english from 'chrono-node/en';
-import * as spanish from 'chrono-node/es';
-import { tidy, type Piece } from './pieces';
+import { limits } from '@parish/contract';
+import { phraseOf, plainWords, withoutFillers } from '../parishes/search/words';
+import { datesIn, isOnlyDate } from './dates';
+import { tidy, type Line, type Piece } from './pieces';
+import { startsWithTime } from './schedule-lines';
+
+/** What the reader prints above an edition's blocks. */
+interface Masthead {
+  parishName: string;
+  title: string;
+  editionDate: string | null;
+}
 
 const mastheadLines = 8;
 const celebration =
   /\b(sunday (of|in)|(palm|easter|pentecost|trinity) sunday|(solemnity|feast) of|of the lord$|domingo del?|solemnidad de|del señor$)/i;
 
 /** The title and date, where the first lines state them plainly. */
-export function guessMasthead(pieces: Piece[]) {
-  const lines = pieces
-    .filter((piece) => piece.kind === 'line')
-    .slice(0, mastheadLines)
-    .filter(({ text }) => text.length <= limits.titleLength && !text.trim().endsWith('.'));
-
-  const phrases = lines.flatMap(({ text }) => text.split(/\t|\s{3,}| [|•·–—] /)).map(tidy);
-  const styledTitle = lines.find(({ role }) => role === 'title')?.text ?? '';
+export function guessMasthead(pieces: Piece[], parishName: string): Masthead {
+  const lines = openingLines(pieces);
+  const phrases = lines.flatMap(phrasesOf);
+  const styled = lines.find(({ role, text }) => role === 'title' && !isSameName(text, parishName));
 
   return {
-    title: phrases.find((phrase) => celebration.test(phrase)) ?? tidy(styledTitle),
-    editionDate: phrases.flatMap(datesIn)[0] ?? null,
+    parishName,
+    title: phrases.find((phrase) => celebration.test(phrase)) ?? tidy(styled?.text ?? ''),
+    // A whole line holds what its dashes part, as in "March 13 - 14, 2027".
+    editionDate: [...phrases, ...lines.map(({ text }) => text)].flatMap(datesIn)[0] ?? null,
   };
 }
 
-/** Only a date with its year and the month's name is plain: 3/4/2027 has two readings. */
-function datesIn(phrase: string): string[] {
-  return [...english.strict.parse(phrase), ...spanish.strict.parse(phrase)]
-    .filter(
-      ({ text, start }) =>
-        /\p{L}{3}/u.test(text) &&
-        /\d{4}/.test(text) &&
-        !text.includes('/') &&
-        start.isCertain('day'),
-    )
-    .map(({ start }) => [start.get('year'), start.get('month'), start.get('day')])
-    .map((parts) => parts.map((part) => String(part).padStart(2, '0')).join('-'))
-    .filter((date) => NewBulletin.shape.editionDate.safeParse(date).success);
+/** Leaves out the opening lines, and the running heads, that say nothing but the masthead. */
+export function withoutMasthead(pieces: Piece[], masthead: Masthead): Piece[] {
+  const opening = openingLines(pieces);
+
+  return pieces.filter((piece, index) => {
+    if (piece.kind !== 'line') return true;
+
+    // Such a date or church says whose times these are.
+    const below = pieces[index + 1];
+    if (below?.kind === 'line' && startsWithTime(below.text)) return true;
+
+    const mayRepeat = opening.includes(piece) || phrasesOf(piece).length > 1;
+    return !(mayRepeat && saysOnly(masthead, piece));
+  });
+}
+
+function saysOnly({ parishName, title, editionDate }: Masthead, line: Line): boolean {
+  const isInMasthead = (phrase: string) =>
+    phrase.toLowerCase() === title.toLowerCase() ||
+    isSameName(phrase, parishName) ||
+    isOnlyDate(phrase, editionDate);
+
+  return isShort(line) && (tidy(line.text) === title || phrasesOf(line).every(isInMasthead));
+}
+
+function openingLines(pieces: Piece[]): Line[] {
+  return pieces
+    .filter((piece) => piece.kind === 'line')
+    .slice(0, mastheadLines)
+    .filter((line) => isShort(line) && !line.text.trim().endsWith('.'));
+}
+
+function isShort({ text }: Line): boolean {
+  return tidy(text).length <= limits.titleLength;
+}
+
+function phrasesOf({ text }: Line): string[] {
+  return text
+    .split(/\t|\s{3,}| [|•·–—-] /)
+    .map(tidy)
+    .filter(Boolean);
+}
+
+/** "Saint Mary's Catholic Church" is St. Mary. */
+function isSameName(one: string, other: string): boolean {
+  const plain = (name: string) => phraseOf(withoutFillers(plainWords(name)));
+
+  return plain(one) === plain(other);
 }

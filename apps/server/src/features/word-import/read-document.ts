@@ -6,6 +6,8 @@ import { readStyles } from './styles';
 import { notWord, readPart, relationshipsOf, type WordFile } from './word-file';
 import { childrenOf } from './xml';
 
+const pageNumber = /^(page |página |[-–] ?)?\d{1,2}( (of|de) \d{1,2}| ?[-–])?$/i;
+
 /** The headers, the body, the notes and the footers, in that order. */
 export function readDocument(file: WordFile): Piece[] {
   const mainPath = relationshipsOf(file, '').find(({ type }) => type === 'officeDocument')?.target;
@@ -43,9 +45,7 @@ export function readDocument(file: WordFile): Piece[] {
   /** First, odd and even pages often repeat one header. */
   function readMargins(type: 'header' | 'footer') {
     const margins = pathsOf(type).map((path) =>
-      readPieces(readPart(file, path), surroundingsOf(path)).filter(
-        (piece) => !isPageNumber(piece),
-      ),
+      readPieces(readPart(file, path), surroundingsOf(path)).flatMap(withoutPageNumber),
     );
 
     return [...new Map(margins.map((pieces) => [JSON.stringify(pieces), pieces])).values()].flat();
@@ -72,8 +72,11 @@ export function readDocument(file: WordFile): Piece[] {
   ];
 }
 
-function isPageNumber(piece: Piece): boolean {
-  return (
-    piece.kind === 'line' && /^(page |página )?\d{1,2}( (of|de) \d{1,2})?$/i.test(piece.text.trim())
-  );
+function withoutPageNumber(piece: Piece): Piece[] {
+  if (piece.kind !== 'line') return [piece];
+
+  const columns = piece.text.split('\t').filter((column) => !pageNumber.test(column.trim()));
+  const text = columns.join('\t');
+
+  return text.trim() === '' ? [] : [{ ...piece, text }];
 }

@@ -1,16 +1,13 @@
 import { fitBlocks } from './fit-blocks';
-import { guessMasthead } from './masthead';
+import { guessMasthead, withoutMasthead } from './masthead';
 import { readDocument } from './read-document';
 import { toBlocks } from './to-blocks';
 import type { WordFile } from './word-file';
 
-export function readEdition(file: WordFile) {
+export function readEdition(file: WordFile, parishName: string) {
   const pieces = readDocument(file);
-  const { title, editionDate } = guessMasthead(pieces);
-  const blocks = toBlocks(pieces);
+  const masthead = guessMasthead(pieces, parishName);
+  const blocks = fitBlocks(toBlocks(withoutMasthead(pieces, masthead)));
 
-  // The reader prints the title itself.
-  const titleBlock = blocks.find(({ text }) => text === title);
-
-  return { title, editionDate, blocks: fitBlocks(blocks.filter((block) => block !== titleBlock)) };
+  return { title: masthead.title, editionDate: masthead.editionDate, blocks };
 }

@@ -33,6 +33,16 @@ export function readParagraph(paragraph: XmlElement, around: Surroundings) {
   let line: { text: string; looks: Look[] } = { text: '', looks: [] };
   const written = [line];
 
+  function addText(text: string, run: XmlElement) {
+    if (around.styles.fontOf(run, paragraph) === 'Wingdings') {
+      line.text += text.replaceAll(/\S/g, (sign) => symbolFor('Wingdings', sign.charCodeAt(0)));
+      return;
+    }
+
+    line.text += text;
+    if (/[\p{L}\d]/u.test(text)) line.looks.push(around.styles.lookOf(run, paragraph));
+  }
+
   function addAddress(target = '') {
     const address = target.replace(/^(?:mailto|tel):([^?]*).*/i, '$1');
     const bare = address.replace(/^https?:\/\/(www\.)?|\/$/gi, '').toLowerCase();
@@ -50,9 +60,7 @@ export function readParagraph(paragraph: XmlElement, around: Surroundings) {
         break;
       case 'w:t':
       case 'm:t':
-        line.text += element.text;
-        if (/[\p{L}\d]/u.test(element.text))
-          line.looks.push(around.styles.lookOf(parent, paragraph));
+        addText(element.text, parent);
         break;
       case 'w:tab':
       case 'w:ptab':
@@ -62,7 +70,7 @@ export function readParagraph(paragraph: XmlElement, around: Surroundings) {
         line.text += '-';
         break;
       case 'w:sym':
-        line.text += symbolFor(element);
+        line.text += symbolFor(attributes['w:font'], parseInt(attributes['w:char'] ?? '', 16));
         break;
       case 'w:br':
       case 'w:cr':
@@ -135,9 +143,10 @@ function fieldTarget(instruction = '') {
 }
 
 /** A phone has no symbol fonts. Their crosses matter, since one marks the name of someone who has died. */
-function symbolFor({ attributes }: XmlElement): string {
-  const isCross =
-    attributes['w:font'] === 'Wingdings' && /5[5-8]$/.test(attributes['w:char'] ?? '');
+function symbolFor(font: string | undefined, code: number): string {
+  // A sign is written as the key that types it, or as that key's code plus 0xF000.
+  const key = String.fromCharCode(code % 0xf000);
+  const isCross = font === 'Wingdings' && 'UVWX'.includes(key);
 
   return isCross ? '†' : '•';
 }

@@ -23,7 +23,7 @@ export function wordImportRoutes(api: Api, context: Context): void {
       },
       async (request) => {
         const { params, query } = request;
-        if (query.dryRun) return previewWord(fileOf(request));
+        if (query.dryRun) return previewWord(context, params.id, fileOf(request));
 
         return importWord(authored(context, request), params.id, fileOf(request), query.id);
       },

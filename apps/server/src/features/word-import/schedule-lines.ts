@@ -1,7 +1,7 @@
 import { limits, type ScheduleRow } from '@parish/contract';
 import { tidy, type Piece } from './pieces';
 
-const time = /\b\d{1,2}:[0-5]\d|\b\d{1,2} ?[ap]\.? ?m\b|\b(noon|midnight|mediodía)\b/i;
+const time = /\b\d{1,2}:[0-5]\d|\b\d{1,2}\s?[ap]\.?\s?m\b|\b(noon|midnight|mediodía)\b/i;
 const weekday =
   /^((sun|mon|tues|wednes|thurs|fri|satur|week)days?|sun|mon|tues?|wed|thu(rs?)?|fri|sat|domingos?|lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bados?)\b/i;
 
@@ -10,8 +10,12 @@ const gap = /\t|\.{4,}|(?: ?\. ){3,}\.?|[…_·]{2,}\.*|-{4,}|\s{3,}|(?<![.!?,;]
 const longestLine = 300;
 const longestDay = 40;
 
+export function tellsTime(text: string): boolean {
+  return time.test(text);
+}
+
 export function tellsWhen(text: string): boolean {
-  return time.test(text) || weekday.test(text.trim());
+  return tellsTime(text) || weekday.test(text.trim());
 }
 
 export function fitsRow({ label, value }: ScheduleRow): boolean {
@@ -35,7 +39,7 @@ function bodyText(piece: Piece | undefined): string {
   return piece?.kind === 'line' && piece.role === 'body' ? piece.text : '';
 }
 
-function startsWithTime(text: string): boolean {
+export function startsWithTime(text: string): boolean {
   return text.trim().search(time) === 0;
 }
 

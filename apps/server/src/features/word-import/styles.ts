@@ -37,6 +37,10 @@ export function readStyles(root: XmlElement | undefined) {
     return isOn(nearest(ownersOf(run, paragraph), 'w:rPr', 'w:vanish'));
   }
 
+  function fontOf(run: XmlElement, paragraph: XmlElement): string | undefined {
+    return nearest(ownersOf(run, paragraph), 'w:rPr', 'w:rFonts')?.attributes['w:ascii'];
+  }
+
   function lookOf(run: XmlElement, paragraph: XmlElement): Look {
     const owners = ownersOf(run, paragraph);
     const size = nearest(owners, 'w:rPr', 'w:sz')?.attributes['w:val'];
@@ -62,7 +66,7 @@ export function readStyles(root: XmlElement | undefined) {
     return nearest([paragraph, ...lineage(styleIdOf(paragraph))], 'w:pPr', 'w:numPr');
   }
 
-  return { isHidden, lookOf, roleOf, listOf };
+  return { isHidden, fontOf, lookOf, roleOf, listOf };
 }
 
 function styleIdOf(paragraph: XmlElement): string {

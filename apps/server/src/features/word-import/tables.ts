@@ -1,6 +1,6 @@
 import type { ScheduleRow } from '@parish/contract';
 import { tidy, type Piece } from './pieces';
-import { fitsRow, tellsWhen } from './schedule-lines';
+import { fitsRow, tellsTime, tellsWhen } from './schedule-lines';
 
 type Cell = Piece[];
 
@@ -32,8 +32,10 @@ function isSchedule(entries: Cell[][]): boolean {
   );
   if (!isBrief || !hasLabels) return false;
 
+  // One row with a day and no time is a masthead: "St. Anne | Sunday, March 14".
+  const isTimely = entries.length === 1 ? tellsTime : tellsWhen;
   const factual = entries.filter((cells) =>
-    cells.map(textOf).some((text) => tellsWhen(text) || /\$ ?\d/.test(text)),
+    cells.map(textOf).some((text) => isTimely(text) || /\$ ?\d/.test(text)),
   );
   return factual.length * 2 >= entries.length;
 }
