@@ -84,6 +84,12 @@ test.each([
   ]);
 });
 
+test('a day is known though its accent is a separate character', async () => {
+  const [{ rows }] = await blocksOf(cells('Sábado: 5:00'.normalize('NFD')));
+
+  expect(rows).toEqual([{ label: 'Sábado', value: '5:00' }]);
+});
+
 test('an indented time belongs to the day above it', async () => {
   const [{ rows }] = await blocksOf(cells('Domingo\t8:00\t† Ana Ruiz', '\t10:30\tPro populo'));
 

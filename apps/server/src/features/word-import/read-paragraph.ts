@@ -39,7 +39,8 @@ export function readParagraph(paragraph: XmlElement, around: Surroundings) {
       return;
     }
 
-    line.text += text;
+    // Text pasted from a PDF can have its accents as separate characters.
+    line.text += text.normalize();
     if (/[\p{L}\d]/u.test(text)) line.looks.push(around.styles.lookOf(run, paragraph));
   }
 
