@@ -26,6 +26,7 @@ test("an occurrence carries its event's details and the parish's offset", async 
       end: '2027-07-04T10:00:00-06:00',
       localDate: '2027-07-04',
       originalStart: '2027-07-04T09:00',
+      repeats: true,
       routine: true,
       allDay: false,
       cancelled: false,

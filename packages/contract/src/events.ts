@@ -25,6 +25,8 @@ export const eventLanguages = [
 
 export const Occurrence = z.object({
   eventId: Id,
+  /** Where "this and following" made the event, the one with which its series began. */
+  firstEventId: Id.optional(),
   parishId: Id,
   title: z.string(),
   category: z.enum(eventCategories),
@@ -34,6 +36,7 @@ export const Occurrence = z.object({
   /** Where its rule puts it, on the wall clock. This names the occurrence even after a move. */
   originalStart: z.string(),
   allDay: z.boolean(),
+  repeats: z.boolean().default(true),
   /** False for what happens once or yearly, and for a date that was given a time of its own. */
   routine: z.boolean().default(false),
   cancelled: z.boolean(),

@@ -15,7 +15,14 @@ import { cancellationOf } from './cancellation';
 import { languageName } from './language-name';
 import { useOccurrenceTimes } from './use-occurrence-times';
 
-export function EventDetails({ occurrence, parish }: { occurrence: Occurrence; parish: Parish }) {
+interface Props {
+  occurrence: Occurrence;
+  parish: Parish;
+  /** All the parish's, for the reminder switches. */
+  occurrences: Occurrence[];
+}
+
+export function EventDetails({ occurrence, parish, occurrences }: Props) {
   const { t } = useTranslation();
   const { device } = useServices();
   const format = useFormat();
@@ -61,7 +68,7 @@ export function EventDetails({ occurrence, parish }: { occurrence: Occurrence; p
           </Text>
         </Section>
       )}
-      <EventReminderToggles occurrence={occurrence} parish={parish} />
+      <EventReminderToggles occurrence={occurrence} parish={parish} occurrences={occurrences} />
       {!cancelled && (
         <Button icon="calendar-outline" label={t('events.addToCalendar')} onPress={addToCalendar} />
       )}

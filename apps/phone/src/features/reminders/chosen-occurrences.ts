@@ -7,6 +7,15 @@ export function originalDateOf({ originalStart }: Occurrence) {
   return originalStart.slice(0, 10);
 }
 
+export function originalTimeOf({ originalStart }: Occurrence) {
+  return originalStart.slice(11);
+}
+
+/** It stays the same when staff change "this and following". */
+export function seriesIdOf({ firstEventId, eventId }: Occurrence) {
+  return firstEventId ?? eventId;
+}
+
 /** This month and the next, and the month of a chosen date. */
 export function monthsToWatch(date: string | null, today: string) {
   const thisMonth = monthOf(today);
@@ -21,26 +30,38 @@ export function isSpent({ date }: EventChoice, today: string) {
 
 /** Those of its parish's occurrences, which come in time order, that a choice is about. */
 export function chosenOccurrences(choice: EventChoice, occurrences: Occurrence[]) {
-  const own = occurrences.filter(({ eventId }) => eventId === choice.eventId);
-  const series = [...own, ...continuationOf(choice, own, occurrences)];
+  const own = occurrences.filter((occurrence) => seriesIdOf(occurrence) === choice.eventId);
+  const series = oneADay([...own, ...replacementOf(choice, own, occurrences)], choice.time);
   if (choice.date === null) return series;
 
   const onDate = series.filter((occurrence) => originalDateOf(occurrence) === choice.date);
 
   // An event that does not repeat takes its original date along when it moves.
-  return onDate.length === 0 && own.length === 1 ? own : onDate;
+  return onDate.length > 0 ? onDate : own.filter(({ repeats }) => !repeats);
 }
 
 /**
- * When staff change "this and following", the series ends and another with a new id goes on. It is
+ * An imported calendar ends a series and starts another without linking the two. The new one is
  * known by having the same title, being new since the choice, and starting after the old one's end.
  */
-function continuationOf(choice: EventChoice, own: Occurrence[], occurrences: Occurrence[]) {
+function replacementOf(choice: EventChoice, own: Occurrence[], occurrences: Occurrence[]) {
   const lastDate = own.at(-1)?.localDate ?? '';
   const alongside = occurrences.filter(({ localDate }) => localDate <= lastDate);
-  const otherIds = new Set([...choice.namesakeIds, ...alongside.map(({ eventId }) => eventId)]);
+  const otherIds = new Set([...choice.namesakeIds, ...alongside.map(seriesIdOf)]);
 
   return occurrences.filter(
-    ({ title, eventId }) => title === choice.title && !otherIds.has(eventId),
+    (each) => each.repeats && each.title === choice.title && !otherIds.has(seriesIdOf(each)),
   );
+}
+
+/** Where a rule gives several starts a day, the one at the chosen time, or else the first. */
+function oneADay(series: Occurrence[], time: string | undefined) {
+  const byDate = new Map<string, Occurrence>();
+
+  for (const occurrence of series) {
+    const date = originalDateOf(occurrence);
+    if (!byDate.has(date) || originalTimeOf(occurrence) === time) byDate.set(date, occurrence);
+  }
+
+  return [...byDate.values()];
 }

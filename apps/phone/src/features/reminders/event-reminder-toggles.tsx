@@ -1,13 +1,17 @@
 import type { Occurrence, ParishSummary } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
-import { useNow, useToday } from '../../data/present';
+import { useNow } from '../../data/present';
 import { useServices } from '../../data/use-services';
 import { Section } from '../../ui/section';
 import { ToggleRow } from '../../ui/toggle-row';
-import { useOccurrences } from '../events/use-occurrences';
 import { keyOf } from '../events/occurrences';
 import { SavedParish } from '../favorites/saved-parish';
-import { chosenOccurrences, monthsToWatch, originalDateOf } from './chosen-occurrences';
+import {
+  chosenOccurrences,
+  originalDateOf,
+  originalTimeOf,
+  seriesIdOf,
+} from './chosen-occurrences';
 import { PermissionNotice } from './permission-notice';
 import { reminderTimeOf } from './reminder-times';
 import { useChooseReminders, useReminderChoices } from './use-reminder-choices';
@@ -15,16 +19,16 @@ import { useChooseReminders, useReminderChoices } from './use-reminder-choices';
 interface Props {
   occurrence: Occurrence;
   parish: ParishSummary;
+  /** All the parish's, in the months that a reminder watches. */
+  occurrences: Occurrence[];
 }
 
-export function EventReminderToggles({ occurrence, parish }: Props) {
+export function EventReminderToggles({ occurrence, parish, occurrences }: Props) {
   const { t } = useTranslation();
   const timeZone = useServices().device.locale.timeZone();
   const now = useNow();
   const { events, minutesBefore } = useReminderChoices();
   const choose = useChooseReminders();
-  const months = monthsToWatch(occurrence.localDate, useToday());
-  const { occurrences } = useOccurrences([parish.id], months);
 
   const covering = events
     .filter((choice) => choice.parish.id === parish.id)
@@ -40,13 +44,20 @@ export function EventReminderToggles({ occurrence, parish }: Props) {
     : t(`reminders.lead.minutes${minutesBefore}`);
 
   function add(date: string | null) {
-    const { eventId, title } = occurrence;
-    const namesakes = occurrences.filter(
-      (each) => each.title === title && each.eventId !== eventId,
+    const { title } = occurrence;
+    const eventId = seriesIdOf(occurrence);
+    const idsWithTitle = new Set(
+      occurrences.filter((each) => each.title === title).map(seriesIdOf),
     );
-    const namesakeIds = [...new Set(namesakes.map((each) => each.eventId))];
 
-    choose.addEvent({ parish: SavedParish.parse(parish), eventId, title, namesakeIds, date });
+    choose.addEvent({
+      parish: SavedParish.parse(parish),
+      eventId,
+      title,
+      namesakeIds: [...idsWithTitle].filter((id) => id !== eventId),
+      date,
+      time: originalTimeOf(occurrence),
+    });
   }
 
   return (
@@ -61,12 +72,14 @@ export function EventReminderToggles({ occurrence, parish }: Props) {
             thisDate ? choose.removeEvent(thisDate) : add(originalDateOf(occurrence))
           }
         />
-        <ToggleRow
-          label={t('reminders.everyTime')}
-          hint={t('reminders.everyTimeHint')}
-          value={everyTime !== undefined}
-          onChange={() => (everyTime ? choose.removeEvent(everyTime) : add(null))}
-        />
+        {(occurrence.repeats || everyTime !== undefined) && (
+          <ToggleRow
+            label={t('reminders.everyTime')}
+            hint={t('reminders.everyTimeHint')}
+            value={everyTime !== undefined}
+            onChange={() => (everyTime ? choose.removeEvent(everyTime) : add(null))}
+          />
+        )}
       </Section>
       {covering.length > 0 && <PermissionNotice />}
     </>

@@ -4,7 +4,7 @@ import { formatDate, formatWallClock, zoneName } from '../../i18n/date-formats';
 import { dotted } from '../../ui/dotted';
 import { cancellationOf } from '../events/cancellation';
 import { hasStarted, inTimeOrder } from '../events/occurrences';
-import { chosenOccurrences, originalDateOf } from './chosen-occurrences';
+import { chosenOccurrences, originalDateOf, seriesIdOf } from './chosen-occurrences';
 import type { EventChoice } from './reminder-choices';
 import { reminderTimeOf } from './reminder-times';
 import type { Situation } from './situation';
@@ -29,7 +29,7 @@ export function eventReminders(choice: EventChoice, situation: Situation): Remin
 function reminderOf(occurrence: Occurrence, choice: EventChoice, situation: Situation) {
   const { t } = situation;
   const { eventId, parishId, title, start, localDate, cancelled, cancelReason } = occurrence;
-  const id = `event/${eventId}/${originalDateOf(occurrence)}`;
+  const id = `event/${seriesIdOf(occurrence)}/${originalDateOf(occurrence)}`;
 
   const at = dueAt(id, occurrence, situation);
   if (at === undefined) return undefined;

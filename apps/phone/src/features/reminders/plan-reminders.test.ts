@@ -25,6 +25,7 @@ function mass(start, fields = {}) {
     start: `${start}:00-06:00`,
     localDate: start.slice(0, 10),
     originalStart: start,
+    repeats: true,
     ...fields,
   };
 }
@@ -68,10 +69,52 @@ test('a chosen date follows its Mass into another month', () => {
 test('an event that does not repeat is followed to its new date', () => {
   const reminders = plan({
     choices: { events: [{ ...everyTime, date: '2027-01-10' }] },
-    occurrences: [mass('2027-01-12T19:00')],
+    occurrences: [mass('2027-01-12T19:00', { repeats: false })],
   });
 
   expect(timesOf(reminders)).toEqual(['2027-01-12T18:00']);
+});
+
+test('a chosen date that leaves its series passes to no other date', () => {
+  const reminders = plan({
+    choices: { events: [{ ...everyTime, date: '2027-01-17' }] },
+    occurrences: [mass('2027-01-10T09:00')],
+  });
+
+  expect(reminders).toEqual([]);
+});
+
+test('of a series with several starts a day, only the chosen one is told of', () => {
+  const reminders = plan({
+    choices: { events: [{ ...everyTime, time: '10:00' }] },
+    occurrences: ['08:00', '10:00', '12:00'].map((time) => mass(`2027-01-10T${time}`)),
+  });
+
+  expect(timesOf(reminders)).toEqual(['2027-01-10T09:00']);
+});
+
+test('a series that ends hands its reminder to a new one of the same name', () => {
+  const reminders = plan({ occurrences: [mass('2027-01-17T11:00', { eventId: 'new' })] });
+
+  expect(timesOf(reminders)).toEqual(['2027-01-17T10:00']);
+});
+
+test('a series that ends does not hand its reminder to a single Mass of the same name', () => {
+  const single = mass('2027-01-17T11:00', { eventId: 'new', repeats: false });
+
+  expect(plan({ occurrences: [single] })).toEqual([]);
+});
+
+test('when two Masses of one name change their hours together, the chosen one is followed', () => {
+  const reminders = plan({
+    choices: { events: [{ ...everyTime, namesakeIds: ['other'] }] },
+    occurrences: [
+      mass('2027-01-10T08:30', { eventId: 'e2', firstEventId: 'e' }),
+      mass('2027-01-10T10:30', { eventId: 'other2', firstEventId: 'other' }),
+    ],
+  });
+
+  expect(timesOf(reminders)).toEqual(['2027-01-10T07:30']);
 });
 
 test('a series that ends does not hand its reminder to an older Mass of the same name', () => {

@@ -8,12 +8,15 @@ export const leadsInMinutes = [30, 60, 120] as const;
 const EventChoice = z.object({
   id: z.string(),
   parish: SavedParish,
+  /** The first event of its series. */
   eventId: z.string(),
   title: z.string(),
-  /** The parish's other events that had this title when it was chosen. */
+  /** The parish's other series that had this title when it was chosen. */
   namesakeIds: z.array(z.string()),
   /** The date on which its rule puts it, or null for every time. */
   date: z.iso.date().nullable(),
+  /** The time of day at which its rule put it. */
+  time: z.string().optional(),
 });
 export type EventChoice = z.infer<typeof EventChoice>;
 

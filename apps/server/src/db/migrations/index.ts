@@ -18,6 +18,7 @@ import * as nearby from './016-nearby';
 import * as heldAgain from './017-held-again';
 import * as churchAndArtVersions from './018-church-and-art-versions';
 import * as vocabularyByStatement from './019-vocabulary-by-statement';
+import * as seriesIdentity from './020-series-identity';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -40,4 +41,5 @@ export const migrations: Record<string, Migration> = {
   '017-held-again': heldAgain,
   '018-church-and-art-versions': churchAndArtVersions,
   '019-vocabulary-by-statement': vocabularyByStatement,
+  '020-series-identity': seriesIdentity,
 };

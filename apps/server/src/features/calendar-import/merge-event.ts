@@ -43,6 +43,7 @@ function mergeDate(date: Versions<DateChange>): DateChange {
     cancelled: choose(each(date, ({ cancelled }) => cancelled)),
     ...choose(each(date, ({ movedStart, movedEnd }) => ({ movedStart, movedEnd }))),
     details: choose(each(date, ({ details }) => details)),
+    routine: choose(each(date, ({ routine }) => routine)),
   };
 }
 

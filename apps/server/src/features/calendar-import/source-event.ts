@@ -9,6 +9,7 @@ export const DateChange = z.object({
   movedStart: z.string().nullable(),
   movedEnd: z.string().nullable(),
   details: EventDetails.partial().nullable(),
+  routine: z.boolean().default(false),
 });
 export type DateChange = z.infer<typeof DateChange>;
 
@@ -24,7 +25,14 @@ export type HeldDate = z.infer<typeof HeldDate>;
 export const BeforeHold = z.object({ base: SourceEvent, ours: SourceEvent, timezone: z.string() });
 
 export function unchanged(originalStart: string): DateChange {
-  return { originalStart, cancelled: false, movedStart: null, movedEnd: null, details: null };
+  return {
+    originalStart,
+    cancelled: false,
+    movedStart: null,
+    movedEnd: null,
+    details: null,
+    routine: false,
+  };
 }
 
 export function isUnchanged(change: DateChange): boolean {

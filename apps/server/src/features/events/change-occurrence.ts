@@ -31,6 +31,7 @@ export function changeOccurrence(
       originalStart,
       cancelled,
       cancelledDays: [],
+      routine: false,
       details: differencesFrom(event, wanted),
       ...(start && end && moveOf(event, originalStart, start, end)),
     });

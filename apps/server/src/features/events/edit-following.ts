@@ -37,6 +37,11 @@ export async function editFollowing(
       await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
 
       const following = await addEvent(inside, event.parishId, { ...fields, id: newId });
+      await db
+        .updateTable('events')
+        .set({ firstEventId: event.firstEventId ?? id })
+        .where('id', '=', following.id)
+        .execute();
       await carryChanges(db, event, await findEvent(db, following.id), originalStart);
 
       return following;

@@ -40,6 +40,7 @@ export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[])
 
   return {
     eventId: event.id,
+    firstEventId: event.firstEventId ?? undefined,
     parishId: event.parishId,
     title: details.title,
     category: details.category,
@@ -49,8 +50,9 @@ export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[])
     originalStart: isAsRuled ? start.slice(0, 16) : toWallTime(slot.originalMinute),
     // One date of an all-day series may have been moved to a time of day.
     allDay: details.allDay && start.includes('T00:00') && end.includes('T00:00'),
+    repeats: event.rrule !== null,
     routine: isRoutine(event, slot),
-    cancelled: slot.change?.cancelled ?? cancelReason !== undefined,
+    cancelled: cancelReason !== undefined || slot.change?.cancelled === true,
     cancelReason,
     church: churches.find(({ id }) => id === details.churchId) ?? null,
     location: details.location,
@@ -60,5 +62,7 @@ export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[])
 }
 
 function isRoutine({ rrule }: StoredEvent, { change }: Slot): boolean {
-  return rrule !== null && !rrule.includes('FREQ=YEARLY') && !change?.movedStart;
+  const hasOwnTime = Boolean(change?.movedStart) && !change?.routine;
+
+  return rrule !== null && !rrule.includes('FREQ=YEARLY') && !hasOwnTime;
 }

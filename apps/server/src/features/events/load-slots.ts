@@ -52,7 +52,8 @@ function selectWithChanges(
       'movedEnd', to_char(moved_end, 'YYYY-MM-DD"T"HH24:MI'),
       'cancelled', cancelled,
       'cancelledDays', cancelled_days,
-      'details', details
+      'details', details,
+      'routine', routine
     )), '[]') as changes
     from occurrence_changes
     where event_id = events.id

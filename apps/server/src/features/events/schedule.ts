@@ -17,6 +17,8 @@ export interface OccurrenceChange {
   movedStart: string | null;
   movedEnd: string | null;
   details: Partial<EventDetails> | null;
+  /** True of a move that only brings an imported series from another time zone to the parish's. */
+  routine: boolean;
 }
 
 /** When one occurrence happens. */

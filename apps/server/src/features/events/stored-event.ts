@@ -28,6 +28,7 @@ export function selectEvents(db: Database) {
       'localStart',
       'localEnd',
       'rrule',
+      'firstEventId',
       'timezone',
       'events.version',
     ]);

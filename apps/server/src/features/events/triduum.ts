@@ -15,7 +15,7 @@ export function yieldsToTriduum(
   { category, rrule }: StoredEvent,
   { start, change }: Slot,
 ): boolean {
-  const isRoutineMass = category === 'mass' && rrule !== null && change === undefined;
+  const isRoutineMass = category === 'mass' && rrule !== null && (change?.routine ?? true);
 
   return isRoutineMass && triduumDates.has(start.date);
 }

@@ -70,6 +70,7 @@ export function readChanges({ entry, exceptions, fields, moves }: Reading, timez
 
     change(start, {
       cancelled: false,
+      routine: false,
       details: ownDetails(exception, fields),
       ...(needsMove && move),
     });

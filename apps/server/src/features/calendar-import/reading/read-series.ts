@@ -63,7 +63,8 @@ export function readSeries(entry: Entry, { timezone, year }: ParishClock): Serie
 
     lastStart = asRuled(time);
     if (movedStart !== lastStart) {
-      moves.push({ ...unchanged(lastStart), movedStart, movedEnd: addMinutes(movedStart, length) });
+      const movedEnd = addMinutes(movedStart, length);
+      moves.push({ ...unchanged(lastStart), movedStart, movedEnd, routine: true });
     }
   }
 
