@@ -102,6 +102,25 @@ test('a withdrawn bulletin gets a friendly 404 at once', async () => {
   });
 });
 
+async function pageWithParagraph(text) {
+  const blocks = [{ type: 'paragraph', text }];
+  const { id } = await given.bulletin(await given.parish(), { blocks });
+
+  return (await open(`/bulletins/${id}`)).page;
+}
+
+test('a web address in a bulletin is a link', async () => {
+  expect(await pageWithParagraph('Sign up at www.example.org/picnic.')).toContain(
+    'Sign up at <a href="http://www.example.org/picnic">www.example.org/picnic</a>.',
+  );
+});
+
+test('a link written as markup stays text around its address', async () => {
+  expect(await pageWithParagraph('<a href="https://example.org">Give</a>')).toContain(
+    '&lt;a href=&quot;<a href="https://example.org">https://example.org</a>&quot;&gt;Give&lt;/a&gt;',
+  );
+});
+
 test('markup stays text on a parish’s page', async () => {
   const place = { name: markup, street: markup, city: markup };
   const link = `https://example.org/${markup}`;

@@ -1,8 +1,9 @@
+import { findLinks } from '@parish/contract/find-links';
 import type { ComponentProps } from 'react';
 import { Text as NativeText } from 'react-native';
 import { useServices } from '../data/use-services';
 import { useErrorToast } from '../i18n/use-error-message';
-import { findLinks } from './find-links';
+import { splitAtStreetAddresses } from './street-addresses';
 import { Text } from './text';
 import { useTheme } from './theme';
 
@@ -21,7 +22,7 @@ export function LinkedText({ children, ...props }: Props) {
 
   return (
     <Text selectable {...props}>
-      {findLinks(children).map(({ text, url, isPlace }, index) =>
+      {spansOf(children).map(({ text, url, isPlace }, index) =>
         url === undefined && !isPlace ? (
           text
         ) : (
@@ -36,5 +37,17 @@ export function LinkedText({ children, ...props }: Props) {
         ),
       )}
     </Text>
+  );
+}
+
+interface Span {
+  text: string;
+  url?: string;
+  isPlace?: boolean;
+}
+
+function spansOf(text: string) {
+  return findLinks(text).flatMap<Span>((span) =>
+    span.url ? span : splitAtStreetAddresses(span.text),
   );
 }

@@ -14,7 +14,7 @@ import type { Page } from '../../pages/page';
 import { getBulletin, noSuchBulletin } from '../bulletins/read-bulletins';
 import { getParish } from '../parishes/get-parish';
 import { formats } from './formats';
-import { asWritten, figure, footer, openAppButton, previewImage } from './parts';
+import { asWritten, figure, footer, openAppButton, previewImage, withLinks } from './parts';
 import { wording } from './wording';
 
 const ornament = html`<div class="ornament" aria-hidden="true">
@@ -84,6 +84,6 @@ function blockOf({ type, title, text, rows = [], picture, description }: Block) 
 function scheduleRow({ label, value }: ScheduleRow): SafeHtml {
   return html`<tr>
     <th scope="row">${label}</th>
-    <td class="as-written">${value}</td>
+    <td class="as-written">${withLinks(value)}</td>
   </tr>`;
 }

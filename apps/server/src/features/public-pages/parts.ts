@@ -1,4 +1,5 @@
 import { privacyPath, type Artwork, type Picture } from '@parish/contract';
+import { findLinks } from '@parish/contract/find-links';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { html, type SafeHtml } from '../../pages/html';
 import type { Preview } from '../../pages/preview';
@@ -38,7 +39,12 @@ export function footer(language: Language): SafeHtml {
 export function asWritten(text: string | null | undefined): SafeHtml | null {
   const words = text?.trim();
 
-  return words ? html`<p class="as-written">${words}</p>` : null;
+  return words ? html`<p class="as-written">${withLinks(words)}</p>` : null;
+}
+
+/** Web addresses, emails and phone numbers become links, whose words are the address itself. */
+export function withLinks(words: string): (SafeHtml | string)[] {
+  return findLinks(words).map(({ text, url }) => (url ? html`<a href="${url}">${text}</a>` : text));
 }
 
 export function figure(picture: Picture, description = '', caption = ''): SafeHtml {

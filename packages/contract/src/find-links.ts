@@ -1,11 +1,8 @@
 import { Autolinker } from 'autolinker';
-import { splitAtStreetAddresses } from './street-addresses';
 
 interface Span {
   text: string;
   url?: string;
-  /** True for a street address. */
-  isPlace?: boolean;
 }
 
 const openable = /^(https?|mailto|tel):/i;
@@ -23,10 +20,10 @@ export function findLinks(text: string): Span[] {
     const isInsideLastLink = start < end;
     if (isInsideLastLink || !openable.test(url)) continue;
 
-    spans.push(...splitAtStreetAddresses(text.slice(end, start)));
+    spans.push({ text: text.slice(end, start) });
     end = start + match.getMatchedText().length;
     spans.push({ text: text.slice(start, end), url });
   }
 
-  return [...spans, ...splitAtStreetAddresses(text.slice(end))];
+  return [...spans, { text: text.slice(end) }];
 }
