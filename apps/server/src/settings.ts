@@ -64,6 +64,9 @@ const Settings = z.object({
   ),
   SMS_CODES_PER_DAY: wholeNumber(0, 1_000_000).default(2_000),
 
+  // Who runs the service and how to reach them, for the privacy page.
+  OPERATOR: z.string().trim().min(1, 'must not be empty').optional(),
+
   APPLE_TEAM_ID: z
     .string()
     .regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits')

@@ -1,11 +1,12 @@
 import type { Language } from '@parish/liturgy/vocabulary';
 import { html } from '../../pages/html';
 import type { Page } from '../../pages/page';
-import { footer } from './parts';
+import type { Settings } from '../../settings';
+import { asWritten, footer } from './parts';
 import { privacyWording } from './privacy-wording';
 import { wording } from './wording';
 
-export function privacyPage(language: Language): Page {
+export function privacyPage({ OPERATOR }: Settings, language: Language): Page {
   const words = privacyWording[language];
 
   const sections = words.sections.map(
@@ -16,8 +17,15 @@ export function privacyPage(language: Language): Page {
       </section>`,
   );
 
+  const operator =
+    OPERATOR &&
+    html`<section>
+      <h2 class="rubric">${words.operator}</h2>
+      ${asWritten(OPERATOR)}
+    </section>`;
+
   const body = html`<p class="aside">${words.introduction}</p>
-    ${sections}
+    ${operator} ${sections}
     <a class="row" href="/delete-account">${words.deleteAccount}</a>
     ${footer(language)}`;
 

@@ -1,6 +1,7 @@
 // A migration that stores something new about a person must be told of here, in both languages.
 const en = {
   introduction: 'There is no advertising here, and nothing that follows you across apps or sites.',
+  operator: 'Who is responsible',
   deleteAccount: 'Delete your account',
   sections: [
     {
@@ -48,6 +49,7 @@ const en = {
 
 const es: typeof en = {
   introduction: 'Aquí no hay publicidad, ni nada que le siga por otras aplicaciones o sitios.',
+  operator: 'Quién es el responsable',
   deleteAccount: 'Eliminar su cuenta',
   sections: [
     {

@@ -28,9 +28,11 @@ const sharedPages = [
 export function publicPageRoutes(api: Api, context: Context): void {
   const config = { access: 'anyone' } as const;
 
-  api.get(privacyPath, { config, schema: { hide: true, querystring } }, (request, reply) =>
-    sendPage(reply, privacyPage(request.query.language ?? browserLanguageOf(request))),
-  );
+  api.get(privacyPath, { config, schema: { hide: true, querystring } }, (request, reply) => {
+    const language = request.query.language ?? browserLanguageOf(request);
+
+    return sendPage(reply, privacyPage(context.settings, language));
+  });
 
   for (const { path, subject, write } of sharedPages) {
     const schema = { hide: true, params, querystring };
