@@ -22,6 +22,10 @@ const loadNewestPublished = prepare((db, given: Given<{ parishId: string }>) =>
   selectPage(db, given('parishId'), { withDrafts: false }),
 );
 
+const loadLatestPublished = prepare((db, given: Given<{ parishId: string }>) =>
+  selectPage(db, given('parishId'), { withDrafts: false }).limit(sql.lit(1)),
+);
+
 export function parishOfBulletin(db: Database, id: string): Expression<string> {
   return db.selectFrom('bulletins').select('parishId').where('id', '=', id).$asScalar();
 }
@@ -56,6 +60,12 @@ export async function listBulletins(
   if (rows.length === 0) await getParish(context, parishId);
 
   return { bulletins: rows.map(toSummary), nextCursor };
+}
+
+export async function findLatestBulletin({ db }: Context, parishId: string) {
+  const [row] = await loadLatestPublished(db, { parishId });
+
+  return row && toSummary(row);
 }
 
 function selectPage(db: Database, parishId: Operand<string>, { cursor, withDrafts }: Listing) {

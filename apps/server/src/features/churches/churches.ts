@@ -26,12 +26,13 @@ export function parishOfChurch(db: Database, churchId: string): Expression<strin
   return db.selectFrom('churches').select('parishId').where('id', '=', churchId).$asScalar();
 }
 
+export function selectChurches(db: Database) {
+  return db.selectFrom('churches').select(columns).orderBy('name');
+}
+
 export function listChurches(db: Database, parishIds: string[]): Promise<StaffChurch[]> {
-  return db
-    .selectFrom('churches')
-    .select(columns)
+  return selectChurches(db)
     .where(sql<boolean>`parish_id = any(${parishIds})`)
-    .orderBy('name')
     .execute();
 }
 

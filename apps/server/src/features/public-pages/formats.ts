@@ -15,20 +15,23 @@ function formatsIn(language: Language) {
   const dates = formatter({ dateStyle: 'long' });
   const times = formatter({ timeStyle: 'short' });
   const languages = new Intl.DisplayNames(locale, { type: 'language' });
-  const zones = new LRUCache<string, string>({
-    max: 100,
-    memoMethod: (timeZone) => {
+
+  return {
+    day: remembered((date) => days.format(new Date(date))),
+    date: remembered((date) => dates.format(new Date(date))),
+    time: remembered((wallTime) => times.format(new Date(`${wallTime.slice(0, 16)}Z`))),
+    language: remembered((code) => languages.of(code) ?? code),
+    zone: remembered((timeZone) => {
       const parts = formatter({ timeZone, timeZoneName: 'longGeneric' }).formatToParts();
 
       return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
-    },
-  });
-
-  return {
-    day: (date: string) => days.format(new Date(date)),
-    date: (date: string) => dates.format(new Date(date)),
-    time: (wallTime: string) => times.format(new Date(`${wallTime.slice(0, 16)}Z`)),
-    language: (code: string) => languages.of(code),
-    zone: (timeZone: string) => zones.memo(timeZone),
+    }),
   };
+}
+
+/** Every parish's page has the same seven days, and much the same times. */
+function remembered(format: (value: string) => string) {
+  const results = new LRUCache<string, string>({ max: 2_000, memoMethod: format });
+
+  return (value: string) => results.memo(value);
 }

@@ -18,7 +18,7 @@ import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../context';
 import { html, type SafeHtml } from '../../pages/html';
 import type { Page } from '../../pages/page';
-import { listBulletins } from '../bulletins/read-bulletins';
+import { findLatestBulletin } from '../bulletins/read-bulletins';
 import { listOccurrences } from '../events/list-occurrences';
 import { getParish } from '../parishes/get-parish';
 import { formats } from './formats';
@@ -33,7 +33,7 @@ export async function parishPage(context: Context, id: string, language: Languag
 
   const parish = await getParish(context, id);
   const today = wallTimeAt(clock.now(), parish.timezone).slice(0, 10);
-  const [latest] = (await listBulletins(context, id, { withDrafts: false })).bulletins;
+  const latest = await findLatestBulletin(context, id);
   const bulletin = latest && bulletinSection(latest, language);
 
   const sections = parish.closedAt

@@ -61,7 +61,7 @@ function entry(occurrence: Occurrence, language: Language): SafeHtml {
   const details = dotted(end && words.until(end), spoken, church?.name, location);
 
   return html`<dt>${time}</dt>
-    <dd>${title} ${asWritten(details)} ${asWritten(notes)}</dd>`;
+    <dd>${title} ${details && html`<p>${details}</p>`} ${asWritten(notes)}</dd>`;
 }
 
 /** Nothing for a Mass or a single whole day, whose end goes without saying. */
