@@ -65,6 +65,16 @@ test('a declined request is gone', async ({ given, parish, openDesk }) => {
   await expect(page.getByText('Tom Walsh')).toHaveCount(0);
 });
 
+test("a large group's last members are shown on request", async ({ given, parish, openDesk }) => {
+  const group = await given.group(parish);
+  await given.groupMembers(group, 101);
+  const page = await openDesk(`groups/${group.id}`);
+
+  await button(page, 'Show more').click();
+
+  await expect(page.getByText('Member 101')).toBeVisible();
+});
+
 test('a group can be archived', async ({ given, parish, openDesk }) => {
   const group = await given.group(parish);
   const page = await openDesk(`groups/${group.id}`);

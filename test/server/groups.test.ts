@@ -133,6 +133,17 @@ test('staff see requests first, then members by name', async () => {
   expect(members.map(({ displayName }) => displayName)).toEqual(['Zita', 'ann', 'Ben']);
 });
 
+test('the members of a large group come a hundred at a time, each once', async () => {
+  const { group, editor } = await groupWithEditor();
+  await given.groupMembers(group, 101);
+
+  const first = await editor.api.listGroupMembers(group.id);
+  const second = await editor.api.listGroupMembers(group.id, { cursor: first.nextCursor });
+
+  expect(first.members).toHaveLength(100);
+  expect(second).toMatchObject({ members: [{ displayName: 'Member 101' }], nextCursor: null });
+});
+
 test("staff are not sent a member's email address or phone", async () => {
   const { group, editor } = await groupWithEditor();
   await given.membership(await given.user({ phone: '+12175550101' }), group);

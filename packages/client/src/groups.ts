@@ -9,6 +9,7 @@ import {
   type Channels,
   type GroupEdit,
   type NewGroup,
+  type PageQuery,
 } from '@parish/contract';
 import { path } from './path';
 import type { Send } from './send';
@@ -35,7 +36,8 @@ export function groupRequests(send: Send) {
     editGroup: (groupId: string, json: GroupEdit) =>
       send(path`/v1/groups/${groupId}`, StaffGroup, { method: 'patch', json }),
 
-    listGroupMembers: (groupId: string) => send(path`/v1/groups/${groupId}/members`, GroupMembers),
+    listGroupMembers: (groupId: string, searchParams: PageQuery = {}) =>
+      send(path`/v1/groups/${groupId}/members`, GroupMembers, { searchParams }),
 
     approveGroupMember: (groupId: string, userId: string) =>
       send(path`/v1/groups/${groupId}/members/${userId}`, Done, { method: 'put' }),

@@ -67,4 +67,7 @@ export const GroupMember = z.object({
 });
 export type GroupMember = z.infer<typeof GroupMember>;
 
-export const GroupMembers = z.object({ members: z.array(GroupMember) });
+export const GroupMembers = z.object({
+  members: z.array(GroupMember),
+  nextCursor: z.string().nullable(),
+});

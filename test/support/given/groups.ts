@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { groupDefaultChannels, type Channels, type Group, type Membership } from '@parish/contract';
 import type { Context } from '@parish/server/context';
 
@@ -26,6 +27,23 @@ export function groupBuilders({ db, clock }: Context) {
       await db
         .insertInto('memberships')
         .values({ ...row, status: 'member', ...groupDefaultChannels, ...fields })
+        .execute();
+    },
+
+    /** Many members at once, named from "Member 001" on. */
+    groupMembers: async (group: { id: string }, count: number) => {
+      const users = Array.from({ length: count }, (_, index) => ({
+        id: randomUUID(),
+        displayName: `Member ${String(index + 1).padStart(3, '0')}`,
+        hasSignedIn: true,
+        createdAt: clock.now(),
+      }));
+      const row = { groupId: group.id, joinedAt: clock.now(), ...groupDefaultChannels };
+
+      await db.insertInto('users').values(users).execute();
+      await db
+        .insertInto('memberships')
+        .values(users.map(({ id }) => ({ ...row, userId: id, status: 'member' })))
         .execute();
     },
   };

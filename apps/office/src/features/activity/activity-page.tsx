@@ -6,7 +6,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Page } from '../../ui/page';
 import { ParishTime } from '../../ui/parish-time';
 import { QueryState } from '../../ui/query-state';
-import { ShowEarlier } from '../../ui/show-earlier';
+import { ShowMore } from '../../ui/show-more';
 
 export function ActivityPage() {
   const { parish } = useGrant();
@@ -50,7 +50,7 @@ export function ActivityPage() {
           )
         }
       </QueryState>
-      <ShowEarlier query={query} />
+      <ShowMore query={query} />
     </Page>
   );
 }

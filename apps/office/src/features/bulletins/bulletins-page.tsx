@@ -9,7 +9,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { ErrorText } from '../../ui/error-text';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
-import { ShowEarlier } from '../../ui/show-earlier';
+import { ShowMore } from '../../ui/show-more';
 import { ChecksBanner } from '../checks/checks-banner';
 import { useEditions, useLastPublished } from './queries';
 import { hasKeptWork } from './use-draft';
@@ -57,7 +57,7 @@ export function BulletinsPage() {
           )
         }
       </QueryState>
-      <ShowEarlier query={editions} />
+      <ShowMore query={editions} />
     </Page>
   );
 }

@@ -5,6 +5,7 @@ import { Link, useParams } from 'react-router';
 import { NotFoundPage } from '../../shell/dead-ends';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
+import { ShowMore } from '../../ui/show-more';
 import { GroupDialog } from './group-dialog';
 import { Roster } from './roster';
 import { useGroupMembers, useGroups } from './use-groups';
@@ -52,6 +53,7 @@ function GroupView({ group }: { group: StaffGroup }) {
       <QueryState query={members}>
         {(people) => <Roster group={group} people={people} />}
       </QueryState>
+      <ShowMore query={members} />
       {isEditing && <GroupDialog group={group} onClose={dialog.close} />}
     </Page>
   );

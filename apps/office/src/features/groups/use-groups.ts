@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from '../../data/api';
 import { queryClient } from '../../data/query-client';
 import { useGrant } from '../../data/use-grant';
@@ -14,10 +14,12 @@ export function useGroups() {
 }
 
 export function useGroupMembers(groupId: string) {
-  return useQuery({
+  return useInfiniteQuery({
     queryKey: ['groups', 'members', groupId],
-    queryFn: () => api.listGroupMembers(groupId),
-    select: ({ members }) => members,
+    queryFn: ({ pageParam }) => api.listGroupMembers(groupId, { cursor: pageParam || undefined }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.members),
   });
 }
 

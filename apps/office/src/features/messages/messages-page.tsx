@@ -8,7 +8,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Page } from '../../ui/page';
 import { ParishTime } from '../../ui/parish-time';
 import { QueryState } from '../../ui/query-state';
-import { ShowEarlier } from '../../ui/show-earlier';
+import { ShowMore } from '../../ui/show-more';
 
 export function MessagesPage() {
   const { parish } = useGrant();
@@ -31,7 +31,7 @@ export function MessagesPage() {
       }
     >
       <QueryState query={query}>{(messages) => <MessageTable messages={messages} />}</QueryState>
-      <ShowEarlier query={query} />
+      <ShowMore query={query} />
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import type { GroupMember } from '@parish/contract';
+import type { PageQuery } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/in-transaction';
@@ -6,17 +6,28 @@ import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
 import { endMembership } from './memberships';
 
-/** Those who wait for approval come first. */
-export async function listGroupMembers({ db }: Context, groupId: string): Promise<GroupMember[]> {
+const pageSize = 100;
+
+/** Those who wait for approval come first. The cursor counts the people on earlier pages. */
+export async function listGroupMembers({ db }: Context, groupId: string, { cursor }: PageQuery) {
+  const offset = Number(cursor ?? 0);
+
   const rows = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'displayName', 'status', 'joinedAt'])
     .where('groupId', '=', groupId)
     .orderBy(sql`status = 'member', lower(display_name), user_id`)
+    .offset(offset)
+    .limit(pageSize + 1)
     .execute();
 
-  return rows.map((row) => ({ ...row, joinedAt: row.joinedAt.toISOString() }));
+  const page = rows.slice(0, pageSize);
+
+  return {
+    members: page.map((row) => ({ ...row, joinedAt: row.joinedAt.toISOString() })),
+    nextCursor: rows.length > pageSize ? String(offset + pageSize) : null,
+  };
 }
 
 export function approveGroupMember(

@@ -4,6 +4,7 @@ import {
   GroupMembers,
   IdParams,
   NewGroup,
+  PageQuery,
   PersonParams,
   StaffGroup,
   StaffGroups,
@@ -61,12 +62,13 @@ export function groupStaffRoutes(api: Api, context: Context): void {
     {
       config: { access: 'staff', parishOf: parishOfGroup },
       schema: {
-        summary: 'Who is in a group or asks to join, by name only',
+        summary: 'A page of those who are in a group or ask to join, by name only',
         params: IdParams,
+        querystring: PageQuery,
         response: { 200: GroupMembers },
       },
     },
-    async ({ params }) => ({ members: await listGroupMembers(context, params.id) }),
+    ({ params, query }) => listGroupMembers(context, params.id, query),
   );
 
   api.put(

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
 import { HeaderButton } from '../../../ui/header-button';
+import { pagedList } from '../../../ui/paged-list';
 import { ListScreen } from '../../../ui/screen';
 import { Rubric } from '../../../ui/section';
 import { Text } from '../../../ui/text';
@@ -26,6 +27,8 @@ export function StaffGroupScreen() {
 
   if (!group) return <MissingGroupScreen groups={groups} />;
 
+  const { onEndReached, ListFooterComponent: nextPage } = pagedList(members);
+
   return (
     <ListScreen
       title={t('staffGroups.detailTitle')}
@@ -36,6 +39,7 @@ export function StaffGroupScreen() {
         />
       }
       onRefresh={() => Promise.all([groups.refetch(), members.refetch()])}
+      onEndReached={onEndReached}
       data={members.data}
       keyExtractor={({ userId }) => userId}
       renderItem={({ item }) => <MemberRow key={item.userId} group={group} member={item} />}
@@ -62,9 +66,12 @@ export function StaffGroupScreen() {
       }
       ListFooterComponentStyle={{ paddingTop: space.l }}
       ListFooterComponent={
-        <OnlineOnly>
-          <ArchiveButton group={group} />
-        </OnlineOnly>
+        <>
+          {nextPage}
+          <OnlineOnly>
+            <ArchiveButton group={group} />
+          </OnlineOnly>
+        </>
       }
     />
   );

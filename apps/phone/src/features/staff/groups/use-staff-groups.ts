@@ -1,5 +1,5 @@
 import { StaffGroups, type StaffGroup } from '@parish/contract';
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { savedQuery } from '../../../data/saved-query';
 import { useServices } from '../../../data/use-services';
 import type { Services } from '../../../services';
@@ -24,14 +24,13 @@ export function useStaffGroups(parishId: string) {
 export function useGroupMembers({ parishId, id }: Pick<StaffGroup, 'parishId' | 'id'>) {
   const { api } = useServices();
 
-  return useQuery({
+  return useInfiniteQuery({
     queryKey: ['me', 'staff-groups', parishId, id, 'members'],
-    queryFn: () => api.listGroupMembers(id),
+    queryFn: ({ pageParam }) => api.listGroupMembers(id, { cursor: pageParam || undefined }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
     staleTime: 0,
-    select: ({ members }) => [
-      ...members.filter(({ status }) => status === 'requested'),
-      ...members.filter(({ status }) => status === 'member'),
-    ],
+    select: ({ pages }) => pages.flatMap((page) => page.members),
   });
 }
 

@@ -2,8 +2,8 @@ import { Button, Stack } from '@mantine/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { ErrorText } from './error-text';
 
-/** The foot of a list that loads page by page, newest first. */
-export function ShowEarlier({ query }: { query: UseInfiniteQueryResult }) {
+/** The foot of a list that loads page by page. */
+export function ShowMore({ query }: { query: UseInfiniteQueryResult }) {
   if (!query.hasNextPage) return null;
 
   return (
@@ -14,7 +14,7 @@ export function ShowEarlier({ query }: { query: UseInfiniteQueryResult }) {
         loading={query.isFetchingNextPage}
         onClick={() => void query.fetchNextPage()}
       >
-        Show earlier
+        Show more
       </Button>
     </Stack>
   );
