@@ -1,10 +1,10 @@
 import {
+  dayLabel,
   nextEditionFrom,
   scheduleRows,
   type Block,
   type Bulletin,
   type Edition,
-  type ScheduleRow,
 } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import { languages, type Language } from '@parish/liturgy/vocabulary';
@@ -38,17 +38,13 @@ export async function nextEditionWithItsWeek(
   last: Bulletin,
   today: string,
 ): Promise<Edition> {
-  const { parishId } = last;
+  const { parishId, editionDate: lastDate } = last;
   const next = nextEditionFrom(last, today);
-  if (last.editionDate === null || next.editionDate === null) return next;
+  if (lastDate === null || next.editionDate === null) return next;
 
-  const [oldWeek, week] = await Promise.all([
-    fetchWeek(api, { parishId, firstDay: last.editionDate }),
-    fetchWeek(api, { parishId, firstDay: next.editionDate }),
-  ]);
+  const week = await fetchWeek(api, { parishId, firstDay: next.editionDate });
   const blocks = next.blocks.map((block) => {
-    const language =
-      block.rows && languages.find((each) => listsDaysOf(block, scheduleRows(oldWeek, each)));
+    const language = languages.find((each) => listsWeekFrom(lastDate, block, each));
 
     return language ? { ...block, rows: scheduleRows(week, language) } : block;
   });
@@ -56,8 +52,10 @@ export async function nextEditionWithItsWeek(
   return { ...next, blocks };
 }
 
-function listsDaysOf({ rows = [] }: Block, week: ScheduleRow[]) {
-  const days = week.map(({ label }) => label);
+function listsWeekFrom(firstDay: string, { rows = [] }: Block, language: Language) {
+  if (rows.length === 0) return false;
 
-  return rows.length > 0 && rows.every(({ label }) => days.includes(label));
+  const days = Array.from({ length: 7 }, (_, day) => dayLabel(addDays(firstDay, day), language));
+
+  return rows.every(({ label }) => days.includes(label));
 }

@@ -10,7 +10,6 @@ const wording = {
 /** From occurrences in time order, a row for each day with a line for each occurrence. */
 export function scheduleRows(occurrences: Occurrence[], language: Language): ScheduleRow[] {
   const words = wording[language];
-  const days = formatter(language, { weekday: 'short', month: 'short', day: 'numeric' });
   const times = formatter(language, { hour: 'numeric', minute: '2-digit' });
 
   function lineFor({ start, allDay, title, church, cancelled }: Occurrence) {
@@ -26,8 +25,15 @@ export function scheduleRows(occurrences: Occurrence[], language: Language): Sch
   return [...dates].map((date) => {
     const lines = occurrences.filter(({ localDate }) => localDate === date).map(lineFor);
 
-    return { label: days.format(new Date(date)), value: lines.join('\n') };
+    return { label: dayLabel(date, language), value: lines.join('\n') };
   });
+}
+
+/** What a schedule calls a date: "Sun, Mar 14". */
+export function dayLabel(date: string, language: Language): string {
+  const days = formatter(language, { weekday: 'short', month: 'short', day: 'numeric' });
+
+  return days.format(new Date(date));
 }
 
 // The parish's wall clock is read as UTC, so that the editor's own time zone plays no part.

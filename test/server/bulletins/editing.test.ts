@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { saveEdition } from '@parish/client';
+import { nextEditionWithItsWeek, saveEdition } from '@parish/client';
 import { draftOf } from '@parish/contract';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
@@ -188,4 +188,15 @@ test('work on a deleted draft, saved twice, makes one new draft', async () => {
   await saveEdition(api, deleted, draftOf(deleted), spareId);
 
   expect((await api.listStaffBulletins(parish.id)).bulletins).toHaveLength(1);
+});
+
+test("last week's schedule is refilled though its Mass has since left the calendar", async () => {
+  const { parish, api } = await givenEditor();
+  const blocks = [{ type: 'schedule', rows: [{ label: 'Tue, Jan 5', value: '8:00 AM · Mass' }] }];
+  const last = await given.bulletin(parish, { editionDate: '2027-01-03', blocks });
+  await given.event(parish, { start: '2027-01-13T08:00' });
+
+  const next = await nextEditionWithItsWeek(api, last, '2027-01-07');
+
+  expect(next.blocks).toMatchObject([{ rows: [{ label: 'Wed, Jan 13' }] }]);
 });
