@@ -44,8 +44,6 @@ export const NewBlock = z.object({
 
 /** False for a block that was added and left blank, which a reader should not draw. */
 export function hasContent({ type, title, text, rows = [], imageUrl }: Block): boolean {
-  const isWritten = (words: string | undefined) => Boolean(words?.trim());
-
   switch (type) {
     case 'heading':
     case 'paragraph':
@@ -53,8 +51,16 @@ export function hasContent({ type, title, text, rows = [], imageUrl }: Block): b
     case 'announcement':
       return isWritten(title) || isWritten(text);
     case 'schedule':
-      return rows.some((row) => isWritten(row.label) || isWritten(row.value));
+      return rows.some(isWrittenRow);
     case 'image':
       return isWritten(imageUrl);
   }
+}
+
+export function isWrittenRow({ label, value }: ScheduleRow): boolean {
+  return isWritten(label) || isWritten(value);
+}
+
+function isWritten(words = ''): boolean {
+  return words.trim() !== '';
 }

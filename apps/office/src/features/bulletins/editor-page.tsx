@@ -39,7 +39,7 @@ function Editor({ bulletin }: { bulletin: Bulletin }) {
   const [wantsTheirs, setWantsTheirs] = useState(false);
   const [activeIndex, setActiveIndex] = useState<number>();
 
-  // A cover stays on its edition after the publisher takes it out of the library.
+  // The edition's own cover shows before the library has loaded.
   const covers = bulletin.cover ? [bulletin.cover, ...library] : library;
   const coverOf = ({ coverArtId }: Edition) => covers.find(({ id }) => id === coverArtId);
   const previewed = draft.isMerged && wantsTheirs ? draft.base : draft;

@@ -1,5 +1,5 @@
 import { Box } from '@mantine/core';
-import { hasContent, type Artwork, type Block, type Edition } from '@parish/contract';
+import { hasContent, isWrittenRow, type Artwork, type Block, type Edition } from '@parish/contract';
 import { light } from '@parish/contract/palettes';
 import { useEffect, useRef } from 'react';
 import { api } from '../../data/api';
@@ -132,14 +132,12 @@ function BlockView({ block }: { block: Block }) {
         <div className={classes.schedule}>
           {title && <h3 className={classes.rubric}>{title}</h3>}
           <dl>
-            {rows
-              .filter(({ label, value }) => (label + value).trim() !== '')
-              .map(({ label, value }, index) => (
-                <div key={index}>
-                  <dt>{label}</dt>
-                  <dd>{value}</dd>
-                </div>
-              ))}
+            {rows.filter(isWrittenRow).map(({ label, value }, index) => (
+              <div key={index}>
+                <dt>{label}</dt>
+                <dd>{value}</dd>
+              </div>
+            ))}
           </dl>
           {text && <p className={classes.aside}>{text}</p>}
         </div>

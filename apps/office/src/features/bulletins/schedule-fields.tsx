@@ -1,6 +1,13 @@
 import { Button, Group, Text } from '@mantine/core';
 import { fetchWeekRows } from '@parish/client';
-import { hasContent, limits, removeBlock, replaceBlock } from '@parish/contract';
+import {
+  hasContent,
+  isWrittenRow,
+  limits,
+  removeBlock,
+  replaceBlock,
+  type ScheduleRow,
+} from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -48,10 +55,10 @@ export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
     onChange({ rows: [...rows, { label: '', value: '' }] });
   }
 
-  async function removeRow(index: number) {
-    const isWritten = hasContent({ ...block, rows: rows.slice(index, index + 1) });
+  async function removeRow(row: ScheduleRow, index: number) {
+    if (isWrittenRow(row) && !(await confirm(removeQuestion))) return;
 
-    if (!isWritten || (await confirm(removeQuestion))) onChange({ rows: removeBlock(rows, index) });
+    onChange({ rows: removeBlock(rows, index) });
   }
 
   return (
@@ -78,7 +85,7 @@ export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
           <IconButton
             icon={IoClose}
             label={`Remove row ${index + 1}`}
-            onClick={() => void removeRow(index)}
+            onClick={() => void removeRow(row, index)}
           />
         </div>
       ))}

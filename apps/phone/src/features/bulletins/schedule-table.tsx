@@ -1,4 +1,4 @@
-import type { Block } from '@parish/contract';
+import { isWrittenRow, type Block } from '@parish/contract';
 import { StyleSheet, View } from 'react-native';
 import { LinkedText } from '../../ui/linked-text';
 import { Rubric } from '../../ui/section';
@@ -8,13 +8,12 @@ import { space, useIsCramped, useTheme } from '../../ui/theme';
 export function ScheduleTable({ block: { title, rows = [], text } }: { block: Block }) {
   const theme = useTheme();
   const hasColumns = !useIsCramped();
-  const writtenRows = rows.filter(({ label, value }) => (label + value).trim() !== '');
 
   return (
     <View style={styles.schedule}>
       {title ? <Rubric>{title}</Rubric> : null}
       <View style={[styles.table, { borderColor: theme.accent }]}>
-        {writtenRows.map(({ label, value }, index) => (
+        {rows.filter(isWrittenRow).map(({ label, value }, index) => (
           <View
             key={index}
             style={[styles.row, hasColumns && styles.columns, { borderColor: theme.hairline }]}

@@ -1,4 +1,11 @@
-import { addBlock, limits, removeBlock, replaceBlock, type ScheduleRow } from '@parish/contract';
+import {
+  addBlock,
+  isWrittenRow,
+  limits,
+  removeBlock,
+  replaceBlock,
+  type ScheduleRow,
+} from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/button';
@@ -48,13 +55,12 @@ function RowFields({ place, row, onChange, onRemove }: RowProps) {
     text.length > limit ? t('errors.field.tooLong') : undefined;
 
   async function remove() {
-    const isBlank = row.label === '' && row.value === '';
     const question = {
       title: t('staffBulletins.removeRowTitle'),
       action: t('staffBulletins.remove'),
     };
 
-    if (isBlank || (await confirm(question))) onRemove();
+    if (!isWrittenRow(row) || (await confirm(question))) onRemove();
   }
 
   return (
