@@ -33,6 +33,7 @@ export const limits = {
   contactsPerParish: 100_000,
   spreadsheetMegabytes: 40,
   spreadsheetRows: 250_000,
+  artworksPerKind: 2_000,
   imageMegabytes: 20,
   imageMegapixels: 52,
   progressiveImageMegapixels: 25,

@@ -6,7 +6,7 @@ import type { Database } from '../../db/database';
 import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { pictureColumns, toPicture } from '../images/pictures';
-import { saveArtwork, selectArt, toArtwork } from './library';
+import { lockLibrary, saveArtwork, selectArt, toArtwork } from './library';
 
 const foreignKeyViolation = '23503';
 
@@ -30,6 +30,7 @@ export function editArtwork(
   return inTransaction(context, async (transaction) => {
     const picture = await libraryPictureOf(transaction.db, edit);
 
+    await lockLibrary(transaction.db);
     await checkNoClash(transaction, id, edit);
     await saveArtwork(transaction, { id, kind, title, artist, credit, season, subject, picture });
     return getArtwork(transaction, id);
@@ -48,13 +49,11 @@ async function libraryPictureOf(db: Database, { imageId, focalX, focalY }: Artwo
   return toPicture({ ...image, focalX, focalY });
 }
 
-/** It also holds the artwork until the transaction ends, so that two saves take turns. */
 async function checkNoClash(transaction: Context, id: string, edit: ArtworkEdit) {
   const stored = await transaction.db
     .selectFrom('artworks')
     .select('version')
     .where('id', '=', id)
-    .forNoKeyUpdate()
     .executeTakeFirst();
   if (!stored || stored.version === edit.version) return;
 

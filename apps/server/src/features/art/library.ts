@@ -1,7 +1,9 @@
-import type { ArtKind, Artwork, Picture } from '@parish/contract';
+import { limits, type ArtKind, type Artwork, type Picture } from '@parish/contract';
 import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { inTransaction } from '../../db/in-transaction';
+import { Refusal } from '../../refusal';
 import { toPicture } from '../images/pictures';
 
 export interface NewArtwork extends Omit<Artwork, 'imageUrl' | 'picture'> {
@@ -32,16 +34,41 @@ export async function listArt({ db }: Context, kind: ArtKind): Promise<Artwork[]
 }
 
 /** Adds an artwork, or replaces the one that has its id. */
-export async function saveArtwork({ db }: Context, { picture, ...facts }: NewArtwork) {
+export function saveArtwork(context: Context, { picture, ...facts }: NewArtwork): Promise<void> {
   const { id: imageId, focalX, focalY } = picture;
   const row = { ...facts, imageId };
 
-  await db.updateTable('images').set({ focalX, focalY }).where('id', '=', imageId).execute();
-  await db
-    .insertInto('artworks')
-    .values(row)
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet({ ...row, version: sql`artworks.version + 1` }),
-    )
-    .execute();
+  return inTransaction(context, async ({ db }) => {
+    await checkRoom(db, facts);
+
+    await db.updateTable('images').set({ focalX, focalY }).where('id', '=', imageId).execute();
+    await db
+      .insertInto('artworks')
+      .values(row)
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet({ ...row, version: sql`artworks.version + 1` }),
+      )
+      .execute();
+  });
+}
+
+/** Changes to the library take turns until their transactions end. */
+export async function lockLibrary(db: Database): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('art library'))`.execute(db);
+}
+
+async function checkRoom(db: Database, { id, kind }: Pick<NewArtwork, 'id' | 'kind'>) {
+  await lockLibrary(db);
+
+  const others = await db
+    .selectFrom('artworks')
+    .select(sql<number>`count(*)::int`.as('count'))
+    .where('kind', '=', kind)
+    .where('id', '!=', id)
+    .executeTakeFirstOrThrow();
+
+  if (others.count >= limits.artworksPerKind) {
+    const things = kind === 'art' ? 'paintings' : 'photographs';
+    throw new Refusal('conflict', `The library holds ${limits.artworksPerKind} ${things} at most`);
+  }
 }
