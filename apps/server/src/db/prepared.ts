@@ -19,31 +19,33 @@ export type Given<Values> = <Name extends keyof Values & string>(
 /** A value, or what stands for it. */
 export type Operand<Value> = Value | Expression<Value>;
 
-class Placeholder {
-  readonly name: string;
-
-  constructor(name: string) {
-    this.name = name;
-  }
-}
-
 const statementNames = new Map<string, string>();
 
 /**
  * For the busiest reads, where writing and planning the SQL costs more than running it.
  * Kysely writes it once, and each connection keeps its plan. No row is kept.
  */
-export function prepare<Values extends Record<string, unknown>, Row>(
+export function prepare<Values, Row>(
   build: (db: Database, given: Given<Values>) => Compilable<Row>,
 ): (db: Database, values: Values) => Promise<Row[]> {
+  const placeholders = new Map<unknown, keyof Values>();
   let compiled: CompiledQuery<Row> | undefined;
 
-  return async (db, values) => {
-    compiled ??= withName(build(db, (name) => sql`${new Placeholder(name)}`).compile());
+  const given: Given<Values> = (name) => {
+    const placeholder = Symbol(name);
+    placeholders.set(placeholder, name);
 
-    const parameters = compiled.parameters.map((parameter) =>
-      parameter instanceof Placeholder ? values[parameter.name] : parameter,
-    );
+    return sql`${placeholder}`;
+  };
+
+  return async (db, values) => {
+    compiled ??= withName(build(db, given).compile());
+
+    const parameters = compiled.parameters.map((parameter) => {
+      const name = placeholders.get(parameter);
+
+      return name === undefined ? parameter : values[name];
+    });
 
     const { rows } = await db.executeQuery<Row>({ ...compiled, parameters });
     return rows;

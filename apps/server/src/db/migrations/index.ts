@@ -19,6 +19,7 @@ import * as heldAgain from './017-held-again';
 import * as churchAndArtVersions from './018-church-and-art-versions';
 import * as vocabularyByStatement from './019-vocabulary-by-statement';
 import * as seriesIdentity from './020-series-identity';
+import * as usualDays from './021-usual-days';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -42,4 +43,5 @@ export const migrations: Record<string, Migration> = {
   '018-church-and-art-versions': churchAndArtVersions,
   '019-vocabulary-by-statement': vocabularyByStatement,
   '020-series-identity': seriesIdentity,
+  '021-usual-days': usualDays,
 };

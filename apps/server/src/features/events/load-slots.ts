@@ -1,31 +1,34 @@
 import { limits } from '@parish/contract';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { prepare, type Given, type Operand } from '../../db/prepared';
+import { prepare, type Given } from '../../db/prepared';
 import { Refusal } from '../../refusal';
 import { expandSchedule, type OccurrenceChange } from './schedule';
 import type { Span } from './span';
-import { selectEvents } from './stored-event';
+import { selectEvents, type StoredEvent } from './stored-event';
 
-const loadWithChanges = prepare(
-  (db, given: Given<{ parishIds: string[]; first: string; last: string }>) => {
-    // If PostgreSQL could see how short the list is, it would make a new plan for every call.
-    const parishIds = sql<string[]>`(select ${given('parishIds')}::text[])::text[]`;
+interface Wanted extends Span {
+  ids: string[];
+}
 
-    return selectWithChanges(db, parishIds, given('first'), given('last'));
-  },
+const loadOfParishes = prepare((db, given: Given<Wanted>) =>
+  selectWithChanges(db, given).where('parishId', '=', anyOfTheIds(given)),
 );
 
-/** All that starts at the open parishes within the span, each with its event. `only` narrows the events. */
-export async function loadSlots(
-  db: Database,
-  parishIds: string[],
-  span: Span,
-  only?: Expression<SqlBool>,
-) {
-  const events = only
-    ? await selectWithChanges(db, parishIds, span.first, span.last).where(only).execute()
-    : await loadWithChanges(db, { parishIds, ...span });
+const loadByIds = prepare((db, given: Given<Wanted>) =>
+  selectWithChanges(db, given).where('events.id', '=', anyOfTheIds(given)),
+);
+
+/** All that starts at the open parishes within the span, each with its event. */
+export async function loadSlots(db: Database, parishIds: string[], span: Span) {
+  return slotsOf(await loadOfParishes(db, { ids: parishIds, ...span }), span);
+}
+
+export async function loadSlotsOfEvents(db: Database, eventIds: string[], span: Span) {
+  return slotsOf(await loadByIds(db, { ids: eventIds, ...span }), span);
+}
+
+function slotsOf(events: (StoredEvent & { changes: OccurrenceChange[] })[], span: Span) {
   const found = [];
 
   for (const event of events) {
@@ -38,13 +41,14 @@ export async function loadSlots(
   return found;
 }
 
-/** The parishes' events that may start within the span, each with the changes that touch the span. */
-function selectWithChanges(
-  db: Database,
-  parishIds: Operand<string[]>,
-  first: Operand<string>,
-  last: Operand<string>,
-) {
+// If PostgreSQL could see how short the list is, it would make a new plan for every call.
+function anyOfTheIds(given: Given<Wanted>) {
+  return sql<string>`any((select ${given('ids')}::text[])::text[])`;
+}
+
+/** The events that may start within the span, each with the changes that touch the span. */
+function selectWithChanges(db: Database, given: Given<Wanted>) {
+  const [first, last] = [given('first'), given('last')];
   const changes = sql<{ changes: OccurrenceChange[] }>`(
     select coalesce(jsonb_agg(jsonb_build_object(
       'originalStart', to_char(original_start, 'YYYY-MM-DD"T"HH24:MI'),
@@ -63,7 +67,6 @@ function selectWithChanges(
   return selectEvents(db)
     .crossJoinLateral(changes.as('changed'))
     .select('changes')
-    .where(sql<boolean>`parish_id = any(${parishIds})`)
     .where(
       sql<boolean>`(rrule is not null or local_start between ${first} and ${last} or changes <> '[]')`,
     )

@@ -1,65 +1,52 @@
-import type { Church, NearbyOccurrence } from '@parish/contract';
 import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { parishSummaryColumns } from '../parishes/columns';
+import { prepare, type Given } from '../../db/prepared';
 import type { Position } from '../parishes/position';
 
-/** The churches within reach that share a clock and a calendar. */
+export interface Circle extends Position {
+  radiusKm: number;
+}
+
+/** The churches of a circle that share a clock and a calendar. */
 export interface Area {
   timezone: string;
   calendarRegion: CalendarRegion;
-  parishIds: string[];
-  /** Those that are not at their parish's own address. */
-  churches: Church[];
-  /** By the church's id or, at a parish's own address, by the parish's. */
-  sites: Map<string, Pick<NearbyOccurrence, 'parish' | 'distanceKm'>>;
 }
 
 /** One area, unless the circle crosses the border of a time zone or a calendar region. */
-export async function findAreas(db: Database, centre: Position, radiusKm: number): Promise<Area[]> {
-  const areas = new Map<string, Area>();
+export const findAreas = prepare((db, given: Given<Circle>) =>
+  db
+    .selectFrom(selectSites(db, given).as('sites'))
+    .select(['timezone', 'calendarRegion'])
+    .distinct(),
+);
 
-  for (const { church, distanceKm, ...parish } of await findSites(db, centre, radiusKm)) {
-    const { timezone, calendarRegion } = parish;
-    const key = `${timezone} ${calendarRegion}`;
-    const area = areas.get(key) ?? emptyArea(timezone, calendarRegion);
-    areas.set(key, area);
-
-    const timesConfirmedAt = parish.timesConfirmedAt?.toISOString() ?? null;
-    area.sites.set(church?.id ?? parish.id, {
-      parish: { ...parish, timesConfirmedAt },
-      distanceKm,
-    });
-    area.parishIds.push(parish.id);
-    if (church) area.churches.push(church);
-  }
-
-  return [...areas.values()];
-}
-
-function emptyArea(timezone: string, calendarRegion: CalendarRegion): Area {
-  return { timezone, calendarRegion, parishIds: [], churches: [], sites: new Map() };
-}
-
-function findSites(db: Database, { lat, lng }: Position, radiusKm: number) {
-  const sites = sql<{ parishId: string; church: Church | null }>`(
-    select id as parish_id, null::jsonb as church, point from parishes
+/** The churches within the circle. At a parish's own address, `churchId` is null. */
+export function selectSites(db: Database, given: Given<Circle>) {
+  const everySite = sql<Area & { parishId: string; churchId: string | null }>`(
+    select id as parish_id, null as church_id, region, timezone, calendar_region, point
+    from parishes
     union all
-    select parish_id, to_jsonb(churches), globe_point(lat, lng) from churches
+    select parish_id, churches.id, parishes.region, timezone, calendar_region,
+      globe_point(churches.lat, churches.lng)
+    from churches join parishes on parishes.id = parish_id
   )`;
-  const centre = sql`globe_point(${lat}, ${lng})`;
-  const km = sql<number>`surface_km(sites.point, ${centre})`;
+  // As a subquery it is worked out once, and not for each church.
+  const centre = sql`(select globe_point(${given('lat')}, ${given('lng')}))`;
+  const km = sql<number>`surface_km(point, ${centre})`;
 
   // The indexes know boxes, not circles.
-  const isInBox = sql<boolean>`sites.point <@ cube_enlarge(${centre}, ${radiusKm}, 3)`;
+  const isInBox = sql<boolean>`point <@ (select cube_enlarge(${centre}, ${given('radiusKm')}, 3))`;
+
+  // Staff seldom name the language that everyone expects.
+  const usualLanguage = sql<string>`case region when 'PR' then 'es' else 'en' end`;
 
   return db
-    .selectFrom(sites.as('sites'))
-    .innerJoin('parishes', 'parishes.id', 'sites.parishId')
-    .select([...parishSummaryColumns, 'street', 'timesConfirmedAt', 'church'])
+    .selectFrom(everySite.as('everySite'))
+    .select(['parishId', 'churchId', 'timezone', 'calendarRegion'])
     .select(sql<number>`round(${km} * 100) / 100`.as('distanceKm'))
+    .select(usualLanguage.as('usualLanguage'))
     .where(isInBox)
-    .where(km, '<=', radiusKm)
-    .execute();
+    .where(km, '<=', given('radiusKm'));
 }

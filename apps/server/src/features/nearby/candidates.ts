@@ -1,58 +1,109 @@
-// These conditions let the database pass over most of a city's rules, so that few are expanded.
-// They may let through an event that then has no occurrence, but never hold back one that has.
-import { weekdays, type EventCategory } from '@parish/contract';
-import { datesBetween, dayOfWeek } from '@parish/liturgy/dates';
-import { sql, type RawBuilder } from 'kysely';
-import type { Span } from '../events/span';
+// The database lines up a city's events by their weekdays and time of day alone, so that only
+// the first few need their rules expanded.
+import { limits, type Church, type EventCategory, type NearbyOccurrence } from '@parish/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+import { prepare, type Given } from '../../db/prepared';
+import { parishSummaryColumns } from '../parishes/columns';
+import { selectSites, type Area, type Circle } from './areas';
 
-/** Any other rule keeps the time of day of the event's first start. */
-const setsItsOwnTimes = sql`(rrule like '%HOUR%' or rrule like '%MINUTE%')`;
-
-export function mayStartWithin(span: Span, category: EventCategory | undefined) {
-  return candidates(usuallyStartsWithin(span), span, category);
+/** An event at one church. It may start there later than `earliest`, or never, but not sooner. */
+export interface Candidate extends Pick<NearbyOccurrence, 'parish' | 'church' | 'distanceKm'> {
+  eventId: string;
+  earliest: string;
+  usualLanguage: string;
 }
 
-export function usuallyStartsWithin(span: Span) {
-  const dates = datesBetween(span.first.slice(0, 10), span.last.slice(0, 10));
-  const onEachDate = dates.map((date) => {
-    const start = sql`${date}::date + local_start::time`;
+interface Wanted extends Circle, Area {
+  /** The wall time from which to look. */
+  first: string;
+  categories: readonly EventCategory[];
+  language: string | undefined;
+  most: number;
+}
 
-    return sql`((${start} between ${span.first} and ${span.last} or ${setsItsOwnTimes}) and ${allowsWeekdayOf(date)})`;
+export const openToLatecomers: EventCategory[] = ['confession', 'adoration'];
+
+/** Soonest first, then nearest. */
+export async function findCandidates(db: Database, wanted: Wanted): Promise<Candidate[]> {
+  const rows = await selectCandidates(db, wanted);
+
+  return rows.map(({ eventId, earliest, usualLanguage, church, distanceKm, ...row }) => {
+    const parish = { ...row, timesConfirmedAt: row.timesConfirmedAt?.toISOString() ?? null };
+
+    return { eventId, earliest, usualLanguage, church, distanceKm, parish };
   });
-
-  return sql<boolean>`(${sql.join(onEachDate, sql` or `)})`;
 }
 
-/** For what starts within the span, and has not ended by its last minute. */
-export function mayRunPast(span: Span, category: EventCategory | undefined) {
-  const [date, time] = [span.last.slice(0, 10), span.last.slice(11)];
-  const isOvernight = sql`local_end::date > local_start::date`;
-  const coversTheTime = sql`${time}::time between local_start::time and local_end::time`;
+const selectCandidates = prepare((db, given: Given<Wanted>) => {
+  const sites = selectSites(db, given)
+    .where('timezone', '=', given('timezone'))
+    .where('calendarRegion', '=', given('calendarRegion'));
 
-  return candidates(
-    sql`${isOvernight} or ${setsItsOwnTimes} or (${coversTheTime} and ${allowsWeekdayOf(date)})`,
-    span,
-    category,
-  );
-}
-
-function allowsWeekdayOf(date: string) {
-  const namesIt = `%BYDAY=%${weekdays[dayOfWeek(date)]}%`;
-
-  return sql`(rrule is null or rrule like ${namesIt} or rrule not like '%BYDAY=%')`;
-}
-
-/** A changed date may have any time and category, whatever its series has. */
-function candidates(
-  fitsTheTime: RawBuilder<unknown>,
-  { first, last }: Span,
-  category: EventCategory | undefined,
-) {
-  const fitsTheCategory = category ? sql`category = ${category}` : sql`true`;
-  const hasChangedDate = sql`events.id in (
-    select event_id from occurrence_changes
-    where original_start between ${first} and ${last} or moved_start between ${first} and ${last}
+  const soonest = sql<Omit<Candidate, 'parish' | 'church'> & { parishId: string }>`(
+    with sites as ${sites}
+    ${usualStarts(given)} union all ${changedStarts(given)}
+    order by earliest, distance_km
+    limit ${given('most')}
   )`;
+  const church = sql<Church | null>`(select to_jsonb(churches) from churches where id = church_id)`;
 
-  return sql<boolean>`((${fitsTheCategory} and (${fitsTheTime})) or ${hasChangedDate})`;
+  return db
+    .selectFrom(soonest.as('soonest'))
+    .innerJoin('parishes', 'parishes.id', 'soonest.parishId')
+    .select(['eventId', 'earliest', 'usualLanguage', 'distanceKm', church.as('church')])
+    .select([...parishSummaryColumns, 'street', 'timesConfirmedAt'])
+    .orderBy('earliest')
+    .orderBy('distanceKm');
+});
+
+function usualStarts(given: Given<Wanted>) {
+  const firstDate = sql`since::date + (usual_time < since::time)::int`;
+  const weekFromThen = sql`substr(usual_days || usual_days, date_part('dow', ${firstDate})::int + 1)`;
+  const daysToWait = sql`strpos(${weekFromThen}, 'x') - 1`;
+
+  // A rule without usual days may start at any time.
+  return sql`
+    select parish_id, church_id, distance_km, usual_language, event_id,
+      coalesce(${firstDate} + ${daysToWait} + usual_time, since) as earliest
+    from (${fittingEvents(given)}) as fitting`;
+}
+
+/** Each with the time `since` which a start of it would count. */
+function fittingEvents(given: Given<Wanted>) {
+  // What runs overnight is allowed one more hour, for a start that daylight saving put off.
+  const since = sql`${given('first')}::timestamp - case
+    when category <> all(${openToLatecomers}) then interval '0'
+    when local_end::date > local_start::date then local_end - local_start + interval '1 hour'
+    else local_end - local_start
+  end`;
+
+  // The offset keeps PostgreSQL from working out `since` afresh wherever it is named.
+  return sql`
+    select sites.*, events.id as event_id, usual_days, local_start::time as usual_time,
+      greatest(local_start, ${since}) as since
+    from sites
+    join events using (parish_id)
+    where events.church_id is not distinct from sites.church_id
+      and category = any(${given('categories')})
+      and (coalesce(language, usual_language) = ${given('language')}) is not false
+      and (rrule is not null or local_start >= ${since})
+    offset 0`;
+}
+
+/** A changed date may have any time, category, language and church, whatever its series has. */
+function changedStarts(given: Given<Wanted>) {
+  const first = sql`${given('first')}::timestamp`;
+  const start = sql`coalesce(moved_start, original_start)`;
+  const end = sql`coalesce(moved_end, original_start + (local_end - local_start))`;
+
+  return sql`
+    select sites.parish_id, sites.church_id, distance_km, usual_language, event_id,
+      ${start} as earliest
+    from sites
+    join occurrence_changes using (parish_id)
+    join events on events.id = event_id
+    where not cancelled
+      and ${start} >= ${first} - make_interval(days => ${limits.eventLengthDays})
+      and ${end} >= ${first} - interval '1 hour'`;
 }

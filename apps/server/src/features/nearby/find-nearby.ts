@@ -22,8 +22,8 @@ async function findAround({ db, clock }: Context, centre: Position, query: Nearb
   const pageEnd = query.offset + query.limit;
 
   // One more than the page holds shows whether there is another page.
-  const search = { ...query, after, enough: pageEnd + 1 };
-  const areas = await findAreas(db, centre, query.radiusKm);
+  const search = { ...query, ...centre, after, enough: pageEnd + 1 };
+  const areas = await findAreas(db, search);
   const byArea = await Promise.all(areas.map((area) => findSoonest(db, area, search)));
 
   const found = byArea.flat().sort(soonestThenNearest);

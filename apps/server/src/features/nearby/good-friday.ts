@@ -1,14 +1,20 @@
 // No Mass is said on Good Friday, so whoever looks for one is given that day's liturgy too.
-import { isPassionTitle, type EventCategory, type Occurrence } from '@parish/contract';
+import {
+  eventCategories,
+  isPassionTitle,
+  type EventCategory,
+  type Occurrence,
+} from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
 import { datesBetween } from '@parish/liturgy/dates';
 import type { Span } from '../events/span';
 
-/** Undefined for all of them, since the liturgy may be listed under any. */
-export function categoryToLoad(wanted: EventCategory | undefined, { first, last }: Span) {
+/** The liturgy may be listed under any category. */
+export function categoriesToLoad(wanted: EventCategory | undefined, { first, last }: Span) {
   const dates = datesBetween(first.slice(0, 10), last.slice(0, 10));
+  const needsAll = wanted === undefined || (wanted === 'mass' && dates.some(isGoodFriday));
 
-  return wanted === 'mass' && dates.some(isGoodFriday) ? undefined : wanted;
+  return needsAll ? eventCategories : [wanted];
 }
 
 export function countsAs(wanted: EventCategory, occurrence: Occurrence): boolean {

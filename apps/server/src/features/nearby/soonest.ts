@@ -1,83 +1,84 @@
-import { addMinutes, limits, type NearbyOccurrence, type NearbyQuery } from '@parish/contract';
-import type { Expression, SqlBool } from 'kysely';
+import type { NearbyOccurrence, NearbyQuery } from '@parish/contract';
 import type { Database } from '../../db/database';
 import { detailsOf, toOccurrence } from '../events/list-occurrences';
-import { loadSlots } from '../events/load-slots';
-import type { Span } from '../events/span';
-import type { Area } from './areas';
-import { mayRunPast, mayStartWithin } from './candidates';
-import { categoryToLoad, countsAs } from './good-friday';
+import { loadSlotsOfEvents } from '../events/load-slots';
+import type { Area, Circle } from './areas';
+import { findCandidates, openToLatecomers, type Candidate } from './candidates';
+import { categoriesToLoad, countsAs } from './good-friday';
 import { comingDays, comingOccasion } from './period';
-import { stretchesOf } from './stretches';
 
-interface Search extends Pick<NearbyQuery, 'category' | 'language' | 'days' | 'occasion'> {
+interface Search extends Circle, Pick<NearbyQuery, 'category' | 'language' | 'days' | 'occasion'> {
   after: Date;
   enough: number;
 }
 
-const longestEventMinutes = limits.eventLengthDays * 24 * 60;
-
 /** An area's soonest occurrences, in no set order. It looks no further once it has enough. */
 export async function findSoonest(db: Database, area: Area, search: Search) {
-  const { after, category, days, occasion, enough } = search;
+  const { after, category, language, days, occasion, enough } = search;
 
   const period = occasion ? comingOccasion(area, after, occasion) : comingDays(area, after, days);
   if (!period) return [];
 
-  const load = async (span: Span, candidates: Expression<SqlBool>) => {
-    const all = await loadOccurrences(db, area, span, candidates);
+  const { first, last } = period.span;
+  const categories = categoriesToLoad(category, period.span);
+  const wanted = { ...search, ...area, first, categories, language };
 
-    return all.filter((each) => period.includes(each) && isWanted(each, search));
-  };
+  // Some candidates will have no date so soon, such as a First Friday Mass.
+  for (let most = Math.ceil(enough * 1.5); ; most *= 4) {
+    const candidates = await findCandidates(db, { ...wanted, most });
 
-  let found: NearbyOccurrence[] = [];
+    // From the last candidate on, an event that was not fetched may come first.
+    const cutOff = candidates.length === most ? candidates.at(-1) : undefined;
+    const isCutShort = cutOff !== undefined && cutOff.earliest <= last;
 
-  if (category === undefined || welcomesLatecomers(category)) {
-    const { first } = period.span;
-    const before = { first: addMinutes(first, -longestEventMinutes), last: addMinutes(first, -1) };
-    found = await load(before, mayRunPast(before, category));
+    const all = await loadOccurrences(db, candidates, isCutShort ? cutOff.earliest : last);
+    const found = all
+      .filter((each) => period.includes(each) && isWanted(each, search))
+      .filter((each) => !isCutShort || comesBefore(each, cutOff));
+
+    if (!isCutShort || found.length >= enough) {
+      return found.map((each) => ({ ...each, countsFor: period.countsFor }));
+    }
   }
-
-  for (const stretch of await stretchesOf(db, area.parishIds, period.span, search)) {
-    if (found.length >= enough) break;
-
-    const candidates = mayStartWithin(stretch, categoryToLoad(category, stretch));
-    found = found.concat(await load(stretch, candidates));
-  }
-
-  return found.map((each) => ({ ...each, countsFor: period.countsFor }));
 }
 
-async function loadOccurrences(
-  db: Database,
-  { parishIds, churches, sites }: Area,
-  span: Span,
-  candidates: Expression<SqlBool>,
-): Promise<NearbyOccurrence[]> {
-  const slots = await loadSlots(db, parishIds, span, candidates);
+/** All that the candidates have at their churches, up to a wall time. */
+async function loadOccurrences(db: Database, candidates: Candidate[], last: string) {
+  const first = candidates[0]?.earliest;
+  if (first === undefined || first > last) return [];
+
+  const eventIds = candidates.map(({ eventId }) => eventId);
+  const churches = candidates.flatMap(({ church }) => church ?? []);
+  const sites = new Map(candidates.map((each) => [each.church?.id ?? each.parish.id, each]));
+
+  const slots = await loadSlotsOfEvents(db, eventIds, { first, last });
 
   return slots.flatMap(({ event, slot }) => {
     const site = sites.get(detailsOf(event, slot).churchId ?? event.parishId);
+    if (!site) return [];
 
-    return site ? { ...toOccurrence(event, slot, churches), ...site } : [];
+    const { parish, distanceKm, usualLanguage } = site;
+    return { ...toOccurrence(event, slot, churches), parish, distanceKm, usualLanguage };
   });
 }
 
-function isWanted(occurrence: NearbyOccurrence, { category, language, after }: Search): boolean {
+function isWanted(
+  occurrence: NearbyOccurrence & Pick<Candidate, 'usualLanguage'>,
+  { category, language, after }: Search,
+): boolean {
   if (occurrence.cancelled) return false;
   if (category && !countsAs(category, occurrence)) return false;
-  if (language && languageOf(occurrence) !== language) return false;
+  if (language && (occurrence.language ?? occurrence.usualLanguage) !== language) return false;
 
-  const canStillJoin = welcomesLatecomers(occurrence.category) && new Date(occurrence.end) > after;
+  const canStillJoin =
+    openToLatecomers.includes(occurrence.category) && new Date(occurrence.end) > after;
 
   return canStillJoin || new Date(occurrence.start) >= after;
 }
 
-function welcomesLatecomers(category: string): boolean {
-  return category === 'confession' || category === 'adoration';
-}
+function comesBefore({ start, distanceKm }: NearbyOccurrence, candidate: Candidate): boolean {
+  const wallTime = start.slice(0, 16);
+  if (wallTime === candidate.earliest) return distanceKm < candidate.distanceKm;
 
-/** Staff seldom name the language that everyone expects. */
-function languageOf({ language, parish }: NearbyOccurrence): string {
-  return language ?? (parish.region === 'PR' ? 'es' : 'en');
+  return wallTime < candidate.earliest;
 }
