@@ -22,8 +22,9 @@ export function remedyFor(error: unknown, connection: Connection): string | unde
   if (code === '28000') {
     return `PostgreSQL does not let "${user}" in. Run "sudo -u postgres createuser --createdb ${user}", or ${setUrl}.`;
   }
-  if (code === '42501') {
-    return `"${user}" may not create databases. As PostgreSQL's superuser, run: alter role "${user}" createdb;`;
-  }
-  return undefined;
+  return code === '42501' ? mayNotCreate(user) : undefined;
+}
+
+export function mayNotCreate(user: string): string {
+  return `"${user}" may not create databases. As PostgreSQL's superuser, run: alter role "${user}" createdb;`;
 }

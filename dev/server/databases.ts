@@ -2,8 +2,28 @@
 import { randomBytes } from 'node:crypto';
 import { SettingsError } from '@parish/server/settings';
 import pg from 'pg';
-import { remedyFor } from './database-remedies';
+import { mayNotCreate, remedyFor } from './database-remedies';
 import { devEnvironment } from './environment';
+
+const oldestVersion = 15;
+
+/** Throws the remedy unless the server is new enough, and has the database or lets us make it. */
+export async function checkDatabaseServer(url: string): Promise<void> {
+  const { rows } = await administer<{ role: string; version: string; isUsable: boolean }>(
+    url,
+    `select rolname as role, current_setting('server_version') as version,
+      rolsuper or rolcreatedb or exists (select from pg_database where datname = $1) as "isUsable"
+    from pg_roles where rolname = current_user`,
+    [nameIn(url)],
+  );
+
+  for (const { role, version, isUsable } of rows) {
+    if (parseInt(version) < oldestVersion) {
+      throw new SettingsError(`This is PostgreSQL ${version}. Use ${oldestVersion} or later.`);
+    }
+    if (!isUsable) throw new SettingsError(mayNotCreate(role));
+  }
+}
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   const found = await administer(url, 'select from pg_database where datname = $1', [nameIn(url)]);
@@ -70,7 +90,7 @@ function uniqueName(prefix: string): string {
 }
 
 function nameIn(url: string): string {
-  return decodeURIComponent(new URL(url).pathname.slice(1));
+  return decodeURIComponent(parseUrl(url).pathname.slice(1));
 }
 
 function quotedNameIn(url: string): string {
@@ -78,7 +98,15 @@ function quotedNameIn(url: string): string {
 }
 
 function withName(url: string, name: string): string {
-  const renamed = new URL(url);
+  const renamed = parseUrl(url);
   renamed.pathname = `/${name}`;
   return renamed.href;
+}
+
+function parseUrl(url: string): URL {
+  if (URL.canParse(url)) return new URL(url);
+
+  throw new SettingsError(
+    'DATABASE_URL must be written as in .env.example. In a password, write # as %23, / as %2F and ? as %3F.',
+  );
 }

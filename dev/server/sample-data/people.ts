@@ -61,8 +61,9 @@ export async function addSamplePeople(context: Context): Promise<void> {
   for (const parish of await db.selectFrom('parishes').select('id').execute()) {
     for (const group of groups) {
       const { id } = await createGroup(context, parish.id, group);
-      if (parish.id === stMary.id && group === choir)
+      if (parish.id === stMary.id && group === choir) {
         await setMembership(context, memberId, id, {});
+      }
     }
   }
 }
