@@ -126,6 +126,14 @@ test("a feed's address is in no log line, email or reply", async () => {
   );
 });
 
+test('a feed whose name is only spaces has none', async () => {
+  const { anHourLater, feeds } = await parishFollowing(sundayMass);
+
+  await anHourLater(icalendar(sundayMass).replace('VERSION:2.0', 'X-WR-CALNAME:  '));
+
+  expect(await feeds()).toMatchObject([{ name: null }]);
+});
+
 test('a webcal address is the same feed as its https twin', async () => {
   const { api, parish, url, feeds } = await parishFollowing(sundayMass);
 

@@ -36,6 +36,10 @@ test('a file in another encoding is told how to be saved', async () => {
   await expect(read('name,city\nPeña,Reno', 'latin1')).rejects.toThrow('Save it as "CSV UTF-8"');
 });
 
+test('a workbook with a password is told how to be saved', async () => {
+  await expect(read('d0cf11e0a1b11ae1', 'hex')).rejects.toThrow('without a password');
+});
+
 test('a file over the limit is refused', async () => {
   await expect(read('x'.repeat(41 * 1024 * 1024))).rejects.toThrow(
     'The file is larger than 40 MB.',

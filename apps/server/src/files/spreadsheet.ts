@@ -4,7 +4,7 @@ import { placeColumns, type KnownColumns, type PlacedColumn } from './columns';
 import { checkLineCount, delimiters, peekAtCsv, readCsv } from './csv';
 import { decodeText } from './decode-text';
 import { rowRefusal } from './row-refusal';
-import { isWorkbook, readWorkbook } from './workbook';
+import { isOldOrLockedWorkbook, isWorkbook, readWorkbook } from './workbook';
 
 export interface SpreadsheetRow {
   /** As a spreadsheet shows it: blank rows count, and line breaks within a cell do not. */
@@ -67,6 +67,13 @@ async function tablesIn(bytes: Uint8Array): Promise<Table[]> {
       firstRecords: records.slice(0, rowsSearchedForHeader),
       records,
     }));
+  }
+
+  if (isOldOrLockedWorkbook(bytes)) {
+    throw new Refusal(
+      'bad_input',
+      'The file has a password or is an old .xls. Save it as .xlsx without a password.',
+    );
   }
 
   const text = decodeText(bytes, 'The file is not UTF-8 text. Save it as "CSV UTF-8" or .xlsx.');

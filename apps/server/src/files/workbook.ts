@@ -20,6 +20,11 @@ export function isWorkbook(bytes: Uint8Array): boolean {
   return Buffer.from('PK\x03\x04').equals(bytes.subarray(0, 4));
 }
 
+/** Excel keeps an .xls file and any workbook that has a password in the same older container. */
+export function isOldOrLockedWorkbook(bytes: Uint8Array): boolean {
+  return Buffer.from('d0cf11e0', 'hex').equals(bytes.subarray(0, 4));
+}
+
 /** Each sheet of an .xlsx file, as rows of text. A date is written like 2027-03-14. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   await checkUnpackedSize(bytes, maxUnpackedMegabytes);

@@ -27,7 +27,8 @@ export function splitCalendar(bytes: Uint8Array) {
     throw new Refusal('too_large', `A calendar can have ${most} events at most.`);
   }
 
-  const name = /^X-WR-CALNAME:(\P{Cc}{1,100})/imu.exec(text)?.[1]?.replaceAll('\\', '') ?? null;
+  const name =
+    /^X-WR-CALNAME:(\P{Cc}{1,100})/imu.exec(text)?.[1]?.replaceAll('\\', '').trim() || null;
   const lines = text.split(/\r\n|\r|\n/);
 
   return { name, events: sectionsOf(lines, 'VEVENT'), zones: sectionsOf(lines, 'VTIMEZONE') };
