@@ -19,7 +19,8 @@ const AssetParams = z.object({ '*': z.string() });
 
 /** Serves the built office, which lies in `folder`, at /office. */
 export async function serveOffice(api: Api, folder: string): Promise<void> {
-  await api.register(fastifyStatic, { root: folder, serve: false });
+  // The build leaves a Brotli and a gzip copy beside each file.
+  await api.register(fastifyStatic, { root: folder, serve: false, preCompressed: true });
 
   const config = { access: 'anyone', rateLimit: false } as const;
 
