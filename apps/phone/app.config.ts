@@ -109,7 +109,15 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { defaultChannel: 'messages', color: '#6E1B19' }],
+    [
+      'expo-notifications',
+      {
+        // Android draws only an icon's outline, which for the app's own is a blank shape.
+        icon: './assets/notification-icon.png',
+        color: '#6E1B19',
+        defaultChannel: 'messages',
+      },
+    ],
     [
       'expo-font',
       {

@@ -108,6 +108,15 @@ test.each([
   expect(colors).toContain(`<color name="splashscreen_background">${paper}<`);
 });
 
+test('Android’s notifications have an icon of their own', async () => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(await androidManifest());
+
+  expect(application['meta-data'].map(({ $ }) => $)).toContainEqual({
+    'android:name': 'expo.modules.notifications.default_notification_icon',
+    'android:resource': '@drawable/notification_icon',
+  });
+});
+
 test('iOS claims the links of the server’s host', () => {
   const entitlements = plist.parse(
     readFileSync(join(copy, 'ios/ParishCommunity/ParishCommunity.entitlements'), 'utf8'),

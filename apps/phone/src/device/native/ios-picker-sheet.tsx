@@ -16,6 +16,7 @@ export function IosPickerSheet({ labels, onConfirm, onCancel, children }: Props)
     <Modal
       animationType={reducesMotion ? 'fade' : 'slide'}
       presentationStyle="formSheet"
+      supportedOrientations={['portrait', 'landscape']}
       allowSwipeDismissal
       onRequestClose={onCancel}
     >

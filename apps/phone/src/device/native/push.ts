@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { PushGateway } from '../push-gateway';
+import { openChannel } from './notification-channel';
 
 function allows({ granted, ios }: Notifications.NotificationPermissionsStatus) {
   return granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
@@ -25,12 +26,7 @@ export function createPushGateway(): PushGateway {
 
     askPermission: async () => allows(await Notifications.requestPermissionsAsync()),
 
-    async openChannel(name) {
-      if (Platform.OS !== 'android') return;
-
-      const importance = Notifications.AndroidImportance.HIGH;
-      await Notifications.setNotificationChannelAsync('messages', { name, importance });
-    },
+    openChannel: (name) => openChannel('messages', name),
 
     async address() {
       const { data: token } = await Notifications.getExpoPushTokenAsync();

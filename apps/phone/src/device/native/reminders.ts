@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 import { z } from 'zod';
 import type { ReminderSchedule } from '../reminder-schedule';
+import { openChannel } from './notification-channel';
 
 const channelId = 'reminders';
 
@@ -9,12 +9,7 @@ const channelId = 'reminders';
 const Data = z.record(z.string(), z.string()).catch({});
 
 export const reminders: ReminderSchedule = {
-  async openChannel(name) {
-    if (Platform.OS !== 'android') return;
-
-    const importance = Notifications.AndroidImportance.HIGH;
-    await Notifications.setNotificationChannelAsync(channelId, { name, importance });
-  },
+  openChannel: (name) => openChannel(channelId, name),
 
   async pending() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();

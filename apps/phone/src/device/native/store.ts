@@ -2,7 +2,8 @@ import { createMMKV } from 'react-native-mmkv';
 import type { KeyValueStore } from '../device';
 
 export function openStore(id: string): KeyValueStore {
-  const mmkv = createMMKV({ id });
+  // By default, MMKV empties a whole file whose checksum is wrong.
+  const mmkv = createMMKV({ id, recoveryStrategy: 'recover-on-error' });
 
   return {
     get: (key) => mmkv.getString(key),

@@ -1,11 +1,12 @@
 import { toast as showToast } from 'burnt';
-import { AccessibilityInfo, Alert, Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import type { Device } from '../device';
+import { showAlert } from './alert';
 
 export const toast: Device['toast'] = (message, kind) => {
   // A toast holds two short lines at most and is soon gone. An error has to be read to its end.
   if (kind === 'error') {
-    Alert.alert('', message, undefined, { cancelable: true });
+    showAlert('', message, undefined, { cancelable: true });
     return;
   }
 
