@@ -3,10 +3,10 @@ import { App } from '@parish/phone/src/app-root';
 import { registerRootComponent } from 'expo';
 import { createBrowserDevice } from './browser-device';
 import { addLiterata } from './fonts';
-import { whitenSwitchThumbs } from './switches';
+import { correctBrowserStyles } from './styles';
 
 const device = createBrowserDevice(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000');
 
 addLiterata();
-whitenSwitchThumbs();
+correctBrowserStyles();
 registerRootComponent(() => <App device={device} />);
