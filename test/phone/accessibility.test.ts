@@ -1,5 +1,5 @@
 import { calendarRange } from '@parish/liturgy/calendar';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { openApp } from './support/open-app';
 import { guestsPhone } from './support/phone';
@@ -34,4 +34,15 @@ test('someone who denied location is offered the phone’s Settings', async () =
   await tap('button', 'Allow location in Settings');
 
   expect(device.openedLinks).toEqual(['app-settings:']);
+});
+
+test('a page keeps clear of the notch of a phone on its side', async () => {
+  await openApp({ at: '/messages' });
+  const [safeArea] = screen.container.queryAll(({ props }) => props.onInsetsChange !== undefined);
+  const insets = { top: 0, bottom: 21, left: 59, right: 59 };
+
+  await fireEvent(safeArea, 'insetsChange', { nativeEvent: { insets } });
+
+  const [page] = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
+  expect(page.parent).toHaveStyle({ paddingLeft: 59, paddingRight: 59 });
 });

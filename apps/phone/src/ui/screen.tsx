@@ -60,9 +60,11 @@ export function ListScreen<Item>({
 /** The header and the offline banner, over a body that does its own scrolling. */
 export function Frame({ title, actions, children }: ScreenProps & { children: ReactNode }) {
   const headerRight = () => <View style={{ flexDirection: 'row' }}>{actions}</View>;
+  // A phone on its side has its notch, or its buttons, beside the page.
+  const { left, right } = useSafeAreaInsets();
 
   return (
-    <View style={{ flex: 1 }}>
+    <View style={{ flex: 1, paddingLeft: left, paddingRight: right }}>
       <Stack.Screen options={{ title, headerRight: actions ? headerRight : undefined }} />
       <OfflineBanner />
       {children}

@@ -24,7 +24,7 @@ export function WelcomeScreen() {
 
   return (
     <ScrollView
-      style={{ marginTop: insets.top }}
+      style={{ marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }}
       contentContainerStyle={[styles.page, { paddingBottom: space.xl + insets.bottom }]}
     >
       <View style={[styles.ribbons, { borderColor: theme.liturgical.gold.edge }]}>
