@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { neverAnsweringChanges } from './support/faulty-fetch';
+import { neverAnsweringChanges, watchedLine } from './support/faulty-fetch';
 import { textsMatching } from './support/on-screen';
 import { openApp, restartApp } from './support/open-app';
 import { signedInPhone } from './support/phone';
@@ -92,6 +92,22 @@ test('reaching the end of the list asks for the next page', async () => {
   // Jest lays nothing out, so the list never draws rows past its first screen.
   const requested = () => fetch.mock.calls.map(([request]) => request.url).join();
   await waitFor(() => expect(requested()).toContain('/v1/me/messages?cursor='));
+});
+
+test('reaching the end of the list during a refresh does not lose the new message', async () => {
+  const { parish, member } = await memberWithMessage();
+  for (let count = 0; count < 55; count += 1) await given.message(parish, { title: 'Newer' });
+  const line = watchedLine();
+  const device = await openInbox(member, { fetch: line.fetch });
+  await screen.findAllByText('Newer');
+  await given.message(parish, { title: 'Newest' });
+  line.hold(/^\/v1\/me\/messages$/);
+  await restartApp(device, { at: '/messages' });
+
+  await fireEvent(screen.getAllByText('Newer')[0], 'endReached');
+  line.release();
+
+  expect(await screen.findByText('Newest')).toBeVisible();
 });
 
 test('Home counts the unread messages and leads to them', async () => {

@@ -50,6 +50,11 @@ export function watchedLine() {
       waiting = waiting.filter(({ path }) => isHeld(path));
     },
 
+    release() {
+      isHeld = () => false;
+      for (const { resume } of waiting.splice(0)) resume();
+    },
+
     async fetch(request, init) {
       const { pathname, search } = new URL(request.url);
       const path = pathname + search;

@@ -3,15 +3,19 @@ import { Awaiting } from './awaiting';
 
 /** The props by which a `ListScreen` refreshes, and fetches the next page as its end comes near. */
 export function pagedList(query: UseInfiniteQueryResult) {
-  const nextPage = {
-    error: query.isFetching ? null : query.error,
-    refetch: () => query.fetchNextPage({ cancelRefetch: false }),
-  };
+  async function fetchNextPage() {
+    // A query makes one fetch at a time, so a refresh that is under way is left to finish first.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  const nextPage = { error: query.isFetching ? null : query.error, refetch: fetchNextPage };
 
   return {
     onRefresh: () => query.refetch(),
     onEndReached: () => {
-      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+      if (query.hasNextPage) void fetchNextPage();
     },
     ListFooterComponent: query.hasNextPage ? <Awaiting query={nextPage} /> : undefined,
   };
