@@ -39,7 +39,7 @@ test('a message goes to the group that was chosen', async () => {
   const choir = await given.group(parish, { name: 'Choir' });
   const { sentMessages } = await openComposer(parish);
 
-  await tap('tab', 'Choir');
+  await tap('radio', 'Choir');
   await preview();
   await send();
 
@@ -162,7 +162,7 @@ test('a draft for a group since archived does not go to the whole parish', async
   const choir = await given.group(parish, { name: 'Choir' });
   const colleague = await given.staff(parish);
   const { device, at } = await openComposer(parish);
-  await tap('tab', 'Choir');
+  await tap('radio', 'Choir');
   await colleague.api.editGroup(choir.id, { ...choir, archived: true });
 
   await restartApp(device, { at });

@@ -24,8 +24,7 @@ export function GroupList({ parishId, heading }: { parishId: string; heading?: R
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       data={query.data?.groups}
       keyExtractor={({ id }) => id}
-      // The key keeps a reused row from showing another group's unanswered join.
-      renderItem={({ item }) => <GroupRow key={item.id} group={item} />}
+      renderItem={({ item }) => <GroupRow group={item} />}
       ListHeaderComponent={heading}
       ListEmptyComponent={
         query.data ? (

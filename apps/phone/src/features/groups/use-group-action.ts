@@ -17,13 +17,11 @@ export function useGroupAction(group: Group) {
   const confirm = useConfirm();
 
   async function offerSignIn() {
-    const agreed = await device.alert({
+    const agreed = await confirm({
       title: t('groups.signInTitle'),
       message: t('groups.signIn'),
-      buttons: [
-        { label: t('common.cancel'), value: false, style: 'cancel' },
-        { label: t('groups.signInAction'), value: true },
-      ],
+      action: t('groups.signInAction'),
+      isDestructive: false,
     });
     if (!agreed) return;
 
@@ -32,13 +30,11 @@ export function useGroupAction(group: Group) {
   }
 
   async function offerProfile() {
-    const agreed = await device.alert({
+    const agreed = await confirm({
       title: t('groups.nameTitle'),
       message: t('groups.nameNeeded'),
-      buttons: [
-        { label: t('common.cancel'), value: false, style: 'cancel' },
-        { label: t('groups.nameAction'), value: true },
-      ],
+      action: t('groups.nameAction'),
+      isDestructive: false,
     });
 
     if (agreed) router.push('/profile');

@@ -68,8 +68,10 @@ function NoMessages({ from }: { from: string | undefined }) {
   const router = useRouter();
 
   if (useOwnParishes().length === 0) return <FindYourParish />;
-  if (from)
+
+  if (from) {
     return <EmptyState icon="mail-outline" message={t('messages.noneFrom', { name: from })} />;
+  }
 
   return (
     <EmptyState icon="mail-outline" message={t('messages.none')}>

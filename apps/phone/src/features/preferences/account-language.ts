@@ -1,7 +1,7 @@
-import { languages } from '@parish/liturgy/vocabulary';
 import type { i18n as I18n } from 'i18next';
 import { keepTrying } from '../../data/keep-trying';
 import type { Network } from '../../device/device';
+import { languageOf } from '../../i18n/app-language';
 import type { createSession } from '../account/session';
 
 /**
@@ -24,7 +24,7 @@ export function keepAccountLanguage(
   async function sync() {
     if (isSending || !isBehind()) return;
 
-    const language = languages.find((known) => known === i18n.language);
+    const language = languageOf(i18n);
 
     // After a failure the account is still behind, so a later try sends it.
     isSending = true;

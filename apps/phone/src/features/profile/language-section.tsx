@@ -1,6 +1,6 @@
 import { languages, type Language } from '@parish/liturgy/vocabulary';
 import { useTranslation } from 'react-i18next';
-import { Chip, Chips } from '../../ui/chip';
+import { ChooseOne } from '../../ui/choices';
 import { Section } from '../../ui/section';
 import { usePreference } from '../preferences/use-preference';
 
@@ -13,17 +13,12 @@ export function LanguageSection() {
 
   return (
     <Section title={t('profile.language.title')}>
-      <Chips role="radiogroup">
-        {[null, ...languages].map((language) => (
-          <Chip
-            key={language ?? 'phone'}
-            role="radio"
-            label={language ? ownNames[language] : t('profile.language.ofPhone')}
-            selected={language === chosen}
-            onPress={() => choose(language)}
-          />
-        ))}
-      </Chips>
+      <ChooseOne
+        options={[null, ...languages]}
+        nameOf={(language) => (language ? ownNames[language] : t('profile.language.ofPhone'))}
+        chosen={chosen}
+        onChange={choose}
+      />
     </Section>
   );
 }

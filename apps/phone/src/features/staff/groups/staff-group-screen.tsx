@@ -42,7 +42,7 @@ export function StaffGroupScreen() {
       onEndReached={onEndReached}
       data={members.data}
       keyExtractor={({ userId }) => userId}
-      renderItem={({ item }) => <MemberRow key={item.userId} group={group} member={item} />}
+      renderItem={({ item }) => <MemberRow group={group} member={item} />}
       ListHeaderComponent={
         <View style={{ gap: space.l }}>
           <View>

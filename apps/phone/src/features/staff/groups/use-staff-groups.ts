@@ -4,11 +4,14 @@ import { savedQuery } from '../../../data/saved-query';
 import { useServices } from '../../../data/use-services';
 import type { Services } from '../../../services';
 import { groupsKey } from '../../groups/use-groups';
+import { membershipsKey } from '../../groups/use-memberships';
+
+const staffGroupsKey = (parishId: string) => ['me', 'staff-groups', parishId];
 
 export function staffGroupsQuery({ api, device }: Services, parishId: string) {
   return {
     ...savedQuery(device.cache, {
-      queryKey: ['me', 'staff-groups', parishId],
+      queryKey: staffGroupsKey(parishId),
       schema: StaffGroups,
       fetch: () => api.listStaffGroups(parishId),
     }),
@@ -25,7 +28,7 @@ export function useGroupMembers({ parishId, id }: Pick<StaffGroup, 'parishId' | 
   const { api } = useServices();
 
   return useInfiniteQuery({
-    queryKey: ['me', 'staff-groups', parishId, id, 'members'],
+    queryKey: [...staffGroupsKey(parishId), id, 'members'],
     queryFn: ({ pageParam }) => api.listGroupMembers(id, { cursor: pageParam || undefined }),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
@@ -36,8 +39,8 @@ export function useGroupMembers({ parishId, id }: Pick<StaffGroup, 'parishId' | 
 
 export function refreshGroups({ queryClient }: Services, parishId: string) {
   return Promise.all([
-    queryClient.invalidateQueries({ queryKey: ['me', 'staff-groups', parishId] }),
-    queryClient.invalidateQueries({ queryKey: ['me', 'memberships'] }),
+    queryClient.invalidateQueries({ queryKey: staffGroupsKey(parishId) }),
+    queryClient.invalidateQueries({ queryKey: membershipsKey }),
     queryClient.invalidateQueries({ queryKey: groupsKey(parishId) }),
   ]);
 }

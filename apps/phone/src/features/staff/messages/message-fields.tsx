@@ -2,7 +2,7 @@ import { limits, type Group, type NewMessage } from '@parish/contract';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, Chips } from '../../../ui/chip';
+import { ChooseOne } from '../../../ui/choices';
 import { FormField } from '../../../ui/form-field';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
@@ -41,23 +41,17 @@ export function MessageFields({ control, groups }: Props) {
 function Audience({ control, groups }: Props) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'groupId' });
-  const audiences = [{ id: null, name: t('staffMessages.wholeParish') }, ...groups];
 
   return (
-    <View>
-      <Text variant="label">{t('staffMessages.audience')}</Text>
-      <Chips role="tablist">
-        {audiences.map(({ id, name }) => (
-          <Chip
-            key={id ?? 'parish'}
-            role="tab"
-            label={name}
-            selected={id === field.value}
-            onPress={() => field.onChange(id)}
-          />
-        ))}
-      </Chips>
-    </View>
+    <ChooseOne
+      label={t('staffMessages.audience')}
+      options={[null, ...groups.map(({ id }) => id)]}
+      nameOf={(groupId) =>
+        groups.find(({ id }) => id === groupId)?.name ?? t('staffMessages.wholeParish')
+      }
+      chosen={field.value}
+      onChange={field.onChange}
+    />
   );
 }
 
