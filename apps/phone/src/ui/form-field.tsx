@@ -23,7 +23,8 @@ export function FormField<Values extends FieldValues, Parsed>({
 }: Props<Values, Parsed>) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const text = String(field.value ?? '');
+  const { ref, value, onChange, onBlur } = field;
+  const text = String(value ?? '');
 
   // A schema's own messages are English and written for the API, so only the kind of fault is used.
   function errorMessage() {
@@ -36,16 +37,18 @@ export function FormField<Values extends FieldValues, Parsed>({
   }
 
   function change(typed: string) {
-    field.onChange(typed);
+    onChange(typed);
     onChangeText?.(typed);
   }
 
   return (
     <TextField
       {...input}
+      // By this the form moves to its first fault, which may be off the screen.
+      ref={ref}
       value={text}
       onChangeText={change}
-      onBlur={field.onBlur}
+      onBlur={onBlur}
       error={errorMessage()}
     />
   );

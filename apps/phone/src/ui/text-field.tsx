@@ -1,9 +1,10 @@
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import type { ComponentPropsWithRef } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { LiveText } from './live-text';
 import { Text } from './text';
 import { radius, space, touchTarget, typography, useTheme } from './theme';
 
-interface Props extends Omit<TextInputProps, 'style'> {
+interface Props extends Omit<ComponentPropsWithRef<typeof TextInput>, 'style'> {
   label: string;
   error?: string;
 }

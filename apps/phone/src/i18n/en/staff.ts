@@ -2,7 +2,7 @@ export const staff = {
   title: 'Staff Console',
   staffOnly: 'This is for the staff of a parish. Ask your parish’s admin to appoint you.',
   roles: { admin: 'You are an admin', editor: 'You are an editor' },
-  offline: 'Editing needs a connection. Your draft is kept on this phone.',
+  offline: 'Editing needs a connection. Drafts are kept on this phone.',
   discard: 'Discard',
   discardDraft: 'Discard draft',
   discardTitle: 'Discard this draft?',

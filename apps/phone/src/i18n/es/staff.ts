@@ -4,7 +4,7 @@ export const staff: Catalogue['staff'] = {
   title: 'Panel del personal',
   staffOnly: 'Esto es para el personal de una parroquia. Pida acceso al administrador de la suya.',
   roles: { admin: 'Tiene permisos de administrador', editor: 'Tiene permisos de editor' },
-  offline: 'Para editar necesita conexión. Su borrador queda guardado en este teléfono.',
+  offline: 'Para editar necesita conexión. Los borradores quedan guardados en este teléfono.',
   discard: 'Descartar',
   discardDraft: 'Descartar borrador',
   discardTitle: '¿Descartar este borrador?',

@@ -1,6 +1,7 @@
 import { limits, type StaffGroup } from '@parish/contract';
 import { Controller, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../../data/failures';
 import { Button } from '../../../ui/button';
 import { ErrorNotice } from '../../../ui/error-notice';
 import { FormField } from '../../../ui/form-field';
@@ -18,7 +19,11 @@ export function GroupEditor({ parishId, group }: { parishId: string; group?: Sta
   const { t } = useTranslation();
   const { form, forgetDraft, saving, save } = useGroupEditor(parishId, group);
   const { control } = form;
-  const { isDirty } = useFormState({ control });
+  const { isDirty, errors } = useFormState({ control });
+  const nameError =
+    errors.name?.type === 'taken'
+      ? t('errors.refusals.group_name_taken')
+      : t('staffGroups.nameError', { limit: limits.nameLength });
 
   return (
     <Screen title={t(group ? 'staffGroups.editTitle' : 'staffGroups.new')}>
@@ -26,7 +31,7 @@ export function GroupEditor({ parishId, group }: { parishId: string; group?: Sta
         control={control}
         name="name"
         label={t('staffGroups.name')}
-        invalid={t('staffGroups.nameError', { limit: limits.nameLength })}
+        invalid={nameError}
         autoCapitalize="words"
       />
       <FormField
@@ -49,7 +54,7 @@ export function GroupEditor({ parishId, group }: { parishId: string; group?: Sta
         )}
       />
       {saving.data?.theirs && <TheirVersion group={saving.data.theirs} />}
-      <ErrorNotice error={saving.error} />
+      {!isRefusal(saving.error, 'group_name_taken') && <ErrorNotice error={saving.error} />}
       <OnlineOnly>
         <Button label={t('staffGroups.save')} busy={saving.isPending} onPress={() => void save()} />
       </OnlineOnly>

@@ -36,6 +36,11 @@ export function useGroupEditor(parishId: string, group: StaffGroup | undefined) 
 
       return refreshGroups(services, parishId);
     },
+    onError(error) {
+      if (isRefusal(error, 'group_name_taken')) {
+        form.setError('name', { type: 'taken' }, { shouldFocus: true });
+      }
+    },
   });
 
   function closeIfSaved({ theirs }: Outcome) {
