@@ -136,6 +136,7 @@ test('a save that is repeated after a lost reply is no clash', async () => {
 test('a correction shows at once', async () => {
   const { parish, api } = await givenEditor();
   const bulletin = await given.bulletin(parish);
+  await guest.getBulletin(bulletin.id);
 
   await api.saveBulletin(bulletin.id, { ...bulletin, title: 'Corrected' });
 

@@ -96,14 +96,30 @@ test('a member with push off gets none', async () => {
   expect(await pushes()).toEqual([]);
 });
 
-test('a bulletin is not mailed, nor listed among messages', async () => {
-  const { parish, member, api, draft } = await givenDraftAndMember();
+test('a bulletin is not mailed', async () => {
+  const { member, api, draft } = await givenDraftAndMember();
 
   await api.publishBulletin(draft.id);
   await worker.finish();
 
   expect(emailsTo(member.email)).toEqual([]);
+});
+
+test("a bulletin is not in a member's inbox", async () => {
+  const { member, api, draft } = await givenDraftAndMember();
+
+  await api.publishBulletin(draft.id);
+  await worker.finish();
+
   expect((await member.api.listInbox()).messages).toEqual([]);
+});
+
+test("a bulletin is not among the parish's sent messages", async () => {
+  const { parish, api, draft } = await givenDraftAndMember();
+
+  await api.publishBulletin(draft.id);
+  await worker.finish();
+
   expect((await api.listSentMessages(parish.id)).messages).toEqual([]);
 });
 
@@ -139,6 +155,7 @@ test('withdrawing and publishing again sends no second push', async () => {
 test('withdrawing hides an edition', async () => {
   const { api, draft } = await givenDraftAndMember();
   await api.publishBulletin(draft.id);
+  await guest.getBulletin(draft.id);
 
   await api.withdrawBulletin(draft.id);
 

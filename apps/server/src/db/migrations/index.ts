@@ -20,6 +20,7 @@ import * as churchAndArtVersions from './018-church-and-art-versions';
 import * as vocabularyByStatement from './019-vocabulary-by-statement';
 import * as seriesIdentity from './020-series-identity';
 import * as usualDays from './021-usual-days';
+import * as bulletinLists from './022-bulletin-lists';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -44,4 +45,5 @@ export const migrations: Record<string, Migration> = {
   '019-vocabulary-by-statement': vocabularyByStatement,
   '020-series-identity': seriesIdentity,
   '021-usual-days': usualDays,
+  '022-bulletin-lists': bulletinLists,
 };

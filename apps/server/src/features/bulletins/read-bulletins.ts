@@ -44,6 +44,13 @@ export async function getBulletin({ db }: Context, id: string): Promise<Bulletin
   return { ...toSummary(row), blocks: row.blocks };
 }
 
+export async function getPublishedBulletin(context: Context, id: string): Promise<Bulletin> {
+  const bulletin = await getBulletin(context, id);
+  if (bulletin.status !== 'published') throw noSuchBulletin();
+
+  return bulletin;
+}
+
 export async function listBulletins(
   context: Context,
   parishId: string,

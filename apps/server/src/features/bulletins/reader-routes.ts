@@ -2,11 +2,12 @@ import { BulletinReply, Bulletins, IdParams, PageQuery } from '@parish/contract'
 import type { Context } from '../../context';
 import { optionalCallerOf } from '../../http/access';
 import type { Api } from '../../http/api';
-import { createBulletinCache } from './bulletin-cache';
-import { listBulletins, noSuchBulletin, parishOfBulletin } from './read-bulletins';
+import { getBulletin, getPublishedBulletin, listBulletins, noSuchBulletin, parishOfBulletin } from './read-bulletins';
+import { listVersion, publishedVersion } from './versions';
+import { createWrittenReplies } from './written-replies';
 
 export function bulletinReaderRoutes(api: Api, context: Context): void {
-  const bulletins = createBulletinCache(context);
+  const replies = createWrittenReplies(context.clock);
 
   api.get(
     '/v1/parishes/:id/bulletins',
@@ -19,7 +20,13 @@ export function bulletinReaderRoutes(api: Api, context: Context): void {
         response: { 200: Bulletins },
       },
     },
-    ({ params, query }) => listBulletins(context, params.id, { ...query, withDrafts: false }),
+    async ({ params: { id }, query: { cursor } }, reply) => {
+      const version = await listVersion(context.db, id);
+
+      await replies.send(reply, `list ${version} ${cursor ?? 'first'} ${id}`, async () =>
+        Bulletins.parse(await listBulletins(context, id, { cursor, withDrafts: false })),
+      );
+    },
   );
 
   api.get(
@@ -33,13 +40,19 @@ export function bulletinReaderRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const bulletin = await bulletins.get(request.params.id);
-      if (bulletin.status === 'published') return bulletin;
+      const { id } = request.params;
+      const version = await publishedVersion(context.db, id);
+
+      if (version) {
+        return replies.send(reply, `edition ${version}`, async () =>
+          BulletinReply.parse(await getPublishedBulletin(context, id)),
+        );
+      }
 
       const caller = await optionalCallerOf(context, request, reply);
       if (!caller?.role) throw noSuchBulletin();
 
-      return bulletin;
+      return getBulletin(context, id);
     },
   );
 }
