@@ -17,6 +17,7 @@ export const refusalStatuses = {
   no_such_occurrence: 400,
   overlaps_earlier_dates: 400,
   unknown_church: 400,
+  unknown_picture: 400,
   signed_out: 401,
   not_permitted: 403,
   not_found: 404,

@@ -8,6 +8,7 @@ export interface ImageStore {
   put: (key: string, bytes: Uint8Array, options: { contentType: string }) => Promise<void>;
   getBytes: (key: string) => Promise<Uint8Array>;
   exists: (key: string) => Promise<boolean>;
+  deleteFolder: (folder: string) => Promise<void>;
 }
 
 export async function createImageStore(settings: Settings): Promise<ImageStore> {
@@ -21,7 +22,19 @@ export async function createImageStore(settings: Settings): Promise<ImageStore> 
     // For an empty file, as a power cut can leave, flydrive's getBytes gives 64 kB of our memory.
     getBytes: async (key) => buffer(await disk.getStream(key)),
     exists: (key) => disk.exists(key),
+    deleteFolder: (folder) => deleteFolder(disk, folder),
   };
+}
+
+async function deleteFolder(disk: Disk, folder: string): Promise<void> {
+  // In a bucket, deleteAll says nothing of a file that it was not allowed to delete.
+  const { objects } = await disk.listAll(folder);
+  for (const object of objects) {
+    if (object.isFile) await disk.delete(object.key);
+  }
+
+  // On a disk, the empty folder is left.
+  await disk.deleteAll(folder);
 }
 
 async function bucketDriver(settings: Settings) {

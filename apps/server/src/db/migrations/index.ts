@@ -21,6 +21,7 @@ import * as vocabularyByStatement from './019-vocabulary-by-statement';
 import * as seriesIdentity from './020-series-identity';
 import * as usualDays from './021-usual-days';
 import * as bulletinLists from './022-bulletin-lists';
+import * as unusedUploads from './023-unused-uploads';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -46,4 +47,5 @@ export const migrations: Record<string, Migration> = {
   '020-series-identity': seriesIdentity,
   '021-usual-days': usualDays,
   '022-bulletin-lists': bulletinLists,
+  '023-unused-uploads': unusedUploads,
 };

@@ -54,8 +54,8 @@ async function withPictures(db: Database, parishId: string, blocks: Block[]): Pr
 
     const picture = pictures.find(({ id }) => id === ids[index]);
     if (!picture) {
-      const message = `blocks.${index}.imageUrl must be one of this parish's uploads, or library art`;
-      throw new Refusal('bad_input', message);
+      const rule = `blocks.${index}.imageUrl must be one of this parish's uploads, or library art`;
+      throw new Refusal('unknown_picture', `Choose the photo in block ${index + 1} again: ${rule}`);
     }
 
     return { ...block, imageUrl: picture.url, picture };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { BulletinEdit, type Bulletin, type Edition } from '@parish/contract';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import {
   changeBulletin,
@@ -10,6 +11,7 @@ import {
 } from './change-bulletin';
 import { checkComplete, checkedColumns } from './check-edition';
 import { getBulletin } from './read-bulletins';
+import { noteRemovedUploads } from './unused-uploads';
 
 const WrittenParts = BulletinEdit.omit({ version: true });
 
@@ -18,13 +20,18 @@ export async function createBulletin(
   parishId: string,
   { id = randomUUID(), ...edition }: Edition & { id?: string },
 ): Promise<Bulletin> {
-  const columns = await checkedColumns(context.db, parishId, edition);
-  const isNew = await context.db
-    .insertInto('bulletins')
-    .values({ id, parishId, ...columns, updatedAt: context.clock.now() })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirst();
+  const now = context.clock.now();
+
+  const isNew = await inTransaction(context, async ({ db }) => {
+    const columns = await checkedColumns(db, parishId, edition);
+
+    return db
+      .insertInto('bulletins')
+      .values({ id, parishId, ...columns, createdAt: now, updatedAt: now })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+  });
 
   const bulletin = await getBulletin(context, id);
   if (isNew) return bulletin;
@@ -50,6 +57,8 @@ export function saveBulletin(
     }
 
     const columns = await checkedColumns(transaction.db, bulletin.parishId, edition);
+    await noteRemovedUploads(transaction, bulletin, edition.blocks);
+
     return writeNextVersion(transaction, bulletin, columns);
   });
 }
@@ -61,6 +70,7 @@ export function deleteDraft(context: Context, id: string): Promise<void> {
     }
 
     await transaction.db.deleteFrom('bulletins').where('id', '=', id).execute();
+    await noteRemovedUploads(transaction, bulletin, []);
     await recordBulletinActivity(transaction, bulletin, 'deleted the draft bulletin');
   });
 }

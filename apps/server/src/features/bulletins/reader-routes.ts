@@ -2,7 +2,13 @@ import { BulletinReply, Bulletins, IdParams, PageQuery } from '@parish/contract'
 import type { Context } from '../../context';
 import { optionalCallerOf } from '../../http/access';
 import type { Api } from '../../http/api';
-import { getBulletin, getPublishedBulletin, listBulletins, noSuchBulletin, parishOfBulletin } from './read-bulletins';
+import {
+  getBulletin,
+  getPublishedBulletin,
+  listBulletins,
+  noSuchBulletin,
+  parishOfBulletin,
+} from './read-bulletins';
 import { listVersion, publishedVersion } from './versions';
 import { createWrittenReplies } from './written-replies';
 

@@ -7,7 +7,7 @@ export function toPicture(row: Omit<Picture, 'url'>): Picture {
   return { ...row, url: imagePath(row.id) };
 }
 
-/** Those of the pictures that are this parish's uploads or the library's. */
+/** Those that are this parish's uploads or the library's. None is deleted until the transaction ends. */
 export async function findUsablePictures(db: Database, parishId: string, ids: string[]) {
   if (ids.length === 0) return [];
 
@@ -16,6 +16,7 @@ export async function findUsablePictures(db: Database, parishId: string, ids: st
     .select(pictureColumns)
     .where('id', 'in', ids)
     .where((image) => image('parishId', '=', parishId).or('parishId', 'is', null))
+    .forKeyShare()
     .execute();
 
   return rows.map(toPicture);

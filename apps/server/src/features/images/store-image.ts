@@ -21,9 +21,10 @@ export async function storeImage(
   const id = idFor(parishId ?? 'library', bytes);
 
   const known = await db
-    .selectFrom('images')
-    .select(pictureColumns)
+    .updateTable('images')
+    .set({ lastUsedAt: clock.now() })
     .where('id', '=', id)
+    .returning(pictureColumns)
     .executeTakeFirst();
   if (known && (await imageStore.exists(masterKey(id)))) return toPicture(known);
 
@@ -37,11 +38,17 @@ export async function storeImage(
   const row = { id, ...facts, ...usualFocalPoint(facts) };
   await db
     .insertInto('images')
-    .values({ ...row, parishId, createdAt: clock.now() })
+    .values({ ...row, parishId, createdAt: clock.now(), lastUsedAt: clock.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
   return toPicture(row);
+}
+
+/** The row goes last, so that files which could not be deleted are not forgotten. */
+export async function deleteImage({ db, imageStore }: Context, id: string): Promise<void> {
+  await imageStore.deleteFolder(id);
+  await db.deleteFrom('images').where('id', '=', id).execute();
 }
 
 /** A small copy as a `data:` address. It refuses what `storeImage` would, and stores nothing. */
