@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { textsMatching } from './support/on-screen';
 import { openApp } from './support/open-app';
 import { guestsPhone } from './support/phone';
 import { given } from './support/server';
@@ -34,6 +35,30 @@ test('Holy Saturday says that its readings are the Easter Vigil’s', async () =
   await openApp({ at: '/readings/2027-03-27' });
 
   expect(await screen.findByText(/readings of the Easter Vigil/)).toBeVisible();
+});
+
+test('Easter Sunday has its Sequence between the Second Reading and the Acclamation', async () => {
+  await openApp({ at: '/readings/2027-03-28' });
+
+  await screen.findByText(/^Forth to the Paschal Victim/);
+
+  expect(textsMatching(/^(Second Reading|Sequence|Gospel Acclamation)$/)).toEqual([
+    'Second Reading',
+    'Sequence',
+    'Gospel Acclamation',
+  ]);
+});
+
+test('on Easter Monday the Sequence is marked as optional', async () => {
+  await openApp({ at: '/readings/2027-03-29' });
+
+  expect(await screen.findByRole('heading', { name: 'Sequence (optional)' })).toBeVisible();
+});
+
+test('a Sequence is credited as a traditional text in the public domain', async () => {
+  await openApp({ at: '/readings/2027-05-16' });
+
+  expect(await screen.findByText(/^Traditional sequence.*Caswall.*Public domain/)).toBeVisible();
 });
 
 test('a date past the calendar names the years that have readings', async () => {

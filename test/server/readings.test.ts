@@ -87,6 +87,15 @@ test('the Alleluia returns with the last psalm of the Easter Vigil', async () =>
   expect(sets[0]?.readings.at(-2)?.response?.text).toBe('Alleluia, alleluia.');
 });
 
+test.each([
+  ['en', /^Holy Spirit, Lord of light/],
+  ['es', /^Ven, Espíritu Santo/],
+] as const)('Pentecost has its sequence in %s', async (language, opening) => {
+  const { sets } = await guest.getReadings('2027-05-16', { language });
+
+  expect(sets[0]?.sequence?.text).toMatch(opening);
+});
+
 test('an acclamation with no verse is the plain one, in the language asked for', async () => {
   const acclamation = await readingOn('2026-12-17', 'acclamation', { language: 'es' });
 

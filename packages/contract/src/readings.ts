@@ -32,6 +32,8 @@ export const ReadingSet = z.object({
   fromWeekday: z.boolean(),
   /** In the order they are read. */
   readings: z.array(Reading),
+  /** The hymn before the acclamation at Easter and Pentecost. It is cited by its Latin title. */
+  sequence: Passage.extend({ optional: z.boolean() }).optional(),
 });
 export type ReadingSet = z.infer<typeof ReadingSet>;
 

@@ -5,6 +5,7 @@ import { feastReadings } from './feast-days';
 import { lentenOptions } from './lenten-options';
 import { optionalMemorialReadings, weekdayOrMemorialReadings } from './memorials';
 import { inReadingOrder } from './reading-order';
+import { sequenceAt } from './sequences';
 import { sundayReadings } from './sundays';
 import type { NamedMass, Readings } from './table-types';
 import { easterVigil } from './tables/easter-vigil';
@@ -17,7 +18,7 @@ export function appointedReadings(day: CalendarDay, region: CalendarRegion): App
   const ownMasses = [usualMass(day, region), ...(otherMasses[own.id] ?? []), ...lentenOptions(day)];
 
   return [
-    ...ownMasses.map((mass) => ownSet(own, mass)),
+    ...ownMasses.map((mass) => ownSet(day, mass)),
     ...optional.map((celebration) => optionalSet(celebration, day, region)),
   ];
 }
@@ -42,8 +43,14 @@ function usualReadings(day: CalendarDay, region: CalendarRegion): Readings {
   return weekdayOrMemorialReadings(celebration, day, region);
 }
 
-function ownSet(celebration: Celebration, { mass, readings }: NamedMass): AppointedSet {
-  return { celebration, mass, fromWeekday: false, readings: inReadingOrder(readings) };
+function ownSet(day: CalendarDay, { mass, readings }: NamedMass): AppointedSet {
+  return {
+    celebration: day.celebrations[0],
+    mass,
+    fromWeekday: false,
+    readings: inReadingOrder(readings),
+    sequence: sequenceAt(day, mass),
+  };
 }
 
 function optionalSet(

@@ -14,6 +14,12 @@ export interface AppointedReading extends AppointedPassage {
   alternatives: (AppointedPassage & { shorterForm: boolean })[];
 }
 
+/** A hymn that is sung before the Gospel acclamation. */
+export interface AppointedSequence {
+  hymn: 'victimae-paschali' | 'veni-sancte-spiritus';
+  optional: boolean;
+}
+
 export interface AppointedSet {
   celebration: Celebration;
   mass: Mass;
@@ -21,4 +27,5 @@ export interface AppointedSet {
   fromWeekday: boolean;
   /** In the order they are read. */
   readings: AppointedReading[];
+  sequence?: AppointedSequence;
 }

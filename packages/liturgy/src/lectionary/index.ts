@@ -1,2 +1,7 @@
-export type { AppointedPassage, AppointedReading, AppointedSet } from './appointed';
+export type {
+  AppointedPassage,
+  AppointedReading,
+  AppointedSequence,
+  AppointedSet,
+} from './appointed';
 export { appointedReadings } from './appointed-readings';

@@ -53,6 +53,14 @@ describe('an optional memorial', () => {
     });
   });
 
+  test("Saint Junípero Serra, of whom no reading tells, takes the weekday's", () => {
+    const serra = setsOn('2026-07-01').find(
+      (set) => set.celebration.id === 'junipero_serra_priest',
+    );
+
+    expect(citations(serra, 'gospel')).toEqual(['Mt 8:28-34']);
+  });
+
   test("Saint Patrick, being in Lent, takes the weekday's readings", () => {
     const [weekday, patrick] = setsOn('2027-03-17').filter((set) => set.mass === 'day');
 

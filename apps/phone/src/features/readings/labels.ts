@@ -1,4 +1,4 @@
-import type { Reading, ReadingSet } from '@parish/contract';
+import type { ReadingSet } from '@parish/contract';
 import type { TFunction } from 'i18next';
 
 /** A tab names the Mass where its celebration has several, and otherwise the celebration. */
@@ -15,18 +15,4 @@ export function setNote(t: TFunction, set: ReadingSet) {
   if (set.fromWeekday) return t('readings.fromWeekday');
 
   return undefined;
-}
-
-/** The long vigils number their Old Testament readings, and call the one from Paul the Epistle. */
-export function readingHeading(t: TFunction, reading: Reading, set: ReadingSet) {
-  const firstReadings = set.readings.filter(({ kind }) => kind === 'first');
-  const isLongVigil = firstReadings.length > 1;
-
-  if (reading.procession) return t('readings.procession');
-  if (isLongVigil && reading.kind === 'second') return t('readings.epistle');
-  if (isLongVigil && reading.kind === 'first') {
-    return t('readings.numbered', { number: firstReadings.indexOf(reading) + 1 });
-  }
-
-  return t(`readings.kind.${reading.kind}`);
 }

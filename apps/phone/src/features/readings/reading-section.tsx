@@ -1,4 +1,4 @@
-import type { Passage, Reading, Translation } from '@parish/contract';
+import type { Passage, Translation } from '@parish/contract';
 import { spellOutCitation } from '@parish/liturgy/book-names';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,26 +10,26 @@ import { IconButton } from '../../ui/icon-button';
 import { Rubric } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import type { Choice } from './parts-of-set';
 import { PassageText } from './passage-text';
 
 interface Props {
   heading: string;
-  reading: Reading;
-  /** The reading itself, or the alternative that was chosen in its place. */
+  choices: Choice[];
+  /** The one that is shown. */
   passage: Passage;
   translation: Translation | undefined;
   onChoose: (citation: string) => void;
 }
 
-export function ReadingSection({ heading, reading, passage, translation, onChoose }: Props) {
+export function ReadingSection({ heading, choices, passage, translation, onChoose }: Props) {
   const { t } = useTranslation();
   const { device } = useServices();
   const showError = useErrorToast();
   const language = useLanguage();
   const citation = spellOutCitation(passage.citation, language);
-  const choices = [{ citation: reading.citation, shorterForm: false }, ...reading.alternatives];
 
-  function labelOf(choice: (typeof choices)[number]) {
+  function labelOf(choice: Choice) {
     const spelledOut = spellOutCitation(choice.citation, language);
 
     return choice.shorterForm ? t('readings.shorterForm', { citation: spelledOut }) : spelledOut;

@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
 import { Text } from '../../ui/text';
-import { readingHeading, setNote } from './labels';
-import { ReadingSection } from './reading-section';
 import { ReadingTools } from '../reading-tools/reading-tools';
+import { setNote } from './labels';
+import { partsOfSet } from './parts-of-set';
+import { ReadingSection } from './reading-section';
 
 interface Props {
   set: ReadingSet;
@@ -18,12 +19,12 @@ export function ReadingSetView({ set, translations }: Props) {
   const language = useLanguage();
   const [chosenCitations, setChosenCitations] = useState<Record<number, string>>({});
 
-  const sections = set.readings.map((reading, place) => {
+  const sections = partsOfSet(t, set).map(({ heading, choices }, place) => {
     const passage =
-      reading.alternatives.find(({ citation }) => citation === chosenCitations[place]) ?? reading;
+      choices.find(({ citation }) => citation === chosenCitations[place]) ?? choices[0];
     const translation = translations.find(({ name }) => name === passage.translation);
 
-    return { reading, passage, translation, heading: readingHeading(t, reading, set) };
+    return { heading, choices, passage, translation };
   });
 
   const spoken = sections

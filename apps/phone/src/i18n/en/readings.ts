@@ -9,6 +9,8 @@ export const readings = {
   numbered: 'Reading {{number}}',
   epistle: 'Epistle',
   procession: 'Gospel at the Procession',
+  sequence: 'Sequence',
+  optionalSequence: 'Sequence (optional)',
   mass: {
     day: 'Mass of the Day',
     vigil: 'Vigil Mass',

@@ -11,6 +11,8 @@ export const readings: Catalogue['readings'] = {
   numbered: 'Lectura {{number}}',
   epistle: 'Epístola',
   procession: 'Evangelio de la procesión',
+  sequence: 'Secuencia',
+  optionalSequence: 'Secuencia (opcional)',
   mass: {
     day: 'Misa del día',
     vigil: 'Misa de la vigilia',

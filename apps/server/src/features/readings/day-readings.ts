@@ -1,10 +1,13 @@
 import type { DayReadings, Passage, Reading, Translation } from '@parish/contract';
 import type { AppointedPassage, AppointedReading, AppointedSet } from '@parish/liturgy/lectionary';
+import type { Language } from '@parish/liturgy/vocabulary';
 import { citedPassages, passageUseOf } from './cited-passages';
+import { hymnCredits, hymnPassage } from './sequence-hymns';
 import type { WordingOf } from './wordings';
 
 export interface AppointedDay {
   date: string;
+  language: Language;
   sets: AppointedSet[];
   /** The season's "Alleluia", or what Lent sings in its place. */
   acclamation: string;
@@ -20,8 +23,12 @@ export function toDayReadings(day: AppointedDay, wordingOf: WordingOf): DayReadi
       mass: set.mass,
       fromWeekday: set.fromWeekday,
       readings: toReadings(set.readings, day.acclamation, wordingOf),
+      sequence: set.sequence && {
+        ...hymnPassage(set.sequence.hymn, day.language),
+        optional: set.sequence.optional,
+      },
     })),
-    translations: translationsUsed(day.sets, wordingOf),
+    translations: translationsUsed(day, wordingOf),
   };
 }
 
@@ -75,12 +82,16 @@ function withAcclamation(passage: Passage, acclamation: string): Passage {
     : { ...passage, text: acclamation };
 }
 
-function translationsUsed(sets: AppointedSet[], wordingOf: WordingOf): Translation[] {
+function translationsUsed({ sets, language }: AppointedDay, wordingOf: WordingOf): Translation[] {
   const translations = new Map<string, Translation>();
 
   for (const passage of citedPassages(sets)) {
     const translation = wordingOf(passage)?.translation;
     if (translation) translations.set(translation.name, translation);
+  }
+
+  if (sets.some(({ sequence }) => sequence)) {
+    translations.set(hymnCredits[language].name, hymnCredits[language]);
   }
 
   return [...translations.values()];

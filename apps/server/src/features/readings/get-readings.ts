@@ -41,6 +41,7 @@ function appointedDay(date: string, { region, language }: Reader): AppointedDay 
 
   return {
     date,
+    language,
     sets: appointedReadings(day, region),
     acclamation: plainAcclamation(day, language),
   };
