@@ -63,6 +63,15 @@ test('a prayer is shared as its title and text', async () => {
   ]);
 });
 
+test('a share sheet that fails to open is reported', async () => {
+  const device = { ...guestsPhone(), share: () => Promise.reject(new Error('No sheet')) };
+  await openApp({ device, at: '/prayers/jesus-prayer' });
+
+  await tap('button', 'Share The Jesus Prayer');
+
+  await waitFor(() => expect(device.toasts).toEqual([expect.stringMatching(/went wrong/)]));
+});
+
 test('on a Thursday the Rosary points out the Luminous Mysteries', async () => {
   await openApp({ device: guestsPhone(), at: '/prayers/rosary' });
 

@@ -1,3 +1,4 @@
+import { spellOutCitation } from '@parish/liturgy/book-names';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +30,7 @@ export function DevotionalTeaser() {
           <Text variant="title">{data?.reflection ? data.theme : t('devotional.invitation')}</Text>
           {data && (
             <Text variant="aside" tone="faded" numberOfLines={2}>
-              {data.scripture || data.citation}
+              {data.scripture || spellOutCitation(data.citation, data.language)}
             </Text>
           )}
         </View>

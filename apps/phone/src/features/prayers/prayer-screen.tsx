@@ -1,7 +1,7 @@
-import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
-import { useCallback } from 'react';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
+import { useErrorToast } from '../../i18n/use-error-message';
 import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { ReadingTools } from '../reading-tools/reading-tools';
 import { Stanzas } from '../reading-tools/stanzas';
+import { useKeepAwake } from '../reading-tools/use-keep-awake';
 import { PrayerStar } from './prayer-star';
 import { TodaysMysteries } from './todays-mysteries';
 import { usePrayers } from './use-prayers';
@@ -19,11 +20,12 @@ export function PrayerScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { device } = useServices();
+  const showError = useErrorToast();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { prayers, query } = usePrayers();
   const prayer = prayers.find((each) => each.id === id);
 
-  useFocusEffect(useCallback(() => device.keepAwake(), [device]));
+  useKeepAwake();
 
   if (!prayer) {
     return (
@@ -46,16 +48,16 @@ export function PrayerScreen() {
   const { title, text, artwork } = prayer;
   const withoutVersicleMarks = text.replace(/^[VR]\. /gm, '');
 
+  function share() {
+    device.share({ title, message: `${title}\n\n${text}` }).catch(showError);
+  }
+
   return (
     <Screen
       title={t('prayers.detailTitle')}
       actions={
         <>
-          <IconButton
-            icon="share-outline"
-            label={t('prayers.share', { title })}
-            onPress={() => void device.share({ title, message: `${title}\n\n${text}` })}
-          />
+          <IconButton icon="share-outline" label={t('prayers.share', { title })} onPress={share} />
           <PrayerStar prayer={prayer} />
         </>
       }

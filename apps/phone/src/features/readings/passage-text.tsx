@@ -1,10 +1,10 @@
 import type { Passage } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Stanza } from '../../ui/stanza';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { usePreference } from '../preferences/use-preference';
+import { Stanzas } from '../reading-tools/stanzas';
 
 export function PassageText({ passage }: { passage: Passage }) {
   const { t } = useTranslation();
@@ -33,14 +33,7 @@ export function PassageText({ passage }: { passage: Passage }) {
           </Text>
         </View>
       )}
-      {passage.text.split('\n\n').map((stanza, index) => (
-        <Stanza
-          key={index}
-          text={stanza}
-          scale={scale}
-          ending={response !== null && responseMark}
-        />
-      ))}
+      <Stanzas text={passage.text} ending={response !== null && responseMark} />
     </>
   );
 }

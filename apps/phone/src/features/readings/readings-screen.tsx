@@ -1,11 +1,10 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback } from 'react';
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useBrowsedDate } from '../../data/use-browsed-date';
-import { useServices } from '../../data/use-services';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { EveOfFeastLink, VigilLink } from '../liturgy/vigil-link';
+import { useKeepAwake } from '../reading-tools/use-keep-awake';
 import { MassReminderLink } from '../reminders/mass-reminder-link';
 import { DayOfReadings } from './day-of-readings';
 import { DayStepper } from './day-stepper';
@@ -15,14 +14,13 @@ import { useReadings } from './use-readings';
 export function ReadingsScreen() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { device } = useServices();
   const { date: openedAt, region, mass, massTime } = useReadingsParams();
 
   const [browsedDate, browseTo] = useBrowsedDate();
   const date = browsedDate ?? openedAt;
   const query = useReadings(date, region);
 
-  useFocusEffect(useCallback(() => device.keepAwake(), [device]));
+  useKeepAwake();
 
   return (
     <Screen
