@@ -65,7 +65,7 @@ export const hymnCredits: Record<Language, Translation> = {
   },
   es: {
     name: 'Secuencia tradicional',
-    notice: 'Traducida para esta aplicación del latín, de dominio público.',
+    notice: 'Traducción propia del himno latino, que es de dominio público.',
     readAtMass: false,
   },
 };
