@@ -1,6 +1,6 @@
 import type { DevotionalEdit } from '@parish/contract';
 
-/** Sunday to Saturday, fit for any season. Some have no Spanish, as happens to a publisher. */
+/** Sunday to Saturday in Ordinary Time. Some have no Spanish, as happens to a publisher. */
 export const weekOfDevotionals: Pick<DevotionalEdit, 'en' | 'es'>[] = [
   {
     en: {
