@@ -2,8 +2,7 @@ import { cutPassage, parseCitation } from '@parish/liturgy/scripture';
 import { languages, type Language } from '@parish/liturgy/vocabulary';
 import { adaptForLiturgy } from '@parish/server/features/bible/adapt-for-liturgy';
 import { readBibleFolder } from '@parish/server/features/bible/read-bible-folder';
-import { refrainIn } from '@parish/server/features/bible/refrain';
-import { refrainWords } from '@parish/server/features/bible/refrain-words';
+import { listedWords, sungWordsIn } from '@parish/server/features/bible/sung-words';
 import { lectionaryPassages } from '@parish/server/features/readings/lectionary-passages';
 import { expect, test } from 'vitest';
 import { referencePath } from './reference-table';
@@ -34,11 +33,17 @@ test('every citation has text in Spanish, but for where the draft breaks off in 
   expect(citations.filter((citation) => !textOf(citation, 'es'))).toEqual(['Ez 9:1-7; 10:18-22']);
 });
 
-test.each(languages)('the listed words of every refrain are in its verse in %s', (language) => {
-  const leftWhole = Object.keys(refrainWords).filter((citation) => {
+test.each([
+  ['response', 'en'],
+  ['response', 'es'],
+  ['acclamation', 'en'],
+  ['acclamation', 'es'],
+] as const)('the listed words of every %s are in its verse in %s', (use, language) => {
+  const leftWhole = Object.keys(listedWords[use]).filter((citation) => {
     const verse = textOf(citation, language) ?? '';
+    const whole = sungWordsIn(verse, use, 'not listed', language);
 
-    return refrainIn(verse, citation, language) === refrainIn(verse, 'not listed', language);
+    return sungWordsIn(verse, use, citation, language) === whole;
   });
 
   expect(leftWhole).toEqual([]);

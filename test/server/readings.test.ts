@@ -44,6 +44,12 @@ test('Good Friday’s refrain has none of the narration around it', async () => 
   expect(psalm?.response?.text).toBe('Father, into your hands I commit my spirit.');
 });
 
+test('an acclamation has none of the narration around it', async () => {
+  const acclamation = await readingOn('2027-04-04', 'acclamation');
+
+  expect(acclamation?.text).toMatch(/^Because you have seen me.*believed\.$/);
+});
+
 test('"Selah" is not read', async () => {
   const psalm = await readingOn('2027-01-01', 'psalm');
 

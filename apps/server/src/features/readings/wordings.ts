@@ -4,7 +4,7 @@ import type { Language } from '@parish/liturgy/vocabulary';
 import type { Database } from '../../db/database';
 import { bibleCredits } from '../bible/credits';
 import { findBiblePassages } from '../bible/find-bible-passages';
-import { refrainIn } from '../bible/refrain';
+import { sungWordsIn } from '../bible/sung-words';
 import type { CitedPassage } from './cited-passages';
 
 interface Wording {
@@ -60,7 +60,7 @@ function fromBible(
   if (verses === undefined) return undefined;
 
   return {
-    text: use === 'response' ? refrainIn(verses, citation, language) : verses,
+    text: use === 'reading' ? verses : sungWordsIn(verses, use, citation, language),
     translation: bibleCredits[language],
   };
 }

@@ -1,10 +1,18 @@
 import type { Language } from '@parish/liturgy/vocabulary';
+import { acclamationWords } from './acclamation-words';
 import { refrainWords } from './refrain-words';
 
-/** The part of a verse that the people repeat, as a sentence of its own. */
-export function refrainIn(verse: string, citation: string, language: Language): string {
+export const listedWords = { response: refrainWords, acclamation: acclamationWords };
+
+/** The part of a verse that is sung as a psalm's refrain or an acclamation, set as a sentence. */
+export function sungWordsIn(
+  verse: string,
+  use: keyof typeof listedWords,
+  citation: string,
+  language: Language,
+): string {
   const text = verse.replace(/\s+/g, ' ');
-  const listed = refrainWords[citation.replace('cf. ', '')]?.[language];
+  const listed = listedWords[use][citation.replace('cf. ', '')]?.[language];
   const parts = listed?.split(' + ').map((words) => findPart(text, words));
 
   // Another edition of the Bible may lack the listed words.
