@@ -9,11 +9,16 @@ async function openAshWednesday() {
   return openApp({ at: '/readings/2027-02-10' });
 }
 
-test('a reading shows its text and credits the translation', async () => {
+test('a reading shows the licensed text', async () => {
   await openAshWednesday();
 
   expect(await screen.findByText('Turn to me with all your heart.')).toBeVisible();
-  expect(screen.getByText('Test Lectionary. © Test Press')).toBeVisible();
+});
+
+test('the readings credit their translation', async () => {
+  await openAshWednesday();
+
+  expect(await screen.findByText('Test Lectionary. © Test Press')).toBeVisible();
 });
 
 test('a reading is shared as text, with its citation and copyright', async () => {

@@ -23,10 +23,16 @@ test('a Sunday has its five readings in order, each with text', async () => {
   ]);
 });
 
-test('a psalm begins below its heading and keeps its lines', async () => {
+test('a psalm begins below its heading', async () => {
   const psalm = await readingOn('2027-02-10', 'psalm');
 
-  expect(psalm?.text).toMatch(/^Have mercy on me, God, according to your loving kindness\.\nAcc/);
+  expect(psalm?.text).toMatch(/^Have mercy on me, God, according to your loving kindness\./);
+});
+
+test('a psalm keeps its lines', async () => {
+  const psalm = await readingOn('2027-02-10', 'psalm');
+
+  expect(psalm?.text).toContain('according to your loving kindness.\nAccording');
 });
 
 test('a psalm’s refrain is only the cited part of its verse', async () => {

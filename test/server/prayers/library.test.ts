@@ -21,10 +21,15 @@ beforeEach(async () => {
   await context.db.deleteFrom('prayerEdits').execute();
 });
 
-test('an empty database serves over forty prayers, the four Acts first', async () => {
+test('an empty database serves over forty prayers', async () => {
   const prayers = await prayersAMinuteLater();
 
   expect(prayers.length).toBeGreaterThan(40);
+});
+
+test('the alphabet begins with the four Acts', async () => {
+  const prayers = await prayersAMinuteLater();
+
   expect(prayers.slice(0, 4).map(({ title }) => title)).toEqual([
     'Act of Contrition',
     'Act of Faith',

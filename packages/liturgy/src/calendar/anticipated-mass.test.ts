@@ -26,8 +26,11 @@ test('a holy day of obligation begins on its eve', () => {
   expect(massAt('2026-12-07', '19:00')).toEqual({ date: '2026-12-08', mass: 'day' });
 });
 
-test('the Ascension begins on Wednesday evening only where it is kept on Thursday', () => {
+test('the Ascension begins on Wednesday evening where it is kept on Thursday', () => {
   expect(massAt('2026-05-13', '19:00', 'us-ascension-thursday')?.date).toBe('2026-05-14');
+});
+
+test('that Wednesday keeps its evening where the Ascension is on Sunday', () => {
   expect(massAt('2026-05-13', '19:00', 'us')).toBeUndefined();
 });
 

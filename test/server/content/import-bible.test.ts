@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { importContent } from '@parish/server/features/content/import-content';
 import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
-import { startTestServer, type TestServer } from '../support/test-server';
+import { startTestServer, type TestServer } from '../../support/test-server';
 
 // A Bible belongs to no parish, so each test needs a database of its own.
 let server: TestServer;
