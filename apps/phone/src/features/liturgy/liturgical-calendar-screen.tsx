@@ -1,5 +1,6 @@
 import { calendarRange } from '@parish/liturgy/calendar';
 import { datesBetween, monthOf, monthRange } from '@parish/liturgy/dates';
+import { useIsFetching } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { MonthStepper } from '../../ui/month-stepper';
 import { ListScreen } from '../../ui/screen';
 import { space, useIsCramped } from '../../ui/theme';
 import { readingsHref, useReadingsParams } from '../readings/readings-params';
-import { LiturgicalDayCell } from './liturgical-day-cell';
+import { LiturgicalDayCell, PlainDayCell } from './liturgical-day-cell';
 import { LiturgicalDayRow } from './liturgical-day-row';
 import { useCalendarDays } from './use-calendar-days';
 
@@ -24,6 +25,7 @@ export function LiturgicalCalendarScreen() {
   const { from, to } = monthRange(month);
   const daysByDate = useCalendarDays(datesBetween(from, to), region);
   const days = [...daysByDate.values()].filter((day) => day !== undefined);
+  const isAskingServer = useIsFetching({ queryKey: ['calendar'] }) > 0;
 
   function openReadings(date: string) {
     router.push(readingsHref({ date, region }));
@@ -31,8 +33,13 @@ export function LiturgicalCalendarScreen() {
 
   function renderDay(date: string) {
     const day = daysByDate.get(date);
+    const open = () => openReadings(date);
 
-    return day && <LiturgicalDayCell day={day} onPress={() => openReadings(date)} />;
+    return day ? (
+      <LiturgicalDayCell day={day} onPress={open} />
+    ) : (
+      <PlainDayCell date={date} onPress={open} />
+    );
   }
 
   return (
@@ -50,7 +57,9 @@ export function LiturgicalCalendarScreen() {
         <LiturgicalDayRow day={item} onPress={() => openReadings(item.date)} />
       )}
       ListEmptyComponent={
-        <EmptyState icon="calendar-clear-outline" message={t('liturgy.calendarUnavailable')} />
+        isAskingServer ? undefined : (
+          <EmptyState icon="calendar-clear-outline" message={t('liturgy.calendarUnavailable')} />
+        )
       }
     />
   );

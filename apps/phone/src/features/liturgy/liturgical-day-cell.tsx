@@ -44,8 +44,25 @@ export function LiturgicalDayCell({ day, onPress }: { day: CalendarDay; onPress:
   );
 }
 
+/** A day that no calendar gives still leads to its readings. */
+export function PlainDayCell({ date, onPress }: { date: string; onPress: () => void }) {
+  const theme = useTheme();
+  const format = useFormat();
+
+  return (
+    <Touchable
+      aria-label={format.date(date, 'day')}
+      onPress={onPress}
+      style={[styles.cell, styles.plain, { borderColor: theme.paper }]}
+    >
+      <Text>{format.date(date, 'dayOfMonth')}</Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   cell: { alignItems: 'center', borderWidth: 2 },
+  plain: { justifyContent: 'center' },
   hem: { alignSelf: 'stretch', height: 3, marginBottom: space.s },
   mark: { height: markSize + space.xs },
 });

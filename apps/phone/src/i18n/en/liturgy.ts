@@ -1,6 +1,6 @@
 export const liturgy = {
   calendarTitle: 'Liturgical Calendar',
-  calendarUnavailable: 'The calendar for this month is not available.',
+  calendarUnavailable: 'This month’s feasts and colors could not be loaded. Try again later.',
   season: {
     advent: 'Advent',
     christmas: 'Christmas Time',

@@ -2,7 +2,8 @@ import type { Catalogue } from '../en';
 
 export const liturgy: Catalogue['liturgy'] = {
   calendarTitle: 'Calendario litúrgico',
-  calendarUnavailable: 'El calendario de este mes no está disponible.',
+  calendarUnavailable:
+    'No se pudieron cargar las fiestas y los colores de este mes. Inténtelo más tarde.',
   season: {
     advent: 'Adviento',
     christmas: 'Tiempo de Navidad',
