@@ -1,7 +1,7 @@
-import { channels, type Channel } from '@parish/contract';
+import { channels } from '@parish/contract';
 import { sql } from 'kysely';
-import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import type { Operand } from '../../db/prepared';
 
 /** A whole parish, or one of its groups. */
 export interface Audience {
@@ -9,8 +9,14 @@ export interface Audience {
   groupId: string | null;
 }
 
+/** An audience, or what stands for one in a prepared query. */
+interface AudienceOperands {
+  parishId: Operand<string>;
+  groupId: Operand<string | null>;
+}
+
 /** Everyone in an audience as of now, and for each channel whether it may be used to reach them. */
-export function selectAudience(db: Database, audience: Audience) {
+export function selectAudience(db: Database, audience: AudienceOperands) {
   return db
     .selectFrom(selectChoices(db, audience).as('choices'))
     .innerJoin('users', 'users.id', 'choices.userId')
@@ -32,7 +38,7 @@ export function selectAudience(db: Database, audience: Audience) {
     });
 }
 
-function selectChoices(db: Database, { parishId, groupId }: Audience) {
+function selectChoices(db: Database, { parishId, groupId }: AudienceOperands) {
   const columns = ['userId', ...channels] as const;
 
   if (groupId === null) {
@@ -50,7 +56,7 @@ function selectChoices(db: Database, { parishId, groupId }: Audience) {
 }
 
 /** A contact gets email alone. For one who is a member, the member's own choices count instead. */
-function selectContactChoices(db: Database, parishId: string) {
+function selectContactChoices(db: Database, parishId: Operand<string>) {
   const hasNoRowIn = (table: 'favorites' | 'optOuts') => sql<boolean>`not exists (
     select from ${sql.table(table)} where user_id = contacts.user_id and parish_id = ${parishId}
   )`;
@@ -70,11 +76,4 @@ function selectContactChoices(db: Database, parishId: string) {
       .where(hasNoRowIn('favorites'))
       .where(hasNoRowIn('optOuts'))
   );
-}
-
-/** The channels that the operator has set up. */
-export function openChannels({ pushSender, mailer, smsSender }: Context): Channel[] {
-  const gateways = { push: pushSender, email: mailer, sms: smsSender };
-
-  return channels.filter((channel) => gateways[channel]);
 }

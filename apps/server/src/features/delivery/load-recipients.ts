@@ -1,37 +1,62 @@
+import { sql } from 'kysely';
 import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { prepare, type Given, type Operand } from '../../db/prepared';
 import { selectAudience, type Audience } from './audience';
 import type { Recipient } from './notice';
 import type { Batch } from './queue-deliveries';
 
-const addressColumns = { push: 'devices.token', email: 'users.email', sms: 'users.phone' } as const;
+const loadOfParish = prepare((db, given: Given<Batch & Audience>) =>
+  selectPending(db, given, null),
+);
+const loadOfGroup = prepare((db, given: Given<Batch & Audience>) =>
+  selectPending(db, given, given('groupId')),
+);
+
+const address = sql<string | null>`case deliveries.channel
+  when 'push' then devices.token when 'email' then users.email when 'sms' then users.phone end`;
+
+const isChannelOn = sql<boolean>`case deliveries.channel
+  when 'push' then audience.push when 'email' then audience.email when 'sms' then audience.sms end`;
 
 /** Splits a batch into those who may be sent to at this moment, and those who no longer may. */
 export async function loadRecipients({ db }: Context, audience: Audience, batch: Batch) {
-  const { channel } = batch;
+  const load = audience.groupId === null ? loadOfParish : loadOfGroup;
+  const rows = await load(db, { ...audience, ...batch });
 
-  const isReachable = db.selectFrom(selectAudience(db, audience).as('audience')).select(channel);
+  const recipients: Recipient[] = [];
+  const optedOutIds: string[] = [];
 
-  const rows = await db
+  for (const { userId, language, to, isReachable } of rows) {
+    if (isReachable && to) recipients.push({ userId, language, to });
+    else optedOutIds.push(userId);
+  }
+  return { recipients, optedOutIds };
+}
+
+function selectPending(
+  db: Database,
+  given: Given<Batch & Audience>,
+  groupId: Operand<string | null>,
+) {
+  const audience = selectAudience(db, { parishId: given('parishId'), groupId });
+  const isReachable = db.selectFrom(audience.as('audience')).select(isChannelOn.as('isOn'));
+
+  return db
     .selectFrom('deliveries')
     .innerJoin('users', 'users.id', 'deliveries.userId')
     .leftJoin('devices', (join) =>
       join.onRef('devices.userId', '=', 'users.id').on('deliveries.channel', '=', 'push'),
     )
     .select((eb) => [
-      'deliveries.userId',
+      'users.id as userId',
       'users.language',
-      eb.ref(addressColumns[channel]).as('to'),
+      address.as('to'),
       isReachable.where('audience.userId', '=', eb.ref('deliveries.userId')).as('isReachable'),
     ])
-    .where((eb) => eb.and({ ...batch, state: 'pending' }))
-    .execute();
-
-  const recipients: Recipient[] = [];
-  const optedOutIds: string[] = [];
-
-  for (const row of rows) {
-    if (row.isReachable && row.to) recipients.push({ ...row, to: row.to });
-    else optedOutIds.push(row.userId);
-  }
-  return { recipients, optedOutIds };
+    .where('messageId', '=', given('messageId'))
+    .where('channel', '=', given('channel'))
+    .where('batch', '=', given('batch'))
+    .where('attempts', '=', given('attempts'))
+    .where('state', '=', 'pending');
 }

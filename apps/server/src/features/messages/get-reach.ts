@@ -1,15 +1,16 @@
 import type { Channel, Reach } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { openChannels, selectAudience, type Audience } from '../delivery/audience';
+import { availableChannels } from '../channels/available-channels';
+import { selectAudience, type Audience } from '../delivery/audience';
 import { checkAudience } from './check-audience';
 
 export async function getReach(context: Context, audience: Audience): Promise<Reach> {
   await checkAudience(context, audience);
 
   function reachedBy(channel: Channel) {
-    const isOpen = openChannels(context).includes(channel);
-    return sql<number>`count(*) filter (where ${isOpen} and ${sql.ref(channel)})::int`;
+    const isAvailable = availableChannels(context)[channel];
+    return sql<number>`count(*) filter (where ${isAvailable} and ${sql.ref(channel)})::int`;
   }
 
   return context.db

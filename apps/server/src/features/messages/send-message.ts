@@ -1,9 +1,10 @@
-import type { NewMessage, SentMessage } from '@parish/contract';
+import { channels, type NewMessage, type SentMessage } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
-import { openChannels, selectAudience, type Audience } from '../delivery/audience';
+import { availableChannels } from '../channels/available-channels';
+import { selectAudience, type Audience } from '../delivery/audience';
 import { queueDeliveries } from '../delivery/queue-deliveries';
 import { checkAudience } from './check-audience';
 import { findSentMessage } from './sent-messages';
@@ -41,8 +42,11 @@ export async function sendMessage(
 // The inbox comes last, so that someone who joins meanwhile gets no push that opens nothing.
 async function distribute(context: Context, message: Audience & { id: string; number: number }) {
   const { db } = context;
+  const available = availableChannels(context);
 
-  for (const channel of openChannels(context)) await queueDeliveries(context, message, channel);
+  for (const channel of channels) {
+    if (available[channel]) await queueDeliveries(context, message, channel);
+  }
 
   const rows = db
     .selectFrom(selectAudience(db, message).forKeyShare('users').as('audience'))
