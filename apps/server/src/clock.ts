@@ -3,3 +3,7 @@ export interface Clock {
 }
 
 export const systemClock: Clock = { now: () => new Date() };
+
+export function minutesAgo(clock: Clock, minutes: number): Date {
+  return new Date(clock.now().getTime() - minutes * 60_000);
+}

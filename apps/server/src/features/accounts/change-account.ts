@@ -18,10 +18,8 @@ export function changeAccount<Result>(
   userId: string,
   change: (transaction: Context, account: Account) => Promise<Result>,
 ): Promise<Result> {
-  return inTransaction(context, async ({ db }) => {
-    const transaction = { ...context, db };
-
-    const account = await db
+  return inTransaction(context, async (transaction) => {
+    const account = await transaction.db
       .selectFrom('users')
       .select(['id', 'email', 'phone'])
       .where('id', '=', userId)

@@ -1,20 +1,20 @@
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import { hashAddress } from '../sign-in/address';
 import { findChallengeByCode, spendChallenge, type CodeProof } from '../sign-in/challenges';
 
 export function deleteAccount(context: Context, userId: string): Promise<void> {
-  return context.db.transaction().execute((db) => erase({ ...context, db }, userId));
+  return inTransaction(context, (transaction) => erase(transaction, userId));
 }
 
 /** Resolves to whether the address to which the code went had an account. */
 export async function deleteAccountByCode(context: Context, proof: CodeProof): Promise<boolean> {
   const challenge = await findChallengeByCode(context, { purpose: 'delete-account' }, proof);
 
-  return context.db.transaction().execute(async (db) => {
-    const transaction = { ...context, db };
+  return inTransaction(context, async (transaction) => {
     await spendChallenge(transaction, challenge);
 
-    const user = await db
+    const user = await transaction.db
       .selectFrom('users')
       .select('id')
       .where(challenge.kind, '=', challenge.address)

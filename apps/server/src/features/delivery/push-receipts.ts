@@ -1,5 +1,7 @@
 import { sql, type Selectable } from 'kysely';
+import { minutesAgo } from '../../clock';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import type { PushTickets } from '../../db/tables';
 import type { Outcome } from '../../gateways/outcome';
 import { retryAlone } from './retry-alone';
@@ -41,12 +43,10 @@ export async function readPushReceipts(context: Context): Promise<void> {
   const { db, clock, pushSender } = context;
   if (!pushSender) return;
 
-  const minutesAgo = (minutes: number) => new Date(clock.now().getTime() - minutes * 60_000);
-
   const ready = db
     .selectFrom('pushTickets')
     .selectAll()
-    .where('sentAt', '<=', minutesAgo(minutesUntilReady))
+    .where('sentAt', '<=', minutesAgo(clock, minutesUntilReady))
     .orderBy('id')
     .limit(ticketsPerRequest);
 
@@ -60,13 +60,16 @@ export async function readPushReceipts(context: Context): Promise<void> {
     for (const ticket of tickets) {
       const receipt = receipts.get(ticket.id);
       if (receipt) {
-        await db.transaction().execute((db) => applyReceipt({ ...context, db }, ticket, receipt));
+        await inTransaction(context, (transaction) => applyReceipt(transaction, ticket, receipt));
       }
       lastId = ticket.id;
     }
   }
 
-  await db.deleteFrom('pushTickets').where('sentAt', '<', minutesAgo(minutesUntilGone)).execute();
+  await db
+    .deleteFrom('pushTickets')
+    .where('sentAt', '<', minutesAgo(clock, minutesUntilGone))
+    .execute();
 }
 
 async function applyReceipt(context: Context, ticket: Selectable<PushTickets>, receipt: Outcome) {

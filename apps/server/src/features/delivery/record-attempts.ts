@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import type { DeliveryState } from '../../db/tables';
 import type { Outcome } from '../../gateways/outcome';
 import type { Attempt } from './notice';
@@ -25,9 +26,9 @@ export async function recordAttempts(context: Context, batch: Batch, attempts: A
   if (verdicts.some(({ state }) => state === 'pending')) {
     const retry = { ...batch, attempts: batch.attempts + 1 };
 
-    await context.db.transaction().execute(async (db) => {
-      await storeVerdicts({ ...context, db }, batch, verdicts);
-      await queueBatches({ ...context, db }, [retry], retryDelay);
+    await inTransaction(context, async (transaction) => {
+      await storeVerdicts(transaction, batch, verdicts);
+      await queueBatches(transaction, [retry], retryDelay);
     });
   } else {
     await storeVerdicts(context, batch, verdicts);

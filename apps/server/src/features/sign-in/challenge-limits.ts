@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { minutesAgo } from '../../clock';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 
@@ -48,12 +49,8 @@ export async function checkSmsCeiling(context: Context): Promise<void> {
 export async function forgetOldChallenges(context: Context): Promise<void> {
   await context.db
     .deleteFrom('challenges')
-    .where('createdAt', '<=', minutesAgo(context, minutesInADay))
+    .where('createdAt', '<=', minutesAgo(context.clock, minutesInADay))
     .execute();
-}
-
-export function minutesAgo({ clock }: Context, minutes: number): Date {
-  return new Date(clock.now().getTime() - minutes * 60_000);
 }
 
 function totalsOfLast(context: Context, minutes: number) {
@@ -61,5 +58,5 @@ function totalsOfLast(context: Context, minutes: number) {
     .selectFrom('challenges')
     .select(sql<number>`count(*)::integer`.as('count'))
     .select(sql<number>`coalesce(sum(wrong_codes), 0)::integer`.as('wrongCodes'))
-    .where('createdAt', '>', minutesAgo(context, minutes));
+    .where('createdAt', '>', minutesAgo(context.clock, minutes));
 }

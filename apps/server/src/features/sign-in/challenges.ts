@@ -1,17 +1,13 @@
 // A challenge is a code sent to an address. Whoever returns it has proved that the address is theirs.
 import { randomInt, randomUUID } from 'node:crypto';
 import type { NotNull } from 'kysely';
+import { minutesAgo } from '../../clock';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import type { ChallengePurpose, UserLanguage } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import { hashAddress, type Address } from './address';
-import {
-  checkCodesAsked,
-  checkSmsCeiling,
-  checkWrongCodes,
-  minutesAgo,
-  takeTurns,
-} from './challenge-limits';
+import { checkCodesAsked, checkSmsCeiling, checkWrongCodes, takeTurns } from './challenge-limits';
 import { createToken, hashToken, hashWithKey } from './tokens';
 
 const minutesToAnswer = 10;
@@ -41,16 +37,14 @@ export async function openChallenge(context: Context, challenge: Errand & Omit<C
   const linkToken = hasLink ? createToken() : undefined;
   const addressHash = hashAddress(context, challenge.address);
 
-  await context.db.transaction().execute(async (db) => {
-    const transaction = { ...context, db };
-
+  await inTransaction(context, async (transaction) => {
     await takeTurns(transaction, addressHash);
     await checkCodesAsked(transaction, addressHash);
     // A link cannot be guessed, so a stranger's wrong codes need not keep its owner out.
     if (!hasLink) await checkWrongCodes(transaction, addressHash);
     if (challenge.kind === 'phone') await checkSmsCeiling(transaction);
 
-    await db
+    await transaction.db
       .insertInto('challenges')
       .values({
         ...challenge,
@@ -72,9 +66,7 @@ export async function findChallengeByCode(
   { purpose, askedBy }: Errand,
   proof: CodeProof,
 ): Promise<Challenge> {
-  const challenge = await context.db.transaction().execute(async (db) => {
-    const transaction = { ...context, db };
-
+  const challenge = await inTransaction(context, async (transaction) => {
     const open = await selectOpenChallenges(transaction)
       .where('id', '=', proof.challengeId)
       .where('purpose', '=', purpose)
@@ -86,7 +78,7 @@ export async function findChallengeByCode(
     await checkWrongCodes(transaction, open.addressHash);
     if (open.codeHash === hashCode(context, proof)) return open;
 
-    await db
+    await transaction.db
       .updateTable('challenges')
       .set({ wrongCodes: open.wrongCodes + 1 })
       .where('id', '=', open.id)
@@ -121,7 +113,7 @@ function selectOpenChallenges(context: Context) {
     .selectAll()
     .where('address', 'is not', null)
     .where('wrongCodes', '<', wrongCodesAllowed)
-    .where('createdAt', '>', minutesAgo(context, minutesToAnswer))
+    .where('createdAt', '>', minutesAgo(context.clock, minutesToAnswer))
     .$narrowType<{ address: NotNull }>();
 }
 

@@ -85,3 +85,8 @@ export async function resumeSession(
 export async function endSession({ db }: Context, caller: Caller): Promise<void> {
   await db.deleteFrom('sessions').where('tokenHash', '=', caller.sessionTokenHash).execute();
 }
+
+/** Their devices go with them, so a phone that was put away gets no more pushes. */
+export async function endExpiredSessions({ db, clock }: Context): Promise<void> {
+  await db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
+}

@@ -1,6 +1,7 @@
 import type { Session, SignInProof } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import { getUser } from '../accounts/profile';
 import { makeContactMember } from '../contacts/become-member';
 import {
@@ -17,9 +18,7 @@ export async function signIn(context: Context, proof: SignInProof): Promise<Sess
       ? await findChallengeByLink(context, proof.linkToken)
       : await findChallengeByCode(context, { purpose: 'sign-in' }, proof);
 
-  return context.db.transaction().execute(async (db) => {
-    const transaction = { ...context, db };
-
+  return inTransaction(context, async (transaction) => {
     await spendChallenge(transaction, challenge);
     await makeContactMember(transaction, challenge.address);
     const userId = await claimAccount(transaction, challenge);
