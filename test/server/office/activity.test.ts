@@ -38,6 +38,20 @@ test('a message whose request is repeated is listed once', async () => {
   expect(await readLog()).toEqual(['Ana sent the message Snow day']);
 });
 
+test.each([
+  ['approveGroupMember', 'Ana approved a request to join Choir'],
+  ['removeGroupMember', 'Ana removed a member or a request from Choir'],
+])('%s is listed once when its request is repeated', async (decide, entry) => {
+  const { parish, api, readLog } = await givenDesk();
+  const [group, asker] = [await given.group(parish), await given.user()];
+  await given.membership(asker, group, { status: 'requested' });
+
+  await api[decide](group.id, asker.id);
+  await api[decide](group.id, asker.id);
+
+  expect(await readLog()).toEqual([entry]);
+});
+
 test('a cancellation names its date', async () => {
   const { parish, api, readLog } = await givenDesk();
   const event = await given.event(parish, { title: 'Mass', start: '2027-01-10T09:00' });

@@ -50,14 +50,16 @@ export function setMembership(
   });
 }
 
-/** Also withdraws or declines a request to join. */
-export function endMembership(context: Context, userId: string, groupId: string): Promise<void> {
+/** Also withdraws or declines a request to join. Resolves to whether there was either. */
+export function endMembership(context: Context, userId: string, groupId: string): Promise<boolean> {
   return changeAccount(context, userId, async ({ db }) => {
-    await db
+    const { numDeletedRows } = await db
       .deleteFrom('memberships')
       .where('userId', '=', userId)
       .where('groupId', '=', groupId)
-      .execute();
+      .executeTakeFirstOrThrow();
+
+    return numDeletedRows > 0;
   });
 }
 

@@ -36,15 +36,20 @@ export function approveGroupMember(
   userId: string,
 ): Promise<void> {
   return inTransaction(context, async (transaction) => {
-    const approved = await transaction.db
+    const membership = await transaction.db
+      .selectFrom('memberships')
+      .select('status')
+      .where((eb) => eb.and({ groupId, userId }))
+      .forUpdate()
+      .executeTakeFirst();
+    if (!membership) throw new Refusal('not_found', 'This person has not asked to join');
+    if (membership.status === 'member') return;
+
+    await transaction.db
       .updateTable('memberships')
       .set({ status: 'member' })
-      .where('groupId', '=', groupId)
-      .where('userId', '=', userId)
-      .returning('userId')
-      .executeTakeFirst();
-    if (!approved) throw new Refusal('not_found', 'This person has not asked to join');
-
+      .where((eb) => eb.and({ groupId, userId }))
+      .execute();
     await recordRosterChange(transaction, groupId, 'approved a request to join');
   });
 }
@@ -55,7 +60,9 @@ export function removeGroupMember(
   userId: string,
 ): Promise<void> {
   return inTransaction(context, async (transaction) => {
-    await endMembership(transaction, userId, groupId);
+    const wasListed = await endMembership(transaction, userId, groupId);
+    if (!wasListed) return;
+
     await recordRosterChange(transaction, groupId, 'removed a member or a request from');
   });
 }
