@@ -158,13 +158,20 @@ test("staff are not sent a member's email address or phone", async () => {
 
 test('an archived group is listed for staff only', async () => {
   const { group, editor } = await groupWithEditor();
-  await given.membership(editor, group);
 
   await editor.api.editGroup(group.id, { ...group, archived: true });
 
   expect((await guest.listGroups(group.parishId)).groups).toEqual([]);
-  expect(await membershipsOf(editor)).toEqual([]);
   expect((await editor.api.listStaffGroups(group.parishId)).groups).toHaveLength(1);
+});
+
+test("an archived group is no longer among its members' groups", async () => {
+  const { group, editor } = await groupWithEditor();
+  await given.membership(editor, group);
+
+  await editor.api.editGroup(group.id, { ...group, archived: true });
+
+  expect(await membershipsOf(editor)).toEqual([]);
 });
 
 test('an archived group cannot be joined', async () => {

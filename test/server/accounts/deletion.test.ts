@@ -123,10 +123,15 @@ test("only an address's owner learns that it has no account", async () => {
   expect(await submit('/delete-account/confirm', proof)).toContain('There is no account');
 });
 
+test('the web page says that an address is mistyped', async () => {
+  const page = await submit('/delete-account', { address: 'ann@' });
+
+  expect(page).toContain('That is not an email address');
+});
+
 test('a mistyped address is shown again, as text', async () => {
   const page = await submit('/delete-account', { address: '"><b>ann@' });
 
-  expect(page).toContain('That is not an email address');
   expect(page).toContain('value="&quot;&gt;&lt;b&gt;ann@"');
 });
 

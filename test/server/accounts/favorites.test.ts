@@ -66,10 +66,18 @@ test('a parish that does not exist cannot be a favorite', async () => {
   await expect(api.addFavorite('nowhere')).rejects.toMatchObject({ status: 404 });
 });
 
-test('a new order passes over unknown ids, and puts what it leaves out last', async () => {
+test('a new order passes over unknown and repeated ids', async () => {
+  const { api, ids } = await userWithFavorites(['A', 'B']);
+
+  const favorites = await api.orderFavorites([ids.B, 'nowhere', ids.A, ids.B]);
+
+  expect(namesOf(favorites)).toEqual(['B', 'A']);
+});
+
+test('a new order puts what it leaves out last', async () => {
   const { api, ids } = await userWithFavorites(['A', 'B', 'C', 'D']);
 
-  const favorites = await api.orderFavorites([ids.D, 'nowhere', ids.B, ids.D]);
+  const favorites = await api.orderFavorites([ids.D, ids.B]);
 
   expect(namesOf(favorites)).toEqual(['D', 'B', 'A', 'C']);
 });
@@ -84,7 +92,7 @@ test("removing a favorite keeps the parish's groups", async () => {
   expect((await api.listMemberships()).memberships).toHaveLength(1);
 });
 
-test("if asked, it leaves that parish's groups and no others", async () => {
+test("removing a favorite can leave that parish's groups, and no others", async () => {
   const { api, ids } = await userWithFavorites(['A', 'B']);
   await api.setMembership((await given.group({ id: ids.A })).id);
   await api.setMembership((await given.group({ id: ids.B })).id);

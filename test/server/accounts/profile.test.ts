@@ -35,6 +35,16 @@ test('a new phone does not count until it is verified', async () => {
   expect(await user.api.getMe()).toMatchObject({ phone: null, phoneVerified: false });
 });
 
+test('a new email address leads to no account until it is verified', async () => {
+  const user = await given.user();
+  const email = newEmail();
+  await askToAdd(user, { email });
+
+  const owner = await signInAs({ email });
+
+  expect(owner.id).not.toBe(user.id);
+});
+
 test('a verified phone signs in to the same account', async () => {
   const user = await given.user();
   const phone = newPhone();

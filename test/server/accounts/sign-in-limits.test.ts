@@ -53,6 +53,18 @@ test('asking again buys no more than twenty guesses a day', async () => {
   await expect(guest.signIn(await askToSignIn({ email }))).rejects.toMatchObject(tooOften);
 });
 
+test('another copy of the server gives an address no more guesses', async () => {
+  const copy = await startTestServer({ DATABASE_URL: settings.DATABASE_URL });
+  onTestFinished(copy.stop);
+  copy.clock.set(clock.now());
+  const email = newEmail();
+  await guessTwentyTimes({ email });
+
+  const proof = await codesFrom(copy).askToSignIn({ email });
+
+  await expect(copy.guest.signIn(proof)).rejects.toMatchObject(tooOften);
+});
+
 test('wrong guesses are forgiven after a day', async () => {
   const phone = newPhone();
   clock.set('2027-01-07T15:00:00Z');

@@ -33,6 +33,14 @@ test('a link that a mail scanner has opened twice still signs its owner in', asy
   expect(await guest.signIn({ linkToken })).toMatchObject({ user: { email } });
 });
 
+test("a link's page has nothing that a scanner with scripts would run", async () => {
+  const { link } = await askForLink(newEmail());
+
+  const page = await (await fetch(link)).text();
+
+  expect(page).not.toMatch(/<script|http-equiv/);
+});
+
 test('a code works once, also when several redeem it at the same moment', async () => {
   const proof = await askToSignIn({ email: newEmail() });
 
@@ -65,13 +73,21 @@ test('a code works to the last second of its ten minutes', async () => {
   expect(await guest.signIn(proof)).toHaveProperty('token');
 });
 
-test('after ten minutes neither the code nor the link works', async () => {
+test('a code does not work after ten minutes', async () => {
   clock.set('2027-01-07T15:00:00Z');
-  const { proof, linkToken } = await askForLink(newEmail());
+  const proof = await askToSignIn({ email: newEmail() });
 
   clock.set('2027-01-07T15:10:00Z');
 
   await expect(guest.signIn(proof)).rejects.toMatchObject(expired);
+});
+
+test('a link does not work after ten minutes', async () => {
+  clock.set('2027-01-07T15:00:00Z');
+  const { linkToken } = await askForLink(newEmail());
+
+  clock.set('2027-01-07T15:10:00Z');
+
   await expect(guest.signIn({ linkToken })).rejects.toMatchObject(expired);
 });
 
@@ -81,14 +97,19 @@ test('a code for adding an address signs nobody in', async () => {
   await expect(guest.signIn(proof)).rejects.toMatchObject(expired);
 });
 
-test('no code, link or session token is stored as it was sent', async () => {
+test('neither a code nor its link is stored as it was sent', async () => {
   const { proof, linkToken } = await askForLink(newEmail());
-  const { token } = await signInAs({ email: newEmail() });
 
   const stored = await storedText(context);
 
   expect(stored).toContain(proof.challengeId);
-  expect(stored).not.toMatch(new RegExp(`\\b${proof.code}\\b|${linkToken}|${token}`));
+  expect(stored).not.toMatch(new RegExp(`\\b${proof.code}\\b|${linkToken}`));
+});
+
+test("a session's token is not stored as it was given", async () => {
+  const { token } = await signInAs({ email: newEmail() });
+
+  expect(await storedText(context)).not.toContain(token);
 });
 
 test("a stored code cannot be checked without the server's key", async () => {
@@ -130,13 +151,16 @@ test.each([
   expect(user.id).toBe(id);
 });
 
-test('someone who signs up in Spanish is written to in Spanish', async () => {
+test('a code that is asked for in Spanish is mailed in Spanish', async () => {
   const email = newEmail();
 
-  const user = await signInAs({ email, language: 'es' });
+  await guest.requestCode({ email, language: 'es' });
 
   expect(lastMailTo(email).subject).toContain('es su código');
-  expect(user.language).toBe('es');
+});
+
+test("a first sign-in sets the account's language", async () => {
+  expect(await signInAs({ email: newEmail(), language: 'es' })).toMatchObject({ language: 'es' });
 });
 
 test('a later sign-in leaves the chosen language alone', async () => {

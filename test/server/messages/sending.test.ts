@@ -149,7 +149,7 @@ test("a message outlives its sender's account, under the parish's name", async (
   const staff = await given.staff(parish, 'editor', { displayName: 'Ana Reyes' });
   const message = await staff.api.sendMessage(parish.id, draft());
 
-  await context.db.deleteFrom('users').where('id', '=', staff.id).execute();
+  await staff.api.deleteMe();
 
   expect(await reportOn(message)).toMatchObject({ sentBy: 'St. Kilian' });
 });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { startMessagingServer } from './messaging-server';
 
-const { url, given, outbox, context, deliver, reportOn, textsTo, givenTexter, newPhone } =
+const { url, given, worker, outbox, context, deliver, reportOn, textsTo, givenTexter, newPhone } =
   await startMessagingServer();
 
 function callBack(address, fields, signature = outbox.smsSignature) {
@@ -33,6 +33,16 @@ test('a long message is cut to 300 characters, name and tail included', async ()
   const [{ body }] = textsTo(phone);
   expect(body).toMatch(/^St\. Odo.*read more in the app$/s);
   expect(body).toHaveLength(300);
+});
+
+test('a text that meets a temporary fault is tried again', async () => {
+  const { parish, phone } = await givenParishWithTexter();
+  outbox.defer(phone, 1);
+
+  await deliver(parish);
+  await worker.skipMinutes(1);
+
+  expect(textsTo(phone)).toHaveLength(1);
 });
 
 test('a text that Twilio later reports undelivered has failed', async () => {
@@ -79,6 +89,17 @@ test.each(['STOP', ' stop. ', 'Unsubscribe'])(
     expect(textsTo(phone)).toEqual([]);
   },
 );
+
+test('a STOP that comes while a message waits withholds its text', async () => {
+  const { parish, phone } = await givenParishWithTexter();
+  await worker.pause();
+  await given.message(parish);
+
+  await reply(phone, 'STOP');
+  await worker.finish();
+
+  expect(textsTo(phone)).toEqual([]);
+});
 
 test('a user is told that their number has texted STOP', async () => {
   const phone = newPhone();

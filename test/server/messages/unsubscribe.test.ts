@@ -33,6 +33,14 @@ test('opening an unsubscribe link changes nothing', async () => {
   expect(subjectsMailedTo(member)).toEqual(['Before', 'After']);
 });
 
+test('the unsubscribe page has nothing that a scanner with scripts would run', async () => {
+  const { link } = await givenMailedMember();
+
+  const page = await (await fetch(link)).text();
+
+  expect(page).not.toMatch(/<script|http-equiv/);
+});
+
 test.each([
   ['URL-encoded', URLSearchParams],
   ['multipart', FormData],
