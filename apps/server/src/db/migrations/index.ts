@@ -22,6 +22,7 @@ import * as seriesIdentity from './020-series-identity';
 import * as usualDays from './021-usual-days';
 import * as bulletinLists from './022-bulletin-lists';
 import * as unusedUploads from './023-unused-uploads';
+import * as lastingCounts from './024-lasting-counts';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -48,4 +49,5 @@ export const migrations: Record<string, Migration> = {
   '021-usual-days': usualDays,
   '022-bulletin-lists': bulletinLists,
   '023-unused-uploads': unusedUploads,
+  '024-lasting-counts': lastingCounts,
 };

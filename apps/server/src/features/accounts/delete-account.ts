@@ -25,7 +25,7 @@ export async function deleteAccountByCode(context: Context, proof: CodeProof): P
   });
 }
 
-/** The foreign keys delete what was the user's own, and leave what they wrote to the parish. */
+/** The foreign keys delete what was the user's own, and take their id off what the parish keeps. */
 async function erase(transaction: Context, userId: string): Promise<void> {
   const { db } = transaction;
   const endChallenges = db.updateTable('challenges').set({ address: null });

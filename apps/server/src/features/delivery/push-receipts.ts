@@ -91,10 +91,10 @@ async function applyReceipt(context: Context, ticket: Selectable<PushTickets>, r
     const failed = await delivery
       .set({ state: 'failed', reason: receipt.reason })
       .where((eb) => eb.not(eb.exists(otherTickets)))
-      .returning(['userId', 'messageId', 'channel', 'attempts'])
+      .returning(['messageId', 'channel', 'attempts'])
       .executeTakeFirst();
 
-    if (failed && receipt.status === 'deferred') await retryAlone(context, failed);
+    if (failed && receipt.status === 'deferred') await retryAlone(context, { ...failed, userId });
   }
 
   if (receipt.status === 'refused' && receipt.gone) await forgetDevice(context, token, sentAt);

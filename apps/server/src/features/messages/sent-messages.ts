@@ -36,7 +36,7 @@ function selectSent(db: Database, parishId: string) {
     .leftJoin('users', 'users.id', 'messages.sentBy')
     .select([
       'users.displayName as senderName',
-      countInInbox('userId').as('recipients'),
+      countInInbox('messageId').as('recipients'),
       countInInbox('readAt').as('read'),
       tally('push').as('push'),
       tally('email').as('email'),
@@ -46,17 +46,18 @@ function selectSent(db: Database, parishId: string) {
     .where('messages.bulletinId', 'is', null);
 }
 
-function countInInbox(column: 'userId' | 'readAt') {
+function countInInbox(column: 'messageId' | 'readAt') {
   return sql<number>`(select count(${sql.ref(column)})::int from inbox where message_id = messages.id)`;
 }
 
 // No provider promises a final report, so what it accepted counts until it says otherwise.
+// What was pending when its account was deleted is never sent.
 function tally(channel: Channel) {
   return sql<Tally>`(
     select json_build_object(
-      'pending', count(*) filter (where state = 'pending'),
+      'pending', count(*) filter (where state = 'pending' and user_id is not null),
       'delivered', count(*) filter (where state in ('accepted', 'delivered')),
-      'failed', count(*) filter (where state = 'failed')
+      'failed', count(*) filter (where state = 'failed' or (state = 'pending' and user_id is null))
     )
     from deliveries
     where message_id = messages.id and channel = ${channel}
