@@ -51,3 +51,18 @@ test('a browser asks again for the page that names the scripts', async ({ reques
 
   expect(response.headers()['cache-control']).toContain('max-age=0');
 });
+
+test('a tab whose script an upgrade has replaced offers to reload', async ({
+  given,
+  parish,
+  signedInPage,
+}) => {
+  const publisher = await given.publisher();
+  await publisher.api.appointStaff(parish.id, { email: publisher.email, role: 'admin' });
+  const page = await signedInPage(publisher, `/parishes/${parish.id}/groups`);
+  await page.route('**/office/assets/*.js', (route) => route.fulfill({ status: 404 }));
+
+  await page.getByLabel('Working for').selectOption('Publisher');
+
+  await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible();
+});

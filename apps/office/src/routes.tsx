@@ -4,31 +4,31 @@ import { BulletinsPage } from './features/bulletins/bulletins-page';
 import { BulletinEditorPage } from './features/bulletins/editor-page';
 import { WordImportPage } from './features/bulletins/word-import-page';
 import { ChecksPage } from './features/checks/checks-page';
+import { ContactsPage } from './features/contacts/contacts-page';
+import { ImportContactsPage } from './features/contacts/import-contacts-page';
 import { DetailsPage } from './features/details/details-page';
+import { EditEventPage, NewEventPage } from './features/events/editor/editor-pages';
+import { EventsPage } from './features/events/events-page';
+import { CalendarImportPage } from './features/events/import/import-page';
 import { ExportPage } from './features/export/export-page';
 import { GroupPage } from './features/groups/group-page';
 import { GroupsPage } from './features/groups/groups-page';
 import { ComposerPage } from './features/messages/composer-page';
 import { MessagesPage } from './features/messages/messages-page';
 import { SentMessagePage } from './features/messages/sent-message-page';
-import { ContactsPage } from './features/contacts/contacts-page';
-import { ImportContactsPage } from './features/contacts/import-contacts-page';
-import { publisherPages } from './features/publisher/routes';
-import { EditEventPage, NewEventPage } from './features/events/editor/editor-pages';
-import { EventsPage } from './features/events/events-page';
-import { CalendarImportPage } from './features/events/import/import-page';
 import { LinkPage } from './features/sign-in/link-page';
 import { StaffPage } from './features/staff/staff-page';
 import { ParishArea, PublisherArea, AdminArea, FirstPage } from './shell/areas';
 import { FaultPage, NotFoundPage } from './shell/dead-ends';
 import { SignedIn } from './shell/signed-in';
+import { Loading } from './ui/loading';
 
 /** Under /office/parishes/:parishId, for all of its staff. */
 const staffRoutes: RouteObject[] = [
+  { index: true, Component: FirstPage },
   { path: 'bulletins', Component: BulletinsPage },
   { path: 'bulletins/import', Component: WordImportPage },
   { path: 'bulletins/:bulletinId', Component: BulletinEditorPage },
-  { index: true, Component: FirstPage },
   { path: 'events', Component: EventsPage },
   { path: 'events/new', Component: NewEventPage },
   { path: 'events/import', Component: CalendarImportPage },
@@ -51,8 +51,15 @@ const adminRoutes: RouteObject[] = [
   { path: 'export', Component: ExportPage },
 ];
 
-/** Under /office/publisher. */
-const publisherRoutes: RouteObject[] = [...publisherPages, { index: true, Component: FirstPage }];
+/** Under /office/publisher. Its pages hold the liturgical calendar, which a parish need not fetch. */
+const publisherRoutes: RouteObject[] = [
+  { index: true, Component: FirstPage },
+  {
+    path: '*',
+    lazy: { Component: async () => (await import('./features/publisher/routes')).PublisherPages },
+    HydrateFallback: Loading,
+  },
+];
 
 export const routes: RouteObject[] = [
   { path: 'sign-in/link', Component: LinkPage, ErrorBoundary: FaultPage },

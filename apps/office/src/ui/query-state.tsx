@@ -1,6 +1,7 @@
-import { Button, Center, Loader, Stack } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { ErrorText } from './error-text';
+import { Loading } from './loading';
 
 interface QueryStateProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
@@ -22,9 +23,5 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
     );
   }
 
-  return (
-    <Center role="status" aria-label="Loading" p="xl">
-      <Loader type="dots" />
-    </Center>
-  );
+  return <Loading />;
 }

@@ -1,4 +1,5 @@
-import type { RouteObject } from 'react-router';
+import { useRoutes, type RouteObject } from 'react-router';
+import { NotFoundPage } from '../../shell/dead-ends';
 import { ArtworkPage, NewArtworkPage } from './art/artwork-page';
 import { LibraryPage } from './art/library-page';
 import { DevotionalPage } from './devotionals/devotional-page';
@@ -13,7 +14,7 @@ import { ParishesPage } from './parishes/parishes-page';
 import { PrayerPage } from './prayers/prayer-page';
 import { PrayersPage } from './prayers/prayers-page';
 
-export const publisherPages: RouteObject[] = [
+const routes: RouteObject[] = [
   { path: 'devotionals', Component: PlannerPage },
   { path: 'devotionals/:date', Component: DevotionalPage },
   { path: 'prayers', Component: PrayersPage },
@@ -32,4 +33,9 @@ export const publisherPages: RouteObject[] = [
   { path: 'parishes/import', Component: ImportDirectoryPage },
   { path: 'parishes/new', Component: NewParishPage },
   { path: 'parishes/:id', Component: ParishPage },
+  { path: '*', Component: NotFoundPage },
 ];
+
+export function PublisherPages() {
+  return useRoutes(routes);
+}
