@@ -3,16 +3,15 @@ import {
   Checkbox,
   NativeSelect,
   NumberInput,
-  Textarea,
   TextInput,
   type CheckboxProps,
   type NativeSelectProps,
   type NumberInputProps,
-  type TextareaProps,
   type TextInputProps,
 } from '@mantine/core';
 import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { GrowingTextarea, type GrowingTextareaProps } from './growing-textarea';
 
 interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -41,8 +40,8 @@ export function TextField<Values extends FieldValues, Output>({
 export function TextAreaField<Values extends FieldValues, Output>({
   control,
   ...props
-}: Binding<Values, Output> & TextareaProps) {
-  return <Textarea autosize minRows={3} {...useField({ control, ...props })} {...props} />;
+}: Binding<Values, Output> & GrowingTextareaProps) {
+  return <GrowingTextarea {...useField({ control, ...props })} {...props} />;
 }
 
 export function SelectField<Values extends FieldValues, Output>({

@@ -1,4 +1,5 @@
-import { Textarea, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
+import { GrowingTextarea } from '../../ui/growing-textarea';
 
 interface LimitedTextProps {
   label: string;
@@ -30,5 +31,5 @@ export function LimitedText({
     onChange: (event: { target: { value: string } }) => onChange(event.target.value),
   };
 
-  return minRows ? <Textarea autosize minRows={minRows} {...field} /> : <TextInput {...field} />;
+  return minRows ? <GrowingTextarea minRows={minRows} {...field} /> : <TextInput {...field} />;
 }
