@@ -11,21 +11,26 @@ import { Roster } from './roster';
 import { useGroupMembers, useGroups } from './use-groups';
 
 export function GroupPage() {
-  const { groupId } = useParams();
+  const { groupId = '' } = useParams();
   const query = useGroups();
+  const members = useGroupMembers(groupId);
 
   return (
     <QueryState query={query}>
       {(groups) => {
         const group = groups.find(({ id }) => id === groupId);
-        return group ? <GroupView group={group} /> : <NotFoundPage />;
+        return group ? <GroupView group={group} members={members} /> : <NotFoundPage />;
       }}
     </QueryState>
   );
 }
 
-function GroupView({ group }: { group: StaffGroup }) {
-  const members = useGroupMembers(group.id);
+interface GroupViewProps {
+  group: StaffGroup;
+  members: ReturnType<typeof useGroupMembers>;
+}
+
+function GroupView({ group, members }: GroupViewProps) {
   const [isEditing, dialog] = useDisclosure();
 
   const actions = (

@@ -1,13 +1,14 @@
 import { Table, Text } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
 import { QueryState } from '../../ui/query-state';
 import { Section } from '../../ui/section';
 import { AppointForm } from './appoint-form';
 import { StaffRow } from './staff-row';
-import { useStaff } from './use-staff';
+import { staffQuery } from './use-staff';
 
 /** For the parish's admins and for the publisher. */
 export function ParishStaff({ parishId }: { parishId: string }) {
-  const query = useStaff(parishId);
+  const query = useQuery(staffQuery(parishId));
 
   return (
     <QueryState query={query}>

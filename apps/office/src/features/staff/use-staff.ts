@@ -1,5 +1,5 @@
 import type { NewStaffMember, StaffMember } from '@parish/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useMutation } from '@tanstack/react-query';
 import { api } from '../../data/api';
 import { queryClient } from '../../data/query-client';
 import { toast } from '../../ui/toast';
@@ -7,8 +7,8 @@ import { toast } from '../../ui/toast';
 // Staff are counted on other pages, and the user may have changed their own role.
 const refreshEverything = () => queryClient.invalidateQueries();
 
-export function useStaff(parishId: string) {
-  return useQuery({ queryKey: ['staff', parishId], queryFn: () => api.listStaff(parishId) });
+export function staffQuery(parishId: string) {
+  return queryOptions({ queryKey: ['staff', parishId], queryFn: () => api.listStaff(parishId) });
 }
 
 export function useAppoint(parishId: string) {

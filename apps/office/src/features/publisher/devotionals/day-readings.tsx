@@ -1,14 +1,18 @@
 import { Accordion, Text } from '@mantine/core';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { api } from '../../../data/api';
 import { QueryState } from '../../../ui/query-state';
 
-export function DayReadings({ date }: { date: string }) {
-  const readings = useQuery({
+export function dayReadingsQuery(date: string) {
+  return queryOptions({
     queryKey: ['publisher', 'readings', date],
     queryFn: () => api.getReadings(date),
     select: ({ sets }) => sets[0]?.readings.filter(({ citation }) => citation !== '') ?? [],
   });
+}
+
+export function DayReadings({ date }: { date: string }) {
+  const readings = useQuery(dayReadingsQuery(date));
 
   return (
     <QueryState query={readings}>

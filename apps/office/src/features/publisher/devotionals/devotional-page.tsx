@@ -2,7 +2,7 @@ import { Checkbox, Grid, Stack } from '@mantine/core';
 import { DevotionalEdit, type Devotional, type DevotionalWording } from '@parish/contract';
 import { monthOf } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Controller, useWatch, type Control } from 'react-hook-form';
 import { useParams } from 'react-router';
@@ -18,7 +18,7 @@ import { useVersionedForm } from '../../../ui/use-versioned-form';
 import { ArtPicker } from '../art/art-picker';
 import { EditorActions } from '../editor-actions';
 import { useReturnTo } from '../use-return-to';
-import { DayReadings } from './day-readings';
+import { DayReadings, dayReadingsQuery } from './day-readings';
 
 async function loadDay(date: string) {
   const [{ devotionals }, en, es] = await Promise.all([
@@ -37,6 +37,7 @@ export function DevotionalPage() {
     queryFn: () => loadDay(date),
     gcTime: 0,
   });
+  usePrefetchQuery(dayReadingsQuery(date));
 
   return (
     <QueryState query={day}>{(loaded) => <DevotionalEditor key={date} {...loaded} />}</QueryState>

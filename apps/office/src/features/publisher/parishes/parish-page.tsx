@@ -1,5 +1,5 @@
 import { addressOf } from '@parish/contract';
-import { useQuery } from '@tanstack/react-query';
+import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { api } from '../../../data/api';
 import { Page } from '../../../ui/page';
@@ -8,6 +8,7 @@ import { Section } from '../../../ui/section';
 import { DetailsForm } from '../../details/details-form';
 import { useParishDetails } from '../../details/use-parish-details';
 import { ParishStaff } from '../../staff/parish-staff';
+import { staffQuery } from '../../staff/use-staff';
 import { Closing } from './closing';
 
 export function ParishPage() {
@@ -17,6 +18,7 @@ export function ParishPage() {
     queryKey: ['publisher', 'parish', id],
     queryFn: () => api.getDirectoryEntry(id),
   });
+  usePrefetchQuery(staffQuery(id));
 
   return (
     <QueryState query={entry}>
