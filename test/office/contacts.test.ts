@@ -23,6 +23,19 @@ test('a preview of contacts says why a row is skipped', async ({ given, signedIn
   expect(await seriousFindings(page)).toEqual([]);
 });
 
+test('the last of thousands of skipped rows is on the last page', async ({
+  given,
+  signedInPage,
+}) => {
+  const { admin, path } = await givenAdmin(given);
+  const page = await signedInPage(admin, `${path}/import`);
+  await chooseFile(page, 'people.csv', `Name,Email\n${'Ana,none\n'.repeat(2_050)}`);
+
+  await page.getByRole('button', { name: 'Page 21' }).click();
+
+  await expect(page.getByRole('row').last()).toContainText('2051');
+});
+
 test('a preview of a newer list says who stays and who goes', async ({ given, signedInPage }) => {
   const { admin, path } = await givenAdmin(given, people.replace('Deceased', ''));
   const page = await signedInPage(admin, `${path}/import`);

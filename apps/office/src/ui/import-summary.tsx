@@ -1,7 +1,7 @@
-import { Stack, Table, Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import type { ImportReport } from '@parish/contract/office';
 import type { ReactNode } from 'react';
-import { ScrollingTable } from './scrolling-table';
+import { SkippedRows } from './skipped-rows';
 
 interface ImportSummaryProps {
   title: string;
@@ -31,7 +31,7 @@ export function ImportSummary({
         {isPreview && <Text c="dimmed">Nothing has been changed yet.</Text>}
       </Stack>
 
-      {report.skipped.length > 0 && <Skipped rows={report.skipped} rowLabel={rowLabel} />}
+      {report.skipped.length > 0 && <SkippedRows rows={report.skipped} rowLabel={rowLabel} />}
       {children}
     </Stack>
   );
@@ -55,25 +55,4 @@ function countsOf(
 /** The button that had the focus is gone by now. */
 function takeFocus(element: HTMLElement | null): void {
   element?.focus();
-}
-
-function Skipped({ rows, rowLabel }: { rows: ImportReport['skipped']; rowLabel: string }) {
-  return (
-    <ScrollingTable label="Skipped">
-      <Table.Thead>
-        <Table.Tr>
-          <Table.Th w="6rem">{rowLabel}</Table.Th>
-          <Table.Th>Why it is skipped</Table.Th>
-        </Table.Tr>
-      </Table.Thead>
-      <Table.Tbody>
-        {rows.map(({ row, reason }, index) => (
-          <Table.Tr key={index}>
-            <Table.Td>{row}</Table.Td>
-            <Table.Td>{reason}</Table.Td>
-          </Table.Tr>
-        ))}
-      </Table.Tbody>
-    </ScrollingTable>
-  );
 }

@@ -1,4 +1,4 @@
-import { Group, Pagination, Stack, Text, TextInput } from '@mantine/core';
+import { Group, Stack, Text, TextInput } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { limits } from '@parish/contract';
 import { pageSize, type PageQuery } from '@parish/contract/office';
@@ -6,6 +6,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { IoSearchOutline } from 'react-icons/io5';
 import { EmptyState } from './empty-state';
+import { PageNumbers } from './page-numbers';
 import { QueryState } from './query-state';
 
 interface PagedListProps<Reply> {
@@ -74,14 +75,7 @@ export function PagedList<Reply extends { total: number }>({
         }
       </QueryState>
 
-      <Pagination
-        total={lastPage}
-        value={page}
-        onChange={setPage}
-        hideWithOnePage
-        getItemProps={(number) => ({ 'aria-label': `Page ${number}` })}
-        getControlProps={(control) => ({ 'aria-label': `Go to the ${control} page` })}
-      />
+      <PageNumbers total={lastPage} value={page} onChange={setPage} />
     </Stack>
   );
 }
