@@ -1,6 +1,7 @@
 import { Stack, Text } from '@mantine/core';
 import type { ImportReport } from '@parish/contract/office';
 import type { ReactNode } from 'react';
+import { figure } from './numbers';
 import { SkippedRows } from './skipped-rows';
 
 interface ImportSummaryProps {
@@ -42,7 +43,7 @@ function countsOf(
   isPreview = false,
 ) {
   const count = (number: number, planned: string, done: string) =>
-    `${number.toLocaleString('en-US')} ${isPreview ? planned : done}`;
+    `${figure(number)} ${isPreview ? planned : done}`;
 
   const counts = [count(added, 'to add', 'added'), count(updated, 'to update', 'updated')];
   if (removed) counts.push(count(removed, 'to remove', 'removed'));

@@ -6,6 +6,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { IoSearchOutline } from 'react-icons/io5';
 import { EmptyState } from './empty-state';
+import { figure } from './numbers';
 import { PageNumbers } from './page-numbers';
 import { QueryState } from './query-state';
 
@@ -61,7 +62,7 @@ export function PagedList<Reply extends { total: number }>({
           }}
         />
         <Text role="status" c="dimmed">
-          {query.data && `${total.toLocaleString('en-US')} ${total === 1 ? noun.one : noun.many}`}
+          {query.data && `${figure(total)} ${total === 1 ? noun.one : noun.many}`}
         </Text>
       </Group>
 

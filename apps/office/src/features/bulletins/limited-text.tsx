@@ -1,5 +1,6 @@
 import { TextInput } from '@mantine/core';
 import { GrowingTextarea } from '../../ui/growing-textarea';
+import { figure } from '../../ui/numbers';
 
 interface LimitedTextProps {
   label: string;
@@ -27,7 +28,7 @@ export function LimitedText({
     ...(hideLabel ? { 'aria-label': label } : { label }),
     value,
     autoFocus,
-    error: value.length > limit && `Shorten this to ${limit.toLocaleString('en-US')} characters.`,
+    error: value.length > limit && `Shorten this to ${figure(limit)} characters.`,
     onChange: (event: { target: { value: string } }) => onChange(event.target.value),
   };
 

@@ -26,7 +26,6 @@ export function ContactsPage() {
       }
     >
       <PagedList
-        key={parish.id}
         queryKey={['contacts', parish.id]}
         load={(query) => api.listContacts(parish.id, query)}
         searchLabel="Search by name or email"

@@ -5,6 +5,7 @@ import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { SelectField, TextAreaField, TextField } from '../../ui/fields';
 import { Form } from '../../ui/form';
+import { figure } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { useGroups } from '../groups/use-groups';
@@ -52,7 +53,7 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
           name="body"
           label="Message"
           minRows={9}
-          description={`${draft.body.length} of ${limits.messageLength} characters`}
+          description={`${figure(draft.body.length)} of ${figure(limits.messageLength)} characters`}
           inputWrapperOrder={['label', 'input', 'error', 'description']}
         />
         <ErrorText error={problem} />

@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { api } from '../../data/api';
 import { useGrant } from '../../data/use-grant';
 import { ErrorText } from '../../ui/error-text';
+import { figure } from '../../ui/numbers';
 import { Section } from '../../ui/section';
 import { channelNames } from './channel-names';
 
@@ -96,5 +97,5 @@ function Sample({ channel, reach, children }: SampleProps) {
 }
 
 function people(count: number): string {
-  return count === 1 ? '1 person' : `${count.toLocaleString('en-US')} people`;
+  return count === 1 ? '1 person' : `${figure(count)} people`;
 }

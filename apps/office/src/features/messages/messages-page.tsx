@@ -5,6 +5,7 @@ import { Link } from 'react-router';
 import { api } from '../../data/api';
 import { useGrant } from '../../data/use-grant';
 import { EmptyState } from '../../ui/empty-state';
+import { figure } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { ParishTime } from '../../ui/parish-time';
 import { QueryState } from '../../ui/query-state';
@@ -78,15 +79,15 @@ function MessageRow({ message }: { message: SentMessage }) {
       </Table.Td>
       <Table.Td>{message.groupName ?? 'Whole parish'}</Table.Td>
       <Table.Td>
-        {delivered} delivered
+        {figure(delivered)} delivered
         {pending > 0 && (
           <Text size="sm" c="dimmed">
-            {pending} on the way
+            {figure(pending)} on the way
           </Text>
         )}
         {failed > 0 && (
           <Text size="sm" c="red">
-            {failed} failed
+            {figure(failed)} failed
           </Text>
         )}
       </Table.Td>

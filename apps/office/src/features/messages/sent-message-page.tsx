@@ -4,6 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { api } from '../../data/api';
 import { useGrant } from '../../data/use-grant';
+import { figure } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { ParishTime } from '../../ui/parish-time';
 import { QueryState } from '../../ui/query-state';
@@ -53,15 +54,16 @@ function Report({ message }: { message: SentMessage }) {
             {channels.map((channel) => (
               <Table.Tr key={channel}>
                 <Table.Th scope="row">{channelNames[channel]}</Table.Th>
-                <Table.Td ta="right">{message.deliveries[channel].delivered}</Table.Td>
-                <Table.Td ta="right">{message.deliveries[channel].pending}</Table.Td>
-                <Table.Td ta="right">{message.deliveries[channel].failed}</Table.Td>
+                <Table.Td ta="right">{figure(message.deliveries[channel].delivered)}</Table.Td>
+                <Table.Td ta="right">{figure(message.deliveries[channel].pending)}</Table.Td>
+                <Table.Td ta="right">{figure(message.deliveries[channel].failed)}</Table.Td>
               </Table.Tr>
             ))}
           </Table.Tbody>
         </Table>
         <Text c="dimmed">
-          Read in the app by {message.read} of {message.recipients}. Opened emails are not tracked.
+          Read in the app by {figure(message.read)} of {figure(message.recipients)}. Opened emails
+          are not tracked.
         </Text>
       </Section>
     </Page>

@@ -97,14 +97,14 @@ function DevotionalEditor({ date, saved, start }: Awaited<ReturnType<typeof load
                 noun="devotional"
                 saving={{ isPending: isSaving, error }}
                 removal={saved && removal}
-                consequence="Readers will get only the day's celebration and a line of scripture."
+                consequence="Readers will get only the day’s celebration and a line of scripture."
               />
             </Stack>
           </Grid.Col>
 
           <Grid.Col span={{ base: 12, md: 5 }}>
             <Stack gap="xl">
-              <Section title="The day's readings">
+              <Section title="The day’s readings">
                 <DayReadings date={date} />
               </Section>
               <Section title="Photo">

@@ -29,7 +29,7 @@ export function ImportDirectoryPage() {
   return (
     <Page
       title="Import a directory"
-      description="New parishes are added and known ones updated. Whatever a parish's own staff have changed is left alone."
+      description="New parishes are added and known ones updated. Whatever a parish’s own staff have changed is left alone."
       back={{ to: '..', label: 'Parishes' }}
     >
       <FileImport

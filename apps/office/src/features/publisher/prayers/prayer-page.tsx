@@ -105,7 +105,7 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
                 noun="prayer"
                 saving={{ isPending: isSaving, error }}
                 removal={saved && removal}
-                consequence={`It will leave the app's ${languageNames[language]} library.`}
+                consequence={`It will leave the app’s ${languageNames[language]} library.`}
               />
             </Stack>
           </Grid.Col>
