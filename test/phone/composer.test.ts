@@ -133,7 +133,17 @@ test('a discarded draft does not come back', async () => {
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
 });
 
-test('offline, sending is blocked and the draft is kept', async () => {
+test('offline, a message cannot be sent', async () => {
+  const { device, at } = await openComposer(await given.parish());
+
+  await setAirplaneMode(device, true);
+  await restartApp(device, { at });
+
+  await screen.findByText(/^Editing needs a connection/);
+  expect(screen.queryByRole('button', { name: 'Preview' })).toBeNull();
+});
+
+test('offline, the draft is kept', async () => {
   const { device, at } = await openComposer(await given.parish());
   await typeInto('Title', 'Snow day');
 
@@ -141,7 +151,6 @@ test('offline, sending is blocked and the draft is kept', async () => {
   await restartApp(device, { at });
 
   expect(await screen.findByDisplayValue('Snow day')).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Preview' })).toBeNull();
 });
 
 test('a colleague on the same phone does not get the draft', async () => {

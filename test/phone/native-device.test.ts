@@ -1,7 +1,7 @@
 // Each test has a library behave as its Swift or Kotlin source shows that it can.
+import { alert } from '@parish/phone/src/device/native/alert';
 import { keychain } from '@parish/phone/src/device/native/keychain';
 import { speech } from '@parish/phone/src/device/native/speech';
-import { alert } from '@parish/phone/src/device/native/alert';
 import * as SecureStore from 'expo-secure-store';
 import * as ExpoSpeech from 'expo-speech';
 import { Alert, AppState } from 'react-native';

@@ -3,18 +3,12 @@ import { AppProviders } from '@parish/phone/src/app-providers';
 import { PrayerRow } from '@parish/phone/src/features/prayers/prayer-row';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { answerAlert, contentsOf } from './support/account';
+import { answerAlert, contentsOf, starsInAccountOf } from './support/account';
 import { openApp, restartApp } from './support/open-app';
 import { guestsPhone, signedInPhone } from './support/phone';
 import { given } from './support/server';
 import { signInAs } from './support/sign-in';
 import { setAirplaneMode, tap } from './support/user';
-
-async function starsOf({ api }) {
-  const { stars } = await api.listStarredPrayers();
-
-  return stars.map(({ prayerId }) => prayerId);
-}
 
 async function userWhoStarredHope() {
   const user = await given.user();
@@ -31,7 +25,9 @@ test('a guest’s stars join those of the account', async () => {
 
   await signInAs(user.email);
 
-  await waitFor(async () => expect(await starsOf(user)).toEqual(['act-of-hope', 'rosary']));
+  await waitFor(async () =>
+    expect(await starsInAccountOf(user)).toEqual(['act-of-hope', 'rosary']),
+  );
 });
 
 test('stars changed offline reach the account later, also after a restart', async () => {
@@ -45,7 +41,7 @@ test('stars changed offline reach the account later, also after a restart', asyn
 
   await setAirplaneMode(device, false);
 
-  await waitFor(async () => expect(await starsOf(user)).toEqual(['act-of-faith']));
+  await waitFor(async () => expect(await starsInAccountOf(user)).toEqual(['act-of-faith']));
 });
 
 test('signing out clears the stars from the phone', async () => {

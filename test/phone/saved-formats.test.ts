@@ -1,7 +1,10 @@
 // These strings are what installed apps have saved. Never edit one: add a test for a new format.
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { starsInAccountOf } from './support/account';
 import { openApp } from './support/open-app';
 import { guestsPhone } from './support/phone';
+import { given } from './support/server';
+import { signInAs } from './support/sign-in';
 
 test('favorites saved in the first format still open', async () => {
   const device = guestsPhone();
@@ -49,4 +52,18 @@ test('reminders saved in the first format still open', async () => {
   await openApp({ device, at: '/reminders' });
 
   expect(await screen.findByText('Family Mass')).toBeVisible();
+});
+
+test('changes held in the first format are still sent', async () => {
+  const user = await given.user({ email: 'mary@example.org' });
+  const device = guestsPhone();
+  device.storage.set(
+    'held/star-changes.v1',
+    '[{"owner":{"id":"7a1d2e3f-0b1c-4d2e-8f3a-4b5c6d7e8f90","email":"mary@example.org","phone":null},"change":{"prayerId":"act-of-hope","starred":true}}]',
+  );
+  await openApp({ device, at: '/profile' });
+
+  await signInAs(user.email);
+
+  await waitFor(async () => expect(await starsInAccountOf(user)).toEqual(['act-of-hope']));
 });
