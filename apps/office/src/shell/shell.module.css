@@ -71,7 +71,7 @@
 }
 
 .skip:not(:focus) {
-  translate: 0 -100%;
+  translate: 0 -200%;
 }
 
 @media (width < 48em) {
