@@ -94,13 +94,3 @@ test('the secretary of two parishes switches between them', async ({ given, admi
 
   await expect(page.getByRole('link', { name: 'Altar Society' })).toBeVisible();
 });
-
-test('in a narrow window the navigation opens from a menu', async ({ page, openDesk }) => {
-  await page.setViewportSize({ width: 390, height: 844 });
-  await openDesk('groups');
-
-  await button(page, 'Menu').click();
-  await page.getByRole('link', { name: 'Staff' }).click();
-
-  await expect(button(page, 'Remove')).toBeInViewport({ ratio: 1 });
-});

@@ -10,9 +10,15 @@ export type GrowingTextareaProps = ComponentProps<typeof Textarea>;
 export function GrowingTextarea({ minRows = 3, maxRows, ...props }: GrowingTextareaProps) {
   if (!growsByItself) return <Textarea autosize minRows={minRows} maxRows={maxRows} {...props} />;
 
-  const bounds = { minHeight: heightOf(minRows), maxHeight: maxRows && heightOf(maxRows) };
+  const input = {
+    fieldSizing: 'content',
+    // A long web address must not widen it.
+    contain: 'inline-size',
+    minHeight: heightOf(minRows),
+    maxHeight: maxRows && heightOf(maxRows),
+  } as const;
 
-  return <Textarea styles={{ input: { fieldSizing: 'content', ...bounds } }} {...props} />;
+  return <Textarea styles={{ input }} {...props} />;
 }
 
 /** The lines, the padding and the border. */

@@ -1,4 +1,4 @@
-import { Badge, Button, Table, Text, VisuallyHidden } from '@mantine/core';
+import { Badge, Button, Table, Text } from '@mantine/core';
 import type { Contact } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
 import { Link } from 'react-router';
@@ -37,16 +37,7 @@ export function ContactsPage() {
         }
       >
         {({ contacts }) => (
-          <Table layout="fixed">
-            <Table.Thead>
-              <Table.Tr>
-                <Table.Th w="35%">Name</Table.Th>
-                <Table.Th>Email</Table.Th>
-                <Table.Th w="7rem">
-                  <VisuallyHidden>Actions</VisuallyHidden>
-                </Table.Th>
-              </Table.Tr>
-            </Table.Thead>
+          <Table>
             <Table.Tbody>
               {contacts.map((contact) => (
                 <ContactRow key={contact.id} parishId={parish.id} contact={contact} />
@@ -79,11 +70,16 @@ function ContactRow({ parishId, contact }: { parishId: string; contact: Contact 
 
   return (
     <Table.Tr>
-      <Table.Td>{contact.name === '' ? <Text c="dimmed">No name</Text> : contact.name}</Table.Td>
-      <Table.Td>
-        {contact.email} {contact.unsubscribed && <Badge color="yellow">Unsubscribed</Badge>}
+      <Table.Th scope="row" fw={600}>
+        {contact.name || contact.email}{' '}
+        {contact.unsubscribed && <Badge color="yellow">Unsubscribed</Badge>}
+        {contact.name && (
+          <Text size="sm" c="dimmed">
+            {contact.email}
+          </Text>
+        )}
         <ErrorText error={removal.error} />
-      </Table.Td>
+      </Table.Th>
       <Table.Td ta="right">
         <Button
           variant="subtle"

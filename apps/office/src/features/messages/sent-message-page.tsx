@@ -41,7 +41,7 @@ function Report({ message }: { message: SentMessage }) {
       </Text>
 
       <Section title="Delivery">
-        <Table maw="42rem">
+        <Table maw="42rem" horizontalSpacing={4}>
           <Table.Thead>
             <Table.Tr>
               <Table.Th>By</Table.Th>

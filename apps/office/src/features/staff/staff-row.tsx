@@ -34,24 +34,28 @@ export function StaffRow({ member }: { member: StaffMember }) {
     <Table.Tr>
       <Table.Th scope="row" fw={600}>
         {name}
-        {member.displayName && (
-          <Text size="sm" c="dimmed">
-            {member.email}
-          </Text>
-        )}
+        <Text size="sm" c="dimmed">
+          {roleWords[member.role].name}
+          {member.displayName && ` · ${member.email}`}
+        </Text>
         <ErrorText error={remove.error ?? appoint.error} />
       </Table.Th>
-      <Table.Td>{roleWords[member.role].name}</Table.Td>
       <Table.Td>
         <Group justify="flex-end" gap="xs">
           <Button
             variant="subtle"
+            size="compact-md"
             loading={appoint.isPending}
             onClick={() => void askToChangeRole()}
           >
             Make {otherRole}
           </Button>
-          <Button variant="subtle" loading={remove.isPending} onClick={() => void askToRemove()}>
+          <Button
+            variant="subtle"
+            size="compact-md"
+            loading={remove.isPending}
+            onClick={() => void askToRemove()}
+          >
             Remove
           </Button>
         </Group>

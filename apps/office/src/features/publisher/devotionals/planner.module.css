@@ -16,6 +16,8 @@
 }
 
 .day {
+  /* Keeps the words for screen readers inside the box that scrolls. */
+  position: relative;
   display: flex;
   flex-direction: column;
   gap: 4px;
