@@ -132,3 +132,28 @@ test('an untouched event is read afresh on a reload', async ({
 
   await expect(titleOn(page)).toHaveValue('Family Mass');
 });
+
+test('a prayer survives a reload', async ({ given, signedInPage }) => {
+  const page = await signedInPage(await given.publisher(), '/publisher/prayers/new');
+  await page.getByLabel('Text').fill('Bless our fields.');
+
+  await page.reload();
+
+  await expect(page.getByLabel('Text')).toHaveValue('Bless our fields.');
+});
+
+test("a restored devotional outlasts a clash with a colleague's", async ({
+  given,
+  signedInPage,
+}) => {
+  const page = await signedInPage(await given.publisher(), '/publisher/devotionals/2029-05-05');
+  await page.getByLabel('Scripture').fill('One thing is needed.');
+  await page.getByLabel('Reflection').fill('Sit down for a minute.');
+  await given.devotional('2029-05-05');
+
+  await page.reload();
+  await button(page, 'Save devotional').click();
+  await page.getByText('Someone else has just changed').waitFor();
+
+  await expect(page.getByLabel('Reflection')).toHaveValue('Sit down for a minute.');
+});

@@ -37,6 +37,7 @@ export function useVersionedForm<Input extends { version: number }, Output>(
 
   return {
     control,
+    reset,
     setValue,
     hasWork: Object.keys(formState.dirtyFields).length > 0,
     isSaving: saving.isPending,

@@ -6,6 +6,7 @@ import { useMutation, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Controller, useWatch, type Control } from 'react-hook-form';
 import { useParams } from 'react-router';
+import { z } from 'zod';
 import { api } from '../../../data/api';
 import { dayName } from '../../../ui/dates';
 import { TextAreaField, TextField } from '../../../ui/fields';
@@ -17,8 +18,17 @@ import { useUnsavedWork } from '../../../ui/unsaved-work';
 import { useVersionedForm } from '../../../ui/use-versioned-form';
 import { ArtPicker } from '../art/art-picker';
 import { EditorActions } from '../editor-actions';
+import { useKeptEdit } from '../use-kept-edit';
 import { useReturnTo } from '../use-return-to';
 import { DayReadings, dayReadingsQuery } from './day-readings';
+
+const WordingDraft = z.object({
+  theme: z.string(),
+  scripture: z.string(),
+  citation: z.string(),
+  reflection: z.string(),
+});
+const DevotionalDraft = DevotionalEdit.extend({ en: WordingDraft, es: WordingDraft.nullable() });
 
 async function loadDay(date: string) {
   const [{ devotionals }, en, es] = await Promise.all([
@@ -48,16 +58,15 @@ function DevotionalEditor({ date, saved, start }: Awaited<ReturnType<typeof load
   const list = `/publisher/devotionals?month=${monthOf(date)}`;
   const finish = useReturnTo(list);
 
-  const { control, setValue, hasWork, isSaving, error, onSubmit } = useVersionedForm(
-    DevotionalEdit,
-    {
-      initial: saved ?? { en: wordingOf(start.en), es: null, photoId: null, version: 0 },
-      save: (edit) => api.saveDevotional(date, edit),
-      loadLatest: async () => (await loadDay(date)).saved,
-      onSaved: () => finish(`Saved ${dayName(date)}`),
-    },
-  );
+  const form = useVersionedForm(DevotionalEdit, {
+    initial: saved ?? { en: wordingOf(start.en), es: null, photoId: null, version: 0 },
+    save: (edit) => api.saveDevotional(date, edit),
+    loadLatest: async () => (await loadDay(date)).saved,
+    onSaved: () => finish(`Saved ${dayName(date)}`),
+  });
+  const { control, setValue, hasWork, isSaving, error, onSubmit } = form;
   useUnsavedWork(hasWork);
+  useKeptEdit(form, DevotionalDraft);
 
   const removal = useMutation({
     mutationFn: () => api.deleteDevotional(date),

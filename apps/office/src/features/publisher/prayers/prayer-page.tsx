@@ -4,6 +4,7 @@ import type { Language } from '@parish/liturgy/vocabulary';
 import { useMutation } from '@tanstack/react-query';
 import { Controller } from 'react-hook-form';
 import { useParams } from 'react-router';
+import { z } from 'zod';
 import { api } from '../../../data/api';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { Form } from '../../../ui/form';
@@ -15,6 +16,7 @@ import { useVersionedForm } from '../../../ui/use-versioned-form';
 import { ArtPicker } from '../art/art-picker';
 import { EditorActions } from '../editor-actions';
 import { languageNames } from '../language-names';
+import { useKeptEdit } from '../use-kept-edit';
 import { useReturnTo } from '../use-return-to';
 import { usePrayers } from './use-prayers';
 
@@ -24,6 +26,8 @@ interface PrayerEditorProps {
   /** The same prayer in the other language. */
   counterpart: EditablePrayer | undefined;
 }
+
+const PrayerDraft = PrayerEdit.extend({ title: z.string(), text: z.string() });
 
 const otherLanguage = { en: 'es', es: 'en' } as const;
 
@@ -48,7 +52,7 @@ export function PrayerPage({ language }: { language: Language }) {
 function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
   const finish = useReturnTo('/publisher/prayers');
 
-  const { control, hasWork, isSaving, error, onSubmit } = useVersionedForm(PrayerEdit, {
+  const form = useVersionedForm(PrayerEdit, {
     initial: saved ?? {
       title: '',
       text: '',
@@ -59,7 +63,9 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
     loadLatest,
     onSaved: () => finish('Saved the prayer'),
   });
+  const { control, hasWork, isSaving, error, onSubmit } = form;
   useUnsavedWork(hasWork);
+  useKeptEdit(form, PrayerDraft);
 
   const removal = useMutation({
     mutationFn: remove,
