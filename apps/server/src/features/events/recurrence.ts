@@ -31,9 +31,22 @@ const rules = new LRUCache<string, RRuleTemporal>({
 export function startsWithin({ localStart, rrule, timezone }: Series, span: Span): number[] {
   if (rrule === null) return isWithin(localStart, span) ? [toWallMinute(localStart)] : [];
 
-  return readRule(localStart, rrule, timezone)
-    .between(new Date(`${span.first}Z`), new Date(`${span.last}Z`), true)
+  const first = span.first > localStart ? span.first : localStart;
+  if (first > span.last) return [];
+
+  return readRule(startForReading(localStart, rrule), rrule, timezone)
+    .between(new Date(`${first}Z`), new Date(`${span.last}Z`), true)
     .map((time) => time.epochMilliseconds / millisecondsInMinute);
+}
+
+/**
+ * "Sundays at 9:00" gives the same dates whenever it began. Read as if from one early day,
+ * it is one rule for all the parishes that have it.
+ */
+function startForReading(localStart: string, rrule: string): string {
+  const namesOnlyWeekdays = /^FREQ=(WEEKLY|MONTHLY);BYDAY=[^;]+$/.test(rrule);
+
+  return namesOnlyWeekdays ? `1980-01-01T${localStart.slice(11)}` : localStart;
 }
 
 export function startsOn(series: Series, date: string): string[] {

@@ -122,6 +122,8 @@ test.each([
   ['FREQ=HOURLY', 401 * 24],
   ['FREQ=DAILY', 401],
   ['FREQ=DAILY;BYMONTH=6', 30],
+  ['FREQ=WEEKLY;BYDAY=SU', 57],
+  ['FREQ=MONTHLY;BYDAY=1FR', 13],
   ['FREQ=MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=1', 13],
   ['FREQ=YEARLY', 1],
 ])('%s still expands over the longest range in the last year allowed', (rrule, count) => {
