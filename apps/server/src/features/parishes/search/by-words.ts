@@ -2,7 +2,7 @@ import type { FoundParish } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { prepare, type Given, type Operand } from '../../../db/prepared';
-import { nearnessTo, type Position } from '../position';
+import { nearnessTo, type Position, type PositionOperand } from '../position';
 import { selectFound } from './select-found';
 import { findLikelyWords } from './typos';
 import { phraseOf, plainWords, spelledOut, withoutFillers, withoutHalfTypedFiller } from './words';
@@ -53,11 +53,20 @@ function findBestFirst(
   const wanted = allOf(terms);
   const wholeWords = allOf(words.map(spelledOut));
 
-  if (position) {
-    return selectMatches(db, wanted, wholeWords, position).orderBy(nearnessTo(position)).execute();
-  }
+  if (position) return findNearestMatches(db, { wanted, wholeWords, ...position });
+
   return findBestNamed(db, { wanted, wholeWords, name: phraseOf(words), place: phraseOf(typed) });
 }
+
+const findNearestMatches = prepare(
+  (db, given: Given<Position & { wanted: string; wholeWords: string }>) => {
+    const position = { lat: given('lat'), lng: given('lng') };
+
+    return selectMatches(db, given('wanted'), given('wholeWords'), position).orderBy(
+      nearnessTo(position),
+    );
+  },
+);
 
 const findBestNamed = prepare(
   (db, given: Given<{ wanted: string; wholeWords: string; name: string; place: string }>) =>
@@ -74,7 +83,7 @@ function selectMatches(
   db: Database,
   wanted: Operand<string>,
   wholeWords: Operand<string>,
-  position?: Position,
+  position?: PositionOperand,
 ) {
   return selectFound(db, position).where(matches(wanted)).orderBy(matches(wholeWords), 'desc');
 }
@@ -92,6 +101,6 @@ function allOf(terms: string[]): string {
   return terms.map((term) => `(${term})`).join(' & ');
 }
 
-function matches(query: Operand<string>) {
+export function matches(query: Operand<string>) {
   return sql<boolean>`search_words @@ ${query}::tsquery`;
 }
