@@ -2,7 +2,7 @@ import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { prepare, type Given } from '../../db/prepared';
-import type { Position } from '../parishes/position';
+import { pointAt, type Position } from '../parishes/position';
 
 export interface Circle extends Position {
   radiusKm: number;
@@ -32,8 +32,7 @@ export function selectSites(db: Database, given: Given<Circle>) {
       globe_point(churches.lat, churches.lng)
     from churches join parishes on parishes.id = parish_id
   )`;
-  // As a subquery it is worked out once, and not for each church.
-  const centre = sql`(select globe_point(${given('lat')}, ${given('lng')}))`;
+  const centre = pointAt({ lat: given('lat'), lng: given('lng') });
   const km = sql<number>`surface_km(point, ${centre})`;
 
   // The indexes know boxes, not circles.

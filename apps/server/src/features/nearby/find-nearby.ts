@@ -26,7 +26,7 @@ async function findAround({ db, clock }: Context, centre: Position, query: Nearb
   const areas = await findAreas(db, search);
   const byArea = await Promise.all(areas.map((area) => findSoonest(db, area, search)));
 
-  const found = byArea.flat().sort(soonestThenNearest);
+  const found = soonestThenNearest(byArea.flat());
   const hasMore = found.length > pageEnd && pageEnd <= limits.nearbyOffset;
 
   return {
@@ -35,10 +35,15 @@ async function findAround({ db, clock }: Context, centre: Position, query: Nearb
   };
 }
 
-function soonestThenNearest(a: NearbyOccurrence, b: NearbyOccurrence): number {
-  return (
-    Date.parse(a.start) - Date.parse(b.start) ||
-    a.distanceKm - b.distanceKm ||
-    a.eventId.localeCompare(b.eventId)
+function soonestThenNearest(found: NearbyOccurrence[]): NearbyOccurrence[] {
+  const timed = found.map((occurrence) => ({ occurrence, instant: Date.parse(occurrence.start) }));
+
+  timed.sort(
+    (a, b) =>
+      a.instant - b.instant ||
+      a.occurrence.distanceKm - b.occurrence.distanceKm ||
+      a.occurrence.eventId.localeCompare(b.occurrence.eventId),
   );
+
+  return timed.map(({ occurrence }) => occurrence);
 }

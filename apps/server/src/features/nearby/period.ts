@@ -1,5 +1,5 @@
 import { addMinutes, wallTimeAt, type NearbyOccasion, type Occurrence } from '@parish/contract';
-import { anticipatedMass, calendarDay, isHolyDay } from '@parish/liturgy/calendar';
+import { anticipatedMass, calendarDay, eveningBegins, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays, sundayOnOrAfter } from '@parish/liturgy/dates';
 import type { CalendarDay, CalendarRegion } from '@parish/liturgy/vocabulary';
 import type { Span } from '../events/span';
@@ -39,10 +39,10 @@ export function comingOccasion(
   if (!day || !eve) return undefined;
 
   const earliest = earliestStart(after, timezone);
-  const noonOfEve = `${eve.date}T12:00`;
+  const firstVigil = `${eve.date}T${isHolySaturday(eve) ? '12:00' : eveningBegins}`;
 
   return {
-    span: { first: earliest > noonOfEve ? earliest : noonOfEve, last: `${day.date}T23:59` },
+    span: { first: earliest > firstVigil ? earliest : firstVigil, last: `${day.date}T23:59` },
     includes: (occurrence) => occurrence.localDate === day.date || isVigil(occurrence, eve, day),
     countsFor: day.date,
   };
@@ -59,9 +59,13 @@ function isVigil({ category, localDate, start }: Occurrence, eve: CalendarDay, d
   if (category !== 'mass' || localDate !== eve.date) return false;
 
   // The Easter Vigil has Holy Saturday's own readings, yet it is the first Mass of Easter.
-  if (eve.celebrations[0].id === 'holy_saturday') return true;
+  if (isHolySaturday(eve)) return true;
 
   return anticipatedMass(eve, day, start.slice(11, 16)) !== undefined;
+}
+
+function isHolySaturday({ celebrations }: CalendarDay): boolean {
+  return celebrations[0].id === 'holy_saturday';
 }
 
 /** Just after the clocks change it is an hour early, since a skipped 02:30 is still to come at 03:15. */

@@ -24,7 +24,7 @@ export async function findSoonest(db: Database, area: Area, search: Search) {
   const wanted = { ...search, ...area, first, categories, language };
 
   // Some candidates will have no date so soon, such as a First Friday Mass.
-  for (let most = Math.ceil(enough * 1.5); ; most *= 4) {
+  for (let most = Math.ceil(enough * 1.25); ; most *= 4) {
     const candidates = await findCandidates(db, { ...wanted, most });
 
     // From the last candidate on, an event that was not fetched may come first.
