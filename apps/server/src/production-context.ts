@@ -5,11 +5,11 @@ import { createHttpFeedFetcher } from './gateways/http-feed-fetcher';
 import { createImageStore } from './gateways/image-store';
 import { createRealSenders } from './gateways/real-senders';
 import { closeJobs, connectJobs } from './jobs/jobs';
-import { createLog, reportToLog } from './log';
+import { bufferedOutput, createLog, reportToLog } from './log';
 import type { Settings } from './settings';
 
 export async function createProductionContext(settings: Settings): Promise<Context> {
-  const log = createLog(settings.LOG_LEVEL, process.stdout);
+  const log = createLog(settings.LOG_LEVEL, bufferedOutput());
   const db = await connectDatabase(settings.DATABASE_URL, log);
   const jobs = await connectJobs(settings.DATABASE_URL, log);
   const senders = await createRealSenders(settings);

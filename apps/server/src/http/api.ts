@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
 import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
@@ -45,8 +46,17 @@ export async function createApi(context: Context) {
   // The cache goes first: it exempts its routes from the limit, and must see a reply's body
   // before the ETag plugin empties it for a 304.
   cacheReplies(api, context.clock);
-  await api.register(rateLimit, { max: settings.REQUESTS_PER_MINUTE, timeWindow: 60_000 });
-  await api.register(etag);
+  await api.register(rateLimit, {
+    max: settings.REQUESTS_PER_MINUTE,
+    timeWindow: 60_000,
+    // Only a refusal tells of the limit.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
+  await api.register(etag, { hashFn: (body) => hash('sha1', body, 'base64') });
 
   await publishOpenApi(api);
 

@@ -10,6 +10,12 @@ import helmet from 'helmet';
 export function addSecurityHeaders(api: FastifyInstance): void {
   const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: { 'default-src': ["'none'"] } },
+    // These are for Flash and retired browsers, or repeat what browsers do anyway.
+    originAgentCluster: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
 
   // They are the same for every reply, so helmet is asked once, with a reply that is never sent.
