@@ -1,18 +1,13 @@
 // Each file under tables/ lists one feature's routes, and who gets past their access rule.
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
+import { recordRoutes } from '../record-routes';
 
 const tables = import.meta.glob('./tables/*.ts', { eager: true, import: 'table' });
 const rows = Object.values(tables).flatMap((table) => Object.entries(table));
 
-const routes = [];
-const recordRoutes = ({ fastify }) =>
-  fastify.addHook('onRoute', ({ method, url }) => routes.push(`${method} ${url}`));
-
-subscribe('fastify.initialization', recordRoutes);
-const { url, given, stop } = await startTestServer();
-unsubscribe('fastify.initialization', recordRoutes);
+const { server, routes } = await recordRoutes(startTestServer);
+const { url, given, stop } = server;
 afterAll(stop);
 
 const refusals = { 401: 'told to sign in', 403: 'not permitted', 500: 'met with a fault' };
@@ -32,7 +27,7 @@ async function outcomeOf(route, { subject = (_, parish) => parish }, parish, { t
 }
 
 test('every route has a row, and every row a route', () => {
-  const served = routes.filter((route) => !route.startsWith('HEAD'));
+  const served = routes.map((route) => `${route.method} ${route.url}`);
 
   expect(rows.map(([route]) => route).sort()).toEqual(served.sort());
 });

@@ -1,6 +1,6 @@
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { z } from 'zod';
 import { startTestServer } from '../../support/test-server';
+import { recordRoutes } from '../record-routes';
 
 const settings = {
   // No worker runs, so only a request changes a table.
@@ -12,20 +12,12 @@ const settings = {
 
 /** The server, and every route that it serves. */
 export async function startAndListRoutes() {
-  const routes = [];
-  const recordRoutes = ({ fastify }) =>
-    fastify.addHook('onRoute', function (route) {
-      if (route.method !== 'HEAD') routes.push(describeRoute(route, this));
-    });
+  const { server, routes } = await recordRoutes(() => startTestServer(settings));
 
-  subscribe('fastify.initialization', recordRoutes);
-  const server = await startTestServer(settings);
-  unsubscribe('fastify.initialization', recordRoutes);
-
-  return { server, routes };
+  return { server, routes: routes.map(describeRoute) };
 }
 
-function describeRoute({ method, url, schema = {} }, scope) {
+function describeRoute({ method, url, schema = {}, scope }) {
   const parts = ['params', 'querystring', 'body'].filter((part) => schema[part]);
   const input = z.object(Object.fromEntries(parts.map((part) => [part, schema[part]])));
 
