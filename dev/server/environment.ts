@@ -4,7 +4,7 @@ import { userInfo } from 'node:os';
 const linuxSocketFolder = '/var/run/postgresql';
 
 /** The process's variables, then those of an optional `.env`, then a local database. */
-export function devEnvironment() {
+export function devEnvironment(): NodeJS.ProcessEnv & { DATABASE_URL: string } {
   if (existsSync('.env')) process.loadEnvFile('.env');
 
   return { ...process.env, DATABASE_URL: process.env.DATABASE_URL ?? localDatabaseUrl() };
