@@ -3,6 +3,7 @@ import { Refusal } from '../refusal';
 import { placeColumns, type KnownColumns, type PlacedColumn } from './columns';
 import { checkLineCount, delimiters, peekAtCsv, readCsv } from './csv';
 import { decodeText } from './decode-text';
+import { withPauses } from './in-batches';
 import { rowRefusal } from './row-refusal';
 import { isOldOrLockedWorkbook, isWorkbook, readWorkbook } from './workbook';
 
@@ -17,7 +18,7 @@ export interface SpreadsheetRow {
 interface Table {
   sheetName?: string;
   firstRecords: string[][];
-  records: Iterable<string[]> | AsyncIterable<string[]>;
+  records: AsyncIterable<string[]>;
 }
 
 interface Header {
@@ -65,7 +66,7 @@ async function tablesIn(bytes: Uint8Array): Promise<Table[]> {
     return sheets.map(({ name, records }) => ({
       sheetName: name,
       firstRecords: records.slice(0, rowsSearchedForHeader),
-      records,
+      records: withPauses(records),
     }));
   }
 
