@@ -1,10 +1,10 @@
-import type { Inbox, InboxMessage, InboxQuery } from '@parish/contract';
-import { sql, type InferResult } from 'kysely';
+import type { Inbox, InboxQuery } from '@parish/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { prepare, type Given, type Operand } from '../../db/prepared';
 import { Refusal } from '../../refusal';
-import { rowsPerPage, selectMessages, toPage } from './select-messages';
+import { instantOf, rowsPerPage, selectMessages, toPage } from './select-messages';
 
 const loadNewest = prepare((db, given: Given<{ userId: string }>) =>
   selectPage(db, given('userId'), {}),
@@ -21,14 +21,14 @@ export async function listInbox(
     : await loadNewest(db, { userId });
 
   const { rows, nextCursor } = toPage(found);
-  return { messages: rows.map(toInboxMessage), nextCursor };
+  return { messages: rows, nextCursor };
 }
 
 export async function getInboxMessage({ db }: Context, userId: string, messageId: string) {
   const row = await selectInbox(db, userId).where('messages.id', '=', messageId).executeTakeFirst();
   if (!row) throw new Refusal('not_found', 'There is no such message');
 
-  return toInboxMessage(row);
+  return row;
 }
 
 /** Keeps the time of the first reading. */
@@ -75,10 +75,6 @@ function selectPage(
 function selectInbox(db: Database, userId: Operand<string>) {
   return selectMessages(db)
     .innerJoin('inbox', 'inbox.messageId', 'messages.id')
-    .select('inbox.readAt')
+    .select(instantOf<string | null>('inbox.readAt').as('readAt'))
     .where('inbox.userId', '=', userId);
-}
-
-function toInboxMessage(row: InferResult<ReturnType<typeof selectInbox>>[number]): InboxMessage {
-  return { ...row, sentAt: row.sentAt.toISOString(), readAt: row.readAt?.toISOString() ?? null };
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 
 const pageSize = 20;
@@ -20,8 +21,13 @@ export function selectMessages(db: Database) {
       'groups.name as groupName',
       'messages.title',
       'messages.body',
-      'messages.sentAt',
+      instantOf<string>('messages.sentAt').as('sentAt'),
     ]);
+}
+
+/** As a reply words it. Making a `Date` of each row's, only to print it, slows the inbox. */
+export function instantOf<Text extends string | null>(column: 'messages.sentAt' | 'inbox.readAt') {
+  return sql<Text>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 export function toPage<Row extends { number: number }>(found: Row[]) {

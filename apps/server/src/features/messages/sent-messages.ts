@@ -65,11 +65,10 @@ function tally(channel: Channel) {
 }
 
 function toSentMessage(row: InferResult<ReturnType<typeof selectSent>>[number]): SentMessage {
-  const { senderName, sentAt, push, email, sms, ...message } = row;
+  const { senderName, push, email, sms, ...message } = row;
 
   return {
     ...message,
-    sentAt: sentAt.toISOString(),
     sentBy: senderName ?? message.parishName,
     status: statusOf([push, email, sms]),
     deliveries: { push, email, sms },
