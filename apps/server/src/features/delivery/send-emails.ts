@@ -26,7 +26,7 @@ function compose({ settings }: Context, notice: Notice, { userId, language, to }
   // Mail apps drop stylesheets, and Outlook ignores white-space.
   const page = html`<!doctype html>
     <html lang="${language}">
-      <body style="max-width: 600px; font: 17px/1.5 Georgia, serif">
+      <body style="max-width: 600px; font: 17px/1.5 Georgia, serif; overflow-wrap: break-word">
         <p>${fromName}</p>
         <h1 style="font-size: 24px">${title}</h1>
         <p>${body.split('\n').map((line) => html`${line}<br />`)}</p>
