@@ -14,6 +14,9 @@ const mail = {
   purpose: 'message',
 };
 
+// With STARTTLS on, smtp-server uses a certificate of its own.
+const withSelfSignedTls = { disabledCommands: [] };
+
 async function mailerWithOutbox() {
   const { senders, outbox, stop } = await startStandInSenders();
   onTestFinished(stop);
@@ -21,7 +24,7 @@ async function mailerWithOutbox() {
   return { mailer: senders.mailer, outbox };
 }
 
-async function mailerFor(serverOptions, { login = '', codeTimeoutMs = 60_000 } = {}) {
+async function mailerFor(serverOptions, { login = '', query = '', codeTimeoutMs = 60_000 } = {}) {
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
@@ -29,10 +32,13 @@ async function mailerFor(serverOptions, { login = '', codeTimeoutMs = 60_000 } =
     closeTimeout: 1,
     ...serverOptions,
   });
+  // A sender that distrusts the certificate hangs up, which the server reports as an error.
+  server.on('error', () => undefined);
+
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
-  const url = `smtp://${login}127.0.0.1:${listener.address().port}`;
+  const url = `smtp://${login}127.0.0.1:${listener.address().port}${query}`;
   const mailer = createSmtpMailer({ url, fromAddress: 'parish@example.org', codeTimeoutMs });
   onTestFinished(() => {
     mailer.close();
@@ -148,6 +154,27 @@ test('the password is not given to a server without TLS', async () => {
 
   expect(await mailer.send(mail)).toMatchObject({ status: 'deferred' });
   expect(onAuth).not.toHaveBeenCalled();
+});
+
+test('the password is not given to a server whose certificate is not trusted', async () => {
+  const onAuth = vi.fn(replyWith(535, 'Wrong password'));
+  const mailer = await mailerFor({ ...withSelfSignedTls, onAuth }, { login: 'parish:secret@' });
+
+  expect(await mailer.send(mail)).toMatchObject({ status: 'deferred' });
+  expect(onAuth).not.toHaveBeenCalled();
+});
+
+test('a percent-encoded password is given over TLS', async () => {
+  const onAuth = vi.fn((_login, _session, reply) => reply(null, { user: 'parish' }));
+  const mailer = await mailerFor(
+    { ...withSelfSignedTls, onAuth },
+    { login: 'parish:p%40ss@', query: '?tls.rejectUnauthorized=false' },
+  );
+
+  await mailer.send(mail);
+
+  const [login, session] = onAuth.mock.lastCall;
+  expect([login.password, session.secure]).toEqual(['p@ss', true]);
 });
 
 test('mail is deferred once the server starts hanging up', async () => {
