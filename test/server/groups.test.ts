@@ -10,6 +10,15 @@ async function groupWithEditor(fields = {}) {
   return { group: await given.group(parish, fields), editor: await given.staff(parish, 'editor') };
 }
 
+async function userInMostGroups() {
+  const [parish, user] = [await given.parish(), await given.user()];
+
+  for (let number = 1; number <= limits.groupsPerAccount; number++) {
+    await given.membership(user, await given.group(parish, { name: `Group ${number}` }));
+  }
+  return user;
+}
+
 const membershipsOf = async ({ api }) => (await api.listMemberships()).memberships;
 
 test("anyone sees a parish's groups in order of name", async () => {
@@ -219,6 +228,21 @@ test("of two groups made at once for a parish's last place, one is refused", asy
 
   const refused = outcomes.filter(({ status }) => status === 'rejected');
   expect(refused).toMatchObject([{ reason: { code: 'groups_full' } }]);
+});
+
+test("a group past the account's limit cannot be joined", async () => {
+  const { api } = await userInMostGroups();
+
+  const joining = api.setMembership((await given.group(await given.parish())).id);
+
+  await expect(joining).rejects.toMatchObject({ code: 'memberships_full' });
+});
+
+test("someone in the most groups allowed can still change a group's channels", async () => {
+  const user = await userInMostGroups();
+  const [{ groupId }] = await membershipsOf(user);
+
+  expect(await user.api.setMembership(groupId, { email: true })).toMatchObject({ email: true });
 });
 
 test('a request that declares JSON and has no body joins', async () => {

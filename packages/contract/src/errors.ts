@@ -23,6 +23,7 @@ export const refusalStatuses = {
   not_found: 404,
   favorites_full: 409,
   groups_full: 409,
+  memberships_full: 409,
   staff_full: 409,
   address_taken: 409,
   can_fold: 409,

@@ -1,6 +1,7 @@
 export const limits = {
   favoriteParishes: 10,
   groupsPerParish: 500,
+  groupsPerAccount: 100,
   staffPerParish: 200,
   churchesPerParish: 50,
   searchMinLength: 2,

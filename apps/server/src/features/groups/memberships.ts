@@ -1,4 +1,4 @@
-import { groupDefaultChannels, type Channels, type Membership } from '@parish/contract';
+import { groupDefaultChannels, limits, type Channels, type Membership } from '@parish/contract';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import { changeAccount } from '../accounts/change-account';
@@ -36,6 +36,8 @@ export function setMembership(
 
     const membership = selectMemberships(transaction, userId).where('groupId', '=', groupId);
     const current = await membership.executeTakeFirst();
+    if (!current) await checkRoomForGroup(transaction, userId);
+
     const channels = changeChannels(account, current ?? groupDefaultChannels, changes);
     const status = group.byApproval ? 'requested' : 'member';
 
@@ -61,6 +63,14 @@ export function endMembership(context: Context, userId: string, groupId: string)
 
     return numDeletedRows > 0;
   });
+}
+
+async function checkRoomForGroup(context: Context, userId: string): Promise<void> {
+  const memberships = await listMemberships(context, userId);
+
+  if (memberships.length >= limits.groupsPerAccount) {
+    throw new Refusal('memberships_full', 'Leave a group to join another');
+  }
 }
 
 function selectMemberships({ db }: Context, userId: string) {
