@@ -2,12 +2,13 @@ import { limits, toWallMinute, toWallTime, type CancelledDay } from '@parish/con
 import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { inTransaction } from '../../db/in-transaction';
 import { recordActivity } from '../activity/record-activity';
 import { saveChange } from './change-occurrence';
 import { loadSlots } from './load-slots';
+import { markRevised } from './revise-event';
 import type { Slot } from './schedule';
 import { spanOfDates } from './span';
-import { markRevised } from './stored-event';
 import { yieldsToTriduum } from './triduum';
 
 const cancelledDaysOf = (slot: Slot) => slot.change?.cancelledDays ?? [];
@@ -32,8 +33,8 @@ export function setDayCancelled(
   date: string,
   cancelled: boolean,
 ): Promise<CancelledDay> {
-  return context.db.transaction().execute(async (db) => {
-    const inside = { ...context, db };
+  return inTransaction(context, async (inside) => {
+    const { db } = inside;
     await db
       .selectFrom('events')
       .select('id')

@@ -6,7 +6,8 @@ import type { OccurrenceChanges } from '../../db/tables';
 import { checkChurch } from '../churches/churches';
 import { getOccurrence, usualEndOf } from './get-occurrence';
 import { givesStart } from './recurrence';
-import { reviseEvent, type StoredEvent } from './stored-event';
+import { reviseEvent } from './revise-event';
+import type { StoredEvent } from './stored-event';
 
 /**
  * `originalStart` is where the rule puts the occurrence. Times and details that the edit leaves out

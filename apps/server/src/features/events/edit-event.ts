@@ -2,7 +2,8 @@ import type { EventEdit, EventFields, StaffEvent } from '@parish/contract';
 import type { Context } from '../../context';
 import { carryChanges } from './carry-changes';
 import { checkEvent } from './check-event';
-import { findEvent, reviseEvent, toStaffEvent, type StoredEvent } from './stored-event';
+import { reviseEvent } from './revise-event';
+import { findEvent, toStaffEvent, type StoredEvent } from './stored-event';
 
 export function editEvent(context: Context, id: string, { version, ...fields }: EventEdit) {
   return reviseEvent(context, { id, version, action: 'changed the event' }, (inside, event) =>

@@ -6,8 +6,9 @@ import { carryChanges } from './carry-changes';
 import { rewriteEvent } from './edit-event';
 import { checkIsOccurrence } from './get-occurrence';
 import { nextStarts } from './recurrence';
+import { reviseEvent } from './revise-event';
 import { ruleBefore, ruleFrom } from './split-rule';
-import { findEvent, parishOfEvent, reviseEvent, selectEvents, toStaffEvent } from './stored-event';
+import { findEvent, parishOfEvent, selectEvents, toStaffEvent } from './stored-event';
 
 /** Ends a series before an occurrence, and answers with the new series that goes on from there. */
 export async function editFollowing(
