@@ -1,0 +1,41 @@
+import { readFile } from 'node:fs/promises';
+import { createScratchDatabase, dropScratchDatabase } from '@parish/dev-server/databases';
+import { connectDatabase } from '@parish/server/db/database';
+import { migrate } from '@parish/server/db/migrate';
+import { migrations } from '@parish/server/db/migrations/index';
+import { createLog } from '@parish/server/log';
+import { sql } from 'kysely';
+import { Migrator } from 'kysely/migration';
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer } from '../../support/test-server';
+
+const olderRows = await readFile(new URL('older-rows.sql', import.meta.url), 'utf8');
+const tables = olderRows.match(/(?<=insert into )\w+/g);
+
+const DATABASE_URL = await createScratchDatabase('upgrade');
+const db = await connectDatabase(DATABASE_URL, createLog('error', process.stderr));
+const rowsOf = (table) => db.selectFrom(table).selectAll().execute();
+
+const provider = { getMigrations: async () => migrations };
+await new Migrator({ db, provider }).migrateTo('017-held-again');
+await sql.raw(olderRows).execute(db);
+const stored = await Promise.all(tables.map(async (table) => [table, await rowsOf(table)]));
+
+await migrate(db);
+const { guest, stop } = await startTestServer({ DATABASE_URL });
+
+afterAll(async () => {
+  await stop();
+  await db.destroy();
+  await dropScratchDatabase(DATABASE_URL);
+});
+
+test.each(stored)('an upgrade keeps %s whole', async (table, rows) => {
+  expect(await rowsOf(table)).toMatchObject(rows);
+});
+
+test('a Mass that was moved before an upgrade is found nearby after it', async () => {
+  const { occurrences } = await guest.findNearby({ lat: 39.77, lng: -89.68, days: 1 });
+
+  expect(occurrences).toMatchObject([{ start: '2027-01-07T19:00:00-06:00' }]);
+});
