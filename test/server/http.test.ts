@@ -75,18 +75,25 @@ test('a body of more than a megabyte is too large', async () => {
   expect((await post(' '.repeat(2 ** 20 + 1))).statusCode).toBe(413);
 });
 
-test("a fault of ours is logged without people's data, and the caller learns nothing of it", async () => {
+async function meetFault() {
   const api = await createApi(context);
   api.get('/broken', open, () => {
     throw Object.assign(new Error('duplicate key'), { detail: 'ann@example.org' });
   });
 
-  const response = await api.inject('/broken');
+  return api.inject('/broken');
+}
 
-  expect(response.json().error).toEqual({
+test('the caller learns nothing of a fault of ours', async () => {
+  expect((await meetFault()).json().error).toEqual({
     code: 'internal',
     message: 'Something went wrong on our side',
   });
+});
+
+test("a fault of ours is logged without people's data", async () => {
+  await meetFault();
+
   expect(logLines.join()).toContain('duplicate key');
   expect(logLines.join()).not.toContain('ann@example.org');
 });
@@ -99,18 +106,30 @@ test('a request is logged by its route, without the search, position or caller',
   expect(rest).toEqual({ method: 'GET', route: '/v1/parishes', status: 200 });
 });
 
-test('a caller past the limit is told to wait, and others behind the same proxy are not', async () => {
+/** Gives a way to search through a proxy, once a minute for each caller. */
+async function strictServer() {
   const server = await startTestServer({ REQUESTS_PER_MINUTE: '1' });
   onTestFinished(server.stop);
-  const searchFrom = (address) =>
+
+  return (address) =>
     fetch(`${server.url}/v1/parishes?q=Spr`, { headers: { 'x-forwarded-for': address } });
+}
+
+test('a caller past the limit is told to wait', async () => {
+  const searchFrom = await strictServer();
   await searchFrom('203.0.113.1');
 
   const again = await searchFrom('203.0.113.1');
-  const another = await searchFrom('203.0.113.2');
 
-  expect([again.status, another.status]).toEqual([429, 200]);
+  expect(again.status).toBe(429);
   expect(await again.json()).toMatchObject({ error: { code: 'too_often' } });
+});
+
+test('callers behind one proxy each have their own limit', async () => {
+  const searchFrom = await strictServer();
+  await searchFrom('203.0.113.1');
+
+  expect((await searchFrom('203.0.113.2')).status).toBe(200);
 });
 
 test('replies carry security headers', async () => {

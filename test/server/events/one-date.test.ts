@@ -3,21 +3,28 @@ import { given, officeWithEveningMass } from './parish-office';
 
 const second = '2027-01-13T18:00';
 
-test('a cancelled date stays in sight, and a moved one appears once', async () => {
+test('a cancelled date stays in sight', async () => {
   const { api, event, calendar } = await officeWithEveningMass();
 
   await api.editOccurrence(event.id, second, { cancelled: true });
-  await api.editOccurrence(event.id, '2027-01-20T18:00', {
-    start: '2027-01-21T07:00',
-    end: '2027-01-21T08:00',
-  });
 
   expect(await calendar()).toEqual([
     '01-06 18:00',
     '01-13 18:00 cancelled',
-    '01-21 07:00',
+    '01-20 18:00',
     '01-27 18:00',
   ]);
+});
+
+test('a moved date appears once', async () => {
+  const { api, event, calendar } = await officeWithEveningMass();
+
+  await api.editOccurrence(event.id, second, {
+    start: '2027-01-14T07:00',
+    end: '2027-01-14T08:00',
+  });
+
+  expect(await calendar()).toEqual(['01-06 18:00', '01-14 07:00', '01-20 18:00', '01-27 18:00']);
 });
 
 test('a moved date that is cancelled and restored is still moved', async () => {

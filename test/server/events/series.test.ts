@@ -13,19 +13,27 @@ test('a weekly 18:00 changed to 19:00 is at 19:00 eleven months on', async () =>
   expect(await calendar('2027-12-08', '2027-12-08')).toEqual(['12-08 19:00']);
 });
 
-test('a new time of day keeps cancelled dates cancelled and moved ones moved', async () => {
+test('a new time of day keeps a cancelled date cancelled', async () => {
   const { api, event, latest, calendar } = await officeWithEveningMass();
   await given.cancelledOccurrence(event, '2027-01-13T18:00');
-  await given.movedOccurrence(event, third, '2027-01-21T07:00');
 
   await api.editEvent(event.id, { ...(await latest()), ...atSevenOn('2027-01-06') });
 
   expect(await calendar()).toEqual([
     '01-06 19:00',
     '01-13 19:00 cancelled',
-    '01-21 07:00',
+    '01-20 19:00',
     '01-27 19:00',
   ]);
+});
+
+test('a new time of day keeps a moved date moved', async () => {
+  const { api, event, latest, calendar } = await officeWithEveningMass();
+  await given.movedOccurrence(event, third, '2027-01-21T07:00');
+
+  await api.editEvent(event.id, { ...(await latest()), ...atSevenOn('2027-01-06') });
+
+  expect(await calendar()).toEqual(['01-06 19:00', '01-13 19:00', '01-21 07:00', '01-27 19:00']);
 });
 
 test('a cancelled date that leaves the series and comes back is still cancelled', async () => {

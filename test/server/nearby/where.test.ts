@@ -1,3 +1,4 @@
+import { Church } from '@parish/contract';
 import { expect, test } from 'vitest';
 import { storedText } from '../accounts/stored-text';
 import { given, guest, nearby, server, springfield } from './springfield';
@@ -32,7 +33,18 @@ test('a far parish is found only for the Mass at its church close by', async () 
   await given.event(parish);
   await given.event(parish, { churchId: church.id });
 
-  expect(await nearby()).toMatchObject([{ church, distanceKm: 0 }]);
+  expect(await nearby()).toMatchObject([{ church: Church.parse(church), distanceKm: 0 }]);
+});
+
+test('one date of a far series is found when it is held at a church close by', async () => {
+  const parish = await given.parish(fiftyKmNorth);
+  const church = await given.church(parish, springfield);
+  const { api } = await given.staff(parish);
+  const { id, start, end } = await given.event(parish, { rrule: 'FREQ=DAILY' });
+
+  await api.editOccurrence(id, start, { start, end, churchId: church.id });
+
+  expect(await nearby()).toMatchObject([{ originalStart: start, distanceKm: 0 }]);
 });
 
 test('a near parish’s Mass at its far church is left out', async () => {
