@@ -76,6 +76,8 @@ const config: ExpoConfig = {
       data: linkPaths.map((path) => ({ scheme: 'https', host, ...path })),
     })),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6E1B19' },
+    // Without it, Android 12 and later may hold a reminder back until its Mass has begun.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Expo's template and plugins add these. The "new event" sheet needs no permission.
     blockedPermissions: [
       'android.permission.READ_CALENDAR',

@@ -243,6 +243,32 @@ test('reminders begin once they are allowed in Settings', async () => {
   await expectSoonestAt(device, '2027-02-09T12:00');
 });
 
+async function turnOnWithoutExactAlarms() {
+  const device = guestsPhone();
+  device.reminders.denyExactAlarms();
+  await turnOn('Holy days', device);
+  await waitFor(() => expect(device.reminders.inexact()).not.toEqual([]));
+
+  return device;
+}
+
+test('allowing exact alarms makes the reminders already set exact', async () => {
+  const device = await turnOnWithoutExactAlarms();
+
+  await tap('link', 'Allow alarms and reminders');
+  await returnFromBackground();
+
+  await waitFor(() => expect(device.reminders.inexact()).toEqual([]));
+});
+
+test('the warning of late reminders goes once exact alarms are allowed', async () => {
+  await turnOnWithoutExactAlarms();
+
+  await tap('link', 'Allow alarms and reminders');
+
+  await waitFor(() => expect(screen.queryByText(/may show reminders late/)).toBeNull());
+});
+
 test('reminders already set change with the app’s language', async () => {
   const device = await turnOn('Holy days');
   await expectSoonestAt(device, '2027-02-09T12:00');

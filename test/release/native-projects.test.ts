@@ -51,6 +51,7 @@ test('Android declares only the permissions that the app uses', async () => {
     'android.permission.ACCESS_COARSE_LOCATION',
     'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.INTERNET',
+    'android.permission.SCHEDULE_EXACT_ALARM',
   ]);
 });
 

@@ -3,6 +3,8 @@ import type { Reminder, ReminderSchedule } from '@parish/phone/src/device/remind
 /** A reminder stops being pending once the clock reaches it. */
 export function createStandInReminders(clock: { now(): Date }) {
   const added = new Map<string, Reminder>();
+  const inexactIds = new Set<string>();
+  let isPunctual = true;
 
   /** Soonest first. */
   function scheduled() {
@@ -14,10 +16,20 @@ export function createStandInReminders(clock: { now(): Date }) {
   const schedule: ReminderSchedule = {
     openChannel: () => Promise.resolve(),
 
+    isPunctual: () => Promise.resolve(isPunctual),
+
+    askToBePunctual() {
+      isPunctual = true;
+
+      return Promise.resolve();
+    },
+
     pending: () => Promise.resolve(scheduled()),
 
     add(reminder) {
       added.set(reminder.id, reminder);
+      if (isPunctual) inexactIds.delete(reminder.id);
+      else inexactIds.add(reminder.id);
 
       return Promise.resolve();
     },
@@ -29,5 +41,14 @@ export function createStandInReminders(clock: { now(): Date }) {
     },
   };
 
-  return { ...schedule, scheduled };
+  return {
+    ...schedule,
+    scheduled,
+    /** Those that were last added while exact alarms were not allowed. */
+    inexact: () => scheduled().filter(({ id }) => inexactIds.has(id)),
+
+    denyExactAlarms() {
+      isPunctual = false;
+    },
+  };
 }

@@ -11,6 +11,12 @@ const Data = z.record(z.string(), z.string()).catch({});
 export const reminders: ReminderSchedule = {
   openChannel: (name) => openChannel(channelId, name),
 
+  isPunctual: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
+
+  async askToBePunctual() {
+    await Notifications.requestExactAlarmPermissionsAsync();
+  },
+
   async pending() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
 

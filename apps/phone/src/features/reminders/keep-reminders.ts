@@ -21,6 +21,7 @@ export function keepReminders(services: Services) {
   const months = watchMonths(services, schedule);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastRound = Promise.resolve();
+  let wasPunctual: boolean | undefined;
 
   function schedule() {
     clearTimeout(timer);
@@ -31,9 +32,16 @@ export function keepReminders(services: Services) {
     forgetSpentChoices(services);
     months.update();
 
-    lastRound = lastRound
-      .then(() => reconcile(services))
-      .catch((error: unknown) => device.reportError(error));
+    lastRound = lastRound.then(round).catch((error: unknown) => device.reportError(error));
+  }
+
+  // An Android alarm stays as exact as it was when set, and is still listed after a forced stop
+  // has cancelled it. So all are set afresh at launch, and when that permission changes.
+  async function round() {
+    const isPunctual = await device.reminders.isPunctual();
+
+    await reconcile(services, { afresh: isPunctual !== wasPunctual });
+    wasPunctual = isPunctual;
   }
 
   const appState = AppState.addEventListener('change', (state) => {
@@ -60,14 +68,18 @@ export function keepReminders(services: Services) {
   };
 }
 
-async function reconcile(services: Services) {
+async function reconcile(services: Services, { afresh }: { afresh: boolean }) {
   const { device, pushPermission, i18n } = services;
   const { isAllowed } = pushPermission.store.getState();
 
   const pending = await device.reminders.pending();
   const planned = isAllowed ? planReminders(situationOf(services, pending)) : [];
 
-  const asScheduled = new Set(pending.map((reminder) => hashKey([reminder])));
+  // One that is overdue is about to show, and could not be set again.
+  const standing = afresh
+    ? pending.filter(({ at }) => at <= device.clock.now().getTime())
+    : pending;
+  const asScheduled = new Set(standing.map((reminder) => hashKey([reminder])));
   const newOrChanged = planned.filter((reminder) => !asScheduled.has(hashKey([reminder])));
   const unwanted = pending.filter(({ id }) => !planned.some((reminder) => reminder.id === id));
 

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../data/use-services';
@@ -6,14 +7,15 @@ import { Notice } from '../../ui/notice';
 import { TextLink } from '../../ui/text-link';
 import { usePushPermission } from '../push/use-push-permission';
 
-/** Says so when the phone will show no reminder, and leads to where that is changed. */
+/** Says so when the phone will show no reminder, or may show it late, and leads to the remedy. */
 export function PermissionNotice() {
   const { t } = useTranslation();
   const { device } = useServices();
   const showError = useErrorToast();
   const permission = usePushPermission();
 
-  if (permission !== 'denied') return null;
+  if (permission === 'unasked') return null;
+  if (permission === 'allowed') return <LatenessNotice />;
 
   return (
     <View>
@@ -24,6 +26,31 @@ export function PermissionNotice() {
         label={t('channels.openSettings')}
         onPress={() => void device.links.openSettings().catch(showError)}
       />
+    </View>
+  );
+}
+
+function LatenessNotice() {
+  const { t } = useTranslation();
+  const { reminders } = useServices().device;
+  const showError = useErrorToast();
+  const { data: isPunctual = true, refetch } = useQuery({
+    queryKey: ['punctual-reminders'],
+    queryFn: () => reminders.isPunctual(),
+    staleTime: 0,
+  });
+
+  async function allow() {
+    await reminders.askToBePunctual();
+    await refetch();
+  }
+
+  if (isPunctual) return null;
+
+  return (
+    <View>
+      <Notice icon="time-outline">{t('reminders.mayBeLate')}</Notice>
+      <TextLink label={t('reminders.allowAlarms')} onPress={() => void allow().catch(showError)} />
     </View>
   );
 }

@@ -16,6 +16,8 @@ export const reminders = {
   },
   allDayLead: 'At noon on the day before',
   tooLate: 'It is too late for a reminder',
+  mayBeLate: 'Your phone may show reminders late until you allow this app to set alarms.',
+  allowAlarms: 'Allow alarms and reminders',
   thisDate: 'Remind me of this date',
   everyTime: 'Remind me every time',
   everyTimeHint: 'Whenever it repeats',

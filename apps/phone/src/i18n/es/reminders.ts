@@ -14,6 +14,9 @@ export const reminders: Catalogue['reminders'] = {
   lead: { minutes30: '30 minutos antes', minutes60: '1 hora antes', minutes120: '2 horas antes' },
   allDayLead: 'Al mediodía del día anterior',
   tooLate: 'Ya es tarde para un recordatorio',
+  mayBeLate:
+    'Los recordatorios pueden llegar tarde hasta que permita a esta aplicación programar alarmas.',
+  allowAlarms: 'Permitir alarmas y recordatorios',
   thisDate: 'Avisarme de esta fecha',
   everyTime: 'Avisarme cada vez',
   everyTimeHint: 'Siempre que se repita',
