@@ -62,7 +62,7 @@ code { font-size: 0.8125rem; -webkit-user-select: all; user-select: all; }
 .day h3 { margin: 0; }
 .day h3::first-letter { text-transform: uppercase; }
 .day small { display: block; }
-dl { display: grid; grid-template-columns: 6em 1fr; gap: 8px; margin: 12px 0 4px; }
+dl { display: grid; grid-template-columns: minmax(6em, auto) 1fr; gap: 8px; margin: 12px 0 4px; }
 dt { font-weight: 600; font-variant-numeric: tabular-nums; }
 dd { margin: 0; }
 dd p { margin: 0; color: var(--faded); font-size: 0.875rem; }
@@ -93,13 +93,14 @@ th { width: 38%; padding-right: 12px; text-align: left; }
   main { max-width: none; padding: 0 1px; }
   .screen-only, header::before, header::after { display: none; }
   header { padding: 0; }
+  a { color: inherit; text-decoration: none; }
   figure { margin: 1em 0; }
   img { max-height: 80mm; }
   .edition { columns: 2; column-gap: 10mm; column-rule: 1px solid var(--hairline); line-height: 1.4; }
   .edition > :first-child { margin-top: 0; }
   .edition p { margin: 0.5em 0; }
   h2, h3 { break-after: avoid; }
-  h2, h3, figure, table, tr, .notice, .day, .row, .colophon { break-inside: avoid; }
+  h2, h3, figure, tr, .notice, .day, .row, .colophon { break-inside: avoid; }
   .colophon { break-before: avoid; }
 }
 `;

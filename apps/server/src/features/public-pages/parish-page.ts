@@ -78,7 +78,7 @@ async function weekSection(context: Context, parish: Parish, today: string, lang
     ${days.length > 0 ? days : html`<p>${words.nothingScheduled}</p>`}
     <small>
       ${words.inZone(format.zone(timezone))}
-      ${confirmed && words.confirmedOn(format.date(confirmed.slice(0, 10)))}
+      ${confirmed ? words.confirmedOn(format.date(confirmed.slice(0, 10))) : words.unconfirmed}
     </small>
   </section>`;
 }
