@@ -10,11 +10,10 @@ export function boardPanels(occurrences: Occurrence[], days: Map<string, Calenda
   const others = shown.filter((time) => !triduum.includes(time));
 
   const panels = [
-    { heading: 'liturgy.season.triduum' as const, times: triduum, showsTitles: true },
+    { heading: 'liturgy.season.triduum' as const, times: triduum },
     ...boardCategories.map((category) => ({
       heading: `events.category.${category}` as const,
       times: others.filter((time) => time.category === category),
-      showsTitles: false,
     })),
   ];
 

@@ -15,6 +15,7 @@ import { cancellationOf } from '../events/cancellation';
 import { languageName } from '../events/language-name';
 import { NothingScheduled } from '../events/nothing-scheduled';
 import { groupByDate, keyOf } from '../events/occurrences';
+import { useOccurrenceTimes } from '../events/use-occurrence-times';
 import { UsualTimesWarning } from '../events/usual-times-warning';
 import { useCalendarDays } from '../liturgy/use-calendar-days';
 import { boardPanels } from './board-panels';
@@ -44,10 +45,10 @@ export function NoticeBoard({
       <Text variant="caption" tone="faded">
         {zone ? t('parishes.weekAheadInZone', { zone }) : t('parishes.weekAhead')}
       </Text>
-      {panels.map(({ heading, times, showsTitles }) => (
+      {panels.map(({ heading, times }) => (
         <Section key={heading} title={t(heading)}>
           {[...groupByDate(times)].map(([date, timesOfDay]) => (
-            <BoardDay key={date} date={date} times={timesOfDay} showsTitles={showsTitles}>
+            <BoardDay key={date} date={date} times={timesOfDay}>
               {heading === 'events.category.mass' && (
                 <UsualTimesWarning parish={parish} date={date} names="day" />
               )}
@@ -62,12 +63,11 @@ export function NoticeBoard({
 interface BoardDayProps {
   date: string;
   times: Occurrence[];
-  showsTitles: boolean;
   /** Goes under the times. */
   children: ReactNode;
 }
 
-function BoardDay({ date, times, showsTitles, children }: BoardDayProps) {
+function BoardDay({ date, times, children }: BoardDayProps) {
   const format = useFormat();
   const isCramped = useIsCramped();
 
@@ -79,7 +79,7 @@ function BoardDay({ date, times, showsTitles, children }: BoardDayProps) {
         </Text>
         <View style={!isCramped && styles.times}>
           {times.map((occurrence) => (
-            <BoardTime key={keyOf(occurrence)} occurrence={occurrence} showsTitle={showsTitles} />
+            <BoardTime key={keyOf(occurrence)} occurrence={occurrence} />
           ))}
           {children}
         </View>
@@ -88,15 +88,16 @@ function BoardDay({ date, times, showsTitles, children }: BoardDayProps) {
   );
 }
 
-function BoardTime({ occurrence, showsTitle }: { occurrence: Occurrence; showsTitle: boolean }) {
+function BoardTime({ occurrence }: { occurrence: Occurrence }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { category, start, end, allDay, cancelled, language, church, location } = occurrence;
+  const timesOf = useOccurrenceTimes();
+  const { title, category, start, allDay, routine, cancelled, language, church, location } =
+    occurrence;
 
-  const time =
-    category === 'mass' ? format.time(start) : `${format.time(start)} – ${format.time(end)}`;
+  const needsTitle = !routine && title !== t(`events.category.${category}`);
   const note = dotted(
-    showsTitle && occurrence.title,
+    needsTitle && title,
     cancelled && cancellationOf(t, occurrence),
     languageName(t, language),
     church?.name,
@@ -106,7 +107,7 @@ function BoardTime({ occurrence, showsTitle }: { occurrence: Occurrence; showsTi
   return (
     <View style={styles.time}>
       <Text variant="reading" style={cancelled && styles.struck}>
-        {allDay ? t('events.allDay') : time}
+        {category === 'mass' && !allDay ? format.time(start) : timesOf(occurrence)}
       </Text>
       {note !== '' && (
         <Text variant="caption" tone={cancelled ? 'danger' : 'faded'}>
