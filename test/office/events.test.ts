@@ -55,7 +55,6 @@ test('the keyboard moves through days and months', async ({ page }) => {
   await expect(page.getByRole('region', { name: 'Sunday, February 7' })).toContainText(
     'Sunday Mass',
   );
-  expect(await seriousFindings(page)).toEqual([]);
 });
 
 test("a series typed in another time zone is on the parish's clock", async ({ page, desk }) => {
@@ -79,7 +78,6 @@ test('the editor says in words how a series repeats', async ({ page }) => {
   await page.getByLabel('Stops').selectOption('After a number');
 
   await expect(page.getByText('First Sunday of every month')).toBeVisible();
-  expect(await seriousFindings(page)).toEqual([]);
 });
 
 for (const [scope, times] of [
@@ -119,7 +117,6 @@ test('a whole day is cancelled by keyboard', async ({ page, desk }) => {
 
   await expect(button(page, 'Restore the day')).toBeVisible();
   expect(await desk.api.getCancelledDay(desk.parish.id, '2027-01-10')).toEqual({ count: 1 });
-  expect(await seriousFindings(page)).toEqual([]);
 });
 
 test('a cancelled date offers a message that is already written', async ({ page }) => {
@@ -150,4 +147,25 @@ test('the kind of a series is corrected in its row', async ({ page, desk }) => {
   await expect
     .poll(() => desk.api.getEvent(desk.event.id))
     .toMatchObject({ category: 'adoration' });
+});
+
+test('the calendar has no serious access findings', async ({ page }) => {
+  await button(page, 'Cancel the whole day').waitFor();
+
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('a cancelled day has no serious access findings', async ({ page }) => {
+  await press(button(page, 'Cancel the whole day'));
+  await button(page, 'Restore the day').waitFor();
+
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('the editor has no serious access findings', async ({ page }) => {
+  await openEditor(page, 'All dates');
+  await page.getByLabel('How often').selectOption('Monthly');
+  await page.getByLabel('Stops').selectOption('After a number');
+
+  expect(await seriousFindings(page)).toEqual([]);
 });

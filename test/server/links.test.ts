@@ -16,10 +16,15 @@ test("the sign-in link's page offers to open the app with the token", async () =
   expect(page).toContain(`href="${app.scheme}://sign-in/link?token=abc"`);
 });
 
-test('that page gives its token to no cache and no other site', async () => {
+test('that page gives its token to no cache', async () => {
   const { headers } = await fetch(`${url}/sign-in/link?token=abc`);
 
   expect(headers.get('cache-control')).toBe('no-store');
+});
+
+test('that page gives its token to no other site', async () => {
+  const { headers } = await fetch(`${url}/sign-in/link?token=abc`);
+
   expect(headers.get('referrer-policy')).toBe('no-referrer');
 });
 

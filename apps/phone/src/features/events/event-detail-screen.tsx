@@ -10,7 +10,7 @@ import { Screen } from '../../ui/screen';
 import { useParish } from '../parishes/use-parish';
 import { monthsToWatch, seriesIdOf } from '../reminders/chosen-occurrences';
 import { EventDetails } from './event-details';
-import { startTimeOf } from './occurrence-href';
+import { startTimeOf } from './occurrences';
 import { useOccurrences } from './use-occurrences';
 
 const Params = z.object({ id: Id, parishId: Id, date: LocalDate, time: z.string() });

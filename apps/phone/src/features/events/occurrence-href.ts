@@ -1,13 +1,9 @@
 import type { Occurrence, ParishSummary } from '@parish/contract';
 import type { Href } from 'expo-router';
 import { readingsHref } from '../readings/readings-params';
+import { startTimeOf } from './occurrences';
 
 const nightEnds = '04:00';
-
-/** The wall-clock time of day at which it starts, as `17:30`. */
-export function startTimeOf(occurrence: Occurrence) {
-  return occurrence.start.slice(11, 16);
-}
 
 /** A Mass opens the readings of its own date, by its own parish's calendar. */
 export function occurrenceHref(occurrence: Occurrence, parish: ParishSummary): Href {

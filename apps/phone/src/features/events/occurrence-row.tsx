@@ -3,7 +3,8 @@ import { useRouter } from 'expo-router';
 import { useFormat } from '../../i18n/use-format';
 import { VigilLink } from '../liturgy/vigil-link';
 import { OccurrenceEntry } from './occurrence-entry';
-import { occurrenceHref, startTimeOf } from './occurrence-href';
+import { occurrenceHref } from './occurrence-href';
+import { startTimeOf } from './occurrences';
 
 interface Props {
   occurrence: Occurrence;

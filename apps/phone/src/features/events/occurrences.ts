@@ -5,6 +5,11 @@ export function keyOf(occurrence: Occurrence) {
   return `${occurrence.eventId} ${occurrence.start}`;
 }
 
+/** The wall-clock time of day at which it starts, as `17:30`. */
+export function startTimeOf(occurrence: Occurrence) {
+  return occurrence.start.slice(11, 16);
+}
+
 /** The sort is stable, so occurrences at one instant keep the order that they came in. */
 export function inTimeOrder(occurrences: Occurrence[]) {
   return occurrences

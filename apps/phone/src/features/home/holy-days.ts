@@ -1,6 +1,7 @@
 import type { Occurrence } from '@parish/contract';
 import { anticipatedMass, isHolyDay } from '@parish/liturgy/calendar';
 import type { CalendarDay, CalendarRegion } from '@parish/liturgy/vocabulary';
+import { startTimeOf } from '../events/occurrences';
 import type { Calendar } from '../liturgy/phones-calendar';
 
 export interface HolyDay {
@@ -49,8 +50,8 @@ export function massesFor(
 
   return {
     vigils: masses.filter(
-      ({ localDate, start }) =>
-        localDate === eve?.date && anticipatedMass(eve, day, start.slice(11, 16)) !== undefined,
+      (mass) =>
+        mass.localDate === eve?.date && anticipatedMass(eve, day, startTimeOf(mass)) !== undefined,
     ),
     onTheDay: masses.filter(({ localDate }) => localDate === day.date),
   };

@@ -3,7 +3,7 @@ import type { Reminder } from '../../device/reminder-schedule';
 import { formatDate, formatWallClock, zoneName } from '../../i18n/date-formats';
 import { dotted } from '../../ui/dotted';
 import { cancellationOf } from '../events/cancellation';
-import { hasStarted, inTimeOrder } from '../events/occurrences';
+import { hasStarted, inTimeOrder, startTimeOf } from '../events/occurrences';
 import { chosenOccurrences, originalDateOf, seriesIdOf } from './chosen-occurrences';
 import type { EventChoice } from './reminder-choices';
 import { reminderTimeOf } from './reminder-times';
@@ -28,7 +28,7 @@ export function eventReminders(choice: EventChoice, situation: Situation): Remin
 
 function reminderOf(occurrence: Occurrence, choice: EventChoice, situation: Situation) {
   const { t } = situation;
-  const { eventId, parishId, title, start, localDate, cancelled, cancelReason } = occurrence;
+  const { eventId, parishId, title, localDate, cancelled, cancelReason } = occurrence;
   const id = `event/${seriesIdOf(occurrence)}/${originalDateOf(occurrence)}`;
 
   const at = dueAt(id, occurrence, situation);
@@ -49,7 +49,7 @@ function reminderOf(occurrence: Occurrence, choice: EventChoice, situation: Situ
       eventId,
       parishId,
       date: localDate,
-      time: start.slice(11, 16),
+      time: startTimeOf(occurrence),
     },
   };
 }
