@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { inTransaction } from '@parish/server/db/in-transaction';
 import { createBulletin } from '@parish/server/features/bulletins/edit-bulletins';
-import { deleteUnusedUploads } from '@parish/server/features/bulletins/unused-uploads';
+import { clearExpired } from '@parish/server/features/housekeeping/clear-expired';
 import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 
@@ -19,7 +19,7 @@ function passDays(days) {
 
 async function clearAfterDays(days) {
   passDays(days);
-  await deleteUnusedUploads(context);
+  await clearExpired(context);
 }
 
 async function givenUpload() {
@@ -53,7 +53,7 @@ test('files that could not be deleted go at the next run', async () => {
   await expect(clearAfterDays(401)).rejects.toThrow('Down');
   failing.mockRestore();
 
-  await deleteUnusedUploads(context);
+  await clearExpired(context);
 
   expect(await readdir(settings.IMAGE_STORE)).not.toContain(picture.id);
 });
@@ -131,7 +131,7 @@ test('an old upload stays when an edition that shows it is just being saved', as
 
   await inTransaction(context, async (transaction) => {
     await createBulletin(transaction, parish.id, edition);
-    await deleteUnusedUploads(context);
+    await clearExpired(context);
   });
 
   expect(await isServed(picture)).toBe(true);
