@@ -112,6 +112,14 @@ test("in a table of several churches, a time keeps its church's name", async () 
   expect(rows).toContainEqual({ label: 'Monday', value: 'St. Paul: 8:00' });
 });
 
+test('in a table of intentions, each Mass is one line', async () => {
+  const [{ rows }] = await blocksOf([
+    table([['Day', 'Time', 'Intention'].map(bold), cells('Monday', '8:00', '† Ana Ruiz')]),
+  ]);
+
+  expect(rows).toContainEqual({ label: 'Monday', value: '8:00 · † Ana Ruiz' });
+});
+
 test('a table that lays out the page is read cell by cell', async () => {
   const left = bold('Masses') + table([cells('Sunday', '8:00')]);
   const right = bold('News') + paragraph(sentence);

@@ -40,13 +40,14 @@ function isSchedule(entries: Cell[][]): boolean {
   return factual.length * 2 >= entries.length;
 }
 
-/** A phone shows two columns, so under a header of three or more each entry is named. */
+/** A phone shows two columns, so where several share one, each entry is named. A time names itself. */
 function namesColumns(header: Cell[]): boolean {
   const isBoldWords = (piece: Piece) =>
     piece.kind === 'line' && piece.isBold && !/\d:\d/.test(piece.text);
   const hasBlankCorner = header[0]?.length === 0;
+  const sharing = header.slice(1).filter((cell) => !/^(time|hora)$/i.test(textOf(cell)));
 
-  return header.length > 2 && (hasBlankCorner || header.flat().every(isBoldWords));
+  return sharing.length > 1 && (hasBlankCorner || header.flat().every(isBoldWords));
 }
 
 function rowOf([label = [], ...rest]: Cell[], columnNames: string[]): ScheduleRow {
