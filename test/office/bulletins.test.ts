@@ -52,6 +52,15 @@ test('the list shows drafts above published editions', async ({ page, given, des
     /Baptism.*Draft/,
     /Epiphany.*Published/,
   ]);
+});
+
+test('the list has no serious axe findings', async ({ page, given, desk }) => {
+  await given.bulletin(desk.parish);
+  await given.draftBulletin(desk.parish);
+
+  await desk.open();
+  await page.getByRole('list', { name: 'Editions' }).waitFor();
+
   expect(await seriousFindings(page)).toEqual([]);
 });
 
@@ -72,6 +81,16 @@ test('the preview follows the block that is being edited', async ({ page, given,
   await tabTo(textOf(page, 'Paragraph 2'));
 
   await expect(preview(page).getByText('The end')).toBeInViewport();
+});
+
+test('the preview returns to the top when the title is edited', async ({ page, given, desk }) => {
+  const blocks = paragraphs('A long letter. '.repeat(200), 'The end');
+  await desk.open((await given.draftBulletin(desk.parish, { title: 'Epiphany', blocks })).id);
+  await textOf(page, 'Paragraph 2').focus();
+
+  await page.getByLabel('Title').focus();
+
+  await expect(preview(page).getByRole('heading', { name: 'Epiphany' })).toBeInViewport();
 });
 
 test('an edition can start from the last one', async ({ page, given, desk }) => {
@@ -187,6 +206,20 @@ test('a withdrawn edition is a draft again', async ({ page, given, desk }) => {
   await expect(page.getByRole('heading', { name: 'Draft bulletin' })).toBeVisible();
 });
 
+test("one's own withdrawal is not taken for a colleague's change", async ({
+  page,
+  given,
+  desk,
+}) => {
+  await desk.open((await given.bulletin(desk.parish)).id);
+  await page.getByLabel('Title').fill('Half corrected');
+
+  await pressAndAgree(page, 'Withdraw');
+
+  await expect(button(page, 'Save draft')).toBeVisible();
+  await expect(page.getByText('Someone else changed')).toBeHidden();
+});
+
 test('a deleted draft leaves the list', async ({ page, given, desk }) => {
   await desk.open((await given.draftBulletin(desk.parish)).id);
 
@@ -246,28 +279,40 @@ const wordBulletin = wordDocument(
   [media('crest.emf', Buffer.from('EMF'))],
 );
 
-test("a Word bulletin's preview shows its blocks and what is skipped", async ({ page, desk }) => {
-  await desk.open('import');
+async function previewWordBulletin(desk) {
+  const page = await desk.open('import');
 
   await chooseFile(button(page, 'Choose a file'), 'lent.docx', wordBulletin);
+  await preview(page).waitFor();
+}
+
+test("a Word bulletin's preview shows its blocks", async ({ page, desk }) => {
+  await previewWordBulletin(desk);
 
   await expect(preview(page).getByRole('heading', { name: 'MASS TIMES' })).toBeVisible();
+});
+
+test("a Word bulletin's preview says what is skipped", async ({ page, desk }) => {
+  await previewWordBulletin(desk);
+
   await expect(page.getByText('cannot show EMF pictures')).toBeVisible();
-  expect(await seriousFindings(page)).toEqual([]);
 });
 
 test("a Word bulletin's preview counts blocks", async ({ page, desk }) => {
-  await desk.open('import');
-
-  await chooseFile(button(page, 'Choose a file'), 'lent.docx', wordBulletin);
+  await previewWordBulletin(desk);
 
   await expect(page.getByText(/^A draft of/)).toHaveText('A draft of 2 blocks');
 });
 
-test('an imported Word bulletin opens as a draft', async ({ page, desk }) => {
-  await desk.open('import');
+test("a Word bulletin's preview has no serious axe findings", async ({ page, desk }) => {
+  await previewWordBulletin(desk);
 
-  await chooseFile(button(page, 'Choose a file'), 'lent.docx', wordBulletin);
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test('an imported Word bulletin opens as a draft', async ({ page, desk }) => {
+  await previewWordBulletin(desk);
+
   await press(button(page, 'Import'));
 
   await expect(page.getByLabel('Title')).toHaveValue('Fifth Sunday of Lent');

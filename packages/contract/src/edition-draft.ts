@@ -59,3 +59,10 @@ export function baseAfterSaving(sent: EditionDraft, { version }: Bulletin): Edit
 
   return { title, editionDate, coverArtId, blocks, version };
 }
+
+/** One's own withdrawal must not be taken for a colleague's change, nor hide one. */
+export function baseAfterWithdrawing(base: EditionDraft['base'], { version }: Bulletin) {
+  const isOnlyChange = version === base.version + 1;
+
+  return isOnlyChange ? { ...base, version } : base;
+}

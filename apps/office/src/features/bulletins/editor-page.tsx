@@ -60,7 +60,9 @@ function Editor({ bulletin }: { bulletin: Bulletin }) {
             />
           )}
           <Section title="Front page">
-            <MastheadFields store={store} cover={coverOf(draft)} day={day} />
+            <Stack gap="sm" onFocus={() => setActiveIndex(undefined)}>
+              <MastheadFields store={store} cover={coverOf(draft)} day={day} />
+            </Stack>
           </Section>
           <Section title="Content">
             <BlockList store={store} firstDay={date} onEnter={setActiveIndex} />

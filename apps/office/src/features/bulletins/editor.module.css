@@ -23,7 +23,7 @@
 
 .scheduleRow {
   display: grid;
-  grid-template-columns: 1fr 2fr auto;
+  grid-template-columns: 1fr 2fr 40px;
   gap: 8px;
 }
 
@@ -41,7 +41,12 @@ html:has(.saveBar) {
   scroll-padding-bottom: 6rem;
 }
 
-/* Nor may a toast cover its buttons. */
+/* The bar's own buttons are in view already, so their focus must not move the page. */
+.saveBar button {
+  scroll-margin: 6rem 0 -6rem;
+}
+
+/* A toast must not cover them. */
 html:has(.saveBar) :global(.mantine-Notifications-root) {
   margin-bottom: 10rem;
 }

@@ -17,7 +17,7 @@ const coverShapes = { tallest: 8 / 9, widest: 9 / 8 };
 interface PhonePreviewProps {
   edition: Omit<Edition, 'coverArtId'>;
   cover?: Artwork;
-  /** The block that is being edited, which is scrolled into view. */
+  /** The block that is being edited, which is scrolled into view. With none, the top shows. */
   activeIndex?: number;
   maxHeight?: string;
 }
@@ -38,8 +38,7 @@ export function PhonePreview({
 
   // scrollIntoView would move the whole page too.
   useEffect(() => {
-    if (activeBlock.current)
-      screen.current?.scrollTo({ top: activeBlock.current.offsetTop - spaceAboveActive });
+    screen.current?.scrollTo({ top: (activeBlock.current?.offsetTop ?? 0) - spaceAboveActive });
   }, [activeIndex]);
 
   return (

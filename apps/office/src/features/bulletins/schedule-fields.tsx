@@ -63,6 +63,12 @@ export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
 
   return (
     <>
+      {rows.length > 0 && (
+        <div aria-hidden className={classes.scheduleRow}>
+          <Text fw={600}>Day or name</Text>
+          <Text fw={600}>Details</Text>
+        </div>
+      )}
       {rows.map((row, index) => (
         <div key={index} className={classes.scheduleRow}>
           <LimitedText

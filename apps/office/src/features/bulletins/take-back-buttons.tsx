@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { draftOf, hasChanges, type Bulletin } from '@parish/contract';
+import { baseAfterWithdrawing, draftOf, hasChanges, type Bulletin } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useNavigate } from 'react-router';
 import { useStore } from 'zustand';
@@ -18,6 +18,7 @@ export function TakeBackButtons({ bulletin, store }: { bulletin: Bulletin; store
   const withdrawing = useMutation({
     mutationFn: () => api.withdrawBulletin(bulletin.id),
     onSuccess(draft) {
+      store.setState(({ base }) => ({ base: baseAfterWithdrawing(base, draft) }));
       showAsSaved(draft);
       toast('Bulletin withdrawn');
     },

@@ -1,4 +1,4 @@
-import { draftOf, hasChanges } from '@parish/contract';
+import { baseAfterWithdrawing, draftOf, hasChanges } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useWatch } from 'react-hook-form';
@@ -41,10 +41,7 @@ function WithdrawButton({ bulletin, form }: OpenEdition) {
   const withdrawing = useMutation({
     mutationFn: () => services.api.withdrawBulletin(bulletin.id),
     onSuccess(draft) {
-      // One's own withdrawal must not be taken for a colleague's change.
-      const isOnlyChange = draft.version === form.getValues('base.version') + 1;
-      if (isOnlyChange) form.setValue('base.version', draft.version);
-
+      form.setValue('base', baseAfterWithdrawing(form.getValues('base'), draft));
       showAsSaved(services, draft);
       services.device.toast(t('staffBulletins.withdrawn'), 'done');
     },
