@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { answerAlert, contentsOf } from './support/account';
 import { editorPath, openEditor, paragraphs } from './support/bulletins';
 import { losingFirstReplyTo } from './support/faulty-fetch';
@@ -92,15 +93,32 @@ test('a published edition is corrected', async () => {
   expect(await onServer()).toMatchObject({ title: 'Three Kings', status: 'published' });
 });
 
-test('withdrawing makes an edition a draft again, and keeps what was being typed', async () => {
-  const { device } = await openEditor(await aBulletin());
-  await typeInto('Title', 'Three Kings');
+async function withdrawWhileTyping(title) {
+  const { device, onServer } = await openEditor(await aBulletin());
+  await typeInto('Title', title);
 
   await tap('button', 'Withdraw');
   await answerAlert(device, 'Withdraw');
-
   await screen.findByRole('button', { name: 'Save draft' });
+
+  return { onServer };
+}
+
+test('withdrawing makes an edition a draft again', async () => {
+  const { onServer } = await withdrawWhileTyping('Three Kings');
+
+  expect((await onServer()).status).toBe('draft');
+});
+
+test('withdrawing keeps what was being typed', async () => {
+  await withdrawWhileTyping('Three Kings');
+
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Three Kings');
+});
+
+test('one’s own withdrawal is not taken for a colleague’s change', async () => {
+  await withdrawWhileTyping('Three Kings');
+
   expect(screen.queryByText(/^Someone else/)).toBeNull();
 });
 
@@ -123,6 +141,28 @@ test('work in progress survives a crash with no signal', async () => {
   await restartApp(device, { at: editorPath(draft) });
 
   expect(await screen.findByText('Dear friends')).toBeVisible();
+});
+
+test('the list marks a correction that was left unsaved', async () => {
+  const { parishId } = await aBulletin({ title: 'Epiphany' });
+  const device = await signedInPhone(await given.staff({ id: parishId }));
+  await openApp({ device, at: `/staff/${parishId}/bulletins` });
+  await tap('button', /Epiphany/);
+  await typeInto('Title', 'Three Kings');
+
+  await act(() => router.back());
+
+  expect(await screen.findByText('Published · Unsaved changes')).toBeVisible();
+});
+
+test('no second toast covers the word that an edition is published', async () => {
+  const { device } = await openEditor(await aDraft());
+
+  await tap('button', 'Publish');
+  await answerAlert(device, 'Publish');
+
+  await waitFor(() => expect(device.keptPictures.size).toBe(1));
+  expect(device.toasts).toEqual(['Bulletin published']);
 });
 
 test('nothing can be saved or published offline', async () => {

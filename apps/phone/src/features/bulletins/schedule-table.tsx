@@ -1,13 +1,17 @@
 import { isWrittenRow, type Block } from '@parish/contract';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LinkedText } from '../../ui/linked-text';
 import { Rubric } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { space, useIsCramped, useTheme } from '../../ui/theme';
+import { space, useTheme } from '../../ui/theme';
+
+// On a narrower screen, "10:30 AM · Sunday Mass" does not fit beside its day.
+const narrowestForColumns = 360;
 
 export function ScheduleTable({ block: { title, rows = [], text } }: { block: Block }) {
   const theme = useTheme();
-  const hasColumns = !useIsCramped();
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= narrowestForColumns;
 
   return (
     <View style={styles.schedule}>

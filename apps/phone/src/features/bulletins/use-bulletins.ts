@@ -12,6 +12,7 @@ import { useServices } from '../../data/use-services';
 import type { Services } from '../../services';
 
 export const bulletinsKey = (parishId: string) => ['bulletins', parishId];
+export const bulletinKey = (id: string) => ['bulletin', id];
 
 export function useBulletins(parishId: string) {
   const { api, device } = useServices();
@@ -35,7 +36,7 @@ export function useBulletin(id: string) {
 
   return useQuery({
     ...savedQuery(device.cache, {
-      queryKey: ['bulletin', id],
+      queryKey: bulletinKey(id),
       schema: Bulletin.nullable(),
       async fetch() {
         const bulletin = await fetchPublished(api, id);

@@ -13,6 +13,10 @@ interface KeptDraft<Values extends FieldValues> {
   form: Pick<UseFormReturn<Values>, 'getValues' | 'reset' | 'subscribe'>;
 }
 
+export function useDraftKey(name: string) {
+  return `drafts/${useUser()?.id}/${name}`;
+}
+
 /**
  * Fills a form from this account's draft, and keeps each change on the phone as it is typed.
  * Returns the way to forget the draft, for just before the editor closes.
@@ -24,7 +28,7 @@ export function useKeptDraft<Values extends FieldValues>({
 }: KeptDraft<Values>) {
   const { device, i18n } = useServices();
   const { storage } = device;
-  const key = `drafts/${useUser()?.id}/${name}`;
+  const key = useDraftKey(name);
   const { getValues, reset, subscribe } = form;
   const stopKeeping = useRef<() => void>(undefined);
 

@@ -5,6 +5,7 @@ export const staffBulletins = {
   none: 'No editions yet.',
   untitled: 'Untitled',
   status: { draft: 'Draft', published: 'Published' },
+  unsaved: 'Unsaved changes',
   editTitle: { draft: 'Draft bulletin', published: 'Correct bulletin' },
 
   title: 'Title',

@@ -7,6 +7,7 @@ export const staffBulletins: Catalogue['staffBulletins'] = {
   none: 'Aún no hay ediciones.',
   untitled: 'Sin título',
   status: { draft: 'Borrador', published: 'Publicado' },
+  unsaved: 'Cambios sin guardar',
   editTitle: { draft: 'Borrador', published: 'Corrección' },
 
   title: 'Título',

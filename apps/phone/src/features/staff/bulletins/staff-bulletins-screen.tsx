@@ -1,6 +1,8 @@
+import type { BulletinSummary } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../ui/awaiting';
+import { dotted } from '../../../ui/dotted';
 import { EmptyState } from '../../../ui/empty-state';
 import { pagedList } from '../../../ui/paged-list';
 import { ListScreen } from '../../../ui/screen';
@@ -8,6 +10,7 @@ import { EditionRow } from '../../bulletins/edition-row';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
 import { NewEditionButtons } from './new-edition-buttons';
+import { useHasUnsavedWork } from './use-edition-draft';
 import { useStaffBulletins } from './use-staff-bulletins';
 
 export function StaffBulletinsScreen() {
@@ -18,7 +21,6 @@ export function StaffBulletinsScreen() {
 
 function Editions({ parishId }: { parishId: string }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const query = useStaffBulletins(parishId);
 
   return (
@@ -28,13 +30,7 @@ function Editions({ parishId }: { parishId: string }) {
       ListHeaderComponent={<NewEditionButtons parishId={parishId} />}
       data={query.data?.pages.flatMap((page) => page.bulletins)}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <EditionRow
-          edition={item}
-          rubric={t(`staffBulletins.status.${item.status}`)}
-          onPress={() => router.push(`/staff/${parishId}/bulletins/${item.id}`)}
-        />
-      )}
+      renderItem={({ item }) => <StaffEditionRow edition={item} />}
       ListEmptyComponent={
         query.data ? (
           <EmptyState icon="newspaper-outline" message={t('staffBulletins.none')} />
@@ -42,6 +38,21 @@ function Editions({ parishId }: { parishId: string }) {
           <Awaiting query={query} />
         )
       }
+    />
+  );
+}
+
+function StaffEditionRow({ edition }: { edition: BulletinSummary }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const isUnsaved = useHasUnsavedWork(edition.id);
+  const status = t(`staffBulletins.status.${edition.status}`);
+
+  return (
+    <EditionRow
+      edition={edition}
+      rubric={isUnsaved ? dotted(status, t('staffBulletins.unsaved')) : status}
+      onPress={() => router.push(`/staff/${edition.parishId}/bulletins/${edition.id}`)}
     />
   );
 }

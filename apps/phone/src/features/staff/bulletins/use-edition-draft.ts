@@ -1,7 +1,10 @@
-import { draftOf, EditionDraft, mergeDraft, type Bulletin } from '@parish/contract';
-import { useEffect } from 'react';
+import { draftOf, EditionDraft, hasChanges, mergeDraft, type Bulletin } from '@parish/contract';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useKeptDraft } from '../use-kept-draft';
+import { readSaved } from '../../../data/read-saved';
+import { useServices } from '../../../data/use-services';
+import { useDraftKey, useKeptDraft } from '../use-kept-draft';
 
 export type EditionForm = UseFormReturn<EditionDraft>;
 
@@ -12,11 +15,13 @@ export interface OpenEdition {
   forgetDraft: () => void;
 }
 
+const draftName = (bulletinId: string) => `bulletin/${bulletinId}.v1` as const;
+
 /** Keeps the work on the phone, and folds in each newer version that the server sends. */
 export function useEditionDraft(bulletin: Bulletin): OpenEdition {
   const form = useForm<EditionDraft>({ defaultValues: draftOf(bulletin) });
   const forgetDraft = useKeptDraft({
-    name: `bulletin/${bulletin.id}.v1`,
+    name: draftName(bulletin.id),
     schema: EditionDraft,
     form,
   });
@@ -27,4 +32,20 @@ export function useEditionDraft(bulletin: Bulletin): OpenEdition {
   }, [bulletin, getValues, reset]);
 
   return { bulletin, form, forgetDraft };
+}
+
+/** Whether this phone holds changes that the server lacks. It looks again as the editor closes. */
+export function useHasUnsavedWork(bulletinId: string): boolean {
+  const { storage } = useServices().device;
+  const key = useDraftKey(draftName(bulletinId));
+  const [hasWork, setHasWork] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      const draft = readSaved(storage, key, EditionDraft);
+      setHasWork(draft !== undefined && hasChanges(draft));
+    }, [storage, key]),
+  );
+
+  return hasWork;
 }

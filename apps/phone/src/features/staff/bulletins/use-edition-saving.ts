@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../../data/failures';
 import { useServices } from '../../../data/use-services';
+import { bulletinKey } from '../../bulletins/use-bulletins';
 import type { OpenEdition } from './use-edition-draft';
 import { showAsSaved, staffBulletinQuery } from './use-staff-bulletins';
 
@@ -56,8 +57,14 @@ export function useEditionSaving({ bulletin, form, forgetDraft }: OpenEdition) {
     if (wasTypedInMeanwhile) return;
 
     forgetDraft();
-    if (intent === 'publish') router.replace(`/bulletins/${saved.id}`);
+    if (intent === 'publish') moveToReader(saved);
     else router.back();
+  }
+
+  function moveToReader(published: Bulletin) {
+    // A reader that had to load it would cover "Bulletin published" with "Saved offline".
+    queryClient.setQueryData(bulletinKey(published.id), published);
+    router.replace(`/bulletins/${published.id}`);
   }
 
   function moveToNewDraft({ id, parishId }: Bulletin) {
