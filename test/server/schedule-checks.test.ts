@@ -120,9 +120,19 @@ test('a series changed from one date on is not about to end', async () => {
 
   await api.editFollowing(event.id, '2027-01-17T09:00', {
     ...event,
+    title: 'Sung Mass',
     start: '2027-01-17T10:00',
     end: '2027-01-17T11:00',
   });
+
+  expect(await checks('seriesEnding')).toEqual([]);
+});
+
+test('a series that another of its title takes over from is not about to end', async () => {
+  const { parish, checks } = await parishAt(inJanuary);
+  await given.event(parish, endingSoon);
+
+  await given.event(parish, { start: '2027-01-24T10:00', rrule: 'FREQ=WEEKLY' });
 
   expect(await checks('seriesEnding')).toEqual([]);
 });

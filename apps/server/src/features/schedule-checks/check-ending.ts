@@ -29,7 +29,7 @@ export function checkEnding(
   return { kind: 'seriesEnding', event, lastDate: last.slice(0, 10) };
 }
 
-/** "This and following" leaves such a pair. Extending the first would double every date. */
+/** An imported calendar leaves such a pair. Extending the first would double every date. */
 function takesOver(next: StaffEvent, ending: StaffEvent, lastStart: string): boolean {
   const isAlike = next.title === ending.title || next.start.slice(11) === ending.start.slice(11);
   const latestDate = addDays(lastStart.slice(0, 10), handoverDays);

@@ -45,11 +45,27 @@ async function listDayChecks(context: Context, parish: Parish, today: string, la
 async function listEndingChecks(context: Context, { id, timezone }: Parish, today: string) {
   const series = await listSeries(context, id);
   const confirmed = await listConfirmedEndings(context, id);
+  const continuedIds = await listContinuedIds(context, id);
 
   return series
+    .filter((event) => !continuedIds.includes(event.id))
     .flatMap((event) => checkEnding(event, series, { today, timezone }) ?? [])
     .filter(
       ({ event, lastDate }) =>
         !confirmed.some((ending) => ending.eventId === event.id && ending.lastDate === lastDate),
     );
+}
+
+/** The events that end only because "this and following" carries their series on. */
+async function listContinuedIds({ db }: Context, parishId: string): Promise<string[]> {
+  const events = await db
+    .selectFrom('events')
+    .innerJoin('events as later', 'later.parishId', 'events.parishId')
+    .select('events.id')
+    .where('events.parishId', '=', parishId)
+    .where('later.firstEventId', '=', ({ fn }) => fn.coalesce('events.firstEventId', 'events.id'))
+    .whereRef('later.localStart', '>', 'events.localStart')
+    .execute();
+
+  return events.map(({ id }) => id);
 }
