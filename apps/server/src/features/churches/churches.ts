@@ -130,7 +130,7 @@ export function removeChurch(context: Context, id: string): Promise<void> {
       .selectFrom('events')
       .leftJoin('occurrenceChanges', 'eventId', 'events.id')
       .select('title')
-      .where('parishId', '=', parishId)
+      .where('events.parishId', '=', parishId)
       .where(sql<boolean>`${id} in (church_id, details ->> 'churchId')`)
       .limit(1)
       .executeTakeFirst();

@@ -29,7 +29,7 @@ export function sheetsOf(db: Database, parishId: string) {
         'movedEnd',
         'details',
       ])
-      .where('parishId', '=', parishId)
+      .where('events.parishId', '=', parishId)
       .orderBy('originalStart'),
 
     'groups.csv': db
