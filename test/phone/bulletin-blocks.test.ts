@@ -1,8 +1,8 @@
 import { errors } from '@parish/phone/src/i18n/en/errors';
 import { screen, waitFor } from '@testing-library/react-native';
 import { answerAlert } from './support/account';
-import { openEditor, paragraphs } from './support/bulletins';
-import { given } from './support/server';
+import { addressOfPicture, openEditor, paragraphs } from './support/bulletins';
+import { given, server } from './support/server';
 import { tap, typeInto } from './support/user';
 
 async function editDraft(fields = {}) {
@@ -75,6 +75,26 @@ test('a photo from the phone is added with its description', async () => {
   expect(await savedBlocks()).toMatchObject([
     { description: 'The crib', picture: { url: expect.stringContaining('/v1/images/') } },
   ]);
+});
+
+test('work whose photo the server has deleted is saved once the photo is chosen again', async () => {
+  const { parish, device, savedBlocks } = await editDraft();
+  device.photos.answerWith(await given.photo());
+  await tap('button', 'Add to the end: Photo');
+  await tap('button', 'Choose a photo');
+  await typeInto('Caption', 'The crib');
+  await screen.findByRole('button', { name: 'Change the photo', busy: false });
+  await server.context.db.deleteFrom('images').where('parishId', '=', parish.id).execute();
+  await tap('button', 'Save draft');
+  await screen.findByText(errors.refusals.unknown_picture);
+
+  device.photos.answerWith(await given.photo());
+  const lostAddress = await addressOfPicture('Photo');
+  await tap('button', 'Change the photo');
+  await waitFor(async () => expect(await addressOfPicture('Photo')).not.toBe(lostAddress));
+  await screen.findByRole('button', { name: 'Save draft', disabled: false });
+
+  expect(await savedBlocks()).toMatchObject([{ text: 'The crib', picture: { width: 80 } }]);
 });
 
 test('a damaged photo is refused with the reason', async () => {
