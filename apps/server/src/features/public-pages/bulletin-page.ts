@@ -14,7 +14,8 @@ import type { Page } from '../../pages/page';
 import { getBulletin, noSuchBulletin } from '../bulletins/read-bulletins';
 import { getParish } from '../parishes/get-parish';
 import { formats } from './formats';
-import { asWritten, figure, footer, openAppButton, previewImage, withLinks } from './parts';
+import { asWritten, figure, footer, openAppButton, previewImage } from './parts';
+import { withLinks } from './with-links';
 import { wording } from './wording';
 
 const ornament = html`<div class="ornament" aria-hidden="true">

@@ -1,10 +1,10 @@
 import { privacyPath, type Artwork, type Picture } from '@parish/contract';
-import { findLinks } from '@parish/contract/find-links';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { html, type SafeHtml } from '../../pages/html';
 import type { Preview } from '../../pages/preview';
 import type { Settings } from '../../settings';
 import { phoneApp } from '../links/phone-app';
+import { withLinks } from './with-links';
 import { wording } from './wording';
 
 // Narrower would do for a desktop screen, but would print blurred.
@@ -40,11 +40,6 @@ export function asWritten(text: string | null | undefined): SafeHtml | null {
   const words = text?.trim();
 
   return words ? html`<p class="as-written">${withLinks(words)}</p>` : null;
-}
-
-/** Web addresses, emails and phone numbers become links, whose words are the address itself. */
-export function withLinks(words: string): (SafeHtml | string)[] {
-  return findLinks(words).map(({ text, url }) => (url ? html`<a href="${url}">${text}</a>` : text));
 }
 
 export function figure(picture: Picture, description = '', caption = ''): SafeHtml {
