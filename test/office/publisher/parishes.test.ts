@@ -86,13 +86,13 @@ test('the publisher imports a directory by keyboard', async ({ given, signedInPa
 test('a long import shows how far it has come', async ({ server, given, signedInPage }) => {
   const last = await given.parish({ name: 'St. Last' });
   const rows = [
-    ...Array(1999).fill('St. Unplaced,,TX,'),
-    `St. Last,${last.street},IL,${last.postalCode}`,
+    ...Array(1999).fill('St. Unplaced,,TX,,'),
+    `St. Last,${last.street},IL,${last.postalCode},217-555-0199`,
   ];
   const page = await signedInPage(await given.publisher(), '/publisher/parishes/import');
-  await chooseFile(page, 'directory.csv', ['Name,Street,State,ZIP', ...rows].join('\n'));
+  await chooseFile(page, 'directory.csv', ['Name,Street,State,ZIP,Phone', ...rows].join('\n'));
 
-  // A lock on the last row's parish holds the import halfway.
+  // A lock on the parish that the last row changes holds the import halfway.
   await server.context.db.transaction().execute(async (db) => {
     await db.selectFrom('parishes').select('id').where('id', '=', last.id).forUpdate().execute();
     await page.getByRole('button', { name: 'Import', exact: true }).click();
