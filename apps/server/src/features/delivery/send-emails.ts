@@ -2,7 +2,7 @@ import { audienceName } from '@parish/contract';
 import type { Context } from '../../context';
 import type { Mail } from '../../gateways/mailer';
 import { html, type SafeHtml } from '../../pages/html';
-import { withLinks } from '../public-pages/parts';
+import { withLinks } from '../public-pages/with-links';
 import { unsubscribeLink } from '../unsubscribe/links';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
 import { wording } from './wording';
