@@ -53,7 +53,9 @@ function Report({ message }: { message: SentMessage }) {
           <Table.Tbody>
             {channels.map((channel) => (
               <Table.Tr key={channel}>
-                <Table.Th scope="row">{channelNames[channel]}</Table.Th>
+                <Table.Th scope="row" style={{ whiteSpace: 'nowrap' }}>
+                  {channelNames[channel]}
+                </Table.Th>
                 <Table.Td ta="right">{figure(message.deliveries[channel].delivered)}</Table.Td>
                 <Table.Td ta="right">{figure(message.deliveries[channel].pending)}</Table.Td>
                 <Table.Td ta="right">{figure(message.deliveries[channel].failed)}</Table.Td>
