@@ -21,18 +21,26 @@ const loadByIds = prepare((db, given: Given<Wanted>) =>
 
 /** All that starts at the open parishes within the span, each with its event. */
 export async function loadSlots(db: Database, parishIds: string[], span: Span) {
-  return slotsOf(await loadOfParishes(db, { ids: parishIds, ...span }), span);
+  const events = await loadOfParishes(db, { ids: parishIds, ...span });
+
+  return slotsOf(events, () => span);
 }
 
-export async function loadSlotsOfEvents(db: Database, eventIds: string[], span: Span) {
-  return slotsOf(await loadByIds(db, { ids: eventIds, ...span }), span);
+/** The same for chosen events. `firsts` gives, by id, where in the span to begin with each. */
+export async function loadSlotsOfEvents(db: Database, firsts: Map<string, string>, span: Span) {
+  const events = await loadByIds(db, { ids: [...firsts.keys()], ...span });
+
+  return slotsOf(events, ({ id }) => ({ first: firsts.get(id) ?? span.first, last: span.last }));
 }
 
-function slotsOf(events: (StoredEvent & { changes: OccurrenceChange[] })[], span: Span) {
+function slotsOf(
+  events: (StoredEvent & { changes: OccurrenceChange[] })[],
+  spanOf: (event: StoredEvent) => Span,
+) {
   const found = [];
 
   for (const event of events) {
-    for (const slot of expandSchedule(event, span)) found.push({ event, slot });
+    for (const slot of expandSchedule(event, spanOf(event))) found.push({ event, slot });
 
     if (found.length > limits.occurrencesAtOnce) {
       throw new Refusal('too_large', 'These dates hold too many occurrences. Ask for fewer days');

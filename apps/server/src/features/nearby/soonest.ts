@@ -47,11 +47,15 @@ async function loadOccurrences(db: Database, candidates: Candidate[], last: stri
   const first = candidates[0]?.earliest;
   if (first === undefined || first > last) return [];
 
-  const eventIds = candidates.map(({ eventId }) => eventId);
+  const firsts = new Map<string, string>();
+  for (const { eventId, earliest } of candidates) {
+    if (!firsts.has(eventId)) firsts.set(eventId, earliest);
+  }
+
   const churches = candidates.flatMap(({ church }) => church ?? []);
   const sites = new Map(candidates.map((each) => [each.church?.id ?? each.parish.id, each]));
 
-  const slots = await loadSlotsOfEvents(db, eventIds, { first, last });
+  const slots = await loadSlotsOfEvents(db, firsts, { first, last });
 
   return slots.flatMap(({ event, slot }) => {
     const site = sites.get(detailsOf(event, slot).churchId ?? event.parishId);
