@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { startMessagingServer } from './messaging-server';
 
-const { given, worker, context, deliver, emailsTo, givenTexter, reportOn } =
+const { given, worker, context, outbox, deliver, emailsTo, givenTexter, reportOn } =
   await startMessagingServer();
 
 const draft = (fields = {}) => ({
@@ -149,6 +149,32 @@ test("a reader's deleted account leaves a message's counts as they were", async 
     read: 1,
     deliveries: { email: { pending: 0, delivered: 1, failed: 0 } },
   });
+});
+
+const rowsOf = (table, message) =>
+  context.db.selectFrom(table).selectAll().where('messageId', '=', message.id).execute();
+
+test('the time at which a deleted account read a message is erased', async () => {
+  const { parish, member } = await givenParishWithPeople();
+  const message = await deliver(parish);
+  await worker.skipMinutes(5);
+  await member.api.markRead(message.id);
+
+  await member.api.deleteMe();
+
+  expect(await rowsOf('inbox', message)).toMatchObject([{ userId: null, readAt: new Date(0) }]);
+});
+
+test("the cause and the tries of a deleted account's failed delivery are erased", async () => {
+  const { parish, member } = await givenParishWithPeople();
+  outbox.refuse(member.email);
+  const message = await deliver(parish);
+
+  await member.api.deleteMe();
+
+  expect(await rowsOf('deliveries', message)).toMatchObject([
+    { userId: null, state: 'failed', reason: null, attempts: 0 },
+  ]);
 });
 
 test('a delivery whose account is deleted before its turn has failed', async () => {

@@ -32,11 +32,16 @@ async function erase(transaction: Context, userId: string): Promise<void> {
 
   await endChallenges.where('askedBy', '=', userId).execute();
 
+  // The lock keeps a message that is sent just now from adding rows.
   const user = await db
-    .deleteFrom('users')
+    .selectFrom('users')
+    .select(['email', 'phone'])
     .where('id', '=', userId)
-    .returning(['email', 'phone'])
+    .forUpdate()
     .executeTakeFirst();
+
+  await leaveOnlyCounts(transaction, userId);
+  await db.deleteFrom('users').where('id', '=', userId).execute();
 
   for (const address of [user?.email, user?.phone]) {
     if (!address) continue;
@@ -50,4 +55,23 @@ async function erase(transaction: Context, userId: string): Promise<void> {
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
+}
+
+/**
+ * A message's counts need only whether it arrived and was read. A time or a provider's code could
+ * be matched with a log, and a batch tells whose neighbour in the parish's list someone was.
+ */
+async function leaveOnlyCounts({ db }: Context, userId: string): Promise<void> {
+  await db
+    .updateTable('inbox')
+    .set({ readAt: new Date(0) })
+    .where('userId', '=', userId)
+    .where('readAt', 'is not', null)
+    .execute();
+
+  await db
+    .updateTable('deliveries')
+    .set({ reason: null, attempts: 0, batch: 0 })
+    .where('userId', '=', userId)
+    .execute();
 }

@@ -40,6 +40,9 @@ export async function foldAccount(
       where user_id = ${other.id}
         and (${key}) not in (select ${key} from ${table} where user_id = ${userId})
     `.execute(db);
+
+    // What is left, the user has too. An inbox row or a delivery would outlive `other` and count twice.
+    await sql`delete from ${table} where user_id = ${other.id}`.execute(db);
   }
 
   await db.updateTable('messages').set({ sentBy: userId }).where('sentBy', '=', other.id).execute();
