@@ -234,11 +234,22 @@ test.each([
   ['Fifth Sunday of Lent', 'March 14th, 2027'],
   ['V Domingo de Cuaresma', '14 de marzo de 2027'],
   ['V Domingo de Cuaresma', '14 de marzo del 2027'],
+  ['V Domingo de Cuaresma', '14 - 20 de marzo de 2027'],
+  ['V Domingo de Cuaresma', 'Núm. 11 - 14 de marzo de 2027'],
+  ['Fifth Sunday of Lent', 'March 14 - March 20, 2027'],
+  ['Fifth Sunday of Lent', 'Week of March 14 – April 3, 2027'],
+  ['Fifth Sunday of Lent', 'Vol. 3 - 14 March 2027'],
   ['Fifth Sunday of Lent', 'March 14 - 20, 2027'],
 ])('"%s" and "%s" at the top are the title and the date', async (title, date) => {
   const edition = await editionOf([bold('St. Anne'), paragraph(`${title}\t${date}`)]);
 
   expect(edition).toMatchObject({ title, editionDate: '2027-03-14' });
+});
+
+test('a week that spans the new year begins in the old one', async () => {
+  const { editionDate } = await editionOf(cells('December 27 - January 2, 2027'));
+
+  expect(editionDate).toBe('2026-12-27');
 });
 
 test.each(['3/4/2027', 'March 14', 'March 2027'])('no date is guessed from "%s"', async (date) => {
@@ -280,6 +291,18 @@ test("the edition's date stays where it labels times", async () => {
   const [{ rows }] = await blocksOf(cells('Sunday, March 21, 2027', '8:00 am\tVocations'));
 
   expect(rows).toEqual([{ label: 'Sunday, March 21, 2027', value: '8:00 am · Vocations' }]);
+});
+
+test.each([
+  ['on a line', cells('Saturday 5:00 PM')],
+  ['under their day', cells('Saturday', '5:00 PM')],
+  ['in a table', [table([cells('Saturday', '5:00 PM')])]],
+])("the church's name stays above times that are %s", async (_how, times) => {
+  const chapel = cells('St. Anne Chapel', 'Sunday 9:00 AM');
+
+  const texts = await textsOf([bold('St. Odo Church'), ...times, ...chapel]);
+
+  expect(texts[0]).toBe('St. Odo Church');
 });
 
 test("text past a block's limit goes on in the next block", async () => {

@@ -2,7 +2,7 @@ import { limits } from '@parish/contract';
 import { phraseOf, plainWords, withoutFillers } from '../parishes/search/words';
 import { datesIn, isOnlyDate } from './dates';
 import { tidy, type Line, type Piece } from './pieces';
-import { startsWithTime } from './schedule-lines';
+import { beginsTimes } from './schedule-lines';
 
 /** What the reader prints above an edition's blocks. */
 interface Masthead {
@@ -14,6 +14,7 @@ interface Masthead {
 const mastheadLines = 8;
 const celebration =
   /\b(sunday (of|in)|(palm|easter|pentecost|trinity) sunday|(solemnity|feast) of|of the lord$|domingo del?|solemnidad de|del señor$)/i;
+const issueNumber = /(\b(vol|volume|volumen|issue|number|no|nº|núm|número)\.?|#) ?\d+/gi;
 
 /** The title and date, where the first lines state them plainly. */
 export function guessMasthead(pieces: Piece[], parishName: string): Masthead {
@@ -24,9 +25,15 @@ export function guessMasthead(pieces: Piece[], parishName: string): Masthead {
   return {
     parishName,
     title: phrases.find((phrase) => celebration.test(phrase)) ?? tidy(styled?.text ?? ''),
-    // A whole line holds what its dashes part, as in "March 13 - 14, 2027".
-    editionDate: [...phrases, ...lines.map(({ text }) => text)].flatMap(datesIn)[0] ?? null,
+    editionDate: lines.flatMap(datesOf)[0] ?? null,
   };
+}
+
+/** A dash joins the days of "14 - 20 March 2027", but "Vol. 3 - 14 March 2027" is no range. */
+function datesOf(line: Line): string[] {
+  const whole = line.text.replaceAll(issueNumber, '');
+
+  return [whole, ...phrasesOf(line)].flatMap(datesIn);
 }
 
 /** Leaves out the opening lines, and the running heads, that say nothing but the masthead. */
@@ -37,8 +44,7 @@ export function withoutMasthead(pieces: Piece[], masthead: Masthead): Piece[] {
     if (piece.kind !== 'line') return true;
 
     // Such a date or church says whose times these are.
-    const below = pieces[index + 1];
-    if (below?.kind === 'line' && startsWithTime(below.text)) return true;
+    if (beginsTimes(pieces[index + 1], pieces[index + 2])) return true;
 
     const mayRepeat = opening.includes(piece) || phrasesOf(piece).length > 1;
     return !(mayRepeat && saysOnly(masthead, piece));

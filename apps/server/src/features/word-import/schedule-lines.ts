@@ -39,7 +39,21 @@ function bodyText(piece: Piece | undefined): string {
   return piece?.kind === 'line' && piece.role === 'body' ? piece.text : '';
 }
 
-export function startsWithTime(text: string): boolean {
+/** Whether a list of times begins here, in a table or as typed lines. */
+export function beginsTimes(piece: Piece | undefined, below: Piece | undefined): boolean {
+  const text = piece?.kind === 'row' ? `${piece.label} ${piece.value}` : lineText(piece);
+  const isDayWithTime = weekday.test(text.trim()) && tellsTime(text);
+
+  return (
+    startsWithTime(text) || isDayWithTime || dayAboveTimes(text, lineText(below)) !== undefined
+  );
+}
+
+function lineText(piece: Piece | undefined): string {
+  return piece?.kind === 'line' ? piece.text : '';
+}
+
+function startsWithTime(text: string): boolean {
   return text.trim().search(time) === 0;
 }
 
