@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises';
+import { rm, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
@@ -50,6 +50,15 @@ test('a variant that could not be stored is made at the next request', async () 
   await fetch(guest.pictureUrl(picture, 640));
 
   expect(await widthServed(picture, 640)).toBe(640);
+});
+
+test.each([0, 40])('a variant that a power cut left at %i bytes is made again', async (length) => {
+  const picture = await givenPicture();
+  await widthServed(picture, 640);
+  await truncate(join(settings.IMAGE_STORE, picture.id, '640.webp'), length);
+
+  // The first reply is still in memory, so this asks for the same file by another width.
+  expect(await widthServed(picture, 600)).toBe(640);
 });
 
 test('a picture whose files were lost is mended by storing it again', async () => {

@@ -2,6 +2,7 @@ import { imageWidthFor } from '@parish/contract';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { encodeVariant } from './encode';
 import { masterKey } from './store-image';
@@ -22,24 +23,41 @@ export async function getVariant(context: Context, imageId: string, pixels: numb
   const width = imageWidthFor(Math.min(pixels, image.width));
   if (!image.madeWidths.includes(width)) await inTurn(() => makeVariant(context, imageId, width));
 
-  return context.imageStore.getBytes(variantKey(imageId, width));
+  const stored = await context.imageStore.getBytes(variantKey(imageId, width));
+  if (isWholeWebp(stored)) return stored;
+
+  // A power cut can leave a file empty or cut short.
+  return inTurn(() => writeVariant(context, imageId, width));
 }
 
 // A second request, on any copy of the server, waits at the insert until the first has committed.
-async function makeVariant({ db, imageStore }: Context, imageId: string, width: number) {
-  await db.transaction().execute(async (transaction) => {
-    const isFirst = await transaction
+async function makeVariant(context: Context, imageId: string, width: number) {
+  await inTransaction(context, async ({ db }) => {
+    const isFirst = await db
       .insertInto('imageVariants')
       .values({ imageId, width })
       .onConflict((conflict) => conflict.doNothing())
       .returning('width')
       .executeTakeFirst();
-    if (!isFirst) return;
 
-    const master = await imageStore.getBytes(masterKey(imageId));
-    const variant = await encodeVariant(master, width);
-    await imageStore.put(variantKey(imageId, width), variant, { contentType: 'image/webp' });
+    if (isFirst) await writeVariant(context, imageId, width);
   });
+}
+
+async function writeVariant({ imageStore }: Context, imageId: string, width: number) {
+  const master = await imageStore.getBytes(masterKey(imageId));
+  const variant = await encodeVariant(master, width);
+
+  await imageStore.put(variantKey(imageId, width), variant, { contentType: 'image/webp' });
+  return variant;
+}
+
+/** A WebP file's header is "RIFF", and then the number of bytes that follow the header. */
+function isWholeWebp({ buffer, byteOffset, length }: Uint8Array): boolean {
+  const headerLength = 8;
+  if (length <= headerLength) return false;
+
+  return new DataView(buffer, byteOffset).getUint32(4, true) === length - headerLength;
 }
 
 function variantKey(imageId: string, width: number): string {
