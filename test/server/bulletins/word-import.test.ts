@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { strToU8, zipSync } from 'fflate';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 import { media, paragraph, picture, wordDocument } from '../../support/word-document';
 
 const { given, context, stop } = await startTestServer();
+afterEach(() => vi.restoreAllMocks());
 afterAll(stop);
 
 async function givenSecretary() {
@@ -67,6 +68,26 @@ test('an import that fails at its last step keeps no picture', async () => {
   await expect(send(await illustrated(), { id })).rejects.toMatchObject({ code: 'conflict' });
 
   expect(await pictures()).toEqual([]);
+});
+
+test('an import that fails at its last step writes no file', async () => {
+  const { send } = await givenSecretary();
+  const { id } = await given.draftBulletin(await given.parish());
+  const put = vi.spyOn(context.imageStore, 'put');
+
+  await expect(send(await illustrated(), { id })).rejects.toMatchObject({ code: 'conflict' });
+
+  expect(put).not.toHaveBeenCalled();
+});
+
+test('no transaction is opened before the pictures are decoded', async () => {
+  const { send } = await givenSecretary();
+  const onlyABadPicture = wordDocument([picture('crest.png')], [media('crest.png', strToU8('?'))]);
+  const transaction = vi.spyOn(context.db, 'transaction');
+
+  await expect(send(onlyABadPicture)).rejects.toThrow('no picture that can be shown');
+
+  expect(transaction).not.toHaveBeenCalled();
 });
 
 test.each([

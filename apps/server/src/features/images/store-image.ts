@@ -8,39 +8,59 @@ import { pictureColumns, toPicture } from './pictures';
 // A camera's picture is large once decoded, so a process takes one at a time.
 const inTurn = pLimit(1);
 
+export type PreparedImage = Awaited<ReturnType<typeof prepareImage>>;
+
 export function masterKey(imageId: string): string {
   return `${imageId}/master.jpg`;
 }
 
 /** Stores a parish's upload or, with no parish, a library picture. The same file is stored once. */
 export async function storeImage(
-  { db, imageStore, clock }: Context,
+  context: Context,
   parishId: string | null,
   bytes: Uint8Array,
 ): Promise<Picture> {
-  const id = idFor(parishId ?? 'library', bytes);
-
-  const known = await db
+  const known = await context.db
     .updateTable('images')
-    .set({ lastUsedAt: clock.now() })
-    .where('id', '=', id)
+    .set({ lastUsedAt: context.clock.now() })
+    .where('id', '=', idFor(parishId, bytes))
     .returning(pictureColumns)
     .executeTakeFirst();
-  if (known && (await imageStore.exists(masterKey(id)))) return toPicture(known);
+  if (known && (await hasMaster(context, known.id))) return toPicture(known);
 
+  const image = await prepareImage(parishId, bytes);
+  await putMaster(context, image);
+  return recordImage(context, image);
+}
+
+/** The slow part of storing a picture. It needs no database connection, and stores nothing. */
+export async function prepareImage(parishId: string | null, bytes: Uint8Array) {
   await checkHeader(bytes);
   const { jpeg, ...facts } = await inTurn(() => encodeMaster(bytes));
+
+  return { id: idFor(parishId, bytes), parishId, jpeg, facts };
+}
+
+export function hasMaster({ imageStore }: Context, id: string): Promise<boolean> {
+  return imageStore.exists(masterKey(id));
+}
+
+export async function putMaster({ db, imageStore }: Context, { id, jpeg }: PreparedImage) {
   await imageStore.put(masterKey(id), jpeg, { contentType: 'image/jpeg' });
 
   // A store that lacked a known master is a new or emptied one, and lacks the variants too.
-  if (known) await db.deleteFrom('imageVariants').where('imageId', '=', id).execute();
+  await db.deleteFrom('imageVariants').where('imageId', '=', id).execute();
+}
 
-  const row = { id, ...facts, ...usualFocalPoint(facts) };
-  await db
+export async function recordImage({ db, clock }: Context, { id, parishId, facts }: PreparedImage) {
+  const now = clock.now();
+
+  const row = await db
     .insertInto('images')
-    .values({ ...row, parishId, createdAt: clock.now(), lastUsedAt: clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .values({ id, parishId, ...facts, ...usualFocalPoint(facts), createdAt: now, lastUsedAt: now })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ lastUsedAt: now }))
+    .returning(pictureColumns)
+    .executeTakeFirstOrThrow();
 
   return toPicture(row);
 }
@@ -65,6 +85,8 @@ export function usualFocalPoint({ width, height }: { width: number; height: numb
 }
 
 // Other bytes get another id, so a picture's address can be cached for ever.
-function idFor(owner: string, bytes: Uint8Array): string {
+function idFor(parishId: string | null, bytes: Uint8Array): string {
+  const owner = parishId ?? 'library';
+
   return createHash('sha256').update(owner).update(bytes).digest('hex').slice(0, 32);
 }

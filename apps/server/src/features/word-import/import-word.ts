@@ -1,8 +1,16 @@
+import { imagePath } from '@parish/contract';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { createBulletin } from '../bulletins/edit-bulletins';
-import { previewImage, storeImage } from '../images/store-image';
+import {
+  hasMaster,
+  prepareImage,
+  previewImage,
+  putMaster,
+  recordImage,
+  type PreparedImage,
+} from '../images/store-image';
 import { getParish } from '../parishes/get-parish';
 import { placePictures, type AddressOf } from './place-pictures';
 import { readEdition } from './read-edition';
@@ -15,23 +23,33 @@ export async function previewWord(context: Context, parishId: string, bytes: Buf
   return { ...report, bulletinId: null };
 }
 
-export function importWord(context: Context, parishId: string, bytes: Buffer, id?: string) {
-  return inTransaction(context, async (transaction) => {
-    const parish = await getParish(transaction, parishId);
-    const report = await readWord(bytes, parish.name, async (picture) => {
-      const { url } = await storeImage(transaction, parishId, picture);
-      return url;
-    });
+export async function importWord(context: Context, parishId: string, bytes: Buffer, id?: string) {
+  const parish = await getParish(context, parishId);
 
-    const { title, editionDate, blocks } = report;
-    const edition = { id, title, editionDate, coverArtId: null, blocks };
+  // Reading can take long, so it is done before the transaction takes a connection.
+  const images = new Map<string, PreparedImage>();
+  const report = await readWord(bytes, parish.name, async (picture) => {
+    const image = await prepareImage(parishId, picture);
+    images.set(image.id, image);
+    return imagePath(image.id);
+  });
+
+  const { title, editionDate, blocks } = report;
+  const edition = { id, title, editionDate, coverArtId: null, blocks };
+
+  return inTransaction(context, async (transaction) => {
+    for (const image of images.values()) await recordImage(transaction, image);
     const draft = await createBulletin(transaction, parishId, edition);
+
+    // The files go last, since no rollback takes them back.
+    for (const image of images.values()) {
+      if (!(await hasMaster(transaction, image.id))) await putMaster(transaction, image);
+    }
 
     return { ...report, blocks: draft.blocks, bulletinId: draft.id };
   });
 }
 
-/** A file that is refused has had no picture stored. */
 async function readWord(bytes: Buffer, parishName: string, addressOf: AddressOf) {
   const file = await openWordFile(bytes);
   const edition = readEdition(file, parishName);
