@@ -44,7 +44,7 @@ const PrayerFields = z.object({
 
 export const NewPrayer = PrayerFields.extend({
   language: z.enum(languages),
-  /** For a translation, the id of the prayer in the other language. */
+  /** A new UUID, which makes the request safe to repeat, or the id of the prayer to translate. */
   id: Id.optional(),
 });
 export type NewPrayer = z.infer<typeof NewPrayer>;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 
@@ -94,6 +95,14 @@ test('a removed prayer can be added again under its id', async () => {
   await api.addPrayer({ ...hope, ...newWording });
 
   expect(await hopeAMinuteLater()).toMatchObject({ text: 'I hope in Thee.' });
+});
+
+test('a prayer that is added again after a lost reply is the same prayer', async () => {
+  const { api } = await given.publisher();
+  const prayer = { ...newWording, id: randomUUID(), language: 'en', title: 'For Rain' };
+  const first = await api.addPrayer(prayer);
+
+  expect(await api.addPrayer(prayer)).toEqual(first);
 });
 
 test('adding never overwrites a prayer', async () => {

@@ -8,6 +8,7 @@ import {
 } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { sql } from 'kysely';
+import { z } from 'zod';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
@@ -17,17 +18,21 @@ import { listPrayers } from './list-prayers';
 
 const nextVersion = sql<number>`prayer_edits.version + 1`;
 
-/** With an id, it adds a translation or brings back a prayer that was removed. */
+/** With a known id, it adds a translation or brings back a prayer that was removed. */
 export async function addPrayer(
   context: Context,
-  { id, language, ...fields }: NewPrayer,
+  { id = randomUUID(), language, ...fields }: NewPrayer,
 ): Promise<EditablePrayer> {
-  if (id !== undefined) await checkPrayerId(context, id);
+  if (!z.uuid().safeParse(id).success) await checkPrayerId(context, id);
   await checkPainting(context, fields.artworkId);
 
-  const key = { id: id ?? randomUUID(), language };
+  const key = { id, language };
   const alreadyThere = new Refusal('conflict', 'This prayer already exists in that language');
-  if (await findPrayer(context, key)) throw alreadyThere;
+
+  // A save that is repeated after a lost reply is no clash.
+  const earlier = await findPrayer(context, key);
+  if (earlier && saysTheSame(earlier, fields)) return earlier;
+  if (earlier) throw alreadyThere;
 
   await inTransaction(context, async (transaction) => {
     await checkRoom(transaction, language);
@@ -84,6 +89,13 @@ export async function removePrayer(context: Context, key: PrayerParams): Promise
       conflict.columns(['id', 'language']).doUpdateSet({ removed: true, version: nextVersion }),
     )
     .execute();
+}
+
+function saysTheSame(
+  prayer: EditablePrayer,
+  { title, text, artworkId }: Omit<PrayerEdit, 'version'>,
+) {
+  return prayer.title === title && prayer.text === text && prayer.artworkId === artworkId;
 }
 
 async function findPrayer(context: Context, { id, language }: PrayerParams) {
