@@ -1,6 +1,6 @@
 import type { Season } from '@parish/liturgy/vocabulary';
 import type { Context } from '@parish/server/context';
-import { saveArtwork } from '@parish/server/features/art/library';
+import { changeLibrary, saveArtwork, type NewArtwork } from '@parish/server/features/art/library';
 import { storeImage } from '@parish/server/features/images/store-image';
 import sharp from 'sharp';
 import { emblems } from './emblems';
@@ -60,7 +60,7 @@ export async function loadDrawnCovers(context: Context): Promise<void> {
     const png = await sharp(svg).png({ compressionLevel: 1 }).toBuffer();
     const picture = await storeImage(context, null, png);
 
-    await saveArtwork(context, {
+    const cover: NewArtwork = {
       id: `drawn-${season}`,
       kind: 'art',
       title,
@@ -69,7 +69,8 @@ export async function loadDrawnCovers(context: Context): Promise<void> {
       subject: null,
       credit: `${title}, a rose window drawn for this app.`,
       picture: { ...picture, focalX: 0.5, focalY: 0.5 },
-    });
+    };
+    await changeLibrary(context, (transaction) => saveArtwork(transaction, cover));
   });
 
   await Promise.all(loading);

@@ -1,6 +1,7 @@
 import { toWallTime } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '@parish/server/context';
+import { inTransaction } from '@parish/server/db/in-transaction';
 import { addChurch } from '@parish/server/features/churches/churches';
 import { addEvent } from '@parish/server/features/events/add-event';
 import { saveChange } from '@parish/server/features/events/change-occurrence';
@@ -34,11 +35,11 @@ async function addSampleParishes(context: Context): Promise<void> {
     .executeTakeFirst();
   if (anyParish) return;
 
-  await context.db.transaction().execute(async (db) => {
+  await inTransaction(context, async (transaction) => {
     for (const parish of [...illinoisParishes, ...easternParishes, ...westernParishes]) {
-      await addSampleParish({ ...context, db }, parish);
+      await addSampleParish(transaction, parish);
     }
-    await addSampleChecks({ ...context, db });
+    await addSampleChecks(transaction);
   });
 }
 

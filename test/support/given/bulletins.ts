@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Edition } from '@parish/contract';
 import type { Context } from '@parish/server/context';
-import { saveArtwork, type NewArtwork } from '@parish/server/features/art/library';
+import { changeLibrary, saveArtwork, type NewArtwork } from '@parish/server/features/art/library';
 import { createBulletin } from '@parish/server/features/bulletins/edit-bulletins';
 import { publishBulletin } from '@parish/server/features/bulletins/publish-bulletin';
 import { storeImage } from '@parish/server/features/images/store-image';
@@ -31,7 +31,7 @@ export function bulletinBuilders(context: Context) {
       ...fields,
     };
 
-    await saveArtwork(context, art);
+    await changeLibrary(context, (transaction) => saveArtwork(transaction, art));
     return { ...art, imageUrl: art.picture.url };
   }
 

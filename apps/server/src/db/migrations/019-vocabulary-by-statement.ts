@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 
-// A trigger for each row made a directory import offer "saint" to the vocabulary 16,000 times.
+// The triggers run once a statement, so that a directory import offers "saint" once for many rows.
 export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     drop trigger add_to_search_vocabulary on parishes;

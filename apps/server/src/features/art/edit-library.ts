@@ -3,10 +3,9 @@ import { editOfArtwork, type ArtworkEdit, type EditableArtwork } from '@parish/c
 import pg from 'pg';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { pictureColumns, toPicture } from '../images/pictures';
-import { lockLibrary, saveArtwork, selectArt, toArtwork } from './library';
+import { changeLibrary, saveArtwork, selectArt, toArtwork } from './library';
 
 const foreignKeyViolation = '23503';
 
@@ -27,10 +26,9 @@ export function editArtwork(
   const { kind, title, artist, credit, season } = edit;
   const subject = edit.subject === '' ? null : edit.subject;
 
-  return inTransaction(context, async (transaction) => {
+  return changeLibrary(context, async (transaction) => {
     const picture = await libraryPictureOf(transaction.db, edit);
 
-    await lockLibrary(transaction.db);
     await checkNoClash(transaction, id, edit);
     await saveArtwork(transaction, { id, kind, title, artist, credit, season, subject, picture });
     return getArtwork(transaction, id);

@@ -33,33 +33,36 @@ export async function listArt({ db }: Context, kind: ArtKind): Promise<Artwork[]
   return rows.map(toArtwork);
 }
 
-/** Adds an artwork, or replaces the one that has its id. */
-export function saveArtwork(context: Context, { picture, ...facts }: NewArtwork): Promise<void> {
-  const { id: imageId, focalX, focalY } = picture;
-  const row = { ...facts, imageId };
+/** Changes to the library take turns, so that its limit and its versions hold. */
+export function changeLibrary<Result>(
+  context: Context,
+  change: (transaction: Context) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(context, async (transaction) => {
+    await sql`select pg_advisory_xact_lock(hashtext('art library'))`.execute(transaction.db);
 
-  return inTransaction(context, async ({ db }) => {
-    await checkRoom(db, facts);
-
-    await db.updateTable('images').set({ focalX, focalY }).where('id', '=', imageId).execute();
-    await db
-      .insertInto('artworks')
-      .values(row)
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet({ ...row, version: sql`artworks.version + 1` }),
-      )
-      .execute();
+    return change(transaction);
   });
 }
 
-/** Changes to the library take turns until their transactions end. */
-export async function lockLibrary(db: Database): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('art library'))`.execute(db);
+/** Adds an artwork, or replaces the one that has its id. Call it within `changeLibrary`. */
+export async function saveArtwork({ db }: Context, { picture, ...facts }: NewArtwork) {
+  const { id: imageId, focalX, focalY } = picture;
+  const row = { ...facts, imageId };
+
+  await checkRoom(db, facts);
+
+  await db.updateTable('images').set({ focalX, focalY }).where('id', '=', imageId).execute();
+  await db
+    .insertInto('artworks')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet({ ...row, version: sql`artworks.version + 1` }),
+    )
+    .execute();
 }
 
 async function checkRoom(db: Database, { id, kind }: Pick<NewArtwork, 'id' | 'kind'>) {
-  await lockLibrary(db);
-
   const others = await db
     .selectFrom('artworks')
     .select(sql<number>`count(*)::int`.as('count'))

@@ -1,5 +1,6 @@
 import type { Block, Bulletin } from '@parish/contract';
 import { sql } from 'kysely';
+import { minutesAgo } from '../../clock';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { inTransaction } from '../../db/in-transaction';
@@ -43,7 +44,7 @@ async function reviewOldestUpload(transaction: Context): Promise<boolean> {
     .selectFrom('images')
     .select('id')
     .where('parishId', 'is not', null)
-    .where('lastUsedAt', '<', new Date(clock.now().getTime() - daysKept * 24 * 60 * 60_000))
+    .where('lastUsedAt', '<', minutesAgo(clock, daysKept * 24 * 60))
     .orderBy('lastUsedAt')
     .limit(1)
     .forUpdate()

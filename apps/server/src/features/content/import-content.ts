@@ -4,7 +4,7 @@ import { books } from '@parish/liturgy/scripture';
 import { languages } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
-import { saveArtwork, type NewArtwork } from '../art/library';
+import { changeLibrary, saveArtwork, type NewArtwork } from '../art/library';
 import { readBibleFolder } from '../bible/read-bible-folder';
 import { storeBible } from '../bible/store-bible';
 import { shelves } from './shelves';
@@ -38,8 +38,8 @@ export async function importContent(context: Context, folder: string): Promise<s
     report.push(`${shelf.name}: ${stored.length} in the library`);
   }
 
-  await context.db.transaction().execute(async (db) => {
-    for (const artwork of artworks) await saveArtwork({ ...context, db }, artwork);
+  await changeLibrary(context, async (transaction) => {
+    for (const artwork of artworks) await saveArtwork(transaction, artwork);
   });
 
   for (const { language, bible } of bibles) {

@@ -10,6 +10,7 @@ import pg from 'pg';
 import type { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { inTransaction } from '../../db/in-transaction';
 import type { MembershipStatus } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
@@ -90,7 +91,9 @@ export function editGroup(
   groupId: string,
   { version, ...edit }: z.output<typeof GroupEdit>,
 ): Promise<StaffGroup> {
-  return context.db.transaction().execute(async (db) => {
+  return inTransaction(context, async (transaction) => {
+    const { db } = transaction;
+
     const saved = await db
       .updateTable('groups')
       .set((group) => ({ ...edit, version: group('version', '+', 1) }))
@@ -102,7 +105,7 @@ export function editGroup(
     if (!saved) throw new Refusal('edited_meanwhile', 'Someone else has just changed this group');
 
     const action = edit.archived ? 'archived the group' : 'changed the group';
-    await recordActivity({ ...context, db }, { ...saved, action, subject: edit.name });
+    await recordActivity(transaction, { ...saved, action, subject: edit.name });
 
     // Nobody is left waiting at the door of a group that is now open.
     if (!edit.byApproval) {

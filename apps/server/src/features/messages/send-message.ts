@@ -1,6 +1,7 @@
 import { channels, type NewMessage, type SentMessage } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
 import { availableChannels } from '../channels/available-channels';
@@ -20,8 +21,8 @@ export async function sendMessage(
 
   await checkAudience(context, { parishId, groupId });
 
-  await context.db.transaction().execute(async (db) => {
-    const message = await db
+  await inTransaction({ ...context, authorId: sentBy ?? undefined }, async (transaction) => {
+    const message = await transaction.db
       .insertInto('messages')
       .values({ id, parishId, groupId, title, body, sentBy, sentAt: context.clock.now() })
       .onConflict((conflict) => conflict.column('id').doNothing())
@@ -29,7 +30,6 @@ export async function sendMessage(
       .executeTakeFirst();
     if (!message) return;
 
-    const transaction = { ...context, db, authorId: sentBy ?? undefined };
     await distribute(transaction, message);
     await recordActivity(transaction, { parishId, action: 'sent the message', subject: title });
   });
