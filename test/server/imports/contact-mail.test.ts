@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { csv } from '../../support/spreadsheets';
 import { codesFrom, newEmail } from '../accounts/codes';
+import { storedText } from '../accounts/stored-text';
 import { startMessagingServer } from '../messages/messaging-server';
 
 const server = await startMessagingServer();
@@ -182,4 +183,43 @@ test('a second sign-in does not bring back a parish that the contact removed', a
   await signInAs({ email });
 
   expect(await api.listFavorites()).toEqual({ parishes: [] });
+});
+
+async function keepHouseAfter(days) {
+  server.clock.set(new Date(server.clock.now().getTime() + days * 24 * 3_600_000));
+  await server.worker.keepHouse();
+}
+
+test.each([
+  [59, true],
+  [61, false],
+])(
+  "%i days after their last mail, a removed contact's address is stored: %s",
+  async (days, isStored) => {
+    const { parish, email } = await givenContact();
+    await deliver(parish);
+    await importInto(parish, email, 'Inactive');
+
+    await keepHouseAfter(days);
+
+    expect((await storedText(server.context)).includes(email)).toBe(isStored);
+  },
+);
+
+test('housekeeping keeps a contact who is still listed', async () => {
+  const { parish, email } = await givenContact();
+
+  await keepHouseAfter(61);
+
+  expect(await copiesOfNextMessage(parish, email)).toBe(1);
+});
+
+test("housekeeping keeps a removed contact's unsubscribe", async () => {
+  const { parish, email } = await givenUnsubscribedContact();
+  await importInto(parish, email, 'Inactive');
+  await keepHouseAfter(61);
+
+  await importInto(parish, email);
+
+  expect(await copiesOfNextMessage(parish, email)).toBe(0);
 });

@@ -15,10 +15,11 @@ export async function applyPlan(context: Context, parishId: string, plan: Plan):
 
 async function addContacts({ db, clock }: Context, parishId: string, contacts: ListedContact[]) {
   // Neighbouring parishes share people. In one order, two imports cannot wait for each other.
+  // The update changes nothing, but keeps a person from being erased before the next step.
   await sql`
     insert into users (email, has_signed_in, created_at)
     select email, false, ${clock.now()} from ${asTable(contacts)} order by email
-    on conflict (email) do nothing
+    on conflict (email) do update set has_signed_in = users.has_signed_in where false
   `.execute(db);
 
   await sql`
