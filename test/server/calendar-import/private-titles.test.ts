@@ -14,6 +14,7 @@ const visit = {
   SUMMARY: 'Visit to Mrs. Ruiz',
   LOCATION: '12 Elm Street',
 };
+const forPriest = { ...visit, SUMMARY: 'Fr. Tom', LOCATION: undefined };
 const asUsual = { title: 'Sunday Mass', location: null, cancelled: false };
 const asRenamed = { title: 'Visit to Mrs. Ruiz', location: '12 Elm Street' };
 
@@ -80,6 +81,16 @@ test('an approved Confession is held again when it is renamed for someone', asyn
   expect(await held()).toMatchObject([{ title: appointment.SUMMARY }]);
 });
 
+test('an approved Confession is held again when a name alone replaces its title', async () => {
+  const withPriest = { ...confessions, SUMMARY: 'Confessions with Fr. Tom' };
+  const { api, anHourLater, held } = await parishFollowing(withPriest);
+  await api.approveEvent((await held())[0].id, { category: 'confession' });
+
+  await anHourLater(icalendar({ ...confessions, SUMMARY: 'John Smith' }));
+
+  expect(await held()).toMatchObject([{ title: 'John Smith' }]);
+});
+
 test("a date with a private-looking title shows with its series' title and place", async () => {
   const { occurrences } = await parishFollowing(sundayMass, visit);
 
@@ -94,6 +105,31 @@ test('a date that is given a private-looking title is held by itself', async () 
   expect(await held()).toMatchObject([
     { ...asRenamed, nextStart: '2027-01-17T09:00', rrule: null },
   ]);
+});
+
+test.each(['Confessions', 'Adoration and Confessions'])(
+  'a date of “%s” that is renamed for a priest is held',
+  async (SUMMARY) => {
+    const { held } = await parishFollowing({ ...sundayMass, SUMMARY }, forPriest);
+
+    expect(await held()).toMatchObject([{ title: 'Fr. Tom' }]);
+  },
+);
+
+test('a date renamed for a priest is held in a series that staff filed under Confession', async () => {
+  const series = { ...sundayMass, SUMMARY: 'The Light Is On' };
+  const { api, anHourLater, held } = await parishFollowing(series);
+  await api.approveEvent((await held())[0].id, { category: 'confession' });
+
+  await anHourLater(icalendar(series, forPriest));
+
+  expect(await held()).toMatchObject([{ title: 'Fr. Tom' }]);
+});
+
+test('a date of a Mass that is renamed for its priest is published at once', async () => {
+  const { occurrences } = await parishFollowing(sundayMass, forPriest);
+
+  expect(await occurrences()).toMatchObject([asUsual, { title: 'Fr. Tom' }, asUsual]);
 });
 
 test('an approved date shows its own title at once', async () => {

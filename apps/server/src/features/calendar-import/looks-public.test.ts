@@ -15,6 +15,9 @@ test.each([
   'Mass: Solemnity of Mary, Mother of God',
   'Adoration of the Blessed Sacrament',
   'Misa de Nuestra Señora de Guadalupe',
+  'Misa del Domingo de Ramos',
+  'Misa de Todos los Santos',
+  'Confesiones por la tarde',
 ])('“%s” looks public', (title) => {
   expect(looksPublic(title)).toBe(true);
 });
@@ -35,6 +38,10 @@ test.each([
   'Private Mass',
   'Adoration 2am: Rosa',
   'Misa por el padre de Ana',
+  'Misa de sanación por Rosario Ramos',
+  'Misa por Domingo Santos',
+  'Misa por Rosario',
+  'Misa de boda Ramos y Santos',
 ])('“%s” does not look public', (title) => {
   expect(looksPublic(title)).toBe(false);
 });

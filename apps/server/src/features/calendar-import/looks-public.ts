@@ -1,4 +1,4 @@
-import { wordsOfAnyWorship, wordsOfMassAndAdoration } from './ordinary-words';
+import { ordinaryPhrases, wordsOfAnyWorship, wordsOfMassAndAdoration } from './ordinary-words';
 import { mentionsConfession, plainTitle } from './reading/guess-category';
 
 const clockTimes = /\b\d{1,2}(:\d\d)? ?([ap]\.?m)?\b/g;
@@ -18,9 +18,15 @@ const signsOfHome = [
  * Whether a title may be published without anyone having read it. Any word out of the ordinary is
  * taken for a name. Who goes to Confession must never show, so there even a saint's name counts.
  */
-export function looksPublic(title: string): boolean {
-  const plain = plainTitle(title).replace(clockTimes, ' ').replace(possessives, '');
-  if (mentionsConfession(title)) return wordsIn(plain).every((word) => wordsOfAnyWorship.has(word));
+export function looksPublic(title: string, { isConfession = false } = {}): boolean {
+  const plain = plainTitle(title)
+    .replace(clockTimes, ' ')
+    .replace(possessives, '')
+    .replace(ordinaryPhrases, ' ');
+
+  if (isConfession || mentionsConfession(title)) {
+    return wordsIn(plain).every((word) => wordsOfAnyWorship.has(word));
+  }
 
   const words = wordsIn(plain.replace(titlesOfMary, ' ').replace(saintsAndClergy, ' '));
   return words.every((word) => wordsOfAnyWorship.has(word) || wordsOfMassAndAdoration.has(word));

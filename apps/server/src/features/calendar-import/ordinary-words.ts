@@ -4,6 +4,9 @@ function wordsOf(text: string): Set<string> {
   return new Set(text.trim().split(/\s+/));
 }
 
+// By themselves Ramos and Santos are surnames, and "por" says whom a Mass is for.
+export const ordinaryPhrases = /\b(domingo de ramos|todos los santos|por (el|la|las|los))\b/g;
+
 // No month or saint is here, since those are people's names too.
 export const wordsOfAnyWorship = wordsOf(`
   confession confessions reconciliation penance sacrament service communal parish heard available
@@ -21,7 +24,7 @@ export const wordsOfAnyWorship = wordsOf(`
   diaria diarias primer manana mediodia tarde noche
   adviento navidad cuaresma ceniza semana santa santo pascua pentecostes
   ingles espanol bilingue iglesia templo capilla confesionario
-  al antes de del despues durante el en hasta la las los o por y
+  al antes de del despues durante el en hasta la las los o y
 `);
 
 export const wordsOfMassAndAdoration = wordsOf(`
@@ -38,7 +41,7 @@ export const wordsOfMassAndAdoration = wordsOf(`
 
   divina liturgia eucaristia perpetua nocturna rosario coronilla misericordia procesion bendicion
   dominical pascual anticipada solemne cantada tradicional familiar ninos jovenes escolar sanacion
-  boda primera comunion confirmacion gallo medianoche nochebuena ramos ano nuevo
-  solemnidad fiesta precepto dia cena senor epifania inmaculada todos santos fieles difuntos
+  boda primera comunion confirmacion gallo medianoche nochebuena ano nuevo
+  solemnidad fiesta precepto dia cena senor epifania inmaculada fieles difuntos
   catedral santuario parroquia salon con
 `);

@@ -49,7 +49,9 @@ export async function planImport(
   // A file may be an export of a calendar that is also followed.
   const comesWithFeed = (key: string) => Boolean(feedId ?? knownByKey.get(key)?.feedId);
   const entries = calendar.events.map((event) =>
-    comesWithFeed(event.key) ? setDatesAside(event, approvedKeys) : { event, dates: [] },
+    comesWithFeed(event.key)
+      ? setDatesAside(event, approvedKeys, knownByKey.get(event.key)?.shownAs)
+      : { event, dates: [] },
   );
 
   const present = entries.flatMap(({ event, dates }) => [event, ...dates]);
@@ -132,18 +134,24 @@ function isPublicWorship({ fields }: SourceEvent): boolean {
   );
 }
 
-function needsApprovalAgain({ base, source }: Update, { approved }: Known): boolean {
+function needsApprovalAgain({ base, source }: Update, { approved, shownAs }: Known): boolean {
   const { title, location } = source.fields;
   const isRenamed = title !== base.fields.title;
   const isMovedToHome = location !== base.fields.location && looksLikeHome(location);
   if (isPublicWorship(source) || !(isRenamed || isMovedToHome)) return false;
 
   const wasPublishedUnseen = !approved && base.fields.category !== 'event';
-  return wasPublishedUnseen || mentionsConfession(title);
+  return wasPublishedUnseen || shownAs === 'confession' || mentionsConfession(title);
 }
 
 function loadKnown(db: Database, parishId: string) {
-  return db.selectFrom('importedEvents').selectAll().where('parishId', '=', parishId).execute();
+  return db
+    .selectFrom('importedEvents')
+    .leftJoin('events', 'events.id', 'eventId')
+    .selectAll('importedEvents')
+    .select('category as shownAs')
+    .where('importedEvents.parishId', '=', parishId)
+    .execute();
 }
 
 /** Its row is kept for good, so that it does not come back. */

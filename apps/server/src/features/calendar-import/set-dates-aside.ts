@@ -1,19 +1,26 @@
-import { addMinutes, minutesBetween } from '@parish/contract';
+import { addMinutes, minutesBetween, type EventCategory } from '@parish/contract';
 import { looksLikeHome, looksPublic } from './looks-public';
 import { keyOf } from './reading/gather-families';
+import { mentionsConfession } from './reading/guess-category';
 import type { CalendarEvent } from './reading/read-calendar';
 import { isUnchanged, type DateChange, type HeldDate } from './source-event';
 
 /**
  * Takes each private-looking title or place off its date, to wait for approval by itself. Meanwhile
  * the date has the series' own title and place, so that one renamed Sunday takes no Mass away.
+ * `shownAs` is the series' category on the parish's calendar, which staff may have chosen.
  */
-export function setDatesAside(event: CalendarEvent, approvedKeys: Set<string>) {
+export function setDatesAside(
+  event: CalendarEvent,
+  approvedKeys: Set<string>,
+  shownAs?: EventCategory | null,
+) {
+  const isConfession = shownAs === 'confession' || mentionsConfession(event.source.fields.title);
   const changes: DateChange[] = [];
   const dates: CalendarEvent[] = [];
 
   for (const change of event.source.changes) {
-    const words = privateWordsOf(change);
+    const words = privateWordsOf(change, isConfession);
 
     // With the words in its key, a date that is renamed again is asked about again.
     const key = keyOf([event.key, change.originalStart, ...words].join(' '));
@@ -31,10 +38,10 @@ export function setDatesAside(event: CalendarEvent, approvedKeys: Set<string>) {
   return { event: { ...event, source: { ...event.source, changes } }, dates };
 }
 
-function privateWordsOf({ details }: DateChange): string[] {
+function privateWordsOf({ details }: DateChange, isConfession: boolean): string[] {
   const words: string[] = [];
 
-  if (details?.title && !looksPublic(details.title)) words.push(details.title);
+  if (details?.title && !looksPublic(details.title, { isConfession })) words.push(details.title);
   if (details?.location && looksLikeHome(details.location)) words.push(details.location);
   return words;
 }
