@@ -30,9 +30,12 @@ export function mergeEvent(versions: Versions<SourceEvent>, timezone: string): S
     return new Map(carried.map((change) => [change.originalStart, change]));
   });
 
+  // Even a change that alters nothing counts, since it restores a Mass in the Triduum.
+  const hasChange = (start: string) => choose(each(dates, (version) => version.has(start)));
+
   const changes = [...new Set([...dates.ours.keys(), ...dates.theirs.keys()])]
     .map((start) => mergeDate(each(dates, (version) => version.get(start) ?? unchanged(start))))
-    .filter((change) => !isUnchanged(change));
+    .filter((change) => !isUnchanged(change) || hasChange(change.originalStart));
 
   return { fields, changes };
 }
@@ -41,10 +44,14 @@ function mergeDate(date: Versions<DateChange>): DateChange {
   return {
     originalStart: date.ours.originalStart,
     cancelled: choose(each(date, ({ cancelled }) => cancelled)),
-    ...choose(each(date, ({ movedStart, movedEnd }) => ({ movedStart, movedEnd }))),
+    ...choose(each(date, moveOf)),
     details: choose(each(date, ({ details }) => details)),
-    routine: choose(each(date, ({ routine }) => routine)),
   };
+}
+
+/** `routine` says who made the move, so the two are never merged apart. */
+function moveOf({ movedStart, movedEnd, routine }: DateChange) {
+  return { movedStart, movedEnd, routine };
 }
 
 function choose<Value>({ base, ours, theirs }: Versions<Value>): Value {

@@ -1,4 +1,9 @@
-import { EventDetails, type OccurrenceEdit, type StaffOccurrence } from '@parish/contract';
+import {
+  EventDetails,
+  type Occurrence,
+  type OccurrenceEdit,
+  type StaffOccurrence,
+} from '@parish/contract';
 import type { Insertable } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -32,7 +37,7 @@ export function changeOccurrence(
       originalStart,
       cancelled,
       cancelledDays: [],
-      routine: false,
+      ...(endsRoutine(occurrence, { start, end }) && { routine: false }),
       details: differencesFrom(event, wanted),
       ...(start && end && moveOf(event, originalStart, start, end)),
     });
@@ -47,6 +52,14 @@ export async function saveChange(db: Database, change: Insertable<OccurrenceChan
     .values(change)
     .onConflict((conflict) => conflict.columns(['eventId', 'originalStart']).doUpdateSet(change))
     .execute();
+}
+
+/** A date that an import shifted is routine until staff retime it, or change it in the Triduum. */
+function endsRoutine(before: Occurrence, { start, end }: Pick<OccurrenceEdit, 'start' | 'end'>) {
+  if (before.cancelReason === 'triduum') return true;
+  if (!start || !end) return false;
+
+  return !before.start.startsWith(start) || !before.end.startsWith(end);
 }
 
 /** At its usual times an occurrence is not moved, and so follows later edits of its series. */
