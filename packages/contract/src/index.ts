@@ -42,4 +42,5 @@ export * from './special-times';
 export * from './staff';
 export * from './staff-events';
 export * from './street-address';
+export * from './title-subject';
 export * from './wall-time';

@@ -25,6 +25,29 @@ test('a search for Mass does not find Good Friday’s fish fry', async () => {
   expect(await titlesOnGoodFriday('mass')).toEqual([]);
 });
 
+test('a search for Mass does not find an all-day entry that only names the day', async () => {
+  await given.event(await given.parish(), {
+    ...passion,
+    title: 'Friday of the Passion of the Lord',
+    allDay: true,
+    start: '2027-03-26T00:00',
+    end: '2027-03-27T00:00',
+  });
+
+  expect(await nearby({ category: 'mass', after: '2027-03-25T23:00:00Z' })).toEqual([]);
+});
+
+test.each([
+  { title: 'Confessions before the Good Friday service', category: 'confession' },
+  { title: 'Confessions (Good Friday service at 4)', category: 'confession' },
+  { title: 'Soup after the Good Friday liturgy', category: 'event' },
+  { title: 'Vía Crucis después de los Oficios', category: 'event' },
+])('a search for Mass does not find $title', async (event) => {
+  await given.event(await given.parish(), { ...passion, ...event });
+
+  expect(await titlesOnGoodFriday('mass')).toEqual([]);
+});
+
 test('a search for Mass does not find the same title on another day', async () => {
   await given.event(await given.parish(), { ...passion, start: '2027-03-27T15:00' });
 

@@ -1,4 +1,4 @@
-import { isPassionTitle, type Occurrence } from '@parish/contract';
+import { looksLikePassionLiturgy, type Occurrence } from '@parish/contract';
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
 
 const boardCategories = ['mass', 'confession', 'adoration'] as const;
@@ -20,8 +20,8 @@ export function boardPanels(occurrences: Occurrence[], days: Map<string, Calenda
   return panels.filter(({ times }) => times.length > 0);
 }
 
-function isTriduumLiturgy({ category, title, cancelReason }: Occurrence, day?: CalendarDay) {
-  if (day?.season !== 'triduum' || cancelReason === 'triduum') return false;
+function isTriduumLiturgy(time: Occurrence, day?: CalendarDay) {
+  if (day?.season !== 'triduum' || time.cancelReason === 'triduum') return false;
 
-  return category === 'mass' || isPassionTitle(title);
+  return time.category === 'mass' || looksLikePassionLiturgy(time);
 }

@@ -1,7 +1,7 @@
 // No Mass is said on Good Friday, so whoever looks for one is given that day's liturgy too.
 import {
   eventCategories,
-  isPassionTitle,
+  looksLikePassionLiturgy,
   type EventCategory,
   type Occurrence,
 } from '@parish/contract';
@@ -21,8 +21,8 @@ export function countsAs(wanted: EventCategory, occurrence: Occurrence): boolean
   return occurrence.category === wanted || (wanted === 'mass' && isPassionLiturgy(occurrence));
 }
 
-function isPassionLiturgy({ title, localDate, routine }: Occurrence): boolean {
-  return !routine && isGoodFriday(localDate) && isPassionTitle(title);
+function isPassionLiturgy(time: Occurrence): boolean {
+  return !time.routine && isGoodFriday(time.localDate) && looksLikePassionLiturgy(time);
 }
 
 function isGoodFriday(date: string): boolean {

@@ -1,7 +1,7 @@
 import {
   isEveningMassOn,
   isMassOn,
-  isPassionTitle,
+  looksLikePassionLiturgy,
   type DayCheck,
   type Occurrence,
 } from '@parish/contract';
@@ -59,5 +59,5 @@ export function checkTriduum(
 
 /** It is no Mass, though some parishes list it as one. */
 function isPassionOn(date: string, time: Occurrence): boolean {
-  return isMassOn(date, time) || (time.start.startsWith(date) && isPassionTitle(time.title));
+  return isMassOn(date, time) || (time.start.startsWith(date) && looksLikePassionLiturgy(time));
 }

@@ -1,4 +1,4 @@
-import type { EventCategory } from '@parish/contract';
+import { subjectOfTitle, type EventCategory } from '@parish/contract';
 
 const confession = /\b(confessions?|reconciliation|penance|confesion(es)?|reconciliacion)\b/;
 
@@ -10,9 +10,6 @@ const signs: [EventCategory, RegExp][] = [
   ['adoration', /\bexposicion del santisimo\b/],
 ];
 
-/** In "Coffee after the 9:00 Mass", the Mass only says when. */
-const whenItIs = /\b(after|before|following|during|between|despues|antes|durante|tras)\b.*/;
-
 // A feed's worship is published unseen, so a title that only concerns worship must not pass for it.
 const otherBusiness = [
   /\b(meet(ing)?|mtg|rehearsal|practice|training|class|prep|plan(ning)?|appointment|appt|call)\b/,
@@ -23,7 +20,7 @@ const otherBusiness = [
 
 /** The first kind of worship that the title names, in English or Spanish. */
 export function guessCategory(title: string): EventCategory {
-  const subject = plainTitle(title).replace(whenItIs, '');
+  const subject = subjectOfTitle(plainTitle(title));
   if (otherBusiness.some((sign) => sign.test(subject))) return 'event';
 
   const [first] = signs
