@@ -100,6 +100,15 @@ test('a church saved again after a lost reply is no clash', async () => {
   expect(await admin.editChurch(church.id, { ...church, name: 'First' })).toEqual(saved);
 });
 
+test('a corrected ZIP saved again after a lost reply is no clash', async () => {
+  const { parish, admin } = await officeWithChurch();
+  const church = await given.church(parish, unplaced);
+  const corrected = { ...church, postalCode: '85701' };
+  const saved = await admin.editChurch(church.id, corrected);
+
+  expect(await admin.editChurch(church.id, corrected)).toEqual(saved);
+});
+
 test("an event cannot be at another parish's church", async () => {
   const { parish, api } = await parishOffice();
   const { id: churchId } = await given.church(await given.parish());

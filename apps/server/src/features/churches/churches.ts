@@ -92,7 +92,7 @@ export function editChurch(
       .where('id', '=', id)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(noSuchChurch);
-    const church = await placeEditedChurch(db, before, edit);
+    const church = await placeEditedChurch(db, edit);
 
     // A save that is repeated after a lost reply is no clash.
     if (isDeepStrictEqual({ ...before, ...church }, before)) return before;

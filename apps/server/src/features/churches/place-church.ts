@@ -1,4 +1,4 @@
-import type { Church, ChurchDetails } from '@parish/contract';
+import type { ChurchDetails } from '@parish/contract';
 import type { NewChurch } from '@parish/contract/office';
 import type { Database } from '../../db/database';
 import { Refusal } from '../../refusal';
@@ -19,12 +19,24 @@ export async function placeChurch(db: Database, church: NewChurch): Promise<Chur
   return { ...church, ...centre };
 }
 
-/** A church that is left at the centre of its old ZIP follows a change of ZIP. */
-export async function placeEditedChurch(db: Database, before: Church, edit: NewChurch) {
-  const oldCentre = await centreOf(db, before.postalCode);
-  const isAtOldCentre = edit.lat === oldCentre?.lat && edit.lng === oldCentre?.lng;
+/** A position at the very centre of a ZIP was never typed, so it follows a change of ZIP. */
+export async function placeEditedChurch(db: Database, edit: NewChurch) {
+  const wasPlacedByZip = await isAtCentreOfAnyZip(db, edit);
 
-  return placeChurch(db, isAtOldCentre ? { ...edit, lat: null, lng: null } : edit);
+  return placeChurch(db, wasPlacedByZip ? { ...edit, lat: null, lng: null } : edit);
+}
+
+async function isAtCentreOfAnyZip(db: Database, { lat, lng }: NewChurch): Promise<boolean> {
+  if (typeof lat !== 'number' || typeof lng !== 'number') return false;
+
+  const zip = await db
+    .selectFrom('zipCodes')
+    .select('zip')
+    .where('lat', '=', lat)
+    .where('lng', '=', lng)
+    .executeTakeFirst();
+
+  return zip !== undefined;
 }
 
 async function centreOf(db: Database, postalCode: string) {
