@@ -10,6 +10,13 @@ import { directoryColumns } from './listing';
 import { setProgress } from './progress';
 import { saveParishes, type ParishRow } from './stored-parishes';
 
+interface Connections {
+  /** Stores the parishes: all of them, or none. */
+  transaction: Context;
+  /** Reads the parishes as they were, and writes progress where others can see it. */
+  outside: Context;
+}
+
 // Imports take turns: here so that one file is in memory, and by a lock among copies of the server.
 const inTurn = pLimit(1);
 
@@ -22,36 +29,55 @@ export function importDirectory(
     const rows = await readSpreadsheet(bytes, ['name', 'state'], directoryColumns);
 
     try {
-      return await importRows(context, rows, dryRun);
+      return await onTwoConnections(context, (connections) =>
+        importRows(connections, rows, dryRun),
+      );
     } finally {
       await setProgress(context, { done: 0, total: 0 });
     }
   });
 }
 
-function importRows(context: Context, rows: SpreadsheetRow[], dryRun: boolean) {
-  return inTransaction(context, async (transaction) => {
-    await sql`select pg_advisory_xact_lock(hashtext('import directory'))`.execute(transaction.db);
+/** Both are taken before any lock. Later, saves that wait for the import may hold the whole pool. */
+function onTwoConnections(
+  context: Context,
+  work: (connections: Connections) => Promise<ImportReport>,
+) {
+  return context.db.connection().execute((db) => {
+    const outside = { ...context, db };
 
-    const comparison = await startComparison(transaction);
-    let done = 0;
-
-    // It reads outside the transaction, whose connection is meanwhile storing the batch before.
-    async function prepare(batch: SpreadsheetRow[]) {
-      await setProgress(context, { done, total: rows.length });
-      done += batch.length;
-
-      const changes = await findChanges(context, comparison, batch);
-      return dryRun ? [] : changes;
-    }
-
-    let prepared: ParishRow[] = [];
-    for await (const batch of inBatches(rows)) {
-      [prepared] = await Promise.all([prepare(batch), saveParishes(transaction, prepared)]);
-    }
-    await saveParishes(transaction, prepared);
-
-    comparison.report.skipped.sort((a, b) => a.row - b.row);
-    return comparison.report;
+    return inTransaction(context, (transaction) => work({ transaction, outside }));
   });
+}
+
+async function importRows(
+  { transaction, outside }: Connections,
+  rows: SpreadsheetRow[],
+  dryRun: boolean,
+) {
+  await sql`select pg_advisory_xact_lock(hashtext('import directory'))`.execute(transaction.db);
+
+  const comparison = await startComparison(outside);
+  let unsaved: ParishRow[] = [];
+  let done = 0;
+
+  for await (const batch of inBatches(rows)) {
+    await setProgress(outside, { done, total: rows.length });
+
+    // PostgreSQL stores the last batch while this one is compared.
+    const saving = saveParishes(transaction, unsaved);
+    const comparing = findChanges(outside, comparison, batch);
+
+    // If one fails, the other must still end before its connection goes back to the pool.
+    await Promise.allSettled([saving, comparing]);
+    await saving;
+    const changes = await comparing;
+
+    unsaved = dryRun ? [] : changes;
+    done += batch.length;
+  }
+  await saveParishes(transaction, unsaved);
+
+  comparison.report.skipped.sort((a, b) => a.row - b.row);
+  return comparison.report;
 }
