@@ -59,6 +59,16 @@ test('a row with a position needs no city or ZIP', async () => {
 });
 
 test.each([
+  ['Calais,ME,04619', 'America/New_York'],
+  ['Plentywood,MT,59254', 'America/Denver'],
+  ['Pago Pago,AS,96799', 'Pacific/Pago_Pago'],
+])('%s does not take the time of the country beside it', async (place, timezone) => {
+  await send(`,St. Ann,1 Elm St,${place},,`);
+
+  expect(await allParishes()).toMatchObject([{ timezone }]);
+});
+
+test.each([
   [',,1 Elm St,Waco,TX,76701,,', 'No name'],
   [',St. Ann,1 Elm St,Waco,Texs,76701,,', '"Texs" is not a state'],
   [',St. Ann,1 Elm St,Waco,TX,,0,0', 'No latitude and longitude, and no known ZIP code'],
@@ -207,4 +217,23 @@ test('an import does not write over an edit that is saved while it runs', async 
   await db.commit().execute();
 
   expect(await importing).toMatchObject({ code: 'edited_meanwhile' });
+});
+
+test('an import ends though saves that wait for it have taken every free connection', async () => {
+  await send(',St. Ann,0 Elm St,Wako,TX,76701,,');
+  const [parish] = await allParishes();
+  const rows = Array.from({ length: 2_001 }, (_, id) => `,St. Ann,${id} Elm St,Waco,TX,76701,,`);
+  const save = (db) => changeParish({ ...context, db }, parish.id, async () => undefined);
+
+  // An unfinished save holds the import at its first row while the others line up behind it.
+  const unfinished = await context.db.startTransaction().execute();
+  await save(unfinished);
+  const importing = send(...rows);
+  await expect.poll(isWaitingForLock, { timeout: 10_000 }).toBe(true);
+  const saves = Array.from({ length: 30 }, () => save(context.db));
+  await unfinished.commit().execute();
+
+  const [report] = await Promise.all([importing, ...saves]);
+
+  expect(report).toMatchObject({ added: 2_000, updated: 1 });
 });

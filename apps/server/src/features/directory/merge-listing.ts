@@ -3,6 +3,7 @@ import timeZoneAt from '@photostructure/tz-lookup';
 import { Refusal } from '../../refusal';
 import type { Position } from '../parishes/position';
 import type { Listing, ParishFacts } from './listing';
+import { usTimeZoneAt } from './us-time-zone';
 
 type StoredParish = ParishFacts & { staffEdited: string[] };
 
@@ -33,13 +34,14 @@ export function mergeListing(
     throw new Refusal('bad_input', 'No latitude and longitude, and no known ZIP code');
   }
 
-  const zoneThere = timeZoneAt(lat, lng);
+  const zoneAt = calendarRegion === 'general' ? timeZoneAt : usTimeZoneAt;
+  const zoneThere = zoneAt(lat, lng);
   if (calendarRegion !== 'general' && !/^(America|Pacific)\//.test(zoneThere)) {
     throw new Refusal('bad_input', `The position ${lat}, ${lng} is outside the United States`);
   }
 
   // The look-up is rough near a border, so a zone that was put right stays until the parish crosses one.
-  const staysInZone = before && timeZoneAt(before.lat, before.lng) === zoneThere;
+  const staysInZone = before && zoneAt(before.lat, before.lng) === zoneThere;
   const timezone = choose('timezone', listing.timezone ?? (staysInZone ? undefined : zoneThere));
 
   return {

@@ -1,16 +1,16 @@
 import type { Place } from '@parish/contract/office';
-import timeZoneAt from '@photostructure/tz-lookup';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import type { Position } from '../parishes/position';
 import { findCentre } from '../parishes/search/by-zip';
+import { usTimeZoneAt } from './us-time-zone';
 
 export async function getPlace({ db }: Context, zip: string): Promise<Place> {
   const centre = await findCentre(db, zip);
   if (!centre) throw new Refusal('not_found', 'This ZIP code is not known');
 
-  return { ...centre, timezone: timeZoneAt(centre.lat, centre.lng) };
+  return { ...centre, timezone: usTimeZoneAt(centre.lat, centre.lng) };
 }
 
 /** By ZIP. One that is not known has no position. */
