@@ -1,5 +1,5 @@
 import { addDays } from '@parish/liturgy/dates';
-import type { CalendarDay } from '@parish/liturgy/vocabulary';
+import { eveningBegins, type CalendarDay } from '@parish/liturgy/vocabulary';
 import type { Occurrence } from './events';
 import type { Parish } from './parishes';
 
@@ -15,7 +15,7 @@ export function isMassOn(date: string, { category, start }: Time): boolean {
 }
 
 export function isEveningMassOn(date: string, time: Time): boolean {
-  return isMassOn(date, time) && time.start >= `${date}T16:00`;
+  return isMassOn(date, time) && time.start >= `${date}T${eveningBegins}`;
 }
 
 /** On the day itself or, for a day of obligation, on the evening before. */

@@ -29,6 +29,9 @@ export const weekdays = [
 ] as const;
 export type Weekday = (typeof weekdays)[number];
 
+/** From this time on the parish's clock, a Mass may be the next day's. */
+export const eveningBegins = '16:00';
+
 export const readingKinds = ['first', 'psalm', 'second', 'acclamation', 'gospel'] as const;
 export type ReadingKind = (typeof readingKinds)[number];
 

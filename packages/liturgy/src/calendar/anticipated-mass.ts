@@ -1,6 +1,5 @@
-import type { CalendarDay, Mass } from '../vocabulary';
+import { eveningBegins, type CalendarDay, type Mass } from '../vocabulary';
 
-export const eveningBegins = '16:00';
 const christmasNightBegins = '21:00';
 
 /** The Mass of `nextDay`, if any, that is said on `day` at `time`: `HH:mm` on the parish's clock. */

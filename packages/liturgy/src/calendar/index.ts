@@ -1,4 +1,4 @@
-export { anticipatedMass, eveningBegins } from './anticipated-mass';
+export { anticipatedMass } from './anticipated-mass';
 export { calendarDay } from './calendar-day';
 export { calendarRange } from './calendar-file';
 export { isHolyDay } from './holy-day';

@@ -2,7 +2,7 @@ import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { prepare, type Given } from '../../db/prepared';
-import { pointAt, type Position } from '../parishes/position';
+import { distanceKmFrom, pointAt, type Position } from '../parishes/position';
 
 export interface Circle extends Position {
   radiusKm: number;
@@ -32,7 +32,8 @@ export function selectSites(db: Database, given: Given<Circle>) {
       globe_point(churches.lat, churches.lng)
     from churches join parishes on parishes.id = parish_id
   )`;
-  const centre = pointAt({ lat: given('lat'), lng: given('lng') });
+  const position = { lat: given('lat'), lng: given('lng') };
+  const centre = pointAt(position);
   const km = sql<number>`surface_km(point, ${centre})`;
 
   // The indexes know boxes, not circles.
@@ -44,7 +45,7 @@ export function selectSites(db: Database, given: Given<Circle>) {
   return db
     .selectFrom(everySite.as('everySite'))
     .select(['parishId', 'churchId', 'timezone', 'calendarRegion'])
-    .select(sql<number>`round(${km} * 100) / 100`.as('distanceKm'))
+    .select(distanceKmFrom(position).as('distanceKm'))
     .select(usualLanguage.as('usualLanguage'))
     .where(isInBox)
     .where(km, '<=', given('radiusKm'));

@@ -1,7 +1,7 @@
 import { addMinutes, wallTimeAt, type NearbyOccasion, type Occurrence } from '@parish/contract';
-import { anticipatedMass, calendarDay, eveningBegins, isHolyDay } from '@parish/liturgy/calendar';
+import { anticipatedMass, calendarDay, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays, sundayOnOrAfter } from '@parish/liturgy/dates';
-import type { CalendarDay, CalendarRegion } from '@parish/liturgy/vocabulary';
+import { eveningBegins, type CalendarDay, type CalendarRegion } from '@parish/liturgy/vocabulary';
 import type { Span } from '../events/span';
 import type { Area } from './areas';
 

@@ -1,10 +1,11 @@
-import { hasMassFor, type NearbyOccurrence } from '@parish/contract';
+import { hasUsualTimesOnly, type NearbyOccurrence } from '@parish/contract';
 import { calendarDay, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays } from '@parish/liturgy/dates';
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
 import type { Database } from '../../db/database';
+import { toOccurrence } from '../events/list-occurrences';
+import { loadSlots } from '../events/load-slots';
 import { spanOfDates } from '../events/span';
-import { listSpecialTimes } from '../schedule-checks/special-times';
 
 /** A routine Mass may not be said on a holy day, so it is marked until its parish speaks for that day. */
 export async function markUsualTimes(db: Database, found: NearbyOccurrence[]) {
@@ -12,10 +13,10 @@ export async function markUsualTimes(db: Database, found: NearbyOccurrence[]) {
 
   for (const { day, masses } of massesByHolyDay(found)) {
     const parishIds = masses.map(({ parishId }) => parishId);
-    const settled = await findSettledParishes(db, parishIds, day);
+    const unconfirmed = await findWithUsualTimesOnly(db, parishIds, day);
 
     for (const mass of masses) {
-      if (!settled.includes(mass.parishId)) doubtful.add(mass);
+      if (unconfirmed.includes(mass.parishId)) doubtful.add(mass);
     }
   }
 
@@ -37,19 +38,22 @@ function massesByHolyDay(found: NearbyOccurrence[]) {
   return [...byDate.values()];
 }
 
-/** Those that gave the day a Mass of its own, or said that their usual times are right. */
-async function findSettledParishes(db: Database, parishIds: string[], day: CalendarDay) {
-  const times = await listSpecialTimes(db, parishIds, spanOfDates(addDays(day.date, -1), day.date));
+async function findWithUsualTimesOnly(db: Database, parishIds: string[], day: CalendarDay) {
+  const slots = await loadSlots(db, parishIds, spanOfDates(addDays(day.date, -1), day.date));
+  const times = slots.map(({ event, slot }) => toOccurrence(event, slot, []));
   const confirmations = await db
     .selectFrom('confirmedDays')
-    .select('parishId')
+    .select(['parishId', 'date'])
     .where('parishId', 'in', parishIds)
     .where('date', '=', day.date)
     .execute();
 
   return parishIds.filter((id) => {
     const ownTimes = times.filter(({ parishId }) => parishId === id);
+    const confirmedDays = confirmations
+      .filter(({ parishId }) => parishId === id)
+      .map(({ date }) => date);
 
-    return hasMassFor(day, ownTimes) || confirmations.some(({ parishId }) => parishId === id);
+    return hasUsualTimesOnly(day, { confirmedDays }, ownTimes);
   });
 }
