@@ -14,7 +14,6 @@ export interface Connection {
   onRead?: (reply: Promise<unknown>) => void;
 }
 
-// No `signal`: ky calls `throwIfAborted` on it, which React Native's AbortSignal may lack.
 type RequestOptions = Pick<
   Options,
   'method' | 'searchParams' | 'json' | 'body' | 'timeout' | 'totalTimeout'
