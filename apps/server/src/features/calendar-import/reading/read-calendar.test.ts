@@ -20,6 +20,22 @@ const calendarOf = (lines) =>
     ['BEGIN:VCALENDAR', 'BEGIN:VEVENT', ...lines, 'END:VEVENT', 'END:VCALENDAR'].join('\n'),
   );
 
+const calendarInOwnZone = (observance) =>
+  Buffer.from(`BEGIN:VCALENDAR
+BEGIN:VTIMEZONE
+TZID:Own
+BEGIN:STANDARD
+TZOFFSETFROM:-0500
+TZOFFSETTO:-0600
+${observance.join('\n')}
+END:STANDARD
+END:VTIMEZONE
+BEGIN:VEVENT
+SUMMARY:Mass
+DTSTART;TZID=Own:20270106T090000
+END:VEVENT
+END:VCALENDAR`);
+
 test("a weekly series keeps its true instants, whatever its zone and the parish's", async () => {
   await fc.assert(
     fc.asyncProperty(
@@ -76,23 +92,37 @@ test('a damaged event is either read as a valid one or reported', async () => {
 });
 
 test('an event is skipped if its zone would change the clock every second', async () => {
-  const file = Buffer.from(`BEGIN:VCALENDAR
-BEGIN:VTIMEZONE
-TZID:Restless
-BEGIN:STANDARD
-DTSTART:16010101T020000
-TZOFFSETFROM:-0500
-TZOFFSETTO:-0600
-RRULE:FREQ=SECONDLY
-END:STANDARD
-END:VTIMEZONE
-BEGIN:VEVENT
-SUMMARY:Mass
-DTSTART;TZID=Restless:20270106T090000
-END:VEVENT
-END:VCALENDAR`);
+  const file = calendarInOwnZone(['DTSTART:16010101T020000', 'RRULE:FREQ=SECONDLY']);
 
   const { skipped } = await readCalendar(file, { timezone: 'America/Chicago', year: 2027 });
 
   expect(skipped).toEqual([{ row: 11, reason: expect.stringContaining('no clock follows') }]);
 });
+
+test('an event is skipped if its zone changes the clock on a day that never comes', async () => {
+  const ninthSunday = 'RRULE:FREQ=YEARLY;BYMONTH=2;BYDAY=SU;BYSETPOS=9';
+  const file = calendarInOwnZone(['DTSTART:16010101T020000', ninthSunday]);
+
+  const { skipped } = await readCalendar(file, { timezone: 'America/Chicago', year: 2027 });
+
+  expect(skipped).toMatchObject([{ reason: expect.stringContaining('no clock follows') }]);
+});
+
+test('an event is skipped if its zone is defined only from a later year', async () => {
+  const file = calendarInOwnZone(['DTSTART:20300101T020000']);
+
+  const { skipped } = await readCalendar(file, { timezone: 'America/Chicago', year: 2027 });
+
+  expect(skipped).toMatchObject([{ reason: expect.stringContaining('is not defined for') }]);
+});
+
+test.each(['RSCALE=CHINESE;FREQ=YEARLY', 'FREQ=DAILY;COUNT=0'])(
+  'an event is skipped if part of its rule would be lost: %s',
+  async (rule) => {
+    const file = calendarOf(['SUMMARY:Mass', 'DTSTART:20270206T090000', `RRULE:${rule}`]);
+
+    const { skipped } = await readCalendar(file, { timezone: 'America/Chicago', year: 2027 });
+
+    expect(skipped).toMatchObject([{ reason: expect.stringContaining('Its rule') }]);
+  },
+);

@@ -43,11 +43,22 @@ export function readEntry(component: ICAL.Component, findZone: FindZone) {
     isCancelled: isCancelled(component),
     start,
     end,
-    rrule: textOf(component, 'rrule') || null,
+    rrule: ruleOf(component),
     removed: read('exdate'),
     added: read('rdate'),
     replaces,
   };
+}
+
+/** The library writes a rule out without these parts, which would leave it giving other dates. */
+function ruleOf(component: ICAL.Component): string | null {
+  const rule = component.getFirstPropertyValue('rrule');
+
+  if (rule instanceof ICAL.Recur) {
+    if ('rscale' in rule) throw new Unreadable('Its rule names a calendar system (RSCALE)');
+    if (rule.count === 0) throw new Unreadable('Its rule gives no date');
+  }
+  return textOf(component, 'rrule') || null;
 }
 
 /** RFC 5545 has a class that a reader does not know treated as private. */

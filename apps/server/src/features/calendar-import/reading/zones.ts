@@ -70,11 +70,20 @@ function definedZone(definitions: Section[], tzid: string) {
   }
 
   const zone = new ICAL.Timezone(component);
+  const beginnings = component
+    .getAllSubcomponents()
+    .filter((each) => each.hasProperty('tzoffsetfrom') && each.hasProperty('tzoffsetto'))
+    .map((observance) => observance.getFirstPropertyValue('dtstart'))
+    .filter((beginning) => beginning instanceof ICAL.Time);
 
   return (wallTime: string) => {
-    const offsetSeconds = zone.utcOffset(ICAL.Time.fromDateTimeString(`${wallTime}:00`));
+    const time = ICAL.Time.fromDateTimeString(`${wallTime}:00`);
 
-    return Date.parse(`${wallTime}Z`) - offsetSeconds * 1000;
+    // Until a zone's first observance begins, the library takes it for UTC.
+    if (!beginnings.some((beginning) => beginning.compare(time) <= 0)) {
+      throw new Unreadable(`Its time zone, “${tzid}”, is not defined for its date`);
+    }
+    return Date.parse(`${wallTime}Z`) - zone.utcOffset(time) * 1000;
   };
 }
 
@@ -85,12 +94,22 @@ function hasPlainRules(zone: ICAL.Component): boolean {
     .flatMap((observance) => observance.getAllProperties('rrule'))
     .map((property) => property.getFirstValue());
 
-  return rules.length <= mostZoneRules && rules.every(isInOneMonthAYear);
+  return (
+    rules.length <= mostZoneRules && rules.every(isInOneMonthAYear) && rules.every(givesAnyDate)
+  );
 }
 
-function isInOneMonthAYear(rule: unknown): boolean {
+function isInOneMonthAYear(rule: unknown): rule is ICAL.Recur {
   if (!(rule instanceof ICAL.Recur) || rule.freq !== 'YEARLY') return false;
 
   const { BYMONTH = [], BYHOUR = [], BYMINUTE = [], BYSECOND = [] } = rule.parts;
   return BYMONTH.length === 1 && [BYHOUR, BYMINUTE, BYSECOND].every(({ length }) => length <= 1);
+}
+
+/** The library would seek a date that never comes up to the year 20000. In 28 years all come round. */
+function givesAnyDate(rule: ICAL.Recur): boolean {
+  const trial = rule.clone();
+  trial.until = ICAL.Time.fromDateTimeString('2028-01-01T00:00:00');
+
+  return Boolean(trial.iterator(ICAL.Time.fromDateTimeString('2000-01-01T00:00:00')).next());
 }
