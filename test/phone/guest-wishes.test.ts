@@ -8,7 +8,7 @@ import { tap, typeInto } from './support/user';
 
 async function signInWithName(email, name) {
   await askForEmailCode(email);
-  await typeInto('Your name (optional)', name);
+  await typeInto(/^Your name/, name);
   await enterCodeSentTo(email);
 }
 
@@ -63,6 +63,14 @@ test('a guest who taps Join is joined by the emailed link too', async () => {
   await signInByLink('tenor@example.org');
 
   expect((await api.listMemberships()).memberships).toMatchObject([{ groupName: 'Choir' }]);
+});
+
+test('a guest who asks to join is told beside the code that a name is needed', async () => {
+  await setOutToJoinChoir({ byApproval: true });
+
+  await askForEmailCode('soprano@example.org');
+
+  expect(await screen.findByText(/needs to know who is asking/)).toBeVisible();
 });
 
 test('a guest who asks to join and gives a name comes back waiting for approval', async () => {

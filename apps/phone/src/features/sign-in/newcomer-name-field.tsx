@@ -11,11 +11,12 @@ export function NewcomerNameField() {
   const { t } = useTranslation();
   const { guestWishes } = useServices();
   const name = useStore(guestWishes, (wishes) => wishes.name);
+  const isNeeded = useStore(guestWishes, (wishes) => wishes.groupToJoin?.byApproval);
 
   return (
     <View style={{ gap: space.xs }}>
       <TextField
-        label={t('signIn.name.label')}
+        label={t(isNeeded ? 'profile.name.label' : 'signIn.name.label')}
         value={name}
         onChangeText={(typed) => guestWishes.setState({ name: typed })}
         maxLength={limits.nameLength}
@@ -23,7 +24,7 @@ export function NewcomerNameField() {
         autoCapitalize="words"
       />
       <Text variant="caption" tone="faded">
-        {t('signIn.name.why')}
+        {t(isNeeded ? 'groups.nameNeeded' : 'signIn.name.why')}
       </Text>
     </View>
   );
