@@ -35,17 +35,18 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
       )}
       <HolyDayNotices parishes={parishes} />
       <Section title={t('home.comingUp')}>
-        {rowsOf(coming).map((occurrence) => (
-          <FavoriteOccurrenceRow
-            key={keyOf(occurrence)}
-            occurrence={occurrence}
-            day={
-              hasStarted(occurrence, now) && !occurrence.cancelled
-                ? t('events.underWay')
-                : format.nearDay(occurrence.localDate)
-            }
-          />
-        ))}
+        {rowsOf(coming).map((occurrence) => {
+          const isUnderWay = hasStarted(occurrence, now) && !occurrence.cancelled;
+
+          return (
+            <FavoriteOccurrenceRow
+              key={keyOf(occurrence)}
+              occurrence={occurrence}
+              day={isUnderWay ? t('events.underWay') : format.nearDay(occurrence.localDate)}
+              showsEnd={isUnderWay}
+            />
+          );
+        })}
         {!query.isWhole && coming.length < rowCount && <Awaiting query={query} />}
         {query.isWhole && coming.length === 0 && <NothingScheduled />}
         <TextLink label={t('home.fullCalendar')} onPress={() => router.navigate('/calendar')} />
