@@ -41,7 +41,7 @@ test('Masses are listed soonest first, with their distances', async () => {
   await openNearby();
 
   await screen.findByText(/St. Rita/);
-  expect(textsMatching(/^St\./)).toEqual(['St. Rita · 6.9 mi', 'St. Brendan · 0.0 mi']);
+  expect(textsMatching(/^St\./)).toEqual(['St. Rita · 6.9\u00A0mi', 'St. Brendan · 0.0\u00A0mi']);
 });
 
 test('a Mass across a time-zone border names its zone', async () => {

@@ -21,7 +21,10 @@ test('"Near me" lists parishes nearest first, with their city and distance', asy
   await tap('button', 'Near me');
 
   await screen.findByText(/^Chatham/);
-  expect(textsMatching(/ mi$/)).toEqual(['Springfield, IL · 0.7 mi', 'Chatham, IL · 6.9 mi']);
+  expect(textsMatching(/ mi$/)).toEqual([
+    'Springfield, IL · 0.7\u00A0mi',
+    'Chatham, IL · 6.9\u00A0mi',
+  ]);
 });
 
 test('a phone that gets no position suggests searching instead', async () => {

@@ -8,7 +8,7 @@ export const parishes = {
   searchHint: 'Search for your parish, then tap its star to keep it on Home.',
   searchTooShort: 'Type at least {{count}} characters.',
   noResults: 'No parish found. Try its city or ZIP.',
-  miles: '{{miles}} mi',
+  miles: '{{miles}}\u00A0mi',
   detailTitle: 'Parish',
   timesConfirmed: 'Times confirmed on {{date}}',
   timesUnconfirmed: 'Times not yet confirmed by the parish',

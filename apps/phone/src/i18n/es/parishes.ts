@@ -10,7 +10,7 @@ export const parishes: Catalogue['parishes'] = {
   searchHint: 'Busque su parroquia y toque su estrella para tenerla en Inicio.',
   searchTooShort: 'Escriba al menos {{count}} caracteres.',
   noResults: 'No se encontró ninguna parroquia. Pruebe con su ciudad o código postal.',
-  miles: '{{miles}} mi',
+  miles: '{{miles}}\u00A0mi',
   detailTitle: 'Parroquia',
   timesConfirmed: 'Horarios confirmados el {{date, midSentence}}',
   timesUnconfirmed: 'La parroquia aún no ha confirmado sus horarios',
