@@ -55,7 +55,7 @@ test('reminders saved in the first format still open', async () => {
 });
 
 test('changes held in the first format are still sent', async () => {
-  const user = await given.user({ email: 'mary@example.org' });
+  const user = await given.user({ id: '7a1d2e3f-0b1c-4d2e-8f3a-4b5c6d7e8f90' });
   const device = guestsPhone();
   device.storage.set(
     'held/star-changes.v1',

@@ -102,7 +102,7 @@ test('an unsent favorite waits for its owner through another person’s session'
   expect(await favoritesInAccountOf(owner)).toEqual(['St. Clare']);
 });
 
-test('an unsent favorite follows an account that was folded into another', async () => {
+test('an unsent favorite does not go to another account that now has its owner’s address', async () => {
   const byEmail = await given.user();
   const byPhone = await given.user({ email: null, phone: '+12175550160' });
   const device = await favoriteStClareWithNoSignal(byEmail);
@@ -113,7 +113,15 @@ test('an unsent favorite follows an account that was folded into another', async
 
   await signInFromProfile(byEmail);
 
-  expect(await favoritesInAccountOf(byPhone)).toEqual(['St. Clare']);
+  expect(await favoritesInAccountOf(byPhone)).toEqual([]);
+});
+
+test('a held change keeps no address of its owner on the phone', async () => {
+  const user = await given.user();
+
+  const device = await restartWithSessionExpired(await starHopeWithNoSignal(user));
+
+  expect(contentsOf(device.storage)).not.toContain(user.email);
 });
 
 test('signing out warns of an unsent star', async () => {

@@ -3,23 +3,11 @@ import type { KeyValueStore } from '../device/device';
 import { readOrSetAside } from './damaged-values';
 import type { SavedKey } from './saved-store';
 
-const Owner = z.object({
-  id: z.string(),
-  email: z.string().nullable(),
-  phone: z.string().nullable(),
-});
+// Never an address, which can pass to another account and must not outlast its own.
+const Owner = z.object({ id: z.string() });
 export type Owner = z.infer<typeof Owner>;
 
-/** An account that is folded into another loses its session and its id, but hands on its address. */
-function isSamePerson(owner: Owner, user: Owner) {
-  return (
-    owner.id === user.id ||
-    (owner.email !== null && owner.email === user.email) ||
-    (owner.phone !== null && owner.phone === user.phone)
-  );
-}
-
-/** Changes that were unsent when a session ended. They wait for the same person to sign in again. */
+/** Changes that were unsent when a session ended. They wait for the same account to sign in again. */
 export function createHeldChanges<Change>(
   storage: KeyValueStore,
   name: SavedKey,
@@ -31,14 +19,14 @@ export function createHeldChanges<Change>(
 
   return {
     keep(user: Owner, changes: Change[]) {
-      const added = changes.map((change) => ({ owner: Owner.parse(user), change }));
+      const added = changes.map((change) => ({ owner: { id: user.id }, change }));
 
       if (added.length > 0) storage.set(key, JSON.stringify([...read(), ...added]));
     },
 
     take(user: Owner) {
       const held = read();
-      const own = held.filter(({ owner }) => isSamePerson(owner, user));
+      const own = held.filter(({ owner }) => owner.id === user.id);
       const others = held.filter((entry) => !own.includes(entry));
 
       if (own.length > 0) storage.set(key, JSON.stringify(others));
