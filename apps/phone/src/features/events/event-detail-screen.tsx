@@ -8,7 +8,7 @@ import { Awaiting } from '../../ui/awaiting';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { useParish } from '../parishes/use-parish';
-import { monthsToWatch, seriesIdOf } from '../reminders/chosen-occurrences';
+import { belongsTo, monthsToWatch } from '../reminders/chosen-occurrences';
 import { EventDetails } from './event-details';
 import { startTimeOf } from './occurrences';
 import { useOccurrences } from './use-occurrences';
@@ -28,9 +28,7 @@ function EventDetail({ id, parishId, date, time }: z.infer<typeof Params>) {
   const { occurrences } = query;
 
   // A reminder may have been set before the time was changed.
-  const onDate = occurrences.filter(
-    (each) => each.localDate === date && [each.eventId, seriesIdOf(each)].includes(id),
-  );
+  const onDate = occurrences.filter((each) => each.localDate === date && belongsTo(each, id));
   const occurrence = onDate.find((each) => startTimeOf(each) === time) ?? onDate[0];
 
   function body() {

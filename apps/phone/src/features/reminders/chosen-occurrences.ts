@@ -16,6 +16,11 @@ export function seriesIdOf({ firstEventId, eventId }: Occurrence) {
   return firstEventId ?? eventId;
 }
 
+/** A link or a saved choice may name the series, or the part of it that the occurrence is in. */
+export function belongsTo(occurrence: Occurrence, eventId: string) {
+  return occurrence.eventId === eventId || seriesIdOf(occurrence) === eventId;
+}
+
 /** This month and the next, and the month of a chosen date. */
 export function monthsToWatch(date: string | null, today: string) {
   const thisMonth = monthOf(today);
@@ -30,7 +35,7 @@ export function isSpent({ date }: EventChoice, today: string) {
 
 /** Those of its parish's occurrences, which come in time order, that a choice is about. */
 export function chosenOccurrences(choice: EventChoice, occurrences: Occurrence[]) {
-  const own = occurrences.filter((occurrence) => seriesIdOf(occurrence) === choice.eventId);
+  const own = wholeSeriesOf(choice.eventId, occurrences);
   const series = oneADay([...own, ...replacementOf(choice, own, occurrences)], choice.time);
   if (choice.date === null) return series;
 
@@ -40,6 +45,12 @@ export function chosenOccurrences(choice: EventChoice, occurrences: Occurrence[]
   return onDate.length > 0 ? onDate : own.filter(({ repeats }) => !repeats);
 }
 
+function wholeSeriesOf(eventId: string, occurrences: Occurrence[]) {
+  const known = occurrences.find((each) => belongsTo(each, eventId));
+
+  return known ? occurrences.filter((each) => seriesIdOf(each) === seriesIdOf(known)) : [];
+}
+
 /**
  * An imported calendar ends a series and starts another without linking the two. The new one is
  * known by having the same title, being new since the choice, and starting after the old one's end.
@@ -47,11 +58,10 @@ export function chosenOccurrences(choice: EventChoice, occurrences: Occurrence[]
 function replacementOf(choice: EventChoice, own: Occurrence[], occurrences: Occurrence[]) {
   const lastDate = own.at(-1)?.localDate ?? '';
   const alongside = occurrences.filter(({ localDate }) => localDate <= lastDate);
-  const otherIds = new Set([...choice.namesakeIds, ...alongside.map(seriesIdOf)]);
+  const otherIds = [...choice.namesakeIds, ...alongside.map(seriesIdOf)];
+  const isNew = (each: Occurrence) => !otherIds.some((id) => belongsTo(each, id));
 
-  return occurrences.filter(
-    (each) => each.repeats && each.title === choice.title && !otherIds.has(seriesIdOf(each)),
-  );
+  return occurrences.filter((each) => each.repeats && each.title === choice.title && isNew(each));
 }
 
 /** Where a rule gives several starts a day, the one at the chosen time, or else the first. */

@@ -4,7 +4,12 @@ import { formatDate, formatWallClock, zoneName } from '../../i18n/date-formats';
 import { dotted } from '../../ui/dotted';
 import { cancellationOf } from '../events/cancellation';
 import { hasStarted, inTimeOrder, startTimeOf } from '../events/occurrences';
-import { chosenOccurrences, originalDateOf, seriesIdOf } from './chosen-occurrences';
+import {
+  chosenOccurrences,
+  originalDateOf,
+  originalTimeOf,
+  seriesIdOf,
+} from './chosen-occurrences';
 import type { EventChoice } from './reminder-choices';
 import { reminderTimeOf } from './reminder-times';
 import type { Situation } from './situation';
@@ -28,14 +33,13 @@ export function eventReminders(choice: EventChoice, situation: Situation): Remin
 
 function reminderOf(occurrence: Occurrence, choice: EventChoice, situation: Situation) {
   const { t } = situation;
-  const { eventId, parishId, title, localDate, cancelled, cancelReason } = occurrence;
-  const id = `event/${seriesIdOf(occurrence)}/${originalDateOf(occurrence)}`;
+  const { parishId, title, localDate, cancelled, cancelReason } = occurrence;
 
-  const at = dueAt(id, occurrence, situation);
+  const at = dueAt(occurrence, choice, situation);
   if (at === undefined) return undefined;
 
   return {
-    id,
+    id: `${idOfDate(occurrence)}/${originalTimeOf(occurrence)}`,
     at,
     title: cancelled ? t('reminders.cancelled', { title }) : title,
     body: dotted(
@@ -46,7 +50,7 @@ function reminderOf(occurrence: Occurrence, choice: EventChoice, situation: Situ
     payload: {
       type: 'event',
       choiceId: choice.id,
-      eventId,
+      eventId: seriesIdOf(occurrence),
       parishId,
       date: localDate,
       time: startTimeOf(occurrence),
@@ -54,12 +58,21 @@ function reminderOf(occurrence: Occurrence, choice: EventChoice, situation: Situ
   };
 }
 
-function dueAt(id: string, occurrence: Occurrence, { now, timeZone, choices, pending }: Situation) {
+function idOfDate(occurrence: Occurrence) {
+  return `event/${seriesIdOf(occurrence)}/${originalDateOf(occurrence)}`;
+}
+
+function dueAt(occurrence: Occurrence, choice: EventChoice, situation: Situation) {
+  const { now, timeZone, choices, pending } = situation;
+
   const at = reminderTimeOf(occurrence, choices.minutesBefore, timeZone);
   if (at > now.getTime()) return at;
 
   // A Mass that was brought forward is past its reminder's time, with the reminder still owed.
-  const owed = pending.find((reminder) => reminder.id === id);
+  // That is looked for by its date, since the whole series may have changed its hour.
+  const owed = pending.find(
+    ({ id, payload }) => payload.choiceId === choice.id && id.startsWith(idOfDate(occurrence)),
+  );
 
   return owed && Math.min(owed.at, now.getTime() + millisecondsInMinute);
 }

@@ -93,6 +93,45 @@ test('of a series with several starts a day, only the chosen one is told of', ()
   expect(timesOf(reminders)).toEqual(['2027-01-10T09:00']);
 });
 
+const everyTimeAt = (time) => ({ ...everyTime, id: time, time });
+
+test('two chosen starts of one series on one date are each told of', () => {
+  const reminders = plan({
+    choices: { events: [everyTimeAt('08:00'), everyTimeAt('10:00')] },
+    occurrences: [mass('2027-01-10T08:00'), mass('2027-01-10T10:00')],
+  });
+
+  expect(timesOf(reminders)).toEqual(['2027-01-10T07:00', '2027-01-10T09:00']);
+});
+
+test('a reminder that has shown is not brought back by a later one of the same day', () => {
+  const choices = { events: [everyTimeAt('09:30'), everyTimeAt('12:00')] };
+  const occurrences = [mass('2027-01-07T09:30'), mass('2027-01-07T12:00')];
+  const pending = plan({ choices, occurrences });
+
+  expect(timesOf(plan({ choices, occurrences, pending }))).toEqual(['2027-01-07T11:00']);
+});
+
+test('a reminder names its series, which outlasts a change to "this and following"', () => {
+  const [reminder] = plan({
+    occurrences: [mass('2027-01-10T09:00', { eventId: 'e2', firstEventId: 'e' })],
+  });
+
+  expect(reminder.payload.eventId).toBe('e');
+});
+
+test('a choice saved under a later part of a series follows the whole series', () => {
+  const reminders = plan({
+    choices: { events: [{ ...everyTime, eventId: 'e2', namesakeIds: ['e'] }] },
+    occurrences: [
+      mass('2027-01-10T09:00', { eventId: 'e2', firstEventId: 'e' }),
+      mass('2027-01-17T10:00', { eventId: 'e3', firstEventId: 'e' }),
+    ],
+  });
+
+  expect(timesOf(reminders)).toEqual(['2027-01-10T08:00', '2027-01-17T09:00']);
+});
+
 test('a series that ends hands its reminder to a new one of the same name', () => {
   const reminders = plan({ occurrences: [mass('2027-01-17T11:00', { eventId: 'new' })] });
 
