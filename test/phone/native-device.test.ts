@@ -1,21 +1,11 @@
 // Each test has a library behave as its Swift or Kotlin source shows that it can.
 import { alert } from '@parish/phone/src/device/native/alert';
-import { keychain } from '@parish/phone/src/device/native/keychain';
 import { speech } from '@parish/phone/src/device/native/speech';
-import * as SecureStore from 'expo-secure-store';
 import * as ExpoSpeech from 'expo-speech';
 import { Alert, AppState } from 'react-native';
 import { returnFromBackground } from './support/user';
 
 afterEach(() => jest.restoreAllMocks());
-
-test('a keychain value that cannot be decrypted counts as missing', () => {
-  jest.spyOn(SecureStore, 'getItem').mockImplementation(() => {
-    throw new Error('Could not decrypt the value');
-  });
-
-  expect(keychain.get('tokens.v1')).toBeUndefined();
-});
 
 test('a voice that starts after it was stopped is stopped again', () => {
   const speak = jest.spyOn(ExpoSpeech, 'speak');
@@ -27,6 +17,17 @@ test('a voice that starts after it was stopped is stopped again', () => {
   listeners.onStart();
 
   expect(stop).toHaveBeenCalledTimes(1);
+});
+
+test('a text that is dropped by the late stop of an earlier one is said again', async () => {
+  const speak = jest
+    .spyOn(ExpoSpeech, 'speak')
+    .mockImplementationOnce((_text, { onStopped }) => onStopped())
+    .mockImplementationOnce((_text, { onDone }) => onDone());
+
+  await speech.speak('Our Father', 'en');
+
+  expect(speak.mock.calls.map(([text]) => text)).toEqual(['Our Father', 'Our Father']);
 });
 
 test('an alert raised in the background shows only once the app returns', async () => {

@@ -18,6 +18,20 @@ function expectSessionToEnd(user) {
   return waitFor(() => expect(user.api.getMe()).rejects.toMatchObject({ status: 401 }));
 }
 
+/** Returns the way to mend it. */
+function breakKeychain(device) {
+  const { get } = device.keychain;
+  let isBroken = true;
+
+  device.keychain.get = (key) => {
+    if (isBroken) throw new Error('Could not decrypt the value');
+
+    return get(key);
+  };
+
+  return () => (isBroken = false);
+}
+
 test('the app starts signed in without a signal', async () => {
   const device = await signedInPhone(await given.user({ displayName: 'Mary Byrne' }));
   device.network.setConnected(false);
@@ -140,4 +154,33 @@ test('a backup restored to another phone starts signed out', async () => {
   await openApp({ device: { ...newPhone(), storage }, at: '/profile' });
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('someone whose token is gone from the keychain is told to sign in again', async () => {
+  const { storage } = await signedInPhone(await given.user());
+
+  const device = await openApp({ device: { ...newPhone(), storage } });
+
+  expect(device.toasts).toEqual(['Signed out. Please sign in again.']);
+});
+
+test('a session outlasts a keychain that fails only at launch', async () => {
+  const user = await given.user();
+  const device = await signedInPhone(user);
+  const mendKeychain = breakKeychain(device);
+  const { api } = createServices(device);
+
+  mendKeychain();
+
+  expect(await api.getMe()).toMatchObject({ id: user.id });
+});
+
+test('a keychain that goes on failing signs out, and says so once', async () => {
+  const device = await signedInPhone(await given.user());
+  breakKeychain(device);
+
+  await openApp({ device, at: '/profile' });
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(device.toasts).toEqual(['Signed out. Please sign in again.']);
 });

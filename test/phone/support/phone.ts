@@ -57,7 +57,7 @@ export async function signedInPhone(user, { favorites = [], ...settings } = {}) 
   const { parishes } = await user.api.listFavorites();
   const device = guestsPhone({ favorites: parishes, ...settings });
 
-  createTokenStore(device.keychain).setState({ current: user.token });
+  createTokenStore(device).set({ current: user.token });
   createUserStore(device.storage).setState({ user: await user.api.getMe() });
 
   return device;

@@ -60,7 +60,7 @@ export interface KeyValueStore {
   keys(): string[];
 }
 
-/** Short secrets, encrypted by the phone. */
+/** Short secrets, encrypted by the phone. `get` throws while the phone cannot decrypt one. */
 export type Keychain = Pick<KeyValueStore, 'get' | 'set'>;
 
 export interface Position {

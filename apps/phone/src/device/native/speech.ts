@@ -11,7 +11,13 @@ export const speech: Speech = {
 
     // Android refuses an utterance of more than 4,000 characters, and a Passion is far longer.
     for (const utterance of splitIntoUtterances(text, maxSpeechInputLength)) {
-      const ending = await say(utterance, language, wasStopped);
+      let ending = await say(utterance, language, wasStopped);
+
+      // The late stop of an earlier text empties the engine's queue, with this one in it.
+      if (ending === 'stopped' && !wasStopped()) {
+        ending = await say(utterance, language, wasStopped);
+      }
+
       if (ending === 'stopped' || wasStopped()) return;
     }
   },

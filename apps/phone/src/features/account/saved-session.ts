@@ -1,7 +1,8 @@
 import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
+import { readOrSetAside } from '../../data/damaged-values';
 import { createSavedStore } from '../../data/saved-store';
-import type { Keychain, KeyValueStore } from '../../device/device';
+import type { Device, KeyValueStore } from '../../device/device';
 import { SavedParish } from '../favorites/saved-parish';
 
 const SavedUser = z.object({
@@ -22,6 +23,10 @@ const SavedTokens = z.object({
   /** Sessions that have ended on this phone, and that the server has yet to be told of. */
   ended: z.array(z.string()),
 });
+type SavedTokens = z.infer<typeof SavedTokens>;
+
+const tokensKey = 'tokens.v1';
+const noTokens: SavedTokens = { current: null, ended: [] };
 
 export function createUserStore(storage: KeyValueStore) {
   return createSavedStore(storage, {
@@ -31,10 +36,31 @@ export function createUserStore(storage: KeyValueStore) {
   });
 }
 
-export function createTokenStore(keychain: Keychain) {
-  return createSavedStore(keychain, {
-    key: 'tokens.v1',
-    schema: SavedTokens,
-    initial: { current: null, ended: [] },
-  });
+/** A keychain can fail for a while, so it is asked again at each use until it answers. */
+export function createTokenStore(device: Device) {
+  let known: SavedTokens | undefined;
+  let hasReported = false;
+
+  function read() {
+    try {
+      known ??= readOrSetAside(device.keychain, tokensKey, SavedTokens) ?? noTokens;
+    } catch (error) {
+      if (!hasReported) device.reportError(error);
+      hasReported = true;
+    }
+
+    return known;
+  }
+
+  const get = () => read() ?? noTokens;
+
+  return {
+    get,
+    isReadable: () => read() !== undefined,
+
+    set(changes: Partial<SavedTokens>) {
+      known = { ...get(), ...changes };
+      device.keychain.set(tokensKey, JSON.stringify(known));
+    },
+  };
 }

@@ -1,13 +1,13 @@
 import { createClient } from '@parish/client';
 import type { Session, User } from '@parish/contract';
-import { isTemporary } from '../../data/failures';
+import { isRefusal, isTemporary } from '../../data/failures';
 import type { Device } from '../../device/device';
 import { createTokenStore, createUserStore } from './saved-session';
 
 interface Listeners {
   /** The session is over, for whatever reason. Its user is null if the phone had only the token. */
   onEnded(user: User | null): void;
-  /** It was the server that ended it. */
+  /** It ended without the user's asking. */
   onExpired(): void;
   onRead(reply: Promise<unknown>): void;
 }
@@ -15,51 +15,54 @@ interface Listeners {
 /** Who is signed in, and the client that speaks for them. */
 export function createSession(device: Device, { onEnded, onExpired, onRead }: Listeners) {
   const store = createUserStore(device.storage);
-  const tokens = createTokenStore(device.keychain);
+  const tokens = createTokenStore(device);
   const server = { baseUrl: device.apiUrl, fetch: device.fetch };
 
   const api = createClient({
     ...server,
     onRead,
-    token: () => tokens.getState().current ?? undefined,
+    token: () => tokens.get().current ?? undefined,
     onTokenRefused(token) {
-      if (token !== tokens.getState().current) return;
-
-      forget();
-      onExpired();
+      if (token === tokens.get().current) expire();
     },
   });
 
   const isSignedIn = () => store.getState().user !== null;
+  const hasToken = () => tokens.get().current !== null;
 
   /** Ends the session on the phone alone, for when the server has ended it already. */
   function forget() {
-    tokens.setState({ current: null });
+    tokens.set({ current: null });
     onEnded(store.getState().user);
     store.setState({ user: null });
   }
 
+  function expire() {
+    forget();
+    onExpired();
+  }
+
   function signOut() {
-    const { current } = tokens.getState();
+    const { current } = tokens.get();
     if (current) endOnServer(current);
 
     forget();
   }
 
   function endOnServer(token: string) {
-    tokens.setState(({ ended }) => ({ ended: [...ended, token] }));
+    tokens.set({ ended: [...tokens.get().ended, token] });
     void reportSignOuts();
   }
 
   async function reportSignOuts() {
-    for (const token of tokens.getState().ended) {
+    for (const token of tokens.get().ended) {
       try {
         await createClient({ ...server, token: () => token }).signOut();
       } catch (error) {
         if (isTemporary(error)) return;
       }
 
-      tokens.setState(({ ended }) => ({ ended: ended.filter((other) => other !== token) }));
+      tokens.set({ ended: tokens.get().ended.filter((other) => other !== token) });
     }
   }
 
@@ -72,9 +75,13 @@ export function createSession(device: Device, { onEnded, onExpired, onRead }: Li
     const before = store.getState().user;
     if (!before) return;
 
-    // The saved user stands until a later try succeeds.
-    const user = await api.getMe().catch(() => undefined);
-    if (user && store.getState().user === before) store.setState({ user });
+    try {
+      const user = await api.getMe();
+      if (store.getState().user === before) store.setState({ user });
+    } catch (error) {
+      // The saved user stands until a later try, unless the keychain still has no token to give.
+      if (isRefusal(error, 'signed_out') && isSignedIn() && !hasToken()) expire();
+    }
   }
 
   return {
@@ -85,7 +92,7 @@ export function createSession(device: Device, { onEnded, onExpired, onRead }: Li
     signOut,
     forget,
     sync: () => Promise.all([reportSignOuts(), refreshUser()]),
-    isBehind: () => tokens.getState().ended.length > 0,
+    isBehind: () => tokens.get().ended.length > 0,
 
     begin({ token, user }: Session) {
       // Someone who is here already keeps their session, since this phone's pushes are tied to it.
@@ -93,14 +100,16 @@ export function createSession(device: Device, { onEnded, onExpired, onRead }: Li
 
       if (isSignedIn()) signOut();
 
-      tokens.setState({ current: token });
+      tokens.set({ current: token });
       store.setState({ user });
     },
 
     /** iOS keeps the token when the app is deleted, and a restored backup has the user without it. */
     endIfHalfSaved() {
-      const hasToken = tokens.getState().current !== null;
-      if (hasToken !== isSignedIn()) signOut();
+      if (!tokens.isReadable()) return;
+
+      if (hasToken() && !isSignedIn()) signOut();
+      if (isSignedIn() && !hasToken()) expire();
     },
   };
 }
