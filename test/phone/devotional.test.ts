@@ -1,5 +1,6 @@
 import { createFavorites } from '@parish/phone/src/features/favorites/favorites-store';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { openApp, restartApp } from './support/open-app';
 import { guestsPhone } from './support/phone';
 import { given } from './support/server';
@@ -31,6 +32,19 @@ test('swiping ends thirty days back', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Full of Grace' })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Previous day' })).toBeDisabled();
+});
+
+test('a page fits between the notches of a phone on its side', async () => {
+  await openApp({ device: guestsPhone(), at: '/devotional' });
+  await screen.findByText('Stay with him.');
+  const [safeArea] = screen.container.queryAll(({ props }) => props.onInsetsChange);
+  const insets = { top: 0, bottom: 21, left: 50, right: 50 };
+
+  await fireEvent(safeArea, 'insetsChange', { nativeEvent: { insets } });
+
+  const [pager] = screen.container.queryAll(({ props }) => props.pagingEnabled);
+  const [page] = pager.queryAll(({ props }) => props['aria-hidden'] === false);
+  expect(page).toHaveStyle({ width: Dimensions.get('window').width - 100 });
 });
 
 test('there is no turning to tomorrow', async () => {

@@ -8,22 +8,25 @@ import { useServices } from '../data/use-services';
 import { Text } from './text';
 import { space, useTheme } from './theme';
 
+/** No frame that runs edge to edge cuts more from a picture's sides than one of this shape. */
+export const coverShape = 9 / 8;
+
 interface Size {
   /** In points. Without it, the picture is as wide as the page. */
   width?: number;
   /** Runs across the page's margins. */
   edgeToEdge?: boolean;
+  /** Crops toward the focal point. Without it, the whole picture shows. */
+  aspectRatio?: number;
 }
 
 interface Props extends Size {
   picture: ServedPicture;
-  /** Crops toward the focal point. Without it, the whole picture shows. */
-  aspectRatio?: number;
   /** What a screen reader says. It passes over a picture that has none. */
   description?: string;
 }
 
-export function Picture({ picture, aspectRatio, description, ...size }: Props) {
+export function Picture({ picture, description, ...size }: Props) {
   const theme = useTheme();
   const urlOf = usePictureUrl(size);
   const isOffline = useIsOffline();
@@ -46,7 +49,7 @@ export function Picture({ picture, aspectRatio, description, ...size }: Props) {
         accessibilityLabel={description}
         style={{
           width: '100%',
-          aspectRatio: aspectRatio ?? picture.width / picture.height,
+          aspectRatio: size.aspectRatio ?? picture.width / picture.height,
           backgroundColor: theme.hairline,
         }}
       />
@@ -55,7 +58,7 @@ export function Picture({ picture, aspectRatio, description, ...size }: Props) {
 }
 
 /** Gives the address from which a `Picture` of this size loads. */
-export function usePictureUrl({ width, edgeToEdge }: Size) {
+export function usePictureUrl({ width, edgeToEdge, aspectRatio }: Size) {
   const { api } = useServices();
   const screen = useWindowDimensions();
 
@@ -63,7 +66,15 @@ export function usePictureUrl({ width, edgeToEdge }: Size) {
   const screenWidth = Math.min(screen.width, screen.height);
   const pageWidth = edgeToEdge ? screenWidth : screenWidth - 2 * space.l;
 
-  return (picture: ServedPicture) => api.pictureUrl(picture, (width ?? pageWidth) * screen.scale);
+  // Likewise, one saved file serves all the crops that run edge to edge.
+  const crop = edgeToEdge && aspectRatio ? coverShape : aspectRatio;
+
+  return (picture: ServedPicture) => {
+    // A wide picture fills a taller frame by running past its sides.
+    const zoom = crop ? Math.max(picture.width / picture.height / crop, 1) : 1;
+
+    return api.pictureUrl(picture, (width ?? pageWidth) * zoom * screen.scale);
+  };
 }
 
 // Doubled, a credit would push the title off a small screen.

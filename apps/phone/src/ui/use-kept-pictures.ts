@@ -2,23 +2,33 @@ import type { Picture } from '@parish/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { keepTrying } from '../data/keep-trying';
 import { useServices } from '../data/use-services';
-import { usePictureUrl } from './picture';
+import { coverShape, usePictureUrl } from './picture';
+
+interface Pictures {
+  cropped: Picture[];
+  whole?: Picture[];
+}
 
 /**
  * Downloads pictures that run edge to edge, so that they show without a signal though never seen.
  * One goes at a time, which leaves a weak signal to the screen.
  */
-export function useKeptPictures(pictures: Picture[], onAllKept?: () => void) {
+export function useKeptPictures({ cropped, whole = [] }: Pictures, onAllKept?: () => void) {
   const { device } = useServices();
-  const urlOf = usePictureUrl({ edgeToEdge: true });
-  const urls = [...new Set(pictures.map(urlOf))];
+  const croppedUrlOf = usePictureUrl({ edgeToEdge: true, aspectRatio: coverShape });
+  const wholeUrlOf = usePictureUrl({ edgeToEdge: true });
+  const urls = [...new Set([...cropped.map(croppedUrlOf), ...whole.map(wholeUrlOf)])];
 
   // The list is new at each render. As a string, it changes only when the pictures do.
   const wanted = urls.join();
 
-  const keepAll = useEffectEvent(async () => {
+  const keepAll = useEffectEvent(async (signal: AbortSignal) => {
     const arrivals = [];
-    for (const url of urls) arrivals.push(await device.keepPicture(url));
+
+    for (const url of urls) {
+      arrivals.push(await device.keepPicture(url));
+      if (signal.aborted) return false;
+    }
 
     const hasAll = arrivals.every(Boolean);
     if (hasAll) onAllKept?.();
@@ -27,17 +37,22 @@ export function useKeptPictures(pictures: Picture[], onAllKept?: () => void) {
   });
 
   useEffect(() => {
-    let isBehind = true;
+    const downloads = new AbortController();
+    let progress: 'behind' | 'downloading' | 'kept' = 'behind';
 
-    return keepTrying(device.network, {
+    const stopTrying = keepTrying(device.network, {
       async sync() {
-        if (!isBehind) return;
+        if (progress !== 'behind') return;
 
-        // No second round starts while this one is under way.
-        isBehind = false;
-        isBehind = !(await keepAll());
+        progress = 'downloading';
+        progress = (await keepAll(downloads.signal)) ? 'kept' : 'behind';
       },
-      isBehind: () => isBehind,
+      isBehind: () => progress === 'behind',
     });
+
+    return () => {
+      stopTrying();
+      downloads.abort();
+    };
   }, [device, wanted]);
 }

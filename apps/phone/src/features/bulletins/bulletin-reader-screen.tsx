@@ -47,8 +47,9 @@ function Reader({ bulletin, onRefresh, onSaved }: ReaderProps) {
   const { t } = useTranslation();
   const router = useRouter();
 
-  const pictures = [bulletin.cover, ...bulletin.blocks].flatMap((part) => part?.picture ?? []);
-  useKeptPictures(pictures, onSaved);
+  const cropped = bulletin.cover ? [bulletin.cover.picture] : [];
+  const whole = bulletin.blocks.flatMap((block) => block.picture ?? []);
+  useKeptPictures({ cropped, whole }, onSaved);
 
   return (
     <EditionAccent date={bulletin.editionDate}>

@@ -2,18 +2,17 @@ import type { Artwork, BulletinSummary } from '@parish/contract';
 import { use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
-import { ArtCredit, Picture } from '../../ui/picture';
+import { ArtCredit, coverShape, Picture } from '../../ui/picture';
 import { Ribbon } from '../../ui/ribbon';
 import { Text } from '../../ui/text';
 import { AccentContext, space } from '../../ui/theme';
 import { Ornament } from '../../ui/ornament';
+import { usePageWidth } from '../../ui/use-page-width';
 
 type Props = Pick<BulletinSummary, 'parishName' | 'title' | 'editionDate' | 'cover'>;
 
 // A tall painting is cropped to this share of the screen, which leaves room for the title.
 const tallestCover = 0.52;
-// A wide one is cropped to this shape, so that it is more than a strip.
-const widestCover = 9 / 8;
 
 export function Masthead({ parishName, title, editionDate, cover }: Props) {
   const format = useFormat();
@@ -42,8 +41,10 @@ export function Masthead({ parishName, title, editionDate, cover }: Props) {
 function Cover({ artwork }: { artwork: Artwork }) {
   const screen = useWindowDimensions();
   const { picture, title } = artwork;
-  const shape = Math.min(picture.width / picture.height, widestCover);
-  const narrowest = screen.width / (screen.height * tallestCover);
+
+  // A wide painting is cropped, so that it is more than a strip.
+  const shape = Math.min(picture.width / picture.height, coverShape);
+  const narrowest = usePageWidth() / (screen.height * tallestCover);
 
   return (
     <View style={styles.cover}>

@@ -4,14 +4,15 @@ import { LinkedText } from '../../ui/linked-text';
 import { Rubric } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space, useTheme } from '../../ui/theme';
+import { usePageWidth } from '../../ui/use-page-width';
 
 // On a narrower screen, "10:30 AM · Sunday Mass" does not fit beside its day.
 const narrowestForColumns = 360;
 
 export function ScheduleTable({ block: { title, rows = [], text } }: { block: Block }) {
   const theme = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= narrowestForColumns;
+  const { fontScale } = useWindowDimensions();
+  const hasColumns = usePageWidth() / fontScale >= narrowestForColumns;
 
   return (
     <View style={styles.schedule}>

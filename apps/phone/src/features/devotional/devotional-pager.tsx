@@ -1,7 +1,7 @@
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '../../i18n/use-format';
 import { HeaderButton } from '../../ui/header-button';
@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/icon-button';
 import { LiveText } from '../../ui/live-text';
 import { Frame } from '../../ui/screen';
 import { space, useIsCramped } from '../../ui/theme';
+import { usePageWidth } from '../../ui/use-page-width';
 import { DevotionalPage } from './devotional-page';
 
 const daysBack = 30;
@@ -19,7 +20,7 @@ export function DevotionalPager({ today }: { today: string }) {
   const format = useFormat();
   const isCramped = useIsCramped();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const width = usePageWidth();
   const pages = useRef<ComponentRef<typeof ScrollView>>(null);
   const [open, setOpen] = useState(daysBack);
   const [height, setHeight] = useState<number>();

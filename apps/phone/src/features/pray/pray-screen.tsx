@@ -19,7 +19,7 @@ export function PrayScreen() {
   const { prayers } = usePrayers();
   const [typed, setTyped] = useState('');
 
-  useKeptPictures(prayers.flatMap(({ artwork }) => artwork?.picture ?? []));
+  useKeptPictures({ cropped: prayers.flatMap(({ artwork }) => artwork?.picture ?? []) });
 
   const rows = searchPrayers(prayers, typed).map((prayer) => (
     <PrayerRow key={prayer.id} prayer={prayer} />

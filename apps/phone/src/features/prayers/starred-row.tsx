@@ -1,13 +1,14 @@
 import type { Prayer } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../data/use-services';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space, useIsCramped, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { usePageWidth } from '../../ui/use-page-width';
 import { PrayerThumbnail } from './prayer-thumbnail';
 
 export function StarredRow({ prayers }: { prayers: Prayer[] }) {
@@ -15,7 +16,7 @@ export function StarredRow({ prayers }: { prayers: Prayer[] }) {
   const router = useRouter();
   const theme = useTheme();
   const isCramped = useIsCramped();
-  const { width } = useWindowDimensions();
+  const width = usePageWidth();
   const { prayerIds } = useStore(useServices().stars.store);
 
   // A long title wraps, and leaves the edge of the next card in sight.

@@ -1,7 +1,7 @@
 import { artForSeason, type Artwork } from '@parish/contract';
 import type { Season } from '@parish/liturgy/vocabulary';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { FlatList } from 'react-native';
 import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
 import { Icon } from '../../../ui/icon';
@@ -9,6 +9,7 @@ import { Picture } from '../../../ui/picture';
 import { Text } from '../../../ui/text';
 import { space, useIsCramped, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { usePageWidth } from '../../../ui/use-page-width';
 import { Sheet } from './sheet';
 import { useArtLibrary } from './use-staff-bulletins';
 
@@ -24,7 +25,7 @@ export function CoverPicker({ season, chosenId, onPick, onClose }: Props) {
   const theme = useTheme();
   const library = useArtLibrary();
   const columns = useIsCramped() ? 1 : 2;
-  const columnWidth = (useWindowDimensions().width - 2 * space.m) / columns;
+  const columnWidth = (usePageWidth() - 2 * space.m) / columns;
 
   return (
     <Sheet title={t('staffBulletins.chooseCover')} onClose={onClose}>
