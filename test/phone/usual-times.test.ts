@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openApp } from './support/open-app';
 import { guestsPhone } from './support/phone';
 import { given } from './support/server';
+import { tap } from './support/user';
 
 const warning = 'These are the usual weekly Mass times, not confirmed for this day.';
 
@@ -42,4 +43,15 @@ test('there is no warning once staff say that the usual times are right', async 
   await screen.findByText('Times for the next seven days');
 
   expect(screen.queryByText(warning, { exact: false })).toBeNull();
+});
+
+test('the Calendar does not warn of Mass times while it lists only Confession', async () => {
+  const parish = await parishWithDailyMass();
+  await given.event(parish, { category: 'confession', start: '2027-02-10T16:00' });
+  await openOnAshWednesday(parish, '/calendar');
+  await screen.findByText(warning);
+
+  await tap('checkbox', 'Confession');
+
+  expect(screen.queryByText(warning)).toBeNull();
 });

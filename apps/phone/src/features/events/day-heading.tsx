@@ -8,7 +8,7 @@ import { Observance } from '../liturgy/observance';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
 import { UsualTimesWarning } from './usual-times-warning';
 
-export function DayHeading({ date }: { date: string }) {
+export function DayHeading({ date, listsMasses }: { date: string; listsMasses: boolean }) {
   const format = useFormat();
   const day = useCalendarDay(date, useCalendarRegion());
   const parishes = useShownParishes();
@@ -24,14 +24,15 @@ export function DayHeading({ date }: { date: string }) {
           <Observance day={day} />
         </>
       )}
-      {parishes.map((parish) => (
-        <UsualTimesWarning
-          key={parish.id}
-          parish={parish}
-          date={date}
-          names={parishes.length > 1 ? 'parish' : undefined}
-        />
-      ))}
+      {listsMasses &&
+        parishes.map((parish) => (
+          <UsualTimesWarning
+            key={parish.id}
+            parish={parish}
+            date={date}
+            names={parishes.length > 1 ? 'parish' : undefined}
+          />
+        ))}
     </View>
   );
 }

@@ -44,10 +44,9 @@ export function ParishCalendarScreen() {
     );
   }
 
-  const wanted = query.occurrences.filter(
-    ({ category }) => categories.length === 0 || categories.includes(category),
-  );
-  const byDate = groupByDate(wanted);
+  const isWanted = (category: EventCategory) =>
+    categories.length === 0 || categories.includes(category);
+  const byDate = groupByDate(query.occurrences.filter(({ category }) => isWanted(category)));
 
   const showsGrid = view === 'month' && !isCramped;
   const otherView = showsGrid ? 'list' : 'month';
@@ -94,7 +93,7 @@ export function ParishCalendarScreen() {
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : keyOf(entry))}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <DayHeading date={item} />
+          <DayHeading date={item} listsMasses={isWanted('mass')} />
         ) : (
           <FavoriteOccurrenceRow occurrence={item} />
         )
