@@ -1,5 +1,6 @@
 import type { Occurrence, Parish } from '@parish/contract';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
+import { languages } from '@parish/liturgy/vocabulary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -95,7 +96,11 @@ function BoardTime({ occurrence }: { occurrence: Occurrence }) {
   const { title, category, start, allDay, routine, cancelled, language, church, location } =
     occurrence;
 
-  const needsTitle = !routine && title !== t(`events.category.${category}`);
+  // Staff may write in another language than the reader's.
+  const repeatsHeading = languages.some(
+    (lng) => title === t(`events.category.${category}`, { lng }),
+  );
+  const needsTitle = !routine && !repeatsHeading;
   const note = dotted(
     needsTitle && title,
     cancelled && cancellationOf(t, occurrence),
