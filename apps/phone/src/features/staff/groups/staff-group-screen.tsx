@@ -27,8 +27,6 @@ export function StaffGroupScreen() {
 
   if (!group) return <MissingGroupScreen groups={groups} />;
 
-  const { onEndReached, ListFooterComponent: nextPage } = pagedList(members);
-
   return (
     <ListScreen
       title={t('staffGroups.detailTitle')}
@@ -38,8 +36,8 @@ export function StaffGroupScreen() {
           onPress={() => router.push(`/staff/${parishId}/groups/${id}/edit`)}
         />
       }
+      {...pagedList(members)}
       onRefresh={() => Promise.all([groups.refetch(), members.refetch()])}
-      onEndReached={onEndReached}
       data={members.data}
       keyExtractor={({ userId }) => userId}
       renderItem={({ item }) => <MemberRow group={group} member={item} />}
@@ -54,6 +52,9 @@ export function StaffGroupScreen() {
             </Text>
           </View>
           {group.description !== '' && <Text>{group.description}</Text>}
+          <OnlineOnly>
+            <ArchiveButton group={group} />
+          </OnlineOnly>
           <Rubric>{t('staffGroups.members')}</Rubric>
         </View>
       }
@@ -63,15 +64,6 @@ export function StaffGroupScreen() {
         ) : (
           <Awaiting query={members} />
         )
-      }
-      ListFooterComponentStyle={{ paddingTop: space.l }}
-      ListFooterComponent={
-        <>
-          {nextPage}
-          <OnlineOnly>
-            <ArchiveButton group={group} />
-          </OnlineOnly>
-        </>
       }
     />
   );
