@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Chip, Chips } from '../../ui/chip';
+import { ChooseOne } from '../../ui/choices';
 import { TimeField } from '../../ui/picker-fields';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -40,17 +40,12 @@ export function RemindersScreen() {
         />
       )}
       <Section title={t('reminders.events')}>
-        <Chips role="radiogroup">
-          {leadsInMinutes.map((minutesBefore) => (
-            <Chip
-              key={minutesBefore}
-              role="radio"
-              label={t(`reminders.lead.minutes${minutesBefore}`)}
-              selected={minutesBefore === choices.minutesBefore}
-              onPress={() => choose.setTiming({ minutesBefore })}
-            />
-          ))}
-        </Chips>
+        <ChooseOne
+          options={leadsInMinutes}
+          nameOf={(minutes) => t(`reminders.lead.minutes${minutes}`)}
+          chosen={choices.minutesBefore}
+          onChange={(minutesBefore) => choose.setTiming({ minutesBefore })}
+        />
         {choices.events.map((choice) => (
           <ChosenEventRow key={choice.id} choice={choice} />
         ))}
