@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { losingFirstReplyTo } from './support/faulty-fetch';
 import { openApp, restartApp } from './support/open-app';
 import { signedInPhone } from './support/phone';
@@ -44,6 +45,16 @@ test('a message goes to the group that was chosen', async () => {
   await send();
 
   expect(await sentMessages()).toMatchObject([{ groupId: choir.id, title: 'Snow day' }]);
+});
+
+test('going back from the preview returns to the form', async () => {
+  await openComposer(await given.parish());
+  await preview();
+  await screen.findByRole('button', { name: 'Send' });
+
+  await act(() => router.back());
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Snow day');
 });
 
 test('the body is counted as it is typed', async () => {

@@ -1,4 +1,5 @@
 import { NewMessage, type ParishSummary } from '@parish/contract';
+import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,9 @@ export function ComposerScreen() {
 
 function Composer({ parish }: { parish: ParishSummary }) {
   const { t } = useTranslation();
-  const { form, forgetDraft, send, isSending, problem, forgetProblem } = useComposer(parish.id);
+  const { form, forgetDraft, send, isSending, isSent, problem, forgetProblem } = useComposer(
+    parish.id,
+  );
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const [isPreviewing, setIsPreviewing] = useState(false);
@@ -38,6 +41,9 @@ function Composer({ parish }: { parish: ParishSummary }) {
     forgetProblem();
     setIsPreviewing(true);
   });
+
+  // Going back from the preview returns to the form, until the message is on its way.
+  usePreventRemove(isPreviewing && !isSending && !isSent, () => setIsPreviewing(false));
 
   if (isPreviewing) {
     return (

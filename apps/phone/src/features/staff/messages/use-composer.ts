@@ -66,6 +66,7 @@ export function useComposer(parishId: string) {
     forgetDraft,
     send,
     isSending: sending.isPending,
+    isSent: sending.isSuccess && !sending.data.wentOutEarlier,
     problem: sending.data?.wentOutEarlier
       ? t('staffMessages.earlierSent')
       : sending.error && errorMessage(sending.error),
