@@ -78,6 +78,21 @@ test('signing out leaves no draft in the tab', async ({ openDesk }) => {
   expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('Snow day');
 });
 
+test('a form that redraws while signing out leaves no draft in the tab', async ({ openDesk }) => {
+  const page = await openDesk('messages/new');
+  await writeMessage(page);
+  await page.route('**/v1/auth/sessions/current', async (route) => {
+    await titleOn(page).fill('Snow day again');
+    await route.continue();
+  });
+
+  await button(page, 'Sign out').click();
+  await button(page, 'Discard').click();
+  await page.getByRole('heading', { name: 'Sign in' }).waitFor();
+
+  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('Snow day');
+});
+
 test('a colleague in the same tab is not shown the draft', async ({
   given,
   parish,
@@ -140,6 +155,26 @@ test('a prayer survives a reload', async ({ given, signedInPage }) => {
   await page.reload();
 
   await expect(page.getByLabel('Text')).toHaveValue('Bless our fields.');
+});
+
+test('saving again after a lost reply and a reload makes no second prayer', async ({
+  given,
+  signedInPage,
+}) => {
+  const publisher = await given.publisher();
+  const page = await signedInPage(publisher, '/publisher/prayers/new');
+  await titleOn(page).fill('For Rain');
+  await page.getByLabel('Text').fill('Water our fields.');
+  await loseNextReply(page, '**/v1/publisher/prayers');
+  await button(page, 'Save prayer').click();
+  await page.getByRole('alert').waitFor();
+
+  await page.reload();
+  await button(page, 'Save prayer').click();
+
+  await page.getByText('Saved the prayer').waitFor();
+  const { prayers } = await publisher.api.listEditablePrayers({ language: 'en' });
+  expect(prayers.filter(({ title }) => title === 'For Rain')).toHaveLength(1);
 });
 
 test("a restored devotional outlasts a clash with a colleague's", async ({

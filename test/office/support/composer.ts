@@ -11,11 +11,7 @@ export async function send(page: Page) {
   await button(page, 'Send now').click();
 }
 
-/** The next message reaches the server, but its reply never comes back. */
-export async function loseNextReply(page: Page) {
-  await page.route(
-    '**/v1/parishes/*/messages',
-    (route) => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+/** The next request to this address reaches the server, but its reply never comes back. */
+export async function loseNextReply(page: Page, address = '**/v1/parishes/*/messages') {
+  await page.route(address, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 }

@@ -1,5 +1,6 @@
 import { Button, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
+import { flushSync } from 'react-dom';
 import { api } from '../data/api';
 import { forgetSession } from '../data/session';
 import { discardDrafts } from '../data/tab-drafts';
@@ -11,13 +12,16 @@ export function Account() {
   const { displayName, email } = useUser();
 
   // The computer forgets the session even when the server cannot be told.
-  const signOut = useMutation({ mutationFn: api.signOut, onSettled: forgetSession });
+  const signOut = useMutation({ mutationFn: api.signOut, onSettled: forgetUser });
+
+  function forgetUser() {
+    // The open form must be gone first, or its next render would keep its draft again.
+    flushSync(forgetSession);
+    discardDrafts();
+  }
 
   async function leave() {
-    if (!(await mayDiscardWork())) return;
-
-    discardDrafts();
-    signOut.mutate();
+    if (await mayDiscardWork()) signOut.mutate();
   }
 
   return (

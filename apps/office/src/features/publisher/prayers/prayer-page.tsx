@@ -1,5 +1,5 @@
 import { Grid, Stack, Text } from '@mantine/core';
-import { PrayerEdit, type EditablePrayer } from '@parish/contract';
+import { Id, PrayerEdit, type EditablePrayer } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { useMutation } from '@tanstack/react-query';
 import { Controller } from 'react-hook-form';
@@ -27,7 +27,9 @@ interface PrayerEditorProps {
   counterpart: EditablePrayer | undefined;
 }
 
-const PrayerDraft = PrayerEdit.extend({ title: z.string(), text: z.string() });
+// The id is kept with the draft, so that saving a new prayer twice makes one.
+const PrayerForm = PrayerEdit.extend({ id: Id });
+const PrayerDraft = PrayerForm.extend({ title: z.string(), text: z.string() });
 
 const otherLanguage = { en: 'es', es: 'en' } as const;
 
@@ -52,8 +54,9 @@ export function PrayerPage({ language }: { language: Language }) {
 function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
   const finish = useReturnTo('/publisher/prayers');
 
-  const form = useVersionedForm(PrayerEdit, {
+  const form = useVersionedForm(PrayerForm, {
     initial: saved ?? {
+      id: counterpart?.id ?? crypto.randomUUID(),
       title: '',
       text: '',
       artworkId: counterpart?.artwork?.id ?? null,
@@ -72,10 +75,10 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
     onSuccess: () => finish('Removed the prayer'),
   });
 
-  function save({ version, ...fields }: PrayerEdit) {
+  function save({ id, version, ...fields }: z.infer<typeof PrayerForm>) {
     return saved
-      ? api.editPrayer({ id: saved.id, language }, { ...fields, version })
-      : api.addPrayer({ ...fields, id: counterpart?.id, language });
+      ? api.editPrayer({ id, language }, { ...fields, version })
+      : api.addPrayer({ ...fields, id, language });
   }
 
   async function remove() {
