@@ -11,23 +11,25 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { ClockContext, type Clock } from './data/clock';
-import { queryClient } from './data/query-client';
+import { ServicesContext, type Services } from './data/services';
 import { routes } from './routes';
 import { cssVariables, theme } from './ui/theme';
 
 const router = createBrowserRouter(routes, { basename: '/office' });
 
-export function App({ clock }: { clock: Clock }) {
+export function App({ clock, services }: { clock: Clock; services: Services }) {
   return (
     <ClockContext value={clock}>
-      <MantineProvider theme={theme} cssVariablesResolver={cssVariables} forceColorScheme="light">
-        <QueryClientProvider client={queryClient}>
-          <ModalsProvider>
-            <RouterProvider router={router} />
-          </ModalsProvider>
-          <Notifications position="bottom-center" />
-        </QueryClientProvider>
-      </MantineProvider>
+      <ServicesContext value={services}>
+        <MantineProvider theme={theme} cssVariablesResolver={cssVariables} forceColorScheme="light">
+          <QueryClientProvider client={services.queryClient}>
+            <ModalsProvider>
+              <RouterProvider router={router} />
+            </ModalsProvider>
+            <Notifications position="bottom-center" />
+          </QueryClientProvider>
+        </MantineProvider>
+      </ServicesContext>
     </ClockContext>
   );
 }

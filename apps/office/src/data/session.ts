@@ -1,28 +1,30 @@
-import { create } from 'zustand';
-import { queryClient } from './query-client';
+import { createStore } from 'zustand';
 
 const tokenKey = 'parish-office.token';
 
-export const useSession = create(() => ({ token: localStorage.getItem(tokenKey) }));
+export function createSession({ onChange }: { onChange: () => void }) {
+  const store = createStore(() => ({ token: localStorage.getItem(tokenKey) }));
 
-export function beginSession(token: string): void {
-  localStorage.setItem(tokenKey, token);
-  adoptSavedToken();
+  function begin(token: string): void {
+    localStorage.setItem(tokenKey, token);
+    adoptSavedToken();
+  }
+
+  function forget(): void {
+    localStorage.removeItem(tokenKey);
+    adoptSavedToken();
+  }
+
+  function adoptSavedToken(): void {
+    const token = localStorage.getItem(tokenKey);
+    if (token === store.getState().token) return;
+
+    onChange();
+    store.setState({ token });
+  }
+
+  // Signing in or out in one tab does so in the others.
+  window.addEventListener('storage', adoptSavedToken);
+
+  return { store, begin, forget };
 }
-
-export function forgetSession(): void {
-  localStorage.removeItem(tokenKey);
-  adoptSavedToken();
-}
-
-function adoptSavedToken(): void {
-  const token = localStorage.getItem(tokenKey);
-  if (token === useSession.getState().token) return;
-
-  // The next person at this computer must see nothing of the last.
-  queryClient.clear();
-  useSession.setState({ token });
-}
-
-// Signing in or out in one tab does so in the others.
-window.addEventListener('storage', adoptSavedToken);

@@ -1,14 +1,14 @@
 import { Button, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { flushSync } from 'react-dom';
-import { api } from '../data/api';
-import { forgetSession } from '../data/session';
+import { useServices } from '../data/services';
 import { discardDrafts } from '../data/tab-drafts';
 import { useUser } from '../data/use-user';
 import { mayDiscardWork } from '../ui/unsaved-work';
 import classes from './shell.module.css';
 
 export function Account() {
+  const { api, session } = useServices();
   const { displayName, email } = useUser();
 
   // The computer forgets the session even when the server cannot be told.
@@ -16,7 +16,7 @@ export function Account() {
 
   function forgetUser() {
     // The open form must be gone first, or its next render would keep its draft again.
-    flushSync(forgetSession);
+    flushSync(session.forget);
     discardDrafts();
   }
 

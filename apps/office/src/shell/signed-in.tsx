@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { api } from '../data/api';
-import { useSession } from '../data/session';
+import { useStore } from 'zustand';
+import { useServices } from '../data/services';
 import { UserContext } from '../data/use-user';
 import { SignInPage } from '../features/sign-in/sign-in-page';
 import { QueryState } from '../ui/query-state';
@@ -8,12 +8,14 @@ import { Shell } from './shell';
 
 /** Sign-in stands in for the page that was asked for, which then opens at the same address. */
 export function SignedIn() {
-  const { token } = useSession();
+  const { session } = useServices();
+  const { token } = useStore(session.store);
 
   return token ? <Office key={token} /> : <SignInPage />;
 }
 
 function Office() {
+  const { api } = useServices();
   const me = useQuery({ queryKey: ['me'], queryFn: api.getMe });
 
   return (

@@ -1,6 +1,6 @@
 import { Image } from '@mantine/core';
 import type { Picture } from '@parish/contract';
-import { api } from '../data/api';
+import { useServices } from '../data/services';
 
 interface CroppedArtProps {
   picture: Picture;
@@ -11,6 +11,7 @@ interface CroppedArtProps {
 }
 
 export function CroppedArt({ picture, width, aspectRatio, alt = '' }: CroppedArtProps) {
+  const { api } = useServices();
   const objectPosition = `${picture.focalX * 100}% ${picture.focalY * 100}%`;
 
   return (

@@ -1,6 +1,6 @@
 import { Table } from '@mantine/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { EmptyState } from '../../ui/empty-state';
 import { Page } from '../../ui/page';
@@ -9,6 +9,7 @@ import { QueryState } from '../../ui/query-state';
 import { ShowMore } from '../../ui/show-more';
 
 export function ActivityPage() {
+  const { api } = useServices();
   const { parish } = useGrant();
   const query = useInfiniteQuery({
     queryKey: ['activity', parish.id],

@@ -1,6 +1,5 @@
 import { Stack, Switch } from '@mantine/core';
 import { bulletinPagePath, type Bulletin, type Edition } from '@parish/contract';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { useStore } from 'zustand';
@@ -13,14 +12,14 @@ import { BlockList } from './block-list';
 import classes from './editor.module.css';
 import { MastheadFields } from './masthead-fields';
 import { PhonePreview } from './phone-preview';
-import { bulletinQuery, useCovers, useLiturgicalDay } from './queries';
+import { useBulletin, useCovers, useLiturgicalDay } from './queries';
 import { SaveBar } from './save-bar';
 import { TakeBackButtons } from './take-back-buttons';
 import { useDraft } from './use-draft';
 
 export function BulletinEditorPage() {
   const { bulletinId = '' } = useParams();
-  const query = useQuery(bulletinQuery(bulletinId));
+  const query = useBulletin(bulletinId);
 
   return (
     <QueryState query={query}>

@@ -2,7 +2,7 @@ import { Box } from '@mantine/core';
 import { hasContent, isWrittenRow, type Artwork, type Block, type Edition } from '@parish/contract';
 import { light } from '@parish/contract/palettes';
 import { useEffect, useRef } from 'react';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { useParishToday } from '../../data/use-parish-today';
 import { CroppedArt } from '../../ui/cropped-art';
@@ -102,6 +102,7 @@ function Ornament() {
 }
 
 function BlockView({ block }: { block: Block }) {
+  const { api } = useServices();
   const { title, text, rows = [], picture, imageUrl, description = '' } = block;
 
   switch (block.type) {

@@ -2,7 +2,7 @@ import { Button, FileButton, Group, Image } from '@mantine/core';
 import { limits } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { ErrorText } from '../../ui/error-text';
 import type { BlockProps } from './block-props';
@@ -11,6 +11,7 @@ import { LimitedText } from './limited-text';
 export const photoUpload = { mutationKey: ['photo-upload'] };
 
 export function PhotoFields({ block, isNew, onChange }: BlockProps) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const forgetChoice = useRef<() => void>(null);
 

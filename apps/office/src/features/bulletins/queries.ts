@@ -1,10 +1,11 @@
 import type { Bulletin } from '@parish/contract';
-import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { api } from '../../data/api';
-import { queryClient } from '../../data/query-client';
+import { useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 
 export function useEditions(parishId: string) {
+  const { api } = useServices();
+
   return useInfiniteQuery({
     queryKey: ['bulletins', parishId],
     queryFn: ({ pageParam }) =>
@@ -16,6 +17,7 @@ export function useEditions(parishId: string) {
 }
 
 export function useLastPublished(parishId: string) {
+  const { api } = useServices();
   const { data } = useQuery({
     queryKey: ['bulletins', parishId, 'published'],
     queryFn: () => api.listBulletins(parishId),
@@ -24,15 +26,22 @@ export function useLastPublished(parishId: string) {
   return data?.bulletins[0];
 }
 
-export function bulletinQuery(id: string) {
-  return queryOptions({ queryKey: ['bulletin', id], queryFn: () => api.getBulletin(id) });
+export const bulletinKey = (id: string) => ['bulletin', id];
+
+export function useBulletin(id: string) {
+  const { api } = useServices();
+
+  return useQuery({ queryKey: bulletinKey(id), queryFn: () => api.getBulletin(id) });
 }
 
 export function useCovers() {
+  const { api } = useServices();
+
   return useQuery({ queryKey: ['covers'], queryFn: () => api.listArt() });
 }
 
 export function useLiturgicalDay(date: string) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const { data } = useQuery({
     queryKey: ['edition-day', parish.calendarRegion, date],
@@ -43,11 +52,11 @@ export function useLiturgicalDay(date: string) {
   return data;
 }
 
-export function refreshEditions(): void {
+export function refreshEditions(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: ['bulletins'] });
 }
 
-export function showAsSaved(bulletin: Bulletin): void {
-  queryClient.setQueryData(bulletinQuery(bulletin.id).queryKey, bulletin);
-  refreshEditions();
+export function showAsSaved(queryClient: QueryClient, bulletin: Bulletin): void {
+  queryClient.setQueryData(bulletinKey(bulletin.id), bulletin);
+  refreshEditions(queryClient);
 }

@@ -12,7 +12,7 @@ import type { Language } from '@parish/liturgy/vocabulary';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { IoClose } from 'react-icons/io5';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { confirm } from '../../ui/confirm';
 import { fullDate } from '../../ui/dates';
@@ -34,6 +34,7 @@ const removeQuestion = {
 };
 
 export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const { rows = [] } = block;
   const [addedIndex, setAddedIndex] = useState<number>();

@@ -3,7 +3,7 @@ import { baseAfterWithdrawing, draftOf, hasChanges, type Bulletin } from '@paris
 import { useMutation } from '@tanstack/react-query';
 import { useNavigate } from 'react-router';
 import { useStore } from 'zustand';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { toast } from '../../ui/toast';
@@ -11,6 +11,7 @@ import { refreshEditions, showAsSaved } from './queries';
 import type { DraftStore } from './use-draft';
 
 export function TakeBackButtons({ bulletin, store }: { bulletin: Bulletin; store: DraftStore }) {
+  const { api, queryClient } = useServices();
   const navigate = useNavigate();
   const isChanged = useStore(store, hasChanges);
   const discardChanges = () => store.setState(draftOf(bulletin));
@@ -19,7 +20,7 @@ export function TakeBackButtons({ bulletin, store }: { bulletin: Bulletin; store
     mutationFn: () => api.withdrawBulletin(bulletin.id),
     onSuccess(draft) {
       store.setState(({ base }) => ({ base: baseAfterWithdrawing(base, draft) }));
-      showAsSaved(draft);
+      showAsSaved(queryClient, draft);
       toast('Bulletin withdrawn');
     },
   });
@@ -28,7 +29,7 @@ export function TakeBackButtons({ bulletin, store }: { bulletin: Bulletin; store
     mutationFn: () => api.deleteDraftBulletin(bulletin.id),
     onSuccess() {
       discardChanges();
-      refreshEditions();
+      refreshEditions(queryClient);
       toast('Draft deleted');
       void navigate('..', { relative: 'path', replace: true });
     },

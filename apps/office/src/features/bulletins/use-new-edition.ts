@@ -3,12 +3,13 @@ import { sundayOnOrAfter } from '@parish/liturgy/dates';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useParishToday } from '../../data/use-parish-today';
 import { showAsSaved } from './queries';
 
 /** Makes a draft on the server, blank or from an earlier edition, and opens it in the editor. */
 export function useNewEdition(parishId: string, earlierId?: string) {
+  const { api, queryClient } = useServices();
   const navigate = useNavigate();
   const today = useParishToday();
 
@@ -24,7 +25,7 @@ export function useNewEdition(parishId: string, earlierId?: string) {
       return api.createBulletin(parishId, { ...edition, id });
     },
     onSuccess(draft) {
-      showAsSaved(draft);
+      showAsSaved(queryClient, draft);
       void navigate(draft.id);
     },
   });

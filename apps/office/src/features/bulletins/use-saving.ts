@@ -3,16 +3,16 @@ import { baseAfterSaving, type Bulletin } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
-import { api } from '../../data/api';
 import { isClash } from '../../data/is-clash';
-import { queryClient } from '../../data/query-client';
+import { useServices } from '../../data/services';
 import { toast } from '../../ui/toast';
-import { bulletinQuery, showAsSaved } from './queries';
+import { bulletinKey, showAsSaved } from './queries';
 import type { DraftStore } from './use-draft';
 
 export type Intent = 'save' | 'publish';
 
 export function useSaving(bulletin: Bulletin, store: DraftStore) {
+  const { api, queryClient } = useServices();
   const navigate = useNavigate();
   const [spareId] = useState(() => crypto.randomUUID());
 
@@ -25,11 +25,11 @@ export function useSaving(bulletin: Bulletin, store: DraftStore) {
       store.setState({ base: baseAfterSaving(draft, saved) });
       if (intent === 'save' || saved.id !== bulletin.id) return saved;
 
-      showAsSaved(saved);
+      showAsSaved(queryClient, saved);
       return api.publishBulletin(saved.id, { version: saved.version });
     },
     onSuccess(saved, intent) {
-      showAsSaved(saved);
+      showAsSaved(queryClient, saved);
 
       if (saved.id !== bulletin.id) {
         toast('Someone deleted this draft, so yours was saved as a new one.');
@@ -42,7 +42,9 @@ export function useSaving(bulletin: Bulletin, store: DraftStore) {
     },
     async onError(error) {
       // The editor merges the colleague's version as it arrives.
-      if (isClash(error)) await queryClient.invalidateQueries(bulletinQuery(bulletin.id));
+      if (isClash(error)) {
+        await queryClient.invalidateQueries({ queryKey: bulletinKey(bulletin.id) });
+      }
     },
   });
 }

@@ -1,7 +1,7 @@
 import { wordLimits } from '@parish/contract/office';
 import { useRef } from 'react';
 import { useNavigate } from 'react-router';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { FileImport } from '../../ui/file-import';
 import { Page } from '../../ui/page';
@@ -10,6 +10,7 @@ import { PhonePreview } from './phone-preview';
 import { refreshEditions } from './queries';
 
 export function WordImportPage() {
+  const { api, queryClient } = useServices();
   const { parish } = useGrant();
   const navigate = useNavigate();
   const draftId = useRef('');
@@ -22,7 +23,7 @@ export function WordImportPage() {
   }
 
   function openDraft() {
-    refreshEditions();
+    refreshEditions(queryClient);
     toast('The draft is ready. Look it over and choose a cover.');
 
     return navigate(`../${draftId.current}`, { relative: 'path', replace: true });

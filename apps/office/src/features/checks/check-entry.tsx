@@ -2,7 +2,7 @@ import { Button, Group, Text, Title } from '@mantine/core';
 import type { DayCheck, EndingCheck, ScheduleCheck, UnconfirmedCheck } from '@parish/contract';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { dayName, fullDate } from '../../ui/dates';
 import { ErrorText } from '../../ui/error-text';
@@ -31,6 +31,7 @@ export function CheckEntry({ check }: { check: ScheduleCheck }) {
 }
 
 function DayEntry({ kind, date, name, suggestion }: DayCheck) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const editorPath = `${useEventsPath()}/new?${new URLSearchParams({ date, ...suggestion })}`;
   const { detail, add, confirm } = dayWords[kind];
@@ -48,6 +49,7 @@ function DayEntry({ kind, date, name, suggestion }: DayCheck) {
 }
 
 function EndingEntry({ event, lastDate }: EndingCheck) {
+  const { api } = useServices();
   const { parish } = useGrant();
 
   return (
@@ -71,6 +73,7 @@ function EndingEntry({ event, lastDate }: EndingCheck) {
 }
 
 function UnconfirmedEntry({ confirmedOn }: UnconfirmedCheck) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const eventsPath = useEventsPath();
   const detail = confirmedOn

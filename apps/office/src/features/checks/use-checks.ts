@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 
 export function useChecks() {
+  const { api } = useServices();
   const { parish } = useGrant();
 
   return useQuery({

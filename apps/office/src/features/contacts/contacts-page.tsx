@@ -2,8 +2,7 @@ import { Badge, Button, Table, Text } from '@mantine/core';
 import type { Contact } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
 import { Link } from 'react-router';
-import { api } from '../../data/api';
-import { queryClient } from '../../data/query-client';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { confirm } from '../../ui/confirm';
 import { EmptyState } from '../../ui/empty-state';
@@ -13,6 +12,7 @@ import { PagedList } from '../../ui/paged-list';
 import { toast } from '../../ui/toast';
 
 export function ContactsPage() {
+  const { api } = useServices();
   const { parish } = useGrant();
 
   return (
@@ -51,6 +51,7 @@ export function ContactsPage() {
 }
 
 function ContactRow({ parishId, contact }: { parishId: string; contact: Contact }) {
+  const { api, queryClient } = useServices();
   const removal = useMutation({
     mutationFn: () => api.removeContact(parishId, contact.id),
     onSuccess: () => {

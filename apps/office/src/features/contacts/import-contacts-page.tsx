@@ -1,13 +1,13 @@
 import { List } from '@mantine/core';
 import { limits } from '@parish/contract';
-import { api } from '../../data/api';
-import { queryClient } from '../../data/query-client';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { FileImport } from '../../ui/file-import';
 import { Page } from '../../ui/page';
 import { Section } from '../../ui/section';
 
 export function ImportContactsPage() {
+  const { api, queryClient } = useServices();
   const { parish } = useGrant();
 
   return (

@@ -1,6 +1,6 @@
 import { SimpleGrid } from '@mantine/core';
 import { ChurchEdit, type StaffChurch, type StaffParish } from '@parish/contract/office';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { NumberField, TextField } from '../../ui/fields';
 import { FormDialog } from '../../ui/form-dialog';
 import { useVersionedForm } from '../../ui/use-versioned-form';
@@ -17,6 +17,7 @@ const blank = { name: '', street: '', postalCode: '', lat: null, lng: null, vers
 
 /** Edits the church or, without one, adds one. */
 export function ChurchDialog({ parish, church, onClose }: ChurchDialogProps) {
+  const { api, queryClient } = useServices();
   const { control, ...form } = useVersionedForm(ChurchEdit, {
     initial: church ?? { ...blank, city: parish.city, region: parish.region },
     save: (edit) => (church ? api.editChurch(church.id, edit) : api.addChurch(parish.id, edit)),
@@ -25,7 +26,7 @@ export function ChurchDialog({ parish, church, onClose }: ChurchDialogProps) {
       return churches.find(({ id }) => id === church?.id);
     },
     onSaved: async () => {
-      await refreshParishDetails();
+      await refreshParishDetails(queryClient);
       onClose();
     },
   });

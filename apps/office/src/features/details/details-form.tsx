@@ -1,7 +1,6 @@
 import { Button, Group, SimpleGrid } from '@mantine/core';
 import { ParishEdit, type StaffParish } from '@parish/contract/office';
-import { api } from '../../data/api';
-import { queryClient } from '../../data/query-client';
+import { useServices } from '../../data/services';
 import { ErrorText } from '../../ui/error-text';
 import { NumberField, SelectField, TextField } from '../../ui/fields';
 import { Form } from '../../ui/form';
@@ -14,6 +13,7 @@ import { PositionHint } from './position-hint';
 
 /** For the parish's admins and for the publisher. */
 export function DetailsForm({ parish }: { parish: StaffParish }) {
+  const { api, queryClient } = useServices();
   const { control, hasWork, isSaving, error, onSubmit } = useVersionedForm(ParishEdit, {
     initial: parish,
     save: (edit) => api.editParish(parish.id, edit),

@@ -2,7 +2,7 @@ import { Button, Group, Table, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { StaffChurch, StaffParish } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { Section } from '../../ui/section';
@@ -39,10 +39,11 @@ export function OtherChurches({ parish }: { parish: StaffParish }) {
 }
 
 function ChurchRow({ parish, church }: { parish: StaffParish; church: StaffChurch }) {
+  const { api, queryClient } = useServices();
   const [isEditing, dialog] = useDisclosure();
   const remove = useMutation({
     mutationFn: () => api.removeChurch(church.id),
-    onSuccess: refreshParishDetails,
+    onSuccess: () => refreshParishDetails(queryClient),
   });
 
   async function askToRemove() {

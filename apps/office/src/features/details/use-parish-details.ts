@@ -1,8 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import { api } from '../../data/api';
-import { queryClient } from '../../data/query-client';
+import { useQuery, type QueryClient } from '@tanstack/react-query';
+import { useServices } from '../../data/services';
 
 export function useParishDetails(parishId: string) {
+  const { api } = useServices();
+
   return useQuery({
     queryKey: ['parish-details', parishId],
     queryFn: () => api.getParishDetails(parishId),
@@ -11,6 +12,6 @@ export function useParishDetails(parishId: string) {
   });
 }
 
-export function refreshParishDetails() {
+export function refreshParishDetails(queryClient: QueryClient) {
   return queryClient.invalidateQueries({ queryKey: ['parish-details'] });
 }

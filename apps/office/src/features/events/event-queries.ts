@@ -1,26 +1,28 @@
 import { EventDate } from '@parish/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useSearchParams } from 'react-router';
-import { api } from '../../data/api';
-import { queryClient } from '../../data/query-client';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { useParishToday } from '../../data/use-parish-today';
 import { toast } from '../../ui/toast';
 
-export function refreshEvents() {
+export function refreshEvents(queryClient: QueryClient) {
   return queryClient.invalidateQueries({ queryKey: ['events'] });
 }
 
 /** Makes a change, says `done` when it has worked, and brings the page up to date either way. */
 export function useEventChange() {
+  const { queryClient } = useServices();
+
   return useMutation({
     mutationFn: ({ send }: { send: () => Promise<unknown>; done: string }) => send(),
     onSuccess: (_, { done }) => toast(done),
-    onSettled: refreshEvents,
+    onSettled: () => refreshEvents(queryClient),
   });
 }
 
 export function useFeeds() {
+  const { api } = useServices();
   const { parish } = useGrant();
 
   return useQuery({

@@ -1,12 +1,13 @@
 import { Button, Group, List, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { ErrorText } from '../../ui/error-text';
 import { Page } from '../../ui/page';
 import { Section } from '../../ui/section';
 
 export function ExportPage() {
+  const { api } = useServices();
   const { parish } = useGrant();
   const download = useMutation({
     mutationFn: () => api.exportParish(parish.id),

@@ -1,5 +1,5 @@
 import { GroupEdit, type StaffGroup } from '@parish/contract';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { CheckboxField, TextAreaField, TextField } from '../../ui/fields';
 import { FormDialog } from '../../ui/form-dialog';
@@ -10,6 +10,7 @@ const blank = { name: '', description: '', byApproval: false, archived: false, v
 
 /** Edits the group or, without one, creates one. */
 export function GroupDialog({ group, onClose }: { group?: StaffGroup; onClose: () => void }) {
+  const { api, queryClient } = useServices();
   const { parish } = useGrant();
 
   const { control, ...form } = useVersionedForm(GroupEdit, {
@@ -20,7 +21,7 @@ export function GroupDialog({ group, onClose }: { group?: StaffGroup; onClose: (
       return groups.find(({ id }) => id === group?.id);
     },
     onSaved: async () => {
-      await refreshGroups();
+      await refreshGroups(queryClient);
       onClose();
     },
   });

@@ -1,7 +1,7 @@
 import { Button, Group, Table, Text } from '@mantine/core';
 import type { GroupMember, StaffGroup } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { ParishTime } from '../../ui/parish-time';
@@ -49,17 +49,18 @@ function People({ group, people }: RosterProps) {
 }
 
 function PersonRow({ group, person }: { group: StaffGroup; person: GroupMember }) {
+  const { api, queryClient } = useServices();
   const name = person.displayName ?? 'Someone with no name given';
   const isWaiting = person.status === 'requested';
   const dismissal = isWaiting ? 'Decline' : 'Remove';
 
   const approve = useMutation({
     mutationFn: () => api.approveGroupMember(group.id, person.userId),
-    onSuccess: refreshGroups,
+    onSuccess: () => refreshGroups(queryClient),
   });
   const remove = useMutation({
     mutationFn: () => api.removeGroupMember(group.id, person.userId),
-    onSuccess: refreshGroups,
+    onSuccess: () => refreshGroups(queryClient),
   });
 
   async function askToRemove() {

@@ -1,9 +1,9 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { api } from '../../data/api';
-import { queryClient } from '../../data/query-client';
+import { useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 
 export function useGroups() {
+  const { api } = useServices();
   const { parish } = useGrant();
 
   return useQuery({
@@ -14,6 +14,8 @@ export function useGroups() {
 }
 
 export function useGroupMembers(groupId: string) {
+  const { api } = useServices();
+
   return useInfiniteQuery({
     queryKey: ['groups', 'members', groupId],
     queryFn: ({ pageParam }) => api.listGroupMembers(groupId, { cursor: pageParam || undefined }),
@@ -23,6 +25,6 @@ export function useGroupMembers(groupId: string) {
   });
 }
 
-export function refreshGroups() {
+export function refreshGroups(queryClient: QueryClient) {
   return queryClient.invalidateQueries({ queryKey: ['groups'] });
 }

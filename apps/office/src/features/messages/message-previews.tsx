@@ -9,7 +9,7 @@ import {
 } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { ErrorText } from '../../ui/error-text';
 import { figure } from '../../ui/numbers';
@@ -24,6 +24,7 @@ interface MessagePreviewsProps {
 }
 
 export function MessagePreviews({ group, title, body }: MessagePreviewsProps) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const { data: reach, error } = useQuery({
     queryKey: ['reach', parish.id, group?.id],

@@ -2,7 +2,7 @@ import { Anchor, Button, Table, Text } from '@mantine/core';
 import { totalTally, type SentMessage } from '@parish/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { EmptyState } from '../../ui/empty-state';
 import { figure } from '../../ui/numbers';
@@ -12,6 +12,7 @@ import { QueryState } from '../../ui/query-state';
 import { ShowMore } from '../../ui/show-more';
 
 export function MessagesPage() {
+  const { api } = useServices();
   const { parish } = useGrant();
   const query = useInfiniteQuery({
     queryKey: ['messages', parish.id],

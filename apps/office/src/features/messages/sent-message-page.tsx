@@ -2,7 +2,7 @@ import { Table, Text } from '@mantine/core';
 import { channels, totalTally, type SentMessage } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { figure } from '../../ui/numbers';
 import { Page } from '../../ui/page';
@@ -14,6 +14,7 @@ import { channelNames } from './channel-names';
 const progressEveryMs = 2_000;
 
 export function SentMessagePage() {
+  const { api } = useServices();
   const { parish } = useGrant();
   const { messageId = '' } = useParams();
   const query = useQuery({

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';
 import { z } from 'zod';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
 import { afterSaving, useUnsavedWork } from '../../ui/unsaved-work';
 import { useSchemaForm } from '../../ui/use-schema-form';
@@ -26,6 +26,7 @@ const wentOutEarlier =
   'This message went out before your last changes. Press Send again to send this version as a second message.';
 
 export function useComposer(parishId: string) {
+  const { api } = useServices();
   const navigate = useNavigate();
   const [search] = useSearchParams();
 

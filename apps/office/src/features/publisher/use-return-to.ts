@@ -1,10 +1,11 @@
 import { useNavigate } from 'react-router';
-import { queryClient } from '../../data/query-client';
+import { useServices } from '../../data/services';
 import { toast } from '../../ui/toast';
 import { afterSaving } from '../../ui/unsaved-work';
 
 /** How an editor ends: it says what was done, and returns to its list. */
 export function useReturnTo(list: string) {
+  const { queryClient } = useServices();
   const navigate = useNavigate();
 
   return async (done: string) => {

@@ -2,7 +2,7 @@ import { Button, Text } from '@mantine/core';
 import { Code, Email } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { z } from 'zod';
-import { api } from '../../data/api';
+import { useServices } from '../../data/services';
 import { Doorway } from '../../ui/doorway';
 import { ErrorText } from '../../ui/error-text';
 import { TextField } from '../../ui/fields';
@@ -14,6 +14,7 @@ const EmailForm = z.object({ email: Email });
 const CodeForm = z.object({ code: Code });
 
 export function SignInPage() {
+  const { api } = useServices();
   const { control, handleSubmit } = useSchemaForm(EmailForm, { email: '' });
   const request = useMutation({ mutationFn: (email: string) => api.requestCode({ email }) });
   const submit = handleSubmit(({ email }) => request.mutate(email));

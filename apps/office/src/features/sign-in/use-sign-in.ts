@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../../data/api';
-import { beginSession } from '../../data/session';
+import { useServices } from '../../data/services';
 
 export function useSignIn() {
-  return useMutation({ mutationFn: api.signIn, onSuccess: ({ token }) => beginSession(token) });
+  const { api, session } = useServices();
+
+  return useMutation({ mutationFn: api.signIn, onSuccess: ({ token }) => session.begin(token) });
 }

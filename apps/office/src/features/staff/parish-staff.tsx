@@ -1,5 +1,6 @@
 import { Table, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
+import { useServices } from '../../data/services';
 import { QueryState } from '../../ui/query-state';
 import { Section } from '../../ui/section';
 import { AppointForm } from './appoint-form';
@@ -8,7 +9,8 @@ import { staffQuery } from './use-staff';
 
 /** For the parish's admins and for the publisher. */
 export function ParishStaff({ parishId }: { parishId: string }) {
-  const query = useQuery(staffQuery(parishId));
+  const { api } = useServices();
+  const query = useQuery(staffQuery(api, parishId));
 
   return (
     <QueryState query={query}>

@@ -4,7 +4,7 @@ import { addDays, addMonths, monthOf, monthRange } from '@parish/liturgy/dates';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { IoChevronBack, IoChevronForward } from 'react-icons/io5';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { useParishToday } from '../../../data/use-parish-today';
 import { monthName } from '../../../ui/dates';
@@ -19,6 +19,7 @@ interface Props {
 }
 
 export function Calendar({ firstDate, onChoose }: Props) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const today = useParishToday();
   // The page's address changes too slowly for an arrow key that is held down.

@@ -3,7 +3,7 @@ import type { Occurrence, StaffEvent } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Link } from 'react-router';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { confirm } from '../../../ui/confirm';
 import { dayName } from '../../../ui/dates';
 import { QueryState } from '../../../ui/query-state';
@@ -16,6 +16,7 @@ interface Props {
 }
 
 export function ChangeMenu({ occurrence, onDelete }: Props) {
+  const { api } = useServices();
   const { eventId, originalStart, localDate, title } = occurrence;
   const eventsPath = useEventsPath();
   const [isOpen, setIsOpen] = useState(false);

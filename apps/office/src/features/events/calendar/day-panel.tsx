@@ -2,7 +2,7 @@ import { Button, Stack, Text, Title } from '@mantine/core';
 import type { Occurrence } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { clockTime, dayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
@@ -15,6 +15,7 @@ interface Props {
 }
 
 export function DayPanel({ date, occurrences }: Props) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const change = useEventChange();
   const calledOff = occurrences.filter(({ cancelled }) => cancelled);

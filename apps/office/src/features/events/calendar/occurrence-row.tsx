@@ -1,6 +1,6 @@
 import { Badge, Button, Group, Paper, Text } from '@mantine/core';
 import type { Occurrence } from '@parish/contract';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { clockTime, dayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { useEventChange } from '../event-queries';
@@ -8,6 +8,7 @@ import { categoryNames, dotted, timesOf } from '../words';
 import { ChangeMenu } from './change-menu';
 
 export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
+  const { api } = useServices();
   const { eventId, originalStart, start, title, category, cancelled, church, location } =
     occurrence;
   const change = useEventChange();

@@ -2,7 +2,7 @@ import { Anchor, NativeSelect, Table } from '@mantine/core';
 import { EventDetails, type StaffEvent } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { EmptyState } from '../../../ui/empty-state';
 import { ErrorText } from '../../../ui/error-text';
@@ -12,6 +12,7 @@ import { useEventChange } from '../event-queries';
 import { categoryOptions, repeatsOf, timesOf } from '../words';
 
 export function SeriesTable() {
+  const { api } = useServices();
   const { parish } = useGrant();
   const query = useQuery({
     queryKey: ['events', parish.id, 'series'],
@@ -50,6 +51,7 @@ export function SeriesTable() {
 }
 
 function SeriesRow({ event }: { event: StaffEvent }) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const change = useEventChange();
 

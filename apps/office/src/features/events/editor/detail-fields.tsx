@@ -2,7 +2,7 @@ import { NativeSelect } from '@mantine/core';
 import { eventLanguages, type EventDraft } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useController, type Control } from 'react-hook-form';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { Section } from '../../../ui/section';
@@ -10,6 +10,7 @@ import { Section } from '../../../ui/section';
 const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 
 export function DetailFields({ control }: { control: Control<EventDraft> }) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const { field: churchId } = useController({ control, name: 'churchId' });
   const { field: language } = useController({ control, name: 'language' });

@@ -2,7 +2,7 @@ import { loadEditable } from '@parish/client';
 import { EditTarget } from '@parish/contract';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useParams, useSearchParams } from 'react-router';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { NotFoundPage } from '../../../shell/dead-ends';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
@@ -20,6 +20,7 @@ export function NewEventPage() {
 }
 
 export function EditEventPage() {
+  const { api } = useServices();
   const date = useChosenDate();
   const [search] = useSearchParams();
   const target = EditTarget.safeParse({

@@ -12,7 +12,7 @@ import {
 } from '@parish/contract';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { fullDate } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
@@ -62,6 +62,7 @@ export function RecurrenceFields({ control }: { control: Control<EventDraft> }) 
 
 /** The recurrence in words, and the dates that the server makes of it. */
 function Preview({ start, recurrence }: { start: string; recurrence: Recurrence }) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const rrule = ruleOfRecurrence(recurrence);
 

@@ -14,7 +14,7 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { useKeptDraft, useRestoredDraft } from '../../../data/tab-drafts';
 import { useGrant } from '../../../data/use-grant';
 import { toast } from '../../../ui/toast';
@@ -29,6 +29,7 @@ export interface Editing {
 }
 
 export function useEventEditor({ target, event }: Editing) {
+  const { api, queryClient } = useServices();
   const { parish } = useGrant();
   const navigate = useNavigate();
   const eventsPath = useEventsPath();
@@ -63,7 +64,7 @@ export function useEventEditor({ target, event }: Editing) {
         });
       }
 
-      return refreshEvents();
+      return refreshEvents(queryClient);
     },
   });
 

@@ -1,7 +1,7 @@
 import { Button, Group, Stack } from '@mantine/core';
 import { NewFeed } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { ErrorText } from '../../../ui/error-text';
 import { TextField } from '../../../ui/fields';
@@ -11,6 +11,7 @@ import { useEventChange } from '../event-queries';
 import { NewTitles } from './new-titles';
 
 export function FollowForm() {
+  const { api } = useServices();
   const { parish } = useGrant();
   const form = useSchemaForm(NewFeed, { url: '' });
   const following = useEventChange();

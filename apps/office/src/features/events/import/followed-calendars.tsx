@@ -2,7 +2,7 @@ import { Button, Group, Modal, Paper, Stack, Text } from '@mantine/core';
 import { wallTimeAt } from '@parish/contract';
 import type { Feed } from '@parish/contract/office';
 import { useState } from 'react';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { clockTime, dayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
@@ -23,6 +23,7 @@ export function FollowedCalendars() {
 }
 
 function FollowedCalendar({ feed }: { feed: Feed }) {
+  const { api } = useServices();
   const { parish } = useGrant();
   const change = useEventChange();
   const [isAsking, setIsAsking] = useState(false);

@@ -2,7 +2,7 @@ import { Button, Group, NativeSelect, Paper, Stack, Text } from '@mantine/core';
 import { Approval, type HeldEvent } from '@parish/contract/office';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { clockTime, fullDate } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
@@ -13,6 +13,7 @@ import { categoryOptions, dotted, repeatsOf } from '../words';
 const shownAtFirst = 3;
 
 export function HeldEvents() {
+  const { api } = useServices();
   const { parish } = useGrant();
   const [showsAll, setShowsAll] = useState(false);
   const { data, error } = useQuery({
@@ -43,6 +44,7 @@ export function HeldEvents() {
 }
 
 function HeldEventRow({ event }: { event: HeldEvent }) {
+  const { api } = useServices();
   const { id, title, nextStart, allDay, rrule, location } = event;
   const { parish } = useGrant();
   const change = useEventChange();

@@ -1,6 +1,6 @@
 import { List, Text } from '@mantine/core';
 import { calendarLimits } from '@parish/contract/office';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { FileImport } from '../../../ui/file-import';
 import { Page } from '../../../ui/page';
@@ -12,6 +12,7 @@ import { HeldEvents } from './held-events';
 import { NewTitles } from './new-titles';
 
 export function CalendarImportPage() {
+  const { api, queryClient } = useServices();
   const { parish } = useGrant();
 
   return (
@@ -58,7 +59,7 @@ export function CalendarImportPage() {
             api.importCalendar(parish.id, file, { dryRun, titles: dryRun })
           }
           details={(report) => <NewTitles report={report} />}
-          onImported={refreshEvents}
+          onImported={() => refreshEvents(queryClient)}
         />
       </Section>
     </Page>

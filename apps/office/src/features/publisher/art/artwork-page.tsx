@@ -6,7 +6,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useParams } from 'react-router';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { Form } from '../../../ui/form';
 import { Page } from '../../../ui/page';
@@ -34,6 +34,7 @@ export function NewArtworkPage({ kind }: { kind: ArtKind }) {
 }
 
 export function ArtworkPage() {
+  const { api } = useServices();
   const { artworkId = '' } = useParams();
   const query = useQuery({
     queryKey: ['artwork', artworkId],
@@ -50,6 +51,7 @@ export function ArtworkPage() {
 }
 
 function ArtworkEditor({ kind, saved }: { kind: ArtKind; saved?: EditableArtwork }) {
+  const { api } = useServices();
   const noun = kindNames[kind];
   const finish = useReturnTo('/publisher/art');
   const [id] = useState(() => saved?.id ?? crypto.randomUUID());

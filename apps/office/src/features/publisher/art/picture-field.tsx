@@ -1,7 +1,7 @@
 import { Slider, Stack, Text } from '@mantine/core';
 import { limits, type Picture } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { CroppedArt } from '../../../ui/cropped-art';
 import { ErrorText } from '../../../ui/error-text';
 import { FileDrop } from '../../../ui/file-drop';
@@ -19,6 +19,7 @@ const axes = [
 ] as const;
 
 export function PictureField({ picture, onUploaded, onFocalChange, isMissing }: PictureFieldProps) {
+  const { api } = useServices();
   const upload = useMutation({ mutationFn: api.uploadLibraryPicture, onSuccess: onUploaded });
 
   return (

@@ -1,9 +1,9 @@
 import { Accordion, Text } from '@mantine/core';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { api } from '../../../data/api';
+import { useServices, type OfficeClient } from '../../../data/services';
 import { QueryState } from '../../../ui/query-state';
 
-export function dayReadingsQuery(date: string) {
+export function dayReadingsQuery(api: OfficeClient, date: string) {
   return queryOptions({
     queryKey: ['publisher', 'readings', date],
     queryFn: () => api.getReadings(date),
@@ -12,7 +12,8 @@ export function dayReadingsQuery(date: string) {
 }
 
 export function DayReadings({ date }: { date: string }) {
-  const readings = useQuery(dayReadingsQuery(date));
+  const { api } = useServices();
+  const readings = useQuery(dayReadingsQuery(api, date));
 
   return (
     <QueryState query={readings}>

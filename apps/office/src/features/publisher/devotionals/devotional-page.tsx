@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { Controller, useWatch, type Control } from 'react-hook-form';
 import { useParams } from 'react-router';
 import { z } from 'zod';
-import { api } from '../../../data/api';
+import { useServices, type OfficeClient } from '../../../data/services';
 import { dayName } from '../../../ui/dates';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { Form } from '../../../ui/form';
@@ -30,7 +30,7 @@ const WordingDraft = z.object({
 });
 const DevotionalDraft = DevotionalEdit.extend({ en: WordingDraft, es: WordingDraft.nullable() });
 
-async function loadDay(date: string) {
+async function loadDay(api: OfficeClient, date: string) {
   const [{ devotionals }, en, es] = await Promise.all([
     api.listDevotionals({ from: date, to: date }),
     api.getDevotionalStartingPoint(date, { language: 'en' }),
@@ -41,13 +41,14 @@ async function loadDay(date: string) {
 }
 
 export function DevotionalPage() {
+  const { api } = useServices();
   const { date = '' } = useParams();
   const day = useQuery({
     queryKey: ['publisher', 'devotional', date],
-    queryFn: () => loadDay(date),
+    queryFn: () => loadDay(api, date),
     gcTime: 0,
   });
-  usePrefetchQuery(dayReadingsQuery(date));
+  usePrefetchQuery(dayReadingsQuery(api, date));
 
   return (
     <QueryState query={day}>{(loaded) => <DevotionalEditor key={date} {...loaded} />}</QueryState>
@@ -55,13 +56,14 @@ export function DevotionalPage() {
 }
 
 function DevotionalEditor({ date, saved, start }: Awaited<ReturnType<typeof loadDay>>) {
+  const { api } = useServices();
   const list = `/publisher/devotionals?month=${monthOf(date)}`;
   const finish = useReturnTo(list);
 
   const form = useVersionedForm(DevotionalEdit, {
     initial: saved ?? { en: wordingOf(start.en), es: null, photoId: null, version: 0 },
     save: (edit) => api.saveDevotional(date, edit),
-    loadLatest: async () => (await loadDay(date)).saved,
+    loadLatest: async () => (await loadDay(api, date)).saved,
     onSaved: () => finish(`Saved ${dayName(date)}`),
   });
   const { control, setValue, hasWork, isSaving, error, onSubmit } = form;

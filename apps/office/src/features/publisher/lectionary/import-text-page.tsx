@@ -1,6 +1,5 @@
 import { limits } from '@parish/contract';
-import { api } from '../../../data/api';
-import { queryClient } from '../../../data/query-client';
+import { useServices } from '../../../data/services';
 import { FileImport } from '../../../ui/file-import';
 import { Page } from '../../../ui/page';
 import { ColumnGuide } from '../column-guide';
@@ -15,6 +14,8 @@ const columns = {
 };
 
 export function ImportTextPage() {
+  const { api, queryClient } = useServices();
+
   return (
     <Page
       title="Import lectionary text"

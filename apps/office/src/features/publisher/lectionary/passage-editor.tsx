@@ -1,9 +1,8 @@
 import { LicensedWording, type CoveredPassage, type Licence } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { api } from '../../../data/api';
 import { isClash } from '../../../data/is-clash';
-import { queryClient } from '../../../data/query-client';
+import { useServices } from '../../../data/services';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { FormDialog } from '../../../ui/form-dialog';
 import { toast } from '../../../ui/toast';
@@ -20,6 +19,7 @@ const blank = { text: '', translation: '', copyright: '' };
 const clashWords = 'Someone else has just changed this passage. Save again to replace their text.';
 
 export function PassageEditor({ passage, usualLicence, onClose }: PassageEditorProps) {
+  const { api, queryClient } = useServices();
   const { citation, use, wording: latest } = passage;
   const [opened] = useState(latest);
   const { language } = useReader();

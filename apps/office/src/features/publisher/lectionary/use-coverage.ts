@@ -1,7 +1,7 @@
 import { LiturgyQuery } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useSearchParams } from 'react-router';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 
 /** The language and calendar region in the page's address. */
 export function useReader() {
@@ -11,6 +11,7 @@ export function useReader() {
 }
 
 export function useCoverage(range: { from: string; to: string }) {
+  const { api } = useServices();
   const query = { ...range, ...useReader() };
 
   return useQuery({

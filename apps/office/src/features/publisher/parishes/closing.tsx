@@ -1,13 +1,13 @@
 import { Button, Group, Text } from '@mantine/core';
 import type { DirectoryEntry } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../../../data/api';
-import { queryClient } from '../../../data/query-client';
+import { useServices } from '../../../data/services';
 import { confirm } from '../../../ui/confirm';
 import { ErrorText } from '../../../ui/error-text';
 import { toast } from '../../../ui/toast';
 
 export function Closing({ parish }: { parish: DirectoryEntry }) {
+  const { api, queryClient } = useServices();
   const change = useMutation({
     mutationFn: (closed: boolean) => api.setParishClosed(parish.id, closed),
     onSuccess: ({ closed }) => {

@@ -1,7 +1,6 @@
 import { limits } from '@parish/contract';
 import { useIsMutating, useQuery } from '@tanstack/react-query';
-import { api } from '../../../data/api';
-import { queryClient } from '../../../data/query-client';
+import { useServices } from '../../../data/services';
 import { FileImport } from '../../../ui/file-import';
 import { Page } from '../../../ui/page';
 import { ColumnGuide } from '../column-guide';
@@ -16,6 +15,7 @@ const columns = {
 };
 
 export function ImportDirectoryPage() {
+  const { api, queryClient } = useServices();
   const isSending = useIsMutating() > 0;
   const progress = useQuery({
     // The key changes, so that an import does not open on where its preview ended.

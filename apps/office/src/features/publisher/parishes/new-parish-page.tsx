@@ -3,7 +3,7 @@ import { ParishDetails } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useNavigate } from 'react-router';
 import { z } from 'zod';
-import { api } from '../../../data/api';
+import { useServices, type OfficeClient } from '../../../data/services';
 import { ErrorText } from '../../../ui/error-text';
 import { TextField } from '../../../ui/fields';
 import { Form } from '../../../ui/form';
@@ -21,19 +21,20 @@ const Address = ParishDetails.pick({ name: true, street: true, city: true, regio
 
 const blank = { name: '', street: '', city: '', region: '', postalCode: '' };
 
-async function createParishAt(address: z.infer<typeof Address>) {
+async function createParishAt(api: OfficeClient, address: z.infer<typeof Address>) {
   const place = await api.getPlace(address.postalCode.slice(0, 5));
 
   return api.createParish({ ...address, ...place });
 }
 
 export function NewParishPage() {
+  const { api } = useServices();
   const navigate = useNavigate();
   const { control, handleSubmit, formState } = useSchemaForm(Address, blank);
   useUnsavedWork(formState.isDirty);
 
   const saving = useMutation({
-    mutationFn: createParishAt,
+    mutationFn: (address: z.infer<typeof Address>) => createParishAt(api, address),
     onSuccess: ({ id, name }) => {
       toast(`Added ${name}`);
       return navigate(`/publisher/parishes/${id}`, { ...afterSaving, replace: true });

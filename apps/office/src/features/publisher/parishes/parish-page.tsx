@@ -1,7 +1,7 @@
 import { addressOf } from '@parish/contract';
 import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
 import { Section } from '../../../ui/section';
@@ -12,13 +12,14 @@ import { staffQuery } from '../../staff/use-staff';
 import { Closing } from './closing';
 
 export function ParishPage() {
+  const { api } = useServices();
   const { id = '' } = useParams();
   const details = useParishDetails(id);
   const entry = useQuery({
     queryKey: ['publisher', 'parish', id],
     queryFn: () => api.getDirectoryEntry(id),
   });
-  usePrefetchQuery(staffQuery(id));
+  usePrefetchQuery(staffQuery(api, id));
 
   return (
     <QueryState query={entry}>

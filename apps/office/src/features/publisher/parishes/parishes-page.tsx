@@ -1,12 +1,14 @@
 import { Anchor, Badge, Button, Table } from '@mantine/core';
 import { addressOf } from '@parish/contract';
 import { Link } from 'react-router';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { EmptyState } from '../../../ui/empty-state';
 import { Page } from '../../../ui/page';
 import { PagedList } from '../../../ui/paged-list';
 
 export function ParishesPage() {
+  const { api } = useServices();
+
   return (
     <Page
       title="Parishes"

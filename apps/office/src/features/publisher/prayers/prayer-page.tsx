@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Controller } from 'react-hook-form';
 import { useParams } from 'react-router';
 import { z } from 'zod';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { Form } from '../../../ui/form';
 import { Page } from '../../../ui/page';
@@ -52,6 +52,7 @@ export function PrayerPage({ language }: { language: Language }) {
 }
 
 function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
+  const { api } = useServices();
   const finish = useReturnTo('/publisher/prayers');
 
   const form = useVersionedForm(PrayerForm, {

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { api } from '../../../data/api';
+import { useServices } from '../../../data/services';
 
 export function usePrayers() {
+  const { api } = useServices();
+
   return useQuery({
     queryKey: ['publisher', 'prayers'],
     queryFn: async () => {
