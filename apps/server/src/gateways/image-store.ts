@@ -1,8 +1,9 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
-import type { Settings } from '../settings';
+import { SettingsError, type Settings } from '../settings';
 
 export interface ImageStore {
   put: (key: string, bytes: Uint8Array, options: { contentType: string }) => Promise<void>;
@@ -14,7 +15,7 @@ export interface ImageStore {
 export async function createImageStore(settings: Settings): Promise<ImageStore> {
   const driver = settings.IMAGE_STORE.startsWith('s3://')
     ? await bucketDriver(settings)
-    : new FSDriver({ location: resolve(settings.IMAGE_STORE), visibility: 'private' });
+    : await folderDriver(resolve(settings.IMAGE_STORE));
   const disk = new Disk(driver);
 
   return {
@@ -35,6 +36,17 @@ async function deleteFolder(disk: Disk, folder: string): Promise<void> {
 
   // On a disk, the empty folder is left.
   await disk.deleteAll(folder);
+}
+
+async function folderDriver(folder: string) {
+  try {
+    await mkdir(folder, { recursive: true });
+    await access(folder, constants.W_OK);
+  } catch (cause) {
+    throw new SettingsError(`IMAGE_STORE cannot be written to. ${String(cause)}`, { cause });
+  }
+
+  return new FSDriver({ location: folder, visibility: 'private' });
 }
 
 async function bucketDriver(settings: Settings) {
