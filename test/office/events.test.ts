@@ -71,6 +71,21 @@ test("a series typed in another time zone is on the parish's clock", async ({ pa
   await expect.poll(() => desk.calendar('2027-03-14')).toContain('03-14T17:30 Vespers');
 });
 
+test("a new event has no end date to mistake for a series' last date", async ({ page }) => {
+  await press(page.getByRole('link', { name: 'New event' }));
+  await page.getByLabel('Starts on').waitFor();
+
+  await expect(page.getByLabel('Ends on')).toBeHidden();
+});
+
+test('an event that runs overnight ends on the next day', async ({ page }) => {
+  await press(page.getByRole('link', { name: 'New event' }));
+
+  await page.getByLabel('Runs overnight').check();
+
+  await expect(page.getByLabel('Ends on')).toHaveValue('2027-01-11');
+});
+
 test('the editor says in words how a series repeats', async ({ page }) => {
   await openEditor(page, 'All dates');
 

@@ -8,6 +8,8 @@ import {
   type EventDraft,
   type When,
 } from '@parish/contract';
+import { addDays } from '@parish/liturgy/dates';
+import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useGrant } from '../../../data/use-grant';
 import { ErrorText } from '../../../ui/error-text';
@@ -15,7 +17,7 @@ import { Section } from '../../../ui/section';
 import { ClockInput } from './clock-input';
 
 const faults = {
-  endsBeforeStart: 'It ends before it starts. If it runs overnight, end it on the next day.',
+  endsBeforeStart: 'It ends before it starts. If it runs overnight, say so below.',
   tooLong: `An event can last ${limits.eventLengthDays} days at most. To hold it again and again, make it repeat.`,
 };
 
@@ -29,7 +31,19 @@ export function WhenFields({ control }: { control: Control<EventDraft> }) {
   const [endDate, endTime] = [end.slice(0, 10), end.slice(11)];
   const fault = faultOfWhen(field.value);
 
+  // Shown unasked, the end date is taken for a series' last date. Once shown it stays, since a
+  // date that is being typed may pass through the start date.
+  const [wantsEndDate, setWantsEndDate] = useState(endDate !== startDate);
+  const hasEndDate = wantsEndDate || endDate !== startDate;
+
   const change = (changes: Partial<When>) => field.onChange({ ...field.value, ...changes });
+
+  const setEndDate = (date: string) => change({ end: `${date}T${endTime}` });
+
+  function setEndsLater(endsLater: boolean) {
+    setWantsEndDate(endsLater);
+    setEndDate(endsLater ? addDays(startDate, 1) : startDate);
+  }
 
   /** The event keeps its length. */
   function moveTo(moved: string) {
@@ -54,14 +68,6 @@ export function WhenFields({ control }: { control: Control<EventDraft> }) {
             onChange={(time) => moveTo(`${startDate}T${time}`)}
           />
         )}
-      </Group>
-      <Group>
-        <ClockInput
-          type="date"
-          label="Ends on"
-          value={endDate}
-          onChange={(date) => change({ end: `${date}T${endTime}` })}
-        />
         {!allDay && (
           <ClockInput
             type="time"
@@ -78,6 +84,17 @@ export function WhenFields({ control }: { control: Control<EventDraft> }) {
         checked={allDay}
         onChange={({ target }) => change({ allDay: target.checked })}
       />
+      <Checkbox
+        size="md"
+        label="Runs overnight, or for several days"
+        checked={hasEndDate}
+        onChange={({ target }) => setEndsLater(target.checked)}
+      />
+      {hasEndDate && (
+        <Group>
+          <ClockInput type="date" label="Ends on" value={endDate} onChange={setEndDate} />
+        </Group>
+      )}
       <Text size="sm" c="dimmed">
         Times are the parish’s own ({timezone.replaceAll('_', ' ')}).
       </Text>
