@@ -54,6 +54,23 @@ test('signing out ends the session on the server too', async ({ openDesk, admin 
   await expect(admin.api.getMe()).rejects.toMatchObject({ status: 401 });
 });
 
+test('after a sign-out, the next person starts at their own desk', async ({
+  server,
+  given,
+  admin,
+  signedInPage,
+}) => {
+  const page = await signedInPage(await given.publisher(), '/publisher/parishes');
+  await button(page, 'Sign out').click();
+
+  await page.getByLabel('Email').fill(admin.email);
+  await button(page, 'Email me a code').click();
+  await page.getByLabel('Code').waitFor();
+  await page.keyboard.type(`${codesFrom(server).lastCodeTo(admin)}\n`);
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Bulletins');
+});
+
 test("an editor is not offered an admin's page", async ({ given, parish, signedInPage }) => {
   const page = await signedInPage(await given.staff(parish, 'editor'));
 

@@ -1,6 +1,7 @@
 import { Button, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { flushSync } from 'react-dom';
+import { useNavigate } from 'react-router';
 import { useServices } from '../data/services';
 import { discardDrafts } from '../data/tab-drafts';
 import { useUser } from '../data/use-user';
@@ -10,6 +11,7 @@ import classes from './shell.module.css';
 export function Account() {
   const { api, session } = useServices();
   const { displayName, email } = useUser();
+  const navigate = useNavigate();
 
   // The computer forgets the session even when the server cannot be told.
   const signOut = useMutation({ mutationFn: api.signOut, onSettled: forgetUser });
@@ -18,6 +20,9 @@ export function Account() {
     // The open form must be gone first, or its next render would keep its draft again.
     flushSync(session.forget);
     discardDrafts();
+
+    // The next person to sign in may not be allowed on this page.
+    void navigate('/');
   }
 
   async function leave() {
