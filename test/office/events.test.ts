@@ -78,6 +78,32 @@ test("a new event has no end date to mistake for a series' last date", async ({ 
   await expect(page.getByLabel('Ends on')).toBeHidden();
 });
 
+test("a new event's kind follows its title", async ({ page }) => {
+  await press(page.getByRole('link', { name: 'New event' }));
+
+  await page.getByLabel('Title').fill('Night Adoration');
+
+  await expect(page.getByLabel('Kind')).toHaveValue('adoration');
+});
+
+test('a kind that was chosen stays, whatever the title', async ({ page }) => {
+  await press(page.getByRole('link', { name: 'New event' }));
+  await page.getByLabel('Title').waitFor();
+  await page.getByLabel('Kind').selectOption('confession');
+
+  await page.getByLabel('Title').fill('The Light Is On');
+
+  await expect(page.getByLabel('Kind')).toHaveValue('confession');
+});
+
+test('a saved Mass stays a Mass when it is renamed', async ({ page }) => {
+  await openEditor(page, 'All dates');
+
+  await page.getByLabel('Title').fill('Family Liturgy');
+
+  await expect(page.getByLabel('Kind')).toHaveValue('mass');
+});
+
 test('an event that runs overnight ends on the next day', async ({ page }) => {
   await press(page.getByRole('link', { name: 'New event' }));
 

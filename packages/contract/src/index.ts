@@ -18,6 +18,7 @@ export * from './events';
 export * from './favorites';
 export * from './fields';
 export * from './groups';
+export * from './guess-category';
 export * from './images';
 export * from './limits';
 export * from './merge-draft';

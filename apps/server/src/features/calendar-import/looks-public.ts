@@ -1,5 +1,5 @@
+import { mentionsConfession, plainTitle } from '@parish/contract';
 import { ordinaryPhrases, wordsOfAnyWorship, wordsOfMassAndAdoration } from './ordinary-words';
-import { mentionsConfession, plainTitle } from './reading/guess-category';
 
 const clockTimes = /\b\d{1,2}(:\d\d)? ?([ap]\.?m)?\b/g;
 const possessives = /['’]s\b/g;

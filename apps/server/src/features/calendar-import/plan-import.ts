@@ -1,9 +1,8 @@
-import type { EventFields } from '@parish/contract';
+import { mentionsConfession, type EventFields } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../db/database';
 import { looksLikeHome, looksPublic } from './looks-public';
-import { mentionsConfession } from './reading/guess-category';
 import type { Calendar, CalendarEvent } from './reading/read-calendar';
 import { setDatesAside } from './set-dates-aside';
 import { SourceEvent } from './source-event';

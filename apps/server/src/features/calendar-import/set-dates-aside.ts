@@ -1,7 +1,11 @@
-import { addMinutes, minutesBetween, type EventCategory } from '@parish/contract';
+import {
+  addMinutes,
+  mentionsConfession,
+  minutesBetween,
+  type EventCategory,
+} from '@parish/contract';
 import { looksLikeHome, looksPublic } from './looks-public';
 import { keyOf } from './reading/gather-families';
-import { mentionsConfession } from './reading/guess-category';
 import type { CalendarEvent } from './reading/read-calendar';
 import { isUnchanged, type DateChange, type HeldDate } from './source-event';
 

@@ -4,10 +4,10 @@ import type { StaffEvent } from '@parish/contract';
 import { useGrant } from '../../../data/use-grant';
 import { fullDate } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
-import { SelectField, TextField } from '../../../ui/fields';
-import { categoryNames, categoryOptions, dotted, repeatsOf, scopeNames, timesOf } from '../words';
+import { categoryNames, dotted, repeatsOf, scopeNames, timesOf } from '../words';
 import { DetailFields } from './detail-fields';
 import { RecurrenceFields } from './recurrence-fields';
+import { TitleFields } from './title-fields';
 import { useEventEditor, type Editing } from './use-event-editor';
 import { WhenFields } from './when-fields';
 
@@ -42,10 +42,7 @@ export function EventEditor({ target, event }: Editing) {
             <b>{scopeNames[scope]}.</b> {scopeHints[scope]}
           </Text>
         )}
-        <Group align="start">
-          <TextField control={control} name="title" label="Title" flex="1 1 16rem" />
-          <SelectField control={control} name="category" label="Kind" data={categoryOptions} />
-        </Group>
+        <TitleFields control={control} />
         <WhenFields control={control} />
         {scope !== 'one' && <RecurrenceFields control={control} />}
         <DetailFields control={control} />

@@ -1,8 +1,7 @@
-import { addMinutes, minutesBetween, type EventFields } from '@parish/contract';
+import { addMinutes, guessCategory, minutesBetween, type EventFields } from '@parish/contract';
 import { countedStarts, givesStart, nextStarts } from '../../events/recurrence';
 import { seriesOf, unchanged, type DateChange } from '../source-event';
 import { checkedTimes, type Times } from './checked-times';
-import { guessCategory } from './guess-category';
 import { parishTimeOf, type Entry, type Moment } from './read-entry';
 import { Unreadable } from './unreadable';
 

@@ -1,7 +1,6 @@
-import { Rule, type EventFields } from '@parish/contract';
+import { guessCategory, Rule, type EventFields } from '@parish/contract';
 import type { SourceEvent } from '../source-event';
 import { checkedTimes } from './checked-times';
-import { guessCategory } from './guess-category';
 import { readChanges } from './read-changes';
 import type { Entry } from './read-entry';
 import { readSeries, type ParishClock } from './read-series';

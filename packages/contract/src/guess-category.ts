@@ -1,4 +1,5 @@
-import { subjectOfTitle, type EventCategory } from '@parish/contract';
+import type { EventCategory } from './events';
+import { subjectOfTitle } from './title-subject';
 
 const confession = /\b(confessions?|reconciliation|penance|confesion(es)?|reconciliacion)\b/;
 
