@@ -37,15 +37,16 @@ export async function createApi(context: Context) {
   api.setErrorHandler(sendError);
   api.setNotFoundHandler(sendNoSuchRoute);
 
+  // The cache goes first: it answers before any other work, exempts its routes from the limit,
+  // and must see a reply's body before the ETag plugin empties it for a 304.
+  cacheReplies(api, context.clock);
+
   allowEmptyJsonBodies(api);
   enforceAccessRules(api, context);
   logRequests(api);
   addSecurityHeaders(api);
   hangUpWhenClosing(api);
 
-  // The cache goes first: it exempts its routes from the limit, and must see a reply's body
-  // before the ETag plugin empties it for a 304.
-  cacheReplies(api, context.clock);
   await api.register(rateLimit, {
     max: settings.REQUESTS_PER_MINUTE,
     timeWindow: 60_000,

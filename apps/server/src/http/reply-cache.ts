@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import { forHalfAMinute } from '../cache-life';
 import type { Clock } from '../clock';
 
 declare module 'fastify' {
@@ -10,8 +11,7 @@ declare module 'fastify' {
   }
 }
 
-// Together these stay under the minute within which an edit must show everywhere.
-const secondsInMemory = 30;
+// With the half minute in memory, this stays under the minute within which an edit must show.
 const secondsInCdn = 25;
 
 const maxBytes = 32 * 1024 * 1024;
@@ -26,9 +26,7 @@ export function cacheReplies(api: FastifyInstance, clock: Clock): void {
     max: 5_000,
     maxSize: maxBytes,
     sizeCalculation: ({ body }, url) => body.length + url.length,
-    ttl: secondsInMemory * 1000,
-    ttlResolution: 0,
-    perf: { now: () => clock.now().getTime() },
+    ...forHalfAMinute(clock),
   });
 
   api.addHook('onRoute', ({ url, config }) => {
@@ -38,7 +36,7 @@ export function cacheReplies(api: FastifyInstance, clock: Clock): void {
     config.rateLimit = false;
   });
 
-  api.addHook('preValidation', (request, reply, next) => {
+  api.addHook('preParsing', (request, reply, _body, next) => {
     const saved = request.routeOptions.config.cached && replies.get(request.url);
 
     if (saved) void reply.headers(saved.headers).send(saved.body);

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import { forHalfAMinute } from '../../cache-life';
 import type { Clock } from '../../clock';
 
 interface WrittenReply {
@@ -17,9 +18,7 @@ export function createWrittenReplies(clock: Clock) {
     max: 5_000,
     maxSize: 16 * 1024 * 1024,
     sizeCalculation: ({ body }) => body.length,
-    ttl: 30_000,
-    ttlResolution: 0,
-    perf: { now: () => clock.now().getTime() },
+    ...forHalfAMinute(clock),
   });
 
   function write(key: string, content: object): WrittenReply {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
+import { forHalfAMinute } from '../../cache-life';
 import type { Context } from '../../context';
 import { writeFeed } from './write-feed';
 
@@ -13,9 +14,7 @@ export function createFeedCache(context: Context) {
   const feeds = new LRUCache<string, Feed>({
     maxSize: 64 * 1024 * 1024,
     sizeCalculation: ({ body }) => body.length,
-    ttl: 30_000,
-    ttlResolution: 0,
-    perf: { now: () => context.clock.now().getTime() },
+    ...forHalfAMinute(context.clock),
     // A feed that is evicted while it is being written still goes to those who wait for it.
     ignoreFetchAbort: true,
     fetchMethod: async (parishId) => {

@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { forHalfAMinute } from '../../cache-life';
 import type { Context } from '../../context';
 import { getVariant } from './variants';
 
@@ -8,9 +9,7 @@ export function createVariantCache(context: Context) {
     max: 1_000,
     maxSize: 16 * 1024 * 1024,
     sizeCalculation: (variant, key) => variant.length + key.length,
-    ttl: 30_000,
-    ttlResolution: 0,
-    perf: { now: () => context.clock.now().getTime() },
+    ...forHalfAMinute(context.clock),
   });
 
   async function get(imageId: string, pixels: number): Promise<Uint8Array> {
