@@ -2,12 +2,16 @@ import fc from 'fast-check';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startTestServer } from '../support/test-server';
 
-const { given, guest, stop } = await startTestServer();
+const { clock, given, guest, stop } = await startTestServer();
 beforeEach(given.noParishes);
 afterAll(stop);
 
 async function search(q) {
   return (await guest.searchParishes({ q })).parishes;
+}
+
+function givenParishes(length, fields) {
+  return Promise.all(Array.from({ length }, () => given.parish(fields)));
 }
 
 test.each([
@@ -114,9 +118,28 @@ test('a parish is found by its own name, in any script', async () => {
 });
 
 test('at most 25 parishes are listed', async () => {
-  await Promise.all(Array.from({ length: 26 }, () => given.parish()));
+  await givenParishes(26, { city: 'Joliet' });
 
-  expect(await search('Spr')).toHaveLength(25);
+  expect(await search('Joliet')).toHaveLength(25);
+});
+
+test('a search that left room on its page finds a new parish at once', async () => {
+  await givenParishes(24, { city: 'Aurora' });
+  await search('Aurora');
+
+  await given.parish({ city: 'Aurora' });
+
+  expect(await search('Aurora')).toHaveLength(25);
+});
+
+test('a search that filled its page finds a new parish after half a minute', async () => {
+  await givenParishes(25, { name: 'St. Zita', city: 'Elgin' });
+  await search('Elgin');
+  const { id } = await given.parish({ name: 'Ascension', city: 'Elgin' });
+
+  clock.set(new Date(clock.now().getTime() + 31_000));
+
+  expect((await search('Elgin'))[0]).toMatchObject({ id });
 });
 
 test.each([

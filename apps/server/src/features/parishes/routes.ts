@@ -9,9 +9,11 @@ import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { createParish } from './create-parish';
 import { getParish } from './get-parish';
-import { searchParishes } from './search/search-parishes';
+import { createParishSearch } from './search/search-parishes';
 
 export function parishRoutes(api: Api, context: Context): void {
+  const searchParishes = createParishSearch(context);
+
   api.get(
     '/v1/parishes',
     {
@@ -22,7 +24,7 @@ export function parishRoutes(api: Api, context: Context): void {
         response: { 200: FoundParishes },
       },
     },
-    async ({ query }) => ({ parishes: await searchParishes(context, query) }),
+    async ({ query }) => ({ parishes: await searchParishes(query) }),
   );
 
   api.get(
