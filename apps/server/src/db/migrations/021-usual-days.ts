@@ -23,6 +23,12 @@ async function addUsualDays(db: Kysely<unknown>) {
         else 'xxxxxxx'
       end
     ) stored;
+
+    -- The search reads this index alone, and its ids compare as bytes, which is quickest.
+    create index events_for_nearby on events (parish_id collate "C", category)
+    include (id, church_id, language, local_start, local_end, usual_days, rrule);
+
+    drop index events_parish_id_category_idx;
   `.execute(db);
 }
 

@@ -78,12 +78,13 @@ function fittingEvents(given: Given<Wanted>) {
     else local_end - local_start
   end`;
 
+  // The collation and the columns are those of the index events_for_nearby.
   // The offset keeps PostgreSQL from working out `since` afresh wherever it is named.
   return sql`
     select sites.*, events.id as event_id, usual_days, local_start::time as usual_time,
       greatest(local_start, ${since}) as since
     from sites
-    join events using (parish_id)
+    join events on events.parish_id = sites.parish_id collate "C"
     where events.church_id is not distinct from sites.church_id
       and category = any(${given('categories')})
       and (coalesce(language, usual_language) = ${given('language')}) is not false
