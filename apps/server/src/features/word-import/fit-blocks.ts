@@ -1,8 +1,19 @@
 import { limits, type Block } from '@parish/contract';
+import type { Piece } from './pieces';
 import { tooLong } from './word-file';
 
 // An editor must be able to send the draft back within the API's limit of 1 MiB.
 const mostBytes = 900_000;
+
+/** Refuses, before any work is spent on it, text that would not fit even if half were blank. */
+export function checkMayFit(pieces: Piece[]): void {
+  let length = 0;
+  for (const piece of pieces) {
+    if (piece.kind === 'line') length += piece.text.length;
+  }
+
+  if (length > 2 * mostBytes) throw tooLong();
+}
 
 /** Brings blocks within an edition's limits. It gives up structure where it must, but never text. */
 export function fitBlocks(blocks: Block[]): Block[] {
