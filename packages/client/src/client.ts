@@ -1,6 +1,7 @@
 import { accountRequests } from './accounts';
 import { bulletinRequests } from './bulletins';
 import { calendarRequests } from './calendar';
+import { claimRequests } from './claims';
 import { devotionalRequests } from './devotionals';
 import { eventRequests } from './events';
 import { favoriteRequests } from './favorites';
@@ -14,6 +15,7 @@ import { readingRequests } from './readings';
 import { scheduleCheckRequests } from './schedule-checks';
 import { createSend, type Connection } from './send';
 import { staffRequests } from './staff';
+import { timeReportRequests } from './time-reports';
 
 /** Every request resolves to the checked reply, or throws `ApiError` or `UnreachableError`. */
 export function createClient(connection: Connection) {
@@ -23,6 +25,7 @@ export function createClient(connection: Connection) {
     ...accountRequests(send),
     ...bulletinRequests(send),
     ...calendarRequests(send),
+    ...claimRequests(send),
     ...devotionalRequests(send),
     ...eventRequests(send),
     ...favoriteRequests(send),
@@ -35,6 +38,7 @@ export function createClient(connection: Connection) {
     ...readingRequests(send),
     ...scheduleCheckRequests(send),
     ...staffRequests(send),
+    ...timeReportRequests(send),
   };
 }
 

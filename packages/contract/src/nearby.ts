@@ -62,7 +62,11 @@ export type Place = z.infer<typeof Place>;
 export const NearbyOccurrence = Occurrence.extend({
   /** To the church at which it is held, as the crow flies. */
   distanceKm: z.number(),
-  parish: ParishSummary.extend({ street: z.string(), timesConfirmedAt: Instant.nullable() }),
+  parish: ParishSummary.extend({
+    street: z.string(),
+    timesConfirmedAt: Instant.nullable(),
+    timesListedAt: Instant.nullable().default(null),
+  }),
   /** The date of the occasion that was asked for, by this parish's calendar. */
   countsFor: LocalDate.optional(),
   /** True of a Mass for a holy day whose times its parish has neither given nor confirmed. */

@@ -1,8 +1,9 @@
 import { calendarRegions } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import { Church, ChurchDetails } from './churches';
-import { Id, Latitude, LocalDate, Longitude } from './fields';
+import { Id, LocalDate } from './fields';
 import { limits } from './limits';
+import { StandingNote } from './regular-times';
 import { Instant } from './replies';
 
 export const ParishSummary = z.object({
@@ -27,6 +28,12 @@ export const Parish = ParishSummary.extend({
   churches: z.array(Church),
   /** When staff last said that the times are right. A reply saved on a phone may lack it. */
   timesConfirmedAt: Instant.nullable().default(null),
+  /** When the publisher listed its times, where they came from the publisher. */
+  timesListedAt: Instant.nullable().default(null),
+  /** True when we know of no regular Mass, and its staff have not said that there is none. */
+  massTimesUnknown: z.boolean().default(false),
+  standingNotes: z.array(StandingNote).default([]),
+  hasStaff: z.boolean().default(true),
   /** The coming special days whose times staff have said are right as they stand. */
   confirmedDays: z.array(LocalDate).optional(),
   /** Given only for a parish that has closed. */
@@ -61,22 +68,3 @@ export const ParishDetails = ChurchDetails.extend({
   givingUrl: OptionalText.pipe(WebAddress.nullable()),
 });
 export type ParishDetails = z.input<typeof ParishDetails>;
-
-export const FoundParish = ParishSummary.extend({ distanceKm: z.number().optional() });
-export type FoundParish = z.infer<typeof FoundParish>;
-
-export const FoundParishes = z.object({ parishes: z.array(FoundParish) });
-
-/** Words, a position, or both. */
-export const ParishSearchQuery = z
-  .object({
-    q: z.string().trim().min(limits.searchMinLength).max(limits.searchMaxLength).optional(),
-    lat: Latitude.optional(),
-    lng: Longitude.optional(),
-  })
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
-    error: 'must have both lat and lng, or neither',
-    abort: true,
-  })
-  .refine(({ q, lat }) => q !== undefined || lat !== undefined, 'must have q, or lat and lng');
-export type ParishSearchQuery = z.infer<typeof ParishSearchQuery>;

@@ -23,6 +23,7 @@ import * as usualDays from './021-usual-days';
 import * as bulletinLists from './022-bulletin-lists';
 import * as unusedUploads from './023-unused-uploads';
 import * as lastingCounts from './024-lasting-counts';
+import * as listedTimes from './025-listed-times';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -50,4 +51,5 @@ export const migrations: Record<string, Migration> = {
   '022-bulletin-lists': bulletinLists,
   '023-unused-uploads': unusedUploads,
   '024-lasting-counts': lastingCounts,
+  '025-listed-times': listedTimes,
 };

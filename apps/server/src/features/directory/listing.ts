@@ -1,6 +1,7 @@
-import { limits, ParishDetails, type Parish } from '@parish/contract';
+import { limits, ParishDetails } from '@parish/contract';
 import { calendarRegions } from '@parish/liturgy/vocabulary';
 import { Refusal } from '../../refusal';
+import type { ParishColumns } from '../parishes/columns';
 import { readTimeZone } from '../parishes/read-time-zone';
 import { stateCodeOf } from '../parishes/states';
 import type { Position } from '../parishes/position';
@@ -23,7 +24,7 @@ export const directoryColumns = {
 
 type Cells = Partial<Record<keyof typeof directoryColumns, string>>;
 
-export type ParishFacts = Omit<Parish, 'id' | 'churches' | 'timesConfirmedAt'>;
+export type ParishFacts = Omit<ParishColumns, 'id'>;
 
 export type Listing = ReturnType<typeof readListing>;
 

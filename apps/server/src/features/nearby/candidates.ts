@@ -29,7 +29,11 @@ export async function findCandidates(db: Database, wanted: Wanted): Promise<Cand
   const rows = await selectCandidates(db, wanted);
 
   return rows.map(({ eventId, earliest, usualLanguage, church, distanceKm, ...row }) => {
-    const parish = { ...row, timesConfirmedAt: row.timesConfirmedAt?.toISOString() ?? null };
+    const parish = {
+      ...row,
+      timesConfirmedAt: row.timesConfirmedAt?.toISOString() ?? null,
+      timesListedAt: row.timesListedAt?.toISOString() ?? null,
+    };
 
     return { eventId, earliest, usualLanguage, church, distanceKm, parish };
   });
@@ -52,7 +56,7 @@ const selectCandidates = prepare((db, given: Given<Wanted>) => {
     .selectFrom(soonest.as('soonest'))
     .innerJoin('parishes', 'parishes.id', 'soonest.parishId')
     .select(['eventId', 'earliest', 'usualLanguage', 'distanceKm', church.as('church')])
-    .select([...parishSummaryColumns, 'street', 'timesConfirmedAt'])
+    .select([...parishSummaryColumns, 'street', 'timesConfirmedAt', 'timesListedAt'])
     .orderBy('earliest')
     .orderBy('distanceKm');
 });

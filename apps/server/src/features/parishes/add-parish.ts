@@ -2,18 +2,19 @@ import type { Parish } from '@parish/contract';
 import { calendarRegionOfState } from '@parish/liturgy/calendar';
 import type { Context } from '../../context';
 import { directoryKeyOf } from '../directory/directory-key';
-import { parishColumns } from './columns';
+import type { ParishColumns } from './columns';
+import { getParish } from './get-parish';
 import { searchColumnsOf } from './search/words';
 
 type OptionalField = 'id' | 'calendarRegion' | 'phone' | 'website' | 'givingUrl';
 
-export type NewParish = Omit<Parish, OptionalField | 'churches' | 'timesConfirmedAt'> &
-  Partial<Pick<Parish, OptionalField>>;
+export type NewParish = Omit<ParishColumns, OptionalField> &
+  Partial<Pick<ParishColumns, OptionalField>>;
 
-export async function addParish({ db }: Context, parish: NewParish): Promise<Parish> {
+export async function addParish(context: Context, parish: NewParish): Promise<Parish> {
   const calendarRegion = parish.calendarRegion ?? calendarRegionOfState(parish.region);
 
-  const added = await db
+  const { id } = await context.db
     .insertInto('parishes')
     .values({
       ...parish,
@@ -21,8 +22,8 @@ export async function addParish({ db }: Context, parish: NewParish): Promise<Par
       calendarRegion,
       directoryKey: directoryKeyOf(parish),
     })
-    .returning(parishColumns)
+    .returning('id')
     .executeTakeFirstOrThrow();
 
-  return { ...added, churches: [], timesConfirmedAt: null };
+  return getParish(context, id);
 }

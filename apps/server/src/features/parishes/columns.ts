@@ -1,3 +1,5 @@
+import type { Parish } from '@parish/contract';
+
 export const parishSummaryColumns = [
   'id',
   'name',
@@ -17,3 +19,5 @@ export const parishColumns = [
   'website',
   'givingUrl',
 ] as const;
+
+export type ParishColumns = Pick<Parish, (typeof parishColumns)[number]>;

@@ -3,7 +3,8 @@ import { ParishEdit, StaffParish } from '@parish/contract/office';
 import type { Context } from '../../context';
 import { authored, callerOf } from '../../http/access';
 import type { Api } from '../../http/api';
-import { editParish, getParishDetails } from './edit-parish';
+import { editParish } from './edit-parish';
+import { getParish } from './get-parish';
 
 export function parishDetailRoutes(api: Api, context: Context): void {
   api.get(
@@ -16,7 +17,7 @@ export function parishDetailRoutes(api: Api, context: Context): void {
         response: { 200: StaffParish },
       },
     },
-    ({ params }) => getParishDetails(context, params.id),
+    ({ params }) => getParish(context, params.id),
   );
 
   api.put(

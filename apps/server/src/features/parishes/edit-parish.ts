@@ -5,27 +5,12 @@ import type { z } from 'zod';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
-import { listChurches } from '../churches/churches';
 import type { Caller } from '../sign-in/sessions';
 import { changeParish } from './change-parish';
-import { parishColumns } from './columns';
 import { readRegion } from './create-parish';
+import { getParish } from './get-parish';
 import { readTimeZone } from './read-time-zone';
 import { searchColumnsOf } from './search/words';
-
-export async function getParishDetails({ db }: Context, id: string): Promise<StaffParish> {
-  const parish = await db
-    .selectFrom('parishes')
-    .select([...parishColumns, 'timesConfirmedAt', 'version'])
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'No parish has this id'));
-
-  return {
-    ...parish,
-    churches: await listChurches(db, [id]),
-    timesConfirmedAt: parish.timesConfirmedAt?.toISOString() ?? null,
-  };
-}
 
 /** A field that the parish's own staff change is marked, and no directory import overwrites it. */
 export function editParish(
@@ -35,7 +20,7 @@ export function editParish(
   { version, ...typed }: z.output<typeof ParishEdit>,
 ): Promise<StaffParish> {
   return changeParish(context, id, async (transaction) => {
-    const before = await getParishDetails(transaction, id);
+    const before = await getParish(transaction, id);
     const details = {
       ...typed,
       region: readRegion({ ...before, ...typed }),
@@ -63,6 +48,6 @@ export function editParish(
       .execute();
 
     await recordActivity(transaction, { parishId: id, action: 'changed the parish’s details' });
-    return getParishDetails(transaction, id);
+    return getParish(transaction, id);
   });
 }

@@ -1,4 +1,4 @@
-import type { Parish } from '@parish/contract';
+import type { StaffParish } from '@parish/contract/office';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
@@ -13,21 +13,33 @@ const loadParish = prepare((db, given: Given<{ id: string; now: Date }>) => {
     select date::text from confirmed_days
     where parish_id = parishes.id and date >= ${given('now')}::timestamptz - interval '2 days'
   )`;
+  const standingNotes = db
+    .selectFrom('standingNotes')
+    .select(['category', 'text'])
+    .where('parishId', '=', given('id'))
+    .orderBy('position');
+  const hasStaff = sql<boolean>`exists (select from grants where parish_id = parishes.id)`;
+  const massTimesUnknown = sql<boolean>`times_keeper <> 'staff' and not exists (
+    select from events where parish_id = parishes.id and category = 'mass' and rrule is not null
+  )`;
 
   return db
     .selectFrom('parishes')
-    .select([...parishColumns, 'timesConfirmedAt', 'closedAt'])
+    .select([...parishColumns, 'timesConfirmedAt', 'timesListedAt', 'closedAt', 'version'])
     .select([jsonArrayFrom(churches).as('churches'), confirmedDays.as('confirmedDays')])
+    .select(jsonArrayFrom(standingNotes).as('standingNotes'))
+    .select([hasStaff.as('hasStaff'), massTimesUnknown.as('massTimesUnknown')])
     .where('id', '=', given('id'));
 });
 
-export async function getParish({ db, clock }: Context, id: string): Promise<Parish> {
+export async function getParish({ db, clock }: Context, id: string): Promise<StaffParish> {
   const [parish] = await loadParish(db, { id, now: clock.now() });
   if (!parish) throw new Refusal('not_found', 'No parish has this id');
 
   return {
     ...parish,
     timesConfirmedAt: parish.timesConfirmedAt?.toISOString() ?? null,
+    timesListedAt: parish.timesListedAt?.toISOString() ?? null,
     closedAt: parish.closedAt?.toISOString(),
   };
 }
