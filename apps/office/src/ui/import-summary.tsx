@@ -1,6 +1,8 @@
 import { Stack, Text } from '@mantine/core';
 import type { ImportReport } from '@parish/contract/office';
 import type { ReactNode } from 'react';
+import { ColumnsRead } from './columns-read';
+import { LeftOutCells } from './left-out-cells';
 import { figure } from './numbers';
 import { SkippedRows } from './skipped-rows';
 
@@ -22,6 +24,8 @@ export function ImportSummary({
   headline,
   children,
 }: ImportSummaryProps) {
+  const { skipped, leftOut = [], columns = [] } = report;
+
   return (
     <Stack>
       <Stack ref={takeFocus} tabIndex={-1} role="status" gap={4} style={{ outline: 'none' }}>
@@ -32,7 +36,9 @@ export function ImportSummary({
         {isPreview && <Text c="dimmed">Nothing has been changed yet.</Text>}
       </Stack>
 
-      {report.skipped.length > 0 && <SkippedRows rows={report.skipped} rowLabel={rowLabel} />}
+      {columns.length > 0 && <ColumnsRead columns={columns} />}
+      {skipped.length > 0 && <SkippedRows rows={skipped} rowLabel={rowLabel} />}
+      {leftOut.length > 0 && <LeftOutCells cells={leftOut} />}
       {children}
     </Stack>
   );

@@ -7,6 +7,12 @@ export interface PlacedColumn {
   index: number;
 }
 
+/** A heading as the file has it, and the known column that it was read as. */
+export interface ColumnReading {
+  heading: string;
+  readAs: string | null;
+}
+
 /** "E-mail_Address" and "email address" are the same words, and so are "Sí" and "si". */
 export function bareWords(text: string): string {
   return text
@@ -32,4 +38,17 @@ export function placeColumns(header: string[], known: KnownColumns | undefined):
     }
   }
   return placed;
+}
+
+export function describeColumns(header: string[], placed: PlacedColumn[]): ColumnReading[] {
+  const columnsByIndex = new Map(placed.map(({ column, index }) => [index, column]));
+
+  return header
+    .map((text, index) => ({ heading: text.trim(), readAs: columnsByIndex.get(index) ?? null }))
+    .filter(({ heading }) => heading !== '');
+}
+
+/** A report names a column by the file's own heading, where the file has that column. */
+export function headingOf(columns: ColumnReading[], column: string): string {
+  return columns.find(({ readAs }) => readAs === column)?.heading ?? column;
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readSpreadsheet } from './spreadsheet';
+import { readRowsAndColumns, readSpreadsheet } from './spreadsheet';
 
 function read(text: string, encoding: BufferEncoding = 'utf8') {
   return readSpreadsheet(Buffer.from(text, encoding), ['name', 'city']);
@@ -20,6 +20,21 @@ test('rows are numbered as a spreadsheet shows them', async () => {
   const rows = await read('Our list\n\nname,city\n"Two\nlines",Reno\n,\nBo,Erie');
 
   expect(rows.map(({ row }) => row)).toEqual([4, 6]);
+});
+
+test('each heading is given with the column that it was read as, if any', async () => {
+  const file = Buffer.from('Full Name,Fax,,Town\nAna,1,,Reno');
+
+  const { columns } = await readRowsAndColumns(file, ['name'], {
+    name: ['full name'],
+    city: ['town'],
+  });
+
+  expect(columns).toEqual([
+    { heading: 'Full Name', readAs: 'name' },
+    { heading: 'Fax', readAs: null },
+    { heading: 'Town', readAs: 'city' },
+  ]);
 });
 
 test.each([

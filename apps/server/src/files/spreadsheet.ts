@@ -1,6 +1,12 @@
 import { limits } from '@parish/contract';
 import { Refusal } from '../refusal';
-import { placeColumns, type KnownColumns, type PlacedColumn } from './columns';
+import {
+  describeColumns,
+  placeColumns,
+  type ColumnReading,
+  type KnownColumns,
+  type PlacedColumn,
+} from './columns';
 import { checkLineCount, delimiters, peekAtCsv, readCsv } from './csv';
 import { decodeText } from './decode-text';
 import { withPauses } from './in-batches';
@@ -14,6 +20,12 @@ export interface SpreadsheetRow {
   cells: Partial<Record<string, string>>;
 }
 
+export interface Spreadsheet {
+  rows: SpreadsheetRow[];
+  /** Every heading, in the file's order. */
+  columns: ColumnReading[];
+}
+
 /** One way to read a file: a workbook's sheet, or a CSV file under one delimiter. */
 interface Table {
   sheetName?: string;
@@ -24,7 +36,7 @@ interface Table {
 interface Header {
   table: Table;
   row: number;
-  width: number;
+  headings: string[];
   columns: PlacedColumn[];
 }
 
@@ -37,6 +49,17 @@ export async function readSpreadsheet(
   required: string[],
   known?: KnownColumns,
 ): Promise<SpreadsheetRow[]> {
+  const { rows } = await readRowsAndColumns(bytes, required, known);
+
+  return rows;
+}
+
+/** The same rows, for an import that also reports how it read the columns. */
+export async function readRowsAndColumns(
+  bytes: Uint8Array,
+  required: string[],
+  known?: KnownColumns,
+): Promise<Spreadsheet> {
   if (bytes.length > limits.spreadsheetMegabytes * 1024 * 1024) {
     throw new Refusal('too_large', `The file is larger than ${limits.spreadsheetMegabytes} MB.`);
   }
@@ -56,7 +79,7 @@ export async function readSpreadsheet(
     }
     rows.push({ row, cells: cellsUnder(header, record, row) });
   }
-  return rows;
+  return { rows, columns: describeColumns(header.headings, header.columns) };
 }
 
 async function tablesIn(bytes: Uint8Array): Promise<Table[]> {
@@ -100,7 +123,7 @@ function findHeader(tables: Table[], required: string[], known: KnownColumns | u
       if (missing.length < fewestMissing.length) fewestMissing = missing;
       if (missing.length > 0) continue;
 
-      headers.push({ table, row: index + 1, width: record.length, columns });
+      headers.push({ table, row: index + 1, headings: record, columns });
     }
   }
 
@@ -129,7 +152,7 @@ function refuseRepeatedHeadings({ row, columns }: Header): void {
 
 function cellsUnder(header: Header, record: string[], row: number): SpreadsheetRow['cells'] {
   // In a CSV file this is an unquoted delimiter, which has shifted the cells after it.
-  if (!header.table.sheetName && !record.slice(header.width).every(isBlank)) {
+  if (!header.table.sheetName && !record.slice(header.headings.length).every(isBlank)) {
     throw rowRefusal(row, 'it has more cells than the header has');
   }
 

@@ -12,5 +12,11 @@ export const ImportReport = z.object({
   removed: z.number().optional(),
   /** Rows are numbered as a spreadsheet shows them. */
   skipped: z.array(z.object({ row: z.number(), reason: z.string() })),
+  /** Cells that were left out or are questioned, although their row was kept. */
+  leftOut: z
+    .array(z.object({ row: z.number(), column: z.string(), reason: z.string() }))
+    .optional(),
+  /** Each heading of the file, and the column that it was read as. Null if it was not read. */
+  columns: z.array(z.object({ heading: z.string(), readAs: z.string().nullable() })).optional(),
 });
 export type ImportReport = z.infer<typeof ImportReport>;
