@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-const withoutPeople = ['bible_verses', 'zip_codes'];
+const withoutPeople = ['bible_verses', 'towns', 'zip_codes'];
 
 /** All that someone with a copy of the database could read. */
 export async function storedText({ db }) {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 // These are large, and no route writes to them.
-const referenceTables = ['bible_verses', 'zip_codes'];
+const referenceTables = ['bible_verses', 'towns', 'zip_codes'];
 
 /** Resolves to a function that hashes what each table holds, the queue of jobs included. */
 export async function watchTables({ db }) {

@@ -24,6 +24,7 @@ import * as bulletinLists from './022-bulletin-lists';
 import * as unusedUploads from './023-unused-uploads';
 import * as lastingCounts from './024-lasting-counts';
 import * as listedTimes from './025-listed-times';
+import * as townsAndSearch from './026-towns-and-search';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -52,4 +53,5 @@ export const migrations: Record<string, Migration> = {
   '023-unused-uploads': unusedUploads,
   '024-lasting-counts': lastingCounts,
   '025-listed-times': listedTimes,
+  '026-towns-and-search': townsAndSearch,
 };

@@ -58,6 +58,11 @@ export function phraseOf(words: string[]): string {
   return words.map(spelledOut).join(' ');
 }
 
+/** A town's name without its spaces, since La Crosse is also written LaCrosse. */
+export function townKeyOf(name: string): string {
+  return plainWords(name).map(spelledOut).join('');
+}
+
 /** Keeps a final "in", which is Indiana, and keeps everything when there are only fillers. */
 export function withoutFillers(words: string[]): string[] {
   const kept = words.filter(
