@@ -29,6 +29,7 @@ export async function createScene(server) {
     draft: () => given.draftBulletin(parish),
     event: () => given.event(parish, { rrule: 'FREQ=WEEKLY;COUNT=2' }),
     feed: () => given.feed(parish),
+    otherParish: () => given.parish(),
     photo: () => given.photo(),
     prayer: () => given.prayer({ title: randomUUID() }),
 

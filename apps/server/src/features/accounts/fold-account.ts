@@ -10,6 +10,7 @@ export const foldedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   starredPrayers: ['prayerId'],
   memberships: ['groupId'],
   grants: ['parishId'],
+  claims: ['parishId'],
   contacts: ['id'],
   optOuts: ['parishId'],
   inbox: ['messageId'],
@@ -99,6 +100,7 @@ async function placeFavoritesLast({ db }: Context, otherId: string, userId: stri
 /**
  * Where both have a row for one thing, the user's stays and gains from the other's: the choice for
  * a channel whose address it lacked, an approval, the higher role, and that a message was read.
+ * A claim that waits replaces one that was decided.
  */
 async function combineWhatBothHave({ db }: Context, otherId: string, userId: string) {
   const both = sql`mine.user_id = ${userId} and theirs.user_id = ${otherId}`;
@@ -123,6 +125,12 @@ async function combineWhatBothHave({ db }: Context, otherId: string, userId: str
     update grants mine set role = 'admin'
     from grants theirs
     where ${both} and theirs.parish_id = mine.parish_id and theirs.role = 'admin'
+  `.execute(db);
+
+  await sql`
+    delete from claims mine using claims theirs
+    where ${both} and theirs.parish_id = mine.parish_id
+      and theirs.status = 'waiting' and mine.status <> 'waiting'
   `.execute(db);
 
   await sql`
