@@ -21,6 +21,7 @@ test('a parish’s page gives the week’s times on its own clock', async () => 
 
 test('a parish’s page says when its times were never confirmed', async () => {
   const { parish } = await officeWithEveningMass();
+  await given.unconfirmedTimes(parish);
 
   expect((await open(`/parishes/${parish.id}`)).page).toContain('has not confirmed them yet');
 });

@@ -31,6 +31,15 @@ export function eventBuilders(context: Context) {
         ...fields,
       }),
 
+    /** As if its regular times had come from a calendar file, which confirms nothing. */
+    unconfirmedTimes: async (parish: { id: string }) => {
+      await context.db
+        .updateTable('parishes')
+        .set({ timesConfirmedAt: null })
+        .where('id', '=', parish.id)
+        .execute();
+    },
+
     cancelledOccurrence: (event: { id: string }, originalStart: string) =>
       changeOccurrence(context, event.id, originalStart, { cancelled: true }),
 

@@ -13,6 +13,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     where times_confirmed_at is not null
       or id in (select parish_id from events where category <> 'event');
 
+    -- True of a time that the publisher gave, until the parish's staff change or confirm it.
+    alter table events add listed boolean not null default false;
+
     create type time_category as enum ('mass', 'confession', 'adoration');
 
     create table standing_notes (

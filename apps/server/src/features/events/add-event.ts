@@ -1,11 +1,12 @@
 import type { NewEvent, StaffEvent } from '@parish/contract';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
-import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
+import { changeParish } from '../parishes/change-parish';
 import { getParish } from '../parishes/get-parish';
 import { checkEvent } from './check-event';
+import { recordTypedEvent } from './staff-times';
 import { getEvent } from './stored-event';
 
 /** A repeat with the same id adds nothing, and is answered with the event as it stands. */
@@ -19,7 +20,7 @@ export async function addEvent(
   const { timezone } = await getParish(context, parishId);
   await checkEvent(context, { parishId, timezone }, event);
 
-  await inTransaction(context, async (inside) => {
+  await changeParish(context, parishId, async (inside) => {
     const { db, clock } = inside;
     const isNew = await db
       .insertInto('events')
@@ -36,6 +37,7 @@ export async function addEvent(
       .executeTakeFirst();
 
     if (isNew) {
+      await recordTypedEvent(inside, parishId, event);
       await recordActivity(inside, { parishId, action: 'added the event', subject: event.title });
     }
   });

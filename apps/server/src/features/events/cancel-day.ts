@@ -2,8 +2,8 @@ import { limits, toWallMinute, toWallTime, type CancelledDay } from '@parish/con
 import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { inTransaction } from '../../db/in-transaction';
 import { recordActivity } from '../activity/record-activity';
+import { changeParish } from '../parishes/change-parish';
 import { saveChange } from './change-occurrence';
 import { loadSlots } from './load-slots';
 import { markRevised } from './revise-event';
@@ -33,16 +33,8 @@ export function setDayCancelled(
   date: string,
   cancelled: boolean,
 ): Promise<CancelledDay> {
-  return inTransaction(context, async (inside) => {
+  return changeParish(context, parishId, async (inside) => {
     const { db } = inside;
-    await db
-      .selectFrom('events')
-      .select('id')
-      .where('parishId', '=', parishId)
-      .orderBy('id')
-      .forUpdate()
-      .execute();
-
     const day = await loadDay(db, parishId, date);
 
     for (const { event, slot } of day) {

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { carryChanges } from './carry-changes';
 import { checkEvent } from './check-event';
 import { reviseEvent } from './revise-event';
+import { recordTypedEvent } from './staff-times';
 import { findEvent, toStaffEvent, type StoredEvent } from './stored-event';
 
 export function editEvent(context: Context, id: string, { version, ...fields }: EventEdit) {
@@ -34,6 +35,7 @@ export async function rewriteEvent(
 
   const rewritten = await findEvent(db, event.id);
   await carryChanges(db, event, rewritten);
+  await recordTypedEvent(context, event.parishId, fields);
 
   return toStaffEvent(rewritten);
 }

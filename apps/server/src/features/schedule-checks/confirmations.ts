@@ -1,14 +1,16 @@
 import type { Context } from '../../context';
 import { recordActivity } from '../activity/record-activity';
+import { handTimesToStaff, markTimesConfirmed } from '../events/staff-times';
 import { findEvent } from '../events/stored-event';
 import { changeParish } from '../parishes/change-parish';
 
 export function confirmTimes(context: Context, parishId: string): Promise<void> {
   return changeParish(context, parishId, async (inside) => {
+    await markTimesConfirmed(inside, parishId);
     await inside.db
-      .updateTable('parishes')
-      .set({ timesConfirmedAt: context.clock.now() })
-      .where('id', '=', parishId)
+      .updateTable('events')
+      .set({ listed: false })
+      .where('parishId', '=', parishId)
       .execute();
 
     await recordActivity(inside, { parishId, action: 'confirmed the parish’s times' });
@@ -22,6 +24,7 @@ export function confirmDay(context: Context, parishId: string, date: string): Pr
       .values({ parishId, date })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    await handTimesToStaff(inside, parishId);
 
     await recordActivity(inside, { parishId, action: 'confirmed the times of', subject: date });
   });
