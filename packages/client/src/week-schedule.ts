@@ -2,9 +2,13 @@ import {
   dayLabel,
   nextEditionFrom,
   scheduleRows,
+  standingNoteRows,
+  timeCategoryNames,
   type Block,
   type Bulletin,
   type Edition,
+  type Occurrence,
+  type StandingNote,
 } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import { languages, type Language } from '@parish/liturgy/vocabulary';
@@ -15,18 +19,26 @@ export interface ParishWeek {
   firstDay: string;
 }
 
-async function fetchWeek(api: Client, { parishId, firstDay }: ParishWeek) {
-  const { occurrences } = await api.listOccurrences({
-    parishIds: [parishId],
-    from: firstDay,
-    to: addDays(firstDay, 6),
-  });
+interface Week {
+  occurrences: Occurrence[];
+  standingNotes: StandingNote[];
+}
 
-  return occurrences;
+async function fetchWeek(api: Client, { parishId, firstDay }: ParishWeek): Promise<Week> {
+  const [{ occurrences }, { standingNotes }] = await Promise.all([
+    api.listOccurrences({ parishIds: [parishId], from: firstDay, to: addDays(firstDay, 6) }),
+    api.getParish(parishId),
+  ]);
+
+  return { occurrences, standingNotes };
+}
+
+function rowsOf({ occurrences, standingNotes }: Week, language: Language) {
+  return [...scheduleRows(occurrences, language), ...standingNoteRows(standingNotes, language)];
 }
 
 export async function fetchWeekRows(api: Client, week: ParishWeek, language: Language) {
-  return scheduleRows(await fetchWeek(api, week), language);
+  return rowsOf(await fetchWeek(api, week), language);
 }
 
 /**
@@ -46,16 +58,16 @@ export async function nextEditionWithItsWeek(
   const blocks = next.blocks.map((block) => {
     const language = languages.find((each) => listsWeekFrom(lastDate, block, each));
 
-    return language ? { ...block, rows: scheduleRows(week, language) } : block;
+    return language ? { ...block, rows: rowsOf(week, language) } : block;
   });
 
   return { ...next, blocks };
 }
 
 function listsWeekFrom(firstDay: string, { rows = [] }: Block, language: Language) {
-  if (rows.length === 0) return false;
-
   const days = Array.from({ length: 7 }, (_, day) => dayLabel(addDays(firstDay, day), language));
+  const noteLabels = Object.values(timeCategoryNames[language]);
+  const dayRows = rows.filter(({ label }) => !noteLabels.includes(label));
 
-  return rows.every(({ label }) => days.includes(label));
+  return dayRows.length > 0 && dayRows.every(({ label }) => days.includes(label));
 }

@@ -1,11 +1,17 @@
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { ScheduleRow } from './blocks';
 import type { Occurrence } from './events';
+import { timeCategories, type StandingNote, type TimeCategory } from './regular-times';
 
 const wording = {
   en: { allDay: 'All day', cancelled: 'cancelled' },
   es: { allDay: 'Todo el día', cancelled: 'se cancela' },
 } satisfies Record<Language, object>;
+
+export const timeCategoryNames = {
+  en: { mass: 'Mass', confession: 'Confession', adoration: 'Adoration' },
+  es: { mass: 'Misa', confession: 'Confesión', adoration: 'Adoración' },
+} satisfies Record<Language, Record<TimeCategory, string>>;
 
 /** From occurrences in time order, a row for each day with a line for each occurrence. */
 export function scheduleRows(occurrences: Occurrence[], language: Language): ScheduleRow[] {
@@ -27,6 +33,15 @@ export function scheduleRows(occurrences: Occurrence[], language: Language): Sch
 
     return { label: dayLabel(date, language), value: lines.join('\n') };
   });
+}
+
+/** A row for each note, labelled Mass, Confession or Adoration, in that order. */
+export function standingNoteRows(notes: StandingNote[], language: Language): ScheduleRow[] {
+  return timeCategories.flatMap((category) =>
+    notes
+      .filter((note) => note.category === category)
+      .map(({ text }) => ({ label: timeCategoryNames[language][category], value: text })),
+  );
 }
 
 /** What a schedule calls a date: "Sun, Mar 14". */

@@ -5,6 +5,7 @@ import { calendarBuilders } from './calendars';
 import { eventBuilders } from './events';
 import { groupBuilders } from './groups';
 import { licensedReadingBuilders } from './licensed-readings';
+import { listedTimeBuilders } from './listed-times';
 import { messageBuilders } from './messages';
 import { parishBuilders } from './parishes';
 import { prayerBuilders } from './prayers';
@@ -18,6 +19,7 @@ export function createGiven(context: Context, baseUrl: string) {
     ...eventBuilders(context),
     ...groupBuilders(context),
     ...licensedReadingBuilders(context),
+    ...listedTimeBuilders(context),
     ...messageBuilders(context),
     ...parishBuilders(context),
     ...prayerBuilders(context),
