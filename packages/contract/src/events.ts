@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Church } from './churches';
 import { Id, LocalDate, OffsetDateTime } from './fields';
 import { limits } from './limits';
+import { weeksOfMonth } from './recurrence';
 
 export const eventCategories = ['mass', 'confession', 'adoration', 'event'] as const;
 export type EventCategory = (typeof eventCategories)[number];
@@ -39,6 +40,8 @@ export const Occurrence = z.object({
   repeats: z.boolean().default(true),
   /** False for what happens once or yearly, and for a date that was given a time of its own. */
   routine: z.boolean().default(false),
+  /** Given for such as First Friday: 1 for the month's first such weekday, -1 for its last. */
+  weekOfMonth: z.literal(weeksOfMonth).optional(),
   cancelled: z.boolean(),
   /** Given when the Church's calendar cancelled it, and not the parish. */
   cancelReason: z.enum(['triduum']).optional(),

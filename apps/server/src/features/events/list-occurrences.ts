@@ -1,4 +1,10 @@
-import { toWallTime, type Church, type Occurrence, type OccurrencesQuery } from '@parish/contract';
+import {
+  recurrenceOfRule,
+  toWallTime,
+  type Church,
+  type Occurrence,
+  type OccurrencesQuery,
+} from '@parish/contract';
 import type { Context } from '../../context';
 import { listChurches } from '../churches/churches';
 import { loadSlots } from './load-slots';
@@ -52,6 +58,7 @@ export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[])
     allDay: details.allDay && start.includes('T00:00') && end.includes('T00:00'),
     repeats: event.rrule !== null,
     routine: isRoutine(event, slot),
+    weekOfMonth: isAsRuled ? weekOfMonth(event, start) : undefined,
     cancelled: cancelReason !== undefined || slot.change?.cancelled === true,
     cancelReason,
     church: churches.find(({ id }) => id === details.churchId) ?? null,
@@ -65,4 +72,15 @@ function isRoutine({ rrule }: StoredEvent, { change }: Slot): boolean {
   const hasOwnTime = Boolean(change?.movedStart) && !change?.routine;
 
   return rrule !== null && !rrule.includes('FREQ=YEARLY') && !hasOwnTime;
+}
+
+function weekOfMonth({ rrule, timezone }: StoredEvent, start: string): Occurrence['weekOfMonth'] {
+  if (!rrule?.includes('FREQ=MONTHLY')) return undefined;
+
+  const recurrence = recurrenceOfRule(rrule, start, timezone);
+  if (recurrence.kind !== 'monthlyByWeekday') return undefined;
+
+  const fromTheStart = Math.ceil(Number(start.slice(8, 10)) / 7);
+
+  return recurrence.weeks.find((week) => week === fromTheStart) ?? -1;
 }
