@@ -9,13 +9,13 @@ beforeEach(given.noParishes);
 beforeEach(given.noUsers);
 afterAll(stop);
 
-test('loading the samples twice leaves a dozen parishes', async () => {
+test('loading the samples twice leaves fourteen parishes', async () => {
   await loadSampleData(context);
   await loadSampleData(context);
 
   const { parishes } = await guest.searchParishes({ lat: 39.8, lng: -89.65 });
 
-  expect(parishes).toHaveLength(12);
+  expect(parishes).toHaveLength(14);
 });
 
 test("in any year, St. Mary's coming week has each kind of event and a cancelled Mass", async () => {

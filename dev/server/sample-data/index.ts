@@ -16,6 +16,7 @@ import { addSamplePeople } from './people';
 import type { SampleParish } from './sample-parish';
 import { addSampleChecks } from './schedule-checks';
 import type { SampleEvent } from './times';
+import { unclaimedParishes } from './unclaimed';
 import { westernParishes } from './west';
 
 /** Adds only what the database lacks, so that a developer's changes last. */
@@ -40,7 +41,31 @@ async function addSampleParishes(context: Context): Promise<void> {
       await addSampleParish(transaction, parish);
     }
     await addSampleChecks(transaction);
+
+    for (const parish of unclaimedParishes) await addUnclaimedParish(transaction, parish);
   });
+}
+
+async function addUnclaimedParish(
+  context: Context,
+  { standingNotes = [], ...parish }: SampleParish,
+) {
+  const { db, clock } = context;
+  const parishId = await addSampleParish(context, parish);
+  if (parish.events.length === 0) return;
+
+  await db
+    .updateTable('parishes')
+    .set({ timesKeeper: 'directory', timesListedAt: clock.now(), timesConfirmedAt: null })
+    .where('id', '=', parishId)
+    .execute();
+
+  for (const [position, note] of standingNotes.entries()) {
+    await db
+      .insertInto('standingNotes')
+      .values({ ...note, parishId, position })
+      .execute();
+  }
 }
 
 async function addSampleParish(
@@ -54,6 +79,8 @@ async function addSampleParish(
     const { id } = await addChurch(context, parish.id, church);
     await addSampleEvents(context, parish.id, id, heldThere);
   }
+
+  return parish.id;
 }
 
 async function addSampleEvents(

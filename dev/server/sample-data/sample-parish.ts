@@ -1,9 +1,10 @@
-import type { ChurchDetails } from '@parish/contract';
+import type { ChurchDetails, StandingNote } from '@parish/contract';
 import type { NewParish } from '@parish/server/features/parishes/add-parish';
 import type { SampleEvent } from './times';
 
 /** Its town is real. Its name and street are invented, so that nobody goes to an invented Mass. */
 export interface SampleParish extends NewParish {
   events: SampleEvent[];
+  standingNotes?: StandingNote[];
   otherChurches?: (ChurchDetails & { events: SampleEvent[] })[];
 }
