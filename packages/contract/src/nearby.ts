@@ -10,6 +10,15 @@ export type NearbyOccasion = (typeof nearbyOccasions)[number];
 
 export const usualRadiusKm = 40;
 
+const kmInMile = 1.609344;
+
+/** Tenths matter only for what is close by. */
+export function milesOf(km: number): string {
+  const miles = km / kmInMile;
+
+  return miles.toFixed(miles < 10 ? 1 : 0);
+}
+
 const After = z.iso
   .datetime({
     offset: true,
@@ -82,3 +91,5 @@ export const Nearby = z.object({
   next: z.object({ after: Instant, offset: z.number() }).nullable(),
 });
 export type Nearby = z.infer<typeof Nearby>;
+
+export const NearestMasses = Nearby.pick({ occurrences: true });

@@ -1,7 +1,9 @@
-import { Nearby, NearbyQuery } from '@parish/contract';
+import { IdParams, Nearby, NearbyQuery, NearestMasses } from '@parish/contract';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { getParish } from '../parishes/get-parish';
 import { findNearby } from './find-nearby';
+import { findNearestMasses } from './nearest-masses';
 
 export function nearbyRoutes(api: Api, context: Context): void {
   api.get(
@@ -15,5 +17,20 @@ export function nearbyRoutes(api: Api, context: Context): void {
       },
     },
     ({ query }) => findNearby(context, query),
+  );
+
+  api.get(
+    '/v1/parishes/:id/nearest-masses',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'The next Mass at each of the three nearest churches of other parishes',
+        params: IdParams,
+        response: { 200: NearestMasses },
+      },
+    },
+    async ({ params }) => ({
+      occurrences: await findNearestMasses(context, await getParish(context, params.id)),
+    }),
   );
 }

@@ -13,17 +13,16 @@ import {
   type Parish,
 } from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
-import { addDays } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../context';
 import { html, type SafeHtml } from '../../pages/html';
 import type { Page } from '../../pages/page';
 import { findLatestBulletin } from '../bulletins/read-bulletins';
-import { listOccurrences } from '../events/list-occurrences';
 import { getParish } from '../parishes/get-parish';
 import { formats } from './formats';
-import { footer, openAppButton, previewImage } from './parts';
-import { timetable } from './timetable';
+import { footer, linkRow, openAppButton, previewImage } from './parts';
+import { unknownTimesSections } from './unknown-times';
+import { weekSection } from './week-section';
 import { wording } from './wording';
 
 export async function parishPage(context: Context, id: string, language: Language): Promise<Page> {
@@ -39,6 +38,7 @@ export async function parishPage(context: Context, id: string, language: Languag
   const sections = parish.closedAt
     ? [html`<p class="notice">${words.closed}</p>`, bulletin]
     : [
+        parish.massTimesUnknown ? await unknownTimesSections(context, parish, language) : null,
         await weekSection(context, parish, today, language),
         bulletin,
         contactSection(parish, language),
@@ -58,29 +58,6 @@ export async function parishPage(context: Context, id: string, language: Languag
       <p class="aside">${placeOf(parish)}</p>`,
     body: html`${sections} ${openAppButton(path, language)} ${footer(language)}`,
   };
-}
-
-async function weekSection(context: Context, parish: Parish, today: string, language: Language) {
-  const words = wording[language];
-  const format = formats[language];
-  const { timesConfirmedAt, timezone } = parish;
-
-  const occurrences = await listOccurrences(context, {
-    parishIds: [parish.id],
-    from: addDays(today, -1),
-    to: addDays(today, 6),
-  });
-  const days = timetable(parish, occurrences, today, language);
-  const confirmed = timesConfirmedAt && wallTimeAt(new Date(timesConfirmedAt), timezone);
-
-  return html`<section>
-    <h2 class="rubric">${words.weekAhead}</h2>
-    ${days.length > 0 ? days : html`<p>${words.nothingScheduled}</p>`}
-    <small>
-      ${words.inZone(format.zone(timezone))}
-      ${confirmed ? words.confirmedOn(format.date(confirmed.slice(0, 10))) : words.unconfirmed}
-    </small>
-  </section>`;
 }
 
 function bulletinSection({ id, title, editionDate }: BulletinSummary, language: Language) {
@@ -118,10 +95,4 @@ function subscribeSection(feedUrl: string, language: Language): SafeHtml {
     ${linkRow(googleCalendarLink(feedUrl), words.googleCalendar)}
     <p class="row"><small>${words.otherCalendars}</small> <code>${feedUrl}</code></p>
   </section>`;
-}
-
-function linkRow(link: string, title: string, detail?: string | null): SafeHtml {
-  const under = detail && html`<small>${detail}</small>`;
-
-  return html`<a class="row" href="${link}">${title} ${under}</a>`;
 }

@@ -63,3 +63,13 @@ export function previewImage({ PUBLIC_URL }: Settings, cover?: Artwork | null): 
 
   return { url: `${PUBLIC_URL}${cover.picture.url}?width=${previewWidth}`, alt: cover.title };
 }
+
+export function linkRow(link: string, title: string, detail?: string | null): SafeHtml {
+  const under = detail && html`<small>${detail}</small>`;
+
+  return html`<a class="row" href="${link}">${title} ${under}</a>`;
+}
+
+export function dotted(...parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -10,7 +10,7 @@ import { addDays } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { html, type SafeHtml } from '../../pages/html';
 import { formats } from './formats';
-import { asWritten } from './parts';
+import { asWritten, dotted } from './parts';
 import { wording } from './wording';
 
 const minutesInDay = 24 * 60;
@@ -77,8 +77,4 @@ function endOf({ category, allDay, localDate, start, end }: Occurrence, language
 
   const isLong = minutesBetween(start.slice(0, 16), end.slice(0, 16)) >= minutesInDay;
   return isLong ? `${format.day(endDate)}, ${format.time(end)}` : format.time(end);
-}
-
-function dotted(...parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
