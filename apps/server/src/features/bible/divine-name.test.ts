@@ -22,7 +22,7 @@ test.each([
 test.each([
   ['Yahvé es mi pastor.', 'El Señor es mi pastor.'],
   ['La casa de Yahvé.', 'La casa del Señor.'],
-  ['Cantad a Yah.', 'Cantad al Señor.'],
+  ['Canten a Yah.', 'Canten al Señor.'],
   ['Lo que pide Yahvé.', 'Lo que pide el Señor.'],
   ['Lo que envía Yahvé.', 'Lo que envía el Señor.'],
   ['¡Levántate, Yahvé!', '¡Levántate, Señor!'],
@@ -30,6 +30,10 @@ test.each([
   ['Yo, Yahvé, he hablado.', 'Yo, el Señor, he hablado.'],
   ['Yahvé, tu Dios, está contigo.', 'El Señor, tu Dios, está contigo.'],
   ['Dice el Señor Yahvé.', 'Dice el Señor Dios.'],
+  ['Yahvé, mi Señor, óyeme.', 'Dios, mi Señor, óyeme.'],
+  ['Óyeme, Yahvé mi Dios.', 'Óyeme, Señor mi Dios.'],
+  ['Yo mismo, Yahvé, lo haré.', 'Yo mismo, el Señor, lo haré.'],
+  ['Yahvé, quien te hizo, vendrá.', 'El Señor, quien te hizo, vendrá.'],
 ])('in Spanish, "%s" is read as "%s"', (printed, read) => {
   expect(replaceDivineName(printed, 'es', anywhere)).toBe(read);
 });

@@ -30,9 +30,10 @@ const english: Grammar = {
 
 const spanish: Grammar = {
   callBefore: /\boh\s$/i,
-  pauseAfter: /^(?: de los ejércitos| Dios| mío| nuestro)*[,.;!?—”]/i,
-  appositionBefore: /\b(?:yo|rey|dioses),\s$/i,
-  appositionAfter: /^(?: de los ejércitos)?,\s(?:(?:el|tu|su|[nv]uestro) Dios|que |pues,|él es)/i,
+  pauseAfter: /^(?: de los ejércitos| Dios| mi Dios| mío| nuestro)*[,.;!?—”]/i,
+  appositionBefore: /\b(?:yo|yo mismo|rey|dioses),\s$/i,
+  appositionAfter:
+    /^(?: de los ejércitos)?,\s(?:(?:el|tu|su|[nv]uestro) Dios|que |quien |pues,|él es)/i,
   sentenceStart: /(?:^|[.!?:][”’»"')\s]*|[“‘«]|\s["'])[\s(¡¿—]*$/,
 };
 
@@ -44,11 +45,14 @@ const spokenToGod = new Set([
   'GEN 24:42',
   'GEN 32:9',
   'JDG 21:3',
+  '1SA 3:9',
   '1SA 23:11',
   '2SA 7:27',
   '1KI 8:23',
   '1KI 18:36',
   '2KI 19:15',
+  '2KI 19:17',
+  '2KI 20:3',
   '1CH 17:23',
   '1CH 29:10',
   '1CH 29:18',
@@ -61,7 +65,12 @@ const spokenToGod = new Set([
   'PSA 15:1',
   'PSA 35:10',
   'PSA 88:1',
+  'PSA 99:8',
+  'PSA 119:169',
+  'PSA 143:7',
   'ISA 37:16',
+  'ISA 37:18',
+  'ISA 38:3',
   'JER 11:20',
   'JER 14:22',
   'LAM 1:20',
@@ -72,14 +81,22 @@ const spokenToGod = new Set([
 const spokenOfGod = new Set([
   'GEN 24:7',
   'GEN 24:40',
+  'EXO 6:3',
   'EXO 17:15',
+  'EXO 33:19',
+  'EXO 34:5',
   'EXO 34:6',
   '1KI 18:39',
+  'PSA 24:8',
+  'PSA 47:5',
   'PSA 94:23',
+  'ISA 42:21',
   'JER 23:6',
+  'JER 33:16',
   'HOS 12:5',
   'ZEP 3:5',
   'ZEP 3:15',
+  'HAG 1:14',
 ]);
 
 export function replaceDivineName(text: string, language: Language, setting: Setting): string {
@@ -110,7 +127,7 @@ function replaceInSpanish(verse: string, setting: Setting): string {
   const text = verse
     .replace(/Yah, Yahvé,|Jehová|\bYah\b/g, 'Yahvé')
     .replaceAll('Yahvé-salom', '«El Señor es paz»')
-    .replace(/(?<=Señor,? )Yahvé|Yahvé(?=,? (?:el |nuestro )?Señor)/g, 'Dios')
+    .replace(/(?<=Señor,? )Yahvé|Yahvé(?=,? (?:el |mi |nuestro )?Señor)/g, 'Dios')
     .replace(/(?<=\b[Ee]l (?:mismo|propio|buen) )Yahvé/g, 'Señor')
     .replace(/(?<!\p{L})([Aa]|[Dd]e)(\s)Yahvé/gu, '$1l$2Señor')
     .replaceAll('A YAHVÉ', 'AL SEÑOR')
