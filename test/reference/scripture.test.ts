@@ -9,6 +9,7 @@ import { referencePath } from './reference-table';
 
 const bibles = { en: await adaptedBible('en'), es: await adaptedBible('es') };
 const citations = [...new Set(lectionaryPassages().map(({ citation }) => citation))];
+const uses = ['response', 'acclamation'] as const;
 
 async function adaptedBible(language: Language) {
   const bible = await readBibleFolder(referencePath(`content/bible/${language}`));
@@ -24,21 +25,24 @@ function textOf(written: string, language: Language) {
   return citation && cutPassage(citation, bibles[language]);
 }
 
-test('every citation of every date and region has text in English', () => {
-  expect(citations.filter((citation) => !textOf(citation, 'en'))).toEqual([]);
-});
+function wordsOf(text: string) {
+  return text
+    .toLowerCase()
+    .split(/\P{L}+/u)
+    .filter(Boolean);
+}
 
-// The server gives that one reading in English.
-test('every citation has text in Spanish, but for where the draft breaks off in Ezekiel 10', () => {
-  expect(citations.filter((citation) => !textOf(citation, 'es'))).toEqual(['Ez 9:1-7; 10:18-22']);
+test.each(languages)('every citation of every date and region has text in %s', (language) => {
+  expect(citations.filter((citation) => !textOf(citation, language))).toEqual([]);
 });
 
 test.each([
-  ['response', 'en'],
-  ['response', 'es'],
-  ['acclamation', 'en'],
-  ['acclamation', 'es'],
-] as const)('the listed words of every %s are in its verse in %s', (use, language) => {
+  ['response', 'en', []],
+  // In Spanish, this verse has no words but its refrain's.
+  ['response', 'es', ['Is 12:3']],
+  ['acclamation', 'en', []],
+  ['acclamation', 'es', []],
+] as const)('the listed words of every %s are in its verse in %s', (use, language, sungWhole) => {
   const leftWhole = Object.keys(listedWords[use]).filter((citation) => {
     const verse = textOf(citation, language) ?? '';
     const whole = sungWordsIn(verse, use, 'not listed', language);
@@ -46,7 +50,27 @@ test.each([
     return sungWordsIn(verse, use, citation, language) === whole;
   });
 
-  expect(leftWhole).toEqual([]);
+  expect(leftWhole).toEqual(sungWhole);
+});
+
+test.each(uses)('no Spanish %s is cut in the middle of a word', (use) => {
+  const broken = Object.keys(listedWords[use]).filter((citation) => {
+    const verse = textOf(citation, 'es') ?? '';
+    const sung = wordsOf(sungWordsIn(verse, use, citation, 'es'));
+
+    return sung.some((word) => !wordsOf(verse).includes(word));
+  });
+
+  expect(broken).toEqual([]);
+});
+
+test.each(uses)('every exclamation and question in a Spanish %s has both its marks', (use) => {
+  const sung = Object.keys(listedWords[use]).map((citation) =>
+    sungWordsIn(textOf(citation, 'es') ?? '', use, citation, 'es'),
+  );
+  const paired = /¡[^¡!]*!|¿[^¿?]*\?/g;
+
+  expect(sung.filter((words) => /[¡!¿?]/.test(words.replace(paired, '')))).toEqual([]);
 });
 
 test.each(languages)('no verse in %s keeps markup or the divine name', (language) => {
@@ -89,5 +113,5 @@ test.each([
 
 test('both Bibles give the same woe for Matthew 23:13, which they number differently', () => {
   expect(textOf('Mt 23:13', 'en')).toContain('you shut up the Kingdom');
-  expect(textOf('Mt 23:13', 'es')).toContain('cerráis el Reino');
+  expect(textOf('Mt 23:13', 'es')).toContain('cierran a los demás la puerta del Reino');
 });
