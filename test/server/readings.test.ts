@@ -56,6 +56,15 @@ test('an acclamation has none of the narration around it', async () => {
   expect(acclamation?.text).toMatch(/^Because you have seen me.*believed\.$/);
 });
 
+test('the acclamation that is cited as Mark 9:6 is the Father’s voice', async () => {
+  const acclamation = await readingOn('2023-02-18', 'acclamation');
+
+  expect(acclamation).toMatchObject({
+    citation: 'Mk 9:6',
+    text: 'This is my beloved Son. Listen to him.',
+  });
+});
+
 test('"Selah" is not read', async () => {
   const psalm = await readingOn('2027-01-01', 'psalm');
 

@@ -21,13 +21,14 @@ export async function loadWordings(
   passages: CitedPassage[],
 ): Promise<WordingOf> {
   const citations = [...new Set(passages.map(({ citation }) => citation))];
+  const bibleCitations = citations.map(citationInBible);
 
   const [licensed, inBible] = await Promise.all([
     findLicensedPassages(db, language, citations),
-    findBiblePassages(db, language, citations),
+    findBiblePassages(db, language, bibleCitations),
   ]);
 
-  const lacking = citations.filter((citation) => !inBible.has(citation));
+  const lacking = bibleCitations.filter((citation) => !inBible.has(citation));
   const inEnglish = language === 'en' ? inBible : await findBiblePassages(db, 'en', lacking);
 
   return (passage) => {
@@ -51,16 +52,22 @@ export function findLicensedPassages(db: Database, language: Language, citations
     .execute();
 }
 
+/** The lectionary cites the acclamation "This is my beloved Son" by its number in the Vulgate. */
+function citationInBible(citation: string): string {
+  return citation === 'Mk 9:6' ? 'Mk 9:7' : citation;
+}
+
 function fromBible(
-  { citation, use }: CitedPassage,
+  passage: CitedPassage,
   texts: Map<string, string>,
   language: Language,
 ): Wording | undefined {
+  const citation = citationInBible(passage.citation);
   const verses = texts.get(citation);
   if (verses === undefined) return undefined;
 
   return {
-    text: use === 'reading' ? verses : sungWordsIn(verses, use, citation, language),
+    text: passage.use === 'reading' ? verses : sungWordsIn(verses, passage.use, citation, language),
     translation: bibleCredits[language],
   };
 }
