@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { downloadContent } from '@parish/server/features/content/download-content';
 import { importContent } from '@parish/server/features/content/import-content';
 import { zipSync } from 'fflate';
@@ -42,6 +42,11 @@ async function givenSites(angelusReplies = [], bibleZip = zip) {
     });
 
   return { folder, requests, download };
+}
+
+async function givenBook(path) {
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(path, '\\id GEN\n\\c 1\n\\v 1 Al principio.');
 }
 
 test('a downloaded folder is one that the importer loads', async () => {
@@ -96,6 +101,44 @@ test('a second run fetches only what the first missed', async () => {
   await download();
 
   expect(requests.map(({ url }) => url)).toEqual([expect.stringContaining('Angelus')]);
+});
+
+test('the Spanish Bible is the Latin American edition', async () => {
+  const { requests, download } = await givenSites();
+
+  await download();
+
+  expect(requests.map(({ url }) => url)).toContain('/Scriptures/spabll_usfm.zip');
+});
+
+test.each([
+  ['the former Spanish edition', 'es'],
+  ['an interrupted download', 'es.part'],
+])('no book of %s is mixed into the new Bible', async (_leftover, name) => {
+  const { folder, download } = await givenSites();
+  await givenBook(join(folder, 'bible', name, '02-GENspablm.usfm'));
+
+  await download();
+
+  expect(await readdir(join(folder, 'bible', 'es'))).toEqual(['MRK.usfm']);
+});
+
+test('the former Spanish edition is set aside, not deleted', async () => {
+  const { folder, download } = await givenSites();
+  await givenBook(join(folder, 'bible', 'es', '02-GENspablm.usfm'));
+
+  await download();
+
+  expect(await readdir(join(folder, 'bible', 'es.old'))).toEqual(['02-GENspablm.usfm']);
+});
+
+test('a Bible that the publisher put in the folder stays', async () => {
+  const { folder, download } = await givenSites();
+  await givenBook(join(folder, 'bible', 'es', 'GEN.usfm'));
+
+  await download();
+
+  expect(await readdir(join(folder, 'bible', 'es'))).toEqual(['GEN.usfm']);
 });
 
 test("a second run keeps the publisher's own rows in a manifest", async () => {

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { unzipSync } from 'fflate';
 import ky from 'ky';
@@ -15,7 +15,7 @@ export interface Download {
   report: (line: string) => void;
 }
 
-const bibleArchives = { en: 'eng-web-c_usfm.zip', es: 'spablm_usfm.zip' };
+const bibleArchives = { en: 'eng-web-c_usfm.zip', es: 'spabll_usfm.zip' };
 
 // Commons makes thumbnails only in a few widths, of which this is one.
 const pictureWidth = 1280;
@@ -23,6 +23,8 @@ const pictureWidth = 1280;
 /** Fetches what the folder lacks, one request at a time. Resolves to the paths that it still lacks. */
 export async function downloadContent(download: Download): Promise<string[]> {
   const paths: string[] = [];
+
+  await setAsideFormerSpanishBible(download);
 
   for (const [language, archive] of Object.entries(bibleArchives)) {
     const path = join(download.folder, 'bible', language);
@@ -44,6 +46,16 @@ export async function downloadContent(download: Download): Promise<string[]> {
   return paths.filter((path) => !existsSync(path));
 }
 
+/** Version 0.1.0 fetched the "vosotros" edition, whose files have names like `02-GENspablm.usfm`. */
+async function setAsideFormerSpanishBible({ folder, report }: Download) {
+  const path = join(folder, 'bible', 'es');
+  const names = existsSync(path) ? await readdir(path) : [];
+  if (!names.some((name) => name.endsWith('spablm.usfm'))) return;
+
+  await rename(path, `${path}.old`);
+  report(`Moved the former Spanish Bible to ${path}.old`);
+}
+
 // It is written under another name first, so that an interrupted run leaves nothing half done.
 async function fillIfMissing(
   { report }: Download,
@@ -53,6 +65,7 @@ async function fillIfMissing(
   if (existsSync(path)) return;
 
   try {
+    await rm(`${path}.part`, { recursive: true, force: true });
     await save(`${path}.part`);
     await rename(`${path}.part`, path);
     report(`Saved ${path}`);
