@@ -1,0 +1,81 @@
+import { limits, type RegularTime } from '@parish/contract';
+import { standsAlone, type Clause } from '../clauses/clause';
+import { has, is, significant, unbracketed, wording, type Phrase } from '../phrases/phrase';
+import { aboutTheTime } from './days';
+import { languageIn } from './labels';
+import { inForce, type Outline } from './outline';
+
+const mainChurch =
+  /^((main|parish) )?(church|sanctuary|parish|iglesia|templo|parroquia)( principal)?$/i;
+
+/** The language, the place and the notes of a clause's time. */
+export function detailsOf(
+  clause: Clause,
+  outline: Outline,
+  line: string,
+): Pick<RegularTime, 'language' | 'location' | 'notes'> {
+  const { language, place } = inForce(outline);
+  const words = [...aboutTheTime(clause.trail), ...unbracketed(clause.shared)];
+
+  const ownLanguages = words.filter((word) => is(word, 'language'));
+  const code = ownLanguages.length > 0 ? languageIn(words) : language?.code;
+  const severalLanguages =
+    code === null ? wording(line, ownLanguages) || language?.text : undefined;
+
+  const location = (words.find((word) => is(word, 'place')) ?? place)?.text.replace(/\.$/, '');
+  const notes = [kindOfMass(clause.lead, line), ...notesIn(clause.trail, line)];
+  if (severalLanguages && !notes.join().includes(severalLanguages)) notes.unshift(severalLanguages);
+
+  return {
+    language: code ?? null,
+    location:
+      location && !mainChurch.test(location)
+        ? capitalise(location).slice(0, limits.titleLength).trim()
+        : null,
+    notes:
+      capitalise(notes.filter(Boolean).join('; ')).slice(0, limits.descriptionLength).trim() ||
+      null,
+  };
+}
+
+export function capitalise(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** The "School Mass" of "Friday School Mass at 9:00". */
+function kindOfMass(lead: Phrase[], line: string): string {
+  const subject = lead.findLastIndex((phrase) => is(phrase, 'subject'));
+  const isNamed = is(lead[subject - 1], 'word') && !is(lead[subject - 2], 'word');
+
+  return isNamed ? wording(line, lead.slice(subject - 1, subject + 1)) : '';
+}
+
+/** The words after a time that say more than its day, subject, language and place. */
+function notesIn(trail: Phrase[], line: string): string[] {
+  const stretches: Phrase[][] = [[]];
+  for (const phrase of trail) {
+    if (phrase.kind !== 'aside') stretches.at(-1)?.push(phrase);
+    // "(8:30 in summer)" is a standing note, and also a warning beside the time that it alters.
+    else
+      stretches.push(
+        standsAlone(phrase) && !has(phrase.phrases, 'doubt') ? [] : phrase.phrases,
+        [],
+      );
+  }
+
+  return stretches.map((stretch) => {
+    const first = stretch.findIndex((phrase) =>
+      is(phrase, 'word', 'remark', 'stream', 'then', 'with', 'doubt', 'absence'),
+    );
+    if (first < 0) return '';
+
+    const start =
+      stretch
+        .slice(0, first)
+        .findLastIndex((phrase) => !is(phrase, 'filler', 'at', 'except', 'time', 'subject')) + 1;
+    const last = stretch.findLastIndex(
+      (phrase) => is(phrase, 'filler') || significant([phrase]).length > 0,
+    );
+    return wording(line, stretch.slice(start, last + 1));
+  });
+}

@@ -1,0 +1,48 @@
+import { is, skip, type Phrase, type Rule } from './phrase';
+
+/** A number beside a name is no time: "Room 2", "12 Larch Ave", "grades 1-8". */
+export const strayNumber: Rule = (phrases, index) => {
+  if (!isBare(phrases[index])) return undefined;
+
+  const count = is(phrases[index + 1], 'to') && isBare(phrases[index + 2]) ? 3 : 1;
+  const leadsToTime =
+    is(phrases[index + count], 'and', 'to') && is(phrases[index + count + 1], 'clock');
+  const followsName = is(phrases[index - 1], 'word', 'contact') && !leadsToTime;
+  const leadsName = is(phrases[index + count], 'word') && !is(phrases[index - 1], 'day');
+
+  return followsName || leadsName ? { meaning: { kind: 'word' }, count } : undefined;
+};
+
+function isBare(phrase: Phrase | undefined): boolean {
+  return phrase?.kind === 'clock' && phrase.bare;
+}
+
+/** "8:00", "3-4pm", "de 5 a 6" or "between 3 and 4". */
+export const time: Rule = (phrases, index) => {
+  const first = phrases[index];
+  if (first?.kind !== 'clock') return undefined;
+
+  const lastIndex = skip(phrases, index + 2, 'filler', 'until');
+  const last = phrases[lastIndex];
+  if (last?.kind === 'clock' && joinsRange(phrases, index) && !isDashedList(phrases, index)) {
+    const meaning = { kind: 'time', start: first.clock, end: last.clock } as const;
+    return { meaning, count: lastIndex + 1 - index };
+  }
+
+  return { meaning: { kind: 'time', start: first.clock, end: undefined }, count: 1 };
+};
+
+function joinsRange(phrases: Phrase[], index: number): boolean {
+  const joiner = phrases[index + 1];
+  const before = `${phrases[index - 2]?.text} ${phrases[index - 1]?.text}`;
+
+  if (is(joiner, 'and')) return /\b(between|entre|entre las?)$/i.test(before);
+  return is(joiner, 'to', 'until') || /^a las?$/i.test(joiner?.text ?? '');
+}
+
+/** "8:00 - 10:00 - 12:00" is three times. */
+function isDashedList(phrases: Phrase[], index: number): boolean {
+  const continues = is(phrases[index + 3], 'to') && is(phrases[index + 4], 'clock');
+  const isContinued = is(phrases[index - 1], 'to') && is(phrases[index - 2], 'clock');
+  return continues || isContinued;
+}

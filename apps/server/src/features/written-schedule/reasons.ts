@@ -1,0 +1,22 @@
+/** Why something was left unread, in words for a parish secretary. */
+export const reasons = {
+  office: 'Office hours are not Mass times',
+  opening: 'Opening hours are not Mass times',
+  broadcast: 'A broadcast is not a Mass that people can attend',
+  communionService: 'A Communion service is not a Mass',
+  otherActivity: 'This is not Mass, Confession or Adoration',
+  unclearSubject: 'It is not clear whether this is Mass, Confession or Adoration',
+  holyDay: 'A time for a holy day or holiday is not a weekly time',
+  season: 'This holds for only part of the year',
+  date: 'This is for a certain date, not for every week',
+  irregular: 'This does not happen on a fixed day of each week or month',
+  notHeld: 'This says that something does not take place',
+  noDay: 'No day of the week is given for this time',
+  unclearDay: 'It is not clear which day this time is for',
+  noTime: 'No time was found here',
+  unclearHalf: 'It is not clear whether this is am or pm',
+  unlikelyHour: 'This hour is unlikely. Check its am or pm',
+  longMass: 'This is too long for one Mass. Write each Mass by the time that it starts',
+  unclearColumn: 'It is not clear which column of the table this belongs to',
+  longNote: 'This is too long for a note',
+};
