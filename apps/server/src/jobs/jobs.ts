@@ -5,6 +5,7 @@ export type Jobs = PgBoss;
 
 export const queues = {
   deliveries: 'deliveries',
+  singleMails: 'single-mails',
   pushReceipts: 'push-receipts',
   feeds: 'calendar-feeds',
   housekeeping: 'housekeeping',
@@ -41,6 +42,16 @@ export async function connectJobs(databaseUrl: string, log: Log): Promise<Jobs> 
     notify: true,
     heartbeatSeconds: 10,
     retryLimit: 100,
+    retryBackoff: true,
+    retryDelayMax: 3600,
+    deleteAfterSeconds: 3600,
+  });
+  // These retries are also for a provider's faults, and go on for about three days.
+  await jobs.createQueue(queues.singleMails, {
+    notify: true,
+    heartbeatSeconds: 10,
+    retryLimit: 80,
+    retryDelay: 15,
     retryBackoff: true,
     retryDelayMax: 3600,
     deleteAfterSeconds: 3600,

@@ -4,6 +4,8 @@ import { deliverBatch } from '../features/delivery/deliver-batch';
 import { readPushReceipts } from '../features/delivery/push-receipts';
 import { batchSize, type Batch } from '../features/delivery/queue-deliveries';
 import { clearExpired } from '../features/housekeeping/clear-expired';
+import type { QueuedMail } from '../features/single-mail/queue-mail';
+import { sendQueuedMail } from '../features/single-mail/send-mail';
 import { queues } from './jobs';
 
 /** As many deliveries as this can repeat after a crash. */
@@ -32,6 +34,17 @@ export async function startWorker(context: Context): Promise<void> {
     },
     async (batches) => {
       for (const { data } of batches) await deliverBatch(context, data).catch(reportAndFail);
+    },
+  );
+
+  await jobs.work<QueuedMail>(
+    queues.singleMails,
+    { burstWhenBatchFull: true, notifyPollingIntervalSeconds: 15 },
+    async (mails) => {
+      for (const { data } of mails) {
+        const isDeferred = await sendQueuedMail(context, data).catch(reportAndFail);
+        if (isDeferred) throw new Error('The provider asked us to try again later.');
+      }
     },
   );
 
