@@ -10,7 +10,7 @@ import classes from './shell.module.css';
 
 export function Account() {
   const { api, session } = useServices();
-  const { displayName, email } = useUser();
+  const { displayName, email, phone } = useUser();
   const navigate = useNavigate();
 
   // The computer forgets the session even when the server cannot be told.
@@ -32,7 +32,7 @@ export function Account() {
   return (
     <div className={classes.account}>
       <Text size="sm" c="dimmed" truncate mb="xs">
-        {displayName ?? email}
+        {displayName ?? email ?? phone}
       </Text>
       <Button variant="default" size="sm" loading={signOut.isPending} onClick={() => void leave()}>
         Sign out
