@@ -7,5 +7,8 @@ export function createTestClock() {
     set(instant: string | Date) {
       now = new Date(instant);
     },
+    skipDays(days: number) {
+      now = new Date(now.getTime() + days * 24 * 60 * 60_000);
+    },
   };
 }

@@ -25,6 +25,7 @@ export * from './limits';
 export * from './merge-draft';
 export * from './message-previews';
 export * from './messages';
+export * from './name-with-city';
 export * from './nearby';
 export * from './parish-search';
 export * from './parishes';

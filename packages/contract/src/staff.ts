@@ -15,6 +15,8 @@ export const PersonParams = z.object({ id: Id, userId: Id });
 export const NewStaffMember = z.object({ email: Email, role: z.enum(staffRoles) });
 export type NewStaffMember = z.infer<typeof NewStaffMember>;
 
+export const RoleChange = NewStaffMember.pick({ role: true });
+
 export const StaffMember = z.object({
   /** The same as `userId`. */
   id: Id,
@@ -23,8 +25,14 @@ export const StaffMember = z.object({
   role: z.enum(staffRoles),
   displayName: z.string().nullable(),
   /** The address by which they were appointed. */
-  email: z.string(),
+  email: z.string().nullable(),
+  /** Only for someone who had no email when their claim was approved. */
+  phone: z.string().nullable(),
 });
 export type StaffMember = z.infer<typeof StaffMember>;
 
 export const Staff = z.object({ staff: z.array(StaffMember) });
+
+export function appointedAddress({ email, phone }: Pick<StaffMember, 'email' | 'phone'>): string {
+  return email ?? phone ?? '';
+}

@@ -67,6 +67,7 @@ const particular = {
   '/bulletins/:id/publish': { 'params.id': idOf('draft') },
   '/churches/:id': { 'params.id': idOf('church') },
   '/parishes/:id/claims': { phone: '217-555-0142', 'params.id': idOf('otherParish') },
+  '/claims/:id': { 'params.id': idOf('claim') },
   '/favorites/:id/channels': { email: true },
   'GET /v1/devotionals/:date': { date: '2027-01-03' },
   'PUT /v1/publisher/devotionals': { version: async (scene) => (await scene.devotional()).version },

@@ -25,6 +25,7 @@ export async function createScene(server) {
     artwork: once(() => given.artwork()),
     bulletin: () => given.bulletin(parish),
     church: () => given.church(parish),
+    claim: () => given.claim(parish),
     devotional: () => given.devotional(sunday),
     draft: () => given.draftBulletin(parish),
     event: () => given.event(parish, { rrule: 'FREQ=WEEKLY;COUNT=2' }),

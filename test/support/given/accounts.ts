@@ -60,7 +60,7 @@ export function accountBuilders(context: Context, baseUrl: string) {
       const staff = await user(fields);
       await db
         .insertInto('grants')
-        .values({ userId: staff.id, parishId: parish.id, role, appointedEmail: staff.email ?? '' })
+        .values({ userId: staff.id, parishId: parish.id, role, appointedEmail: staff.email })
         .execute();
       return staff;
     },

@@ -2,6 +2,7 @@ import type { Context } from '@parish/server/context';
 import { accountBuilders } from './accounts';
 import { bulletinBuilders } from './bulletins';
 import { calendarBuilders } from './calendars';
+import { claimBuilders } from './claims';
 import { eventBuilders } from './events';
 import { groupBuilders } from './groups';
 import { licensedReadingBuilders } from './licensed-readings';
@@ -16,6 +17,7 @@ export function createGiven(context: Context, baseUrl: string) {
     ...accountBuilders(context, baseUrl),
     ...bulletinBuilders(context),
     ...calendarBuilders(context),
+    ...claimBuilders(context, baseUrl),
     ...eventBuilders(context),
     ...groupBuilders(context),
     ...licensedReadingBuilders(context),

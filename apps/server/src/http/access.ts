@@ -11,6 +11,7 @@ const rules = {
   staff: ({ role }: Caller) => role !== null,
   admin: ({ role }: Caller) => role === 'admin',
   publisher: ({ isPublisher }: Caller) => isPublisher,
+  'staff-or-publisher': ({ role, isPublisher }: Caller) => role !== null || isPublisher,
   'admin-or-publisher': ({ role, isPublisher }: Caller) => role === 'admin' || isPublisher,
 };
 

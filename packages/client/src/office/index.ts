@@ -2,10 +2,12 @@ import { createClient } from '../client';
 import { createSend, type Connection } from '../send';
 import { activityRequests } from './activity';
 import { calendarImportRequests } from './calendar-import';
+import { checklistRequests } from './checklist';
 import { churchRequests } from './churches';
 import { contactRequests } from './contacts';
 import { parishDetailRequests } from './parish-details';
 import { publisherRequests } from './publisher';
+import { queueRequests } from './queues';
 import { wordImportRequests } from './word-import';
 
 /** The phone's client, plus the requests that only the office makes and the phone never bundles. */
@@ -16,10 +18,12 @@ export function createOfficeClient(connection: Connection) {
     ...createClient(connection),
     ...activityRequests(send),
     ...calendarImportRequests(send),
+    ...checklistRequests(send),
     ...churchRequests(send),
     ...contactRequests(send),
     ...parishDetailRequests(send),
     ...publisherRequests(send),
+    ...queueRequests(send),
     ...wordImportRequests(send),
   };
 }

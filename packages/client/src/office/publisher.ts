@@ -1,14 +1,14 @@
 import { Done, Picture, type ReadingsRangeQuery } from '@parish/contract';
 import {
   Coverage,
-  Directory,
   DirectoryEntry,
   EditableArtwork,
   ImportProgress,
   ImportReport,
+  Overview,
   Place,
   type ArtworkEdit,
-  type PageQuery,
+  type OverviewQuery,
   type PassageEdit,
 } from '@parish/contract/office';
 import { path } from '../path';
@@ -17,8 +17,8 @@ import { fileUpload, type ImportOptions } from './file-upload';
 
 export function publisherRequests(send: Send) {
   return {
-    listDirectory: (searchParams: Partial<PageQuery> = {}) =>
-      send('/v1/publisher/parishes', Directory, { searchParams }),
+    listDirectory: (searchParams: Partial<OverviewQuery> = {}) =>
+      send('/v1/publisher/parishes', Overview, { searchParams }),
 
     getDirectoryEntry: (id: string) => send(path`/v1/publisher/parishes/${id}`, DirectoryEntry),
 

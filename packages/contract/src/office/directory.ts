@@ -8,9 +8,6 @@ export const DirectoryEntry = ParishSummary.extend({
 });
 export type DirectoryEntry = z.infer<typeof DirectoryEntry>;
 
-export const Directory = z.object({ parishes: z.array(DirectoryEntry), total: z.number() });
-export type Directory = z.infer<typeof Directory>;
-
 export const Closing = z.object({ closed: z.boolean() });
 
 /** In rows. Both are 0 when no import is under way. */

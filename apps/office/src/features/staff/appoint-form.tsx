@@ -30,7 +30,7 @@ export function AppointForm({ parishId, firstRole }: { parishId: string; firstRo
         <TextField control={control} name="email" label="Email" type="email" autoComplete="off" />
         <SelectField control={control} name="role" label="Role" data={roleChoices} />
       </SimpleGrid>
-      <Text c="dimmed">{roleWords[role].meaning} Tell them to sign in with this address.</Text>
+      <Text c="dimmed">{roleWords[role].meaning} We will send them an invitation.</Text>
       <Group>
         <Button type="submit" loading={appoint.isPending}>
           Appoint

@@ -1,15 +1,16 @@
 import { Button, Group, Table, Text } from '@mantine/core';
-import type { StaffMember } from '@parish/contract';
+import { appointedAddress, type StaffMember } from '@parish/contract';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { roleWords } from './role-words';
-import { useAppoint, useRemove } from './use-staff';
+import { useChangeRole, useRemove } from './use-staff';
 
 export function StaffRow({ member }: { member: StaffMember }) {
-  const appoint = useAppoint(member.parishId);
+  const changeRole = useChangeRole(member);
   const remove = useRemove();
 
-  const name = member.displayName ?? member.email;
+  const address = appointedAddress(member);
+  const name = member.displayName ?? address;
   const otherRole = member.role === 'admin' ? 'editor' : 'admin';
 
   async function askToChangeRole() {
@@ -18,7 +19,7 @@ export function StaffRow({ member }: { member: StaffMember }) {
       message: roleWords[otherRole].meaning,
       confirmLabel: `Make ${otherRole}`,
     });
-    if (agreed) appoint.mutate({ email: member.email, role: otherRole });
+    if (agreed) changeRole.mutate(otherRole);
   }
 
   async function askToRemove() {
@@ -36,16 +37,16 @@ export function StaffRow({ member }: { member: StaffMember }) {
         {name}
         <Text size="sm" c="dimmed">
           {roleWords[member.role].name}
-          {member.displayName && ` · ${member.email}`}
+          {member.displayName && ` · ${address}`}
         </Text>
-        <ErrorText error={remove.error ?? appoint.error} />
+        <ErrorText error={remove.error ?? changeRole.error} />
       </Table.Th>
       <Table.Td>
         <Group justify="flex-end" gap="xs">
           <Button
             variant="subtle"
             size="compact-md"
-            loading={appoint.isPending}
+            loading={changeRole.isPending}
             onClick={() => void askToChangeRole()}
           >
             Make {otherRole}

@@ -1,4 +1,9 @@
-import type { NewStaffMember, StaffMember } from '@parish/contract';
+import {
+  appointedAddress,
+  type NewStaffMember,
+  type StaffMember,
+  type StaffRole,
+} from '@parish/contract';
 import { queryOptions, useMutation, type QueryClient } from '@tanstack/react-query';
 import { useServices, type OfficeClient } from '../../data/services';
 import { toast } from '../../ui/toast';
@@ -6,6 +11,11 @@ import { toast } from '../../ui/toast';
 // Staff are counted on other pages, and the user may have changed their own role.
 function refreshEverything(queryClient: QueryClient) {
   return queryClient.invalidateQueries();
+}
+
+function announceRole(queryClient: QueryClient, member: StaffMember) {
+  toast(`${appointedAddress(member)} is now an ${member.role}`);
+  return refreshEverything(queryClient);
 }
 
 export function staffQuery(api: OfficeClient, parishId: string) {
@@ -17,10 +27,16 @@ export function useAppoint(parishId: string) {
 
   return useMutation({
     mutationFn: (member: NewStaffMember) => api.appointStaff(parishId, member),
-    onSuccess: ({ email, role }) => {
-      toast(`${email} is now an ${role}`);
-      return refreshEverything(queryClient);
-    },
+    onSuccess: (member) => announceRole(queryClient, member),
+  });
+}
+
+export function useChangeRole({ parishId, userId }: StaffMember) {
+  const { api, queryClient } = useServices();
+
+  return useMutation({
+    mutationFn: (role: StaffRole) => api.changeRole(parishId, userId, role),
+    onSuccess: (member) => announceRole(queryClient, member),
   });
 }
 

@@ -37,7 +37,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       put_away boolean not null default false
     );
 
+    -- A claimant who signs in only by phone has no email to be listed under.
     alter table grants
+      alter appointed_email drop not null,
+      add appointed_phone text,
       add appointed_by_publisher boolean not null default false,
       add invited_at timestamptz;
 

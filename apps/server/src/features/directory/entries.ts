@@ -1,36 +1,10 @@
-import {
-  pageSize,
-  type Directory,
-  type DirectoryEntry,
-  type PageQuery,
-} from '@parish/contract/office';
+import type { DirectoryEntry } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
 import { changeParish } from '../parishes/change-parish';
 import { parishSummaryColumns } from '../parishes/columns';
-import { matchesWords } from '../parishes/search/by-words';
-
-/** Unlike the public search, it has every parish, the closed ones too. */
-export async function listDirectory(context: Context, { q, page }: PageQuery): Promise<Directory> {
-  const parishes = await selectEntries(context)
-    .where(matchesWords(q))
-    .orderBy('searchName')
-    .orderBy('searchPlace')
-    .orderBy('id')
-    .limit(pageSize)
-    .offset((page - 1) * pageSize)
-    .execute();
-
-  const { total } = await context.db
-    .selectFrom('parishes')
-    .select(sql<number>`count(*)::int`.as('total'))
-    .where(matchesWords(q))
-    .executeTakeFirstOrThrow();
-
-  return { parishes, total };
-}
 
 export function getEntry(context: Context, id: string): Promise<DirectoryEntry> {
   return selectEntries(context)
@@ -57,7 +31,7 @@ export function setClosed(context: Context, id: string, closed: boolean): Promis
   });
 }
 
-function selectEntries({ db }: Context) {
+export function selectEntries({ db }: Context) {
   const staffCount = sql<number>`(select count(*)::int from grants where parish_id = parishes.id)`;
 
   return db

@@ -1,12 +1,10 @@
 import { IdParams, limits } from '@parish/contract';
 import {
   Closing,
-  Directory,
   DirectoryEntry,
   ImportProgress,
   ImportQuery,
   ImportReport,
-  PageQuery,
   Place,
   ZipParams,
 } from '@parish/contract/office';
@@ -14,25 +12,12 @@ import type { Context } from '../../context';
 import { authored } from '../../http/access';
 import type { Api } from '../../http/api';
 import { fileOf, withFileBodies } from '../../http/file-body';
-import { getEntry, listDirectory, setClosed } from './entries';
+import { getEntry, setClosed } from './entries';
 import { importDirectory } from './import-directory';
 import { getPlace } from './places';
 import { getProgress } from './progress';
 
 export function directoryRoutes(api: Api, context: Context): void {
-  api.get(
-    '/v1/publisher/parishes',
-    {
-      config: { access: 'publisher' },
-      schema: {
-        summary: 'All parishes by name, closed ones included',
-        querystring: PageQuery,
-        response: { 200: Directory },
-      },
-    },
-    ({ query }) => listDirectory(context, query),
-  );
-
   api.get(
     '/v1/publisher/parishes/:id',
     {

@@ -32,6 +32,12 @@ export function sheetsOf(db: Database, parishId: string) {
       .where('events.parishId', '=', parishId)
       .orderBy('originalStart'),
 
+    'time-reports.csv': db
+      .selectFrom('timeReports')
+      .select(['reportedAt', 'text', 'doneAt'])
+      .where('parishId', '=', parishId)
+      .orderBy('reportedAt'),
+
     'groups.csv': db
       .selectFrom('groups')
       .select(['name', 'description', 'byApproval', 'archived'])

@@ -9,6 +9,7 @@ const en = {
       paragraphs: [
         'You can read times, readings, prayers and bulletins without signing in. Your parishes, starred prayers and reminders are then kept on your phone alone. These public pages set no cookie.',
         'Your position, or the place that you type, is sent to the server to answer that one search. The server does not store or log it. It holds your network address briefly in memory, to limit floods of requests, and does not log that either.',
+        'A report of wrong times is stored with its time, and with nothing about who sent it. Only the parish’s staff and the publisher can read it. It is erased 90 days after they have dealt with it.',
       ],
     },
     {
@@ -29,6 +30,7 @@ const en = {
       heading: 'If you are on a parish’s staff',
       paragraphs: [
         'Your role, what you write and upload, and a log of your changes are stored for the parish. The office keeps your sign-in and unsaved drafts in your browser. Times, published bulletins and their photographs are public.',
+        'If you say that you work at a parish, the publisher sees the name, position and phone number that you give, and your account’s addresses, and checks them with the parish. Your request is erased 90 days after it is answered. The parish’s admins see the email address under which you joined its staff, or your number if you had none.',
       ],
     },
     {
@@ -58,6 +60,7 @@ const es: typeof en = {
       paragraphs: [
         'Puede leer horarios, lecturas, oraciones y boletines sin iniciar sesión. Sus parroquias, oraciones favoritas y recordatorios se guardan entonces solo en su teléfono. Estas páginas públicas no usan cookies.',
         'Su ubicación, o el lugar que escriba, se envía al servidor para responder a esa búsqueda. El servidor no la guarda ni la registra. Retiene brevemente en memoria su dirección de red, para limitar el exceso de solicitudes, y tampoco la registra.',
+        'Un aviso de horarios incorrectos se guarda con su hora, y sin ningún dato de quien lo envió. Solo pueden leerlo el personal de la parroquia y la editorial. Se borra 90 días después de que lo atiendan.',
       ],
     },
     {
@@ -78,6 +81,7 @@ const es: typeof en = {
       heading: 'Si es del personal de una parroquia',
       paragraphs: [
         'Se guardan para la parroquia su función, lo que escribe y sube, y un registro de sus cambios. La oficina guarda su sesión y sus borradores en su navegador. Los horarios, los boletines publicados y sus fotografías son públicos.',
+        'Si indica que trabaja en una parroquia, la editorial ve el nombre, el cargo y el teléfono que usted da, y las direcciones de su cuenta, y los comprueba con la parroquia. Su solicitud se borra 90 días después de la respuesta. Los administradores de la parroquia ven el correo con el que usted se unió al personal, o su número si no tenía correo.',
       ],
     },
     {

@@ -1,11 +1,21 @@
-import { limits, type NewStaffMember, type StaffMember } from '@parish/contract';
+import {
+  appointedAddress,
+  limits,
+  type NewStaffMember,
+  type StaffMember,
+  type StaffRole,
+} from '@parish/contract';
+import type { Insertable } from 'kysely';
 import type { Context } from '../../context';
+import type { Grants } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import { reserveAccount } from '../accounts/reserve-account';
 import { recordActivity } from '../activity/record-activity';
+import { startChecklist } from '../checklist/checklist';
 import { changeParish } from '../parishes/change-parish';
 import { getParish } from '../parishes/get-parish';
 import type { Caller } from '../sign-in/sessions';
+import { inviteStaff } from './invitations';
 
 type Appointer = Pick<Caller, 'isPublisher'>;
 
@@ -15,7 +25,7 @@ export async function listStaff(context: Context, parishId: string): Promise<Sta
   return selectStaff(context, parishId).orderBy('role').orderBy('appointedEmail').execute();
 }
 
-/** Appointing someone again changes their role. */
+/** Appointing someone again changes their role, and sends no second invitation. */
 export function appointStaff(
   context: Context,
   appointer: Appointer,
@@ -24,30 +34,64 @@ export function appointStaff(
 ): Promise<StaffMember> {
   return changeStaff(context, appointer, parishId, async (transaction) => {
     const userId = await findAppointee(transaction, parishId, email);
-    const staff = selectStaff(transaction, parishId);
 
-    const others = await staff.where('grants.userId', '!=', userId).execute();
-    if (others.length >= limits.staffPerParish) {
-      throw new Refusal('staff_full', `A parish can have ${limits.staffPerParish} staff at most`);
-    }
-
-    await transaction.db
-      .insertInto('grants')
-      .values({ userId, parishId, role, appointedEmail: email })
-      .onConflict((conflict) =>
-        conflict.columns(['userId', 'parishId']).doUpdateSet({ role, appointedEmail: email }),
-      )
-      .execute();
-
-    await recordActivity(transaction, {
+    const { member, isNew } = await saveGrant(transaction, {
       parishId,
-      action: `appointed the ${role}`,
-      subject: email,
-      personId: userId,
+      userId,
+      role,
+      appointedEmail: email,
+      appointedByPublisher: appointer.isPublisher,
     });
 
-    return staff.where('grants.userId', '=', userId).executeTakeFirstOrThrow();
+    if (isNew) await inviteStaff(transaction, parishId, userId);
+    return member;
   });
+}
+
+export function changeRole(
+  context: Context,
+  appointer: Appointer,
+  { parishId, userId, role }: { parishId: string; userId: string; role: StaffRole },
+): Promise<StaffMember> {
+  return changeStaff(context, appointer, parishId, async (transaction) => {
+    const { email, phone } = await selectStaff(transaction, parishId)
+      .where('grants.userId', '=', userId)
+      .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This person is not on the staff'));
+
+    const grant = { parishId, userId, role, appointedEmail: email, appointedPhone: phone };
+    return (await saveGrant(transaction, grant)).member;
+  });
+}
+
+/** Adds a grant or changes its role. Call it within `changeParish`. */
+export async function saveGrant(transaction: Context, grant: Insertable<Grants>) {
+  const { parishId, userId, role, appointedEmail } = grant;
+  const staff = selectStaff(transaction, parishId);
+
+  const before = await staff.execute();
+  const isNew = before.every((member) => member.userId !== userId);
+  if (isNew && before.length >= limits.staffPerParish) {
+    throw new Refusal('staff_full', `A parish can have ${limits.staffPerParish} staff at most`);
+  }
+
+  await transaction.db
+    .insertInto('grants')
+    .values(grant)
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'parishId']).doUpdateSet({ role, appointedEmail }),
+    )
+    .execute();
+  if (before.length === 0) await startChecklist(transaction, parishId);
+
+  const member = await staff.where('grants.userId', '=', userId).executeTakeFirstOrThrow();
+  await recordActivity(transaction, {
+    parishId,
+    action: `appointed the ${role}`,
+    subject: appointedAddress(member),
+    personId: userId,
+  });
+
+  return { member, isNew };
 }
 
 export function removeStaff(
@@ -61,14 +105,14 @@ export function removeStaff(
       .deleteFrom('grants')
       .where('parishId', '=', parishId)
       .where('userId', '=', userId)
-      .returning('appointedEmail')
+      .returning(['appointedEmail as email', 'appointedPhone as phone'])
       .executeTakeFirst();
     if (!removed) return;
 
     await recordActivity(transaction, {
       parishId,
       action: 'removed from the staff',
-      subject: removed.appointedEmail,
+      subject: appointedAddress(removed),
       personId: userId,
     });
   });
@@ -123,6 +167,6 @@ function selectStaff({ db }: Context, parishId: string) {
     )
     .leftJoin('users as member', 'member.id', 'favorites.userId')
     .select(['grants.userId as id', 'grants.userId', 'grants.parishId', 'role'])
-    .select(['appointedEmail as email', 'member.displayName'])
+    .select(['appointedEmail as email', 'appointedPhone as phone', 'member.displayName'])
     .where('grants.parishId', '=', parishId);
 }

@@ -1,8 +1,18 @@
-import { Done, IdParams, NewStaffMember, PersonParams, Staff, StaffMember } from '@parish/contract';
+import {
+  Done,
+  IdParams,
+  NewStaffMember,
+  PersonParams,
+  RoleChange,
+  Staff,
+  StaffMember,
+} from '@parish/contract';
+import { Invitations, PageQuery } from '@parish/contract/office';
 import type { Context } from '../../context';
 import { authored, callerOf } from '../../http/access';
 import type { Api } from '../../http/api';
-import { appointStaff, listStaff, removeStaff } from './grants';
+import { appointStaff, changeRole, listStaff, removeStaff } from './grants';
+import { inviteAgain, listInvitations } from './invitations';
 
 export function staffRoutes(api: Api, context: Context): void {
   api.get(
@@ -19,7 +29,8 @@ export function staffRoutes(api: Api, context: Context): void {
     {
       config: { access: 'admin-or-publisher' },
       schema: {
-        summary: 'Appoint someone, also before their first sign-in, or change their role',
+        summary:
+          'Appoint and invite someone, also before their first sign-in, or change their role',
         params: IdParams,
         body: NewStaffMember,
         response: { 200: StaffMember },
@@ -27,6 +38,25 @@ export function staffRoutes(api: Api, context: Context): void {
     },
     (request) =>
       appointStaff(authored(context, request), callerOf(request), request.params.id, request.body),
+  );
+
+  api.put(
+    '/v1/parishes/:id/staff/:userId',
+    {
+      config: { access: 'admin-or-publisher' },
+      schema: {
+        summary: "Change someone's role",
+        params: PersonParams,
+        body: RoleChange,
+        response: { 200: StaffMember },
+      },
+    },
+    (request) =>
+      changeRole(authored(context, request), callerOf(request), {
+        parishId: request.params.id,
+        userId: request.params.userId,
+        role: request.body.role,
+      }),
   );
 
   api.delete(
@@ -42,6 +72,31 @@ export function staffRoutes(api: Api, context: Context): void {
         request.params.id,
         request.params.userId,
       );
+      return {};
+    },
+  );
+
+  api.get(
+    '/v1/publisher/invitations',
+    {
+      config: { access: 'publisher' },
+      schema: {
+        summary: 'Staff whom the publisher appointed and who have not yet signed in',
+        querystring: PageQuery,
+        response: { 200: Invitations },
+      },
+    },
+    ({ query }) => listInvitations(context, query),
+  );
+
+  api.post(
+    '/v1/parishes/:id/staff/:userId/invitations',
+    {
+      config: { access: 'publisher' },
+      schema: { summary: 'Invite someone again', params: PersonParams, response: { 200: Done } },
+    },
+    async (request) => {
+      await inviteAgain(authored(context, request), request.params.id, request.params.userId);
       return {};
     },
   );

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type NewTimeReport, type TimeReport } from '@parish/contract';
-import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
-import type { TimeReports } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import { changeParish } from '../parishes/change-parish';
+import { tellStaffOfReport } from './tell-staff';
+import { listWaitingReports, toTimeReport } from './waiting-reports';
 
 /** Sending the same id again makes no second report. */
 export function reportTimes(
@@ -15,34 +15,30 @@ export function reportTimes(
   return changeParish(context, parishId, async (transaction) => {
     const { db, clock } = transaction;
 
-    const others = await db
-      .selectFrom('timeReports')
-      .select('id')
+    // Someone whose reply was lost may have changed the words before sending again.
+    const repeated = await db
+      .updateTable('timeReports')
+      .set({ text })
+      .where('id', '=', id)
       .where('parishId', '=', parishId)
-      .where('doneAt', 'is', null)
-      .where('id', '!=', id)
-      .execute();
-    if (others.length >= limits.waitingReportsPerParish) {
+      .returningAll()
+      .executeTakeFirst();
+    if (repeated) return toTimeReport(repeated);
+
+    const waiting = await listWaitingReports(transaction, [parishId]);
+    if (waiting.length >= limits.waitingReportsPerParish) {
       throw new Refusal('too_often', 'Many reports about this parish are already waiting');
     }
 
-    // Someone whose reply was lost may have changed the words before sending again.
     const report = await db
       .insertInto('timeReports')
       .values({ id, parishId, text, reportedAt: clock.now() })
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet({ text }).where('timeReports.parishId', '=', parishId),
-      )
+      .onConflict((conflict) => conflict.doNothing())
       .returningAll()
       .executeTakeFirst();
     if (!report) throw new Refusal('conflict', 'A report about another parish has this id');
 
+    await tellStaffOfReport(transaction, report);
     return toTimeReport(report);
   });
-}
-
-export function toTimeReport(report: Selectable<TimeReports>): TimeReport {
-  const { id, parishId, text, reportedAt } = report;
-
-  return { id, parishId, text, reportedAt: reportedAt.toISOString() };
 }
