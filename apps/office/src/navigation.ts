@@ -1,3 +1,4 @@
+import type { WaitingCounts } from '@parish/contract/office';
 import type { IconType } from 'react-icons';
 import * as icons from 'react-icons/io5';
 
@@ -6,9 +7,18 @@ export interface NavigationItem {
   /** Relative to the desk. */
   path: string;
   icon: IconType;
+  /** The publisher's queue whose count stands beside the label. */
+  queue?: keyof WaitingCounts;
 }
 
 // A desk opens on the first page of its list.
+
+/** Leads an admin's list until the checklist is done or put away. */
+export const checklistItem: NavigationItem = {
+  label: 'Getting started',
+  path: 'start',
+  icon: icons.IoFlagOutline,
+};
 
 export const staffNavigation: NavigationItem[] = [
   { label: 'Bulletins', path: 'bulletins', icon: icons.IoNewspaperOutline },
@@ -32,4 +42,7 @@ export const publisherNavigation: NavigationItem[] = [
   { label: 'Art and photos', path: 'art', icon: icons.IoImagesOutline },
   { label: 'Lectionary text', path: 'lectionary', icon: icons.IoBookOutline },
   { label: 'Parishes', path: 'parishes', icon: icons.IoLocationOutline },
+  { label: 'Claims', path: 'claims', icon: icons.IoKeyOutline, queue: 'claims' },
+  { label: 'Reported times', path: 'reports', icon: icons.IoAlertCircleOutline, queue: 'reports' },
+  { label: 'Invitations', path: 'invitations', icon: icons.IoMailOutline },
 ];

@@ -3,6 +3,7 @@ import { ActivityPage } from './features/activity/activity-page';
 import { BulletinsPage } from './features/bulletins/bulletins-page';
 import { BulletinEditorPage } from './features/bulletins/editor-page';
 import { WordImportPage } from './features/bulletins/word-import-page';
+import { ChecklistPage } from './features/checklist/checklist-page';
 import { ChecksPage } from './features/checks/checks-page';
 import { ContactsPage } from './features/contacts/contacts-page';
 import { ImportContactsPage } from './features/contacts/import-contacts-page';
@@ -43,6 +44,7 @@ const staffRoutes: RouteObject[] = [
 
 /** Under /office/parishes/:parishId, for its admins. */
 const adminRoutes: RouteObject[] = [
+  { path: 'start', Component: ChecklistPage },
   { path: 'contacts', Component: ContactsPage },
   { path: 'contacts/import', Component: ImportContactsPage },
   { path: 'details', Component: DetailsPage },

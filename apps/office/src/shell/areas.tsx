@@ -1,11 +1,14 @@
 import { Navigate, Outlet, useParams } from 'react-router';
 import { useGrant } from '../data/use-grant';
 import { useUser } from '../data/use-user';
+import { Loading } from '../ui/loading';
 import { NoDeskPage, NotPermittedPage } from './dead-ends';
 import { useDesks } from './use-desks';
 
 export function FirstPage() {
-  const { desk } = useDesks();
+  const { desk, isLoading } = useDesks();
+  if (isLoading) return <Loading />;
+
   const first = desk?.items[0];
 
   return first ? <Navigate to={`${desk.path}/${first.path}`} replace /> : <NoDeskPage />;

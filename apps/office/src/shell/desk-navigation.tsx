@@ -2,6 +2,7 @@ import { NativeSelect, Text } from '@mantine/core';
 import { NavLink, useNavigate } from 'react-router';
 import classes from './shell.module.css';
 import { useDesks } from './use-desks';
+import { WaitingCount } from './waiting-count';
 
 export function DeskNavigation({ onNavigate }: { onNavigate: () => void }) {
   const { desks, desk } = useDesks();
@@ -24,7 +25,7 @@ export function DeskNavigation({ onNavigate }: { onNavigate: () => void }) {
         </Text>
       )}
 
-      {desk.items.map(({ label, path, icon: Icon }) => (
+      {desk.items.map(({ label, path, icon: Icon, queue }) => (
         <NavLink
           key={path}
           to={`${desk.path}/${path}`}
@@ -33,6 +34,7 @@ export function DeskNavigation({ onNavigate }: { onNavigate: () => void }) {
         >
           <Icon size={20} aria-hidden />
           {label}
+          {queue && <WaitingCount queue={queue} />}
         </NavLink>
       ))}
     </nav>

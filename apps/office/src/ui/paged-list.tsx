@@ -15,8 +15,10 @@ interface PagedListProps<Reply> {
   load: (query: PageQuery) => Promise<Reply>;
   searchLabel: string;
   noun: { one: string; many: string };
-  /** Shown when there is nothing to search. */
-  empty: ReactNode;
+  /** A control beside the search field. What it chooses belongs in `queryKey`. */
+  filter?: ReactNode;
+  /** Shown when there is nothing to search. Leave it out while the filter narrows the list. */
+  empty?: ReactNode;
   children: (reply: Reply) => ReactNode;
 }
 
@@ -26,12 +28,20 @@ export function PagedList<Reply extends { total: number }>({
   load,
   searchLabel,
   noun,
+  filter,
   empty,
   children,
 }: PagedListProps<Reply>) {
   const [typed, setTyped] = useState('');
   const [page, setPage] = useState(1);
   const [q] = useDebouncedValue(typed.trim(), 200);
+
+  // Another order or filter starts from the first page.
+  const [pagedKey, setPagedKey] = useState(queryKey.join());
+  if (pagedKey !== queryKey.join()) {
+    setPagedKey(queryKey.join());
+    setPage(1);
+  }
 
   const query = useQuery({
     queryKey: [...queryKey, q, page],
@@ -44,11 +54,11 @@ export function PagedList<Reply extends { total: number }>({
   // The last row of the last page was removed.
   if (query.data && page > lastPage) setPage(lastPage);
 
-  if (query.isSuccess && !query.isPlaceholderData && total === 0 && q === '') return empty;
+  if (empty && query.isSuccess && !query.isPlaceholderData && total === 0 && q === '') return empty;
 
   return (
     <Stack>
-      <Group justify="space-between" align="flex-end">
+      <Group align="flex-end">
         <TextInput
           type="search"
           label={searchLabel}
@@ -61,7 +71,8 @@ export function PagedList<Reply extends { total: number }>({
             setPage(1);
           }}
         />
-        <Text role="status" c="dimmed">
+        {filter}
+        <Text role="status" c="dimmed" ml="auto">
           {query.data && `${figure(total)} ${total === 1 ? noun.one : noun.many}`}
         </Text>
       </Group>

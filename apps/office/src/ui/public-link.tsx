@@ -1,7 +1,13 @@
 import { Anchor, Button, CopyButton, Group, Text } from '@mantine/core';
 
+interface PublicLinkProps {
+  label: string;
+  path: string;
+  onCopy?: () => void;
+}
+
 /** An address on this server that anyone can open, ready to paste elsewhere. */
-export function PublicLink({ label, path }: { label: string; path: string }) {
+export function PublicLink({ label, path, onCopy }: PublicLinkProps) {
   const url = window.location.origin + path;
 
   return (
@@ -14,7 +20,14 @@ export function PublicLink({ label, path }: { label: string; path: string }) {
       </div>
       <CopyButton value={url}>
         {({ copied, copy }) => (
-          <Button variant="default" flex="none" onClick={copy}>
+          <Button
+            variant="default"
+            flex="none"
+            onClick={() => {
+              copy();
+              onCopy?.();
+            }}
+          >
             {copied ? 'Copied' : 'Copy link'}
           </Button>
         )}

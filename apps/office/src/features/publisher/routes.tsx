@@ -13,6 +13,9 @@ import { ParishPage } from './parishes/parish-page';
 import { ParishesPage } from './parishes/parishes-page';
 import { PrayerPage } from './prayers/prayer-page';
 import { PrayersPage } from './prayers/prayers-page';
+import { ClaimsPage } from './queues/claims-page';
+import { InvitationsPage } from './queues/invitations-page';
+import { ReportsPage } from './queues/reports-page';
 
 const routes: RouteObject[] = [
   { path: 'devotionals', Component: PlannerPage },
@@ -33,6 +36,9 @@ const routes: RouteObject[] = [
   { path: 'parishes/import', Component: ImportDirectoryPage },
   { path: 'parishes/new', Component: NewParishPage },
   { path: 'parishes/:id', Component: ParishPage },
+  { path: 'claims', Component: ClaimsPage },
+  { path: 'reports', Component: ReportsPage },
+  { path: 'invitations', Component: InvitationsPage },
   { path: '*', Component: NotFoundPage },
 ];
 

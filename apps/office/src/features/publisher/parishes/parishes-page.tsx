@@ -1,13 +1,22 @@
-import { Anchor, Badge, Button, Table } from '@mantine/core';
-import { addressOf } from '@parish/contract';
+import { Button, NativeSelect } from '@mantine/core';
+import { OverviewView } from '@parish/contract/office';
 import { Link } from 'react-router';
 import { useServices } from '../../../data/services';
 import { EmptyState } from '../../../ui/empty-state';
 import { Page } from '../../../ui/page';
 import { PagedList } from '../../../ui/paged-list';
+import { OverviewTable } from './overview-table';
+import { useOverviewView } from './use-overview-view';
+
+const staffChoices = [
+  { value: 'any', label: 'All parishes' },
+  { value: 'with', label: 'With staff' },
+  { value: 'without', label: 'Without staff' },
+];
 
 export function ParishesPage() {
   const { api } = useServices();
+  const { view, changeView } = useOverviewView();
 
   return (
     <Page
@@ -24,43 +33,29 @@ export function ParishesPage() {
       }
     >
       <PagedList
-        queryKey={['publisher', 'parishes']}
-        load={api.listDirectory}
+        queryKey={['publisher', 'parishes', view.staff, view.sort, view.order]}
+        load={(query) => api.listDirectory({ ...query, ...view })}
         searchLabel="Search by name, city or ZIP"
         noun={{ one: 'parish', many: 'parishes' }}
+        filter={
+          <NativeSelect
+            label="Show"
+            data={staffChoices}
+            value={view.staff}
+            onChange={({ currentTarget }) =>
+              changeView({ staff: OverviewView.shape.staff.parse(currentTarget.value) })
+            }
+          />
+        }
         empty={
-          <EmptyState title="No parishes yet">
-            Add one, or import a whole directory from a spreadsheet.
-          </EmptyState>
+          view.staff === 'any' && (
+            <EmptyState title="No parishes yet">
+              Add one, or import a whole directory from a spreadsheet.
+            </EmptyState>
+          )
         }
       >
-        {({ parishes }) => (
-          <Table layout="fixed">
-            <Table.Thead>
-              <Table.Tr>
-                <Table.Th w="40%">Parish</Table.Th>
-                <Table.Th>Address</Table.Th>
-                <Table.Th w="5rem">Staff</Table.Th>
-              </Table.Tr>
-            </Table.Thead>
-            <Table.Tbody>
-              {parishes.map((parish) => (
-                <Table.Tr key={parish.id}>
-                  <Table.Td>
-                    <Anchor component={Link} to={parish.id} underline="hover" mr="xs">
-                      {parish.name}
-                    </Anchor>
-                    {parish.closed && <Badge color="yellow">Closed</Badge>}
-                  </Table.Td>
-                  <Table.Td>{addressOf(parish)}</Table.Td>
-                  <Table.Td c="dimmed">
-                    {parish.staffCount === 0 ? 'None' : parish.staffCount}
-                  </Table.Td>
-                </Table.Tr>
-              ))}
-            </Table.Tbody>
-          </Table>
-        )}
+        {({ parishes }) => <OverviewTable parishes={parishes} />}
       </PagedList>
     </Page>
   );
