@@ -5,19 +5,14 @@ import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { csv, xlsx } from '../../support/spreadsheets';
 import { startTestServer } from '../../support/test-server';
+import { directoryOf, header } from './directory';
 
 const { context, given, guest, stop } = await startTestServer();
 const { api } = await given.publisher();
 afterAll(stop);
 beforeEach(given.noParishes);
 
-const header = 'ID,Name,Street,City,State,ZIP,Latitude,Longitude';
-const send = (...rows) => api.importDirectory(csv(header, ...rows));
-
-async function allParishes() {
-  const { parishes } = await api.listDirectory();
-  return Promise.all(parishes.map(({ id }) => guest.getParish(id)));
-}
+const { send, allParishes } = directoryOf(api);
 
 async function isWaitingForLock() {
   const { rows } = await sql`
@@ -69,18 +64,20 @@ test.each([
 });
 
 test.each([
+  ['Blakely,GA,,31.384,-84.933', 'America/New_York'],
+  ['Texico,NM,,34.391,-103.048', 'America/Denver'],
+])('%s is on its own side of the time-zone border', async (place, timezone) => {
+  await send(`,St. Ann,1 Elm St,${place}`);
+
+  expect(await allParishes()).toMatchObject([{ timezone }]);
+});
+
+test.each([
   [',,1 Elm St,Waco,TX,76701,,', 'No name'],
-  [',St. Ann,1 Elm St,Waco,Texs,76701,,', '"Texs" is not a state'],
-  [',St. Ann,1 Elm St,Waco,TX,,0,0', 'No latitude and longitude, and no known ZIP code'],
-  [',St. Ann,1 Elm St,Waco,TX,76701,north,-97', '"north" is not a latitude'],
-  [',St. Ann,1 Elm St,Waco,TX,76701,31,97', 'The position 31, 97 is outside the United States'],
+  [',St. Ann,1 Elm St,Waco,Texs,,,', 'No state. "Texs" is not a state'],
+  [',St. Ann,1 Elm St,Wako,TX,,0,0', 'No position, and no known ZIP code or town'],
 ])('%s is skipped: %s', async (row, reason) => {
-  expect(await send(row)).toEqual({
-    added: 0,
-    updated: 0,
-    unchanged: 0,
-    skipped: [{ row: 2, reason }],
-  });
+  expect(await send(row)).toMatchObject({ added: 0, skipped: [{ row: 2, reason }] });
 });
 
 test('a preview stores nothing', async () => {
@@ -123,12 +120,15 @@ test("a repeat is matched by the file's id, though its name and street changed",
   expect(await allParishes()).toMatchObject([{ name: 'Holy Family', street: '9 Oak St' }]);
 });
 
-test("another list's use of the same id does not overwrite a parish", async () => {
+test("another list's use of the same id costs the id, and overwrites no parish", async () => {
   await send('7,St. Ann,1 Elm St,Waco,TX,76701,,');
 
-  const { skipped } = await send('7,St. Paul,9 Oak St,Reno,NV,89501,,');
+  const report = await send('7,St. Paul,9 Oak St,Reno,NV,89501,,');
 
-  expect(skipped).toEqual([{ row: 2, reason: 'Its id belongs to St. Ann in Waco' }]);
+  expect(report).toMatchObject({
+    added: 1,
+    leftOut: [{ row: 2, column: 'ID', reason: 'This ID belongs to St. Ann in Waco' }],
+  });
 });
 
 test('blank cells in a repeat blank nothing', async () => {
@@ -165,6 +165,25 @@ test('a repeat updates a parish but keeps the name that its staff gave it', asyn
   expect(await allParishes()).toMatchObject([{ name: 'Santa Ana', city: 'Waco' }]);
 });
 
+test("a repeat keeps the publisher's correction", async () => {
+  await send(',St. Ann,1 Elm St,Wako,TX,76701,,');
+  const [parish] = await allParishes();
+  await api.editParish(parish.id, { ...parish, city: 'Waco', version: 1 });
+
+  await send(',St. Ann,1 Elm St,Wako,TX,76701,,');
+
+  expect(await allParishes()).toMatchObject([{ city: 'Waco' }]);
+});
+
+test('a parish that was added by hand and renamed is known by its first name', async () => {
+  const parish = await given.parish({ name: 'St. Ann', street: '1 Elm St' });
+  await api.editParish(parish.id, { ...parish, name: 'Holy Family' });
+
+  await send(',St. Ann,1 Elm St,Springfield,IL,62704,,');
+
+  expect(await allParishes()).toMatchObject([{ name: 'Holy Family' }]);
+});
+
 test('an admin whose form was open during an import is told of the change', async () => {
   await send(',St. Ann,1 Elm St,Wako,TX,76701,,');
   const [parish] = await allParishes();
@@ -184,7 +203,7 @@ test('only a parish that the file changes counts as updated', async () => {
     '8,St. Paul,9 Oak St,Waco,TX,76701,,',
   );
 
-  expect(report).toEqual({ added: 0, updated: 1, unchanged: 1, skipped: [] });
+  expect(report).toMatchObject({ added: 0, updated: 1, unchanged: 1, skipped: [] });
 });
 
 test('every batch of a long file is stored', async () => {
@@ -210,7 +229,7 @@ test('an import does not write over an edit that is saved while it runs', async 
   const [parish] = await allParishes();
   const db = await context.db.startTransaction().execute();
   const edit = { ...parish, name: 'Santa Ana', version: 1 };
-  await editParish({ ...context, db }, { role: 'admin' }, parish.id, ParishEdit.parse(edit));
+  await editParish({ ...context, db }, parish.id, ParishEdit.parse(edit));
 
   const importing = send(',St. Ann,1 Elm St,Waco,TX,76701,,').catch((error) => error);
   await expect.poll(isWaitingForLock, { timeout: 10_000 }).toBe(true);

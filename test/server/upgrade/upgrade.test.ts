@@ -30,8 +30,13 @@ afterAll(async () => {
   await dropScratchDatabase(DATABASE_URL);
 });
 
+// directory.test.ts follows these to their new places.
+const movedColumns = ['directoryId', 'directoryKey', 'staffEdited'];
+const withoutMoved = (row) =>
+  Object.fromEntries(Object.entries(row).filter(([column]) => !movedColumns.includes(column)));
+
 test.each(stored)('an upgrade keeps %s whole', async (table, rows) => {
-  expect(await rowsOf(table)).toMatchObject(rows);
+  expect(await rowsOf(table)).toMatchObject(rows.map(withoutMoved));
 });
 
 test('a Mass that was moved before an upgrade is found nearby after it', async () => {

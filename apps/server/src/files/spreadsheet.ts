@@ -26,6 +26,9 @@ export interface Spreadsheet {
   columns: ColumnReading[];
 }
 
+/** A column's name, or several of which one will do. */
+type RequiredColumn = string | string[];
+
 /** One way to read a file: a workbook's sheet, or a CSV file under one delimiter. */
 interface Table {
   sheetName?: string;
@@ -46,7 +49,7 @@ const noBreakSpace = '\u00A0';
 /** The rows of a CSV or .xlsx file below its header: the first row to name every required column. */
 export async function readSpreadsheet(
   bytes: Uint8Array,
-  required: string[],
+  required: RequiredColumn[],
   known?: KnownColumns,
 ): Promise<SpreadsheetRow[]> {
   const { rows } = await readRowsAndColumns(bytes, required, known);
@@ -57,7 +60,7 @@ export async function readSpreadsheet(
 /** The same rows, for an import that also reports how it read the columns. */
 export async function readRowsAndColumns(
   bytes: Uint8Array,
-  required: string[],
+  required: RequiredColumn[],
   known?: KnownColumns,
 ): Promise<Spreadsheet> {
   if (bytes.length > limits.spreadsheetMegabytes * 1024 * 1024) {
@@ -111,14 +114,21 @@ async function tablesIn(bytes: Uint8Array): Promise<Table[]> {
   );
 }
 
-function findHeader(tables: Table[], required: string[], known: KnownColumns | undefined): Header {
+function findHeader(
+  tables: Table[],
+  required: RequiredColumn[],
+  known: KnownColumns | undefined,
+): Header {
   const headers: Header[] = [];
-  let fewestMissing = required;
+  const choices = required.map((names) => [names].flat());
+  let fewestMissing = choices;
 
   for (const table of tables) {
     for (const [index, record] of table.firstRecords.entries()) {
       const columns = placeColumns(record, known);
-      const missing = required.filter((name) => !columns.some(({ column }) => column === name));
+      const missing = choices.filter(
+        (names) => !columns.some(({ column }) => names.includes(column)),
+      );
 
       if (missing.length < fewestMissing.length) fewestMissing = missing;
       if (missing.length > 0) continue;
@@ -130,7 +140,8 @@ function findHeader(tables: Table[], required: string[], known: KnownColumns | u
   // A title such as "Email" can pass for a header, but the real one names more columns.
   const [best] = headers.sort((a, b) => b.columns.length - a.columns.length);
   if (!best) {
-    throw new Refusal('bad_input', `The file has no column headed: ${fewestMissing.join(', ')}.`);
+    const missing = fewestMissing.map((names) => names.join(' or ')).join(', ');
+    throw new Refusal('bad_input', `The file has no column headed: ${missing}.`);
   }
 
   const sheetNames = new Set(headers.map(({ table }) => table.sheetName));

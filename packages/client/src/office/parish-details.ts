@@ -1,4 +1,4 @@
-import { StaffParish, type ParishEdit } from '@parish/contract/office';
+import { PlaceCheck, StaffParish, type ParishEdit, type PlaceQuery } from '@parish/contract/office';
 import { z } from 'zod';
 import { path } from '../path';
 import type { Send } from '../send';
@@ -9,6 +9,9 @@ export function parishDetailRequests(send: Send) {
 
     editParish: (id: string, json: ParishEdit) =>
       send(path`/v1/parishes/${id}/details`, StaffParish, { method: 'put', json }),
+
+    checkPlace: (searchParams: PlaceQuery) =>
+      send('/v1/parishes/place-check', PlaceCheck, { searchParams }),
 
     /** A ZIP file. Years of pictures take as long as they take. */
     exportParish: (id: string) =>

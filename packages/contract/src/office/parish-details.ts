@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { Latitude, Longitude } from '../fields';
 import { Parish, ParishDetails } from '../parishes';
 import { StaffChurch } from './churches';
 
 export const StaffParish = Parish.extend({
   churches: z.array(StaffChurch),
+  /** False where the position is only the centre of the parish's ZIP or town. */
+  positionGiven: z.boolean(),
   version: z.number().int(),
 });
 export type StaffParish = z.infer<typeof StaffParish>;
@@ -13,3 +16,15 @@ export const ParishEdit = ParishDetails.extend({
   version: z.int32(),
 });
 export type ParishEdit = z.input<typeof ParishEdit>;
+
+export const PlaceQuery = ParishDetails.pick({ city: true, region: true, postalCode: true }).extend(
+  {
+    lat: Latitude.optional(),
+    lng: Longitude.optional(),
+  },
+);
+export type PlaceQuery = z.infer<typeof PlaceQuery>;
+
+/** `doubt` says what disagrees, as in "ZIP 76701 is in Texas, not Illinois". */
+export const PlaceCheck = z.object({ doubt: z.string().nullable() });
+export type PlaceCheck = z.infer<typeof PlaceCheck>;

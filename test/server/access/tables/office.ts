@@ -1,8 +1,9 @@
-import { closedToAllThree } from '../outcomes';
+import { closedToAllThree, signedInOnly } from '../outcomes';
 
 export const table = {
   'GET /v1/parishes/:id/activity': closedToAllThree,
   'GET /v1/parishes/:id/details': closedToAllThree,
   'PUT /v1/parishes/:id/details': closedToAllThree,
+  'GET /v1/parishes/place-check': signedInOnly,
   'GET /v1/parishes/:id/export': closedToAllThree,
 };

@@ -25,6 +25,7 @@ import * as unusedUploads from './023-unused-uploads';
 import * as lastingCounts from './024-lasting-counts';
 import * as listedTimes from './025-listed-times';
 import * as townsAndSearch from './026-towns-and-search';
+import * as directoryNames from './027-directory-names';
 import * as claims from './028-claims';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
@@ -55,5 +56,6 @@ export const migrations: Record<string, Migration> = {
   '024-lasting-counts': lastingCounts,
   '025-listed-times': listedTimes,
   '026-towns-and-search': townsAndSearch,
+  '027-directory-names': directoryNames,
   '028-claims': claims,
 };

@@ -2,7 +2,7 @@ import type { ChurchDetails } from '@parish/contract';
 import type { NewChurch } from '@parish/contract/office';
 import type { Database } from '../../db/database';
 import { Refusal } from '../../refusal';
-import { findCentre } from '../parishes/search/by-zip';
+import { centreOf, isAtCentreOfAnyZip } from '../parishes/place/zip-centres';
 
 /** The church with the position that was typed or, without one, at the centre of its ZIP. */
 export async function placeChurch(db: Database, church: NewChurch): Promise<ChurchDetails> {
@@ -21,26 +21,9 @@ export async function placeChurch(db: Database, church: NewChurch): Promise<Chur
 
 /** A position at the very centre of a ZIP was never typed, so it follows a change of ZIP. */
 export async function placeEditedChurch(db: Database, edit: NewChurch) {
-  const wasPlacedByZip = await isAtCentreOfAnyZip(db, edit);
+  const { lat, lng } = edit;
+  const hasPosition = typeof lat === 'number' && typeof lng === 'number';
+  const wasPlacedByZip = hasPosition && (await isAtCentreOfAnyZip(db, { lat, lng }));
 
   return placeChurch(db, wasPlacedByZip ? { ...edit, lat: null, lng: null } : edit);
-}
-
-async function isAtCentreOfAnyZip(db: Database, { lat, lng }: NewChurch): Promise<boolean> {
-  if (typeof lat !== 'number' || typeof lng !== 'number') return false;
-
-  const zip = await db
-    .selectFrom('zipCodes')
-    .select('zip')
-    .where('lat', '=', lat)
-    .where('lng', '=', lng)
-    .executeTakeFirst();
-
-  return zip !== undefined;
-}
-
-async function centreOf(db: Database, postalCode: string) {
-  const isZip = /^\d{5}(-\d{4})?$/.test(postalCode);
-
-  return isZip ? findCentre(db, postalCode.slice(0, 5)) : undefined;
 }

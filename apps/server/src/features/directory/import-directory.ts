@@ -4,9 +4,12 @@ import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/in-transaction';
 import { inBatches } from '../../files/in-batches';
-import { readSpreadsheet, type SpreadsheetRow } from '../../files/spreadsheet';
-import { findChanges, startComparison } from './find-changes';
+import { readRowsAndColumns, type Spreadsheet } from '../../files/spreadsheet';
+import { loadGazetteer } from '../parishes/place/gazetteer';
+import { saveNames } from './directory-names';
+import { findChanges } from './find-changes';
 import { directoryColumns } from './listing';
+import { matchRows, type DirectoryImport } from './match-rows';
 import { setProgress } from './progress';
 import { saveParishes, type ParishRow } from './stored-parishes';
 
@@ -17,6 +20,8 @@ interface Connections {
   outside: Context;
 }
 
+const requiredColumns = ['name', ['state', 'zip', 'street', 'latitude']];
+
 // Imports take turns: here so that one file is in memory, and by a lock among copies of the server.
 const inTurn = pLimit(1);
 
@@ -26,11 +31,11 @@ export function importDirectory(
   { dryRun }: { dryRun: boolean },
 ): Promise<ImportReport> {
   return inTurn(async () => {
-    const rows = await readSpreadsheet(bytes, ['name', 'state'], directoryColumns);
+    const sheet = await readRowsAndColumns(bytes, requiredColumns, directoryColumns);
 
     try {
       return await onTwoConnections(context, (connections) =>
-        importRows(connections, rows, dryRun),
+        importRows(connections, sheet, dryRun),
       );
     } finally {
       await setProgress(context, { done: 0, total: 0 });
@@ -52,21 +57,25 @@ function onTwoConnections(
 
 async function importRows(
   { transaction, outside }: Connections,
-  rows: SpreadsheetRow[],
+  { rows, columns }: Spreadsheet,
   dryRun: boolean,
 ) {
   await sql`select pg_advisory_xact_lock(hashtext('import directory'))`.execute(transaction.db);
 
-  const comparison = await startComparison(outside);
+  const run: DirectoryImport = {
+    report: { added: 0, updated: 0, unchanged: 0, skipped: [], leftOut: [], columns },
+    gazetteer: await loadGazetteer(outside.db),
+  };
+  const { matched, names } = await matchRows(outside, rows, run);
   let unsaved: ParishRow[] = [];
   let done = 0;
 
-  for await (const batch of inBatches(rows)) {
-    await setProgress(outside, { done, total: rows.length });
+  for await (const batch of inBatches(matched)) {
+    await setProgress(outside, { done, total: matched.length });
 
     // PostgreSQL stores the last batch while this one is compared.
     const saving = saveParishes(transaction, unsaved);
-    const comparing = findChanges(outside, comparison, batch);
+    const comparing = findChanges(outside, batch, run);
 
     // If one fails, the other must still end before its connection goes back to the pool.
     await Promise.allSettled([saving, comparing]);
@@ -77,7 +86,9 @@ async function importRows(
     done += batch.length;
   }
   await saveParishes(transaction, unsaved);
+  for await (const batch of inBatches(dryRun ? [] : names)) await saveNames(transaction, batch);
 
-  comparison.report.skipped.sort((a, b) => a.row - b.row);
-  return comparison.report;
+  run.report.skipped.sort((a, b) => a.row - b.row);
+  run.report.leftOut.sort((a, b) => a.row - b.row);
+  return run.report;
 }

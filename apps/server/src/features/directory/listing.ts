@@ -1,121 +1,157 @@
-import { limits, ParishDetails } from '@parish/contract';
-import { calendarRegions } from '@parish/liturgy/vocabulary';
+import type { SpreadsheetRow } from '../../files/spreadsheet';
 import { Refusal } from '../../refusal';
-import type { ParishColumns } from '../parishes/columns';
-import { readTimeZone } from '../parishes/read-time-zone';
-import { stateCodeOf } from '../parishes/states';
+import { directoryKeyOf } from '../parishes/directory-key';
+import type { Gazetteer } from '../parishes/place/gazetteer';
 import type { Position } from '../parishes/position';
+import {
+  isPlaceholder,
+  readCalendarRegion,
+  readDegrees,
+  readForeignPhone,
+  readId,
+  readLatitude,
+  readLine,
+  readName,
+  readPhone,
+  readState,
+  readWebAddress,
+  readZip,
+  readZone,
+  tidy,
+  type Reading,
+} from './cells';
+import { settlePlace } from './settle-place';
+import { splitAddress } from './split-address';
 
 export const directoryColumns = {
   id: ['parish id', 'church id', 'external id'],
   name: ['parish name', 'church name', 'parish', 'church'],
-  street: ['street address', 'address', 'address 1', 'address line 1'],
-  city: ['town'],
+  street: [
+    'street address',
+    'address',
+    'address 1',
+    'address line 1',
+    'full address',
+    'physical address',
+    'church address',
+    'parish address',
+  ],
+  city: ['town', 'city/town', 'city, state, zip', 'city, state'],
   state: ['state/province', 'state code', 'st', 'region'],
   zip: ['zip code', 'postal code', 'zip/postal code', 'postcode'],
   latitude: ['lat'],
   longitude: ['lng', 'lon', 'long'],
   timeZone: ['tz'],
   calendarRegion: [],
-  phone: ['phone number', 'telephone'],
-  website: ['url', 'web'],
+  phone: ['phone number', 'telephone', 'tel'],
+  website: ['url', 'web', 'web address', 'website url'],
   givingUrl: ['giving link'],
 };
 
-type Cells = Partial<Record<keyof typeof directoryColumns, string>>;
+type Column = keyof typeof directoryColumns;
 
-export type ParishFacts = Omit<ParishColumns, 'id'>;
+type Cells = Partial<Record<Column, string>>;
+
+/** A cell that was left out, wholly or in part, or is questioned. */
+interface CellFault {
+  column: Column;
+  reason: string;
+}
 
 export type Listing = ReturnType<typeof readListing>;
 
-/** What one row says of a parish. A blank cell is undefined. A refusal says why to skip the row. */
-export function readListing(cells: Cells) {
-  const { id, name, street, city, state, zip, timeZone } = cells;
+// Longer than any value that is kept. It bounds the work that one cell can cause.
+const longestCell = 2_001;
+
+/** What one row says of a parish. A cell that is blank or was left out is undefined. */
+export function readListing({ row, cells: rawCells }: SpreadsheetRow, gazetteer: Gazetteer) {
+  const filled = filledCells(rawCells);
+  const cells = { ...filled, ...splitAddress(filled, gazetteer.findZip) };
+  const { read, report, faults } = cellReader(cells);
+
+  const name = read('name', readName);
   if (!name) throw new Refusal('bad_input', 'No name');
 
-  if ([id, name, street, city, state].some((cell = '') => cell.length > limits.titleLength)) {
-    throw new Refusal('bad_input', `A cell is over ${limits.titleLength} characters long`);
-  }
-
-  const calendarRegion = readCalendarRegion(cells.calendarRegion);
+  const calendarRegion = read('calendarRegion', readCalendarRegion);
   const isAbroad = calendarRegion === 'general';
 
+  const street = read('street', readLine);
+  const written = {
+    city: read('city', readLine),
+    region: read('state', isAbroad ? readLine : readState),
+    postalCode: read('zip', isAbroad ? readLine : readZip),
+    position: positionOf(
+      read('latitude', isAbroad ? readLatitude : readDegrees),
+      read('longitude', readDegrees),
+    ),
+  };
+  if (!cells.latitude !== !cells.longitude) {
+    report(
+      cells.latitude ? 'latitude' : 'longitude',
+      'A position needs a latitude and a longitude',
+    );
+  }
+
+  // An earlier import may have known the parish by its street cell as it stands.
+  const streets = new Set([street, readLine(filled.street ?? '').value]);
+  const keys = [...streets].map((spelling) =>
+    directoryKeyOf({ ...written, name, street: spelling }),
+  );
+
   return {
-    directoryId: id?.replace(/^(\d+)\.0+$/, '$1'),
-    name: oneLine(name),
-    street: street && oneLine(street),
-    city: city && oneLine(city),
-    region: state && !isAbroad ? readState(state) : state,
-    postalCode: zip && !isAbroad ? readZip(zip) : zip,
-    position: readPosition(cells),
-    // "Central" or "CST" says less than the position does.
-    timezone: timeZone?.includes('/') ? readTimeZone(timeZone) : undefined,
+    row,
+    directoryId: read('id', readId),
+    keys,
+    name,
+    street,
+    ...(isAbroad ? written : settlePlace(gazetteer, { ...written, street }, report)),
+    /** The place as the row has it, before a wrong part was left out. */
+    written,
+    timezone: read('timeZone', readZone),
     calendarRegion,
-    phone: readExtra('phone', cells),
-    website: readExtra('website', cells),
-    givingUrl: readExtra('givingUrl', cells),
+    phone: read('phone', isAbroad ? readForeignPhone : readPhone),
+    website: read('website', readWebAddress),
+    givingUrl: read('givingUrl', readWebAddress),
+    faults,
   };
 }
 
-function oneLine(text: string): string {
-  return text.replace(/\s+/g, ' ');
+function filledCells(rawCells: SpreadsheetRow['cells']): Cells {
+  const cells: SpreadsheetRow['cells'] = {};
+
+  for (const [column, raw = ''] of Object.entries(rawCells)) {
+    const lineBreak = column === 'street' ? ', ' : ' ';
+    const text = tidy(raw.slice(0, longestCell).replace(/,? *\n+/g, lineBreak));
+
+    if (!isPlaceholder(text)) cells[column] = text;
+  }
+  return cells;
 }
 
-function isPlaceholder(text: string): boolean {
-  return /^(#?n\/?a|nan|none|null|unknown|-+)$/i.test(text);
+/** Reads a row's cells one by one, and gathers what is wrong with them. */
+function cellReader(cells: Cells) {
+  const faults: CellFault[] = [];
+
+  function report(column: Column, reason: string) {
+    faults.push({ column, reason });
+  }
+
+  function read<Value>(column: Column, readCell: (text: string) => Reading<Value>) {
+    const text = cells[column];
+    if (!text) return undefined;
+
+    const { value, fault } = readCell(text);
+    if (fault) report(column, fault);
+
+    return value;
+  }
+
+  return { read, report, faults };
 }
 
-function unreadable(text: string, expected: string): Refusal {
-  return new Refusal('bad_input', `"${text.slice(0, 100)}" is not ${expected}`);
-}
-
-function readCalendarRegion(text: string | undefined) {
-  const region = calendarRegions.find((known) => known === text?.toLowerCase());
-  if (text && !region) throw unreadable(text, `one of ${calendarRegions.join(', ')}`);
-
-  return region;
-}
-
-function readState(text: string): string {
-  const code = stateCodeOf(text);
-  if (!code) throw unreadable(text, 'a state');
-
-  return code;
-}
-
-/** A spreadsheet takes 01103 for a number and drops its zero. A ZIP+4 is cut to five digits. */
-function readZip(text: string): string | undefined {
-  if (isPlaceholder(text)) return undefined;
-
-  const digits = /^'?(\d{3,5})(?:[- ]?\d{4}|\.0+)?$/.exec(text)?.[1];
-  if (!digits) throw unreadable(text, 'a ZIP code');
-
-  return digits.padStart(5, '0');
-}
-
-function readPosition({ latitude, longitude }: Cells): Position | undefined {
-  if (!latitude || !longitude || isPlaceholder(latitude)) return undefined;
-
-  const lat = readDegrees(latitude, 90, 'a latitude');
-  const lng = readDegrees(longitude, 180, 'a longitude');
+function positionOf(lat: number | undefined, lng: number | undefined): Position | undefined {
+  if (lat === undefined || lng === undefined) return undefined;
 
   // Geocoders write zeros for an address that they could not find.
   return lat === 0 && lng === 0 ? undefined : { lat, lng };
-}
-
-function readDegrees(text: string, max: number, expected: string): number {
-  const degrees = Number(text.replace(',', '.').replace('−', '-'));
-  if (Number.isNaN(degrees) || Math.abs(degrees) > max) throw unreadable(text, expected);
-
-  return degrees;
-}
-
-function readExtra(field: 'phone' | 'website' | 'givingUrl', cells: Cells): string | undefined {
-  const text = cells[field];
-  if (!text || isPlaceholder(text)) return undefined;
-
-  const value = ParishDetails.shape[field].safeParse(text).data;
-  if (!value) throw unreadable(text, field === 'phone' ? 'a phone number' : 'a web address');
-
-  return value;
 }

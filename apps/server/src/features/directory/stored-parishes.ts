@@ -1,14 +1,13 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
-import { parishColumns } from '../parishes/columns';
+import { parishColumns, type ParishColumns } from '../parishes/columns';
 import { searchColumnsOf } from '../parishes/search/words';
-import type { ParishFacts } from './listing';
+
+export type ParishFacts = Omit<ParishColumns, 'id'> & { positionGiven: boolean };
 
 interface ListedParish {
   id: string;
-  directoryId: string | null;
-  directoryKey: string;
   facts: ParishFacts;
   /** One more than the version that the row was compared with. */
   version: number;
@@ -20,7 +19,7 @@ export type ParishRow = ReturnType<typeof toRow>;
 export async function loadParishes({ db }: Context, ids: string[]) {
   const parishes = await db
     .selectFrom('parishes')
-    .select([...parishColumns, 'staffEdited', 'directoryId', 'directoryKey', 'version'])
+    .select([...parishColumns, 'positionGiven', 'editedFields', 'version'])
     .where(sql<boolean>`id = any(${ids})`)
     .execute();
 
@@ -42,15 +41,17 @@ export async function saveParishes({ db }: Context, rows: ParishRow[]): Promise<
     where parishes.version < excluded.version
   `.execute(db);
 
-  if (Number(numAffectedRows) < rows.length) {
-    throw new Refusal(
-      'edited_meanwhile',
-      'A parish was edited during the import. Import the file again.',
-    );
-  }
+  if (Number(numAffectedRows) < rows.length) throw editedMeanwhile();
 }
 
-export function toRow({ id, directoryId, directoryKey, facts, version }: ListedParish) {
+export function editedMeanwhile(): Refusal {
+  return new Refusal(
+    'edited_meanwhile',
+    'A parish was edited during the import. Import the file again.',
+  );
+}
+
+export function toRow({ id, facts, version }: ListedParish) {
   const { searchName, searchPlace } = searchColumnsOf(facts);
 
   return {
@@ -63,13 +64,12 @@ export function toRow({ id, directoryId, directoryKey, facts, version }: ListedP
     postal_code: facts.postalCode,
     lat: facts.lat,
     lng: facts.lng,
+    position_given: facts.positionGiven,
     timezone: facts.timezone,
     calendar_region: facts.calendarRegion,
     phone: facts.phone,
     website: facts.website,
     giving_url: facts.givingUrl,
-    directory_id: directoryId,
-    directory_key: directoryKey,
     search_name: searchName,
     search_place: searchPlace,
   };

@@ -1,9 +1,9 @@
 import type { Parish } from '@parish/contract';
 import { calendarRegionOfState } from '@parish/liturgy/calendar';
 import type { Context } from '../../context';
-import { directoryKeyOf } from '../directory/directory-key';
 import type { ParishColumns } from './columns';
 import { getParish } from './get-parish';
+import { isAtCentreOfAnyZip } from './place/zip-centres';
 import { searchColumnsOf } from './search/words';
 
 type OptionalField = 'id' | 'calendarRegion' | 'phone' | 'website' | 'givingUrl';
@@ -13,6 +13,7 @@ export type NewParish = Omit<ParishColumns, OptionalField> &
 
 export async function addParish(context: Context, parish: NewParish): Promise<Parish> {
   const calendarRegion = parish.calendarRegion ?? calendarRegionOfState(parish.region);
+  const positionGiven = !(await isAtCentreOfAnyZip(context.db, parish));
 
   const { id } = await context.db
     .insertInto('parishes')
@@ -20,7 +21,7 @@ export async function addParish(context: Context, parish: NewParish): Promise<Pa
       ...parish,
       ...searchColumnsOf(parish),
       calendarRegion,
-      directoryKey: directoryKeyOf(parish),
+      positionGiven,
     })
     .returning('id')
     .executeTakeFirstOrThrow();

@@ -1,12 +1,26 @@
 import { IdParams } from '@parish/contract';
-import { ParishEdit, StaffParish } from '@parish/contract/office';
+import { ParishEdit, PlaceCheck, PlaceQuery, StaffParish } from '@parish/contract/office';
 import type { Context } from '../../context';
-import { authored, callerOf } from '../../http/access';
+import { authored } from '../../http/access';
 import type { Api } from '../../http/api';
 import { editParish } from './edit-parish';
 import { getParish } from './get-parish';
+import { checkPlace } from './place/check-place';
 
 export function parishDetailRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/place-check',
+    {
+      config: { access: 'signed-in' },
+      schema: {
+        summary: 'Whether a state, ZIP and position agree',
+        querystring: PlaceQuery,
+        response: { 200: PlaceCheck },
+      },
+    },
+    ({ query }) => checkPlace(context, query),
+  );
+
   api.get(
     '/v1/parishes/:id/details',
     {
@@ -31,7 +45,6 @@ export function parishDetailRoutes(api: Api, context: Context): void {
         response: { 200: StaffParish },
       },
     },
-    (request) =>
-      editParish(authored(context, request), callerOf(request), request.params.id, request.body),
+    (request) => editParish(authored(context, request), request.params.id, request.body),
   );
 }

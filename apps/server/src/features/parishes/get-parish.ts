@@ -25,7 +25,8 @@ const loadParish = prepare((db, given: Given<{ id: string; now: Date }>) => {
 
   return db
     .selectFrom('parishes')
-    .select([...parishColumns, 'timesConfirmedAt', 'timesListedAt', 'closedAt', 'version'])
+    .select([...parishColumns, 'positionGiven', 'closedAt', 'version'])
+    .select(['timesConfirmedAt', 'timesListedAt'])
     .select([jsonArrayFrom(churches).as('churches'), confirmedDays.as('confirmedDays')])
     .select(jsonArrayFrom(standingNotes).as('standingNotes'))
     .select([hasStaff.as('hasStaff'), massTimesUnknown.as('massTimesUnknown')])

@@ -6,6 +6,10 @@ export interface Position {
   lng: number;
 }
 
+export function isSamePosition(a: Position, b: Position): boolean {
+  return a.lat === b.lat && a.lng === b.lng;
+}
+
 export type PositionOperand = Record<keyof Position, Operand<number>>;
 
 /** Kilometres from a position to the parish, as the crow flies, to the nearest ten metres. */

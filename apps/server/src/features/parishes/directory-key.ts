@@ -1,6 +1,6 @@
-import { phraseOf, plainWords, withoutFillers } from '../parishes/search/words';
+import { phraseOf, plainWords, withoutFillers } from './search/words';
 
-interface Address {
+export interface Address {
   name: string;
   street?: string | undefined;
   city?: string | undefined;
