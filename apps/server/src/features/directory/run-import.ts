@@ -1,0 +1,50 @@
+import type { ImportReport } from '@parish/contract/office';
+import { sql } from 'kysely';
+import pLimit from 'p-limit';
+import type { Context } from '../../context';
+import { inTransaction } from '../../db/in-transaction';
+import { setProgress } from './progress';
+
+export interface Connections {
+  /** Stores the import: all of it, or none. */
+  transaction: Context;
+  /** Reads the parishes as they were, and writes progress where others can see it. */
+  outside: Context;
+}
+
+// Imports take turns: here so that one file is in memory, and by a lock among copies of the server.
+const inTurn = pLimit(1);
+
+/** Runs one of the publisher's imports in its turn. */
+export function runImport<Contents>(
+  context: Context,
+  read: () => Promise<Contents>,
+  work: (connections: Connections, contents: Contents) => Promise<ImportReport>,
+): Promise<ImportReport> {
+  return inTurn(async () => {
+    const contents = await read();
+
+    try {
+      return await onTwoConnections(context, async (connections) => {
+        const { db } = connections.transaction;
+        await sql`select pg_advisory_xact_lock(hashtext('import directory'))`.execute(db);
+
+        return work(connections, contents);
+      });
+    } finally {
+      await setProgress(context, { done: 0, total: 0 });
+    }
+  });
+}
+
+/** Both are taken before any lock. Later, saves that wait for the import may hold the whole pool. */
+function onTwoConnections(
+  context: Context,
+  work: (connections: Connections) => Promise<ImportReport>,
+) {
+  return context.db.connection().execute((db) => {
+    const outside = { ...context, db };
+
+    return inTransaction(context, (transaction) => work({ transaction, outside }));
+  });
+}
