@@ -34,9 +34,14 @@ async function readSheets(task: WorkbookTask): Promise<WorkbookAnswer> {
 }
 
 function toRecord(row: Row): string[] {
-  return row.map((cell) =>
-    cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? ''),
-  );
+  return row.map((cell) => (cell instanceof Date ? dateOrTimeOf(cell) : String(cell ?? '')));
+}
+
+/** Excel keeps a time of day as a fraction of its calendar's first day, in 1899 or 1904. */
+function dateOrTimeOf(cell: Date): string {
+  const toTheMinute = new Date(Math.round(cell.getTime() / 60_000) * 60_000).toISOString();
+
+  return toTheMinute < '1904-01-02' ? toTheMinute.slice(11, 16) : toTheMinute.slice(0, 10);
 }
 
 /** The reader fills in every blank up to the furthest cell, so one stray cell could fill memory. */
