@@ -36,6 +36,7 @@ import { prayerRoutes } from './features/prayers/routes';
 import { publicPageRoutes } from './features/public-pages/routes';
 import { readingPublisherRoutes } from './features/readings/publisher-routes';
 import { readingRoutes } from './features/readings/routes';
+import { regularTimeRoutes } from './features/regular-times/routes';
 import { scheduleCheckRoutes } from './features/schedule-checks/routes';
 import { signInRoutes } from './features/sign-in/routes';
 import { staffRoutes } from './features/staff/routes';
@@ -82,6 +83,7 @@ export async function createApp(context: Context): Promise<Api> {
   publicPageRoutes(api, context);
   readingPublisherRoutes(api, context);
   readingRoutes(api, context);
+  regularTimeRoutes(api, context);
   sendingRoutes(api, context);
   scheduleCheckRoutes(api, context);
   signInRoutes(api, context);

@@ -85,12 +85,18 @@ const particular = {
   'POST /v1/auth/sessions': proofOf('signInProof'),
   'POST /v1/me/addresses': proofOf('addressProof'),
   '/delete-account': { address: newEmail, ...proofOf('deletionProof') },
+  'PUT /v1/parishes/:id/schedule': {
+    start: '09:00',
+    end: '10:00',
+    version: async ({ caller, parish }) => (await caller.api.getSchedule(parish.id)).version,
+  },
   '/twilio/': { MessageStatus: 'failed', ErrorCode: '21610', Body: 'STOP', OptOutType: 'STOP' },
   '/unsubscribe/': { userId: ({ caller }) => caller.id, signature: (scene) => scene.signature() },
 
   'POST /v1/parishes/:id/images': { file: (scene) => scene.photo() },
   'POST /v1/publisher/images': { file: (scene) => scene.photo() },
   '/events/import': { file: icalendar(sundayMass, fishFry) },
+  '/schedule/import': { file: 'Sat 4pm; Sun 8, 10:30 (Spanish)' },
   '/contacts/import': { file: () => xlsx([['Email'], [newEmail()]]) },
   'POST /v1/parishes/import': {
     file: csv('Name,Street,City,State,ZIP', 'St. Ann,1 Elm Street,Springfield,IL,62704'),

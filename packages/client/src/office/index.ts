@@ -8,6 +8,7 @@ import { contactRequests } from './contacts';
 import { parishDetailRequests } from './parish-details';
 import { publisherRequests } from './publisher';
 import { queueRequests } from './queues';
+import { scheduleRequests } from './schedule';
 import { wordImportRequests } from './word-import';
 
 /** The phone's client, plus the requests that only the office makes and the phone never bundles. */
@@ -24,6 +25,7 @@ export function createOfficeClient(connection: Connection) {
     ...parishDetailRequests(send),
     ...publisherRequests(send),
     ...queueRequests(send),
+    ...scheduleRequests(send),
     ...wordImportRequests(send),
   };
 }

@@ -12,4 +12,5 @@ export * from './paging';
 export * from './parish-details';
 export * from './plain-message';
 export * from './queues';
+export * from './schedule';
 export * from './word-import';

@@ -5,6 +5,7 @@ import type { Database } from '../../db/database';
 import { inBatches } from '../../files/in-batches';
 import { markRevised } from '../events/revise-event';
 import { findEvent, toStaffEvent } from '../events/stored-event';
+import { yieldListedTimes } from '../regular-times/yield-to-staff';
 import { mergeEvent } from './merge-event';
 import type { Destination, Plan, Update } from './plan-import';
 import { BeforeHold, DateChange, type SourceEvent } from './source-event';
@@ -30,6 +31,7 @@ export async function applyPlan(context: Context, destination: Destination, plan
   for (const update of plan.holdAgain) await holdAgain(context, update);
   await remember(db, destination, [...plan.update, ...plan.hold, ...plan.holdDates]);
   await publishEvents(context, destination, plan.publish);
+  await yieldListedTimes(context, parishId);
 }
 
 export async function publishEvents(

@@ -7,6 +7,7 @@ import { recordActivity } from '../activity/record-activity';
 import { nextStarts } from '../events/recurrence';
 import { changeParish } from '../parishes/change-parish';
 import { getParish } from '../parishes/get-parish';
+import { yieldListedTimes } from '../regular-times/yield-to-staff';
 import { publishEvents } from './apply-plan';
 import { publishDate } from './publish-date';
 import { HeldDate, seriesOf, SourceEvent } from './source-event';
@@ -63,6 +64,7 @@ async function publishEvent(context: Context, held: Held, category: EventCategor
 
   const published = db.selectFrom('importedEvents').select('eventId').where('id', '=', id);
   await db.updateTable('events').set({ category }).where('id', '=', published).execute();
+  await yieldListedTimes(context, parishId);
 }
 
 /** It may be a private appointment, so nothing of it is kept but its key. */

@@ -11,7 +11,18 @@ export async function handTimesToStaff({ db }: Context, parishId: string): Promi
     .execute();
 }
 
-export async function markTimesConfirmed({ db, clock }: Context, parishId: string): Promise<void> {
+/** The times that the publisher listed become the staff's own. */
+export async function markAllTimesConfirmed(context: Context, parishId: string): Promise<void> {
+  await markTimesConfirmed(context, parishId);
+  await context.db
+    .updateTable('events')
+    .set({ listed: false })
+    .where('parishId', '=', parishId)
+    .where('listed', '=', true)
+    .execute();
+}
+
+async function markTimesConfirmed({ db, clock }: Context, parishId: string): Promise<void> {
   await db
     .updateTable('parishes')
     .set({ timesKeeper: 'staff', timesConfirmedAt: clock.now() })

@@ -1,17 +1,12 @@
 import type { Context } from '../../context';
 import { recordActivity } from '../activity/record-activity';
-import { handTimesToStaff, markTimesConfirmed } from '../events/staff-times';
+import { handTimesToStaff, markAllTimesConfirmed } from '../events/staff-times';
 import { findEvent } from '../events/stored-event';
 import { changeParish } from '../parishes/change-parish';
 
 export function confirmTimes(context: Context, parishId: string): Promise<void> {
   return changeParish(context, parishId, async (inside) => {
-    await markTimesConfirmed(inside, parishId);
-    await inside.db
-      .updateTable('events')
-      .set({ listed: false })
-      .where('parishId', '=', parishId)
-      .execute();
+    await markAllTimesConfirmed(inside, parishId);
 
     await recordActivity(inside, { parishId, action: 'confirmed the parish’s times' });
   });

@@ -1,0 +1,108 @@
+// Regular times are stored as events, so that every view expands them in the same way.
+import {
+  addMinutes,
+  minutesBetween,
+  recurrenceOfRule,
+  ruleOfRecurrence,
+  weekdayOf,
+  weekdays,
+  type Recurrence,
+} from '@parish/contract';
+import type { TimeRow } from '@parish/contract/office';
+import { addDays } from '@parish/liturgy/dates';
+import type { StoredEvent } from '../events/stored-event';
+import { rowOf, timesOfRow, type TimeGroup } from './rows';
+import { firstDateOf, type GivenTime, type Time } from './time';
+
+export const usualTitles = { mass: 'Mass', confession: 'Confession', adoration: 'Adoration' };
+
+// Guessing an end for Confession or Adoration would send latecomers to a locked church.
+const usualMinutes = { mass: 60, confession: 0, adoration: 0 };
+
+const forEver = { interval: 1, ending: { kind: 'never' } } as const;
+
+/** The fields of the event that gives these times from a date on. */
+export function eventOfTimes(group: TimeGroup, from: string) {
+  const [first] = group;
+  const { category, start, language, churchId, location, notes } = first;
+  const [date = from] = group.map((time) => firstDateOf(time, from)).sort();
+
+  return {
+    category,
+    localStart: `${date}T${start}`,
+    localEnd: endOn(date, first),
+    rrule: ruleOfRecurrence(recurrenceOf(group)),
+    language,
+    churchId,
+    location,
+    notes,
+  };
+}
+
+function recurrenceOf(group: TimeGroup): Recurrence {
+  const [{ date, week, weekday }] = group;
+  const { weekdays, weeks } = rowOf(group);
+
+  if (date) return { kind: 'once' };
+  if (week === null) return { kind: 'weekly', weekdays, ...forEver };
+
+  return { kind: 'monthlyByWeekday', weekday, weeks, ...forEver };
+}
+
+function endOn(date: string, { category, start, end }: GivenTime): string {
+  if (end === null) return addMinutes(`${date}T${start}`, usualMinutes[category]);
+
+  return `${end > start ? date : addDays(date, 1)}T${end}`;
+}
+
+/** An end that is the usual one becomes null, so that two ways of saying it compare as equal. */
+export function withPlainEnd<Each extends GivenTime>(time: Each): Each {
+  if (time.category !== 'mass' || time.end === null) return time;
+
+  const isUsual = endOn('2000-01-01', { ...time, end: null }).endsWith(time.end);
+  return isUsual ? { ...time, end: null } : time;
+}
+
+/** None, unless the event is a Mass, Confession or Adoration that repeats plainly and has no end. */
+export function regularTimesOf(event: StoredEvent): Time[] {
+  const days = daysOf(recurrenceOfRule(event.rrule, event.localStart, event.timezone));
+
+  return days ? timesOn(days, event) : [];
+}
+
+/** The time of an event that happens once. */
+export function datedTimesOf(event: StoredEvent): Time[] {
+  const date = event.localStart.slice(0, 10);
+  const times = timesOn({ weekdays: [weekdayOf(date)], weeks: [] }, event);
+
+  return times.map((time) => ({ ...time, date }));
+}
+
+type Days = Pick<TimeRow, 'weekdays' | 'weeks'>;
+
+function daysOf(recurrence: Recurrence): Days | undefined {
+  if (recurrence.kind === 'once' || recurrence.kind === 'custom') return undefined;
+  if (recurrence.interval !== 1 || recurrence.ending.kind !== 'never') return undefined;
+
+  switch (recurrence.kind) {
+    case 'daily':
+      return { weekdays: [...weekdays], weeks: [] };
+    case 'weekly':
+      return { weekdays: recurrence.weekdays, weeks: [] };
+    case 'monthlyByWeekday':
+      return { weekdays: [recurrence.weekday], weeks: recurrence.weeks };
+    default:
+      return undefined;
+  }
+}
+
+function timesOn(days: Days, event: StoredEvent): Time[] {
+  const { id, category, localStart, localEnd, language, churchId, location, notes } = event;
+  const minutes = minutesBetween(localStart, localEnd);
+  if (category === 'event' || event.allDay || minutes > 24 * 60) return [];
+
+  const hours = { start: localStart.slice(11), end: minutes === 0 ? null : localEnd.slice(11) };
+  const details = { eventId: id, category, language, churchId, location, notes };
+
+  return timesOfRow({ ...days, ...hours, ...details }).map(withPlainEnd);
+}

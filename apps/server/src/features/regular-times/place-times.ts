@@ -1,0 +1,88 @@
+import { plainTitle } from '@parish/contract';
+import { withPlainEnd } from './event-of-times';
+import type { StoredSchedule } from './stored-schedule';
+import { fallsOn, isSameHour, startsTogether, type GivenTime, type Time } from './time';
+
+type Site = Pick<StoredSchedule, 'name' | 'churches'>;
+
+const wordsForAnyChurch = new Set(
+  'the of st saint main roman catholic parish church iglesia parroquia templo'.split(' '),
+);
+
+/** Puts each time at one of the parish's churches, and leaves out those that repeat another. */
+export function placeTimes(site: Site, given: GivenTime[]): Time[] {
+  const placed = given.map((time) =>
+    withPlainEnd({ ...time, ...placeOf(site, time), eventId: null }),
+  );
+
+  return withoutRepeats(placed);
+}
+
+function placeOf({ name, churches }: Site, { location }: GivenTime) {
+  const words = wordsOfName(location ?? '');
+  const isNamed = (church: string) => words.every((word) => wordsOfName(church).includes(word));
+
+  const church = churches.find((each) => wordsOfName(each.name).join() === words.join());
+  if (church && words.length > 0) return { churchId: church.id, location: null };
+
+  return { churchId: null, location: isNamed(name) ? null : location };
+}
+
+/** "St. Mary's Catholic Church" gives only mary. */
+function wordsOfName(name: string): string[] {
+  const words =
+    plainTitle(name)
+      .replace(/['’]s\b/g, '')
+      .match(/[\p{Letter}\d]+/gu) ?? [];
+
+  return words.filter((word) => !wordsForAnyChurch.has(word));
+}
+
+/** Of two entries for one time, the first stays, with the details of both. */
+function withoutRepeats(times: Time[]): Time[] {
+  const distinct: Time[] = [];
+
+  for (const time of times) {
+    const index = distinct.findIndex(
+      (other) => startsTogether(other, time) && mayBeOne(other, time),
+    );
+    const twin = distinct[index];
+
+    if (twin) distinct[index] = withDetailsOf(twin, time);
+    else distinct.push(time);
+  }
+
+  return distinct.filter((time) => !distinct.some((other) => includes(other, time)));
+}
+
+/** Fills in what a time leaves unsaid. */
+export function withDetailsOf(time: Time, other: Time): Time {
+  return {
+    ...time,
+    eventId: time.eventId ?? other.eventId,
+    end: time.end ?? other.end,
+    language: time.language ?? other.language,
+    churchId: time.churchId ?? other.churchId,
+    location: time.location ?? other.location,
+    notes: time.notes ?? other.notes,
+  };
+}
+
+/** A parish may have two Masses at once, in two places or two languages. */
+function mayBeOne(a: Time, b: Time): boolean {
+  const agree = (name: 'language' | 'location') => !a[name] || !b[name] || a[name] === b[name];
+
+  return a.churchId === b.churchId && agree('language') && agree('location');
+}
+
+/** Every Friday's 8:00 Mass includes the First Friday's. */
+function includes(wider: Time, time: Time): boolean {
+  if (wider === time || wider.date || !isSameHour(wider, time)) return false;
+
+  const hasItsDates = time.date
+    ? fallsOn(wider, time.date)
+    : wider.week === null && time.week !== null;
+  const lastsAsLong = time.category === 'mass' || time.end === null || time.end === wider.end;
+
+  return hasItsDates && lastsAsLong && mayBeOne(wider, time);
+}

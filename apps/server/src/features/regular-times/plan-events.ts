@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import type { StoredEvent } from '../events/stored-event';
+import { eventOfTimes, usualTitles } from './event-of-times';
+import { groupTimes, type TimeGroup } from './rows';
+import type { StoredSchedule } from './stored-schedule';
+import { areIdentical, type Time } from './time';
+
+export interface WrittenEvent {
+  event: StoredEvent;
+  times: TimeGroup;
+  /** The event that held these times until now. */
+  before?: StoredEvent;
+}
+
+/** The fewest changes to a parish's events after which it has just these times. */
+export function planEvents(stored: StoredSchedule, times: Time[]) {
+  const timesBefore = Map.groupBy(stored.times, ({ eventId }) => eventId);
+  const timesAfter = Map.groupBy(times, ({ eventId }) => eventId);
+
+  const newTimes = times.filter(({ eventId }) => !timesBefore.has(eventId));
+  const written: WrittenEvent[] = groupTimes(newTimes).map((group) => ({
+    event: newEvent(stored, group),
+    times: group,
+  }));
+  const deletedIds: string[] = [];
+
+  for (const before of stored.events) {
+    const had = timesBefore.get(before.id);
+    const has = timesAfter.get(before.id);
+
+    if (had && !has) deletedIds.push(before.id);
+    if (had && has && !areIdentical(had, has)) written.push(...rewritten(before, has));
+  }
+
+  return { written, deletedIds };
+}
+
+function newEvent({ parishId, timezone, today }: StoredSchedule, group: TimeGroup): StoredEvent {
+  return {
+    ...eventOfTimes(group, today),
+    id: randomUUID(),
+    parishId,
+    timezone,
+    title: usualTitles[group[0].category],
+    allDay: false,
+    firstEventId: null,
+    version: 1,
+  };
+}
+
+/** Days that no longer agree, as when Wednesday's Mass turns Spanish, become events of their own. */
+function rewritten(before: StoredEvent, times: Time[]): WrittenEvent[] {
+  return groupTimes(times).map((group, index) => {
+    const fields = eventOfTimes(group, before.localStart.slice(0, 10));
+    const id = index === 0 ? before.id : randomUUID();
+
+    return {
+      event: { ...before, ...fields, id, version: before.version + 1 },
+      times: group,
+      before,
+    };
+  });
+}

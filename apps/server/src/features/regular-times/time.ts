@@ -1,0 +1,59 @@
+import { weekdayOf, type RegularTime, type StandingNote } from '@parish/contract';
+import { addDays, monthOf } from '@parish/liturgy/dates';
+
+/** A time as a schedule or a directory gives it. With a `date`, it happens on that day only. */
+export interface GivenTime extends RegularTime {
+  date?: string;
+}
+
+export interface GivenSchedule {
+  times: GivenTime[];
+  notes: StandingNote[];
+}
+
+/** A time of one parish. An event holds one for each of its weekdays. */
+export interface Time extends GivenTime {
+  eventId: string | null;
+  churchId: string | null;
+}
+
+export function startsTogether(a: GivenTime, b: GivenTime): boolean {
+  return a.week === b.week && a.date === b.date && isSameHour(a, b);
+}
+
+/** The same category, weekday and start, in whichever weeks. */
+export function isSameHour(a: GivenTime, b: GivenTime): boolean {
+  return a.start === b.start && a.weekday === b.weekday && a.category === b.category;
+}
+
+export function isIdentical(a: Time, b: Time): boolean {
+  const details = ['end', 'language', 'churchId', 'location', 'notes'] as const;
+
+  return startsTogether(a, b) && details.every((name) => a[name] === b[name]);
+}
+
+export function areIdentical(had: Time[], has: Time[]): boolean {
+  return had.length === has.length && had.every((a) => has.some((b) => isIdentical(a, b)));
+}
+
+/** The first date of a time, on or after another. */
+export function firstDateOf({ date, weekday, week }: GivenTime, from: string): string {
+  if (date) return date;
+
+  let first = from;
+  while (weekdayOf(first) !== weekday) first = addDays(first, 1);
+  while (!isInWeek(first, week)) first = addDays(first, 7);
+
+  return first;
+}
+
+export function fallsOn(time: GivenTime, date: string): boolean {
+  return firstDateOf(time, date) === date;
+}
+
+function isInWeek(date: string, week: RegularTime['week']): boolean {
+  if (week === null) return true;
+  if (week === -1) return monthOf(addDays(date, 7)) !== monthOf(date);
+
+  return Math.ceil(Number(date.slice(8)) / 7) === week;
+}

@@ -1,0 +1,20 @@
+import { Schedule, ScheduleImport } from '@parish/contract/office';
+import { path } from '../path';
+import type { Send } from '../send';
+import { fileUpload, type ImportOptions } from './file-upload';
+
+export function scheduleRequests(send: Send) {
+  return {
+    getSchedule: (parishId: string) => send(path`/v1/parishes/${parishId}/schedule`, Schedule),
+
+    saveSchedule: (parishId: string, json: Schedule) =>
+      send(path`/v1/parishes/${parishId}/schedule`, Schedule, { method: 'put', json }),
+
+    importSchedule: (parishId: string, text: string, options?: ImportOptions) =>
+      send(
+        path`/v1/parishes/${parishId}/schedule/import`,
+        ScheduleImport,
+        fileUpload(new Blob([text]), options),
+      ),
+  };
+}
