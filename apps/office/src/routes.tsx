@@ -19,6 +19,7 @@ import { MessagesPage } from './features/messages/messages-page';
 import { SentMessagePage } from './features/messages/sent-message-page';
 import { LinkPage } from './features/sign-in/link-page';
 import { StaffPage } from './features/staff/staff-page';
+import { TimesPage } from './features/times/times-page';
 import { ParishArea, PublisherArea, AdminArea, FirstPage } from './shell/areas';
 import { FaultPage, NotFoundPage } from './shell/dead-ends';
 import { SignedIn } from './shell/signed-in';
@@ -30,6 +31,7 @@ const staffRoutes: RouteObject[] = [
   { path: 'bulletins', Component: BulletinsPage },
   { path: 'bulletins/import', Component: WordImportPage },
   { path: 'bulletins/:bulletinId', Component: BulletinEditorPage },
+  { path: 'times', Component: TimesPage },
   { path: 'events', Component: EventsPage },
   { path: 'events/new', Component: NewEventPage },
   { path: 'events/import', Component: CalendarImportPage },

@@ -6,6 +6,7 @@ import { mayDiscardWork, useUnsavedWork } from './unsaved-work';
 
 interface FormDialogProps extends ComponentProps<typeof Form> {
   title: string;
+  submitLabel?: string;
   hasWork: boolean;
   isSaving: boolean;
   error: Error | string | null;
@@ -15,6 +16,7 @@ interface FormDialogProps extends ComponentProps<typeof Form> {
 /** A short form over the page. It is open for as long as it is drawn. */
 export function FormDialog({
   title,
+  submitLabel = 'Save',
   hasWork,
   isSaving,
   error,
@@ -39,7 +41,7 @@ export function FormDialog({
             Cancel
           </Button>
           <Button type="submit" loading={isSaving}>
-            Save
+            {submitLabel}
           </Button>
         </Group>
       </Form>

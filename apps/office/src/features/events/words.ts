@@ -19,6 +19,31 @@ export const categoryOptions = eventCategories.map((value) => ({
   label: categoryNames[value],
 }));
 
+export const shortDayNames = {
+  SU: 'Sun',
+  MO: 'Mon',
+  TU: 'Tue',
+  WE: 'Wed',
+  TH: 'Thu',
+  FR: 'Fri',
+  SA: 'Sat',
+};
+
+export const weekNames = {
+  1: 'First',
+  2: 'Second',
+  3: 'Third',
+  4: 'Fourth',
+  5: 'Fifth',
+  [-1]: 'Last',
+};
+
+const languageNames = new Intl.DisplayNames('en', { type: 'language' });
+
+export function languageName(code: string): string {
+  return languageNames.of(code) ?? code;
+}
+
 export const scopeNames = {
   one: 'This date only',
   following: 'This and following',

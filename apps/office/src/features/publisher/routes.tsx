@@ -10,6 +10,7 @@ import { LectionaryDayPage } from './lectionary/lectionary-day-page';
 import { ImportDirectoryPage } from './parishes/import-directory-page';
 import { NewParishPage } from './parishes/new-parish-page';
 import { ParishPage } from './parishes/parish-page';
+import { ParishTimesPage } from './parishes/parish-times-page';
 import { ParishesPage } from './parishes/parishes-page';
 import { PrayerPage } from './prayers/prayer-page';
 import { PrayersPage } from './prayers/prayers-page';
@@ -36,6 +37,7 @@ const routes: RouteObject[] = [
   { path: 'parishes/import', Component: ImportDirectoryPage },
   { path: 'parishes/new', Component: NewParishPage },
   { path: 'parishes/:id', Component: ParishPage },
+  { path: 'parishes/:id/times', Component: ParishTimesPage },
   { path: 'claims', Component: ClaimsPage },
   { path: 'reports', Component: ReportsPage },
   { path: 'invitations', Component: InvitationsPage },

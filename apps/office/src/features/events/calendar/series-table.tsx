@@ -25,7 +25,10 @@ export function SeriesTable() {
         {({ events }) =>
           events.length === 0 ? (
             <EmptyState title="Nothing repeats yet">
-              Start with the Sunday Masses, or import the calendar that you already keep.
+              <Anchor component={Link} to="../times" inherit>
+                Paste your schedule
+              </Anchor>
+              , or import the calendar that you already keep.
             </EmptyState>
           ) : (
             <Table>

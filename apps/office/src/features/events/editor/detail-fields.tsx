@@ -1,13 +1,11 @@
-import { NativeSelect } from '@mantine/core';
-import { eventLanguages, type EventDraft } from '@parish/contract';
+import type { EventDraft } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useController, type Control } from 'react-hook-form';
 import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { Section } from '../../../ui/section';
-
-const languageNames = new Intl.DisplayNames('en', { type: 'language' });
+import { ChurchSelect, LanguageSelect } from './detail-selects';
 
 export function DetailFields({ control }: { control: Control<EventDraft> }) {
   const { api } = useServices();
@@ -19,31 +17,16 @@ export function DetailFields({ control }: { control: Control<EventDraft> }) {
     queryKey: ['events', parish.id, 'churches'],
     queryFn: async () => (await api.getParish(parish.id)).churches,
   });
-  const languages = [...new Set([...eventLanguages, language.value ?? 'en'])];
 
   return (
     <Section title="Details">
-      {churches.length > 0 && (
-        <NativeSelect
-          label="Church"
-          data={[
-            { value: '', label: parish.name },
-            ...churches.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={churchId.value ?? ''}
-          onChange={({ target }) => churchId.onChange(target.value || null)}
-        />
-      )}
-      <TextField control={control} name="location" label="Room or place" />
-      <NativeSelect
-        label="Language"
-        data={[
-          { value: '', label: 'Not stated' },
-          ...languages.map((value) => ({ value, label: languageNames.of(value) ?? value })),
-        ]}
-        value={language.value ?? ''}
-        onChange={({ target }) => language.onChange(target.value || null)}
+      <ChurchSelect
+        parish={{ name: parish.name, churches }}
+        value={churchId.value}
+        onChange={churchId.onChange}
       />
+      <TextField control={control} name="location" label="Room or place" />
+      <LanguageSelect value={language.value} onChange={language.onChange} />
       <TextAreaField control={control} name="notes" label="Notes" />
     </Section>
   );

@@ -9,6 +9,7 @@ import {
   type Pattern,
 } from '@parish/contract';
 import { useParishToday } from '../../../data/use-parish-today';
+import { shortDayNames, weekNames } from '../words';
 import { ChooseMany, ChooseOne } from './choices';
 import { ClockInput } from './clock-input';
 
@@ -18,8 +19,6 @@ interface Props {
   onChange: (pattern: Pattern) => void;
 }
 
-const dayNames = { SU: 'Sun', MO: 'Mon', TU: 'Tue', WE: 'Wed', TH: 'Thu', FR: 'Fri', SA: 'Sat' };
-const weekNames = { 1: 'First', 2: 'Second', 3: 'Third', 4: 'Fourth', 5: 'Fifth', [-1]: 'Last' };
 const endingNames = { never: 'Never', until: 'On a date', count: 'After a number' };
 
 const wholeNumber = { allowDecimal: false, allowNegative: false, hideControls: true, w: '11rem' };
@@ -35,7 +34,7 @@ export function PatternFields({ pattern, firstDate, onChange }: Props) {
         <ChooseMany
           label="Days"
           options={weekdays}
-          nameOf={(day) => dayNames[day]}
+          nameOf={(day) => shortDayNames[day]}
           chosen={pattern.weekdays}
           onChange={(days) => onChange({ ...pattern, weekdays: days })}
         />
@@ -52,7 +51,7 @@ export function PatternFields({ pattern, firstDate, onChange }: Props) {
           <ChooseOne
             label="Day of the week"
             options={weekdays}
-            nameOf={(day) => dayNames[day]}
+            nameOf={(day) => shortDayNames[day]}
             chosen={pattern.weekday}
             onChange={(weekday) => onChange({ ...pattern, weekday })}
           />

@@ -1,6 +1,7 @@
+import { Button } from '@mantine/core';
 import { addressOf } from '@parish/contract';
 import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
-import { useParams } from 'react-router';
+import { Link, useParams } from 'react-router';
 import { useServices } from '../../../data/services';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
@@ -28,7 +29,16 @@ export function ParishPage() {
           title={parish.name}
           description={addressOf(parish)}
           back={{ to: '..', label: 'Parishes' }}
-          actions={<Closing parish={parish} />}
+          actions={
+            <>
+              {parish.staffCount === 0 && (
+                <Button component={Link} to="times" variant="default">
+                  Regular times
+                </Button>
+              )}
+              <Closing parish={parish} />
+            </>
+          }
         >
           <ParishStaff parishId={id} />
           <Section title="Details">

@@ -1,0 +1,72 @@
+import { Alert, Button, Group, Text } from '@mantine/core';
+import { timeCategories, type Parish } from '@parish/contract';
+import type { Schedule } from '@parish/contract/office';
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from '../../data/services';
+import { ErrorText } from '../../ui/error-text';
+import { QueryState } from '../../ui/query-state';
+import { CategoryTimes } from './category-times';
+import { PasteSection } from './paste-section';
+import { useScheduleEditor } from './use-schedule-editor';
+
+export function ScheduleEditor({ parishId }: { parishId: string }) {
+  const { api } = useServices();
+  const query = useQuery({
+    queryKey: ['events', parishId, 'schedule'],
+    queryFn: () => Promise.all([api.getParish(parishId), api.getSchedule(parishId)]),
+    // The editor starts from the first reply that it sees, which must not be an old one.
+    gcTime: 0,
+  });
+
+  return (
+    <QueryState query={query}>
+      {([parish, schedule]) => <LoadedEditor parish={parish} schedule={schedule} />}
+    </QueryState>
+  );
+}
+
+function LoadedEditor({ parish, schedule }: { parish: Parish; schedule: Schedule }) {
+  const editor = useScheduleEditor(parish.id, schedule);
+  const isBlank = !editor.hasChanges && editor.draft.rows.length === 0;
+  const isListed = parish.hasStaff && parish.timesListedAt && !parish.timesConfirmedAt;
+
+  return (
+    <>
+      {isListed && (
+        <Alert title="These times came from a directory">
+          Correct them or paste your own. Saving tells parishioners that the parish has confirmed
+          them.
+        </Alert>
+      )}
+      <PasteSection editor={editor} />
+      {timeCategories.map((category) => (
+        <CategoryTimes
+          key={category}
+          category={category}
+          parish={parish}
+          draft={editor.draft}
+          onChange={editor.correct}
+        />
+      ))}
+      <Group
+        pos="sticky"
+        bottom={0}
+        py="sm"
+        bg="var(--mantine-color-body)"
+        wrap="nowrap"
+        style={{ borderTop: '1px solid var(--hairline)' }}
+      >
+        <Button
+          flex="none"
+          disabled={editor.isUnread || isBlank}
+          loading={editor.isSaving}
+          onClick={editor.save}
+        >
+          {editor.hasChanges ? 'Save these times' : 'These times are right'}
+        </Button>
+        {editor.isUnread && <Text c="dimmed">First press “Read it”, or clear the text.</Text>}
+        <ErrorText error={editor.problem} />
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Schedule } from '@parish/contract/office';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { isClash } from '../../data/is-clash';
+import { useServices } from '../../data/services';
+import { useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
+import { confirm } from '../../ui/confirm';
+import { toast } from '../../ui/toast';
+import { useUnsavedWork } from '../../ui/unsaved-work';
+import { draftOf, draftOfText, hasChanges, rebased, ScheduleDraft, scheduleOf } from './draft';
+
+const clashWords =
+  'Someone else has just changed these times. Their changes are now shown with yours. Check them, and save again.';
+
+const dropsCorrections = {
+  title: 'Read the text afresh?',
+  message: 'The corrections that you made below will be lost.',
+  confirmLabel: 'Read it',
+};
+
+export function useScheduleEditor(parishId: string, stored: Schedule) {
+  const { api, queryClient } = useServices();
+  const restored = useRestoredDraft(ScheduleDraft);
+  const [draft, setDraft] = useState(() => restored ?? draftOf(stored));
+
+  const hasWork = draft.text !== '' || hasChanges(draft);
+  useUnsavedWork(hasWork);
+  useKeptDraft(draft, hasWork);
+
+  const reading = useMutation({
+    mutationFn: (text: string) => api.importSchedule(parishId, text, { dryRun: true }),
+    onSuccess: (preview, text) => setDraft(draftOfText(text, preview)),
+  });
+
+  const saving = useMutation({
+    mutationFn: () => api.saveSchedule(parishId, scheduleOf(draft)),
+    onSuccess: async (saved) => {
+      setDraft(draftOf(saved));
+      reading.reset();
+      toast('Times saved');
+      await queryClient.invalidateQueries();
+    },
+    onError: async (error) => {
+      if (isClash(error)) setDraft(rebased(draft, await api.getSchedule(parishId)));
+    },
+  });
+
+  async function read() {
+    if (!draft.isCorrected || (await confirm(dropsCorrections))) reading.mutate(draft.text);
+  }
+
+  // Text that was pasted but never read must not be lost to Save, nor be saved unseen.
+  const isUnread = draft.text.trim() !== '' && draft.text !== draft.readText;
+
+  return {
+    draft,
+    type: (text: string) => setDraft({ ...draft, text }),
+    correct: (changes: Partial<ScheduleDraft>) =>
+      setDraft({ ...draft, ...changes, isCorrected: true }),
+    read,
+    reading,
+    isUnread,
+    hasChanges: hasChanges(draft),
+    save: () => saving.mutate(),
+    isSaving: saving.isPending,
+    problem: isClash(saving.error) ? clashWords : saving.error,
+  };
+}
