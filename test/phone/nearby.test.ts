@@ -156,7 +156,7 @@ test('of two Springfields, the one that is chosen gives the Masses', async () =>
 test('an unknown place says what to try', async () => {
   await openNearby();
 
-  await typeInto('City or ZIP', 'Atlantis');
+  await typeInto('City or ZIP', 'Narnia');
 
   expect(await screen.findByText(/^No such place was found/)).toBeVisible();
 });

@@ -59,6 +59,92 @@ test('words with a position give the matches nearest first, with distances', asy
   ]);
 });
 
+test('matches near a favorite come first, with no distance', async () => {
+  await given.parish({ ...chicago, name: 'St. Joseph' });
+  await given.parish({ ...peoria, name: 'St. Joseph' });
+  const favorite = await given.parish(springfield);
+
+  const [first] = await search({ q: 'st joseph', nearParishId: favorite.id });
+
+  expect(first.city).toBe('Peoria');
+  expect(first).not.toHaveProperty('distanceKm');
+});
+
+test('a favorite that no longer exists is passed over', async () => {
+  await given.parish(peoria);
+
+  expect(await citiesFound({ q: 'brendan', nearParishId: 'gone' })).toEqual(['Peoria']);
+});
+
+test('a named town wins over nearness', async () => {
+  await given.parish({ ...springfield, city: 'Chicago Heights' });
+  await given.parish(chicago);
+
+  expect(await citiesFound({ q: 'st brendan chicago', lat: 39.77, lng: -89.68 })).toEqual([
+    'Chicago',
+    'Chicago Heights',
+  ]);
+});
+
+test('of two towns with one name the nearer comes first', async () => {
+  await given.parish(springfield);
+  await given.parish({ region: 'VT', lat: 43.3, lng: -72.48 });
+
+  const [first] = await search({ q: 'springfield', lat: 44, lng: -73 });
+
+  expect(first.region).toBe('VT');
+});
+
+test('"st paul" is the church close by, then the city, then the churches far off', async () => {
+  await given.parish({ ...springfield, name: 'St. Paul' });
+  await given.parish({ ...chicago, name: 'St. Paul' });
+  await given.parish({ city: 'St. Paul', region: 'MN', lat: 44.95, lng: -93.09 });
+
+  expect(await citiesFound({ q: 'st paul', lat: 39.8, lng: -89.65 })).toEqual([
+    'Springfield',
+    'St. Paul',
+    'Chicago',
+  ]);
+});
+
+test('"mass near me" gives the nearest', async () => {
+  await Promise.all([chicago, peoria].map(given.parish));
+
+  expect(await citiesFound({ q: 'mass near me', lat: 40, lng: -89 })).toEqual([
+    'Peoria',
+    'Chicago',
+  ]);
+});
+
+test.each(['pekin il', 'catholic church near Pekin, Illinois'])(
+  '"%s", a town with no parish, gives the nearest',
+  async (q) => {
+    await Promise.all([chicago, peoria].map(given.parish));
+
+    expect(await guest.searchParishes({ q })).toMatchObject({
+      nearestTo: 'Pekin, IL',
+      parishes: [{ city: 'Peoria' }, { city: 'Chicago' }],
+    });
+  },
+);
+
+test('a town with its state is not taken for the beginnings of other words', async () => {
+  await given.parish({ name: 'Our Lady of Hope', region: 'AZ' });
+
+  expect(await guest.searchParishes({ q: 'hope, ar' })).toMatchObject({ nearestTo: 'Hope, AR' });
+});
+
+test.each(['st joseph pekin il', 'st joseph 61554'])(
+  '"%s" finds the church of that name in the next town',
+  async (q) => {
+    await given.parish({ ...peoria, name: 'St. Joseph' });
+    await given.parish({ ...peoria, name: 'St. Anne' });
+    await given.parish({ ...chicago, name: 'St. Joseph' });
+
+    expect(await search({ q })).toMatchObject([{ name: 'St. Joseph', city: 'Peoria' }]);
+  },
+);
+
 test('words alone give no distance', async () => {
   await given.parish(springfield);
 

@@ -23,7 +23,7 @@ const timesAt = async ({ id }) =>
 test('a closed parish leaves search', async () => {
   await givenClosedParish('St. Zita');
 
-  expect(await guest.searchParishes({ q: 'zita' })).toEqual({ parishes: [] });
+  expect((await guest.searchParishes({ q: 'zita' })).parishes).toEqual([]);
 });
 
 test("a closed parish stays in the publisher's list", async () => {

@@ -35,13 +35,13 @@ test('an error reply becomes an ApiError with its status, code and message', asy
 test('a dropped connection is tried again', async () => {
   const fetch = vi.fn(noParishes).mockRejectedValueOnce(new TypeError('Network request failed'));
 
-  expect(await search(fetch)).toEqual({ parishes: [] });
+  expect(await search(fetch)).toEqual({ parishes: [], nextCursor: null });
 });
 
 test('a field from a newer server is passed over', async () => {
   const outcome = await search(async () => Response.json({ parishes: [], novelty: true }));
 
-  expect(outcome).toEqual({ parishes: [] });
+  expect(outcome).toEqual({ parishes: [], nextCursor: null });
 });
 
 test.each([

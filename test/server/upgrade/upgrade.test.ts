@@ -14,7 +14,13 @@ const tables = olderRows.match(/(?<=insert into )\w+/g);
 
 const DATABASE_URL = await createScratchDatabase('upgrade');
 const db = await connectDatabase(DATABASE_URL, createLog('error', process.stderr));
-const rowsOf = (table) => db.selectFrom(table).selectAll().execute();
+
+/** Search words are left out: PostgreSQL works them out from the other columns. */
+async function rowsOf(table) {
+  const rows = await db.selectFrom(table).selectAll().execute();
+
+  return rows.map((row) => ({ ...row, searchWords: undefined }));
+}
 
 const provider = { getMigrations: async () => migrations };
 await new Migrator({ db, provider }).migrateTo('017-held-again');
@@ -43,4 +49,10 @@ test('a Mass that was moved before an upgrade is found nearby after it', async (
   const { occurrences } = await guest.findNearby({ lat: 39.77, lng: -89.68, days: 1 });
 
   expect(occurrences).toMatchObject([{ start: '2027-01-07T19:00:00-06:00' }]);
+});
+
+test('a church that was added before an upgrade is searched after it', async () => {
+  const { parishes } = await guest.searchParishes({ q: 'santa cruz chatam' });
+
+  expect(parishes).toMatchObject([{ id: 'parish', church: { name: 'Holy Cross' } }]);
 });

@@ -8,6 +8,7 @@ import { inTransaction } from '../../db/in-transaction';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
 import { changeParish } from '../parishes/change-parish';
+import { searchColumnsOf } from '../parishes/search/words';
 import { placeChurch, placeEditedChurch } from './place-church';
 
 const columns = [
@@ -73,7 +74,11 @@ export function addChurch(
 
     return transaction.db
       .insertInto('churches')
-      .values({ ...(await placeChurch(transaction.db, church)), parishId })
+      .values({
+        ...(await placeChurch(transaction.db, church)),
+        ...searchColumnsOf(church),
+        parishId,
+      })
       .returning(columns)
       .executeTakeFirstOrThrow();
   });
@@ -108,7 +113,7 @@ export function editChurch(
 
     return db
       .updateTable('churches')
-      .set({ ...church, version: version + 1 })
+      .set({ ...church, ...searchColumnsOf(church), version: version + 1 })
       .where('id', '=', id)
       .returning(columns)
       .executeTakeFirstOrThrow();

@@ -1,60 +1,95 @@
-import { limits, type Place } from '@parish/contract';
-import { sql } from 'kysely';
+import { limits, placeOf, usualRadiusKm, type Place } from '@parish/contract';
+import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../db/database';
-import { matchesWords } from '../parishes/search/by-words';
 import { findCentre } from '../parishes/search/by-zip';
-import { phraseOf, plainWords } from '../parishes/search/words';
+import { matchesAll } from '../parishes/search/terms';
+import {
+  findNamedTowns,
+  findTownsBeginning,
+  placeOfTown,
+  type Town,
+} from '../parishes/search/towns';
+import { isZip, typedWords } from '../parishes/search/typed-words';
+import { phraseOf, plainWords, spelledOut, townKeyOf } from '../parishes/search/words';
 import { stateNames } from '../parishes/states';
 
-const plainPhrase = (text: string) => phraseOf(plainWords(text));
-
-/** What a typed city or ZIP may mean. A whole name hides the longer names that begin with it. */
+/** What a typed town or ZIP may mean. A whole name hides the longer names that begin with it. */
 export async function findPlaces(db: Database, text: string): Promise<Place[]> {
-  const zip = /\b(\d{5})([- ]?\d{4})?$/.exec(text)?.[1];
+  const typed = typedWords(text);
+  if (typed.length === 0) return [];
+
+  const zip = typed.findLast(isZip);
   if (zip) {
     const centre = await findCentre(db, zip);
     return centre ? [{ name: zip, ...centre }] : [];
   }
 
-  const typed = plainPhrase(text);
-  if (typed === '') return [];
+  const named = await findNamedTowns(db, typed);
+  const towns = named?.nameWords.length === 0 ? named.towns : [];
+  const listed = await findListedTowns(db, typed);
+  const listedWhole = listed.filter(({ spellings }) => spellings.includes(phraseOf(typed)));
+  if (towns.length > 0 || listedWhole.length > 0) return choose(db, towns, listedWhole);
 
-  const towns = await findTowns(db, text, typed);
-  const whole = towns.filter(({ spellings }) => spellings.includes(typed));
-  const begun = towns.filter(({ spellings }) => spellings.some((each) => each.startsWith(typed)));
-
-  return (whole.length > 0 ? whole : begun.slice(0, limits.searchResults)).map(
-    ({ place }) => place,
-  );
+  const begun = await findTownsBeginning(db, typed, limits.searchResults);
+  return (await choose(db, begun, listed)).slice(0, limits.searchResults);
 }
 
-/** Towns that may be the one typed, in alphabetical order. A town's centre is that of its churches. */
-async function findTowns(db: Database, text: string, typed: string) {
-  const initial = typed.slice(0, 1);
+/** Towns with no church in reach are offered only when that is so of them all. */
+async function choose(db: Database, towns: Town[], listed: { place: Place }[]): Promise<Place[]> {
+  const withChurches = [
+    ...(await keepThoseWithChurchInReach(db, towns.map(placeOfTown))),
+    ...listed.map(({ place }) => place),
+  ];
+  if (withChurches.length === 0) return towns.map(placeOfTown);
 
-  const ofParishes = db
-    .selectFrom('parishes')
-    .select(['city', 'region', 'lat', 'lng'])
-    .where(matchesWords(text))
-    .where('searchPlace', '^@', initial);
-  const ofChurches = db
-    .selectFrom('churches')
-    .select(['city', 'region', 'lat', 'lng'])
-    .where('city', 'ilike', `${initial}%`);
+  // "St. Paul" and "Saint Paul" are one town.
+  const keys = withChurches.map(({ name }) => townKeyOf(name));
+  return withChurches.filter(({ name }, index) => keys.indexOf(townKeyOf(name)) === index);
+}
 
+function keepThoseWithChurchInReach(db: Database, places: Place[]): Promise<Place[]> {
+  const given = sql<Place & { rank: number }>`(
+    select * from json_to_recordset(${JSON.stringify(places.map((place, rank) => ({ ...place, rank })))})
+    as (name text, lat float8, lng float8, rank int)
+  )`;
+  const centre = sql`globe_point(place.lat, place.lng)`;
+  const sitesInReach = db
+    .selectFrom('searchSites')
+    .select('id')
+    .where(sql<boolean>`point <@ cube_enlarge(${centre}, ${usualRadiusKm}, 3)`);
+
+  return db
+    .selectFrom(given.as('place'))
+    .select(['name', 'lat', 'lng'])
+    .where((where) => where.exists(sitesInReach))
+    .orderBy('rank')
+    .execute();
+}
+
+/**
+ * The towns in churches' addresses that begin with the words, each at the centre of its churches.
+ * The list of towns lacks Puerto Rico, and most places without a post office.
+ */
+async function findListedTowns(db: Database, typed: string[]) {
   const rows = await db
-    .selectFrom(ofParishes.unionAll(ofChurches).as('sites'))
+    .selectFrom('searchSites')
     .select(['city', 'region', sql<number>`avg(lat)`.as('lat'), sql<number>`avg(lng)`.as('lng')])
+    .where(matchesAll(typed.map((word) => `${word}:*B | ${spelledOut(word)}:B`)))
+    .where('searchPlace', '^@', phraseOf(typed.slice(0, 1)))
     .groupBy(['city', 'region'])
     .orderBy('city')
     .orderBy('region')
+    .$narrowType<{ city: NotNull; region: NotNull }>()
     .execute();
 
-  // "St. Paul" and "Saint Paul" are one town.
-  const distinct = new Map(rows.map((row) => [plainPhrase(`${row.city} ${row.region}`), row]));
-
-  return [...distinct.values()].map(({ city, region, lat, lng }) => ({
-    place: { name: `${city}, ${region}`, lat, lng },
-    spellings: [city, `${city} ${region}`, `${city} ${stateNames[region] ?? ''}`].map(plainPhrase),
+  const towns = rows.map(({ city, region, lat, lng }) => ({
+    place: { name: placeOf({ city, region }), lat, lng },
+    spellings: [city, `${city} ${region}`, `${city} ${stateNames[region] ?? ''}`]
+      .map(plainWords)
+      .map(phraseOf),
   }));
+
+  return towns.filter(({ spellings }) =>
+    spellings.some((each) => each.startsWith(phraseOf(typed))),
+  );
 }

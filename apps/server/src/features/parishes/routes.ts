@@ -9,11 +9,9 @@ import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { createParish } from './create-parish';
 import { getParish } from './get-parish';
-import { createParishSearch } from './search/search-parishes';
+import { searchParishes } from './search/search-parishes';
 
 export function parishRoutes(api: Api, context: Context): void {
-  const searchParishes = createParishSearch(context);
-
   api.get(
     '/v1/parishes',
     {
@@ -24,7 +22,7 @@ export function parishRoutes(api: Api, context: Context): void {
         response: { 200: FoundParishes },
       },
     },
-    async ({ query }) => ({ parishes: await searchParishes(query) }),
+    ({ query }) => searchParishes(context, query),
   );
 
   api.get(

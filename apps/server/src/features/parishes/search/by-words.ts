@@ -1,106 +1,93 @@
-import type { FoundParish } from '@parish/contract';
+import type { FoundParishes } from '@parish/contract';
 import { sql } from 'kysely';
-import type { Database } from '../../../db/database';
-import { prepare, type Given, type Operand } from '../../../db/prepared';
-import { nearnessTo, type Position, type PositionOperand } from '../position';
-import { selectFound } from './select-found';
+import { nearnessTo } from '../position';
+import { interpret, type Interpretation } from './interpret';
+import { isCommonWord } from './name-words';
+import { nothingFound, readPage, selectNearest, selectSites, type Search } from './page';
+import { bestFirst, isIn, isNamed, isNear } from './ranking';
+import { anyOf, beginningTerms, matches, matchesAll, wholeTerm } from './terms';
+import { keywordsOf, typedWords, withoutHalfTypedFiller } from './typed-words';
 import { findLikelyWords } from './typos';
-import { phraseOf, plainWords, spelledOut, withoutFillers, withoutHalfTypedFiller } from './words';
+import { spelledOut } from './words';
 
-/** Every typed word must begin a word of the parish's name, city, state or ZIP. */
-export async function findByWords(
-  db: Database,
-  text: string,
-  position: Position | undefined,
-): Promise<FoundParish[]> {
-  const typed = plainWords(text);
-  if (typed.length === 0) return [];
+/** Tries ever looser ways to match. The first that finds anything gives the whole list. */
+export async function findByWords(search: Search, typed: string[]): Promise<FoundParishes> {
+  const asked = await interpret(search, typed);
 
-  const words = withoutFillers(typed);
-  const found = await findBestFirst(db, words.map(toTerm), typed, position);
-  if (found.length > 0) return found;
+  for (const find of [findEveryWord, findNearPlace, findDespiteTypos, findSomeWords]) {
+    const firstPage = await find({ ...search, offset: 0 }, asked);
 
-  return findDespiteTypos(db, withoutHalfTypedFiller(words), position);
-}
-
-/** The same test as a condition, without the allowance for typos. No words match every parish. */
-export function matchesWords(text: string) {
-  const words = withoutFillers(plainWords(text));
-
-  return words.length > 0 ? matches(allOf(words.map(toTerm))) : sql<boolean>`true`;
-}
-
-async function findDespiteTypos(db: Database, words: string[], position: Position | undefined) {
-  const terms: string[] = [];
-  const likeliest: string[] = [];
-
-  for (const [index, word] of words.entries()) {
-    const likely = await findLikelyWords(db, word);
-    terms.push([toTerm(word, index, words), ...likely].join(' | '));
-    likeliest.push(likely[0] ?? word);
+    if (firstPage.parishes.length > 0) return search.offset === 0 ? firstPage : find(search, asked);
   }
-
-  return findBestFirst(db, terms, likeliest, position);
+  return nothingFound;
 }
 
-function findBestFirst(
-  db: Database,
-  terms: string[],
-  typed: string[],
-  position: Position | undefined,
-) {
-  const words = withoutFillers(typed);
-  const wanted = allOf(terms);
-  const wholeWords = allOf(words.map(spelledOut));
-
-  if (position) return findNearestMatches(db, { wanted, wholeWords, ...position });
-
-  return findBestNamed(db, { wanted, wholeWords, name: phraseOf(words), place: phraseOf(typed) });
+/** The strictest way to match, as a condition on parishes. No words match every parish. */
+export function matchesWords(text: string) {
+  return matchesAll(beginningTerms(keywordsOf(typedWords(text))));
 }
 
-const findNearestMatches = prepare(
-  (db, given: Given<Position & { wanted: string; wholeWords: string }>) => {
-    const position = { lat: given('lat'), lng: given('lng') };
+/** Every keyword begins a word of the name, city, state or ZIP. */
+function findEveryWord(search: Search, asked: Interpretation) {
+  const { keywords, nameWords, towns, townWords, hasState } = asked;
+  let sites = selectSites(search.db).where(matchesAll(beginningTerms(keywords)));
 
-    return selectMatches(db, given('wanted'), given('wholeWords'), position).orderBy(
-      nearnessTo(position),
-    );
-  },
-);
-
-const findBestNamed = prepare(
-  (db, given: Given<{ wanted: string; wholeWords: string; name: string; place: string }>) =>
-    selectMatches(db, given('wanted'), given('wholeWords'))
-      .orderBy(sql`starts_with(${given('name')}, search_name)`, 'desc')
-      .orderBy(sql`starts_with(search_place, ${given('place')})`, 'desc')
-      .orderBy(sql`starts_with(search_name, ${given('name')})`, 'desc')
-      .orderBy('searchPlace')
-      .orderBy('searchName'),
-);
-
-/** Whole words come first: "St. Mary" before any parish in Marysville or Maryland. */
-function selectMatches(
-  db: Database,
-  wanted: Operand<string>,
-  wholeWords: Operand<string>,
-  position?: PositionOperand,
-) {
-  return selectFound(db, position).where(matches(wanted)).orderBy(matches(wholeWords), 'desc');
+  // "Hope, AR" is neither Our Lady of Hope in Arizona nor a church in Hopewell.
+  if (hasState && nameWords.length === 0) {
+    sites = sites
+      .where(
+        'region',
+        'in',
+        towns.map(({ region }) => region),
+      )
+      .where((where) => where.or([isIn(towns), isNamed(townWords)]));
+  }
+  return readPage(search, bestFirst(sites, asked, search.origin));
 }
 
-/** A word in PostgreSQL's text search language. Plain words hold none of its operators. */
-function toTerm(word: string, index: number, words: string[]): string {
-  const full = spelledOut(word);
-  if (full === word) return `${word}:*`;
+/** A town may have no church of its own, and a church's address may name the next town. */
+async function findNearPlace(search: Search, { place, nameWords }: Interpretation) {
+  if (!place) return nothingFound;
 
-  // "St" is Saint, except at the very end, where it may yet become Stephen or Stockton.
-  return index === words.length - 1 ? `${full} | ${word}:*` : `${full} | ${word}`;
+  let sites = selectNearest(search.db, place);
+  if (nameWords.length > 0) sites = sites.where(isNamed(nameWords)).where(isNear(place));
+
+  return { ...(await readPage(search, sites, place)), nearestTo: place.name };
 }
 
-function allOf(terms: string[]): string {
-  return terms.map((term) => `(${term})`).join(' & ');
+async function findDespiteTypos(search: Search, { typed }: Interpretation) {
+  const { db, origin } = search;
+  const finished = withoutHalfTypedFiller(typed);
+  const keywords = keywordsOf(finished);
+  if (keywords.length === 0) return nothingFound;
+
+  const likely: string[][] = [];
+  for (const word of keywords) likely.push(await findLikelyWords(db, word));
+
+  const terms = beginningTerms(keywords).map((term, index) =>
+    anyOf([term, ...(likely[index] ?? []).map(wholeTerm)]),
+  );
+  const corrected = finished.map((word) => likely[keywords.indexOf(word)]?.[0] ?? word);
+  const sites = selectSites(db).where(matchesAll(terms));
+
+  return readPage(search, bestFirst(sites, await interpret(search, corrected), origin));
 }
 
-export function matches(query: Operand<string>) {
-  return sql<boolean>`search_words @@ ${query}::tsquery`;
+/** A long word counts for more than a short one, as it is likely to be the rarer. */
+async function findSomeWords(search: Search, asked: Interpretation) {
+  const words = [...new Set(asked.keywords)];
+  const telling = words.filter((word) => word.length > 2 && !isCommonWord(spelledOut(word)));
+  if (telling.length === 0) return nothingFound;
+
+  const points = words.map(
+    (word) => sql`(${matches(wholeTerm(word))})::int * ${telling.includes(word) ? word.length : 1}`,
+  );
+  const sites = selectSites(search.db)
+    .where(matches(anyOf(telling.map(wholeTerm))))
+    .orderBy(sql.join(points, sql` + `), 'desc');
+  const ranked = asked.place
+    ? sites.orderBy(nearnessTo(asked.place))
+    : bestFirst(sites, asked, search.origin);
+
+  return { ...(await readPage(search, ranked)), partial: true };
 }

@@ -1,57 +1,42 @@
-import type { FoundParish } from '@parish/contract';
+import { limits, type FoundParishes } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
-import { prepare, type Given } from '../../../db/prepared';
 import { nearnessTo, type Position } from '../position';
-import { matches } from './by-words';
-import { selectFound } from './select-found';
+import { readPage, selectNearest, selectSites, type Search } from './page';
+import { matches } from './terms';
 
 /** The parishes in a ZIP, then the nearest outside it: parish boundaries do not follow ZIPs. */
-export async function findByZip(
-  db: Database,
-  zip: string,
-  position: Position | undefined,
-): Promise<FoundParish[]> {
+export async function findByZip(search: Search, zip: string): Promise<FoundParishes> {
+  const { db, offset } = search;
+  const isInZip = matches(`${zip}:B`);
+
   const centre = await findCentre(db, zip);
-  if (!centre) return selectFound(db, position).where(matches(zip)).orderBy('searchName').execute();
+  if (!centre) return readPage(search, selectSites(db).where(isInZip).orderBy('searchName'));
 
-  return findInAndAround(db, {
-    zip,
-    zipLat: centre.lat,
-    zipLng: centre.lng,
-    ...(position ?? centre),
-  });
+  const nearest = selectNearest(db, centre)
+    .select('id')
+    .orderBy('id')
+    .limit(offset + limits.searchResults + 1);
+  const inAndAround = selectSites(db)
+    .where(sql<boolean>`(${isInZip} or id = any(array${nearest}))`)
+    .orderBy(isInZip, 'desc')
+    .orderBy(nearnessTo(centre));
+
+  return readPage(search, inAndAround, centre);
 }
-
-const findInAndAround = prepare(
-  (db, given: Given<Position & { zip: string; zipLat: number; zipLng: number }>) => {
-    const isInZip = matches(given('zip'));
-    const nearness = nearnessTo({ lat: given('zipLat'), lng: given('zipLng') });
-    const nearest = selectFound(db, undefined).clearSelect().select('id').orderBy(nearness);
-
-    return selectFound(db, { lat: given('lat'), lng: given('lng') })
-      .where(sql<boolean>`(${isInZip} or id = any(array${nearest}))`)
-      .orderBy(isInZip, 'desc')
-      .orderBy(nearness);
-  },
-);
 
 /**
- * The Census maps no ZIP that is only post-office boxes or one campus. The closest number
- * with the same first three digits shares its sorting office, and stands in for it.
+ * A ZIP may be newer than our list. The closest number with the same first three digits shares
+ * its sorting office, and stands in for it.
  */
-export async function findCentre(db: Database, zip: string): Promise<Position | undefined> {
+export function findCentre(db: Database, zip: string): Promise<Position | undefined> {
   const office = zip.slice(0, 3);
-  const [centre] = await findClosestZip(db, { zip, first: `${office}00`, last: `${office}99` });
 
-  return centre;
-}
-
-const findClosestZip = prepare((db, given: Given<{ zip: string; first: string; last: string }>) =>
-  db
+  return db
     .selectFrom('zipCodes')
     .select(['lat', 'lng'])
-    .where((where) => where.between('zip', given('first'), given('last')))
-    .orderBy(sql`abs(zip::int - ${given('zip')}::int)`)
-    .limit(sql.lit(1)),
-);
+    .where((where) => where.between('zip', `${office}00`, `${office}99`))
+    .orderBy(sql`abs(zip::int - ${zip}::int)`)
+    .limit(1)
+    .executeTakeFirst();
+}

@@ -1,43 +1,34 @@
-import { limits, type FoundParish, type ParishSearchQuery } from '@parish/contract';
-import { LRUCache } from 'lru-cache';
-import { forHalfAMinute } from '../../../cache-life';
+import type { FoundParishes, ParishSearchQuery } from '@parish/contract';
 import type { Context } from '../../../context';
-import { prepare, type Given } from '../../../db/prepared';
-import { nearnessTo } from '../position';
+import type { Database } from '../../../db/database';
 import { findByWords } from './by-words';
 import { findByZip } from './by-zip';
-import { selectFound } from './select-found';
+import { nothingFound, readPage, selectNearest } from './page';
+import { isZip, keywordsOf, typedWords } from './typed-words';
+import { plainWords } from './words';
 
-const findNearest = prepare((db, given: Given<{ lat: number; lng: number }>) => {
-  const position = { lat: given('lat'), lng: given('lng') };
+export async function searchParishes(
+  { db }: Context,
+  { q, lat, lng, nearParishId, cursor }: ParishSearchQuery,
+): Promise<FoundParishes> {
+  if (q !== undefined && plainWords(q).length === 0) return nothingFound;
 
-  return selectFound(db, position).orderBy(nearnessTo(position));
-});
+  const position = lat === undefined || lng === undefined ? undefined : { lat, lng };
+  const origin = position ?? (await findParishPosition(db, nearParishId));
+  const search = { db, position, origin, offset: Number(cursor ?? 0) };
 
-export function createParishSearch({ db, clock }: Context) {
-  // "St. M" matches thousands of parishes, and ranking them is slow. Words that leave room on the
-  // page are never kept, so whoever looks for one parish gets the directory as it is now.
-  const fullPages = new LRUCache<string, FoundParish[]>({ max: 500, ...forHalfAMinute(clock) });
+  const typed = typedWords(q ?? '');
+  const keywords = keywordsOf(typed).join(' ');
 
-  async function findAndKeep(text: string) {
-    const found = await findByWords(db, text, undefined);
-    if (found.length === limits.searchResults) fullPages.set(text, found);
+  if (isZip(keywords)) return findByZip(search, keywords);
+  if (keywords !== '') return findByWords(search, typed);
 
-    return found;
-  }
-
-  return async ({ q = '', lat, lng }: ParishSearchQuery): Promise<FoundParish[]> => {
-    const position = lat === undefined || lng === undefined ? undefined : { lat, lng };
-    const text = withoutZipSuffix(q);
-
-    if (/^\d{5}$/.test(text)) return findByZip(db, text, position);
-    if (!position) return fullPages.get(text) ?? findAndKeep(text);
-
-    return text === '' ? findNearest(db, position) : findByWords(db, text, position);
-  };
+  // There are no words, or only such as "mass near me".
+  return origin ? readPage(search, selectNearest(db, origin)) : nothingFound;
 }
 
-/** Cuts a ZIP+4, whole or half typed, to its first five digits. */
-function withoutZipSuffix(text: string): string {
-  return text.replace(/\b(\d{5})[- ]?\d{0,4}$/, '$1');
+async function findParishPosition(db: Database, id: string | undefined) {
+  if (id === undefined) return undefined;
+
+  return db.selectFrom('parishes').select(['lat', 'lng']).where('id', '=', id).executeTakeFirst();
 }

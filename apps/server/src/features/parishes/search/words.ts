@@ -1,5 +1,6 @@
 // What is stored and what is typed are both reduced to plain words here, so that they meet.
-// A change to these rules needs a migration that rewrites the stored columns.
+// A change to these rules needs a migration that rewrites the stored columns and keys, so rules
+// that can work on the typed side alone belong in typed-words.ts or name-words.ts.
 import type { Parish } from '@parish/contract';
 import { stateNames } from '../states';
 
@@ -16,7 +17,7 @@ const abbreviations = new Map([
 ]);
 
 /** People add these to a parish's name, or leave them out, as they please. */
-const fillers = [
+export const fillers = [
   'the',
   'of',
   'and',
@@ -71,20 +72,16 @@ export function withoutFillers(words: string[]): string[] {
   return kept.length > 0 ? kept : words;
 }
 
-/** "St. Mary Cath" is on its way to "St. Mary Catholic Church". */
-export function withoutHalfTypedFiller(words: string[]): string[] {
-  const last = words.at(-1) ?? '';
-  const isHalfTyped = words.length > 1 && fillers.some((filler) => filler.startsWith(last));
-
-  return isHalfTyped && !(last.toUpperCase() in stateNames) ? words.slice(0, -1) : words;
-}
-
-/** To be written whenever a parish's name, city or state is. */
+/** To be written whenever the name, city or state of a parish or a church is. */
 export function searchColumnsOf({ name, city, region }: Pick<Parish, 'name' | 'city' | 'region'>) {
-  const state = plainWords(`${region} ${stateNames[region] ?? ''}`).join(' ');
-
   return {
     searchName: phraseOf(withoutFillers(plainWords(name))),
-    searchPlace: `${phraseOf(plainWords(city))} ${state}`,
+    searchPlace: searchPlaceOf({ city, region }),
   };
+}
+
+export function searchPlaceOf({ city, region }: Pick<Parish, 'city' | 'region'>): string {
+  const state = plainWords(`${region} ${stateNames[region] ?? ''}`).join(' ');
+
+  return `${phraseOf(plainWords(city))} ${state}`;
 }

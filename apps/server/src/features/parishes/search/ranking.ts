@@ -1,0 +1,90 @@
+import { usualRadiusKm } from '@parish/contract';
+import { sql } from 'kysely';
+import { nearnessTo, type Position } from '../position';
+import { isChurchOrCity, type Interpretation } from './interpret';
+import { isNameWord } from './name-words';
+import type { Sites } from './page';
+import { matchesAll, nameTerm, wholeTerm } from './terms';
+import type { Town } from './towns';
+import { phraseOf, searchPlaceOf, spelledOut, withoutFillers } from './words';
+
+export function bestFirst(
+  sites: Sites,
+  asked: Interpretation,
+  origin: Position | undefined,
+): Sites {
+  return origin ? nearestFirst(sites, asked, origin) : bestNamedFirst(sites, asked);
+}
+
+function nearestFirst(sites: Sites, asked: Interpretation, origin: Position): Sites {
+  const words = withoutThreeLetters(asked.keywords);
+  const { place, towns, townWords } = asked;
+  let ranked = sites;
+
+  // A named place wins over nearness, but to its own neighbours "St. Paul" is the church.
+  if (isChurchOrCity(asked)) {
+    ranked = ranked.orderBy(sql`(${isCalled(townWords)} and ${isNear(origin)})`, 'desc');
+  }
+
+  const isInNamedTown = isIn(townWords.length > 0 ? towns : []);
+
+  return ranked
+    .orderBy(place ? isInNamedTown : sql`(${isNamed(words)} or ${isInNamedTown})`, 'desc')
+    .orderBy(hasWholeWords(words), 'desc')
+    .orderBy(nearnessTo(origin));
+}
+
+function bestNamedFirst(sites: Sites, asked: Interpretation): Sites {
+  const { typed, keywords, place, towns } = asked;
+  const name = isChurchOrCity(asked) ? asked.townWords : asked.nameWords;
+  const phrase = phraseOf(place ? name : withoutFillers(typed));
+
+  const ranked = (place ? sites.orderBy(rankOfTown(towns)) : sites)
+    .orderBy(hasWholeWords(withoutThreeLetters(keywords)), 'desc')
+    .orderBy(sql`search_name = ${phrase}`, 'desc')
+    .orderBy(sql`starts_with(search_place, ${phraseOf(typed)})`, 'desc')
+    .orderBy(sql`starts_with(search_name, ${phrase})`, 'desc')
+    .orderBy(isNamed(name), 'desc')
+    .orderBy(rankOfTown(towns));
+
+  // The shortest name with all the words is the closest: St. Anne before St. Elizabeth Ann Seton.
+  return (name.length > 0 ? ranked.orderBy(sql`length(search_name)`) : ranked)
+    .orderBy('searchPlace')
+    .orderBy('searchName');
+}
+
+/** Three letters may be initials or only a beginning, and neither is the better match. */
+function withoutThreeLetters(words: string[]): string[] {
+  return words.filter((word) => word.length !== 3 || isNameWord(spelledOut(word)));
+}
+
+export function isIn(towns: Town[]) {
+  return sql<boolean>`${rankOfTown(towns)} is not null`;
+}
+
+export function isNamed(words: string[]) {
+  return matchesAll(words.map(nameTerm));
+}
+
+export function isNear(centre: Position) {
+  return sql<boolean>`${nearnessTo(centre)} <= ${usualRadiusKm}`;
+}
+
+/** Puts St. Mary before any parish in Marysville or Maryland. */
+function hasWholeWords(words: string[]) {
+  return matchesAll(words.map(wholeTerm));
+}
+
+/** St. Louis and St. Louis de Montfort, but not St. Louise. */
+function isCalled(words: string[]) {
+  return sql`starts_with(search_name || ' ', ${`${phraseOf(words)} `})`;
+}
+
+/** Null, which sorts last, for a site in none of the towns. Spaces in a town's name do not count. */
+function rankOfTown(towns: Town[]) {
+  const places = towns.map(({ name, region }) =>
+    searchPlaceOf({ city: name, region }).replaceAll(' ', ''),
+  );
+
+  return sql`array_position(${places}::text[], replace(search_place, ' ', ''))`;
+}
