@@ -45,3 +45,10 @@ test.each([
 
   expect(await codesFrom(server).signInAs({ email })).toMatchObject(account);
 });
+
+test('a claim and a report wait for the sample publisher', async () => {
+  await loadSampleData(context);
+  const { api } = await given.publisher();
+
+  expect(await api.countWaiting()).toEqual({ claims: 1, reports: 1 });
+});

@@ -1,11 +1,13 @@
 import type { Context } from '@parish/server/context';
 import { updateUser } from '@parish/server/features/accounts/profile';
 import { reserveAccount } from '@parish/server/features/accounts/reserve-account';
+import { answerChecklist } from '@parish/server/features/checklist/checklist';
 import { addFavorite } from '@parish/server/features/favorites/favorites';
 import { createGroup } from '@parish/server/features/groups/groups';
 import { setMembership } from '@parish/server/features/groups/memberships';
-import { appointStaff } from '@parish/server/features/staff/grants';
+import { saveGrant } from '@parish/server/features/staff/grants';
 import { addPublisher } from '@parish/server/features/staff/publishers';
+import { addSampleQueues } from './queues';
 
 export const sampleAccounts = {
   member: 'member@example.org',
@@ -51,11 +53,9 @@ export async function addSamplePeople(context: Context): Promise<void> {
   if (!stMary || anyUser) return;
 
   const memberId = await addParishioner(context, sampleAccounts.member, 'Teresa Novak', stMary.id);
-  await addParishioner(context, sampleAccounts.staff, 'Martin Okafor', stMary.id);
-
-  const admin = { email: sampleAccounts.staff, role: 'admin' } as const;
-  await appointStaff(context, { isPublisher: true }, stMary.id, admin);
+  await addAdmin(context, sampleAccounts.staff, stMary.id);
   await addPublisher(context, sampleAccounts.publisher);
+  await addSampleQueues(context);
   await db.updateTable('users').set({ hasSignedIn: true }).execute();
 
   for (const parish of await db.selectFrom('parishes').select('id').execute()) {
@@ -66,6 +66,14 @@ export async function addSamplePeople(context: Context): Promise<void> {
       }
     }
   }
+}
+
+/** He has long been at work, so he gets neither an invitation nor the checklist. */
+async function addAdmin(context: Context, email: string, parishId: string) {
+  const userId = await addParishioner(context, email, 'Martin Okafor', parishId);
+
+  await saveGrant(context, { parishId, userId, role: 'admin', appointedEmail: email });
+  await answerChecklist(context, parishId, 'putAway');
 }
 
 async function addParishioner(
