@@ -61,6 +61,14 @@ test.for(Object.keys(steps))('taking the step "%s" ticks it and no other', async
   expect((await api.getChecklist(parish.id)).done).toEqual({ ...nothingDone, [step]: true });
 });
 
+test('correcting the details ticks their step', async () => {
+  const { parish, api } = await claimedParish();
+
+  await api.editParish(parish.id, { ...(await api.getParishDetails(parish.id)), name: 'St. Ita' });
+
+  expect((await api.getChecklist(parish.id)).done.details).toBe(true);
+});
+
 test('a draft is not a first bulletin', async () => {
   const { parish, api } = await claimedParish();
 

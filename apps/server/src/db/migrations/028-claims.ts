@@ -29,13 +29,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on time_reports (parish_id);
 
-    -- A parish gets a row with its first staff, so those already at work have none.
+    -- A parish gets a row with its first staff. Those already at work need no checklist.
     create table checklists (
       parish_id text primary key references parishes on delete cascade,
       details_checked boolean not null default false,
       link_shared boolean not null default false,
       put_away boolean not null default false
     );
+    insert into checklists (parish_id, put_away) select distinct parish_id, true from grants;
+
+    create index on bulletins (parish_id, published_at);
 
     -- A claimant who signs in only by phone has no email to be listed under.
     alter table grants

@@ -2,16 +2,24 @@ import type { Checklist, ChecklistAnswer } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 
+const staffChangedDetails = sql<boolean>`exists (
+  select from activity join grants on user_id = author_id and grants.parish_id = parishes.id
+  where activity.parish_id = parishes.id and action = 'changed the parish’s details'
+)`;
+
 const hasBulletin = sql<boolean>`exists (
   select from bulletins where parish_id = parishes.id and published_at is not null
 )`;
 
 const hasColleague = sql<boolean>`(select count(*) > 1 from grants where parish_id = parishes.id)`;
 
-/** For a parish's first staff. One whose staff had all left starts afresh. */
+/** A parish gets one checklist, however often its staff change. */
 export async function startChecklist({ db }: Context, parishId: string): Promise<void> {
-  await db.deleteFrom('checklists').where('parishId', '=', parishId).execute();
-  await db.insertInto('checklists').values({ parishId }).execute();
+  await db
+    .insertInto('checklists')
+    .values({ parishId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 export async function getChecklist(context: Context, parishId: string): Promise<Checklist> {
@@ -19,13 +27,14 @@ export async function getChecklist(context: Context, parishId: string): Promise<
     .selectFrom('parishes')
     .leftJoin('checklists', 'checklists.parishId', 'parishes.id')
     .select(['timesConfirmedAt', 'detailsChecked', 'linkShared', 'putAway'])
+    .select(staffChangedDetails.as('staffChangedDetails'))
     .select([hasBulletin.as('hasBulletin'), hasColleague.as('hasColleague')])
     .where('id', '=', parishId)
     .executeTakeFirstOrThrow();
 
   const done = {
     times: facts.timesConfirmedAt !== null,
-    details: facts.detailsChecked === true,
+    details: facts.detailsChecked === true || facts.staffChangedDetails,
     bulletin: facts.hasBulletin,
     colleague: facts.hasColleague,
     link: facts.linkShared === true,

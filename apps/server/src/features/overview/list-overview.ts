@@ -16,10 +16,10 @@ const staffFilters = {
   without: sql<boolean>`parishes.id not in (select parish_id from grants)`,
 };
 
-const sortColumns = {
+const sortKeys = {
   name: 'searchName',
-  members: 'members',
-  bulletin: 'lastBulletinAt',
+  members,
+  bulletin: lastBulletinAt,
   confirmation: 'timesConfirmedAt',
 } as const;
 
@@ -30,17 +30,25 @@ export async function listOverview(
 ): Promise<Overview> {
   const matching = selectEntries(context).where(matchesWords(q)).where(staffFilters[staff]);
 
-  const rows = await matching
-    .select([members.as('members'), lastBulletinAt.as('lastBulletinAt'), 'timesConfirmedAt'])
+  const sorted = matching
     // "Never" sorts as the longest ago.
-    .orderBy(sortColumns[sort], (by) =>
+    .orderBy(sortKeys[sort], (by) =>
       order === 'asc' ? by.asc().nullsFirst() : by.desc().nullsLast(),
     )
     .orderBy('searchName')
     .orderBy('searchPlace')
-    .orderBy('id')
+    .orderBy('id');
+
+  // The page is found first. PostgreSQL would otherwise count for every row that it skips.
+  const idsOnPage = sorted
+    .clearSelect()
+    .select('id')
     .limit(pageSize)
-    .offset((page - 1) * pageSize)
+    .offset((page - 1) * pageSize);
+
+  const rows = await sorted
+    .select([members.as('members'), lastBulletinAt.as('lastBulletinAt'), 'timesConfirmedAt'])
+    .where('id', 'in', idsOnPage)
     .execute();
 
   const { total } = await matching
