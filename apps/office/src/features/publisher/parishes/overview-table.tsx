@@ -69,7 +69,13 @@ function SortingHeader({ sort, label, width }: SortingHeaderProps) {
 
   return (
     <Table.Th w={width} aria-sort={current?.name}>
-      <UnstyledButton fw="inherit" onClick={() => changeView({ sort, order: nextOrder })}>
+      <UnstyledButton
+        fz="inherit"
+        fw="inherit"
+        tt="inherit"
+        lts="inherit"
+        onClick={() => changeView({ sort, order: nextOrder })}
+      >
         {label}{' '}
         <Icon
           aria-hidden

@@ -42,7 +42,7 @@ export function ClaimCard({ claim }: { claim: WaitingClaim }) {
           {name}, {claim.position}
         </Text>
         <Text>Signs in as {account}</Text>
-        <Text c="dimmed">Their own number, not the one to ring: {claim.phone}</Text>
+        <Text c="dimmed">Their own number, not the one to call: {claim.phone}</Text>
         <Text c="dimmed">
           Asked on <LocalDate instant={claim.claimedAt} />
         </Text>

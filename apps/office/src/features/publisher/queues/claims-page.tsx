@@ -10,7 +10,7 @@ export function ClaimsPage() {
   return (
     <Page
       title="Claims"
-      description="Ring the parish’s listed number, never the claimant’s own. Anyone can type a secretary’s name, so ask whether they sign in with the address shown."
+      description="Call the parish’s listed number, never the claimant’s own. Anyone can type a secretary’s name, so also ask whether the sign-in address is really theirs."
     >
       <PagedList
         queryKey={['publisher', 'claims']}

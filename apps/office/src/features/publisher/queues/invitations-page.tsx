@@ -55,14 +55,14 @@ function InvitationRow({ userId, email, role, parish, invitedAt }: Invitation) {
     <Table.Tr>
       <Table.Th scope="row" fw={600} style={{ overflowWrap: 'anywhere' }}>
         {email}
+        <Text>
+          {roleWords[role].name} of <ParishLink parish={parish} />
+        </Text>
         <Text size="sm" c="dimmed">
-          {roleWords[role].name} · Last invited: <LocalDate instant={invitedAt} />
+          Last invited: <LocalDate instant={invitedAt} />
         </Text>
         <ErrorText error={invite.error} />
       </Table.Th>
-      <Table.Td>
-        <ParishLink parish={parish} />
-      </Table.Td>
       <Table.Td ta="end">
         <Button
           variant="subtle"

@@ -5,7 +5,7 @@ import { Link } from 'react-router';
 
 export function ParishLink({ parish }: { parish: ListedParish }) {
   return (
-    <Anchor component={Link} to={`/publisher/parishes/${parish.id}`} underline="hover" inherit>
+    <Anchor component={Link} to={`/publisher/parishes/${parish.id}`} inherit>
       {nameWithCity(parish)}
     </Anchor>
   );
