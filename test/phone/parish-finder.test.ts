@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { textsMatching } from './support/on-screen';
 import { openApp } from './support/open-app';
+import { guestsPhone } from './support/phone';
 import { given } from './support/server';
 import { tap, typeInto } from './support/user';
 
@@ -73,4 +74,58 @@ test('tapping a result opens the parish', async () => {
   await tap('button', /^St. Brendan/);
 
   expect(await screen.findByRole('heading', { name: 'St. Brendan' })).toBeVisible();
+});
+
+test('reaching the end of the results asks for the next page', async () => {
+  await Promise.all(Array.from({ length: 26 }, () => given.parish({ name: 'St. Brendan' })));
+  const device = guestsPhone();
+  const fetch = jest.fn(device.fetch);
+  await openApp({ device: { ...device, fetch }, at: '/find-parish' });
+  await typeInto('Name, city or ZIP', 'Springfield');
+  const [row] = await screen.findAllByText('St. Brendan');
+
+  await fireEvent(row, 'endReached');
+
+  const requested = () => fetch.mock.calls.map(([request]) => request.url).join();
+  await waitFor(() => expect(requested()).toContain('q=Springfield&cursor=25'));
+});
+
+test('matches near a favorite come first, with no distance', async () => {
+  await given.parish({ name: 'St. Mary', city: 'Alton', lat: 38.9 });
+  await given.parish({ name: 'St. Mary', city: 'Zion', lat: 42.4 });
+  const favorite = await given.parish({ lat: 42.3 });
+  await openApp({ device: guestsPhone({ favorites: [favorite] }), at: '/find-parish' });
+
+  await typeInto('Name, city or ZIP', 'st mary');
+
+  await screen.findByText(/^Zion/);
+  expect(textsMatching(/^(Alton|Zion)/)).toEqual(['Zion, IL', 'Alton, IL']);
+});
+
+test('a town with no parish lists the nearest, and says so', async () => {
+  await given.parish({ name: 'St. Brendan' });
+  await openApp({ at: '/find-parish' });
+
+  await typeInto('Name, city or ZIP', 'Chatham IL');
+
+  expect(await screen.findByText('Nearest to Chatham, IL')).toBeVisible();
+  expect(screen.getByText('St. Brendan')).toBeVisible();
+});
+
+test('results that match only some words say so', async () => {
+  await given.parish({ name: 'St. Brendan' });
+  await openApp({ at: '/find-parish' });
+
+  await typeInto('Name, city or ZIP', 'Brendan the Navigator');
+
+  expect(await screen.findByText(/^No parish matches every word/)).toBeVisible();
+});
+
+test('a parish that is found by another of its churches names that church', async () => {
+  await given.church(await given.parish(), { name: 'St. Isidore', city: 'Chatham' });
+  await openApp({ at: '/find-parish' });
+
+  await typeInto('Name, city or ZIP', 'Isidore');
+
+  expect(await screen.findByText('Includes St. Isidore, Chatham, IL')).toBeVisible();
 });

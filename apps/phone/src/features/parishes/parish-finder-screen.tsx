@@ -1,39 +1,47 @@
-import { limits, placeOf, type FoundParish } from '@parish/contract';
-import { useMutation } from '@tanstack/react-query';
+import { limits, placeOf, type FoundParish, type FoundParishes } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useServices } from '../../data/use-services';
 import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { dotted } from '../../ui/dotted';
 import { EmptyState } from '../../ui/empty-state';
 import { HeaderButton } from '../../ui/header-button';
+import { pagedList } from '../../ui/paged-list';
 import { Row } from '../../ui/row';
 import { ListScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
 import { FavoriteStar } from '../favorites/favorite-star';
 import { NearbyLink } from '../nearby/nearby-link';
 import { milesOf } from './distance';
 import { LocationTrouble } from './location-trouble';
+import { useLocating } from './use-locating';
 import { useParishSearch } from './use-parish-search';
 
 export function ParishFinderScreen() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { device } = useServices();
   const [typed, setTyped] = useState('');
 
-  const locating = useMutation({
-    mutationFn: () => device.location.currentPosition(),
-    onSuccess({ status }) {
-      if (status === 'found') setTyped('');
-    },
-  });
+  const locating = useLocating();
   const located = locating.data;
   const search = useParishSearch(typed, located?.status === 'found' ? located.position : undefined);
+
+  const pages = search?.data?.pages ?? [];
+
+  // A parish that is added between two pages moves another onto both.
+  const found = new Map(pages.flatMap((page) => page.parishes).map((each) => [each.id, each]));
+
+  function searchNearMe() {
+    locating.mutate(undefined, {
+      onSuccess({ status }) {
+        if (status === 'found') setTyped('');
+      },
+    });
+  }
 
   function whyNoResults() {
     if (search?.data) return <EmptyState icon="search" message={t('parishes.noResults')} />;
@@ -77,29 +85,47 @@ export function ParishFinderScreen() {
             icon="navigate-outline"
             label={t('parishes.nearMe')}
             busy={locating.isPending}
-            onPress={() => locating.mutate()}
+            onPress={searchNearMe}
           />
           <LocationTrouble located={located} />
+          {pages[0] && <LooseMatchNote page={pages[0]} />}
         </View>
       }
-      data={search?.data?.parishes ?? []}
+      data={[...found.values()]}
       keyExtractor={(parish) => parish.id}
       renderItem={({ item }) => <FoundParishRow parish={item} />}
       ListEmptyComponent={whyNoResults()}
+      {...(search && pagedList(search))}
+      // Android rebuilds a list that gains a refresh control, and the field would lose its keyboard.
+      onRefresh={undefined}
     />
+  );
+}
+
+function LooseMatchNote({ page: { nearestTo, partial } }: { page: FoundParishes }) {
+  const { t } = useTranslation();
+  if (!nearestTo && !partial) return null;
+
+  return (
+    <Text variant="caption" tone="faded">
+      {nearestTo ? t('parishes.nearestTo', { place: nearestTo }) : t('parishes.partialMatches')}
+    </Text>
   );
 }
 
 function FoundParishRow({ parish }: { parish: FoundParish }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { distanceKm } = parish;
+  const { church, distanceKm } = parish;
+  const where = church
+    ? t('parishes.otherChurchFound', { name: church.name, place: placeOf(church) })
+    : placeOf(parish);
   const distance = distanceKm !== undefined && t('parishes.miles', { miles: milesOf(distanceKm) });
 
   return (
     <Row
       title={parish.name}
-      detail={dotted(placeOf(parish), distance)}
+      detail={dotted(where, distance)}
       accessory={<FavoriteStar parish={parish} />}
       onPress={() => router.push(`/parishes/${parish.id}`)}
     />

@@ -1,21 +1,34 @@
 import { limits } from '@parish/contract';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useServices } from '../../data/use-services';
 import type { Position } from '../../device/device';
+import { useShownParishes } from '../favorites/use-favorites';
+import { useKnownPosition } from './use-locating';
 import { usePausedText } from './use-paused-text';
 
-/** Undefined while there is neither enough text nor a position to search by. */
-export function useParishSearch(typed: string, position: Position | undefined) {
+const firstPage: { cursor?: string } = {};
+
+/** Undefined while there is neither enough text nor a position from "Near me" to search by. */
+export function useParishSearch(typed: string, nearMe: Position | undefined) {
   const { api } = useServices();
   const text = usePausedText(typed);
+  const knownPosition = useKnownPosition();
+  const [favorite] = useShownParishes();
+
+  // Kept as it was when the screen opened, so that starring a row does not reorder the list.
+  const [nearParishId] = useState(favorite?.id);
 
   const q = text.length >= limits.searchMinLength ? text : undefined;
-  const enabled = q !== undefined || position !== undefined;
+  const origin = nearMe ?? knownPosition ?? { nearParishId };
+  const enabled = q !== undefined || nearMe !== undefined;
 
   // Not a saved query: a position is never stored.
-  const search = useQuery({
-    queryKey: ['parish-search', q, position],
-    queryFn: () => api.searchParishes({ q, ...position }),
+  const search = useInfiniteQuery({
+    queryKey: ['parish-search', q, origin],
+    queryFn: ({ pageParam }) => api.searchParishes({ q, ...origin, ...pageParam }),
+    initialPageParam: firstPage,
+    getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : undefined),
     placeholderData: keepPreviousData,
     enabled,
   });
