@@ -101,6 +101,7 @@ const particular = {
   'POST /v1/parishes/import': {
     file: csv('Name,Street,City,State,ZIP', 'St. Ann,1 Elm Street,Springfield,IL,62704'),
   },
+  '/times/import': { file: ({ parish }) => csv('Parish ID,Day,Time', `${parish.id},Sun,9:00 AM`) },
   '/licensed-text/import': {
     file: csv('citation,language,text,translation,copyright', 'Mt 3:13-17,en,Words,Ours,© Us'),
   },

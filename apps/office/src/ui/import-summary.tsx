@@ -24,7 +24,7 @@ export function ImportSummary({
   headline,
   children,
 }: ImportSummaryProps) {
-  const { skipped, leftOut = [], columns = [] } = report;
+  const { skipped, leftOut = [], columns = [], timesRead = 0 } = report;
 
   return (
     <Stack>
@@ -33,6 +33,7 @@ export function ImportSummary({
         <Text ff="heading" fz="xl">
           {headline ?? countsOf(report, isPreview)}
         </Text>
+        {timesRead > 0 && <Text>Times read from its columns: {figure(timesRead)}</Text>}
         {isPreview && <Text c="dimmed">Nothing has been changed yet.</Text>}
       </Stack>
 

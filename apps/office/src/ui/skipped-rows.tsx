@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import type { ImportReport } from '@parish/contract/office';
 import { ReportTable } from './report-table';
 
@@ -8,10 +9,25 @@ interface SkippedRowsProps {
 
 export function SkippedRows({ rows, rowLabel }: SkippedRowsProps) {
   return (
-    <ReportTable
-      label="Skipped"
-      headings={[rowLabel, 'Why it is skipped']}
-      rows={rows.map(({ row, reason }) => [row, reason])}
-    />
+    <>
+      {commonReasonsOf(rows).map(([reason, count]) => (
+        <Text key={reason}>
+          {reason}: {figure(count)} skipped
+        </Text>
+      ))}
+      <ReportTable
+        label="Skipped"
+        headings={[rowLabel, 'Why it is skipped']}
+        rows={rows.map(({ row, reason }) => [row, reason])}
+      />
+    </>
   );
+}
+
+/** Those with too many rows to count by eye, commonest first. */
+function commonReasonsOf(rows: ImportReport['skipped']) {
+  const counts = new Map<string, number>();
+  for (const { reason } of rows) counts.set(reason, (counts.get(reason) ?? 0) + 1);
+
+  return [...counts].filter(([, count]) => count >= 20).sort(([, a], [, b]) => b - a);
 }

@@ -33,6 +33,9 @@ export function publisherRequests(send: Send) {
     importDirectory: (file: Blob, options?: ImportOptions) =>
       send('/v1/parishes/import', ImportReport, fileUpload(file, options)),
 
+    importTimes: (file: Blob, options?: ImportOptions) =>
+      send('/v1/parishes/times/import', ImportReport, fileUpload(file, options)),
+
     getDirectoryProgress: () => send('/v1/parishes/import/progress', ImportProgress),
 
     uploadLibraryPicture: (file: Blob) => send('/v1/publisher/images', Picture, fileUpload(file)),

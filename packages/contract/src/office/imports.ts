@@ -10,6 +10,8 @@ export const ImportReport = z.object({
   unchanged: z.number().optional(),
   /** What was there and is taken away, such as a contact whom the file marks as deceased. */
   removed: z.number().optional(),
+  /** The times that were found in a directory's text columns. */
+  timesRead: z.number().optional(),
   /** Rows are numbered as a spreadsheet shows them. */
   skipped: z.array(z.object({ row: z.number(), reason: z.string() })),
   /** Cells that were left out or are questioned, although their row was kept. */

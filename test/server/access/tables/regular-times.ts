@@ -4,4 +4,5 @@ export const table = {
   'GET /v1/parishes/:id/schedule': closedToAllThree,
   'PUT /v1/parishes/:id/schedule': closedToAllThree,
   'POST /v1/parishes/:id/schedule/import': closedToAllThree,
+  'POST /v1/parishes/times/import': closedToAllThree,
 };

@@ -8,6 +8,7 @@ import { CoveragePage } from './lectionary/coverage-page';
 import { ImportTextPage } from './lectionary/import-text-page';
 import { LectionaryDayPage } from './lectionary/lectionary-day-page';
 import { ImportDirectoryPage } from './parishes/import-directory-page';
+import { ImportTimesPage } from './parishes/import-times-page';
 import { NewParishPage } from './parishes/new-parish-page';
 import { ParishPage } from './parishes/parish-page';
 import { ParishTimesPage } from './parishes/parish-times-page';
@@ -35,6 +36,7 @@ const routes: RouteObject[] = [
   { path: 'lectionary/:date', Component: LectionaryDayPage },
   { path: 'parishes', Component: ParishesPage },
   { path: 'parishes/import', Component: ImportDirectoryPage },
+  { path: 'parishes/import-times', Component: ImportTimesPage },
   { path: 'parishes/new', Component: NewParishPage },
   { path: 'parishes/:id', Component: ParishPage },
   { path: 'parishes/:id/times', Component: ParishTimesPage },

@@ -10,6 +10,7 @@ import { matchRows, type DirectoryImport } from './match-rows';
 import { setProgress } from './progress';
 import { runImport, type Connections } from './run-import';
 import { saveParishes, type ParishRow } from './stored-parishes';
+import { importTextColumns, textColumns } from './times/text-columns';
 
 const requiredColumns = ['name', ['state', 'zip', 'street', 'latitude']];
 
@@ -20,7 +21,7 @@ export function importDirectory(
 ): Promise<ImportReport> {
   return runImport(
     context,
-    () => readRowsAndColumns(bytes, requiredColumns, directoryColumns),
+    () => readRowsAndColumns(bytes, requiredColumns, { ...directoryColumns, ...textColumns }),
     (connections, sheet) => importRows(connections, sheet, dryRun),
   );
 }
@@ -31,10 +32,11 @@ async function importRows(
   dryRun: boolean,
 ) {
   const run: DirectoryImport = {
-    report: { added: 0, updated: 0, unchanged: 0, skipped: [], leftOut: [], columns },
+    report: { added: 0, updated: 0, unchanged: 0, timesRead: 0, skipped: [], leftOut: [], columns },
     gazetteer: await loadGazetteer(outside.db),
   };
   const { matched, names } = await matchRows(outside, rows, run);
+  const changedIds = new Set<string>();
   let unsaved: ParishRow[] = [];
   let done = 0;
 
@@ -50,11 +52,24 @@ async function importRows(
     await saving;
     const changes = await comparing;
 
+    for (const { id } of changes) changedIds.add(id);
     unsaved = dryRun ? [] : changes;
     done += batch.length;
   }
   await saveParishes(transaction, unsaved);
   for await (const batch of inBatches(dryRun ? [] : names)) await saveNames(transaction, batch);
+
+  const cellsByRow = new Map(rows.map(({ row, cells }) => [row, cells]));
+  const rowsByParish = new Map(
+    matched.map(({ parishId, listing: { row } }) => [
+      parishId,
+      { row, cells: cellsByRow.get(row) ?? {} },
+    ]),
+  );
+  const retimedIds = await importTextColumns(transaction, rowsByParish, run, dryRun);
+  const onlyRetimed = retimedIds.filter((id) => !changedIds.has(id)).length;
+  run.report.updated += onlyRetimed;
+  run.report.unchanged -= onlyRetimed;
 
   run.report.skipped.sort((a, b) => a.row - b.row);
   run.report.leftOut.sort((a, b) => a.row - b.row);

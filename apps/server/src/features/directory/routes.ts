@@ -16,6 +16,7 @@ import { getEntry, setClosed } from './entries';
 import { importDirectory } from './import-directory';
 import { getPlace } from './places';
 import { getProgress } from './progress';
+import { importTimes } from './times/import-times';
 
 export function directoryRoutes(api: Api, context: Context): void {
   api.get(
@@ -82,6 +83,19 @@ export function directoryRoutes(api: Api, context: Context): void {
         },
       },
       (request) => importDirectory(context, fileOf(request), request.query),
+    );
+
+    scope.post(
+      '/v1/parishes/times/import',
+      {
+        config: { access: 'publisher' },
+        schema: {
+          summary: 'Import times. The body is a CSV or .xlsx file with a row for each.',
+          querystring: ImportQuery,
+          response: { 200: ImportReport },
+        },
+      },
+      (request) => importTimes(context, fileOf(request), request.query),
     );
   });
 }

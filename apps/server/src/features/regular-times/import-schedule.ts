@@ -16,7 +16,7 @@ import { placeTimes } from './place-times';
 import { groupTimes, rowOf } from './rows';
 import { storeSchedules } from './store-schedules';
 import { loadSchedule, toSchedule, type StoredSchedule } from './stored-schedule';
-import type { GivenSchedule, Time } from './time';
+import { isEmpty, type GivenSchedule, type Time } from './time';
 
 /** Reads a written schedule into a parish's regular times and standing notes. */
 export function importSchedule(
@@ -37,7 +37,7 @@ export function importSchedule(
     checkLimits(after);
 
     // A text of which nothing was read must not confirm the times that the parish had.
-    if (!dryRun && written.times.length + written.notes.length > 0) {
+    if (!dryRun && !isEmpty(written)) {
       await storeSchedules(transaction, keeper, [after]);
       await recordActivity(transaction, { parishId, action: 'saved the regular times' });
     }

@@ -2,10 +2,11 @@ import type { TimeCategory } from '@parish/contract';
 import type { ImportOutcome } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { excessOf } from './check-limits';
 import { compareNotes, compareTimes, remaining } from './compare';
 import { placeTimes } from './place-times';
-import { storeSchedules } from './store-schedules';
-import { loadSchedules, withDatedTimes, type StoredSchedule } from './stored-schedule';
+import { storeSchedules, type NewSchedule } from './store-schedules';
+import { loadSchedules, withDatedTimes } from './stored-schedule';
 import type { GivenSchedule } from './time';
 
 interface Listing {
@@ -16,56 +17,60 @@ interface Listing {
   dryRun: boolean;
 }
 
-export interface ListedSchedule {
-  /** One for each time. */
-  outcomes: ImportOutcome[];
-  isChanged: boolean;
+/** For one call. Between calls, the server answers other requests. */
+export const parishesAtOnce = 100;
+
+const reasonsToLeave = {
+  directory: undefined,
+  publisher: 'The publisher has corrected this parish’s times',
+  staff: 'This parish’s staff keep its times',
+};
+
+/** Replaces the times that the directory keeps, within the caller's transaction. */
+export async function listSchedules(context: Context, { schedules, categories, dryRun }: Listing) {
+  const parishIds = [...schedules.keys()];
+  if (!dryRun) await lockParishes(context, parishIds);
+
+  const isReplaced = ({ category }: { category: TimeCategory }) => categories.has(category);
+  const accepted: NewSchedule[] = [];
+  const refused: { parishId: string; reason: string }[] = [];
+  const outcomes: ImportOutcome[] = [];
+  const changedIds: string[] = [];
+
+  for (const stored of (await loadSchedules(context, parishIds)).map(withDatedTimes)) {
+    const { parishId, timesKeeper } = stored;
+    const given = schedules.get(parishId) ?? { times: [], notes: [] };
+
+    const reason = reasonsToLeave[timesKeeper] ?? excessOf(given);
+    if (reason) {
+      refused.push({ parishId, reason });
+      continue;
+    }
+
+    const times = compareTimes(stored.times, placeTimes(stored, given.times), isReplaced);
+    const notes = compareNotes(stored.notes, given.notes, isReplaced);
+
+    accepted.push({ stored, times: remaining(times), notes: remaining(notes) });
+    outcomes.push(...times.map(({ outcome }) => outcome));
+    if ([...times, ...notes].some(isChange)) changedIds.push(parishId);
+  }
+
+  if (!dryRun) await storeSchedules(context, 'directory', accepted);
+
+  return { outcomes, changedIds, refused };
 }
 
-/**
- * Replaces the times that the directory keeps, within the caller's transaction. A parish whose
- * times its staff or the publisher keep is left alone, and is missing from the result.
- */
-export async function listSchedules(
-  context: Context,
-  { schedules, categories, dryRun }: Listing,
-): Promise<Map<string, ListedSchedule>> {
-  const ofDirectory = context.db
+/** Only those that the directory keeps, so that no other parish's staff wait for the import. */
+async function lockParishes({ db }: Context, parishIds: string[]) {
+  await db
     .selectFrom('parishes')
     .select('id')
-    .where('id', '=', sql<string>`any(${[...schedules.keys()]})`)
-    .where('timesKeeper', '=', 'directory');
-  const parishes = await (dryRun ? ofDirectory : ofDirectory.forNoKeyUpdate()).execute();
-
-  const storedSchedules = await loadSchedules(
-    context,
-    parishes.map(({ id }) => id),
-  );
-  const compared = storedSchedules.flatMap((stored) => {
-    const given = schedules.get(stored.parishId);
-
-    return given ? compare(withDatedTimes(stored), given, categories) : [];
-  });
-
-  if (!dryRun) await storeSchedules(context, 'directory', compared);
-
-  return new Map(
-    compared.map(({ stored, outcomes, isChanged }) => [stored.parishId, { outcomes, isChanged }]),
-  );
+    .where('id', '=', sql<string>`any(${parishIds})`)
+    .where('timesKeeper', '=', 'directory')
+    .forNoKeyUpdate()
+    .execute();
 }
 
-function compare(stored: StoredSchedule, given: GivenSchedule, categories: Set<TimeCategory>) {
-  const isReplaced = ({ category }: { category: TimeCategory }) => categories.has(category);
-  const times = compareTimes(stored.times, placeTimes(stored, given.times), isReplaced);
-  const notes = compareNotes(stored.notes, given.notes, isReplaced);
-
-  return {
-    stored,
-    times: remaining(times),
-    notes: remaining(notes),
-    outcomes: times.map(({ outcome }) => outcome),
-    isChanged: [...times, ...notes].some(
-      ({ outcome }) => outcome !== 'unchanged' && outcome !== 'kept',
-    ),
-  };
+function isChange({ outcome }: { outcome: ImportOutcome }): boolean {
+  return outcome !== 'unchanged' && outcome !== 'kept';
 }

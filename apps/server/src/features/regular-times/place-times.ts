@@ -70,6 +70,9 @@ export function withDetailsOf(time: Time, other: Time): Time {
 
 /** A parish may have two Masses at once, in two places or two languages. */
 function mayBeOne(a: Time, b: Time): boolean {
+  // Two listings of one church describe the same Mass in different words.
+  if (a.listingId !== b.listingId) return true;
+
   const agree = (name: 'language' | 'location') => !a[name] || !b[name] || a[name] === b[name];
 
   return a.churchId === b.churchId && agree('language') && agree('location');

@@ -11,7 +11,7 @@ import { planEvents, type WrittenEvent } from './plan-events';
 import type { StoredSchedule } from './stored-schedule';
 import { fallsOn, type Time } from './time';
 
-interface NewSchedule {
+export interface NewSchedule {
   stored: StoredSchedule;
   times: Time[];
   notes: StandingNote[];

@@ -4,11 +4,17 @@ import { addDays, monthOf } from '@parish/liturgy/dates';
 /** A time as a schedule or a directory gives it. With a `date`, it happens on that day only. */
 export interface GivenTime extends RegularTime {
   date?: string;
+  /** The directory's ID under which it stands. One church may be listed under several. */
+  listingId?: string;
 }
 
 export interface GivenSchedule {
   times: GivenTime[];
   notes: StandingNote[];
+}
+
+export function isEmpty({ times, notes }: GivenSchedule): boolean {
+  return times.length === 0 && notes.length === 0;
 }
 
 /** A time of one parish. An event holds one for each of its weekdays. */

@@ -26,6 +26,9 @@ export function ParishesPage() {
           <Button component={Link} to="import" variant="default">
             Import a directory
           </Button>
+          <Button component={Link} to="import-times" variant="default">
+            Import times
+          </Button>
           <Button component={Link} to="new">
             Add a parish
           </Button>

@@ -1,0 +1,46 @@
+import { LocalDate } from '@parish/contract';
+
+const namedTimes = new Map([
+  ['noon', '12:00'],
+  ['12noon', '12:00'],
+  ['midnight', '00:00'],
+]);
+
+const clock = /^(\d{1,2})(?::([0-5]\d))?(?::00)?(?:([ap])m?)?$/;
+
+/** "17:30" and "07:00" show that a file's "7:00" is in the morning. */
+export function showsTwentyFourHours(text: string): boolean {
+  return /^(0\d|1[3-9]|2[0-3]):\d\d(:00)?$/.test(text);
+}
+
+/** "5:30 PM" gives 17:30. Without AM or PM, an hour that could be either gives nothing. */
+export function readClock(text: string, hasTwentyFourHours: boolean): string | undefined {
+  const bare = text
+    .toLowerCase()
+    .replace(/(?<=\d)\.(?=\d)/, ':')
+    .replace(/[\s.]/g, '');
+
+  const [, digits, minutes = '00', half] = clock.exec(bare) ?? [];
+  if (digits === undefined) return namedTimes.get(bare);
+
+  const hour = hourOf(Number(digits), half, hasTwentyFourHours);
+  return hour === undefined ? undefined : `${String(hour).padStart(2, '0')}:${minutes}`;
+}
+
+function hourOf(hour: number, half: string | undefined, hasTwentyFourHours: boolean) {
+  if (hour > 23) return undefined;
+  if (hour > 12) return half === 'a' ? undefined : hour;
+  if (half) return (hour % 12) + (half === 'p' ? 12 : 0);
+
+  return hasTwentyFourHours || hour >= 9 ? hour : undefined;
+}
+
+/** 2027-12-25, or 12/25/2027 and 12/25/27 as a spreadsheet in the United States writes it. */
+export function readDate(text: string): string | undefined {
+  const [, month = '', day = '', year] = /^(\d\d?)\/(\d\d?)\/(\d{4}|\d\d)\b/.exec(text) ?? [];
+  const date = year
+    ? `${year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
+    : text.slice(0, 10);
+
+  return LocalDate.safeParse(date).data;
+}
