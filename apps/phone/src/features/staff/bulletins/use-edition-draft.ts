@@ -4,7 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { readSaved } from '../../../data/read-saved';
 import { useServices } from '../../../data/use-services';
-import { useDraftKey, useKeptDraft } from '../use-kept-draft';
+import { useDraftKey, useKeptDraft } from '../../account/use-kept-draft';
 
 export type EditionForm = UseFormReturn<EditionDraft>;
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../../data/failures';
 import { useServices } from '../../../data/use-services';
 import type { Services } from '../../../services';
-import { useKeptDraft } from '../use-kept-draft';
+import { useKeptDraft } from '../../account/use-kept-draft';
 import { draftOf, GroupDraft, mergeDraft } from './group-draft';
 import { refreshGroups, staffGroupsQuery } from './use-staff-groups';
 

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { useServices } from '../../../data/use-services';
 import { useErrorMessage } from '../../../i18n/use-error-message';
 import { refreshInbox } from '../../messages/use-inbox';
-import { useKeptDraft } from '../use-kept-draft';
+import { useKeptDraft } from '../../account/use-kept-draft';
 import { showAsSent } from './use-sent-messages';
 
 // The id is kept with the draft, so that Send after a lost reply or a crash makes no second message.

@@ -19,7 +19,7 @@ import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../../data/use-services';
-import { useKeptDraft } from '../../use-kept-draft';
+import { useKeptDraft } from '../../../account/use-kept-draft';
 import { refreshEvents } from '../event-queries';
 import { useParishToday } from '../use-parish-today';
 

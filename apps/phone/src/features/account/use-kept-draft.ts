@@ -3,7 +3,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { readOrSetAside, tellOfDamage } from '../../data/damaged-values';
 import { useServices } from '../../data/use-services';
-import { useUser } from '../account/use-user';
+import { useUser } from './use-user';
 
 interface KeptDraft<Values extends FieldValues> {
   /** Names what is being edited, and ends in the version of the draft's format. */
@@ -14,7 +14,7 @@ interface KeptDraft<Values extends FieldValues> {
 }
 
 export function useDraftKey(name: string) {
-  return `drafts/${useUser()?.id}/${name}`;
+  return `drafts/${useUser()?.id ?? 'guest'}/${name}`;
 }
 
 /**
