@@ -79,7 +79,7 @@ test('Ascension Thursday lists only the parishes that keep it on Thursday', asyn
 });
 
 test('a parish with no Mass for the day is said to have listed none', async () => {
-  await openHomeOn('2027-02-08', [await given.parish()]);
+  await openHomeOn('2027-02-08', [await given.parishWithKnownTimes()]);
 
   expect(await screen.findByText('The parish has listed no Mass for this day.')).toBeVisible();
 });

@@ -20,7 +20,7 @@ test('Home names the day’s celebration, season and colour', async () => {
 });
 
 test('a favorite with no coming events says "Nothing scheduled."', async () => {
-  await openApp({ device: guestsPhone({ favorites: [await given.parish()] }) });
+  await openApp({ device: guestsPhone({ favorites: [await given.parishWithKnownTimes()] }) });
 
   expect(await screen.findByText('Nothing scheduled.')).toBeVisible();
 });

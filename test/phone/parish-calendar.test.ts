@@ -15,7 +15,7 @@ test('with no favorite, the calendar prompts "Find your parish"', async () => {
 });
 
 test('a day with no events says "Nothing scheduled."', async () => {
-  await openCalendarOf(await given.parish());
+  await openCalendarOf(await given.parishWithKnownTimes());
 
   expect(await screen.findByText('Nothing scheduled.')).toBeVisible();
 });

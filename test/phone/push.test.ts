@@ -16,7 +16,9 @@ async function pushedPhone() {
 }
 
 test('a guest is not asked about notifications', async () => {
-  const device = await openApp({ device: guestsPhone({ favorites: [await given.parish()] }) });
+  const device = await openApp({
+    device: guestsPhone({ favorites: [await given.parishWithKnownTimes()] }),
+  });
 
   await screen.findByText('Nothing scheduled.');
 

@@ -14,7 +14,9 @@ test('an editor opens the Staff Console from Home', async () => {
 });
 
 test('a parishioner’s Home has no Staff Console', async () => {
-  await openApp({ device: await signedInPhone(await given.member(await given.parish())) });
+  await openApp({
+    device: await signedInPhone(await given.member(await given.parishWithKnownTimes())),
+  });
 
   await screen.findByText('Nothing scheduled.');
 

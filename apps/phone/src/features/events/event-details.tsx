@@ -9,6 +9,7 @@ import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { DirectionsRow } from '../parishes/directions-row';
+import { hasTimesSource, TimesSource } from '../parishes/times-source';
 import { EventReminderToggles } from '../reminders/event-reminder-toggles';
 import { calendarEntryOf } from './calendar-entry';
 import { cancellationOf } from './cancellation';
@@ -54,6 +55,9 @@ export function EventDetails({ occurrence, parish, occurrences }: Props) {
             languageName(t, language),
           )}
         </Text>
+        {occurrence.category !== 'event' && hasTimesSource(parish) && (
+          <TimesSource parish={parish} />
+        )}
       </Section>
       <Section title={t('events.where')}>
         <Text variant="title">{church.name}</Text>

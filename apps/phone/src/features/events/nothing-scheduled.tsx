@@ -1,8 +1,32 @@
+import type { Parish } from '@parish/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../ui/dotted';
 import { EmptyState } from '../../ui/empty-state';
+import { Text } from '../../ui/text';
 
-export function NothingScheduled() {
+export function NothingScheduled({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
 
-  return <EmptyState icon="calendar-clear-outline" message={t('events.nothingScheduled')} />;
+  return (
+    <EmptyState icon="calendar-clear-outline" message={t('events.nothingScheduled')}>
+      {children}
+    </EmptyState>
+  );
+}
+
+/** Speaks only for those of the parishes whose times we know. */
+export function NothingScheduledAt({ parishes }: { parishes: Parish[] }) {
+  const known = parishes.filter(({ massTimesUnknown }) => !massTimesUnknown);
+
+  if (known.length === 0) return null;
+  if (known.length === parishes.length) return <NothingScheduled />;
+
+  return (
+    <NothingScheduled>
+      <Text variant="caption" tone="faded" style={{ textAlign: 'center' }}>
+        {dotted(...known.map(({ name }) => name))}
+      </Text>
+    </NothingScheduled>
+  );
 }

@@ -14,11 +14,14 @@ import { space, useIsCramped } from '../../ui/theme';
 import { FindYourParish } from '../favorites/find-your-parish';
 import { ParishSwitcher } from '../favorites/parish-switcher';
 import { useShownParishes } from '../favorites/use-favorites';
+import { UnknownTimes } from '../parishes/unknown-times';
+import { useParishes } from '../parishes/use-parish';
 import { usePreference } from '../preferences/use-preference';
 import { CategoryFilter } from './category-filter';
 import { DayHeading } from './day-heading';
 import { FavoriteOccurrenceRow } from './favorite-occurrence-row';
-import { NothingScheduled } from './nothing-scheduled';
+import { ListSources } from './list-sources';
+import { NothingScheduledAt } from './nothing-scheduled';
 import { groupByDate, keyOf } from './occurrences';
 import { ScheduleDayCell } from './schedule-day-cell';
 import { useOccurrences } from './use-occurrences';
@@ -35,6 +38,7 @@ export function ParishCalendarScreen() {
   const date = chosenDate ?? today;
   const month = monthOf(date);
   const query = useOccurrences(parishIds, [month]);
+  const details = useParishes(parishIds);
 
   if (parishIds.length === 0) {
     return (
@@ -52,9 +56,20 @@ export function ParishCalendarScreen() {
   const otherView = showsGrid ? 'list' : 'month';
 
   // The grid lists the chosen day; the list runs from that day to the month's end.
-  const entries = [...byDate]
-    .filter(([day]) => (showsGrid ? day === date : day >= date))
-    .flatMap(([day, occurrences]) => [day, ...occurrences]);
+  const days = [...byDate].filter(([day]) => (showsGrid ? day === date : day >= date));
+  const entries = days.flatMap(([day, occurrences]) => [day, ...occurrences]);
+  const listed = days.flatMap(([, occurrences]) => occurrences);
+
+  function footer() {
+    if (!query.isWhole) return <Awaiting query={query} />;
+    if (listed.length > 0) return <ListSources parishes={details.parishes} listed={listed} />;
+
+    return details.isWhole ? (
+      <NothingScheduledAt parishes={details.parishes} />
+    ) : (
+      <Awaiting query={details} />
+    );
+  }
 
   function showMonth(next: string) {
     setChosenDate(next === monthOf(today) ? today : `${next}-01`);
@@ -68,10 +83,13 @@ export function ParishCalendarScreen() {
           <HeaderButton label={t(`events.${otherView}View`)} onPress={() => setView(otherView)} />
         )
       }
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), details.refetch()])}
       ListHeaderComponent={
         <View style={{ gap: space.xs }}>
-          <ParishSwitcher />
+          <View style={{ gap: space.m }}>
+            <ParishSwitcher />
+            <UnknownTimes parishes={details.parishes} isAmongSeveral={parishIds.length > 1} />
+          </View>
           <CategoryFilter chosen={categories} onChange={setCategories} />
           <MonthStepper month={month} onChange={showMonth} />
           {showsGrid && (
@@ -98,8 +116,7 @@ export function ParishCalendarScreen() {
           <FavoriteOccurrenceRow occurrence={item} />
         )
       }
-      ListEmptyComponent={query.isWhole ? <NothingScheduled /> : undefined}
-      ListFooterComponent={query.isWhole ? undefined : <Awaiting query={query} />}
+      ListFooterComponent={footer()}
     />
   );
 }

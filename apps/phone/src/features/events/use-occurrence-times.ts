@@ -12,6 +12,9 @@ export function useOccurrenceTimes() {
     const { start, end, allDay } = occurrence;
     const lastDate = lastDateOf(occurrence);
 
+    // A directory often gives no end.
+    if (end === start && !allDay) return format.time(start);
+
     if (start.startsWith(lastDate)) {
       return allDay ? t('events.allDay') : `${format.time(start)} – ${format.time(end)}`;
     }

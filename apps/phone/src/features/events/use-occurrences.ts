@@ -2,6 +2,7 @@ import { Occurrences, type Occurrence } from '@parish/contract';
 import { addDays, datesBetween, monthOf, monthRange } from '@parish/liturgy/dates';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useToday } from '../../data/present';
+import { progressOf } from '../../data/progress';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import type { Services } from '../../services';
@@ -22,14 +23,9 @@ export function monthQuery({ api, device }: Services, parishId: string, month: s
 }
 
 function combine(months: UseQueryResult<{ occurrences: Occurrence[] }>[]) {
-  const missing = months.filter((month) => month.data === undefined);
-
   return {
     occurrences: inTimeOrder(months.flatMap((month) => month.data?.occurrences ?? [])),
-    isWhole: missing.length === 0,
-    /** Why a part is missing, once it has failed. */
-    error: missing.find((month) => month.error)?.error ?? null,
-    refetch: () => Promise.all(months.map((month) => month.refetch())),
+    ...progressOf(months),
   };
 }
 
@@ -43,15 +39,15 @@ export function useOccurrences(parishIds: string[], months: string[]) {
   });
 }
 
-/** Covers at least the next three weeks, and yesterday, whose night may not be over. */
-export function comingMonths(today: string) {
-  const dates = datesBetween(addDays(today, -1), addDays(today, comingDays));
+/** Covers at least the next `days`, and yesterday, whose night may not be over. */
+export function comingMonths(today: string, days = comingDays) {
+  const dates = datesBetween(addDays(today, -1), addDays(today, days));
 
   return [...new Set(dates.map(monthOf))];
 }
 
-export function useComingOccurrences(parishIds: string[]) {
-  return useOccurrences(parishIds, comingMonths(useToday()));
+export function useComingOccurrences(parishIds: string[], days = comingDays) {
+  return useOccurrences(parishIds, comingMonths(useToday(), days));
 }
 
 /** Covers at least the date, and the day before, for a vigil or a night that runs into it. */

@@ -7,9 +7,12 @@ import { Awaiting } from '../../ui/awaiting';
 import { Section } from '../../ui/section';
 import { TextLink } from '../../ui/text-link';
 import { FavoriteOccurrenceRow } from '../events/favorite-occurrence-row';
-import { NothingScheduled } from '../events/nothing-scheduled';
+import { ListSources } from '../events/list-sources';
+import { NothingScheduledAt } from '../events/nothing-scheduled';
 import { hasEnded, hasStarted, keyOf } from '../events/occurrences';
 import { useComingOccurrences } from '../events/use-occurrences';
+import { UnknownTimes } from '../parishes/unknown-times';
+import { useParishes } from '../parishes/use-parish';
 import { HolyDayNotices } from './holy-day-notices';
 import { NextMass } from './next-mass';
 
@@ -20,7 +23,9 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
   const router = useRouter();
   const format = useFormat();
   const now = useNow();
-  const query = useComingOccurrences(parishes.map(({ id }) => id));
+  const parishIds = parishes.map(({ id }) => id);
+  const query = useComingOccurrences(parishIds);
+  const details = useParishes(parishIds);
 
   const coming = query.occurrences.filter((occurrence) => !hasEnded(occurrence, now));
   const nextMass = coming.find(
@@ -28,29 +33,38 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
   );
   const nextMassParish = parishes.find(({ id }) => id === nextMass?.parishId);
 
+  const rows = rowsOf(coming);
+  const isEmpty = query.isWhole && coming.length === 0;
+  const knowsNoTimes = details.isWhole && details.parishes.every((each) => each.massTimesUnknown);
+
   return (
     <>
       {nextMass && nextMassParish && (
         <NextMass mass={nextMass} parish={nextMassParish} namesParish={parishes.length > 1} />
       )}
+      <UnknownTimes parishes={details.parishes} isAmongSeveral={parishes.length > 1} />
       <HolyDayNotices parishes={parishes} />
-      <Section title={t('home.comingUp')}>
-        {rowsOf(coming).map((occurrence) => {
-          const isUnderWay = hasStarted(occurrence, now) && !occurrence.cancelled;
+      {!(isEmpty && knowsNoTimes) && (
+        <Section title={t('home.comingUp')}>
+          {rows.map((occurrence) => {
+            const isUnderWay = hasStarted(occurrence, now) && !occurrence.cancelled;
 
-          return (
-            <FavoriteOccurrenceRow
-              key={keyOf(occurrence)}
-              occurrence={occurrence}
-              day={isUnderWay ? t('events.underWay') : format.nearDay(occurrence.localDate)}
-              showsEnd={isUnderWay}
-            />
-          );
-        })}
-        {!query.isWhole && coming.length < rowCount && <Awaiting query={query} />}
-        {query.isWhole && coming.length === 0 && <NothingScheduled />}
-        <TextLink label={t('home.fullCalendar')} onPress={() => router.navigate('/calendar')} />
-      </Section>
+            return (
+              <FavoriteOccurrenceRow
+                key={keyOf(occurrence)}
+                occurrence={occurrence}
+                day={isUnderWay ? t('events.underWay') : format.nearDay(occurrence.localDate)}
+                showsEnd={isUnderWay}
+              />
+            );
+          })}
+          {!query.isWhole && coming.length < rowCount && <Awaiting query={query} />}
+          {isEmpty && !details.isWhole && <Awaiting query={details} />}
+          {isEmpty && details.isWhole && <NothingScheduledAt parishes={details.parishes} />}
+          <ListSources parishes={details.parishes} listed={rows} />
+          <TextLink label={t('home.fullCalendar')} onPress={() => router.navigate('/calendar')} />
+        </Section>
+      )}
     </>
   );
 }

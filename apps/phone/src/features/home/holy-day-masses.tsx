@@ -1,4 +1,4 @@
-import type { Occurrence, ParishSummary } from '@parish/contract';
+import type { Occurrence, Parish, ParishSummary } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
 import { useRouter } from 'expo-router';
@@ -14,6 +14,7 @@ import { hasEnded, keyOf } from '../events/occurrences';
 import { useDayWithEve } from '../events/use-occurrences';
 import { UsualTimesWarning } from '../events/usual-times-warning';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
+import { useParish } from '../parishes/use-parish';
 import { massesFor } from './holy-days';
 
 /** One parish's Masses for a holy day, less those that are over. */
@@ -24,10 +25,19 @@ export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: Paris
   const eveDate = addDays(day.date, -1);
   const eve = useCalendarDay(eveDate, parish.calendarRegion);
   const query = useDayWithEve(parish.id, day.date);
+  const details = useParish(parish.id).data;
 
   const { vigils, onTheDay } = massesFor(day, eve, query.occurrences);
   const masses = [...vigils, ...onTheDay];
   const isToCome = (mass: Occurrence) => !hasEnded(mass, now);
+
+  function whyNoMass() {
+    if (masses.length > 0) return t('home.holyDay.over');
+
+    return details && keepsItsOwnTimes(details)
+      ? t('home.holyDay.noneListed')
+      : t('home.holyDay.unknown');
+  }
 
   return (
     <>
@@ -43,13 +53,14 @@ export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: Paris
       />
       {masses.some(isToCome) && <UsualTimesWarning parish={parish} date={day.date} />}
       {query.error !== null && <Text tone="faded">{t('home.holyDay.notLoaded')}</Text>}
-      {query.isWhole && !masses.some(isToCome) && (
-        <Text tone="faded">
-          {masses.length > 0 ? t('home.holyDay.over') : t('home.holyDay.noneListed')}
-        </Text>
-      )}
+      {query.isWhole && !masses.some(isToCome) && <Text tone="faded">{whyNoMass()}</Text>}
     </>
   );
+}
+
+/** A directory gives only the usual week, so it cannot say that a holy day has no Mass. */
+function keepsItsOwnTimes({ massTimesUnknown, timesConfirmedAt, timesListedAt }: Parish) {
+  return !massTimesUnknown && (timesConfirmedAt !== null || timesListedAt === null);
 }
 
 interface MassTimesProps {

@@ -2,15 +2,15 @@ import type { ParishSummary } from '@parish/contract';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useToday } from '../../data/present';
 import { useServices } from '../../data/use-services';
 import { useFormat } from '../../i18n/use-format';
 import { useLanguage } from '../../i18n/use-language';
+import { Callout } from '../../ui/callout';
 import { dotted } from '../../ui/dotted';
 import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
-import { space, useTheme } from '../../ui/theme';
 import { phonesCalendar } from '../liturgy/phones-calendar';
 import { useReminderChoices } from '../reminders/use-reminder-choices';
 import { HolyDayMasses } from './holy-day-masses';
@@ -39,13 +39,12 @@ export function HolyDayNotices({ parishes }: Props) {
 function HolyDayNotice({ day, regions, parishes }: HolyDay & Props) {
   const { t } = useTranslation();
   const router = useRouter();
-  const theme = useTheme();
   const format = useFormat();
   const isReminded = useReminderChoices().holyDays;
   const keepingIt = parishes.filter(({ calendarRegion }) => regions.includes(calendarRegion));
 
   return (
-    <View style={[styles.notice, { backgroundColor: theme.raised, borderColor: theme.accent }]}>
+    <Callout>
       <View>
         <Text role="heading" variant="title">
           {t('home.holyDay.heading', {
@@ -66,10 +65,6 @@ function HolyDayNotice({ day, regions, parishes }: HolyDay & Props) {
       {!isReminded && (
         <TextLink label={t('reminders.ofHolyDays')} onPress={() => router.push('/reminders')} />
       )}
-    </View>
+    </Callout>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { gap: space.s, borderLeftWidth: space.xs, padding: space.m },
-});

@@ -1,4 +1,4 @@
-import { eventLanguages, nearbyOccasions, usualRadiusKm } from '@parish/contract';
+import { eventLanguages, milesOf, nearbyOccasions, usualRadiusKm } from '@parish/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +6,6 @@ import { Chip, Chips } from '../../ui/chip';
 import { ChooseOne } from '../../ui/choices';
 import { Icon } from '../../ui/icon';
 import { languageName } from '../events/language-name';
-import { milesOf } from '../parishes/distance';
 import { nearbyCategories, type Filters } from './use-nearby';
 
 interface Props {

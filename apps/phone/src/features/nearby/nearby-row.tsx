@@ -1,4 +1,4 @@
-import { addressOf, type NearbyOccurrence } from '@parish/contract';
+import { addressOf, milesOf, type NearbyOccurrence } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,8 +15,7 @@ import { Touchable } from '../../ui/touchable';
 import { languageName } from '../events/language-name';
 import { hasStarted } from '../events/occurrences';
 import { useOccurrenceTimes } from '../events/use-occurrence-times';
-import { milesOf } from '../parishes/distance';
-import { TimesConfirmed } from '../parishes/times-confirmed';
+import { TimesSource } from '../parishes/times-source';
 
 export function NearbyRow({ occurrence }: { occurrence: NearbyOccurrence }) {
   const { t } = useTranslation();
@@ -40,7 +39,7 @@ export function NearbyRow({ occurrence }: { occurrence: NearbyOccurrence }) {
               {t('nearby.usualTimesOnly')}
             </Text>
           ) : (
-            <TimesConfirmed parish={parish} />
+            <TimesSource parish={parish} />
           )}
         </Touchable>
         <IconButton

@@ -2,6 +2,7 @@ import { limits } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
 import { LocationTrouble } from '../parishes/location-trouble';
@@ -9,7 +10,7 @@ import type { Whereabouts } from './use-whereabouts';
 
 export function PlaceField({ whereabouts }: { whereabouts: Whereabouts }) {
   const { t } = useTranslation();
-  const { typed, setTyped, located, locateAgain } = whereabouts;
+  const { typed, setTyped, churchName, located, locateAgain } = whereabouts;
 
   return (
     <>
@@ -30,6 +31,11 @@ export function PlaceField({ whereabouts }: { whereabouts: Whereabouts }) {
         </View>
         <IconButton icon="locate-outline" label={t('nearby.useMyPosition')} onPress={locateAgain} />
       </View>
+      {typed === '' && churchName !== undefined && (
+        <Text variant="caption" tone="faded">
+          {t('nearby.near', { place: churchName })}
+        </Text>
+      )}
       {typed === '' && <LocationTrouble located={located} />}
     </>
   );

@@ -3,13 +3,17 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../data/use-services';
-import type { PositionResult } from '../../device/device';
+import type { Position } from '../../device/device';
 import { usePausedText } from '../parishes/use-paused-text';
+import { useStartingPoint } from './starting-point';
 import type { Origin } from './use-nearby';
 
 export type Whereabouts = ReturnType<typeof useWhereabouts>;
 
-/** Where to search from: a typed place, or else the phone's position, which is asked for at once. */
+/**
+ * Where to search from: a typed place, or the church that the screen was opened for, or else the
+ * phone's position, which is then asked for at once.
+ */
 export function useWhereabouts() {
   const { device } = useServices();
   const [typed, setTyped] = useState('');
@@ -18,10 +22,19 @@ export function useWhereabouts() {
   const locating = useMutation({ mutationFn: () => device.location.currentPosition() });
   const { mutate: locate } = locating;
 
-  useEffect(() => locate(), [locate]);
+  const startingPoint = useStartingPoint();
+  const startsAtPhone = startingPoint === undefined;
+
+  useEffect(() => {
+    if (startsAtPhone) locate();
+  }, [startsAtPhone, locate]);
+
+  const church = locating.isIdle ? startingPoint : undefined;
+  const phonePosition = locating.data?.status === 'found' ? locating.data.position : undefined;
 
   return {
-    origin: originOf(text, locating.data),
+    origin: originOf(text, church ?? phonePosition),
+    churchName: church?.name,
     typed,
     setTyped,
     located: locating.data,
@@ -40,8 +53,8 @@ export function useWhereabouts() {
   };
 }
 
-function originOf(text: string, located: PositionResult | undefined): Origin | undefined {
-  if (text === '') return located?.status === 'found' ? located.position : undefined;
+function originOf(text: string, position: Position | undefined): Origin | undefined {
+  if (text === '') return position && { lat: position.lat, lng: position.lng };
 
   const isUnfinished = text.length < limits.searchMinLength || /^\d{1,4}$/.test(text);
 

@@ -9,11 +9,16 @@ import { ParishBulletinsLink } from '../bulletins/parish-bulletins-link';
 import { useComingOccurrences } from '../events/use-occurrences';
 import { FavoriteStar } from '../favorites/favorite-star';
 import { ParishGroupsLink } from '../groups/parish-groups-link';
+import { NearestMasses } from '../nearby/nearest-masses';
+import { useNearestMasses } from '../nearby/use-nearest-masses';
+import { useOwnClaim } from './claim/use-own-claim';
 import { ClosedParish } from './closed-parish';
-import { NoticeBoard } from './notice-board';
+import { Corrections } from './corrections';
+import { monthlyTimeDays, NoticeBoard } from './notice-board';
 import { ParishContact } from './parish-contact';
 import { ParishSharing } from './parish-sharing';
-import { TimesConfirmed } from './times-confirmed';
+import { hasTimesSource, TimesSource } from './times-source';
+import { UnknownTimesCallout } from './unknown-times';
 import { useParish } from './use-parish';
 
 export function ParishDetailScreen() {
@@ -21,7 +26,13 @@ export function ParishDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const parishQuery = useParish(id);
   const coming = useComingOccurrences([id]);
+  // The board does not wait for these, so that a saved week still opens with no signal.
+  const withMonthlyTimes = useComingOccurrences([id], monthlyTimeDays);
+  const { claim } = useOwnClaim(id);
   const parish = parishQuery.data;
+
+  // Asked for beside the parish, so that the screen takes one round trip.
+  const nearest = useNearestMasses(id, { enabled: !parish || parish.massTimesUnknown });
 
   if (!parish) {
     return (
@@ -31,29 +42,36 @@ export function ParishDetailScreen() {
     );
   }
 
+  const { closedAt, massTimesUnknown } = parish;
+  const hasTimes = !closedAt && (!massTimesUnknown || hasTimesSource(parish));
+  const queries = [parishQuery, withMonthlyTimes, ...(massTimesUnknown ? [nearest] : [])];
+
   return (
     <Screen
       title={t('parishes.detailTitle')}
       actions={<FavoriteStar parish={parish} />}
-      onRefresh={() => Promise.all([parishQuery.refetch(), coming.refetch()])}
+      onRefresh={() => Promise.all(queries.map((query) => query.refetch()))}
     >
       <View>
         <Text role="heading" variant="display">
           {parish.name}
         </Text>
         <Text tone="faded">{placeOf(parish)}</Text>
-        {!parish.closedAt && <TimesConfirmed parish={parish} />}
+        {hasTimes && <TimesSource parish={parish} />}
       </View>
-      {parish.closedAt ? (
+      {closedAt ? (
         <ClosedParish parishId={parish.id} />
       ) : (
         <>
+          {massTimesUnknown && <UnknownTimesCallout parish={parish} />}
           {coming.isWhole ? (
-            <NoticeBoard parish={parish} occurrences={coming.occurrences} />
+            <NoticeBoard parish={parish} occurrences={withMonthlyTimes.occurrences} />
           ) : (
             <Awaiting query={coming} />
           )}
+          {massTimesUnknown && <NearestMasses parish={parish} query={nearest} />}
           <ParishContact parish={parish} />
+          <Corrections parish={parish} claim={claim} />
           <ParishBulletinsLink parishId={parish.id} />
           <ParishGroupsLink parishId={parish.id} />
           <ParishSharing parish={parish} />

@@ -1,4 +1,4 @@
-import { limits, placeOf, type FoundParish, type FoundParishes } from '@parish/contract';
+import { limits, milesOf, placeOf, type FoundParish, type FoundParishes } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,6 @@ import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
 import { FavoriteStar } from '../favorites/favorite-star';
 import { NearbyLink } from '../nearby/nearby-link';
-import { milesOf } from './distance';
 import { LocationTrouble } from './location-trouble';
 import { useLocating } from './use-locating';
 import { useParishSearch } from './use-parish-search';

@@ -1,5 +1,6 @@
 import { Parish } from '@parish/contract';
-import { useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { progressOf } from '../../data/progress';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import type { Services } from '../../services';
@@ -14,4 +15,15 @@ export function parishQuery({ api, device }: Services, parishId: string) {
 
 export function useParish(parishId: string) {
   return useQuery(parishQuery(useServices(), parishId));
+}
+
+function combine(queries: UseQueryResult<Parish>[]) {
+  return { parishes: queries.flatMap(({ data }) => data ?? []), ...progressOf(queries) };
+}
+
+/** In the order of `parishIds`, less any that have not loaded. */
+export function useParishes(parishIds: string[]) {
+  const services = useServices();
+
+  return useQueries({ queries: parishIds.map((id) => parishQuery(services, id)), combine });
 }

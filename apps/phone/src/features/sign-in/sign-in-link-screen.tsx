@@ -3,6 +3,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTemporary } from '../../data/failures';
+import { useServices } from '../../data/use-services';
 import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -28,6 +29,7 @@ function SignInLink({ linkToken }: { linkToken: string }) {
   const user = useUser();
   const signIn = useSignIn();
   const enterApp = useEnterApp();
+  const { guestWishes } = useServices();
 
   const {
     mutate: spendLink,
@@ -35,7 +37,12 @@ function SignInLink({ linkToken }: { linkToken: string }) {
     error,
   } = useMutation({
     mutationFn: () => signIn({ linkToken }),
-    onSuccess: enterApp,
+    onSuccess() {
+      const { returnTo } = guestWishes.getState();
+
+      enterApp();
+      if (returnTo) router.push(returnTo);
+    },
   });
 
   const shouldSpend = isIdle && !user;

@@ -1,5 +1,6 @@
 import { bulletins } from './bulletins';
 import { channels } from './channels';
+import { claims } from './claims';
 import { common } from './common';
 import { devotional } from './devotional';
 import { errors } from './errors';
@@ -23,11 +24,13 @@ import { staffEvents } from './staff-events';
 import { staffGroups } from './staff-groups';
 import { staffMessages } from './staff-messages';
 import { tabs } from './tabs';
+import { times } from './times';
 import { welcome } from './welcome';
 
 export const en = {
   bulletins,
   channels,
+  claims,
   common,
   devotional,
   errors,
@@ -51,6 +54,7 @@ export const en = {
   staffGroups,
   staffMessages,
   tabs,
+  times,
   welcome,
 };
 

@@ -13,8 +13,6 @@ export const parishes = {
   otherChurchFound: 'Includes {{name}}, {{place}}',
   miles: '{{miles}}\u00A0mi',
   detailTitle: 'Parish',
-  timesConfirmed: 'Times confirmed on {{date}}',
-  timesUnconfirmed: 'Times not yet confirmed by the parish',
   weekAhead: 'Times for the next seven days',
   weekAheadInZone: 'Times for the next seven days, in {{zone}}',
   visit: 'Visit and contact',

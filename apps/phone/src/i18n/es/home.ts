@@ -9,6 +9,7 @@ export const home: Catalogue['home'] = {
     massTimes: 'Horario de Misas',
     vigil: 'Vigilia, {{weekday, midSentence}}',
     noneListed: 'La parroquia no ha publicado Misas para este día.',
+    unknown: 'No tenemos el horario de Misas de este día. Consulte a la parroquia.',
     over: 'Las Misas del día ya terminaron.',
     notLoaded: 'No se pudo cargar el horario de Misas.',
     noneComing: 'No hay días de precepto en los próximos siete días, aparte del domingo.',

@@ -1,6 +1,7 @@
 import type { Catalogue } from '../en';
 import { bulletins } from './bulletins';
 import { channels } from './channels';
+import { claims } from './claims';
 import { common } from './common';
 import { devotional } from './devotional';
 import { errors } from './errors';
@@ -24,11 +25,13 @@ import { staffEvents } from './staff-events';
 import { staffGroups } from './staff-groups';
 import { staffMessages } from './staff-messages';
 import { tabs } from './tabs';
+import { times } from './times';
 import { welcome } from './welcome';
 
 export const es: Catalogue = {
   bulletins,
   channels,
+  claims,
   common,
   devotional,
   errors,
@@ -52,5 +55,6 @@ export const es: Catalogue = {
   staffGroups,
   staffMessages,
   tabs,
+  times,
   welcome,
 };

@@ -15,8 +15,6 @@ export const parishes: Catalogue['parishes'] = {
   otherChurchFound: 'Incluye {{name}}, {{place}}',
   miles: '{{miles}}\u00A0mi',
   detailTitle: 'Parroquia',
-  timesConfirmed: 'Horarios confirmados el {{date, midSentence}}',
-  timesUnconfirmed: 'La parroquia aún no ha confirmado sus horarios',
   weekAhead: 'Horarios de los próximos siete días',
   weekAheadInZone: 'Horarios de los próximos siete días, en {{zone}}',
   visit: 'Dirección y contacto',

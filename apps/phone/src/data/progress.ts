@@ -1,0 +1,13 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+/** How far several queries, which a screen shows as one, have got. */
+export function progressOf(queries: UseQueryResult[]) {
+  const missing = queries.filter(({ data }) => data === undefined);
+
+  return {
+    isWhole: missing.length === 0,
+    /** Why a part is missing, once it has failed. */
+    error: missing.find(({ error }) => error)?.error ?? null,
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  };
+}

@@ -1,0 +1,34 @@
+import type { Parish } from '@parish/contract';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../data/present';
+import { Awaiting } from '../../ui/awaiting';
+import { Section } from '../../ui/section';
+import { TextLink } from '../../ui/text-link';
+import { hasStarted, keyOf } from '../events/occurrences';
+import { NearbyRow } from './nearby-row';
+import { nearbyHref } from './starting-point';
+import type { useNearestMasses } from './use-nearest-masses';
+
+interface Props {
+  parish: Parish;
+  query: ReturnType<typeof useNearestMasses>;
+}
+
+export function NearestMasses({ parish, query }: Props) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const now = useNow();
+  const masses = query.data?.occurrences.filter((mass) => !hasStarted(mass, now));
+
+  return (
+    <Section title={t('times.nearest')}>
+      {masses ? (
+        masses.map((mass) => <NearbyRow key={keyOf(mass)} occurrence={mass} />)
+      ) : (
+        <Awaiting query={query} />
+      )}
+      <TextLink label={t('times.massesNearby')} onPress={() => router.push(nearbyHref(parish))} />
+    </Section>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Occurrence } from '@parish/contract';
+import { languages } from '@parish/liturgy/vocabulary';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/use-format';
+import { dotted } from '../../ui/dotted';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { cancellationOf } from '../events/cancellation';
+import { languageName } from '../events/language-name';
+import { useOccurrenceTimes } from '../events/use-occurrence-times';
+
+interface Props {
+  occurrence: Occurrence;
+  namesLanguage: boolean;
+}
+
+export function BoardTime({ occurrence, namesLanguage }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const timesOf = useOccurrenceTimes();
+  const { title, category, start, localDate, allDay, routine, weekOfMonth, cancelled } = occurrence;
+
+  // Staff may write in another language than the reader's.
+  const repeatsHeading = languages.some(
+    (lng) => title === t(`events.category.${category}`, { lng }),
+  );
+  const needsTitle = !routine && !repeatsHeading;
+  const weekday = format.date(localDate, 'weekday');
+  const note = dotted(
+    needsTitle && title,
+    cancelled && cancellationOf(t, occurrence),
+    weekOfMonth !== undefined && t(`times.weekOfMonth.${weekOfMonth}`, { weekday }),
+    namesLanguage && languageName(t, occurrence.language),
+    occurrence.church?.name,
+    occurrence.location,
+    !cancelled && occurrence.notes,
+  );
+
+  return (
+    <View style={styles.time}>
+      <Text variant="reading" style={cancelled && styles.struck}>
+        {category === 'mass' && !allDay ? format.time(start) : timesOf(occurrence)}
+      </Text>
+      {note !== '' && (
+        <Text variant="caption" tone={cancelled ? 'danger' : 'faded'}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.s },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,38 @@
+import type { Parish } from '@parish/contract';
+import { useTranslation } from 'react-i18next';
+import { dateInZone } from '../../i18n/date-formats';
+import { useFormat } from '../../i18n/use-format';
+import { dotted } from '../../ui/dotted';
+import { Text } from '../../ui/text';
+
+interface Props {
+  parish: Pick<Parish, 'name' | 'timesConfirmedAt' | 'timesListedAt' | 'timezone'>;
+  /** For a list that mixes parishes. */
+  namesParish?: boolean;
+}
+
+export function hasTimesSource({ timesConfirmedAt, timesListedAt }: Parish) {
+  return timesConfirmedAt !== null || timesListedAt !== null;
+}
+
+/** Whose word a parish's times are, and of what date. */
+export function TimesSource({ parish, namesParish = false }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { name, timesConfirmedAt, timesListedAt, timezone } = parish;
+  const dateOf = (instant: string) =>
+    format.date(dateInZone(new Date(instant), timezone), 'shortDate');
+
+  function source() {
+    if (timesConfirmedAt) return t('times.confirmed', { date: dateOf(timesConfirmedAt) });
+    if (timesListedAt) return t('times.listed', { date: dateOf(timesListedAt) });
+
+    return t('times.unconfirmed');
+  }
+
+  return (
+    <Text variant="caption" tone="faded">
+      {dotted(namesParish && name, source())}
+    </Text>
+  );
+}

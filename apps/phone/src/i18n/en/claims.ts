@@ -1,0 +1,32 @@
+export const claims = {
+  title: 'I work here',
+  detail: 'Keep this parish’s times, bulletins and messages.',
+  offer: 'Ask to look after this parish in the app: its times, its bulletin and its messages.',
+  check:
+    'The app’s publisher will call the parish’s listed number, {{phone}}, to check that you work there.',
+  checkUnlisted:
+    'The app’s publisher will look up the parish’s number and call it, to check that you work there.',
+  answerByEmail: 'You will get the answer by email.',
+  answerByText: 'You will get the answer by text.',
+  signIn: 'Sign in to continue',
+  name: 'Your name',
+  position: 'Your position',
+  positionExample: 'Secretary, pastor, deacon…',
+  phone: 'Your phone number',
+  phoneInvalid: 'Enter a phone number with its area code.',
+  send: 'Send request',
+  tooMany: 'Too many requests are waiting for an answer. Try again in a few days.',
+  status: {
+    waiting: 'Your request is waiting to be checked.',
+    declined: 'Your request was declined.',
+    approved: 'You are on this parish’s staff.',
+  },
+  youSent: 'You sent',
+  correct: 'Correct these details',
+  afterDecline: 'If you do work here, tell the parish office to expect the call, then ask again.',
+  askAgain: 'Ask again',
+  hasStaff: 'This parish already has staff in the app. Ask its admin to add you.',
+  openConsole: 'Open the Staff Console',
+  atADesk: 'At a desk',
+  office: 'To paste your schedule or import a bulletin, sign in to the office on a computer:',
+};
