@@ -100,7 +100,7 @@ test('two Masses at one hour in two languages both stay', async () => {
 
 test.each([
   ['Mass,,,2025-12-25,10:00 AM', 'Its date has passed'],
-  ['Mass,,,25/12/2027,10:00 AM', 'Its date is not written like'],
+  ['Mass,,,December 25,10:00 AM', 'Its date is not written like'],
   ['Mass,,,,10:00 AM', 'It gives no day'],
   ['Mass,Sun,,,', 'It gives no time'],
   ['Mass,Sat,,,5:00', 'Its time is not written like'],
@@ -134,6 +134,14 @@ test.each([
   await send(row);
 
   expect([await notesOf(parish), await rowsOf(parish)]).toEqual([[note], []]);
+});
+
+test('one date that can only be day first settles the others', async () => {
+  const { parish, send } = await listedParish();
+
+  await send('Mass,,,25/12/2027,9:00 AM', 'Mass,,,10/02/2027,6:30 AM');
+
+  expect(await february(parish)).toEqual(['Wed 06:30 mass']);
 });
 
 test('rows with the same words make one note', async () => {

@@ -1,4 +1,5 @@
-import { LocalDate } from '@parish/contract';
+import { EventDate } from '@parish/contract';
+import * as english from 'chrono-node/en';
 
 const namedTimes = new Map([
   ['noon', '12:00'],
@@ -35,12 +36,18 @@ function hourOf(hour: number, half: string | undefined, hasTwentyFourHours: bool
   return hasTwentyFourHours || hour >= 9 ? hour : undefined;
 }
 
-/** 2027-12-25, or 12/25/2027 and 12/25/27 as a spreadsheet in the United States writes it. */
-export function readDate(text: string): string | undefined {
-  const [, month = '', day = '', year] = /^(\d\d?)\/(\d\d?)\/(\d{4}|\d\d)\b/.exec(text) ?? [];
-  const date = year
-    ? `${year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
-    : text.slice(0, 10);
+/** "25/12/2027" shows that a file's "10/02/2027" is in February. */
+export function showsDayFirst(text: string): boolean {
+  return /^(1[3-9]|[23]\d)[/.-]\d/.test(text);
+}
 
-  return LocalDate.safeParse(date).data;
+/** A date that lacks its year may be last year's, and gives nothing. */
+export function readDate(text: string, hasDayFirst: boolean): string | undefined {
+  if (EventDate.safeParse(text).success) return text;
+
+  const start = (hasDayFirst ? english.GB : english.strict).parse(text)[0]?.start;
+  if (!start?.isCertain('year') || !start.isCertain('day')) return undefined;
+
+  const parts = [start.get('year'), start.get('month'), start.get('day')];
+  return EventDate.safeParse(parts.map((part) => String(part).padStart(2, '0')).join('-')).data;
 }

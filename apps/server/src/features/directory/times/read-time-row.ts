@@ -15,7 +15,7 @@ export const timeRowColumns = {
   end: ['time end', 'end time', 'ends', 'until', 'to'],
   language: [],
   location: ['place'],
-  notes: ['note', 'comments', 'comment', 'remarks'],
+  notes: ['note'],
 };
 
 type Column = keyof typeof timeRowColumns;
@@ -25,6 +25,7 @@ export interface TimesFile {
   /** A single date before this one has passed. */
   firstDate: string;
   hasTwentyFourHours: boolean;
+  hasDayFirst: boolean;
   hasCategories: boolean;
 }
 
@@ -41,7 +42,7 @@ export function readTimeRow(cells: Cells, file: TimesFile): RowReading {
   const category = file.hasCategories ? guessCategory(cells.category ?? '') : 'mass';
   if (category === 'event') return { skipped: 'It is not a Mass, Confession or Adoration' };
 
-  const date = cells.date && readDate(cells.date);
+  const date = cells.date && readDate(cells.date, file.hasDayFirst);
   if (cells.date && !date)
     return { skipped: 'Its date is not written like 2027-12-25 or 12/25/2027' };
   if (date && date < file.firstDate) return { skipped: 'Its date has passed' };
