@@ -15,7 +15,7 @@ export function readDays(text: string): Day[] | undefined {
 
   const isUnderstood = significant(phrases).every(
     (phrase) =>
-      is(phrase, 'days', 'except') ||
+      is(phrase, 'days', 'ordinal', 'except') ||
       (isMonthly && is(phrase, 'monthly')) ||
       (isSaturday && is(phrase, 'vigil')),
   );
@@ -30,10 +30,14 @@ export function readLanguage(text: string): string | undefined {
   return codes.size === 1 ? ([...codes][0] ?? undefined) : undefined;
 }
 
+/** In a schedule these name churches. In a note on one time they name the feast. */
+const holyDayName = /^(immaculate conception|assumption|ascension|all saints|all souls)$/i;
+
 /** Why a time with these words beside it is not a plain weekly one, if they show that. */
 export function doubtAbout(text: string): string | undefined {
   for (const phrase of phrasesOf(text)) {
     if (phrase.kind === 'doubt') return reasons[phrase.doubt];
+    if (holyDayName.test(phrase.text)) return reasons.holyDay;
     if (phrase.kind === 'absence' && phrase.category) return reasons.notHeld;
   }
 

@@ -1,20 +1,17 @@
-import { isNamedDays, standsAlone, type Clause } from './clauses/clause';
+import { standsAlone } from './clauses/clause';
+import { neighbours } from './clauses/neighbours';
 import { toClauses } from './clauses/to-clauses';
 import { phrasesOf, type Finding } from './findings';
 import type { Line } from './layout/line';
-import {
-  headingLabels,
-  isUnknownTitle,
-  unknownTitle,
-  withUnclearSubject,
-} from './meaning/headings';
+import { headingLabels, isHeading, underHeadings, withUnclearSubject } from './meaning/headings';
 import { judgeClause } from './meaning/judge-clause';
-import type { Label } from './meaning/labels';
+import { labelsIn, type Label } from './meaning/labels';
 import { leadLabels } from './meaning/lead-labels';
 import { afterLine, firstOutline, inForce, withLabels, type Outline } from './meaning/outline';
-import { has, is, significant, type Phrase } from './phrases/phrase';
+import { significant, type Phrase } from './phrases/phrase';
 import { reasons } from './reasons';
 
+/** A copy of a reading adds to the same findings, and leaves the original's labels as they were. */
 interface Reading {
   outline: Outline;
   /** The labels of the headings since the last time. */
@@ -24,49 +21,50 @@ interface Reading {
 
 /** Reads from top to bottom, each line under the headings above it. */
 export function readLines(lines: Line[]): Finding[] {
-  const reading: Reading = { outline: firstOutline, headings: [], findings: [] };
+  const page: Reading = { outline: firstOutline, headings: [], findings: [] };
+  let table: Reading | undefined;
 
   for (const line of lines) {
+    if (table && !line.isInTable) applyLabels(page, []);
+    table = line.isInTable ? (table ?? { ...page }) : undefined;
+    const reading = table ?? page;
+
     if (line.fault) {
-      leaveUnread(reading, line, line.phrases, line.fault);
-    } else if (line.isCell) {
-      applyLabels(reading, []);
-      readPhrases({ ...reading }, line, line.phrases);
+      const verdict = { kind: 'unread', reason: line.fault } as const;
+      reading.findings.push({ line, phrases: line.phrases, outline: reading.outline, verdict });
     } else {
       readPhrases(reading, line, line.phrases);
       reading.outline = afterLine(reading.outline);
     }
   }
 
-  return reading.findings;
+  return page.findings;
 }
 
 function readPhrases(reading: Reading, line: Line, phrases: Phrase[]) {
   const { clauses, rest } = toClauses(phrases);
 
   for (const [index, clause] of clauses.entries()) {
+    const above = [...reading.outline, ...reading.headings];
+    const { earlier, later } = neighbours(clauses, index);
+    const opensLine = index === 0 && phrases === line.phrases;
     applyLabels(
       reading,
-      leadLabels(clause, line.text, {
-        opensLine: index === 0,
-        above: [...reading.outline, ...reading.headings],
-      }),
+      leadLabels(clause, { line: line.text, opensLine, above, later, next: clauses[index + 1] }),
     );
 
     const { outline } = reading;
-    const verdict = judgeClause({
-      clause,
-      outline,
-      line: line.text,
-      ...neighbours(clauses, index),
-    });
+    const verdict = judgeClause({ clause, outline, line: line.text, earlier, later });
     reading.findings.push({ line, phrases: phrasesOf(clause), outline, verdict });
 
     if (verdict.kind === 'times' || verdict.kind === 'absence')
       readAsides(reading, line, [...clause.lead, ...clause.trail]);
   }
 
-  if (significant(rest).length > 0) readHeading(reading, line, rest);
+  if (significant(rest).length === 0) return;
+
+  if (isHeading(rest, line.text)) readHeading(reading, line, rest);
+  else passSentence(reading, line, rest);
 }
 
 /** Brackets are read under the labels of their clause, and change none for what follows. */
@@ -80,71 +78,38 @@ function readAsides(reading: Reading, line: Line, phrases: Phrase[]) {
 }
 
 function readHeading(reading: Reading, line: Line, phrases: Phrase[]) {
-  const labels = headingLabels(phrases, line.text);
-  const above = inForce(reading.headings);
+  const { outline, headings } = reading;
+  const labels = headingLabels(phrases, line.text, outline, headings);
 
-  if (labels.length === 0 && !phrases.some(standsAlone)) {
-    leaveUnread(reading, line, phrases, reasons.noTime);
-    if (isUnknownTitle(phrases) && reading.headings.length === 0)
-      reading.headings = [unknownTitle(line.text)];
-    return;
-  }
-
-  // A bare "Mass" under "Livestream" says what is streamed.
-  if (above.subject?.reason === reasons.broadcast && /^\W*(mass|misa)\w{0,2}\W*$/i.test(line.text))
-    return;
-
-  if (has(phrases, 'contact') || phrases.filter((phrase) => is(phrase, 'word')).length > 1)
-    leaveUnread(reading, line, phrases, reasons.noTime);
-  reading.headings = [...reading.headings, ...labels].slice(-12);
+  reading.headings = underHeadings(headings, labels, line.text);
+  if (!significant(phrases).every(standsAlone))
+    reading.findings.push({ line, phrases, outline, verdict: { kind: 'heading', labels } });
 
   // "Holy Days" often has no times under it, and the next heading is not a part of it.
   if (inForce(labels).doubt === 'holyDay') applyLabels(reading, []);
   readAsides(reading, line, phrases);
 }
 
-function applyLabels(reading: Reading, labels: Label[]) {
-  reading.outline = withLabels(
-    reading.outline,
-    withUnclearSubject(reading.outline, [...reading.headings, ...labels]),
-  );
-  reading.headings = [];
-}
+/** A sentence heads nothing, but what it is about may put the next lines in doubt. */
+function passSentence(reading: Reading, line: Line, phrases: Phrase[]) {
+  const subjects = labelsIn(phrases, line.text).filter((label) => label.kind === 'subject');
+  const outline = [
+    ...reading.outline,
+    ...reading.headings,
+    ...subjects.map((label) => ({ ...label, endsWithLine: true })),
+  ];
 
-function leaveUnread(reading: Reading, line: Line, phrases: Phrase[], reason: string) {
   reading.findings.push({
     line,
     phrases,
-    outline: reading.outline,
-    verdict: { kind: 'unread', reason },
+    outline,
+    verdict: { kind: 'unread', reason: reasons.noTime },
   });
 }
 
-const longestList = 10;
+function applyLabels(reading: Reading, labels: Label[]) {
+  const met = withUnclearSubject(reading.outline, [...reading.headings, ...labels]);
 
-/** The starts of the times before and after a clause that are for the same day and subject. */
-function neighbours(clauses: Clause[], index: number) {
-  const opensList = (clause: Clause) => has(clause.lead, 'days', 'subject', 'doubt');
-  const startsOf = (list: Clause[]) =>
-    list.flatMap(({ anchor }) => (anchor.kind === 'time' ? [anchor.start] : []));
-  const breaksAt = (place: number) => {
-    const [previous, clause] = [clauses[place - 1], clauses[place]];
-    return (
-      !previous ||
-      !clause ||
-      opensList(clause) ||
-      previous.trail.some(isNamedDays) ||
-      Math.abs(place - index) > longestList
-    );
-  };
-
-  let first = index;
-  while (!breaksAt(first)) first--;
-  let end = index + 1;
-  while (!breaksAt(end)) end++;
-
-  return {
-    earlier: startsOf(clauses.slice(first, index)),
-    later: startsOf(clauses.slice(index + 1, end)),
-  };
+  reading.outline = withLabels(reading.outline, met);
+  reading.headings = [];
 }

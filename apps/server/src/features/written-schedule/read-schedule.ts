@@ -1,5 +1,7 @@
-import { toLines } from './layout/line';
+import { toLines } from './layout/to-lines';
 import { readLines } from './read-lines';
+import { questionEmptyHeadings } from './results/empty-headings';
+import { questionInterrupted } from './results/interruptions';
 import { passagesOf, type ReadNote, type Unread } from './results/passages';
 import { timesOf, type ReadTime } from './results/times';
 
@@ -19,7 +21,11 @@ export interface ReadSchedule {
  * that are about it. `meaning` judges a clause under its headings, and `results` gathers the verdicts.
  */
 export function readSchedule(text: string): ReadSchedule {
-  const findings = readLines(toLines(text));
+  const firstFindings = readLines(toLines(text));
+  const findings = questionEmptyHeadings(questionInterrupted(firstFindings));
+
+  // A table was read column by column.
+  findings.sort((one, other) => one.line.number - other.line.number);
 
   return { times: timesOf(findings), ...passagesOf(findings) };
 }

@@ -7,6 +7,7 @@ export const reasons = {
   otherActivity: 'This is not Mass, Confession or Adoration',
   unclearSubject: 'It is not clear whether this is Mass, Confession or Adoration',
   holyDay: 'A time for a holy day or holiday is not a weekly time',
+  feast: 'This is for a feast, not for every week',
   season: 'This holds for only part of the year',
   date: 'This is for a certain date, not for every week',
   irregular: 'This does not happen on a fixed day of each week or month',

@@ -7,6 +7,8 @@ export interface Style {
   lead: Phrase[];
   /** The days last named before a time in this line. */
   leadingDays: Phrase[];
+  /** Whether the earlier time is late enough for a vigil. */
+  mayBeVigil: boolean;
   /** The kinds that the line puts after its times: "8am Sunday", "4pm Confession". */
   trailing: Kind[];
 }
@@ -48,27 +50,34 @@ export function boundaryAfter(rest: Phrase[], style: Style): number {
   return isAnotherDay && !has(rest, 'except', 'vigil') ? day : rest.length;
 }
 
+/** Where the days end that belong to the earlier time, or 0 if none do. */
 function endOfTrailingDays(between: Phrase[], style: Style): number {
   const first = between.findIndex((phrase) => is(phrase, 'days'));
   if (first < 0) return 0;
 
-  let end = skip(between, first, 'days', 'and', 'filler', 'monthly', 'except');
-  while (!is(between[end - 1], 'days', 'monthly')) end--;
-
   const before = between.slice(0, first);
-  const after = between.slice(end);
-  if (is(after[0], 'colon') || (is(after[0], 'subject') && has(after, 'colon'))) return 0;
-
   const isAttached = !before.some(isSeparator);
+  const isExcepted = has(before, 'except');
   const needsDays = style.leadingDays.length === 0;
-  if (needsDays && style.trailing.includes('days')) return end;
-  if (has(before, 'except') && after.some(isSeparator)) return end;
-  if (isAttached && (needsDays || narrows(between[first], style)) && after.some(isSeparator))
-    return end;
+  const isLinesStyle = needsDays && style.trailing.includes('days');
+  if (!isAttached && !isExcepted && !isLinesStyle) return 0;
+
+  const list = between.slice(0, skip(between, first, 'days', 'and', 'filler', 'monthly', 'except'));
+  const mayTrail = (phrase: Phrase, index: number) =>
+    is(phrase, 'days') &&
+    !leadsColon(between, index) &&
+    (needsDays || isExcepted || narrows(phrase, style));
+  const end = list.findLastIndex(mayTrail) + 1;
+  if (isLinesStyle || between.slice(end).some(isSeparator)) return end;
 
   // In "5pm Saturday, Sunday 9am", the last day of the list belongs to the next time.
   const last = between.slice(0, end).findLastIndex(isSeparator);
-  return (isAttached && needsDays) || has(before, 'except') ? (last > first ? last : 0) : 0;
+  const isParted = isExcepted || (needsDays && !has(before, 'to'));
+  return isParted && last > first ? last : 0;
+}
+
+function leadsColon(phrases: Phrase[], index: number): boolean {
+  return is(phrases[skip(phrases, index + 1, 'filler', 'subject', 'vigil', 'aside')], 'colon');
 }
 
 /** Whether these days are some of those already named: "Sunday 2pm - 1st Sunday". */
@@ -87,7 +96,7 @@ function opensClause(between: Phrase[], index: number, style: Style): boolean {
     return false;
 
   const next = between[skip(between, index + 1, 'filler', 'subject', 'aside')];
-  if (is(next, 'colon') || isNamedDays(phrase)) return true;
+  if (leadsColon(between, index) || isNamedDays(phrase)) return true;
   if (style.trailing.includes(phrase.kind)) return false;
 
   // "5:30 Adoration and 6:00" is about the earlier time.
@@ -104,5 +113,5 @@ function opensClause(between: Phrase[], index: number, style: Style): boolean {
     );
   if (phrase.kind === 'doubt' && phrase.doubt !== 'season') return phrase.doubt !== 'notHeld';
 
-  return has(style.lead, phrase.kind);
+  return has(style.lead, phrase.kind) || (is(phrase, 'vigil') && !style.mayBeVigil);
 }

@@ -44,3 +44,14 @@ export function areListed(first: Clause, second: Clause): boolean {
 export function wordsOf(clause: Clause): Phrase[] {
   return [...clause.lead, ...clause.trail, ...clause.shared].filter((word) => !standsAlone(word));
 }
+
+/** The words before "followed by" or "with". Those after it are about something else. */
+export function beforeSequel(words: Phrase[]): Phrase[] {
+  const sequel = words.findIndex((word) => is(word, 'then', 'with'));
+  return sequel < 0 ? words : words.slice(0, sequel);
+}
+
+/** Whether the words name something other than Mass. */
+export function namesOtherSubject(words: Phrase[]): boolean {
+  return words.some((word) => word.kind === 'subject' && !word.categories.includes('mass'));
+}

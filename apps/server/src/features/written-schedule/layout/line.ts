@@ -1,14 +1,13 @@
-import type { Phrase } from '../phrases/phrase';
+import { has, is, significant, unbracketed, type Kind, type Phrase } from '../phrases/phrase';
 import { toPhrases } from '../phrases/to-phrases';
-import { tidy } from '../words/tokens';
 
 export interface Line {
-  /** Counted from 1 in the text as it was given. */
+  /** Counted from 1 in the text as it was given. Lines that were joined have the first one's. */
   number: number;
   text: string;
   phrases: Phrase[];
-  /** A table's cell with its headings. It says nothing of the lines after it. */
-  isCell?: boolean;
+  /** A table's headings say nothing of the lines after the table. */
+  isInTable?: boolean;
   /** Why the line's place in the layout keeps it from being read. */
   fault?: string;
 }
@@ -17,10 +16,12 @@ export function lineOf(number: number, text: string): Line {
   return { number, text, phrases: toPhrases(text) };
 }
 
-/** The lines that hold a letter or a digit. */
-export function toLines(text: string): Line[] {
-  return text
-    .split(/\r\n|[\n\r\v\f\u2028\u2029]/)
-    .map((each, index) => lineOf(index + 1, tidy(each)))
-    .filter((line) => /[\p{L}\p{N}]/u.test(line.text));
+export function holds(line: Line | undefined, ...kinds: Kind[]): boolean {
+  return has(unbracketed(line?.phrases ?? []), ...kinds);
+}
+
+/** Whether the line holds the first of these kinds, and nothing but these kinds. */
+export function holdsOnly(line: Line | undefined, kind: Kind, ...others: Kind[]): boolean {
+  const phrases = significant(line?.phrases ?? []);
+  return has(phrases, kind) && phrases.every((phrase) => is(phrase, kind, ...others));
 }

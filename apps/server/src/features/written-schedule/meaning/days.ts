@@ -1,42 +1,52 @@
 import { weeksOfMonth } from '@parish/contract';
-import { isNamedDays, standsAlone, type Clause } from '../clauses/clause';
+import { beforeSequel, isNamedDays, standsAlone, type Clause } from '../clauses/clause';
 import { has, is, unbracketed, type Day, type Phrase } from '../phrases/phrase';
+import { reasons } from '../reasons';
 
 /** The days that these phrases name, less those after "except". */
 export function namedDays(phrases: Phrase[]): Day[] {
   const { included, excepted } = splitAtExcept(phrases);
-  return without(daysIn(included), daysIn(excepted));
+  return lessExcepted(inWeeks(daysIn(included), included), excepted);
 }
 
 /** The days of a clause: those above or before it, unless the words after it name others. */
 export function daysOf(clause: Clause, inherited: Day[]): Day[] {
-  const trail = unbracketed(clause.trail.filter((phrase) => !standsAlone(phrase)));
   const own = splitAtExcept(aboutTheTime(clause.trail));
   const shared = splitAtExcept(clause.shared);
 
   // "Sunday 8, 10, 2pm first Sunday" narrows the last time alone.
-  const isNarrowing = daysIn(shared.included).every(
-    (day) => day.week !== null && inherited.some((each) => each.weekday === day.weekday),
-  );
-  const after = [...own.included, ...(isNarrowing ? [] : shared.included)];
+  const isInherited = (day: Day) => inherited.some((each) => each.weekday === day.weekday);
+  const narrowsAnother = daysIn(shared.included).every((day) => day.week && isInherited(day));
+  const after = narrowsAnother ? own.included : [...own.included, ...shared.included];
+
   const days =
-    after.some(isNamedDays) || inherited.length === 0 || namesGroup(after)
+    after.some(isNamedDays) || namesGroup(after) || inherited.length === 0
       ? daysIn(after)
       : inherited;
+  const lead = has(clause.lead, 'days') ? [] : clause.lead;
 
-  const weeks = [...unbracketed(clause.lead), ...own.included].flatMap((phrase) =>
-    phrase.kind === 'ordinal' ? [phrase.week] : [],
-  );
-  const narrowed =
-    weeks.length > 0
-      ? days.flatMap((day) => [...new Set(weeks)].map((week) => ({ ...day, week })))
-      : days;
+  const withoutMass = unbracketed(clause.trail.filter(isCommunionService));
+  return lessExcepted(inWeeks(days, [...lead, ...own.included]), [
+    ...own.excepted,
+    ...shared.excepted,
+    ...withoutMass,
+  ]);
+}
 
-  const excepted = [...splitAtExcept(trail).excepted, ...shared.excepted];
-  const exceptedWeeks = excepted.flatMap((phrase) =>
-    phrase.kind === 'ordinal' ? days.map((day) => ({ ...day, week: phrase.week })) : [],
+/** Keeps days to the weeks that stand apart from them, as in "Sunday 2pm (1st and 3rd)". */
+function inWeeks(days: Day[], phrases: Phrase[]): Day[] {
+  const weeks = new Set(
+    phrases.flatMap((phrase) => (phrase.kind === 'ordinal' ? [phrase.week] : [])),
   );
-  return without(narrowed, [...daysIn(excepted), ...exceptedWeeks]);
+  if (weeks.size === 0) return days;
+
+  return days.flatMap((day) =>
+    [...weeks, ...(day.week ? [day.week] : [])].map((week) => ({ ...day, week })),
+  );
+}
+
+function lessExcepted(days: Day[], excepted: Phrase[]): Day[] {
+  return without(days, has(excepted, 'ordinal') ? inWeeks(days, excepted) : daysIn(excepted));
 }
 
 /** "8am weekdays" names its days. The "daily" of "8am Daily Mass" only names the Mass. */
@@ -44,21 +54,34 @@ function namesGroup(phrases: Phrase[]): boolean {
   return daysIn(phrases).length > 0 && !has(phrases, 'subject');
 }
 
-/** Leaves out days that are about something else: "8am (school Mass on Friday)". */
+/** The words after a time, without those that are about something else. */
 export function aboutTheTime(trail: Phrase[]): Phrase[] {
-  const end = trail.findIndex((phrase) => is(phrase, 'then', 'with'));
-  const own = end < 0 ? trail : trail.slice(0, end);
-
-  return unbracketed(own.filter((phrase) => !standsAlone(phrase) && !isSideNote(phrase)));
+  const own = beforeSequel(trail).filter((phrase) => !standsAlone(phrase) && !isSideNote(phrase));
+  return own.flatMap((phrase) => beforeSequel(unbracketed([phrase])));
 }
 
-function isSideNote(phrase: Phrase): boolean {
-  if (phrase.kind !== 'aside') return false;
+/** Brackets whose days are not those of the time: "Mon-Fri 8am (school Mass on Friday)". */
+export function isSideNote(phrase: Phrase): boolean {
+  if (phrase.kind !== 'aside' || !has(phrase.phrases, 'days')) return false;
 
-  const day = phrase.phrases.findIndex((each) => is(each, 'days'));
+  const { phrases, text } = phrase;
+  const before = phrases.slice(
+    0,
+    phrases.findIndex((each) => is(each, 'days')),
+  );
+  if (has(before, 'word', 'subject', 'then', 'with', 'place', 'stream')) return true;
+  if (has(before, 'language')) return /^on$/i.test(before[1]?.text ?? '');
+
+  const restricts = /\b(only|solo|except)\b/i.test(text) || daysIn(phrases).some((day) => day.week);
   return (
-    day > 0 &&
-    has(phrase.phrases.slice(0, day), 'word', 'subject', 'then', 'with', 'place', 'stream')
+    isCommunionService(phrase) ||
+    (!restricts && has(phrases, 'word', 'subject', 'place', 'language'))
+  );
+}
+
+function isCommunionService(aside: Phrase): boolean {
+  return unbracketed([aside]).some(
+    (word) => word.kind === 'subject' && word.reason === reasons.communionService,
   );
 }
 

@@ -1,7 +1,7 @@
 import { limits, type RegularTime } from '@parish/contract';
 import { standsAlone, type Clause } from '../clauses/clause';
-import { has, is, significant, unbracketed, wording, type Phrase } from '../phrases/phrase';
-import { aboutTheTime } from './days';
+import { has, is, unbracketed, wording, type Phrase } from '../phrases/phrase';
+import { aboutTheTime, isSideNote } from './days';
 import { languageIn } from './labels';
 import { inForce, type Outline } from './outline';
 
@@ -14,7 +14,7 @@ export function detailsOf(
   outline: Outline,
   line: string,
 ): Pick<RegularTime, 'language' | 'location' | 'notes'> {
-  const { language, place } = inForce(outline);
+  const { language, place, subject } = inForce(outline);
   const words = [...aboutTheTime(clause.trail), ...unbracketed(clause.shared)];
 
   const ownLanguages = words.filter((word) => is(word, 'language'));
@@ -22,8 +22,14 @@ export function detailsOf(
   const severalLanguages =
     code === null ? wording(line, ownLanguages) || language?.text : undefined;
 
-  const location = (words.find((word) => is(word, 'place')) ?? place)?.text.replace(/\.$/, '');
-  const notes = [kindOfMass(clause.lead, line), ...notesIn(clause.trail, line)];
+  // In "8am Mass followed by the Rosary (chapel)", the place is of both.
+  const bracketed = clause.trail.filter(
+    (word) => word.kind === 'aside' && word.phrases.length === 1,
+  );
+  const ownPlace = [...words, ...unbracketed(bracketed)].find((word) => is(word, 'place'));
+  const location = (ownPlace ?? place)?.text.replace(/\.$/, '');
+  const unknownName = subject?.reason ? subject.text : '';
+  const notes = [unknownName, kindOfMass(clause.lead, line), ...notesIn(clause.trail, line)];
   if (severalLanguages && !notes.join().includes(severalLanguages)) notes.unshift(severalLanguages);
 
   return {
@@ -52,30 +58,41 @@ function kindOfMass(lead: Phrase[], line: string): string {
 
 /** The words after a time that say more than its day, subject, language and place. */
 function notesIn(trail: Phrase[], line: string): string[] {
-  const stretches: Phrase[][] = [[]];
+  const notes: Phrase[][] = [];
+  let stretch: Phrase[] = [];
+
   for (const phrase of trail) {
-    if (phrase.kind !== 'aside') stretches.at(-1)?.push(phrase);
-    // "(8:30 in summer)" is a standing note, and also a warning beside the time that it alters.
-    else
-      stretches.push(
-        standsAlone(phrase) && !has(phrase.phrases, 'doubt') ? [] : phrase.phrases,
-        [],
-      );
+    if (phrase.kind === 'aside') {
+      notes.push(noteworthy(stretch), noteInBrackets(phrase));
+      stretch = [];
+    } else {
+      stretch.push(phrase);
+    }
   }
 
-  return stretches.map((stretch) => {
-    const first = stretch.findIndex((phrase) =>
-      is(phrase, 'word', 'remark', 'stream', 'then', 'with', 'doubt', 'absence'),
-    );
-    if (first < 0) return '';
+  return [...notes, noteworthy(stretch)].map((phrases) => wording(line, phrases));
+}
 
-    const start =
-      stretch
-        .slice(0, first)
-        .findLastIndex((phrase) => !is(phrase, 'filler', 'at', 'except', 'time', 'subject')) + 1;
-    const last = stretch.findLastIndex(
-      (phrase) => is(phrase, 'filler') || significant([phrase]).length > 0,
-    );
-    return wording(line, stretch.slice(start, last + 1));
-  });
+function noteInBrackets(aside: Phrase): Phrase[] {
+  const phrases = unbracketed([aside]);
+
+  // "(8:30 in summer)" is a standing note, and also a warning beside the time that it alters.
+  if (standsAlone(aside)) return has(phrases, 'doubt') ? phrases : [];
+  return isSideNote(aside) ? phrases : noteworthy(phrases);
+}
+
+function noteworthy(phrases: Phrase[]): Phrase[] {
+  const first = phrases.findIndex((phrase) =>
+    is(phrase, 'word', 'remark', 'stream', 'then', 'with', 'doubt', 'absence'),
+  );
+
+  if (first < 0) return [];
+
+  const before = phrases
+    .slice(0, first)
+    .findLastIndex((phrase) => !is(phrase, 'filler', 'at', 'except', 'subject'));
+  const last = phrases.findLastIndex(
+    (phrase) => !is(phrase, 'and', 'to', 'colon', 'stop', 'gap', 'at', 'place'),
+  );
+  return phrases.slice(before + 1, last + 1);
 }

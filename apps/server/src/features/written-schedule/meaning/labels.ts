@@ -3,104 +3,105 @@ import {
   has,
   is,
   significant,
+  spanOf,
   unbracketed,
-  wording,
   type Day,
   type Phrase,
   type Subject,
 } from '../phrases/phrase';
 import { reasons } from '../reasons';
-import type { Doubt, Half } from '../words/meaning';
+import type { Doubt, Half, Span } from '../words/meaning';
 import { daysIn, namedDays } from './days';
+import { doubtIn, isSeason, isSpecialDay } from './doubts';
 
 /** One thing that a heading, or the words before a time, say of the times that follow. */
-export type Label = { text: string; endsWithLine?: boolean; isHeading?: boolean } & (
-  | ({ kind: 'subject' } & Subject)
-  /** A holy day or a date stands where days would, with no days and a doubt. */
-  | { kind: 'days'; days: Day[]; doubt?: Doubt; half?: Half }
-  | { kind: 'vigil' }
-  | { kind: 'season'; doubt: Doubt }
-  | { kind: 'language'; code: string | null }
-  | { kind: 'place' }
-);
+export type Label = Span & { text: string; endsWithLine?: boolean; isHeading?: boolean } & (
+    | ({ kind: 'subject' } & Subject)
+    /** A holy day or a date stands where days would, with no days and a doubt. */
+    | { kind: 'days'; days: Day[]; doubt?: Doubt; half?: Half }
+    | { kind: 'vigil' }
+    | { kind: 'season'; doubt: Doubt | undefined }
+    | { kind: 'language'; code: string | null }
+    /** `isGuess` marks a name that is a place only by where it stands, such as a town's. */
+    | { kind: 'place'; isGuess?: boolean }
+  );
 
 /** The labels in these phrases, from the widest to the narrowest. */
 export function labelsIn(phrases: Phrase[], line: string): Label[] {
   const own = phrases.filter((phrase) => !standsAlone(phrase));
   const words = unbracketed(own);
-  const subject = subjectLabel(own);
-  const days = daysLabel(words, line);
+
+  const days = dayGroups(own).flatMap((group) => daysLabel(group, line) ?? []);
+  const others = [
+    subjectLabel(own),
+    seasonLabel(own, line),
+    placeLabel(words),
+    languageLabel(words, line),
+    vigilLabel(words),
+  ].filter((label) => label !== undefined);
+
   const daysStart = words.find((word) => isNamedDays(word) || isSpecialDay(word))?.from ?? Infinity;
+  const colon = own.find((phrase) => is(phrase, 'colon'))?.from ?? Infinity;
+  const isWide = (label: Label) => {
+    if (label.kind === 'vigil' || (label.kind === 'season' && label.doubt === 'irregular'))
+      return false;
 
-  const wide: Label[] = [];
-  const narrow: Label[] = [];
-  const add = (label: Label, { from }: Phrase) => (from < daysStart ? wide : narrow).push(label);
-
-  if (subject) {
     // "Sunday Masses" heads a section, but "Friday Adoration" is one entry among the Masses.
     const headsMasses =
-      subject.label.categories[0] === 'mass' &&
-      !has(own.slice(0, own.indexOf(subject.phrase)), 'colon');
-    if (headsMasses) wide.push(subject.label);
-    else add(subject.label, subject.phrase);
-  }
+      label.kind === 'subject' && label.categories[0] === 'mass' && label.from < colon;
+    return headsMasses || label.from < daysStart;
+  };
 
-  const seasons = words
-    .filter((word) => word.kind === 'doubt')
-    .filter((word) => isSeason(words) || !isSpecialDay(word));
-  if (seasons[0])
-    add(
-      { kind: 'season', doubt: doubtIn(words) ?? seasons[0].doubt, text: wording(line, seasons) },
-      seasons[0],
-    );
-
-  const place = words.find((word) => is(word, 'place'));
-  if (place) add({ kind: 'place', text: place.text }, place);
-
-  const languages = words.filter((word) => is(word, 'language'));
-  if (languages[0])
-    add(
-      { kind: 'language', code: languageIn(words) ?? null, text: wording(line, languages) },
-      languages[0],
-    );
-
-  const vigil = words.find((word) => is(word, 'vigil'));
-  if (vigil) narrow.push({ kind: 'vigil', text: vigil.text });
-
-  return [...wide, ...(days ? [days] : []), ...narrow];
+  return [...others.filter(isWide), ...days, ...others.filter((label) => !isWide(label))];
 }
 
-function subjectLabel(phrases: Phrase[]) {
+function subjectLabel(phrases: Phrase[]): Label | undefined {
   const subjects = phrases.flatMap(subjectsIn);
+
+  // "Mass Times and Livestream" heads Masses, and "Livestream Mass" does not.
   const stream = phrases.find(
     (phrase, index) =>
       is(phrase, 'stream') && !(subjects.length > 0 && is(phrases[index - 1], 'and', 'with')),
   );
   const broadcast = stream ?? subjects.find((each) => each.reason === reasons.broadcast);
-  if (broadcast) {
-    const label: Label & Subject = {
-      kind: 'subject',
-      categories: [],
-      reason: reasons.broadcast,
-      text: broadcast.text,
-    };
-    return { phrase: broadcast, label };
-  }
+  if (broadcast)
+    return { ...broadcast, kind: 'subject', categories: [], reason: reasons.broadcast };
 
   // Of "Mass Times: Confessions", the nearer one holds. Otherwise the first is what the words are about.
+  const lastStart = subjects.findLast(({ reason }) => reason !== reasons.opening)?.from ?? 0;
   const colon = phrases.findLast(
-    (phrase) => is(phrase, 'colon', 'stop', 'gap') && phrase.from < (subjects.at(-1)?.from ?? 0),
+    (phrase) => is(phrase, 'colon', 'stop', 'gap') && phrase.from < lastStart,
   );
-  const phrase = subjects.find((each) => each.from > (colon?.from ?? -1));
-  if (!phrase) return undefined;
+  return subjects.find((each) => each.from > (colon?.from ?? -1));
+}
 
-  const label: Label & Subject = {
-    kind: 'subject',
-    categories: phrase.categories,
-    reason: phrase.reason,
-    text: phrase.text,
-  };
-  return { phrase, label };
+function seasonLabel(phrases: Phrase[], line: string): Label | undefined {
+  const words = unbracketed(phrases);
+  const isStretch = isSeason(words);
+  const tellsSeason = (word: Phrase) =>
+    is(word, 'doubt', 'allYear') && (isStretch || !isSpecialDay(word));
+  if (!words.some(tellsSeason)) return undefined;
+
+  const told = phrases.filter(
+    (phrase) => is(phrase, 'except') || unbracketed([phrase]).some(tellsSeason),
+  );
+  return { kind: 'season', doubt: doubtIn(words), ...spanOf(told, line) };
+}
+
+function placeLabel(words: Phrase[]): Label | undefined {
+  return words.find((word) => word.kind === 'place');
+}
+
+function languageLabel(words: Phrase[], line: string): Label | undefined {
+  const code = languageIn(words);
+  const names = words.filter((word) => is(word, 'language'));
+
+  return code === undefined ? undefined : { kind: 'language', code, ...spanOf(names, line) };
+}
+
+function vigilLabel(words: Phrase[]): Label | undefined {
+  const vigil = words.find((word) => is(word, 'vigil'));
+  return vigil && { ...vigil, kind: 'vigil' };
 }
 
 /** Brackets give the subject only when they hold nothing else: "(Communion Service)". */
@@ -112,52 +113,34 @@ export function subjectsIn(phrase: Phrase) {
   return words.length === 1 ? words.filter((word) => word.kind === 'subject') : [];
 }
 
-function daysLabel(words: Phrase[], line: string): Label | undefined {
-  const special = isSeason(words) ? [] : words.filter(isSpecialDay);
-  const named = words.filter((word) => is(word, 'days') || special.includes(word));
-  if (named.length === 0) return undefined;
+/** "Sunday Masses: Saturday" is a day under a heading, and not a list of two days. */
+function dayGroups(phrases: Phrase[]): Phrase[][] {
+  const lastDay = phrases.findLastIndex(isNamedDays);
+  const divide = phrases.findLastIndex(
+    (phrase, index) => index < lastDay && is(phrase, 'subject', 'colon'),
+  );
 
-  const text = wording(line, named);
-  const half = words.find((word) => word.kind === 'half')?.half;
-  const doubt = special.length > 0 ? doubtIn(words) : undefined;
+  const isOneList = divide < 0 || has(phrases.slice(divide), 'except');
+  return isOneList ? [phrases] : [phrases.slice(0, divide), phrases.slice(divide)];
+}
+
+function daysLabel(phrases: Phrase[], line: string): Label | undefined {
+  const words = unbracketed(phrases);
+  const isSpecial = !isSeason(words) && words.some(isSpecialDay);
+  const tellsDays = (word: Phrase) => is(word, 'days') || (isSpecial && isSpecialDay(word));
+  const told = phrases.filter((phrase) => unbracketed([phrase]).some(tellsDays));
+  if (told.length === 0) return undefined;
 
   // With no days before it, "except Wednesday at 6pm" gives Wednesday's time.
-  const isException = is(
-    words.find((word) => is(word, 'days', 'except')),
-    'except',
-  );
-  return { kind: 'days', days: isException ? daysIn(words) : namedDays(words), doubt, half, text };
-}
+  const first = words.find((word) => is(word, 'days', 'except'));
 
-function isSpecialDay(phrase: Phrase): boolean {
-  return phrase.kind === 'doubt' && (phrase.doubt === 'holyDay' || phrase.doubt === 'date');
-}
-
-/** Whether the words hold a stretch of the year, such as "June 1 - Labor Day". */
-function isSeason(words: Phrase[]): boolean {
-  return words.some(
-    (word, index) =>
-      is(word, 'doubt') && is(words[index + 1], 'to', 'until') && is(words[index + 2], 'doubt'),
-  );
-}
-
-/** What in these words shows that a time is not a plain weekly one. */
-export function doubtIn(words: Phrase[]): Doubt | undefined {
-  if (isSeason(words)) return 'season';
-
-  const doubts = words.flatMap((word, index) => {
-    if (word.kind !== 'doubt') return [];
-
-    // A time for "Sundays and holy days", or "except holidays", is still weekly.
-    const before = words.slice(Math.max(0, index - 4), index);
-    const isAddition =
-      is(before.at(-1), 'and') && before.at(-1)?.text !== ',' && is(before.at(-2), 'days');
-    return word.doubt === 'holyDay' && (isAddition || has(before, 'except', 'absence'))
-      ? []
-      : [word.doubt];
-  });
-
-  return doubts.find((doubt) => doubt === 'notHeld' || doubt === 'date') ?? doubts[0];
+  return {
+    kind: 'days',
+    days: is(first, 'except') ? daysIn(words) : namedDays(words),
+    doubt: isSpecial ? doubtIn(words) : undefined,
+    half: words.find((word) => word.kind === 'half')?.half,
+    ...spanOf(told, line),
+  };
 }
 
 /** The one language in these words, null for several, and undefined for none. */

@@ -1,3 +1,4 @@
+import { rulesOut } from './doubts';
 import type { Label } from './labels';
 
 /**
@@ -7,9 +8,12 @@ import type { Label } from './labels';
 export type Outline = Label[];
 
 /** With no heading, times are Masses. */
-export const firstOutline: Outline = [{ kind: 'subject', categories: ['mass'], text: '' }];
+export const firstOutline: Outline = [
+  { kind: 'subject', categories: ['mass'], text: '', from: 0, to: 0 },
+];
 
-const deepest = 12;
+/** No real schedule nests deeper. The bound keeps the reading of any text linear. */
+export const deepest = 12;
 
 /** Adds the labels that were met since the last time. They stand under one another. */
 export function withLabels(outline: Outline, labels: Label[]): Outline {
@@ -32,14 +36,22 @@ export function afterLine(outline: Outline): Outline {
 }
 
 export function inForce(outline: Outline) {
+  const subject = outline.findLast((label) => label.kind === 'subject');
   const days = outline.findLast((label) => label.kind === 'days');
-  const doubts = outline.flatMap((label) => ('doubt' in label && label.doubt ? [label.doubt] : []));
+  const doubts = outline
+    .filter((label) => label.kind === 'days' || label.kind === 'season')
+    .map((label) => label.doubt)
+    .filter((doubt) => doubt !== undefined);
+
+  // A language that heads Masses says nothing of the Confessions listed among them.
+  const isMass = !subject || subject.categories.includes('mass');
+  const sinceSubject = isMass ? outline : outline.slice(outline.indexOf(subject));
 
   return {
-    subject: outline.findLast((label) => label.kind === 'subject'),
+    subject,
     days,
-    doubt: doubts.find((doubt) => doubt === 'date' || doubt === 'notHeld') ?? doubts[0],
-    language: outline.findLast((label) => label.kind === 'language'),
+    doubt: doubts.find(rulesOut) ?? doubts[0],
+    language: sinceSubject.findLast((label) => label.kind === 'language'),
     place: outline.findLast((label) => label.kind === 'place'),
     isVigil: outline
       .slice(days ? outline.indexOf(days) : 0)

@@ -1,7 +1,7 @@
 import type { TimeCategory } from '@parish/contract';
 import type { Day, WrittenTime } from '../phrases/phrase';
 import type { Clock, Half } from '../words/meaning';
-import { hours, minutesOf } from './clock';
+import { hours, minutesOf } from '../words/clock';
 
 /** What may tell whether a time without am or pm is in the morning. */
 export interface Hints {
@@ -19,6 +19,7 @@ export function settle(time: WrittenTime, hints: Hints) {
   const half =
     time.start.half ??
     halfFromEnd(time) ??
+    afternoonOnly(time.start) ??
     hints.half ??
     halfFromList(time.start, hints) ??
     usualHalf(time, hints);
@@ -43,11 +44,15 @@ function halfFromEnd({ start, end }: WrittenTime): Half | undefined {
     : 'pm';
 }
 
+/** Nothing starts between midnight and five without saying so. */
+function afternoonOnly(clock: Clock): Half | undefined {
+  return clock.hour % 12 < 5 ? 'pm' : undefined;
+}
+
 /** A list runs from morning to evening, so in "7, 9, 12, 7" the clock's face is passed once. */
 function halfFromList(clock: Clock, { earlier, later }: Hints): Half | undefined {
   const onFace = (each: Clock) => minutesOf(each, 'am');
   const isAfternoon = (each: Clock) => (each.half ? each.half === 'pm' : onFace(each) < hours(6));
-  if (onFace(clock) < hours(5)) return 'pm';
 
   if (later.some((each) => each.half === 'am' && onFace(each) > onFace(clock))) return 'am';
   if (onFace(clock) >= hours(10) || onFace(clock) < hours(6)) return undefined;

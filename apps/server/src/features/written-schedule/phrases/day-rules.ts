@@ -4,13 +4,29 @@ import { is, longestPhrase, skip, type Phrase, type Rule } from './phrase';
 /** "W" is a day in "M, W, F" and "W 6pm", but not in "530 W Mill St". */
 export const strayLetter: Rule = (phrases, index) => {
   const phrase = phrases[index];
-  if (phrase?.kind !== 'day' || !phrase.short) return undefined;
+  if (phrase?.kind !== 'day' || !phrase.short || phrases.length === 1) return undefined;
 
   const next = phrases[skip(phrases, index + 1, 'and', 'to', 'colon', 'gap', 'at')];
   const previous = phrases[index - (is(phrases[index - 1], 'and', 'to') ? 2 : 1)];
   const endsList = is(previous, 'day', 'ordinal', 'clock') && !is(phrases[index + 1], 'word');
 
   return is(next, 'day', 'clock') || endsList ? undefined : { meaning: { kind: 'word' }, count: 1 };
+};
+
+/** The date in "Monday 11th" and in "Sun 10 8:00am". */
+export const dayOfMonth: Rule = (phrases, index) => {
+  const [phrase, next] = [phrases[index], phrases[index + 1]];
+  const isNumber = /^\d{1,2}(st|nd|rd|th)?$/i.test(phrase?.text ?? '');
+  if (!isNumber || !is(phrases[index - 1], 'day')) return undefined;
+
+  const leadsEarlierTime =
+    phrase?.kind === 'clock' &&
+    next?.kind === 'clock' &&
+    !next.bare &&
+    next.clock.hour <= phrase.clock.hour;
+  return is(phrase, 'word') || leadsEarlierTime
+    ? { meaning: { kind: 'doubt', doubt: 'date' }, count: 1 }
+    : undefined;
 };
 
 /** "Sunday", "Mon-Fri", "weekdays" or "1st & 3rd Sunday". */
@@ -82,7 +98,8 @@ function weekdayOf(phrase: Phrase | undefined): Weekday | undefined {
 
 /** The "before First Friday" of "Thursday before First Friday", which is in no fixed week. */
 export const dayBesideDay: Rule = (phrases, index) => {
-  if (!is(phrases[index], 'relative') || !is(phrases[index - 1], 'days')) return undefined;
+  if (!is(phrases[index], 'relative')) return undefined;
+  if (!is(phrases[index - (is(phrases[index - 1], 'open') ? 2 : 1)], 'days')) return undefined;
 
   const last = skip(phrases, index + 1, 'filler', 'to');
   const isOfMass =

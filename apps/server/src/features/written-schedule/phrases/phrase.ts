@@ -27,8 +27,8 @@ type Combined =
   | { kind: 'days'; days: Day[]; loose: boolean }
   | ({ kind: 'subject' } & Subject)
   | ({ kind: 'absence' } & Absence)
-  /** Words in place of a time: "after the 8:00 Mass", "by appointment". */
-  | { kind: 'remark' }
+  /** Words in place of a time: "by appointment", "until 5pm", or the relative "after the 8:00 Mass". */
+  | { kind: 'remark'; isRelative?: boolean; until?: Clock }
   | { kind: 'place' }
   /** What stands in brackets. */
   | { kind: 'aside'; phrases: Phrase[] };
@@ -70,12 +70,18 @@ export function significant(phrases: Phrase[]): Phrase[] {
 
 /** The phrases with those in brackets among them. */
 export function unbracketed(phrases: Phrase[]): Phrase[] {
+  if (!has(phrases, 'aside')) return phrases;
+
   return phrases.flatMap((phrase) => (phrase.kind === 'aside' ? phrase.phrases : [phrase]));
 }
 
 /** The line's own wording from the first of these phrases to the last. */
 export function wording(line: string, phrases: Span[]): string {
   return line.slice(phrases[0]?.from ?? 0, phrases.at(-1)?.to ?? 0);
+}
+
+export function spanOf(parts: Span[], line: string): Span & { text: string } {
+  return { from: parts[0]?.from ?? 0, to: parts.at(-1)?.to ?? 0, text: wording(line, parts) };
 }
 
 export function isCapitalised(phrase: Phrase | undefined): boolean {

@@ -1,6 +1,6 @@
-import { is, isCapitalised, longestPhrase, skip, type Phrase, type Rule } from './phrase';
+import { has, is, isCapitalised, longestPhrase, skip, type Phrase, type Rule } from './phrase';
 
-const linkInName = /^(of|the|de|del|la|los|las|and|&|y)$/i;
+const linkInName = /^(of|the|de|del|la|los|las|and|&|y|\/)$/i;
 const street =
   /^(st|street|ave|avenue|rd|road|blvd|boulevard|dr|drive|ln|lane|way|hwy|highway|pkwy|pike|place|pl|court|ct)$/i;
 
@@ -33,8 +33,11 @@ export const place: Rule = (phrases, index) => {
     end = next + 1;
   }
 
-  // "Divine Mercy Chaplet" and "St. Jude Novena" are not places.
+  // "Divine Mercy Chaplet" and "St. Jude Novena" are not places, but "at Holy Rosary" is.
   const namesActivity = is(phrases[end], 'activity');
+  if (namesActivity && is(phrases[index - 1], 'at'))
+    return { meaning: { kind: 'place' }, count: end + 1 - index };
+
   return { meaning: { kind: namesActivity ? 'word' : 'place' }, count: end - index };
 };
 
@@ -44,7 +47,9 @@ function startOfName(phrases: Phrase[], index: number): number | undefined {
   if (is(first, 'patron', 'building')) return index;
 
   const followsAt = is(phrases[index - (is(phrases[index - 1], 'filler') ? 2 : 1)], 'at');
-  const isLocated = followsAt || is(phrases[index - 1], 'open');
+  // After a time, "Adoration Chapel" says where. Before one, it says what.
+  const followsTime = has(phrases.slice(Math.max(0, index - 2), index), 'clock');
+  const isLocated = followsAt || followsTime || is(phrases[index - 1], 'open');
   const isMass = first?.kind === 'category' && first.category === 'mass';
   const isChapelsName = is(first, 'category', 'activity', 'dayGroup', 'word') && !isMass;
   if (isLocated && isChapelsName && is(phrases[index + 1], 'building')) return index + 1;
@@ -55,7 +60,10 @@ function startOfName(phrases: Phrase[], index: number): number | undefined {
   const isName = phrases.slice(index, building).every(isCapitalised);
   if (is(phrases[building], 'building') && isName) return building;
 
-  return followsAt ? index : undefined;
+  // A parish of several churches often marks each time with a church's initials.
+  const isInitials = /^(?!ASL|[ECMP][SD]?T$)[A-Z]{2,4}$/.test(first?.text ?? '');
+  const isBracketed = is(phrases[index - 1], 'open') && is(phrases[index + 1], 'close');
+  return followsAt || (isInitials && isBracketed) ? index : undefined;
 }
 
 function isPartOfName(phrase: Phrase | undefined): boolean {

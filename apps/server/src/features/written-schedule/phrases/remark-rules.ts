@@ -1,4 +1,4 @@
-import { is, skip, type Phrase, type Rule } from './phrase';
+import { has, is, skip, type Phrase, type Rule } from './phrase';
 
 /** "30 minutes before each Mass" or "after the 8:00 Mass until noon". Its times start nothing. */
 export const relativeTime: Rule = (phrases, index) => {
@@ -10,7 +10,7 @@ export const relativeTime: Rule = (phrases, index) => {
   if (is(phrases[object], 'doubt')) return { meaning: { kind: 'filler' }, count: 1 };
 
   const end = endOfUntil(phrases, endOfEvent(phrases, relative + 1));
-  return { meaning: { kind: 'remark' }, count: end - index };
+  return { meaning: { kind: 'remark', isRelative: true }, count: end - index };
 };
 
 /** Passes "the Friday 7am Mass" or "la misa de las 7". */
@@ -52,8 +52,21 @@ export const otherRemark: Rule = (phrases, index) => {
   if (!is(phrases[index], 'arrangement', 'until')) return undefined;
 
   const end = endOfUntil(phrases, index);
-  if (end > index) return { meaning: { kind: 'remark' }, count: end - index };
-  if (is(phrases[index], 'arrangement')) return { meaning: { kind: 'remark' }, count: 1 };
+  const last = phrases[end - 1];
+  if (end > index && last?.kind === 'time')
+    return { meaning: { kind: 'remark', until: last.start }, count: end - index };
+
+  if (is(phrases[index], 'arrangement')) {
+    // "Perpetual Adoration: Monday 9-5" has hours after all.
+    const hasHours =
+      is(phrases[index + 1], 'subject') && has(phrases.slice(index, index + 8), 'time');
+    return {
+      meaning: {
+        kind: hasHours && /^perp/i.test(phrases[index]?.text ?? '') ? 'filler' : 'remark',
+      },
+      count: 1,
+    };
+  }
 
   // The Mass of "3:30 until Mass" is not what happens at 3:30.
   const count = skip(phrases, index + 1, 'filler', 'word', 'vigil', 'subject') - index;

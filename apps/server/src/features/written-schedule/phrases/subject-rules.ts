@@ -1,27 +1,28 @@
 import { reasons } from '../reasons';
-import { is, longestPhrase, skip, type Phrase, type Rule, type Subject } from './phrase';
+import { has, is, longestPhrase, skip, type Phrase, type Rule, type Subject } from './phrase';
 
 /** "Mass", "Confession and Adoration", "Rosary & Holy Hour" or "funeral Mass". */
 export const subject: Rule = (phrases, index) => {
   if (!is(phrases[index], 'category', 'activity')) return undefined;
 
-  // In "8:00 Mass and Confessions 9:00", each subject has its own time.
+  const before = phrases.slice(Math.max(0, index - 6), index);
+  const opener = before.findLast(
+    (each) => !is(each, 'filler', 'days', 'time', 'half', 'vigil', 'to'),
+  );
   const followsTime =
-    phrases.slice(Math.max(0, index - 3), index).some((each) => is(each, 'time')) &&
-    !is(phrases[index - 1], 'and', 'stop', 'gap');
+    has(before.slice(-3), 'time') && !is(before.at(-1), 'and', 'stop', 'gap', 'then', 'with');
 
-  let end = skip(phrases, index, 'category', 'activity');
+  let end = index + 1;
   while (end < index + longestPhrase) {
     const next = skip(phrases, end, 'and', 'filler', 'with');
-    const afterNext = skip(phrases, next, 'category', 'activity');
-    const leadsTime = is(
-      phrases[skip(phrases, afterNext, 'at', 'colon', 'filler', 'days', 'to', 'duration')],
-      'time',
-      'relative',
-      'until',
-    );
-    if (afterNext === next || (followsTime && leadsTime)) break;
-    end = afterNext;
+    if (!is(phrases[next], 'category', 'activity')) break;
+
+    // In "8:00 Mass and Confessions 9:00" or "after Mass, Adoration 9-5", the second has its own time.
+    const isSpokenFor =
+      is(opener, 'relative', 'no') ||
+      (followsTime && (next > end || is(phrases[next], 'category')));
+    if (isSpokenFor && leadsTime(phrases, next)) break;
+    end = next + 1;
   }
 
   return {
@@ -29,6 +30,22 @@ export const subject: Rule = (phrases, index) => {
     count: end - index,
   };
 };
+
+function leadsTime(phrases: Phrase[], index: number): boolean {
+  const next = skip(
+    phrases,
+    index,
+    'category',
+    'activity',
+    'at',
+    'colon',
+    'filler',
+    'days',
+    'to',
+    'duration',
+  );
+  return is(phrases[next], 'time', 'relative', 'until') || has(phrases.slice(index, next), 'colon');
+}
 
 function subjectOf(words: Phrase[]): Subject {
   const categories = words.flatMap((word) => (word.kind === 'category' ? [word.category] : []));

@@ -22,9 +22,9 @@ export const time: Rule = (phrases, index) => {
   const first = phrases[index];
   if (first?.kind !== 'clock') return undefined;
 
-  const lastIndex = skip(phrases, index + 2, 'filler', 'until');
+  const lastIndex = endOfRange(phrases, index) ?? index;
   const last = phrases[lastIndex];
-  if (last?.kind === 'clock' && joinsRange(phrases, index) && !isDashedList(phrases, index)) {
+  if (lastIndex > index && last?.kind === 'clock' && !isDashedList(phrases, index)) {
     const meaning = { kind: 'time', start: first.clock, end: last.clock } as const;
     return { meaning, count: lastIndex + 1 - index };
   }
@@ -32,12 +32,19 @@ export const time: Rule = (phrases, index) => {
   return { meaning: { kind: 'time', start: first.clock, end: undefined }, count: 1 };
 };
 
-function joinsRange(phrases: Phrase[], index: number): boolean {
+/** Where the end would stand, if the words after this clock lead to one. */
+function endOfRange(phrases: Phrase[], index: number): number | undefined {
+  // "9am and ends with Benediction at 5pm"
+  const until = skip(phrases, index + 1, 'and');
+  if (is(phrases[until], 'until'))
+    return skip(phrases, until + 1, 'filler', 'at', 'with', 'activity');
+
   const joiner = phrases[index + 1];
   const before = `${phrases[index - 2]?.text} ${phrases[index - 1]?.text}`;
+  const isBetween = is(joiner, 'and') && /\b(between|entre|entre las?)$/i.test(before);
+  const isRange = isBetween || is(joiner, 'to') || /^a las?$/i.test(joiner?.text ?? '');
 
-  if (is(joiner, 'and')) return /\b(between|entre|entre las?)$/i.test(before);
-  return is(joiner, 'to', 'until') || /^a las?$/i.test(joiner?.text ?? '');
+  return isRange ? skip(phrases, index + 2, 'filler') : undefined;
 }
 
 /** "8:00 - 10:00 - 12:00" is three times. */
@@ -46,3 +53,15 @@ function isDashedList(phrases: Phrase[], index: number): boolean {
   const isContinued = is(phrases[index - 1], 'to') && is(phrases[index - 2], 'clock');
   return continues || isContinued;
 }
+
+/** "8:30am (after Mass) - 6pm". */
+export const rangeAroundRemark: Rule = (phrases, index) => {
+  const first = phrases[index];
+  if (first?.kind !== 'time') return undefined;
+
+  const [open, remark, close, joiner, last] = phrases.slice(index + 1, index + 6);
+  const isBracketed = is(open, 'open') && is(remark, 'remark') && is(close, 'close');
+  if (!isBracketed || !is(joiner, 'to', 'until') || last?.kind !== 'time') return undefined;
+
+  return { meaning: { kind: 'time', start: first.start, end: last.start }, count: 6 };
+};

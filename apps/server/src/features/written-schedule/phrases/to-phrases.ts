@@ -1,26 +1,29 @@
 import { toTokens } from '../words/tokens';
-import { dayBesideDay, days, strayLetter, strayOrdinal } from './day-rules';
-import { overnight } from './overnight-rule';
-import { is, wording, type Phrase, type Rule } from './phrase';
+import { dayBesideDay, dayOfMonth, days, strayLetter, strayOrdinal } from './day-rules';
+import { dayToDay, rangeIntoNextDay } from './overnight-rules';
+import { is, spanOf, type Phrase, type Rule } from './phrase';
 import { address, place } from './place-rules';
 import { otherRemark, relativeTime } from './remark-rules';
 import { absence, subject } from './subject-rules';
-import { strayNumber, time } from './time-rules';
+import { rangeAroundRemark, strayNumber, time } from './time-rules';
 
 /** In order: each rule sees what the earlier ones made. */
 const rules = [
   strayLetter,
   address,
+  dayOfMonth,
   strayNumber,
   strayOrdinal,
   place,
   days,
   time,
   subject,
-  overnight,
+  rangeIntoNextDay,
+  dayToDay,
   absence,
   dayBesideDay,
   relativeTime,
+  rangeAroundRemark,
   otherRemark,
 ];
 
@@ -68,8 +71,4 @@ function gatherAsides(phrases: Phrase[], line: string): Phrase[] {
       ? [{ kind: 'aside', phrases: inner, ...spanOf(group, line) }]
       : inner;
   });
-}
-
-function spanOf(parts: Phrase[], line: string) {
-  return { from: parts[0]?.from ?? 0, to: parts.at(-1)?.to ?? 0, text: wording(line, parts) };
 }

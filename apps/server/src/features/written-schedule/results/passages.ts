@@ -1,8 +1,9 @@
 import { limits, type StandingNote } from '@parish/contract';
 import type { Finding } from '../findings';
-import { capitalise } from '../meaning/details';
-import { has, is, skip, unbracketed, wording } from '../phrases/phrase';
+
+import { is, wording } from '../phrases/phrase';
 import { reasons } from '../reasons';
+import { noteText } from './note-text';
 
 export type ReadNote = StandingNote & { line: number };
 
@@ -22,8 +23,7 @@ export function passagesOf(findings: Finding[]): { notes: ReadNote[]; unread: Un
     const leave = (reason: string) =>
       unread.push({ line: line.number, text: wording(line.text, phrases).trim(), reason });
 
-    if (verdict.kind === 'unread') leave(verdict.reason);
-    if (verdict.kind === 'absence') leave(reasons.notHeld);
+    if (verdict.kind === 'unread' || verdict.kind === 'absence') leave(verdict.reason);
     if (verdict.kind !== 'note') continue;
 
     const text = noteText(finding);
@@ -52,37 +52,21 @@ function joinAlike(findings: Finding[]): Finding[] {
       finding.verdict.kind !== 'times' &&
       JSON.stringify(previous.verdict) === JSON.stringify(finding.verdict);
 
-    if (isAlike) previous.phrases.push(...finding.phrases);
-    else joined.push({ ...finding, phrases: [...finding.phrases] });
+    if (isAlike) {
+      previous.phrases.push(...finding.phrases);
+      continue;
+    }
+
+    // "Followed by Adoration until noon" needs the Mass that it follows.
+    const isSequel =
+      finding.verdict.kind === 'note' &&
+      previous?.line === finding.line &&
+      is(finding.phrases[0], 'then', 'with');
+    joined.push({
+      ...finding,
+      phrases: [...(isSequel ? previous.phrases : []), ...finding.phrases],
+    });
   }
 
   return joined;
-}
-
-/** A note is shown alone under its category, so it drops that label and gains its other headings. */
-function noteText({ line, phrases, outline }: Finding): string {
-  const afterLabel = skip(phrases, 0, 'subject', 'filler');
-  const isLabelled = afterLabel > 0 && is(phrases[afterLabel], 'colon', 'gap');
-  const own = wording(line.text, isLabelled ? phrases.slice(afterLabel + 1) : phrases).trim();
-
-  const words = unbracketed(phrases);
-  const needsDay = has(words, 'time') && !has(words, 'days');
-  const lastDays = outline.findLast((label) => label.kind === 'days');
-  const headings = outline.filter((label) => {
-    if (label.kind === 'subject' || own.includes(label.text)) return false;
-    if (label.kind === 'place') return has(words, 'time') && !has(words, 'place');
-    if (label.kind === 'vigil' || label.kind === 'language') return needsDay;
-    if (label.doubt) return true;
-
-    // "After Mass" under "Friday" is about Fridays, but "or by appointment" is not.
-    const isAboutDay =
-      label.isHeading &&
-      !has(words, 'days') &&
-      /\b(after|before|following|antes|despu)/i.test(own) &&
-      !is(phrases[0], 'and');
-    return label === lastDays && (needsDay || isAboutDay);
-  });
-
-  const prefix = headings.map((label) => label.text).join(', ');
-  return capitalise(prefix ? `${prefix}: ${own}` : own).replace(/\s+/g, ' ');
 }

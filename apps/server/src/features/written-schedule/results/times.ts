@@ -1,44 +1,57 @@
 import type { RegularTime } from '@parish/contract';
 import type { Finding } from '../findings';
-import { clockTime, minutesOf } from '../meaning/clock';
+import { clockTime, minutesOf } from '../words/clock';
 import { without } from '../meaning/days';
 import { inForce } from '../meaning/outline';
-import { is, significant, type Absence, type Day } from '../phrases/phrase';
+import { is, significant, type Absence, type Day, type Phrase } from '../phrases/phrase';
 
 export type ReadTime = RegularTime & { line: number };
+
+interface Exception {
+  absence: Absence;
+  day: Day;
+}
 
 /** The regular times, each once, less those that another part of the text takes back. */
 export function timesOf(findings: Finding[]): ReadTime[] {
   const exceptions = exceptionsIn(findings);
   const title = titleOf(findings);
 
-  const times = findings.flatMap(({ verdict, line }) => {
+  const times = findings.flatMap(({ verdict, phrases, line }) => {
     if (verdict.kind !== 'times') return [];
 
-    const isSweeping = new Set(verdict.times.map((time) => time.weekday)).size > 2;
-    return verdict.times.flatMap((time) => {
-      // "No Mass on Wednesday" corrects "Monday to Friday", but not a time given for Wednesday itself.
-      const excepted = exceptions.filter(
-        ({ absence, day }) =>
-          day.weekday === time.weekday &&
-          (isSweeping || day.week !== time.week) &&
-          covers(absence, time),
-      );
-      const location = time.location === title ? null : time.location;
+    const held = isException(phrases) ? verdict.times : lessExceptions(verdict.times, exceptions);
 
-      return without(
-        [time],
-        excepted.map(({ day }) => day).filter((day) => isSweeping || day.week !== null),
-      ).map((day) => ({ ...time, ...day, location, line: line.number }));
-    });
+    return held.map((time) => ({
+      ...time,
+      location: time.location === title ? null : time.location,
+      line: line.number,
+    }));
   });
 
   return distinct(times);
 }
 
+function lessExceptions(times: RegularTime[], exceptions: Exception[]): RegularTime[] {
+  // "No Mass on Wednesday" corrects "Monday to Friday", but not a time given for Wednesday itself,
+  // which may be another church's.
+  const isSweeping = new Set(times.map((time) => time.weekday)).size > 2;
+  const applying = exceptions.filter(({ day }) => isSweeping || day.week !== null);
+
+  return times.flatMap((time) => {
+    const excepted = applying.filter(
+      ({ absence, day }) => day.weekday === time.weekday && covers(absence, time),
+    );
+    return without(
+      [time],
+      excepted.map(({ day }) => day),
+    ).map((day) => ({ ...time, ...day }));
+  });
+}
+
 /** What "no Mass on Monday" and "except Wednesday at 6pm" take away. */
 function exceptionsIn(findings: Finding[]) {
-  const exceptions = new Map<string, { absence: Absence; day: Day }>();
+  const exceptions = new Map<string, Exception>();
   const add = ({ category, clock, half }: Absence, { weekday, week }: Day) => {
     const exception = { absence: { category, clock, half }, day: { weekday, week } };
     exceptions.set(JSON.stringify(exception), exception);
@@ -47,13 +60,17 @@ function exceptionsIn(findings: Finding[]) {
   for (const { verdict, phrases } of findings) {
     if (verdict.kind === 'absence') {
       for (const day of verdict.days) add(verdict.absence, day);
-    } else if (verdict.kind === 'times' && is(significant(phrases)[0], 'except')) {
+    } else if (verdict.kind === 'times' && isException(phrases)) {
       for (const time of verdict.times)
         add({ category: time.category, clock: undefined, half: undefined }, time);
     }
   }
 
   return [...exceptions.values()];
+}
+
+function isException(phrases: Phrase[]): boolean {
+  return is(significant(phrases)[0], 'except');
 }
 
 function covers({ category, clock, half }: Absence, time: RegularTime): boolean {
@@ -93,7 +110,6 @@ function distinct(times: ReadTime[]): ReadTime[] {
     if (twin) {
       twin.language ??= time.language;
       twin.end ??= time.end;
-      twin.notes ??= time.notes;
     } else {
       byHour.set(key, [...others, time]);
       kept.push(time);

@@ -29,7 +29,7 @@ export const dayTerms: Terms[] = [
   ],
   // A parish's "daily Mass" may or may not be said on Saturday, so Saturday is left out.
   [
-    `weekday, weekdays, week day, week days, weeknights, daily, during the week, diaria, diarias,
+    `weekday, weekdays, week day, week days, weeknights, midweek, mid week, daily, during the week, diaria, diarias,
     diario, diariamente, entre semana, dias de semana, dias de la semana, de semana,
     durante la semana`,
     { kind: 'dayGroup', weekdays: ['MO', 'TU', 'WE', 'TH', 'FR'] },

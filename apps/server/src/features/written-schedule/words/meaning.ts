@@ -10,11 +10,12 @@ export interface Clock {
 }
 
 /** What shows that a time is not a plain weekly one. Each is a key of `reasons`. */
-export type Doubt = 'holyDay' | 'season' | 'date' | 'irregular' | 'notHeld';
+export type Doubt = 'holyDay' | 'feast' | 'season' | 'date' | 'irregular' | 'notHeld';
 
 type Punctuation = 'and' | 'to' | 'colon' | 'stop' | 'gap' | 'open' | 'close';
 type Grammar = 'filler' | 'at' | 'then' | 'with' | 'except' | 'no' | 'relative' | 'until';
-type Topic = 'vigil' | 'stream' | 'monthly' | 'arrangement' | 'duration' | 'contact';
+type Topic =
+  'vigil' | 'allYear' | 'stream' | 'monthly' | 'arrangement' | 'duration' | 'contact' | 'link';
 type Name = 'patron' | 'building' | 'word';
 
 /** What a word, a number or a sign means in a schedule. An unknown one is a `word`. */

@@ -15,19 +15,28 @@ const otherNumbers: [RegExp, Meaning][] = [
   [/(?:\(\d{3}\) ?|\d{3}[-. ])\d{3}[-. ]\d{4}\b|\d{3}-\d{4}\b/y, { kind: 'contact' }],
   [/(?:https?:\/\/|www\.)\S+|[\w.]{1,40}@[a-z][\w-]{0,40}\.[a-z]{2,}/y, { kind: 'contact' }],
   [
-    /(?:1\/2|\d{1,2}(?:-\d\d)?)[ -]?(?:minutes?|minutos|mins?|hours?|hr|hora)\b(?<!24 ?hours)/y,
+    /(?:1\/2|\d{1,2}(?:-\d\d)?)[ -]?(?:minutes?|minutos|mins?|(?<!24[ -]?)(?:hours?|hr|hora))\b/y,
     { kind: 'duration' },
+  ],
+  // The date from which a schedule holds does not make it a schedule for that date.
+  [
+    sticky(
+      '(?:effective|updated|revised|as of|since):? ',
+      `(?:${month}\\.?(?: ${dayOfMonth})?${year}|\\d+/[\\d/]+)`,
+    ),
+    { kind: 'filler' },
   ],
   [sticky(month, String.raw`\.? `, dayOfMonth, year), date],
   [sticky(String.raw`\d{1,2}(?: de|(?:st|nd|rd|th) of) `, month), date],
   [/\d{1,2}\/\d{1,2}\/(?:20)?[2-9]\d\b|20\d\d-\d\d-\d\d|\d{1,2}-\d{1,2}-20\d\d/y, date],
+  [/\d\dth of (?:the |each |every )?month/y, date],
   // "8/10 am" and "7/9/11" are lists of times.
   [/(?<!\/)(?:1[0-2]|0?\d)\/\d{1,2}\b(?![:./]\d| ?[ap]\.? ?m\b)/y, date],
 ];
 
 const morning = String.raw`a\.? ?m\b|am|(?<! )a|de la manana|midnight|medianoche`;
 const afternoon = String.raw`p\.? ?m\b|pm|p|de la tarde|de la noche`;
-const noon = String.raw`(?<=12(?:[:.]\d\d)? ?)(?:\(noon\)|noon|nn?|m\.?d|(?:del )?medio ?dia)`;
+const noon = String.raw`(?<=12(?:[:.]\d\d)? ?)(?:\(noon\)|noon|nn?|m\.?d|m(?=\.(?! ?-))|(?:del )?medio ?dia)`;
 const clockPattern = sticky(
   String.raw`(?<hour>\d{1,2})(?:(?<mark>: ?(?=\d\d(?!:))|[:.h]|;(?=00|15|30|45))?(?<minute>[0-5]\d)(?::00)?)?(?!\d)`,
   String.raw`(?: {0,2}(?:(?<am>${morning})|(?<pm>${afternoon}|${noon})|(?<hours>hrs?|hs?))(?![a-z]))?`,

@@ -8,7 +8,8 @@ export const placeTerms: Terms[] = [
     most blessed, christ, corpus christi, good shepherd, queen, mary, mother, divine, precious blood,
     most precious, all saints, all souls, assumption, annunciation, ascension, nativity,
     resurrection, transfiguration, epiphany, visitation, incarnation, notre dame, san, santa, santo,
-    nuestra senora, sagrado, sagrada, inmaculada, inmaculado, cristo`,
+    nuestra senora, sagrado, sagrada, inmaculada, inmaculado, cristo, holy rosary parish,
+    holy rosary catholic`,
     { kind: 'patron' },
   ],
   [
@@ -16,7 +17,7 @@ export const placeTerms: Terms[] = [
     gym, auditorium, cafeteria, crypt, grotto, sanctuary, convent, monastery, abbey, friary, rectory,
     campus, cemetery, hospital, nursing home, home, manor, assisted living, senior living, iglesia,
     parroquia, templo, capilla, catedral, santuario, oratorio, mision, salon, centro, gimnasio,
-    gruta, convento, asilo`,
+    gruta, convento, asilo, daily mass chapel, daily chapel, day chapel, weekday chapel`,
     { kind: 'building' },
   ],
 ];

@@ -16,7 +16,7 @@ export const subjectTerms: Terms[] = [
   [
     `adoration, eucharistic adoration, eucharist adoration, exposition, holy hour, holy hours,
     adoration of the eucharist, adoration of the holy eucharist, exposition of the eucharist,
-    exposition of the holy eucharist, adoracion, exposicion, hora santa, santisimo`,
+    exposition of the holy eucharist, adoracion, oraciones, exposicion, hora santa, santisimo`,
     { kind: 'category', category: 'adoration' },
   ],
   [
@@ -49,7 +49,8 @@ export const subjectTerms: Terms[] = [
     `rosary, novena, novenas, chaplet, devotion, devotions, benediction, reposition, vespers, lauds,
     compline, matins, angelus, litany, liturgy of the hours, divine office, stations,
     way of the cross, prayer, prayers, morning prayer, evening prayer, night prayer,
-    praise and worship, procession, baptism, baptisms, marriage, marriages, matrimony, anointing,
+    praise and worship, procession, baptism, baptisms, marriage, marriages, matrimony, anointing, sick,
+   
     ccd, rcia, ocia, psr, catechism, catechesis, formation, education, religious ed, sunday school,
     confirmation, class, classes, study, group, groups, meeting, meetings, meets, club, ministry,
     council, committee, society, guild, legion, knights, scouts, practice, rehearsal, rehearsals,
@@ -59,7 +60,8 @@ export const subjectTerms: Terms[] = [
     visperas, laudes, via crucis, viacrucis, oracion, reflexion, bautismo, bautismos, bautizo,
     bautizos, matrimonio, matrimonios, uncion, presentaciones, catecismo, catequesis, doctrina,
     formacion, clase, clases, platica, platicas, estudio, grupo, grupos, reunion, junta, ensayo,
-    despensa, tienda, retiro`,
+    despensa, tienda, retiro, program, programs, faith sharing, aa, al anon, alpha, edge, lecture,
+    talk, workshop, preschool, daycare, hospitality, outreach, wake, cenacle, cenaculo`,
     { kind: 'activity', reason: reasons.otherActivity, overrules: false },
   ],
   [

@@ -5,6 +5,7 @@ import { termAt } from './vocabulary';
 const signs: [RegExp, Meaning][] = [
   [/\t\s*| {3,}|[|•·●▪■◦]/y, { kind: 'gap' }],
   [/w\/(?! ?(?:th|f)\b)/y, { kind: 'with' }],
+  [/\/(?=month|mes)/y, { kind: 'filler' }],
   [/[,&/+]/y, { kind: 'and' }],
   [/-+|~/y, { kind: 'to' }],
   [/[:=]|\.{2,}/y, { kind: 'colon' }],
@@ -16,6 +17,10 @@ const signs: [RegExp, Meaning][] = [
 const unknownWord = /\d+(?::\d+|st|nd|rd|th)?|\p{L}+(?:['-]\p{L}+(?<!day|days))?/uy;
 const ordinalNumber = /\d+(?:st|nd|rd|th)\b/y;
 
+const listNumber = /^ *\d{1,2}[.)] +(?=\p{L}{3})/u;
+const lostSpace =
+  /(?<=[a-z]|[AP]M)(?=Sun|Mon|Tue|Wed|Thu|Fri|Sat|Week|Daily|Mass|Conf|Recon|Ador|Holy|Span|Engl|Vigil)|(?<=[a-z]{2})(?=\d{1,2}:\d\d)/g;
+
 /** Evens out what pasting brings: odd spaces and dashes, unseen marks, and words run together. */
 export function tidy(text: string): string {
   return text
@@ -23,7 +28,8 @@ export function tidy(text: string): string {
     .normalize('NFKC')
     .replace(/[\p{Cf}\p{Variation_Selector}]/gu, '')
     .replace(/[^\P{Cc}\t]/gu, ' ')
-    .replace(/(?<=\p{Ll}{2}|\d ?[AP]M)(?=\p{Lu}\p{Ll}{2})/gu, ' ');
+    .replace(listNumber, '')
+    .replace(lostSpace, ' ');
 }
 
 /** Lower case without accents. The length stays the same, so places in it are places in the line. */
@@ -64,6 +70,8 @@ function meaningAt(folded: string, from: number): { meaning: Meaning; to: number
     pattern.lastIndex = from;
     return pattern.test(folded) ? pattern.lastIndex : undefined;
   };
+
+  if (folded[from] === ' ' && folded[from + 1] !== ' ') return undefined;
 
   const number = numberAt(folded, from);
   if (number) return number;
