@@ -400,6 +400,7 @@ describe('standing notes', () => {
     ],
     ['Summer Schedule\nSun 8am', 'mass: Summer: Sun 8am'],
     ['Sunday 9am, 5pm (Sept-May)', 'mass: Sunday: 5pm (Sept-May)'],
+    ['Saturday 5pm (4pm in winter)', 'mass: Saturday 5pm (4pm in winter)'],
     ['Every other Saturday 9am', 'mass: Every other Saturday 9am'],
     [
       'Confessions: Thursday before First Friday 7pm',

@@ -26,7 +26,11 @@ export function isNamedDays(phrase: Phrase | undefined): boolean {
 export function standsAlone(phrase: Phrase): boolean {
   if (phrase.kind !== 'aside') return false;
 
+  // "5pm (4pm in winter)" shows that the 5pm too holds for only part of the year.
   const { phrases } = phrase;
+  const isSeasonal = phrases.some((each) => each.kind === 'doubt' && each.doubt === 'season');
+  if (isSeasonal && !has(phrases, 'days', 'subject') && !is(phrases[0], 'and')) return false;
+
   const isAlternative = is(phrases[0], 'and') && has(phrases, 'remark');
   const isException = has(phrases, 'absence') && has(phrases, 'days');
   return has(phrases, 'time') || isAlternative || isException;

@@ -76,7 +76,7 @@ function notesIn(trail: Phrase[], line: string): string[] {
 function noteInBrackets(aside: Phrase): Phrase[] {
   const phrases = unbracketed([aside]);
 
-  // "(8:30 in summer)" is a standing note, and also a warning beside the time that it alters.
+  // "(9am on holidays)" is a standing note, and also a warning beside the time that it alters.
   if (standsAlone(aside)) return has(phrases, 'doubt') ? phrases : [];
   return isSideNote(aside) ? phrases : noteworthy(phrases);
 }
