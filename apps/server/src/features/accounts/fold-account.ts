@@ -1,6 +1,7 @@
 import { limits } from '@parish/contract';
 import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context';
+import { moveRows } from '../../db/move-rows';
 import type { DB, Users } from '../../db/tables';
 import { Refusal } from '../../refusal';
 
@@ -32,18 +33,11 @@ export async function foldAccount(
   await placeFavoritesLast(transaction, other.id, userId);
   await combineWhatBothHave(transaction, other.id, userId);
 
-  for (const [name, columns] of Object.entries(foldedTables)) {
-    const table = sql.table(name);
-    const key = sql.join(columns.map((column) => sql.ref(column)));
-
-    await sql`
-      update ${table} set user_id = ${userId}
-      where user_id = ${other.id}
-        and (${key}) not in (select ${key} from ${table} where user_id = ${userId})
-    `.execute(db);
+  for (const [table, key] of Object.entries(foldedTables)) {
+    await moveRows(db, { table, key, owner: 'userId', from: other.id, to: userId });
 
     // What is left, the user has too. An inbox row or a delivery would outlive `other` and count twice.
-    await sql`delete from ${table} where user_id = ${other.id}`.execute(db);
+    await sql`delete from ${sql.table(table)} where user_id = ${other.id}`.execute(db);
   }
 
   await db.updateTable('messages').set({ sentBy: userId }).where('sentBy', '=', other.id).execute();
