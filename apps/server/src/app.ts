@@ -16,6 +16,8 @@ import { contactRoutes } from './features/contacts/routes';
 import { twilioRoutes } from './features/delivery/twilio-routes';
 import { devotionalRoutes } from './features/devotionals/routes';
 import { directoryRoutes } from './features/directory/routes';
+import { followMerges } from './features/duplicates/follow-merges';
+import { duplicateRoutes } from './features/duplicates/routes';
 import { eventRoutes } from './features/events/routes';
 import { exportRoutes } from './features/export/routes';
 import { favoriteRoutes } from './features/favorites/routes';
@@ -47,6 +49,7 @@ import { createApi, type Api } from './http/api';
 
 export async function createApp(context: Context): Promise<Api> {
   const api = await createApi(context);
+  followMerges(api, context);
 
   accountRoutes(api, context);
   artPublisherRoutes(api, context);
@@ -64,6 +67,7 @@ export async function createApp(context: Context): Promise<Api> {
   deletionPageRoutes(api, context);
   devotionalRoutes(api, context);
   directoryRoutes(api, context);
+  duplicateRoutes(api, context);
   eventRoutes(api, context);
   exportRoutes(api, context);
   favoriteRoutes(api, context);

@@ -5,6 +5,7 @@ import { calendarImportRequests } from './calendar-import';
 import { checklistRequests } from './checklist';
 import { churchRequests } from './churches';
 import { contactRequests } from './contacts';
+import { duplicateRequests } from './duplicates';
 import { parishDetailRequests } from './parish-details';
 import { publisherRequests } from './publisher';
 import { queueRequests } from './queues';
@@ -22,6 +23,7 @@ export function createOfficeClient(connection: Connection) {
     ...checklistRequests(send),
     ...churchRequests(send),
     ...contactRequests(send),
+    ...duplicateRequests(send),
     ...parishDetailRequests(send),
     ...publisherRequests(send),
     ...queueRequests(send),

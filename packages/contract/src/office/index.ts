@@ -5,6 +5,7 @@ export * from './checklist';
 export * from './churches';
 export * from './contacts';
 export * from './directory';
+export * from './duplicates';
 export * from './imports';
 export * from './licensed-text';
 export * from './overview';

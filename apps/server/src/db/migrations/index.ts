@@ -27,6 +27,7 @@ import * as listedTimes from './025-listed-times';
 import * as townsAndSearch from './026-towns-and-search';
 import * as directoryNames from './027-directory-names';
 import * as claims from './028-claims';
+import * as duplicates from './029-duplicates';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -58,4 +59,5 @@ export const migrations: Record<string, Migration> = {
   '026-towns-and-search': townsAndSearch,
   '027-directory-names': directoryNames,
   '028-claims': claims,
+  '029-duplicates': duplicates,
 };

@@ -2,7 +2,7 @@ import { Occurrences, OccurrencesQuery } from '@parish/contract';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { dayRoutes } from './day-routes';
-import { listOccurrences } from './list-occurrences';
+import { listAsAsked } from './list-as-asked';
 import { occurrenceRoutes } from './occurrence-routes';
 import { seriesRoutes } from './series-routes';
 
@@ -17,7 +17,7 @@ export function eventRoutes(api: Api, context: Context): void {
         response: { 200: Occurrences },
       },
     },
-    async ({ query }) => ({ occurrences: await listOccurrences(context, query) }),
+    async ({ query }) => ({ occurrences: await listAsAsked(context, query) }),
   );
 
   seriesRoutes(api, context);

@@ -1,0 +1,77 @@
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { compareNotes } from '../regular-times/compare';
+import { storeSchedules } from '../regular-times/store-schedules';
+import { loadSchedule, withDatedTimes } from '../regular-times/stored-schedule';
+import { fallsOn, isSameHour, type Time } from '../regular-times/time';
+import type { Pair } from './pair';
+
+/** Times that someone entered by hand stand as they are. Two of the directory's are added together. */
+export async function combineTimes(context: Context, { duplicate, kept }: Pair): Promise<void> {
+  if (kept.timesKeeper !== 'directory') return;
+
+  const { db } = context;
+  const keeper = duplicate.timesKeeper === 'publisher' ? 'publisher' : 'directory';
+  const load = async (parishId: string) => withDatedTimes(await loadSchedule(context, parishId));
+  const [ofKept, ofDuplicate] = [await load(kept.id), await load(duplicate.id)];
+
+  const { times, notes } =
+    keeper === 'publisher'
+      ? ofDuplicate
+      : {
+          times: addTogether(ofKept.times, ofDuplicate.times),
+          notes: compareNotes(ofKept.notes, ofDuplicate.notes, () => false),
+        };
+
+  // The events move, rather than being made anew, because reminders on phones hold their ids.
+  for (const table of ['events', 'occurrenceChanges'] as const) {
+    await db
+      .updateTable(table)
+      .set({ parishId: kept.id })
+      .where('parishId', '=', duplicate.id)
+      .execute();
+  }
+  const stored = await load(kept.id);
+  await storeSchedules(context, keeper, [{ stored, times, notes }]);
+  await passOnReminders(db, stored.times, times);
+
+  // Storing dated them today, but a merge makes them no fresher.
+  const listedAt = keeper === 'publisher' ? null : kept.timesListedAt;
+  await db
+    .updateTable('parishes')
+    .set({ timesListedAt: listedAt ?? duplicate.timesListedAt })
+    .where('id', '=', kept.id)
+    .execute();
+}
+
+function addTogether(own: Time[], others: Time[]): Time[] {
+  const gained = others.filter((other) => !own.some((time) => covers(time, other)));
+  const staying = own.filter((time) => !gained.some((other) => covers(other, time)));
+
+  return [...staying, ...gained];
+}
+
+/** True if every date of `other` is one of `time`, as a First Friday is a Friday. */
+function covers(time: Time, other: Time): boolean {
+  if (!isSameHour(time, other)) return false;
+  if (other.date) return fallsOn(time, other.date);
+
+  return !time.date && (time.week === null || time.week === other.week);
+}
+
+/** The event that stands in for a deleted one continues its series, which a reminder follows. */
+async function passOnReminders(db: Database, before: Time[], after: Time[]) {
+  const gone = before.filter(({ eventId }) => !after.some((time) => time.eventId === eventId));
+
+  for (const time of gone) {
+    const successor = after.find((each) => covers(each, time));
+    if (!successor) continue;
+
+    await db
+      .updateTable('events')
+      .set({ firstEventId: time.eventId })
+      .where('id', '=', successor.eventId)
+      .where('firstEventId', 'is', null)
+      .execute();
+  }
+}

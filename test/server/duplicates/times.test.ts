@@ -1,0 +1,138 @@
+import { expect, test } from 'vitest';
+import { csv } from '../../support/spreadsheets';
+import { given, merge, publisher, server, weekOf } from './publishers-desk';
+
+const directory = csv(
+  'ID,Name,Street,State,ZIP',
+  'duplicate,Holy Magi,1 Elm St,IL,62704',
+  'kept,St. Ita,1 Elm St,IL,62704',
+);
+
+const timesFile = (...rows) => csv('Parish ID,Category,Day,Time Start,Pattern,Date', ...rows);
+
+async function givenListed(...rows) {
+  await publisher.importDirectory(directory);
+  await publisher.importTimes(timesFile(...rows));
+  const [duplicate, kept] = (await publisher.listDirectory()).parishes;
+
+  return { kept, duplicate };
+}
+
+/** From Sunday 10 January on, each written like `10 09:00`. */
+async function startsOf(parish) {
+  return (await weekOf(parish)).map(({ start }) => `${start.slice(8, 10)} ${start.slice(11, 16)}`);
+}
+
+test('a Mass that both listed is there once, beside those that only one did', async () => {
+  const { kept, duplicate } = await givenListed(
+    'kept,Mass,Sun,9:00 AM',
+    'kept,Mass,Mon,8:00 AM',
+    'duplicate,Mass,Mon,8:00 AM',
+    'duplicate,Mass,Tue,8:00 AM',
+  );
+
+  await merge(duplicate, kept);
+
+  expect(await startsOf(kept)).toEqual(['10 09:00', '11 08:00', '12 08:00']);
+});
+
+test('a First Friday Mass gives way to one on every Friday at that hour', async () => {
+  const { kept, duplicate } = await givenListed(
+    'kept,Mass,Fri,8:00 AM,First Friday',
+    'duplicate,Mass,Fri,8:00 AM',
+  );
+
+  await merge(duplicate, kept);
+
+  expect((await publisher.getSchedule(kept.id)).rows).toMatchObject([
+    { weekdays: ['FR'], weeks: [] },
+  ]);
+});
+
+test('a Mass on a date is not added where the weekly one falls', async () => {
+  const { kept, duplicate } = await givenListed(
+    'kept,Mass,Tue,8:00 AM',
+    'duplicate,Mass,,8:00 AM,,2027-01-12',
+    'duplicate,Mass,,7:00 PM,,2027-01-12',
+  );
+
+  await merge(duplicate, kept);
+
+  expect(await startsOf(kept)).toEqual(['12 08:00', '12 19:00']);
+});
+
+test('importing the times again after a merge changes none', async () => {
+  const rows = [
+    'kept,Mass,Sun,9:00 AM',
+    'duplicate,Mass,Sun,9:00 AM',
+    'duplicate,Mass,Mon,8:00 AM',
+  ];
+  const { kept, duplicate } = await givenListed(...rows);
+  await merge(duplicate, kept);
+
+  await publisher.importTimes(timesFile(...rows));
+
+  expect(await startsOf(kept)).toEqual(['10 09:00', '11 08:00']);
+});
+
+test('the kept Mass continues the series of the duplicate’s, which a reminder may hold', async () => {
+  const { kept, duplicate } = await givenListed(
+    'kept,Mass,Sun,9:00 AM',
+    'duplicate,Mass,Sun,9:00 AM',
+  );
+  const [[ofKept], [ofDuplicate]] = [await weekOf(kept), await weekOf(duplicate)];
+
+  await merge(duplicate, kept);
+
+  expect(await weekOf(duplicate)).toMatchObject([
+    { eventId: ofKept.eventId, firstEventId: ofDuplicate.eventId },
+  ]);
+});
+
+test('times that the kept parish’s staff keep are not touched', async () => {
+  const { kept, duplicate } = await givenListed('duplicate,Mass,Sun,9:00 AM');
+  await (await given.staff(kept)).api.importSchedule(kept.id, 'Sunday Mass 10:30 am');
+  const before = await weekOf(kept);
+
+  await merge(duplicate, kept);
+
+  expect(await weekOf(kept)).toEqual(before);
+});
+
+test('times that the publisher entered for the duplicate replace the directory’s', async () => {
+  const { kept, duplicate } = await givenListed('kept,Mass,Sun,9:00 AM');
+  await publisher.importSchedule(duplicate.id, 'Sunday Mass 10:30 am');
+
+  await merge(duplicate, kept);
+
+  expect(await startsOf(kept)).toEqual(['10 10:30']);
+});
+
+test('the kept parish gains the standing notes that it lacked', async () => {
+  const { kept, duplicate } = await givenListed('kept,Mass,Sun,9:00 AM');
+  const note = (parish, position, text) => ({
+    parishId: parish.id,
+    position,
+    category: 'confession',
+    text,
+  });
+  await server.context.db
+    .insertInto('standingNotes')
+    .values([
+      note(kept, 0, 'By appointment'),
+      note(duplicate, 0, 'By appointment'),
+      note(duplicate, 1, 'Before Mass'),
+    ])
+    .execute();
+
+  const { standingNotes } = await merge(duplicate, kept);
+
+  expect(standingNotes.map(({ text }) => text)).toEqual(['By appointment', 'Before Mass']);
+});
+
+test('times that the kept parish gains keep the date on which they were listed', async () => {
+  const { kept, duplicate } = await givenListed('duplicate,Mass,Sun,9:00 AM');
+  await given.timesListed(duplicate, '2026-11-01T12:00:00.000Z');
+
+  expect(await merge(duplicate, kept)).toMatchObject({ timesListedAt: '2026-11-01T12:00:00.000Z' });
+});
