@@ -7,7 +7,8 @@ import { findCandidates, openToLatecomers, type Candidate } from './candidates';
 import { categoriesToLoad, countsAs } from './good-friday';
 import { comingDays, comingOccasion } from './period';
 
-interface Search extends Circle, Pick<NearbyQuery, 'category' | 'language' | 'days' | 'occasion'> {
+export interface Search
+  extends Circle, Pick<NearbyQuery, 'category' | 'language' | 'days' | 'occasion'> {
   after: Date;
   enough: number;
 }
