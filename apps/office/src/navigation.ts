@@ -43,6 +43,7 @@ export const publisherNavigation: NavigationItem[] = [
   { label: 'Art and photos', path: 'art', icon: icons.IoImagesOutline },
   { label: 'Lectionary text', path: 'lectionary', icon: icons.IoBookOutline },
   { label: 'Parishes', path: 'parishes', icon: icons.IoLocationOutline },
+  { label: 'Duplicates', path: 'duplicates', icon: icons.IoCopyOutline },
   { label: 'Claims', path: 'claims', icon: icons.IoKeyOutline, queue: 'claims' },
   { label: 'Reported times', path: 'reports', icon: icons.IoAlertCircleOutline, queue: 'reports' },
   { label: 'Invitations', path: 'invitations', icon: icons.IoMailOutline },

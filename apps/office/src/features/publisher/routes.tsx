@@ -4,6 +4,7 @@ import { ArtworkPage, NewArtworkPage } from './art/artwork-page';
 import { LibraryPage } from './art/library-page';
 import { DevotionalPage } from './devotionals/devotional-page';
 import { PlannerPage } from './devotionals/planner-page';
+import { DuplicatesPage } from './duplicates/duplicates-page';
 import { CoveragePage } from './lectionary/coverage-page';
 import { ImportTextPage } from './lectionary/import-text-page';
 import { LectionaryDayPage } from './lectionary/lectionary-day-page';
@@ -43,6 +44,7 @@ const routes: RouteObject[] = [
   { path: 'claims', Component: ClaimsPage },
   { path: 'reports', Component: ReportsPage },
   { path: 'invitations', Component: InvitationsPage },
+  { path: 'duplicates', Component: DuplicatesPage },
   { path: '*', Component: NotFoundPage },
 ];
 

@@ -1,6 +1,8 @@
 import { Button, Group, SimpleGrid } from '@mantine/core';
+import { shallowEqual } from '@mantine/hooks';
 import { ParishDetails } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import { z } from 'zod';
 import { useServices, type OfficeClient } from '../../../data/services';
@@ -11,6 +13,7 @@ import { Page } from '../../../ui/page';
 import { toast } from '../../../ui/toast';
 import { afterSaving, useUnsavedWork } from '../../../ui/unsaved-work';
 import { useSchemaForm } from '../../../ui/use-schema-form';
+import { TwinWarning } from '../duplicates/twin-warning';
 
 const Address = ParishDetails.pick({ name: true, street: true, city: true, region: true }).extend({
   postalCode: z
@@ -18,13 +21,12 @@ const Address = ParishDetails.pick({ name: true, street: true, city: true, regio
     .trim()
     .regex(/^\d{5}(-\d{4})?$/, 'must be five digits'),
 });
+type Address = z.infer<typeof Address>;
 
 const blank = { name: '', street: '', city: '', region: '', postalCode: '' };
 
-async function createParishAt(api: OfficeClient, address: z.infer<typeof Address>) {
-  const place = await api.getPlace(address.postalCode.slice(0, 5));
-
-  return api.createParish({ ...address, ...place });
+async function withPlace(api: OfficeClient, address: Address) {
+  return { ...address, ...(await api.getPlace(address.postalCode.slice(0, 5))) };
 }
 
 export function NewParishPage() {
@@ -34,12 +36,24 @@ export function NewParishPage() {
   useUnsavedWork(formState.isDirty);
 
   const saving = useMutation({
-    mutationFn: (address: z.infer<typeof Address>) => createParishAt(api, address),
+    mutationFn: async (address: Address) => api.createParish(await withPlace(api, address)),
     onSuccess: ({ id, name }) => {
       toast(`Added ${name}`);
       return navigate(`/publisher/parishes/${id}`, { ...afterSaving, replace: true });
     },
   });
+
+  const checking = useMutation({
+    mutationFn: async (address: Address) => api.findTwins(await withPlace(api, address)),
+    onSuccess: ({ parishes }, address) => {
+      if (parishes.length === 0) saving.mutate(address);
+    },
+  });
+
+  // A warning is about what was typed then. Anything else is checked afresh.
+  const typed = Address.safeParse(useWatch({ control })).data;
+  const twins = shallowEqual(typed, checking.variables) ? (checking.data?.parishes ?? []) : [];
+  const isWarned = twins.length > 0;
 
   return (
     <Page
@@ -47,7 +61,7 @@ export function NewParishPage() {
       description="Its position, time zone and calendar follow from the address. You can correct them on the next page."
       back={{ to: '..', label: 'Parishes' }}
     >
-      <Form onSubmit={handleSubmit((address) => saving.mutate(address))}>
+      <Form onSubmit={handleSubmit((address) => (isWarned ? saving : checking).mutate(address))}>
         <TextField control={control} name="name" label="Name" />
         <TextField control={control} name="street" label="Street" />
         <SimpleGrid cols={{ base: 1, sm: 3 }}>
@@ -55,10 +69,11 @@ export function NewParishPage() {
           <TextField control={control} name="region" label="State" />
           <TextField control={control} name="postalCode" label="ZIP" />
         </SimpleGrid>
-        <ErrorText error={saving.error} />
+        {isWarned && <TwinWarning twins={twins} />}
+        <ErrorText error={checking.error ?? saving.error} />
         <Group>
-          <Button type="submit" loading={saving.isPending}>
-            Add parish
+          <Button type="submit" loading={checking.isPending || saving.isPending}>
+            {isWarned ? 'Add anyway' : 'Add parish'}
           </Button>
         </Group>
       </Form>
