@@ -57,9 +57,12 @@ test.each(['Texas,', 'tx.', 'US-TX', 'TX 76701'])('the state %s is Texas', (text
   expect(readState(text)).toEqual({ value: 'TX' });
 });
 
-test.each(['-97.1', '−97,1', '97.1° W', '-97.1W'])('%s is 97.1 degrees west', (text) => {
-  expect(readDegrees(text)).toEqual({ value: -97.1 });
-});
+test.each(['-97.1', '−97,1', '97.1° W', '-97.1W', '-9.71E+01'])(
+  '%s is 97.1 degrees west',
+  (text) => {
+    expect(readDegrees(text)).toEqual({ value: -97.1 });
+  },
+);
 
 test('a time zone that does not exist is reported', () => {
   expect(readZone('America/Waco')).toEqual({ fault: '"America/Waco" is not a time zone' });

@@ -11,6 +11,8 @@ export interface Reading<Value> {
   fault?: string;
 }
 
+const mostWordsSearched = 10;
+
 /** On one line, and without the invisible marks that come along when text is copied from a page. */
 export function tidy(text: string): string {
   return text
@@ -58,8 +60,9 @@ export function readZip(text: string): Reading<string> {
 
 /** Up to 180 in either column, since the two may be swapped. */
 export function readDegrees(text: string): Reading<number> {
-  const plain = text.replace(',', '.').replace(/[−–]/, '-');
-  const [, number, hemisphere = ''] = /^'?([-+]?[\d.]+) ?°? ?([NSEW])?$/i.exec(plain) ?? [];
+  const plain = text.normalize('NFKC').replace(',', '.').replace(/[−–]/, '-');
+  const [, number, hemisphere = ''] =
+    /^'?([-+]?[\d.]+(?:e[-+]?\d+)?) ?°? ?([NSEW])?$/i.exec(plain) ?? [];
   const degrees = /[SW]/i.test(hemisphere) ? -Math.abs(Number(number)) : Number(number);
 
   return Math.abs(degrees) <= 180 ? { value: degrees } : unreadable(text, 'a number of degrees');
@@ -109,7 +112,7 @@ export function readForeignPhone(text: string): Reading<string> {
 
 /** The first address, with a doubled or mistyped "http://" put right. */
 export function readWebAddress(text: string): Reading<string> {
-  const words = text.split(/[,;]? |[,;|](?=http|www)/i);
+  const words = text.split(/[,;]? |[,;|](?=http|www)/i, mostWordsSearched);
 
   for (const word of words) {
     const address = word
