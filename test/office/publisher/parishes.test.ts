@@ -83,10 +83,28 @@ test('the publisher imports a directory by keyboard', async ({ given, signedInPa
   await expect(page.getByText('1 added, 0 updated, 1 skipped')).toBeVisible();
 });
 
+test('a preview lists the cells that are left out', async ({ given, signedInPage }) => {
+  const page = await signedInPage(await given.publisher(), '/publisher/parishes/import');
+
+  await chooseFile(page, 'directory.csv', 'Name,ZIP,Tel\nSt. Bede,76701,ask Joe');
+
+  await expect(page.getByRole('region', { name: 'Cells left out' })).toContainText(
+    '"ask Joe" is not a phone number',
+  );
+});
+
+test('a preview names the columns that are not read', async ({ given, signedInPage }) => {
+  const page = await signedInPage(await given.publisher(), '/publisher/parishes/import');
+
+  await chooseFile(page, 'directory.csv', 'Name,ZIP,Pastor\nSt. Bede,76701,Fr. Ruiz');
+
+  await expect(page.getByText('Not read: Pastor')).toBeVisible();
+});
+
 test('a long import shows how far it has come', async ({ server, given, signedInPage }) => {
   const last = await given.parish({ name: 'St. Last' });
   const rows = [
-    ...Array(1999).fill('St. Unplaced,,TX,,'),
+    ...Array.from({ length: 1999 }, (_, number) => `St. Odo,${number} Elm St,TX,76701,`),
     `St. Last,${last.street},IL,${last.postalCode},217-555-0199`,
   ];
   const page = await signedInPage(await given.publisher(), '/publisher/parishes/import');

@@ -6,12 +6,13 @@ import { Page } from '../../../ui/page';
 import { ColumnGuide } from '../column-guide';
 
 const columns = {
-  'Name, State': 'Required. A state may be Texas or TX.',
-  'Street, City, ZIP': 'A ZIP that lost its leading zero gets it back.',
-  'Latitude, Longitude': 'Where they are blank, the middle of the ZIP is used.',
+  Name: 'Required.',
+  'Street, City, State, ZIP':
+    'Or the whole address in one column, headed Address. A missing city or state follows from the ZIP.',
+  'Latitude, Longitude': 'Where they are blank, the middle of the ZIP or town is used.',
   ID: 'Your own, to know a parish again. Without it, the name, street and ZIP must match.',
   'Time zone': 'Such as America/Chicago. Where it is blank, it follows from the position.',
-  'Phone, Website': 'Optional.',
+  'Phone, Website': 'Optional. Of several in a cell, the first is kept.',
 };
 
 export function ImportDirectoryPage() {
@@ -29,7 +30,7 @@ export function ImportDirectoryPage() {
   return (
     <Page
       title="Import a directory"
-      description="New parishes are added and known ones updated. Whatever a parish’s own staff have changed is left alone."
+      description="New parishes are added and known ones updated. Whatever you or a parish’s staff have changed is left alone."
       back={{ to: '..', label: 'Parishes' }}
     >
       <FileImport
