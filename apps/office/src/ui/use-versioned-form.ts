@@ -9,7 +9,8 @@ const clashWords =
 
 interface Editing<Input, Output> {
   initial: DefaultValues<Input>;
-  save: (edit: Output) => Promise<Input>;
+  /** Resolves to undefined if the user decided not to save after all. */
+  save: (edit: Output) => Promise<Input | undefined>;
   loadLatest: () => Promise<Input | undefined>;
   onSaved: () => unknown;
 }
@@ -24,6 +25,8 @@ export function useVersionedForm<Input extends { version: number }, Output>(
   const saving = useMutation({
     mutationFn: save,
     onSuccess: (saved) => {
+      if (!saved) return undefined;
+
       reset(saved);
       return onSaved();
     },

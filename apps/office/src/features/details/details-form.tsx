@@ -1,5 +1,6 @@
 import { Button, Group, SimpleGrid } from '@mantine/core';
-import { ParishEdit, type StaffParish } from '@parish/contract/office';
+import { ParishEdit, type PlaceQuery, type StaffParish } from '@parish/contract/office';
+import type { z } from 'zod';
 import { useServices } from '../../data/services';
 import { ErrorText } from '../../ui/error-text';
 import { NumberField, SelectField, TextField } from '../../ui/fields';
@@ -9,6 +10,7 @@ import { useUnsavedWork } from '../../ui/unsaved-work';
 import { useVersionedForm } from '../../ui/use-versioned-form';
 import { AddressPrompt } from './address-prompt';
 import { calendarChoices, timeZoneChoices } from './choices';
+import { confirmPlace } from './confirm-place';
 import { PositionHint } from './position-hint';
 
 /** For the parish's admins and for the publisher. */
@@ -16,7 +18,12 @@ export function DetailsForm({ parish }: { parish: StaffParish }) {
   const { api, queryClient } = useServices();
   const { control, hasWork, isSaving, error, onSubmit } = useVersionedForm(ParishEdit, {
     initial: parish,
-    save: (edit) => api.editParish(parish.id, edit),
+    save: async (edit) => {
+      const place = placeToCheck(parish, edit);
+      if (place && !(await confirmPlace(api, place))) return undefined;
+
+      return api.editParish(parish.id, edit);
+    },
     loadLatest: () => api.getParishDetails(parish.id),
     onSaved: () => {
       toast('Details saved');
@@ -56,7 +63,9 @@ export function DetailsForm({ parish }: { parish: StaffParish }) {
         <NumberField control={control} name="lat" label="Latitude" />
         <NumberField control={control} name="lng" label="Longitude" />
       </SimpleGrid>
-      <PositionHint />
+      <PositionHint>
+        {!parish.positionGiven && 'Until you enter them, they and the time zone follow the ZIP.'}
+      </PositionHint>
 
       <ErrorText error={error} />
       <Group>
@@ -66,4 +75,18 @@ export function DetailsForm({ parish }: { parish: StaffParish }) {
       </Group>
     </Form>
   );
+}
+
+/** An address is questioned once, when it changes, and only in the United States. */
+function placeToCheck(
+  parish: StaffParish,
+  edit: z.output<typeof ParishEdit>,
+): PlaceQuery | undefined {
+  const { city, region, postalCode, lat, lng } = edit;
+  const hasNewPosition = lat !== parish.lat || lng !== parish.lng;
+  const hasChanged = hasNewPosition || region !== parish.region || postalCode !== parish.postalCode;
+  if (!hasChanged || edit.calendarRegion === 'general') return undefined;
+
+  const willFollowZip = !parish.positionGiven && !hasNewPosition;
+  return willFollowZip ? { city, region, postalCode } : edit;
 }
