@@ -1,20 +1,9 @@
-import { createScratchDatabase, dropScratchDatabase } from '@parish/dev-server/databases';
-import { connectDatabase } from '@parish/server/db/database';
-import { migrate } from '@parish/server/db/migrate';
-import { migrations } from '@parish/server/db/migrations/index';
-import { createLog } from '@parish/server/log';
 import { sql } from 'kysely';
-import { Migrator } from 'kysely/migration';
 import { afterAll, expect, test } from 'vitest';
-import { startTestServer } from '../../support/test-server';
 import { directoryOf } from '../imports/directory';
+import { startUpgradedServer } from './upgraded-server';
 
-const DATABASE_URL = await createScratchDatabase('upgrade');
-const db = await connectDatabase(DATABASE_URL, createLog('error', process.stderr));
-
-const provider = { getMigrations: async () => migrations };
-await new Migrator({ db, provider }).migrateTo('024-lasting-counts');
-await sql`
+const releasedRows = sql`
   insert into parishes (id, lat, lng, timezone, staff_edited, directory_id, directory_key,
     name, street, city, region, postal_code, calendar_region, search_name, search_place)
   select *, 'St. Ann', '', '', 'GA', '', 'us', '', '' from (values
@@ -35,18 +24,12 @@ await sql`
   insert into users (id, is_publisher, has_signed_in, created_at) values ('editor', true, true, now());
   insert into activity (parish_id, author_id, action, at)
   values ('edited-by-publisher', 'editor', 'changed the parish’s details', now());
-`.execute(db);
+`;
 
-await migrate(db);
-const { given, guest, stop } = await startTestServer({ DATABASE_URL });
+const { given, guest, stop } = await startUpgradedServer('024-lasting-counts', releasedRows);
 const { api } = await given.publisher();
 const { send } = directoryOf(api);
-
-afterAll(async () => {
-  await stop();
-  await db.destroy();
-  await dropScratchDatabase(DATABASE_URL);
-});
+afterAll(stop);
 
 test.each([
   ['blakely', 'America/New_York'],
@@ -80,4 +63,8 @@ test('a position that came from a ZIP before an upgrade follows the ZIP after it
   const { timezone } = await api.editParish(parish.id, { ...parish, postalCode: '79901' });
 
   expect(timezone).toBe('America/Denver');
+});
+
+test("a city's ZIP that reaches far into the backcountry is centred in the city", async () => {
+  expect(await api.getPlace('99503')).toMatchObject({ lng: expect.closeTo(-149.9, 0) });
 });
