@@ -6,7 +6,7 @@ import { loadGazetteer } from '../parishes/place/gazetteer';
 import { saveNames } from './directory-names';
 import { findChanges } from './find-changes';
 import { directoryColumns } from './listing';
-import { matchRows, type DirectoryImport } from './match-rows';
+import { matchRows, type DirectoryImport, type MatchedBatch } from './match-rows';
 import { setProgress } from './progress';
 import { runImport, type Connections } from './run-import';
 import { saveParishes, type ParishRow } from './stored-parishes';
@@ -27,51 +27,47 @@ export function importDirectory(
 }
 
 async function importRows(
-  { transaction, outside }: Connections,
+  connections: Connections,
   { rows, columns }: Spreadsheet,
   dryRun: boolean,
 ) {
+  const { outside } = connections;
   const run: DirectoryImport = {
     report: { added: 0, updated: 0, unchanged: 0, timesRead: 0, skipped: [], leftOut: [], columns },
     gazetteer: await loadGazetteer(outside.db),
   };
-  const { matched, names } = await matchRows(outside, rows, run);
-  const changedIds = new Set<string>();
-  let unsaved: ParishRow[] = [];
-  let done = 0;
+  const { report } = run;
 
-  for await (const batch of inBatches(matched)) {
-    await setProgress(outside, { done, total: matched.length });
+  await setProgress(outside, { done: 0, total: rows.length });
 
-    // PostgreSQL stores the last batch while this one is compared.
-    const saving = saveParishes(transaction, unsaved);
-    const comparing = findChanges(outside, batch, run);
+  for await (const batch of matchRows(outside, rows, run)) {
+    await importBatch(connections, batch, run, dryRun);
 
-    // If one fails, the other must still end before its connection goes back to the pool.
-    await Promise.allSettled([saving, comparing]);
-    await saving;
-    const changes = await comparing;
-
-    for (const { id } of changes) changedIds.add(id);
-    unsaved = dryRun ? [] : changes;
-    done += batch.length;
+    const done = report.added + report.updated + report.unchanged + report.skipped.length;
+    await setProgress(outside, { done, total: rows.length });
   }
-  await saveParishes(transaction, unsaved);
-  for await (const batch of inBatches(dryRun ? [] : names)) await saveNames(transaction, batch);
 
-  const cellsByRow = new Map(rows.map(({ row, cells }) => [row, cells]));
-  const rowsByParish = new Map(
-    matched.map(({ parishId, listing: { row } }) => [
-      parishId,
-      { row, cells: cellsByRow.get(row) ?? {} },
-    ]),
-  );
+  report.skipped.sort((a, b) => a.row - b.row);
+  report.leftOut.sort((a, b) => a.row - b.row);
+  return report;
+}
+
+async function importBatch(
+  { transaction, outside }: Connections,
+  { matched, names }: MatchedBatch,
+  run: DirectoryImport,
+  dryRun: boolean,
+): Promise<void> {
+  const changes = await findChanges(outside, matched, run);
+  if (!dryRun) await saveParishes(transaction, changes);
+
+  const rowsByParish = new Map(matched.map(({ parishId, listing }) => [parishId, listing]));
   const retimedIds = await importTextColumns(transaction, rowsByParish, run, dryRun);
+
+  const changedIds = new Set(changes.map(({ id }) => id));
   const onlyRetimed = retimedIds.filter((id) => !changedIds.has(id)).length;
   run.report.updated += onlyRetimed;
   run.report.unchanged -= onlyRetimed;
 
-  run.report.skipped.sort((a, b) => a.row - b.row);
-  run.report.leftOut.sort((a, b) => a.row - b.row);
-  return run.report;
+  if (!dryRun) await saveNames(transaction, names);
 }

@@ -100,6 +100,7 @@ export function readListing({ row, cells: rawCells }: SpreadsheetRow, gazetteer:
 
   return {
     row,
+    cells: rawCells,
     directoryId: read('id', readId),
     keys,
     name,

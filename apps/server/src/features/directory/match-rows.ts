@@ -1,11 +1,20 @@
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../context';
-import { withPauses } from '../../files/in-batches';
+import { inBatches, withPauses } from '../../files/in-batches';
 import type { SpreadsheetRow } from '../../files/spreadsheet';
 import { Refusal } from '../../refusal';
 import type { Gazetteer } from '../parishes/place/gazetteer';
+import type { DirectoryName } from './directory-names';
 import { readListing, type Listing } from './listing';
-import { claimParish, findParishId, loadMatcher, ownRowsFirst, withoutForeignId } from './matcher';
+import {
+  claimParish,
+  findParishId,
+  loadMatcher,
+  mayBeSecondListing,
+  takeUnsavedNames,
+  withoutForeignId,
+  type Matcher,
+} from './matcher';
 
 /** What one import carries from step to step. */
 export interface DirectoryImport {
@@ -19,30 +28,59 @@ export interface MatchedListing {
   isNew: boolean;
 }
 
+export interface MatchedBatch {
+  matched: MatchedListing[];
+  /** To be stored once the batch's parishes are. */
+  names: DirectoryName[];
+}
+
 const placeColumns = ['state', 'zip', 'latitude', 'longitude'];
 
-/** One listing for each parish of the file, and the names to store. Other rows are skipped. */
-export async function matchRows(
+/** One listing for each parish of the file, a batch at a time. Other rows are skipped. */
+export async function* matchRows(
   context: Context,
   rows: SpreadsheetRow[],
   { report, gazetteer }: DirectoryImport,
-) {
+): AsyncGenerator<MatchedBatch> {
   const matcher = await loadMatcher(context);
-  const listings = await skippingRefused(report, rows, (row) => readListing(row, gazetteer));
 
-  const matched = await skippingRefused(
-    report,
-    ownRowsFirst(matcher, listings),
-    (read): MatchedListing => {
-      const listing = withoutForeignId(matcher, read);
-      const isNew = findParishId(matcher, listing) === undefined;
-      if (isNew) checkCanBePlaced(listing, gazetteer);
+  function read(batch: SpreadsheetRow[]) {
+    return skippingRefused(report, batch, (row) => readListing(row, gazetteer));
+  }
 
-      return { listing, parishId: claimParish(matcher, listing), isNew };
-    },
-  );
+  async function match(listings: Listing[]) {
+    const matched = await skippingRefused(report, listings, (listing) =>
+      matchListing(listing, matcher, gazetteer),
+    );
 
-  return { matched, names: [...matcher.unsavedNames.values()] };
+    return { matched, names: takeUnsavedNames(matcher) };
+  }
+
+  // These go last, so that a parish takes its facts from its own row wherever that stands.
+  const waiting: SpreadsheetRow[] = [];
+
+  for await (const batch of inBatches(rows)) {
+    const ready: Listing[] = [];
+
+    for (const listing of await read(batch)) {
+      if (mayBeSecondListing(matcher, listing)) {
+        waiting.push({ row: listing.row, cells: listing.cells });
+      } else {
+        ready.push(listing);
+      }
+    }
+    yield match(ready);
+  }
+
+  for await (const batch of inBatches(waiting)) yield match(await read(batch));
+}
+
+function matchListing(asRead: Listing, matcher: Matcher, gazetteer: Gazetteer): MatchedListing {
+  const listing = withoutForeignId(matcher, asRead);
+  const isNew = findParishId(matcher, listing) === undefined;
+  if (isNew) checkCanBePlaced(listing, gazetteer);
+
+  return { listing, parishId: claimParish(matcher, listing), isNew };
 }
 
 function checkCanBePlaced(listing: Listing, gazetteer: Gazetteer): void {

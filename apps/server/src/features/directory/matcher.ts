@@ -12,7 +12,7 @@ export interface Matcher {
   names: Record<DirectoryName['kind'], Map<string, DirectoryName>>;
   /** Parishes' ids by their key as it is now, which after a correction no file may have had. */
   byPresentKey: Map<string, string>;
-  rowOfParish: Map<string, Listing>;
+  rowOfParish: Map<string, Pick<Listing, 'row' | 'directoryId'>>;
   /** By kind and name. */
   unsavedNames: Map<string, DirectoryName>;
 }
@@ -34,15 +34,20 @@ export async function loadMatcher(context: Context): Promise<Matcher> {
   return matcher;
 }
 
-/** Of several rows that name one parish, its own is matched first, wherever it stands in the file. */
-export function ownRowsFirst({ names }: Matcher, listings: Listing[]): Listing[] {
-  function isOwn({ directoryId, keys }: Listing) {
-    const known = directoryId ? [names.id.get(directoryId)] : keys.map((key) => names.key.get(key));
+/** Whether a row names a known parish whose own row may yet come, later in the file. */
+export function mayBeSecondListing(matcher: Matcher, listing: Listing): boolean {
+  const { directoryId } = listing;
+  const known = directoryId ? matcher.names.id.get(directoryId) : findName(matcher, listing);
 
-    return known.some((name) => name?.standing === 'own');
-  }
+  return known ? known.standing !== 'own' : findParishId(matcher, listing) !== undefined;
+}
 
-  return [...listings.filter(isOwn), ...listings.filter((listing) => !isOwn(listing))];
+/** The names that were learned since the last call. */
+export function takeUnsavedNames({ unsavedNames }: Matcher): DirectoryName[] {
+  const names = [...unsavedNames.values()];
+  unsavedNames.clear();
+
+  return names;
 }
 
 /** Leaves out an ID that plainly belongs elsewhere: two dioceses may both number from 1. */
@@ -50,8 +55,8 @@ export function withoutForeignId(matcher: Matcher, listing: Listing): Listing {
   const { names, addresses } = matcher;
   const ownerId = findName(matcher, listing)?.parishId;
   const owner = addresses.get(ownerId ?? '');
-  if (!owner || listing.keys.some((key) => names.key.get(key)?.parishId === ownerId))
-    return listing;
+  const hasOwnersKey = listing.keys.some((key) => names.key.get(key)?.parishId === ownerId);
+  if (!owner || hasOwnersKey) return listing;
 
   const fields = ['street', 'city', 'postalCode'] as const;
   const inBoth = fields.filter((field) => listing[field] && owner[field]);
@@ -97,8 +102,11 @@ export function claimParish(matcher: Matcher, listing: Listing): string {
   }
 
   rememberNames(matcher, listing, { parishId, standing: 'own' });
-  rowOfParish.set(parishId, listing);
-  if (!addresses.has(parishId)) addresses.set(parishId, listing);
+
+  // Only these fields are kept: the whole listings of a long file would not fit in memory.
+  const { row, directoryId, name, street, city, region, postalCode } = listing;
+  rowOfParish.set(parishId, { row, directoryId });
+  if (!addresses.has(parishId)) addresses.set(parishId, { name, street, city, region, postalCode });
 
   return parishId;
 }
