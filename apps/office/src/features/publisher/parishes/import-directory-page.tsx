@@ -1,9 +1,7 @@
-import { limits } from '@parish/contract';
-import { useIsMutating, useQuery } from '@tanstack/react-query';
 import { useServices } from '../../../data/services';
-import { FileImport } from '../../../ui/file-import';
 import { Page } from '../../../ui/page';
 import { ColumnGuide } from '../column-guide';
+import { DirectoryFileImport } from './directory-file-import';
 
 const columns = {
   Name: 'Required.',
@@ -13,19 +11,12 @@ const columns = {
   ID: 'Your own, to know a parish again. Without it, the name, street and ZIP must match.',
   'Time zone': 'Such as America/Chicago. Where it is blank, it follows from the position.',
   'Phone, Website': 'Optional. Of several in a cell, the first is kept.',
+  'Sunday Masses, Weekday Masses, Confessions, Adoration':
+    'Optional. Times as a parish writes them, such as “8, 10:30 (Spanish)”. Mass Times, Saturday Vigil and Holy Days are read too.',
 };
 
 export function ImportDirectoryPage() {
-  const { api, queryClient } = useServices();
-  const isSending = useIsMutating() > 0;
-  const progress = useQuery({
-    // The key changes, so that an import does not open on where its preview ended.
-    queryKey: ['directory-progress', isSending],
-    queryFn: api.getDirectoryProgress,
-    enabled: isSending,
-    refetchInterval: 500,
-    gcTime: 0,
-  });
+  const { api } = useServices();
 
   return (
     <Page
@@ -33,14 +24,7 @@ export function ImportDirectoryPage() {
       description="New parishes are added and known ones updated. Whatever you or a parish’s staff have changed is left alone."
       back={{ to: '..', label: 'Parishes' }}
     >
-      <FileImport
-        kind="a CSV or Excel file"
-        extensions={['.csv', '.xlsx']}
-        megabytes={limits.spreadsheetMegabytes}
-        send={api.importDirectory}
-        progress={progress.data}
-        onImported={() => queryClient.invalidateQueries({ queryKey: ['publisher'] })}
-      />
+      <DirectoryFileImport send={api.importDirectory} />
       <ColumnGuide columns={columns} />
     </Page>
   );
