@@ -49,8 +49,9 @@ function findEveryWord(search: Search, asked: Interpretation) {
 async function findNearPlace(search: Search, { place, nameWords }: Interpretation) {
   if (!place) return nothingFound;
 
-  let sites = selectNearest(search.db, place);
-  if (nameWords.length > 0) sites = sites.where(isNamed(nameWords)).where(isNear(place));
+  const namesakes = selectSites(search.db).where(isNamed(nameWords)).where(isNear(place));
+  const sites =
+    nameWords.length > 0 ? namesakes.orderBy(nearnessTo(place)) : selectNearest(search, place);
 
   return { ...(await readPage(search, sites, place)), nearestTo: place.name };
 }

@@ -1,24 +1,20 @@
-import { limits, type FoundParishes } from '@parish/contract';
+import type { FoundParishes } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { nearnessTo, type Position } from '../position';
-import { readPage, selectNearest, selectSites, type Search } from './page';
+import { isAmongNearest, readPage, selectSites, type Search } from './page';
 import { matches } from './terms';
 
 /** The parishes in a ZIP, then the nearest outside it: parish boundaries do not follow ZIPs. */
 export async function findByZip(search: Search, zip: string): Promise<FoundParishes> {
-  const { db, offset } = search;
+  const { db } = search;
   const isInZip = matches(`${zip}:B`);
 
   const centre = await findCentre(db, zip);
   if (!centre) return readPage(search, selectSites(db).where(isInZip).orderBy('searchName'));
 
-  const nearest = selectNearest(db, centre)
-    .select('id')
-    .orderBy('id')
-    .limit(offset + limits.searchResults + 1);
   const inAndAround = selectSites(db)
-    .where(sql<boolean>`(${isInZip} or id = any(array${nearest}))`)
+    .where((where) => where.or([isInZip, isAmongNearest(search, centre)]))
     .orderBy(isInZip, 'desc')
     .orderBy(nearnessTo(centre));
 

@@ -48,18 +48,24 @@ const saints = `
 /** Each holds the spellings of one word, in English and Spanish. */
 const groups = [titles, devotions, saints].join(',').split(',').map(plainWords);
 
+// A word may be in several groups: "santa" is both Saint and Holy.
+const spellings = new Map<string, string[]>();
+for (const group of groups) {
+  for (const word of group) spellings.set(word, [...(spellings.get(word) ?? []), ...group]);
+}
+
 const commonWords = plainWords(`
   saint san santa santo holy most blessed our lady nuestra senora
   chapel capilla mission mision center community
 `);
 
-/** The word with its other spellings and its translations, or nothing if it is not listed. */
+/** The word with its other spellings and its translations. */
 export function spellingsOf(word: string): string[] {
-  return [...new Set(groups.filter((group) => group.includes(word)).flat())];
+  return spellings.get(word) ?? [word];
 }
 
 export function isNameWord(word: string): boolean {
-  return groups.some((group) => group.includes(word));
+  return spellings.has(word);
 }
 
 /** So many names have it that it is no match by itself. */

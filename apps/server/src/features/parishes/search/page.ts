@@ -25,8 +25,21 @@ export function selectSites(db: Database) {
   return db.selectFrom('searchSites').where('closedAt', 'is', null);
 }
 
-export function selectNearest(db: Database, centre: Position): Sites {
-  return selectSites(db).orderBy(nearnessTo(centre));
+export function selectNearest(search: Search, centre: Position): Sites {
+  return selectSites(search.db).where(isAmongNearest(search, centre)).orderBy(nearnessTo(centre));
+}
+
+/**
+ * True of enough sites to reach the end of the page. They are chosen apart from the page's order
+ * because the index gives the nearest only when nothing else, such as the id, is sorted by.
+ */
+export function isAmongNearest({ db, offset }: Search, centre: Position) {
+  const nearest = selectSites(db)
+    .select('id')
+    .orderBy(nearnessTo(centre))
+    .fetch(offset + limits.searchResults + 1, 'with ties');
+
+  return sql<boolean>`id = any(array${nearest})`;
 }
 
 /**

@@ -24,7 +24,7 @@ export async function searchParishes(
   if (keywords !== '') return findByWords(search, typed);
 
   // There are no words, or only such as "mass near me".
-  return origin ? readPage(search, selectNearest(db, origin)) : nothingFound;
+  return origin ? readPage(search, selectNearest(search, origin)) : nothingFound;
 }
 
 async function findParishPosition(db: Database, id: string | undefined) {

@@ -8,9 +8,8 @@ import { plainWords, spelledOut } from './words';
 /** The word in a church's name, however it is spelled. */
 export function nameTerm(word: string): string {
   const full = spelledOut(word);
-  const spellings = isNameWord(full) ? spellingsOf(full) : [full];
 
-  return anyOf([...spellings.map((spelling) => `${spelling}:A`), ...asInitials(full)]);
+  return anyOf([...spellingsOf(full).map((spelling) => `${spelling}:A`), ...asInitials(full)]);
 }
 
 /** The word in a name or an address. As typed too, since "Mt" may be Montana. */
@@ -59,6 +58,7 @@ export function matchesAll(terms: string[]) {
   return matches([...new Set(terms)].map((term) => `(${term})`).join(' & '));
 }
 
+/** The subquery hides how common the words are, or PostgreSQL would pass over the faster index. */
 export function matches(query: string) {
-  return sql<boolean>`search_words @@ ${query}::tsquery`;
+  return sql<boolean>`search_words @@ (select ${query}::tsquery)`;
 }
