@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { textsMatching } from './support/on-screen';
 import { openApp } from './support/open-app';
 import { guestsPhone } from './support/phone';
@@ -128,4 +129,17 @@ test('a parish that is found by another of its churches names that church', asyn
   await typeInto('Name, city or ZIP', 'Isidore');
 
   expect(await screen.findByText('Includes St. Isidore, Chatham, IL')).toBeVisible();
+});
+
+test('a position that another screen was given is used without asking again', async () => {
+  await given.parish({ name: 'St. Brendan', lat: 39.81, lng: -89.65 });
+  const device = await openApp({ at: '/find-parish' });
+  device.location.answerWith({ status: 'found', position: { lat: 39.8, lng: -89.65 } });
+  await tap('button', /Next Mass near me/);
+  await act(() => router.back());
+
+  await typeInto('Name, city or ZIP', 'Brendan');
+
+  expect(await screen.findByText('Springfield, IL · 0.7 mi')).toBeVisible();
+  expect(device.location.timesAsked()).toBe(1);
 });

@@ -1,9 +1,8 @@
 import { limits, type Place } from '@parish/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useServices } from '../../data/use-services';
 import type { Position } from '../../device/device';
+import { useLocating } from '../parishes/use-locating';
 import { usePausedText } from '../parishes/use-paused-text';
 import { useStartingPoint } from './starting-point';
 import type { Origin } from './use-nearby';
@@ -15,11 +14,10 @@ export type Whereabouts = ReturnType<typeof useWhereabouts>;
  * phone's position, which is then asked for at once.
  */
 export function useWhereabouts() {
-  const { device } = useServices();
   const [typed, setTyped] = useState('');
   const text = usePausedText(typed);
 
-  const locating = useMutation({ mutationFn: () => device.location.currentPosition() });
+  const locating = useLocating();
   const { mutate: locate } = locating;
 
   const startingPoint = useStartingPoint();
