@@ -1,5 +1,6 @@
 import { Text } from '@mantine/core';
 import type { ImportReport } from '@parish/contract/office';
+import { figure } from './numbers';
 import { ReportTable } from './report-table';
 
 interface SkippedRowsProps {

@@ -13,6 +13,7 @@ import { Page } from '../../../ui/page';
 import { toast } from '../../../ui/toast';
 import { afterSaving, useUnsavedWork } from '../../../ui/unsaved-work';
 import { useSchemaForm } from '../../../ui/use-schema-form';
+import { confirmPlace } from '../../details/confirm-place';
 import { TwinWarning } from '../duplicates/twin-warning';
 
 const Address = ParishDetails.pick({ name: true, street: true, city: true, region: true }).extend({
@@ -44,9 +45,13 @@ export function NewParishPage() {
   });
 
   const checking = useMutation({
-    mutationFn: async (address: Address) => api.findTwins(await withPlace(api, address)),
-    onSuccess: ({ parishes }, address) => {
-      if (parishes.length === 0) saving.mutate(address);
+    mutationFn: async (address: Address) => {
+      const placed = await withPlace(api, address);
+
+      return (await confirmPlace(api, address)) ? api.findTwins(placed) : undefined;
+    },
+    onSuccess: (found, address) => {
+      if (found?.parishes.length === 0) saving.mutate(address);
     },
   });
 
