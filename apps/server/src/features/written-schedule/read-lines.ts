@@ -1,3 +1,4 @@
+import { cautionsIn } from './clauses/cautions';
 import { standsAlone } from './clauses/clause';
 import { neighbours } from './clauses/neighbours';
 import { toClauses } from './clauses/to-clauses';
@@ -43,6 +44,7 @@ export function readLines(lines: Line[]): Finding[] {
 
 function readPhrases(reading: Reading, line: Line, phrases: Phrase[]) {
   const { clauses, rest } = toClauses(phrases);
+  const cautions = cautionsIn(clauses);
 
   for (const [index, clause] of clauses.entries()) {
     const above = [...reading.outline, ...reading.headings];
@@ -54,7 +56,8 @@ function readPhrases(reading: Reading, line: Line, phrases: Phrase[]) {
     );
 
     const { outline } = reading;
-    const verdict = judgeClause({ clause, outline, line: line.text, earlier, later });
+    const caution = cautions.get(clause);
+    const verdict = judgeClause({ clause, outline, line: line.text, earlier, later, caution });
     reading.findings.push({ line, phrases: phrasesOf(clause), outline, verdict });
 
     if (verdict.kind === 'times' || verdict.kind === 'absence')

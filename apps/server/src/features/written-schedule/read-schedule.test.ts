@@ -111,6 +111,10 @@ describe('days', () => {
       'Sunday Masses: Sat 4pm, Sun 9am',
       'SA 16:00, SU 09:00',
     ],
+    ['a day may head another without a colon', 'Sunday obligation Sat 4pm', 'SA 16:00'],
+    ['brackets may move a vigil to Saturday', 'Sunday\n4pm (Saturday, vigil Mass)', 'SA 16:00'],
+    ['a holy day’s vigil is not Saturday’s', 'Holy Days: 8am; Vigil Mass 7pm', ''],
+    ['a remark on one week leaves the others', 'Sat 8am (First Saturday: sung)', 'SA 08:00'],
     ['that Saturday may follow its time', 'Sunday Masses: 4pm Sat, Sun 9am', 'SA 16:00, SU 09:00'],
   ]);
 });
@@ -172,6 +176,14 @@ describe('hours', () => {
     ['the part of the day settles an hour', 'Wednesday evening at 7', 'WE 19:00'],
     ['the 24-hour clock is read', 'Domingo 07:00 y 19:00 hrs', 'SU 07:00, SU 19:00'],
     ['short forms are read', 'Sun 730a, 12 Noon, 5p', 'SU 07:30, SU 12:00, SU 17:00'],
+    ['Masses may all have ends', 'Sat 5-6pm\nSun 9-10am', 'SA 17:00-18:00, SU 09:00-10:00'],
+    ['room numbers are not hours', 'Confession Sat 3pm, rooms 1 & 2', 'confession SA 15:00'],
+    [
+      'each time of a list may be described',
+      'Sun 8am quiet, 10am full choir, 12pm folk guitar',
+      'SU 08:00, SU 10:00, SU 12:00',
+    ],
+    ['an end may be left open', 'Confessions\nSat 3pm Until Done', 'confession SA 15:00'],
     ['a range may cross noon', 'Confession Sat 11-1pm', 'confession SA 11:00-13:00'],
     ['"between" makes a range', 'Confession Sat between 3 and 4', 'confession SA 15:00-16:00'],
     ['a Spanish range is read', 'Confesiones: sábados de 4 a 5', 'confession SA 16:00-17:00'],
@@ -263,6 +275,21 @@ describe('subjects', () => {
       'Adoration\nOpen Tue 9-5',
       'adoration TU 09:00-17:00',
     ],
+    [
+      'a chapel may follow the subject',
+      'Mon 3pm Confession Chapel of St. Ita',
+      'confession MO 15:00',
+    ],
+    [
+      'a schedule’s first day does not date it',
+      'Masses starting Sunday, May 9:\nSun 9am',
+      'SU 09:00',
+    ],
+    [
+      'a paragraph’s passing words head nothing',
+      'Mass is what most unites us, whether young or old\nSun 9am',
+      'SU 09:00',
+    ],
     ['an unknown title is not Adoration', 'Adoration\nEmaús - Wed 7-9pm in the hall', ''],
     [
       'another church’s Masses follow a remark',
@@ -275,6 +302,11 @@ describe('subjects', () => {
 describe('languages', () => {
   reads([
     ['a language is of the time before it', 'Sun 8, 10:30 (Spanish)', 'SU 08:00, SU 10:30 es'],
+    [
+      'a language after a colon is of the whole list',
+      'Sun 1pm, 6pm: Polish',
+      'SU 13:00 pl, SU 18:00 pl',
+    ],
     [
       'where English is marked, a language is of its whole list',
       'Sun 7, 9 (English), 11, 1 (Polish)',
@@ -428,7 +460,16 @@ describe('what is left unread', () => {
     ['Friday 8am Communion Service', reasons.communionService],
     ['Friday 8am (Communion service with the deacon)', reasons.communionService],
     ['Baptisms: 2nd Sunday 1pm', reasons.otherActivity],
+    ['Friday 7pm Praise & Worship', reasons.otherActivity],
     ['Zumba: Wednesday 6pm', reasons.unclearSubject],
+    ['Masses\nWednesday 6pm Choir', reasons.unclearSubject],
+    ['Confessions\nMonday 7pm Zumba', reasons.unclearSubject],
+    ['Chapel lights dim Monday at 7pm', reasons.unclearSubject],
+    ['Adoration: Tue 9am-5pm Confession, Sat 3pm', reasons.unclearSubject],
+    ['Father hopes soon to add another Sunday Mass at 6pm', reasons.prose],
+    ['Sign up for the 9am Sunday Mass', reasons.prose],
+    ['Neighboring churches: Sun 8am', reasons.otherParish],
+    ['Sat 5pm\nSat 3:30-4:15pm', reasons.rangeAmongMasses],
     ['Christmas Eve 4pm and 10pm', reasons.feast],
     ['Monday, Jan 11 8am', reasons.date],
     ['Sat 16 5:00 pm', reasons.date],

@@ -1,7 +1,7 @@
 import { toLines } from './layout/to-lines';
 import { readLines } from './read-lines';
 import { questionEmptyHeadings } from './results/empty-headings';
-import { questionInterrupted } from './results/interruptions';
+import { questionInterrupted, questionRanges } from './results/interruptions';
 import { passagesOf, type ReadNote, type Unread } from './results/passages';
 import { timesOf, type ReadTime } from './results/times';
 
@@ -22,7 +22,7 @@ export interface ReadSchedule {
  */
 export function readSchedule(text: string): ReadSchedule {
   const firstFindings = readLines(toLines(text));
-  const findings = questionEmptyHeadings(questionInterrupted(firstFindings));
+  const findings = questionEmptyHeadings(questionRanges(questionInterrupted(firstFindings)));
 
   // A table was read column by column.
   findings.sort((one, other) => one.line.number - other.line.number);

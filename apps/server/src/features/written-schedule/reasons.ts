@@ -6,6 +6,8 @@ export const reasons = {
   communionService: 'A Communion service is not a Mass',
   otherActivity: 'This is not Mass, Confession or Adoration',
   unclearSubject: 'It is not clear whether this is Mass, Confession or Adoration',
+  otherParish: 'This seems to be at another parish',
+  prose: 'This sentence was not understood. Write just the day and the time',
   holyDay: 'A time for a holy day or holiday is not a weekly time',
   feast: 'This is for a feast, not for every week',
   season: 'This holds for only part of the year',
@@ -18,6 +20,7 @@ export const reasons = {
   unclearHalf: 'It is not clear whether this is am or pm',
   unlikelyHour: 'This hour is unlikely. Check its am or pm',
   longMass: 'This is too long for one Mass. Write each Mass by the time that it starts',
+  rangeAmongMasses: 'This has an end, unlike the other Masses, so it may not be a Mass',
   unclearColumn: 'It is not clear which column of the table this belongs to',
   longNote: 'This is too long for a note',
 };

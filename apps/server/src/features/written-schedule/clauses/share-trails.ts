@@ -30,13 +30,15 @@ function sharedWords(clause: Clause, next: Clause, marksEnglish: boolean): Phras
   return offered.filter((word) => {
     const inner = unbracketed([word]);
 
+    if (word.kind === 'days' && word.loose && has(offered, 'subject')) return isListed;
     if (is(word, 'days', 'except')) return sharesDays;
     if (!isListed) return false;
     if (is(word, 'subject')) return hasEnd(clause) === hasEnd(next);
     // "8, 10, 5pm (Sept-May)" adds an evening Mass for a part of the year.
     if (has(inner, 'doubt')) return !(is(word, 'aside') && isEvening(next) && !isEvening(clause));
-    if (has(inner, 'language')) return marksEnglish && !has(inner, 'days');
-    return is(word, 'place');
+    if (has(inner, 'language'))
+      return (marksEnglish || is(offered[0], 'colon')) && !has(inner, 'days');
+    return is(word, 'place', 'colon');
   });
 }
 

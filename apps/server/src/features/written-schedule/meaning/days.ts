@@ -62,7 +62,8 @@ export function aboutTheTime(trail: Phrase[]): Phrase[] {
 
 /** Brackets whose days are not those of the time: "Mon-Fri 8am (school Mass on Friday)". */
 export function isSideNote(phrase: Phrase): boolean {
-  if (phrase.kind !== 'aside' || !has(phrase.phrases, 'days')) return false;
+  if (phrase.kind !== 'aside' || !has(phrase.phrases, 'days') || has(phrase.phrases, 'vigil'))
+    return false;
 
   const { phrases, text } = phrase;
   const before = phrases.slice(
@@ -70,6 +71,7 @@ export function isSideNote(phrase: Phrase): boolean {
     phrases.findIndex((each) => is(each, 'days')),
   );
   if (has(before, 'word', 'subject', 'then', 'with', 'place', 'stream')) return true;
+  if (is(phrases[before.length + 1], 'colon')) return true;
   if (has(before, 'language')) return /^on$/i.test(before[1]?.text ?? '');
 
   const restricts = /\b(only|solo|except)\b/i.test(text) || daysIn(phrases).some((day) => day.week);

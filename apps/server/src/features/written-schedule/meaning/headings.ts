@@ -1,3 +1,4 @@
+import { isProse, unknownWords } from '../clauses/cautions';
 import { has, is, isCapitalised, significant, spanOf, type Phrase } from '../phrases/phrase';
 import { reasons } from '../reasons';
 import { labelsIn, type Label } from './labels';
@@ -19,10 +20,10 @@ const longestTitle = 4;
 export function isHeading(phrases: Phrase[], line: string): boolean {
   if (is(phrases.at(-1), 'colon')) return true;
   if (has(phrases, 'stream') && /\b(is|are|will)\b/i.test(line)) return false;
-  if (is(significant(phrases)[0], 'subject', 'days', 'doubt')) return true;
 
-  const plainWords = phrases.filter((phrase) => is(phrase, 'word') && /^\p{Ll}/u.test(phrase.text));
-  return plainWords.length <= 1;
+  return (
+    is(significant(phrases)[0], 'subject', 'days', 'doubt') || unknownWords(phrases).length <= 1
+  );
 }
 
 /** The labels of a heading. `above` holds the headings since the last time. */
@@ -40,7 +41,14 @@ export function headingLabels(
   const isAddress = has(phrases, 'contact') || /\b[A-Z]{2},? \d{5}\b/.test(line);
   const kept = isAddress ? labels.filter(({ kind }) => kind === 'subject') : labels;
 
-  return kept.map((label) => ({ ...label, isHeading: true }));
+  return kept
+    .filter((label) => !(isProse(phrases) && isIncidental(label)))
+    .map((label) => ({ ...label, isHeading: true }));
+}
+
+/** A paragraph may say "most" or "Spanish" without meaning the times below it. */
+function isIncidental(label: Label): boolean {
+  return label.kind === 'language' || (label.kind === 'season' && label.doubt === 'irregular');
 }
 
 /** Whether these words are a title that the vocabulary lacks, such as "Quilting Circle". */
@@ -60,7 +68,11 @@ function titleLabels(phrases: Phrase[], line: string, outline: Outline, above: L
     above.at(-1)?.kind === 'subject' || (above.length === 0 && inForce(outline).place?.isGuess);
 
   if (isTown) return has(phrases, 'filler') ? [] : [{ kind: 'place', isGuess: true, ...title }];
-  return above.length === 0 ? [{ ...unknownSubject, ...title }] : [];
+
+  // After "Gift Shop", an unknown name is more of the same.
+  const followsActivity = inForce(outline).subject?.categories.length === 0;
+  const categories = followsActivity ? [] : unknownSubject.categories;
+  return above.length === 0 ? [{ ...unknownSubject, ...title, categories }] : [];
 }
 
 /** Adds a heading's labels to those of the headings just above it. */

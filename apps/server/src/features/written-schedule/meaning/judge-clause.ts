@@ -30,6 +30,7 @@ export function judgeClause(setting: Setting): Verdict {
   if (doubt && rulesOut(doubt)) return unread(reasons[doubt]);
   if (doubt || anchor.kind !== 'time')
     return reason ? unread(reason) : { kind: 'note', categories };
+  if (setting.caution) return unread(setting.caution);
 
   // "3:00 Confessions (until 3:45)". After a Mass, such an end is that of something else.
   const until = aboutTheTime(clause.trail).find((word) => word.kind === 'remark')?.until;

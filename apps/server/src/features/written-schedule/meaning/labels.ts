@@ -113,12 +113,13 @@ export function subjectsIn(phrase: Phrase) {
   return words.length === 1 ? words.filter((word) => word.kind === 'subject') : [];
 }
 
-/** "Sunday Masses: Saturday" is a day under a heading, and not a list of two days. */
+/** "Sunday Masses: Saturday" and "Sunday obligation Saturday" are a day under a heading, not lists. */
 function dayGroups(phrases: Phrase[]): Phrase[][] {
   const lastDay = phrases.findLastIndex(isNamedDays);
-  const divide = phrases.findLastIndex(
-    (phrase, index) => index < lastDay && is(phrase, 'subject', 'colon'),
-  );
+  const endsHeading = (phrase: Phrase, index: number) =>
+    is(phrase, 'subject', 'colon') ||
+    (is(phrase, 'filler') && isNamedDays(phrases[index - 1]) && isNamedDays(phrases[index + 1]));
+  const divide = phrases.slice(0, Math.max(0, lastDay)).findLastIndex(endsHeading);
 
   const isOneList = divide < 0 || has(phrases.slice(divide), 'except');
   return isOneList ? [phrases] : [phrases.slice(0, divide), phrases.slice(divide)];

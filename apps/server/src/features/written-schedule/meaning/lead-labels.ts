@@ -1,3 +1,4 @@
+import { unknownWords } from '../clauses/cautions';
 import { isNamedDays, namesOtherSubject, wordsOf, type Clause } from '../clauses/clause';
 import {
   has,
@@ -39,14 +40,16 @@ export function leadLabels(clause: Clause, position: Position): Label[] {
 }
 
 /** The "Mass" of "Friday Mass 7pm" does not end the heading "Lent" or "Livestream" above it. */
-function onlyRepeatsMass(label: Label, { lead }: Clause, { above }: Position): boolean {
+function onlyRepeatsMass(label: Label, clause: Clause, { above }: Position): boolean {
   if (label.kind !== 'subject' || label.categories[0] !== 'mass') return false;
 
+  const { lead } = clause;
   const { subject, doubt } = inForce(above);
   if (subject?.reason === reasons.broadcast) return subject === above.at(-1) && !has(lead, 'colon');
 
   const followsDay = lead.some((phrase) => isNamedDays(phrase) && phrase.from < label.from);
-  return doubt !== undefined && followsDay && subject?.categories[0] === 'mass';
+  const lacksDay = !has(unbracketed(wordsOf(clause)), 'days');
+  return doubt !== undefined && (followsDay || lacksDay) && subject?.categories[0] === 'mass';
 }
 
 /** Under "Adoration", "Open daily 9-5" gives its hours, and "Church open daily" does not. */
@@ -89,9 +92,8 @@ function impliedDays(clause: Clause, position: Position): Label[] {
 }
 
 function leavesTheDay({ lead, trail }: Clause, above: Outline): boolean {
-  // "A nursery is open at the 10:00 Mass" mentions a Mass, whichever day was named last.
-  const isMention =
-    /^(the|our)$/i.test(lead.at(-1)?.text ?? '') || (has(lead, 'word') && is(trail[0], 'subject'));
+  // "Nursery at 10:00 Mass" mentions a Mass, whichever day was named last.
+  const isMention = has(lead, 'word') && is(trail[0], 'subject');
 
   // "Confessions 3:30" after the weekend's Masses is hardly on Sunday.
   const { days } = inForce(above);
@@ -118,24 +120,25 @@ function namesSunday(label: Label): boolean {
   return label.kind === 'days' && label.days.some((day) => day.weekday === 'SU');
 }
 
-/** Unknown words in place of a subject, as in "Zumba: Wednesday 6pm", put the subject in doubt. */
+/** Unknown words in place of a subject put it in doubt: "Zumba: Monday 6pm", "Monday 6pm Choir". */
 function impliedSubject(clause: Clause, { line, above }: Position): Label[] {
   const { lead, trail } = clause;
   const { subject, doubt } = inForce(above);
-  const isExplained = has(wordsOf(clause), 'subject') || has(lead, 'place', 'stream', 'doubt');
+  const isExplained = has(wordsOf(clause), 'subject') || has(lead, 'stream', 'doubt');
   if (isExplained || doubt || subject?.categories.length === 0) return [];
 
-  const unknown = lead.filter((phrase) => is(phrase, 'word'));
+  // Names beside a church's are its town's.
+  const before = has(lead, 'place') ? unknownWords(lead) : lead.filter((each) => is(each, 'word'));
+  const after = significant(trail)[0];
   const isTitle =
-    unknown.length > 0 &&
-    unknown.every(isCapitalised) &&
+    before.length > 0 &&
+    before.every(isCapitalised) &&
     !/\b(is|are|will)\b/i.test(wording(line, lead));
-  const label = { ...unknownSubject, ...(isTitle && spanOf(unknown, line)), endsWithLine: true };
-  if (subject && !subject.categories.includes('mass')) {
-    return isTitle ? [{ ...label, categories: [] }] : [];
-  }
+  const label = { ...unknownSubject, ...(isTitle && spanOf(before, line)), endsWithLine: true };
 
-  // Under a heading that says "Mass", words after a time are only a note on it.
-  const isNamedAfter = !subject?.text && is(significant(trail)[0], 'word');
-  return unknown.length > 0 || isNamedAfter ? [label] : [];
+  if (subject && !subject.categories.includes('mass')) {
+    const isNamed = isTitle || (is(after, 'word') && isCapitalised(after));
+    return isNamed ? [{ ...label, categories: [] }] : [];
+  }
+  return before.length > 0 || is(after, 'word') ? [label] : [];
 }

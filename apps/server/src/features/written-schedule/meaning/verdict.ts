@@ -12,6 +12,8 @@ export interface Setting {
   /** The times before and after it in its list. */
   earlier: Clock[];
   later: Clock[];
+  /** Why its wording is not safe to read as a regular time. */
+  caution: string | undefined;
 }
 
 export type Verdict =

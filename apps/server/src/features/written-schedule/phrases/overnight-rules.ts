@@ -59,7 +59,9 @@ export const dayToDay: Rule = (phrases, index) => {
 };
 
 function dayBefore(phrases: Phrase[], index: number): Phrase | undefined {
-  return phrases.slice(Math.max(0, index - 8), index).findLast((each) => is(each, 'days', 'time'));
+  return phrases
+    .slice(Math.max(0, index - 8), index)
+    .findLast((each) => is(each, 'days', 'time', 'stop'));
 }
 
 function weekdayOf(phrase: Phrase | undefined): Weekday | undefined {

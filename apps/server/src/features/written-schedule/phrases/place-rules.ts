@@ -50,8 +50,8 @@ function startOfName(phrases: Phrase[], index: number): number | undefined {
   // After a time, "Adoration Chapel" says where. Before one, it says what.
   const followsTime = has(phrases.slice(Math.max(0, index - 2), index), 'clock');
   const isLocated = followsAt || followsTime || is(phrases[index - 1], 'open');
-  const isMass = first?.kind === 'category' && first.category === 'mass';
-  const isChapelsName = is(first, 'category', 'activity', 'dayGroup', 'word') && !isMass;
+  const isAdoration = first?.kind === 'category' && first.category === 'adoration';
+  const isChapelsName = isAdoration || is(first, 'activity', 'dayGroup', 'word');
   if (isLocated && isChapelsName && is(phrases[index + 1], 'building')) return index + 1;
 
   if (!is(first, 'word') || !isCapitalised(first)) return undefined;

@@ -70,5 +70,5 @@ export const otherRemark: Rule = (phrases, index) => {
 
   // The Mass of "3:30 until Mass" is not what happens at 3:30.
   const count = skip(phrases, index + 1, 'filler', 'word', 'vigil', 'subject') - index;
-  return { meaning: { kind: 'word' }, count };
+  return { meaning: { kind: 'remark' }, count };
 };

@@ -1,12 +1,14 @@
-import { is, skip, type Phrase, type Rule } from './phrase';
+import { is, longestPhrase, skip, type Phrase, type Rule } from './phrase';
 
-/** A number beside a name is no time: "Room 2", "12 Larch Ave", "grades 1-8". */
+/** A number beside a name is no time: "rooms 1 & 2", "12 Larch Ave", "grades 1-8". */
 export const strayNumber: Rule = (phrases, index) => {
   if (!isBare(phrases[index])) return undefined;
 
-  const count = is(phrases[index + 1], 'to') && isBare(phrases[index + 2]) ? 3 : 1;
-  const leadsToTime =
-    is(phrases[index + count], 'and', 'to') && is(phrases[index + count + 1], 'clock');
+  let count = 1;
+  const goesOn = () => count < longestPhrase && is(phrases[index + count], 'and', 'to');
+  while (goesOn() && isBare(phrases[index + count + 1])) count += 2;
+
+  const leadsToTime = goesOn() && is(phrases[index + count + 1], 'clock');
   const followsName = is(phrases[index - 1], 'word', 'contact') && !leadsToTime;
   const leadsName = is(phrases[index + count], 'word') && !is(phrases[index - 1], 'day');
 

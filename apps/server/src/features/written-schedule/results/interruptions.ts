@@ -78,3 +78,16 @@ function isMass(time: RegularTime): boolean {
 function dayOf({ weekday, start }: RegularTime): string {
   return weekday === 'SA' && start >= '14:00' ? 'vigil' : weekday;
 }
+
+/** Among Masses that have only a start, one with an end is more likely Confession under a lost heading. */
+export function questionRanges(findings: Finding[]): Finding[] {
+  const massesOf = ({ verdict }: Finding) =>
+    verdict.kind === 'times' ? verdict.times.filter(isMass) : [];
+  if (findings.flatMap(massesOf).every((mass) => mass.end)) return findings;
+
+  return findings.map((finding) =>
+    massesOf(finding).some((mass) => mass.end)
+      ? { ...finding, verdict: unread(reasons.rangeAmongMasses) }
+      : finding,
+  );
+}

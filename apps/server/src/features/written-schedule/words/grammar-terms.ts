@@ -36,7 +36,8 @@ export const grammarTerms: Terms[] = [
     de, del, desde, para, por, es, son, cada, todos, todas, entre, solo, horario, horarios, hora,
     horas, semanal, semanales, sacramento, sacramentos, eucaristica, al santisimo, del santisimo,
     dia, dias, location, language, notes, lugar, idioma, as follows, about, approx, approximately, around,
-    aproximadamente, the following`,
+    aproximadamente, the following, we, there, has, have, celebrate, offer, offers, take place,
+    takes place, usually, normally, currently, se, hay, celebra, celebran, ofrece, ofrecen`,
     { kind: 'filler' },
   ],
   // What a web page has between its times.

@@ -5,7 +5,7 @@ const namesByCode = {
   es: 'spanish, span, spa, sp, espanol, esp, castellano, hispanic, hispana',
   la: 'latin, tlm, traditional latin, tridentine, extraordinary form, usus antiquior',
   vi: 'vietnamese, viet, vietnamita, tieng viet',
-  pl: 'polish, polaco, polski, po polsku',
+  pl: 'polish, pol, pl, polaco, polski, po polsku',
   ko: 'korean, coreano',
   tl: 'tagalog, filipino, tagalo',
   pt: 'portuguese, portugues, brazilian',

@@ -21,7 +21,8 @@ const otherNumbers: [RegExp, Meaning][] = [
   // The date from which a schedule holds does not make it a schedule for that date.
   [
     sticky(
-      '(?:effective|updated|revised|as of|since):? ',
+      '(?:effective|starting|beginning|updated|revised|as of|since):? ',
+      '(?:this )?(?:[a-z]{3,6}day,? )?',
       `(?:${month}\\.?(?: ${dayOfMonth})?${year}|\\d+/[\\d/]+)`,
     ),
     { kind: 'filler' },

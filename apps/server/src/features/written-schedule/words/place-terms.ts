@@ -9,7 +9,7 @@ export const placeTerms: Terms[] = [
     most precious, all saints, all souls, assumption, annunciation, ascension, nativity,
     resurrection, transfiguration, epiphany, visitation, incarnation, notre dame, san, santa, santo,
     nuestra senora, sagrado, sagrada, inmaculada, inmaculado, cristo, holy rosary parish,
-    holy rosary catholic`,
+    holy rosary catholic, guardian, prince of peace, little flower`,
     { kind: 'patron' },
   ],
   [

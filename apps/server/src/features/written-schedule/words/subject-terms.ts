@@ -16,7 +16,7 @@ export const subjectTerms: Terms[] = [
   [
     `adoration, eucharistic adoration, eucharist adoration, exposition, holy hour, holy hours,
     adoration of the eucharist, adoration of the holy eucharist, exposition of the eucharist,
-    exposition of the holy eucharist, adoracion, oraciones, exposicion, hora santa, santisimo`,
+    exposition of the holy eucharist, adoracion, exposicion, hora santa, santisimo`,
     { kind: 'category', category: 'adoration' },
   ],
   [
@@ -46,18 +46,22 @@ export const subjectTerms: Terms[] = [
     { kind: 'activity', reason: reasons.otherActivity, overrules: true },
   ],
   [
+    'nearby, neighboring, other parishes, area parishes, otras parroquias, parroquias cercanas',
+    { kind: 'activity', reason: reasons.otherParish, overrules: true },
+  ],
+  [
     `rosary, novena, novenas, chaplet, devotion, devotions, benediction, reposition, vespers, lauds,
     compline, matins, angelus, litany, liturgy of the hours, divine office, stations,
     way of the cross, prayer, prayers, morning prayer, evening prayer, night prayer,
-    praise and worship, procession, baptism, baptisms, marriage, marriages, matrimony, anointing, sick,
-   
+    praise and worship, prayer and worship, worship night,
+    procession, baptism, baptisms, marriage, marriages, matrimony, anointing, sick,
     ccd, rcia, ocia, psr, catechism, catechesis, formation, education, religious ed, sunday school,
     confirmation, class, classes, study, group, groups, meeting, meetings, meets, club, ministry,
     council, committee, society, guild, legion, knights, scouts, practice, rehearsal, rehearsals,
     bingo, pantry, kitchen, food, store, shop, bookstore, library, coffee, donuts, doughnuts,
     breakfast, lunch, dinner, supper, fish fry, social, fellowship, concert, festival, retreat, tour,
     tours, events, youth night, spiritual direction, rosario, santo rosario, coronilla, bendicion,
-    visperas, laudes, via crucis, viacrucis, oracion, reflexion, bautismo, bautismos, bautizo,
+    visperas, laudes, via crucis, viacrucis, oracion, oraciones, reflexion, bautismo, bautismos, bautizo,
     bautizos, matrimonio, matrimonios, uncion, presentaciones, catecismo, catequesis, doctrina,
     formacion, clase, clases, platica, platicas, estudio, grupo, grupos, reunion, junta, ensayo,
     despensa, tienda, retiro, program, programs, faith sharing, aa, al anon, alpha, edge, lecture,

@@ -23,7 +23,7 @@ for (const [terms, meaning] of allTerms.flat()) {
   }
 }
 
-const nextWord = /[ /-]?(\d+(?:st|nd|rd|th|er|ro|do|to|o)\b|\d+|\p{L}+(?:'\p{L}+)?)/uy;
+const nextWord = /[ /-]?(\d+(?:st|nd|rd|th|er|ro|do|to|o)\b|\d+|&|\p{L}+(?:'\p{L}+)?)/uy;
 
 /** The longest known term that starts at this place in a folded line. */
 export function termAt(folded: string, from: number): { meaning: Meaning; to: number } | undefined {
@@ -35,7 +35,7 @@ export function termAt(folded: string, from: number): { meaning: Meaning; to: nu
     const word = nextWord.exec(folded)?.[1];
     if (word === undefined) break;
 
-    term = `${term} ${word.replace("'", '')}`.trimStart();
+    term = `${term} ${word.replace("'", '').replace('&', 'and')}`.trimStart();
     const meaning = meanings.get(term);
     if (meaning) longest = { meaning, to: nextWord.lastIndex };
   } while (beginnings.has(term));
