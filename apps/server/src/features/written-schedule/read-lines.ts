@@ -1,14 +1,14 @@
 import { cautionsIn } from './clauses/cautions';
-import { standsAlone } from './clauses/clause';
-import { neighbours } from './clauses/neighbours';
+import { phrasesOf, standsAlone } from './clauses/clause';
+import { neighbours } from './clauses/lists';
 import { toClauses } from './clauses/to-clauses';
-import { phrasesOf, type Finding } from './findings';
 import type { Line } from './layout/line';
 import { headingLabels, isHeading, underHeadings, withUnclearSubject } from './meaning/headings';
 import { judgeClause } from './meaning/judge-clause';
 import { labelsIn, type Label } from './meaning/labels';
 import { leadLabels } from './meaning/lead-labels';
 import { afterLine, firstOutline, inForce, withLabels, type Outline } from './meaning/outline';
+import type { Finding } from './meaning/verdict';
 import { significant, type Phrase } from './phrases/phrase';
 import { reasons } from './reasons';
 

@@ -38,17 +38,15 @@ function sentencesOf(clauses: Clause[]): Clause[][] {
 
 /** Unknown words may say anything of a time, such as that it has moved. So may talk of "the 9:00". */
 function inProse(sentence: Clause[]): Clause[] {
-  // The words inside a list only describe its times: "8am quiet, 10am full choir".
-  const leads = sentence.flatMap(({ lead }) =>
-    lead.slice(lead.findLastIndex((phrase) => is(phrase, 'stop', 'colon')) + 1),
-  );
-  const ending = beforeSequel(sentence.at(-1)?.trail ?? []);
-  if (isProse([...leads, ...ending])) return sentence;
+  const times = sentence.filter(({ anchor }) => is(anchor, 'time'));
+  const words = times.flatMap(({ lead, trail }) => [
+    ...lead.slice(lead.findLastIndex((phrase) => is(phrase, 'stop', 'colon')) + 1),
+    ...beforeSequel(trail),
+  ]);
+  if (isProse(words)) return times;
 
-  const mention = sentence.findIndex(
-    ({ lead, anchor }) => is(anchor, 'time') && /^(the|our)$/i.test(lead.at(-1)?.text ?? ''),
-  );
-  return mention < 0 ? [] : sentence.slice(mention);
+  const mention = times.findIndex(({ lead }) => /^(the|our)$/i.test(lead.at(-1)?.text ?? ''));
+  return mention < 0 ? [] : times.slice(mention);
 }
 
 /** In "Adoration: Tue 9-5 Confession, Sat 3pm", the Confession may be of either time. */

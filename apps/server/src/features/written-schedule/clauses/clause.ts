@@ -59,3 +59,17 @@ export function beforeSequel(words: Phrase[]): Phrase[] {
 export function namesOtherSubject(words: Phrase[]): boolean {
   return words.some((word) => word.kind === 'subject' && !word.categories.includes('mass'));
 }
+
+const danglingWord = /^(on|from|the|every|el|los|de)$/i;
+
+/** A clause's phrases, without the signs at either end. A leading "or" stays. */
+export function phrasesOf({ lead, anchor, trail }: Clause): Phrase[] {
+  const phrases = [...lead, anchor, ...trail];
+  const first = phrases.findIndex((phrase) => /[\p{L}\d]/u.test(phrase.text));
+  const last = phrases.findLastIndex(
+    (phrase) =>
+      !isSeparator(phrase) && !is(phrase, 'to', 'colon', 'at') && !danglingWord.test(phrase.text),
+  );
+
+  return phrases.slice(first, last + 1);
+}

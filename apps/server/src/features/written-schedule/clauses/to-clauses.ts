@@ -10,7 +10,7 @@ import {
 import { mayBeEvening } from '../words/clock';
 import { boundaryAfter, boundaryIn, type Style } from './boundary';
 import { isAnchor, isNamedDays, isSeparator, namesOtherSubject, type Clause } from './clause';
-import { shareTrails } from './share-trails';
+import { shareTrails } from './lists';
 
 /** Parts a line into a clause for each time. `rest` is what follows them and is about none. */
 export function toClauses(line: Phrase[]): { clauses: Clause[]; rest: Phrase[] } {

@@ -1,7 +1,7 @@
 import type { TimeCategory } from '@parish/contract';
 import type { Day, WrittenTime } from '../phrases/phrase';
-import type { Clock, Half } from '../words/meaning';
 import { hours, minutesOf } from '../words/clock';
+import type { Clock, Half } from '../words/meaning';
 
 /** What may tell whether a time without am or pm is in the morning. */
 export interface Hints {

@@ -1,7 +1,9 @@
 import type { RegularTime, TimeCategory } from '@parish/contract';
 import type { Clause } from '../clauses/clause';
-import type { Absence, Day } from '../phrases/phrase';
+import type { Line } from '../layout/line';
+import type { Absence, Day, Phrase } from '../phrases/phrase';
 import type { Clock } from '../words/meaning';
+import type { Label } from './labels';
 import type { Outline } from './outline';
 
 /** A clause with all that surrounds it. */
@@ -25,4 +27,12 @@ export type Verdict =
 
 export function unread(reason: string): Verdict {
   return { kind: 'unread', reason };
+}
+
+/** What was made of one part of a line. */
+export interface Finding {
+  line: Line;
+  phrases: Phrase[];
+  outline: Outline;
+  verdict: Verdict | { kind: 'heading'; labels: Label[] };
 }

@@ -1,6 +1,6 @@
 import type { RegularTime } from '@parish/contract';
-import type { Finding } from '../findings';
 import { without } from '../meaning/days';
+import type { Finding } from '../meaning/verdict';
 import { is, significant, type Absence, type Day } from '../phrases/phrase';
 import { clockTime, minutesOf } from '../words/clock';
 

@@ -1,6 +1,6 @@
 import type { RegularTime } from '@parish/contract';
-import type { Finding } from '../findings';
 import { inForce } from '../meaning/outline';
+import type { Finding } from '../meaning/verdict';
 import { exceptionsIn, isException, lessExceptions } from './exceptions';
 
 export type ReadTime = RegularTime & { line: number };

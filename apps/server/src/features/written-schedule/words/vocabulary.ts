@@ -1,9 +1,8 @@
 import { dayTerms } from './day-terms';
 import { doubtTerms } from './doubt-terms';
 import { grammarTerms } from './grammar-terms';
-import { languageTerms } from './language-terms';
 import type { Meaning } from './meaning';
-import { placeTerms } from './place-terms';
+import { languageTerms, placeTerms } from './name-terms';
 import { subjectTerms } from './subject-terms';
 
 const allTerms = [dayTerms, subjectTerms, doubtTerms, languageTerms, placeTerms, grammarTerms];

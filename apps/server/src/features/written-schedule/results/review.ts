@@ -1,9 +1,13 @@
 import type { RegularTime } from '@parish/contract';
-import type { Finding } from '../findings';
 import { afterLine, inForce, type Outline } from '../meaning/outline';
-import { unread } from '../meaning/verdict';
+import { unread, type Finding } from '../meaning/verdict';
 import { has, unbracketed } from '../phrases/phrase';
 import { reasons } from '../reasons';
+
+/** Takes back the verdicts that other lines of the text make unsure. */
+export function review(findings: Finding[]): Finding[] {
+  return questionEmptyHeadings(questionRanges(questionInterrupted(findings)));
+}
 
 /** What the lines above a time have shown. */
 interface Past {
@@ -13,7 +17,7 @@ interface Past {
 }
 
 /** Leaves a time unread if it has its subject from a line above, and another line makes that unsure. */
-export function questionInterrupted(findings: Finding[]): Finding[] {
+function questionInterrupted(findings: Finding[]): Finding[] {
   const past: Past = { daysWithMass: new Set(), interrupted: undefined };
   const naming = findings.filter(({ phrases }) => has(unbracketed(phrases), 'subject', 'vigil'));
   const linesWithSubject = new Set(naming.map(({ line }) => line));
@@ -80,7 +84,7 @@ function dayOf({ weekday, start }: RegularTime): string {
 }
 
 /** Among Masses that have only a start, one with an end is more likely Confession under a lost heading. */
-export function questionRanges(findings: Finding[]): Finding[] {
+function questionRanges(findings: Finding[]): Finding[] {
   const massesOf = ({ verdict }: Finding) =>
     verdict.kind === 'times' ? verdict.times.filter(isMass) : [];
   if (findings.flatMap(massesOf).every((mass) => mass.end)) return findings;
@@ -90,4 +94,21 @@ export function questionRanges(findings: Finding[]): Finding[] {
       ? { ...finding, verdict: unread(reasons.rangeAmongMasses) }
       : finding,
   );
+}
+
+/** A heading is reported as unread if it has nothing under it, or is not about one of our subjects. */
+function questionEmptyHeadings(findings: Finding[]): Finding[] {
+  const entries = findings.filter(({ verdict }) => verdict.kind !== 'heading');
+  const used = new Set(entries.flatMap(({ outline }) => outline));
+
+  return findings.map((finding) => {
+    if (finding.verdict.kind !== 'heading') return finding;
+
+    const { labels } = finding.verdict;
+    const reason = inForce(labels).subject?.reason;
+    if (!reason && labels.some((label) => used.has(label))) return finding;
+
+    const isKnown = reason !== undefined && reason !== reasons.unclearSubject;
+    return { ...finding, verdict: unread(isKnown ? reason : reasons.noTime) };
+  });
 }
