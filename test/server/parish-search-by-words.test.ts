@@ -45,6 +45,7 @@ test.each([
   ['olol', { name: 'Our Lady of Lourdes' }],
   ['ctk', { name: 'Christ the King' }],
   ['svdp', { name: 'St. Vincent de Paul' }],
+  ['sfs', { name: 'St. Francis de Sales' }],
   ['SEAS', { name: 'St. Elizabeth Ann Seton' }],
   ['visitation bvm', { name: 'Visitation of the Blessed Virgin Mary' }],
   ['visitation of the blessed virgin mary', { name: 'Visitation B.V.M.' }],

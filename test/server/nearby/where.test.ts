@@ -146,6 +146,12 @@ test('a town that the list of towns lacks is known by its church', async () => {
   ]);
 });
 
+test('Las Placitas is not also taken for Placitas', async () => {
+  await given.parish({ city: 'Las Placitas', region: 'NM', lat: 35.31, lng: -106.45 });
+
+  expect(await placesFor('Las Placitas, NM')).toEqual(['Las Placitas, NM']);
+});
+
 test.each(['Narnia', '00000', '%%'])('"%s" is no place', async (place) => {
   await given.parish();
 

@@ -24,10 +24,13 @@ export async function findPlaces(db: Database, text: string): Promise<Place[]> {
     return centre ? [{ name: zip, ...centre }] : [];
   }
 
-  const named = await findNamedTowns(db, typed);
-  const towns = named?.nameWords.length === 0 ? named.towns : [];
   const listed = await findListedTowns(db, typed);
   const listedWhole = listed.filter(({ spellings }) => spellings.includes(phraseOf(typed)));
+
+  // Fillers may come before a town, unless they begin the name of a listed one: Las Placitas.
+  const named = await findNamedTowns(db, typed);
+  const isWhole = listedWhole.length > 0 ? named?.wordBefore === '' : named?.nameWords.length === 0;
+  const towns = named && isWhole ? named.towns : [];
   if (towns.length > 0 || listedWhole.length > 0) return choose(db, towns, listedWhole);
 
   const begun = await findTownsBeginning(db, typed, limits.searchResults);

@@ -8,7 +8,7 @@ import { bestFirst, isIn, isNamed, isNear } from './ranking';
 import { anyOf, beginningTerms, matches, matchesAll, wholeTerm } from './terms';
 import { keywordsOf, typedWords, withoutHalfTypedFiller } from './typed-words';
 import { findLikelyWords } from './typos';
-import { spelledOut } from './words';
+import { phraseOf, spelledOut } from './words';
 
 /** Tries ever looser ways to match. The first that finds anything gives the whole list. */
 export async function findByWords(search: Search, typed: string[]): Promise<FoundParishes> {
@@ -46,12 +46,16 @@ function findEveryWord(search: Search, asked: Interpretation) {
 }
 
 /** A town may have no church of its own, and a church's address may name the next town. */
-async function findNearPlace(search: Search, { place, nameWords }: Interpretation) {
+async function findNearPlace(search: Search, { place, nameWords, towns }: Interpretation) {
   if (!place) return nothingFound;
 
-  const namesakes = selectSites(search.db).where(isNamed(nameWords)).where(isNear(place));
-  const sites =
-    nameWords.length > 0 ? namesakes.orderBy(nearnessTo(place)) : selectNearest(search, place);
+  // The town's own church may be listed by a shorter name: St. Jude for St. Jude Thaddeus.
+  const isShortened = sql`starts_with(${phraseOf(nameWords)}, search_name || ' ')`;
+  const namesakes = selectSites(search.db)
+    .where(isNear(place))
+    .where(sql<boolean>`(${isNamed(nameWords)} or ${isIn(towns)} and ${isShortened})`)
+    .orderBy(nearnessTo(place));
+  const sites = nameWords.length > 0 ? namesakes : selectNearest(search, place);
 
   return { ...(await readPage(search, sites, place)), nearestTo: place.name };
 }
@@ -76,19 +80,30 @@ async function findDespiteTypos(search: Search, { typed }: Interpretation) {
 
 /** A long word counts for more than a short one, as it is likely to be the rarer. */
 async function findSomeWords(search: Search, asked: Interpretation) {
-  const words = [...new Set(asked.keywords)];
-  const telling = words.filter((word) => word.length > 2 && !isCommonWord(spelledOut(word)));
-  if (telling.length === 0) return nothingFound;
+  const { keywords, nameWords, place } = asked;
+  if (!keywords.some(isTelling)) return nothingFound;
 
-  const points = words.map(
-    (word) => sql`(${matches(wholeTerm(word))})::int * ${telling.includes(word) ? word.length : 1}`,
+  const points = [...new Set(keywords)].map(
+    (word) => sql`(${matches(wholeTerm(word))})::int * ${isTelling(word) ? word.length : 1}`,
   );
-  const sites = selectSites(search.db)
-    .where(matches(anyOf(telling.map(wholeTerm))))
-    .orderBy(sql.join(points, sql` + `), 'desc');
-  const ranked = asked.place
-    ? sites.orderBy(nearnessTo(asked.place))
-    : bestFirst(sites, asked, search.origin);
+  const score = sql.join(points, sql` + `);
+  const sites = selectSites(search.db).where(hasAnyOf(keywords));
+
+  // Part of the name in the named place is better than all of it far away.
+  const ranked = place
+    ? sites
+        .orderBy(sql`(${isNear(place)} and ${hasAnyOf(nameWords)})`, 'desc')
+        .orderBy(score, 'desc')
+        .orderBy(nearnessTo(place))
+    : bestFirst(sites.orderBy(score, 'desc'), asked, search.origin);
 
   return { ...(await readPage(search, ranked)), partial: true };
+}
+
+function hasAnyOf(words: string[]) {
+  return matches(anyOf(words.filter(isTelling).map(wholeTerm)));
+}
+
+function isTelling(word: string): boolean {
+  return word.length > 2 && !isCommonWord(spelledOut(word));
 }

@@ -1,6 +1,6 @@
 import { usualRadiusKm } from '@parish/contract';
 import { sql } from 'kysely';
-import { nearnessTo, type Position } from '../position';
+import { nearnessTo, pointAt, type Position } from '../position';
 import { isChurchOrCity, type Interpretation } from './interpret';
 import { isNameWord } from './name-words';
 import type { Sites } from './page';
@@ -66,8 +66,9 @@ export function isNamed(words: string[]) {
   return matchesAll(words.map(nameTerm));
 }
 
+/** Within a box around the centre, since the index knows boxes and not circles. */
 export function isNear(centre: Position) {
-  return sql<boolean>`${nearnessTo(centre)} <= ${usualRadiusKm}`;
+  return sql<boolean>`point <@ cube_enlarge(${pointAt(centre)}, ${usualRadiusKm}, 3)`;
 }
 
 /** Puts St. Mary before any parish in Marysville or Maryland. */

@@ -27,14 +27,15 @@ export function beginningTerms(words: string[]): string[] {
   });
 }
 
-/** Stored initials leave out "of" and "the", which people keep in OLOL and CTK. */
+/** Stored initials leave out "of" and "the" but keep "de". People also write OLOL, CTK and SVP. */
 function asInitials(word: string): string[] {
   if (!/^[a-z]{3,6}$/.test(word) || isNameWord(word)) return [];
 
   const withoutOf = word.replace(/^olot?(?=.)/, 'ol');
   const withoutThe = word.replace(/^([^aeiou]+)t(?=[^aiou]$)/, '$1');
+  const withDe = word.replace(/^(s.)(?=.$)/, '$1d');
 
-  return [word, withoutOf, withoutThe].map((initials) => `${initials}:*C`);
+  return [word, withoutOf, withoutThe, withDe].map((initials) => `${initials}:*C`);
 }
 
 function asNickname(word: string): string[] {
