@@ -57,6 +57,20 @@ export function createFavorites(storage: KeyValueStore) {
       replace(list().filter(({ id }) => id !== parishId));
     },
 
+    /** Puts the parish in the place of the favorite that was merged into it, unless it has a place. */
+    followMerge(formerId: string, kept: SavedParish) {
+      const { selectedId } = store.getState();
+      const hasBoth = list().some(({ id }) => id === kept.id);
+
+      const parishes = list().flatMap((parish) => {
+        if (parish.id !== formerId) return parish;
+
+        return hasBoth ? [] : SavedFavorite.parse({ ...parish, ...kept });
+      });
+
+      store.setState({ parishes, selectedId: selectedId === formerId ? kept.id : selectedId });
+    },
+
     order(parishIds: string[]) {
       replace([...list()].sort((a, b) => parishIds.indexOf(a.id) - parishIds.indexOf(b.id)));
     },

@@ -51,6 +51,7 @@ export function createSyncedFavorites(
   return {
     store,
     select: onPhone.select,
+    followMerge: onPhone.followMerge,
     isBehind: pending.hasUnsent,
 
     add(parish: SavedParish) {

@@ -76,7 +76,12 @@ async function topUpParish(services: Services, { months }: PromisedContent, pari
     await topUpQuery(services, monthQuery(services, parishId, month), Occurrences, hourMs);
   }
 
-  await topUpQuery(services, parishQuery(services, parishId), Parish, hourMs);
+  const query = parishQuery(services, parishId);
+  await topUpQuery(services, query, Parish, hourMs);
+
+  // The server answers for a merged parish with the one that was kept.
+  const parish = readReply(services.device.cache, replyKey(query.queryKey), Parish);
+  if (parish && parish.id !== parishId) services.favorites.followMerge(parishId, parish);
 }
 
 /** It is the screen's own query, so what a screen has just fetched is not fetched again. */
