@@ -16,7 +16,7 @@ export async function listDuplicates(
   context: Context,
   { q, page }: PageQuery,
 ): Promise<Duplicates> {
-  const all = await findLikelyPairs(context.db, q);
+  const all = await findLikelyPairs(context, q);
   const onPage = all.slice((page - 1) * pageSize, page * pageSize);
   if (onPage.length === 0) return { pairs: [], total: all.length };
 

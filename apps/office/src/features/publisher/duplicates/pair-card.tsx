@@ -42,7 +42,7 @@ export function PairCard({ pair, onKeptApart }: { pair: DuplicatePair; onKeptApa
           <Table.Tr>
             <Table.Td w="20%" />
             {pair.parishes.map(({ id, name }) => (
-              <Table.Th key={id} scope="col">
+              <Table.Th key={id} scope="col" ff="heading" fz="lg" tt="none" lts={0}>
                 <Anchor component={Link} to={`/publisher/parishes/${id}`} underline="hover" inherit>
                   {name}
                 </Anchor>
