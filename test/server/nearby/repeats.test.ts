@@ -77,6 +77,16 @@ test('a Mass that a sister church also lists is shown at the church where it is 
   expect(await namesNearby()).toEqual(['St. Odile']);
 });
 
+test.for([
+  ['a side chapel', 'St. Odile Chapel', 39.85],
+  ['a church whose namesake is far off', 'St. Odile', 40],
+])('a Mass in %s is not taken for the namesake’s', async ([, location, lat]) => {
+  await given.event(await given.parish(), { location });
+  await given.event(await given.parish({ name: 'St. Odile', street: '9 Fig Way', lat }));
+
+  expect(await namesNearby()).toEqual(['St. Brendan', 'St. Odile']);
+});
+
 test('pages are full, and neither repeat nor skip a Mass, when every Mass is listed thrice', async () => {
   const starts = [10, 11, 12, 13, 14].map((hour) => `2027-01-10T${hour}:00`);
   for (const parish of [...(await givenTwins()), await given.parish()]) {

@@ -11,6 +11,11 @@ export function compareNames(a: string, b: string): 'same' | 'alike' | 'differen
   return holds(wordsOf(a), ownB) || holds(wordsOf(b), ownA) ? 'alike' : 'different';
 }
 
+/** Equal for names that count as the same, for when there are too many to compare pair by pair. */
+export function nameKeyOf(name: string): string {
+  return [...new Set(wordsOf(withoutBrackets(name)))].sort().join(' ');
+}
+
 function holds(words: string[], part: string[]): boolean {
   return part.length > 0 && part.every((word) => words.includes(word));
 }

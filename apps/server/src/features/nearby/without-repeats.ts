@@ -8,18 +8,21 @@ import {
   siteColumns,
   type Site,
 } from '../duplicates/likeness';
-import { compareNames } from '../duplicates/names';
+import { compareNames, nameKeyOf } from '../duplicates/names';
 import { kmBetween } from '../parishes/place/gazetteer';
 
 interface Listing {
   occurrence: NearbyOccurrence;
   site: Site;
+  nameKey: string;
+  /** The name of the other church at which its location says that it is held. */
+  hostKey: string | undefined;
   /** The parishes that the publisher has said are not this one. */
   distinctIds: string[];
 }
 
-/** How far apart the churches that share a priest and a schedule may be. */
-const clusterKm = 30;
+/** Farther off, a church of the right name is likelier a namesake than a sister church. */
+const clusterKm = 10;
 
 /** Keeps one of each Mass that several parishes list, in the place of the first. */
 export async function withoutRepeats(db: Database, found: NearbyOccurrence[]) {
@@ -49,8 +52,18 @@ async function withSites(db: Database, found: NearbyOccurrence[]): Promise<Listi
     const parish = parishes.get(occurrence.parishId);
     if (!parish) return [];
 
-    return { occurrence, site: occurrence.church ?? parish, distinctIds: parish.distinctIds };
+    const site = occurrence.church ?? parish;
+    const names = { nameKey: nameKeyOf(site.name), hostKey: hostKeyOf(occurrence.location, site) };
+
+    return { occurrence, site, ...names, distinctIds: parish.distinctIds };
   });
+}
+
+/** "St. Joseph Chapel" is a side chapel, and not the St. Joseph's down the road. */
+function hostKeyOf(location: string | null, site: Site): string | undefined {
+  if (!location || /chapel|capilla/i.test(location)) return undefined;
+
+  return compareNames(location, site.name) === 'different' ? nameKeyOf(location) : undefined;
 }
 
 /** What one parish lists twice is two things, such as a Mass in the church and one in the hall. */
@@ -76,13 +89,11 @@ function isSamePlace(a: Listing, b: Listing): boolean {
 }
 
 /** A directory lists a cluster's Masses under each church, with the true one as their location. */
-function isHeldAt({ occurrence: { location }, site }: Listing, host: Listing): boolean {
-  if (!location || kmBetween(site, host.site) > clusterKm) return false;
+function isHeldAt({ hostKey, site }: Listing, host: Listing): boolean {
+  if (!hostKey || hostKey !== host.nameKey) return false;
 
-  return (
-    compareNames(location, host.site.name) === 'same' &&
-    compareNames(location, site.name) === 'different'
-  );
+  const { km, samePhone } = compareSites(site, host.site);
+  return km <= clusterKm || samePhone;
 }
 
 /** The listing of the church itself. Of two such, one that staff confirmed, or one with a language. */
