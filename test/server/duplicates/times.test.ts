@@ -8,7 +8,8 @@ const directory = csv(
   'kept,St. Ita,1 Elm St,IL,62704',
 );
 
-const timesFile = (...rows) => csv('Parish ID,Category,Day,Time Start,Pattern,Date', ...rows);
+const timesFile = (...rows) =>
+  csv('Parish ID,Category,Day,Time Start,Pattern,Date,Language', ...rows);
 
 async function givenListed(...rows) {
   await publisher.importDirectory(directory);
@@ -34,6 +35,17 @@ test('a Mass that both listed is there once, beside those that only one did', as
   await merge(duplicate, kept);
 
   expect(await startsOf(kept)).toEqual(['10 09:00', '11 08:00', '12 08:00']);
+});
+
+test('a Mass gains the language that only the duplicate named', async () => {
+  const { kept, duplicate } = await givenListed(
+    'kept,Mass,Sun,9:00 AM',
+    'duplicate,Mass,Sun,9:00 AM,,,Spanish',
+  );
+
+  await merge(duplicate, kept);
+
+  expect(await weekOf(kept)).toMatchObject([{ language: 'es' }]);
 });
 
 test('a First Friday Mass gives way to one on every Friday at that hour', async () => {

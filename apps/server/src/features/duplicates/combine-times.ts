@@ -3,7 +3,7 @@ import type { Database } from '../../db/database';
 import { compareNotes } from '../regular-times/compare';
 import { storeSchedules } from '../regular-times/store-schedules';
 import { loadSchedule, withDatedTimes } from '../regular-times/stored-schedule';
-import { fallsOn, isSameHour, type Time } from '../regular-times/time';
+import { fallsOn, isSameHour, startsTogether, type Time } from '../regular-times/time';
 import type { Pair } from './pair';
 
 /** Times that someone entered by hand stand as they are. Two of the directory's are added together. */
@@ -48,7 +48,18 @@ function addTogether(own: Time[], others: Time[]): Time[] {
   const gained = others.filter((other) => !own.some((time) => covers(time, other)));
   const staying = own.filter((time) => !gained.some((other) => covers(other, time)));
 
-  return [...staying, ...gained];
+  return [...withLanguagesFrom(others, staying), ...gained];
+}
+
+/** Where either has two Masses at one hour, there is no telling which is which. */
+function withLanguagesFrom(others: Time[], own: Time[]): Time[] {
+  return own.map((time) => {
+    const atThatHour = (times: Time[]) => times.filter((each) => startsTogether(each, time));
+    const [twin, ...more] = atThatHour(others);
+    if (!twin || more.length > 0 || atThatHour(own).length > 1) return time;
+
+    return { ...time, language: time.language ?? twin.language };
+  });
 }
 
 /** True if every date of `other` is one of `time`, as a First Friday is a Friday. */
