@@ -1,6 +1,5 @@
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../context';
-import { inBatches } from '../../files/in-batches';
 import { readRowsAndColumns, type Spreadsheet } from '../../files/spreadsheet';
 import { loadGazetteer } from '../parishes/place/gazetteer';
 import { saveNames } from './directory-names';
@@ -9,7 +8,7 @@ import { directoryColumns } from './listing';
 import { matchRows, type DirectoryImport, type MatchedBatch } from './match-rows';
 import { setProgress } from './progress';
 import { runImport, type Connections } from './run-import';
-import { saveParishes, type ParishRow } from './stored-parishes';
+import { saveParishes } from './stored-parishes';
 import { importTextColumns, textColumns } from './times/text-columns';
 
 const requiredColumns = ['name', ['state', 'zip', 'street', 'latitude']];
