@@ -55,6 +55,11 @@ test('an empty text holds nothing', () => {
 describe('days', () => {
   reads([
     ['a range holds each day in it', 'Tues.–Thurs. 8am', 'TU 08:00, WE 08:00, TH 08:00'],
+    [
+      'a range may lose its dash in pasting',
+      'MONFRI 7 AM',
+      'MO 07:00, TU 07:00, WE 07:00, TH 07:00, FR 07:00',
+    ],
     ['three days with dashes are a list', 'Mon-Wed-Fri 8am', 'MO 08:00, WE 08:00, FR 08:00'],
     ['letters are days', 'T/Th 8.30 am, M W 12:10', 'TU 08:30, TH 08:30, MO 12:10, WE 12:10'],
     ['a letter in an address is no day', 'Sun 9am at 12 W Mill St', 'SU 09:00'],
@@ -177,6 +182,7 @@ describe('hours', () => {
     ['the 24-hour clock is read', 'Domingo 07:00 y 19:00 hrs', 'SU 07:00, SU 19:00'],
     ['short forms are read', 'Sun 730a, 12 Noon, 5p', 'SU 07:30, SU 12:00, SU 17:00'],
     ['Masses may all have ends', 'Sat 5-6pm\nSun 9-10am', 'SA 17:00-18:00, SU 09:00-10:00'],
+    ['a number alone in brackets is no hour', 'Sat 4pm and (2) Sun 9am', 'SA 16:00, SU 09:00'],
     ['room numbers are not hours', 'Confession Sat 3pm, rooms 1 & 2', 'confession SA 15:00'],
     [
       'an end may name the next day',
@@ -261,6 +267,9 @@ describe('subjects', () => {
       'Sun 9am\nRosary before Mass\nSun 8:30am',
       'SU 09:00',
     ],
+    ['a Sunday evening time with a style is a Mass', 'Sun 5pm Life Teen', 'SU 17:00'],
+    ['a style alone makes no weekday Mass', 'Wed 7pm Life Teen', ''],
+    ['a youth night after a Mass is no Mass', 'Sun 5pm Mass, 6pm Life Teen', 'SU 17:00'],
     ['a Mass that is also streamed is a Mass', 'Sun 9am (livestreamed)', 'SU 09:00'],
     ['Masses under a broadcast’s heading are not read', 'Livestream:\nSunday Mass 9am', ''],
     [
@@ -336,6 +345,11 @@ describe('languages', () => {
       'SU 13:00 la, MO 08:00',
     ],
     [
+      'a language ends at the next Mass named',
+      'Sat 4pm; Polish Mass Sun 3pm; Daily Mass Mon 8am',
+      'SA 16:00, SU 15:00 pl, MO 08:00',
+    ],
+    [
       'a schedule in two languages gives each time once',
       'Sunday 12pm (Spanish)\nDomingo 12pm',
       'SU 12:00 es',
@@ -367,6 +381,7 @@ describe('places', () => {
       'Mass Times\nAshby\nTue 8am\nCorley\nWed 8am',
       ['Ashby', 'Corley'],
     ],
+    ['a church’s initials may follow its time', 'Mon 8am HC\nTue 6pm - OLPH', ['HC', 'OLPH']],
     ['the parish’s own name is no location', 'St. Ita Parish\nSat 4pm', [null]],
     ['"the church" is no location', 'Sat 4pm in the church', [null]],
     ['an Adoration chapel may hold a Mass', 'Tue 8am - Adoration Chapel', ['Adoration Chapel']],
@@ -471,6 +486,7 @@ describe('what is left unread', () => {
     ['Friday 7pm Praise & Worship', reasons.otherActivity],
     ['Zumba: Wednesday 6pm', reasons.unclearSubject],
     ['Masses\nWednesday 6pm Choir', reasons.unclearSubject],
+    ['Masses\nThursday 7pm CYO', reasons.unclearSubject],
     ['Confessions\nMonday 7pm Zumba', reasons.unclearSubject],
     ['Chapel lights dim Monday at 7pm', reasons.unclearSubject],
     ['Adoration: Tue 9am-5pm Confession, Sat 3pm', reasons.unclearSubject],

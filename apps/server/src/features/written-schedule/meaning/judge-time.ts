@@ -39,7 +39,7 @@ export function judgeTime(time: WrittenTime, subject: Subject, setting: Setting)
   if (!settled) return unread(reasons.unclearHalf);
 
   const { start, length } = settled;
-  const isSurelyMass = !length && days.every((day) => isUsualSundayMass(day, start));
+  const isSurelyMass = !length && days.every((day) => isUsualSundayMass(day, start, setting));
   const fault = faultOf(category, start, length) ?? (isSurelyMass ? undefined : subject.reason);
   if (fault) return unread(fault);
 
@@ -73,9 +73,17 @@ function faultOf(category: TimeCategory, start: number, length = 0): string | un
 }
 
 /** Under an unknown heading, which may be a town's name, only these are taken for Masses. */
-function isUsualSundayMass({ weekday, week }: Day, start: number): boolean {
+function isUsualSundayMass({ weekday, week }: Day, start: number, setting: Setting): boolean {
   if (week !== null) return false;
   if (weekday === 'SA') return start >= hours(16) && start <= hours(18);
 
-  return weekday === 'SU' && start <= hours(13);
+  return weekday === 'SU' && (start <= hours(13) || isStyledMass(setting));
+}
+
+/** "5pm Life Teen" is a Mass, but after another evening time it may be the meeting that follows. */
+function isStyledMass({ clause, earlier }: Setting): boolean {
+  const words = clause.trail.filter((phrase) => phrase.kind === 'word');
+  const followsEvening = earlier.some((clock) => clock.half === 'pm' && mayBeEvening(clock));
+
+  return words.length > 0 && words.every((word) => word.isStyle) && !followsEvening;
 }

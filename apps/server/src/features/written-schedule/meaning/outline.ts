@@ -43,15 +43,16 @@ export function inForce(outline: Outline) {
     .map((label) => label.doubt)
     .filter((doubt) => doubt !== undefined);
 
-  // A language that heads Masses says nothing of the Confessions listed among them.
+  // A language ends at the next subject, unless it is a heading and that subject is Mass again.
   const isMass = !subject || subject.categories.includes('mass');
-  const sinceSubject = isMass ? outline : outline.slice(outline.indexOf(subject));
+  const start = subject ? outline.indexOf(subject) : 0;
+  const ofSubject = outline.filter((label, index) => index >= start || (isMass && label.isHeading));
 
   return {
     subject,
     days,
     doubt: doubts.find(rulesOut) ?? doubts[0],
-    language: sinceSubject.findLast((label) => label.kind === 'language'),
+    language: ofSubject.findLast((label) => label.kind === 'language'),
     place: outline.findLast((label) => label.kind === 'place'),
     isVigil: outline
       .slice(days ? outline.indexOf(days) : 0)

@@ -60,10 +60,18 @@ function startOfName(phrases: Phrase[], index: number): number | undefined {
   const isName = phrases.slice(index, building).every(isCapitalised);
   if (is(phrases[building], 'building') && isName) return building;
 
-  // A parish of several churches often marks each time with a church's initials.
-  const isInitials = /^(?!ASL|[ECMP][SD]?T$)[A-Z]{2,4}$/.test(first?.text ?? '');
-  const isBracketed = is(phrases[index - 1], 'open') && is(phrases[index + 1], 'close');
-  return followsAt || (isInitials && isBracketed) ? index : undefined;
+  return followsAt || isChurchInitials(phrases, index) ? index : undefined;
+}
+
+/** A parish of several churches often marks each time with a church's initials. */
+function isChurchInitials(phrases: Phrase[], index: number): boolean {
+  const text = phrases[index]?.text ?? '';
+  if (is(phrases[index - 1], 'open') && is(phrases[index + 1], 'close'))
+    return /^(?!ASL|[ECMP][SD]?T$)[A-Z]{2,4}$/.test(text);
+
+  // Clubs have initials too, so these must begin as Our Lady, Saint, Holy or Immaculate do.
+  const before = phrases[index - (is(phrases[index - 1], 'to', 'gap') ? 2 : 1)];
+  return is(before, 'clock') && /^(OL|S|H|I)[A-Z]{1,2}$/.test(text);
 }
 
 function isPartOfName(phrase: Phrase | undefined): boolean {

@@ -1,6 +1,6 @@
 import { is, longestPhrase, skip, type Phrase, type Rule } from './phrase';
 
-/** A number beside a name is no time: "rooms 1 & 2", "12 Larch Ave", "grades 1-8". */
+/** A number beside a name or alone in brackets is no time: "rooms 1 & 2", "12 Larch Ave", "(2)". */
 export const strayNumber: Rule = (phrases, index) => {
   if (!isBare(phrases[index])) return undefined;
 
@@ -11,8 +11,9 @@ export const strayNumber: Rule = (phrases, index) => {
   const leadsToTime = goesOn() && is(phrases[index + count + 1], 'clock');
   const followsName = is(phrases[index - 1], 'word', 'contact') && !leadsToTime;
   const leadsName = is(phrases[index + count], 'word') && !is(phrases[index - 1], 'day');
+  const isBracketed = is(phrases[index - 1], 'open') && is(phrases[index + 1], 'close');
 
-  return followsName || leadsName ? { meaning: { kind: 'word' }, count } : undefined;
+  return followsName || leadsName || isBracketed ? { meaning: { kind: 'word' }, count } : undefined;
 };
 
 function isBare(phrase: Phrase | undefined): boolean {

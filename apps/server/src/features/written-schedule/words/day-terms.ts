@@ -22,7 +22,8 @@ export const dayTerms: Terms[] = [
   ['mwf', day('MO', 'WE', 'FR')],
   ['tth, tuth', day('TU', 'TH')],
   ['mtthf', day('MO', 'TU', 'TH', 'FR')],
-  ['mtwthf, mtwtf, mtwrf', day('MO', 'TU', 'WE', 'TH', 'FR')],
+  ['mtwthf, mtwtf, mtwrf, monfri', day('MO', 'TU', 'WE', 'TH', 'FR')],
+  ['monsat', day('MO', 'TU', 'WE', 'TH', 'FR', 'SA')],
   [
     'every day, everyday, each day, seven days a week, 7 days a week, todos los dias',
     { kind: 'dayGroup', weekdays: [...weekdays] },

@@ -16,7 +16,7 @@ type Punctuation = 'and' | 'to' | 'colon' | 'stop' | 'gap' | 'open' | 'close';
 type Grammar = 'filler' | 'at' | 'then' | 'with' | 'except' | 'no' | 'relative' | 'until';
 type Topic =
   'vigil' | 'allYear' | 'stream' | 'monthly' | 'arrangement' | 'duration' | 'contact' | 'link';
-type Name = 'patron' | 'building' | 'word';
+type Name = 'patron' | 'building';
 
 /** What a word, a number or a sign means in a schedule. An unknown one is a `word`. */
 export type Meaning =
@@ -34,6 +34,8 @@ export type Meaning =
   | { kind: 'language'; code: string | null }
   | { kind: 'half'; half: Half }
   | { kind: 'doubt'; doubt: Doubt }
+  /** A style is a kind of Mass, such as "contemporary". */
+  | { kind: 'word'; isStyle?: boolean }
   | { kind: Punctuation | Grammar | Topic | Name };
 
 /** Where something stands in its line. */

@@ -76,4 +76,9 @@ export const subjectTerms: Terms[] = [
   ],
   // These go on during a Mass, and say nothing against it.
   ['childrens liturgy, childrens liturgy of the word, open to all', { kind: 'word' }],
+  [
+    `life teen, lifeteen, teen, youth, young adult, student, family, contemporary, folk, guitar,
+    charismatic, traditional, solemn, sung, quiet, candlelight, juvenil, jovenes`,
+    { kind: 'word', isStyle: true },
+  ],
 ];
