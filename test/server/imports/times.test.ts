@@ -136,6 +136,22 @@ test.each([
   expect([await notesOf(parish), await rowsOf(parish)]).toEqual([[note], []]);
 });
 
+test('in a file that keeps to 24 hours, "7:00" is in the morning', async () => {
+  const { parish, send } = await listedParish();
+
+  await send('Mass,Sun,,,7:00', 'Mass,Sat,,,17:30');
+
+  expect(await weekOf(guest, parish)).toEqual(['Sun 07:00 mass', 'Sat 17:30 mass']);
+});
+
+test('in a file that mixes 24 hours with AM and PM, only "5:00" is in doubt', async () => {
+  const { send } = await listedParish();
+
+  const { skipped } = await send('Mass,Sat,,,5:00', 'Mass,Sun,,,07:30', 'Mass,Sun,,,6:00 PM');
+
+  expect(skipped).toMatchObject([{ row: 2 }]);
+});
+
 test('one date that can only be day first settles the others', async () => {
   const { parish, send } = await listedParish();
 

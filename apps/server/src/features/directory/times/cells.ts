@@ -9,9 +9,13 @@ const namedTimes = new Map([
 
 const clock = /^(\d{1,2})(?::([0-5]\d))?(?::00)?(?:([ap])m?)?$/;
 
-/** "17:30" and "07:00" show that a file's "7:00" is in the morning. */
-export function showsTwentyFourHours(text: string): boolean {
-  return /^(0\d|1[3-9]|2[0-3]):\d\d(:00)?$/.test(text);
+const byTwentyFourHours = /^(0\d|1[3-9]|2[0-3]):\d\d(:00)?$/;
+
+/** "17:30" or "07:00" shows that a file's "7:00" is in the morning, unless it also has "5:30 PM". */
+export function keepsToTwentyFourHours(texts: string[]): boolean {
+  return (
+    texts.some((text) => byTwentyFourHours.test(text)) && !texts.some((text) => /\d ?p/i.test(text))
+  );
 }
 
 /** "5:30 PM" gives 17:30. Without AM or PM, an hour that could be either gives nothing. */
@@ -24,7 +28,7 @@ export function readClock(text: string, hasTwentyFourHours: boolean): string | u
   const [, digits, minutes = '00', half] = clock.exec(bare) ?? [];
   if (digits === undefined) return namedTimes.get(bare);
 
-  const hour = hourOf(Number(digits), half, hasTwentyFourHours);
+  const hour = hourOf(Number(digits), half, hasTwentyFourHours || byTwentyFourHours.test(text));
   return hour === undefined ? undefined : `${String(hour).padStart(2, '0')}:${minutes}`;
 }
 
@@ -33,6 +37,7 @@ function hourOf(hour: number, half: string | undefined, hasTwentyFourHours: bool
   if (hour > 12) return half === 'a' ? undefined : hour;
   if (half) return (hour % 12) + (half === 'p' ? 12 : 0);
 
+  // A bare 9:00 to 12:59 is by day. An earlier hour is as often in the evening.
   return hasTwentyFourHours || hour >= 9 ? hour : undefined;
 }
 

@@ -6,7 +6,7 @@ import { withPauses } from '../../../files/in-batches';
 import type { Spreadsheet } from '../../../files/spreadsheet';
 import type { GivenSchedule } from '../../regular-times/time';
 import { readId, tidy } from '../cells';
-import { showsDayFirst, showsTwentyFourHours } from './cells';
+import { keepsToTwentyFourHours, showsDayFirst } from './cells';
 import { readTimeRow, type TimesFile } from './read-time-row';
 import { gatherNotes, type RowNote } from './row-notes';
 
@@ -71,7 +71,7 @@ function describeFile({ clock }: Context, { rows, columns }: Spreadsheet): Times
   return {
     // Today in the last part of the United States to see it.
     firstDate: wallTimeAt(clock.now(), 'Pacific/Pago_Pago').slice(0, 10),
-    hasTwentyFourHours: rows.some(({ cells }) => showsTwentyFourHours(cells.start ?? '')),
+    hasTwentyFourHours: keepsToTwentyFourHours(rows.map(({ cells }) => cells.start ?? '')),
     hasDayFirst: rows.some(({ cells }) => showsDayFirst(cells.date ?? '')),
     hasCategories: columns.some(({ readAs }) => readAs === 'category'),
   };
