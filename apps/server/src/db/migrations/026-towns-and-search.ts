@@ -1,7 +1,8 @@
 import { sql, type Kysely } from 'kysely';
 import { searchColumnsOf, townKeyOf } from '../../features/parishes/search/words';
 
-// Search columns are written by the word rules of the running release, so they are never stale.
+// Stored words must agree with typed ones, so this uses the running release's word rules. A later
+// change to those rules needs a migration of its own, for databases that have run this one.
 export async function up(db: Kysely<unknown>): Promise<void> {
   await loadPostalPlaces(db);
   await createTowns(db);

@@ -1,5 +1,5 @@
+import { find } from 'geo-tz/all';
 import { sql, type Kysely } from 'kysely';
-import { isInUnitedStates, timeZoneAt } from '../../features/parishes/place/time-zone';
 
 interface Parish {
   id: string;
@@ -8,6 +8,14 @@ interface Parish {
   timezone: string;
   abroad: boolean;
 }
+
+// The migration's own copy, so that later changes to the server do not change what it does.
+const zonesOfUnitedStates = [
+  /^America\/(New_York|Detroit|Chicago|Menominee|Denver|Boise|Phoenix|Los_Angeles)$/,
+  /^America\/(Indiana|Kentucky|North_Dakota)\//,
+  /^America\/(Anchorage|Juneau|Sitka|Metlakatla|Yakutat|Nome|Adak|Puerto_Rico|St_Thomas)$/,
+  /^Pacific\/(Honolulu|Guam|Saipan|Pago_Pago)$/,
+];
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await createDirectoryNames(db);
@@ -92,7 +100,9 @@ async function correctTimeZones(db: Kysely<unknown>) {
 /** The coarse map erred by under a degree. A zone from farther away was chosen by someone. */
 function hasNeighbouringZone(parish: Parish): boolean {
   const { lat, lng, timezone, abroad } = parish;
-  if (timezone === timeZoneAt(parish) || !(abroad || isInUnitedStates(parish))) return false;
+  const trueZone = timeZoneAt(parish);
+  const isMisplaced = !abroad && !zonesOfUnitedStates.some((names) => names.test(trueZone));
+  if (timezone === trueZone || isMisplaced) return false;
 
   const steps = [-0.8, -0.4, -0.2, -0.1, -0.05, 0, 0.05, 0.1, 0.2, 0.4, 0.8];
   const around = steps.flatMap((north) =>
@@ -102,4 +112,8 @@ function hasNeighbouringZone(parish: Parish): boolean {
   return around
     .filter((position) => Math.abs(position.lat) <= 90 && Math.abs(position.lng) <= 180)
     .some((position) => timeZoneAt(position) === timezone);
+}
+
+function timeZoneAt({ lat, lng }: Pick<Parish, 'lat' | 'lng'>): string {
+  return find(lat, lng)[0] ?? 'Etc/GMT';
 }
