@@ -47,6 +47,6 @@ export const Twins = z.object({ parishes: z.array(Twin) });
 export function reasonToKeep({ name, staffWork }: Pick<ComparedParish, 'name' | 'staffWork'>) {
   if (staffWork.length === 0) return undefined;
 
-  const work = new Intl.ListFormat('en-US').format(staffWork);
+  const work = staffWork.join(' and ');
   return `${name} has ${work} of its own, so it cannot be merged into another parish`;
 }
