@@ -48,6 +48,18 @@ test('a Mass gains the language that only the duplicate named', async () => {
   expect(await weekOf(kept)).toMatchObject([{ language: 'es' }]);
 });
 
+test('the duplicate’s two Masses at one hour stay two', async () => {
+  const { kept, duplicate } = await givenListed(
+    'kept,Mass,Sun,9:00 AM',
+    'duplicate,Mass,Sun,9:00 AM,,,Polish',
+    'duplicate,Mass,Sun,9:00 AM,,,Spanish',
+  );
+
+  await merge(duplicate, kept);
+
+  expect((await weekOf(kept)).map(({ language }) => language).sort()).toEqual(['es', 'pl']);
+});
+
 test('a First Friday Mass gives way to one on every Friday at that hour', async () => {
   const { kept, duplicate } = await givenListed(
     'kept,Mass,Fri,8:00 AM,First Friday',

@@ -44,7 +44,11 @@ export async function combineTimes(context: Context, { duplicate, kept }: Pair):
     .execute();
 }
 
-function addTogether(own: Time[], others: Time[]): Time[] {
+function addTogether(ofKept: Time[], others: Time[]): Time[] {
+  // A listing with two Masses at one hour, as in two languages, knows more than one with a single.
+  const own = ofKept.filter(
+    (time) => atHourOf(time, ofKept).length >= atHourOf(time, others).length,
+  );
   const gained = others.filter((other) => !own.some((time) => covers(time, other)));
   const staying = own.filter((time) => !gained.some((other) => covers(other, time)));
 
@@ -54,12 +58,15 @@ function addTogether(own: Time[], others: Time[]): Time[] {
 /** Where either has two Masses at one hour, there is no telling which is which. */
 function withLanguagesFrom(others: Time[], own: Time[]): Time[] {
   return own.map((time) => {
-    const atThatHour = (times: Time[]) => times.filter((each) => startsTogether(each, time));
-    const [twin, ...more] = atThatHour(others);
-    if (!twin || more.length > 0 || atThatHour(own).length > 1) return time;
+    const [twin, ...more] = atHourOf(time, others);
+    if (!twin || more.length > 0 || atHourOf(time, own).length > 1) return time;
 
     return { ...time, language: time.language ?? twin.language };
   });
+}
+
+function atHourOf(time: Time, times: Time[]): Time[] {
+  return times.filter((each) => startsTogether(each, time));
 }
 
 /** True if every date of `other` is one of `time`, as a First Friday is a Friday. */
