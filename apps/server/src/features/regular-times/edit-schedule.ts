@@ -57,6 +57,11 @@ export async function saveSchedule(
   });
 }
 
+/** Of identical times, one that is stored stays, since its event has the cancelled dates. */
 function distinct(times: Time[]): Time[] {
-  return times.filter((time) => times.find((first) => isIdentical(first, time)) === time);
+  return times.filter((time) => {
+    const identical = times.filter((other) => isIdentical(other, time));
+
+    return time === (identical.find(({ eventId }) => eventId !== null) ?? identical[0]);
+  });
 }

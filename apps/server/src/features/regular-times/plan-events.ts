@@ -3,7 +3,7 @@ import type { StoredEvent } from '../events/stored-event';
 import { eventOfTimes, usualTitles } from './event-of-times';
 import { groupTimes, type TimeGroup } from './rows';
 import type { StoredSchedule } from './stored-schedule';
-import { areIdentical, type Time } from './time';
+import { areIdentical, firstDateOf, type Time } from './time';
 
 export interface WrittenEvent {
   event: StoredEvent;
@@ -29,7 +29,9 @@ export function planEvents(stored: StoredSchedule, times: Time[]) {
     const has = timesAfter.get(before.id);
 
     if (had && !has) deletedIds.push(before.id);
-    if (had && has && !areIdentical(had, has)) written.push(...rewritten(before, has));
+    if (had && has && !areIdentical(had, has)) {
+      written.push(...rewritten(before, has, runsFrom(before, had, stored.today)));
+    }
   }
 
   return { written, deletedIds };
@@ -48,10 +50,18 @@ function newEvent({ parishId, timezone, today }: StoredSchedule, group: TimeGrou
   };
 }
 
+/** An event that only waits for its next date already runs. One set to begin later does not. */
+function runsFrom({ localStart }: StoredEvent, times: Time[], today: string): string {
+  const firstDate = localStart.slice(0, 10);
+  const beginsLater = times.some((time) => firstDateOf(time, today) < firstDate);
+
+  return firstDate < today || beginsLater ? firstDate : today;
+}
+
 /** Days that no longer agree, as when Wednesday's Mass turns Spanish, become events of their own. */
-function rewritten(before: StoredEvent, times: Time[]): WrittenEvent[] {
+function rewritten(before: StoredEvent, times: Time[], from: string): WrittenEvent[] {
   return groupTimes(times).map((group, index) => {
-    const fields = eventOfTimes(group, before.localStart.slice(0, 10));
+    const fields = eventOfTimes(group, from);
     const id = index === 0 ? before.id : randomUUID();
 
     return {
