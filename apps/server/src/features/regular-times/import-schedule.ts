@@ -12,7 +12,7 @@ import { checkLimits } from './check-limits';
 import { compareNotes, compareTimes, countOutcomes, remaining, type Compared } from './compare';
 import { isGivenBy } from './given-by';
 import { keeperOf } from './keeper';
-import { placeTimes } from './place-times';
+import { includes, placeTimes } from './place-times';
 import { groupTimes, rowOf } from './rows';
 import { storeSchedules } from './store-schedules';
 import { loadSchedule, toSchedule, type StoredSchedule } from './stored-schedule';
@@ -65,7 +65,10 @@ function textOf(bytes: Uint8Array): string {
   return text;
 }
 
-/** Under each heading that it has times for, a text replaces what somebody else listed. */
+/**
+ * Under each heading that it has times for, a text replaces what somebody else listed. Its weekly
+ * Mass also replaces anybody's monthly one at that hour, which would otherwise show twice.
+ */
 function compare(stored: StoredSchedule, written: GivenSchedule, keeper: TimesKeeper) {
   const isMentioned = ({ category }: Time | StandingNote) =>
     written.times.some((time) => time.category === category);
@@ -74,23 +77,29 @@ function compare(stored: StoredSchedule, written: GivenSchedule, keeper: TimesKe
     (keeper === 'staff' || takesOver) &&
     stored.events.some(({ id, listed }) => id === eventId && listed);
 
+  const given = placeTimes(stored, written.times);
   const all = compareTimes(
     stored.times,
-    placeTimes(stored, written.times),
-    (time) => isMentioned(time) && isOthers(time),
+    given,
+    (time) => (isMentioned(time) && isOthers(time)) || isIncludedIn(given, time),
   );
   const notes = compareNotes(stored.notes, written.notes, (note) => isMentioned(note) && takesOver);
 
   // A series that ends, or repeats in some other way, may already give a time that looks new.
   const staffs = stored.events.filter(({ listed }) => !listed);
   const isThere = (time: Compared<Time>) =>
-    time.outcome === 'added' && isGivenBy(staffs, time, stored.today);
+    time.outcome === 'added' &&
+    (isGivenBy(staffs, time, stored.today) || isIncludedIn(remaining(all), time));
 
   return {
     times: all.filter((time) => !isThere(time)),
     notes,
     outcomes: all.map((time) => (isThere(time) ? 'unchanged' : time.outcome)),
   };
+}
+
+function isIncludedIn(times: Time[], time: Time): boolean {
+  return times.some((wider) => includes(wider, time));
 }
 
 function rowsOf(times: Compared<Time>[]): ScheduleImport['rows'] {

@@ -79,7 +79,7 @@ function mayBeOne(a: Time, b: Time): boolean {
 }
 
 /** Every Friday's 8:00 Mass includes the First Friday's. */
-function includes(wider: Time, time: Time): boolean {
+export function includes(wider: Time, time: Time): boolean {
   if (wider === time || wider.date || !isSameHour(wider, time)) return false;
 
   const hasItsDates = time.date
