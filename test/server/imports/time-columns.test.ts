@@ -54,6 +54,23 @@ test('a parish whose times alone have changed counts as updated', async () => {
   expect(await send('Sunday Masses', '9am')).toMatchObject({ updated: 1, unchanged: 0 });
 });
 
+test('a file of holy days alone leaves the weekly Masses', async () => {
+  await send('Sunday Masses', '8am');
+
+  await send('Holy Days', '7pm');
+
+  expect(await theWeek()).toEqual(['Sun 08:00 mass']);
+});
+
+test('newer holy-day times replace the older', async () => {
+  await send('Holy Days', '6pm');
+
+  await send('Holy Days', '7pm');
+
+  const { standingNotes } = await guest.getParish((await theParish()).id);
+  expect(standingNotes).toMatchObject([{ text: expect.stringContaining('7') }]);
+});
+
 test('times that staff confirmed are left alone', async () => {
   await send('Sunday Masses', '8am');
   const parish = await theParish();

@@ -48,7 +48,8 @@ export async function listSchedules(context: Context, { schedules, categories, d
     }
 
     const times = compareTimes(stored.times, placeTimes(stored, given.times), isReplaced);
-    const notes = compareNotes(stored.notes, given.notes, isReplaced);
+    const noted = new Set([...categories, ...given.notes.map(({ category }) => category)]);
+    const notes = compareNotes(stored.notes, given.notes, ({ category }) => noted.has(category));
 
     accepted.push({ stored, times: remaining(times), notes: remaining(notes) });
     outcomes.push(...times.map(({ outcome }) => outcome));

@@ -57,7 +57,8 @@ export async function importTextColumns(
   const columns = Object.keys(textColumns).filter((name) =>
     report.columns.some(({ readAs }) => readAs === name),
   );
-  const categories = new Set(columns.map(categoryOf));
+  // Holy days give only a note, so that column alone must not take the weekly Masses away.
+  const categories = new Set(columns.filter((name) => name !== 'Holy Day Masses').map(categoryOf));
   const changedIds: string[] = [];
   if (columns.length === 0) return changedIds;
 
