@@ -9,7 +9,7 @@ const directory = csv(
 );
 
 const timesFile = (...rows) =>
-  csv('Parish ID,Category,Day,Time Start,Pattern,Date,Language', ...rows);
+  csv('Parish ID,Category,Day,Time Start,Pattern,Date,Language,Time End,Location', ...rows);
 
 async function givenListed(...rows) {
   await publisher.importDirectory(directory);
@@ -98,6 +98,39 @@ test('importing the times again after a merge changes none', async () => {
 
   expect(await startsOf(kept)).toEqual(['10 09:00', '11 08:00']);
 });
+
+test('a First Friday’s longer Adoration stays beside the weekly one', async () => {
+  const { kept, duplicate } = await givenListed(
+    'kept,Adoration,Fri,9:00 AM,,,,10:00 AM',
+    'duplicate,Adoration,Fri,9:00 AM,First Friday,,,9:00 PM',
+  );
+
+  await merge(duplicate, kept);
+
+  const { rows } = await publisher.getSchedule(kept.id);
+  expect(rows.map(({ end }) => end).sort()).toEqual(['10:00', '21:00']);
+});
+
+test.each([
+  ['languages', 'English', 'Spanish'],
+  ['places', ',,Crypt', ',,Hall'],
+])(
+  'Masses at one hour in two %s stay two through an import after a merge',
+  async (_, one, other) => {
+    const { kept, duplicate } = await givenListed('kept,Mass,Sun,9:00 AM');
+    await merge(duplicate, kept);
+
+    await publisher.importTimes(
+      timesFile(
+        'kept,Mass,Sun,9:00 AM',
+        `duplicate,Mass,Sun,9:00 AM,,,${one}`,
+        `duplicate,Mass,Sun,9:00 AM,,,${other}`,
+      ),
+    );
+
+    expect(await startsOf(kept)).toEqual(['10 09:00', '10 09:00']);
+  },
+);
 
 test('the kept Mass continues the series of the duplicate’s, which a reminder may hold', async () => {
   const { kept, duplicate } = await givenListed(

@@ -1,9 +1,14 @@
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { compareNotes } from '../regular-times/compare';
+import { includes, isRepeat, withoutRepeats } from '../regular-times/place-times';
 import { storeSchedules } from '../regular-times/store-schedules';
-import { loadSchedule, withDatedTimes } from '../regular-times/stored-schedule';
-import { fallsOn, isSameHour, startsTogether, type Time } from '../regular-times/time';
+import {
+  loadSchedule,
+  withDatedTimes,
+  type StoredSchedule,
+} from '../regular-times/stored-schedule';
+import type { Time } from '../regular-times/time';
 import type { Pair } from './pair';
 
 /** Times that someone entered by hand stand as they are. Two of the directory's are added together. */
@@ -17,9 +22,9 @@ export async function combineTimes(context: Context, { duplicate, kept }: Pair):
 
   const { times, notes } =
     keeper === 'publisher'
-      ? ofDuplicate
+      ? { times: asListing(ofDuplicate), notes: ofDuplicate.notes }
       : {
-          times: addTogether(ofKept.times, ofDuplicate.times),
+          times: withoutRepeats([...asListing(ofKept), ...asListing(ofDuplicate)]),
           notes: compareNotes(ofKept.notes, ofDuplicate.notes, () => false),
         };
 
@@ -44,37 +49,8 @@ export async function combineTimes(context: Context, { duplicate, kept }: Pair):
     .execute();
 }
 
-function addTogether(ofKept: Time[], others: Time[]): Time[] {
-  // A listing with two Masses at one hour, as in two languages, knows more than one with a single.
-  const own = ofKept.filter(
-    (time) => atHourOf(time, ofKept).length >= atHourOf(time, others).length,
-  );
-  const gained = others.filter((other) => !own.some((time) => covers(time, other)));
-  const staying = own.filter((time) => !gained.some((other) => covers(other, time)));
-
-  return [...withLanguagesFrom(others, staying), ...gained];
-}
-
-/** Where either has two Masses at one hour, there is no telling which is which. */
-function withLanguagesFrom(others: Time[], own: Time[]): Time[] {
-  return own.map((time) => {
-    const [twin, ...more] = atHourOf(time, others);
-    if (!twin || more.length > 0 || atHourOf(time, own).length > 1) return time;
-
-    return { ...time, language: time.language ?? twin.language };
-  });
-}
-
-function atHourOf(time: Time, times: Time[]): Time[] {
-  return times.filter((each) => startsTogether(each, time));
-}
-
-/** True if every date of `other` is one of `time`, as a First Friday is a Friday. */
-function covers(time: Time, other: Time): boolean {
-  if (!isSameHour(time, other)) return false;
-  if (other.date) return fallsOn(time, other.date);
-
-  return !time.date && (time.week === null || time.week === other.week);
+function asListing({ parishId, times }: StoredSchedule): Time[] {
+  return times.map((time) => ({ ...time, listingId: parishId }));
 }
 
 /** The event that stands in for a deleted one continues its series, which a reminder follows. */
@@ -82,7 +58,7 @@ async function passOnReminders(db: Database, before: Time[], after: Time[]) {
   const gone = before.filter(({ eventId }) => !after.some((time) => time.eventId === eventId));
 
   for (const time of gone) {
-    const successor = after.find((each) => covers(each, time));
+    const successor = after.find((each) => isRepeat(each, time) || includes(each, time));
     if (!successor) continue;
 
     await db

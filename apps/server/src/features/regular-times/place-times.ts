@@ -39,19 +39,17 @@ function wordsOfName(name: string): string[] {
 }
 
 /** Of two entries for one time, the first stays, with the details of both. */
-function withoutRepeats(times: Time[]): Time[] {
-  const distinct: Time[] = [];
+export function withoutRepeats(times: Time[]): Time[] {
+  const groups: Time[][] = [];
 
   for (const time of times) {
-    const index = distinct.findIndex(
-      (other) => startsTogether(other, time) && mayBeOne(other, time),
-    );
-    const twin = distinct[index];
+    const same = groups.find((group) => group.every((other) => isRepeat(other, time)));
 
-    if (twin) distinct[index] = withDetailsOf(twin, time);
-    else distinct.push(time);
+    if (same) same.push(time);
+    else groups.push([time]);
   }
 
+  const distinct = groups.map((group) => group.reduce(withDetailsOf));
   return distinct.filter((time) => !distinct.some((other) => includes(other, time)));
 }
 
@@ -68,14 +66,17 @@ export function withDetailsOf(time: Time, other: Time): Time {
   };
 }
 
+export function isRepeat(a: Time, b: Time): boolean {
+  return startsTogether(a, b) && mayBeOne(a, b);
+}
+
 /** A parish may have two Masses at once, in two places or two languages. */
 function mayBeOne(a: Time, b: Time): boolean {
-  // Two listings of one church describe the same Mass in different words.
-  if (a.listingId !== b.listingId) return true;
-
   const agree = (name: 'language' | 'location') => !a[name] || !b[name] || a[name] === b[name];
+  if (!agree('language')) return false;
 
-  return a.churchId === b.churchId && agree('language') && agree('location');
+  // Two listings of one church name the same place in different words.
+  return a.listingId !== b.listingId || (a.churchId === b.churchId && agree('location'));
 }
 
 /** Every Friday's 8:00 Mass includes the First Friday's. */
