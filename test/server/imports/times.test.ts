@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { csv, xlsx } from '../../support/spreadsheets';
 import { startTestServer } from '../../support/test-server';
 import { weekOf } from '../regular-times/week';
 
-const { guest, given, stop } = await startTestServer();
+const { context, guest, given, stop } = await startTestServer();
 const { api } = await given.publisher();
 afterAll(stop);
 
@@ -204,6 +205,18 @@ test('a workbook’s own time cells are read', async () => {
   );
 
   expect(await weekOf(guest, parish)).toEqual(['Sat 17:30 mass']);
+});
+
+test('PostgreSQL’s planner knows at once how many events an import left', async () => {
+  const { send } = await listedParish();
+
+  await send('Mass,Sun,,,9:00 AM');
+
+  const { rows } = await sql`
+    select (select count(*) from events) - reltuples as uncounted
+    from pg_class where oid = 'events'::regclass
+  `.execute(context.db);
+  expect(rows).toEqual([{ uncounted: 0 }]);
 });
 
 test('a preview changes nothing', async () => {

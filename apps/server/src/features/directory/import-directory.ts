@@ -20,6 +20,7 @@ export function importDirectory(
 ): Promise<ImportReport> {
   return runImport(
     context,
+    { dryRun },
     () => readRowsAndColumns(bytes, requiredColumns, { ...directoryColumns, ...textColumns }),
     (connections, sheet) => importRows(connections, sheet, dryRun),
   );

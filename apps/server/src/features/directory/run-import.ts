@@ -18,6 +18,7 @@ const inTurn = pLimit(1);
 /** Runs one of the publisher's imports in its turn. */
 export function runImport<Contents>(
   context: Context,
+  { dryRun }: { dryRun: boolean },
   read: () => Promise<Contents>,
   work: (connections: Connections, contents: Contents) => Promise<ImportReport>,
 ): Promise<ImportReport> {
@@ -25,16 +26,26 @@ export function runImport<Contents>(
     const contents = await read();
 
     try {
-      return await onTwoConnections(context, async (connections) => {
+      const report = await onTwoConnections(context, async (connections) => {
         const { db } = connections.transaction;
         await sql`select pg_advisory_xact_lock(hashtext('import directory'))`.execute(db);
 
         return work(connections, contents);
       });
+
+      if (!dryRun) await refreshStatistics(context);
+      return report;
     } finally {
       await setProgress(context, { done: 0, total: 0 });
     }
   });
+}
+
+/** Until autovacuum came round, PostgreSQL would plan its queries for the tables as they were. */
+async function refreshStatistics({ db }: Context) {
+  await sql`analyze parishes, directory_names, search_vocabulary, events, standing_notes`.execute(
+    db,
+  );
 }
 
 /** Both are taken before any lock. Later, saves that wait for the import may hold the whole pool. */

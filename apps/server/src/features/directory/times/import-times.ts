@@ -19,6 +19,7 @@ export function importTimes(
 ): Promise<ImportReport> {
   return runImport(
     context,
+    { dryRun },
     () => readRowsAndColumns(bytes, requiredColumns, timeRowColumns),
     (connections, sheet) => importRows(connections, sheet, dryRun),
   );
