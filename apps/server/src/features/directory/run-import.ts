@@ -2,6 +2,7 @@ import type { ImportReport } from '@parish/contract/office';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
+import type { Database } from '../../db/database';
 import { inTransaction } from '../../db/in-transaction';
 import { setProgress } from './progress';
 
@@ -14,6 +15,7 @@ export interface Connections {
 
 // Imports take turns: here so that one file is in memory, and by a lock among copies of the server.
 const inTurn = pLimit(1);
+const importLock = sql`hashtext('import directory')`;
 
 /** Runs one of the publisher's imports in its turn. */
 export function runImport<Contents>(
@@ -28,7 +30,7 @@ export function runImport<Contents>(
     try {
       const report = await onTwoConnections(context, async (connections) => {
         const { db } = connections.transaction;
-        await sql`select pg_advisory_xact_lock(hashtext('import directory'))`.execute(db);
+        await sql`select pg_advisory_xact_lock(${importLock})`.execute(db);
 
         return work(connections, contents);
       });
@@ -39,6 +41,14 @@ export function runImport<Contents>(
       await setProgress(context, { done: 0, total: 0 });
     }
   });
+}
+
+/** No import starts until the caller's transaction ends. False if one is already under way. */
+export async function holdOffImports(db: Database): Promise<boolean> {
+  const lock = sql<boolean>`pg_try_advisory_xact_lock_shared(${importLock})`;
+  const { isHeld } = await db.selectNoFrom(lock.as('isHeld')).executeTakeFirstOrThrow();
+
+  return isHeld;
 }
 
 /** Until autovacuum came round, PostgreSQL would plan its queries for the tables as they were. */

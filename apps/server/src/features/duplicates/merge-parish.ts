@@ -1,12 +1,12 @@
 import type { Parish } from '@parish/contract';
 import { reasonToKeep } from '@parish/contract/office';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { inTransaction } from '../../db/in-transaction';
 import { moveRows } from '../../db/move-rows';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
+import { holdOffImports } from '../directory/run-import';
 import { directoryKeyOf } from '../parishes/directory-key';
 import { currentParishIds } from '../parishes/former-ids';
 import { getParish } from '../parishes/get-parish';
@@ -27,7 +27,11 @@ export function mergeParish(
 
   return inTransaction(context, async (transaction) => {
     const { db } = transaction;
-    await holdOffImports(db);
+
+    // An import that has already matched its rows would store the duplicate again.
+    if (!(await holdOffImports(db))) {
+      throw new Refusal('conflict', 'An import is under way. Merge when it has finished');
+    }
 
     const pair = await lockPair(db, duplicateId, keptId);
     if (pair) await merge(transaction, pair);
@@ -39,14 +43,6 @@ export function mergeParish(
     }
     return getParish(transaction, keptId);
   });
-}
-
-/** An import that has already matched its rows would store the duplicate again. */
-async function holdOffImports(db: Database) {
-  const lock = sql<boolean>`pg_try_advisory_xact_lock_shared(hashtext('import directory'))`;
-  const { isHeld } = await db.selectNoFrom(lock.as('isHeld')).executeTakeFirstOrThrow();
-
-  if (!isHeld) throw new Refusal('conflict', 'An import is under way. Merge when it has finished');
 }
 
 async function merge(transaction: Context, pair: Pair) {
