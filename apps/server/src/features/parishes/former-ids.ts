@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 
 /** Each id, or that of the parish into which it was merged. */
@@ -5,7 +6,7 @@ export async function currentParishIds(db: Database, ids: string[]): Promise<str
   const merges = await db
     .selectFrom('mergedParishes')
     .select(['formerId', 'parishId'])
-    .where('formerId', 'in', ids)
+    .where('formerId', '=', sql<string>`any(${ids})`)
     .execute();
 
   return ids.map((id) => merges.find(({ formerId }) => formerId === id)?.parishId ?? id);
