@@ -42,6 +42,22 @@ test('a preview counts the times of a parish that is not there yet', async () =>
   });
 });
 
+test('a column of Sunday Masses leaves the weekdays as they were', async () => {
+  await send('Mass Times', 'Sun 8am; Tue 7am');
+
+  await send('Sunday Masses', '9am');
+
+  expect(await theWeek()).toEqual(['Sun 09:00 mass', 'Tue 07:00 mass']);
+});
+
+test('a cell that is not understood takes no Mass away', async () => {
+  await send('Sunday Masses', '8am');
+
+  await send('Sunday Masses,Confessions', 'Office 9am-5pm","Sat 3-4pm');
+
+  expect(await theWeek()).toEqual(['Sun 08:00 mass', 'Sat 15:00 confession']);
+});
+
 test('the same cells again change nothing', async () => {
   await send('Sunday Masses', '8am');
 

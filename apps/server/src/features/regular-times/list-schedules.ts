@@ -1,4 +1,4 @@
-import type { TimeCategory } from '@parish/contract';
+import type { TimeCategory, Weekday } from '@parish/contract';
 import type { ImportOutcome } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
@@ -9,11 +9,20 @@ import { storeSchedules, type NewSchedule } from './store-schedules';
 import { loadSchedules, withDatedTimes } from './stored-schedule';
 import type { GivenSchedule } from './time';
 
+/** Such as Sunday's Masses, or Confession on any day. */
+export interface SchedulePart {
+  category: TimeCategory;
+  weekdays: readonly Weekday[];
+}
+
+export interface ListedSchedule extends GivenSchedule {
+  /** The parts that it speaks for. A list of Sunday Masses leaves the weekdays as they were. */
+  replaces: SchedulePart[];
+}
+
 interface Listing {
   /** By parish. */
-  schedules: Map<string, GivenSchedule>;
-  /** Those that the directory speaks of. A list of Masses leaves Confession as it was. */
-  categories: Set<TimeCategory>;
+  schedules: Map<string, ListedSchedule>;
   dryRun: boolean;
 }
 
@@ -27,11 +36,10 @@ const reasonsToLeave = {
 };
 
 /** Replaces the times that the directory keeps, within the caller's transaction. */
-export async function listSchedules(context: Context, { schedules, categories, dryRun }: Listing) {
+export async function listSchedules(context: Context, { schedules, dryRun }: Listing) {
   const parishIds = [...schedules.keys()];
   if (!dryRun) await lockParishes(context, parishIds);
 
-  const isReplaced = ({ category }: { category: TimeCategory }) => categories.has(category);
   const accepted: NewSchedule[] = [];
   const refused: { parishId: string; reason: string }[] = [];
   const outcomes: ImportOutcome[] = [];
@@ -39,7 +47,7 @@ export async function listSchedules(context: Context, { schedules, categories, d
 
   for (const stored of (await loadSchedules(context, parishIds)).map(withDatedTimes)) {
     const { parishId, timesKeeper } = stored;
-    const given = schedules.get(parishId) ?? { times: [], notes: [] };
+    const given = schedules.get(parishId) ?? { times: [], notes: [], replaces: [] };
 
     const reason = reasonsToLeave[timesKeeper] ?? excessOf(given);
     if (reason) {
@@ -47,8 +55,15 @@ export async function listSchedules(context: Context, { schedules, categories, d
       continue;
     }
 
-    const times = compareTimes(stored.times, placeTimes(stored, given.times), isReplaced);
-    const noted = new Set([...categories, ...given.notes.map(({ category }) => category)]);
+    const times = compareTimes(
+      stored.times,
+      placeTimes(stored, given.times),
+      ({ category, weekday }) =>
+        given.replaces.some(
+          (part) => part.category === category && part.weekdays.includes(weekday),
+        ),
+    );
+    const noted = new Set([...given.replaces, ...given.notes].map(({ category }) => category));
     const notes = compareNotes(stored.notes, given.notes, ({ category }) => noted.has(category));
 
     accepted.push({ stored, times: remaining(times), notes: remaining(notes) });

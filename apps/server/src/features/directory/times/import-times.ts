@@ -30,7 +30,7 @@ async function importRows(
   sheet: Spreadsheet,
   dryRun: boolean,
 ) {
-  const { schedules, categories, skipped, leftOut } = await readTimesSheet(outside, sheet);
+  const { schedules, skipped, leftOut } = await readTimesSheet(outside, sheet);
   const outcomes: ImportOutcome[][] = [];
   let done = 0;
 
@@ -39,7 +39,6 @@ async function importRows(
 
     const listed = await listSchedules(transaction, {
       schedules: new Map(batch),
-      categories,
       dryRun,
     });
     outcomes.push(listed.outcomes);

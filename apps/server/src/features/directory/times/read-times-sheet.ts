@@ -1,16 +1,16 @@
-import { wallTimeAt, type TimeCategory } from '@parish/contract';
+import { wallTimeAt, weekdays, type TimeCategory } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { headingOf } from '../../../files/columns';
 import { withPauses } from '../../../files/in-batches';
 import type { Spreadsheet } from '../../../files/spreadsheet';
-import type { GivenSchedule } from '../../regular-times/time';
+import type { ListedSchedule } from '../../regular-times/list-schedules';
 import { readId, tidy } from '../cells';
 import { keepsToTwentyFourHours, showsDayFirst } from './cells';
 import { readTimeRow, type TimesFile } from './read-time-row';
 import { gatherNotes, type RowNote } from './row-notes';
 
-interface ParishRows extends GivenSchedule {
+interface ParishRows extends ListedSchedule {
   rowNotes: RowNote[];
   /** The numbers of the rows that were read. */
   rows: number[];
@@ -19,15 +19,14 @@ interface ParishRows extends GivenSchedule {
 interface TimesSheet extends Required<Pick<ImportReport, 'skipped' | 'leftOut'>> {
   /** By parish. One that has no readable row is not here, and so keeps the times that it has. */
   schedules: Map<string, ParishRows>;
-  categories: Set<TimeCategory>;
 }
 
 export async function readTimesSheet(context: Context, sheet: Spreadsheet): Promise<TimesSheet> {
   const file = describeFile(context, sheet);
   const parishIds = await loadParishIds(context);
+  const categories = new Set<TimeCategory>();
   const read: TimesSheet = {
     schedules: new Map(),
-    categories: new Set(),
     skipped: [],
     leftOut: [],
   };
@@ -51,19 +50,25 @@ export async function readTimesSheet(context: Context, sheet: Spreadsheet): Prom
       times: [],
       notes: [],
       rowNotes: [],
+      replaces: [],
     };
     schedule.rows.push(row);
     schedule.times.push(...reading.times.map((time) => ({ ...time, listingId })));
     schedule.rowNotes.push(...reading.notes);
     read.schedules.set(parishId, schedule);
 
-    for (const { category } of [...reading.times, ...reading.notes]) read.categories.add(category);
+    for (const { category } of [...reading.times, ...reading.notes]) categories.add(category);
     for (const { column, reason } of reading.leftOut) {
       read.leftOut.push({ row, column: headingOf(sheet.columns, column), reason });
     }
   }
 
-  for (const schedule of read.schedules.values()) schedule.notes = gatherNotes(schedule.rowNotes);
+  const replaces = [...categories].map((category) => ({ category, weekdays }));
+
+  for (const schedule of read.schedules.values()) {
+    schedule.notes = gatherNotes(schedule.rowNotes);
+    schedule.replaces = replaces;
+  }
   return read;
 }
 

@@ -1,51 +1,77 @@
-import { limits, type TimeCategory } from '@parish/contract';
+import { limits, weekdays, type Weekday } from '@parish/contract';
 import type { Context } from '../../../context';
 import { headingOf } from '../../../files/columns';
 import { inBatches } from '../../../files/in-batches';
 import type { SpreadsheetRow } from '../../../files/spreadsheet';
-import { listSchedules, parishesAtOnce } from '../../regular-times/list-schedules';
-import { isEmpty, type GivenSchedule } from '../../regular-times/time';
+import {
+  listSchedules,
+  parishesAtOnce,
+  type ListedSchedule,
+  type SchedulePart,
+} from '../../regular-times/list-schedules';
+import { isEmpty } from '../../regular-times/time';
 import { readSchedule } from '../../written-schedule/read-schedule';
 import { isPlaceholder } from '../cells';
 import type { DirectoryImport } from '../match-rows';
 
-const weekdays = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
-const kindsOfMass = [
-  'Sunday',
-  'Saturday',
-  'Weekend',
-  'Weekday',
-  'Daily',
-  'Holy Day',
-  'Spanish',
-  ...weekdays,
+interface TextColumn extends SchedulePart {
+  /** Its cells are read as a written schedule under this heading. */
+  heading: string;
+  otherHeadings: string[];
+}
+
+function masses(kind: string, days: readonly Weekday[], ...others: string[]): TextColumn {
+  const otherHeadings = [kind, `${kind}s`, `${kind} mass`, ...others];
+
+  return { heading: `${kind} Masses`, otherHeadings, category: 'mass', weekdays: days };
+}
+
+const mondayToFriday = weekdays.slice(1, 6);
+
+const allColumns: TextColumn[] = [
+  {
+    heading: 'Masses',
+    otherHeadings: ['mass', 'misas', 'horario de misas'],
+    category: 'mass',
+    weekdays,
+  },
+  masses('Weekend', ['SA', 'SU']),
+  masses('Saturday Vigil', ['SA'], 'vigil', 'vigil mass', 'vigil masses'),
+  masses('Weekday', mondayToFriday),
+  masses('Daily', mondayToFriday),
+  masses('Sunday', ['SU']),
+  masses('Monday', ['MO']),
+  masses('Tuesday', ['TU']),
+  masses('Wednesday', ['WE']),
+  masses('Thursday', ['TH']),
+  masses('Friday', ['FR']),
+  masses('Saturday', ['SA']),
+  masses('Holy Day', []),
+  masses('Spanish', []),
+  {
+    heading: 'Confessions',
+    otherHeadings: ['confession', 'reconciliation', 'confesiones'],
+    category: 'confession',
+    weekdays,
+  },
+  {
+    heading: 'Adoration',
+    otherHeadings: ['eucharistic adoration', 'adoracion'],
+    category: 'adoration',
+    weekdays,
+  },
 ];
 
-const withTimes = (...names: string[]) =>
-  names.flatMap((name) => [name, `${name} times`, `${name} schedule`]);
+export const textColumns = Object.fromEntries(
+  allColumns.map(({ heading, otherHeadings }) => {
+    const longer = [heading, ...otherHeadings].flatMap((name) => [
+      `${name} times`,
+      `${name} schedule`,
+    ]);
 
-/** Each column's name is the heading under which its cells are read as a written schedule. */
-export const textColumns: Record<string, string[]> = {
-  Masses: [...withTimes('mass'), 'misas', 'horario de misas'],
-  'Saturday Vigil Masses': withTimes(
-    'vigil',
-    'vigil mass',
-    'vigil masses',
-    'saturday vigil',
-    'saturday vigil mass',
-  ),
-  ...Object.fromEntries(
-    kindsOfMass.map((kind) => [`${kind} Masses`, withTimes(kind, `${kind}s`, `${kind} mass`)]),
-  ),
-  Confessions: [...withTimes('confession', 'reconciliation'), 'confesiones'],
-  Adoration: ['adoration times', 'adoration schedule', 'eucharistic adoration', 'adoracion'],
-};
-
-function categoryOf(column: string): TimeCategory {
-  if (column === 'Confessions') return 'confession';
-
-  return column === 'Adoration' ? 'adoration' : 'mass';
-}
+    return [heading, [...otherHeadings, ...longer]];
+  }),
+);
 
 /** Stores the times in a directory's text columns, and gives the parishes whose times change. */
 export async function importTextColumns(
@@ -54,11 +80,9 @@ export async function importTextColumns(
   { report }: DirectoryImport,
   dryRun: boolean,
 ): Promise<string[]> {
-  const columns = Object.keys(textColumns).filter((name) =>
-    report.columns.some(({ readAs }) => readAs === name),
+  const columns = allColumns.filter(({ heading }) =>
+    report.columns.some(({ readAs }) => readAs === heading),
   );
-  // Holy days give only a note, so that column alone must not take the weekly Masses away.
-  const categories = new Set(columns.filter((name) => name !== 'Holy Day Masses').map(categoryOf));
   const changedIds: string[] = [];
   if (columns.length === 0) return changedIds;
 
@@ -66,7 +90,7 @@ export async function importTextColumns(
     const read = batch.map(([id, row]) => [id, readCells(row, columns, report)] as const);
     const schedules = new Map(read.filter(([, schedule]) => !isEmpty(schedule)));
 
-    const listed = await listSchedules(context, { schedules, categories, dryRun });
+    const listed = await listSchedules(context, { schedules, dryRun });
     changedIds.push(...listed.changedIds);
 
     for (const { parishId, reason } of listed.refused) {
@@ -78,20 +102,25 @@ export async function importTextColumns(
 
 function readCells(
   { row, cells }: SpreadsheetRow,
-  columns: string[],
+  columns: TextColumn[],
   report: DirectoryImport['report'],
 ) {
-  const schedule: GivenSchedule = { times: [], notes: [] };
+  const schedule: ListedSchedule = { times: [], notes: [], replaces: [] };
 
   for (const column of columns) {
-    const text = cells[column] ?? '';
+    const text = cells[column.heading] ?? '';
     const leaveOut = (reason: string) =>
-      report.leftOut.push({ row, column: headingOf(report.columns, column), reason });
+      report.leftOut.push({ row, column: headingOf(report.columns, column.heading), reason });
 
     if (text.length > limits.writtenScheduleLength) {
       leaveOut(`It is over ${limits.writtenScheduleLength} characters long`);
-    } else if (!isPlaceholder(text)) {
-      const { times, notes, unread } = readSchedule(`${column}\n${text}`);
+    } else if (isPlaceholder(text)) {
+      schedule.replaces.push(column);
+    } else {
+      const { times, notes, unread } = readSchedule(`${column.heading}\n${text}`);
+
+      // A cell that is not understood takes away none of the times that the parish has.
+      if (times.length > 0 || unread.length === 0) schedule.replaces.push(column);
 
       report.timesRead += times.length;
       schedule.times.push(...times);
