@@ -19,8 +19,12 @@ const loadParish = prepare((db, given: Given<{ id: string; now: Date }>) => {
     .where('parishId', '=', given('id'))
     .orderBy('position');
   const hasStaff = sql<boolean>`exists (select from grants where parish_id = parishes.id)`;
-  const massTimesUnknown = sql<boolean>`times_keeper <> 'staff' and not exists (
-    select from events where parish_id = parishes.id and category = 'mass' and rrule is not null
+
+  // Some calendars give each Sunday's Mass as a date of its own. A funeral tells us nothing.
+  const massTimesUnknown = sql<boolean>`not exists (
+    select from events
+    where parish_id = parishes.id and category = 'mass'
+      and (rrule is not null or to_char(local_start, 'Dy') = 'Sun')
   )`;
 
   return db
