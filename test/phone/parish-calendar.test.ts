@@ -63,8 +63,8 @@ test('a category chip leaves only the events of that category', async () => {
 });
 
 test('under "All", events at one time follow the order of the favorites', async () => {
-  const anne = await given.parish({ name: 'St. Anne' });
-  const zita = await given.parish({ name: 'St. Zita' });
+  const anne = await given.parishWithKnownTimes({ name: 'St. Anne' });
+  const zita = await given.parishWithKnownTimes({ name: 'St. Zita' });
   await given.event(anne, { start: '2027-01-07T12:00' });
   await given.event(zita, { start: '2027-01-07T12:00' });
   await openCalendarOf(zita, anne);
