@@ -33,6 +33,14 @@ test('the listing whose staff confirmed its times is the one shown', async () =>
   expect(await namesNearby()).toEqual([staffed.name]);
 });
 
+test('a Mass that staff cancelled is not listed from its twin', async () => {
+  const [listed, staffed] = await givenTwins();
+  await given.event(listed);
+  await given.cancelledOccurrence(await given.event(staffed), '2027-01-10T09:00');
+
+  expect(await namesNearby()).toEqual([]);
+});
+
 test('two neighbours with Mass at the same hour are both listed', async () => {
   await given.event(await given.parish());
   await given.event(await given.parish({ name: 'Holy Magi', street: '9 Fig Way', lat: 39.7705 }));

@@ -2,7 +2,6 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
 import { SettingsError } from '../settings';
-import { withStatementNames } from './prepared';
 import type { DB } from './tables';
 
 /** The pool, or a transaction on it. */
@@ -24,7 +23,7 @@ export async function connectDatabase(url: string, log: Log): Promise<Database> 
   pool.on('connect', (client) => client.on('error', () => undefined));
 
   const db = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: withStatementNames(pool) }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],
   });
 

@@ -1,5 +1,3 @@
-import { IncomingMessage, ServerResponse } from 'node:http';
-import { Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 
@@ -18,13 +16,7 @@ export function addSecurityHeaders(api: FastifyInstance): void {
     xXssProtection: false,
   });
 
-  // They are the same for every reply, so helmet is asked once, with a reply that is never sent.
-  const sample = new ServerResponse(new IncomingMessage(new Socket()));
-  setHeaders(sample.req, sample, () => undefined);
-  const headers = sample.getHeaders();
-
-  api.addHook('onRequest', (_request, reply, next) => {
-    void reply.headers(headers);
-    next();
-  });
+  api.addHook('onRequest', (request, reply, next) =>
+    setHeaders(request.raw, reply.raw, () => next()),
+  );
 }

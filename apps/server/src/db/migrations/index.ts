@@ -28,6 +28,7 @@ import * as townsAndSearch from './026-towns-and-search';
 import * as directoryNames from './027-directory-names';
 import * as claims from './028-claims';
 import * as duplicates from './029-duplicates';
+import * as plainEventIndexes from './030-plain-event-indexes';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -60,4 +61,5 @@ export const migrations: Record<string, Migration> = {
   '027-directory-names': directoryNames,
   '028-claims': claims,
   '029-duplicates': duplicates,
+  '030-plain-event-indexes': plainEventIndexes,
 };

@@ -3,7 +3,6 @@ import { sql, type Expression, type InferResult } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { prepare, type Given, type Operand } from '../../db/prepared';
 import { Refusal } from '../../refusal';
 import { selectArt, toArtwork } from '../art/library';
 import { rowsPerPage, toPage } from '../messages/select-messages';
@@ -17,14 +16,6 @@ const draftsThenByDate = [
   sql`coalesce(edition_date, 'infinity')`,
   sql`number`,
 ];
-
-const loadNewestPublished = prepare((db, given: Given<{ parishId: string }>) =>
-  selectPage(db, given('parishId'), { withDrafts: false }),
-);
-
-const loadLatestPublished = prepare((db, given: Given<{ parishId: string }>) =>
-  selectPage(db, given('parishId'), { withDrafts: false }).limit(sql.lit(1)),
-);
 
 export function parishOfBulletin(db: Database, id: string): Expression<string> {
   return db.selectFrom('bulletins').select('parishId').where('id', '=', id).$asScalar();
@@ -56,11 +47,7 @@ export async function listBulletins(
   parishId: string,
   listing: Listing,
 ): Promise<Bulletins> {
-  const found =
-    listing.cursor || listing.withDrafts
-      ? await selectPage(context.db, parishId, listing).execute()
-      : await loadNewestPublished(context.db, { parishId });
-
+  const found = await selectPage(context.db, parishId, listing).execute();
   const { rows, nextCursor } = toPage(found);
 
   // An unknown parish is refused, where a parish with no bulletin gets an empty list.
@@ -70,16 +57,14 @@ export async function listBulletins(
 }
 
 export async function findLatestBulletin({ db }: Context, parishId: string) {
-  const [row] = await loadLatestPublished(db, { parishId });
+  const row = await selectPage(db, parishId, { withDrafts: false }).limit(1).executeTakeFirst();
 
   return row && toSummary(row);
 }
 
-function selectPage(db: Database, parishId: Operand<string>, { cursor, withDrafts }: Listing) {
+function selectPage(db: Database, parishId: string, { cursor, withDrafts }: Listing) {
   const keys = withDrafts ? draftsThenByDate : byDate;
-  let query = selectSummaries(db)
-    .where('bulletins.parishId', '=', parishId)
-    .limit(sql.lit(rowsPerPage));
+  let query = selectSummaries(db).where('bulletins.parishId', '=', parishId).limit(rowsPerPage);
 
   for (const key of keys) query = query.orderBy(key, 'desc');
 

@@ -1,7 +1,6 @@
 import { channels } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import type { Operand } from '../../db/prepared';
 
 /** A whole parish, or one of its groups. */
 export interface Audience {
@@ -9,14 +8,8 @@ export interface Audience {
   groupId: string | null;
 }
 
-/** An audience, or what stands for one in a prepared query. */
-interface AudienceOperands {
-  parishId: Operand<string>;
-  groupId: Operand<string | null>;
-}
-
 /** Everyone in an audience as of now, and for each channel whether it may be used to reach them. */
-export function selectAudience(db: Database, audience: AudienceOperands) {
+export function selectAudience(db: Database, audience: Audience) {
   return db
     .selectFrom(selectChoices(db, audience).as('choices'))
     .innerJoin('users', 'users.id', 'choices.userId')
@@ -38,7 +31,7 @@ export function selectAudience(db: Database, audience: AudienceOperands) {
     });
 }
 
-function selectChoices(db: Database, { parishId, groupId }: AudienceOperands) {
+function selectChoices(db: Database, { parishId, groupId }: Audience) {
   const columns = ['userId', ...channels] as const;
 
   if (groupId === null) {
@@ -56,7 +49,7 @@ function selectChoices(db: Database, { parishId, groupId }: AudienceOperands) {
 }
 
 /** A contact gets email alone. For one who is a member, the member's own choices count instead. */
-function selectContactChoices(db: Database, parishId: Operand<string>) {
+function selectContactChoices(db: Database, parishId: string) {
   const hasNoRowIn = (table: 'favorites' | 'optOuts') => sql<boolean>`not exists (
     select from ${sql.table(table)} where user_id = contacts.user_id and parish_id = ${parishId}
   )`;

@@ -1,5 +1,4 @@
 import type { Context } from '../../context';
-import { prepare, type Given } from '../../db/prepared';
 import type { Outcome } from '../../gateways/outcome';
 import { selectMessages } from '../messages/select-messages';
 import { loadRecipients } from './load-recipients';
@@ -14,16 +13,13 @@ const senders = { push: sendPushes, email: sendEmails, sms: sendTexts };
 const optedOut: Outcome = { status: 'refused', reason: 'Opted out before it was sent' };
 const withdrawn: Outcome = { status: 'refused', reason: 'The bulletin was withdrawn' };
 
-const loadNotice = prepare((db, given: Given<{ messageId: string }>) =>
-  selectMessages(db)
-    .leftJoin('bulletins', 'bulletins.id', 'messages.bulletinId')
-    .select(['messages.bulletinId', 'bulletins.publishedAt'])
-    .where('messages.id', '=', given('messageId')),
-);
-
 /** Safe to run again: only what was sent but not yet recorded is then repeated. */
 export async function deliverBatch(context: Context, batch: Batch): Promise<void> {
-  const [notice] = await loadNotice(context.db, { messageId: batch.messageId });
+  const notice = await selectMessages(context.db)
+    .leftJoin('bulletins', 'bulletins.id', 'messages.bulletinId')
+    .select(['messages.bulletinId', 'bulletins.publishedAt'])
+    .where('messages.id', '=', batch.messageId)
+    .executeTakeFirst();
   if (!notice) return;
 
   const { recipients, optedOutIds } = await loadRecipients(context, notice, batch);

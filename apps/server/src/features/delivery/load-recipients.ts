@@ -1,17 +1,9 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { prepare, type Given, type Operand } from '../../db/prepared';
 import { selectAudience, type Audience } from './audience';
 import type { Recipient } from './notice';
 import type { Batch } from './queue-deliveries';
-
-const loadOfParish = prepare((db, given: Given<Batch & Audience>) =>
-  selectPending(db, given, null),
-);
-const loadOfGroup = prepare((db, given: Given<Batch & Audience>) =>
-  selectPending(db, given, given('groupId')),
-);
 
 const address = sql<string | null>`case deliveries.channel
   when 'push' then devices.token when 'email' then users.email when 'sms' then users.phone end`;
@@ -21,8 +13,7 @@ const isChannelOn = sql<boolean>`case deliveries.channel
 
 /** Splits a batch into those who may be sent to at this moment, and those who no longer may. */
 export async function loadRecipients({ db }: Context, audience: Audience, batch: Batch) {
-  const load = audience.groupId === null ? loadOfParish : loadOfGroup;
-  const rows = await load(db, { ...audience, ...batch });
+  const rows = await selectPending(db, audience, batch).execute();
 
   const recipients: Recipient[] = [];
   const optedOutIds: string[] = [];
@@ -36,10 +27,10 @@ export async function loadRecipients({ db }: Context, audience: Audience, batch:
 
 function selectPending(
   db: Database,
-  given: Given<Batch & Audience>,
-  groupId: Operand<string | null>,
+  { parishId, groupId }: Audience,
+  { messageId, channel, batch, attempts }: Batch,
 ) {
-  const audience = selectAudience(db, { parishId: given('parishId'), groupId });
+  const audience = selectAudience(db, { parishId, groupId });
   const isReachable = db.selectFrom(audience.as('audience')).select(isChannelOn.as('isOn'));
 
   return db
@@ -54,9 +45,9 @@ function selectPending(
       address.as('to'),
       isReachable.where('audience.userId', '=', eb.ref('deliveries.userId')).as('isReachable'),
     ])
-    .where('messageId', '=', given('messageId'))
-    .where('channel', '=', given('channel'))
-    .where('batch', '=', given('batch'))
-    .where('attempts', '=', given('attempts'))
+    .where('messageId', '=', messageId)
+    .where('channel', '=', channel)
+    .where('batch', '=', batch)
+    .where('attempts', '=', attempts)
     .where('state', '=', 'pending');
 }

@@ -29,13 +29,11 @@ export async function combineTimes(context: Context, { duplicate, kept }: Pair):
         };
 
   // The events move, rather than being made anew, because reminders on phones hold their ids.
-  for (const table of ['events', 'occurrenceChanges'] as const) {
-    await db
-      .updateTable(table)
-      .set({ parishId: kept.id })
-      .where('parishId', '=', duplicate.id)
-      .execute();
-  }
+  await db
+    .updateTable('events')
+    .set({ parishId: kept.id })
+    .where('parishId', '=', duplicate.id)
+    .execute();
   const stored = await load(kept.id);
   await storeSchedules(context, keeper, [{ stored, times, notes }]);
   await passOnReminders(db, stored.times, times);

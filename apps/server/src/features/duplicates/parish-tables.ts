@@ -33,7 +33,6 @@ export const movedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
 /** Each of these has a step of its own. */
 export const combinedTables: (keyof DB)[] = [
   'events',
-  'occurrenceChanges',
   'standingNotes',
   'distinctParishes',
   'directoryNames',

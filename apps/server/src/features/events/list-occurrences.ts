@@ -1,4 +1,5 @@
 import {
+  eventCategories,
   recurrenceOfRule,
   toWallTime,
   type Church,
@@ -23,7 +24,9 @@ export async function listOccurrences(
   found.sort(
     (a, b) =>
       a.slot.start.instant - b.slot.start.instant ||
-      parishIds.indexOf(a.event.parishId) - parishIds.indexOf(b.event.parishId),
+      parishIds.indexOf(a.event.parishId) - parishIds.indexOf(b.event.parishId) ||
+      eventCategories.indexOf(a.event.category) - eventCategories.indexOf(b.event.category) ||
+      a.event.id.localeCompare(b.event.id),
   );
 
   // Most parishes have one church, and are spared the second query.

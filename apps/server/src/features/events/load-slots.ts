@@ -1,46 +1,23 @@
-import { limits } from '@parish/contract';
+import { eventCategories, EventDetails, limits, type EventCategory } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { prepare, type Given } from '../../db/prepared';
 import { Refusal } from '../../refusal';
 import { expandSchedule, type OccurrenceChange } from './schedule';
 import type { Span } from './span';
 import { selectEvents, type StoredEvent } from './stored-event';
 
-interface Wanted extends Span {
-  ids: string[];
+export interface ScheduledEvent extends StoredEvent {
+  changes: OccurrenceChange[];
 }
 
-const loadOfParishes = prepare((db, given: Given<Wanted>) =>
-  selectWithChanges(db, given).where('parishId', '=', anyOfTheIds(given)),
-);
-
-const loadByIds = prepare((db, given: Given<Wanted>) =>
-  selectWithChanges(db, given).where('events.id', '=', anyOfTheIds(given)),
-);
+const ChangedDetails = EventDetails.partial().nullable();
 
 /** All that starts at the open parishes within the span, each with its event. */
 export async function loadSlots(db: Database, parishIds: string[], span: Span) {
-  const events = await loadOfParishes(db, { ids: parishIds, ...span });
-
-  return slotsOf(events, () => span);
-}
-
-/** The same for chosen events. `firsts` gives, by id, where in the span to begin with each. */
-export async function loadSlotsOfEvents(db: Database, firsts: Map<string, string>, span: Span) {
-  const events = await loadByIds(db, { ids: [...firsts.keys()], ...span });
-
-  return slotsOf(events, ({ id }) => ({ first: firsts.get(id) ?? span.first, last: span.last }));
-}
-
-function slotsOf(
-  events: (StoredEvent & { changes: OccurrenceChange[] })[],
-  spanOf: (event: StoredEvent) => Span,
-) {
   const found = [];
 
-  for (const event of events) {
-    for (const slot of expandSchedule(event, spanOf(event))) found.push({ event, slot });
+  for (const event of await loadEvents(db, parishIds, span)) {
+    for (const slot of expandSchedule(event, span)) found.push({ event, slot });
 
     if (found.length > limits.occurrencesAtOnce) {
       throw new Refusal('too_large', 'These dates hold too many occurrences. Ask for fewer days');
@@ -49,36 +26,45 @@ function slotsOf(
   return found;
 }
 
-// If PostgreSQL could see how short the list is, it would make a new plan for every call.
-function anyOfTheIds(given: Given<Wanted>) {
-  return sql<string>`any((select ${given('ids')}::text[])::text[])`;
+/** The open parishes' events that may start within the span, each with its changes there. */
+export async function loadEvents(
+  db: Database,
+  parishIds: string[],
+  { first, last }: Span,
+  categories: readonly EventCategory[] = eventCategories,
+): Promise<ScheduledEvent[]> {
+  const changes = await loadChanges(db, parishIds, { first, last });
+
+  const events = await selectEvents(db)
+    .where('parishId', '=', sql<string>`any(${parishIds})`)
+    .where('closedAt', 'is', null)
+    .where(({ eb, and, or, between }) =>
+      or([
+        // A changed date may have any time and category, whatever its event has.
+        eb('events.id', '=', sql<string>`any(${[...changes.keys()]})`),
+        and([
+          eb('category', 'in', categories),
+          or([eb('rrule', 'is not', null), between('localStart', first, last)]),
+        ]),
+      ]),
+    )
+    .execute();
+
+  return events.map((event) => ({ ...event, changes: changes.get(event.id) ?? [] }));
 }
 
-/** The events that may start within the span, each with the changes that touch the span. */
-function selectWithChanges(db: Database, given: Given<Wanted>) {
-  const [first, last] = [given('first'), given('last')];
-  const changes = sql<{ changes: OccurrenceChange[] }>`(
-    select coalesce(jsonb_agg(jsonb_build_object(
-      'originalStart', to_char(original_start, 'YYYY-MM-DD"T"HH24:MI'),
-      'movedStart', to_char(moved_start, 'YYYY-MM-DD"T"HH24:MI'),
-      'movedEnd', to_char(moved_end, 'YYYY-MM-DD"T"HH24:MI'),
-      'cancelled', cancelled,
-      'cancelledDays', cancelled_days,
-      'details', details,
-      'routine', routine
-    )), '[]') as changes
-    from occurrence_changes
-    where event_id = events.id
-      and (original_start between ${first} and ${last} or moved_start between ${first} and ${last})
-  )`;
-
-  return selectEvents(db)
-    .crossJoinLateral(changes.as('changed'))
-    .select('changes')
-    .where(
-      sql<boolean>`(rrule is not null or local_start between ${first} and ${last} or changes <> '[]')`,
+/** By event: those that take a date out of the span, bring one into it or alter one in it. */
+async function loadChanges(db: Database, parishIds: string[], { first, last }: Span) {
+  const rows = await db
+    .selectFrom('occurrenceChanges')
+    .innerJoin('events', 'events.id', 'eventId')
+    .selectAll('occurrenceChanges')
+    .where('parishId', '=', sql<string>`any(${parishIds})`)
+    .where(({ or, between }) =>
+      or([between('originalStart', first, last), between('movedStart', first, last)]),
     )
-    .where('parishes.closedAt', 'is', null)
-    .orderBy('category')
-    .orderBy('events.id');
+    .execute();
+
+  const changes = rows.map((row) => ({ ...row, details: ChangedDetails.parse(row.details) }));
+  return Map.groupBy(changes, ({ eventId }) => eventId);
 }

@@ -21,9 +21,10 @@ const minutesInYear = 366 * 24 * 60;
 /** Far enough to find a 29 February. */
 const yearsAhead = 5;
 
-// Reading a rule costs more than expanding it for a week. An edited rule is another key.
+// Parsing a rule costs five times as much as expanding it for a week. These take about 20 MB,
+// and hold the rules of the largest city.
 const rules = new LRUCache<string, RRuleTemporal>({
-  max: 2_000,
+  max: 10_000,
   memoMethod: (rruleString) => new RRuleTemporal({ rruleString, cache: false }),
 });
 
@@ -34,19 +35,9 @@ export function startsWithin({ localStart, rrule, timezone }: Series, span: Span
   const first = span.first > localStart ? span.first : localStart;
   if (first > span.last) return [];
 
-  return readRule(startForReading(localStart, rrule), rrule, timezone)
+  return readRule(localStart, rrule, timezone)
     .between(new Date(`${first}Z`), new Date(`${span.last}Z`), true)
     .map((time) => time.epochMilliseconds / millisecondsInMinute);
-}
-
-/**
- * "Sundays at 9:00" gives the same dates whenever it began. Read as if from one early day,
- * it is one rule for all the parishes that have it.
- */
-function startForReading(localStart: string, rrule: string): string {
-  const namesOnlyWeekdays = /^FREQ=(WEEKLY|MONTHLY);BYDAY=[^;]+$/.test(rrule);
-
-  return namesOnlyWeekdays ? `1980-01-01T${localStart.slice(11)}` : localStart;
 }
 
 export function startsOn(series: Series, date: string): string[] {

@@ -59,3 +59,11 @@ export function expandSchedule(schedule: Schedule, span: Span): Slot[] {
 
   return [...slots.values()];
 }
+
+export function longestMinutesOf({ localStart, localEnd, changes }: Schedule): number {
+  const moved = changes.map(({ movedStart, movedEnd }) =>
+    movedStart && movedEnd ? minutesBetween(movedStart, movedEnd) : 0,
+  );
+
+  return Math.max(minutesBetween(localStart, localEnd), ...moved);
+}

@@ -1,8 +1,7 @@
 import type { StaffEvent } from '@parish/contract';
-import { sql, type Expression, type Selectable } from 'kysely';
+import type { Expression } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import type { Parishes } from '../../db/tables';
 import { Refusal } from '../../refusal';
 
 export type StoredEvent = Awaited<ReturnType<typeof findEvent>>;
@@ -12,14 +11,9 @@ export function parishOfEvent(db: Database, eventId: string): Expression<string>
 }
 
 export function selectEvents(db: Database) {
-  // The limit keeps this a look-up by id. As a plain join, a city's events can read every parish.
-  const parish = sql<Pick<Selectable<Parishes>, 'timezone' | 'closedAt'>>`(
-    select timezone, closed_at from parishes where id = events.parish_id limit 1
-  )`;
-
   return db
     .selectFrom('events')
-    .crossJoinLateral(parish.as('parishes'))
+    .innerJoin('parishes', 'parishes.id', 'parishId')
     .select(['events.id', 'parishId', 'title', 'category', 'location', 'notes', 'language'])
     .select([
       'churchId',

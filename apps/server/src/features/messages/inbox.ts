@@ -1,26 +1,16 @@
 import type { Inbox, InboxQuery } from '@parish/contract';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { prepare, type Given, type Operand } from '../../db/prepared';
 import { Refusal } from '../../refusal';
 import { instantOf, rowsPerPage, selectMessages, toPage } from './select-messages';
-
-const loadNewest = prepare((db, given: Given<{ userId: string }>) =>
-  selectPage(db, given('userId'), {}),
-);
 
 export async function listInbox(
   { db }: Context,
   userId: string,
   query: InboxQuery,
 ): Promise<Inbox> {
-  const isNarrowed = Object.values(query).some(Boolean);
-  const found = isNarrowed
-    ? await selectPage(db, userId, query).execute()
-    : await loadNewest(db, { userId });
+  const { rows, nextCursor } = toPage(await selectPage(db, userId, query).execute());
 
-  const { rows, nextCursor } = toPage(found);
   return { messages: rows, nextCursor };
 }
 
@@ -56,14 +46,8 @@ export function countUnread({ db }: Context, userId: string) {
     .execute();
 }
 
-function selectPage(
-  db: Database,
-  userId: Operand<string>,
-  { parishId, groupId, cursor }: InboxQuery,
-) {
-  let query = selectInbox(db, userId)
-    .orderBy('inbox.messageNumber', 'desc')
-    .limit(sql.lit(rowsPerPage));
+function selectPage(db: Database, userId: string, { parishId, groupId, cursor }: InboxQuery) {
+  let query = selectInbox(db, userId).orderBy('inbox.messageNumber', 'desc').limit(rowsPerPage);
 
   if (parishId) query = query.where('messages.parishId', '=', parishId);
   if (groupId) query = query.where('messages.groupId', '=', groupId);
@@ -72,7 +56,7 @@ function selectPage(
   return query;
 }
 
-function selectInbox(db: Database, userId: Operand<string>) {
+function selectInbox(db: Database, userId: string) {
   return selectMessages(db)
     .innerJoin('inbox', 'inbox.messageId', 'messages.id')
     .select(instantOf<string | null>('inbox.readAt').as('readAt'))

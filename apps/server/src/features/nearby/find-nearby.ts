@@ -1,12 +1,10 @@
 import { limits, type Nearby, type NearbyOccurrence, type NearbyQuery } from '@parish/contract';
 import type { Context } from '../../context';
-import type { Database } from '../../db/database';
 import type { Position } from '../parishes/position';
-import { findAreas } from './areas';
 import { findPlaces } from './places';
-import { findSoonest, type Search } from './soonest';
+import { findSites } from './sites';
+import { findSoonest } from './soonest';
 import { markUsualTimes } from './usual-times';
-import { withoutRepeats } from './without-repeats';
 
 export async function findNearby(context: Context, query: NearbyQuery): Promise<Nearby> {
   const { lat, lng, place = '' } = query;
@@ -23,29 +21,24 @@ async function findAround({ db, clock }: Context, centre: Position, query: Nearb
   const after = query.after ? new Date(query.after) : clock.now();
   const pageEnd = query.offset + query.limit;
 
+  const sites = await findSites(db, { ...centre, radiusKm: query.radiusKm });
+
+  // One area, unless the circle crosses the border of a time zone or a calendar region.
+  const areas = Map.groupBy(sites, ({ parish }) => `${parish.timezone} ${parish.calendarRegion}`);
+
   // One more than the page holds shows whether there is another page.
-  const found = await findEachOnce(db, { ...query, ...centre, after, enough: pageEnd + 1 });
+  const search = { ...query, after, enough: pageEnd + 1 };
+  const byArea = await Promise.all(
+    [...areas.values()].map((area) => findSoonest(db, area, search)),
+  );
+
+  const found = soonestThenNearest(byArea.flat());
   const hasMore = found.length > pageEnd && pageEnd <= limits.nearbyOffset;
 
   return {
     occurrences: await markUsualTimes(db, found.slice(query.offset, pageEnd)),
     next: hasMore ? { after: after.toISOString(), offset: pageEnd } : null,
   };
-}
-
-async function findEachOnce(db: Database, search: Search): Promise<NearbyOccurrence[]> {
-  const areas = await findAreas(db, search);
-
-  // Some will be repeats, so it asks for more than it needs.
-  for (let enough = Math.ceil(search.enough * 1.25); ; enough *= 2) {
-    const byArea = await Promise.all(
-      areas.map((area) => findSoonest(db, area, { ...search, enough })),
-    );
-    const listed = soonestThenNearest(byArea.flat()).slice(0, enough);
-    const found = await withoutRepeats(db, listed);
-
-    if (found.length >= search.enough || listed.length < enough) return found;
-  }
 }
 
 function soonestThenNearest(found: NearbyOccurrence[]): NearbyOccurrence[] {

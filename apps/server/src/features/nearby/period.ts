@@ -1,9 +1,16 @@
-import { addMinutes, wallTimeAt, type NearbyOccasion, type Occurrence } from '@parish/contract';
+import {
+  addMinutes,
+  wallTimeAt,
+  type NearbyOccasion,
+  type Occurrence,
+  type ParishSummary,
+} from '@parish/contract';
 import { anticipatedMass, calendarDay, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays, sundayOnOrAfter } from '@parish/liturgy/dates';
 import { eveningBegins, type CalendarDay, type CalendarRegion } from '@parish/liturgy/vocabulary';
 import type { Span } from '../events/span';
-import type { Area } from './areas';
+
+type Area = Pick<ParishSummary, 'timezone' | 'calendarRegion'>;
 
 /** The time that a search covers in one area. */
 interface Period {

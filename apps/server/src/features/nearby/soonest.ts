@@ -1,79 +1,94 @@
-import type { NearbyOccurrence, NearbyQuery } from '@parish/contract';
+import {
+  addMinutes,
+  limits,
+  type EventCategory,
+  type NearbyOccurrence,
+  type NearbyQuery,
+} from '@parish/contract';
 import type { Database } from '../../db/database';
 import { detailsOf, toOccurrence } from '../events/list-occurrences';
-import { loadSlotsOfEvents } from '../events/load-slots';
-import type { Area, Circle } from './areas';
-import { findCandidates, openToLatecomers, type Candidate } from './candidates';
+import { loadEvents, type ScheduledEvent } from '../events/load-slots';
+import { expandSchedule, longestMinutesOf } from '../events/schedule';
+import { splitIntoDays, type Span } from '../events/span';
 import { categoriesToLoad, countsAs } from './good-friday';
 import { comingDays, comingOccasion } from './period';
+import type { NearbySite } from './sites';
+import { withoutRepeats, type Found } from './without-repeats';
 
-export interface Search
-  extends Circle, Pick<NearbyQuery, 'category' | 'language' | 'days' | 'occasion'> {
+interface Search extends Pick<NearbyQuery, 'category' | 'language' | 'days' | 'occasion'> {
   after: Date;
   enough: number;
 }
 
-/** An area's soonest occurrences, in no set order. It looks no further once it has enough. */
-export async function findSoonest(db: Database, area: Area, search: Search) {
-  const { after, category, language, days, occasion, enough } = search;
+const openToLatecomers: EventCategory[] = ['confession', 'adoration'];
 
-  const period = occasion ? comingOccasion(area, after, occasion) : comingDays(area, after, days);
+/** Goes through the days of some churches that share a clock and a calendar, until it has enough. */
+export async function findSoonest(db: Database, sites: NearbySite[], search: Search) {
+  const { after, category, days, occasion, enough } = search;
+  const area = sites[0]?.parish;
+  const period =
+    area && (occasion ? comingOccasion(area, after, occasion) : comingDays(area, after, days));
   if (!period) return [];
 
-  const { first, last } = period.span;
-  const categories = categoriesToLoad(category, period.span);
-  const wanted = { ...search, ...area, first, categories, language };
+  const { span, includes, countsFor } = period;
+  const parishIds = sites.map(({ parish }) => parish.id);
+  const sinceLongAgo = {
+    ...span,
+    first: addMinutes(span.first, -limits.eventLengthDays * 24 * 60),
+  };
+  const events = await loadEvents(db, parishIds, sinceLongAgo, categoriesToLoad(category, span));
+  const soonest: NearbyOccurrence[] = [];
 
-  // Some candidates will have no date so soon, such as a First Friday Mass.
-  for (let most = Math.ceil(enough * 1.25); ; most *= 4) {
-    const candidates = await findCandidates(db, { ...wanted, most });
+  for (const day of splitIntoDays(span)) {
+    const spanOf = (event: ScheduledEvent) =>
+      day.first === span.first ? withRunUp(day, event) : day;
+    const wanted = occurrencesAt(sites, events, spanOf).filter(
+      (found) => includes(found.occurrence) && isWanted(found, search),
+    );
 
-    // From the last candidate on, an event that was not fetched may come first.
-    const cutOff = candidates.length === most ? candidates.at(-1) : undefined;
-    const isCutShort = cutOff !== undefined && cutOff.earliest <= last;
-
-    const all = await loadOccurrences(db, candidates, isCutShort ? cutOff.earliest : last);
-    const found = all
-      .filter((each) => period.includes(each) && isWanted(each, search))
-      .filter((each) => !isCutShort || comesBefore(each, cutOff));
-
-    if (!isCutShort || found.length >= enough) {
-      return found.map((each) => ({ ...each, countsFor: period.countsFor }));
+    for (const atOneTime of groupByStart(wanted)) {
+      for (const { occurrence, site } of withoutRepeats(atOneTime)) {
+        const { parish, distanceKm } = site;
+        if (!occurrence.cancelled) soonest.push({ ...occurrence, parish, distanceKm, countsFor });
+      }
+      if (soonest.length >= enough) return soonest;
     }
   }
+  return soonest;
 }
 
-/** All that the candidates have at their churches, up to a wall time. */
-async function loadOccurrences(db: Database, candidates: Candidate[], last: string) {
-  const first = candidates[0]?.earliest;
-  if (first === undefined || first > last) return [];
+/** Takes in a start that may still be under way, with an hour more for a change of the clocks. */
+function withRunUp({ first, last }: Span, event: ScheduledEvent): Span {
+  return { first: addMinutes(first, -longestMinutesOf(event) - 60), last };
+}
 
-  const firsts = new Map<string, string>();
-  for (const { eventId, earliest } of candidates) {
-    if (!firsts.has(eventId)) firsts.set(eventId, earliest);
+/** Leaves out what is held at a church that is not among the sites. */
+function occurrencesAt(
+  sites: NearbySite[],
+  events: ScheduledEvent[],
+  spanOf: (event: ScheduledEvent) => Span,
+): Found[] {
+  const sitesById = new Map(sites.map((site) => [(site.church ?? site.parish).id, site]));
+  const churches = sites.flatMap(({ church }) => church ?? []);
+  const found: Found[] = [];
+
+  for (const event of events) {
+    for (const slot of expandSchedule(event, spanOf(event))) {
+      const site = sitesById.get(detailsOf(event, slot).churchId ?? event.parishId);
+      if (site) found.push({ occurrence: toOccurrence(event, slot, churches), site });
+    }
   }
-
-  const churches = candidates.flatMap(({ church }) => church ?? []);
-  const sites = new Map(candidates.map((each) => [each.church?.id ?? each.parish.id, each]));
-
-  const slots = await loadSlotsOfEvents(db, firsts, { first, last });
-
-  return slots.flatMap(({ event, slot }) => {
-    const site = sites.get(detailsOf(event, slot).churchId ?? event.parishId);
-    if (!site) return [];
-
-    const { parish, distanceKm, usualLanguage } = site;
-    return { ...toOccurrence(event, slot, churches), parish, distanceKm, usualLanguage };
-  });
+  return found;
 }
 
-function isWanted(
-  occurrence: NearbyOccurrence & Pick<Candidate, 'usualLanguage'>,
-  { category, language, after }: Search,
-): boolean {
-  if (occurrence.cancelled) return false;
+/** What staff cancelled stays for now, so that it hides another listing of the same Mass. */
+function isWanted({ occurrence, site }: Found, { category, language, after }: Search): boolean {
+  // Staff seldom name the language that everyone expects.
+  const usualLanguage = site.parish.region === 'PR' ? 'es' : 'en';
+
+  if (occurrence.cancelReason === 'triduum') return false;
   if (category && !countsAs(category, occurrence)) return false;
-  if (language && (occurrence.language ?? occurrence.usualLanguage) !== language) return false;
+  if (language && (occurrence.language ?? usualLanguage) !== language) return false;
 
   const canStillJoin =
     openToLatecomers.includes(occurrence.category) && new Date(occurrence.end) > after;
@@ -81,9 +96,14 @@ function isWanted(
   return canStillJoin || new Date(occurrence.start) >= after;
 }
 
-function comesBefore({ start, distanceKm }: NearbyOccurrence, candidate: Candidate): boolean {
-  const wallTime = start.slice(0, 16);
-  if (wallTime === candidate.earliest) return distanceKm < candidate.distanceKm;
+/** Soonest first, and within each group nearest first. */
+function groupByStart(found: Found[]): Found[][] {
+  const nearestFirst = found.toSorted(
+    (a, b) =>
+      a.site.distanceKm - b.site.distanceKm ||
+      a.occurrence.eventId.localeCompare(b.occurrence.eventId),
+  );
+  const groups = Map.groupBy(nearestFirst, ({ occurrence }) => Date.parse(occurrence.start));
 
-  return wallTime < candidate.earliest;
+  return [...groups].sort(([a], [b]) => a - b).map(([, group]) => group);
 }

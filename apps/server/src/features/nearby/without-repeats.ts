@@ -1,62 +1,40 @@
-import type { NearbyOccurrence } from '@parish/contract';
-import { sql } from 'kysely';
-import type { Database } from '../../db/database';
-import {
-  compareSites,
-  isOnePlace,
-  sameAreaKm,
-  siteColumns,
-  type Site,
-} from '../duplicates/likeness';
+import type { Occurrence } from '@parish/contract';
+import { compareSites, isOnePlace, sameAreaKm, type Site } from '../duplicates/likeness';
 import { compareNames, nameKeyOf } from '../duplicates/names';
 import { kmBetween } from '../parishes/place/gazetteer';
+import type { NearbySite } from './sites';
 
-interface Listing {
-  occurrence: NearbyOccurrence;
-  site: Site;
+export interface Found {
+  occurrence: Occurrence;
+  site: NearbySite;
+}
+
+interface Listing extends Found {
   nameKey: string;
   /** The name of the other church at which its location says that it is held. */
   hostKey: string | undefined;
-  /** The parishes that the publisher has said are not this one. */
-  distinctIds: string[];
 }
 
 /** Farther off, a church of the right name is likelier a namesake than a sister church. */
 const clusterKm = 10;
 
-/** Keeps one of each Mass that several parishes list, in the place of the first. */
-export async function withoutRepeats(db: Database, found: NearbyOccurrence[]) {
+/** Keeps one of each Mass that several parishes list. */
+export function withoutRepeats(atOneTime: Found[]): Found[] {
   const groups: [Listing, ...Listing[]][] = [];
 
-  for (const listing of await withSites(db, found)) {
+  for (const listing of atOneTime.map(toListing)) {
     const same = groups.find((group) => belongsIn(group, listing));
 
     if (same) same.push(listing);
     else groups.push([listing]);
   }
-  return groups.map((group) => bestOf(group).occurrence);
+  return groups.map(bestOf);
 }
 
-async function withSites(db: Database, found: NearbyOccurrence[]): Promise<Listing[]> {
-  const distinctIds = sql<string[]>`array(
-    select other_id from distinct_parishes where parish_id = parishes.id
-  )`;
-  const rows = await db
-    .selectFrom('parishes')
-    .select(['id', ...siteColumns, distinctIds.as('distinctIds')])
-    .where(sql<boolean>`id = any(${found.map(({ parishId }) => parishId)})`)
-    .execute();
-  const parishes = new Map(rows.map((row) => [row.id, row]));
+function toListing({ occurrence, site }: Found): Listing {
+  const hostKey = hostKeyOf(occurrence.location, site);
 
-  return found.flatMap((occurrence) => {
-    const parish = parishes.get(occurrence.parishId);
-    if (!parish) return [];
-
-    const site = occurrence.church ?? parish;
-    const names = { nameKey: nameKeyOf(site.name), hostKey: hostKeyOf(occurrence.location, site) };
-
-    return { occurrence, site, ...names, distinctIds: parish.distinctIds };
-  });
+  return { occurrence, site, nameKey: nameKeyOf(site.name), hostKey };
 }
 
 /** "St. Joseph Chapel" is a side chapel, and not the St. Joseph's down the road. */
@@ -69,13 +47,13 @@ function hostKeyOf(location: string | null, site: Site): string | undefined {
 /** What one parish lists twice is two things, such as a Mass in the church and one in the hall. */
 function belongsIn(group: Listing[], listing: Listing): boolean {
   return (
-    group.some((other) => isSameTime(listing, other) && isSamePlace(listing, other)) &&
+    group.some((other) => isSameKind(listing, other) && isSamePlace(listing, other)) &&
     group.every((other) => other.occurrence.parishId !== listing.occurrence.parishId)
   );
 }
 
-function isSameTime({ occurrence: a }: Listing, { occurrence: b }: Listing): boolean {
-  if (a.start !== b.start || a.category !== b.category) return false;
+function isSameKind({ occurrence: a }: Listing, { occurrence: b }: Listing): boolean {
+  if (a.category !== b.category) return false;
   if (a.language && b.language && a.language !== b.language) return false;
 
   return a.category !== 'event' || a.title === b.title;
@@ -83,7 +61,7 @@ function isSameTime({ occurrence: a }: Listing, { occurrence: b }: Listing): boo
 
 function isSamePlace(a: Listing, b: Listing): boolean {
   if (isHeldAt(a, b) || isHeldAt(b, a)) return true;
-  if (a.distinctIds.includes(b.occurrence.parishId)) return false;
+  if (a.site.distinctIds.includes(b.occurrence.parishId)) return false;
 
   return kmBetween(a.site, b.site) <= sameAreaKm && isOnePlace(compareSites(a.site, b.site));
 }
@@ -96,12 +74,13 @@ function isHeldAt({ hostKey, site }: Listing, host: Listing): boolean {
   return km <= clusterKm || samePhone;
 }
 
-/** The listing of the church itself. Of two such, one that staff confirmed, or one with a language. */
+/** The listing of the church itself. Of two such, the staff's word, or else one with a language. */
 function bestOf(group: [Listing, ...Listing[]]): Listing {
   const own = group.filter((listing) => !group.some((host) => isHeldAt(listing, host)));
 
   return (
-    own.find(({ occurrence }) => occurrence.parish.timesConfirmedAt) ??
+    own.find(({ occurrence }) => occurrence.cancelled) ??
+    own.find(({ site }) => site.parish.timesConfirmedAt) ??
     own.find(({ occurrence }) => occurrence.language) ??
     own[0] ??
     group[0]

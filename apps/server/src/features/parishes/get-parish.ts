@@ -2,21 +2,20 @@ import type { StaffParish } from '@parish/contract/office';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
-import { prepare, type Given } from '../../db/prepared';
 import { Refusal } from '../../refusal';
 import { selectChurches } from '../churches/churches';
 import { parishColumns } from './columns';
 
-const loadParish = prepare((db, given: Given<{ id: string; now: Date }>) => {
-  const churches = selectChurches(db).where('parishId', '=', given('id'));
+export async function getParish({ db, clock }: Context, id: string): Promise<StaffParish> {
+  const churches = selectChurches(db).where('parishId', '=', id);
   const confirmedDays = sql<string[]>`array(
     select date::text from confirmed_days
-    where parish_id = parishes.id and date >= ${given('now')}::timestamptz - interval '2 days'
+    where parish_id = parishes.id and date >= ${clock.now()}::timestamptz - interval '2 days'
   )`;
   const standingNotes = db
     .selectFrom('standingNotes')
     .select(['category', 'text'])
-    .where('parishId', '=', given('id'))
+    .where('parishId', '=', id)
     .orderBy('position');
   const hasStaff = sql<boolean>`exists (select from grants where parish_id = parishes.id)`;
 
@@ -27,19 +26,15 @@ const loadParish = prepare((db, given: Given<{ id: string; now: Date }>) => {
       and (rrule is not null or to_char(local_start, 'Dy') = 'Sun')
   )`;
 
-  return db
+  const parish = await db
     .selectFrom('parishes')
     .select([...parishColumns, 'positionGiven', 'closedAt', 'version'])
     .select(['timesConfirmedAt', 'timesListedAt'])
     .select([jsonArrayFrom(churches).as('churches'), confirmedDays.as('confirmedDays')])
     .select(jsonArrayFrom(standingNotes).as('standingNotes'))
     .select([hasStaff.as('hasStaff'), massTimesUnknown.as('massTimesUnknown')])
-    .where('id', '=', given('id'));
-});
-
-export async function getParish({ db, clock }: Context, id: string): Promise<StaffParish> {
-  const [parish] = await loadParish(db, { id, now: clock.now() });
-  if (!parish) throw new Refusal('not_found', 'No parish has this id');
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'No parish has this id'));
 
   return {
     ...parish,

@@ -1,8 +1,7 @@
 import type { StaffRole } from '@parish/contract';
-import { isExpression } from 'kysely';
+import type { Expression } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { prepare, type Given, type Operand } from '../../db/prepared';
 import { createToken, hashToken } from './tokens';
 
 const day = 24 * 60 * 60 * 1000;
@@ -30,8 +29,15 @@ export async function startSession({ db, clock }: Context, userId: string): Prom
   return token;
 }
 
-function selectSession(db: Database, tokenHash: Operand<string>, parishId: Operand<string | null>) {
-  return db
+export async function resumeSession(
+  context: Context,
+  token: string,
+  parishId: Expression<string> | string | null,
+): Promise<Caller | undefined> {
+  const { db, clock } = context;
+  const now = clock.now();
+
+  const session = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('grants', (join) =>
@@ -39,25 +45,8 @@ function selectSession(db: Database, tokenHash: Operand<string>, parishId: Opera
     )
     .select(['sessions.userId', 'tokenHash as sessionTokenHash', 'expiresAt'])
     .select(['users.isPublisher', 'grants.role'])
-    .where('tokenHash', '=', tokenHash);
-}
-
-const loadSession = prepare((db, given: Given<{ tokenHash: string; parishId: string | null }>) =>
-  selectSession(db, given('tokenHash'), given('parishId')),
-);
-
-export async function resumeSession(
-  context: Context,
-  token: string,
-  parishId: Operand<string> | null,
-): Promise<Caller | undefined> {
-  const { db, clock } = context;
-  const now = clock.now();
-
-  const tokenHash = hashToken(token);
-  const [session] = isExpression(parishId)
-    ? await selectSession(db, tokenHash, parishId).execute()
-    : await loadSession(db, { tokenHash, parishId });
+    .where('tokenHash', '=', hashToken(token))
+    .executeTakeFirst();
   if (!session) return undefined;
 
   const { expiresAt, ...caller } = session;
