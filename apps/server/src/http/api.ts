@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
 import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
@@ -11,7 +10,7 @@ import { checkInput } from './input';
 import { allowEmptyJsonBodies } from './json-body';
 import { publishOpenApi } from './openapi';
 import { serializeOutput } from './output';
-import { cacheReplies } from './reply-cache';
+import { cacheReplies, hashForEtag } from './reply-cache';
 import { logRequests } from './request-log';
 import { addSecurityHeaders } from './security-headers';
 
@@ -26,7 +25,7 @@ export async function createApi(context: Context) {
     trustProxy: settings.TRUSTED_PROXIES,
     frameworkErrors: sendError,
     clientErrorHandler: sendConnectionError,
-    // An upload that has stalled must give its room back.
+    // Release a stalled upload's share of the limit.
     requestTimeout: 10 * 60_000,
     // The database stays open until the last reply, so a request during shutdown can be served.
     return503OnClosing: false,
@@ -37,10 +36,7 @@ export async function createApi(context: Context) {
   api.setErrorHandler(sendError);
   api.setNotFoundHandler(sendNoSuchRoute);
 
-  // The cache goes first: it answers before any other work, exempts its routes from the limit,
-  // and must see a reply's body before the ETag plugin empties it for a 304.
   cacheReplies(api, context.clock);
-
   allowEmptyJsonBodies(api);
   enforceAccessRules(api, context);
   logRequests(api);
@@ -57,7 +53,7 @@ export async function createApi(context: Context) {
       'x-ratelimit-reset': false,
     },
   });
-  await api.register(etag, { hashFn: (body) => hash('sha1', body, 'base64') });
+  await api.register(etag, { hashFn: hashForEtag });
 
   await publishOpenApi(api);
 

@@ -1,68 +1,74 @@
-import { createHash } from 'node:crypto';
-import type { FastifyInstance } from 'fastify';
+import { hash } from 'node:crypto';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { forHalfAMinute } from '../cache-life';
 import type { Clock } from '../clock';
 
+interface CachedReply {
+  /** All that the reply depends on within its route. With a version here, a change shows at once. */
+  key: unknown[];
+  /** An object is checked against the route's schema and sent as JSON. */
+  load: () => Promise<object | string> | object;
+  headers?: Record<string, string>;
+}
+
 declare module 'fastify' {
-  interface FastifyContextConfig {
-    /** Serves the route from memory. Its reply must depend on nothing in the request but the URL. */
-    cached?: boolean;
+  interface FastifyReply {
+    /** For a reply that is the same for everyone. Requests that come together share one `load`. */
+    sendCached: (cached: CachedReply) => Promise<void>;
   }
 }
 
-// With the half minute in memory, this stays under the minute within which an edit must show.
-const secondsInCdn = 25;
+/** With the half minute in memory, this stays under the minute within which an edit must show. */
+export const cdnHeaders = { 'cache-control': 'public, max-age=25, stale-if-error=86400' };
 
-const maxBytes = 32 * 1024 * 1024;
+/** For what a whole congregation asks for at once, from one address: no rate limit, and no log line. */
+export const busyRoute = {
+  config: { access: 'anyone', rateLimit: false },
+  logLevel: 'warn',
+} as const;
 
-interface SavedReply {
-  headers: Record<string, string>;
-  body: Buffer;
+export function hashForEtag(body: string | Uint8Array): string {
+  return hash('sha1', body, 'base64');
 }
 
 export function cacheReplies(api: FastifyInstance, clock: Clock): void {
-  const replies = new LRUCache<string, SavedReply>({
-    max: 5_000,
-    maxSize: maxBytes,
-    sizeCalculation: ({ body }, url) => body.length + url.length,
-    ...forHalfAMinute(clock),
+  const replies = new LRUCache<
+    string,
+    { body: Uint8Array; etag: string },
+    () => Promise<Uint8Array>
+  >({
+    max: 20_000,
+    maxSize: 64 * 1024 * 1024,
+    maxEntrySize: 4 * 1024 * 1024,
+    sizeCalculation: ({ body }, key) => body.length + key.length,
+    ttl: 30_000,
+    ttlResolution: 0,
+    perf: { now: () => clock.now().getTime() },
+    // A reply that is evicted while it loads still goes to those who wait for it.
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context: write }) => {
+      const body = await write();
+
+      return { body, etag: `"${hashForEtag(body)}"` };
+    },
   });
 
-  api.addHook('onRoute', ({ url, config }) => {
-    if (!config?.cached) return;
-    if (config.access !== 'anyone') throw new Error(`${url} is private, so it cannot be cached`);
+  api.decorateReply('sendCached', async function ({ key, load, headers }: CachedReply) {
+    const { body, etag } = await replies.forceFetch(JSON.stringify([this.routeOptions.url, key]), {
+      context: async () => bytesOf(this, await load()),
+    });
 
-    config.rateLimit = false;
-  });
-
-  api.addHook('preParsing', (request, reply, _body, next) => {
-    const saved = request.routeOptions.config.cached && replies.get(request.url);
-
-    if (saved) void reply.headers(saved.headers).send(saved.body);
-    else next();
-  });
-
-  api.addHook('onSend', (request, reply, payload, next) => {
-    // A reply that was just serialised is a string. One that came from memory is a Buffer.
-    const isNew = reply.statusCode === 200 && typeof payload === 'string';
-
-    if (isNew && request.routeOptions.config.cached) {
-      const saved = toSavedReply(payload);
-      replies.set(request.url, saved);
-      void reply.headers(saved.headers);
-    }
-    next();
+    await this.headers({
+      'content-type': 'application/json; charset=utf-8',
+      etag,
+      ...headers,
+    }).send(body);
   });
 }
 
-function toSavedReply(json: string): SavedReply {
-  return {
-    body: Buffer.from(json),
-    headers: {
-      'content-type': 'application/json; charset=utf-8',
-      'cache-control': `public, max-age=${secondsInCdn}, stale-if-error=86400`,
-      etag: `"${createHash('sha256').update(json).digest('base64url')}"`,
-    },
-  };
+function bytesOf(reply: FastifyReply, content: object | string): Uint8Array {
+  if (content instanceof Uint8Array) return content;
+
+  const text = typeof content === 'string' ? content : reply.serialize(content);
+  return typeof text === 'string' ? Buffer.from(text) : new Uint8Array(text);
 }

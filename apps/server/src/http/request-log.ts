@@ -6,12 +6,10 @@ import type { FastifyInstance } from 'fastify';
  */
 export function logRequests(api: FastifyInstance): void {
   api.addHook('onResponse', (request, reply, next) => {
-    const { url, config } = request.routeOptions;
+    const route = request.routeOptions.url;
+    const ms = Math.round(reply.elapsedTime);
 
-    if (!config.cached) {
-      const ms = Math.round(reply.elapsedTime);
-      request.log.info({ method: request.method, route: url, status: reply.statusCode, ms });
-    }
+    request.log.info({ method: request.method, route, status: reply.statusCode, ms });
     next();
   });
 }

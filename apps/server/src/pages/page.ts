@@ -29,13 +29,25 @@ const contentSecurityPolicy = [
   "frame-ancestors 'none'",
 ].join('; ');
 
+const pageHeaders = {
+  'content-type': 'text/html; charset=utf-8',
+  'content-security-policy': contentSecurityPolicy,
+  vary: 'accept-language',
+};
+
 export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
   return reply
-    .type('text/html; charset=utf-8')
-    .header('content-security-policy', contentSecurityPolicy)
-    .header('cache-control', page.preview ? 'no-cache' : 'no-store')
-    .header('vary', 'accept-language')
+    .headers({ ...pageHeaders, 'cache-control': page.preview ? 'no-cache' : 'no-store' })
     .send(String(layOut(page)));
+}
+
+/** For a page that is the same for everyone. `key` is as for `sendCached`. */
+export function sendCachedPage(reply: FastifyReply, key: unknown[], write: () => Promise<Page>) {
+  return reply.sendCached({
+    key,
+    headers: { ...pageHeaders, 'cache-control': 'no-cache' },
+    load: async () => String(layOut(await write())),
+  });
 }
 
 function layOut({ title, body, language = 'en', masthead, colour, preview }: Page): SafeHtml {

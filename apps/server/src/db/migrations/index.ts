@@ -29,6 +29,7 @@ import * as directoryNames from './027-directory-names';
 import * as claims from './028-claims';
 import * as duplicates from './029-duplicates';
 import * as plainEventIndexes from './030-plain-event-indexes';
+import * as parishVersions from './031-parish-versions';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -62,4 +63,5 @@ export const migrations: Record<string, Migration> = {
   '028-claims': claims,
   '029-duplicates': duplicates,
   '030-plain-event-indexes': plainEventIndexes,
+  '031-parish-versions': parishVersions,
 };

@@ -6,7 +6,6 @@ import type { Bulletins } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import { recordActivity } from '../activity/record-activity';
 import { getBulletin } from './read-bulletins';
-import { advanceListVersion } from './versions';
 
 /** Runs a change in a transaction. One bulletin's changes take turns, and each sees the last. */
 export function changeBulletin<Result>(
@@ -30,7 +29,7 @@ export function checkVersion(bulletin: Bulletin, version: number): void {
 
 export async function writeNextVersion(
   context: Context,
-  { id, parishId, version }: Bulletin,
+  { id, version }: Bulletin,
   columns: Updateable<Bulletins>,
 ): Promise<Bulletin> {
   await context.db
@@ -38,7 +37,6 @@ export async function writeNextVersion(
     .set({ ...columns, version: version + 1, updatedAt: context.clock.now() })
     .where('id', '=', id)
     .execute();
-  await advanceListVersion(context.db, parishId);
 
   return getBulletin(context, id);
 }

@@ -35,6 +35,16 @@ export async function getBulletin({ db }: Context, id: string): Promise<Bulletin
   return { ...toSummary(row), blocks: row.blocks };
 }
 
+export async function isPublished(db: Database, id: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('bulletins')
+    .select('publishedAt')
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+  return Boolean(row?.publishedAt);
+}
+
 export async function getPublishedBulletin(context: Context, id: string): Promise<Bulletin> {
   const bulletin = await getBulletin(context, id);
   if (bulletin.status !== 'published') throw noSuchBulletin();

@@ -2,19 +2,17 @@ import { BulletinReply, Bulletins, IdParams, PageQuery } from '@parish/contract'
 import type { Context } from '../../context';
 import { optionalCallerOf } from '../../http/access';
 import type { Api } from '../../http/api';
+import { loadParishVersions } from '../parishes/versions';
 import {
   getBulletin,
   getPublishedBulletin,
+  isPublished,
   listBulletins,
   noSuchBulletin,
   parishOfBulletin,
 } from './read-bulletins';
-import { listVersion, publishedVersion } from './versions';
-import { createWrittenReplies } from './written-replies';
 
 export function bulletinReaderRoutes(api: Api, context: Context): void {
-  const replies = createWrittenReplies(context.clock);
-
   api.get(
     '/v1/parishes/:id/bulletins',
     {
@@ -26,13 +24,11 @@ export function bulletinReaderRoutes(api: Api, context: Context): void {
         response: { 200: Bulletins },
       },
     },
-    async ({ params: { id }, query: { cursor } }, reply) => {
-      const version = await listVersion(context.db, id);
-
-      await replies.send(reply, `list ${version} ${cursor ?? 'first'} ${id}`, async () =>
-        Bulletins.parse(await listBulletins(context, id, { cursor, withDrafts: false })),
-      );
-    },
+    async ({ params: { id }, query: { cursor } }, reply) =>
+      reply.sendCached({
+        key: [id, cursor, await loadParishVersions(context.db, [id])],
+        load: () => listBulletins(context, id, { cursor, withDrafts: false }),
+      }),
   );
 
   api.get(
@@ -47,12 +43,13 @@ export function bulletinReaderRoutes(api: Api, context: Context): void {
     },
     async (request, reply) => {
       const { id } = request.params;
-      const version = await publishedVersion(context.db, id);
+      const { db } = context;
 
-      if (version) {
-        return replies.send(reply, `edition ${version}`, async () =>
-          BulletinReply.parse(await getPublishedBulletin(context, id)),
-        );
+      if (await isPublished(db, id)) {
+        return reply.sendCached({
+          key: [id, await loadParishVersions(db, [parishOfBulletin(db, id)])],
+          load: () => getPublishedBulletin(context, id),
+        });
       }
 
       const caller = await optionalCallerOf(context, request, reply);

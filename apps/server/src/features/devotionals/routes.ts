@@ -10,6 +10,7 @@ import {
 } from '@parish/contract';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { busyRoute, cdnHeaders } from '../../http/reply-cache';
 import { getDevotional, startingPoint } from './get-devotional';
 import { deleteDevotional, listDevotionals, saveDevotional } from './written-devotionals';
 
@@ -17,7 +18,7 @@ export function devotionalRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/devotionals/:date',
     {
-      config: { access: 'anyone', cached: true },
+      ...busyRoute,
       schema: {
         summary: 'The devotional of a day that has begun somewhere',
         params: DateParams,
@@ -25,7 +26,12 @@ export function devotionalRoutes(api: Api, context: Context): void {
         response: { 200: Devotional },
       },
     },
-    ({ params, query }) => getDevotional(context, params.date, query),
+    ({ params, query }, reply) =>
+      reply.sendCached({
+        key: [params, query],
+        headers: cdnHeaders,
+        load: () => getDevotional(context, params.date, query),
+      }),
   );
 
   api.get(

@@ -39,7 +39,7 @@ export const combinedTables: (keyof DB)[] = [
 ];
 
 /** These mean nothing without the parish's staff, and go with it. */
-export const droppedTables: (keyof DB)[] = ['bulletinLists', 'checklists'];
+export const droppedTables: (keyof DB)[] = ['checklists'];
 
 const kindsOfStaffWork = [
   ...Object.entries(staffTables).map(

@@ -1,6 +1,5 @@
 import type { Occurrence, OccurrencesQuery } from '@parish/contract';
 import type { Context } from '../../context';
-import { currentParishIds } from '../parishes/former-ids';
 import { listOccurrences } from './list-occurrences';
 
 /**
@@ -10,8 +9,8 @@ import { listOccurrences } from './list-occurrences';
 export async function listAsAsked(
   context: Context,
   query: OccurrencesQuery,
+  parishIds: string[],
 ): Promise<Occurrence[]> {
-  const parishIds = await currentParishIds(context.db, query.parishIds);
   const occurrences = await listOccurrences(context, { ...query, parishIds });
 
   for (const occurrence of occurrences) {

@@ -1,6 +1,8 @@
 import { Occurrences, OccurrencesQuery } from '@parish/contract';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { currentParishIds } from '../parishes/former-ids';
+import { loadParishVersions } from '../parishes/versions';
 import { dayRoutes } from './day-routes';
 import { listAsAsked } from './list-as-asked';
 import { occurrenceRoutes } from './occurrence-routes';
@@ -17,7 +19,14 @@ export function eventRoutes(api: Api, context: Context): void {
         response: { 200: Occurrences },
       },
     },
-    async ({ query }) => ({ occurrences: await listAsAsked(context, query) }),
+    async ({ query }, reply) => {
+      const parishIds = await currentParishIds(context.db, query.parishIds);
+
+      return reply.sendCached({
+        key: [query, await loadParishVersions(context.db, parishIds)],
+        load: async () => ({ occurrences: await listAsAsked(context, query, parishIds) }),
+      });
+    },
   );
 
   seriesRoutes(api, context);

@@ -1,26 +1,22 @@
 import { IdParams } from '@parish/contract';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
-import { createFeedCache } from './feed-cache';
+import { cdnHeaders } from '../../http/reply-cache';
+import { loadParishVersions } from '../parishes/versions';
+import { writeFeed } from './write-feed';
 
 export function parishFeedRoutes(api: Api, context: Context): void {
-  const feeds = createFeedCache(context);
-
   api.get(
     '/v1/parishes/:id/calendar.ics',
     {
       config: { access: 'anyone' },
       schema: { summary: "A parish's coming year, as an iCalendar feed", params: IdParams },
     },
-    async ({ params }, reply) => {
-      const { body, etag } = await feeds.get(params.id);
-
-      void reply.headers({
-        'content-type': 'text/calendar; charset=utf-8',
-        'cache-control': 'public, max-age=25, stale-if-error=86400',
-        etag,
-      });
-      return body;
-    },
+    async ({ params: { id } }, reply) =>
+      reply.sendCached({
+        key: [id, await loadParishVersions(context.db, [id])],
+        headers: { ...cdnHeaders, 'content-type': 'text/calendar; charset=utf-8' },
+        load: () => writeFeed(context, id),
+      }),
   );
 }

@@ -4,13 +4,11 @@ import type { Api } from '../../http/api';
 import { withFileBodies } from '../../http/file-body';
 import { Refusal } from '../../refusal';
 import { storeImage } from './store-image';
-import { createVariantCache } from './variant-cache';
+import { getVariant } from './variants';
 
 const uploadsPerMinute = 60;
 
 export function imageRoutes(api: Api, context: Context): void {
-  const variants = createVariantCache(context);
-
   api.get(
     '/v1/images/:id',
     {
@@ -22,17 +20,16 @@ export function imageRoutes(api: Api, context: Context): void {
         querystring: ImageQuery,
       },
     },
-    async ({ params, query }, reply) => {
-      const variant = await variants.get(params.id, query.width);
-
-      void reply.headers({
-        'content-type': 'image/webp',
-        'cache-control': 'public, max-age=31536000, immutable',
-        'cross-origin-resource-policy': 'cross-origin',
-        etag: `"${params.id}-${query.width}"`,
-      });
-      return variant;
-    },
+    ({ params, query }, reply) =>
+      reply.sendCached({
+        key: [params, query],
+        headers: {
+          'content-type': 'image/webp',
+          'cache-control': 'public, max-age=31536000, immutable',
+          'cross-origin-resource-policy': 'cross-origin',
+        },
+        load: () => getVariant(context, params.id, query.width),
+      }),
   );
 
   withFileBodies(api, { megabytes: limits.imageMegabytes, noun: 'picture' }, (scope) =>

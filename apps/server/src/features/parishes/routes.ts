@@ -10,6 +10,7 @@ import type { Api } from '../../http/api';
 import { createParish } from './create-parish';
 import { getParish } from './get-parish';
 import { searchParishes } from './search/search-parishes';
+import { loadParishVersions } from './versions';
 
 export function parishRoutes(api: Api, context: Context): void {
   api.get(
@@ -31,7 +32,11 @@ export function parishRoutes(api: Api, context: Context): void {
       config: { access: 'anyone' },
       schema: { summary: 'One parish', params: IdParams, response: { 200: Parish } },
     },
-    ({ params }) => getParish(context, params.id),
+    async ({ params: { id } }, reply) =>
+      reply.sendCached({
+        key: [id, await loadParishVersions(context.db, [id])],
+        load: () => getParish(context, id),
+      }),
   );
 
   api.post(

@@ -2,6 +2,7 @@ import { Done, IdParams, Prayers, PrayersQuery, StarredPrayers } from '@parish/c
 import type { Context } from '../../context';
 import { callerOf } from '../../http/access';
 import type { Api } from '../../http/api';
+import { busyRoute, cdnHeaders } from '../../http/reply-cache';
 import { listPrayers } from './list-prayers';
 import { listStars, starPrayer, unstarPrayer } from './stars';
 
@@ -9,14 +10,19 @@ export function prayerRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/prayers',
     {
-      config: { access: 'anyone', cached: true },
+      ...busyRoute,
       schema: {
         summary: 'All prayers, in alphabetical order',
         querystring: PrayersQuery,
         response: { 200: Prayers },
       },
     },
-    async ({ query }) => ({ prayers: await listPrayers(context, query.language) }),
+    ({ query }, reply) =>
+      reply.sendCached({
+        key: [query],
+        headers: cdnHeaders,
+        load: async () => ({ prayers: await listPrayers(context, query.language) }),
+      }),
   );
 
   api.get(

@@ -4,8 +4,10 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { browserLanguageOf } from '../../pages/browser-language';
-import { sendPage } from '../../pages/page';
+import { sendCachedPage, sendPage } from '../../pages/page';
 import { Refusal } from '../../refusal';
+import { parishOfBulletin } from '../bulletins/read-bulletins';
+import { loadParishVersions } from '../parishes/versions';
 import { bulletinPage } from './bulletin-page';
 import { missingPage } from './missing-page';
 import { parishPage } from './parish-page';
@@ -39,9 +41,12 @@ export function publicPageRoutes(api: Api, context: Context): void {
 
     api.get(path, { config, schema }, async (request, reply) => {
       const language = request.query.language ?? browserLanguageOf(request);
+      const { id } = request.params;
+      const parishId = subject === 'parish' ? id : parishOfBulletin(context.db, id);
+      const key = [id, language, await loadParishVersions(context.db, [parishId])];
 
       try {
-        return await sendPage(reply, await write(context, request.params.id, language));
+        return await sendCachedPage(reply, key, () => write(context, id, language));
       } catch (error) {
         if (!(error instanceof Refusal && error.code === 'not_found')) throw error;
 

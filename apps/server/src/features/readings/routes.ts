@@ -7,13 +7,14 @@ import {
 } from '@parish/contract';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { busyRoute, cdnHeaders } from '../../http/reply-cache';
 import { getReadings, listReadings } from './get-readings';
 
 export function readingRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/readings/:date',
     {
-      config: { access: 'anyone', cached: true },
+      ...busyRoute,
       schema: {
         summary: 'The readings of each Mass of a day',
         params: DateParams,
@@ -21,19 +22,29 @@ export function readingRoutes(api: Api, context: Context): void {
         response: { 200: DayReadings },
       },
     },
-    ({ params, query }) => getReadings(context, params.date, query),
+    ({ params, query }, reply) =>
+      reply.sendCached({
+        key: [params, query],
+        headers: cdnHeaders,
+        load: () => getReadings(context, params.date, query),
+      }),
   );
 
   api.get(
     '/v1/readings',
     {
-      config: { access: 'anyone', cached: true },
+      ...busyRoute,
       schema: {
         summary: 'The readings of a run of days, for a phone to save',
         querystring: ReadingsRangeQuery,
         response: { 200: ReadingsRange },
       },
     },
-    async ({ query }) => ({ days: await listReadings(context, query) }),
+    ({ query }, reply) =>
+      reply.sendCached({
+        key: [query],
+        headers: cdnHeaders,
+        load: async () => ({ days: await listReadings(context, query) }),
+      }),
   );
 }
