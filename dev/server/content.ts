@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Context } from '@parish/server/context';
-import { importContent } from '@parish/server/features/content/import-content';
+import { importContent } from '@parish/server/features/library/content-folder/import-content';
 import { Refusal } from '@parish/server/refusal';
 import { SettingsError } from '@parish/server/settings';
 import { loadDrawnCovers } from './covers/drawn-covers';

@@ -2,7 +2,11 @@
 import { createRequire } from 'node:module';
 import { books, type BibleVerse, type BookId } from '@parish/liturgy/scripture';
 import type { Database } from '@parish/server/db/database';
-import { hasBible, storeBible, type Bible } from '@parish/server/features/bible/store-bible';
+import {
+  hasBible,
+  storeBible,
+  type Bible,
+} from '@parish/server/features/library/bible/store-bible';
 
 /** The package gives a book as a flat list of pieces of text and the breaks between them. */
 type Piece =

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { readContacts } from '@parish/server/features/contacts/read-contacts';
+import { readContacts } from '@parish/server/features/people/contacts/read-contacts';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 import { csv, xlsx } from '../support/spreadsheets';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { readSchedule } from '@parish/server/features/written-schedule/read-schedule';
+import { readSchedule } from '@parish/server/features/schedule/written-schedule/read-schedule';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { referencePath } from './reference-table';

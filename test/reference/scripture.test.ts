@@ -1,9 +1,9 @@
 import { cutPassage, parseCitation } from '@parish/liturgy/scripture';
 import { languages, type Language } from '@parish/liturgy/vocabulary';
-import { adaptForLiturgy } from '@parish/server/features/bible/adapt-for-liturgy';
-import { readBibleFolder } from '@parish/server/features/bible/read-bible-folder';
-import { listedWords, sungWordsIn } from '@parish/server/features/bible/sung-words';
-import { lectionaryPassages } from '@parish/server/features/readings/lectionary-passages';
+import { adaptForLiturgy } from '@parish/server/features/library/bible/adapt-for-liturgy';
+import { readBibleFolder } from '@parish/server/features/library/bible/read-bible-folder';
+import { listedWords, sungWordsIn } from '@parish/server/features/library/bible/sung-words';
+import { lectionaryPassages } from '@parish/server/features/library/readings/lectionary-passages';
 import { expect, test } from 'vitest';
 import { referencePath } from './reference-table';
 

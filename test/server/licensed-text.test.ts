@@ -1,6 +1,6 @@
-import { importLicensedText } from '@parish/server/features/readings/import-licensed-text';
-import { lectionaryPassages } from '@parish/server/features/readings/lectionary-passages';
-import { licensedTextTemplate } from '@parish/server/features/readings/licensed-text-file';
+import { importLicensedText } from '@parish/server/features/library/readings/import-licensed-text';
+import { lectionaryPassages } from '@parish/server/features/library/readings/lectionary-passages';
+import { licensedTextTemplate } from '@parish/server/features/library/readings/licensed-text-file';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../support/test-server';
 

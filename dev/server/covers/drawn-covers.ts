@@ -1,7 +1,11 @@
 import type { Season } from '@parish/liturgy/vocabulary';
 import type { Context } from '@parish/server/context';
-import { changeLibrary, saveArtwork, type NewArtwork } from '@parish/server/features/art/library';
-import { storeImage } from '@parish/server/features/images/store-image';
+import {
+  changeLibrary,
+  saveArtwork,
+  type NewArtwork,
+} from '@parish/server/features/library/art/library';
+import { storeImage } from '@parish/server/features/library/images/store-image';
 import sharp from 'sharp';
 import { emblems } from './emblems';
 import { roseWindow, type Glass } from './rose-window';

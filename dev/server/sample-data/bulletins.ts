@@ -3,11 +3,11 @@ import { calendarDay } from '@parish/liturgy/calendar';
 import { addDays, daysBetween, sundayOnOrBefore } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '@parish/server/context';
-import { listArt } from '@parish/server/features/art/library';
-import { createBulletin } from '@parish/server/features/bulletins/edit-bulletins';
-import { publishBulletin } from '@parish/server/features/bulletins/publish-bulletin';
-import { listOccurrences } from '@parish/server/features/events/list-occurrences';
-import { getParish } from '@parish/server/features/parishes/get-parish';
+import { listArt } from '@parish/server/features/library/art/library';
+import { createBulletin } from '@parish/server/features/bulletins/editions/edit-bulletins';
+import { publishBulletin } from '@parish/server/features/bulletins/editions/publish-bulletin';
+import { listOccurrences } from '@parish/server/features/schedule/events/list-occurrences';
+import { getParish } from '@parish/server/features/parishes/details/get-parish';
 import { rotated, sampleBlocks } from './bulletin-blocks';
 
 // The other parishes have none, which shows the empty state.

@@ -1,12 +1,12 @@
 import { addDays, datesBetween, dayOfWeek } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '@parish/server/context';
-import { getCalendarDay } from '@parish/server/features/calendar/get-calendar-day';
-import { startingPoint } from '@parish/server/features/devotionals/get-devotional';
+import { getCalendarDay } from '@parish/server/features/library/calendar/get-calendar-day';
+import { startingPoint } from '@parish/server/features/library/devotionals/get-devotional';
 import {
   listDevotionals,
   saveDevotional,
-} from '@parish/server/features/devotionals/written-devotionals';
+} from '@parish/server/features/library/devotionals/written-devotionals';
 import { themeOf, type Theme } from './devotional-themes';
 import { weekOfDevotionals } from './devotional-wording';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '@parish/server/context';
-import { sendMessage } from '@parish/server/features/messages/send-message';
+import { sendMessage } from '@parish/server/features/messaging/messages/send-message';
 import { sampleAccounts } from './people';
 
 const messages = [

@@ -1,12 +1,12 @@
 import type { Context } from '@parish/server/context';
-import { updateUser } from '@parish/server/features/accounts/profile';
-import { reserveAccount } from '@parish/server/features/accounts/reserve-account';
-import { answerChecklist } from '@parish/server/features/checklist/checklist';
-import { addFavorite } from '@parish/server/features/favorites/favorites';
-import { createGroup } from '@parish/server/features/groups/groups';
-import { setMembership } from '@parish/server/features/groups/memberships';
-import { saveGrant } from '@parish/server/features/staff/grants';
-import { addPublisher } from '@parish/server/features/staff/publishers';
+import { updateUser } from '@parish/server/features/people/accounts/profile';
+import { reserveAccount } from '@parish/server/features/people/accounts/reserve-account';
+import { answerChecklist } from '@parish/server/features/people/checklist/checklist';
+import { addFavorite } from '@parish/server/features/people/favorites/favorites';
+import { createGroup } from '@parish/server/features/people/groups/groups';
+import { setMembership } from '@parish/server/features/people/groups/memberships';
+import { saveGrant } from '@parish/server/features/people/staff/grants';
+import { addPublisher } from '@parish/server/features/people/staff/publishers';
 import { addSampleQueues } from './queues';
 
 export const sampleAccounts = {

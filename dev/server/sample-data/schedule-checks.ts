@@ -1,6 +1,6 @@
 import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '@parish/server/context';
-import { addEvent } from '@parish/server/features/events/add-event';
+import { addEvent } from '@parish/server/features/schedule/events/add-event';
 
 /** Every parish has lately confirmed its times but the sample staff's, which has two things to check. */
 export async function addSampleChecks(context: Context): Promise<void> {

@@ -1,6 +1,6 @@
 // Shorthand for writing a schedule. Everything recurs without end, so the samples never go stale.
 import { toWallTime, type EventCategory, type NewEvent } from '@parish/contract';
-import { startsWithin } from '@parish/server/features/events/recurrence';
+import { startsWithin } from '@parish/server/features/schedule/events/recurrence';
 
 export type SampleEvent = NewEvent & { sometimesCancelled?: boolean };
 

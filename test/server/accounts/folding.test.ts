@@ -1,4 +1,4 @@
-import { foldedTables } from '@parish/server/features/accounts/fold-account';
+import { foldedTables } from '@parish/server/features/people/accounts/fold-account';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';

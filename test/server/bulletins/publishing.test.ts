@@ -1,4 +1,4 @@
-import { publishBulletin } from '@parish/server/features/bulletins/publish-bulletin';
+import { publishBulletin } from '@parish/server/features/bulletins/editions/publish-bulletin';
 import { expect, test } from 'vitest';
 import { startMessagingServer } from '../messages/messaging-server';
 

@@ -1,6 +1,6 @@
 import { limits, NewBulletin } from '@parish/contract';
-import { readEdition } from '@parish/server/features/word-import/read-edition';
-import { openWordFile } from '@parish/server/features/word-import/word-file';
+import { readEdition } from '@parish/server/features/bulletins/word-import/read-edition';
+import { openWordFile } from '@parish/server/features/bulletins/word-import/word-file';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {

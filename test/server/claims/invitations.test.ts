@@ -1,4 +1,4 @@
-import { appointStaff } from '@parish/server/features/staff/grants';
+import { appointStaff } from '@parish/server/features/people/staff/grants';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 import { codesFrom, newEmail } from '../accounts/codes';

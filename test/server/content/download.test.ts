@@ -3,8 +3,8 @@ import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promis
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { downloadContent } from '@parish/server/features/content/download-content';
-import { importContent } from '@parish/server/features/content/import-content';
+import { downloadContent } from '@parish/server/features/library/content-folder/download-content';
+import { importContent } from '@parish/server/features/library/content-folder/import-content';
 import { zipSync } from 'fflate';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';

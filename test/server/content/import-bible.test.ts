@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { importContent } from '@parish/server/features/content/import-content';
+import { importContent } from '@parish/server/features/library/content-folder/import-content';
 import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { startTestServer, type TestServer } from '../../support/test-server';
 

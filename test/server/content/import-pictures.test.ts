@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { importContent } from '@parish/server/features/content/import-content';
+import { importContent } from '@parish/server/features/library/content-folder/import-content';
 import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 

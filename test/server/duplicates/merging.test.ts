@@ -3,7 +3,7 @@ import {
   droppedTables,
   movedTables,
   staffTables,
-} from '@parish/server/features/duplicates/parish-tables';
+} from '@parish/server/features/directory/duplicates/parish-tables';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { csv } from '../../support/spreadsheets';

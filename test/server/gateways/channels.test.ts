@@ -1,4 +1,4 @@
-import { availableChannels } from '@parish/server/features/channels/available-channels';
+import { availableChannels } from '@parish/server/features/messaging/channels/available-channels';
 import { createRealSenders } from '@parish/server/gateways/real-senders';
 import { expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import { deleteImage } from '@parish/server/features/images/store-image';
+import { deleteImage } from '@parish/server/features/library/images/store-image';
 import { expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { inTransaction } from '@parish/server/db/in-transaction';
-import { createBulletin } from '@parish/server/features/bulletins/edit-bulletins';
-import { clearExpired } from '@parish/server/features/housekeeping/clear-expired';
+import { createBulletin } from '@parish/server/features/bulletins/editions/edit-bulletins';
+import { clearExpired } from '@parish/server/features/operations/housekeeping/clear-expired';
 import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 

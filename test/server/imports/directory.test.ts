@@ -1,6 +1,6 @@
 import { ParishEdit } from '@parish/contract/office';
-import { changeParish } from '@parish/server/features/parishes/change-parish';
-import { editParish } from '@parish/server/features/parishes/edit-parish';
+import { changeParish } from '@parish/server/features/parishes/details/change-parish';
+import { editParish } from '@parish/server/features/parishes/details/edit-parish';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { csv, xlsx } from '../../support/spreadsheets';

@@ -1,5 +1,5 @@
 // The feed is written with ical-generator, and read here with ical.js, which shares no code with it.
-import { setClosed } from '@parish/server/features/directory/entries';
+import { setClosed } from '@parish/server/features/directory/import/entries';
 import ICAL from 'ical.js';
 import { beforeEach, expect, test } from 'vitest';
 import { given, officeWithEveningMass, parishOffice, server } from '../events/parish-office';

@@ -1,4 +1,4 @@
-import { setClosed } from '@parish/server/features/directory/entries';
+import { setClosed } from '@parish/server/features/directory/import/entries';
 import { expect, test } from 'vitest';
 import { given, officeWithEveningMass, parishOffice, server } from '../events/parish-office';
 

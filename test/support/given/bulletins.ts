@@ -1,10 +1,14 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Edition } from '@parish/contract';
 import type { Context } from '@parish/server/context';
-import { changeLibrary, saveArtwork, type NewArtwork } from '@parish/server/features/art/library';
-import { createBulletin } from '@parish/server/features/bulletins/edit-bulletins';
-import { publishBulletin } from '@parish/server/features/bulletins/publish-bulletin';
-import { storeImage } from '@parish/server/features/images/store-image';
+import {
+  changeLibrary,
+  saveArtwork,
+  type NewArtwork,
+} from '@parish/server/features/library/art/library';
+import { createBulletin } from '@parish/server/features/bulletins/editions/edit-bulletins';
+import { publishBulletin } from '@parish/server/features/bulletins/editions/publish-bulletin';
+import { storeImage } from '@parish/server/features/library/images/store-image';
 import sharp from 'sharp';
 
 export function bulletinBuilders(context: Context) {

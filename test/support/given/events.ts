@@ -1,8 +1,8 @@
 import { addMinutes, type ChurchDetails, type NewEvent } from '@parish/contract';
 import type { Context } from '@parish/server/context';
-import { addChurch } from '@parish/server/features/churches/churches';
-import { addEvent } from '@parish/server/features/events/add-event';
-import { changeOccurrence } from '@parish/server/features/events/change-occurrence';
+import { addChurch } from '@parish/server/features/parishes/churches/churches';
+import { addEvent } from '@parish/server/features/schedule/events/add-event';
+import { changeOccurrence } from '@parish/server/features/schedule/events/change-occurrence';
 
 export function eventBuilders(context: Context) {
   return {

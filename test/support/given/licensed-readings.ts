@@ -1,5 +1,5 @@
 import type { Context } from '@parish/server/context';
-import { importLicensedText } from '@parish/server/features/readings/import-licensed-text';
+import { importLicensedText } from '@parish/server/features/library/readings/import-licensed-text';
 
 export function licensedReadingBuilders(context: Context) {
   return {

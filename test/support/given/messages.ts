@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parishDefaultChannels, type NewMessage } from '@parish/contract';
 import type { Context } from '@parish/server/context';
-import { sendMessage } from '@parish/server/features/messages/send-message';
+import { sendMessage } from '@parish/server/features/messaging/messages/send-message';
 
 export function messageBuilders(context: Context) {
   const { db, clock } = context;

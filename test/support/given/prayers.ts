@@ -3,8 +3,8 @@ import type { Context } from '@parish/server/context';
 import {
   deleteDevotional,
   saveDevotional,
-} from '@parish/server/features/devotionals/written-devotionals';
-import { addPrayer } from '@parish/server/features/prayers/edit-prayers';
+} from '@parish/server/features/library/devotionals/written-devotionals';
+import { addPrayer } from '@parish/server/features/library/prayers/edit-prayers';
 
 type DevotionalFields = Partial<DevotionalWording & Pick<DevotionalEdit, 'es' | 'photoId'>>;
 

@@ -1,7 +1,7 @@
 // `npm run content:download`. It stands apart from the other commands, which need a database.
 import { parseArgs } from 'node:util';
 import manifest from '../../package.json' with { type: 'json' };
-import { downloadContent } from '../features/content/download-content';
+import { downloadContent } from '../features/library/content-folder/download-content';
 
 const { values } = parseArgs({
   options: {

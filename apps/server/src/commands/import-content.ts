@@ -1,4 +1,4 @@
-import { importContent } from '../features/content/import-content';
+import { importContent } from '../features/library/content-folder/import-content';
 import type { Command } from './command';
 
 export const importContentCommand: Command = {

@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { importLicensedText } from '../features/readings/import-licensed-text';
-import { lectionaryPassages } from '../features/readings/lectionary-passages';
-import { licensedTextTemplate } from '../features/readings/licensed-text-file';
+import { importLicensedText } from '../features/library/readings/import-licensed-text';
+import { lectionaryPassages } from '../features/library/readings/lectionary-passages';
+import { licensedTextTemplate } from '../features/library/readings/licensed-text-file';
 import { Refusal } from '../refusal';
 import type { Command } from './command';
 

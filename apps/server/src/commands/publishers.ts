@@ -1,5 +1,5 @@
 import { Email } from '@parish/contract';
-import { addPublisher, removePublisher } from '../features/staff/publishers';
+import { addPublisher, removePublisher } from '../features/people/staff/publishers';
 import { Refusal } from '../refusal';
 import type { Command } from './command';
 

@@ -3,7 +3,7 @@ import type { Expression } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { resumeSession, type Caller } from '../features/sign-in/sessions';
+import { resumeSession, type Caller } from '../features/people/sign-in/sessions';
 import { Refusal } from '../refusal';
 
 const rules = {

@@ -1,6 +1,6 @@
 import type { FoundParishes } from '@parish/contract';
 import { sql } from 'kysely';
-import { nearnessTo } from '../position';
+import { nearnessTo } from '../details/position';
 import { interpret, type Interpretation } from './interpret';
 import { isCommonWord } from './name-words';
 import { nothingFound, readPage, selectNearest, selectSites, type Search } from './page';

@@ -1,7 +1,7 @@
 import type { FoundParishes } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
-import { nearnessTo, type Position } from '../position';
+import { nearnessTo, type Position } from '../details/position';
 import { isAmongNearest, readPage, selectSites, type Search } from './page';
 import { matches } from './terms';
 

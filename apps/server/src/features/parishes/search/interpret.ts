@@ -1,5 +1,5 @@
 import type { Place } from '@parish/contract';
-import type { Position } from '../position';
+import type { Position } from '../details/position';
 import { findCentre } from './by-zip';
 import { isNameWord } from './name-words';
 import type { Search } from './page';

@@ -2,8 +2,8 @@ import { limits, type FoundParish, type FoundParishes } from '@parish/contract';
 import { sql, type NotNull, type RawBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../../db/database';
-import { parishSummaryColumns } from '../columns';
-import { distanceKmFrom, nearnessTo, type Position } from '../position';
+import { parishSummaryColumns } from '../details/columns';
+import { distanceKmFrom, nearnessTo, type Position } from '../details/position';
 
 /** What every kind of search is given. */
 export interface Search {

@@ -1,6 +1,6 @@
 import { usualRadiusKm } from '@parish/contract';
 import { sql } from 'kysely';
-import { nearnessTo, pointAt, type Position } from '../position';
+import { nearnessTo, pointAt, type Position } from '../details/position';
 import { isChurchOrCity, type Interpretation } from './interpret';
 import { isNameWord } from './name-words';
 import type { Sites } from './page';

@@ -1,7 +1,7 @@
 import { placeOf, type Place } from '@parish/contract';
 import type { Database } from '../../../db/database';
-import type { Position } from '../position';
-import { stateCodeOf, stateNames } from '../states';
+import type { Position } from '../details/position';
+import { stateCodeOf, stateNames } from '../details/states';
 import { isCommonWord } from './name-words';
 import { cityNicknamed } from './nicknames';
 import { isFiller, keywordsOf } from './typed-words';

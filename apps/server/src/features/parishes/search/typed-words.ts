@@ -1,4 +1,4 @@
-import { stateCodeOf } from '../states';
+import { stateCodeOf } from '../details/states';
 import { fillers, plainWords } from './words';
 
 /** Phrases that would lose their meaning as plain words. */

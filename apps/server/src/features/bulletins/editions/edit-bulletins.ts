@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { BulletinEdit, type Bulletin, type Edition } from '@parish/contract';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/in-transaction';
+import { Refusal } from '../../../refusal';
+import {
+  changeBulletin,
+  checkVersion,
+  recordBulletinActivity,
+  writeNextVersion,
+} from './change-bulletin';
+import { checkComplete, checkedColumns } from './check-edition';
+import { getBulletin } from './read-bulletins';
+import { noteRemovedUploads } from './unused-uploads';
+
+const WrittenParts = BulletinEdit.omit({ version: true });
+
+export async function createBulletin(
+  context: Context,
+  parishId: string,
+  { id = randomUUID(), ...edition }: Edition & { id?: string },
+): Promise<Bulletin> {
+  const now = context.clock.now();
+
+  const isNew = await inTransaction(context, async ({ db }) => {
+    const columns = await checkedColumns(db, parishId, edition);
+
+    return db
+      .insertInto('bulletins')
+      .values({ id, parishId, ...columns, createdAt: now, updatedAt: now })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+  });
+
+  const bulletin = await getBulletin(context, id);
+  if (isNew) return bulletin;
+  if (bulletin.parishId !== parishId) throw new Refusal('conflict', 'id is already in use');
+
+  // The sender missed our first reply, and may have written more since.
+  return saveBulletin(context, id, { ...edition, version: 1 });
+}
+
+export function saveBulletin(
+  context: Context,
+  id: string,
+  { version, ...edition }: Edition & { version: number },
+): Promise<Bulletin> {
+  return changeBulletin(context, id, async (transaction, bulletin) => {
+    // A save that is repeated after a lost reply is no clash.
+    if (saysTheSame(bulletin, edition)) return bulletin;
+
+    checkVersion(bulletin, version);
+    if (bulletin.status === 'published') {
+      checkComplete(edition);
+      await recordBulletinActivity(transaction, bulletin, 'corrected the bulletin');
+    }
+
+    const columns = await checkedColumns(transaction.db, bulletin.parishId, edition);
+    await noteRemovedUploads(transaction, bulletin, edition.blocks);
+
+    return writeNextVersion(transaction, bulletin, columns);
+  });
+}
+
+export function deleteDraft(context: Context, id: string): Promise<void> {
+  return changeBulletin(context, id, async (transaction, bulletin) => {
+    if (bulletin.status === 'published') {
+      throw new Refusal('bulletin_published', 'Withdraw this bulletin before deleting it');
+    }
+
+    await transaction.db.deleteFrom('bulletins').where('id', '=', id).execute();
+    await noteRemovedUploads(transaction, bulletin, []);
+    await recordBulletinActivity(transaction, bulletin, 'deleted the draft bulletin');
+  });
+}
+
+// Parsing drops what the server added, and puts the fields in one order.
+function saysTheSame(one: Edition, other: Edition): boolean {
+  return JSON.stringify(WrittenParts.parse(one)) === JSON.stringify(WrittenParts.parse(other));
+}

@@ -1,0 +1,121 @@
+import type { Block, Bulletin, Bulletins, BulletinSummary, PageQuery } from '@parish/contract';
+import { sql, type Expression, type InferResult } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { Refusal } from '../../../refusal';
+import { selectArt, toArtwork } from '../../library/art/library';
+import { rowsPerPage, toPage } from '../../messaging/messages/select-messages';
+import { getParish } from '../../parishes/details/get-parish';
+
+type Listing = PageQuery & { withDrafts: boolean };
+
+const byDate = [sql`edition_date`, sql`number`];
+const draftsThenByDate = [
+  sql`published_at is null`,
+  sql`coalesce(edition_date, 'infinity')`,
+  sql`number`,
+];
+
+export function parishOfBulletin(db: Database, id: string): Expression<string> {
+  return db.selectFrom('bulletins').select('parishId').where('id', '=', id).$asScalar();
+}
+
+export function noSuchBulletin(): Refusal {
+  return new Refusal('not_found', 'There is no such bulletin');
+}
+
+/** It finds drafts too. The route decides who may see one. */
+export async function getBulletin({ db }: Context, id: string): Promise<Bulletin> {
+  const row = await selectSummaries(db)
+    .select(sql<Block[]>`blocks`.as('blocks'))
+    .where('bulletins.id', '=', id)
+    .executeTakeFirstOrThrow(noSuchBulletin);
+
+  return { ...toSummary(row), blocks: row.blocks };
+}
+
+export async function isPublished(db: Database, id: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('bulletins')
+    .select('publishedAt')
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+  return Boolean(row?.publishedAt);
+}
+
+export async function getPublishedBulletin(context: Context, id: string): Promise<Bulletin> {
+  const bulletin = await getBulletin(context, id);
+  if (bulletin.status !== 'published') throw noSuchBulletin();
+
+  return bulletin;
+}
+
+export async function listBulletins(
+  context: Context,
+  parishId: string,
+  listing: Listing,
+): Promise<Bulletins> {
+  const found = await selectPage(context.db, parishId, listing).execute();
+  const { rows, nextCursor } = toPage(found);
+
+  // An unknown parish is refused, where a parish with no bulletin gets an empty list.
+  if (rows.length === 0) await getParish(context, parishId);
+
+  return { bulletins: rows.map(toSummary), nextCursor };
+}
+
+export async function findLatestBulletin({ db }: Context, parishId: string) {
+  const row = await selectPage(db, parishId, { withDrafts: false }).limit(1).executeTakeFirst();
+
+  return row && toSummary(row);
+}
+
+function selectPage(db: Database, parishId: string, { cursor, withDrafts }: Listing) {
+  const keys = withDrafts ? draftsThenByDate : byDate;
+  let query = selectSummaries(db).where('bulletins.parishId', '=', parishId).limit(rowsPerPage);
+
+  for (const key of keys) query = query.orderBy(key, 'desc');
+
+  if (!withDrafts) query = query.where('publishedAt', 'is not', null);
+  if (cursor) {
+    const place = sql.join(keys);
+    const placeOfCursor = sql`(select ${place} from bulletins where number = ${Number(cursor)})`;
+    query = query.where(sql`(${place})`, '<', placeOfCursor);
+  }
+
+  return query;
+}
+
+function selectSummaries(db: Database) {
+  const cover = selectArt(db).where('artworks.id', '=', sql<string>`bulletins.cover_art_id`);
+
+  return db
+    .selectFrom('bulletins')
+    .innerJoin('parishes', 'parishes.id', 'bulletins.parishId')
+    .select([
+      'bulletins.id',
+      'number',
+      'parishId',
+      'parishes.name as parishName',
+      'title',
+      'editionDate',
+      'coverArtId',
+      jsonObjectFrom(cover).as('cover'),
+      'publishedAt',
+      'announced',
+      'bulletins.updatedAt',
+      'bulletins.version',
+    ]);
+}
+
+function toSummary(row: InferResult<ReturnType<typeof selectSummaries>>[number]): BulletinSummary {
+  return {
+    ...row,
+    cover: row.cover && toArtwork(row.cover),
+    status: row.publishedAt ? 'published' : 'draft',
+    publishedAt: row.publishedAt?.toISOString() ?? null,
+    updatedAt: row.updatedAt.toISOString(),
+  };
+}

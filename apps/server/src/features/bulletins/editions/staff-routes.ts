@@ -1,0 +1,100 @@
+import {
+  BulletinEdit,
+  BulletinReply,
+  Bulletins,
+  Done,
+  IdParams,
+  NewBulletin,
+  PageQuery,
+  Publishing,
+} from '@parish/contract';
+import type { Context } from '../../../context';
+import { authored } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { createBulletin, deleteDraft, saveBulletin } from './edit-bulletins';
+import { publishBulletin, withdrawBulletin } from './publish-bulletin';
+import { listBulletins, parishOfBulletin } from './read-bulletins';
+
+export function bulletinStaffRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/staff-bulletins',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "A parish's drafts, then its published editions",
+        params: IdParams,
+        querystring: PageQuery,
+        response: { 200: Bulletins },
+      },
+    },
+    ({ params, query }) => listBulletins(context, params.id, { ...query, withDrafts: true }),
+  );
+
+  api.post(
+    '/v1/parishes/:id/bulletins',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Create a draft',
+        params: IdParams,
+        body: NewBulletin.nullish().transform((fields) => fields ?? NewBulletin.parse({})),
+        response: { 200: BulletinReply },
+      },
+    },
+    ({ params, body }) => createBulletin(context, params.id, body),
+  );
+
+  api.put(
+    '/v1/bulletins/:id',
+    {
+      config: { access: 'staff', parishOf: parishOfBulletin },
+      schema: {
+        summary: 'Save a draft, or correct a published edition',
+        params: IdParams,
+        body: BulletinEdit,
+        response: { 200: BulletinReply },
+      },
+    },
+    (request) => saveBulletin(authored(context, request), request.params.id, request.body),
+  );
+
+  api.post(
+    '/v1/bulletins/:id/publish',
+    {
+      config: { access: 'staff', parishOf: parishOfBulletin },
+      schema: {
+        summary: 'Publish a draft. Members get a push the first time.',
+        params: IdParams,
+        body: Publishing,
+        response: { 200: BulletinReply },
+      },
+    },
+    (request) =>
+      publishBulletin(authored(context, request), request.params.id, request.body?.version),
+  );
+
+  api.post(
+    '/v1/bulletins/:id/withdraw',
+    {
+      config: { access: 'staff', parishOf: parishOfBulletin },
+      schema: {
+        summary: 'Make a published edition a draft again',
+        params: IdParams,
+        response: { 200: BulletinReply },
+      },
+    },
+    (request) => withdrawBulletin(authored(context, request), request.params.id),
+  );
+
+  api.delete(
+    '/v1/bulletins/:id',
+    {
+      config: { access: 'staff', parishOf: parishOfBulletin },
+      schema: { summary: 'Delete a draft', params: IdParams, response: { 200: Done } },
+    },
+    async (request) => {
+      await deleteDraft(authored(context, request), request.params.id);
+      return {};
+    },
+  );
+}

@@ -1,0 +1,79 @@
+import type { Block, Bulletin } from '@parish/contract';
+import { sql } from 'kysely';
+import { minutesAgo } from '../../../clock';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { inTransaction } from '../../../db/in-transaction';
+import { deleteImage } from '../../library/images/store-image';
+
+// Unsaved work on a phone may name an upload. By now, a phone that was put away is signed out.
+const daysKept = 400;
+const uploadsPerRun = 2_000;
+
+/** Starts the wait for each upload that an edit takes out of an edition. */
+export async function noteRemovedUploads(
+  { db, clock }: Context,
+  { parishId, blocks }: Bulletin,
+  newBlocks: Block[],
+): Promise<void> {
+  const ids = blocks
+    .filter(({ imageUrl }) => !newBlocks.some((block) => block.imageUrl === imageUrl))
+    .flatMap(({ picture }) => picture?.id ?? []);
+  if (ids.length === 0) return;
+
+  await db
+    .updateTable('images')
+    .set({ lastUsedAt: clock.now() })
+    .where('id', 'in', ids)
+    .where('parishId', '=', parishId)
+    .execute();
+}
+
+export async function deleteUnusedUploads(context: Context): Promise<void> {
+  for (let count = 0; count < uploadsPerRun; count++) {
+    const wasDue = await inTransaction(context, reviewOldestUpload);
+    if (!wasDue) return;
+  }
+}
+
+/** Its lock makes a save or a repeated upload wait, so that neither is left naming a lost file. */
+async function reviewOldestUpload(transaction: Context): Promise<boolean> {
+  const { db, clock } = transaction;
+
+  const upload = await db
+    .selectFrom('images')
+    .select('id')
+    .where('parishId', 'is not', null)
+    .where('lastUsedAt', '<', minutesAgo(clock, daysKept * 24 * 60))
+    .orderBy('lastUsedAt')
+    .limit(1)
+    .forUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+  if (!upload) return false;
+
+  const { id } = upload;
+  if (await mayBeInUse(db, id)) {
+    await db.updateTable('images').set({ lastUsedAt: clock.now() }).where('id', '=', id).execute();
+  } else {
+    await deleteImage(transaction, id);
+  }
+  return true;
+}
+
+/** An edition shows it, or it could be in the unsaved work on a draft that is still open. */
+async function mayBeInUse(db: Database, id: string): Promise<boolean> {
+  const showsIt = sql<boolean>`blocks @> ${JSON.stringify([{ picture: { id } }])}`;
+  const isOlderDraft = sql<boolean>`(published_at is null and bulletins.created_at <= last_used_at)`;
+
+  const edition = await db
+    .selectFrom('images')
+    .innerJoin('bulletins', 'bulletins.parishId', 'images.parishId')
+    .select('bulletins.id')
+    .where('images.id', '=', id)
+    .where((where) => where.or([showsIt, isOlderDraft]))
+    .limit(1)
+    .executeTakeFirst();
+
+  return edition !== undefined;
+}

@@ -1,0 +1,112 @@
+import { posix } from 'node:path';
+import { wordLimits } from '@parish/contract/office';
+import { parseXml, type XmlElement } from '@rgrove/parse-xml';
+import { unzipSync } from 'fflate';
+import { decodeText } from '../../../files/decode-text';
+import { checkUnpackedSize } from '../../../files/unpacked-size';
+import { Refusal } from '../../../refusal';
+import { childrenOf } from './xml';
+
+/** A .docx is a zip of parts. These are their bytes, by path. */
+export type WordFile = Map<string, Uint8Array>;
+
+export interface Relationship {
+  id: string;
+  /** Such as `image`, `hyperlink` or `header`. */
+  type: string;
+  /** A part's path, or an address outside the file. We never fetch one. */
+  target: string;
+}
+
+const saveAsDocx = 'In Word, choose Save As and then Word Document (.docx).';
+const damaged = 'The file is damaged. Open it, and save a new copy.';
+
+// Both a .doc and an encrypted .docx are "compound files", which begin with these bytes.
+const compoundFile = 'd0cf11e0';
+
+export async function openWordFile(bytes: Buffer): Promise<WordFile> {
+  const complaint = complaintAbout(bytes);
+  if (complaint) throw new Refusal('bad_input', complaint);
+
+  await checkUnpackedSize(bytes, wordLimits.unpackedMegabytes);
+  if (markupBytesIn(bytes) > wordLimits.markupMegabytes * 1024 * 1024) throw tooLong();
+
+  const file = new Map(Object.entries(unzipSync(bytes)));
+  if (tagsIn(file) > wordLimits.markupTags) throw tooLong();
+
+  return file;
+}
+
+/** A tag of four bytes takes hundreds once it is parsed, so bytes alone do not bound memory. */
+function tagsIn(file: WordFile): number {
+  const tagStart = '<'.charCodeAt(0);
+  let total = 0;
+
+  for (const [path, part] of file) {
+    if (isMarkup(path)) total += part.filter((byte) => byte === tagStart).length;
+  }
+  return total;
+}
+
+/** Adds up the sizes in the zip's index, and unpacks nothing. */
+function markupBytesIn(zip: Buffer): number {
+  let total = 0;
+
+  unzipSync(zip, {
+    filter: ({ name, originalSize }) => {
+      if (isMarkup(name)) total += originalSize;
+      return false;
+    },
+  });
+  return total;
+}
+
+function complaintAbout(bytes: Buffer): string | undefined {
+  if (bytes.toString('latin1', 0, 2) === 'PK') return undefined;
+
+  if (bytes.toString('latin1', 0, 4) === '%PDF') {
+    return 'This is a PDF. Choose the Word document (.docx) that it was made from.';
+  }
+  if (bytes.toString('hex', 0, 4) !== compoundFile) return notWord().message;
+
+  return bytes.includes('EncryptedPackage', 0, 'utf16le')
+    ? 'This document is protected by a password. Save a copy without one.'
+    : `This is in an older Office format, such as .doc or .pub. ${saveAsDocx}`;
+}
+
+export function notWord(): Refusal {
+  return new Refusal('bad_input', `This is not a Word document. ${saveAsDocx}`);
+}
+
+export function tooLong(): Refusal {
+  return new Refusal('too_large', 'The document is too long for one edition. Split it in two.');
+}
+
+function isMarkup(path: string): boolean {
+  return /\.(xml|rels)$/i.test(path);
+}
+
+export function readPart(file: WordFile, path = ''): XmlElement | undefined {
+  const bytes = file.get(path);
+  if (!bytes || !isMarkup(path)) return undefined;
+
+  try {
+    return parseXml(decodeText(bytes, damaged)).root ?? undefined;
+  } catch {
+    throw new Refusal('bad_input', damaged);
+  }
+}
+
+/** What a part refers to. The empty path is the file as a whole. */
+export function relationshipsOf(file: WordFile, path: string): Relationship[] {
+  const { dir, base } = posix.parse(path);
+  const list = readPart(file, posix.join(dir, '_rels', `${base}.rels`));
+
+  return childrenOf(list).map(
+    ({ attributes: { Id = '', Type = '', Target = '', TargetMode } }) => ({
+      id: Id,
+      type: posix.basename(Type),
+      target: TargetMode === 'External' ? Target : posix.resolve('/', dir, Target).slice(1),
+    }),
+  );
+}

@@ -1,6 +1,0 @@
-import type { Channels } from '@parish/contract';
-import type { Senders } from '../../context';
-
-export function availableChannels({ pushSender, mailer, smsSender }: Senders): Channels {
-  return { push: Boolean(pushSender), email: Boolean(mailer), sms: Boolean(smsSender) };
-}

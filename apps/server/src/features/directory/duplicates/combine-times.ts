@@ -1,0 +1,69 @@
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { compareNotes } from '../../schedule/regular-times/compare';
+import { includes, isRepeat, withoutRepeats } from '../../schedule/regular-times/place-times';
+import { storeSchedules } from '../../schedule/regular-times/store-schedules';
+import {
+  loadSchedule,
+  withDatedTimes,
+  type StoredSchedule,
+} from '../../schedule/regular-times/stored-schedule';
+import type { Time } from '../../schedule/regular-times/time';
+import type { Pair } from './pair';
+
+/** Times that someone entered by hand stand as they are. Two of the directory's are added together. */
+export async function combineTimes(context: Context, { duplicate, kept }: Pair): Promise<void> {
+  if (kept.timesKeeper !== 'directory') return;
+
+  const { db } = context;
+  const keeper = duplicate.timesKeeper === 'publisher' ? 'publisher' : 'directory';
+  const load = async (parishId: string) => withDatedTimes(await loadSchedule(context, parishId));
+  const [ofKept, ofDuplicate] = [await load(kept.id), await load(duplicate.id)];
+
+  const { times, notes } =
+    keeper === 'publisher'
+      ? { times: asListing(ofDuplicate), notes: ofDuplicate.notes }
+      : {
+          times: withoutRepeats([...asListing(ofKept), ...asListing(ofDuplicate)]),
+          notes: compareNotes(ofKept.notes, ofDuplicate.notes, () => false),
+        };
+
+  // The events move, rather than being made anew, because reminders on phones hold their ids.
+  await db
+    .updateTable('events')
+    .set({ parishId: kept.id })
+    .where('parishId', '=', duplicate.id)
+    .execute();
+  const stored = await load(kept.id);
+  await storeSchedules(context, keeper, [{ stored, times, notes }]);
+  await passOnReminders(db, stored.times, times);
+
+  // Storing dated them today, but a merge makes them no fresher.
+  const listedAt = keeper === 'publisher' ? null : kept.timesListedAt;
+  await db
+    .updateTable('parishes')
+    .set({ timesListedAt: listedAt ?? duplicate.timesListedAt })
+    .where('id', '=', kept.id)
+    .execute();
+}
+
+function asListing({ parishId, times }: StoredSchedule): Time[] {
+  return times.map((time) => ({ ...time, listingId: parishId }));
+}
+
+/** The event that stands in for a deleted one continues its series, which a reminder follows. */
+async function passOnReminders(db: Database, before: Time[], after: Time[]) {
+  const gone = before.filter(({ eventId }) => !after.some((time) => time.eventId === eventId));
+
+  for (const time of gone) {
+    const successor = after.find((each) => isRepeat(each, time) || includes(each, time));
+    if (!successor) continue;
+
+    await db
+      .updateTable('events')
+      .set({ firstEventId: time.eventId })
+      .where('id', '=', successor.eventId)
+      .where('firstEventId', 'is', null)
+      .execute();
+  }
+}

@@ -1,0 +1,33 @@
+import type { Twin, TwinQuery } from '@parish/contract/office';
+import { sql } from 'kysely';
+import type { Context } from '../../../context';
+import { parishSummaryColumns } from '../../parishes/details/columns';
+import { nearnessTo } from '../../parishes/details/position';
+import { compareSites, likeliestFirst, sameAreaKm } from '../../parishes/likeness/likeness';
+
+const mostShown = 5;
+
+/**
+ * Listed parishes that one about to be added may be. It stands at its ZIP's centre until it is
+ * corrected, so a like name or address anywhere in the area is enough to ask about.
+ */
+export async function findTwins({ db }: Context, typed: TwinQuery): Promise<Twin[]> {
+  const inArea = await db
+    .selectFrom('parishes')
+    .select([...parishSummaryColumns, 'street', 'lat', 'lng'])
+    .select(sql<boolean>`closed_at is not null`.as('closed'))
+    .where((eb) =>
+      eb.or([
+        eb(sql`left(postal_code, 5)`, '=', typed.postalCode.slice(0, 5)),
+        eb(nearnessTo(typed), '<=', sameAreaKm),
+      ]),
+    )
+    .execute();
+
+  return inArea
+    .map((parish) => ({ parish, ...compareSites({ ...typed, positionGiven: false }, parish) }))
+    .filter(({ name, sameAddress }) => sameAddress || name !== 'different')
+    .sort(likeliestFirst)
+    .slice(0, mostShown)
+    .map(({ parish }) => parish);
+}

@@ -1,0 +1,89 @@
+import type { Parish } from '@parish/contract';
+import { reasonToKeep } from '@parish/contract/office';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { inTransaction } from '../../../db/in-transaction';
+import { moveRows } from '../../../db/move-rows';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { holdOffImports } from '../import/run-import';
+import { directoryKeyOf } from '../../parishes/details/directory-key';
+import { currentParishIds } from '../../parishes/details/former-ids';
+import { getParish } from '../../parishes/details/get-parish';
+import { combineDetails } from './combine-details';
+import { combineFavorites } from './combine-favorites';
+import { combineTimes } from './combine-times';
+import { inheritDistinctions } from './distinct';
+import { lockPair, type Pair } from './pair';
+import { movedTables } from './parish-tables';
+
+/** Gives the kept parish all that the duplicate has, its id included, and deletes the duplicate. */
+export function mergeParish(
+  context: Context,
+  duplicateId: string,
+  keptId: string,
+): Promise<Parish> {
+  if (duplicateId === keptId) throw new Refusal('bad_input', 'keptId must be another parish');
+
+  return inTransaction(context, async (transaction) => {
+    const { db } = transaction;
+
+    // An import that has already matched its rows would store the duplicate again.
+    if (!(await holdOffImports(db))) {
+      throw new Refusal('conflict', 'An import is under way. Merge when it has finished');
+    }
+
+    const pair = await lockPair(db, duplicateId, keptId);
+    if (pair) await merge(transaction, pair);
+
+    // A merge that is repeated after a lost reply finds no pair, and is no fault.
+    const [mergedInto] = await currentParishIds(db, [duplicateId]);
+    if (mergedInto !== keptId) {
+      throw new Refusal('not_found', 'One of these parishes is gone. It may have just been merged');
+    }
+    return getParish(transaction, keptId);
+  });
+}
+
+async function merge(transaction: Context, pair: Pair) {
+  const { db } = transaction;
+  const { duplicate, kept } = pair;
+
+  const obstacle = reasonToKeep(duplicate);
+  if (obstacle) throw new Refusal('conflict', obstacle);
+  if (kept.closedAt) throw new Refusal('conflict', `${kept.name} is closed. Reopen it first`);
+
+  await combineDetails(db, pair);
+  await combineTimes(transaction, pair);
+  await combineFavorites(db, duplicate.id, kept.id);
+  await inheritDistinctions(db, duplicate.id, kept.id);
+  await keepOutOfImports(db, pair);
+
+  for (const [table, key] of Object.entries(movedTables)) {
+    await moveRows(db, { table, key, owner: 'parishId', from: duplicate.id, to: kept.id });
+  }
+
+  await db
+    .insertInto('mergedParishes')
+    .values({ formerId: duplicate.id, parishId: kept.id })
+    .execute();
+  await db.deleteFrom('parishes').where('id', '=', duplicate.id).execute();
+
+  await recordActivity(transaction, {
+    parishId: kept.id,
+    action: 'merged in the duplicate listing',
+    subject: duplicate.name,
+  });
+}
+
+/** The duplicate's row of the directory now names the kept parish, and changes nothing in it. */
+async function keepOutOfImports(db: Database, { duplicate, kept }: Pair) {
+  const merged = { parishId: kept.id, standing: 'merged' } as const;
+
+  await db.updateTable('directoryNames').set(merged).where('parishId', '=', duplicate.id).execute();
+  await db
+    .insertInto('directoryNames')
+    .values({ kind: 'key', name: directoryKeyOf(duplicate), ...merged })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}

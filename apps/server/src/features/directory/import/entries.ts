@@ -1,0 +1,41 @@
+import type { DirectoryEntry } from '@parish/contract/office';
+import { sql } from 'kysely';
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { changeParish } from '../../parishes/details/change-parish';
+import { parishSummaryColumns } from '../../parishes/details/columns';
+
+export function getEntry(context: Context, id: string): Promise<DirectoryEntry> {
+  return selectEntries(context)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'No parish has this id'));
+}
+
+/** Closing deletes nothing, so that reopening brings everything back. */
+export function setClosed(context: Context, id: string, closed: boolean): Promise<DirectoryEntry> {
+  return changeParish(context, id, async (transaction) => {
+    const entry = await getEntry(transaction, id);
+    if (entry.closed === closed) return entry;
+
+    await transaction.db
+      .updateTable('parishes')
+      .set({ closedAt: closed ? context.clock.now() : null })
+      .where('id', '=', id)
+      .execute();
+
+    const action = closed ? 'closed the parish' : 'reopened the parish';
+    await recordActivity(transaction, { parishId: id, action });
+
+    return { ...entry, closed };
+  });
+}
+
+export function selectEntries({ db }: Context) {
+  const staffCount = sql<number>`(select count(*)::int from grants where parish_id = parishes.id)`;
+
+  return db
+    .selectFrom('parishes')
+    .select([...parishSummaryColumns, 'street'])
+    .select([sql<boolean>`closed_at is not null`.as('closed'), staffCount.as('staffCount')]);
+}

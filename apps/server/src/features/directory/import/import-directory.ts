@@ -1,0 +1,73 @@
+import type { ImportReport } from '@parish/contract/office';
+import type { Context } from '../../../context';
+import { readRowsAndColumns, type Spreadsheet } from '../../../files/spreadsheet';
+import { loadGazetteer } from '../../parishes/places/gazetteer';
+import { saveNames } from './directory-names';
+import { findChanges } from './find-changes';
+import { directoryColumns } from './listing';
+import { matchRows, type DirectoryImport, type MatchedBatch } from './match-rows';
+import { setProgress } from './progress';
+import { runImport, type Connections } from './run-import';
+import { saveParishes } from './stored-parishes';
+import { importTextColumns, textColumns } from './times/text-columns';
+
+const requiredColumns = ['name', ['state', 'zip', 'street', 'latitude']];
+
+export function importDirectory(
+  context: Context,
+  bytes: Uint8Array,
+  { dryRun }: { dryRun: boolean },
+): Promise<ImportReport> {
+  return runImport(
+    context,
+    { dryRun },
+    () => readRowsAndColumns(bytes, requiredColumns, { ...directoryColumns, ...textColumns }),
+    (connections, sheet) => importRows(connections, sheet, dryRun),
+  );
+}
+
+async function importRows(
+  connections: Connections,
+  { rows, columns }: Spreadsheet,
+  dryRun: boolean,
+) {
+  const { outside } = connections;
+  const run: DirectoryImport = {
+    report: { added: 0, updated: 0, unchanged: 0, timesRead: 0, skipped: [], leftOut: [], columns },
+    gazetteer: await loadGazetteer(outside.db),
+  };
+  const { report } = run;
+
+  await setProgress(outside, { done: 0, total: rows.length });
+
+  for await (const batch of matchRows(outside, rows, run)) {
+    await importBatch(connections, batch, run, dryRun);
+
+    const done = report.added + report.updated + report.unchanged + report.skipped.length;
+    await setProgress(outside, { done, total: rows.length });
+  }
+
+  report.skipped.sort((a, b) => a.row - b.row);
+  report.leftOut.sort((a, b) => a.row - b.row);
+  return report;
+}
+
+async function importBatch(
+  { transaction, outside }: Connections,
+  { matched, names }: MatchedBatch,
+  run: DirectoryImport,
+  dryRun: boolean,
+): Promise<void> {
+  const changes = await findChanges(outside, matched, run);
+  if (!dryRun) await saveParishes(transaction, changes);
+
+  const rowsByParish = new Map(matched.map(({ parishId, listing }) => [parishId, listing]));
+  const retimedIds = await importTextColumns(transaction, rowsByParish, run, dryRun);
+
+  const changedIds = new Set(changes.map(({ id }) => id));
+  const onlyRetimed = retimedIds.filter((id) => !changedIds.has(id)).length;
+  run.report.updated += onlyRetimed;
+  run.report.unchanged -= onlyRetimed;
+
+  if (!dryRun) await saveNames(transaction, names);
+}

@@ -1,0 +1,116 @@
+import type { ImportReport } from '@parish/contract/office';
+import type { Context } from '../../../context';
+import { inBatches, withPauses } from '../../../files/in-batches';
+import type { SpreadsheetRow } from '../../../files/spreadsheet';
+import { Refusal } from '../../../refusal';
+import type { Gazetteer } from '../../parishes/places/gazetteer';
+import type { DirectoryName } from './directory-names';
+import { readListing, type Listing } from './listing';
+import {
+  claimParish,
+  findParishId,
+  loadMatcher,
+  mayBeSecondListing,
+  takeUnsavedNames,
+  withoutForeignId,
+  type Matcher,
+} from './matcher';
+
+/** What one import carries from step to step. */
+export interface DirectoryImport {
+  report: Required<Omit<ImportReport, 'removed'>>;
+  gazetteer: Gazetteer;
+}
+
+export interface MatchedListing {
+  listing: Listing;
+  parishId: string;
+  isNew: boolean;
+}
+
+export interface MatchedBatch {
+  matched: MatchedListing[];
+  /** To be stored once the batch's parishes are. */
+  names: DirectoryName[];
+}
+
+const placeColumns = ['state', 'zip', 'latitude', 'longitude'];
+
+/** One listing for each parish of the file, a batch at a time. Other rows are skipped. */
+export async function* matchRows(
+  context: Context,
+  rows: SpreadsheetRow[],
+  { report, gazetteer }: DirectoryImport,
+): AsyncGenerator<MatchedBatch> {
+  const matcher = await loadMatcher(context);
+
+  function read(batch: SpreadsheetRow[]) {
+    return skippingRefused(report, batch, (row) => readListing(row, gazetteer));
+  }
+
+  async function match(listings: Listing[]) {
+    const matched = await skippingRefused(report, listings, (listing) =>
+      matchListing(listing, matcher, gazetteer),
+    );
+
+    return { matched, names: takeUnsavedNames(matcher) };
+  }
+
+  // These go last, so that a parish takes its facts from its own row wherever that stands.
+  const waiting: SpreadsheetRow[] = [];
+
+  for await (const batch of inBatches(rows)) {
+    const ready: Listing[] = [];
+
+    for (const listing of await read(batch)) {
+      if (mayBeSecondListing(matcher, listing)) {
+        waiting.push({ row: listing.row, cells: listing.cells });
+      } else {
+        ready.push(listing);
+      }
+    }
+    yield match(ready);
+  }
+
+  for await (const batch of inBatches(waiting)) yield match(await read(batch));
+}
+
+function matchListing(asRead: Listing, matcher: Matcher, gazetteer: Gazetteer): MatchedListing {
+  const listing = withoutForeignId(matcher, asRead);
+  const isNew = findParishId(matcher, listing) === undefined;
+  if (isNew) checkCanBePlaced(listing, gazetteer);
+
+  return { listing, parishId: claimParish(matcher, listing), isNew };
+}
+
+function checkCanBePlaced(listing: Listing, gazetteer: Gazetteer): void {
+  const position =
+    listing.position ?? gazetteer.findZip(listing.postalCode) ?? gazetteer.findTown(listing);
+  const isAbroad = listing.calendarRegion === 'general';
+  if (listing.region && (isAbroad ? listing.position : position)) return;
+
+  const lack = listing.region ? 'No position, and no known ZIP code or town' : 'No state';
+  const faults = listing.faults.filter(({ column }) => placeColumns.includes(column));
+
+  throw new Refusal('bad_input', [lack, ...faults.map(({ reason }) => reason)].join('. '));
+}
+
+/** Maps the rows, except that one which is refused goes into the report. */
+async function skippingRefused<Entry extends { row: number }, Result>(
+  report: ImportReport,
+  entries: Entry[],
+  read: (entry: Entry) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+
+  for await (const entry of withPauses(entries)) {
+    try {
+      results.push(read(entry));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+
+      report.skipped.push({ row: entry.row, reason: error.message });
+    }
+  }
+  return results;
+}

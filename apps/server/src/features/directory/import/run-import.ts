@@ -1,0 +1,71 @@
+import type { ImportReport } from '@parish/contract/office';
+import { sql } from 'kysely';
+import pLimit from 'p-limit';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { inTransaction } from '../../../db/in-transaction';
+import { setProgress } from './progress';
+
+export interface Connections {
+  /** Stores the import: all of it, or none. */
+  transaction: Context;
+  /** Reads the parishes as they were, and writes progress where others can see it. */
+  outside: Context;
+}
+
+// Imports take turns: here so that one file is in memory, and by a lock among copies of the server.
+const inTurn = pLimit(1);
+const importLock = sql`hashtext('import directory')`;
+
+/** Runs one of the publisher's imports in its turn. */
+export function runImport<Contents>(
+  context: Context,
+  { dryRun }: { dryRun: boolean },
+  read: () => Promise<Contents>,
+  work: (connections: Connections, contents: Contents) => Promise<ImportReport>,
+): Promise<ImportReport> {
+  return inTurn(async () => {
+    const contents = await read();
+
+    try {
+      const report = await onTwoConnections(context, async (connections) => {
+        const { db } = connections.transaction;
+        await sql`select pg_advisory_xact_lock(${importLock})`.execute(db);
+
+        return work(connections, contents);
+      });
+
+      if (!dryRun) await refreshStatistics(context);
+      return report;
+    } finally {
+      await setProgress(context, { done: 0, total: 0 });
+    }
+  });
+}
+
+/** No import starts until the caller's transaction ends. False if one is already under way. */
+export async function holdOffImports(db: Database): Promise<boolean> {
+  const lock = sql<boolean>`pg_try_advisory_xact_lock_shared(${importLock})`;
+  const { isHeld } = await db.selectNoFrom(lock.as('isHeld')).executeTakeFirstOrThrow();
+
+  return isHeld;
+}
+
+/** Until autovacuum came round, PostgreSQL would plan its queries for the tables as they were. */
+async function refreshStatistics({ db }: Context) {
+  await sql`analyze parishes, directory_names, search_vocabulary, events, standing_notes`.execute(
+    db,
+  );
+}
+
+/** Both are taken before any lock. Later, saves that wait for the import may hold the whole pool. */
+function onTwoConnections(
+  context: Context,
+  work: (connections: Connections) => Promise<ImportReport>,
+) {
+  return context.db.connection().execute((db) => {
+    const outside = { ...context, db };
+
+    return inTransaction(context, (transaction) => work({ transaction, outside }));
+  });
+}

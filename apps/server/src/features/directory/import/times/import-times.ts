@@ -1,0 +1,58 @@
+import type { ImportOutcome, ImportReport } from '@parish/contract/office';
+import type { Context } from '../../../../context';
+import { inBatches } from '../../../../files/in-batches';
+import { readRowsAndColumns, type Spreadsheet } from '../../../../files/spreadsheet';
+import { countOutcomes } from '../../../schedule/regular-times/compare';
+import { listSchedules, parishesAtOnce } from '../../../schedule/regular-times/list-schedules';
+import { setProgress } from '../progress';
+import { runImport, type Connections } from '../run-import';
+import { timeRowColumns } from './read-time-row';
+import { readTimesSheet } from './read-times-sheet';
+
+const requiredColumns = ['parishId', 'start', ['day', 'pattern', 'date']];
+
+/** Imports a file with a row for each time. It counts times, so a row for "Mon-Fri" is five. */
+export function importTimes(
+  context: Context,
+  bytes: Uint8Array,
+  { dryRun }: { dryRun: boolean },
+): Promise<ImportReport> {
+  return runImport(
+    context,
+    { dryRun },
+    () => readRowsAndColumns(bytes, requiredColumns, timeRowColumns),
+    (connections, sheet) => importRows(connections, sheet, dryRun),
+  );
+}
+
+async function importRows(
+  { transaction, outside }: Connections,
+  sheet: Spreadsheet,
+  dryRun: boolean,
+) {
+  const { schedules, skipped, leftOut } = await readTimesSheet(outside, sheet);
+  const outcomes: ImportOutcome[][] = [];
+  let done = 0;
+
+  for await (const batch of inBatches([...schedules], parishesAtOnce)) {
+    await setProgress(outside, { done, total: schedules.size });
+
+    const listed = await listSchedules(transaction, {
+      schedules: new Map(batch),
+      dryRun,
+    });
+    outcomes.push(listed.outcomes);
+    done += batch.length;
+
+    for (const { parishId, reason } of listed.refused) {
+      for (const row of schedules.get(parishId)?.rows ?? []) skipped.push({ row, reason });
+    }
+  }
+
+  return {
+    ...countOutcomes(outcomes.flat()),
+    skipped: skipped.sort((a, b) => a.row - b.row),
+    leftOut: leftOut.sort((a, b) => a.row - b.row),
+    columns: sheet.columns,
+  };
+}

@@ -1,0 +1,65 @@
+import { pageSize, type Overview, type OverviewQuery } from '@parish/contract/office';
+import { sql } from 'kysely';
+import type { Context } from '../../../context';
+import { selectEntries } from '../import/entries';
+import { matchesWords } from '../../parishes/search/by-words';
+
+const members = sql<number>`(select count(*)::int from favorites where parish_id = parishes.id)`;
+
+const lastBulletinAt = sql<Date | null>`(
+  select max(published_at) from bulletins where parish_id = parishes.id
+)`;
+
+const staffFilters = {
+  any: sql<boolean>`true`,
+  with: sql<boolean>`parishes.id in (select parish_id from grants)`,
+  without: sql<boolean>`parishes.id not in (select parish_id from grants)`,
+};
+
+const sortKeys = {
+  name: 'searchName',
+  members,
+  bulletin: lastBulletinAt,
+  confirmation: 'timesConfirmedAt',
+} as const;
+
+/** Unlike the public search, it has every parish, the closed ones too. */
+export async function listOverview(
+  context: Context,
+  { q, page, staff, sort, order }: OverviewQuery,
+): Promise<Overview> {
+  const matching = selectEntries(context).where(matchesWords(q)).where(staffFilters[staff]);
+
+  const sorted = matching
+    // "Never" sorts as the longest ago.
+    .orderBy(sortKeys[sort], (by) =>
+      order === 'asc' ? by.asc().nullsFirst() : by.desc().nullsLast(),
+    )
+    .orderBy('searchName')
+    .orderBy('searchPlace')
+    .orderBy('id');
+
+  // The page is found first. PostgreSQL would otherwise count for every row that it skips.
+  const idsOnPage = sorted
+    .clearSelect()
+    .select('id')
+    .limit(pageSize)
+    .offset((page - 1) * pageSize);
+
+  const rows = await sorted
+    .select([members.as('members'), lastBulletinAt.as('lastBulletinAt'), 'timesConfirmedAt'])
+    .where('id', 'in', idsOnPage)
+    .execute();
+
+  const { total } = await matching
+    .clearSelect()
+    .select(sql<number>`count(*)::int`.as('total'))
+    .executeTakeFirstOrThrow();
+
+  const parishes = rows.map((row) => ({
+    ...row,
+    lastBulletinAt: row.lastBulletinAt?.toISOString() ?? null,
+    timesConfirmedAt: row.timesConfirmedAt?.toISOString() ?? null,
+  }));
+  return { parishes, total };
+}

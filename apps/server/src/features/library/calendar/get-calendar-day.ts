@@ -1,0 +1,15 @@
+import { calendarDay, calendarRange } from '@parish/liturgy/calendar';
+import type { CalendarDay, CalendarRegion, Language } from '@parish/liturgy/vocabulary';
+import { Refusal } from '../../../refusal';
+
+export function getCalendarDay(
+  date: string,
+  region: CalendarRegion,
+  language: Language,
+): CalendarDay {
+  const day = calendarDay(date, region, language);
+  if (day) return day;
+
+  const { first, last } = calendarRange;
+  throw new Refusal('not_found', `date must be within the calendar, from ${first} to ${last}`);
+}

@@ -1,0 +1,74 @@
+import type { Devotional } from '@parish/contract';
+import type { CalendarRegion, Language } from '@parish/liturgy/vocabulary';
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { selectArt, toArtwork } from '../art/library';
+import { getCalendarDay } from '../calendar/get-calendar-day';
+import { getReadings } from '../readings/get-readings';
+import { scriptureLine } from './scripture-line';
+import { seasonalPhoto } from './seasonal-photo';
+import { listDevotionals } from './written-devotionals';
+
+interface Reader {
+  region: CalendarRegion;
+  language: Language;
+}
+
+export async function getDevotional(
+  context: Context,
+  date: string,
+  reader: Reader,
+): Promise<Devotional> {
+  const day = getCalendarDay(date, reader.region, reader.language);
+
+  // No clock on earth is further ahead than Kiritimati's.
+  const beginsSomewhere = new Date(`${date}T00:00:00+14:00`);
+  if (context.clock.now() < beginsSomewhere) {
+    throw new Refusal('not_found', 'This day has not begun yet');
+  }
+
+  const [written] = await listDevotionals(context, { from: date, to: date });
+  if (!written) return startingPoint(context, date, reader);
+
+  const translated = written[reader.language];
+  const photo =
+    written.photoId === null
+      ? await seasonalPhoto(context, day)
+      : await chosenPhoto(context, written.photoId);
+
+  return {
+    date,
+    celebration: day.celebrations[0].title,
+    language: translated ? reader.language : 'en',
+    ...(translated ?? written.en),
+    photoUrl: photo?.imageUrl ?? null,
+    photo,
+  };
+}
+
+/** What the liturgy itself gives. The publisher starts from it, and a missed day shows it. */
+export async function startingPoint(
+  context: Context,
+  date: string,
+  reader: Reader,
+): Promise<Devotional> {
+  const day = getCalendarDay(date, reader.region, reader.language);
+  const celebration = day.celebrations[0].title;
+  const { sets } = await getReadings(context, date, reader);
+  const photo = await seasonalPhoto(context, day);
+
+  return {
+    date,
+    celebration,
+    language: reader.language,
+    theme: celebration,
+    ...scriptureLine(sets[0]?.readings ?? []),
+    reflection: '',
+    photoUrl: photo?.imageUrl ?? null,
+    photo,
+  };
+}
+
+async function chosenPhoto({ db }: Context, id: string) {
+  return toArtwork(await selectArt(db).where('artworks.id', '=', id).executeTakeFirstOrThrow());
+}

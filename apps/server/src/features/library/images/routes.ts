@@ -1,0 +1,57 @@
+import { IdParams, ImageQuery, limits, Picture } from '@parish/contract';
+import type { Context } from '../../../context';
+import type { Api } from '../../../http/api';
+import { withFileBodies } from '../../../http/file-body';
+import { Refusal } from '../../../refusal';
+import { storeImage } from './store-image';
+import { getVariant } from './variants';
+
+const uploadsPerMinute = 60;
+
+export function imageRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/images/:id',
+    {
+      // Everyone on a church's Wi-Fi loads the same covers at once, from one address.
+      config: { access: 'anyone', rateLimit: false },
+      schema: {
+        summary: 'A picture as WebP, in the narrowest kept width that is at least `width`',
+        params: IdParams,
+        querystring: ImageQuery,
+      },
+    },
+    ({ params, query }, reply) =>
+      reply.sendCached({
+        key: [params, query],
+        headers: {
+          'content-type': 'image/webp',
+          'cache-control': 'public, max-age=31536000, immutable',
+          'cross-origin-resource-policy': 'cross-origin',
+        },
+        load: () => getVariant(context, params.id, query.width),
+      }),
+  );
+
+  withFileBodies(api, { megabytes: limits.imageMegabytes, noun: 'picture' }, (scope) =>
+    uploadRoute(scope, context),
+  );
+}
+
+function uploadRoute(api: Api, context: Context): void {
+  api.post(
+    '/v1/parishes/:id/images',
+    {
+      config: { access: 'staff', rateLimit: { max: uploadsPerMinute } },
+      schema: {
+        summary: 'Upload a picture. The body is a JPEG, PNG, WebP or GIF file.',
+        params: IdParams,
+        response: { 200: Picture },
+      },
+    },
+    ({ params, body }) => {
+      if (!Buffer.isBuffer(body)) throw new Refusal('bad_image', 'The request holds no picture');
+
+      return storeImage(context, params.id, body);
+    },
+  );
+}

@@ -1,0 +1,65 @@
+import { imageWidthFor } from '@parish/contract';
+import { sql } from 'kysely';
+import pLimit from 'p-limit';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/in-transaction';
+import { Refusal } from '../../../refusal';
+import { encodeVariant } from './encode';
+import { masterKey } from './store-image';
+
+// Each variant in the making holds memory and a database connection.
+const inTurn = pLimit(2);
+
+/** The WebP to show this many pixels wide. The first request for it makes it. */
+export async function getVariant(context: Context, imageId: string, pixels: number) {
+  const madeWidths = sql<number[]>`array(select width from image_variants where image_id = id)`;
+  const image = await context.db
+    .selectFrom('images')
+    .select(['width', madeWidths.as('madeWidths')])
+    .where('id', '=', imageId)
+    .executeTakeFirst();
+  if (!image) throw new Refusal('not_found', 'No picture has this id');
+
+  const width = imageWidthFor(Math.min(pixels, image.width));
+  if (!image.madeWidths.includes(width)) await inTurn(() => makeVariant(context, imageId, width));
+
+  const stored = await context.imageStore.getBytes(variantKey(imageId, width));
+  if (isWholeWebp(stored)) return stored;
+
+  // A power cut can leave a file empty or cut short.
+  return inTurn(() => writeVariant(context, imageId, width));
+}
+
+// A second request, on any copy of the server, waits at the insert until the first has committed.
+async function makeVariant(context: Context, imageId: string, width: number) {
+  await inTransaction(context, async ({ db }) => {
+    const isFirst = await db
+      .insertInto('imageVariants')
+      .values({ imageId, width })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('width')
+      .executeTakeFirst();
+
+    if (isFirst) await writeVariant(context, imageId, width);
+  });
+}
+
+async function writeVariant({ imageStore }: Context, imageId: string, width: number) {
+  const master = await imageStore.getBytes(masterKey(imageId));
+  const variant = await encodeVariant(master, width);
+
+  await imageStore.put(variantKey(imageId, width), variant, { contentType: 'image/webp' });
+  return variant;
+}
+
+/** A WebP file's header is "RIFF", and then the number of bytes that follow the header. */
+function isWholeWebp({ buffer, byteOffset, length }: Uint8Array): boolean {
+  const headerLength = 8;
+  if (length <= headerLength) return false;
+
+  return new DataView(buffer, byteOffset).getUint32(4, true) === length - headerLength;
+}
+
+function variantKey(imageId: string, width: number): string {
+  return `${imageId}/${width}.webp`;
+}

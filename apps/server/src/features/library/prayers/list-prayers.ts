@@ -1,0 +1,33 @@
+import type { EditablePrayer } from '@parish/contract';
+import { alphabetically, sortKeyOf, traditionalPrayers } from '@parish/liturgy/prayers';
+import type { Language } from '@parish/liturgy/vocabulary';
+import type { Context } from '../../../context';
+import { listArt } from '../art/library';
+
+/** The traditional prayers, with the publisher's edits laid over them. */
+export async function listPrayers(context: Context, language: Language): Promise<EditablePrayer[]> {
+  const paintings = await listArt(context, 'art');
+  const edits = await context.db
+    .selectFrom('prayerEdits')
+    .selectAll()
+    .where('language', '=', language)
+    .orderBy('id')
+    .execute();
+
+  const untouched = traditionalPrayers(language)
+    .filter(({ id }) => !edits.some((edit) => edit.id === id))
+    .map((prayer) => ({ ...prayer, version: 0 }));
+  const edited = edits.filter(({ removed }) => !removed);
+
+  const prayers = [...untouched, ...edited].map(({ id, title, text, artworkId, version }) => ({
+    id,
+    title,
+    text,
+    artworkId,
+    artwork: paintings.find((painting) => painting.id === artworkId) ?? null,
+    sortKey: sortKeyOf(title, language),
+    version,
+  }));
+
+  return alphabetically(prayers);
+}

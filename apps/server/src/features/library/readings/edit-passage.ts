@@ -1,0 +1,31 @@
+import type { PassageEdit } from '@parish/contract/office';
+import { citationKey, parseCitation } from '@parish/liturgy/scripture';
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { updateCopyrights } from './import-licensed-text';
+
+/** The text belongs to the passage, so it changes on every day that has it. */
+export async function editPassage({ db }: Context, { replaces, ...edit }: PassageEdit) {
+  if (!parseCitation(edit.citation)) {
+    throw new Refusal('bad_input', 'citation must be written like "1 Sm 3:3b-10, 19"');
+  }
+
+  const passage = { ...edit, citation: citationKey(edit.citation) };
+
+  await db.transaction().execute(async (transaction) => {
+    const saved = await transaction
+      .insertInto('licensedPassages')
+      .values(passage)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['language', 'citation', 'use'])
+          .doUpdateSet(passage)
+          .where('licensedPassages.text', 'in', [replaces, passage.text]),
+      )
+      .returning('citation')
+      .executeTakeFirst();
+    if (!saved) throw new Refusal('edited_meanwhile', 'Someone else has changed this passage');
+
+    await updateCopyrights(transaction, [passage]);
+  });
+}

@@ -1,0 +1,84 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { ImportReport } from '@parish/contract/office';
+import { citationKey } from '@parish/liturgy/scripture';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { passageKey } from './cited-passages';
+import { lectionaryPassages } from './lectionary-passages';
+import { readLicensedText, type LicensedRow } from './licensed-text-file';
+
+type LicensedPassage = Omit<LicensedRow, 'row'>;
+
+const rowsInBatch = 1000;
+
+/** Adds or replaces the passages of a spreadsheet, and leaves all others as they are. */
+export async function importLicensedText(
+  { db }: Context,
+  bytes: Uint8Array,
+  { dryRun } = { dryRun: false },
+): Promise<ImportReport> {
+  const rows = await readLicensedText(bytes);
+  const appointed = new Set(lectionaryPassages().map(passageKey));
+
+  const passages: LicensedPassage[] = [];
+  const skipped: ImportReport['skipped'] = [];
+
+  for (const { row, ...passage } of rows) {
+    if (appointed.has(passageKey(passage))) {
+      passages.push({ ...passage, citation: citationKey(passage.citation) });
+    } else {
+      skipped.push({ row, reason: `No Mass has the ${passage.use} ${passage.citation}` });
+    }
+  }
+
+  const stored = await db.selectFrom('licensedPassages').selectAll().execute();
+  const storedByKey = new Map(stored.map((passage) => [keyOf(passage), passage]));
+  const changed = passages.filter((each) => !isDeepStrictEqual(each, storedByKey.get(keyOf(each))));
+  const updated = changed.filter((each) => storedByKey.has(keyOf(each))).length;
+
+  if (!dryRun) {
+    await db.transaction().execute(async (transaction) => {
+      await savePassages(transaction, changed);
+      await updateCopyrights(transaction, changed);
+    });
+  }
+
+  return {
+    added: changed.length - updated,
+    updated,
+    unchanged: passages.length - changed.length,
+    skipped,
+  };
+}
+
+function keyOf({ language, citation, use }: { language: string; citation: string; use: string }) {
+  return `${language} ${use} ${citation}`;
+}
+
+async function savePassages(db: Database, passages: LicensedPassage[]): Promise<void> {
+  for (let start = 0; start < passages.length; start += rowsInBatch) {
+    await db
+      .insertInto('licensedPassages')
+      .values(passages.slice(start, start + rowsInBatch))
+      .onConflict((conflict) =>
+        conflict.columns(['language', 'citation', 'use']).doUpdateSet((row) => ({
+          text: row.ref('excluded.text'),
+          translation: row.ref('excluded.translation'),
+        })),
+      )
+      .execute();
+  }
+}
+
+/** A translation has one copyright line, so a new one reaches the passages of earlier files too. */
+export async function updateCopyrights(db: Database, passages: LicensedPassage[]): Promise<void> {
+  const copyrights = new Map(passages.map((passage) => [passage.translation, passage.copyright]));
+
+  for (const [translation, copyright] of copyrights) {
+    await db
+      .updateTable('licensedPassages')
+      .set({ copyright })
+      .where('translation', '=', translation)
+      .execute();
+  }
+}

@@ -1,0 +1,34 @@
+import type { Context } from '../../../context';
+import type { Outcome } from '../../../gateways/outcome';
+import { selectMessages } from '../messages/select-messages';
+import { loadRecipients } from './load-recipients';
+import type { Batch } from './queue-deliveries';
+import { recordAttempts } from './record-attempts';
+import { sendEmails } from './send-emails';
+import { sendPushes } from './send-pushes';
+import { sendTexts } from './send-texts';
+
+const senders = { push: sendPushes, email: sendEmails, sms: sendTexts };
+
+const optedOut: Outcome = { status: 'refused', reason: 'Opted out before it was sent' };
+const withdrawn: Outcome = { status: 'refused', reason: 'The bulletin was withdrawn' };
+
+/** Safe to run again: only what was sent but not yet recorded is then repeated. */
+export async function deliverBatch(context: Context, batch: Batch): Promise<void> {
+  const notice = await selectMessages(context.db)
+    .leftJoin('bulletins', 'bulletins.id', 'messages.bulletinId')
+    .select(['messages.bulletinId', 'bulletins.publishedAt'])
+    .where('messages.id', '=', batch.messageId)
+    .executeTakeFirst();
+  if (!notice) return;
+
+  const { recipients, optedOutIds } = await loadRecipients(context, notice, batch);
+
+  const isWithdrawn = notice.bulletinId !== null && notice.publishedAt === null;
+  const sent = isWithdrawn
+    ? recipients.map(({ userId }) => ({ userId, outcome: withdrawn }))
+    : await senders[batch.channel](context, notice, recipients);
+  const withheld = optedOutIds.map((userId) => ({ userId, outcome: optedOut }));
+
+  await recordAttempts(context, batch, [...sent, ...withheld]);
+}

@@ -1,0 +1,29 @@
+import type { Language } from '@parish/liturgy/vocabulary';
+import type { Outcome } from '../../../gateways/outcome';
+import type { Audience } from './audience';
+
+/** What is being delivered. */
+export interface Notice extends Audience {
+  id: string;
+  parishName: string;
+  groupName: string | null;
+  title: string;
+  body: string;
+  /** Set when this is the push that announces a bulletin. */
+  bulletinId: string | null;
+}
+
+export interface Recipient {
+  userId: string;
+  language: Language;
+  /** An email address, a phone number or one device's token. */
+  to: string;
+}
+
+export interface Attempt {
+  userId: string;
+  outcome: Outcome;
+}
+
+/** For a worker that lacks a channel which the API has. The operator may yet mend its settings. */
+export const channelOff: Outcome = { status: 'deferred', reason: 'The channel is not set up' };

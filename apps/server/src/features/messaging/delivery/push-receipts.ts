@@ -1,0 +1,102 @@
+import { sql, type Selectable } from 'kysely';
+import { minutesAgo } from '../../../clock';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/in-transaction';
+import type { PushTickets } from '../../../db/tables';
+import type { Outcome } from '../../../gateways/outcome';
+import { retryAlone } from './retry-alone';
+
+// Expo has a receipt ready in about a quarter of an hour, and keeps it for a day.
+const minutesUntilReady = 15;
+const minutesUntilGone = 24 * 60;
+
+const ticketsPerRequest = 300;
+
+export type Ticket = Pick<PushTickets, 'id' | 'userId' | 'token'>;
+
+/** Passes over anyone whose account was deleted while their push was in flight. */
+export async function keepTickets(
+  { db }: Context,
+  { messageId, sentAt }: { messageId: string; sentAt: Date },
+  tickets: Ticket[],
+): Promise<void> {
+  await sql`
+    insert into push_tickets (id, user_id, message_id, token, sent_at)
+    select ticket.id, users.id, ${messageId}, ticket.token, ${sentAt}
+    from json_to_recordset(${JSON.stringify(tickets)}) as ticket(id text, "userId" text, token text)
+    join users on users.id = ticket."userId"
+    for key share of users
+    on conflict do nothing
+  `.execute(db);
+}
+
+/** A token that was registered again after the push is alive, whatever was said of it before. */
+export async function forgetDevice({ db }: Context, token: string, sentAt: Date): Promise<void> {
+  await db
+    .deleteFrom('devices')
+    .where('token', '=', token)
+    .where('registeredAt', '<=', sentAt)
+    .execute();
+}
+
+export async function readPushReceipts(context: Context): Promise<void> {
+  const { db, clock, pushSender } = context;
+  if (!pushSender) return;
+
+  const ready = db
+    .selectFrom('pushTickets')
+    .selectAll()
+    .where('sentAt', '<=', minutesAgo(clock, minutesUntilReady))
+    .orderBy('id')
+    .limit(ticketsPerRequest);
+
+  let lastId = '';
+  for (;;) {
+    const tickets = await ready.where('id', '>', lastId).execute();
+    if (tickets.length === 0) break;
+
+    const receipts = await pushSender.receipts(tickets.map(({ id }) => id));
+
+    for (const ticket of tickets) {
+      const receipt = receipts.get(ticket.id);
+      if (receipt) {
+        await inTransaction(context, (transaction) => applyReceipt(transaction, ticket, receipt));
+      }
+      lastId = ticket.id;
+    }
+  }
+
+  await db
+    .deleteFrom('pushTickets')
+    .where('sentAt', '<', minutesAgo(clock, minutesUntilGone))
+    .execute();
+}
+
+async function applyReceipt(context: Context, ticket: Selectable<PushTickets>, receipt: Outcome) {
+  const { db } = context;
+  const { id, userId, messageId, token, sentAt } = ticket;
+
+  const delivery = db
+    .updateTable('deliveries')
+    .where((eb) => eb.and({ userId, messageId, channel: 'push', state: 'accepted' }));
+  const otherTickets = db
+    .selectFrom('pushTickets')
+    .select('id')
+    .where((eb) => eb.and({ userId, messageId }))
+    .where('id', '!=', id);
+
+  if (receipt.status === 'accepted') {
+    await delivery.set({ state: 'delivered' }).execute();
+  } else {
+    const failed = await delivery
+      .set({ state: 'failed', reason: receipt.reason })
+      .where((eb) => eb.not(eb.exists(otherTickets)))
+      .returning(['messageId', 'channel', 'attempts'])
+      .executeTakeFirst();
+
+    if (failed && receipt.status === 'deferred') await retryAlone(context, { ...failed, userId });
+  }
+
+  if (receipt.status === 'refused' && receipt.gone) await forgetDevice(context, token, sentAt);
+  await db.deleteFrom('pushTickets').where('id', '=', id).execute();
+}

@@ -1,0 +1,64 @@
+import type { Inbox, InboxQuery } from '@parish/contract';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { Refusal } from '../../../refusal';
+import { instantOf, rowsPerPage, selectMessages, toPage } from './select-messages';
+
+export async function listInbox(
+  { db }: Context,
+  userId: string,
+  query: InboxQuery,
+): Promise<Inbox> {
+  const { rows, nextCursor } = toPage(await selectPage(db, userId, query).execute());
+
+  return { messages: rows, nextCursor };
+}
+
+export async function getInboxMessage({ db }: Context, userId: string, messageId: string) {
+  const row = await selectInbox(db, userId).where('messages.id', '=', messageId).executeTakeFirst();
+  if (!row) throw new Refusal('not_found', 'There is no such message');
+
+  return row;
+}
+
+/** Keeps the time of the first reading. */
+export async function markRead(context: Context, userId: string, messageId: string) {
+  await context.db
+    .updateTable('inbox')
+    .set({ readAt: context.clock.now() })
+    .where('userId', '=', userId)
+    .where('messageId', '=', messageId)
+    .where('readAt', 'is', null)
+    .execute();
+
+  return getInboxMessage(context, userId, messageId);
+}
+
+export function countUnread({ db }: Context, userId: string) {
+  return db
+    .selectFrom('inbox')
+    .innerJoin('messages', 'messages.id', 'inbox.messageId')
+    .select(['parishId', 'groupId'])
+    .select((eb) => eb.cast<number>(eb.fn.countAll(), 'integer').as('unread'))
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .groupBy(['parishId', 'groupId'])
+    .execute();
+}
+
+function selectPage(db: Database, userId: string, { parishId, groupId, cursor }: InboxQuery) {
+  let query = selectInbox(db, userId).orderBy('inbox.messageNumber', 'desc').limit(rowsPerPage);
+
+  if (parishId) query = query.where('messages.parishId', '=', parishId);
+  if (groupId) query = query.where('messages.groupId', '=', groupId);
+  if (cursor) query = query.where('inbox.messageNumber', '<', Number(cursor));
+
+  return query;
+}
+
+function selectInbox(db: Database, userId: string) {
+  return selectMessages(db)
+    .innerJoin('inbox', 'inbox.messageId', 'messages.id')
+    .select(instantOf<string | null>('inbox.readAt').as('readAt'))
+    .where('inbox.userId', '=', userId);
+}

@@ -1,0 +1,77 @@
+import {
+  IdParams,
+  NewMessage,
+  PageQuery,
+  Reach,
+  ReachQuery,
+  SentMessage,
+  SentMessageParams,
+  SentMessages,
+} from '@parish/contract';
+import type { Context } from '../../../context';
+import { callerOf } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { getReach } from './get-reach';
+import { sendMessage } from './send-message';
+import { getSentMessage, listSentMessages } from './sent-messages';
+
+export function sendingRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/reach',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'How many people a message would reach on each channel',
+        params: IdParams,
+        querystring: ReachQuery,
+        response: { 200: Reach },
+      },
+    },
+    ({ params, query }) =>
+      getReach(context, { parishId: params.id, groupId: query.groupId ?? null }),
+  );
+
+  api.post(
+    '/v1/parishes/:id/messages',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Send a message to the parish or to one group. A repeated id sends nothing new.',
+        params: IdParams,
+        body: NewMessage,
+        response: { 200: SentMessage },
+      },
+    },
+    (request) => {
+      const sender = { parishId: request.params.id, sentBy: callerOf(request).userId };
+      return sendMessage(context, sender, request.body);
+    },
+  );
+
+  api.get(
+    '/v1/parishes/:id/messages',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'A page of what the parish has sent, newest first',
+        params: IdParams,
+        querystring: PageQuery,
+        response: { 200: SentMessages },
+      },
+    },
+    ({ params, query }) => listSentMessages(context, params.id, query),
+  );
+
+  api.get(
+    '/v1/parishes/:id/messages/:messageId',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'A sent message, and what became of it',
+        params: SentMessageParams,
+        response: { 200: SentMessage },
+      },
+    },
+    ({ params }) => getSentMessage(context, params.id, params.messageId),
+  );
+}

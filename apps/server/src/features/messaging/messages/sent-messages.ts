@@ -1,0 +1,83 @@
+import type { Channel, PageQuery, SentMessage } from '@parish/contract';
+import { sql, type InferResult } from 'kysely';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { Refusal } from '../../../refusal';
+import { rowsPerPage, selectMessages, toPage } from './select-messages';
+
+type Tally = SentMessage['deliveries'][Channel];
+
+export async function listSentMessages({ db }: Context, parishId: string, { cursor }: PageQuery) {
+  let query = selectSent(db, parishId).orderBy('messages.number', 'desc').limit(rowsPerPage);
+
+  if (cursor) query = query.where('messages.number', '<', Number(cursor));
+
+  const { rows, nextCursor } = toPage(await query.execute());
+  return { messages: rows.map(toSentMessage), nextCursor };
+}
+
+export async function getSentMessage(context: Context, parishId: string, messageId: string) {
+  const message = await findSentMessage(context, parishId, messageId);
+  if (!message) throw new Refusal('not_found', 'There is no such message');
+
+  return message;
+}
+
+export async function findSentMessage({ db }: Context, parishId: string, messageId: string) {
+  const row = await selectSent(db, parishId)
+    .where('messages.id', '=', messageId)
+    .executeTakeFirst();
+
+  return row && toSentMessage(row);
+}
+
+function selectSent(db: Database, parishId: string) {
+  return selectMessages(db)
+    .leftJoin('users', 'users.id', 'messages.sentBy')
+    .select([
+      'users.displayName as senderName',
+      countInInbox('messageId').as('recipients'),
+      countInInbox('readAt').as('read'),
+      tally('push').as('push'),
+      tally('email').as('email'),
+      tally('sms').as('sms'),
+    ])
+    .where('messages.parishId', '=', parishId)
+    .where('messages.bulletinId', 'is', null);
+}
+
+function countInInbox(column: 'messageId' | 'readAt') {
+  return sql<number>`(select count(${sql.ref(column)})::int from inbox where message_id = messages.id)`;
+}
+
+// No provider promises a final report, so what it accepted counts until it says otherwise.
+// What was pending when its account was deleted is never sent.
+function tally(channel: Channel) {
+  return sql<Tally>`(
+    select json_build_object(
+      'pending', count(*) filter (where state = 'pending' and user_id is not null),
+      'delivered', count(*) filter (where state in ('accepted', 'delivered')),
+      'failed', count(*) filter (where state = 'failed' or (state = 'pending' and user_id is null))
+    )
+    from deliveries
+    where message_id = messages.id and channel = ${channel}
+  )`;
+}
+
+function toSentMessage(row: InferResult<ReturnType<typeof selectSent>>[number]): SentMessage {
+  const { senderName, push, email, sms, ...message } = row;
+
+  return {
+    ...message,
+    sentBy: senderName ?? message.parishName,
+    status: statusOf([push, email, sms]),
+    deliveries: { push, email, sms },
+  };
+}
+
+function statusOf(tallies: Tally[]): SentMessage['status'] {
+  const hasAny = (state: keyof Tally) => tallies.some((counts) => counts[state] > 0);
+
+  if (hasAny('pending')) return 'queued';
+  return hasAny('failed') && !hasAny('delivered') ? 'failed' : 'sent';
+}

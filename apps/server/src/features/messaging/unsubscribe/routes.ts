@@ -1,0 +1,42 @@
+import type { FastifyReply } from 'fastify';
+import type { Context } from '../../../context';
+import type { Api } from '../../../http/api';
+import { sendPage } from '../../../pages/page';
+import { Link, unsubscribeLink } from './links';
+import { brokenLinkPage, stepPage, type Step } from './pages';
+import { findSubscription, setEmail } from './subscriptions';
+
+const path = '/unsubscribe/:messageId/:userId/:signature';
+const schema = { hide: true, params: Link };
+
+export function unsubscribeRoutes(api: Api, context: Context): void {
+  async function take(step: Step, link: Link, reply: FastifyReply) {
+    const subscription = await findSubscription(context, link);
+    if (!subscription) return sendPage(reply.status(404), brokenLinkPage);
+
+    if (step !== 'asking') await setEmail(context, subscription, step === 'subscribed');
+
+    return sendPage(reply, stepPage(step, subscription, unsubscribeLink(context.settings, link)));
+  }
+
+  void api.register((pages: Api, _options, done) => {
+    // Mail apps post either kind of form (RFC 8058). The address says all, so neither is parsed.
+    pages.removeAllContentTypeParsers();
+    pages.addContentTypeParser('*', { parseAs: 'buffer' }, () => Promise.resolve(null));
+
+    // Mail scanners open links, so this only asks.
+    pages.get(path, { config: { access: 'anyone' }, schema }, ({ params }, reply) =>
+      take('asking', params, reply),
+    );
+
+    pages.post(path, { config: { access: 'anyone' }, schema }, ({ params }, reply) =>
+      take('unsubscribed', params, reply),
+    );
+
+    pages.post(`${path}/undo`, { config: { access: 'anyone' }, schema }, ({ params }, reply) =>
+      take('subscribed', params, reply),
+    );
+
+    done();
+  });
+}

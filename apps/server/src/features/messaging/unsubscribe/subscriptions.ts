@@ -1,0 +1,48 @@
+import type { Context } from '../../../context';
+import { currentUserId } from '../../people/accounts/fold-account';
+import { optIn, optOut } from '../../people/contacts/opt-outs';
+import type { Audience } from '../delivery/audience';
+import { selectMessages } from '../messages/select-messages';
+import { isGenuine, type Link } from './links';
+
+/** Finds nothing for a link that was altered, or whose account has been deleted. */
+export async function findSubscription(context: Context, link: Link) {
+  if (!isGenuine(context.settings, link)) return undefined;
+
+  const userId = await currentUserId(context, link.userId);
+
+  return selectMessages(context.db)
+    .innerJoin('users', (join) => join.on('users.id', '=', userId))
+    .select(['users.id as userId', 'users.language'])
+    .where('messages.id', '=', link.messageId)
+    .executeTakeFirst();
+}
+
+/** Moves the same Email switch that the app shows for that parish or group. */
+export async function setEmail(
+  context: Context,
+  { userId, parishId, groupId }: Audience & { userId: string },
+  email: boolean,
+): Promise<void> {
+  const { db } = context;
+
+  if (groupId !== null) {
+    await db
+      .updateTable('memberships')
+      .set({ email })
+      .where((eb) => eb.and({ userId, groupId }))
+      .execute();
+    return;
+  }
+
+  const favorite = await db
+    .updateTable('favorites')
+    .set({ email })
+    .where((eb) => eb.and({ userId, parishId }))
+    .returning('userId')
+    .executeTakeFirst();
+
+  // A contact has no such switch.
+  if (email) await optIn(context, { userId, parishId });
+  else if (!favorite) await optOut(context, { userId, parishId }, 'unsubscribed');
+}

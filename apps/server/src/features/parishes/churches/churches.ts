@@ -1,0 +1,153 @@
+import { isDeepStrictEqual } from 'node:util';
+import { limits } from '@parish/contract';
+import type { ChurchEdit, NewChurch, StaffChurch } from '@parish/contract/office';
+import { sql, type Expression } from 'kysely';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { inTransaction } from '../../../db/in-transaction';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../activity/record-activity';
+import { changeParish } from '../details/change-parish';
+import { searchColumnsOf } from '../search/words';
+import { placeChurch, placeEditedChurch } from './place-church';
+
+const columns = [
+  'id',
+  'name',
+  'street',
+  'city',
+  'region',
+  'postalCode',
+  'lat',
+  'lng',
+  'version',
+] as const;
+
+export function parishOfChurch(db: Database, churchId: string): Expression<string> {
+  return db.selectFrom('churches').select('parishId').where('id', '=', churchId).$asScalar();
+}
+
+export function selectChurches(db: Database) {
+  return db.selectFrom('churches').select(columns).orderBy('name');
+}
+
+export function listChurches(db: Database, parishIds: string[]): Promise<StaffChurch[]> {
+  return selectChurches(db)
+    .where(sql<boolean>`parish_id = any(${parishIds})`)
+    .execute();
+}
+
+/** Within a transaction, it also keeps the church from being removed meanwhile. */
+export async function checkChurch(db: Database, parishId: string, churchId?: string | null) {
+  if (!churchId) return;
+
+  await db
+    .selectFrom('churches')
+    .select('id')
+    .where('id', '=', churchId)
+    .where('parishId', '=', parishId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(
+      () => new Refusal('unknown_church', "churchId must be one of this parish's churches"),
+    );
+}
+
+export function addChurch(
+  context: Context,
+  parishId: string,
+  church: NewChurch,
+): Promise<StaffChurch> {
+  return changeParish(context, parishId, async (transaction) => {
+    const churches = await listChurches(transaction.db, [parishId]);
+    if (churches.length >= limits.churchesPerParish) {
+      throw new Refusal(
+        'conflict',
+        `A parish can add ${limits.churchesPerParish} churches at most`,
+      );
+    }
+
+    await recordActivity(transaction, {
+      parishId,
+      action: 'added the church',
+      subject: church.name,
+    });
+
+    return transaction.db
+      .insertInto('churches')
+      .values({
+        ...(await placeChurch(transaction.db, church)),
+        ...searchColumnsOf(church),
+        parishId,
+      })
+      .returning(columns)
+      .executeTakeFirstOrThrow();
+  });
+}
+
+export function editChurch(
+  context: Context,
+  id: string,
+  { version, ...edit }: ChurchEdit,
+): Promise<StaffChurch> {
+  return inTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    const { parishId, ...before } = await db
+      .selectFrom('churches')
+      .select([...columns, 'parishId'])
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(noSuchChurch);
+    const church = await placeEditedChurch(db, edit);
+
+    // A save that is repeated after a lost reply is no clash.
+    if (isDeepStrictEqual({ ...before, ...church }, before)) return before;
+    if (version !== before.version) {
+      throw new Refusal('edited_meanwhile', 'Someone else has just changed this church');
+    }
+
+    await recordActivity(transaction, {
+      parishId,
+      action: 'changed the church',
+      subject: church.name,
+    });
+
+    return db
+      .updateTable('churches')
+      .set({ ...church, ...searchColumnsOf(church), version: version + 1 })
+      .where('id', '=', id)
+      .returning(columns)
+      .executeTakeFirstOrThrow();
+  });
+}
+
+/** Its events must be moved first, or they would send people to the wrong address. */
+export function removeChurch(context: Context, id: string): Promise<void> {
+  return inTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    const { parishId, name } = await db
+      .selectFrom('churches')
+      .select(['parishId', 'name'])
+      .where('id', '=', id)
+      .forUpdate()
+      .executeTakeFirstOrThrow(noSuchChurch);
+
+    const heldThere = await db
+      .selectFrom('events')
+      .leftJoin('occurrenceChanges', 'eventId', 'events.id')
+      .select('title')
+      .where('events.parishId', '=', parishId)
+      .where(sql<boolean>`${id} in (church_id, details ->> 'churchId')`)
+      .limit(1)
+      .executeTakeFirst();
+    if (heldThere) {
+      throw new Refusal('church_in_use', `"${heldThere.title}" is at this church. Move it first.`);
+    }
+
+    await db.deleteFrom('churches').where('id', '=', id).execute();
+    await recordActivity(transaction, { parishId, action: 'removed the church', subject: name });
+  });
+}
+
+function noSuchChurch() {
+  return new Refusal('not_found', 'No church has this id');
+}

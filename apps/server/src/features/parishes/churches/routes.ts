@@ -1,0 +1,52 @@
+import { Done, IdParams } from '@parish/contract';
+import { ChurchEdit, NewChurch, StaffChurch } from '@parish/contract/office';
+import type { Context } from '../../../context';
+import { authored } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { addChurch, editChurch, parishOfChurch, removeChurch } from './churches';
+
+export function churchRoutes(api: Api, context: Context): void {
+  api.post(
+    '/v1/parishes/:id/churches',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Add another church to a parish',
+        params: IdParams,
+        body: NewChurch,
+        response: { 200: StaffChurch },
+      },
+    },
+    (request) => addChurch(authored(context, request), request.params.id, request.body),
+  );
+
+  api.put(
+    '/v1/churches/:id',
+    {
+      config: { access: 'admin', parishOf: parishOfChurch },
+      schema: {
+        summary: "Change a church's name, address or position",
+        params: IdParams,
+        body: ChurchEdit,
+        response: { 200: StaffChurch },
+      },
+    },
+    (request) => editChurch(authored(context, request), request.params.id, request.body),
+  );
+
+  api.delete(
+    '/v1/churches/:id',
+    {
+      config: { access: 'admin', parishOf: parishOfChurch },
+      schema: {
+        summary: 'Remove a church that has no events',
+        params: IdParams,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await removeChurch(authored(context, request), request.params.id);
+      return {};
+    },
+  );
+}

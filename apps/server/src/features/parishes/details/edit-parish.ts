@@ -1,0 +1,62 @@
+import { ParishDetails } from '@parish/contract';
+import type { ParishEdit, StaffParish } from '@parish/contract/office';
+import { sql } from 'kysely';
+import type { z } from 'zod';
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../activity/record-activity';
+import { changeParish } from './change-parish';
+import { readRegion } from './create-parish';
+import { directoryKeyOf } from './directory-key';
+import { getParish } from './get-parish';
+import { placeAfterEdit } from '../places/place-after-edit';
+import { readTimeZone } from './read-time-zone';
+import { searchColumnsOf } from '../search/words';
+
+/** A field that staff or the publisher change is marked, and no directory import overwrites it. */
+export function editParish(
+  context: Context,
+  id: string,
+  { version, ...typed }: z.output<typeof ParishEdit>,
+): Promise<StaffParish> {
+  return changeParish(context, id, async (transaction) => {
+    const before = await getParish(transaction, id);
+    const written = {
+      ...typed,
+      region: readRegion({ ...before, ...typed }),
+      timezone: readTimeZone(typed.timezone),
+      calendarRegion: typed.calendarRegion ?? before.calendarRegion,
+    };
+    const details = { ...written, ...(await placeAfterEdit(transaction.db, before, written)) };
+    const changed = ParishDetails.keyof().options.filter((name) => details[name] !== before[name]);
+
+    // A save that is repeated after a lost reply is no clash.
+    if (changed.length === 0) return before;
+    if (version !== before.version) {
+      throw new Refusal('edited_meanwhile', 'Someone else has just changed this parish');
+    }
+
+    // What only followed from another field was not chosen.
+    const marked = changed.filter((name) => details[name] === written[name]);
+    await transaction.db
+      .updateTable('parishes')
+      .set({
+        ...details,
+        ...searchColumnsOf(details),
+        version: version + 1,
+        editedFields: sql`array(select distinct unnest(edited_fields || ${marked}::text[]))`,
+      })
+      .where('id', '=', id)
+      .execute();
+
+    // A directory may still list the parish as it was.
+    await transaction.db
+      .insertInto('directoryNames')
+      .values({ kind: 'key', name: directoryKeyOf(before), parishId: id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+
+    await recordActivity(transaction, { parishId: id, action: 'changed the parish’s details' });
+    return getParish(transaction, id);
+  });
+}

@@ -1,0 +1,45 @@
+import type { StaffParish } from '@parish/contract/office';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { selectChurches } from '../churches/churches';
+import { parishColumns } from './columns';
+
+export async function getParish({ db, clock }: Context, id: string): Promise<StaffParish> {
+  const churches = selectChurches(db).where('parishId', '=', id);
+  const confirmedDays = sql<string[]>`array(
+    select date::text from confirmed_days
+    where parish_id = parishes.id and date >= ${clock.now()}::timestamptz - interval '2 days'
+  )`;
+  const standingNotes = db
+    .selectFrom('standingNotes')
+    .select(['category', 'text'])
+    .where('parishId', '=', id)
+    .orderBy('position');
+  const hasStaff = sql<boolean>`exists (select from grants where parish_id = parishes.id)`;
+
+  // Some calendars give each Sunday's Mass as a date of its own. A funeral tells us nothing.
+  const massTimesUnknown = sql<boolean>`not exists (
+    select from events
+    where parish_id = parishes.id and category = 'mass'
+      and (rrule is not null or to_char(local_start, 'Dy') = 'Sun')
+  )`;
+
+  const parish = await db
+    .selectFrom('parishes')
+    .select([...parishColumns, 'positionGiven', 'closedAt', 'version'])
+    .select(['timesConfirmedAt', 'timesListedAt'])
+    .select([jsonArrayFrom(churches).as('churches'), confirmedDays.as('confirmedDays')])
+    .select(jsonArrayFrom(standingNotes).as('standingNotes'))
+    .select([hasStaff.as('hasStaff'), massTimesUnknown.as('massTimesUnknown')])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'No parish has this id'));
+
+  return {
+    ...parish,
+    timesConfirmedAt: parish.timesConfirmedAt?.toISOString() ?? null,
+    timesListedAt: parish.timesListedAt?.toISOString() ?? null,
+    closedAt: parish.closedAt?.toISOString(),
+  };
+}

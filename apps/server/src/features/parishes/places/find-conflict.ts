@@ -1,0 +1,108 @@
+import type { Position } from '../details/position';
+import { townKeyOf } from '../search/words';
+import { stateNames } from '../details/states';
+import { kmBetween, type Gazetteer, type Whereabouts } from './gazetteer';
+
+type Part = 'region' | 'postalCode' | 'position';
+
+/** Two parts of an address, held against each other. */
+interface Comparison {
+  parts: [Part, Part];
+  agree: boolean;
+  /** What to say if they do not. */
+  complaint: string;
+}
+
+interface Conflict {
+  complaint: string;
+  /** The part that fewer of the others agree with. */
+  doubted: Part;
+  /** False in a tie, where either part may be the wrong one. */
+  isOutvoted: boolean;
+}
+
+// Rural ZIPs are wide, and a mission often has the ZIP of its mother parish.
+const nearKm = 80;
+
+export function isNear(a: Position, b: Position): boolean {
+  return kmBetween(a, b) <= nearKm;
+}
+
+/**
+ * Where a state, ZIP and position disagree. The city has a vote, but is never doubted: the
+ * gazetteer knows only the towns that have a post office.
+ */
+export function findConflict(gazetteer: Gazetteer, place: Whereabouts): Conflict | undefined {
+  const comparisons = compareParts(gazetteer, place);
+  const failed = comparisons.find(({ agree }) => !agree);
+  if (!failed) return undefined;
+
+  const votes = [
+    ...comparisons.filter(({ agree }) => agree).flatMap(({ parts }) => parts),
+    ...partsThatFitCity(gazetteer, place),
+  ];
+  const votesFor = (part: Part) => votes.filter((vote) => vote === part).length;
+
+  const [first, second] = failed.parts;
+  const doubted = votesFor(second) < votesFor(first) ? second : first;
+  const restAgree = comparisons.every(({ agree, parts }) => agree || parts.includes(doubted));
+
+  return {
+    complaint: failed.complaint,
+    doubted,
+    isOutvoted: restAgree && votesFor(first) !== votesFor(second),
+  };
+}
+
+function compareParts(gazetteer: Gazetteer, { region, postalCode, position }: Whereabouts) {
+  const area = gazetteer.findZip(postalCode);
+  const comparisons: Comparison[] = [];
+
+  if (area?.region && region) {
+    comparisons.push({
+      parts: ['postalCode', 'region'],
+      agree: area.region === region,
+      complaint: `ZIP ${area.zip} is in ${nameOf(area.region)}, not ${nameOf(region)}`,
+    });
+  }
+  if (!position) return comparisons;
+
+  const thePosition = `The position ${position.lat}, ${position.lng}`;
+  const isNearZip = area !== undefined && isNear(area, position);
+
+  if (area) {
+    const miles = Math.round(kmBetween(area, position) / 1.609);
+    comparisons.push({
+      parts: ['position', 'postalCode'],
+      agree: isNearZip || gazetteer.zipsAt(position).includes(area),
+      complaint: `${thePosition} is about ${miles} miles from ZIP ${area.zip}`,
+    });
+  }
+  if (region) {
+    comparisons.push({
+      parts: ['position', 'region'],
+      agree:
+        (isNearZip && area.region === region) || gazetteer.regionsAt(position).includes(region),
+      complaint: `${thePosition} is not in ${nameOf(region)}`,
+    });
+  }
+  return comparisons;
+}
+
+function partsThatFitCity(gazetteer: Gazetteer, place: Whereabouts): Part[] {
+  const { city = '', postalCode, position } = place;
+  const town = gazetteer.findTown(place);
+  const area = gazetteer.findZip(postalCode);
+  const isTownOfZip = area?.city ? townKeyOf(area.city) === townKeyOf(city) : false;
+  const parts: Part[] = [];
+
+  if (town) parts.push('region');
+  if (isTownOfZip || (town && area && isNear(town, area))) parts.push('postalCode');
+  if (town && position && isNear(town, position)) parts.push('position');
+
+  return parts;
+}
+
+function nameOf(region: string): string {
+  return stateNames[region] ?? region;
+}

@@ -1,0 +1,22 @@
+import type { Database } from '../../../db/database';
+import type { Position } from '../details/position';
+import { findCentre } from '../search/by-zip';
+
+/** Takes a ZIP+4 too. Any other postal code has no centre. */
+export async function centreOf(db: Database, postalCode: string): Promise<Position | undefined> {
+  const isZip = /^\d{5}(-\d{4})?$/.test(postalCode);
+
+  return isZip ? findCentre(db, postalCode.slice(0, 5)) : undefined;
+}
+
+/** Nobody types the very centre of a ZIP: a form that sends one is returning what it was given. */
+export async function isAtCentreOfAnyZip(db: Database, { lat, lng }: Position): Promise<boolean> {
+  const zip = await db
+    .selectFrom('zipCodes')
+    .select('zip')
+    .where('lat', '=', lat)
+    .where('lng', '=', lng)
+    .executeTakeFirst();
+
+  return zip !== undefined;
+}

@@ -1,0 +1,90 @@
+import type { AddressProof } from '@parish/contract';
+import type { Selectable } from 'kysely';
+import pg from 'pg';
+import type { Context } from '../../../context';
+import type { AddressKind, Users } from '../../../db/tables';
+import { Refusal } from '../../../refusal';
+import { makeContactMember } from '../contacts/become-member';
+import { findChallengeByCode, spendChallenge } from '../sign-in/challenges';
+import { changeAccount, type Account } from './change-account';
+import { foldAccount } from './fold-account';
+
+const otherKind = { email: 'phone', phone: 'email' } as const;
+
+const uniqueViolation = '23505';
+
+/** Gives the user the address to which the code went, in place of any other of its kind. */
+export async function verifyAddress(
+  context: Context,
+  userId: string,
+  { fold = false, ...proof }: AddressProof,
+): Promise<void> {
+  const errand = { purpose: 'add-address', askedBy: userId } as const;
+  const challenge = await findChallengeByCode(context, errand, proof);
+  const { kind, address } = challenge;
+
+  await changeAccount(context, userId, async (transaction, account) => {
+    await spendChallenge(transaction, challenge);
+
+    const holder = await transaction.db
+      .selectFrom('users')
+      .selectAll()
+      .where(kind, '=', address)
+      .where('id', '!=', userId)
+      .forUpdate()
+      .executeTakeFirst();
+
+    if (holder?.hasSignedIn) checkFolding(holder, account, kind, fold);
+    if (holder) {
+      await makeContactMember(transaction, address);
+      await foldAccount(transaction, holder, userId);
+    }
+
+    await transaction.db
+      .updateTable('users')
+      .set(kind, address)
+      .where('id', '=', userId)
+      .execute()
+      .catch(refuseIfTakenMeanwhile);
+  });
+}
+
+export function removeAddress(context: Context, userId: string, kind: AddressKind): Promise<void> {
+  return changeAccount(context, userId, async ({ db }, account) => {
+    if (!account[otherKind[kind]]) {
+      throw new Refusal('last_address', 'You need an email address or a phone to sign in');
+    }
+
+    await db.updateTable('users').set(kind, null).where('id', '=', userId).execute();
+
+    // A number that is added later must not get texts without being asked.
+    if (kind === 'phone') {
+      for (const table of ['favorites', 'memberships'] as const) {
+        await db.updateTable(table).set({ sms: false }).where('userId', '=', userId).execute();
+      }
+    }
+  });
+}
+
+/** Two accounts fold only where one has just an email address and the other just a phone. */
+function checkFolding(
+  holder: Selectable<Users>,
+  account: Account,
+  kind: AddressKind,
+  hasAgreed: boolean,
+): void {
+  if (holder[otherKind[kind]] || account[kind]) throw addressTaken();
+
+  if (!hasAgreed) {
+    throw new Refusal('can_fold', 'This address has its own account, which can join this one');
+  }
+}
+
+function refuseIfTakenMeanwhile(error: unknown): never {
+  const isTaken = error instanceof pg.DatabaseError && error.code === uniqueViolation;
+  throw isTaken ? addressTaken() : error;
+}
+
+function addressTaken(): Refusal {
+  return new Refusal('address_taken', 'This address belongs to another account');
+}

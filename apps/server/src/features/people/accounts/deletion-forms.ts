@@ -1,0 +1,47 @@
+import { html, type SafeHtml } from '../../../pages/html';
+import type { CodeProof } from '../sign-in/challenges';
+import type { Words } from './wording';
+
+export function addressForm(words: Words, typed = ''): SafeHtml {
+  return html`
+    <p>${words.introduction}</p>
+    <form method="post" action="/delete-account">
+      <label for="address">${words.address}</label>
+      <input
+        id="address"
+        name="address"
+        value="${typed}"
+        inputmode="email"
+        autocomplete="username"
+        autocapitalize="none"
+        required
+      />
+      <button>${words.sendCode}</button>
+    </form>
+  `;
+}
+
+export function codeForm(words: Words, challengeId: string): SafeHtml {
+  return html`
+    <p>${words.codeSent}</p>
+    <form method="post" action="/delete-account/code">
+      <input type="hidden" name="challengeId" value="${challengeId}" />
+      <label for="code">${words.code}</label>
+      <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required />
+      <button>${words.continue}</button>
+    </form>
+    <p><a href="/delete-account">${words.startAgain}</a></p>
+  `;
+}
+
+export function confirmationForm(words: Words, { challengeId, code }: CodeProof): SafeHtml {
+  return html`
+    <p>${words.warning}</p>
+    <form method="post" action="/delete-account/confirm">
+      <input type="hidden" name="challengeId" value="${challengeId}" />
+      <input type="hidden" name="code" value="${code}" />
+      <button>${words.confirm}</button>
+    </form>
+    <p><a href="/delete-account">${words.keep}</a></p>
+  `;
+}

@@ -1,0 +1,106 @@
+// Google Play requires that an account can be deleted without the app.
+import formbody from '@fastify/formbody';
+import { Id, NewChallenge, refusalStatuses } from '@parish/contract';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import type { Context } from '../../../context';
+import type { UserLanguage } from '../../../db/tables';
+import type { Api } from '../../../http/api';
+import { browserLanguageOf } from '../../../pages/browser-language';
+import { html, type SafeHtml } from '../../../pages/html';
+import { sendPage } from '../../../pages/page';
+import { Refusal } from '../../../refusal';
+import { findChallengeByCode } from '../sign-in/challenges';
+import { codesPerNetwork, sendCode } from '../sign-in/send-code';
+import { deleteAccountByCode } from './delete-account';
+import { addressForm, codeForm, confirmationForm } from './deletion-forms';
+import { wording, type Words } from './wording';
+
+const TypedAddress = z.object({ address: z.string() });
+
+const TypedCode = z.object({ challengeId: Id, code: z.string().trim() });
+
+type Content = (words: Words) => SafeHtml;
+
+export function deletionPageRoutes(api: Api, context: Context): void {
+  // A scope of its own, so that the JSON routes accept no forms.
+  api.register(async (pages: Api) => {
+    await pages.register(formbody);
+    addSteps(pages, context);
+  });
+}
+
+function addSteps(pages: Api, context: Context): void {
+  pages.get(
+    '/delete-account',
+    { config: { access: 'anyone' }, schema: { hide: true } },
+    (_request, reply) => show(reply, addressForm),
+  );
+
+  pages.post(
+    '/delete-account',
+    {
+      config: { access: 'anyone', rateLimit: codesPerNetwork },
+      schema: { hide: true, body: TypedAddress },
+    },
+    async (request, reply) => {
+      const { address } = request.body;
+
+      return sendDeletionCode(context, address, browserLanguageOf(request)).then(
+        ({ challengeId }) => show(reply, (words) => codeForm(words, challengeId)),
+        showAgain(reply, (words) => addressForm(words, address)),
+      );
+    },
+  );
+
+  pages.post(
+    '/delete-account/code',
+    { config: { access: 'anyone' }, schema: { hide: true, body: TypedCode } },
+    ({ body }, reply) =>
+      findChallengeByCode(context, { purpose: 'delete-account' }, body).then(
+        () => show(reply, (words) => confirmationForm(words, body)),
+        showAgain(reply, (words) => codeForm(words, body.challengeId)),
+      ),
+  );
+
+  pages.post(
+    '/delete-account/confirm',
+    { config: { access: 'anyone' }, schema: { hide: true, body: TypedCode } },
+    ({ body }, reply) =>
+      deleteAccountByCode(context, body).then(
+        (existed) =>
+          show(reply, (words) => html`<p>${existed ? words.deleted : words.noAccount}</p>`),
+        showAgain(reply, addressForm),
+      ),
+  );
+}
+
+async function sendDeletionCode(context: Context, typed: string, language: UserLanguage) {
+  const address = typed.includes('@') ? { email: typed } : { phone: typed };
+  const request = NewChallenge.safeParse({ ...address, language }).data;
+  if (!request) throw new Refusal('bad_input', 'address must be an email address or a phone');
+
+  return sendCode(context, { purpose: 'delete-account' }, request);
+}
+
+function show(reply: FastifyReply, content: Content): FastifyReply {
+  const language = browserLanguageOf(reply.request);
+  const words = wording[language];
+
+  return sendPage(reply, { title: words.title, body: content(words), language });
+}
+
+/** Handles a refusal by showing the form once more, under what went wrong. */
+function showAgain(reply: FastifyReply, form: Content) {
+  return (error: unknown): FastifyReply => {
+    if (!(error instanceof Refusal)) throw error;
+
+    return show(
+      reply.status(refusalStatuses[error.code]),
+      (words) => html`
+        <p class="notice" role="alert">${words.faults[error.code] ?? words.otherFault}</p>
+        ${form(words)}
+      `,
+    );
+  };
+}

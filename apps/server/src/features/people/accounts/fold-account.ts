@@ -1,0 +1,135 @@
+import { limits } from '@parish/contract';
+import { sql, type Selectable } from 'kysely';
+import type { Context } from '../../../context';
+import { moveRows } from '../../../db/move-rows';
+import type { DB, Users } from '../../../db/tables';
+import { Refusal } from '../../../refusal';
+
+/** Each table whose rows follow their user, with the columns that tell one user's rows apart. */
+export const foldedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
+  favorites: ['parishId'],
+  starredPrayers: ['prayerId'],
+  memberships: ['groupId'],
+  grants: ['parishId'],
+  claims: ['parishId'],
+  contacts: ['id'],
+  optOuts: ['parishId'],
+  inbox: ['messageId'],
+  deliveries: ['messageId', 'channel'],
+  pushTickets: ['id'],
+  smsConsents: ['id'],
+  stoppedNumbers: ['phone'],
+  foldedAccounts: ['formerId'],
+};
+
+/** Moves all that `other` has to the user, and deletes `other`, which signs its phones out. */
+export async function foldAccount(
+  transaction: Context,
+  other: Selectable<Users>,
+  userId: string,
+): Promise<void> {
+  const { db } = transaction;
+
+  await placeFavoritesLast(transaction, other.id, userId);
+  await combineWhatBothHave(transaction, other.id, userId);
+
+  for (const [table, key] of Object.entries(foldedTables)) {
+    await moveRows(db, { table, key, owner: 'userId', from: other.id, to: userId });
+
+    // What is left, the user has too. An inbox row or a delivery would outlive `other` and count twice.
+    await sql`delete from ${sql.table(table)} where user_id = ${other.id}`.execute(db);
+  }
+
+  await db.updateTable('messages').set({ sentBy: userId }).where('sentBy', '=', other.id).execute();
+  for (const column of ['authorId', 'personId'] as const) {
+    await db.updateTable('activity').set(column, userId).where(column, '=', other.id).execute();
+  }
+
+  await db
+    .updateTable('users')
+    .set({
+      displayName: sql`coalesce(display_name, ${other.displayName})`,
+      isPublisher: sql`is_publisher or ${other.isPublisher}`,
+    })
+    .where('id', '=', userId)
+    .execute();
+
+  await db.insertInto('foldedAccounts').values({ formerId: other.id, userId }).execute();
+  await db.deleteFrom('users').where('id', '=', other.id).execute();
+}
+
+/** The id of the account into which this one was folded, or else the same id. */
+export async function currentUserId({ db }: Context, userId: string): Promise<string> {
+  const folded = await db
+    .selectFrom('foldedAccounts')
+    .select('userId')
+    .where('formerId', '=', userId)
+    .executeTakeFirst();
+
+  return folded?.userId ?? userId;
+}
+
+async function placeFavoritesLast({ db }: Context, otherId: string, userId: string) {
+  const favorites = await db
+    .selectFrom('favorites')
+    .select(['parishId', 'position'])
+    .where('userId', 'in', [userId, otherId])
+    .execute();
+
+  if (new Set(favorites.map(({ parishId }) => parishId)).size > limits.favoriteParishes) {
+    throw new Refusal(
+      'favorites_full',
+      'Together the accounts have over ten favorites. Remove some',
+    );
+  }
+
+  const firstFree = Math.max(0, ...favorites.map(({ position }) => position + 1));
+  await db
+    .updateTable('favorites')
+    .set((favorite) => ({ position: favorite('position', '+', firstFree) }))
+    .where('userId', '=', otherId)
+    .execute();
+}
+
+/**
+ * Where both have a row for one thing, the user's stays and gains from the other's: the choice for
+ * a channel whose address it lacked, an approval, the higher role, and that a message was read.
+ * A claim that waits replaces one that was decided.
+ */
+async function combineWhatBothHave({ db }: Context, otherId: string, userId: string) {
+  const both = sql`mine.user_id = ${userId} and theirs.user_id = ${otherId}`;
+  const channels = sql`
+    email = case when me.email is null then theirs.email else mine.email end,
+    sms = case when me.phone is null then theirs.sms else mine.sms end`;
+
+  await sql`
+    update favorites mine set ${channels}
+    from favorites theirs, users me
+    where ${both} and me.id = mine.user_id and theirs.parish_id = mine.parish_id
+  `.execute(db);
+
+  await sql`
+    update memberships mine
+    set ${channels}, status = case when theirs.status = 'member' then 'member' else mine.status end
+    from memberships theirs, users me
+    where ${both} and me.id = mine.user_id and theirs.group_id = mine.group_id
+  `.execute(db);
+
+  await sql`
+    update grants mine set role = 'admin'
+    from grants theirs
+    where ${both} and theirs.parish_id = mine.parish_id and theirs.role = 'admin'
+  `.execute(db);
+
+  await sql`
+    delete from claims mine using claims theirs
+    where ${both} and theirs.parish_id = mine.parish_id
+      and theirs.status = 'waiting' and mine.status <> 'waiting'
+  `.execute(db);
+
+  await sql`
+    update inbox mine set read_at = coalesce(mine.read_at, theirs.read_at)
+    from inbox theirs
+    where ${both} and theirs.message_id = mine.message_id
+  `.execute(db);
+}

@@ -1,0 +1,109 @@
+import {
+  AddressKindParams,
+  AddressProof,
+  Challenge,
+  DeviceRegistration,
+  Done,
+  NewChallenge,
+  User,
+  UserChanges,
+} from '@parish/contract';
+import type { Context } from '../../../context';
+import { callerOf } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { codesPerNetwork, sendCode } from '../sign-in/send-code';
+import { removeAddress, verifyAddress } from './addresses';
+import { deleteAccount } from './delete-account';
+import { getUser, updateUser } from './profile';
+import { registerDevice } from './register-device';
+
+export function accountRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/me',
+    { config: { access: 'signed-in' }, schema: { summary: 'My account', response: { 200: User } } },
+    (request) => getUser(context, callerOf(request).userId),
+  );
+
+  api.patch(
+    '/v1/me',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: 'Change my name or language', body: UserChanges, response: { 200: User } },
+    },
+    (request) => updateUser(context, callerOf(request).userId, request.body),
+  );
+
+  api.delete(
+    '/v1/me',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: 'Delete my account', response: { 200: Done } },
+    },
+    async (request) => {
+      await deleteAccount(context, callerOf(request).userId);
+      return {};
+    },
+  );
+
+  api.post(
+    '/v1/me/addresses/challenges',
+    {
+      config: { access: 'signed-in', rateLimit: codesPerNetwork },
+      schema: {
+        summary: 'Send a code to a new email address or phone of mine',
+        body: NewChallenge,
+        response: { 200: Challenge },
+      },
+    },
+    (request) => {
+      const askedBy = callerOf(request).userId;
+      return sendCode(context, { purpose: 'add-address', askedBy }, request.body);
+    },
+  );
+
+  api.post(
+    '/v1/me/addresses',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: 'Verify a new address', body: AddressProof, response: { 200: User } },
+    },
+    async (request) => {
+      const { userId } = callerOf(request);
+      await verifyAddress(context, userId, request.body);
+      return getUser(context, userId);
+    },
+  );
+
+  api.delete(
+    '/v1/me/addresses/:kind',
+    {
+      config: { access: 'signed-in' },
+      schema: {
+        summary: 'Remove my email address or my phone',
+        params: AddressKindParams,
+        response: { 200: User },
+      },
+    },
+    async (request) => {
+      const { userId } = callerOf(request);
+      await removeAddress(context, userId, request.params.kind);
+      return getUser(context, userId);
+    },
+  );
+
+  api.put(
+    '/v1/me/devices',
+    {
+      config: { access: 'signed-in' },
+      schema: {
+        summary: 'Send my pushes to this device',
+        body: DeviceRegistration,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await registerDevice(context, callerOf(request), request.body);
+      return {};
+    },
+  );
+}

@@ -1,0 +1,47 @@
+import { isDeepStrictEqual } from 'node:util';
+import { sql, type NotNull } from 'kysely';
+import type { Context } from '../../../context';
+
+/** A number that gets the texts of one group or, without a group, of a whole parish. */
+interface SmsSubscription {
+  phone: string;
+  parishId: string;
+  groupId: string | null;
+}
+
+export function listSmsSubscriptions({ db }: Context, userId: string): Promise<SmsSubscription[]> {
+  const user = db.selectFrom('users').where('users.id', '=', userId).where('phone', 'is not', null);
+
+  const toParishes = user
+    .innerJoin('favorites', 'favorites.userId', 'users.id')
+    .select(['phone', 'parishId', sql<string | null>`null`.as('groupId')])
+    .where('sms', '=', true);
+
+  const toGroups = user
+    .innerJoin('memberships', 'memberships.userId', 'users.id')
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .select(['phone', 'parishId', 'groupId'])
+    .where('sms', '=', true);
+
+  return toParishes.unionAll(toGroups).$narrowType<{ phone: NotNull }>().execute();
+}
+
+/** Records each subscription that has ended or begun since `before` was listed. */
+export async function recordSmsConsents(
+  context: Context,
+  userId: string,
+  before: SmsSubscription[],
+): Promise<void> {
+  const after = await listSmsSubscriptions(context, userId);
+  const entry = { userId, recordedAt: context.clock.now() };
+
+  const consents = [
+    ...without(before, after).map((ended) => ({ ...entry, ...ended, consented: false })),
+    ...without(after, before).map((begun) => ({ ...entry, ...begun, consented: true })),
+  ];
+  if (consents.length > 0) await context.db.insertInto('smsConsents').values(consents).execute();
+}
+
+function without(subscriptions: SmsSubscription[], others: SmsSubscription[]): SmsSubscription[] {
+  return subscriptions.filter((one) => !others.some((other) => isDeepStrictEqual(one, other)));
+}

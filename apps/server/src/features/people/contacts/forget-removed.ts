@@ -1,0 +1,39 @@
+import { sql } from 'kysely';
+import { minutesAgo } from '../../../clock';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/in-transaction';
+
+/** For this long, the unsubscribe link in their last mail still holds against a later import. */
+const daysAfterLastMessage = 60;
+
+/** Erases the address of someone who never signed in, and whom no parish lists any longer. */
+export function forgetRemovedContacts(context: Context): Promise<void> {
+  const longAgo = minutesAgo(context.clock, daysAfterLastMessage * 24 * 60);
+  const isUnneeded = sql<boolean>`
+    not has_signed_in and not is_publisher
+    and not exists (select from contacts where user_id = users.id)
+    and not exists (select from opt_outs where user_id = users.id)
+    and not exists (select from grants where user_id = users.id)
+    and not exists (select from activity where person_id = users.id)
+    and not exists (
+      select from deliveries join messages on messages.id = message_id
+      where user_id = users.id and sent_at > ${longAgo}
+    )`;
+
+  return inTransaction(context, async ({ db }) => {
+    const locked = await db
+      .selectFrom('users')
+      .select('id')
+      .where(isUnneeded)
+      .forUpdate()
+      .skipLocked()
+      .execute();
+
+    // An import may have listed one of them just before the lock was taken.
+    await db
+      .deleteFrom('users')
+      .where(sql<boolean>`id = any(${locked.map(({ id }) => id)})`)
+      .where(isUnneeded)
+      .execute();
+  });
+}

@@ -1,0 +1,140 @@
+import {
+  limits,
+  type Group,
+  type GroupEdit,
+  type NewGroup,
+  type StaffGroup,
+} from '@parish/contract';
+import { sql, type Expression } from 'kysely';
+import pg from 'pg';
+import type { z } from 'zod';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { inTransaction } from '../../../db/in-transaction';
+import type { MembershipStatus } from '../../../db/tables';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { changeParish } from '../../parishes/details/change-parish';
+import { getParish } from '../../parishes/details/get-parish';
+
+const groupColumns = ['id', 'parishId', 'name', 'description', 'byApproval', 'archived'] as const;
+
+const staffGroupColumns = [
+  ...groupColumns,
+  'version',
+  countOf('member').as('memberCount'),
+  countOf('requested').as('requestCount'),
+] as const;
+
+const byName = sql`lower(name), id`;
+
+export function parishOfGroup(db: Database, groupId: string): Expression<string> {
+  return db.selectFrom('groups').select('parishId').where('id', '=', groupId).$asScalar();
+}
+
+export async function listGroups(context: Context, parishId: string): Promise<Group[]> {
+  await getParish(context, parishId);
+
+  return context.db
+    .selectFrom('groups')
+    .select(groupColumns)
+    .where('parishId', '=', parishId)
+    .where('archived', '=', false)
+    .orderBy(byName)
+    .execute();
+}
+
+export function listStaffGroups({ db }: Context, parishId: string): Promise<StaffGroup[]> {
+  return db
+    .selectFrom('groups')
+    .select(staffGroupColumns)
+    .where('parishId', '=', parishId)
+    .orderBy('archived')
+    .orderBy(byName)
+    .execute();
+}
+
+export function createGroup(
+  context: Context,
+  parishId: string,
+  group: z.output<typeof NewGroup>,
+): Promise<StaffGroup> {
+  return changeParish(context, parishId, async ({ db }) => {
+    const others = await db
+      .selectFrom('groups')
+      .select('id')
+      .where('parishId', '=', parishId)
+      .execute();
+    if (others.length >= limits.groupsPerParish) {
+      throw new Refusal(
+        'groups_full',
+        `A parish can have ${limits.groupsPerParish} groups at most`,
+      );
+    }
+
+    await recordActivity(
+      { ...context, db },
+      { parishId, action: 'created the group', subject: group.name },
+    );
+
+    return db
+      .insertInto('groups')
+      .values({ ...group, parishId })
+      .returning(staffGroupColumns)
+      .executeTakeFirstOrThrow()
+      .catch(refuseIfNameTaken);
+  });
+}
+
+export function editGroup(
+  context: Context,
+  groupId: string,
+  { version, ...edit }: z.output<typeof GroupEdit>,
+): Promise<StaffGroup> {
+  return inTransaction(context, async (transaction) => {
+    const { db } = transaction;
+
+    const saved = await db
+      .updateTable('groups')
+      .set((group) => ({ ...edit, version: group('version', '+', 1) }))
+      .where('id', '=', groupId)
+      .where('version', '=', version)
+      .returning('parishId')
+      .executeTakeFirst()
+      .catch(refuseIfNameTaken);
+    if (!saved) throw new Refusal('edited_meanwhile', 'Someone else has just changed this group');
+
+    const action = edit.archived ? 'archived the group' : 'changed the group';
+    await recordActivity(transaction, { ...saved, action, subject: edit.name });
+
+    // Nobody is left waiting at the door of a group that is now open.
+    if (!edit.byApproval) {
+      await db
+        .updateTable('memberships')
+        .set({ status: 'member' })
+        .where('groupId', '=', groupId)
+        .where('status', '=', 'requested')
+        .execute();
+    }
+
+    return db
+      .selectFrom('groups')
+      .select(staffGroupColumns)
+      .where('id', '=', groupId)
+      .executeTakeFirstOrThrow();
+  });
+}
+
+function refuseIfNameTaken(error: unknown): never {
+  if (error instanceof pg.DatabaseError && error.constraint === 'groups_live_name') {
+    throw new Refusal('group_name_taken', 'This parish already has a group with this name');
+  }
+
+  throw error;
+}
+
+function countOf(status: MembershipStatus) {
+  return sql<number>`(
+    select count(*)::integer from memberships where group_id = groups.id and status = ${status}
+  )`;
+}

@@ -1,0 +1,53 @@
+import { Channels, Done, Groups, IdParams, Membership, Memberships } from '@parish/contract';
+import type { Context } from '../../../context';
+import { callerOf } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { listGroups } from './groups';
+import { endMembership, listMemberships, setMembership } from './memberships';
+
+export function groupMemberRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/groups',
+    {
+      config: { access: 'anyone' },
+      schema: { summary: "A parish's groups", params: IdParams, response: { 200: Groups } },
+    },
+    async ({ params }) => ({ groups: await listGroups(context, params.id) }),
+  );
+
+  api.get(
+    '/v1/me/memberships',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: 'My groups, and my requests to join', response: { 200: Memberships } },
+    },
+    async (request) => ({ memberships: await listMemberships(context, callerOf(request).userId) }),
+  );
+
+  api.put(
+    '/v1/me/memberships/:id',
+    {
+      config: { access: 'signed-in' },
+      schema: {
+        summary: 'Join a group, or choose how its messages arrive',
+        params: IdParams,
+        body: Channels.partial().nullish(),
+        response: { 200: Membership },
+      },
+    },
+    (request) =>
+      setMembership(context, callerOf(request).userId, request.params.id, request.body ?? {}),
+  );
+
+  api.delete(
+    '/v1/me/memberships/:id',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: 'Leave a group', params: IdParams, response: { 200: Done } },
+    },
+    async (request) => {
+      await endMembership(context, callerOf(request).userId, request.params.id);
+      return {};
+    },
+  );
+}

@@ -1,0 +1,105 @@
+import {
+  Done,
+  GroupEdit,
+  GroupMembers,
+  IdParams,
+  NewGroup,
+  PageQuery,
+  PersonParams,
+  StaffGroup,
+  StaffGroups,
+} from '@parish/contract';
+import type { Context } from '../../../context';
+import { authored } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { createGroup, editGroup, listStaffGroups, parishOfGroup } from './groups';
+import { approveGroupMember, listGroupMembers, removeGroupMember } from './roster';
+
+export function groupStaffRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/staff-groups',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "A parish's groups with their sizes, archived ones included",
+        params: IdParams,
+        response: { 200: StaffGroups },
+      },
+    },
+    async ({ params }) => ({ groups: await listStaffGroups(context, params.id) }),
+  );
+
+  api.post(
+    '/v1/parishes/:id/groups',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Create a group',
+        params: IdParams,
+        body: NewGroup,
+        response: { 200: StaffGroup },
+      },
+    },
+    (request) => createGroup(authored(context, request), request.params.id, request.body),
+  );
+
+  api.patch(
+    '/v1/groups/:id',
+    {
+      config: { access: 'staff', parishOf: parishOfGroup },
+      schema: {
+        summary: 'Edit, archive or bring back a group',
+        params: IdParams,
+        body: GroupEdit,
+        response: { 200: StaffGroup },
+      },
+    },
+    (request) => editGroup(authored(context, request), request.params.id, request.body),
+  );
+
+  api.get(
+    '/v1/groups/:id/members',
+    {
+      config: { access: 'staff', parishOf: parishOfGroup },
+      schema: {
+        summary: 'A page of those who are in a group or ask to join, by name only',
+        params: IdParams,
+        querystring: PageQuery,
+        response: { 200: GroupMembers },
+      },
+    },
+    ({ params, query }) => listGroupMembers(context, params.id, query),
+  );
+
+  api.put(
+    '/v1/groups/:id/members/:userId',
+    {
+      config: { access: 'staff', parishOf: parishOfGroup },
+      schema: { summary: 'Approve a request', params: PersonParams, response: { 200: Done } },
+    },
+    async (request) => {
+      await approveGroupMember(
+        authored(context, request),
+        request.params.id,
+        request.params.userId,
+      );
+      return {};
+    },
+  );
+
+  api.delete(
+    '/v1/groups/:id/members/:userId',
+    {
+      config: { access: 'staff', parishOf: parishOfGroup },
+      schema: {
+        summary: 'Remove a member, or decline a request',
+        params: PersonParams,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await removeGroupMember(authored(context, request), request.params.id, request.params.userId);
+      return {};
+    },
+  );
+}

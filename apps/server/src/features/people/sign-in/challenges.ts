@@ -1,0 +1,125 @@
+// A challenge is a code sent to an address. Whoever returns it has proved that the address is theirs.
+import { randomInt, randomUUID } from 'node:crypto';
+import type { NotNull } from 'kysely';
+import { minutesAgo } from '../../../clock';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/in-transaction';
+import type { ChallengePurpose, UserLanguage } from '../../../db/tables';
+import { Refusal } from '../../../refusal';
+import { hashAddress, type Address } from './address';
+import { checkCodesAsked, checkSmsCeiling, checkWrongCodes, takeTurns } from './challenge-limits';
+import { createToken, hashToken, hashWithKey } from './tokens';
+
+const minutesToAnswer = 10;
+const wrongCodesAllowed = 5;
+
+/** A code serves only its own purpose and, if someone signed in asked for it, only them. */
+export interface Errand {
+  purpose: ChallengePurpose;
+  askedBy?: string;
+}
+
+export interface Challenge extends Address {
+  id: string;
+  language: UserLanguage;
+}
+
+export interface CodeProof {
+  challengeId: string;
+  code: string;
+}
+
+/** Resolves to the secrets to send, of which only hashes are stored. */
+export async function openChallenge(context: Context, challenge: Errand & Omit<Challenge, 'id'>) {
+  const id = randomUUID();
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const hasLink = challenge.purpose === 'sign-in' && challenge.kind === 'email';
+  const linkToken = hasLink ? createToken() : undefined;
+  const addressHash = hashAddress(context, challenge.address);
+
+  await inTransaction(context, async (transaction) => {
+    await takeTurns(transaction, addressHash);
+    await checkCodesAsked(transaction, addressHash);
+    // A link cannot be guessed, so a stranger's wrong codes need not keep its owner out.
+    if (!hasLink) await checkWrongCodes(transaction, addressHash);
+    if (challenge.kind === 'phone') await checkSmsCeiling(transaction);
+
+    await transaction.db
+      .insertInto('challenges')
+      .values({
+        ...challenge,
+        id,
+        addressHash,
+        codeHash: hashCode(context, { challengeId: id, code }),
+        linkTokenHash: linkToken && hashToken(linkToken),
+        createdAt: context.clock.now(),
+      })
+      .execute();
+  });
+
+  return { id, code, linkToken };
+}
+
+/** Spends nothing. Call it outside any transaction, since a wrong code must stay counted. */
+export async function findChallengeByCode(
+  context: Context,
+  { purpose, askedBy }: Errand,
+  proof: CodeProof,
+): Promise<Challenge> {
+  const challenge = await inTransaction(context, async (transaction) => {
+    const open = await selectOpenChallenges(transaction)
+      .where('id', '=', proof.challengeId)
+      .where('purpose', '=', purpose)
+      .where('askedBy', 'is not distinct from', askedBy ?? null)
+      .forUpdate()
+      .executeTakeFirstOrThrow(expired);
+
+    await takeTurns(transaction, open.addressHash);
+    await checkWrongCodes(transaction, open.addressHash);
+    if (open.codeHash === hashCode(context, proof)) return open;
+
+    await transaction.db
+      .updateTable('challenges')
+      .set({ wrongCodes: open.wrongCodes + 1 })
+      .where('id', '=', open.id)
+      .execute();
+    return undefined;
+  });
+
+  if (!challenge) throw new Refusal('wrong_code', 'That code is not right');
+  return challenge;
+}
+
+export function findChallengeByLink(context: Context, linkToken: string): Promise<Challenge> {
+  return selectOpenChallenges(context)
+    .where('linkTokenHash', '=', hashToken(linkToken))
+    .executeTakeFirstOrThrow(expired);
+}
+
+/** Call it in the transaction that does what the challenge allows, so that a refusal undoes it. */
+export async function spendChallenge({ db }: Context, { id }: Challenge): Promise<void> {
+  await db
+    .updateTable('challenges')
+    .set({ address: null })
+    .where('id', '=', id)
+    .where('address', 'is not', null)
+    .returning('id')
+    .executeTakeFirstOrThrow(expired);
+}
+
+function selectOpenChallenges(context: Context) {
+  return context.db
+    .selectFrom('challenges')
+    .selectAll()
+    .where('address', 'is not', null)
+    .where('wrongCodes', '<', wrongCodesAllowed)
+    .where('createdAt', '>', minutesAgo(context.clock, minutesToAnswer))
+    .$narrowType<{ address: NotNull }>();
+}
+
+function hashCode({ settings }: Context, { challengeId, code }: CodeProof): string {
+  return hashWithKey(settings.SECRET_KEY, `code ${challengeId} ${code}`);
+}
+
+const expired = () =>
+  new Refusal('code_expired', 'That code or link has expired. Ask for a new one');

@@ -1,0 +1,50 @@
+import { Challenge, Done, NewChallenge, Session, SignInProof } from '@parish/contract';
+import type { Context } from '../../../context';
+import { callerOf } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { codesPerNetwork, sendCode } from './send-code';
+import { endSession } from './sessions';
+import { signIn } from './sign-in';
+
+export function signInRoutes(api: Api, context: Context): void {
+  api.post(
+    '/v1/auth/challenges',
+    {
+      config: { access: 'anyone', rateLimit: codesPerNetwork },
+      schema: {
+        summary: 'Send a sign-in code to an email address or a phone',
+        body: NewChallenge,
+        response: { 200: Challenge },
+      },
+    },
+    ({ body }) => sendCode(context, { purpose: 'sign-in' }, body),
+  );
+
+  api.post(
+    '/v1/auth/sessions',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'Exchange a code or a link for a session',
+        body: SignInProof,
+        response: { 200: Session },
+      },
+    },
+    ({ body }, reply) => {
+      void reply.header('cache-control', 'no-store');
+      return signIn(context, body);
+    },
+  );
+
+  api.delete(
+    '/v1/auth/sessions/current',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: "Sign out, and end this device's pushes", response: { 200: Done } },
+    },
+    async (request) => {
+      await endSession(context, callerOf(request));
+      return {};
+    },
+  );
+}

@@ -1,0 +1,47 @@
+import type { Session, SignInProof } from '@parish/contract';
+import { sql } from 'kysely';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/in-transaction';
+import { getUser } from '../accounts/profile';
+import { makeContactMember } from '../contacts/become-member';
+import {
+  findChallengeByCode,
+  findChallengeByLink,
+  spendChallenge,
+  type Challenge,
+} from './challenges';
+import { startSession } from './sessions';
+
+export async function signIn(context: Context, proof: SignInProof): Promise<Session> {
+  const challenge =
+    'linkToken' in proof
+      ? await findChallengeByLink(context, proof.linkToken)
+      : await findChallengeByCode(context, { purpose: 'sign-in' }, proof);
+
+  return inTransaction(context, async (transaction) => {
+    await spendChallenge(transaction, challenge);
+    await makeContactMember(transaction, challenge.address);
+    const userId = await claimAccount(transaction, challenge);
+
+    return {
+      token: await startSession(transaction, userId),
+      user: await getUser(transaction, userId),
+    };
+  });
+}
+
+/** Finds or makes the address's account. A first sign-in also sets its language. */
+async function claimAccount({ db, clock }: Context, { kind, address, language }: Challenge) {
+  const { id } = await db
+    .insertInto('users')
+    .values({ [kind]: address, language, hasSignedIn: true, createdAt: clock.now() })
+    .onConflict((conflict) =>
+      conflict.column(kind).doUpdateSet({
+        hasSignedIn: true,
+        language: sql`case when users.has_signed_in then users.language else excluded.language end`,
+      }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}

@@ -1,0 +1,45 @@
+// Mail that the service itself writes to one person. A parish's messages go through `delivery`.
+import { fromKysely } from 'pg-boss';
+import type { Context } from '../../../context';
+import type { UserLanguage } from '../../../db/tables';
+import { queues } from '../../../jobs/jobs';
+
+export interface SingleMail {
+  wording: Record<UserLanguage, { subject: string; paragraphs: string[] }>;
+  /** The page under /office whose link follows the paragraphs. */
+  officePath: string;
+  /** The id of the user whom the mail names as having asked for it. */
+  requestedBy?: string;
+  /** Someone with no email gets the subject and link as a text. Only for an answer that they asked for. */
+  orText?: boolean;
+}
+
+/** It holds nobody's name or address, so a deleted account leaves nothing in the queue. */
+export interface QueuedMail extends SingleMail {
+  userId: string;
+}
+
+/** Call it within the change's own transaction, so that both are kept or neither. */
+export async function queueMail(
+  { db, jobs }: Context,
+  userId: string,
+  mail: SingleMail,
+): Promise<void> {
+  const queued: QueuedMail = { ...mail, userId };
+
+  await jobs.send(queues.singleMails, queued, { db: fromKysely(db) });
+}
+
+export async function queueMailToStaff(
+  transaction: Context,
+  parishId: string,
+  mail: SingleMail,
+): Promise<void> {
+  const staff = await transaction.db
+    .selectFrom('grants')
+    .select('userId')
+    .where('parishId', '=', parishId)
+    .execute();
+
+  for (const { userId } of staff) await queueMail(transaction, userId, mail);
+}

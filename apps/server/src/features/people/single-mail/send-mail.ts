@@ -1,0 +1,87 @@
+import type { Context } from '../../../context';
+import type { UserLanguage } from '../../../db/tables';
+import type { Outcome } from '../../../gateways/outcome';
+import { html } from '../../../pages/html';
+import type { QueuedMail } from './queue-mail';
+
+const sender = 'Parish Community';
+
+const atTheRequestOf = {
+  en: (name: string) => `Sent at the request of ${name}.`,
+  es: (name: string) => `Enviado a petición de ${name}.`,
+};
+
+/** Resolves to whether it is worth trying again later. */
+export async function sendQueuedMail(context: Context, mail: QueuedMail): Promise<boolean> {
+  const outcome = await send(context, mail);
+  if (!outcome || outcome.status === 'accepted') return false;
+
+  context.log.warn(outcome, 'a single mail was not sent');
+  return outcome.status === 'deferred';
+}
+
+/** Resolves to nothing when there is no way to reach them. */
+async function send(
+  context: Context,
+  { userId, wording, officePath, requestedBy, orText }: QueuedMail,
+): Promise<Outcome | undefined> {
+  const { db, mailer, smsSender, settings } = context;
+
+  const user = await db
+    .selectFrom('users')
+    .leftJoin('stoppedNumbers', 'stoppedNumbers.phone', 'users.phone')
+    .select(['email', 'users.phone', 'language', 'stoppedAt'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  if (!user) return undefined;
+
+  const { subject, paragraphs } = wording[user.language];
+  const link = `${settings.PUBLIC_URL}/office${officePath}`;
+
+  if (user.email) {
+    const requester = requestedBy && (await nameOf(context, requestedBy));
+    const closing = requester ? atTheRequestOf[user.language](requester) : sender;
+
+    return mailer?.send({
+      to: user.email,
+      fromName: sender,
+      subject,
+      text: [...paragraphs, link, closing].join('\n\n'),
+      html: toHtml(paragraphs, link, closing, user.language),
+      purpose: 'message',
+    });
+  }
+
+  if (!orText || !user.phone || user.stoppedAt) return undefined;
+
+  const body = `${sender}: ${subject}. ${link}`;
+  return smsSender?.send({ to: user.phone, body, purpose: 'message' });
+}
+
+async function nameOf({ db }: Context, userId: string) {
+  const user = await db
+    .selectFrom('users')
+    .select(['displayName', 'email'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
+
+  return user?.displayName ?? user?.email;
+}
+
+function toHtml(
+  paragraphs: string[],
+  link: string,
+  closing: string,
+  language: UserLanguage,
+): string {
+  const page = html`<!doctype html>
+    <html lang="${language}">
+      <body style="font: 17px/1.5 system-ui, sans-serif">
+        ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
+        <p><a href="${link}">${link}</a></p>
+        <p>${closing}</p>
+      </body>
+    </html>`;
+
+  return String(page);
+}

@@ -1,0 +1,172 @@
+import {
+  appointedAddress,
+  limits,
+  type NewStaffMember,
+  type StaffMember,
+  type StaffRole,
+} from '@parish/contract';
+import type { Insertable } from 'kysely';
+import type { Context } from '../../../context';
+import type { Grants } from '../../../db/tables';
+import { Refusal } from '../../../refusal';
+import { reserveAccount } from '../accounts/reserve-account';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { startChecklist } from '../checklist/checklist';
+import { changeParish } from '../../parishes/details/change-parish';
+import { getParish } from '../../parishes/details/get-parish';
+import type { Caller } from '../sign-in/sessions';
+import { inviteStaff } from './invitations';
+
+type Appointer = Pick<Caller, 'isPublisher'>;
+
+export async function listStaff(context: Context, parishId: string): Promise<StaffMember[]> {
+  await getParish(context, parishId);
+
+  return selectStaff(context, parishId).orderBy('role').orderBy('appointedEmail').execute();
+}
+
+/** Appointing someone again changes their role, and sends no second invitation. */
+export function appointStaff(
+  context: Context,
+  appointer: Appointer,
+  parishId: string,
+  { email, role }: NewStaffMember,
+): Promise<StaffMember> {
+  return changeStaff(context, appointer, parishId, async (transaction) => {
+    const userId = await findAppointee(transaction, parishId, email);
+
+    const { member, isNew } = await saveGrant(transaction, {
+      parishId,
+      userId,
+      role,
+      appointedEmail: email,
+      appointedByPublisher: appointer.isPublisher,
+    });
+
+    if (isNew) await inviteStaff(transaction, parishId, userId);
+    return member;
+  });
+}
+
+export function changeRole(
+  context: Context,
+  appointer: Appointer,
+  { parishId, userId, role }: { parishId: string; userId: string; role: StaffRole },
+): Promise<StaffMember> {
+  return changeStaff(context, appointer, parishId, async (transaction) => {
+    const { email, phone } = await selectStaff(transaction, parishId)
+      .where('grants.userId', '=', userId)
+      .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This person is not on the staff'));
+
+    const grant = { parishId, userId, role, appointedEmail: email, appointedPhone: phone };
+    return (await saveGrant(transaction, grant)).member;
+  });
+}
+
+/** Adds a grant or changes its role. Call it within `changeParish`. */
+export async function saveGrant(transaction: Context, grant: Insertable<Grants>) {
+  const { parishId, userId, role, appointedEmail } = grant;
+  const staff = selectStaff(transaction, parishId);
+
+  const before = await staff.execute();
+  const isNew = before.every((member) => member.userId !== userId);
+  if (isNew && before.length >= limits.staffPerParish) {
+    throw new Refusal('staff_full', `A parish can have ${limits.staffPerParish} staff at most`);
+  }
+
+  await transaction.db
+    .insertInto('grants')
+    .values(grant)
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'parishId']).doUpdateSet({ role, appointedEmail }),
+    )
+    .execute();
+  if (before.length === 0) await startChecklist(transaction, parishId);
+
+  const member = await staff.where('grants.userId', '=', userId).executeTakeFirstOrThrow();
+  await recordActivity(transaction, {
+    parishId,
+    action: `appointed the ${role}`,
+    subject: appointedAddress(member),
+    personId: userId,
+  });
+
+  return { member, isNew };
+}
+
+export function removeStaff(
+  context: Context,
+  appointer: Appointer,
+  parishId: string,
+  userId: string,
+): Promise<void> {
+  return changeStaff(context, appointer, parishId, async (transaction) => {
+    const removed = await transaction.db
+      .deleteFrom('grants')
+      .where('parishId', '=', parishId)
+      .where('userId', '=', userId)
+      .returning(['appointedEmail as email', 'appointedPhone as phone'])
+      .executeTakeFirst();
+    if (!removed) return;
+
+    await recordActivity(transaction, {
+      parishId,
+      action: 'removed from the staff',
+      subject: appointedAddress(removed),
+      personId: userId,
+    });
+  });
+}
+
+/** The list shows the address by which someone was appointed, even after they have changed it. */
+async function findAppointee(context: Context, parishId: string, email: string): Promise<string> {
+  const listed = await selectStaff(context, parishId)
+    .where('appointedEmail', '=', email)
+    .executeTakeFirst();
+  if (!listed) return reserveAccount(context, email);
+
+  const newOwner = await context.db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .where('id', '!=', listed.userId)
+    .executeTakeFirst();
+
+  // Either of the two could be meant, and a guess could make the wrong one an admin.
+  if (newOwner) throw new Refusal('conflict', 'First remove the person listed under this address');
+  return listed.userId;
+}
+
+/** One parish's changes take turns, so that two admins cannot remove each other. */
+function changeStaff<Result>(
+  context: Context,
+  { isPublisher }: Appointer,
+  parishId: string,
+  change: (transaction: Context) => Promise<Result>,
+): Promise<Result> {
+  return changeParish(context, parishId, async (transaction) => {
+    const result = await change(transaction);
+
+    const admins = await selectStaff(transaction, parishId).where('role', '=', 'admin').execute();
+    if (admins.length === 0 && !isPublisher) {
+      throw new Refusal('last_admin', 'Appoint another admin first');
+    }
+    return result;
+  });
+}
+
+/**
+ * Only the parish's own members are named. Otherwise an admin could appoint any address
+ * to learn whether its owner has an account.
+ */
+function selectStaff({ db }: Context, parishId: string) {
+  return db
+    .selectFrom('grants')
+    .leftJoin('favorites', (join) =>
+      join.onRef('favorites.userId', '=', 'grants.userId').on('favorites.parishId', '=', parishId),
+    )
+    .leftJoin('users as member', 'member.id', 'favorites.userId')
+    .select(['grants.userId as id', 'grants.userId', 'grants.parishId', 'role'])
+    .select(['appointedEmail as email', 'appointedPhone as phone', 'member.displayName'])
+    .where('grants.parishId', '=', parishId);
+}

@@ -1,0 +1,80 @@
+import { nameWithCity } from '@parish/contract';
+import { pageSize, type Invitations, type PageQuery } from '@parish/contract/office';
+import { sql } from 'kysely';
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { changeParish } from '../../parishes/details/change-parish';
+import { getParish } from '../../parishes/details/get-parish';
+import { listedParish } from '../../parishes/details/listed-parish';
+import { matchesWords } from '../../parishes/search/by-words';
+import { queueMail } from '../single-mail/queue-mail';
+import { invitationWording } from './invitation-wording';
+
+export async function inviteStaff(transaction: Context, parishId: string, userId: string) {
+  const grant = await transaction.db
+    .updateTable('grants')
+    .set({ invitedAt: transaction.clock.now() })
+    .where('parishId', '=', parishId)
+    .where('userId', '=', userId)
+    .returning(['role', 'appointedEmail'])
+    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This person is not on the staff'));
+
+  const parish = await getParish(transaction, parishId);
+
+  await queueMail(transaction, userId, {
+    wording: invitationWording(nameWithCity(parish), grant.role),
+    officePath: `/parishes/${parishId}`,
+    requestedBy: transaction.authorId,
+  });
+  return grant;
+}
+
+export function inviteAgain(context: Context, parishId: string, userId: string): Promise<void> {
+  return changeParish(context, parishId, async (transaction) => {
+    const { appointedEmail } = await inviteStaff(transaction, parishId, userId);
+
+    await recordActivity(transaction, {
+      parishId,
+      action: 'sent another invitation to',
+      subject: appointedEmail ?? undefined,
+      personId: userId,
+    });
+  });
+}
+
+/**
+ * Those whom the publisher appointed and who have never signed in, the longest waiting first.
+ * It tells who has no account, so a parish's admins must not see it.
+ */
+export async function listInvitations(
+  { db }: Context,
+  { q, page }: PageQuery,
+): Promise<Invitations> {
+  const unanswered = db
+    .selectFrom('grants')
+    .innerJoin('users', 'users.id', 'grants.userId')
+    .innerJoin('parishes', 'parishes.id', 'grants.parishId')
+    .where('appointedByPublisher', '=', true)
+    .where('hasSignedIn', '=', false)
+    .where(matchesWords(q));
+
+  const rows = await unanswered
+    .select(['userId', 'users.email', 'role', 'invitedAt', listedParish.as('parish')])
+    .$narrowType<{ email: string }>()
+    .orderBy('invitedAt', (order) => order.asc().nullsFirst())
+    .orderBy('users.email')
+    .orderBy('parishes.id')
+    .limit(pageSize)
+    .offset((page - 1) * pageSize)
+    .execute();
+
+  const { total } = await unanswered
+    .select(sql<number>`count(*)::int`.as('total'))
+    .executeTakeFirstOrThrow();
+
+  return {
+    invitations: rows.map((row) => ({ ...row, invitedAt: row.invitedAt?.toISOString() ?? null })),
+    total,
+  };
+}

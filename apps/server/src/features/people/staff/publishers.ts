@@ -1,0 +1,21 @@
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { reserveAccount } from '../accounts/reserve-account';
+
+export async function addPublisher(context: Context, email: string): Promise<void> {
+  const id = await reserveAccount(context, email);
+
+  await context.db.updateTable('users').set({ isPublisher: true }).where('id', '=', id).execute();
+}
+
+export async function removePublisher({ db }: Context, email: string): Promise<void> {
+  const removed = await db
+    .updateTable('users')
+    .set({ isPublisher: false })
+    .where('email', '=', email)
+    .where('isPublisher', '=', true)
+    .returning('id')
+    .executeTakeFirst();
+
+  if (!removed) throw new Refusal('not_found', `${email} is not a publisher editor`);
+}

@@ -1,0 +1,77 @@
+import { Done, IdParams } from '@parish/contract';
+import {
+  CalendarImportQuery,
+  CalendarReport,
+  Feeds,
+  NewFeed,
+  UnfollowQuery,
+} from '@parish/contract/office';
+import type { Context } from '../../../context';
+import { authored } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { followFeed, listFeeds, parishOfFeed, unfollowFeed } from './feeds';
+import { refreshFeed } from './refresh-feeds';
+
+export function feedRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/followed-calendars',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'The calendars that a parish follows',
+        params: IdParams,
+        response: { 200: Feeds },
+      },
+    },
+    async ({ params }) => ({ feeds: await listFeeds(context, params.id) }),
+  );
+
+  api.post(
+    '/v1/parishes/:id/followed-calendars',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Follow a calendar by its address',
+        params: IdParams,
+        querystring: CalendarImportQuery,
+        body: NewFeed,
+        response: { 200: CalendarReport },
+      },
+    },
+    (request) =>
+      followFeed(authored(context, request), request.params.id, request.body.url, request.query),
+  );
+
+  api.post(
+    '/v1/followed-calendars/:id/refresh',
+    {
+      config: { access: 'staff', parishOf: parishOfFeed },
+      schema: {
+        summary: 'Read a followed calendar now',
+        params: IdParams,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await refreshFeed(context, request.params.id);
+      return {};
+    },
+  );
+
+  api.delete(
+    '/v1/followed-calendars/:id',
+    {
+      config: { access: 'staff', parishOf: parishOfFeed },
+      schema: {
+        summary: 'Stop following a calendar',
+        params: IdParams,
+        querystring: UnfollowQuery,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await unfollowFeed(authored(context, request), request.params.id, request.query.removeEvents);
+      return {};
+    },
+  );
+}

@@ -1,0 +1,127 @@
+import { calendarLimits, type CalendarReport, type Feed } from '@parish/contract/office';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { changeParish } from '../../parishes/details/change-parish';
+import { applyPlan } from './apply-plan';
+import { readForParish, reportOf, type ImportOptions } from './import-calendar';
+import { planImport } from './plan-import';
+
+export type StoredFeed = Awaited<ReturnType<typeof findFeed>>;
+
+export function parishOfFeed(db: Database, id: string) {
+  return db.selectFrom('calendarFeeds').select('parishId').where('id', '=', id).$asScalar();
+}
+
+export function findFeed(db: Database, id: string) {
+  return db
+    .selectFrom('calendarFeeds')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This calendar is not followed'));
+}
+
+export async function listFeeds({ db }: Context, parishId: string): Promise<Feed[]> {
+  return (await feedsOf(db, parishId)).map(({ id, url, name, readAt, failure }) => ({
+    id,
+    host: new URL(url).hostname,
+    name,
+    readAt: readAt.toISOString(),
+    failure,
+  }));
+}
+
+export async function fetchCalendar(context: Context, parishId: string, url: string) {
+  const fetched = await context.feedFetcher.fetch(url);
+  if ('reason' in fetched) throw new Refusal('bad_input', fetched.reason);
+
+  return readForParish(context, parishId, fetched.bytes);
+}
+
+/** Reads the feed at once, so that a wrong address is refused. Following it twice changes nothing. */
+export async function followFeed(
+  context: Context,
+  parishId: string,
+  url: string,
+  options: ImportOptions,
+): Promise<CalendarReport> {
+  const calendar = await fetchCalendar(context, parishId, url);
+  const { name } = calendar;
+
+  return changeParish(context, parishId, async (inside) => {
+    const { db, clock } = inside;
+    const feeds = await feedsOf(db, parishId);
+    const followed = feeds.find((feed) => feed.url === url);
+    if (!followed && feeds.length >= calendarLimits.feeds) {
+      throw new Refusal(
+        'conflict',
+        `A parish can follow ${calendarLimits.feeds} calendars at most`,
+      );
+    }
+
+    const destination = { parishId, feedId: followed?.id ?? randomUUID() };
+    const plan = await planImport(db, destination, calendar);
+    if (options.dryRun) return reportOf(plan, options);
+
+    if (!followed) {
+      const feed = { id: destination.feedId, parishId, url, name };
+      const times = { readAt: clock.now(), triedAt: clock.now() };
+
+      await db
+        .insertInto('calendarFeeds')
+        .values({ ...feed, ...times })
+        .execute();
+      await recordActivity(inside, {
+        parishId,
+        action: 'followed the calendar',
+        subject: labelOf(feed),
+      });
+    }
+
+    await applyPlan(inside, destination, plan);
+    return reportOf(plan, options);
+  });
+}
+
+/** Events that are not removed stay as if they had come from a file. */
+export async function unfollowFeed(context: Context, id: string, removeEvents: boolean) {
+  const feed = await findFeed(context.db, id);
+  const { parishId } = feed;
+
+  await changeParish(context, parishId, async (inside) => {
+    const { db } = inside;
+    const forgetting = db.deleteFrom('importedEvents').where('feedId', '=', id);
+
+    if (removeEvents) {
+      await db
+        .with('forgotten', () => forgetting.where('eventId', 'is not', null).returning('eventId'))
+        .deleteFrom('events')
+        .where('id', 'in', (query) => query.selectFrom('forgotten').select('eventId'))
+        .execute();
+    }
+
+    await forgetting.where('held', '=', true).execute();
+    await db.deleteFrom('calendarFeeds').where('id', '=', id).execute();
+    await recordActivity(inside, {
+      parishId,
+      action: 'stopped following the calendar',
+      subject: labelOf(feed),
+    });
+  });
+}
+
+export function labelOf({ name, url }: Pick<StoredFeed, 'name' | 'url'>): string {
+  return name ?? new URL(url).hostname;
+}
+
+function feedsOf(db: Database, parishId: string) {
+  return db
+    .selectFrom('calendarFeeds')
+    .selectAll()
+    .where('parishId', '=', parishId)
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
+}

@@ -1,0 +1,131 @@
+import { wallTimeAt, type EventCategory } from '@parish/contract';
+import type { Approval, HeldEvent } from '@parish/contract/office';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { nextStarts } from '../events/recurrence';
+import { changeParish } from '../../parishes/details/change-parish';
+import { getParish } from '../../parishes/details/get-parish';
+import { yieldListedTimes } from '../regular-times/yield-to-staff';
+import { publishEvents } from './apply-plan';
+import { publishDate } from './publish-date';
+import { HeldDate, seriesOf, SourceEvent } from './source-event';
+
+export function parishOfHeldEvent(db: Database, id: string) {
+  return db.selectFrom('importedEvents').select('parishId').where('id', '=', id).$asScalar();
+}
+
+/** Soonest first. Nobody is asked about an event with no date to come. */
+export async function listHeldEvents(context: Context, parishId: string): Promise<HeldEvent[]> {
+  const { timezone } = await getParish(context, parishId);
+  const thisMorning = `${wallTimeAt(context.clock.now(), timezone).slice(0, 10)}T00:00`;
+  const held = await selectHeld(context.db)
+    .where('parishId', '=', parishId)
+    .orderBy('id')
+    .execute();
+
+  return held
+    .flatMap((row) => {
+      const source = SourceEvent.parse(row.source);
+      const nextStart = nextStartOf(source, thisMorning, timezone);
+
+      return nextStart ? { ...source.fields, id: row.id, nextStart } : [];
+    })
+    .sort((a, b) => a.nextStart.localeCompare(b.nextStart));
+}
+
+/** Another category than the guess counts as staff's own correction, and so survives the feed. */
+export function approveEvent(context: Context, id: string, { category }: Approval): Promise<void> {
+  return decide(context, id, async (inside, held) => {
+    const { parishId, source } = held;
+
+    if ('seriesKey' in source) await publishDate(inside, parishId, source, category);
+    else await publishEvent(inside, held, category);
+
+    await inside.db
+      .updateTable('importedEvents')
+      .set({ held: false, approved: true })
+      .where('id', '=', id)
+      .execute();
+    await recordActivity(inside, {
+      parishId,
+      action: 'approved the event',
+      subject: source.fields.title,
+    });
+  });
+}
+
+async function publishEvent(context: Context, held: Held, category: EventCategory) {
+  const { db } = context;
+  const { id, parishId, feedId } = held;
+
+  await publishEvents(context, { parishId, feedId }, [held]);
+
+  const published = db.selectFrom('importedEvents').select('eventId').where('id', '=', id);
+  await db.updateTable('events').set({ category }).where('id', '=', published).execute();
+  await yieldListedTimes(context, parishId);
+}
+
+/** It may be a private appointment, so nothing of it is kept but its key. */
+export function declineEvent(context: Context, id: string): Promise<void> {
+  return decide(context, id, async (inside, { parishId }) => {
+    await inside.db
+      .updateTable('importedEvents')
+      .set({ held: false, source: null, beforeHold: null })
+      .where('id', '=', id)
+      .execute();
+    await recordActivity(inside, {
+      parishId,
+      action: 'declined an event from a followed calendar',
+    });
+  });
+}
+
+interface Held {
+  id: string;
+  parishId: string;
+  feedId: string | null;
+  key: string;
+  source: HeldDate | SourceEvent;
+  beforeHold: unknown;
+}
+
+async function decide(
+  context: Context,
+  id: string,
+  decision: (inside: Context, held: Held) => Promise<void>,
+): Promise<void> {
+  const findHeld = (db: Database) =>
+    selectHeld(db)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(
+        () => new Refusal('conflict', 'This event has already been approved or declined'),
+      );
+
+  const { parishId } = await findHeld(context.db);
+
+  await changeParish(context, parishId, async (inside) => {
+    const held = await findHeld(inside.db);
+
+    await decision(inside, { ...held, source: HeldDate.or(SourceEvent).parse(held.source) });
+  });
+}
+
+function selectHeld(db: Database) {
+  return db.selectFrom('importedEvents').selectAll().where('held', '=', true);
+}
+
+function nextStartOf({ fields, changes }: SourceEvent, from: string, timezone: string) {
+  const isAsRuled = (start: string) =>
+    !changes.some(
+      (change) => change.originalStart === start && (change.cancelled || change.movedStart),
+    );
+
+  const ruled = nextStarts(seriesOf(fields, timezone), from, changes.length + 1).filter(isAsRuled);
+  const moved = changes
+    .filter(({ cancelled }) => !cancelled)
+    .flatMap(({ movedStart }) => movedStart ?? []);
+
+  return [...ruled, ...moved].sort().find((start) => start >= from);
+}

@@ -1,0 +1,42 @@
+import type { EventCategory } from '@parish/contract';
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { updateEvent } from './apply-plan';
+import { SourceEvent, type DateChange, type HeldDate } from './source-event';
+
+/** Gives one date of a series the title and place that were set aside. */
+export async function publishDate(
+  context: Context,
+  parishId: string,
+  { seriesKey, change, fields }: HeldDate,
+  category: EventCategory,
+): Promise<void> {
+  const { db } = context;
+  const series = await db
+    .selectFrom('importedEvents')
+    .select(['id', 'eventId', 'source'])
+    .where('parishId', '=', parishId)
+    .where('key', '=', seriesKey)
+    .executeTakeFirst();
+  if (!series?.eventId) {
+    throw new Refusal('conflict', 'This is one date of a series that is not on the calendar');
+  }
+
+  const base = SourceEvent.parse(series.source);
+  const isCorrected = category !== fields.category;
+  const shown = isCorrected ? { ...change, details: { ...change.details, category } } : change;
+
+  await updateEvent(context, { eventId: series.eventId, base, source: withChange(base, shown) });
+  await db
+    .updateTable('importedEvents')
+    .set({ source: JSON.stringify(withChange(base, change)) })
+    .where('id', '=', series.id)
+    .execute();
+}
+
+function withChange({ fields, changes }: SourceEvent, change: DateChange): SourceEvent {
+  const earlier = changes.filter(({ originalStart }) => originalStart < change.originalStart);
+  const later = changes.filter(({ originalStart }) => originalStart > change.originalStart);
+
+  return { fields, changes: [...earlier, change, ...later] };
+}

@@ -1,0 +1,76 @@
+import type { ImportReport } from '@parish/contract/office';
+import type ICAL from 'ical.js';
+import { withPauses } from '../../../../files/in-batches';
+import { Refusal } from '../../../../refusal';
+import type { SourceEvent } from '../source-event';
+import { gatherFamilies, type Parsed } from './gather-families';
+import { isCancelled, isPrivate, readEntry } from './read-entry';
+import { readEvent } from './read-event';
+import type { ParishClock } from './read-series';
+import { splitCalendar } from './split-calendar';
+import { malformedReason, Unreadable } from './unreadable';
+import { createZoneFinder } from './zones';
+
+export interface CalendarEvent {
+  /** The same in every export of the event. */
+  key: string;
+  row: number;
+  source: SourceEvent;
+}
+
+export interface Calendar {
+  name: string | null;
+  events: CalendarEvent[];
+  /** The keys of events that must not be shown: private ones, and series that are called off. */
+  withheld: Set<string>;
+  /** The keys of events that are in the calendar but could not be read. */
+  unreadable: Set<string>;
+  skipped: ImportReport['skipped'];
+}
+
+const privateReason = 'It is marked private or confidential';
+
+export async function readCalendar(bytes: Uint8Array, clock: ParishClock): Promise<Calendar> {
+  const sections = splitCalendar(bytes);
+  const findZone = createZoneFinder(sections.zones, clock.timezone);
+  const entryOf = ({ component }: Parsed) => readEntry(component, findZone);
+
+  const { families, ...faults } = await gatherFamilies(sections.events);
+  const calendar: Calendar = { name: sections.name, events: [], withheld: new Set(), ...faults };
+
+  for await (const family of withPauses(families)) {
+    const { key, row, component, exceptions } = family;
+
+    try {
+      const reason = reasonToWithhold(component);
+      if (reason) {
+        calendar.withheld.add(key);
+        calendar.skipped.push(...[family, ...exceptions].map(({ row }) => ({ row, reason })));
+        continue;
+      }
+
+      const source = readEvent(entryOf(family), exceptions.map(entryOf), clock);
+      calendar.events.push({ key, row, source });
+
+      for (const { row } of exceptions.filter((each) => isPrivate(each.component))) {
+        calendar.skipped.push({ row, reason: privateReason });
+      }
+    } catch (error) {
+      if (error instanceof Refusal) throw error;
+
+      // The libraries throw plain errors at a value that they cannot read.
+      const reason = error instanceof Unreadable ? error.message : malformedReason;
+      calendar.unreadable.add(key);
+      calendar.skipped.push({ row, reason });
+    }
+  }
+
+  return calendar;
+}
+
+function reasonToWithhold(component: ICAL.Component) {
+  if (isPrivate(component)) return privateReason;
+
+  const isCalledOff = isCancelled(component) && component.hasProperty('rrule');
+  return isCalledOff ? 'The whole series is cancelled' : undefined;
+}

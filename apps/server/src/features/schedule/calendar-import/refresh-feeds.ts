@@ -1,0 +1,77 @@
+import pLimit from 'p-limit';
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { changeParish } from '../../parishes/details/change-parish';
+import { applyPlan } from './apply-plan';
+import { fetchCalendar, findFeed, type StoredFeed } from './feeds';
+import { planImport } from './plan-import';
+import { tellStaffOnce } from './tell-staff';
+
+const anHour = 60 * 60_000;
+const feedsAtOnce = 4;
+
+/** Reads each feed that has not been tried for an hour, the longest waiting first. */
+export async function refreshDueFeeds(context: Context): Promise<void> {
+  const { db, clock, reportError } = context;
+  const anHourAgo = new Date(clock.now().getTime() - anHour);
+  const due = await db
+    .selectFrom('calendarFeeds')
+    .select('id')
+    .where('triedAt', '<=', anHourAgo)
+    .orderBy('triedAt')
+    .execute();
+
+  // A long round may overlap the next, so each feed is claimed when its turn comes.
+  async function claimAndRead(id: string) {
+    const feed = await db
+      .updateTable('calendarFeeds')
+      .set({ triedAt: clock.now() })
+      .where('id', '=', id)
+      .where('triedAt', '<=', anHourAgo)
+      .returningAll()
+      .executeTakeFirst();
+
+    if (feed) await readFeed(context, feed);
+  }
+
+  const inTurn = pLimit(feedsAtOnce);
+  await Promise.all(due.map(({ id }) => inTurn(() => claimAndRead(id).catch(reportError))));
+}
+
+export async function refreshFeed(context: Context, id: string): Promise<void> {
+  await readFeed(context, await findFeed(context.db, id));
+}
+
+async function readFeed(context: Context, feed: StoredFeed): Promise<void> {
+  const { db, log } = context;
+
+  try {
+    await importFeed(context, feed);
+  } catch (error) {
+    const isTheirs = error instanceof Refusal;
+    if (!isTheirs) context.reportError(error);
+
+    const failure = isTheirs ? error.message : 'Something went wrong on our side.';
+    log.warn({ feedId: feed.id, reason: failure }, 'a followed calendar could not be read');
+
+    await db.updateTable('calendarFeeds').set({ failure }).where('id', '=', feed.id).execute();
+    await tellStaffOnce(context, feed);
+  }
+}
+
+async function importFeed(context: Context, { id, parishId, url }: StoredFeed) {
+  const calendar = await fetchCalendar(context, parishId, url);
+  const destination = { parishId, feedId: id };
+
+  await changeParish(context, parishId, async (inside) => {
+    const stillFollowed = await inside.db
+      .updateTable('calendarFeeds')
+      .set({ name: calendar.name, readAt: inside.clock.now(), failure: null, staffTold: false })
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirst();
+    if (!stillFollowed) return;
+
+    await applyPlan(inside, destination, await planImport(inside.db, destination, calendar));
+  });
+}

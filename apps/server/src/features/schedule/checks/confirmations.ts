@@ -1,0 +1,53 @@
+import type { Context } from '../../../context';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { handTimesToStaff, markAllTimesConfirmed } from '../events/staff-times';
+import { findEvent } from '../events/stored-event';
+import { changeParish } from '../../parishes/details/change-parish';
+
+export function confirmTimes(context: Context, parishId: string): Promise<void> {
+  return changeParish(context, parishId, async (inside) => {
+    await markAllTimesConfirmed(inside, parishId);
+
+    await recordActivity(inside, { parishId, action: 'confirmed the parish’s times' });
+  });
+}
+
+export function confirmDay(context: Context, parishId: string, date: string): Promise<void> {
+  return changeParish(context, parishId, async (inside) => {
+    await inside.db
+      .insertInto('confirmedDays')
+      .values({ parishId, date })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await handTimesToStaff(inside, parishId);
+
+    await recordActivity(inside, { parishId, action: 'confirmed the times of', subject: date });
+  });
+}
+
+export async function confirmEnding(
+  context: Context,
+  eventId: string,
+  lastDate: string,
+): Promise<void> {
+  const { parishId, title } = await findEvent(context.db, eventId);
+
+  await changeParish(context, parishId, async (inside) => {
+    await inside.db
+      .insertInto('confirmedEndings')
+      .values({ eventId, lastDate })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+
+    await recordActivity(inside, { parishId, action: 'confirmed the end of', subject: title });
+  });
+}
+
+export function listConfirmedEndings({ db }: Context, parishId: string) {
+  return db
+    .selectFrom('confirmedEndings')
+    .innerJoin('events', 'events.id', 'eventId')
+    .select(['eventId', 'lastDate'])
+    .where('parishId', '=', parishId)
+    .execute();
+}

@@ -1,0 +1,78 @@
+import {
+  Done,
+  EndingParams,
+  IdParams,
+  ParishDayParams,
+  ScheduleChecks,
+  ScheduleChecksQuery,
+} from '@parish/contract';
+import type { Context } from '../../../context';
+import { authored } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { parishOfEvent } from '../events/stored-event';
+import { confirmDay, confirmEnding, confirmTimes } from './confirmations';
+import { listChecks } from './list-checks';
+
+export function scheduleCheckRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/schedule-checks',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "What staff should look at in a parish's schedule",
+        params: IdParams,
+        querystring: ScheduleChecksQuery,
+        response: { 200: ScheduleChecks },
+      },
+    },
+    async ({ params, query }) => ({ checks: await listChecks(context, params.id, query.language) }),
+  );
+
+  api.put(
+    '/v1/parishes/:id/confirmed-times',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "Say that a parish's times are right as of now",
+        params: IdParams,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await confirmTimes(authored(context, request), request.params.id);
+      return {};
+    },
+  );
+
+  api.put(
+    '/v1/parishes/:id/confirmed-days/:date',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "Say that a day's times are right as they stand",
+        params: ParishDayParams,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await confirmDay(authored(context, request), request.params.id, request.params.date);
+      return {};
+    },
+  );
+
+  api.put(
+    '/v1/events/:id/confirmed-endings/:lastDate',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'Say that a series is meant to end on its last date',
+        params: EndingParams,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await confirmEnding(authored(context, request), request.params.id, request.params.lastDate);
+      return {};
+    },
+  );
+}

@@ -1,0 +1,49 @@
+import type { NewEvent, StaffEvent } from '@parish/contract';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { changeParish } from '../../parishes/details/change-parish';
+import { getParish } from '../../parishes/details/get-parish';
+import { checkEvent } from './check-event';
+import { recordTypedEvent } from './staff-times';
+import { getEvent } from './stored-event';
+
+/** A repeat with the same id adds nothing, and is answered with the event as it stands. */
+export async function addEvent(
+  context: Context,
+  parishId: string,
+  event: NewEvent,
+): Promise<StaffEvent> {
+  const { id = randomUUID(), start, end, ...details } = event;
+
+  const { timezone } = await getParish(context, parishId);
+  await checkEvent(context, { parishId, timezone }, event);
+
+  await changeParish(context, parishId, async (inside) => {
+    const { db, clock } = inside;
+    const isNew = await db
+      .insertInto('events')
+      .values({
+        ...details,
+        id,
+        parishId,
+        localStart: start,
+        localEnd: end,
+        updatedAt: clock.now(),
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+
+    if (isNew) {
+      await recordTypedEvent(inside, parishId, event);
+      await recordActivity(inside, { parishId, action: 'added the event', subject: event.title });
+    }
+  });
+
+  const saved = await getEvent(context, id);
+  if (saved.parishId !== parishId) throw new Refusal('conflict', 'Another event has this id');
+
+  return saved;
+}

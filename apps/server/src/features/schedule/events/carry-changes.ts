@@ -1,0 +1,70 @@
+import type { Database } from '../../../db/database';
+import { givesStart, startsOn, type Series } from './recurrence';
+import type { OccurrenceChange } from './schedule';
+import type { StoredEvent } from './stored-event';
+
+const notMoved = { movedStart: null, movedEnd: null };
+
+/**
+ * Hands a series' cancellations and moves, from `since` on, to the series that takes its place.
+ * Each stays with its date, whatever the new time of day.
+ */
+export async function carryChanges(
+  db: Database,
+  before: StoredEvent,
+  after: StoredEvent,
+  since = '-infinity',
+): Promise<void> {
+  const changes = await db
+    .deleteFrom('occurrenceChanges')
+    .where('eventId', '=', before.id)
+    .where('originalStart', '>=', since)
+    .returningAll()
+    .execute();
+
+  for (const change of changes.flatMap((each) => carriedChange(each, before, after) ?? [])) {
+    // New times for an event that happens once are meant for that very occurrence.
+    const isRetimed = before.localStart !== after.localStart || before.localEnd !== after.localEnd;
+    const isOnlyDate = after.rrule === null && change.originalStart === after.localStart;
+
+    await db
+      .insertInto('occurrenceChanges')
+      .values({ ...change, ...(isRetimed && isOnlyDate && notMoved), eventId: after.id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+type Carried = Pick<OccurrenceChange, 'originalStart' | 'cancelled' | 'movedStart' | 'movedEnd'>;
+
+/** What one change becomes in the new series, if anything. */
+export function carriedChange<Change extends Carried>(
+  change: Change,
+  before: Series,
+  after: Series,
+): Change | undefined {
+  // A move from a start that the rule never gave is a date that an imported calendar added.
+  if (change.movedStart && !givesStart(before, change.originalStart)) return change;
+
+  const successor = successorOf(change.originalStart, before, after);
+  if (successor) return { ...change, originalStart: successor };
+
+  // A cancellation outlives its date, in case a later edit brings the date back.
+  return change.cancelled ? { ...change, ...notMoved } : undefined;
+}
+
+/** Where a day has several starts, those that went are paired in order with those that came. */
+function successorOf(originalStart: string, before: Series, after: Series) {
+  const date = originalStart.slice(0, 10);
+  const newStarts = startsOn(after, date);
+  if (newStarts.includes(originalStart)) return originalStart;
+
+  const oldStarts = startsOn(before, date);
+  const came = newStarts.filter((start) => !oldStarts.includes(start));
+  const went = oldStarts.filter((start) => !newStarts.includes(start));
+
+  // A start that went in an earlier edit is paired last.
+  const place = went.includes(originalStart) ? went.indexOf(originalStart) : went.length;
+
+  return came[place];
+}

@@ -1,0 +1,77 @@
+import {
+  EventDetails,
+  type Occurrence,
+  type OccurrenceEdit,
+  type StaffOccurrence,
+} from '@parish/contract';
+import type { Insertable } from 'kysely';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import type { OccurrenceChanges } from '../../../db/tables';
+import { checkChurch } from '../../parishes/churches/churches';
+import { getOccurrence, usualEndOf } from './get-occurrence';
+import { givesStart } from './recurrence';
+import { reviseEvent } from './revise-event';
+import type { StoredEvent } from './stored-event';
+
+/**
+ * `originalStart` is where the rule puts the occurrence. Times and details that the edit leaves out
+ * stay as they are. An edit without `cancelled` restores a cancelled occurrence.
+ */
+export function changeOccurrence(
+  context: Context,
+  id: string,
+  originalStart: string,
+  { version, cancelled = false, start, end, ...details }: OccurrenceEdit,
+): Promise<StaffOccurrence> {
+  const action = `${cancelled ? 'cancelled' : 'changed'} the date ${originalStart.slice(0, 10)} of`;
+
+  return reviseEvent(context, { id, version, action }, async (inside, event) => {
+    await checkChurch(inside.db, event.parishId, details.churchId);
+
+    const { occurrence } = await getOccurrence(inside, id, originalStart);
+    const wanted = { ...occurrence, churchId: occurrence.church?.id ?? null, ...details };
+
+    await saveChange(inside.db, {
+      eventId: id,
+      originalStart,
+      cancelled,
+      cancelledDays: [],
+      ...(endsRoutine(occurrence, { start, end }) && { routine: false }),
+      details: differencesFrom(event, wanted),
+      ...(start && end && moveOf(event, originalStart, start, end)),
+    });
+
+    return getOccurrence(inside, id, originalStart);
+  });
+}
+
+export async function saveChange(db: Database, change: Insertable<OccurrenceChanges>) {
+  await db
+    .insertInto('occurrenceChanges')
+    .values(change)
+    .onConflict((conflict) => conflict.columns(['eventId', 'originalStart']).doUpdateSet(change))
+    .execute();
+}
+
+/** A date that an import shifted is routine until staff retime it, or change it in the Triduum. */
+function endsRoutine(before: Occurrence, { start, end }: Pick<OccurrenceEdit, 'start' | 'end'>) {
+  if (before.cancelReason === 'triduum') return true;
+  if (!start || !end) return false;
+
+  return !before.start.startsWith(start) || !before.end.startsWith(end);
+}
+
+/** At its usual times an occurrence is not moved, and so follows later edits of its series. */
+function moveOf(event: StoredEvent, originalStart: string, start: string, end: string) {
+  const isUsual =
+    start === originalStart && end === usualEndOf(event, originalStart) && givesStart(event, start);
+
+  return isUsual ? { movedStart: null, movedEnd: null } : { movedStart: start, movedEnd: end };
+}
+
+function differencesFrom(series: EventDetails, wanted: EventDetails) {
+  const names = EventDetails.keyof().options.filter((name) => wanted[name] !== series[name]);
+
+  return names.length > 0 ? Object.fromEntries(names.map((name) => [name, wanted[name]])) : null;
+}

@@ -1,0 +1,41 @@
+import type { EventEdit, EventFields, StaffEvent } from '@parish/contract';
+import type { Context } from '../../../context';
+import { carryChanges } from './carry-changes';
+import { checkEvent } from './check-event';
+import { reviseEvent } from './revise-event';
+import { recordTypedEvent } from './staff-times';
+import { findEvent, toStaffEvent, type StoredEvent } from './stored-event';
+
+export function editEvent(context: Context, id: string, { version, ...fields }: EventEdit) {
+  return reviseEvent(context, { id, version, action: 'changed the event' }, (inside, event) =>
+    rewriteEvent(inside, event, fields),
+  );
+}
+
+export function deleteEvent(context: Context, id: string, version?: number): Promise<void> {
+  return reviseEvent(context, { id, version, action: 'deleted the event' }, async ({ db }) => {
+    await db.deleteFrom('events').where('id', '=', id).execute();
+  });
+}
+
+export async function rewriteEvent(
+  context: Context,
+  event: StoredEvent,
+  fields: EventFields,
+): Promise<StaffEvent> {
+  const { db } = context;
+  const { start, end, ...details } = fields;
+  await checkEvent(context, event, fields);
+
+  await db
+    .updateTable('events')
+    .set({ ...details, localStart: start, localEnd: end })
+    .where('id', '=', event.id)
+    .execute();
+
+  const rewritten = await findEvent(db, event.id);
+  await carryChanges(db, event, rewritten);
+  await recordTypedEvent(context, event.parishId, fields);
+
+  return toStaffEvent(rewritten);
+}

@@ -1,0 +1,89 @@
+import type { FollowingEdit, StaffEvent } from '@parish/contract';
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { addEvent } from './add-event';
+import { carryChanges } from './carry-changes';
+import { rewriteEvent } from './edit-event';
+import { checkIsOccurrence } from './get-occurrence';
+import { nextStarts } from './recurrence';
+import { reviseEvent } from './revise-event';
+import { ruleBefore, ruleFrom } from './split-rule';
+import { findEvent, parishOfEvent, selectEvents, toStaffEvent } from './stored-event';
+
+/** Ends a series before an occurrence, and answers with the new series that goes on from there. */
+export async function editFollowing(
+  context: Context,
+  id: string,
+  originalStart: string,
+  { newId, version, ...edit }: FollowingEdit,
+): Promise<StaffEvent> {
+  const madeEarlier = newId && (await findInSameParish(context, id, newId));
+  if (madeEarlier) return toStaffEvent(madeEarlier);
+
+  return reviseEvent(
+    context,
+    { id, version, action: 'changed the later dates of' },
+    async (inside, event) => {
+      const { db } = inside;
+      checkIsOccurrence(event, originalStart);
+
+      const fields = { rrule: ruleFrom(event, originalStart), ...edit };
+      const earlierRule = ruleBefore(event, originalStart);
+      if (!earlierRule) return rewriteEvent(inside, event, fields);
+
+      if (nextStarts({ ...event, rrule: earlierRule }, fields.start, 1).length > 0) {
+        throw new Refusal('overlaps_earlier_dates', 'start must be after the dates that stay');
+      }
+
+      await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
+
+      const following = await addEvent(inside, event.parishId, { ...fields, id: newId });
+      await db
+        .updateTable('events')
+        .set({ firstEventId: event.firstEventId ?? id })
+        .where('id', '=', following.id)
+        .execute();
+      await carryChanges(db, event, await findEvent(db, following.id), originalStart);
+
+      return following;
+    },
+  );
+}
+
+export function deleteFollowing(
+  context: Context,
+  id: string,
+  originalStart: string,
+  version?: number,
+): Promise<void> {
+  return reviseEvent(
+    context,
+    { id, version, action: 'deleted the later dates of' },
+    async ({ db }, event) => {
+      checkIsOccurrence(event, originalStart);
+
+      const earlierRule = ruleBefore(event, originalStart);
+      if (!earlierRule) {
+        await db.deleteFrom('events').where('id', '=', id).execute();
+        return;
+      }
+
+      await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
+
+      // Without their moves, the later dates are gone. Their cancellations wait in case they return.
+      await db
+        .updateTable('occurrenceChanges')
+        .set({ movedStart: null, movedEnd: null, details: null })
+        .where('eventId', '=', id)
+        .where('originalStart', '>=', originalStart)
+        .execute();
+    },
+  );
+}
+
+function findInSameParish({ db }: Context, eventId: string, otherId: string) {
+  return selectEvents(db)
+    .where('events.id', '=', otherId)
+    .where('parishId', '=', parishOfEvent(db, eventId))
+    .executeTakeFirst();
+}

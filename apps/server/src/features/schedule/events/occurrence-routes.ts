@@ -1,0 +1,93 @@
+import {
+  Done,
+  FollowingEdit,
+  OccurrenceEdit,
+  OccurrenceParams,
+  StaffEvent,
+  StaffOccurrence,
+  VersionQuery,
+} from '@parish/contract';
+import type { Context } from '../../../context';
+import { authored } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { changeOccurrence } from './change-occurrence';
+import { deleteFollowing, editFollowing } from './edit-following';
+import { getOccurrence } from './get-occurrence';
+import { parishOfEvent } from './stored-event';
+
+export function occurrenceRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/events/:id/occurrences/:originalStart',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'One occurrence, with the event behind it',
+        params: OccurrenceParams,
+        response: { 200: StaffOccurrence },
+      },
+    },
+    ({ params }) => getOccurrence(context, params.id, params.originalStart),
+  );
+
+  api.put(
+    '/v1/events/:id/occurrences/:originalStart',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'Cancel, restore, move or change one occurrence',
+        params: OccurrenceParams,
+        body: OccurrenceEdit,
+        response: { 200: StaffOccurrence },
+      },
+    },
+    (request) =>
+      changeOccurrence(
+        authored(context, request),
+        request.params.id,
+        request.params.originalStart,
+        request.body,
+      ),
+  );
+
+  api.post(
+    '/v1/events/:id/occurrences/:originalStart/following',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'Change this occurrence and those after it, which become a new series',
+        params: OccurrenceParams,
+        body: FollowingEdit,
+        response: { 200: StaffEvent },
+      },
+    },
+    (request) =>
+      editFollowing(
+        authored(context, request),
+        request.params.id,
+        request.params.originalStart,
+        request.body,
+      ),
+  );
+
+  api.delete(
+    '/v1/events/:id/occurrences/:originalStart/following',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'End a series before this occurrence',
+        params: OccurrenceParams,
+        querystring: VersionQuery,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await deleteFollowing(
+        authored(context, request),
+        request.params.id,
+        request.params.originalStart,
+        request.query.version,
+      );
+      return {};
+    },
+  );
+}

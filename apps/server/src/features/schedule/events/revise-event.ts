@@ -1,0 +1,46 @@
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { changeParish } from '../../parishes/details/change-parish';
+import { handTimesToStaff } from './staff-times';
+import { findEvent, type StoredEvent } from './stored-event';
+
+/**
+ * Makes a change in a transaction that has the parish to itself, and gives the event its next
+ * version. A caller who names the version that they saw is refused if it is not the latest.
+ * `action` is what the activity log calls the change.
+ */
+export async function reviseEvent<Result>(
+  context: Context,
+  { id, version, action }: { id: string; version?: number; action: string },
+  change: (context: Context, event: StoredEvent) => Promise<Result>,
+): Promise<Result> {
+  const { parishId } = await findEvent(context.db, id);
+
+  return changeParish(context, parishId, async (inside) => {
+    const event = await findEvent(inside.db, id);
+    if (version !== undefined && version !== event.version) {
+      throw new Refusal('edited_meanwhile', 'Someone else has just changed this event');
+    }
+
+    await markRevised(inside, id);
+    await recordActivity(inside, { parishId, action, subject: event.title });
+
+    return change(inside, event);
+  });
+}
+
+export async function markRevised(context: Context, id: string): Promise<void> {
+  const { parishId, category } = await context.db
+    .updateTable('events')
+    .set((event) => ({
+      version: event('version', '+', 1),
+      updatedAt: context.clock.now(),
+      listed: false,
+    }))
+    .where('id', '=', id)
+    .returning(['parishId', 'category'])
+    .executeTakeFirstOrThrow();
+
+  if (category !== 'event') await handTimesToStaff(context, parishId);
+}

@@ -1,0 +1,105 @@
+import {
+  Done,
+  EventEdit,
+  IdParams,
+  NewEvent,
+  NextStarts,
+  NextStartsQuery,
+  StaffEvent,
+  StaffEvents,
+  VersionQuery,
+} from '@parish/contract';
+import type { Context } from '../../../context';
+import { authored } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { addEvent } from './add-event';
+import { listSeries, previewStarts } from './coming-dates';
+import { deleteEvent, editEvent } from './edit-event';
+import { getEvent, parishOfEvent } from './stored-event';
+
+export function seriesRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/series',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "A parish's repeating events that have dates to come",
+        params: IdParams,
+        response: { 200: StaffEvents },
+      },
+    },
+    async ({ params }) => ({ events: await listSeries(context, params.id) }),
+  );
+
+  api.get(
+    '/v1/parishes/:id/next-starts',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'The next few starts that a rule would give',
+        params: IdParams,
+        querystring: NextStartsQuery,
+        response: { 200: NextStarts },
+      },
+    },
+    async ({ params, query }) => ({ starts: await previewStarts(context, params.id, query) }),
+  );
+
+  api.post(
+    '/v1/parishes/:id/events',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Create an event',
+        params: IdParams,
+        body: NewEvent,
+        response: { 200: StaffEvent },
+      },
+    },
+    (request) => addEvent(authored(context, request), request.params.id, request.body),
+  );
+
+  api.get(
+    '/v1/events/:id',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'An event as staff entered it',
+        params: IdParams,
+        response: { 200: StaffEvent },
+      },
+    },
+    ({ params }) => getEvent(context, params.id),
+  );
+
+  api.patch(
+    '/v1/events/:id',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'Change an event on all its dates',
+        params: IdParams,
+        body: EventEdit,
+        response: { 200: StaffEvent },
+      },
+    },
+    (request) => editEvent(authored(context, request), request.params.id, request.body),
+  );
+
+  api.delete(
+    '/v1/events/:id',
+    {
+      config: { access: 'staff', parishOf: parishOfEvent },
+      schema: {
+        summary: 'Delete an event with all its dates',
+        params: IdParams,
+        querystring: VersionQuery,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await deleteEvent(authored(context, request), request.params.id, request.query.version);
+      return {};
+    },
+  );
+}

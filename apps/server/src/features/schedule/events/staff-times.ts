@@ -1,0 +1,42 @@
+import type { EventFields } from '@parish/contract';
+import type { Context } from '../../../context';
+
+/** From then on, no directory import touches the parish's times. */
+export async function handTimesToStaff({ db }: Context, parishId: string): Promise<void> {
+  await db
+    .updateTable('parishes')
+    .set({ timesKeeper: 'staff' })
+    .where('id', '=', parishId)
+    .where('timesKeeper', '!=', 'staff')
+    .execute();
+}
+
+/** The times that the publisher listed become the staff's own. */
+export async function markAllTimesConfirmed(context: Context, parishId: string): Promise<void> {
+  await markTimesConfirmed(context, parishId);
+  await context.db
+    .updateTable('events')
+    .set({ listed: false })
+    .where('parishId', '=', parishId)
+    .where('listed', '=', true)
+    .execute();
+}
+
+async function markTimesConfirmed({ db, clock }: Context, parishId: string): Promise<void> {
+  await db
+    .updateTable('parishes')
+    .set({ timesKeeper: 'staff', timesConfirmedAt: clock.now() })
+    .where('id', '=', parishId)
+    .execute();
+}
+
+/** A regular time that staff type is confirmed that day. A funeral or a fish fry confirms nothing. */
+export async function recordTypedEvent(
+  context: Context,
+  parishId: string,
+  { category, rrule }: Pick<EventFields, 'category'> & Partial<EventFields>,
+): Promise<void> {
+  if (category === 'event') return;
+
+  await (rrule ? markTimesConfirmed(context, parishId) : handTimesToStaff(context, parishId));
+}

@@ -1,0 +1,56 @@
+import type { StaffEvent } from '@parish/contract';
+import type { Expression } from 'kysely';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { Refusal } from '../../../refusal';
+
+export type StoredEvent = Awaited<ReturnType<typeof findEvent>>;
+
+export function parishOfEvent(db: Database, eventId: string): Expression<string> {
+  return db.selectFrom('events').select('parishId').where('id', '=', eventId).$asScalar();
+}
+
+export function selectEvents(db: Database) {
+  return db
+    .selectFrom('events')
+    .innerJoin('parishes', 'parishes.id', 'parishId')
+    .select(['events.id', 'parishId', 'title', 'category', 'location', 'notes', 'language'])
+    .select([
+      'churchId',
+      'allDay',
+      'localStart',
+      'localEnd',
+      'rrule',
+      'firstEventId',
+      'timezone',
+      'events.version',
+    ]);
+}
+
+export function findEvent(db: Database, id: string) {
+  return selectEvents(db)
+    .where('events.id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'No event has this id'));
+}
+
+export async function getEvent({ db }: Context, id: string): Promise<StaffEvent> {
+  return toStaffEvent(await findEvent(db, id));
+}
+
+export function toStaffEvent(event: StoredEvent): StaffEvent {
+  return {
+    id: event.id,
+    parishId: event.parishId,
+    title: event.title,
+    category: event.category,
+    start: event.localStart,
+    end: event.localEnd,
+    allDay: event.allDay,
+    rrule: event.rrule,
+    churchId: event.churchId,
+    location: event.location,
+    notes: event.notes,
+    language: event.language,
+    version: event.version,
+  };
+}

@@ -1,0 +1,79 @@
+import { addressOf, type Occurrence, type Parish } from '@parish/contract';
+import ical, { escape, ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import type { Context } from '../../../context';
+import { getParish } from '../../parishes/details/get-parish';
+import { feedOccurrences } from './feed-occurrences';
+
+const secondsBetweenPolls = 60 * 60;
+
+// A calendar must have a component even when it has no event, and a zone is one that shows nothing.
+const emptyCalendarZone = [
+  'BEGIN:VTIMEZONE',
+  'TZID:Etc/UTC',
+  'BEGIN:STANDARD',
+  'DTSTART:19700101T000000',
+  'TZOFFSETFROM:+0000',
+  'TZOFFSETTO:+0000',
+  'END:STANDARD',
+  'END:VTIMEZONE',
+].join('\r\n');
+
+/**
+ * Each occurrence is an event of its own, in UTC. Given rules, every calendar would expand them in
+ * its own way, and would drop a time that daylight saving skips.
+ */
+export async function writeFeed(context: Context, parishId: string): Promise<string> {
+  const parish = await getParish(context, parishId);
+  const occurrences = await feedOccurrences(context, parish);
+  const revisions = await loadRevisions(context, parishId);
+
+  const calendar = ical({
+    prodId: { company: 'Parish Community', product: 'Parish calendar', language: 'EN' },
+    ttl: secondsBetweenPolls,
+    // The library escapes an event's text, but not the calendar's name.
+    name: escape(withoutControls(parish.name), false),
+  });
+
+  for (const occurrence of occurrences) {
+    calendar.createEvent({ ...toEvent(occurrence, parish), ...revisions.get(occurrence.eventId) });
+  }
+  if (occurrences.length === 0) {
+    calendar.timezone({ name: 'Etc/UTC', generator: () => emptyCalendarZone });
+  }
+
+  return `${calendar.toString().trimEnd()}\r\n`;
+}
+
+/** With these, a feed is the same to the byte until something in it changes. */
+async function loadRevisions({ db }: Context, parishId: string) {
+  const events = await db
+    .selectFrom('events')
+    .select(['id', 'updatedAt as stamp', 'version as sequence'])
+    .where('parishId', '=', parishId)
+    .execute();
+
+  return new Map(events.map(({ id, ...revision }) => [id, revision]));
+}
+
+function toEvent(occurrence: Occurrence, parish: Parish): ICalEventData {
+  const { eventId, originalStart, start, end, allDay, title, location, notes } = occurrence;
+  const church = occurrence.church ?? parish;
+  const place = [location, church.name, addressOf(church)].filter(Boolean).join(', ');
+
+  return {
+    id: `${eventId}-${originalStart.replace(/[-:]/g, '')}`,
+    allDay,
+    start: new Date(allDay ? start.slice(0, 10) : start),
+    end: new Date(allDay ? end.slice(0, 10) : end),
+    summary: withoutControls(title),
+    location: withoutControls(place),
+    description: notes ? withoutControls(notes) : null,
+    // The parish's whole schedule must not mark a subscriber as busy.
+    transparency: ICalEventTransparency.TRANSPARENT,
+  };
+}
+
+/** Text pasted from Word can hold control characters, which iCalendar forbids. */
+function withoutControls(text: string): string {
+  return text.replace(/(?![\t\r\n])\p{Control}/gu, ' ');
+}

@@ -1,0 +1,55 @@
+import { limits, type Nearby, type NearbyOccurrence, type NearbyQuery } from '@parish/contract';
+import type { Context } from '../../../context';
+import type { Position } from '../../parishes/details/position';
+import { findPlaces } from './places';
+import { findSites } from './sites';
+import { findSoonest } from './soonest';
+import { markUsualTimes } from './usual-times';
+
+export async function findNearby(context: Context, query: NearbyQuery): Promise<Nearby> {
+  const { lat, lng, place = '' } = query;
+  if (lat !== undefined && lng !== undefined) return findAround(context, { lat, lng }, query);
+
+  const places = await findPlaces(context.db, place);
+  const [only] = places;
+  if (!only || places.length > 1) return { occurrences: [], next: null, places };
+
+  return { ...(await findAround(context, only, query)), places };
+}
+
+async function findAround({ db, clock }: Context, centre: Position, query: NearbyQuery) {
+  const after = query.after ? new Date(query.after) : clock.now();
+  const pageEnd = query.offset + query.limit;
+
+  const sites = await findSites(db, { ...centre, radiusKm: query.radiusKm });
+
+  // One area, unless the circle crosses the border of a time zone or a calendar region.
+  const areas = Map.groupBy(sites, ({ parish }) => `${parish.timezone} ${parish.calendarRegion}`);
+
+  // One more than the page holds shows whether there is another page.
+  const search = { ...query, after, enough: pageEnd + 1 };
+  const byArea = await Promise.all(
+    [...areas.values()].map((area) => findSoonest(db, area, search)),
+  );
+
+  const found = soonestThenNearest(byArea.flat());
+  const hasMore = found.length > pageEnd && pageEnd <= limits.nearbyOffset;
+
+  return {
+    occurrences: await markUsualTimes(db, found.slice(query.offset, pageEnd)),
+    next: hasMore ? { after: after.toISOString(), offset: pageEnd } : null,
+  };
+}
+
+function soonestThenNearest(found: NearbyOccurrence[]): NearbyOccurrence[] {
+  const timed = found.map((occurrence) => ({ occurrence, instant: Date.parse(occurrence.start) }));
+
+  timed.sort(
+    (a, b) =>
+      a.instant - b.instant ||
+      a.occurrence.distanceKm - b.occurrence.distanceKm ||
+      a.occurrence.eventId.localeCompare(b.occurrence.eventId),
+  );
+
+  return timed.map(({ occurrence }) => occurrence);
+}

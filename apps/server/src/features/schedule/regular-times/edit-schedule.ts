@@ -1,0 +1,67 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Schedule } from '@parish/contract/office';
+import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { checkChurch } from '../../parishes/churches/churches';
+import { changeParish } from '../../parishes/details/change-parish';
+import type { Caller } from '../../people/sign-in/sessions';
+import { checkLimits } from './check-limits';
+import { withPlainEnd } from './event-of-times';
+import { keeperOf } from './keeper';
+import { timesOfRow } from './rows';
+import { storeSchedules } from './store-schedules';
+import { loadSchedule, toSchedule } from './stored-schedule';
+import { areIdentical, isIdentical, type Time } from './time';
+
+type Editor = Pick<Caller, 'role'>;
+
+export async function getSchedule(context: Context, editor: Editor, parishId: string) {
+  await keeperOf(context, editor, parishId);
+
+  return toSchedule(await loadSchedule(context, parishId));
+}
+
+/** A regular time that the schedule leaves out is deleted. */
+export async function saveSchedule(
+  context: Context,
+  editor: Editor,
+  parishId: string,
+  { rows, notes, version }: Schedule,
+): Promise<Schedule> {
+  const entered = rows.flatMap(timesOfRow).map(withPlainEnd);
+  checkLimits({ times: entered, notes });
+  const times = distinct(entered);
+
+  return changeParish(context, parishId, async (transaction) => {
+    const keeper = await keeperOf(transaction, editor, parishId);
+    const stored = await loadSchedule(transaction, parishId);
+    const before = toSchedule(stored);
+
+    // A save that is repeated after a lost reply is no clash.
+    if (version !== before.version) {
+      const isSaved = areIdentical(stored.times, times) && isDeepStrictEqual(stored.notes, notes);
+      if (isSaved) return before;
+
+      throw new Refusal('edited_meanwhile', 'Someone else has just changed these times');
+    }
+
+    for (const churchId of new Set(rows.map((row) => row.churchId))) {
+      await checkChurch(transaction.db, parishId, churchId);
+    }
+
+    await storeSchedules(transaction, keeper, [{ stored, times, notes }]);
+    await recordActivity(transaction, { parishId, action: 'saved the regular times' });
+
+    return toSchedule(await loadSchedule(transaction, parishId));
+  });
+}
+
+/** Of identical times, one that is stored stays, since its event has the cancelled dates. */
+function distinct(times: Time[]): Time[] {
+  return times.filter((time) => {
+    const identical = times.filter((other) => isIdentical(other, time));
+
+    return time === (identical.find(({ eventId }) => eventId !== null) ?? identical[0]);
+  });
+}

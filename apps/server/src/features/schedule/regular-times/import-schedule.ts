@@ -1,0 +1,111 @@
+import { limits, type StandingNote } from '@parish/contract';
+import { importOutcomes, type ScheduleImport } from '@parish/contract/office';
+import type { Context } from '../../../context';
+import type { TimesKeeper } from '../../../db/tables';
+import { decodeText } from '../../../files/decode-text';
+import { Refusal } from '../../../refusal';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { changeParish } from '../../parishes/details/change-parish';
+import type { Caller } from '../../people/sign-in/sessions';
+import { readSchedule } from '../written-schedule/read-schedule';
+import { checkLimits } from './check-limits';
+import { compareNotes, compareTimes, countOutcomes, remaining, type Compared } from './compare';
+import { isGivenBy } from './given-by';
+import { keeperOf } from './keeper';
+import { includes, placeTimes } from './place-times';
+import { groupTimes, rowOf } from './rows';
+import { storeSchedules } from './store-schedules';
+import { loadSchedule, toSchedule, type StoredSchedule } from './stored-schedule';
+import { isEmpty, type GivenSchedule, type Time } from './time';
+
+/** Reads a written schedule into a parish's regular times and standing notes. */
+export function importSchedule(
+  context: Context,
+  editor: Pick<Caller, 'role'>,
+  parishId: string,
+  bytes: Uint8Array,
+  { dryRun }: { dryRun: boolean },
+): Promise<ScheduleImport> {
+  return changeParish(context, parishId, async (transaction) => {
+    const keeper = await keeperOf(transaction, editor, parishId);
+    const written = readSchedule(textOf(bytes));
+    checkLimits(written);
+
+    const stored = await loadSchedule(transaction, parishId);
+    const { times, notes, outcomes } = compare(stored, written, keeper);
+    const after = { stored, times: remaining(times), notes: remaining(notes) };
+    checkLimits(after);
+
+    // A text of which nothing was read must not confirm the times that the parish had.
+    if (!dryRun && !isEmpty(written)) {
+      await storeSchedules(transaction, keeper, [after]);
+      await recordActivity(transaction, { parishId, action: 'saved the regular times' });
+    }
+
+    return {
+      ...countOutcomes(outcomes),
+      skipped: written.unread.map(({ line, text, reason }) => ({ row: line, text, reason })),
+      rows: rowsOf(times),
+      notes,
+      before: toSchedule(stored),
+    };
+  });
+}
+
+function textOf(bytes: Uint8Array): string {
+  const text = decodeText(bytes, 'The schedule is not UTF-8 text');
+  if (text.includes('\0')) throw new Refusal('bad_input', 'The schedule is not UTF-8 text');
+
+  if (text.length > limits.writtenScheduleLength) {
+    throw new Refusal(
+      'too_large',
+      `A schedule can be ${limits.writtenScheduleLength} characters long at most`,
+    );
+  }
+  return text;
+}
+
+/**
+ * Under each heading that it has times for, a text replaces what somebody else listed. Its weekly
+ * Mass also replaces anybody's monthly one at that hour, which would otherwise show twice.
+ */
+function compare(stored: StoredSchedule, written: GivenSchedule, keeper: TimesKeeper) {
+  const isMentioned = ({ category }: Time | StandingNote) =>
+    written.times.some((time) => time.category === category);
+  const takesOver = stored.timesKeeper !== keeper;
+  const isOthers = ({ eventId }: Time) =>
+    (keeper === 'staff' || takesOver) &&
+    stored.events.some(({ id, listed }) => id === eventId && listed);
+
+  const given = placeTimes(stored, written.times);
+  const all = compareTimes(
+    stored.times,
+    given,
+    (time) => (isMentioned(time) && isOthers(time)) || isIncludedIn(given, time),
+  );
+  const notes = compareNotes(stored.notes, written.notes, (note) => isMentioned(note) && takesOver);
+
+  // A series that ends, or repeats in some other way, may already give a time that looks new.
+  const staffs = stored.events.filter(({ listed }) => !listed);
+  const isThere = (time: Compared<Time>) =>
+    time.outcome === 'added' &&
+    (isGivenBy(staffs, time, stored.today) || isIncludedIn(remaining(all), time));
+
+  return {
+    times: all.filter((time) => !isThere(time)),
+    notes,
+    outcomes: all.map((time) => (isThere(time) ? 'unchanged' : time.outcome)),
+  };
+}
+
+function isIncludedIn(times: Time[], time: Time): boolean {
+  return times.some((wider) => includes(wider, time));
+}
+
+function rowsOf(times: Compared<Time>[]): ScheduleImport['rows'] {
+  return importOutcomes.flatMap((outcome) => {
+    const groups = groupTimes(times.filter((time) => time.outcome === outcome));
+
+    return groups.map((group) => ({ ...rowOf(group), outcome }));
+  });
+}

@@ -1,0 +1,92 @@
+import type { TimeCategory, Weekday } from '@parish/contract';
+import type { ImportOutcome } from '@parish/contract/office';
+import { sql } from 'kysely';
+import type { Context } from '../../../context';
+import { excessOf } from './check-limits';
+import { compareNotes, compareTimes, remaining } from './compare';
+import { placeTimes } from './place-times';
+import { storeSchedules, type NewSchedule } from './store-schedules';
+import { loadSchedules, withDatedTimes } from './stored-schedule';
+import type { GivenSchedule } from './time';
+
+/** Such as Sunday's Masses, or Confession on any day. */
+export interface SchedulePart {
+  category: TimeCategory;
+  weekdays: readonly Weekday[];
+}
+
+export interface ListedSchedule extends GivenSchedule {
+  /** The parts that it speaks for. A list of Sunday Masses leaves the weekdays as they were. */
+  replaces: SchedulePart[];
+}
+
+interface Listing {
+  /** By parish. */
+  schedules: Map<string, ListedSchedule>;
+  dryRun: boolean;
+}
+
+/** For one call. Between calls, the server answers other requests. */
+export const parishesAtOnce = 100;
+
+const reasonsToLeave = {
+  directory: undefined,
+  publisher: 'The publisher has corrected this parish’s times',
+  staff: 'This parish’s staff keep its times',
+};
+
+/** Replaces the times that the directory keeps, within the caller's transaction. */
+export async function listSchedules(context: Context, { schedules, dryRun }: Listing) {
+  const parishIds = [...schedules.keys()];
+  if (!dryRun) await lockParishes(context, parishIds);
+
+  const accepted: NewSchedule[] = [];
+  const refused: { parishId: string; reason: string }[] = [];
+  const outcomes: ImportOutcome[] = [];
+  const changedIds: string[] = [];
+
+  for (const stored of (await loadSchedules(context, parishIds)).map(withDatedTimes)) {
+    const { parishId, timesKeeper } = stored;
+    const given = schedules.get(parishId) ?? { times: [], notes: [], replaces: [] };
+
+    const reason = reasonsToLeave[timesKeeper] ?? excessOf(given);
+    if (reason) {
+      refused.push({ parishId, reason });
+      continue;
+    }
+
+    const times = compareTimes(
+      stored.times,
+      placeTimes(stored, given.times),
+      ({ category, weekday }) =>
+        given.replaces.some(
+          (part) => part.category === category && part.weekdays.includes(weekday),
+        ),
+    );
+    const noted = new Set([...given.replaces, ...given.notes].map(({ category }) => category));
+    const notes = compareNotes(stored.notes, given.notes, ({ category }) => noted.has(category));
+
+    accepted.push({ stored, times: remaining(times), notes: remaining(notes) });
+    outcomes.push(...times.map(({ outcome }) => outcome));
+    if ([...times, ...notes].some(isChange)) changedIds.push(parishId);
+  }
+
+  if (!dryRun) await storeSchedules(context, 'directory', accepted);
+
+  return { outcomes, changedIds, refused };
+}
+
+/** Only those that the directory keeps, so that no other parish's staff wait for the import. */
+async function lockParishes({ db }: Context, parishIds: string[]) {
+  await db
+    .selectFrom('parishes')
+    .select('id')
+    .where('id', '=', sql<string>`any(${parishIds})`)
+    .where('timesKeeper', '=', 'directory')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+function isChange({ outcome }: { outcome: ImportOutcome }): boolean {
+  return outcome !== 'unchanged' && outcome !== 'kept';
+}

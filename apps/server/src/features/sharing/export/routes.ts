@@ -1,0 +1,23 @@
+import { IdParams } from '@parish/contract';
+import type { Context } from '../../../context';
+import { authored } from '../../../http/access';
+import type { Api } from '../../../http/api';
+import { exportParish } from './export-parish';
+
+export function exportRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/export',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: "A ZIP file of the parish's content, pictures and imported contacts",
+        params: IdParams,
+      },
+    },
+    async (request, reply) => {
+      const zip = await exportParish(authored(context, request), request.params.id);
+
+      return reply.type('application/zip').send(zip);
+    },
+  );
+}

@@ -1,0 +1,66 @@
+import { stringify } from 'csv-stringify/sync';
+import type { Database } from '../../../db/database';
+import { selectContacts } from '../../people/contacts/contacts';
+
+/** The query behind each spreadsheet of an export. No parishioner's own data is among them. */
+export function sheetsOf(db: Database, parishId: string) {
+  return {
+    'contacts.csv': db
+      .selectFrom(selectContacts({ db }, parishId).as('contacts'))
+      .select(['name', 'email', 'unsubscribed'])
+      .orderBy('name'),
+
+    'events.csv': db
+      .selectFrom('events')
+      .select(['id', 'title', 'category', 'localStart as start', 'localEnd as end', 'allDay'])
+      .select(['rrule', 'churchId', 'location', 'language', 'notes'])
+      .where('parishId', '=', parishId)
+      .orderBy('localStart'),
+
+    'changed-dates.csv': db
+      .selectFrom('occurrenceChanges')
+      .innerJoin('events', 'events.id', 'eventId')
+      .select([
+        'eventId',
+        'title',
+        'originalStart',
+        'cancelled',
+        'movedStart',
+        'movedEnd',
+        'details',
+      ])
+      .where('events.parishId', '=', parishId)
+      .orderBy('originalStart'),
+
+    'time-reports.csv': db
+      .selectFrom('timeReports')
+      .select(['reportedAt', 'text', 'doneAt'])
+      .where('parishId', '=', parishId)
+      .orderBy('reportedAt'),
+
+    'groups.csv': db
+      .selectFrom('groups')
+      .select(['name', 'description', 'byApproval', 'archived'])
+      .where('parishId', '=', parishId)
+      .orderBy('name'),
+
+    'messages.csv': db
+      .selectFrom('messages')
+      .leftJoin('groups', 'groups.id', 'groupId')
+      .select(['sentAt', 'groups.name as group', 'title', 'body'])
+      .where('messages.parishId', '=', parishId)
+      .where('bulletinId', 'is', null)
+      .orderBy('number'),
+  };
+}
+
+/** Excel needs the byte order mark to read accents, and would run a cell that starts like a formula. */
+export function toCsv(rows: object[]): string {
+  return stringify(rows, {
+    header: true,
+    bom: true,
+    escape_formulas: true,
+    quoted_string: true,
+    cast: { boolean: (value) => (value ? 'yes' : 'no'), date: (value) => value.toISOString() },
+  });
+}

@@ -1,0 +1,90 @@
+import {
+  addressOf,
+  bulletinPagePath,
+  hasContent,
+  parishPagePath,
+  type Block,
+  type ScheduleRow,
+} from '@parish/contract';
+import { calendarDay } from '@parish/liturgy/calendar';
+import type { Language } from '@parish/liturgy/vocabulary';
+import type { Context } from '../../../context';
+import { html, type SafeHtml } from '../../../pages/html';
+import type { Page } from '../../../pages/page';
+import { getBulletin, noSuchBulletin } from '../../bulletins/editions/read-bulletins';
+import { getParish } from '../../parishes/details/get-parish';
+import { formats } from './formats';
+import { asWritten, figure, footer, openAppButton, previewImage } from './parts';
+import { withLinks } from './with-links';
+import { wording } from './wording';
+
+const ornament = html`<div class="ornament" aria-hidden="true">
+  <svg width="12" height="18"><path d="M6 0v18M0 6h12" /></svg>
+</div>`;
+
+export async function bulletinPage(
+  context: Context,
+  id: string,
+  language: Language,
+): Promise<Page> {
+  const { status, parishId, title, editionDate, cover, blocks } = await getBulletin(context, id);
+  if (status !== 'published' || editionDate === null) throw noSuchBulletin();
+
+  const parish = await getParish(context, parishId);
+  const date = formats[language].date(editionDate);
+  const path = bulletinPagePath(id);
+
+  return {
+    title,
+    language,
+    colour: calendarDay(editionDate, parish.calendarRegion, language)?.celebrations[0].colour,
+    preview: {
+      url: context.settings.PUBLIC_URL + path,
+      description: `${parish.name} · ${date}`,
+      image: previewImage(context.settings, cover),
+    },
+    masthead: html`<p class="rubric">${parish.name}</p>
+      <h1>${title}</h1>
+      <p class="aside">${date}</p>
+      ${cover && figure(cover.picture, cover.title, cover.credit)}`,
+    body: html`${ornament}
+      <div class="edition">${blocks.filter(hasContent).map(blockOf)}</div>
+      <div class="colophon centred">
+        ${ornament}
+        <p class="rubric">${parish.name}</p>
+        <small>${addressOf(parish)}<br />${parish.phone}</small>
+      </div>
+      <p class="screen-only centred">
+        <a href="${parishPagePath(parishId)}">${wording[language].parishTimes(parish.name)}</a>
+      </p>
+      ${openAppButton(path, language)} ${footer(language)}`,
+  };
+}
+
+function blockOf({ type, title, text, rows = [], picture, description }: Block) {
+  const heading = title && html`<h3>${title}</h3>`;
+
+  switch (type) {
+    case 'heading':
+      return html`<h2>${text}</h2>`;
+    case 'paragraph':
+      return asWritten(text);
+    case 'image':
+      return picture && figure(picture, description, text);
+    case 'announcement':
+      return html`<div class="notice">${heading} ${asWritten(text)}</div>`;
+    case 'schedule':
+      return html`${heading}
+        <table>
+          ${rows.map(scheduleRow)}
+        </table>
+        ${asWritten(text)}`;
+  }
+}
+
+function scheduleRow({ label, value }: ScheduleRow): SafeHtml {
+  return html`<tr>
+    <th scope="row">${label}</th>
+    <td class="as-written">${withLinks(value)}</td>
+  </tr>`;
+}

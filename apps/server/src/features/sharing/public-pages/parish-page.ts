@@ -1,0 +1,98 @@
+import {
+  addressOf,
+  appleCalendarLink,
+  bulletinPagePath,
+  dialUrl,
+  googleCalendarLink,
+  parishFeedPath,
+  parishPagePath,
+  placeOf,
+  wallTimeAt,
+  type BulletinSummary,
+  type Church,
+  type Parish,
+} from '@parish/contract';
+import { calendarDay } from '@parish/liturgy/calendar';
+import type { Language } from '@parish/liturgy/vocabulary';
+import type { Context } from '../../../context';
+import { html, type SafeHtml } from '../../../pages/html';
+import type { Page } from '../../../pages/page';
+import { findLatestBulletin } from '../../bulletins/editions/read-bulletins';
+import { getParish } from '../../parishes/details/get-parish';
+import { formats } from './formats';
+import { footer, linkRow, openAppButton, previewImage } from './parts';
+import { unknownTimesSections } from './unknown-times';
+import { weekSection } from './week-section';
+import { wording } from './wording';
+
+export async function parishPage(context: Context, id: string, language: Language): Promise<Page> {
+  const { settings, clock } = context;
+  const words = wording[language];
+  const path = parishPagePath(id);
+
+  const parish = await getParish(context, id);
+  const today = wallTimeAt(clock.now(), parish.timezone).slice(0, 10);
+  const latest = await findLatestBulletin(context, id);
+  const bulletin = latest && bulletinSection(latest, language);
+
+  const sections = parish.closedAt
+    ? [html`<p class="notice">${words.closed}</p>`, bulletin]
+    : [
+        parish.massTimesUnknown ? await unknownTimesSections(context, parish, language) : null,
+        await weekSection(context, parish, today, language),
+        bulletin,
+        contactSection(parish, language),
+        subscribeSection(settings.PUBLIC_URL + parishFeedPath(id), language),
+      ];
+
+  return {
+    title: parish.name,
+    language,
+    colour: calendarDay(today, parish.calendarRegion, language)?.celebrations[0].colour,
+    preview: {
+      url: settings.PUBLIC_URL + path,
+      description: parish.closedAt ? words.closed : words.timesAt(addressOf(parish)),
+      image: previewImage(settings, latest?.cover),
+    },
+    masthead: html`<h1>${parish.name}</h1>
+      <p class="aside">${placeOf(parish)}</p>`,
+    body: html`${sections} ${openAppButton(path, language)} ${footer(language)}`,
+  };
+}
+
+function bulletinSection({ id, title, editionDate }: BulletinSummary, language: Language) {
+  return html`<section class="screen-only">
+    <h2 class="rubric">${wording[language].latestBulletin}</h2>
+    ${linkRow(bulletinPagePath(id), title, editionDate && formats[language].date(editionDate))}
+  </section>`;
+}
+
+function contactSection(parish: Parish, language: Language): SafeHtml {
+  const words = wording[language];
+  const { churches, phone, website, givingUrl } = parish;
+
+  return html`<section>
+    <h2 class="rubric">${words.visit}</h2>
+    ${[parish, ...churches].map(directionsRow)} ${phone && linkRow(dialUrl(phone), phone)}
+    ${website && linkRow(website, words.website, new URL(website).hostname)}
+    ${givingUrl && linkRow(givingUrl, words.give, new URL(givingUrl).hostname)}
+  </section>`;
+}
+
+function directionsRow(church: Church): SafeHtml {
+  const address = addressOf(church);
+  const link = `https://www.google.com/maps/dir/?api=1&destination=${encodeURIComponent(address)}`;
+
+  return linkRow(link, church.name, address);
+}
+
+function subscribeSection(feedUrl: string, language: Language): SafeHtml {
+  const words = wording[language];
+
+  return html`<section class="screen-only">
+    <h2 class="rubric">${words.subscribe}</h2>
+    ${linkRow(appleCalendarLink(feedUrl), words.appleCalendar)}
+    ${linkRow(googleCalendarLink(feedUrl), words.googleCalendar)}
+    <p class="row"><small>${words.otherCalendars}</small> <code>${feedUrl}</code></p>
+  </section>`;
+}

@@ -1,0 +1,75 @@
+import { privacyPath, type Artwork, type Picture } from '@parish/contract';
+import type { Language } from '@parish/liturgy/vocabulary';
+import { html, type SafeHtml } from '../../../pages/html';
+import type { Preview } from '../../../pages/preview';
+import type { Settings } from '../../../settings';
+import { phoneApp } from '../links/phone-app';
+import { withLinks } from './with-links';
+import { wording } from './wording';
+
+// Narrower would do for a desktop screen, but would print blurred.
+const offeredWidths = [960, 1280];
+const previewWidth = 960;
+
+const otherLanguageLink = {
+  en: html`<a href="?language=es" lang="es">Español</a>`,
+  es: html`<a href="?language=en" lang="en">English</a>`,
+};
+
+/** A browser inside another app keeps even a claimed link to itself, but hands a scheme on. */
+export function openAppButton(path: string, language: Language): SafeHtml {
+  const link = `${phoneApp.scheme}://${path.slice(1)}`;
+
+  return html`<p class="screen-only centred">
+    <a class="button" href="${link}">${wording[language].openApp}</a>
+  </p>`;
+}
+
+export function footer(language: Language): SafeHtml {
+  const words = wording[language];
+
+  return html`<footer class="screen-only">
+    <span>${words.appName}</span>
+    <a href="${privacyPath}?language=${language}">${words.privacy}</a>
+    ${otherLanguageLink[language]}
+  </footer>`;
+}
+
+/** Staff's words, with their own line breaks. */
+export function asWritten(text: string | null | undefined): SafeHtml | null {
+  const words = text?.trim();
+
+  return words ? html`<p class="as-written">${withLinks(words)}</p>` : null;
+}
+
+export function figure(picture: Picture, description = '', caption = ''): SafeHtml {
+  const sources = offeredWidths.map((width) => `${picture.url}?width=${width} ${width}w`);
+
+  return html`<figure>
+    <img
+      src="${picture.url}?width=960"
+      srcset="${sources.join(', ')}"
+      sizes="min(100vw, 38rem)"
+      width="${picture.width}"
+      height="${picture.height}"
+      alt="${description}"
+    />
+    ${caption && html`<figcaption>${caption}</figcaption>`}
+  </figure>`;
+}
+
+export function previewImage({ PUBLIC_URL }: Settings, cover?: Artwork | null): Preview['image'] {
+  if (!cover) return undefined;
+
+  return { url: `${PUBLIC_URL}${cover.picture.url}?width=${previewWidth}`, alt: cover.title };
+}
+
+export function linkRow(link: string, title: string, detail?: string | null): SafeHtml {
+  const under = detail && html`<small>${detail}</small>`;
+
+  return html`<a class="row" href="${link}">${title} ${under}</a>`;
+}
+
+export function dotted(...parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

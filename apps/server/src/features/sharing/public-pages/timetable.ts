@@ -1,0 +1,80 @@
+import {
+  hasUsualTimesOnly,
+  minutesBetween,
+  runsOn,
+  type Occurrence,
+  type Parish,
+} from '@parish/contract';
+import { calendarDay, isHolyDay } from '@parish/liturgy/calendar';
+import { addDays } from '@parish/liturgy/dates';
+import type { Language } from '@parish/liturgy/vocabulary';
+import { html, type SafeHtml } from '../../../pages/html';
+import { formats } from './formats';
+import { asWritten, dotted } from './parts';
+import { wording } from './wording';
+
+const minutesInDay = 24 * 60;
+
+/**
+ * From today on, each day under its date and its name in the Church's calendar. The occurrences are
+ * in time order and begin yesterday, for last night's Adoration and for today's vigil.
+ */
+export function timetable(
+  parish: Parish,
+  occurrences: Occurrence[],
+  today: string,
+  language: Language,
+): SafeHtml[] {
+  const coming = occurrences.filter((each) => each.localDate > today || runsOn(each, today));
+  const dates = new Set(coming.map(({ localDate }) => localDate));
+
+  return [...dates].map((date) => {
+    const day = calendarDay(date, parish.calendarRegion, language);
+    const ofDay = coming.filter(({ localDate }) => localDate === date);
+    const isDoubtful = day && isHolyDay(day) && hasUsualTimesOnly(day, parish, occurrences);
+
+    return html`<article class="day">
+      <h3>${formats[language].day(date)}</h3>
+      <small>${day?.celebrations[0].title}</small>
+      ${isDoubtful ? html`<small class="warning">${wording[language].usualTimesOnly}</small>` : ''}
+      <dl>${ofDay.map((occurrence) => entry(occurrence, language))}</dl>
+    </article>`;
+  });
+}
+
+function entry(occurrence: Occurrence, language: Language): SafeHtml {
+  const { start, allDay, title, church, location, notes, cancelled, cancelReason } = occurrence;
+  const words = wording[language];
+  const format = formats[language];
+  const time = allDay ? words.allDay : format.time(start);
+
+  if (cancelled) {
+    return html`<dt><s>${time}</s></dt>
+      <dd>
+        <s>${dotted(title, church?.name)}</s>
+        <p class="warning">${cancelReason ? words.cancelledFor[cancelReason] : words.cancelled}</p>
+      </dd>`;
+  }
+
+  const end = endOf(occurrence, language);
+  const spoken = occurrence.language && format.language(occurrence.language);
+  const details = dotted(end && words.until(end), spoken, church?.name, location);
+
+  return html`<dt>${time}</dt>
+    <dd>${title} ${details && html`<p>${details}</p>`} ${asWritten(notes)}</dd>`;
+}
+
+/** Nothing for a Mass or a single whole day, whose end goes without saying. */
+function endOf({ category, allDay, localDate, start, end }: Occurrence, language: Language) {
+  const format = formats[language];
+  const endDate = end.slice(0, 10);
+
+  if (allDay) {
+    const lastDay = addDays(endDate, -1);
+    return lastDay > localDate ? format.day(lastDay) : undefined;
+  }
+  if (category === 'mass' || end === start) return undefined;
+
+  const isLong = minutesBetween(start.slice(0, 16), end.slice(0, 16)) >= minutesInDay;
+  return isLong ? `${format.day(endDate)}, ${format.time(end)}` : format.time(end);
+}

@@ -1,0 +1,65 @@
+import { standingNoteRows, wallTimeAt, type Parish } from '@parish/contract';
+import { addDays } from '@parish/liturgy/dates';
+import type { Language } from '@parish/liturgy/vocabulary';
+import type { Context } from '../../../context';
+import { html, type SafeHtml } from '../../../pages/html';
+import { listOccurrences } from '../../schedule/events/list-occurrences';
+import { formats } from './formats';
+import { timetable } from './timetable';
+import { withLinks } from './with-links';
+import { wording } from './wording';
+
+export async function weekSection(
+  context: Context,
+  parish: Parish,
+  today: string,
+  language: Language,
+): Promise<SafeHtml | null> {
+  const words = wording[language];
+
+  const occurrences = await listOccurrences(context, {
+    parishIds: [parish.id],
+    from: addDays(today, -1),
+    to: addDays(today, 6),
+  });
+  const days = timetable(parish, occurrences, today, language);
+  const notes = standingNotes(parish, language);
+
+  // The page has already said that the times are not known.
+  if (parish.massTimesUnknown && days.length === 0 && !notes) return null;
+
+  return html`<section>
+    <h2 class="rubric">${words.weekAhead}</h2>
+    ${days.length > 0 ? days : html`<p>${words.nothingScheduled}</p>`} ${notes}
+    <small>
+      ${words.inZone(formats[language].zone(parish.timezone))} ${timesSource(parish, language)}
+    </small>
+  </section>`;
+}
+
+function standingNotes(parish: Parish, language: Language): SafeHtml | null {
+  const rows = standingNoteRows(parish.standingNotes, language);
+  if (rows.length === 0) return null;
+
+  const entries = rows.map(
+    ({ label, value }) =>
+      html`<dt>${label}</dt>
+        <dd>${withLinks(value)}</dd>`,
+  );
+
+  return html`<article class="day">
+    <h3>${wording[language].standingNotes}</h3>
+    <dl>${entries}</dl>
+  </article>`;
+}
+
+function timesSource({ timesConfirmedAt, timesListedAt, timezone }: Parish, language: Language) {
+  const words = wording[language];
+  const dateOf = (instant: string) =>
+    formats[language].date(wallTimeAt(new Date(instant), timezone).slice(0, 10));
+
+  if (timesConfirmedAt) return words.confirmedOn(dateOf(timesConfirmedAt));
+  if (timesListedAt) return words.listedOn(dateOf(timesListedAt));
+
+  return words.unconfirmed;
+}
