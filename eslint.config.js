@@ -6,6 +6,8 @@ import i18next from 'eslint-plugin-i18next';
 import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import tseslint from 'typescript-eslint';
+import { serverFolders } from './apps/server/folder-order.js';
+import { folderOrderZones } from './eslint.folder-order.js';
 
 const root = import.meta.dirname;
 const tests = ['test/**', '**/*.test.*'];
@@ -20,6 +22,8 @@ const importDirection = [
   ...zone,
   message: 'Imports run one way: test, bench → dev → apps → packages. No app imports another.',
 }));
+
+const zones = [...importDirection, ...folderOrderZones('apps/server', serverFolders)];
 
 const moduleMocks = ['jest', 'vi'].flatMap((object) =>
   ['mock', 'doMock'].map((property) => ({
@@ -76,7 +80,7 @@ export default defineConfig(
       'no-restricted-properties': ['error', ...moduleMocks],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'import-x/no-restricted-paths': ['error', { basePath: root, zones: importDirection }],
+      'import-x/no-restricted-paths': ['error', { basePath: root, zones }],
     },
   },
   {
