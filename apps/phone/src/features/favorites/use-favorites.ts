@@ -1,3 +1,4 @@
+import type { Favorite } from '@parish/contract';
 import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import { useStore } from 'zustand';
 import { useServices } from '../../data/use-services';
@@ -34,11 +35,14 @@ export function useShownParishes() {
   return selected ? [selected] : favorites;
 }
 
-/** The calendar follows the selected parish, and the first favorite under "All". */
-export function useCalendarRegion(): CalendarRegion {
-  return useStore(useServices().favorites.store, ({ parishes, selectedId }) => {
-    const leading = parishes.find(({ id }) => id === selectedId) ?? parishes[0];
+/** The selected parish, or the first favorite under "All". */
+export function leadingParishOf(state: { parishes: Favorite[]; selectedId: string | null }) {
+  return state.parishes.find(({ id }) => id === state.selectedId) ?? state.parishes[0];
+}
 
-    return leading?.calendarRegion ?? 'us';
-  });
+export function useCalendarRegion(): CalendarRegion {
+  return useStore(
+    useServices().favorites.store,
+    (state) => leadingParishOf(state)?.calendarRegion ?? 'us',
+  );
 }

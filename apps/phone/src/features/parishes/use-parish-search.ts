@@ -3,7 +3,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../data/use-services';
 import type { Position } from '../../device/device';
-import { useShownParishes } from '../favorites/use-favorites';
+import { leadingParishOf } from '../favorites/use-favorites';
 import { useKnownPosition } from './use-locating';
 import { usePausedText } from './use-paused-text';
 
@@ -11,13 +11,12 @@ const firstPage: { cursor?: string } = {};
 
 /** Undefined while there is neither enough text nor a position from "Near me" to search by. */
 export function useParishSearch(typed: string, nearMe: Position | undefined) {
-  const { api } = useServices();
+  const { api, favorites } = useServices();
   const text = usePausedText(typed);
   const knownPosition = useKnownPosition();
-  const [favorite] = useShownParishes();
 
-  // Kept as it was when the screen opened, so that starring a row does not reorder the list.
-  const [nearParishId] = useState(favorite?.id);
+  // Read once, so that starring a row neither reorders the list nor draws it again.
+  const [nearParishId] = useState(() => leadingParishOf(favorites.store.getState())?.id);
 
   const q = text.length >= limits.searchMinLength ? text : undefined;
   const origin = nearMe ?? knownPosition ?? { nearParishId };
