@@ -22,7 +22,7 @@ ${renderUnicodeCompact(linkForPhone)}
   Browser preview   http://localhost:${PREVIEW_PORT}
   Office            http://localhost:${OFFICE_PORT}/office/
   API               http://localhost:${PORT}
-  Phone             ${metroUrl}, or scan the code (see docs/phone.md)
+  Phone             ${metroUrl}, or scan the code (see docs/teammate/phone.md)
 
   Ctrl-C stops them all.
 `);

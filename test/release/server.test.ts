@@ -75,7 +75,7 @@ afterAll(async () => {
 });
 
 test.each(steps)('the manual has the step "%s"', async (step) => {
-  expect(await readFile('docs/operations.md', 'utf8')).toContain(step);
+  expect(await readFile('docs/operator/running.md', 'utf8')).toContain(step);
 });
 
 test('the build tools, the test tools and the stand-ins are not left installed', () => {
