@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { queues } from '@parish/server/jobs/jobs';
+import { queues } from '@parish/server/jobs';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../support/test-server';

@@ -7,7 +7,7 @@ import {
 import { loadStarterBible } from '@parish/dev-server/starter-bible';
 import { connectDatabase } from '@parish/server/db/database';
 import { migrate } from '@parish/server/db/migrate';
-import { closeJobs, connectJobs } from '@parish/server/jobs/jobs';
+import { closeJobs, connectJobs } from '@parish/server/jobs';
 import { createLog } from '@parish/server/log';
 
 export async function setup(): Promise<void> {

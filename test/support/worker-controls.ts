@@ -1,4 +1,4 @@
-import { queues, type Jobs } from '@parish/server/jobs/jobs';
+import { queues, type Jobs } from '@parish/server/jobs';
 
 const sendingQueues = [queues.deliveries, queues.singleMails];
 

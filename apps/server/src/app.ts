@@ -1,101 +1,120 @@
 import type { Context } from './context';
-import { deletionPageRoutes } from './features/people/accounts/deletion-page-routes';
-import { accountRoutes } from './features/people/accounts/routes';
-import { activityRoutes } from './features/parishes/activity/routes';
-import { artPublisherRoutes } from './features/library/art/publisher-routes';
-import { artRoutes } from './features/library/art/routes';
 import { bulletinReaderRoutes } from './features/bulletins/editions/reader-routes';
 import { bulletinStaffRoutes } from './features/bulletins/editions/staff-routes';
-import { calendarImportRoutes } from './features/schedule/calendar-import/routes';
-import { calendarRoutes } from './features/library/calendar/routes';
-import { channelRoutes } from './features/messaging/channels/routes';
-import { checklistRoutes } from './features/people/checklist/routes';
-import { churchRoutes } from './features/parishes/churches/routes';
+import { wordImportRoutes } from './features/bulletins/word-import/routes';
 import { claimRoutes } from './features/directory/claims/routes';
-import { contactRoutes } from './features/people/contacts/routes';
-import { twilioRoutes } from './features/messaging/delivery/twilio-routes';
-import { devotionalRoutes } from './features/library/devotionals/routes';
-import { directoryRoutes } from './features/directory/import/routes';
 import { followMerges } from './features/directory/duplicates/follow-merges';
 import { duplicateRoutes } from './features/directory/duplicates/routes';
-import { eventRoutes } from './features/schedule/events/routes';
-import { exportRoutes } from './features/sharing/export/routes';
-import { favoriteRoutes } from './features/people/favorites/routes';
-import { parishFeedRoutes } from './features/schedule/feed/routes';
-import { groupMemberRoutes } from './features/people/groups/member-routes';
-import { groupStaffRoutes } from './features/people/groups/staff-routes';
-import { healthRoutes } from './features/operations/health/routes';
-import { imageRoutes } from './features/library/images/routes';
-import { linkRoutes } from './features/sharing/links/routes';
-import { inboxRoutes } from './features/messaging/messages/inbox-routes';
-import { sendingRoutes } from './features/messaging/messages/sending-routes';
-import { nearbyRoutes } from './features/schedule/nearby/routes';
+import { directoryRoutes } from './features/directory/import/routes';
 import { overviewRoutes } from './features/directory/overview/routes';
-import { parishDetailRoutes } from './features/parishes/details/detail-routes';
-import { parishRoutes } from './features/parishes/details/routes';
+import { artPublisherRoutes } from './features/library/art/publisher-routes';
+import { artRoutes } from './features/library/art/routes';
+import { calendarRoutes } from './features/library/calendar/routes';
+import { devotionalRoutes } from './features/library/devotionals/routes';
+import { imageRoutes } from './features/library/images/routes';
 import { prayerPublisherRoutes } from './features/library/prayers/publisher-routes';
 import { prayerRoutes } from './features/library/prayers/routes';
-import { publicPageRoutes } from './features/sharing/public-pages/routes';
 import { readingPublisherRoutes } from './features/library/readings/publisher-routes';
 import { readingRoutes } from './features/library/readings/routes';
-import { regularTimeRoutes } from './features/schedule/regular-times/routes';
-import { scheduleCheckRoutes } from './features/schedule/checks/routes';
+import { channelRoutes } from './features/messaging/channels/routes';
+import { twilioRoutes } from './features/messaging/delivery/twilio-routes';
+import { inboxRoutes } from './features/messaging/messages/inbox-routes';
+import { sendingRoutes } from './features/messaging/messages/sending-routes';
+import { unsubscribeRoutes } from './features/messaging/unsubscribe/routes';
+import { healthRoutes } from './features/operations/health/routes';
+import { activityRoutes } from './features/parishes/activity/routes';
+import { churchRoutes } from './features/parishes/churches/routes';
+import { parishRoutes } from './features/parishes/details/routes';
+import { placeRoutes } from './features/parishes/places/routes';
+import { searchRoutes } from './features/parishes/search/routes';
+import { deletionPageRoutes } from './features/people/accounts/deletion-page-routes';
+import { accountRoutes } from './features/people/accounts/routes';
+import { checklistRoutes } from './features/people/checklist/routes';
+import { contactRoutes } from './features/people/contacts/routes';
+import { favoriteRoutes } from './features/people/favorites/routes';
+import { groupMemberRoutes } from './features/people/groups/member-routes';
+import { groupStaffRoutes } from './features/people/groups/staff-routes';
 import { signInRoutes } from './features/people/sign-in/routes';
 import { staffRoutes } from './features/people/staff/routes';
+import { calendarImportRoutes } from './features/schedule/calendar-import/routes';
+import { scheduleCheckRoutes } from './features/schedule/checks/routes';
+import { eventRoutes } from './features/schedule/events/routes';
+import { parishFeedRoutes } from './features/schedule/feed/routes';
+import { nearbyRoutes } from './features/schedule/nearby/routes';
+import { regularTimeRoutes } from './features/schedule/regular-times/routes';
 import { timeReportRoutes } from './features/schedule/time-reports/routes';
-import { unsubscribeRoutes } from './features/messaging/unsubscribe/routes';
-import { wordImportRoutes } from './features/bulletins/word-import/routes';
+import { exportRoutes } from './features/sharing/export/routes';
+import { linkRoutes } from './features/sharing/links/routes';
+import { publicPageRoutes } from './features/sharing/public-pages/routes';
 import { createApi, type Api } from './http/api';
 
 export async function createApp(context: Context): Promise<Api> {
   const api = await createApi(context);
   followMerges(api, context);
 
-  accountRoutes(api, context);
-  artPublisherRoutes(api, context);
+  // Parishes
   activityRoutes(api, context);
-  artRoutes(api, context);
-  bulletinReaderRoutes(api, context);
-  bulletinStaffRoutes(api, context);
-  calendarImportRoutes(api, context);
-  calendarRoutes(api);
-  channelRoutes(api, context);
-  checklistRoutes(api, context);
+  placeRoutes(api, context);
+  parishRoutes(api, context);
   churchRoutes(api, context);
-  claimRoutes(api, context);
+  searchRoutes(api, context);
+
+  // People
   contactRoutes(api, context);
   deletionPageRoutes(api, context);
-  devotionalRoutes(api, context);
-  directoryRoutes(api, context);
-  duplicateRoutes(api, context);
-  eventRoutes(api, context);
-  exportRoutes(api, context);
+  accountRoutes(api, context);
+  signInRoutes(api, context);
   favoriteRoutes(api, context);
   groupMemberRoutes(api, context);
   groupStaffRoutes(api, context);
-  healthRoutes(api, context);
+  checklistRoutes(api, context);
+  staffRoutes(api, context);
+
+  // Library
   imageRoutes(api, context);
-  inboxRoutes(api, context);
-  linkRoutes(api, context);
-  nearbyRoutes(api, context);
-  overviewRoutes(api, context);
-  parishDetailRoutes(api, context);
-  parishFeedRoutes(api, context);
-  parishRoutes(api, context);
-  prayerPublisherRoutes(api, context);
-  prayerRoutes(api, context);
-  publicPageRoutes(api, context);
+  artPublisherRoutes(api, context);
+  artRoutes(api, context);
+  calendarRoutes(api);
   readingPublisherRoutes(api, context);
   readingRoutes(api, context);
+  devotionalRoutes(api, context);
+  prayerPublisherRoutes(api, context);
+  prayerRoutes(api, context);
+
+  // Schedule
+  eventRoutes(api, context);
   regularTimeRoutes(api, context);
-  sendingRoutes(api, context);
+  calendarImportRoutes(api, context);
   scheduleCheckRoutes(api, context);
-  signInRoutes(api, context);
-  staffRoutes(api, context);
   timeReportRoutes(api, context);
+  parishFeedRoutes(api, context);
+  nearbyRoutes(api, context);
+
+  // Messaging
+  channelRoutes(api, context);
   twilioRoutes(api, context);
+  inboxRoutes(api, context);
+  sendingRoutes(api, context);
   unsubscribeRoutes(api, context);
+
+  // Bulletins
+  bulletinReaderRoutes(api, context);
+  bulletinStaffRoutes(api, context);
   wordImportRoutes(api, context);
+
+  // Directory
+  directoryRoutes(api, context);
+  duplicateRoutes(api, context);
+  claimRoutes(api, context);
+  overviewRoutes(api, context);
+
+  // Sharing
+  linkRoutes(api, context);
+  publicPageRoutes(api, context);
+  exportRoutes(api, context);
+
+  // Operations
+  healthRoutes(api, context);
 
   return api;
 }

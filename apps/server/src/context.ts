@@ -2,10 +2,8 @@ import type { Clock } from './clock';
 import type { Database } from './db/database';
 import type { FeedFetcher } from './gateways/feed-fetcher';
 import type { ImageStore } from './gateways/image-store';
-import type { Mailer } from './gateways/mailer';
-import type { PushSender } from './gateways/push-sender';
-import type { SmsSender } from './gateways/sms-sender';
-import type { Jobs } from './jobs/jobs';
+import type { Senders } from './gateways/senders';
+import type { Jobs } from './jobs';
 import type { Log } from './log';
 import type { Settings } from './settings';
 
@@ -24,11 +22,4 @@ export interface Context extends Senders {
   reportError: (error: unknown, route?: string) => void;
   /** Lets go of every connection. The entry point calls it last. */
   close: () => Promise<void>;
-}
-
-/** Each is undefined when the operator has not set its channel up. */
-export interface Senders {
-  mailer: Mailer | undefined;
-  smsSender: SmsSender | undefined;
-  pushSender: PushSender | undefined;
 }

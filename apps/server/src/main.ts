@@ -3,10 +3,10 @@ import { createApp, createWorkerApp } from './app';
 import { migrate } from './db/migrate';
 import { serve } from './http/serve';
 import { serveOffice } from './http/serve-office';
-import { startWorker } from './jobs/worker';
 import { createProductionContext } from './production-context';
 import { runEntry } from './run-entry';
 import { readSettings } from './settings';
+import { startWorker } from './worker';
 
 await runEntry(async () => {
   const settings = readSettings(process.env);

@@ -3,8 +3,8 @@ import type { Context } from './context';
 import { connectDatabase } from './db/database';
 import { createHttpFeedFetcher } from './gateways/http-feed-fetcher';
 import { createImageStore } from './gateways/image-store';
-import { createRealSenders } from './gateways/real-senders';
-import { closeJobs, connectJobs } from './jobs/jobs';
+import { createRealSenders } from './gateways/senders';
+import { closeJobs, connectJobs } from './jobs';
 import { bufferedOutput, createLog, reportToLog } from './log';
 import type { Settings } from './settings';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { hashAddress } from '@parish/server/features/people/sign-in/address';
+import { hashAddress } from '@parish/server/features/people/codes/address';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 import { codesFrom, newEmail, newPhone, withWrongCode } from './codes';

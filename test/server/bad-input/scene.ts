@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { unsubscribeLink } from '@parish/server/features/messaging/unsubscribe/links';
+import { unsubscribeLink } from '@parish/server/features/messaging/delivery/unsubscribe-links';
 import { fishFry, icalendar } from '../../support/icalendar';
 import { codesFrom, newEmail, newPhone } from '../accounts/codes';
 

@@ -1,5 +1,5 @@
 import { availableChannels } from '@parish/server/features/messaging/channels/available-channels';
-import { createRealSenders } from '@parish/server/gateways/real-senders';
+import { createRealSenders } from '@parish/server/gateways/senders';
 import { expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 import { productionContextWith } from './production-context';

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createOfficeClient } from '@parish/client/office';
 import { parishDefaultChannels, type Channels, type StaffRole, type User } from '@parish/contract';
 import type { Context } from '@parish/server/context';
-import { startSession } from '@parish/server/features/people/sign-in/sessions';
-import { hashToken } from '@parish/server/features/people/sign-in/tokens';
+import { startSession } from '@parish/server/auth/sessions';
+import { hashToken } from '@parish/server/auth/tokens';
 
 type UserFields = Partial<
   Pick<User, 'email' | 'phone' | 'displayName' | 'language' | 'isPublisher'>

@@ -1,7 +1,7 @@
-import type { Context } from '../context';
+import type { Database } from './database';
 
-/** Joins the caller's transaction, or opens one. */
-export function inTransaction<Result>(
+/** Joins the caller's transaction, or opens one. `work` gets the context with `db` replaced. */
+export function inTransaction<Context extends { db: Database }, Result>(
   context: Context,
   work: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {

@@ -1,9 +1,9 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Expression } from 'kysely';
 import { z } from 'zod';
+import { resumeSession, type Caller } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
-import { resumeSession, type Caller } from '../features/people/sign-in/sessions';
 import { Refusal } from '../refusal';
 
 const rules = {

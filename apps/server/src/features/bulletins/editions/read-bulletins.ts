@@ -3,9 +3,9 @@ import { sql, type Expression, type InferResult } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { rowsPerPage, toPage } from '../../../db/paging';
 import { Refusal } from '../../../refusal';
 import { selectArt, toArtwork } from '../../library/art/library';
-import { rowsPerPage, toPage } from '../../messaging/messages/select-messages';
 import { getParish } from '../../parishes/details/get-parish';
 
 type Listing = PageQuery & { withDrafts: boolean };

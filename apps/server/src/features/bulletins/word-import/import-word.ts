@@ -2,7 +2,6 @@ import { imagePath } from '@parish/contract';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
-import { createBulletin } from '../editions/edit-bulletins';
 import {
   hasMaster,
   prepareImage,
@@ -12,6 +11,7 @@ import {
   type PreparedImage,
 } from '../../library/images/store-image';
 import { getParish } from '../../parishes/details/get-parish';
+import { createBulletin } from '../editions/edit-bulletins';
 import { placePictures, type AddressOf } from './place-pictures';
 import { readEdition } from './read-edition';
 import { openWordFile } from './word-file';

@@ -1,5 +1,5 @@
 import { limits } from '@parish/contract';
-import { phraseOf, plainWords, withoutFillers } from '../../parishes/search/words';
+import { phraseOf, plainWords, withoutFillers } from '../../../text/search-words';
 import { datesIn, isOnlyDate } from './dates';
 import { tidy, type Line, type Piece } from './pieces';
 import { beginsTimes } from './schedule-lines';

@@ -1,11 +1,11 @@
 import { limits, type Claim, type NewClaim } from '@parish/contract';
 import type { Selectable } from 'kysely';
+import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import type { Claims } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
 import { changeParish } from '../../parishes/details/change-parish';
-import { takeTurns } from '../../people/sign-in/challenge-limits';
-import type { Caller } from '../../people/sign-in/sessions';
+import { takeTurns } from '../../people/codes/challenge-limits';
 
 /** Claiming again corrects the claim that waits, or replaces one that was decided. */
 export async function claimParish(

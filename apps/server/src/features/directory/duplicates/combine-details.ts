@@ -1,5 +1,5 @@
 import type { Database } from '../../../db/database';
-import { searchColumnsOf } from '../../parishes/search/words';
+import { searchColumnsOf } from '../../../text/search-words';
 import type { Pair } from './pair';
 
 const optionalFields = ['street', 'city', 'postalCode', 'phone', 'website', 'givingUrl'] as const;

@@ -2,8 +2,8 @@ import type { Twin, TwinQuery } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { parishSummaryColumns } from '../../parishes/details/columns';
-import { nearnessTo } from '../../parishes/details/position';
 import { compareSites, likeliestFirst, sameAreaKm } from '../../parishes/likeness/likeness';
+import { nearnessTo } from '../../parishes/places/position';
 
 const mostShown = 5;
 

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
-import { matchesWords } from '../../parishes/search/by-words';
 import {
   compareSites,
   isLikelyDuplicate,
@@ -10,6 +9,7 @@ import {
   sameAreaKm,
   siteColumns,
 } from '../../parishes/likeness/likeness';
+import { matchesWords } from '../../parishes/search/by-words';
 
 /** Just over `nextDoorKm`, in degrees of latitude. */
 const stripDegrees = nextDoorKm / 110;

@@ -7,8 +7,8 @@ import {
 import { addDays } from '@parish/liturgy/dates';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { listOccurrences } from '../../schedule/events/list-occurrences';
 import { parishSummaryColumns } from '../../parishes/details/columns';
+import { listOccurrences } from '../../schedule/events/list-occurrences';
 import { findLikelyPairs } from './likely-pairs';
 import { staffWork } from './parish-tables';
 

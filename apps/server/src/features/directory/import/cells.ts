@@ -2,8 +2,8 @@ import { limits, ParishDetails } from '@parish/contract';
 import { calendarRegions, type CalendarRegion } from '@parish/liturgy/vocabulary';
 import { findPhoneNumbersInText } from 'libphonenumber-js';
 import { Refusal } from '../../../refusal';
+import { stateCodeOf } from '../../../text/states';
 import { readTimeZone } from '../../parishes/details/read-time-zone';
-import { stateCodeOf } from '../../parishes/details/states';
 
 /** What could be read of a cell, and what was wrong with the rest. */
 export interface Reading<Value> {

@@ -2,7 +2,7 @@ import type { SpreadsheetRow } from '../../../files/spreadsheet';
 import { Refusal } from '../../../refusal';
 import { directoryKeyOf } from '../../parishes/details/directory-key';
 import type { Gazetteer } from '../../parishes/places/gazetteer';
-import type { Position } from '../../parishes/details/position';
+import type { Position } from '../../parishes/places/position';
 import {
   isPlaceholder,
   readCalendarRegion,

@@ -2,8 +2,8 @@ import assert from 'node:assert';
 import { calendarRegionOfState } from '@parish/liturgy/calendar';
 import { isNear } from '../../parishes/places/find-conflict';
 import type { Gazetteer, ZipArea } from '../../parishes/places/gazetteer';
+import { isSamePosition, type Position } from '../../parishes/places/position';
 import { timeZoneAfterMove, timeZoneAt } from '../../parishes/places/time-zone';
-import { isSamePosition, type Position } from '../../parishes/details/position';
 import type { Listing } from './listing';
 import type { ParishFacts } from './stored-parishes';
 

@@ -1,7 +1,7 @@
 import { findConflict } from '../../parishes/places/find-conflict';
 import type { Gazetteer, Whereabouts } from '../../parishes/places/gazetteer';
+import type { Position } from '../../parishes/places/position';
 import { isInUnitedStates } from '../../parishes/places/time-zone';
-import type { Position } from '../../parishes/details/position';
 
 const columnOfPart = {
   region: 'state',

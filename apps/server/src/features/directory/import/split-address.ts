@@ -1,6 +1,6 @@
+import { townKeyOf } from '../../../text/search-words';
+import { stateCodeOf } from '../../../text/states';
 import type { Gazetteer } from '../../parishes/places/gazetteer';
-import { townKeyOf } from '../../parishes/search/words';
-import { stateCodeOf } from '../../parishes/details/states';
 
 type AddressCells = Partial<Record<'street' | 'city' | 'state' | 'zip', string>>;
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { searchColumnsOf } from '../../../text/search-words';
 import { parishColumns, type ParishColumns } from '../../parishes/details/columns';
-import { searchColumnsOf } from '../../parishes/search/words';
 
 export type ParishFacts = Omit<ParishColumns, 'id'> & { positionGiven: boolean };
 

@@ -1,8 +1,8 @@
 import { pageSize, type Overview, type OverviewQuery } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { selectEntries } from '../import/entries';
 import { matchesWords } from '../../parishes/search/by-words';
+import { selectEntries } from '../import/entries';
 
 const members = sql<number>`(select count(*)::int from favorites where parish_id = parishes.id)`;
 

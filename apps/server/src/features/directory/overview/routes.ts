@@ -1,8 +1,8 @@
 import { Overview, OverviewQuery, WaitingCounts } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
-import { countWaitingClaims } from '../claims/waiting-claims';
 import { countPublisherQueue } from '../../schedule/time-reports/publisher-queue';
+import { countWaitingClaims } from '../claims/waiting-claims';
 import { listOverview } from './list-overview';
 
 export function overviewRoutes(api: Api, context: Context): void {

@@ -1,5 +1,11 @@
-import { chaptersCited, cutPassage, parseCitation } from '@parish/liturgy/scripture';
-import type { BibleExcerpt, BibleVerse, Citation } from '@parish/liturgy/scripture';
+import {
+  chaptersCited,
+  cutPassage,
+  parseCitation,
+  type BibleExcerpt,
+  type BibleVerse,
+  type Citation,
+} from '@parish/liturgy/scripture';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';

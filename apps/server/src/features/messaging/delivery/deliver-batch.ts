@@ -1,9 +1,9 @@
 import type { Context } from '../../../context';
 import type { Outcome } from '../../../gateways/outcome';
-import { selectMessages } from '../messages/select-messages';
 import { loadRecipients } from './load-recipients';
 import type { Batch } from './queue-deliveries';
 import { recordAttempts } from './record-attempts';
+import { selectMessages } from './select-messages';
 import { sendEmails } from './send-emails';
 import { sendPushes } from './send-pushes';
 import { sendTexts } from './send-texts';

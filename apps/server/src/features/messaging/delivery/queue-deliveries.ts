@@ -2,7 +2,7 @@ import type { Channel } from '@parish/contract';
 import { sql } from 'kysely';
 import { fromKysely } from 'pg-boss';
 import type { Context } from '../../../context';
-import { queues } from '../../../jobs/jobs';
+import { queues } from '../../../jobs';
 import { selectAudience, type Audience } from './audience';
 
 export const batchSize = 10;

@@ -2,9 +2,9 @@ import { audienceName } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Mail } from '../../../gateways/mailer';
 import { html, type SafeHtml } from '../../../pages/html';
-import { withLinks } from '../../sharing/public-pages/with-links';
-import { unsubscribeLink } from '../unsubscribe/links';
+import { withLinks } from '../../../pages/with-links';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
+import { unsubscribeLink } from './unsubscribe-links';
 import { wording } from './wording';
 
 export function sendEmails(context: Context, notice: Notice, recipients: Recipient[]) {

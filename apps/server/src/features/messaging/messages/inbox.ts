@@ -1,8 +1,10 @@
 import type { Inbox, InboxQuery } from '@parish/contract';
+import type { InferResult } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { rowsPerPage, toPage } from '../../../db/paging';
 import { Refusal } from '../../../refusal';
-import { instantOf, rowsPerPage, selectMessages, toPage } from './select-messages';
+import { selectMessages } from '../delivery/select-messages';
 
 export async function listInbox(
   { db }: Context,
@@ -11,14 +13,14 @@ export async function listInbox(
 ): Promise<Inbox> {
   const { rows, nextCursor } = toPage(await selectPage(db, userId, query).execute());
 
-  return { messages: rows, nextCursor };
+  return { messages: rows.map(toInboxMessage), nextCursor };
 }
 
 export async function getInboxMessage({ db }: Context, userId: string, messageId: string) {
   const row = await selectInbox(db, userId).where('messages.id', '=', messageId).executeTakeFirst();
   if (!row) throw new Refusal('not_found', 'There is no such message');
 
-  return row;
+  return toInboxMessage(row);
 }
 
 /** Keeps the time of the first reading. */
@@ -59,6 +61,10 @@ function selectPage(db: Database, userId: string, { parishId, groupId, cursor }:
 function selectInbox(db: Database, userId: string) {
   return selectMessages(db)
     .innerJoin('inbox', 'inbox.messageId', 'messages.id')
-    .select(instantOf<string | null>('inbox.readAt').as('readAt'))
+    .select('inbox.readAt')
     .where('inbox.userId', '=', userId);
+}
+
+function toInboxMessage(row: InferResult<ReturnType<typeof selectInbox>>[number]) {
+  return { ...row, sentAt: row.sentAt.toISOString(), readAt: row.readAt?.toISOString() ?? null };
 }

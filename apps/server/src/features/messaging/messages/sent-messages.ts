@@ -2,8 +2,9 @@ import type { Channel, PageQuery, SentMessage } from '@parish/contract';
 import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { rowsPerPage, toPage } from '../../../db/paging';
 import { Refusal } from '../../../refusal';
-import { rowsPerPage, selectMessages, toPage } from './select-messages';
+import { selectMessages } from '../delivery/select-messages';
 
 type Tally = SentMessage['deliveries'][Channel];
 
@@ -69,6 +70,7 @@ function toSentMessage(row: InferResult<ReturnType<typeof selectSent>>[number]):
 
   return {
     ...message,
+    sentAt: message.sentAt.toISOString(),
     sentBy: senderName ?? message.parishName,
     status: statusOf([push, email, sms]),
     deliveries: { push, email, sms },

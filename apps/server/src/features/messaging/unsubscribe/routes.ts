@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
 import { sendPage } from '../../../pages/page';
-import { Link, unsubscribeLink } from './links';
+import { Link, unsubscribeLink } from '../delivery/unsubscribe-links';
 import { brokenLinkPage, stepPage, type Step } from './pages';
 import { findSubscription, setEmail } from './subscriptions';
 

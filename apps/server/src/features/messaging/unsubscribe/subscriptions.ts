@@ -2,8 +2,8 @@ import type { Context } from '../../../context';
 import { currentUserId } from '../../people/accounts/fold-account';
 import { optIn, optOut } from '../../people/contacts/opt-outs';
 import type { Audience } from '../delivery/audience';
-import { selectMessages } from '../messages/select-messages';
-import { isGenuine, type Link } from './links';
+import { selectMessages } from '../delivery/select-messages';
+import { isGenuine, type Link } from '../delivery/unsubscribe-links';
 
 /** Finds nothing for a link that was altered, or whose account has been deleted. */
 export async function findSubscription(context: Context, link: Link) {

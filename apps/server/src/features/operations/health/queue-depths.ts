@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Context } from '../../../context';
-import { queues } from '../../../jobs/jobs';
+import { queues } from '../../../jobs';
 import { checkReadiness } from './check-readiness';
 
 export const QueueDepths = z.object({

@@ -6,29 +6,14 @@ import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
+import { searchColumnsOf } from '../../../text/search-words';
 import { recordActivity } from '../activity/record-activity';
 import { changeParish } from '../details/change-parish';
-import { searchColumnsOf } from '../search/words';
+import { churchColumns, selectChurches } from '../details/select-churches';
 import { placeChurch, placeEditedChurch } from './place-church';
-
-const columns = [
-  'id',
-  'name',
-  'street',
-  'city',
-  'region',
-  'postalCode',
-  'lat',
-  'lng',
-  'version',
-] as const;
 
 export function parishOfChurch(db: Database, churchId: string): Expression<string> {
   return db.selectFrom('churches').select('parishId').where('id', '=', churchId).$asScalar();
-}
-
-export function selectChurches(db: Database) {
-  return db.selectFrom('churches').select(columns).orderBy('name');
 }
 
 export function listChurches(db: Database, parishIds: string[]): Promise<StaffChurch[]> {
@@ -79,7 +64,7 @@ export function addChurch(
         ...searchColumnsOf(church),
         parishId,
       })
-      .returning(columns)
+      .returning(churchColumns)
       .executeTakeFirstOrThrow();
   });
 }
@@ -93,7 +78,7 @@ export function editChurch(
     const { db } = transaction;
     const { parishId, ...before } = await db
       .selectFrom('churches')
-      .select([...columns, 'parishId'])
+      .select([...churchColumns, 'parishId'])
       .where('id', '=', id)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(noSuchChurch);
@@ -115,7 +100,7 @@ export function editChurch(
       .updateTable('churches')
       .set({ ...church, ...searchColumnsOf(church), version: version + 1 })
       .where('id', '=', id)
-      .returning(columns)
+      .returning(churchColumns)
       .executeTakeFirstOrThrow();
   });
 }

@@ -1,10 +1,10 @@
 import type { Parish } from '@parish/contract';
 import { calendarRegionOfState } from '@parish/liturgy/calendar';
 import type { Context } from '../../../context';
+import { searchColumnsOf } from '../../../text/search-words';
+import { isAtCentreOfAnyZip } from '../places/zip-centres';
 import type { ParishColumns } from './columns';
 import { getParish } from './get-parish';
-import { isAtCentreOfAnyZip } from '../places/zip-centres';
-import { searchColumnsOf } from '../search/words';
 
 type OptionalField = 'id' | 'calendarRegion' | 'phone' | 'website' | 'givingUrl';
 

@@ -2,9 +2,9 @@ import type { Parish, ParishDetails } from '@parish/contract';
 import type { z } from 'zod';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { stateCodeOf } from '../../../text/states';
 import { addParish } from './add-parish';
 import { readTimeZone } from './read-time-zone';
-import { stateCodeOf } from './states';
 
 type Details = z.output<typeof ParishDetails>;
 

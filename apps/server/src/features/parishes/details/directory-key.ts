@@ -1,4 +1,4 @@
-import { phraseOf, plainWords, withoutFillers } from '../search/words';
+import { phraseOf, plainWords, withoutFillers } from '../../../text/search-words';
 
 export interface Address {
   name: string;

@@ -4,14 +4,14 @@ import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { searchColumnsOf } from '../../../text/search-words';
 import { recordActivity } from '../activity/record-activity';
+import { placeAfterEdit } from '../places/place-after-edit';
 import { changeParish } from './change-parish';
 import { readRegion } from './create-parish';
 import { directoryKeyOf } from './directory-key';
 import { getParish } from './get-parish';
-import { placeAfterEdit } from '../places/place-after-edit';
 import { readTimeZone } from './read-time-zone';
-import { searchColumnsOf } from '../search/words';
 
 /** A field that staff or the publisher change is marked, and no directory import overwrites it. */
 export function editParish(

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { selectChurches } from '../churches/churches';
 import { parishColumns } from './columns';
+import { selectChurches } from './select-churches';
 
 export async function getParish({ db, clock }: Context, id: string): Promise<StaffParish> {
   const churches = selectChurches(db).where('parishId', '=', id);

@@ -1,31 +1,14 @@
-import {
-  FoundParishes,
-  IdParams,
-  Parish,
-  ParishDetails,
-  ParishSearchQuery,
-} from '@parish/contract';
+import { IdParams, Parish, ParishDetails } from '@parish/contract';
+import { ParishEdit, StaffParish } from '@parish/contract/office';
 import type { Context } from '../../../context';
+import { authored } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { createParish } from './create-parish';
+import { editParish } from './edit-parish';
 import { getParish } from './get-parish';
-import { searchParishes } from '../search/search-parishes';
 import { loadParishVersions } from './versions';
 
 export function parishRoutes(api: Api, context: Context): void {
-  api.get(
-    '/v1/parishes',
-    {
-      config: { access: 'anyone' },
-      schema: {
-        summary: 'Parishes by name, city or ZIP, or near a position, best first',
-        querystring: ParishSearchQuery,
-        response: { 200: FoundParishes },
-      },
-    },
-    ({ query }) => searchParishes(context, query),
-  );
-
   api.get(
     '/v1/parishes/:id',
     {
@@ -46,5 +29,32 @@ export function parishRoutes(api: Api, context: Context): void {
       schema: { summary: 'Create a parish', body: ParishDetails, response: { 200: Parish } },
     },
     ({ body }) => createParish(context, body),
+  );
+
+  api.get(
+    '/v1/parishes/:id/details',
+    {
+      config: { access: 'admin-or-publisher' },
+      schema: {
+        summary: 'A parish, with the version to edit',
+        params: IdParams,
+        response: { 200: StaffParish },
+      },
+    },
+    ({ params }) => getParish(context, params.id),
+  );
+
+  api.put(
+    '/v1/parishes/:id/details',
+    {
+      config: { access: 'admin-or-publisher' },
+      schema: {
+        summary: "Change a parish's details",
+        params: IdParams,
+        body: ParishEdit,
+        response: { 200: StaffParish },
+      },
+    },
+    (request) => editParish(authored(context, request), request.params.id, request.body),
   );
 }

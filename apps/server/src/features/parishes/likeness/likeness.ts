@@ -1,6 +1,6 @@
 import type { ChurchDetails } from '@parish/contract';
+import { plainWords } from '../../../text/search-words';
 import { kmBetween } from '../places/gazetteer';
-import { plainWords } from '../search/words';
 import { compareNames } from './names';
 
 export const siteColumns = [

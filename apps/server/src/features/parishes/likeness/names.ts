@@ -1,4 +1,4 @@
-import { plainWords, spelledOut, withoutFillers } from '../search/words';
+import { plainWords, spelledOut, withoutFillers } from '../../../text/search-words';
 
 /** One listing has these words where another of the same church does not. */
 const dispensable = ['saint', 'mission', 'mision', 'chapel', 'capilla', 'community', 'catolica'];

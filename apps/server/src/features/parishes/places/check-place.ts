@@ -1,6 +1,6 @@
 import type { PlaceCheck, PlaceQuery } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { stateCodeOf } from '../details/states';
+import { stateCodeOf } from '../../../text/states';
 import { findConflict } from './find-conflict';
 import { loadGazetteerAround } from './gazetteer';
 

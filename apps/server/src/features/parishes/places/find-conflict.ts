@@ -1,7 +1,7 @@
-import type { Position } from '../details/position';
-import { townKeyOf } from '../search/words';
-import { stateNames } from '../details/states';
+import { townKeyOf } from '../../../text/search-words';
+import { stateNames } from '../../../text/states';
 import { kmBetween, type Gazetteer, type Whereabouts } from './gazetteer';
+import type { Position } from './position';
 
 type Part = 'region' | 'postalCode' | 'position';
 

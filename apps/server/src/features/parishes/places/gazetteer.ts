@@ -1,6 +1,6 @@
 import type { Database } from '../../../db/database';
-import type { Position } from '../details/position';
-import { townKeyOf } from '../search/words';
+import { townKeyOf } from '../../../text/search-words';
+import type { Position } from './position';
 
 /** Its position is its centre. */
 export interface ZipArea extends Position {

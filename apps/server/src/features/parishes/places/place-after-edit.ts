@@ -1,6 +1,6 @@
 import type { StaffParish } from '@parish/contract/office';
 import type { Database } from '../../../db/database';
-import { isSamePosition } from '../details/position';
+import { isSamePosition } from './position';
 import { isInUnitedStates, timeZoneAfterMove } from './time-zone';
 import { centreOf, isAtCentreOfAnyZip } from './zip-centres';
 

@@ -1,6 +1,6 @@
 import { find, setCache } from 'geo-tz/all';
 import { LRUCache } from 'lru-cache';
-import type { Position } from '../details/position';
+import type { Position } from './position';
 
 // By default the library keeps every piece of border that it has ever read from disk.
 setCache({ store: new LRUCache<string, object>({ max: 500 }) });

@@ -1,6 +1,6 @@
+import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
-import type { Position } from '../details/position';
-import { findCentre } from '../search/by-zip';
+import type { Position } from './position';
 
 /** Takes a ZIP+4 too. Any other postal code has no centre. */
 export async function centreOf(db: Database, postalCode: string): Promise<Position | undefined> {
@@ -19,4 +19,20 @@ export async function isAtCentreOfAnyZip(db: Database, { lat, lng }: Position): 
     .executeTakeFirst();
 
   return zip !== undefined;
+}
+
+/**
+ * A ZIP may be newer than our list. The closest number with the same first three digits shares
+ * its sorting office, and stands in for it.
+ */
+export function findCentre(db: Database, zip: string): Promise<Position | undefined> {
+  const office = zip.slice(0, 3);
+
+  return db
+    .selectFrom('zipCodes')
+    .select(['lat', 'lng'])
+    .where((where) => where.between('zip', `${office}00`, `${office}99`))
+    .orderBy(sql`abs(zip::int - ${zip}::int)`)
+    .limit(1)
+    .executeTakeFirst();
 }

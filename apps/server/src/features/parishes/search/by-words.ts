@@ -1,6 +1,7 @@
 import type { FoundParishes } from '@parish/contract';
 import { sql } from 'kysely';
-import { nearnessTo } from '../details/position';
+import { phraseOf, spelledOut } from '../../../text/search-words';
+import { nearnessTo } from '../places/position';
 import { interpret, type Interpretation } from './interpret';
 import { isCommonWord } from './name-words';
 import { nothingFound, readPage, selectNearest, selectSites, type Search } from './page';
@@ -8,7 +9,6 @@ import { bestFirst, isIn, isNamed, isNear } from './ranking';
 import { anyOf, beginningTerms, matches, matchesAll, wholeTerm } from './terms';
 import { keywordsOf, typedWords, withoutHalfTypedFiller } from './typed-words';
 import { findLikelyWords } from './typos';
-import { phraseOf, spelledOut } from './words';
 
 /** Tries ever looser ways to match. The first that finds anything gives the whole list. */
 export async function findByWords(search: Search, typed: string[]): Promise<FoundParishes> {

@@ -1,7 +1,6 @@
 import type { FoundParishes } from '@parish/contract';
-import { sql } from 'kysely';
-import type { Database } from '../../../db/database';
-import { nearnessTo, type Position } from '../details/position';
+import { nearnessTo } from '../places/position';
+import { findCentre } from '../places/zip-centres';
 import { isAmongNearest, readPage, selectSites, type Search } from './page';
 import { matches } from './terms';
 
@@ -19,20 +18,4 @@ export async function findByZip(search: Search, zip: string): Promise<FoundParis
     .orderBy(nearnessTo(centre));
 
   return readPage(search, inAndAround, centre);
-}
-
-/**
- * A ZIP may be newer than our list. The closest number with the same first three digits shares
- * its sorting office, and stands in for it.
- */
-export function findCentre(db: Database, zip: string): Promise<Position | undefined> {
-  const office = zip.slice(0, 3);
-
-  return db
-    .selectFrom('zipCodes')
-    .select(['lat', 'lng'])
-    .where((where) => where.between('zip', `${office}00`, `${office}99`))
-    .orderBy(sql`abs(zip::int - ${zip}::int)`)
-    .limit(1)
-    .executeTakeFirst();
 }

@@ -1,6 +1,7 @@
 import type { Place } from '@parish/contract';
-import type { Position } from '../details/position';
-import { findCentre } from './by-zip';
+import { spelledOut } from '../../../text/search-words';
+import type { Position } from '../places/position';
+import { findCentre } from '../places/zip-centres';
 import { isNameWord } from './name-words';
 import type { Search } from './page';
 import {
@@ -12,7 +13,6 @@ import {
   type Town,
 } from './towns';
 import { isZip, keywordsOf } from './typed-words';
-import { spelledOut } from './words';
 
 /** What typed words most likely mean. */
 export interface Interpretation {

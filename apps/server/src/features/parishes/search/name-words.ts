@@ -1,5 +1,5 @@
 // The words of churches' names. None of this applies to towns: San Antonio is not St. Anthony.
-import { plainWords } from './words';
+import { plainWords } from '../../../text/search-words';
 
 const titles = `
   saint san santa santo, holy santa santo sagrada sagrado santisima santisimo,

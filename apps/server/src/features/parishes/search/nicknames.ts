@@ -1,4 +1,4 @@
-import { townKeyOf } from './words';
+import { townKeyOf } from '../../../text/search-words';
 
 interface City {
   name: string;

@@ -3,7 +3,7 @@ import { sql, type NotNull, type RawBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../../db/database';
 import { parishSummaryColumns } from '../details/columns';
-import { distanceKmFrom, nearnessTo, type Position } from '../details/position';
+import { distanceKmFrom, nearnessTo, type Position } from '../places/position';
 
 /** What every kind of search is given. */
 export interface Search {

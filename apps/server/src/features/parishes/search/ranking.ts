@@ -1,12 +1,12 @@
 import { usualRadiusKm } from '@parish/contract';
 import { sql } from 'kysely';
-import { nearnessTo, pointAt, type Position } from '../details/position';
+import { phraseOf, searchPlaceOf, spelledOut, withoutFillers } from '../../../text/search-words';
+import { nearnessTo, pointAt, type Position } from '../places/position';
 import { isChurchOrCity, type Interpretation } from './interpret';
 import { isNameWord } from './name-words';
 import type { Sites } from './page';
 import { matchesAll, nameTerm, wholeTerm } from './terms';
 import type { Town } from './towns';
-import { phraseOf, searchPlaceOf, spelledOut, withoutFillers } from './words';
 
 export function bestFirst(
   sites: Sites,

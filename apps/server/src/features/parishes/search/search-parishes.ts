@@ -1,11 +1,11 @@
 import type { FoundParishes, ParishSearchQuery } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { plainWords } from '../../../text/search-words';
 import { findByWords } from './by-words';
 import { findByZip } from './by-zip';
 import { nothingFound, readPage, selectNearest } from './page';
 import { isZip, keywordsOf, typedWords } from './typed-words';
-import { plainWords } from './words';
 
 export async function searchParishes(
   { db }: Context,

@@ -1,9 +1,9 @@
 // Words in PostgreSQL's text search language. Plain words hold none of its operators.
 // A stored word's weight says where it is from: A the name, B the address, C the name's initials.
 import { sql } from 'kysely';
+import { plainWords, spelledOut } from '../../../text/search-words';
 import { isNameWord, spellingsOf } from './name-words';
 import { cityNicknamed } from './nicknames';
-import { plainWords, spelledOut } from './words';
 
 /** The word in a church's name, however it is spelled. */
 export function nameTerm(word: string): string {

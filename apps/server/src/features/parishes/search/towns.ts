@@ -1,11 +1,11 @@
 import { placeOf, type Place } from '@parish/contract';
 import type { Database } from '../../../db/database';
-import type { Position } from '../details/position';
-import { stateCodeOf, stateNames } from '../details/states';
+import { spelledOut, townKeyOf } from '../../../text/search-words';
+import { stateCodeOf, stateNames } from '../../../text/states';
+import type { Position } from '../places/position';
 import { isCommonWord } from './name-words';
 import { cityNicknamed } from './nicknames';
 import { isFiller, keywordsOf } from './typed-words';
-import { spelledOut, townKeyOf } from './words';
 
 export interface Town extends Position {
   searchKey: string;

@@ -1,5 +1,5 @@
-import { stateCodeOf } from '../details/states';
-import { fillers, plainWords } from './words';
+import { fillers, plainWords } from '../../../text/search-words';
+import { stateCodeOf } from '../../../text/states';
 
 /** Phrases that would lose their meaning as plain words. */
 const rewrites: [RegExp, string][] = [

@@ -4,8 +4,8 @@ import pg from 'pg';
 import type { Context } from '../../../context';
 import type { AddressKind, Users } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
+import { findChallengeByCode, spendChallenge } from '../codes/challenges';
 import { makeContactMember } from '../contacts/become-member';
-import { findChallengeByCode, spendChallenge } from '../sign-in/challenges';
 import { changeAccount, type Account } from './change-account';
 import { foldAccount } from './fold-account';
 

@@ -1,7 +1,7 @@
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
-import { hashAddress } from '../sign-in/address';
-import { findChallengeByCode, spendChallenge, type CodeProof } from '../sign-in/challenges';
+import { hashAddress } from '../codes/address';
+import { findChallengeByCode, spendChallenge, type CodeProof } from '../codes/challenges';
 
 export function deleteAccount(context: Context, userId: string): Promise<void> {
   return inTransaction(context, (transaction) => erase(transaction, userId));

@@ -1,5 +1,5 @@
 import { html, type SafeHtml } from '../../../pages/html';
-import type { CodeProof } from '../sign-in/challenges';
+import type { CodeProof } from '../codes/challenges';
 import type { Words } from './wording';
 
 export function addressForm(words: Words, typed = ''): SafeHtml {

@@ -1,6 +1,6 @@
 import type { DeviceRegistration } from '@parish/contract';
+import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
-import type { Caller } from '../sign-in/sessions';
 
 const devicesKept = 10;
 

@@ -11,7 +11,7 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { codesPerNetwork, sendCode } from '../sign-in/send-code';
+import { codesPerNetwork, sendCode } from '../codes/send-code';
 import { removeAddress, verifyAddress } from './addresses';
 import { deleteAccount } from './delete-account';
 import { getUser, updateUser } from './profile';

@@ -2,7 +2,7 @@ import type { ImportReport } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { inBatches } from '../../../files/in-batches';
-import { hashAddress } from '../sign-in/address';
+import { hashAddress } from '../codes/address';
 import { selectContacts } from './contacts';
 import type { ContactList, ListedContact } from './read-contacts';
 

@@ -7,11 +7,11 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { parishSummaryColumns } from '../../parishes/details/columns';
+import { getParish } from '../../parishes/details/get-parish';
 import { changeAccount } from '../accounts/change-account';
 import { changeChannels } from '../accounts/change-channels';
 import { optOut } from '../contacts/opt-outs';
-import { parishSummaryColumns } from '../../parishes/details/columns';
-import { getParish } from '../../parishes/details/get-parish';
 
 export async function listFavorites({ db }: Context, userId: string): Promise<Favorite[]> {
   const rows = await db

@@ -1,9 +1,9 @@
 import { Challenge, Done, NewChallenge, Session, SignInProof } from '@parish/contract';
+import { endSession } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { codesPerNetwork, sendCode } from './send-code';
-import { endSession } from './sessions';
+import { codesPerNetwork, sendCode } from '../codes/send-code';
 import { signIn } from './sign-in';
 
 export function signInRoutes(api: Api, context: Context): void {

@@ -1,16 +1,16 @@
 import type { Session, SignInProof } from '@parish/contract';
 import { sql } from 'kysely';
+import { startSession } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { getUser } from '../accounts/profile';
-import { makeContactMember } from '../contacts/become-member';
 import {
   findChallengeByCode,
   findChallengeByLink,
   spendChallenge,
   type Challenge,
-} from './challenges';
-import { startSession } from './sessions';
+} from '../codes/challenges';
+import { makeContactMember } from '../contacts/become-member';
 
 export async function signIn(context: Context, proof: SignInProof): Promise<Session> {
   const challenge =

@@ -2,7 +2,7 @@
 import { fromKysely } from 'pg-boss';
 import type { Context } from '../../../context';
 import type { UserLanguage } from '../../../db/tables';
-import { queues } from '../../../jobs/jobs';
+import { queues } from '../../../jobs';
 
 export interface SingleMail {
   wording: Record<UserLanguage, { subject: string; paragraphs: string[] }>;

@@ -6,15 +6,15 @@ import {
   type StaffRole,
 } from '@parish/contract';
 import type { Insertable } from 'kysely';
+import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import type { Grants } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
-import { reserveAccount } from '../accounts/reserve-account';
 import { recordActivity } from '../../parishes/activity/record-activity';
-import { startChecklist } from '../checklist/checklist';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
-import type { Caller } from '../sign-in/sessions';
+import { reserveAccount } from '../accounts/reserve-account';
+import { startChecklist } from '../checklist/checklist';
 import { inviteStaff } from './invitations';
 
 type Appointer = Pick<Caller, 'isPublisher'>;

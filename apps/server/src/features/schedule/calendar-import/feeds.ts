@@ -1,5 +1,5 @@
-import { calendarLimits, type CalendarReport, type Feed } from '@parish/contract/office';
 import { randomUUID } from 'node:crypto';
+import { calendarLimits, type CalendarReport, type Feed } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';

@@ -1,6 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { mentionsConfession, type EventFields } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
-import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../../db/database';
 import { looksLikeHome, looksPublic } from './looks-public';
 import type { Calendar, CalendarEvent } from './reading/read-calendar';

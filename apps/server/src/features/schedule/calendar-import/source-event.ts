@@ -1,5 +1,5 @@
-import { EventDetails, EventFields } from '@parish/contract';
 import { isDeepStrictEqual } from 'node:util';
+import { EventDetails, EventFields } from '@parish/contract';
 import { z } from 'zod';
 import type { Series } from '../events/recurrence';
 

@@ -1,8 +1,8 @@
 import type { Context } from '../../../context';
 import { recordActivity } from '../../parishes/activity/record-activity';
+import { changeParish } from '../../parishes/details/change-parish';
 import { handTimesToStaff, markAllTimesConfirmed } from '../events/staff-times';
 import { findEvent } from '../events/stored-event';
-import { changeParish } from '../../parishes/details/change-parish';
 
 export function confirmTimes(context: Context, parishId: string): Promise<void> {
   return changeParish(context, parishId, async (inside) => {

@@ -1,5 +1,5 @@
-import type { NewEvent, StaffEvent } from '@parish/contract';
 import { randomUUID } from 'node:crypto';
+import type { NewEvent, StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { recordActivity } from '../../parishes/activity/record-activity';

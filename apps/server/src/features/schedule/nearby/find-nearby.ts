@@ -1,6 +1,6 @@
 import { limits, type Nearby, type NearbyOccurrence, type NearbyQuery } from '@parish/contract';
 import type { Context } from '../../../context';
-import type { Position } from '../../parishes/details/position';
+import type { Position } from '../../parishes/places/position';
 import { findPlaces } from './places';
 import { findSites } from './sites';
 import { findSoonest } from './soonest';

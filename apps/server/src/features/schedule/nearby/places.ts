@@ -1,7 +1,9 @@
 import { limits, placeOf, usualRadiusKm, type Place } from '@parish/contract';
 import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../../db/database';
-import { findCentre } from '../../parishes/search/by-zip';
+import { phraseOf, plainWords, spelledOut, townKeyOf } from '../../../text/search-words';
+import { stateNames } from '../../../text/states';
+import { findCentre } from '../../parishes/places/zip-centres';
 import { matchesAll } from '../../parishes/search/terms';
 import {
   findNamedTowns,
@@ -10,8 +12,6 @@ import {
   type Town,
 } from '../../parishes/search/towns';
 import { isZip, typedWords } from '../../parishes/search/typed-words';
-import { phraseOf, plainWords, spelledOut, townKeyOf } from '../../parishes/search/words';
-import { stateNames } from '../../parishes/details/states';
 
 /** What a typed town or ZIP may mean. A whole name hides the longer names that begin with it. */
 export async function findPlaces(db: Database, text: string): Promise<Place[]> {

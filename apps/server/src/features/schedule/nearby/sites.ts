@@ -1,10 +1,10 @@
 import type { Church, NearbyOccurrence } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
-import { selectChurches } from '../../parishes/churches/churches';
-import type { Site } from '../../parishes/likeness/likeness';
 import { parishSummaryColumns } from '../../parishes/details/columns';
-import { distanceKmFrom, isWithin, type Circle } from '../../parishes/details/position';
+import { selectChurches } from '../../parishes/details/select-churches';
+import type { Site } from '../../parishes/likeness/likeness';
+import { distanceKmFrom, isWithin, type Circle } from '../../parishes/places/position';
 
 /** A church in reach. At a parish's own address, `church` is null. */
 export interface NearbySite extends Site, Pick<NearbyOccurrence, 'parish' | 'distanceKm'> {

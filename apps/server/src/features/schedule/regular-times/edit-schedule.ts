@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Schedule } from '@parish/contract/office';
+import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { recordActivity } from '../../parishes/activity/record-activity';
 import { checkChurch } from '../../parishes/churches/churches';
 import { changeParish } from '../../parishes/details/change-parish';
-import type { Caller } from '../../people/sign-in/sessions';
 import { checkLimits } from './check-limits';
 import { withPlainEnd } from './event-of-times';
 import { keeperOf } from './keeper';

@@ -1,12 +1,12 @@
 import { limits, type StandingNote } from '@parish/contract';
 import { importOutcomes, type ScheduleImport } from '@parish/contract/office';
+import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import type { TimesKeeper } from '../../../db/tables';
 import { decodeText } from '../../../files/decode-text';
 import { Refusal } from '../../../refusal';
 import { recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
-import type { Caller } from '../../people/sign-in/sessions';
 import { readSchedule } from '../written-schedule/read-schedule';
 import { checkLimits } from './check-limits';
 import { compareNotes, compareTimes, countOutcomes, remaining, type Compared } from './compare';

@@ -1,7 +1,7 @@
+import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { getParish } from '../../parishes/details/get-parish';
-import type { Caller } from '../../people/sign-in/sessions';
 
 /** As whom the caller keeps a parish's times. The publisher may only while it has no staff. */
 export async function keeperOf(context: Context, { role }: Pick<Caller, 'role'>, parishId: string) {

@@ -1,8 +1,8 @@
 import { makeZip } from 'client-zip';
 import type { Context } from '../../../context';
-import { recordActivity } from '../../parishes/activity/record-activity';
 import { getBulletin } from '../../bulletins/editions/read-bulletins';
 import { masterKey } from '../../library/images/store-image';
+import { recordActivity } from '../../parishes/activity/record-activity';
 import { getParish } from '../../parishes/details/get-parish';
 import { sheetsOf, toCsv } from './sheets';
 

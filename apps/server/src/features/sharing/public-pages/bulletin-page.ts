@@ -11,11 +11,11 @@ import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { html, type SafeHtml } from '../../../pages/html';
 import type { Page } from '../../../pages/page';
+import { withLinks } from '../../../pages/with-links';
 import { getBulletin, noSuchBulletin } from '../../bulletins/editions/read-bulletins';
 import { getParish } from '../../parishes/details/get-parish';
 import { formats } from './formats';
 import { asWritten, figure, footer, openAppButton, previewImage } from './parts';
-import { withLinks } from './with-links';
 import { wording } from './wording';
 
 const ornament = html`<div class="ornament" aria-hidden="true">

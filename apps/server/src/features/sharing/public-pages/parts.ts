@@ -2,9 +2,9 @@ import { privacyPath, type Artwork, type Picture } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { html, type SafeHtml } from '../../../pages/html';
 import type { Preview } from '../../../pages/preview';
+import { withLinks } from '../../../pages/with-links';
 import type { Settings } from '../../../settings';
 import { phoneApp } from '../links/phone-app';
-import { withLinks } from './with-links';
 import { wording } from './wording';
 
 // Narrower would do for a desktop screen, but would print blurred.

@@ -3,10 +3,10 @@ import { addDays } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { html, type SafeHtml } from '../../../pages/html';
+import { withLinks } from '../../../pages/with-links';
 import { listOccurrences } from '../../schedule/events/list-occurrences';
 import { formats } from './formats';
 import { timetable } from './timetable';
-import { withLinks } from './with-links';
 import { wording } from './wording';
 
 export async function weekSection(

@@ -1,6 +1,6 @@
+import { createHash } from 'node:crypto';
 import type { ImportReport } from '@parish/contract/office';
 import ICAL from 'ical.js';
-import { createHash } from 'node:crypto';
 import { withPauses } from '../../../../files/in-batches';
 import { textOf } from './read-entry';
 import type { Section } from './split-calendar';

@@ -1,6 +1,15 @@
 // Each SDK is imported only when its channel is set up, to spare memory and start-up time.
-import type { Senders } from '../context';
 import type { Settings } from '../settings';
+import type { Mailer } from './mailer';
+import type { PushSender } from './push-sender';
+import type { SmsSender } from './sms-sender';
+
+/** Each is undefined when the operator has not set its channel up. */
+export interface Senders {
+  mailer: Mailer | undefined;
+  smsSender: SmsSender | undefined;
+  pushSender: PushSender | undefined;
+}
 
 const timeoutMs = 20_000;
 

@@ -1,6 +1,7 @@
 // A challenge is a code sent to an address. Whoever returns it has proved that the address is theirs.
 import { randomInt, randomUUID } from 'node:crypto';
 import type { NotNull } from 'kysely';
+import { createToken, hashToken, hashWithKey } from '../../../auth/tokens';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
@@ -8,7 +9,6 @@ import type { ChallengePurpose, UserLanguage } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
 import { hashAddress, type Address } from './address';
 import { checkCodesAsked, checkSmsCeiling, checkWrongCodes, takeTurns } from './challenge-limits';
-import { createToken, hashToken, hashWithKey } from './tokens';
 
 const minutesToAnswer = 10;
 const wrongCodesAllowed = 5;

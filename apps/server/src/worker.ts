@@ -1,11 +1,11 @@
-import type { Context } from '../context';
-import { refreshDueFeeds } from '../features/schedule/calendar-import/refresh-feeds';
-import { deliverBatch } from '../features/messaging/delivery/deliver-batch';
-import { readPushReceipts } from '../features/messaging/delivery/push-receipts';
-import { batchSize, type Batch } from '../features/messaging/delivery/queue-deliveries';
-import { clearExpired } from '../features/operations/housekeeping/clear-expired';
-import type { QueuedMail } from '../features/people/single-mail/queue-mail';
-import { sendQueuedMail } from '../features/people/single-mail/send-mail';
+import type { Context } from './context';
+import { deliverBatch } from './features/messaging/delivery/deliver-batch';
+import { readPushReceipts } from './features/messaging/delivery/push-receipts';
+import { batchSize, type Batch } from './features/messaging/delivery/queue-deliveries';
+import { clearExpired } from './features/operations/housekeeping/clear-expired';
+import type { QueuedMail } from './features/people/single-mail/queue-mail';
+import { sendQueuedMail } from './features/people/single-mail/send-mail';
+import { refreshDueFeeds } from './features/schedule/calendar-import/refresh-feeds';
 import { queues } from './jobs';
 
 /** As many deliveries as this can repeat after a crash. */

@@ -1,5 +1,5 @@
 import { PgBoss } from 'pg-boss';
-import type { Log } from '../log';
+import type { Log } from './log';
 
 export type Jobs = PgBoss;
 

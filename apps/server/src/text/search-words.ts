@@ -2,7 +2,7 @@
 // A change to these rules needs a migration that rewrites the stored columns and keys, so rules
 // that can work on the typed side alone belong in typed-words.ts or name-words.ts.
 import type { Parish } from '@parish/contract';
-import { stateNames } from '../details/states';
+import { stateNames } from './states';
 
 const abbreviations = new Map([
   ['st', 'saint'],

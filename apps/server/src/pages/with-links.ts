@@ -1,5 +1,5 @@
 import { findLinks } from '@parish/contract/find-links';
-import { html, type SafeHtml } from '../../../pages/html';
+import { html, type SafeHtml } from './html';
 
 /** Web addresses, emails and phone numbers become links, whose words are the address itself. */
 export function withLinks(words: string): SafeHtml {

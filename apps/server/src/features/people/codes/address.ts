@@ -1,9 +1,9 @@
 import type { NewChallenge } from '@parish/contract';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { hashWithKey } from '../../../auth/tokens';
 import type { Context } from '../../../context';
 import type { AddressKind } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
-import { hashWithKey } from './tokens';
 
 /** An email address in lower case, or a phone number in E.164. */
 export interface Address {
