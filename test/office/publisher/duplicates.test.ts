@@ -38,6 +38,15 @@ test('a pair says which Masses only one of them has', async ({ given, signedInPa
   await expect(page.getByText('2, with 1 in common. Only here: Sun 11:00 AM')).toBeVisible();
 });
 
+test('Masses are just listed where the other has none', async ({ given, signedInPage }) => {
+  const [one] = await givenTwins(given);
+  await given.event(one, { start: '2027-01-10T09:00' });
+
+  const page = await signedInPage(await given.publisher(), '/publisher/duplicates');
+
+  await expect(page.getByRole('cell', { name: 'Sun 9:00 AM', exact: true })).toBeVisible();
+});
+
 test('a parish with staff can only be the one kept', async ({ given, signedInPage }) => {
   const [staffed] = await givenTwins(given);
   await given.staff(staffed);

@@ -113,6 +113,8 @@ function massesOf({ masses }: ComparedParish, other: ComparedParish) {
   if (onlyHere.length === 0) return `${masses.length}, all in common`;
 
   const times = onlyHere.map((start) => `${weekdayName(start)} ${clockTime(start)}`).join(', ');
+  if (other.masses.length === 0) return times;
+
   return `${masses.length}, with ${masses.length - onlyHere.length} in common. Only here: ${times}`;
 }
 
