@@ -31,23 +31,44 @@ export function PasteSection({ editor }: { editor: ReturnType<typeof useSchedule
         >
           Read it
         </Button>
-        <Text role="status">{reading.data && summaryOf(reading.data)}</Text>
       </Group>
       <ErrorText error={reading.error} />
+      {reading.data && (
+        <Text
+          ref={bringToTop}
+          tabIndex={-1}
+          role="status"
+          fw={600}
+          pt="md"
+          style={{ outline: 'none' }}
+        >
+          {summaryOf(reading.data)}
+        </Text>
+      )}
       {draft.unread.length > 0 && <UnreadLines lines={draft.unread} />}
     </Section>
   );
+}
+
+/** Under a long text, the times that were read would lie out of sight while Save is in reach. */
+function bringToTop(summary: HTMLElement | null): void {
+  summary?.focus();
+  summary?.scrollIntoView();
 }
 
 function summaryOf({ added, updated, unchanged = 0, removed }: ScheduleImport): string {
   const count = added + updated + unchanged;
   if (count === 0) return 'No times were found in this text.';
 
-  const found = `Found ${count} ${count === 1 ? 'time' : 'times'}, ${added} new.`;
+  const found = `Found ${countOfTimes(count)}, ${added} new.`;
 
   return removed
-    ? `${found} The listed times that are struck through will go.`
+    ? `${found} Saving will remove ${countOfTimes(removed)}, struck through below.`
     : `${found} Check them below.`;
+}
+
+function countOfTimes(count: number): string {
+  return count === 1 ? '1 time' : `${count} times`;
 }
 
 function UnreadLines({ lines }: { lines: ScheduleImport['skipped'] }) {

@@ -1,4 +1,4 @@
-import { Alert, Button, Group, Text } from '@mantine/core';
+import { Alert, Button, Fieldset, Group, Stack, Text } from '@mantine/core';
 import { timeCategories, type Parish } from '@parish/contract';
 import type { Schedule } from '@parish/contract/office';
 import { useQuery } from '@tanstack/react-query';
@@ -31,42 +31,45 @@ function LoadedEditor({ parish, schedule }: { parish: Parish; schedule: Schedule
   const isListed = parish.hasStaff && parish.timesListedAt && !parish.timesConfirmedAt;
 
   return (
-    <>
-      {isListed && (
-        <Alert title="These times came from a directory">
-          Correct them or paste your own. Saving tells parishioners that the parish has confirmed
-          them.
-        </Alert>
-      )}
-      <PasteSection editor={editor} />
-      {timeCategories.map((category) => (
-        <CategoryTimes
-          key={category}
-          category={category}
-          parish={parish}
-          draft={editor.draft}
-          onChange={editor.correct}
-        />
-      ))}
-      <Group
-        pos="sticky"
-        bottom={0}
-        py="sm"
-        bg="var(--mantine-color-body)"
-        wrap="nowrap"
-        style={{ borderTop: '1px solid var(--hairline)' }}
-      >
-        <Button
-          flex="none"
-          disabled={editor.isUnread || isBlank}
-          loading={editor.isSaving}
-          onClick={editor.save}
+    // The reply replaces the draft, so whatever was typed meanwhile would be lost.
+    <Fieldset variant="unstyled" miw={0} disabled={editor.reading.isPending || editor.isSaving}>
+      <Stack gap="xl">
+        {isListed && (
+          <Alert title="These times came from a directory">
+            Correct them or paste your own. Saving tells parishioners that the parish has confirmed
+            them.
+          </Alert>
+        )}
+        <PasteSection editor={editor} />
+        {timeCategories.map((category) => (
+          <CategoryTimes
+            key={category}
+            category={category}
+            parish={parish}
+            draft={editor.draft}
+            onChange={editor.correct}
+          />
+        ))}
+        <Group
+          pos="sticky"
+          bottom={0}
+          py="sm"
+          bg="var(--mantine-color-body)"
+          wrap="nowrap"
+          style={{ borderTop: '1px solid var(--hairline)' }}
         >
-          {editor.hasChanges ? 'Save these times' : 'These times are right'}
-        </Button>
-        {editor.isUnread && <Text c="dimmed">First press “Read it”, or clear the text.</Text>}
-        <ErrorText error={editor.problem} />
-      </Group>
-    </>
+          <Button
+            flex="none"
+            disabled={editor.isUnread || isBlank}
+            loading={editor.isSaving}
+            onClick={editor.save}
+          >
+            {editor.hasChanges ? 'Save these times' : 'These times are right'}
+          </Button>
+          {editor.isUnread && <Text c="dimmed">First press “Read it”, or clear the text.</Text>}
+          <ErrorText error={editor.problem} />
+        </Group>
+      </Stack>
+    </Fieldset>
   );
 }
