@@ -2,7 +2,7 @@ import { eventCategories, EventDetails, limits, type EventCategory } from '@pari
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
-import { expandSchedule, type OccurrenceChange } from './schedule';
+import { expandSchedule, type OccurrenceChange, type Slot } from './schedule';
 import type { Span } from './span';
 import { selectEvents, type StoredEvent } from './stored-event';
 
@@ -10,11 +10,16 @@ export interface ScheduledEvent extends StoredEvent {
   changes: OccurrenceChange[];
 }
 
+export interface EventSlot {
+  event: ScheduledEvent;
+  slot: Slot;
+}
+
 const ChangedDetails = EventDetails.partial().nullable();
 
 /** All that starts at the open parishes within the span, each with its event. */
 export async function loadSlots(db: Database, parishIds: string[], span: Span) {
-  const found = [];
+  const found: EventSlot[] = [];
 
   for (const event of await loadEvents(db, parishIds, span)) {
     for (const slot of expandSchedule(event, span)) found.push({ event, slot });

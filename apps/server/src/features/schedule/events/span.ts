@@ -14,13 +14,18 @@ export function isWithin(wallTime: string, { first, last }: Span): boolean {
   return first <= wallTime && wallTime <= last;
 }
 
-/** Pieces of 24 hours, of which the last may be shorter. */
-export function splitIntoDays(span: Span): Span[] {
-  const days: Span[] = [];
+export function startingEarlier({ first, last }: Span, minutes: number): Span {
+  return { first: addMinutes(first, -minutes), last };
+}
 
-  for (let first = span.first; first <= span.last; first = addMinutes(first, 24 * 60)) {
-    const last = addMinutes(first, 24 * 60 - 1);
-    days.push({ first, last: last < span.last ? last : span.last });
+/** Pieces of so many days, of which the last may be shorter. */
+export function splitSpan(span: Span, days: number): Span[] {
+  const minutes = days * 24 * 60;
+  const pieces: Span[] = [];
+
+  for (let first = span.first; first <= span.last; first = addMinutes(first, minutes)) {
+    const last = addMinutes(first, minutes - 1);
+    pieces.push({ first, last: last < span.last ? last : span.last });
   }
-  return days;
+  return pieces;
 }

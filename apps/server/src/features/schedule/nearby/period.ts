@@ -2,6 +2,7 @@ import {
   addMinutes,
   wallTimeAt,
   type NearbyOccasion,
+  type NearbyQuery,
   type Occurrence,
   type ParishSummary,
 } from '@parish/contract';
@@ -22,7 +23,15 @@ interface Period {
 
 const hourMs = 60 * 60 * 1000;
 
-export function comingDays({ timezone }: Area, after: Date, days: number): Period {
+/** Undefined where the calendar does not reach. */
+export function periodOf(
+  area: Area,
+  { after, days, occasion }: Pick<NearbyQuery, 'days' | 'occasion'> & { after: Date },
+): Period | undefined {
+  return occasion ? comingOccasion(area, after, occasion) : comingDays(area, after, days);
+}
+
+function comingDays({ timezone }: Area, after: Date, days: number): Period {
   const until = addHours(after, days * 24);
 
   return {
@@ -31,8 +40,7 @@ export function comingDays({ timezone }: Area, after: Date, days: number): Perio
   };
 }
 
-/** Undefined where the calendar does not reach. */
-export function comingOccasion(
+function comingOccasion(
   { timezone, calendarRegion }: Area,
   after: Date,
   occasion: NearbyOccasion,

@@ -1,5 +1,4 @@
 import {
-  addMinutes,
   limits,
   type EventCategory,
   type NearbyOccurrence,
@@ -7,11 +6,11 @@ import {
 } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { detailsOf, toOccurrence } from '../events/list-occurrences';
-import { loadEvents, type ScheduledEvent } from '../events/load-slots';
+import { loadEvents, type EventSlot, type ScheduledEvent } from '../events/load-slots';
 import { expandSchedule, longestMinutesOf } from '../events/schedule';
-import { splitIntoDays, type Span } from '../events/span';
+import { splitSpan, startingEarlier, type Span } from '../events/span';
 import { categoriesToLoad, countsAs } from './good-friday';
-import { comingDays, comingOccasion } from './period';
+import { periodOf } from './period';
 import type { NearbySite } from './sites';
 import { withoutRepeats, type Found } from './without-repeats';
 
@@ -22,63 +21,63 @@ interface Search extends Pick<NearbyQuery, 'category' | 'language' | 'days' | 'o
 
 const openToLatecomers: EventCategory[] = ['confession', 'adoration'];
 
-/** Goes through the days of some churches that share a clock and a calendar, until it has enough. */
+const longestEventMinutes = limits.eventLengthDays * 24 * 60;
+
+// From Holy Thursday, which has no routine Mass, this reaches Easter Sunday.
+const daysAtOnce = 4;
+
+/** The soonest occurrences at some churches that share a clock and a calendar. */
 export async function findSoonest(db: Database, sites: NearbySite[], search: Search) {
-  const { after, category, days, occasion, enough } = search;
-  const area = sites[0]?.parish;
-  const period =
-    area && (occasion ? comingOccasion(area, after, occasion) : comingDays(area, after, days));
+  const period = sites[0] && periodOf(sites[0].parish, search);
   if (!period) return [];
 
   const { span, includes, countsFor } = period;
   const parishIds = sites.map(({ parish }) => parish.id);
-  const sinceLongAgo = {
-    ...span,
-    first: addMinutes(span.first, -limits.eventLengthDays * 24 * 60),
-  };
-  const events = await loadEvents(db, parishIds, sinceLongAgo, categoriesToLoad(category, span));
+  const categories = categoriesToLoad(search.category, span);
+  const events = await loadEvents(
+    db,
+    parishIds,
+    startingEarlier(span, longestEventMinutes),
+    categories,
+  );
+
+  const sitesById = new Map(sites.map((site) => [(site.church ?? site.parish).id, site]));
   const soonest: NearbyOccurrence[] = [];
 
-  for (const day of splitIntoDays(span)) {
-    const spanOf = (event: ScheduledEvent) =>
-      day.first === span.first ? withRunUp(day, event) : day;
-    const wanted = occurrencesAt(sites, events, spanOf).filter(
-      (found) => includes(found.occurrence) && isWanted(found, search),
-    );
+  for (const atOneTime of slotsInOrder(events, span)) {
+    const wanted = atOneTime
+      .flatMap((slot) => atItsSite(slot, sitesById) ?? [])
+      .filter((found) => includes(found.occurrence) && isWanted(found, search));
 
-    for (const atOneTime of groupByStart(wanted)) {
-      for (const { occurrence, site } of withoutRepeats(atOneTime)) {
-        const { parish, distanceKm } = site;
-        if (!occurrence.cancelled) soonest.push({ ...occurrence, parish, distanceKm, countsFor });
-      }
-      if (soonest.length >= enough) return soonest;
+    for (const { occurrence, site } of withoutRepeats(wanted.sort(nearestFirst))) {
+      const { parish, distanceKm } = site;
+      if (!occurrence.cancelled) soonest.push({ ...occurrence, parish, distanceKm, countsFor });
     }
+    if (soonest.length >= search.enough) break;
   }
   return soonest;
 }
 
-/** Takes in a start that may still be under way, with an hour more for a change of the clocks. */
-function withRunUp({ first, last }: Span, event: ScheduledEvent): Span {
-  return { first: addMinutes(first, -longestMinutesOf(event) - 60), last };
+/** Groups of those that start together, soonest first. Later days are expanded only if asked for. */
+function* slotsInOrder(events: ScheduledEvent[], span: Span): Generator<EventSlot[]> {
+  for (const [index, days] of splitSpan(span, daysAtOnce).entries()) {
+    const slots = events.flatMap((event) => {
+      // What began earlier may still be under way. The extra hour is for a change of the clocks.
+      const searched = index === 0 ? startingEarlier(days, longestMinutesOf(event) + 60) : days;
+
+      return expandSchedule(event, searched).map((slot) => ({ event, slot }));
+    });
+
+    slots.sort((a, b) => a.slot.start.instant - b.slot.start.instant);
+    yield* Map.groupBy(slots, ({ slot }) => slot.start.instant).values();
+  }
 }
 
-/** Leaves out what is held at a church that is not among the sites. */
-function occurrencesAt(
-  sites: NearbySite[],
-  events: ScheduledEvent[],
-  spanOf: (event: ScheduledEvent) => Span,
-): Found[] {
-  const sitesById = new Map(sites.map((site) => [(site.church ?? site.parish).id, site]));
-  const churches = sites.flatMap(({ church }) => church ?? []);
-  const found: Found[] = [];
+/** Undefined for what is held at a church that is out of reach. */
+function atItsSite({ event, slot }: EventSlot, sitesById: Map<string, NearbySite>) {
+  const site = sitesById.get(detailsOf(event, slot).churchId ?? event.parishId);
 
-  for (const event of events) {
-    for (const slot of expandSchedule(event, spanOf(event))) {
-      const site = sitesById.get(detailsOf(event, slot).churchId ?? event.parishId);
-      if (site) found.push({ occurrence: toOccurrence(event, slot, churches), site });
-    }
-  }
-  return found;
+  return site && { site, occurrence: toOccurrence(event, slot, site.church ? [site.church] : []) };
 }
 
 /** What staff cancelled stays for now, so that it hides another listing of the same Mass. */
@@ -96,14 +95,9 @@ function isWanted({ occurrence, site }: Found, { category, language, after }: Se
   return canStillJoin || new Date(occurrence.start) >= after;
 }
 
-/** Soonest first, and within each group nearest first. */
-function groupByStart(found: Found[]): Found[][] {
-  const nearestFirst = found.toSorted(
-    (a, b) =>
-      a.site.distanceKm - b.site.distanceKm ||
-      a.occurrence.eventId.localeCompare(b.occurrence.eventId),
+function nearestFirst(a: Found, b: Found): number {
+  return (
+    a.site.distanceKm - b.site.distanceKm ||
+    a.occurrence.eventId.localeCompare(b.occurrence.eventId)
   );
-  const groups = Map.groupBy(nearestFirst, ({ occurrence }) => Date.parse(occurrence.start));
-
-  return [...groups].sort(([a], [b]) => a - b).map(([, group]) => group);
 }
