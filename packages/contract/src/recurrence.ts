@@ -36,8 +36,10 @@ export type Recurrence = z.infer<typeof Recurrence>;
 /** A recurrence that repeats, in a way that can be put into words. */
 export type Pattern = Exclude<Recurrence, { kind: 'once' | 'custom' }>;
 
+const WeekdayCode = z.enum(weekdays);
+
 export function weekdayOf(wallTime: string): Weekday {
-  return z.enum(weekdays).parse(weekdays[dayOfWeek(wallTime.slice(0, 10))]);
+  return WeekdayCode.parse(weekdays[dayOfWeek(wallTime.slice(0, 10))]);
 }
 
 export function ruleOfRecurrence(recurrence: Recurrence): string | null {

@@ -24,6 +24,7 @@ interface TimesSheet extends Required<Pick<ImportReport, 'skipped' | 'leftOut'>>
 export async function readTimesSheet(context: Context, sheet: Spreadsheet): Promise<TimesSheet> {
   const file = describeFile(context, sheet);
   const parishIds = await loadParishIds(context);
+  const readings = new Map<string, ReturnType<typeof readTimeRow>>();
   const categories = new Set<TimeCategory>();
   const read: TimesSheet = {
     schedules: new Map(),
@@ -39,7 +40,11 @@ export async function readTimesSheet(context: Context, sheet: Spreadsheet): Prom
       continue;
     }
 
-    const reading = readTimeRow(cells, file);
+    // Most rows, such as "Mass, Sun, 9:00 AM", are also some other parish's.
+    const text = JSON.stringify({ ...cells, parishId: undefined });
+    const reading = readings.get(text) ?? readTimeRow(cells, file);
+    readings.set(text, reading);
+
     if ('skipped' in reading) {
       read.skipped.push({ row, reason: reading.skipped });
       continue;
