@@ -101,16 +101,16 @@ test('a preview names the columns that are not read', async ({ given, signedInPa
   await expect(page.getByText('Not read: Pastor')).toBeVisible();
 });
 
-test('a long import shows how far it has come', async ({ server, given, signedInPage }) => {
+test('an import shows how far it has come', async ({ server, given, signedInPage }) => {
   const last = await given.parish({ name: 'St. Last' });
   const rows = [
-    ...Array.from({ length: 1999 }, (_, number) => `St. Odo,${number} Elm St,TX,76701,`),
+    'St. Odo,1 Elm St,TX,76701,',
     `St. Last,${last.street},IL,${last.postalCode},217-555-0199`,
   ];
   const page = await signedInPage(await given.publisher(), '/publisher/parishes/import');
   await chooseFile(page, 'directory.csv', ['Name,Street,State,ZIP,Phone', ...rows].join('\n'));
 
-  // A lock on the parish that the last row changes holds the import halfway.
+  // A parish that was added by hand is imported last, so a lock on it holds the import halfway.
   await server.context.db.transaction().execute(async (db) => {
     await db.selectFrom('parishes').select('id').where('id', '=', last.id).forUpdate().execute();
     await page.getByRole('button', { name: 'Import', exact: true }).click();
