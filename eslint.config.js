@@ -12,6 +12,7 @@ import { folderOrderZones } from './eslint.folder-order.js';
 const root = import.meta.dirname;
 const tests = ['test/**', '**/*.test.*'];
 const apps = ['phone', 'server', 'office'];
+const packages = ['liturgy', 'contract', 'presentation', 'client', 'editing'];
 
 const importDirection = [
   { target: 'packages', from: ['apps', 'dev', 'test', 'bench'] },
@@ -23,7 +24,18 @@ const importDirection = [
   message: 'Imports run one way: test, bench → dev → apps → packages. No app imports another.',
 }));
 
-const zones = [...importDirection, ...folderOrderZones('apps/server', serverFolders)];
+const packageDirection = packages.map((name, index) => ({
+  target: `packages/${name}`,
+  from: 'packages',
+  except: packages.slice(0, index + 1),
+  message: `A package may import only those before it: ${packages.join(', ')}.`,
+}));
+
+const zones = [
+  ...importDirection,
+  ...packageDirection,
+  ...folderOrderZones('apps/server', serverFolders),
+];
 
 const moduleMocks = ['jest', 'vi'].flatMap((object) =>
   ['mock', 'doMock'].map((property) => ({
@@ -99,7 +111,7 @@ export default defineConfig(
   },
   {
     name: 'React',
-    files: ['apps/{phone,office}/**/*.{ts,tsx}', 'dev/**/*.tsx'],
+    files: ['apps/{phone,office}/**/*.{ts,tsx}', 'packages/editing/**/*.ts', 'dev/**/*.tsx'],
     extends: [reactHooks.configs.flat.recommended],
   },
   {
@@ -123,7 +135,7 @@ export default defineConfig(
     name: 'what the phone bundles',
     files: [
       'apps/phone/**/*.{ts,tsx}',
-      'packages/{client,contract}/src/**/*.ts',
+      'packages/{client,contract,editing,presentation}/src/**/*.ts',
       'packages/liturgy/src/{vocabulary.ts,dates.ts,calendar/**/*.ts,scripture/*book*.ts}',
     ],
     ignores: tests,

@@ -1,7 +1,7 @@
 import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import plist from '@expo/plist';
-import { dark, light } from '@parish/contract/palettes';
+import { dark, light } from '@parish/presentation/palettes';
 import { AndroidConfig } from 'expo/config-plugins';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { expo } from './expo';

@@ -1,11 +1,6 @@
-import {
-  scheduleRows,
-  type Artwork,
-  type Block,
-  type Occurrence,
-  type Parish,
-} from '@parish/contract';
+import type { Artwork, Block, Occurrence, Parish } from '@parish/contract';
 import type { Language, Season } from '@parish/liturgy/vocabulary';
+import { scheduleRows } from '@parish/presentation';
 import { bulletinWording } from './bulletin-wording';
 
 interface Week {

@@ -1,4 +1,3 @@
-import type { Season } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import { Id } from './fields';
 import { Picture } from './images';
@@ -23,24 +22,3 @@ export const Artwork = z.object({
 export type Artwork = z.infer<typeof Artwork>;
 
 export const Artworks = z.object({ artworks: z.array(Artwork) });
-
-// Palm Sunday's edition also covers the Triduum, and the last of Advent often covers Christmas.
-const nearestSeason: Record<Season, Season> = {
-  advent: 'christmas',
-  christmas: 'advent',
-  lent: 'triduum',
-  triduum: 'easter',
-  easter: 'triduum',
-  ordinary: 'ordinary',
-};
-
-/** The season's own art, then its neighbour's, then the rest. */
-export function artForSeason(artworks: Artwork[], season: Season): Artwork[] {
-  function rank(artwork: Artwork) {
-    if (artwork.season === season) return 0;
-
-    return artwork.season === nearestSeason[season] ? 1 : 2;
-  }
-
-  return [...artworks].sort((a, b) => rank(a) - rank(b));
-}

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { missingParts, nextEditionFrom } from './editions';
+import { missingParts } from './editions';
 
 const edition = {
   title: 'Epiphany',
@@ -24,19 +24,4 @@ test.each([
   { type: 'image', text: 'A caption' },
 ])('a blank $type block does not count', (block) => {
   expect(missingParts({ ...edition, blocks: [block] })).toEqual(['blocks']);
-});
-
-test('the next edition keeps the blocks, and needs a title and a cover of its own', () => {
-  const next = nextEditionFrom(edition, '2027-01-07');
-
-  expect([next.blocks, missingParts(next)]).toEqual([edition.blocks, ['title', 'cover']]);
-});
-
-test.each([
-  ['2027-01-01', '2027-01-10'],
-  ['2027-01-10', '2027-01-10'],
-  ['2027-01-11', '2027-01-17'],
-  ['2027-03-03', '2027-03-07'],
-])('on %s, the edition after that of 3 January is dated %s', (today, date) => {
-  expect(nextEditionFrom(edition, today).editionDate).toBe(date);
 });

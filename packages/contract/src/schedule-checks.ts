@@ -1,6 +1,4 @@
 import { z } from 'zod';
-import { blankForm } from './event-draft';
-import type { EventForm } from './event-form';
 import { EventDate } from './events';
 import { Id, LiturgyQuery, LocalDate } from './fields';
 import { EventFields, StaffEvent } from './staff-events';
@@ -13,10 +11,6 @@ export const EventSuggestion = EventFields.pick({
   end: true,
 });
 export type EventSuggestion = z.infer<typeof EventSuggestion>;
-
-export function formOfSuggestion({ title, category, start, end }: EventSuggestion): EventForm {
-  return { ...blankForm(start.slice(0, 10)), title, category, when: { allDay: false, start, end } };
-}
 
 const DayCheck = z.object({
   kind: z.enum(['usualTimesOnly', 'missingLiturgy']),

@@ -1,6 +1,5 @@
+import { draftOf, nextEditionWithItsWeek, saveEdition } from '@parish/editing';
 import { randomUUID } from 'node:crypto';
-import { nextEditionWithItsWeek, saveEdition } from '@parish/client';
-import { draftOf } from '@parish/contract';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 

@@ -1,4 +1,4 @@
-import { fetchWeekRows, nextEditionWithItsWeek } from '@parish/client';
+import { fetchWeekRows, nextEditionWithItsWeek } from '@parish/editing';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 

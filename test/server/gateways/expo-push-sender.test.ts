@@ -1,4 +1,4 @@
-import { pushPreview } from '@parish/contract';
+import { pushPreview } from '@parish/presentation';
 import { afterAll, expect, test } from 'vitest';
 import { startLoopbackService } from './loopback-service';
 

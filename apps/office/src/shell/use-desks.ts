@@ -1,4 +1,4 @@
-import { nameWithCity } from '@parish/contract';
+import { nameWithCity } from '@parish/presentation';
 import { matchPath, useLocation } from 'react-router';
 import { useUser } from '../data/use-user';
 import { useChecklist } from '../features/checklist/use-checklist';

@@ -1,5 +1,5 @@
 import { colorsTuple, createTheme, darken, type CSSVariablesResolver } from '@mantine/core';
-import { light as palette } from '@parish/contract/palettes';
+import { light as palette } from '@parish/presentation/palettes';
 
 const accent = palette.liturgical.red;
 const roomy = { defaultProps: { size: 'md' } };

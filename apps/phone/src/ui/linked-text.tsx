@@ -1,4 +1,4 @@
-import { findLinks } from '@parish/contract/find-links';
+import { findLinks } from '@parish/presentation/find-links';
 import type { ComponentProps } from 'react';
 import { Text as NativeText } from 'react-native';
 import { useServices } from '../data/use-services';

@@ -1,4 +1,4 @@
-import { dark, light } from '@parish/contract/palettes';
+import { dark, light } from '@parish/presentation/palettes';
 import type { LiturgicalColour } from '@parish/liturgy/vocabulary';
 import { createContext, use } from 'react';
 import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';

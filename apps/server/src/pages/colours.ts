@@ -1,4 +1,4 @@
-import { dark, light } from '@parish/contract/palettes';
+import { dark, light } from '@parish/presentation/palettes';
 
 /** A page is in a rubric's red, unless its root has the class of a liturgical colour. */
 export const colours = `

@@ -1,4 +1,4 @@
-import { findLinks } from '@parish/contract/find-links';
+import { findLinks } from '@parish/presentation/find-links';
 import { html, type SafeHtml } from './html';
 
 /** Web addresses, emails and phone numbers become links, whose words are the address itself. */

@@ -1,14 +1,6 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
-import {
-  addBlock,
-  blockTypes,
-  hasContent,
-  limits,
-  moveBlock,
-  type Block,
-  type BlockType,
-  type DraftBlock,
-} from '@parish/contract';
+import { blockTypes, hasContent, limits, type Block, type BlockType } from '@parish/contract';
+import { addBlock, moveBlock, type DraftBlock } from '@parish/editing';
 import { memo, useState } from 'react';
 import { IoAdd, IoArrowDown, IoArrowUp, IoTrashOutline } from 'react-icons/io5';
 import { useStore } from 'zustand';

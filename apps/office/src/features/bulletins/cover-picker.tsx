@@ -1,5 +1,6 @@
 import { Button, Group, Modal, SimpleGrid, Text, UnstyledButton } from '@mantine/core';
-import { artForSeason, type Artwork } from '@parish/contract';
+import type { Artwork } from '@parish/contract';
+import { artForSeason } from '@parish/editing';
 import type { Season } from '@parish/liturgy/vocabulary';
 import { useState } from 'react';
 import { CroppedArt } from '../../ui/cropped-art';

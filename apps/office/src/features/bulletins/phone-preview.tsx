@@ -1,6 +1,6 @@
 import { Box } from '@mantine/core';
 import { hasContent, isWrittenRow, type Artwork, type Block, type Edition } from '@parish/contract';
-import { light } from '@parish/contract/palettes';
+import { light } from '@parish/presentation/palettes';
 import { useEffect, useRef } from 'react';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';

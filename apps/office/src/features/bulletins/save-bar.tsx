@@ -1,11 +1,6 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
-import {
-  hasChanges,
-  missingParts,
-  NewBulletin,
-  type Bulletin,
-  type BulletinPart,
-} from '@parish/contract';
+import { missingParts, NewBulletin, type Bulletin, type BulletinPart } from '@parish/contract';
+import { hasChanges } from '@parish/editing';
 import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';

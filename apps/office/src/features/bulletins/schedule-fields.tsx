@@ -1,13 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
-import { fetchWeekRows } from '@parish/client';
-import {
-  hasContent,
-  isWrittenRow,
-  limits,
-  removeBlock,
-  replaceBlock,
-  type ScheduleRow,
-} from '@parish/contract';
+import { hasContent, isWrittenRow, limits, type ScheduleRow } from '@parish/contract';
+import { fetchWeekRows, removeBlock, replaceBlock } from '@parish/editing';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';

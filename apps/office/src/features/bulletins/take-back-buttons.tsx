@@ -1,5 +1,6 @@
 import { Button } from '@mantine/core';
-import { baseAfterWithdrawing, draftOf, hasChanges, type Bulletin } from '@parish/contract';
+import type { Bulletin } from '@parish/contract';
+import { baseAfterWithdrawing, draftOf, hasChanges } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useNavigate } from 'react-router';
 import { useStore } from 'zustand';

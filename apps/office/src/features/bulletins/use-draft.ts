@@ -1,4 +1,5 @@
-import { draftOf, EditionDraft, hasChanges, mergeDraft, type Bulletin } from '@parish/contract';
+import type { Bulletin } from '@parish/contract';
+import { draftOf, EditionDraft, hasChanges, mergeDraft } from '@parish/editing';
 import { useEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { useUser } from '../../data/use-user';

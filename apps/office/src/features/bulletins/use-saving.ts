@@ -1,5 +1,5 @@
-import { saveEdition } from '@parish/client';
-import { baseAfterSaving, type Bulletin } from '@parish/contract';
+import type { Bulletin } from '@parish/contract';
+import { baseAfterSaving, saveEdition } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';

@@ -1,5 +1,6 @@
 import { Button, Stack } from '@mantine/core';
-import { addressOf, parishPagePath } from '@parish/contract';
+import { parishPagePath } from '@parish/contract';
+import { addressOf } from '@parish/presentation';
 import { Link, useNavigate } from 'react-router';
 import { useGrant } from '../../data/use-grant';
 import { ErrorText } from '../../ui/error-text';

@@ -1,10 +1,6 @@
-import {
-  describeRecurrence,
-  eventCategories,
-  recurrenceOfRule,
-  type EventFields,
-} from '@parish/contract';
+import { eventCategories, recurrenceOfRule, type EventFields } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
+import { describeRecurrence } from '@parish/presentation';
 import { clockTime, shortDate } from '../../ui/dates';
 
 export const categoryNames = {

@@ -1,12 +1,6 @@
 import { Paper, Stack, Text } from '@mantine/core';
-import {
-  pushPreview,
-  smsSegments,
-  smsText,
-  type Channel,
-  type Group,
-  type Reach,
-} from '@parish/contract';
+import type { Channel, Group, Reach } from '@parish/contract';
+import { pushPreview, smsSegments, smsText } from '@parish/presentation';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useServices } from '../../data/services';

@@ -1,5 +1,6 @@
 import { Anchor, Button, Table, Text } from '@mantine/core';
-import { totalTally, type SentMessage } from '@parish/contract';
+import type { SentMessage } from '@parish/contract';
+import { totalTally } from '@parish/editing';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
 import { useServices } from '../../data/services';

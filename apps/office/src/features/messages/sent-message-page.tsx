@@ -1,5 +1,6 @@
 import { Table, Text } from '@mantine/core';
-import { channels, totalTally, type SentMessage } from '@parish/contract';
+import { channels, type SentMessage } from '@parish/contract';
+import { totalTally } from '@parish/editing';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { useServices } from '../../data/services';

@@ -1,4 +1,5 @@
-import { isAsDrafted, NewMessage, type SentMessage } from '@parish/contract';
+import { NewMessage, type SentMessage } from '@parish/contract';
+import { isAsDrafted } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';

@@ -1,4 +1,5 @@
-import { addressOf, type Occurrence, type Parish } from '@parish/contract';
+import type { Occurrence, Parish } from '@parish/contract';
+import { addressOf } from '@parish/presentation';
 import type { CalendarEntry } from '../../device/device';
 import { lastDateOf } from './occurrences';
 

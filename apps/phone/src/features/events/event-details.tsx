@@ -1,4 +1,5 @@
-import { addressOf, type Occurrence, type Parish } from '@parish/contract';
+import type { Occurrence, Parish } from '@parish/contract';
+import { addressOf } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';

@@ -1,4 +1,5 @@
-import { limits, placeOf } from '@parish/contract';
+import { limits } from '@parish/contract';
+import { placeOf } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

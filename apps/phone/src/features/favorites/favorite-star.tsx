@@ -1,4 +1,5 @@
-import { limits, placeOf, type ParishSummary } from '@parish/contract';
+import { limits, type ParishSummary } from '@parish/contract';
+import { placeOf } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { IconButton } from '../../ui/icon-button';

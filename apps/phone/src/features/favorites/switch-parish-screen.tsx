@@ -1,4 +1,4 @@
-import { placeOf } from '@parish/contract';
+import { placeOf } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';

@@ -1,4 +1,5 @@
-import { addressOf, milesOf, type NearbyOccurrence } from '@parish/contract';
+import { milesOf, type NearbyOccurrence } from '@parish/contract';
+import { addressOf } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

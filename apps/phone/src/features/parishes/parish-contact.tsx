@@ -1,4 +1,5 @@
-import { addressOf, type Parish } from '@parish/contract';
+import type { Parish } from '@parish/contract';
+import { addressOf } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';

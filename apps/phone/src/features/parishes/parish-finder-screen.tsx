@@ -1,4 +1,5 @@
-import { limits, milesOf, placeOf, type FoundParish, type FoundParishes } from '@parish/contract';
+import { limits, milesOf, type FoundParish, type FoundParishes } from '@parish/contract';
+import { placeOf } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
-import { placeOf, type Parish } from '@parish/contract';
+import type { Parish } from '@parish/contract';
+import { placeOf } from '@parish/presentation';
 import { View } from 'react-native';
 import { Text } from '../../ui/text';
 

@@ -1,4 +1,5 @@
-import { dialUrl, type Parish } from '@parish/contract';
+import type { Parish } from '@parish/contract';
+import { dialUrl } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';

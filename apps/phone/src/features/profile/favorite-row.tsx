@@ -1,4 +1,5 @@
-import { placeOf, type ParishSummary } from '@parish/contract';
+import type { ParishSummary } from '@parish/contract';
+import { placeOf } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

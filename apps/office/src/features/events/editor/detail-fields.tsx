@@ -1,4 +1,4 @@
-import type { EventDraft } from '@parish/contract';
+import type { EventDraft } from '@parish/editing';
 import { useQuery } from '@tanstack/react-query';
 import { useController, type Control } from 'react-hook-form';
 import { useServices } from '../../../data/services';

@@ -1,5 +1,4 @@
-import { loadEditable } from '@parish/client';
-import { EditTarget } from '@parish/contract';
+import { EditTarget, loadEditable } from '@parish/editing';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useParams, useSearchParams } from 'react-router';
 import { useServices } from '../../../data/services';

@@ -1,6 +1,6 @@
 import { Alert, Button, Group, Stack, Text } from '@mantine/core';
-import { isStranded } from '@parish/client';
 import type { StaffEvent } from '@parish/contract';
+import { isStranded } from '@parish/editing';
 import { useGrant } from '../../../data/use-grant';
 import { fullDate } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';

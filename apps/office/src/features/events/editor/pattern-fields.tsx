@@ -1,13 +1,6 @@
 import { Group, NumberInput } from '@mantine/core';
-import {
-  endingKinds,
-  intervalUnits,
-  suggestedEnding,
-  weekdays,
-  weeksOfMonth,
-  type Ending,
-  type Pattern,
-} from '@parish/contract';
+import { weekdays, weeksOfMonth, type Ending, type Pattern } from '@parish/contract';
+import { endingKinds, intervalUnits, suggestedEnding } from '@parish/editing';
 import { useParishToday } from '../../../data/use-parish-today';
 import { shortDayNames, weekNames } from '../words';
 import { ChooseMany, ChooseOne } from './choices';

@@ -1,15 +1,13 @@
 import { Paper, Text } from '@mantine/core';
+import { limits, ruleOfRecurrence, type Recurrence } from '@parish/contract';
 import {
   choiceOf,
-  describeRecurrence,
   isFinishedRecurrence,
-  limits,
   recurrenceFor,
   repeatChoices,
-  ruleOfRecurrence,
   type EventDraft,
-  type Recurrence,
-} from '@parish/contract';
+} from '@parish/editing';
+import { describeRecurrence } from '@parish/presentation';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useServices } from '../../../data/services';

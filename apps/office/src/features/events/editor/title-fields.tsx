@@ -1,5 +1,6 @@
 import { Group } from '@mantine/core';
-import { guessCategory, type EventDraft } from '@parish/contract';
+import { guessCategory } from '@parish/contract';
+import type { EventDraft } from '@parish/editing';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { SelectField, TextField } from '../../../ui/fields';

@@ -1,16 +1,16 @@
-import { saveEdit, saveNewEvent } from '@parish/client';
+import { EventSuggestion, type StaffEvent } from '@parish/contract';
 import {
   blankForm,
   EventDraft,
-  EventSuggestion,
   FinishedDraft,
   firstVersion,
   formOfEvent,
   formOfSuggestion,
   mergedDraft,
+  saveEdit,
+  saveNewEvent,
   type EditTarget,
-  type StaffEvent,
-} from '@parish/contract';
+} from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';

@@ -1,13 +1,6 @@
 import { Checkbox, Group, Text } from '@mantine/core';
-import {
-  addMinutes,
-  faultOfWhen,
-  limits,
-  minutesBetween,
-  movedRecurrence,
-  type EventDraft,
-  type When,
-} from '@parish/contract';
+import { addMinutes, limits, minutesBetween } from '@parish/contract';
+import { faultOfWhen, movedRecurrence, type EventDraft, type When } from '@parish/editing';
 import { addDays } from '@parish/liturgy/dates';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';

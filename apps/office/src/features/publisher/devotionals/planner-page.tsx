@@ -1,6 +1,6 @@
 import { ActionIcon, Group, Stack, Table, Text, Title, VisuallyHidden } from '@mantine/core';
 import { LocalDate, type EditableDevotional } from '@parish/contract';
-import { light as palette } from '@parish/contract/palettes';
+import { light as palette } from '@parish/presentation/palettes';
 import { calendarDay } from '@parish/liturgy/calendar';
 import { addMonths, monthOf, monthRange, weeksOfMonth } from '@parish/liturgy/dates';
 import { IoCheckmark, IoChevronBack, IoChevronForward } from 'react-icons/io5';

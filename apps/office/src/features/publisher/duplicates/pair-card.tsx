@@ -1,6 +1,6 @@
 import { Anchor, Button, Group, Paper, Table, Text } from '@mantine/core';
-import { addressOf } from '@parish/contract';
 import { reasonToKeep, type ComparedParish, type DuplicatePair } from '@parish/contract/office';
+import { addressOf } from '@parish/presentation';
 import { Link } from 'react-router';
 import { confirm } from '../../../ui/confirm';
 import { clockTime, weekdayName } from '../../../ui/dates';

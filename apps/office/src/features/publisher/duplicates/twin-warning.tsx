@@ -1,6 +1,6 @@
 import { Alert, Anchor, List } from '@mantine/core';
-import { addressOf } from '@parish/contract';
 import type { Twin } from '@parish/contract/office';
+import { addressOf } from '@parish/presentation';
 import { Link } from 'react-router';
 
 /** Its links open in a new tab, which leaves the form as it was typed. */

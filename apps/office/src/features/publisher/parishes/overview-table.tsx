@@ -1,6 +1,6 @@
 import { Anchor, Badge, Table, Text, UnstyledButton } from '@mantine/core';
-import { addressOf } from '@parish/contract';
 import type { Overview, OverviewView } from '@parish/contract/office';
+import { addressOf } from '@parish/presentation';
 import { IoArrowDown, IoArrowUp, IoSwapVertical } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { figure } from '../../../ui/numbers';

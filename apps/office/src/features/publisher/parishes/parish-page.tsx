@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { addressOf } from '@parish/contract';
+import { addressOf } from '@parish/presentation';
 import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { Link, useParams } from 'react-router';
 import { useServices } from '../../../data/services';

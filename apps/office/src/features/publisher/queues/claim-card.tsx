@@ -1,6 +1,6 @@
 import { Badge, Button, Group, Text } from '@mantine/core';
-import { nameWithCity } from '@parish/contract';
 import type { WaitingClaim } from '@parish/contract/office';
+import { nameWithCity } from '@parish/presentation';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../../data/services';
 import { confirm } from '../../../ui/confirm';

@@ -1,6 +1,6 @@
 import { Anchor, Paper, SimpleGrid, Stack, Text, Title } from '@mantine/core';
-import { addressOf, dialUrl } from '@parish/contract';
 import type { ListedParish } from '@parish/contract/office';
+import { addressOf, dialUrl } from '@parish/presentation';
 import { useId, type ReactNode } from 'react';
 import { ParishLink } from './parish-link';
 

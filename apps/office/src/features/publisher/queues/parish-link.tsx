@@ -1,6 +1,6 @@
 import { Anchor } from '@mantine/core';
-import { nameWithCity } from '@parish/contract';
 import type { ListedParish } from '@parish/contract/office';
+import { nameWithCity } from '@parish/presentation';
 import { Link } from 'react-router';
 
 export function ParishLink({ parish }: { parish: ListedParish }) {

@@ -1,5 +1,5 @@
-import type { ParishWeek } from '@parish/client';
 import { hasContent } from '@parish/contract';
+import type { ParishWeek } from '@parish/editing';
 import { useTranslation } from 'react-i18next';
 import { BlockTextField, type BlockFieldsProps } from './block-text-field';
 import { FillScheduleButton } from './fill-schedule-button';

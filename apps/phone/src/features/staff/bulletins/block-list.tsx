@@ -1,14 +1,5 @@
-import type { ParishWeek } from '@parish/client';
-import {
-  addBlock,
-  blockTypes,
-  limits,
-  moveBlock,
-  removeBlock,
-  replaceBlock,
-  type Block,
-  type BlockType,
-} from '@parish/contract';
+import { blockTypes, limits, type Block, type BlockType } from '@parish/contract';
+import { addBlock, moveBlock, removeBlock, replaceBlock, type ParishWeek } from '@parish/editing';
 import { Fragment, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

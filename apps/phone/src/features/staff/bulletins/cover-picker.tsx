@@ -1,4 +1,5 @@
-import { artForSeason, type Artwork } from '@parish/contract';
+import type { Artwork } from '@parish/contract';
+import { artForSeason } from '@parish/editing';
 import type { Season } from '@parish/liturgy/vocabulary';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';

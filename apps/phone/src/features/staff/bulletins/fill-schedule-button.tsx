@@ -1,5 +1,5 @@
-import { fetchWeekRows, type ParishWeek } from '@parish/client';
 import { hasContent } from '@parish/contract';
+import { fetchWeekRows, type ParishWeek } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/use-services';

@@ -1,4 +1,4 @@
-import { nextEditionWithItsWeek } from '@parish/client';
+import { nextEditionWithItsWeek } from '@parish/editing';
 import { sundayOnOrAfter } from '@parish/liturgy/dates';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';

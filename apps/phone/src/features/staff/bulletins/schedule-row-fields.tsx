@@ -1,11 +1,5 @@
-import {
-  addBlock,
-  isWrittenRow,
-  limits,
-  removeBlock,
-  replaceBlock,
-  type ScheduleRow,
-} from '@parish/contract';
+import { isWrittenRow, limits, type ScheduleRow } from '@parish/contract';
+import { addBlock, removeBlock, replaceBlock } from '@parish/editing';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/button';

@@ -1,4 +1,4 @@
-import { baseAfterWithdrawing, draftOf, hasChanges } from '@parish/contract';
+import { baseAfterWithdrawing, draftOf, hasChanges } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useWatch } from 'react-hook-form';

@@ -1,4 +1,5 @@
-import { draftOf, EditionDraft, hasChanges, mergeDraft, type Bulletin } from '@parish/contract';
+import type { Bulletin } from '@parish/contract';
+import { draftOf, EditionDraft, hasChanges, mergeDraft } from '@parish/editing';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';

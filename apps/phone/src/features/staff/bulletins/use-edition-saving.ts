@@ -1,5 +1,5 @@
-import { baseAfterSaving, isSameEdition, type Bulletin } from '@parish/contract';
-import { saveEdition } from '@parish/client';
+import type { Bulletin } from '@parish/contract';
+import { baseAfterSaving, isSameEdition, saveEdition } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import type { EditTarget } from '@parish/contract';
+import type { EditTarget } from '@parish/editing';
 import type { Href } from 'expo-router';
 
 export function editorHref(parishId: string, target: EditTarget): Href {

@@ -1,9 +1,5 @@
-import {
-  describeRecurrence,
-  recurrenceOfRule,
-  type EventFields,
-  type ParishSummary,
-} from '@parish/contract';
+import { recurrenceOfRule, type EventFields, type ParishSummary } from '@parish/contract';
+import { describeRecurrence } from '@parish/presentation';
 import { useLanguage } from '../../../i18n/use-language';
 import { dotted } from '../../../ui/dotted';
 import { useOccurrenceTimes } from '../../events/use-occurrence-times';

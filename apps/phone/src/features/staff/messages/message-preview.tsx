@@ -1,13 +1,5 @@
-import {
-  pushPreview,
-  smsSegments,
-  smsText,
-  type Channel,
-  type Group,
-  type NewMessage,
-  type ParishSummary,
-  type Reach,
-} from '@parish/contract';
+import type { Channel, Group, NewMessage, ParishSummary, Reach } from '@parish/contract';
+import { pushPreview, smsSegments, smsText } from '@parish/presentation';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

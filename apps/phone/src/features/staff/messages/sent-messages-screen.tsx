@@ -1,4 +1,5 @@
-import { totalTally, type SentMessage } from '@parish/contract';
+import type { SentMessage } from '@parish/contract';
+import { totalTally } from '@parish/editing';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../ui/awaiting';

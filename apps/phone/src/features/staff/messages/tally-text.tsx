@@ -1,4 +1,4 @@
-import type { Tally } from '@parish/contract';
+import type { Tally } from '@parish/editing';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../../../ui/dotted';
 import { Text } from '../../../ui/text';

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isAsDrafted, NewMessage } from '@parish/contract';
+import { NewMessage } from '@parish/contract';
+import { isAsDrafted } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';

@@ -1,4 +1,5 @@
-import { SentMessage, SentMessages, totalTally } from '@parish/contract';
+import { SentMessage, SentMessages } from '@parish/contract';
+import { totalTally } from '@parish/editing';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { savedPages, savedQuery } from '../../../data/saved-query';
 import { useServices } from '../../../data/use-services';

@@ -1,4 +1,5 @@
-import { nameWithCity, type Claim } from '@parish/contract';
+import type { Claim } from '@parish/contract';
+import { nameWithCity } from '@parish/presentation';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';

@@ -1,4 +1,4 @@
-import { audienceName } from '@parish/contract';
+import { audienceName } from '@parish/presentation';
 import type { Context } from '../../../context';
 import type { Mail } from '../../../gateways/mailer';
 import { html, type SafeHtml } from '../../../pages/html';

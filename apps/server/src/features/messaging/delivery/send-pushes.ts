@@ -1,5 +1,5 @@
-import { pushPreview } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { pushPreview } from '@parish/presentation';
 import type { Context } from '../../../context';
 import type { Outcome } from '../../../gateways/outcome';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';

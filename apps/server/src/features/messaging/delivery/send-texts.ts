@@ -1,4 +1,4 @@
-import { smsText } from '@parish/contract';
+import { smsText } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
 import { stopTexting } from './stopped-numbers';

@@ -1,5 +1,5 @@
-import { audienceName } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { audienceName } from '@parish/presentation';
 import { html } from '../../../pages/html';
 import type { Page } from '../../../pages/page';
 import { wording } from './wording';

@@ -1,4 +1,5 @@
-import { placeOf, type Place } from '@parish/contract';
+import type { Place } from '@parish/contract';
+import { placeOf } from '@parish/presentation';
 import type { Database } from '../../../db/database';
 import { spelledOut, townKeyOf } from '../../../text/search-words';
 import { stateCodeOf, stateNames } from '../../../text/states';

@@ -1,5 +1,5 @@
-import { nameWithCity } from '@parish/contract';
 import { pageSize, type Invitations, type PageQuery } from '@parish/contract/office';
+import { nameWithCity } from '@parish/presentation';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';

@@ -1,5 +1,5 @@
+import { eventOfForm, formOfEvent, mergeEventForms } from '@parish/editing/event-form';
 import { isDeepStrictEqual } from 'node:util';
-import { eventOfForm, formOfEvent, mergeEventForms } from '@parish/contract';
 import { carriedChange } from '../events/carry-changes';
 import {
   isUnchanged,

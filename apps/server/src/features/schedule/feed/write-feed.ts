@@ -1,4 +1,5 @@
-import { addressOf, type Occurrence, type Parish } from '@parish/contract';
+import type { Occurrence, Parish } from '@parish/contract';
+import { addressOf } from '@parish/presentation';
 import ical, { escape, ICalEventTransparency, type ICalEventData } from 'ical-generator';
 import type { Context } from '../../../context';
 import { getParish } from '../../parishes/details/get-parish';

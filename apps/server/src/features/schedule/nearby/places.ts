@@ -1,4 +1,5 @@
-import { limits, placeOf, usualRadiusKm, type Place } from '@parish/contract';
+import { limits, usualRadiusKm, type Place } from '@parish/contract';
+import { placeOf } from '@parish/presentation';
 import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../../db/database';
 import { phraseOf, plainWords, spelledOut, townKeyOf } from '../../../text/search-words';

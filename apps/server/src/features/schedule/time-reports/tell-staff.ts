@@ -1,4 +1,4 @@
-import { nameWithCity } from '@parish/contract';
+import { nameWithCity } from '@parish/presentation';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import { getParish } from '../../parishes/details/get-parish';

@@ -1,5 +1,4 @@
 import {
-  addressOf,
   bulletinPagePath,
   hasContent,
   parishPagePath,
@@ -8,6 +7,7 @@ import {
 } from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { addressOf } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { html, type SafeHtml } from '../../../pages/html';
 import type { Page } from '../../../pages/page';

@@ -1,12 +1,9 @@
 import {
-  addressOf,
   appleCalendarLink,
   bulletinPagePath,
-  dialUrl,
   googleCalendarLink,
   parishFeedPath,
   parishPagePath,
-  placeOf,
   wallTimeAt,
   type BulletinSummary,
   type Church,
@@ -14,6 +11,7 @@ import {
 } from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { addressOf, dialUrl, placeOf } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { html, type SafeHtml } from '../../../pages/html';
 import type { Page } from '../../../pages/page';

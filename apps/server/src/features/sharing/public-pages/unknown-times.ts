@@ -1,11 +1,6 @@
-import {
-  dialUrl,
-  milesOf,
-  parishPagePath,
-  type NearbyOccurrence,
-  type Parish,
-} from '@parish/contract';
+import { milesOf, parishPagePath, type NearbyOccurrence, type Parish } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { dialUrl } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { html, type SafeHtml } from '../../../pages/html';
 import { findNearestMasses } from '../../schedule/nearby/nearest-masses';

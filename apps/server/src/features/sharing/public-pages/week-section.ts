@@ -1,6 +1,7 @@
-import { standingNoteRows, wallTimeAt, type Parish } from '@parish/contract';
+import { wallTimeAt, type Parish } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { standingNoteRows } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { html, type SafeHtml } from '../../../pages/html';
 import { withLinks } from '../../../pages/with-links';

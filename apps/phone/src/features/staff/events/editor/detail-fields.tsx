@@ -1,4 +1,5 @@
-import { eventLanguages, type EventDraft } from '@parish/contract';
+import { eventLanguages } from '@parish/contract';
+import type { EventDraft } from '@parish/editing';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

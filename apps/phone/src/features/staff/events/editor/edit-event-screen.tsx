@@ -1,5 +1,5 @@
-import { loadEditable } from '@parish/client';
-import { EditTarget, type ParishSummary } from '@parish/contract';
+import type { ParishSummary } from '@parish/contract';
+import { EditTarget, loadEditable } from '@parish/editing';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
-import { endingKinds, suggestedEnding, type Ending } from '@parish/contract';
+import type { Ending } from '@parish/contract';
+import { endingKinds, suggestedEnding } from '@parish/editing';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../../data/present';
 import { ChooseOne } from '../../../../ui/choices';

@@ -1,4 +1,4 @@
-import { isStranded } from '@parish/client';
+import { isStranded } from '@parish/editing';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../ui/button';

@@ -1,10 +1,5 @@
-import {
-  intervalUnits,
-  weekdays,
-  weeksOfMonth,
-  type Pattern,
-  type Weekday,
-} from '@parish/contract';
+import { weekdays, weeksOfMonth, type Pattern, type Weekday } from '@parish/contract';
+import { intervalUnits } from '@parish/editing';
 import { addDays } from '@parish/liturgy/dates';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,11 +1,11 @@
+import { limits } from '@parish/contract';
 import {
   choiceOf,
   isFinishedRecurrence,
-  limits,
   recurrenceFor,
   repeatChoices,
   type EventDraft,
-} from '@parish/contract';
+} from '@parish/editing';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChooseOne } from '../../../../ui/choices';

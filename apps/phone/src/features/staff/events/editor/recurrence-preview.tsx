@@ -1,4 +1,5 @@
-import { describeRecurrence, ruleOfRecurrence, type Recurrence } from '@parish/contract';
+import { ruleOfRecurrence, type Recurrence } from '@parish/contract';
+import { describeRecurrence } from '@parish/presentation';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';

@@ -1,10 +1,5 @@
-import {
-  eventCategories,
-  guessCategory,
-  limits,
-  type EventCategory,
-  type EventDraft,
-} from '@parish/contract';
+import { eventCategories, guessCategory, limits, type EventCategory } from '@parish/contract';
+import type { EventDraft } from '@parish/editing';
 import { useState } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

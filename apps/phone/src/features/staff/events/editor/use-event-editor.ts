@@ -1,5 +1,5 @@
-import { saveEdit, saveNewEvent, type SaveOutcome } from '@parish/client';
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { EventSuggestion, ParishSummary, StaffEvent } from '@parish/contract';
 import {
   blankForm,
   draftSubjectOf,
@@ -9,11 +9,11 @@ import {
   formOfEvent,
   formOfSuggestion,
   mergedDraft,
+  saveEdit,
+  saveNewEvent,
   type EditTarget,
-  type EventSuggestion,
-  type ParishSummary,
-  type StaffEvent,
-} from '@parish/contract';
+  type SaveOutcome,
+} from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';

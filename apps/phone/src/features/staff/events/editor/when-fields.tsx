@@ -1,12 +1,5 @@
-import {
-  addMinutes,
-  faultOfWhen,
-  limits,
-  minutesBetween,
-  movedRecurrence,
-  type EventDraft,
-  type When,
-} from '@parish/contract';
+import { addMinutes, limits, minutesBetween } from '@parish/contract';
+import { faultOfWhen, movedRecurrence, type EventDraft, type When } from '@parish/editing';
 import { addDays } from '@parish/liturgy/dates';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

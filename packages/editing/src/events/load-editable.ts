@@ -1,5 +1,6 @@
-import type { EditTarget, StaffEvent } from '@parish/contract';
-import type { Client } from './client';
+import type { Client } from '@parish/client';
+import type { StaffEvent } from '@parish/contract';
+import type { EditTarget } from './event-draft';
 
 /** The event as it is on the dates to be changed. */
 export async function loadEditable(api: Client, target: EditTarget): Promise<StaffEvent> {

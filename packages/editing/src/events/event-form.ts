@@ -1,9 +1,14 @@
+import {
+  EventDetails,
+  faultOfTimes,
+  Recurrence,
+  recurrenceOfRule,
+  Rule,
+  ruleOfRecurrence,
+  type EventFields,
+} from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import { z } from 'zod';
-import { Recurrence, ruleOfRecurrence } from './recurrence';
-import { recurrenceOfRule } from './recurrence-of-rule';
-import { Rule } from './rule';
-import { EventDetails, faultOfTimes, type EventFields } from './staff-events';
 
 /** While `allDay` is on, the times of day are ignored and `end` is on the last day. */
 const When = z.object({ allDay: z.boolean(), start: z.string(), end: z.string() });

@@ -1,7 +1,11 @@
+import {
+  timeCategories,
+  type Occurrence,
+  type ScheduleRow,
+  type StandingNote,
+  type TimeCategory,
+} from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
-import type { ScheduleRow } from './blocks';
-import type { Occurrence } from './events';
-import { timeCategories, type StandingNote, type TimeCategory } from './regular-times';
 
 const wording = {
   en: { allDay: 'All day', cancelled: 'cancelled' },

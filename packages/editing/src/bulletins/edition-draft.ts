@@ -1,7 +1,5 @@
+import { Block, type Bulletin, type Edition } from '@parish/contract';
 import { z } from 'zod';
-import { Block } from './blocks';
-import type { Bulletin } from './bulletins';
-import type { Edition } from './editions';
 
 /** The key stays with a block while it is edited and moved. The server never keeps it. */
 const DraftBlock = Block.extend({ key: z.string() });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { artForSeason } from './art';
+import { artForSeason } from './art-for-season';
 
 test("in Lent its own art comes first, then the Triduum's, then the rest in their order", () => {
   const library = ['advent', 'triduum', null, 'lent'].map((season) => ({ season }));

@@ -1,8 +1,6 @@
+import { Id, WallTime, type EventSuggestion, type StaffEvent } from '@parish/contract';
 import { z } from 'zod';
 import { EventForm, FinishedEventForm, formOfEvent, mergeEventForms } from './event-form';
-import { Id } from './fields';
-import type { StaffEvent } from './staff-events';
-import { WallTime } from './wall-time';
 
 /** Which dates of which event an editor changes. */
 export const EditTarget = z.discriminatedUnion('scope', [
@@ -35,6 +33,10 @@ export function blankForm(date: string): EventForm {
     language: null,
     notes: '',
   };
+}
+
+export function formOfSuggestion({ title, category, start, end }: EventSuggestion): EventForm {
+  return { ...blankForm(start.slice(0, 10)), title, category, when: { allDay: false, start, end } };
 }
 
 /** The draft with a colleague's changes added, ready to be saved over their version. */

@@ -1,6 +1,6 @@
-import { isSameEdition, type Bulletin, type EditionDraft } from '@parish/contract';
-import type { Client } from './client';
-import { ApiError } from './errors';
+import { ApiError, type Client } from '@parish/client';
+import type { Bulletin } from '@parish/contract';
+import { isSameEdition, type EditionDraft } from './edition-draft';
 
 /**
  * Saves an editor's work. If a colleague has deleted the draft, the work becomes a new one with

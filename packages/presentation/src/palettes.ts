@@ -1,5 +1,5 @@
+import type { EventCategory } from '@parish/contract';
 import type { LiturgicalColour } from '@parish/liturgy/vocabulary';
-import type { EventCategory } from './events';
 
 interface Vestment {
   /** The colour itself, for ribbons, bars and swatches. */

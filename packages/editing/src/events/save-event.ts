@@ -1,13 +1,7 @@
-import {
-  EventFields,
-  eventOfForm,
-  firstVersion,
-  type EditTarget,
-  type EventDraft,
-  type StaffEvent,
-} from '@parish/contract';
-import type { Client } from './client';
-import { ApiError } from './errors';
+import { ApiError, type Client } from '@parish/client';
+import { EventFields, type StaffEvent } from '@parish/contract';
+import { firstVersion, type EditTarget, type EventDraft } from './event-draft';
+import { eventOfForm } from './event-form';
 import { loadEditable } from './load-editable';
 
 export type SaveOutcome =

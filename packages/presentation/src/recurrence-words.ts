@@ -1,5 +1,5 @@
+import type { Recurrence } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
-import type { Recurrence } from './recurrence';
 import { inEnglish } from './recurrence-words-en';
 import { inSpanish } from './recurrence-words-es';
 

@@ -1,4 +1,4 @@
-import type { Ending, Pattern, Recurrence } from './recurrence';
+import type { Ending, Pattern, Recurrence } from '@parish/contract';
 
 const dayNames = {
   SU: 'Sunday',

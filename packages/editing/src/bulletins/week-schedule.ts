@@ -1,18 +1,9 @@
-import {
-  dayLabel,
-  nextEditionFrom,
-  scheduleRows,
-  standingNoteRows,
-  timeCategoryNames,
-  type Block,
-  type Bulletin,
-  type Edition,
-  type Occurrence,
-  type StandingNote,
-} from '@parish/contract';
+import type { Client } from '@parish/client';
+import type { Block, Bulletin, Edition, Occurrence, StandingNote } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import { languages, type Language } from '@parish/liturgy/vocabulary';
-import type { Client } from './client';
+import { dayLabel, scheduleRows, standingNoteRows, timeCategoryNames } from '@parish/presentation';
+import { nextEditionFrom } from './next-edition';
 
 export interface ParishWeek {
   parishId: string;

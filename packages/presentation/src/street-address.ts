@@ -1,4 +1,4 @@
-import type { Church } from './churches';
+import type { Church } from '@parish/contract';
 
 type Address = Pick<Church, 'street' | 'city' | 'region' | 'postalCode'>;
 

@@ -1,6 +1,11 @@
+import {
+  weekdayOf,
+  weeksOfMonth,
+  type Ending,
+  type Recurrence,
+  type Weekday,
+} from '@parish/contract';
 import { addDays, addMonths, monthOf, monthRange } from '@parish/liturgy/dates';
-import { weekdayOf, weeksOfMonth, type Ending, type Recurrence } from './recurrence';
-import type { Weekday } from './rule';
 
 export const repeatChoices = [
   'once',

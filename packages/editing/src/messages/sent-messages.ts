@@ -1,4 +1,4 @@
-import type { NewMessage, SentMessage } from './messages';
+import type { NewMessage, SentMessage } from '@parish/contract';
 
 export type Tally = SentMessage['deliveries']['push'];
 

@@ -1,5 +1,5 @@
+import type { Bulletin } from '@parish/contract';
 import { addBlock } from './block-edits';
-import type { Bulletin } from './bulletins';
 import {
   draftOf,
   isSameBlock,
