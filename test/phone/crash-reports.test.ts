@@ -1,3 +1,4 @@
+import { createClient } from '@parish/client';
 import { reportError, startCrashReports } from '@parish/phone/src/device/native/crash-reports';
 import * as Sentry from '@sentry/react-native';
 
@@ -49,5 +50,17 @@ test('a report leaves without the message body that was in and around its error'
 
   const reports = await readReports();
   expect(reports).toContain('RangeError');
+  expect(reports).not.toContain('Anne');
+});
+
+test('the report of a mismatch names the field, and holds nothing of the reply', async () => {
+  const readReports = recordReports();
+  const fetch = async () => new Response(JSON.stringify({ counts: body }));
+  const api = createClient({ baseUrl: 'http://127.0.0.1', fetch, onMismatch: reportError });
+
+  await expect(api.countUnread()).rejects.toThrow();
+
+  const reports = await readReports();
+  expect(reports).toContain('Unexpected reply at counts');
   expect(reports).not.toContain('Anne');
 });

@@ -2,7 +2,7 @@ import type { User } from '@parish/contract';
 import {
   createConnection,
   createQueryClient,
-  judgeServerByReads,
+  trackReachability,
   watchConnection,
 } from './data/connection';
 import { tellOfDamage } from './data/damaged-values';
@@ -41,7 +41,7 @@ export function createServices(phone: Device) {
   const i18n = createI18n(language);
 
   const session = createSession(device, {
-    onRead: judgeServerByReads(connection),
+    onRead: trackReachability(connection),
     onEnded: forgetPrivateData,
     onExpired: () => device.toast(i18n.t('errors.refusals.signed_out'), 'error'),
   });

@@ -17,7 +17,7 @@ import { createSend, type Connection } from './send';
 import { staffRequests } from './staff';
 import { timeReportRequests } from './time-reports';
 
-/** Every request resolves to the checked reply, or throws `ApiError` or `UnreachableError`. */
+/** Every request resolves to the checked reply, or throws one of the errors in errors.ts. */
 export function createClient(connection: Connection) {
   const send = createSend(connection);
 

@@ -1,2 +1,2 @@
 export { createClient, type Client } from './client';
-export { ApiError, UnreachableError } from './errors';
+export { ApiError, ReplyMismatchError, UnreachableError } from './errors';

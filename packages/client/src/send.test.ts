@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { ApiError, createClient, UnreachableError } from './index';
+import { ApiError, createClient, ReplyMismatchError, UnreachableError } from './index';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -42,6 +42,12 @@ test('a field from a newer server is passed over', async () => {
   const outcome = await search(async () => Response.json({ parishes: [], novelty: true }));
 
   expect(outcome).toEqual({ parishes: [], nextCursor: null });
+});
+
+test('our own reply in an unexpected shape is a mismatch', async () => {
+  const outcome = await search(async () => Response.json({ parishes: 'none' }));
+
+  expect(outcome).toBeInstanceOf(ReplyMismatchError);
 });
 
 test.each([

@@ -1,7 +1,8 @@
 import { ErrorReply } from '@parish/contract';
 import ky, { isHTTPError, type Options } from 'ky';
 import type { z } from 'zod';
-import { ApiError, UnreachableError } from './errors';
+import { ApiError, ReplyMismatchError, UnreachableError } from './errors';
+import { parseReply } from './parse-reply';
 
 export interface Connection {
   baseUrl: string;
@@ -10,8 +11,9 @@ export interface Connection {
   token?: () => string | undefined;
   /** Called when the server says that this token's session is over. */
   onTokenRefused?: (token: string) => void;
-  /** Called as each read sets out, except a download that is given longer than usual. */
+  /** Called as each GET starts, except a download that has its own time-out. */
   onRead?: (reply: Promise<unknown>) => void;
+  onMismatch?: (error: ReplyMismatchError) => void;
 }
 
 type RequestOptions = Pick<
@@ -25,7 +27,9 @@ export type Send = <Reply>(
   options?: RequestOptions,
 ) => Promise<Reply>;
 
-export function createSend({ baseUrl, fetch, token, onTokenRefused, onRead }: Connection): Send {
+export function createSend(connection: Connection): Send {
+  const { baseUrl, fetch, token, onTokenRefused, onRead, onMismatch } = connection;
+
   // This is the only layer that retries. The limit is short because a person is waiting,
   // and the app has saved content to show instead.
   const http = ky.create({
@@ -35,26 +39,32 @@ export function createSend({ baseUrl, fetch, token, onTokenRefused, onRead }: Co
     retry: { limit: 2, statusCodes: [408, 500, 502, 503, 504], maxRetryAfter: 2_000 },
   });
 
-  const send: Send = async (path, replySchema, { readAs = 'json', ...options } = {}) => {
+  async function fetchBody(path: string, { readAs = 'json', ...options }: RequestOptions) {
     const sessionToken = token?.();
     const headers = { ...options.headers };
     if (sessionToken) headers.authorization = `Bearer ${sessionToken}`;
 
     try {
-      return replySchema.parse(await http(path, { ...options, headers })[readAs]());
+      return await http(path, { ...options, headers })[readAs]();
     } catch (cause) {
       const error = errorFromOurServer(cause);
       if (sessionToken && error?.status === 401) onTokenRefused?.(sessionToken);
 
       throw error ?? new UnreachableError({ cause });
     }
-  };
+  }
 
-  return (path, replySchema, options = {}) => {
-    const reply = send(path, replySchema, options);
+  return async (path, replySchema, options = {}) => {
+    const reply = fetchBody(path, options).then((body) => parseReply(replySchema, body));
     if (options.method === undefined && options.totalTimeout === undefined) onRead?.(reply);
 
-    return reply;
+    try {
+      return await reply;
+    } catch (error) {
+      if (error instanceof ReplyMismatchError) onMismatch?.(error);
+
+      throw error;
+    }
   };
 }
 

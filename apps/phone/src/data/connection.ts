@@ -1,35 +1,44 @@
-import { UnreachableError, type Client } from '@parish/client';
-import { QueryClient } from '@tanstack/react-query';
+import { ReplyMismatchError, UnreachableError, type Client } from '@parish/client';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Network } from '../device/device';
 import { keepTrying } from './keep-trying';
 import { useServices } from './use-services';
 
-type Connection = StoreApi<{ hasNetwork: boolean; serverAnswers: boolean; isSlow: boolean }>;
+interface ConnectionState {
+  hasNetwork: boolean;
+  serverAnswers: boolean;
+  isSlow: boolean;
+  /** An open screen shows a saved reply, because the server's latest could not be read. */
+  hasMismatch: boolean;
+}
+
+type Connection = StoreApi<ConnectionState>;
 
 const freshForMs = 60_000;
 const slowAfterMs = 3_000;
 
 export function createConnection(): Connection {
-  return createStore<ReturnType<Connection['getState']>>(() => ({
+  return createStore<ConnectionState>(() => ({
     hasNetwork: true,
     serverAnswers: true,
     isSlow: false,
+    hasMismatch: false,
   }));
 }
 
-/** Returns the listener by which the client's reads, and nothing else, tell how the server is doing. */
-export function judgeServerByReads(connection: Connection) {
-  let silence: ReturnType<typeof setTimeout> | undefined;
+/** Returns a listener for the client's reads, which alone decide whether the server is reachable. */
+export function trackReachability(connection: Connection) {
+  let slowTimer: ReturnType<typeof setTimeout> | undefined;
 
   function settle(serverAnswers: boolean) {
-    clearTimeout(silence);
-    silence = undefined;
+    clearTimeout(slowTimer);
+    slowTimer = undefined;
     connection.setState({ serverAnswers, isSlow: false });
   }
 
   return (reply: Promise<unknown>) => {
-    silence ??= setTimeout(() => connection.setState({ isSlow: true }), slowAfterMs);
+    slowTimer ??= setTimeout(() => connection.setState({ isSlow: true }), slowAfterMs);
 
     reply.then(
       () => settle(true),
@@ -58,12 +67,20 @@ export function watchConnection(
 ) {
   const stopWatching = network.watch((hasNetwork) => connection.setState({ hasNetwork }));
 
+  const cache = queries.getQueryCache();
+  // The cache also notifies during a render. `batchCalls` puts the update off until after it.
+  const stopWatchingQueries = cache.subscribe(
+    notifyManager.batchCalls(() =>
+      connection.setState({ hasMismatch: cache.getAll().some(isShownDespiteMismatch) }),
+    ),
+  );
+
   const isBehind = () => connection.getState().hasNetwork && !connection.getState().serverAnswers;
 
   async function sync() {
     await queries.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
 
-    // A screen with nothing to refresh would never learn that the server is back. Any small read tells.
+    // With nothing to refresh, no read would show that the server is back, so make a small one.
     if (isBehind()) await api.getChannels().catch(() => undefined);
   }
 
@@ -71,16 +88,27 @@ export function watchConnection(
 
   return () => {
     stopWatching();
+    stopWatchingQueries();
     stopTrying();
   };
 }
 
-/** Wi-Fi that leads nowhere counts as offline too. */
+function isShownDespiteMismatch(query: Query) {
+  const { error, data } = query.state;
+
+  return error instanceof ReplyMismatchError && data !== undefined && query.isActive();
+}
+
+export function useHasMismatch() {
+  return useStore(useServices().connection, (state) => state.hasMismatch);
+}
+
+/** Also true when the phone has a network but the server does not answer. */
 export function useIsOffline() {
   return useStore(useServices().connection, (state) => !state.hasNetwork || !state.serverAnswers);
 }
 
-/** Also while the server is merely slow, which is no reason to stop anyone from saving their work. */
+/** Unlike `useIsOffline`, which disables saving, this is also true while the server is slow. */
 export function useShowsSavedContent() {
   const isSlow = useStore(useServices().connection, (state) => state.isSlow);
 

@@ -1,3 +1,4 @@
+import { ReplyMismatchError } from '@parish/client';
 import { z } from 'zod';
 import type { KeyValueStore } from '../device/device';
 import { isRefusal, isTemporary } from './failures';
@@ -40,7 +41,9 @@ export function createPendingChanges<Change, Copy>(
         await send(change);
       } catch (error) {
         if (isTemporary(error) || isRefusal(error, 'signed_out')) return false;
-        if (waiting().includes(change)) onRefused(change, error);
+
+        const wasAccepted = error instanceof ReplyMismatchError;
+        if (!wasAccepted && waiting().includes(change)) onRefused(change, error);
       }
 
       store.setState({ changes: waiting().filter((other) => other !== change) });

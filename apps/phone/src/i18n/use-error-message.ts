@@ -1,4 +1,4 @@
-import { ApiError, UnreachableError } from '@parish/client';
+import { ApiError, ReplyMismatchError, UnreachableError } from '@parish/client';
 import { refusalStatuses, type RefusalCode } from '@parish/contract';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ function isRefusalCode(code: string): code is RefusalCode {
 /** Puts any failure into words for the user. */
 export function wordError(t: TFunction, error: unknown): string {
   if (error instanceof UnreachableError) return t('errors.unreachable');
+  if (error instanceof ReplyMismatchError) return t('errors.mismatch');
   if (!(error instanceof ApiError)) return t('errors.unexpected');
 
   // A server newer than the app may have reasons that the catalogue lacks, worded in English.

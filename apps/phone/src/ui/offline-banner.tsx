@@ -1,30 +1,40 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useShowsSavedContent } from '../data/connection';
+import { useHasMismatch, useShowsSavedContent } from '../data/connection';
 import { Icon } from './icon';
 import { Text } from './text';
 import { space, useTheme } from './theme';
 import { useAnnouncement } from './use-announcement';
 
-export function OfflineBanner() {
+function useBanner() {
   const { t } = useTranslation();
-  const theme = useTheme();
+  const showsSavedContent = useShowsSavedContent();
+  const hasMismatch = useHasMismatch();
 
-  if (!useShowsSavedContent()) return null;
+  if (showsSavedContent) {
+    return { icon: 'cloud-offline-outline', text: t('common.savedContent') } as const;
+  }
+  if (hasMismatch) return { icon: 'alert-circle-outline', text: t('common.needsUpdate') } as const;
+
+  return undefined;
+}
+
+export function OfflineBanner() {
+  const theme = useTheme();
+  const banner = useBanner();
+  if (!banner) return null;
 
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: theme.hairline }]}>
-      <Icon name="cloud-offline-outline" tone="ink" size={16} />
-      <Text variant="caption">{t('common.savedContent')}</Text>
+      <Icon name={banner.icon} tone="ink" size={16} />
+      <Text variant="caption">{banner.text}</Text>
     </View>
   );
 }
 
 /** Every open screen has a banner, so the root tells VoiceOver, once. */
 export function OfflineAnnouncement() {
-  const { t } = useTranslation();
-
-  useAnnouncement(useShowsSavedContent() ? t('common.savedContent') : undefined);
+  useAnnouncement(useBanner()?.text);
 
   return null;
 }

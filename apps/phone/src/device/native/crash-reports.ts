@@ -27,13 +27,19 @@ export function reportError(error: unknown) {
   Sentry.captureException(error);
 }
 
-/** An error's message can quote the data that caused it, so only its type and stack are kept. */
 function withoutFreeText(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const { breadcrumbs, request, user, extra, message, contexts, exception, ...rest } = event;
 
   return {
     ...rest,
     contexts: { app: contexts?.app, device: contexts?.device, os: contexts?.os },
-    exception: { values: exception?.values?.map(({ value, ...typeAndStack }) => typeAndStack) },
+    exception: { values: exception?.values?.map(withoutMessage) },
   };
+}
+
+/** An error's message can quote the data that caused it. That of a mismatch names only fields. */
+function withoutMessage(exception: Sentry.Exception): Sentry.Exception {
+  const { value, ...typeAndStack } = exception;
+
+  return exception.type === 'ReplyMismatchError' ? exception : typeAndStack;
 }

@@ -18,9 +18,15 @@ export function createSession(device: Device, { onEnded, onExpired, onRead }: Li
   const tokens = createTokenStore(device);
   const server = { baseUrl: device.apiUrl, fetch: device.fetch };
 
+  const reportedMismatches = new Set<string>();
+
   const api = createClient({
     ...server,
     onRead,
+    onMismatch(error) {
+      if (!reportedMismatches.has(error.message)) device.reportError(error);
+      reportedMismatches.add(error.message);
+    },
     token: () => tokens.get().current ?? undefined,
     onTokenRefused(token) {
       if (token === tokens.get().current) expire();

@@ -1,3 +1,4 @@
+import { ReplyMismatchError } from '@parish/client';
 import { DayReadings, Occurrences, Parish, Prayers } from '@parish/contract';
 import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import type { z } from 'zod';
@@ -32,22 +33,26 @@ export async function topUp(services: Services, signal: AbortSignal) {
   promiseOnly(services.device, promisedKeys(services, content));
   if (!services.connection.getState().hasNetwork) return;
 
+  async function attempt(step: () => Promise<void>) {
+    try {
+      if (!signal.aborted) await step();
+    } catch (error) {
+      // A removed parish or an unreadable reply must not keep the rest from being saved.
+      if (!isRefusal(error, 'not_found') && !(error instanceof ReplyMismatchError)) throw error;
+    }
+  }
+
   for (const region of content.regions) {
-    if (!signal.aborted) await topUpReadings(services, content, region);
+    await attempt(() => topUpReadings(services, content, region));
   }
   removeReadingsBefore(services.device, content.firstDate);
 
   for (const parishId of content.parishIds) {
-    try {
-      if (!signal.aborted) await topUpParish(services, content, parishId);
-    } catch (error) {
-      // A parish that has closed must not cost the others their Mass times.
-      if (!isRefusal(error, 'not_found')) throw error;
-    }
+    await attempt(() => topUpParish(services, content, parishId));
   }
 
   const prayers = prayersQuery(services, content.language);
-  if (!signal.aborted) await topUpQuery(services, prayers, Prayers, weekMs);
+  await attempt(() => topUpQuery(services, prayers, Prayers, weekMs));
 }
 
 async function topUpReadings(

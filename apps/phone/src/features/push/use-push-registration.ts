@@ -1,4 +1,4 @@
-import { ApiError, UnreachableError } from '@parish/client';
+import { ApiError, ReplyMismatchError, UnreachableError } from '@parish/client';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,8 @@ export function usePushRegistration() {
     },
     // The client retries only our own server, and the token comes from Expo's.
     retry: (failures, error) =>
-      failures < 5 && !(error instanceof ApiError || error instanceof UnreachableError),
+      failures < 5 &&
+      ![ApiError, ReplyMismatchError, UnreachableError].some((kind) => error instanceof kind),
   });
 
   useEffect(() => {

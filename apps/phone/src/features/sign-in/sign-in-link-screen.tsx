@@ -1,3 +1,4 @@
+import { ApiError } from '@parish/client';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect } from 'react';
@@ -61,7 +62,7 @@ function SignInLink({ linkToken }: { linkToken: string }) {
     );
   }
 
-  if (error && !isTemporary(error)) {
+  if (error instanceof ApiError && !isTemporary(error)) {
     return (
       <EmptyState icon="time-outline" message={t('signIn.link.spent')}>
         {user ? (

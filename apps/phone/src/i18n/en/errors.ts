@@ -45,6 +45,7 @@ export const errors = {
   diskFull: 'Not saved. Free some space on this phone.',
   damagedValue: 'Something saved on this phone could not be read.',
   unreachable: 'No connection. Check your signal and try again.',
+  mismatch: 'The app could not read the server’s reply. Check for an update.',
   unexpected: 'Something went wrong. Please try again.',
   unknownRefusal: '{{reason}}',
   crashed: 'Something went wrong. What you have saved is safe.',

@@ -4,6 +4,7 @@ export const errors: Catalogue['errors'] = {
   diskFull: 'No se guardó. Libere espacio en este teléfono.',
   damagedValue: 'No se pudo leer algo guardado en este teléfono.',
   unreachable: 'No hay conexión. Revise su señal e inténtelo de nuevo.',
+  mismatch: 'La aplicación no pudo leer la respuesta del servidor. Busque una actualización.',
   unexpected: 'Algo salió mal. Inténtelo de nuevo.',
   unknownRefusal: 'No se pudo hacer. El motivo, en inglés: {{reason}}',
   crashed: 'Algo salió mal. Lo que ha guardado está a salvo.',
