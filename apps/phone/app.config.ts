@@ -41,6 +41,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  experiments: { typedRoutes: true },
   locales: {
     es: {
       ios: {
