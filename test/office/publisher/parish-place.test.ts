@@ -18,6 +18,17 @@ test("a new parish's ZIP in another state is questioned", async ({ given, signed
   await expect(page.getByRole('dialog')).toContainText('ZIP 58701 is in North Dakota, not Arizona');
 });
 
+test('a town that is far from the ZIP is questioned', async ({ given, signedInPage }) => {
+  const publisher = await given.publisher();
+  const inWaco = { region: 'TX', postalCode: '76701', ...(await publisher.api.getPlace('76701')) };
+  const { id } = await given.parish({ ...inWaco, city: 'Waco' });
+  const page = await signedInPage(publisher, `/publisher/parishes/${id}`);
+
+  await save(page, 'City', 'El Paso');
+
+  await expect(page.getByRole('dialog')).toContainText('miles from El Paso');
+});
+
 test('an address that is questioned can be saved anyway', async ({ given, signedInPage }) => {
   const { id } = await given.parish();
   const page = await signedInPage(await given.publisher(), `/publisher/parishes/${id}`);

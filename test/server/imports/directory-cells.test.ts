@@ -28,6 +28,8 @@ const faults = [
   ['Waco,TX,76701,39.5,-119.8', inWaco, 'Latitude', 'The position is left out'],
   ['Waco,TX,76701,31.8,-106.4', inWaco, 'Latitude', 'miles from ZIP 76701'],
   ['Waco,TX,,39.5,-119.8', inWaco, 'Latitude', 'is not in Texas'],
+  ['El Paso,TX,75901,,', { postalCode: '75901' }, 'ZIP', 'miles from El Paso. Check which'],
+  ['El Paso,,75901,,', { region: 'TX' }, 'ZIP', 'miles from El Paso. Check which'],
   ['Wako,TX,76701,31.8,-106.4', { lng: -106.4 }, 'Latitude', 'Check which is right'],
   ['Wako,TX,10001,39.5,-119.8', { postalCode: '10001' }, 'ZIP', 'Check which is right'],
 ];

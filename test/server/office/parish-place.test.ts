@@ -93,9 +93,20 @@ test.each([
   [{ region: 'Texas', lat: 31.5, lng: -97.1 }, null],
   [{ region: 'TN' }, 'ZIP 76701 is in Texas, not Tennessee'],
   [{ postalCode: '7670' }, '7670 is not a known ZIP code'],
+  [{ postalCode: '79901' }, expect.stringMatching(/^ZIP 79901 is about 5\d\d miles from Waco$/)],
   [{ lat: 33, lng: -97.1 }, 'The position 33, -97.1 is about 100 miles from ZIP 76701'],
 ])('an address in Waco with %j raises the doubt: %s', async (changes, doubt) => {
   const place = { city: 'Waco', region: 'TX', postalCode: '76701', ...changes };
 
   expect(await api.checkPlace(place)).toEqual({ doubt });
+});
+
+test.each([
+  ['a town near its ZIP', { city: 'Hewitt' }],
+  ['a neighbourhood with no post office', { city: 'Sanger Heights' }],
+  ["a far town's namesake with a position in its ZIP", { city: 'El Paso', lat: 31.5, lng: -97.1 }],
+])('%s raises no doubt', async (_kind, place) => {
+  const { doubt } = await api.checkPlace({ ...place, region: 'TX', postalCode: '76701' });
+
+  expect(doubt).toBeNull();
 });

@@ -2,7 +2,7 @@ import type { PlaceQuery } from '@parish/contract/office';
 import type { OfficeClient } from '../../data/services';
 import { confirm } from '../../ui/confirm';
 
-/** Resolves to whether to save. It asks only if the state, ZIP and position disagree. */
+/** Resolves to whether to save. It asks only if the town, state, ZIP and position disagree. */
 export async function confirmPlace(api: OfficeClient, place: PlaceQuery): Promise<boolean> {
   const { city, region, postalCode, lat, lng } = place;
 

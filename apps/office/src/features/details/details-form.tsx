@@ -84,7 +84,11 @@ function placeToCheck(
 ): PlaceQuery | undefined {
   const { city, region, postalCode, lat, lng } = edit;
   const hasNewPosition = lat !== parish.lat || lng !== parish.lng;
-  const hasChanged = hasNewPosition || region !== parish.region || postalCode !== parish.postalCode;
+  const hasChanged =
+    hasNewPosition ||
+    city !== parish.city ||
+    region !== parish.region ||
+    postalCode !== parish.postalCode;
   if (!hasChanged || edit.calendarRegion === 'general') return undefined;
 
   const willFollowZip = !parish.positionGiven && !hasNewPosition;

@@ -1,6 +1,6 @@
 import { townKeyOf } from '../../../text/search-words';
 import { stateNames } from '../../../text/states';
-import { kmBetween, type Gazetteer, type Whereabouts } from './gazetteer';
+import { kmBetween, type Gazetteer, type Whereabouts, type ZipArea } from './gazetteer';
 import type { Position } from './position';
 
 type Part = 'region' | 'postalCode' | 'position';
@@ -35,7 +35,7 @@ export function isNear(a: Position, b: Position): boolean {
 export function findConflict(gazetteer: Gazetteer, place: Whereabouts): Conflict | undefined {
   const comparisons = compareParts(gazetteer, place);
   const failed = comparisons.find(({ agree }) => !agree);
-  if (!failed) return undefined;
+  if (!failed) return place.position ? undefined : findZipFarFromTown(gazetteer, place);
 
   const votes = [
     ...comparisons.filter(({ agree }) => agree).flatMap(({ parts }) => parts),
@@ -71,11 +71,10 @@ function compareParts(gazetteer: Gazetteer, { region, postalCode, position }: Wh
   const isNearZip = area !== undefined && isNear(area, position);
 
   if (area) {
-    const miles = Math.round(kmBetween(area, position) / 1.609);
     comparisons.push({
       parts: ['position', 'postalCode'],
       agree: isNearZip || gazetteer.zipsAt(position).includes(area),
-      complaint: `${thePosition} is about ${miles} miles from ZIP ${area.zip}`,
+      complaint: `${thePosition} is about ${milesBetween(area, position)} miles from ZIP ${area.zip}`,
     });
   }
   if (region) {
@@ -89,18 +88,43 @@ function compareParts(gazetteer: Gazetteer, { region, postalCode, position }: Wh
   return comparisons;
 }
 
+/** Never more than a question: the church may be in a hamlet that shares the town's name. */
+function findZipFarFromTown(
+  gazetteer: Gazetteer,
+  { city, postalCode }: Whereabouts,
+): Conflict | undefined {
+  const area = gazetteer.findZip(postalCode);
+  if (!area?.region || isTownOfZip(city, area)) return undefined;
+
+  const town = gazetteer.findTown({ city, region: area.region });
+  if (!town || isNear(town, area)) return undefined;
+
+  return {
+    complaint: `ZIP ${area.zip} is about ${milesBetween(area, town)} miles from ${city}`,
+    doubted: 'postalCode',
+    isOutvoted: false,
+  };
+}
+
 function partsThatFitCity(gazetteer: Gazetteer, place: Whereabouts): Part[] {
-  const { city = '', postalCode, position } = place;
+  const { city, postalCode, position } = place;
   const town = gazetteer.findTown(place);
   const area = gazetteer.findZip(postalCode);
-  const isTownOfZip = area?.city ? townKeyOf(area.city) === townKeyOf(city) : false;
   const parts: Part[] = [];
 
   if (town) parts.push('region');
-  if (isTownOfZip || (town && area && isNear(town, area))) parts.push('postalCode');
+  if (area && (isTownOfZip(city, area) || (town && isNear(town, area)))) parts.push('postalCode');
   if (town && position && isNear(town, position)) parts.push('position');
 
   return parts;
+}
+
+function isTownOfZip(city: string | undefined, area: ZipArea): boolean {
+  return area.city !== null && townKeyOf(area.city) === townKeyOf(city ?? '');
+}
+
+function milesBetween(a: Position, b: Position): number {
+  return Math.round(kmBetween(a, b) / 1.609);
 }
 
 function nameOf(region: string): string {
