@@ -20,6 +20,12 @@ test('under one in five hundred rows with a day and a time is skipped', () => {
   expect(skipped.length).toBeLessThan(rows.filter(isWeekly).length / 500);
 });
 
+test('the counts cover every row', () => {
+  const { added, repeated = 0, noteRows = 0, skipped } = report;
+
+  expect(added + repeated + noteRows + skipped.length).toBeGreaterThanOrEqual(rows.length);
+});
+
 test('the same file again changes nothing', async () => {
   const again = await api.importTimes(times, { dryRun: true });
 

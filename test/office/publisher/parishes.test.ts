@@ -93,6 +93,15 @@ test('a preview lists the cells that are left out', async ({ given, signedInPage
   );
 });
 
+test('a preview of times counts those that are repeated', async ({ given, signedInPage }) => {
+  const row = `${(await given.parish()).id},Sun,9:00 AM`;
+  const page = await signedInPage(await given.publisher(), '/publisher/parishes/import-times');
+
+  await chooseFile(page, 'times.csv', `Parish ID,Day,Time\n${row}\n${row}`);
+
+  await expect(page.getByText('Times that another row already gives: 1')).toBeVisible();
+});
+
 test('a preview names the columns that are not read', async ({ given, signedInPage }) => {
   const page = await signedInPage(await given.publisher(), '/publisher/parishes/import');
 

@@ -39,6 +39,26 @@ test('the times are marked as the directory’s, with their date', async () => {
   expect((await guest.getParish(parish.id)).timesListedAt).toMatch(/^2027-01-07/);
 });
 
+test('a time that another row already gives is counted', async () => {
+  const { send } = await listedParish();
+
+  const report = await send(
+    'Mass,Fri,,,8:00 AM',
+    'Mass,Fri,,,8:00 AM',
+    'Mass,,First Friday,,8:00 AM',
+  );
+
+  expect(report).toMatchObject({ added: 1, repeated: 2, skipped: [] });
+});
+
+test('a row that gives only a note is counted', async () => {
+  const { send } = await listedParish();
+
+  const report = await send('Mass,Sun,,,9:00 AM', 'Confession,,,,,,,,By appointment');
+
+  expect(report).toMatchObject({ added: 1, noteRows: 1, skipped: [] });
+});
+
 test('a church that is listed under two IDs gets each Mass once', async () => {
   const [name, first, second] = [randomUUID(), randomUUID(), randomUUID()];
   const church = `${name},1 Elm St,Springfield,IL,62704`;

@@ -24,7 +24,7 @@ export function ImportSummary({
   headline,
   children,
 }: ImportSummaryProps) {
-  const { skipped, leftOut = [], columns = [], timesRead = 0 } = report;
+  const { skipped, leftOut = [], columns = [], timesRead = 0, repeated = 0, noteRows = 0 } = report;
 
   return (
     <Stack>
@@ -34,6 +34,8 @@ export function ImportSummary({
           {headline ?? countsOf(report, isPreview)}
         </Text>
         {timesRead > 0 && <Text>Times read from its columns: {figure(timesRead)}</Text>}
+        {repeated > 0 && <Text>Times that another row already gives: {figure(repeated)}</Text>}
+        {noteRows > 0 && <Text>Rows read as standing notes: {figure(noteRows)}</Text>}
         {isPreview && <Text c="dimmed">Nothing has been changed yet.</Text>}
       </Stack>
 

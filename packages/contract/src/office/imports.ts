@@ -12,6 +12,10 @@ export const ImportReport = z.object({
   removed: z.number().optional(),
   /** The times that were found in a directory's text columns. */
   timesRead: z.number().optional(),
+  /** In a file of times, those that another row already gives. */
+  repeated: z.number().optional(),
+  /** In a file of times, the rows that give only a standing note. */
+  noteRows: z.number().optional(),
   /** Rows are numbered as a spreadsheet shows them. */
   skipped: z.array(z.object({ row: z.number(), reason: z.string() })),
   /** Cells that were left out or are questioned, although their row was kept. */

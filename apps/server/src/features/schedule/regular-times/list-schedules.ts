@@ -44,6 +44,7 @@ export async function listSchedules(context: Context, { schedules, dryRun }: Lis
   const refused: { parishId: string; reason: string }[] = [];
   const outcomes: ImportOutcome[] = [];
   const changedIds: string[] = [];
+  let repeated = 0;
 
   for (const stored of (await loadSchedules(context, parishIds)).map(withDatedTimes)) {
     const { parishId, timesKeeper } = stored;
@@ -55,13 +56,11 @@ export async function listSchedules(context: Context, { schedules, dryRun }: Lis
       continue;
     }
 
-    const times = compareTimes(
-      stored.times,
-      placeTimes(stored, given.times),
-      ({ category, weekday }) =>
-        given.replaces.some(
-          (part) => part.category === category && part.weekdays.includes(weekday),
-        ),
+    const distinct = placeTimes(stored, given.times);
+    repeated += given.times.length - distinct.length;
+
+    const times = compareTimes(stored.times, distinct, ({ category, weekday }) =>
+      given.replaces.some((part) => part.category === category && part.weekdays.includes(weekday)),
     );
     const noted = new Set([...given.replaces, ...given.notes].map(({ category }) => category));
     const notes = compareNotes(stored.notes, given.notes, ({ category }) => noted.has(category));
@@ -73,7 +72,7 @@ export async function listSchedules(context: Context, { schedules, dryRun }: Lis
 
   if (!dryRun) await storeSchedules(context, 'directory', accepted);
 
-  return { outcomes, changedIds, refused };
+  return { outcomes, repeated, changedIds, refused };
 }
 
 /** Only those that the directory keeps, so that no other parish's staff wait for the import. */

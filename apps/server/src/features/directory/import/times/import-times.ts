@@ -30,8 +30,9 @@ async function importRows(
   sheet: Spreadsheet,
   dryRun: boolean,
 ) {
-  const { schedules, skipped, leftOut } = await readTimesSheet(outside, sheet);
+  const { schedules, noteRows, skipped, leftOut } = await readTimesSheet(outside, sheet);
   const outcomes: ImportOutcome[][] = [];
+  let repeated = 0;
   let done = 0;
 
   for await (const batch of inBatches([...schedules], parishesAtOnce)) {
@@ -42,6 +43,7 @@ async function importRows(
       dryRun,
     });
     outcomes.push(listed.outcomes);
+    repeated += listed.repeated;
     done += batch.length;
 
     for (const { parishId, reason } of listed.refused) {
@@ -49,8 +51,12 @@ async function importRows(
     }
   }
 
+  const skippedRows = new Set(skipped.map(({ row }) => row));
+
   return {
     ...countOutcomes(outcomes.flat()),
+    repeated,
+    noteRows: noteRows.filter((row) => !skippedRows.has(row)).length,
     skipped: skipped.sort((a, b) => a.row - b.row),
     leftOut: leftOut.sort((a, b) => a.row - b.row),
     columns: sheet.columns,

@@ -19,6 +19,8 @@ interface ParishRows extends ListedSchedule {
 interface TimesSheet extends Required<Pick<ImportReport, 'skipped' | 'leftOut'>> {
   /** By parish. One that has no readable row is not here, and so keeps the times that it has. */
   schedules: Map<string, ParishRows>;
+  /** The numbers of the rows that give only a standing note. */
+  noteRows: number[];
 }
 
 export async function readTimesSheet(context: Context, sheet: Spreadsheet): Promise<TimesSheet> {
@@ -28,6 +30,7 @@ export async function readTimesSheet(context: Context, sheet: Spreadsheet): Prom
   const categories = new Set<TimeCategory>();
   const read: TimesSheet = {
     schedules: new Map(),
+    noteRows: [],
     skipped: [],
     leftOut: [],
   };
@@ -61,6 +64,7 @@ export async function readTimesSheet(context: Context, sheet: Spreadsheet): Prom
     schedule.times.push(...reading.times.map((time) => ({ ...time, listingId })));
     schedule.rowNotes.push(...reading.notes);
     read.schedules.set(parishId, schedule);
+    if (reading.times.length === 0) read.noteRows.push(row);
 
     for (const { category } of [...reading.times, ...reading.notes]) categories.add(category);
     for (const { column, reason } of reading.leftOut) {
