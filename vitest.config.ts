@@ -1,26 +1,34 @@
 import { defineConfig } from 'vitest/config';
 
+// Expo's SDK reads its address once, as it is imported, so its test needs a fresh process.
+const pushSenderTest = 'test/server/gateways/expo-push-sender.test.ts';
+
 export default defineConfig({
   test: {
     // Each worker's server has its own connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
+    // A worker loads the source once for all its files. So a test file starts its own server:
+    // one that a shared module started as it was imported would be stopped by the first file.
+    isolate: false,
+    restoreMocks: true,
+    unstubEnvs: true,
+    testTimeout: 30_000,
+    hookTimeout: 30_000,
     projects: [
       {
-        test: {
-          name: 'pure',
-          include: ['{packages/*,apps/*,dev/server}/**/*.test.ts'],
-          testTimeout: 30_000,
-        },
+        extends: true,
+        test: { name: 'pure', include: ['{packages/*,apps/*,dev/server}/**/*.test.ts'] },
       },
       {
+        extends: true,
         test: {
           name: 'server',
           include: ['test/server/**/*.test.ts'],
+          exclude: [pushSenderTest],
           globalSetup: 'test/support/database-template.ts',
-          testTimeout: 30_000,
-          hookTimeout: 30_000,
         },
       },
+      { extends: true, test: { name: 'isolated', include: [pushSenderTest], isolate: true } },
     ],
   },
 });

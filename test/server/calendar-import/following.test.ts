@@ -1,7 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 import { fishFry, icalendar, sundayMass } from '../../support/icalendar';
-import { given, server } from '../events/parish-office';
-import { importingParish, parishFollowing } from './importing-parish';
+import { startImportingServer } from './importing-parish';
+
+const { given, importingParish, parishFollowing, server } = await startImportingServer();
 
 const threeSundays = ['01-10 09:00', '01-17 09:00', '01-24 09:00'];
 

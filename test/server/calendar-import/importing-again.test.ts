@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { fishFry, sundayMass } from '../../support/icalendar';
-import { importingParish } from './importing-parish';
+import { startImportingServer } from './importing-parish';
+
+const { importingParish } = await startImportingServer();
 
 const atTen = { ...sundayMass, DTSTART: '20270110T100000' };
 

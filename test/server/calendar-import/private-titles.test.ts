@@ -1,7 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 import { icalendar, sundayMass } from '../../support/icalendar';
-import { server } from '../events/parish-office';
-import { parishFollowing } from './importing-parish';
+import { startImportingServer } from './importing-parish';
+
+const { parishFollowing, server } = await startImportingServer();
 
 const confessions = { UID: 'confession', SUMMARY: 'Confessions', DTSTART: '20270116T150000' };
 const appointment = { ...confessions, SUMMARY: 'Confession – John Smith' };

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { fishFry, icalendar, sundayMass } from '../../support/icalendar';
-import { importingParish } from './importing-parish';
+import { startImportingServer } from './importing-parish';
+
+const { importingParish } = await startImportingServer();
 
 const secondSunday = { ...sundayMass, RRULE: undefined, 'RECURRENCE-ID': '20270117T090000' };
 const inZone = (tzid, start, RRULE) => ({

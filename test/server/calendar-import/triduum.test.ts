@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { sundayMass } from '../../support/icalendar';
-import { given } from '../events/parish-office';
-import { importingParish } from './importing-parish';
+import { startImportingServer } from './importing-parish';
+
+const { given, importingParish } = await startImportingServer();
 
 const holyThursday = '2027-03-25';
 

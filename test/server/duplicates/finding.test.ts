@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { given, givenTwins, merge, publisher } from './publishers-desk';
+import { startPublishersDesk } from './publishers-desk';
+
+const { given, givenTwins, merge, publisher } = await startPublishersDesk();
 
 // `given.parish()` is St. Brendan, 12 Larkspur Lane, 62704, at latitude 39.77.
 const nextDoor = { lat: 39.7705, street: '30 Quince Street' };

@@ -7,7 +7,9 @@ import {
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { csv } from '../../support/spreadsheets';
-import { given, givenTwins, guest, merge, publisher, server } from './publishers-desk';
+import { startPublishersDesk } from './publishers-desk';
+
+const { given, givenTwins, guest, merge, publisher, server } = await startPublishersDesk();
 
 const listedNames = async () => (await publisher.listDirectory()).parishes.map(({ name }) => name);
 

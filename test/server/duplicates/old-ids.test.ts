@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { given, givenTwins, guest, merge, publisher, server, weekOf } from './publishers-desk';
+import { startPublishersDesk } from './publishers-desk';
+
+const { given, givenTwins, guest, merge, publisher, server, weekOf } = await startPublishersDesk();
 
 async function givenMerged() {
   const { kept, duplicate } = await givenTwins();

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { newPhone } from '../accounts/codes';
-import { given, givenTwins, guest, merge, server } from './publishers-desk';
+import { startPublishersDesk } from './publishers-desk';
+
+const { given, givenTwins, guest, merge, server } = await startPublishersDesk();
 
 const favoritesOf = async ({ api }) => (await api.listFavorites()).parishes;
 

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { csv } from '../../support/spreadsheets';
-import { given, merge, publisher, server, weekOf } from './publishers-desk';
+import { startPublishersDesk } from './publishers-desk';
+
+const { given, merge, publisher, server, weekOf } = await startPublishersDesk();
 
 const directory = csv(
   'ID,Name,Street,State,ZIP',

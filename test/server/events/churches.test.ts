@@ -1,6 +1,8 @@
 import { Church } from '@parish/contract';
 import { expect, test } from 'vitest';
-import { eveningMass, given, guest, officeWithEveningMass, parishOffice } from './parish-office';
+import { eveningMass, startEventsServer } from './parish-office';
+
+const { given, guest, officeWithEveningMass, parishOffice } = await startEventsServer();
 
 const unplaced = { lat: null, lng: null };
 const inTucson = { lat: expect.closeTo(32.2, 1), lng: expect.closeTo(-111, 1) };

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { eveningMass, given, parishOffice } from './parish-office';
+import { eveningMass, startEventsServer } from './parish-office';
+
+const { given, parishOffice } = await startEventsServer();
 
 test.each([
   ['2026-08-01T16:00', 'FREQ=WEEKLY', '2026-08-15', ['08-01 16:00', '08-08 16:00', '08-15 16:00']],

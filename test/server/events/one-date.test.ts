@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { given, officeWithEveningMass } from './parish-office';
+import { startEventsServer } from './parish-office';
+
+const { given, officeWithEveningMass } = await startEventsServer();
 
 const second = '2027-01-13T18:00';
 

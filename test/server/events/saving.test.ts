@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { loadEditable, saveEdit } from '@parish/client';
 import { formOfEvent } from '@parish/contract';
 import { expect, test } from 'vitest';
-import { eveningMass, given, officeWithEveningMass, parishOffice } from './parish-office';
+import { eveningMass, startEventsServer } from './parish-office';
+
+const { given, officeWithEveningMass, parishOffice } = await startEventsServer();
 
 async function editingSecondDate(scope) {
   const office = await officeWithEveningMass();

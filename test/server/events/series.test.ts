@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { given, officeWithEveningMass } from './parish-office';
+import { startEventsServer } from './parish-office';
+
+const { given, officeWithEveningMass } = await startEventsServer();
 
 const third = '2027-01-20T18:00';
 const atSevenOn = (date) => ({ start: `${date}T19:00`, end: `${date}T20:00` });

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { given, officeWithEveningMass, parishOffice } from './parish-office';
+import { startEventsServer } from './parish-office';
+
+const { given, officeWithEveningMass, parishOffice } = await startEventsServer();
 
 const holyThursday = '2027-03-25';
 const goodFriday = '2027-03-26';

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { given, officeWithEveningMass } from './parish-office';
+import { startEventsServer } from './parish-office';
+
+const { given, officeWithEveningMass } = await startEventsServer();
 
 test('cancelling a day takes what was moved onto it, and spares what was moved off it', async () => {
   const { api, parish, event, calendar } = await officeWithEveningMass();

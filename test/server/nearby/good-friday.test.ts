@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { given, nearby } from './springfield';
+import { startNearbyServer } from './springfield';
+
+const { given, nearby } = await startNearbyServer();
 
 const passion = {
   title: 'Celebration of the Lord’s Passion',

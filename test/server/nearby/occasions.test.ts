@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { given, givenMasses, nearby, startsNearby } from './springfield';
+import { startNearbyServer } from './springfield';
+
+const { given, givenMasses, nearby, startsNearby } = await startNearbyServer();
 
 test('this Sunday takes in Saturday’s Masses from four o’clock', async () => {
   await givenMasses(await given.parish(), [

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { given, givenMasses, guest, nearby, springfield } from './springfield';
+import { springfield, startNearbyServer } from './springfield';
+
+const { given, givenMasses, guest, nearby } = await startNearbyServer();
 
 async function givenTwins() {
   return [

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { given, givenMasses, nearby } from './springfield';
+import { startNearbyServer } from './springfield';
+
+const { given, givenMasses, nearby } = await startNearbyServer();
 
 const holyDayMorning = { after: '2027-12-08T12:00:00Z', days: 1 };
 

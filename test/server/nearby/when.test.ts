@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { given, givenMasses, guest, nearby, springfield, startsNearby } from './springfield';
+import { springfield, startNearbyServer } from './springfield';
+
+const { given, givenMasses, guest, nearby, startsNearby } = await startNearbyServer();
 
 test('Masses come soonest first, from now and for seven days', async () => {
   await givenMasses(await given.parish(), [

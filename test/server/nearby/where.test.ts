@@ -1,7 +1,9 @@
 import { Church } from '@parish/contract';
 import { expect, test } from 'vitest';
 import { storedText } from '../accounts/stored-text';
-import { given, guest, nearby, server, springfield } from './springfield';
+import { springfield, startNearbyServer } from './springfield';
+
+const { given, guest, nearby, server } = await startNearbyServer();
 
 const fiftyKmNorth = { lat: 40.22, lng: springfield.lng };
 

@@ -2,7 +2,9 @@
 import { setClosed } from '@parish/server/features/directory/import/entries';
 import ICAL from 'ical.js';
 import { beforeEach, expect, test } from 'vitest';
-import { given, officeWithEveningMass, parishOffice, server } from '../events/parish-office';
+import { startEventsServer } from '../events/parish-office';
+
+const { given, officeWithEveningMass, parishOffice, server } = await startEventsServer();
 
 const aMinuteLater = '2027-01-07T13:01:00Z';
 

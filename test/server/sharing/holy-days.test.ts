@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { given, server } from '../events/parish-office';
+import { startEventsServer } from '../events/parish-office';
+
+const { given, server } = await startEventsServer();
 
 const warning = 'These are the usual weekly Mass times';
 

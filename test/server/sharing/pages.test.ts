@@ -1,6 +1,8 @@
 import { setClosed } from '@parish/server/features/directory/import/entries';
 import { expect, test } from 'vitest';
-import { given, officeWithEveningMass, parishOffice, server } from '../events/parish-office';
+import { startEventsServer } from '../events/parish-office';
+
+const { given, officeWithEveningMass, parishOffice, server } = await startEventsServer();
 
 const markup = '"><script>x</script>';
 const asText = '&quot;&gt;&lt;script&gt;x&lt;/script&gt;';
