@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { loadEditable, saveEdit } from '@parish/client';
-import { formOfEvent } from '@parish/contract';
+import { formOfEvent, loadEditable, saveEdit } from '@parish/editing';
 import { expect, test } from 'vitest';
 import { eveningMass, startEventsServer } from './parish-office';
 
