@@ -1,10 +1,11 @@
 // The entry of the thread that reads one workbook. Node runs it as it is, so it imports only packages.
 import { parentPort } from 'node:worker_threads';
-import { strFromU8, unzipSync } from 'fflate';
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import readXlsxFile, { type Row } from 'read-excel-file/universal';
 
 export interface WorkbookTask {
-  bytes: Uint8Array;
+  /** The unpacked workbook, by path. */
+  parts: Map<string, Uint8Array>;
   maxFilledRows: number;
 }
 
@@ -26,11 +27,19 @@ async function readSheets(task: WorkbookTask): Promise<WorkbookAnswer> {
   try {
     if (isTooLarge(task)) return 'too large';
 
-    const sheets = await readXlsxFile(task.bytes);
+    const sheets = await readXlsxFile(await repack(task.parts));
     return sheets.map(({ sheet, data }) => ({ name: sheet, records: data.map(toRecord) }));
   } catch {
     return 'unreadable';
   }
+}
+
+/** The reader takes only a zip. In the uploaded one, it might find parts that we did not check. */
+async function repack(parts: WorkbookTask['parts']): Promise<Uint8Array> {
+  const zip = new ZipWriter(new Uint8ArrayWriter(), { level: 0 });
+
+  for (const [path, part] of parts) await zip.add(path, new Uint8ArrayReader(part));
+  return zip.close();
 }
 
 function toRecord(row: Row): string[] {
@@ -45,12 +54,13 @@ function dateOrTimeOf(cell: Date): string {
 }
 
 /** The reader fills in every blank up to the furthest cell, so one stray cell could fill memory. */
-function isTooLarge({ bytes, maxFilledRows }: WorkbookTask): boolean {
-  const parts = unzipSync(bytes, { filter: ({ name }) => name.endsWith('.xml') });
+function isTooLarge({ parts, maxFilledRows }: WorkbookTask): boolean {
   let cells = 0;
 
-  for (const part of Object.values(parts)) {
-    const { lastRow, filledRows, filledColumns } = measureSheet(strFromU8(part));
+  for (const [path, part] of parts) {
+    if (!path.endsWith('.xml')) continue;
+
+    const { lastRow, filledRows, filledColumns } = measureSheet(new TextDecoder().decode(part));
     cells += lastRow + filledRows * filledColumns;
 
     if (lastRow > maxSheetRows || filledRows > maxFilledRows || cells > maxCells) return true;

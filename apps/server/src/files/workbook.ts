@@ -3,8 +3,8 @@ import { Worker } from 'node:worker_threads';
 import { limits } from '@parish/contract';
 import pLimit from 'p-limit';
 import { Refusal } from '../refusal';
-import { checkUnpackedSize } from './unpacked-size';
 import type { Sheet, WorkbookAnswer, WorkbookTask } from './workbook-thread';
+import { openZip, unpack } from './zip';
 
 // A workbook is read whole, in several times its size of memory, so workbooks take turns.
 const maxUnpackedMegabytes = 40;
@@ -27,9 +27,11 @@ export function isOldOrLockedWorkbook(bytes: Uint8Array): boolean {
 
 /** Each sheet of an .xlsx file, as rows of text. A date is written like 2027-03-14. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  await checkUnpackedSize(bytes, maxUnpackedMegabytes);
+  const files = await openZip(bytes, maxUnpackedMegabytes);
 
-  const answer = await inTurn(() => readInThread({ bytes, maxFilledRows }));
+  const answer = await inTurn(async () =>
+    readInThread({ parts: await unpack(files), maxFilledRows }),
+  );
   if (answer === 'too large') {
     throw new Refusal('too_large', 'The workbook is too large. Copy the list into a new one.');
   }

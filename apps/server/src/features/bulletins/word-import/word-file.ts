@@ -1,9 +1,8 @@
 import { posix } from 'node:path';
 import { wordLimits } from '@parish/contract/office';
 import { parseXml, type XmlElement } from '@rgrove/parse-xml';
-import { unzipSync } from 'fflate';
 import { decodeText } from '../../../files/decode-text';
-import { checkUnpackedSize } from '../../../files/unpacked-size';
+import { openZip, unpack } from '../../../files/zip';
 import { Refusal } from '../../../refusal';
 import { childrenOf } from './xml';
 
@@ -28,10 +27,13 @@ export async function openWordFile(bytes: Buffer): Promise<WordFile> {
   const complaint = complaintAbout(bytes);
   if (complaint) throw new Refusal('bad_input', complaint);
 
-  await checkUnpackedSize(bytes, wordLimits.unpackedMegabytes);
-  if (markupBytesIn(bytes) > wordLimits.markupMegabytes * 1024 * 1024) throw tooLong();
+  const parts = await openZip(bytes, wordLimits.unpackedMegabytes);
+  const markupBytes = parts
+    .filter(({ filename }) => isMarkup(filename))
+    .reduce((total, part) => total + part.uncompressedSize, 0);
+  if (markupBytes > wordLimits.markupMegabytes * 1024 * 1024) throw tooLong();
 
-  const file = new Map(Object.entries(unzipSync(bytes)));
+  const file = await unpack(parts);
   if (tagsIn(file) > wordLimits.markupTags) throw tooLong();
 
   return file;
@@ -45,19 +47,6 @@ function tagsIn(file: WordFile): number {
   for (const [path, part] of file) {
     if (isMarkup(path)) total += part.filter((byte) => byte === tagStart).length;
   }
-  return total;
-}
-
-/** Adds up the sizes in the zip's index, and unpacks nothing. */
-function markupBytesIn(zip: Buffer): number {
-  let total = 0;
-
-  unzipSync(zip, {
-    filter: ({ name, originalSize }) => {
-      if (isMarkup(name)) total += originalSize;
-      return false;
-    },
-  });
   return total;
 }
 

@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
-import { unzipSync } from 'fflate';
-import ky from 'ky';
+import axios from 'axios';
+import axiosRetry, { exponentialDelay } from 'axios-retry';
+import { openZip, unpack } from '../../../files/zip';
 import { checkHeader } from '../images/encode';
 import { listInManifest } from './list-in-manifest';
 import { shelves, type StarterPicture } from './shelves';
@@ -16,9 +17,15 @@ export interface Download {
 }
 
 const bibleArchives = { en: 'eng-web-c_usfm.zip', es: 'spabll_usfm.zip' };
+const maxBibleMegabytes = 200;
 
 // Commons makes thumbnails only in a few widths, of which this is one.
 const pictureWidth = 1280;
+
+const client = axios.create({ responseType: 'arraybuffer', timeout: 120_000 });
+
+// A retry waits at least as long as a 429's Retry-After asks.
+axiosRetry(client, { retries: 2, retryDelay: exponentialDelay, shouldResetTimeout: true });
 
 /** Fetches what the folder lacks, one request at a time. Resolves to the paths that it still lacks. */
 export async function downloadContent(download: Download): Promise<string[]> {
@@ -76,11 +83,12 @@ async function fillIfMissing(
 
 async function saveBible(download: Download, archive: string, folder: string) {
   const zip = await fetchBytes(download, `${download.ebibleUrl}/Scriptures/${archive}`);
-  const books = unzipSync(zip, { filter: ({ name }) => name.endsWith('.usfm') });
-  if (Object.keys(books).length === 0) throw new Error(`${archive} has no USFM file`);
+  const files = await openZip(zip, maxBibleMegabytes);
+  const books = await unpack(files.filter(({ filename }) => filename.endsWith('.usfm')));
+  if (books.size === 0) throw new Error(`${archive} has no USFM file`);
 
   await mkdir(folder, { recursive: true });
-  for (const [name, usfm] of Object.entries(books)) {
+  for (const [name, usfm] of books) {
     await writeFile(join(folder, basename(name)), usfm);
   }
 }
@@ -95,9 +103,8 @@ async function savePicture(download: Download, { commonsFile }: StarterPicture, 
   await writeFile(path, bytes);
 }
 
-// ky waits as long as a 429's Retry-After asks.
 async function fetchBytes({ userAgent }: Download, url: string): Promise<Uint8Array> {
-  const response = ky(url, { headers: { 'user-agent': userAgent }, timeout: 120_000 });
+  const { data } = await client.get<Uint8Array>(url, { headers: { 'user-agent': userAgent } });
 
-  return new Uint8Array(await response.arrayBuffer());
+  return data;
 }

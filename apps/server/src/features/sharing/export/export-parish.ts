@@ -1,5 +1,5 @@
-import { makeZip } from 'client-zip';
 import type { Context } from '../../../context';
+import { streamZip } from '../../../files/zip';
 import { getBulletin } from '../../bulletins/editions/read-bulletins';
 import { masterKey } from '../../library/images/store-image';
 import { recordActivity } from '../../parishes/activity/record-activity';
@@ -13,7 +13,7 @@ const missingPicturesNote =
 export async function exportParish(context: Context, parishId: string) {
   await recordActivity(context, { parishId, action: 'exported the parish’s content and contacts' });
 
-  return makeZip(reportingFaults(context, filesOf(context, parishId)));
+  return streamZip(reportingFaults(context, filesOf(context, parishId)));
 }
 
 /** Once a reply has begun, a fault can only break it off, and no error handler hears of it. */
