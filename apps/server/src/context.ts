@@ -16,8 +16,6 @@ export interface Context extends Senders {
   feedFetcher: FeedFetcher;
   clock: Clock;
   log: Log;
-  /** Who asked for the change in hand, for the activity log. A route sets it with `authored`. */
-  authorId?: string;
   /** Logs a fault of ours, and tells Sentry where that is set up. */
   reportError: (error: unknown, route?: string) => void;
   /** Lets go of every connection. The entry point calls it last. */

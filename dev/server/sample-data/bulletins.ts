@@ -3,11 +3,12 @@ import { calendarDay } from '@parish/liturgy/calendar';
 import { addDays, daysBetween, sundayOnOrBefore } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '@parish/server/context';
-import { listArt } from '@parish/server/features/library/art/library';
 import { createBulletin } from '@parish/server/features/bulletins/editions/edit-bulletins';
 import { publishBulletin } from '@parish/server/features/bulletins/editions/publish-bulletin';
-import { listOccurrences } from '@parish/server/features/schedule/events/list-occurrences';
+import { listArt } from '@parish/server/features/library/art/library';
 import { getParish } from '@parish/server/features/parishes/details/get-parish';
+import { listOccurrences } from '@parish/server/features/schedule/events/list-occurrences';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 import { rotated, sampleBlocks } from './bulletin-blocks';
 
 // The other parishes have none, which shows the empty state.
@@ -64,13 +65,13 @@ async function addEdition(
   const occurrences = await listOccurrences(context, week);
   const artwork = inside ?? cover;
 
-  const { id } = await createBulletin(context, parish.id, {
+  const { id } = await createBulletin(context, noAuthor, parish.id, {
     title: day.celebrations[0].title,
     editionDate: sunday,
     coverArtId: cover.id,
     blocks: sampleBlocks({ parish, language, season: day.season, occurrences, artwork, turn }),
   });
-  await publishBulletin({ ...context, pushSender: undefined }, id);
+  await publishBulletin({ ...context, pushSender: undefined }, noAuthor, id);
 }
 
 /** Art whose subject is the day's feast, then the rest of its season's. */

@@ -3,10 +3,11 @@ import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '@parish/server/context';
 import { inTransaction } from '@parish/server/db/in-transaction';
 import { addChurch } from '@parish/server/features/parishes/churches/churches';
+import { addParish } from '@parish/server/features/parishes/details/add-parish';
 import { addEvent } from '@parish/server/features/schedule/events/add-event';
 import { saveChange } from '@parish/server/features/schedule/events/change-occurrence';
 import { startsWithin } from '@parish/server/features/schedule/events/recurrence';
-import { addParish } from '@parish/server/features/parishes/details/add-parish';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 import { addSampleBulletins } from './bulletins';
 import { addSampleDevotionals } from './devotionals';
 import { easternParishes } from './east';
@@ -76,7 +77,7 @@ async function addSampleParish(
   await addSampleEvents(context, parish.id, null, events);
 
   for (const { events: heldThere, ...church } of otherChurches) {
-    const { id } = await addChurch(context, parish.id, church);
+    const { id } = await addChurch(context, noAuthor, parish.id, church);
     await addSampleEvents(context, parish.id, id, heldThere);
   }
 
@@ -90,7 +91,7 @@ async function addSampleEvents(
   events: SampleEvent[],
 ) {
   for (const { sometimesCancelled, ...event } of events) {
-    const { id } = await addEvent(context, parishId, { ...event, churchId });
+    const { id } = await addEvent(context, noAuthor, parishId, { ...event, churchId });
     if (sometimesCancelled) await cancelEveryFourth(context, id, event);
   }
 }

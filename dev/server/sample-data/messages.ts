@@ -34,7 +34,7 @@ export async function addSampleMessages(context: Context): Promise<void> {
   const sender = await db
     .selectFrom('grants')
     .innerJoin('groups', 'groups.parishId', 'grants.parishId')
-    .select(['grants.parishId', 'grants.userId as sentBy', 'groups.id as choirId'])
+    .select(['grants.parishId', 'grants.userId', 'groups.id as choirId'])
     .where('appointedEmail', '=', sampleAccounts.staff)
     .where('groups.name', '=', 'Choir')
     .where('groups.archived', '=', false)
@@ -47,7 +47,8 @@ export async function addSampleMessages(context: Context): Promise<void> {
   for (const { hoursAgo, isForChoir, ...words } of messages) {
     const sentAt = new Date(context.clock.now().getTime() - hoursAgo * 3_600_000);
     const message = { id: randomUUID(), groupId: isForChoir ? sender.choirId : null, ...words };
+    const inThePast = { ...context, ...noSenders, clock: { now: () => sentAt } };
 
-    await sendMessage({ ...context, ...noSenders, clock: { now: () => sentAt } }, sender, message);
+    await sendMessage(inThePast, sender, sender.parishId, message);
   }
 }

@@ -7,6 +7,7 @@ import { createGroup } from '@parish/server/features/people/groups/groups';
 import { setMembership } from '@parish/server/features/people/groups/memberships';
 import { saveGrant } from '@parish/server/features/people/staff/grants';
 import { addPublisher } from '@parish/server/features/people/staff/publishers';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 import { addSampleQueues } from './queues';
 
 export const sampleAccounts = {
@@ -60,7 +61,7 @@ export async function addSamplePeople(context: Context): Promise<void> {
 
   for (const parish of await db.selectFrom('parishes').select('id').execute()) {
     for (const group of groups) {
-      const { id } = await createGroup(context, parish.id, group);
+      const { id } = await createGroup(context, noAuthor, parish.id, group);
       if (parish.id === stMary.id && group === choir) {
         await setMembership(context, memberId, id, {});
       }
@@ -72,7 +73,7 @@ export async function addSamplePeople(context: Context): Promise<void> {
 async function addAdmin(context: Context, email: string, parishId: string) {
   const userId = await addParishioner(context, email, 'Martin Okafor', parishId);
 
-  await saveGrant(context, { parishId, userId, role: 'admin', appointedEmail: email });
+  await saveGrant(context, noAuthor, { parishId, userId, role: 'admin', appointedEmail: email });
   await answerChecklist(context, parishId, 'putAway');
 }
 

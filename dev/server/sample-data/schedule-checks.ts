@@ -1,6 +1,7 @@
 import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '@parish/server/context';
 import { addEvent } from '@parish/server/features/schedule/events/add-event';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 
 /** Every parish has lately confirmed its times but the sample staff's, which has two things to check. */
 export async function addSampleChecks(context: Context): Promise<void> {
@@ -25,7 +26,7 @@ export async function addSampleChecks(context: Context): Promise<void> {
 function addEndingSeries(context: Context, parishId: string, today: string) {
   const firstDate = addDays(today, -25);
 
-  return addEvent(context, parishId, {
+  return addEvent(context, noAuthor, parishId, {
     title: 'Rosary for Peace',
     category: 'event',
     start: `${firstDate}T18:30`,

@@ -1,4 +1,5 @@
 import { publishBulletin } from '@parish/server/features/bulletins/editions/publish-bulletin';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 import { expect, test } from 'vitest';
 import { startMessagingServer } from '../messages/messaging-server';
 
@@ -176,7 +177,9 @@ test('an edition whose push cannot be queued stays a draft', async () => {
   const { api, draft } = await givenDraftAndMember();
   const jobs = { insert: () => Promise.reject(new Error('No queue')) };
 
-  await expect(publishBulletin({ ...context, jobs }, draft.id)).rejects.toThrow('No queue');
+  await expect(publishBulletin({ ...context, jobs }, noAuthor, draft.id)).rejects.toThrow(
+    'No queue',
+  );
 
   expect(await api.getBulletin(draft.id)).toMatchObject({ status: 'draft', announced: false });
 });

@@ -79,7 +79,7 @@ test('an appointment that is rolled back invites nobody', async () => {
   const editor = newEditor();
   const db = await context.db.startTransaction().execute();
 
-  await appointStaff({ ...context, db }, { isPublisher: true }, parish.id, editor);
+  await appointStaff({ ...context, db }, { userId: null, isPublisher: true }, parish.id, editor);
   await db.rollback().execute();
 
   expect(await mailsTo(editor)).toEqual([]);

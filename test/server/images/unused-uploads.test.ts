@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { inTransaction } from '@parish/server/db/in-transaction';
 import { createBulletin } from '@parish/server/features/bulletins/editions/edit-bulletins';
 import { clearExpired } from '@parish/server/features/operations/housekeeping/clear-expired';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 
@@ -130,7 +131,7 @@ test('an old upload stays when an edition that shows it is just being saved', as
   passDays(401);
 
   await inTransaction(context, async (transaction) => {
-    await createBulletin(transaction, parish.id, edition);
+    await createBulletin(transaction, noAuthor, parish.id, edition);
     await clearExpired(context);
   });
 

@@ -1,6 +1,7 @@
 import { ParishEdit } from '@parish/contract/office';
 import { changeParish } from '@parish/server/features/parishes/details/change-parish';
 import { editParish } from '@parish/server/features/parishes/details/edit-parish';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { csv, xlsx } from '../../support/spreadsheets';
@@ -229,7 +230,7 @@ test('an import does not write over an edit that is saved while it runs', async 
   const [parish] = await allParishes();
   const db = await context.db.startTransaction().execute();
   const edit = { ...parish, name: 'Santa Ana', version: 1 };
-  await editParish({ ...context, db }, parish.id, ParishEdit.parse(edit));
+  await editParish({ ...context, db }, noAuthor, parish.id, ParishEdit.parse(edit));
 
   const importing = send(',St. Ann,1 Elm St,Waco,TX,76701,,').catch((error) => error);
   await expect.poll(isWaitingForLock, { timeout: 10_000 }).toBe(true);

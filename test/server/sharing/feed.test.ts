@@ -1,5 +1,6 @@
 // The feed is written with ical-generator, and read here with ical.js, which shares no code with it.
 import { setClosed } from '@parish/server/features/directory/import/entries';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 import ICAL from 'ical.js';
 import { beforeEach, expect, test } from 'vitest';
 import { startEventsServer } from '../events/parish-office';
@@ -112,7 +113,7 @@ test('a feed with no event still has a component, as RFC 5545 requires', async (
 
 test('the feed of a closed parish is empty', async () => {
   const { parish } = await officeWithEveningMass();
-  await setClosed(server.context, parish.id, true);
+  await setClosed(server.context, noAuthor, parish.id, true);
 
   expect(await eventsOf(parish)).toEqual([]);
 });

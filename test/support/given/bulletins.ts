@@ -1,14 +1,15 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Edition } from '@parish/contract';
 import type { Context } from '@parish/server/context';
+import { createBulletin } from '@parish/server/features/bulletins/editions/edit-bulletins';
+import { publishBulletin } from '@parish/server/features/bulletins/editions/publish-bulletin';
 import {
   changeLibrary,
   saveArtwork,
   type NewArtwork,
 } from '@parish/server/features/library/art/library';
-import { createBulletin } from '@parish/server/features/bulletins/editions/edit-bulletins';
-import { publishBulletin } from '@parish/server/features/bulletins/editions/publish-bulletin';
 import { storeImage } from '@parish/server/features/library/images/store-image';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 import sharp from 'sharp';
 
 export function bulletinBuilders(context: Context) {
@@ -41,7 +42,7 @@ export function bulletinBuilders(context: Context) {
 
   /** Complete, unless the fields say otherwise. */
   async function draftBulletin(parish: { id: string }, fields: Partial<Edition> = {}) {
-    return createBulletin(context, parish.id, {
+    return createBulletin(context, noAuthor, parish.id, {
       title: 'Parish News',
       editionDate: '2027-01-10',
       coverArtId: 'coverArtId' in fields ? null : (await artwork()).id,
@@ -61,7 +62,7 @@ export function bulletinBuilders(context: Context) {
     /** Really published, so that those who are members by now get its push. */
     bulletin: async (parish: { id: string }, fields: Partial<Edition> = {}) => {
       const { id } = await draftBulletin(parish, fields);
-      return publishBulletin(context, id);
+      return publishBulletin(context, noAuthor, id);
     },
   };
 }

@@ -3,6 +3,7 @@ import type { Context } from '@parish/server/context';
 import { addChurch } from '@parish/server/features/parishes/churches/churches';
 import { addEvent } from '@parish/server/features/schedule/events/add-event';
 import { changeOccurrence } from '@parish/server/features/schedule/events/change-occurrence';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 
 export function eventBuilders(context: Context) {
   return {
@@ -10,7 +11,7 @@ export function eventBuilders(context: Context) {
     event: (parish: { id: string }, fields: Partial<NewEvent> = {}) => {
       const start = fields.start ?? '2027-01-10T09:00';
 
-      return addEvent(context, parish.id, {
+      return addEvent(context, noAuthor, parish.id, {
         title: 'Mass',
         category: 'mass',
         start,
@@ -20,7 +21,7 @@ export function eventBuilders(context: Context) {
     },
 
     church: (parish: { id: string }, fields: Partial<ChurchDetails> = {}) =>
-      addChurch(context, parish.id, {
+      addChurch(context, noAuthor, parish.id, {
         name: 'St. Isidore',
         street: '4 Furrow Road',
         city: 'Chatham',
@@ -41,10 +42,13 @@ export function eventBuilders(context: Context) {
     },
 
     cancelledOccurrence: (event: { id: string }, originalStart: string) =>
-      changeOccurrence(context, event.id, originalStart, { cancelled: true }),
+      changeOccurrence(context, noAuthor, event.id, originalStart, { cancelled: true }),
 
     movedOccurrence: (event: { id: string }, originalStart: string, start: string) =>
-      changeOccurrence(context, event.id, originalStart, { start, end: anHourAfter(start) }),
+      changeOccurrence(context, noAuthor, event.id, originalStart, {
+        start,
+        end: anHourAfter(start),
+      }),
   };
 }
 

@@ -12,11 +12,12 @@ export function messageBuilders(context: Context) {
       parish: { id: string },
       { sentBy = null, ...fields }: Partial<NewMessage> & { sentBy?: string | null } = {},
     ) =>
-      sendMessage(
-        context,
-        { parishId: parish.id, sentBy },
-        { id: randomUUID(), title: 'Snow day', body: 'The office is closed today.', ...fields },
-      ),
+      sendMessage(context, { userId: sentBy }, parish.id, {
+        id: randomUUID(),
+        title: 'Snow day',
+        body: 'The office is closed today.',
+        ...fields,
+      }),
 
     /** Many members at once, whom only email reaches. Resolves to their addresses. */
     crowd: async (parish: { id: string }, size: number) => {

@@ -19,7 +19,7 @@ const missing = await downloadContent({
 });
 
 if (missing.length === 0) {
-  console.log(`${values.folder} is complete. docs/content.md says how it is loaded.`);
+  console.log(`${values.folder} is complete. docs/publisher/content.md says how it is loaded.`);
 } else {
   console.error(`${missing.length} could not be fetched. Run this again to try only those.`);
   process.exitCode = 1;

@@ -63,11 +63,6 @@ export function callerOf({ caller, routeOptions }: FastifyRequest): Caller {
   return caller;
 }
 
-/** The context for a change that the activity log puts down to the caller. */
-export function authored(context: Context, request: FastifyRequest): Context {
-  return { ...context, authorId: callerOf(request).userId };
-}
-
 /** For a route that anyone may call but whose reply depends on who does, and so is private. */
 export function optionalCallerOf(
   context: Context,

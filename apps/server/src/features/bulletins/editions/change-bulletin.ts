@@ -4,7 +4,7 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import type { Bulletins } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { getBulletin } from './read-bulletins';
 
 /** Runs a change in a transaction. One bulletin's changes take turns, and each sees the last. */
@@ -43,8 +43,9 @@ export async function writeNextVersion(
 
 export function recordBulletinActivity(
   context: Context,
+  author: Author,
   { parishId, title }: Pick<Bulletin, 'parishId' | 'title'>,
   action: string,
 ): Promise<void> {
-  return recordActivity(context, { parishId, action, subject: title });
+  return recordActivity(context, author, { parishId, action, subject: title });
 }

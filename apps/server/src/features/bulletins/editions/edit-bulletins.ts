@@ -3,6 +3,7 @@ import { BulletinEdit, type Bulletin, type Edition } from '@parish/contract';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
+import type { Author } from '../../parishes/activity/record-activity';
 import {
   changeBulletin,
   checkVersion,
@@ -17,6 +18,7 @@ const WrittenParts = BulletinEdit.omit({ version: true });
 
 export async function createBulletin(
   context: Context,
+  author: Author,
   parishId: string,
   { id = randomUUID(), ...edition }: Edition & { id?: string },
 ): Promise<Bulletin> {
@@ -38,11 +40,12 @@ export async function createBulletin(
   if (bulletin.parishId !== parishId) throw new Refusal('conflict', 'id is already in use');
 
   // The sender missed our first reply, and may have written more since.
-  return saveBulletin(context, id, { ...edition, version: 1 });
+  return saveBulletin(context, author, id, { ...edition, version: 1 });
 }
 
 export function saveBulletin(
   context: Context,
+  author: Author,
   id: string,
   { version, ...edition }: Edition & { version: number },
 ): Promise<Bulletin> {
@@ -53,7 +56,7 @@ export function saveBulletin(
     checkVersion(bulletin, version);
     if (bulletin.status === 'published') {
       checkComplete(edition);
-      await recordBulletinActivity(transaction, bulletin, 'corrected the bulletin');
+      await recordBulletinActivity(transaction, author, bulletin, 'corrected the bulletin');
     }
 
     const columns = await checkedColumns(transaction.db, bulletin.parishId, edition);
@@ -63,7 +66,7 @@ export function saveBulletin(
   });
 }
 
-export function deleteDraft(context: Context, id: string): Promise<void> {
+export function deleteDraft(context: Context, author: Author, id: string): Promise<void> {
   return changeBulletin(context, id, async (transaction, bulletin) => {
     if (bulletin.status === 'published') {
       throw new Refusal('bulletin_published', 'Withdraw this bulletin before deleting it');
@@ -71,7 +74,7 @@ export function deleteDraft(context: Context, id: string): Promise<void> {
 
     await transaction.db.deleteFrom('bulletins').where('id', '=', id).execute();
     await noteRemovedUploads(transaction, bulletin, []);
-    await recordBulletinActivity(transaction, bulletin, 'deleted the draft bulletin');
+    await recordBulletinActivity(transaction, author, bulletin, 'deleted the draft bulletin');
   });
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Bulletin } from '@parish/contract';
 import type { Context } from '../../../context';
 import { queueDeliveries } from '../../messaging/delivery/queue-deliveries';
+import type { Author } from '../../parishes/activity/record-activity';
 import {
   changeBulletin,
   checkVersion,
@@ -11,7 +12,12 @@ import {
 import { checkComplete } from './check-edition';
 
 /** The edition goes public and its push is queued together, or not at all. */
-export function publishBulletin(context: Context, id: string, version?: number): Promise<Bulletin> {
+export function publishBulletin(
+  context: Context,
+  author: Author,
+  id: string,
+  version?: number,
+): Promise<Bulletin> {
   return changeBulletin(context, id, async (transaction, bulletin) => {
     if (bulletin.status === 'published') return bulletin;
 
@@ -19,18 +25,18 @@ export function publishBulletin(context: Context, id: string, version?: number):
     checkComplete(bulletin);
 
     if (!bulletin.announced) await announce(transaction, bulletin);
-    await recordBulletinActivity(transaction, bulletin, 'published the bulletin');
+    await recordBulletinActivity(transaction, author, bulletin, 'published the bulletin');
 
     const publishedAt = context.clock.now();
     return writeNextVersion(transaction, bulletin, { publishedAt, announced: true });
   });
 }
 
-export function withdrawBulletin(context: Context, id: string): Promise<Bulletin> {
+export function withdrawBulletin(context: Context, author: Author, id: string): Promise<Bulletin> {
   return changeBulletin(context, id, async (transaction, bulletin) => {
     if (bulletin.status === 'draft') return bulletin;
 
-    await recordBulletinActivity(transaction, bulletin, 'withdrew the bulletin');
+    await recordBulletinActivity(transaction, author, bulletin, 'withdrew the bulletin');
     return writeNextVersion(transaction, bulletin, { publishedAt: null });
   });
 }

@@ -9,7 +9,7 @@ import {
   Publishing,
 } from '@parish/contract';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { createBulletin, deleteDraft, saveBulletin } from './edit-bulletins';
 import { publishBulletin, withdrawBulletin } from './publish-bulletin';
@@ -41,7 +41,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
         response: { 200: BulletinReply },
       },
     },
-    ({ params, body }) => createBulletin(context, params.id, body),
+    (request) => createBulletin(context, callerOf(request), request.params.id, request.body),
   );
 
   api.put(
@@ -55,7 +55,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
         response: { 200: BulletinReply },
       },
     },
-    (request) => saveBulletin(authored(context, request), request.params.id, request.body),
+    (request) => saveBulletin(context, callerOf(request), request.params.id, request.body),
   );
 
   api.post(
@@ -70,7 +70,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
       },
     },
     (request) =>
-      publishBulletin(authored(context, request), request.params.id, request.body?.version),
+      publishBulletin(context, callerOf(request), request.params.id, request.body?.version),
   );
 
   api.post(
@@ -83,7 +83,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
         response: { 200: BulletinReply },
       },
     },
-    (request) => withdrawBulletin(authored(context, request), request.params.id),
+    (request) => withdrawBulletin(context, callerOf(request), request.params.id),
   );
 
   api.delete(
@@ -93,7 +93,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
       schema: { summary: 'Delete a draft', params: IdParams, response: { 200: Done } },
     },
     async (request) => {
-      await deleteDraft(authored(context, request), request.params.id);
+      await deleteDraft(context, callerOf(request), request.params.id);
       return {};
     },
   );

@@ -10,6 +10,7 @@ import {
   recordImage,
   type PreparedImage,
 } from '../../library/images/store-image';
+import type { Author } from '../../parishes/activity/record-activity';
 import { getParish } from '../../parishes/details/get-parish';
 import { createBulletin } from '../editions/edit-bulletins';
 import { placePictures, type AddressOf } from './place-pictures';
@@ -23,7 +24,13 @@ export async function previewWord(context: Context, parishId: string, bytes: Buf
   return { ...report, bulletinId: null };
 }
 
-export async function importWord(context: Context, parishId: string, bytes: Buffer, id?: string) {
+export async function importWord(
+  context: Context,
+  author: Author,
+  parishId: string,
+  bytes: Buffer,
+  id?: string,
+) {
   const parish = await getParish(context, parishId);
 
   // Reading can take long, so it is done before the transaction takes a connection.
@@ -39,7 +46,7 @@ export async function importWord(context: Context, parishId: string, bytes: Buff
 
   return inTransaction(context, async (transaction) => {
     for (const image of images.values()) await recordImage(transaction, image);
-    const draft = await createBulletin(transaction, parishId, edition);
+    const draft = await createBulletin(transaction, author, parishId, edition);
 
     // The files go last, since no rollback takes them back.
     for (const image of images.values()) {

@@ -1,7 +1,7 @@
 import { IdParams } from '@parish/contract';
 import { WordImportQuery, WordImportReport, wordLimits } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { fileOf, withFileBodies } from '../../../http/file-body';
 import { importWord, previewWord } from './import-word';
@@ -25,7 +25,7 @@ export function wordImportRoutes(api: Api, context: Context): void {
         const { params, query } = request;
         if (query.dryRun) return previewWord(context, params.id, fileOf(request));
 
-        return importWord(authored(context, request), params.id, fileOf(request), query.id);
+        return importWord(context, callerOf(request), params.id, fileOf(request), query.id);
       },
     );
   });

@@ -3,6 +3,7 @@ import { nameWithCity } from '@parish/presentation';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import type { Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { queueMail } from '../../people/single-mail/queue-mail';
@@ -15,6 +16,7 @@ const daysKeptOnceDecided = 90;
 /** A claim is decided once. Repeating the decision changes nothing and tells nobody. */
 export async function decideClaim(
   context: Context,
+  author: Author,
   id: string,
   status: 'approved' | 'declined',
 ): Promise<Claim> {
@@ -34,7 +36,7 @@ export async function decideClaim(
       .where('id', '=', id)
       .execute();
 
-    if (status === 'approved') await makeAdmin(transaction, parishId, claim.userId);
+    if (status === 'approved') await makeAdmin(transaction, author, parishId, claim.userId);
 
     await queueMail(transaction, claim.userId, {
       wording: wording[status](nameWithCity(await getParish(transaction, parishId))),
@@ -61,14 +63,14 @@ function findClaim({ db }: Context, id: string) {
     .executeTakeFirstOrThrow(() => new Refusal('not_found', 'No claim has this id'));
 }
 
-async function makeAdmin(transaction: Context, parishId: string, userId: string) {
+async function makeAdmin(transaction: Context, author: Author, parishId: string, userId: string) {
   const { email, phone } = await transaction.db
     .selectFrom('users')
     .select(['email', 'phone'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
 
-  await saveGrant(transaction, {
+  await saveGrant(transaction, author, {
     parishId,
     userId,
     role: 'admin',

@@ -1,7 +1,7 @@
 import { Claim, Claims, IdParams, NewClaim } from '@parish/contract';
 import { PageQuery, WaitingClaims } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored, callerOf } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { decideClaim } from './decide-claim';
 import { claimParish, listOwnClaims } from './own-claims';
@@ -54,7 +54,7 @@ export function claimRoutes(api: Api, context: Context): void {
         response: { 200: Claim },
       },
     },
-    (request) => decideClaim(authored(context, request), request.params.id, 'approved'),
+    (request) => decideClaim(context, callerOf(request), request.params.id, 'approved'),
   );
 
   api.post(
@@ -67,6 +67,6 @@ export function claimRoutes(api: Api, context: Context): void {
         response: { 200: Claim },
       },
     },
-    (request) => decideClaim(authored(context, request), request.params.id, 'declined'),
+    (request) => decideClaim(context, callerOf(request), request.params.id, 'declined'),
   );
 }

@@ -5,7 +5,7 @@ import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
 import { moveRows } from '../../../db/move-rows';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { directoryKeyOf } from '../../parishes/details/directory-key';
 import { currentParishIds } from '../../parishes/details/former-ids';
 import { getParish } from '../../parishes/details/get-parish';
@@ -20,6 +20,7 @@ import { movedTables } from './parish-tables';
 /** Gives the kept parish all that the duplicate has, its id included, and deletes the duplicate. */
 export function mergeParish(
   context: Context,
+  author: Author,
   duplicateId: string,
   keptId: string,
 ): Promise<Parish> {
@@ -34,7 +35,7 @@ export function mergeParish(
     }
 
     const pair = await lockPair(db, duplicateId, keptId);
-    if (pair) await merge(transaction, pair);
+    if (pair) await merge(transaction, author, pair);
 
     // A merge that is repeated after a lost reply finds no pair, and is no fault.
     const [mergedInto] = await currentParishIds(db, [duplicateId]);
@@ -45,7 +46,7 @@ export function mergeParish(
   });
 }
 
-async function merge(transaction: Context, pair: Pair) {
+async function merge(transaction: Context, author: Author, pair: Pair) {
   const { db } = transaction;
   const { duplicate, kept } = pair;
 
@@ -69,7 +70,7 @@ async function merge(transaction: Context, pair: Pair) {
     .execute();
   await db.deleteFrom('parishes').where('id', '=', duplicate.id).execute();
 
-  await recordActivity(transaction, {
+  await recordActivity(transaction, author, {
     parishId: kept.id,
     action: 'merged in the duplicate listing',
     subject: duplicate.name,

@@ -9,7 +9,7 @@ import {
   Twins,
 } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { setDistinct } from './distinct';
 import { findTwins } from './find-twins';
@@ -54,7 +54,7 @@ export function duplicateRoutes(api: Api, context: Context): void {
         response: { 200: Parish },
       },
     },
-    (request) => mergeParish(authored(context, request), request.params.id, request.body.keptId),
+    (request) => mergeParish(context, callerOf(request), request.params.id, request.body.keptId),
   );
 
   api.put(

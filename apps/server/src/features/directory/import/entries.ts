@@ -2,7 +2,7 @@ import type { DirectoryEntry } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { parishSummaryColumns } from '../../parishes/details/columns';
 
@@ -13,7 +13,12 @@ export function getEntry(context: Context, id: string): Promise<DirectoryEntry> 
 }
 
 /** Closing deletes nothing, so that reopening brings everything back. */
-export function setClosed(context: Context, id: string, closed: boolean): Promise<DirectoryEntry> {
+export function setClosed(
+  context: Context,
+  author: Author,
+  id: string,
+  closed: boolean,
+): Promise<DirectoryEntry> {
   return changeParish(context, id, async (transaction) => {
     const entry = await getEntry(transaction, id);
     if (entry.closed === closed) return entry;
@@ -25,7 +30,7 @@ export function setClosed(context: Context, id: string, closed: boolean): Promis
       .execute();
 
     const action = closed ? 'closed the parish' : 'reopened the parish';
-    await recordActivity(transaction, { parishId: id, action });
+    await recordActivity(transaction, author, { parishId: id, action });
 
     return { ...entry, closed };
   });

@@ -9,7 +9,7 @@ import {
   ZipParams,
 } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { fileOf, withFileBodies } from '../../../http/file-body';
 import { getEntry, setClosed } from './entries';
@@ -43,7 +43,7 @@ export function directoryRoutes(api: Api, context: Context): void {
         response: { 200: DirectoryEntry },
       },
     },
-    (request) => setClosed(authored(context, request), request.params.id, request.body.closed),
+    (request) => setClosed(context, callerOf(request), request.params.id, request.body.closed),
   );
 
   api.get(

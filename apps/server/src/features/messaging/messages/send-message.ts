@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { availableChannels } from '../channels/available-channels';
 import { selectAudience, type Audience } from '../delivery/audience';
 import { queueDeliveries } from '../delivery/queue-deliveries';
@@ -13,7 +13,8 @@ import { findSentMessage } from './sent-messages';
 /** The message, its inbox rows, its deliveries and their jobs commit together or not at all. */
 export async function sendMessage(
   context: Context,
-  { parishId, sentBy }: { parishId: string; sentBy: string | null },
+  author: Author,
+  parishId: string,
   { id, groupId = null, title, body }: NewMessage,
 ): Promise<SentMessage> {
   const earlier = await findSentMessage(context, parishId, id);
@@ -21,17 +22,29 @@ export async function sendMessage(
 
   await checkAudience(context, { parishId, groupId });
 
-  await inTransaction({ ...context, authorId: sentBy ?? undefined }, async (transaction) => {
+  await inTransaction(context, async (transaction) => {
     const message = await transaction.db
       .insertInto('messages')
-      .values({ id, parishId, groupId, title, body, sentBy, sentAt: context.clock.now() })
+      .values({
+        id,
+        parishId,
+        groupId,
+        title,
+        body,
+        sentBy: author.userId,
+        sentAt: context.clock.now(),
+      })
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returning(['id', 'number', 'parishId', 'groupId'])
       .executeTakeFirst();
     if (!message) return;
 
     await distribute(transaction, message);
-    await recordActivity(transaction, { parishId, action: 'sent the message', subject: title });
+    await recordActivity(transaction, author, {
+      parishId,
+      action: 'sent the message',
+      subject: title,
+    });
   });
 
   const sent = await findSentMessage(context, parishId, id);

@@ -42,10 +42,7 @@ export function sendingRoutes(api: Api, context: Context): void {
         response: { 200: SentMessage },
       },
     },
-    (request) => {
-      const sender = { parishId: request.params.id, sentBy: callerOf(request).userId };
-      return sendMessage(context, sender, request.body);
-    },
+    (request) => sendMessage(context, callerOf(request), request.params.id, request.body),
   );
 
   api.get(

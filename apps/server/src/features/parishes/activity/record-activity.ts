@@ -1,5 +1,10 @@
 import type { Context } from '../../../context';
 
+/** Who makes a change. Without a user, the activity log shows the parish's name. */
+export interface Author {
+  userId: string | null;
+}
+
 interface NewActivity {
   parishId: string;
   /** In the past tense, with its object: "published the bulletin". */
@@ -10,13 +15,14 @@ interface NewActivity {
   personId?: string;
 }
 
-/** Call it within the change's own transaction. Its route names the author with `authored`. */
+/** Call it within the change's own transaction. */
 export async function recordActivity(
-  { db, clock, authorId }: Context,
+  { db, clock }: Context,
+  author: Author,
   activity: NewActivity,
 ): Promise<void> {
   await db
     .insertInto('activity')
-    .values({ ...activity, authorId, at: clock.now() })
+    .values({ ...activity, authorId: author.userId, at: clock.now() })
     .execute();
 }

@@ -7,7 +7,7 @@ import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { searchColumnsOf } from '../../../text/search-words';
-import { recordActivity } from '../activity/record-activity';
+import { recordActivity, type Author } from '../activity/record-activity';
 import { changeParish } from '../details/change-parish';
 import { churchColumns, selectChurches } from '../details/select-churches';
 import { placeChurch, placeEditedChurch } from './place-church';
@@ -39,6 +39,7 @@ export async function checkChurch(db: Database, parishId: string, churchId?: str
 
 export function addChurch(
   context: Context,
+  author: Author,
   parishId: string,
   church: NewChurch,
 ): Promise<StaffChurch> {
@@ -51,7 +52,7 @@ export function addChurch(
       );
     }
 
-    await recordActivity(transaction, {
+    await recordActivity(transaction, author, {
       parishId,
       action: 'added the church',
       subject: church.name,
@@ -71,6 +72,7 @@ export function addChurch(
 
 export function editChurch(
   context: Context,
+  author: Author,
   id: string,
   { version, ...edit }: ChurchEdit,
 ): Promise<StaffChurch> {
@@ -90,7 +92,7 @@ export function editChurch(
       throw new Refusal('edited_meanwhile', 'Someone else has just changed this church');
     }
 
-    await recordActivity(transaction, {
+    await recordActivity(transaction, author, {
       parishId,
       action: 'changed the church',
       subject: church.name,
@@ -106,7 +108,7 @@ export function editChurch(
 }
 
 /** Its events must be moved first, or they would send people to the wrong address. */
-export function removeChurch(context: Context, id: string): Promise<void> {
+export function removeChurch(context: Context, author: Author, id: string): Promise<void> {
   return inTransaction(context, async (transaction) => {
     const { db } = transaction;
     const { parishId, name } = await db
@@ -129,7 +131,11 @@ export function removeChurch(context: Context, id: string): Promise<void> {
     }
 
     await db.deleteFrom('churches').where('id', '=', id).execute();
-    await recordActivity(transaction, { parishId, action: 'removed the church', subject: name });
+    await recordActivity(transaction, author, {
+      parishId,
+      action: 'removed the church',
+      subject: name,
+    });
   });
 }
 

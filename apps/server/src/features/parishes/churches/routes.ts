@@ -1,7 +1,7 @@
 import { Done, IdParams } from '@parish/contract';
 import { ChurchEdit, NewChurch, StaffChurch } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { addChurch, editChurch, parishOfChurch, removeChurch } from './churches';
 
@@ -17,7 +17,7 @@ export function churchRoutes(api: Api, context: Context): void {
         response: { 200: StaffChurch },
       },
     },
-    (request) => addChurch(authored(context, request), request.params.id, request.body),
+    (request) => addChurch(context, callerOf(request), request.params.id, request.body),
   );
 
   api.put(
@@ -31,7 +31,7 @@ export function churchRoutes(api: Api, context: Context): void {
         response: { 200: StaffChurch },
       },
     },
-    (request) => editChurch(authored(context, request), request.params.id, request.body),
+    (request) => editChurch(context, callerOf(request), request.params.id, request.body),
   );
 
   api.delete(
@@ -45,7 +45,7 @@ export function churchRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      await removeChurch(authored(context, request), request.params.id);
+      await removeChurch(context, callerOf(request), request.params.id);
       return {};
     },
   );

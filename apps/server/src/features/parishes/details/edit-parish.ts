@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { searchColumnsOf } from '../../../text/search-words';
-import { recordActivity } from '../activity/record-activity';
+import { recordActivity, type Author } from '../activity/record-activity';
 import { placeAfterEdit } from '../places/place-after-edit';
 import { changeParish } from './change-parish';
 import { readRegion } from './create-parish';
@@ -16,6 +16,7 @@ import { readTimeZone } from './read-time-zone';
 /** A field that staff or the publisher change is marked, and no directory import overwrites it. */
 export function editParish(
   context: Context,
+  author: Author,
   id: string,
   { version, ...typed }: z.output<typeof ParishEdit>,
 ): Promise<StaffParish> {
@@ -56,7 +57,10 @@ export function editParish(
       .onConflict((conflict) => conflict.doNothing())
       .execute();
 
-    await recordActivity(transaction, { parishId: id, action: 'changed the parish’s details' });
+    await recordActivity(transaction, author, {
+      parishId: id,
+      action: 'changed the parish’s details',
+    });
     return getParish(transaction, id);
   });
 }

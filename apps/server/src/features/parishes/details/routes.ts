@@ -1,7 +1,7 @@
 import { IdParams, Parish, ParishDetails } from '@parish/contract';
 import { ParishEdit, StaffParish } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { createParish } from './create-parish';
 import { editParish } from './edit-parish';
@@ -55,6 +55,6 @@ export function parishRoutes(api: Api, context: Context): void {
         response: { 200: StaffParish },
       },
     },
-    (request) => editParish(authored(context, request), request.params.id, request.body),
+    (request) => editParish(context, callerOf(request), request.params.id, request.body),
   );
 }

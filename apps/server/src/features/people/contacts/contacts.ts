@@ -1,7 +1,7 @@
 import { pageSize, type Contacts, type PageQuery } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 
 /** Staff see what they imported and who unsubscribed from it, and nothing of anyone's account. */
@@ -45,7 +45,12 @@ export async function countContacts({ db }: Context, parishId: string, q = ''): 
 }
 
 /** An unsubscribe outlives the contact, so that removing and importing again does not undo it. */
-export function removeContact(context: Context, parishId: string, id: string): Promise<void> {
+export function removeContact(
+  context: Context,
+  author: Author,
+  parishId: string,
+  id: string,
+): Promise<void> {
   return changeParish(context, parishId, async (transaction) => {
     const removed = await transaction.db
       .deleteFrom('contacts')
@@ -53,7 +58,8 @@ export function removeContact(context: Context, parishId: string, id: string): P
       .returning('id')
       .executeTakeFirst();
 
-    if (removed) await recordActivity(transaction, { parishId, action: 'removed a contact' });
+    if (removed)
+      await recordActivity(transaction, author, { parishId, action: 'removed a contact' });
   });
 }
 

@@ -2,7 +2,7 @@ import { limits, wallTimeAt } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { applyPlan } from './apply-plan';
@@ -13,6 +13,7 @@ import { readContacts } from './read-contacts';
 /** The report depends on the parish's own list, and never on who has an account. */
 export async function importContacts(
   context: Context,
+  author: Author,
   parishId: string,
   bytes: Uint8Array,
   { dryRun }: { dryRun: boolean },
@@ -32,7 +33,7 @@ export async function importContacts(
 
     if (!dryRun) {
       await applyPlan(transaction, parishId, plan);
-      await recordActivity(transaction, { parishId, action: 'imported contacts' });
+      await recordActivity(transaction, author, { parishId, action: 'imported contacts' });
     }
 
     return {

@@ -7,7 +7,7 @@ import {
   PageQuery,
 } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { fileOf, withFileBodies } from '../../../http/file-body';
 import { listContacts, removeContact } from './contacts';
@@ -35,7 +35,7 @@ export function contactRoutes(api: Api, context: Context): void {
       schema: { summary: 'Remove a contact', params: ContactParams, response: { 200: Done } },
     },
     async (request) => {
-      await removeContact(authored(context, request), request.params.id, request.params.contactId);
+      await removeContact(context, callerOf(request), request.params.id, request.params.contactId);
       return {};
     },
   );
@@ -54,7 +54,8 @@ export function contactRoutes(api: Api, context: Context): void {
       },
       (request) =>
         importContacts(
-          authored(context, request),
+          context,
+          callerOf(request),
           request.params.id,
           fileOf(request),
           request.query,

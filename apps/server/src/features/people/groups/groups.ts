@@ -13,7 +13,7 @@ import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
 import type { MembershipStatus } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 
@@ -56,6 +56,7 @@ export function listStaffGroups({ db }: Context, parishId: string): Promise<Staf
 
 export function createGroup(
   context: Context,
+  author: Author,
   parishId: string,
   group: z.output<typeof NewGroup>,
 ): Promise<StaffGroup> {
@@ -72,10 +73,11 @@ export function createGroup(
       );
     }
 
-    await recordActivity(
-      { ...context, db },
-      { parishId, action: 'created the group', subject: group.name },
-    );
+    await recordActivity({ ...context, db }, author, {
+      parishId,
+      action: 'created the group',
+      subject: group.name,
+    });
 
     return db
       .insertInto('groups')
@@ -88,6 +90,7 @@ export function createGroup(
 
 export function editGroup(
   context: Context,
+  author: Author,
   groupId: string,
   { version, ...edit }: z.output<typeof GroupEdit>,
 ): Promise<StaffGroup> {
@@ -105,7 +108,7 @@ export function editGroup(
     if (!saved) throw new Refusal('edited_meanwhile', 'Someone else has just changed this group');
 
     const action = edit.archived ? 'archived the group' : 'changed the group';
-    await recordActivity(transaction, { ...saved, action, subject: edit.name });
+    await recordActivity(transaction, author, { ...saved, action, subject: edit.name });
 
     // Nobody is left waiting at the door of a group that is now open.
     if (!edit.byApproval) {

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { endMembership } from './memberships';
 
 const pageSize = 100;
@@ -32,6 +32,7 @@ export async function listGroupMembers({ db }: Context, groupId: string, { curso
 
 export function approveGroupMember(
   context: Context,
+  author: Author,
   groupId: string,
   userId: string,
 ): Promise<void> {
@@ -50,12 +51,13 @@ export function approveGroupMember(
       .set({ status: 'member' })
       .where((eb) => eb.and({ groupId, userId }))
       .execute();
-    await recordRosterChange(transaction, groupId, 'approved a request to join');
+    await recordRosterChange(transaction, author, groupId, 'approved a request to join');
   });
 }
 
 export function removeGroupMember(
   context: Context,
+  author: Author,
   groupId: string,
   userId: string,
 ): Promise<void> {
@@ -63,16 +65,21 @@ export function removeGroupMember(
     const wasListed = await endMembership(transaction, userId, groupId);
     if (!wasListed) return;
 
-    await recordRosterChange(transaction, groupId, 'removed a member or a request from');
+    await recordRosterChange(transaction, author, groupId, 'removed a member or a request from');
   });
 }
 
-async function recordRosterChange(context: Context, groupId: string, action: string) {
+async function recordRosterChange(
+  context: Context,
+  author: Author,
+  groupId: string,
+  action: string,
+) {
   const { parishId, name } = await context.db
     .selectFrom('groups')
     .select(['parishId', 'name'])
     .where('id', '=', groupId)
     .executeTakeFirstOrThrow();
 
-  await recordActivity(context, { parishId, action, subject: name });
+  await recordActivity(context, author, { parishId, action, subject: name });
 }

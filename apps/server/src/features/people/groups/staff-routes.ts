@@ -10,7 +10,7 @@ import {
   StaffGroups,
 } from '@parish/contract';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { createGroup, editGroup, listStaffGroups, parishOfGroup } from './groups';
 import { approveGroupMember, listGroupMembers, removeGroupMember } from './roster';
@@ -40,7 +40,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
         response: { 200: StaffGroup },
       },
     },
-    (request) => createGroup(authored(context, request), request.params.id, request.body),
+    (request) => createGroup(context, callerOf(request), request.params.id, request.body),
   );
 
   api.patch(
@@ -54,7 +54,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
         response: { 200: StaffGroup },
       },
     },
-    (request) => editGroup(authored(context, request), request.params.id, request.body),
+    (request) => editGroup(context, callerOf(request), request.params.id, request.body),
   );
 
   api.get(
@@ -79,7 +79,8 @@ export function groupStaffRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       await approveGroupMember(
-        authored(context, request),
+        context,
+        callerOf(request),
         request.params.id,
         request.params.userId,
       );
@@ -98,7 +99,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      await removeGroupMember(authored(context, request), request.params.id, request.params.userId);
+      await removeGroupMember(context, callerOf(request), request.params.id, request.params.userId);
       return {};
     },
   );

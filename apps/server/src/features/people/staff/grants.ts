@@ -10,14 +10,14 @@ import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import type { Grants } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { reserveAccount } from '../accounts/reserve-account';
 import { startChecklist } from '../checklist/checklist';
 import { inviteStaff } from './invitations';
 
-type Appointer = Pick<Caller, 'isPublisher'>;
+type Appointer = Author & Pick<Caller, 'isPublisher'>;
 
 export async function listStaff(context: Context, parishId: string): Promise<StaffMember[]> {
   await getParish(context, parishId);
@@ -35,7 +35,7 @@ export function appointStaff(
   return changeStaff(context, appointer, parishId, async (transaction) => {
     const userId = await findAppointee(transaction, parishId, email);
 
-    const { member, isNew } = await saveGrant(transaction, {
+    const { member, isNew } = await saveGrant(transaction, appointer, {
       parishId,
       userId,
       role,
@@ -43,7 +43,7 @@ export function appointStaff(
       appointedByPublisher: appointer.isPublisher,
     });
 
-    if (isNew) await inviteStaff(transaction, parishId, userId);
+    if (isNew) await inviteStaff(transaction, appointer, parishId, userId);
     return member;
   });
 }
@@ -59,12 +59,12 @@ export function changeRole(
       .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This person is not on the staff'));
 
     const grant = { parishId, userId, role, appointedEmail: email, appointedPhone: phone };
-    return (await saveGrant(transaction, grant)).member;
+    return (await saveGrant(transaction, appointer, grant)).member;
   });
 }
 
 /** Adds a grant or changes its role. Call it within `changeParish`. */
-export async function saveGrant(transaction: Context, grant: Insertable<Grants>) {
+export async function saveGrant(transaction: Context, author: Author, grant: Insertable<Grants>) {
   const { parishId, userId, role, appointedEmail } = grant;
   const staff = selectStaff(transaction, parishId);
 
@@ -84,7 +84,7 @@ export async function saveGrant(transaction: Context, grant: Insertable<Grants>)
   if (before.length === 0) await startChecklist(transaction, parishId);
 
   const member = await staff.where('grants.userId', '=', userId).executeTakeFirstOrThrow();
-  await recordActivity(transaction, {
+  await recordActivity(transaction, author, {
     parishId,
     action: `appointed the ${role}`,
     subject: appointedAddress(member),
@@ -109,7 +109,7 @@ export function removeStaff(
       .executeTakeFirst();
     if (!removed) return;
 
-    await recordActivity(transaction, {
+    await recordActivity(transaction, appointer, {
       parishId,
       action: 'removed from the staff',
       subject: appointedAddress(removed),

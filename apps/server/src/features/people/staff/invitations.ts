@@ -3,7 +3,7 @@ import { nameWithCity } from '@parish/presentation';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { listedParish } from '../../parishes/details/listed-parish';
@@ -11,7 +11,12 @@ import { matchesWords } from '../../parishes/search/by-words';
 import { queueMail } from '../single-mail/queue-mail';
 import { invitationWording } from './invitation-wording';
 
-export async function inviteStaff(transaction: Context, parishId: string, userId: string) {
+export async function inviteStaff(
+  transaction: Context,
+  author: Author,
+  parishId: string,
+  userId: string,
+) {
   const grant = await transaction.db
     .updateTable('grants')
     .set({ invitedAt: transaction.clock.now() })
@@ -25,16 +30,21 @@ export async function inviteStaff(transaction: Context, parishId: string, userId
   await queueMail(transaction, userId, {
     wording: invitationWording(nameWithCity(parish), grant.role),
     officePath: `/parishes/${parishId}`,
-    requestedBy: transaction.authorId,
+    requestedBy: author.userId ?? undefined,
   });
   return grant;
 }
 
-export function inviteAgain(context: Context, parishId: string, userId: string): Promise<void> {
+export function inviteAgain(
+  context: Context,
+  author: Author,
+  parishId: string,
+  userId: string,
+): Promise<void> {
   return changeParish(context, parishId, async (transaction) => {
-    const { appointedEmail } = await inviteStaff(transaction, parishId, userId);
+    const { appointedEmail } = await inviteStaff(transaction, author, parishId, userId);
 
-    await recordActivity(transaction, {
+    await recordActivity(transaction, author, {
       parishId,
       action: 'sent another invitation to',
       subject: appointedEmail ?? undefined,

@@ -9,7 +9,7 @@ import {
 } from '@parish/contract';
 import { Invitations, PageQuery } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored, callerOf } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { appointStaff, changeRole, listStaff, removeStaff } from './grants';
 import { inviteAgain, listInvitations } from './invitations';
@@ -36,8 +36,7 @@ export function staffRoutes(api: Api, context: Context): void {
         response: { 200: StaffMember },
       },
     },
-    (request) =>
-      appointStaff(authored(context, request), callerOf(request), request.params.id, request.body),
+    (request) => appointStaff(context, callerOf(request), request.params.id, request.body),
   );
 
   api.put(
@@ -52,7 +51,7 @@ export function staffRoutes(api: Api, context: Context): void {
       },
     },
     (request) =>
-      changeRole(authored(context, request), callerOf(request), {
+      changeRole(context, callerOf(request), {
         parishId: request.params.id,
         userId: request.params.userId,
         role: request.body.role,
@@ -66,12 +65,7 @@ export function staffRoutes(api: Api, context: Context): void {
       schema: { summary: 'Remove a grant', params: PersonParams, response: { 200: Done } },
     },
     async (request) => {
-      await removeStaff(
-        authored(context, request),
-        callerOf(request),
-        request.params.id,
-        request.params.userId,
-      );
+      await removeStaff(context, callerOf(request), request.params.id, request.params.userId);
       return {};
     },
   );
@@ -96,7 +90,7 @@ export function staffRoutes(api: Api, context: Context): void {
       schema: { summary: 'Invite someone again', params: PersonParams, response: { 200: Done } },
     },
     async (request) => {
-      await inviteAgain(authored(context, request), request.params.id, request.params.userId);
+      await inviteAgain(context, callerOf(request), request.params.id, request.params.userId);
       return {};
     },
   );

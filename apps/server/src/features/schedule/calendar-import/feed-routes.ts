@@ -7,7 +7,7 @@ import {
   UnfollowQuery,
 } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { followFeed, listFeeds, parishOfFeed, unfollowFeed } from './feeds';
 import { refreshFeed } from './refresh-feeds';
@@ -39,7 +39,7 @@ export function feedRoutes(api: Api, context: Context): void {
       },
     },
     (request) =>
-      followFeed(authored(context, request), request.params.id, request.body.url, request.query),
+      followFeed(context, callerOf(request), request.params.id, request.body.url, request.query),
   );
 
   api.post(
@@ -70,7 +70,7 @@ export function feedRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      await unfollowFeed(authored(context, request), request.params.id, request.query.removeEvents);
+      await unfollowFeed(context, callerOf(request), request.params.id, request.query.removeEvents);
       return {};
     },
   );

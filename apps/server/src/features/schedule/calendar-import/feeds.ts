@@ -3,7 +3,7 @@ import { calendarLimits, type CalendarReport, type Feed } from '@parish/contract
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { applyPlan } from './apply-plan';
 import { readForParish, reportOf, type ImportOptions } from './import-calendar';
@@ -43,6 +43,7 @@ export async function fetchCalendar(context: Context, parishId: string, url: str
 /** Reads the feed at once, so that a wrong address is refused. Following it twice changes nothing. */
 export async function followFeed(
   context: Context,
+  author: Author,
   parishId: string,
   url: string,
   options: ImportOptions,
@@ -73,7 +74,7 @@ export async function followFeed(
         .insertInto('calendarFeeds')
         .values({ ...feed, ...times })
         .execute();
-      await recordActivity(inside, {
+      await recordActivity(inside, author, {
         parishId,
         action: 'followed the calendar',
         subject: labelOf(feed),
@@ -86,7 +87,12 @@ export async function followFeed(
 }
 
 /** Events that are not removed stay as if they had come from a file. */
-export async function unfollowFeed(context: Context, id: string, removeEvents: boolean) {
+export async function unfollowFeed(
+  context: Context,
+  author: Author,
+  id: string,
+  removeEvents: boolean,
+) {
   const feed = await findFeed(context.db, id);
   const { parishId } = feed;
 
@@ -104,7 +110,7 @@ export async function unfollowFeed(context: Context, id: string, removeEvents: b
 
     await forgetting.where('held', '=', true).execute();
     await db.deleteFrom('calendarFeeds').where('id', '=', id).execute();
-    await recordActivity(inside, {
+    await recordActivity(inside, author, {
       parishId,
       action: 'stopped following the calendar',
       subject: labelOf(feed),

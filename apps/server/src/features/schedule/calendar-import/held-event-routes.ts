@@ -1,7 +1,7 @@
 import { Done, IdParams } from '@parish/contract';
 import { Approval, HeldEvents } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { approveEvent, declineEvent, listHeldEvents, parishOfHeldEvent } from './held-events';
 
@@ -31,7 +31,7 @@ export function heldEventRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      await approveEvent(authored(context, request), request.params.id, request.body);
+      await approveEvent(context, callerOf(request), request.params.id, request.body);
       return {};
     },
   );
@@ -47,7 +47,7 @@ export function heldEventRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      await declineEvent(authored(context, request), request.params.id);
+      await declineEvent(context, callerOf(request), request.params.id);
       return {};
     },
   );

@@ -3,7 +3,7 @@ import type { Approval, HeldEvent } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { nextStarts } from '../events/recurrence';
@@ -36,7 +36,12 @@ export async function listHeldEvents(context: Context, parishId: string): Promis
 }
 
 /** Another category than the guess counts as staff's own correction, and so survives the feed. */
-export function approveEvent(context: Context, id: string, { category }: Approval): Promise<void> {
+export function approveEvent(
+  context: Context,
+  author: Author,
+  id: string,
+  { category }: Approval,
+): Promise<void> {
   return decide(context, id, async (inside, held) => {
     const { parishId, source } = held;
 
@@ -48,7 +53,7 @@ export function approveEvent(context: Context, id: string, { category }: Approva
       .set({ held: false, approved: true })
       .where('id', '=', id)
       .execute();
-    await recordActivity(inside, {
+    await recordActivity(inside, author, {
       parishId,
       action: 'approved the event',
       subject: source.fields.title,
@@ -68,14 +73,14 @@ async function publishEvent(context: Context, held: Held, category: EventCategor
 }
 
 /** It may be a private appointment, so nothing of it is kept but its key. */
-export function declineEvent(context: Context, id: string): Promise<void> {
+export function declineEvent(context: Context, author: Author, id: string): Promise<void> {
   return decide(context, id, async (inside, { parishId }) => {
     await inside.db
       .updateTable('importedEvents')
       .set({ held: false, source: null, beforeHold: null })
       .where('id', '=', id)
       .execute();
-    await recordActivity(inside, {
+    await recordActivity(inside, author, {
       parishId,
       action: 'declined an event from a followed calendar',
     });

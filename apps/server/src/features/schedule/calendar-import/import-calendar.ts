@@ -1,6 +1,6 @@
 import type { CalendarReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { applyPlan } from './apply-plan';
@@ -14,6 +14,7 @@ export interface ImportOptions {
 
 export async function importCalendar(
   context: Context,
+  author: Author,
   parishId: string,
   file: Uint8Array,
   options: ImportOptions,
@@ -26,7 +27,7 @@ export async function importCalendar(
 
     if (!options.dryRun) {
       await applyPlan(inside, destination, plan);
-      await recordActivity(inside, { parishId, action: 'imported a calendar' });
+      await recordActivity(inside, author, { parishId, action: 'imported a calendar' });
     }
     return reportOf(plan, options);
   });

@@ -1,7 +1,7 @@
 import { IdParams } from '@parish/contract';
 import { CalendarImportQuery, calendarLimits, CalendarReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { fileOf, withFileBodies } from '../../../http/file-body';
 import { feedRoutes } from './feed-routes';
@@ -23,7 +23,8 @@ export function calendarImportRoutes(api: Api, context: Context): void {
       },
       (request) =>
         importCalendar(
-          authored(context, request),
+          context,
+          callerOf(request),
           request.params.id,
           fileOf(request),
           request.query,

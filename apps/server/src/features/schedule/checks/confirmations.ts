@@ -1,18 +1,23 @@
 import type { Context } from '../../../context';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { handTimesToStaff, markAllTimesConfirmed } from '../events/staff-times';
 import { findEvent } from '../events/stored-event';
 
-export function confirmTimes(context: Context, parishId: string): Promise<void> {
+export function confirmTimes(context: Context, author: Author, parishId: string): Promise<void> {
   return changeParish(context, parishId, async (inside) => {
     await markAllTimesConfirmed(inside, parishId);
 
-    await recordActivity(inside, { parishId, action: 'confirmed the parish’s times' });
+    await recordActivity(inside, author, { parishId, action: 'confirmed the parish’s times' });
   });
 }
 
-export function confirmDay(context: Context, parishId: string, date: string): Promise<void> {
+export function confirmDay(
+  context: Context,
+  author: Author,
+  parishId: string,
+  date: string,
+): Promise<void> {
   return changeParish(context, parishId, async (inside) => {
     await inside.db
       .insertInto('confirmedDays')
@@ -21,12 +26,17 @@ export function confirmDay(context: Context, parishId: string, date: string): Pr
       .execute();
     await handTimesToStaff(inside, parishId);
 
-    await recordActivity(inside, { parishId, action: 'confirmed the times of', subject: date });
+    await recordActivity(inside, author, {
+      parishId,
+      action: 'confirmed the times of',
+      subject: date,
+    });
   });
 }
 
 export async function confirmEnding(
   context: Context,
+  author: Author,
   eventId: string,
   lastDate: string,
 ): Promise<void> {
@@ -39,7 +49,11 @@ export async function confirmEnding(
       .onConflict((conflict) => conflict.doNothing())
       .execute();
 
-    await recordActivity(inside, { parishId, action: 'confirmed the end of', subject: title });
+    await recordActivity(inside, author, {
+      parishId,
+      action: 'confirmed the end of',
+      subject: title,
+    });
   });
 }
 

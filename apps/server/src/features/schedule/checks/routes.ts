@@ -7,7 +7,7 @@ import {
   ScheduleChecksQuery,
 } from '@parish/contract';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { parishOfEvent } from '../events/stored-event';
 import { confirmDay, confirmEnding, confirmTimes } from './confirmations';
@@ -39,7 +39,7 @@ export function scheduleCheckRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      await confirmTimes(authored(context, request), request.params.id);
+      await confirmTimes(context, callerOf(request), request.params.id);
       return {};
     },
   );
@@ -55,7 +55,7 @@ export function scheduleCheckRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      await confirmDay(authored(context, request), request.params.id, request.params.date);
+      await confirmDay(context, callerOf(request), request.params.id, request.params.date);
       return {};
     },
   );
@@ -71,7 +71,7 @@ export function scheduleCheckRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      await confirmEnding(authored(context, request), request.params.id, request.params.lastDate);
+      await confirmEnding(context, callerOf(request), request.params.id, request.params.lastDate);
       return {};
     },
   );

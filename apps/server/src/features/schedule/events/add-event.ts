@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { NewEvent, StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { checkEvent } from './check-event';
@@ -12,6 +12,7 @@ import { getEvent } from './stored-event';
 /** A repeat with the same id adds nothing, and is answered with the event as it stands. */
 export async function addEvent(
   context: Context,
+  author: Author,
   parishId: string,
   event: NewEvent,
 ): Promise<StaffEvent> {
@@ -38,7 +39,11 @@ export async function addEvent(
 
     if (isNew) {
       await recordTypedEvent(inside, parishId, event);
-      await recordActivity(inside, { parishId, action: 'added the event', subject: event.title });
+      await recordActivity(inside, author, {
+        parishId,
+        action: 'added the event',
+        subject: event.title,
+      });
     }
   });
 

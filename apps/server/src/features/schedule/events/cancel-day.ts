@@ -2,7 +2,7 @@ import { limits, toWallMinute, toWallTime, type CancelledDay } from '@parish/con
 import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { saveChange } from './change-occurrence';
 import { loadSlots } from './load-slots';
@@ -29,6 +29,7 @@ export async function getCancelledDay(
 /** Cancels all that runs on a date, or undoes that. What was cancelled by itself stays so. */
 export function setDayCancelled(
   context: Context,
+  author: Author,
   parishId: string,
   date: string,
   cancelled: boolean,
@@ -54,7 +55,7 @@ export function setDayCancelled(
     }
 
     const action = `${cancelled ? 'cancelled' : 'restored'} everything on ${date}`;
-    await recordActivity(inside, { parishId, action });
+    await recordActivity(inside, author, { parishId, action });
 
     return getCancelledDay(inside, parishId, date);
   });

@@ -8,6 +8,7 @@ import type { Insertable } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import type { OccurrenceChanges } from '../../../db/tables';
+import type { Author } from '../../parishes/activity/record-activity';
 import { checkChurch } from '../../parishes/churches/churches';
 import { getOccurrence, usualEndOf } from './get-occurrence';
 import { givesStart } from './recurrence';
@@ -20,13 +21,14 @@ import type { StoredEvent } from './stored-event';
  */
 export function changeOccurrence(
   context: Context,
+  author: Author,
   id: string,
   originalStart: string,
   { version, cancelled = false, start, end, ...details }: OccurrenceEdit,
 ): Promise<StaffOccurrence> {
   const action = `${cancelled ? 'cancelled' : 'changed'} the date ${originalStart.slice(0, 10)} of`;
 
-  return reviseEvent(context, { id, version, action }, async (inside, event) => {
+  return reviseEvent(context, author, { id, version, action }, async (inside, event) => {
     await checkChurch(inside.db, event.parishId, details.churchId);
 
     const { occurrence } = await getOccurrence(inside, id, originalStart);

@@ -1,6 +1,6 @@
 import { CancelledDay, ParishDayParams } from '@parish/contract';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { getCancelledDay, setDayCancelled } from './cancel-day';
 
@@ -29,7 +29,7 @@ export function dayRoutes(api: Api, context: Context): void {
       },
     },
     (request) =>
-      setDayCancelled(authored(context, request), request.params.id, request.params.date, true),
+      setDayCancelled(context, callerOf(request), request.params.id, request.params.date, true),
   );
 
   api.delete(
@@ -43,6 +43,6 @@ export function dayRoutes(api: Api, context: Context): void {
       },
     },
     (request) =>
-      setDayCancelled(authored(context, request), request.params.id, request.params.date, false),
+      setDayCancelled(context, callerOf(request), request.params.id, request.params.date, false),
   );
 }

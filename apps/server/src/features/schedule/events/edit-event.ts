@@ -1,21 +1,40 @@
 import type { EventEdit, EventFields, StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
+import type { Author } from '../../parishes/activity/record-activity';
 import { carryChanges } from './carry-changes';
 import { checkEvent } from './check-event';
 import { reviseEvent } from './revise-event';
 import { recordTypedEvent } from './staff-times';
 import { findEvent, toStaffEvent, type StoredEvent } from './stored-event';
 
-export function editEvent(context: Context, id: string, { version, ...fields }: EventEdit) {
-  return reviseEvent(context, { id, version, action: 'changed the event' }, (inside, event) =>
-    rewriteEvent(inside, event, fields),
+export function editEvent(
+  context: Context,
+  author: Author,
+  id: string,
+  { version, ...fields }: EventEdit,
+) {
+  return reviseEvent(
+    context,
+    author,
+    { id, version, action: 'changed the event' },
+    (inside, event) => rewriteEvent(inside, event, fields),
   );
 }
 
-export function deleteEvent(context: Context, id: string, version?: number): Promise<void> {
-  return reviseEvent(context, { id, version, action: 'deleted the event' }, async ({ db }) => {
-    await db.deleteFrom('events').where('id', '=', id).execute();
-  });
+export function deleteEvent(
+  context: Context,
+  author: Author,
+  id: string,
+  version?: number,
+): Promise<void> {
+  return reviseEvent(
+    context,
+    author,
+    { id, version, action: 'deleted the event' },
+    async ({ db }) => {
+      await db.deleteFrom('events').where('id', '=', id).execute();
+    },
+  );
 }
 
 export async function rewriteEvent(

@@ -1,6 +1,7 @@
 import type { FollowingEdit, StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import type { Author } from '../../parishes/activity/record-activity';
 import { addEvent } from './add-event';
 import { carryChanges } from './carry-changes';
 import { rewriteEvent } from './edit-event';
@@ -13,6 +14,7 @@ import { findEvent, parishOfEvent, selectEvents, toStaffEvent } from './stored-e
 /** Ends a series before an occurrence, and answers with the new series that goes on from there. */
 export async function editFollowing(
   context: Context,
+  author: Author,
   id: string,
   originalStart: string,
   { newId, version, ...edit }: FollowingEdit,
@@ -22,6 +24,7 @@ export async function editFollowing(
 
   return reviseEvent(
     context,
+    author,
     { id, version, action: 'changed the later dates of' },
     async (inside, event) => {
       const { db } = inside;
@@ -37,7 +40,7 @@ export async function editFollowing(
 
       await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
 
-      const following = await addEvent(inside, event.parishId, { ...fields, id: newId });
+      const following = await addEvent(inside, author, event.parishId, { ...fields, id: newId });
       await db
         .updateTable('events')
         .set({ firstEventId: event.firstEventId ?? id })
@@ -52,12 +55,14 @@ export async function editFollowing(
 
 export function deleteFollowing(
   context: Context,
+  author: Author,
   id: string,
   originalStart: string,
   version?: number,
 ): Promise<void> {
   return reviseEvent(
     context,
+    author,
     { id, version, action: 'deleted the later dates of' },
     async ({ db }, event) => {
       checkIsOccurrence(event, originalStart);

@@ -8,7 +8,7 @@ import {
   VersionQuery,
 } from '@parish/contract';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { changeOccurrence } from './change-occurrence';
 import { deleteFollowing, editFollowing } from './edit-following';
@@ -42,7 +42,8 @@ export function occurrenceRoutes(api: Api, context: Context): void {
     },
     (request) =>
       changeOccurrence(
-        authored(context, request),
+        context,
+        callerOf(request),
         request.params.id,
         request.params.originalStart,
         request.body,
@@ -62,7 +63,8 @@ export function occurrenceRoutes(api: Api, context: Context): void {
     },
     (request) =>
       editFollowing(
-        authored(context, request),
+        context,
+        callerOf(request),
         request.params.id,
         request.params.originalStart,
         request.body,
@@ -82,7 +84,8 @@ export function occurrenceRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       await deleteFollowing(
-        authored(context, request),
+        context,
+        callerOf(request),
         request.params.id,
         request.params.originalStart,
         request.query.version,

@@ -1,6 +1,6 @@
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { handTimesToStaff } from './staff-times';
 import { findEvent, type StoredEvent } from './stored-event';
@@ -12,6 +12,7 @@ import { findEvent, type StoredEvent } from './stored-event';
  */
 export async function reviseEvent<Result>(
   context: Context,
+  author: Author,
   { id, version, action }: { id: string; version?: number; action: string },
   change: (context: Context, event: StoredEvent) => Promise<Result>,
 ): Promise<Result> {
@@ -24,7 +25,7 @@ export async function reviseEvent<Result>(
     }
 
     await markRevised(inside, id);
-    await recordActivity(inside, { parishId, action, subject: event.title });
+    await recordActivity(inside, author, { parishId, action, subject: event.title });
 
     return change(inside, event);
   });

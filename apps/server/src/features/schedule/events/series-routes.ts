@@ -10,7 +10,7 @@ import {
   VersionQuery,
 } from '@parish/contract';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { addEvent } from './add-event';
 import { listSeries, previewStarts } from './coming-dates';
@@ -56,7 +56,7 @@ export function seriesRoutes(api: Api, context: Context): void {
         response: { 200: StaffEvent },
       },
     },
-    (request) => addEvent(authored(context, request), request.params.id, request.body),
+    (request) => addEvent(context, callerOf(request), request.params.id, request.body),
   );
 
   api.get(
@@ -83,7 +83,7 @@ export function seriesRoutes(api: Api, context: Context): void {
         response: { 200: StaffEvent },
       },
     },
-    (request) => editEvent(authored(context, request), request.params.id, request.body),
+    (request) => editEvent(context, callerOf(request), request.params.id, request.body),
   );
 
   api.delete(
@@ -98,7 +98,7 @@ export function seriesRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      await deleteEvent(authored(context, request), request.params.id, request.query.version);
+      await deleteEvent(context, callerOf(request), request.params.id, request.query.version);
       return {};
     },
   );

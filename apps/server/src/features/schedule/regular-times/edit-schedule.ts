@@ -14,9 +14,7 @@ import { storeSchedules } from './store-schedules';
 import { loadSchedule, toSchedule } from './stored-schedule';
 import { areIdentical, isIdentical, type Time } from './time';
 
-type Editor = Pick<Caller, 'role'>;
-
-export async function getSchedule(context: Context, editor: Editor, parishId: string) {
+export async function getSchedule(context: Context, editor: Caller, parishId: string) {
   await keeperOf(context, editor, parishId);
 
   return toSchedule(await loadSchedule(context, parishId));
@@ -25,7 +23,7 @@ export async function getSchedule(context: Context, editor: Editor, parishId: st
 /** A regular time that the schedule leaves out is deleted. */
 export async function saveSchedule(
   context: Context,
-  editor: Editor,
+  editor: Caller,
   parishId: string,
   { rows, notes, version }: Schedule,
 ): Promise<Schedule> {
@@ -51,7 +49,7 @@ export async function saveSchedule(
     }
 
     await storeSchedules(transaction, keeper, [{ stored, times, notes }]);
-    await recordActivity(transaction, { parishId, action: 'saved the regular times' });
+    await recordActivity(transaction, editor, { parishId, action: 'saved the regular times' });
 
     return toSchedule(await loadSchedule(transaction, parishId));
   });

@@ -21,7 +21,7 @@ import { isEmpty, type GivenSchedule, type Time } from './time';
 /** Reads a written schedule into a parish's regular times and standing notes. */
 export function importSchedule(
   context: Context,
-  editor: Pick<Caller, 'role'>,
+  editor: Caller,
   parishId: string,
   bytes: Uint8Array,
   { dryRun }: { dryRun: boolean },
@@ -39,7 +39,7 @@ export function importSchedule(
     // A text of which nothing was read must not confirm the times that the parish had.
     if (!dryRun && !isEmpty(written)) {
       await storeSchedules(transaction, keeper, [after]);
-      await recordActivity(transaction, { parishId, action: 'saved the regular times' });
+      await recordActivity(transaction, editor, { parishId, action: 'saved the regular times' });
     }
 
     return {

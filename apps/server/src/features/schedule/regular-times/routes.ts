@@ -1,7 +1,7 @@
 import { IdParams } from '@parish/contract';
 import { ImportQuery, Schedule, ScheduleEdit, ScheduleImport } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored, callerOf } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { fileOf, withFileBodies } from '../../../http/file-body';
 import { getSchedule, saveSchedule } from './edit-schedule';
@@ -32,8 +32,7 @@ export function regularTimeRoutes(api: Api, context: Context): void {
         response: { 200: Schedule },
       },
     },
-    (request) =>
-      saveSchedule(authored(context, request), callerOf(request), request.params.id, request.body),
+    (request) => saveSchedule(context, callerOf(request), request.params.id, request.body),
   );
 
   withFileBodies(api, { megabytes: 1, noun: 'schedule' }, (scope) => {
@@ -50,7 +49,7 @@ export function regularTimeRoutes(api: Api, context: Context): void {
       },
       (request) =>
         importSchedule(
-          authored(context, request),
+          context,
           callerOf(request),
           request.params.id,
           fileOf(request),

@@ -1,7 +1,7 @@
 import { Done, IdParams, NewTimeReport, TimeReport } from '@parish/contract';
 import { DoneReports, PageQuery, ReportedParishes, TimeReports } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { listReportedParishes } from './publisher-queue';
 import { reportTimes } from './report-times';
@@ -50,7 +50,7 @@ export function timeReportRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      await markReportsDone(authored(context, request), request.params.id, request.body.ids);
+      await markReportsDone(context, callerOf(request), request.params.id, request.body.ids);
       return {};
     },
   );

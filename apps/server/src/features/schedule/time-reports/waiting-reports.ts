@@ -3,7 +3,7 @@ import { sql, type Selectable } from 'kysely';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import type { TimeReports } from '../../../db/tables';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 
 const daysKeptOnceDone = 90;
@@ -26,7 +26,12 @@ export async function listWaitingReports(
 }
 
 /** It takes ids, so that a report which came after the page was drawn is not closed unread. */
-export function markReportsDone(context: Context, parishId: string, ids: string[]): Promise<void> {
+export function markReportsDone(
+  context: Context,
+  author: Author,
+  parishId: string,
+  ids: string[],
+): Promise<void> {
   return changeParish(context, parishId, async (transaction) => {
     const marked = await transaction.db
       .updateTable('timeReports')
@@ -39,7 +44,10 @@ export function markReportsDone(context: Context, parishId: string, ids: string[
     if (marked.length === 0) return;
 
     const reports = marked.length === 1 ? 'a report' : `${marked.length} reports`;
-    await recordActivity(transaction, { parishId, action: `dealt with ${reports} of wrong times` });
+    await recordActivity(transaction, author, {
+      parishId,
+      action: `dealt with ${reports} of wrong times`,
+    });
   });
 }
 

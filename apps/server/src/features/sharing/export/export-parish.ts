@@ -2,7 +2,7 @@ import type { Context } from '../../../context';
 import { streamZip } from '../../../files/zip';
 import { getBulletin } from '../../bulletins/editions/read-bulletins';
 import { masterKey } from '../../library/images/store-image';
-import { recordActivity } from '../../parishes/activity/record-activity';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { getParish } from '../../parishes/details/get-parish';
 import { sheetsOf, toCsv } from './sheets';
 
@@ -10,8 +10,11 @@ const missingPicturesNote =
   'These pictures are not on the server. Whoever runs it may be able to restore them from a backup.';
 
 /** A ZIP file as a stream, so that one picture at a time is in memory. */
-export async function exportParish(context: Context, parishId: string) {
-  await recordActivity(context, { parishId, action: 'exported the parish’s content and contacts' });
+export async function exportParish(context: Context, author: Author, parishId: string) {
+  await recordActivity(context, author, {
+    parishId,
+    action: 'exported the parish’s content and contacts',
+  });
 
   return streamZip(reportingFaults(context, filesOf(context, parishId)));
 }

@@ -1,6 +1,6 @@
 import { IdParams } from '@parish/contract';
 import type { Context } from '../../../context';
-import { authored } from '../../../http/access';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { exportParish } from './export-parish';
 
@@ -15,7 +15,7 @@ export function exportRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const zip = await exportParish(authored(context, request), request.params.id);
+      const zip = await exportParish(context, callerOf(request), request.params.id);
 
       return reply.type('application/zip').send(zip);
     },
