@@ -18,6 +18,6 @@ export interface Context extends Senders {
   log: Log;
   /** Logs a fault of ours, and tells Sentry where that is set up. */
   reportError: (error: unknown, route?: string) => void;
-  /** Lets go of every connection. The entry point calls it last. */
+  /** Closes every connection. The entry point calls it last. */
   close: () => Promise<void>;
 }

@@ -8,7 +8,7 @@ import { sendQueuedMail } from './features/people/single-mail/send-mail';
 import { refreshDueFeeds } from './features/schedule/calendar-import/refresh-feeds';
 import { queues } from './jobs';
 
-/** As many deliveries as this can repeat after a crash. */
+/** At most this many deliveries can be sent twice after a crash. */
 const maxInFlight = 50;
 
 const batchesAtOnce = Math.floor(maxInFlight / batchSize);
@@ -17,7 +17,7 @@ const batchesAtOnce = Math.floor(maxInFlight / batchSize);
 export async function startWorker(context: Context): Promise<void> {
   const { jobs, reportError } = context;
 
-  // pg-boss retries a job that throws, but tells nobody.
+  // pg-boss retries a job that throws, but does not log the error.
   function reportAndFail(error: unknown): never {
     reportError(error);
     throw new Error('The job failed. Its cause is in the log.');

@@ -69,7 +69,7 @@ export async function addSamplePeople(context: Context): Promise<void> {
   }
 }
 
-/** He has long been at work, so he gets neither an invitation nor the checklist. */
+/** The sample admin is long established, so he gets neither an invitation nor the checklist. */
 async function addAdmin(context: Context, email: string, parishId: string) {
   const userId = await addParishioner(context, email, 'Martin Okafor', parishId);
 

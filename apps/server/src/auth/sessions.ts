@@ -70,12 +70,12 @@ export async function resumeSession(
   return caller;
 }
 
-/** The session's devices go with it. */
+/** This also deletes the session's push tokens. */
 export async function endSession({ db }: Context, caller: Caller): Promise<void> {
   await db.deleteFrom('sessions').where('tokenHash', '=', caller.sessionTokenHash).execute();
 }
 
-/** Their devices go with them, so a phone that was put away gets no more pushes. */
+/** This also deletes their push tokens, so an unused phone gets no more pushes. */
 export async function endExpiredSessions({ db, clock }: Context): Promise<void> {
   await db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
 }

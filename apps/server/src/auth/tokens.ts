@@ -9,7 +9,7 @@ export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 
-/** For codes and addresses, whose plain hash is reversed at once by trying them all. */
+/** Codes and addresses are few enough to brute-force, so their hash needs a key. */
 export function hashWithKey(key: string, text: string): string {
   return createHmac('sha256', key).update(text).digest('base64url');
 }

@@ -3,15 +3,15 @@ import type { Database } from './database';
 
 interface Move {
   table: string;
-  /** The column that says whose a row is. */
+  /** The foreign key to the row's owner. */
   owner: 'userId' | 'parishId';
-  /** The columns that tell one owner's rows apart. */
+  /** The columns that are unique among one owner's rows. */
   key: string[];
   from: string;
   to: string;
 }
 
-/** Gives one owner's rows to another, but for those that the other has already. */
+/** Moves one owner's rows to another, except those that the other already has. */
 export async function moveRows(db: Database, { from, to, ...names }: Move): Promise<void> {
   const table = sql.table(names.table);
   const owner = sql.ref(names.owner);

@@ -49,7 +49,7 @@ export async function* readCsv(bytes: Uint8Array, delimiter: string): AsyncGener
   }
 }
 
-// The server answers other requests between pieces.
+// Yields to the event loop between chunks.
 async function* piecesOf(bytes: Uint8Array, parser: Parser) {
   let openRow = { number: 1, start: 0 };
 

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-/** A long list a little at a time, so that the server answers other requests in between. */
+/** Splits a long list into batches, and yields to the event loop between them. */
 export async function* inBatches<Item>(items: Item[], size = 1_000): AsyncGenerator<Item[]> {
   for (let start = 0; start < items.length; start += size) {
     yield items.slice(start, start + size);

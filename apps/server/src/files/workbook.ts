@@ -6,7 +6,7 @@ import { Refusal } from '../refusal';
 import type { Sheet, WorkbookAnswer, WorkbookTask } from './workbook-thread';
 import { openZip, unpack } from './zip';
 
-// A workbook is read whole, in several times its size of memory, so workbooks take turns.
+// Reading a workbook takes several times its size in memory, so only one is read at a time.
 const maxUnpackedMegabytes = 40;
 const inTurn = pLimit(1);
 
@@ -41,7 +41,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   return answer;
 }
 
-/** The library reads a sheet without a pause, which would keep every other request waiting. */
+/** The library parses synchronously, which would block the event loop. */
 function readInThread(task: WorkbookTask): Promise<WorkbookAnswer> {
   return new Promise((resolve, reject) => {
     new Worker(threadFile).once('message', resolve).once('error', reject).postMessage(task);

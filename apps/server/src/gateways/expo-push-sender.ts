@@ -19,7 +19,7 @@ interface ExpoAccount {
 const lifetimeSeconds = 3 * 24 * 60 * 60;
 
 export function createExpoPushSender({ accessToken, timeoutMs }: ExpoAccount): PushSender {
-  // Held in the SDK's own queue, a request could go out after we had given it up as timed out.
+  // A request that waited in the SDK's own queue could be sent after our timeout.
   const expo = new Expo({ accessToken, maxConcurrentRequests: Infinity });
   const timeLimit = { milliseconds: timeoutMs };
 

@@ -3,7 +3,7 @@
  * A reason is safe to store and to log: it holds neither an address nor a body.
  */
 export type Outcome =
-  /** The provider has it, which is not yet to say that the person has. */
+  /** The provider accepted it. It may not have been delivered yet. */
   | { status: 'accepted'; providerId?: string }
   /** Trying again cannot help. `gone` marks a number that opted out, or a dead push token. */
   | { status: 'refused'; reason: string; gone?: boolean }

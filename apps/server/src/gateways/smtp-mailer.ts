@@ -7,7 +7,7 @@ import type { Outcome } from './outcome';
 interface SmtpAccount {
   url: string;
   fromAddress: string;
-  /** The pool's queue has no limit of its own, so a code could leave it after it has expired. */
+  /** The pool's queue has no timeout, so without this a code could be sent after it has expired. */
   codeTimeoutMs: number;
 }
 

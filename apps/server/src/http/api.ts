@@ -46,7 +46,7 @@ export async function createApi(context: Context) {
   await api.register(rateLimit, {
     max: settings.REQUESTS_PER_MINUTE,
     timeWindow: 60_000,
-    // Only a refusal tells of the limit.
+    // Only a 429 carries the rate limit's headers.
     addHeadersOnExceeding: {
       'x-ratelimit-limit': false,
       'x-ratelimit-remaining': false,

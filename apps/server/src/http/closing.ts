@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 
 /**
- * Closing ends only the connections that are idle just then. One that is busy would be kept alive
- * after its reply, and the server would wait for it.
+ * Closing the server ends only idle connections. A busy one would be kept alive after its reply,
+ * and would delay the shutdown.
  */
 export function hangUpWhenClosing(api: FastifyInstance): void {
   let isClosing = false;

@@ -21,7 +21,7 @@ export function sendNoSuchRoute(_request: FastifyRequest, reply: FastifyReply): 
   send(reply, 404, { code: 'not_found', message: 'There is nothing at this address' });
 }
 
-/** Node turns these down before there is a request, so the reply is written to the socket. */
+/** Node rejects these before there is a request, so the reply is written to the socket. */
 export function sendConnectionError(error: ConnectionError, socket: Socket): void {
   const { code, message } =
     error.code === 'HPE_HEADER_OVERFLOW'
@@ -40,7 +40,7 @@ export function sendConnectionError(error: ConnectionError, socket: Socket): voi
   socket.destroy();
 }
 
-/** Fastify and its plugins turn some requests down themselves, such as one with broken JSON. */
+/** Fastify and its plugins reject some requests themselves, such as one with broken JSON. */
 function refusalByFastify({ statusCode = 500, message }: FastifyError): Refusal | undefined {
   if (statusCode >= 500) return undefined;
   if (statusCode === 413) return new Refusal('too_large', message);

@@ -3,10 +3,10 @@ import { limits } from '@parish/contract';
 import type { FastifyReply } from 'fastify';
 import { Refusal } from '../refusal';
 
-// A file stays in memory until it is answered, so the room is the whole process's.
+// An upload stays in memory until its reply is sent, so one limit covers the whole process.
 let freeBytes = limits.filesAtOnceMegabytes * 1024 * 1024;
 
-/** Keeps room for a file until its reply is sent or its sender hangs up. */
+/** Counts an upload against the limit until its reply is sent or its sender disconnects. */
 export function reserveRoom(bytes: number, reply: FastifyReply): void {
   if (bytes > freeBytes) {
     void reply.header('retry-after', 10);

@@ -1,6 +1,6 @@
 import { dark, light } from '@parish/presentation/palettes';
 
-/** A page is in a rubric's red, unless its root has the class of a liturgical colour. */
+/** A page's accent is red, unless its root has the class of a liturgical colour. */
 export const colours = `
 ${rulesFor(light)}
 @media screen and (prefers-color-scheme: dark) {

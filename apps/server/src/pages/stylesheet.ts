@@ -1,6 +1,6 @@
 import { colours } from './colours';
 
-/** The app's paper and ink, as LOOK.md gives them. Pages use plain elements, and few classes. */
+/** The app's colours, as LOOK.md gives them. Pages use plain elements, and few classes. */
 export const stylesheet = `
 ${colours}
 

@@ -1,6 +1,6 @@
-// What is stored and what is typed are both reduced to plain words here, so that they meet.
-// A change to these rules needs a migration that rewrites the stored columns and keys, so rules
-// that can work on the typed side alone belong in typed-words.ts or name-words.ts.
+// Stored names and typed queries are normalized by the same rules, so that they match. A change to
+// these rules needs a migration that rewrites the stored columns and keys, so rules for the typed
+// side alone belong in features/parishes/search.
 import type { Parish } from '@parish/contract';
 import { stateNames } from './states';
 
@@ -46,7 +46,7 @@ export function plainWords(text: string): string[] {
   return words.map((word) => withoutFinalS(word.slice(0, longestWord)));
 }
 
-/** "Marys" is Mary. James loses a letter too, but does so wherever he appears. */
+/** "Marys" becomes "mary". "James" loses its s too, but in both stored and typed text. */
 function withoutFinalS(word: string): string {
   return word.length > 3 && /[^s]s$/.test(word) ? word.slice(0, -1) : word;
 }

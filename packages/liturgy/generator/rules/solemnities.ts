@@ -14,8 +14,9 @@ export function moveJosephOutOfHolyWeek(draft: DraftYear): void {
 }
 
 /**
- * The Baptist yields June 24 only to a solemnity of the Lord. For the Sacred Heart he moves to the
- * day before, as Rome ruled for 2022, which spares the Immaculate Heart on the day after.
+ * The Birth of John the Baptist is displaced from June 24 only by a solemnity of the Lord. For the
+ * Sacred Heart it moves to the day before, as Rome ruled for 2022, which leaves the day after for
+ * the Immaculate Heart.
  */
 export function keepJohnTheBaptist(draft: DraftYear): void {
   const id = 'nativity_of_john_the_baptist';

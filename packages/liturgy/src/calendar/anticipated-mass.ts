@@ -12,7 +12,8 @@ export function anticipatedMass(
     return undefined;
   }
 
-  // Christmas takes its eve even from the Fourth Sunday of Advent, which shares its rank.
+  // The evening of December 24 is Christmas even on the Fourth Sunday of Advent, which has the same
+  // rank.
   if (nextDay.celebrations[0].id === 'nativity_of_the_lord') {
     return { date: nextDay.date, mass: time < christmasNightBegins ? 'vigil' : 'night' };
   }

@@ -8,7 +8,7 @@ const scrutinyWeeks = [3, 4, 5];
 
 /**
  * Year A's Gospels for the third, fourth and fifth Sundays of Lent prepare adults for baptism, in
- * rites called the scrutinies. The Lectionary keeps them within reach in every year.
+ * rites called the scrutinies. The Lectionary allows them in every year.
  */
 export function lentenOptions(day: CalendarDay): NamedMass[] {
   if (day.season !== 'lent' || !scrutinyWeeks.includes(day.season_week)) return [];

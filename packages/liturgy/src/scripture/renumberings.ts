@@ -91,7 +91,7 @@ export const renumberings: Renumbering[] = [
   { book: 'ZEC', chapter: 2, verses: [5, 17], startAt: [2, 1] },
   { book: 'MAL', chapter: 3, verses: [19, 24], startAt: [4, 1] },
 
-  // One verse here is two there, or a verse's last words open the next.
+  // One verse of the lectionary is two in our Bibles, or a verse's last words open the next.
   { book: 'PSA', chapter: 2, verses: [11, 11], part: 'd', startAt: [2, 12] },
   { book: 'PSA', chapter: 13, verses: [6, 6], startAt: [13, 5], splitInTwo: true },
   { book: 'ISA', chapter: 63, verses: [19, 19], part: 'b', startAt: [64, 1] },
@@ -133,7 +133,7 @@ export const renumberings: Renumbering[] = [
   { book: 'DAG', chapter: 3, verses: [77, 77], startAt: [3, 78] },
   { book: 'DAG', chapter: 3, verses: [78, 78], startAt: [3, 77] },
 
-  // Two verses here are one there.
+  // Two verses of the lectionary are one in our Bibles.
   { book: 'BAR', chapter: 3, verses: [35, 38], startAt: [3, 34] },
   { book: '2MA', chapter: 12, verses: [46, 46], startAt: [12, 45] },
   { book: 'ACT', chapter: 10, verses: [49, 49], startAt: [10, 48] },

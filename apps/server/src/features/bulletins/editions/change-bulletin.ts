@@ -7,7 +7,7 @@ import { Refusal } from '../../../refusal';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { getBulletin } from './read-bulletins';
 
-/** Runs a change in a transaction. One bulletin's changes take turns, and each sees the last. */
+/** Runs a change in a transaction that locks the bulletin's row. */
 export function changeBulletin<Result>(
   context: Context,
   id: string,

@@ -39,7 +39,7 @@ export async function createBulletin(
   if (isNew) return bulletin;
   if (bulletin.parishId !== parishId) throw new Refusal('conflict', 'id is already in use');
 
-  // The sender missed our first reply, and may have written more since.
+  // A retry after a lost reply, which may carry further edits.
   return saveBulletin(context, author, id, { ...edition, version: 1 });
 }
 
@@ -50,7 +50,7 @@ export function saveBulletin(
   { version, ...edition }: Edition & { version: number },
 ): Promise<Bulletin> {
   return changeBulletin(context, id, async (transaction, bulletin) => {
-    // A save that is repeated after a lost reply is no clash.
+    // A retry after a lost reply is not a conflict.
     if (saysTheSame(bulletin, edition)) return bulletin;
 
     checkVersion(bulletin, version);

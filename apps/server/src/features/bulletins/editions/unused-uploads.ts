@@ -6,11 +6,11 @@ import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
 import { deleteImage } from '../../library/images/store-image';
 
-// Unsaved work on a phone may name an upload. By now, a phone that was put away is signed out.
+// An unsaved draft on a phone may refer to an upload. After this long, its session has expired.
 const daysKept = 400;
 const uploadsPerRun = 2_000;
 
-/** Starts the wait for each upload that an edit takes out of an edition. */
+/** Restarts the retention period of each upload that an edit removes from an edition. */
 export async function noteRemovedUploads(
   { db, clock }: Context,
   { parishId, blocks }: Bulletin,
@@ -36,7 +36,9 @@ export async function deleteUnusedUploads(context: Context): Promise<void> {
   }
 }
 
-/** Its lock makes a save or a repeated upload wait, so that neither is left naming a lost file. */
+/**
+ * The row lock makes a concurrent save or upload wait, so that neither refers to a deleted file.
+ */
 async function reviewOldestUpload(transaction: Context): Promise<boolean> {
   const { db, clock } = transaction;
 

@@ -13,7 +13,7 @@ export function isOnlyDate(phrase: string, wanted: string | null): boolean {
   );
 }
 
-/** Only a date with its year and the month's name is plain: 3/4/2027 has two readings. */
+/** Only a date with its year and the month's name is unambiguous: 3/4/2027 has two readings. */
 function findDates(phrase: string) {
   return [english, spanish]
     .flatMap((language) => language.strict.parse(forChrono(phrase)))
@@ -28,7 +28,7 @@ function findDates(phrase: string) {
     .filter(({ date }) => NewBulletin.shape.editionDate.safeParse(date).success);
 }
 
-// It reads "de 2027", but not "del 2027".
+// chrono reads "de 2027", but not "del 2027".
 function forChrono(phrase: string): string {
   return phrase.replace(/\bdel(?= \d{4})/i, 'de');
 }

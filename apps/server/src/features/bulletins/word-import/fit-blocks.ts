@@ -5,7 +5,7 @@ import { tooLong } from './word-file';
 // An editor must be able to send the draft back within the API's limit of 1 MiB.
 const mostBytes = 900_000;
 
-/** Refuses, before any work is spent on it, text that would not fit even if half were blank. */
+/** Refuses early any text that would be over the limit even if half of it were whitespace. */
 export function checkMayFit(pieces: Piece[]): void {
   let length = 0;
   for (const piece of pieces) {

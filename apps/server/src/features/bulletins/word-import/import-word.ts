@@ -48,7 +48,7 @@ export async function importWord(
     for (const image of images.values()) await recordImage(transaction, image);
     const draft = await createBulletin(transaction, author, parishId, edition);
 
-    // The files go last, since no rollback takes them back.
+    // The files are written last, since a rollback would not delete them.
     for (const image of images.values()) {
       if (!(await hasMaster(transaction, image.id))) await putMaster(transaction, image);
     }

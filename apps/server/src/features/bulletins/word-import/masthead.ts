@@ -43,7 +43,7 @@ export function withoutMasthead(pieces: Piece[], masthead: Masthead): Piece[] {
   return pieces.filter((piece, index) => {
     if (piece.kind !== 'line') return true;
 
-    // Such a date or church says whose times these are.
+    // A date or church name above a list of times labels that list, so it is kept.
     if (beginsTimes(pieces[index + 1], pieces[index + 2])) return true;
 
     const mayRepeat = opening.includes(piece) || phrasesOf(piece).length > 1;

@@ -37,7 +37,7 @@ export function plainLine(text: string, role: Line['role'] = 'body'): Line {
   };
 }
 
-/** A phone has no tab stops, so a dot parts the words that a tab held apart on paper. */
+/** A phone has no tab stops, so a tab between words becomes a dot. */
 export function tidy(text: string): string {
   return text
     .replaceAll(/(?<=\p{L}{2})\t+(?=\S)/gu, ' · ')

@@ -5,7 +5,8 @@ const time = /\b\d{1,2}:[0-5]\d|\b\d{1,2}\s?[ap]\.?\s?m\b|\b(noon|midnight|medio
 const weekday =
   /^((sun|mon|tues|wednes|thurs|fri|satur|week)days?|sun|mon|tues?|wed|thu(rs?)?|fri|sat|domingos?|lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bados?)\b/i;
 
-// A tab, dot leaders or a run of spaces. Two spaces after a sentence, or an ellipsis, are only typing.
+// A column gap: a tab, dot leaders or a run of spaces. Two spaces after a sentence, or an ellipsis,
+// do not count.
 const gap = /\t|\.{4,}|(?: ?\. ){3,}\.?|[…_·]{2,}\.*|-{4,}|\s{3,}|(?<![.!?,;])\s{2}/;
 const longestLine = 300;
 const longestDay = 40;

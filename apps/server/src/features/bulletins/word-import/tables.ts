@@ -40,7 +40,10 @@ function isSchedule(entries: Cell[][]): boolean {
   return factual.length * 2 >= entries.length;
 }
 
-/** A phone shows two columns, so where several share one, each entry is named. A time names itself. */
+/**
+ * A phone shows two columns. Where several are merged, each entry that is not a time gets its
+ * column's heading.
+ */
 function namesColumns(header: Cell[]): boolean {
   const isBoldWords = (piece: Piece) =>
     piece.kind === 'line' && piece.isBold && !/\d:\d/.test(piece.text);

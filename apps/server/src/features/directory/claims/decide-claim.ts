@@ -75,7 +75,7 @@ async function makeAdmin(transaction: Context, author: Author, parishId: string,
     userId,
     role: 'admin',
     appointedEmail: email,
-    // Colleagues see a private number only when nothing else can name its owner.
+    // Colleagues see a private number only when its owner has no email address.
     appointedPhone: email ? null : phone,
     appointedByPublisher: true,
   });

@@ -7,7 +7,7 @@ import { Refusal } from '../../../refusal';
 import { changeParish } from '../../parishes/details/change-parish';
 import { takeTurns } from '../../people/codes/challenge-limits';
 
-/** Claiming again corrects the claim that waits, or replaces one that was decided. */
+/** Claiming again updates a pending claim, or replaces one that was decided. */
 export async function claimParish(
   context: Context,
   { userId, role }: Pick<Caller, 'userId' | 'role'>,

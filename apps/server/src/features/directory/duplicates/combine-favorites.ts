@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 
-/** Settles the choices of people who are tied to both parishes. Call it before any row moves. */
+/**
+ * Merges the channel choices of people who are linked to both parishes. Call it before any row
+ * moves.
+ */
 export async function combineFavorites(db: Database, duplicateId: string, keptId: string) {
   const lastWordOnTexts = sql`(
     select consented from sms_consents
@@ -10,7 +13,8 @@ export async function combineFavorites(db: Database, duplicateId: string, keptId
     limit 1
   )`;
 
-  // Push and email start on, so off is the person's no. Texts start off, so only the record tells.
+  // Push and email default to on, so off is an opt-out. Texts default to off, so only the consent
+  // log shows an opt-out.
   await sql`
     update favorites kept
     set position = least(kept.position, duplicate.position),

@@ -11,7 +11,10 @@ import {
 import type { Time } from '../../schedule/regular-times/time';
 import type { Pair } from './pair';
 
-/** Times that someone entered by hand stand as they are. Two of the directory's are added together. */
+/**
+ * Times that someone entered by hand are kept unchanged. Two schedules from the directory are
+ * combined.
+ */
 export async function combineTimes(context: Context, { duplicate, kept }: Pair): Promise<void> {
   if (kept.timesKeeper !== 'directory') return;
 
@@ -38,7 +41,7 @@ export async function combineTimes(context: Context, { duplicate, kept }: Pair):
   await storeSchedules(context, keeper, [{ stored, times, notes }]);
   await passOnReminders(db, stored.times, times);
 
-  // Storing dated them today, but a merge makes them no fresher.
+  // `storeSchedules` set the listing date to today, but a merge makes the times no newer.
   const listedAt = keeper === 'publisher' ? null : kept.timesListedAt;
   await db
     .updateTable('parishes')
@@ -51,7 +54,7 @@ function asListing({ parishId, times }: StoredSchedule): Time[] {
   return times.map((time) => ({ ...time, listingId: parishId }));
 }
 
-/** The event that stands in for a deleted one continues its series, which a reminder follows. */
+/** Links each deleted event to its replacement, so that reminders on phones move to it. */
 async function passOnReminders(db: Database, before: Time[], after: Time[]) {
   const gone = before.filter(({ eventId }) => !after.some((time) => time.eventId === eventId));
 

@@ -3,7 +3,7 @@ import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import { getParish } from '../../parishes/details/get-parish';
 
-/** Records the publisher's word that two listings are two churches, or takes it back. */
+/** Records, or removes, the publisher's decision that two listings are different churches. */
 export async function setDistinct(
   context: Context,
   id: string,
@@ -23,7 +23,7 @@ export async function setDistinct(
     .execute();
 }
 
-/** What was not the duplicate is not the kept parish either. */
+/** Parishes marked as distinct from the duplicate are marked as distinct from the kept parish. */
 export async function inheritDistinctions(db: Database, duplicateId: string, keptId: string) {
   const others = await db
     .selectFrom('distinctParishes')

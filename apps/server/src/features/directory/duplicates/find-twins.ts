@@ -8,8 +8,8 @@ import { nearnessTo } from '../../parishes/places/position';
 const mostShown = 5;
 
 /**
- * Listed parishes that one about to be added may be. It stands at its ZIP's centre until it is
- * corrected, so a like name or address anywhere in the area is enough to ask about.
+ * Possible duplicates of a parish that is about to be added. Its position is only its ZIP's centre,
+ * so a similar name or address anywhere in the area counts.
  */
 export async function findTwins({ db }: Context, typed: TwinQuery): Promise<Twin[]> {
   const inArea = await db

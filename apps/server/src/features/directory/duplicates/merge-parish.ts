@@ -17,7 +17,7 @@ import { inheritDistinctions } from './distinct';
 import { lockPair, type Pair } from './pair';
 import { movedTables } from './parish-tables';
 
-/** Gives the kept parish all that the duplicate has, its id included, and deletes the duplicate. */
+/** Moves the duplicate's data to the kept parish, redirects its id there, and deletes it. */
 export function mergeParish(
   context: Context,
   author: Author,
@@ -37,7 +37,7 @@ export function mergeParish(
     const pair = await lockPair(db, duplicateId, keptId);
     if (pair) await merge(transaction, author, pair);
 
-    // A merge that is repeated after a lost reply finds no pair, and is no fault.
+    // A retry after a lost reply finds no pair, which is not an error.
     const [mergedInto] = await currentParishIds(db, [duplicateId]);
     if (mergedInto !== keptId) {
       throw new Refusal('not_found', 'One of these parishes is gone. It may have just been merged');
@@ -77,7 +77,9 @@ async function merge(transaction: Context, author: Author, pair: Pair) {
   });
 }
 
-/** The duplicate's row of the directory now names the kept parish, and changes nothing in it. */
+/**
+ * Later imports match the duplicate's directory row to the kept parish, and take nothing from it.
+ */
 async function keepOutOfImports(db: Database, { duplicate, kept }: Pair) {
   const merged = { parishId: kept.id, standing: 'merged' } as const;
 

@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import type { DB } from '../../../db/tables';
 
-/** A parish with a row in one of these is not merged away. The words say why. */
+/** A parish with a row in one of these cannot be merged away. Each label is for the refusal. */
 export const staffTables: { [Table in keyof DB]?: string } = {
   grants: 'staff',
   bulletins: 'bulletins',

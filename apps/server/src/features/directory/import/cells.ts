@@ -75,7 +75,7 @@ export function readLatitude(text: string): Reading<number> {
 }
 
 export function readZone(text: string): Reading<string> {
-  // "Central" or "CST" says less than the position does.
+  // The position gives the zone more exactly than "Central" or "CST" does.
   if (!text.includes('/')) return {};
 
   try {

@@ -36,7 +36,7 @@ function loadPage(db: Database, afterId: string) {
     .execute();
 }
 
-/** The names travel as one JSON value, as the parishes do. A merge made meanwhile stands. */
+/** The names are sent as one JSON parameter. This does not undo a merge made during the import. */
 export async function saveNames({ db }: Context, names: DirectoryName[]): Promise<void> {
   await sql`
     insert into directory_names (kind, name, parish_id, standing)

@@ -56,7 +56,7 @@ export async function* matchRows(
     return { matched, names: takeUnsavedNames(matcher) };
   }
 
-  // These go last, so that a parish takes its facts from its own row wherever that stands.
+  // Second listings are matched last, so that a parish's details come from its own row.
   const waiting: SpreadsheetRow[] = [];
 
   for await (const batch of inBatches(rows)) {
@@ -95,7 +95,7 @@ function checkCanBePlaced(listing: Listing, gazetteer: Gazetteer): void {
   throw new Refusal('bad_input', [lack, ...faults.map(({ reason }) => reason)].join('. '));
 }
 
-/** Maps the rows, except that one which is refused goes into the report. */
+/** Maps the rows. One that throws a `Refusal` is reported and skipped. */
 async function skippingRefused<Entry extends { row: number }, Result>(
   report: ImportReport,
   entries: Entry[],

@@ -111,7 +111,7 @@ export function claimParish(matcher: Matcher, listing: Listing): string {
   return parishId;
 }
 
-// A repeat was taken for the same parish only by its key. Once that differs, it is a church itself.
+// A repeat was matched to its parish only by its key. If the key changes, it is a separate church.
 function findName({ names }: Matcher, { directoryId = '', keys }: Listing) {
   const byId = names.id.get(directoryId);
   if (byId && byId.standing !== 'repeat') return byId;
@@ -119,7 +119,7 @@ function findName({ names }: Matcher, { directoryId = '', keys }: Listing) {
   return keys.map((key) => names.key.get(key)).find(Boolean);
 }
 
-/** An ID takes the standing of its row. A key, which rows may share, keeps its first. */
+/** An ID's `standing` is updated from its row. A key, which rows may share, keeps its first. */
 function rememberNames(
   { names, unsavedNames }: Matcher,
   { directoryId, keys }: Listing,

@@ -9,7 +9,10 @@ import type { ParishFacts } from './stored-parishes';
 
 type StoredParish = ParishFacts & { editedFields: string[] };
 
-/** Each fact is the first there is of: an edit in the office, the cell, what we had, what follows. */
+/**
+ * Each field comes from the first of: an edit in the office, the cell, the stored value, a derived
+ * value.
+ */
 export function mergeListing(
   listing: Listing,
   before: StoredParish | undefined,

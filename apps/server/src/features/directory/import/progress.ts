@@ -1,7 +1,7 @@
 import type { ImportProgress } from '@parish/contract/office';
 import type { Context } from '../../../context';
 
-/** It is kept in the database because the question may reach another copy of the server. */
+/** Progress is kept in the database because the request may reach another copy of the server. */
 export function getProgress({ db }: Context): Promise<ImportProgress> {
   return db.selectFrom('directoryProgress').selectAll().executeTakeFirstOrThrow();
 }

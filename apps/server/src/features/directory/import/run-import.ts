@@ -13,11 +13,12 @@ export interface Connections {
   outside: Context;
 }
 
-// Imports take turns: here so that one file is in memory, and by a lock among copies of the server.
+// One import runs at a time: within a process by this queue, which bounds memory, and across
+// processes by the lock.
 const inTurn = pLimit(1);
 const importLock = sql`hashtext('import directory')`;
 
-/** Runs one of the publisher's imports in its turn. */
+/** Runs one of the publisher's imports once no other is running. */
 export function runImport<Contents>(
   context: Context,
   { dryRun }: { dryRun: boolean },
@@ -51,7 +52,7 @@ export async function holdOffImports(db: Database): Promise<boolean> {
   return isHeld;
 }
 
-/** Until autovacuum came round, PostgreSQL would plan its queries for the tables as they were. */
+/** Otherwise PostgreSQL plans with the statistics from before the import until autovacuum runs. */
 async function refreshStatistics({ db }: Context) {
   await sql`analyze parishes, directory_names, search_vocabulary, events, standing_notes`.execute(
     db,

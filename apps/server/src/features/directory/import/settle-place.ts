@@ -13,7 +13,9 @@ const nameOfPart = { region: 'state', postalCode: 'ZIP', position: 'position' };
 
 type Report = (column: 'state' | 'zip' | 'latitude', reason: string) => void;
 
-/** Where in the United States a row is: without a part that is plainly wrong, and with its state. */
+/**
+ * A row's place in the United States, with its state filled in and any clearly wrong part dropped.
+ */
 export function settlePlace(
   gazetteer: Gazetteer,
   { street = '', ...written }: Whereabouts & { street: string | undefined },
@@ -80,7 +82,7 @@ function regionOf(gazetteer: Gazetteer, { city, postalCode, position }: Whereabo
   const regions = position ? gazetteer.regionsAt(position) : [];
   if (regions.length === 1) return regions[0];
 
-  // Near a state line, the town must tell the sides apart.
+  // Near a state line, the town decides which state it is.
   const withTown = regions.filter((region) => gazetteer.findTown({ city, region }));
   return withTown.length === 1 ? withTown[0] : undefined;
 }

@@ -26,7 +26,7 @@ export async function loadParishes({ db }: Context, ids: string[]) {
   return new Map(parishes.map((parish) => [parish.id, parish]));
 }
 
-/** The rows travel as one JSON value, which is far quicker to send than a parameter for each cell. */
+/** The rows are sent as one JSON parameter, which is far quicker than a parameter for each cell. */
 export async function saveParishes({ db }: Context, rows: ParishRow[]): Promise<void> {
   if (!rows[0]) return;
 

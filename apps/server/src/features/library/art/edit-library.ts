@@ -55,7 +55,7 @@ async function checkNoClash(transaction: Context, id: string, edit: ArtworkEdit)
     .executeTakeFirst();
   if (!stored || stored.version === edit.version) return;
 
-  // A save that is repeated after a lost reply is no clash.
+  // A retry after a lost reply is not a conflict.
   const latest = editOfArtwork(await getArtwork(transaction, id));
   if (isDeepStrictEqual({ ...edit, version: latest.version }, latest)) return;
 

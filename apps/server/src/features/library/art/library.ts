@@ -33,7 +33,10 @@ export async function listArt({ db }: Context, kind: ArtKind): Promise<Artwork[]
   return rows.map(toArtwork);
 }
 
-/** Changes to the library take turns, so that its limit and its versions hold. */
+/**
+ * Runs a change under the library's lock, so that concurrent changes keep to its limit and
+ * versions.
+ */
 export function changeLibrary<Result>(
   context: Context,
   change: (transaction: Context) => Promise<Result>,

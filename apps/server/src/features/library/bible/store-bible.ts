@@ -18,7 +18,7 @@ export function storeBible(
   const fingerprint = createHash('sha256').update(JSON.stringify(rowsByBook)).digest('hex');
 
   return db.transaction().execute(async (transaction) => {
-    // This also locks the language's row, so that two imports take turns.
+    // This also locks the language's row, so that a second import waits.
     const changed = await transaction
       .insertInto('bibles')
       .values({ language, fingerprint })

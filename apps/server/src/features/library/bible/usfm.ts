@@ -11,7 +11,7 @@ const headings = /\\(?:d|sp|qa|cl|cp|cd|r|mr|sr|rem|(?:s|ms|mt|mte)\d?)(?![a-z])
 /** A word's dictionary number: `|strong="H3068"`. */
 const attributes = /\|[^\\]*/g;
 
-/** Stands for a new paragraph until `tidy` has weighed the breaks around it. */
+/** A placeholder for a new paragraph, until `tidy` merges it with the breaks around it. */
 const paragraphBreak = '\f';
 
 const lineMarker = /^(?:q[mrc]?|li)\d?$/;
@@ -62,7 +62,7 @@ function breakFor(marker: string): string {
   return lineMarker.test(marker) ? '\n' : '';
 }
 
-/** Of several breaks in a row, the largest stands for them all. */
+/** Several breaks in a row collapse into the largest. */
 function tidy(text: string): string {
   return text.replace(/\s{2,}|\f/g, (gap) => {
     if (gap.includes(paragraphBreak)) return '\n\n';

@@ -21,7 +21,7 @@ export async function getDevotional(
 ): Promise<Devotional> {
   const day = getCalendarDay(date, reader.region, reader.language);
 
-  // No clock on earth is further ahead than Kiritimati's.
+  // A date begins first in Kiritimati, at UTC+14.
   const beginsSomewhere = new Date(`${date}T00:00:00+14:00`);
   if (context.clock.now() < beginsSomewhere) {
     throw new Refusal('not_found', 'This day has not begun yet');
@@ -46,7 +46,9 @@ export async function getDevotional(
   };
 }
 
-/** What the liturgy itself gives. The publisher starts from it, and a missed day shows it. */
+/**
+ * The day's default line and picture. The publisher edits from it, and an unwritten day shows it.
+ */
 export async function startingPoint(
   context: Context,
   date: string,

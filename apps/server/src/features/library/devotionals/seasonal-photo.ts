@@ -4,7 +4,7 @@ import type { CalendarDay, Season } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { listArt } from '../art/library';
 
-/** A photograph that has no season suits the one whose light its file is named for. */
+/** A photograph with no season is matched to one by the time of day in its file name. */
 const lightOf: Record<Season, string> = {
   advent: 'night',
   christmas: 'night',
@@ -14,7 +14,7 @@ const lightOf: Record<Season, string> = {
   ordinary: 'day',
 };
 
-/** The best-suited pictures take turns, a day each. A painting stands in where no photograph will do. */
+/** Rotates daily through the best-suited pictures. It uses paintings where no photograph suits. */
 export async function seasonalPhoto(
   context: Context,
   { date, season }: CalendarDay,

@@ -56,7 +56,7 @@ function decode(bytes: Uint8Array, width: number) {
     .autoOrient()
     .resize({ width, height: width * 2, fit: 'inside', withoutEnlargement: true });
 
-  // A logo in black on nothing would vanish in dark mode.
+  // A black logo on a transparent background would be invisible in dark mode.
   return fitted.flatten({ background: 'white' });
 }
 

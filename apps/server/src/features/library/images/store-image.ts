@@ -48,7 +48,8 @@ export function hasMaster({ imageStore }: Context, id: string): Promise<boolean>
 export async function putMaster({ db, imageStore }: Context, { id, jpeg }: PreparedImage) {
   await imageStore.put(masterKey(id), jpeg, { contentType: 'image/jpeg' });
 
-  // A store that lacked a known master is a new or emptied one, and lacks the variants too.
+  // If a known image's master was missing, the store is new or was emptied, and lacks the variants
+  // too.
   await db.deleteFrom('imageVariants').where('imageId', '=', id).execute();
 }
 
@@ -84,7 +85,7 @@ export function usualFocalPoint({ width, height }: { width: number; height: numb
   return { focalX: 0.5, focalY: height > width ? 0.15 : 0.3 };
 }
 
-// Other bytes get another id, so a picture's address can be cached for ever.
+// The id is a hash of the content, so a picture's address can be cached for ever.
 function idFor(parishId: string | null, bytes: Uint8Array): string {
   const owner = parishId ?? 'library';
 

@@ -7,7 +7,7 @@ import { Refusal } from '../../../refusal';
 import { encodeVariant } from './encode';
 import { masterKey } from './store-image';
 
-// Each variant in the making holds memory and a database connection.
+// Making a variant holds memory and a database connection.
 const inTurn = pLimit(2);
 
 /** The WebP to show this many pixels wide. The first request for it makes it. */

@@ -29,7 +29,7 @@ export async function addPrayer(
   const key = { id, language };
   const alreadyThere = new Refusal('conflict', 'This prayer already exists in that language');
 
-  // A save that is repeated after a lost reply is no clash.
+  // A retry after a lost reply is not a conflict.
   const earlier = await findPrayer(context, key);
   if (earlier && saysTheSame(earlier, fields)) return earlier;
   if (earlier) throw alreadyThere;
@@ -111,7 +111,7 @@ async function getPrayer(context: Context, key: PrayerParams) {
   return prayer;
 }
 
-/** Additions take turns, so that the limit holds. */
+/** The lock keeps concurrent additions within the limit. */
 async function checkRoom(transaction: Context, language: Language) {
   await sql`select pg_advisory_xact_lock(hashtext('add prayer'))`.execute(transaction.db);
 

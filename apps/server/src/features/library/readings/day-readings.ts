@@ -13,7 +13,7 @@ export interface AppointedDay {
   acclamation: string;
 }
 
-/** Puts the words to a day's citations. */
+/** Adds the text to each of a day's citations. */
 export function toDayReadings(day: AppointedDay, wordingOf: WordingOf): DayReadings {
   return {
     date: day.date,

@@ -14,7 +14,7 @@ const ticketsPerRequest = 300;
 
 export type Ticket = Pick<PushTickets, 'id' | 'userId' | 'token'>;
 
-/** Passes over anyone whose account was deleted while their push was in flight. */
+/** Skips anyone whose account was deleted while their push was being sent. */
 export async function keepTickets(
   { db }: Context,
   { messageId, sentAt }: { messageId: string; sentAt: Date },
@@ -30,7 +30,7 @@ export async function keepTickets(
   `.execute(db);
 }
 
-/** A token that was registered again after the push is alive, whatever was said of it before. */
+/** A token that was registered again after the push is still valid, so it is kept. */
 export async function forgetDevice({ db }: Context, token: string, sentAt: Date): Promise<void> {
   await db
     .deleteFrom('devices')

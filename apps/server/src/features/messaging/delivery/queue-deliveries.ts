@@ -25,7 +25,7 @@ export async function queueDeliveries(
 ): Promise<void> {
   const { db } = context;
 
-  // The lock passes over an account that is being deleted, which would break the foreign key.
+  // The lock skips an account that is being deleted, which would break the foreign key.
   const audience = selectAudience(db, message).forKeyShare('users');
   const rows = db
     .selectFrom(audience.as('audience'))

@@ -45,8 +45,8 @@ function judge(outcome: Outcome, mayRetry: boolean): Omit<Verdict, 'userId'> {
   return { state: willRetry ? 'pending' : 'failed', reason: outcome.reason };
 }
 
-// Only pending rows change, since a provider's report can overtake its reply. An account
-// that was folded into another while the send was in flight has taken its delivery along.
+// Only pending rows change, since a provider's status callback can arrive before its reply. If the
+// account was folded into another during the send, the delivery is now under that account.
 async function storeVerdicts({ db }: Context, batch: Batch, verdicts: Verdict[]) {
   await sql`
     update deliveries

@@ -11,7 +11,8 @@ export function sendTexts(context: Context, notice: Notice, recipients: Recipien
       to,
       body: smsText(notice, language),
       purpose: 'message',
-      // The address names the delivery, since a report can come before we know Twilio's id for it.
+      // The URL identifies the delivery, since a callback can come before we know Twilio's id for
+      // it.
       statusCallbackUrl: `${settings.PUBLIC_URL}/twilio/status/${notice.id}/${userId}`,
     });
 

@@ -1,4 +1,4 @@
-// A STOP belongs to the number, so that its owner's next number starts afresh.
+// A STOP is stored by phone number, so it does not apply to its owner's next number.
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 

@@ -52,7 +52,8 @@ export async function sendMessage(
   return sent;
 }
 
-// The inbox comes last, so that someone who joins meanwhile gets no push that opens nothing.
+// Inbox rows are written last, so that someone who joins meanwhile gets no push for a message that
+// they lack.
 async function distribute(context: Context, message: Audience & { id: string; number: number }) {
   const { db } = context;
   const available = availableChannels(context);

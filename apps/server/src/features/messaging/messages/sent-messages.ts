@@ -51,8 +51,8 @@ function countInInbox(column: 'messageId' | 'readAt') {
   return sql<number>`(select count(${sql.ref(column)})::int from inbox where message_id = messages.id)`;
 }
 
-// No provider promises a final report, so what it accepted counts until it says otherwise.
-// What was pending when its account was deleted is never sent.
+// Providers do not always send a final status, so "accepted" counts as delivered. A delivery that
+// was pending when its account was deleted counts as failed.
 function tally(channel: Channel) {
   return sql<Tally>`(
     select json_build_object(

@@ -20,11 +20,12 @@ export function unsubscribeRoutes(api: Api, context: Context): void {
   }
 
   void api.register((pages: Api, _options, done) => {
-    // Mail apps post either kind of form (RFC 8058). The address says all, so neither is parsed.
+    // Mail apps post either kind of form (RFC 8058). The URL has all we need, so the body is
+    // ignored.
     pages.removeAllContentTypeParsers();
     pages.addContentTypeParser('*', { parseAs: 'buffer' }, () => Promise.resolve(null));
 
-    // Mail scanners open links, so this only asks.
+    // Mail scanners open links, so a GET only shows a confirmation form.
     pages.get(path, { config: { access: 'anyone' }, schema }, ({ params }, reply) =>
       take('asking', params, reply),
     );

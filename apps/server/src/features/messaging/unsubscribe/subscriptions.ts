@@ -18,7 +18,7 @@ export async function findSubscription(context: Context, link: Link) {
     .executeTakeFirst();
 }
 
-/** Moves the same Email switch that the app shows for that parish or group. */
+/** Sets the same Email switch that the app shows for that parish or group. */
 export async function setEmail(
   context: Context,
   { userId, parishId, groupId }: Audience & { userId: string },

@@ -11,7 +11,9 @@ interface NewActivity {
   action: string;
   /** The thing's title. */
   subject?: string;
-  /** Where the subject is someone's address: whose, so that it is deleted with their account. */
+  /**
+   * If the subject is someone's address, their user id, so that it is deleted with their account.
+   */
   personId?: string;
 }
 

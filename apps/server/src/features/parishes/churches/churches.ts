@@ -86,7 +86,7 @@ export function editChurch(
       .executeTakeFirstOrThrow(noSuchChurch);
     const church = await placeEditedChurch(db, edit);
 
-    // A save that is repeated after a lost reply is no clash.
+    // A retry after a lost reply is not a conflict.
     if (isDeepStrictEqual({ ...before, ...church }, before)) return before;
     if (version !== before.version) {
       throw new Refusal('edited_meanwhile', 'Someone else has just changed this church');

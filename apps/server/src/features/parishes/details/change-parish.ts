@@ -2,7 +2,10 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 
-/** Runs a change in a transaction. One parish's changes take turns, so that its limits hold. */
+/**
+ * Runs a change in a transaction that locks the parish's row, so that concurrent changes keep to
+ * its limits.
+ */
 export function changeParish<Result>(
   context: Context,
   parishId: string,

@@ -31,13 +31,13 @@ export function editParish(
     const details = { ...written, ...(await placeAfterEdit(transaction.db, before, written)) };
     const changed = ParishDetails.keyof().options.filter((name) => details[name] !== before[name]);
 
-    // A save that is repeated after a lost reply is no clash.
+    // A retry after a lost reply is not a conflict.
     if (changed.length === 0) return before;
     if (version !== before.version) {
       throw new Refusal('edited_meanwhile', 'Someone else has just changed this parish');
     }
 
-    // What only followed from another field was not chosen.
+    // A field that was only derived from another is not marked as edited.
     const marked = changed.filter((name) => details[name] === written[name]);
     await transaction.db
       .updateTable('parishes')

@@ -19,7 +19,8 @@ export async function getParish({ db, clock }: Context, id: string): Promise<Sta
     .orderBy('position');
   const hasStaff = sql<boolean>`exists (select from grants where parish_id = parishes.id)`;
 
-  // Some calendars give each Sunday's Mass as a date of its own. A funeral tells us nothing.
+  // Some calendars give each Sunday's Mass as a single event. One on a weekday may be a funeral,
+  // and does not count.
   const massTimesUnknown = sql<boolean>`not exists (
     select from events
     where parish_id = parishes.id and category = 'mass'

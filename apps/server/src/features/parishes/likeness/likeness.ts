@@ -52,7 +52,7 @@ export function compareSites(a: Site, b: Site) {
   };
 }
 
-/** Nearness alone is no reason: a cathedral has neighbours. */
+/** Distance alone does not make a duplicate: different churches can be next door. */
 export function isLikelyDuplicate(likeness: Likeness): boolean {
   const { km, nextDoor, name, sameZip, sameAddress, samePhone } = likeness;
 
@@ -63,7 +63,7 @@ export function isLikelyDuplicate(likeness: Likeness): boolean {
   return nextDoor && (name === 'alike' || samePhone);
 }
 
-/** Stricter than `isLikelyDuplicate`, since it is acted on with nobody's say. */
+/** Stricter than `isLikelyDuplicate`, since nobody reviews the result. */
 export function isOnePlace(likeness: Likeness): boolean {
   const { km, nextDoor, name, sameAddress } = likeness;
   if (!isLikelyDuplicate(likeness)) return false;

@@ -1,6 +1,6 @@
 import { plainWords, spelledOut, withoutFillers } from '../../../text/search-words';
 
-/** One listing has these words where another of the same church does not. */
+/** Words that two listings of the same church may differ by. */
 const dispensable = ['saint', 'mission', 'mision', 'chapel', 'capilla', 'community', 'catolica'];
 
 /** Names are alike when one holds the other, as "St. Peter–St. Denis" holds "St. Peter". */

@@ -4,7 +4,7 @@ import { stateCodeOf } from '../../../text/states';
 import { findConflict } from './find-conflict';
 import { loadGazetteerAround } from './gazetteer';
 
-/** Only a question: some ZIPs do cross a state line, so a save is never refused over it. */
+/** Only a warning: some ZIPs do cross a state line, so a save is never refused over it. */
 export async function checkPlace({ db }: Context, query: PlaceQuery): Promise<PlaceCheck> {
   const { city, postalCode, lat, lng } = query;
   const position = lat === undefined || lng === undefined ? undefined : { lat, lng };

@@ -5,11 +5,11 @@ import type { Position } from './position';
 
 type Part = 'region' | 'postalCode' | 'position';
 
-/** Two parts of an address, held against each other. */
+/** Whether two parts of an address agree. */
 interface Comparison {
   parts: [Part, Part];
   agree: boolean;
-  /** What to say if they do not. */
+  /** The message for when they disagree. */
   complaint: string;
 }
 
@@ -29,8 +29,8 @@ export function isNear(a: Position, b: Position): boolean {
 }
 
 /**
- * Where a state, ZIP and position disagree. The city has a vote, but is never doubted: the
- * gazetteer knows only the towns that have a post office.
+ * Finds where a state, ZIP and position disagree. The city helps to decide which is wrong, but is
+ * never itself reported: the gazetteer knows only the towns that have a post office.
  */
 export function findConflict(gazetteer: Gazetteer, place: Whereabouts): Conflict | undefined {
   const comparisons = compareParts(gazetteer, place);

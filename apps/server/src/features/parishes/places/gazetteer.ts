@@ -83,7 +83,8 @@ function gazetteerOf(zips: ZipArea[], towns: Town[]): Gazetteer {
   const zipsBySquare = groupZips(zips, squareOf);
   const townsByName = new Map(towns.map((town) => [`${town.searchKey} ${town.region}`, town]));
 
-  // As in search, the closest number of the same sorting office stands in for an unlisted ZIP.
+  // As in search, an unlisted ZIP falls back to the closest number with the same first three
+  // digits.
   function findZip(postalCode = '') {
     const zip = postalCode.slice(0, 5);
     if (!/^\d{5}$/.test(zip)) return undefined;

@@ -6,7 +6,10 @@ import { centreOf, isAtCentreOfAnyZip } from './zip-centres';
 
 type Typed = Pick<StaffParish, 'postalCode' | 'lat' | 'lng' | 'timezone'>;
 
-/** A position that came from the address follows the ZIP, and a zone follows its position. */
+/**
+ * A position that was derived from the ZIP is derived again, and so is a zone that was derived from
+ * the position.
+ */
 export async function placeAfterEdit(db: Database, before: StaffParish, typed: Typed) {
   const positionGiven = isSamePosition(typed, before)
     ? before.positionGiven
@@ -16,7 +19,7 @@ export async function placeAfterEdit(db: Database, before: StaffParish, typed: T
   const from = centre ? typed : before;
   const to = centre ?? typed;
 
-  // A position abroad may be a slip of the keyboard, which must not shift every Mass.
+  // A position abroad may be a typo, which must not shift every Mass.
   const timezone = isInUnitedStates(to)
     ? timeZoneAfterMove(typed.timezone, from, to)
     : typed.timezone;

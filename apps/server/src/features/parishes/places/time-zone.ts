@@ -24,7 +24,10 @@ export function isInUnitedStates(position: Position): boolean {
   return zonesOfUnitedStates.some((names) => names.test(zone));
 }
 
-/** A zone that the old position gave follows the move. Any other was chosen, and stays. */
+/**
+ * A zone that was derived from the old position is derived from the new one. One set by hand is
+ * kept.
+ */
 export function timeZoneAfterMove(zone: string, from: Position, to: Position): string {
   return zone === timeZoneAt(from) ? timeZoneAt(to) : zone;
 }

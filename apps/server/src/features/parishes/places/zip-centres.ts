@@ -9,7 +9,7 @@ export async function centreOf(db: Database, postalCode: string): Promise<Positi
   return isZip ? findCentre(db, postalCode.slice(0, 5)) : undefined;
 }
 
-/** Nobody types the very centre of a ZIP: a form that sends one is returning what it was given. */
+/** A position at the exact centre of a ZIP was filled in by us, and not typed. */
 export async function isAtCentreOfAnyZip(db: Database, { lat, lng }: Position): Promise<boolean> {
   const zip = await db
     .selectFrom('zipCodes')
@@ -22,8 +22,8 @@ export async function isAtCentreOfAnyZip(db: Database, { lat, lng }: Position): 
 }
 
 /**
- * A ZIP may be newer than our list. The closest number with the same first three digits shares
- * its sorting office, and stands in for it.
+ * A ZIP may be newer than our list. It falls back to the closest number with the same first three
+ * digits, which shares its sorting office.
  */
 export function findCentre(db: Database, zip: string): Promise<Position | undefined> {
   const office = zip.slice(0, 3);

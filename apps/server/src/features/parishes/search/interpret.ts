@@ -18,7 +18,7 @@ import { isZip, keywordsOf } from './typed-words';
 export interface Interpretation {
   typed: string[];
   keywords: string[];
-  /** The keywords that are left for a church's name once `place` has taken its own. */
+  /** The keywords for a church's name: those that are not part of `place`. */
   nameWords: string[];
   townWords: string[];
   /** The town or ZIP that is surely meant. Of several towns with one name, the nearest or else the largest. */
@@ -67,7 +67,7 @@ export async function interpret({ db, origin }: Search, typed: string[]): Promis
   return { typed, keywords, nameWords, townWords, place, towns, hasState };
 }
 
-/** Towns of one name lie far apart, so degrees are measure enough. */
+/** Towns of one name lie far apart, so a distance in degrees is exact enough. */
 function nearestOf(towns: Town[], { lat, lng }: Position): Town | undefined {
   const degreesTo = (town: Town) => Math.hypot(town.lat - lat, town.lng - lng);
 

@@ -21,7 +21,8 @@ function nearestFirst(sites: Sites, asked: Interpretation, origin: Position): Si
   const { place, towns, townWords } = asked;
   let ranked = sites;
 
-  // A named place wins over nearness, but to its own neighbours "St. Paul" is the church.
+  // A named place ranks above nearness, except that a nearby church called "St. Paul" ranks above
+  // that city.
   if (isChurchOrCity(asked)) {
     ranked = ranked.orderBy(sql`(${isCalled(townWords)} and ${isNear(origin)})`, 'desc');
   }

@@ -12,7 +12,7 @@ export interface Town extends Position {
   searchKey: string;
   name: string;
   region: string;
-  /** Stands in for its size. */
+  /** A measure of the town's size. */
   zipCount: number;
 }
 

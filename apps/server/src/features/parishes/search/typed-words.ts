@@ -46,7 +46,7 @@ export function isFiller(word: string): boolean {
   return typedFillers.includes(word) || particles.includes(word);
 }
 
-/** "St. Mary Cath" is on its way to "St. Mary Catholic Church". */
+/** Drops an unfinished filler, such as the "Cath" of "St. Mary Cath". */
 export function withoutHalfTypedFiller(typed: string[]): string[] {
   const last = typed.at(-1) ?? '';
   const isHalfTyped =

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 
-/** The words of parishes' names and places that are a slip of the thumb from this one, closest first. */
+/** The words of parishes' names and places for which this one may be a typo, closest first. */
 export async function findLikelyWords(db: Database, typed: string): Promise<string[]> {
   if (typed.length < 4 || /\d/.test(typed)) return [];
 
@@ -17,7 +17,7 @@ function findWithinTwoEdits(db: Database, typed: string) {
   const edits = sql<number>`levenshtein_less_equal(word, ${typed}, 2)`;
   const initial = sql`left(${typed}, 1)`;
 
-  // A slip spoils a word's beginning or its end, not both, and each of those has an index.
+  // A typo changes a word's beginning or its end, not both, and each of those has an index.
   const hasSameBeginning = sql`word >= ${initial} and word < chr(ascii(${initial}) + 1)`;
   const hasSameEnd = sql`right(word, 2) = right(${typed}, 2)`;
 
@@ -31,7 +31,7 @@ function findWithinTwoEdits(db: Database, typed: string) {
     .execute();
 }
 
-/** Swapping two letters is one slip, but counts as two edits. */
+/** Swapping two letters is one typo, but counts as two edits. */
 function hasSameLetters(a: string, b: string): boolean {
   return [...a].sort().join('') === [...b].sort().join('');
 }

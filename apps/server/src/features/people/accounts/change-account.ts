@@ -10,8 +10,8 @@ export interface Account {
 }
 
 /**
- * Runs a change to someone's addresses, favorites or groups in a transaction. One person's changes
- * take turns, so that limits hold, and whatever a change does to their texts goes on record.
+ * Runs a change to someone's addresses, favorites or groups in a transaction. It locks their row,
+ * so that concurrent changes keep to the limits, and logs any change in their consent to texts.
  */
 export function changeAccount<Result>(
   context: Context,

@@ -25,14 +25,16 @@ export async function deleteAccountByCode(context: Context, proof: CodeProof): P
   });
 }
 
-/** The foreign keys delete what was the user's own, and take their id off what the parish keeps. */
+/**
+ * The foreign keys delete the user's own rows, and set their id to null in the parish's records.
+ */
 async function erase(transaction: Context, userId: string): Promise<void> {
   const { db } = transaction;
   const endChallenges = db.updateTable('challenges').set({ address: null });
 
   await endChallenges.where('askedBy', '=', userId).execute();
 
-  // The lock keeps a message that is sent just now from adding rows.
+  // The lock keeps a concurrent message from adding rows for this user.
   const user = await db
     .selectFrom('users')
     .select(['email', 'phone'])
@@ -58,8 +60,8 @@ async function erase(transaction: Context, userId: string): Promise<void> {
 }
 
 /**
- * A message's counts need only whether it arrived and was read. A time or a provider's code could
- * be matched with a log, and a batch tells whose neighbour in the parish's list someone was.
+ * A message's counts need only whether it arrived and was read. A time or a provider's id could be
+ * matched with a log, and a batch number gives away a position in the parish's list.
  */
 async function leaveOnlyCounts({ db }: Context, userId: string): Promise<void> {
   await db

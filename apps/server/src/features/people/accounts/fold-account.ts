@@ -36,7 +36,8 @@ export async function foldAccount(
   for (const [table, key] of Object.entries(foldedTables)) {
     await moveRows(db, { table, key, owner: 'userId', from: other.id, to: userId });
 
-    // What is left, the user has too. An inbox row or a delivery would outlive `other` and count twice.
+    // The remaining rows duplicate the user's. No foreign key deletes these, so they would count
+    // twice.
     await sql`delete from ${sql.table(table)} where user_id = ${other.id}`.execute(db);
   }
 
@@ -92,9 +93,9 @@ async function placeFavoritesLast({ db }: Context, otherId: string, userId: stri
 }
 
 /**
- * Where both have a row for one thing, the user's stays and gains from the other's: the choice for
- * a channel whose address it lacked, an approval, the higher role, and that a message was read.
- * A claim that waits replaces one that was decided.
+ * Where both accounts have a row for the same thing, the user's is kept. From the other it takes
+ * the choice for a channel whose address it lacked, an approval, the higher role and a read mark. A
+ * pending claim replaces one that was decided.
  */
 async function combineWhatBothHave({ db }: Context, otherId: string, userId: string) {
   const both = sql`mine.user_id = ${userId} and theirs.user_id = ${otherId}`;

@@ -13,7 +13,9 @@ import { checkCodesAsked, checkSmsCeiling, checkWrongCodes, takeTurns } from './
 const minutesToAnswer = 10;
 const wrongCodesAllowed = 5;
 
-/** A code serves only its own purpose and, if someone signed in asked for it, only them. */
+/**
+ * A code is valid only for its own purpose and, if someone signed in asked for it, only for them.
+ */
 export interface Errand {
   purpose: ChallengePurpose;
   askedBy?: string;
@@ -60,7 +62,10 @@ export async function openChallenge(context: Context, challenge: Errand & Omit<C
   return { id, code, linkToken };
 }
 
-/** Spends nothing. Call it outside any transaction, since a wrong code must stay counted. */
+/**
+ * This does not use the challenge up. Call it outside any transaction, since a wrong code must stay
+ * counted.
+ */
 export async function findChallengeByCode(
   context: Context,
   { purpose, askedBy }: Errand,

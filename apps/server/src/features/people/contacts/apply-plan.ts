@@ -14,8 +14,8 @@ export async function applyPlan(context: Context, parishId: string, plan: Plan):
 }
 
 async function addContacts({ db, clock }: Context, parishId: string, contacts: ListedContact[]) {
-  // Neighbouring parishes share people. In one order, two imports cannot wait for each other.
-  // The update changes nothing, but keeps a person from being erased before the next step.
+  // Neighbouring parishes share people, so rows are locked in sorted order to avoid a deadlock. The
+  // update only takes the lock, which keeps a person from being erased before the next step.
   await sql`
     insert into users (email, has_signed_in, created_at)
     select email, false, ${clock.now()} from ${asTable(contacts)} order by email

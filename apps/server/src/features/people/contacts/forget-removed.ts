@@ -3,7 +3,9 @@ import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 
-/** For this long, the unsubscribe link in their last mail still holds against a later import. */
+/**
+ * For this long, the unsubscribe link in their last mail works, and applies to later imports too.
+ */
 const daysAfterLastMessage = 60;
 
 /** Erases the address of someone who never signed in, and whom no parish lists any longer. */

@@ -46,13 +46,13 @@ export async function readContacts(bytes: Uint8Array, today: string): Promise<Co
     }
   }
 
-  // A widow keeps the address that she shared.
+  // An address is kept while anyone who shares it, such as a widow, is still in the parish.
   const gone = [...new Set(ofPeopleGone)].filter((email) => !contacts.has(email));
 
   return { contacts: [...contacts.values()], unsubscribed: [...unsubscribed], gone, skipped };
 }
 
-/** Age and death belong to a person, but an unsubscribe to the address, whoever else shares it. */
+/** An unsubscribe applies to everyone who shares the address. Age and death apply to one row. */
 async function findUnsubscribed(rows: SpreadsheetRow[]): Promise<Set<string>> {
   const unsubscribed = new Set<string>();
 

@@ -110,7 +110,7 @@ export function editGroup(
     const action = edit.archived ? 'archived the group' : 'changed the group';
     await recordActivity(transaction, author, { ...saved, action, subject: edit.name });
 
-    // Nobody is left waiting at the door of a group that is now open.
+    // A group that no longer needs approval admits everyone who was waiting.
     if (!edit.byApproval) {
       await db
         .updateTable('memberships')

@@ -137,7 +137,7 @@ async function findAppointee(context: Context, parishId: string, email: string):
   return listed.userId;
 }
 
-/** One parish's changes take turns, so that two admins cannot remove each other. */
+/** Holds the parish's lock, so that two admins cannot remove each other at once. */
 function changeStaff<Result>(
   context: Context,
   { isPublisher }: Appointer,

@@ -16,7 +16,7 @@ export function parishOfHeldEvent(db: Database, id: string) {
   return db.selectFrom('importedEvents').select('parishId').where('id', '=', id).$asScalar();
 }
 
-/** Soonest first. Nobody is asked about an event with no date to come. */
+/** Soonest first. Events with no future date are left out. */
 export async function listHeldEvents(context: Context, parishId: string): Promise<HeldEvent[]> {
   const { timezone } = await getParish(context, parishId);
   const thisMorning = `${wallTimeAt(context.clock.now(), timezone).slice(0, 10)}T00:00`;
@@ -35,7 +35,7 @@ export async function listHeldEvents(context: Context, parishId: string): Promis
     .sort((a, b) => a.nextStart.localeCompare(b.nextStart));
 }
 
-/** Another category than the guess counts as staff's own correction, and so survives the feed. */
+/** A category that differs from our guess counts as an edit by staff, so later imports keep it. */
 export function approveEvent(
   context: Context,
   author: Author,

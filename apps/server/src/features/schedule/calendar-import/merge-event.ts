@@ -30,7 +30,7 @@ export function mergeEvent(versions: Versions<SourceEvent>, timezone: string): S
     return new Map(carried.map((change) => [change.originalStart, change]));
   });
 
-  // Even a change that alters nothing counts, since it restores a Mass in the Triduum.
+  // Even an empty change counts, since it keeps a Mass from being hidden in the Triduum.
   const hasChange = (start: string) => choose(each(dates, (version) => version.has(start)));
 
   const changes = [...new Set([...dates.ours.keys(), ...dates.theirs.keys()])]
@@ -49,7 +49,7 @@ function mergeDate(date: Versions<DateChange>): DateChange {
   };
 }
 
-/** `routine` says who made the move, so the two are never merged apart. */
+/** `routine` says who made the move, so it is merged together with the move's times. */
 function moveOf({ movedStart, movedEnd, routine }: DateChange) {
   return { movedStart, movedEnd, routine };
 }

@@ -1,4 +1,4 @@
-// The words of titles that say nothing of anyone, in English and then Spanish, without accents.
+// Title words that identify no person, in English and then Spanish, without accents.
 
 function wordsOf(text: string): Set<string> {
   return new Set(text.trim().split(/\s+/));

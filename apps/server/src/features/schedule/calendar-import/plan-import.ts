@@ -153,12 +153,14 @@ function loadKnown(db: Database, parishId: string) {
     .execute();
 }
 
-/** Its row is kept for good, so that it does not come back. */
+/** Its row is never deleted, so that a later import does not bring the event back. */
 function isTurnedAway({ eventId, held }: Known): boolean {
   return eventId === null && !held;
 }
 
-/** A file may be one calendar of several, so only a feed takes away what it no longer has. */
+/**
+ * A file may be one calendar of several, so only a feed removes the events that it no longer has.
+ */
 function findLeaving(known: Known[], feedId: string | null, calendar: Calendar): Known[] {
   const present = new Set([...calendar.events.map(({ key }) => key), ...calendar.unreadable]);
   const hasLeftFeed = (each: Known) =>

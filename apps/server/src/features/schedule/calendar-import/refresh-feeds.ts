@@ -21,7 +21,7 @@ export async function refreshDueFeeds(context: Context): Promise<void> {
     .orderBy('triedAt')
     .execute();
 
-  // A long round may overlap the next, so each feed is claimed when its turn comes.
+  // A long run may overlap the next, so each feed is claimed just before it is read.
   async function claimAndRead(id: string) {
     const feed = await db
       .updateTable('calendarFeeds')

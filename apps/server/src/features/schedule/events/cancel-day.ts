@@ -26,7 +26,10 @@ export async function getCancelledDay(
   return { count: day.filter(({ slot }) => cancelledDaysOf(slot).includes(date)).length };
 }
 
-/** Cancels all that runs on a date, or undoes that. What was cancelled by itself stays so. */
+/**
+ * Cancels all that runs on a date, or undoes that. An occurrence that was cancelled separately
+ * stays cancelled.
+ */
 export function setDayCancelled(
   context: Context,
   author: Author,

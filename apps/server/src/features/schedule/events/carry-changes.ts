@@ -49,11 +49,12 @@ export function carriedChange<Change extends Carried>(
   const successor = successorOf(change.originalStart, before, after);
   if (successor) return { ...change, originalStart: successor };
 
-  // A cancellation outlives its date, in case a later edit brings the date back.
+  // A cancellation is kept when its date leaves the series, in case a later edit brings the date
+  // back.
   return change.cancelled ? { ...change, ...notMoved } : undefined;
 }
 
-/** Where a day has several starts, those that went are paired in order with those that came. */
+/** Where a day has several starts, the removed ones are paired in order with the added ones. */
 function successorOf(originalStart: string, before: Series, after: Series) {
   const date = originalStart.slice(0, 10);
   const newStarts = startsOn(after, date);
@@ -63,7 +64,7 @@ function successorOf(originalStart: string, before: Series, after: Series) {
   const came = newStarts.filter((start) => !oldStarts.includes(start));
   const went = oldStarts.filter((start) => !newStarts.includes(start));
 
-  // A start that went in an earlier edit is paired last.
+  // A start that an earlier edit removed is paired last.
   const place = went.includes(originalStart) ? went.indexOf(originalStart) : went.length;
 
   return came[place];

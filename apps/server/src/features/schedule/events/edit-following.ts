@@ -75,7 +75,8 @@ export function deleteFollowing(
 
       await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
 
-      // Without their moves, the later dates are gone. Their cancellations wait in case they return.
+      // Clearing their moves removes the later dates. Cancellations are kept, in case the series is
+      // extended again.
       await db
         .updateTable('occurrenceChanges')
         .set({ movedStart: null, movedEnd: null, details: null })

@@ -6,9 +6,9 @@ import { handTimesToStaff } from './staff-times';
 import { findEvent, type StoredEvent } from './stored-event';
 
 /**
- * Makes a change in a transaction that has the parish to itself, and gives the event its next
- * version. A caller who names the version that they saw is refused if it is not the latest.
- * `action` is what the activity log calls the change.
+ * Makes a change under the parish's lock, and gives the event its next version. A caller who names
+ * the version that they saw is refused if it is not the latest. `action` is what the activity log
+ * calls the change.
  */
 export async function reviseEvent<Result>(
   context: Context,

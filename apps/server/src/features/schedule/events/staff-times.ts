@@ -30,7 +30,10 @@ async function markTimesConfirmed({ db, clock }: Context, parishId: string): Pro
     .execute();
 }
 
-/** A regular time that staff type is confirmed that day. A funeral or a fish fry confirms nothing. */
+/**
+ * Typing a regular time counts as confirming the parish's times. Other events, such as a funeral,
+ * do not.
+ */
 export async function recordTypedEvent(
   context: Context,
   parishId: string,

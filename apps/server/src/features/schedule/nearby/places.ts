@@ -38,7 +38,7 @@ export async function findPlaces(db: Database, text: string): Promise<Place[]> {
   return (await choose(db, begun, listed)).slice(0, limits.searchResults);
 }
 
-/** Towns with no church in reach are offered only when that is so of them all. */
+/** Towns with no church in reach are offered only if none of the towns has one. */
 async function choose(db: Database, towns: Town[], listed: { place: Place }[]): Promise<Place[]> {
   const withChurches = [
     ...(await keepThoseWithChurchInReach(db, towns.map(placeOfTown))),

@@ -80,7 +80,9 @@ function atItsSite({ event, slot }: EventSlot, sitesById: Map<string, NearbySite
   return site && { site, occurrence: toOccurrence(event, slot, site.church ? [site.church] : []) };
 }
 
-/** What staff cancelled stays for now, so that it hides another listing of the same Mass. */
+/**
+ * Cancelled occurrences are kept at this step, so that they hide other listings of the same Mass.
+ */
 function isWanted({ occurrence, site }: Found, { category, language, after }: Search): boolean {
   // Staff seldom name the language that everyone expects.
   const usualLanguage = site.parish.region === 'PR' ? 'es' : 'en';

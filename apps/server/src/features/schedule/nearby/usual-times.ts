@@ -7,7 +7,10 @@ import { toOccurrence } from '../events/list-occurrences';
 import { loadSlots } from '../events/load-slots';
 import { spanOfDates } from '../events/span';
 
-/** A routine Mass may not be said on a holy day, so it is marked until its parish speaks for that day. */
+/**
+ * A routine Mass may not be said on a holy day, so it is marked until its parish confirms or enters
+ * that day's times.
+ */
 export async function markUsualTimes(db: Database, found: NearbyOccurrence[]) {
   const doubtful = new Set<NearbyOccurrence>();
 

@@ -74,7 +74,10 @@ function isHeldAt({ hostKey, site }: Listing, host: Listing): boolean {
   return km <= clusterKm || samePhone;
 }
 
-/** The listing of the church itself. Of two such, the staff's word, or else one with a language. */
+/**
+ * Prefers the host church's own listings: a cancelled one, then one that staff confirmed, then one
+ * with a language.
+ */
 function bestOf(group: [Listing, ...Listing[]]): Listing {
   const own = group.filter((listing) => !group.some((host) => isHeldAt(listing, host)));
 

@@ -10,7 +10,7 @@ type Likeness = (stored: Time, given: Time) => boolean;
 const couldBe: Likeness = (stored, given) =>
   startsTogether(stored, given) && (given.churchId === null || given.churchId === stored.churchId);
 
-/** Closest first, so that two Masses at one hour each find their own. */
+/** From the strictest match to the loosest, so that two Masses at one hour are paired correctly. */
 const likenesses: Likeness[] = [
   isIdentical,
   (stored, given) => couldBe(stored, given) && stored.language === given.language,

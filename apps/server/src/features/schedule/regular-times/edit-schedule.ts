@@ -36,7 +36,7 @@ export async function saveSchedule(
     const stored = await loadSchedule(transaction, parishId);
     const before = toSchedule(stored);
 
-    // A save that is repeated after a lost reply is no clash.
+    // A retry after a lost reply is not a conflict.
     if (version !== before.version) {
       const isSaved = areIdentical(stored.times, times) && isDeepStrictEqual(stored.notes, notes);
       if (isSaved) return before;

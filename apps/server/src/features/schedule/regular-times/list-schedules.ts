@@ -16,7 +16,10 @@ export interface SchedulePart {
 }
 
 export interface ListedSchedule extends GivenSchedule {
-  /** The parts that it speaks for. A list of Sunday Masses leaves the weekdays as they were. */
+  /**
+   * The parts of the schedule that it replaces. A list of Sunday Masses leaves the weekdays as they
+   * were.
+   */
   replaces: SchedulePart[];
 }
 

@@ -61,7 +61,7 @@ export async function storeTimes(
   await carryChangedDates(db, written);
 }
 
-/** The rows travel as one JSON value, which is far quicker to send than a parameter for each cell. */
+/** The rows are sent as one JSON parameter, which is far quicker than a parameter for each cell. */
 async function upsertEvents({ db, clock }: Context, events: StoredEvent[], keeper: TimesKeeper) {
   const columns = sql`
     category, local_start, local_end, rrule, language, church_id, location, notes, version, updated_at

@@ -1,4 +1,4 @@
-// Nothing stores whose a report is. It is the publisher's for as long as its parish has no staff.
+// No assignee is stored. A report goes to the publisher for as long as its parish has no staff.
 import { pageSize, type PageQuery, type ReportedParishes } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';

@@ -12,7 +12,7 @@ import type { Finding } from './meaning/verdict';
 import { significant, type Phrase } from './phrases/phrase';
 import { reasons } from './reasons';
 
-/** A copy of a reading adds to the same findings, and leaves the original's labels as they were. */
+/** Copies share `findings`. A change to a copy's labels does not affect the original. */
 interface Reading {
   outline: Outline;
   /** The labels of the headings since the last time. */

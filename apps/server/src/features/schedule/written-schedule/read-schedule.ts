@@ -27,7 +27,7 @@ export interface ReadSchedule {
 export function readSchedule(text: string): ReadSchedule {
   const findings = review(readLines(toLines(text)));
 
-  // A table was read column by column.
+  // Tables were read column by column, so the order of the lines is restored.
   findings.sort((one, other) => one.line.number - other.line.number);
 
   return { times: timesOf(findings), ...passagesOf(findings) };

@@ -19,7 +19,10 @@ export async function exportParish(context: Context, author: Author, parishId: s
   return streamZip(reportingFaults(context, filesOf(context, parishId)));
 }
 
-/** Once a reply has begun, a fault can only break it off, and no error handler hears of it. */
+/**
+ * Once a reply has begun, an error can only cut it short, and Fastify's error handler is not
+ * called.
+ */
 async function* reportingFaults<File>({ reportError }: Context, files: AsyncIterable<File>) {
   try {
     yield* files;
@@ -58,7 +61,7 @@ async function* filesOf(context: Context, parishId: string) {
   yield* pictureFiles(context, new Set(pictures.map(({ id }) => id)));
 }
 
-/** A picture that the store has lost is named in a note, and costs the parish nothing else. */
+/** A picture that is missing from the store is listed in a note, and the export goes on. */
 async function* pictureFiles({ imageStore, reportError }: Context, ids: Set<string>) {
   const missing: string[] = [];
 

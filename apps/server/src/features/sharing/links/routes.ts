@@ -14,7 +14,7 @@ export function linkRoutes(api: Api, { settings }: Context): void {
   api.get('/.well-known/apple-app-site-association', openToAll, () => appleAssociation(settings));
   api.get('/.well-known/assetlinks.json', openToAll, () => androidAssociation(settings));
 
-  // Mail scanners open this link, so it only hands the token on. The app spends it.
+  // Mail scanners open this link, so it only passes the token to the app, which uses it to sign in.
   api.get(phoneApp.signInPath, openToAll, (request, reply) =>
     sendPage(reply, landingPage(request, 'signIn')),
   );

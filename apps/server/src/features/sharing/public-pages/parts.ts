@@ -16,7 +16,7 @@ const otherLanguageLink = {
   es: html`<a href="?language=en" lang="en">English</a>`,
 };
 
-/** A browser inside another app keeps even a claimed link to itself, but hands a scheme on. */
+/** An in-app browser does not open universal links in our app, but does open our URL scheme. */
 export function openAppButton(path: string, language: Language): SafeHtml {
   const link = `${phoneApp.scheme}://${path.slice(1)}`;
 

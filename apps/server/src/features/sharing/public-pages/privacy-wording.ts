@@ -1,4 +1,4 @@
-// A migration that stores something new about a person must be told of here, in both languages.
+// When a migration stores something new about a person, describe it here in both languages.
 const en = {
   introduction: 'There is no advertising here, and nothing that follows you across apps or sites.',
   operator: 'Who is responsible',

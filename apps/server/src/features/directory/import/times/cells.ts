@@ -37,7 +37,7 @@ function hourOf(hour: number, half: string | undefined, hasTwentyFourHours: bool
   if (hour > 12) return half === 'a' ? undefined : hour;
   if (half) return (hour % 12) + (half === 'p' ? 12 : 0);
 
-  // A bare 9:00 to 12:59 is by day. An earlier hour is as often in the evening.
+  // A bare 9:00 to 12:59 is read as daytime. An earlier hour could be morning or evening.
   return hasTwentyFourHours || hour >= 9 ? hour : undefined;
 }
 

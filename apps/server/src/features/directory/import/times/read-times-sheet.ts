@@ -83,7 +83,7 @@ export async function readTimesSheet(context: Context, sheet: Spreadsheet): Prom
 
 function describeFile({ clock }: Context, { rows, columns }: Spreadsheet): TimesFile {
   return {
-    // Today in the last part of the United States to see it.
+    // Today's date in the westernmost time zone of the United States.
     firstDate: wallTimeAt(clock.now(), 'Pacific/Pago_Pago').slice(0, 10),
     hasTwentyFourHours: keepsToTwentyFourHours(rows.map(({ cells }) => cells.start ?? '')),
     hasDayFirst: rows.some(({ cells }) => showsDayFirst(cells.date ?? '')),

@@ -65,7 +65,7 @@ export async function gatherFamilies(sections: Section[]) {
   return { families: [...families.values()], skipped, unreadable };
 }
 
-/** Found without the parser, so that a damaged event is not taken for one that has left. */
+/** Found without the parser, so that a damaged event is not mistaken for a deleted one. */
 function uidIn(text: string): string | undefined {
   const unfolded = text.replace(/\r\n[ \t]/g, '');
   const pieces = unfolded.split(/^(?:BEGIN|END):VALARM/im);

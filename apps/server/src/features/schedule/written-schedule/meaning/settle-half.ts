@@ -49,7 +49,7 @@ function afternoonOnly(clock: Clock): Half | undefined {
   return clock.hour % 12 < 5 ? 'pm' : undefined;
 }
 
-/** A list runs from morning to evening, so in "7, 9, 12, 7" the clock's face is passed once. */
+/** A list runs from morning to evening, so in "7, 9, 12, 7" only the last 7 is in the evening. */
 function halfFromList(clock: Clock, { earlier, later }: Hints): Half | undefined {
   const onFace = (each: Clock) => minutesOf(each, 'am');
   const isAfternoon = (each: Clock) => (each.half ? each.half === 'pm' : onFace(each) < hours(6));

@@ -4,7 +4,7 @@ import { unread, type Finding } from '../meaning/verdict';
 import { has, unbracketed } from '../phrases/phrase';
 import { reasons } from '../reasons';
 
-/** Takes back the verdicts that other lines of the text make unsure. */
+/** Marks as unread the times that other lines of the text make uncertain. */
 export function review(findings: Finding[]): Finding[] {
   return questionEmptyHeadings(questionRanges(questionInterrupted(findings)));
 }

@@ -74,7 +74,7 @@ export const subjectTerms: Terms[] = [
     watch, youtube, facebook, transmision, transmitida, televisada, en vivo, en linea`,
     { kind: 'stream' },
   ],
-  // These go on during a Mass, and say nothing against it.
+  // These take place during a Mass, so the time is still a Mass's.
   ['childrens liturgy, childrens liturgy of the word, open to all', { kind: 'word' }],
   [
     `life teen, lifeteen, teen, youth, young adult, student, family, contemporary, folk, guitar,
