@@ -1,4 +1,3 @@
-import { Transform } from 'node:stream';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
 import type { Mail, Mailer } from './mailer';
@@ -35,7 +34,7 @@ export function createSmtpMailer({ url, fromAddress, codeTimeoutMs }: SmtpAccoun
 }
 
 function createPool(url: string, maxConnections: number) {
-  const pool = createTransport({
+  return createTransport({
     url,
     pool: true,
     maxConnections,
@@ -44,26 +43,6 @@ function createPool(url: string, maxConnections: number) {
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,
     socketTimeout: 120_000,
-  });
-
-  return pool.use('stream', ({ message }, next) => {
-    message.transform(inOnePiece);
-    next();
-  });
-}
-
-/** Left alone, nodemailer writes each header block, part and boundary as a packet of its own. */
-function inOnePiece(): Transform {
-  const pieces: Buffer[] = [];
-
-  return new Transform({
-    transform(piece: Buffer, _encoding, next) {
-      pieces.push(piece);
-      next();
-    },
-    flush(finish) {
-      finish(null, Buffer.concat(pieces));
-    },
   });
 }
 

@@ -59,7 +59,6 @@ export function matchesAll(terms: string[]) {
   return matches([...new Set(terms)].map((term) => `(${term})`).join(' & '));
 }
 
-/** The subquery hides how common the words are, or PostgreSQL would pass over the faster index. */
 export function matches(query: string) {
-  return sql<boolean>`search_words @@ (select ${query}::tsquery)`;
+  return sql<boolean>`search_words @@ ${query}::tsquery`;
 }
