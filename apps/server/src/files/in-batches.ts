@@ -9,6 +9,6 @@ export async function* inBatches<Item>(items: Item[], size = 1_000): AsyncGenera
 }
 
 /** The same, for work that takes one item at a time. */
-export async function* withPauses<Item>(items: Item[]): AsyncGenerator<Item> {
+export async function* yieldingToEventLoop<Item>(items: Item[]): AsyncGenerator<Item> {
   for await (const batch of inBatches(items, 100)) yield* batch;
 }

@@ -9,7 +9,7 @@ import {
 } from './columns';
 import { checkLineCount, delimiters, peekAtCsv, readCsv } from './csv';
 import { decodeText } from './decode-text';
-import { withPauses } from './in-batches';
+import { yieldingToEventLoop } from './in-batches';
 import { rowRefusal } from './row-refusal';
 import { isOldOrLockedWorkbook, isWorkbook, readWorkbook } from './workbook';
 
@@ -92,7 +92,7 @@ async function tablesIn(bytes: Uint8Array): Promise<Table[]> {
     return sheets.map(({ name, records }) => ({
       sheetName: name,
       firstRecords: records.slice(0, rowsSearchedForHeader),
-      records: withPauses(records),
+      records: yieldingToEventLoop(records),
     }));
   }
 

@@ -8,7 +8,7 @@ import { openZip, unpack } from './zip';
 
 // Reading a workbook takes several times its size in memory, so only one is read at a time.
 const maxUnpackedMegabytes = 40;
-const inTurn = pLimit(1);
+const enqueue = pLimit(1);
 
 // A title and a header may stand above the rows that count.
 const maxFilledRows = limits.spreadsheetRows + 20;
@@ -29,7 +29,7 @@ export function isOldOrLockedWorkbook(bytes: Uint8Array): boolean {
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   const files = await openZip(bytes, maxUnpackedMegabytes);
 
-  const answer = await inTurn(async () =>
+  const answer = await enqueue(async () =>
     readInThread({ parts: await unpack(files), maxFilledRows }),
   );
   if (answer === 'too large') {

@@ -1,18 +1,15 @@
 import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
-import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { enforceAccessRules } from './access';
-import { hangUpWhenClosing } from './closing';
 import { createErrorHandler, sendConnectionError, sendNoSuchRoute } from './errors';
-import { checkInput } from './input';
-import { allowEmptyJsonBodies } from './json-body';
 import { publishOpenApi } from './openapi';
-import { serializeOutput } from './output';
 import { cacheReplies, hashForEtag } from './reply-cache';
 import { logRequests } from './request-log';
 import { addSecurityHeaders } from './security-headers';
+import { validateRequest, serializeReply } from './validation';
 
 /** Fastify with everything that all routes share, ready for the features to add theirs. */
 export async function createApi(context: Context) {
@@ -31,8 +28,8 @@ export async function createApi(context: Context) {
     return503OnClosing: false,
   });
 
-  api.setValidatorCompiler(checkInput);
-  api.setSerializerCompiler(serializeOutput);
+  api.setValidatorCompiler(validateRequest);
+  api.setSerializerCompiler(serializeReply);
   api.setErrorHandler(sendError);
   api.setNotFoundHandler(sendNoSuchRoute);
 
@@ -41,7 +38,7 @@ export async function createApi(context: Context) {
   enforceAccessRules(api, context);
   logRequests(api);
   addSecurityHeaders(api);
-  hangUpWhenClosing(api);
+  closeConnectionsOnShutdown(api);
 
   await api.register(rateLimit, {
     max: settings.REQUESTS_PER_MINUTE,
@@ -61,3 +58,35 @@ export async function createApi(context: Context) {
 }
 
 export type Api = Awaited<ReturnType<typeof createApi>>;
+
+/** Many HTTP clients declare JSON on every request, also on one that has no body. */
+function allowEmptyJsonBodies(api: FastifyInstance): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      if (body === '') done(null, undefined);
+      else void parseJson(request, body, done);
+    },
+  );
+}
+
+/**
+ * Closing the server ends only idle connections. A busy one would be kept alive after its reply,
+ * and would delay the shutdown.
+ */
+function closeConnectionsOnShutdown(api: FastifyInstance): void {
+  let isClosing = false;
+
+  api.addHook('preClose', (done) => {
+    isClosing = true;
+    done();
+  });
+
+  api.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) void reply.header('connection', 'close');
+    done();
+  });
+}

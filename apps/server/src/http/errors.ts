@@ -6,7 +6,7 @@ import { Refusal } from '../refusal';
 
 export function createErrorHandler({ reportError }: Context) {
   return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
-    const refusal = error instanceof Refusal ? error : refusalByFastify(error);
+    const refusal = error instanceof Refusal ? error : refusalFromFastifyError(error);
 
     if (refusal) {
       send(reply, refusalStatuses[refusal.code], refusal);
@@ -41,7 +41,7 @@ export function sendConnectionError(error: ConnectionError, socket: Socket): voi
 }
 
 /** Fastify and its plugins reject some requests themselves, such as one with broken JSON. */
-function refusalByFastify({ statusCode = 500, message }: FastifyError): Refusal | undefined {
+function refusalFromFastifyError({ statusCode = 500, message }: FastifyError): Refusal | undefined {
   if (statusCode >= 500) return undefined;
   if (statusCode === 413) return new Refusal('too_large', message);
   if (statusCode === 429) return new Refusal('too_often', message);

@@ -1,7 +1,11 @@
-import { errorCodes, type FastifyRequest } from 'fastify';
+import { finished } from 'node:stream';
+import { limits } from '@parish/contract';
+import { errorCodes, type FastifyReply, type FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
 import type { Api } from './api';
-import { reserveRoom } from './file-room';
+
+// An upload stays in memory until its reply is sent, so one limit covers the whole process.
+let freeBytes = limits.filesAtOnceMegabytes * 1024 * 1024;
 
 interface FileLimit {
   megabytes: number;
@@ -22,7 +26,7 @@ export function withFileBodies(
       const bytes = Number(headers['content-length'] ?? bodyLimit);
 
       // The parser refuses a larger file unread.
-      if (bytes <= bodyLimit) reserveRoom(bytes, reply);
+      if (bytes <= bodyLimit) reserveUploadMemory(bytes, reply);
     });
 
     scope.removeAllContentTypeParsers();
@@ -45,4 +49,17 @@ export function fileOf({ body }: FastifyRequest): Buffer {
     throw new Refusal('bad_input', 'The file is empty');
   }
   return body;
+}
+
+/** Counts an upload against the limit until its reply is sent or its sender disconnects. */
+function reserveUploadMemory(bytes: number, reply: FastifyReply): void {
+  if (bytes > freeBytes) {
+    void reply.header('retry-after', 10);
+    throw new Refusal('too_often', 'The server is busy with other files. Try again in a moment.');
+  }
+
+  freeBytes -= bytes;
+  finished(reply.raw, () => {
+    freeBytes += bytes;
+  });
 }

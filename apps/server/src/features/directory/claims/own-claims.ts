@@ -2,10 +2,10 @@ import { limits, type Claim, type NewClaim } from '@parish/contract';
 import type { Selectable } from 'kysely';
 import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
+import { takeAdvisoryLock } from '../../../db/advisory-lock';
 import type { Claims } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
 import { changeParish } from '../../parishes/details/change-parish';
-import { takeTurns } from '../../people/codes/challenge-limits';
 
 /** Claiming again updates a pending claim, or replaces one that was decided. */
 export async function claimParish(
@@ -59,7 +59,7 @@ export function toClaim(claim: Selectable<Claims>): Claim {
 }
 
 async function checkRoomForClaim(transaction: Context, userId: string, parishId: string) {
-  await takeTurns(transaction, `claims of ${userId}`);
+  await takeAdvisoryLock(transaction.db, `claims of ${userId}`);
 
   const waiting = transaction.db.selectFrom('claims').select('id').where('status', '=', 'waiting');
 

@@ -5,12 +5,12 @@ import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
 import { moveRows } from '../../../db/move-rows';
 import { Refusal } from '../../../refusal';
+import { searchColumnsOf } from '../../../text/search-words';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { directoryKeyOf } from '../../parishes/details/directory-key';
 import { currentParishIds } from '../../parishes/details/former-ids';
 import { getParish } from '../../parishes/details/get-parish';
-import { holdOffImports } from '../import/run-import';
-import { combineDetails } from './combine-details';
+import { tryBlockImports } from '../import/run-import';
 import { combineFavorites } from './combine-favorites';
 import { combineTimes } from './combine-times';
 import { inheritDistinctions } from './distinct';
@@ -30,7 +30,7 @@ export function mergeParish(
     const { db } = transaction;
 
     // An import that has already matched its rows would store the duplicate again.
-    if (!(await holdOffImports(db))) {
+    if (!(await tryBlockImports(db))) {
       throw new Refusal('conflict', 'An import is under way. Merge when it has finished');
     }
 
@@ -88,5 +88,25 @@ async function keepOutOfImports(db: Database, { duplicate, kept }: Pair) {
     .insertInto('directoryNames')
     .values({ kind: 'key', name: directoryKeyOf(duplicate), ...merged })
     .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+const optionalFields = ['street', 'city', 'postalCode', 'phone', 'website', 'givingUrl'] as const;
+
+/** Fills the kept parish's blanks, and puts it on the map if only the duplicate has a true position. */
+async function combineDetails(db: Database, { duplicate, kept }: Pair): Promise<void> {
+  const blanks = optionalFields.filter((field) => !kept[field] && duplicate[field]);
+  const gainsPosition = duplicate.positionGiven && !kept.positionGiven;
+  if (blanks.length === 0 && !gainsPosition) return;
+
+  const gained = Object.fromEntries(blanks.map((field) => [field, duplicate[field]]));
+  const { lat, lng, positionGiven } = gainsPosition ? duplicate : kept;
+  const { timezone } = gainsPosition && !kept.editedFields.includes('timezone') ? duplicate : kept;
+
+  await db
+    .updateTable('parishes')
+    .set({ ...gained, ...searchColumnsOf({ ...kept, ...gained }) })
+    .set({ lat, lng, positionGiven, timezone, version: kept.version + 1 })
+    .where('id', '=', kept.id)
     .execute();
 }

@@ -1,14 +1,27 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
+import { headingOf } from '../../../files/columns';
 import { readRowsAndColumns, type Spreadsheet } from '../../../files/spreadsheet';
 import { loadGazetteer } from '../../parishes/places/gazetteer';
 import { saveNames } from './directory-names';
-import { findChanges } from './find-changes';
 import { directoryColumns } from './listing';
-import { matchRows, type DirectoryImport, type MatchedBatch } from './match-rows';
+import {
+  matchRows,
+  type DirectoryImport,
+  type MatchedBatch,
+  type MatchedListing,
+} from './match-rows';
+import { mergeListing } from './merge-listing';
 import { setProgress } from './progress';
 import { runImport, type Connections } from './run-import';
-import { saveParishes } from './stored-parishes';
+import {
+  editedMeanwhile,
+  loadParishes,
+  saveParishes,
+  toRow,
+  type ParishRow,
+} from './stored-parishes';
 import { importTextColumns, textColumns } from './times/text-columns';
 
 const requiredColumns = ['name', ['state', 'zip', 'street', 'latitude']];
@@ -70,4 +83,34 @@ async function importBatch(
   run.report.unchanged -= onlyRetimed;
 
   if (!dryRun) await saveNames(transaction, names);
+}
+
+/** The parishes that these listings add or change. Each is counted in the report. */
+async function findChanges(
+  context: Context,
+  listings: MatchedListing[],
+  { report, gazetteer }: DirectoryImport,
+): Promise<ParishRow[]> {
+  const storedIds = listings.filter(({ isNew }) => !isNew).map(({ parishId }) => parishId);
+  const stored = await loadParishes(context, storedIds);
+  const changes: ParishRow[] = [];
+
+  for (const { listing, parishId, isNew } of listings) {
+    const before = stored.get(parishId);
+    if (!isNew && !before) throw editedMeanwhile();
+
+    const facts = mergeListing(listing, before, gazetteer);
+
+    for (const { column, reason } of listing.faults) {
+      report.leftOut.push({ row: listing.row, column: headingOf(report.columns, column), reason });
+    }
+
+    if (before && isDeepStrictEqual(before, { ...before, ...facts })) {
+      report.unchanged += 1;
+    } else {
+      report[before ? 'updated' : 'added'] += 1;
+      changes.push(toRow({ id: parishId, facts, version: (before?.version ?? 0) + 1 }));
+    }
+  }
+  return changes;
 }

@@ -1,6 +1,6 @@
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { inBatches, withPauses } from '../../../files/in-batches';
+import { inBatches, yieldingToEventLoop } from '../../../files/in-batches';
 import type { SpreadsheetRow } from '../../../files/spreadsheet';
 import { Refusal } from '../../../refusal';
 import type { Gazetteer } from '../../parishes/places/gazetteer';
@@ -103,7 +103,7 @@ async function skippingRefused<Entry extends { row: number }, Result>(
 ): Promise<Result[]> {
   const results: Result[] = [];
 
-  for await (const entry of withPauses(entries)) {
+  for await (const entry of yieldingToEventLoop(entries)) {
     try {
       results.push(read(entry));
     } catch (error) {

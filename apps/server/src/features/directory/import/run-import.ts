@@ -15,7 +15,7 @@ export interface Connections {
 
 // One import runs at a time: within a process by this queue, which bounds memory, and across
 // processes by the lock.
-const inTurn = pLimit(1);
+const enqueue = pLimit(1);
 const importLock = sql`hashtext('import directory')`;
 
 /** Runs one of the publisher's imports once no other is running. */
@@ -25,7 +25,7 @@ export function runImport<Contents>(
   read: () => Promise<Contents>,
   work: (connections: Connections, contents: Contents) => Promise<ImportReport>,
 ): Promise<ImportReport> {
-  return inTurn(async () => {
+  return enqueue(async () => {
     const contents = await read();
 
     try {
@@ -45,7 +45,7 @@ export function runImport<Contents>(
 }
 
 /** No import starts until the caller's transaction ends. False if one is already under way. */
-export async function holdOffImports(db: Database): Promise<boolean> {
+export async function tryBlockImports(db: Database): Promise<boolean> {
   const lock = sql<boolean>`pg_try_advisory_xact_lock_shared(${importLock})`;
   const { isHeld } = await db.selectNoFrom(lock.as('isHeld')).executeTakeFirstOrThrow();
 

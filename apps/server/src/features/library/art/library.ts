@@ -1,6 +1,7 @@
 import { limits, type ArtKind, type Artwork, type Picture } from '@parish/contract';
 import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../../context';
+import { takeAdvisoryLock } from '../../../db/advisory-lock';
 import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
@@ -42,7 +43,7 @@ export function changeLibrary<Result>(
   change: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(context, async (transaction) => {
-    await sql`select pg_advisory_xact_lock(hashtext('art library'))`.execute(transaction.db);
+    await takeAdvisoryLock(transaction.db, 'art library');
 
     return change(transaction);
   });

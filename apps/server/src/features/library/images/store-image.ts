@@ -6,7 +6,7 @@ import { checkHeader, encodeMaster, encodePreview } from './encode';
 import { pictureColumns, toPicture } from './pictures';
 
 // A camera's picture is large once decoded, so a process takes one at a time.
-const inTurn = pLimit(1);
+const enqueue = pLimit(1);
 
 export type PreparedImage = Awaited<ReturnType<typeof prepareImage>>;
 
@@ -36,7 +36,7 @@ export async function storeImage(
 /** The slow part of storing a picture. It needs no database connection, and stores nothing. */
 export async function prepareImage(parishId: string | null, bytes: Uint8Array) {
   await checkHeader(bytes);
-  const { jpeg, ...facts } = await inTurn(() => encodeMaster(bytes));
+  const { jpeg, ...facts } = await enqueue(() => encodeMaster(bytes));
 
   return { id: idFor(parishId, bytes), parishId, jpeg, facts };
 }
@@ -75,7 +75,7 @@ export async function deleteImage({ db, imageStore }: Context, id: string): Prom
 /** A small copy as a `data:` address. It refuses what `storeImage` would, and stores nothing. */
 export async function previewImage(bytes: Uint8Array): Promise<string> {
   await checkHeader(bytes);
-  const small = await inTurn(() => encodePreview(bytes));
+  const small = await enqueue(() => encodePreview(bytes));
 
   return `data:image/webp;base64,${small.toString('base64')}`;
 }

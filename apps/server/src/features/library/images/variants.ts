@@ -8,7 +8,7 @@ import { encodeVariant } from './encode';
 import { masterKey } from './store-image';
 
 // Making a variant holds memory and a database connection.
-const inTurn = pLimit(2);
+const enqueue = pLimit(2);
 
 /** The WebP to show this many pixels wide. The first request for it makes it. */
 export async function getVariant(context: Context, imageId: string, pixels: number) {
@@ -21,13 +21,13 @@ export async function getVariant(context: Context, imageId: string, pixels: numb
   if (!image) throw new Refusal('not_found', 'No picture has this id');
 
   const width = imageWidthFor(Math.min(pixels, image.width));
-  if (!image.madeWidths.includes(width)) await inTurn(() => makeVariant(context, imageId, width));
+  if (!image.madeWidths.includes(width)) await enqueue(() => makeVariant(context, imageId, width));
 
   const stored = await context.imageStore.getBytes(variantKey(imageId, width));
   if (isWholeWebp(stored)) return stored;
 
   // A power cut can leave a file empty or cut short.
-  return inTurn(() => writeVariant(context, imageId, width));
+  return enqueue(() => writeVariant(context, imageId, width));
 }
 
 // A second request, on any copy of the server, waits at the insert until the first has committed.

@@ -10,6 +10,7 @@ import type { Language } from '@parish/liturgy/vocabulary';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../../context';
+import { takeAdvisoryLock } from '../../../db/advisory-lock';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { listArt } from '../art/library';
@@ -113,7 +114,7 @@ async function getPrayer(context: Context, key: PrayerParams) {
 
 /** The lock keeps concurrent additions within the limit. */
 async function checkRoom(transaction: Context, language: Language) {
-  await sql`select pg_advisory_xact_lock(hashtext('add prayer'))`.execute(transaction.db);
+  await takeAdvisoryLock(transaction.db, 'add prayer');
 
   const prayers = await listPrayers(transaction, language);
   if (prayers.length >= limits.prayersPerLanguage) {

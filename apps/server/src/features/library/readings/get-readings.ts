@@ -1,10 +1,9 @@
 import type { DayReadings } from '@parish/contract';
 import { datesBetween } from '@parish/liturgy/dates';
 import { appointedReadings } from '@parish/liturgy/lectionary';
-import type { CalendarRegion, Language } from '@parish/liturgy/vocabulary';
+import type { CalendarDay, CalendarRegion, Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { getCalendarDay } from '../calendar/get-calendar-day';
-import { plainAcclamation } from './acclamations';
 import { citedPassages } from './cited-passages';
 import { toDayReadings, type AppointedDay } from './day-readings';
 import { loadWordings } from './wordings';
@@ -13,6 +12,16 @@ interface Reader {
   region: CalendarRegion;
   language: Language;
 }
+
+const alleluia: Record<Language, string> = {
+  en: 'Alleluia, alleluia.',
+  es: 'Aleluya, aleluya.',
+};
+
+const lentenAcclamation: Record<Language, string> = {
+  en: 'Praise to you, Lord Jesus Christ, King of endless glory!',
+  es: 'Honor y gloria a ti, Señor Jesús.',
+};
 
 export async function getReadings(
   { db }: Context,
@@ -45,4 +54,11 @@ function appointedDay(date: string, { region, language }: Reader): AppointedDay 
     sets: appointedReadings(day, region),
     acclamation: plainAcclamation(day, language),
   };
+}
+
+/** Alleluia is not sung from Ash Wednesday until the Easter Vigil, even on a solemnity. */
+function plainAcclamation(day: CalendarDay, language: Language): string {
+  const isBeforeVigil = day.season === 'triduum' && ['thursday', 'friday'].includes(day.weekday);
+
+  return day.season === 'lent' || isBeforeVigil ? lentenAcclamation[language] : alleluia[language];
 }

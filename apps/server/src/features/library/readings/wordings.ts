@@ -2,10 +2,23 @@ import type { Translation } from '@parish/contract';
 import { citationKey } from '@parish/liturgy/scripture';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Database } from '../../../db/database';
-import { bibleCredits } from '../bible/credits';
 import { findBiblePassages } from '../bible/find-bible-passages';
 import { sungWordsIn } from '../bible/sung-words';
 import type { CitedPassage } from './cited-passages';
+
+/** eBible.org gives its Bibles away, and asks only that an altered text not carry their names. */
+const bibleCredits: Record<Language, Translation> = {
+  en: {
+    name: 'Public-domain Bible',
+    notice: 'Adapted from a public-domain translation by eBible.org.',
+    readAtMass: false,
+  },
+  es: {
+    name: 'Biblia de dominio público',
+    notice: 'Adaptada de una traducción de dominio público de eBible.org.',
+    readAtMass: false,
+  },
+};
 
 interface Wording {
   text: string;

@@ -4,7 +4,8 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import type { PushTickets } from '../../../db/tables';
 import type { Outcome } from '../../../gateways/outcome';
-import { retryAlone } from './retry-alone';
+import { queueBatches, type Batch } from './queue-deliveries';
+import { retryDelaysInSeconds } from './record-attempts';
 
 // Expo has a receipt ready in about a quarter of an hour, and keeps it for a day.
 const minutesUntilReady = 15;
@@ -99,4 +100,31 @@ async function applyReceipt(context: Context, ticket: Selectable<PushTickets>, r
 
   if (receipt.status === 'refused' && receipt.gone) await forgetDevice(context, token, sentAt);
   await db.deleteFrom('pushTickets').where('id', '=', id).execute();
+}
+
+/**
+ * Tries one delivery again, if it has retries left. It moves to a batch of its own, since a retry
+ * of its old batch may be waiting, and the two jobs would both send it.
+ */
+async function retryAlone(
+  context: Context,
+  { userId, messageId, channel, attempts }: Omit<Batch, 'batch'> & { userId: string },
+): Promise<void> {
+  const delay = retryDelaysInSeconds[attempts - 1];
+  if (delay === undefined) return;
+
+  const { lastBatch } = await context.db
+    .selectFrom('deliveries')
+    .select((eb) => eb.fn.max('batch').as('lastBatch'))
+    .where((eb) => eb.and({ messageId, channel }))
+    .executeTakeFirstOrThrow();
+  const batch = lastBatch + 1;
+
+  await context.db
+    .updateTable('deliveries')
+    .set({ state: 'pending', batch })
+    .where((eb) => eb.and({ userId, messageId, channel }))
+    .execute();
+
+  await queueBatches(context, [{ messageId, channel, batch, attempts }], delay);
 }

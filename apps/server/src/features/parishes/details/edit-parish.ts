@@ -3,10 +3,13 @@ import type { ParishEdit, StaffParish } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import { searchColumnsOf } from '../../../text/search-words';
 import { recordActivity, type Author } from '../activity/record-activity';
-import { placeAfterEdit } from '../places/place-after-edit';
+import { isSamePosition } from '../places/position';
+import { isInUnitedStates, timeZoneAfterMove } from '../places/time-zone';
+import { centreOf, isAtCentreOfAnyZip } from '../places/zip-centres';
 import { changeParish } from './change-parish';
 import { readRegion } from './create-parish';
 import { directoryKeyOf } from './directory-key';
@@ -63,4 +66,27 @@ export function editParish(
     });
     return getParish(transaction, id);
   });
+}
+
+type Typed = Pick<StaffParish, 'postalCode' | 'lat' | 'lng' | 'timezone'>;
+
+/**
+ * A position that was derived from the ZIP is derived again, and so is a zone that was derived from
+ * the position.
+ */
+async function placeAfterEdit(db: Database, before: StaffParish, typed: Typed) {
+  const positionGiven = isSamePosition(typed, before)
+    ? before.positionGiven
+    : !(await isAtCentreOfAnyZip(db, typed));
+
+  const centre = positionGiven ? undefined : await centreOf(db, typed.postalCode);
+  const from = centre ? typed : before;
+  const to = centre ?? typed;
+
+  // A position abroad may be a typo, which must not shift every Mass.
+  const timezone = isInUnitedStates(to)
+    ? timeZoneAfterMove(typed.timezone, from, to)
+    : typed.timezone;
+
+  return { lat: to.lat, lng: to.lng, timezone, positionGiven };
 }

@@ -2,9 +2,18 @@ import type { FoundParishes, ParishSearchQuery } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { plainWords } from '../../../text/search-words';
+import { nearnessTo } from '../places/position';
+import { findCentre } from '../places/zip-centres';
 import { findByWords } from './by-words';
-import { findByZip } from './by-zip';
-import { nothingFound, readPage, selectNearest } from './page';
+import {
+  isAmongNearest,
+  nothingFound,
+  readPage,
+  selectNearest,
+  selectSites,
+  type Search,
+} from './page';
+import { matches } from './terms';
 import { isZip, keywordsOf, typedWords } from './typed-words';
 
 export async function searchParishes(
@@ -31,4 +40,20 @@ async function findParishPosition(db: Database, id: string | undefined) {
   if (id === undefined) return undefined;
 
   return db.selectFrom('parishes').select(['lat', 'lng']).where('id', '=', id).executeTakeFirst();
+}
+
+/** The parishes in a ZIP, then the nearest outside it: parish boundaries do not follow ZIPs. */
+async function findByZip(search: Search, zip: string): Promise<FoundParishes> {
+  const { db } = search;
+  const isInZip = matches(`${zip}:B`);
+
+  const centre = await findCentre(db, zip);
+  if (!centre) return readPage(search, selectSites(db).where(isInZip).orderBy('searchName'));
+
+  const inAndAround = selectSites(db)
+    .where((where) => where.or([isInZip, isAmongNearest(search, centre)]))
+    .orderBy(isInZip, 'desc')
+    .orderBy(nearnessTo(centre));
+
+  return readPage(search, inAndAround, centre);
 }

@@ -19,8 +19,8 @@ export async function verifyAddress(
   userId: string,
   { fold = false, ...proof }: AddressProof,
 ): Promise<void> {
-  const errand = { purpose: 'add-address', askedBy: userId } as const;
-  const challenge = await findChallengeByCode(context, errand, proof);
+  const scope = { purpose: 'add-address', askedBy: userId } as const;
+  const challenge = await findChallengeByCode(context, scope, proof);
   const { kind, address } = challenge;
 
   await changeAccount(context, userId, async (transaction, account) => {

@@ -1,16 +1,12 @@
 import { sql } from 'kysely';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
+import { takeAdvisoryLock } from '../../../db/advisory-lock';
 import { Refusal } from '../../../refusal';
 
 const minutesInADay = 24 * 60;
 const codesInTenMinutes = 5;
 const wrongCodesInADay = 20;
-
-/** Until the transaction ends, others who name the same thing wait, on every copy of the server. */
-export async function takeTurns({ db }: Context, name: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);
-}
 
 export async function checkCodesAsked(context: Context, addressHash: string): Promise<void> {
   const { count } = await totalsOfLast(context, 10)
@@ -34,7 +30,7 @@ export async function checkWrongCodes(context: Context, addressHash: string): Pr
 }
 
 export async function checkSmsCeiling(context: Context): Promise<void> {
-  await takeTurns(context, 'sms codes');
+  await takeAdvisoryLock(context.db, 'sms codes');
 
   const { count } = await totalsOfLast(context, minutesInADay)
     .where('kind', '=', 'phone')

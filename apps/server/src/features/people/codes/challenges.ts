@@ -4,11 +4,12 @@ import type { NotNull } from 'kysely';
 import { createToken, hashToken, hashWithKey } from '../../../auth/tokens';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
+import { takeAdvisoryLock } from '../../../db/advisory-lock';
 import { inTransaction } from '../../../db/in-transaction';
 import type { ChallengePurpose, UserLanguage } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
 import { hashAddress, type Address } from './address';
-import { checkCodesAsked, checkSmsCeiling, checkWrongCodes, takeTurns } from './challenge-limits';
+import { checkCodesAsked, checkSmsCeiling, checkWrongCodes } from './challenge-limits';
 
 const minutesToAnswer = 10;
 const wrongCodesAllowed = 5;
@@ -16,7 +17,7 @@ const wrongCodesAllowed = 5;
 /**
  * A code is valid only for its own purpose and, if someone signed in asked for it, only for them.
  */
-export interface Errand {
+export interface ChallengeScope {
   purpose: ChallengePurpose;
   askedBy?: string;
 }
@@ -32,7 +33,10 @@ export interface CodeProof {
 }
 
 /** Resolves to the secrets to send, of which only hashes are stored. */
-export async function openChallenge(context: Context, challenge: Errand & Omit<Challenge, 'id'>) {
+export async function openChallenge(
+  context: Context,
+  challenge: ChallengeScope & Omit<Challenge, 'id'>,
+) {
   const id = randomUUID();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const hasLink = challenge.purpose === 'sign-in' && challenge.kind === 'email';
@@ -40,7 +44,7 @@ export async function openChallenge(context: Context, challenge: Errand & Omit<C
   const addressHash = hashAddress(context, challenge.address);
 
   await inTransaction(context, async (transaction) => {
-    await takeTurns(transaction, addressHash);
+    await takeAdvisoryLock(transaction.db, addressHash);
     await checkCodesAsked(transaction, addressHash);
     // A link cannot be guessed, so a stranger's wrong codes need not keep its owner out.
     if (!hasLink) await checkWrongCodes(transaction, addressHash);
@@ -68,7 +72,7 @@ export async function openChallenge(context: Context, challenge: Errand & Omit<C
  */
 export async function findChallengeByCode(
   context: Context,
-  { purpose, askedBy }: Errand,
+  { purpose, askedBy }: ChallengeScope,
   proof: CodeProof,
 ): Promise<Challenge> {
   const challenge = await inTransaction(context, async (transaction) => {
@@ -79,7 +83,7 @@ export async function findChallengeByCode(
       .forUpdate()
       .executeTakeFirstOrThrow(expired);
 
-    await takeTurns(transaction, open.addressHash);
+    await takeAdvisoryLock(transaction.db, open.addressHash);
     await checkWrongCodes(transaction, open.addressHash);
     if (open.codeHash === hashCode(context, proof)) return open;
 

@@ -4,7 +4,7 @@ import type { Context } from '../../../context';
 import type { Outcome } from '../../../gateways/outcome';
 import { Refusal } from '../../../refusal';
 import { readAddress, type Address } from './address';
-import { openChallenge, type Errand } from './challenges';
+import { openChallenge, type ChallengeScope } from './challenges';
 import { writeCodeMail, writeCodeText, type CodeNotice } from './code-notice';
 
 /** Five codes each for 500 people on the church's Wi-Fi. */
@@ -16,16 +16,16 @@ export const codesPerNetwork = { max: 2_500, timeWindow: 10 * 60_000 };
  */
 export async function sendCode(
   context: Context,
-  errand: Errand,
+  scope: ChallengeScope,
   { language, ...typed }: z.output<typeof NewChallenge>,
 ): Promise<{ challengeId: string }> {
   const address = readAddress(context, typed);
   const send = senderFor(context, address);
 
-  const { id, ...secrets } = await openChallenge(context, { ...errand, ...address, language });
+  const { id, ...secrets } = await openChallenge(context, { ...scope, ...address, language });
   const outcome = await send({
     to: address.address,
-    purpose: errand.purpose,
+    purpose: scope.purpose,
     language,
     ...secrets,
   });

@@ -1,6 +1,6 @@
 import { Email, limits } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
-import { withPauses } from '../../../files/in-batches';
+import { yieldingToEventLoop } from '../../../files/in-batches';
 import { readSpreadsheet, type SpreadsheetRow } from '../../../files/spreadsheet';
 import { contactColumns, type ContactCells } from './columns';
 import { reasonGone, reasonToSkip, saysUnsubscribed } from './reason-to-skip';
@@ -28,7 +28,7 @@ export async function readContacts(bytes: Uint8Array, today: string): Promise<Co
   const ofPeopleGone: string[] = [];
   const skipped: ImportReport['skipped'] = [];
 
-  for await (const { row, cells } of withPauses(rows)) {
+  for await (const { row, cells } of yieldingToEventLoop(rows)) {
     const addresses = addressesIn(cells);
     const reason = reasonToSkip(cells, today) ?? faultOfAddresses(cells, addresses);
     if (reason) {
@@ -56,7 +56,7 @@ export async function readContacts(bytes: Uint8Array, today: string): Promise<Co
 async function findUnsubscribed(rows: SpreadsheetRow[]): Promise<Set<string>> {
   const unsubscribed = new Set<string>();
 
-  for await (const { cells } of withPauses(rows)) {
+  for await (const { cells } of yieldingToEventLoop(rows)) {
     if (!saysUnsubscribed(cells)) continue;
 
     for (const email of addressesIn(cells)) unsubscribed.add(email);

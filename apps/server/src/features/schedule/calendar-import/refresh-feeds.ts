@@ -34,8 +34,8 @@ export async function refreshDueFeeds(context: Context): Promise<void> {
     if (feed) await readFeed(context, feed);
   }
 
-  const inTurn = pLimit(feedsAtOnce);
-  await Promise.all(due.map(({ id }) => inTurn(() => claimAndRead(id).catch(reportError))));
+  const enqueue = pLimit(feedsAtOnce);
+  await Promise.all(due.map(({ id }) => enqueue(() => claimAndRead(id).catch(reportError))));
 }
 
 export async function refreshFeed(context: Context, id: string): Promise<void> {

@@ -1,17 +1,25 @@
-import { wallTimeAt, type Parish, type ScheduleCheck } from '@parish/contract';
+import {
+  isSpecialTime,
+  wallTimeAt,
+  type Occurrence,
+  type Parish,
+  type ScheduleCheck,
+} from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
 import { getParish } from '../../parishes/details/get-parish';
 import { listSeries } from '../events/coming-dates';
-import { spanOfDates } from '../events/span';
+import { toOccurrence } from '../events/list-occurrences';
+import { loadSlots } from '../events/load-slots';
+import { spanOfDates, type Span } from '../events/span';
 import { checkConfirmation } from './check-confirmation';
 import { checkEnding } from './check-ending';
 import { checkHolyDay } from './check-holy-day';
 import { checkTriduum } from './check-triduum';
 import { comingDays, lastCheckedDate } from './coming-weeks';
 import { listConfirmedEndings } from './confirmations';
-import { listSpecialTimes } from './special-times';
 
 export async function listChecks(
   context: Context,
@@ -68,4 +76,15 @@ async function listContinuedIds({ db }: Context, parishId: string): Promise<stri
     .execute();
 
   return events.map(({ id }) => id);
+}
+
+/** Events that happen once or yearly, and dates of a series that were given times of their own. */
+async function listSpecialTimes(
+  db: Database,
+  parishIds: string[],
+  span: Span,
+): Promise<Occurrence[]> {
+  const found = await loadSlots(db, parishIds, span);
+
+  return found.map(({ event, slot }) => toOccurrence(event, slot, [])).filter(isSpecialTime);
 }

@@ -16,14 +16,14 @@ export async function exportParish(context: Context, author: Author, parishId: s
     action: 'exported the parish’s content and contacts',
   });
 
-  return streamZip(reportingFaults(context, filesOf(context, parishId)));
+  return streamZip(reportingErrors(context, filesOf(context, parishId)));
 }
 
 /**
  * Once a reply has begun, an error can only cut it short, and Fastify's error handler is not
  * called.
  */
-async function* reportingFaults<File>({ reportError }: Context, files: AsyncIterable<File>) {
+async function* reportingErrors<File>({ reportError }: Context, files: AsyncIterable<File>) {
   try {
     yield* files;
   } catch (cause) {

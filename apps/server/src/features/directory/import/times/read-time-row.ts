@@ -1,5 +1,6 @@
 import { guessCategory, limits, weekdayOf, type TimeCategory } from '@parish/contract';
 import type { GivenTime } from '../../../schedule/regular-times/time';
+import { capitalized } from '../../../schedule/written-schedule/meaning/details';
 import {
   doubtAbout,
   readDays,
@@ -7,7 +8,7 @@ import {
 } from '../../../schedule/written-schedule/read-schedule';
 import { readClock, readDate } from './cells';
 import { readRemarks } from './remarks';
-import { capitalized, textOfNote, type RowNote } from './row-notes';
+import { textOfNote, type RowNote } from './row-notes';
 
 export const timeRowColumns = {
   parishId: ['church id', 'external id', 'id'],

@@ -2,7 +2,7 @@ import { wallTimeAt, weekdays, type TimeCategory } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../../../context';
 import { headingOf } from '../../../../files/columns';
-import { withPauses } from '../../../../files/in-batches';
+import { yieldingToEventLoop } from '../../../../files/in-batches';
 import type { Spreadsheet } from '../../../../files/spreadsheet';
 import type { ListedSchedule } from '../../../schedule/regular-times/list-schedules';
 import { readId, tidy } from '../cells';
@@ -35,7 +35,7 @@ export async function readTimesSheet(context: Context, sheet: Spreadsheet): Prom
     leftOut: [],
   };
 
-  for await (const { row, cells } of withPauses(sheet.rows)) {
+  for await (const { row, cells } of yieldingToEventLoop(sheet.rows)) {
     const listingId = readId(tidy(cells.parishId ?? '')).value ?? '';
     const parishId = parishIds.get(listingId);
     if (!parishId) {

@@ -1,4 +1,5 @@
 import { limits, type StandingNote, type TimeCategory } from '@parish/contract';
+import { capitalized } from '../../../schedule/written-schedule/meaning/details';
 
 /** What one row says in words, such as "Holy days", and the day and hour that it says it of. */
 export interface RowNote {
@@ -25,8 +26,4 @@ function joinedIfShort(alike: RowNote[]): RowNote[] {
 
 export function textOfNote({ words, when }: RowNote): string {
   return capitalized([words, when].filter(Boolean).join(': '));
-}
-
-export function capitalized(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

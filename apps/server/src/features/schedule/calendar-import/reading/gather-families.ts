@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { ImportReport } from '@parish/contract/office';
 import ICAL from 'ical.js';
-import { withPauses } from '../../../../files/in-batches';
+import { yieldingToEventLoop } from '../../../../files/in-batches';
 import { textOf } from './read-entry';
 import type { Section } from './split-calendar';
 import { malformedReason } from './unreadable';
@@ -22,7 +22,7 @@ export async function gatherFamilies(sections: Section[]) {
   const unreadable = new Set<string>();
   const entries = [];
 
-  for await (const { row, text } of withPauses(sections)) {
+  for await (const { row, text } of yieldingToEventLoop(sections)) {
     try {
       const component = ICAL.Component.fromString(text);
       const uid = uidIn(text) ?? `${textOf(component, 'summary')} ${lineOf(component, 'dtstart')}`;

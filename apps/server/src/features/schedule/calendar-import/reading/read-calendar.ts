@@ -1,6 +1,6 @@
 import type { ImportReport } from '@parish/contract/office';
 import type ICAL from 'ical.js';
-import { withPauses } from '../../../../files/in-batches';
+import { yieldingToEventLoop } from '../../../../files/in-batches';
 import { Refusal } from '../../../../refusal';
 import type { SourceEvent } from '../source-event';
 import { gatherFamilies, type Parsed } from './gather-families';
@@ -38,7 +38,7 @@ export async function readCalendar(bytes: Uint8Array, clock: ParishClock): Promi
   const { families, ...faults } = await gatherFamilies(sections.events);
   const calendar: Calendar = { name: sections.name, events: [], withheld: new Set(), ...faults };
 
-  for await (const family of withPauses(families)) {
+  for await (const family of yieldingToEventLoop(families)) {
     const { key, row, component, exceptions } = family;
 
     try {

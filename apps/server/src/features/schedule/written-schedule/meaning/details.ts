@@ -36,15 +36,15 @@ export function detailsOf(
     language: code ?? null,
     location:
       location && !mainChurch.test(location)
-        ? capitalise(location).slice(0, limits.titleLength).trim()
+        ? capitalized(location).slice(0, limits.titleLength).trim()
         : null,
     notes:
-      capitalise(notes.filter(Boolean).join('; ')).slice(0, limits.descriptionLength).trim() ||
+      capitalized(notes.filter(Boolean).join('; ')).slice(0, limits.descriptionLength).trim() ||
       null,
   };
 }
 
-export function capitalise(text: string): string {
+export function capitalized(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

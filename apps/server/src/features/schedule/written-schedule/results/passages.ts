@@ -1,5 +1,5 @@
 import { limits, type StandingNote } from '@parish/contract';
-import { capitalise } from '../meaning/details';
+import { capitalized } from '../meaning/details';
 import type { Label } from '../meaning/labels';
 import { inForce } from '../meaning/outline';
 import type { Finding } from '../meaning/verdict';
@@ -86,7 +86,7 @@ function noteText({ line, phrases, outline }: Finding): string {
     .map((label) => label.text);
 
   const text = headings.length > 0 ? `${headings.join(', ')}: ${own}` : own;
-  return capitalise(text).replace(/\s+/g, ' ');
+  return capitalized(text).replace(/\s+/g, ' ');
 }
 
 function isNeeded(label: Label, words: Phrase[]): boolean {

@@ -1,10 +1,10 @@
 import { plainMessage } from '@parish/contract/office';
-import type { FastifySchemaCompiler } from 'fastify';
-import type { z } from 'zod';
+import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify';
+import { z } from 'zod';
 import { Refusal } from '../refusal';
 
 /** Parses one part of a request with its schema. A refusal names the fields that are wrong. */
-export const checkInput: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
+export const validateRequest: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
   const storable = schema.superRefine((value, check) => {
     const path = findUnstorableText(value, []);
     if (path) check.addIssue({ code: 'custom', path, message: 'has a character that is not text' });
@@ -34,3 +34,10 @@ function findUnstorableText(value: unknown, path: string[]): string[] | undefine
   }
   return undefined;
 }
+
+/** Checks a reply against the contract, and drops any field that the contract does not list. */
+export const serializeReply: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  const compiled = z.compile(schema);
+
+  return (reply: unknown) => JSON.stringify(compiled.parse(reply));
+};
