@@ -18,7 +18,7 @@ import {
 
 /** What one import carries from step to step. */
 export interface DirectoryImport {
-  report: Required<Omit<ImportReport, 'removed'>>;
+  report: Required<Omit<ImportReport, 'removed' | 'repeated' | 'noteRows'>>;
   gazetteer: Gazetteer;
 }
 
