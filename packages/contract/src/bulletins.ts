@@ -30,21 +30,8 @@ export const Bulletins = z.object({
 });
 export type Bulletins = z.infer<typeof Bulletins>;
 
-/** A bulletin as the server writes it. */
-export const BulletinReply = BulletinSummary.extend({ blocks: z.array(Block) });
-
-/** A bulletin as an app reads it: blocks of a type added since its release are skipped. */
-export const Bulletin = BulletinSummary.extend({
-  blocks: z
-    .array(z.looseObject({ type: z.string() }))
-    .transform((blocks): unknown => blocks.filter(({ type }) => isKnownType(type)))
-    .pipe(z.array(Block)),
-});
+export const Bulletin = BulletinSummary.extend({ blocks: z.array(Block) });
 export type Bulletin = z.infer<typeof Bulletin>;
-
-function isKnownType(type: string) {
-  return Block.shape.type.safeParse(type).success;
-}
 
 const Title = z.string().trim().max(limits.titleLength);
 

@@ -1,5 +1,5 @@
 import { Block } from '../blocks';
-import { BulletinReply, NewBulletin } from '../bulletins';
+import { Bulletin, NewBulletin } from '../bulletins';
 import { Id } from '../fields';
 import { ImportQuery, ImportReport } from './imports';
 
@@ -17,7 +17,7 @@ export const WordImportQuery = ImportQuery.extend({ id: NewBulletin.shape.id });
 export const WordImportReport = ImportReport.extend({
   /** Null in a preview, whose pictures are not stored and have `data:` addresses. */
   bulletinId: Id.nullable(),
-  title: BulletinReply.shape.title,
-  editionDate: BulletinReply.shape.editionDate,
+  title: Bulletin.shape.title,
+  editionDate: Bulletin.shape.editionDate,
   blocks: Block.array(),
 });

@@ -1,4 +1,4 @@
-import { BulletinReply, Bulletins, IdParams, PageQuery } from '@parish/contract';
+import { Bulletin, Bulletins, IdParams, PageQuery } from '@parish/contract';
 import type { Context } from '../../../context';
 import { optionalCallerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
@@ -38,7 +38,7 @@ export function bulletinReaderRoutes(api: Api, context: Context): void {
       schema: {
         summary: "An edition. A draft is found only by its parish's staff.",
         params: IdParams,
-        response: { 200: BulletinReply },
+        response: { 200: Bulletin },
       },
     },
     async (request, reply) => {

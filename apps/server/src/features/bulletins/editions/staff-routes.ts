@@ -1,6 +1,6 @@
 import {
   BulletinEdit,
-  BulletinReply,
+  Bulletin,
   Bulletins,
   Done,
   IdParams,
@@ -38,7 +38,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
         summary: 'Create a draft',
         params: IdParams,
         body: NewBulletin.nullish().transform((fields) => fields ?? NewBulletin.parse({})),
-        response: { 200: BulletinReply },
+        response: { 200: Bulletin },
       },
     },
     (request) => createBulletin(context, callerOf(request), request.params.id, request.body),
@@ -52,7 +52,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
         summary: 'Save a draft, or correct a published edition',
         params: IdParams,
         body: BulletinEdit,
-        response: { 200: BulletinReply },
+        response: { 200: Bulletin },
       },
     },
     (request) => saveBulletin(context, callerOf(request), request.params.id, request.body),
@@ -66,7 +66,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
         summary: 'Publish a draft. Members get a push the first time.',
         params: IdParams,
         body: Publishing,
-        response: { 200: BulletinReply },
+        response: { 200: Bulletin },
       },
     },
     (request) =>
@@ -80,7 +80,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Make a published edition a draft again',
         params: IdParams,
-        response: { 200: BulletinReply },
+        response: { 200: Bulletin },
       },
     },
     (request) => withdrawBulletin(context, callerOf(request), request.params.id),
