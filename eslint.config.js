@@ -135,8 +135,8 @@ export default defineConfig(
     name: 'what the phone bundles',
     files: [
       'apps/phone/**/*.{ts,tsx}',
-      'packages/{client,contract,editing,presentation}/src/**/*.ts',
-      'packages/liturgy/src/{vocabulary.ts,dates.ts,calendar/**/*.ts,scripture/*book*.ts}',
+      'packages/{client,contract,editing,presentation}/src/**/*.{ts,tsx}',
+      'packages/liturgy/src/{vocabulary.ts,dates.ts,{calendar,prayers}/**/*.ts,scripture/*book*.ts}',
     ],
     ignores: tests,
     rules: {

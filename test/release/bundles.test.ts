@@ -1,6 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { ESLint } from 'eslint';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { expo } from './expo';
 
@@ -29,6 +30,21 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 
   test('holds none of the libraries of the browser preview', () => {
     expect(sourcesMatching(/\/node_modules\/(react-native-web|react-dom)\//)).toEqual([]);
+  });
+
+  test('holds no source of ours that the lint for Hermes leaves out', async () => {
+    const eslint = new ESLint();
+    const ours = sourcesMatching(/^\/(apps|packages)\/\w+\/src\/.*\.tsx?$/);
+    const configs = await Promise.all(
+      ours.map((path) => eslint.calculateConfigForFile(`.${path}`)),
+    );
+
+    const leftOut = ours.filter(
+      (_, index) => !JSON.stringify(configs[index].rules).includes('Hermes'),
+    );
+
+    expect(ours).toContain('/packages/liturgy/src/prayers/rosary.ts');
+    expect(leftOut).toEqual([]);
   });
 
   test('carries the address of the server that it was built for', () => {
