@@ -38,6 +38,7 @@ export const serverFolders = {
     'events',
     'written-schedule',
     'regular-times',
+    'series',
     'calendar-import',
     'checks',
     'time-reports',

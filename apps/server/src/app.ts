@@ -42,6 +42,7 @@ import { eventRoutes } from './features/schedule/events/routes';
 import { parishFeedRoutes } from './features/schedule/feed/routes';
 import { nearbyRoutes } from './features/schedule/nearby/routes';
 import { regularTimeRoutes } from './features/schedule/regular-times/routes';
+import { seriesRoutes } from './features/schedule/series/routes';
 import { timeReportRoutes } from './features/schedule/time-reports/routes';
 import { exportRoutes } from './features/sharing/export/routes';
 import { linkRoutes } from './features/sharing/links/routes';
@@ -84,6 +85,7 @@ export async function createApp(context: Context): Promise<Api> {
   // Schedule
   eventRoutes(api, context);
   regularTimeRoutes(api, context);
+  seriesRoutes(api, context);
   calendarImportRoutes(api, context);
   scheduleCheckRoutes(api, context);
   timeReportRoutes(api, context);

@@ -6,7 +6,6 @@ import { loadParishVersions } from '../../parishes/details/versions';
 import { dayRoutes } from './day-routes';
 import { listAsAsked } from './list-as-asked';
 import { occurrenceRoutes } from './occurrence-routes';
-import { seriesRoutes } from './series-routes';
 
 export function eventRoutes(api: Api, context: Context): void {
   api.get(
@@ -29,7 +28,6 @@ export function eventRoutes(api: Api, context: Context): void {
     },
   );
 
-  seriesRoutes(api, context);
   occurrenceRoutes(api, context);
   dayRoutes(api, context);
 }

@@ -12,10 +12,10 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { addEvent } from './add-event';
-import { listSeries, previewStarts } from './coming-dates';
-import { deleteEvent, editEvent } from './edit-event';
-import { getEvent, parishOfEvent } from './stored-event';
+import { listSeries, previewStarts } from '../events/coming-dates';
+import { deleteEvent } from '../events/edit-event';
+import { getEvent, parishOfEvent } from '../events/stored-event';
+import { addTypedEvent, editTypedEvent } from './typed-event';
 
 export function seriesRoutes(api: Api, context: Context): void {
   api.get(
@@ -56,7 +56,7 @@ export function seriesRoutes(api: Api, context: Context): void {
         response: { 200: StaffEvent },
       },
     },
-    (request) => addEvent(context, callerOf(request), request.params.id, request.body),
+    (request) => addTypedEvent(context, callerOf(request), request.params.id, request.body),
   );
 
   api.get(
@@ -83,7 +83,7 @@ export function seriesRoutes(api: Api, context: Context): void {
         response: { 200: StaffEvent },
       },
     },
-    (request) => editEvent(context, callerOf(request), request.params.id, request.body),
+    (request) => editTypedEvent(context, callerOf(request), request.params.id, request.body),
   );
 
   api.delete(
