@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
+import { startUpgradedServer } from '../../support/upgraded-server';
 import { directoryOf } from '../imports/directory';
-import { startUpgradedServer } from './upgraded-server';
 
 const releasedRows = sql`
   insert into parishes (id, lat, lng, timezone, staff_edited, directory_id, directory_key,
@@ -26,7 +26,7 @@ const releasedRows = sql`
   values ('edited-by-publisher', 'editor', 'changed the parish’s details', now());
 `;
 
-const { given, guest, stop } = await startUpgradedServer('024-lasting-counts', releasedRows);
+const { given, guest, stop } = await startUpgradedServer(releasedRows);
 const { api } = await given.publisher();
 const { send } = directoryOf(api);
 afterAll(stop);

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
-import { startUpgradedServer } from './upgraded-server';
+import { startUpgradedServer } from '../../support/upgraded-server';
 
 const releasedRows = sql`
   insert into parishes (id, name, street, city, region, postal_code, lat, lng, timezone,
@@ -21,7 +21,7 @@ const releasedRows = sql`
   values ('awaiting', 'publisher', 'appointed the admin', 'ana@example.org', 'ana', now());
 `;
 
-const { given, stop } = await startUpgradedServer('024-lasting-counts', releasedRows);
+const { given, stop } = await startUpgradedServer(releasedRows);
 afterAll(stop);
 
 test('someone whom the publisher appointed before an upgrade is awaited after it', async () => {

@@ -1,0 +1,51 @@
+import { migrate } from '@parish/server/db/migrate';
+import { sql } from 'kysely';
+import { afterAll, expect, test } from 'vitest';
+import { createReleasedDatabase, readReleasedRows } from '../../support/upgraded-server';
+
+// The first comes with the server, and the second held only the versions of cached replies.
+const tablesOfNoUser = ['zip_codes', 'bulletin_lists'];
+
+// PostgreSQL worked these out from other columns.
+const derivedColumns = {
+  parishes: ['search_words'],
+  events: ['usual_days'],
+  occurrence_changes: ['parish_id'],
+};
+
+// directory.test.ts follows these to their new places.
+const movedColumns = { parishes: ['directory_id', 'directory_key', 'staff_edited'] };
+
+// An upgrade corrects the zone of a parish near a border, which directory.test.ts checks too.
+const correctedColumns = { parishes: ['timezone', 'version'] };
+
+const { db, drop } = await createReleasedDatabase(await readReleasedRows());
+afterAll(drop);
+
+async function rowsOf(table) {
+  const leftOut = [derivedColumns, movedColumns, correctedColumns].flatMap(
+    (columns) => columns[table] ?? [],
+  );
+  const { rows } = await sql`
+    select to_jsonb(stored) - ${leftOut}::text[] as fields from ${sql.table(table)} as stored
+  `.execute(db);
+
+  return rows.map(({ fields }) => fields);
+}
+
+const tables = (await db.introspection.getTables())
+  .filter(({ schema, name }) => schema === 'public' && !tablesOfNoUser.includes(name))
+  .map(({ name }) => name);
+const released = await Promise.all(tables.map(async (table) => [table, await rowsOf(table)]));
+
+await migrate(db);
+
+test('the release’s database has rows in every table', () => {
+  expect(released.filter(([, rows]) => rows.length === 0)).toEqual([]);
+});
+
+test.each(released)('an upgrade keeps every row of %s', async (table, rows) => {
+  const wholeRows = rows.map((row) => expect.objectContaining(row));
+
+  expect(await rowsOf(table)).toEqual(expect.arrayContaining(wholeRows));
+});
