@@ -37,9 +37,9 @@ export const Occurrence = z.object({
   /** Where its rule puts it, on the wall clock. This names the occurrence even after a move. */
   originalStart: z.string(),
   allDay: z.boolean(),
-  repeats: z.boolean().default(true),
+  repeats: z.boolean(),
   /** False for what happens once or yearly, and for a date that was given a time of its own. */
-  routine: z.boolean().default(false),
+  routine: z.boolean(),
   /** Given for such as First Friday: 1 for the month's first such weekday, -1 for its last. */
   weekOfMonth: z.literal(weeksOfMonth).optional(),
   cancelled: z.boolean(),

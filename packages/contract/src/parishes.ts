@@ -18,6 +18,7 @@ export const ParishSummary = z.object({
 });
 export type ParishSummary = z.infer<typeof ParishSummary>;
 
+// The defaults are for replies that a phone saved with 0.1.0.
 export const Parish = ParishSummary.extend({
   street: z.string(),
   lat: z.number(),
@@ -26,8 +27,8 @@ export const Parish = ParishSummary.extend({
   website: z.string().nullable(),
   givingUrl: z.string().nullable(),
   churches: z.array(Church),
-  /** When staff last said that the times are right. A reply saved on a phone may lack it. */
-  timesConfirmedAt: Instant.nullable().default(null),
+  /** When staff last said that the times are right. */
+  timesConfirmedAt: Instant.nullable(),
   /** When the publisher listed its times, where they came from the publisher. */
   timesListedAt: Instant.nullable().default(null),
   /** True when we know of no regular or Sunday Mass, which is not to say that it has none. */

@@ -11,7 +11,7 @@ const SavedUser = z.object({
   email: z.string().nullable(),
   phone: z.string().nullable(),
   phoneVerified: z.boolean(),
-  smsStopped: z.boolean().default(false),
+  smsStopped: z.boolean(),
   language: z.enum(languages),
   createdAt: z.string(),
   isPublisher: z.boolean(),

@@ -9,16 +9,14 @@ import { createSavedStore } from '../../data/saved-store';
 import type { KeyValueStore } from '../../device/device';
 import { SavedChannels, SavedParish } from './saved-parish';
 
-const SavedFavorite = SavedParish.extend({
-  channels: SavedChannels.default(parishDefaultChannels),
-});
+const SavedFavorite = SavedParish.extend({ channels: SavedChannels });
 
 const SavedFavorites = z.object({
   parishes: z.array(SavedFavorite),
   /** The parish chosen in the switcher, or null for "All". */
   selectedId: z.string().nullable(),
   /** A guest's favorites that the account had no room for, until the user chooses which to keep. */
-  leftOver: z.array(SavedParish).default([]),
+  leftOver: z.array(SavedParish),
 });
 
 const none = { parishes: [], selectedId: null, leftOver: [] };
@@ -48,7 +46,8 @@ export function createFavorites(storage: KeyValueStore) {
       if (!hasRoomForFavorite(others.length)) return 'full';
 
       // Parsing drops a search result's distance, which would tell where the user was.
-      store.setState({ parishes: [...others, SavedFavorite.parse(parish)], selectedId: parish.id });
+      const favorite = SavedFavorite.parse({ channels: parishDefaultChannels, ...parish });
+      store.setState({ parishes: [...others, favorite], selectedId: parish.id });
 
       return 'added';
     },

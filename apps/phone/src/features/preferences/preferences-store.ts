@@ -3,13 +3,12 @@ import { z } from 'zod';
 import { createSavedStore } from '../../data/saved-store';
 import type { KeyValueStore } from '../../device/device';
 
-// Each has a default, so that adding a preference keeps the ones already saved.
 const Preferences = z.object({
-  welcomed: z.boolean().default(false),
+  welcomed: z.boolean(),
   /** Null follows the phone. */
-  language: z.enum(languages).nullable().default(null),
-  readingScale: z.number().default(1),
-  calendarView: z.enum(['month', 'list']).default('month'),
+  language: z.enum(languages).nullable(),
+  readingScale: z.number(),
+  calendarView: z.enum(['month', 'list']),
 });
 export type Preferences = z.infer<typeof Preferences>;
 
@@ -17,6 +16,6 @@ export function createPreferences(storage: KeyValueStore) {
   return createSavedStore(storage, {
     key: 'preferences.v1',
     schema: Preferences,
-    initial: Preferences.parse({}),
+    initial: { welcomed: false, language: null, readingScale: 1, calendarView: 'month' },
   });
 }

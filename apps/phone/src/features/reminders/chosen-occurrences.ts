@@ -65,7 +65,7 @@ function replacementOf(choice: EventChoice, own: Occurrence[], occurrences: Occu
 }
 
 /** Where a rule gives several starts a day, the one at the chosen time, or else the first. */
-function oneADay(series: Occurrence[], time: string | undefined) {
+function oneADay(series: Occurrence[], time: string) {
   const byDate = new Map<string, Occurrence>();
 
   for (const occurrence of series) {

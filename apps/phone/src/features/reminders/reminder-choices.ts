@@ -16,17 +16,16 @@ const EventChoice = z.object({
   /** The date on which its rule puts it, or null for every time. */
   date: z.iso.date().nullable(),
   /** The time of day at which its rule put it. */
-  time: z.string().optional(),
+  time: z.string(),
 });
 export type EventChoice = z.infer<typeof EventChoice>;
 
-// Each has a default, so that adding a choice keeps the ones already saved.
 const ReminderChoices = z.object({
-  holyDays: z.boolean().default(false),
-  readings: z.boolean().default(false),
-  readingsTime: z.iso.time({ precision: -1 }).default('07:00'),
-  minutesBefore: z.literal(leadsInMinutes).default(60),
-  events: z.array(EventChoice).default([]),
+  holyDays: z.boolean(),
+  readings: z.boolean(),
+  readingsTime: z.iso.time({ precision: -1 }),
+  minutesBefore: z.literal(leadsInMinutes),
+  events: z.array(EventChoice),
 });
 export type ReminderChoices = z.infer<typeof ReminderChoices>;
 
@@ -35,6 +34,12 @@ export function createReminderChoices(storage: KeyValueStore) {
   return createSavedStore(storage, {
     key: 'reminders.v1',
     schema: ReminderChoices,
-    initial: ReminderChoices.parse({}),
+    initial: {
+      holyDays: false,
+      readings: false,
+      readingsTime: '07:00',
+      minutesBefore: 60,
+      events: [],
+    },
   });
 }
