@@ -93,6 +93,28 @@ test('the preview returns to the top when the title is edited', async ({ page, g
   await expect(preview(page).getByRole('heading', { name: 'Epiphany' })).toBeInViewport();
 });
 
+test('someone who leaves while a new edition is being made stays where they went', async ({
+  page,
+  desk,
+}) => {
+  await desk.open();
+  const leaving = Promise.withResolvers();
+  await page.getByText('No editions yet').waitFor();
+  await page.route('**/v1/parishes/*/bulletins', (route) =>
+    leaving.promise.then(() => route.continue()),
+  );
+  await button(page, 'New edition').click();
+  await page.getByRole('link', { name: 'Import from Word' }).click();
+  await button(page, 'New edition').waitFor({ state: 'detached' });
+
+  const made = page.waitForEvent('requestfinished', (request) => request.method() === 'POST');
+  leaving.resolve();
+  await made;
+  await page.goBack();
+
+  await expect(page.getByRole('list', { name: 'Editions' })).toContainText('Draft');
+});
+
 test('an edition can start from the last one', async ({ page, given, desk }) => {
   await given.bulletin(desk.parish, { blocks: paragraphs('Office hours') });
   await desk.open();

@@ -170,6 +170,27 @@ test('a cancelled date offers a message that is already written', async ({ page 
   );
 });
 
+test('a cancelled date is not offered for editing by itself', async ({ page }) => {
+  await press(button(page, 'Cancel this date'));
+  await button(page, 'Restore this date').waitFor();
+
+  await press(button(page, 'Change…'));
+
+  await expect(page.getByRole('dialog').getByRole('link')).toHaveText([
+    'This and following',
+    'All dates',
+  ]);
+});
+
+test('a time with no end is shown by its start alone', async ({ page, given, desk }) => {
+  const start = '2027-01-10T17:00';
+  await given.event(desk.parish, { title: 'Vespers', start, end: start });
+
+  await page.reload();
+
+  await expect(page.getByRole('group', { name: /^Vespers, 5:00\sPM$/ })).toBeVisible();
+});
+
 test('a series is ended after a question', async ({ page, desk }) => {
   await press(button(page, 'Change…'));
   await press(button(page, 'Delete this and following'));

@@ -34,6 +34,21 @@ test('the reach follows the chosen group', async ({ given, parish, openDesk }) =
   await expect(page.getByText('This goes to 1 person')).toBeVisible();
 });
 
+test('a message cannot be sent to an archived group', async ({
+  given,
+  parish,
+  admin,
+  openDesk,
+}) => {
+  const choir = await given.group(parish, { name: 'Choir' });
+  await admin.api.editGroup(choir.id, { ...choir, archived: true });
+
+  const page = await openDesk(`messages/new?group=${choir.id}`);
+
+  await expect(page.getByRole('alert')).toContainText('Choose who gets this message');
+  await expect(button(page, 'Send')).toBeDisabled();
+});
+
 test('sending again after a lost reply makes no second message', async ({
   parish,
   admin,

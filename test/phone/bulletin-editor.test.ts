@@ -83,6 +83,17 @@ test('a schedule without dates is carried into the new edition as it is', async 
   expect(await screen.findByText('Weekdays')).toBeVisible();
 });
 
+test('a new edition is dated by the parish’s clock', async () => {
+  const parish = await given.parish({ timezone: 'America/Chicago' });
+  const mondayInRome = { now: new Date('2027-01-10T23:30:00Z'), timeZone: 'Europe/Rome' };
+  const device = await signedInPhone(await given.staff(parish), mondayInRome);
+  await openApp({ device, at: `/staff/${parish.id}/bulletins` });
+
+  await tap('button', 'New edition');
+
+  expect(await screen.findByRole('button', { name: /Edition date.*January 10/ })).toBeVisible();
+});
+
 test('a published edition is corrected', async () => {
   const { device, onServer } = await openEditor(await aBulletin());
 
@@ -201,6 +212,22 @@ test('discarding changes brings back what was saved', async () => {
   await answerAlert(device, 'Discard my changes');
 
   expect(await screen.findByDisplayValue('Epiphany')).toBeVisible();
+});
+
+test('discarding changes goes back to a save whose publishing failed', async () => {
+  const draft = await aDraft({ title: 'Epiphany' });
+  const { device } = await openEditor(draft);
+  device.loseRequestsTo(`/v1/bulletins/${draft.id}/publish`);
+  await typeInto('Title', 'Three Kings');
+  await tap('button', 'Publish');
+  await answerAlert(device, 'Publish');
+  await screen.findByRole('alert');
+  await typeInto('Title', 'Magi');
+
+  await tap('button', 'Discard my changes');
+  await answerAlert(device, 'Discard my changes');
+
+  expect(await screen.findByDisplayValue('Three Kings')).toBeVisible();
 });
 
 describe('two editors at once', () => {

@@ -1,4 +1,7 @@
+export * from './cancellation-message';
+export * from './date-formats';
 export * from './dial-url';
+export * from './dotted';
 export * from './message-previews';
 export * from './name-with-city';
 export * from './recurrence-words';

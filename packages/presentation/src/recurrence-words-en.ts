@@ -1,14 +1,8 @@
-import type { Ending, Pattern, Recurrence } from '@parish/contract';
+import type { Ending, Pattern, Recurrence, Weekday } from '@parish/contract';
+import { formatWallTime, formatWeekday } from './date-formats';
 
-const dayNames = {
-  SU: 'Sunday',
-  MO: 'Monday',
-  TU: 'Tuesday',
-  WE: 'Wednesday',
-  TH: 'Thursday',
-  FR: 'Friday',
-  SA: 'Saturday',
-};
+const dayName = (day: Weekday) => formatWeekday(day, 'weekday', 'en-US');
+const monthAndDay = (date: string) => formatWallTime(date, 'monthAndDay', 'en-US');
 
 const weekNames = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', 5: 'fifth', [-1]: 'last' };
 
@@ -26,7 +20,7 @@ function days(pattern: Pattern, firstDate: string): string {
     case 'daily':
       return every(interval, 'day');
     case 'weekly': {
-      const names = list(pattern.weekdays.map((day) => dayNames[day]));
+      const names = list(pattern.weekdays.map(dayName));
       if (interval > 1) return `${every(interval, 'week')} on ${names}`;
 
       return pattern.weekdays.join() === 'MO,TU,WE,TH,FR' ? 'every weekday' : `every ${names}`;
@@ -34,7 +28,7 @@ function days(pattern: Pattern, firstDate: string): string {
     case 'monthlyByWeekday': {
       const weeks = list(pattern.weeks.map((week) => weekNames[week]));
 
-      return `${weeks} ${dayNames[pattern.weekday]} of ${every(interval, 'month')}`;
+      return `${weeks} ${dayName(pattern.weekday)} of ${every(interval, 'month')}`;
     }
     case 'monthlyByDate':
       return `day ${Number(firstDate.slice(8))} of ${every(interval, 'month')}`;
@@ -58,12 +52,4 @@ function every(interval: number, unit: string): string {
 
 function list(words: string[]): string {
   return words.join(', ').replace(/, ([^,]+)$/, ' and $1');
-}
-
-function monthAndDay(date: string): string {
-  return new Date(date).toLocaleDateString('en-US', {
-    month: 'long',
-    day: 'numeric',
-    timeZone: 'UTC',
-  });
 }

@@ -1,14 +1,8 @@
-import type { Ending, Pattern, Recurrence } from '@parish/contract';
+import type { Ending, Pattern, Recurrence, Weekday } from '@parish/contract';
+import { formatWallTime, formatWeekday } from './date-formats';
 
-const dayNames = {
-  SU: 'domingo',
-  MO: 'lunes',
-  TU: 'martes',
-  WE: 'miércoles',
-  TH: 'jueves',
-  FR: 'viernes',
-  SA: 'sábado',
-};
+const dayName = (day: Weekday) => formatWeekday(day, 'weekday', 'es-US');
+const dayAndMonth = (date: string) => formatWallTime(date, 'monthAndDay', 'es-US');
 
 const weekNames = {
   1: 'primer',
@@ -35,7 +29,7 @@ function days(pattern: Pattern, firstDate: string): string {
     case 'daily':
       return every('día', 'días');
     case 'weekly': {
-      const names = list(pattern.weekdays.map((day) => dayNames[day]));
+      const names = list(pattern.weekdays.map(dayName));
       if (interval > 1) return `cada ${interval} semanas, el ${names}`;
 
       return pattern.weekdays.join() === 'MO,TU,WE,TH,FR' ? 'de lunes a viernes' : `cada ${names}`;
@@ -43,7 +37,7 @@ function days(pattern: Pattern, firstDate: string): string {
     case 'monthlyByWeekday': {
       const weeks = list(pattern.weeks.map((week) => weekNames[week]));
 
-      return `el ${weeks} ${dayNames[pattern.weekday]} de ${every('mes', 'meses')}`;
+      return `el ${weeks} ${dayName(pattern.weekday)} de ${every('mes', 'meses')}`;
     }
     case 'monthlyByDate':
       return `el día ${Number(firstDate.slice(8))} de ${every('mes', 'meses')}`;
@@ -61,12 +55,4 @@ function ending(end: Ending): string {
 
 function list(words: string[]): string {
   return words.join(', ').replace(/, ([^,]+)$/, ' y $1');
-}
-
-function dayAndMonth(date: string): string {
-  return new Date(date).toLocaleDateString('es-US', {
-    month: 'long',
-    day: 'numeric',
-    timeZone: 'UTC',
-  });
 }

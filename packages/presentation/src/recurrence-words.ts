@@ -1,5 +1,6 @@
-import type { Recurrence } from '@parish/contract';
+import { recurrenceOfRule, type EventFields, type Recurrence } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { capitalised } from './date-formats';
 import { inEnglish } from './recurrence-words-en';
 import { inSpanish } from './recurrence-words-es';
 
@@ -7,7 +8,14 @@ const describers = { en: inEnglish, es: inSpanish };
 
 /** As a secretary would say it: "First Friday of every month, until August 31, 2027". */
 export function describeRecurrence(recurrence: Recurrence, start: string, language: Language) {
-  const words = describers[language](recurrence, start.slice(0, 10));
+  return capitalised(describers[language](recurrence, start.slice(0, 10)));
+}
 
-  return words.charAt(0).toUpperCase() + words.slice(1);
+/** The same, from a saved event's rule. */
+export function describeRule(
+  { rrule, start }: Pick<EventFields, 'rrule' | 'start'>,
+  timezone: string,
+  language: Language,
+) {
+  return describeRecurrence(recurrenceOfRule(rrule, start, timezone), start, language);
 }

@@ -6,6 +6,8 @@ import {
   type TimeCategory,
 } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { formatWallTime, localeOf } from './date-formats';
+import { dotted } from './dotted';
 
 const wording = {
   en: { allDay: 'All day', cancelled: 'cancelled' },
@@ -19,15 +21,11 @@ export const timeCategoryNames = {
 
 /** From occurrences in time order, a row for each day with a line for each occurrence. */
 export function scheduleRows(occurrences: Occurrence[], language: Language): ScheduleRow[] {
-  const words = wording[language];
-  const times = formatter(language, { hour: 'numeric', minute: '2-digit' });
+  function lineFor(occurrence: Occurrence) {
+    const { title, church, cancelled } = occurrence;
+    const line = dotted(startLabel(occurrence, language), title, church?.name);
 
-  function lineFor({ start, allDay, title, church, cancelled }: Occurrence) {
-    const wallClock = new Date(`${start.slice(0, 16)}:00Z`);
-    const time = allDay ? words.allDay : times.format(wallClock);
-    const line = [time, title, church?.name].filter(Boolean).join(' · ');
-
-    return cancelled ? `${line} (${words.cancelled})` : line;
+    return cancelled ? `${line} (${wording[language].cancelled})` : line;
   }
 
   const dates = new Set(occurrences.map(({ localDate }) => localDate));
@@ -50,12 +48,10 @@ export function standingNoteRows(notes: StandingNote[], language: Language): Sch
 
 /** What a schedule calls a date: "Sun, Mar 14". */
 export function dayLabel(date: string, language: Language): string {
-  const days = formatter(language, { weekday: 'short', month: 'short', day: 'numeric' });
-
-  return days.format(new Date(date));
+  return formatWallTime(date, 'shortDay', localeOf(language));
 }
 
-// The parish's wall clock is read as UTC, so that the editor's own time zone plays no part.
-function formatter(language: Language, options: Intl.DateTimeFormatOptions) {
-  return new Intl.DateTimeFormat(`${language}-US`, { ...options, timeZone: 'UTC' });
+/** "8:00 AM", or "All day". */
+export function startLabel({ start, allDay }: Occurrence, language: Language): string {
+  return allDay ? wording[language].allDay : formatWallTime(start, 'time', localeOf(language));
 }

@@ -28,7 +28,7 @@ export function createServices(baseUrl: string) {
     },
   });
 
-  return { api, queryClient, session };
+  return { api, queryClient, session, newId: (): string => crypto.randomUUID() };
 }
 
 export const ServicesContext = createContext<Services | null>(null);

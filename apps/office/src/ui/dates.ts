@@ -1,20 +1,11 @@
-// Each writes a date or a wall time as it stands, wherever the browser is.
+import { formatWallTime, type DateStyle } from '@parish/presentation';
 
-export const monthName = wallClock({ month: 'long', year: 'numeric' });
-export const weekdayName = wallClock({ weekday: 'short' });
-export const dayName = wallClock({ weekday: 'long', month: 'long', day: 'numeric' });
-export const shortDay = wallClock({ weekday: 'short', month: 'short', day: 'numeric' });
-export const shortDate = wallClock({ month: 'short', day: 'numeric' });
-export const fullDate = wallClock({ dateStyle: 'full' });
-export const clockTime = wallClock({ timeStyle: 'short' });
+const inEnglish = (style: DateStyle) => (time: string) => formatWallTime(time, style, 'en-US');
 
-function wallClock(options: Intl.DateTimeFormatOptions) {
-  const format = new Intl.DateTimeFormat('en-US', { ...options, timeZone: 'UTC' });
-
-  return (time: string) => {
-    const asUtc = new Date(`${time.slice(0, 10)}T${time.slice(11, 16) || '00:00'}Z`);
-
-    // A date field takes a year of five digits, and the formatter would throw at it.
-    return Number.isNaN(asUtc.getTime()) ? time : format.format(asUtc);
-  };
-}
+export const monthName = inEnglish('month');
+export const weekdayName = inEnglish('shortWeekday');
+export const dayName = inEnglish('day');
+export const shortDay = inEnglish('shortDay');
+export const shortDate = inEnglish('shortMonthAndDay');
+export const fullDate = inEnglish('full');
+export const clockTime = inEnglish('time');

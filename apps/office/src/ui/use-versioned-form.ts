@@ -1,7 +1,7 @@
+import { isClash } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import type { DefaultValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { isClash } from '../data/is-clash';
 import { useSchemaForm } from './use-schema-form';
 
 const clashWords =

@@ -22,7 +22,23 @@ export type EventDraft = z.infer<typeof EventDraft>;
 
 export const FinishedDraft = EventDraft.extend(FinishedEventForm.shape);
 
-export function blankForm(date: string): EventForm {
+interface Opening {
+  event: StaffEvent | undefined;
+  suggestion: EventSuggestion | undefined;
+  date: string;
+  timezone: string;
+  newId: string;
+}
+
+/** What an editor opens with: the event, or else a schedule check's suggestion, or a blank date. */
+export function openingDraft({ event, suggestion, date, timezone, newId }: Opening): EventDraft {
+  const newForm = suggestion ? formOfSuggestion(suggestion) : blankForm(date);
+  const base = event ? formOfEvent(event, timezone) : newForm;
+
+  return { ...base, base, newId, version: event?.version ?? firstVersion };
+}
+
+function blankForm(date: string): EventForm {
   return {
     title: '',
     category: 'mass',
@@ -35,7 +51,7 @@ export function blankForm(date: string): EventForm {
   };
 }
 
-export function formOfSuggestion({ title, category, start, end }: EventSuggestion): EventForm {
+function formOfSuggestion({ title, category, start, end }: EventSuggestion): EventForm {
   return { ...blankForm(start.slice(0, 10)), title, category, when: { allDay: false, start, end } };
 }
 

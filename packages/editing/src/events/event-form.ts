@@ -36,7 +36,7 @@ export function isFinishedRecurrence(recurrence: Recurrence): boolean {
   return Rule.nullable().safeParse(ruleOfRecurrence(recurrence)).success;
 }
 
-export function faultOfWhen(when: When) {
+export function faultOfWhen(when: When): 'endsBeforeStart' | 'tooLong' | undefined {
   const fault = faultOfTimes(timesOf(when));
 
   // A form's days are always whole, unless the last is the day before the first.

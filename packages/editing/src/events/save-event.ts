@@ -1,5 +1,6 @@
 import { ApiError, type Client } from '@parish/client';
 import { EventFields, type StaffEvent } from '@parish/contract';
+import { isCancelledByStaff } from './edit-scopes';
 import { firstVersion, type EditTarget, type EventDraft } from './event-draft';
 import { eventOfForm } from './event-form';
 import { loadEditable } from './load-editable';
@@ -76,7 +77,7 @@ async function sendEdit(api: Client, target: EditTarget, draft: EventDraft) {
     // An edit that left `cancelled` out would restore a date that a colleague has cancelled.
     // One that only the Triduum cancelled takes place once staff change it.
     const { occurrence } = await api.getOccurrence(target.id, target.originalStart);
-    const cancelled = occurrence.cancelled && occurrence.cancelReason === undefined;
+    const cancelled = isCancelledByStaff(occurrence);
 
     return api.editOccurrence(target.id, target.originalStart, { ...edit, cancelled });
   }

@@ -1,4 +1,4 @@
-import type { NewMessage, SentMessage } from '@parish/contract';
+import type { SentMessage } from '@parish/contract';
 
 export type Tally = SentMessage['deliveries']['push'];
 
@@ -10,7 +10,7 @@ export function totalTally({ deliveries: { push, email, sms } }: SentMessage): T
   };
 }
 
-/** False when the server answers with an earlier version, whose own reply never arrived. */
-export function isAsDrafted(sent: SentMessage, { groupId = null, title, body }: NewMessage) {
-  return sent.groupId === groupId && sent.title === title && sent.body === body;
+/** A message's report is fetched again for as long as any of its deliveries is on the way. */
+export function reportIntervalMs(message: SentMessage | undefined): number | false {
+  return message && totalTally(message).pending > 0 ? 2_000 : false;
 }

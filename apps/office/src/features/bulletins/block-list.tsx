@@ -1,6 +1,6 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
-import { blockTypes, hasContent, limits, type Block, type BlockType } from '@parish/contract';
-import { addBlock, moveBlock, type DraftBlock } from '@parish/editing';
+import { blockTypes, hasContent, limits, type BlockType } from '@parish/contract';
+import { blockEditsOf, type DraftBlock, type EditionStore } from '@parish/editing';
 import { memo, useState } from 'react';
 import { IoAdd, IoArrowDown, IoArrowUp, IoTrashOutline } from 'react-icons/io5';
 import { useStore } from 'zustand';
@@ -8,7 +8,6 @@ import { confirm } from '../../ui/confirm';
 import { BlockFields } from './block-fields';
 import classes from './editor.module.css';
 import { IconButton } from './icon-button';
-import type { DraftStore } from './use-draft';
 
 const typeNames: Record<BlockType, string> = {
   heading: 'Heading',
@@ -24,13 +23,13 @@ const removeQuestion = {
 };
 
 interface Place {
-  store: DraftStore;
+  store: EditionStore;
   index: number;
   onAdded: (key: string) => void;
 }
 
 interface BlockListProps {
-  store: DraftStore;
+  store: EditionStore;
   firstDay: string;
   /** Called when a block takes the focus. */
   onEnter: (index: number) => void;
@@ -83,27 +82,18 @@ const BlockEditor = memo(function BlockEditor({
   const [isAdding, setIsAdding] = useState(false);
   const { key, type } = fields.block;
   const name = `${typeNames[type]} ${index + 1}`;
-
-  function edit(change: (blocks: DraftBlock[]) => DraftBlock[]) {
-    store.setState(({ blocks }) => ({ blocks: change(blocks) }));
-  }
-
-  function write(written: Partial<Block>) {
-    edit((blocks) => blocks.map((block) => (block.key === key ? { ...block, ...written } : block)));
-  }
+  const edits = blockEditsOf(store);
 
   async function remove() {
     if (hasContent(fields.block) && !(await confirm(removeQuestion))) return;
 
-    edit((blocks) => blocks.filter((block) => block.key !== key));
+    edits.remove(key);
   }
 
   function finishAdding(addedKey: string) {
     setIsAdding(false);
     onAdded(addedKey);
   }
-
-  const moveTo = (place: number) => edit((blocks) => moveBlock(blocks, index, place));
 
   return (
     <Stack
@@ -121,13 +111,13 @@ const BlockEditor = memo(function BlockEditor({
           icon={IoArrowUp}
           label={`Move ${name} up`}
           isIdle={index === 0}
-          onClick={() => moveTo(index - 1)}
+          onClick={() => edits.move(index, index - 1)}
         />
         <IconButton
           icon={IoArrowDown}
           label={`Move ${name} down`}
           isIdle={isLast}
-          onClick={() => moveTo(index + 1)}
+          onClick={() => edits.move(index, index + 1)}
         />
         <IconButton
           icon={IoAdd}
@@ -136,7 +126,7 @@ const BlockEditor = memo(function BlockEditor({
         />
         <IconButton icon={IoTrashOutline} label={`Remove ${name}`} onClick={() => void remove()} />
       </Group>
-      <BlockFields {...fields} onChange={write} />
+      <BlockFields {...fields} onChange={(written) => edits.change(key, written)} />
       {isAdding && (
         <AddButtons label="Add here" store={store} index={index + 1} onAdded={finishAdding} />
       )}
@@ -151,7 +141,7 @@ function AddButtons({ label, store, index, onAdded }: Place & { label: string })
     const key = crypto.randomUUID();
 
     onAdded(key);
-    store.setState(({ blocks }) => ({ blocks: addBlock(blocks, { type, key }, index) }));
+    blockEditsOf(store).add({ type, key }, index);
   }
 
   if (isFull) return <Text c="dimmed">An edition holds up to {limits.bulletinBlocks} blocks.</Text>;

@@ -1,7 +1,10 @@
 import { Anchor, Badge, Box, Button, Group, Stack, Text } from '@mantine/core';
 import type { BulletinSummary } from '@parish/contract';
-import { Link } from 'react-router';
+import { useNewEdition, type NewEditionOptions } from '@parish/editing';
+import { Link, useNavigate } from 'react-router';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
+import { useParishToday } from '../../data/use-parish-today';
 import { useUser } from '../../data/use-user';
 import { CroppedArt } from '../../ui/cropped-art';
 import { fullDate } from '../../ui/dates';
@@ -11,16 +14,27 @@ import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { ShowMore } from '../../ui/show-more';
 import { ChecksBanner } from '../checks/checks-banner';
-import { useEditions, useLastPublished } from './queries';
+import { showAsSaved, useEditions, useLastPublished } from './queries';
 import { hasKeptWork } from './use-draft';
-import { useNewEdition } from './use-new-edition';
 
 export function BulletinsPage() {
+  const { api, queryClient, newId } = useServices();
   const { parish } = useGrant();
+  const navigate = useNavigate();
+  const today = useParishToday();
   const editions = useEditions(parish.id);
   const last = useLastPublished(parish.id);
-  const blank = useNewEdition(parish.id);
-  const copy = useNewEdition(parish.id, last?.id);
+
+  const options: NewEditionOptions = {
+    api,
+    newId,
+    parishId: parish.id,
+    today,
+    showAsSaved: (draft) => showAsSaved(queryClient, draft),
+    open: ({ id }) => void navigate(id),
+  };
+  const blank = useNewEdition(options);
+  const copy = useNewEdition(options, last?.id);
 
   const actions = (
     <>
@@ -28,11 +42,11 @@ export function BulletinsPage() {
         Import from Word
       </Button>
       {last && (
-        <Button variant="default" loading={copy.isPending} onClick={() => copy.mutate()}>
+        <Button variant="default" loading={copy.isPending} onClick={copy.start}>
           Start from the last edition
         </Button>
       )}
-      <Button loading={blank.isPending} onClick={() => blank.mutate()}>
+      <Button loading={blank.isPending} onClick={blank.start}>
         New edition
       </Button>
     </>

@@ -1,13 +1,13 @@
 import { Anchor, TextInput } from '@mantine/core';
 import { limits, NewBulletin, type Artwork } from '@parish/contract';
+import type { EditionStore } from '@parish/editing';
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
 import { useStore } from 'zustand';
 import { CoverPicker } from './cover-picker';
 import { LimitedText } from './limited-text';
-import type { DraftStore } from './use-draft';
 
 interface MastheadFieldsProps {
-  store: DraftStore;
+  store: EditionStore;
   cover: Artwork | undefined;
   day: CalendarDay | undefined;
 }

@@ -1,5 +1,6 @@
 import { Button, FileButton, Group, Image } from '@mantine/core';
 import { limits } from '@parish/contract';
+import { photoUploadKey } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useServices } from '../../data/services';
@@ -8,15 +9,13 @@ import { ErrorText } from '../../ui/error-text';
 import type { BlockProps } from './block-props';
 import { LimitedText } from './limited-text';
 
-export const photoUpload = { mutationKey: ['photo-upload'] };
-
 export function PhotoFields({ block, isNew, onChange }: BlockProps) {
   const { api } = useServices();
   const { parish } = useGrant();
   const forgetChoice = useRef<() => void>(null);
 
   const upload = useMutation({
-    ...photoUpload,
+    mutationKey: photoUploadKey,
     mutationFn: async (file: File) =>
       api.uploadImage(parish.id, new Uint8Array(await file.arrayBuffer())),
     onSuccess: (picture) => onChange({ picture, imageUrl: picture.url }),

@@ -1,38 +1,35 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
-import { missingParts, NewBulletin, type Bulletin, type BulletinPart } from '@parish/contract';
-import { hasChanges } from '@parish/editing';
-import { useIsMutating } from '@tanstack/react-query';
-import { useState } from 'react';
+import type { Bulletin } from '@parish/contract';
+import {
+  hasChanges,
+  useEditionSaving,
+  type EditionProblem,
+  type OpenEdition,
+  type SaveIntent,
+} from '@parish/editing';
+import { useNavigate } from 'react-router';
 import { useStore } from 'zustand';
-import { isClash } from '../../data/is-clash';
+import { useServices } from '../../data/services';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
+import { toast } from '../../ui/toast';
 import classes from './editor.module.css';
-import { photoUpload } from './photo-fields';
-import type { DraftStore } from './use-draft';
-import { useSaving, type Intent } from './use-saving';
+import { bulletinKey, showAsSaved } from './queries';
 
-const missing: Record<BulletinPart, string> = {
+const problemWords: Record<EditionProblem, string> = {
   title: 'The title is missing.',
   editionDate: 'The edition date is missing.',
   cover: 'The cover is missing.',
   blocks: 'The content is missing. Add at least one block.',
+  invalid: 'Correct the fields that are marked.',
 };
 
-export function SaveBar({ bulletin, store }: { bulletin: Bulletin; store: DraftStore }) {
+export function SaveBar(edition: OpenEdition) {
+  const { api, queryClient, newId } = useServices();
+  const navigate = useNavigate();
+  const { bulletin, store } = edition;
   const draft = useStore(store);
-  const saving = useSaving(bulletin, store);
-  const isSendingPhoto = useIsMutating(photoUpload) > 0;
-  const [tried, setTried] = useState<Intent>();
   const isDraft = bulletin.status === 'draft';
-
-  function problemsFor(intent: Intent) {
-    const mustBeWhole = intent === 'publish' || !isDraft;
-    const problems = mustBeWhole ? missingParts(draft).map((part) => missing[part]) : [];
-    if (!NewBulletin.safeParse(draft).success) problems.push('Correct the fields that are marked.');
-
-    return problems.join(' ');
-  }
 
   const confirmPublishing = () =>
     confirm({
@@ -43,15 +40,28 @@ export function SaveBar({ bulletin, store }: { bulletin: Bulletin; store: DraftS
       confirmLabel: 'Publish',
     });
 
-  async function attempt(intent: Intent) {
-    setTried(intent);
-    if (saving.isPending || problemsFor(intent)) return;
-
-    if (intent === 'save' || (await confirmPublishing())) saving.mutate(intent);
+  function onDone(saved: Bulletin, intent: SaveIntent) {
+    if (saved.id !== bulletin.id) {
+      toast('Someone deleted this draft, so yours was saved as a new one.');
+      void navigate(`../${saved.id}`, { relative: 'path', replace: true });
+    } else if (intent === 'publish') {
+      toast('Bulletin published');
+    } else {
+      toast(saved.status === 'draft' ? 'Draft saved' : 'Correction saved');
+    }
   }
 
+  const { attempt, problems, pendingIntent, isSendingPhoto, error } = useEditionSaving(edition, {
+    api,
+    newId,
+    confirmPublishing,
+    showAsSaved: (saved) => showAsSaved(queryClient, saved),
+    reload: () => queryClient.invalidateQueries({ queryKey: bulletinKey(bulletin.id) }),
+    onDone,
+  });
+
   function progress() {
-    if (saving.isPending) return 'Saving…';
+    if (pendingIntent) return 'Saving…';
     if (isSendingPhoto) return 'A photo is still being sent.';
 
     return hasChanges(draft) ? 'Not saved yet, but kept in this browser' : 'All changes are saved';
@@ -59,14 +69,14 @@ export function SaveBar({ bulletin, store }: { bulletin: Bulletin; store: DraftS
 
   return (
     <Stack gap="xs" className={classes.saveBar}>
-      {tried && <ErrorText error={problemsFor(tried)} />}
+      <ErrorText error={problems.map((problem) => problemWords[problem]).join(' ')} />
       {draft.isMerged && (
         <Text role="alert" fw={600}>
           Someone else changed this edition. Their changes have been added to yours, and where you
           both changed a block, both versions are kept. Look it over, then save again.
         </Text>
       )}
-      {!(draft.isMerged && isClash(saving.error)) && <ErrorText error={saving.error} />}
+      <ErrorText error={error} />
 
       <Group gap="sm" justify="end">
         <Text c="dimmed" size="sm" mr="auto">

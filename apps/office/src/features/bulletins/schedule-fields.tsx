@@ -1,8 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
-import { hasContent, isWrittenRow, limits, type ScheduleRow } from '@parish/contract';
-import { fetchWeekRows, removeBlock, replaceBlock } from '@parish/editing';
-import type { Language } from '@parish/liturgy/vocabulary';
-import { useMutation } from '@tanstack/react-query';
+import { isWrittenRow, limits, type ScheduleRow } from '@parish/contract';
+import { removeBlock, replaceBlock, useScheduleFilling } from '@parish/editing';
 import { useState } from 'react';
 import { IoClose } from 'react-icons/io5';
 import { useServices } from '../../data/services';
@@ -32,17 +30,13 @@ export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
   const { rows = [] } = block;
   const [addedIndex, setAddedIndex] = useState<number>();
 
-  const filling = useMutation({
-    mutationFn: (language: Language) =>
-      fetchWeekRows(api, { parishId: parish.id, firstDay }, language),
-    onSuccess(week) {
-      if (week.length > 0) onChange({ rows: week });
-    },
+  const { fill, isWeekEmpty, error } = useScheduleFilling({
+    api,
+    week: { parishId: parish.id, firstDay },
+    block,
+    onChange,
+    confirmReplacing: () => confirm(replaceQuestion),
   });
-
-  async function fill(language: Language) {
-    if (!hasContent(block) || (await confirm(replaceQuestion))) filling.mutate(language);
-  }
 
   function addRow() {
     setAddedIndex(rows.length);
@@ -107,10 +101,10 @@ export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
         </Button>
       </Group>
       <Text role="status" size="sm" c="dimmed">
-        {filling.data?.length === 0 ? 'The calendar has nothing in' : 'Filling takes'} the week from{' '}
+        {isWeekEmpty ? 'The calendar has nothing in' : 'Filling takes'} the week from{' '}
         {fullDate(firstDay)}.
       </Text>
-      <ErrorText error={filling.error} />
+      <ErrorText error={error} />
     </>
   );
 }

@@ -1,44 +1,32 @@
 import { Button } from '@mantine/core';
-import type { Bulletin } from '@parish/contract';
-import { baseAfterWithdrawing, draftOf, hasChanges } from '@parish/editing';
-import { useMutation } from '@tanstack/react-query';
+import { useTakingBack, type OpenEdition } from '@parish/editing';
 import { useNavigate } from 'react-router';
-import { useStore } from 'zustand';
 import { useServices } from '../../data/services';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { toast } from '../../ui/toast';
 import { refreshEditions, showAsSaved } from './queries';
-import type { DraftStore } from './use-draft';
 
-export function TakeBackButtons({ bulletin, store }: { bulletin: Bulletin; store: DraftStore }) {
+export function TakeBackButtons(edition: OpenEdition) {
   const { api, queryClient } = useServices();
   const navigate = useNavigate();
-  const isChanged = useStore(store, hasChanges);
-  const discardChanges = () => store.setState(draftOf(bulletin));
 
-  const withdrawing = useMutation({
-    mutationFn: () => api.withdrawBulletin(bulletin.id),
-    onSuccess(draft) {
-      store.setState(({ base }) => ({ base: baseAfterWithdrawing(base, draft) }));
+  const { isChanged, discardChanges, withdraw, deleteDraft, error } = useTakingBack(edition, {
+    api,
+    onWithdrawn(draft) {
       showAsSaved(queryClient, draft);
       toast('Bulletin withdrawn');
     },
-  });
-
-  const deleting = useMutation({
-    mutationFn: () => api.deleteDraftBulletin(bulletin.id),
-    onSuccess() {
-      discardChanges();
+    onDeleted() {
       refreshEditions(queryClient);
       toast('Draft deleted');
-      void navigate('..', { relative: 'path', replace: true });
     },
+    close: () => void navigate('..', { relative: 'path', replace: true }),
   });
 
   return (
     <>
-      <ErrorText error={withdrawing.error ?? deleting.error} />
+      <ErrorText error={error} />
       {isChanged && (
         <AskingButton
           label="Discard my changes"
@@ -47,19 +35,19 @@ export function TakeBackButtons({ bulletin, store }: { bulletin: Bulletin; store
           onAgreed={discardChanges}
         />
       )}
-      {bulletin.status === 'draft' ? (
+      {edition.bulletin.status === 'draft' ? (
         <AskingButton
           label="Delete draft"
           title="Delete this draft?"
           message="It is deleted for all staff, and cannot be brought back."
-          onAgreed={deleting.mutate}
+          onAgreed={deleteDraft}
         />
       ) : (
         <AskingButton
           label="Withdraw"
           title="Withdraw this edition?"
           message="It becomes a draft again, which only staff can see."
-          onAgreed={withdrawing.mutate}
+          onAgreed={withdraw}
         />
       )}
     </>

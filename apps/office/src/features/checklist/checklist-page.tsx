@@ -1,6 +1,6 @@
 import { Button, Stack } from '@mantine/core';
 import { parishPagePath } from '@parish/contract';
-import { addressOf } from '@parish/presentation';
+import { addressOf, dotted } from '@parish/presentation';
 import { Link, useNavigate } from 'react-router';
 import { useGrant } from '../../data/use-grant';
 import { ErrorText } from '../../ui/error-text';
@@ -8,7 +8,6 @@ import { Page } from '../../ui/page';
 import { PublicLink } from '../../ui/public-link';
 import { QueryState } from '../../ui/query-state';
 import { useParishDetails } from '../details/use-parish-details';
-import { dotted } from '../events/words';
 import { useReports } from '../time-reports/use-reports';
 import { Step } from './step';
 import { useChecklist, useChecklistAnswer } from './use-checklist';

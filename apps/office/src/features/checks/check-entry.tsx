@@ -1,5 +1,6 @@
 import { Button, Group, Text, Title } from '@mantine/core';
 import type { DayCheck, EndingCheck, ScheduleCheck, UnconfirmedCheck } from '@parish/contract';
+import { describeRule, dotted } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useServices } from '../../data/services';
@@ -8,7 +9,7 @@ import { dayName, fullDate } from '../../ui/dates';
 import { ErrorText } from '../../ui/error-text';
 import { Section } from '../../ui/section';
 import { useEventChange, useEventsPath } from '../events/event-queries';
-import { dotted, repeatsOf, timesOf } from '../events/words';
+import { timesOf } from '../events/words';
 
 const dayWords = {
   usualTimesOnly: {
@@ -56,7 +57,7 @@ function EndingEntry({ event, lastDate }: EndingCheck) {
     <Entry
       rubric={`Ends ${dayName(lastDate)}`}
       title={event.title}
-      detail={dotted(repeatsOf(event, parish.timezone), timesOf(event), event.location)}
+      detail={dotted(describeRule(event, parish.timezone, 'en'), timesOf(event), event.location)}
     >
       <Answer send={() => api.extendSeries(event)} done="Series extended">
         Extend with no end date

@@ -1,5 +1,6 @@
 import { Button, Group, SimpleGrid } from '@mantine/core';
 import { limits, type StaffGroup } from '@parish/contract';
+import { audienceOf } from '@parish/editing';
 import { useGrant } from '../../data/use-grant';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
@@ -11,6 +12,8 @@ import { QueryState } from '../../ui/query-state';
 import { useGroups } from '../groups/use-groups';
 import { MessagePreviews } from './message-previews';
 import { useComposer, wholeParish } from './use-composer';
+
+const audienceGone = 'The group that you chose is archived. Choose who gets this message.';
 
 export function ComposerPage() {
   const query = useGroups();
@@ -26,7 +29,7 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
   const { parish } = useGrant();
   const { control, handleSubmit, draft, send, isSending, problem } = useComposer(parish.id);
 
-  const group = groups.find(({ id }) => id === draft.groupId);
+  const { group, isAudienceGone } = audienceOf(groups, draft.groupId);
   const offered = groups.filter((each) => !each.archived || each === group);
   const audiences = [
     { value: wholeParish, label: 'Whole parish' },
@@ -53,12 +56,12 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
           name="body"
           label="Message"
           minRows={9}
-          description={`${figure(draft.body.length)} of ${figure(limits.messageLength)} characters`}
+          description={`${figure(draft.body.trim().length)} of ${figure(limits.messageLength)} characters`}
           inputWrapperOrder={['label', 'input', 'error', 'description']}
         />
-        <ErrorText error={problem} />
+        <ErrorText error={isAudienceGone ? audienceGone : problem} />
         <Group>
-          <Button type="submit" loading={isSending}>
+          <Button type="submit" loading={isSending} disabled={isAudienceGone}>
             Send
           </Button>
         </Group>

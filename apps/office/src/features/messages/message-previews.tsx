@@ -1,7 +1,7 @@
 import { Paper, Stack, Text } from '@mantine/core';
 import type { Channel, Group, Reach } from '@parish/contract';
+import { useReach } from '@parish/editing';
 import { pushPreview, smsSegments, smsText } from '@parish/presentation';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
@@ -20,10 +20,7 @@ interface MessagePreviewsProps {
 export function MessagePreviews({ group, title, body }: MessagePreviewsProps) {
   const { api } = useServices();
   const { parish } = useGrant();
-  const { data: reach, error } = useQuery({
-    queryKey: ['reach', parish.id, group?.id],
-    queryFn: () => api.getReach(parish.id, { groupId: group?.id }),
-  });
+  const { data: reach, error } = useReach(api, parish.id, group?.id);
 
   const words = { title, body, parishName: parish.name, groupName: group?.name };
   const push = pushPreview(words);

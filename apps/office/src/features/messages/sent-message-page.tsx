@@ -1,6 +1,6 @@
 import { Table, Text } from '@mantine/core';
 import { channels, type SentMessage } from '@parish/contract';
-import { totalTally } from '@parish/editing';
+import { reportIntervalMs } from '@parish/editing';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { useServices } from '../../data/services';
@@ -12,8 +12,6 @@ import { QueryState } from '../../ui/query-state';
 import { Section } from '../../ui/section';
 import { channelNames } from './channel-names';
 
-const progressEveryMs = 2_000;
-
 export function SentMessagePage() {
   const { api } = useServices();
   const { parish } = useGrant();
@@ -21,8 +19,7 @@ export function SentMessagePage() {
   const query = useQuery({
     queryKey: ['messages', parish.id, messageId],
     queryFn: () => api.getSentMessage(parish.id, messageId),
-    refetchInterval: ({ state }) =>
-      state.data && totalTally(state.data).pending > 0 ? progressEveryMs : false,
+    refetchInterval: ({ state }) => reportIntervalMs(state.data),
   });
 
   return <QueryState query={query}>{(message) => <Report message={message} />}</QueryState>;

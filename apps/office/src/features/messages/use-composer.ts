@@ -1,6 +1,5 @@
-import { NewMessage, type SentMessage } from '@parish/contract';
-import { isAsDrafted } from '@parish/editing';
-import { useMutation } from '@tanstack/react-query';
+import { NewMessage } from '@parish/contract';
+import { useMessageSending } from '@parish/editing';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';
 import { z } from 'zod';
@@ -27,13 +26,13 @@ const wentOutEarlier =
   'This message went out before your last changes. Press Send again to send this version as a second message.';
 
 export function useComposer(parishId: string) {
-  const { api } = useServices();
+  const { api, queryClient, newId } = useServices();
   const navigate = useNavigate();
   const [search] = useSearchParams();
 
   const restored = useRestoredDraft(MessageDraft);
   const offered = {
-    id: crypto.randomUUID(),
+    id: newId(),
     groupId: search.get('group') ?? wholeParish,
     title: search.get('title') ?? '',
     body: search.get('body') ?? '',
@@ -45,26 +44,22 @@ export function useComposer(parishId: string) {
   useUnsavedWork(hasWork);
   useKeptDraft(draft, hasWork);
 
-  const sending = useMutation({
-    mutationFn: (message: NewMessage) => api.sendMessage(parishId, message),
+  const { sending, send } = useMessageSending({
+    api,
+    parishId,
+    renewId: () => setValue('id', newId()),
+    onOutcome: ({ sent }) => queryClient.setQueryData(['messages', parishId, sent.id], sent),
+    close({ id }) {
+      void navigate(`/parishes/${parishId}/messages/${id}`, { ...afterSaving, replace: true });
+    },
   });
-
-  function showReport(sent: SentMessage, message: NewMessage) {
-    if (isAsDrafted(sent, message)) {
-      void navigate(`/parishes/${parishId}/messages/${sent.id}`, { ...afterSaving, replace: true });
-    } else {
-      setValue('id', crypto.randomUUID());
-    }
-  }
-
-  const isOutdated = sending.isSuccess && !isAsDrafted(sending.data, sending.variables);
 
   return {
     control,
     handleSubmit,
     draft,
-    send: (message: NewMessage) => sending.mutate(message, { onSuccess: showReport }),
+    send,
     isSending: sending.isPending,
-    problem: isOutdated ? wentOutEarlier : sending.error,
+    problem: sending.data?.wentOutEarlier ? wentOutEarlier : sending.error,
   };
 }

@@ -1,9 +1,10 @@
 import { Button, Group, Table, Text, TextInput } from '@mantine/core';
 import { limits, type Parish, type TimeCategory } from '@parish/contract';
 import type { TimeRow } from '@parish/contract/office';
+import { dotted } from '@parish/presentation';
 import { useState } from 'react';
 import { Section } from '../../ui/section';
-import { categoryNames, dotted, languageName } from '../events/words';
+import { categoryNames, languageName } from '../events/words';
 import { marked, type DraftNote, type DraftRow, type ScheduleDraft } from './draft';
 import { OutcomeBadge, RemoveButton } from './entry-marks';
 import { TimeDialog } from './time-dialog';

@@ -6,7 +6,7 @@ import { FormDialog } from '../../ui/form-dialog';
 import { GrowingTextarea } from '../../ui/growing-textarea';
 import { ChooseMany } from '../events/editor/choices';
 import { ChurchSelect, LanguageSelect } from '../events/editor/detail-selects';
-import { shortDayNames, weekNames } from '../events/words';
+import { shortDayName, weekNames } from '../events/words';
 
 interface Props {
   title: string;
@@ -56,7 +56,7 @@ export function TimeDialog({ title, parish, initial, onDone, onClose }: Props) {
       <ChooseMany
         label="Days"
         options={weekdays}
-        nameOf={(day) => shortDayNames[day]}
+        nameOf={shortDayName}
         chosen={row.weekdays}
         onChange={(days) => change({ weekdays: days })}
       />

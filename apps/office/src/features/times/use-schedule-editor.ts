@@ -1,7 +1,7 @@
 import type { Schedule } from '@parish/contract/office';
+import { isClash } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { isClash } from '../../data/is-clash';
 import { useServices } from '../../data/services';
 import { useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
 import { confirm } from '../../ui/confirm';

@@ -1,23 +1,14 @@
 import { weekdays } from '@parish/contract';
 import type { TimeRow } from '@parish/contract/office';
+import { formatWeekday } from '@parish/presentation';
 import { clockTime } from '../../ui/dates';
 import { weekNames } from '../events/words';
-
-const dayNames = {
-  SU: 'Sunday',
-  MO: 'Monday',
-  TU: 'Tuesday',
-  WE: 'Wednesday',
-  TH: 'Thursday',
-  FR: 'Friday',
-  SA: 'Saturday',
-};
 
 const list = new Intl.ListFormat('en');
 
 /** "Monday–Friday", or "First and Third Saturday". */
 export function daysOf(row: TimeRow): string {
-  const names = row.weekdays.map((day) => dayNames[day]);
+  const names = row.weekdays.map((day) => formatWeekday(day, 'weekday', 'en-US'));
   const isRun = names.length > 2 && weekdays.join().includes(row.weekdays.join());
   const days = isRun ? `${names[0]}–${names.at(-1)}` : list.format(names);
 

@@ -41,8 +41,6 @@ export const staffEvents = {
     '{{count}} events are cancelled. Parishioners are notified only if you tell them.',
   tellParish: 'Tell the parish',
   restoreDay: 'Undo the cancellation',
-  announcementTitle: 'Cancelled: {{date}}',
-  announcementIntro: 'These are cancelled on {{date}}:',
 
   new: 'New event',
   edit: 'Edit event',

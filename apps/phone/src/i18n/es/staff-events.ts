@@ -43,8 +43,6 @@ export const staffEvents: Catalogue['staffEvents'] = {
     'Se cancelaron {{count}} eventos. Los feligreses solo reciben un aviso si usted lo envía.',
   tellParish: 'Avisar a la parroquia',
   restoreDay: 'Deshacer la cancelación',
-  announcementTitle: 'Cancelaciones: {{date, midSentence}}',
-  announcementIntro: 'El {{date, midSentence}} se cancela lo siguiente:',
 
   new: 'Nuevo evento',
   edit: 'Editar evento',

@@ -1,5 +1,6 @@
 import { Button, Divider, Modal, Stack } from '@mantine/core';
 import type { Occurrence, StaffEvent } from '@parish/contract';
+import { scopeOfSingleEvent, scopesOfSeries, type EditScope } from '@parish/editing';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Link } from 'react-router';
@@ -27,11 +28,16 @@ export function ChangeMenu({ occurrence, onDelete }: Props) {
     enabled: isOpen,
   });
 
-  function editLink(scope: keyof typeof scopeNames, label = scopeNames[scope]) {
+  function editLink(scope: EditScope, label = scopeNames[scope]) {
     const search = new URLSearchParams({ scope, originalStart, date: localDate }).toString();
 
     return (
-      <Button component={Link} to={`${eventsPath}/${eventId}?${search}`} variant="default">
+      <Button
+        key={scope}
+        component={Link}
+        to={`${eventsPath}/${eventId}?${search}`}
+        variant="default"
+      >
         {label}
       </Button>
     );
@@ -53,17 +59,14 @@ export function ChangeMenu({ occurrence, onDelete }: Props) {
     );
   }
 
-  function choicesFor({ rrule, start, version }: StaffEvent) {
+  function choicesFor({ rrule, version }: StaffEvent) {
     const deleteAll = () => api.deleteEvent(eventId, version);
     const deleteFollowing = () => api.deleteFollowing(eventId, originalStart, version);
 
     if (rrule === null) {
-      // One that was moved is edited where it now is.
-      const scope = occurrence.start.startsWith(start) ? 'all' : 'one';
-
       return (
         <Stack gap="xs">
-          {editLink(scope, 'Edit this event')}
+          {editLink(scopeOfSingleEvent(occurrence), 'Edit this event')}
           {deleteButton('Delete this event', `Delete “${title}”?`, deleteAll)}
         </Stack>
       );
@@ -71,9 +74,7 @@ export function ChangeMenu({ occurrence, onDelete }: Props) {
 
     return (
       <Stack gap="xs">
-        {editLink('one')}
-        {editLink('following')}
-        {editLink('all')}
+        {scopesOfSeries(occurrence).map((scope) => editLink(scope))}
         <Divider my="xs" />
         {deleteButton(
           'Delete this and following',

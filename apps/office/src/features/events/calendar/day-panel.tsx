@@ -1,10 +1,11 @@
 import { Button, Stack, Text, Title } from '@mantine/core';
 import type { Occurrence } from '@parish/contract';
+import { cancellationMessage } from '@parish/presentation';
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
 import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
-import { clockTime, dayName } from '../../../ui/dates';
+import { dayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { useEventChange } from '../event-queries';
 import { OccurrenceRow } from './occurrence-row';
@@ -19,6 +20,7 @@ export function DayPanel({ date, occurrences }: Props) {
   const { parish } = useGrant();
   const change = useEventChange();
   const calledOff = occurrences.filter(({ cancelled }) => cancelled);
+  const announcement = new URLSearchParams(cancellationMessage(date, calledOff, 'en')).toString();
 
   const cancelledDay = useQuery({
     queryKey: ['events', parish.id, 'day', date],
@@ -49,10 +51,7 @@ export function DayPanel({ date, occurrences }: Props) {
           <Text size="sm" c="dimmed">
             Parishioners are notified of a cancellation only if you tell them.
           </Text>
-          <Button
-            component={Link}
-            to={`/parishes/${parish.id}/messages/new?${announcementOf(date, calledOff)}`}
-          >
+          <Button component={Link} to={`/parishes/${parish.id}/messages/new?${announcement}`}>
             Tell the parish
           </Button>
         </>
@@ -70,18 +69,4 @@ export function DayPanel({ date, occurrences }: Props) {
       <ErrorText error={change.error ?? cancelledDay.error} />
     </Stack>
   );
-}
-
-function announcementOf(date: string, calledOff: Occurrence[]): string {
-  const lines = calledOff.map(({ allDay, start, title, church }) => {
-    // A no-break space is outside the SMS alphabet, and would double the segments.
-    const time = allDay ? 'All day' : clockTime(start).replace(/\s/g, ' ');
-
-    return church ? `${time}: ${title} (${church.name})` : `${time}: ${title}`;
-  });
-
-  return new URLSearchParams({
-    title: `Cancelled: ${dayName(date)}`,
-    body: [`These are cancelled on ${dayName(date)}:`, ...lines].join('\n'),
-  }).toString();
 }

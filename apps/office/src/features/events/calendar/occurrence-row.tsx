@@ -1,10 +1,11 @@
 import { Badge, Button, Group, Paper, Text } from '@mantine/core';
 import type { Occurrence } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useServices } from '../../../data/services';
 import { clockTime, dayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { useEventChange } from '../event-queries';
-import { categoryNames, dotted, timesOf } from '../words';
+import { categoryNames, timesOf } from '../words';
 import { ChangeMenu } from './change-menu';
 
 export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {

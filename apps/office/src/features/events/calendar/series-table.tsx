@@ -1,5 +1,6 @@
 import { Anchor, NativeSelect, Table } from '@mantine/core';
 import { EventDetails, type StaffEvent } from '@parish/contract';
+import { describeRule } from '@parish/presentation';
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
 import { useServices } from '../../../data/services';
@@ -9,7 +10,7 @@ import { ErrorText } from '../../../ui/error-text';
 import { QueryState } from '../../../ui/query-state';
 import { Section } from '../../../ui/section';
 import { useEventChange } from '../event-queries';
-import { categoryOptions, repeatsOf, timesOf } from '../words';
+import { categoryOptions, timesOf } from '../words';
 
 export function SeriesTable() {
   const { api } = useServices();
@@ -73,7 +74,7 @@ function SeriesRow({ event }: { event: StaffEvent }) {
           {event.title}
         </Anchor>
       </Table.Td>
-      <Table.Td>{repeatsOf(event, parish.timezone)}</Table.Td>
+      <Table.Td>{describeRule(event, parish.timezone, 'en')}</Table.Td>
       <Table.Td>{timesOf(event)}</Table.Td>
       <Table.Td>
         <NativeSelect

@@ -1,5 +1,4 @@
-import { EditTarget, loadEditable } from '@parish/editing';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { EditTarget, useEditableEvent } from '@parish/editing';
 import { useParams, useSearchParams } from 'react-router';
 import { useServices } from '../../../data/services';
 import { NotFoundPage } from '../../../shell/dead-ends';
@@ -27,12 +26,7 @@ export function EditEventPage() {
     id: useParams().eventId,
   }).data;
 
-  const query = useQuery({
-    queryKey: ['editable-event', target],
-    queryFn: target ? () => loadEditable(api, target) : skipToken,
-    // Nothing is remembered, so that editing never begins from an old version.
-    gcTime: 0,
-  });
+  const query = useEditableEvent(api, target);
 
   if (!target) return <NotFoundPage />;
 

@@ -1,10 +1,11 @@
 import { Alert, Button, Group, Stack, Text } from '@mantine/core';
 import type { StaffEvent } from '@parish/contract';
 import { isStranded } from '@parish/editing';
+import { describeRule, dotted } from '@parish/presentation';
 import { useGrant } from '../../../data/use-grant';
 import { fullDate } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
-import { categoryNames, dotted, repeatsOf, scopeNames, timesOf } from '../words';
+import { categoryNames, scopeNames, timesOf } from '../words';
 import { DetailFields } from './detail-fields';
 import { RecurrenceFields } from './recurrence-fields';
 import { TitleFields } from './title-fields';
@@ -73,7 +74,7 @@ export function EventEditor({ target, event }: Editing) {
 
 function TheirVersion({ event }: { event: StaffEvent }) {
   const { title, category, start, location, notes } = event;
-  const repeats = repeatsOf(event, useGrant().parish.timezone);
+  const repeats = describeRule(event, useGrant().parish.timezone, 'en');
 
   return (
     <Text size="sm" mt="xs">

@@ -2,7 +2,7 @@ import { Group, NumberInput } from '@mantine/core';
 import { weekdays, weeksOfMonth, type Ending, type Pattern } from '@parish/contract';
 import { endingKinds, intervalUnits, suggestedEnding } from '@parish/editing';
 import { useParishToday } from '../../../data/use-parish-today';
-import { shortDayNames, weekNames } from '../words';
+import { shortDayName, weekNames } from '../words';
 import { ChooseMany, ChooseOne } from './choices';
 import { ClockInput } from './clock-input';
 
@@ -27,7 +27,7 @@ export function PatternFields({ pattern, firstDate, onChange }: Props) {
         <ChooseMany
           label="Days"
           options={weekdays}
-          nameOf={(day) => shortDayNames[day]}
+          nameOf={shortDayName}
           chosen={pattern.weekdays}
           onChange={(days) => onChange({ ...pattern, weekdays: days })}
         />
@@ -44,7 +44,7 @@ export function PatternFields({ pattern, firstDate, onChange }: Props) {
           <ChooseOne
             label="Day of the week"
             options={weekdays}
-            nameOf={(day) => shortDayNames[day]}
+            nameOf={shortDayName}
             chosen={pattern.weekday}
             onChange={(weekday) => onChange({ ...pattern, weekday })}
           />

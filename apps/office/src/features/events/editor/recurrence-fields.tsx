@@ -1,14 +1,14 @@
 import { Paper, Text } from '@mantine/core';
-import { limits, ruleOfRecurrence, type Recurrence } from '@parish/contract';
+import { limits, type Recurrence } from '@parish/contract';
 import {
   choiceOf,
   isFinishedRecurrence,
   recurrenceFor,
   repeatChoices,
+  useNextStarts,
   type EventDraft,
 } from '@parish/editing';
 import { describeRecurrence } from '@parish/presentation';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
@@ -62,13 +62,7 @@ export function RecurrenceFields({ control }: { control: Control<EventDraft> }) 
 function Preview({ start, recurrence }: { start: string; recurrence: Recurrence }) {
   const { api } = useServices();
   const { parish } = useGrant();
-  const rrule = ruleOfRecurrence(recurrence);
-
-  const { data, error } = useQuery({
-    queryKey: ['next-starts', parish.id, start, rrule],
-    queryFn: rrule ? () => api.previewStarts(parish.id, { start, rrule }) : skipToken,
-    placeholderData: keepPreviousData,
-  });
+  const { data, error } = useNextStarts(api, parish.id, start, recurrence);
 
   return (
     <Paper withBorder p="sm">

@@ -1,24 +1,18 @@
 import { Group } from '@mantine/core';
-import { guessCategory } from '@parish/contract';
-import type { EventDraft } from '@parish/editing';
-import { useState } from 'react';
+import { eventCategories } from '@parish/contract';
+import { useCategoryField, type EventDraft } from '@parish/editing';
 import { useController, type Control } from 'react-hook-form';
-import { SelectField, TextField } from '../../../ui/fields';
-import { categoryOptions } from '../words';
+import { TextField } from '../../../ui/fields';
+import { categoryNames } from '../words';
+import { ChooseOne } from './choices';
 
 export function TitleFields({ control }: { control: Control<EventDraft> }) {
   const { field: title } = useController({ control, name: 'title' });
-  const { field: category } = useController({ control, name: 'category' });
-  const [followsTitle, setFollowsTitle] = useState(title.value === '');
+  const { category, followTitle, choose } = useCategoryField(control);
 
   function retitle(typed: string) {
     title.onChange(typed);
-    if (followsTitle) category.onChange(guessCategory(typed));
-  }
-
-  function choose(chosen: string) {
-    setFollowsTitle(false);
-    category.onChange(chosen);
+    followTitle(typed);
   }
 
   return (
@@ -30,12 +24,12 @@ export function TitleFields({ control }: { control: Control<EventDraft> }) {
         flex="1 1 16rem"
         onChange={({ target }) => retitle(target.value)}
       />
-      <SelectField
-        control={control}
-        name="category"
+      <ChooseOne
         label="Kind"
-        data={categoryOptions}
-        onChange={({ target }) => choose(target.value)}
+        options={eventCategories}
+        nameOf={(each) => categoryNames[each]}
+        chosen={category}
+        onChange={choose}
       />
     </Group>
   );

@@ -1,17 +1,11 @@
 import { EventSuggestion, type StaffEvent } from '@parish/contract';
 import {
-  blankForm,
   EventDraft,
   FinishedDraft,
-  firstVersion,
-  formOfEvent,
-  formOfSuggestion,
-  mergedDraft,
-  saveEdit,
-  saveNewEvent,
+  openingDraft,
+  useEventSaving,
   type EditTarget,
 } from '@parish/editing';
-import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';
 import { useServices } from '../../../data/services';
@@ -29,7 +23,7 @@ export interface Editing {
 }
 
 export function useEventEditor({ target, event }: Editing) {
-  const { api, queryClient } = useServices();
+  const { api, queryClient, newId } = useServices();
   const { parish } = useGrant();
   const navigate = useNavigate();
   const eventsPath = useEventsPath();
@@ -38,35 +32,19 @@ export function useEventEditor({ target, event }: Editing) {
 
   // A schedule check puts its suggestion in the page's address.
   const suggestion = EventSuggestion.safeParse(Object.fromEntries(search)).data;
-  const newForm = suggestion ? formOfSuggestion(suggestion) : blankForm(chosenDate);
-  const base = event ? formOfEvent(event, parish.timezone) : newForm;
-  const untouched = {
-    ...base,
-    base,
-    newId: crypto.randomUUID(),
-    version: event?.version ?? firstVersion,
-  };
+  const untouched = openingDraft({
+    event,
+    suggestion,
+    date: chosenDate,
+    timezone: parish.timezone,
+    newId: newId(),
+  });
   const restored = useRestoredDraft(EventDraft);
   const form = useSchemaForm(FinishedDraft, restored ?? untouched);
 
   const hasWork = form.formState.isDirty || restored !== undefined;
   useUnsavedWork(hasWork);
   useKeptDraft(useWatch({ control: form.control }), hasWork);
-
-  const saving = useMutation({
-    mutationFn: ({ draft, onto }: { draft: EventDraft; onto?: EditTarget }) =>
-      onto ? saveEdit(api, onto, draft) : saveNewEvent(api, parish.id, draft),
-    onSuccess(outcome) {
-      if (outcome.kind === 'savedEarlier') form.setValue('newId', crypto.randomUUID());
-      if (outcome.kind === 'editedMeanwhile') {
-        form.reset(mergedDraft(form.getValues(), outcome.theirs, parish.timezone), {
-          keepDefaultValues: true,
-        });
-      }
-
-      return refreshEvents(queryClient);
-    },
-  });
 
   function close({ when }: EventDraft) {
     // A whole series may have begun years ago.
@@ -79,17 +57,7 @@ export function useEventEditor({ target, event }: Editing) {
     );
   }
 
-  const saveOnto = (onto?: EditTarget) =>
-    form.handleSubmit((draft) =>
-      saving.mutate(
-        { draft, onto },
-        {
-          onSuccess({ kind }) {
-            if (kind === 'saved') close(draft);
-          },
-        },
-      ),
-    );
+  const onOutcome = () => refreshEvents(queryClient);
 
-  return { form, saving, save: saveOnto(target), saveAsNew: saveOnto(undefined) };
+  return { form, ...useEventSaving({ api, newId, parish, target, form, onOutcome, close }) };
 }

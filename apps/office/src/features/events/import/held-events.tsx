@@ -1,5 +1,6 @@
 import { Button, Group, NativeSelect, Paper, Stack, Text } from '@mantine/core';
 import { Approval, type HeldEvent } from '@parish/contract/office';
+import { describeRule, dotted } from '@parish/presentation';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../../data/services';
@@ -8,7 +9,7 @@ import { clockTime, fullDate } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { Section } from '../../../ui/section';
 import { useEventChange } from '../event-queries';
-import { categoryOptions, dotted, repeatsOf } from '../words';
+import { categoryOptions } from '../words';
 
 const shownAtFirst = 3;
 
@@ -67,7 +68,7 @@ function HeldEventRow({ event }: { event: HeldEvent }) {
             {dotted(
               fullDate(nextStart),
               !allDay && clockTime(nextStart),
-              rrule && repeatsOf(event, parish.timezone),
+              rrule && describeRule(event, parish.timezone, 'en'),
               location,
             )}
           </Text>

@@ -1,7 +1,7 @@
 import { LicensedWording, type CoveredPassage, type Licence } from '@parish/contract/office';
+import { isClash } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { isClash } from '../../../data/is-clash';
 import { useServices } from '../../../data/services';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { FormDialog } from '../../../ui/form-dialog';

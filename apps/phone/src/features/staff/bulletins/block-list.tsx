@@ -1,9 +1,9 @@
-import { blockTypes, limits, type Block, type BlockType } from '@parish/contract';
-import { addBlock, moveBlock, removeBlock, replaceBlock, type ParishWeek } from '@parish/editing';
+import { blockTypes, limits, type BlockType } from '@parish/contract';
+import { blockEditsOf, type EditionStore, type ParishWeek } from '@parish/editing';
 import { Fragment, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useServices } from '../../../data/use-services';
 import { Chip, Chips } from '../../../ui/chip';
 import { Icon } from '../../../ui/icon';
@@ -12,37 +12,21 @@ import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { BlockCard } from './block-card';
 import { BlockFields } from './block-fields';
-import type { EditionForm } from './use-edition-draft';
 
 /** The edition in outline. One block at a time is open for editing. */
-export function BlockList({ form, week }: { form: EditionForm; week: ParishWeek }) {
+export function BlockList({ store, week }: { store: EditionStore; week: ParishWeek }) {
   const { t } = useTranslation();
   const { device } = useServices();
-  const blocks = useWatch({ control: form.control, name: 'blocks' });
+  const blocks = useStore(store, (draft) => draft.blocks);
+  const edits = blockEditsOf(store);
   const [openKey, setOpenKey] = useState<string>();
   const hasRoom = blocks.length < limits.bulletinBlocks;
 
   function add(type: BlockType, index: number) {
     const key = device.newId();
 
-    form.setValue('blocks', addBlock(blocks, { key, type }, index));
+    edits.add({ key, type }, index);
     setOpenKey(key);
-  }
-
-  // A photo or an answer can come after the list has changed, so these two read it afresh.
-  function change(key: string, changes: Partial<Block>) {
-    const latest = form.getValues('blocks');
-    const index = latest.findIndex((block) => block.key === key);
-    const block = latest[index];
-
-    if (block) form.setValue('blocks', replaceBlock(latest, index, { ...block, ...changes }));
-  }
-
-  function remove(key: string) {
-    const latest = form.getValues('blocks');
-    const index = latest.findIndex((block) => block.key === key);
-
-    form.setValue('blocks', removeBlock(latest, index));
   }
 
   return (
@@ -59,13 +43,13 @@ export function BlockList({ form, week }: { form: EditionForm; week: ParishWeek 
               isLast={isLast}
               isOpen={isOpen}
               onToggle={() => setOpenKey(isOpen ? undefined : block.key)}
-              onMove={(to) => form.setValue('blocks', moveBlock(blocks, index, to))}
-              onRemove={() => remove(block.key)}
+              onMove={(to) => edits.move(index, to)}
+              onRemove={() => edits.remove(block.key)}
             >
               <BlockFields
                 block={block}
                 week={week}
-                onChange={(changes) => change(block.key, changes)}
+                onChange={(changes) => edits.change(block.key, changes)}
               />
             </BlockCard>
             {isOpen && !isLast && hasRoom && (

@@ -1,13 +1,13 @@
 import type { Artwork, Bulletin, ParishSummary } from '@parish/contract';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../../data/present';
+import { useStore } from 'zustand';
 import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { useCalendarDay } from '../../liturgy/use-calendar-days';
+import { useParishToday } from '../events/use-parish-today';
 import { BlockList } from './block-list';
 import { CoverPicker } from './cover-picker';
 import { EditionPreview } from './edition-preview';
@@ -25,13 +25,11 @@ export function BulletinEditor({
   bulletin: Bulletin;
 }) {
   const { t } = useTranslation();
-  const today = useToday();
-  const edition = useEditionDraft(bulletin);
-  const { form } = edition;
-  const [editionDate, coverArtId, isMerged] = useWatch({
-    control: form.control,
-    name: ['editionDate', 'coverArtId', 'isMerged'],
-  });
+  const today = useParishToday(parish);
+  const store = useEditionDraft(bulletin);
+  const editionDate = useStore(store, (draft) => draft.editionDate);
+  const coverArtId = useStore(store, (draft) => draft.coverArtId);
+  const isMerged = useStore(store, (draft) => draft.isMerged);
 
   const [sheet, setSheet] = useState<'covers' | 'preview' | 'theirs'>();
   const closeSheet = () => setSheet(undefined);
@@ -42,7 +40,7 @@ export function BulletinEditor({
   const cover = [bulletin.cover, ...artworks].find((each) => each?.id === coverArtId) ?? null;
 
   function pickCover({ id }: Artwork) {
-    form.setValue('coverArtId', id);
+    store.setState({ coverArtId: id });
     closeSheet();
   }
 
@@ -59,12 +57,12 @@ export function BulletinEditor({
         }
       >
         <MastheadFields
-          form={form}
+          store={store}
           cover={cover}
           suggestedTitle={day?.celebrations[0].title}
           onChooseCover={() => setSheet('covers')}
         />
-        <BlockList form={form} week={{ parishId: parish.id, firstDay: date }} />
+        <BlockList store={store} week={{ parishId: parish.id, firstDay: date }} />
         {isMerged && (
           <>
             <Notice icon="people-outline">{t('staffBulletins.editedMeanwhile')}</Notice>
@@ -75,8 +73,8 @@ export function BulletinEditor({
             />
           </>
         )}
-        <SaveButtons edition={edition} />
-        <TakeBackButtons edition={edition} />
+        <SaveButtons edition={{ bulletin, store }} />
+        <TakeBackButtons edition={{ bulletin, store }} />
       </Screen>
       {sheet === 'covers' && (
         <CoverPicker
@@ -89,7 +87,7 @@ export function BulletinEditor({
       {sheet === 'preview' && (
         <EditionPreview
           title={t('staffBulletins.preview')}
-          bulletin={{ ...bulletin, ...form.getValues(), cover }}
+          bulletin={{ ...bulletin, ...store.getState(), cover }}
           onClose={closeSheet}
         />
       )}

@@ -1,6 +1,4 @@
-import { hasContent } from '@parish/contract';
-import { fetchWeekRows, type ParishWeek } from '@parish/editing';
-import { useMutation } from '@tanstack/react-query';
+import { useScheduleFilling, type ParishWeek } from '@parish/editing';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/use-services';
 import { useFormat } from '../../../i18n/use-format';
@@ -24,21 +22,14 @@ export function FillScheduleButton({
   const language = useLanguage();
   const confirm = useConfirm();
 
-  const filling = useMutation({
-    mutationFn: () => fetchWeekRows(api, week, language),
-    onSuccess(rows) {
-      if (rows.length > 0) onChange({ rows });
-    },
+  const { fill, isPending, isWeekEmpty, error } = useScheduleFilling({
+    api,
+    week,
+    block,
+    onChange,
+    confirmReplacing: () =>
+      confirm({ title: t('staffBulletins.replaceTitle'), action: t('staffBulletins.replace') }),
   });
-
-  async function fill() {
-    const question = {
-      title: t('staffBulletins.replaceTitle'),
-      action: t('staffBulletins.replace'),
-    };
-
-    if (!hasContent(block) || (await confirm(question))) filling.mutate();
-  }
 
   return (
     <OnlineOnly>
@@ -46,16 +37,14 @@ export function FillScheduleButton({
         variant="outlined"
         icon="calendar-outline"
         label={t('staffBulletins.fillSchedule')}
-        busy={filling.isPending}
-        onPress={() => void fill()}
+        busy={isPending}
+        onPress={() => void fill(language)}
       />
       <Text variant="caption" tone="faded" style={{ textAlign: 'center' }}>
         {t('staffBulletins.fillDetail', { date: format.date(week.firstDay, 'day') })}
       </Text>
-      {filling.data?.length === 0 && (
-        <Notice icon="calendar-outline">{t('staffBulletins.emptyWeek')}</Notice>
-      )}
-      <ErrorNotice error={filling.error} />
+      {isWeekEmpty && <Notice icon="calendar-outline">{t('staffBulletins.emptyWeek')}</Notice>}
+      <ErrorNotice error={error} />
     </OnlineOnly>
   );
 }

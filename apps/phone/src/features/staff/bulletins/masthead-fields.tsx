@@ -1,9 +1,10 @@
 import { NewBulletin, type Artwork } from '@parish/contract';
+import type { EditionStore } from '@parish/editing';
 import { calendarRange } from '@parish/liturgy/calendar';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useToday } from '../../../data/present';
 import { useServices } from '../../../data/use-services';
 import { useFormat } from '../../../i18n/use-format';
@@ -12,18 +13,17 @@ import { Picture } from '../../../ui/picture';
 import { Row } from '../../../ui/row';
 import { TextField } from '../../../ui/text-field';
 import { space } from '../../../ui/theme';
-import type { EditionForm } from './use-edition-draft';
 
 interface Props {
-  form: EditionForm;
+  store: EditionStore;
   cover: Artwork | null;
   suggestedTitle: string | undefined;
   onChooseCover: () => void;
 }
 
-export function MastheadFields({ form, cover, suggestedTitle, onChooseCover }: Props) {
+export function MastheadFields({ store, cover, suggestedTitle, onChooseCover }: Props) {
   const { t } = useTranslation();
-  const title = useWatch({ control: form.control, name: 'title' });
+  const title = useStore(store, (draft) => draft.title);
   const titleFits = NewBulletin.shape.title.safeParse(title).success;
 
   return (
@@ -36,7 +36,7 @@ export function MastheadFields({ form, cover, suggestedTitle, onChooseCover }: P
       <TextField
         label={t('staffBulletins.title')}
         value={title}
-        onChangeText={(typed) => form.setValue('title', typed)}
+        onChangeText={(typed) => store.setState({ title: typed })}
         error={titleFits ? undefined : t('errors.field.tooLong')}
         autoCapitalize="words"
       />
@@ -44,11 +44,11 @@ export function MastheadFields({ form, cover, suggestedTitle, onChooseCover }: P
         <Chips>
           <Chip
             label={t('staffBulletins.useTitle', { title: suggestedTitle })}
-            onPress={() => form.setValue('title', suggestedTitle)}
+            onPress={() => store.setState({ title: suggestedTitle })}
           />
         </Chips>
       )}
-      <EditionDateRow form={form} />
+      <EditionDateRow store={store} />
       <Row
         icon="image-outline"
         title={t(cover ? 'staffBulletins.changeCover' : 'staffBulletins.chooseCover')}
@@ -59,17 +59,17 @@ export function MastheadFields({ form, cover, suggestedTitle, onChooseCover }: P
   );
 }
 
-function EditionDateRow({ form }: { form: EditionForm }) {
+function EditionDateRow({ store }: { store: EditionStore }) {
   const { t } = useTranslation();
   const { DatePicker } = useServices().device;
   const format = useFormat();
   const today = useToday();
-  const date = useWatch({ control: form.control, name: 'editionDate' });
+  const date = useStore(store, (draft) => draft.editionDate);
   const [isPicking, setIsPicking] = useState(false);
 
   function pick(picked: string) {
     setIsPicking(false);
-    form.setValue('editionDate', picked);
+    store.setState({ editionDate: picked });
   }
 
   return (

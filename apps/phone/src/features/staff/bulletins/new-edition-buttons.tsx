@@ -1,24 +1,34 @@
-import { nextEditionWithItsWeek } from '@parish/editing';
-import { sundayOnOrAfter } from '@parish/liturgy/dates';
-import { useMutation } from '@tanstack/react-query';
+import type { ParishSummary } from '@parish/contract';
+import { useNewEdition, type NewEditionOptions } from '@parish/editing';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useToday } from '../../../data/present';
 import { useServices } from '../../../data/use-services';
 import { Button } from '../../../ui/button';
 import { ErrorNotice } from '../../../ui/error-notice';
 import { space } from '../../../ui/theme';
 import { useBulletins } from '../../bulletins/use-bulletins';
+import { useParishToday } from '../events/use-parish-today';
 import { OnlineOnly } from '../online-only';
 import { showAsSaved } from './use-staff-bulletins';
 
-export function NewEditionButtons({ parishId }: { parishId: string }) {
+export function NewEditionButtons({ parish }: { parish: ParishSummary }) {
   const { t } = useTranslation();
-  const lastId = useBulletins(parishId).data?.pages[0]?.bulletins[0]?.id;
-  const blank = useNewEdition(parishId);
-  const copy = useNewEdition(parishId, lastId);
+  const services = useServices();
+  const router = useRouter();
+  const today = useParishToday(parish);
+  const lastId = useBulletins(parish.id).data?.pages[0]?.bulletins[0]?.id;
+
+  const options: NewEditionOptions = {
+    api: services.api,
+    newId: services.device.newId,
+    parishId: parish.id,
+    today,
+    showAsSaved: (draft) => showAsSaved(services, draft),
+    open: ({ id }) => router.push(`/staff/${parish.id}/bulletins/${id}`),
+  };
+  const blank = useNewEdition(options);
+  const copy = useNewEdition(options, lastId);
 
   return (
     <View style={{ gap: space.m, paddingBottom: space.m }}>
@@ -41,33 +51,4 @@ export function NewEditionButtons({ parishId }: { parishId: string }) {
       <ErrorNotice error={blank.error ?? copy.error} />
     </View>
   );
-}
-
-/** Makes a draft on the server, blank or from an earlier edition, and opens it in the editor. */
-function useNewEdition(parishId: string, earlierId?: string) {
-  const services = useServices();
-  const { api, device } = services;
-  const router = useRouter();
-  const today = useToday();
-
-  // The same for each try, so that a lost reply makes no second draft.
-  const [id, setId] = useState(() => device.newId());
-
-  const { mutate, isPending, error } = useMutation({
-    async mutationFn() {
-      const edition = earlierId
-        ? await nextEditionWithItsWeek(api, await api.getBulletin(earlierId), today)
-        : { editionDate: sundayOnOrAfter(today) };
-
-      return api.createBulletin(parishId, { ...edition, id });
-    },
-    onSuccess: (draft) => showAsSaved(services, draft),
-  });
-
-  function open() {
-    router.push(`/staff/${parishId}/bulletins/${id}`);
-    setId(device.newId());
-  }
-
-  return { isPending, error, start: () => mutate(undefined, { onSuccess: open }) };
 }

@@ -1,4 +1,4 @@
-import type { BulletinSummary } from '@parish/contract';
+import type { BulletinSummary, ParishSummary } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../ui/awaiting';
@@ -16,18 +16,18 @@ import { useStaffBulletins } from './use-staff-bulletins';
 export function StaffBulletinsScreen() {
   const parish = useStaffParish();
 
-  return parish ? <Editions parishId={parish.id} /> : <StaffOnlyScreen />;
+  return parish ? <Editions parish={parish} /> : <StaffOnlyScreen />;
 }
 
-function Editions({ parishId }: { parishId: string }) {
+function Editions({ parish }: { parish: ParishSummary }) {
   const { t } = useTranslation();
-  const query = useStaffBulletins(parishId);
+  const query = useStaffBulletins(parish.id);
 
   return (
     <ListScreen
       title={t('bulletins.title')}
       {...pagedList(query)}
-      ListHeaderComponent={<NewEditionButtons parishId={parishId} />}
+      ListHeaderComponent={<NewEditionButtons parish={parish} />}
       data={query.data?.pages.flatMap((page) => page.bulletins)}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <StaffEditionRow edition={item} />}

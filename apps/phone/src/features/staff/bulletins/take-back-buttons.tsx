@@ -1,87 +1,62 @@
-import { baseAfterWithdrawing, draftOf, hasChanges } from '@parish/editing';
-import { useMutation } from '@tanstack/react-query';
+import { useTakingBack, type OpenEdition } from '@parish/editing';
 import { useRouter } from 'expo-router';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../data/connection';
 import { useServices } from '../../../data/use-services';
-import { useErrorToast } from '../../../i18n/use-error-message';
 import { Button } from '../../../ui/button';
+import { ErrorNotice } from '../../../ui/error-notice';
 import { useConfirm } from '../../../ui/use-confirm';
-import type { OpenEdition } from './use-edition-draft';
 import { refreshLists, showAsSaved } from './use-staff-bulletins';
 
 /** Discard, withdraw and delete. */
 export function TakeBackButtons({ edition }: { edition: OpenEdition }) {
   const { t } = useTranslation();
-  const { bulletin, form } = edition;
-  const isChanged = useWatch({ control: form.control, compute: hasChanges });
-  const isOnline = !useIsOffline();
-
-  return (
-    <View>
-      {isChanged && (
-        <AskingButton
-          label={t('staffBulletins.discardChanges')}
-          question={{ title: t('staffBulletins.discardTitle') }}
-          onConfirm={() => form.reset(draftOf(bulletin))}
-        />
-      )}
-      {isOnline && bulletin.status === 'draft' && <DeleteButton {...edition} />}
-      {isOnline && bulletin.status === 'published' && <WithdrawButton {...edition} />}
-    </View>
-  );
-}
-
-function WithdrawButton({ bulletin, form }: OpenEdition) {
-  const { t } = useTranslation();
+  const router = useRouter();
   const services = useServices();
+  const isOnline = !useIsOffline();
+  const { status } = edition.bulletin;
 
-  const withdrawing = useMutation({
-    mutationFn: () => services.api.withdrawBulletin(bulletin.id),
-    onSuccess(draft) {
-      form.setValue('base', baseAfterWithdrawing(form.getValues('base'), draft));
+  const takingBack = useTakingBack(edition, {
+    api: services.api,
+    onWithdrawn(draft) {
       showAsSaved(services, draft);
       services.device.toast(t('staffBulletins.withdrawn'), 'done');
     },
-    onError: useErrorToast(),
+    onDeleted: () => refreshLists(services),
+    close: () => router.back(),
   });
 
   return (
-    <AskingButton
-      label={t('staffBulletins.withdraw')}
-      question={{
-        title: t('staffBulletins.withdrawTitle'),
-        message: t('staffBulletins.withdrawDetail'),
-      }}
-      busy={withdrawing.isPending}
-      onConfirm={() => withdrawing.mutate()}
-    />
-  );
-}
-
-function DeleteButton({ bulletin, forgetDraft }: OpenEdition) {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const services = useServices();
-
-  const deleting = useMutation({
-    mutationFn: () => services.api.deleteDraftBulletin(bulletin.id),
-    onSuccess() {
-      forgetDraft();
-      refreshLists(services);
-    },
-    onError: useErrorToast(),
-  });
-
-  return (
-    <AskingButton
-      label={t('staffBulletins.delete')}
-      question={{ title: t('staffBulletins.deleteTitle') }}
-      busy={deleting.isPending}
-      onConfirm={() => deleting.mutate(undefined, { onSuccess: () => router.back() })}
-    />
+    <View>
+      <ErrorNotice error={takingBack.error} />
+      {takingBack.isChanged && (
+        <AskingButton
+          label={t('staffBulletins.discardChanges')}
+          question={{ title: t('staffBulletins.discardTitle') }}
+          onConfirm={takingBack.discardChanges}
+        />
+      )}
+      {isOnline && status === 'draft' && (
+        <AskingButton
+          label={t('staffBulletins.delete')}
+          question={{ title: t('staffBulletins.deleteTitle') }}
+          busy={takingBack.isPending}
+          onConfirm={takingBack.deleteDraft}
+        />
+      )}
+      {isOnline && status === 'published' && (
+        <AskingButton
+          label={t('staffBulletins.withdraw')}
+          question={{
+            title: t('staffBulletins.withdrawTitle'),
+            message: t('staffBulletins.withdrawDetail'),
+          }}
+          busy={takingBack.isPending}
+          onConfirm={takingBack.withdraw}
+        />
+      )}
+    </View>
   );
 }
 

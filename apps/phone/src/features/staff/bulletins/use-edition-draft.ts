@@ -1,38 +1,27 @@
 import type { Bulletin } from '@parish/contract';
-import { draftOf, EditionDraft, hasChanges, mergeDraft } from '@parish/editing';
+import { EditionDraft, hasChanges, useEditionStore, type EditionStore } from '@parish/editing';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { readOrSetAside, tellOfDamage } from '../../../data/damaged-values';
 import { readSaved } from '../../../data/read-saved';
 import { useServices } from '../../../data/use-services';
-import { useDraftKey, useKeptDraft } from '../../account/use-kept-draft';
-
-export type EditionForm = UseFormReturn<EditionDraft>;
-
-/** The server's copy of an edition, with this editor's work on it. */
-export interface OpenEdition {
-  bulletin: Bulletin;
-  form: EditionForm;
-  forgetDraft: () => void;
-}
+import { useDraftKey } from '../../account/use-kept-draft';
 
 const draftName = (bulletinId: string) => `bulletin/${bulletinId}.v1` as const;
 
-/** Keeps the work on the phone, and folds in each newer version that the server sends. */
-export function useEditionDraft(bulletin: Bulletin): OpenEdition {
-  const form = useForm<EditionDraft>({ defaultValues: draftOf(bulletin) });
-  const forgetDraft = useKeptDraft({
-    name: draftName(bulletin.id),
-    schema: EditionDraft,
-    form,
+/** Keeps unsaved work on the phone. */
+export function useEditionDraft(bulletin: Bulletin): EditionStore {
+  const { device, i18n } = useServices();
+  const { storage } = device;
+  const key = useDraftKey(draftName(bulletin.id));
+
+  useEffect(() => tellOfDamage(device, i18n.t('errors.damagedValue')), [device, i18n]);
+
+  return useEditionStore(bulletin, {
+    read: () => readOrSetAside(storage, key, EditionDraft),
+    write: (draft) => storage.set(key, JSON.stringify(draft)),
+    remove: () => storage.remove(key),
   });
-  const { getValues, reset } = form;
-
-  useEffect(() => {
-    if (bulletin.version > getValues('base.version')) reset(mergeDraft(getValues(), bulletin));
-  }, [bulletin, getValues, reset]);
-
-  return { bulletin, form, forgetDraft };
 }
 
 /** Whether this phone holds changes that the server lacks. It looks again as the editor closes. */

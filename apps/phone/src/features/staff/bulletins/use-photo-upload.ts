@@ -1,10 +1,9 @@
 import type { Picture } from '@parish/contract';
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { photoUploadKey } from '@parish/editing';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/use-services';
 import { useErrorMessage } from '../../../i18n/use-error-message';
-
-const mutationKey = ['photo-upload'];
 
 /** Picks a photo and sends it. The work goes on if its block is closed meanwhile. */
 export function usePhotoUpload(parishId: string, onUploaded: (picture: Picture) => void) {
@@ -13,7 +12,7 @@ export function usePhotoUpload(parishId: string, onUploaded: (picture: Picture) 
   const errorMessage = useErrorMessage();
 
   return useMutation({
-    mutationKey,
+    mutationKey: photoUploadKey,
     async mutationFn() {
       const bytes = await device.pickPhoto();
       if (bytes) onUploaded(await api.uploadImage(parishId, bytes));
@@ -26,8 +25,4 @@ export function usePhotoUpload(parishId: string, onUploaded: (picture: Picture) 
       });
     },
   });
-}
-
-export function useIsSendingPhoto() {
-  return useIsMutating({ mutationKey }) > 0;
 }

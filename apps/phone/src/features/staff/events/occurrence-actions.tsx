@@ -1,4 +1,5 @@
 import type { Occurrence, StaffOccurrence } from '@parish/contract';
+import { scopeOfSingleEvent, scopesOfSeries, type EditScope } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -15,20 +16,13 @@ import { editorHref } from './editor-href';
 import { refreshEvents } from './event-queries';
 import { TellParishButton } from './tell-parish-button';
 
-const scopes = ['one', 'following', 'all'] as const;
-
 export function OccurrenceActions({ event, occurrence }: StaffOccurrence) {
   const { t } = useTranslation();
   const router = useRouter();
   const { originalStart } = occurrence;
   const repeats = event.rrule !== null;
-  const isMoved = !occurrence.start.startsWith(originalStart);
 
-  // A date that staff cancelled is restored before it is changed.
-  const isCalledOff = occurrence.cancelled && occurrence.cancelReason === undefined;
-  const offered = scopes.filter((scope) => scope !== 'one' || !isCalledOff);
-
-  function edit(scope: (typeof scopes)[number]) {
+  function edit(scope: EditScope) {
     router.push(editorHref(event.parishId, { scope, id: event.id, originalStart }));
   }
 
@@ -36,7 +30,7 @@ export function OccurrenceActions({ event, occurrence }: StaffOccurrence) {
     <>
       {repeats ? (
         <Section title={t('staffEvents.change')}>
-          {offered.map((scope) => (
+          {scopesOfSeries(occurrence).map((scope) => (
             <Row
               key={scope}
               title={t(`staffEvents.scope.${scope}`)}
@@ -48,7 +42,7 @@ export function OccurrenceActions({ event, occurrence }: StaffOccurrence) {
       ) : (
         <Button
           label={t('staffEvents.changeEvent')}
-          onPress={() => edit(isMoved ? 'one' : 'all')}
+          onPress={() => edit(scopeOfSingleEvent(occurrence))}
         />
       )}
       <CancelOrRestore occurrence={occurrence} />

@@ -1,7 +1,8 @@
 import type { Occurrence } from '@parish/contract';
+import { cancellationMessage } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../i18n/use-format';
+import { useLanguage } from '../../../i18n/use-language';
 import { Button } from '../../../ui/button';
 
 interface Props {
@@ -15,28 +16,12 @@ interface Props {
 export function TellParishButton({ parishId, date, occurrences, topic }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
-  const format = useFormat();
-
-  function lineOf({ allDay, start, title, church }: Occurrence) {
-    // A no-break space is outside the SMS alphabet, and would double the segments.
-    const time = format.time(start).replace(/\s/g, ' ');
-    const line = `${allDay ? t('events.allDay') : time}: ${title}`;
-
-    return church ? `${line} (${church.name})` : line;
-  }
+  const language = useLanguage();
 
   function compose() {
-    const day = { date: format.date(date, 'day') };
-    const lines = occurrences.map(lineOf);
-
     router.push({
       pathname: '/staff/[parishId]/messages/new',
-      params: {
-        parishId,
-        topic,
-        title: t('staffEvents.announcementTitle', day),
-        body: [t('staffEvents.announcementIntro', day), ...lines].join('\n'),
-      },
+      params: { parishId, topic, ...cancellationMessage(date, occurrences, language) },
     });
   }
 

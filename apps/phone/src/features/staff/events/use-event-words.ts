@@ -1,5 +1,5 @@
-import { recurrenceOfRule, type EventFields, type ParishSummary } from '@parish/contract';
-import { describeRecurrence } from '@parish/presentation';
+import type { EventFields, ParishSummary } from '@parish/contract';
+import { describeRule } from '@parish/presentation';
 import { useLanguage } from '../../../i18n/use-language';
 import { dotted } from '../../../ui/dotted';
 import { useOccurrenceTimes } from '../../events/use-occurrence-times';
@@ -12,8 +12,7 @@ export function useEventWords({ id, timezone }: ParishSummary) {
   return {
     times: useOccurrenceTimes(),
 
-    recurrence: ({ rrule, start }: EventFields) =>
-      describeRecurrence(recurrenceOfRule(rrule, start, timezone), start, language),
+    recurrence: (event: EventFields) => describeRule(event, timezone, language),
 
     place: ({ churchId, location }: EventFields) =>
       dotted(churches.find((church) => church.id === churchId)?.name, location),

@@ -1,4 +1,5 @@
 import { NewMessage, type ParishSummary } from '@parish/contract';
+import { audienceOf } from '@parish/editing';
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -34,8 +35,7 @@ function Composer({ parish }: { parish: ParishSummary }) {
   const groupsQuery = useStaffGroups(parish.id);
   const groups = groupsQuery.data?.groups;
   const groupId = useWatch({ control, name: 'groupId' });
-  const group = groups?.find(({ id }) => id === groupId);
-  const isAudienceGone = Boolean(groupId) && (!group || group.archived);
+  const { group, isAudienceGone } = audienceOf(groups ?? [], groupId);
 
   const preview = form.handleSubmit(() => {
     forgetProblem();

@@ -1,6 +1,6 @@
 import type { Channel, Group, NewMessage, ParishSummary, Reach } from '@parish/contract';
+import { useReach } from '@parish/editing';
 import { pushPreview, smsSegments, smsText } from '@parish/presentation';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,11 +26,7 @@ export function MessagePreview({ parish, group, message }: Props) {
   const push = pushPreview(words);
   const sms = smsText(words, useLanguage());
 
-  const reachQuery = useQuery({
-    queryKey: ['me', 'reach', parish.id, group?.id],
-    queryFn: () => api.getReach(parish.id, { groupId: group?.id }),
-    staleTime: 0,
-  });
+  const reachQuery = useReach(api, parish.id, group?.id);
   const reach = reachQuery.data;
 
   return (

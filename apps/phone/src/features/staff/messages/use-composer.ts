@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { NewMessage } from '@parish/contract';
-import { isAsDrafted } from '@parish/editing';
-import { useMutation } from '@tanstack/react-query';
+import { useMessageSending } from '@parish/editing';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -35,37 +34,25 @@ export function useComposer(parishId: string) {
   });
   const forgetDraft = useKeptDraft({ name: `message/${subject}.v1`, schema: MessageDraft, form });
 
-  const sending = useMutation({
-    async mutationFn(draft: NewMessage) {
-      const sent = await api.sendMessage(parishId, draft);
-
-      return { sent, wentOutEarlier: !isAsDrafted(sent, draft) };
-    },
-    onSuccess({ sent, wentOutEarlier }) {
+  const { sending, send } = useMessageSending({
+    api,
+    parishId,
+    renewId: () => form.setValue('id', device.newId()),
+    onOutcome({ sent, wentOutEarlier }) {
       showAsSent(services, sent);
       void refreshInbox(queryClient);
+      if (wentOutEarlier) return;
 
-      if (wentOutEarlier) {
-        form.setValue('id', device.newId());
-      } else {
-        forgetDraft();
-        device.toast(t('staffMessages.sent'), 'done');
-      }
+      forgetDraft();
+      device.toast(t('staffMessages.sent'), 'done');
     },
+    close: (sent) => router.replace(`/staff/${parishId}/messages/${sent.id}`),
   });
-
-  const send = form.handleSubmit((draft) =>
-    sending.mutate(draft, {
-      onSuccess({ sent, wentOutEarlier }) {
-        if (!wentOutEarlier) router.replace(`/staff/${parishId}/messages/${sent.id}`);
-      },
-    }),
-  );
 
   return {
     form,
     forgetDraft,
-    send,
+    send: form.handleSubmit(send),
     isSending: sending.isPending,
     isSent: sending.isSuccess && !sending.data.wentOutEarlier,
     problem: sending.data?.wentOutEarlier

@@ -1,11 +1,9 @@
 import { SentMessage, SentMessages } from '@parish/contract';
-import { totalTally } from '@parish/editing';
+import { reportIntervalMs } from '@parish/editing';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { savedPages, savedQuery } from '../../../data/saved-query';
 import { useServices } from '../../../data/use-services';
 import type { Services } from '../../../services';
-
-const progressEveryMs = 3_000;
 
 const sentKey = (parishId: string) => ['me', 'sent-messages', parishId];
 
@@ -33,8 +31,7 @@ export function useSentMessage(parishId: string, id: string) {
       fetch: () => api.getSentMessage(parishId, id),
     }),
     staleTime: 0,
-    refetchInterval: ({ state }) =>
-      state.data && totalTally(state.data).pending > 0 ? progressEveryMs : false,
+    refetchInterval: ({ state }) => reportIntervalMs(state.data),
   });
 }
 

@@ -1,6 +1,5 @@
 import type { ParishSummary } from '@parish/contract';
-import { EditTarget, loadEditable } from '@parish/editing';
-import { useQuery } from '@tanstack/react-query';
+import { EditTarget, useEditableEvent } from '@parish/editing';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../../data/use-services';
@@ -28,13 +27,7 @@ function EditEvent({ parish, target }: { parish: ParishSummary; target: EditTarg
   // The form lists the parish's churches, which need not wait for the event.
   useParish(parish.id);
 
-  const query = useQuery({
-    queryKey: ['me', 'editable-event', target],
-    queryFn: () => loadEditable(api, target),
-    // Nothing is remembered, so that editing never begins from an old version.
-    gcTime: 0,
-  });
-
+  const query = useEditableEvent(api, target);
   if (query.data) return <EventEditor parish={parish} target={target} event={query.data} />;
 
   return (

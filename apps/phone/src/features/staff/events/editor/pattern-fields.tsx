@@ -1,6 +1,6 @@
 import { weekdays, weeksOfMonth, type Pattern, type Weekday } from '@parish/contract';
 import { intervalUnits } from '@parish/editing';
-import { addDays } from '@parish/liturgy/dates';
+import { capitalised, formatWeekday } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../../i18n/use-format';
@@ -13,13 +13,10 @@ interface Props {
   onChange: (pattern: Pattern) => void;
 }
 
-const anySunday = '2023-01-01';
-
 export function PatternFields({ pattern, onChange }: Props) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const dayName = (day: Weekday) =>
-    format.date(addDays(anySunday, weekdays.indexOf(day)), 'shortWeekday');
+  const { locale } = useFormat();
+  const dayName = (day: Weekday) => capitalised(formatWeekday(day, 'shortWeekday', locale));
 
   return (
     <>

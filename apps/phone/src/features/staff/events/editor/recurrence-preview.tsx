@@ -1,6 +1,6 @@
-import { ruleOfRecurrence, type Recurrence } from '@parish/contract';
+import type { Recurrence } from '@parish/contract';
+import { useNextStarts } from '@parish/editing';
 import { describeRecurrence } from '@parish/presentation';
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../../data/use-services';
@@ -25,13 +25,12 @@ export function RecurrencePreview({ parishId, start, recurrence }: Props) {
   const theme = useTheme();
   const format = useFormat();
   const language = useLanguage();
-  const rrule = ruleOfRecurrence(recurrence);
-
-  const { data, error, isLoading, isPlaceholderData } = useQuery({
-    queryKey: ['me', 'next-starts', parishId, start, rrule],
-    queryFn: rrule ? () => api.previewStarts(parishId, { start, rrule }) : skipToken,
-    placeholderData: keepPreviousData,
-  });
+  const { data, error, isLoading, isPlaceholderData } = useNextStarts(
+    api,
+    parishId,
+    start,
+    recurrence,
+  );
 
   return (
     <>

@@ -1,0 +1,62 @@
+import type { Bulletin } from '@parish/contract';
+import { hasChanges, useEditionSaving, type OpenEdition, type SaveIntent } from '@parish/editing';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../data/use-services';
+import { useConfirm } from '../../../ui/use-confirm';
+import { bulletinKey } from '../../bulletins/use-bulletins';
+import { showAsSaved, staffBulletinQuery } from './use-staff-bulletins';
+
+export function useSaving(edition: OpenEdition) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const confirm = useConfirm();
+  const services = useServices();
+  const { api, device, queryClient } = services;
+  const { bulletin, store } = edition;
+  const { queryKey } = staffBulletinQuery(services, bulletin.id);
+
+  const confirmPublishing = () =>
+    confirm({
+      title: t('staffBulletins.publishTitle'),
+      message: t(`staffBulletins.${bulletin.announced ? 'republishDetail' : 'publishDetail'}`),
+      action: t('staffBulletins.publish'),
+      isDestructive: false,
+    });
+
+  function onDone(saved: Bulletin, intent: SaveIntent) {
+    if (saved.id !== bulletin.id) return moveToNewDraft(saved);
+
+    const outcome = intent === 'publish' ? 'published' : (`saved.${saved.status}` as const);
+    device.toast(t(`staffBulletins.${outcome}`), 'done');
+
+    const wasTypedInMeanwhile = hasChanges(store.getState());
+    if (wasTypedInMeanwhile) return;
+
+    if (intent === 'publish') moveToReader(saved);
+    else router.back();
+  }
+
+  function moveToReader(published: Bulletin) {
+    // A reader that had to load it would cover "Bulletin published" with "Saved offline".
+    queryClient.setQueryData(bulletinKey(published.id), published);
+    router.replace(`/bulletins/${published.id}`);
+  }
+
+  function moveToNewDraft({ id, parishId }: Bulletin) {
+    router.replace(`/staff/${parishId}/bulletins/${id}`);
+    void device.alert({
+      title: t('staffBulletins.savedAsNew'),
+      buttons: [{ label: t('common.done'), value: true }],
+    });
+  }
+
+  return useEditionSaving(edition, {
+    api,
+    newId: device.newId,
+    confirmPublishing,
+    showAsSaved: (saved) => showAsSaved(services, saved),
+    reload: () => queryClient.invalidateQueries({ queryKey }),
+    onDone,
+  });
+}

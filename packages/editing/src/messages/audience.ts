@@ -1,0 +1,18 @@
+import type { Client } from '@parish/client';
+import type { StaffGroup } from '@parish/contract';
+import { useQuery } from '@tanstack/react-query';
+
+/** `group` is undefined for the whole parish. A draft may be older than its group's archiving. */
+export function audienceOf(groups: StaffGroup[], groupId: string | null | undefined) {
+  const group = groups.find(({ id }) => id === groupId);
+
+  return { group, isAudienceGone: Boolean(groupId) && (!group || group.archived) };
+}
+
+export function useReach(api: Client, parishId: string, groupId: string | undefined) {
+  return useQuery({
+    queryKey: ['me', 'reach', parishId, groupId],
+    queryFn: () => api.getReach(parishId, { groupId }),
+    staleTime: 0,
+  });
+}
