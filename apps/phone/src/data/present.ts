@@ -1,7 +1,7 @@
+import { dateInZone } from '@parish/presentation';
 import { AppState } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Device } from '../device/device';
-import { dateInZone } from '../i18n/date-formats';
 import { useServices } from './use-services';
 
 type Present = StoreApi<{ now: Date; today: string }>;

@@ -16,8 +16,3 @@ export function appLanguage(chosen: Language | null, phoneLanguageTags: string[]
 export function languageOf(i18n: { language: string }): Language {
   return languages.find((language) => language === i18n.language) ?? 'en';
 }
-
-/** Dates and numbers are written as in the United States in either language. */
-export function localeOf(language: string) {
-  return `${language}-US`;
-}

@@ -1,6 +1,6 @@
+import { formatDate } from '@parish/presentation';
 import { expect, test } from 'vitest';
 import { createI18n } from './create-i18n';
-import { formatDate } from './date-formats';
 import { en } from './en';
 import { es } from './es';
 

@@ -1,8 +1,8 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { localeOf } from '@parish/presentation';
 import { createInstance } from 'i18next';
-import { localeOf } from './app-language';
 import { en } from './en';
 import { es } from './es';
 

@@ -1,9 +1,15 @@
 import { addDays } from '@parish/liturgy/dates';
+import {
+  formatDate,
+  formatWallClock,
+  localeOf,
+  timeInZone,
+  zoneName,
+  type DateStyle,
+} from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../data/present';
 import { useServices } from '../data/use-services';
-import { localeOf } from './app-language';
-import { formatDate, formatWallClock, timeInZone, zoneName, type DateStyle } from './date-formats';
 import { useLanguage } from './use-language';
 
 /** Dates and times in the app's language. */

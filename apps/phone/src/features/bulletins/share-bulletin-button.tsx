@@ -1,8 +1,8 @@
 import { bulletinPagePath, type BulletinSummary } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
-import { dotted } from '../../ui/dotted';
 import { IconButton } from '../../ui/icon-button';
 
 export function ShareBulletinButton({ bulletin }: { bulletin: BulletinSummary }) {

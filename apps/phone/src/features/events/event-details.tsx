@@ -1,11 +1,10 @@
 import type { Occurrence, Parish } from '@parish/contract';
-import { addressOf } from '@parish/presentation';
+import { addressOf, dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
-import { dotted } from '../../ui/dotted';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';

@@ -1,7 +1,7 @@
 import type { Parish } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../ui/dotted';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
 

@@ -1,8 +1,8 @@
 import type { Occurrence } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { dotted } from '../../ui/dotted';
 import { Icon, type IconName } from '../../ui/icon';
 import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';

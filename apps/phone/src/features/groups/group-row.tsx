@@ -1,10 +1,10 @@
 import { channels, type Group } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
-import { dotted } from '../../ui/dotted';
 import { Icon } from '../../ui/icon';
 import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';

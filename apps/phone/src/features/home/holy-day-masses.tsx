@@ -1,12 +1,12 @@
 import type { Occurrence, Parish, ParishSummary } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
+import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/present';
 import { useFormat } from '../../i18n/use-format';
 import { Chip, Chips } from '../../ui/chip';
-import { dotted } from '../../ui/dotted';
 import { Text } from '../../ui/text';
 import { languageName } from '../events/language-name';
 import { occurrenceHref } from '../events/occurrence-href';

@@ -1,5 +1,6 @@
 import type { ParishSummary } from '@parish/contract';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
+import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import { useServices } from '../../data/use-services';
 import { useFormat } from '../../i18n/use-format';
 import { useLanguage } from '../../i18n/use-language';
 import { Callout } from '../../ui/callout';
-import { dotted } from '../../ui/dotted';
 import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
 import { phonesCalendar } from '../liturgy/phones-calendar';

@@ -1,9 +1,9 @@
 import type { ParishSummary } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
-import { dotted } from '../../ui/dotted';
 import { ArtCredit, Picture } from '../../ui/picture';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';

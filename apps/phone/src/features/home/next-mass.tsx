@@ -1,8 +1,8 @@
 import type { Occurrence, ParishSummary } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
-import { dotted } from '../../ui/dotted';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';

@@ -1,7 +1,7 @@
 import type { CalendarDay, Celebration } from '@parish/liturgy/vocabulary';
+import { dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { dotted } from '../../ui/dotted';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Observance } from './observance';

@@ -1,8 +1,8 @@
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
+import { dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
-import { dotted } from '../../ui/dotted';
 import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space, useTheme } from '../../ui/theme';

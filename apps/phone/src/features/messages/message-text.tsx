@@ -1,6 +1,6 @@
 import type { InboxMessage } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { View } from 'react-native';
-import { dotted } from '../../ui/dotted';
 import { LinkedText } from '../../ui/linked-text';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';

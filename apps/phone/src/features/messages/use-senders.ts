@@ -1,4 +1,4 @@
-import { dotted } from '../../ui/dotted';
+import { dotted } from '@parish/presentation';
 import { useMemberships } from '../groups/use-memberships';
 import { useOwnParishes } from '../groups/use-own-parishes';
 import type { InboxFilter } from './use-inbox';

@@ -1,8 +1,7 @@
+import { dateInZone, dotted } from '@parish/presentation';
 import { useToday } from '../../data/present';
 import { useServices } from '../../data/use-services';
-import { dateInZone } from '../../i18n/date-formats';
 import { useFormat } from '../../i18n/use-format';
-import { dotted } from '../../ui/dotted';
 
 /** When a message was sent, by the phone's clock: briefly for a list, and in full. */
 export function useSentTime(sentAt: string) {

@@ -1,5 +1,5 @@
 import { milesOf, type NearbyOccurrence } from '@parish/contract';
-import { addressOf } from '@parish/presentation';
+import { addressOf, dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,6 @@ import { useNow } from '../../data/present';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
 import { useFormat } from '../../i18n/use-format';
-import { dotted } from '../../ui/dotted';
 import { IconButton } from '../../ui/icon-button';
 import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';

@@ -1,9 +1,9 @@
 import type { Occurrence } from '@parish/contract';
 import { languages } from '@parish/liturgy/vocabulary';
+import { dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
-import { dotted } from '../../ui/dotted';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { cancellationOf } from '../events/cancellation';

@@ -1,10 +1,10 @@
 import type { Occurrence, Parish } from '@parish/contract';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
+import { dateInZone } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../data/present';
-import { dateInZone } from '../../i18n/date-formats';
 import { useFormat } from '../../i18n/use-format';
 import { LinkedText } from '../../ui/linked-text';
 import { Ruled } from '../../ui/row';

@@ -1,12 +1,11 @@
 import { limits, milesOf, type FoundParish, type FoundParishes } from '@parish/contract';
-import { placeOf } from '@parish/presentation';
+import { dotted, placeOf } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
-import { dotted } from '../../ui/dotted';
 import { EmptyState } from '../../ui/empty-state';
 import { HeaderButton } from '../../ui/header-button';
 import { pagedList } from '../../ui/paged-list';

@@ -1,8 +1,7 @@
 import type { Parish } from '@parish/contract';
+import { dateInZone, dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
-import { dateInZone } from '../../i18n/date-formats';
 import { useFormat } from '../../i18n/use-format';
-import { dotted } from '../../ui/dotted';
 import { Text } from '../../ui/text';
 
 interface Props {

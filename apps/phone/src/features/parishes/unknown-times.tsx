@@ -1,11 +1,11 @@
 import type { Parish } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Callout } from '../../ui/callout';
 import { Chip, Chips } from '../../ui/chip';
-import { dotted } from '../../ui/dotted';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';

@@ -1,8 +1,8 @@
 import type { User } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
-import { dotted } from '../../ui/dotted';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';

@@ -1,6 +1,6 @@
 import { addDays, datesBetween } from '@parish/liturgy/dates';
+import { dateInZone } from '@parish/presentation';
 import type { Reminder } from '../../device/reminder-schedule';
-import { dateInZone } from '../../i18n/date-formats';
 import { holyDaysAmong, observanceKey } from '../home/holy-days';
 import { instantOf, noonBefore } from './reminder-times';
 import type { Situation } from './situation';

@@ -1,8 +1,8 @@
+import { dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow, useToday } from '../../data/present';
 import { useFormat } from '../../i18n/use-format';
-import { dotted } from '../../ui/dotted';
 import { IconButton } from '../../ui/icon-button';
 import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';

@@ -1,7 +1,6 @@
 import { millisecondsInMinute, type Occurrence } from '@parish/contract';
+import { dotted, formatDate, formatWallClock, zoneName } from '@parish/presentation';
 import type { Reminder } from '../../device/reminder-schedule';
-import { formatDate, formatWallClock, zoneName } from '../../i18n/date-formats';
-import { dotted } from '../../ui/dotted';
 import { cancellationOf } from '../events/cancellation';
 import { hasStarted, inTimeOrder, startTimeOf } from '../events/occurrences';
 import {

@@ -1,7 +1,8 @@
+import { localeOf } from '@parish/presentation';
 import { hashKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import type { Reminder } from '../../device/reminder-schedule';
-import { languageOf, localeOf } from '../../i18n/app-language';
+import { languageOf } from '../../i18n/app-language';
 import type { Services } from '../../services';
 import { phonesCalendar } from '../liturgy/phones-calendar';
 import { isSpent } from './chosen-occurrences';

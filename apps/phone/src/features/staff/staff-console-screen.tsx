@@ -1,10 +1,9 @@
-import { placeOf } from '@parish/presentation';
+import { dotted, placeOf } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Chips } from '../../ui/chip';
-import { dotted } from '../../ui/dotted';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';

@@ -1,9 +1,9 @@
 import { hasContent, NewBlock, type Block } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/button';
-import { dotted } from '../../../ui/dotted';
 import { IconButton } from '../../../ui/icon-button';
 import { Picture } from '../../../ui/picture';
 import { Ruled } from '../../../ui/row';

@@ -1,8 +1,8 @@
 import type { BulletinSummary, ParishSummary } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../ui/awaiting';
-import { dotted } from '../../../ui/dotted';
 import { EmptyState } from '../../../ui/empty-state';
 import { pagedList } from '../../../ui/paged-list';
 import { ListScreen } from '../../../ui/screen';

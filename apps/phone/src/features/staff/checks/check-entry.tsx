@@ -5,6 +5,7 @@ import type {
   ScheduleCheck,
   UnconfirmedCheck,
 } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import { View } from 'react-native';
 import { useServices } from '../../../data/use-services';
 import { useFormat } from '../../../i18n/use-format';
 import { Button } from '../../../ui/button';
-import { dotted } from '../../../ui/dotted';
 import { Ruled } from '../../../ui/row';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';

@@ -1,9 +1,9 @@
 import type { ParishSummary } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../ui/awaiting';
-import { dotted } from '../../../ui/dotted';
 import { EmptyState } from '../../../ui/empty-state';
 import { Row } from '../../../ui/row';
 import { ListScreen } from '../../../ui/screen';

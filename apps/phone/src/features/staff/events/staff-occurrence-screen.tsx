@@ -1,11 +1,11 @@
 import { OccurrenceParams, type ParishSummary, type StaffOccurrence } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { NotFoundScreen } from '../../../navigation/not-found-screen';
 import { Awaiting } from '../../../ui/awaiting';
-import { dotted } from '../../../ui/dotted';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';

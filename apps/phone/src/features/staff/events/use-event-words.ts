@@ -1,7 +1,6 @@
 import type { EventFields, ParishSummary } from '@parish/contract';
-import { describeRule } from '@parish/presentation';
+import { describeRule, dotted } from '@parish/presentation';
 import { useLanguage } from '../../../i18n/use-language';
-import { dotted } from '../../../ui/dotted';
 import { useOccurrenceTimes } from '../../events/use-occurrence-times';
 import { useParish } from '../../parishes/use-parish';
 

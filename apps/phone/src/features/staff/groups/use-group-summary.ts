@@ -1,6 +1,6 @@
 import type { StaffGroup } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../../ui/dotted';
 
 export function useGroupSummary() {
   const { t } = useTranslation();

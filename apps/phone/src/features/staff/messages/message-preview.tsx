@@ -1,13 +1,12 @@
 import type { Channel, Group, NewMessage, ParishSummary, Reach } from '@parish/contract';
 import { useReach } from '@parish/editing';
-import { pushPreview, smsSegments, smsText } from '@parish/presentation';
+import { dotted, pushPreview, smsSegments, smsText } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../data/use-services';
 import { useLanguage } from '../../../i18n/use-language';
 import { Awaiting } from '../../../ui/awaiting';
-import { dotted } from '../../../ui/dotted';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { radius, space, useTheme } from '../../../ui/theme';

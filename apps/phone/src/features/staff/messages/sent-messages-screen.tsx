@@ -1,10 +1,10 @@
 import type { SentMessage } from '@parish/contract';
 import { totalTally } from '@parish/editing';
+import { dotted } from '@parish/presentation';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../../ui/awaiting';
 import { Button } from '../../../ui/button';
-import { dotted } from '../../../ui/dotted';
 import { EmptyState } from '../../../ui/empty-state';
 import { pagedList } from '../../../ui/paged-list';
 import { Ruled } from '../../../ui/row';

@@ -1,6 +1,6 @@
 import type { Tally } from '@parish/editing';
+import { dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../../ui/dotted';
 import { Text } from '../../../ui/text';
 
 export function TallyText({ tally: { delivered, failed, pending } }: { tally: Tally }) {

@@ -1,29 +1,21 @@
 import type { Language } from '@parish/liturgy/vocabulary';
+import { formatWallTime, localeOf } from '@parish/presentation';
 
-/** Made once, since building a formatter costs more than the rest of a page. */
 export const formats = { en: formatsIn('en'), es: formatsIn('es') };
 
 function formatsIn(language: Language) {
-  const locale = `${language}-US`;
-
-  // The parish's wall clock is read as UTC, so that the server's own time zone plays no part.
-  const formatter = (options: Intl.DateTimeFormatOptions) =>
-    new Intl.DateTimeFormat(locale, { timeZone: 'UTC', ...options });
-
-  const days = formatter({ weekday: 'long', month: 'long', day: 'numeric' });
-  const dates = formatter({ dateStyle: 'long' });
-  const times = formatter({ timeStyle: 'short' });
+  const locale = localeOf(language);
   const languages = new Intl.DisplayNames(locale, { type: 'language' });
 
   return {
-    day: (date: string) => days.format(new Date(date)),
-    date: (date: string) => dates.format(new Date(date)),
-    time: (wallTime: string) => times.format(new Date(`${wallTime.slice(0, 16)}Z`)),
+    day: (date: string) => formatWallTime(date, 'day', locale),
+    date: (date: string) => formatWallTime(date, 'date', locale),
+    time: (wallTime: string) => formatWallTime(wallTime, 'time', locale),
     language: (code: string) => languages.of(code) ?? code,
     zone: (timeZone: string) => {
-      const parts = formatter({ timeZone, timeZoneName: 'longGeneric' }).formatToParts();
+      const format = new Intl.DateTimeFormat(locale, { timeZone, timeZoneName: 'longGeneric' });
 
-      return parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
+      return format.formatToParts().find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
     },
   };
 }

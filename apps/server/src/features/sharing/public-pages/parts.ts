@@ -69,7 +69,3 @@ export function linkRow(link: string, title: string, detail?: string | null): Sa
 
   return html`<a class="row" href="${link}">${title} ${under}</a>`;
 }
-
-export function dotted(...parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

@@ -8,9 +8,10 @@ import {
 import { calendarDay, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { dotted } from '@parish/presentation';
 import { html, type SafeHtml } from '../../../pages/html';
 import { formats } from './formats';
-import { asWritten, dotted } from './parts';
+import { asWritten } from './parts';
 import { wording } from './wording';
 
 const minutesInDay = 24 * 60;

@@ -1,11 +1,11 @@
 import { milesOf, parishPagePath, type NearbyOccurrence, type Parish } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { dialUrl } from '@parish/presentation';
+import { dialUrl, dotted } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { html, type SafeHtml } from '../../../pages/html';
 import { findNearestMasses } from '../../schedule/nearby/nearest-masses';
 import { formats } from './formats';
-import { dotted, linkRow } from './parts';
+import { linkRow } from './parts';
 import { wording } from './wording';
 
 /** For a parish whose Mass times we do not know: whom to ask, and where else to go. */

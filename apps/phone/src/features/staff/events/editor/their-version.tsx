@@ -1,7 +1,7 @@
 import type { ParishSummary, StaffEvent } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../i18n/use-format';
-import { dotted } from '../../../../ui/dotted';
 import { Section } from '../../../../ui/section';
 import { Text } from '../../../../ui/text';
 import { languageName } from '../../../events/language-name';
