@@ -21,7 +21,7 @@ import { LinkPage } from './features/sign-in/link-page';
 import { StaffPage } from './features/staff/staff-page';
 import { TimesPage } from './features/times/times-page';
 import { ParishArea, PublisherArea, AdminArea, FirstPage } from './shell/areas';
-import { FaultPage, NotFoundPage } from './shell/dead-ends';
+import { FaultPage, NotFoundPage } from './ui/error-pages';
 import { SignedIn } from './shell/signed-in';
 import { Loading } from './ui/loading';
 

@@ -2,7 +2,7 @@ import { Navigate, Outlet, useParams } from 'react-router';
 import { useGrant } from '../data/use-grant';
 import { useUser } from '../data/use-user';
 import { Loading } from '../ui/loading';
-import { NoDeskPage, NotPermittedPage } from './dead-ends';
+import { NoDeskPage, NotPermittedPage } from '../ui/error-pages';
 import { useDesks } from './use-desks';
 
 export function FirstPage() {

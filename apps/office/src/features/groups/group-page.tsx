@@ -2,7 +2,7 @@ import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { StaffGroup } from '@parish/contract';
 import { Link, useParams } from 'react-router';
-import { NotFoundPage } from '../../shell/dead-ends';
+import { NotFoundPage } from '../../ui/error-pages';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { ShowMore } from '../../ui/show-more';

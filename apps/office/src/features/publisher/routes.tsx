@@ -1,5 +1,5 @@
 import { useRoutes, type RouteObject } from 'react-router';
-import { NotFoundPage } from '../../shell/dead-ends';
+import { NotFoundPage } from '../../ui/error-pages';
 import { ArtworkPage, NewArtworkPage } from './art/artwork-page';
 import { LibraryPage } from './art/library-page';
 import { DevotionalPage } from './devotionals/devotional-page';

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useToday } from '../../data/present';
-import { NotFoundScreen } from '../../navigation/not-found-screen';
+import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Awaiting } from '../../ui/awaiting';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';

@@ -1,7 +1,7 @@
 import type { ParishSummary } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
-import { useMemberships } from '../groups/use-memberships';
+import { useMemberships } from '../account/use-memberships';
 
 /** Removes a favorite, asking first about that parish's groups. Resolves to false if called off. */
 export function useRemoveFavorite() {

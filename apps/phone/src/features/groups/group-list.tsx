@@ -7,7 +7,7 @@ import { ListScreen } from '../../ui/screen';
 import { useServerChannels } from '../account/use-server-channels';
 import { GroupRow } from './group-row';
 import { useGroups } from './use-groups';
-import { useMemberships } from './use-memberships';
+import { useMemberships } from '../account/use-memberships';
 
 export function GroupList({ parishId, heading }: { parishId: string; heading?: ReactElement }) {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { space, useIsCramped } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useObstacles } from '../messages/use-obstacles';
 import { useGroupAction } from './use-group-action';
-import type { Standing } from './use-memberships';
+import type { Standing } from '../account/use-memberships';
 
 export const GroupRow = memo(function GroupRow({ group }: { group: Group }) {
   const { t } = useTranslation();

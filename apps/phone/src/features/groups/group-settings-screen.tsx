@@ -11,7 +11,7 @@ import { SignInPrompt } from '../account/sign-in-prompt';
 import { useServerChannels } from '../account/use-server-channels';
 import { useUser } from '../account/use-user';
 import { ChannelToggles } from '../messages/channel-toggles';
-import { useIsChangingMembership, useMembership, useMemberships } from './use-memberships';
+import { useIsChangingMembership, useMembership, useMemberships } from '../account/use-memberships';
 
 export function GroupSettingsScreen() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useConfirm } from '../../ui/use-confirm';
 import { useUser } from '../account/use-user';
-import { useMembership } from './use-memberships';
+import { useMembership } from '../account/use-memberships';
 
 /** Where the user stands with a group, and what its one button says and does. */
 export function useGroupAction(group: Group) {

@@ -1,5 +1,5 @@
 import { useFavorites } from '../favorites/use-favorites';
-import { useMemberships } from './use-memberships';
+import { useMemberships } from '../account/use-memberships';
 
 /** The favorites in their order, then any other parish where the user is in a group. */
 export function useOwnParishes() {

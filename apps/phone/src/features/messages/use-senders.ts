@@ -1,5 +1,5 @@
 import { dotted } from '@parish/presentation';
-import { useMemberships } from '../groups/use-memberships';
+import { useMemberships } from '../account/use-memberships';
 import { useOwnParishes } from '../groups/use-own-parishes';
 import type { InboxFilter } from './use-inbox';
 

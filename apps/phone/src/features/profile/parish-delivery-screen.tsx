@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../data/use-services';
-import { NotFoundScreen } from '../../navigation/not-found-screen';
+import { NotFoundScreen } from '../../ui/not-found-screen';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';

@@ -6,7 +6,7 @@ import { useIsOffline } from '../../data/connection';
 import { useServices } from '../../data/use-services';
 import { useUser } from '../account/use-user';
 import { useFavorites } from '../favorites/use-favorites';
-import { useMemberships } from '../groups/use-memberships';
+import { useMemberships } from '../account/use-memberships';
 import { usePushPermission } from './use-push-permission';
 
 /** Asks for permission once there is a parish to hear from, and tells the server where to push. */

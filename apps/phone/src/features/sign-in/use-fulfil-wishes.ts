@@ -2,7 +2,7 @@ import type { Group } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
-import { membershipsKey } from '../groups/use-memberships';
+import { membershipsKey } from '../account/use-memberships';
 import type { GuestWishes } from './guest-wishes';
 
 /** A wish that fails is reported, and the sign-in stands. */

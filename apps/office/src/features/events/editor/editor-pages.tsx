@@ -1,7 +1,7 @@
 import { EditTarget, useEditableEvent } from '@parish/editing';
 import { useParams, useSearchParams } from 'react-router';
 import { useServices } from '../../../data/services';
-import { NotFoundPage } from '../../../shell/dead-ends';
+import { NotFoundPage } from '../../../ui/error-pages';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
 import { useChosenDate } from '../event-queries';

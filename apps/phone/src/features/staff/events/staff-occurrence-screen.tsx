@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
-import { NotFoundScreen } from '../../../navigation/not-found-screen';
+import { NotFoundScreen } from '../../../ui/not-found-screen';
 import { Awaiting } from '../../../ui/awaiting';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';

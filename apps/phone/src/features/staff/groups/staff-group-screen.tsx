@@ -33,7 +33,12 @@ export function StaffGroupScreen() {
       actions={
         <HeaderButton
           label={t('staffGroups.edit')}
-          onPress={() => router.push(`/staff/${parishId}/groups/${id}/edit`)}
+          onPress={() =>
+            router.push({
+              pathname: '/staff/[parishId]/groups/[id]/edit',
+              params: { parishId, id },
+            })
+          }
         />
       }
       {...pagedList(members)}

@@ -4,7 +4,7 @@ import { savedQuery } from '../../../data/saved-query';
 import { useServices } from '../../../data/use-services';
 import type { Services } from '../../../services';
 import { groupsKey } from '../../groups/use-groups';
-import { membershipsKey } from '../../groups/use-memberships';
+import { membershipsKey } from '../../account/use-memberships';
 
 const staffGroupsKey = (parishId: string) => ['me', 'staff-groups', parishId];
 

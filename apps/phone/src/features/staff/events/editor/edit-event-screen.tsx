@@ -3,7 +3,7 @@ import { EditTarget, useEditableEvent } from '@parish/editing';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../../data/use-services';
-import { NotFoundScreen } from '../../../../navigation/not-found-screen';
+import { NotFoundScreen } from '../../../../ui/not-found-screen';
 import { Awaiting } from '../../../../ui/awaiting';
 import { Screen } from '../../../../ui/screen';
 import { useParish } from '../../../parishes/use-parish';

@@ -3,7 +3,7 @@ import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
-import { useUser } from '../account/use-user';
+import { useUser } from './use-user';
 
 /** Where the user stands with a group. */
 export type Standing = Channels & Pick<Membership, 'status'>;

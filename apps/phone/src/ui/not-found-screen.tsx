@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui/button';
-import { EmptyState } from '../ui/empty-state';
-import { Screen } from '../ui/screen';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { Screen } from './screen';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { Button, Text } from '@mantine/core';
 import { useUser } from '../data/use-user';
-import { Doorway } from '../ui/doorway';
-import { Page } from '../ui/page';
+import { Doorway } from './doorway';
+import { Page } from './page';
 
 const home = { to: '/', label: 'Your desk' };
 
