@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createClient } from '@parish/client';
 import type { Channels } from '@parish/contract';
+import { dropScratchDatabase } from '@parish/dev-server/databases';
 import { createApp } from '@parish/server/app';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
@@ -27,9 +28,10 @@ export async function startTestServer(
   officeFolder?: string,
 ) {
   const imageFolder = await mkdtemp(join(tmpdir(), 'parish-images-'));
+  const databaseUrl = await createTestDatabase();
   const settings = readSettings({
     ...requiredSettings,
-    DATABASE_URL: await createTestDatabase(),
+    DATABASE_URL: databaseUrl,
     IMAGE_STORE: imageFolder,
     ...environment,
   });
@@ -87,6 +89,7 @@ export async function startTestServer(
     stop: async () => {
       await app.close();
       await context.close();
+      await dropScratchDatabase(databaseUrl);
       await rm(imageFolder, { recursive: true, force: true });
     },
   };
