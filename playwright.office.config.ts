@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/support/chromium';
+import { workerCount } from './test/support/worker-count';
 
 // Workers inherit the variable, so each run has one folder, which no other run touches.
 process.env.OFFICE_RUN_FOLDER ??= `${import.meta.dirname}/.data/office-tests/${process.pid}`;
@@ -9,7 +10,7 @@ export default defineConfig({
   outputDir: `${process.env.OFFICE_RUN_FOLDER}/results`,
   globalSetup: './test/office/support/global-setup.ts',
   reporter: 'list',
-  workers: 1,
+  workers: workerCount,
   timeout: 60_000,
   expect: { timeout: 15_000 },
   use: {

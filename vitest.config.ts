@@ -1,12 +1,12 @@
 import { defineConfig } from 'vitest/config';
+import { workerCount } from './test/support/worker-count';
 
 // Expo's SDK reads its address once, as it is imported, so its test needs a fresh process.
 const pushSenderTest = 'test/server/gateways/expo-push-sender.test.ts';
 
 export default defineConfig({
   test: {
-    // Each worker's server has its own connections, and PostgreSQL allows 100 by default.
-    maxWorkers: 3,
+    maxWorkers: workerCount,
     // A worker loads the source once for all its files. So a test file starts its own server:
     // one that a shared module started as it was imported would be stopped by the first file.
     isolate: false,
