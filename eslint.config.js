@@ -6,6 +6,8 @@ import i18next from 'eslint-plugin-i18next';
 import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import tseslint from 'typescript-eslint';
+import { officeFolders } from './apps/office/folder-order.js';
+import { phoneFolders } from './apps/phone/folder-order.mjs';
 import { serverFolders } from './apps/server/folder-order.js';
 import { folderOrderZones } from './eslint.folder-order.js';
 
@@ -34,6 +36,8 @@ const packageDirection = packages.map((name, index) => ({
 const zones = [
   ...importDirection,
   ...packageDirection,
+  ...folderOrderZones('apps/office', officeFolders),
+  ...folderOrderZones('apps/phone', phoneFolders),
   ...folderOrderZones('apps/server', serverFolders),
 ];
 
@@ -162,6 +166,11 @@ export default defineConfig(
         {
           selector: 'CallExpression[callee.object.name="Platform"] Property[key.name="web"]',
           message: onlyEntriesChoose,
+        },
+        {
+          selector: 'TemplateLiteral[quasis.0.value.raw="/parishes/"][quasis.1.value.raw!=""]',
+          message:
+            'Write { pathname, params }. Typed routes take whatever follows for part of the id.',
         },
       ],
     },

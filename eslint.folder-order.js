@@ -10,7 +10,7 @@ import { join } from 'node:path';
 export function folderOrderZones(app, orders) {
   return Object.entries(orders).flatMap(([path, folders]) => {
     const parent = `${app}/${path}`;
-    const list = `'${path}' in ${app}/folder-order.js`;
+    const list = `'${path}' in the folder-order file of ${app}`;
 
     const existing = readdirSync(join(import.meta.dirname, parent), { withFileTypes: true })
       .filter((entry) => entry.isDirectory())

@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <link rel="icon" href="/src/shell/ribbon.svg" />
+    <link rel="icon" href="/src/ui/ribbon.svg" />
     <title>Parish Office</title>
   </head>
   <body>

@@ -21,8 +21,8 @@ import { LinkPage } from './features/sign-in/link-page';
 import { StaffPage } from './features/staff/staff-page';
 import { TimesPage } from './features/times/times-page';
 import { ParishArea, PublisherArea, AdminArea, FirstPage } from './shell/areas';
-import { FaultPage, NotFoundPage } from './ui/error-pages';
 import { SignedIn } from './shell/signed-in';
+import { CrashPage, NotFoundPage } from './ui/error-pages';
 import { Loading } from './ui/loading';
 
 /** Under /office/parishes/:parishId, for all of its staff. */
@@ -66,10 +66,10 @@ const publisherRoutes: RouteObject[] = [
 ];
 
 export const routes: RouteObject[] = [
-  { path: 'sign-in/link', Component: LinkPage, ErrorBoundary: FaultPage },
+  { path: 'sign-in/link', Component: LinkPage, ErrorBoundary: CrashPage },
   {
     Component: SignedIn,
-    ErrorBoundary: FaultPage,
+    ErrorBoundary: CrashPage,
     children: [
       { index: true, Component: FirstPage },
       {

@@ -1,10 +1,10 @@
 import { Burger } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Outlet, ScrollRestoration } from 'react-router';
+import ribbon from '../ui/ribbon.svg';
 import { useUnsavedWorkGuard } from '../ui/unsaved-work';
 import { Account } from './account';
 import { DeskNavigation } from './desk-navigation';
-import ribbon from './ribbon.svg';
 import classes from './shell.module.css';
 
 export function Shell() {

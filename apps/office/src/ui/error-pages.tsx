@@ -1,7 +1,7 @@
 import { Button, Text } from '@mantine/core';
 import { useUser } from '../data/use-user';
-import { Doorway } from './doorway';
 import { Page } from './page';
+import { StandalonePage } from './standalone-page';
 
 const home = { to: '/', label: 'Your desk' };
 
@@ -24,11 +24,11 @@ export function NoDeskPage() {
   );
 }
 
-export function FaultPage() {
+export function CrashPage() {
   return (
-    <Doorway title="Something went wrong">
+    <StandalonePage title="Something went wrong">
       <Text>This page could not be shown. Everything that you saved is safe.</Text>
       <Button onClick={() => location.reload()}>Reload</Button>
-    </Doorway>
+    </StandalonePage>
   );
 }

@@ -1,1 +1,1 @@
-export { ParishFinderScreen as default } from '../features/parishes/parish-finder-screen';
+export { ParishFinderScreen as default } from '../features/parish-finder/parish-finder-screen';

@@ -1,1 +1,1 @@
-export { LiturgicalCalendarScreen as default } from '../features/liturgy/liturgical-calendar-screen';
+export { LiturgicalCalendarScreen as default } from '../features/liturgical-calendar/liturgical-calendar-screen';

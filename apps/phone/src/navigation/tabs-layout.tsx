@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useUnreadCount } from '../features/messages/use-inbox';
 import { usePreference } from '../features/preferences/use-preference';
-import { PushListener } from '../features/push/push-listener';
 import { Icon, type IconName } from '../ui/icon';
 import { typography, useTheme } from '../ui/theme';
+import { PushListener } from './push-listener';
 
 const mostOnBadge = 99;
 const usualLabelSize = 11;

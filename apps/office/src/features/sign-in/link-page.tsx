@@ -1,7 +1,7 @@
 import { Button, Text } from '@mantine/core';
 import { Link, Navigate, useSearchParams } from 'react-router';
-import { Doorway } from '../../ui/doorway';
 import { ErrorText } from '../../ui/error-text';
+import { StandalonePage } from '../../ui/standalone-page';
 import { useSignIn } from './use-sign-in';
 
 /** Mail scanners open links and run their scripts, so only a press spends the token. */
@@ -13,7 +13,7 @@ export function LinkPage() {
   if (!linkToken || signIn.isSuccess) return <Navigate to="/" replace />;
 
   return (
-    <Doorway title="Sign in on this computer">
+    <StandalonePage title="Sign in on this computer">
       <Text c="dimmed">Go on only if you asked for this email yourself.</Text>
       <ErrorText error={signIn.error} />
       <Button loading={signIn.isPending} onClick={() => signIn.mutate({ linkToken })}>
@@ -22,6 +22,6 @@ export function LinkPage() {
       <Button component={Link} to="/" variant="subtle">
         Get a new code
       </Button>
-    </Doorway>
+    </StandalonePage>
   );
 }

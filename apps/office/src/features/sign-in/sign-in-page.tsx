@@ -4,10 +4,10 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { useServices } from '../../data/services';
-import { Doorway } from '../../ui/doorway';
 import { ErrorText } from '../../ui/error-text';
 import { TextField } from '../../ui/fields';
 import { Form } from '../../ui/form';
+import { StandalonePage } from '../../ui/standalone-page';
 import { useSchemaForm } from '../../ui/use-schema-form';
 import { useSignIn } from './use-sign-in';
 
@@ -65,7 +65,7 @@ function AddressStep({ way, children }: { way: Way; children: ReactNode }) {
   }
 
   return (
-    <Doorway title="Sign in">
+    <StandalonePage title="Sign in">
       <Text c="dimmed">{promise} There is no password to remember.</Text>
       <Form onSubmit={submit}>
         <TextField control={control} name="address" {...field} autoFocus />
@@ -75,7 +75,7 @@ function AddressStep({ way, children }: { way: Way; children: ReactNode }) {
         </Button>
         {children}
       </Form>
-    </Doorway>
+    </StandalonePage>
   );
 }
 
@@ -92,7 +92,7 @@ function CodeStep({ challengeId, way, address, onBack }: CodeStepProps) {
   const submit = handleSubmit(({ code }) => signIn.mutate({ challengeId, code }));
 
   return (
-    <Doorway title={ways[way].check}>
+    <StandalonePage title={ways[way].check}>
       <Text c="dimmed">We sent a six-digit code to {address}.</Text>
       <Form onSubmit={submit}>
         <TextField
@@ -111,6 +111,6 @@ function CodeStep({ challengeId, way, address, onBack }: CodeStepProps) {
           Get a new code
         </Button>
       </Form>
-    </Doorway>
+    </StandalonePage>
   );
 }

@@ -1,1 +1,1 @@
-export { EventDetailScreen as default } from '../../features/events/event-detail-screen';
+export { EventDetailScreen as default } from '../../features/event-detail/event-detail-screen';

@@ -1,9 +1,9 @@
 import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import { readOrSetAside } from '../../data/damaged-values';
+import { SavedParish } from '../../data/saved-parish';
 import { createSavedStore } from '../../data/saved-store';
 import type { Device, KeyValueStore } from '../../device/device';
-import { SavedParish } from '../favorites/saved-parish';
 
 const SavedUser = z.object({
   id: z.string(),

@@ -1,10 +1,20 @@
-import { hasContent, type Bulletin } from '@parish/contract';
+import {
+  bulletinPagePath,
+  hasContent,
+  type Bulletin,
+  type BulletinSummary,
+} from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useServices } from '../../data/use-services';
+import { useErrorToast } from '../../i18n/use-error-message';
 import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { IconButton } from '../../ui/icon-button';
 import { Ornament } from '../../ui/ornament';
 import { ListScreen, Screen } from '../../ui/screen';
 import { space } from '../../ui/theme';
@@ -12,9 +22,7 @@ import { useKeptPictures } from '../../ui/use-kept-pictures';
 import { BlockView } from './block-view';
 import { EditionAccent } from './edition-accent';
 import { Masthead } from './masthead';
-import { ShareBulletinButton } from './share-bulletin-button';
 import { useBulletin } from './use-bulletins';
-import { useSavedToast } from './use-saved-toast';
 
 export function BulletinReaderScreen() {
   const { t } = useTranslation();
@@ -66,11 +74,43 @@ function Reader({ bulletin, onRefresh, onSaved }: ReaderProps) {
             <Button
               variant="plain"
               label={t('bulletins.allEditions')}
-              onPress={() => router.dismissTo(`/parishes/${bulletin.parishId}/bulletins`)}
+              onPress={() =>
+                router.dismissTo({
+                  pathname: '/parishes/[id]/bulletins',
+                  params: { id: bulletin.parishId },
+                })
+              }
             />
           </View>
         }
       />
     </EditionAccent>
   );
+}
+
+function ShareBulletinButton({ bulletin }: { bulletin: BulletinSummary }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const showError = useErrorToast();
+
+  function share() {
+    const title = dotted(bulletin.title, bulletin.parishName);
+    const link = device.apiUrl + bulletinPagePath(bulletin.id);
+
+    device.share({ title, message: `${title}\n${link}` }).catch(showError);
+  }
+
+  return <IconButton icon="share-outline" label={t('bulletins.share')} onPress={share} />;
+}
+
+/** Says "Saved offline" once, and never of an edition that the phone had before it was opened. */
+function useSavedToast(wasSaved: boolean) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const isNews = useRef(!wasSaved);
+
+  return () => {
+    if (isNews.current) device.toast(t('bulletins.savedOffline'), 'done');
+    isNews.current = false;
+  };
 }

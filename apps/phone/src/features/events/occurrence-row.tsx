@@ -2,7 +2,7 @@ import type { Occurrence, ParishSummary } from '@parish/contract';
 import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useFormat } from '../../i18n/use-format';
-import { VigilLink } from '../liturgy/vigil-link';
+import { VigilLink } from '../readings/vigil-link';
 import { OccurrenceEntry } from './occurrence-entry';
 import { occurrenceHref } from './occurrence-href';
 import { startTimeOf } from './occurrences';

@@ -1,6 +1,6 @@
 import type { Client } from '@parish/client';
 import { z } from 'zod';
-import { SavedChannels, SavedParish } from './saved-parish';
+import { SavedChannels, SavedParish } from '../../data/saved-parish';
 
 export const FavoriteChange = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('add'), parishId: z.string() }),

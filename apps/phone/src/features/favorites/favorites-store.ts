@@ -5,9 +5,9 @@ import {
   type Favorite,
 } from '@parish/contract';
 import { z } from 'zod';
+import { SavedChannels, SavedParish } from '../../data/saved-parish';
 import { createSavedStore } from '../../data/saved-store';
 import type { KeyValueStore } from '../../device/device';
-import { SavedChannels, SavedParish } from './saved-parish';
 
 const SavedFavorite = SavedParish.extend({ channels: SavedChannels });
 

@@ -2,10 +2,10 @@ import type { Client } from '@parish/client';
 import type { Channels, User } from '@parish/contract';
 import { isRefusal } from '../../data/failures';
 import { createPendingChanges } from '../../data/pending-changes';
+import type { SavedParish } from '../../data/saved-parish';
 import type { KeyValueStore } from '../../device/device';
 import { FavoriteChange, sendFavoriteChange } from './favorite-change';
 import { createFavorites } from './favorites-store';
-import type { SavedParish } from './saved-parish';
 
 interface Account {
   api: Client;

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../ui/awaiting';
 import { EmptyState } from '../../ui/empty-state';
 import { ListScreen } from '../../ui/screen';
-import { useServerChannels } from '../account/use-server-channels';
+import { useMemberships } from '../account/use-memberships';
+import { useServerChannels } from '../channels/use-server-channels';
 import { GroupRow } from './group-row';
 import { useGroups } from './use-groups';
-import { useMemberships } from '../account/use-memberships';
 
 export function GroupList({ parishId, heading }: { parishId: string; heading?: ReactElement }) {
   const { t } = useTranslation();

@@ -10,9 +10,9 @@ import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space, useIsCramped } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useObstacles } from '../messages/use-obstacles';
-import { useGroupAction } from './use-group-action';
 import type { Standing } from '../account/use-memberships';
+import { useObstacles } from '../channels/use-obstacles';
+import { useGroupAction } from './use-group-action';
 
 export const GroupRow = memo(function GroupRow({ group }: { group: Group }) {
   const { t } = useTranslation();

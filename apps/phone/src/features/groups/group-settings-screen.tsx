@@ -8,10 +8,10 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SignInPrompt } from '../account/sign-in-prompt';
-import { useServerChannels } from '../account/use-server-channels';
-import { useUser } from '../account/use-user';
-import { ChannelToggles } from '../messages/channel-toggles';
 import { useIsChangingMembership, useMembership, useMemberships } from '../account/use-memberships';
+import { useUser } from '../account/use-user';
+import { ChannelToggles } from '../channels/channel-toggles';
+import { useServerChannels } from '../channels/use-server-channels';
 
 export function GroupSettingsScreen() {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { Screen } from '../../ui/screen';
 import { Rubric } from '../../ui/section';
 import { FindYourParish } from '../favorites/find-your-parish';
 import { useSelectedParish } from '../favorites/use-favorites';
+import { useOwnParishes } from '../favorites/use-own-parishes';
 import { GroupList } from './group-list';
-import { useOwnParishes } from './use-own-parishes';
 
 /** The groups of the user's own parishes, one parish at a time. */
 export function GroupsScreen() {

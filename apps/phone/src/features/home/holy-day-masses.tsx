@@ -1,4 +1,5 @@
 import type { Occurrence, Parish, ParishSummary } from '@parish/contract';
+import { anticipatedMass } from '@parish/liturgy/calendar';
 import { addDays } from '@parish/liturgy/dates';
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
 import { dotted } from '@parish/presentation';
@@ -10,12 +11,11 @@ import { Chip, Chips } from '../../ui/chip';
 import { Text } from '../../ui/text';
 import { languageName } from '../events/language-name';
 import { occurrenceHref } from '../events/occurrence-href';
-import { hasEnded, keyOf } from '../events/occurrences';
+import { hasEnded, keyOf, startTimeOf } from '../events/occurrences';
 import { useDayWithEve } from '../events/use-occurrences';
 import { UsualTimesWarning } from '../events/usual-times-warning';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
 import { useParish } from '../parishes/use-parish';
-import { massesFor } from './holy-days';
 
 /** One parish's Masses for a holy day, less those that are over. */
 export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: ParishSummary }) {
@@ -99,4 +99,17 @@ function MassTimes({ heading, masses, parish }: MassTimesProps) {
       </Chips>
     </>
   );
+}
+
+/** The day's Masses that take place: on the evening before, and on the day itself. */
+function massesFor(day: CalendarDay, eve: CalendarDay | undefined, occurrences: Occurrence[]) {
+  const masses = occurrences.filter(({ category, cancelled }) => category === 'mass' && !cancelled);
+
+  return {
+    vigils: masses.filter(
+      (mass) =>
+        mass.localDate === eve?.date && anticipatedMass(eve, day, startTimeOf(mass)) !== undefined,
+    ),
+    onTheDay: masses.filter(({ localDate }) => localDate === day.date),
+  };
 }

@@ -11,10 +11,10 @@ import { useLanguage } from '../../i18n/use-language';
 import { Callout } from '../../ui/callout';
 import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
+import { holyDaysAmong, observanceKey, type HolyDay } from '../liturgy/holy-days';
 import { phonesCalendar } from '../liturgy/phones-calendar';
 import { useReminderChoices } from '../reminders/use-reminder-choices';
 import { HolyDayMasses } from './holy-day-masses';
-import { holyDaysAmong, observanceKey, type HolyDay } from './holy-days';
 
 const daysAhead = 6;
 

@@ -1,21 +1,23 @@
+import type { ParishSummary } from '@parish/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
 import { DevotionalTeaser } from '../devotional/devotional-teaser';
 import { FindYourParish } from '../favorites/find-your-parish';
 import { ParishSwitcher } from '../favorites/parish-switcher';
 import { useShownParishes } from '../favorites/use-favorites';
+import { useUnreadCount } from '../messages/use-inbox';
 import { NearbyLink } from '../nearby/nearby-link';
 import { StaffConsoleButton } from '../staff/staff-console-button';
 import { ComingUp } from './coming-up';
 import { HolyDayNotices } from './holy-day-notices';
 import { LatestBulletin } from './latest-bulletin';
-import { ParishLinks } from './parish-links';
 import { TodayCard } from './today-card';
-import { UnreadMessages } from './unread-messages';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -67,5 +69,39 @@ export function HomeScreen() {
         </>
       )}
     </Screen>
+  );
+}
+
+function UnreadMessages() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const count = useUnreadCount();
+
+  if (count === 0) return null;
+
+  return (
+    <Row
+      icon="mail-unread-outline"
+      title={t('messages.unreadCount', { count })}
+      onPress={() => router.navigate('/messages')}
+    />
+  );
+}
+
+function ParishLinks({ parishes }: { parishes: ParishSummary[] }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  return (
+    <Section title={t('home.yourParishes', { count: parishes.length })}>
+      {parishes.map((parish) => (
+        <Row
+          key={parish.id}
+          title={parish.name}
+          detail={t('home.parishDetails')}
+          onPress={() => router.push(`/parishes/${parish.id}`)}
+        />
+      ))}
+    </Section>
   );
 }

@@ -58,7 +58,9 @@ export function LatestBulletin({ parish, isAmongSeveral }: Props) {
         label={t(isAmongSeveral ? 'bulletins.allEditionsOf' : 'bulletins.allEditions', {
           parish: parish.name,
         })}
-        onPress={() => router.push(`/parishes/${parish.id}/bulletins`)}
+        onPress={() =>
+          router.push({ pathname: '/parishes/[id]/bulletins', params: { id: parish.id } })
+        }
       />
     </Section>
   );

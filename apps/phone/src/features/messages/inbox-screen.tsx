@@ -11,7 +11,7 @@ import { ListScreen, Screen } from '../../ui/screen';
 import { SignInPrompt } from '../account/sign-in-prompt';
 import { useUser } from '../account/use-user';
 import { FindYourParish } from '../favorites/find-your-parish';
-import { useOwnParishes } from '../groups/use-own-parishes';
+import { useOwnParishes } from '../favorites/use-own-parishes';
 import { InboxFilters } from './inbox-filters';
 import { MessageRow } from './message-row';
 import { refreshInbox, useInbox } from './use-inbox';

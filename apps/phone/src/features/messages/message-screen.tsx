@@ -1,7 +1,9 @@
-import type { InboxMessage } from '@parish/contract';
+import { InboxMessage, type Inbox } from '@parish/contract';
+import { useQuery, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import { Awaiting } from '../../ui/awaiting';
 import { Screen } from '../../ui/screen';
@@ -9,7 +11,7 @@ import { TextLink } from '../../ui/text-link';
 import { SignInPrompt } from '../account/sign-in-prompt';
 import { useUser } from '../account/use-user';
 import { MessageText } from './message-text';
-import { useMessage } from './use-message';
+import { inboxKey, messageKey } from './use-inbox';
 
 export function MessageScreen() {
   const { t } = useTranslation();
@@ -51,4 +53,26 @@ function OpenedMessage({ message }: { message: InboxMessage }) {
       )}
     </>
   );
+}
+
+/** A message that the inbox lists opens at once, with or without a signal. */
+function useMessage(id: string) {
+  const { api, device, queryClient } = useServices();
+  const query = useQuery(
+    savedQuery(device.cache, {
+      queryKey: messageKey(id),
+      schema: InboxMessage,
+      fetch: () => api.getMessage(id),
+    }),
+  );
+
+  return { query, message: findListed(queryClient, id) ?? query.data };
+}
+
+function findListed(queryClient: QueryClient, id: string) {
+  return queryClient
+    .getQueriesData<InfiniteData<Inbox>>({ queryKey: inboxKey })
+    .flatMap(([, inbox]) => inbox?.pages ?? [])
+    .flatMap((page) => page.messages)
+    .find((message) => message.id === id);
 }

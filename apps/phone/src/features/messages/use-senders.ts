@@ -1,6 +1,6 @@
 import { dotted } from '@parish/presentation';
 import { useMemberships } from '../account/use-memberships';
-import { useOwnParishes } from '../groups/use-own-parishes';
+import { useOwnParishes } from '../favorites/use-own-parishes';
 import type { InboxFilter } from './use-inbox';
 
 export interface Sender {

@@ -1,21 +1,25 @@
 import { usualRadiusKm } from '@parish/contract';
+import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useNow } from '../../data/present';
+import { useNow, useToday } from '../../data/present';
+import { useFormat } from '../../i18n/use-format';
 import { Awaiting } from '../../ui/awaiting';
 import { EmptyState } from '../../ui/empty-state';
+import { Notice } from '../../ui/notice';
 import { pagedList } from '../../ui/paged-list';
 import { ListScreen } from '../../ui/screen';
+import { Rubric } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { hasEnded, keyOf } from '../events/occurrences';
+import { useCalendarRegion } from '../favorites/use-favorites';
+import { useCalendarDay } from '../liturgy/use-calendar-days';
 import { FilterChips } from './filter-chips';
 import { NearbyRow } from './nearby-row';
 import { NoTimes } from './no-times';
-import { OccasionHeading } from './occasion-heading';
 import { PlaceField } from './place-field';
-import { TriduumNotice } from './triduum-notice';
 import { useNearby, type Filters } from './use-nearby';
 import { useWhereabouts } from './use-whereabouts';
 
@@ -72,5 +76,28 @@ export function NearbyScreen() {
       {...pagedList(search)}
       onRefresh={() => (whereabouts.origin ? search.refetch() : Promise.resolve())}
     />
+  );
+}
+
+/** Says why the next Mass is so far off, and where to find the liturgy that is no Mass. */
+function TriduumNotice() {
+  const { t } = useTranslation();
+  const today = useCalendarDay(useToday(), useCalendarRegion());
+
+  if (today?.season !== 'triduum') return null;
+
+  return <Notice icon="information-circle-outline">{t('nearby.triduum')}</Notice>;
+}
+
+/** Names the Sunday or the holy day that the Masses under it count for. */
+function OccasionHeading({ date, region }: { date: string; region: CalendarRegion }) {
+  const format = useFormat();
+  const day = useCalendarDay(date, region);
+
+  return (
+    <View style={{ paddingTop: space.m }}>
+      <Rubric>{format.date(date, 'day')}</Rubric>
+      {day && <Text variant="title">{day.celebrations[0].title}</Text>}
+    </View>
   );
 }

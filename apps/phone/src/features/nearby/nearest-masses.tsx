@@ -6,8 +6,8 @@ import { Awaiting } from '../../ui/awaiting';
 import { Section } from '../../ui/section';
 import { TextLink } from '../../ui/text-link';
 import { hasStarted, keyOf } from '../events/occurrences';
+import { nearbyHref } from '../location/starting-point';
 import { NearbyRow } from './nearby-row';
-import { nearbyHref } from './starting-point';
 import type { useNearestMasses } from './use-nearest-masses';
 
 interface Props {

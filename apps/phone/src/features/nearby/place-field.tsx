@@ -5,7 +5,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
-import { LocationTrouble } from '../parishes/location-trouble';
+import { LocationError } from '../location/location-error';
 import type { Whereabouts } from './use-whereabouts';
 
 export function PlaceField({ whereabouts }: { whereabouts: Whereabouts }) {
@@ -36,7 +36,7 @@ export function PlaceField({ whereabouts }: { whereabouts: Whereabouts }) {
           {t('nearby.near', { place: churchName })}
         </Text>
       )}
-      {typed === '' && <LocationTrouble located={located} />}
+      {typed === '' && <LocationError located={located} />}
     </>
   );
 }

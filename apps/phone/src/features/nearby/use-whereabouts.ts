@@ -2,9 +2,9 @@ import { limits, type Place } from '@parish/contract';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Position } from '../../device/device';
-import { useLocating } from '../parishes/use-locating';
-import { usePausedText } from '../parishes/use-paused-text';
-import { useStartingPoint } from './starting-point';
+import { useDebouncedText } from '../../ui/use-debounced-text';
+import { useStartingPoint } from '../location/starting-point';
+import { useLocating } from '../location/use-locating';
 import type { Origin } from './use-nearby';
 
 export type Whereabouts = ReturnType<typeof useWhereabouts>;
@@ -15,7 +15,7 @@ export type Whereabouts = ReturnType<typeof useWhereabouts>;
  */
 export function useWhereabouts() {
   const [typed, setTyped] = useState('');
-  const text = usePausedText(typed);
+  const text = useDebouncedText(typed);
 
   const locating = useLocating();
   const { mutate: locate } = locating;

@@ -12,7 +12,7 @@ import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
-import { nearbyHref } from '../nearby/starting-point';
+import { nearbyHref } from '../location/starting-point';
 import { useWaysToAsk } from './use-ways-to-ask';
 
 interface Props {
@@ -80,7 +80,9 @@ export function UnknownTimesCallout({
         {children}
         <TextLink
           label={t('times.tellUs')}
-          onPress={() => router.push(`/parishes/${parish.id}/report`)}
+          onPress={() =>
+            router.push({ pathname: '/parishes/[id]/report', params: { id: parish.id } })
+          }
         />
       </View>
     </Callout>

@@ -9,8 +9,8 @@ import { TextLink } from '../../ui/text-link';
 import { space } from '../../ui/theme';
 import { SignInPrompt } from '../account/sign-in-prompt';
 import { useUser } from '../account/use-user';
+import { ChannelToggles } from '../channels/channel-toggles';
 import { useFavorites } from '../favorites/use-favorites';
-import { ChannelToggles } from '../messages/channel-toggles';
 
 export function ParishDeliveryScreen() {
   const { t } = useTranslation();

@@ -1,20 +1,20 @@
-import type { User } from '@parish/contract';
+import { privacyPath, type User } from '@parish/contract';
 import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
+import { useErrorToast } from '../../i18n/use-error-message';
+import { useLanguage } from '../../i18n/use-language';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { SignInPrompt } from '../account/sign-in-prompt';
 import { useUser } from '../account/use-user';
-import { RemindersRow } from '../reminders/reminders-row';
 import { addressKinds, type AddressKind } from '../sign-in/address-kinds';
 import { DeleteAccountButton, SignOutButton } from './account-actions';
 import { FavoritesSection } from './favorites-section';
 import { LanguageSection } from './language-section';
 import { NameField } from './name-field';
-import { PrivacyRow } from './privacy-row';
 import { shownAddress } from './shown-address';
 
 export function ProfileScreen() {
@@ -65,6 +65,37 @@ function AddressRow({ user, kind }: { user: User; kind: AddressKind }) {
       title={t(`profile.${kind}.title`)}
       detail={address ? dotted(address, t('profile.verified')) : t('profile.notAdded')}
       onPress={() => router.push(`/profile/address?kind=${kind}`)}
+    />
+  );
+}
+
+function RemindersRow() {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  return (
+    <Row
+      icon="notifications-outline"
+      title={t('reminders.title')}
+      detail={t('reminders.summary')}
+      onPress={() => router.push('/reminders')}
+    />
+  );
+}
+
+function PrivacyRow() {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const showError = useErrorToast();
+  const language = useLanguage();
+  const link = `${device.apiUrl}${privacyPath}?language=${language}`;
+
+  return (
+    <Row
+      icon="lock-closed-outline"
+      title={t('profile.privacy')}
+      detail={t('profile.privacyDetail')}
+      onPress={() => void device.links.open(link).catch(showError)}
     />
   );
 }

@@ -1,13 +1,16 @@
 import type { Language } from '@parish/liturgy/vocabulary';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../data/use-services';
+import { useErrorToast } from '../../i18n/use-error-message';
 import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { usePreference } from '../preferences/use-preference';
-import { useReadAloud } from './use-read-aloud';
 
 const scales = [0.9, 1, 1.15, 1.3, 1.5, 1.75];
 
@@ -55,6 +58,25 @@ export function ReadingTools({ spoken, language }: Props) {
       </View>
     </View>
   );
+}
+
+/** The voice stops when the text leaves the screen. */
+function useReadAloud(text: string, language: Language) {
+  const { speech } = useServices().device;
+  const showError = useErrorToast();
+  const [isReading, setIsReading] = useState(false);
+
+  useFocusEffect(useCallback(() => () => speech.stop(), [speech]));
+
+  function start() {
+    setIsReading(true);
+    speech
+      .speak(text, language)
+      .catch(showError)
+      .finally(() => setIsReading(false));
+  }
+
+  return { isReading, toggle: isReading ? () => speech.stop() : start };
 }
 
 const styles = StyleSheet.create({

@@ -1,17 +1,17 @@
 import type { DayReadings } from '@parish/contract';
 import { calendarRange } from '@parish/liturgy/calendar';
-import type { CalendarRegion, Mass } from '@parish/liturgy/vocabulary';
+import type { CalendarRegion, LiturgicalColour, Mass } from '@parish/liturgy/vocabulary';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Awaiting } from '../../ui/awaiting';
 import { Chip, Chips } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
-import { AccentContext } from '../../ui/theme';
+import { AccentContext, space, useTheme } from '../../ui/theme';
 import { CelebrationHeading } from '../liturgy/celebration-heading';
-import { ColourBar } from '../liturgy/colour-bar';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
 import { setLabel } from './labels';
 import { ReadingSetView } from './reading-set-view';
@@ -80,3 +80,21 @@ export function DayOfReadings({ date, region, query, initialMass }: Props) {
     </AccentContext>
   );
 }
+
+function ColourBar({ colour }: { colour: LiturgicalColour }) {
+  const { t } = useTranslation();
+  const { cloth, edge } = useTheme().liturgical[colour];
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(`liturgy.colour.${colour}`)}
+      style={[styles.bar, { backgroundColor: cloth, borderColor: edge }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: space.m, marginHorizontal: -space.l, borderTopWidth: 3, borderBottomWidth: 3 },
+});

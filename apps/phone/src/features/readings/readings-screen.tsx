@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useBrowsedDate } from '../../data/use-browsed-date';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { EveOfFeastLink, VigilLink } from '../liturgy/vigil-link';
+import { TextLink } from '../../ui/text-link';
 import { useKeepAwake } from '../reading-tools/use-keep-awake';
-import { MassReminderLink } from '../reminders/mass-reminder-link';
 import { DayOfReadings } from './day-of-readings';
 import { DayStepper } from './day-stepper';
 import { useReadingsParams } from './readings-params';
 import { useReadings } from './use-readings';
+import { EveOfFeastLink, VigilLink } from './vigil-link';
 
 export function ReadingsScreen() {
   const { t } = useTranslation();
@@ -51,5 +51,23 @@ export function ReadingsScreen() {
         initialMass={date === openedAt ? mass : undefined}
       />
     </Screen>
+  );
+}
+
+/** A Mass opens its readings. This leads on from them to the Mass's own details. */
+function MassReminderLink() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { eventId: id, parishId, date, massTime: time } = useReadingsParams();
+
+  if (!id || !parishId || !time) return null;
+
+  return (
+    <TextLink
+      label={t('reminders.ofThisMass')}
+      onPress={() =>
+        router.push({ pathname: '/events/[id]', params: { id, parishId, date, time } })
+      }
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import { dateInZone } from '@parish/presentation';
 import type { Reminder } from '../../device/reminder-schedule';
-import { holyDaysAmong, observanceKey } from '../home/holy-days';
+import { holyDaysAmong, observanceKey } from '../liturgy/holy-days';
 import { instantOf, noonBefore } from './reminder-times';
 import type { Situation } from './situation';
 

@@ -1,11 +1,11 @@
 import type { Occurrence, ParishSummary } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/present';
+import { SavedParish } from '../../data/saved-parish';
 import { useServices } from '../../data/use-services';
 import { Section } from '../../ui/section';
 import { ToggleRow } from '../../ui/toggle-row';
 import { keyOf } from '../events/occurrences';
-import { SavedParish } from '../favorites/saved-parish';
 import {
   chosenOccurrences,
   originalDateOf,

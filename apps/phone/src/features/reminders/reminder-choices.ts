@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { SavedParish } from '../../data/saved-parish';
 import { createSavedStore } from '../../data/saved-store';
 import type { KeyValueStore } from '../../device/device';
-import { SavedParish } from '../favorites/saved-parish';
 
 export const leadsInMinutes = [30, 60, 120] as const;
 

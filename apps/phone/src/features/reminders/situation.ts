@@ -1,7 +1,7 @@
 import type { Occurrence } from '@parish/contract';
 import type { TFunction } from 'i18next';
+import type { SavedParish } from '../../data/saved-parish';
 import type { Reminder } from '../../device/reminder-schedule';
-import type { SavedParish } from '../favorites/saved-parish';
 import type { Calendar } from '../liturgy/phones-calendar';
 import type { ReminderChoices } from './reminder-choices';
 

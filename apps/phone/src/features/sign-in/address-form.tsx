@@ -9,7 +9,7 @@ import { ErrorNotice } from '../../ui/error-notice';
 import { FormField } from '../../ui/form-field';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { useServerChannels } from '../account/use-server-channels';
+import { useServerChannels } from '../channels/use-server-channels';
 import { addressKinds, type AddressKind } from './address-kinds';
 
 interface Props {

@@ -1,1 +1,1 @@
-export { ParishCalendarScreen as default } from '../../../features/events/parish-calendar-screen';
+export { ParishCalendarScreen as default } from '../../../features/parish-calendar/parish-calendar-screen';

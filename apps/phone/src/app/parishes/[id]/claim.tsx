@@ -1,1 +1,1 @@
-export { ClaimScreen as default } from '../../../features/parishes/claim/claim-screen';
+export { ClaimScreen as default } from '../../../features/corrections/claim-screen';

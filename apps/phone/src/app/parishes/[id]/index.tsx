@@ -1,1 +1,1 @@
-export { ParishDetailScreen as default } from '../../../features/parishes/parish-detail-screen';
+export { ParishDetailScreen as default } from '../../../features/parish-detail/parish-detail-screen';

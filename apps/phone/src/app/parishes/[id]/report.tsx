@@ -1,1 +1,1 @@
-export { ReportScreen as default } from '../../../features/parishes/report/report-screen';
+export { ReportScreen as default } from '../../../features/corrections/report-screen';

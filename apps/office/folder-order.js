@@ -1,0 +1,30 @@
+/** Within each list, a folder may import only those before it. Lint checks this. */
+export const officeFolders = {
+  src: ['data', 'ui', 'features', 'shell'],
+  'src/features': [
+    'sign-in',
+    'details',
+    'staff',
+    'contacts',
+    'activity',
+    'export',
+    'events',
+    'times',
+    'time-reports',
+    'checks',
+    'checklist',
+    'bulletins',
+    'groups',
+    'messages',
+    'publisher',
+  ],
+  'src/features/publisher': [
+    'art',
+    'devotionals',
+    'prayers',
+    'lectionary',
+    'duplicates',
+    'parishes',
+    'queues',
+  ],
+};

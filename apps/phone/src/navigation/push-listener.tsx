@@ -1,0 +1,52 @@
+import { Id } from '@parish/contract';
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { z } from 'zod';
+import { useServices } from '../data/use-services';
+import { refreshBulletins } from '../features/bulletins/use-bulletins';
+import { refreshInbox } from '../features/messages/use-inbox';
+import { usePushRegistration } from '../features/push/use-push-registration';
+import { reminderHref } from '../features/reminders/reminder-href';
+
+/** Draws nothing. It stands beside the tabs, where there is a stack to open a tapped push on. */
+export function PushListener() {
+  const { device, pushPermission, queryClient } = useServices();
+  const router = useRouter();
+
+  usePushRegistration();
+
+  useEffect(() => pushPermission.watch(), [pushPermission]);
+
+  useEffect(
+    () =>
+      device.push.watchArrivals(() => {
+        void refreshInbox(queryClient);
+        void refreshBulletins(queryClient);
+      }),
+    [device, queryClient],
+  );
+
+  useEffect(
+    () =>
+      device.push.watchTaps((payload) => {
+        const href = pushHref(payload) ?? reminderHref(payload);
+        if (href) router.push(href);
+      }),
+    [device, router],
+  );
+
+  return null;
+}
+
+// A bulletin's push carries the bulletin's id in `messageId`.
+const Push = z.object({ type: z.enum(['message', 'bulletin']), messageId: Id });
+
+/** The screen that a push opens. A newer server may send types that this app does not know. */
+function pushHref(payload: unknown) {
+  const push = Push.safeParse(payload);
+  if (!push.success) return undefined;
+
+  const { type, messageId: id } = push.data;
+
+  return type === 'bulletin' ? (`/bulletins/${id}` as const) : (`/messages/${id}` as const);
+}
