@@ -1,4 +1,4 @@
-// Runs before `npm run dev` and `npm test`, whose many processes would bury the one line that helps.
+// Runs before `npm run dev` and `npm test`, so that its error is not lost in their output.
 import { readFileSync } from 'node:fs';
 import { checkDatabaseServer } from '@parish/dev-server/databases';
 import { devEnvironment } from '@parish/dev-server/environment';

@@ -8,7 +8,7 @@ import { createBrowserPush } from './push';
 import { createBrowserReminders } from './reminders';
 import { toast } from './toast';
 
-/** The stand-in device, with the parts that a person must see or keep put into the page. */
+/** The stand-in device, with browser versions of its dialogs, pickers and storage. */
 export function createBrowserDevice(apiUrl: string): Device {
   const standIn = createStandInDevice({
     apiUrl,

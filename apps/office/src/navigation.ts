@@ -7,13 +7,13 @@ export interface NavigationItem {
   /** Relative to the desk. */
   path: string;
   icon: IconType;
-  /** The publisher's queue whose count stands beside the label. */
+  /** The publisher's queue whose count is shown beside the label. */
   queue?: keyof WaitingCounts;
 }
 
 // A desk opens on the first page of its list.
 
-/** Leads an admin's list until the checklist is done or put away. */
+/** First in an admin's navigation until the checklist is finished or dismissed. */
 export const checklistItem: NavigationItem = {
   label: 'Getting started',
   path: 'start',

@@ -1,39 +1,37 @@
 import type { User } from '@parish/contract';
+import { startBackgroundSync } from './data/background-sync';
 import {
   createConnection,
   createQueryClient,
   trackReachability,
   watchConnection,
 } from './data/connection';
-import { tellOfDamage } from './data/damaged-values';
-import { survivingFullDisk } from './data/full-disk';
-import { keepTrying } from './data/keep-trying';
+import { reportDamagedValues } from './data/damaged-values';
 import { createPresent, keepPresent } from './data/present';
 import { forgetPrivateQueries } from './data/private-data';
+import { withSafeWrites } from './data/safe-writes';
 import type { Device } from './device/device';
 import { createSession } from './features/account/session';
 import { createSyncedFavorites } from './features/favorites/synced-favorites';
 import { createReadMarks } from './features/messages/read-marks';
-import { keepToppedUp } from './features/offline/keep-topped-up';
+import { startPrefetching } from './features/offline/start-prefetching';
 import { createStars } from './features/prayers/stars';
-import { keepAccountLanguage } from './features/preferences/account-language';
-import { keepLanguage } from './features/preferences/keep-language';
 import { createPreferences } from './features/preferences/preferences-store';
+import { syncAccountLanguage } from './features/preferences/sync-account-language';
+import { syncAppLanguage } from './features/preferences/sync-app-language';
 import { createPushPermission } from './features/push/push-permission';
-import { keepReminders } from './features/reminders/keep-reminders';
 import { createReminderChoices } from './features/reminders/reminder-choices';
-import { createGuestWishes } from './features/sign-in/guest-wishes';
+import { syncReminders } from './features/reminders/sync-reminders';
+import { createGuestIntent } from './features/sign-in/guest-intent';
 import { appLanguage } from './i18n/app-language';
 import { createI18n } from './i18n/create-i18n';
-import { wordError } from './i18n/use-error-message';
+import { describeError } from './i18n/use-error-message';
 
 export type Services = ReturnType<typeof createServices>;
 
 /** Builds what lives as long as the app does. Screens reach it through `useServices`. */
 export function createServices(phone: Device) {
-  const device = survivingFullDisk(phone, (): void =>
-    phone.toast(i18n.t('errors.diskFull'), 'error'),
-  );
+  const device = withSafeWrites(phone, (): void => phone.toast(i18n.t('errors.diskFull'), 'error'));
   const connection = createConnection();
   const queryClient = createQueryClient();
   const preferences = createPreferences(device.storage);
@@ -49,7 +47,7 @@ export function createServices(phone: Device) {
   const account = {
     api: session.api,
     isSignedIn: session.isSignedIn,
-    onRefused: (error: unknown) => device.toast(wordError(i18n.t, error), 'error'),
+    onRefused: (error: unknown) => device.toast(describeError(i18n.t, error), 'error'),
   };
 
   const favorites = createSyncedFavorites(device.storage, {
@@ -84,27 +82,27 @@ export function createServices(phone: Device) {
     favorites,
     stars,
     readMarks,
-    guestWishes: createGuestWishes(),
+    guestIntent: createGuestIntent(),
   };
 }
 
-/** Starts the work that goes on behind the screens, and returns the way to stop it. */
+/** Starts the background work, and returns a stop function. */
 export function startServices(services: Services) {
   const { device, connection, queryClient, present, session, favorites, readMarks } = services;
 
-  tellOfDamage(device, services.i18n.t('errors.damagedValue'));
+  reportDamagedValues(device, services.i18n.t('errors.damagedValue'));
 
   const stops = [
     keepPresent(present, device),
-    keepLanguage(services.i18n, services.preferences, device.locale),
-    keepAccountLanguage(services.i18n, session, device.network),
+    syncAppLanguage(services.i18n, services.preferences, device.locale),
+    syncAccountLanguage(services.i18n, session, device.network),
     watchConnection(connection, device.network, queryClient, services.api),
-    keepToppedUp(services),
-    keepReminders(services),
-    keepTrying(device.network, session),
-    keepTrying(device.network, favorites),
-    keepTrying(device.network, services.stars),
-    keepTrying(device.network, readMarks),
+    startPrefetching(services),
+    syncReminders(services),
+    startBackgroundSync(device.network, session),
+    startBackgroundSync(device.network, favorites),
+    startBackgroundSync(device.network, services.stars),
+    startBackgroundSync(device.network, readMarks),
   ];
 
   return () => {

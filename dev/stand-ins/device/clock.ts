@@ -1,4 +1,4 @@
-/** Stands still until it is set. */
+/** A clock that changes only when it is set. */
 export function createStandInClock(start: Date | string) {
   let instant = start;
 

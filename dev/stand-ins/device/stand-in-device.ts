@@ -64,7 +64,7 @@ export function createStandInDevice({
     addToCalendar: recordIn(calendarEntries),
     share: recordIn(shares),
     pickPhoto: photos.pick,
-    keepPicture: pictureCache.keep,
+    prefetchPicture: pictureCache.keep,
     toast: (message) => void toasts.push(message),
     alert,
     links: {

@@ -49,7 +49,7 @@ export async function startMailSink(faults: Faults) {
     },
   });
 
-  // A sender that is killed in the middle of a mail must not take the sink with it.
+  // A sender that is killed in the middle of a mail must not crash the sink.
   smtp.on('error', () => undefined);
 
   const listener = smtp.listen(0, '127.0.0.1');

@@ -16,7 +16,7 @@ export function createServices(baseUrl: string) {
     },
   });
 
-  // The next person at this computer must see nothing of the last.
+  // Clear the previous user's data, since the computer may be shared.
   const session = createSession({ onChange: () => queryClient.clear() });
 
   const api = createOfficeClient({

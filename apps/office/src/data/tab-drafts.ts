@@ -27,7 +27,7 @@ export function useKeptDraft(draft: object, hasWork: boolean): void {
     else sessionStorage.removeItem(key);
 
     return () => {
-      // Whoever moves on has saved the draft or agreed to discard it.
+      // A user who leaves the page has either saved the draft or agreed to discard it.
       const hasMovedOn = keyOfOpenPage(user.id) !== key;
       if (hasMovedOn) sessionStorage.removeItem(key);
     };

@@ -13,7 +13,7 @@ export function Account() {
   const { displayName, email, phone } = useUser();
   const navigate = useNavigate();
 
-  // The computer forgets the session even when the server cannot be told.
+  // Sign out locally even when the request fails.
   const signOut = useMutation({ mutationFn: api.signOut, onSettled: forgetUser });
 
   function forgetUser() {

@@ -1,8 +1,11 @@
-import { NativeSelect, Text } from '@mantine/core';
+import { Badge, NativeSelect, Text, VisuallyHidden } from '@mantine/core';
+import type { WaitingCounts } from '@parish/contract/office';
+import { useQuery } from '@tanstack/react-query';
 import { NavLink, useNavigate } from 'react-router';
+import { useServices } from '../data/services';
+import { figure } from '../ui/numbers';
 import classes from './shell.module.css';
 import { useDesks } from './use-desks';
-import { WaitingCount } from './waiting-count';
 
 export function DeskNavigation({ onNavigate }: { onNavigate: () => void }) {
   const { desks, desk } = useDesks();
@@ -38,5 +41,23 @@ export function DeskNavigation({ onNavigate }: { onNavigate: () => void }) {
         </NavLink>
       ))}
     </nav>
+  );
+}
+
+/** The number of items in one of the publisher's queues. */
+function WaitingCount({ queue }: { queue: keyof WaitingCounts }) {
+  const { api } = useServices();
+  const { data: counts } = useQuery({
+    queryKey: ['publisher', 'waiting'],
+    queryFn: api.countWaiting,
+    refetchInterval: 60_000,
+  });
+  if (!counts?.[queue]) return null;
+
+  return (
+    <Badge component="span" variant="filled" ml="auto">
+      {figure(counts[queue])}
+      <VisuallyHidden> waiting</VisuallyHidden>
+    </Badge>
   );
 }

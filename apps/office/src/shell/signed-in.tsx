@@ -6,7 +6,7 @@ import { SignInPage } from '../features/sign-in/sign-in-page';
 import { QueryState } from '../ui/query-state';
 import { Shell } from './shell';
 
-/** Sign-in stands in for the page that was asked for, which then opens at the same address. */
+/** Shows sign-in without redirecting, so that the requested page opens afterwards. */
 export function SignedIn() {
   const { session } = useServices();
   const { token } = useStore(session.store);

@@ -7,7 +7,7 @@ import { ErrorText } from './error-text';
 export interface FileDropProps {
   /** What to drop, such as "a CSV or Excel file". */
   kind: string;
-  /** What the file chooser offers, such as ['.csv', '.xlsx']. The server judges the content. */
+  /** What the file chooser offers, such as ['.csv', '.xlsx']. The server validates the content. */
   extensions: string[];
   megabytes: number;
   onFile: (file: File) => void;

@@ -13,7 +13,7 @@ interface FormDialogProps extends ComponentProps<typeof Form> {
   onClose: () => void;
 }
 
-/** A short form over the page. It is open for as long as it is drawn. */
+/** A short form over the page. It is open while it is mounted. */
 export function FormDialog({
   title,
   submitLabel = 'Save',

@@ -2,8 +2,8 @@ import { Stack, Text } from '@mantine/core';
 import type { ImportReport } from '@parish/contract/office';
 import type { ReactNode } from 'react';
 import { ColumnsRead } from './columns-read';
-import { LeftOutCells } from './left-out-cells';
 import { figure } from './numbers';
+import { ReportTable } from './report-table';
 import { SkippedRows } from './skipped-rows';
 
 interface ImportSummaryProps {
@@ -62,7 +62,23 @@ function countsOf(
   return counts.join(', ');
 }
 
-/** The button that had the focus is gone by now. */
+/** Takes the focus, since the button that had it has been unmounted. */
 function takeFocus(element: HTMLElement | null): void {
   element?.focus();
+}
+
+function LeftOutCells({ cells }: { cells: NonNullable<ImportReport['leftOut']> }) {
+  return (
+    <>
+      <div>
+        <Text fw={600}>Cells left out or questioned: {figure(cells.length)}</Text>
+        <Text c="dimmed">The rest of each row is kept.</Text>
+      </div>
+      <ReportTable
+        label="Cells left out"
+        headings={['Row', 'Column', 'What is wrong']}
+        rows={cells.map(({ row, column, reason }) => [row, column, reason])}
+      />
+    </>
+  );
 }

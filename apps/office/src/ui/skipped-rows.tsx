@@ -25,7 +25,7 @@ export function SkippedRows({ rows, rowLabel }: SkippedRowsProps) {
   );
 }
 
-/** Those with too many rows to count by eye, commonest first. */
+/** The reasons that many rows share, commonest first. */
 function commonReasonsOf(rows: ImportReport['skipped']) {
   const counts = new Map<string, number>();
   for (const { reason } of rows) counts.set(reason, (counts.get(reason) ?? 0) + 1);

@@ -2,7 +2,7 @@ import { ReplyMismatchError, UnreachableError, type Client } from '@parish/clien
 import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Network } from '../device/device';
-import { keepTrying } from './keep-trying';
+import { startBackgroundSync } from './background-sync';
 import { useServices } from './use-services';
 
 interface ConnectionState {
@@ -84,12 +84,12 @@ export function watchConnection(
     if (isBehind()) await api.getChannels().catch(() => undefined);
   }
 
-  const stopTrying = keepTrying(network, { sync, isBehind });
+  const stopSyncing = startBackgroundSync(network, { sync, isBehind });
 
   return () => {
     stopWatching();
     stopWatchingQueries();
-    stopTrying();
+    stopSyncing();
   };
 }
 

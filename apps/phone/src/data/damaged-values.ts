@@ -5,8 +5,8 @@ import { readSaved } from './read-saved';
 const copySuffix = '.damaged';
 const untoldKey = 'untold-damage.v1';
 
-/** Reads what the user made. A damaged value is copied aside, where the next save cannot reach it. */
-export function readOrSetAside<Value>(
+/** Reads what the user made. A damaged value is backed up, or the next save would destroy it. */
+export function readOrBackUp<Value>(
   storage: Pick<KeyValueStore, 'get' | 'set'>,
   key: string,
   schema: z.ZodType<Value>,
@@ -23,8 +23,8 @@ export function readOrSetAside<Value>(
   return undefined;
 }
 
-/** Says so, once, if a value has been set aside. */
-export function tellOfDamage(device: Device, message: string) {
+/** Tells the user, once, if a damaged value has been backed up. */
+export function reportDamagedValues(device: Device, message: string) {
   if (device.storage.get(untoldKey) === undefined) return;
 
   device.storage.remove(untoldKey);

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { KeyValueStore } from '../device/device';
-import { readOrSetAside } from './damaged-values';
+import { readOrBackUp } from './damaged-values';
 import type { SavedKey } from './saved-store';
 
-// Never an address, which can pass to another account and must not outlast its own.
+// An id, never an email or phone: those can move to another account, and must go when it is deleted.
 const Owner = z.object({ id: z.string() });
 export type Owner = z.infer<typeof Owner>;
 
@@ -15,7 +15,7 @@ export function createHeldChanges<Change>(
 ) {
   const key = `held/${name}`;
   const Held = z.array(z.object({ owner: Owner, change: schema }));
-  const read = () => readOrSetAside(storage, key, Held) ?? [];
+  const read = () => readOrBackUp(storage, key, Held) ?? [];
 
   return {
     keep(user: Owner, changes: Change[]) {

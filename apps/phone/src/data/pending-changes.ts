@@ -56,7 +56,7 @@ export function createPendingChanges<Change, Copy>(
     if (!(await sendInOrder())) return;
 
     const before = waiting();
-    // The phone's copy stands until a later try succeeds.
+    // On failure, keep the phone's copy until a later sync.
     const copy = await fetch().catch(() => undefined);
 
     // A change or a sign-out while the reply was on its way has made it stale.

@@ -18,7 +18,7 @@ export function createPresent(device: Device): Present {
   return createStore(() => readPresent(device));
 }
 
-/** Moves the present on at each minute, midnight among them, and on return from the background. */
+/** Updates the time at the start of each minute, and on return from the background. */
 export function keepPresent(present: Present, device: Device) {
   let timer: ReturnType<typeof setTimeout> | undefined;
 

@@ -1,18 +1,18 @@
 import { z } from 'zod';
 import type { KeyValueStore } from '../device/device';
+import { entriesToEvict } from './eviction';
 import { readSaved } from './read-saved';
-import { overflowOf } from './shelves';
 
-// The cache's notes on itself. Every other key holds a reply.
+// The cache's metadata. Every other key holds a reply.
 const notesRoot = 'notes';
 const indexKey = `${notesRoot}/index.v1`;
-const promisedKey = `${notesRoot}/promised.v1`;
+const pinnedKey = `${notesRoot}/promised.v1`;
 
 const Index = z.array(z.object({ key: z.string(), bytes: z.number() }));
 
-/** The replies that browsing never evicts, each with the instant of its last top-up, or 0. */
-const Promised = z.record(z.string(), z.number());
-type Promised = z.infer<typeof Promised>;
+/** The replies that browsing never evicts, each with the instant of its last prefetch, or 0. */
+const Pinned = z.record(z.string(), z.number());
+type Pinned = z.infer<typeof Pinned>;
 
 export const replyKey = (queryKey: readonly string[]) => queryKey.join('/');
 
@@ -40,8 +40,8 @@ export function saveReplies(cache: KeyValueStore, replies: { key: string; reply:
   }
 
   const index = [...newest, ...older];
-  const promised = readPromised(cache);
-  const overflow = overflowOf(index.filter(({ key }) => !(key in promised)));
+  const pinned = readPinned(cache);
+  const overflow = entriesToEvict(index.filter(({ key }) => !(key in pinned)));
 
   for (const { key } of overflow) cache.remove(key);
   cache.set(indexKey, JSON.stringify(index.filter((entry) => !overflow.includes(entry))));
@@ -52,12 +52,12 @@ export function removeReplies(cache: KeyValueStore, keys: string[]) {
   cache.set(indexKey, JSON.stringify(readIndex(cache)));
 }
 
-export function readPromised(cache: KeyValueStore): Promised {
-  return readSaved(cache, promisedKey, Promised) ?? {};
+export function readPinned(cache: KeyValueStore): Pinned {
+  return readSaved(cache, pinnedKey, Pinned) ?? {};
 }
 
-export function savePromised(cache: KeyValueStore, promised: Promised) {
-  cache.set(promisedKey, JSON.stringify(promised));
+export function savePinned(cache: KeyValueStore, pinned: Pinned) {
+  cache.set(pinnedKey, JSON.stringify(pinned));
 }
 
 /** Newest first. It is checked against the keys, so that no reply escapes the bounds by a damaged index. */

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { createStore } from 'zustand';
 import type { KeyValueStore } from '../device/device';
-import { readOrSetAside } from './damaged-values';
+import { readOrBackUp } from './damaged-values';
 
 /** Ends in the format's version. A new format takes a new key and migrates from the old one. */
 export type SavedKey = `${string}.v${number}`;
@@ -17,7 +17,7 @@ export function createSavedStore<State>(
   storage: Pick<KeyValueStore, 'get' | 'set'>,
   { key, schema, initial }: SavedStoreOptions<State>,
 ) {
-  const store = createStore<State>(() => readOrSetAside(storage, key, schema) ?? initial);
+  const store = createStore<State>(() => readOrBackUp(storage, key, schema) ?? initial);
 
   store.subscribe((state) => storage.set(key, JSON.stringify(state)));
 

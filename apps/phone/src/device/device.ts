@@ -24,7 +24,7 @@ export interface Device {
   /** Opens the photo library. Gives a JPEG small enough to send, or undefined if none is chosen. */
   pickPhoto(): Promise<Uint8Array<ArrayBuffer> | undefined>;
   /** Downloads a picture so that it shows without a signal. Resolves to whether it arrived. */
-  keepPicture(url: string): Promise<boolean>;
+  prefetchPicture(url: string): Promise<boolean>;
   toast(message: string, kind: 'done' | 'error'): void;
   /** Resolves to the chosen button's `value`, or to undefined when the alert is dismissed. */
   alert<Value>(alert: Alert<Value>): Promise<Value | undefined>;
@@ -36,7 +36,7 @@ export interface Device {
   speech: Speech;
   /** Keeps the screen lit until the returned function is called. */
   keepAwake(): () => void;
-  /** Tells the app's makers of a fault that the user met. */
+  /** Sends a crash report. */
   reportError(error: unknown): void;
   DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<PickerProps>;
@@ -49,7 +49,7 @@ export interface Locale {
 }
 
 export interface Network {
-  /** Calls back with the present state, then at each change. Returns the way to stop. */
+  /** Calls back with the current state, then at each change. Returns a stop function. */
   watch(listener: (connected: boolean) => void): () => void;
 }
 

@@ -10,8 +10,8 @@ export interface PushGateway {
   address(): Promise<Pick<DeviceRegistration, 'token' | 'platform'>>;
   /** Takes this app's pushes out of the notification tray. */
   clearTray(): void;
-  /** Calls back when a push arrives while the app is open. Returns the way to stop. */
+  /** Calls back when a push arrives while the app is open. Returns a stop function. */
   watchArrivals(listener: () => void): () => void;
-  /** Calls back once for each tap, the one that launched the app included. Returns the way to stop. */
+  /** Calls back once for each tap, the one that launched the app included. Returns a stop function. */
   watchTaps(listener: (payload: unknown) => void): () => void;
 }

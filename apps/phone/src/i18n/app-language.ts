@@ -1,6 +1,6 @@
 import { languages, type Language } from '@parish/liturgy/vocabulary';
 
-/** The language chosen in Profile, or else the first of the phone's that the app speaks. */
+/** The language chosen in Profile, or else the first of the phone's that the app supports. */
 export function appLanguage(chosen: Language | null, phoneLanguageTags: string[]): Language {
   if (chosen) return chosen;
 
@@ -12,7 +12,7 @@ export function appLanguage(chosen: Language | null, phoneLanguageTags: string[]
   return 'en';
 }
 
-/** The language being spoken, which i18next knows only as a string. */
+/** The app's current language, which i18next knows only as a string. */
 export function languageOf(i18n: { language: string }): Language {
   return languages.find((language) => language === i18n.language) ?? 'en';
 }

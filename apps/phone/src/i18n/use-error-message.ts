@@ -9,7 +9,7 @@ function isRefusalCode(code: string): code is RefusalCode {
 }
 
 /** Puts any failure into words for the user. */
-export function wordError(t: TFunction, error: unknown): string {
+export function describeError(t: TFunction, error: unknown): string {
   if (error instanceof UnreachableError) return t('errors.unreachable');
   if (error instanceof ReplyMismatchError) return t('errors.mismatch');
   if (!(error instanceof ApiError)) return t('errors.unexpected');
@@ -23,7 +23,7 @@ export function wordError(t: TFunction, error: unknown): string {
 export function useErrorMessage() {
   const { t } = useTranslation();
 
-  return (error: unknown) => wordError(t, error);
+  return (error: unknown) => describeError(t, error);
 }
 
 export function useErrorToast() {

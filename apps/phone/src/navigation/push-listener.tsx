@@ -8,7 +8,7 @@ import { refreshInbox } from '../features/messages/use-inbox';
 import { usePushRegistration } from '../features/push/use-push-registration';
 import { reminderHref } from '../features/reminders/reminder-href';
 
-/** Draws nothing. It stands beside the tabs, where there is a stack to open a tapped push on. */
+/** Renders nothing. It is mounted with the tabs, so that a tapped push has a stack to open on. */
 export function PushListener() {
   const { device, pushPermission, queryClient } = useServices();
   const router = useRouter();

@@ -9,7 +9,7 @@ interface Props {
   query: { error: Error | null; refetch: () => Promise<unknown> };
 }
 
-/** Stands where a query's data will be: a spinner, or the failure with a way to try again. */
+/** Shown in place of a query's data: a spinner, or the failure with a way to try again. */
 export function Awaiting({ query }: Props) {
   const { t } = useTranslation();
   const theme = useTheme();

@@ -44,7 +44,7 @@ export function FormField<Values extends FieldValues, Parsed>({
   return (
     <TextField
       {...input}
-      // By this the form moves to its first fault, which may be off the screen.
+      // Lets the form focus its first invalid field, which may be off the screen.
       ref={ref}
       value={text}
       onChangeText={change}

@@ -8,7 +8,7 @@ import { useServices } from '../data/use-services';
 import { Text } from './text';
 import { space, useTheme } from './theme';
 
-/** No frame that runs edge to edge cuts more from a picture's sides than one of this shape. */
+/** The narrowest aspect ratio to which an edge-to-edge picture is cropped. */
 export const coverShape = 9 / 8;
 
 interface Size {
@@ -62,7 +62,7 @@ export function usePictureUrl({ width, edgeToEdge, aspectRatio }: Size) {
   const { api } = useServices();
   const screen = useWindowDimensions();
 
-  // The upright width, so that turning the phone asks for nothing that it has not saved.
+  // Always the portrait width, so that rotating the phone reuses the saved file.
   const screenWidth = Math.min(screen.width, screen.height);
   const pageWidth = edgeToEdge ? screenWidth : screenWidth - 2 * space.l;
 
@@ -70,14 +70,14 @@ export function usePictureUrl({ width, edgeToEdge, aspectRatio }: Size) {
   const crop = edgeToEdge && aspectRatio ? coverShape : aspectRatio;
 
   return (picture: ServedPicture) => {
-    // A wide picture fills a taller frame by running past its sides.
+    // A wide picture overflows the sides of a taller frame, so it needs more pixels.
     const zoom = crop ? Math.max(picture.width / picture.height / crop, 1) : 1;
 
     return api.pictureUrl(picture, (width ?? pageWidth) * zoom * screen.scale);
   };
 }
 
-// Doubled, a credit would push the title off a small screen.
+// At twice its size, a credit would push the title off a small screen.
 const mostCreditGrowth = 1.4;
 
 export function ArtCredit({ artwork }: { artwork: Pick<Artwork, 'credit'> }) {

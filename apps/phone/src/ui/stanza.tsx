@@ -13,7 +13,7 @@ interface Props {
 
 const noBreakSpace = '\u00A0';
 
-/** Space between the lines of verse tells a new line from one that the screen has wrapped. */
+/** Lines of verse are spaced apart, so that a new line looks different from a wrapped one. */
 export function Stanza({ text, scale, ending }: Props) {
   const lines = text.split('\n');
 

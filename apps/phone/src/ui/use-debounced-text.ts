@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-const typingPauseMs = 200;
+const debounceMs = 200;
 
-/** The text as it stood at the last pause in typing, trimmed. */
+/** The text as it was at the last pause in typing, trimmed. */
 export function useDebouncedText(typed: string) {
   const [text, setText] = useState('');
 
   useEffect(() => {
-    const timer = setTimeout(() => setText(typed.trim()), typingPauseMs);
+    const timer = setTimeout(() => setText(typed.trim()), debounceMs);
 
     return () => clearTimeout(timer);
   }, [typed]);

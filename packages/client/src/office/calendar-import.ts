@@ -14,7 +14,7 @@ interface Options extends ImportOptions {
   titles?: boolean;
 }
 
-/** The server is itself waiting for another. */
+/** A longer time-out, since the server fetches the calendar from another site. */
 const whileFetching = { timeout: 120_000, totalTimeout: 120_000 };
 
 export function calendarImportRequests(send: Send) {

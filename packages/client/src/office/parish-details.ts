@@ -13,7 +13,7 @@ export function parishDetailRequests(send: Send) {
     checkPlace: (searchParams: PlaceQuery) =>
       send('/v1/parishes/place-check', PlaceCheck, { searchParams }),
 
-    /** A ZIP file. Years of pictures take as long as they take. */
+    /** A ZIP file. There is no time-out, since it may hold years of pictures. */
     exportParish: (id: string) =>
       send(path`/v1/parishes/${id}/export`, z.instanceof(Blob), {
         readAs: 'blob',

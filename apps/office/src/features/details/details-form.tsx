@@ -77,7 +77,7 @@ export function DetailsForm({ parish }: { parish: StaffParish }) {
   );
 }
 
-/** An address is questioned once, when it changes, and only in the United States. */
+/** Check the address only when it has changed, and only in the United States. */
 function placeToCheck(
   parish: StaffParish,
   edit: z.output<typeof ParishEdit>,

@@ -1,9 +1,12 @@
+import { Text } from '@mantine/core';
+import { parishFeedPath, parishPagePath } from '@parish/contract';
 import { useGrant } from '../../data/use-grant';
 import { Page } from '../../ui/page';
+import { PublicLink } from '../../ui/public-link';
 import { QueryState } from '../../ui/query-state';
+import { Section } from '../../ui/section';
 import { DetailsForm } from './details-form';
 import { OtherChurches } from './other-churches';
-import { PublicLinks } from './public-links';
 import { useParishDetails } from './use-parish-details';
 
 export function DetailsPage() {
@@ -24,5 +27,15 @@ export function DetailsPage() {
         )}
       </QueryState>
     </Page>
+  );
+}
+
+function PublicLinks({ parishId }: { parishId: string }) {
+  return (
+    <Section title="Links to share">
+      <Text>Both follow the times that you enter under Events, and neither needs the app.</Text>
+      <PublicLink label="Public page" path={parishPagePath(parishId)} />
+      <PublicLink label="Calendar feed" path={parishFeedPath(parishId)} />
+    </Section>
   );
 }

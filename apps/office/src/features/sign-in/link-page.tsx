@@ -4,7 +4,7 @@ import { ErrorText } from '../../ui/error-text';
 import { StandalonePage } from '../../ui/standalone-page';
 import { useSignIn } from './use-sign-in';
 
-/** Mail scanners open links and run their scripts, so only a press spends the token. */
+/** Mail scanners open links and run their scripts, so signing in takes a button press. */
 export function LinkPage() {
   const [search] = useSearchParams();
   const signIn = useSignIn();

@@ -10,7 +10,7 @@ interface ReportListProps {
   reports: TimeReport[];
   /** The page on which the reader changes this parish's times. */
   timesPath: string;
-  /** Writes when a report came. */
+  /** Formats the time at which a report was sent. */
   When: ComponentType<{ instant: string }>;
 }
 

@@ -1,5 +1,6 @@
 import { calendarDay } from '@parish/liturgy/calendar';
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 import { Platform } from 'react-native';
 import type { Device } from '../device';
 import { addToCalendar } from './add-to-calendar';
@@ -11,7 +12,6 @@ import { nativeFetch } from './fetch';
 import { IosDatePicker } from './ios-date-picker';
 import { IosTimePicker } from './ios-time-picker';
 import { keepAwake } from './keep-awake';
-import { keepPicture } from './keep-picture';
 import { keychain } from './keychain';
 import { links } from './links';
 import { locale } from './locale';
@@ -40,7 +40,7 @@ export function createNativeDevice(apiUrl: string): Device {
     addToCalendar,
     share,
     pickPhoto,
-    keepPicture,
+    prefetchPicture: (url) => Image.prefetch(url, 'disk'),
     toast,
     alert,
     links,

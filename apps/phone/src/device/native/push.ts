@@ -15,7 +15,7 @@ export function createPushGateway(): PushGateway {
       Promise.resolve({
         shouldShowBanner: true,
         shouldShowList: true,
-        // Android shows no banner for a silent push. On iOS the app may be open in a pew.
+        // Android shows no banner without sound. iOS stays silent, as the user may be in church.
         shouldPlaySound: Platform.OS === 'android',
         shouldSetBadge: false,
       }),
@@ -47,7 +47,7 @@ export function createPushGateway(): PushGateway {
       function report({ notification: { request, date } }: Notifications.NotificationResponse) {
         Notifications.clearLastNotificationResponse();
 
-        // A Mass that is put off is reminded of again, under the same identifier.
+        // The reminder of a postponed Mass shows again, with the same identifier.
         const tapped = `${request.identifier} ${date}`;
         if (tapped === lastTapped) return;
 

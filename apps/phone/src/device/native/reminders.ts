@@ -5,7 +5,7 @@ import { openChannel } from './notification-channel';
 
 const channelId = 'reminders';
 
-// iOS gives a date back as an interval from an unknown start, so the instant travels in the data.
+// iOS gives a date back as an interval from an unknown start, so the instant is stored in the data.
 const Data = z.record(z.string(), z.string()).catch({});
 
 export const reminders: ReminderSchedule = {

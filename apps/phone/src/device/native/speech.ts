@@ -13,7 +13,7 @@ export const speech: Speech = {
     for (const utterance of splitIntoUtterances(text, maxSpeechInputLength)) {
       let ending = await say(utterance, language, wasStopped);
 
-      // The late stop of an earlier text empties the engine's queue, with this one in it.
+      // A delayed stop of an earlier text would also remove this one from the engine's queue.
       if (ending === 'stopped' && !wasStopped()) {
         ending = await say(utterance, language, wasStopped);
       }

@@ -1,6 +1,6 @@
 import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
-import { readOrSetAside } from '../../data/damaged-values';
+import { readOrBackUp } from '../../data/damaged-values';
 import { SavedParish } from '../../data/saved-parish';
 import { createSavedStore } from '../../data/saved-store';
 import type { Device, KeyValueStore } from '../../device/device';
@@ -43,7 +43,7 @@ export function createTokenStore(device: Device) {
 
   function read() {
     try {
-      known ??= readOrSetAside(device.keychain, tokensKey, SavedTokens) ?? noTokens;
+      known ??= readOrBackUp(device.keychain, tokensKey, SavedTokens) ?? noTokens;
     } catch (error) {
       if (!hasReported) device.reportError(error);
       hasReported = true;

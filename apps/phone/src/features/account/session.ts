@@ -12,7 +12,7 @@ interface Listeners {
   onRead(reply: Promise<unknown>): void;
 }
 
-/** Who is signed in, and the client that speaks for them. */
+/** The signed-in user, and the API client that sends their token. */
 export function createSession(device: Device, { onEnded, onExpired, onRead }: Listeners) {
   const store = createUserStore(device.storage);
   const tokens = createTokenStore(device);
@@ -85,7 +85,7 @@ export function createSession(device: Device, { onEnded, onExpired, onRead }: Li
       const user = await api.getMe();
       if (store.getState().user === before) store.setState({ user });
     } catch (error) {
-      // The saved user stands until a later try, unless the keychain still has no token to give.
+      // Keep the saved user and try later, unless the keychain has no token to try with.
       if (isRefusal(error, 'signed_out') && isSignedIn() && !hasToken()) expire();
     }
   }
@@ -101,7 +101,7 @@ export function createSession(device: Device, { onEnded, onExpired, onRead }: Li
     isBehind: () => tokens.get().ended.length > 0,
 
     begin({ token, user }: Session) {
-      // Someone who is here already keeps their session, since this phone's pushes are tied to it.
+      // The same user keeps their old session, since this phone's push token is registered to it.
       if (user.id === store.getState().user?.id) return endOnServer(token);
 
       if (isSignedIn()) signOut();

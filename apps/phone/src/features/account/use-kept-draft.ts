@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { readOrSetAside, tellOfDamage } from '../../data/damaged-values';
+import { readOrBackUp, reportDamagedValues } from '../../data/damaged-values';
 import { useServices } from '../../data/use-services';
 import { useUser } from './use-user';
 
@@ -19,7 +19,7 @@ export function useDraftKey(name: string) {
 
 /**
  * Fills a form from this account's draft, and keeps each change on the phone as it is typed.
- * Returns the way to forget the draft, for just before the editor closes.
+ * Returns a function that deletes the draft, to be called just before the editor closes.
  */
 export function useKeptDraft<Values extends FieldValues>({
   name,
@@ -33,9 +33,9 @@ export function useKeptDraft<Values extends FieldValues>({
   const stopKeeping = useRef<() => void>(undefined);
 
   useEffect(() => {
-    const kept = readOrSetAside(storage, key, schema);
+    const kept = readOrBackUp(storage, key, schema);
     if (kept) reset(kept, { keepDefaultValues: true });
-    tellOfDamage(device, i18n.t('errors.damagedValue'));
+    reportDamagedValues(device, i18n.t('errors.damagedValue'));
 
     // A form that was only looked at leaves no draft, which would go stale.
     let last = JSON.stringify(getValues());

@@ -18,7 +18,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Ornament } from '../../ui/ornament';
 import { ListScreen, Screen } from '../../ui/screen';
 import { space } from '../../ui/theme';
-import { useKeptPictures } from '../../ui/use-kept-pictures';
+import { usePrefetchedPictures } from '../../ui/use-prefetched-pictures';
 import { BlockView } from './block-view';
 import { EditionAccent } from './edition-accent';
 import { Masthead } from './masthead';
@@ -57,7 +57,7 @@ function Reader({ bulletin, onRefresh, onSaved }: ReaderProps) {
 
   const cropped = bulletin.cover ? [bulletin.cover.picture] : [];
   const whole = bulletin.blocks.flatMap((block) => block.picture ?? []);
-  useKeptPictures({ cropped, whole }, onSaved);
+  usePrefetchedPictures({ cropped, whole }, onSaved);
 
   return (
     <EditionAccent date={bulletin.editionDate}>

@@ -4,7 +4,7 @@ import { AccentContext } from '../../ui/theme';
 import { useCalendarRegion } from '../favorites/use-favorites';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
 
-/** An edition wears the liturgical colour of its own date, whenever it is read. */
+/** An edition's accent is the liturgical colour of its own date, not of today. */
 export function EditionAccent({ date, children }: { date: string | null; children: ReactNode }) {
   const today = useToday();
   const day = useCalendarDay(date ?? today, useCalendarRegion());

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { TextLink } from '../../ui/text-link';
 import { ToggleRow } from '../../ui/toggle-row';
-import { useObstacles } from './use-obstacles';
+import { useBlockers } from './use-blockers';
 
 interface Props {
   channels: Channels;
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function ChannelToggles({ channels, onChange }: Props) {
-  // It keeps its identity, so that flipping one switch leaves the other rows as they are.
+  // A stable callback, so that flipping one switch does not re-render the other rows.
   const change = useLatestCallback(onChange);
 
   return (
@@ -33,20 +33,20 @@ interface ToggleProps extends Pick<Props, 'onChange'> {
 /** A channel that cannot reach the user shows as off, with the reason and the way to mend it. */
 const ChannelToggle = memo(function ChannelToggle({ channel, isOn, onChange }: ToggleProps) {
   const { t } = useTranslation();
-  const obstacleTo = useObstacles();
+  const blockerOf = useBlockers();
 
-  const obstacle = obstacleTo(channel);
+  const blocker = blockerOf(channel);
   const consent = channel === 'sms' ? t('channels.smsConsent') : undefined;
 
   return (
     <ToggleRow
       label={t(`channels.${channel}`)}
-      hint={obstacle?.reason ?? consent}
-      value={isOn && !obstacle}
-      disabled={obstacle !== undefined}
+      hint={blocker?.reason ?? consent}
+      value={isOn && !blocker}
+      disabled={blocker !== undefined}
       onChange={(value) => onChange({ [channel]: value })}
     >
-      {obstacle?.remedy && <TextLink {...obstacle.remedy} />}
+      {blocker?.remedy && <TextLink {...blocker.remedy} />}
     </ToggleRow>
   );
 });

@@ -73,10 +73,10 @@ export function ClaimScreen() {
 function SignInButton({ parishId }: { parishId: string }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { guestWishes } = useServices();
+  const { guestIntent } = useServices();
 
   function signIn() {
-    guestWishes.setState({
+    guestIntent.setState({
       returnTo: { pathname: '/parishes/[id]/claim', params: { id: parishId } },
     });
     router.push('/sign-in');

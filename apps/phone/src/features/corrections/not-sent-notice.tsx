@@ -5,7 +5,7 @@ import { Notice } from '../../ui/notice';
 
 interface Props {
   error: Error | null;
-  /** What to say when too many are waiting, which a few minutes will not mend. */
+  /** Replaces the usual "wait a few minutes", since this limit counts unanswered submissions. */
   tooMany: string;
 }
 

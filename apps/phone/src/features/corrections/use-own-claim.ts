@@ -31,7 +31,7 @@ function claimsQuery({ api, device, session }: Services) {
   });
 }
 
-/** The user's claim to a parish. One whose maker has since left the staff no longer counts. */
+/** The user's claim to a parish. An approved one is ignored if they have since left the staff. */
 export function useOwnClaim(parishId: string) {
   const user = useUser();
   const query = useQuery({
@@ -52,7 +52,7 @@ export async function showClaim(services: Services, claim: Claim) {
   const { queryClient, device } = services;
   const { queryKey } = claimsQuery(services);
 
-  // A read that set out earlier would bring the list back without it.
+  // A fetch already in flight would overwrite the list with one that lacks this claim.
   await queryClient.cancelQueries({ queryKey });
 
   const earlier = queryClient.getQueryData(queryKey)?.claims ?? [];

@@ -13,7 +13,7 @@ import { useDevotional } from './use-devotional';
 
 const photoSize = 88;
 
-/** It stays when today's is not to be had, as the way to those that were saved. */
+/** Shown even when today's devotional has not loaded, since it leads to the saved ones. */
 export function DevotionalTeaser() {
   const { t } = useTranslation();
   const router = useRouter();

@@ -15,7 +15,7 @@ export function NothingScheduled({ children }: { children?: ReactNode }) {
   );
 }
 
-/** Speaks only for those of the parishes whose times we know. */
+/** Leaves out the parishes whose Mass times are unknown. */
 export function NothingScheduledAt({ parishes }: { parishes: Parish[] }) {
   const known = parishes.filter(({ massTimesUnknown }) => !massTimesUnknown);
 

@@ -1,8 +1,8 @@
 import { Occurrences, type Occurrence } from '@parish/contract';
 import { addDays, datesBetween, monthOf, monthRange } from '@parish/liturgy/dates';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { combinedStatus } from '../../data/combined-status';
 import { useToday } from '../../data/present';
-import { progressOf } from '../../data/progress';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import type { Services } from '../../services';
@@ -25,7 +25,7 @@ export function monthQuery({ api, device }: Services, parishId: string, month: s
 function combine(months: UseQueryResult<{ occurrences: Occurrence[] }>[]) {
   return {
     occurrences: inTimeOrder(months.flatMap((month) => month.data?.occurrences ?? [])),
-    ...progressOf(months),
+    ...combinedStatus(months),
   };
 }
 

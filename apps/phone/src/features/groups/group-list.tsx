@@ -14,7 +14,7 @@ export function GroupList({ parishId, heading }: { parishId: string; heading?: R
   const queryClient = useQueryClient();
   const query = useGroups(parishId);
 
-  // The rows need these, which need not wait for the list.
+  // Start the queries that the rows need now, in parallel with the list.
   useMemberships();
   useServerChannels();
 

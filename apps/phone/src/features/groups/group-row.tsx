@@ -11,7 +11,7 @@ import { Text } from '../../ui/text';
 import { space, useIsCramped } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { Standing } from '../account/use-memberships';
-import { useObstacles } from '../channels/use-obstacles';
+import { useBlockers } from '../channels/use-blockers';
 import { useGroupAction } from './use-group-action';
 
 export const GroupRow = memo(function GroupRow({ group }: { group: Group }) {
@@ -58,9 +58,9 @@ export const GroupRow = memo(function GroupRow({ group }: { group: Group }) {
 function SettingsLink({ group, standing }: { group: Group; standing: Standing }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const obstacleTo = useObstacles();
+  const blockerOf = useBlockers();
   const arriving = channels
-    .filter((channel) => standing[channel] && !obstacleTo(channel))
+    .filter((channel) => standing[channel] && !blockerOf(channel))
     .map((channel) => t(`channels.${channel}`));
 
   return (

@@ -33,7 +33,7 @@ function GroupSettings({ groupId }: { groupId: string }) {
   const { standing, setChannels } = useMembership(groupId);
   const membership = memberships.data?.find((each) => each.groupId === groupId);
 
-  // The switches need this, which need not wait for the membership.
+  // Start the query that the switches need now, in parallel with the membership.
   useServerChannels();
 
   if (!membership || !standing) {

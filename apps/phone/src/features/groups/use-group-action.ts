@@ -3,14 +3,14 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useConfirm } from '../../ui/use-confirm';
-import { useUser } from '../account/use-user';
 import { useMembership } from '../account/use-memberships';
+import { useUser } from '../account/use-user';
 
 /** Where the user stands with a group, and what its one button says and does. */
 export function useGroupAction(group: Group) {
   const { id, name, byApproval } = group;
   const { t } = useTranslation();
-  const { device, guestWishes } = useServices();
+  const { device, guestIntent } = useServices();
   const router = useRouter();
   const user = useUser();
   const { standing, join, leave } = useMembership(id);
@@ -25,7 +25,7 @@ export function useGroupAction(group: Group) {
     });
     if (!agreed) return;
 
-    guestWishes.setState({ groupToJoin: group });
+    guestIntent.setState({ groupToJoin: group });
     router.push('/sign-in');
   }
 

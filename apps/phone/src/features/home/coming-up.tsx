@@ -69,7 +69,7 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
   );
 }
 
-/** The next few. Any of them that is cancelled stays in sight, but keeps out nothing that takes place. */
+/** The next few occurrences. Cancelled ones are listed, but do not count toward the limit. */
 function rowsOf(coming: Occurrence[]) {
   const takingPlace = coming.filter(({ cancelled }) => !cancelled).slice(0, rowCount);
 

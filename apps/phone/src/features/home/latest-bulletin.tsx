@@ -14,7 +14,7 @@ import { useBulletins } from '../bulletins/use-bulletins';
 
 interface Props {
   parish: ParishSummary;
-  /** Among several, the parish is named, and one with no bulletin takes no room. */
+  /** With several parishes, each is named, and one with no bulletin is left out. */
   isAmongSeveral: boolean;
 }
 

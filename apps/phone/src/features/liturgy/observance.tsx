@@ -5,7 +5,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 
-/** What the day asks of Catholics, beyond the Sunday Mass that goes without saying. */
+/** The day's obligation, fast or abstinence. A Sunday's obligation is not shown. */
 export function observanceOf(day: CalendarDay) {
   if (day.obligation && day.weekday !== 'sunday')
     return { name: 'holyDay', icon: 'flame' } as const;

@@ -11,7 +11,7 @@ export function useLocating() {
   return useMutation({ mutationKey, mutationFn: () => device.location.currentPosition() });
 }
 
-/** What any screen was told in the last few minutes. It never asks. */
+/** The position that any screen got in the last few minutes. It never asks for a new one. */
 export function useKnownPosition(): Position | undefined {
   const answers = useMutationState<MutationState<PositionResult>>({
     filters: { mutationKey, status: 'success' },

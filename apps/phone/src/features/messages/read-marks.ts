@@ -15,7 +15,7 @@ export function createReadMarks(device: Device, api: Client, queryClient: QueryC
     key: 'read-marks.v1',
     schema: z.string(),
     send: (messageId) => api.markRead(messageId),
-    // The message has left the inbox, so there is nothing to tell its reader.
+    // A refusal means that the message is no longer in the inbox, so no error is shown.
     onRefused: () => undefined,
     fetch: () => refreshInbox(queryClient),
   });

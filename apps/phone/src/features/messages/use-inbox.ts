@@ -20,7 +20,7 @@ export function useInbox(filter: InboxFilter) {
       schema: Inbox,
       fetch: (cursor) => api.listInbox({ ...filter, cursor }),
     }),
-    // A push that comes while the app is in the background is not heard, so each return looks.
+    // Pushes do not reach the listener in the background, so refetch whenever the app returns.
     staleTime: 0,
   });
 }
@@ -33,7 +33,7 @@ function unreadQuery({ api, device }: Services) {
   });
 }
 
-/** Returns the way to count one sender's unread messages. */
+/** Returns a function that counts one sender's unread messages. */
 export function useUnreadCounter() {
   const { data } = useQuery({
     ...unreadQuery(useServices()),

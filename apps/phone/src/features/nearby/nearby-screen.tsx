@@ -21,14 +21,14 @@ import { NearbyRow } from './nearby-row';
 import { NoTimes } from './no-times';
 import { PlaceField } from './place-field';
 import { useNearby, type Filters } from './use-nearby';
-import { useWhereabouts } from './use-whereabouts';
+import { useSearchOrigin } from './use-search-origin';
 
 export function NearbyScreen() {
   const { t } = useTranslation();
   const now = useNow();
-  const whereabouts = useWhereabouts();
+  const searchOrigin = useSearchOrigin();
   const [filters, setFilters] = useState<Filters>({ category: 'mass', radiusKm: usualRadiusKm });
-  const search = useNearby(whereabouts.origin, filters);
+  const search = useNearby(searchOrigin.origin, filters);
 
   const pages = search.data?.pages ?? [];
   const found = pages.flatMap((page) => page.occurrences).filter((each) => !hasEnded(each, now));
@@ -36,8 +36,8 @@ export function NearbyScreen() {
   const [place, ...otherPlaces] = places ?? [];
 
   function whyNoResults() {
-    if (search.data) return <NoTimes places={places} onChoose={whereabouts.choose} />;
-    if (whereabouts.origin ?? whereabouts.isLocating) return <Awaiting query={search} />;
+    if (search.data) return <NoTimes places={places} onChoose={searchOrigin.choose} />;
+    if (searchOrigin.origin ?? searchOrigin.isLocating) return <Awaiting query={search} />;
 
     return <EmptyState icon="search" message={t('nearby.hint')} />;
   }
@@ -47,11 +47,11 @@ export function NearbyScreen() {
       title={t(`nearby.title.${filters.category}`)}
       ListHeaderComponent={
         <View style={{ gap: space.s, paddingBottom: space.s }}>
-          <PlaceField whereabouts={whereabouts} />
+          <PlaceField searchOrigin={searchOrigin} />
           {/* A choice of places comes straight under the field, clear of the keyboard. */}
           {otherPlaces.length === 0 && (
             <>
-              {place && place.name !== whereabouts.typed && (
+              {place && place.name !== searchOrigin.typed && (
                 <Text variant="caption" tone="faded">
                   {t('nearby.near', { place: place.name })}
                 </Text>
@@ -74,12 +74,12 @@ export function NearbyScreen() {
       )}
       ListEmptyComponent={whyNoResults()}
       {...pagedList(search)}
-      onRefresh={() => (whereabouts.origin ? search.refetch() : Promise.resolve())}
+      onRefresh={() => (searchOrigin.origin ? search.refetch() : Promise.resolve())}
     />
   );
 }
 
-/** Says why the next Mass is so far off, and where to find the liturgy that is no Mass. */
+/** During the Triduum, says why no Mass is listed soon, and where its other liturgies are. */
 function TriduumNotice() {
   const { t } = useTranslation();
   const today = useCalendarDay(useToday(), useCalendarRegion());

@@ -6,11 +6,11 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
 import { LocationError } from '../location/location-error';
-import type { Whereabouts } from './use-whereabouts';
+import type { SearchOrigin } from './use-search-origin';
 
-export function PlaceField({ whereabouts }: { whereabouts: Whereabouts }) {
+export function PlaceField({ searchOrigin }: { searchOrigin: SearchOrigin }) {
   const { t } = useTranslation();
-  const { typed, setTyped, churchName, located, locateAgain } = whereabouts;
+  const { typed, setTyped, churchName, located, locateAgain } = searchOrigin;
 
   return (
     <>

@@ -32,7 +32,7 @@ export function ParishDetailScreen() {
   const { claim } = useOwnClaim(id);
   const parish = parishQuery.data;
 
-  // Asked for beside the parish, so that the screen takes one round trip.
+  // Fetched in parallel with the parish, so that the screen takes one round trip.
   const nearest = useNearestMasses(id, { enabled: !parish || parish.massTimesUnknown });
 
   if (!parish) {

@@ -14,7 +14,7 @@ export function hasTimesSource({ timesConfirmedAt, timesListedAt }: Parish) {
   return timesConfirmedAt !== null || timesListedAt !== null;
 }
 
-/** Whose word a parish's times are, and of what date. */
+/** Says whether the parish confirmed its times or a directory listed them, and when. */
 export function TimesSource({ parish, namesParish = false }: Props) {
   const { t } = useTranslation();
   const format = useFormat();

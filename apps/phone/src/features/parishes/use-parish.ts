@@ -1,6 +1,6 @@
 import { Parish } from '@parish/contract';
 import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { progressOf } from '../../data/progress';
+import { combinedStatus } from '../../data/combined-status';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import type { Services } from '../../services';
@@ -18,7 +18,7 @@ export function useParish(parishId: string) {
 }
 
 function combine(queries: UseQueryResult<Parish>[]) {
-  return { parishes: queries.flatMap(({ data }) => data ?? []), ...progressOf(queries) };
+  return { parishes: queries.flatMap(({ data }) => data ?? []), ...combinedStatus(queries) };
 }
 
 /** In the order of `parishIds`, less any that have not loaded. */

@@ -7,7 +7,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { TextField } from '../../ui/text-field';
-import { useKeptPictures } from '../../ui/use-kept-pictures';
+import { usePrefetchedPictures } from '../../ui/use-prefetched-pictures';
 import { DevotionalTeaser } from '../devotional/devotional-teaser';
 import { PrayerRow } from './prayer-row';
 import { StarredRow } from './starred-row';
@@ -19,7 +19,7 @@ export function PrayScreen() {
   const { prayers } = usePrayers();
   const [typed, setTyped] = useState('');
 
-  useKeptPictures({ cropped: prayers.flatMap(({ artwork }) => artwork?.picture ?? []) });
+  usePrefetchedPictures({ cropped: prayers.flatMap(({ artwork }) => artwork?.picture ?? []) });
 
   const rows = searchPrayers(prayers, typed).map((prayer) => (
     <PrayerRow key={prayer.id} prayer={prayer} />

@@ -22,7 +22,7 @@ export function StarredRow({ prayers }: { prayers: Prayer[] }) {
   // A long title wraps, and leaves the edge of the next card in sight.
   const maxWidth = width * 0.8;
 
-  // The newest is first, so that it is seen to arrive.
+  // Newest first, so that a prayer is visible without scrolling as soon as it is starred.
   const starred = prayerIds
     .flatMap((id) => prayers.find((prayer) => prayer.id === id) ?? [])
     .reverse();

@@ -16,7 +16,7 @@ export function prayersQuery({ api, device }: Services, language: Language) {
   });
 }
 
-/** The prayers that came with the app stand until the publisher's have been fetched once. */
+/** The prayers bundled with the app are shown until the publisher's have been fetched once. */
 export function usePrayers() {
   const language = useLanguage();
   const query = useQuery(prayersQuery(useServices(), language));

@@ -116,7 +116,7 @@ function useFinish() {
   return (changed: User) => {
     session.updateUser(changed);
 
-    // A fold brings favorites, stars and groups, and a lost address changes how messages arrive.
+    // Combining accounts adds favorites, stars and groups. Removing an address changes delivery.
     void favorites.sync();
     void stars.sync();
     void queryClient.invalidateQueries({ queryKey: ['me'] });

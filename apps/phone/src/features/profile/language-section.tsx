@@ -4,7 +4,7 @@ import { ChooseOne } from '../../ui/choices';
 import { Section } from '../../ui/section';
 import { usePreference } from '../preferences/use-preference';
 
-// Each is named in itself, so that it can be found from a language that one cannot read.
+// Never translated, so that people can find their language whichever one the app is in.
 const ownNames: Record<Language, string> = { en: 'English', es: 'Español' };
 
 export function LanguageSection() {

@@ -24,7 +24,7 @@ export function createPushPermission({ push, storage }: Device) {
       store.setState({ isAllowed: await push.askPermission(), wasAsked: true });
     },
 
-    /** Reads the permission now and at each return, perhaps from Settings. Returns the way to stop. */
+    /** Reads the permission now and at each return, perhaps from Settings. Returns a stop function. */
     watch() {
       const appState = AppState.addEventListener('change', (state) => {
         if (state === 'active') void read();

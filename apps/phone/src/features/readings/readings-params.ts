@@ -13,7 +13,7 @@ const ReadingsParams = z
     mass: z.enum(masses),
     /** When the Mass that was tapped begins, which tells whether it is a vigil. */
     massTime: z.iso.time(),
-    /** That Mass's event and parish, for the way to its reminder. */
+    /** That Mass's event and parish, for the link to its reminder. */
     eventId: Id,
     parishId: Id,
   })

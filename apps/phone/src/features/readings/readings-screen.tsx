@@ -54,7 +54,7 @@ export function ReadingsScreen() {
   );
 }
 
-/** A Mass opens its readings. This leads on from them to the Mass's own details. */
+/** Tapping a Mass opens its readings, so its details and reminders are linked from here. */
 function MassReminderLink() {
   const { t } = useTranslation();
   const router = useRouter();

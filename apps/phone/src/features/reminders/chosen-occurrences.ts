@@ -41,7 +41,7 @@ export function chosenOccurrences(choice: EventChoice, occurrences: Occurrence[]
 
   const onDate = series.filter((occurrence) => originalDateOf(occurrence) === choice.date);
 
-  // An event that does not repeat takes its original date along when it moves.
+  // Moving an event that does not repeat changes its original date too, so any date matches.
   return onDate.length > 0 ? onDate : own.filter(({ repeats }) => !repeats);
 }
 

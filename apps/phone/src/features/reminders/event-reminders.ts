@@ -67,8 +67,8 @@ function dueAt(occurrence: Occurrence, choice: EventChoice, situation: Situation
   const at = reminderTimeOf(occurrence, choices.minutesBefore, timeZone);
   if (at > now.getTime()) return at;
 
-  // A Mass that was brought forward is past its reminder's time, with the reminder still owed.
-  // That is looked for by its date, since the whole series may have changed its hour.
+  // If a Mass is moved earlier, its reminder's new time may have passed before it was shown.
+  // Find the pending reminder by its date, since the whole series may have changed its hour.
   const owed = pending.find(
     ({ id, payload }) => payload.choiceId === choice.id && id.startsWith(idOfDate(occurrence)),
   );

@@ -9,16 +9,16 @@ import { space } from '../../ui/theme';
 
 export function NewcomerNameField() {
   const { t } = useTranslation();
-  const { guestWishes } = useServices();
-  const name = useStore(guestWishes, (wishes) => wishes.name);
-  const isNeeded = useStore(guestWishes, (wishes) => wishes.groupToJoin?.byApproval);
+  const { guestIntent } = useServices();
+  const name = useStore(guestIntent, (intent) => intent.name);
+  const isNeeded = useStore(guestIntent, (intent) => intent.groupToJoin?.byApproval);
 
   return (
     <View style={{ gap: space.xs }}>
       <TextField
         label={t(isNeeded ? 'profile.name.label' : 'signIn.name.label')}
         value={name}
-        onChangeText={(typed) => guestWishes.setState({ name: typed })}
+        onChangeText={(typed) => guestIntent.setState({ name: typed })}
         maxLength={limits.nameLength}
         autoComplete="name"
         autoCapitalize="words"

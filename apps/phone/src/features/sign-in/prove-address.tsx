@@ -17,10 +17,10 @@ interface Props {
   kind: AddressKind;
   requestCode: (challenge: NewChallenge) => Promise<{ challengeId: string }>;
   redeem: (proof: { challengeId: string; code: string }) => Promise<void>;
-  /** What stands above and below the address field, until a code has been sent. */
+  /** Shown above and below the address field, until a code has been sent. */
   introduction: ReactNode;
   alternatives: ReactNode;
-  /** It stands above the code field, because the code's last digit submits. */
+  /** Shown above the code field, because the code's last digit submits. */
   extraField?: ReactNode;
 }
 

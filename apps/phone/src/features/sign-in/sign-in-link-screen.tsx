@@ -30,7 +30,7 @@ function SignInLink({ linkToken }: { linkToken: string }) {
   const user = useUser();
   const signIn = useSignIn();
   const enterApp = useEnterApp();
-  const { guestWishes } = useServices();
+  const { guestIntent } = useServices();
 
   const {
     mutate: spendLink,
@@ -39,7 +39,7 @@ function SignInLink({ linkToken }: { linkToken: string }) {
   } = useMutation({
     mutationFn: () => signIn({ linkToken }),
     onSuccess() {
-      const { returnTo } = guestWishes.getState();
+      const { returnTo } = guestIntent.getState();
 
       enterApp();
       if (returnTo) router.push(returnTo);

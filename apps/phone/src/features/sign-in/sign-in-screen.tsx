@@ -11,7 +11,7 @@ import { space } from '../../ui/theme';
 import { usePreference } from '../preferences/use-preference';
 import { useEnterApp } from '../welcome/use-enter-app';
 import { useAddressKind } from './address-kinds';
-import { noWishes } from './guest-wishes';
+import { noIntent } from './guest-intent';
 import { NewcomerNameField } from './newcomer-name-field';
 import { ProveAddress } from './prove-address';
 import { useSignIn } from './use-sign-in';
@@ -20,7 +20,7 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const navigation = useNavigation();
-  const { api, favorites, guestWishes } = useServices();
+  const { api, favorites, guestIntent } = useServices();
   const [welcomed] = usePreference('welcomed');
   const [cameFromWelcome] = useState(!welcomed);
   const signIn = useSignIn();
@@ -28,8 +28,8 @@ export function SignInScreen() {
   const kind = useAddressKind();
   const otherKind = kind === 'email' ? 'phone' : 'email';
 
-  // Wishes end with this screen, so that a later sign-in does not act on them.
-  useEffect(() => () => guestWishes.setState(noWishes), [guestWishes]);
+  // Cleared on leaving this screen, so that a later sign-in does not act on it.
+  useEffect(() => () => guestIntent.setState(noIntent), [guestIntent]);
 
   function moveOn() {
     if (cameFromWelcome) enterApp();

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
 import { membershipsKey } from '../account/use-memberships';
-import type { GuestWishes } from './guest-wishes';
+import type { GuestIntent } from './guest-intent';
 
-/** Spends a code or a link on a session, and brings the guest's favorites and wishes into the account. */
+/** Signs in with a code or a link, moves the guest's data to the account, and runs their intent. */
 export function useSignIn() {
   const { t } = useTranslation();
-  const { api, session, device, preferences, guestWishes, favorites, stars, readMarks } =
+  const { api, session, device, preferences, guestIntent, favorites, stars, readMarks } =
     useServices();
-  const fulfilWishes = useFulfilWishes();
+  const runIntent = useRunIntent();
 
   return async (proof: SignInProof) => {
-    const wishes = guestWishes.getState();
+    const intent = guestIntent.getState();
     const { token, user } = await api.signIn(proof);
 
     session.begin({ token, user });
@@ -25,12 +25,12 @@ export function useSignIn() {
     await favorites.joinAccount(user);
 
     device.toast(t('signIn.done'), 'done');
-    await fulfilWishes(wishes);
+    await runIntent(intent);
   };
 }
 
-/** A wish that fails is reported, and the sign-in stands. */
-function useFulfilWishes() {
+/** A step that fails shows an error, and the user stays signed in. */
+function useRunIntent() {
   const { t } = useTranslation();
   const { api, session, queryClient, device } = useServices();
   const showError = useErrorToast();
@@ -53,7 +53,7 @@ function useFulfilWishes() {
     await queryClient.invalidateQueries({ queryKey: membershipsKey });
   }
 
-  return async ({ name, groupToJoin }: GuestWishes) => {
+  return async ({ name, groupToJoin }: GuestIntent) => {
     await saveName(name.trim()).catch(() => device.toast(t('signIn.name.notSaved'), 'error'));
     if (groupToJoin) await join(groupToJoin).catch(showError);
   };

@@ -18,7 +18,7 @@ export function WelcomeScreen() {
   const enterApp = useEnterApp();
   const { height } = useWindowDimensions();
 
-  // Where room is short, the ornament gives way to the buttons.
+  // On a short screen the ribbons shrink, so that the buttons fit.
   const isTight = useIsCramped() || height < roomyHeight;
   const ribbonScale = isTight ? 0.55 : 1;
 

@@ -46,7 +46,7 @@ export function DuplicatesPage() {
   );
 }
 
-/** The pair has left the list, so this is the way back from a slip of the hand. */
+/** Offers an undo, since the pair is no longer in the list. */
 function KeptApart({ pair, onDone }: { pair: DuplicatePair; onDone: () => void }) {
   const [one, other] = pair.parishes;
   const undoing = useSetDistinct(pair, onDone);

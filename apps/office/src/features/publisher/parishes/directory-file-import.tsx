@@ -13,7 +13,7 @@ export function DirectoryFileImport({ send }: Props) {
   const { api, queryClient } = useServices();
   const isSending = useIsMutating() > 0;
   const progress = useQuery({
-    // The key changes, so that an import does not open on where its preview ended.
+    // A new key resets the progress between the preview and the import.
     queryKey: ['directory-progress', isSending],
     queryFn: api.getDirectoryProgress,
     enabled: isSending,

@@ -1,9 +1,11 @@
-import { Button, Group, SimpleGrid } from '@mantine/core';
+import { Alert, Anchor, Button, Group, List, SimpleGrid } from '@mantine/core';
 import { shallowEqual } from '@mantine/hooks';
 import { ParishDetails } from '@parish/contract';
+import type { Twin } from '@parish/contract/office';
+import { addressOf } from '@parish/presentation';
 import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
-import { useNavigate } from 'react-router';
+import { Link, useNavigate } from 'react-router';
 import { z } from 'zod';
 import { useServices, type OfficeClient } from '../../../data/services';
 import { ErrorText } from '../../../ui/error-text';
@@ -14,7 +16,6 @@ import { toast } from '../../../ui/toast';
 import { afterSaving, useUnsavedWork } from '../../../ui/unsaved-work';
 import { useSchemaForm } from '../../../ui/use-schema-form';
 import { confirmPlace } from '../../details/confirm-place';
-import { TwinWarning } from '../duplicates/twin-warning';
 
 const Address = ParishDetails.pick({ name: true, street: true, city: true, region: true }).extend({
   postalCode: z
@@ -55,7 +56,7 @@ export function NewParishPage() {
     },
   });
 
-  // A warning is about what was typed then. Anything else is checked afresh.
+  // A warning applies only to the values that caused it. Changed values are checked again.
   const typed = Address.safeParse(useWatch({ control })).data;
   const twins = shallowEqual(typed, checking.variables) ? (checking.data?.parishes ?? []) : [];
   const isWarned = twins.length > 0;
@@ -83,5 +84,24 @@ export function NewParishPage() {
         </Group>
       </Form>
     </Page>
+  );
+}
+
+/** Its links open in a new tab, which leaves the form as it was typed. */
+function TwinWarning({ twins }: { twins: Twin[] }) {
+  return (
+    <Alert color="yellow" title="This parish may be listed already">
+      <List>
+        {twins.map((twin) => (
+          <List.Item key={twin.id}>
+            <Anchor component={Link} to={`/publisher/parishes/${twin.id}`} target="_blank" inherit>
+              {twin.name}
+            </Anchor>
+            , {addressOf(twin)}
+            {twin.closed && ' (closed)'}
+          </List.Item>
+        ))}
+      </List>
+    </Alert>
   );
 }

@@ -64,7 +64,7 @@ function SortingHeader({ sort, label, width }: SortingHeaderProps) {
   const current = view.sort === sort ? orders[view.order] : undefined;
   const Icon = current?.Icon ?? IoSwapVertical;
 
-  // Names start from A. The other columns start from the most and the latest.
+  // Names sort ascending at first, and the other columns descending.
   const nextOrder = current?.opposite ?? (sort === 'name' ? 'asc' : 'desc');
 
   return (

@@ -4,7 +4,7 @@ import { addressOf, dialUrl } from '@parish/presentation';
 import { useId, type ReactNode } from 'react';
 import { ParishLink } from './parish-link';
 
-/** An entry of a queue: the parish and how to reach it, beside what waits. */
+/** An entry of a queue: the parish and how to reach it, beside the item to review. */
 export function ParishCard({ parish, children }: { parish: ListedParish; children: ReactNode }) {
   const id = useId();
 

@@ -2,7 +2,7 @@ import type { Bulletin } from '@parish/contract';
 import { EditionDraft, hasChanges, useEditionStore, type EditionStore } from '@parish/editing';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { readOrSetAside, tellOfDamage } from '../../../data/damaged-values';
+import { readOrBackUp, reportDamagedValues } from '../../../data/damaged-values';
 import { readSaved } from '../../../data/read-saved';
 import { useServices } from '../../../data/use-services';
 import { useDraftKey } from '../../account/use-kept-draft';
@@ -15,10 +15,10 @@ export function useEditionDraft(bulletin: Bulletin): EditionStore {
   const { storage } = device;
   const key = useDraftKey(draftName(bulletin.id));
 
-  useEffect(() => tellOfDamage(device, i18n.t('errors.damagedValue')), [device, i18n]);
+  useEffect(() => reportDamagedValues(device, i18n.t('errors.damagedValue')), [device, i18n]);
 
   return useEditionStore(bulletin, {
-    read: () => readOrSetAside(storage, key, EditionDraft),
+    read: () => readOrBackUp(storage, key, EditionDraft),
     write: (draft) => storage.set(key, JSON.stringify(draft)),
     remove: () => storage.remove(key),
   });

@@ -10,14 +10,14 @@ import { planReminders } from './plan-reminders';
 import type { Situation } from './situation';
 import { loadedMonths, watchMonths } from './watched-months';
 
-// Lets a screen draw first, and gathers a burst of changes into one round.
-const pauseMs = 100;
+// Lets the screen render first, and debounces a burst of changes.
+const debounceMs = 100;
 
 /**
  * Keeps the phone's schedule equal to the plan: at launch, on return, and when anything that the
- * plan depends on changes. Returns the way to stop.
+ * plan depends on changes. Returns a stop function.
  */
-export function keepReminders(services: Services) {
+export function syncReminders(services: Services) {
   const { device, present, reminderChoices, i18n } = services;
   const months = watchMonths(services, schedule);
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -26,7 +26,7 @@ export function keepReminders(services: Services) {
 
   function schedule() {
     clearTimeout(timer);
-    timer = setTimeout(run, pauseMs);
+    timer = setTimeout(run, debounceMs);
   }
 
   function run() {

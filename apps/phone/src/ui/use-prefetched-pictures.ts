@@ -1,6 +1,6 @@
 import type { Picture } from '@parish/contract';
 import { useEffect, useEffectEvent } from 'react';
-import { keepTrying } from '../data/keep-trying';
+import { startBackgroundSync } from '../data/background-sync';
 import { useServices } from '../data/use-services';
 import { coverShape, usePictureUrl } from './picture';
 
@@ -10,10 +10,10 @@ interface Pictures {
 }
 
 /**
- * Downloads pictures that run edge to edge, so that they show without a signal though never seen.
- * One goes at a time, which leaves a weak signal to the screen.
+ * Downloads pictures that run edge to edge, so that even unseen ones show without a signal.
+ * They go one at a time, to leave bandwidth for the screen.
  */
-export function useKeptPictures({ cropped, whole = [] }: Pictures, onAllKept?: () => void) {
+export function usePrefetchedPictures({ cropped, whole = [] }: Pictures, onAllKept?: () => void) {
   const { device } = useServices();
   const croppedUrlOf = usePictureUrl({ edgeToEdge: true, aspectRatio: coverShape });
   const wholeUrlOf = usePictureUrl({ edgeToEdge: true });
@@ -26,7 +26,7 @@ export function useKeptPictures({ cropped, whole = [] }: Pictures, onAllKept?: (
     const arrivals = [];
 
     for (const url of urls) {
-      arrivals.push(await device.keepPicture(url));
+      arrivals.push(await device.prefetchPicture(url));
       if (signal.aborted) return false;
     }
 
@@ -40,7 +40,7 @@ export function useKeptPictures({ cropped, whole = [] }: Pictures, onAllKept?: (
     const downloads = new AbortController();
     let progress: 'behind' | 'downloading' | 'kept' = 'behind';
 
-    const stopTrying = keepTrying(device.network, {
+    const stopSyncing = startBackgroundSync(device.network, {
       async sync() {
         if (progress !== 'behind') return;
 
@@ -51,7 +51,7 @@ export function useKeptPictures({ cropped, whole = [] }: Pictures, onAllKept?: (
     });
 
     return () => {
-      stopTrying();
+      stopSyncing();
       downloads.abort();
     };
   }, [device, wanted]);

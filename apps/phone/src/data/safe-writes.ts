@@ -1,10 +1,10 @@
 import type { Device, KeyValueStore } from '../device/device';
 
 /**
- * The same device, on which a write that fails throws nothing: the app goes on from memory.
- * `onUnsaved` is called when what the user made starts going unsaved. Replies go unsaved quietly.
+ * Wraps the device's stores so that a failed write, as on a full disk, does not throw.
+ * `onUnsaved` is called when writes of the user's own data start to fail. Cache failures are silent.
  */
-export function survivingFullDisk(device: Device, onUnsaved: () => void): Device {
+export function withSafeWrites(device: Device, onUnsaved: () => void): Device {
   return {
     ...device,
     storage: { ...device.storage, set: guardedSet(device.storage, onUnsaved) },

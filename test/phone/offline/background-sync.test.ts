@@ -1,10 +1,10 @@
-import { keepTrying } from '@parish/phone/src/data/keep-trying';
+import { startBackgroundSync } from '@parish/phone/src/data/keep-trying';
 import { guestsPhone } from '../support/phone';
 
 function syncsAfterReports(reports: boolean[], { isBehind }) {
   const { network } = guestsPhone();
   const sync = jest.fn();
-  const stop = keepTrying(network, { sync, isBehind: () => isBehind });
+  const stop = startBackgroundSync(network, { sync, isBehind: () => isBehind });
   sync.mockClear();
 
   for (const isConnected of reports) network.setConnected(isConnected);

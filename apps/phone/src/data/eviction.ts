@@ -5,7 +5,7 @@ interface Entry {
 
 const megabyte = 1_000_000;
 
-// A reply makes room only on its own shelf, so paging through the calendar costs no bulletin.
+// Each bucket has its own limits, so paging through the calendar never evicts a bulletin.
 const browsed = { replies: 200, bytes: 3 * megabyte };
 const reserved = [
   { roots: ['bulletin'], replies: 60, bytes: 3 * megabyte },
@@ -14,21 +14,21 @@ const reserved = [
   { roots: ['me'], replies: 200, bytes: 2 * megabyte },
 ];
 
-function shelfOf({ key }: Entry) {
+function bucketOf({ key }: Entry) {
   return reserved.find(({ roots }) => roots.some((root) => key.startsWith(`${root}/`))) ?? browsed;
 }
 
-/** The oldest entries of each shelf, for which it has no room. */
-export function overflowOf(newestFirst: Entry[]) {
+/** The oldest entries of each bucket that is over its limits. */
+export function entriesToEvict(newestFirst: Entry[]) {
   const overflow: Entry[] = [];
 
-  for (const shelf of [...reserved, browsed]) {
-    const entries = newestFirst.filter((entry) => shelfOf(entry) === shelf);
+  for (const bucket of [...reserved, browsed]) {
+    const entries = newestFirst.filter((entry) => bucketOf(entry) === bucket);
     let bytes = 0;
 
     for (const [position, entry] of entries.entries()) {
       bytes += entry.bytes;
-      if (position >= shelf.replies || bytes > shelf.bytes) overflow.push(entry);
+      if (position >= bucket.replies || bytes > bucket.bytes) overflow.push(entry);
     }
   }
 

@@ -1,16 +1,16 @@
+import { startBackgroundSync } from '../../data/background-sync';
 import { isTemporary } from '../../data/failures';
-import { keepTrying } from '../../data/keep-trying';
 import type { Services } from '../../services';
-import { topUp } from './top-up';
+import { prefetch } from './prefetch';
 
-// Lets a screen draw and ask first, and gathers a burst of changes into one round.
-const pauseMs = 1_000;
+// Lets the screen render and send its own requests first, and debounces a burst of changes.
+const debounceMs = 1_000;
 
 /**
- * Tops up at launch, when the app or the network returns, at midnight, and when the favorites or the
- * language change. Returns the way to stop.
+ * Prefetches at launch, when the app or the network returns, at midnight, and when the favorites or
+ * the language change. Returns a stop function.
  */
-export function keepToppedUp(services: Services) {
+export function startPrefetching(services: Services) {
   const { device, queryClient, present, favorites, i18n } = services;
   const stopping = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -19,7 +19,7 @@ export function keepToppedUp(services: Services) {
 
   function schedule() {
     clearTimeout(timer);
-    timer = setTimeout(() => void runWhenQuiet(), pauseMs);
+    timer = setTimeout(() => void runWhenQuiet(), debounceMs);
   }
 
   async function runWhenQuiet() {
@@ -28,7 +28,7 @@ export function keepToppedUp(services: Services) {
     isRunning = true;
     isBehind = false;
     try {
-      await topUp(services, stopping.signal);
+      await prefetch(services, stopping.signal);
     } catch (error) {
       isBehind = isTemporary(error);
       if (!isBehind) device.reportError(error);
@@ -39,7 +39,7 @@ export function keepToppedUp(services: Services) {
   i18n.on('languageChanged', schedule);
   const stops = [
     () => i18n.off('languageChanged', schedule),
-    keepTrying(device.network, { sync: schedule, isBehind: () => isBehind }),
+    startBackgroundSync(device.network, { sync: schedule, isBehind: () => isBehind }),
     present.subscribe((now, before) => {
       if (now.today !== before.today) schedule();
     }),

@@ -10,9 +10,9 @@ interface Work {
 
 /**
  * Syncs at launch, whenever the app or the network returns, and every half minute while behind.
- * Returns the way to stop.
+ * Returns a stop function.
  */
-export function keepTrying(network: Network, { sync, isBehind }: Work) {
+export function startBackgroundSync(network: Network, { sync, isBehind }: Work) {
   let hadNetwork = false;
 
   // Android reports the same network again whenever its strength or speed changes.

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-/** How far several queries, which a screen shows as one, have got. */
-export function progressOf(queries: UseQueryResult[]) {
+/** The loading state of several queries that a screen shows as one. */
+export function combinedStatus(queries: UseQueryResult[]) {
   const missing = queries.filter(({ data }) => data === undefined);
 
   return {

@@ -1,14 +1,14 @@
 import type { i18n as I18n } from 'i18next';
-import { keepTrying } from '../../data/keep-trying';
+import { startBackgroundSync } from '../../data/background-sync';
 import type { Network } from '../../device/device';
 import { languageOf } from '../../i18n/app-language';
 import type { createSession } from '../account/session';
 
 /**
  * Gives the account the app's language, in which the server then writes its emails and texts.
- * Returns the way to stop.
+ * Returns a stop function.
  */
-export function keepAccountLanguage(
+export function syncAccountLanguage(
   i18n: I18n,
   session: ReturnType<typeof createSession>,
   network: Network,
@@ -40,11 +40,11 @@ export function keepAccountLanguage(
 
   i18n.on('languageChanged', onChange);
   const stopWatchingUser = session.store.subscribe(onChange);
-  const stopTrying = keepTrying(network, { sync, isBehind });
+  const stopSyncing = startBackgroundSync(network, { sync, isBehind });
 
   return () => {
     i18n.off('languageChanged', onChange);
     stopWatchingUser();
-    stopTrying();
+    stopSyncing();
   };
 }

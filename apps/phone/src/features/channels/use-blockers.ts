@@ -7,13 +7,13 @@ import { useUser } from '../account/use-user';
 import { usePushPermission } from '../push/use-push-permission';
 import { useServerChannels } from './use-server-channels';
 
-interface Obstacle {
+interface Blocker {
   reason: string;
   remedy?: { label: string; onPress: () => void };
 }
 
 /** What keeps a channel from reaching the user, if anything does. */
-export function useObstacles() {
+export function useBlockers() {
   const { t } = useTranslation();
   const { device } = useServices();
   const router = useRouter();
@@ -22,7 +22,7 @@ export function useObstacles() {
   const offered = useServerChannels();
   const pushPermission = usePushPermission();
 
-  return (channel: Channel): Obstacle | undefined => {
+  return (channel: Channel): Blocker | undefined => {
     if (!offered[channel]) return { reason: t('channels.notOffered') };
 
     if (channel === 'push' && pushPermission === 'denied') {

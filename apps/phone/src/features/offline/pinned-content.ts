@@ -10,10 +10,10 @@ import { readingsKey } from '../readings/use-readings';
 
 const daysEitherSide = 14;
 
-export type PromisedContent = ReturnType<typeof promisedContent>;
+export type PinnedContent = ReturnType<typeof pinnedContent>;
 
 /** What must open with no signal, whether or not it was ever looked at. */
-export function promisedContent(services: Services) {
+export function pinnedContent(services: Services) {
   const { today } = services.present.getState();
   const { parishes } = services.favorites.store.getState();
   const language = languageOf(services.i18n);
@@ -30,12 +30,12 @@ export function promisedContent(services: Services) {
     regions: [...regions],
     language,
     parishIds: parishes.map(({ id }) => id),
-    // Home is whole on every day that has readings.
+    // Enough months for Home to show its coming events on the last of these dates.
     months: [...new Set([...comingMonths(today), ...comingMonths(lastDate)])],
   };
 }
 
-export function promisedKeys(services: Services, content: PromisedContent) {
+export function pinnedKeys(services: Services, content: PinnedContent) {
   const { dates, regions, language, parishIds, months } = content;
 
   const ofReadings = regions.flatMap((region) =>
@@ -44,7 +44,7 @@ export function promisedKeys(services: Services, content: PromisedContent) {
   const ofParishes = parishIds.flatMap((id) => [
     parishQuery(services, id).queryKey,
     ...months.map((month) => monthQuery(services, id, month).queryKey),
-    // Not fetched ahead, but once saved it is the way back to the editions that were opened.
+    // Not prefetched, but never evicted, since the saved editions are opened from this list.
     bulletinsKey(id),
   ]);
 

@@ -5,8 +5,8 @@ import type { Locale } from '../../device/device';
 import { appLanguage } from '../../i18n/app-language';
 import type { Preferences } from './preferences-store';
 
-/** Changes the app's language with the choice in Profile, or the phone's. Returns the way to stop. */
-export function keepLanguage(i18n: I18n, preferences: StoreApi<Preferences>, locale: Locale) {
+/** Changes the app's language with the choice in Profile, or the phone's. Returns a stop function. */
+export function syncAppLanguage(i18n: I18n, preferences: StoreApi<Preferences>, locale: Locale) {
   function update() {
     const language = appLanguage(preferences.getState().language, locale.languageTags());
     if (language !== i18n.language) void i18n.changeLanguage(language);

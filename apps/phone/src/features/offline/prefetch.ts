@@ -5,12 +5,12 @@ import type { z } from 'zod';
 import { isRefusal } from '../../data/failures';
 import type { savedQuery } from '../../data/saved-query';
 import {
-  readPromised,
+  readPinned,
   readReply,
   removeReplies,
   replyKey,
   replyKeysUnder,
-  savePromised,
+  savePinned,
   saveReplies,
 } from '../../data/saved-replies';
 import type { Device } from '../../device/device';
@@ -19,18 +19,18 @@ import { monthQuery } from '../events/use-occurrences';
 import { parishQuery } from '../parishes/use-parish';
 import { prayersQuery } from '../prayers/use-prayers';
 import { readingsKey } from '../readings/use-readings';
-import { promisedContent, promisedKeys, type PromisedContent } from './promised-content';
+import { pinnedContent, pinnedKeys, type PinnedContent } from './pinned-content';
 
 const hourMs = 3_600_000;
 const weekMs = 7 * 24 * hourMs;
 
 /**
- * Fetches what is promised but missing or old. One request goes at a time, which leaves a weak signal
- * to the screens, and the first that fails ends the round.
+ * Fetches the pinned replies that are missing or old. Requests go one at a time, to leave bandwidth
+ * for the screens, and stop when the server cannot be reached.
  */
-export async function topUp(services: Services, signal: AbortSignal) {
-  const content = promisedContent(services);
-  promiseOnly(services.device, promisedKeys(services, content));
+export async function prefetch(services: Services, signal: AbortSignal) {
+  const content = pinnedContent(services);
+  pinOnly(services.device, pinnedKeys(services, content));
   if (!services.connection.getState().hasNetwork) return;
 
   async function attempt(step: () => Promise<void>) {
@@ -43,21 +43,21 @@ export async function topUp(services: Services, signal: AbortSignal) {
   }
 
   for (const region of content.regions) {
-    await attempt(() => topUpReadings(services, content, region));
+    await attempt(() => prefetchReadings(services, content, region));
   }
   removeReadingsBefore(services.device, content.firstDate);
 
   for (const parishId of content.parishIds) {
-    await attempt(() => topUpParish(services, content, parishId));
+    await attempt(() => prefetchParish(services, content, parishId));
   }
 
   const prayers = prayersQuery(services, content.language);
-  await attempt(() => topUpQuery(services, prayers, Prayers, weekMs));
+  await attempt(() => prefetchQuery(services, prayers, Prayers, weekMs));
 }
 
-async function topUpReadings(
+async function prefetchReadings(
   { api, device }: Services,
-  { dates, today, language }: PromisedContent,
+  { dates, today, language }: PinnedContent,
   region: CalendarRegion,
 ) {
   const keyOf = (date: string) => replyKey(readingsKey(date, region, language));
@@ -73,16 +73,16 @@ async function topUpReadings(
   const replies = days.map((day) => ({ key: keyOf(day.date), reply: day }));
 
   saveReplies(device.cache, replies);
-  noteToppedUp(device, ...replies.map(({ key }) => key));
+  markPrefetched(device, ...replies.map(({ key }) => key));
 }
 
-async function topUpParish(services: Services, { months }: PromisedContent, parishId: string) {
+async function prefetchParish(services: Services, { months }: PinnedContent, parishId: string) {
   for (const month of months) {
-    await topUpQuery(services, monthQuery(services, parishId, month), Occurrences, hourMs);
+    await prefetchQuery(services, monthQuery(services, parishId, month), Occurrences, hourMs);
   }
 
   const query = parishQuery(services, parishId);
-  await topUpQuery(services, query, Parish, hourMs);
+  await prefetchQuery(services, query, Parish, hourMs);
 
   // The server answers for a merged parish with the one that was kept.
   const parish = readReply(services.device.cache, replyKey(query.queryKey), Parish);
@@ -90,7 +90,7 @@ async function topUpParish(services: Services, { months }: PromisedContent, pari
 }
 
 /** It is the screen's own query, so what a screen has just fetched is not fetched again. */
-async function topUpQuery<Reply>(
+async function prefetchQuery<Reply>(
   { device, queryClient }: Services,
   query: ReturnType<typeof savedQuery<Reply>>,
   schema: z.ZodType<Reply>,
@@ -100,7 +100,7 @@ async function topUpQuery<Reply>(
   if (!isMissingOrOld(device, key, schema, freshForMs)) return;
 
   await queryClient.query(query);
-  noteToppedUp(device, key);
+  markPrefetched(device, key);
 }
 
 function isMissingOrOld(
@@ -109,24 +109,24 @@ function isMissingOrOld(
   schema: z.ZodType,
   freshForMs: number,
 ) {
-  const toppedUpAt = readPromised(cache)[key] ?? 0;
+  const prefetchedAt = readPinned(cache)[key] ?? 0;
   // The phone's clock may have been set back since.
-  const ageMs = Math.abs(clock.now().getTime() - toppedUpAt);
+  const ageMs = Math.abs(clock.now().getTime() - prefetchedAt);
 
   return ageMs > freshForMs || readReply(cache, key, schema) === undefined;
 }
 
-function promiseOnly({ cache }: Device, keys: string[]) {
-  const before = readPromised(cache);
+function pinOnly({ cache }: Device, keys: string[]) {
+  const before = readPinned(cache);
 
-  savePromised(cache, Object.fromEntries(keys.map((key) => [key, before[key] ?? 0])));
+  savePinned(cache, Object.fromEntries(keys.map((key) => [key, before[key] ?? 0])));
 }
 
-function noteToppedUp({ cache, clock }: Device, ...keys: string[]) {
-  const promised = readPromised(cache);
-  for (const key of keys) promised[key] = clock.now().getTime();
+function markPrefetched({ cache, clock }: Device, ...keys: string[]) {
+  const pinned = readPinned(cache);
+  for (const key of keys) pinned[key] = clock.now().getTime();
 
-  savePromised(cache, promised);
+  savePinned(cache, pinned);
 }
 
 function removeReadingsBefore({ cache }: Device, date: string) {

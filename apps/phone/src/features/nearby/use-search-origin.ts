@@ -7,13 +7,13 @@ import { useStartingPoint } from '../location/starting-point';
 import { useLocating } from '../location/use-locating';
 import type { Origin } from './use-nearby';
 
-export type Whereabouts = ReturnType<typeof useWhereabouts>;
+export type SearchOrigin = ReturnType<typeof useSearchOrigin>;
 
 /**
  * Where to search from: a typed place, or the church that the screen was opened for, or else the
  * phone's position, which is then asked for at once.
  */
-export function useWhereabouts() {
+export function useSearchOrigin() {
   const [typed, setTyped] = useState('');
   const text = useDebouncedText(typed);
 
