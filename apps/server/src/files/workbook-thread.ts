@@ -5,7 +5,7 @@ import readXlsxFile, { type Row } from 'read-excel-file/universal';
 
 export interface WorkbookTask {
   /** The unpacked workbook, by path. */
-  parts: Map<string, Uint8Array>;
+  parts: Map<string, Uint8Array<ArrayBuffer>>;
   maxFilledRows: number;
 }
 
@@ -38,7 +38,12 @@ async function readSheets(task: WorkbookTask): Promise<WorkbookAnswer> {
 async function repack(parts: WorkbookTask['parts']): Promise<Uint8Array> {
   const zip = new ZipWriter(new Uint8ArrayWriter(), { level: 0 });
 
-  for (const [path, part] of parts) await zip.add(path, new Uint8ArrayReader(part));
+  for (const [path, part] of parts) {
+    await zip.add(path, new Uint8ArrayReader(part));
+
+    // Frees its memory before the reader takes its own.
+    parts.delete(path);
+  }
   return zip.close();
 }
 

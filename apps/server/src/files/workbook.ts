@@ -43,7 +43,12 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
 
 /** The library parses synchronously, which would block the event loop. */
 function readInThread(task: WorkbookTask): Promise<WorkbookAnswer> {
+  const buffers = [...task.parts.values()].map((part) => part.buffer);
+
   return new Promise((resolve, reject) => {
-    new Worker(threadFile).once('message', resolve).once('error', reject).postMessage(task);
+    new Worker(threadFile)
+      .once('message', resolve)
+      .once('error', reject)
+      .postMessage(task, buffers);
   });
 }

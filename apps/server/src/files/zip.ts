@@ -43,8 +43,8 @@ export async function openZip(bytes: Uint8Array, maxMegabytes: number): Promise<
 }
 
 /** Each file's bytes, by path. It stops as soon as a file outgrows the size that the zip states. */
-export async function unpack(files: FileEntry[]): Promise<Map<string, Uint8Array>> {
-  const contents = new Map<string, Uint8Array>();
+export async function unpack(files: FileEntry[]): Promise<Map<string, Uint8Array<ArrayBuffer>>> {
+  const contents = new Map<string, Uint8Array<ArrayBuffer>>();
 
   try {
     for (const file of files) {
