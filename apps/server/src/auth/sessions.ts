@@ -1,7 +1,6 @@
 import type { StaffRole } from '@parish/contract';
 import type { Expression } from 'kysely';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
 import { createToken, hashToken } from './tokens';
 
 const day = 24 * 60 * 60 * 1000;
