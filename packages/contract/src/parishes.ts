@@ -36,7 +36,7 @@ export const Parish = ParishSummary.extend({
   standingNotes: z.array(StandingNote).default([]),
   hasStaff: z.boolean().default(true),
   /** The coming special days whose times staff have said are right as they stand. */
-  confirmedDays: z.array(LocalDate).optional(),
+  confirmedDays: z.array(LocalDate),
   /** Given only for a parish that has closed. */
   closedAt: Instant.optional(),
 });

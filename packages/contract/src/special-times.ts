@@ -28,7 +28,7 @@ export function hasMassFor({ date, obligation }: CalendarDay, times: Time[]): bo
 /** True if a parish's Masses for a holy day are all routine, and staff have not confirmed them. */
 export function hasUsualTimesOnly(
   holyDay: CalendarDay,
-  { confirmedDays = [] }: Pick<Parish, 'confirmedDays'>,
+  { confirmedDays = [] }: Partial<Pick<Parish, 'confirmedDays'>>,
   occurrences: Occurrence[],
 ): boolean {
   const takingPlace = occurrences.filter(({ cancelled }) => !cancelled);

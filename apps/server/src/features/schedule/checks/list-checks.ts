@@ -44,7 +44,7 @@ async function listDayChecks(context: Context, parish: Parish, today: string, la
   const times = await listSpecialTimes(context.db, [parish.id], span);
 
   return comingDays(today, parish.calendarRegion, language)
-    .filter(({ date }) => !parish.confirmedDays?.includes(date))
+    .filter(({ date }) => !parish.confirmedDays.includes(date))
     .flatMap(
       (day) => checkHolyDay(day, times, language) ?? checkTriduum(day, times, language) ?? [],
     );
