@@ -1,6 +1,6 @@
 /** @jest-environment ./test/phone/upgrade/environment.mjs */
 import { createClient } from '@parish/client';
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import about from '../../releases/0.1.0/about.json';
 import { favoritesInAccountOf, starsInAccountOf } from '../support/account';
 import { pathOf } from '../support/every-route';
