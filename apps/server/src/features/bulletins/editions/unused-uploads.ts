@@ -36,9 +36,7 @@ export async function deleteUnusedUploads(context: Context): Promise<void> {
   }
 }
 
-/**
- * The row lock makes a concurrent save or upload wait, so that neither refers to a deleted file.
- */
+/** The row lock keeps a concurrent save or upload from referring to a deleted file. */
 async function reviewOldestUpload(transaction: Context): Promise<boolean> {
   const { db, clock } = transaction;
 

@@ -40,10 +40,7 @@ function isSchedule(entries: Cell[][]): boolean {
   return factual.length * 2 >= entries.length;
 }
 
-/**
- * A phone shows two columns. Where several are merged, each entry that is not a time gets its
- * column's heading.
- */
+/** Columns are merged to fit a phone, so each entry that is not a time gets its heading. */
 function namesColumns(header: Cell[]): boolean {
   const isBoldWords = (piece: Piece) =>
     piece.kind === 'line' && piece.isBold && !/\d:\d/.test(piece.text);

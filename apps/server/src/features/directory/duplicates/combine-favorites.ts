@@ -1,10 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 
-/**
- * Merges the channel choices of people who are linked to both parishes. Call it before any row
- * moves.
- */
+/** Merges the channel choices of people linked to both parishes. Call it before rows move. */
 export async function combineFavorites(db: Database, duplicateId: string, keptId: string) {
   const lastWordOnTexts = sql`(
     select consented from sms_consents

@@ -11,10 +11,7 @@ import {
 import type { Time } from '../../schedule/regular-times/time';
 import type { Pair } from './pair';
 
-/**
- * Times that someone entered by hand are kept unchanged. Two schedules from the directory are
- * combined.
- */
+/** Times entered by hand are kept unchanged. Two schedules from the directory are combined. */
 export async function combineTimes(context: Context, { duplicate, kept }: Pair): Promise<void> {
   if (kept.timesKeeper !== 'directory') return;
 

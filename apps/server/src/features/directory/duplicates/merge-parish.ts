@@ -77,9 +77,7 @@ async function merge(transaction: Context, author: Author, pair: Pair) {
   });
 }
 
-/**
- * Later imports match the duplicate's directory row to the kept parish, and take nothing from it.
- */
+/** Later imports match the duplicate's row to the kept parish, and take nothing from it. */
 async function keepOutOfImports(db: Database, { duplicate, kept }: Pair) {
   const merged = { parishId: kept.id, standing: 'merged' } as const;
 

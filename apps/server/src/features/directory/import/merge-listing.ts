@@ -9,10 +9,7 @@ import type { ParishFacts } from './stored-parishes';
 
 type StoredParish = ParishFacts & { editedFields: string[] };
 
-/**
- * Each field comes from the first of: an edit in the office, the cell, the stored value, a derived
- * value.
- */
+/** Each field prefers an edit in the office, then the cell, the stored value, a derived one. */
 export function mergeListing(
   listing: Listing,
   before: StoredParish | undefined,

@@ -34,10 +34,7 @@ export async function listArt({ db }: Context, kind: ArtKind): Promise<Artwork[]
   return rows.map(toArtwork);
 }
 
-/**
- * Runs a change under the library's lock, so that concurrent changes keep to its limit and
- * versions.
- */
+/** Runs a change under the library's lock, so that its limit and versions hold. */
 export function changeLibrary<Result>(
   context: Context,
   change: (transaction: Context) => Promise<Result>,

@@ -46,9 +46,7 @@ export async function getDevotional(
   };
 }
 
-/**
- * The day's default line and picture. The publisher edits from it, and an unwritten day shows it.
- */
+/** The default line and picture, which the publisher edits and an unwritten day shows. */
 export async function startingPoint(
   context: Context,
   date: string,

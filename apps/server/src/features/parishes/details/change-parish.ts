@@ -2,10 +2,7 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 
-/**
- * Runs a change in a transaction that locks the parish's row, so that concurrent changes keep to
- * its limits.
- */
+/** Runs a change in a transaction that locks the parish's row, so that its limits hold. */
 export function changeParish<Result>(
   context: Context,
   parishId: string,

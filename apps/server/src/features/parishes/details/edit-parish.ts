@@ -70,10 +70,7 @@ export function editParish(
 
 type Typed = Pick<StaffParish, 'postalCode' | 'lat' | 'lng' | 'timezone'>;
 
-/**
- * A position that was derived from the ZIP is derived again, and so is a zone that was derived from
- * the position.
- */
+/** A position derived from the ZIP is derived again, as is a zone derived from the position. */
 async function placeAfterEdit(db: Database, before: StaffParish, typed: Typed) {
   const positionGiven = isSamePosition(typed, before)
     ? before.positionGiven

@@ -24,10 +24,7 @@ export function isInUnitedStates(position: Position): boolean {
   return zonesOfUnitedStates.some((names) => names.test(zone));
 }
 
-/**
- * A zone that was derived from the old position is derived from the new one. One set by hand is
- * kept.
- */
+/** A zone that was derived from the position is derived again. One set by hand is kept. */
 export function timeZoneAfterMove(zone: string, from: Position, to: Position): string {
   return zone === timeZoneAt(from) ? timeZoneAt(to) : zone;
 }

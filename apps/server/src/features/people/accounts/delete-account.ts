@@ -25,9 +25,7 @@ export async function deleteAccountByCode(context: Context, proof: CodeProof): P
   });
 }
 
-/**
- * The foreign keys delete the user's own rows, and set their id to null in the parish's records.
- */
+/** Foreign keys delete the user's own rows, and set their id to null in the parish's records. */
 async function erase(transaction: Context, userId: string): Promise<void> {
   const { db } = transaction;
   const endChallenges = db.updateTable('challenges').set({ address: null });

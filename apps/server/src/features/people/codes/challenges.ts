@@ -14,9 +14,7 @@ import { checkCodesAsked, checkSmsCeiling, checkWrongCodes } from './challenge-l
 const minutesToAnswer = 10;
 const wrongCodesAllowed = 5;
 
-/**
- * A code is valid only for its own purpose and, if someone signed in asked for it, only for them.
- */
+/** A code is valid only for its purpose and, if a signed-in user asked for it, only for them. */
 export interface ChallengeScope {
   purpose: ChallengePurpose;
   askedBy?: string;
@@ -66,10 +64,7 @@ export async function openChallenge(
   return { id, code, linkToken };
 }
 
-/**
- * This does not use the challenge up. Call it outside any transaction, since a wrong code must stay
- * counted.
- */
+/** Leaves the challenge open. Call it outside a transaction, so a wrong code stays counted. */
 export async function findChallengeByCode(
   context: Context,
   { purpose, askedBy }: ChallengeScope,

@@ -3,9 +3,7 @@ import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 
-/**
- * For this long, the unsubscribe link in their last mail works, and applies to later imports too.
- */
+/** For this long, the unsubscribe link in their last mail works, also against later imports. */
 const daysAfterLastMessage = 60;
 
 /** Erases the address of someone who never signed in, and whom no parish lists any longer. */

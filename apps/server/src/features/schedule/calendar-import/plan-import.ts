@@ -158,9 +158,7 @@ function isTurnedAway({ eventId, held }: Known): boolean {
   return eventId === null && !held;
 }
 
-/**
- * A file may be one calendar of several, so only a feed removes the events that it no longer has.
- */
+/** A file may be one calendar of several, so only a feed removes the events that it lacks. */
 function findLeaving(known: Known[], feedId: string | null, calendar: Calendar): Known[] {
   const present = new Set([...calendar.events.map(({ key }) => key), ...calendar.unreadable]);
   const hasLeftFeed = (each: Known) =>

@@ -26,10 +26,7 @@ export async function getCancelledDay(
   return { count: day.filter(({ slot }) => cancelledDaysOf(slot).includes(date)).length };
 }
 
-/**
- * Cancels all that runs on a date, or undoes that. An occurrence that was cancelled separately
- * stays cancelled.
- */
+/** Cancels all that runs on a date, or undoes that. Separate cancellations are not undone. */
 export function setDayCancelled(
   context: Context,
   author: Author,

@@ -30,10 +30,7 @@ async function markTimesConfirmed({ db, clock }: Context, parishId: string): Pro
     .execute();
 }
 
-/**
- * Typing a regular time counts as confirming the parish's times. Other events, such as a funeral,
- * do not.
- */
+/** Typing a regular time confirms the parish's times. Typing a funeral does not. */
 export async function recordTypedEvent(
   context: Context,
   parishId: string,

@@ -7,10 +7,7 @@ import { toOccurrence } from '../events/list-occurrences';
 import { loadSlots } from '../events/load-slots';
 import { spanOfDates } from '../events/span';
 
-/**
- * A routine Mass may not be said on a holy day, so it is marked until its parish confirms or enters
- * that day's times.
- */
+/** Marks routine Masses on a holy day as uncertain, unless the parish set that day's times. */
 export async function markUsualTimes(db: Database, found: NearbyOccurrence[]) {
   const doubtful = new Set<NearbyOccurrence>();
 

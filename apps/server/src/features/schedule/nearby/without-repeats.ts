@@ -74,10 +74,7 @@ function isHeldAt({ hostKey, site }: Listing, host: Listing): boolean {
   return km <= clusterKm || samePhone;
 }
 
-/**
- * Prefers the host church's own listings: a cancelled one, then one that staff confirmed, then one
- * with a language.
- */
+/** Of the host church's listings: a cancelled one, a confirmed one, or one with a language. */
 function bestOf(group: [Listing, ...Listing[]]): Listing {
   const own = group.filter((listing) => !group.some((host) => isHeldAt(listing, host)));
 

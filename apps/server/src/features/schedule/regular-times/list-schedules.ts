@@ -16,10 +16,7 @@ export interface SchedulePart {
 }
 
 export interface ListedSchedule extends GivenSchedule {
-  /**
-   * The parts of the schedule that it replaces. A list of Sunday Masses leaves the weekdays as they
-   * were.
-   */
+  /** The parts that it replaces. A list of Sunday Masses leaves the weekdays as they were. */
   replaces: SchedulePart[];
 }
 

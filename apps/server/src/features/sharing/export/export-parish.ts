@@ -19,10 +19,7 @@ export async function exportParish(context: Context, author: Author, parishId: s
   return streamZip(reportingErrors(context, filesOf(context, parishId)));
 }
 
-/**
- * Once a reply has begun, an error can only cut it short, and Fastify's error handler is not
- * called.
- */
+/** Once a reply has begun, an error cuts it short without reaching Fastify's error handler. */
 async function* reportingErrors<File>({ reportError }: Context, files: AsyncIterable<File>) {
   try {
     yield* files;

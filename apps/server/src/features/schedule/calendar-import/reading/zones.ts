@@ -106,10 +106,7 @@ function isInOneMonthAYear(rule: unknown): rule is ICAL.Recur {
   return BYMONTH.length === 1 && [BYHOUR, BYMINUTE, BYSECOND].every(({ length }) => length <= 1);
 }
 
-/**
- * The library would search up to the year 20000 for an impossible date. The calendar repeats every
- * 28 years.
- */
+/** The library would seek an impossible date until the year 20000. Dates repeat in 28 years. */
 function givesAnyDate(rule: ICAL.Recur): boolean {
   const trial = rule.clone();
   trial.until = ICAL.Time.fromDateTimeString('2028-01-01T00:00:00');
