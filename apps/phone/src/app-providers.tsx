@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useToday } from './data/present';
+import { useToday } from './data/current-time';
 import { ServicesContext } from './data/use-services';
 import type { Device } from './device/device';
 import { useCalendarRegion } from './features/favorites/use-favorites';

@@ -6,8 +6,8 @@ import {
   trackReachability,
   watchConnection,
 } from './data/connection';
+import { createCurrentTime, startTicking } from './data/current-time';
 import { reportDamagedValues } from './data/damaged-values';
-import { createPresent, keepPresent } from './data/present';
 import { forgetPrivateQueries } from './data/private-data';
 import { withSafeWrites } from './data/safe-writes';
 import type { Device } from './device/device';
@@ -75,7 +75,7 @@ export function createServices(phone: Device) {
     queryClient,
     i18n,
     session,
-    present: createPresent(device),
+    currentTime: createCurrentTime(device),
     preferences,
     pushPermission: createPushPermission(device),
     reminderChoices: createReminderChoices(device.storage),
@@ -88,12 +88,12 @@ export function createServices(phone: Device) {
 
 /** Starts the background work, and returns a stop function. */
 export function startServices(services: Services) {
-  const { device, connection, queryClient, present, session, favorites, readMarks } = services;
+  const { device, connection, queryClient, currentTime, session, favorites, readMarks } = services;
 
   reportDamagedValues(device, services.i18n.t('errors.damagedValue'));
 
   const stops = [
-    keepPresent(present, device),
+    startTicking(currentTime, device),
     syncAppLanguage(services.i18n, services.preferences, device.locale),
     syncAccountLanguage(services.i18n, session, device.network),
     watchConnection(connection, device.network, queryClient, services.api),

@@ -4,7 +4,7 @@ import type { Reminder, ReminderSchedule } from '@parish/phone/src/device/remind
 export function createStandInReminders(clock: { now(): Date }) {
   const added = new Map<string, Reminder>();
   const inexactIds = new Set<string>();
-  let isPunctual = true;
+  let isExact = true;
 
   /** Soonest first. */
   function scheduled() {
@@ -16,10 +16,10 @@ export function createStandInReminders(clock: { now(): Date }) {
   const schedule: ReminderSchedule = {
     openChannel: () => Promise.resolve(),
 
-    isPunctual: () => Promise.resolve(isPunctual),
+    isExact: () => Promise.resolve(isExact),
 
-    askToBePunctual() {
-      isPunctual = true;
+    askForExactAlarms() {
+      isExact = true;
 
       return Promise.resolve();
     },
@@ -28,7 +28,7 @@ export function createStandInReminders(clock: { now(): Date }) {
 
     add(reminder) {
       added.set(reminder.id, reminder);
-      if (isPunctual) inexactIds.delete(reminder.id);
+      if (isExact) inexactIds.delete(reminder.id);
       else inexactIds.add(reminder.id);
 
       return Promise.resolve();
@@ -48,7 +48,7 @@ export function createStandInReminders(clock: { now(): Date }) {
     inexact: () => scheduled().filter(({ id }) => inexactIds.has(id)),
 
     denyExactAlarms() {
-      isPunctual = false;
+      isExact = false;
     },
   };
 }

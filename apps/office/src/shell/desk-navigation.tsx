@@ -3,7 +3,7 @@ import type { WaitingCounts } from '@parish/contract/office';
 import { useQuery } from '@tanstack/react-query';
 import { NavLink, useNavigate } from 'react-router';
 import { useServices } from '../data/services';
-import { figure } from '../ui/numbers';
+import { formatCount } from '../ui/numbers';
 import classes from './shell.module.css';
 import { useDesks } from './use-desks';
 
@@ -56,7 +56,7 @@ function WaitingCount({ queue }: { queue: keyof WaitingCounts }) {
 
   return (
     <Badge component="span" variant="filled" ml="auto">
-      {figure(counts[queue])}
+      {formatCount(counts[queue])}
       <VisuallyHidden> waiting</VisuallyHidden>
     </Badge>
   );

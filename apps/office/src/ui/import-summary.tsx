@@ -2,7 +2,7 @@ import { Stack, Text } from '@mantine/core';
 import type { ImportReport } from '@parish/contract/office';
 import type { ReactNode } from 'react';
 import { ColumnsRead } from './columns-read';
-import { figure } from './numbers';
+import { formatCount } from './numbers';
 import { ReportTable } from './report-table';
 import { SkippedRows } from './skipped-rows';
 
@@ -33,9 +33,9 @@ export function ImportSummary({
         <Text ff="heading" fz="xl">
           {headline ?? countsOf(report, isPreview)}
         </Text>
-        {timesRead > 0 && <Text>Times read from its columns: {figure(timesRead)}</Text>}
-        {repeated > 0 && <Text>Times that another row already gives: {figure(repeated)}</Text>}
-        {noteRows > 0 && <Text>Rows read as standing notes: {figure(noteRows)}</Text>}
+        {timesRead > 0 && <Text>Times read from its columns: {formatCount(timesRead)}</Text>}
+        {repeated > 0 && <Text>Times that another row already gives: {formatCount(repeated)}</Text>}
+        {noteRows > 0 && <Text>Rows read as standing notes: {formatCount(noteRows)}</Text>}
         {isPreview && <Text c="dimmed">Nothing has been changed yet.</Text>}
       </Stack>
 
@@ -52,7 +52,7 @@ function countsOf(
   isPreview = false,
 ) {
   const count = (number: number, planned: string, done: string) =>
-    `${figure(number)} ${isPreview ? planned : done}`;
+    `${formatCount(number)} ${isPreview ? planned : done}`;
 
   const counts = [count(added, 'to add', 'added'), count(updated, 'to update', 'updated')];
   if (removed) counts.push(count(removed, 'to remove', 'removed'));
@@ -71,7 +71,7 @@ function LeftOutCells({ cells }: { cells: NonNullable<ImportReport['leftOut']> }
   return (
     <>
       <div>
-        <Text fw={600}>Cells left out or questioned: {figure(cells.length)}</Text>
+        <Text fw={600}>Cells left out or questioned: {formatCount(cells.length)}</Text>
         <Text c="dimmed">The rest of each row is kept.</Text>
       </div>
       <ReportTable

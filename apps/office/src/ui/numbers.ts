@@ -1,2 +1,2 @@
 /** 20000 as "20,000". */
-export const figure = new Intl.NumberFormat('en-US').format;
+export const formatCount = new Intl.NumberFormat('en-US').format;

@@ -6,7 +6,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { IoSearchOutline } from 'react-icons/io5';
 import { EmptyState } from './empty-state';
-import { figure } from './numbers';
+import { formatCount } from './numbers';
 import { PageNumbers } from './page-numbers';
 import { QueryState } from './query-state';
 
@@ -73,7 +73,7 @@ export function PagedList<Reply extends { total: number }>({
         />
         {filter}
         <Text role="status" c="dimmed" ml="auto">
-          {query.data && `${figure(total)} ${total === 1 ? noun.one : noun.many}`}
+          {query.data && `${formatCount(total)} ${total === 1 ? noun.one : noun.many}`}
         </Text>
       </Group>
 

@@ -1,6 +1,6 @@
 import { Text } from '@mantine/core';
 import type { ImportReport } from '@parish/contract/office';
-import { figure } from './numbers';
+import { formatCount } from './numbers';
 import { ReportTable } from './report-table';
 
 interface SkippedRowsProps {
@@ -13,7 +13,7 @@ export function SkippedRows({ rows, rowLabel }: SkippedRowsProps) {
     <>
       {commonReasonsOf(rows).map(([reason, count]) => (
         <Text key={reason}>
-          {reason}: {figure(count)} skipped
+          {reason}: {formatCount(count)} skipped
         </Text>
       ))}
       <ReportTable

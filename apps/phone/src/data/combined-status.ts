@@ -5,7 +5,7 @@ export function combinedStatus(queries: UseQueryResult[]) {
   const missing = queries.filter(({ data }) => data === undefined);
 
   return {
-    isWhole: missing.length === 0,
+    isLoaded: missing.length === 0,
     /** Why a part is missing, once it has failed. */
     error: missing.find(({ error }) => error)?.error ?? null,
     refetch: () => Promise.all(queries.map((query) => query.refetch())),

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useToday } from './present';
+import { useToday } from './current-time';
 
 /** A date that the user has moved to. It is forgotten overnight, so each morning starts at today. */
 export function useBrowsedDate() {

@@ -13,9 +13,9 @@ export interface ReminderSchedule {
   /** Android lists the channel in Settings by this name, and neither asks nor shows without it. */
   openChannel(name: string): Promise<void>;
   /** Android may show a reminder late until the user allows exact alarms. Always true on iOS. */
-  isPunctual(): Promise<boolean>;
+  isExact(): Promise<boolean>;
   /** Opens the page of Settings that allows them, and resolves on the user's return. */
-  askToBePunctual(): Promise<void>;
+  askForExactAlarms(): Promise<void>;
   /** Those that have not shown yet. */
   pending(): Promise<Reminder[]>;
   /** Replaces a pending reminder that has the same id. */

@@ -8,7 +8,7 @@ import {
   type DateStyle,
 } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../data/present';
+import { useToday } from '../data/current-time';
 import { useServices } from '../data/use-services';
 import { useLanguage } from './use-language';
 

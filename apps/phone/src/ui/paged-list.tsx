@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { Awaiting } from './awaiting';
+import { QueryFallback } from './query-fallback';
 
 /** The props by which a `ListScreen` refreshes, and fetches the next page as its end comes near. */
 export function pagedList(query: UseInfiniteQueryResult) {
@@ -17,6 +17,6 @@ export function pagedList(query: UseInfiniteQueryResult) {
     onEndReached: () => {
       if (query.hasNextPage) void fetchNextPage();
     },
-    ListFooterComponent: query.hasNextPage ? <Awaiting query={nextPage} /> : undefined,
+    ListFooterComponent: query.hasNextPage ? <QueryFallback query={nextPage} /> : undefined,
   };
 }

@@ -1,6 +1,6 @@
 import { TextInput } from '@mantine/core';
 import { GrowingTextarea } from '../../ui/growing-textarea';
-import { figure } from '../../ui/numbers';
+import { formatCount } from '../../ui/numbers';
 
 interface LimitedTextProps {
   label: string;
@@ -28,7 +28,7 @@ export function LimitedText({
     ...(hideLabel ? { 'aria-label': label } : { label }),
     value,
     autoFocus,
-    error: value.length > limit && `Shorten this to ${figure(limit)} characters.`,
+    error: value.length > limit && `Shorten this to ${formatCount(limit)} characters.`,
     onChange: (event: { target: { value: string } }) => onChange(event.target.value),
   };
 

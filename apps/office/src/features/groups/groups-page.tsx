@@ -3,7 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import type { StaffGroup } from '@parish/contract';
 import { Link } from 'react-router';
 import { EmptyState } from '../../ui/empty-state';
-import { figure } from '../../ui/numbers';
+import { formatCount } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { GroupDialog } from './group-dialog';
@@ -58,7 +58,7 @@ function GroupTable({ groups }: { groups: StaffGroup[] }) {
               {joiningOf(group)}{' '}
               {group.requestCount > 0 && <Badge ml="xs">{group.requestCount} waiting</Badge>}
             </Table.Td>
-            <Table.Td ta="right">{figure(group.memberCount)}</Table.Td>
+            <Table.Td ta="right">{formatCount(group.memberCount)}</Table.Td>
           </Table.Tr>
         ))}
       </Table.Tbody>

@@ -6,7 +6,7 @@ import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { SelectField, TextAreaField, TextField } from '../../ui/fields';
 import { Form } from '../../ui/form';
-import { figure } from '../../ui/numbers';
+import { formatCount } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { useGroups } from '../groups/use-groups';
@@ -56,7 +56,7 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
           name="body"
           label="Message"
           minRows={9}
-          description={`${figure(draft.body.trim().length)} of ${figure(limits.messageLength)} characters`}
+          description={`${formatCount(draft.body.trim().length)} of ${formatCount(limits.messageLength)} characters`}
           inputWrapperOrder={['label', 'input', 'error', 'description']}
         />
         <ErrorText error={isAudienceGone ? audienceGone : problem} />

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { ErrorText } from '../../ui/error-text';
-import { figure } from '../../ui/numbers';
+import { formatCount } from '../../ui/numbers';
 import { Section } from '../../ui/section';
 import { channelNames } from './channel-names';
 
@@ -89,5 +89,5 @@ function Sample({ channel, reach, children }: SampleProps) {
 }
 
 function people(count: number): string {
-  return count === 1 ? '1 person' : `${figure(count)} people`;
+  return count === 1 ? '1 person' : `${formatCount(count)} people`;
 }

@@ -6,7 +6,7 @@ import { Link } from 'react-router';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { EmptyState } from '../../ui/empty-state';
-import { figure } from '../../ui/numbers';
+import { formatCount } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { ParishTime } from '../../ui/parish-time';
 import { QueryState } from '../../ui/query-state';
@@ -81,15 +81,15 @@ function MessageRow({ message }: { message: SentMessage }) {
       </Table.Td>
       <Table.Td>{message.groupName ?? 'Whole parish'}</Table.Td>
       <Table.Td>
-        {figure(delivered)} delivered
+        {formatCount(delivered)} delivered
         {pending > 0 && (
           <Text size="sm" c="dimmed">
-            {figure(pending)} on the way
+            {formatCount(pending)} on the way
           </Text>
         )}
         {failed > 0 && (
           <Text size="sm" c="red">
-            {figure(failed)} failed
+            {formatCount(failed)} failed
           </Text>
         )}
       </Table.Td>

@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
-import { figure } from '../../ui/numbers';
+import { formatCount } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { ParishTime } from '../../ui/parish-time';
 import { QueryState } from '../../ui/query-state';
@@ -55,16 +55,16 @@ function Report({ message }: { message: SentMessage }) {
                 <Table.Th scope="row" style={{ whiteSpace: 'nowrap' }}>
                   {channelNames[channel]}
                 </Table.Th>
-                <Table.Td ta="right">{figure(message.deliveries[channel].delivered)}</Table.Td>
-                <Table.Td ta="right">{figure(message.deliveries[channel].pending)}</Table.Td>
-                <Table.Td ta="right">{figure(message.deliveries[channel].failed)}</Table.Td>
+                <Table.Td ta="right">{formatCount(message.deliveries[channel].delivered)}</Table.Td>
+                <Table.Td ta="right">{formatCount(message.deliveries[channel].pending)}</Table.Td>
+                <Table.Td ta="right">{formatCount(message.deliveries[channel].failed)}</Table.Td>
               </Table.Tr>
             ))}
           </Table.Tbody>
         </Table>
         <Text c="dimmed">
-          Read in the app by {figure(message.read)} of {figure(message.recipients)}. Opened emails
-          are not tracked.
+          Read in the app by {formatCount(message.read)} of {formatCount(message.recipients)}.
+          Opened emails are not tracked.
         </Text>
       </Section>
     </Page>

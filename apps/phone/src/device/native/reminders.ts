@@ -11,9 +11,9 @@ const Data = z.record(z.string(), z.string()).catch({});
 export const reminders: ReminderSchedule = {
   openChannel: (name) => openChannel(channelId, name),
 
-  isPunctual: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
+  isExact: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
 
-  async askToBePunctual() {
+  async askForExactAlarms() {
     await Notifications.requestExactAlarmPermissionsAsync();
   },
 

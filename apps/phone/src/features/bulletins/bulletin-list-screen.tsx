@@ -1,8 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Awaiting } from '../../ui/awaiting';
 import { EmptyState } from '../../ui/empty-state';
 import { pagedList } from '../../ui/paged-list';
+import { QueryFallback } from '../../ui/query-fallback';
 import { ListScreen } from '../../ui/screen';
 import { Rubric } from '../../ui/section';
 import { EditionRow } from './edition-row';
@@ -30,7 +30,7 @@ export function BulletinListScreen() {
         editions ? (
           <EmptyState icon="newspaper-outline" message={t('bulletins.none')} />
         ) : (
-          <Awaiting query={query} />
+          <QueryFallback query={query} />
         )
       }
     />

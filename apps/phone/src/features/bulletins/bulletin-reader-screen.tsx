@@ -11,11 +11,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
-import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Ornament } from '../../ui/ornament';
+import { QueryFallback } from '../../ui/query-fallback';
 import { ListScreen, Screen } from '../../ui/screen';
 import { space } from '../../ui/theme';
 import { usePrefetchedPictures } from '../../ui/use-prefetched-pictures';
@@ -39,7 +39,7 @@ export function BulletinReaderScreen() {
       {query.data === null && !query.isFetching ? (
         <EmptyState icon="newspaper-outline" message={t('bulletins.withdrawn')} />
       ) : (
-        <Awaiting query={query} />
+        <QueryFallback query={query} />
       )}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { AccentContext } from '../../ui/theme';
 import { useCalendarRegion } from '../favorites/use-favorites';
 import { useCalendarDay } from '../liturgy/use-calendar-days';

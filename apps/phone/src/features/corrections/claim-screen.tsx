@@ -3,9 +3,9 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
-import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useUser } from '../account/use-user';
@@ -26,7 +26,7 @@ export function ClaimScreen() {
 
   function body(parish: Parish) {
     if (worksAt(user, parish.id)) return <StaffWelcome />;
-    if (user && claimsQuery.isPending) return <Awaiting query={claimsQuery} />;
+    if (user && claimsQuery.isPending) return <QueryFallback query={claimsQuery} />;
     if (parish.hasStaff && !claim)
       return <Notice icon="people-outline">{t('claims.hasStaff')}</Notice>;
 
@@ -64,7 +64,7 @@ export function ClaimScreen() {
           {body(parishQuery.data)}
         </>
       ) : (
-        <Awaiting query={parishQuery} />
+        <QueryFallback query={parishQuery} />
       )}
     </Screen>
   );

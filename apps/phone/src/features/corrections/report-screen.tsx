@@ -6,9 +6,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServices } from '../../data/use-services';
-import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useKeptDraft } from '../account/use-kept-draft';
@@ -25,7 +25,7 @@ export function ReportScreen() {
     <Screen
       title={t(query.data?.massTimesUnknown ? 'times.report.missingTitle' : 'times.report.title')}
     >
-      {query.data ? <ReportForm parish={query.data} /> : <Awaiting query={query} />}
+      {query.data ? <ReportForm parish={query.data} /> : <QueryFallback query={query} />}
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/use-language';
-import { Awaiting } from '../../ui/awaiting';
 import { Frontispiece } from '../../ui/frontispiece';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Rubric } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
@@ -22,7 +22,7 @@ export function DevotionalPage({ date, isOpen }: { date: string; isOpen: boolean
   const [scale] = usePreference('readingScale');
   const query = useDevotional(date);
 
-  if (!query.data) return <Awaiting query={query} />;
+  if (!query.data) return <QueryFallback query={query} />;
 
   const { photo, celebration, theme, scripture, citation, reflection, language } = query.data;
 

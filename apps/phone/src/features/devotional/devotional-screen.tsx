@@ -3,7 +3,7 @@ import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
 import { HeaderButton } from '../../ui/header-button';
 import { IconButton } from '../../ui/icon-button';

@@ -2,7 +2,7 @@ import { spellOutCitation } from '@parish/liturgy/book-names';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { Icon } from '../../ui/icon';
 import { Picture } from '../../ui/picture';
 import { Section } from '../../ui/section';

@@ -2,10 +2,10 @@ import { Id, LocalDate } from '@parish/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useToday } from '../../data/present';
-import { Awaiting } from '../../ui/awaiting';
+import { useToday } from '../../data/current-time';
 import { EmptyState } from '../../ui/empty-state';
 import { NotFoundScreen } from '../../ui/not-found-screen';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
 import { startTimeOf } from '../events/occurrences';
 import { useOccurrences } from '../events/use-occurrences';
@@ -32,9 +32,9 @@ function EventDetail({ id, parishId, date, time }: z.infer<typeof Params>) {
   const occurrence = onDate.find((each) => startTimeOf(each) === time) ?? onDate[0];
 
   function body() {
-    if (!occurrence && !query.isWhole) return <Awaiting query={query} />;
+    if (!occurrence && !query.isLoaded) return <QueryFallback query={query} />;
     if (!occurrence) return <EmptyState icon="calendar-clear-outline" message={t('events.gone')} />;
-    if (!parish.data) return <Awaiting query={parish} />;
+    if (!parish.data) return <QueryFallback query={parish} />;
 
     return <EventDetails occurrence={occurrence} parish={parish.data} occurrences={occurrences} />;
   }

@@ -2,7 +2,7 @@ import { Occurrences, type Occurrence } from '@parish/contract';
 import { addDays, datesBetween, monthOf, monthRange } from '@parish/liturgy/dates';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { combinedStatus } from '../../data/combined-status';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import type { Services } from '../../services';

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaiting } from '../../ui/awaiting';
 import { EmptyState } from '../../ui/empty-state';
+import { QueryFallback } from '../../ui/query-fallback';
 import { ListScreen } from '../../ui/screen';
 import { useMemberships } from '../account/use-memberships';
 import { useServerChannels } from '../channels/use-server-channels';
@@ -30,7 +30,7 @@ export function GroupList({ parishId, heading }: { parishId: string; heading?: R
         query.data ? (
           <EmptyState icon="people-outline" message={t('groups.none')} />
         ) : (
-          <Awaiting query={query} />
+          <QueryFallback query={query} />
         )
       }
     />

@@ -1,9 +1,9 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -37,7 +37,7 @@ function GroupSettings({ groupId }: { groupId: string }) {
   useServerChannels();
 
   if (!membership || !standing) {
-    if (!memberships.data || isChanging) return <Awaiting query={memberships} />;
+    if (!memberships.data || isChanging) return <QueryFallback query={memberships} />;
 
     return (
       <EmptyState icon="people-outline" message={t('groups.notMember')}>

@@ -1,9 +1,9 @@
 import type { Occurrence, ParishSummary } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../data/present';
+import { useNow } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
-import { Awaiting } from '../../ui/awaiting';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Section } from '../../ui/section';
 import { TextLink } from '../../ui/text-link';
 import { FavoriteOccurrenceRow } from '../events/favorite-occurrence-row';
@@ -34,8 +34,8 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
   const nextMassParish = parishes.find(({ id }) => id === nextMass?.parishId);
 
   const rows = rowsOf(coming);
-  const isEmpty = query.isWhole && coming.length === 0;
-  const knowsNoTimes = details.isWhole && details.parishes.every((each) => each.massTimesUnknown);
+  const isEmpty = query.isLoaded && coming.length === 0;
+  const knowsNoTimes = details.isLoaded && details.parishes.every((each) => each.massTimesUnknown);
 
   return (
     <>
@@ -58,9 +58,9 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
               />
             );
           })}
-          {!query.isWhole && coming.length < rowCount && <Awaiting query={query} />}
-          {isEmpty && !details.isWhole && <Awaiting query={details} />}
-          {isEmpty && details.isWhole && <NothingScheduledAt parishes={details.parishes} />}
+          {!query.isLoaded && coming.length < rowCount && <QueryFallback query={query} />}
+          {isEmpty && !details.isLoaded && <QueryFallback query={details} />}
+          {isEmpty && details.isLoaded && <NothingScheduledAt parishes={details.parishes} />}
           <ListSources parishes={details.parishes} listed={rows} />
           <TextLink label={t('home.fullCalendar')} onPress={() => router.navigate('/calendar')} />
         </Section>

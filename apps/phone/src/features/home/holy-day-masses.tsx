@@ -5,7 +5,7 @@ import type { CalendarDay } from '@parish/liturgy/vocabulary';
 import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../data/present';
+import { useNow } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
 import { Chip, Chips } from '../../ui/chip';
 import { Text } from '../../ui/text';
@@ -53,7 +53,7 @@ export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: Paris
       />
       {masses.some(isToCome) && <UsualTimesWarning parish={parish} date={day.date} />}
       {query.error !== null && <Text tone="faded">{t('home.holyDay.notLoaded')}</Text>}
-      {query.isWhole && !masses.some(isToCome) && <Text tone="faded">{whyNoMass()}</Text>}
+      {query.isLoaded && !masses.some(isToCome) && <Text tone="faded">{whyNoMass()}</Text>}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
 import { Ribbon } from '../../ui/ribbon';
 import { Ruled } from '../../ui/row';

@@ -1,7 +1,7 @@
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';

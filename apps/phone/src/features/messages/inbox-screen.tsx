@@ -2,11 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { HeaderButton } from '../../ui/header-button';
 import { pagedList } from '../../ui/paged-list';
+import { QueryFallback } from '../../ui/query-fallback';
 import { ListScreen, Screen } from '../../ui/screen';
 import { SignInPrompt } from '../account/sign-in-prompt';
 import { useUser } from '../account/use-user';
@@ -50,7 +50,7 @@ function Inbox() {
         <InboxFilters senders={senders} selected={sender} onSelect={setSenderId} />
       }
       ListEmptyComponent={
-        inbox.data ? <NoMessages from={sender?.name} /> : <Awaiting query={inbox} />
+        inbox.data ? <NoMessages from={sender?.name} /> : <QueryFallback query={inbox} />
       }
     />
   );

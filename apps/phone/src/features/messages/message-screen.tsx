@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
-import { Awaiting } from '../../ui/awaiting';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
 import { TextLink } from '../../ui/text-link';
 import { SignInPrompt } from '../account/sign-in-prompt';
@@ -28,7 +28,7 @@ export function MessageScreen() {
 function Message({ id }: { id: string }) {
   const { query, message } = useMessage(id);
 
-  return message ? <OpenedMessage message={message} /> : <Awaiting query={query} />;
+  return message ? <OpenedMessage message={message} /> : <QueryFallback query={query} />;
 }
 
 function OpenedMessage({ message }: { message: InboxMessage }) {

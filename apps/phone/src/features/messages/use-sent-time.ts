@@ -1,5 +1,5 @@
 import { dateInZone, dotted } from '@parish/presentation';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { useServices } from '../../data/use-services';
 import { useFormat } from '../../i18n/use-format';
 

@@ -3,7 +3,7 @@ import { addressOf, dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../data/present';
+import { useNow } from '../../data/current-time';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
 import { useFormat } from '../../i18n/use-format';

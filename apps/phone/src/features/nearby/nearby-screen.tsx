@@ -3,12 +3,12 @@ import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useNow, useToday } from '../../data/present';
+import { useNow, useToday } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
-import { Awaiting } from '../../ui/awaiting';
 import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { pagedList } from '../../ui/paged-list';
+import { QueryFallback } from '../../ui/query-fallback';
 import { ListScreen } from '../../ui/screen';
 import { Rubric } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -37,7 +37,7 @@ export function NearbyScreen() {
 
   function whyNoResults() {
     if (search.data) return <NoTimes places={places} onChoose={searchOrigin.choose} />;
-    if (searchOrigin.origin ?? searchOrigin.isLocating) return <Awaiting query={search} />;
+    if (searchOrigin.origin ?? searchOrigin.isLocating) return <QueryFallback query={search} />;
 
     return <EmptyState icon="search" message={t('nearby.hint')} />;
   }

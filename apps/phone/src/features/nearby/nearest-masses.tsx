@@ -1,8 +1,8 @@
 import type { Parish } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../data/present';
-import { Awaiting } from '../../ui/awaiting';
+import { useNow } from '../../data/current-time';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Section } from '../../ui/section';
 import { TextLink } from '../../ui/text-link';
 import { hasStarted, keyOf } from '../events/occurrences';
@@ -26,7 +26,7 @@ export function NearestMasses({ parish, query }: Props) {
       {masses ? (
         masses.map((mass) => <NearbyRow key={keyOf(mass)} occurrence={mass} />)
       ) : (
-        <Awaiting query={query} />
+        <QueryFallback query={query} />
       )}
       <TextLink label={t('times.massesNearby')} onPress={() => router.push(nearbyHref(parish))} />
     </Section>

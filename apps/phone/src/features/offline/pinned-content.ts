@@ -14,7 +14,7 @@ export type PinnedContent = ReturnType<typeof pinnedContent>;
 
 /** What must open with no signal, whether or not it was ever looked at. */
 export function pinnedContent(services: Services) {
-  const { today } = services.present.getState();
+  const { today } = services.currentTime.getState();
   const { parishes } = services.favorites.store.getState();
   const language = languageOf(services.i18n);
 

@@ -11,7 +11,7 @@ const debounceMs = 1_000;
  * the language change. Returns a stop function.
  */
 export function startPrefetching(services: Services) {
-  const { device, queryClient, present, favorites, i18n } = services;
+  const { device, queryClient, currentTime, favorites, i18n } = services;
   const stopping = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isRunning = false;
@@ -40,7 +40,7 @@ export function startPrefetching(services: Services) {
   const stops = [
     () => i18n.off('languageChanged', schedule),
     startBackgroundSync(device.network, { sync: schedule, isBehind: () => isBehind }),
-    present.subscribe((now, before) => {
+    currentTime.subscribe((now, before) => {
       if (now.today !== before.today) schedule();
     }),
     favorites.store.subscribe((now, before) => {

@@ -3,12 +3,12 @@ import { monthOf } from '@parish/liturgy/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { useBrowsedDate } from '../../data/use-browsed-date';
-import { Awaiting } from '../../ui/awaiting';
 import { HeaderButton } from '../../ui/header-button';
 import { MonthGrid } from '../../ui/month-grid';
 import { MonthStepper } from '../../ui/month-stepper';
+import { QueryFallback } from '../../ui/query-fallback';
 import { ListScreen, Screen } from '../../ui/screen';
 import { space, useIsCramped } from '../../ui/theme';
 import { FavoriteOccurrenceRow } from '../events/favorite-occurrence-row';
@@ -61,13 +61,13 @@ export function ParishCalendarScreen() {
   const listed = days.flatMap(([, occurrences]) => occurrences);
 
   function footer() {
-    if (!query.isWhole) return <Awaiting query={query} />;
+    if (!query.isLoaded) return <QueryFallback query={query} />;
     if (listed.length > 0) return <ListSources parishes={details.parishes} listed={listed} />;
 
-    return details.isWhole ? (
+    return details.isLoaded ? (
       <NothingScheduledAt parishes={details.parishes} />
     ) : (
-      <Awaiting query={details} />
+      <QueryFallback query={details} />
     );
   }
 

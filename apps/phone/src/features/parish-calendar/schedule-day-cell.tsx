@@ -1,7 +1,7 @@
 import { eventCategories, type Occurrence } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
 import { Text } from '../../ui/text';
 import { radius, useTheme } from '../../ui/theme';

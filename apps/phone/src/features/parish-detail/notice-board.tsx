@@ -4,7 +4,7 @@ import { dateInZone } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../data/present';
+import { useNow } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
 import { LinkedText } from '../../ui/linked-text';
 import { Ruled } from '../../ui/row';

@@ -2,9 +2,9 @@ import { placeOf } from '@parish/presentation';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -38,7 +38,7 @@ export function ParishDetailScreen() {
   if (!parish) {
     return (
       <Screen title={t('parishes.detailTitle')}>
-        <Awaiting query={parishQuery} />
+        <QueryFallback query={parishQuery} />
       </Screen>
     );
   }
@@ -65,10 +65,10 @@ export function ParishDetailScreen() {
       ) : (
         <>
           {massTimesUnknown && <UnknownTimesCallout parish={parish} />}
-          {coming.isWhole ? (
+          {coming.isLoaded ? (
             <NoticeBoard parish={parish} occurrences={withMonthlyTimes.occurrences} />
           ) : (
-            <Awaiting query={coming} />
+            <QueryFallback query={coming} />
           )}
           {massTimesUnknown && <NearestMasses parish={parish} query={nearest} />}
           <ParishContact parish={parish} />

@@ -4,11 +4,11 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { HeaderButton } from '../../ui/header-button';
 import { pagedList } from '../../ui/paged-list';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Row } from '../../ui/row';
 import { ListScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -44,7 +44,7 @@ export function ParishFinderScreen() {
 
   function whyNoResults() {
     if (search?.data) return <EmptyState icon="search" message={t('parishes.noResults')} />;
-    if (search) return <Awaiting query={search} />;
+    if (search) return <QueryFallback query={search} />;
 
     const hint = typed
       ? t('parishes.searchTooShort', { count: limits.searchMinLength })

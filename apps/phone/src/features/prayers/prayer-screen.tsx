@@ -2,11 +2,11 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
-import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Frontispiece } from '../../ui/frontispiece';
 import { IconButton } from '../../ui/icon-button';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { ReadingTools } from '../reading-tools/reading-tools';
@@ -31,7 +31,7 @@ export function PrayerScreen() {
     return (
       <Screen title={t('prayers.detailTitle')}>
         {query.isFetching || query.isError ? (
-          <Awaiting query={query} />
+          <QueryFallback query={query} />
         ) : (
           <EmptyState icon="book-outline" message={t('prayers.missing')}>
             <Button

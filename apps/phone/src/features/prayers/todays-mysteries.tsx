@@ -1,7 +1,7 @@
 import { mysteriesOn } from '@parish/liturgy/prayers';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { useLanguage } from '../../i18n/use-language';
 import { Rubric } from '../../ui/section';
 import { Text } from '../../ui/text';

@@ -6,9 +6,9 @@ import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
-import { Awaiting } from '../../ui/awaiting';
 import { Chip, Chips } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Text } from '../../ui/text';
 import { AccentContext, space, useTheme } from '../../ui/theme';
 import { CelebrationHeading } from '../liturgy/celebration-heading';
@@ -75,7 +75,7 @@ export function DayOfReadings({ date, region, query, initialMass }: Props) {
       {set ? (
         <ReadingSetView key={sets.indexOf(set)} set={set} translations={translations} />
       ) : (
-        <Awaiting query={query} />
+        <QueryFallback query={query} />
       )}
     </AccentContext>
   );

@@ -3,7 +3,7 @@ import { addDays, sundayOnOrAfter } from '@parish/liturgy/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { useServices } from '../../data/use-services';
 import { useFormat } from '../../i18n/use-format';
 import { Chip, Chips } from '../../ui/chip';

@@ -2,7 +2,7 @@ import { Id, LocalDate } from '@parish/contract';
 import { calendarRegions, masses } from '@parish/liturgy/vocabulary';
 import { useLocalSearchParams, type Href } from 'expo-router';
 import { z } from 'zod';
-import { useToday } from '../../data/present';
+import { useToday } from '../../data/current-time';
 import { useCalendarRegion } from '../favorites/use-favorites';
 
 const ReadingsParams = z

@@ -1,7 +1,7 @@
 import { dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow, useToday } from '../../data/present';
+import { useNow, useToday } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
 import { IconButton } from '../../ui/icon-button';
 import { Ruled } from '../../ui/row';
@@ -30,7 +30,7 @@ export function ChosenEventRow({ choice }: { choice: EventChoice }) {
   if (!next && date !== null && date < today) return null;
 
   function when() {
-    if (!next) return query.isWhole && t('reminders.nothingComing');
+    if (!next) return query.isLoaded && t('reminders.nothingComing');
 
     return dotted(
       format.nearDay(next.localDate),

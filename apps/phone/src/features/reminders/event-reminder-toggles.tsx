@@ -1,6 +1,6 @@
 import type { Occurrence, ParishSummary } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../data/present';
+import { useNow } from '../../data/current-time';
 import { SavedParish } from '../../data/saved-parish';
 import { useServices } from '../../data/use-services';
 import { Section } from '../../ui/section';

@@ -34,18 +34,18 @@ function LatenessNotice() {
   const { t } = useTranslation();
   const { reminders } = useServices().device;
   const showError = useErrorToast();
-  const { data: isPunctual = true, refetch } = useQuery({
-    queryKey: ['punctual-reminders'],
-    queryFn: () => reminders.isPunctual(),
+  const { data: isExact = true, refetch } = useQuery({
+    queryKey: ['exact-alarms'],
+    queryFn: () => reminders.isExact(),
     staleTime: 0,
   });
 
   async function allow() {
-    await reminders.askToBePunctual();
+    await reminders.askForExactAlarms();
     await refetch();
   }
 
-  if (isPunctual) return null;
+  if (isExact) return null;
 
   return (
     <View>

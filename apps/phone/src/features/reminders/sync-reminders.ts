@@ -18,11 +18,11 @@ const debounceMs = 100;
  * plan depends on changes. Returns a stop function.
  */
 export function syncReminders(services: Services) {
-  const { device, present, reminderChoices, i18n } = services;
+  const { device, currentTime, reminderChoices, i18n } = services;
   const months = watchMonths(services, schedule);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastRound = Promise.resolve();
-  let wasPunctual: boolean | undefined;
+  let wasExact: boolean | undefined;
 
   function schedule() {
     clearTimeout(timer);
@@ -39,10 +39,10 @@ export function syncReminders(services: Services) {
   // An Android alarm stays as exact as it was when set, and is still listed after a forced stop
   // has cancelled it. So all are set afresh at launch, and when that permission changes.
   async function round() {
-    const isPunctual = await device.reminders.isPunctual();
+    const isExact = await device.reminders.isExact();
 
-    await reconcile(services, { afresh: isPunctual !== wasPunctual });
-    wasPunctual = isPunctual;
+    await reconcile(services, { afresh: isExact !== wasExact });
+    wasExact = isExact;
   }
 
   const appState = AppState.addEventListener('change', (state) => {
@@ -57,7 +57,7 @@ export function syncReminders(services: Services) {
     reminderChoices.subscribe(schedule),
     services.favorites.store.subscribe(schedule),
     services.pushPermission.store.subscribe(schedule),
-    present.subscribe((now, before) => {
+    currentTime.subscribe((now, before) => {
       if (now.today !== before.today) schedule();
     }),
   ];
@@ -113,9 +113,9 @@ function situationOf(services: Services, pending: Reminder[]): Situation {
   };
 }
 
-function forgetSpentChoices({ reminderChoices, present }: Services) {
+function forgetSpentChoices({ reminderChoices, currentTime }: Services) {
   const { events } = reminderChoices.getState();
-  const kept = events.filter((choice) => !isSpent(choice, present.getState().today));
+  const kept = events.filter((choice) => !isSpent(choice, currentTime.getState().today));
 
   if (kept.length < events.length) reminderChoices.setState({ events: kept });
 }

@@ -4,11 +4,11 @@ import { monthQuery } from '../events/use-occurrences';
 import { monthsToWatch } from './chosen-occurrences';
 
 /** The parishes' months that the chosen events need, each once. */
-function neededMonths({ present, reminderChoices }: Services) {
+function neededMonths({ currentTime, reminderChoices }: Services) {
   const needed = new Map<string, { parishId: string; month: string }>();
 
   for (const { parish, date } of reminderChoices.getState().events) {
-    for (const month of monthsToWatch(date, present.getState().today)) {
+    for (const month of monthsToWatch(date, currentTime.getState().today)) {
       needed.set(`${parish.id} ${month}`, { parishId: parish.id, month });
     }
   }

@@ -5,9 +5,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTemporary } from '../../data/failures';
 import { useServices } from '../../data/use-services';
-import { Awaiting } from '../../ui/awaiting';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
 import { useUser } from '../account/use-user';
 import { useEnterApp } from '../welcome/use-enter-app';
@@ -74,5 +74,5 @@ function SignInLink({ linkToken }: { linkToken: string }) {
     );
   }
 
-  return <Awaiting query={{ error, refetch: async () => spendLink() }} />;
+  return <QueryFallback query={{ error, refetch: async () => spendLink() }} />;
 }

@@ -5,7 +5,7 @@ import { Link } from 'react-router';
 import { confirm } from '../../../ui/confirm';
 import { clockTime, weekdayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
-import { figure } from '../../../ui/numbers';
+import { formatCount } from '../../../ui/numbers';
 import { useMerge, useSetDistinct, type Choice } from './queries';
 
 const kmPerMile = 1.609;
@@ -103,7 +103,7 @@ function KeepCell({ isBusy, onChoose, ...choice }: KeepCellProps) {
 }
 
 function peopleOf({ memberCount, staffCount }: ComparedParish) {
-  return `${figure(memberCount)} ${memberCount === 1 ? 'member' : 'members'}, ${staffCount} staff`;
+  return `${formatCount(memberCount)} ${memberCount === 1 ? 'member' : 'members'}, ${staffCount} staff`;
 }
 
 function massesOf({ masses }: ComparedParish, other: ComparedParish) {

@@ -3,7 +3,7 @@ import type { Overview, OverviewView } from '@parish/contract/office';
 import { addressOf } from '@parish/presentation';
 import { IoArrowDown, IoArrowUp, IoSwapVertical } from 'react-icons/io5';
 import { Link } from 'react-router';
-import { figure } from '../../../ui/numbers';
+import { formatCount } from '../../../ui/numbers';
 import { LocalDate } from '../local-date';
 import { useOverviewView } from './use-overview-view';
 
@@ -38,7 +38,7 @@ export function OverviewTable({ parishes }: Pick<Overview, 'parishes'>) {
                 </Text>
               </Table.Td>
               <Table.Td>{parish.staffCount === 0 ? 'None' : parish.staffCount}</Table.Td>
-              <Table.Td>{figure(parish.members)}</Table.Td>
+              <Table.Td>{formatCount(parish.members)}</Table.Td>
               <Table.Td>
                 <LocalDate instant={parish.lastBulletinAt} />
               </Table.Td>

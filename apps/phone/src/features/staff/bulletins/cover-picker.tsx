@@ -3,10 +3,10 @@ import { artForSeason } from '@parish/editing';
 import type { Season } from '@parish/liturgy/vocabulary';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
 import { Icon } from '../../../ui/icon';
 import { Picture } from '../../../ui/picture';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Text } from '../../../ui/text';
 import { space, useIsCramped, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
@@ -65,7 +65,7 @@ export function CoverPicker({ season, chosenId, onPick, onClose }: Props) {
           library.data ? (
             <EmptyState icon="image-outline" message={t('staffBulletins.noArt')} />
           ) : (
-            <Awaiting query={library} />
+            <QueryFallback query={library} />
           )
         }
       />

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/use-services';
-import { Awaiting } from '../../../ui/awaiting';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Screen } from '../../../ui/screen';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
@@ -23,7 +23,7 @@ export function EditBulletinScreen() {
 
   return (
     <Screen title={t('bulletins.readerTitle')}>
-      <Awaiting query={query} />
+      <QueryFallback query={query} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useToday } from '../../../data/present';
+import { useToday } from '../../../data/current-time';
 import { useServices } from '../../../data/use-services';
 import { useFormat } from '../../../i18n/use-format';
 import { Chip, Chips } from '../../../ui/chip';

@@ -2,9 +2,9 @@ import type { BulletinSummary, ParishSummary } from '@parish/contract';
 import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
 import { pagedList } from '../../../ui/paged-list';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { ListScreen } from '../../../ui/screen';
 import { EditionRow } from '../../bulletins/edition-row';
 import { StaffOnlyScreen } from '../staff-only-screen';
@@ -35,7 +35,7 @@ function Editions({ parish }: { parish: ParishSummary }) {
         query.data ? (
           <EmptyState icon="newspaper-outline" message={t('staffBulletins.none')} />
         ) : (
-          <Awaiting query={query} />
+          <QueryFallback query={query} />
         )
       }
     />

@@ -1,9 +1,9 @@
 import { keyOfCheck, type ParishSummary } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../data/connection';
-import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
 import { Notice } from '../../../ui/notice';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Screen } from '../../../ui/screen';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
@@ -24,7 +24,7 @@ function Checks({ parish }: { parish: ParishSummary }) {
 
   return (
     <Screen title={t('staffChecks.title')} onRefresh={query.refetch}>
-      {!checks && <Awaiting query={query} />}
+      {!checks && <QueryFallback query={query} />}
       {checks?.length === 0 && (
         <EmptyState icon="checkmark-circle-outline" message={t('staffChecks.allClear')} />
       )}

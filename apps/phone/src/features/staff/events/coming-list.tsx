@@ -5,9 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
-import { Awaiting } from '../../../ui/awaiting';
 import { Button } from '../../../ui/button';
 import { DateField } from '../../../ui/picker-fields';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { ListScreen } from '../../../ui/screen';
 import { Rubric } from '../../../ui/section';
 import { space } from '../../../ui/theme';
@@ -62,16 +62,16 @@ export function ComingList({ parish, actions, tabs }: Props) {
           <StaffOccurrenceRow occurrence={item} />
         )
       }
-      ListEmptyComponent={query.isWhole ? <NothingScheduled /> : undefined}
+      ListEmptyComponent={query.isLoaded ? <NothingScheduled /> : undefined}
       ListFooterComponent={
-        query.isWhole ? (
+        query.isLoaded ? (
           <Button
             variant="plain"
             label={t('staffEvents.later')}
             onPress={() => setFrom(addDays(to, 1))}
           />
         ) : (
-          <Awaiting query={query} />
+          <QueryFallback query={query} />
         )
       }
     />

@@ -3,8 +3,8 @@ import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Row } from '../../../ui/row';
 import { ListScreen } from '../../../ui/screen';
 import { editorHref } from './editor-href';
@@ -42,7 +42,7 @@ export function SeriesList({ parish, actions, tabs }: Props) {
         query.data ? (
           <EmptyState icon="repeat" message={t('staffEvents.noSeries')} />
         ) : (
-          <Awaiting query={query} />
+          <QueryFallback query={query} />
         )
       }
     />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { NotFoundScreen } from '../../../ui/not-found-screen';
-import { Awaiting } from '../../../ui/awaiting';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { NothingScheduled } from '../../events/nothing-scheduled';
@@ -43,8 +43,8 @@ function StaffDay({ parish, date }: { parish: ParishSummary; date: string }) {
         {occurrences.map((occurrence) => (
           <StaffOccurrenceRow key={keyOf(occurrence)} occurrence={occurrence} />
         ))}
-        {!query.isWhole && <Awaiting query={query} />}
-        {query.isWhole && occurrences.length === 0 && <NothingScheduled />}
+        {!query.isLoaded && <QueryFallback query={query} />}
+        {query.isLoaded && occurrences.length === 0 && <NothingScheduled />}
       </View>
     </Screen>
   );

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { NotFoundScreen } from '../../../ui/not-found-screen';
-import { Awaiting } from '../../../ui/awaiting';
 import { Notice } from '../../../ui/notice';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { cancellationOf } from '../../events/cancellation';
@@ -53,7 +53,7 @@ function OneDate({
           </OnlineOnly>
         </>
       ) : (
-        <Awaiting query={query} />
+        <QueryFallback query={query} />
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Screen } from '../../../ui/screen';
 
 /** Stands for a group that the parish's list does not hold, or does not hold yet. */
@@ -13,7 +13,7 @@ export function MissingGroupScreen({ groups }: { groups: UseQueryResult }) {
       {groups.isSuccess && !groups.isFetching ? (
         <EmptyState icon="people-outline" message={t('staffGroups.gone')} />
       ) : (
-        <Awaiting query={groups} />
+        <QueryFallback query={groups} />
       )}
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
 import { HeaderButton } from '../../../ui/header-button';
 import { pagedList } from '../../../ui/paged-list';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { ListScreen } from '../../../ui/screen';
 import { Rubric } from '../../../ui/section';
 import { Text } from '../../../ui/text';
@@ -67,7 +67,7 @@ export function StaffGroupScreen() {
         members.data ? (
           <EmptyState icon="people-outline" message={t('staffGroups.noMembers')} />
         ) : (
-          <Awaiting query={members} />
+          <QueryFallback query={members} />
         )
       }
     />

@@ -1,8 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Awaiting } from '../../../ui/awaiting';
 import { EmptyState } from '../../../ui/empty-state';
 import { IconButton } from '../../../ui/icon-button';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Row } from '../../../ui/row';
 import { ListScreen } from '../../../ui/screen';
 import { useGroupSummary } from './use-group-summary';
@@ -43,7 +43,7 @@ export function StaffGroupsScreen() {
         query.data ? (
           <EmptyState icon="people-outline" message={t('staffGroups.none')} />
         ) : (
-          <Awaiting query={query} />
+          <QueryFallback query={query} />
         )
       }
     />

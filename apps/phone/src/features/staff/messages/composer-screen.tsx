@@ -4,9 +4,9 @@ import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Awaiting } from '../../../ui/awaiting';
 import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Screen } from '../../../ui/screen';
 import { DiscardDraftButton } from '../discard-draft-button';
 import { useStaffGroups } from '../groups/use-staff-groups';
@@ -80,7 +80,7 @@ function Composer({ parish }: { parish: ParishSummary }) {
   return (
     <Screen key="fields" title={t('staffMessages.compose')}>
       <MessageFields control={control} groups={groups?.filter(({ archived }) => !archived) ?? []} />
-      {!groups && groupsQuery.error && <Awaiting query={groupsQuery} />}
+      {!groups && groupsQuery.error && <QueryFallback query={groupsQuery} />}
       {groups && isAudienceGone && (
         <Notice icon="people-outline">{t('staffMessages.audienceGone')}</Notice>
       )}

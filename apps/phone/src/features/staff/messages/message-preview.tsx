@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../data/use-services';
 import { useLanguage } from '../../../i18n/use-language';
-import { Awaiting } from '../../../ui/awaiting';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { radius, space, useTheme } from '../../../ui/theme';
@@ -37,7 +37,7 @@ export function MessagePreview({ parish, group, message }: Props) {
         {reach ? (
           <Text tone="faded">{t('staffMessages.inboxReach', { count: reach.people })}</Text>
         ) : (
-          <Awaiting query={reachQuery} />
+          <QueryFallback query={reachQuery} />
         )}
       </View>
       <Sample channel="push" reach={reach}>

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Awaiting } from '../../../ui/awaiting';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Ruled } from '../../../ui/row';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
@@ -20,7 +20,7 @@ export function SentMessageScreen() {
 
   return (
     <Screen title={t('staffMessages.sentDetailTitle')} onRefresh={query.refetch}>
-      {query.data ? <Report message={query.data} /> : <Awaiting query={query} />}
+      {query.data ? <Report message={query.data} /> : <QueryFallback query={query} />}
     </Screen>
   );
 }

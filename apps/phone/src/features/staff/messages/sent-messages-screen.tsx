@@ -3,10 +3,10 @@ import { totalTally } from '@parish/editing';
 import { dotted } from '@parish/presentation';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Awaiting } from '../../../ui/awaiting';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { pagedList } from '../../../ui/paged-list';
+import { QueryFallback } from '../../../ui/query-fallback';
 import { Ruled } from '../../../ui/row';
 import { ListScreen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
@@ -38,7 +38,7 @@ export function SentMessagesScreen() {
       data={query.data?.pages.flatMap((page) => page.messages)}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <SentRow message={item} />}
-      ListEmptyComponent={query.data ? noneSent : <Awaiting query={query} />}
+      ListEmptyComponent={query.data ? noneSent : <QueryFallback query={query} />}
     />
   );
 }

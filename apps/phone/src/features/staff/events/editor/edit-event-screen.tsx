@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../../data/use-services';
 import { NotFoundScreen } from '../../../../ui/not-found-screen';
-import { Awaiting } from '../../../../ui/awaiting';
+import { QueryFallback } from '../../../../ui/query-fallback';
 import { Screen } from '../../../../ui/screen';
 import { useParish } from '../../../parishes/use-parish';
 import { StaffOnlyScreen } from '../../staff-only-screen';
@@ -32,7 +32,7 @@ function EditEvent({ parish, target }: { parish: ParishSummary; target: EditTarg
 
   return (
     <Screen title={t('staffEvents.edit')}>
-      <Awaiting query={query} />
+      <QueryFallback query={query} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { Ending } from '@parish/contract';
 import { endingKinds, suggestedEnding } from '@parish/editing';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../../../data/present';
+import { useToday } from '../../../../data/current-time';
 import { ChooseOne } from '../../../../ui/choices';
 import { DateField } from '../../../../ui/picker-fields';
 import { TextField } from '../../../../ui/text-field';

@@ -4,26 +4,26 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Device } from '../device/device';
 import { useServices } from './use-services';
 
-type Present = StoreApi<{ now: Date; today: string }>;
+type CurrentTime = StoreApi<{ now: Date; today: string }>;
 
 const minuteMs = 60_000;
 
-function readPresent({ clock, locale }: Device) {
+function readCurrentTime({ clock, locale }: Device) {
   const now = clock.now();
 
   return { now, today: dateInZone(now, locale.timeZone()) };
 }
 
-export function createPresent(device: Device): Present {
-  return createStore(() => readPresent(device));
+export function createCurrentTime(device: Device): CurrentTime {
+  return createStore(() => readCurrentTime(device));
 }
 
 /** Updates the time at the start of each minute, and on return from the background. */
-export function keepPresent(present: Present, device: Device) {
+export function startTicking(currentTime: CurrentTime, device: Device) {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function tick() {
-    present.setState(readPresent(device));
+    currentTime.setState(readCurrentTime(device));
 
     clearTimeout(timer);
     timer = setTimeout(tick, minuteMs - (device.clock.now().getTime() % minuteMs));
@@ -41,9 +41,9 @@ export function keepPresent(present: Present, device: Device) {
 }
 
 export function useToday() {
-  return useStore(useServices().present, (present) => present.today);
+  return useStore(useServices().currentTime, (time) => time.today);
 }
 
 export function useNow() {
-  return useStore(useServices().present, (present) => present.now);
+  return useStore(useServices().currentTime, (time) => time.now);
 }

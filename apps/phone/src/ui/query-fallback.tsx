@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** Shown in place of a query's data: a spinner, or the failure with a way to try again. */
-export function Awaiting({ query }: Props) {
+export function QueryFallback({ query }: Props) {
   const { t } = useTranslation();
   const theme = useTheme();
   const errorMessage = useErrorMessage();
