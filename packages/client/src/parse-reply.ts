@@ -53,9 +53,10 @@ function fieldAt(reply: unknown, path: PropertyKey[]) {
   for (const key of path) {
     if (!isRecord(parent)) return undefined;
 
-    const within = Array.isArray(parent) ? { list: parent, item: parent[key] } : field?.within;
+    const child = parent[key];
+    const within = Array.isArray(parent) ? { list: parent, item: child } : field?.within;
     field = { parent, key, within };
-    parent = parent[key];
+    parent = child;
   }
 
   return field;
