@@ -1,4 +1,4 @@
-import { startBackgroundSync } from '@parish/phone/src/data/keep-trying';
+import { startBackgroundSync } from '@parish/phone/src/data/background-sync';
 import { guestsPhone } from '../support/phone';
 
 function syncsAfterReports(reports: boolean[], { isBehind }) {
