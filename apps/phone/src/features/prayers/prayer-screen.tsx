@@ -1,19 +1,26 @@
+import { mysteriesOn } from '@parish/liturgy/prayers';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../data/current-time';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
+import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Frontispiece } from '../../ui/frontispiece';
 import { IconButton } from '../../ui/icon-button';
 import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
+import { Rubric } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { radius, space, useTheme } from '../../ui/theme';
+import { useCalendarRegion } from '../favorites/use-favorites';
+import { useCalendarDay } from '../liturgy/use-calendar-days';
 import { ReadingTools } from '../reading-tools/reading-tools';
 import { Stanzas } from '../reading-tools/stanzas';
 import { useKeepAwake } from '../reading-tools/use-keep-awake';
 import { PrayerStar } from './prayer-star';
-import { TodaysMysteries } from './todays-mysteries';
 import { usePrayers } from './use-prayers';
 
 export function PrayerScreen() {
@@ -72,3 +79,23 @@ export function PrayerScreen() {
     </Screen>
   );
 }
+
+function TodaysMysteries() {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const today = useToday();
+  const day = useCalendarDay(today, useCalendarRegion());
+  const { title, text } = mysteriesOn(today, day?.season ?? 'ordinary', useLanguage());
+
+  return (
+    <View style={[styles.box, { backgroundColor: theme.tint }]}>
+      <Rubric>{t('common.today')}</Rubric>
+      <Text variant="title">{title}</Text>
+      <Stanzas text={text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { gap: space.s, padding: space.m, borderRadius: radius },
+});

@@ -1,18 +1,19 @@
-import type { SignInProof } from '@parish/contract';
+import { limits, type SignInProof } from '@parish/contract';
 import { useNavigation, useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useServices } from '../../data/use-services';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
 import { usePreference } from '../preferences/use-preference';
 import { useEnterApp } from '../welcome/use-enter-app';
 import { useAddressKind } from './address-kinds';
 import { noIntent } from './guest-intent';
-import { NewcomerNameField } from './newcomer-name-field';
 import { ProveAddress } from './prove-address';
 import { useSignIn } from './use-sign-in';
 
@@ -63,5 +64,28 @@ export function SignInScreen() {
         }
       />
     </Screen>
+  );
+}
+
+function NewcomerNameField() {
+  const { t } = useTranslation();
+  const { guestIntent } = useServices();
+  const name = useStore(guestIntent, (intent) => intent.name);
+  const isNeeded = useStore(guestIntent, (intent) => intent.groupToJoin?.byApproval);
+
+  return (
+    <View style={{ gap: space.xs }}>
+      <TextField
+        label={t(isNeeded ? 'profile.name.label' : 'signIn.name.label')}
+        value={name}
+        onChangeText={(typed) => guestIntent.setState({ name: typed })}
+        maxLength={limits.nameLength}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <Text variant="caption" tone="faded">
+        {t(isNeeded ? 'groups.nameNeeded' : 'signIn.name.why')}
+      </Text>
+    </View>
   );
 }
