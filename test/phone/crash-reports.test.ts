@@ -1,6 +1,12 @@
 import { createClient } from '@parish/client';
-import { reportError, startCrashReports } from '@parish/phone/src/device/native/crash-reports';
-import * as Sentry from '@sentry/react-native';
+
+// As it loads, Sentry starts a timer that `close` does not stop. A fake one ends with this file.
+jest.useFakeTimers({ advanceTimers: true });
+
+const Sentry = jest.requireActual('@sentry/react-native');
+const { reportError, startCrashReports } = jest.requireActual(
+  '@parish/phone/src/device/native/crash-reports',
+);
 
 const body = 'Please pray for Anne, who is in hospital';
 
