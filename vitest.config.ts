@@ -13,7 +13,8 @@ export default defineConfig({
     restoreMocks: true,
     unstubEnvs: true,
     testTimeout: 30_000,
-    hookTimeout: 30_000,
+    // Dropping a database waits for a checkpoint, which a busy disk can hold up.
+    hookTimeout: 120_000,
     projects: [
       {
         extends: true,
