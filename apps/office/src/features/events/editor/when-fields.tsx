@@ -1,6 +1,6 @@
 import { Checkbox, Group, Text } from '@mantine/core';
 import { limits } from '@parish/contract';
-import { useWhenField, type EventDraft, type When } from '@parish/editing';
+import { useWhenField, type EventDraft } from '@parish/editing';
 import type { Control } from 'react-hook-form';
 import { useGrant } from '../../../data/use-grant';
 import { ErrorText } from '../../../ui/error-text';
