@@ -2,8 +2,8 @@ import { ParishEdit } from '@parish/contract/office';
 import { changeParish } from '@parish/server/features/parishes/details/change-parish';
 import { editParish } from '@parish/server/features/parishes/details/edit-parish';
 import { noAuthor } from '@parish/stand-ins/server/no-author';
-import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { isWaitingForLock } from '../../support/locks';
 import { csv, xlsx } from '../../support/spreadsheets';
 import { startTestServer } from '../../support/test-server';
 import { directoryOf, header } from './directory';
@@ -14,14 +14,6 @@ afterAll(stop);
 beforeEach(given.noParishes);
 
 const { send, allParishes } = directoryOf(api);
-
-async function isWaitingForLock() {
-  const { rows } = await sql`
-    select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(context.db);
-
-  return rows.length > 0;
-}
 
 test('a row gets its state code, lost zero, position, time zone and calendar region', async () => {
   await send(',St. Michael,254 State St,Springfield,Massachusetts,1103,,');
@@ -233,7 +225,7 @@ test('an import does not write over an edit that is saved while it runs', async 
   await editParish({ ...context, db }, noAuthor, parish.id, ParishEdit.parse(edit));
 
   const importing = send(',St. Ann,1 Elm St,Waco,TX,76701,,').catch((error) => error);
-  await expect.poll(isWaitingForLock, { timeout: 10_000 }).toBe(true);
+  await expect.poll(() => isWaitingForLock(context.db), { timeout: 10_000 }).toBe(true);
   await db.commit().execute();
 
   expect(await importing).toMatchObject({ code: 'edited_meanwhile' });
@@ -249,7 +241,7 @@ test('an import ends though saves that wait for it have taken every free connect
   const unfinished = await context.db.startTransaction().execute();
   await save(unfinished);
   const importing = send(...rows);
-  await expect.poll(isWaitingForLock, { timeout: 10_000 }).toBe(true);
+  await expect.poll(() => isWaitingForLock(context.db), { timeout: 10_000 }).toBe(true);
   const saves = Array.from({ length: 30 }, () => save(context.db));
   await unfinished.commit().execute();
 

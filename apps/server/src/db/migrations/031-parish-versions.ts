@@ -1,4 +1,4 @@
-import { sql, type Kysely } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 
 /** Each table that a cached reply draws on, with its column that names the parish. */
 const tables = {
@@ -18,9 +18,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     -- The version is the id of the last transaction that changed something of the parish's.
     create table parish_versions (id text primary key, version text not null);
+    insert into parish_versions select id, pg_current_xact_id() from parishes;
 
     create function advance_parish_version() returns trigger language plpgsql as $$
     begin
+      -- Commits take turns, or two that changed the same parishes in opposite orders would deadlock.
+      perform pg_advisory_xact_lock(hashtext('parish versions'));
+
       insert into parish_versions
       values (to_jsonb(coalesce(new, old)) ->> tg_argv[0], pg_current_xact_id())
       on conflict (id) do update set version = excluded.version
