@@ -9,3 +9,7 @@ export class Refusal extends Error {
     this.code = code;
   }
 }
+
+export function rowRefusal(row: number, fault: string): Refusal {
+  return new Refusal('bad_input', `Row ${row}: ${fault}.`);
+}

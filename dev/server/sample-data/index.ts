@@ -3,7 +3,7 @@ import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '@parish/server/context';
 import { inTransaction } from '@parish/server/db/in-transaction';
 import { addChurch } from '@parish/server/features/parishes/churches/churches';
-import { addParish } from '@parish/server/features/parishes/details/add-parish';
+import { addParish } from '@parish/server/features/parishes/details/create-parish';
 import { addEvent } from '@parish/server/features/schedule/events/add-event';
 import { saveChange } from '@parish/server/features/schedule/events/change-occurrence';
 import { startsWithin } from '@parish/server/features/schedule/events/recurrence';

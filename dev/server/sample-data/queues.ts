@@ -1,7 +1,7 @@
 import type { Context } from '@parish/server/context';
-import { reserveAccount } from '@parish/server/features/people/accounts/reserve-account';
 import { claimParish } from '@parish/server/features/directory/claims/own-claims';
-import { reportTimes } from '@parish/server/features/schedule/time-reports/report-times';
+import { reserveAccount } from '@parish/server/features/people/accounts/reserve-account';
+import { reportTimes } from '@parish/server/features/schedule/time-reports/waiting-reports';
 
 /** A claim and a report that wait for the publisher. Once approved, the claimant has a checklist. */
 export async function addSampleQueues(context: Context): Promise<void> {

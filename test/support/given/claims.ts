@@ -1,7 +1,7 @@
 import type { NewClaim } from '@parish/contract';
 import type { Context } from '@parish/server/context';
 import { claimParish } from '@parish/server/features/directory/claims/own-claims';
-import { reportTimes } from '@parish/server/features/schedule/time-reports/report-times';
+import { reportTimes } from '@parish/server/features/schedule/time-reports/waiting-reports';
 import { accountBuilders } from './accounts';
 
 export const secretary: NewClaim = {

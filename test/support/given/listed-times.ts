@@ -1,6 +1,6 @@
 import type { StandingNote } from '@parish/contract';
 import type { Context } from '@parish/server/context';
-import type { NewParish } from '@parish/server/features/parishes/details/add-parish';
+import type { NewParish } from '@parish/server/features/parishes/details/create-parish';
 import { eventBuilders } from './events';
 import { parishBuilders } from './parishes';
 

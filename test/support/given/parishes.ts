@@ -1,5 +1,5 @@
 import type { Context } from '@parish/server/context';
-import { addParish, type NewParish } from '@parish/server/features/parishes/details/add-parish';
+import { addParish, type NewParish } from '@parish/server/features/parishes/details/create-parish';
 
 export function parishBuilders(context: Context) {
   return {

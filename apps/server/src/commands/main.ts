@@ -3,8 +3,11 @@ import { Refusal } from '../refusal';
 import { runEntry } from '../run-entry';
 import { readSettings } from '../settings';
 import type { Command } from './command';
-import { importContentCommand } from './import-content';
-import { importLicensedTextCommand, licensedTextTemplateCommand } from './licensed-text';
+import {
+  importContentCommand,
+  importLicensedTextCommand,
+  licensedTextTemplateCommand,
+} from './content';
 import { migrateCommand } from './migrate';
 import { addPublisherCommand, removePublisherCommand } from './publishers';
 

@@ -1,8 +1,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse, type Parser } from 'csv-parse';
-import { Refusal } from '../refusal';
-import { rowRefusal } from './row-refusal';
+import { Refusal, rowRefusal } from '../refusal';
 
 export const delimiters = [',', ';', '\t', '|'];
 

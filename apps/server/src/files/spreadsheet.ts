@@ -1,16 +1,15 @@
 import { limits } from '@parish/contract';
-import { Refusal } from '../refusal';
+import { Refusal, rowRefusal } from '../refusal';
 import {
-  describeColumns,
-  placeColumns,
   type ColumnReading,
+  describeColumns,
   type KnownColumns,
+  placeColumns,
   type PlacedColumn,
 } from './columns';
 import { checkLineCount, delimiters, peekAtCsv, readCsv } from './csv';
 import { decodeText } from './decode-text';
 import { yieldingToEventLoop } from './in-batches';
-import { rowRefusal } from './row-refusal';
 import { isOldOrLockedWorkbook, isWorkbook, readWorkbook } from './workbook';
 
 export interface SpreadsheetRow {

@@ -6,7 +6,7 @@ import type { Clock } from '../clock';
 interface CachedReply {
   /** All that the reply depends on within its route. With a version here, a change shows at once. */
   key: unknown[];
-  /** An object is checked against the route's schema and sent as JSON. */
+  /** Text and bytes are sent as they are. Anything else is sent as JSON, by the route's schema. */
   load: () => Promise<object | string> | object;
   headers?: Record<string, string>;
 }

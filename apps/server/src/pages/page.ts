@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import type { LiturgicalColour } from '@parish/liturgy/vocabulary';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { UserLanguage } from '../db/tables';
 import { html, type SafeHtml } from './html';
-import { previewTags, type Preview } from './preview';
+import { type Preview, previewTags } from './preview';
 import { stylesheet } from './stylesheet';
 
 export interface Page {
@@ -65,4 +66,9 @@ function layOut({ title, body, language = 'en', masthead, colour, preview }: Pag
         <main>${heading} ${body}</main>
       </body>
     </html>`;
+}
+
+/** For a page whose reader we don't know. Browsers list the preferred language first. */
+export function browserLanguageOf({ headers }: FastifyRequest): UserLanguage {
+  return /^es\b/i.test(headers['accept-language'] ?? '') ? 'es' : 'en';
 }

@@ -1,12 +1,13 @@
 import {
-  imageIdIn,
-  missingParts,
   type Block,
   type BulletinPart,
   type Edition,
+  imageIdIn,
+  missingParts,
 } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
+import { hasArtwork } from '../../library/art/library';
 import { findUsablePictures } from '../../library/images/pictures';
 
 const partNames: Record<BulletinPart, string> = {
@@ -28,16 +29,12 @@ export function checkComplete(edition: Edition): void {
 export async function checkedColumns(db: Database, parishId: string, edition: Edition) {
   const { title, editionDate, coverArtId } = edition;
 
-  if (coverArtId) await checkCover(db, coverArtId);
+  if (coverArtId && !(await hasArtwork(db, coverArtId))) {
+    throw new Refusal('bad_input', 'coverArtId must name a cover in the art library');
+  }
   const blocks = await withPictures(db, parishId, edition.blocks);
 
   return { title, editionDate, coverArtId, blocks: JSON.stringify(blocks) };
-}
-
-async function checkCover(db: Database, id: string): Promise<void> {
-  const art = await db.selectFrom('artworks').select('id').where('id', '=', id).executeTakeFirst();
-
-  if (!art) throw new Refusal('bad_input', 'coverArtId must name a cover in the art library');
 }
 
 // A picture's size and placeholder never change, so its block keeps them and reading needs no join.

@@ -4,18 +4,21 @@ import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import {
   hasMaster,
+  type PreparedImage,
   prepareImage,
   previewImage,
   putMaster,
   recordImage,
-  type PreparedImage,
 } from '../../library/images/store-image';
 import type { Author } from '../../parishes/activity/record-activity';
 import { getParish } from '../../parishes/details/get-parish';
 import { createBulletin } from '../editions/edit-bulletins';
-import { placePictures, type AddressOf } from './place-pictures';
-import { readEdition } from './read-edition';
-import { openWordFile } from './word-file';
+import { checkMayFit, fitBlocks } from './fit-blocks';
+import { guessMasthead, withoutMasthead } from './masthead';
+import { type AddressOf, placePictures } from './place-pictures';
+import { readDocument } from './read-document';
+import { toBlocks } from './to-blocks';
+import { openWordFile, type WordFile } from './word-file';
 
 export async function previewWord(context: Context, parishId: string, bytes: Buffer) {
   const parish = await getParish(context, parishId);
@@ -66,4 +69,14 @@ async function readWord(bytes: Buffer, parishName: string, addressOf: AddressOf)
     throw new Refusal('bad_input', 'The document has no text, and no picture that can be shown.');
   }
   return { ...edition, blocks, added: blocks.length, updated: 0, skipped };
+}
+
+export function readEdition(file: WordFile, parishName: string) {
+  const pieces = readDocument(file);
+  checkMayFit(pieces);
+
+  const masthead = guessMasthead(pieces, parishName);
+  const blocks = fitBlocks(toBlocks(withoutMasthead(pieces, masthead)));
+
+  return { title: masthead.title, editionDate: masthead.editionDate, blocks };
 }

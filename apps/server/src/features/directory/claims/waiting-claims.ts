@@ -1,11 +1,10 @@
-import { pageSize, type PageQuery, type WaitingClaims } from '@parish/contract/office';
+import { type PageQuery, pageSize, type WaitingClaims } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { listedParish } from '../../parishes/details/listed-parish';
+import { countRows } from '../../../db/expressions';
+import { listedParish, staffCount } from '../../parishes/details/columns';
 import { matchesWords } from '../../parishes/search/by-words';
 import { toClaim } from './own-claims';
-
-const staffCount = sql<number>`(select count(*)::int from grants where parish_id = parishes.id)`;
 
 const otherClaims = sql<number>`(
   select count(*)::int from claims other
@@ -39,12 +38,8 @@ export async function listWaitingClaims(
   return { claims, total: await countWaitingClaims(context, q) };
 }
 
-export async function countWaitingClaims(context: Context, q = ''): Promise<number> {
-  const { total } = await selectWaiting(context, q)
-    .select(sql<number>`count(*)::int`.as('total'))
-    .executeTakeFirstOrThrow();
-
-  return total;
+export function countWaitingClaims(context: Context, q = ''): Promise<number> {
+  return countRows(selectWaiting(context, q));
 }
 
 function selectWaiting({ db }: Context, q: string) {

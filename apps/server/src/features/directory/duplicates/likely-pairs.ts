@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 import {
   compareSites,
@@ -21,7 +22,7 @@ export async function findLikelyPairs(context: Context, text: string) {
   const rows = await context.db
     .selectFrom('parishes')
     .select(['id', ...siteColumns, matchesWords(text).as('isWanted')])
-    .where(sql<boolean>`id = any(${ids})`)
+    .where('id', '=', anyOf(ids))
     .where('closedAt', 'is', null)
     .execute();
   const parishes = new Map(rows.map((row) => [row.id, row]));

@@ -1,13 +1,12 @@
 import {
-  pageSize,
   type ComparedParish,
   type Duplicates,
   type PageQuery,
+  pageSize,
 } from '@parish/contract/office';
 import { addDays } from '@parish/liturgy/dates';
-import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { parishSummaryColumns } from '../../parishes/details/columns';
+import { memberCount, parishSummaryColumns, staffCount } from '../../parishes/details/columns';
 import { listOccurrences } from '../../schedule/events/list-occurrences';
 import { findLikelyPairs } from './likely-pairs';
 import { staffWork } from './parish-tables';
@@ -34,13 +33,10 @@ export async function listDuplicates(
 
 /** Those with more staff and members come first, being likelier to be kept. */
 async function loadCompared(context: Context, parishIds: string[]): Promise<ComparedParish[]> {
-  const countOf = (table: 'favorites' | 'grants') =>
-    sql<number>`(select count(*)::int from ${sql.table(table)} where parish_id = parishes.id)`;
-
   const parishes = await context.db
     .selectFrom('parishes')
     .select([...parishSummaryColumns, 'street', 'phone', 'website', staffWork.as('staffWork')])
-    .select([countOf('favorites').as('memberCount'), countOf('grants').as('staffCount')])
+    .select([memberCount.as('memberCount'), staffCount.as('staffCount')])
     .where('id', 'in', parishIds)
     .orderBy('staffCount', 'desc')
     .orderBy('memberCount', 'desc')

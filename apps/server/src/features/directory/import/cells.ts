@@ -1,9 +1,9 @@
 import { limits, ParishDetails } from '@parish/contract';
-import { calendarRegions, type CalendarRegion } from '@parish/liturgy/vocabulary';
+import { type CalendarRegion, calendarRegions } from '@parish/liturgy/vocabulary';
 import { findPhoneNumbersInText } from 'libphonenumber-js';
 import { Refusal } from '../../../refusal';
 import { stateCodeOf } from '../../../text/states';
-import { readTimeZone } from '../../parishes/details/read-time-zone';
+import { readTimeZone } from '../../parishes/details/create-parish';
 
 /** What could be read of a cell, and what was wrong with the rest. */
 export interface Reading<Value> {

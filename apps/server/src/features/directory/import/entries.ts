@@ -2,9 +2,9 @@ import type { DirectoryEntry } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { recordActivity, type Author } from '../../parishes/activity/record-activity';
+import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
-import { parishSummaryColumns } from '../../parishes/details/columns';
+import { parishSummaryColumns, staffCount } from '../../parishes/details/columns';
 
 export function getEntry(context: Context, id: string): Promise<DirectoryEntry> {
   return selectEntries(context)
@@ -37,8 +37,6 @@ export function setClosed(
 }
 
 export function selectEntries({ db }: Context) {
-  const staffCount = sql<number>`(select count(*)::int from grants where parish_id = parishes.id)`;
-
   return db
     .selectFrom('parishes')
     .select([...parishSummaryColumns, 'street'])

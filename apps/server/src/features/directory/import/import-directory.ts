@@ -7,20 +7,19 @@ import { loadGazetteer } from '../../parishes/places/gazetteer';
 import { saveNames } from './directory-names';
 import { directoryColumns } from './listing';
 import {
-  matchRows,
   type DirectoryImport,
   type MatchedBatch,
   type MatchedListing,
+  matchRows,
 } from './match-rows';
 import { mergeListing } from './merge-listing';
-import { setProgress } from './progress';
-import { runImport, type Connections } from './run-import';
+import { type Connections, runImport, setProgress } from './run-import';
 import {
   editedMeanwhile,
   loadParishes,
+  type ParishRow,
   saveParishes,
   toRow,
-  type ParishRow,
 } from './stored-parishes';
 import { importTextColumns, textColumns } from './times/text-columns';
 
@@ -31,12 +30,10 @@ export function importDirectory(
   bytes: Uint8Array,
   { dryRun }: { dryRun: boolean },
 ): Promise<ImportReport> {
-  return runImport(
-    context,
-    { dryRun },
-    () => readRowsAndColumns(bytes, requiredColumns, { ...directoryColumns, ...textColumns }),
-    (connections, sheet) => importRows(connections, sheet, dryRun),
-  );
+  const read = () =>
+    readRowsAndColumns(bytes, requiredColumns, { ...directoryColumns, ...textColumns });
+
+  return runImport(context, { dryRun }, read, importRows);
 }
 
 async function importRows(

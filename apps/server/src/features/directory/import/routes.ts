@@ -15,7 +15,7 @@ import { fileOf, withFileBodies } from '../../../http/file-body';
 import { getEntry, setClosed } from './entries';
 import { importDirectory } from './import-directory';
 import { getPlace } from './places';
-import { getProgress } from './progress';
+import { getProgress } from './run-import';
 import { importTimes } from './times/import-times';
 
 export function directoryRoutes(api: Api, context: Context): void {

@@ -1,10 +1,10 @@
-import type { ImportReport } from '@parish/contract/office';
+import type { ImportProgress, ImportReport } from '@parish/contract/office';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
-import { setProgress } from './progress';
+import type { Spreadsheet } from '../../../files/spreadsheet';
 
 export interface Connections {
   /** Stores the import: all of it, or none. */
@@ -19,21 +19,21 @@ const enqueue = pLimit(1);
 const importLock = sql`hashtext('import directory')`;
 
 /** Runs one of the publisher's imports once no other is running. */
-export function runImport<Contents>(
+export function runImport(
   context: Context,
   { dryRun }: { dryRun: boolean },
-  read: () => Promise<Contents>,
-  work: (connections: Connections, contents: Contents) => Promise<ImportReport>,
+  read: () => Promise<Spreadsheet>,
+  work: (connections: Connections, sheet: Spreadsheet, dryRun: boolean) => Promise<ImportReport>,
 ): Promise<ImportReport> {
   return enqueue(async () => {
-    const contents = await read();
+    const sheet = await read();
 
     try {
       const report = await onTwoConnections(context, async (connections) => {
         const { db } = connections.transaction;
         await sql`select pg_advisory_xact_lock(${importLock})`.execute(db);
 
-        return work(connections, contents);
+        return work(connections, sheet, dryRun);
       });
 
       if (!dryRun) await refreshStatistics(context);
@@ -69,4 +69,14 @@ function onTwoConnections(
 
     return inTransaction(context, (transaction) => work({ transaction, outside }));
   });
+}
+
+/** Progress is kept in the database because the request may reach another copy of the server. */
+export function getProgress({ db }: Context): Promise<ImportProgress> {
+  return db.selectFrom('directoryProgress').selectAll().executeTakeFirstOrThrow();
+}
+
+/** Call it outside the import's transaction, or nobody sees it until the end. */
+export async function setProgress({ db }: Context, progress: ImportProgress): Promise<void> {
+  await db.updateTable('directoryProgress').set(progress).execute();
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 import { searchColumnsOf } from '../../../text/search-words';
 import { parishColumns, type ParishColumns } from '../../parishes/details/columns';
@@ -20,7 +21,7 @@ export async function loadParishes({ db }: Context, ids: string[]) {
   const parishes = await db
     .selectFrom('parishes')
     .select([...parishColumns, 'positionGiven', 'editedFields', 'version'])
-    .where(sql<boolean>`id = any(${ids})`)
+    .where('id', '=', anyOf(ids))
     .execute();
 
   return new Map(parishes.map((parish) => [parish.id, parish]));

@@ -1,10 +1,10 @@
-import { pageSize, type Overview, type OverviewQuery } from '@parish/contract/office';
+import { type Overview, type OverviewQuery, pageSize } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { countRows } from '../../../db/expressions';
+import { memberCount } from '../../parishes/details/columns';
 import { matchesWords } from '../../parishes/search/by-words';
 import { selectEntries } from '../import/entries';
-
-const members = sql<number>`(select count(*)::int from favorites where parish_id = parishes.id)`;
 
 const lastBulletinAt = sql<Date | null>`(
   select max(published_at) from bulletins where parish_id = parishes.id
@@ -18,7 +18,7 @@ const staffFilters = {
 
 const sortKeys = {
   name: 'searchName',
-  members,
+  members: memberCount,
   bulletin: lastBulletinAt,
   confirmation: 'timesConfirmedAt',
 } as const;
@@ -47,19 +47,14 @@ export async function listOverview(
     .offset((page - 1) * pageSize);
 
   const rows = await sorted
-    .select([members.as('members'), lastBulletinAt.as('lastBulletinAt'), 'timesConfirmedAt'])
+    .select([memberCount.as('members'), lastBulletinAt.as('lastBulletinAt'), 'timesConfirmedAt'])
     .where('id', 'in', idsOnPage)
     .execute();
-
-  const { total } = await matching
-    .clearSelect()
-    .select(sql<number>`count(*)::int`.as('total'))
-    .executeTakeFirstOrThrow();
 
   const parishes = rows.map((row) => ({
     ...row,
     lastBulletinAt: row.lastBulletinAt?.toISOString() ?? null,
     timesConfirmedAt: row.timesConfirmedAt?.toISOString() ?? null,
   }));
-  return { parishes, total };
+  return { parishes, total: await countRows(matching) };
 }

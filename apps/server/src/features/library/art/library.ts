@@ -1,8 +1,9 @@
-import { limits, type ArtKind, type Artwork, type Picture } from '@parish/contract';
-import { sql, type InferResult } from 'kysely';
+import { type ArtKind, type Artwork, limits, type Picture } from '@parish/contract';
+import { type InferResult, sql } from 'kysely';
 import type { Context } from '../../../context';
 import { takeAdvisoryLock } from '../../../db/advisory-lock';
 import type { Database } from '../../../db/database';
+import { countRows } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { toPicture } from '../images/pictures';
@@ -32,6 +33,10 @@ export async function listArt({ db }: Context, kind: ArtKind): Promise<Artwork[]
   const rows = await selectArt(db).where('kind', '=', kind).orderBy('artworks.id').execute();
 
   return rows.map(toArtwork);
+}
+
+export async function hasArtwork(db: Database, id: string): Promise<boolean> {
+  return (await countRows(db.selectFrom('artworks').where('id', '=', id))) > 0;
 }
 
 /** Runs a change under the library's lock, so that its limit and versions hold. */
@@ -64,14 +69,9 @@ export async function saveArtwork({ db }: Context, { picture, ...facts }: NewArt
 }
 
 async function checkRoom(db: Database, { id, kind }: Pick<NewArtwork, 'id' | 'kind'>) {
-  const others = await db
-    .selectFrom('artworks')
-    .select(sql<number>`count(*)::int`.as('count'))
-    .where('kind', '=', kind)
-    .where('id', '!=', id)
-    .executeTakeFirstOrThrow();
+  const others = db.selectFrom('artworks').where('kind', '=', kind).where('id', '!=', id);
 
-  if (others.count >= limits.artworksPerKind) {
+  if ((await countRows(others)) >= limits.artworksPerKind) {
     const things = kind === 'art' ? 'paintings' : 'photographs';
     throw new Refusal('conflict', `The library holds ${limits.artworksPerKind} ${things} at most`);
   }

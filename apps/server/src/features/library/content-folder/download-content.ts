@@ -5,7 +5,7 @@ import axios from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { openZip, unpack } from '../../../files/zip';
 import { checkHeader } from '../images/encode';
-import { listInManifest } from './list-in-manifest';
+import { listInManifest } from './manifest';
 import { shelves, type StarterPicture } from './shelves';
 
 export interface Download {

@@ -1,14 +1,16 @@
 import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { books } from '@parish/liturgy/scripture';
 import { languages } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { changeLibrary, saveArtwork, type NewArtwork } from '../art/library';
+import { changeLibrary, type NewArtwork, saveArtwork } from '../art/library';
 import { readBibleFolder } from '../bible/read-bible-folder';
 import { storeBible } from '../bible/store-bible';
-import { shelves } from './shelves';
-import { storeShelf } from './store-shelf';
+import { storeImage, usualFocalPoint } from '../images/store-image';
+import { readManifest } from './manifest';
+import { type Shelf, shelves } from './shelves';
 
 /** Loads a content folder, and resolves to a line about each thing that it held. */
 export async function importContent(context: Context, folder: string): Promise<string[]> {
@@ -48,4 +50,34 @@ export async function importContent(context: Context, folder: string): Promise<s
   }
 
   return report;
+}
+
+/** Stores a shelf's pictures. Nobody sees them until the artworks that it returns are saved. */
+async function storeShelf(context: Context, contentFolder: string, shelf: Shelf) {
+  const folder = join(contentFolder, shelf.name);
+  const entries = await withFile(join(folder, 'manifest.csv'), (csv) => readManifest(csv, shelf));
+
+  const artworks: NewArtwork[] = [];
+  for (const { file, focalX, focalY, facts } of entries) {
+    const stored = await withFile(join(folder, file), (bytes) => storeImage(context, null, bytes));
+    const usual = usualFocalPoint(stored);
+    const picture = { ...stored, focalX: focalX ?? usual.focalX, focalY: focalY ?? usual.focalY };
+
+    artworks.push({ ...facts, picture });
+  }
+
+  return artworks;
+}
+
+/** Any refusal names the file. */
+async function withFile<Result>(path: string, read: (bytes: Buffer) => Result | Promise<Result>) {
+  if (!existsSync(path)) throw new Refusal('bad_input', `${path} is missing.`);
+
+  try {
+    return await read(await readFile(path));
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+
+    throw new Refusal(error.code, `${path}: ${error.message}`);
+  }
 }

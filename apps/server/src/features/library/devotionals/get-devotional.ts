@@ -1,18 +1,13 @@
-import type { Devotional } from '@parish/contract';
-import type { CalendarRegion, Language } from '@parish/liturgy/vocabulary';
+import type { Artwork, Devotional } from '@parish/contract';
+import { daysBetween } from '@parish/liturgy/dates';
+import type { CalendarDay, Season } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { selectArt, toArtwork } from '../art/library';
+import { listArt, selectArt, toArtwork } from '../art/library';
 import { getCalendarDay } from '../calendar/get-calendar-day';
-import { getReadings } from '../readings/get-readings';
+import { getReadings, type Reader } from '../readings/get-readings';
 import { scriptureLine } from './scripture-line';
-import { seasonalPhoto } from './seasonal-photo';
 import { listDevotionals } from './written-devotionals';
-
-interface Reader {
-  region: CalendarRegion;
-  language: Language;
-}
 
 export async function getDevotional(
   context: Context,
@@ -71,4 +66,33 @@ export async function startingPoint(
 
 async function chosenPhoto({ db }: Context, id: string) {
   return toArtwork(await selectArt(db).where('artworks.id', '=', id).executeTakeFirstOrThrow());
+}
+
+/** A photograph with no season is matched to one by the time of day in its file name. */
+const lightOf: Record<Season, string> = {
+  advent: 'night',
+  christmas: 'night',
+  lent: 'dusk',
+  triduum: 'dusk',
+  easter: 'dawn',
+  ordinary: 'day',
+};
+
+/** Rotates daily through the best-suited pictures. It uses paintings where no photograph suits. */
+async function seasonalPhoto(
+  context: Context,
+  { date, season }: CalendarDay,
+): Promise<Artwork | null> {
+  const photos = await listArt(context, 'photo');
+  const paintings = await listArt(context, 'art');
+  const forAnySeason = photos.filter((photo) => photo.season === null);
+
+  const bestSuited = [
+    photos.filter((photo) => photo.season === season),
+    forAnySeason.filter(({ id }) => id.split('-').includes(lightOf[season])),
+    forAnySeason,
+    paintings.filter((painting) => painting.season === season),
+  ].find((pictures) => pictures.length > 0);
+
+  return bestSuited?.at(daysBetween('1970-01-01', date) % bestSuited.length) ?? null;
 }

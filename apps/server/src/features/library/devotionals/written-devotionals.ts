@@ -1,6 +1,7 @@
-import { EditableDevotional, type DevotionalEdit, type DevotionalsQuery } from '@parish/contract';
+import { type DevotionalEdit, type DevotionalsQuery, EditableDevotional } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { hasArtwork } from '../art/library';
 import { getCalendarDay } from '../calendar/get-calendar-day';
 
 export async function listDevotionals(
@@ -19,13 +20,14 @@ export async function listDevotionals(
 }
 
 export async function saveDevotional(
-  context: Context,
+  { db }: Context,
   date: string,
   { version, ...fields }: DevotionalEdit,
 ): Promise<EditableDevotional> {
-  const { db } = context;
   checkWithinCalendar(date);
-  await checkPhoto(context, fields.photoId);
+  if (fields.photoId !== null && !(await hasArtwork(db, fields.photoId))) {
+    throw new Refusal('bad_input', 'photoId must be a picture in the library');
+  }
 
   const add = db
     .insertInto('devotionals')
@@ -53,15 +55,4 @@ export async function deleteDevotional({ db }: Context, date: string): Promise<v
 
 function checkWithinCalendar(date: string) {
   getCalendarDay(date, 'us', 'en');
-}
-
-async function checkPhoto({ db }: Context, photoId: string | null) {
-  if (photoId === null) return;
-
-  const photo = await db
-    .selectFrom('artworks')
-    .select('id')
-    .where('id', '=', photoId)
-    .executeTakeFirst();
-  if (!photo) throw new Refusal('bad_input', 'photoId must be a picture in the library');
 }

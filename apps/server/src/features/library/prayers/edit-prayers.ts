@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
-  limits,
   type EditablePrayer,
+  limits,
   type NewPrayer,
   type PrayerEdit,
   type PrayerParams,
@@ -14,8 +14,7 @@ import { takeAdvisoryLock } from '../../../db/advisory-lock';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { listArt } from '../art/library';
-import { checkPrayerId } from './check-prayer-id';
-import { listPrayers } from './list-prayers';
+import { checkPrayerId, listPrayers } from './list-prayers';
 
 const nextVersion = sql<number>`prayer_edits.version + 1`;
 

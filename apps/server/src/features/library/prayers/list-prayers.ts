@@ -1,7 +1,13 @@
 import type { EditablePrayer } from '@parish/contract';
-import { alphabetically, sortKeyOf, traditionalPrayers } from '@parish/liturgy/prayers';
+import {
+  alphabetically,
+  isTraditionalPrayer,
+  sortKeyOf,
+  traditionalPrayers,
+} from '@parish/liturgy/prayers';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
+import { Refusal } from '../../../refusal';
 import { listArt } from '../art/library';
 
 /** The traditional prayers, with the publisher's edits laid over them. */
@@ -30,4 +36,16 @@ export async function listPrayers(context: Context, language: Language): Promise
   }));
 
   return alphabetically(prayers);
+}
+
+/** Refuses an id that has never been a prayer's, in any language. */
+export async function checkPrayerId({ db }: Context, id: string): Promise<void> {
+  if (isTraditionalPrayer(id)) return;
+
+  const added = await db
+    .selectFrom('prayerEdits')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!added) throw new Refusal('not_found', 'There is no such prayer');
 }

@@ -1,6 +1,6 @@
 import type { Context } from '../../../context';
 import { changeAccount } from '../../people/accounts/change-account';
-import { checkPrayerId } from './check-prayer-id';
+import { checkPrayerId } from './list-prayers';
 
 export async function listStars({ db }: Context, userId: string) {
   const rows = await db

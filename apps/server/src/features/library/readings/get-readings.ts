@@ -5,10 +5,10 @@ import type { CalendarDay, CalendarRegion, Language } from '@parish/liturgy/voca
 import type { Context } from '../../../context';
 import { getCalendarDay } from '../calendar/get-calendar-day';
 import { citedPassages } from './cited-passages';
-import { toDayReadings, type AppointedDay } from './day-readings';
+import { type AppointedDay, toDayReadings } from './day-readings';
 import { loadWordings } from './wordings';
 
-interface Reader {
+export interface Reader {
   region: CalendarRegion;
   language: Language;
 }

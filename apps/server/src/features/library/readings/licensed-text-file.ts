@@ -3,10 +3,9 @@ import { passageUses } from '@parish/contract/office';
 import { parseCitation } from '@parish/liturgy/scripture';
 import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
-import { rowRefusal } from '../../../files/row-refusal';
 import { readSpreadsheet, type SpreadsheetRow } from '../../../files/spreadsheet';
-import { Refusal } from '../../../refusal';
-import { passageKey, type CitedPassage } from './cited-passages';
+import { Refusal, rowRefusal } from '../../../refusal';
+import { type CitedPassage, passageKey } from './cited-passages';
 
 const requiredColumns = ['citation', 'language', 'text', 'translation', 'copyright'];
 

@@ -1,6 +1,8 @@
 import { channels } from '@parish/contract';
 import { sql } from 'kysely';
+import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { Refusal } from '../../../refusal';
 
 /** A whole parish, or one of its groups. */
 export interface Audience {
@@ -69,4 +71,19 @@ function selectContactChoices(db: Database, parishId: string) {
       .where(hasNoRowIn('favorites'))
       .where(hasNoRowIn('optOuts'))
   );
+}
+
+/** Refuses a group that is another parish's, or is archived. */
+export async function checkAudience({ db }: Context, { parishId, groupId }: Audience) {
+  if (groupId === null) return;
+
+  const group = await db
+    .selectFrom('groups')
+    .select('archived')
+    .where('id', '=', groupId)
+    .where('parishId', '=', parishId)
+    .executeTakeFirst();
+
+  if (!group) throw new Refusal('not_found', 'This parish has no such group');
+  if (group.archived) throw new Refusal('group_archived', 'This group has been archived');
 }

@@ -2,6 +2,7 @@ import type { Inbox, InboxQuery } from '@parish/contract';
 import type { InferResult } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { rowCount } from '../../../db/expressions';
 import { rowsPerPage, toPage } from '../../../db/paging';
 import { Refusal } from '../../../refusal';
 import { selectMessages } from '../delivery/select-messages';
@@ -9,10 +10,15 @@ import { selectMessages } from '../delivery/select-messages';
 export async function listInbox(
   { db }: Context,
   userId: string,
-  query: InboxQuery,
+  { parishId, groupId, cursor }: InboxQuery,
 ): Promise<Inbox> {
-  const { rows, nextCursor } = toPage(await selectPage(db, userId, query).execute());
+  let query = selectInbox(db, userId).orderBy('inbox.messageNumber', 'desc').limit(rowsPerPage);
 
+  if (parishId) query = query.where('messages.parishId', '=', parishId);
+  if (groupId) query = query.where('messages.groupId', '=', groupId);
+  if (cursor) query = query.where('inbox.messageNumber', '<', Number(cursor));
+
+  const { rows, nextCursor } = toPage(await query.execute());
   return { messages: rows.map(toInboxMessage), nextCursor };
 }
 
@@ -40,22 +46,11 @@ export function countUnread({ db }: Context, userId: string) {
   return db
     .selectFrom('inbox')
     .innerJoin('messages', 'messages.id', 'inbox.messageId')
-    .select(['parishId', 'groupId'])
-    .select((eb) => eb.cast<number>(eb.fn.countAll(), 'integer').as('unread'))
+    .select(['parishId', 'groupId', rowCount.as('unread')])
     .where('userId', '=', userId)
     .where('readAt', 'is', null)
     .groupBy(['parishId', 'groupId'])
     .execute();
-}
-
-function selectPage(db: Database, userId: string, { parishId, groupId, cursor }: InboxQuery) {
-  let query = selectInbox(db, userId).orderBy('inbox.messageNumber', 'desc').limit(rowsPerPage);
-
-  if (parishId) query = query.where('messages.parishId', '=', parishId);
-  if (groupId) query = query.where('messages.groupId', '=', groupId);
-  if (cursor) query = query.where('inbox.messageNumber', '<', Number(cursor));
-
-  return query;
 }
 
 function selectInbox(db: Database, userId: string) {

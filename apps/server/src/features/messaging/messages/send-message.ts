@@ -1,13 +1,19 @@
-import { channels, type NewMessage, type SentMessage } from '@parish/contract';
+import {
+  type Channel,
+  channels,
+  type NewMessage,
+  type Reach,
+  type SentMessage,
+} from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { rowCount } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
-import { recordActivity, type Author } from '../../parishes/activity/record-activity';
+import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { availableChannels } from '../channels/available-channels';
-import { selectAudience, type Audience } from '../delivery/audience';
+import { type Audience, checkAudience, selectAudience } from '../delivery/audience';
 import { queueDeliveries } from '../delivery/queue-deliveries';
-import { checkAudience } from './check-audience';
 import { findSentMessage } from './sent-messages';
 
 /** The message, its inbox rows, its deliveries and their jobs commit together or not at all. */
@@ -71,4 +77,23 @@ async function distribute(context: Context, message: Audience & { id: string; nu
     .columns(['userId', 'messageId', 'messageNumber'])
     .expression(rows)
     .execute();
+}
+
+export async function getReach(context: Context, audience: Audience): Promise<Reach> {
+  await checkAudience(context, audience);
+
+  function reachedBy(channel: Channel) {
+    const isAvailable = availableChannels(context)[channel];
+    return sql<number>`count(*) filter (where ${isAvailable} and ${sql.ref(channel)})::int`;
+  }
+
+  return context.db
+    .selectFrom(selectAudience(context.db, audience).as('audience'))
+    .select([
+      rowCount.as('people'),
+      reachedBy('push').as('push'),
+      reachedBy('email').as('email'),
+      reachedBy('sms').as('sms'),
+    ])
+    .executeTakeFirstOrThrow();
 }

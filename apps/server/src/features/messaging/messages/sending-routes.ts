@@ -11,8 +11,7 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { getReach } from './get-reach';
-import { sendMessage } from './send-message';
+import { getReach, sendMessage } from './send-message';
 import { getSentMessage, listSentMessages } from './sent-messages';
 
 export function sendingRoutes(api: Api, context: Context): void {

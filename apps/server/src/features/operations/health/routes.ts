@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
-import { checkReadiness } from './check-readiness';
-import { getQueueDepths, QueueDepths } from './queue-depths';
+import { checkReadiness, getQueueDepths, QueueDepths } from './checks';
 
 const Health = z.object({ status: z.string() });
 

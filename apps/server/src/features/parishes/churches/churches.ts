@@ -1,13 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { limits } from '@parish/contract';
 import type { ChurchEdit, NewChurch, StaffChurch } from '@parish/contract/office';
-import { sql, type Expression } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { anyOf } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { searchColumnsOf } from '../../../text/search-words';
-import { recordActivity, type Author } from '../activity/record-activity';
+import { type Author, recordActivity } from '../activity/record-activity';
 import { changeParish } from '../details/change-parish';
 import { churchColumns, selectChurches } from '../details/select-churches';
 import { placeChurch, placeEditedChurch } from './place-church';
@@ -17,9 +18,7 @@ export function parishOfChurch(db: Database, churchId: string): Expression<strin
 }
 
 export function listChurches(db: Database, parishIds: string[]): Promise<StaffChurch[]> {
-  return selectChurches(db)
-    .where(sql<boolean>`parish_id = any(${parishIds})`)
-    .execute();
+  return selectChurches(db).where('parishId', '=', anyOf(parishIds)).execute();
 }
 
 /** Within a transaction, it also keeps the church from being removed meanwhile. */

@@ -9,13 +9,12 @@ export function changeParish<Result>(
   change: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
   return inTransaction(context, async (transaction) => {
-    const parish = await transaction.db
+    await transaction.db
       .selectFrom('parishes')
       .select('id')
       .where('id', '=', parishId)
       .forNoKeyUpdate()
-      .executeTakeFirst();
-    if (!parish) throw new Refusal('not_found', 'No parish has this id');
+      .executeTakeFirstOrThrow(() => new Refusal('not_found', 'No parish has this id'));
 
     return change(transaction);
   });

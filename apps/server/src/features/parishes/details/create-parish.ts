@@ -1,10 +1,14 @@
 import type { Parish, ParishDetails } from '@parish/contract';
+import { calendarRegionOfState } from '@parish/liturgy/calendar';
+import { Temporal } from 'temporal-polyfill';
 import type { z } from 'zod';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { searchColumnsOf } from '../../../text/search-words';
 import { stateCodeOf } from '../../../text/states';
-import { addParish } from './add-parish';
-import { readTimeZone } from './read-time-zone';
+import { isAtCentreOfAnyZip } from '../places/zip-centres';
+import type { ParishColumns } from './columns';
+import { getParish } from './get-parish';
 
 type Details = z.output<typeof ParishDetails>;
 
@@ -27,4 +31,40 @@ export function readRegion({ region, calendarRegion }: Details): string {
     'bad_input',
     'region must be a state, such as Texas or TX, unless calendarRegion is general',
   );
+}
+
+type OptionalField = 'id' | 'calendarRegion' | 'phone' | 'website' | 'givingUrl';
+
+export type NewParish = Omit<ParishColumns, OptionalField> &
+  Partial<Pick<ParishColumns, OptionalField>>;
+
+export async function addParish(context: Context, parish: NewParish): Promise<Parish> {
+  const calendarRegion = parish.calendarRegion ?? calendarRegionOfState(parish.region);
+  const positionGiven = !(await isAtCentreOfAnyZip(context.db, parish));
+
+  const { id } = await context.db
+    .insertInto('parishes')
+    .values({
+      ...parish,
+      ...searchColumnsOf(parish),
+      calendarRegion,
+      positionGiven,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  return getParish(context, id);
+}
+
+export function readTimeZone(name: string): string {
+  const refusal = new Refusal('bad_input', 'timezone must name a place, such as America/Chicago');
+
+  // "EST" and "-05:00" are zones too, but would put every Mass an hour out all summer.
+  if (!name.includes('/')) throw refusal;
+
+  try {
+    return new Temporal.ZonedDateTime(0n, name).timeZoneId;
+  } catch {
+    throw refusal;
+  }
 }

@@ -6,15 +6,14 @@ import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import { searchColumnsOf } from '../../../text/search-words';
-import { recordActivity, type Author } from '../activity/record-activity';
+import { type Author, recordActivity } from '../activity/record-activity';
 import { isSamePosition } from '../places/position';
 import { isInUnitedStates, timeZoneAfterMove } from '../places/time-zone';
 import { centreOf, isAtCentreOfAnyZip } from '../places/zip-centres';
 import { changeParish } from './change-parish';
-import { readRegion } from './create-parish';
+import { readRegion, readTimeZone } from './create-parish';
 import { directoryKeyOf } from './directory-key';
 import { getParish } from './get-parish';
-import { readTimeZone } from './read-time-zone';
 
 /** A field that staff or the publisher change is marked, and no directory import overwrites it. */
 export function editParish(

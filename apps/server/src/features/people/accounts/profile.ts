@@ -1,21 +1,19 @@
 import type { User, UserChanges } from '@parish/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { parishSummaryColumns } from '../../parishes/details/columns';
+
+const smsStopped = sql<boolean>`exists (select from stopped_numbers where phone = users.phone)`;
 
 export async function getUser({ db }: Context, userId: string): Promise<User> {
   const user = await db
     .selectFrom('users')
     .select(['id', 'displayName', 'email', 'phone', 'language', 'createdAt', 'isPublisher'])
+    .select(smsStopped.as('smsStopped'))
     .where('id', '=', userId)
     .executeTakeFirst();
   if (!user) throw new Refusal('signed_out', 'This account no longer exists');
-
-  const stop = await db
-    .selectFrom('stoppedNumbers')
-    .select('stoppedAt')
-    .where('phone', '=', user.phone)
-    .executeTakeFirst();
 
   const grants = await db
     .selectFrom('grants')
@@ -29,7 +27,6 @@ export async function getUser({ db }: Context, userId: string): Promise<User> {
   return {
     ...user,
     phoneVerified: user.phone !== null,
-    smsStopped: stop !== undefined,
     createdAt: user.createdAt.toISOString(),
     grants: grants.map(({ role, ...parish }) => ({ role, parish })),
   };

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import { takeAdvisoryLock } from '../../../db/advisory-lock';
+import { rowCount } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 
 const minutesInADay = 24 * 60;
@@ -52,7 +53,7 @@ export async function forgetOldChallenges(context: Context): Promise<void> {
 function totalsOfLast(context: Context, minutes: number) {
   return context.db
     .selectFrom('challenges')
-    .select(sql<number>`count(*)::integer`.as('count'))
+    .select(rowCount.as('count'))
     .select(sql<number>`coalesce(sum(wrong_codes), 0)::integer`.as('wrongCodes'))
     .where('createdAt', '>', minutesAgo(context.clock, minutes));
 }

@@ -1,7 +1,8 @@
-import { pageSize, type Contacts, type PageQuery } from '@parish/contract/office';
+import { type Contacts, type PageQuery, pageSize } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { recordActivity, type Author } from '../../parishes/activity/record-activity';
+import { anyOf, countRows } from '../../../db/expressions';
+import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 
 /** Staff see what they imported and who unsubscribed from it, and nothing of anyone's account. */
@@ -22,26 +23,15 @@ export async function listContacts(
   parishId: string,
   { q, page }: PageQuery,
 ): Promise<Contacts> {
-  const contacts = await selectContacts(context, parishId)
-    .where(mentions(q))
+  const matching = selectContacts(context, parishId).where(mentions(q));
+  const contacts = await matching
     .orderBy(sql`nullif(lower(name), '')`)
     .orderBy('email')
     .limit(pageSize)
     .offset((page - 1) * pageSize)
     .execute();
 
-  return { contacts, total: await countContacts(context, parishId, q) };
-}
-
-export async function countContacts({ db }: Context, parishId: string, q = ''): Promise<number> {
-  const { count } = await db
-    .selectFrom('contacts')
-    .select(sql<number>`count(*)::int`.as('count'))
-    .where('parishId', '=', parishId)
-    .where(mentions(q))
-    .executeTakeFirstOrThrow();
-
-  return count;
+  return { contacts, total: await countRows(matching) };
 }
 
 /** An unsubscribe outlives the contact, so that removing and importing again does not undo it. */
@@ -67,7 +57,7 @@ export async function removeContactsAt({ db }: Context, parishId: string, emails
   await db
     .deleteFrom('contacts')
     .where('parishId', '=', parishId)
-    .where(sql<boolean>`email = any(${emails})`)
+    .where('email', '=', anyOf(emails))
     .execute();
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 
 /** For this long, the unsubscribe link in their last mail works, also against later imports. */
@@ -32,7 +33,7 @@ export function forgetRemovedContacts(context: Context): Promise<void> {
     // An import may have listed one of them just before the lock was taken.
     await db
       .deleteFrom('users')
-      .where(sql<boolean>`id = any(${locked.map(({ id }) => id)})`)
+      .where('id', '=', anyOf(locked.map(({ id }) => id)))
       .where(isUnneeded)
       .execute();
   });

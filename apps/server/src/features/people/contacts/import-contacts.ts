@@ -1,14 +1,16 @@
 import { limits, wallTimeAt } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
+import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { countRows } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
-import { recordActivity, type Author } from '../../parishes/activity/record-activity';
+import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
-import { applyPlan } from './apply-plan';
-import { countContacts } from './contacts';
-import { planImport } from './plan-import';
-import { readContacts } from './read-contacts';
+import { removeContactsAt, selectContacts } from './contacts';
+import { unsubscribeContacts } from './opt-outs';
+import { type Plan, planImport } from './plan-import';
+import { type ListedContact, readContacts } from './read-contacts';
 
 /** The report depends on the parish's own list, and never on who has an account. */
 export async function importContacts(
@@ -25,7 +27,7 @@ export async function importContacts(
   return changeParish(context, parishId, async (transaction) => {
     const plan = await planImport(transaction, parishId, list);
 
-    const countBefore = await countContacts(transaction, parishId);
+    const countBefore = await countRows(selectContacts(transaction, parishId));
     if (countBefore + plan.add.length - plan.remove.length > limits.contactsPerParish) {
       const most = limits.contactsPerParish.toLocaleString('en-US');
       throw new Refusal('too_large', `A parish can have ${most} contacts at most.`);
@@ -44,4 +46,43 @@ export async function importContacts(
       skipped: plan.skipped,
     };
   });
+}
+
+/** To be called within the transaction in which the plan was made. */
+async function applyPlan(context: Context, parishId: string, plan: Plan): Promise<void> {
+  await addContacts(context, parishId, plan.add);
+  await renameContacts(context, parishId, plan.rename);
+  await unsubscribeContacts(context, parishId, plan.unsubscribe);
+  await removeContactsAt(context, parishId, plan.remove);
+}
+
+async function addContacts({ db, clock }: Context, parishId: string, contacts: ListedContact[]) {
+  // Neighbouring parishes share people, so rows are locked in sorted order to avoid a deadlock. The
+  // update only takes the lock, which keeps a person from being erased before the next step.
+  await sql`
+    insert into users (email, has_signed_in, created_at)
+    select email, false, ${clock.now()} from ${asTable(contacts)} order by email
+    on conflict (email) do update set has_signed_in = users.has_signed_in where false
+  `.execute(db);
+
+  await sql`
+    insert into contacts (parish_id, user_id, name, email)
+    select ${parishId}, users.id, listed.name, email
+    from ${asTable(contacts)} join users using (email)
+  `.execute(db);
+}
+
+async function renameContacts({ db }: Context, parishId: string, contacts: ListedContact[]) {
+  await sql`
+    update contacts set name = listed.name
+    from ${asTable(contacts)}
+    where parish_id = ${parishId} and contacts.email = listed.email
+  `.execute(db);
+}
+
+function asTable(contacts: ListedContact[]) {
+  const names = contacts.map(({ name }) => name);
+  const emails = contacts.map(({ email }) => email);
+
+  return sql`unnest(${names}::text[], ${emails}::text[]) as listed (name, email)`;
 }

@@ -1,6 +1,6 @@
 import type { ImportReport } from '@parish/contract/office';
-import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { inBatches } from '../../../files/in-batches';
 import { hashAddress } from '../codes/address';
 import { selectContacts } from './contacts';
@@ -57,7 +57,7 @@ async function findDeleted(context: Context, contacts: ListedContact[]) {
   const rows = await context.db
     .selectFrom('deletedAddresses')
     .select('addressHash')
-    .where(sql<boolean>`address_hash = any(${[...emailsByHash.keys()]})`)
+    .where('addressHash', '=', anyOf([...emailsByHash.keys()]))
     .execute();
 
   return new Set(rows.map(({ addressHash }) => emailsByHash.get(addressHash)));

@@ -1,16 +1,15 @@
 import {
-  hasRoomForFavorite,
-  parishDefaultChannels,
   type Channels,
   type Favorite,
+  hasRoomForFavorite,
+  parishDefaultChannels,
 } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { parishSummaryColumns } from '../../parishes/details/columns';
 import { getParish } from '../../parishes/details/get-parish';
-import { changeAccount } from '../accounts/change-account';
-import { changeChannels } from '../accounts/change-channels';
+import { changeAccount, changeChannels } from '../accounts/change-account';
 import { optOut } from '../contacts/opt-outs';
 
 export async function listFavorites({ db }: Context, userId: string): Promise<Favorite[]> {

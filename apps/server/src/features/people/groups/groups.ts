@@ -1,19 +1,20 @@
 import {
-  limits,
   type Group,
   type GroupEdit,
+  limits,
   type NewGroup,
   type StaffGroup,
 } from '@parish/contract';
-import { sql, type Expression } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import pg from 'pg';
 import type { z } from 'zod';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { countRows } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 import type { MembershipStatus } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
-import { recordActivity, type Author } from '../../parishes/activity/record-activity';
+import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 
@@ -61,12 +62,8 @@ export function createGroup(
   group: z.output<typeof NewGroup>,
 ): Promise<StaffGroup> {
   return changeParish(context, parishId, async ({ db }) => {
-    const others = await db
-      .selectFrom('groups')
-      .select('id')
-      .where('parishId', '=', parishId)
-      .execute();
-    if (others.length >= limits.groupsPerParish) {
+    const others = db.selectFrom('groups').where('parishId', '=', parishId);
+    if ((await countRows(others)) >= limits.groupsPerParish) {
       throw new Refusal(
         'groups_full',
         `A parish can have ${limits.groupsPerParish} groups at most`,

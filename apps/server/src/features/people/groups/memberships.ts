@@ -1,8 +1,7 @@
-import { groupDefaultChannels, limits, type Channels, type Membership } from '@parish/contract';
+import { type Channels, groupDefaultChannels, limits, type Membership } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { changeAccount } from '../accounts/change-account';
-import { changeChannels } from '../accounts/change-channels';
+import { changeAccount, changeChannels } from '../accounts/change-account';
 
 /** An archived group keeps its members, unlisted, for the day when it is brought back. */
 export async function listMemberships(context: Context, userId: string): Promise<Membership[]> {

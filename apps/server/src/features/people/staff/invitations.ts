@@ -1,12 +1,12 @@
-import { pageSize, type Invitations, type PageQuery } from '@parish/contract/office';
+import { type Invitations, type PageQuery, pageSize } from '@parish/contract/office';
 import { nameWithCity } from '@parish/presentation';
-import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { countRows } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
-import { recordActivity, type Author } from '../../parishes/activity/record-activity';
+import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
+import { listedParish } from '../../parishes/details/columns';
 import { getParish } from '../../parishes/details/get-parish';
-import { listedParish } from '../../parishes/details/listed-parish';
 import { matchesWords } from '../../parishes/search/by-words';
 import { queueMail } from '../single-mail/queue-mail';
 import { invitationWording } from './invitation-wording';
@@ -79,12 +79,8 @@ export async function listInvitations(
     .offset((page - 1) * pageSize)
     .execute();
 
-  const { total } = await unanswered
-    .select(sql<number>`count(*)::int`.as('total'))
-    .executeTakeFirstOrThrow();
-
   return {
     invitations: rows.map((row) => ({ ...row, invitedAt: row.invitedAt?.toISOString() ?? null })),
-    total,
+    total: await countRows(unanswered),
   };
 }

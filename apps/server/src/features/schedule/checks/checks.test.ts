@@ -2,11 +2,11 @@ import { addDays } from '@parish/liturgy/dates';
 import { calendarRegions } from '@parish/liturgy/vocabulary';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { checkConfirmation } from './check-confirmation';
 import { checkEnding } from './check-ending';
 import { checkHolyDay } from './check-holy-day';
 import { checkTriduum } from './check-triduum';
 import { comingDays } from './coming-weeks';
+import { checkConfirmation } from './list-checks';
 
 const anyDate = fc.nat(4_000).map((days) => addDays('2025-01-01', days));
 const anyYear = fc.integer({ min: 2022, max: 2039 });

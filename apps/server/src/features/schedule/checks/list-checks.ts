@@ -1,20 +1,16 @@
 import {
   isSpecialTime,
-  wallTimeAt,
-  type Occurrence,
   type Parish,
   type ScheduleCheck,
+  type UnconfirmedCheck,
+  wallTimeAt,
 } from '@parish/contract';
-import { addDays } from '@parish/liturgy/dates';
+import { addDays, daysBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
-import type { Database } from '../../../db/database';
 import { getParish } from '../../parishes/details/get-parish';
 import { listSeries } from '../events/coming-dates';
-import { toOccurrence } from '../events/list-occurrences';
-import { loadSlots } from '../events/load-slots';
-import { spanOfDates, type Span } from '../events/span';
-import { checkConfirmation } from './check-confirmation';
+import { listOccurrences } from '../events/list-occurrences';
 import { checkEnding } from './check-ending';
 import { checkHolyDay } from './check-holy-day';
 import { checkTriduum } from './check-triduum';
@@ -40,8 +36,9 @@ export async function listChecks(
 
 async function listDayChecks(context: Context, parish: Parish, today: string, language: Language) {
   // From yesterday, for today's vigil.
-  const span = spanOfDates(addDays(today, -1), lastCheckedDate(today));
-  const times = await listSpecialTimes(context.db, [parish.id], span);
+  const dates = { from: addDays(today, -1), to: lastCheckedDate(today) };
+  const occurrences = await listOccurrences(context, { parishIds: [parish.id], ...dates });
+  const times = occurrences.filter(isSpecialTime);
 
   return comingDays(today, parish.calendarRegion, language)
     .filter(({ date }) => !parish.confirmedDays.includes(date))
@@ -78,13 +75,13 @@ async function listContinuedIds({ db }: Context, parishId: string): Promise<stri
   return events.map(({ id }) => id);
 }
 
-/** Events that happen once or yearly, and dates of a series that were given times of their own. */
-async function listSpecialTimes(
-  db: Database,
-  parishIds: string[],
-  span: Span,
-): Promise<Occurrence[]> {
-  const found = await loadSlots(db, parishIds, span);
+const trustedDays = 90;
 
-  return found.map(({ event, slot }) => toOccurrence(event, slot, [])).filter(isSpecialTime);
+export function checkConfirmation(
+  confirmedOn: string | null,
+  today: string,
+): UnconfirmedCheck | undefined {
+  const isRecent = confirmedOn !== null && daysBetween(confirmedOn, today) < trustedDays;
+
+  return isRecent ? undefined : { kind: 'unconfirmed', confirmedOn };
 }

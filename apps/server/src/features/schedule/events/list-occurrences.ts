@@ -1,10 +1,10 @@
 import {
-  eventCategories,
-  recurrenceOfRule,
-  toWallTime,
   type Church,
+  eventCategories,
   type Occurrence,
   type OccurrencesQuery,
+  recurrenceOfRule,
+  toWallTime,
 } from '@parish/contract';
 import type { Context } from '../../../context';
 import { listChurches } from '../../parishes/churches/churches';
@@ -44,7 +44,7 @@ export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[])
   const details = detailsOf(event, slot);
   const start = formatZonedTime(slot.start);
   const end = formatZonedTime(slot.end);
-  const isAsRuled = slot.originalMinute === slot.start.wallMinute;
+  const isAtUsualTime = slot.originalMinute === slot.start.wallMinute;
   const cancelReason = yieldsToTriduum(event, slot) ? 'triduum' : undefined;
 
   return {
@@ -56,12 +56,12 @@ export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[])
     start,
     end,
     localDate: slot.start.date,
-    originalStart: isAsRuled ? start.slice(0, 16) : toWallTime(slot.originalMinute),
+    originalStart: isAtUsualTime ? start.slice(0, 16) : toWallTime(slot.originalMinute),
     // One date of an all-day series may have been moved to a time of day.
     allDay: details.allDay && start.includes('T00:00') && end.includes('T00:00'),
     repeats: event.rrule !== null,
     routine: isRoutine(event, slot),
-    weekOfMonth: isAsRuled ? weekOfMonth(event, start) : undefined,
+    weekOfMonth: isAtUsualTime ? weekOfMonth(event, start) : undefined,
     cancelled: cancelReason !== undefined || slot.change?.cancelled === true,
     cancelReason,
     church: churches.find(({ id }) => id === details.churchId) ?? null,
@@ -86,4 +86,22 @@ function weekOfMonth({ rrule, timezone }: StoredEvent, start: string): Occurrenc
   const fromTheStart = Math.ceil(Number(start.slice(8, 10)) / 7);
 
   return recurrence.weeks.find((week) => week === fromTheStart) ?? -1;
+}
+
+/**
+ * A merged parish's id gives the kept parish's occurrences. They carry the id that was asked for,
+ * because a phone shows only those whose `parishId` is among its favorites.
+ */
+export async function listUnderAskedIds(
+  context: Context,
+  query: OccurrencesQuery,
+  parishIds: string[],
+): Promise<Occurrence[]> {
+  const occurrences = await listOccurrences(context, { ...query, parishIds });
+
+  for (const occurrence of occurrences) {
+    const askedId = query.parishIds[parishIds.indexOf(occurrence.parishId)];
+    if (askedId) occurrence.parishId = askedId;
+  }
+  return occurrences;
 }

@@ -1,6 +1,6 @@
-import { eventCategories, EventDetails, limits, type EventCategory } from '@parish/contract';
-import { sql } from 'kysely';
+import { eventCategories, type EventCategory, EventDetails, limits } from '@parish/contract';
 import type { Database } from '../../../db/database';
+import { anyOf } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 import { expandSchedule, type OccurrenceChange, type Slot } from './schedule';
 import type { Span } from './span';
@@ -41,12 +41,12 @@ export async function loadEvents(
   const changes = await loadChanges(db, parishIds, { first, last });
 
   const events = await selectEvents(db)
-    .where('parishId', '=', sql<string>`any(${parishIds})`)
+    .where('parishId', '=', anyOf(parishIds))
     .where('closedAt', 'is', null)
     .where(({ eb, and, or, between }) =>
       or([
         // A changed date may have any time and category, whatever its event has.
-        eb('events.id', '=', sql<string>`any(${[...changes.keys()]})`),
+        eb('events.id', '=', anyOf([...changes.keys()])),
         and([
           eb('category', 'in', categories),
           or([eb('rrule', 'is not', null), between('localStart', first, last)]),
@@ -64,7 +64,7 @@ async function loadChanges(db: Database, parishIds: string[], { first, last }: S
     .selectFrom('occurrenceChanges')
     .innerJoin('events', 'events.id', 'eventId')
     .selectAll('occurrenceChanges')
-    .where('parishId', '=', sql<string>`any(${parishIds})`)
+    .where('parishId', '=', anyOf(parishIds))
     .where(({ or, between }) =>
       or([between('originalStart', first, last), between('movedStart', first, last)]),
     )

@@ -4,7 +4,7 @@ import type { Api } from '../../../http/api';
 import { currentParishIds } from '../../parishes/details/former-ids';
 import { loadParishVersions } from '../../parishes/details/versions';
 import { dayRoutes } from './day-routes';
-import { listAsAsked } from './list-as-asked';
+import { listUnderAskedIds } from './list-occurrences';
 import { occurrenceRoutes } from './occurrence-routes';
 
 export function eventRoutes(api: Api, context: Context): void {
@@ -23,7 +23,7 @@ export function eventRoutes(api: Api, context: Context): void {
 
       return reply.sendCached({
         key: [query, await loadParishVersions(context.db, parishIds)],
-        load: async () => ({ occurrences: await listAsAsked(context, query, parishIds) }),
+        load: async () => ({ occurrences: await listUnderAskedIds(context, query, parishIds) }),
       });
     },
   );

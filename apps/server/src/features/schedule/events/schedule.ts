@@ -1,5 +1,5 @@
-import { minutesBetween, toWallMinute, type EventDetails } from '@parish/contract';
-import { startsWithin, type Series } from './recurrence';
+import { type EventDetails, minutesBetween, toWallMinute } from '@parish/contract';
+import { type Series, startsWithin } from './recurrence';
 import { isWithin, type Span } from './span';
 import { inZone, type ZonedTime } from './zoned-time';
 
@@ -12,7 +12,7 @@ interface Schedule extends Series {
 export interface OccurrenceChange {
   originalStart: string;
   cancelled: boolean;
-  /** The whole days with which it was cancelled. */
+  /** The dates on which staff cancelled everything, and so this too. Empty if cancelled alone. */
   cancelledDays: string[];
   movedStart: string | null;
   movedEnd: string | null;
@@ -21,9 +21,9 @@ export interface OccurrenceChange {
   routine: boolean;
 }
 
-/** When one occurrence happens. */
+/** The times of one occurrence. `toOccurrence` adds its title, place and other details. */
 export interface Slot {
-  /** The wall minute at which the rule puts it. */
+  /** Where the rule puts it, in minutes since 1970 on the parish's wall clock. */
   originalMinute: number;
   start: ZonedTime;
   end: ZonedTime;

@@ -1,4 +1,4 @@
-import { wallTimeAt, type Occurrence, type Parish } from '@parish/contract';
+import { type Occurrence, type Parish, wallTimeAt } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '../../../context';
 import { listOccurrences } from '../events/list-occurrences';
@@ -21,25 +21,13 @@ export async function feedOccurrences(context: Context, parish: Parish): Promise
     to: addDays(today, daysAhead),
   });
 
-  const dense = denseSeriesIn(occurrences);
+  const bySeries = Map.groupBy(occurrences, ({ eventId }) => eventId);
+  const isDense = (eventId: string) => (bySeries.get(eventId) ?? []).length > mostOfOneSeries;
   const denseUntil = addDays(today, daysOfDenseSeries);
   const isSoon = (date: string) => date >= today && date < denseUntil;
 
   return occurrences
     .filter(({ cancelled }) => !cancelled)
-    .filter(({ eventId, localDate }) => !dense.has(eventId) || isSoon(localDate))
+    .filter(({ eventId, localDate }) => !isDense(eventId) || isSoon(localDate))
     .slice(0, mostInFeed);
-}
-
-function denseSeriesIn(occurrences: Occurrence[]): Set<string> {
-  const counts = new Map<string, number>();
-  const dense = new Set<string>();
-
-  for (const { eventId } of occurrences) {
-    const count = (counts.get(eventId) ?? 0) + 1;
-    counts.set(eventId, count);
-    if (count > mostOfOneSeries) dense.add(eventId);
-  }
-
-  return dense;
 }

@@ -6,6 +6,7 @@ import { findSites } from './sites';
 import { findSoonest } from './soonest';
 import { markUsualTimes } from './usual-times';
 
+/** A typed place that may mean several gives no times, only those places to choose from. */
 export async function findNearby(context: Context, query: NearbyQuery): Promise<Nearby> {
   const { lat, lng, place = '' } = query;
   if (lat !== undefined && lng !== undefined) return findAround(context, { lat, lng }, query);
@@ -17,7 +18,8 @@ export async function findNearby(context: Context, query: NearbyQuery): Promise<
   return { ...(await findAround(context, only, query)), places };
 }
 
-async function findAround({ db, clock }: Context, centre: Position, query: NearbyQuery) {
+async function findAround(context: Context, centre: Position, query: NearbyQuery) {
+  const { db, clock } = context;
   const after = query.after ? new Date(query.after) : clock.now();
   const pageEnd = query.offset + query.limit;
 
@@ -32,24 +34,19 @@ async function findAround({ db, clock }: Context, centre: Position, query: Nearb
     [...areas.values()].map((area) => findSoonest(db, area, search)),
   );
 
-  const found = soonestThenNearest(byArea.flat());
+  const found = byArea.flat().sort(soonestThenNearest);
   const hasMore = found.length > pageEnd && pageEnd <= limits.nearbyOffset;
 
   return {
-    occurrences: await markUsualTimes(db, found.slice(query.offset, pageEnd)),
+    occurrences: await markUsualTimes(context, found.slice(query.offset, pageEnd)),
     next: hasMore ? { after: after.toISOString(), offset: pageEnd } : null,
   };
 }
 
-function soonestThenNearest(found: NearbyOccurrence[]): NearbyOccurrence[] {
-  const timed = found.map((occurrence) => ({ occurrence, instant: Date.parse(occurrence.start) }));
-
-  timed.sort(
-    (a, b) =>
-      a.instant - b.instant ||
-      a.occurrence.distanceKm - b.occurrence.distanceKm ||
-      a.occurrence.eventId.localeCompare(b.occurrence.eventId),
+function soonestThenNearest(a: NearbyOccurrence, b: NearbyOccurrence): number {
+  return (
+    Date.parse(a.start) - Date.parse(b.start) ||
+    a.distanceKm - b.distanceKm ||
+    a.eventId.localeCompare(b.eventId)
   );
-
-  return timed.map(({ occurrence }) => occurrence);
 }

@@ -26,12 +26,7 @@ export async function findNearestMasses(
 }
 
 function firstAtEachChurch(occurrences: NearbyOccurrence[]): NearbyOccurrence[] {
-  const byChurch = new Map<string, NearbyOccurrence>();
+  const byChurch = Map.groupBy(occurrences, ({ church, parishId }) => church?.id ?? parishId);
 
-  for (const occurrence of occurrences) {
-    const churchId = occurrence.church?.id ?? occurrence.parishId;
-    if (!byChurch.has(churchId)) byChurch.set(churchId, occurrence);
-  }
-
-  return [...byChurch.values()];
+  return [...byChurch.values()].flatMap((atOneChurch) => atOneChurch.slice(0, 1));
 }

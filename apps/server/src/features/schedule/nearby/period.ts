@@ -1,14 +1,14 @@
 import {
   addMinutes,
-  wallTimeAt,
   type NearbyOccasion,
   type NearbyQuery,
   type Occurrence,
   type ParishSummary,
+  wallTimeAt,
 } from '@parish/contract';
 import { anticipatedMass, calendarDay, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays, sundayOnOrAfter } from '@parish/liturgy/dates';
-import { eveningBegins, type CalendarDay, type CalendarRegion } from '@parish/liturgy/vocabulary';
+import { type CalendarDay, type CalendarRegion, eveningBegins } from '@parish/liturgy/vocabulary';
 import type { Span } from '../events/span';
 
 type Area = Pick<ParishSummary, 'timezone' | 'calendarRegion'>;
@@ -18,6 +18,7 @@ interface Period {
   /** Where to look, on the area's clock. It has a margin, which `includes` takes off again. */
   span: Span;
   includes: (occurrence: Occurrence) => boolean;
+  /** The date of the Sunday or holy day that was asked for, for which its vigil also counts. */
   countsFor?: string;
 }
 

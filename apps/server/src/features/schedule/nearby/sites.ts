@@ -1,10 +1,11 @@
 import type { Church, NearbyOccurrence } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
+import { anyOf } from '../../../db/expressions';
 import { parishSummaryColumns } from '../../parishes/details/columns';
 import { selectChurches } from '../../parishes/details/select-churches';
 import type { Site } from '../../parishes/likeness/likeness';
-import { distanceKmFrom, isWithin, type Circle } from '../../parishes/places/position';
+import { type Circle, distanceKmFrom, isWithin } from '../../parishes/places/position';
 
 /** A church in reach. At a parish's own address, `church` is null. */
 export interface NearbySite extends Site, Pick<NearbyOccurrence, 'parish' | 'distanceKm'> {
@@ -44,7 +45,7 @@ export async function findSites(db: Database, circle: Circle): Promise<NearbySit
   return sites;
 }
 
-/** Those within the circle, and those named. */
+/** Those within the circle, and those with these ids, which have another church within it. */
 function findParishes(db: Database, circle: Circle, ids: string[]) {
   const distinctIds = sql<string[]>`array(
     select other_id from distinct_parishes where parish_id = parishes.id
@@ -55,6 +56,6 @@ function findParishes(db: Database, circle: Circle, ids: string[]) {
     .select([...parishSummaryColumns, 'street', 'lat', 'lng', 'positionGiven', 'phone'])
     .select(['timesConfirmedAt', 'timesListedAt', distinctIds.as('distinctIds')])
     .select(distanceKmFrom(circle).as('distanceKm'))
-    .where(({ or }) => or([isWithin(circle), sql<boolean>`id = any(${ids})`]))
+    .where(({ eb, or }) => or([isWithin(circle), eb('id', '=', anyOf(ids))]))
     .execute();
 }

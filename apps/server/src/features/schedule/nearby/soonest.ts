@@ -1,21 +1,22 @@
 import {
-  limits,
   type EventCategory,
+  limits,
   type NearbyOccurrence,
   type NearbyQuery,
 } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { detailsOf, toOccurrence } from '../events/list-occurrences';
-import { loadEvents, type EventSlot, type ScheduledEvent } from '../events/load-slots';
+import { type EventSlot, loadEvents, type ScheduledEvent } from '../events/load-slots';
 import { expandSchedule, longestMinutesOf } from '../events/schedule';
-import { splitSpan, startingEarlier, type Span } from '../events/span';
+import { type Span, splitSpan, startingEarlier } from '../events/span';
 import { categoriesToLoad, countsAs } from './good-friday';
 import { periodOf } from './period';
 import type { NearbySite } from './sites';
-import { withoutRepeats, type Found } from './without-repeats';
+import { type Found, withoutRepeats } from './without-repeats';
 
 interface Search extends Pick<NearbyQuery, 'category' | 'language' | 'days' | 'occasion'> {
   after: Date;
+  /** The search stops once it has found this many. */
   enough: number;
 }
 

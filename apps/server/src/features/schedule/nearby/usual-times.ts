@@ -2,25 +2,18 @@ import { hasUsualTimesOnly, type NearbyOccurrence } from '@parish/contract';
 import { calendarDay, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays } from '@parish/liturgy/dates';
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
-import type { Database } from '../../../db/database';
-import { toOccurrence } from '../events/list-occurrences';
-import { loadSlots } from '../events/load-slots';
-import { spanOfDates } from '../events/span';
+import type { Context } from '../../../context';
+import { listOccurrences } from '../events/list-occurrences';
 
 /** Marks routine Masses on a holy day as uncertain, unless the parish set that day's times. */
-export async function markUsualTimes(db: Database, found: NearbyOccurrence[]) {
-  const doubtful = new Set<NearbyOccurrence>();
+export async function markUsualTimes(context: Context, found: NearbyOccurrence[]) {
+  const uncertain: NearbyOccurrence[] = [];
 
   for (const { day, masses } of massesByHolyDay(found)) {
-    const parishIds = masses.map(({ parishId }) => parishId);
-    const unconfirmed = await findWithUsualTimesOnly(db, parishIds, day);
-
-    for (const mass of masses) {
-      if (unconfirmed.includes(mass.parishId)) doubtful.add(mass);
-    }
+    uncertain.push(...(await keepUncertain(context, masses, day)));
   }
 
-  return found.map((each) => ({ ...each, usualTimesOnly: doubtful.has(each) }));
+  return found.map((each) => ({ ...each, usualTimesOnly: uncertain.includes(each) }));
 }
 
 function massesByHolyDay(found: NearbyOccurrence[]) {
@@ -38,20 +31,21 @@ function massesByHolyDay(found: NearbyOccurrence[]) {
   return [...byDate.values()];
 }
 
-async function findWithUsualTimesOnly(db: Database, parishIds: string[], day: CalendarDay) {
-  const slots = await loadSlots(db, parishIds, spanOfDates(addDays(day.date, -1), day.date));
-  const times = slots.map(({ event, slot }) => toOccurrence(event, slot, []));
-  const confirmations = await db
+async function keepUncertain(context: Context, masses: NearbyOccurrence[], day: CalendarDay) {
+  const parishIds = masses.map(({ parishId }) => parishId);
+  const eve = addDays(day.date, -1);
+  const times = await listOccurrences(context, { parishIds, from: eve, to: day.date });
+  const confirmations = await context.db
     .selectFrom('confirmedDays')
     .select(['parishId', 'date'])
     .where('parishId', 'in', parishIds)
     .where('date', '=', day.date)
     .execute();
 
-  return parishIds.filter((id) => {
-    const ownTimes = times.filter(({ parishId }) => parishId === id);
+  return masses.filter((mass) => {
+    const ownTimes = times.filter(({ parishId }) => parishId === mass.parishId);
     const confirmedDays = confirmations
-      .filter(({ parishId }) => parishId === id)
+      .filter(({ parishId }) => parishId === mass.parishId)
       .map(({ date }) => date);
 
     return hasUsualTimesOnly(day, { confirmedDays }, ownTimes);

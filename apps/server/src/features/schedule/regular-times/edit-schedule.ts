@@ -6,13 +6,11 @@ import { Refusal } from '../../../refusal';
 import { recordActivity } from '../../parishes/activity/record-activity';
 import { checkChurch } from '../../parishes/churches/churches';
 import { changeParish } from '../../parishes/details/change-parish';
-import { checkLimits } from './check-limits';
 import { withPlainEnd } from './event-of-times';
-import { keeperOf } from './keeper';
 import { timesOfRow } from './rows';
 import { storeSchedules } from './store-schedules';
-import { loadSchedule, toSchedule } from './stored-schedule';
-import { areIdentical, isIdentical, type Time } from './time';
+import { keeperOf, loadSchedule, toSchedule } from './stored-schedule';
+import { areIdentical, checkLimits, isIdentical, type Time } from './time';
 
 export async function getSchedule(context: Context, editor: Caller, parishId: string) {
   await keeperOf(context, editor, parishId);

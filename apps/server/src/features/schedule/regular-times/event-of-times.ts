@@ -2,16 +2,17 @@
 import {
   addMinutes,
   minutesBetween,
+  type Recurrence,
   recurrenceOfRule,
   ruleOfRecurrence,
   weekdayOf,
   weekdays,
-  type Recurrence,
 } from '@parish/contract';
 import type { TimeRow } from '@parish/contract/office';
 import { addDays } from '@parish/liturgy/dates';
+import { givesStart } from '../events/recurrence';
 import type { StoredEvent } from '../events/stored-event';
-import { rowOf, timesOfRow, type TimeGroup } from './rows';
+import { rowOf, type TimeGroup, timesOfRow } from './rows';
 import { firstDateOf, type GivenTime, type Time } from './time';
 
 export const usualTitles = { mass: 'Mass', confession: 'Confession', adoration: 'Adoration' };
@@ -105,4 +106,17 @@ function timesOn(days: Days, event: StoredEvent): Time[] {
   const details = { eventId: id, category, language, churchId, location, notes };
 
   return timesOfRow({ ...days, ...hours, ...details }).map(withPlainEnd);
+}
+
+/** True if these events already have a time's next two dates. One could be a monthly event's. */
+export function isGivenBy(events: StoredEvent[], time: Time, today: string): boolean {
+  const first = firstDateOf(time, today);
+  const second = firstDateOf(time, addDays(first, 1));
+  const alike = events.filter(
+    ({ category, churchId }) => category === time.category && churchId === time.churchId,
+  );
+
+  return [first, second].every((date) =>
+    alike.some((event) => givesStart(event, `${date}T${time.start}`)),
+  );
 }

@@ -8,15 +8,13 @@ import { Refusal } from '../../../refusal';
 import { recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { readSchedule } from '../written-schedule/read-schedule';
-import { checkLimits } from './check-limits';
-import { compareNotes, compareTimes, countOutcomes, remaining, type Compared } from './compare';
-import { isGivenBy } from './given-by';
-import { keeperOf } from './keeper';
+import { type Compared, compareNotes, compareTimes, countOutcomes, remaining } from './compare';
+import { isGivenBy } from './event-of-times';
 import { includes, placeTimes } from './place-times';
 import { groupTimes, rowOf } from './rows';
 import { storeSchedules } from './store-schedules';
-import { loadSchedule, toSchedule, type StoredSchedule } from './stored-schedule';
-import { isEmpty, type GivenSchedule, type Time } from './time';
+import { keeperOf, loadSchedule, type StoredSchedule, toSchedule } from './stored-schedule';
+import { checkLimits, type GivenSchedule, isEmpty, type Time } from './time';
 
 /** Reads a written schedule into a parish's regular times and standing notes. */
 export function importSchedule(

@@ -1,13 +1,12 @@
 import type { TimeCategory, Weekday } from '@parish/contract';
 import type { ImportOutcome } from '@parish/contract/office';
-import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { excessOf } from './check-limits';
+import { anyOf } from '../../../db/expressions';
 import { compareNotes, compareTimes, remaining } from './compare';
 import { placeTimes } from './place-times';
-import { storeSchedules, type NewSchedule } from './store-schedules';
+import { type NewSchedule, storeSchedules } from './store-schedules';
 import { loadSchedules, withDatedTimes } from './stored-schedule';
-import type { GivenSchedule } from './time';
+import { excessOf, type GivenSchedule } from './time';
 
 /** Such as Sunday's Masses, or Confession on any day. */
 export interface SchedulePart {
@@ -80,7 +79,7 @@ async function lockParishes({ db }: Context, parishIds: string[]) {
   await db
     .selectFrom('parishes')
     .select('id')
-    .where('id', '=', sql<string>`any(${parishIds})`)
+    .where('id', '=', anyOf(parishIds))
     .where('timesKeeper', '=', 'directory')
     .forNoKeyUpdate()
     .execute();

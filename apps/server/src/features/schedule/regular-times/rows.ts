@@ -20,24 +20,18 @@ export function groupTimes(times: Time[]): TimeGroup[] {
 }
 
 function groupKeyOf(time: Time): string {
-  const { eventId, category, start, end, language, churchId, location, notes, date } = time;
-
   // Staff change a Sunday Mass apart from the weekday Mass of the same hour.
-  const standsAlone = time.week !== null || (eventId === null && isSundayMass(time));
+  const standsAlone = time.week !== null || (time.eventId === null && isSundayMass(time));
   const days = standsAlone ? [time.weekday, time.week === null] : 'any';
 
-  return JSON.stringify([
-    eventId,
-    category,
-    start,
-    end,
-    language,
-    churchId,
-    location,
-    notes,
-    date,
-    days,
-  ]);
+  return JSON.stringify([sharedFieldsOf(time), time.date, days]);
+}
+
+/** What all the times of a row have in common. */
+function sharedFieldsOf(time: Time) {
+  const { eventId, category, start, end, language, churchId, location, notes } = time;
+
+  return { eventId, category, start, end, language, churchId, location, notes };
 }
 
 function isSundayMass({ category, weekday, start }: Time): boolean {
@@ -45,19 +39,10 @@ function isSundayMass({ category, weekday, start }: Time): boolean {
 }
 
 export function rowOf(group: TimeGroup): TimeRow {
-  const { eventId, category, start, end, language, churchId, location, notes } = group[0];
-
   return {
-    eventId,
-    category,
+    ...sharedFieldsOf(group[0]),
     weekdays: weekdays.filter((weekday) => group.some((time) => time.weekday === weekday)),
     weeks: weeksOfMonth.filter((week) => group.some((time) => time.week === week)),
-    start,
-    end,
-    language,
-    churchId,
-    location,
-    notes,
   };
 }
 

@@ -2,6 +2,7 @@ import type { StandingNote } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { anyOf } from '../../../db/expressions';
 import type { TimesKeeper } from '../../../db/tables';
 import { inBatches } from '../../../files/in-batches';
 import { carryChanges } from '../events/carry-changes';
@@ -16,8 +17,6 @@ export interface NewSchedule {
   times: Time[];
   notes: StandingNote[];
 }
-
-const anyOf = (ids: string[]) => sql<string>`any(${ids})`;
 
 /** Gives each parish just these times and notes. Call it with the parishes locked. */
 export async function storeSchedules(

@@ -1,10 +1,12 @@
 import { hash } from 'node:crypto';
 import { wallTimeAt } from '@parish/contract';
 import type { Schedule } from '@parish/contract/office';
-import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
+import { getParish } from '../../parishes/details/get-parish';
 import { selectEvents } from '../events/stored-event';
 import { datedTimesOf, regularTimesOf } from './event-of-times';
 import { groupTimes, rowOf } from './rows';
@@ -13,8 +15,6 @@ export type StoredSchedule = Awaited<ReturnType<typeof loadSchedules>>[number];
 
 /** Each parish with its regular times, and the events from which they were read. */
 export async function loadSchedules({ db, clock }: Context, parishIds: string[]) {
-  const anyOfThem = sql<string>`any(${parishIds})`;
-
   const parishes = await db
     .selectFrom('parishes')
     .select(['id as parishId', 'name', 'timezone', 'timesKeeper'])
@@ -29,12 +29,12 @@ export async function loadSchedules({ db, clock }: Context, parishIds: string[])
           .orderBy('position'),
       ).as('notes'),
     ])
-    .where('id', '=', anyOfThem)
+    .where('id', '=', anyOf(parishIds))
     .execute();
 
   const allEvents = await selectEvents(db)
     .select('listed')
-    .where('parishId', '=', anyOfThem)
+    .where('parishId', '=', anyOf(parishIds))
     .where('category', '!=', 'event')
     .where((event) => event('rrule', 'is not', null).or('listed', '=', true))
     .orderBy('events.id')
@@ -70,4 +70,14 @@ export function toSchedule({ times, notes }: StoredSchedule): Schedule {
   const version = hash('sha1', JSON.stringify([times, notes]));
 
   return { rows: groupTimes(times).map(rowOf), notes, version };
+}
+
+/** As whom the caller keeps a parish's times. The publisher may only while it has no staff. */
+export async function keeperOf(context: Context, { role }: Pick<Caller, 'role'>, parishId: string) {
+  if (role !== null) return 'staff';
+
+  const { hasStaff } = await getParish(context, parishId);
+  if (hasStaff) throw new Refusal('not_permitted', 'Not permitted');
+
+  return 'publisher';
 }

@@ -1,5 +1,6 @@
-import { weekdayOf, type RegularTime, type StandingNote } from '@parish/contract';
+import { limits, type RegularTime, type StandingNote, weekdayOf } from '@parish/contract';
 import { addDays, monthOf } from '@parish/liturgy/dates';
+import { Refusal } from '../../../refusal';
 
 /** A time as a schedule or a directory gives it. With a `date`, it happens on that day only. */
 export interface GivenTime extends RegularTime {
@@ -62,4 +63,19 @@ function isInWeek(date: string, week: RegularTime['week']): boolean {
   if (week === -1) return monthOf(addDays(date, 7)) !== monthOf(date);
 
   return Math.ceil(Number(date.slice(8)) / 7) === week;
+}
+
+export function excessOf({ times, notes }: GivenSchedule): string | undefined {
+  if (times.length > limits.regularTimes) {
+    return `A parish can have ${limits.regularTimes} regular times at most`;
+  }
+  if (notes.length > limits.standingNotes) {
+    return `A parish can have ${limits.standingNotes} standing notes at most`;
+  }
+  return undefined;
+}
+
+export function checkLimits(schedule: GivenSchedule): void {
+  const excess = excessOf(schedule);
+  if (excess) throw new Refusal('too_large', excess);
 }

@@ -1,6 +1,6 @@
 import type { Context } from '../../../context';
 import { handTimesToStaff } from '../events/staff-times';
-import { isGivenBy } from './given-by';
+import { isGivenBy } from './event-of-times';
 import { storeTimes } from './store-schedules';
 import { loadSchedule } from './stored-schedule';
 

@@ -4,7 +4,7 @@ import { inTransaction } from '../../../db/in-transaction';
 import type { Author } from '../../parishes/activity/record-activity';
 import { addEvent } from '../events/add-event';
 import { editEvent } from '../events/edit-event';
-import { isGivenBy } from '../regular-times/given-by';
+import { isGivenBy } from '../regular-times/event-of-times';
 import { includes, isRepeat } from '../regular-times/place-times';
 import { storeTimes } from '../regular-times/store-schedules';
 import { loadSchedule } from '../regular-times/stored-schedule';

@@ -1,8 +1,9 @@
 // No assignee is stored. A report goes to the publisher for as long as its parish has no staff.
-import { pageSize, type PageQuery, type ReportedParishes } from '@parish/contract/office';
+import { type PageQuery, pageSize, type ReportedParishes } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { listedParish } from '../../parishes/details/listed-parish';
+import { rowCount } from '../../../db/expressions';
+import { listedParish } from '../../parishes/details/columns';
 import { matchesWords } from '../../parishes/search/by-words';
 import { listWaitingReports } from './waiting-reports';
 
@@ -35,7 +36,7 @@ export async function listReportedParishes(
 
 export function countPublisherQueue(context: Context, q = '') {
   return selectQueue(context, q)
-    .select(sql<number>`count(*)::int`.as('reports'))
+    .select(rowCount.as('reports'))
     .select(sql<number>`count(distinct parishes.id)::int`.as('parishes'))
     .executeTakeFirstOrThrow();
 }

@@ -4,8 +4,7 @@ import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { listReportedParishes } from './publisher-queue';
-import { reportTimes } from './report-times';
-import { listWaitingReports, markReportsDone } from './waiting-reports';
+import { listWaitingReports, markReportsDone, reportTimes } from './waiting-reports';
 
 /** Enough for everyone who finds a church locked and says so over its Wi-Fi. */
 const reportsPerNetwork = { max: 60, timeWindow: '1 hour' };

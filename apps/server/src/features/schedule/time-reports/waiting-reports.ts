@@ -1,10 +1,14 @@
-import type { TimeReport } from '@parish/contract';
-import { sql, type Selectable } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { limits, type NewTimeReport, type TimeReport } from '@parish/contract';
+import type { Selectable } from 'kysely';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import type { TimeReports } from '../../../db/tables';
-import { recordActivity, type Author } from '../../parishes/activity/record-activity';
+import { Refusal } from '../../../refusal';
+import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
+import { tellStaffOfReport } from './tell-staff';
 
 const daysKeptOnceDone = 90;
 
@@ -16,7 +20,7 @@ export async function listWaitingReports(
   const reports = await db
     .selectFrom('timeReports')
     .selectAll()
-    .where('parishId', '=', sql<string>`any(${parishIds})`)
+    .where('parishId', '=', anyOf(parishIds))
     .where('doneAt', 'is', null)
     .orderBy('reportedAt')
     .orderBy('id')
@@ -62,4 +66,41 @@ export function toTimeReport(report: Selectable<TimeReports>): TimeReport {
   const { id, parishId, text, reportedAt } = report;
 
   return { id, parishId, text, reportedAt: reportedAt.toISOString() };
+}
+
+/** Sending the same id again makes no second report. */
+export function reportTimes(
+  context: Context,
+  parishId: string,
+  { id = randomUUID(), text }: NewTimeReport,
+): Promise<TimeReport> {
+  return changeParish(context, parishId, async (transaction) => {
+    const { db, clock } = transaction;
+
+    // Someone whose reply was lost may have changed the words before sending again.
+    const repeated = await db
+      .updateTable('timeReports')
+      .set({ text })
+      .where('id', '=', id)
+      .where('parishId', '=', parishId)
+      .returningAll()
+      .executeTakeFirst();
+    if (repeated) return toTimeReport(repeated);
+
+    const waiting = await listWaitingReports(transaction, [parishId]);
+    if (waiting.length >= limits.waitingReportsPerParish) {
+      throw new Refusal('too_often', 'Many reports about this parish are already waiting');
+    }
+
+    const report = await db
+      .insertInto('timeReports')
+      .values({ id, parishId, text, reportedAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (!report) throw new Refusal('conflict', 'A report about another parish has this id');
+
+    await tellStaffOfReport(transaction, report);
+    return toTimeReport(report);
+  });
 }

@@ -1,9 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
-import { browserLanguageOf } from '../../../pages/browser-language';
 import { html } from '../../../pages/html';
-import { sendPage, type Page } from '../../../pages/page';
+import { browserLanguageOf, type Page, sendPage } from '../../../pages/page';
 import { androidAssociation, appleAssociation } from './associations';
 import { phoneApp } from './phone-app';
 import { wording } from './wording';

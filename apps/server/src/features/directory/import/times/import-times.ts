@@ -4,8 +4,7 @@ import { inBatches } from '../../../../files/in-batches';
 import { readRowsAndColumns, type Spreadsheet } from '../../../../files/spreadsheet';
 import { countOutcomes } from '../../../schedule/regular-times/compare';
 import { listSchedules, parishesAtOnce } from '../../../schedule/regular-times/list-schedules';
-import { setProgress } from '../progress';
-import { runImport, type Connections } from '../run-import';
+import { type Connections, runImport, setProgress } from '../run-import';
 import { timeRowColumns } from './read-time-row';
 import { readTimesSheet } from './read-times-sheet';
 
@@ -17,12 +16,9 @@ export function importTimes(
   bytes: Uint8Array,
   { dryRun }: { dryRun: boolean },
 ): Promise<ImportReport> {
-  return runImport(
-    context,
-    { dryRun },
-    () => readRowsAndColumns(bytes, requiredColumns, timeRowColumns),
-    (connections, sheet) => importRows(connections, sheet, dryRun),
-  );
+  const read = () => readRowsAndColumns(bytes, requiredColumns, timeRowColumns);
+
+  return runImport(context, { dryRun }, read, importRows);
 }
 
 async function importRows(

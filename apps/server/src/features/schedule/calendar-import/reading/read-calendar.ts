@@ -1,12 +1,14 @@
+import { type EventFields, guessCategory, Rule } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import type ICAL from 'ical.js';
 import { yieldingToEventLoop } from '../../../../files/in-batches';
 import { Refusal } from '../../../../refusal';
 import type { SourceEvent } from '../source-event';
+import { checkedTimes } from './checked-times';
 import { gatherFamilies, type Parsed } from './gather-families';
-import { isCancelled, isPrivate, readEntry } from './read-entry';
-import { readEvent } from './read-event';
-import type { ParishClock } from './read-series';
+import { readChanges } from './read-changes';
+import { type Entry, isCancelled, isPrivate, readEntry } from './read-entry';
+import { type ParishClock, readSeries } from './read-series';
 import { splitCalendar } from './split-calendar';
 import { malformedReason, Unreadable } from './unreadable';
 import { createZoneFinder } from './zones';
@@ -73,4 +75,32 @@ function reasonToWithhold(component: ICAL.Component) {
 
   const isCalledOff = isCancelled(component) && component.hasProperty('rrule');
   return isCalledOff ? 'The whole series is cancelled' : undefined;
+}
+
+/** `exceptions` are the entries that each replace one date of the event. */
+function readEvent(entry: Entry, exceptions: Entry[], clock: ParishClock): SourceEvent {
+  const { moves, rrule, ...times } = readSeries({ ...entry, rrule: checkedRule(entry) }, clock);
+  if (!entry.title) throw new Unreadable('It has no title');
+
+  const fields: EventFields = {
+    title: entry.title,
+    category: guessCategory(entry.title),
+    location: entry.location || null,
+    ...checkedTimes({ ...times, allDay: entry.start.isDate }),
+    rrule,
+    churchId: null,
+    notes: null,
+    language: null,
+  };
+
+  return { fields, changes: readChanges({ entry, exceptions, fields, moves }, clock.timezone) };
+}
+
+function checkedRule({ rrule }: Entry): string | null {
+  if (rrule === null) return null;
+
+  const { data, error } = Rule.safeParse(rrule);
+  if (error) throw new Unreadable(`Its rule ${error.issues.map(({ message }) => message).join()}`);
+
+  return data;
 }

@@ -1,7 +1,8 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import { queues } from '../../../jobs';
-import { checkReadiness } from './check-readiness';
+import { Refusal } from '../../../refusal';
 
 export const QueueDepths = z.object({
   queues: z.array(
@@ -33,4 +34,14 @@ export async function getQueueDepths(context: Context): Promise<QueueDepths> {
       longestWaitSeconds: queue.readyOldestSeconds ?? 0,
     })),
   };
+}
+
+export async function checkReadiness({ db, log }: Context) {
+  try {
+    await sql`select 1`.execute(db);
+    return { status: 'ok' };
+  } catch (error) {
+    log.error({ err: error }, 'health check failed');
+    throw new Refusal('unavailable', 'The database cannot be reached');
+  }
 }

@@ -1,4 +1,5 @@
 import { readFile, writeFile } from 'node:fs/promises';
+import { importContent } from '../features/library/content-folder/import-content';
 import { importLicensedText } from '../features/library/readings/import-licensed-text';
 import { lectionaryPassages } from '../features/library/readings/lectionary-passages';
 import { licensedTextTemplate } from '../features/library/readings/licensed-text-file';
@@ -35,3 +36,13 @@ export const importLicensedTextCommand: Command = {
 function refusePath(error: unknown): never {
   throw new Refusal('bad_input', String(error));
 }
+
+export const importContentCommand: Command = {
+  parameters: ['FOLDER'],
+  summary: 'Load the Bibles and pictures of a content folder',
+
+  async run(context, folder) {
+    const report = await importContent(context, folder);
+    return report.join('\n');
+  },
+};
