@@ -1,9 +1,8 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { Expression } from 'kysely';
 import { z } from 'zod';
-import { resumeSession, type Caller } from '../auth/sessions';
+import { type Caller, resumeSession } from '../auth/sessions';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
+import { type OwnedTable, parishOf } from '../db/parish-of';
 import { Refusal } from '../refusal';
 
 const rules = {
@@ -19,8 +18,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. Staff and admins are those of the parish whose id is `params.id`. */
     access?: 'anyone' | keyof typeof rules;
-    /** Where `params.id` names something that a parish owns: a subquery for that parish's id. */
-    parishOf?: (db: Database, id: string) => Expression<string>;
+    /** Where `params.id` names something that a parish owns: the table that holds it. */
+    parishOf?: OwnedTable;
   }
 
   interface FastifyRequest {
@@ -86,5 +85,6 @@ function parishOfRequest({ db }: Context, { params, routeOptions }: FastifyReque
   const id = ParamsWithId.safeParse(params).data?.id;
   if (!id) return null;
 
-  return routeOptions.config.parishOf?.(db, id) ?? id;
+  const table = routeOptions.config.parishOf;
+  return table ? parishOf(db, table, id) : id;
 }

@@ -1,5 +1,5 @@
 import type { Block, Bulletin, Bulletins, BulletinSummary, PageQuery } from '@parish/contract';
-import { sql, type Expression, type InferResult } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
@@ -16,10 +16,6 @@ const draftsThenByDate = [
   sql`coalesce(edition_date, 'infinity')`,
   sql`number`,
 ];
-
-export function parishOfBulletin(db: Database, id: string): Expression<string> {
-  return db.selectFrom('bulletins').select('parishId').where('id', '=', id).$asScalar();
-}
 
 export function noSuchBulletin(): Refusal {
   return new Refusal('not_found', 'There is no such bulletin');

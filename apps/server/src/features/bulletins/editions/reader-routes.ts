@@ -1,5 +1,6 @@
 import { Bulletin, Bulletins, IdParams, PageQuery } from '@parish/contract';
 import type { Context } from '../../../context';
+import { parishOf } from '../../../db/parish-of';
 import { optionalCallerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { loadParishVersions } from '../../parishes/details/versions';
@@ -9,7 +10,6 @@ import {
   isPublished,
   listBulletins,
   noSuchBulletin,
-  parishOfBulletin,
 } from './read-bulletins';
 
 export function bulletinReaderRoutes(api: Api, context: Context): void {
@@ -34,7 +34,7 @@ export function bulletinReaderRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/bulletins/:id',
     {
-      config: { access: 'anyone', parishOf: parishOfBulletin },
+      config: { access: 'anyone', parishOf: 'bulletins' },
       schema: {
         summary: "An edition. A draft is found only by its parish's staff.",
         params: IdParams,
@@ -47,7 +47,7 @@ export function bulletinReaderRoutes(api: Api, context: Context): void {
 
       if (await isPublished(db, id)) {
         return reply.sendCached({
-          key: [id, await loadParishVersions(db, [parishOfBulletin(db, id)])],
+          key: [id, await loadParishVersions(db, [parishOf(db, 'bulletins', id)])],
           load: () => getPublishedBulletin(context, id),
         });
       }

@@ -1,6 +1,6 @@
 import {
-  BulletinEdit,
   Bulletin,
+  BulletinEdit,
   Bulletins,
   Done,
   IdParams,
@@ -13,7 +13,7 @@ import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { createBulletin, deleteDraft, saveBulletin } from './edit-bulletins';
 import { publishBulletin, withdrawBulletin } from './publish-bulletin';
-import { listBulletins, parishOfBulletin } from './read-bulletins';
+import { listBulletins } from './read-bulletins';
 
 export function bulletinStaffRoutes(api: Api, context: Context): void {
   api.get(
@@ -47,7 +47,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
   api.put(
     '/v1/bulletins/:id',
     {
-      config: { access: 'staff', parishOf: parishOfBulletin },
+      config: { access: 'staff', parishOf: 'bulletins' },
       schema: {
         summary: 'Save a draft, or correct a published edition',
         params: IdParams,
@@ -61,7 +61,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/bulletins/:id/publish',
     {
-      config: { access: 'staff', parishOf: parishOfBulletin },
+      config: { access: 'staff', parishOf: 'bulletins' },
       schema: {
         summary: 'Publish a draft. Members get a push the first time.',
         params: IdParams,
@@ -76,7 +76,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/bulletins/:id/withdraw',
     {
-      config: { access: 'staff', parishOf: parishOfBulletin },
+      config: { access: 'staff', parishOf: 'bulletins' },
       schema: {
         summary: 'Make a published edition a draft again',
         params: IdParams,
@@ -89,7 +89,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
   api.delete(
     '/v1/bulletins/:id',
     {
-      config: { access: 'staff', parishOf: parishOfBulletin },
+      config: { access: 'staff', parishOf: 'bulletins' },
       schema: { summary: 'Delete a draft', params: IdParams, response: { 200: Done } },
     },
     async (request) => {

@@ -3,13 +3,12 @@ import type { ImportReport } from '@parish/contract/office';
 import { citationKey } from '@parish/liturgy/scripture';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { inBatches } from '../../../files/in-batches';
 import { passageKey } from './cited-passages';
 import { lectionaryPassages } from './lectionary-passages';
-import { readLicensedText, type LicensedRow } from './licensed-text-file';
+import { type LicensedRow, readLicensedText } from './licensed-text-file';
 
 type LicensedPassage = Omit<LicensedRow, 'row'>;
-
-const rowsInBatch = 1000;
 
 /** Adds or replaces the passages of a spreadsheet, and leaves all others as they are. */
 export async function importLicensedText(
@@ -56,10 +55,10 @@ function keyOf({ language, citation, use }: { language: string; citation: string
 }
 
 async function savePassages(db: Database, passages: LicensedPassage[]): Promise<void> {
-  for (let start = 0; start < passages.length; start += rowsInBatch) {
+  for await (const batch of inBatches(passages)) {
     await db
       .insertInto('licensedPassages')
-      .values(passages.slice(start, start + rowsInBatch))
+      .values(batch)
       .onConflict((conflict) =>
         conflict.columns(['language', 'citation', 'use']).doUpdateSet((row) => ({
           text: row.ref('excluded.text'),

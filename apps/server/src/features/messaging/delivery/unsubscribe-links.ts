@@ -1,6 +1,7 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { Id } from '@parish/contract';
 import { z } from 'zod';
+import { hashWithKey } from '../../../auth/tokens';
 import type { Settings } from '../../../settings';
 
 /** The message tells which list is meant: its group's, or else its parish's. */
@@ -23,7 +24,5 @@ export function isGenuine(settings: Settings, link: Link): boolean {
 }
 
 function sign({ SECRET_KEY }: Settings, { messageId, userId }: Subject): string {
-  return createHmac('sha256', SECRET_KEY)
-    .update(JSON.stringify(['unsubscribe', messageId, userId]))
-    .digest('base64url');
+  return hashWithKey(SECRET_KEY, JSON.stringify(['unsubscribe', messageId, userId]));
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { limits } from '@parish/contract';
 import type { ChurchEdit, NewChurch, StaffChurch } from '@parish/contract/office';
-import { type Expression, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
@@ -12,10 +12,6 @@ import { type Author, recordActivity } from '../activity/record-activity';
 import { changeParish } from '../details/change-parish';
 import { churchColumns, selectChurches } from '../details/select-churches';
 import { placeChurch, placeEditedChurch } from './place-church';
-
-export function parishOfChurch(db: Database, churchId: string): Expression<string> {
-  return db.selectFrom('churches').select('parishId').where('id', '=', churchId).$asScalar();
-}
 
 export function listChurches(db: Database, parishIds: string[]): Promise<StaffChurch[]> {
   return selectChurches(db).where('parishId', '=', anyOf(parishIds)).execute();

@@ -3,7 +3,7 @@ import { ChurchEdit, NewChurch, StaffChurch } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { addChurch, editChurch, parishOfChurch, removeChurch } from './churches';
+import { addChurch, editChurch, removeChurch } from './churches';
 
 export function churchRoutes(api: Api, context: Context): void {
   api.post(
@@ -23,7 +23,7 @@ export function churchRoutes(api: Api, context: Context): void {
   api.put(
     '/v1/churches/:id',
     {
-      config: { access: 'admin', parishOf: parishOfChurch },
+      config: { access: 'admin', parishOf: 'churches' },
       schema: {
         summary: "Change a church's name, address or position",
         params: IdParams,
@@ -37,7 +37,7 @@ export function churchRoutes(api: Api, context: Context): void {
   api.delete(
     '/v1/churches/:id',
     {
-      config: { access: 'admin', parishOf: parishOfChurch },
+      config: { access: 'admin', parishOf: 'churches' },
       schema: {
         summary: 'Remove a church that has no events',
         params: IdParams,

@@ -5,11 +5,10 @@ import {
   type NewGroup,
   type StaffGroup,
 } from '@parish/contract';
-import { type Expression, sql } from 'kysely';
+import { sql } from 'kysely';
 import pg from 'pg';
 import type { z } from 'zod';
 import type { Context } from '../../../context';
-import type { Database } from '../../../db/database';
 import { countRows } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 import type { MembershipStatus } from '../../../db/tables';
@@ -28,10 +27,6 @@ const staffGroupColumns = [
 ] as const;
 
 const byName = sql`lower(name), id`;
-
-export function parishOfGroup(db: Database, groupId: string): Expression<string> {
-  return db.selectFrom('groups').select('parishId').where('id', '=', groupId).$asScalar();
-}
 
 export async function listGroups(context: Context, parishId: string): Promise<Group[]> {
   await getParish(context, parishId);

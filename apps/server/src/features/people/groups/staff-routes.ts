@@ -12,7 +12,7 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { createGroup, editGroup, listStaffGroups, parishOfGroup } from './groups';
+import { createGroup, editGroup, listStaffGroups } from './groups';
 import { approveGroupMember, listGroupMembers, removeGroupMember } from './roster';
 
 export function groupStaffRoutes(api: Api, context: Context): void {
@@ -46,7 +46,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
   api.patch(
     '/v1/groups/:id',
     {
-      config: { access: 'staff', parishOf: parishOfGroup },
+      config: { access: 'staff', parishOf: 'groups' },
       schema: {
         summary: 'Edit, archive or bring back a group',
         params: IdParams,
@@ -60,7 +60,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/groups/:id/members',
     {
-      config: { access: 'staff', parishOf: parishOfGroup },
+      config: { access: 'staff', parishOf: 'groups' },
       schema: {
         summary: 'A page of those who are in a group or ask to join, by name only',
         params: IdParams,
@@ -74,7 +74,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
   api.put(
     '/v1/groups/:id/members/:userId',
     {
-      config: { access: 'staff', parishOf: parishOfGroup },
+      config: { access: 'staff', parishOf: 'groups' },
       schema: { summary: 'Approve a request', params: PersonParams, response: { 200: Done } },
     },
     async (request) => {
@@ -91,7 +91,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
   api.delete(
     '/v1/groups/:id/members/:userId',
     {
-      config: { access: 'staff', parishOf: parishOfGroup },
+      config: { access: 'staff', parishOf: 'groups' },
       schema: {
         summary: 'Remove a member, or decline a request',
         params: PersonParams,

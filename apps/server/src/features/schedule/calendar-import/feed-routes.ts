@@ -9,7 +9,7 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { followFeed, listFeeds, parishOfFeed, unfollowFeed } from './feeds';
+import { followFeed, listFeeds, unfollowFeed } from './feeds';
 import { refreshFeed } from './refresh-feeds';
 
 export function feedRoutes(api: Api, context: Context): void {
@@ -45,7 +45,7 @@ export function feedRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/followed-calendars/:id/refresh',
     {
-      config: { access: 'staff', parishOf: parishOfFeed },
+      config: { access: 'staff', parishOf: 'calendarFeeds' },
       schema: {
         summary: 'Read a followed calendar now',
         params: IdParams,
@@ -61,7 +61,7 @@ export function feedRoutes(api: Api, context: Context): void {
   api.delete(
     '/v1/followed-calendars/:id',
     {
-      config: { access: 'staff', parishOf: parishOfFeed },
+      config: { access: 'staff', parishOf: 'calendarFeeds' },
       schema: {
         summary: 'Stop following a calendar',
         params: IdParams,

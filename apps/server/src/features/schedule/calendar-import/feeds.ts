@@ -3,17 +3,13 @@ import { calendarLimits, type CalendarReport, type Feed } from '@parish/contract
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
-import { recordActivity, type Author } from '../../parishes/activity/record-activity';
+import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { applyPlan } from './apply-plan';
-import { readForParish, reportOf, type ImportOptions } from './import-calendar';
+import { type ImportOptions, readForParish, reportOf } from './import-calendar';
 import { planImport } from './plan-import';
 
 export type StoredFeed = Awaited<ReturnType<typeof findFeed>>;
-
-export function parishOfFeed(db: Database, id: string) {
-  return db.selectFrom('calendarFeeds').select('parishId').where('id', '=', id).$asScalar();
-}
 
 export function findFeed(db: Database, id: string) {
   return db
@@ -67,13 +63,10 @@ export async function followFeed(
     if (options.dryRun) return reportOf(plan, options);
 
     if (!followed) {
-      const feed = { id: destination.feedId, parishId, url, name };
-      const times = { readAt: clock.now(), triedAt: clock.now() };
+      const now = clock.now();
+      const feed = { id: destination.feedId, parishId, url, name, readAt: now, triedAt: now };
 
-      await db
-        .insertInto('calendarFeeds')
-        .values({ ...feed, ...times })
-        .execute();
+      await db.insertInto('calendarFeeds').values(feed).execute();
       await recordActivity(inside, author, {
         parishId,
         action: 'followed the calendar',

@@ -3,7 +3,7 @@ import { Approval, HeldEvents } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { approveEvent, declineEvent, listHeldEvents, parishOfHeldEvent } from './held-events';
+import { approveEvent, declineEvent, listHeldEvents } from './held-events';
 
 export function heldEventRoutes(api: Api, context: Context): void {
   api.get(
@@ -22,7 +22,7 @@ export function heldEventRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/held-events/:id/approve',
     {
-      config: { access: 'staff', parishOf: parishOfHeldEvent },
+      config: { access: 'staff', parishOf: 'importedEvents' },
       schema: {
         summary: "Put a held event on the parish's calendar",
         params: IdParams,
@@ -39,7 +39,7 @@ export function heldEventRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/held-events/:id/decline',
     {
-      config: { access: 'staff', parishOf: parishOfHeldEvent },
+      config: { access: 'staff', parishOf: 'importedEvents' },
       schema: {
         summary: 'Turn a held event away for good',
         params: IdParams,

@@ -1,9 +1,9 @@
-import { wallTimeAt, type EventCategory } from '@parish/contract';
+import { type EventCategory, wallTimeAt } from '@parish/contract';
 import type { Approval, HeldEvent } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
-import { recordActivity, type Author } from '../../parishes/activity/record-activity';
+import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { nextStarts } from '../events/recurrence';
@@ -11,10 +11,6 @@ import { yieldListedTimes } from '../regular-times/yield-to-staff';
 import { publishEvents } from './apply-plan';
 import { publishDate } from './publish-date';
 import { HeldDate, seriesOf, SourceEvent } from './source-event';
-
-export function parishOfHeldEvent(db: Database, id: string) {
-  return db.selectFrom('importedEvents').select('parishId').where('id', '=', id).$asScalar();
-}
 
 /** Soonest first. Events with no future date are left out. */
 export async function listHeldEvents(context: Context, parishId: string): Promise<HeldEvent[]> {

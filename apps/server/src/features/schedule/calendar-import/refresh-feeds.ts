@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { changeParish } from '../../parishes/details/change-parish';
@@ -7,13 +8,12 @@ import { fetchCalendar, findFeed, type StoredFeed } from './feeds';
 import { planImport } from './plan-import';
 import { tellStaffOnce } from './tell-staff';
 
-const anHour = 60 * 60_000;
 const feedsAtOnce = 4;
 
 /** Reads each feed that has not been tried for an hour, the longest waiting first. */
 export async function refreshDueFeeds(context: Context): Promise<void> {
   const { db, clock, reportError } = context;
-  const anHourAgo = new Date(clock.now().getTime() - anHour);
+  const anHourAgo = minutesAgo(clock, 60);
   const due = await db
     .selectFrom('calendarFeeds')
     .select('id')

@@ -9,7 +9,6 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { parishOfEvent } from '../events/stored-event';
 import { confirmDay, confirmEnding, confirmTimes } from './confirmations';
 import { listChecks } from './list-checks';
 
@@ -63,7 +62,7 @@ export function scheduleCheckRoutes(api: Api, context: Context): void {
   api.put(
     '/v1/events/:id/confirmed-endings/:lastDate',
     {
-      config: { access: 'staff', parishOf: parishOfEvent },
+      config: { access: 'staff', parishOf: 'events' },
       schema: {
         summary: 'Say that a series is meant to end on its last date',
         params: EndingParams,

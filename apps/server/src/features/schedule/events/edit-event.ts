@@ -5,7 +5,7 @@ import { carryChanges } from './carry-changes';
 import { checkEvent } from './check-event';
 import { reviseEvent } from './revise-event';
 import { recordTypedEvent } from './staff-times';
-import { findEvent, toStaffEvent, type StoredEvent } from './stored-event';
+import { findEvent, type StoredEvent, toStaffEvent } from './stored-event';
 
 export function editEvent(
   context: Context,
@@ -13,11 +13,10 @@ export function editEvent(
   id: string,
   { version, ...fields }: EventEdit,
 ) {
-  return reviseEvent(
-    context,
-    author,
-    { id, version, action: 'changed the event' },
-    (inside, event) => rewriteEvent(inside, event, fields),
+  const revision = { id, version, action: 'changed the event' };
+
+  return reviseEvent(context, author, revision, (inside, event) =>
+    rewriteEvent(inside, event, fields),
   );
 }
 
@@ -27,14 +26,11 @@ export function deleteEvent(
   id: string,
   version?: number,
 ): Promise<void> {
-  return reviseEvent(
-    context,
-    author,
-    { id, version, action: 'deleted the event' },
-    async ({ db }) => {
-      await db.deleteFrom('events').where('id', '=', id).execute();
-    },
-  );
+  const revision = { id, version, action: 'deleted the event' };
+
+  return reviseEvent(context, author, revision, async ({ db }) => {
+    await db.deleteFrom('events').where('id', '=', id).execute();
+  });
 }
 
 export async function rewriteEvent(

@@ -1,5 +1,6 @@
 import type { FollowingEdit, StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
+import { parishOf } from '../../../db/parish-of';
 import { Refusal } from '../../../refusal';
 import type { Author } from '../../parishes/activity/record-activity';
 import { addEvent } from './add-event';
@@ -9,7 +10,7 @@ import { checkIsOccurrence } from './get-occurrence';
 import { nextStarts } from './recurrence';
 import { reviseEvent } from './revise-event';
 import { ruleBefore, ruleFrom } from './split-rule';
-import { findEvent, parishOfEvent, selectEvents, toStaffEvent } from './stored-event';
+import { findEvent, selectEvents, toStaffEvent } from './stored-event';
 
 /** Ends a series before an occurrence, and answers with the new series that goes on from there. */
 export async function editFollowing(
@@ -22,35 +23,32 @@ export async function editFollowing(
   const madeEarlier = newId && (await findInSameParish(context, id, newId));
   if (madeEarlier) return toStaffEvent(madeEarlier);
 
-  return reviseEvent(
-    context,
-    author,
-    { id, version, action: 'changed the later dates of' },
-    async (inside, event) => {
-      const { db } = inside;
-      checkIsOccurrence(event, originalStart);
+  const revision = { id, version, action: 'changed the later dates of' };
 
-      const fields = { rrule: ruleFrom(event, originalStart), ...edit };
-      const earlierRule = ruleBefore(event, originalStart);
-      if (!earlierRule) return rewriteEvent(inside, event, fields);
+  return reviseEvent(context, author, revision, async (inside, event) => {
+    const { db } = inside;
+    checkIsOccurrence(event, originalStart);
 
-      if (nextStarts({ ...event, rrule: earlierRule }, fields.start, 1).length > 0) {
-        throw new Refusal('overlaps_earlier_dates', 'start must be after the dates that stay');
-      }
+    const fields = { rrule: ruleFrom(event, originalStart), ...edit };
+    const earlierRule = ruleBefore(event, originalStart);
+    if (!earlierRule) return rewriteEvent(inside, event, fields);
 
-      await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
+    if (nextStarts({ ...event, rrule: earlierRule }, fields.start, 1).length > 0) {
+      throw new Refusal('overlaps_earlier_dates', 'start must be after the dates that stay');
+    }
 
-      const following = await addEvent(inside, author, event.parishId, { ...fields, id: newId });
-      await db
-        .updateTable('events')
-        .set({ firstEventId: event.firstEventId ?? id })
-        .where('id', '=', following.id)
-        .execute();
-      await carryChanges(db, event, await findEvent(db, following.id), originalStart);
+    await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
 
-      return following;
-    },
-  );
+    const following = await addEvent(inside, author, event.parishId, { ...fields, id: newId });
+    await db
+      .updateTable('events')
+      .set({ firstEventId: event.firstEventId ?? id })
+      .where('id', '=', following.id)
+      .execute();
+    await carryChanges(db, event, await findEvent(db, following.id), originalStart);
+
+    return following;
+  });
 }
 
 export function deleteFollowing(
@@ -60,36 +58,33 @@ export function deleteFollowing(
   originalStart: string,
   version?: number,
 ): Promise<void> {
-  return reviseEvent(
-    context,
-    author,
-    { id, version, action: 'deleted the later dates of' },
-    async ({ db }, event) => {
-      checkIsOccurrence(event, originalStart);
+  const revision = { id, version, action: 'deleted the later dates of' };
 
-      const earlierRule = ruleBefore(event, originalStart);
-      if (!earlierRule) {
-        await db.deleteFrom('events').where('id', '=', id).execute();
-        return;
-      }
+  return reviseEvent(context, author, revision, async ({ db }, event) => {
+    checkIsOccurrence(event, originalStart);
 
-      await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
+    const earlierRule = ruleBefore(event, originalStart);
+    if (!earlierRule) {
+      await db.deleteFrom('events').where('id', '=', id).execute();
+      return;
+    }
 
-      // Clearing their moves removes the later dates. Cancellations are kept, in case the series is
-      // extended again.
-      await db
-        .updateTable('occurrenceChanges')
-        .set({ movedStart: null, movedEnd: null, details: null })
-        .where('eventId', '=', id)
-        .where('originalStart', '>=', originalStart)
-        .execute();
-    },
-  );
+    await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
+
+    // Clearing their moves removes the later dates. Cancellations are kept, in case the series is
+    // extended again.
+    await db
+      .updateTable('occurrenceChanges')
+      .set({ movedStart: null, movedEnd: null, details: null })
+      .where('eventId', '=', id)
+      .where('originalStart', '>=', originalStart)
+      .execute();
+  });
 }
 
 function findInSameParish({ db }: Context, eventId: string, otherId: string) {
   return selectEvents(db)
     .where('events.id', '=', otherId)
-    .where('parishId', '=', parishOfEvent(db, eventId))
+    .where('parishId', '=', parishOf(db, 'events', eventId))
     .executeTakeFirst();
 }

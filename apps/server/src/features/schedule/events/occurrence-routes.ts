@@ -13,13 +13,12 @@ import type { Api } from '../../../http/api';
 import { changeOccurrence } from './change-occurrence';
 import { deleteFollowing, editFollowing } from './edit-following';
 import { getOccurrence } from './get-occurrence';
-import { parishOfEvent } from './stored-event';
 
 export function occurrenceRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/events/:id/occurrences/:originalStart',
     {
-      config: { access: 'staff', parishOf: parishOfEvent },
+      config: { access: 'staff', parishOf: 'events' },
       schema: {
         summary: 'One occurrence, with the event behind it',
         params: OccurrenceParams,
@@ -32,7 +31,7 @@ export function occurrenceRoutes(api: Api, context: Context): void {
   api.put(
     '/v1/events/:id/occurrences/:originalStart',
     {
-      config: { access: 'staff', parishOf: parishOfEvent },
+      config: { access: 'staff', parishOf: 'events' },
       schema: {
         summary: 'Cancel, restore, move or change one occurrence',
         params: OccurrenceParams,
@@ -53,7 +52,7 @@ export function occurrenceRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/events/:id/occurrences/:originalStart/following',
     {
-      config: { access: 'staff', parishOf: parishOfEvent },
+      config: { access: 'staff', parishOf: 'events' },
       schema: {
         summary: 'Change this occurrence and those after it, which become a new series',
         params: OccurrenceParams,
@@ -74,7 +73,7 @@ export function occurrenceRoutes(api: Api, context: Context): void {
   api.delete(
     '/v1/events/:id/occurrences/:originalStart/following',
     {
-      config: { access: 'staff', parishOf: parishOfEvent },
+      config: { access: 'staff', parishOf: 'events' },
       schema: {
         summary: 'End a series before this occurrence',
         params: OccurrenceParams,

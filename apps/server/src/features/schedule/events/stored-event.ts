@@ -1,14 +1,9 @@
 import type { StaffEvent } from '@parish/contract';
-import type { Expression } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 
 export type StoredEvent = Awaited<ReturnType<typeof findEvent>>;
-
-export function parishOfEvent(db: Database, eventId: string): Expression<string> {
-  return db.selectFrom('events').select('parishId').where('id', '=', eventId).$asScalar();
-}
 
 export function selectEvents(db: Database) {
   return db

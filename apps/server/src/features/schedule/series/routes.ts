@@ -14,7 +14,7 @@ import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { listSeries, previewStarts } from '../events/coming-dates';
 import { deleteEvent } from '../events/edit-event';
-import { getEvent, parishOfEvent } from '../events/stored-event';
+import { getEvent } from '../events/stored-event';
 import { addTypedEvent, editTypedEvent } from './typed-event';
 
 export function seriesRoutes(api: Api, context: Context): void {
@@ -62,7 +62,7 @@ export function seriesRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/events/:id',
     {
-      config: { access: 'staff', parishOf: parishOfEvent },
+      config: { access: 'staff', parishOf: 'events' },
       schema: {
         summary: 'An event as staff entered it',
         params: IdParams,
@@ -75,7 +75,7 @@ export function seriesRoutes(api: Api, context: Context): void {
   api.patch(
     '/v1/events/:id',
     {
-      config: { access: 'staff', parishOf: parishOfEvent },
+      config: { access: 'staff', parishOf: 'events' },
       schema: {
         summary: 'Change an event on all its dates',
         params: IdParams,
@@ -89,7 +89,7 @@ export function seriesRoutes(api: Api, context: Context): void {
   api.delete(
     '/v1/events/:id',
     {
-      config: { access: 'staff', parishOf: parishOfEvent },
+      config: { access: 'staff', parishOf: 'events' },
       schema: {
         summary: 'Delete an event with all its dates',
         params: IdParams,

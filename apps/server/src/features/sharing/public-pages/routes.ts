@@ -2,10 +2,10 @@ import { privacyPath } from '@parish/contract';
 import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import type { Context } from '../../../context';
+import { parishOf } from '../../../db/parish-of';
 import type { Api } from '../../../http/api';
 import { browserLanguageOf, sendCachedPage, sendPage } from '../../../pages/page';
 import { Refusal } from '../../../refusal';
-import { parishOfBulletin } from '../../bulletins/editions/read-bulletins';
 import { loadParishVersions } from '../../parishes/details/versions';
 import { bulletinPage } from './bulletin-page';
 import { missingPage } from './missing-page';
@@ -41,7 +41,7 @@ export function publicPageRoutes(api: Api, context: Context): void {
     api.get(path, { config, schema }, async (request, reply) => {
       const language = request.query.language ?? browserLanguageOf(request);
       const { id } = request.params;
-      const parishId = subject === 'parish' ? id : parishOfBulletin(context.db, id);
+      const parishId = subject === 'parish' ? id : parishOf(context.db, 'bulletins', id);
       const key = [id, language, await loadParishVersions(context.db, [parishId])];
 
       try {
