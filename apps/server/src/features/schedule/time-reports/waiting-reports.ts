@@ -62,7 +62,7 @@ export async function forgetOldReports({ db, clock }: Context): Promise<void> {
     .execute();
 }
 
-export function toTimeReport(report: Selectable<TimeReports>): TimeReport {
+function toTimeReport(report: Selectable<TimeReports>): TimeReport {
   const { id, parishId, text, reportedAt } = report;
 
   return { id, parishId, text, reportedAt: reportedAt.toISOString() };
