@@ -74,6 +74,15 @@ export async function endSession({ db }: Context, caller: Caller): Promise<void>
   await db.deleteFrom('sessions').where('tokenHash', '=', caller.sessionTokenHash).execute();
 }
 
+/** Ends all of the account's sessions but the caller's. This also deletes their push tokens. */
+export async function endOtherSessions({ db }: Context, caller: Caller): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', caller.userId)
+    .where('tokenHash', '!=', caller.sessionTokenHash)
+    .execute();
+}
+
 /** This also deletes their push tokens, so an unused phone gets no more pushes. */
 export async function endExpiredSessions({ db, clock }: Context): Promise<void> {
   await db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
