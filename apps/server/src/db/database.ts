@@ -1,7 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
-import { SettingsError } from '../settings';
+import { connectionError } from './connection-error';
 import type { DB } from './tables';
 
 /** The pool, or a transaction on it. */
@@ -30,8 +30,7 @@ export async function connectDatabase(url: string, log: Log): Promise<Database> 
   try {
     await db.selectNoFrom((select) => select.lit(1).as('one')).execute();
   } catch (cause) {
-    const reason: unknown = cause instanceof AggregateError ? cause.errors[0] : cause;
-    throw new SettingsError(`DATABASE_URL cannot be reached. ${String(reason)}`, { cause });
+    throw connectionError(cause);
   }
   return db;
 }
