@@ -2,6 +2,7 @@ import type { RouteObject } from 'react-router';
 import { ActivityPage } from './features/activity/activity-page';
 import { BulletinsPage } from './features/bulletins/bulletins-page';
 import { BulletinEditorPage } from './features/bulletins/editor-page';
+import { PicturesPage } from './features/bulletins/pictures-page';
 import { WordImportPage } from './features/bulletins/word-import-page';
 import { ChecklistPage } from './features/checklist/checklist-page';
 import { ChecksPage } from './features/checks/checks-page';
@@ -30,6 +31,7 @@ const staffRoutes: RouteObject[] = [
   { index: true, Component: FirstPage },
   { path: 'bulletins', Component: BulletinsPage },
   { path: 'bulletins/import', Component: WordImportPage },
+  { path: 'bulletins/pictures', Component: PicturesPage },
   { path: 'bulletins/:bulletinId', Component: BulletinEditorPage },
   { path: 'times', Component: TimesPage },
   { path: 'events', Component: EventsPage },

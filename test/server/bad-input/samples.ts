@@ -79,6 +79,7 @@ const particular = {
   '/groups/:id': { 'params.id': idOf('group') },
   '/held-events/:id': { 'params.id': idOf('heldEvent') },
   '/images/:id': { 'params.id': usual.imageId },
+  '/images/:imageId': { imageId: idOf('upload') },
   '/memberships/:id': { 'params.id': idOf('group'), email: true },
   '/merge': { 'params.id': idOf('otherParish') },
   '/messages/:id': { 'params.id': idOf('message') },

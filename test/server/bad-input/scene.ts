@@ -31,9 +31,9 @@ export async function createScene(server) {
     event: () => given.event(parish, { rrule: 'FREQ=WEEKLY;COUNT=2' }),
     feed: () => given.feed(parish),
     otherParish: () => given.parish(),
-    otherParish: () => given.parish(),
     photo: () => given.photo(),
     prayer: () => given.prayer({ title: randomUUID() }),
+    upload: () => given.upload(parish),
 
     colleague: async () => {
       const colleague = await given.staff(parish, 'editor');

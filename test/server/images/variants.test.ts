@@ -25,14 +25,22 @@ test.each([
   expect(await widthServed(await givenPicture(), asked)).toBe(served);
 });
 
-test('a picture may be cached for ever, and shown by a page on another host', async () => {
+test('an upload may be cached for a minute, and shown by a page on another host', async () => {
   const response = await fetch(guest.pictureUrl(await givenPicture(), 300));
 
   expect(Object.fromEntries(response.headers)).toMatchObject({
     'content-type': 'image/webp',
-    'cache-control': 'public, max-age=31536000, immutable',
+    'cache-control': 'public, max-age=60, must-revalidate',
     'cross-origin-resource-policy': 'cross-origin',
   });
+});
+
+test('library art may be cached for a year', async () => {
+  const { picture } = await given.artwork();
+
+  const { headers } = await fetch(guest.pictureUrl(picture, 300));
+
+  expect(headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
 });
 
 test('twenty first requests make a variant once', async () => {

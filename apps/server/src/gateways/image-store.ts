@@ -9,6 +9,8 @@ export interface ImageStore {
   put: (key: string, bytes: Uint8Array, options: { contentType: string }) => Promise<void>;
   getBytes: (key: string) => Promise<Uint8Array>;
   exists: (key: string) => Promise<boolean>;
+  /** The names of a folder's files. A folder that does not exist has none. */
+  list: (folder: string) => Promise<string[]>;
   deleteFolder: (folder: string) => Promise<void>;
 }
 
@@ -23,16 +25,29 @@ export async function createImageStore(settings: Settings): Promise<ImageStore> 
     // For an empty file, as a power cut can leave, flydrive's getBytes gives 64 kB of our memory.
     getBytes: async (key) => buffer(await disk.getStream(key)),
     exists: (key) => disk.exists(key),
+    list: (folder) => listFiles(disk, folder),
     deleteFolder: (folder) => deleteFolder(disk, folder),
   };
 }
 
+async function listFiles(disk: Disk, folder: string): Promise<string[]> {
+  const names: string[] = [];
+  let paginationToken: string | undefined;
+
+  do {
+    const page = await disk.listAll(folder, { paginationToken });
+    for (const object of page.objects) {
+      if (object.isFile) names.push(object.name);
+    }
+    paginationToken = page.paginationToken;
+  } while (paginationToken);
+
+  return names;
+}
+
 async function deleteFolder(disk: Disk, folder: string): Promise<void> {
   // In a bucket, deleteAll says nothing of a file that it was not allowed to delete.
-  const { objects } = await disk.listAll(folder);
-  for (const object of objects) {
-    if (object.isFile) await disk.delete(object.key);
-  }
+  for (const name of await listFiles(disk, folder)) await disk.delete(`${folder}/${name}`);
 
   // On a disk, the empty folder is left.
   await disk.deleteAll(folder);

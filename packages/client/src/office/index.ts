@@ -10,6 +10,7 @@ import { parishDetailRequests } from './parish-details';
 import { publisherRequests } from './publisher';
 import { queueRequests } from './queues';
 import { scheduleRequests } from './schedule';
+import { uploadRequests } from './uploads';
 import { wordImportRequests } from './word-import';
 
 /** The phone's client, plus the requests that only the office makes and the phone never bundles. */
@@ -28,6 +29,7 @@ export function createOfficeClient(connection: Connection) {
     ...publisherRequests(send),
     ...queueRequests(send),
     ...scheduleRequests(send),
+    ...uploadRequests(send),
     ...wordImportRequests(send),
   };
 }

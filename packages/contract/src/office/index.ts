@@ -14,4 +14,5 @@ export * from './parish-details';
 export * from './plain-message';
 export * from './queues';
 export * from './schedule';
+export * from './uploads';
 export * from './word-import';

@@ -8,6 +8,8 @@ export const table = {
   'GET /v1/art': openToAll,
   'GET /v1/images/:id': { ...openToAll, subject: upload },
   'POST /v1/parishes/:id/images': closedToAllThree,
+  'GET /v1/parishes/:id/images': closedToAllThree,
+  'DELETE /v1/parishes/:id/images/:imageId': closedToAllThree,
   'GET /v1/parishes/:id/bulletins': openToAll,
   'GET /v1/bulletins/:id': { ...openToAll, subject: published },
   'GET /v1/parishes/:id/staff-bulletins': closedToAllThree,

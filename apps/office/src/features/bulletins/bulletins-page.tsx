@@ -38,6 +38,9 @@ export function BulletinsPage() {
 
   const actions = (
     <>
+      <Button variant="default" component={Link} to="pictures">
+        Pictures
+      </Button>
       <Button variant="default" component={Link} to="import">
         Import from Word
       </Button>

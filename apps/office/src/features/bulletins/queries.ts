@@ -26,6 +26,18 @@ export function useLastPublished(parishId: string) {
   return data?.bulletins[0];
 }
 
+export function useUploads(parishId: string) {
+  const { api } = useServices();
+
+  return useInfiniteQuery({
+    queryKey: ['bulletins', parishId, 'uploads'],
+    queryFn: ({ pageParam }) => api.listUploads(parishId, pageParam || undefined),
+    initialPageParam: '',
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ uploads }) => uploads),
+  });
+}
+
 export const bulletinKey = (id: string) => ['bulletin', id];
 
 export function useBulletin(id: string) {

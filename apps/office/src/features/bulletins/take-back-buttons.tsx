@@ -39,7 +39,7 @@ export function TakeBackButtons(edition: OpenEdition) {
         <AskingButton
           label="Delete draft"
           title="Delete this draft?"
-          message="It is deleted for all staff, and cannot be brought back."
+          message="It is deleted for all staff, with the photos that no other edition has, and cannot be brought back."
           onAgreed={deleteDraft}
         />
       ) : (

@@ -79,6 +79,7 @@ export const staffBulletins = {
   withdrawn: 'Bulletin withdrawn',
   delete: 'Delete draft',
   deleteTitle: 'Delete this draft for all staff?',
+  deleteDetail: 'Its photos are deleted too, unless another edition has them.',
   discardChanges: 'Discard my changes',
   discardTitle: 'Discard the changes that you have not saved?',
 

@@ -82,6 +82,7 @@ export const staffBulletins: Catalogue['staffBulletins'] = {
   withdrawn: 'Boletín retirado',
   delete: 'Eliminar borrador',
   deleteTitle: '¿Eliminar este borrador para todo el personal?',
+  deleteDetail: 'También se eliminan sus fotos, salvo las que estén en otra edición.',
   discardChanges: 'Descartar mis cambios',
   discardTitle: '¿Descartar los cambios que no ha guardado?',
 

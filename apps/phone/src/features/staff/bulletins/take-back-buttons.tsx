@@ -40,7 +40,10 @@ export function TakeBackButtons({ edition }: { edition: OpenEdition }) {
       {isOnline && status === 'draft' && (
         <AskingButton
           label={t('staffBulletins.delete')}
-          question={{ title: t('staffBulletins.deleteTitle') }}
+          question={{
+            title: t('staffBulletins.deleteTitle'),
+            message: t('staffBulletins.deleteDetail'),
+          }}
           busy={takingBack.isPending}
           onConfirm={takingBack.deleteDraft}
         />

@@ -51,8 +51,11 @@ async function withPictures(db: Database, parishId: string, blocks: Block[]): Pr
 
     const picture = pictures.find(({ id }) => id === ids[index]);
     if (!picture) {
-      const rule = `blocks.${index}.imageUrl must be one of this parish's uploads, or library art`;
-      throw new Refusal('unknown_picture', `Choose the photo in block ${index + 1} again: ${rule}`);
+      throw new Refusal(
+        'unknown_picture',
+        `The photo in block ${index + 1} has been taken down, or is not this parish's. ` +
+          `Choose another, or remove the block (blocks.${index}.imageUrl).`,
+      );
     }
 
     return { ...block, imageUrl: picture.url, picture };

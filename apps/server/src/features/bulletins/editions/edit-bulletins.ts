@@ -12,6 +12,7 @@ import {
 } from './change-bulletin';
 import { checkComplete, checkedColumns } from './check-edition';
 import { getBulletin } from './read-bulletins';
+import { takeDownPicturesOf } from './take-down-picture';
 import { noteRemovedUploads } from './unused-uploads';
 
 const WrittenParts = BulletinEdit.omit({ version: true });
@@ -73,8 +74,8 @@ export function deleteDraft(context: Context, author: Author, id: string): Promi
     }
 
     await transaction.db.deleteFrom('bulletins').where('id', '=', id).execute();
-    await noteRemovedUploads(transaction, bulletin, []);
     await recordBulletinActivity(transaction, author, bulletin, 'deleted the draft bulletin');
+    await takeDownPicturesOf(transaction, bulletin);
   });
 }
 

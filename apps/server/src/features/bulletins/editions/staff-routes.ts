@@ -3,17 +3,21 @@ import {
   BulletinEdit,
   Bulletins,
   Done,
+  Id,
   IdParams,
   NewBulletin,
   PageQuery,
   Publishing,
 } from '@parish/contract';
+import { Uploads } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { createBulletin, deleteDraft, saveBulletin } from './edit-bulletins';
+import { listUploads } from './list-uploads';
 import { publishBulletin, withdrawBulletin } from './publish-bulletin';
 import { listBulletins } from './read-bulletins';
+import { takeDownPicture } from './take-down-picture';
 
 export function bulletinStaffRoutes(api: Api, context: Context): void {
   api.get(
@@ -94,6 +98,36 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       await deleteDraft(context, callerOf(request), request.params.id);
+      return {};
+    },
+  );
+
+  api.get(
+    '/v1/parishes/:id/images',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "A parish's uploads, newest first",
+        params: IdParams,
+        querystring: PageQuery,
+        response: { 200: Uploads },
+      },
+    },
+    ({ params, query }) => listUploads(context, params.id, query),
+  );
+
+  api.delete(
+    '/v1/parishes/:id/images/:imageId',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'Take an upload out of every edition, and delete it',
+        params: IdParams.extend({ imageId: Id }),
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await takeDownPicture(context, callerOf(request), request.params.id, request.params.imageId);
       return {};
     },
   );

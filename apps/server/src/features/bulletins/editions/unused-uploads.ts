@@ -5,6 +5,7 @@ import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
 import { deleteImage } from '../../library/images/store-image';
+import { showsImage } from './list-uploads';
 
 // An unsaved draft on a phone may refer to an upload. After this long, its session has expired.
 const daysKept = 400;
@@ -63,7 +64,6 @@ async function reviewOldestUpload(transaction: Context): Promise<boolean> {
 
 /** An edition shows it, or it could be in the unsaved work on a draft that is still open. */
 async function mayBeInUse(db: Database, id: string): Promise<boolean> {
-  const showsIt = sql<boolean>`blocks @> ${JSON.stringify([{ picture: { id } }])}`;
   const isOlderDraft = sql<boolean>`(published_at is null and bulletins.created_at <= last_used_at)`;
 
   const edition = await db
@@ -71,7 +71,7 @@ async function mayBeInUse(db: Database, id: string): Promise<boolean> {
     .innerJoin('bulletins', 'bulletins.parishId', 'images.parishId')
     .select('bulletins.id')
     .where('images.id', '=', id)
-    .where((where) => where.or([showsIt, isOlderDraft]))
+    .where((where) => where.or([showsImage, isOlderDraft]))
     .limit(1)
     .executeTakeFirst();
 

@@ -4,9 +4,13 @@ import type { Api } from '../../../http/api';
 import { withFileBodies } from '../../../http/file-body';
 import { Refusal } from '../../../refusal';
 import { storeImage } from './store-image';
-import { getVariant } from './variants';
+import { getImage, getVariant } from './variants';
 
 const uploadsPerMinute = 60;
+
+const libraryCaching = 'public, max-age=31536000, immutable';
+// An upload can be taken down, so a CDN or a browser has to ask again soon.
+const uploadCaching = 'public, max-age=60, must-revalidate';
 
 export function imageRoutes(api: Api, context: Context): void {
   api.get(
@@ -20,16 +24,20 @@ export function imageRoutes(api: Api, context: Context): void {
         querystring: ImageQuery,
       },
     },
-    ({ params, query }, reply) =>
-      reply.sendCached({
+    async ({ params, query }, reply) => {
+      // Outside the cache, so that every process stops serving a picture once it is taken down.
+      const image = await getImage(context, params.id);
+
+      return reply.sendCached({
         key: [params, query],
         headers: {
           'content-type': 'image/webp',
-          'cache-control': 'public, max-age=31536000, immutable',
+          'cache-control': image.parishId ? uploadCaching : libraryCaching,
           'cross-origin-resource-policy': 'cross-origin',
         },
-        load: () => getVariant(context, params.id, query.width),
-      }),
+        load: () => getVariant(context, image, query.width),
+      });
+    },
   );
 
   withFileBodies(api, { megabytes: limits.imageMegabytes, noun: 'picture' }, (scope) =>

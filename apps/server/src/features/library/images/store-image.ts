@@ -85,7 +85,7 @@ export function usualFocalPoint({ width, height }: { width: number; height: numb
   return { focalX: 0.5, focalY: height > width ? 0.15 : 0.3 };
 }
 
-// The id is a hash of the content, so a picture's address can be cached for ever.
+// The id is a hash of the content, so an address never shows another picture.
 function idFor(parishId: string | null, bytes: Uint8Array): string {
   const owner = parishId ?? 'library';
 

@@ -10,24 +10,35 @@ import { masterKey } from './store-image';
 // Making a variant holds memory and a database connection.
 const enqueue = pLimit(2);
 
-/** The WebP to show this many pixels wide. The first request for it makes it. */
-export async function getVariant(context: Context, imageId: string, pixels: number) {
+interface StoredImage {
+  id: string;
+  parishId: string | null;
+  width: number;
+  madeWidths: number[];
+}
+
+export async function getImage({ db }: Context, id: string): Promise<StoredImage> {
   const madeWidths = sql<number[]>`array(select width from image_variants where image_id = id)`;
-  const image = await context.db
+  const image = await db
     .selectFrom('images')
-    .select(['width', madeWidths.as('madeWidths')])
-    .where('id', '=', imageId)
+    .select(['id', 'parishId', 'width', madeWidths.as('madeWidths')])
+    .where('id', '=', id)
     .executeTakeFirst();
   if (!image) throw new Refusal('not_found', 'No picture has this id');
 
-  const width = imageWidthFor(Math.min(pixels, image.width));
-  if (!image.madeWidths.includes(width)) await enqueue(() => makeVariant(context, imageId, width));
+  return image;
+}
 
-  const stored = await context.imageStore.getBytes(variantKey(imageId, width));
+/** The WebP to show this many pixels wide. The first request for it makes it. */
+export async function getVariant(context: Context, image: StoredImage, pixels: number) {
+  const width = imageWidthFor(Math.min(pixels, image.width));
+  if (!image.madeWidths.includes(width)) await enqueue(() => makeVariant(context, image.id, width));
+
+  const stored = await context.imageStore.getBytes(variantKey(image.id, width));
   if (isWholeWebp(stored)) return stored;
 
   // A power cut can leave a file empty or cut short.
-  return enqueue(() => writeVariant(context, imageId, width));
+  return enqueue(() => writeVariant(context, image.id, width));
 }
 
 // A second request, on any copy of the server, waits at the insert until the first has committed.

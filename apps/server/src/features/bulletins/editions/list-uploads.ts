@@ -1,0 +1,52 @@
+import type { PageQuery } from '@parish/contract';
+import type { Uploads } from '@parish/contract/office';
+import { sql } from 'kysely';
+import type { Context } from '../../../context';
+import { pictureColumns, toPicture } from '../../library/images/pictures';
+
+const pageSize = 24;
+
+/** For a query of both `bulletins` and `images`. */
+export const showsImage = sql<boolean>`bulletins.blocks @> jsonb_build_array(
+  jsonb_build_object('picture', jsonb_build_object('id', images.id))
+)`;
+
+const editionTitles = sql<string[]>`array(
+  select title from bulletins
+  where bulletins.parish_id = images.parish_id and ${showsImage}
+  order by number desc
+)`;
+
+/** Newest first, with those that no edition shows. The cursor counts the uploads already listed. */
+export async function listUploads(
+  { db }: Context,
+  parishId: string,
+  { cursor }: PageQuery,
+): Promise<Uploads> {
+  const offset = Number(cursor ?? 0);
+  const page = db
+    .selectFrom('images')
+    .selectAll()
+    .where('parishId', '=', parishId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .offset(offset)
+    .limit(pageSize + 1);
+
+  // The page is chosen first, or the editions would be searched for each skipped upload too.
+  const rows = await db
+    .selectFrom(page.as('images'))
+    .select([...pictureColumns, 'createdAt', editionTitles.as('editions')])
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .execute();
+
+  return {
+    uploads: rows.slice(0, pageSize).map(({ createdAt, editions, ...picture }) => ({
+      picture: toPicture(picture),
+      uploadedAt: createdAt.toISOString(),
+      editionTitles: editions,
+    })),
+    nextCursor: rows.length > pageSize ? String(offset + pageSize) : null,
+  };
+}

@@ -1,0 +1,142 @@
+import { hasContent, type Bulletin } from '@parish/contract';
+import type { NotNull } from 'kysely';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { anyOf } from '../../../db/expressions';
+import { inTransaction } from '../../../db/in-transaction';
+import { listDeletions, recordDeletion } from '../../../gateways/deletion-records';
+import { Refusal } from '../../../refusal';
+import { deleteImage } from '../../library/images/store-image';
+import { recordActivity, type Author } from '../../parishes/activity/record-activity';
+import { changeBulletin, recordBulletinActivity, writeNextVersion } from './change-bulletin';
+import { showsImage } from './list-uploads';
+import { withdrawBulletin } from './publish-bulletin';
+
+/** A picture's id and when it was taken down. A stray file, such as .DS_Store, does not match. */
+const recordName = /^([\da-f]{32})\.(\d+)$/;
+
+/** Takes one of a parish's uploads out of every edition, and deletes it. */
+export function takeDownPicture(
+  context: Context,
+  author: Author,
+  parishId: string,
+  imageId: string,
+): Promise<void> {
+  return inTransaction(context, async (transaction) => {
+    const { db } = transaction;
+
+    // A save locks its edition and then its pictures. The same order here avoids a deadlock.
+    await lockEditions(db, parishId);
+    const [upload] = await lockUploads(db, parishId, [imageId]);
+    if (!upload) return checkIsGone(db, imageId);
+
+    for (const edition of await findEditionsShowing(db, imageId)) {
+      await removeFromEdition(transaction, author, edition.id, imageId);
+    }
+
+    await recordActivity(transaction, author, { parishId, action: 'took down a picture' });
+    await deleteForGood(transaction, imageId);
+  });
+}
+
+/** Deletes the uploads of a deleted edition, except those that another edition shows. */
+export async function takeDownPicturesOf(transaction: Context, deleted: Bulletin): Promise<void> {
+  const { db } = transaction;
+  const ids = deleted.blocks.flatMap(({ picture }) => picture?.id ?? []);
+
+  for (const { id } of await lockUploads(db, deleted.parishId, ids)) {
+    const editions = await findEditionsShowing(db, id);
+    if (editions.length === 0) await deleteForGood(transaction, id);
+  }
+}
+
+/** Takes down the pictures that a restored backup brought back, and resolves to their number. */
+export async function repeatTakeDowns(context: Context): Promise<number> {
+  let count = 0;
+
+  for (const record of await listDeletions(context.imageStore, 'pictures')) {
+    const [, id, deletedAt] = recordName.exec(record) ?? [];
+    if (!id) continue;
+
+    const upload = await context.db
+      .selectFrom('images')
+      .select(['parishId', 'createdAt'])
+      .where('id', '=', id)
+      .$narrowType<{ parishId: NotNull }>()
+      .executeTakeFirst();
+
+    if (!upload) {
+      // An archive that is older than the database brings back the files alone.
+      await context.imageStore.deleteFolder(id);
+    } else if (upload.createdAt.getTime() <= Number(deletedAt)) {
+      await takeDownPicture(context, { userId: null }, upload.parishId, id);
+      count++;
+    }
+  }
+
+  return count;
+}
+
+/** The record has the time, since the same file gets the same id if staff upload it again. */
+async function deleteForGood(transaction: Context, id: string): Promise<void> {
+  const { imageStore, clock } = transaction;
+
+  await recordDeletion(imageStore, 'pictures', `${id}.${clock.now().getTime()}`);
+  await deleteImage(transaction, id);
+}
+
+/** The whole block goes, since its caption may name who is in the picture. */
+function removeFromEdition(context: Context, author: Author, bulletinId: string, imageId: string) {
+  return changeBulletin(context, bulletinId, async (transaction, bulletin) => {
+    const blocks = bulletin.blocks.filter(({ picture }) => picture?.id !== imageId);
+
+    await writeNextVersion(transaction, bulletin, { blocks: JSON.stringify(blocks) });
+    await recordBulletinActivity(
+      transaction,
+      author,
+      bulletin,
+      'took a picture out of the bulletin',
+    );
+
+    if (!blocks.some(hasContent)) await withdrawBulletin(transaction, author, bulletinId);
+  });
+}
+
+/** A retry after a lost reply finds no picture, which is not a fault. Someone else's picture is. */
+async function checkIsGone(db: Database, id: string): Promise<void> {
+  const image = await db.selectFrom('images').select('id').where('id', '=', id).executeTakeFirst();
+
+  if (image) throw new Refusal('not_permitted', 'A parish can take down only its own uploads');
+}
+
+function findEditionsShowing(db: Database, imageId: string) {
+  return db
+    .selectFrom('images')
+    .innerJoin('bulletins', 'bulletins.parishId', 'images.parishId')
+    .select('bulletins.id')
+    .where('images.id', '=', imageId)
+    .where(showsImage)
+    .execute();
+}
+
+function lockEditions(db: Database, parishId: string) {
+  return db
+    .selectFrom('bulletins')
+    .select('id')
+    .where('parishId', '=', parishId)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+/** Waits for the saves under way that name these uploads, and makes later ones wait. */
+function lockUploads(db: Database, parishId: string, ids: string[]) {
+  return db
+    .selectFrom('images')
+    .select('id')
+    .where('parishId', '=', parishId)
+    .where('id', '=', anyOf(ids))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
