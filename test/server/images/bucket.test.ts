@@ -2,25 +2,30 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { deleteImage } from '@parish/server/features/library/images/store-image';
+import { listDeletions } from '@parish/server/gateways/deletion-records';
 import { expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 
-/** Puts, gets, lists and deletes as S3 does. It checks no signature. */
+/** Puts, gets, lists and deletes as S3 does. It lists one key a page, and checks no signature. */
 async function startBucket() {
   const objects = new Map();
 
-  function listing(prefix) {
-    const keys = [...objects.keys()].filter((key) => key.startsWith(prefix));
-    const entries = keys.map((key) => `<Contents><Key>${key}</Key></Contents>`);
+  function listing(query) {
+    const after = query.get('continuation-token') ?? '';
+    const [first, second] = [...objects.keys()]
+      .filter((key) => key.startsWith(query.get('prefix')) && key > after)
+      .sort();
+    const entry = first ? `<Contents><Key>${first}</Key></Contents>` : '';
+    const next = second ? `<NextContinuationToken>${first}</NextContinuationToken>` : '';
 
-    return `<ListBucketResult>${entries.join('')}</ListBucketResult>`;
+    return `<ListBucketResult>${entry}${next}</ListBucketResult>`;
   }
 
   const server = createServer(async (request, response) => {
     const { pathname, searchParams } = new URL(request.url, 'http://127.0.0.1');
     const key = pathname.replace('/pictures/', '');
 
-    if (searchParams.has('list-type')) return response.end(listing(searchParams.get('prefix')));
+    if (searchParams.has('list-type')) return response.end(listing(searchParams));
     if (request.method === 'PUT') objects.set(key, await buffer(request));
 
     response.writeHead(objects.has(key) ? 200 : 404);
@@ -66,4 +71,12 @@ test("deleting a picture takes its files out of the bucket, and no other's", asy
   await deleteImage(context, deleted.id);
 
   expect([...bucket.objects.keys()]).toEqual([`${kept.id}/master.jpg`]);
+});
+
+test("the records of deletions are read from every page of a bucket's listing", async () => {
+  const { context, given } = await startServerWithBucket();
+  await (await given.user()).api.deleteMe();
+  await (await given.user()).api.deleteMe();
+
+  expect(await listDeletions(context.imageStore, 'accounts')).toHaveLength(2);
 });

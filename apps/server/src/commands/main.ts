@@ -10,6 +10,7 @@ import {
 } from './content';
 import { migrateCommand } from './migrate';
 import { addPublisherCommand, removePublisherCommand } from './publishers';
+import { repeatDeletionsCommand } from './repeat-deletions';
 
 const commands = new Map<string, Command>([
   ['migrate', migrateCommand],
@@ -18,6 +19,7 @@ const commands = new Map<string, Command>([
   ['import-content', importContentCommand],
   ['licensed-text-template', licensedTextTemplateCommand],
   ['import-licensed-text', importLicensedTextCommand],
+  ['repeat-deletions', repeatDeletionsCommand],
 ]);
 
 await runEntry(async () => {

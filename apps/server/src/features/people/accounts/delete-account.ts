@@ -1,5 +1,8 @@
+import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
+import { listDeletions, recordDeletion } from '../../../gateways/deletion-records';
 import { hashAddress } from '../codes/address';
 import { findChallengeByCode, spendChallenge, type CodeProof } from '../codes/challenges';
 
@@ -25,9 +28,28 @@ export async function deleteAccountByCode(context: Context, proof: CodeProof): P
   });
 }
 
+/** Deletes the accounts that a restored backup brought back, and resolves to their number. */
+export async function repeatAccountDeletions(context: Context): Promise<number> {
+  const { db, imageStore } = context;
+
+  // By id and never by address, since the owner may have signed up again.
+  const users = await db
+    .selectFrom('users')
+    .select('id')
+    .where(hashOf('id'), '=', anyOf(await listDeletions(imageStore, 'accounts')))
+    .execute();
+  for (const { id } of users) await deleteAccount(context, id);
+
+  for (const addressHash of await listDeletions(imageStore, 'addresses')) {
+    await keepFromImports(context, addressHash);
+  }
+
+  return users.length;
+}
+
 /** Foreign keys delete the user's own rows, and set their id to null in the parish's records. */
 async function erase(transaction: Context, userId: string): Promise<void> {
-  const { db } = transaction;
+  const { db, imageStore } = transaction;
   const endChallenges = db.updateTable('challenges').set({ address: null });
 
   await endChallenges.where('askedBy', '=', userId).execute();
@@ -39,6 +61,7 @@ async function erase(transaction: Context, userId: string): Promise<void> {
     .where('id', '=', userId)
     .forUpdate()
     .executeTakeFirst();
+  const idHashes = await listIdHashes(transaction, userId);
 
   await leaveOnlyCounts(transaction, userId);
   await db.deleteFrom('users').where('id', '=', userId).execute();
@@ -48,13 +71,38 @@ async function erase(transaction: Context, userId: string): Promise<void> {
     const addressHash = hashAddress(transaction, address);
 
     await endChallenges.where('addressHash', '=', addressHash).execute();
-
-    await db
-      .insertInto('deletedAddresses')
-      .values({ addressHash })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await keepFromImports(transaction, addressHash);
+    await recordDeletion(imageStore, 'addresses', addressHash);
   }
+
+  // Before the commit, so that a deletion which cannot be recorded fails.
+  for (const idHash of idHashes) await recordDeletion(imageStore, 'accounts', idHash);
+}
+
+/** The accounts that were folded into this one count too, since a backup may hold them apart. */
+async function listIdHashes({ db }: Context, userId: string): Promise<string[]> {
+  const own = db.selectFrom('users').select(hashOf('id').as('hash')).where('id', '=', userId);
+  const rows = await db
+    .selectFrom('foldedAccounts')
+    .select(hashOf('formerId').as('hash'))
+    .where('userId', '=', userId)
+    .unionAll(own)
+    .execute();
+
+  return rows.map(({ hash }) => hash);
+}
+
+/** An id is random, so its hash needs no key, and still matches after SECRET_KEY is changed. */
+function hashOf(column: 'id' | 'formerId') {
+  return sql<string>`encode(sha256(convert_to(${sql.ref(column)}, 'utf8')), 'hex')`;
+}
+
+async function keepFromImports({ db }: Context, addressHash: string): Promise<void> {
+  await db
+    .insertInto('deletedAddresses')
+    .values({ addressHash })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /**

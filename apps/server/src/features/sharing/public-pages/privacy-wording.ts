@@ -45,6 +45,7 @@ const en = {
       paragraphs: [
         'Your account is kept until you delete it, in Profile or with the link below. That erases it at once, with your entries in parishes’ lists. A scrambled fingerprint of each address stays, so that no imported list adds you again. What you wrote for a parish stays with the parish, no longer tied to you.',
         'Each message that was sent to you keeps its counts: that it had one more recipient, by which ways it went, whether it arrived and whether it was read. Who you were, when you read it and why it failed are erased.',
+        'A backup made earlier still holds your account, for as long as that backup is kept. A fingerprint of the account’s random number also stays, so that the account can be erased again if a backup is restored.',
       ],
     },
   ],
@@ -96,6 +97,7 @@ const es: typeof en = {
       paragraphs: [
         'Su cuenta se conserva hasta que la elimine, en Perfil o con el enlace de abajo. Se borra al instante, junto con sus datos en las listas de las parroquias. Queda una huella ilegible de cada dirección, para que ninguna lista importada vuelva a añadirle. Lo que escribió para una parroquia se queda en ella, ya sin vínculo con usted.',
         'Cada mensaje que se le envió conserva sus cifras: que tuvo un destinatario más, por qué medios salió, si llegó y si se leyó. Se borra quién era usted, cuándo lo leyó y por qué falló.',
+        'Una copia de seguridad anterior sigue conteniendo su cuenta mientras se conserve esa copia. Queda también una huella del número aleatorio de la cuenta, para poder borrarla de nuevo si se restaura una copia.',
       ],
     },
   ],
