@@ -18,6 +18,19 @@ test('a code typed at the keyboard opens the page that was asked for', async ({
   await expect(page.getByRole('heading', { name: 'Groups' })).toBeVisible();
 });
 
+test('a code with a hyphen in it signs in', async ({ page, server, admin }) => {
+  await page.goto('/office');
+  await page.getByLabel('Email').fill(admin.email);
+  await button(page, 'Email me a code').click();
+  await page.getByLabel('Code').waitFor();
+  const code = codesFrom(server).lastCodeTo(admin);
+
+  await page.getByLabel('Code').fill(`${code.slice(0, 3)}-${code.slice(3)}`);
+  await button(page, 'Sign in').click();
+
+  await expect(page.getByRole('navigation')).toContainText('St. Brendan');
+});
+
 test('the emailed link leads into the office', async ({ page, server, admin }) => {
   const { link } = await codesFrom(server).askForLink(admin.email);
 

@@ -79,6 +79,41 @@ test('a wrong code is said to be wrong', async () => {
   expect(await screen.findByText(/^That code is not right/)).toBeVisible();
 });
 
+test('a code pasted with a space in it signs in', async () => {
+  const device = await openApp({ at: '/sign-in' });
+  await askForEmailCode('pasted@example.org');
+  const code = codeSentTo('pasted@example.org');
+
+  await typeInto('Six-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
+
+  await waitFor(() => expect(device.toasts).toContain('Signed in'));
+});
+
+test('a lock after too many wrong codes says that it may last a day', async () => {
+  await openApp({ at: '/sign-in' });
+  await server.guest.requestCode({ email: 'locked@example.org' });
+  await server.context.db
+    .updateTable('challenges')
+    .set({ wrongCodes: 20 })
+    .where('address', '=', 'locked@example.org')
+    .execute();
+  await askForEmailCode('locked@example.org');
+
+  await enterCodeSentTo('locked@example.org');
+
+  expect(await screen.findByText(/locked for up to 24 hours/)).toBeVisible();
+});
+
+test('once the day’s texts are used up, the app suggests email or tomorrow', async () => {
+  jest.replaceProperty(server.context.settings, 'SMS_CODES_PER_DAY', 0);
+  await openApp({ at: '/sign-in?kind=phone' });
+
+  await typeInto('Mobile number', '217 555 0160');
+  await tap('button', 'Text me a code');
+
+  expect(await screen.findByText(/Use email, or try again tomorrow\.$/)).toBeVisible();
+});
+
 test('a code that was sent again signs in', async () => {
   const device = await openApp({ at: '/sign-in' });
   await askForEmailCode('again@example.org');

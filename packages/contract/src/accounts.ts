@@ -41,10 +41,10 @@ export type NewChallenge = z.input<typeof NewChallenge>;
 
 export const Challenge = z.object({ challengeId: Id });
 
-export const Code = z
-  .string()
-  .trim()
-  .regex(/^\d{6}$/, 'must be six digits');
+/** People type or paste a code in groups, such as "123 456" or "123-456". */
+export const TypedCode = z.string().overwrite((typed) => typed.replace(/[\s\u2010-\u2015-]/g, ''));
+
+export const Code = TypedCode.regex(/^\d{6}$/, 'must be six digits');
 
 const CodeProof = z.object({ challengeId: Id, code: Code });
 

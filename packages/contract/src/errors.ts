@@ -38,6 +38,8 @@ export const refusalStatuses = {
   too_large: 413,
   too_many_pixels: 413,
   too_often: 429,
+  too_many_wrong_codes: 429,
+  no_more_texts_today: 429,
   unavailable: 503,
 } as const;
 export type RefusalCode = keyof typeof refusalStatuses;

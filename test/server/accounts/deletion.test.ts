@@ -99,6 +99,15 @@ test('the web page deletes nothing before it is confirmed', async () => {
   expect(await api.getMe()).toMatchObject({ email });
 });
 
+test('the web page takes a code with a space in it', async () => {
+  const { challengeId, code } = await askOnThePage(await given.user());
+  const typed = `${code.slice(0, 3)} ${code.slice(3)}`;
+
+  const page = await submit('/delete-account/code', { challengeId, code: typed });
+
+  expect(page).toContain('It cannot be undone');
+});
+
 test('a wrong code deletes nothing', async () => {
   const { email, api } = await given.user();
   const proof = await askOnThePage({ email });

@@ -8,7 +8,7 @@ const { clock, context, guest, settings } = server;
 const { askForLink, askToSignIn } = codesFrom(server);
 afterAll(server.stop);
 
-const tooOften = { status: 429, code: 'too_often' };
+const locked = { status: 429, code: 'too_many_wrong_codes' };
 
 const times = (count, outcome) => Array(count).fill(outcome);
 
@@ -23,6 +23,19 @@ test('the right code works after four wrong ones', async () => {
   await guessWrong(4, proof);
 
   expect(await guest.signIn(proof)).toHaveProperty('token');
+});
+
+test.each([
+  ['a space', ' '],
+  ['a no-break space', '\u00A0'],
+  ['a hyphen', '-'],
+  ['a spaced dash', ' – '],
+])('a code with %s in the middle is not a wrong one', async (_name, separator) => {
+  const { challengeId, code } = await askToSignIn({ email: newEmail() });
+
+  const typed = code.slice(0, 3) + separator + code.slice(3);
+
+  expect(await guest.signIn({ challengeId, code: typed })).toHaveProperty('token');
 });
 
 test('five wrong codes end a challenge, on every copy of the server', async () => {
@@ -50,7 +63,7 @@ test('asking again buys no more than twenty guesses a day', async () => {
 
   clock.set('2027-01-08T14:00:00Z');
 
-  await expect(guest.signIn(await askToSignIn({ email }))).rejects.toMatchObject(tooOften);
+  await expect(guest.signIn(await askToSignIn({ email }))).rejects.toMatchObject(locked);
 });
 
 test('another copy of the server gives an address no more guesses', async () => {
@@ -62,7 +75,7 @@ test('another copy of the server gives an address no more guesses', async () => 
 
   const proof = await codesFrom(copy).askToSignIn({ email });
 
-  await expect(copy.guest.signIn(proof)).rejects.toMatchObject(tooOften);
+  await expect(copy.guest.signIn(proof)).rejects.toMatchObject(locked);
 });
 
 test('wrong guesses are forgiven after a day', async () => {
@@ -135,7 +148,7 @@ test('texted codes stop at the daily ceiling, also under a race', async () => {
 
   const outcomes = await outcomesOf(4, () => other.guest.requestCode({ phone: newPhone() }));
 
-  expect(outcomes).toEqual(['ok', 'ok', 'too_often', 'too_often']);
+  expect(outcomes).toEqual(['no_more_texts_today', 'no_more_texts_today', 'ok', 'ok']);
 });
 
 test('the address of someone who never answered is forgotten after a day', async () => {

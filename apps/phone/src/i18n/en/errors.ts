@@ -38,6 +38,9 @@ const refusals = {
   too_large: 'That is too large to send.',
   too_many_pixels: 'That picture is too large. Choose a smaller one.',
   too_often: 'Too many tries. Wait a few minutes and try again.',
+  too_many_wrong_codes:
+    'Too many wrong codes were tried, so codes are locked for up to 24 hours. The link in a sign-in email still works.',
+  no_more_texts_today: 'We can send no more codes by text today. Use email, or try again tomorrow.',
   unavailable: 'That is not available just now. Try again soon.',
 } satisfies Record<RefusalCode, string>;
 

@@ -52,6 +52,10 @@ export const errors: Catalogue['errors'] = {
     too_large: 'Es demasiado grande para enviarlo.',
     too_many_pixels: 'Esa imagen es demasiado grande. Elija una más pequeña.',
     too_often: 'Demasiados intentos. Espere unos minutos e inténtelo de nuevo.',
+    too_many_wrong_codes:
+      'Hubo demasiados códigos incorrectos, así que no se aceptarán más durante un máximo de 24 horas. El enlace del correo para iniciar sesión sigue funcionando.',
+    no_more_texts_today:
+      'Hoy no podemos enviar más códigos por texto. Use su correo o inténtelo mañana.',
     unavailable: 'No está disponible en este momento. Inténtelo más tarde.',
   },
 };

@@ -1,6 +1,6 @@
 // Google Play requires that an account can be deleted without the app.
 import formbody from '@fastify/formbody';
-import { Id, NewChallenge, refusalStatuses } from '@parish/contract';
+import { Id, NewChallenge, refusalStatuses, TypedCode } from '@parish/contract';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../../context';
@@ -17,7 +17,7 @@ import { wording, type Words } from './wording';
 
 const TypedAddress = z.object({ address: z.string() });
 
-const TypedCode = z.object({ challengeId: Id, code: z.string().trim() });
+const TypedProof = z.object({ challengeId: Id, code: TypedCode });
 
 type Content = (words: Words) => SafeHtml;
 
@@ -54,7 +54,7 @@ function addSteps(pages: Api, context: Context): void {
 
   pages.post(
     '/delete-account/code',
-    { config: { access: 'anyone' }, schema: { hide: true, body: TypedCode } },
+    { config: { access: 'anyone' }, schema: { hide: true, body: TypedProof } },
     ({ body }, reply) =>
       findChallengeByCode(context, { purpose: 'delete-account' }, body).then(
         () => show(reply, (words) => confirmationForm(words, body)),
@@ -64,7 +64,7 @@ function addSteps(pages: Api, context: Context): void {
 
   pages.post(
     '/delete-account/confirm',
-    { config: { access: 'anyone' }, schema: { hide: true, body: TypedCode } },
+    { config: { access: 'anyone' }, schema: { hide: true, body: TypedProof } },
     ({ body }, reply) =>
       deleteAccountByCode(context, body).then(
         (existed) =>

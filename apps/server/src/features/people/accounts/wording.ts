@@ -9,6 +9,8 @@ const faultsInEnglish: Faults = {
   address_refused: 'A code cannot be delivered there. Check what you typed.',
   channel_off: 'We cannot send a code that way. Try the other, or delete your account in the app.',
   too_often: 'There have been too many tries. Try again later.',
+  too_many_wrong_codes: 'Too many wrong codes were tried, so codes are locked for up to 24 hours.',
+  no_more_texts_today: 'We can send no more codes by text today. Use email, or try again tomorrow.',
   wrong_code: 'That code is not right. Check it and try again.',
   code_expired: 'That code has expired. Ask for a new one.',
 };
@@ -54,6 +56,10 @@ const es: typeof en = {
     address_refused: 'No se puede entregar un código allí. Revise lo que escribió.',
     channel_off: 'No podemos enviar un código por ese medio. Use el otro, o la aplicación.',
     too_often: 'Ha habido demasiados intentos. Inténtelo más tarde.',
+    too_many_wrong_codes:
+      'Hubo demasiados códigos incorrectos, así que no se aceptarán más durante un máximo de 24 horas.',
+    no_more_texts_today:
+      'Hoy no podemos enviar más códigos por texto. Use su correo o inténtelo mañana.',
     wrong_code: 'Ese código no es correcto. Revíselo e inténtelo de nuevo.',
     code_expired: 'Ese código ha caducado. Pida otro.',
   },

@@ -26,7 +26,10 @@ export async function checkWrongCodes(context: Context, addressHash: string): Pr
     .executeTakeFirstOrThrow();
 
   if (wrongCodes >= wrongCodesInADay) {
-    throw new Refusal('too_often', 'Too many wrong codes were tried. Try again tomorrow');
+    throw new Refusal(
+      'too_many_wrong_codes',
+      'Too many wrong codes were tried, so codes are locked for up to 24 hours. The link in a sign-in email still works',
+    );
   }
 }
 
@@ -39,7 +42,10 @@ export async function checkSmsCeiling(context: Context): Promise<void> {
 
   if (count >= context.settings.SMS_CODES_PER_DAY) {
     context.log.warn('SMS_CODES_PER_DAY has been reached');
-    throw new Refusal('too_often', 'We can send no more codes by text today. Use email instead');
+    throw new Refusal(
+      'no_more_texts_today',
+      'We can send no more codes by text today. Use email, or try again tomorrow',
+    );
   }
 }
 
