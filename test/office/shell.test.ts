@@ -67,6 +67,17 @@ test('signing out ends the session on the server too', async ({ openDesk, admin 
   await expect(admin.api.getMe()).rejects.toMatchObject({ status: 401 });
 });
 
+test('signing out everywhere else ends the other sessions', async ({ server, openDesk, admin }) => {
+  const atHome = await codesFrom(server).signInAs({ email: admin.email });
+  const page = await openDesk('groups');
+
+  await button(page, 'Sign out everywhere else').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await page.getByText('Signed out everywhere else').waitFor();
+
+  await expect(atHome.api.getMe()).rejects.toMatchObject({ status: 401 });
+});
+
 test('after a sign-out, the next person starts at their own desk', async ({
   server,
   given,

@@ -4,7 +4,7 @@ import { answerAlert, contentsOf, favoritesInAccountOf } from './support/account
 import { openApp } from './support/open-app';
 import { guestsPhone, signedInPhone } from './support/phone';
 import { given, server } from './support/server';
-import { askForEmailCode, askForTextCode, enterCodeSentTo } from './support/sign-in';
+import { askForEmailCode, askForTextCode, codeSentTo, enterCodeSentTo } from './support/sign-in';
 import { setSwitch, tap, typeInto } from './support/user';
 
 const openProfileOf = async (user) =>
@@ -12,6 +12,9 @@ const openProfileOf = async (user) =>
 
 const rowsOf = (user) =>
   server.context.db.selectFrom('users').select('id').where('id', '=', user.id).execute();
+
+const sessionsOf = (user) =>
+  server.context.db.selectFrom('sessions').selectAll().where('userId', '=', user.id).execute();
 
 test('a guest opens Profile from Home', async () => {
   await openApp();
@@ -158,6 +161,29 @@ test('turning email off for one parish leaves it on for another', async () => {
     const { parishes } = await member.api.listFavorites();
     expect(parishes.map(({ channels }) => channels.email)).toEqual([true, false]);
   });
+});
+
+test('signing out everywhere else leaves the account one session', async () => {
+  const user = await given.user();
+  const { challengeId } = await server.guest.requestCode({ email: user.email });
+  await server.guest.signIn({ challengeId, code: codeSentTo(user.email) });
+  const device = await openProfileOf(user);
+
+  await tap('button', 'Sign out everywhere else');
+  await answerAlert(device, 'Sign out');
+
+  await waitFor(() => expect(device.toasts).toEqual(['Signed out everywhere else']));
+  expect(await sessionsOf(user)).toHaveLength(1);
+});
+
+test('signing out everywhere else says so when the server was not reached', async () => {
+  const device = await openProfileOf(await given.user());
+  device.setServerReachable(false);
+
+  await tap('button', 'Sign out everywhere else');
+  await answerAlert(device, 'Sign out');
+
+  expect(await screen.findByText(/^No connection/)).toBeVisible();
 });
 
 test('an account is deleted once that is confirmed', async () => {

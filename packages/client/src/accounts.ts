@@ -23,6 +23,8 @@ export function accountRequests(send: Send) {
 
     signOut: () => send('/v1/auth/sessions/current', Done, { method: 'delete' }),
 
+    signOutElsewhere: () => send('/v1/auth/sessions/others', Done, { method: 'delete' }),
+
     getMe: () => send('/v1/me', User),
 
     updateMe: (json: UserChanges) => send('/v1/me', User, { method: 'patch', json }),

@@ -33,6 +33,34 @@ test('signing out ends pushes to that device and to no other', async () => {
   expect(await rowsOf('devices', onPhone)).toMatchObject([{ token: 'tablet' }]);
 });
 
+test("signing out everywhere else ends the account's other sessions", async () => {
+  const onPhone = await given.user();
+  const onTablet = await signInAs({ email: onPhone.email });
+
+  await onPhone.api.signOutElsewhere();
+
+  await expect(onTablet.api.getMe()).rejects.toMatchObject(signedOut);
+});
+
+test('after signing out everywhere else, only this device gets pushes', async () => {
+  const onPhone = await given.user();
+  const onTablet = await signInAs({ email: onPhone.email });
+  await register(onPhone, 'kept-phone');
+  await register(onTablet, 'lost-tablet');
+
+  await onPhone.api.signOutElsewhere();
+
+  expect(await rowsOf('devices', onPhone)).toMatchObject([{ token: 'kept-phone' }]);
+});
+
+test('signing out everywhere else leaves other people signed in', async () => {
+  const [mother, son] = [await given.user(), await given.user()];
+
+  await mother.api.signOutElsewhere();
+
+  expect(await son.api.getMe()).toMatchObject({ id: son.id });
+});
+
 test('a phone that changes hands gets the pushes of its new owner only', async () => {
   const [mother, son] = [await given.user(), await given.user()];
   await register(mother, 'handed-down');

@@ -1,10 +1,13 @@
-import { Button, Text } from '@mantine/core';
+import { Button, Stack, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { flushSync } from 'react-dom';
 import { useNavigate } from 'react-router';
 import { useServices } from '../data/services';
 import { discardDrafts } from '../data/tab-drafts';
 import { useUser } from '../data/use-user';
+import { confirm } from '../ui/confirm';
+import { ErrorText } from '../ui/error-text';
+import { toast } from '../ui/toast';
 import { mayDiscardWork } from '../ui/unsaved-work';
 import classes from './shell.module.css';
 
@@ -30,13 +33,49 @@ export function Account() {
   }
 
   return (
-    <div className={classes.account}>
-      <Text size="sm" c="dimmed" truncate mb="xs">
+    <Stack gap="xs" className={classes.account}>
+      <Text size="sm" c="dimmed" truncate>
         {displayName ?? email ?? phone}
       </Text>
       <Button variant="default" size="sm" loading={signOut.isPending} onClick={() => void leave()}>
         Sign out
       </Button>
-    </div>
+      <SignOutElsewhere />
+    </Stack>
+  );
+}
+
+function SignOutElsewhere() {
+  const { api } = useServices();
+
+  const signOut = useMutation({
+    mutationFn: api.signOutElsewhere,
+    onSuccess: () => toast('Signed out everywhere else'),
+  });
+
+  async function askThenSignOut() {
+    const agreed = await confirm({
+      title: 'Sign out everywhere else?',
+      message:
+        'Every other computer and phone is signed out of your account, and gets no more of its notifications. You stay signed in here.',
+      confirmLabel: 'Sign out',
+    });
+
+    if (agreed) signOut.mutate();
+  }
+
+  return (
+    <>
+      <Button
+        variant="subtle"
+        size="sm"
+        px={0}
+        loading={signOut.isPending}
+        onClick={() => void askThenSignOut()}
+      >
+        Sign out everywhere else
+      </Button>
+      <ErrorText error={signOut.error} />
+    </>
   );
 }

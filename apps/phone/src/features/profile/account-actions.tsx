@@ -34,6 +34,39 @@ export function SignOutButton() {
   );
 }
 
+export function SignOutElsewhereButton() {
+  const { t } = useTranslation();
+  const { api, device } = useServices();
+  const confirm = useConfirm();
+
+  const signingOut = useMutation({
+    mutationFn: api.signOutElsewhere,
+    onSuccess: () => device.toast(t('profile.signOutElsewhere.done'), 'done'),
+  });
+
+  async function askThenSignOut() {
+    const agreed = await confirm({
+      title: t('profile.signOutElsewhere.question'),
+      message: t('profile.signOutElsewhere.detail'),
+      action: t('profile.signOut.action'),
+    });
+
+    if (agreed) signingOut.mutate();
+  }
+
+  return (
+    <>
+      <ErrorNotice error={signingOut.error} />
+      <Button
+        variant="plain"
+        label={t('profile.signOutElsewhere.action')}
+        busy={signingOut.isPending}
+        onPress={() => void askThenSignOut()}
+      />
+    </>
+  );
+}
+
 export function DeleteAccountButton() {
   const { t } = useTranslation();
   const { api, session, device } = useServices();

@@ -11,7 +11,7 @@ import { Section } from '../../ui/section';
 import { SignInPrompt } from '../account/sign-in-prompt';
 import { useUser } from '../account/use-user';
 import { addressKinds, type AddressKind } from '../sign-in/address-kinds';
-import { DeleteAccountButton, SignOutButton } from './account-actions';
+import { DeleteAccountButton, SignOutButton, SignOutElsewhereButton } from './account-actions';
 import { FavoritesSection } from './favorites-section';
 import { LanguageSection } from './language-section';
 import { NameField } from './name-field';
@@ -49,6 +49,7 @@ export function ProfileScreen() {
       <LanguageSection />
       <PrivacyRow />
       <SignOutButton />
+      <SignOutElsewhereButton />
       <DeleteAccountButton />
     </Screen>
   );

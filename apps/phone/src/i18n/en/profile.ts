@@ -55,6 +55,13 @@ export const profile = {
     unsent:
       'Your latest changes to favorites or stars have not reached your account yet. They would be lost, with any unsent drafts.',
   },
+  signOutElsewhere: {
+    action: 'Sign out everywhere else',
+    question: 'Sign out everywhere else?',
+    detail:
+      'Every other phone and computer is signed out of your account, and gets no more of its notifications. You stay signed in here.',
+    done: 'Signed out everywhere else',
+  },
   delete: {
     action: 'Delete my account',
     question: 'Delete your account?',

@@ -57,6 +57,13 @@ export const profile: Catalogue['profile'] = {
     unsent:
       'Los últimos cambios en sus parroquias u oraciones favoritas aún no han llegado a su cuenta. Se perderían, junto con los borradores sin enviar.',
   },
+  signOutElsewhere: {
+    action: 'Cerrar las demás sesiones',
+    question: '¿Cerrar las demás sesiones?',
+    detail:
+      'Su sesión se cierra en los demás teléfonos y computadoras, que dejan de recibir sus notificaciones. Aquí sigue abierta.',
+    done: 'Se cerraron las demás sesiones',
+  },
   delete: {
     action: 'Eliminar mi cuenta',
     question: '¿Eliminar su cuenta?',

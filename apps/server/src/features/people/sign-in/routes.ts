@@ -1,5 +1,5 @@
 import { Challenge, Done, NewChallenge, Session, SignInProof } from '@parish/contract';
-import { endSession } from '../../../auth/sessions';
+import { endOtherSessions, endSession } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
@@ -44,6 +44,21 @@ export function signInRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       await endSession(context, callerOf(request));
+      return {};
+    },
+  );
+
+  api.delete(
+    '/v1/auth/sessions/others',
+    {
+      config: { access: 'signed-in' },
+      schema: {
+        summary: "Sign out everywhere else, and end those devices' pushes",
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await endOtherSessions(context, callerOf(request));
       return {};
     },
   );
