@@ -105,6 +105,22 @@ test('an address of an account that cannot be folded is refused in words', async
   expect(await screen.findByText(/^That belongs to another account\./)).toBeVisible();
 });
 
+test('someone about to change an address is told that other devices will be signed out', async () => {
+  await openProfileOf(await given.user());
+
+  await tap('button', /Email/);
+
+  expect(await screen.findByText(/your other devices will be signed out\.$/)).toBeVisible();
+});
+
+test('staff about to change an address are told that their admins will see it', async () => {
+  await openProfileOf(await given.staff(await given.parish(), 'editor'));
+
+  await tap('button', /Email/);
+
+  expect(await screen.findByText(/your parish’s admins will see the address/)).toBeVisible();
+});
+
 test('a phone number can be removed', async () => {
   const user = await given.user({ phone: '+12175550153' });
   const device = await openProfileOf(user);

@@ -57,15 +57,18 @@ export function AddressScreen() {
         kind={kind}
         requestCode={api.requestAddressCode}
         redeem={verify}
-        introduction={<Introduction kind={kind} address={address} />}
+        introduction={<Introduction user={user} kind={kind} />}
         alternatives={address !== undefined && <RemoveButton kind={kind} address={address} />}
       />
     </Screen>
   );
 }
 
-function Introduction({ kind, address }: { kind: AddressKind; address?: string }) {
+function Introduction({ user, kind }: { user: User; kind: AddressKind }) {
   const { t } = useTranslation();
+  const address = shownAddress(user, kind);
+  const isStaff = user.grants.length > 0;
+
   if (!address) return <Text tone="faded">{t(`profile.${kind}.why`)}</Text>;
 
   return (
@@ -74,6 +77,9 @@ function Introduction({ kind, address }: { kind: AddressKind; address?: string }
         <Text variant="title">{address}</Text>
       </Section>
       <Text tone="faded">{t('profile.changeAddress')}</Text>
+      <Text tone="faded">
+        {isStaff ? t('profile.changeEffects.staff') : t('profile.changeEffects.member')}
+      </Text>
     </>
   );
 }

@@ -23,6 +23,11 @@ export const profile = {
     remove: 'Remove this number',
   },
   changeAddress: 'To change it, enter the new one. This one stays until the new one is verified.',
+  changeEffects: {
+    member: 'If you change or remove it, your other devices will be signed out.',
+    staff:
+      'If you change or remove it, your other devices will be signed out, and your parish’s admins will see the address that takes its place.',
+  },
   removeAddress: {
     question: 'Remove {{address}}?',
     detail: 'You will no longer sign in with it or get messages there.',

@@ -25,6 +25,11 @@ export const profile: Catalogue['profile'] = {
     remove: 'Quitar este número',
   },
   changeAddress: 'Para cambiarlo, escriba el nuevo. Este se conserva hasta que verifique el nuevo.',
+  changeEffects: {
+    member: 'Si lo cambia o lo quita, se cerrará su sesión en sus otros dispositivos.',
+    staff:
+      'Si lo cambia o lo quita, se cerrará su sesión en sus otros dispositivos y los administradores de su parroquia verán el dato que lo reemplace.',
+  },
   removeAddress: {
     question: '¿Quitar {{address}}?',
     detail: 'Ya no podrá iniciar sesión con él ni recibirá mensajes ahí.',
