@@ -1,6 +1,7 @@
 import {
   Challenge,
   Channels,
+  DeletionPreview,
   Done,
   Session,
   User,
@@ -28,6 +29,8 @@ export function accountRequests(send: Send) {
     getMe: () => send('/v1/me', User),
 
     updateMe: (json: UserChanges) => send('/v1/me', User, { method: 'patch', json }),
+
+    previewDeletion: () => send('/v1/me/deletion-preview', DeletionPreview),
 
     deleteMe: () => send('/v1/me', Done, { method: 'delete' }),
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Email, TypedPhone } from './addresses';
 import { Id } from './fields';
 import { limits } from './limits';
+import { ParishSummary } from './parishes';
 import { Instant } from './replies';
 import { Grant } from './staff';
 
@@ -27,6 +28,9 @@ export const UserChanges = z
   .object({ displayName: z.string().trim().max(limits.nameLength), language: z.enum(languages) })
   .partial();
 export type UserChanges = z.infer<typeof UserChanges>;
+
+export const DeletionPreview = z.object({ parishesLeftWithoutAdmin: z.array(ParishSummary) });
+export type DeletionPreview = z.infer<typeof DeletionPreview>;
 
 export const NewChallenge = z
   .object({

@@ -4,6 +4,7 @@ export const table = {
   'GET /v1/me': signedInOnly,
   'PATCH /v1/me': signedInOnly,
   'DELETE /v1/me': signedInOnly,
+  'GET /v1/me/deletion-preview': signedInOnly,
   'POST /v1/me/addresses/challenges': signedInOnly,
   'POST /v1/me/addresses': signedInOnly,
   'DELETE /v1/me/addresses/:kind': signedInOnly,

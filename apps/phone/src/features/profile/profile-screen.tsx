@@ -11,11 +11,12 @@ import { Section } from '../../ui/section';
 import { SignInPrompt } from '../account/sign-in-prompt';
 import { useUser } from '../account/use-user';
 import { addressKinds, type AddressKind } from '../sign-in/address-kinds';
-import { DeleteAccountButton, SignOutButton, SignOutElsewhereButton } from './account-actions';
+import { DeleteAccountButton } from './delete-account-button';
 import { FavoritesSection } from './favorites-section';
 import { LanguageSection } from './language-section';
 import { NameField } from './name-field';
 import { shownAddress } from './shown-address';
+import { SignOutButton, SignOutElsewhereButton } from './sign-out-buttons';
 
 export function ProfileScreen() {
   const { t } = useTranslation();

@@ -75,6 +75,12 @@ export const profile = {
     confirm: 'Delete',
     done: 'Account deleted',
   },
+  onlyAdmin: {
+    title: 'You are the only admin',
+    detail:
+      'Deleting your account would leave no admin at:\n\n{{parishes}}\n\nFirst appoint another admin, under Staff in the web office. Afterwards, only the app’s publisher can.',
+    confirm: 'Continue anyway',
+  },
   privacy: 'Privacy',
   privacyDetail: 'What is stored about you, and who sees it',
 };

@@ -77,6 +77,12 @@ export const profile: Catalogue['profile'] = {
     confirm: 'Eliminar',
     done: 'Cuenta eliminada',
   },
+  onlyAdmin: {
+    title: 'No hay otro administrador',
+    detail:
+      'Si elimina su cuenta, no quedará ningún administrador en:\n\n{{parishes}}\n\nPrimero nombre a otro administrador, en la sección «Staff» de la oficina web. Después, solo podrá hacerlo la editorial de la aplicación.',
+    confirm: 'Continuar de todos modos',
+  },
   privacy: 'Privacidad',
   privacyDetail: 'Qué se guarda sobre usted y quién lo ve',
 };

@@ -1,3 +1,5 @@
+import type { DeletionPreview, ParishSummary } from '@parish/contract';
+import { nameWithCity } from '@parish/presentation';
 import { html, type SafeHtml } from '../../../pages/html';
 import type { CodeProof } from '../codes/challenges';
 import type { Words } from './wording';
@@ -34,8 +36,13 @@ export function codeForm(words: Words, challengeId: string): SafeHtml {
   `;
 }
 
-export function confirmationForm(words: Words, { challengeId, code }: CodeProof): SafeHtml {
+export function confirmationForm(
+  words: Words,
+  { challengeId, code }: CodeProof,
+  { parishesLeftWithoutAdmin }: DeletionPreview,
+): SafeHtml {
   return html`
+    ${onlyAdminNotice(words, parishesLeftWithoutAdmin)}
     <p>${words.warning}</p>
     <form method="post" action="/delete-account/confirm">
       <input type="hidden" name="challengeId" value="${challengeId}" />
@@ -43,5 +50,19 @@ export function confirmationForm(words: Words, { challengeId, code }: CodeProof)
       <button>${words.confirm}</button>
     </form>
     <p><a href="/delete-account">${words.keep}</a></p>
+  `;
+}
+
+function onlyAdminNotice(words: Words, parishes: ParishSummary[]): SafeHtml | null {
+  if (parishes.length === 0) return null;
+
+  return html`
+    <div class="notice" role="alert">
+      <p>${words.onlyAdmin}</p>
+      <ul>
+        ${parishes.map((parish) => html`<li>${nameWithCity(parish)}</li>`)}
+      </ul>
+      <p>${words.appointAnother}</p>
+    </div>
   `;
 }

@@ -9,10 +9,10 @@ import type { Api } from '../../../http/api';
 import { html, type SafeHtml } from '../../../pages/html';
 import { browserLanguageOf, sendPage } from '../../../pages/page';
 import { Refusal } from '../../../refusal';
-import { findChallengeByCode } from '../codes/challenges';
 import { codesPerNetwork, sendCode } from '../codes/send-code';
 import { deleteAccountByCode } from './delete-account';
 import { addressForm, codeForm, confirmationForm } from './deletion-forms';
+import { previewDeletionByCode } from './deletion-preview';
 import { wording, type Words } from './wording';
 
 const TypedAddress = z.object({ address: z.string() });
@@ -56,8 +56,8 @@ function addSteps(pages: Api, context: Context): void {
     '/delete-account/code',
     { config: { access: 'anyone' }, schema: { hide: true, body: TypedProof } },
     ({ body }, reply) =>
-      findChallengeByCode(context, { purpose: 'delete-account' }, body).then(
-        () => show(reply, (words) => confirmationForm(words, body)),
+      previewDeletionByCode(context, body).then(
+        (preview) => show(reply, (words) => confirmationForm(words, body, preview)),
         showAgain(reply, (words) => codeForm(words, body.challengeId)),
       ),
   );

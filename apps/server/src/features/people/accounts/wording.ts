@@ -26,6 +26,9 @@ const en = {
   startAgain: 'Ask for a new code',
   warning:
     'This erases your name, email address, phone number, favorites, starred prayers, groups and inbox at once. It cannot be undone. Anything that you wrote as parish staff stays, under the name of the parish.',
+  onlyAdmin: 'Deleting your account would leave no admin at:',
+  appointAnother:
+    'First appoint another admin, under Staff in the web office. Afterwards, only the app’s publisher can.',
   confirm: 'Delete my account',
   keep: 'Keep my account',
   deleted: 'Your account has been deleted.',
@@ -45,6 +48,9 @@ const es: typeof en = {
   startAgain: 'Pedir otro código',
   warning:
     'Esto borra de inmediato su nombre, correo, teléfono, parroquias y oraciones favoritas, grupos y mensajes. No se puede deshacer. Lo que haya escrito como personal de una parroquia se conserva a nombre de la parroquia.',
+  onlyAdmin: 'Si elimina su cuenta, no quedará ningún administrador en:',
+  appointAnother:
+    'Primero nombre a otro administrador, en la sección «Staff» de la oficina web. Después, solo podrá hacerlo la editorial de la aplicación.',
   confirm: 'Eliminar mi cuenta',
   keep: 'Conservar mi cuenta',
   deleted: 'Su cuenta ha sido eliminada.',
