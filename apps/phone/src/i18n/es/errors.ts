@@ -29,7 +29,7 @@ export const errors: Catalogue['errors'] = {
       'Elija una primera fecha posterior a las anteriores, que quedan como están.',
     unknown_church: 'Esa iglesia ya no es parte de la parroquia. Elija otra.',
     unknown_picture:
-      'Una foto agregada hace más de un año ya no se conserva. Elíjala de nuevo o quítela.',
+      'Una foto de esta edición se retiró o ya no se conserva. Elija otra o quítela.',
     bad_image: 'No se pudo leer esa imagen. Puede estar dañada. Elija otra.',
     bulletin_incomplete: 'Un boletín necesita título, fecha, portada y al menos un bloque.',
     signed_out: 'Se cerró su sesión. Inicie sesión de nuevo.',
