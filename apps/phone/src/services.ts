@@ -8,9 +8,11 @@ import {
 } from './data/connection';
 import { createCurrentTime, startTicking } from './data/current-time';
 import { reportDamagedValues } from './data/damaged-values';
-import { forgetPrivateQueries } from './data/private-data';
+import { forgetPrivateQueries, forgetUnsentWork } from './data/private-data';
 import { withSafeWrites } from './data/safe-writes';
+import { removeReplies } from './data/saved-replies';
 import type { Device } from './device/device';
+import { createAccountDeletion } from './features/account/account-deletion';
 import { createSession } from './features/account/session';
 import { createSyncedFavorites } from './features/favorites/synced-favorites';
 import { createReadMarks } from './features/messages/read-marks';
@@ -20,7 +22,7 @@ import { createPreferences } from './features/preferences/preferences-store';
 import { syncAccountLanguage } from './features/preferences/sync-account-language';
 import { syncAppLanguage } from './features/preferences/sync-app-language';
 import { createPushPermission } from './features/push/push-permission';
-import { createReminderChoices } from './features/reminders/reminder-choices';
+import { createReminderChoices, noReminders } from './features/reminders/reminder-choices';
 import { syncReminders } from './features/reminders/sync-reminders';
 import { createGuestIntent } from './features/sign-in/guest-intent';
 import { appLanguage } from './i18n/app-language';
@@ -41,8 +43,9 @@ export function createServices(phone: Device) {
   const session = createSession(device, {
     onRead: trackReachability(connection),
     onEnded: forgetPrivateData,
-    onExpired: () => device.toast(i18n.t('errors.refusals.signed_out'), 'error'),
+    onExpired: () => void explainExpiry(),
   });
+  const accountDeletion = createAccountDeletion(device.storage, session, finishDeletion);
 
   const account = {
     api: session.api,
@@ -57,6 +60,7 @@ export function createServices(phone: Device) {
 
   const stars = createStars(device.storage, account);
   const readMarks = createReadMarks(device, session.api, queryClient);
+  const reminderChoices = createReminderChoices(device.storage);
 
   function forgetPrivateData(user: User | null): void {
     forgetPrivateQueries(queryClient, device.cache);
@@ -64,6 +68,20 @@ export function createServices(phone: Device) {
     stars.leaveAccount(user);
     readMarks.leaveAccount(user);
     device.push.clearTray();
+  }
+
+  async function explainExpiry(): Promise<void> {
+    const wasDeleted = await accountDeletion.sync();
+    if (!wasDeleted) device.toast(i18n.t('errors.refusals.signed_out'), 'error');
+  }
+
+  /** Clears what outlasts a session. Even public replies show which parishes someone followed. */
+  function finishDeletion(): void {
+    reminderChoices.setState(noReminders);
+    forgetUnsentWork(device.storage);
+    removeReplies(device.cache, device.cache.keys());
+
+    device.toast(i18n.t('profile.delete.done'), 'done');
   }
 
   session.endIfHalfSaved();
@@ -75,10 +93,11 @@ export function createServices(phone: Device) {
     queryClient,
     i18n,
     session,
+    accountDeletion,
     currentTime: createCurrentTime(device),
     preferences,
     pushPermission: createPushPermission(device),
-    reminderChoices: createReminderChoices(device.storage),
+    reminderChoices,
     favorites,
     stars,
     readMarks,
@@ -100,6 +119,7 @@ export function startServices(services: Services) {
     startPrefetching(services),
     syncReminders(services),
     startBackgroundSync(device.network, session),
+    startBackgroundSync(device.network, services.accountDeletion),
     startBackgroundSync(device.network, favorites),
     startBackgroundSync(device.network, services.stars),
     startBackgroundSync(device.network, readMarks),

@@ -1,6 +1,7 @@
 import {
   Challenge,
   Channels,
+  DeletionOutcome,
   DeletionPreview,
   Done,
   Session,
@@ -11,6 +12,7 @@ import {
   type SignInProof,
   type UserChanges,
 } from '@parish/contract';
+import { path } from './path';
 import type { Send } from './send';
 
 export function accountRequests(send: Send) {
@@ -33,6 +35,8 @@ export function accountRequests(send: Send) {
     previewDeletion: () => send('/v1/me/deletion-preview', DeletionPreview),
 
     deleteMe: () => send('/v1/me', Done, { method: 'delete' }),
+
+    getDeletionOutcome: (userId: string) => send(path`/v1/deletions/${userId}`, DeletionOutcome),
 
     requestAddressCode: (json: NewChallenge) =>
       send('/v1/me/addresses/challenges', Challenge, { method: 'post', json }),

@@ -94,6 +94,22 @@ test('the editor of a parish with no admin gets no warning', async () => {
   expect(await editor.api.previewDeletion()).toEqual({ parishesLeftWithoutAdmin: [] });
 });
 
+test('an account that was only signed out of is not said to be deleted', async () => {
+  const { id, api } = await given.user();
+
+  await api.signOut();
+
+  expect(await guest.getDeletionOutcome(id)).toEqual({ isDeleted: false });
+});
+
+test('a deletion can be confirmed without a session', async () => {
+  const { id, api } = await given.user();
+
+  await api.deleteMe();
+
+  expect(await guest.getDeletionOutcome(id)).toEqual({ isDeleted: true });
+});
+
 test('someone who comes back starts afresh', async () => {
   const { email, api } = await given.member(await given.parish());
   await api.deleteMe();

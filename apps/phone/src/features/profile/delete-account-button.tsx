@@ -1,28 +1,20 @@
-import type { DeletionPreview } from '@parish/contract';
+import type { DeletionPreview, User } from '@parish/contract';
 import { nameWithCity } from '@parish/presentation';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { forgetUnsentWork } from '../../data/private-data';
 import { useServices } from '../../data/use-services';
 import { Button } from '../../ui/button';
 import { ErrorNotice } from '../../ui/error-notice';
 import { useConfirm } from '../../ui/use-confirm';
 
-export function DeleteAccountButton() {
+export function DeleteAccountButton({ user }: { user: User }) {
   const { t } = useTranslation();
-  const { api, session, device } = useServices();
+  const { api, accountDeletion } = useServices();
   const confirm = useConfirm();
 
   // Not a query, since the warning must never come from a cached reply.
   const previewing = useMutation({ mutationFn: api.previewDeletion });
-  const deleting = useMutation({
-    mutationFn: api.deleteMe,
-    onSuccess() {
-      session.forget();
-      forgetUnsentWork(device.storage);
-      device.toast(t('profile.delete.done'), 'done');
-    },
-  });
+  const deleting = useMutation({ mutationFn: accountDeletion.deleteAccount });
 
   function start() {
     deleting.reset();
@@ -47,7 +39,7 @@ export function DeleteAccountButton() {
       action: t('profile.delete.confirm'),
     });
 
-    if (agreed) deleting.mutate();
+    if (agreed) deleting.mutate(user.id);
   }
 
   return (

@@ -51,7 +51,7 @@ export function ProfileScreen() {
       <PrivacyRow />
       <SignOutButton />
       <SignOutElsewhereButton />
-      <DeleteAccountButton />
+      <DeleteAccountButton user={user} />
     </Screen>
   );
 }

@@ -29,17 +29,19 @@ const ReminderChoices = z.object({
 });
 export type ReminderChoices = z.infer<typeof ReminderChoices>;
 
+export const noReminders: ReminderChoices = {
+  holyDays: false,
+  readings: false,
+  readingsTime: '07:00',
+  minutesBefore: 60,
+  events: [],
+};
+
 /** They belong to the phone and not to an account, so a guest has them too. */
 export function createReminderChoices(storage: KeyValueStore) {
   return createSavedStore(storage, {
     key: 'reminders.v1',
     schema: ReminderChoices,
-    initial: {
-      holyDays: false,
-      readings: false,
-      readingsTime: '07:00',
-      minutesBefore: 60,
-      events: [],
-    },
+    initial: noReminders,
   });
 }
