@@ -4,7 +4,12 @@ import { anyOf } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 import { listDeletions, recordDeletion } from '../../../gateways/deletion-records';
 import { hashAddress } from '../codes/address';
-import { findChallengeByCode, spendChallenge, type CodeProof } from '../codes/challenges';
+import {
+  endChallenges,
+  findChallengeByCode,
+  spendChallenge,
+  type CodeProof,
+} from '../codes/challenges';
 
 export function deleteAccount(context: Context, userId: string): Promise<void> {
   return inTransaction(context, (transaction) => erase(transaction, userId));
@@ -50,9 +55,8 @@ export async function repeatAccountDeletions(context: Context): Promise<number> 
 /** Foreign keys delete the user's own rows, and set their id to null in the parish's records. */
 async function erase(transaction: Context, userId: string): Promise<void> {
   const { db, imageStore } = transaction;
-  const endChallenges = db.updateTable('challenges').set({ address: null });
 
-  await endChallenges.where('askedBy', '=', userId).execute();
+  await db.updateTable('challenges').set({ address: null }).where('askedBy', '=', userId).execute();
 
   // The lock keeps a concurrent message from adding rows for this user.
   const user = await db
@@ -70,7 +74,7 @@ async function erase(transaction: Context, userId: string): Promise<void> {
     if (!address) continue;
     const addressHash = hashAddress(transaction, address);
 
-    await endChallenges.where('addressHash', '=', addressHash).execute();
+    await endChallenges(transaction, address);
     await keepFromImports(transaction, addressHash);
     await recordDeletion(imageStore, 'addresses', addressHash);
   }

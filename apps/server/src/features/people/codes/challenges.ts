@@ -100,15 +100,32 @@ export function findChallengeByLink(context: Context, linkToken: string): Promis
     .executeTakeFirstOrThrow(expired);
 }
 
-/** Call it in the transaction that does what the challenge allows, so that a refusal undoes it. */
-export async function spendChallenge({ db }: Context, { id }: Challenge): Promise<void> {
-  await db
+/**
+ * The address's other codes end with it. Call it in the transaction that does what the challenge
+ * allows, so that a refusal undoes it.
+ */
+export async function spendChallenge(context: Context, { id, address }: Challenge): Promise<void> {
+  const endedIds = await endChallenges(context, address);
+
+  if (!endedIds.includes(id)) throw expired();
+}
+
+/** Ends every code and link that was sent to an address, and gives their challenges' ids. */
+export async function endChallenges(context: Context, address: string): Promise<string[]> {
+  const ended = await context.db
     .updateTable('challenges')
     .set({ address: null })
-    .where('id', '=', id)
+    .where('addressHash', '=', hashAddress(context, address))
     .where('address', 'is not', null)
     .returning('id')
-    .executeTakeFirstOrThrow(expired);
+    .execute();
+
+  return ended.map(({ id }) => id);
+}
+
+/** For a code that could not be sent, so that it counts against no limit. */
+export async function discardChallenge({ db }: Context, id: string): Promise<void> {
+  await db.deleteFrom('challenges').where('id', '=', id).execute();
 }
 
 function selectOpenChallenges(context: Context) {

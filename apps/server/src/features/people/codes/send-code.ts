@@ -4,7 +4,7 @@ import type { Context } from '../../../context';
 import type { Outcome } from '../../../gateways/outcome';
 import { Refusal } from '../../../refusal';
 import { readAddress, type Address } from './address';
-import { openChallenge, type ChallengeScope } from './challenges';
+import { discardChallenge, openChallenge, type ChallengeScope } from './challenges';
 import { writeCodeMail, writeCodeText, type CodeNotice } from './code-notice';
 
 /** Five codes each for 500 people on the church's Wi-Fi. */
@@ -31,6 +31,7 @@ export async function sendCode(
   });
   if (outcome.status === 'accepted') return { challengeId: id };
 
+  await discardChallenge(context, id);
   context.log.warn({ kind: address.kind, reason: outcome.reason }, 'a code was not sent');
   throw outcome.status === 'refused'
     ? new Refusal('address_refused', 'A code cannot be delivered there. Check the address')
