@@ -2,7 +2,7 @@
 import { crc32 } from 'node:zlib';
 import { ErrorReply, refusalStatuses } from '@parish/contract';
 import fc from 'fast-check';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { badValueFor, damage, damaged, wrongContentType } from './bad-values';
 import { goodRequest, withField } from './good-request';
 import { startAndListRoutes } from './routes';
@@ -16,6 +16,12 @@ const options = { timeout: 30_000 * effort };
 const { server, routes } = await startAndListRoutes();
 const hashTables = await watchTables(server.context);
 afterAll(server.stop);
+
+// Every table is hashed after each request, which rows left by earlier tests would slow.
+beforeEach(async () => {
+  await server.given.noParishes();
+  await server.given.noUsers();
+});
 
 const named = (chosen) => chosen.map((route) => [route.name, route]);
 const withFields = routes.filter(({ fields }) => fields.length > 0);
