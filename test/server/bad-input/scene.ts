@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { unsubscribeLink } from '@parish/server/features/messaging/delivery/unsubscribe-links';
+import { signLink } from '@parish/server/features/messaging/delivery/unsubscribe-links';
 import { fishFry, icalendar } from '../../support/icalendar';
 import { codesFrom, newEmail, newPhone } from '../accounts/codes';
 
@@ -49,11 +49,9 @@ export async function createScene(server) {
     },
 
     signature: async () => {
-      const link = unsubscribeLink(settings, {
-        messageId: (await message()).id,
-        userId: caller.id,
-      });
-      return link.split('/').at(-1);
+      const subject = { messageId: (await message()).id, userId: caller.id };
+
+      return signLink(settings, subject, caller.email).signature;
     },
 
     signInProof: once(() => codesFrom(server).askToSignIn({ email: newEmail() })),

@@ -91,7 +91,7 @@ test('approving again does not bring back someone since removed', async () => {
 
   await publisher.approveClaim(id);
 
-  expect((await claimant.api.getMe()).grants).toEqual([]);
+  expect(await publisher.listStaff(parish.id)).toEqual({ staff: [] });
 });
 
 test('a declined claimant is told in their own language', async () => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { codesFrom } from '../accounts/codes';
+import { codesFrom, newEmail } from '../accounts/codes';
 import { startMessagingServer } from './messaging-server';
 
 const server = await startMessagingServer();
@@ -31,6 +31,16 @@ test('opening an unsubscribe link changes nothing', async () => {
   await deliver(parish, { title: 'After' });
 
   expect(subjectsMailedTo(member)).toEqual(['Before', 'After']);
+});
+
+test('the old mailbox’s link does not act on a new address', async () => {
+  const { parish, member, link } = await givenMailedMember();
+  const moved = await member.api.verifyAddress(await askToAdd(member, { email: newEmail() }));
+
+  await fetch(link, { method: 'POST' });
+  await deliver(parish, { title: 'After' });
+
+  expect(subjectsMailedTo(moved)).toContain('After');
 });
 
 test('the unsubscribe page has nothing that a scanner with scripts would run', async () => {

@@ -83,6 +83,10 @@ export async function endOtherSessions({ db }: Context, caller: Caller): Promise
     .execute();
 }
 
+export async function endAllSessions({ db }: Context, userId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
 /** This also deletes their push tokens, so an unused phone gets no more pushes. */
 export async function endExpiredSessions({ db, clock }: Context): Promise<void> {
   await db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();

@@ -25,7 +25,8 @@ export function StaffRow({ member }: { member: StaffMember }) {
   async function askToRemove() {
     const agreed = await confirm({
       title: `Remove ${name}?`,
-      message: 'They lose the parish’s desk at once. What they published stays.',
+      message:
+        'They lose the parish’s desk at once, and are signed out everywhere. What they published stays.',
       confirmLabel: 'Remove',
     });
     if (agreed) remove.mutate(member);

@@ -30,6 +30,7 @@ import * as claims from './028-claims';
 import * as duplicates from './029-duplicates';
 import * as plainEventIndexes from './030-plain-event-indexes';
 import * as parishVersions from './031-parish-versions';
+import * as changedAddresses from './032-changed-addresses';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -64,4 +65,5 @@ export const migrations: Record<string, Migration> = {
   '029-duplicates': duplicates,
   '030-plain-event-indexes': plainEventIndexes,
   '031-parish-versions': parishVersions,
+  '032-changed-addresses': changedAddresses,
 };

@@ -4,7 +4,7 @@ import type { Mail } from '../../../gateways/mailer';
 import { html, type SafeHtml } from '../../../pages/html';
 import { withLinks } from '../../../pages/with-links';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
-import { unsubscribeLink } from './unsubscribe-links';
+import { signLink, urlOfLink } from './unsubscribe-links';
 import { wording } from './wording';
 
 export function sendEmails(context: Context, notice: Notice, recipients: Recipient[]) {
@@ -28,7 +28,8 @@ function compose(
 ): Mail {
   const { title, body } = notice;
   const fromName = audienceName(notice);
-  const unsubscribeUrl = unsubscribeLink(settings, { messageId: notice.id, userId });
+  const link = signLink(settings, { messageId: notice.id, userId }, to);
+  const unsubscribeUrl = urlOfLink(settings, link);
   const { unsubscribe, whyYouGetThis } = wording[language];
   const why = whyYouGetThis(fromName);
 

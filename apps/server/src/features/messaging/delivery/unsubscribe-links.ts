@@ -10,19 +10,32 @@ export type Link = z.infer<typeof Link>;
 
 type Subject = Omit<Link, 'signature'>;
 
-export function unsubscribeLink(settings: Settings, subject: Subject): string {
-  const { messageId, userId } = subject;
-
-  return `${settings.PUBLIC_URL}/unsubscribe/${messageId}/${userId}/${sign(settings, subject)}`;
+/** The mailbox is signed too, so a link stops working when its account moves to another. */
+export function signLink(settings: Settings, { messageId, userId }: Subject, email: string): Link {
+  return { messageId, userId, signature: sign(settings, [messageId, userId, email]) };
 }
 
-export function isGenuine(settings: Settings, link: Link): boolean {
-  const given = Buffer.from(link.signature);
-  const expected = Buffer.from(sign(settings, link));
-
-  return given.length === expected.length && timingSafeEqual(given, expected);
+export function urlOfLink(settings: Settings, { messageId, userId, signature }: Link): string {
+  return `${settings.PUBLIC_URL}/unsubscribe/${messageId}/${userId}/${signature}`;
 }
 
-function sign({ SECRET_KEY }: Settings, { messageId, userId }: Subject): string {
-  return hashWithKey(SECRET_KEY, JSON.stringify(['unsubscribe', messageId, userId]));
+export function isGenuine(
+  settings: Settings,
+  { messageId, userId, signature }: Link,
+  { email, emailChanged }: { email: string | null; emailChanged: boolean },
+): boolean {
+  if (isSame(signature, sign(settings, [messageId, userId, email]))) return true;
+
+  // Mail from 0.1.0 is still in people's inboxes, and its links do not sign the mailbox.
+  return !emailChanged && isSame(signature, sign(settings, [messageId, userId]));
+}
+
+function isSame(given: string, expected: string): boolean {
+  const [a, b] = [Buffer.from(given), Buffer.from(expected)];
+
+  return a.length === b.length && timingSafeEqual(a, b);
+}
+
+function sign({ SECRET_KEY }: Settings, parts: (string | null)[]): string {
+  return hashWithKey(SECRET_KEY, JSON.stringify(['unsubscribe', ...parts]));
 }

@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
 import { sendPage } from '../../../pages/page';
-import { Link, unsubscribeLink } from '../delivery/unsubscribe-links';
+import { Link, urlOfLink } from '../delivery/unsubscribe-links';
 import { brokenLinkPage, stepPage, type Step } from './pages';
 import { findSubscription, setEmail } from './subscriptions';
 
@@ -16,7 +16,7 @@ export function unsubscribeRoutes(api: Api, context: Context): void {
 
     if (step !== 'asking') await setEmail(context, subscription, step === 'subscribed');
 
-    return sendPage(reply, stepPage(step, subscription, unsubscribeLink(context.settings, link)));
+    return sendPage(reply, stepPage(step, subscription, urlOfLink(context.settings, link)));
   }
 
   void api.register((pages: Api, _options, done) => {

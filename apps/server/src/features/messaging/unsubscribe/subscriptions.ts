@@ -5,17 +5,17 @@ import type { Audience } from '../delivery/audience';
 import { selectMessages } from '../delivery/select-messages';
 import { isGenuine, type Link } from '../delivery/unsubscribe-links';
 
-/** Finds nothing for a link that was altered, or whose account has been deleted. */
+/** Finds nothing for a link that was altered, or whose account is deleted or has another email. */
 export async function findSubscription(context: Context, link: Link) {
-  if (!isGenuine(context.settings, link)) return undefined;
-
   const userId = await currentUserId(context, link.userId);
 
-  return selectMessages(context.db)
+  const found = await selectMessages(context.db)
     .innerJoin('users', (join) => join.on('users.id', '=', userId))
-    .select(['users.id as userId', 'users.language'])
+    .select(['users.id as userId', 'users.language', 'users.email', 'emailChanged'])
     .where('messages.id', '=', link.messageId)
     .executeTakeFirst();
+
+  return found && isGenuine(context.settings, link, found) ? found : undefined;
 }
 
 /** Sets the same Email switch that the app shows for that parish or group. */

@@ -1,13 +1,16 @@
 import type { AddressProof } from '@parish/contract';
 import type { Selectable } from 'kysely';
 import pg from 'pg';
+import { endOtherSessions, type Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/in-transaction';
 import type { AddressKind, Users } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
 import { findChallengeByCode, spendChallenge } from '../codes/challenges';
 import { makeContactMember } from '../contacts/become-member';
 import { changeAccount, type Account } from './change-account';
 import { foldAccount } from './fold-account';
+import { giveUpAddress } from './give-up-address';
 
 const otherKind = { email: 'phone', phone: 'email' } as const;
 
@@ -16,9 +19,10 @@ const uniqueViolation = '23505';
 /** Gives the user the address to which the code went, in place of any other of its kind. */
 export async function verifyAddress(
   context: Context,
-  userId: string,
+  caller: Caller,
   { fold = false, ...proof }: AddressProof,
 ): Promise<void> {
+  const { userId } = caller;
   const scope = { purpose: 'add-address', askedBy: userId } as const;
   const challenge = await findChallengeByCode(context, scope, proof);
   const { kind, address } = challenge;
@@ -46,16 +50,36 @@ export async function verifyAddress(
       .where('id', '=', userId)
       .execute()
       .catch(refuseIfTakenMeanwhile);
+
+    const former = account[kind];
+    if (former && former !== address) {
+      await giveUpAddress(transaction, userId, { kind, address: former });
+      await endOtherSessions(transaction, caller);
+    }
   });
 }
 
-export function removeAddress(context: Context, userId: string, kind: AddressKind): Promise<void> {
-  return changeAccount(context, userId, async ({ db }, account) => {
+export function removeAddress(context: Context, caller: Caller, kind: AddressKind): Promise<void> {
+  return inTransaction(context, async (transaction) => {
+    const hadOne = await takeAddressOff(transaction, caller.userId, kind);
+
+    if (hadOne) await endOtherSessions(transaction, caller);
+  });
+}
+
+/** Resolves to whether the account had such an address. */
+export function takeAddressOff(context: Context, userId: string, kind: AddressKind) {
+  return changeAccount(context, userId, async (transaction, account) => {
+    const { db } = transaction;
+    const address = account[kind];
+    if (!address) return false;
+
     if (!account[otherKind[kind]]) {
       throw new Refusal('last_address', 'You need an email address or a phone to sign in');
     }
 
     await db.updateTable('users').set(kind, null).where('id', '=', userId).execute();
+    await giveUpAddress(transaction, userId, { kind, address });
 
     // A number that is added later must not get texts without being asked.
     if (kind === 'phone') {
@@ -63,6 +87,7 @@ export function removeAddress(context: Context, userId: string, kind: AddressKin
         await db.updateTable(table).set({ sms: false }).where('userId', '=', userId).execute();
       }
     }
+    return true;
   });
 }
 

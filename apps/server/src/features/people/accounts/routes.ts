@@ -68,9 +68,9 @@ export function accountRoutes(api: Api, context: Context): void {
       schema: { summary: 'Verify a new address', body: AddressProof, response: { 200: User } },
     },
     async (request) => {
-      const { userId } = callerOf(request);
-      await verifyAddress(context, userId, request.body);
-      return getUser(context, userId);
+      const caller = callerOf(request);
+      await verifyAddress(context, caller, request.body);
+      return getUser(context, caller.userId);
     },
   );
 
@@ -85,9 +85,9 @@ export function accountRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      const { userId } = callerOf(request);
-      await removeAddress(context, userId, request.params.kind);
-      return getUser(context, userId);
+      const caller = callerOf(request);
+      await removeAddress(context, caller, request.params.kind);
+      return getUser(context, caller.userId);
     },
   );
 

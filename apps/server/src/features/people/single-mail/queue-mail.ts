@@ -3,21 +3,22 @@ import { fromKysely } from 'pg-boss';
 import type { Context } from '../../../context';
 import type { UserLanguage } from '../../../db/tables';
 import { queues } from '../../../jobs';
+import type { Address } from '../codes/address';
 
 export interface SingleMail {
   wording: Record<UserLanguage, { subject: string; paragraphs: string[] }>;
   /** The page under /office whose link follows the paragraphs. */
-  officePath: string;
+  officePath?: string;
   /** The id of the user whom the mail names as having asked for it. */
   requestedBy?: string;
-  /** Someone with no email gets the subject and link as a text. Only for an answer that they asked for. */
+  /** Someone with no email gets the subject and link as a text. Not for a parish's news. */
   orText?: boolean;
 }
 
-/** It holds nobody's name or address, so a deleted account leaves nothing in the queue. */
-export interface QueuedMail extends SingleMail {
-  userId: string;
-}
+type FormerAddress = Address & { language: UserLanguage };
+
+/** A user's address is looked up at the send, so a deleted account leaves nothing in the queue. */
+export type QueuedMail = SingleMail & ({ userId: string } | { formerAddress: FormerAddress });
 
 /** Call it within the change's own transaction, so that both are kept or neither. */
 export async function queueMail(
@@ -26,6 +27,17 @@ export async function queueMail(
   mail: SingleMail,
 ): Promise<void> {
   const queued: QueuedMail = { ...mail, userId };
+
+  await jobs.send(queues.singleMails, queued, { db: fromKysely(db) });
+}
+
+/** For an address that has just left its account. It stays in the queue for an hour after the send. */
+export async function queueNotice(
+  { db, jobs }: Context,
+  formerAddress: FormerAddress,
+  wording: SingleMail['wording'],
+): Promise<void> {
+  const queued: QueuedMail = { wording, orText: true, formerAddress };
 
   await jobs.send(queues.singleMails, queued, { db: fromKysely(db) });
 }

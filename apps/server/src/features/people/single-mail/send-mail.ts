@@ -21,22 +21,15 @@ export async function sendQueuedMail(context: Context, mail: QueuedMail): Promis
 }
 
 /** Resolves to nothing when there is no way to reach them. */
-async function send(
-  context: Context,
-  { userId, wording, officePath, requestedBy, orText }: QueuedMail,
-): Promise<Outcome | undefined> {
-  const { db, mailer, smsSender, settings } = context;
+async function send(context: Context, mail: QueuedMail): Promise<Outcome | undefined> {
+  const { mailer, smsSender, settings } = context;
+  const { wording, officePath, requestedBy, orText } = mail;
 
-  const user = await db
-    .selectFrom('users')
-    .leftJoin('stoppedNumbers', 'stoppedNumbers.phone', 'users.phone')
-    .select(['email', 'users.phone', 'language', 'stoppedAt'])
-    .where('id', '=', userId)
-    .executeTakeFirst();
+  const user = await findRecipient(context, mail);
   if (!user) return undefined;
 
   const { subject, paragraphs } = wording[user.language];
-  const link = `${settings.PUBLIC_URL}/office${officePath}`;
+  const link = officePath && `${settings.PUBLIC_URL}/office${officePath}`;
 
   if (user.email) {
     const requester = requestedBy && (await nameOf(context, requestedBy));
@@ -46,16 +39,43 @@ async function send(
       to: user.email,
       fromName: sender,
       subject,
-      text: [...paragraphs, link, closing].join('\n\n'),
+      text: [...paragraphs, link, closing].filter(Boolean).join('\n\n'),
       html: toHtml(paragraphs, link, closing, user.language),
       purpose: 'message',
     });
   }
 
-  if (!orText || !user.phone || user.stoppedAt) return undefined;
+  if (!orText || !user.phone || (await hasTextedStop(context, user.phone))) return undefined;
 
-  const body = `${sender}: ${subject}. ${link}`;
+  const body = `${sender}: ${subject}. ${link ?? ''}`.trimEnd();
   return smsSender?.send({ to: user.phone, body, purpose: 'message' });
+}
+
+async function findRecipient({ db }: Context, mail: QueuedMail) {
+  if ('userId' in mail) {
+    return db
+      .selectFrom('users')
+      .select(['email', 'phone', 'language'])
+      .where('id', '=', mail.userId)
+      .executeTakeFirst();
+  }
+
+  const { kind, address, language } = mail.formerAddress;
+  return {
+    email: kind === 'email' ? address : null,
+    phone: kind === 'phone' ? address : null,
+    language,
+  };
+}
+
+async function hasTextedStop({ db }: Context, phone: string): Promise<boolean> {
+  const stop = await db
+    .selectFrom('stoppedNumbers')
+    .select('phone')
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+
+  return stop !== undefined;
 }
 
 async function nameOf({ db }: Context, userId: string) {
@@ -70,7 +90,7 @@ async function nameOf({ db }: Context, userId: string) {
 
 function toHtml(
   paragraphs: string[],
-  link: string,
+  link: string | undefined,
   closing: string,
   language: UserLanguage,
 ): string {
@@ -78,7 +98,7 @@ function toHtml(
     <html lang="${language}">
       <body style="font: 17px/1.5 system-ui, sans-serif">
         ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
-        <p><a href="${link}">${link}</a></p>
+        ${link ? html`<p><a href="${link}">${link}</a></p>` : null}
         <p>${closing}</p>
       </body>
     </html>`;

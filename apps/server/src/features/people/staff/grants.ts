@@ -6,7 +6,7 @@ import {
   type StaffRole,
 } from '@parish/contract';
 import type { Insertable } from 'kysely';
-import type { Caller } from '../../../auth/sessions';
+import { endAllSessions, type Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import type { Grants } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
@@ -15,6 +15,7 @@ import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { reserveAccount } from '../accounts/reserve-account';
 import { startChecklist } from '../checklist/checklist';
+import { handOverIfRemoved, removalAction } from './hand-over';
 import { inviteStaff } from './invitations';
 
 type Appointer = Author & Pick<Caller, 'isPublisher'>;
@@ -33,7 +34,7 @@ export function appointStaff(
   { email, role }: NewStaffMember,
 ): Promise<StaffMember> {
   return changeStaff(context, appointer, parishId, async (transaction) => {
-    const userId = await findAppointee(transaction, parishId, email);
+    const userId = await reserveAccount(transaction, email);
 
     const { member, isNew } = await saveGrant(transaction, appointer, {
       parishId,
@@ -43,7 +44,10 @@ export function appointStaff(
       appointedByPublisher: appointer.isPublisher,
     });
 
-    if (isNew) await inviteStaff(transaction, appointer, parishId, userId);
+    if (isNew) {
+      await handOverIfRemoved(transaction, parishId, userId);
+      await inviteStaff(transaction, appointer, parishId, userId);
+    }
     return member;
   });
 }
@@ -109,32 +113,14 @@ export function removeStaff(
       .executeTakeFirst();
     if (!removed) return;
 
+    await endAllSessions(transaction, userId);
     await recordActivity(transaction, appointer, {
       parishId,
-      action: 'removed from the staff',
+      action: removalAction,
       subject: appointedAddress(removed),
       personId: userId,
     });
   });
-}
-
-/** The list shows the address by which someone was appointed, even after they have changed it. */
-async function findAppointee(context: Context, parishId: string, email: string): Promise<string> {
-  const listed = await selectStaff(context, parishId)
-    .where('appointedEmail', '=', email)
-    .executeTakeFirst();
-  if (!listed) return reserveAccount(context, email);
-
-  const newOwner = await context.db
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
-    .where('id', '!=', listed.userId)
-    .executeTakeFirst();
-
-  // Either of the two could be meant, and a guess could make the wrong one an admin.
-  if (newOwner) throw new Refusal('conflict', 'First remove the person listed under this address');
-  return listed.userId;
 }
 
 /** Holds the parish's lock, so that two admins cannot remove each other at once. */

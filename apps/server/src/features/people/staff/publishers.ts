@@ -1,3 +1,4 @@
+import { endAllSessions } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { reserveAccount } from '../accounts/reserve-account';
@@ -8,8 +9,8 @@ export async function addPublisher(context: Context, email: string): Promise<voi
   await context.db.updateTable('users').set({ isPublisher: true }).where('id', '=', id).execute();
 }
 
-export async function removePublisher({ db }: Context, email: string): Promise<void> {
-  const removed = await db
+export async function removePublisher(context: Context, email: string): Promise<void> {
+  const removed = await context.db
     .updateTable('users')
     .set({ isPublisher: false })
     .where('email', '=', email)
@@ -18,4 +19,6 @@ export async function removePublisher({ db }: Context, email: string): Promise<v
     .executeTakeFirst();
 
   if (!removed) throw new Refusal('not_found', `${email} is not a publisher editor`);
+
+  await endAllSessions(context, removed.id);
 }

@@ -30,7 +30,7 @@ const en = {
       heading: 'If you are on a parish’s staff',
       paragraphs: [
         'Your role, what you write and upload, and a log of your changes are stored for the parish. The office keeps your sign-in and unsaved drafts in your browser. Times, published bulletins and their photographs are public.',
-        'If you say that you work at a parish, the publisher sees the name, position and phone number that you give, and your account’s addresses, and checks them with the parish. Your request is erased 90 days after it is answered. The parish’s admins see the email address under which you joined its staff, or your number if you had none.',
+        'If you say that you work at a parish, the publisher sees the name, position and phone number that you give, and your account’s addresses, and checks them with the parish. Your request is erased 90 days after it is answered. The parish’s admins see the email address under which you joined its staff, or your number if you had none. If you change it, they see the new one.',
       ],
     },
     {
@@ -82,7 +82,7 @@ const es: typeof en = {
       heading: 'Si es del personal de una parroquia',
       paragraphs: [
         'Se guardan para la parroquia su función, lo que escribe y sube, y un registro de sus cambios. La oficina guarda su sesión y sus borradores en su navegador. Los horarios, los boletines publicados y sus fotografías son públicos.',
-        'Si indica que trabaja en una parroquia, la editorial ve el nombre, el cargo y el teléfono que usted da, y las direcciones de su cuenta, y los comprueba con la parroquia. Su solicitud se borra 90 días después de la respuesta. Los administradores de la parroquia ven el correo con el que usted se unió al personal, o su número si no tenía correo.',
+        'Si indica que trabaja en una parroquia, la editorial ve el nombre, el cargo y el teléfono que usted da, y las direcciones de su cuenta, y los comprueba con la parroquia. Su solicitud se borra 90 días después de la respuesta. Los administradores de la parroquia ven el correo con el que usted se unió al personal, o su número si no tenía correo. Si lo cambia, ven el nuevo.',
       ],
     },
     {
