@@ -100,11 +100,22 @@ export function findChallengeByLink(context: Context, linkToken: string): Promis
     .executeTakeFirstOrThrow(expired);
 }
 
-/**
- * The address's other codes end with it. Call it in the transaction that does what the challenge
- * allows, so that a refusal undoes it.
- */
-export async function spendChallenge(context: Context, { id, address }: Challenge): Promise<void> {
+/** Call it in the transaction that does what the challenge allows, so that a refusal undoes it. */
+export async function spendChallenge({ db }: Context, { id }: Challenge): Promise<void> {
+  await db
+    .updateTable('challenges')
+    .set({ address: null })
+    .where('id', '=', id)
+    .where('address', 'is not', null)
+    .returning('id')
+    .executeTakeFirstOrThrow(expired);
+}
+
+/** The same, and every other code and link that was sent to its address ends too. */
+export async function spendAllChallenges(
+  context: Context,
+  { id, address }: Challenge,
+): Promise<void> {
   const endedIds = await endChallenges(context, address);
 
   if (!endedIds.includes(id)) throw expired();

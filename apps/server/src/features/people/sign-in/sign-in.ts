@@ -7,7 +7,7 @@ import { getUser } from '../accounts/profile';
 import {
   findChallengeByCode,
   findChallengeByLink,
-  spendChallenge,
+  spendAllChallenges,
   type Challenge,
 } from '../codes/challenges';
 import { makeContactMember } from '../contacts/become-member';
@@ -19,7 +19,7 @@ export async function signIn(context: Context, proof: SignInProof): Promise<Sess
       : await findChallengeByCode(context, { purpose: 'sign-in' }, proof);
 
   return inTransaction(context, async (transaction) => {
-    await spendChallenge(transaction, challenge);
+    await spendAllChallenges(transaction, challenge);
     await makeContactMember(transaction, challenge.address);
     const userId = await claimAccount(transaction, challenge);
 
