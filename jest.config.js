@@ -37,6 +37,8 @@ const project = (platform, testMatch) => ({
 export default {
   projects: [project('ios', everyTest), project('android', alsoOnAndroid)],
   maxWorkers: workerCount,
+  // Beside another suite, a worker with a large heap takes more than Jest's half second to exit.
+  workerGracefulExitTimeout: 10_000,
   globalSetup: '<rootDir>/test/phone/support/global-setup.mjs',
   globalTeardown: '<rootDir>/test/phone/support/global-teardown.mjs',
   // On a cold cache, a file's first test waits while React Native is compiled.

@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { workerCount } from './test/support/worker-count';
+import { workerCount } from './test/support/worker-count.ts';
 
 // Expo's SDK reads its address once, as it is imported, so its test needs a fresh process.
 const pushSenderTest = 'test/server/gateways/expo-push-sender.test.ts';
