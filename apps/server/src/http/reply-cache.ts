@@ -22,10 +22,7 @@ declare module 'fastify' {
 export const cdnHeaders = { 'cache-control': 'public, max-age=25, stale-if-error=86400' };
 
 /** For what a whole congregation asks for at once, from one address: no rate limit, and no log line. */
-export const busyRoute = {
-  config: { access: 'anyone', rateLimit: false },
-  logLevel: 'warn',
-} as const;
+export const busyRoute = { config: { access: 'anyone', rateLimit: false, logged: false } } as const;
 
 export function hashForEtag(body: string | Uint8Array): string {
   return hash('sha1', body, 'base64');
