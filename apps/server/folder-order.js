@@ -15,13 +15,13 @@ export const serverFolders = {
   'src/features/parishes': ['activity', 'places', 'details', 'churches', 'likeness', 'search'],
   'src/features/people': [
     'codes',
+    'single-mail',
     'contacts',
     'accounts',
     'sign-in',
     'favorites',
     'groups',
     'checklist',
-    'single-mail',
     'staff',
   ],
   'src/features/library': [
