@@ -22,9 +22,14 @@ export async function outcomesOf(times, request) {
 export function codesFrom({ url, guest, outbox }) {
   const lastMailTo = (email) => outbox.emails.findLast(({ to }) => to === email);
 
+  /** An invitation or a notice to the same address may arrive just after the code. */
   function lastCodeTo({ email, phone }) {
-    const words = email ? lastMailTo(email).subject : outbox.lastTextTo(phone).body;
-    return /\d{6}/.exec(words)[0];
+    const sent = email ? outbox.emails : outbox.texts;
+
+    return sent
+      .filter(({ to }) => to === (email ?? phone))
+      .flatMap(({ subject, body }) => /^\d{6}/.exec(subject ?? body) ?? [])
+      .at(-1);
   }
 
   async function askToSignIn(address) {
