@@ -37,7 +37,12 @@ function findUnstorableText(value: unknown, path: string[]): string[] | undefine
 
 /** Checks a reply against the contract, and drops any field that the contract does not list. */
 export const serializeReply: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
-  const compiled = z.compile(schema);
+  let compiled: z.ZodType | undefined;
 
-  return (reply: unknown) => JSON.stringify(compiled.parse(reply));
+  return (reply: unknown) => {
+    // Compiling every route's schema beforehand would slow the server's start.
+    compiled ??= z.compile(schema);
+
+    return JSON.stringify(compiled.parse(reply));
+  };
 };

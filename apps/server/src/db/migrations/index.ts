@@ -31,6 +31,7 @@ import * as duplicates from './029-duplicates';
 import * as plainEventIndexes from './030-plain-event-indexes';
 import * as parishVersions from './031-parish-versions';
 import * as changedAddresses from './032-changed-addresses';
+import * as zipCentreIndex from './033-zip-centre-index';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -66,4 +67,5 @@ export const migrations: Record<string, Migration> = {
   '030-plain-event-indexes': plainEventIndexes,
   '031-parish-versions': parishVersions,
   '032-changed-addresses': changedAddresses,
+  '033-zip-centre-index': zipCentreIndex,
 };
