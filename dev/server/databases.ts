@@ -59,7 +59,7 @@ export async function dropScratchDatabase(url: string): Promise<void> {
   );
 
   for (const { datname } of rows) {
-    await administer(url, `drop database ${pg.escapeIdentifier(datname)} with (force)`);
+    await administer(url, `drop database if exists ${pg.escapeIdentifier(datname)} with (force)`);
   }
 }
 

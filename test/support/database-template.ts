@@ -5,16 +5,21 @@ import {
   dropScratchDatabase,
 } from '@parish/dev-server/databases';
 import { loadStarterBible } from '@parish/dev-server/starter-bible';
-import { connectDatabase } from '@parish/server/db/database';
+import { connectDatabase, type Database } from '@parish/server/db/database';
 import { migrate } from '@parish/server/db/migrate';
 import { closeJobs, connectJobs } from '@parish/server/jobs';
 import { createLog } from '@parish/server/log';
+import { sql } from 'kysely';
+
+const releasedUrls: string[] = [];
 
 export async function setup(): Promise<void> {
   const url = await createScratchDatabase('test');
 
   // The workers of both Vitest and Jest inherit the environment.
   process.env.TEST_TEMPLATE_URL = url;
+  // A test's data need not survive a power cut, so a commit does not wait for the disk.
+  process.env.PGOPTIONS = '-c synchronous_commit=off';
 
   const log = createLog('error', process.stderr);
   await closeJobs(await connectJobs(url, log));
@@ -23,6 +28,7 @@ export async function setup(): Promise<void> {
   try {
     await migrate(db);
     await loadStarterBible(db);
+    await prepareForCloning(db);
   } finally {
     await db.destroy();
   }
@@ -35,6 +41,30 @@ export async function teardown(): Promise<void> {
 /** Returns the address of a database that holds only the starter Bible, and lasts for the run. */
 export function createTestDatabase(): Promise<string> {
   return cloneDatabase(templateUrl());
+}
+
+/**
+ * The same, for a caller that says when it has finished. A drop waits for a checkpoint, so a
+ * released database is dropped while the next is in use, and the last by `teardown`.
+ */
+export async function borrowTestDatabase() {
+  const earlierDrops = Promise.all(releasedUrls.splice(0).map(dropScratchDatabase));
+  const url = await createTestDatabase();
+
+  async function release() {
+    await earlierDrops;
+    releasedUrls.push(url);
+  }
+
+  return { url, release };
+}
+
+async function prepareForCloning(db: Database) {
+  // These are most of the template's size. An unlogged table is copied without the write-ahead log.
+  for (const table of ['bible_verses', 'towns', 'zip_codes']) {
+    await sql`alter table ${sql.table(table)} set unlogged`.execute(db);
+    await sql`vacuum analyze ${sql.table(table)}`.execute(db);
+  }
 }
 
 function templateUrl(): string {

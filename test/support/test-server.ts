@@ -3,7 +3,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createClient } from '@parish/client';
 import type { Channels } from '@parish/contract';
-import { dropScratchDatabase } from '@parish/dev-server/databases';
 import { createApp } from '@parish/server/app';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
@@ -14,7 +13,7 @@ import { startWorker } from '@parish/server/worker';
 import { createLog, reportToLog } from '@parish/server/log';
 import { readSettings } from '@parish/server/settings';
 import { startStandInSenders } from '@parish/stand-ins/server/stand-in-senders';
-import { createTestDatabase } from './database-template';
+import { borrowTestDatabase } from './database-template';
 import { createGiven } from './given';
 import { createMemoryFeedFetcher } from './memory-feed-fetcher';
 import { requiredSettings } from './required-settings';
@@ -28,10 +27,10 @@ export async function startTestServer(
   officeFolder?: string,
 ) {
   const imageFolder = await mkdtemp(join(tmpdir(), 'parish-images-'));
-  const databaseUrl = await createTestDatabase();
+  const database = await borrowTestDatabase();
   const settings = readSettings({
     ...requiredSettings,
-    DATABASE_URL: databaseUrl,
+    DATABASE_URL: database.url,
     IMAGE_STORE: imageFolder,
     ...environment,
   });
@@ -89,7 +88,7 @@ export async function startTestServer(
     stop: async () => {
       await app.close();
       await context.close();
-      await dropScratchDatabase(databaseUrl);
+      await database.release();
       await rm(imageFolder, { recursive: true, force: true });
     },
   };

@@ -23,6 +23,7 @@ export async function startMailSink(faults: Faults) {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
 
     onRcptTo({ address }, session, reply) {
       if (mailsBeforeDropping === 0) {
