@@ -5,8 +5,17 @@ import { calendarRegions } from '@parish/liturgy/vocabulary';
 import { getCalendarDay } from '../calendar/get-calendar-day';
 import { citedPassages, passageKey, type CitedPassage } from './cited-passages';
 
+let passages: CitedPassage[] | undefined;
+
 /** Each passage that is appointed on any date of the calendar, in any region, once. */
 export function lectionaryPassages(): CitedPassage[] {
+  // Walking the whole calendar holds up every request, so a process does it once.
+  passages ??= gatherPassages();
+
+  return passages;
+}
+
+function gatherPassages(): CitedPassage[] {
   // Gathered by spelling first, so that a citation is parsed once and not for each of its dates.
   const bySpelling = new Map<string, CitedPassage>();
 

@@ -34,11 +34,17 @@ export interface Gazetteer {
 
 const marginKm = 25;
 
+let wholeGazetteer: Gazetteer | undefined;
+
+/** It reads 70,000 rows that only a migration changes, so a process reads them once. */
 export async function loadGazetteer(db: Database): Promise<Gazetteer> {
+  if (wholeGazetteer) return wholeGazetteer;
+
   const zips = await db.selectFrom('zipCodes').selectAll().orderBy('zip').execute();
   const towns = await selectTowns(db).execute();
 
-  return gazetteerOf(zips, towns);
+  wholeGazetteer = gazetteerOf(zips, towns);
+  return wholeGazetteer;
 }
 
 /** Only the part that bears on one address. */
