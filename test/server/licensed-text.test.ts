@@ -1,15 +1,17 @@
 import { importLicensedText } from '@parish/server/features/library/readings/import-licensed-text';
 import { lectionaryPassages } from '@parish/server/features/library/readings/lectionary-passages';
 import { licensedTextTemplate } from '@parish/server/features/library/readings/licensed-text-file';
-import { afterEach, beforeEach, expect, test } from 'vitest';
-import { startTestServer, type TestServer } from '../support/test-server';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { startTestServer } from '../support/test-server';
 
-// Licensed text belongs to no parish, so each test needs a database of its own.
-let server: TestServer;
+const server = await startTestServer();
+afterAll(server.stop);
+
+// Licensed text belongs to no parish, so each test starts with none, stored or in a cached reply.
 beforeEach(async () => {
-  server = await startTestServer();
+  await server.context.db.deleteFrom('licensedPassages').execute();
+  server.clock.skipDays(1);
 });
-afterEach(() => server.stop());
 
 const sunday = '2027-01-10';
 const gospelRow = 'Mk 1:7-11,,en,Licensed words.,Lectionary,© The bishops';
@@ -73,12 +75,12 @@ test('a citation may name its book in full', async () => {
 });
 
 test('a correction shows within a minute', async () => {
-  server.clock.set('2027-01-10T08:00:00Z');
+  const aMinuteLater = new Date(server.clock.now().getTime() + 60_000);
   await importRows(gospelRow);
   await sundayReading('gospel');
 
   await importRows('Mk 1:7-11,,en,Corrected words.,Lectionary,© The bishops');
-  server.clock.set('2027-01-10T08:01:00Z');
+  server.clock.set(aMinuteLater);
 
   expect(await sundayReading('gospel')).toMatchObject({ text: 'Corrected words.' });
 });

@@ -1,6 +1,7 @@
 // Spoils a good request to each route, one part at a time. BAD_INPUT_EFFORT=20 tries 20 times as many.
 import { crc32 } from 'node:zlib';
 import { ErrorReply, refusalStatuses } from '@parish/contract';
+import { queues } from '@parish/server/jobs';
 import fc from 'fast-check';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { badValueFor, damage, damaged, wrongContentType } from './bad-values';
@@ -19,8 +20,16 @@ afterAll(server.stop);
 
 // Every table is hashed after each request, which rows left by earlier tests would slow.
 beforeEach(async () => {
+  const { db, jobs } = server.context;
+
   await server.given.noParishes();
   await server.given.noUsers();
+  await jobs.deleteQueuedJobs(queues.deliveries);
+  await jobs.deleteQueuedJobs(queues.singleMails);
+
+  for (const table of ['artworks', 'images', 'prayerEdits', 'challenges', 'parishVersions']) {
+    await db.deleteFrom(table).execute();
+  }
 });
 
 const named = (chosen) => chosen.map((route) => [route.name, route]);

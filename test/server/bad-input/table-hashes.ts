@@ -14,13 +14,18 @@ export async function watchTables({ db }) {
     const watched = columns.filter((column) => column.name !== 'wrong_codes');
     const row = sql.join(watched.map((column) => sql.id(column.name)));
 
-    return sql`select ${sql.lit(name)} as name, sum(hashtext(row(${row})::text))::text as hash
+    return sql`select ${sql.lit(name)}, sum(hashtext(row(${row})::text))::text
       from ${sql.id(schema, name)}`;
   });
-  const query = sql.join(hashes, sql` union all `).compile(db);
+
+  // Planning this query takes longer than running it, and a PL/pgSQL function keeps its plan.
+  await sql`
+    create function hash_tables() returns table (table_name text, table_hash text) language plpgsql
+    as $$ begin return query ${sql.join(hashes, sql` union all `)}; end $$
+  `.execute(db);
 
   return async () => {
-    const { rows } = await db.executeQuery(query);
-    return Object.fromEntries(rows.map(({ name, hash }) => [name, hash]));
+    const { rows } = await sql`select * from hash_tables()`.execute(db);
+    return Object.fromEntries(rows.map(({ tableName, tableHash }) => [tableName, tableHash]));
   };
 }

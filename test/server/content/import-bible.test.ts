@@ -2,15 +2,18 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { importContent } from '@parish/server/features/library/content-folder/import-content';
-import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
-import { startTestServer, type TestServer } from '../../support/test-server';
+import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { startTestServer } from '../../support/test-server';
 
-// A Bible belongs to no parish, so each test needs a database of its own.
-let server: TestServer;
+const server = await startTestServer();
+afterAll(server.stop);
+
+// A Bible belongs to no parish, so each test starts with no Spanish one, stored or in a cached reply.
 beforeEach(async () => {
-  server = await startTestServer();
+  await server.context.db.deleteFrom('bibleVerses').where('language', '=', 'es').execute();
+  await server.context.db.deleteFrom('bibles').where('language', '=', 'es').execute();
+  server.clock.skipDays(1);
 });
-afterEach(() => server.stop());
 
 function markSaying(words: string) {
   return `\\id MRK\n\\c 1\n\\p\n\\v 7-11 ${words}\n`;
