@@ -5,16 +5,24 @@ import { workerCount } from './test/support/worker-count';
 // Workers inherit the variable, so each run has one folder, which no other run touches.
 process.env.OFFICE_RUN_FOLDER ??= `${import.meta.dirname}/.data/office-tests/${process.pid}`;
 
+const args = [
+  // Chromium would start a spare renderer for each test, and never use it.
+  '--renderer-process-limit=1',
+  // A page lives for a second or two, too short for V8's optimising compilers to repay their work.
+  '--js-flags=--max-opt=1',
+];
+
 export default defineConfig({
   testDir: 'test/office',
   outputDir: `${process.env.OFFICE_RUN_FOLDER}/results`,
   globalSetup: './test/office/support/global-setup.ts',
   reporter: 'list',
   workers: workerCount,
+  fullyParallel: true,
   timeout: 60_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args },
     contextOptions: { reducedMotion: 'reduce' },
     viewport: { width: 1360, height: 900 },
     actionTimeout: 15_000,

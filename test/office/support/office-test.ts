@@ -29,9 +29,14 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
   signedInPage: ({ page }, use) =>
     use(async ({ token }, path = '/') => {
-      await page.goto('/health');
-      await page.evaluate((value) => localStorage.setItem('parish-office.token', value), token);
+      const signIn = await page.addInitScript(
+        (value) => localStorage.setItem('parish-office.token', value),
+        token,
+      );
       await page.goto(`/office${path}`);
+
+      // Otherwise each reload would sign the user in again.
+      await signIn.dispose();
       return page;
     }),
 
