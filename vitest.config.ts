@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { SlowFilesFirst } from './test/support/slow-files-first.ts';
 import { workerCount } from './test/support/worker-count.ts';
 
 // Expo's SDK reads its address once, as it is imported, so its test needs a fresh process.
@@ -10,11 +11,13 @@ export default defineConfig({
     // A worker loads the source once for all its files. So a test file starts its own server:
     // one that a shared module started as it was imported would be stopped by the first file.
     isolate: false,
+    sequence: { sequencer: SlowFilesFirst },
     restoreMocks: true,
     unstubEnvs: true,
     testTimeout: 30_000,
     // Dropping a database waits for a checkpoint, which a busy disk can hold up.
     hookTimeout: 120_000,
+    teardownTimeout: 120_000,
     projects: [
       {
         extends: true,

@@ -7,6 +7,9 @@ import { devEnvironment } from './environment';
 
 const oldestVersion = 15;
 
+// Drops that run together share a checkpoint, but each takes a connection.
+const dropsAtOnce = 4;
+
 /** Throws the remedy unless the server is new enough, and has the database or lets us make it. */
 export async function checkDatabaseServer(url: string): Promise<void> {
   const { rows } = await administer<{ role: string; version: string; isUsable: boolean }>(
@@ -58,9 +61,32 @@ export async function dropScratchDatabase(url: string): Promise<void> {
     [nameIn(url)],
   );
 
-  for (const { datname } of rows) {
-    await administer(url, `drop database if exists ${pg.escapeIdentifier(datname)} with (force)`);
+  await dropDatabases(rows.map(({ datname }) => withName(url, datname)));
+}
+
+/** Marks a clone for `dropClosedClones`. Unlike a drop, this waits for no checkpoint. */
+export async function closeClone(url: string): Promise<void> {
+  await administer(url, `alter database ${quotedNameIn(url)} allow_connections false`);
+}
+
+export async function dropClosedClones(templateUrl: string): Promise<void> {
+  const { rows } = await administer<{ datname: string }>(
+    templateUrl,
+    'select datname from pg_database where starts_with(datname, $1) and not datallowconn',
+    [nameIn(templateUrl)],
+  );
+
+  await dropDatabases(rows.map(({ datname }) => withName(templateUrl, datname)));
+}
+
+async function dropDatabases(urls: string[]) {
+  for (let first = 0; first < urls.length; first += dropsAtOnce) {
+    await Promise.all(urls.slice(first, first + dropsAtOnce).map(dropDatabase));
   }
+}
+
+async function dropDatabase(url: string) {
+  await administer(url, `drop database if exists ${quotedNameIn(url)} with (force)`);
 }
 
 /** Runs a statement in the `postgres` database of the server that `url` names. */

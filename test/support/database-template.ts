@@ -1,7 +1,9 @@
 // A test run's global set-up. Migrating once and cloning is much quicker than migrating for each file.
+import { setTimeout } from 'node:timers/promises';
 import {
   cloneDatabase,
   createScratchDatabase,
+  dropClosedClones,
   dropScratchDatabase,
 } from '@parish/dev-server/databases';
 import { loadStarterBible } from '@parish/dev-server/starter-bible';
@@ -10,8 +12,6 @@ import { migrate } from '@parish/server/db/migrate';
 import { closeJobs, connectJobs } from '@parish/server/jobs';
 import { createLog } from '@parish/server/log';
 import { sql } from 'kysely';
-
-const releasedUrls: string[] = [];
 
 export async function setup(): Promise<void> {
   const url = await createScratchDatabase('test');
@@ -32,6 +32,8 @@ export async function setup(): Promise<void> {
   } finally {
     await db.destroy();
   }
+
+  void keepDroppingClosedClones(url);
 }
 
 export async function teardown(): Promise<void> {
@@ -43,20 +45,12 @@ export function createTestDatabase(): Promise<string> {
   return cloneDatabase(templateUrl());
 }
 
-/**
- * The same, for a caller that says when it has finished. A drop waits for a checkpoint, so a
- * released database is dropped while the next is in use, and the last by `teardown`.
- */
-export async function borrowTestDatabase() {
-  const earlierDrops = Promise.all(releasedUrls.splice(0).map(dropScratchDatabase));
-  const url = await createTestDatabase();
-
-  async function release() {
-    await earlierDrops;
-    releasedUrls.push(url);
+/** A drop waits for a checkpoint, so no test does it. The timer does not keep the process alive. */
+async function keepDroppingClosedClones(url: string) {
+  for (;;) {
+    await setTimeout(1000, undefined, { ref: false });
+    await dropClosedClones(url);
   }
-
-  return { url, release };
 }
 
 async function prepareForCloning(db: Database) {

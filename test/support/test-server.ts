@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createClient } from '@parish/client';
 import type { Channels } from '@parish/contract';
+import { closeClone } from '@parish/dev-server/databases';
 import { createApp } from '@parish/server/app';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
@@ -13,7 +14,7 @@ import { startWorker } from '@parish/server/worker';
 import { createLog, reportToLog } from '@parish/server/log';
 import { readSettings } from '@parish/server/settings';
 import { startStandInSenders } from '@parish/stand-ins/server/stand-in-senders';
-import { borrowTestDatabase } from './database-template';
+import { createTestDatabase } from './database-template';
 import { createGiven } from './given';
 import { createMemoryFeedFetcher } from './memory-feed-fetcher';
 import { requiredSettings } from './required-settings';
@@ -27,10 +28,10 @@ export async function startTestServer(
   officeFolder?: string,
 ) {
   const imageFolder = await mkdtemp(join(tmpdir(), 'parish-images-'));
-  const database = await borrowTestDatabase();
+  const databaseUrl = await createTestDatabase();
   const settings = readSettings({
     ...requiredSettings,
-    DATABASE_URL: database.url,
+    DATABASE_URL: databaseUrl,
     IMAGE_STORE: imageFolder,
     ...environment,
   });
@@ -88,7 +89,7 @@ export async function startTestServer(
     stop: async () => {
       await app.close();
       await context.close();
-      await database.release();
+      await closeClone(databaseUrl);
       await rm(imageFolder, { recursive: true, force: true });
     },
   };
