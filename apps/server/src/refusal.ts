@@ -3,10 +3,13 @@ import type { RefusalCode } from '@parish/contract';
 /** Thrown wherever a request is turned down. The caller is shown its message. */
 export class Refusal extends Error {
   readonly code: RefusalCode;
+  /** For a 429 or a 503 whose wait is known. Any other gets the usual wait of its status. */
+  readonly retryAfterSeconds: number | undefined;
 
-  constructor(code: RefusalCode, message: string) {
+  constructor(code: RefusalCode, message: string, options?: { retryAfterSeconds: number }) {
     super(message);
     this.code = code;
+    this.retryAfterSeconds = options?.retryAfterSeconds;
   }
 }
 

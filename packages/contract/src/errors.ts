@@ -40,6 +40,7 @@ export const refusalStatuses = {
   too_often: 429,
   too_many_wrong_codes: 429,
   no_more_texts_today: 429,
+  busy: 503,
   unavailable: 503,
 } as const;
 export type RefusalCode = keyof typeof refusalStatuses;

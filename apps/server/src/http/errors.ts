@@ -4,11 +4,14 @@ import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 
+const usualRetryAfterSeconds: Partial<Record<number, number>> = { 429: 600, 503: 2 };
+
 export function createErrorHandler({ reportError }: Context) {
   return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
     const refusal = error instanceof Refusal ? error : refusalFromFastifyError(error);
 
     if (refusal) {
+      setRetryAfter(reply, refusal);
       send(reply, refusalStatuses[refusal.code], refusal);
     } else {
       reportError(error, request.routeOptions.url);
@@ -46,6 +49,15 @@ function refusalFromFastifyError({ statusCode = 500, message }: FastifyError): R
   if (statusCode === 413) return new Refusal('too_large', message);
   if (statusCode === 429) return new Refusal('too_often', message);
   return new Refusal('bad_input', message);
+}
+
+function setRetryAfter(reply: FastifyReply, { code, retryAfterSeconds }: Refusal): void {
+  const seconds = retryAfterSeconds ?? usualRetryAfterSeconds[refusalStatuses[code]];
+
+  // The rate limiter has already said when its window ends.
+  if (seconds === undefined || reply.hasHeader('retry-after')) return;
+
+  void reply.header('retry-after', Math.ceil(seconds));
 }
 
 function send(reply: FastifyReply, status: number, { code, message }: ErrorReply['error']): void {

@@ -41,6 +41,7 @@ const refusals = {
   too_many_wrong_codes:
     'Too many wrong codes were tried, so codes are locked for up to 24 hours. The link in a sign-in email still works.',
   no_more_texts_today: 'We can send no more codes by text today. Use email, or try again tomorrow.',
+  busy: 'The server is busy. Try again in a moment.',
   unavailable: 'That is not available just now. Try again soon.',
 } satisfies Record<RefusalCode, string>;
 

@@ -56,6 +56,7 @@ export const errors: Catalogue['errors'] = {
       'Hubo demasiados códigos incorrectos, así que no se aceptarán más durante un máximo de 24 horas. El enlace del correo para iniciar sesión sigue funcionando.',
     no_more_texts_today:
       'Hoy no podemos enviar más códigos por texto. Use su correo o inténtelo mañana.',
+    busy: 'El servidor está ocupado. Inténtelo de nuevo en un momento.',
     unavailable: 'No está disponible en este momento. Inténtelo más tarde.',
   },
 };
