@@ -5,6 +5,9 @@ import { workerCount } from './test/support/worker-count.ts';
 const esModules = ['ky/', '@sentry/'];
 const [packagesToSkip, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
+// The router ships compiled. native-libraries.ts gives it the one value that Babel would write in.
+const compiledRouter = '/node_modules/expo-router/build/';
+
 const everyTest = ['<rootDir>/test/{acceptance,phone}/**/*.test.{ts,tsx}'];
 
 // Add any test of code that differs by platform.
@@ -15,7 +18,7 @@ const alsoOnAndroid = [
 
 // Compiles for Hermes, as Metro does. The preset would compile for an older engine, which is slower.
 const babelOptions = (platform) => ({
-  presets: ['babel-preset-expo'],
+  configFile: './test/phone/support/babel.config.mjs',
   caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
 });
 
@@ -31,7 +34,11 @@ const project = (platform, testMatch) => ({
   // Jest's sandbox makes each look-up of a global slow, and React makes millions.
   sandboxInjectedGlobals: ['Error', 'Map', 'Math', 'Object', 'Reflect', 'Set', 'String', 'Symbol'],
   transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions(platform)] },
-  transformIgnorePatterns: [`${packagesToSkip}(?!${esModules.join('|')})`, ...otherPatterns],
+  transformIgnorePatterns: [
+    `${packagesToSkip}(?!${esModules.join('|')})`,
+    compiledRouter,
+    ...otherPatterns,
+  ],
 });
 
 export default {
