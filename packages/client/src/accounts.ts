@@ -15,12 +15,15 @@ import {
 import { path } from './path';
 import type { Send } from './send';
 
+/** On the church's Wi-Fi, a code waits behind those that the other pews asked for. */
+const codeTimeouts = { timeout: 60_000, totalTimeout: 60_000 };
+
 export function accountRequests(send: Send) {
   return {
     getChannels: () => send('/v1/channels', Channels),
 
     requestCode: (json: NewChallenge) =>
-      send('/v1/auth/challenges', Challenge, { method: 'post', json }),
+      send('/v1/auth/challenges', Challenge, { method: 'post', json, ...codeTimeouts }),
 
     signIn: (json: SignInProof) => send('/v1/auth/sessions', Session, { method: 'post', json }),
 
@@ -39,7 +42,7 @@ export function accountRequests(send: Send) {
     getDeletionOutcome: (userId: string) => send(path`/v1/deletions/${userId}`, DeletionOutcome),
 
     requestAddressCode: (json: NewChallenge) =>
-      send('/v1/me/addresses/challenges', Challenge, { method: 'post', json }),
+      send('/v1/me/addresses/challenges', Challenge, { method: 'post', json, ...codeTimeouts }),
 
     verifyAddress: (json: AddressProof) => send('/v1/me/addresses', User, { method: 'post', json }),
 

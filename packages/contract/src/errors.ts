@@ -39,6 +39,7 @@ export const refusalStatuses = {
   too_many_pixels: 413,
   too_often: 429,
   too_many_wrong_codes: 429,
+  too_many_codes_on_network: 429,
   no_more_texts_today: 429,
   busy: 503,
   unavailable: 503,

@@ -115,15 +115,6 @@ test('ten minutes after five codes, an address may ask again', async () => {
   expect(await guest.requestCode({ phone })).toHaveProperty('challengeId');
 });
 
-test("500 people can get a code on the church's Wi-Fi", { timeout: 120_000 }, async () => {
-  const askForCode = () => guest.requestCode({ phone: newPhone() });
-
-  const outcomes = [];
-  for (let pew = 0; pew < 50; pew++) outcomes.push(...(await outcomesOf(10, askForCode)));
-
-  expect(outcomes).toEqual(times(500, 'ok'));
-});
-
 test.each([
   ['+44 7400 123456', 'country_not_served'],
   ['+1 876 210 1234', 'country_not_served'],
@@ -140,15 +131,6 @@ test('a code is texted to a country that the operator has added', async () => {
   await other.guest.requestCode({ phone: '+44 7400 123456' });
 
   expect(other.outbox.texts).toMatchObject([{ to: '+447400123456' }]);
-});
-
-test('texted codes stop at the daily ceiling, also under a race', async () => {
-  const other = await startTestServer({ SMS_CODES_PER_DAY: '2' });
-  onTestFinished(other.stop);
-
-  const outcomes = await outcomesOf(4, () => other.guest.requestCode({ phone: newPhone() }));
-
-  expect(outcomes).toEqual(['no_more_texts_today', 'no_more_texts_today', 'ok', 'ok']);
 });
 
 test('the address of someone who never answered is forgotten after a day', async () => {

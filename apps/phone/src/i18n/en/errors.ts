@@ -40,6 +40,8 @@ const refusals = {
   too_often: 'Too many tries. Wait a few minutes and try again.',
   too_many_wrong_codes:
     'Too many wrong codes were tried, so codes are locked for up to 24 hours. The link in a sign-in email still works.',
+  too_many_codes_on_network:
+    'Too many codes were asked for on this network today. Switch between Wi-Fi and mobile data, or try again tomorrow.',
   no_more_texts_today: 'We can send no more codes by text today. Use email, or try again tomorrow.',
   busy: 'The server is busy. Try again in a moment.',
   unavailable: 'That is not available just now. Try again soon.',

@@ -54,6 +54,8 @@ export const errors: Catalogue['errors'] = {
     too_often: 'Demasiados intentos. Espere unos minutos e inténtelo de nuevo.',
     too_many_wrong_codes:
       'Hubo demasiados códigos incorrectos, así que no se aceptarán más durante un máximo de 24 horas. El enlace del correo para iniciar sesión sigue funcionando.',
+    too_many_codes_on_network:
+      'Hoy se han pedido demasiados códigos desde esta red. Cambie entre wifi y datos móviles, o inténtelo mañana.',
     no_more_texts_today:
       'Hoy no podemos enviar más códigos por texto. Use su correo o inténtelo mañana.',
     busy: 'El servidor está ocupado. Inténtelo de nuevo en un momento.',

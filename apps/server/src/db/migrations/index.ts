@@ -32,6 +32,7 @@ import * as plainEventIndexes from './030-plain-event-indexes';
 import * as parishVersions from './031-parish-versions';
 import * as changedAddresses from './032-changed-addresses';
 import * as zipCentreIndex from './033-zip-centre-index';
+import * as codesByNetwork from './034-codes-by-network';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -68,4 +69,5 @@ export const migrations: Record<string, Migration> = {
   '031-parish-versions': parishVersions,
   '032-changed-addresses': changedAddresses,
   '033-zip-centre-index': zipCentreIndex,
+  '034-codes-by-network': codesByNetwork,
 };

@@ -9,7 +9,7 @@ import type { Api } from '../../../http/api';
 import { html, type SafeHtml } from '../../../pages/html';
 import { browserLanguageOf, sendPage } from '../../../pages/page';
 import { Refusal } from '../../../refusal';
-import { codesPerNetwork, sendCode } from '../codes/send-code';
+import { sendCode, type Requester } from '../codes/send-code';
 import { deleteAccountByCode } from './delete-account';
 import { addressForm, codeForm, confirmationForm } from './deletion-forms';
 import { previewDeletionByCode } from './deletion-preview';
@@ -39,13 +39,13 @@ function addSteps(pages: Api, context: Context): void {
   pages.post(
     '/delete-account',
     {
-      config: { access: 'anyone', rateLimit: codesPerNetwork },
+      config: { access: 'anyone' },
       schema: { hide: true, body: TypedAddress },
     },
     async (request, reply) => {
       const { address } = request.body;
 
-      return sendDeletionCode(context, address, browserLanguageOf(request)).then(
+      return sendDeletionCode(context, request, address, browserLanguageOf(request)).then(
         ({ challengeId }) => show(reply, (words) => codeForm(words, challengeId)),
         showAgain(reply, (words) => addressForm(words, address)),
       );
@@ -74,12 +74,17 @@ function addSteps(pages: Api, context: Context): void {
   );
 }
 
-async function sendDeletionCode(context: Context, typed: string, language: UserLanguage) {
+async function sendDeletionCode(
+  context: Context,
+  requester: Requester,
+  typed: string,
+  language: UserLanguage,
+) {
   const address = typed.includes('@') ? { email: typed } : { phone: typed };
   const request = NewChallenge.safeParse({ ...address, language }).data;
   if (!request) throw new Refusal('bad_input', 'address must be an email address or a phone');
 
-  return sendCode(context, { purpose: 'delete-account' }, request);
+  return sendCode(context, requester, { purpose: 'delete-account' }, request);
 }
 
 function show(reply: FastifyReply, content: Content): FastifyReply {

@@ -11,7 +11,7 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { codesPerNetwork, sendCode } from '../codes/send-code';
+import { sendCode } from '../codes/send-code';
 import { removeAddress, verifyAddress } from './addresses';
 import { deleteAccount } from './delete-account';
 import { getUser, updateUser } from './profile';
@@ -48,7 +48,7 @@ export function accountRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/me/addresses/challenges',
     {
-      config: { access: 'signed-in', rateLimit: codesPerNetwork },
+      config: { access: 'signed-in' },
       schema: {
         summary: 'Send a code to a new email address or phone of mine',
         body: NewChallenge,
@@ -57,7 +57,7 @@ export function accountRoutes(api: Api, context: Context): void {
     },
     (request) => {
       const askedBy = callerOf(request).userId;
-      return sendCode(context, { purpose: 'add-address', askedBy }, request.body);
+      return sendCode(context, request, { purpose: 'add-address', askedBy }, request.body);
     },
   );
 

@@ -10,6 +10,8 @@ const faultsInEnglish: Faults = {
   channel_off: 'We cannot send a code that way. Try the other, or delete your account in the app.',
   too_often: 'There have been too many tries. Try again later.',
   too_many_wrong_codes: 'Too many wrong codes were tried, so codes are locked for up to 24 hours.',
+  too_many_codes_on_network:
+    'Too many codes were asked for on this network today. Switch between Wi-Fi and mobile data, or try again tomorrow.',
   no_more_texts_today: 'We can send no more codes by text today. Use email, or try again tomorrow.',
   wrong_code: 'That code is not right. Check it and try again.',
   code_expired: 'That code has expired. Ask for a new one.',
@@ -64,6 +66,8 @@ const es: typeof en = {
     too_often: 'Ha habido demasiados intentos. Inténtelo más tarde.',
     too_many_wrong_codes:
       'Hubo demasiados códigos incorrectos, así que no se aceptarán más durante un máximo de 24 horas.',
+    too_many_codes_on_network:
+      'Hoy se han pedido demasiados códigos desde esta red. Cambie entre wifi y datos móviles, o inténtelo mañana.',
     no_more_texts_today:
       'Hoy no podemos enviar más códigos por texto. Use su correo o inténtelo mañana.',
     wrong_code: 'Ese código no es correcto. Revíselo e inténtelo de nuevo.',

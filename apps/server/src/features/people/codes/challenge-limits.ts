@@ -3,11 +3,18 @@ import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import { takeAdvisoryLock } from '../../../db/advisory-lock';
 import { rowCount } from '../../../db/expressions';
+import type { AddressKind } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
 
 const minutesInADay = 24 * 60;
 const codesInTenMinutes = 5;
 const wrongCodesInADay = 20;
+
+/** Five each for 500 people on the church's Wi-Fi. */
+const mailsPerNetworkInADay = 2_500;
+
+/** Under half, since one caller may have both an IPv4 and an IPv6 network. */
+const networkShareOfTexts = 0.4;
 
 export async function checkCodesAsked(context: Context, addressHash: string): Promise<void> {
   const { count } = await totalsOfLast(context, 10)
@@ -45,6 +52,32 @@ export async function checkSmsCeiling(context: Context): Promise<void> {
     throw new Refusal(
       'no_more_texts_today',
       'We can send no more codes by text today. Use email, or try again tomorrow',
+    );
+  }
+}
+
+export async function checkNetworkShare(
+  context: Context,
+  networkHash: string,
+  kind: AddressKind,
+): Promise<void> {
+  const allowed = {
+    email: mailsPerNetworkInADay,
+    phone: Math.ceil(context.settings.SMS_CODES_PER_DAY * networkShareOfTexts),
+  };
+
+  await takeAdvisoryLock(context.db, networkHash);
+
+  const { count } = await totalsOfLast(context, minutesInADay)
+    .where('networkHash', '=', networkHash)
+    .where('kind', '=', kind)
+    .executeTakeFirstOrThrow();
+
+  if (count >= allowed[kind]) {
+    context.log.warn({ kind }, 'a network has used its share of the day’s codes');
+    throw new Refusal(
+      'too_many_codes_on_network',
+      'Too many codes were asked for on this network today. Use another network, or try again tomorrow',
     );
   }
 }

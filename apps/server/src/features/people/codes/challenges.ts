@@ -9,7 +9,12 @@ import { inTransaction } from '../../../db/in-transaction';
 import type { ChallengePurpose, UserLanguage } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
 import { hashAddress, type Address } from './address';
-import { checkCodesAsked, checkSmsCeiling, checkWrongCodes } from './challenge-limits';
+import {
+  checkCodesAsked,
+  checkNetworkShare,
+  checkSmsCeiling,
+  checkWrongCodes,
+} from './challenge-limits';
 
 const minutesToAnswer = 10;
 const wrongCodesAllowed = 5;
@@ -25,16 +30,18 @@ export interface Challenge extends Address {
   language: UserLanguage;
 }
 
+export interface ChallengeRequest extends ChallengeScope, Address {
+  language: UserLanguage;
+  networkHash: string;
+}
+
 export interface CodeProof {
   challengeId: string;
   code: string;
 }
 
 /** Resolves to the secrets to send, of which only hashes are stored. */
-export async function openChallenge(
-  context: Context,
-  challenge: ChallengeScope & Omit<Challenge, 'id'>,
-) {
+export async function openChallenge(context: Context, challenge: ChallengeRequest) {
   const id = randomUUID();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const hasLink = challenge.purpose === 'sign-in' && challenge.kind === 'email';
@@ -47,6 +54,7 @@ export async function openChallenge(
     // A link cannot be guessed, so a stranger's wrong codes need not keep its owner out.
     if (!hasLink) await checkWrongCodes(transaction, addressHash);
     if (challenge.kind === 'phone') await checkSmsCeiling(transaction);
+    await checkNetworkShare(transaction, challenge.networkHash, challenge.kind);
 
     await transaction.db
       .insertInto('challenges')

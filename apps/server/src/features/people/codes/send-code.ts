@@ -1,38 +1,57 @@
 import type { NewChallenge } from '@parish/contract';
 import type { z } from 'zod';
 import type { Context } from '../../../context';
+import type { AddressKind } from '../../../db/tables';
 import type { Outcome } from '../../../gateways/outcome';
 import { Refusal } from '../../../refusal';
-import { readAddress, type Address } from './address';
-import { discardChallenge, openChallenge, type ChallengeScope } from './challenges';
+import { readAddress } from './address';
+import {
+  discardChallenge,
+  openChallenge,
+  type ChallengeRequest,
+  type ChallengeScope,
+} from './challenges';
 import { writeCodeMail, writeCodeText, type CodeNotice } from './code-notice';
+import { hashNetwork } from './network';
+import { inNetworkQueue } from './send-queue';
 
-/** Five codes each for 500 people on the church's Wi-Fi. */
-export const codesPerNetwork = { max: 2_500, timeWindow: 10 * 60_000 };
+/** The connection on which a code is asked for. A Fastify request is one. */
+export interface Requester {
+  ip: string;
+  socket: { destroyed: boolean };
+}
 
 /**
- * Sends at once, since a queue would have to store the code. It never looks at accounts, so
+ * Sends before it replies, since a job would have to store the code. It never looks at accounts, so
  * neither its reply nor its timing tells whether the address has one.
  */
 export async function sendCode(
   context: Context,
+  requester: Requester,
   scope: ChallengeScope,
   { language, ...typed }: z.output<typeof NewChallenge>,
 ): Promise<{ challengeId: string }> {
   const address = readAddress(context, typed);
-  const send = senderFor(context, address);
+  const networkHash = hashNetwork(context, requester.ip);
 
-  const { id, ...secrets } = await openChallenge(context, { ...scope, ...address, language });
-  const outcome = await send({
-    to: address.address,
-    purpose: scope.purpose,
-    language,
-    ...secrets,
+  return inNetworkQueue(networkHash, address.kind, () => {
+    // A code is useless without the challenge's id, which is in the reply.
+    if (requester.socket.destroyed) throw new Refusal('busy', 'The caller stopped waiting');
+
+    return openAndSend(context, { ...scope, ...address, language, networkHash });
   });
+}
+
+async function openAndSend(context: Context, request: ChallengeRequest) {
+  const { kind, address, purpose, language } = request;
+  const send = senderFor(context, kind);
+
+  const { id, ...secrets } = await openChallenge(context, request);
+  const outcome = await send({ to: address, purpose, language, ...secrets });
   if (outcome.status === 'accepted') return { challengeId: id };
 
   await discardChallenge(context, id);
-  context.log.warn({ kind: address.kind, reason: outcome.reason }, 'a code was not sent');
+  context.log.warn({ kind, reason: outcome.reason }, 'a code was not sent');
   throw outcome.status === 'refused'
     ? new Refusal('address_refused', 'A code cannot be delivered there. Check the address')
     : new Refusal('unavailable', 'The code could not be sent just now. Try again');
@@ -40,7 +59,7 @@ export async function sendCode(
 
 function senderFor(
   { mailer, smsSender, settings }: Context,
-  { kind }: Address,
+  kind: AddressKind,
 ): (notice: CodeNotice) => Promise<Outcome> {
   if (kind === 'email' && mailer) {
     return (notice) => mailer.send(writeCodeMail(notice, settings.PUBLIC_URL));

@@ -3,21 +3,21 @@ import { endOtherSessions, endSession } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { codesPerNetwork, sendCode } from '../codes/send-code';
+import { sendCode } from '../codes/send-code';
 import { signIn } from './sign-in';
 
 export function signInRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/auth/challenges',
     {
-      config: { access: 'anyone', rateLimit: codesPerNetwork },
+      config: { access: 'anyone' },
       schema: {
         summary: 'Send a sign-in code to an email address or a phone',
         body: NewChallenge,
         response: { 200: Challenge },
       },
     },
-    ({ body }) => sendCode(context, { purpose: 'sign-in' }, body),
+    (request) => sendCode(context, request, { purpose: 'sign-in' }, request.body),
   );
 
   api.post(

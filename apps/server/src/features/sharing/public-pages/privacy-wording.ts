@@ -17,7 +17,7 @@ const en = {
       paragraphs: [
         'The server stores your email address, your phone number or both, your language, your name if you give one, and when the account was made. It stores your parishes, groups and starred prayers, when you added each, and how you want messages to arrive.',
         'It stores your sign-ins, and the notification token and system of each phone on which you allow notifications. For each message sent to you, it stores whether it arrived and when you read it in the app.',
-        'It records each time that you turn texts on or off, with your number, and that you texted STOP, unsubscribed or left a parish. A sign-in code is stored scrambled, with the address that it went to until it is used or cleared away.',
+        'It records each time that you turn texts on or off, with your number, and that you texted STOP, unsubscribed or left a parish. A sign-in code is stored scrambled, with the address that it went to until it is used or cleared away. A scrambled fingerprint of the network that asked for it is kept for a day, to limit floods.',
       ],
     },
     {
@@ -69,7 +69,7 @@ const es: typeof en = {
       paragraphs: [
         'El servidor guarda su correo electrónico, su teléfono o ambos, su idioma, su nombre si lo da y cuándo se creó la cuenta. Guarda sus parroquias, grupos y oraciones favoritas, cuándo los añadió y cómo desea recibir los mensajes.',
         'Guarda sus sesiones, y el identificador de notificaciones y el sistema de cada teléfono en el que las permita. De cada mensaje que se le envía, guarda si llegó y cuándo lo leyó en la aplicación.',
-        'Registra cada vez que activa o desactiva los mensajes de texto, con su número, y si envió STOP, se dio de baja o dejó una parroquia. El código de acceso se guarda de forma ilegible, con la dirección a la que se envió hasta que se usa o se borra.',
+        'Registra cada vez que activa o desactiva los mensajes de texto, con su número, y si envió STOP, se dio de baja o dejó una parroquia. El código de acceso se guarda de forma ilegible, con la dirección a la que se envió hasta que se usa o se borra. Una huella ilegible de la red desde la que se pidió se guarda un día, para limitar el exceso de solicitudes.',
       ],
     },
     {
