@@ -33,6 +33,7 @@ import * as parishVersions from './031-parish-versions';
 import * as changedAddresses from './032-changed-addresses';
 import * as zipCentreIndex from './033-zip-centre-index';
 import * as codesByNetwork from './034-codes-by-network';
+import * as versionsWithoutWaits from './035-versions-without-waits';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -70,4 +71,5 @@ export const migrations: Record<string, Migration> = {
   '032-changed-addresses': changedAddresses,
   '033-zip-centre-index': zipCentreIndex,
   '034-codes-by-network': codesByNetwork,
+  '035-versions-without-waits': versionsWithoutWaits,
 };
