@@ -3,7 +3,8 @@ import { createApp } from '@parish/server/app';
 import { systemClock } from '@parish/server/clock';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
-import { migrate } from '@parish/server/db/migrate';
+import { migrateOnOwnConnection } from '@parish/server/db/migrate';
+import { serverLimits } from '@parish/server/db/time-limits';
 import { createHttpFeedFetcher } from '@parish/server/gateways/http-feed-fetcher';
 import { createImageStore } from '@parish/server/gateways/image-store';
 import { serve } from '@parish/server/http/serve';
@@ -34,8 +35,9 @@ await runEntry(async () => {
   await createDatabaseIfMissing(settings.DATABASE_URL);
 
   const log = createLog(settings.LOG_LEVEL, process.stdout);
-  const db = await connectDatabase(settings.DATABASE_URL, log);
-  const jobs = await connectJobs(settings.DATABASE_URL, log);
+  const limits = serverLimits(settings);
+  const db = await connectDatabase(settings.DATABASE_URL, log, limits);
+  const jobs = await connectJobs(settings.DATABASE_URL, log, limits);
   const standIns = await startStandInSenders();
   const context: Context = {
     settings,
@@ -54,7 +56,7 @@ await runEntry(async () => {
     },
   };
 
-  await migrate(db);
+  await migrateOnOwnConnection(settings.DATABASE_URL, log);
   await loadContent(context, process.env.CONTENT_DIR);
   await loadSampleData(context);
   if (settings.PROCESS_ROLE !== 'api') await startWorker(context);

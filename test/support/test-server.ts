@@ -7,6 +7,7 @@ import { closeClone } from '@parish/dev-server/databases';
 import { createApp } from '@parish/server/app';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
+import { serverLimits } from '@parish/server/db/time-limits';
 import { createImageStore } from '@parish/server/gateways/image-store';
 import { serveOffice } from '@parish/server/http/serve-office';
 import { closeJobs, connectJobs } from '@parish/server/jobs';
@@ -33,14 +34,18 @@ export async function startTestServer(
     ...requiredSettings,
     DATABASE_URL: databaseUrl,
     IMAGE_STORE: imageFolder,
+    // A slow machine must not turn a test's wait into a refusal.
+    DATABASE_LOCK_SECONDS: '60',
+    DATABASE_QUERY_SECONDS: '120',
     ...environment,
   });
 
   const logLines: string[] = [];
   const log = createLog('info', { write: (line) => logLines.push(line) });
   const clock = createTestClock();
-  const db = await connectDatabase(settings.DATABASE_URL, log);
-  const jobs = await connectJobs(settings.DATABASE_URL, log);
+  const limits = serverLimits(settings);
+  const db = await connectDatabase(settings.DATABASE_URL, log, limits);
+  const jobs = await connectJobs(settings.DATABASE_URL, log, limits);
   const standIns = await startStandInSenders();
   const feeds = new Map<string, string>();
   const context: Context = {

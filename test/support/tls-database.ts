@@ -4,7 +4,7 @@ import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { TLSSocket } from 'node:tls';
 import forge from 'node-forge';
-import pg from 'pg';
+import { socketOf } from './proxy';
 
 /** A new certificate authority, and a certificate from it for 127.0.0.1. All are in PEM. */
 export function createCertificates() {
@@ -42,16 +42,13 @@ function issue(commonName, extensions, issuer?) {
 
 /** A loopback port that accepts TLS as PostgreSQL does, and passes the rest on to a database. */
 export async function startTlsProxy(databaseUrl: string, { cert, key }) {
-  const { host, port } = new pg.Client({ connectionString: databaseUrl });
-  const database = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
-
   const server = createServer((socket) => {
     // The client's first message asks for TLS, and "S" agrees.
     socket.once('data', () => {
       socket.write('S');
 
       const secure = new TLSSocket(socket, { isServer: true, cert, key });
-      pipeline(secure, connect(database), secure, () => socket.destroy());
+      pipeline(secure, connect(socketOf(databaseUrl)), secure, () => socket.destroy());
     });
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -1,4 +1,5 @@
 import { PgBoss } from 'pg-boss';
+import { maintenanceLimits } from './db/time-limits';
 import type { Log } from './log';
 
 export type Jobs = PgBoss;
@@ -12,10 +13,22 @@ export const queues = {
 };
 
 /** On first use this also creates pg-boss's own tables, in the schema `pgboss`. */
-export async function connectJobs(databaseUrl: string, log: Log): Promise<Jobs> {
-  const jobs = new PgBoss({
+export async function connectJobs(
+  databaseUrl: string,
+  log: Log,
+  limits = maintenanceLimits,
+): Promise<Jobs> {
+  // pg-boss hands these on to pg, and closes any connection whose query fails or times out.
+  const pool = {
     connectionString: databaseUrl,
     max: 3,
+    connectionTimeoutMillis: limits.connect,
+    query_timeout: limits.answer,
+  };
+
+  const jobs = new PgBoss({
+    ...pool,
+    // pg-boss checks this connection every ten seconds, and replaces a silent one.
     useListenNotify: true,
     // With the heartbeat below, these hand a dead worker's jobs on within half a minute.
     superviseIntervalSeconds: 3,

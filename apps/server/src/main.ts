@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { createApp, createWorkerApp } from './app';
-import { migrate } from './db/migrate';
+import { migrateOnOwnConnection } from './db/migrate';
 import { serve } from './http/serve';
 import { serveOffice } from './http/serve-office';
 import { createProductionContext } from './production-context';
@@ -12,7 +12,7 @@ await runEntry(async () => {
   const settings = readSettings(process.env);
   const context = await createProductionContext(settings);
 
-  await migrate(context.db);
+  await migrateOnOwnConnection(settings.DATABASE_URL, context.log);
   if (settings.PROCESS_ROLE !== 'api') await startWorker(context);
 
   const isOnlyWorker = settings.PROCESS_ROLE === 'worker';

@@ -1,6 +1,7 @@
 import { systemClock } from './clock';
 import type { Context } from './context';
 import { connectDatabase } from './db/database';
+import { serverLimits } from './db/time-limits';
 import { createHttpFeedFetcher } from './gateways/http-feed-fetcher';
 import { createImageStore } from './gateways/image-store';
 import { createRealSenders } from './gateways/senders';
@@ -8,10 +9,13 @@ import { closeJobs, connectJobs } from './jobs';
 import { bufferedOutput, createLog, reportToLog } from './log';
 import type { Settings } from './settings';
 
-export async function createProductionContext(settings: Settings): Promise<Context> {
+export async function createProductionContext(
+  settings: Settings,
+  limits = serverLimits(settings),
+): Promise<Context> {
   const log = createLog(settings.LOG_LEVEL, bufferedOutput());
-  const db = await connectDatabase(settings.DATABASE_URL, log);
-  const jobs = await connectJobs(settings.DATABASE_URL, log);
+  const db = await connectDatabase(settings.DATABASE_URL, log, limits);
+  const jobs = await connectJobs(settings.DATABASE_URL, log, limits);
   const senders = await createRealSenders(settings);
   const sentry = await startSentryIfSetUp(settings);
   const logError = reportToLog(log);

@@ -12,6 +12,9 @@ const Settings = z.object({
   DATABASE_URL: z
     .string('is required')
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host:5432/database'),
+  DATABASE_QUERY_SECONDS: wholeNumber(1, 600).default(20),
+  // A save may wait this long twice, for its turn and for the lock. The apps give up after ten.
+  DATABASE_LOCK_SECONDS: wholeNumber(1, 600).default(4),
   PUBLIC_URL: z
     .string('is required')
     .refine(isWebOrigin, 'must look like https://parish.example.org, with no path')

@@ -231,7 +231,7 @@ test('an import does not write over an edit that is saved while it runs', async 
   expect(await importing).toMatchObject({ code: 'edited_meanwhile' });
 });
 
-test('an import ends though saves that wait for it have taken every free connection', async () => {
+test('an import ends though more saves wait for it than there are connections', async () => {
   await send(',St. Ann,0 Elm St,Wako,TX,76701,,');
   const [parish] = await allParishes();
   const rows = Array.from({ length: 2_001 }, (_, id) => `,St. Ann,${id} Elm St,Waco,TX,76701,,`);

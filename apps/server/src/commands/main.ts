@@ -1,3 +1,4 @@
+import { maintenanceLimits } from '../db/time-limits';
 import { createProductionContext } from '../production-context';
 import { Refusal } from '../refusal';
 import { runEntry } from '../run-entry';
@@ -31,7 +32,7 @@ await runEntry(async () => {
     return;
   }
 
-  const context = await createProductionContext(readSettings(process.env));
+  const context = await createProductionContext(readSettings(process.env), maintenanceLimits);
   try {
     // A command may be the first thing that is run on a new database.
     if (command !== migrateCommand) await migrateCommand.run(context);

@@ -2,25 +2,19 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
 import { connectionError } from './connection-error';
+import { createPool } from './pool';
 import type { DB } from './tables';
+import { maintenanceLimits } from './time-limits';
 
 /** The pool, or a transaction on it. */
 export type Database = Kysely<DB>;
 
-export async function connectDatabase(url: string, log: Log): Promise<Database> {
-  const pool = new pg.Pool({
-    connectionString: url,
-    connectionTimeoutMillis: 10_000,
-    types: zonelessTypesAsText(),
-  });
-
-  // Without a listener, a restart of PostgreSQL would end this process too.
-  pool.on('error', (error) => {
-    log.warn({ err: error }, 'lost an idle database connection');
-  });
-
-  // The pool stops listening to a connection while it is in use. Its query reports the loss.
-  pool.on('connect', (client) => client.on('error', () => undefined));
+export async function connectDatabase(
+  url: string,
+  log: Log,
+  limits = maintenanceLimits,
+): Promise<Database> {
+  const pool = createPool({ connectionString: url, types: zonelessTypesAsText() }, log, limits);
 
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),

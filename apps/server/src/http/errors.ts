@@ -2,17 +2,20 @@ import type { Socket } from 'node:net';
 import { refusalStatuses, type ErrorReply } from '@parish/contract';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import { isDatabaseTimeout } from '../db/timeout';
 import { Refusal } from '../refusal';
 
 const usualRetryAfterSeconds: Partial<Record<number, number>> = { 429: 600, 503: 2 };
 
-export function createErrorHandler({ reportError }: Context) {
+export function createErrorHandler({ log, reportError }: Context) {
   return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
     const refusal = error instanceof Refusal ? error : refusalFromFastifyError(error);
 
     if (refusal) {
-      setRetryAfter(reply, refusal);
-      send(reply, refusalStatuses[refusal.code], refusal);
+      refuse(reply, refusal);
+    } else if (isDatabaseTimeout(error)) {
+      log.warn({ err: error, route: request.routeOptions.url }, 'a wait for the database ran out');
+      refuse(reply, new Refusal('busy', 'The server is busy. Try again in a moment.'));
     } else {
       reportError(error, request.routeOptions.url);
       send(reply, 500, { code: 'internal', message: 'Something went wrong on our side' });
@@ -58,6 +61,11 @@ function setRetryAfter(reply: FastifyReply, { code, retryAfterSeconds }: Refusal
   if (seconds === undefined || reply.hasHeader('retry-after')) return;
 
   void reply.header('retry-after', Math.ceil(seconds));
+}
+
+function refuse(reply: FastifyReply, refusal: Refusal): void {
+  setRetryAfter(reply, refusal);
+  send(reply, refusalStatuses[refusal.code], refusal);
 }
 
 function send(reply: FastifyReply, status: number, { code, message }: ErrorReply['error']): void {

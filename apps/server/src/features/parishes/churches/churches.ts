@@ -103,12 +103,18 @@ export function editChurch(
 }
 
 /** Its events must be moved first, or they would send people to the wrong address. */
-export function removeChurch(context: Context, author: Author, id: string): Promise<void> {
-  return inTransaction(context, async (transaction) => {
+export async function removeChurch(context: Context, author: Author, id: string): Promise<void> {
+  const { parishId } = await context.db
+    .selectFrom('churches')
+    .select('parishId')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(noSuchChurch);
+
+  return changeParish(context, parishId, async (transaction) => {
     const { db } = transaction;
-    const { parishId, name } = await db
+    const { name } = await db
       .selectFrom('churches')
-      .select(['parishId', 'name'])
+      .select('name')
       .where('id', '=', id)
       .forUpdate()
       .executeTakeFirstOrThrow(noSuchChurch);

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
+import { isDatabaseTimeout } from '../../../db/timeout';
 import { Refusal } from '../../../refusal';
 import { changeParish } from '../../parishes/details/change-parish';
 import { applyPlan } from './apply-plan';
@@ -48,6 +49,9 @@ async function readFeed(context: Context, feed: StoredFeed): Promise<void> {
   try {
     await importFeed(context, feed);
   } catch (error) {
+    // The calendar is not at fault, and to record a failure would be to wait again.
+    if (isDatabaseTimeout(error)) throw error;
+
     const isTheirs = error instanceof Refusal;
     if (!isTheirs) context.reportError(error);
 

@@ -1,16 +1,17 @@
 import type { EventEdit, NewEvent, StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
-import { inTransaction } from '../../../db/in-transaction';
 import type { Author } from '../../parishes/activity/record-activity';
+import { changeParish } from '../../parishes/details/change-parish';
 import { addEvent } from '../events/add-event';
 import { editEvent } from '../events/edit-event';
+import { findEvent } from '../events/stored-event';
 import { isGivenBy } from '../regular-times/event-of-times';
 import { includes, isRepeat } from '../regular-times/place-times';
 import { storeTimes } from '../regular-times/store-schedules';
 import { loadSchedule } from '../regular-times/stored-schedule';
 
 export function addTypedEvent(context: Context, author: Author, parishId: string, event: NewEvent) {
-  return inTransaction(context, async (inside) => {
+  return changeParish(context, parishId, async (inside) => {
     const saved = await addEvent(inside, author, parishId, event);
     await removeListedRepeats(inside, saved);
 
@@ -18,8 +19,15 @@ export function addTypedEvent(context: Context, author: Author, parishId: string
   });
 }
 
-export function editTypedEvent(context: Context, author: Author, id: string, edit: EventEdit) {
-  return inTransaction(context, async (inside) => {
+export async function editTypedEvent(
+  context: Context,
+  author: Author,
+  id: string,
+  edit: EventEdit,
+) {
+  const { parishId } = await findEvent(context.db, id);
+
+  return changeParish(context, parishId, async (inside) => {
     const saved = await editEvent(inside, author, id, edit);
     await removeListedRepeats(inside, saved);
 
