@@ -5,10 +5,12 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { enforceAccessRules } from './access';
 import { createErrorHandler, sendConnectionError, sendNoSuchRoute } from './errors';
+import { addLanes } from './lanes';
 import { publishOpenApi } from './openapi';
 import { cacheReplies, hashForEtag } from './reply-cache';
 import { logRequests } from './request-log';
 import { addSecurityHeaders } from './security-headers';
+import { limitUnreadReplies } from './slow-readers';
 import { validateRequest, serializeReply } from './validation';
 
 /** Fastify with everything that all routes share, ready for the features to add theirs. */
@@ -33,6 +35,8 @@ export async function createApi(context: Context) {
   api.setErrorHandler(sendError);
   api.setNotFoundHandler(sendNoSuchRoute);
 
+  addLanes(api);
+  limitUnreadReplies(api);
   cacheReplies(api, context.clock);
   allowEmptyJsonBodies(api);
   enforceAccessRules(api, context);

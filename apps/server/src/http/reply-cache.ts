@@ -2,12 +2,15 @@ import { hash } from 'node:crypto';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../clock';
+import type { LaneName } from './lanes';
 
 interface CachedReply {
   /** All that the reply depends on within its route. With a version here, a change shows at once. */
   key: unknown[];
   /** Text and bytes are sent as they are. Anything else is sent as JSON, by the route's schema. */
   load: () => Promise<object | string> | object;
+  /** Where a costly `load` waits its turn. A reply that is kept, or is being loaded, does not wait. */
+  lane?: LaneName;
   headers?: Record<string, string>;
 }
 
@@ -29,6 +32,7 @@ export function hashForEtag(body: string | Uint8Array): string {
 }
 
 export function cacheReplies(api: FastifyInstance, clock: Clock): void {
+  const loading = new Set<string>();
   const replies = new LRUCache<
     string,
     { body: Uint8Array; etag: string },
@@ -43,17 +47,21 @@ export function cacheReplies(api: FastifyInstance, clock: Clock): void {
     perf: { now: () => clock.now().getTime() },
     // A reply that is evicted while it loads still goes to those who wait for it.
     ignoreFetchAbort: true,
-    fetchMethod: async (_key, _stale, { context: write }) => {
-      const body = await write();
+    fetchMethod: async (id, _stale, { context: write }) => {
+      loading.add(id);
+      const body = await write().finally(() => loading.delete(id));
 
       return { body, etag: `"${hashForEtag(body)}"` };
     },
   });
 
-  api.decorateReply('sendCached', async function ({ key, load, headers }: CachedReply) {
-    const { body, etag } = await replies.forceFetch(JSON.stringify([this.routeOptions.url, key]), {
-      context: async () => bytesOf(this, await load()),
-    });
+  api.decorateReply('sendCached', async function ({ key, load, lane, headers }: CachedReply) {
+    const id = JSON.stringify([this.routeOptions.url, key]);
+    const fetchReply = () =>
+      replies.forceFetch(id, { context: async () => bytesOf(this, await load()) });
+
+    const mustWait = lane !== undefined && !replies.has(id) && !loading.has(id);
+    const { body, etag } = await (mustWait ? this.request.inLane(lane, fetchReply) : fetchReply());
 
     await this.headers({
       'content-type': 'application/json; charset=utf-8',

@@ -46,6 +46,7 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
 export function sendCachedPage(reply: FastifyReply, key: unknown[], write: () => Promise<Page>) {
   return reply.sendCached({
     key,
+    lane: 'publicPages',
     headers: { ...pageHeaders, 'cache-control': 'no-cache' },
     load: async () => String(layOut(await write())),
   });

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
+import { giveWay } from '../../../give-way';
 import {
   compareSites,
   isLikelyDuplicate,
@@ -27,12 +28,15 @@ export async function findLikelyPairs(context: Context, text: string) {
     .execute();
   const parishes = new Map(rows.map((row) => [row.id, row]));
 
-  const pairs = candidates.flatMap(({ id, otherId }) => {
-    const [one, other] = [parishes.get(id), parishes.get(otherId)];
-    if (!one || !other || !(one.isWanted || other.isWanted)) return [];
+  const pairs = [];
 
-    return { id, otherId, ...compareSites(one, other) };
-  });
+  for (const { id, otherId } of candidates) {
+    const [one, other] = [parishes.get(id), parishes.get(otherId)];
+    if (!one || !other || !(one.isWanted || other.isWanted)) continue;
+
+    pairs.push({ id, otherId, ...compareSites(one, other) });
+    await giveWay();
+  }
 
   return pairs.filter(isLikelyDuplicate).sort(likeliestFirst);
 }

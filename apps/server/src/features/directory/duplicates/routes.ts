@@ -27,7 +27,7 @@ export function duplicateRoutes(api: Api, context: Context): void {
         response: { 200: Duplicates },
       },
     },
-    ({ query }) => listDuplicates(context, query),
+    (request) => request.inLane('reports', () => listDuplicates(context, request.query)),
   );
 
   api.get(

@@ -16,7 +16,7 @@ export function overviewRoutes(api: Api, context: Context): void {
         response: { 200: Overview },
       },
     },
-    ({ query }) => listOverview(context, query),
+    (request) => request.inLane('reports', () => listOverview(context, request.query)),
   );
 
   api.get(

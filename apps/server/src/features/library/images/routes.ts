@@ -1,4 +1,4 @@
-import { IdParams, ImageQuery, limits, Picture } from '@parish/contract';
+import { IdParams, ImageQuery, imageWidthFor, limits, Picture } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
 import { withFileBodies } from '../../../http/file-body';
@@ -27,15 +27,17 @@ export function imageRoutes(api: Api, context: Context): void {
     async ({ params, query }, reply) => {
       // Outside the cache, so that every process stops serving a picture once it is taken down.
       const image = await getImage(context, params.id);
+      const width = imageWidthFor(Math.min(query.width, image.width));
 
       return reply.sendCached({
-        key: [params, query],
+        key: [image.id, width],
         headers: {
           'content-type': 'image/webp',
           'cache-control': image.parishId ? uploadCaching : libraryCaching,
           'cross-origin-resource-policy': 'cross-origin',
         },
-        load: () => getVariant(context, image, query.width),
+        lane: image.madeWidths.includes(width) ? undefined : 'newPictureWidths',
+        load: () => getVariant(context, image, width),
       });
     },
   );

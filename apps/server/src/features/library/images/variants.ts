@@ -1,14 +1,9 @@
-import { imageWidthFor } from '@parish/contract';
 import { sql } from 'kysely';
-import pLimit from 'p-limit';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { encodeVariant } from './encode';
 import { masterKey } from './store-image';
-
-// Making a variant holds memory and a database connection.
-const enqueue = pLimit(2);
 
 interface StoredImage {
   id: string;
@@ -29,16 +24,15 @@ export async function getImage({ db }: Context, id: string): Promise<StoredImage
   return image;
 }
 
-/** The WebP to show this many pixels wide. The first request for it makes it. */
-export async function getVariant(context: Context, image: StoredImage, pixels: number) {
-  const width = imageWidthFor(Math.min(pixels, image.width));
-  if (!image.madeWidths.includes(width)) await enqueue(() => makeVariant(context, image.id, width));
+/** The WebP in one of the kept widths. The first request for it makes it. */
+export async function getVariant(context: Context, image: StoredImage, width: number) {
+  if (!image.madeWidths.includes(width)) await makeVariant(context, image.id, width);
 
   const stored = await context.imageStore.getBytes(variantKey(image.id, width));
   if (isWholeWebp(stored)) return stored;
 
   // A power cut can leave a file empty or cut short.
-  return enqueue(() => writeVariant(context, image.id, width));
+  return writeVariant(context, image.id, width);
 }
 
 // A second request, on any copy of the server, waits at the insert until the first has committed.

@@ -18,7 +18,7 @@ export function readingPublisherRoutes(api: Api, context: Context): void {
         response: { 200: Coverage },
       },
     },
-    ({ query }) => getCoverage(context, query),
+    (request) => request.inLane('reports', () => getCoverage(context, request.query)),
   );
 
   api.put(

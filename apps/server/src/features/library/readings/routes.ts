@@ -44,6 +44,7 @@ export function readingRoutes(api: Api, context: Context): void {
       reply.sendCached({
         key: [query],
         headers: cdnHeaders,
+        lane: 'readingRanges',
         load: async () => ({ days: await listReadings(context, query) }),
       }),
   );

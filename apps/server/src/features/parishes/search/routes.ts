@@ -14,6 +14,6 @@ export function searchRoutes(api: Api, context: Context): void {
         response: { 200: FoundParishes },
       },
     },
-    ({ query }) => searchParishes(context, query),
+    (request) => request.inLane('search', () => searchParishes(context, request.query)),
   );
 }

@@ -24,7 +24,10 @@ export function scheduleCheckRoutes(api: Api, context: Context): void {
         response: { 200: ScheduleChecks },
       },
     },
-    async ({ params, query }) => ({ checks: await listChecks(context, params.id, query.language) }),
+    (request) =>
+      request.inLane('reports', async () => ({
+        checks: await listChecks(context, request.params.id, request.query.language),
+      })),
   );
 
   api.put(

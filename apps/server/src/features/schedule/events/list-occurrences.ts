@@ -7,7 +7,10 @@ import {
   toWallTime,
 } from '@parish/contract';
 import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { giveWay } from '../../../give-way';
 import { listChurches } from '../../parishes/churches/churches';
+import { type EventSlot, groupByStart } from './expand-events';
 import { loadSlots } from './load-slots';
 import type { Slot } from './schedule';
 import { spanOfDates } from './span';
@@ -15,25 +18,48 @@ import type { StoredEvent } from './stored-event';
 import { yieldsToTriduum } from './triduum';
 import { formatZonedTime } from './zoned-time';
 
+const occurrencesInPiece = 1_000;
+
 export async function listOccurrences(
   { db }: Context,
   { parishIds, from, to }: OccurrencesQuery,
 ): Promise<Occurrence[]> {
   const found = await loadSlots(db, parishIds, spanOfDates(from, to));
+  const occurrences: Occurrence[] = [];
 
-  found.sort(
-    (a, b) =>
-      a.slot.start.instant - b.slot.start.instant ||
-      parishIds.indexOf(a.event.parishId) - parishIds.indexOf(b.event.parishId) ||
-      eventCategories.indexOf(a.event.category) - eventCategories.indexOf(b.event.category) ||
-      a.event.id.localeCompare(b.event.id),
-  );
+  for await (const piece of occurrencesInOrder(db, parishIds, found)) occurrences.push(...piece);
 
-  // Most parishes have one church, and are spared the second query.
+  return occurrences;
+}
+
+/** The slots as occurrences, in time order. Each piece is made only when it is asked for. */
+export async function* occurrencesInOrder(
+  db: Database,
+  parishIds: string[],
+  found: EventSlot[],
+): AsyncGenerator<Occurrence[]> {
+  // Most parishes have one church, and are spared this query.
   const namesChurch = found.some(({ event, slot }) => detailsOf(event, slot).churchId !== null);
   const churches = namesChurch ? await listChurches(db, parishIds) : [];
 
-  return found.map(({ event, slot }) => toOccurrence(event, slot, churches));
+  const byParish = ({ event: a }: EventSlot, { event: b }: EventSlot) =>
+    parishIds.indexOf(a.parishId) - parishIds.indexOf(b.parishId) ||
+    eventCategories.indexOf(a.category) - eventCategories.indexOf(b.category) ||
+    a.id.localeCompare(b.id);
+
+  let piece: Occurrence[] = [];
+
+  for (const atOneTime of groupByStart(found)) {
+    for (const { event, slot } of atOneTime.sort(byParish)) {
+      piece.push(toOccurrence(event, slot, churches));
+      if (piece.length < occurrencesInPiece) continue;
+
+      yield piece;
+      piece = [];
+      await giveWay();
+    }
+  }
+  if (piece.length > 0) yield piece;
 }
 
 export function detailsOf(event: StoredEvent, { change }: Slot) {
@@ -86,22 +112,4 @@ function weekOfMonth({ rrule, timezone }: StoredEvent, start: string): Occurrenc
   const fromTheStart = Math.ceil(Number(start.slice(8, 10)) / 7);
 
   return recurrence.weeks.find((week) => week === fromTheStart) ?? -1;
-}
-
-/**
- * A merged parish's id gives the kept parish's occurrences. They carry the id that was asked for,
- * because a phone shows only those whose `parishId` is among its favorites.
- */
-export async function listUnderAskedIds(
-  context: Context,
-  query: OccurrencesQuery,
-  parishIds: string[],
-): Promise<Occurrence[]> {
-  const occurrences = await listOccurrences(context, { ...query, parishIds });
-
-  for (const occurrence of occurrences) {
-    const askedId = query.parishIds[parishIds.indexOf(occurrence.parishId)];
-    if (askedId) occurrence.parishId = askedId;
-  }
-  return occurrences;
 }

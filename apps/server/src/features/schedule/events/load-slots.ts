@@ -1,34 +1,15 @@
-import { eventCategories, type EventCategory, EventDetails, limits } from '@parish/contract';
+import { eventCategories, type EventCategory, EventDetails } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
-import { Refusal } from '../../../refusal';
-import { expandSchedule, type OccurrenceChange, type Slot } from './schedule';
+import { expandEvents, type ScheduledEvent } from './expand-events';
 import type { Span } from './span';
-import { selectEvents, type StoredEvent } from './stored-event';
-
-export interface ScheduledEvent extends StoredEvent {
-  changes: OccurrenceChange[];
-}
-
-export interface EventSlot {
-  event: ScheduledEvent;
-  slot: Slot;
-}
+import { selectEvents } from './stored-event';
 
 const ChangedDetails = EventDetails.partial().nullable();
 
 /** All that starts at the open parishes within the span, each with its event. */
-export async function loadSlots(db: Database, parishIds: string[], span: Span) {
-  const found: EventSlot[] = [];
-
-  for (const event of await loadEvents(db, parishIds, span)) {
-    for (const slot of expandSchedule(event, span)) found.push({ event, slot });
-
-    if (found.length > limits.occurrencesAtOnce) {
-      throw new Refusal('too_large', 'These dates hold too many occurrences. Ask for fewer days');
-    }
-  }
-  return found;
+export async function loadSlots(db: Database, parishIds: string[], span: Span, most?: number) {
+  return expandEvents(await loadEvents(db, parishIds, span), () => span, most);
 }
 
 /** The open parishes' events that may start within the span, each with its changes there. */

@@ -1,11 +1,19 @@
+import { Readable } from 'node:stream';
 import { Occurrences, OccurrencesQuery } from '@parish/contract';
+import { daysBetween } from '@parish/liturgy/dates';
+import type { FastifyReply } from 'fastify';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
+import { sendStream } from '../../../http/slow-readers';
+import { Refusal } from '../../../refusal';
 import { currentParishIds } from '../../parishes/details/former-ids';
 import { loadParishVersions } from '../../parishes/details/versions';
 import { dayRoutes } from './day-routes';
-import { listUnderAskedIds } from './list-occurrences';
 import { occurrenceRoutes } from './occurrence-routes';
+import { writeFewOccurrences, writeOccurrences } from './write-occurrences';
+
+/** The apps ask for a month, or for the six weeks of its page in a calendar. */
+const everydayRangeDays = 42;
 
 export function eventRoutes(api: Api, context: Context): void {
   api.get(
@@ -18,16 +26,32 @@ export function eventRoutes(api: Api, context: Context): void {
         response: { 200: Occurrences },
       },
     },
-    async ({ query }, reply) => {
-      const parishIds = await currentParishIds(context.db, query.parishIds);
-
-      return reply.sendCached({
-        key: [query, await loadParishVersions(context.db, parishIds)],
-        load: async () => ({ occurrences: await listUnderAskedIds(context, query, parishIds) }),
-      });
-    },
+    ({ query }, reply) => sendOccurrences(context, query, reply),
   );
 
   occurrenceRoutes(api, context);
   dayRoutes(api, context);
+}
+
+/** A reply's size shows only as it is made. One that proves too large to cache is streamed. */
+async function sendOccurrences(context: Context, query: OccurrencesQuery, reply: FastifyReply) {
+  const currentIds = await currentParishIds(context.db, query.parishIds);
+  const reading = { ...query, currentIds };
+
+  try {
+    await reply.sendCached({
+      key: [query, await loadParishVersions(context.db, currentIds)],
+      lane: daysBetween(query.from, query.to) > everydayRangeDays ? 'longTimes' : 'times',
+      load: () => writeFewOccurrences(context, reading),
+    });
+  } catch (error) {
+    if (!(error instanceof Refusal && error.code === 'too_large')) throw error;
+
+    await sendStream(reply, {
+      lane: 'streamedTimes',
+      type: 'application/json; charset=utf-8',
+      secondsToRead: 60,
+      open: async () => Readable.from(await writeOccurrences(context, reading)),
+    });
+  }
 }

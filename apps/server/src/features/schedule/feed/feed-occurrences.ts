@@ -1,7 +1,9 @@
 import { type Occurrence, type Parish, wallTimeAt } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '../../../context';
-import { listOccurrences } from '../events/list-occurrences';
+import { occurrencesInOrder } from '../events/list-occurrences';
+import { loadSlots } from '../events/load-slots';
+import { spanOfDates } from '../events/span';
 
 const daysBack = 14;
 const daysAhead = 366;
@@ -13,21 +15,22 @@ const daysOfDenseSeries = 14;
 const mostInFeed = 5_000;
 
 /** What takes place at the parish in the coming year, and lately, in time order. */
-export async function feedOccurrences(context: Context, parish: Parish): Promise<Occurrence[]> {
-  const today = wallTimeAt(context.clock.now(), parish.timezone).slice(0, 10);
-  const occurrences = await listOccurrences(context, {
-    parishIds: [parish.id],
-    from: addDays(today, -daysBack),
-    to: addDays(today, daysAhead),
-  });
+export async function feedOccurrences({ db, clock }: Context, parish: Parish) {
+  const today = wallTimeAt(clock.now(), parish.timezone).slice(0, 10);
+  const span = spanOfDates(addDays(today, -daysBack), addDays(today, daysAhead));
+  const found = await loadSlots(db, [parish.id], span);
 
-  const bySeries = Map.groupBy(occurrences, ({ eventId }) => eventId);
-  const isDense = (eventId: string) => (bySeries.get(eventId) ?? []).length > mostOfOneSeries;
   const denseUntil = addDays(today, daysOfDenseSeries);
   const isSoon = (date: string) => date >= today && date < denseUntil;
+  const shown = [...Map.groupBy(found, ({ event }) => event).values()].flatMap((series) =>
+    series.length > mostOfOneSeries ? series.filter(({ slot }) => isSoon(slot.start.date)) : series,
+  );
 
-  return occurrences
-    .filter(({ cancelled }) => !cancelled)
-    .filter(({ eventId, localDate }) => !isDense(eventId) || isSoon(localDate))
-    .slice(0, mostInFeed);
+  const occurrences: Occurrence[] = [];
+
+  for await (const piece of occurrencesInOrder(db, [parish.id], shown)) {
+    occurrences.push(...piece.filter(({ cancelled }) => !cancelled));
+    if (occurrences.length >= mostInFeed) break;
+  }
+  return occurrences.slice(0, mostInFeed);
 }

@@ -16,6 +16,7 @@ export function parishFeedRoutes(api: Api, context: Context): void {
       reply.sendCached({
         key: [id, await loadParishVersions(context.db, [id])],
         headers: { ...cdnHeaders, 'content-type': 'text/calendar; charset=utf-8' },
+        lane: 'longTimes',
         load: () => writeFeed(context, id),
       }),
   );

@@ -1,11 +1,20 @@
 import type { Occurrence, Parish } from '@parish/contract';
 import { addressOf } from '@parish/presentation';
-import ical, { escape, ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import ical, {
+  escape,
+  foldLines,
+  ICalEvent,
+  ICalEventTransparency,
+  type ICalEventData,
+} from 'ical-generator';
 import type { Context } from '../../../context';
+import { giveWay } from '../../../give-way';
 import { getParish } from '../../parishes/details/get-parish';
 import { feedOccurrences } from './feed-occurrences';
 
 const secondsBetweenPolls = 60 * 60;
+
+const lastLine = 'END:VCALENDAR';
 
 // A calendar must have a component even when it has no event, and a zone is one that shows nothing.
 const emptyCalendarZone = [
@@ -23,7 +32,7 @@ const emptyCalendarZone = [
  * Each occurrence is an event of its own, in UTC. Given rules, every calendar would expand them in
  * its own way, and would drop a time that daylight saving skips.
  */
-export async function writeFeed(context: Context, parishId: string): Promise<string> {
+export async function writeFeed(context: Context, parishId: string): Promise<Buffer> {
   const parish = await getParish(context, parishId);
   const occurrences = await feedOccurrences(context, parish);
   const revisions = await loadRevisions(context, parishId);
@@ -35,14 +44,21 @@ export async function writeFeed(context: Context, parishId: string): Promise<str
     name: escape(withoutControls(parish.name), false),
   });
 
-  for (const occurrence of occurrences) {
-    calendar.createEvent({ ...toEvent(occurrence, parish), ...revisions.get(occurrence.eventId) });
-  }
   if (occurrences.length === 0) {
     calendar.timezone({ name: 'Etc/UTC', generator: () => emptyCalendarZone });
   }
 
-  return `${calendar.toString().trimEnd()}\r\n`;
+  // The library would write all of a calendar's events without giving way.
+  const pieces = [Buffer.from(calendar.toString().trimEnd().slice(0, -lastLine.length))];
+
+  for (const occurrence of occurrences) {
+    const data = { ...toEvent(occurrence, parish), ...revisions.get(occurrence.eventId) };
+
+    pieces.push(Buffer.from(foldLines(new ICalEvent(data, calendar).toString())));
+    await giveWay();
+  }
+
+  return Buffer.concat([...pieces, Buffer.from(`${lastLine}\r\n`)]);
 }
 
 /** With these, a feed is the same to the byte until something in it changes. */

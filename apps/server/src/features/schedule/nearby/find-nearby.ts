@@ -30,9 +30,9 @@ async function findAround(context: Context, centre: Position, query: NearbyQuery
 
   // One more than the page holds shows whether there is another page.
   const search = { ...query, after, enough: pageEnd + 1 };
-  const byArea = await Promise.all(
-    [...areas.values()].map((area) => findSoonest(db, area, search)),
-  );
+  const byArea: NearbyOccurrence[][] = [];
+
+  for (const area of areas.values()) byArea.push(await findSoonest(db, area, search));
 
   const found = byArea.flat().sort(soonestThenNearest);
   const hasMore = found.length > pageEnd && pageEnd <= limits.nearbyOffset;

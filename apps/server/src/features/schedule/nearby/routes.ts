@@ -1,4 +1,11 @@
-import { IdParams, Nearby, NearbyQuery, NearestMasses } from '@parish/contract';
+import {
+  IdParams,
+  limits,
+  Nearby,
+  NearbyQuery,
+  NearestMasses,
+  usualRadiusKm,
+} from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
 import { getParish } from '../../parishes/details/get-parish';
@@ -16,7 +23,7 @@ export function nearbyRoutes(api: Api, context: Context): void {
         response: { 200: Nearby },
       },
     },
-    ({ query }) => findNearby(context, query),
+    (request) => request.inLane(laneOf(request.query), () => findNearby(context, request.query)),
   );
 
   api.get(
@@ -29,8 +36,13 @@ export function nearbyRoutes(api: Api, context: Context): void {
         response: { 200: NearestMasses },
       },
     },
-    async ({ params }) => ({
-      occurrences: await findNearestMasses(context, await getParish(context, params.id)),
-    }),
+    (request) =>
+      request.inLane('nearby', async () => ({
+        occurrences: await findNearestMasses(context, await getParish(context, request.params.id)),
+      })),
   );
+}
+
+function laneOf({ radiusKm, offset }: NearbyQuery) {
+  return radiusKm > usualRadiusKm || offset > limits.nearbyResults ? 'wideNearby' : 'nearby';
 }

@@ -5,10 +5,18 @@ import {
   type NearbyQuery,
 } from '@parish/contract';
 import type { Database } from '../../../db/database';
+import { giveWay } from '../../../give-way';
+import {
+  type EventSlot,
+  expandEvents,
+  groupByStart,
+  type ScheduledEvent,
+} from '../events/expand-events';
 import { detailsOf, toOccurrence } from '../events/list-occurrences';
-import { type EventSlot, loadEvents, type ScheduledEvent } from '../events/load-slots';
-import { expandSchedule, longestMinutesOf } from '../events/schedule';
+import { loadEvents } from '../events/load-slots';
+import { longestMinutesOf } from '../events/schedule';
 import { type Span, splitSpan, startingEarlier } from '../events/span';
+import { yieldsToTriduum } from '../events/triduum';
 import { categoriesToLoad, countsAs } from './good-friday';
 import { periodOf } from './period';
 import type { NearbySite } from './sites';
@@ -27,25 +35,21 @@ const longestEventMinutes = limits.eventLengthDays * 24 * 60;
 // From Holy Thursday, which has no routine Mass, this reaches Easter Sunday.
 const daysAtOnce = 4;
 
+// A query's rows are read without giving way.
+const parishesAtOnce = 200;
+
 /** The soonest occurrences at some churches that share a clock and a calendar. */
 export async function findSoonest(db: Database, sites: NearbySite[], search: Search) {
   const period = sites[0] && periodOf(sites[0].parish, search);
   if (!period) return [];
 
   const { span, includes, countsFor } = period;
-  const parishIds = sites.map(({ parish }) => parish.id);
-  const categories = categoriesToLoad(search.category, span);
-  const events = await loadEvents(
-    db,
-    parishIds,
-    startingEarlier(span, longestEventMinutes),
-    categories,
-  );
+  const events = await loadEventsAt(db, sites, span, categoriesToLoad(search.category, span));
 
   const sitesById = new Map(sites.map((site) => [(site.church ?? site.parish).id, site]));
   const soonest: NearbyOccurrence[] = [];
 
-  for (const atOneTime of slotsInOrder(events, span)) {
+  for await (const atOneTime of slotsInOrder(events, span)) {
     const wanted = atOneTime
       .flatMap((slot) => atItsSite(slot, sitesById) ?? [])
       .filter((found) => includes(found.occurrence) && isWanted(found, search));
@@ -55,22 +59,37 @@ export async function findSoonest(db: Database, sites: NearbySite[], search: Sea
       if (!occurrence.cancelled) soonest.push({ ...occurrence, parish, distanceKm, countsFor });
     }
     if (soonest.length >= search.enough) break;
+
+    await giveWay();
   }
   return soonest;
 }
 
+async function loadEventsAt(
+  db: Database,
+  sites: NearbySite[],
+  span: Span,
+  categories: readonly EventCategory[],
+) {
+  const parishIds = [...new Set(sites.map(({ parish }) => parish.id))];
+  const searched = startingEarlier(span, longestEventMinutes);
+  const batches: ScheduledEvent[][] = [];
+
+  while (parishIds.length > 0) {
+    batches.push(await loadEvents(db, parishIds.splice(0, parishesAtOnce), searched, categories));
+  }
+  return batches.flat();
+}
+
 /** Groups of those that start together, soonest first. Later days are expanded only if asked for. */
-function* slotsInOrder(events: ScheduledEvent[], span: Span): Generator<EventSlot[]> {
+async function* slotsInOrder(events: ScheduledEvent[], span: Span): AsyncGenerator<EventSlot[]> {
   for (const [index, days] of splitSpan(span, daysAtOnce).entries()) {
-    const slots = events.flatMap((event) => {
-      // What began earlier may still be under way. The extra hour is for a change of the clocks.
-      const searched = index === 0 ? startingEarlier(days, longestMinutesOf(event) + 60) : days;
+    // What began earlier may still be under way. The extra hour is for a change of the clocks.
+    const slots = await expandEvents(events, (event) =>
+      index === 0 ? startingEarlier(days, longestMinutesOf(event) + 60) : days,
+    );
 
-      return expandSchedule(event, searched).map((slot) => ({ event, slot }));
-    });
-
-    slots.sort((a, b) => a.slot.start.instant - b.slot.start.instant);
-    yield* Map.groupBy(slots, ({ slot }) => slot.start.instant).values();
+    yield* groupByStart(slots.filter(({ event, slot }) => !yieldsToTriduum(event, slot)));
   }
 }
 
@@ -88,7 +107,6 @@ function isWanted({ occurrence, site }: Found, { category, language, after }: Se
   // Staff seldom name the language that everyone expects.
   const usualLanguage = site.parish.region === 'PR' ? 'es' : 'en';
 
-  if (occurrence.cancelReason === 'triduum') return false;
   if (category && !countsAs(category, occurrence)) return false;
   if (language && (occurrence.language ?? usualLanguage) !== language) return false;
 

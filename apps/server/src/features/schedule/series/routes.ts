@@ -28,7 +28,9 @@ export function seriesRoutes(api: Api, context: Context): void {
         response: { 200: StaffEvents },
       },
     },
-    async ({ params }) => ({ events: await listSeries(context, params.id) }),
+    async (request) => ({
+      events: await request.inLane('reports', () => listSeries(context, request.params.id)),
+    }),
   );
 
   api.get(

@@ -2,6 +2,7 @@ import { IdParams } from '@parish/contract';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
+import { sendStream } from '../../../http/slow-readers';
 import { exportParish } from './export-parish';
 
 export function exportRoutes(api: Api, context: Context): void {
@@ -14,10 +15,12 @@ export function exportRoutes(api: Api, context: Context): void {
         params: IdParams,
       },
     },
-    async (request, reply) => {
-      const zip = await exportParish(context, callerOf(request), request.params.id);
-
-      return reply.type('application/zip').send(zip);
-    },
+    (request, reply) =>
+      sendStream(reply, {
+        lane: 'exports',
+        type: 'application/zip',
+        secondsToRead: 30 * 60,
+        open: () => exportParish(context, callerOf(request), request.params.id),
+      }),
   );
 }
