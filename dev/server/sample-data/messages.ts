@@ -33,9 +33,10 @@ export async function addSampleMessages(context: Context): Promise<void> {
 
   const sender = await db
     .selectFrom('grants')
+    .innerJoin('users', 'users.id', 'grants.userId')
     .innerJoin('groups', 'groups.parishId', 'grants.parishId')
     .select(['grants.parishId', 'grants.userId', 'groups.id as choirId'])
-    .where('appointedEmail', '=', sampleAccounts.staff)
+    .where('users.email', '=', sampleAccounts.staff)
     .where('groups.name', '=', 'Choir')
     .where('groups.archived', '=', false)
     .executeTakeFirst();

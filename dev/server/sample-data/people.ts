@@ -73,7 +73,7 @@ export async function addSamplePeople(context: Context): Promise<void> {
 async function addAdmin(context: Context, email: string, parishId: string) {
   const userId = await addParishioner(context, email, 'Martin Okafor', parishId);
 
-  await saveGrant(context, noAuthor, { parishId, userId, role: 'admin', appointedEmail: email });
+  await saveGrant(context, noAuthor, { parishId, userId, role: 'admin' });
   await answerChecklist(context, parishId, 'putAway');
 }
 

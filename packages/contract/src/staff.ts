@@ -24,7 +24,7 @@ export const StaffMember = z.object({
   parishId: Id,
   role: z.enum(staffRoles),
   displayName: z.string().nullable(),
-  /** The address by which they were appointed. */
+  /** Their present email, if they were appointed by one and have not removed it. */
   email: z.string().nullable(),
   /** Only for someone who had no email when their claim was approved. */
   phone: z.string().nullable(),
@@ -34,5 +34,5 @@ export type StaffMember = z.infer<typeof StaffMember>;
 export const Staff = z.object({ staff: z.array(StaffMember) });
 
 export function appointedAddress({ email, phone }: Pick<StaffMember, 'email' | 'phone'>): string {
-  return email ?? phone ?? '';
+  return email ?? phone ?? 'Someone who removed their address';
 }

@@ -13,8 +13,11 @@ const derivedColumns = {
   occurrence_changes: ['parish_id'],
 };
 
-// directory.test.ts follows these to their new places.
-const movedColumns = { parishes: ['directory_id', 'directory_key', 'staff_edited'] };
+// directory.test.ts and staff.test.ts follow these to their new places.
+const movedColumns = {
+  parishes: ['directory_id', 'directory_key', 'staff_edited'],
+  grants: ['appointed_email'],
+};
 
 // An upgrade corrects the zone of a parish near a border, which directory.test.ts checks too.
 const correctedColumns = { parishes: ['timezone', 'version'] };

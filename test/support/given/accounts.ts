@@ -55,12 +55,12 @@ export function accountBuilders(context: Context, baseUrl: string) {
       return member;
     },
 
-    /** They have a grant, but not the parish as a favorite. */
+    /** They have a grant that they have used, but not the parish as a favorite. */
     staff: async (parish: { id: string }, role: StaffRole = 'admin', fields: UserFields = {}) => {
       const staff = await user(fields);
       await db
         .insertInto('grants')
-        .values({ userId: staff.id, parishId: parish.id, role, appointedEmail: staff.email })
+        .values({ userId: staff.id, parishId: parish.id, role, wasUsed: true })
         .execute();
       return staff;
     },

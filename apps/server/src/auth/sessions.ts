@@ -14,6 +14,8 @@ export interface Caller {
   isPublisher: boolean;
   /** Their role in the parish that the request is about. */
   role: StaffRole | null;
+  /** Whether they have ever made a request as that parish's staff. */
+  hasUsedGrant: boolean | null;
 }
 
 /** Resolves to the session's token, which is stored only as a hash. */
@@ -43,7 +45,7 @@ export async function resumeSession(
       join.onRef('grants.userId', '=', 'users.id').on('grants.parishId', '=', parishId),
     )
     .select(['sessions.userId', 'tokenHash as sessionTokenHash', 'expiresAt'])
-    .select(['users.isPublisher', 'grants.role'])
+    .select(['users.isPublisher', 'grants.role', 'grants.wasUsed as hasUsedGrant'])
     .where('tokenHash', '=', hashToken(token))
     .executeTakeFirst();
   if (!session) return undefined;

@@ -52,6 +52,9 @@ export function enforceAccessRules(api: FastifyInstance, context: Context): void
     if (!caller) throw new Refusal('signed_out', 'Sign in first');
     if (!rules[access](caller)) throw new Refusal('not_permitted', 'Not permitted');
 
+    if (access !== 'signed-in' && access !== 'publisher')
+      await noteUseOfGrant(context, request, caller);
+
     request.caller = caller;
   });
 }
@@ -77,6 +80,18 @@ async function findCaller(context: Context, request: FastifyRequest): Promise<Ca
   if (!token) return undefined;
 
   return resumeSession(context, token, parishOfRequest(context, request));
+}
+
+/** Removing a grant signs its holder out only if they have used it. */
+async function noteUseOfGrant(context: Context, request: FastifyRequest, caller: Caller) {
+  if (!caller.role || caller.hasUsedGrant) return;
+
+  await context.db
+    .updateTable('grants')
+    .set({ wasUsed: true })
+    .where('userId', '=', caller.userId)
+    .where('parishId', '=', parishOfRequest(context, request))
+    .execute();
 }
 
 function parishOfRequest({ db }: Context, { params, routeOptions }: FastifyRequest) {

@@ -34,6 +34,7 @@ import * as changedAddresses from './032-changed-addresses';
 import * as zipCentreIndex from './033-zip-centre-index';
 import * as codesByNetwork from './034-codes-by-network';
 import * as versionsWithoutWaits from './035-versions-without-waits';
+import * as formerStaff from './036-former-staff';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -72,4 +73,5 @@ export const migrations: Record<string, Migration> = {
   '033-zip-centre-index': zipCentreIndex,
   '034-codes-by-network': codesByNetwork,
   '035-versions-without-waits': versionsWithoutWaits,
+  '036-former-staff': formerStaff,
 };

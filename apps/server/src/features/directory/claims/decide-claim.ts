@@ -64,9 +64,9 @@ function findClaim({ db }: Context, id: string) {
 }
 
 async function makeAdmin(transaction: Context, author: Author, parishId: string, userId: string) {
-  const { email, phone } = await transaction.db
+  const { email } = await transaction.db
     .selectFrom('users')
-    .select(['email', 'phone'])
+    .select('email')
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
 
@@ -74,9 +74,8 @@ async function makeAdmin(transaction: Context, author: Author, parishId: string,
     parishId,
     userId,
     role: 'admin',
-    appointedEmail: email,
     // Colleagues see a private number only when its owner has no email address.
-    appointedPhone: email ? null : phone,
+    addressKind: email ? 'email' : 'phone',
     appointedByPublisher: true,
   });
 }

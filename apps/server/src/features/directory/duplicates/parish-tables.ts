@@ -25,6 +25,7 @@ export const movedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   smsConsents: ['id'],
   activity: ['id'],
   images: ['id'],
+  formerStaff: ['userId'],
   claims: ['userId'],
   timeReports: ['id'],
   mergedParishes: ['formerId'],

@@ -6,7 +6,8 @@ const pageSize = 50;
 // Someone without a name is known by the address under which this parish appointed them.
 const author = sql<string>`coalesce(
   users.display_name,
-  (select appointed_email from grants where user_id = users.id and parish_id = parishes.id),
+  (select users.email from grants
+    where user_id = users.id and parish_id = parishes.id and address_kind = 'email'),
   (select subject from activity as staffing
     where person_id = users.id and parish_id = parishes.id order by id desc limit 1),
   case when users.is_publisher then 'The publisher' else parishes.name end

@@ -11,6 +11,7 @@ export const foldedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   starredPrayers: ['prayerId'],
   memberships: ['groupId'],
   grants: ['parishId'],
+  formerStaff: ['parishId'],
   claims: ['parishId'],
   contacts: ['id'],
   optOuts: ['parishId'],
@@ -117,9 +118,11 @@ async function combineWhatBothHave({ db }: Context, otherId: string, userId: str
   `.execute(db);
 
   await sql`
-    update grants mine set role = 'admin'
+    update grants mine
+    set role = case when theirs.role = 'admin' then 'admin' else mine.role end,
+      was_used = mine.was_used or theirs.was_used
     from grants theirs
-    where ${both} and theirs.parish_id = mine.parish_id and theirs.role = 'admin'
+    where ${both} and theirs.parish_id = mine.parish_id
   `.execute(db);
 
   await sql`

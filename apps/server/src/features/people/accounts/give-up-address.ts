@@ -35,22 +35,12 @@ const wording = {
 
 /** Call it in the transaction that has just replaced or removed one of an account's addresses. */
 export async function giveUpAddress(transaction: Context, userId: string, former: Address) {
-  const { db } = transaction;
-
-  const { email, phone, language } = await db
+  const { language } = await transaction.db
     .updateTable('users')
     .set(({ eb }) => ({ emailChanged: former.kind === 'email' || eb.ref('emailChanged') }))
     .where('id', '=', userId)
-    .returning(['email', 'phone', 'language'])
+    .returning('language')
     .executeTakeFirstOrThrow();
-
-  // A staff list must show an address that still signs in.
-  await db
-    .updateTable('grants')
-    .set({ appointedEmail: email, appointedPhone: email ? null : phone })
-    .where('userId', '=', userId)
-    .where(former.kind === 'email' ? 'appointedEmail' : 'appointedPhone', '=', former.address)
-    .execute();
 
   await endChallenges(transaction, former.address);
   await queueNotice(transaction, { ...former, language }, wording[former.kind]);

@@ -6,7 +6,7 @@ import {
   type StaffRole,
 } from '@parish/contract';
 import type { Insertable } from 'kysely';
-import { endAllSessions, type Caller } from '../../../auth/sessions';
+import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import type { Grants } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
@@ -15,15 +15,16 @@ import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { reserveAccount } from '../accounts/reserve-account';
 import { startChecklist } from '../checklist/checklist';
-import { handOverIfRemoved, removalAction } from './hand-over';
+import { handOverIfFormerStaff, signOutIfUsed } from './hand-over';
 import { inviteStaff } from './invitations';
+import { getStaffMember, selectStaff } from './select-staff';
 
 type Appointer = Author & Pick<Caller, 'isPublisher'>;
 
 export async function listStaff(context: Context, parishId: string): Promise<StaffMember[]> {
   await getParish(context, parishId);
 
-  return selectStaff(context, parishId).orderBy('role').orderBy('appointedEmail').execute();
+  return selectStaff(context, parishId).orderBy('role').orderBy('email').execute();
 }
 
 /** Appointing someone again changes their role, and sends no second invitation. */
@@ -40,12 +41,12 @@ export function appointStaff(
       parishId,
       userId,
       role,
-      appointedEmail: email,
+      addressKind: 'email',
       appointedByPublisher: appointer.isPublisher,
     });
 
     if (isNew) {
-      await handOverIfRemoved(transaction, parishId, userId);
+      await handOverIfFormerStaff(transaction, { parishId, userId, email });
       await inviteStaff(transaction, appointer, parishId, userId);
     }
     return member;
@@ -58,21 +59,18 @@ export function changeRole(
   { parishId, userId, role }: { parishId: string; userId: string; role: StaffRole },
 ): Promise<StaffMember> {
   return changeStaff(context, appointer, parishId, async (transaction) => {
-    const { email, phone } = await selectStaff(transaction, parishId)
-      .where('grants.userId', '=', userId)
-      .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This person is not on the staff'));
+    await getStaffMember(transaction, parishId, userId);
 
-    const grant = { parishId, userId, role, appointedEmail: email, appointedPhone: phone };
-    return (await saveGrant(transaction, appointer, grant)).member;
+    const { member } = await saveGrant(transaction, appointer, { parishId, userId, role });
+    return member;
   });
 }
 
 /** Adds a grant or changes its role. Call it within `changeParish`. */
 export async function saveGrant(transaction: Context, author: Author, grant: Insertable<Grants>) {
-  const { parishId, userId, role, appointedEmail } = grant;
-  const staff = selectStaff(transaction, parishId);
+  const { parishId, userId, role, addressKind } = grant;
 
-  const before = await staff.execute();
+  const before = await selectStaff(transaction, parishId).execute();
   const isNew = before.every((member) => member.userId !== userId);
   if (isNew && before.length >= limits.staffPerParish) {
     throw new Refusal('staff_full', `A parish can have ${limits.staffPerParish} staff at most`);
@@ -82,12 +80,12 @@ export async function saveGrant(transaction: Context, author: Author, grant: Ins
     .insertInto('grants')
     .values(grant)
     .onConflict((conflict) =>
-      conflict.columns(['userId', 'parishId']).doUpdateSet({ role, appointedEmail }),
+      conflict.columns(['userId', 'parishId']).doUpdateSet({ role, addressKind }),
     )
     .execute();
   if (before.length === 0) await startChecklist(transaction, parishId);
 
-  const member = await staff.where('grants.userId', '=', userId).executeTakeFirstOrThrow();
+  const member = await getStaffMember(transaction, parishId, userId);
   await recordActivity(transaction, author, {
     parishId,
     action: `appointed the ${role}`,
@@ -105,19 +103,25 @@ export function removeStaff(
   userId: string,
 ): Promise<void> {
   return changeStaff(context, appointer, parishId, async (transaction) => {
+    const member = await selectStaff(transaction, parishId)
+      .where('grants.userId', '=', userId)
+      .executeTakeFirst();
+    if (!member) return;
+
     const removed = await transaction.db
       .deleteFrom('grants')
       .where('parishId', '=', parishId)
       .where('userId', '=', userId)
-      .returning(['appointedEmail as email', 'appointedPhone as phone'])
+      .returningAll()
       .executeTakeFirst();
+    // Their account may have been deleted just now.
     if (!removed) return;
 
-    await endAllSessions(transaction, userId);
+    await signOutIfUsed(transaction, removed);
     await recordActivity(transaction, appointer, {
       parishId,
-      action: removalAction,
-      subject: appointedAddress(removed),
+      action: 'removed from the staff',
+      subject: appointedAddress(member),
       personId: userId,
     });
   });
@@ -139,20 +143,4 @@ function changeStaff<Result>(
     }
     return result;
   });
-}
-
-/**
- * Only the parish's own members are named. Otherwise an admin could appoint any address
- * to learn whether its owner has an account.
- */
-function selectStaff({ db }: Context, parishId: string) {
-  return db
-    .selectFrom('grants')
-    .leftJoin('favorites', (join) =>
-      join.onRef('favorites.userId', '=', 'grants.userId').on('favorites.parishId', '=', parishId),
-    )
-    .leftJoin('users as member', 'member.id', 'favorites.userId')
-    .select(['grants.userId as id', 'grants.userId', 'grants.parishId', 'role'])
-    .select(['appointedEmail as email', 'appointedPhone as phone', 'member.displayName'])
-    .where('grants.parishId', '=', parishId);
 }

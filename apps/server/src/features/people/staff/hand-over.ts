@@ -1,24 +1,44 @@
 // An address such as office@ passes from one secretary to the next, and its account with it.
+import type { Selectable } from 'kysely';
 import { endAllSessions } from '../../../auth/sessions';
 import type { Context } from '../../../context';
+import type { Grants } from '../../../db/tables';
 import { takeAddressOff } from '../accounts/addresses';
-
-export const removalAction = 'removed from the staff';
+import { endChallenges } from '../codes/challenges';
 
 /**
- * When an address that was removed from the staff is appointed again, only whoever now reads its
- * mail may get in. The former holder may have added her own phone, or signed in again since.
+ * Any admin can appoint any address and remove it again. So the holder of a removed grant is signed
+ * out, and counts as former staff, only if they used it.
  */
-export async function handOverIfRemoved(transaction: Context, parishId: string, userId: string) {
-  const removal = await transaction.db
-    .selectFrom('activity')
-    .select('id')
-    .where('parishId', '=', parishId)
-    .where('personId', '=', userId)
-    .where('action', '=', removalAction)
-    .executeTakeFirst();
-  if (!removal) return;
+export async function signOutIfUsed(transaction: Context, removed: Selectable<Grants>) {
+  const { userId, parishId, wasUsed } = removed;
+  if (!wasUsed) return;
 
+  await endAllSessions(transaction, userId);
+  await transaction.db
+    .insertInto('formerStaff')
+    .values({ userId, parishId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/**
+ * When a former staff address is appointed again, only whoever now reads its mail may get in. The
+ * former holder may have added her own phone, signed in again since, or kept an unused link.
+ */
+export async function handOverIfFormerStaff(
+  transaction: Context,
+  { parishId, userId, email }: { parishId: string; userId: string; email: string },
+) {
+  const former = await transaction.db
+    .deleteFrom('formerStaff')
+    .where('parishId', '=', parishId)
+    .where('userId', '=', userId)
+    .returning('userId')
+    .executeTakeFirst();
+  if (!former) return;
+
+  await endChallenges(transaction, email);
   await takeAddressOff(transaction, userId, 'phone');
   await endAllSessions(transaction, userId);
 }

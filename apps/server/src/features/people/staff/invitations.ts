@@ -1,8 +1,8 @@
+import { appointedAddress } from '@parish/contract';
 import { type Invitations, type PageQuery, pageSize } from '@parish/contract/office';
 import { nameWithCity } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { countRows } from '../../../db/expressions';
-import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { listedParish } from '../../parishes/details/columns';
@@ -10,6 +10,7 @@ import { getParish } from '../../parishes/details/get-parish';
 import { matchesWords } from '../../parishes/search/by-words';
 import { queueMail } from '../single-mail/queue-mail';
 import { invitationWording } from './invitation-wording';
+import { getStaffMember } from './select-staff';
 
 export async function inviteStaff(
   transaction: Context,
@@ -17,22 +18,23 @@ export async function inviteStaff(
   parishId: string,
   userId: string,
 ) {
-  const grant = await transaction.db
+  const member = await getStaffMember(transaction, parishId, userId);
+
+  await transaction.db
     .updateTable('grants')
     .set({ invitedAt: transaction.clock.now() })
     .where('parishId', '=', parishId)
     .where('userId', '=', userId)
-    .returning(['role', 'appointedEmail'])
-    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This person is not on the staff'));
+    .execute();
 
   const parish = await getParish(transaction, parishId);
 
   await queueMail(transaction, userId, {
-    wording: invitationWording(nameWithCity(parish), grant.role),
+    wording: invitationWording(nameWithCity(parish), member.role),
     officePath: `/parishes/${parishId}`,
     requestedBy: author.userId ?? undefined,
   });
-  return grant;
+  return member;
 }
 
 export function inviteAgain(
@@ -42,12 +44,12 @@ export function inviteAgain(
   userId: string,
 ): Promise<void> {
   return changeParish(context, parishId, async (transaction) => {
-    const { appointedEmail } = await inviteStaff(transaction, author, parishId, userId);
+    const member = await inviteStaff(transaction, author, parishId, userId);
 
     await recordActivity(transaction, author, {
       parishId,
       action: 'sent another invitation to',
-      subject: appointedEmail ?? undefined,
+      subject: appointedAddress(member),
       personId: userId,
     });
   });

@@ -1,5 +1,6 @@
 import { endAllSessions } from '../../../auth/sessions';
 import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { reserveAccount } from '../accounts/reserve-account';
 
@@ -9,16 +10,18 @@ export async function addPublisher(context: Context, email: string): Promise<voi
   await context.db.updateTable('users').set({ isPublisher: true }).where('id', '=', id).execute();
 }
 
-export async function removePublisher(context: Context, email: string): Promise<void> {
-  const removed = await context.db
-    .updateTable('users')
-    .set({ isPublisher: false })
-    .where('email', '=', email)
-    .where('isPublisher', '=', true)
-    .returning('id')
-    .executeTakeFirst();
+export function removePublisher(context: Context, email: string): Promise<void> {
+  return inTransaction(context, async (transaction) => {
+    const removed = await transaction.db
+      .updateTable('users')
+      .set({ isPublisher: false })
+      .where('email', '=', email)
+      .where('isPublisher', '=', true)
+      .returning('id')
+      .executeTakeFirst();
 
-  if (!removed) throw new Refusal('not_found', `${email} is not a publisher editor`);
+    if (!removed) throw new Refusal('not_found', `${email} is not a publisher editor`);
 
-  await endAllSessions(context, removed.id);
+    await endAllSessions(transaction, removed.id);
+  });
 }
