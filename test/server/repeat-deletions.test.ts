@@ -36,7 +36,7 @@ test('an account that a backup brought back is deleted again', async () => {
   const report = await repeatDeletions();
 
   expect(report).toBe('Accounts deleted again: 1. Pictures taken down again: 0.');
-  await expect(user.api.getMe()).rejects.toMatchObject({ code: 'signed_out' });
+  await expect(user.api.getMe()).rejects.toMatchObject({ code: 'account_deleted' });
 });
 
 test('so is an account that had been folded into the deleted one', async () => {
@@ -49,7 +49,7 @@ test('so is an account that had been folded into the deleted one', async () => {
 
   await repeatDeletions();
 
-  await expect(folded.api.getMe()).rejects.toMatchObject({ code: 'signed_out' });
+  await expect(folded.api.getMe()).rejects.toMatchObject({ code: 'account_deleted' });
 });
 
 test('a later account with the same address is spared', async () => {

@@ -12,7 +12,6 @@ import { forgetPrivateQueries, forgetUnsentWork } from './data/private-data';
 import { withSafeWrites } from './data/safe-writes';
 import { removeReplies } from './data/saved-replies';
 import type { Device } from './device/device';
-import { createAccountDeletion } from './features/account/account-deletion';
 import { createSession } from './features/account/session';
 import { createSyncedFavorites } from './features/favorites/synced-favorites';
 import { createReadMarks } from './features/messages/read-marks';
@@ -43,9 +42,9 @@ export function createServices(phone: Device) {
   const session = createSession(device, {
     onRead: trackReachability(connection),
     onEnded: forgetPrivateData,
-    onExpired: () => void explainExpiry(),
+    onExpired: () => device.toast(i18n.t('errors.refusals.signed_out'), 'error'),
+    onDeleted: finishDeletion,
   });
-  const accountDeletion = createAccountDeletion(device.storage, session, finishDeletion);
 
   const account = {
     api: session.api,
@@ -70,11 +69,6 @@ export function createServices(phone: Device) {
     device.push.clearTray();
   }
 
-  async function explainExpiry(): Promise<void> {
-    const wasDeleted = await accountDeletion.sync();
-    if (!wasDeleted) device.toast(i18n.t('errors.refusals.signed_out'), 'error');
-  }
-
   /** Clears what outlasts a session. Even public replies show which parishes someone followed. */
   function finishDeletion(): void {
     reminderChoices.setState(noReminders);
@@ -93,7 +87,6 @@ export function createServices(phone: Device) {
     queryClient,
     i18n,
     session,
-    accountDeletion,
     currentTime: createCurrentTime(device),
     preferences,
     pushPermission: createPushPermission(device),
@@ -119,7 +112,6 @@ export function startServices(services: Services) {
     startPrefetching(services),
     syncReminders(services),
     startBackgroundSync(device.network, session),
-    startBackgroundSync(device.network, services.accountDeletion),
     startBackgroundSync(device.network, favorites),
     startBackgroundSync(device.network, services.stars),
     startBackgroundSync(device.network, readMarks),

@@ -28,7 +28,6 @@ import { parishRoutes } from './features/parishes/details/routes';
 import { placeRoutes } from './features/parishes/places/routes';
 import { searchRoutes } from './features/parishes/search/routes';
 import { deletionPageRoutes } from './features/people/accounts/deletion-page-routes';
-import { deletionRoutes } from './features/people/accounts/deletion-routes';
 import { accountRoutes } from './features/people/accounts/routes';
 import { checklistRoutes } from './features/people/checklist/routes';
 import { contactRoutes } from './features/people/contacts/routes';
@@ -65,7 +64,6 @@ export async function createApp(context: Context): Promise<Api> {
   contactRoutes(api, context);
   deletionPageRoutes(api, context);
   accountRoutes(api, context);
-  deletionRoutes(api, context);
   signInRoutes(api, context);
   favoriteRoutes(api, context);
   groupMemberRoutes(api, context);

@@ -1,7 +1,6 @@
 import {
   Challenge,
   Channels,
-  DeletionOutcome,
   DeletionPreview,
   Done,
   Session,
@@ -38,8 +37,6 @@ export function accountRequests(send: Send) {
     previewDeletion: () => send('/v1/me/deletion-preview', DeletionPreview),
 
     deleteMe: () => send('/v1/me', Done, { method: 'delete' }),
-
-    getDeletionOutcome: (userId: string) => send(path`/v1/deletions/${userId}`, DeletionOutcome),
 
     requestAddressCode: (json: NewChallenge) =>
       send('/v1/me/addresses/challenges', Challenge, { method: 'post', json, ...codeTimeouts }),

@@ -10,7 +10,7 @@ export interface Connection {
   /** Asked at each request. A guest has none. */
   token?: () => string | undefined;
   /** Called when the server says that this token's session is over. */
-  onTokenRefused?: (token: string) => void;
+  onTokenRefused?: (token: string, refusal: ApiError) => void;
   /** Called as each GET starts, except a download that has its own time-out. */
   onRead?: (reply: Promise<unknown>) => void;
   onMismatch?: (error: ReplyMismatchError) => void;
@@ -48,7 +48,7 @@ export function createSend(connection: Connection): Send {
       return await http(path, { ...options, headers })[readAs]();
     } catch (cause) {
       const error = errorFromOurServer(cause);
-      if (sessionToken && error?.status === 401) onTokenRefused?.(sessionToken);
+      if (sessionToken && error?.status === 401) onTokenRefused?.(sessionToken, error);
 
       throw error ?? new UnreachableError({ cause });
     }

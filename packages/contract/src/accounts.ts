@@ -32,9 +32,6 @@ export type UserChanges = z.infer<typeof UserChanges>;
 export const DeletionPreview = z.object({ parishesLeftWithoutAdmin: z.array(ParishSummary) });
 export type DeletionPreview = z.infer<typeof DeletionPreview>;
 
-export const DeletionOutcome = z.object({ isDeleted: z.boolean() });
-export type DeletionOutcome = z.infer<typeof DeletionOutcome>;
-
 export const NewChallenge = z
   .object({
     email: Email.optional(),

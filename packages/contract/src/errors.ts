@@ -19,6 +19,7 @@ export const refusalStatuses = {
   unknown_church: 400,
   unknown_picture: 400,
   signed_out: 401,
+  account_deleted: 401,
   not_permitted: 403,
   not_found: 404,
   favorites_full: 409,

@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { isOfDeletedAccount } from '../auth/deleted-sessions';
 import { type Caller, resumeSession } from '../auth/sessions';
 import type { Context } from '../context';
 import { type OwnedTable, parishOf } from '../db/parish-of';
@@ -49,7 +50,7 @@ export function enforceAccessRules(api: FastifyInstance, context: Context): void
     void reply.header('cache-control', 'no-store');
 
     const caller = await findCaller(context, request);
-    if (!caller) throw new Refusal('signed_out', 'Sign in first');
+    if (!caller) throw await refusalWithoutSession(context, request);
     if (!rules[access](caller)) throw new Refusal('not_permitted', 'Not permitted');
 
     if (access !== 'signed-in' && access !== 'publisher')
@@ -76,10 +77,22 @@ export function optionalCallerOf(
 }
 
 async function findCaller(context: Context, request: FastifyRequest): Promise<Caller | undefined> {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const token = tokenOf(request);
   if (!token) return undefined;
 
   return resumeSession(context, token, parishOfRequest(context, request));
+}
+
+async function refusalWithoutSession(context: Context, request: FastifyRequest): Promise<Refusal> {
+  const token = tokenOf(request);
+
+  return token && (await isOfDeletedAccount(context, token))
+    ? new Refusal('account_deleted', 'This account was deleted')
+    : new Refusal('signed_out', 'Sign in first');
+}
+
+function tokenOf({ headers }: FastifyRequest): string | undefined {
+  return /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
 }
 
 /** Removing a grant signs its holder out only if they have used it. */

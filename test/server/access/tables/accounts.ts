@@ -5,7 +5,6 @@ export const table = {
   'PATCH /v1/me': signedInOnly,
   'DELETE /v1/me': signedInOnly,
   'GET /v1/me/deletion-preview': signedInOnly,
-  'GET /v1/deletions/:id': openToAll,
   'POST /v1/me/addresses/challenges': signedInOnly,
   'POST /v1/me/addresses': signedInOnly,
   'DELETE /v1/me/addresses/:kind': signedInOnly,

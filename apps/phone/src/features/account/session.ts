@@ -9,11 +9,16 @@ interface Listeners {
   onEnded(user: User | null): void;
   /** It ended without the user's asking. */
   onExpired(): void;
+  /** Its account was deleted, on this phone or elsewhere. */
+  onDeleted(): void;
   onRead(reply: Promise<unknown>): void;
 }
 
 /** The signed-in user, and the API client that sends their token. */
-export function createSession(device: Device, { onEnded, onExpired, onRead }: Listeners) {
+export function createSession(
+  device: Device,
+  { onEnded, onExpired, onDeleted, onRead }: Listeners,
+) {
   const store = createUserStore(device.storage);
   const tokens = createTokenStore(device);
   const server = { baseUrl: device.apiUrl, fetch: device.fetch };
@@ -28,8 +33,11 @@ export function createSession(device: Device, { onEnded, onExpired, onRead }: Li
       reportedMismatches.add(error.message);
     },
     token: () => tokens.get().current ?? undefined,
-    onTokenRefused(token) {
-      if (token === tokens.get().current) expire();
+    onTokenRefused(token, refusal) {
+      if (token !== tokens.get().current) return;
+
+      if (isRefusal(refusal, 'account_deleted')) forgetDeletedAccount();
+      else expire();
     },
   });
 
@@ -46,6 +54,19 @@ export function createSession(device: Device, { onEnded, onExpired, onRead }: Li
   function expire() {
     forget();
     onExpired();
+  }
+
+  function forgetDeletedAccount() {
+    forget();
+    onDeleted();
+  }
+
+  /** If the reply is lost, the next request is refused as `account_deleted`, to the same effect. */
+  async function deleteAccount() {
+    const token = tokens.get().current;
+    await api.deleteMe();
+
+    if (token === tokens.get().current) forgetDeletedAccount();
   }
 
   function signOut() {
@@ -66,6 +87,9 @@ export function createSession(device: Device, { onEnded, onExpired, onRead }: Li
         await createClient({ ...server, token: () => token }).signOut();
       } catch (error) {
         if (isTemporary(error)) return;
+
+        // Someone who lost the reply to Delete may have signed out before the signal came back.
+        if (isRefusal(error, 'account_deleted') && !isSignedIn()) onDeleted();
       }
 
       tokens.set({ ended: tokens.get().ended.filter((other) => other !== token) });
@@ -96,7 +120,7 @@ export function createSession(device: Device, { onEnded, onExpired, onRead }: Li
     isSignedIn,
     updateUser,
     signOut,
-    forget,
+    deleteAccount,
     sync: () => Promise.all([reportSignOuts(), refreshUser()]),
     isBehind: () => tokens.get().ended.length > 0,
 

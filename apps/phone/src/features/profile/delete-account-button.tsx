@@ -1,4 +1,4 @@
-import type { DeletionPreview, User } from '@parish/contract';
+import type { DeletionPreview } from '@parish/contract';
 import { nameWithCity } from '@parish/presentation';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +7,14 @@ import { Button } from '../../ui/button';
 import { ErrorNotice } from '../../ui/error-notice';
 import { useConfirm } from '../../ui/use-confirm';
 
-export function DeleteAccountButton({ user }: { user: User }) {
+export function DeleteAccountButton() {
   const { t } = useTranslation();
-  const { api, accountDeletion } = useServices();
+  const { api, session } = useServices();
   const confirm = useConfirm();
 
   // Not a query, since the warning must never come from a cached reply.
   const previewing = useMutation({ mutationFn: api.previewDeletion });
-  const deleting = useMutation({ mutationFn: accountDeletion.deleteAccount });
+  const deleting = useMutation({ mutationFn: session.deleteAccount });
 
   function start() {
     deleting.reset();
@@ -39,7 +39,7 @@ export function DeleteAccountButton({ user }: { user: User }) {
       action: t('profile.delete.confirm'),
     });
 
-    if (agreed) deleting.mutate(user.id);
+    if (agreed) deleting.mutate();
   }
 
   return (

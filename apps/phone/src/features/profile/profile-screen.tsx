@@ -51,7 +51,7 @@ export function ProfileScreen() {
       <PrivacyRow />
       <SignOutButton />
       <SignOutElsewhereButton />
-      <DeleteAccountButton user={user} />
+      <DeleteAccountButton />
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ const refusals = {
     'A photo in this edition has been taken down, or is no longer kept. Choose another, or remove it.',
   bad_image: 'That picture could not be read. It may be damaged. Choose another.',
   bulletin_incomplete: 'A bulletin needs a title, a date, a cover and at least one block.',
+  account_deleted: 'This account was deleted.',
   signed_out: 'Signed out. Please sign in again.',
   not_permitted: 'Not permitted',
   not_found: 'That could not be found. It may have been removed.',

@@ -32,6 +32,7 @@ export const errors: Catalogue['errors'] = {
       'Una foto de esta edición se retiró o ya no se conserva. Elija otra o quítela.',
     bad_image: 'No se pudo leer esa imagen. Puede estar dañada. Elija otra.',
     bulletin_incomplete: 'Un boletín necesita título, fecha, portada y al menos un bloque.',
+    account_deleted: 'Esta cuenta se eliminó.',
     signed_out: 'Se cerró su sesión. Inicie sesión de nuevo.',
     not_permitted: 'No tiene permiso',
     not_found: 'No se encontró. Puede que se haya eliminado.',

@@ -35,6 +35,7 @@ import * as zipCentreIndex from './033-zip-centre-index';
 import * as codesByNetwork from './034-codes-by-network';
 import * as versionsWithoutWaits from './035-versions-without-waits';
 import * as formerStaff from './036-former-staff';
+import * as deletedSessions from './037-deleted-sessions';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -74,4 +75,5 @@ export const migrations: Record<string, Migration> = {
   '034-codes-by-network': codesByNetwork,
   '035-versions-without-waits': versionsWithoutWaits,
   '036-former-staff': formerStaff,
+  '037-deleted-sessions': deletedSessions,
 };

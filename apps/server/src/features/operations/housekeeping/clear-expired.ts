@@ -1,3 +1,4 @@
+import { forgetDeletedSessions } from '../../../auth/deleted-sessions';
 import { endExpiredSessions } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { deleteUnusedUploads } from '../../bulletins/editions/unused-uploads';
@@ -9,6 +10,7 @@ import { forgetOldReports } from '../../schedule/time-reports/waiting-reports';
 export async function clearExpired(context: Context): Promise<void> {
   await forgetOldChallenges(context);
   await endExpiredSessions(context);
+  await forgetDeletedSessions(context);
   await forgetRemovedContacts(context);
   await forgetOldClaims(context);
   await forgetOldReports(context);

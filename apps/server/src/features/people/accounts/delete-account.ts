@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { markSessionsDeleted } from '../../../auth/deleted-sessions';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
@@ -68,6 +69,7 @@ async function erase(transaction: Context, userId: string): Promise<void> {
   const idHashes = await listIdHashes(transaction, userId);
 
   await leaveOnlyCounts(transaction, userId);
+  await markSessionsDeleted(transaction, userId);
   await db.deleteFrom('users').where('id', '=', userId).execute();
 
   for (const address of [user?.email, user?.phone]) {

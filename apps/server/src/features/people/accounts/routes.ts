@@ -2,6 +2,7 @@ import {
   AddressKindParams,
   AddressProof,
   Challenge,
+  DeletionPreview,
   DeviceRegistration,
   Done,
   NewChallenge,
@@ -14,6 +15,7 @@ import type { Api } from '../../../http/api';
 import { sendCode } from '../codes/send-code';
 import { removeAddress, verifyAddress } from './addresses';
 import { deleteAccount } from './delete-account';
+import { previewDeletion } from './deletion-preview';
 import { getUser, updateUser } from './profile';
 import { registerDevice } from './register-device';
 
@@ -31,6 +33,18 @@ export function accountRoutes(api: Api, context: Context): void {
       schema: { summary: 'Change my name or language', body: UserChanges, response: { 200: User } },
     },
     (request) => updateUser(context, callerOf(request).userId, request.body),
+  );
+
+  api.get(
+    '/v1/me/deletion-preview',
+    {
+      config: { access: 'signed-in' },
+      schema: {
+        summary: 'The parishes that deleting my account would leave with no admin',
+        response: { 200: DeletionPreview },
+      },
+    },
+    (request) => previewDeletion(context, callerOf(request).userId),
   );
 
   api.delete(
