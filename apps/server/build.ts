@@ -9,7 +9,8 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     command: 'src/commands/main.ts',
-    'workbook-thread': 'src/files/workbook-thread.ts',
+    'reader-main': 'src/reader-main.ts',
+    'reader-watchdog': 'src/files/reader-watchdog.ts',
   },
   outdir: 'dist',
   bundle: true,

@@ -5,6 +5,7 @@ import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
 import { migrateOnOwnConnection } from '@parish/server/db/migrate';
 import { serverLimits } from '@parish/server/db/time-limits';
+import { createFileReaders } from '@parish/server/file-readers';
 import { createHttpFeedFetcher } from '@parish/server/gateways/http-feed-fetcher';
 import { createImageStore } from '@parish/server/gateways/image-store';
 import { serve } from '@parish/server/http/serve';
@@ -45,6 +46,7 @@ await runEntry(async () => {
     jobs,
     imageStore: await createImageStore(settings),
     feedFetcher: createHttpFeedFetcher(),
+    fileReaders: createFileReaders(),
     clock: systemClock,
     log,
     ...standIns.senders,

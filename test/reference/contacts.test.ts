@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { readContacts } from '@parish/server/features/people/contacts/read-contacts';
+import { unpackList } from '@parish/server/files/packed-list';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 import { csv, xlsx } from '../support/spreadsheets';
@@ -77,9 +78,11 @@ describe.each([
       const saved = await write([header, ...rows]);
 
       const read = await readContacts(new Uint8Array(await saved.arrayBuffer()), '2027-01-07');
+      const contacts = await unpackList(read.contacts);
+      const skipped = await unpackList(read.skipped);
 
-      expect(read.contacts).toEqual([{ row: 2, name: 'Ana Peña', email: 'ana@example.org' }]);
-      expect(read.skipped.map(({ reason }) => reason)).toEqual(changes.map(([, reason]) => reason));
+      expect(contacts).toEqual([{ row: 2, name: 'Ana Peña', email: 'ana@example.org' }]);
+      expect(skipped.map(({ reason }) => reason)).toEqual(changes.map(([, reason]) => reason));
     },
   );
 });

@@ -19,7 +19,7 @@ const gospelRow = 'Mk 1:7-11,,en,Licensed words.,Lectionary,© The bishops';
 function importRows(...rows: string[]) {
   const file = ['citation,use,language,text,translation,copyright', ...rows].join('\n');
 
-  return importLicensedText(server.context, Buffer.from(file));
+  return importLicensedText(server.context, { source: Buffer.from(file), parishId: null });
 }
 
 async function sundayReading(kind: string, query = {}) {
@@ -130,7 +130,10 @@ test('every row of a filled-in template is taken', async () => {
   const passages = lectionaryPassages();
   const file = licensedTextTemplate(passages).replaceAll(',,,,', ',en,Words.,Lectionary,©');
 
-  const report = await importLicensedText(server.context, Buffer.from(file));
+  const report = await importLicensedText(server.context, {
+    source: Buffer.from(file),
+    parishId: null,
+  });
 
   expect(report).toEqual({ added: passages.length, updated: 0, unchanged: 0, skipped: [] });
 });

@@ -8,6 +8,7 @@ import { createApp } from '@parish/server/app';
 import type { Context } from '@parish/server/context';
 import { connectDatabase } from '@parish/server/db/database';
 import { serverLimits } from '@parish/server/db/time-limits';
+import { createFileReaders } from '@parish/server/file-readers';
 import { createImageStore } from '@parish/server/gateways/image-store';
 import { serveOffice } from '@parish/server/http/serve-office';
 import { closeJobs, connectJobs } from '@parish/server/jobs';
@@ -21,6 +22,9 @@ import { createMemoryFeedFetcher } from './memory-feed-fetcher';
 import { requiredSettings } from './required-settings';
 import { createTestClock } from './test-clock';
 import { createWorkerControls } from './worker-controls';
+
+// The servers of one test process share their readers, so that each file need not start one.
+const fileReaders = createFileReaders();
 
 /** The real server on a loopback port, with a database of its own. Vitest and Jest both use it. */
 export async function startTestServer(
@@ -54,6 +58,7 @@ export async function startTestServer(
     jobs,
     imageStore: await createImageStore(settings),
     feedFetcher: createMemoryFeedFetcher(feeds),
+    fileReaders,
     clock,
     log,
     mailer: email ? standIns.senders.mailer : undefined,

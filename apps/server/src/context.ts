@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import type { Database } from './db/database';
+import type { FileReaders } from './file-readers';
 import type { FeedFetcher } from './gateways/feed-fetcher';
 import type { ImageStore } from './gateways/image-store';
 import type { Senders } from './gateways/senders';
@@ -14,6 +15,7 @@ export interface Context extends Senders {
   jobs: Jobs;
   imageStore: ImageStore;
   feedFetcher: FeedFetcher;
+  fileReaders: FileReaders;
   clock: Clock;
   log: Log;
   /** Logs a fault of ours, and tells Sentry where that is set up. */

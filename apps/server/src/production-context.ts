@@ -2,6 +2,7 @@ import { systemClock } from './clock';
 import type { Context } from './context';
 import { connectDatabase } from './db/database';
 import { serverLimits } from './db/time-limits';
+import { createFileReaders } from './file-readers';
 import { createHttpFeedFetcher } from './gateways/http-feed-fetcher';
 import { createImageStore } from './gateways/image-store';
 import { createRealSenders } from './gateways/senders';
@@ -31,6 +32,7 @@ export async function createProductionContext(
     jobs,
     imageStore: await createImageStore(settings),
     feedFetcher: createHttpFeedFetcher(),
+    fileReaders: createFileReaders(),
     clock: systemClock,
     log,
     ...senders,

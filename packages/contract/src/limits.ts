@@ -45,5 +45,6 @@ export const limits = {
   imageMegabytes: 20,
   imageMegapixels: 52,
   progressiveImageMegapixels: 25,
-  filesAtOnceMegabytes: 60,
+  filesAtOnceMegabytes: 1_000,
+  filesPerSenderMegabytes: 100,
 } as const;

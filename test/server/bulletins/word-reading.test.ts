@@ -1,5 +1,5 @@
 import { limits, NewBulletin } from '@parish/contract';
-import { readEdition } from '@parish/server/features/bulletins/word-import/import-word';
+import { readEdition } from '@parish/server/features/bulletins/word-import/read-word';
 import { openWordFile } from '@parish/server/features/bulletins/word-import/word-file';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';

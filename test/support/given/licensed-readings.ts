@@ -8,7 +8,10 @@ export function licensedReadingBuilders(context: Context) {
       const header = 'citation,language,text,translation,copyright';
       const row = `"${citation}",en,"${text}",Test Lectionary,© Test Press`;
 
-      return importLicensedText(context, Buffer.from(`${header}\n${row}`));
+      return importLicensedText(context, {
+        source: Buffer.from(`${header}\n${row}`),
+        parishId: null,
+      });
     },
   };
 }

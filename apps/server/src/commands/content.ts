@@ -23,8 +23,8 @@ export const importLicensedTextCommand: Command = {
   summary: 'Load licensed lectionary text from a CSV or .xlsx file',
 
   async run(context, path) {
-    const bytes = await readFile(path).catch(refusePath);
-    const { added, updated, unchanged = 0, skipped } = await importLicensedText(context, bytes);
+    const file = { source: await readFile(path).catch(refusePath), parishId: null };
+    const { added, updated, unchanged = 0, skipped } = await importLicensedText(context, file);
 
     return [
       `${added} added, ${updated} updated, ${unchanged} unchanged, ${skipped.length} skipped.`,

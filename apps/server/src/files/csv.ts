@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse, type Parser } from 'csv-parse';
 import { Refusal, rowRefusal } from '../refusal';
 
@@ -48,8 +47,8 @@ export async function* readCsv(bytes: Uint8Array, delimiter: string): AsyncGener
   }
 }
 
-// Yields to the event loop between chunks.
-async function* piecesOf(bytes: Uint8Array, parser: Parser) {
+/** Feeds the parser in pieces, so that an endless row is refused before it fills memory. */
+function* piecesOf(bytes: Uint8Array, parser: Parser) {
   let openRow = { number: 1, start: 0 };
 
   for (let start = 0; start < bytes.length; start += bytesAtOnce) {
@@ -64,6 +63,5 @@ async function* piecesOf(bytes: Uint8Array, parser: Parser) {
     }
 
     yield Buffer.from(bytes.subarray(start, start + bytesAtOnce));
-    await setImmediate();
   }
 }

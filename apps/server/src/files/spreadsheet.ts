@@ -9,7 +9,6 @@ import {
 } from './columns';
 import { checkLineCount, delimiters, peekAtCsv, readCsv } from './csv';
 import { decodeText } from './decode-text';
-import { yieldingToEventLoop } from './in-batches';
 import { isOldOrLockedWorkbook, isWorkbook, readWorkbook } from './workbook';
 
 export interface SpreadsheetRow {
@@ -32,7 +31,7 @@ type RequiredColumn = string | string[];
 interface Table {
   sheetName?: string;
   firstRecords: string[][];
-  records: AsyncIterable<string[]>;
+  records: string[][] | AsyncIterable<string[]>;
 }
 
 interface Header {
@@ -91,7 +90,7 @@ async function tablesIn(bytes: Uint8Array): Promise<Table[]> {
     return sheets.map(({ name, records }) => ({
       sheetName: name,
       firstRecords: records.slice(0, rowsSearchedForHeader),
-      records: yieldingToEventLoop(records),
+      records,
     }));
   }
 

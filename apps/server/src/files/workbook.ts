@@ -1,20 +1,16 @@
-import { extname } from 'node:path';
-import { Worker } from 'node:worker_threads';
-import { limits } from '@parish/contract';
-import pLimit from 'p-limit';
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
+import readXlsxFile, { type Row } from 'read-excel-file/universal';
 import { Refusal } from '../refusal';
-import type { Sheet, WorkbookAnswer, WorkbookTask } from './workbook-thread';
+import { hasTooManyCells } from './workbook-size';
 import { openZip, unpack } from './zip';
 
-// Reading a workbook takes several times its size in memory, so only one is read at a time.
+interface Sheet {
+  name: string;
+  records: string[][];
+}
+
+// Reading a workbook takes several times its size in memory.
 const maxUnpackedMegabytes = 40;
-const enqueue = pLimit(1);
-
-// A title and a header may stand above the rows that count.
-const maxFilledRows = limits.spreadsheetRows + 20;
-
-// It is a .ts file beside this one, and a .js file once both are built.
-const threadFile = new URL(`workbook-thread${extname(import.meta.filename)}`, import.meta.url);
 
 export function isWorkbook(bytes: Uint8Array): boolean {
   return Buffer.from('PK\x03\x04').equals(bytes.subarray(0, 4));
@@ -27,28 +23,39 @@ export function isOldOrLockedWorkbook(bytes: Uint8Array): boolean {
 
 /** Each sheet of an .xlsx file, as rows of text. A date is written like 2027-03-14. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  const files = await openZip(bytes, maxUnpackedMegabytes);
-
-  const answer = await enqueue(async () =>
-    readInThread({ parts: await unpack(files), maxFilledRows }),
-  );
-  if (answer === 'too large') {
+  const parts = await unpack(await openZip(bytes, maxUnpackedMegabytes));
+  if (hasTooManyCells(parts)) {
     throw new Refusal('too_large', 'The workbook is too large. Copy the list into a new one.');
   }
-  if (answer === 'unreadable') {
+
+  try {
+    const sheets = await readXlsxFile(await repack(parts));
+    return sheets.map(({ sheet, data }) => ({ name: sheet, records: data.map(toRecord) }));
+  } catch {
     throw new Refusal('bad_input', 'The file is not an Excel workbook. Save it as .xlsx or CSV.');
   }
-  return answer;
 }
 
-/** The library parses synchronously, which would block the event loop. */
-function readInThread(task: WorkbookTask): Promise<WorkbookAnswer> {
-  const buffers = [...task.parts.values()].map((part) => part.buffer);
+/** The library takes only a zip. In the uploaded one, it might find parts that we did not check. */
+async function repack(parts: Map<string, Uint8Array>): Promise<Uint8Array> {
+  const zip = new ZipWriter(new Uint8ArrayWriter(), { level: 0 });
 
-  return new Promise((resolve, reject) => {
-    new Worker(threadFile)
-      .once('message', resolve)
-      .once('error', reject)
-      .postMessage(task, buffers);
-  });
+  for (const [path, part] of parts) {
+    await zip.add(path, new Uint8ArrayReader(part));
+
+    // Frees its memory before the library takes its own.
+    parts.delete(path);
+  }
+  return zip.close();
+}
+
+function toRecord(row: Row): string[] {
+  return row.map((cell) => (cell instanceof Date ? dateOrTimeOf(cell) : String(cell ?? '')));
+}
+
+/** Excel keeps a time of day as a fraction of its calendar's first day, in 1899 or 1904. */
+function dateOrTimeOf(cell: Date): string {
+  const toTheMinute = new Date(Math.round(cell.getTime() / 60_000) * 60_000).toISOString();
+
+  return toTheMinute < '1904-01-02' ? toTheMinute.slice(11, 16) : toTheMinute.slice(0, 10);
 }

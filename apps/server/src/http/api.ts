@@ -5,6 +5,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { enforceAccessRules } from './access';
 import { createErrorHandler, sendConnectionError, sendNoSuchRoute } from './errors';
+import { addUploadRoom } from './file-body';
 import { addLanes } from './lanes';
 import { publishOpenApi } from './openapi';
 import { cacheReplies, hashForEtag } from './reply-cache';
@@ -24,7 +25,7 @@ export async function createApi(context: Context) {
     trustProxy: settings.TRUSTED_PROXIES,
     frameworkErrors: sendError,
     clientErrorHandler: sendConnectionError,
-    // Release a stalled upload's share of the limit.
+    // Ends a request that trickles in, and so never counts as silent.
     requestTimeout: 10 * 60_000,
     // The database stays open until the last reply, so a request during shutdown can be served.
     return503OnClosing: false,
@@ -39,6 +40,7 @@ export async function createApi(context: Context) {
   limitUnreadReplies(api);
   cacheReplies(api, context.clock);
   allowEmptyJsonBodies(api);
+  addUploadRoom(api);
   enforceAccessRules(api, context);
   logRequests(api);
   addSecurityHeaders(api);

@@ -1,11 +1,14 @@
-import { finished } from 'node:stream';
+import { rm } from 'node:fs/promises';
 import { limits } from '@parish/contract';
-import { errorCodes, type FastifyReply, type FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { IncomingFile } from '../files/incoming-file';
 import { Refusal } from '../refusal';
+import { callerOf } from './access';
 import type { Api } from './api';
-
-// An upload stays in memory until its reply is sent, so one limit covers the whole process.
-let freeBytes = limits.filesAtOnceMegabytes * 1024 * 1024;
+import { hangUpSignal } from './hang-up';
+import { spool } from './spool';
+import { createUploadRoom, type UploadRoom } from './upload-room';
 
 interface FileLimit {
   megabytes: number;
@@ -13,53 +16,98 @@ interface FileLimit {
   noun?: string;
 }
 
+interface Upload {
+  file: IncomingFile;
+  size: number;
+  discard: () => Promise<void>;
+}
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    uploadRoom: UploadRoom;
+  }
+
+  interface FastifyRequest {
+    upload: Upload | null;
+  }
+}
+
+const megabyte = 1024 * 1024;
+
+// A parish's routes have its id in their path. The publisher's have none.
+const UploadParams = z.object({ id: z.string().nullable().default(null) });
+
+/** All the routes that take a file share one room. */
+export function addUploadRoom(api: FastifyInstance): void {
+  const room = createUploadRoom({
+    totalBytes: limits.filesAtOnceMegabytes * megabyte,
+    shareBytes: limits.filesPerSenderMegabytes * megabyte,
+  });
+
+  api.decorate('uploadRoom', room);
+  api.decorateRequest('upload', null);
+}
+
 /** The routes added to `scope` take a file of any content type as their body. No others do. */
-export function withFileBodies(
-  api: Api,
-  { megabytes, noun = 'file' }: FileLimit,
-  addRoutes: (scope: Api) => void,
-): void {
-  const bodyLimit = megabytes * 1024 * 1024;
-
+export function withFileBodies(api: Api, limit: FileLimit, addRoutes: (scope: Api) => void): void {
   void api.register(async (scope: Api) => {
-    scope.addHook('preParsing', async ({ headers }, reply) => {
-      const bytes = Number(headers['content-length'] ?? bodyLimit);
+    // The body stays unread until the rest of the request has passed its checks.
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', (_request, _body, done) => done(null));
 
-      // The parser refuses a larger file unread.
-      if (bytes <= bodyLimit) reserveUploadMemory(bytes, reply);
+    scope.addHook('preHandler', async (request, reply) => {
+      request.upload = await receiveUpload(request, reply, limit);
     });
 
-    scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', { parseAs: 'buffer', bodyLimit }, (_request, body, done) =>
-      done(null, body),
-    );
-
-    scope.setErrorHandler((error) => {
-      if (!(error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE)) throw error;
-
-      throw new Refusal('too_large', `The ${noun} is larger than ${megabytes} MB`);
+    // This runs once the handler has ended, also if it failed or its caller has hung up.
+    scope.addHook('onSend', async ({ upload }) => {
+      await upload?.discard();
     });
 
     addRoutes(scope);
   });
 }
 
-export function fileOf({ body }: FastifyRequest): Buffer {
-  if (!Buffer.isBuffer(body) || body.length === 0) {
-    throw new Refusal('bad_input', 'The file is empty');
-  }
-  return body;
+export function fileOf({ upload }: FastifyRequest): IncomingFile {
+  if (!upload?.size) throw new Refusal('bad_input', 'The file is empty');
+
+  return upload.file;
 }
 
-/** Counts an upload against the limit until its reply is sent or its sender disconnects. */
-function reserveUploadMemory(bytes: number, reply: FastifyReply): void {
-  if (bytes > freeBytes) {
-    void reply.header('retry-after', 10);
-    throw new Refusal('too_often', 'The server is busy with other files. Try again in a moment.');
-  }
+async function receiveUpload(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  limit: FileLimit,
+): Promise<Upload> {
+  const { id: parishId } = UploadParams.parse(request.params);
+  const space = request.server.uploadRoom.open({ userId: callerOf(request).userId, parishId });
 
-  freeBytes -= bytes;
-  finished(reply.raw, () => {
-    freeBytes += bytes;
-  });
+  const declaredSize = Number(request.headers['content-length'] ?? 0);
+  checkSize(declaredSize, limit);
+  space.checkFits(declaredSize);
+
+  let size = 0;
+
+  try {
+    const path = await spool(request.raw, (bytes) => {
+      size += bytes;
+      checkSize(size, limit);
+      space.take(bytes);
+    });
+
+    return {
+      file: { source: path, parishId, signal: hangUpSignal(reply) },
+      size,
+      discard: () => rm(path, { force: true }).finally(space.release),
+    };
+  } catch (error) {
+    space.release();
+    throw error;
+  }
+}
+
+function checkSize(bytes: number, { megabytes, noun = 'file' }: FileLimit): void {
+  if (bytes > megabytes * megabyte) {
+    throw new Refusal('too_large', `The ${noun} is larger than ${megabytes} MB`);
+  }
 }

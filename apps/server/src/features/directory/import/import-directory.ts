@@ -2,10 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { headingOf } from '../../../files/columns';
-import { readRowsAndColumns, type Spreadsheet } from '../../../files/spreadsheet';
+import type { IncomingFile } from '../../../files/incoming-file';
+import { giveWay } from '../../../give-way';
 import { loadGazetteer } from '../../parishes/places/gazetteer';
+import type { DirectoryFile } from './directory-file';
 import { saveNames } from './directory-names';
-import { directoryColumns } from './listing';
 import {
   type DirectoryImport,
   type MatchedBatch,
@@ -21,25 +22,26 @@ import {
   saveParishes,
   toRow,
 } from './stored-parishes';
-import { importTextColumns, textColumns } from './times/text-columns';
-
-const requiredColumns = ['name', ['state', 'zip', 'street', 'latitude']];
+import { importTextColumns } from './times/import-text-columns';
 
 export function importDirectory(
   context: Context,
-  bytes: Uint8Array,
+  file: IncomingFile,
   { dryRun }: { dryRun: boolean },
 ): Promise<ImportReport> {
-  const read = () =>
-    readRowsAndColumns(bytes, requiredColumns, { ...directoryColumns, ...textColumns });
-
-  return runImport(context, { dryRun }, read, importRows);
+  return runImport(
+    context,
+    { dryRun },
+    () => context.fileReaders.read('directory', file),
+    (connections, sheet) => importRows(connections, sheet, dryRun, file.signal),
+  );
 }
 
 async function importRows(
   connections: Connections,
-  { rows, columns }: Spreadsheet,
+  { rows, columns }: DirectoryFile,
   dryRun: boolean,
+  signal: AbortSignal | undefined,
 ) {
   const { outside } = connections;
   const run: DirectoryImport = {
@@ -51,6 +53,8 @@ async function importRows(
   await setProgress(outside, { done: 0, total: rows.length });
 
   for await (const batch of matchRows(outside, rows, run)) {
+    if (dryRun) signal?.throwIfAborted();
+
     await importBatch(connections, batch, run, dryRun);
 
     const done = report.added + report.updated + report.unchanged + report.skipped.length;
@@ -93,6 +97,8 @@ async function findChanges(
   const changes: ParishRow[] = [];
 
   for (const { listing, parishId, isNew } of listings) {
+    await giveWay();
+
     const before = stored.get(parishId);
     if (!isNew && !before) throw editedMeanwhile();
 

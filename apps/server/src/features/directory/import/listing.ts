@@ -20,6 +20,7 @@ import {
   tidy,
   type Reading,
 } from './cells';
+import type { DirectoryRow } from './directory-file';
 import { settlePlace } from './settle-place';
 import { splitAddress } from './split-address';
 
@@ -64,7 +65,7 @@ export type Listing = ReturnType<typeof readListing>;
 const longestCell = 2_001;
 
 /** What one row says of a parish. A cell that is blank or was left out is undefined. */
-export function readListing({ row, cells: rawCells }: SpreadsheetRow, gazetteer: Gazetteer) {
+export function readListing({ row, cells: rawCells, times }: DirectoryRow, gazetteer: Gazetteer) {
   const filled = filledCells(rawCells);
   const cells = { ...filled, ...splitAddress(filled, gazetteer.findZip) };
   const { read, report, faults } = cellReader(cells);
@@ -101,6 +102,7 @@ export function readListing({ row, cells: rawCells }: SpreadsheetRow, gazetteer:
   return {
     row,
     cells: rawCells,
+    times,
     directoryId: read('id', readId),
     keys,
     name,

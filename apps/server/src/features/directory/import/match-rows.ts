@@ -1,9 +1,10 @@
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { inBatches, yieldingToEventLoop } from '../../../files/in-batches';
-import type { SpreadsheetRow } from '../../../files/spreadsheet';
+import { batchesOf, type PackedList, packList, unpackList } from '../../../files/packed-list';
+import { giveWay } from '../../../give-way';
 import { Refusal } from '../../../refusal';
 import type { Gazetteer } from '../../parishes/places/gazetteer';
+import type { DirectoryRow } from './directory-file';
 import type { DirectoryName } from './directory-names';
 import { readListing, type Listing } from './listing';
 import {
@@ -39,12 +40,12 @@ const placeColumns = ['state', 'zip', 'latitude', 'longitude'];
 /** One listing for each parish of the file, a batch at a time. Other rows are skipped. */
 export async function* matchRows(
   context: Context,
-  rows: SpreadsheetRow[],
+  rows: PackedList<DirectoryRow>,
   { report, gazetteer }: DirectoryImport,
 ): AsyncGenerator<MatchedBatch> {
   const matcher = await loadMatcher(context);
 
-  function read(batch: SpreadsheetRow[]) {
+  function read(batch: DirectoryRow[]) {
     return skippingRefused(report, batch, (row) => readListing(row, gazetteer));
   }
 
@@ -56,23 +57,26 @@ export async function* matchRows(
     return { matched, names: takeUnsavedNames(matcher) };
   }
 
-  // Second listings are matched last, so that a parish's details come from its own row.
-  const waiting: SpreadsheetRow[] = [];
+  // Second listings are matched last, so that a parish's details come from its own row. They wait
+  // packed, since every row of a file may be one.
+  const waiting: PackedList<DirectoryRow>[] = [];
 
-  for await (const batch of inBatches(rows)) {
+  for await (const batch of batchesOf(rows)) {
     const ready: Listing[] = [];
+    const second: DirectoryRow[] = [];
 
     for (const listing of await read(batch)) {
-      if (mayBeSecondListing(matcher, listing)) {
-        waiting.push({ row: listing.row, cells: listing.cells });
-      } else {
-        ready.push(listing);
-      }
+      const { row, cells, times } = listing;
+
+      if (mayBeSecondListing(matcher, listing)) second.push({ row, cells, times });
+      else ready.push(listing);
     }
+
+    if (second.length > 0) waiting.push(packList(second));
     yield match(ready);
   }
 
-  for await (const batch of inBatches(waiting)) yield match(await read(batch));
+  for (const second of waiting) yield match(await read(await unpackList(second)));
 }
 
 function matchListing(asRead: Listing, matcher: Matcher, gazetteer: Gazetteer): MatchedListing {
@@ -103,7 +107,9 @@ async function skippingRefused<Entry extends { row: number }, Result>(
 ): Promise<Result[]> {
   const results: Result[] = [];
 
-  for await (const entry of yieldingToEventLoop(entries)) {
+  for (const entry of entries) {
+    await giveWay();
+
     try {
       results.push(read(entry));
     } catch (error) {

@@ -4,7 +4,6 @@ import pLimit from 'p-limit';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
-import type { Spreadsheet } from '../../../files/spreadsheet';
 
 export interface Connections {
   /** Stores the import: all of it, or none. */
@@ -19,11 +18,11 @@ const enqueue = pLimit(1);
 const importLock = sql`hashtext('import directory')`;
 
 /** Runs one of the publisher's imports once no other is running. */
-export function runImport(
+export function runImport<Sheet>(
   context: Context,
   { dryRun }: { dryRun: boolean },
-  read: () => Promise<Spreadsheet>,
-  work: (connections: Connections, sheet: Spreadsheet, dryRun: boolean) => Promise<ImportReport>,
+  read: () => Promise<Sheet>,
+  work: (connections: Connections, sheet: Sheet) => Promise<ImportReport>,
 ): Promise<ImportReport> {
   return enqueue(async () => {
     const sheet = await read();
@@ -33,7 +32,7 @@ export function runImport(
         const { db } = connections.transaction;
         await sql`select pg_advisory_xact_lock(${importLock})`.execute(db);
 
-        return work(connections, sheet, dryRun);
+        return work(connections, sheet);
       });
 
       if (!dryRun) await refreshStatistics(context);

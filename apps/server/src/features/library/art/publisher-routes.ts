@@ -3,7 +3,7 @@ import { ArtworkEdit, EditableArtwork } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
 import { fileOf, withFileBodies } from '../../../http/file-body';
-import { storeImage } from '../images/store-image';
+import { storeUploadedImage } from '../images/store-image';
 import { editArtwork, getArtwork, removeArtwork } from './edit-library';
 
 export function artPublisherRoutes(api: Api, context: Context): void {
@@ -17,7 +17,7 @@ export function artPublisherRoutes(api: Api, context: Context): void {
           response: { 200: Picture },
         },
       },
-      (request) => storeImage(context, null, fileOf(request)),
+      (request) => storeUploadedImage(context, fileOf(request)),
     );
   });
 

@@ -3,7 +3,7 @@ import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
 import { withFileBodies } from '../../../http/file-body';
 import { Refusal } from '../../../refusal';
-import { storeImage } from './store-image';
+import { storeUploadedImage } from './store-image';
 import { getImage, getVariant } from './variants';
 
 const uploadsPerMinute = 60;
@@ -58,10 +58,10 @@ function uploadRoute(api: Api, context: Context): void {
         response: { 200: Picture },
       },
     },
-    ({ params, body }) => {
-      if (!Buffer.isBuffer(body)) throw new Refusal('bad_image', 'The request holds no picture');
+    ({ upload }) => {
+      if (!upload?.size) throw new Refusal('bad_image', 'The request holds no picture');
 
-      return storeImage(context, params.id, body);
+      return storeUploadedImage(context, upload.file);
     },
   );
 }

@@ -1,44 +1,46 @@
-import { createHash } from 'node:crypto';
 import type { Picture } from '@parish/contract';
-import pLimit from 'p-limit';
 import type { Context } from '../../../context';
-import { checkHeader, encodeMaster, encodePreview } from './encode';
+import type { IncomingFile } from '../../../files/incoming-file';
 import { pictureColumns, toPicture } from './pictures';
-
-// A camera's picture is large once decoded, so a process takes one at a time.
-const enqueue = pLimit(1);
-
-export type PreparedImage = Awaited<ReturnType<typeof prepareImage>>;
+import { imageIdFor, type PreparedImage, prepareImage } from './prepare-image';
 
 export function masterKey(imageId: string): string {
   return `${imageId}/master.jpg`;
 }
 
 /** Stores a parish's upload or, with no parish, a library picture. The same file is stored once. */
+export async function storeUploadedImage(context: Context, file: IncomingFile): Promise<Picture> {
+  const image = await context.fileReaders.read('picture', file, file.parishId);
+
+  return (await reuseImage(context, image.id)) ?? addImage(context, image);
+}
+
+/** The same for the operator's own content, which is decoded in this process, and only if new. */
 export async function storeImage(
   context: Context,
   parishId: string | null,
   bytes: Uint8Array,
 ): Promise<Picture> {
+  const known = await reuseImage(context, imageIdFor(parishId, bytes));
+
+  return known ?? addImage(context, await prepareImage(bytes, parishId));
+}
+
+async function reuseImage(context: Context, id: string): Promise<Picture | undefined> {
   const known = await context.db
     .updateTable('images')
     .set({ lastUsedAt: context.clock.now() })
-    .where('id', '=', idFor(parishId, bytes))
+    .where('id', '=', id)
     .returning(pictureColumns)
     .executeTakeFirst();
-  if (known && (await hasMaster(context, known.id))) return toPicture(known);
 
-  const image = await prepareImage(parishId, bytes);
-  await putMaster(context, image);
-  return recordImage(context, image);
+  return known && (await hasMaster(context, id)) ? toPicture(known) : undefined;
 }
 
-/** The slow part of storing a picture. It needs no database connection, and stores nothing. */
-export async function prepareImage(parishId: string | null, bytes: Uint8Array) {
-  await checkHeader(bytes);
-  const { jpeg, ...facts } = await enqueue(() => encodeMaster(bytes));
+async function addImage(context: Context, image: PreparedImage): Promise<Picture> {
+  await putMaster(context, image);
 
-  return { id: idFor(parishId, bytes), parishId, jpeg, facts };
+  return recordImage(context, image);
 }
 
 export function hasMaster({ imageStore }: Context, id: string): Promise<boolean> {
@@ -72,22 +74,7 @@ export async function deleteImage({ db, imageStore }: Context, id: string): Prom
   await db.deleteFrom('images').where('id', '=', id).execute();
 }
 
-/** A small copy as a `data:` address. It refuses what `storeImage` would, and stores nothing. */
-export async function previewImage(bytes: Uint8Array): Promise<string> {
-  await checkHeader(bytes);
-  const small = await enqueue(() => encodePreview(bytes));
-
-  return `data:image/webp;base64,${small.toString('base64')}`;
-}
-
 /** Heads are near the top, most of all in a tall picture. sharp's "attention" finds hands and hems. */
 export function usualFocalPoint({ width, height }: { width: number; height: number }) {
   return { focalX: 0.5, focalY: height > width ? 0.15 : 0.3 };
-}
-
-// The id is a hash of the content, so an address never shows another picture.
-function idFor(parishId: string | null, bytes: Uint8Array): string {
-  const owner = parishId ?? 'library';
-
-  return createHash('sha256').update(owner).update(bytes).digest('hex').slice(0, 32);
 }

@@ -4,29 +4,33 @@ import { citationKey } from '@parish/liturgy/scripture';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { inBatches } from '../../../files/in-batches';
+import type { IncomingFile } from '../../../files/incoming-file';
+import { batchesOf } from '../../../files/packed-list';
 import { passageKey } from './cited-passages';
 import { lectionaryPassages } from './lectionary-passages';
-import { type LicensedRow, readLicensedText } from './licensed-text-file';
+import type { LicensedRow } from './licensed-text-file';
 
 type LicensedPassage = Omit<LicensedRow, 'row'>;
 
 /** Adds or replaces the passages of a spreadsheet, and leaves all others as they are. */
 export async function importLicensedText(
-  { db }: Context,
-  bytes: Uint8Array,
+  { db, fileReaders }: Context,
+  file: IncomingFile,
   { dryRun } = { dryRun: false },
 ): Promise<ImportReport> {
-  const rows = await readLicensedText(bytes);
+  const rows = await fileReaders.read('licensedText', file);
   const appointed = new Set(lectionaryPassages().map(passageKey));
 
   const passages: LicensedPassage[] = [];
   const skipped: ImportReport['skipped'] = [];
 
-  for (const { row, ...passage } of rows) {
-    if (appointed.has(passageKey(passage))) {
-      passages.push({ ...passage, citation: citationKey(passage.citation) });
-    } else {
-      skipped.push({ row, reason: `No Mass has the ${passage.use} ${passage.citation}` });
+  for await (const batch of batchesOf(rows)) {
+    for (const { row, ...passage } of batch) {
+      if (appointed.has(passageKey(passage))) {
+        passages.push({ ...passage, citation: citationKey(passage.citation) });
+      } else {
+        skipped.push({ row, reason: `No Mass has the ${passage.use} ${passage.citation}` });
+      }
     }
   }
 

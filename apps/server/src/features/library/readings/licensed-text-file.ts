@@ -3,6 +3,7 @@ import { passageUses } from '@parish/contract/office';
 import { parseCitation } from '@parish/liturgy/scripture';
 import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
+import { type PackedList, packList } from '../../../files/packed-list';
 import { readSpreadsheet, type SpreadsheetRow } from '../../../files/spreadsheet';
 import { Refusal, rowRefusal } from '../../../refusal';
 import { type CitedPassage, passageKey } from './cited-passages';
@@ -21,14 +22,14 @@ const LicensedCells = z.object({
 export type LicensedRow = z.infer<typeof LicensedCells> & { row: number };
 
 /** Refuses the whole file at its first bad row. */
-export async function readLicensedText(bytes: Uint8Array): Promise<LicensedRow[]> {
+export async function readLicensedText(bytes: Uint8Array): Promise<PackedList<LicensedRow>> {
   const rows = (await readSpreadsheet(bytes, requiredColumns)).map(toLicensedRow);
   if (rows.length === 0) throw new Refusal('bad_input', 'The file has no rows below its header.');
 
   refuseRepeatedPassages(rows);
   refuseSecondCopyrights(rows);
 
-  return rows;
+  return packList(rows);
 }
 
 /** A file for the publisher to fill in. No citation holds a quotation mark to be escaped. */

@@ -3,6 +3,7 @@ import type { ImportReport } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { countRows } from '../../../db/expressions';
+import type { IncomingFile } from '../../../files/incoming-file';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
@@ -10,42 +11,50 @@ import { getParish } from '../../parishes/details/get-parish';
 import { removeContactsAt, selectContacts } from './contacts';
 import { unsubscribeContacts } from './opt-outs';
 import { type Plan, planImport } from './plan-import';
-import { type ListedContact, readContacts } from './read-contacts';
+import type { ContactList, ListedContact } from './read-contacts';
 
 /** The report depends on the parish's own list, and never on who has an account. */
 export async function importContacts(
   context: Context,
   author: Author,
   parishId: string,
-  bytes: Uint8Array,
+  file: IncomingFile,
   { dryRun }: { dryRun: boolean },
 ): Promise<ImportReport> {
   const { timezone } = await getParish(context, parishId);
   const today = wallTimeAt(context.clock.now(), timezone).slice(0, 10);
-  const list = await readContacts(bytes, today);
+  const list = await context.fileReaders.read('contacts', file, today);
+
+  if (dryRun) return reportOf(await planWithinLimit(context, parishId, list, file.signal));
 
   return changeParish(context, parishId, async (transaction) => {
-    const plan = await planImport(transaction, parishId, list);
+    const plan = await planWithinLimit(transaction, parishId, list);
 
-    const countBefore = await countRows(selectContacts(transaction, parishId));
-    if (countBefore + plan.add.length - plan.remove.length > limits.contactsPerParish) {
-      const most = limits.contactsPerParish.toLocaleString('en-US');
-      throw new Refusal('too_large', `A parish can have ${most} contacts at most.`);
-    }
+    await applyPlan(transaction, parishId, plan);
+    await recordActivity(transaction, author, { parishId, action: 'imported contacts' });
 
-    if (!dryRun) {
-      await applyPlan(transaction, parishId, plan);
-      await recordActivity(transaction, author, { parishId, action: 'imported contacts' });
-    }
-
-    return {
-      added: plan.add.length,
-      updated: plan.rename.length,
-      unchanged: plan.unchanged,
-      removed: plan.remove.length,
-      skipped: plan.skipped,
-    };
+    return reportOf(plan);
   });
+}
+
+async function planWithinLimit(
+  context: Context,
+  parishId: string,
+  list: ContactList,
+  signal?: AbortSignal,
+) {
+  const plan = await planImport(context, parishId, list, signal);
+
+  const countBefore = await countRows(selectContacts(context, parishId));
+  if (countBefore + plan.add.length - plan.remove.length > limits.contactsPerParish) {
+    const most = limits.contactsPerParish.toLocaleString('en-US');
+    throw new Refusal('too_large', `A parish can have ${most} contacts at most.`);
+  }
+  return plan;
+}
+
+function reportOf({ add, rename, unchanged, remove, skipped }: Plan): ImportReport {
+  return { added: add.length, updated: rename.length, unchanged, removed: remove.length, skipped };
 }
 
 /** To be called within the transaction in which the plan was made. */

@@ -1,7 +1,7 @@
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
-import { inBatches } from '../../../files/in-batches';
+import { batchesOf, type PackedList, unpackList } from '../../../files/packed-list';
 import { hashAddress } from '../codes/address';
 import { selectContacts } from './contacts';
 import type { ContactList, ListedContact } from './read-contacts';
@@ -20,21 +20,23 @@ export async function planImport(
   context: Context,
   parishId: string,
   list: ContactList,
+  signal: AbortSignal | undefined,
 ): Promise<Plan> {
-  const stored = await selectContacts(context, parishId).execute();
-  const storedByEmail = new Map(stored.map((contact) => [contact.email, contact]));
-
   const plan: Plan = {
     add: [],
     rename: [],
-    unsubscribe: list.unsubscribed,
-    remove: list.gone.filter((email) => storedByEmail.has(email)),
+    unsubscribe: await keepStored(context, parishId, list.unsubscribed),
+    remove: await keepStored(context, parishId, list.gone),
     unchanged: 0,
-    skipped: [...list.skipped],
+    skipped: await unpackList(list.skipped),
   };
 
-  for await (const batch of inBatches(list.contacts)) {
-    const deleted = await findDeleted(context, batch);
+  for await (const batch of batchesOf(list.contacts)) {
+    signal?.throwIfAborted();
+
+    const emails = batch.map(({ email }) => email);
+    const storedByEmail = await findStored(context, parishId, emails);
+    const deleted = await findDeleted(context, emails);
 
     for (const contact of batch) {
       const before = storedByEmail.get(contact.email);
@@ -51,8 +53,27 @@ export async function planImport(
   return plan;
 }
 
-async function findDeleted(context: Context, contacts: ListedContact[]) {
-  const emailsByHash = new Map(contacts.map(({ email }) => [hashAddress(context, email), email]));
+/** Those of the addresses that are among the parish's contacts. */
+async function keepStored(context: Context, parishId: string, emails: PackedList<string>) {
+  const kept: string[] = [];
+
+  for await (const batch of batchesOf(emails)) {
+    const stored = await findStored(context, parishId, batch);
+    kept.push(...stored.keys());
+  }
+  return kept;
+}
+
+async function findStored(context: Context, parishId: string, emails: string[]) {
+  const stored = await selectContacts(context, parishId)
+    .where('email', '=', anyOf(emails))
+    .execute();
+
+  return new Map(stored.map((contact) => [contact.email, contact]));
+}
+
+async function findDeleted(context: Context, emails: string[]) {
+  const emailsByHash = new Map(emails.map((email) => [hashAddress(context, email), email]));
 
   const rows = await context.db
     .selectFrom('deletedAddresses')

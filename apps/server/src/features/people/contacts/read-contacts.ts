@@ -1,7 +1,8 @@
 import { Email, limits } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
-import { yieldingToEventLoop } from '../../../files/in-batches';
+import { type PackedList, packList } from '../../../files/packed-list';
 import { readSpreadsheet, type SpreadsheetRow } from '../../../files/spreadsheet';
+import { Refusal } from '../../../refusal';
 import { contactColumns, type ContactCells } from './columns';
 import { reasonGone, reasonToSkip, saysUnsubscribed } from './reason-to-skip';
 
@@ -13,23 +14,26 @@ export interface ListedContact {
 
 export interface ContactList {
   /** Each address that may be mailed, once. */
-  contacts: ListedContact[];
-  unsubscribed: string[];
+  contacts: PackedList<ListedContact>;
+  unsubscribed: PackedList<string>;
   /** The addresses of people who no longer belong to the parish. */
-  gone: string[];
-  skipped: ImportReport['skipped'];
+  gone: PackedList<string>;
+  skipped: PackedList<ImportReport['skipped'][number]>;
 }
 
 export async function readContacts(bytes: Uint8Array, today: string): Promise<ContactList> {
-  const rows = await readSpreadsheet(bytes, ['email'], contactColumns);
-  const unsubscribed = await findUnsubscribed(rows);
+  const rows = await readRows(bytes);
+
+  // An unsubscribe applies to everyone who shares the address. Age and death apply to one row.
+  const unsubscribed = new Set(
+    rows.filter(({ cells }) => saysUnsubscribed(cells)).flatMap(({ addresses }) => addresses),
+  );
 
   const contacts = new Map<string, ListedContact>();
   const ofPeopleGone: string[] = [];
   const skipped: ImportReport['skipped'] = [];
 
-  for await (const { row, cells } of yieldingToEventLoop(rows)) {
-    const addresses = addressesIn(cells);
+  for (const { row, cells, addresses } of rows) {
     const reason = reasonToSkip(cells, today) ?? faultOfAddresses(cells, addresses);
     if (reason) {
       if (reasonGone(cells)) ofPeopleGone.push(...addresses);
@@ -49,19 +53,24 @@ export async function readContacts(bytes: Uint8Array, today: string): Promise<Co
   // An address is kept while anyone who shares it, such as a widow, is still in the parish.
   const gone = [...new Set(ofPeopleGone)].filter((email) => !contacts.has(email));
 
-  return { contacts: [...contacts.values()], unsubscribed: [...unsubscribed], gone, skipped };
+  return {
+    contacts: packList(contacts.values()),
+    unsubscribed: packList(unsubscribed),
+    gone: packList(gone),
+    skipped: packList(skipped),
+  };
 }
 
-/** An unsubscribe applies to everyone who shares the address. Age and death apply to one row. */
-async function findUnsubscribed(rows: SpreadsheetRow[]): Promise<Set<string>> {
-  const unsubscribed = new Set<string>();
+async function readRows(bytes: Uint8Array) {
+  const sheet = await readSpreadsheet(bytes, ['email'], contactColumns);
+  const rows = sheet.map(({ row, cells }) => ({ row, cells, addresses: addressesIn(cells) }));
 
-  for await (const { cells } of yieldingToEventLoop(rows)) {
-    if (!saysUnsubscribed(cells)) continue;
-
-    for (const email of addressesIn(cells)) unsubscribed.add(email);
+  // A cell can hold thousands of addresses, so the limit on rows does not bound them.
+  const count = rows.reduce((sum, { addresses }) => sum + addresses.length, 0);
+  if (count > limits.spreadsheetRows) {
+    throw new Refusal('too_large', `The file has more than ${limits.spreadsheetRows} addresses.`);
   }
-  return unsubscribed;
+  return rows;
 }
 
 /** A family's cell may hold several, and a pasted one may read `Ana <ana@example.org>`. */

@@ -9,6 +9,7 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
+import { hangUpSignal } from '../../../http/hang-up';
 import { followFeed, listFeeds, unfollowFeed } from './feeds';
 import { refreshFeed } from './refresh-feeds';
 
@@ -38,8 +39,12 @@ export function feedRoutes(api: Api, context: Context): void {
         response: { 200: CalendarReport },
       },
     },
-    (request) =>
-      followFeed(context, callerOf(request), request.params.id, request.body.url, request.query),
+    (request, reply) => {
+      const { params, body, query } = request;
+      const signal = hangUpSignal(reply);
+
+      return followFeed(context, callerOf(request), params.id, body.url, query, signal);
+    },
   );
 
   api.post(

@@ -29,11 +29,16 @@ export async function listFeeds({ db }: Context, parishId: string): Promise<Feed
   }));
 }
 
-export async function fetchCalendar(context: Context, parishId: string, url: string) {
+export async function fetchCalendar(
+  context: Context,
+  parishId: string,
+  url: string,
+  signal?: AbortSignal,
+) {
   const fetched = await context.feedFetcher.fetch(url);
   if ('reason' in fetched) throw new Refusal('bad_input', fetched.reason);
 
-  return readForParish(context, parishId, fetched.bytes);
+  return readForParish(context, parishId, { source: Buffer.from(fetched.bytes), parishId, signal });
 }
 
 /** Reads the feed at once, so that a wrong address is refused. Following it twice changes nothing. */
@@ -43,8 +48,9 @@ export async function followFeed(
   parishId: string,
   url: string,
   options: ImportOptions,
+  signal?: AbortSignal,
 ): Promise<CalendarReport> {
-  const calendar = await fetchCalendar(context, parishId, url);
+  const calendar = await fetchCalendar(context, parishId, url, signal);
   const { name } = calendar;
 
   return changeParish(context, parishId, async (inside) => {

@@ -1,11 +1,13 @@
 import type { CalendarReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
+import type { IncomingFile } from '../../../files/incoming-file';
+import { unpackList } from '../../../files/packed-list';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { applyPlan } from './apply-plan';
 import { planImport, type Plan } from './plan-import';
-import { readCalendar, type Calendar } from './reading/read-calendar';
+import type { Calendar } from './reading/read-calendar';
 
 export interface ImportOptions {
   dryRun: boolean;
@@ -16,7 +18,7 @@ export async function importCalendar(
   context: Context,
   author: Author,
   parishId: string,
-  file: Uint8Array,
+  file: IncomingFile,
   options: ImportOptions,
 ): Promise<CalendarReport> {
   const calendar = await readForParish(context, parishId, file);
@@ -36,11 +38,13 @@ export async function importCalendar(
 export async function readForParish(
   context: Context,
   parishId: string,
-  bytes: Uint8Array,
+  file: IncomingFile,
 ): Promise<Calendar> {
   const { timezone } = await getParish(context, parishId);
+  const year = context.clock.now().getUTCFullYear();
+  const calendar = await context.fileReaders.read('calendar', file, { timezone, year });
 
-  return readCalendar(bytes, { timezone, year: context.clock.now().getUTCFullYear() });
+  return { ...calendar, events: await unpackList(calendar.events) };
 }
 
 export function reportOf(plan: Plan, { titles }: ImportOptions): CalendarReport {

@@ -51,6 +51,8 @@ async function readFeed(context: Context, feed: StoredFeed): Promise<void> {
   } catch (error) {
     // The calendar is not at fault, and to record a failure would be to wait again.
     if (isDatabaseTimeout(error)) throw error;
+    // Nor is it at fault when every reader is taken.
+    if (error instanceof Refusal && error.code === 'busy') throw error;
 
     const isTheirs = error instanceof Refusal;
     if (!isTheirs) context.reportError(error);

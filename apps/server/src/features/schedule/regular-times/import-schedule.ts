@@ -1,13 +1,11 @@
-import { limits, type StandingNote } from '@parish/contract';
+import type { StandingNote } from '@parish/contract';
 import { importOutcomes, type ScheduleImport } from '@parish/contract/office';
 import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import type { TimesKeeper } from '../../../db/tables';
-import { decodeText } from '../../../files/decode-text';
-import { Refusal } from '../../../refusal';
+import type { IncomingFile } from '../../../files/incoming-file';
 import { recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
-import { readSchedule } from '../written-schedule/read-schedule';
 import { type Compared, compareNotes, compareTimes, countOutcomes, remaining } from './compare';
 import { isGivenBy } from './event-of-times';
 import { includes, placeTimes } from './place-times';
@@ -17,18 +15,17 @@ import { keeperOf, loadSchedule, type StoredSchedule, toSchedule } from './store
 import { checkLimits, type GivenSchedule, isEmpty, type Time } from './time';
 
 /** Reads a written schedule into a parish's regular times and standing notes. */
-export function importSchedule(
+export async function importSchedule(
   context: Context,
   editor: Caller,
   parishId: string,
-  bytes: Uint8Array,
+  file: IncomingFile,
   { dryRun }: { dryRun: boolean },
 ): Promise<ScheduleImport> {
+  const written = await context.fileReaders.read('schedule', file);
+
   return changeParish(context, parishId, async (transaction) => {
     const keeper = await keeperOf(transaction, editor, parishId);
-    const written = readSchedule(textOf(bytes));
-    checkLimits(written);
-
     const stored = await loadSchedule(transaction, parishId);
     const { times, notes, outcomes } = compare(stored, written, keeper);
     const after = { stored, times: remaining(times), notes: remaining(notes) };
@@ -48,19 +45,6 @@ export function importSchedule(
       before: toSchedule(stored),
     };
   });
-}
-
-function textOf(bytes: Uint8Array): string {
-  const text = decodeText(bytes, 'The schedule is not UTF-8 text');
-  if (text.includes('\0')) throw new Refusal('bad_input', 'The schedule is not UTF-8 text');
-
-  if (text.length > limits.writtenScheduleLength) {
-    throw new Refusal(
-      'too_large',
-      `A schedule can be ${limits.writtenScheduleLength} characters long at most`,
-    );
-  }
-  return text;
 }
 
 /**

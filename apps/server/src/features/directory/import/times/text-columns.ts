@@ -1,18 +1,15 @@
 import { limits, weekdays, type Weekday } from '@parish/contract';
-import type { Context } from '../../../../context';
-import { headingOf } from '../../../../files/columns';
-import { inBatches } from '../../../../files/in-batches';
+import type { ImportReport } from '@parish/contract/office';
+import { type ColumnReading, headingOf } from '../../../../files/columns';
 import type { SpreadsheetRow } from '../../../../files/spreadsheet';
-import {
-  listSchedules,
-  parishesAtOnce,
-  type ListedSchedule,
-  type SchedulePart,
-} from '../../../schedule/regular-times/list-schedules';
-import { isEmpty } from '../../../schedule/regular-times/time';
+import type { ListedSchedule, SchedulePart } from '../../../schedule/regular-times/list-schedules';
 import { readSchedule } from '../../../schedule/written-schedule/read-schedule';
 import { isPlaceholder } from '../cells';
-import type { DirectoryImport } from '../match-rows';
+
+/** What the text columns of one row of a directory give. */
+export interface RowTimes extends Required<Pick<ImportReport, 'leftOut'>> {
+  schedule: ListedSchedule;
+}
 
 interface TextColumn extends SchedulePart {
   /** Its cells are read as a written schedule under this heading. */
@@ -73,44 +70,26 @@ export const textColumns = Object.fromEntries(
   }),
 );
 
-/** Stores the times in a directory's text columns, and gives the parishes whose times change. */
-export async function importTextColumns(
-  context: Context,
-  rowsByParish: Map<string, SpreadsheetRow>,
-  { report }: DirectoryImport,
-  dryRun: boolean,
-): Promise<string[]> {
+export function createTextColumnReader(header: ColumnReading[]) {
   const columns = allColumns.filter(({ heading }) =>
-    report.columns.some(({ readAs }) => readAs === heading),
+    header.some(({ readAs }) => readAs === heading),
   );
-  const changedIds: string[] = [];
-  if (columns.length === 0) return changedIds;
 
-  for await (const batch of inBatches([...rowsByParish], parishesAtOnce)) {
-    const read = batch.map(([id, row]) => [id, readCells(row, columns, report)] as const);
-    const schedules = new Map(read.filter(([, schedule]) => !isEmpty(schedule)));
-
-    const listed = await listSchedules(context, { schedules, dryRun });
-    changedIds.push(...listed.changedIds);
-
-    for (const { parishId, reason } of listed.refused) {
-      report.leftOut.push({ row: rowsByParish.get(parishId)?.row ?? 0, column: 'Times', reason });
-    }
-  }
-  return changedIds;
+  return (row: SpreadsheetRow) => readCells(row, columns, header);
 }
 
 function readCells(
   { row, cells }: SpreadsheetRow,
   columns: TextColumn[],
-  report: DirectoryImport['report'],
-) {
+  header: ColumnReading[],
+): RowTimes {
   const schedule: ListedSchedule = { times: [], notes: [], replaces: [] };
+  const leftOut: RowTimes['leftOut'] = [];
 
   for (const column of columns) {
     const text = cells[column.heading] ?? '';
     const leaveOut = (reason: string) =>
-      report.leftOut.push({ row, column: headingOf(report.columns, column.heading), reason });
+      leftOut.push({ row, column: headingOf(header, column.heading), reason });
 
     if (text.length > limits.writtenScheduleLength) {
       leaveOut(`It is over ${limits.writtenScheduleLength} characters long`);
@@ -122,11 +101,10 @@ function readCells(
       // A cell that is not understood takes away none of the times that the parish has.
       if (times.length > 0 || unread.length === 0) schedule.replaces.push(column);
 
-      report.timesRead += times.length;
       schedule.times.push(...times);
       schedule.notes.push(...notes);
       for (const line of unread) leaveOut(`"${line.text.slice(0, 100)}": ${line.reason}`);
     }
   }
-  return schedule;
+  return { schedule, leftOut };
 }

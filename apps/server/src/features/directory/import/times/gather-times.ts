@@ -1,14 +1,11 @@
-import { wallTimeAt, weekdays, type TimeCategory } from '@parish/contract';
+import { weekdays, type TimeCategory } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../../../context';
 import { headingOf } from '../../../../files/columns';
-import { yieldingToEventLoop } from '../../../../files/in-batches';
-import type { Spreadsheet } from '../../../../files/spreadsheet';
+import { batchesOf } from '../../../../files/packed-list';
 import type { ListedSchedule } from '../../../schedule/regular-times/list-schedules';
-import { readId, tidy } from '../cells';
-import { keepsToTwentyFourHours, showsDayFirst } from './cells';
-import { readTimeRow, type TimesFile } from './read-time-row';
 import { gatherNotes, type RowNote } from './row-notes';
+import type { TimeRow, TimeRows } from './times-file';
 
 interface ParishRows extends ListedSchedule {
   rowNotes: RowNote[];
@@ -16,41 +13,34 @@ interface ParishRows extends ListedSchedule {
   rows: number[];
 }
 
-interface TimesSheet extends Required<Pick<ImportReport, 'skipped' | 'leftOut'>> {
+interface GatheredTimes extends Required<Pick<ImportReport, 'skipped' | 'leftOut'>> {
   /** By parish. One that has no readable row is not here, and so keeps the times that it has. */
   schedules: Map<string, ParishRows>;
   /** The numbers of the rows that give only a standing note. */
   noteRows: number[];
 }
 
-export async function readTimesSheet(context: Context, sheet: Spreadsheet): Promise<TimesSheet> {
-  const file = describeFile(context, sheet);
+/** Gathers the rows of a file of times into each parish's schedule. */
+export async function gatherTimes(context: Context, sheet: TimeRows): Promise<GatheredTimes> {
   const parishIds = await loadParishIds(context);
-  const readings = new Map<string, ReturnType<typeof readTimeRow>>();
   const categories = new Set<TimeCategory>();
-  const read: TimesSheet = {
+  const read: GatheredTimes = {
     schedules: new Map(),
     noteRows: [],
     skipped: [],
     leftOut: [],
   };
 
-  for await (const { row, cells } of yieldingToEventLoop(sheet.rows)) {
-    const listingId = readId(tidy(cells.parishId ?? '')).value ?? '';
+  function addRow({ row, listingId, reading }: TimeRow) {
     const parishId = parishIds.get(listingId);
     if (!parishId) {
       read.skipped.push({ row, reason: 'No parish has its ID' });
-      continue;
+      return;
     }
-
-    // Most rows, such as "Mass, Sun, 9:00 AM", are also some other parish's.
-    const text = JSON.stringify({ ...cells, parishId: undefined });
-    const reading = readings.get(text) ?? readTimeRow(cells, file);
-    readings.set(text, reading);
 
     if ('skipped' in reading) {
       read.skipped.push({ row, reason: reading.skipped });
-      continue;
+      return;
     }
 
     const schedule = read.schedules.get(parishId) ?? {
@@ -72,6 +62,8 @@ export async function readTimesSheet(context: Context, sheet: Spreadsheet): Prom
     }
   }
 
+  for await (const batch of batchesOf(sheet.rows)) batch.forEach(addRow);
+
   const replaces = [...categories].map((category) => ({ category, weekdays }));
 
   for (const schedule of read.schedules.values()) {
@@ -79,16 +71,6 @@ export async function readTimesSheet(context: Context, sheet: Spreadsheet): Prom
     schedule.replaces = replaces;
   }
   return read;
-}
-
-function describeFile({ clock }: Context, { rows, columns }: Spreadsheet): TimesFile {
-  return {
-    // Today's date in the westernmost time zone of the United States.
-    firstDate: wallTimeAt(clock.now(), 'Pacific/Pago_Pago').slice(0, 10),
-    hasTwentyFourHours: keepsToTwentyFourHours(rows.map(({ cells }) => cells.start ?? '')),
-    hasDayFirst: rows.some(({ cells }) => showsDayFirst(cells.date ?? '')),
-    hasCategories: columns.some(({ readAs }) => readAs === 'category'),
-  };
 }
 
 /** By each ID that a directory gave a parish, and by our own. */

@@ -1,0 +1,53 @@
+import { LRUCache } from 'lru-cache';
+import type { ColumnReading } from '../../../../files/columns';
+import { type PackedList, packList } from '../../../../files/packed-list';
+import { readRowsAndColumns, type Spreadsheet } from '../../../../files/spreadsheet';
+import { readId, tidy } from '../cells';
+import { keepsToTwentyFourHours, showsDayFirst } from './cells';
+import { readTimeRow, timeRowColumns, type TimesFile } from './read-time-row';
+
+export interface TimeRow {
+  row: number;
+  /** The ID by which the row names its parish. */
+  listingId: string;
+  reading: ReturnType<typeof readTimeRow>;
+}
+
+export interface TimeRows {
+  rows: PackedList<TimeRow>;
+  columns: ColumnReading[];
+}
+
+const requiredColumns = ['parishId', 'start', ['day', 'pattern', 'date']];
+
+/** A single date before `firstDate` has passed. */
+export async function readTimesFile(bytes: Uint8Array, firstDate: string): Promise<TimeRows> {
+  const sheet = await readRowsAndColumns(bytes, requiredColumns, timeRowColumns);
+
+  return {
+    rows: packList(readRows(sheet, describeFile(sheet, firstDate))),
+    columns: sheet.columns,
+  };
+}
+
+function* readRows({ rows }: Spreadsheet, file: TimesFile): Generator<TimeRow> {
+  // Most rows, such as "Mass, Sun, 9:00 AM", are also some other parish's.
+  const readings = new LRUCache<string, TimeRow['reading']>({ max: 20_000 });
+
+  for (const { row, cells } of rows) {
+    const text = JSON.stringify({ ...cells, parishId: undefined });
+    const reading = readings.get(text) ?? readTimeRow(cells, file);
+    readings.set(text, reading);
+
+    yield { row, listingId: readId(tidy(cells.parishId ?? '')).value ?? '', reading };
+  }
+}
+
+function describeFile({ rows, columns }: Spreadsheet, firstDate: string): TimesFile {
+  return {
+    firstDate,
+    hasTwentyFourHours: keepsToTwentyFourHours(rows.map(({ cells }) => cells.start ?? '')),
+    hasDayFirst: rows.some(({ cells }) => showsDayFirst(cells.date ?? '')),
+    hasCategories: columns.some(({ readAs }) => readAs === 'category'),
+  };
+}

@@ -1,0 +1,27 @@
+import { createHash } from 'node:crypto';
+import { checkHeader, encodeMaster, encodePreview } from './encode';
+
+export type PreparedImage = Awaited<ReturnType<typeof prepareImage>>;
+
+/** The slow part of storing a picture. It needs no database connection, and stores nothing. */
+export async function prepareImage(bytes: Uint8Array, parishId: string | null) {
+  await checkHeader(bytes);
+  const { jpeg, ...facts } = await encodeMaster(bytes);
+
+  return { id: imageIdFor(parishId, bytes), parishId, jpeg, facts };
+}
+
+/** A small copy as a `data:` address. It refuses what `prepareImage` would. */
+export async function previewImage(bytes: Uint8Array): Promise<string> {
+  await checkHeader(bytes);
+  const small = await encodePreview(bytes);
+
+  return `data:image/webp;base64,${small.toString('base64')}`;
+}
+
+// The id is a hash of the content, so an address never shows another picture.
+export function imageIdFor(parishId: string | null, bytes: Uint8Array): string {
+  const owner = parishId ?? 'library';
+
+  return createHash('sha256').update(owner).update(bytes).digest('hex').slice(0, 32);
+}

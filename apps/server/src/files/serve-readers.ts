@@ -1,0 +1,49 @@
+import { readFile } from 'node:fs/promises';
+import { extname } from 'node:path';
+import { Worker } from 'node:worker_threads';
+import { Refusal } from '../refusal';
+import type { ReadAnswer, ReadOutcome, ReadTask } from './reader-messages';
+
+type Reader = (bytes: Buffer, ...args: never[]) => unknown;
+type Readers = Record<string, () => Promise<Reader>>;
+
+// It is a .ts file beside this one, and a .js file once both are built.
+const watchdogFile = new URL(`reader-watchdog${extname(import.meta.filename)}`, import.meta.url);
+
+/** The child's side of `createReaderPool`. The process ends when the server does. */
+export function serveReaders(readers: Readers): void {
+  new Worker(watchdogFile, { workerData: process.argv[2], execArgv: [] }).unref();
+
+  // These may be sent to the server's whole process group, while it still finishes its requests.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
+
+  process.on('message', (task: ReadTask<never[]>) => {
+    void runTask(readers, task).then(sendAnswer);
+  });
+}
+
+async function runTask(
+  readers: Readers,
+  { reader, source, args }: ReadTask<never[]>,
+): Promise<ReadOutcome<unknown>> {
+  try {
+    const read = await readers[reader]?.();
+    if (!read) throw new Error(`There is no reader '${reader}'`);
+
+    const bytes = typeof source === 'string' ? await readFile(source) : source;
+    return { result: await read(bytes, ...args) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) return { fault: error };
+
+    return { refusal: { code: error.code, message: error.message } };
+  }
+}
+
+function sendAnswer(outcome: ReadOutcome<unknown>): void {
+  const answer: ReadAnswer<unknown> = {
+    outcome,
+    megabytes: process.memoryUsage.rss() / 1024 / 1024,
+  };
+
+  process.send?.(answer);
+}

@@ -1,0 +1,20 @@
+/**
+ * What a reader process can run. A reader takes a file's bytes and plain data, and returns plain
+ * data. It has no `Context`. Each is loaded when it is first needed, so that a process starts soon.
+ */
+export const readers = {
+  calendar: async () =>
+    (await import('./features/schedule/calendar-import/calendar-file')).readCalendarFile,
+  contacts: async () => (await import('./features/people/contacts/read-contacts')).readContacts,
+  directory: async () =>
+    (await import('./features/directory/import/directory-file')).readDirectoryFile,
+  licensedText: async () =>
+    (await import('./features/library/readings/licensed-text-file')).readLicensedText,
+  picture: async () => (await import('./features/library/images/prepare-image')).prepareImage,
+  schedule: async () =>
+    (await import('./features/schedule/regular-times/schedule-file')).readScheduleFile,
+  times: async () => (await import('./features/directory/import/times/times-file')).readTimesFile,
+  word: async () => (await import('./features/bulletins/word-import/read-word')).readWord,
+  wordPreview: async () =>
+    (await import('./features/bulletins/word-import/read-word')).readWordPreview,
+};
