@@ -191,3 +191,22 @@ test('older uploads come on a later page', async () => {
     nextCursor: null,
   });
 });
+
+test('a photo that a correction takes out of a published edition is no longer served', async () => {
+  const { parish, api, picture } = await givenUpload();
+  const bulletin = await given.bulletin(parish, showing(picture));
+
+  await api.saveBulletin(bulletin.id, { ...bulletin, blocks: [welcome] });
+
+  expect(await statusOf(picture)).toBe(404);
+});
+
+test('a correction spares a photo that another edition shows', async () => {
+  const { parish, api, picture } = await givenUpload();
+  const bulletin = await given.bulletin(parish, showing(picture));
+  await given.bulletin(parish, showing(picture));
+
+  await api.saveBulletin(bulletin.id, { ...bulletin, blocks: [welcome] });
+
+  expect(await statusOf(picture)).toBe(200);
+});

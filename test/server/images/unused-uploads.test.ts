@@ -88,12 +88,13 @@ test('a draft that was begun later does not keep an upload', async () => {
   expect(await isServed(picture)).toBe(false);
 });
 
-test('the wait begins when an upload is taken out of its edition', async () => {
+test('the wait begins when an upload is taken out of a draft', async () => {
   const { parish, picture } = await givenUpload();
-  const bulletin = await given.bulletin(parish, showing(picture));
+  const bulletin = await given.draftBulletin(parish, showing(picture));
   passDays(399);
   const { api } = await given.staff(parish);
   await api.saveBulletin(bulletin.id, { ...bulletin, blocks: [{ type: 'heading', text: 'News' }] });
+  await api.deleteDraftBulletin(bulletin.id);
 
   await clearAfterDays(399);
 

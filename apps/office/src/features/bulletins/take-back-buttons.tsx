@@ -46,7 +46,7 @@ export function TakeBackButtons(edition: OpenEdition) {
         <AskingButton
           label="Withdraw"
           title="Withdraw this edition?"
-          message="It becomes a draft again, which only staff can see."
+          message="It becomes a draft again, which only staff can see. Links to its photos work until you take them down, under Pictures."
           onAgreed={withdraw}
         />
       )}

@@ -75,7 +75,8 @@ export const staffBulletins = {
   published: 'Bulletin published',
   withdraw: 'Withdraw',
   withdrawTitle: 'Withdraw this edition?',
-  withdrawDetail: 'It becomes a draft again, which only staff can see.',
+  withdrawDetail:
+    'It becomes a draft again, which only staff can see. Links to its photos work until you take them down in the web office.',
   withdrawn: 'Bulletin withdrawn',
   delete: 'Delete draft',
   deleteTitle: 'Delete this draft for all staff?',

@@ -78,7 +78,8 @@ export const staffBulletins: Catalogue['staffBulletins'] = {
   published: 'Boletín publicado',
   withdraw: 'Retirar',
   withdrawTitle: '¿Retirar esta edición?',
-  withdrawDetail: 'Vuelve a ser un borrador, que solo ve el personal.',
+  withdrawDetail:
+    'Vuelve a ser un borrador, que solo ve el personal. Los enlaces a sus fotos funcionan hasta que las elimine en la oficina web.',
   withdrawn: 'Boletín retirado',
   delete: 'Eliminar borrador',
   deleteTitle: '¿Eliminar este borrador para todo el personal?',

@@ -12,7 +12,7 @@ import {
 } from './change-bulletin';
 import { checkComplete, checkedColumns } from './check-edition';
 import { getBulletin } from './read-bulletins';
-import { takeDownPicturesOf } from './take-down-picture';
+import { takeDownUnlessShown } from './take-down-picture';
 import { noteRemovedUploads } from './unused-uploads';
 
 const WrittenParts = BulletinEdit.omit({ version: true });
@@ -61,9 +61,18 @@ export function saveBulletin(
     }
 
     const columns = await checkedColumns(transaction.db, bulletin.parishId, edition);
-    await noteRemovedUploads(transaction, bulletin, edition.blocks);
+    const saved = await writeNextVersion(transaction, bulletin, columns);
 
-    return writeNextVersion(transaction, bulletin, columns);
+    const keptIds = pictureIdsOf(saved);
+    const removedIds = pictureIdsOf(bulletin).filter((pictureId) => !keptIds.includes(pictureId));
+    await noteRemovedUploads(transaction, bulletin.parishId, removedIds);
+
+    // The public has the links of a published edition's photos.
+    if (bulletin.status === 'published') {
+      await takeDownUnlessShown(transaction, bulletin.parishId, removedIds);
+    }
+
+    return saved;
   });
 }
 
@@ -75,8 +84,12 @@ export function deleteDraft(context: Context, author: Author, id: string): Promi
 
     await transaction.db.deleteFrom('bulletins').where('id', '=', id).execute();
     await recordBulletinActivity(transaction, author, bulletin, 'deleted the draft bulletin');
-    await takeDownPicturesOf(transaction, bulletin);
+    await takeDownUnlessShown(transaction, bulletin.parishId, pictureIdsOf(bulletin));
   });
+}
+
+function pictureIdsOf({ blocks }: Bulletin): string[] {
+  return blocks.flatMap(({ picture }) => picture?.id ?? []);
 }
 
 // Parsing drops what the server added, and puts the fields in one order.

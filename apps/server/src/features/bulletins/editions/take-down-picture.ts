@@ -1,4 +1,4 @@
-import { hasContent, type Bulletin } from '@parish/contract';
+import { hasContent } from '@parish/contract';
 import type { NotNull } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
@@ -39,12 +39,15 @@ export function takeDownPicture(
   });
 }
 
-/** Deletes the uploads of a deleted edition, except those that another edition shows. */
-export async function takeDownPicturesOf(transaction: Context, deleted: Bulletin): Promise<void> {
+/** Deletes those of these uploads that no edition shows. */
+export async function takeDownUnlessShown(
+  transaction: Context,
+  parishId: string,
+  ids: string[],
+): Promise<void> {
   const { db } = transaction;
-  const ids = deleted.blocks.flatMap(({ picture }) => picture?.id ?? []);
 
-  for (const { id } of await lockUploads(db, deleted.parishId, ids)) {
+  for (const { id } of await lockUploads(db, parishId, ids)) {
     const editions = await findEditionsShowing(db, id);
     if (editions.length === 0) await deleteForGood(transaction, id);
   }

@@ -1,4 +1,3 @@
-import type { Block, Bulletin } from '@parish/contract';
 import { sql } from 'kysely';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
@@ -14,12 +13,9 @@ const uploadsPerRun = 2_000;
 /** Restarts the retention period of each upload that an edit removes from an edition. */
 export async function noteRemovedUploads(
   { db, clock }: Context,
-  { parishId, blocks }: Bulletin,
-  newBlocks: Block[],
+  parishId: string,
+  ids: string[],
 ): Promise<void> {
-  const ids = blocks
-    .filter(({ imageUrl }) => !newBlocks.some((block) => block.imageUrl === imageUrl))
-    .flatMap(({ picture }) => picture?.id ?? []);
   if (ids.length === 0) return;
 
   await db
