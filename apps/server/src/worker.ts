@@ -41,9 +41,12 @@ export async function startWorker(context: Context): Promise<void> {
     queues.singleMails,
     { burstWhenBatchFull: true, notifyPollingIntervalSeconds: 15 },
     async (mails) => {
-      for (const { data } of mails) {
+      for (const { id, data } of mails) {
         const isDeferred = await sendQueuedMail(context, data).catch(reportAndFail);
         if (isDeferred) throw new Error('The provider asked us to try again later.');
+
+        // A finished job would be kept for an hour, and a notice's holds a former address.
+        await jobs.deleteJob(queues.singleMails, id);
       }
     },
   );

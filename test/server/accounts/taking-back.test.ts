@@ -1,6 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 import { codesFrom, newEmail, newPhone, outcomesOf } from './codes';
+import { storedText } from './stored-text';
 
 const server = await startTestServer();
 const { given, guest, outbox, worker } = server;
@@ -174,6 +175,15 @@ test('the old mailbox is told, even if the account is deleted straight away', as
   await worker.finish();
 
   expect(lastMailTo(user.email).subject).toMatch(/^This address was taken off/);
+});
+
+test('the old address is stored nowhere once it has been told', async () => {
+  const user = await given.user();
+
+  await moveTo(user, { email: newEmail() });
+  await worker.finish();
+
+  expect(await storedText(server.context)).not.toContain(user.email);
 });
 
 test('the old phone is told', async () => {

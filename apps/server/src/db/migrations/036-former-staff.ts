@@ -11,8 +11,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     update grants set was_used = users.has_signed_in from users where users.id = grants.user_id;
     update grants set address_kind = 'phone' where appointed_email is null;
 
-    -- A table with a deferred trigger still to run cannot be altered.
-    set constraints all immediate;
     alter table grants drop appointed_email, drop appointed_phone;
 
     -- Accounts that used a grant at a parish and lost it, until they are appointed there again.

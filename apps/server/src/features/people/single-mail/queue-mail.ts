@@ -31,7 +31,7 @@ export async function queueMail(
   await jobs.send(queues.singleMails, queued, { db: fromKysely(db) });
 }
 
-/** For an address that has just left its account. It stays in the queue for an hour after the send. */
+/** For an address that has just left its account. The queue holds it until it is sent. */
 export async function queueNotice(
   { db, jobs }: Context,
   formerAddress: FormerAddress,

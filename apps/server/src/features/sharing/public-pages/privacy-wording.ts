@@ -18,6 +18,7 @@ const en = {
         'The server stores your email address, your phone number or both, your language, your name if you give one, and when the account was made. It stores your parishes, groups and starred prayers, when you added each, and how you want messages to arrive.',
         'It stores your sign-ins, and the notification token and system of each phone on which you allow notifications. For each message sent to you, it stores whether it arrived and when you read it in the app.',
         'It records each time that you turn texts on or off, with your number, and that you texted STOP, unsubscribed or left a parish. A sign-in code is stored scrambled, with the address that it went to until it is used or cleared away. A scrambled fingerprint of the network that asked for it is kept for a day, to limit floods.',
+        'An address that you change or remove is kept until it has been told so, even if you delete your account meanwhile. That takes moments, or up to four days if the notice cannot be sent.',
       ],
     },
     {
@@ -29,7 +30,7 @@ const en = {
     {
       heading: 'If you are on a parish’s staff',
       paragraphs: [
-        'Your role, what you write and upload, and a log of your changes are stored for the parish. The office keeps your sign-in and unsaved drafts in your browser. Times, published bulletins and their photographs are public.',
+        'Your role, whether you have used or lost it, what you write and upload, and a log of your changes are stored for the parish. The office keeps your sign-in and unsaved drafts in your browser. Times, published bulletins and their photographs are public.',
         'If you say that you work at a parish, the publisher sees the name, position and phone number that you give, and your account’s addresses, and checks them with the parish. Your request is erased 90 days after it is answered. The parish’s admins see the email address under which you joined its staff, or your number if you had none. If you change it, they see the new one.',
       ],
     },
@@ -43,7 +44,7 @@ const en = {
     {
       heading: 'Deleting it',
       paragraphs: [
-        'Your account is kept until you delete it, in Profile or with the link below. That erases it at once, with your entries in parishes’ lists. A scrambled fingerprint of each address stays, so that no imported list adds you again. What you wrote for a parish stays with the parish, no longer tied to you.',
+        'Your account is kept until you delete it, in Profile or with the link below. That erases it at once, with your entries in parishes’ lists. A scrambled fingerprint of each address stays, so that no imported list adds you again. One of each sign-in stays for up to 400 days, so that your other phones learn of the deletion and clear their reminders. What you wrote for a parish stays with the parish, no longer tied to you.',
         'Each message that was sent to you keeps its counts: that it had one more recipient, by which ways it went, whether it arrived and whether it was read. Who you were, when you read it and why it failed are erased.',
         'A backup made earlier still holds your account, for as long as that backup is kept. A fingerprint of the account’s random number also stays, so that the account can be erased again if a backup is restored.',
       ],
@@ -70,6 +71,7 @@ const es: typeof en = {
         'El servidor guarda su correo electrónico, su teléfono o ambos, su idioma, su nombre si lo da y cuándo se creó la cuenta. Guarda sus parroquias, grupos y oraciones favoritas, cuándo los añadió y cómo desea recibir los mensajes.',
         'Guarda sus sesiones, y el identificador de notificaciones y el sistema de cada teléfono en el que las permita. De cada mensaje que se le envía, guarda si llegó y cuándo lo leyó en la aplicación.',
         'Registra cada vez que activa o desactiva los mensajes de texto, con su número, y si envió STOP, se dio de baja o dejó una parroquia. El código de acceso se guarda de forma ilegible, con la dirección a la que se envió hasta que se usa o se borra. Una huella ilegible de la red desde la que se pidió se guarda un día, para limitar el exceso de solicitudes.',
+        'Una dirección que cambie o quite se conserva hasta que se le avisa, aunque entretanto elimine su cuenta. Son unos instantes, o hasta cuatro días si el aviso no se puede enviar.',
       ],
     },
     {
@@ -81,7 +83,7 @@ const es: typeof en = {
     {
       heading: 'Si es del personal de una parroquia',
       paragraphs: [
-        'Se guardan para la parroquia su función, lo que escribe y sube, y un registro de sus cambios. La oficina guarda su sesión y sus borradores en su navegador. Los horarios, los boletines publicados y sus fotografías son públicos.',
+        'Se guardan para la parroquia su función, si la ha usado o perdido, lo que escribe y sube, y un registro de sus cambios. La oficina guarda su sesión y sus borradores en su navegador. Los horarios, los boletines publicados y sus fotografías son públicos.',
         'Si indica que trabaja en una parroquia, la editorial ve el nombre, el cargo y el teléfono que usted da, y las direcciones de su cuenta, y los comprueba con la parroquia. Su solicitud se borra 90 días después de la respuesta. Los administradores de la parroquia ven el correo con el que usted se unió al personal, o su número si no tenía correo. Si lo cambia, ven el nuevo.',
       ],
     },
@@ -95,7 +97,7 @@ const es: typeof en = {
     {
       heading: 'Cómo eliminarlo',
       paragraphs: [
-        'Su cuenta se conserva hasta que la elimine, en Perfil o con el enlace de abajo. Se borra al instante, junto con sus datos en las listas de las parroquias. Queda una huella ilegible de cada dirección, para que ninguna lista importada vuelva a añadirle. Lo que escribió para una parroquia se queda en ella, ya sin vínculo con usted.',
+        'Su cuenta se conserva hasta que la elimine, en Perfil o con el enlace de abajo. Se borra al instante, junto con sus datos en las listas de las parroquias. Queda una huella ilegible de cada dirección, para que ninguna lista importada vuelva a añadirle. Queda otra de cada sesión, hasta 400 días, para que sus otros teléfonos sepan de la eliminación y borren sus recordatorios. Lo que escribió para una parroquia se queda en ella, ya sin vínculo con usted.',
         'Cada mensaje que se le envió conserva sus cifras: que tuvo un destinatario más, por qué medios salió, si llegó y si se leyó. Se borra quién era usted, cuándo lo leyó y por qué falló.',
         'Una copia de seguridad anterior sigue conteniendo su cuenta mientras se conserve esa copia. Queda también una huella del número aleatorio de la cuenta, para poder borrarla de nuevo si se restaura una copia.',
       ],
