@@ -9,6 +9,7 @@ import {
   monthRange,
   sundayOnOrAfter,
   sundayOnOrBefore,
+  weekOfMonth,
   weeksOfMonth,
 } from './dates';
 
@@ -92,4 +93,13 @@ test("a month's weeks are filled out with days of the months beside it", () => {
 
 test('a month of 28 days that begins on a Sunday has only four weeks', () => {
   expect(weeksOfMonth('2026-02')).toHaveLength(4);
+});
+
+test.each([
+  ['2027-01-07', 1],
+  ['2027-01-08', 2],
+  ['2027-01-28', 4],
+  ['2027-01-29', 5],
+])('%s is in week %i of its month', (date, week) => {
+  expect(weekOfMonth(date)).toBe(week);
 });

@@ -17,6 +17,11 @@ export function dayOfWeek(date: string): number {
   return new Date(date).getUTCDay();
 }
 
+/** 1 for the month's first Friday, or first of any other weekday, and so on up to 5. */
+export function weekOfMonth(date: string): number {
+  return Math.ceil(Number(date.slice(8, 10)) / 7);
+}
+
 export function sundayOnOrBefore(date: string): string {
   return addDays(date, -dayOfWeek(date));
 }

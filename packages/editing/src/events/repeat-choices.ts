@@ -5,7 +5,7 @@ import {
   type Recurrence,
   type Weekday,
 } from '@parish/contract';
-import { addDays, addMonths, monthOf, monthRange } from '@parish/liturgy/dates';
+import { addDays, addMonths, monthOf, monthRange, weekOfMonth } from '@parish/liturgy/dates';
 
 export const repeatChoices = [
   'once',
@@ -104,7 +104,7 @@ function isInLastWeek(start: string) {
 
 /** A fifth Sunday is offered as the last, which every month has. */
 function weekOf(start: string) {
-  const place = Math.ceil(Number(start.slice(8, 10)) / 7);
+  const place = weekOfMonth(start);
 
   return weeksOfMonth.find((week) => week === place && week < 5) ?? -1;
 }

@@ -6,6 +6,7 @@ import {
   recurrenceOfRule,
   toWallTime,
 } from '@parish/contract';
+import { weekOfMonth } from '@parish/liturgy/dates';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { giveWay } from '../../../give-way';
@@ -87,7 +88,7 @@ export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[])
     allDay: details.allDay && start.includes('T00:00') && end.includes('T00:00'),
     repeats: event.rrule !== null,
     routine: isRoutine(event, slot),
-    weekOfMonth: isAtUsualTime ? weekOfMonth(event, start) : undefined,
+    weekOfMonth: isAtUsualTime ? weekInRule(event, start) : undefined,
     cancelled: cancelReason !== undefined || slot.change?.cancelled === true,
     cancelReason,
     church: churches.find(({ id }) => id === details.churchId) ?? null,
@@ -103,13 +104,11 @@ function isRoutine({ rrule }: StoredEvent, { change }: Slot): boolean {
   return rrule !== null && !rrule.includes('FREQ=YEARLY') && !hasOwnTime;
 }
 
-function weekOfMonth({ rrule, timezone }: StoredEvent, start: string): Occurrence['weekOfMonth'] {
+function weekInRule({ rrule, timezone }: StoredEvent, start: string): Occurrence['weekOfMonth'] {
   if (!rrule?.includes('FREQ=MONTHLY')) return undefined;
 
   const recurrence = recurrenceOfRule(rrule, start, timezone);
   if (recurrence.kind !== 'monthlyByWeekday') return undefined;
 
-  const fromTheStart = Math.ceil(Number(start.slice(8, 10)) / 7);
-
-  return recurrence.weeks.find((week) => week === fromTheStart) ?? -1;
+  return recurrence.weeks.find((week) => week === weekOfMonth(start)) ?? -1;
 }

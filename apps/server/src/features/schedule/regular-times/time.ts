@@ -1,5 +1,5 @@
 import { limits, type RegularTime, type StandingNote, weekdayOf } from '@parish/contract';
-import { addDays, monthOf } from '@parish/liturgy/dates';
+import { addDays, monthOf, weekOfMonth } from '@parish/liturgy/dates';
 import { Refusal } from '../../../refusal';
 
 /** A time as a schedule or a directory gives it. With a `date`, it happens on that day only. */
@@ -62,7 +62,7 @@ function isInWeek(date: string, week: RegularTime['week']): boolean {
   if (week === null) return true;
   if (week === -1) return monthOf(addDays(date, 7)) !== monthOf(date);
 
-  return Math.ceil(Number(date.slice(8)) / 7) === week;
+  return weekOfMonth(date) === week;
 }
 
 export function excessOf({ times, notes }: GivenSchedule): string | undefined {
