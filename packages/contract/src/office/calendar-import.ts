@@ -5,7 +5,13 @@ import { Instant } from '../replies';
 import { StaffEvent } from '../staff-events';
 import { ImportQuery, ImportReport } from './imports';
 
-export const calendarLimits = { megabytes: 20, events: 25_000, feeds: 10 } as const;
+export const calendarLimits = {
+  megabytes: 20,
+  events: 25_000,
+  changedDates: 150_000,
+  changedDatesOfSeries: 40_000,
+  feeds: 10,
+} as const;
 
 export const CalendarImportQuery = ImportQuery.extend({ titles: z.stringbool().default(false) });
 

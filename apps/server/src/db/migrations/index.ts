@@ -36,6 +36,7 @@ import * as codesByNetwork from './034-codes-by-network';
 import * as versionsWithoutWaits from './035-versions-without-waits';
 import * as formerStaff from './036-former-staff';
 import * as deletedSessions from './037-deleted-sessions';
+import * as eventEnds from './038-event-ends';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -76,4 +77,5 @@ export const migrations: Record<string, Migration> = {
   '035-versions-without-waits': versionsWithoutWaits,
   '036-former-staff': formerStaff,
   '037-deleted-sessions': deletedSessions,
+  '038-event-ends': eventEnds,
 };

@@ -24,6 +24,7 @@ export async function getParish({ db, clock }: Context, id: string): Promise<Sta
   const massTimesUnknown = sql<boolean>`not exists (
     select from events
     where parish_id = parishes.id and category = 'mass'
+      and ends_by >= ${clock.now()}::timestamp - interval '2 days'
       and (rrule is not null or to_char(local_start, 'Dy') = 'Sun')
   )`;
 

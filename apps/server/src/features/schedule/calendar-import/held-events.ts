@@ -2,14 +2,15 @@ import { type EventCategory, wallTimeAt } from '@parish/contract';
 import type { Approval, HeldEvent } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { giveWay } from '../../../give-way';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { nextStarts } from '../events/recurrence';
 import { yieldListedTimes } from '../regular-times/yield-to-staff';
-import { publishEvents } from './apply-plan';
 import { publishDate } from './publish-date';
+import { publishEvents } from './publish-events';
 import { HeldDate, seriesOf, SourceEvent } from './source-event';
 
 /** Soonest first. Events with no future date are left out. */
@@ -21,14 +22,17 @@ export async function listHeldEvents(context: Context, parishId: string): Promis
     .orderBy('id')
     .execute();
 
-  return held
-    .flatMap((row) => {
-      const source = SourceEvent.parse(row.source);
-      const nextStart = nextStartOf(source, thisMorning, timezone);
+  const coming: HeldEvent[] = [];
 
-      return nextStart ? { ...source.fields, id: row.id, nextStart } : [];
-    })
-    .sort((a, b) => a.nextStart.localeCompare(b.nextStart));
+  for (const row of held) {
+    const source = SourceEvent.parse(row.source);
+    const nextStart = nextStartOf(source, thisMorning, timezone);
+
+    if (nextStart) coming.push({ ...source.fields, id: row.id, nextStart });
+    await giveWay();
+  }
+
+  return coming.sort((a, b) => a.nextStart.localeCompare(b.nextStart));
 }
 
 /** A category that differs from our guess counts as an edit by staff, so later imports keep it. */
@@ -118,10 +122,9 @@ function selectHeld(db: Database) {
 }
 
 function nextStartOf({ fields, changes }: SourceEvent, from: string, timezone: string) {
-  const isAsRuled = (start: string) =>
-    !changes.some(
-      (change) => change.originalStart === start && (change.cancelled || change.movedStart),
-    );
+  const gone = changes.filter(({ cancelled, movedStart }) => cancelled || movedStart);
+  const goneStarts = new Set(gone.map(({ originalStart }) => originalStart));
+  const isAsRuled = (start: string) => !goneStarts.has(start);
 
   const ruled = nextStarts(seriesOf(fields, timezone), from, changes.length + 1).filter(isAsRuled);
   const moved = changes

@@ -1,6 +1,8 @@
 import { eventOfForm, formOfEvent, mergeEventForms } from '@parish/editing/event-form';
 import { isDeepStrictEqual } from 'node:util';
+import { giveWay } from '../../../give-way';
 import { carriedChange } from '../events/carry-changes';
+import type { Series } from '../events/recurrence';
 import {
   isUnchanged,
   seriesOf,
@@ -19,25 +21,49 @@ interface Versions<Value> {
 }
 
 /** Keeps what staff changed, and takes all else from the outside calendar. */
-export function mergeEvent(versions: Versions<SourceEvent>, timezone: string): SourceEvent {
+export async function mergeEvent(
+  versions: Versions<SourceEvent>,
+  timezone: string,
+): Promise<SourceEvent> {
+  await giveWay();
+
   const forms = each(versions, (version) => formOfEvent(version.fields, timezone));
   const fields = eventOfForm(mergeEventForms(forms.base, forms.ours, forms.theirs));
 
-  const dates = each(versions, (version) => {
-    const [before, after] = [seriesOf(version.fields, timezone), seriesOf(fields, timezone)];
-    const carried = version.changes.flatMap((change) => carriedChange(change, before, after) ?? []);
-
-    return new Map(carried.map((change) => [change.originalStart, change]));
-  });
+  const series = seriesOf(fields, timezone);
+  const dates = {
+    base: await carryDates(versions.base, series),
+    ours: await carryDates(versions.ours, series),
+    theirs: await carryDates(versions.theirs, series),
+  };
 
   // Even an empty change counts, since it keeps a Mass from being hidden in the Triduum.
   const hasChange = (start: string) => choose(each(dates, (version) => version.has(start)));
 
-  const changes = [...new Set([...dates.ours.keys(), ...dates.theirs.keys()])]
-    .map((start) => mergeDate(each(dates, (version) => version.get(start) ?? unchanged(start))))
-    .filter((change) => !isUnchanged(change) || hasChange(change.originalStart));
+  const changes: DateChange[] = [];
+
+  for (const start of new Set([...dates.ours.keys(), ...dates.theirs.keys()])) {
+    const change = mergeDate(each(dates, (version) => version.get(start) ?? unchanged(start)));
+
+    if (!isUnchanged(change) || hasChange(start)) changes.push(change);
+    await giveWay();
+  }
 
   return { fields, changes };
+}
+
+/** One version's changed dates as they would be in the merged series, by their original start. */
+async function carryDates({ fields, changes }: SourceEvent, merged: Series) {
+  const before = seriesOf(fields, merged.timezone);
+  const dates = new Map<string, DateChange>();
+
+  for (const change of changes) {
+    const carried = carriedChange(change, before, merged);
+
+    if (carried) dates.set(carried.originalStart, carried);
+    await giveWay();
+  }
+  return dates;
 }
 
 function mergeDate(date: Versions<DateChange>): DateChange {

@@ -1,7 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
-import { mentionsConfession, type EventFields } from '@parish/contract';
+import { mentionsConfession } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import type { Database } from '../../../db/database';
+import { giveWay } from '../../../give-way';
+import {
+  type Destination,
+  isTurnedAway,
+  type Known,
+  likenessOf,
+  loadApprovedKeys,
+  loadKnown,
+  loadLeaving,
+  loadLikenesses,
+  sourceOf,
+} from './known-events';
 import { looksLikeHome, looksPublic } from './looks-public';
 import type { Calendar, CalendarEvent } from './reading/read-calendar';
 import { setDatesAside } from './set-dates-aside';
@@ -28,34 +40,36 @@ export interface Plan {
   skipped: ImportReport['skipped'];
 }
 
-export interface Destination {
-  parishId: string;
-  /** Null for a file. */
-  feedId: string | null;
-}
-
-type Known = Awaited<ReturnType<typeof loadKnown>>[number];
-
 export async function planImport(
   db: Database,
-  { parishId, feedId }: Destination,
+  destination: Destination,
   calendar: Calendar,
 ): Promise<Plan> {
-  const known = await loadKnown(db, parishId);
-  const knownByKey = new Map(known.map((each) => [each.key, each]));
-  const approvedKeys = new Set(known.filter(({ approved }) => approved).map(({ key }) => key));
+  const { parishId, feedId } = destination;
+  const known = await loadKnown(db, parishId, calendar.events);
+  const approvedKeys = await loadApprovedKeys(db, parishId);
 
   // A file may be an export of a calendar that is also followed.
-  const comesWithFeed = (key: string) => Boolean(feedId ?? knownByKey.get(key)?.feedId);
-  const entries = calendar.events.map((event) =>
-    comesWithFeed(event.key)
-      ? setDatesAside(event, approvedKeys, knownByKey.get(event.key)?.shownAs)
-      : { event, dates: [] },
-  );
+  const comesWithFeed = (key: string) => Boolean(feedId ?? known.get(key)?.feedId);
+  const entries = [];
 
-  const present = entries.flatMap(({ event, dates }) => [event, ...dates]);
-  const leaving = findLeaving(known, feedId, { ...calendar, events: present });
-  const likenesses = await loadLikenesses(db, parishId, leaving);
+  for (const event of calendar.events) {
+    entries.push(
+      comesWithFeed(event.key)
+        ? setDatesAside(event, approvedKeys, known.get(event.key)?.shownAs)
+        : { event, dates: [] },
+    );
+    await giveWay();
+  }
+
+  const datesAside = entries.flatMap(({ dates }) => dates);
+  const knownDates = await loadKnown(db, parishId, datesAside);
+
+  const present = [...calendar.events, ...datesAside];
+  const leaving = await loadLeaving(db, destination, { ...calendar, events: present });
+
+  const newEvents = calendar.events.filter(({ key }) => !known.has(key));
+  const likenesses = await loadLikenesses(db, parishId, newEvents, leaving);
 
   const plan: Plan = {
     publish: [],
@@ -71,8 +85,10 @@ export async function planImport(
   };
 
   for (const { event, dates } of entries) {
+    await giveWay();
+
     const { key, row, source } = event;
-    const before = knownByKey.get(key);
+    const before = known.get(key);
 
     const why = whySkipped(source, before, feedId, likenesses);
     if (why) {
@@ -81,7 +97,7 @@ export async function planImport(
     }
 
     for (const date of dates) {
-      if (feedId && isNews(date, knownByKey.get(date.key))) plan.holdDates.push(date);
+      if (feedId && isNews(date, knownDates.get(date.key))) plan.holdDates.push(date);
     }
 
     if (before?.eventId) {
@@ -91,7 +107,11 @@ export async function planImport(
         continue;
       }
 
-      const update = { ...event, eventId: before.eventId, base: SourceEvent.parse(before.source) };
+      const update = {
+        ...event,
+        eventId: before.eventId,
+        base: SourceEvent.parse(sourceOf(before)),
+      };
 
       if (comesWithFeed(key) && needsApprovalAgain(update, before)) plan.holdAgain.push(update);
       else plan.update.push(update);
@@ -124,7 +144,7 @@ function whySkipped(
 function isNews({ source }: CalendarEvent, before: Known | undefined): boolean {
   if (!before) return true;
 
-  return !isTurnedAway(before) && !isDeepStrictEqual(before.source, source);
+  return !isTurnedAway(before) && !isDeepStrictEqual(sourceOf(before), source);
 }
 
 function isPublicWorship({ fields }: SourceEvent): boolean {
@@ -141,46 +161,4 @@ function needsApprovalAgain({ base, source }: Update, { approved, shownAs }: Kno
 
   const wasPublishedUnseen = !approved && base.fields.category !== 'event';
   return wasPublishedUnseen || shownAs === 'confession' || mentionsConfession(title);
-}
-
-function loadKnown(db: Database, parishId: string) {
-  return db
-    .selectFrom('importedEvents')
-    .leftJoin('events', 'events.id', 'eventId')
-    .selectAll('importedEvents')
-    .select('category as shownAs')
-    .where('importedEvents.parishId', '=', parishId)
-    .execute();
-}
-
-/** Its row is never deleted, so that a later import does not bring the event back. */
-function isTurnedAway({ eventId, held }: Known): boolean {
-  return eventId === null && !held;
-}
-
-/** A file may be one calendar of several, so only a feed removes the events that it lacks. */
-function findLeaving(known: Known[], feedId: string | null, calendar: Calendar): Known[] {
-  const present = new Set([...calendar.events.map(({ key }) => key), ...calendar.unreadable]);
-  const hasLeftFeed = (each: Known) =>
-    feedId !== null && each.feedId === feedId && !present.has(each.key);
-
-  return known.filter(
-    (each) => !isTurnedAway(each) && (calendar.withheld.has(each.key) || hasLeftFeed(each)),
-  );
-}
-
-/** For knowing an event that was typed in by hand, or exported again under a new UID. */
-async function loadLikenesses(db: Database, parishId: string, leaving: Known[]) {
-  const leavingIds = new Set(leaving.map(({ eventId }) => eventId));
-  const events = await db
-    .selectFrom('events')
-    .select(['id', 'title', 'localStart as start', 'rrule', 'location'])
-    .where('parishId', '=', parishId)
-    .execute();
-
-  return new Set(events.filter(({ id }) => !leavingIds.has(id)).map(likenessOf));
-}
-
-function likenessOf(event: Pick<EventFields, 'title' | 'start' | 'rrule' | 'location'>): string {
-  return JSON.stringify([event.title, event.start, event.rrule, event.location]);
 }

@@ -1,8 +1,8 @@
 import type { EventCategory } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { updateEvent } from './apply-plan';
 import { SourceEvent, type DateChange, type HeldDate } from './source-event';
+import { updateEvents } from './update-events';
 
 /** Gives one date of a series the title and place that were set aside. */
 export async function publishDate(
@@ -26,7 +26,9 @@ export async function publishDate(
   const isCorrected = category !== fields.category;
   const shown = isCorrected ? { ...change, details: { ...change.details, category } } : change;
 
-  await updateEvent(context, { eventId: series.eventId, base, source: withChange(base, shown) });
+  const update = { eventId: series.eventId, base, source: withChange(base, shown) };
+
+  await updateEvents(context, parishId, [update]);
   await db
     .updateTable('importedEvents')
     .set({ source: JSON.stringify(withChange(base, change)) })

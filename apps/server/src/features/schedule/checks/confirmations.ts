@@ -1,6 +1,7 @@
 import type { Context } from '../../../context';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
+import { startOfYesterday } from '../events/ends-by';
 import { handTimesToStaff, markAllTimesConfirmed } from '../events/staff-times';
 import { findEvent } from '../events/stored-event';
 
@@ -57,11 +58,12 @@ export async function confirmEnding(
   });
 }
 
-export function listConfirmedEndings({ db }: Context, parishId: string) {
+export function listConfirmedEndings({ db, clock }: Context, parishId: string) {
   return db
     .selectFrom('confirmedEndings')
     .innerJoin('events', 'events.id', 'eventId')
     .select(['eventId', 'lastDate'])
     .where('parishId', '=', parishId)
+    .where('endsBy', '>=', startOfYesterday(clock))
     .execute();
 }

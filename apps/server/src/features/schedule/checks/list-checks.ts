@@ -10,6 +10,7 @@ import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { getParish } from '../../parishes/details/get-parish';
 import { listSeries } from '../events/coming-dates';
+import { startOfYesterday } from '../events/ends-by';
 import { listOccurrences } from '../events/list-occurrences';
 import { checkEnding } from './check-ending';
 import { checkHolyDay } from './check-holy-day';
@@ -62,12 +63,14 @@ async function listEndingChecks(context: Context, { id, timezone }: Parish, toda
 }
 
 /** The events that end only because "this and following" carries their series on. */
-async function listContinuedIds({ db }: Context, parishId: string): Promise<string[]> {
+async function listContinuedIds({ db, clock }: Context, parishId: string): Promise<string[]> {
   const events = await db
     .selectFrom('events')
     .innerJoin('events as later', 'later.parishId', 'events.parishId')
     .select('events.id')
     .where('events.parishId', '=', parishId)
+    .where('events.endsBy', '>=', startOfYesterday(clock))
+    .where('later.endsBy', '>=', startOfYesterday(clock))
     .where('later.firstEventId', '=', ({ fn }) => fn.coalesce('events.firstEventId', 'events.id'))
     .whereRef('later.localStart', '>', 'events.localStart')
     .execute();

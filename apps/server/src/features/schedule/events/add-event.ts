@@ -6,6 +6,7 @@ import { recordActivity, type Author } from '../../parishes/activity/record-acti
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { checkEvent } from './check-event';
+import { storeEndsBy } from './ends-by';
 import { recordTypedEvent } from './staff-times';
 import { getEvent } from './stored-event';
 
@@ -38,6 +39,7 @@ export async function addEvent(
       .executeTakeFirst();
 
     if (isNew) {
+      await storeEndsBy(db, [id]);
       await recordTypedEvent(inside, parishId, event);
       await recordActivity(inside, author, {
         parishId,

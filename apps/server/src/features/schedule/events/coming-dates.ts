@@ -1,23 +1,35 @@
 import { wallTimeAt, type NextStartsQuery, type StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
+import { giveWay } from '../../../give-way';
 import { getParish } from '../../parishes/details/get-parish';
-import { checkOccurs } from './check-event';
+import { checkRule } from './check-event';
+import { startOfYesterday } from './ends-by';
 import { nextStarts, type Series } from './recurrence';
 import { selectEvents, toStaffEvent } from './stored-event';
 
 const previewedStarts = 5;
 
-/** The repeating events that still have a date to come. */
+export const mostListedSeries = 1_000;
+
+/** The repeating events that still have a date to come, Masses first. */
 export async function listSeries(context: Context, parishId: string): Promise<StaffEvent[]> {
   const series = await selectEvents(context.db)
     .where('parishId', '=', parishId)
     .where('rrule', 'is not', null)
+    .where('endsBy', '>=', startOfYesterday(context.clock))
     .orderBy('category')
     .orderBy('title')
     .orderBy((event) => event.cast('localStart', 'time'))
+    .limit(mostListedSeries)
     .execute();
 
-  return series.filter((each) => startsFromToday(context, each, 1).length > 0).map(toStaffEvent);
+  const coming: StaffEvent[] = [];
+
+  for (const each of series) {
+    if (startsFromToday(context, each, 1).length > 0) coming.push(toStaffEvent(each));
+    await giveWay();
+  }
+  return coming;
 }
 
 export async function previewStarts(
@@ -27,7 +39,7 @@ export async function previewStarts(
 ): Promise<string[]> {
   const { timezone } = await getParish(context, parishId);
   const series = { localStart: start, rrule, timezone };
-  checkOccurs(series);
+  checkRule(series);
 
   return startsFromToday(context, series, previewedStarts);
 }

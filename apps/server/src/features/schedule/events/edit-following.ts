@@ -6,6 +6,7 @@ import type { Author } from '../../parishes/activity/record-activity';
 import { addEvent } from './add-event';
 import { carryChanges } from './carry-changes';
 import { rewriteEvent } from './edit-event';
+import { storeEndsBy } from './ends-by';
 import { checkIsOccurrence } from './get-occurrence';
 import { nextStarts } from './recurrence';
 import { reviseEvent } from './revise-event';
@@ -46,6 +47,7 @@ export async function editFollowing(
       .where('id', '=', following.id)
       .execute();
     await carryChanges(db, event, await findEvent(db, following.id), originalStart);
+    await storeEndsBy(db, [following.id]);
 
     return following;
   });

@@ -23,6 +23,7 @@ export async function loadEvents(
 
   const events = await selectEvents(db)
     .where('parishId', '=', anyOf(parishIds))
+    .where('endsBy', '>=', first)
     .where('closedAt', 'is', null)
     .where(({ eb, and, or, between }) =>
       or([
@@ -46,6 +47,7 @@ async function loadChanges(db: Database, parishIds: string[], { first, last }: S
     .innerJoin('events', 'events.id', 'eventId')
     .selectAll('occurrenceChanges')
     .where('parishId', '=', anyOf(parishIds))
+    .where('endsBy', '>=', first)
     .where(({ or, between }) =>
       or([between('originalStart', first, last), between('movedStart', first, last)]),
     )

@@ -16,10 +16,10 @@ export interface Series {
   timezone: string;
 }
 
-const minutesInYear = 366 * 24 * 60;
+const minutesInWeek = 7 * 24 * 60;
 
 /** Far enough to find a 29 February. */
-const yearsAhead = 5;
+const minutesAhead = 5 * 366 * 24 * 60;
 
 // Parsing a rule costs five times as much as expanding it for a week. These take about 20 MB,
 // and hold the rules of the largest city.
@@ -48,15 +48,16 @@ export function givesStart(series: Series, start: string): boolean {
   return startsOn(series, start.slice(0, 10)).includes(start);
 }
 
-/** The first few starts from a wall time on. It looks a year at a time, to stop early. */
+/** The first few starts from a wall time on. It looks at ever longer spans, to stop early. */
 export function nextStarts(series: Series, from: string, most: number): string[] {
   const starts: number[] = [];
-  let first = from > series.localStart ? from : series.localStart;
+  let first = toWallMinute(from > series.localStart ? from : series.localStart);
+  const horizon = first + minutesAhead;
 
-  for (let year = 0; year < yearsAhead && starts.length < most; year += 1) {
-    const last = addMinutes(first, minutesInYear);
-    starts.push(...startsWithin(series, { first, last }));
-    first = addMinutes(last, 1);
+  for (let minutes = minutesInWeek; first <= horizon && starts.length < most; minutes *= 4) {
+    const last = Math.min(first + minutes, horizon);
+    starts.push(...startsWithin(series, { first: toWallTime(first), last: toWallTime(last) }));
+    first = last + 1;
   }
 
   return starts.slice(0, most).map(toWallTime);
@@ -69,6 +70,13 @@ export function countedStarts({ localStart, rrule, timezone }: Series): string[]
   return readRule(localStart, rrule, timezone)
     .all()
     .map((time) => toWallTime(time.epochMilliseconds / millisecondsInMinute));
+}
+
+/** The last start of a rule with a COUNT, which the library can find without listing the others. */
+export function lastCountedStart({ localStart, rrule, timezone }: Series): string | undefined {
+  const last = rrule && readRule(localStart, rrule, timezone).previous(new Date('9999-01-01'));
+
+  return last ? toWallTime(last.epochMilliseconds / millisecondsInMinute) : undefined;
 }
 
 // The library is told that wall times are UTC. Given the real zone, it would drop a time that

@@ -2,6 +2,7 @@ import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
+import { storeEndsBy } from './ends-by';
 import { handTimesToStaff } from './staff-times';
 import { findEvent, type StoredEvent } from './stored-event';
 
@@ -27,7 +28,10 @@ export async function reviseEvent<Result>(
     await markRevised(inside, id);
     await recordActivity(inside, author, { parishId, action, subject: event.title });
 
-    return change(inside, event);
+    const result = await change(inside, event);
+    await storeEndsBy(inside.db, [id]);
+
+    return result;
   });
 }
 

@@ -45,8 +45,10 @@ export function expandSchedule(schedule: Schedule, span: Span): Slot[] {
     slots.set(start.instant, { originalMinute, start, end, change });
   }
 
+  const changesByStart = new Map(changes.map((each) => [toWallMinute(each.originalStart), each]));
+
   for (const start of startsWithin(schedule, span)) {
-    const change = changes.find(({ originalStart }) => toWallMinute(originalStart) === start);
+    const change = changesByStart.get(start);
     if (!change?.movedStart) add(start, usualLength, change);
   }
 

@@ -8,6 +8,7 @@ import ical, {
   type ICalEventData,
 } from 'ical-generator';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { giveWay } from '../../../give-way';
 import { getParish } from '../../parishes/details/get-parish';
 import { feedOccurrences } from './feed-occurrences';
@@ -35,7 +36,7 @@ const emptyCalendarZone = [
 export async function writeFeed(context: Context, parishId: string): Promise<Buffer> {
   const parish = await getParish(context, parishId);
   const occurrences = await feedOccurrences(context, parish);
-  const revisions = await loadRevisions(context, parishId);
+  const revisions = await loadRevisions(context, occurrences);
 
   const calendar = ical({
     prodId: { company: 'Parish Community', product: 'Parish calendar', language: 'EN' },
@@ -62,11 +63,12 @@ export async function writeFeed(context: Context, parishId: string): Promise<Buf
 }
 
 /** With these, a feed is the same to the byte until something in it changes. */
-async function loadRevisions({ db }: Context, parishId: string) {
+async function loadRevisions({ db }: Context, occurrences: Occurrence[]) {
+  const eventIds = new Set(occurrences.map(({ eventId }) => eventId));
   const events = await db
     .selectFrom('events')
     .select(['id', 'updatedAt as stamp', 'version as sequence'])
-    .where('parishId', '=', parishId)
+    .where('id', '=', anyOf([...eventIds]))
     .execute();
 
   return new Map(events.map(({ id, ...revision }) => [id, revision]));

@@ -6,6 +6,7 @@ import { anyOf } from '../../../db/expressions';
 import type { TimesKeeper } from '../../../db/tables';
 import { inBatches } from '../../../files/in-batches';
 import { carryChanges } from '../events/carry-changes';
+import { storeEndsBy } from '../events/ends-by';
 import { markAllTimesConfirmed } from '../events/staff-times';
 import type { StoredEvent } from '../events/stored-event';
 import { planEvents, type WrittenEvent } from './plan-events';
@@ -49,15 +50,14 @@ export async function storeTimes(
   const { db } = context;
   const plans = schedules.map(({ stored, times }) => planEvents(stored, times));
   const written = plans.flatMap((plan) => plan.written);
+  const events = written.map(({ event }) => event);
+  const writtenIds = events.map(({ id }) => id);
   const deletedIds = plans.flatMap((plan) => plan.deletedIds);
 
   await db.deleteFrom('events').where('id', '=', anyOf(deletedIds)).execute();
-  await upsertEvents(
-    context,
-    written.map(({ event }) => event),
-    keeper,
-  );
+  await upsertEvents(context, events, keeper);
   await carryChangedDates(db, written);
+  await storeEndsBy(db, writtenIds);
 }
 
 /** The rows are sent as one JSON parameter, which is far quicker than a parameter for each cell. */

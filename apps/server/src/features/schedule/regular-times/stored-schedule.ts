@@ -7,6 +7,7 @@ import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 import { getParish } from '../../parishes/details/get-parish';
+import { startOfYesterday } from '../events/ends-by';
 import { selectEvents } from '../events/stored-event';
 import { datedTimesOf, regularTimesOf } from './event-of-times';
 import { groupTimes, rowOf } from './rows';
@@ -35,6 +36,7 @@ export async function loadSchedules({ db, clock }: Context, parishIds: string[])
   const allEvents = await selectEvents(db)
     .select('listed')
     .where('parishId', '=', anyOf(parishIds))
+    .where('endsBy', '>=', startOfYesterday(clock))
     .where('category', '!=', 'event')
     .where((event) => event('rrule', 'is not', null).or('listed', '=', true))
     .orderBy('events.id')

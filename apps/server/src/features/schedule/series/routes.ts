@@ -12,7 +12,7 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { listSeries, previewStarts } from '../events/coming-dates';
+import { listSeries, mostListedSeries, previewStarts } from '../events/coming-dates';
 import { deleteEvent } from '../events/edit-event';
 import { getEvent } from '../events/stored-event';
 import { addTypedEvent, editTypedEvent } from './typed-event';
@@ -23,7 +23,7 @@ export function seriesRoutes(api: Api, context: Context): void {
     {
       config: { access: 'staff' },
       schema: {
-        summary: "A parish's repeating events that have dates to come",
+        summary: `A parish's repeating events that have dates to come, up to ${mostListedSeries}`,
         params: IdParams,
         response: { 200: StaffEvents },
       },

@@ -1,4 +1,6 @@
 import { addMinutes, faultOfTimes, limits, type EventFields } from '@parish/contract';
+import type { Series } from '../../events/recurrence';
+import { faultOfRule } from '../../events/rule-fault';
 import { Unreadable } from './unreadable';
 
 export type Times = Pick<EventFields, 'start' | 'end' | 'allDay'>;
@@ -17,4 +19,9 @@ export function checkedTimes({ start, end, allDay }: Times): Times {
   if (fault) throw new Unreadable(timeFaults[fault]);
 
   return times;
+}
+
+export function checkSeries(series: Series): void {
+  const fault = faultOfRule(series);
+  if (fault) throw new Unreadable(`Its rule ${fault.words}`);
 }

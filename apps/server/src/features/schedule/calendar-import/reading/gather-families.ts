@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { ImportReport } from '@parish/contract/office';
 import ICAL from 'ical.js';
-import { yieldingToEventLoop } from '../../../../files/in-batches';
 import { textOf } from './read-entry';
 import type { Section } from './split-calendar';
 import { malformedReason } from './unreadable';
@@ -17,12 +16,12 @@ interface Family extends Parsed {
   exceptions: Parsed[];
 }
 
-export async function gatherFamilies(sections: Section[]) {
+export function gatherFamilies(sections: Section[]) {
   const skipped: ImportReport['skipped'] = [];
   const unreadable = new Set<string>();
   const entries = [];
 
-  for await (const { row, text } of yieldingToEventLoop(sections)) {
+  for (const { row, text } of sections) {
     try {
       const component = ICAL.Component.fromString(text);
       const uid = uidIn(text) ?? `${textOf(component, 'summary')} ${lineOf(component, 'dtstart')}`;

@@ -1,9 +1,9 @@
 import { type EventFields, guessCategory, Rule } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import type ICAL from 'ical.js';
-import { yieldingToEventLoop } from '../../../../files/in-batches';
 import { Refusal } from '../../../../refusal';
 import type { SourceEvent } from '../source-event';
+import { checkChangedDates, countListedDates } from './changed-dates-limit';
 import { checkedTimes } from './checked-times';
 import { gatherFamilies, type Parsed } from './gather-families';
 import { readChanges } from './read-changes';
@@ -32,15 +32,18 @@ export interface Calendar {
 
 const privateReason = 'It is marked private or confidential';
 
-export async function readCalendar(bytes: Uint8Array, clock: ParishClock): Promise<Calendar> {
+export function readCalendar(bytes: Uint8Array, clock: ParishClock): Calendar {
   const sections = splitCalendar(bytes);
+  checkChangedDates(countListedDates(sections.events));
+
   const findZone = createZoneFinder(sections.zones, clock.timezone);
   const entryOf = ({ component }: Parsed) => readEntry(component, findZone);
 
-  const { families, ...faults } = await gatherFamilies(sections.events);
+  const { families, ...faults } = gatherFamilies(sections.events);
   const calendar: Calendar = { name: sections.name, events: [], withheld: new Set(), ...faults };
+  let changedDates = 0;
 
-  for await (const family of yieldingToEventLoop(families)) {
+  for (const family of families) {
     const { key, row, component, exceptions } = family;
 
     try {
@@ -53,6 +56,9 @@ export async function readCalendar(bytes: Uint8Array, clock: ParishClock): Promi
 
       const source = readEvent(entryOf(family), exceptions.map(entryOf), clock);
       calendar.events.push({ key, row, source });
+
+      changedDates += source.changes.length;
+      checkChangedDates(changedDates);
 
       for (const { row } of exceptions.filter((each) => isPrivate(each.component))) {
         calendar.skipped.push({ row, reason: privateReason });

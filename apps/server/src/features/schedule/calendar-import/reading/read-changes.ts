@@ -1,7 +1,8 @@
 import { addMinutes, guessCategory, minutesBetween, type EventFields } from '@parish/contract';
-import { countedStarts, givesStart, nextStarts } from '../../events/recurrence';
+import { calendarLimits } from '@parish/contract/office';
+import { givesStart } from '../../events/recurrence';
 import { seriesOf, unchanged, type DateChange } from '../source-event';
-import { checkedTimes, type Times } from './checked-times';
+import { checkedTimes, checkSeries, type Times } from './checked-times';
 import { parishTimeOf, type Entry, type Moment } from './read-entry';
 import { Unreadable } from './unreadable';
 
@@ -15,6 +16,8 @@ interface Reading {
 /** The dates that a calendar adds to a series, removes from it, moves or renames. */
 export function readChanges({ entry, exceptions, fields, moves }: Reading, timezone: string) {
   const series = seriesOf(fields, timezone);
+  checkSeries(series);
+
   const changes = new Map(moves.map((move) => [move.originalStart, move]));
   const movedFrom = new Map(moves.map((move) => [move.movedStart, move.originalStart]));
 
@@ -38,12 +41,6 @@ export function readChanges({ entry, exceptions, fields, moves }: Reading, timez
   function add(start: string, end = addMinutes(start, minutesBetween(fields.start, fields.end))) {
     if (!exists(start)) change(start, moveTo({ start, end, allDay: false }));
   }
-
-  if (!exists(fields.start) && nextStarts(series, fields.start, 1).length === 0) {
-    throw new Unreadable('Its rule gives no date');
-  }
-  // A rule that makes this throw would also fail every read of the parish's calendar.
-  countedStarts(series);
 
   // In iCalendar the start is an occurrence even where it does not fit the rule.
   add(originalStartOf(entry.start));
@@ -73,6 +70,11 @@ export function readChanges({ entry, exceptions, fields, moves }: Reading, timez
       details: ownDetails(exception, fields),
       ...(needsMove && move),
     });
+  }
+
+  if (changes.size > calendarLimits.changedDatesOfSeries) {
+    const most = calendarLimits.changedDatesOfSeries.toLocaleString('en-US');
+    throw new Unreadable(`More than ${most} of its dates are added, removed or moved`);
   }
 
   return [...changes.values()].sort((a, b) => a.originalStart.localeCompare(b.originalStart));

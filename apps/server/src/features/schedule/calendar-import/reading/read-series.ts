@@ -6,8 +6,10 @@ import {
   toWallTime,
   wallTimeOfUntil,
 } from '@parish/contract';
-import { asRuleTime, startsWithin } from '../../events/recurrence';
+import { asRuleTime, type Series, startsWithin } from '../../events/recurrence';
+import { splitSpan } from '../../events/span';
 import { unchanged, type DateChange } from '../source-event';
+import { checkSeries } from './checked-times';
 import { parishTimeOf, type Entry } from './read-entry';
 import { parishZone } from './zones';
 
@@ -16,7 +18,7 @@ export interface ParishClock {
   year: number;
 }
 
-interface Series {
+interface SeriesOnParishClock {
   start: string;
   end: string;
   rrule: string | null;
@@ -30,7 +32,7 @@ const yearsAhead = 3;
  * parish's time of day, and each occurrence that this would misplace is moved to its true instant.
  * If such moves would go on for ever, the series ends where they were last worked out.
  */
-export function readSeries(entry: Entry, { timezone, year }: ParishClock): Series {
+export function readSeries(entry: Entry, { timezone, year }: ParishClock): SeriesOnParishClock {
   const { written, zone } = entry.start;
   const first = { start: parishTimeOf(entry.start), end: parishTimeOf(entry.end) };
   if (!entry.rrule || zone === parishZone) return { ...first, rrule: entry.rrule, moves: [] };
@@ -41,10 +43,8 @@ export function readSeries(entry: Entry, { timezone, year }: ParishClock): Serie
 
   const lastYear = String(year + yearsAhead);
   const lastTrueStart = until && parishTimeOfUntil(until, entry, timezone);
-  const dates = startsWithin(
-    { localStart: written, rrule: ruleOfParts(parts), timezone },
-    { first: written, last: `${lastYear}-12-31T23:59` },
-  );
+  const inOwnZone = { localStart: written, rrule: ruleOfParts(parts), timezone };
+  checkSeries(inOwnZone);
 
   const namesItsTimes = /HOUR|MINUTE/.test(entry.rrule);
   const asRuled = (time: string) =>
@@ -56,7 +56,7 @@ export function readSeries(entry: Entry, { timezone, year }: ParishClock): Serie
   let lastStart = addMinutes(start, -1);
   let hasEnded = false;
 
-  for (const time of dates.map(toWallTime)) {
+  for (const time of startsThrough(inOwnZone, lastYear)) {
     const movedStart = zone(time);
     hasEnded = lastTrueStart !== undefined && movedStart > lastTrueStart;
     if (hasEnded) break;
@@ -73,6 +73,13 @@ export function readSeries(entry: Entry, { timezone, year }: ParishClock): Serie
   if (ending) parts.set('UNTIL', asRuleTime(ending)).delete('COUNT');
 
   return { start, end: addMinutes(start, length), rrule: ruleOfParts(parts), moves };
+}
+
+/** A year at a time, so that the years after a series has ended are never worked out. */
+function* startsThrough(series: Series, lastYear: string): Generator<string> {
+  const span = { first: series.localStart, last: `${lastYear}-12-31T23:59` };
+
+  for (const year of splitSpan(span, 366)) yield* startsWithin(series, year).map(toWallTime);
 }
 
 /** Without a Z, UNTIL is on the clock of the series' own zone. */

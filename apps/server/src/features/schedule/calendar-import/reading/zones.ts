@@ -1,10 +1,11 @@
-import { toWallMinute, wallTimeAt } from '@parish/contract';
+import { toWallMinute } from '@parish/contract';
 import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 import { Refusal } from '../../../../refusal';
 import { inZone } from '../../events/zoned-time';
 import type { Section } from './split-calendar';
 import { Unreadable } from './unreadable';
+import { createWallClock } from './wall-clock';
 
 /** Says what the parish's clock shows when some zone's clock shows a wall time. */
 export type ToParishTime = (wallTime: string) => string;
@@ -13,7 +14,7 @@ export type FindZone = (tzid: string | undefined) => ToParishTime;
 
 export const parishZone: ToParishTime = (wallTime) => wallTime;
 
-/** A few seconds' work. Each date of a series in another zone is one conversion. */
+/** About a second's work. Each date of a series in another zone is one conversion. */
 const mostConversions = 200_000;
 
 /** More than the whole history of any real zone needs. */
@@ -22,6 +23,7 @@ const mostZoneRules = 100;
 /** A zone is known by its IANA name, by its Windows name, or else by the file's own account of it. */
 export function createZoneFinder(definitions: Section[], parishTimezone: string): FindZone {
   const known = new Map<string, ToParishTime>();
+  const parishTimeAt = createWallClock(parishTimezone);
   let conversions = 0;
 
   function lookUp(tzid: string): ToParishTime {
@@ -38,7 +40,7 @@ export function createZoneFinder(definitions: Section[], parishTimezone: string)
         throw new Refusal('too_large', 'This calendar has too many dates in other time zones.');
       }
 
-      return wallTimeAt(new Date(instantOf(wallTime)), parishTimezone);
+      return parishTimeAt(instantOf(wallTime));
     };
   }
 

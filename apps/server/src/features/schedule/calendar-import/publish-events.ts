@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../../context';
+import { getParish } from '../../parishes/details/get-parish';
+import type { Destination } from './known-events';
+import { mergeEvent } from './merge-event';
+import { BeforeHold, type SourceEvent } from './source-event';
+import { type Imported, rememberSources, type ShownEvent, storeEvents } from './store-imported';
+
+/** Puts one batch of events on the parish's calendar. */
+export async function publishEvents(
+  context: Context,
+  destination: Destination,
+  imported: Imported[],
+): Promise<void> {
+  const { churches, timezone } = await getParish(context, destination.parishId);
+  const published = imported.map((each) => ({ ...each, eventId: randomUUID() }));
+  const shown: ShownEvent[] = [];
+
+  for (const each of published) {
+    shown.push({ ...(await withStaffChanges(each, churches)), eventId: each.eventId, timezone });
+  }
+
+  await storeEvents(context, destination.parishId, shown);
+  await rememberSources(context.db, destination, published);
+}
+
+async function withStaffChanges(
+  { source, beforeHold }: Imported,
+  churches: { id: string }[],
+): Promise<SourceEvent> {
+  if (!beforeHold) return source;
+
+  const { base, ours, timezone } = BeforeHold.parse(beforeHold);
+  const { fields, changes } = await mergeEvent({ base, ours, theirs: source }, timezone);
+
+  // The church that staff chose may have been removed while the event waited.
+  const church = churches.find(({ id }) => id === fields.churchId);
+  return { fields: { ...fields, churchId: church?.id ?? null }, changes };
+}

@@ -1,0 +1,26 @@
+import { calendarLimits } from '@parish/contract/office';
+import { Refusal } from '../../../../refusal';
+import type { Section } from './split-calendar';
+
+/** Each added, removed or moved date is a stored row, and a few lines can make thousands. */
+export function checkChangedDates(count: number): void {
+  if (count <= calendarLimits.changedDates) return;
+
+  const most = calendarLimits.changedDates.toLocaleString('en-US');
+  throw new Refusal(
+    'too_large',
+    `A calendar can add, remove or move ${most} dates of its series at most.`,
+  );
+}
+
+/** Counted without the parser, so that a vast list is refused before it is read. */
+export function countListedDates(events: Section[]): number {
+  let count = 0;
+
+  for (const { text } of events) {
+    const lists = text.replace(/\r\n[ \t]/g, '').match(/^(?:RDATE|EXDATE).*/gim) ?? [];
+
+    for (const list of lists) count += list.split(',', calendarLimits.changedDates + 1).length;
+  }
+  return count;
+}

@@ -1,0 +1,97 @@
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { inBatches } from '../../../files/in-batches';
+import { giveWay } from '../../../give-way';
+import { endsByOf } from '../events/ends-by';
+import type { Destination } from './known-events';
+import type { DateChange, SourceEvent } from './source-event';
+
+/** An event as the parish's calendar is to show it. */
+export interface ShownEvent extends SourceEvent {
+  eventId: string;
+  timezone: string;
+  changes: (DateChange & { cancelledDays?: string[] })[];
+}
+
+export interface Imported {
+  key: string;
+  source: SourceEvent;
+  beforeHold?: unknown;
+}
+
+/** Adds or rewrites one batch of events. A rewritten one must have no changed dates left. */
+export async function storeEvents({ db, clock }: Context, parishId: string, shown: ShownEvent[]) {
+  const rows = [];
+
+  for (const { eventId, timezone, fields, changes } of shown) {
+    const { start, end, ...details } = fields;
+    const row = { ...details, id: eventId, parishId, localStart: start, localEnd: end };
+    const movedEnds = changes.map(({ movedEnd }) => movedEnd);
+    const endsBy = endsByOf({ ...row, timezone }, movedEnds);
+
+    rows.push({ ...row, endsBy, updatedAt: clock.now() });
+    await giveWay();
+  }
+
+  await db
+    .insertInto('events')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet((row) => ({
+        title: row.ref('excluded.title'),
+        category: row.ref('excluded.category'),
+        localStart: row.ref('excluded.localStart'),
+        localEnd: row.ref('excluded.localEnd'),
+        allDay: row.ref('excluded.allDay'),
+        rrule: row.ref('excluded.rrule'),
+        endsBy: row.ref('excluded.endsBy'),
+        churchId: row.ref('excluded.churchId'),
+        location: row.ref('excluded.location'),
+        notes: row.ref('excluded.notes'),
+        language: row.ref('excluded.language'),
+        updatedAt: row.ref('excluded.updatedAt'),
+        version: row('events.version', '+', 1),
+      })),
+    )
+    .execute();
+
+  const changes = shown.flatMap(({ eventId, changes }) =>
+    changes.map((change) => ({ ...change, eventId })),
+  );
+  for await (const batch of inBatches(changes)) {
+    await db.insertInto('occurrenceChanges').values(batch).execute();
+  }
+}
+
+/**
+ * Keeps one batch of events as their calendar had them, for the next import to compare with. One
+ * without an `eventId` waits for approval.
+ */
+export async function rememberSources(
+  db: Database,
+  destination: Destination,
+  imported: (Imported & { eventId?: string })[],
+) {
+  const rows = imported.map(({ key, source, beforeHold, eventId = null }) => ({
+    ...destination,
+    key,
+    eventId,
+    held: eventId === null,
+    source: JSON.stringify(source),
+    beforeHold: beforeHold ? JSON.stringify(beforeHold) : null,
+  }));
+
+  await db
+    .insertInto('importedEvents')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['parishId', 'key']).doUpdateSet((row) => ({
+        eventId: row.ref('excluded.eventId'),
+        held: row.ref('excluded.held'),
+        source: row.ref('excluded.source'),
+        beforeHold: row.fn.coalesce('excluded.beforeHold', 'importedEvents.beforeHold'),
+        feedId: row.fn.coalesce('importedEvents.feedId', 'excluded.feedId'),
+      })),
+    )
+    .execute();
+}
