@@ -20,6 +20,7 @@ export const limits = {
   ruleLength: 500,
   ruleInterval: 999,
   ruleCount: 1_000,
+  listedSeries: 1_000,
   regularTimes: 500,
   standingNotes: 50,
   standingNoteLength: 300,

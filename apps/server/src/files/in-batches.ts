@@ -7,8 +7,3 @@ export async function* inBatches<Item>(items: Item[], size = 1_000): AsyncGenera
     await setImmediate();
   }
 }
-
-/** The same, for work that takes one item at a time. */
-export async function* yieldingToEventLoop<Item>(items: Item[]): AsyncGenerator<Item> {
-  for await (const batch of inBatches(items, 100)) yield* batch;
-}

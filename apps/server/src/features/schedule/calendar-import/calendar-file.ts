@@ -2,8 +2,8 @@ import { packList } from '../../../files/packed-list';
 import { readCalendar } from './reading/read-calendar';
 import type { ParishClock } from './reading/read-series';
 
-export async function readCalendarFile(bytes: Uint8Array, clock: ParishClock) {
-  const calendar = await readCalendar(bytes, clock);
+export function readCalendarFile(bytes: Uint8Array, clock: ParishClock) {
+  const calendar = readCalendar(bytes, clock);
 
   return { ...calendar, events: packList(calendar.events) };
 }

@@ -53,22 +53,18 @@ export async function followFeed(
   const calendar = await fetchCalendar(context, parishId, url, signal);
   const { name } = calendar;
 
+  if (options.dryRun) {
+    const { destination } = await findDestination(context.db, parishId, url);
+
+    return reportOf(await planImport(context.db, destination, calendar), options);
+  }
+
   return changeParish(context, parishId, async (inside) => {
     const { db, clock } = inside;
-    const feeds = await feedsOf(db, parishId);
-    const followed = feeds.find((feed) => feed.url === url);
-    if (!followed && feeds.length >= calendarLimits.feeds) {
-      throw new Refusal(
-        'conflict',
-        `A parish can follow ${calendarLimits.feeds} calendars at most`,
-      );
-    }
-
-    const destination = { parishId, feedId: followed?.id ?? randomUUID() };
+    const { destination, isNew } = await findDestination(db, parishId, url);
     const plan = await planImport(db, destination, calendar);
-    if (options.dryRun) return reportOf(plan, options);
 
-    if (!followed) {
+    if (isNew) {
       const now = clock.now();
       const feed = { id: destination.feedId, parishId, url, name, readAt: now, triedAt: now };
 
@@ -83,6 +79,16 @@ export async function followFeed(
     await applyPlan(inside, destination, plan);
     return reportOf(plan, options);
   });
+}
+
+async function findDestination(db: Database, parishId: string, url: string) {
+  const feeds = await feedsOf(db, parishId);
+  const followed = feeds.find((feed) => feed.url === url);
+
+  if (!followed && feeds.length >= calendarLimits.feeds) {
+    throw new Refusal('conflict', `A parish can follow ${calendarLimits.feeds} calendars at most`);
+  }
+  return { destination: { parishId, feedId: followed?.id ?? randomUUID() }, isNew: !followed };
 }
 
 /** Events that are not removed stay as if they had come from a file. */

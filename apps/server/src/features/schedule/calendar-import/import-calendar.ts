@@ -24,13 +24,14 @@ export async function importCalendar(
   const calendar = await readForParish(context, parishId, file);
   const destination = { parishId, feedId: null };
 
+  if (options.dryRun) return reportOf(await planImport(context.db, destination, calendar), options);
+
   return changeParish(context, parishId, async (inside) => {
     const plan = await planImport(inside.db, destination, calendar);
 
-    if (!options.dryRun) {
-      await applyPlan(inside, destination, plan);
-      await recordActivity(inside, author, { parishId, action: 'imported a calendar' });
-    }
+    await applyPlan(inside, destination, plan);
+    await recordActivity(inside, author, { parishId, action: 'imported a calendar' });
+
     return reportOf(plan, options);
   });
 }

@@ -1,4 +1,4 @@
-import { wallTimeAt, type NextStartsQuery, type StaffEvent } from '@parish/contract';
+import { limits, wallTimeAt, type NextStartsQuery, type StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
 import { giveWay } from '../../../give-way';
 import { getParish } from '../../parishes/details/get-parish';
@@ -9,8 +9,6 @@ import { selectEvents, toStaffEvent } from './stored-event';
 
 const previewedStarts = 5;
 
-export const mostListedSeries = 1_000;
-
 /** The repeating events that still have a date to come, Masses first. */
 export async function listSeries(context: Context, parishId: string): Promise<StaffEvent[]> {
   const series = await selectEvents(context.db)
@@ -20,7 +18,7 @@ export async function listSeries(context: Context, parishId: string): Promise<St
     .orderBy('category')
     .orderBy('title')
     .orderBy((event) => event.cast('localStart', 'time'))
-    .limit(mostListedSeries)
+    .limit(limits.listedSeries)
     .execute();
 
   const coming: StaffEvent[] = [];

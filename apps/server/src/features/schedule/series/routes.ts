@@ -2,6 +2,7 @@ import {
   Done,
   EventEdit,
   IdParams,
+  limits,
   NewEvent,
   NextStarts,
   NextStartsQuery,
@@ -12,7 +13,7 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { listSeries, mostListedSeries, previewStarts } from '../events/coming-dates';
+import { listSeries, previewStarts } from '../events/coming-dates';
 import { deleteEvent } from '../events/edit-event';
 import { getEvent } from '../events/stored-event';
 import { addTypedEvent, editTypedEvent } from './typed-event';
@@ -23,7 +24,7 @@ export function seriesRoutes(api: Api, context: Context): void {
     {
       config: { access: 'staff' },
       schema: {
-        summary: `A parish's repeating events that have dates to come, up to ${mostListedSeries}`,
+        summary: `A parish's repeating events that have dates to come, up to ${limits.listedSeries}`,
         params: IdParams,
         response: { 200: StaffEvents },
       },
