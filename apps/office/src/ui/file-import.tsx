@@ -1,4 +1,5 @@
 import { Button, Group, Progress, Stack, Text } from '@mantine/core';
+import { ApiError } from '@parish/client';
 import type { ImportProgress, ImportReport } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -86,8 +87,19 @@ export function FileImport<Report extends ImportReport>({
     <Stack gap="xs">
       <FileDrop {...drop} onFile={(file) => preview.mutate(file)} />
       <ErrorText error={preview.error} />
+      {preview.isError && isBusy(preview.error) && (
+        <Group>
+          <Button variant="default" onClick={() => preview.mutate(preview.variables)}>
+            Try again
+          </Button>
+        </Group>
+      )}
     </Stack>
   );
+}
+
+function isBusy(error: Error): boolean {
+  return error instanceof ApiError && error.code === 'busy';
 }
 
 function Working({ label, progress }: { label: string; progress?: ImportProgress }) {

@@ -3,6 +3,7 @@ import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Network } from '../device/device';
 import { startBackgroundSync } from './background-sync';
+import { isRefusal } from './failures';
 import { useServices } from './use-services';
 
 interface ConnectionState {
@@ -11,6 +12,8 @@ interface ConnectionState {
   isSlow: boolean;
   /** An open screen shows a saved reply, because the server's latest could not be read. */
   hasMismatch: boolean;
+  /** An open screen shows a saved reply, because the server was too busy to send its latest. */
+  isBusy: boolean;
 }
 
 type Connection = StoreApi<ConnectionState>;
@@ -24,6 +27,7 @@ export function createConnection(): Connection {
     serverAnswers: true,
     isSlow: false,
     hasMismatch: false,
+    isBusy: false,
   }));
 }
 
@@ -71,17 +75,18 @@ export function watchConnection(
   // The cache also notifies during a render. `batchCalls` puts the update off until after it.
   const stopWatchingQueries = cache.subscribe(
     notifyManager.batchCalls(() =>
-      connection.setState({ hasMismatch: cache.getAll().some(isShownDespiteMismatch) }),
+      connection.setState({ hasMismatch: cache.getAll().some(isShownDespiteMismatch), isBusy: cache.getAll().some((query) => wasTurnedAway(query) && query.state.data !== undefined) }),
     ),
   );
 
-  const isBehind = () => connection.getState().hasNetwork && !connection.getState().serverAnswers;
+  const isUnanswered = () => connection.getState().hasNetwork && !connection.getState().serverAnswers;
+  const isBehind = () => isUnanswered() || cache.getAll().some(wasTurnedAway);
 
   async function sync() {
     await queries.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
 
     // With nothing to refresh, no read would show that the server is back, so make a small one.
-    if (isBehind()) await api.getChannels().catch(() => undefined);
+    if (isUnanswered()) await api.getChannels().catch(() => undefined);
   }
 
   const stopSyncing = startBackgroundSync(network, { sync, isBehind });
@@ -97,6 +102,14 @@ function isShownDespiteMismatch(query: Query) {
   const { error, data } = query.state;
 
   return error instanceof ReplyMismatchError && data !== undefined && query.isActive();
+}
+
+function wasTurnedAway(query: Query) {
+  return isRefusal(query.state.error, 'busy') && query.isActive();
+}
+
+export function useIsServerBusy() {
+  return useStore(useServices().connection, (state) => state.isBusy);
 }
 
 export function useHasMismatch() {

@@ -54,7 +54,7 @@ function refusalFromFastifyError({ statusCode = 500, message }: FastifyError): R
   return new Refusal('bad_input', message);
 }
 
-function setRetryAfter(reply: FastifyReply, { code, retryAfterSeconds }: Refusal): void {
+export function setRetryAfter(reply: FastifyReply, { code, retryAfterSeconds }: Refusal): void {
   const seconds = retryAfterSeconds ?? usualRetryAfterSeconds[refusalStatuses[code]];
 
   // The rate limiter has already said when its window ends.

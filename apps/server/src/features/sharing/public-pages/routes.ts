@@ -4,11 +4,12 @@ import { z } from 'zod';
 import type { Context } from '../../../context';
 import { parishOf } from '../../../db/parish-of';
 import type { Api } from '../../../http/api';
+import { setRetryAfter } from '../../../http/errors';
 import { browserLanguageOf, sendCachedPage, sendPage } from '../../../pages/page';
 import { Refusal } from '../../../refusal';
 import { loadParishVersions } from '../../parishes/details/versions';
+import { busyPage, missingPage } from './advice-pages';
 import { bulletinPage } from './bulletin-page';
-import { missingPage } from './missing-page';
 import { parishPage } from './parish-page';
 import { privacyPage } from './privacy-page';
 
@@ -47,9 +48,12 @@ export function publicPageRoutes(api: Api, context: Context): void {
       try {
         return await sendCachedPage(reply, key, () => write(context, id, language));
       } catch (error) {
-        if (!(error instanceof Refusal && error.code === 'not_found')) throw error;
+        if (!(error instanceof Refusal)) throw error;
+        if (error.code === 'not_found') return sendPage(reply.status(404), missingPage(subject, language));
+        if (error.code !== 'busy') throw error;
 
-        return sendPage(reply.status(404), missingPage(subject, language));
+        setRetryAfter(reply, error);
+        return sendPage(reply.status(503), busyPage(language));
       }
     });
   }

@@ -29,6 +29,7 @@ const en = {
   googleCalendar: 'Subscribe in Google Calendar',
   otherCalendars: 'In Outlook or another calendar, subscribe to this address:',
   parishTimes: (parish: string) => `Mass times at ${parish}`,
+  busy: { title: 'The server is busy', advice: 'Reload this page in a moment.' },
   missing: {
     parish: {
       title: 'We can’t find that parish',
@@ -72,6 +73,7 @@ const es: typeof en = {
   googleCalendar: 'Suscribirse en Google Calendar',
   otherCalendars: 'En Outlook u otro calendario, suscríbase a esta dirección:',
   parishTimes: (parish) => `Horarios de Misa de ${parish}`,
+  busy: { title: 'El servidor está ocupado', advice: 'Vuelva a cargar esta página en un momento.' },
   missing: {
     parish: {
       title: 'No encontramos esa parroquia',

@@ -6,8 +6,14 @@ import { wording } from './wording';
 
 /** A draft gets the same words as an unknown id, so that nobody learns that it exists. */
 export function missingPage(subject: 'parish' | 'bulletin', language: Language): Page {
-  const { title, advice } = wording[language].missing[subject];
+  return advicePage(wording[language].missing[subject], language);
+}
 
+export function busyPage(language: Language): Page {
+  return advicePage(wording[language].busy, language);
+}
+
+function advicePage({ title, advice }: Record<'title' | 'advice', string>, language: Language): Page {
   return {
     title,
     language,

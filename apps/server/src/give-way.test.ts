@@ -1,0 +1,19 @@
+import { setImmediate } from 'node:timers/promises';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { giveWay } from './give-way';
+
+// No slice ever has time left.
+beforeEach(() => void vi.spyOn(performance, 'now').mockReturnValue(NaN));
+afterEach(() => vi.restoreAllMocks());
+
+test('however many long jobs there are, other work waits for a piece of only one', async () => {
+  const order = [];
+  const longJobs = [1, 2, 3].map(() => giveWay().then(() => order.push('long')));
+
+  await longJobs[0];
+  await setImmediate();
+  order.push('other');
+  await Promise.all(longJobs);
+
+  expect(order.at(-1)).toBe('long');
+});
