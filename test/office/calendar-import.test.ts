@@ -59,7 +59,9 @@ test("a file's preview names what would become public and what is skipped", asyn
   expect(await seriousFindings(page)).toEqual([]);
 });
 
-test('a file that a busy server turned away is sent again without being chosen again', async ({ desk }) => {
+test('a file that a busy server turned away is sent again without being chosen again', async ({
+  desk,
+}) => {
   const page = await desk.open('events/import');
   const json = { error: { code: 'busy', message: 'The server is busy. Try again in a moment.' } };
   await page.route(/dryRun=true/, (route) => route.fulfill({ status: 503, json }), { times: 1 });

@@ -38,6 +38,41 @@ test('a dropped connection is tried again', async () => {
   expect(await search(fetch)).toEqual({ parishes: [], nextCursor: null });
 });
 
+const busyFor = (seconds: number) => async () =>
+  Response.json(
+    { error: { code: 'busy', message: 'Busy' } },
+    { status: 503, headers: { 'retry-after': String(seconds) } },
+  );
+
+test('a busy server is asked again after the wait that it names, twice at most', async () => {
+  const start = Date.now();
+  const askedAt = [];
+
+  await search(() => {
+    askedAt.push(Date.now() - start);
+    return busyFor(3)();
+  });
+
+  expect(askedAt).toEqual([0, 3_000, 6_000]);
+});
+
+test('a server that names a long wait is not asked again', async () => {
+  const fetch = vi.fn(busyFor(60));
+
+  await search(fetch);
+
+  expect(fetch).toHaveBeenCalledOnce();
+});
+
+test.each([
+  ['a wait', busyFor(5)],
+  ['the next try', () => new Promise(() => {})],
+])('when time runs out during %s, a busy server is still said to be busy', async (_, later) => {
+  const fetch = vi.fn(later).mockImplementationOnce(busyFor(5));
+
+  expect(await search(fetch)).toMatchObject({ name: 'ApiError', code: 'busy' });
+});
+
 test('a field from a newer server is passed over', async () => {
   const outcome = await search(async () => Response.json({ parishes: [], novelty: true }));
 

@@ -1,5 +1,5 @@
 import { ErrorReply } from '@parish/contract';
-import ky, { isHTTPError, type Options } from 'ky';
+import ky, { isHTTPError, isTimeoutError, type Options } from 'ky';
 import type { z } from 'zod';
 import { ApiError, ReplyMismatchError, UnreachableError } from './errors';
 import { parseReply } from './parse-reply';
@@ -27,6 +27,8 @@ export type Send = <Reply>(
   options?: RequestOptions,
 ) => Promise<Reply>;
 
+const longestRetryAfterSeconds = 5;
+
 export function createSend(connection: Connection): Send {
   const { baseUrl, fetch, token, onTokenRefused, onRead, onMismatch } = connection;
 
@@ -36,7 +38,11 @@ export function createSend(connection: Connection): Send {
     prefix: baseUrl,
     fetch,
     totalTimeout: 10_000,
-    retry: { limit: 2, statusCodes: [408, 500, 502, 503, 504], maxRetryAfter: 2_000 },
+    retry: {
+      limit: 2,
+      statusCodes: [408, 500, 502, 503, 504],
+      maxRetryAfter: longestRetryAfterSeconds * 1_000,
+    },
   });
 
   async function fetchBody(path: string, { readAs = 'json', ...options }: RequestOptions) {
@@ -44,10 +50,20 @@ export function createSend(connection: Connection): Send {
     const headers = { ...options.headers };
     if (sessionToken) headers.authorization = `Bearer ${sessionToken}`;
 
+    let lastRefusal: ApiError | undefined;
+
+    function shouldRetry({ error }: { error: Error }) {
+      lastRefusal = errorFromOurServer(error) ?? lastRefusal;
+
+      // ky would shorten a long wait, and so ask too soon. Undefined leaves the choice to it.
+      return asksForLongWait(error) ? false : undefined;
+    }
+
     try {
-      return await http(path, { ...options, headers })[readAs]();
+      return await http(path, { ...options, headers, retry: { shouldRetry } })[readAs]();
     } catch (cause) {
-      const error = errorFromOurServer(cause);
+      // If time runs out after the server has said that it is busy, it is not out of reach.
+      const error = isTimeoutError(cause) ? lastRefusal : errorFromOurServer(cause);
       if (sessionToken && error?.status === 401) onTokenRefused?.(sessionToken, error);
 
       throw error ?? new UnreachableError({ cause });
@@ -66,6 +82,12 @@ export function createSend(connection: Connection): Send {
       throw error;
     }
   };
+}
+
+function asksForLongWait(error: Error): boolean {
+  if (!isHTTPError(error)) return false;
+
+  return Number(error.response.headers.get('retry-after')) > longestRetryAfterSeconds;
 }
 
 function errorFromOurServer(cause: unknown): ApiError | undefined {

@@ -13,12 +13,12 @@ function serverUnderLoad() {
   const error = { code: 'busy', message: 'Busy' };
   const line = {
     isBusy: false,
-    refusedMethods: [],
+    refused: [],
 
     async fetch(request, init) {
       if (!line.isBusy) return globalThis.nodeFetch(request, init);
 
-      line.refusedMethods.push(request.method);
+      line.refused.push(`${request.method} ${request.url}`);
       const headers = { 'retry-after': '0', 'content-type': 'application/json' };
       return new Response(JSON.stringify({ error }), { status: 503, headers });
     },
@@ -71,11 +71,16 @@ test('a favorite that a busy server turned away reaches the account later', asyn
   const user = await given.user();
   const { id } = await given.parish({ name: 'St. Clare' });
   const line = serverUnderLoad();
-  await openApp({ device: await signedInPhone(user, { fetch: line.fetch }), at: `/parishes/${id}` });
+  await openApp({
+    device: await signedInPhone(user, { fetch: line.fetch }),
+    at: `/parishes/${id}`,
+  });
   await screen.findByRole('heading', { name: 'St. Clare' });
   line.isBusy = true;
   await tap('button', /^Favorite St. Clare/);
-  await waitFor(() => expect(line.refusedMethods.filter((method) => method === 'PUT')).toHaveLength(3));
+  await waitFor(() =>
+    expect(line.refused.filter((each) => /^PUT .*favorites/.test(each))).toHaveLength(3),
+  );
 
   line.isBusy = false;
   await returnFromBackground();

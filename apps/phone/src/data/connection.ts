@@ -75,11 +75,17 @@ export function watchConnection(
   // The cache also notifies during a render. `batchCalls` puts the update off until after it.
   const stopWatchingQueries = cache.subscribe(
     notifyManager.batchCalls(() =>
-      connection.setState({ hasMismatch: cache.getAll().some(isShownDespiteMismatch), isBusy: cache.getAll().some((query) => wasTurnedAway(query) && query.state.data !== undefined) }),
+      connection.setState({
+        hasMismatch: cache.getAll().some(isShownDespiteMismatch),
+        isBusy: cache
+          .getAll()
+          .some((query) => wasTurnedAway(query) && query.state.data !== undefined),
+      }),
     ),
   );
 
-  const isUnanswered = () => connection.getState().hasNetwork && !connection.getState().serverAnswers;
+  const isUnanswered = () =>
+    connection.getState().hasNetwork && !connection.getState().serverAnswers;
   const isBehind = () => isUnanswered() || cache.getAll().some(wasTurnedAway);
 
   async function sync() {

@@ -13,7 +13,10 @@ export function busyPage(language: Language): Page {
   return advicePage(wording[language].busy, language);
 }
 
-function advicePage({ title, advice }: Record<'title' | 'advice', string>, language: Language): Page {
+function advicePage(
+  { title, advice }: Record<'title' | 'advice', string>,
+  language: Language,
+): Page {
   return {
     title,
     language,

@@ -49,7 +49,8 @@ export function publicPageRoutes(api: Api, context: Context): void {
         return await sendCachedPage(reply, key, () => write(context, id, language));
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
-        if (error.code === 'not_found') return sendPage(reply.status(404), missingPage(subject, language));
+        if (error.code === 'not_found')
+          return sendPage(reply.status(404), missingPage(subject, language));
         if (error.code !== 'busy') throw error;
 
         setRetryAfter(reply, error);
