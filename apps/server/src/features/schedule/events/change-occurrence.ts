@@ -10,6 +10,7 @@ import type { Database } from '../../../db/database';
 import type { OccurrenceChanges } from '../../../db/tables';
 import type { Author } from '../../parishes/activity/record-activity';
 import { checkChurch } from '../../parishes/churches/churches';
+import { storeEndsBy } from './ends-by';
 import { getOccurrence, usualEndOf } from './get-occurrence';
 import { givesStart } from './recurrence';
 import { reviseEvent } from './revise-event';
@@ -43,6 +44,9 @@ export function changeOccurrence(
       details: differencesFrom(event, wanted),
       ...(start && end && moveOf(event, originalStart, start, end)),
     });
+
+    // A date that has moved past its event's end could not be read back otherwise.
+    await storeEndsBy(inside.db, [id]);
 
     return getOccurrence(inside, id, originalStart);
   });
