@@ -11,7 +11,6 @@ import {
   type SignInProof,
   type UserChanges,
 } from '@parish/contract';
-import { path } from './path';
 import type { Send } from './send';
 
 /** On the church's Wi-Fi, a code waits behind those that the other pews asked for. */
