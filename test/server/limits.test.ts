@@ -46,6 +46,13 @@ test('a few rows that hold very many addresses are refused', async () => {
   await expect(api.importContacts(parish.id, file)).rejects.toThrow('more than 250000 addresses');
 });
 
+test('a file whose rows each give many times is refused', async () => {
+  const { api } = await given.publisher();
+  const file = csv('ID,Day,Start', '1,Sun-Sat,9am\n'.repeat(60_000));
+
+  await expect(api.importTimes(file)).rejects.toThrow('more than 400000 times');
+});
+
 test('a small Word file of very many tags is refused', async () => {
   const { parish, api } = await office();
   const file = new Blob([wordDocument([paragraph('Welcome'), '<w:p/>'.repeat(200_000)])]);

@@ -26,7 +26,7 @@ export interface FileReaders {
 // It is a .ts file beside this one, and a .js file once both are built.
 const entry = join(import.meta.dirname, `reader-main${extname(import.meta.filename)}`);
 
-const processLimits = { seconds: 90, megabytes: 512, idleSeconds: 30, idleMegabytes: 256 };
+const processLimits = { seconds: 90, megabytes: 768, idleSeconds: 30, idleMegabytes: 256 };
 
 // With two places, a parish holds one at most.
 export const queueLimits = { places: 2, queueLength: 30, waitSeconds: 100 };

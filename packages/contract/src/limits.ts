@@ -42,6 +42,7 @@ export const limits = {
   contactsPerParish: 100_000,
   spreadsheetMegabytes: 40,
   spreadsheetRows: 250_000,
+  timesPerFile: 400_000,
   artworksPerKind: 2_000,
   imageMegabytes: 20,
   imageMegapixels: 52,

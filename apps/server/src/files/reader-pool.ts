@@ -68,7 +68,7 @@ function startProcess(entry: string, megabytes: number): ChildProcess {
   const loader = entry.endsWith('.ts') ? ['--import', 'tsx'] : ['--enable-source-maps'];
 
   // With a heap below the limit, V8 collects its garbage before the watchdog counts it.
-  const heap = [`--max-old-space-size=${Math.round(megabytes * 0.6)}`, '--max-semi-space-size=16'];
+  const heap = [`--max-old-space-size=${Math.round(megabytes / 2)}`, '--max-semi-space-size=16'];
 
   const child = fork(entry, [String(megabytes)], {
     execArgv: [...loader, ...heap],

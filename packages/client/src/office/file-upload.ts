@@ -1,4 +1,5 @@
-const uploadMilliseconds = 300_000;
+// The server gives a file ten minutes to arrive, and then has to read and import it.
+const uploadMilliseconds = 15 * 60_000;
 
 export interface ImportOptions {
   dryRun?: boolean;

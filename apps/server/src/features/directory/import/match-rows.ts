@@ -8,6 +8,7 @@ import type { DirectoryRow } from './directory-file';
 import type { DirectoryName } from './directory-names';
 import { readListing, type Listing } from './listing';
 import {
+  checkFitsInMemory,
   claimParish,
   findParishId,
   loadMatcher,
@@ -53,6 +54,7 @@ export async function* matchRows(
     const matched = await skippingRefused(report, listings, (listing) =>
       matchListing(listing, matcher, gazetteer),
     );
+    checkFitsInMemory(matcher);
 
     return { matched, names: takeUnsavedNames(matcher) };
   }

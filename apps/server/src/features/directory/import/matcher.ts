@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { getHeapStatistics } from 'node:v8';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { directoryKeyOf, type Address } from '../../parishes/details/directory-key';
 import { loadNamedParishes, type DirectoryName } from './directory-names';
 import type { Listing } from './listing';
+import { checkParishCount } from './parish-count';
 
 /** What one import knows of which row is which parish. */
 export interface Matcher {
@@ -16,6 +18,8 @@ export interface Matcher {
   /** By kind and name. */
   unsavedNames: Map<string, DirectoryName>;
 }
+
+const heapBytes = getHeapStatistics().heap_size_limit;
 
 export async function loadMatcher(context: Context): Promise<Matcher> {
   const matcher: Matcher = {
@@ -30,8 +34,14 @@ export async function loadMatcher(context: Context): Promise<Matcher> {
     matcher.addresses.set(id, address);
     matcher.byPresentKey.set(directoryKeyOf(address), id);
     for (const name of names) matcher.names[name.kind].set(name.name, name);
+
+    checkFitsInMemory(matcher);
   }
   return matcher;
+}
+
+export function checkFitsInMemory({ addresses }: Matcher): void {
+  checkParishCount(addresses.size, heapBytes);
 }
 
 /** Whether a row names a known parish whose own row may yet come, later in the file. */

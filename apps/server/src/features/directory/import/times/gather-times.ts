@@ -1,6 +1,7 @@
 import { weekdays, type TimeCategory } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import type { Context } from '../../../../context';
+import { anyOf } from '../../../../db/expressions';
 import { headingOf } from '../../../../files/columns';
 import { batchesOf } from '../../../../files/packed-list';
 import type { ListedSchedule } from '../../../schedule/regular-times/list-schedules';
@@ -22,7 +23,6 @@ interface GatheredTimes extends Required<Pick<ImportReport, 'skipped' | 'leftOut
 
 /** Gathers the rows of a file of times into each parish's schedule. */
 export async function gatherTimes(context: Context, sheet: TimeRows): Promise<GatheredTimes> {
-  const parishIds = await loadParishIds(context);
   const categories = new Set<TimeCategory>();
   const read: GatheredTimes = {
     schedules: new Map(),
@@ -31,8 +31,7 @@ export async function gatherTimes(context: Context, sheet: TimeRows): Promise<Ga
     leftOut: [],
   };
 
-  function addRow({ row, listingId, reading }: TimeRow) {
-    const parishId = parishIds.get(listingId);
+  function addRow({ row, listingId, reading }: TimeRow, parishId: string | undefined) {
     if (!parishId) {
       read.skipped.push({ row, reason: 'No parish has its ID' });
       return;
@@ -62,7 +61,12 @@ export async function gatherTimes(context: Context, sheet: TimeRows): Promise<Ga
     }
   }
 
-  for await (const batch of batchesOf(sheet.rows)) batch.forEach(addRow);
+  for await (const batch of batchesOf(sheet.rows)) {
+    const listingIds = batch.map(({ listingId }) => listingId);
+    const parishIds = await findParishIds(context, listingIds);
+
+    for (const row of batch) addRow(row, parishIds.get(row.listingId));
+  }
 
   const replaces = [...categories].map((category) => ({ category, weekdays }));
 
@@ -74,12 +78,17 @@ export async function gatherTimes(context: Context, sheet: TimeRows): Promise<Ga
 }
 
 /** By each ID that a directory gave a parish, and by our own. */
-async function loadParishIds({ db }: Context): Promise<Map<string, string>> {
+async function findParishIds({ db }: Context, listingIds: string[]): Promise<Map<string, string>> {
+  const listed = anyOf([...new Set(listingIds)]);
+
   const names = await db
     .selectFrom('directoryNames')
     .select(['name', 'parishId'])
     .where('kind', '=', 'id')
-    .unionAll(db.selectFrom('parishes').select(['id as name', 'id as parishId']))
+    .where('name', '=', listed)
+    .unionAll(
+      db.selectFrom('parishes').select(['id as name', 'id as parishId']).where('id', '=', listed),
+    )
     .execute();
 
   return new Map(names.map(({ name, parishId }) => [name, parishId]));

@@ -1,7 +1,9 @@
+import { limits } from '@parish/contract';
 import { LRUCache } from 'lru-cache';
 import type { ColumnReading } from '../../../../files/columns';
 import { type PackedList, packList } from '../../../../files/packed-list';
 import { readRowsAndColumns, type Spreadsheet } from '../../../../files/spreadsheet';
+import { Refusal } from '../../../../refusal';
 import { readId, tidy } from '../cells';
 import { keepsToTwentyFourHours, showsDayFirst } from './cells';
 import { readTimeRow, timeRowColumns, type TimesFile } from './read-time-row';
@@ -33,11 +35,18 @@ export async function readTimesFile(bytes: Uint8Array, firstDate: string): Promi
 function* readRows({ rows }: Spreadsheet, file: TimesFile): Generator<TimeRow> {
   // Most rows, such as "Mass, Sun, 9:00 AM", are also some other parish's.
   const readings = new LRUCache<string, TimeRow['reading']>({ max: 20_000 });
+  let timeCount = 0;
 
   for (const { row, cells } of rows) {
     const text = JSON.stringify({ ...cells, parishId: undefined });
     const reading = readings.get(text) ?? readTimeRow(cells, file);
     readings.set(text, reading);
+
+    // The server holds them all at once, and one row can give a time for each day of the week.
+    if ('times' in reading) timeCount += reading.times.length;
+    if (timeCount > limits.timesPerFile) {
+      throw new Refusal('too_large', `The file has more than ${limits.timesPerFile} times.`);
+    }
 
     yield { row, listingId: readId(tidy(cells.parishId ?? '')).value ?? '', reading };
   }
