@@ -89,8 +89,8 @@ test('a code does not wait behind 700 from another network', async () => {
   await expect(asking).resolves.toHaveProperty('challengeId');
 });
 
-test('a network with 500 codes waiting is told that the server is busy', async () => {
-  askForStuckMails(500, church);
+test('a network with three codes under way and 500 waiting is told that the server is busy', async () => {
+  askForStuckMails(3 + 500, church);
 
   const asking = clientAt(church, server).requestCode({ email: newEmail() });
 

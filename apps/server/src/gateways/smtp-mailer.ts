@@ -11,7 +11,7 @@ interface SmtpAccount {
 }
 
 export function createSmtpMailer({ url, fromAddress, codeTimeoutMs }: SmtpAccount): Mailer {
-  const pools = { code: createPool(url, 6), message: createPool(url, 10) };
+  const pools = { code: createPool(url, 4), message: createPool(url, 10) };
 
   return {
     async send(mail) {

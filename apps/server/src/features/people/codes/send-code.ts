@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { Context } from '../../../context';
 import type { AddressKind } from '../../../db/tables';
 import type { Outcome } from '../../../gateways/outcome';
+import { createLane } from '../../../http/lane';
 import { Refusal } from '../../../refusal';
 import { readAddress } from './address';
 import {
@@ -13,7 +14,11 @@ import {
 } from './challenges';
 import { writeCodeMail, writeCodeText, type CodeNotice } from './code-notice';
 import { hashNetwork } from './network';
-import { inNetworkQueue } from './send-queue';
+
+// As many places as the mailer has connections for codes, and room for the whole church's Wi-Fi to
+// ask at once. Each process has its own connections, so the lanes need not be shared.
+const laneLimits = { places: 4, queueLength: 500, waitSeconds: 50 };
+const lanes = { email: createLane(laneLimits), phone: createLane(laneLimits) };
 
 /** The connection on which a code is asked for. A Fastify request is one. */
 export interface Requester {
@@ -33,13 +38,11 @@ export async function sendCode(
 ): Promise<{ challengeId: string }> {
   const address = readAddress(context, typed);
   const networkHash = hashNetwork(context, requester.ip);
+  const applicant = { address: networkHash, hasHungUp: () => requester.socket.destroyed };
 
-  return inNetworkQueue(networkHash, address.kind, () => {
-    // A code is useless without the challenge's id, which is in the reply.
-    if (requester.socket.destroyed) throw new Refusal('busy', 'The caller stopped waiting');
-
-    return openAndSend(context, { ...scope, ...address, language, networkHash });
-  });
+  return lanes[address.kind](applicant, () =>
+    openAndSend(context, { ...scope, ...address, language, networkHash }),
+  );
 }
 
 async function openAndSend(context: Context, request: ChallengeRequest) {
