@@ -78,15 +78,15 @@ test('a calendar that lists too many dates is refused', async () => {
 });
 
 test('a few lines that would move too many dates are refused', () => {
-  const hourly = many(5, { DTSTART: '20270105T150000Z', RRULE: 'FREQ=HOURLY' });
+  const hourly = many(18, { DTSTART: '20270105T150000Z', RRULE: 'FREQ=HOURLY;UNTIL=20271231' });
 
   expect(() => read(hourly)).toThrow('150,000 dates');
 });
 
 test('a series with too many moved dates of its own is skipped', () => {
-  const { skipped } = read(many(1, { DTSTART: '20260105T150000Z', RRULE: 'FREQ=HOURLY' }));
+  const { skipped } = read(many(1, { DTSTART: '19800105T150000Z', RRULE: 'FREQ=HOURLY' }));
 
-  expect(skipped).toMatchObject([{ reason: expect.stringContaining('More than 40,000') }]);
+  expect(skipped).toMatchObject([{ reason: expect.stringContaining('More than 10,000') }]);
 });
 
 test.each(['20270105T150000', '20270105T150000Z'])(

@@ -18,15 +18,24 @@ const batchLength = 1_000;
 const maxBatchBytes = 40 * 1024 * 1024;
 const inflateAsync = promisify(inflate);
 
-/** Given a generator, it holds only one batch of items at a time. */
-export function packList<Item>(items: Iterable<Item>): PackedList<Item> {
+/** Given a generator, it holds only one batch of items at a time. A large item may count as many. */
+export function packList<Item>(
+  items: Iterable<Item>,
+  countsAs: (item: Item) => number = () => 1,
+): PackedList<Item> {
   const list: PackedList<Item> = { length: 0, batches: [] };
   const batch: Item[] = [];
+  let count = 0;
 
   for (const item of items) {
     list.length += 1;
     batch.push(item);
-    if (batch.length === batchLength) list.batches.push(packBatch(batch.splice(0)));
+    count += countsAs(item);
+
+    if (count >= batchLength) {
+      list.batches.push(packBatch(batch.splice(0)));
+      count = 0;
+    }
   }
   if (batch.length > 0) list.batches.push(packBatch(batch));
 

@@ -9,7 +9,7 @@ export const calendarLimits = {
   megabytes: 20,
   events: 25_000,
   changedDates: 150_000,
-  changedDatesOfSeries: 40_000,
+  changedDatesOfSeries: 10_000,
   feeds: 10,
 } as const;
 

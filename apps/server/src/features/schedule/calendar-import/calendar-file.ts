@@ -4,6 +4,7 @@ import type { ParishClock } from './reading/read-series';
 
 export function readCalendarFile(bytes: Uint8Array, clock: ParishClock) {
   const calendar = readCalendar(bytes, clock);
+  const events = packList(calendar.events, ({ source }) => 1 + source.changes.length);
 
-  return { ...calendar, events: packList(calendar.events) };
+  return { ...calendar, events };
 }

@@ -28,6 +28,12 @@ export async function mergeEvent(
   await giveWay();
 
   const forms = each(versions, (version) => formOfEvent(version.fields, timezone));
+
+  const isUntouched =
+    isDeepStrictEqual(forms.ours, forms.base) &&
+    isDeepStrictEqual(inOrder(versions.ours.changes), inOrder(versions.base.changes));
+  if (isUntouched) return versions.theirs;
+
   const fields = eventOfForm(mergeEventForms(forms.base, forms.ours, forms.theirs));
 
   const series = seriesOf(fields, timezone);
@@ -50,6 +56,10 @@ export async function mergeEvent(
   }
 
   return { fields, changes };
+}
+
+function inOrder(changes: DateChange[]): DateChange[] {
+  return changes.toSorted((a, b) => a.originalStart.localeCompare(b.originalStart));
 }
 
 /** One version's changed dates as they would be in the merged series, by their original start. */

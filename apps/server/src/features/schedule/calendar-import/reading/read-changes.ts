@@ -1,7 +1,7 @@
 import { addMinutes, guessCategory, minutesBetween, type EventFields } from '@parish/contract';
-import { calendarLimits } from '@parish/contract/office';
 import { givesStart } from '../../events/recurrence';
 import { seriesOf, unchanged, type DateChange } from '../source-event';
+import { checkChangedDatesOfSeries } from './changed-dates-limit';
 import { checkedTimes, checkSeries, type Times } from './checked-times';
 import { parishTimeOf, type Entry, type Moment } from './read-entry';
 import { Unreadable } from './unreadable';
@@ -72,10 +72,7 @@ export function readChanges({ entry, exceptions, fields, moves }: Reading, timez
     });
   }
 
-  if (changes.size > calendarLimits.changedDatesOfSeries) {
-    const most = calendarLimits.changedDatesOfSeries.toLocaleString('en-US');
-    throw new Unreadable(`More than ${most} of its dates are added, removed or moved`);
-  }
+  checkChangedDatesOfSeries(changes.size);
 
   return [...changes.values()].sort((a, b) => a.originalStart.localeCompare(b.originalStart));
 }

@@ -9,6 +9,7 @@ import {
 import { asRuleTime, type Series, startsWithin } from '../../events/recurrence';
 import { splitSpan } from '../../events/span';
 import { unchanged, type DateChange } from '../source-event';
+import { checkChangedDatesOfSeries } from './changed-dates-limit';
 import { checkSeries } from './checked-times';
 import { parishTimeOf, type Entry } from './read-entry';
 import { parishZone } from './zones';
@@ -65,6 +66,7 @@ export function readSeries(entry: Entry, { timezone, year }: ParishClock): Serie
     if (movedStart !== lastStart) {
       const movedEnd = addMinutes(movedStart, length);
       moves.push({ ...unchanged(lastStart), movedStart, movedEnd, routine: true });
+      checkChangedDatesOfSeries(moves.length);
     }
   }
 
