@@ -3,6 +3,7 @@ import { applyPlan } from '@parish/server/features/schedule/calendar-import/appl
 import { planImport } from '@parish/server/features/schedule/calendar-import/plan-import';
 import { readCalendar } from '@parish/server/features/schedule/calendar-import/reading/read-calendar';
 import { changeParish } from '@parish/server/features/parishes/details/change-parish';
+import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { fishFry, icalendar } from '../../support/icalendar';
 import { watchQueries } from '../../support/watch-queries';
@@ -20,6 +21,23 @@ const many = (length, properties) =>
 
 const read = (events) =>
   readCalendar(Buffer.from(icalendar(...events)), { timezone: 'America/Chicago', year: 2027 });
+
+test('an import into a small table does not scan it for each new event', async () => {
+  const { parish } = await importingParish();
+  const destination = { parishId: parish.id, feedId: null };
+
+  const { rows } = await changeParish(server.context, parish.id, async (inside) => {
+    for (const calendar of [read(many(10)), read(many(500))]) {
+      await applyPlan(inside, destination, await planImport(inside.db, destination, calendar));
+    }
+
+    return sql<{ scanned: number }>`
+      select seq_tup_read::int as scanned from pg_stat_xact_user_tables where relname = 'events'
+    `.execute(inside.db);
+  });
+
+  expect(rows[0].scanned).toBeLessThan(10_000);
+});
 
 test('600 changed events are all stored, in a few queries', async () => {
   const { parish, importEvents, occurrences } = await importingParish();
