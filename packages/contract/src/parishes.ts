@@ -31,7 +31,7 @@ export const Parish = ParishSummary.extend({
   timesConfirmedAt: Instant.nullable(),
   /** When the publisher listed its times, where they came from the publisher. */
   timesListedAt: Instant.nullable().default(null),
-  /** True when we know of no regular or Sunday Mass to come. It may still have some. */
+  /** True when we know of no regular or Sunday Mass, which is not to say that it has none. */
   massTimesUnknown: z.boolean().default(false),
   standingNotes: z.array(StandingNote).default([]),
   hasStaff: z.boolean().default(true),
