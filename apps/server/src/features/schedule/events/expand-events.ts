@@ -1,7 +1,7 @@
 import { limits } from '@parish/contract';
 import { giveWay } from '../../../give-way';
 import { Refusal } from '../../../refusal';
-import { expandSchedule, type OccurrenceChange, type Slot } from './schedule';
+import { expandSchedule, type OccurrenceChange, type Schedule, type Slot } from './schedule';
 import type { Span } from './span';
 import type { StoredEvent } from './stored-event';
 
@@ -20,14 +20,18 @@ const stepsAtOnce = 500;
 /** Each event's slots within its span, in no set order. */
 export async function expandEvents(
   events: ScheduledEvent[],
-  spanOf: (event: ScheduledEvent) => Span,
+  spanOf: (schedule: Schedule) => Span,
   most: number = limits.occurrencesAtOnce,
 ): Promise<EventSlot[]> {
   const found: EventSlot[] = [];
+  const slotsBySchedule = new Map<string, Slot[]>();
   let steps = 0;
 
   for (const event of events) {
-    const slots = expandSchedule(event, spanOf(event));
+    const key = scheduleKeyOf(event);
+    const slots = slotsBySchedule.get(key) ?? expandSchedule(event, spanOf(event));
+    slotsBySchedule.set(key, slots);
+
     for (const slot of slots) found.push({ event, slot });
 
     if (found.length > most) {
@@ -41,6 +45,11 @@ export async function expandEvents(
     }
   }
   return found;
+}
+
+/** Equal for events with the same times. In a city, a hundred churches have Sundays at 9:00. */
+function scheduleKeyOf({ id, localStart, localEnd, rrule, timezone, changes }: ScheduledEvent) {
+  return changes.length > 0 ? id : [localStart, localEnd, rrule, timezone].join();
 }
 
 /** Groups of those that start together, soonest first. */

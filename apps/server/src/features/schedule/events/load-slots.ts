@@ -5,6 +5,12 @@ import { expandEvents, type ScheduledEvent } from './expand-events';
 import type { Span } from './span';
 import { selectEvents } from './stored-event';
 
+export interface Categories {
+  routine: readonly EventCategory[];
+  /** Of the events that happen once, or once a year. */
+  special: readonly EventCategory[];
+}
+
 const ChangedDetails = EventDetails.partial().nullable();
 
 /** All that starts at the open parishes within the span, each with its event. */
@@ -17,7 +23,7 @@ export async function loadEvents(
   db: Database,
   parishIds: string[],
   { first, last }: Span,
-  categories: readonly EventCategory[] = eventCategories,
+  categories: Categories = { routine: eventCategories, special: eventCategories },
 ): Promise<ScheduledEvent[]> {
   const changes = await loadChanges(db, parishIds, { first, last });
 
@@ -29,9 +35,13 @@ export async function loadEvents(
       or([
         // A changed date may have any time and category, whatever its event has.
         eb('events.id', '=', anyOf([...changes.keys()])),
+        and([eb('category', 'in', categories.routine), eb('rrule', 'is not', null)]),
         and([
-          eb('category', 'in', categories),
-          or([eb('rrule', 'is not', null), between('localStart', first, last)]),
+          eb('category', 'in', categories.special),
+          or([
+            eb('rrule', 'like', '%FREQ=YEARLY%'),
+            and([eb('rrule', 'is', null), between('localStart', first, last)]),
+          ]),
         ]),
       ]),
     )

@@ -4,7 +4,7 @@ import { isWithin, type Span } from './span';
 import { inZone, type ZonedTime } from './zoned-time';
 
 /** When an event happens. All its times are wall times. */
-interface Schedule extends Series {
+export interface Schedule extends Series {
   localEnd: string;
   changes: OccurrenceChange[];
 }

@@ -7,14 +7,20 @@ import {
 } from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
 import { datesBetween } from '@parish/liturgy/dates';
+import type { Categories } from '../events/load-slots';
 import type { Span } from '../events/span';
 
-/** The liturgy may be listed under any category. */
-export function categoriesToLoad(wanted: EventCategory | undefined, { first, last }: Span) {
-  const dates = datesBetween(first.slice(0, 10), last.slice(0, 10));
-  const needsAll = wanted === undefined || (wanted === 'mass' && dates.some(isGoodFriday));
+/** The liturgy may be listed under any category, but is never routine. */
+export function categoriesToLoad(
+  wanted: EventCategory | undefined,
+  { first, last }: Span,
+): Categories {
+  if (!wanted) return { routine: eventCategories, special: eventCategories };
 
-  return needsAll ? eventCategories : [wanted];
+  const dates = datesBetween(first.slice(0, 10), last.slice(0, 10));
+  const needsLiturgy = wanted === 'mass' && dates.some(isGoodFriday);
+
+  return { routine: [wanted], special: needsLiturgy ? eventCategories : [wanted] };
 }
 
 export function countsAs(wanted: EventCategory, occurrence: Occurrence): boolean {

@@ -13,7 +13,7 @@ import {
   type ScheduledEvent,
 } from '../events/expand-events';
 import { detailsOf, toOccurrence } from '../events/list-occurrences';
-import { loadEvents } from '../events/load-slots';
+import { type Categories, loadEvents } from '../events/load-slots';
 import { longestMinutesOf } from '../events/schedule';
 import { type Span, splitSpan, startingEarlier } from '../events/span';
 import { yieldsToTriduum } from '../events/triduum';
@@ -65,12 +65,7 @@ export async function findSoonest(db: Database, sites: NearbySite[], search: Sea
   return soonest;
 }
 
-async function loadEventsAt(
-  db: Database,
-  sites: NearbySite[],
-  span: Span,
-  categories: readonly EventCategory[],
-) {
+async function loadEventsAt(db: Database, sites: NearbySite[], span: Span, categories: Categories) {
   const parishIds = [...new Set(sites.map(({ parish }) => parish.id))];
   const searched = startingEarlier(span, longestEventMinutes);
   const batches: ScheduledEvent[][] = [];
