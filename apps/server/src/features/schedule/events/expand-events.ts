@@ -53,8 +53,15 @@ function scheduleKeyOf({ id, localStart, localEnd, rrule, timezone, changes }: S
 }
 
 /** Groups of those that start together, soonest first. */
-export function groupByStart(found: EventSlot[]): EventSlot[][] {
-  const byInstant = Map.groupBy(found, ({ slot }) => slot.start.instant);
+export function* groupByStart(found: EventSlot[]): Generator<EventSlot[]> {
+  let group: EventSlot[] = [];
 
-  return [...byInstant].sort(([a], [b]) => a - b).map(([, atOneTime]) => atOneTime);
+  for (const next of found.toSorted((a, b) => a.slot.start.instant - b.slot.start.instant)) {
+    if (group[0] && group[0].slot.start.instant !== next.slot.start.instant) {
+      yield group;
+      group = [];
+    }
+    group.push(next);
+  }
+  if (group.length > 0) yield group;
 }

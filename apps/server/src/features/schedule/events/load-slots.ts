@@ -1,8 +1,8 @@
-import { eventCategories, type EventCategory, EventDetails } from '@parish/contract';
+import { eventCategories, type EventCategory, EventDetails, limits } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
-import { expandEvents, type ScheduledEvent } from './expand-events';
-import type { Span } from './span';
+import { type EventSlot, expandEvents, type ScheduledEvent } from './expand-events';
+import { type Span, splitSpan } from './span';
 import { selectEvents } from './stored-event';
 
 export interface Categories {
@@ -13,9 +13,23 @@ export interface Categories {
 
 const ChangedDetails = EventDetails.partial().nullable();
 
+// One series is expanded without giving way, and it may be hourly.
+const daysAtOnce = 62;
+
 /** All that starts at the open parishes within the span, each with its event. */
-export async function loadSlots(db: Database, parishIds: string[], span: Span, most?: number) {
-  return expandEvents(await loadEvents(db, parishIds, span), () => span, most);
+export async function loadSlots(
+  db: Database,
+  parishIds: string[],
+  span: Span,
+  most: number = limits.occurrencesAtOnce,
+) {
+  const events = await loadEvents(db, parishIds, span);
+  let found: EventSlot[] = [];
+
+  for (const days of splitSpan(span, daysAtOnce)) {
+    found = found.concat(await expandEvents(events, () => days, most - found.length));
+  }
+  return found;
 }
 
 /** The open parishes' events that may start within the span, each with its changes there. */
