@@ -17,6 +17,8 @@ export interface EventSlot {
 // More than an ordinary parish's month has, so that it never waits its turn among long work.
 const stepsAtOnce = 500;
 
+const millisecondsInDay = 24 * 60 * 60 * 1000;
+
 /** Each event's slots within its span, in no set order. */
 export async function expandEvents(
   events: ScheduledEvent[],
@@ -52,16 +54,15 @@ function scheduleKeyOf({ id, localStart, localEnd, rrule, timezone, changes }: S
   return changes.length > 0 ? id : [localStart, localEnd, rrule, timezone].join();
 }
 
-/** Groups of those that start together, soonest first. */
+/** Groups of those that start together, soonest first. A day is sorted only when it is reached. */
 export function* groupByStart(found: EventSlot[]): Generator<EventSlot[]> {
-  let group: EventSlot[] = [];
+  const days = groupInOrder(found, ({ slot }) =>
+    Math.floor(slot.start.instant / millisecondsInDay),
+  );
 
-  for (const next of found.toSorted((a, b) => a.slot.start.instant - b.slot.start.instant)) {
-    if (group[0] && group[0].slot.start.instant !== next.slot.start.instant) {
-      yield group;
-      group = [];
-    }
-    group.push(next);
-  }
-  if (group.length > 0) yield group;
+  for (const day of days) yield* groupInOrder(day, ({ slot }) => slot.start.instant);
+}
+
+function groupInOrder(found: EventSlot[], keyOf: (each: EventSlot) => number): EventSlot[][] {
+  return [...Map.groupBy(found, keyOf)].sort(([a], [b]) => a - b).map(([, group]) => group);
 }
