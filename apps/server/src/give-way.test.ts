@@ -17,3 +17,15 @@ test('however many long jobs there are, other work waits for a piece of only one
 
   expect(order.at(-1)).toBe('long');
 });
+
+test('other work gets many turns of the event loop before a long job goes on', async () => {
+  const goOn = vi.fn();
+  const longJob = giveWay().then(goOn);
+
+  await setImmediate();
+  await setImmediate();
+  await setImmediate();
+
+  expect(goOn).not.toHaveBeenCalled();
+  await longJob;
+});

@@ -2,8 +2,10 @@ import { setImmediate } from 'node:timers/promises';
 import pLimit from 'p-limit';
 
 const sliceMs = 4;
+const longestPauseMs = 20;
+const turnsInPause = 30;
 
-// One piece of long work resumes in each turn of the event loop. If all did, a cheap request would
+// One piece of long work resumes after each pause. If all did, a cheap request would
 // wait for every one of them at each of its queries.
 const oneAtATime = pLimit(1);
 
@@ -13,6 +15,19 @@ let sliceEnd = 0;
 export async function giveWay(): Promise<void> {
   if (performance.now() < sliceEnd) return;
 
-  await oneAtATime(() => setImmediate());
+  await oneAtATime(pause);
   sliceEnd = performance.now() + sliceMs;
+}
+
+/**
+ * Node accepts one connection in each turn of the event loop, so with a single turn a crowd of new
+ * callers would wait a slice each. A turn with nothing to do takes microseconds.
+ */
+async function pause(): Promise<void> {
+  const end = performance.now() + longestPauseMs;
+
+  for (let turn = 0; turn < turnsInPause; turn += 1) {
+    await setImmediate();
+    if (performance.now() > end) return;
+  }
 }
