@@ -1,4 +1,5 @@
-import { beforeEach, expect, test } from 'vitest';
+import { Refusal } from '@parish/server/refusal';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { fishFry, icalendar, sundayMass } from '../../support/icalendar';
 import { startImportingServer } from './importing-parish';
 
@@ -106,6 +107,15 @@ test('a feed that keeps failing sends staff one email', async () => {
   expect(server.outbox.emails.filter(({ to }) => to === email)).toMatchObject([
     { subject: expect.stringContaining('cannot be read') },
   ]);
+});
+
+test('a feed that found every reader taken is not shown as failing', async () => {
+  const { anHourLater, feeds } = await parishFollowing(sundayMass);
+  vi.spyOn(server.context.fileReaders, 'read').mockRejectedValue(new Refusal('busy', 'Busy'));
+
+  await anHourLater(icalendar(sundayMass));
+
+  expect(await feeds()).toMatchObject([{ failure: null }]);
 });
 
 test('a feed that works again is no longer shown as failing', async () => {

@@ -12,8 +12,8 @@ import { startTestServer } from '../../support/test-server';
 const { url, context, given, stop } = await startTestServer();
 afterAll(stop);
 
-// Vitest does this only before a test, which is after the next file has started its server.
-afterEach(() => void vi.unstubAllEnvs());
+// Vitest does this only before a test, which is after the next file has set itself up.
+afterEach(() => void vi.unstubAllEnvs().restoreAllMocks());
 
 const megabyte = 1024 * 1024;
 const patiently = { timeout: 20_000 };

@@ -1,7 +1,7 @@
 import { Email, limits } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import { type PackedList, packList } from '../../../files/packed-list';
-import { readSpreadsheet, type SpreadsheetRow } from '../../../files/spreadsheet';
+import { readSpreadsheet } from '../../../files/spreadsheet';
 import { Refusal } from '../../../refusal';
 import { contactColumns, type ContactCells } from './columns';
 import { reasonGone, reasonToSkip, saysUnsubscribed } from './reason-to-skip';
