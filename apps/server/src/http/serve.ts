@@ -3,6 +3,9 @@ import type { Context } from '../context';
 import { SettingsError } from '../settings';
 import type { Api } from './api';
 
+// A burst of connections overflows Node's 511, and each one that is dropped waits a second or more.
+const backlog = 4096;
+
 /** Listens until the process is told to stop, then finishes the requests that are under way. */
 export async function serve(
   app: Api,
@@ -19,7 +22,7 @@ export async function serve(
   });
 
   try {
-    await app.listen({ host: settings.HOST, port: settings.PORT });
+    await app.listen({ host: settings.HOST, port: settings.PORT, backlog });
   } catch (cause) {
     throw new SettingsError(`Choose another PORT or HOST. ${String(cause)}`, { cause });
   }
