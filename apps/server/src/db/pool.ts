@@ -11,6 +11,7 @@ export function createPool(config: pg.PoolConfig, log: Log, limits: TimeLimits):
     connectionTimeoutMillis: limits.connect,
     query_timeout: limits.answer,
     // pg's own options for these are sent as startup parameters, which PgBouncer refuses.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits it, despite its type.
     onConnect: (client) =>
       client.query(`
         set lock_timeout = ${limits.lock};
