@@ -1,10 +1,4 @@
-import {
-  addMinutes,
-  millisecondsInMinute,
-  toWallMinute,
-  toWallTime,
-  wallTimeOfUntil,
-} from '@parish/contract';
+import { millisecondsInMinute, toWallMinute, toWallTime, wallTimeOfUntil } from '@parish/contract';
 import { LRUCache } from 'lru-cache';
 import { RRuleTemporal } from 'rrule-temporal';
 import { isWithin, spanOfDates, type Span } from './span';

@@ -4,7 +4,6 @@ import { seriesOf, unchanged, type DateChange } from '../source-event';
 import { checkChangedDatesOfSeries } from './changed-dates-limit';
 import { checkedTimes, checkSeries, type Times } from './checked-times';
 import { parishTimeOf, type Entry, type Moment } from './read-entry';
-import { Unreadable } from './unreadable';
 
 interface Reading {
   entry: Entry;
