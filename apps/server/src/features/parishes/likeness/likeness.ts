@@ -71,6 +71,13 @@ export function isOnePlace(likeness: Likeness): boolean {
   return sameAddress ? km <= nextDoorKm || name !== 'different' : nextDoor;
 }
 
+/** Rules out most pairs of one area for `isOnePlace`, without the cost of comparing names. */
+export function mayBeOnePlace(a: Site, b: Site): boolean {
+  const km = kmBetween(a, b);
+
+  return km <= nextDoorKm || (km <= sameAreaKm && areEqual(houseNumberOf(a), houseNumberOf(b)));
+}
+
 /** Sorts by how much is shared, and then by distance. */
 export function likeliestFirst(a: Likeness, b: Likeness): number {
   return scoreOf(b) - scoreOf(a) || a.km - b.km;

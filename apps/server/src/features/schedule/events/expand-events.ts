@@ -14,8 +14,9 @@ export interface EventSlot {
   slot: Slot;
 }
 
-// More than an ordinary parish's month has, so that it never waits its turn among long work.
+// A slot is one step. An ordinary parish's month has fewer, and so never waits among long work.
 const stepsAtOnce = 500;
+const stepsForEachEvent = 5;
 
 const millisecondsInDay = 24 * 60 * 60 * 1000;
 
@@ -40,7 +41,7 @@ export async function expandEvents(
       throw new Refusal('too_large', 'These dates hold too many occurrences. Ask for fewer days');
     }
 
-    steps += 1 + slots.length;
+    steps += stepsForEachEvent + slots.length;
     if (steps >= stepsAtOnce) {
       steps = 0;
       await giveWay();

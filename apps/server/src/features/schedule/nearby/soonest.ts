@@ -54,7 +54,7 @@ export async function findSoonest(db: Database, sites: NearbySite[], search: Sea
       .flatMap((slot) => atItsSite(slot, sitesById) ?? [])
       .filter((found) => includes(found.occurrence) && isWanted(found, search));
 
-    for (const { occurrence, site } of withoutRepeats(wanted.sort(nearestFirst))) {
+    for (const { occurrence, site } of await withoutRepeats(wanted.sort(nearestFirst))) {
       const { parish, distanceKm } = site;
       if (!occurrence.cancelled) soonest.push({ ...occurrence, parish, distanceKm, countsFor });
     }

@@ -1,7 +1,12 @@
 import type { Occurrence } from '@parish/contract';
-import { compareSites, isOnePlace, sameAreaKm, type Site } from '../../parishes/likeness/likeness';
+import { giveWay } from '../../../give-way';
+import {
+  compareSites,
+  isOnePlace,
+  mayBeOnePlace,
+  type Site,
+} from '../../parishes/likeness/likeness';
 import { compareNames, nameKeyOf } from '../../parishes/likeness/names';
-import { kmBetween } from '../../parishes/places/gazetteer';
 import type { NearbySite } from './sites';
 
 export interface Found {
@@ -19,7 +24,7 @@ interface Listing extends Found {
 const clusterKm = 10;
 
 /** Keeps one of each Mass that several parishes list. */
-export function withoutRepeats(atOneTime: Found[]): Found[] {
+export async function withoutRepeats(atOneTime: Found[]): Promise<Found[]> {
   const groups: [Listing, ...Listing[]][] = [];
 
   for (const listing of atOneTime.map(toListing)) {
@@ -27,6 +32,8 @@ export function withoutRepeats(atOneTime: Found[]): Found[] {
 
     if (same) same.push(listing);
     else groups.push([listing]);
+
+    await giveWay();
   }
   return groups.map(bestOf);
 }
@@ -63,7 +70,7 @@ function isSamePlace(a: Listing, b: Listing): boolean {
   if (isHeldAt(a, b) || isHeldAt(b, a)) return true;
   if (a.site.distinctIds.includes(b.occurrence.parishId)) return false;
 
-  return kmBetween(a.site, b.site) <= sameAreaKm && isOnePlace(compareSites(a.site, b.site));
+  return mayBeOnePlace(a.site, b.site) && isOnePlace(compareSites(a.site, b.site));
 }
 
 /** A directory lists a cluster's Masses under each church, with the true one as their location. */
