@@ -31,6 +31,8 @@ export const Occurrence = z.object({
   parishId: Id,
   title: z.string(),
   category: z.enum(eventCategories),
+  /** True of a funeral, wedding or quinceañera, which is never offered as a Mass to go to. */
+  occasion: z.boolean().optional(),
   start: OffsetDateTime,
   end: OffsetDateTime,
   localDate: LocalDate,

@@ -15,6 +15,7 @@ export * from './favorites';
 export * from './fields';
 export * from './groups';
 export * from './guess-category';
+export * from './guess-occasion';
 export * from './images';
 export * from './limits';
 export * from './messages';

@@ -17,6 +17,8 @@ const optionalText = (most: number) =>
 export const EventDetails = z.object({
   title: z.string().trim().min(1).max(limits.titleLength),
   category: z.enum(eventCategories),
+  /** A funeral, wedding or quinceañera. Where a request leaves it out, the title decides. */
+  occasion: z.boolean(),
   /** It then runs from a midnight to the midnight after its last day. */
   allDay: z.boolean(),
   /** Null for the church at the parish's own address. */
@@ -102,12 +104,14 @@ export const NewEvent = EventFields.partial()
   .superRefine(checkTimes);
 export type NewEvent = z.infer<typeof NewEvent>;
 
-/** It has no defaults: a rule that was forgotten must not end a series. */
-export const EventEdit = EventFields.extend({ version: Version }).superRefine(checkTimes);
+/** The rule has no default: one that was forgotten must not end a series. */
+export const EventEdit = EventFields.partial({ occasion: true })
+  .extend({ version: Version })
+  .superRefine(checkTimes);
 export type EventEdit = z.infer<typeof EventEdit>;
 
 /** Without `rrule`, the new series takes what is left of the old one's rule. */
-export const FollowingEdit = EventFields.partial({ rrule: true })
+export const FollowingEdit = EventFields.partial({ rrule: true, occasion: true })
   .extend({ newId: NewId, version: Version })
   .superRefine(checkTimes);
 export type FollowingEdit = z.infer<typeof FollowingEdit>;

@@ -1,6 +1,8 @@
 import {
+  correctedOccasion,
   EventDetails,
   faultOfTimes,
+  guessOccasion,
   Recurrence,
   recurrenceOfRule,
   Rule,
@@ -17,6 +19,8 @@ export type When = z.infer<typeof When>;
 /** What an event editor holds, finished or not. */
 export const EventForm = EventDetails.omit({ allDay: true }).extend({
   title: z.string(),
+  /** Left out while it follows the title. */
+  occasion: z.boolean().optional(),
   location: z.string(),
   notes: z.string(),
   when: When,
@@ -51,6 +55,7 @@ export function formOfEvent(event: EventFields, timezone: string): EventForm {
     category,
     churchId,
     language,
+    occasion: correctedOccasion(event),
     location: location ?? '',
     notes: notes ?? '',
     when: whenOf(event),
@@ -66,6 +71,7 @@ export function eventOfForm(form: EventForm): EventFields {
     category,
     churchId,
     language,
+    occasion: form.occasion ?? guessOccasion(title),
     location: location || null,
     notes: notes || null,
     ...timesOf(when),
@@ -85,6 +91,7 @@ export function mergeEventForms(base: EventForm, mine: EventForm, theirs: EventF
   return {
     title: merged('title'),
     category: merged('category'),
+    occasion: merged('occasion'),
     churchId: merged('churchId'),
     language: merged('language'),
     location: merged('location'),

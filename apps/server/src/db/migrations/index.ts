@@ -37,6 +37,7 @@ import * as versionsWithoutWaits from './035-versions-without-waits';
 import * as formerStaff from './036-former-staff';
 import * as deletedSessions from './037-deleted-sessions';
 import * as eventEnds from './038-event-ends';
+import * as occasions from './039-occasions';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -78,4 +79,5 @@ export const migrations: Record<string, Migration> = {
   '036-former-staff': formerStaff,
   '037-deleted-sessions': deletedSessions,
   '038-event-ends': eventEnds,
+  '039-occasions': occasions,
 };

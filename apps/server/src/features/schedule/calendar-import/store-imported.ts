@@ -41,6 +41,7 @@ export async function storeEvents({ db, clock }: Context, parishId: string, show
       conflict.column('id').doUpdateSet((row) => ({
         title: row.ref('excluded.title'),
         category: row.ref('excluded.category'),
+        occasion: row.ref('excluded.occasion'),
         localStart: row.ref('excluded.localStart'),
         localEnd: row.ref('excluded.localEnd'),
         allDay: row.ref('excluded.allDay'),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { NewEvent, StaffEvent } from '@parish/contract';
+import { guessOccasion, type NewEvent, type StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
@@ -18,6 +18,7 @@ export async function addEvent(
   event: NewEvent,
 ): Promise<StaffEvent> {
   const { id = randomUUID(), start, end, ...details } = event;
+  const occasion = event.occasion ?? guessOccasion(event.title);
 
   const { timezone } = await getParish(context, parishId);
   await checkEvent(context, { parishId, timezone }, event);
@@ -28,6 +29,7 @@ export async function addEvent(
       .insertInto('events')
       .values({
         ...details,
+        occasion,
         id,
         parishId,
         localStart: start,
@@ -40,7 +42,7 @@ export async function addEvent(
 
     if (isNew) {
       await storeEndsBy(db, [id]);
-      await recordTypedEvent(inside, parishId, event);
+      await recordTypedEvent(inside, parishId, { ...event, occasion });
       await recordActivity(inside, author, {
         parishId,
         action: 'added the event',

@@ -1,5 +1,6 @@
 import {
   EventDetails,
+  occasionAfterEdit,
   type Occurrence,
   type OccurrenceEdit,
   type StaffOccurrence,
@@ -33,7 +34,12 @@ export function changeOccurrence(
     await checkChurch(inside.db, event.parishId, details.churchId);
 
     const { occurrence } = await getOccurrence(inside, id, originalStart);
-    const wanted = { ...occurrence, churchId: occurrence.church?.id ?? null, ...details };
+    const wanted = {
+      ...occurrence,
+      churchId: occurrence.church?.id ?? null,
+      ...details,
+      occasion: occasionAfterEdit(occurrence, details),
+    };
 
     await saveChange(inside.db, {
       eventId: id,

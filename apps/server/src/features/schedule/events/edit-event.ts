@@ -1,4 +1,9 @@
-import type { EventEdit, EventFields, StaffEvent } from '@parish/contract';
+import {
+  type EventEdit,
+  type EventFields,
+  occasionAfterEdit,
+  type StaffEvent,
+} from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Author } from '../../parishes/activity/record-activity';
 import { carryChanges } from './carry-changes';
@@ -16,7 +21,7 @@ export function editEvent(
   const revision = { id, version, action: 'changed the event' };
 
   return reviseEvent(context, author, revision, (inside, event) =>
-    rewriteEvent(inside, event, fields),
+    rewriteEvent(inside, event, { ...fields, occasion: occasionAfterEdit(event, fields) }),
   );
 }
 

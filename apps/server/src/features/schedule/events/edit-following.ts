@@ -1,4 +1,4 @@
-import type { FollowingEdit, StaffEvent } from '@parish/contract';
+import { type FollowingEdit, occasionAfterEdit, type StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
 import { parishOf } from '../../../db/parish-of';
 import { Refusal } from '../../../refusal';
@@ -30,7 +30,8 @@ export async function editFollowing(
     const { db } = inside;
     checkIsOccurrence(event, originalStart);
 
-    const fields = { rrule: ruleFrom(event, originalStart), ...edit };
+    const occasion = occasionAfterEdit(event, edit);
+    const fields = { rrule: ruleFrom(event, originalStart), ...edit, occasion };
     const earlierRule = ruleBefore(event, originalStart);
     if (!earlierRule) return rewriteEvent(inside, event, fields);
 

@@ -80,6 +80,7 @@ export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[])
     parishId: event.parishId,
     title: details.title,
     category: details.category,
+    occasion: details.occasion || undefined,
     start,
     end,
     localDate: slot.start.date,

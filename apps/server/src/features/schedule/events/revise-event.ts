@@ -36,7 +36,7 @@ export async function reviseEvent<Result>(
 }
 
 export async function markRevised(context: Context, id: string): Promise<void> {
-  const { parishId, category } = await context.db
+  const { parishId, category, occasion } = await context.db
     .updateTable('events')
     .set((event) => ({
       version: event('version', '+', 1),
@@ -44,8 +44,8 @@ export async function markRevised(context: Context, id: string): Promise<void> {
       listed: false,
     }))
     .where('id', '=', id)
-    .returning(['parishId', 'category'])
+    .returning(['parishId', 'category', 'occasion'])
     .executeTakeFirstOrThrow();
 
-  if (category !== 'event') await handTimesToStaff(context, parishId);
+  if (category !== 'event' && !occasion) await handTimesToStaff(context, parishId);
 }

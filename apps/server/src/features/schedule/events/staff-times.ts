@@ -34,9 +34,9 @@ async function markTimesConfirmed({ db, clock }: Context, parishId: string): Pro
 export async function recordTypedEvent(
   context: Context,
   parishId: string,
-  { category, rrule }: Pick<EventFields, 'category'> & Partial<EventFields>,
+  { category, occasion, rrule }: Pick<EventFields, 'category'> & Partial<EventFields>,
 ): Promise<void> {
-  if (category === 'event') return;
+  if (category === 'event' || occasion) return;
 
   await (rrule ? markTimesConfirmed(context, parishId) : handTimesToStaff(context, parishId));
 }

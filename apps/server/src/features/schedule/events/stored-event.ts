@@ -11,6 +11,7 @@ export function selectEvents(db: Database) {
     .innerJoin('parishes', 'parishes.id', 'parishId')
     .select(['events.id', 'parishId', 'title', 'category', 'location', 'notes', 'language'])
     .select([
+      'occasion',
       'churchId',
       'allDay',
       'localStart',
@@ -38,6 +39,7 @@ export function toStaffEvent(event: StoredEvent): StaffEvent {
     parishId: event.parishId,
     title: event.title,
     category: event.category,
+    occasion: event.occasion,
     start: event.localStart,
     end: event.localEnd,
     allDay: event.allDay,

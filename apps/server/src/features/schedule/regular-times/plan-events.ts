@@ -44,6 +44,7 @@ function newEvent({ parishId, timezone, today }: StoredSchedule, group: TimeGrou
     parishId,
     timezone,
     title: usualTitles[group[0].category],
+    occasion: false,
     allDay: false,
     firstEventId: null,
     version: 1,

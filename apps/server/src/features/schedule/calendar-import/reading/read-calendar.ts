@@ -1,4 +1,4 @@
-import { type EventFields, guessCategory, Rule } from '@parish/contract';
+import { type EventFields, guessCategory, guessOccasion, Rule } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import type ICAL from 'ical.js';
 import { Refusal } from '../../../../refusal';
@@ -91,6 +91,7 @@ function readEvent(entry: Entry, exceptions: Entry[], clock: ParishClock): Sourc
   const fields: EventFields = {
     title: entry.title,
     category: guessCategory(entry.title),
+    occasion: guessOccasion(entry.title),
     location: entry.location || null,
     ...checkedTimes({ ...times, allDay: entry.start.isDate }),
     rrule,

@@ -1,4 +1,10 @@
-import { addMinutes, guessCategory, minutesBetween, type EventFields } from '@parish/contract';
+import {
+  addMinutes,
+  guessCategory,
+  guessOccasion,
+  minutesBetween,
+  type EventFields,
+} from '@parish/contract';
 import { givesStart } from '../../events/recurrence';
 import { seriesOf, unchanged, type DateChange } from '../source-event';
 import { checkChangedDatesOfSeries } from './changed-dates-limit';
@@ -89,9 +95,11 @@ function moveTo(times: Times) {
 function ownDetails({ title, location, start }: Entry, usual: EventFields): DateChange['details'] {
   // "Ash Wednesday" in a series of Masses is still a Mass.
   const category = guessCategory(title);
+  const occasion = guessOccasion(title || usual.title);
   const details = {
     ...(title !== '' && title !== usual.title && { title }),
     ...(category !== 'event' && category !== usual.category && { category }),
+    ...(occasion !== usual.occasion && { occasion }),
     ...(location !== '' && location !== usual.location && { location }),
     ...(start.isDate !== usual.allDay && { allDay: start.isDate }),
   };
