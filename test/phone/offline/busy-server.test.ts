@@ -6,11 +6,15 @@ import { guestsPhone, signedInPhone } from '../support/phone';
 import { given } from '../support/server';
 import { returnFromBackground, tap } from '../support/user';
 
-const banner = 'The server is busy. Showing saved content.';
+const banner = 'Showing saved content';
+const busy = { status: 503, code: 'busy' };
+const failures = [busy, { status: 500, code: 'internal' }];
+
+afterEach(() => jest.restoreAllMocks());
 
 /** A line to the server, which turns every request away while `isBusy` is set. */
-function serverUnderLoad() {
-  const error = { code: 'busy', message: 'Busy' };
+function serverUnderLoad({ status, code } = busy) {
+  const error = { code, message: 'Not now' };
   const line = {
     isBusy: false,
     refused: [],
@@ -20,16 +24,16 @@ function serverUnderLoad() {
 
       line.refused.push(`${request.method} ${request.url}`);
       const headers = { 'retry-after': '0', 'content-type': 'application/json' };
-      return new Response(JSON.stringify({ error }), { status: 503, headers });
+      return new Response(JSON.stringify({ error }), { status, headers });
     },
   };
 
   return line;
 }
 
-async function reopenSavedParishWhileBusy() {
+async function reopenSavedParishDuring(failure) {
   const { id } = await given.parish({ name: 'St. Clare' });
-  const line = serverUnderLoad();
+  const line = serverUnderLoad(failure);
   const at = `/parishes/${id}`;
   const device = await openApp({ device: guestsPhone({ fetch: line.fetch }), at });
   await untilSaved(device, 'parish', id);
@@ -41,17 +45,31 @@ async function reopenSavedParishWhileBusy() {
   return line;
 }
 
-test('saved content stays on screen while the server is busy', async () => {
-  await reopenSavedParishWhileBusy();
+test.each(failures)(
+  'saved content stays on screen while the server answers $status',
+  async (failure) => {
+    await reopenSavedParishDuring(failure);
 
-  expect(screen.getByRole('heading', { name: 'St. Clare' })).toBeOnTheScreen();
-});
+    expect(screen.getByRole('heading', { name: 'St. Clare' })).toBeOnTheScreen();
+  },
+);
 
 test('the banner goes once the server has room again', async () => {
-  const line = await reopenSavedParishWhileBusy();
+  const line = await reopenSavedParishDuring(busy);
 
   line.isBusy = false;
   await returnFromBackground();
+
+  await waitFor(() => expect(screen.queryByText(banner)).toBeNull());
+});
+
+test('after a 500 the app tries again by itself, and the banner goes', async () => {
+  const intervals = jest.spyOn(globalThis, 'setInterval');
+  const line = await reopenSavedParishDuring({ status: 500, code: 'internal' });
+
+  line.isBusy = false;
+  const everyHalfMinute = intervals.mock.calls.filter(([, ms]) => ms === 30_000);
+  for (const [tick] of everyHalfMinute) tick();
 
   await waitFor(() => expect(screen.queryByText(banner)).toBeNull());
 });

@@ -3,6 +3,7 @@ import { useGrant } from '../data/use-grant';
 import { useUser } from '../data/use-user';
 import { Loading } from '../ui/loading';
 import { NoDeskPage, NotPermittedPage } from '../ui/error-pages';
+import { ClosedNotice } from './closed-notice';
 import { useDesks } from './use-desks';
 
 export function FirstPage() {
@@ -18,8 +19,15 @@ export function ParishArea() {
   const { parishId } = useParams();
   const isStaff = useUser().grants.some(({ parish }) => parish.id === parishId);
 
+  if (!isStaff) return <NotPermittedPage who="this parish’s staff" />;
+
   // The key keeps what was typed for one parish from showing up at another.
-  return isStaff ? <Outlet key={parishId} /> : <NotPermittedPage who="this parish’s staff" />;
+  return (
+    <>
+      <ClosedNotice />
+      <Outlet key={parishId} />
+    </>
+  );
 }
 
 export function AdminArea() {

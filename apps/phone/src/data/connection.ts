@@ -3,7 +3,7 @@ import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Network } from '../device/device';
 import { startBackgroundSync } from './background-sync';
-import { isRefusal } from './failures';
+import { isTemporary } from './failures';
 import { useServices } from './use-services';
 
 interface ConnectionState {
@@ -12,8 +12,8 @@ interface ConnectionState {
   isSlow: boolean;
   /** An open screen shows a saved reply, because the server's latest could not be read. */
   hasMismatch: boolean;
-  /** An open screen shows a saved reply, because the server was too busy to send its latest. */
-  isBusy: boolean;
+  /** An open screen shows a saved reply, because the server failed to send its latest. */
+  hasFailedRefresh: boolean;
 }
 
 type Connection = StoreApi<ConnectionState>;
@@ -27,7 +27,7 @@ export function createConnection(): Connection {
     serverAnswers: true,
     isSlow: false,
     hasMismatch: false,
-    isBusy: false,
+    hasFailedRefresh: false,
   }));
 }
 
@@ -77,16 +77,14 @@ export function watchConnection(
     notifyManager.batchCalls(() =>
       connection.setState({
         hasMismatch: cache.getAll().some(isShownDespiteMismatch),
-        isBusy: cache
-          .getAll()
-          .some((query) => wasTurnedAway(query) && query.state.data !== undefined),
+        hasFailedRefresh: cache.getAll().some(isShownDespiteFailure),
       }),
     ),
   );
 
-  const isUnanswered = () =>
-    connection.getState().hasNetwork && !connection.getState().serverAnswers;
-  const isBehind = () => isUnanswered() || cache.getAll().some(wasTurnedAway);
+  const hasNetwork = () => connection.getState().hasNetwork;
+  const isUnanswered = () => hasNetwork() && !connection.getState().serverAnswers;
+  const isBehind = () => isUnanswered() || (hasNetwork() && cache.getAll().some(needsRetry));
 
   async function sync() {
     await queries.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
@@ -110,12 +108,12 @@ function isShownDespiteMismatch(query: Query) {
   return error instanceof ReplyMismatchError && data !== undefined && query.isActive();
 }
 
-function wasTurnedAway(query: Query) {
-  return isRefusal(query.state.error, 'busy') && query.isActive();
+function isShownDespiteFailure(query: Query) {
+  return needsRetry(query) && query.state.data !== undefined;
 }
 
-export function useIsServerBusy() {
-  return useStore(useServices().connection, (state) => state.isBusy);
+function needsRetry(query: Query) {
+  return isTemporary(query.state.error) && query.isActive();
 }
 
 export function useHasMismatch() {
@@ -127,9 +125,10 @@ export function useIsOffline() {
   return useStore(useServices().connection, (state) => !state.hasNetwork || !state.serverAnswers);
 }
 
-/** Unlike `useIsOffline`, which disables saving, this is also true while the server is slow. */
+/** Unlike `useIsOffline`, which disables saving, this is also true while the server is slow or failing. */
 export function useShowsSavedContent() {
-  const isSlow = useStore(useServices().connection, (state) => state.isSlow);
+  const { connection } = useServices();
+  const isBehind = useStore(connection, (state) => state.isSlow || state.hasFailedRefresh);
 
-  return useIsOffline() || isSlow;
+  return useIsOffline() || isBehind;
 }

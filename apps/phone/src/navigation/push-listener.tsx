@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 import { useServices } from '../data/use-services';
 import { refreshBulletins } from '../features/bulletins/use-bulletins';
+import { refreshOccurrences } from '../features/events/use-occurrences';
 import { refreshInbox } from '../features/messages/use-inbox';
 import { usePushRegistration } from '../features/push/use-push-registration';
 import { reminderHref } from '../features/reminders/reminder-href';
@@ -22,6 +23,8 @@ export function PushListener() {
       device.push.watchArrivals(() => {
         void refreshInbox(queryClient);
         void refreshBulletins(queryClient);
+        // The message may be that a Mass is cancelled.
+        void refreshOccurrences(queryClient);
       }),
     [device, queryClient],
   );

@@ -2,6 +2,7 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { OfflineAnnouncement } from '../ui/offline-banner';
 import { useTheme } from '../ui/theme';
+import { ScreenRefresher } from './screen-refresher';
 import { useStackOptions } from './use-stack-options';
 
 /** A screen that a link opens has the tabs behind it, so that Back leads somewhere. */
@@ -22,6 +23,7 @@ export function RootLayout() {
     <ThemeProvider value={{ ...DefaultTheme, dark: theme.isDark, colors }}>
       <StatusBar style="auto" />
       <OfflineAnnouncement />
+      <ScreenRefresher />
       <Stack screenOptions={useStackOptions()}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
         <Stack.Screen name="welcome" options={{ headerShown: false, animation: 'none' }} />

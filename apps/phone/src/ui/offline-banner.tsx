@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useHasMismatch, useIsServerBusy, useShowsSavedContent } from '../data/connection';
+import { useHasMismatch, useShowsSavedContent } from '../data/connection';
 import { Icon } from './icon';
 import { Text } from './text';
 import { space, useTheme } from './theme';
@@ -10,9 +10,7 @@ function useBanner() {
   const { t } = useTranslation();
   const showsSavedContent = useShowsSavedContent();
   const hasMismatch = useHasMismatch();
-  const isBusy = useIsServerBusy();
 
-  if (isBusy) return { icon: 'time-outline', text: t('common.serverBusy') } as const;
   if (showsSavedContent) {
     return { icon: 'cloud-offline-outline', text: t('common.savedContent') } as const;
   }

@@ -15,9 +15,9 @@ export function NothingScheduled({ children }: { children?: ReactNode }) {
   );
 }
 
-/** Leaves out the parishes whose Mass times are unknown. */
+/** Leaves out the parishes that have closed, or whose Mass times are unknown. */
 export function NothingScheduledAt({ parishes }: { parishes: Parish[] }) {
-  const known = parishes.filter(({ massTimesUnknown }) => !massTimesUnknown);
+  const known = parishes.filter(({ massTimesUnknown, closedAt }) => !massTimesUnknown && !closedAt);
 
   if (known.length === 0) return null;
   if (known.length === parishes.length) return <NothingScheduled />;

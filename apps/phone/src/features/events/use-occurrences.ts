@@ -1,6 +1,7 @@
 import { Occurrences, type Occurrence } from '@parish/contract';
 import { addDays, datesBetween, monthOf, monthRange } from '@parish/liturgy/dates';
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { z } from 'zod';
 import { combinedStatus } from '../../data/combined-status';
 import { useToday } from '../../data/current-time';
 import { savedQuery } from '../../data/saved-query';
@@ -12,13 +13,28 @@ const comingDays = 21;
 
 export const occurrencesKey = (parishId: string) => ['occurrences', parishId];
 
+export function refreshOccurrences(queryClient: QueryClient) {
+  return queryClient.invalidateQueries({ queryKey: ['occurrences'] });
+}
+
+// `fetchedAt` is in milliseconds since 1970. 0.1.0 did not save it.
+const SavedMonth = Occurrences.extend({ fetchedAt: z.number().default(0) });
+
 // One parish's month is the unit that is fetched and saved. Every screen is made of such units,
 // so what one screen has loaded serves the others, also offline and after the favorites change.
-export function monthQuery({ api, device }: Services, parishId: string, month: string) {
+export function monthQuery(
+  { api, device }: Pick<Services, 'api' | 'device'>,
+  parishId: string,
+  month: string,
+) {
   return savedQuery(device.cache, {
     queryKey: [...occurrencesKey(parishId), month],
-    schema: Occurrences,
-    fetch: () => api.listOccurrences({ parishIds: [parishId], ...monthRange(month) }),
+    schema: SavedMonth,
+    async fetch() {
+      const reply = await api.listOccurrences({ parishIds: [parishId], ...monthRange(month) });
+
+      return { ...reply, fetchedAt: device.clock.now().getTime() };
+    },
   });
 }
 

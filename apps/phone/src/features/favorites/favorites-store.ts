@@ -4,6 +4,7 @@ import {
   type Channels,
   type Favorite,
 } from '@parish/contract';
+import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { SavedChannels, SavedParish } from '../../data/saved-parish';
 import { createSavedStore } from '../../data/saved-store';
@@ -56,18 +57,19 @@ export function createFavorites(storage: KeyValueStore) {
       replace(list().filter(({ id }) => id !== parishId));
     },
 
-    /** Puts the parish in the place of the favorite that was merged into it, unless it has a place. */
-    followMerge(formerId: string, kept: SavedParish) {
+    /** Takes the server's latest details. For a merged parish, those are the kept one's. */
+    update(parishId: string, latest: SavedParish) {
       const { selectedId } = store.getState();
-      const hasBoth = list().some(({ id }) => id === kept.id);
+      const hasBoth = latest.id !== parishId && list().some(({ id }) => id === latest.id);
 
       const parishes = list().flatMap((parish) => {
-        if (parish.id !== formerId) return parish;
+        if (parish.id !== parishId) return parish;
 
-        return hasBoth ? [] : SavedFavorite.parse({ ...parish, ...kept });
+        return hasBoth ? [] : SavedFavorite.parse({ ...parish, ...latest });
       });
+      if (hashKey(parishes) === hashKey(list())) return;
 
-      store.setState({ parishes, selectedId: selectedId === formerId ? kept.id : selectedId });
+      store.setState({ parishes, selectedId: selectedId === parishId ? latest.id : selectedId });
     },
 
     order(parishIds: string[]) {

@@ -51,7 +51,7 @@ export function createSyncedFavorites(
   return {
     store,
     select: onPhone.select,
-    followMerge: onPhone.followMerge,
+    update: onPhone.update,
     isBehind: pending.hasUnsent,
 
     add(parish: SavedParish) {

@@ -11,6 +11,7 @@ import { ListSources } from '../events/list-sources';
 import { NothingScheduledAt } from '../events/nothing-scheduled';
 import { hasEnded, hasStarted, keyOf } from '../events/occurrences';
 import { useComingOccurrences } from '../events/use-occurrences';
+import { ClosedParishes } from '../parishes/closed-parishes';
 import { UnknownTimes } from '../parishes/unknown-times';
 import { useParishes } from '../parishes/use-parish';
 import { HolyDayNotices } from './holy-day-notices';
@@ -35,16 +36,19 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
 
   const rows = rowsOf(coming);
   const isEmpty = query.isLoaded && coming.length === 0;
-  const knowsNoTimes = details.isLoaded && details.parishes.every((each) => each.massTimesUnknown);
+  const isExplained =
+    details.isLoaded &&
+    details.parishes.every((each) => each.massTimesUnknown || each.closedAt !== undefined);
 
   return (
     <>
       {nextMass && nextMassParish && (
         <NextMass mass={nextMass} parish={nextMassParish} namesParish={parishes.length > 1} />
       )}
+      <ClosedParishes parishes={details.parishes} />
       <UnknownTimes parishes={details.parishes} isAmongSeveral={parishes.length > 1} />
       <HolyDayNotices parishes={parishes} />
-      {!(isEmpty && knowsNoTimes) && (
+      {!(isEmpty && isExplained) && (
         <Section title={t('home.comingUp')}>
           {rows.map((occurrence) => {
             const isUnderWay = hasStarted(occurrence, now) && !occurrence.cancelled;

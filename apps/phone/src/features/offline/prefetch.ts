@@ -81,19 +81,14 @@ async function prefetchParish(services: Services, { months }: PinnedContent, par
     await prefetchQuery(services, monthQuery(services, parishId, month), Occurrences, hourMs);
   }
 
-  const query = parishQuery(services, parishId);
-  await prefetchQuery(services, query, Parish, hourMs);
-
-  // The server answers for a merged parish with the one that was kept.
-  const parish = readReply(services.device.cache, replyKey(query.queryKey), Parish);
-  if (parish && parish.id !== parishId) services.favorites.followMerge(parishId, parish);
+  await prefetchQuery(services, parishQuery(services, parishId), Parish, hourMs);
 }
 
 /** It is the screen's own query, so what a screen has just fetched is not fetched again. */
 async function prefetchQuery<Reply>(
   { device, queryClient }: Services,
   query: ReturnType<typeof savedQuery<Reply>>,
-  schema: z.ZodType<Reply>,
+  schema: z.ZodType,
   freshForMs: number,
 ) {
   const key = replyKey(query.queryKey);

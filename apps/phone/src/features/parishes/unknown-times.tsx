@@ -25,7 +25,9 @@ interface Props {
 export function UnknownTimes({ parishes, isAmongSeveral }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
-  const unknown = parishes.filter(({ massTimesUnknown }) => massTimesUnknown);
+  const unknown = parishes.filter(
+    ({ massTimesUnknown, closedAt }) => massTimesUnknown && !closedAt,
+  );
   const [first] = unknown;
 
   if (!first) return null;

@@ -4,11 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Chips } from '../../ui/chip';
+import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useUser } from '../account/use-user';
 import { useSelectedParish } from '../favorites/use-favorites';
+import { useParish } from '../parishes/use-parish';
 import { ChecksRow } from './checks/checks-row';
 import { useStaffGroups } from './groups/use-staff-groups';
 import { StaffOnlyScreen } from './staff-only-screen';
@@ -42,8 +44,22 @@ export function StaffConsoleScreen() {
         </Text>
         <Text tone="faded">{dotted(placeOf(grant.parish), t(`staff.roles.${grant.role}`))}</Text>
       </View>
+      <ClosedNotice parishId={grant.parish.id} />
       <Tasks parishId={grant.parish.id} />
     </Screen>
+  );
+}
+
+function ClosedNotice({ parishId }: { parishId: string }) {
+  const { t } = useTranslation();
+  const parish = useParish(parishId).data;
+
+  if (!parish?.closedAt) return null;
+
+  return (
+    <Notice icon="alert-circle-outline" tone="danger">
+      {t('parishes.closedForStaff')}
+    </Notice>
   );
 }
 

@@ -7,7 +7,6 @@ export const common = {
   loading: 'Loading',
   retry: 'Try again',
   savedContent: 'Showing saved content',
-  serverBusy: 'The server is busy. Showing saved content.',
   needsUpdate: 'Showing saved content. Update the app for the latest.',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',

@@ -21,6 +21,9 @@ export const parishes = {
   call: 'Call',
   website: 'Website',
   give: 'Give online',
+  closedByName: '{{name}} has closed, and has no more Masses or events.',
+  closedForStaff:
+    'This parish is marked as closed, so it is left out of search and its times are not shown. If that is a mistake, ask the app’s publisher to reopen it.',
   closed: 'This parish has closed, and has no more Masses or events.',
   findAnother: 'Find another parish',
   keepTimes: 'Keep these times',

@@ -9,7 +9,6 @@ export const common: Catalogue['common'] = {
   loading: 'Cargando',
   retry: 'Reintentar',
   savedContent: 'Mostrando lo guardado',
-  serverBusy: 'El servidor está ocupado. Mostrando lo guardado.',
   needsUpdate: 'Mostrando lo guardado. Actualice la aplicación para ver lo más reciente.',
   previousMonth: 'Mes anterior',
   nextMonth: 'Mes siguiente',

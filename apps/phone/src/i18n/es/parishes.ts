@@ -23,6 +23,9 @@ export const parishes: Catalogue['parishes'] = {
   call: 'Llamar',
   website: 'Sitio web',
   give: 'Donar en línea',
+  closedByName: '{{name}} cerró y ya no tiene Misas ni eventos.',
+  closedForStaff:
+    'Esta parroquia figura como cerrada, así que no aparece en las búsquedas ni se muestran sus horarios. Si es un error, pida a los responsables de la aplicación que la reabran.',
   closed: 'Esta parroquia ha cerrado y ya no tiene Misas ni eventos.',
   findAnother: 'Buscar otra parroquia',
   keepTimes: 'Guarde estos horarios',
