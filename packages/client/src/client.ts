@@ -14,6 +14,7 @@ import { prayerRequests } from './prayers';
 import { readingRequests } from './readings';
 import { scheduleCheckRequests } from './schedule-checks';
 import { createSend, type Connection } from './send';
+import { specialDayRequests } from './special-days';
 import { staffRequests } from './staff';
 import { timeReportRequests } from './time-reports';
 
@@ -37,6 +38,7 @@ export function createClient(connection: Connection) {
     ...prayerRequests(send),
     ...readingRequests(send),
     ...scheduleCheckRequests(send),
+    ...specialDayRequests(send),
     ...staffRequests(send),
     ...timeReportRequests(send),
   };

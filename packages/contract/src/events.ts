@@ -47,6 +47,14 @@ export const Occurrence = z.object({
   cancelled: z.boolean(),
   /** Given when the Church's calendar cancelled it, and not the parish. */
   cancelReason: z.enum(['triduum']).optional(),
+  /** The days on which an event of several days is off, though it runs on the others. */
+  cancelledDates: z.array(LocalDate).optional(),
+  /** True of a regular time on a special day, until staff keep or cancel it for that day. */
+  unconfirmed: z.boolean().optional(),
+  /** The date of the holy day, Ash Wednesday, Christmas or Easter for which this Mass counts. */
+  countsFor: LocalDate.optional(),
+  /** True of what staff have named as Good Friday's liturgy. */
+  passionLiturgy: z.boolean().optional(),
   /** Null at the parish's own address. */
   church: Church.nullable(),
   location: z.string().nullable(),

@@ -32,6 +32,7 @@ export * from './replies';
 export * from './rule';
 export * from './schedule-checks';
 export * from './sharing';
+export * from './special-days';
 export * from './special-times';
 export * from './staff';
 export * from './staff-events';

@@ -22,6 +22,8 @@ export const limits = {
   ruleCount: 1_000,
   listedSeries: 1_000,
   regularTimes: 500,
+  sheetTimes: 1_000,
+  addedTimes: 200,
   standingNotes: 50,
   standingNoteLength: 300,
   writtenScheduleLength: 20_000,

@@ -17,6 +17,9 @@ const DayCheck = z.object({
   date: LocalDate,
   /** The day's name in the liturgical calendar. */
   name: z.string(),
+  /** True if the day was saved, and a regular time has arrived since. */
+  newTimes: z.boolean().optional(),
+  /** For release 0.1.0's app, which has no sheet and opens its event editor with this. */
   suggestion: EventSuggestion,
 });
 export type DayCheck = z.infer<typeof DayCheck>;

@@ -1,0 +1,33 @@
+import {
+  DaySheet,
+  Done,
+  SpecialDays,
+  type DaySheetEdit,
+  type DaySheetQuery,
+  type Telling,
+} from '@parish/contract';
+import { path } from './path';
+import type { Send } from './send';
+
+const sheetPath = (parishId: string, date: string) =>
+  path`/v1/parishes/${parishId}/special-days/${date}`;
+
+export function specialDayRequests(send: Send) {
+  return {
+    listSpecialDays: (parishId: string, searchParams: DaySheetQuery = {}) =>
+      send(path`/v1/parishes/${parishId}/special-days`, SpecialDays, { searchParams }),
+
+    getDaySheet: (parishId: string, date: string, searchParams: DaySheetQuery = {}) =>
+      send(sheetPath(parishId, date), DaySheet, { searchParams }),
+
+    saveDaySheet: (
+      parishId: string,
+      date: string,
+      json: DaySheetEdit,
+      searchParams: DaySheetQuery = {},
+    ) => send(sheetPath(parishId, date), DaySheet, { method: 'put', json, searchParams }),
+
+    recordTelling: (parishId: string, date: string, json: Telling) =>
+      send(`${sheetPath(parishId, date)}/telling`, Done, { method: 'put', json }),
+  };
+}
