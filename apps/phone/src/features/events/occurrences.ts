@@ -2,7 +2,7 @@ import type { Occurrence } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 
 export function keyOf(occurrence: Occurrence) {
-  return `${occurrence.eventId} ${occurrence.start}`;
+  return `${occurrence.eventId} ${occurrence.originalStart}`;
 }
 
 /** The wall-clock time of day at which it starts, as `17:30`. */

@@ -35,31 +35,36 @@ export function expandSchedule(schedule: Schedule, span: Span): Slot[] {
   const { localStart, localEnd, timezone, changes } = schedule;
   const usualLength = minutesBetween(localStart, localEnd);
 
-  // An event starts once at any instant, even if a move or daylight saving brings two together.
-  const slots = new Map<number, Slot>();
-
-  function add(wallMinute: number, length: number, change?: OccurrenceChange) {
+  function slotAt(wallMinute: number, length: number, change?: OccurrenceChange): Slot {
     const originalMinute = change ? toWallMinute(change.originalStart) : wallMinute;
     const start = inZone(wallMinute, timezone);
-    const end = inZone(start.wallMinute + length, timezone);
-    slots.set(start.instant, { originalMinute, start, end, change });
+
+    return { originalMinute, start, end: inZone(start.wallMinute + length, timezone), change };
   }
 
   const changesByStart = new Map(changes.map((each) => [toWallMinute(each.originalStart), each]));
 
+  // A rule starts once at any instant, even if daylight saving brings two of its hours together.
+  const unmoved = new Map<number, Slot>();
+
   for (const start of startsWithin(schedule, span)) {
     const change = changesByStart.get(start);
-    if (!change?.movedStart) add(start, usualLength, change);
+    if (change?.movedStart) continue;
+
+    const slot = slotAt(start, usualLength, change);
+    unmoved.set(slot.start.instant, slot);
   }
+
+  const slots = [...unmoved.values()];
 
   for (const change of changes) {
     const { movedStart, movedEnd } = change;
     if (movedStart && movedEnd && isWithin(movedStart, span)) {
-      add(toWallMinute(movedStart), minutesBetween(movedStart, movedEnd), change);
+      slots.push(slotAt(toWallMinute(movedStart), minutesBetween(movedStart, movedEnd), change));
     }
   }
 
-  return [...slots.values()];
+  return slots;
 }
 
 export function longestMinutesOf({ localStart, localEnd, changes }: Schedule): number {
