@@ -18,6 +18,9 @@ test.each([
   ['Meet the Ruiz family about the funeral Mass', 'event'],
   ['Bank reconciliation', 'event'],
   ['No Mass today', 'event'],
+  ['Liturgy of the Word (no 8:00 Mass)', 'event'],
+  ['Rosario en lugar de la misa', 'event'],
+  ['No school, Mass at 9', 'mass'],
 ])('“%s” is taken for: %s', (title, category) => {
   expect(guessCategory(title)).toBe(category);
 });

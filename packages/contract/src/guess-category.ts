@@ -16,12 +16,14 @@ const otherBusiness = [
   /\b(meet(ing)?|mtg|rehearsal|practice|training|class|prep|plan(ning)?|appointment|appt|call)\b/,
   /\b(reunion|junta|ensayo|practica|capacitacion|clase|platica|preparacion|cita|llamar)\b/,
   /\b(bank|accounts?|budget|payroll|mass (mailing|email|general))\b/,
-  /^(no|sin)\b/,
 ];
+
+const whatItIsNot =
+  /\b(no|sin|without|instead of|in (place|lieu) of|en (lugar|vez) de) (\d:\d|[^-–—:;,()])*/g;
 
 /** The first kind of worship that the title names, in English or Spanish. */
 export function guessCategory(title: string): EventCategory {
-  const subject = subjectOfTitle(plainTitle(title));
+  const subject = subjectOfTitle(plainTitle(title)).replace(whatItIsNot, '');
   if (otherBusiness.some((sign) => sign.test(subject))) return 'event';
 
   const [first] = signs

@@ -127,7 +127,10 @@ test.each([
   [{ DTEND: '20270101T090000' }, 'It ends before it starts'],
   [{ RRULE: 'FREQ=MINUTELY' }, 'Its rule must not repeat more often than hourly'],
   [{ RRULE: 'FREQ=SOMETIMES' }, 'It is not written as an iCalendar event should be'],
-  [{ 'DTEND;TZID=Narnia': '20270129T190000' }, 'Its time zone, “Narnia”, is unknown'],
+  [
+    { DTSTART: undefined, 'DTSTART;TZID=Narnia': '20270129T190000' },
+    'Its time zone, “Narnia”, is unknown',
+  ],
 ])('an event with %o is skipped, and the next is imported', async (fault, reason) => {
   const { importEvents } = await importingParish();
 

@@ -50,10 +50,12 @@ function privateWordsOf({ details }: DateChange, isConfession: boolean): string[
   return words;
 }
 
+/** A date that is no longer worship must not pass for its series' Mass, so it shows as cancelled. */
 function withoutOwnWords(change: DateChange): DateChange {
   const allDay = change.details?.allDay;
+  const cancelled = change.cancelled || change.details?.category === 'event';
 
-  return { ...change, details: allDay === undefined ? null : { allDay } };
+  return { ...change, cancelled, details: allDay === undefined ? null : { allDay } };
 }
 
 function toHeldDate({ key, source: { fields } }: CalendarEvent, change: DateChange): HeldDate {

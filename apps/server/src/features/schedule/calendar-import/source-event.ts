@@ -14,7 +14,12 @@ export const DateChange = z.object({
 export type DateChange = z.infer<typeof DateChange>;
 
 /** An event as an outside calendar has it, on the parish's clock. */
-export const SourceEvent = z.object({ fields: EventFields, changes: z.array(DateChange) });
+export const SourceEvent = z.object({
+  fields: EventFields,
+  changes: z.array(DateChange),
+  /** Where that calendar has split a series, the key of its first piece. */
+  splitFrom: z.string().optional(),
+});
 export type SourceEvent = z.infer<typeof SourceEvent>;
 
 /** One date of a series that waits for approval. Staff see it as an event of its own. */

@@ -25,8 +25,8 @@ export function checkChangedDatesOfSeries(count: number): void {
 export function countListedDates(events: Section[]): number {
   let count = 0;
 
-  for (const { text } of events) {
-    const lists = text.replace(/\r\n[ \t]/g, '').match(/^(?:RDATE|EXDATE).*/gim) ?? [];
+  for (const { lines } of events) {
+    const lists = lines.filter((line) => /^(RDATE|EXDATE)/i.test(line));
 
     for (const list of lists) count += list.split(',', calendarLimits.changedDates + 1).length;
   }

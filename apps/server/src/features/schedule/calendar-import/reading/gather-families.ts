@@ -1,17 +1,20 @@
 import { createHash } from 'node:crypto';
 import type { ImportReport } from '@parish/contract/office';
-import ICAL from 'ical.js';
-import { textOf } from './read-entry';
+import type ICAL from 'ical.js';
+import { parseEvent, usedLinesOf } from './parse-event';
+import { textOf, titleOf } from './read-entry';
 import type { Section } from './split-calendar';
 import { malformedReason } from './unreadable';
 
 export interface Parsed {
   row: number;
   component: ICAL.Component;
+  damaged: string[];
 }
 
 /** An event and the entries that each replace one of its dates. */
-interface Family extends Parsed {
+export interface Family extends Parsed {
+  uid: string;
   key: string;
   exceptions: Parsed[];
 }
@@ -21,15 +24,18 @@ export function gatherFamilies(sections: Section[]) {
   const unreadable = new Set<string>();
   const entries = [];
 
-  for (const { row, text } of sections) {
+  for (const { row, lines } of sections) {
+    const usedLines = usedLinesOf(lines);
+
     try {
-      const component = ICAL.Component.fromString(text);
-      const uid = uidIn(text) ?? `${textOf(component, 'summary')} ${lineOf(component, 'dtstart')}`;
+      const parsed = parseEvent(usedLines);
+      const { component } = parsed;
+      const uid = uidIn(usedLines) ?? madeUpUid(component);
       const revision = Number(textOf(component, 'sequence'));
 
-      entries.push({ row, component, uid, revision, replaces: lineOf(component, 'recurrence-id') });
+      entries.push({ ...parsed, row, uid, revision, replaces: lineOf(component, 'recurrence-id') });
     } catch {
-      unreadable.add(keyOf(uidIn(text) ?? ''));
+      unreadable.add(keyOf(uidIn(usedLines) ?? ''));
       skipped.push({ row, reason: malformedReason });
     }
   }
@@ -65,12 +71,13 @@ export function gatherFamilies(sections: Section[]) {
 }
 
 /** Found without the parser, so that a damaged event is not mistaken for a deleted one. */
-function uidIn(text: string): string | undefined {
-  const unfolded = text.replace(/\r\n[ \t]/g, '');
-  const pieces = unfolded.split(/^(?:BEGIN|END):VALARM/im);
-  const outsideAlarms = pieces.filter((_, index) => index % 2 === 0).join('');
+function uidIn(lines: string[]): string | undefined {
+  return /^UID(?:;[^:\n]*)?:(.+)/im.exec(lines.join('\n'))?.[1]?.trim();
+}
 
-  return /^UID(?:;[^:\r]*)?:(.+)/im.exec(outsideAlarms)?.[1]?.trim();
+/** It stays the same when "Cancelled" is added to the title. */
+function madeUpUid(component: ICAL.Component): string {
+  return `${titleOf(component).title} ${lineOf(component, 'dtstart')}`;
 }
 
 function lineOf(component: ICAL.Component, name: string): string {

@@ -1,15 +1,11 @@
-import {
-  addMinutes,
-  guessCategory,
-  guessOccasion,
-  minutesBetween,
-  type EventFields,
-} from '@parish/contract';
+import { addMinutes, guessOccasion, minutesBetween, type EventFields } from '@parish/contract';
 import { givesStart } from '../../events/recurrence';
 import { seriesOf, unchanged, type DateChange } from '../source-event';
 import { checkChangedDatesOfSeries } from './changed-dates-limit';
 import { checkedTimes, checkSeries, type Times } from './checked-times';
+import { guessLanguage } from './guess-language';
 import { parishTimeOf, type Entry, type Moment } from './read-entry';
+import { categoryOfTitle, replacesMass } from './read-title';
 
 interface Reading {
   entry: Entry;
@@ -82,7 +78,7 @@ export function readChanges({ entry, exceptions, fields, moves }: Reading, timez
   return [...changes.values()].sort((a, b) => a.originalStart.localeCompare(b.originalStart));
 }
 
-function timesOf({ start, end }: Entry): Times {
+export function timesOf({ start, end }: Entry): Times {
   return { start: parishTimeOf(start), end: parishTimeOf(end), allDay: start.isDate };
 }
 
@@ -94,11 +90,14 @@ function moveTo(times: Times) {
 
 function ownDetails({ title, location, start }: Entry, usual: EventFields): DateChange['details'] {
   // "Ash Wednesday" in a series of Masses is still a Mass.
-  const category = guessCategory(title);
+  const category = categoryOfTitle(title);
+  const namesCategory = category !== 'event' || (usual.category === 'mass' && replacesMass(title));
+  const language = guessLanguage(title);
   const occasion = guessOccasion(title || usual.title);
   const details = {
     ...(title !== '' && title !== usual.title && { title }),
-    ...(category !== 'event' && category !== usual.category && { category }),
+    ...(namesCategory && category !== usual.category && { category }),
+    ...(language && language !== usual.language && { language }),
     ...(occasion !== usual.occasion && { occasion }),
     ...(location !== '' && location !== usual.location && { location }),
     ...(start.isDate !== usual.allDay && { allDay: start.isDate }),

@@ -1,6 +1,7 @@
 import { addMinutes, limits, WallTime } from '@parish/contract';
 import ICAL from 'ical.js';
 import { z } from 'zod';
+import { readTitle } from './read-title';
 import { Unreadable } from './unreadable';
 import { parishZone, type FindZone, type ToParishTime } from './zones';
 
@@ -9,6 +10,7 @@ export interface Moment {
   /** On the clock of its own zone. A date is its midnight. */
   written: string;
   isDate: boolean;
+  isUtc: boolean;
   zone: ToParishTime;
 }
 
@@ -18,36 +20,71 @@ const minutesInDay = 24 * 60;
 
 export const parishTimeOf = ({ written, zone }: Moment) => zone(written);
 
-/** All that is taken from one VEVENT. Its description and its people are never read. */
-export function readEntry(component: ICAL.Component, findZone: FindZone) {
-  const read = (name: string) =>
-    component.getAllProperties(name).flatMap((property) => momentsOf(property, findZone));
+/**
+ * All that is taken from one VEVENT. Its description and its people are never read. `usualTitle` is
+ * that of the series of which it replaces a date.
+ */
+export function readEntry(component: ICAL.Component, findZone: FindZone, usualTitle?: string) {
+  const damaged: string[] = [];
+  const valuesOf = (name: string) => component.getAllProperties(name).flatMap(timeValuesOf);
+  const read = (name: string) => valuesOf(name).map((value) => momentOf(value, findZone));
+
+  /** A damaged value is left out, and its property is named in `damaged`. */
+  function unlessDamaged<Value>(name: string, readValue: () => Value): Value[] {
+    try {
+      return [readValue()];
+    } catch {
+      damaged.push(name);
+      return [];
+    }
+  }
+
+  const readOptional = (name: string) =>
+    valuesOf(name).flatMap((value) => unlessDamaged(name, () => momentOf(value, findZone)));
 
   const [replaces] = read('recurrence-id');
   const [start = replaces] = read('dtstart');
   if (!start) throw new Unreadable('It has no start');
 
-  if (component.getFirstProperty('recurrence-id')?.getFirstParameter('range')) {
-    throw new Unreadable('It changes a range of dates at once, which cannot be imported');
-  }
   if (component.getAllProperties('rrule').length > 1 || component.hasProperty('exrule')) {
     throw new Unreadable('It repeats by more than one rule');
   }
 
-  const [end = endAfter(start, textOf(component, 'duration'))] = read('dtend');
+  const [impliedEnd = endAfter(start, '')] = unlessDamaged('duration', () =>
+    endAfter(start, textOf(component, 'duration')),
+  );
+  const [end = impliedEnd] = readOptional('dtend');
+  const [location = ''] = unlessDamaged('location', () => locationOf(component));
 
   return {
-    title: shortened(textOf(component, 'summary')),
-    location: shortened(textOf(component, 'location')),
+    ...titleOf(component, usualTitle),
+    location,
     isPrivate: isPrivate(component),
-    isCancelled: isCancelled(component),
     start,
     end,
     rrule: ruleOf(component),
-    removed: read('exdate'),
-    added: read('rdate'),
+    removed: readOptional('exdate'),
+    added: readOptional('rdate'),
     replaces,
+    damaged,
   };
+}
+
+/** An event is cancelled by its status or by its title, which then loses the words that say so. */
+export function titleOf(component: ICAL.Component, usualTitle?: string) {
+  const { title, isCancelled } = readTitle(shortened(textOf(component, 'summary')), {
+    repeats: component.hasProperty('rrule') && !component.hasProperty('recurrence-id'),
+    usualTitle,
+  });
+
+  return { title, isCancelled: isCancelled || /^CANCELL?ED$/i.test(textOf(component, 'status')) };
+}
+
+function locationOf(component: ICAL.Component): string {
+  const location = shortened(textOf(component, 'location'));
+  if (location.includes('\uFFFD')) throw new Unreadable('Its place is not UTF-8 text');
+
+  return location;
 }
 
 /** The library writes a rule out without these parts, which would leave it giving other dates. */
@@ -64,10 +101,6 @@ function ruleOf(component: ICAL.Component): string | null {
 /** RFC 5545 has a class that a reader does not know treated as private. */
 export function isPrivate(component: ICAL.Component): boolean {
   return !['', 'PUBLIC'].includes(textOf(component, 'class').toUpperCase());
-}
-
-export function isCancelled(component: ICAL.Component): boolean {
-  return textOf(component, 'status').toUpperCase() === 'CANCELLED';
 }
 
 /** A property's value on one line, or nothing. */
@@ -101,26 +134,33 @@ const TimeProperty = z.tuple(
   z.union([z.string(), z.tuple([z.string(), z.string()])]),
 );
 
-// The library's own times would turn 30 February into 2 March without a word.
-function momentsOf(property: ICAL.Property, findZone: FindZone): (Moment & { end?: Moment })[] {
+type TimeValue = ReturnType<typeof timeValuesOf>[number];
+
+/** A list that ends in a comma has an empty value, which the library gives as `--T::`. */
+function timeValuesOf(property: ICAL.Property) {
   const [, { tzid }, , ...values] = TimeProperty.parse(property.toJSON());
 
-  function momentOf(value: string): Moment {
-    const isDate = !/T\d/.test(value);
-    const { data: written } = WallTime.safeParse(
-      isDate ? `${value.slice(0, 10)}T00:00` : value.slice(0, 16),
-    );
-    if (!written) throw new Unreadable('It needs a real date in the years 1980 to 2199');
+  return values
+    .filter((value) => !/^[-T:]*$/.test(String(value)))
+    .map((value) => ({ value, tzid }));
+}
 
-    const zone = isDate ? parishZone : findZone(value.endsWith('Z') ? 'UTC' : tzid);
-    return { written, isDate, zone };
+// The library's own times would turn 30 February into 2 March without a word.
+function momentOf({ value, tzid }: TimeValue, findZone: FindZone): Moment & { end?: Moment } {
+  if (typeof value !== 'string') {
+    const [from, to] = value;
+    const start = momentOf({ value: from, tzid }, findZone);
+    const end = to.includes('P') ? endAfter(start, to) : momentOf({ value: to, tzid }, findZone);
+
+    return { ...start, end };
   }
 
-  return values.map((value) => {
-    if (typeof value === 'string') return momentOf(value);
+  const isDate = !/T\d/.test(value);
+  const { data: written } = WallTime.safeParse(
+    isDate ? `${value.slice(0, 10)}T00:00` : value.slice(0, 16),
+  );
+  if (!written) throw new Unreadable('It needs a real date in the years 1980 to 2199');
 
-    const [from, to] = value;
-    const start = momentOf(from);
-    return { ...start, end: to.includes('P') ? endAfter(start, to) : momentOf(to) };
-  });
+  const isUtc = !isDate && value.endsWith('Z');
+  return { written, isDate, isUtc, zone: isDate ? parishZone : findZone(isUtc ? 'UTC' : tzid) };
 }

@@ -1,16 +1,22 @@
 import { toWallMinute } from '@parish/contract';
 import ICAL from 'ical.js';
-import { findIana } from 'windows-iana';
 import { Refusal } from '../../../../refusal';
 import { inZone } from '../../events/zoned-time';
 import type { Section } from './split-calendar';
 import { Unreadable } from './unreadable';
 import { createWallClock } from './wall-clock';
+import { zoneOfIdentifier, zoneOfLabel } from './zone-names';
 
 /** Says what the parish's clock shows when some zone's clock shows a wall time. */
 export type ToParishTime = (wallTime: string) => string;
 
 export type FindZone = (tzid: string | undefined) => ToParishTime;
+
+/** The zone that a calendar names as its own. */
+export interface CalendarZone {
+  timeAt: (instant: number) => string;
+  toParishTime: ToParishTime;
+}
 
 export const parishZone: ToParishTime = (wallTime) => wallTime;
 
@@ -20,19 +26,21 @@ const mostConversions = 200_000;
 /** More than the whole history of any real zone needs. */
 const mostZoneRules = 100;
 
-/** A zone is known by its IANA name, by its Windows name, or else by the file's own account of it. */
+/** A zone is known by its identifier, by the file's own account of it, or else by its label. */
 export function createZoneFinder(definitions: Section[], parishTimezone: string): FindZone {
+  const defined = parseDefinitions(definitions);
   const known = new Map<string, ToParishTime>();
   const parishTimeAt = createWallClock(parishTimezone);
   let conversions = 0;
 
   function lookUp(tzid: string): ToParishTime {
-    const name = ianaNameOf(tzid) ?? findIana(tzid, '001')[0];
+    const definition = defined.get(tzid);
+    const name = zoneOfIdentifier(tzid) ?? (definition ? undefined : zoneOfLabel(tzid));
     if (name === parishTimezone) return parishZone;
 
     const instantOf = name
       ? (wallTime: string) => inZone(toWallMinute(wallTime), name).instant
-      : definedZone(definitions, tzid);
+      : definedZone(definition, tzid);
 
     return (wallTime) => {
       conversions += 1;
@@ -53,18 +61,30 @@ export function createZoneFinder(definitions: Section[], parishTimezone: string)
   };
 }
 
-function ianaNameOf(timeZone: string): string | undefined {
-  try {
-    return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    return undefined;
-  }
+/** UTC is what a program names when nobody has chosen a zone. */
+export function calendarZoneOf(tzid: string | null, findZone: FindZone): CalendarZone | undefined {
+  const name = tzid && (zoneOfIdentifier(tzid) ?? zoneOfLabel(tzid));
+  if (!name || name === 'UTC') return undefined;
+
+  return { timeAt: createWallClock(name), toParishTime: findZone(name) };
 }
 
-function definedZone(definitions: Section[], tzid: string) {
-  const component = definitions
-    .map(({ text }) => ICAL.Component.fromString(text))
-    .find((each) => each.getFirstPropertyValue('tzid') === tzid);
+/** A damaged definition is left out, as if the file had none for that zone. */
+function parseDefinitions(definitions: Section[]) {
+  const defined = new Map<unknown, ICAL.Component>();
+
+  for (const { lines } of definitions) {
+    try {
+      const component = ICAL.Component.fromString(lines.join('\r\n'));
+      defined.set(component.getFirstPropertyValue('tzid'), component);
+    } catch {
+      continue;
+    }
+  }
+  return defined;
+}
+
+function definedZone(component: ICAL.Component | undefined, tzid: string) {
   if (!component) throw new Unreadable(`Its time zone, “${tzid}”, is unknown`);
 
   if (!hasPlainRules(component)) {

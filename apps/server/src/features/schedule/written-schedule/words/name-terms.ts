@@ -1,6 +1,6 @@
 import type { Terms } from './meaning';
 
-const namesByCode = {
+export const namesByCode = {
   en: 'english, eng, engl, ingles',
   es: 'spanish, span, spa, sp, espanol, esp, castellano, hispanic, hispana',
   la: 'latin, tlm, traditional latin, tridentine, extraordinary form, usus antiquior',
