@@ -1,11 +1,13 @@
 import {
   CancelledDay,
+  CurrentDate,
   Done,
   NextStarts,
   Occurrences,
   StaffEvent,
   StaffEvents,
   StaffOccurrence,
+  type CurrentDateQuery,
   type EventEdit,
   type FollowingEdit,
   type NewEvent,
@@ -28,6 +30,9 @@ export function eventRequests(send: Send) {
       send('/v1/events', Occurrences, {
         searchParams: { parishIds: parishIds.join(','), from, to },
       }),
+
+    getCurrentDate: (parishId: string, searchParams: CurrentDateQuery) =>
+      send(path`/v1/parishes/${parishId}/current-date`, CurrentDate, { searchParams }),
 
     listSeries: (parishId: string) => send(path`/v1/parishes/${parishId}/series`, StaffEvents),
 

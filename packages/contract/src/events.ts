@@ -92,3 +92,11 @@ export const OccurrencesQuery = z
     error: `must be at most ${limits.eventRangeDays} days after from`,
   });
 export type OccurrencesQuery = z.infer<typeof OccurrencesQuery>;
+
+export const CurrentDateQuery = z.object({
+  eventId: Id.describe('The event, or the first event of its series'),
+  date: EventDate.describe('Where its rule put it'),
+});
+export type CurrentDateQuery = z.infer<typeof CurrentDateQuery>;
+
+export const CurrentDate = z.object({ date: LocalDate });

@@ -10,6 +10,7 @@ export const table = {
   'GET /v1/readings': openToAll,
   'GET /v1/readings/:date': openToAll,
   'GET /v1/events': openToAll,
+  'GET /v1/parishes/:id/current-date': openToAll,
   'GET /v1/events/nearby': openToAll,
   'GET /v1/parishes/:id/nearest-masses': openToAll,
 };

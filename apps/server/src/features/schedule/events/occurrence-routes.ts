@@ -1,6 +1,9 @@
 import {
+  CurrentDate,
+  CurrentDateQuery,
   Done,
   FollowingEdit,
+  IdParams,
   OccurrenceEdit,
   OccurrenceParams,
   StaffEvent,
@@ -10,11 +13,31 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
+import { loadParishVersions } from '../../parishes/details/versions';
 import { changeOccurrence } from './change-occurrence';
+import { findCurrentDate } from './current-date';
 import { deleteFollowing, editFollowing } from './edit-following';
 import { getOccurrence } from './get-occurrence';
 
 export function occurrenceRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/current-date',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'The date to which one date of an event was moved, or else that same date',
+        params: IdParams,
+        querystring: CurrentDateQuery,
+        response: { 200: CurrentDate },
+      },
+    },
+    async ({ params: { id }, query }, reply) =>
+      reply.sendCached({
+        key: [id, query, await loadParishVersions(context.db, [id])],
+        load: () => findCurrentDate(context, id, query),
+      }),
+  );
+
   api.get(
     '/v1/events/:id/occurrences/:originalStart',
     {
