@@ -22,11 +22,14 @@ const movedColumns = {
 // An upgrade corrects the zone of a parish near a border, which directory.test.ts checks too.
 const correctedColumns = { parishes: ['timezone', 'version'] };
 
+// These gain a field, which occasions.test.ts checks.
+const extendedColumns = { imported_events: ['source', 'before_hold'] };
+
 const { db, drop } = await createReleasedDatabase(await readReleasedRows());
 afterAll(drop);
 
 async function rowsOf(table) {
-  const leftOut = [derivedColumns, movedColumns, correctedColumns].flatMap(
+  const leftOut = [derivedColumns, movedColumns, correctedColumns, extendedColumns].flatMap(
     (columns) => columns[table] ?? [],
   );
   const { rows } = await sql`

@@ -38,6 +38,7 @@ import * as formerStaff from './036-former-staff';
 import * as deletedSessions from './037-deleted-sessions';
 import * as eventEnds from './038-event-ends';
 import * as occasions from './039-occasions';
+import * as guessedOccasions from './040-guessed-occasions';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -80,4 +81,5 @@ export const migrations: Record<string, Migration> = {
   '037-deleted-sessions': deletedSessions,
   '038-event-ends': eventEnds,
   '039-occasions': occasions,
+  '040-guessed-occasions': guessedOccasions,
 };
