@@ -1,4 +1,5 @@
 import {
+  AffectedDates,
   CancelledDay,
   CurrentDate,
   Done,
@@ -8,6 +9,7 @@ import {
   StaffEvents,
   StaffOccurrence,
   type CurrentDateQuery,
+  type EditPreview,
   type EventEdit,
   type FollowingEdit,
   type NewEvent,
@@ -46,6 +48,9 @@ export function eventRequests(send: Send) {
 
     editEvent: (id: string, json: EventEdit) =>
       send(path`/v1/events/${id}`, StaffEvent, { method: 'patch', json }),
+
+    listAffectedDates: (id: string, json: EditPreview) =>
+      send(path`/v1/events/${id}/affected-dates`, AffectedDates, { method: 'post', json }),
 
     deleteEvent: (id: string, version: number) =>
       send(path`/v1/events/${id}`, Done, { method: 'delete', searchParams: { version } }),

@@ -21,6 +21,7 @@ export const limits = {
   ruleInterval: 999,
   ruleCount: 1_000,
   listedSeries: 1_000,
+  affectedDates: 500,
   regularTimes: 500,
   sheetTimes: 1_000,
   addedTimes: 200,

@@ -47,11 +47,16 @@ export const EventFields = EventDetails.extend({
 });
 export type EventFields = z.infer<typeof EventFields>;
 
-export const StaffEvent = EventFields.extend({
-  id: Id,
+const Piece = EventFields.extend({ id: Id, rrule: z.string().nullable() });
+
+export const StaffEvent = Piece.extend({
   parishId: Id,
-  rrule: z.string().nullable(),
   version: z.int32(),
+  /**
+   * Given once "this and following" has split the series, earliest first. The other fields are then
+   * those of one piece, but `rrule` ends where the last piece does.
+   */
+  pieces: z.array(Piece).optional(),
 });
 export type StaffEvent = z.infer<typeof StaffEvent>;
 
@@ -115,6 +120,24 @@ export const FollowingEdit = EventFields.partial({ rrule: true, occasion: true }
   .extend({ newId: NewId, version: Version })
   .superRefine(checkTimes);
 export type FollowingEdit = z.infer<typeof FollowingEdit>;
+
+/** An edit of all dates or, with `originalStart`, of that date and those following. */
+export const EditPreview = EventFields.partial({ occasion: true })
+  .extend({ originalStart: WallTime.optional() })
+  .superRefine(checkTimes);
+export type EditPreview = z.infer<typeof EditPreview>;
+
+/** A date that is cancelled, moved or has details of its own, and that an edit takes a series off. */
+const AffectedDate = z.object({
+  originalStart: z.string(),
+  cancelled: z.boolean(),
+  movedStart: z.string().nullable(),
+  /** The start that takes its place, and its change. Null if there is none. */
+  newStart: z.string().nullable(),
+});
+export type AffectedDate = z.infer<typeof AffectedDate>;
+
+export const AffectedDates = z.object({ dates: z.array(AffectedDate) });
 
 export const OccurrenceEdit = EventFields.omit({ rrule: true })
   .extend({ cancelled: z.boolean(), version: Version })

@@ -9,7 +9,7 @@ export const EditTarget = z.discriminatedUnion('scope', [
 ]);
 export type EditTarget = z.infer<typeof EditTarget>;
 
-export const firstVersion = 1;
+const firstVersion = 1;
 
 export const EventDraft = EventForm.extend({
   /** For the event that saving makes, if it makes one. Being kept, it stops a second save making a twin. */

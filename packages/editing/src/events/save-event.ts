@@ -1,7 +1,7 @@
 import { ApiError, type Client } from '@parish/client';
 import { EventFields, type StaffEvent } from '@parish/contract';
 import { isCancelledByStaff } from './edit-scopes';
-import { firstVersion, type EditTarget, type EventDraft } from './event-draft';
+import type { EditTarget, EventDraft } from './event-draft';
 import { eventOfForm } from './event-form';
 import { loadEditable } from './load-editable';
 
@@ -82,10 +82,7 @@ async function sendEdit(api: Client, target: EditTarget, draft: EventDraft) {
     return api.editOccurrence(target.id, target.originalStart, { ...edit, cancelled });
   }
 
-  // After a lost reply, the answer is the series that the earlier try made.
-  const made = await api.editFollowing(target.id, target.originalStart, { ...edit, newId });
-
-  return areAlike(made, edit) ? made : api.editEvent(made.id, { ...edit, version: firstVersion });
+  return api.editFollowing(target.id, target.originalStart, { ...edit, newId });
 }
 
 function areAlike(a: EventFields, b: EventFields) {

@@ -10,6 +10,7 @@ export const table = {
   'GET /v1/events/:id': ofEvent,
   'PATCH /v1/events/:id': ofEvent,
   'DELETE /v1/events/:id': ofEvent,
+  'POST /v1/events/:id/affected-dates': ofEvent,
   'GET /v1/events/:id/occurrences/:originalStart': ofEvent,
   'PUT /v1/events/:id/occurrences/:originalStart': ofEvent,
   'POST /v1/events/:id/occurrences/:originalStart/following': ofEvent,

@@ -55,13 +55,16 @@ function asListing({ parishId, times }: StoredSchedule): Time[] {
 async function passOnReminders(db: Database, before: Time[], after: Time[]) {
   const gone = before.filter(({ eventId }) => !after.some((time) => time.eventId === eventId));
 
-  for (const time of gone) {
-    const successor = after.find((each) => isRepeat(each, time) || includes(each, time));
+  // Only one for each, since events that share an id are pieces of one series.
+  for (const [eventId, times] of Map.groupBy(gone, (time) => time.eventId)) {
+    const successor = after.find((each) =>
+      times.some((time) => isRepeat(each, time) || includes(each, time)),
+    );
     if (!successor) continue;
 
     await db
       .updateTable('events')
-      .set({ firstEventId: time.eventId })
+      .set({ firstEventId: eventId })
       .where('id', '=', successor.eventId)
       .where('firstEventId', 'is', null)
       .execute();

@@ -74,9 +74,13 @@ test('a series is about to end just when its last date is within three weeks', (
     fc.property(anyDate, fc.integer({ min: 1, max: 60 }), fc.nat(12), (today, age, repeats) => {
       const firstDate = addDays(today, -age);
       const lastDate = addDays(firstDate, 7 * repeats);
-      const event = { start: `${firstDate}T09:00`, rrule: `FREQ=WEEKLY;COUNT=${repeats + 1}` };
+      const event = {
+        localStart: `${firstDate}T09:00`,
+        rrule: `FREQ=WEEKLY;COUNT=${repeats + 1}`,
+        timezone: 'America/Chicago',
+      };
 
-      const check = checkEnding(event, [event], { today, timezone: 'America/Chicago' });
+      const check = checkEnding([event], today);
 
       expect(check?.lastDate === lastDate).toBe(
         lastDate >= today && lastDate <= addDays(today, 21),

@@ -9,8 +9,7 @@ import { addDays, daysBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { getParish } from '../../parishes/details/get-parish';
-import { listSeries } from '../events/coming-dates';
-import { startOfYesterday } from '../events/ends-by';
+import { loadComingSeries } from '../events/coming-dates';
 import { listOccurrences } from '../events/list-occurrences';
 import { checkEnding } from './check-ending';
 import { checkHolyDay } from './check-holy-day';
@@ -48,34 +47,19 @@ async function listDayChecks(context: Context, parish: Parish, today: string, la
     );
 }
 
-async function listEndingChecks(context: Context, { id, timezone }: Parish, today: string) {
-  const series = await listSeries(context, id);
-  const confirmed = await listConfirmedEndings(context, id);
-  const continuedIds = await listContinuedIds(context, id);
+async function listEndingChecks(context: Context, parish: Parish, today: string) {
+  const series = await loadComingSeries(context, parish.id);
+  const confirmed = await listConfirmedEndings(context, parish.id);
 
-  return series
-    .filter((event) => !continuedIds.includes(event.id))
-    .flatMap((event) => checkEnding(event, series, { today, timezone }) ?? [])
-    .filter(
-      ({ event, lastDate }) =>
-        !confirmed.some((ending) => ending.eventId === event.id && ending.lastDate === lastDate),
+  return series.flatMap(({ pieces }) => {
+    const check = checkEnding(pieces, today);
+    const isConfirmed = confirmed.some(
+      ({ eventId, lastDate }) =>
+        lastDate === check?.lastDate && pieces.some(({ id }) => id === eventId),
     );
-}
 
-/** The events that end only because "this and following" carries their series on. */
-async function listContinuedIds({ db, clock }: Context, parishId: string): Promise<string[]> {
-  const events = await db
-    .selectFrom('events')
-    .innerJoin('events as later', 'later.parishId', 'events.parishId')
-    .select('events.id')
-    .where('events.parishId', '=', parishId)
-    .where('events.endsBy', '>=', startOfYesterday(clock))
-    .where('later.endsBy', '>=', startOfYesterday(clock))
-    .where('later.firstEventId', '=', ({ fn }) => fn.coalesce('events.firstEventId', 'events.id'))
-    .whereRef('later.localStart', '>', 'events.localStart')
-    .execute();
-
-  return events.map(({ id }) => id);
+    return check && !isConfirmed ? [check] : [];
+  });
 }
 
 const trustedDays = 90;

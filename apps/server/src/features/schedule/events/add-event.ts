@@ -7,8 +7,8 @@ import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { checkEvent } from './check-event';
 import { storeEndsBy } from './ends-by';
+import { getEvent } from './pieces';
 import { recordTypedEvent } from './staff-times';
-import { getEvent } from './stored-event';
 
 /** A repeat with the same id adds nothing, and is answered with the event as it stands. */
 export async function addEvent(

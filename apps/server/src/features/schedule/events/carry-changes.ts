@@ -3,7 +3,7 @@ import { givesStart, startsOn, type Series } from './recurrence';
 import type { OccurrenceChange } from './schedule';
 import type { StoredEvent } from './stored-event';
 
-const notMoved = { movedStart: null, movedEnd: null };
+export const notMoved = { movedStart: null, movedEnd: null };
 
 /**
  * Hands a series' cancellations and moves, from `since` on, to the series that takes its place.

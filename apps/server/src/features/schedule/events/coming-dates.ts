@@ -4,14 +4,22 @@ import { giveWay } from '../../../give-way';
 import { getParish } from '../../parishes/details/get-parish';
 import { checkRule } from './check-event';
 import { startOfYesterday } from './ends-by';
+import { seriesIdOf, toStaffSeries } from './pieces';
 import { nextStarts, type Series } from './recurrence';
-import { selectEvents, toStaffEvent } from './stored-event';
+import { selectEvents, type StoredEvent } from './stored-event';
 
 const previewedStarts = 5;
 
-/** The repeating events that still have a date to come, Masses first. */
+/** Each series that has a date to come, as it is on that date. Masses come first. */
 export async function listSeries(context: Context, parishId: string): Promise<StaffEvent[]> {
-  const series = await selectEvents(context.db)
+  return (await loadComingSeries(context, parishId)).map(({ next, pieces }) =>
+    toStaffSeries(next, pieces),
+  );
+}
+
+/** Each series' pieces but those long ended, with the piece that has its next date. */
+export async function loadComingSeries(context: Context, parishId: string) {
+  const events = await selectEvents(context.db)
     .where('parishId', '=', parishId)
     .where('rrule', 'is not', null)
     .where('endsBy', '>=', startOfYesterday(context.clock))
@@ -21,10 +29,14 @@ export async function listSeries(context: Context, parishId: string): Promise<St
     .limit(limits.listedSeries)
     .execute();
 
-  const coming: StaffEvent[] = [];
+  const coming: { next: StoredEvent; pieces: StoredEvent[] }[] = [];
 
-  for (const each of series) {
-    if (startsFromToday(context, each, 1).length > 0) coming.push(toStaffEvent(each));
+  for (const pieces of Map.groupBy(events, seriesIdOf).values()) {
+    pieces.sort((a, b) => a.localStart.localeCompare(b.localStart));
+
+    const next = pieces.find((piece) => startsFromToday(context, piece, 1).length > 0);
+    if (next) coming.push({ next, pieces });
+
     await giveWay();
   }
   return coming;

@@ -1,17 +1,13 @@
-import {
-  type EventEdit,
-  type EventFields,
-  occasionAfterEdit,
-  type StaffEvent,
-} from '@parish/contract';
+import type { EventEdit, StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Author } from '../../parishes/activity/record-activity';
-import { carryChanges } from './carry-changes';
-import { checkEvent } from './check-event';
+import { getEvent, loadPieces } from './pieces';
+import { planAllDates, type PlannedEdit } from './plan-edit';
 import { reviseEvent } from './revise-event';
 import { recordTypedEvent } from './staff-times';
-import { findEvent, type StoredEvent, toStaffEvent } from './stored-event';
+import { storePieces } from './store-pieces';
 
+/** Changes all the dates of a series, whichever of its pieces `id` names. */
 export function editEvent(
   context: Context,
   author: Author,
@@ -20,8 +16,8 @@ export function editEvent(
 ) {
   const revision = { id, version, action: 'changed the event' };
 
-  return reviseEvent(context, author, revision, (inside, event) =>
-    rewriteEvent(inside, event, { ...fields, occasion: occasionAfterEdit(event, fields) }),
+  return reviseEvent(context, author, revision, async (inside, event) =>
+    storeEdit(inside, await planAllDates(inside, event, fields)),
   );
 }
 
@@ -33,29 +29,16 @@ export function deleteEvent(
 ): Promise<void> {
   const revision = { id, version, action: 'deleted the event' };
 
-  return reviseEvent(context, author, revision, async ({ db }) => {
-    await db.deleteFrom('events').where('id', '=', id).execute();
-  });
+  return reviseEvent(context, author, revision, async (inside, event) =>
+    storePieces(inside, { before: await loadPieces(inside.db, event), after: [] }),
+  );
 }
 
-export async function rewriteEvent(
-  context: Context,
-  event: StoredEvent,
-  fields: EventFields,
-): Promise<StaffEvent> {
-  const { db } = context;
-  const { start, end, ...details } = fields;
-  await checkEvent(context, event, fields);
+export async function storeEdit(context: Context, plan: PlannedEdit): Promise<StaffEvent> {
+  const { saved } = plan;
 
-  await db
-    .updateTable('events')
-    .set({ ...details, localStart: start, localEnd: end })
-    .where('id', '=', event.id)
-    .execute();
+  await storePieces(context, plan);
+  await recordTypedEvent(context, saved.parishId, saved);
 
-  const rewritten = await findEvent(db, event.id);
-  await carryChanges(db, event, rewritten);
-  await recordTypedEvent(context, event.parishId, fields);
-
-  return toStaffEvent(rewritten);
+  return getEvent(context, saved.id);
 }

@@ -1,57 +1,55 @@
-import { type FollowingEdit, occasionAfterEdit, type StaffEvent } from '@parish/contract';
+import { isDeepStrictEqual } from 'node:util';
+import type { FollowingEdit, StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { parishOf } from '../../../db/parish-of';
-import { Refusal } from '../../../refusal';
 import type { Author } from '../../parishes/activity/record-activity';
-import { addEvent } from './add-event';
-import { carryChanges } from './carry-changes';
-import { rewriteEvent } from './edit-event';
-import { storeEndsBy } from './ends-by';
+import { storeEdit } from './edit-event';
 import { checkIsOccurrence } from './get-occurrence';
+import { withSeriesEnd } from './piece-ends';
+import { getEvent, loadPieces } from './pieces';
+import { planFollowing, withFields } from './plan-edit';
 import { nextStarts } from './recurrence';
 import { reviseEvent } from './revise-event';
-import { ruleBefore, ruleFrom } from './split-rule';
-import { findEvent, selectEvents, toStaffEvent } from './stored-event';
+import { piecesBefore } from './split-series';
+import { storePieces } from './store-pieces';
+import { findEvent, selectEvents, type StoredEvent } from './stored-event';
 
-/** Ends a series before an occurrence, and answers with the new series that goes on from there. */
+const firstVersion = 1;
+
+/** Changes a series from an occurrence on, and answers with the piece that begins there. */
 export async function editFollowing(
   context: Context,
   author: Author,
   id: string,
   originalStart: string,
-  { newId, version, ...edit }: FollowingEdit,
+  { version, newId, ...fields }: FollowingEdit,
 ): Promise<StaffEvent> {
-  const madeEarlier = newId && (await findInSameParish(context, id, newId));
-  if (madeEarlier) return toStaffEvent(madeEarlier);
+  const madeEarlier = newId ? await findInSameParish(context, id, newId) : undefined;
+  const event = madeEarlier ?? (await findEvent(context.db, id));
 
-  const revision = { id, version, action: 'changed the later dates of' };
+  // A retry after a lost reply is not a conflict.
+  if (madeEarlier || event.version !== version) {
+    const shown = withSeriesEnd(event, await loadPieces(context.db, event));
+    if (isDeepStrictEqual(withFields(shown, fields), shown)) return getEvent(context, event.id);
+  }
 
-  return reviseEvent(context, author, revision, async (inside, event) => {
-    const { db } = inside;
-    checkIsOccurrence(event, originalStart);
+  const target = madeEarlier ? startOf(madeEarlier) : { id, originalStart, version };
+  const revision = { ...target, action: 'changed the later dates of' };
 
-    const occasion = occasionAfterEdit(event, edit);
-    const fields = { rrule: ruleFrom(event, originalStart), ...edit, occasion };
-    const earlierRule = ruleBefore(event, originalStart);
-    if (!earlierRule) return rewriteEvent(inside, event, fields);
+  return reviseEvent(context, author, revision, async (inside, piece) =>
+    storeEdit(
+      inside,
+      await planFollowing(inside, piece, target.originalStart, { ...fields, newId }),
+    ),
+  );
+}
 
-    if (nextStarts({ ...event, rrule: earlierRule }, fields.start, 1).length > 0) {
-      throw new Refusal('overlaps_earlier_dates', 'start must be after the dates that stay');
-    }
+/** A draft that was changed after a lost reply is saved onto the piece that the first try made. */
+function startOf(piece: StoredEvent) {
+  const [originalStart = piece.localStart] = nextStarts(piece, piece.localStart, 1);
 
-    await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
-
-    const following = await addEvent(inside, author, event.parishId, { ...fields, id: newId });
-    await db
-      .updateTable('events')
-      .set({ firstEventId: event.firstEventId ?? id })
-      .where('id', '=', following.id)
-      .execute();
-    await carryChanges(db, event, await findEvent(db, following.id), originalStart);
-    await storeEndsBy(db, [following.id]);
-
-    return following;
-  });
+  return { id: piece.id, originalStart, version: firstVersion };
 }
 
 export function deleteFollowing(
@@ -63,25 +61,22 @@ export function deleteFollowing(
 ): Promise<void> {
   const revision = { id, version, action: 'deleted the later dates of' };
 
-  return reviseEvent(context, author, revision, async ({ db }, event) => {
-    checkIsOccurrence(event, originalStart);
+  return reviseEvent(context, author, revision, async (inside, event) => {
+    const { db } = inside;
+    await checkIsOccurrence(db, event, originalStart);
 
-    const earlierRule = ruleBefore(event, originalStart);
-    if (!earlierRule) {
-      await db.deleteFrom('events').where('id', '=', id).execute();
-      return;
-    }
-
-    await db.updateTable('events').set({ rrule: earlierRule }).where('id', '=', id).execute();
+    const before = await loadPieces(db, event);
 
     // Clearing their moves removes the later dates. Cancellations are kept, in case the series is
     // extended again.
     await db
       .updateTable('occurrenceChanges')
       .set({ movedStart: null, movedEnd: null, details: null })
-      .where('eventId', '=', id)
+      .where('eventId', '=', anyOf(before.map((piece) => piece.id)))
       .where('originalStart', '>=', originalStart)
       .execute();
+
+    await storePieces(inside, { before, after: piecesBefore(before, event, originalStart) });
   });
 }
 

@@ -1,8 +1,10 @@
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { storeEndsBy } from './ends-by';
+import { loadPieces } from './pieces';
 import { handTimesToStaff } from './staff-times';
 import { findEvent, type StoredEvent } from './stored-event';
 
@@ -36,16 +38,19 @@ export async function reviseEvent<Result>(
 }
 
 export async function markRevised(context: Context, id: string): Promise<void> {
-  const { parishId, category, occasion } = await context.db
-    .updateTable('events')
-    .set((event) => ({
-      version: event('version', '+', 1),
-      updatedAt: context.clock.now(),
-      listed: false,
-    }))
-    .where('id', '=', id)
-    .returning(['parishId', 'category', 'occasion'])
-    .executeTakeFirstOrThrow();
+  const event = await findEvent(context.db, id);
+  const { parishId, category, occasion } = event;
+
+  await advanceVersions(context, await loadPieces(context.db, event));
 
   if (category !== 'event' && !occasion) await handTimesToStaff(context, parishId);
+}
+
+/** Every piece advances, so that an editor who opened any other piece learns of the change. */
+async function advanceVersions({ db, clock }: Context, pieces: StoredEvent[]): Promise<void> {
+  await db
+    .updateTable('events')
+    .set((event) => ({ version: event('version', '+', 1), updatedAt: clock.now(), listed: false }))
+    .where('id', '=', anyOf(pieces.map(({ id }) => id)))
+    .execute();
 }

@@ -5,11 +5,11 @@ import { asRuleTime, countedStarts, nextStarts, startsOn, type Series } from './
 /** The rule for the occurrences before this one, or undefined when there are none. */
 export function ruleBefore(series: Series, originalStart: string): string | undefined {
   const [firstStart] = nextStarts(series, series.localStart, 1);
-  if (series.rrule === null || firstStart === originalStart) return undefined;
+  if (series.rrule === null || !firstStart || firstStart >= originalStart) return undefined;
 
   // A whole date stays right if the earlier part's time of day is changed afterwards.
   const date = originalStart.slice(0, 10);
-  const isFirstOfDay = startsOn(series, date)[0] === originalStart;
+  const isFirstOfDay = startsOn(series, date).every((start) => start >= originalStart);
   const until = isFirstOfDay
     ? addDays(date, -1).replaceAll('-', '')
     : asRuleTime(addMinutes(originalStart, -1));

@@ -1,5 +1,4 @@
-import type { StaffEvent } from '@parish/contract';
-import type { Context } from '../../../context';
+import { addMinutes, minutesBetween, type StaffEvent } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 
@@ -29,8 +28,8 @@ export function findEvent(db: Database, id: string) {
     .executeTakeFirstOrThrow(() => new Refusal('not_found', 'No event has this id'));
 }
 
-export async function getEvent({ db }: Context, id: string): Promise<StaffEvent> {
-  return toStaffEvent(await findEvent(db, id));
+export function usualEndOf({ localStart, localEnd }: StoredEvent, originalStart: string): string {
+  return addMinutes(originalStart, minutesBetween(localStart, localEnd));
 }
 
 export function toStaffEvent(event: StoredEvent): StaffEvent {

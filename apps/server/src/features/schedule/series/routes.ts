@@ -1,5 +1,7 @@
 import {
+  AffectedDates,
   Done,
+  EditPreview,
   EventEdit,
   IdParams,
   limits,
@@ -13,9 +15,10 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
+import { listAffectedDates } from '../events/affected-dates';
 import { listSeries, previewStarts } from '../events/coming-dates';
 import { deleteEvent } from '../events/edit-event';
-import { getEvent } from '../events/stored-event';
+import { getEvent } from '../events/pieces';
 import { addTypedEvent, editTypedEvent } from './typed-event';
 
 export function seriesRoutes(api: Api, context: Context): void {
@@ -87,6 +90,20 @@ export function seriesRoutes(api: Api, context: Context): void {
       },
     },
     (request) => editTypedEvent(context, callerOf(request), request.params.id, request.body),
+  );
+
+  api.post(
+    '/v1/events/:id/affected-dates',
+    {
+      config: { access: 'staff', parishOf: 'events' },
+      schema: {
+        summary: `The changed dates that an edit would take a series off, up to ${limits.affectedDates}. It saves nothing`,
+        params: IdParams,
+        body: EditPreview,
+        response: { 200: AffectedDates },
+      },
+    },
+    async ({ params, body }) => ({ dates: await listAffectedDates(context, params.id, body) }),
   );
 
   api.delete(
