@@ -7,6 +7,7 @@ interface Week {
   parish: Parish;
   language: Language;
   season: Season;
+  sunday: string;
   occurrences: Occurrence[];
   artwork: Artwork;
   /** Goes up by one each week, so that editions differ. */
@@ -24,6 +25,7 @@ export function sampleBlocks({
   parish,
   language,
   season,
+  sunday,
   occurrences,
   artwork,
   turn,
@@ -47,7 +49,7 @@ export function sampleBlocks({
   return [
     { type: 'heading', text: words.letterHeading },
     { type: 'paragraph', text: letter.join('\n\n') },
-    { type: 'schedule', title: words.weekTitle, rows: scheduleRows(occurrences, language) },
+    { type: 'schedule', title: words.weekTitle, rows: scheduleRows(occurrences, sunday, language) },
     { type: 'heading', text: words.newsHeading },
     ...news.map((item): Block => ({ type: 'announcement', ...item })),
     { type: 'image', imageUrl: artwork.imageUrl, text: artwork.credit, description: artwork.title },

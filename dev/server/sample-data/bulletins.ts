@@ -69,7 +69,15 @@ async function addEdition(
     title: day.celebrations[0].title,
     editionDate: sunday,
     coverArtId: cover.id,
-    blocks: sampleBlocks({ parish, language, season: day.season, occurrences, artwork, turn }),
+    blocks: sampleBlocks({
+      parish,
+      language,
+      season: day.season,
+      sunday,
+      occurrences,
+      artwork,
+      turn,
+    }),
   });
   await publishBulletin({ ...context, pushSender: undefined }, noAuthor, id);
 }

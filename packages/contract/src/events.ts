@@ -64,9 +64,49 @@ export const Occurrence = z.object({
 });
 export type Occurrence = z.infer<typeof Occurrence>;
 
-/** True if it starts on the date, or began earlier and has not ended by the date's first minute. */
-export function runsOn({ localDate, end }: Occurrence, date: string): boolean {
+/** A Mass that is offered to everyone, which a funeral or a wedding is not. */
+export function isParishMass({ category, occasion }: Pick<Occurrence, 'category' | 'occasion'>) {
+  return category === 'mass' && !occasion;
+}
+
+/**
+ * True if it starts on the date, or began earlier and has not ended by the date's first minute.
+ * A Mass that runs past midnight is no Mass of the next day.
+ */
+export function runsOn(
+  {
+    localDate,
+    end,
+    category,
+    allDay,
+  }: Pick<Occurrence, 'localDate' | 'end' | 'category' | 'allDay'>,
+  date: string,
+): boolean {
+  if (category === 'mass' && !allDay) return localDate === date;
+
   return localDate === date || (localDate < date && end.slice(0, 16) > `${date}T00:00`);
+}
+
+/** An event of several days may be off on one of them. As seen on that day, it is cancelled. */
+export function asSeenOn(date: string, occurrence: Occurrence): Occurrence {
+  return occurrence.cancelledDates?.includes(date)
+    ? { ...occurrence, cancelled: true }
+    : occurrence;
+}
+
+export function runningOn(date: string, occurrences: Occurrence[]): Occurrence[] {
+  return occurrences.filter((each) => runsOn(each, date)).map((each) => asSeenOn(date, each));
+}
+
+/** What runs on each of the dates. A date on which nothing does is left out. */
+export function runningByDate(dates: string[], occurrences: Occurrence[]) {
+  const byDate = new Map<string, Occurrence[]>();
+
+  for (const date of dates) {
+    const running = runningOn(date, occurrences);
+    if (running.length > 0) byDate.set(date, running);
+  }
+  return byDate;
 }
 
 export const Occurrences = z.object({ occurrences: z.array(Occurrence) });
@@ -85,6 +125,10 @@ export const OccurrencesQuery = z
       .pipe(z.array(Id).max(limits.favoriteParishes)),
     from: EventDate,
     to: EventDate,
+    begunEarlier: z
+      .stringbool()
+      .describe('Also what runs into from. The default is true, except for a phone app')
+      .optional(),
   })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before from' })
   .refine(({ from, to }) => daysBetween(from, to) <= limits.eventRangeDays, {

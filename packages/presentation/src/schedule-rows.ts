@@ -1,17 +1,19 @@
 import {
+  runningByDate,
   timeCategories,
   type Occurrence,
   type ScheduleRow,
   type StandingNote,
   type TimeCategory,
 } from '@parish/contract';
+import { addDays, datesBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { formatWallTime, localeOf } from './date-formats';
 import { dotted } from './dotted';
 
 const wording = {
-  en: { allDay: 'All day', cancelled: 'cancelled' },
-  es: { allDay: 'Todo el día', cancelled: 'se cancela' },
+  en: { allDay: 'All day', until: 'Until', cancelled: 'cancelled' },
+  es: { allDay: 'Todo el día', until: 'Termina:', cancelled: 'se cancela' },
 } satisfies Record<Language, object>;
 
 export const timeCategoryNames = {
@@ -19,22 +21,30 @@ export const timeCategoryNames = {
   es: { mass: 'Misa', confession: 'Confesión', adoration: 'Adoración' },
 } satisfies Record<Language, Record<TimeCategory, string>>;
 
-/** From occurrences in time order, a row for each day with a line for each occurrence. */
-export function scheduleRows(occurrences: Occurrence[], language: Language): ScheduleRow[] {
-  function lineFor(occurrence: Occurrence) {
+/**
+ * From occurrences in time order, a row for each day of the week, with a line for each that runs
+ * on it. A funeral or a wedding has no line.
+ */
+export function scheduleRows(
+  occurrences: Occurrence[],
+  firstDay: string,
+  language: Language,
+): ScheduleRow[] {
+  function lineFor(occurrence: Occurrence, date: string) {
     const { title, church, cancelled } = occurrence;
-    const line = dotted(startLabel(occurrence, language), title, church?.name);
+    const time = laterDayLabel(occurrence, date, language) ?? startLabel(occurrence, language);
+    const line = dotted(time, title, church?.name);
 
     return cancelled ? `${line} (${wording[language].cancelled})` : line;
   }
 
-  const dates = new Set(occurrences.map(({ localDate }) => localDate));
+  const week = datesBetween(firstDay, addDays(firstDay, 6));
+  const listed = occurrences.filter(({ occasion }) => !occasion);
 
-  return [...dates].map((date) => {
-    const lines = occurrences.filter(({ localDate }) => localDate === date).map(lineFor);
-
-    return { label: dayLabel(date, language), value: lines.join('\n') };
-  });
+  return [...runningByDate(week, listed)].map(([date, running]) => ({
+    label: dayLabel(date, language),
+    value: running.map((occurrence) => lineFor(occurrence, date)).join('\n'),
+  }));
 }
 
 /** A row for each note, labelled Mass, Confession or Adoration, in that order. */
@@ -49,6 +59,17 @@ export function standingNoteRows(notes: StandingNote[], language: Language): Sch
 /** What a schedule calls a date: "Sun, Mar 14". */
 export function dayLabel(date: string, language: Language): string {
   return formatWallTime(date, 'shortDay', localeOf(language));
+}
+
+/** On a day after its first, what stands for the start: "Until 6:00 PM", or "All day". */
+export function laterDayLabel({ localDate, end }: Occurrence, date: string, language: Language) {
+  if (date <= localDate) return undefined;
+
+  const { allDay, until } = wording[language];
+
+  return end.startsWith(date)
+    ? `${until} ${formatWallTime(end, 'time', localeOf(language))}`
+    : allDay;
 }
 
 /** "8:00 AM", or "All day". */

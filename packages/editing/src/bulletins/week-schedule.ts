@@ -11,6 +11,7 @@ export interface ParishWeek {
 }
 
 interface Week {
+  firstDay: string;
   occurrences: Occurrence[];
   standingNotes: StandingNote[];
 }
@@ -21,11 +22,14 @@ async function fetchWeek(api: Client, { parishId, firstDay }: ParishWeek): Promi
     api.getParish(parishId),
   ]);
 
-  return { occurrences, standingNotes };
+  return { firstDay, occurrences, standingNotes };
 }
 
-function rowsOf({ occurrences, standingNotes }: Week, language: Language) {
-  return [...scheduleRows(occurrences, language), ...standingNoteRows(standingNotes, language)];
+function rowsOf({ firstDay, occurrences, standingNotes }: Week, language: Language) {
+  return [
+    ...scheduleRows(occurrences, firstDay, language),
+    ...standingNoteRows(standingNotes, language),
+  ];
 }
 
 export async function fetchWeekRows(api: Client, week: ParishWeek, language: Language) {

@@ -10,6 +10,15 @@ export function startTimeOf(occurrence: Occurrence) {
   return occurrence.start.slice(11, 16);
 }
 
+/** In time order, and once each: both months hold what runs from one into the next. */
+export function joinMonths(months: Occurrence[][]) {
+  const byDateOfEvent = new Map(
+    months.flat().map((each) => [`${each.eventId} ${each.originalStart}`, each]),
+  );
+
+  return inTimeOrder([...byDateOfEvent.values()]);
+}
+
 /** The sort is stable, so occurrences at one instant keep the order that they came in. */
 export function inTimeOrder(occurrences: Occurrence[]) {
   return occurrences

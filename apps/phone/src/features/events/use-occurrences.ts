@@ -7,7 +7,7 @@ import { useToday } from '../../data/current-time';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import type { Services } from '../../services';
-import { inTimeOrder } from './occurrences';
+import { joinMonths } from './occurrences';
 
 const comingDays = 21;
 
@@ -40,7 +40,7 @@ export function monthQuery(
 
 function combine(months: UseQueryResult<{ occurrences: Occurrence[] }>[]) {
   return {
-    occurrences: inTimeOrder(months.flatMap((month) => month.data?.occurrences ?? [])),
+    occurrences: joinMonths(months.map((month) => month.data?.occurrences ?? [])),
     ...combinedStatus(months),
   };
 }

@@ -1,5 +1,5 @@
 import { ActionIcon, Button, Group, Stack, Text, Title } from '@mantine/core';
-import { EventDate, limits, runsOn } from '@parish/contract';
+import { EventDate, runsOn } from '@parish/contract';
 import { addDays, addMonths, monthOf, monthRange } from '@parish/liturgy/dates';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -29,11 +29,10 @@ export function Calendar({ firstDate, onChoose }: Props) {
 
   const query = useQuery({
     queryKey: ['events', parish.id, 'month', month],
-    // It reaches back for long events that run into the month.
     queryFn: () =>
       api.listOccurrences({
         parishIds: [parish.id],
-        from: addDays(from, -limits.eventLengthDays),
+        from,
         to: addDays(to, 6),
       }),
   });
