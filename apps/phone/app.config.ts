@@ -91,6 +91,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    'expo-background-task',
     [
       'expo-splash-screen',
       {

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { App } from './src/app-root';
 import { startCrashReports } from './src/device/native/crash-reports';
 import { createNativeDevice } from './src/device/native/native-device';
+import { refreshWithoutScreens } from './src/features/reminders/refresh-without-screens';
 
 startCrashReports({
   dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
@@ -16,5 +17,8 @@ if (!apiUrl) {
 }
 
 const device = createNativeDevice(apiUrl.replace(/\/+$/, ''));
+
+// The phone may start the app for this task alone, and then mounts no component.
+device.backgroundTask.define(() => refreshWithoutScreens(device));
 
 registerRootComponent(() => <App device={device} />);

@@ -55,6 +55,14 @@ test('Android declares only the permissions that the app uses', async () => {
   ]);
 });
 
+test('iOS may run the task that refreshes reminders, and has no other background mode', () => {
+  expect(infoPlist().BGTaskSchedulerPermittedIdentifiers).toEqual([
+    'com.expo.modules.backgroundtask.processing',
+  ]);
+  // expo-task-manager always adds `fetch`.
+  expect(infoPlist().UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
+});
+
 test('iOS refuses plain HTTP beyond the local network', () => {
   expect(infoPlist().NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });

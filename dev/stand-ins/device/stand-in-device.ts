@@ -2,6 +2,7 @@ import { calendarDay } from '@parish/liturgy/calendar';
 import type { CalendarSource } from '@parish/phone/src/device/calendar-source';
 import type { CalendarEntry, Device } from '@parish/phone/src/device/device';
 import { createStandInAlerts } from './alerts';
+import { createStandInBackgroundTask } from './background-task';
 import { createStandInClock } from './clock';
 import { createStandInLocale } from './locale';
 import { createStandInLocation } from './location';
@@ -75,6 +76,7 @@ export function createStandInDevice({
     },
     push: createStandInPush(`ExponentPushToken[${crypto.randomUUID()}]`),
     reminders: createStandInReminders(clock),
+    backgroundTask: createStandInBackgroundTask(),
     newId: () => crypto.randomUUID(),
     speech: createStandInSpeech(),
     keepAwake() {

@@ -31,6 +31,7 @@ export interface Device {
   links: Links;
   push: PushGateway;
   reminders: ReminderSchedule;
+  backgroundTask: BackgroundTask;
   /** A random UUID. */
   newId(): string;
   speech: Speech;
@@ -51,6 +52,14 @@ export interface Locale {
 export interface Network {
   /** Calls back with the current state, then at each change. Returns a stop function. */
   watch(listener: (connected: boolean) => void): () => void;
+}
+
+/** Work that the phone runs now and then, at times of its own choosing, while the app is not in use. */
+export interface BackgroundTask {
+  /** The first call must be made as the bundle loads. A later one replaces the work. */
+  define(work: () => Promise<void>): void;
+  /** The setting outlasts the app's closing. */
+  setEnabled(isEnabled: boolean): Promise<void>;
 }
 
 export interface KeyValueStore {

@@ -7,6 +7,7 @@ import { addToCalendar } from './add-to-calendar';
 import { alert } from './alert';
 import { AndroidDatePicker } from './android-date-picker';
 import { AndroidTimePicker } from './android-time-picker';
+import { backgroundTask } from './background-task';
 import { reportError } from './crash-reports';
 import { nativeFetch } from './fetch';
 import { IosDatePicker } from './ios-date-picker';
@@ -46,6 +47,7 @@ export function createNativeDevice(apiUrl: string): Device {
     links,
     push: createPushGateway(),
     reminders,
+    backgroundTask,
     newId: randomUUID,
     speech,
     keepAwake,

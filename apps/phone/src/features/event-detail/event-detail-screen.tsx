@@ -1,19 +1,17 @@
-import { Id, LocalDate } from '@parish/contract';
+import { Id } from '@parish/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { useToday } from '../../data/current-time';
 import { EmptyState } from '../../ui/empty-state';
 import { NotFoundScreen } from '../../ui/not-found-screen';
 import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
-import { startTimeOf } from '../events/occurrences';
-import { useOccurrences } from '../events/use-occurrences';
 import { useParish } from '../parishes/use-parish';
-import { belongsTo, monthsToWatch } from '../reminders/chosen-occurrences';
+import { wholeSeriesOf } from '../reminders/chosen-occurrences';
+import { EventLink, findLinked } from '../reminders/event-link';
+import { useOccurrencesAround } from '../reminders/use-occurrences-around';
 import { EventDetails } from './event-details';
 
-const Params = z.object({ id: Id, parishId: Id, date: LocalDate, time: z.string() });
+const Params = EventLink.extend({ id: Id });
 
 export function EventDetailScreen() {
   const params = Params.safeParse(useLocalSearchParams());
@@ -21,15 +19,12 @@ export function EventDetailScreen() {
   return params.success ? <EventDetail {...params.data} /> : <NotFoundScreen />;
 }
 
-function EventDetail({ id, parishId, date, time }: z.infer<typeof Params>) {
+function EventDetail({ id, ...link }: EventLink & { id: string }) {
   const { t } = useTranslation();
-  const parish = useParish(parishId);
-  const query = useOccurrences([parishId], monthsToWatch(date, useToday()));
+  const parish = useParish(link.parishId);
+  const query = useOccurrencesAround(link.parishId, id, link.originalDate ?? link.date);
   const { occurrences } = query;
-
-  // A reminder may have been set before the time was changed.
-  const onDate = occurrences.filter((each) => each.localDate === date && belongsTo(each, id));
-  const occurrence = onDate.find((each) => startTimeOf(each) === time) ?? onDate[0];
+  const occurrence = findLinked(link, wholeSeriesOf(id, occurrences));
 
   function body() {
     if (!occurrence && !query.isLoaded) return <QueryFallback query={query} />;

@@ -1,8 +1,11 @@
-import { addDays, datesBetween } from '@parish/liturgy/dates';
-import { dateInZone } from '@parish/presentation';
+import { addDays, datesBetween, monthOf } from '@parish/liturgy/dates';
+import { dateInZone, formatDate } from '@parish/presentation';
 import type { Reminder } from '../../device/reminder-schedule';
+import { inTimeOrder } from '../events/occurrences';
 import { holyDaysAmong, observanceKey } from '../liturgy/holy-days';
+import { caveatsOf } from './caveats';
 import { instantOf, noonBefore } from './reminder-times';
+import { timeOf } from './reminder-wording';
 import type { Situation } from './situation';
 
 function comingDates({ now, timeZone }: Situation, days: number) {
@@ -19,10 +22,37 @@ export function holyDayReminders(situation: Situation): Reminder[] {
       id: `holy-day/${day.date}`,
       at: noonBefore(day.date, timeZone),
       title: t('reminders.tomorrow', { title: day.celebrations[0].title }),
-      body: t(observanceKey(day)),
+      body: [t(observanceKey(day)), ...massLines(day.date, situation)].join('\n'),
       payload: { type: 'holy-day' },
     }))
     .filter(({ at }) => at > now.getTime());
+}
+
+/** The first favorite's Masses for a feast. None are named until all of them are known. */
+function massLines(date: string, situation: Situation) {
+  const { timeZone, favorites, locale, t } = situation;
+  const [parish] = favorites;
+
+  const months = situation.months.filter(({ parishId }) => parishId === parish?.id);
+  const isLoaded = (day: string) => months.some(({ month }) => month === monthOf(day));
+  if (!parish || !isLoaded(date) || !isLoaded(addDays(date, -1))) return [];
+
+  const masses = inTimeOrder(months.flatMap(({ occurrences }) => occurrences)).filter(
+    ({ countsFor, cancelled, occasion }) => countsFor === date && !cancelled && !occasion,
+  );
+  if (masses.length === 0) return [];
+
+  const times = masses.map((mass) => {
+    const weekday = formatDate(mass.localDate, 'shortWeekday', locale);
+    const when = `${weekday} ${timeOf(mass, parish, situation)}`;
+
+    return mass.church ? `${when} (${mass.church.name})` : when;
+  });
+
+  return [
+    t('reminders.massesAt', { parish: parish.name, times: times.join(', ') }),
+    ...caveatsOf(masses, noonBefore(date, timeZone), situation),
+  ];
 }
 
 export function readingsReminders(situation: Situation): Reminder[] {

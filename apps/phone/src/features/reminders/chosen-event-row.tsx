@@ -9,9 +9,9 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { cancellationOf } from '../events/cancellation';
 import { hasStarted } from '../events/occurrences';
-import { useOccurrences } from '../events/use-occurrences';
-import { chosenOccurrences, monthsToWatch } from './chosen-occurrences';
+import { chosenOccurrences } from './chosen-occurrences';
 import type { EventChoice } from './reminder-choices';
+import { useOccurrencesAround } from './use-occurrences-around';
 import { useChooseReminders } from './use-reminder-choices';
 
 /** A chosen event with its next date. A single date that has passed is not shown. */
@@ -22,7 +22,7 @@ export function ChosenEventRow({ choice }: { choice: EventChoice }) {
   const today = useToday();
   const choose = useChooseReminders();
   const { parish, date } = choice;
-  const query = useOccurrences([parish.id], monthsToWatch(date, today));
+  const query = useOccurrencesAround(parish.id, choice.eventId, date);
 
   const next = chosenOccurrences(choice, query.occurrences).find((each) => !hasStarted(each, now));
   const title = next?.title ?? choice.title;

@@ -1,6 +1,14 @@
 import type { Occurrence } from '@parish/contract';
-import { addDays, addMonths, monthOf } from '@parish/liturgy/dates';
+import { addDays, addMonths, daysBetween, monthOf } from '@parish/liturgy/dates';
 import type { EventChoice } from './reminder-choices';
+
+/** One date of a series, as it was when it was chosen. */
+interface ChosenDate extends Pick<EventChoice, 'time' | 'earliest' | 'latest'> {
+  date: string;
+}
+
+// Far enough to reach any other weekday.
+const mostDaysShifted = 6;
 
 /** It stays the same when one date is moved, and when the whole series changes its hour. */
 export function originalDateOf({ originalStart }: Occurrence) {
@@ -17,35 +25,68 @@ export function seriesIdOf({ firstEventId, eventId }: Occurrence) {
 }
 
 /** A link or a saved choice may name the series, or the part of it that the occurrence is in. */
-export function belongsTo(occurrence: Occurrence, eventId: string) {
+function belongsTo(occurrence: Occurrence, eventId: string) {
   return occurrence.eventId === eventId || seriesIdOf(occurrence) === eventId;
 }
 
-/** This month and the next, and the month of a chosen date. */
-export function monthsToWatch(date: string | null, today: string) {
-  const thisMonth = monthOf(today);
-
-  return [...new Set([thisMonth, addMonths(thisMonth, 1), monthOf(date ?? today)])].sort();
+export function thisMonthAndNext(today: string) {
+  return [monthOf(today), addMonths(monthOf(today), 1)];
 }
 
-/** A single date is kept for a month after it, since it may have been put off. */
-export function isSpent({ date }: EventChoice, today: string) {
-  return date !== null && addDays(date, 31) < today;
+/** This month and the next, and any other in which a chosen date may be found. */
+export function monthsToWatch(today: string, date: string | null, currentDate?: string) {
+  if (date === null) return thisMonthAndNext(today);
+
+  const shifted = [addDays(date, -mostDaysShifted), addDays(date, mostDaysShifted)];
+  const dates = [date, currentDate ?? date, ...shifted.filter((each) => each >= today)];
+
+  return [...new Set([...thisMonthAndNext(today), ...dates.map(monthOf)])].sort();
+}
+
+/**
+ * The coming dates around an occurrence on which its series has no other. If it goes and one appears
+ * there, the series has changed its day. So a daily Mass that loses a date is not taken for moved.
+ */
+export function freeDatesAround(occurrence: Occurrence, occurrences: Occurrence[], today: string) {
+  const date = originalDateOf(occurrence);
+  const taken = new Set(wholeSeriesOf(occurrence.eventId, occurrences).map(originalDateOf));
+  const isFree = (other: string) =>
+    other >= today && !taken.has(other) && Math.abs(daysBetween(date, other)) <= mostDaysShifted;
+
+  let earliest = date;
+  while (isFree(addDays(earliest, -1))) earliest = addDays(earliest, -1);
+
+  let latest = date;
+  while (isFree(addDays(latest, 1))) latest = addDays(latest, 1);
+
+  return { earliest, latest };
+}
+
+/** Where one date of a series is now. */
+export function findChosenDate(chosen: ChosenDate, series: Occurrence[]) {
+  const { date, time, earliest = date, latest = date } = chosen;
+  const daysAway = (each: Occurrence) => Math.abs(daysBetween(date, originalDateOf(each)));
+
+  const [nearest] = oneADay(series, time)
+    .filter((each) => earliest <= originalDateOf(each) && originalDateOf(each) <= latest)
+    .sort((a, b) => daysAway(a) - daysAway(b));
+
+  // Moving an event that does not repeat changes its original date too, so any date matches.
+  return nearest ?? series.find(({ repeats }) => !repeats);
 }
 
 /** Those of its parish's occurrences, which come in time order, that a choice is about. */
 export function chosenOccurrences(choice: EventChoice, occurrences: Occurrence[]) {
   const own = wholeSeriesOf(choice.eventId, occurrences);
-  const series = oneADay([...own, ...replacementOf(choice, own, occurrences)], choice.time);
-  if (choice.date === null) return series;
+  const series = [...own, ...replacementOf(choice, own, occurrences)];
+  if (choice.date === null) return oneADay(series, choice.time);
 
-  const onDate = series.filter((occurrence) => originalDateOf(occurrence) === choice.date);
+  const found = findChosenDate({ ...choice, date: choice.date }, series);
 
-  // Moving an event that does not repeat changes its original date too, so any date matches.
-  return onDate.length > 0 ? onDate : own.filter(({ repeats }) => !repeats);
+  return found ? [found] : [];
 }
 
-function wholeSeriesOf(eventId: string, occurrences: Occurrence[]) {
+export function wholeSeriesOf(eventId: string, occurrences: Occurrence[]) {
   const known = occurrences.find((each) => belongsTo(each, eventId));
 
   return known ? occurrences.filter((each) => seriesIdOf(each) === seriesIdOf(known)) : [];

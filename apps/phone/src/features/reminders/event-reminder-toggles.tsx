@@ -1,6 +1,6 @@
 import type { Occurrence, ParishSummary } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../data/current-time';
+import { useNow, useToday } from '../../data/current-time';
 import { SavedParish } from '../../data/saved-parish';
 import { useServices } from '../../data/use-services';
 import { Section } from '../../ui/section';
@@ -8,6 +8,7 @@ import { ToggleRow } from '../../ui/toggle-row';
 import { keyOf } from '../events/occurrences';
 import {
   chosenOccurrences,
+  freeDatesAround,
   originalDateOf,
   originalTimeOf,
   seriesIdOf,
@@ -27,6 +28,7 @@ export function EventReminderToggles({ occurrence, parish, occurrences }: Props)
   const { t } = useTranslation();
   const timeZone = useServices().device.locale.timeZone();
   const now = useNow();
+  const today = useToday();
   const { events, minutesBefore } = useReminderChoices();
   const choose = useChooseReminders();
 
@@ -57,6 +59,7 @@ export function EventReminderToggles({ occurrence, parish, occurrences }: Props)
       namesakeIds: [...idsWithTitle].filter((id) => id !== eventId),
       date,
       time: originalTimeOf(occurrence),
+      ...freeDatesAround(occurrence, occurrences, today),
     });
   }
 

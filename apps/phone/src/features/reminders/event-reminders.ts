@@ -1,60 +1,95 @@
-import { millisecondsInMinute, type Occurrence } from '@parish/contract';
-import { dotted, formatDate, formatWallClock, zoneName } from '@parish/presentation';
+import type { Occurrence } from '@parish/contract';
+import { dateInZone, dotted } from '@parish/presentation';
 import type { Reminder } from '../../device/reminder-schedule';
 import { cancellationOf } from '../events/cancellation';
 import { hasStarted, inTimeOrder, startTimeOf } from '../events/occurrences';
+import { caveatsOf } from './caveats';
 import {
   chosenOccurrences,
+  freeDatesAround,
   originalDateOf,
   originalTimeOf,
   seriesIdOf,
 } from './chosen-occurrences';
+import { lostDateNotices } from './lost-date-notices';
 import type { EventChoice } from './reminder-choices';
-import { reminderTimeOf } from './reminder-times';
+import { inAMinute, reminderTimeOf } from './reminder-times';
+import { whenOf } from './reminder-wording';
 import type { Situation } from './situation';
 
 export function eventReminders(choice: EventChoice, situation: Situation): Reminder[] {
   const loaded = situation.months.filter(({ parishId }) => parishId === choice.parish.id);
   const occurrences = inTimeOrder(loaded.flatMap((month) => month.occurrences));
+  const chosen = chosenOccurrences(choice, occurrences);
 
-  const planned = chosenOccurrences(choice, occurrences)
+  const planned = chosen
     .filter((occurrence) => !hasStarted(occurrence, situation.now))
-    .flatMap((occurrence) => reminderOf(occurrence, choice, situation) ?? []);
+    .flatMap((occurrence) => reminderOf(occurrence, occurrences, choice, situation) ?? []);
 
-  const ofMissingMonths = situation.pending.filter(
-    ({ payload }) =>
-      payload.choiceId === choice.id &&
-      !loaded.some(({ month }) => payload.date?.startsWith(month)),
-  );
+  const isOwn = ({ payload }: Reminder) => payload.choiceId === choice.id;
+  const isUnknown = ({ payload }: Reminder) =>
+    situation.waitingChoiceIds.includes(choice.id) &&
+    !loaded.some(({ month }) => payload.date?.startsWith(month));
+  const isLost = (reminder: Reminder) =>
+    !isUnknown(reminder) && !chosen.some(({ localDate }) => localDate === reminder.payload.date);
 
-  return [...ofMissingMonths, ...planned];
+  const pending = situation.pending.filter(isOwn);
+  const announced = situation.announced.filter(isOwn);
+  const lost = [
+    ...announced.filter(isLost).map((reminder) => ({ ...reminder, at: inAMinute(situation.now) })),
+    ...pending.filter(isLost),
+  ];
+
+  return [
+    ...pending.filter(isUnknown),
+    ...lostDateNotices(lost, chosen, choice, situation),
+    ...planned,
+  ];
 }
 
-function reminderOf(occurrence: Occurrence, choice: EventChoice, situation: Situation) {
-  const { t } = situation;
-  const { parishId, title, localDate, cancelled, cancelReason } = occurrence;
+function reminderOf(
+  occurrence: Occurrence,
+  occurrences: Occurrence[],
+  choice: EventChoice,
+  situation: Situation,
+) {
+  const { now, timeZone, t } = situation;
+  const { parishId, title, start, localDate, cancelReason } = occurrence;
+  const cancelled = isOffAtItsStart(occurrence);
 
+  const id = `${idOfDate(occurrence)}/${originalTimeOf(occurrence)}`;
   const at = dueAt(occurrence, choice, situation);
   if (at === undefined) return undefined;
 
+  const summary = dotted(
+    whenOf(occurrence, choice.parish, situation),
+    (occurrence.church ?? choice.parish).name,
+    cancelReason ? cancellationOf(t, occurrence) : occurrence.location,
+  );
+
   return {
-    id: `${idOfDate(occurrence)}/${originalTimeOf(occurrence)}`,
+    id,
     at,
     title: cancelled ? t('reminders.cancelled', { title }) : title,
-    body: dotted(
-      whenOf(occurrence, choice, situation),
-      (occurrence.church ?? choice.parish).name,
-      cancelReason ? cancellationOf(t, occurrence) : occurrence.location,
-    ),
+    body: [summary, ...caveatsOf([occurrence], at, situation)].join('\n'),
     payload: {
       type: 'event',
+      status: cancelled ? 'cancelled' : 'on',
       choiceId: choice.id,
       eventId: seriesIdOf(occurrence),
       parishId,
+      start,
       date: localDate,
       time: startTimeOf(occurrence),
+      originalDate: originalDateOf(occurrence),
+      ...freeDatesAround(occurrence, occurrences, dateInZone(now, timeZone)),
     },
   };
+}
+
+/** An event of several days may be off on its first day alone. */
+function isOffAtItsStart({ cancelled, cancelledDates = [], localDate }: Occurrence) {
+  return cancelled || cancelledDates.includes(localDate);
 }
 
 function idOfDate(occurrence: Occurrence) {
@@ -62,28 +97,22 @@ function idOfDate(occurrence: Occurrence) {
 }
 
 function dueAt(occurrence: Occurrence, choice: EventChoice, situation: Situation) {
-  const { now, timeZone, choices, pending } = situation;
+  const { now, timeZone, choices, pending, announced } = situation;
 
   const at = reminderTimeOf(occurrence, choices.minutesBefore, timeZone);
   if (at > now.getTime()) return at;
 
+  // Match by the date, since the whole series may have changed its hour.
+  const isOfThisDate = ({ id, payload }: Reminder) =>
+    payload.choiceId === choice.id && id.startsWith(idOfDate(occurrence));
+
+  const shown = announced.find(isOfThisDate);
+  const needsCorrection =
+    shown && (isOffAtItsStart(occurrence) || occurrence.start !== shown.payload.start);
+  if (needsCorrection) return inAMinute(now);
+
   // If a Mass is moved earlier, its reminder's new time may have passed before it was shown.
-  // Find the pending reminder by its date, since the whole series may have changed its hour.
-  const owed = pending.find(
-    ({ id, payload }) => payload.choiceId === choice.id && id.startsWith(idOfDate(occurrence)),
-  );
+  const owed = pending.find(isOfThisDate);
 
-  return owed && Math.min(owed.at, now.getTime() + millisecondsInMinute);
-}
-
-function whenOf(occurrence: Occurrence, { parish }: EventChoice, situation: Situation) {
-  const { timeZone, locale, t } = situation;
-  const date = formatDate(occurrence.localDate, 'shortDay', locale);
-  if (occurrence.allDay) return dotted(date, t('events.allDay'));
-
-  const start = new Date(occurrence.start);
-  const time = formatWallClock(occurrence.start, locale);
-  const zone = zoneName(start, parish.timezone);
-
-  return dotted(date, zone === zoneName(start, timeZone) ? time : `${time} ${zone}`);
+  return owed && Math.min(owed.at, inAMinute(now));
 }

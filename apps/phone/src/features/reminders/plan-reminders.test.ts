@@ -41,9 +41,12 @@ function plan({ choices = { events: [everyTime] }, occurrences = [], ...rest }) 
     months: ['2027-01', '2027-02'].map((month) => ({
       parishId: 'p',
       month,
+      fetchedAt: Date.parse('2027-01-07T09:00-06:00'),
       occurrences: occurrences.filter(({ localDate }) => localDate.startsWith(month)),
     })),
+    waitingChoiceIds: [],
     pending: [],
+    announced: [],
     t,
     locale: 'en-US',
     ...rest,
@@ -185,10 +188,121 @@ test('a reminder that has shown is not planned again', () => {
   expect(plan({ occurrences: [mass('2027-01-07T09:30')] })).toEqual([]);
 });
 
-test('a deleted event loses its reminder', () => {
-  const pending = plan({ occurrences: [mass('2027-01-10T09:00')] });
+const onDates = (...dates) => dates.map((date) => mass(`${date}T09:00`));
 
-  expect(plan({ pending, occurrences: [] })).toEqual([]);
+test('a deleted Mass is told of at the usual time', () => {
+  const pending = plan({ occurrences: onDates('2027-01-10') });
+
+  expect(plan({ pending, occurrences: [] })).toMatchObject([
+    { at: pending[0].at, title: 'No longer scheduled: Mass', body: 'Sun, Jan 10 · St. Brendan' },
+  ]);
+});
+
+test('a deleted series is told of three times at most', () => {
+  const pending = plan({
+    occurrences: onDates('2027-01-10', '2027-01-17', '2027-01-24', '2027-01-31'),
+  });
+
+  expect(timesOf(plan({ pending }))).toEqual(timesOf(pending.slice(0, 3)));
+});
+
+test('the notice of a deleted Mass outlasts the next plan', () => {
+  const notices = plan({ pending: plan({ occurrences: onDates('2027-01-10') }) });
+
+  expect(plan({ pending: notices })).toEqual(notices);
+});
+
+test('a Mass that is put off is told of at the usual time, and again before it starts', () => {
+  const pending = plan({ occurrences: onDates('2027-01-10') });
+
+  const reminders = plan({
+    pending,
+    occurrences: [mass('2027-02-14T11:00', { originalStart: '2027-01-10T09:00' })],
+  });
+
+  expect(reminders).toMatchObject([
+    { title: 'Moved: Mass', body: 'Now Sun, Feb 14 · 11:00\u00A0AM · St. Brendan' },
+    { title: 'Mass' },
+  ]);
+});
+
+test('a series that moves to another day says which', () => {
+  const pending = plan({ occurrences: onDates('2027-01-14') });
+
+  const [notice] = plan({ pending, occurrences: onDates('2027-01-15', '2027-01-22') });
+
+  expect(notice.body).toMatch(/^Now Fri, Jan 15/);
+});
+
+test('a daily Mass that loses a date is not said to have moved to the next', () => {
+  const pending = plan({ occurrences: onDates('2027-01-11', '2027-01-12', '2027-01-13') });
+
+  const reminders = plan({ pending, occurrences: onDates('2027-01-11', '2027-01-13') });
+
+  expect(reminders.map(({ title }) => title)).toEqual([
+    'Mass',
+    'No longer scheduled: Mass',
+    'Mass',
+  ]);
+});
+
+/** The reminder of today's 9:30 Mass, which showed at 8:30. */
+const announced = plan({
+  now: new Date('2027-01-07T08:00-06:00'),
+  occurrences: [mass('2027-01-07T09:30')],
+});
+
+test.each([
+  ['cancelled', [mass('2027-01-07T09:30', { cancelled: true })]],
+  ['brought forward', [mass('2027-01-07T09:15')]],
+  ['deleted', []],
+])('a Mass that is %s after its reminder has shown is told of in a minute', (_, occurrences) => {
+  expect(timesOf(plan({ announced, occurrences }))).toEqual(['2027-01-07T09:01']);
+});
+
+test('a Mass that stays as it was announced is not told of again', () => {
+  expect(plan({ announced, occurrences: [mass('2027-01-07T09:30')] })).toEqual([]);
+});
+
+test('a reminder says that its times are old if they will be over a day old when it shows', () => {
+  const reminders = plan({ occurrences: onDates('2027-01-08', '2027-01-09') });
+
+  expect(reminders.map(({ body }) => body.includes('over a day ago'))).toEqual([false, true]);
+});
+
+test('an event of several days that is off on its first says so', () => {
+  const festival = mass('2027-01-08T18:00', { title: 'Festival', cancelledDates: ['2027-01-08'] });
+
+  expect(plan({ occurrences: [festival] })).toMatchObject([{ title: 'Cancelled: Festival' }]);
+});
+
+test('the reminder of an unconfirmed time says so', () => {
+  const [reminder] = plan({ occurrences: [mass('2027-01-08T09:00', { unconfirmed: true })] });
+
+  expect(reminder.body).toMatch(/\nNot confirmed by the parish/);
+});
+
+const forAshWednesday = { countsFor: '2027-02-10' };
+const ashWednesdayWith = (occurrences) => plan({ choices: { holyDays: true }, occurrences })[0];
+
+test('a holy day’s reminder names only the Masses that count for it and take place', () => {
+  const { body } = ashWednesdayWith([
+    mass('2027-02-09T17:00'),
+    mass('2027-02-10T07:00', forAshWednesday),
+    mass('2027-02-10T10:00', { ...forAshWednesday, occasion: true }),
+    mass('2027-02-10T12:00', { ...forAshWednesday, cancelled: true }),
+    mass('2027-02-10T19:00', { ...forAshWednesday, church: { name: 'St. Ita' } }),
+  ]);
+
+  expect(body).toMatch(/^Mass at St. Brendan: Wed 7:00\sAM, Wed 7:00\sPM \(St. Ita\)$/m);
+});
+
+test('a holy day’s reminder says when a Mass that it names is unconfirmed', () => {
+  const { body } = ashWednesdayWith([
+    mass('2027-02-10T07:00', { ...forAshWednesday, unconfirmed: true }),
+  ]);
+
+  expect(body).toMatch(/Not confirmed by the parish/);
 });
 
 test('a reminder that is turned off goes even though its times have not loaded', () => {
@@ -299,7 +413,9 @@ test('times that have not loaded drop nothing', () => {
   always((situation) => {
     const pending = plan(situation);
 
-    expect(plan({ ...situation, pending, months: [] })).toEqual(pending);
+    expect(plan({ ...situation, pending, months: [], waitingChoiceIds: ['c', 'd'] })).toEqual(
+      pending,
+    );
   });
 });
 

@@ -17,6 +17,9 @@ const EventChoice = z.object({
   date: z.iso.date().nullable(),
   /** The time of day at which its rule put it. */
   time: z.string(),
+  /** The dates within which it is followed if its series changes day. 0.1.0 did not save them. */
+  earliest: z.iso.date().optional(),
+  latest: z.iso.date().optional(),
 });
 export type EventChoice = z.infer<typeof EventChoice>;
 

@@ -3,17 +3,12 @@ import { calendarRegions } from '@parish/liturgy/vocabulary';
 import type { Href } from 'expo-router';
 import { z } from 'zod';
 import { readingsHref } from '../readings/readings-params';
+import { EventLink } from './event-link';
 
 const Payload = z.discriminatedUnion('type', [
   z.object({ type: z.literal('holy-day') }),
   z.object({ type: z.literal('readings'), date: LocalDate, region: z.enum(calendarRegions) }),
-  z.object({
-    type: z.literal('event'),
-    eventId: Id,
-    parishId: Id,
-    date: LocalDate,
-    time: z.iso.time(),
-  }),
+  EventLink.extend({ type: z.literal('event'), eventId: Id }),
 ]);
 
 /** The screen that a reminder opens, or undefined for any other notification. */
@@ -24,7 +19,5 @@ export function reminderHref(payload: unknown): Href | undefined {
   if (data.type === 'holy-day') return '/holy-day';
   if (data.type === 'readings') return readingsHref({ date: data.date, region: data.region });
 
-  const { eventId: id, parishId, date, time } = data;
-
-  return { pathname: '/events/[id]', params: { id, parishId, date, time } };
+  return { pathname: '/events/[id]', params: { id: data.eventId, ...EventLink.parse(data) } };
 }

@@ -25,6 +25,11 @@ export function noonBefore(date: string, timeZone: string) {
   return instantOf(addDays(date, -1), '12:00', timeZone);
 }
 
+/** For news that cannot wait. The phone takes no reminder for a time that has passed. */
+export function inAMinute(now: Date) {
+  return now.getTime() + millisecondsInMinute;
+}
+
 export function reminderTimeOf(occurrence: Occurrence, minutesBefore: number, timeZone: string) {
   if (occurrence.allDay) return noonBefore(occurrence.localDate, timeZone);
 

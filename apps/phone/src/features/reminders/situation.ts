@@ -5,6 +5,14 @@ import type { Reminder } from '../../device/reminder-schedule';
 import type { Calendar } from '../liturgy/phones-calendar';
 import type { ReminderChoices } from './reminder-choices';
 
+export interface LoadedMonth {
+  parishId: string;
+  month: string;
+  occurrences: Occurrence[];
+  /** In milliseconds since 1970. */
+  fetchedAt: number;
+}
+
 /** All that the plan of reminders depends on. */
 export interface Situation {
   now: Date;
@@ -15,9 +23,13 @@ export interface Situation {
   favorites: SavedParish[];
   calendar: Calendar;
   /** A parish's month that has not loaded is absent, which is not the same as empty. */
-  months: { parishId: string; month: string; occurrences: Occurrence[] }[];
+  months: LoadedMonth[];
+  /** The choices of which some times have not loaded. */
+  waitingChoiceIds: string[];
   /** What the phone has scheduled so far. */
   pending: Reminder[];
+  /** Those that have shown, saying that an event is on, until it starts. */
+  announced: Reminder[];
   t: TFunction;
   locale: string;
 }

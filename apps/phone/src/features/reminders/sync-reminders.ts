@@ -1,25 +1,19 @@
-import { localeOf } from '@parish/presentation';
-import { hashKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import type { Reminder } from '../../device/reminder-schedule';
-import { languageOf } from '../../i18n/app-language';
 import type { Services } from '../../services';
-import { phonesCalendar } from '../liturgy/phones-calendar';
-import { isSpent } from './chosen-occurrences';
-import { planReminders } from './plan-reminders';
-import type { Situation } from './situation';
-import { loadedMonths, watchMonths } from './watched-months';
+import { fetchNeededQueries, watchNeededQueries } from './needed-queries';
+import { reconcile } from './reconcile';
+import { refreshWithoutScreens } from './refresh-without-screens';
 
 // Lets the screen render first, and debounces a burst of changes.
 const debounceMs = 100;
 
 /**
- * Keeps the phone's schedule equal to the plan: at launch, on return, and when anything that the
- * plan depends on changes. Returns a stop function.
+ * Keeps the phone's schedule equal to the plan: at launch, on return, in the background, and when
+ * anything that the plan depends on changes. Returns a stop function.
  */
 export function syncReminders(services: Services) {
   const { device, currentTime, reminderChoices, i18n } = services;
-  const months = watchMonths(services, schedule);
+  const queries = watchNeededQueries(services, schedule);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastRound = Promise.resolve();
   let wasExact: boolean | undefined;
@@ -30,8 +24,7 @@ export function syncReminders(services: Services) {
   }
 
   function run() {
-    forgetSpentChoices(services);
-    months.update();
+    queries.update();
 
     lastRound = lastRound.then(round).catch((error: unknown) => device.reportError(error));
   }
@@ -43,7 +36,16 @@ export function syncReminders(services: Services) {
 
     await reconcile(services, { afresh: isExact !== wasExact });
     wasExact = isExact;
+
+    await device.backgroundTask.setEnabled(wantsReminders(services));
   }
+
+  // While the app is in memory the task uses its queries, so that its screens learn the same times.
+  device.backgroundTask.define(async () => {
+    await fetchNeededQueries(services);
+    run();
+    await lastRound;
+  });
 
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') schedule();
@@ -53,7 +55,8 @@ export function syncReminders(services: Services) {
   const stops = [
     () => appState.remove(),
     () => i18n.off('languageChanged', schedule),
-    () => months.stop(),
+    () => queries.stop(),
+    () => device.backgroundTask.define(() => refreshWithoutScreens(device)),
     reminderChoices.subscribe(schedule),
     services.favorites.store.subscribe(schedule),
     services.pushPermission.store.subscribe(schedule),
@@ -69,53 +72,8 @@ export function syncReminders(services: Services) {
   };
 }
 
-async function reconcile(services: Services, { afresh }: { afresh: boolean }) {
-  const { device, pushPermission, i18n } = services;
-  const { isAllowed } = pushPermission.store.getState();
+function wantsReminders({ reminderChoices, pushPermission }: Services) {
+  const { holyDays, readings, events } = reminderChoices.getState();
 
-  const pending = await device.reminders.pending();
-  const planned = isAllowed ? planReminders(situationOf(services, pending)) : [];
-
-  // One that is overdue is about to show, and could not be set again.
-  const standing = afresh
-    ? pending.filter(({ at }) => at <= device.clock.now().getTime())
-    : pending;
-  const asScheduled = new Set(standing.map((reminder) => hashKey([reminder])));
-  const newOrChanged = planned.filter((reminder) => !asScheduled.has(hashKey([reminder])));
-  const unwanted = pending.filter(({ id }) => !planned.some((reminder) => reminder.id === id));
-
-  // Removing comes first, so that the phone never holds more than one plan's worth.
-  await Promise.all(unwanted.map(({ id }) => device.reminders.remove(id)));
-  if (newOrChanged.length === 0) return;
-
-  await device.reminders.openChannel(i18n.t('reminders.title'));
-  await Promise.all(newOrChanged.map((reminder) => device.reminders.add(reminder)));
-}
-
-function situationOf(services: Services, pending: Reminder[]): Situation {
-  const { device, reminderChoices, favorites, i18n } = services;
-  const { parishes, selectedId } = favorites.store.getState();
-  const language = languageOf(i18n);
-
-  return {
-    now: device.clock.now(),
-    timeZone: device.locale.timeZone(),
-    choices: reminderChoices.getState(),
-    favorites: [
-      ...parishes.filter(({ id }) => id === selectedId),
-      ...parishes.filter(({ id }) => id !== selectedId),
-    ],
-    calendar: phonesCalendar(device.calendarSource, language),
-    months: loadedMonths(services),
-    pending,
-    t: i18n.t,
-    locale: localeOf(language),
-  };
-}
-
-function forgetSpentChoices({ reminderChoices, currentTime }: Services) {
-  const { events } = reminderChoices.getState();
-  const kept = events.filter((choice) => !isSpent(choice, currentTime.getState().today));
-
-  if (kept.length < events.length) reminderChoices.setState({ events: kept });
+  return pushPermission.store.getState().isAllowed && (holyDays || readings || events.length > 0);
 }

@@ -27,5 +27,11 @@ export const reminders = {
   ofThisMass: 'Reminder and directions',
   ofHolyDays: 'Remind me of holy days',
   cancelled: 'Cancelled: {{title}}',
+  moved: 'Moved: {{title}}',
+  movedTo: 'Now {{when}}',
+  removed: 'No longer scheduled: {{title}}',
+  massesAt: 'Mass at {{parish}}: {{times}}',
+  unconfirmed: 'Not confirmed by the parish for this day.',
+  oldTimes: 'Last checked over a day ago. Tap for the latest.',
   tomorrow: 'Tomorrow: {{title}}',
 };

@@ -26,5 +26,11 @@ export const reminders: Catalogue['reminders'] = {
   ofThisMass: 'Recordatorio y cómo llegar',
   ofHolyDays: 'Avisarme de los días de precepto',
   cancelled: 'Se canceló: {{title}}',
+  moved: 'Cambió de día: {{title}}',
+  movedTo: 'Nueva fecha: {{when}}',
+  removed: 'Ya no está en el calendario: {{title}}',
+  massesAt: 'Misa en {{parish}}: {{times}}',
+  unconfirmed: 'La parroquia no ha confirmado el horario de este día.',
+  oldTimes: 'Consultado hace más de un día. Toque para ver lo más reciente.',
   tomorrow: 'Mañana: {{title}}',
 };
