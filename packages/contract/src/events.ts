@@ -4,6 +4,7 @@ import { Church } from './churches';
 import { Id, LocalDate, OffsetDateTime } from './fields';
 import { limits } from './limits';
 import { weeksOfMonth } from './recurrence';
+import { Season } from './season';
 
 export const eventCategories = ['mass', 'confession', 'adoration', 'event'] as const;
 export type EventCategory = (typeof eventCategories)[number];
@@ -44,6 +45,10 @@ export const Occurrence = z.object({
   routine: z.boolean(),
   /** Given for such as First Friday: 1 for the month's first such weekday, -1 for its last. */
   weekOfMonth: z.literal(weeksOfMonth).optional(),
+  /** Given when its series holds for part of each year. */
+  season: Season.optional(),
+  /** True of Adoration that never stops, which only near me lists as a time. */
+  perpetual: z.boolean().optional(),
   cancelled: z.boolean(),
   /** Given when the Church's calendar cancelled it, and not the parish. */
   cancelReason: z.enum(['triduum']).optional(),

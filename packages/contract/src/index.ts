@@ -31,6 +31,7 @@ export * from './regular-times';
 export * from './replies';
 export * from './rule';
 export * from './schedule-checks';
+export * from './season';
 export * from './sharing';
 export * from './special-days';
 export * from './special-times';

@@ -11,6 +11,7 @@ const styles = {
   shortMonthAndDay: { month: 'short', day: 'numeric' },
   dayOfMonth: { day: 'numeric' },
   month: { month: 'long', year: 'numeric' },
+  monthName: { month: 'long' },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
   time: { hour: 'numeric', minute: '2-digit' },

@@ -6,4 +6,5 @@ export * from './message-previews';
 export * from './name-with-city';
 export * from './recurrence-words';
 export * from './schedule-rows';
+export * from './season-words';
 export * from './street-address';
