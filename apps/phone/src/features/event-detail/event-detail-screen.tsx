@@ -22,7 +22,8 @@ export function EventDetailScreen() {
 function EventDetail({ id, ...link }: EventLink & { id: string }) {
   const { t } = useTranslation();
   const parish = useParish(link.parishId);
-  const query = useOccurrencesAround(link.parishId, id, link.originalDate ?? link.date);
+  const originalDate = link.originalStart?.slice(0, 10) ?? link.date;
+  const query = useOccurrencesAround(link.parishId, id, originalDate);
   const { occurrences } = query;
   const occurrence = findLinked(link, wholeSeriesOf(id, occurrences));
 

@@ -20,7 +20,7 @@ export function joinMonths(months: Occurrence[][]) {
 }
 
 /** The sort is stable, so occurrences at one instant keep the order that they came in. */
-export function inTimeOrder(occurrences: Occurrence[]) {
+function inTimeOrder(occurrences: Occurrence[]) {
   return occurrences
     .map((occurrence) => ({ occurrence, instant: Date.parse(occurrence.start) }))
     .sort((a, b) => a.instant - b.instant)

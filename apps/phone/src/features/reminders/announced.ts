@@ -27,13 +27,14 @@ export function readAnnounced(cache: KeyValueStore, now: Date): Reminder[] {
 
 /** An announcement that the plan corrects is dropped, so that it is corrected only once. */
 export function saveAnnounced(cache: KeyValueStore, announced: Reminder[], planned: Reminder[]) {
-  const isCorrected = ({ payload: { choiceId, originalDate } }: Reminder) =>
-    planned.some(
-      ({ payload }) => payload.choiceId === choiceId && payload.originalDate === originalDate,
-    );
-
-  const standing = announced.filter((reminder) => !isCorrected(reminder));
+  const corrected = new Set(planned.map(subjectOf));
+  const standing = announced.filter((reminder) => !corrected.has(subjectOf(reminder)));
   const coming = planned.filter(({ payload }) => payload.status === 'on');
 
   cache.set(key, JSON.stringify([...standing, ...coming]));
+}
+
+/** By date and not by hour, since the whole series may have changed its hour. */
+function subjectOf({ payload: { choiceId, originalStart } }: Reminder) {
+  return [choiceId, originalStart?.slice(0, 10)].join('/');
 }

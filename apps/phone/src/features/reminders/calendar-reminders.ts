@@ -1,7 +1,7 @@
 import { addDays, datesBetween, monthOf } from '@parish/liturgy/dates';
 import { dateInZone, formatDate } from '@parish/presentation';
 import type { Reminder } from '../../device/reminder-schedule';
-import { inTimeOrder } from '../events/occurrences';
+import { joinMonths } from '../events/occurrences';
 import { holyDaysAmong, observanceKey } from '../liturgy/holy-days';
 import { caveatsOf } from './caveats';
 import { instantOf, noonBefore } from './reminder-times';
@@ -28,7 +28,7 @@ export function holyDayReminders(situation: Situation): Reminder[] {
     .filter(({ at }) => at > now.getTime());
 }
 
-/** The first favorite's Masses for a feast. None are named until all of them are known. */
+/** The selected parish's Masses for a feast. None are named until all of them are known. */
 function massLines(date: string, situation: Situation) {
   const { timeZone, favorites, locale, t } = situation;
   const [parish] = favorites;
@@ -37,7 +37,7 @@ function massLines(date: string, situation: Situation) {
   const isLoaded = (day: string) => months.some(({ month }) => month === monthOf(day));
   if (!parish || !isLoaded(date) || !isLoaded(addDays(date, -1))) return [];
 
-  const masses = inTimeOrder(months.flatMap(({ occurrences }) => occurrences)).filter(
+  const masses = joinMonths(months.map(({ occurrences }) => occurrences)).filter(
     ({ countsFor, cancelled, occasion }) => countsFor === date && !cancelled && !occasion,
   );
   if (masses.length === 0) return [];

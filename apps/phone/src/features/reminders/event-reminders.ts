@@ -2,7 +2,7 @@ import type { Occurrence } from '@parish/contract';
 import { dateInZone, dotted } from '@parish/presentation';
 import type { Reminder } from '../../device/reminder-schedule';
 import { cancellationOf } from '../events/cancellation';
-import { hasStarted, inTimeOrder, startTimeOf } from '../events/occurrences';
+import { hasStarted, joinMonths, startTimeOf } from '../events/occurrences';
 import { caveatsOf } from './caveats';
 import {
   chosenOccurrences,
@@ -19,7 +19,7 @@ import type { Situation } from './situation';
 
 export function eventReminders(choice: EventChoice, situation: Situation): Reminder[] {
   const loaded = situation.months.filter(({ parishId }) => parishId === choice.parish.id);
-  const occurrences = inTimeOrder(loaded.flatMap((month) => month.occurrences));
+  const occurrences = joinMonths(loaded.map((month) => month.occurrences));
   const chosen = chosenOccurrences(choice, occurrences);
 
   const planned = chosen
@@ -57,7 +57,6 @@ function reminderOf(
   const { parishId, title, start, localDate, cancelReason } = occurrence;
   const cancelled = isOffAtItsStart(occurrence);
 
-  const id = `${idOfDate(occurrence)}/${originalTimeOf(occurrence)}`;
   const at = dueAt(occurrence, choice, situation);
   if (at === undefined) return undefined;
 
@@ -68,7 +67,7 @@ function reminderOf(
   );
 
   return {
-    id,
+    id: `${idOfDate(occurrence)}/${originalTimeOf(occurrence)}`,
     at,
     title: cancelled ? t('reminders.cancelled', { title }) : title,
     body: [summary, ...caveatsOf([occurrence], at, situation)].join('\n'),
@@ -81,7 +80,7 @@ function reminderOf(
       start,
       date: localDate,
       time: startTimeOf(occurrence),
-      originalDate: originalDateOf(occurrence),
+      originalStart: occurrence.originalStart,
       ...freeDatesAround(occurrence, occurrences, dateInZone(now, timeZone)),
     },
   };
