@@ -1,6 +1,7 @@
+import { readClock } from '@parish/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readClock, readDate } from './cells';
+import { readDate } from './cells';
 
 const seeded = { seed: 13, numRuns: 200 };
 const instants = fc.date({

@@ -1,4 +1,4 @@
-import { guessCategory, limits, weekdayOf, type TimeCategory } from '@parish/contract';
+import { guessCategory, limits, readClock, weekdayOf, type TimeCategory } from '@parish/contract';
 import type { GivenTime } from '../../../schedule/regular-times/time';
 import { capitalized } from '../../../schedule/written-schedule/meaning/details';
 import {
@@ -6,7 +6,7 @@ import {
   readDays,
   readLanguage,
 } from '../../../schedule/written-schedule/read-schedule';
-import { readClock, readDate } from './cells';
+import { readDate } from './cells';
 import { readRemarks } from './remarks';
 import { textOfNote, type RowNote } from './row-notes';
 

@@ -1,11 +1,11 @@
-import { limits } from '@parish/contract';
+import { keepsToTwentyFourHours, limits } from '@parish/contract';
 import { LRUCache } from 'lru-cache';
 import type { ColumnReading } from '../../../../files/columns';
 import { type PackedList, packList } from '../../../../files/packed-list';
 import { readRowsAndColumns, type Spreadsheet } from '../../../../files/spreadsheet';
 import { Refusal } from '../../../../refusal';
 import { readId, tidy } from '../cells';
-import { keepsToTwentyFourHours, showsDayFirst } from './cells';
+import { showsDayFirst } from './cells';
 import { readTimeRow, timeRowColumns, type TimesFile } from './read-time-row';
 
 export interface TimeRow {

@@ -1,9 +1,14 @@
-import { addMinutes, guessOccasion, minutesBetween, type EventFields } from '@parish/contract';
+import {
+  addMinutes,
+  guessLanguage,
+  guessOccasion,
+  minutesBetween,
+  type EventFields,
+} from '@parish/contract';
 import { givesStart } from '../../events/recurrence';
 import { seriesOf, unchanged, type DateChange } from '../source-event';
 import { checkChangedDatesOfSeries } from './changed-dates-limit';
 import { checkedTimes, checkSeries, type Times } from './checked-times';
-import { guessLanguage } from './guess-language';
 import { parishTimeOf, type Entry, type Moment } from './read-entry';
 import { categoryOfTitle, replacesMass } from './read-title';
 

@@ -1,9 +1,8 @@
-import { type EventFields, guessOccasion, Rule } from '@parish/contract';
+import { type EventFields, guessLanguage, guessOccasion, Rule } from '@parish/contract';
 import type { SourceEvent } from '../source-event';
 import { onCalendarClock } from './calendar-clock';
 import { checkedTimes } from './checked-times';
 import type { Family, Parsed } from './gather-families';
-import { guessLanguage } from './guess-language';
 import { readChanges, timesOf } from './read-changes';
 import { type Entry, readEntry } from './read-entry';
 import { type ParishClock, readSeries } from './read-series';

@@ -1,45 +1,11 @@
+import { languageWords } from '@parish/contract';
 import type { Terms } from './meaning';
 
-export const namesByCode = {
-  en: 'english, eng, engl, ingles',
-  es: 'spanish, span, spa, sp, espanol, esp, castellano, hispanic, hispana',
-  la: 'latin, tlm, traditional latin, tridentine, extraordinary form, usus antiquior',
-  vi: 'vietnamese, viet, vietnamita, tieng viet',
-  pl: 'polish, pol, pl, polaco, polski, po polsku',
-  ko: 'korean, coreano',
-  tl: 'tagalog, filipino, tagalo',
-  pt: 'portuguese, portugues, brazilian',
-  fr: 'french, frances, francais',
-  it: 'italian, italiano',
-  zh: 'chinese, mandarin, cantonese, chino',
-  ht: 'creole, haitian, haitian creole, french creole, kreyol, criollo',
-  de: 'german, aleman, deutsch',
-  ar: 'arabic, arabe',
-  uk: 'ukrainian, ucraniano',
-  ru: 'russian',
-  hr: 'croatian',
-  cs: 'czech',
-  sk: 'slovak',
-  sl: 'slovenian',
-  sq: 'albanian',
-  hu: 'hungarian',
-  lt: 'lithuanian',
-  id: 'indonesian',
-  ja: 'japanese',
-  my: 'burmese',
-  km: 'khmer',
-  lo: 'lao, laotian',
-  ml: 'malayalam',
-  ta: 'tamil',
-  ig: 'igbo',
-  sw: 'swahili',
-  sm: 'samoan',
-  to: 'tongan',
-  hmn: 'hmong',
-};
-
 export const languageTerms: Terms[] = [
-  ...Object.entries(namesByCode).map(([code, names]): Terms => [names, { kind: 'language', code }]),
+  ...Object.entries(languageWords).map(([code, names]): Terms => [
+    names,
+    { kind: 'language', code },
+  ]),
   ['bilingual, bi lingual, trilingual, multilingual, bilingue', { kind: 'language', code: null }],
 ];
 
