@@ -1,4 +1,5 @@
 // A tab keeps the draft of the form that it shows, through a reload or the end of a session.
+import type { RestoredDraft } from '@parish/presentation';
 import { useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { useUser } from './use-user';
@@ -15,6 +16,22 @@ export function useRestoredDraft<Draft>(schema: z.ZodType<Draft>): Draft | undef
   });
 
   return draft;
+}
+
+/** A restored draft, for its notice, until it is discarded. `reset` puts what is saved in the form. */
+export function useDiscardableDraft<Values>(
+  saved: Values,
+  draft: Values | undefined,
+  reset: (saved: NoInfer<Values>) => void,
+): RestoredDraft<Values> | undefined {
+  const [isDiscarded, setIsDiscarded] = useState(false);
+
+  function discard() {
+    reset(saved);
+    setIsDiscarded(true);
+  }
+
+  return draft && !isDiscarded ? { saved, draft, discard } : undefined;
 }
 
 /** Keeps the draft while `hasWork`, until the user moves to another page. */

@@ -15,6 +15,7 @@ export function confirm({ title, message, confirmLabel, cancelLabel = 'Cancel' }
     modals.openConfirmModal({
       title,
       children: message,
+      styles: { body: { whiteSpace: 'pre-line' } },
       labels: { confirm: confirmLabel, cancel: cancelLabel },
       // It may be asked from within another dialog.
       zIndex: getDefaultZIndex('popover'),

@@ -1,4 +1,4 @@
-import type { Occurrence } from '@parish/contract';
+import type { Occurrence, StaffEvent } from '@parish/contract';
 import type { EditTarget } from './event-draft';
 
 export type EditScope = EditTarget['scope'];
@@ -15,4 +15,16 @@ export function scopeOfSingleEvent({ start, originalStart }: Occurrence): EditSc
 
 export function isCancelledByStaff({ cancelled, cancelReason }: Occurrence): boolean {
   return cancelled && cancelReason === undefined;
+}
+
+/** The pieces of a split series that an edit reaches. */
+export function piecesInScope({ id, pieces = [] }: StaffEvent, scope: EditScope) {
+  if (scope === 'one') return [];
+
+  return scope === 'all' ? pieces : pieces.slice(pieces.findIndex((piece) => piece.id === id));
+}
+
+/** The pieces that take over from this one. */
+export function laterPieces(event: StaffEvent) {
+  return piecesInScope(event, 'following').slice(1);
 }

@@ -1,5 +1,5 @@
 import { ApiError, type Client } from '@parish/client';
-import { EventFields, type StaffEvent } from '@parish/contract';
+import { type AffectedDate, EventFields, type StaffEvent } from '@parish/contract';
 import { isCancelledByStaff } from './edit-scopes';
 import type { EditTarget, EventDraft } from './event-draft';
 import { eventOfForm } from './event-form';
@@ -36,6 +36,29 @@ export async function saveEdit(
     // A deleted event has no parish, so nobody is permitted to change it.
     if (codeOf(error) === 'not_permitted') return { kind: 'deletedMeanwhile' };
     if (codeOf(error) === 'no_such_occurrence') return { kind: 'dateGone' };
+
+    throw error;
+  }
+}
+
+/** The cancelled, moved or changed dates that saving would take the series off. */
+export async function affectedDatesOf(
+  api: Client,
+  target: EditTarget,
+  draft: EventDraft,
+): Promise<AffectedDate[]> {
+  const [before, after] = [eventOfForm(draft.base), eventOfForm(draft)];
+  const hasNewDates =
+    after.rrule !== before.rrule || after.start.slice(0, 10) !== before.start.slice(0, 10);
+  if (target.scope === 'one' || before.rrule === null || !hasNewDates) return [];
+
+  const originalStart = target.scope === 'following' ? target.originalStart : undefined;
+
+  try {
+    return (await api.listAffectedDates(target.id, { ...after, originalStart })).dates;
+  } catch (error) {
+    // Only saving can tell whether a colleague took the date away, or an earlier try did.
+    if (codeOf(error) === 'not_permitted' || codeOf(error) === 'no_such_occurrence') return [];
 
     throw error;
   }

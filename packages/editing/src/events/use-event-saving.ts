@@ -1,9 +1,9 @@
 import type { Client } from '@parish/client';
-import type { ParishSummary, StaffEvent } from '@parish/contract';
+import type { AffectedDate, ParishSummary, StaffEvent } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { UseFormReturn } from 'react-hook-form';
 import { mergedDraft, type EditTarget, type EventDraft } from './event-draft';
-import { saveEdit, saveNewEvent, type SaveOutcome } from './save-event';
+import { affectedDatesOf, saveEdit, saveNewEvent, type SaveOutcome } from './save-event';
 
 interface Options {
   api: Client;
@@ -12,23 +12,38 @@ interface Options {
   /** Undefined for a new event. */
   target: EditTarget | undefined;
   form: UseFormReturn<EventDraft>;
+  /** Asks whether to save an edit that affects these dates. */
+  confirmDates: (dates: AffectedDate[]) => Promise<boolean>;
   /** Called whenever the server answers, even if the editor was closed meanwhile. */
   onOutcome: (outcome: SaveOutcome) => Promise<unknown>;
   /** Called once the event is saved, if the editor is still open. */
   close: (saved: EventDraft) => void;
 }
 
-export function useEventSaving({ api, newId, parish, target, form, onOutcome, close }: Options) {
+export function useEventSaving(options: Options) {
+  const { api, newId, parish, target, form, confirmDates, onOutcome, close } = options;
+
   function mergeIn(theirs: StaffEvent) {
     const merged = mergedDraft(form.getValues(), theirs, parish.timezone);
 
     form.reset(merged, { keepDefaultValues: true });
   }
 
+  /** Resolves to undefined if staff decide not to save after all. */
+  async function send({ draft, onto }: { draft: EventDraft; onto?: EditTarget }) {
+    if (!onto) return saveNewEvent(api, parish.id, draft);
+
+    const dates = await affectedDatesOf(api, onto, draft);
+    if (dates.length > 0 && !(await confirmDates(dates))) return undefined;
+
+    return saveEdit(api, onto, draft);
+  }
+
   const saving = useMutation({
-    mutationFn: ({ draft, onto }: { draft: EventDraft; onto?: EditTarget }) =>
-      onto ? saveEdit(api, onto, draft) : saveNewEvent(api, parish.id, draft),
+    mutationFn: send,
     onSuccess(outcome) {
+      if (!outcome) return undefined;
+
       if (outcome.kind === 'savedEarlier') form.setValue('newId', newId());
       if (outcome.kind === 'editedMeanwhile') mergeIn(outcome.theirs);
 
@@ -36,8 +51,8 @@ export function useEventSaving({ api, newId, parish, target, form, onOutcome, cl
     },
   });
 
-  function closeIfSaved({ kind }: SaveOutcome, { draft }: { draft: EventDraft }) {
-    if (kind === 'saved') close(draft);
+  function closeIfSaved(outcome: SaveOutcome | undefined, { draft }: { draft: EventDraft }) {
+    if (outcome?.kind === 'saved') close(draft);
   }
 
   const saveOnto = (onto?: EditTarget) =>

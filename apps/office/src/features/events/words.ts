@@ -1,6 +1,6 @@
 import { eventCategories, type EventFields, type Weekday } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
-import { formatWeekday, timeCategoryNames } from '@parish/presentation';
+import { describeRule, dotted, formatWeekday, timeCategoryNames } from '@parish/presentation';
 import { clockTime, shortDate } from '../../ui/dates';
 
 export const categoryNames = { ...timeCategoryNames.en, event: 'Event' };
@@ -44,4 +44,10 @@ export function timesOf({ start, end, allDay }: Pick<EventFields, 'start' | 'end
   if (allDay) return `${shortDate(start)} – ${shortDate(lastDay)}`;
 
   return `${shortDate(start)}, ${clockTime(start)} – ${shortDate(end)}, ${clockTime(end)}`;
+}
+
+export function describePiece(piece: EventFields, timezone: string): string {
+  const repeats = describeRule(piece, timezone, 'en');
+
+  return `From ${shortDate(piece.start)}: ${dotted(piece.title, repeats, timesOf(piece))}`;
 }

@@ -9,6 +9,7 @@ import { Form } from '../../ui/form';
 import { formatCount } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
+import { RestoredDraftNotice } from '../../ui/restored-draft-notice';
 import { useGroups } from '../groups/use-groups';
 import { MessagePreviews } from './message-previews';
 import { useComposer, wholeParish } from './use-composer';
@@ -27,7 +28,9 @@ export function ComposerPage() {
 
 function Composer({ groups }: { groups: StaffGroup[] }) {
   const { parish } = useGrant();
-  const { control, handleSubmit, draft, send, isSending, problem } = useComposer(parish.id);
+  const { control, handleSubmit, draft, restored, send, isSending, problem } = useComposer(
+    parish.id,
+  );
 
   const { group, isAudienceGone } = audienceOf(groups, draft.groupId);
   const offered = groups.filter((each) => !each.archived || each === group);
@@ -49,6 +52,14 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
   return (
     <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xl">
       <Form onSubmit={submit}>
+        <RestoredDraftNotice
+          restored={restored}
+          describe={({ groupId, title, body }) => ({
+            'Send to': audiences.find(({ value }) => value === groupId)?.label ?? '',
+            Title: title,
+            Message: body,
+          })}
+        />
         <SelectField control={control} name="groupId" label="Send to" data={audiences} />
         <TextField control={control} name="title" label="Title" />
         <TextAreaField

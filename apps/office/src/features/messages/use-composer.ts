@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';
 import { z } from 'zod';
 import { useServices } from '../../data/services';
-import { useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
+import { useDiscardableDraft, useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
 import { afterSaving, useUnsavedWork } from '../../ui/unsaved-work';
 import { useSchemaForm } from '../../ui/use-schema-form';
 
@@ -30,14 +30,15 @@ export function useComposer(parishId: string) {
   const navigate = useNavigate();
   const [search] = useSearchParams();
 
-  const restored = useRestoredDraft(MessageDraft);
+  const kept = useRestoredDraft(MessageDraft);
   const offered = {
     id: newId(),
     groupId: search.get('group') ?? wholeParish,
     title: search.get('title') ?? '',
     body: search.get('body') ?? '',
   };
-  const { control, handleSubmit, setValue } = useSchemaForm(MessageForm, restored ?? offered);
+  const { control, handleSubmit, reset, setValue } = useSchemaForm(MessageForm, kept ?? offered);
+  const restored = useDiscardableDraft(offered, kept, reset);
 
   const draft = MessageDraft.parse(useWatch({ control }));
   const hasWork = draft.title !== '' || draft.body !== '';
@@ -58,6 +59,7 @@ export function useComposer(parishId: string) {
     control,
     handleSubmit,
     draft,
+    restored,
     send,
     isSending: sending.isPending,
     problem: sending.data?.wentOutEarlier ? wentOutEarlier : sending.error,

@@ -1,7 +1,8 @@
+import type { RestoredDraft } from '@parish/presentation';
 import { useEffect } from 'react';
 import { useFormState, useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
+import { useDiscardableDraft, useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
 
 type EditorForm<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'control' | 'reset'> & {
   hasWork: boolean;
@@ -14,7 +15,8 @@ type EditorForm<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'contr
 export function useKeptEdit<Values extends FieldValues>(
   { control, reset, hasWork }: EditorForm<Values>,
   shape: z.ZodType<NoInfer<Values>>,
-): void {
+  saved: NoInfer<Values>,
+): RestoredDraft<Values> | undefined {
   const restored = useRestoredDraft(z.tuple([shape, shape]));
 
   useEffect(() => {
@@ -27,4 +29,6 @@ export function useKeptEdit<Values extends FieldValues>(
 
   const { defaultValues: original } = useFormState({ control });
   useKeptDraft([original, useWatch({ control })], hasWork);
+
+  return useDiscardableDraft(saved, restored?.[1], reset);
 }

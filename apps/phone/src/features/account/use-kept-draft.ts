@@ -1,7 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { readOrBackUp, reportDamagedValues } from '../../data/damaged-values';
+import { readSaved } from '../../data/read-saved';
 import { useServices } from '../../data/use-services';
 import { useUser } from './use-user';
 
@@ -19,7 +20,7 @@ export function useDraftKey(name: string) {
 
 /**
  * Fills a form from this account's draft, and keeps each change on the phone as it is typed.
- * Returns a function that deletes the draft, to be called just before the editor closes.
+ * Call `forgetDraft` just before the editor closes, and give `restored` to a `RestoredDraftNotice`.
  */
 export function useKeptDraft<Values extends FieldValues>({
   name,
@@ -31,6 +32,12 @@ export function useKeptDraft<Values extends FieldValues>({
   const key = useDraftKey(name);
   const { getValues, reset, subscribe } = form;
   const stopKeeping = useRef<() => void>(undefined);
+
+  const [opening, setOpening] = useState(() => {
+    const draft = readSaved(storage, key, schema);
+
+    return draft && { saved: getValues(), draft };
+  });
 
   useEffect(() => {
     const kept = readOrBackUp(storage, key, schema);
@@ -52,8 +59,16 @@ export function useKeptDraft<Values extends FieldValues>({
     return stopKeeping.current;
   }, [device, i18n, storage, key, schema, getValues, reset, subscribe]);
 
-  return function forgetDraft() {
+  function forgetDraft() {
     stopKeeping.current?.();
     storage.remove(key);
-  };
+  }
+
+  function discard() {
+    reset(opening?.saved);
+    storage.remove(key);
+    setOpening(undefined);
+  }
+
+  return { forgetDraft, restored: opening && { ...opening, discard } };
 }

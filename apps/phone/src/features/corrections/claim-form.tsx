@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { useServices } from '../../data/use-services';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
+import { RestoredDraftNotice } from '../account/restored-draft-notice';
 import { useKeptDraft } from '../account/use-kept-draft';
 import { NotSentNotice } from './not-sent-notice';
 import { showClaim } from './use-own-claim';
@@ -33,7 +34,11 @@ export function ClaimForm({ parishId, user, earlier, onSent }: Props) {
       phone: earlier?.phone ?? user.phone ?? '',
     },
   });
-  const forgetDraft = useKeptDraft({ name: `claim/${parishId}.v1`, schema: ClaimDraft, form });
+  const { forgetDraft, restored } = useKeptDraft({
+    name: `claim/${parishId}.v1`,
+    schema: ClaimDraft,
+    form,
+  });
 
   const sending = useMutation({
     mutationFn: (claim: NewClaim) => services.api.claimParish(parishId, claim),
@@ -47,6 +52,14 @@ export function ClaimForm({ parishId, user, earlier, onSent }: Props) {
 
   return (
     <>
+      <RestoredDraftNotice
+        restored={restored}
+        describe={({ name, position, phone }) => ({
+          [t('claims.name')]: name,
+          [t('claims.position')]: position,
+          [t('claims.phone')]: phone,
+        })}
+      />
       <FormField
         control={form.control}
         name="name"

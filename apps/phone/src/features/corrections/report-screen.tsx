@@ -11,6 +11,7 @@ import { FormField } from '../../ui/form-field';
 import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { RestoredDraftNotice } from '../account/restored-draft-notice';
 import { useKeptDraft } from '../account/use-kept-draft';
 import { useParish } from '../parishes/use-parish';
 import { NotSentNotice } from './not-sent-notice';
@@ -42,7 +43,11 @@ function ReportForm({ parish }: { parish: Parish }) {
     resolver: zodResolver(NewTimeReport),
     defaultValues: { id: device.newId(), text: '' },
   });
-  const forgetDraft = useKeptDraft({ name: `report/${parish.id}.v1`, schema: ReportDraft, form });
+  const { forgetDraft, restored } = useKeptDraft({
+    name: `report/${parish.id}.v1`,
+    schema: ReportDraft,
+    form,
+  });
 
   const sending = useMutation({
     mutationFn: (report: NewTimeReport) => api.reportTimes(parish.id, report),
@@ -58,6 +63,10 @@ function ReportForm({ parish }: { parish: Parish }) {
   return (
     <>
       <ParishHeading parish={parish} />
+      <RestoredDraftNotice
+        restored={restored}
+        describe={({ text }) => ({ [t('common.draftText')]: text })}
+      />
       <FormField
         control={form.control}
         name="text"

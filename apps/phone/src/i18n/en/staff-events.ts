@@ -17,9 +17,11 @@ export const staffEvents = {
   scope: { one: 'This date only', following: 'This and following', all: 'All dates' },
   scopeHint: {
     one: 'The other dates stay as they are.',
-    following: 'Earlier dates stay as they are.',
-    all: 'A cancellation or a move stays with its date. It does not pass to another day of the week.',
+    following: 'Earlier dates stay as they are. A date that you moved or cancelled stays so.',
+    all: 'A date that you moved or cancelled stays so.',
   },
+  pieces: 'Each of these parts takes what you change here, and keeps the rest:',
+  piece: 'From {{date}}: {{details}}',
   cancelOne: 'Cancel this date',
   cancelHint: 'It stays on the calendar, struck through, so that nobody drives to it.',
   restoreOne: 'Restore this date',

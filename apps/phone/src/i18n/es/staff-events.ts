@@ -19,9 +19,11 @@ export const staffEvents: Catalogue['staffEvents'] = {
   scope: { one: 'Solo esta fecha', following: 'Esta y las siguientes', all: 'Todas las fechas' },
   scopeHint: {
     one: 'Las demás fechas quedan como están.',
-    following: 'Las fechas anteriores quedan como están.',
-    all: 'Una cancelación o un cambio se queda en su fecha. No pasa a otro día de la semana.',
+    following: 'Las fechas anteriores quedan como están. Una fecha que movió o canceló sigue así.',
+    all: 'Una fecha que movió o canceló sigue así.',
   },
+  pieces: 'Cada una de estas partes recibe lo que cambie aquí y conserva lo demás:',
+  piece: 'Desde el {{date}}: {{details}}',
   cancelOne: 'Cancelar esta fecha',
   cancelHint: 'Queda tachada en el calendario, para que nadie vaya en vano.',
   restoreOne: 'Restaurar esta fecha',

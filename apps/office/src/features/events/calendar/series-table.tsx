@@ -1,5 +1,6 @@
-import { Anchor, NativeSelect, Table } from '@mantine/core';
+import { Anchor, NativeSelect, Table, Text } from '@mantine/core';
 import { EventDetails, type StaffEvent } from '@parish/contract';
+import { laterPieces } from '@parish/editing';
 import { describeRule } from '@parish/presentation';
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
@@ -10,7 +11,7 @@ import { ErrorText } from '../../../ui/error-text';
 import { QueryState } from '../../../ui/query-state';
 import { Section } from '../../../ui/section';
 import { useEventChange } from '../event-queries';
-import { categoryOptions, timesOf } from '../words';
+import { categoryOptions, describePiece, timesOf } from '../words';
 
 export function SeriesTable() {
   const { api } = useServices();
@@ -73,6 +74,11 @@ function SeriesRow({ event }: { event: StaffEvent }) {
         <Anchor component={Link} to={`${event.id}?scope=all`}>
           {event.title}
         </Anchor>
+        {laterPieces(event).map((piece) => (
+          <Text key={piece.id} size="sm" c="dimmed">
+            {describePiece(piece, parish.timezone)}
+          </Text>
+        ))}
       </Table.Td>
       <Table.Td>{describeRule(event, parish.timezone, 'en')}</Table.Td>
       <Table.Td>{timesOf(event)}</Table.Td>

@@ -5,18 +5,14 @@ import { describeRule, dotted } from '@parish/presentation';
 import { useGrant } from '../../../data/use-grant';
 import { fullDate } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
-import { categoryNames, scopeNames, timesOf } from '../words';
+import { categoryNames, timesOf } from '../words';
 import { DetailFields } from './detail-fields';
 import { RecurrenceFields } from './recurrence-fields';
+import { RestoredEventNotice } from './restored-event-notice';
+import { ScopeNotice } from './scope-notice';
 import { TitleFields } from './title-fields';
 import { useEventEditor, type Editing } from './use-event-editor';
 import { WhenFields } from './when-fields';
-
-const scopeHints = {
-  one: 'The other dates stay as they are.',
-  following: 'Earlier dates stay as they are.',
-  all: 'A cancellation or a move stays with its date. It does not pass to another day of the week.',
-};
 
 const setbacks = {
   editedMeanwhile:
@@ -28,7 +24,7 @@ const setbacks = {
 };
 
 export function EventEditor({ target, event }: Editing) {
-  const { form, saving, save, saveAsNew } = useEventEditor({ target, event });
+  const { form, restored, saving, save, saveAsNew } = useEventEditor({ target, event });
   const { control, formState } = form;
   const outcome = saving.data;
   const scope = target?.scope;
@@ -38,11 +34,8 @@ export function EventEditor({ target, event }: Editing) {
   return (
     <form onSubmit={(submission) => void save(submission)}>
       <Stack gap="xl" maw="42rem">
-        {scope && isOfSeries && (
-          <Text>
-            <b>{scopeNames[scope]}.</b> {scopeHints[scope]}
-          </Text>
-        )}
+        {restored && <RestoredEventNotice restored={restored} />}
+        {event && scope && isOfSeries && <ScopeNotice event={event} scope={scope} />}
         <TitleFields control={control} />
         <WhenFields control={control} />
         {scope !== 'one' && <RecurrenceFields control={control} />}

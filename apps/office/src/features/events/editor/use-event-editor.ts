@@ -1,4 +1,4 @@
-import { EventSuggestion, type StaffEvent } from '@parish/contract';
+import { type AffectedDate, EventSuggestion, type StaffEvent } from '@parish/contract';
 import {
   EventDraft,
   FinishedDraft,
@@ -6,11 +6,13 @@ import {
   useEventSaving,
   type EditTarget,
 } from '@parish/editing';
+import { affectedDatesQuestion } from '@parish/presentation';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';
 import { useServices } from '../../../data/services';
-import { useKeptDraft, useRestoredDraft } from '../../../data/tab-drafts';
+import { useDiscardableDraft, useKeptDraft, useRestoredDraft } from '../../../data/tab-drafts';
 import { useGrant } from '../../../data/use-grant';
+import { confirm } from '../../../ui/confirm';
 import { toast } from '../../../ui/toast';
 import { afterSaving, useUnsavedWork } from '../../../ui/unsaved-work';
 import { useSchemaForm } from '../../../ui/use-schema-form';
@@ -39,8 +41,9 @@ export function useEventEditor({ target, event }: Editing) {
     timezone: parish.timezone,
     newId: newId(),
   });
-  const restored = useRestoredDraft(EventDraft);
-  const form = useSchemaForm(FinishedDraft, restored ?? untouched);
+  const kept = useRestoredDraft(EventDraft);
+  const form = useSchemaForm(FinishedDraft, kept ?? untouched);
+  const restored = useDiscardableDraft(untouched, kept, form.reset);
 
   const hasWork = form.formState.isDirty || restored !== undefined;
   useUnsavedWork(hasWork);
@@ -59,5 +62,22 @@ export function useEventEditor({ target, event }: Editing) {
 
   const onOutcome = () => refreshEvents(queryClient);
 
-  return { form, ...useEventSaving({ api, newId, parish, target, form, onOutcome, close }) };
+  const saving = useEventSaving({
+    api,
+    newId,
+    parish,
+    target,
+    form,
+    confirmDates,
+    onOutcome,
+    close,
+  });
+
+  return { form, restored, ...saving };
+}
+
+function confirmDates(dates: AffectedDate[]) {
+  const question = affectedDatesQuestion(dates, 'en');
+
+  return confirm({ ...question, confirmLabel: 'Save', cancelLabel: 'Keep editing' });
 }

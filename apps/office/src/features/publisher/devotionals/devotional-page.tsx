@@ -13,6 +13,7 @@ import { TextAreaField, TextField } from '../../../ui/fields';
 import { Form } from '../../../ui/form';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
+import { RestoredDraftNotice } from '../../../ui/restored-draft-notice';
 import { Section } from '../../../ui/section';
 import { useUnsavedWork } from '../../../ui/unsaved-work';
 import { useVersionedForm } from '../../../ui/use-versioned-form';
@@ -60,15 +61,16 @@ function DevotionalEditor({ date, saved, start }: Awaited<ReturnType<typeof load
   const list = `/publisher/devotionals?month=${monthOf(date)}`;
   const finish = useReturnTo(list);
 
+  const initial = saved ?? { en: wordingOf(start.en), es: null, photoId: null, version: 0 };
   const form = useVersionedForm(DevotionalEdit, {
-    initial: saved ?? { en: wordingOf(start.en), es: null, photoId: null, version: 0 },
+    initial,
     save: (edit) => api.saveDevotional(date, edit),
     loadLatest: async () => (await loadDay(api, date)).saved,
     onSaved: () => finish(`Saved ${dayName(date)}`),
   });
   const { control, setValue, hasWork, isSaving, error, onSubmit } = form;
   useUnsavedWork(hasWork);
-  useKeptEdit(form, DevotionalDraft);
+  const restored = useKeptEdit(form, DevotionalDraft, initial);
 
   const removal = useMutation({
     mutationFn: () => api.deleteDevotional(date),
@@ -91,6 +93,7 @@ function DevotionalEditor({ date, saved, start }: Awaited<ReturnType<typeof load
       back={{ to: list, label: 'Devotionals' }}
       wide
     >
+      <RestoredDraftNotice restored={restored} describe={describeDevotional} />
       <Form onSubmit={onSubmit}>
         <Grid gap="xl">
           <Grid.Col span={{ base: 12, md: 7 }}>
@@ -172,4 +175,15 @@ function WordingFields({
       />
     </>
   );
+}
+
+function describeDevotional({ en, es, photoId }: z.infer<typeof DevotionalDraft>) {
+  return {
+    Theme: en.theme,
+    Scripture: en.scripture,
+    Citation: en.citation,
+    Reflection: en.reflection,
+    'In Spanish': es ? [es.theme, es.scripture, es.citation, es.reflection].join('\n') : '',
+    Photo: photoId ? `a picture\n${photoId}` : '',
+  };
 }

@@ -10,6 +10,7 @@ import { TextAreaField, TextField } from '../../../ui/fields';
 import { Form } from '../../../ui/form';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
+import { RestoredDraftNotice } from '../../../ui/restored-draft-notice';
 import { Section } from '../../../ui/section';
 import { useUnsavedWork } from '../../../ui/unsaved-work';
 import { useVersionedForm } from '../../../ui/use-versioned-form';
@@ -55,21 +56,22 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
   const { api } = useServices();
   const finish = useReturnTo('/publisher/prayers');
 
+  const initial = saved ?? {
+    id: counterpart?.id ?? crypto.randomUUID(),
+    title: '',
+    text: '',
+    artworkId: counterpart?.artwork?.id ?? null,
+    version: 0,
+  };
   const form = useVersionedForm(PrayerForm, {
-    initial: saved ?? {
-      id: counterpart?.id ?? crypto.randomUUID(),
-      title: '',
-      text: '',
-      artworkId: counterpart?.artwork?.id ?? null,
-      version: 0,
-    },
+    initial,
     save,
     loadLatest,
     onSaved: () => finish('Saved the prayer'),
   });
   const { control, hasWork, isSaving, error, onSubmit } = form;
   useUnsavedWork(hasWork);
-  useKeptEdit(form, PrayerDraft);
+  const restored = useKeptEdit(form, PrayerDraft, initial);
 
   const removal = useMutation({
     mutationFn: remove,
@@ -98,6 +100,7 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
       description={`In ${languageNames[language]}`}
       back={{ to: '/publisher/prayers', label: 'Prayers' }}
     >
+      <RestoredDraftNotice restored={restored} describe={describePrayer} />
       <Form onSubmit={onSubmit}>
         <Grid gap="xl">
           <Grid.Col span={{ base: 12, md: 8 }}>
@@ -148,4 +151,8 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
       </Form>
     </Page>
   );
+}
+
+function describePrayer({ title, text, artworkId }: z.infer<typeof PrayerDraft>) {
+  return { Title: title, Text: text, Painting: artworkId ? `a picture\n${artworkId}` : '' };
 }

@@ -1,4 +1,5 @@
 import type { ParishSummary } from '@parish/contract';
+import { laterPieces } from '@parish/editing';
 import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -34,7 +35,10 @@ export function SeriesList({ parish, actions, tabs }: Props) {
       renderItem={({ item: event }) => (
         <Row
           title={event.title}
-          detail={dotted(words.recurrence(event), words.times(event), words.place(event))}
+          detail={[
+            dotted(words.recurrence(event), words.times(event), words.place(event)),
+            ...laterPieces(event).map(words.piece),
+          ].join('\n')}
           onPress={() => router.push(editorHref(parish.id, { scope: 'all', id: event.id }))}
         />
       )}

@@ -10,6 +10,7 @@ import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { ToggleRow } from '../../../ui/toggle-row';
+import { RestoredDraftNotice } from '../../account/restored-draft-notice';
 import { DiscardDraftButton } from '../discard-draft-button';
 import { OnlineOnly } from '../online-only';
 import { useGroupEditor } from './use-group-editor';
@@ -17,7 +18,7 @@ import { useGroupSummary } from './use-group-summary';
 
 export function GroupEditor({ parishId, group }: { parishId: string; group?: StaffGroup }) {
   const { t } = useTranslation();
-  const { form, forgetDraft, saving, save } = useGroupEditor(parishId, group);
+  const { form, forgetDraft, restored, saving, save } = useGroupEditor(parishId, group);
   const { control } = form;
   const { isDirty, errors } = useFormState({ control });
   const nameError =
@@ -27,6 +28,14 @@ export function GroupEditor({ parishId, group }: { parishId: string; group?: Sta
 
   return (
     <Screen title={t(group ? 'staffGroups.editTitle' : 'staffGroups.new')}>
+      <RestoredDraftNotice
+        restored={restored}
+        describe={({ name, description, byApproval }) => ({
+          [t('staffGroups.name')]: name,
+          [t('staffGroups.description')]: description,
+          [t('groups.byApproval')]: t(byApproval ? 'common.yes' : 'common.no'),
+        })}
+      />
       <FormField
         control={control}
         name="name"

@@ -22,7 +22,7 @@ export function useGroupEditor(parishId: string, group: StaffGroup | undefined) 
   const router = useRouter();
 
   const form = useForm({ resolver: zodResolver(FinishedDraft), defaultValues: draftOf(group) });
-  const forgetDraft = useKeptDraft({
+  const { forgetDraft, restored } = useKeptDraft({
     name: `group/${parishId}/${group?.id ?? 'new'}.v1`,
     schema: GroupDraft,
     form,
@@ -53,6 +53,7 @@ export function useGroupEditor(parishId: string, group: StaffGroup | undefined) 
   return {
     form,
     forgetDraft,
+    restored,
     saving,
     save: form.handleSubmit((draft) => saving.mutate(draft, { onSuccess: closeIfSaved })),
   };

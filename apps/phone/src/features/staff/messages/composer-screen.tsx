@@ -8,6 +8,7 @@ import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 import { QueryFallback } from '../../../ui/query-fallback';
 import { Screen } from '../../../ui/screen';
+import { RestoredDraftNotice } from '../../account/restored-draft-notice';
 import { DiscardDraftButton } from '../discard-draft-button';
 import { useStaffGroups } from '../groups/use-staff-groups';
 import { OnlineOnly } from '../online-only';
@@ -25,9 +26,8 @@ export function ComposerScreen() {
 
 function Composer({ parish }: { parish: ParishSummary }) {
   const { t } = useTranslation();
-  const { form, forgetDraft, send, isSending, isSent, problem, forgetProblem } = useComposer(
-    parish.id,
-  );
+  const { form, forgetDraft, restored, send, isSending, isSent, problem, forgetProblem } =
+    useComposer(parish.id);
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const [isPreviewing, setIsPreviewing] = useState(false);
@@ -79,6 +79,16 @@ function Composer({ parish }: { parish: ParishSummary }) {
 
   return (
     <Screen key="fields" title={t('staffMessages.compose')}>
+      <RestoredDraftNotice
+        restored={restored}
+        describe={(message) => ({
+          [t('staffMessages.audience')]:
+            groups?.find(({ id }) => id === message.groupId)?.name ??
+            t('staffMessages.wholeParish'),
+          [t('staffMessages.title')]: message.title,
+          [t('staffMessages.body')]: message.body,
+        })}
+      />
       <MessageFields control={control} groups={groups?.filter(({ archived }) => !archived) ?? []} />
       {!groups && groupsQuery.error && <QueryFallback query={groupsQuery} />}
       {groups && isAudienceGone && (

@@ -32,7 +32,11 @@ export function useComposer(parishId: string) {
     resolver: zodResolver(NewMessage),
     defaultValues: { id: device.newId(), groupId: null, title, body },
   });
-  const forgetDraft = useKeptDraft({ name: `message/${subject}.v1`, schema: MessageDraft, form });
+  const { forgetDraft, restored } = useKeptDraft({
+    name: `message/${subject}.v1`,
+    schema: MessageDraft,
+    form,
+  });
 
   const { sending, send } = useMessageSending({
     api,
@@ -52,6 +56,7 @@ export function useComposer(parishId: string) {
   return {
     form,
     forgetDraft,
+    restored,
     send: form.handleSubmit(send),
     isSending: sending.isPending,
     isSent: sending.isSuccess && !sending.data.wentOutEarlier,

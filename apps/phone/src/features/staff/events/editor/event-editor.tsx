@@ -10,6 +10,8 @@ import { OnlineOnly } from '../../online-only';
 import { DeleteEventButton } from '../delete-buttons';
 import { DetailFields } from './detail-fields';
 import { RecurrenceFields } from './recurrence-fields';
+import { RestoredEventNotice } from './restored-event-notice';
+import { ScopeNotice } from './scope-notice';
 import { TheirVersion } from './their-version';
 import { TitleFields } from './title-fields';
 import { useEventEditor, type Editing } from './use-event-editor';
@@ -18,7 +20,7 @@ import { WhenFields } from './when-fields';
 export function EventEditor(editing: Editing) {
   const { parish, target, event } = editing;
   const { t } = useTranslation();
-  const { form, forgetDraft, saving, save, saveAsNew } = useEventEditor(editing);
+  const { form, forgetDraft, restored, saving, save, saveAsNew } = useEventEditor(editing);
   const { control } = form;
   const { isDirty, errors } = useFormState({ control });
 
@@ -28,11 +30,8 @@ export function EventEditor(editing: Editing) {
 
   return (
     <Screen title={t(target ? 'staffEvents.edit' : 'staffEvents.new')}>
-      {scope && isOfSeries && (
-        <Notice icon="repeat">
-          {`${t(`staffEvents.scope.${scope}`)}. ${t(`staffEvents.scopeHint.${scope}`)}`}
-        </Notice>
-      )}
+      {restored && <RestoredEventNotice parish={parish} restored={restored} />}
+      {event && scope && isOfSeries && <ScopeNotice parish={parish} event={event} scope={scope} />}
       <TitleFields control={control} />
       <WhenFields control={control} timezone={parish.timezone} />
       {scope !== 'one' && <RecurrenceFields control={control} parishId={parish.id} />}

@@ -8,10 +8,13 @@ import {
   useEventSaving,
   type EditTarget,
 } from '@parish/editing';
+import { affectedDatesQuestion } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../../data/use-services';
+import { useLanguage } from '../../../../i18n/use-language';
+import { useConfirm } from '../../../../ui/use-confirm';
 import { useKeptDraft } from '../../../account/use-kept-draft';
 import { refreshEvents } from '../event-queries';
 import { useParishToday } from '../use-parish-today';
@@ -30,6 +33,8 @@ export function useEventEditor({ parish, target, event, suggestion }: Editing) {
   const services = useServices();
   const { api, device } = services;
   const router = useRouter();
+  const language = useLanguage();
+  const confirm = useConfirm();
   const today = useParishToday(parish);
 
   const subject = suggestion ? `suggested/${suggestion.start}` : draftSubjectOf(target);
@@ -43,7 +48,7 @@ export function useEventEditor({ parish, target, event, suggestion }: Editing) {
       newId: device.newId(),
     }),
   });
-  const forgetDraft = useKeptDraft({
+  const { forgetDraft, restored } = useKeptDraft({
     name: `event/${parish.id}/${subject}.v1`,
     schema: EventDraft,
     form,
@@ -55,6 +60,12 @@ export function useEventEditor({ parish, target, event, suggestion }: Editing) {
     parish,
     target,
     form,
+    confirmDates: (dates) =>
+      confirm({
+        ...affectedDatesQuestion(dates, language),
+        action: t('staffEvents.save'),
+        isDestructive: false,
+      }),
     onOutcome({ kind }) {
       if (kind === 'saved') forgetDraft();
 
@@ -66,5 +77,5 @@ export function useEventEditor({ parish, target, event, suggestion }: Editing) {
     },
   });
 
-  return { form, forgetDraft, ...saving };
+  return { form, forgetDraft, restored, ...saving };
 }
