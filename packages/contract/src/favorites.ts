@@ -5,6 +5,7 @@ import { limits } from './limits';
 import { ParishSummary } from './parishes';
 
 export const Favorite = ParishSummary.extend({
+  street: z.string().optional(),
   /** How messages to the whole parish arrive. */
   channels: Channels,
 });

@@ -5,6 +5,8 @@ import { z } from 'zod';
 export const SavedParish = z.object({
   id: z.string(),
   name: z.string(),
+  /** A search result lacks it, until the parish's details are fetched. */
+  street: z.string().optional(),
   city: z.string(),
   region: z.string(),
   postalCode: z.string(),

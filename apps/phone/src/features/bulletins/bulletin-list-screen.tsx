@@ -5,6 +5,7 @@ import { pagedList } from '../../ui/paged-list';
 import { QueryFallback } from '../../ui/query-fallback';
 import { ListScreen } from '../../ui/screen';
 import { Rubric } from '../../ui/section';
+import { useParishName } from '../favorites/use-favorites';
 import { EditionRow } from './edition-row';
 import { useBulletins } from './use-bulletins';
 
@@ -12,6 +13,7 @@ export function BulletinListScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { id: parishId } = useLocalSearchParams<{ id: string }>();
+  const parishNameOf = useParishName();
   const query = useBulletins(parishId);
   const editions = query.data?.pages.flatMap((page) => page.bulletins);
   const latest = editions?.[0];
@@ -20,7 +22,7 @@ export function BulletinListScreen() {
     <ListScreen
       title={t('bulletins.title')}
       {...pagedList(query)}
-      ListHeaderComponent={latest && <Rubric>{latest.parishName}</Rubric>}
+      ListHeaderComponent={latest && <Rubric>{parishNameOf(latest)}</Rubric>}
       data={editions}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

@@ -1,10 +1,23 @@
 import type { Favorite } from '@parish/contract';
 import type { CalendarRegion } from '@parish/liturgy/vocabulary';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../data/use-services';
+import { withDistinctNames } from './distinct-names';
 
+/** For showing, not for saving: two of one name have their places added to it. */
 export function useFavorites() {
-  return useStore(useServices().favorites.store, (state) => state.parishes);
+  const parishes = useStore(useServices().favorites.store, (state) => state.parishes);
+
+  return useMemo(() => withDistinctNames(parishes), [parishes]);
+}
+
+/** Names a parish as `useFavorites` does, if it is one of them. */
+export function useParishName() {
+  const favorites = useFavorites();
+
+  return ({ parishId, parishName }: { parishId: string; parishName: string }) =>
+    favorites.find(({ id }) => id === parishId)?.name ?? parishName;
 }
 
 /** A guest's favorites that did not fit into the account at sign-in. */
@@ -22,9 +35,10 @@ export function useIsFavorite(parishId: string) {
 
 /** Undefined under "All", which takes at least two favorites. */
 export function useSelectedParish() {
-  return useStore(useServices().favorites.store, ({ parishes, selectedId }) =>
-    parishes.length === 1 ? parishes[0] : parishes.find(({ id }) => id === selectedId),
-  );
+  const favorites = useFavorites();
+  const selectedId = useStore(useServices().favorites.store, (state) => state.selectedId);
+
+  return favorites.length === 1 ? favorites[0] : favorites.find(({ id }) => id === selectedId);
 }
 
 /** The selected parish, or every favorite under "All". */

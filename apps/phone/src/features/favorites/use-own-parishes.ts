@@ -7,7 +7,9 @@ export function useOwnParishes() {
   const memberships = useMemberships().data ?? [];
 
   const names = new Map(favorites.map(({ id, name }) => [id, name]));
-  for (const { parishId, parishName } of memberships) names.set(parishId, parishName);
+  for (const { parishId, parishName } of memberships) {
+    if (!names.has(parishId)) names.set(parishId, parishName);
+  }
 
   return Array.from(names, ([id, name]) => ({ id, name }));
 }

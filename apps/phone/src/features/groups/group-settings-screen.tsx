@@ -12,6 +12,7 @@ import { useIsChangingMembership, useMembership, useMemberships } from '../accou
 import { useUser } from '../account/use-user';
 import { ChannelToggles } from '../channels/channel-toggles';
 import { useServerChannels } from '../channels/use-server-channels';
+import { useParishName } from '../favorites/use-favorites';
 
 export function GroupSettingsScreen() {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export function GroupSettingsScreen() {
 
 function GroupSettings({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
+  const parishNameOf = useParishName();
   const router = useRouter();
   const memberships = useMemberships();
   const isChanging = useIsChangingMembership(groupId);
@@ -56,7 +58,7 @@ function GroupSettings({ groupId }: { groupId: string }) {
         <Text role="heading" variant="display">
           {membership.groupName}
         </Text>
-        <Text tone="faded">{membership.parishName}</Text>
+        <Text tone="faded">{parishNameOf(membership)}</Text>
       </View>
       <Section title={t('groups.delivery')}>
         <ChannelToggles channels={standing} onChange={setChannels} />

@@ -9,13 +9,15 @@ import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useParishName } from '../favorites/use-favorites';
 import { useSentTime } from './use-sent-time';
 
 export const MessageRow = memo(function MessageRow({ message }: { message: InboxMessage }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const parishNameOf = useParishName();
   const sent = useSentTime(message.sentAt);
-  const sender = dotted(message.groupName, message.parishName);
+  const sender = dotted(message.groupName, parishNameOf(message));
   const isUnread = message.readAt === null;
 
   return (

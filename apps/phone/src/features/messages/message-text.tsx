@@ -4,16 +4,18 @@ import { View } from 'react-native';
 import { LinkedText } from '../../ui/linked-text';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useParishName } from '../favorites/use-favorites';
 import { useSentTime } from './use-sent-time';
 
 export function MessageText({ message }: { message: Omit<InboxMessage, 'readAt'> }) {
+  const parishNameOf = useParishName();
   const sent = useSentTime(message.sentAt);
 
   return (
     <>
       <View style={{ gap: space.xs }}>
         <Text variant="rubric" tone="accent">
-          {dotted(message.groupName, message.parishName)}
+          {dotted(message.groupName, parishNameOf(message))}
         </Text>
         <Text role="heading" variant="display" selectable>
           {message.title}

@@ -1,5 +1,6 @@
 import { dotted } from '@parish/presentation';
 import { useMemberships } from '../account/use-memberships';
+import { useParishName } from '../favorites/use-favorites';
 import { useOwnParishes } from '../favorites/use-own-parishes';
 import type { InboxFilter } from './use-inbox';
 
@@ -12,12 +13,15 @@ export interface Sender {
 /** The parishes, then the groups, that the user hears from. */
 export function useSenders(): Sender[] {
   const parishes = useOwnParishes();
+  const parishNameOf = useParishName();
   const memberships = useMemberships().data?.filter(({ status }) => status === 'member') ?? [];
 
-  const groups = memberships.map(({ groupId, groupName, parishName }) => {
+  const groups = memberships.map((membership) => {
+    const { groupId, groupName } = membership;
     const sharesName = memberships.filter((other) => other.groupName === groupName).length > 1;
+    const name = dotted(groupName, sharesName && parishNameOf(membership));
 
-    return { id: groupId, name: dotted(groupName, sharesName && parishName), filter: { groupId } };
+    return { id: groupId, name, filter: { groupId } };
   });
 
   groups.sort((a, b) => a.name.localeCompare(b.name));

@@ -4,6 +4,7 @@ import { combinedStatus } from '../../data/combined-status';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import type { Services } from '../../services';
+import { useParishName } from '../favorites/use-favorites';
 
 interface ParishServices extends Pick<Services, 'api' | 'device'> {
   favorites: Pick<Services['favorites'], 'update'>;
@@ -30,9 +31,16 @@ function combine(queries: UseQueryResult<Parish>[]) {
   return { parishes: queries.flatMap(({ data }) => data ?? []), ...combinedStatus(queries) };
 }
 
-/** In the order of `parishIds`, less any that have not loaded. */
+/** In the order of `parishIds`, less any that have not loaded. Favorites of one name are told apart. */
 export function useParishes(parishIds: string[]) {
   const services = useServices();
+  const nameOf = useParishName();
+  const query = useQueries({ queries: parishIds.map((id) => parishQuery(services, id)), combine });
 
-  return useQueries({ queries: parishIds.map((id) => parishQuery(services, id)), combine });
+  const parishes = query.parishes.map((parish) => ({
+    ...parish,
+    name: nameOf({ parishId: parish.id, parishName: parish.name }),
+  }));
+
+  return { ...query, parishes };
 }

@@ -16,7 +16,7 @@ export async function listFavorites({ db }: Context, userId: string): Promise<Fa
   const rows = await db
     .selectFrom('favorites')
     .innerJoin('parishes', 'parishes.id', 'parishId')
-    .select([...parishSummaryColumns, 'push', 'email', 'sms'])
+    .select([...parishSummaryColumns, 'street', 'push', 'email', 'sms'])
     .where('userId', '=', userId)
     .orderBy('position')
     .execute();
