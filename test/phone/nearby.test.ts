@@ -73,6 +73,27 @@ test('directions lead to the church at which the Mass is said', async () => {
   expect(device.directions).toEqual(['4 Furrow Road, Chatham, IL 62629']);
 });
 
+test('a row opens its Mass, with directions and a way on to the parish', async () => {
+  await given.event(await given.parish(), { title: 'Family Mass' });
+  await openNearby();
+
+  await tap('button', /Family Mass/);
+
+  expect(await screen.findByRole('heading', { name: 'Family Mass' })).toBeVisible();
+  expect(screen.getByRole('button', { name: /directions/i })).toBeVisible();
+  expect(screen.getByRole('button', { name: /All times and contact details/ })).toBeVisible();
+});
+
+test('an opened Mass leads to its readings', async () => {
+  await given.event(await given.parish(), { title: 'Family Mass', start: '2027-01-10T09:00' });
+  await openNearby();
+  await tap('button', /Family Mass/);
+
+  await tap('link', 'Readings of the day');
+
+  expect(await screen.findByText(/Baptism of the Lord/)).toBeVisible();
+});
+
 test('Confession that has begun is marked as under way', async () => {
   await given.event(await given.parish(), { category: 'confession', start: '2027-01-07T08:30' });
   await openNearby();

@@ -17,6 +17,7 @@ export * from './events/repeat-choices';
 export * from './events/save-event';
 export * from './events/use-category-field';
 export * from './events/use-event-saving';
+export * from './events/use-occasion-field';
 export * from './events/use-when-field';
 export * from './is-clash';
 export * from './messages/audience';

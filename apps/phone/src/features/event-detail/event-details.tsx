@@ -1,21 +1,23 @@
-import type { Occurrence, Parish } from '@parish/contract';
+import { isParishMass, type Occurrence, type Parish } from '@parish/contract';
 import { addressOf, dotted } from '@parish/presentation';
+import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import type { CalendarEntry } from '../../device/device';
 import { useErrorToast } from '../../i18n/use-error-message';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
+import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { cancellationOf } from '../events/cancellation';
+import { CancellationNotice } from '../events/cancellation-notice';
 import { languageName } from '../events/language-name';
 import { lastDateOf } from '../events/occurrences';
 import { useOccurrenceTimes } from '../events/use-occurrence-times';
 import { DirectionsRow } from '../parishes/directions-row';
 import { hasTimesSource, TimesSource } from '../parishes/times-source';
 import { EventReminderToggles } from '../reminders/event-reminder-toggles';
+import { MassLinks } from './mass-links';
 
 interface Props {
   occurrence: Occurrence;
@@ -26,6 +28,7 @@ interface Props {
 
 export function EventDetails({ occurrence, parish, occurrences }: Props) {
   const { t } = useTranslation();
+  const router = useRouter();
   const { device } = useServices();
   const format = useFormat();
   const showError = useErrorToast();
@@ -42,11 +45,7 @@ export function EventDetails({ occurrence, parish, occurrences }: Props) {
       <Text role="heading" variant="display">
         {title}
       </Text>
-      {cancelled && (
-        <Notice icon="close-circle-outline" tone="danger">
-          {cancellationOf(t, occurrence)}
-        </Notice>
-      )}
+      <CancellationNotice occurrence={occurrence} />
       <Section title={t('events.when')}>
         <Text variant="title">{format.date(localDate, 'full')}</Text>
         <Text style={cancelled && { textDecorationLine: 'line-through' }}>
@@ -65,6 +64,11 @@ export function EventDetails({ occurrence, parish, occurrences }: Props) {
         {occurrence.church && <Text tone="faded">{parish.name}</Text>}
         {location !== null && <Text>{location}</Text>}
         <DirectionsRow address={addressOf(church)} />
+        <Row
+          icon="information-circle-outline"
+          title={t('events.aboutParish')}
+          onPress={() => router.push(`/parishes/${parish.id}`)}
+        />
       </Section>
       {notes !== null && (
         <Section title={t('events.notes')}>
@@ -73,7 +77,11 @@ export function EventDetails({ occurrence, parish, occurrences }: Props) {
           </Text>
         </Section>
       )}
-      <EventReminderToggles occurrence={occurrence} parish={parish} occurrences={occurrences} />
+      {isParishMass(occurrence) ? (
+        <MassLinks mass={occurrence} parish={parish} />
+      ) : (
+        <EventReminderToggles occurrence={occurrence} parish={parish} occurrences={occurrences} />
+      )}
       {!cancelled && (
         <Button icon="calendar-outline" label={t('events.addToCalendar')} onPress={addToCalendar} />
       )}

@@ -4,6 +4,7 @@ import { OccurrenceRow } from './occurrence-row';
 
 interface Props {
   occurrence: Occurrence;
+  date: string;
   day?: string;
   showsEnd?: boolean;
 }

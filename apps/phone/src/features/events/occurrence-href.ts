@@ -1,4 +1,4 @@
-import type { Occurrence, ParishSummary } from '@parish/contract';
+import { isParishMass, type Occurrence, type ParishSummary } from '@parish/contract';
 import type { Href } from 'expo-router';
 import { readingsHref } from '../readings/readings-params';
 import { startTimeOf } from './occurrences';
@@ -7,7 +7,7 @@ const nightEnds = '04:00';
 
 /** A Mass opens the readings of its own date, by its own parish's calendar. */
 export function occurrenceHref(occurrence: Occurrence, parish: ParishSummary): Href {
-  if (occurrence.category === 'mass') {
+  if (isParishMass(occurrence)) {
     const massTime = startTimeOf(occurrence);
 
     return readingsHref({
@@ -21,6 +21,10 @@ export function occurrenceHref(occurrence: Occurrence, parish: ParishSummary): H
     });
   }
 
+  return eventDetailHref(occurrence, parish);
+}
+
+export function eventDetailHref(occurrence: Occurrence, parish: ParishSummary): Href {
   return {
     pathname: '/events/[id]',
     params: {

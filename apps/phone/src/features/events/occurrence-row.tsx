@@ -1,7 +1,8 @@
-import type { Occurrence, ParishSummary } from '@parish/contract';
-import { dotted } from '@parish/presentation';
+import { isParishMass, type Occurrence, type ParishSummary } from '@parish/contract';
+import { dotted, laterDayLabel } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useFormat } from '../../i18n/use-format';
+import { useLanguage } from '../../i18n/use-language';
 import { VigilLink } from '../readings/vigil-link';
 import { OccurrenceEntry } from './occurrence-entry';
 import { occurrenceHref } from './occurrence-href';
@@ -10,6 +11,8 @@ import { useOccurrenceTimes } from './use-occurrence-times';
 
 interface Props {
   occurrence: Occurrence;
+  /** Which of its days the row stands for. */
+  date: string;
   parish: ParishSummary;
   /** For a list that mixes parishes. */
   namesParish: boolean;
@@ -19,14 +22,16 @@ interface Props {
   showsEnd?: boolean;
 }
 
-export function OccurrenceRow({ occurrence, parish, namesParish, day, showsEnd }: Props) {
+export function OccurrenceRow({ occurrence, date, parish, namesParish, day, showsEnd }: Props) {
   const router = useRouter();
   const format = useFormat();
+  const language = useLanguage();
   const timesOf = useOccurrenceTimes();
-  const isMass = occurrence.category === 'mass';
+  const isMass = isParishMass(occurrence);
 
-  const time = showsEnd
-    ? dotted(timesOf(occurrence), format.foreignZone(occurrence.start, parish.timezone))
+  const span = laterDayLabel(occurrence, date, language) ?? (showsEnd && timesOf(occurrence));
+  const time = span
+    ? dotted(span, format.foreignZone(occurrence.start, parish.timezone))
     : format.parishTime(occurrence.start, parish.timezone);
 
   return (

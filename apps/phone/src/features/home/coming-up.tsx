@@ -1,4 +1,5 @@
-import type { Occurrence, ParishSummary } from '@parish/contract';
+import { asSeenOn, isParishMass, type Occurrence, type ParishSummary } from '@parish/contract';
+import { dateInZone } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/current-time';
@@ -28,9 +29,20 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
   const query = useComingOccurrences(parishIds);
   const details = useParishes(parishIds);
 
-  const coming = query.occurrences.filter((occurrence) => !hasEnded(occurrence, now));
+  const todayAt = new Map(parishes.map(({ id, timezone }) => [id, dateInZone(now, timezone)]));
+
+  /** Its first day or, once that has passed, today. */
+  function dateOf({ parishId, localDate }: Occurrence) {
+    const today = todayAt.get(parishId);
+
+    return today && today > localDate ? today : localDate;
+  }
+
+  const coming = query.occurrences
+    .filter((occurrence) => !hasEnded(occurrence, now))
+    .map((occurrence) => asSeenOn(dateOf(occurrence), occurrence));
   const nextMass = coming.find(
-    (each) => each.category === 'mass' && !each.cancelled && !hasStarted(each, now),
+    (each) => isParishMass(each) && !each.allDay && !each.cancelled && !hasStarted(each, now),
   );
   const nextMassParish = parishes.find(({ id }) => id === nextMass?.parishId);
 
@@ -57,7 +69,8 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
               <FavoriteOccurrenceRow
                 key={keyOf(occurrence)}
                 occurrence={occurrence}
-                day={isUnderWay ? t('events.underWay') : format.nearDay(occurrence.localDate)}
+                date={dateOf(occurrence)}
+                day={isUnderWay ? t('events.underWay') : format.nearDay(dateOf(occurrence))}
                 showsEnd={isUnderWay}
               />
             );

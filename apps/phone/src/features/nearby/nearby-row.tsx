@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { languageName } from '../events/language-name';
+import { eventDetailHref } from '../events/occurrence-href';
 import { hasStarted } from '../events/occurrences';
 import { useOccurrenceTimes } from '../events/use-occurrence-times';
 import { TimesSource } from '../parishes/times-source';
@@ -28,7 +29,10 @@ export function NearbyRow({ occurrence }: { occurrence: NearbyOccurrence }) {
   return (
     <Ruled>
       <View style={styles.row}>
-        <Touchable onPress={() => router.push(`/parishes/${parish.id}`)} style={styles.words}>
+        <Touchable
+          onPress={() => router.push(eventDetailHref(occurrence, parish))}
+          style={styles.words}
+        >
           <When occurrence={occurrence} />
           <Text>{dotted(church.name, t('parishes.miles', { miles: milesOf(distanceKm) }))}</Text>
           <Text variant="caption" tone="faded">

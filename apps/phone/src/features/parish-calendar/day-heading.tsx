@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { Rubric } from '../../ui/section';
@@ -8,7 +9,15 @@ import { useCalendarRegion, useShownParishes } from '../favorites/use-favorites'
 import { Observance } from '../liturgy/observance';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
 
-export function DayHeading({ date, listsMasses }: { date: string; listsMasses: boolean }) {
+interface Props {
+  date: string;
+  listsMasses: boolean;
+  /** True of a holy day for which nothing is listed. */
+  lacksTimes: boolean;
+}
+
+export function DayHeading({ date, listsMasses, lacksTimes }: Props) {
+  const { t } = useTranslation();
   const format = useFormat();
   const day = useCalendarDay(date, useCalendarRegion());
   const parishes = useShownParishes();
@@ -33,6 +42,11 @@ export function DayHeading({ date, listsMasses }: { date: string; listsMasses: b
             names={parishes.length > 1 ? 'parish' : undefined}
           />
         ))}
+      {lacksTimes && (
+        <Text tone="faded" style={{ paddingTop: space.s }}>
+          {t('events.noHolyDayTimes')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,5 +1,6 @@
-import type { EventCategory } from '@parish/contract';
-import { monthOf } from '@parish/liturgy/dates';
+import { runningByDate, type EventCategory } from '@parish/contract';
+import { isHolyDay } from '@parish/liturgy/calendar';
+import { datesBetween, monthOf, monthRange } from '@parish/liturgy/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,14 +12,15 @@ import { MonthStepper } from '../../ui/month-stepper';
 import { QueryFallback } from '../../ui/query-fallback';
 import { ListScreen, Screen } from '../../ui/screen';
 import { space, useIsCramped } from '../../ui/theme';
+import { dayEntries, keyOfEntry } from '../events/day-entries';
 import { FavoriteOccurrenceRow } from '../events/favorite-occurrence-row';
 import { ListSources } from '../events/list-sources';
 import { NothingScheduledAt } from '../events/nothing-scheduled';
-import { groupByDate, keyOf } from '../events/occurrences';
 import { useOccurrences } from '../events/use-occurrences';
 import { FindYourParish } from '../favorites/find-your-parish';
 import { ParishSwitcher } from '../favorites/parish-switcher';
-import { useShownParishes } from '../favorites/use-favorites';
+import { useCalendarRegion, useShownParishes } from '../favorites/use-favorites';
+import { useCalendarDays } from '../liturgy/use-calendar-days';
 import { UnknownTimes } from '../parishes/unknown-times';
 import { useParishes } from '../parishes/use-parish';
 import { usePreference } from '../preferences/use-preference';
@@ -40,6 +42,14 @@ export function ParishCalendarScreen() {
   const query = useOccurrences(parishIds, [month]);
   const details = useParishes(parishIds);
 
+  const showsGrid = view === 'month' && !isCramped;
+  const otherView = showsGrid ? 'list' : 'month';
+
+  // The grid lists the chosen day. The list has what is left of the month.
+  const { from, to } = monthRange(month);
+  const dates = showsGrid ? [date] : datesBetween(openingDateOf(month, today), to);
+  const calendarDays = useCalendarDays(dates, useCalendarRegion());
+
   if (parishIds.length === 0) {
     return (
       <Screen title={t('tabs.calendar')}>
@@ -50,29 +60,29 @@ export function ParishCalendarScreen() {
 
   const isWanted = (category: EventCategory) =>
     categories.length === 0 || categories.includes(category);
-  const byDate = groupByDate(query.occurrences.filter(({ category }) => isWanted(category)));
+  const wanted = query.occurrences.filter(({ category }) => isWanted(category));
+  const byDate = runningByDate(datesBetween(from, to), wanted);
 
-  const showsGrid = view === 'month' && !isCramped;
-  const otherView = showsGrid ? 'list' : 'month';
+  function isHolyDayWithoutTimes(shown: string) {
+    const day = calendarDays.get(shown);
+    const isHoly = day !== undefined && (isHolyDay(day) || day.season === 'triduum');
 
-  // The grid lists the chosen day; the list runs from that day to the month's end.
-  const days = [...byDate].filter(([day]) => (showsGrid ? day === date : day >= date));
-  const entries = days.flatMap(([day, occurrences]) => [day, ...occurrences]);
-  const listed = days.flatMap(([, occurrences]) => occurrences);
+    return isHoly && isWanted('mass') && query.isLoaded && !byDate.has(shown);
+  }
+
+  const headed = dates.filter((day) => showsGrid || byDate.has(day) || isHolyDayWithoutTimes(day));
+  const listed = headed.flatMap((day) => byDate.get(day) ?? []);
 
   function footer() {
     if (!query.isLoaded) return <QueryFallback query={query} />;
     if (listed.length > 0) return <ListSources parishes={details.parishes} listed={listed} />;
+    if (headed.some(isHolyDayWithoutTimes)) return undefined;
 
     return details.isLoaded ? (
       <NothingScheduledAt parishes={details.parishes} />
     ) : (
       <QueryFallback query={details} />
     );
-  }
-
-  function showMonth(next: string) {
-    setChosenDate(next === monthOf(today) ? today : `${next}-01`);
   }
 
   return (
@@ -91,7 +101,10 @@ export function ParishCalendarScreen() {
             <UnknownTimes parishes={details.parishes} isAmongSeveral={parishIds.length > 1} />
           </View>
           <CategoryFilter chosen={categories} onChange={setCategories} />
-          <MonthStepper month={month} onChange={showMonth} />
+          <MonthStepper
+            month={month}
+            onChange={(next) => setChosenDate(openingDateOf(next, today))}
+          />
           {showsGrid && (
             <MonthGrid
               month={month}
@@ -107,16 +120,24 @@ export function ParishCalendarScreen() {
           )}
         </View>
       }
-      data={entries}
-      keyExtractor={(entry) => (typeof entry === 'string' ? entry : keyOf(entry))}
+      data={dayEntries(headed, byDate)}
+      keyExtractor={keyOfEntry}
       renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <DayHeading date={item} listsMasses={isWanted('mass')} />
+        item.occurrence ? (
+          <FavoriteOccurrenceRow occurrence={item.occurrence} date={item.date} />
         ) : (
-          <FavoriteOccurrenceRow occurrence={item} />
+          <DayHeading
+            date={item.date}
+            listsMasses={isWanted('mass')}
+            lacksTimes={isHolyDayWithoutTimes(item.date)}
+          />
         )
       }
       ListFooterComponent={footer()}
     />
   );
+}
+
+function openingDateOf(month: string, today: string) {
+  return month === monthOf(today) ? today : `${month}-01`;
 }

@@ -1,5 +1,6 @@
 import {
   looksLikePassionLiturgy,
+  runsOn,
   timeCategories,
   type Occurrence,
   type StandingNote,
@@ -13,8 +14,9 @@ type Week = Map<string, CalendarDay | undefined>;
  * headings, which are keys of the catalogue. The occurrences are in time order, from the week's start.
  */
 export function boardPanels(occurrences: Occurrence[], standingNotes: StandingNote[], week: Week) {
+  const isInWeek = (time: Occurrence) => [...week.keys()].some((date) => runsOn(time, date));
   const shown = occurrences.filter(
-    (time) => week.has(time.localDate) || isNextOfMonthlyTime(time, occurrences),
+    (time) => isInWeek(time) || isNextOfMonthlyTime(time, occurrences),
   );
   const triduum = shown.filter((time) => isTriduumLiturgy(time, week.get(time.localDate)));
   const others = shown.filter((time) => !triduum.includes(time));

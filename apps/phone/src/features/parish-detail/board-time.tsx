@@ -1,9 +1,10 @@
 import type { Occurrence } from '@parish/contract';
 import { languages } from '@parish/liturgy/vocabulary';
-import { dotted } from '@parish/presentation';
+import { dotted, laterDayLabel } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
+import { useLanguage } from '../../i18n/use-language';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { cancellationOf } from '../events/cancellation';
@@ -12,13 +13,16 @@ import { useOccurrenceTimes } from '../events/use-occurrence-times';
 
 interface Props {
   occurrence: Occurrence;
+  /** Which of its days the line stands for. */
+  date: string;
   namesLanguage: boolean;
 }
 
-export function BoardTime({ occurrence, namesLanguage }: Props) {
+export function BoardTime({ occurrence, date, namesLanguage }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const timesOf = useOccurrenceTimes();
+  const laterDay = laterDayLabel(occurrence, date, useLanguage());
   const { title, category, start, localDate, allDay, routine, weekOfMonth, cancelled } = occurrence;
 
   // Staff may write in another language than the reader's.
@@ -40,7 +44,7 @@ export function BoardTime({ occurrence, namesLanguage }: Props) {
   return (
     <View style={styles.time}>
       <Text variant="reading" style={cancelled && styles.struck}>
-        {category === 'mass' && !allDay ? format.time(start) : timesOf(occurrence)}
+        {laterDay ?? (category === 'mass' && !allDay ? format.time(start) : timesOf(occurrence))}
       </Text>
       {note !== '' && (
         <Text variant="caption" tone={cancelled ? 'danger' : 'faded'}>

@@ -1,4 +1,4 @@
-import type { Occurrence, Parish } from '@parish/contract';
+import { runningByDate, runsOn, type Occurrence, type Parish } from '@parish/contract';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import { dateInZone } from '@parish/presentation';
 import type { ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space, useIsCramped } from '../../ui/theme';
 import { NothingScheduledAt } from '../events/nothing-scheduled';
-import { groupByDate, keyOf } from '../events/occurrences';
+import { keyOf } from '../events/occurrences';
 import { UsualTimesWarning } from '../events/usual-times-warning';
 import { useCalendarDays } from '../liturgy/use-calendar-days';
 import { boardPanels } from './board-panels';
@@ -35,10 +35,16 @@ export function NoticeBoard({
 
   const firstDay = dateInZone(now, parish.timezone);
   const week = useCalendarDays(datesBetween(firstDay, addDays(firstDay, 6)), parish.calendarRegion);
-  const coming = occurrences.filter(({ localDate }) => localDate >= firstDay);
+  const coming = occurrences.filter(
+    (each) => !each.occasion && (each.localDate >= firstDay || runsOn(each, firstDay)),
+  );
   const panels = boardPanels(coming, parish.standingNotes, week);
 
   if (panels.length === 0) return <NothingScheduledAt parishes={[parish]} />;
+
+  // A monthly time's next date may be after the week.
+  const laterDates = coming.map(({ localDate }) => localDate).filter((date) => date > firstDay);
+  const dates = [...new Set([...week.keys(), ...laterDates])];
 
   const zone = format.foreignZone(now.toISOString(), parish.timezone);
   // A directory may write "English" beside every time of a parish that has no other language.
@@ -51,10 +57,15 @@ export function NoticeBoard({
       </Text>
       {panels.map(({ heading, times, notes }) => (
         <Section key={heading} title={t(heading)}>
-          {[...groupByDate(times)].map(([date, timesOfDay]) => (
+          {[...runningByDate(dates, times)].map(([date, timesOfDay]) => (
             <BoardDay key={date} name={format.date(date, week.has(date) ? 'weekday' : 'shortDay')}>
               {timesOfDay.map((time) => (
-                <BoardTime key={keyOf(time)} occurrence={time} namesLanguage={namesLanguage} />
+                <BoardTime
+                  key={keyOf(time)}
+                  occurrence={time}
+                  date={date}
+                  namesLanguage={namesLanguage}
+                />
               ))}
               {heading === 'events.category.mass' && (
                 <UsualTimesWarning parish={parish} date={date} names="day" />

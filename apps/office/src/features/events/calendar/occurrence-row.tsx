@@ -1,5 +1,5 @@
 import { Badge, Button, Group, Paper, Text } from '@mantine/core';
-import type { Occurrence } from '@parish/contract';
+import { asSeenOn, type Occurrence } from '@parish/contract';
 import { dotted } from '@parish/presentation';
 import { useServices } from '../../../data/services';
 import { clockTime, dayName } from '../../../ui/dates';
@@ -8,10 +8,17 @@ import { useEventChange } from '../event-queries';
 import { categoryNames, timesOf } from '../words';
 import { ChangeMenu } from './change-menu';
 
-export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
+export function OccurrenceRow({
+  occurrence,
+  date = occurrence.localDate,
+}: {
+  occurrence: Occurrence;
+  date?: string;
+}) {
   const { api } = useServices();
   const { eventId, originalStart, start, title, category, cancelled, church, location } =
     occurrence;
+  const isOff = asSeenOn(date, occurrence).cancelled;
   const change = useEventChange();
 
   function toggleCancelled() {
@@ -25,9 +32,9 @@ export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
     <Paper withBorder p="sm" role="group" aria-label={`${title}, ${timesOf(occurrence)}`}>
       <Group gap="xs" justify="space-between">
         <Text size="sm">{timesOf(occurrence)}</Text>
-        {cancelled && <Badge>Cancelled</Badge>}
+        {isOff && <Badge>{cancelled ? 'Cancelled' : 'Cancelled on this day'}</Badge>}
       </Group>
-      <Text fw={600} td={cancelled ? 'line-through' : undefined}>
+      <Text fw={600} td={isOff ? 'line-through' : undefined}>
         {title}
       </Text>
       <Text size="sm" c="dimmed">

@@ -1,6 +1,6 @@
-import { Group } from '@mantine/core';
+import { Checkbox, Group } from '@mantine/core';
 import { eventCategories } from '@parish/contract';
-import { useCategoryField, type EventDraft } from '@parish/editing';
+import { useCategoryField, useOccasionField, type EventDraft } from '@parish/editing';
 import { useController, type Control } from 'react-hook-form';
 import { TextField } from '../../../ui/fields';
 import { categoryNames } from '../words';
@@ -9,6 +9,7 @@ import { ChooseOne } from './choices';
 export function TitleFields({ control }: { control: Control<EventDraft> }) {
   const { field: title } = useController({ control, name: 'title' });
   const { category, followTitle, choose } = useCategoryField(control);
+  const { isOccasion, setIsOccasion } = useOccasionField(control);
 
   function retitle(typed: string) {
     title.onChange(typed);
@@ -30,6 +31,14 @@ export function TitleFields({ control }: { control: Control<EventDraft> }) {
         nameOf={(each) => categoryNames[each]}
         chosen={category}
         onChange={choose}
+      />
+      <Checkbox
+        size="md"
+        w="100%"
+        label="Funeral, wedding or quinceañera"
+        description="Shown in the calendar, but never as a Mass time or in “near me”."
+        checked={isOccasion}
+        onChange={({ target }) => setIsOccasion(target.checked)}
       />
     </Group>
   );

@@ -1,17 +1,26 @@
 import type { Occurrence } from '@parish/contract';
+import { laterDayLabel } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useFormat } from '../../../i18n/use-format';
+import { useLanguage } from '../../../i18n/use-language';
 import { OccurrenceEntry } from '../../events/occurrence-entry';
 
-export function StaffOccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
+interface Props {
+  occurrence: Occurrence;
+  /** Which of its days the row stands for. */
+  date?: string;
+}
+
+export function StaffOccurrenceRow({ occurrence, date = occurrence.localDate }: Props) {
   const router = useRouter();
   const format = useFormat();
+  const language = useLanguage();
   const { parishId, eventId, originalStart, start } = occurrence;
 
   return (
     <OccurrenceEntry
       occurrence={occurrence}
-      time={format.time(start)}
+      time={laterDayLabel(occurrence, date, language) ?? format.time(start)}
       icon="chevron-forward"
       onPress={() =>
         router.push({

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../i18n/use-format';
 import { NotFoundScreen } from '../../../ui/not-found-screen';
-import { Notice } from '../../../ui/notice';
 import { QueryFallback } from '../../../ui/query-fallback';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { cancellationOf } from '../../events/cancellation';
+import { CancellationNotice } from '../../events/cancellation-notice';
 import { useParish } from '../../parishes/use-parish';
 import { OnlineOnly } from '../online-only';
 import { StaffOnlyScreen } from '../staff-only-screen';
@@ -86,11 +85,7 @@ function Summary({ parish, event, occurrence }: StaffOccurrence & { parish: Pari
           {dotted(words.recurrence(event), movedFrom, church?.name, location)}
         </Text>
       </View>
-      {cancelled && (
-        <Notice icon="close-circle-outline" tone="danger">
-          {cancellationOf(t, occurrence)}
-        </Notice>
-      )}
+      <CancellationNotice occurrence={occurrence} />
     </>
   );
 }

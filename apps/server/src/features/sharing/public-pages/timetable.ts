@@ -1,14 +1,14 @@
 import {
   hasUsualTimesOnly,
   minutesBetween,
-  runsOn,
+  runningByDate,
   type Occurrence,
   type Parish,
 } from '@parish/contract';
 import { calendarDay, isHolyDay } from '@parish/liturgy/calendar';
-import { addDays } from '@parish/liturgy/dates';
+import { addDays, datesBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { dotted } from '@parish/presentation';
+import { dotted, laterDayLabel } from '@parish/presentation';
 import { html, type SafeHtml } from '../../../pages/html';
 import { formats } from './formats';
 import { asWritten } from './parts';
@@ -17,8 +17,8 @@ import { wording } from './wording';
 const minutesInDay = 24 * 60;
 
 /**
- * From today on, each day under its date and its name in the Church's calendar. The occurrences are
- * in time order and begin yesterday, for last night's Adoration and for today's vigil.
+ * For a week, each day under its date and its name in the Church's calendar. The occurrences are
+ * in time order and begin yesterday, for today's vigil.
  */
 export function timetable(
   parish: Parish,
@@ -26,28 +26,27 @@ export function timetable(
   today: string,
   language: Language,
 ): SafeHtml[] {
-  const coming = occurrences.filter((each) => each.localDate > today || runsOn(each, today));
-  const dates = new Set(coming.map(({ localDate }) => localDate));
+  const week = datesBetween(today, addDays(today, 6));
 
-  return [...dates].map((date) => {
+  return [...runningByDate(week, occurrences)].map(([date, ofDay]) => {
     const day = calendarDay(date, parish.calendarRegion, language);
-    const ofDay = coming.filter(({ localDate }) => localDate === date);
     const isDoubtful = day && isHolyDay(day) && hasUsualTimesOnly(day, parish, occurrences);
 
     return html`<article class="day">
       <h3>${formats[language].day(date)}</h3>
       <small>${day?.celebrations[0].title}</small>
       ${isDoubtful ? html`<small class="warning">${wording[language].usualTimesOnly}</small>` : ''}
-      <dl>${ofDay.map((occurrence) => entry(occurrence, language))}</dl>
+      <dl>${ofDay.map((occurrence) => entry(occurrence, date, language))}</dl>
     </article>`;
   });
 }
 
-function entry(occurrence: Occurrence, language: Language): SafeHtml {
+function entry(occurrence: Occurrence, date: string, language: Language): SafeHtml {
   const { start, allDay, title, church, location, notes, cancelled, cancelReason } = occurrence;
   const words = wording[language];
   const format = formats[language];
-  const time = allDay ? words.allDay : format.time(start);
+  const laterDay = laterDayLabel(occurrence, date, language);
+  const time = laterDay ?? (allDay ? words.allDay : format.time(start));
 
   if (cancelled) {
     return html`<dt><s>${time}</s></dt>
@@ -57,7 +56,7 @@ function entry(occurrence: Occurrence, language: Language): SafeHtml {
       </dd>`;
   }
 
-  const end = endOf(occurrence, language);
+  const end = !laterDay && endOf(occurrence, language);
   const spoken = occurrence.language && format.language(occurrence.language);
   const details = dotted(end && words.until(end), spoken, church?.name, location);
 
