@@ -40,6 +40,7 @@ export const serverFolders = {
     'regular-times',
     'series',
     'calendar-import',
+    'special-days',
     'checks',
     'time-reports',
     'feed',

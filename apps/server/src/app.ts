@@ -43,6 +43,7 @@ import { parishFeedRoutes } from './features/schedule/feed/routes';
 import { nearbyRoutes } from './features/schedule/nearby/routes';
 import { regularTimeRoutes } from './features/schedule/regular-times/routes';
 import { seriesRoutes } from './features/schedule/series/routes';
+import { specialDayRoutes } from './features/schedule/special-days/routes';
 import { timeReportRoutes } from './features/schedule/time-reports/routes';
 import { exportRoutes } from './features/sharing/export/routes';
 import { linkRoutes } from './features/sharing/links/routes';
@@ -87,6 +88,7 @@ export async function createApp(context: Context): Promise<Api> {
   regularTimeRoutes(api, context);
   seriesRoutes(api, context);
   calendarImportRoutes(api, context);
+  specialDayRoutes(api, context);
   scheduleCheckRoutes(api, context);
   timeReportRoutes(api, context);
   parishFeedRoutes(api, context);

@@ -39,6 +39,7 @@ import * as deletedSessions from './037-deleted-sessions';
 import * as eventEnds from './038-event-ends';
 import * as occasions from './039-occasions';
 import * as guessedOccasions from './040-guessed-occasions';
+import * as specialDays from './041-special-days';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -82,4 +83,5 @@ export const migrations: Record<string, Migration> = {
   '038-event-ends': eventEnds,
   '039-occasions': occasions,
   '040-guessed-occasions': guessedOccasions,
+  '041-special-days': specialDays,
 };

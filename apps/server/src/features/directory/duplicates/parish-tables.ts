@@ -12,7 +12,7 @@ export const staffTables: { [Table in keyof DB]?: string } = {
   churches: 'other churches',
   calendarFeeds: 'followed calendars',
   importedEvents: 'imported events',
-  confirmedDays: 'special days',
+  specialDays: 'special days',
 };
 
 /**

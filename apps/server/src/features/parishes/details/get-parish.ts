@@ -9,8 +9,9 @@ import { selectChurches } from './select-churches';
 export async function getParish({ db, clock }: Context, id: string): Promise<StaffParish> {
   const churches = selectChurches(db).where('parishId', '=', id);
   const confirmedDays = sql<string[]>`array(
-    select date::text from confirmed_days
-    where parish_id = parishes.id and date >= ${clock.now()}::timestamptz - interval '2 days'
+    select date::text from special_days
+    where parish_id = parishes.id and saved_at is not null
+      and date >= ${clock.now()}::timestamptz - interval '2 days'
   )`;
   const standingNotes = db
     .selectFrom('standingNotes')

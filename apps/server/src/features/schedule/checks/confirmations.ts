@@ -2,7 +2,7 @@ import type { Context } from '../../../context';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { startOfYesterday } from '../events/ends-by';
-import { handTimesToStaff, markAllTimesConfirmed } from '../events/staff-times';
+import { markAllTimesConfirmed } from '../events/staff-times';
 import { findEvent } from '../events/stored-event';
 
 export function confirmTimes(context: Context, author: Author, parishId: string): Promise<void> {
@@ -10,28 +10,6 @@ export function confirmTimes(context: Context, author: Author, parishId: string)
     await markAllTimesConfirmed(inside, parishId);
 
     await recordActivity(inside, author, { parishId, action: 'confirmed the parish’s times' });
-  });
-}
-
-export function confirmDay(
-  context: Context,
-  author: Author,
-  parishId: string,
-  date: string,
-): Promise<void> {
-  return changeParish(context, parishId, async (inside) => {
-    await inside.db
-      .insertInto('confirmedDays')
-      .values({ parishId, date })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    await handTimesToStaff(inside, parishId);
-
-    await recordActivity(inside, author, {
-      parishId,
-      action: 'confirmed the times of',
-      subject: date,
-    });
   });
 }
 

@@ -2,14 +2,13 @@ import {
   Done,
   EndingParams,
   IdParams,
-  ParishDayParams,
   ScheduleChecks,
   ScheduleChecksQuery,
 } from '@parish/contract';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { confirmDay, confirmEnding, confirmTimes } from './confirmations';
+import { confirmEnding, confirmTimes } from './confirmations';
 import { listChecks } from './list-checks';
 
 export function scheduleCheckRoutes(api: Api, context: Context): void {
@@ -42,22 +41,6 @@ export function scheduleCheckRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       await confirmTimes(context, callerOf(request), request.params.id);
-      return {};
-    },
-  );
-
-  api.put(
-    '/v1/parishes/:id/confirmed-days/:date',
-    {
-      config: { access: 'staff' },
-      schema: {
-        summary: "Say that a day's times are right as they stand",
-        params: ParishDayParams,
-        response: { 200: Done },
-      },
-    },
-    async (request) => {
-      await confirmDay(context, callerOf(request), request.params.id, request.params.date);
       return {};
     },
   );

@@ -14,6 +14,7 @@ import { checkChurch } from '../../parishes/churches/churches';
 import { storeEndsBy } from './ends-by';
 import { getOccurrence, usualEndOf } from './get-occurrence';
 import { givesStart } from './recurrence';
+import { keepingAfterEdit } from './restore-date';
 import { reviseEvent } from './revise-event';
 import type { StoredEvent } from './stored-event';
 
@@ -26,8 +27,9 @@ export function changeOccurrence(
   author: Author,
   id: string,
   originalStart: string,
-  { version, cancelled = false, start, end, ...details }: OccurrenceEdit,
+  { version, ...edit }: OccurrenceEdit,
 ): Promise<StaffOccurrence> {
+  const { cancelled, start, end, ...details } = edit;
   const action = `${cancelled ? 'cancelled' : 'changed'} the date ${originalStart.slice(0, 10)} of`;
 
   return reviseEvent(context, author, { id, version, action }, async (inside, event) => {
@@ -44,8 +46,7 @@ export function changeOccurrence(
     await saveChange(inside.db, {
       eventId: id,
       originalStart,
-      cancelled,
-      cancelledDays: [],
+      ...(await keepingAfterEdit(inside.db, occurrence, edit)),
       ...(endsRoutine(occurrence, { start, end }) && { routine: false }),
       details: differencesFrom(event, wanted),
       ...(start && end && moveOf(event, originalStart, start, end)),
@@ -66,9 +67,8 @@ export async function saveChange(db: Database, change: Insertable<OccurrenceChan
     .execute();
 }
 
-/** A date that an import shifted is routine until staff retime it, or change it in the Triduum. */
+/** A date that an import shifted is routine until staff retime it. */
 function endsRoutine(before: Occurrence, { start, end }: Pick<OccurrenceEdit, 'start' | 'end'>) {
-  if (before.cancelReason === 'triduum') return true;
   if (!start || !end) return false;
 
   return !before.start.startsWith(start) || !before.end.startsWith(end);

@@ -1,4 +1,5 @@
 import { limits } from '@parish/contract';
+import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import { giveWay } from '../../../give-way';
 import { Refusal } from '../../../refusal';
 import { expandSchedule, type OccurrenceChange, type Schedule, type Slot } from './schedule';
@@ -7,6 +8,9 @@ import type { StoredEvent } from './stored-event';
 
 export interface ScheduledEvent extends StoredEvent {
   changes: OccurrenceChange[];
+  calendarRegion: CalendarRegion;
+  /** Of its parish, as far as they bear on the dates that were loaded. */
+  closedDates: string[];
 }
 
 export interface EventSlot {

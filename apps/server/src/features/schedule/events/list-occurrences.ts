@@ -11,12 +11,12 @@ import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { giveWay } from '../../../give-way';
 import { listChurches } from '../../parishes/churches/churches';
-import { type EventSlot, groupByStart } from './expand-events';
+import { dayStatusOf } from './day-status';
+import { type EventSlot, groupByStart, type ScheduledEvent } from './expand-events';
 import { loadSlots } from './load-slots';
 import type { Slot } from './schedule';
 import { spanOfDates } from './span';
 import type { StoredEvent } from './stored-event';
-import { yieldsToTriduum } from './triduum';
 import { formatZonedTime } from './zoned-time';
 
 const occurrencesInPiece = 1_000;
@@ -67,31 +67,33 @@ export function detailsOf(event: StoredEvent, { change }: Slot) {
   return change?.details ? { ...event, ...change.details } : event;
 }
 
-export function toOccurrence(event: StoredEvent, slot: Slot, churches: Church[]): Occurrence {
+export function toOccurrence(event: ScheduledEvent, slot: Slot, churches: Church[]): Occurrence {
   const details = detailsOf(event, slot);
   const start = formatZonedTime(slot.start);
   const end = formatZonedTime(slot.end);
   const isAtUsualTime = slot.originalMinute === slot.start.wallMinute;
-  const cancelReason = yieldsToTriduum(event, slot) ? 'triduum' : undefined;
+  const { category, occasion } = details;
+  const routine = isRoutine(event, slot);
+
+  // One date of an all-day series may have been moved to a time of day.
+  const allDay = details.allDay && start.includes('T00:00') && end.includes('T00:00');
 
   return {
     eventId: event.id,
     firstEventId: event.firstEventId ?? undefined,
     parishId: event.parishId,
     title: details.title,
-    category: details.category,
-    occasion: details.occasion || undefined,
+    category,
+    occasion: occasion || undefined,
     start,
     end,
     localDate: slot.start.date,
     originalStart: isAtUsualTime ? start.slice(0, 16) : toWallTime(slot.originalMinute),
-    // One date of an all-day series may have been moved to a time of day.
-    allDay: details.allDay && start.includes('T00:00') && end.includes('T00:00'),
+    allDay,
     repeats: event.rrule !== null,
-    routine: isRoutine(event, slot),
+    routine,
     weekOfMonth: isAtUsualTime ? weekInRule(event, start) : undefined,
-    cancelled: cancelReason !== undefined || slot.change?.cancelled === true,
-    cancelReason,
+    ...dayStatusOf({ event, slot }, { category, occasion, allDay, routine }),
     church: churches.find(({ id }) => id === details.churchId) ?? null,
     location: details.location,
     notes: details.notes,

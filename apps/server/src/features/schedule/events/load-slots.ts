@@ -1,15 +1,10 @@
 import { eventCategories, type EventCategory, EventDetails, limits } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
+import { loadClosedDates } from './closed-dates';
 import { type EventSlot, expandEvents, type ScheduledEvent } from './expand-events';
 import { type Span, splitSpan } from './span';
 import { selectEvents } from './stored-event';
-
-export interface Categories {
-  routine: readonly EventCategory[];
-  /** Of the events that happen once, or once a year. */
-  special: readonly EventCategory[];
-}
 
 const ChangedDetails = EventDetails.partial().nullable();
 
@@ -37,11 +32,13 @@ export async function loadEvents(
   db: Database,
   parishIds: string[],
   { first, last }: Span,
-  categories: Categories = { routine: eventCategories, special: eventCategories },
+  categories: readonly EventCategory[] = eventCategories,
 ): Promise<ScheduledEvent[]> {
   const changes = await loadChanges(db, parishIds, { first, last });
+  const closedDates = await loadClosedDates(db, parishIds, { first, last });
 
   const events = await selectEvents(db)
+    .select('calendarRegion')
     .where('parishId', '=', anyOf(parishIds))
     .where('endsBy', '>=', first)
     .where('closedAt', 'is', null)
@@ -49,19 +46,19 @@ export async function loadEvents(
       or([
         // A changed date may have any time and category, whatever its event has.
         eb('events.id', '=', anyOf([...changes.keys()])),
-        and([eb('category', 'in', categories.routine), eb('rrule', 'is not', null)]),
         and([
-          eb('category', 'in', categories.special),
-          or([
-            eb('rrule', 'like', '%FREQ=YEARLY%'),
-            and([eb('rrule', 'is', null), between('localStart', first, last)]),
-          ]),
+          eb('category', 'in', categories),
+          or([eb('rrule', 'is not', null), between('localStart', first, last)]),
         ]),
       ]),
     )
     .execute();
 
-  return events.map((event) => ({ ...event, changes: changes.get(event.id) ?? [] }));
+  return events.map((event) => ({
+    ...event,
+    changes: changes.get(event.id) ?? [],
+    closedDates: closedDates.get(event.parishId) ?? [],
+  }));
 }
 
 /** By event: those that take a date out of the span, bring one into it or alter one in it. */

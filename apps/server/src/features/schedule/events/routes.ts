@@ -8,7 +8,6 @@ import { sendStream } from '../../../http/slow-readers';
 import { Refusal } from '../../../refusal';
 import { currentParishIds } from '../../parishes/details/former-ids';
 import { loadParishVersions } from '../../parishes/details/versions';
-import { dayRoutes } from './day-routes';
 import { occurrenceRoutes } from './occurrence-routes';
 import { writeFewOccurrences, writeOccurrences } from './write-occurrences';
 
@@ -30,7 +29,6 @@ export function eventRoutes(api: Api, context: Context): void {
   );
 
   occurrenceRoutes(api, context);
-  dayRoutes(api, context);
 }
 
 /** A reply's size shows only as it is made. One that proves too large to cache is streamed. */

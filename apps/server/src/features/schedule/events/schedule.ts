@@ -1,4 +1,5 @@
 import { type EventDetails, minutesBetween, toWallMinute } from '@parish/contract';
+import type { DayAnswers } from './day-answers';
 import { type Series, startsWithin } from './recurrence';
 import { isWithin, type Span } from './span';
 import { inZone, type ZonedTime } from './zoned-time';
@@ -9,11 +10,9 @@ export interface Schedule extends Series {
   changes: OccurrenceChange[];
 }
 
-export interface OccurrenceChange {
+export interface OccurrenceChange extends DayAnswers {
   originalStart: string;
   cancelled: boolean;
-  /** The dates on which staff cancelled everything, and so this too. Empty if cancelled alone. */
-  cancelledDays: string[];
   movedStart: string | null;
   movedEnd: string | null;
   details: Partial<EventDetails> | null;

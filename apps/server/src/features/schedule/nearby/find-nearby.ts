@@ -4,7 +4,6 @@ import type { Position } from '../../parishes/places/position';
 import { findPlaces } from './places';
 import { findSites } from './sites';
 import { findSoonest } from './soonest';
-import { markUsualTimes } from './usual-times';
 
 /** A typed place that may mean several gives no times, only those places to choose from. */
 export async function findNearby(context: Context, query: NearbyQuery): Promise<Nearby> {
@@ -38,7 +37,7 @@ async function findAround(context: Context, centre: Position, query: NearbyQuery
   const hasMore = found.length > pageEnd && pageEnd <= limits.nearbyOffset;
 
   return {
-    occurrences: await markUsualTimes(context, found.slice(query.offset, pageEnd)),
+    occurrences: found.slice(query.offset, pageEnd),
     next: hasMore ? { after: after.toISOString(), offset: pageEnd } : null,
   };
 }

@@ -9,6 +9,7 @@ import {
 import { anticipatedMass, calendarDay, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays, sundayOnOrAfter } from '@parish/liturgy/dates';
 import { type CalendarDay, type CalendarRegion, eveningBegins } from '@parish/liturgy/vocabulary';
+import { feastOn } from '../events/feasts';
 import type { Span } from '../events/span';
 
 type Area = Pick<ParishSummary, 'timezone' | 'calendarRegion'>;
@@ -55,11 +56,15 @@ function comingOccasion(
   if (!day || !eve) return undefined;
 
   const earliest = earliestStart(after, timezone);
-  const firstVigil = `${eve.date}T${isHolySaturday(eve) ? '12:00' : eveningBegins}`;
+  const isFeast = feastOn(day.date, calendarRegion)?.date === day.date;
+  const firstVigil = `${eve.date}T${isFeast ? '00:00' : eveningBegins}`;
 
   return {
     span: { first: earliest > firstVigil ? earliest : firstVigil, last: `${day.date}T23:59` },
-    includes: (occurrence) => occurrence.localDate === day.date || isVigil(occurrence, eve, day),
+    includes: (occurrence) =>
+      isFeast && occurrence.category === 'mass'
+        ? occurrence.countsFor === day.date
+        : occurrence.localDate === day.date || isVigil(occurrence, eve, day),
     countsFor: day.date,
   };
 }
@@ -74,14 +79,7 @@ function comingHolyDay(today: string, region: CalendarRegion): CalendarDay | und
 function isVigil({ category, localDate, start }: Occurrence, eve: CalendarDay, day: CalendarDay) {
   if (category !== 'mass' || localDate !== eve.date) return false;
 
-  // The Easter Vigil has Holy Saturday's own readings, yet it is the first Mass of Easter.
-  if (isHolySaturday(eve)) return true;
-
   return anticipatedMass(eve, day, start.slice(11, 16)) !== undefined;
-}
-
-function isHolySaturday({ celebrations }: CalendarDay): boolean {
-  return celebrations[0].id === 'holy_saturday';
 }
 
 /** Just after the clocks change it is an hour early, since a skipped 02:30 is still to come at 03:15. */

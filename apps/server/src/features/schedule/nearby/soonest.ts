@@ -3,6 +3,8 @@ import {
   limits,
   type NearbyOccurrence,
   type NearbyQuery,
+  type Occurrence,
+  wallTimeAt,
 } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { giveWay } from '../../../give-way';
@@ -13,11 +15,9 @@ import {
   type ScheduledEvent,
 } from '../events/expand-events';
 import { detailsOf, toOccurrence } from '../events/list-occurrences';
-import { type Categories, loadEvents } from '../events/load-slots';
+import { loadEvents } from '../events/load-slots';
 import { longestMinutesOf } from '../events/schedule';
 import { type Span, splitSpan, startingEarlier } from '../events/span';
-import { yieldsToTriduum } from '../events/triduum';
-import { categoriesToLoad, countsAs } from './good-friday';
 import { periodOf } from './period';
 import type { NearbySite } from './sites';
 import { type Found, withoutRepeats } from './without-repeats';
@@ -44,7 +44,7 @@ export async function findSoonest(db: Database, sites: NearbySite[], search: Sea
   if (!period) return [];
 
   const { span, includes, countsFor } = period;
-  const events = await loadEventsAt(db, sites, span, categoriesToLoad(search.category, span));
+  const events = await loadEventsAt(db, sites, span, search.category);
 
   const sitesById = new Map(sites.map((site) => [(site.church ?? site.parish).id, site]));
   const soonest: NearbyOccurrence[] = [];
@@ -56,7 +56,10 @@ export async function findSoonest(db: Database, sites: NearbySite[], search: Sea
 
     for (const { occurrence, site } of await withoutRepeats(wanted.sort(nearestFirst))) {
       const { parish, distanceKm } = site;
-      if (!occurrence.cancelled) soonest.push({ ...occurrence, parish, distanceKm, countsFor });
+      if (occurrence.cancelled) continue;
+
+      const usualTimesOnly = occurrence.unconfirmed === true;
+      soonest.push({ ...occurrence, parish, distanceKm, countsFor, usualTimesOnly });
     }
     if (soonest.length >= search.enough) break;
 
@@ -65,7 +68,13 @@ export async function findSoonest(db: Database, sites: NearbySite[], search: Sea
   return soonest;
 }
 
-async function loadEventsAt(db: Database, sites: NearbySite[], span: Span, categories: Categories) {
+async function loadEventsAt(
+  db: Database,
+  sites: NearbySite[],
+  span: Span,
+  category?: EventCategory,
+) {
+  const categories = category && [category];
   const parishIds = [...new Set(sites.map(({ parish }) => parish.id))];
   const searched = startingEarlier(span, longestEventMinutes);
   const batches: ScheduledEvent[][] = [];
@@ -84,7 +93,7 @@ async function* slotsInOrder(events: ScheduledEvent[], span: Span): AsyncGenerat
       index === 0 ? startingEarlier(days, longestMinutesOf(event) + 60) : days,
     );
 
-    yield* groupByStart(slots.filter(({ event, slot }) => !yieldsToTriduum(event, slot)));
+    yield* groupByStart(slots);
   }
 }
 
@@ -96,12 +105,14 @@ function atItsSite({ event, slot }: EventSlot, sitesById: Map<string, NearbySite
 }
 
 /**
- * Cancelled occurrences are kept at this step, so that they hide other listings of the same Mass.
+ * What a parish cancelled is kept at this step, so that it hides other listings of the same Mass.
  */
 function isWanted({ occurrence, site }: Found, { category, language, after }: Search): boolean {
   // Staff seldom name the language that everyone expects.
   const usualLanguage = site.parish.region === 'PR' ? 'es' : 'en';
 
+  if (occurrence.cancelReason === 'triduum') return false;
+  if (isOffWhenReached(occurrence, after, site.parish.timezone)) return false;
   if (category && !countsAs(category, occurrence)) return false;
   if (language && (occurrence.language ?? usualLanguage) !== language) return false;
 
@@ -109,6 +120,20 @@ function isWanted({ occurrence, site }: Found, { category, language, after }: Se
     openToLatecomers.includes(occurrence.category) && new Date(occurrence.end) > after;
 
   return canStillJoin || new Date(occurrence.start) >= after;
+}
+
+/** No Mass is said on Good Friday, so whoever looks for one is given that day's liturgy too. */
+function countsAs(wanted: EventCategory, { category, passionLiturgy }: Occurrence): boolean {
+  return category === wanted || (wanted === 'mass' && passionLiturgy === true);
+}
+
+/** True of an event of several days that is off today or, if it has not begun, on its first day. */
+function isOffWhenReached({ cancelledDates, start }: Occurrence, after: Date, timezone: string) {
+  if (!cancelledDates) return false;
+
+  const reached = new Date(start) > after ? start : wallTimeAt(after, timezone);
+
+  return cancelledDates.includes(reached.slice(0, 10));
 }
 
 function nearestFirst(a: Found, b: Found): number {

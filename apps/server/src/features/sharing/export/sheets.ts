@@ -29,8 +29,15 @@ export function sheetsOf(db: Database, parishId: string) {
         'movedEnd',
         'details',
       ])
+      .select(['answeredFor', 'countsForFeast', 'passionLiturgy', 'daysOff', 'daysOn'])
       .where('events.parishId', '=', parishId)
       .orderBy('originalStart'),
+
+    'special-days.csv': db
+      .selectFrom('specialDays')
+      .select(['date', 'closed', 'savedAt', 'toldAt'])
+      .where('parishId', '=', parishId)
+      .orderBy('date'),
 
     'time-reports.csv': db
       .selectFrom('timeReports')

@@ -2,15 +2,15 @@ import { CancelledDay, ParishDayParams } from '@parish/contract';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { getCancelledDay, setDayCancelled } from './cancel-day';
+import { getCancelledDay, setDayClosed } from './close-day';
 
-export function dayRoutes(api: Api, context: Context): void {
+export function closingRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/parishes/:id/cancelled-days/:date',
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'How many occurrences were cancelled with their whole day',
+        summary: 'How many occurrences are off because their day is closed',
         params: ParishDayParams,
         response: { 200: CancelledDay },
       },
@@ -23,13 +23,13 @@ export function dayRoutes(api: Api, context: Context): void {
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'Cancel everything that runs on a date',
+        summary: 'Close a date: all is off but events of several days',
         params: ParishDayParams,
         response: { 200: CancelledDay },
       },
     },
     (request) =>
-      setDayCancelled(context, callerOf(request), request.params.id, request.params.date, true),
+      setDayClosed(context, callerOf(request), request.params.id, request.params.date, true),
   );
 
   api.delete(
@@ -37,12 +37,12 @@ export function dayRoutes(api: Api, context: Context): void {
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'Undo the cancellation of a day',
+        summary: 'Reopen a date',
         params: ParishDayParams,
         response: { 200: CancelledDay },
       },
     },
     (request) =>
-      setDayCancelled(context, callerOf(request), request.params.id, request.params.date, false),
+      setDayClosed(context, callerOf(request), request.params.id, request.params.date, false),
   );
 }

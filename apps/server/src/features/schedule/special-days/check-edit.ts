@@ -1,0 +1,43 @@
+import { type DaySheet, type DaySheetEdit, minutesBetween } from '@parish/contract';
+import { z } from 'zod';
+import { Refusal } from '../../../refusal';
+
+const minutesInDay = 24 * 60;
+
+/** Refuses what a schema cannot see, since it depends on the sheet. */
+export function checkEdit(sheet: DaySheet, edit: DaySheetEdit): void {
+  const days = sheet.days.map(({ date }) => date);
+  const dates = sheet.eve ? [sheet.eve.date, ...days] : days;
+  const rows = new Set(
+    sheet.times.map(({ occurrence, date }) => keyOfRow({ ...occurrence, date })),
+  );
+
+  if (edit.closedDates.some((date) => !days.includes(date))) {
+    throw new Refusal('bad_input', `closedDates must be among ${days.join(', ')}`);
+  }
+
+  const stray = edit.times.find((time) => !rows.has(keyOfRow(time)));
+  if (stray) {
+    throw new Refusal(
+      'no_such_occurrence',
+      `This sheet has no such time at ${stray.originalStart}`,
+    );
+  }
+
+  for (const [index, { id, start, end }] of edit.added.entries()) {
+    const refusal = (fault: string) => new Refusal('bad_input', `added.${index}.${fault}`);
+    const isNew = sheet.added.every((time) => time.id !== id);
+    const minutes = minutesBetween(start, end);
+
+    if (isNew && !z.uuid().safeParse(id).success) throw refusal('id must be a UUID');
+    if (edit.added.findIndex((time) => time.id === id) < index) throw refusal('id is given twice');
+    if (!dates.includes(start.slice(0, 10))) throw refusal(`start must be on ${dates.join(', ')}`);
+    if (minutes < 0 || minutes > minutesInDay) {
+      throw refusal('end must be within the 24 hours after start');
+    }
+  }
+}
+
+export function keyOfRow(row: { eventId: string; originalStart: string; date: string }): string {
+  return `${row.eventId} ${row.originalStart} ${row.date}`;
+}
