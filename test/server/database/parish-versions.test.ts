@@ -9,7 +9,7 @@ afterAll(stop);
 const versionOf = (parish) => loadParishVersions(context.db, [parish.id]);
 
 async function confirmDay(db, { id }, date) {
-  await db.insertInto('confirmedDays').values({ parishId: id, date }).execute();
+  await db.insertInto('specialDays').values({ parishId: id, date }).execute();
 }
 
 /** It holds every lock that its commit would take, since even a deferred trigger has run. */

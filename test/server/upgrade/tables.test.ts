@@ -6,6 +6,9 @@ import { createReleasedDatabase, readReleasedRows } from '../../support/upgraded
 // The first comes with the server, and the second held only the versions of cached replies.
 const tablesOfNoUser = ['zip_codes', 'bulletin_lists'];
 
+// special-days.test.ts follows this to its new place.
+const movedTables = ['confirmed_days'];
+
 // PostgreSQL worked these out from other columns.
 const derivedColumns = {
   parishes: ['search_words'],
@@ -13,10 +16,11 @@ const derivedColumns = {
   occurrence_changes: ['parish_id'],
 };
 
-// directory.test.ts and staff.test.ts follow these to their new places.
+// directory.test.ts, staff.test.ts and special-days.test.ts follow these to their new places.
 const movedColumns = {
   parishes: ['directory_id', 'directory_key', 'staff_edited'],
   grants: ['appointed_email'],
+  occurrence_changes: ['cancelled', 'cancelled_days'],
 };
 
 // An upgrade corrects the zone of a parish near a border, which directory.test.ts checks too.
@@ -40,7 +44,10 @@ async function rowsOf(table) {
 }
 
 const tables = (await db.introspection.getTables())
-  .filter(({ schema, name }) => schema === 'public' && !tablesOfNoUser.includes(name))
+  .filter(
+    ({ schema, name }) =>
+      schema === 'public' && ![...tablesOfNoUser, ...movedTables].includes(name),
+  )
   .map(({ name }) => name);
 const released = await Promise.all(tables.map(async (table) => [table, await rowsOf(table)]));
 

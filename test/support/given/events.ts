@@ -3,6 +3,7 @@ import type { Context } from '@parish/server/context';
 import { addChurch } from '@parish/server/features/parishes/churches/churches';
 import { addEvent } from '@parish/server/features/schedule/events/add-event';
 import { changeOccurrence } from '@parish/server/features/schedule/events/change-occurrence';
+import { confirmDay } from '@parish/server/features/schedule/special-days/save-sheet';
 import { noAuthor } from '@parish/stand-ins/server/no-author';
 
 export function eventBuilders(context: Context) {
@@ -40,6 +41,10 @@ export function eventBuilders(context: Context) {
         .where('id', '=', parish.id)
         .execute();
     },
+
+    /** Saves the date's sheet with its times as they stand, and its liturgy as suggested. */
+    savedDay: (parish: { id: string }, date: string) =>
+      confirmDay(context, noAuthor, parish.id, date),
 
     cancelledOccurrence: (event: { id: string }, originalStart: string) =>
       changeOccurrence(context, noAuthor, event.id, originalStart, { cancelled: true }),

@@ -1,20 +1,16 @@
 import {
-  isSpecialTime,
   type Parish,
   type ScheduleCheck,
   type UnconfirmedCheck,
   wallTimeAt,
 } from '@parish/contract';
-import { addDays, daysBetween } from '@parish/liturgy/dates';
+import { daysBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { getParish } from '../../parishes/details/get-parish';
 import { loadComingSeries } from '../events/coming-dates';
-import { listOccurrences } from '../events/list-occurrences';
 import { checkEnding } from './check-ending';
-import { checkHolyDay } from './check-holy-day';
-import { checkTriduum } from './check-triduum';
-import { comingDays, lastCheckedDate } from './coming-weeks';
+import { checkFeasts } from './check-feasts';
 import { listConfirmedEndings } from './confirmations';
 
 export async function listChecks(
@@ -28,23 +24,10 @@ export async function listChecks(
   const confirmedOn = parish.timesConfirmedAt && dateAt(new Date(parish.timesConfirmedAt));
 
   return [
-    ...(await listDayChecks(context, parish, today, language)),
+    ...(await checkFeasts(context, parish, today, language)),
     ...(await listEndingChecks(context, parish, today)),
     checkConfirmation(confirmedOn, today),
   ].filter((check) => check !== undefined);
-}
-
-async function listDayChecks(context: Context, parish: Parish, today: string, language: Language) {
-  // From yesterday, for today's vigil.
-  const dates = { from: addDays(today, -1), to: lastCheckedDate(today) };
-  const occurrences = await listOccurrences(context, { parishIds: [parish.id], ...dates });
-  const times = occurrences.filter(isSpecialTime);
-
-  return comingDays(today, parish.calendarRegion, language)
-    .filter(({ date }) => !parish.confirmedDays.includes(date))
-    .flatMap(
-      (day) => checkHolyDay(day, times, language) ?? checkTriduum(day, times, language) ?? [],
-    );
 }
 
 async function listEndingChecks(context: Context, parish: Parish, today: string) {

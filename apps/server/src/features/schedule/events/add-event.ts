@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { guessOccasion, type NewEvent, type StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
+import { saveChange } from './change-occurrence';
 import { checkEvent } from './check-event';
+import { closedDatesDuring } from './closed-dates';
 import { storeEndsBy } from './ends-by';
 import { getEvent } from './pieces';
 import { recordTypedEvent } from './staff-times';
@@ -42,6 +45,7 @@ export async function addEvent(
 
     if (isNew) {
       await storeEndsBy(db, [id]);
+      if (!event.rrule) await keepOnClosedDays(db, parishId, { ...event, id });
       await recordTypedEvent(inside, parishId, { ...event, occasion });
       await recordActivity(inside, author, {
         parishId,
@@ -55,4 +59,15 @@ export async function addEvent(
   if (saved.parishId !== parishId) throw new Refusal('conflict', 'Another event has this id');
 
   return saved;
+}
+
+/** Staff who enter an event for the very day that they closed mean it to take place. */
+async function keepOnClosedDays(
+  db: Database,
+  parishId: string,
+  { id, start, end }: Pick<StaffEvent, 'id' | 'start' | 'end'>,
+) {
+  const daysOn = await closedDatesDuring(db, parishId, start, end);
+
+  if (daysOn.length > 0) await saveChange(db, { eventId: id, originalStart: start, daysOn });
 }

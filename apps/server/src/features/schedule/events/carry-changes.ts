@@ -35,7 +35,9 @@ export async function carryChanges(
   }
 }
 
-type Carried = Pick<OccurrenceChange, 'originalStart' | 'cancelled' | 'movedStart' | 'movedEnd'>;
+type Carried = Pick<OccurrenceChange, 'originalStart' | 'cancelled' | 'movedStart' | 'movedEnd'> & {
+  daysOff?: string[];
+};
 
 /** What one change becomes in the new series, if anything. */
 export function carriedChange<Change extends Carried>(
@@ -49,9 +51,15 @@ export function carriedChange<Change extends Carried>(
   const successor = successorOf(change.originalStart, before, after);
   if (successor) return { ...change, originalStart: successor };
 
+  // A festival that is to begin a day earlier stays off on its Sunday.
+  const isOffByDay = Boolean(change.daysOff?.length);
+  if (isOffByDay && !change.cancelled && before.rrule === null && after.rrule === null) {
+    return { ...change, ...notMoved, originalStart: after.localStart };
+  }
+
   // A cancellation is kept when its date leaves the series, in case a later edit brings the date
   // back.
-  return change.cancelled ? { ...change, ...notMoved } : undefined;
+  return change.cancelled || isOffByDay ? { ...change, ...notMoved } : undefined;
 }
 
 /** Where a day has several starts, the removed ones are paired in order with the added ones. */

@@ -40,7 +40,7 @@ export function dayStatusOf(
 export function lastsSeveralDays(found: EventSlot): boolean {
   const { start, end } = found.slot;
 
-  return !isMass(found) && end.wallMinute - start.wallMinute > minutesInDay;
+  return !isTimedMass(found) && end.wallMinute - start.wallMinute > minutesInDay;
 }
 
 /** A Mass that ends after midnight belongs to the day on which it began. */
@@ -48,11 +48,13 @@ export function touches(found: EventSlot, date: string): boolean {
   const { start, end } = found.slot;
   if (start.date === date) return true;
 
-  return !isMass(found) && start.date < date && end.wallMinute > toWallMinute(`${date}T00:00`);
+  return !isTimedMass(found) && start.date < date && end.wallMinute > toWallMinute(`${date}T00:00`);
 }
 
-function isMass({ event, slot }: EventSlot): boolean {
-  return (slot.change?.details?.category ?? event.category) === 'mass';
+function isTimedMass({ event, slot }: EventSlot): boolean {
+  const { category = event.category, allDay = event.allDay } = slot.change?.details ?? {};
+
+  return category === 'mass' && !allDay;
 }
 
 function datesOffOf(found: EventSlot): string[] {
@@ -64,18 +66,18 @@ function datesOffOf(found: EventSlot): string[] {
   return [...daysOff, ...closed].filter((date) => touches(found, date));
 }
 
-function feastStatusOf({ event, slot }: EventSlot, details: Details, feast: Feast): FeastStatus {
-  const { start, change } = slot;
+function feastStatusOf(found: EventSlot, details: Details, feast: Feast): FeastStatus {
+  const { start, change } = found.slot;
   const answer = change?.answeredFor === start.date ? change : undefined;
   const hasOwnTime = Boolean(change?.movedStart) && !change?.routine;
-  const isTimedMass = details.category === 'mass' && !details.allDay;
 
   const counts =
-    isTimedMass && (answer?.countsForFeast ?? countsByItsHour(feast, toWallTime(start.wallMinute)));
+    isTimedMass(found) &&
+    (answer?.countsForFeast ?? countsByItsHour(feast, toWallTime(start.wallMinute)));
   const needsAnswer = details.routine && (counts || feast.days.includes(start.date));
 
   const isInTriduum = feast.kind === 'triduum' && start.date < feast.date;
-  const isRepeatedMass = details.category === 'mass' && event.rrule !== null && !hasOwnTime;
+  const isRepeatedMass = details.category === 'mass' && found.event.rrule !== null && !hasOwnTime;
   const isKept = answer !== undefined && !answer.daysOff.includes(start.date);
   const yields = isInTriduum && isRepeatedMass && !isKept && !change?.cancelled;
 

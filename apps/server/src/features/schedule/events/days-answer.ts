@@ -2,19 +2,16 @@
 // belongs to the date. What they did to that one time goes with it to another weekday.
 import type { Selectable } from 'kysely';
 import type { OccurrenceChanges } from '../../../db/tables';
+import { noAnswers } from './day-answers';
 
 export type Change = Selectable<OccurrenceChanges>;
 
 export function daysAnswerOf(change: Change): Change {
-  const cancelled = change.cancelledDays.length > 0;
-
-  return { ...change, cancelled, movedStart: null, movedEnd: null, details: null };
+  return { ...change, cancelled: false, movedStart: null, movedEnd: null, details: null };
 }
 
 export function withoutDaysAnswer(change: Change): Change {
-  const cancelled = change.cancelled && change.cancelledDays.length === 0;
-
-  return { ...change, cancelled, cancelledDays: [] };
+  return { ...change, ...noAnswers };
 }
 
 export function withDaysAnswer(own: Change, answered: Change): Change {

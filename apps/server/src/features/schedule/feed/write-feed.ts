@@ -4,6 +4,7 @@ import ical, {
   escape,
   foldLines,
   ICalEvent,
+  ICalEventStatus,
   ICalEventTransparency,
   type ICalEventData,
 } from 'ical-generator';
@@ -12,8 +13,11 @@ import { anyOf } from '../../../db/expressions';
 import { giveWay } from '../../../give-way';
 import { getParish } from '../../parishes/details/get-parish';
 import { feedOccurrences } from './feed-occurrences';
+import { stretchesOf } from './stretches';
 
 const secondsBetweenPolls = 60 * 60;
+
+const unconfirmedNote = 'Usual time, not confirmed for this day.';
 
 const lastLine = 'END:VCALENDAR';
 
@@ -52,7 +56,7 @@ export async function writeFeed(context: Context, parishId: string): Promise<Buf
   // The library would write all of a calendar's events without giving way.
   const pieces = [Buffer.from(calendar.toString().trimEnd().slice(0, -lastLine.length))];
 
-  for (const occurrence of occurrences) {
+  for (const occurrence of occurrences.flatMap((each) => stretchesOf(each, parish.timezone))) {
     const data = { ...toEvent(occurrence, parish), ...revisions.get(occurrence.eventId) };
 
     pieces.push(Buffer.from(foldLines(new ICalEvent(data, calendar).toString())));
@@ -78,6 +82,7 @@ function toEvent(occurrence: Occurrence, parish: Parish): ICalEventData {
   const { eventId, originalStart, start, end, allDay, title, location, notes } = occurrence;
   const church = occurrence.church ?? parish;
   const place = [location, church.name, addressOf(church)].filter(Boolean).join(', ');
+  const description = [occurrence.unconfirmed && unconfirmedNote, notes].filter(Boolean).join('\n');
 
   return {
     id: `${eventId}-${originalStart.replace(/[-:]/g, '')}`,
@@ -86,7 +91,8 @@ function toEvent(occurrence: Occurrence, parish: Parish): ICalEventData {
     end: new Date(allDay ? end.slice(0, 10) : end),
     summary: withoutControls(title),
     location: withoutControls(place),
-    description: notes ? withoutControls(notes) : null,
+    description: description ? withoutControls(description) : null,
+    status: occurrence.unconfirmed ? ICalEventStatus.TENTATIVE : null,
     // The parish's whole schedule must not mark a subscriber as busy.
     transparency: ICalEventTransparency.TRANSPARENT,
   };

@@ -1,11 +1,5 @@
-import {
-  hasUsualTimesOnly,
-  minutesBetween,
-  runningByDate,
-  type Occurrence,
-  type Parish,
-} from '@parish/contract';
-import { calendarDay, isHolyDay } from '@parish/liturgy/calendar';
+import { minutesBetween, runningByDate, type Occurrence, type Parish } from '@parish/contract';
+import { calendarDay } from '@parish/liturgy/calendar';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { dotted, laterDayLabel } from '@parish/presentation';
@@ -16,10 +10,7 @@ import { wording } from './wording';
 
 const minutesInDay = 24 * 60;
 
-/**
- * For a week, each day under its date and its name in the Church's calendar. The occurrences are
- * in time order and begin yesterday, for today's vigil.
- */
+/** For a week, each day under its date and its name in the Church's calendar. */
 export function timetable(
   parish: Parish,
   occurrences: Occurrence[],
@@ -30,12 +21,10 @@ export function timetable(
 
   return [...runningByDate(week, occurrences)].map(([date, ofDay]) => {
     const day = calendarDay(date, parish.calendarRegion, language);
-    const isDoubtful = day && isHolyDay(day) && hasUsualTimesOnly(day, parish, occurrences);
 
     return html`<article class="day">
       <h3>${formats[language].day(date)}</h3>
       <small>${day?.celebrations[0].title}</small>
-      ${isDoubtful ? html`<small class="warning">${wording[language].usualTimesOnly}</small>` : ''}
       <dl>${ofDay.map((occurrence) => entry(occurrence, date, language))}</dl>
     </article>`;
   });
@@ -59,9 +48,10 @@ function entry(occurrence: Occurrence, date: string, language: Language): SafeHt
   const end = !laterDay && endOf(occurrence, language);
   const spoken = occurrence.language && format.language(occurrence.language);
   const details = dotted(end && words.until(end), spoken, church?.name, location);
+  const warning = occurrence.unconfirmed ? html`<p class="warning">${words.usualTime}</p>` : null;
 
   return html`<dt>${time}</dt>
-    <dd>${title} ${details && html`<p>${details}</p>`} ${asWritten(notes)}</dd>`;
+    <dd>${title} ${details && html`<p>${details}</p>`} ${warning} ${asWritten(notes)}</dd>`;
 }
 
 /** Nothing for a Mass or a single whole day, whose end goes without saying. */

@@ -38,7 +38,7 @@ function notice({ phone, website }: Parish, language: Language): SafeHtml {
 function massRow(mass: NearbyOccurrence, pageZone: string, language: Language): SafeHtml {
   const words = wording[language];
   const format = formats[language];
-  const { parish, localDate, start, distanceKm, usualTimesOnly } = mass;
+  const { parish, localDate, start, distanceKm, unconfirmed } = mass;
   const church = mass.church ?? parish;
 
   const when = dotted(
@@ -51,6 +51,6 @@ function massRow(mass: NearbyOccurrence, pageZone: string, language: Language): 
     ${church.name}
     <small>${when}</small>
     <small>${dotted(church.city, `${milesOf(distanceKm)} mi`)}</small>
-    ${usualTimesOnly ? html`<small class="warning">${words.usualTimesOnly}</small>` : null}
+    ${unconfirmed ? html`<small class="warning">${words.usualTime}</small>` : null}
   </a>`;
 }

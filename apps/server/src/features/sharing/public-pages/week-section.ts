@@ -20,7 +20,7 @@ export async function weekSection(
 
   const occurrences = await listOccurrences(context, {
     parishIds: [parish.id],
-    from: addDays(today, -1),
+    from: today,
     to: addDays(today, 6),
   });
   const days = timetable(parish, occurrences, today, language);
