@@ -55,6 +55,8 @@ export const illinoisParishes: SampleParish[] = [
         location: 'School Gym',
         notes: 'Open to all. Volunteers, please come at 8:30.',
       }),
+      gathering('Book Sale', monthly('4FR'), '17:00', { minutes: 45 * 60, location: 'Narthex' }),
+      dailyMass('SA', '13:00', { title: 'Wedding Mass', rrule: monthly('1SA'), minutes: 75 }),
       gathering('Diaper and Coat Drive', monthly('2SU'), '00:00', {
         allDay: true,
         minutes: 24 * 60,

@@ -20,11 +20,11 @@ export async function getParish({ db, clock }: Context, id: string): Promise<Sta
     .orderBy('position');
   const hasStaff = sql<boolean>`exists (select from grants where parish_id = parishes.id)`;
 
-  // Some calendars give each Sunday's Mass as a single event. One on a weekday may be a funeral,
-  // and does not count. Those that end last are looked at first, to stop before the ended ones.
+  // Some calendars give each Sunday's Mass as a single event. A single one on a weekday does not
+  // count. Those that end last are looked at first, to stop before the ended ones.
   const massTimesUnknown = sql<boolean>`(
     select id from events
-    where parish_id = parishes.id and category = 'mass'
+    where parish_id = parishes.id and category = 'mass' and not occasion
       and (rrule is not null or to_char(local_start, 'Dy') = 'Sun')
     order by ends_by desc limit 1
   ) is null`;

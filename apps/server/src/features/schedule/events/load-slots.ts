@@ -1,17 +1,27 @@
-import { eventCategories, type EventCategory, EventDetails, limits } from '@parish/contract';
+import {
+  eventCategories,
+  type EventCategory,
+  EventDetails,
+  limits,
+  runsOn,
+} from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
 import { loadClosedDates } from './closed-dates';
 import { type EventSlot, expandEvents, type ScheduledEvent } from './expand-events';
-import { type Span, splitSpan } from './span';
+import { longestMinutesOf, type Schedule } from './schedule';
+import { type Span, splitSpan, startingEarlier } from './span';
 import { selectEvents } from './stored-event';
+import { formatZonedTime } from './zoned-time';
 
 const ChangedDetails = EventDetails.partial().nullable();
 
 // One series is expanded without giving way, and it may be hourly.
 const daysAtOnce = 62;
 
-/** All that starts at the open parishes within the span, each with its event. */
+const longestEventMinutes = limits.eventLengthDays * 24 * 60;
+
+/** All that runs at the open parishes on the span's dates, once each, with its event. */
 export async function loadSlots(
   db: Database,
   parishIds: string[],
@@ -22,33 +32,51 @@ export async function loadSlots(
   let found: EventSlot[] = [];
 
   for (const days of splitSpan(span, daysAtOnce)) {
-    found = found.concat(await expandEvents(events, () => days, most - found.length));
+    const spanOf = (event: Schedule) =>
+      days.first === span.first ? reachingBack(days, event) : days;
+
+    found = found.concat(await expandEvents(events, spanOf, most - found.length));
   }
-  return found;
+
+  const firstDate = span.first.slice(0, 10);
+
+  return found.filter((each) => each.slot.start.date >= firstDate || runsInto(firstDate, each));
 }
 
-/** The open parishes' events that may start within the span, each with its changes there. */
+/** Far enough back for what may still be under way. The extra hour is for a change of the clocks. */
+export function reachingBack(span: Span, schedule: Schedule): Span {
+  return startingEarlier(span, longestMinutesOf(schedule) + 60);
+}
+
+function runsInto(date: string, { event, slot }: EventSlot): boolean {
+  const times = { localDate: slot.start.date, end: formatZonedTime(slot.end) };
+
+  return runsOn({ ...event, ...slot.change?.details, ...times }, date);
+}
+
+/** The open parishes' events that may run within the span, each with its changes there. */
 export async function loadEvents(
   db: Database,
   parishIds: string[],
   { first, last }: Span,
   categories: readonly EventCategory[] = eventCategories,
 ): Promise<ScheduledEvent[]> {
-  const changes = await loadChanges(db, parishIds, { first, last });
-  const closedDates = await loadClosedDates(db, parishIds, { first, last });
+  const sinceEarliestStart = startingEarlier({ first, last }, longestEventMinutes);
+  const changes = await loadChanges(db, parishIds, sinceEarliestStart);
+  const closedDates = await loadClosedDates(db, parishIds, sinceEarliestStart);
 
   const events = await selectEvents(db)
     .select('calendarRegion')
     .where('parishId', '=', anyOf(parishIds))
     .where('endsBy', '>=', first)
     .where('closedAt', 'is', null)
-    .where(({ eb, and, or, between }) =>
+    .where(({ eb, and, or }) =>
       or([
         // A changed date may have any time and category, whatever its event has.
         eb('events.id', '=', anyOf([...changes.keys()])),
         and([
           eb('category', 'in', categories),
-          or([eb('rrule', 'is not', null), between('localStart', first, last)]),
+          or([eb('rrule', 'is not', null), eb('localStart', '<=', last)]),
         ]),
       ]),
     )

@@ -8,6 +8,7 @@ import { sendStream } from '../../../http/slow-readers';
 import { Refusal } from '../../../refusal';
 import { currentParishIds } from '../../parishes/details/former-ids';
 import { loadParishVersions } from '../../parishes/details/versions';
+import { wantsBegunEarlier } from './begun-earlier';
 import { occurrenceRoutes } from './occurrence-routes';
 import { writeFewOccurrences, writeOccurrences } from './write-occurrences';
 
@@ -20,12 +21,16 @@ export function eventRoutes(api: Api, context: Context): void {
     {
       config: { access: 'anyone' },
       schema: {
-        summary: 'What starts at some parishes between two dates, in time order',
+        summary: 'What runs at some parishes between two dates, in time order',
         querystring: OccurrencesQuery,
         response: { 200: Occurrences },
       },
     },
-    ({ query }, reply) => sendOccurrences(context, query, reply),
+    ({ query, headers }, reply) => {
+      const begunEarlier = query.begunEarlier ?? wantsBegunEarlier(headers['user-agent']);
+
+      return sendOccurrences(context, { ...query, begunEarlier }, reply);
+    },
   );
 
   occurrenceRoutes(api, context);

@@ -1,6 +1,5 @@
 import {
   type EventCategory,
-  limits,
   type NearbyOccurrence,
   type NearbyQuery,
   type Occurrence,
@@ -15,22 +14,21 @@ import {
   type ScheduledEvent,
 } from '../events/expand-events';
 import { detailsOf, toOccurrence } from '../events/list-occurrences';
-import { loadEvents } from '../events/load-slots';
-import { longestMinutesOf } from '../events/schedule';
-import { type Span, splitSpan, startingEarlier } from '../events/span';
+import { loadEvents, reachingBack } from '../events/load-slots';
+import { type Span, splitSpan } from '../events/span';
 import { periodOf } from './period';
 import type { NearbySite } from './sites';
 import { type Found, withoutRepeats } from './without-repeats';
 
-interface Search extends Pick<NearbyQuery, 'category' | 'language' | 'days' | 'occasion'> {
+export interface Search extends Pick<NearbyQuery, 'category' | 'language' | 'days' | 'occasion'> {
   after: Date;
   /** The search stops once it has found this many. */
   enough: number;
+  /** For finding out why a search was empty. */
+  withCancelled?: boolean;
 }
 
 const openToLatecomers: EventCategory[] = ['confession', 'adoration'];
-
-const longestEventMinutes = limits.eventLengthDays * 24 * 60;
 
 // From Holy Thursday, which has no routine Mass, this reaches Easter Sunday.
 const daysAtOnce = 4;
@@ -56,7 +54,7 @@ export async function findSoonest(db: Database, sites: NearbySite[], search: Sea
 
     for (const { occurrence, site } of await withoutRepeats(wanted.sort(nearestFirst))) {
       const { parish, distanceKm } = site;
-      if (occurrence.cancelled) continue;
+      if (occurrence.cancelled && !search.withCancelled) continue;
 
       const usualTimesOnly = occurrence.unconfirmed === true;
       soonest.push({ ...occurrence, parish, distanceKm, countsFor, usualTimesOnly });
@@ -76,11 +74,10 @@ async function loadEventsAt(
 ) {
   const categories = category && [category];
   const parishIds = [...new Set(sites.map(({ parish }) => parish.id))];
-  const searched = startingEarlier(span, longestEventMinutes);
   const batches: ScheduledEvent[][] = [];
 
   while (parishIds.length > 0) {
-    batches.push(await loadEvents(db, parishIds.splice(0, parishesAtOnce), searched, categories));
+    batches.push(await loadEvents(db, parishIds.splice(0, parishesAtOnce), span, categories));
   }
   return batches.flat();
 }
@@ -88,9 +85,8 @@ async function loadEventsAt(
 /** Groups of those that start together, soonest first. Later days are expanded only if asked for. */
 async function* slotsInOrder(events: ScheduledEvent[], span: Span): AsyncGenerator<EventSlot[]> {
   for (const [index, days] of splitSpan(span, daysAtOnce).entries()) {
-    // What began earlier may still be under way. The extra hour is for a change of the clocks.
     const slots = await expandEvents(events, (event) =>
-      index === 0 ? startingEarlier(days, longestMinutesOf(event) + 60) : days,
+      index === 0 ? reachingBack(days, event) : days,
     );
 
     yield* groupByStart(slots);
@@ -107,12 +103,15 @@ function atItsSite({ event, slot }: EventSlot, sitesById: Map<string, NearbySite
 /**
  * What a parish cancelled is kept at this step, so that it hides other listings of the same Mass.
  */
-function isWanted({ occurrence, site }: Found, { category, language, after }: Search): boolean {
+function isWanted({ occurrence, site }: Found, search: Search): boolean {
+  const { category, language, after, withCancelled } = search;
+
   // Staff seldom name the language that everyone expects.
   const usualLanguage = site.parish.region === 'PR' ? 'es' : 'en';
 
-  if (occurrence.cancelReason === 'triduum') return false;
+  if (occurrence.cancelReason === 'triduum' && !withCancelled) return false;
   if (isOffWhenReached(occurrence, after, site.parish.timezone)) return false;
+  if (occurrence.occasion) return false;
   if (category && !countsAs(category, occurrence)) return false;
   if (language && (occurrence.language ?? usualLanguage) !== language) return false;
 
