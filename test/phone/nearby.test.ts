@@ -142,10 +142,21 @@ test('choosing a language leaves the other Masses out', async () => {
   expect(screen.queryByText(/St. Brendan/)).toBeNull();
 });
 
+test('a list that the language has emptied offers every language', async () => {
+  await given.event(await given.parish(), { title: 'Family Mass' });
+  await openNearby();
+  await tap('button', /Any language/);
+  await tap('radio', 'Korean');
+
+  await tap('button', 'Show every language');
+
+  expect(await screen.findByText(/Family Mass/)).toBeVisible();
+});
+
 test('a greater distance finds a Mass where there was none', async () => {
   await given.event(await given.parish({ lat: 40.22 }));
   await openNearby();
-  await screen.findByText(/^No times were found/);
+  await screen.findByText(/^We know of no church/);
 
   await tap('button', 'Within 25 mi');
   await tap('radio', 'Within 50 mi');

@@ -83,10 +83,25 @@ export const NearbyOccurrence = Occurrence.extend({
 });
 export type NearbyOccurrence = z.infer<typeof NearbyOccurrence>;
 
+const EmptyReason = z.enum([
+  'no-churches',
+  // There are churches in reach, but none has known times of this kind.
+  'no-times',
+  // There are times, but only in other languages, or on other days.
+  'language',
+  'days',
+  // There would be times, but they are off.
+  'triduum',
+  'cancelled',
+]);
+export type EmptyReason = z.infer<typeof EmptyReason>;
+
 export const Nearby = z.object({
   occurrences: z.array(NearbyOccurrence),
   /** What `place` may mean. There are occurrences only when it means one. */
   places: z.array(Place).optional(),
+  /** Given when the search found nothing. */
+  whyEmpty: EmptyReason.optional(),
   /** What to add to the query for the next page. */
   next: z.object({ after: Instant, offset: z.number() }).nullable(),
 });

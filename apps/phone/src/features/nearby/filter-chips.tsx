@@ -1,4 +1,4 @@
-import { eventLanguages, milesOf, nearbyOccasions, usualRadiusKm } from '@parish/contract';
+import { eventLanguages, nearbyOccasions } from '@parish/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,22 +6,19 @@ import { Chip, Chips } from '../../ui/chip';
 import { ChooseOne } from '../../ui/choices';
 import { Icon } from '../../ui/icon';
 import { languageName } from '../events/language-name';
-import { nearbyCategories, type Filters } from './use-nearby';
+import { nearbyCategories, radiiKm, wholeMilesOf, type Filters } from './use-nearby';
 
 interface Props {
   filters: Filters;
   onChange: (filters: Filters) => void;
 }
 
-const radiiKm = [8, 16, usualRadiusKm, 80, 161];
-
 export function FilterChips({ filters, onChange }: Props) {
   const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState<'language' | 'radius'>();
 
   const languageLabel = (code?: string) => languageName(t, code ?? null) ?? t('nearby.anyLanguage');
-  const radiusLabel = (km: number) =>
-    t('nearby.within', { miles: Math.round(Number(milesOf(km))) });
+  const radiusLabel = (km: number) => t('nearby.within', { miles: wholeMilesOf(km) });
 
   function change(changes: Partial<Filters>) {
     setUnfolded(undefined);

@@ -18,10 +18,11 @@ import { useCalendarRegion } from '../favorites/use-favorites';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
 import { FilterChips } from './filter-chips';
 import { NearbyRow } from './nearby-row';
-import { NoTimes } from './no-times';
+import { NothingFound } from './nothing-found';
 import { PlaceField } from './place-field';
 import { useNearby, type Filters } from './use-nearby';
 import { useSearchOrigin } from './use-search-origin';
+import { WhichPlace } from './which-place';
 
 export function NearbyScreen() {
   const { t } = useTranslation();
@@ -36,7 +37,12 @@ export function NearbyScreen() {
   const [place, ...otherPlaces] = places ?? [];
 
   function whyNoResults() {
-    if (search.data) return <NoTimes places={places} onChoose={searchOrigin.choose} />;
+    if (places && places.length !== 1) {
+      return <WhichPlace places={places} onChoose={searchOrigin.choose} />;
+    }
+    if (pages[0]) {
+      return <NothingFound reason={pages[0].whyEmpty} filters={filters} onChange={setFilters} />;
+    }
     if (searchOrigin.origin ?? searchOrigin.isLocating) return <QueryFallback query={search} />;
 
     return <EmptyState icon="search" message={t('nearby.hint')} />;

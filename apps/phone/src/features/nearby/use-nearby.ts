@@ -1,9 +1,13 @@
-import type { Nearby, NearbyOccasion } from '@parish/contract';
+import { milesOf, usualRadiusKm, type Nearby, type NearbyOccasion } from '@parish/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useServices } from '../../data/use-services';
 import type { Position } from '../../device/device';
 
 export const nearbyCategories = ['mass', 'confession', 'adoration'] as const;
+
+export const radiiKm = [8, 16, usualRadiusKm, 80, 161];
+
+export const wholeMilesOf = (km: number) => Math.round(Number(milesOf(km)));
 
 export interface Filters {
   category: (typeof nearbyCategories)[number];

@@ -21,6 +21,7 @@ import { FindYourParish } from '../favorites/find-your-parish';
 import { ParishSwitcher } from '../favorites/parish-switcher';
 import { useCalendarRegion, useShownParishes } from '../favorites/use-favorites';
 import { useCalendarDays } from '../liturgy/use-calendar-days';
+import { ClosedParishes } from '../parishes/closed-parishes';
 import { UnknownTimes } from '../parishes/unknown-times';
 import { useParishes } from '../parishes/use-parish';
 import { usePreference } from '../preferences/use-preference';
@@ -98,6 +99,7 @@ export function ParishCalendarScreen() {
         <View style={{ gap: space.xs }}>
           <View style={{ gap: space.m }}>
             <ParishSwitcher />
+            <ClosedParishes parishes={details.parishes} />
             <UnknownTimes parishes={details.parishes} isAmongSeveral={parishIds.length > 1} />
           </View>
           <CategoryFilter chosen={categories} onChange={setCategories} />

@@ -4,6 +4,7 @@ import type { Position } from '../../parishes/places/position';
 import { findPlaces } from './places';
 import { findSites } from './sites';
 import { findSoonest } from './soonest';
+import { whyEmpty } from './why-empty';
 
 /** A typed place that may mean several gives no times, only those places to choose from. */
 export async function findNearby(context: Context, query: NearbyQuery): Promise<Nearby> {
@@ -38,6 +39,7 @@ async function findAround(context: Context, centre: Position, query: NearbyQuery
 
   return {
     occurrences: found.slice(query.offset, pageEnd),
+    whyEmpty: found.length === 0 ? await whyEmpty(db, [...areas.values()], search) : undefined,
     next: hasMore ? { after: after.toISOString(), offset: pageEnd } : null,
   };
 }

@@ -57,5 +57,6 @@ function findParishes(db: Database, circle: Circle, ids: string[]) {
     .select(['timesConfirmedAt', 'timesListedAt', distinctIds.as('distinctIds')])
     .select(distanceKmFrom(circle).as('distanceKm'))
     .where(({ eb, or }) => or([isWithin(circle), eb('id', '=', anyOf(ids))]))
+    .where('closedAt', 'is', null)
     .execute();
 }
