@@ -47,7 +47,10 @@ export async function markRevised(context: Context, id: string): Promise<void> {
 }
 
 /** Every piece advances, so that an editor who opened any other piece learns of the change. */
-async function advanceVersions({ db, clock }: Context, pieces: StoredEvent[]): Promise<void> {
+export async function advanceVersions(
+  { db, clock }: Context,
+  pieces: StoredEvent[],
+): Promise<void> {
   await db
     .updateTable('events')
     .set((event) => ({ version: event('version', '+', 1), updatedAt: clock.now(), listed: false }))

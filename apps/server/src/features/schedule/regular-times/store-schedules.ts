@@ -9,6 +9,7 @@ import { carryChanges } from '../events/carry-changes';
 import { storeEndsBy } from '../events/ends-by';
 import { markAllTimesConfirmed } from '../events/staff-times';
 import type { StoredEvent } from '../events/stored-event';
+import { deleteEarlierPieces, editEarlierPieces } from './earlier-pieces';
 import { planEvents, type WrittenEvent } from './plan-events';
 import type { StoredSchedule } from './stored-schedule';
 import { fallsOn, type Time } from './time';
@@ -53,6 +54,12 @@ export async function storeTimes(
   const events = written.map(({ event }) => event);
   const writtenIds = events.map(({ id }) => id);
   const deletedIds = plans.flatMap((plan) => plan.deletedIds);
+  const deleted = schedules
+    .flatMap(({ stored }) => stored.events)
+    .filter(({ id }) => deletedIds.includes(id));
+
+  await deleteEarlierPieces(context, deleted);
+  await editEarlierPieces(context, written);
 
   await db.deleteFrom('events').where('id', '=', anyOf(deletedIds)).execute();
   await upsertEvents(context, events, keeper);
