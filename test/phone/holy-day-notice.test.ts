@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openApp } from './support/open-app';
 import { guestsPhone } from './support/phone';
 import { given } from './support/server';
-import { switchParishTo } from './support/user';
+import { switchParishTo, tap } from './support/user';
 
 async function parishWithMasses(starts, fields = {}) {
   const parish = await given.parish({ name: 'St. Brendan', ...fields });
@@ -36,6 +36,26 @@ test('a holy day’s Masses include the evening before, but not that morning', a
     '7:00 PM · Vigil, Tuesday · St. Brendan',
     '12:10 PM · Wednesday · St. Brendan',
   ]);
+});
+
+test('beside Christmas Eve’s Mass, the weekly vigil of a Saturday Christmas is unconfirmed', async () => {
+  const parish = await parishWithMasses(['2027-12-24T16:00']);
+  await given.event(parish, { start: '2027-01-09T17:00', rrule: 'FREQ=WEEKLY' });
+
+  await openHomeOn('2027-12-20', [parish]);
+
+  expect(await massesInNotice()).toEqual([
+    '4:00 PM · Vigil, Friday · St. Brendan',
+    '5:00 PM · Saturday · St. Brendan · Usual time, not confirmed for this day',
+  ]);
+});
+
+test('a vigil in the notice opens the feast’s readings', async () => {
+  await openHomeOn('2027-12-20', [await parishWithMasses(['2027-12-24T17:00'])]);
+
+  await tap('button', /Vigil, Friday/);
+
+  expect(await screen.findByRole('tab', { name: 'Vigil Mass' })).toBeSelected();
 });
 
 test('Ash Wednesday has a notice, and no vigil', async () => {

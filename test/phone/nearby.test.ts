@@ -127,7 +127,7 @@ test('a routine Mass on a holy day is said not to be confirmed', async () => {
 
   await tap('radio', 'Next holy day');
 
-  expect(await screen.findByText('Usual time, not confirmed for this holy day')).toBeVisible();
+  expect(await screen.findByText('Usual time, not confirmed for this day')).toBeVisible();
 });
 
 test('choosing a language leaves the other Masses out', async () => {

@@ -36,7 +36,6 @@ export * from './schedule-checks';
 export * from './season';
 export * from './sharing';
 export * from './special-days';
-export * from './special-times';
 export * from './staff';
 export * from './staff-events';
 export * from './time-reports';

@@ -78,7 +78,7 @@ export const NearbyOccurrence = Occurrence.extend({
   }),
   /** The date of the occasion that was asked for, by this parish's calendar. */
   countsFor: LocalDate.optional(),
-  /** True of a Mass for a holy day whose times its parish has neither given nor confirmed. */
+  /** `unconfirmed`, under the name that release 0.1.0's app reads. */
   usualTimesOnly: z.boolean().optional(),
 });
 export type NearbyOccurrence = z.infer<typeof NearbyOccurrence>;

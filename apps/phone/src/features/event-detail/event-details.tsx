@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { CancellationNotice } from '../events/cancellation-notice';
 import { languageName } from '../events/language-name';
 import { lastDateOf } from '../events/occurrences';
+import { UnconfirmedWarning } from '../events/unconfirmed-warning';
 import { useOccurrenceTimes } from '../events/use-occurrence-times';
 import { DirectionsRow } from '../parishes/directions-row';
 import { hasTimesSource, TimesSource } from '../parishes/times-source';
@@ -55,6 +56,7 @@ export function EventDetails({ occurrence, parish, occurrences }: Props) {
             languageName(t, language),
           )}
         </Text>
+        {occurrence.unconfirmed && <UnconfirmedWarning />}
         {occurrence.category !== 'event' && hasTimesSource(parish) && (
           <TimesSource parish={parish} />
         )}

@@ -10,6 +10,7 @@ import { space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { cancellationOf } from './cancellation';
 import { languageName } from './language-name';
+import { UnconfirmedWarning } from './unconfirmed-warning';
 
 interface Props {
   occurrence: Occurrence;
@@ -60,6 +61,7 @@ export function OccurrenceEntry({
                 {cancellationOf(t, occurrence)}
               </Text>
             )}
+            {occurrence.unconfirmed && <UnconfirmedWarning />}
             {details !== '' && (
               <Text variant="caption" tone="faded">
                 {details}

@@ -1,9 +1,9 @@
 import type { Occurrence, Parish, ParishSummary } from '@parish/contract';
 import { anticipatedMass } from '@parish/liturgy/calendar';
 import { addDays } from '@parish/liturgy/dates';
-import type { CalendarDay } from '@parish/liturgy/vocabulary';
+import { type CalendarDay, eveningBegins } from '@parish/liturgy/vocabulary';
 import { dotted } from '@parish/presentation';
-import { useRouter } from 'expo-router';
+import { type Href, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
@@ -12,10 +12,11 @@ import { Text } from '../../ui/text';
 import { languageName } from '../events/language-name';
 import { occurrenceHref } from '../events/occurrence-href';
 import { hasEnded, keyOf, startTimeOf } from '../events/occurrences';
+import { UnconfirmedWarning } from '../events/unconfirmed-warning';
 import { useDayWithEve } from '../events/use-occurrences';
-import { UsualTimesWarning } from '../events/usual-times-warning';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
 import { useParish } from '../parishes/use-parish';
+import { readingsHref } from '../readings/readings-params';
 
 /** One parish's Masses for a holy day, less those that are over. */
 export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: ParishSummary }) {
@@ -27,9 +28,16 @@ export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: Paris
   const query = useDayWithEve(parish.id, day.date);
   const details = useParish(parish.id).data;
 
-  const { vigils, onTheDay } = massesFor(day, eve, query.occurrences);
-  const masses = [...vigils, ...onTheDay];
-  const isToCome = (mass: Occurrence) => !hasEnded(mass, now);
+  const masses = query.occurrences.filter((each) => each.countsFor === day.date && !each.cancelled);
+  const toCome = masses.filter((mass) => !hasEnded(mass, now));
+
+  /** A vigil is listed here as the feast's, so it opens the feast's readings and not its own day's. */
+  function vigilHref(vigil: Occurrence) {
+    const time = startTimeOf(vigil) < eveningBegins ? eveningBegins : startTimeOf(vigil);
+    const anticipated = eve && anticipatedMass(eve, day, time);
+
+    return readingsHref({ date: day.date, ...anticipated, region: parish.calendarRegion });
+  }
 
   function whyNoMass() {
     if (masses.length > 0) return t('home.holyDay.over');
@@ -43,17 +51,18 @@ export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: Paris
     <>
       <MassTimes
         heading={t('home.holyDay.vigil', { weekday: format.date(eveDate, 'weekday') })}
-        masses={vigils.filter(isToCome)}
+        masses={toCome.filter(({ localDate }) => localDate === eveDate)}
         parish={parish}
+        hrefOf={vigilHref}
       />
       <MassTimes
         heading={format.date(day.date, 'weekday')}
-        masses={onTheDay.filter(isToCome)}
+        masses={toCome.filter(({ localDate }) => localDate === day.date)}
         parish={parish}
+        hrefOf={(mass) => occurrenceHref(mass, parish)}
       />
-      {masses.some(isToCome) && <UsualTimesWarning parish={parish} date={day.date} />}
       {query.error !== null && <Text tone="faded">{t('home.holyDay.notLoaded')}</Text>}
-      {query.isLoaded && !masses.some(isToCome) && <Text tone="faded">{whyNoMass()}</Text>}
+      {query.isLoaded && toCome.length === 0 && <Text tone="faded">{whyNoMass()}</Text>}
     </>
   );
 }
@@ -67,9 +76,10 @@ interface MassTimesProps {
   heading: string;
   masses: Occurrence[];
   parish: ParishSummary;
+  hrefOf: (mass: Occurrence) => Href;
 }
 
-function MassTimes({ heading, masses, parish }: MassTimesProps) {
+function MassTimes({ heading, masses, parish, hrefOf }: MassTimesProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const format = useFormat();
@@ -82,34 +92,35 @@ function MassTimes({ heading, masses, parish }: MassTimesProps) {
     return dotted(time, languageName(t, language), church?.name);
   }
 
+  const chipOf = (mass: Occurrence) => (
+    <Chip
+      key={keyOf(mass)}
+      label={labelOf(mass)}
+      spokenLabel={dotted(
+        labelOf(mass),
+        heading,
+        parish.name,
+        mass.unconfirmed && t('events.unconfirmed', { count: 1 }),
+      )}
+      onPress={() => router.push(hrefOf(mass))}
+    />
+  );
+
+  const confirmed = masses.filter((mass) => !mass.unconfirmed);
+  const unconfirmed = masses.filter((mass) => mass.unconfirmed);
+
   return (
     <>
       <Text variant="caption" tone="faded">
         {heading}
       </Text>
-      <Chips>
-        {masses.map((mass) => (
-          <Chip
-            key={keyOf(mass)}
-            label={labelOf(mass)}
-            spokenLabel={dotted(labelOf(mass), heading, parish.name)}
-            onPress={() => router.push(occurrenceHref(mass, parish))}
-          />
-        ))}
-      </Chips>
+      {confirmed.length > 0 && <Chips>{confirmed.map(chipOf)}</Chips>}
+      {unconfirmed.length > 0 && (
+        <>
+          <Chips>{unconfirmed.map(chipOf)}</Chips>
+          <UnconfirmedWarning count={unconfirmed.length} />
+        </>
+      )}
     </>
   );
-}
-
-/** The day's Masses that take place: on the evening before, and on the day itself. */
-function massesFor(day: CalendarDay, eve: CalendarDay | undefined, occurrences: Occurrence[]) {
-  const masses = occurrences.filter(({ category, cancelled }) => category === 'mass' && !cancelled);
-
-  return {
-    vigils: masses.filter(
-      (mass) =>
-        mass.localDate === eve?.date && anticipatedMass(eve, day, startTimeOf(mass)) !== undefined,
-    ),
-    onTheDay: masses.filter(({ localDate }) => localDate === day.date),
-  };
 }

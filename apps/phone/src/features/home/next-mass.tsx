@@ -8,6 +8,7 @@ import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { languageName } from '../events/language-name';
 import { occurrenceHref } from '../events/occurrence-href';
+import { UnconfirmedWarning } from '../events/unconfirmed-warning';
 
 interface Props {
   mass: Occurrence;
@@ -32,6 +33,7 @@ export function NextMass({ mass, parish, namesParish }: Props) {
         <Text variant="display">
           {format.nearDay(mass.localDate)}, {format.parishTime(mass.start, parish.timezone)}
         </Text>
+        {mass.unconfirmed && <UnconfirmedWarning />}
         {details !== '' && <Text tone="faded">{details}</Text>}
       </Touchable>
     </Section>

@@ -15,6 +15,7 @@ import { Touchable } from '../../ui/touchable';
 import { languageName } from '../events/language-name';
 import { eventDetailHref } from '../events/occurrence-href';
 import { hasStarted } from '../events/occurrences';
+import { UnconfirmedWarning } from '../events/unconfirmed-warning';
 import { useOccurrenceTimes } from '../events/use-occurrence-times';
 import { TimesSource } from '../parishes/times-source';
 
@@ -38,13 +39,7 @@ export function NearbyRow({ occurrence }: { occurrence: NearbyOccurrence }) {
           <Text variant="caption" tone="faded">
             {dotted(title, languageName(t, language), location, church.city)}
           </Text>
-          {occurrence.usualTimesOnly ? (
-            <Text variant="caption" tone="danger">
-              {t('nearby.usualTimesOnly')}
-            </Text>
-          ) : (
-            <TimesSource parish={parish} />
-          )}
+          {occurrence.unconfirmed ? <UnconfirmedWarning /> : <TimesSource parish={parish} />}
         </Touchable>
         <IconButton
           icon="navigate-outline"

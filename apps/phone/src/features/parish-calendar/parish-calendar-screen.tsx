@@ -128,11 +128,7 @@ export function ParishCalendarScreen() {
         item.occurrence ? (
           <FavoriteOccurrenceRow occurrence={item.occurrence} date={item.date} />
         ) : (
-          <DayHeading
-            date={item.date}
-            listsMasses={isWanted('mass')}
-            lacksTimes={isHolyDayWithoutTimes(item.date)}
-          />
+          <DayHeading date={item.date} lacksTimes={isHolyDayWithoutTimes(item.date)} />
         )
       }
       ListFooterComponent={footer()}

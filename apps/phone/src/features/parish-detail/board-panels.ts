@@ -1,10 +1,4 @@
-import {
-  looksLikePassionLiturgy,
-  runsOn,
-  timeCategories,
-  type Occurrence,
-  type StandingNote,
-} from '@parish/contract';
+import { runsOn, timeCategories, type Occurrence, type StandingNote } from '@parish/contract';
 import type { CalendarDay } from '@parish/liturgy/vocabulary';
 
 type Week = Map<string, CalendarDay | undefined>;
@@ -46,5 +40,5 @@ function isNextOfMonthlyTime(time: Occurrence, occurrences: Occurrence[]) {
 function isTriduumLiturgy(time: Occurrence, day?: CalendarDay) {
   if (day?.season !== 'triduum' || time.cancelReason === 'triduum') return false;
 
-  return time.category === 'mass' || looksLikePassionLiturgy(time);
+  return time.category === 'mass' || time.passionLiturgy === true;
 }

@@ -9,6 +9,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { cancellationOf } from '../events/cancellation';
 import { languageName } from '../events/language-name';
+import { UnconfirmedWarning } from '../events/unconfirmed-warning';
 import { useOccurrenceTimes } from '../events/use-occurrence-times';
 
 interface Props {
@@ -51,6 +52,7 @@ export function BoardTime({ occurrence, date, namesLanguage }: Props) {
           {note}
         </Text>
       )}
+      {occurrence.unconfirmed && <UnconfirmedWarning />}
     </View>
   );
 }

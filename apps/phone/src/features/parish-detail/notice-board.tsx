@@ -13,7 +13,6 @@ import { Text } from '../../ui/text';
 import { space, useIsCramped } from '../../ui/theme';
 import { NothingScheduledAt } from '../events/nothing-scheduled';
 import { keyOf } from '../events/occurrences';
-import { UsualTimesWarning } from '../events/usual-times-warning';
 import { useCalendarDays } from '../liturgy/use-calendar-days';
 import { boardPanels } from './board-panels';
 import { BoardTime } from './board-time';
@@ -67,9 +66,6 @@ export function NoticeBoard({
                   namesLanguage={namesLanguage}
                 />
               ))}
-              {heading === 'events.category.mass' && (
-                <UsualTimesWarning parish={parish} date={date} names="day" />
-              )}
             </BoardDay>
           ))}
           {notes.map(({ text }, index) => (

@@ -33,6 +33,5 @@ export const nearby = {
   askAParish: 'Find a parish to ask',
   triduum:
     'The usual Masses are not said during the Triduum. Good Friday has no Mass, so its liturgy of the Lord’s Passion is listed instead.',
-  usualTimesOnly: 'Usual time, not confirmed for this holy day',
   vigil: 'Vigil',
 };

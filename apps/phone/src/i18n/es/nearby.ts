@@ -35,6 +35,5 @@ export const nearby: Catalogue['nearby'] = {
   askAParish: 'Buscar una parroquia para preguntar',
   triduum:
     'Durante el Triduo no se celebran las Misas habituales. El Viernes Santo no hay Misa, y en su lugar aparece la celebración de la Pasión del Señor.',
-  usualTimesOnly: 'Horario habitual, sin confirmar para esta celebración',
   vigil: 'Vigilia',
 };
