@@ -1,4 +1,5 @@
 import { bold, media, paragraph, picture, wordDocument } from '../support/word-document';
+import { turnAwayOnce } from './support/busy-server';
 import { expect, seriousFindings, tabTo, test as officeTest } from './support/office-test';
 
 const test = officeTest.extend({
@@ -174,6 +175,21 @@ test('a photo is saved with the draft', async ({ page, given, desk }) => {
   await saveDraft(page);
 
   expect((await desk.colleague.getBulletin(id)).blocks).toMatchObject([{ picture: { width: 80 } }]);
+});
+
+test('a photo that a busy server turned away is not chosen again', async ({
+  page,
+  given,
+  desk,
+}) => {
+  await desk.open((await given.draftBulletin(desk.parish, { blocks: [] })).id);
+  await turnAwayOnce(page, /images$/);
+  await press(button(page, 'Photo'));
+  await chooseFile(button(page, 'Choose a photo'), 'choir.jpg', await given.photo());
+
+  await button(page, 'Try again').click();
+
+  await expect(button(page, 'Change the photo')).toBeEnabled();
 });
 
 test("a schedule is filled from the edition's week", async ({ page, given, desk }) => {

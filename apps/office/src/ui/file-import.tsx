@@ -1,11 +1,11 @@
 import { Button, Group, Progress, Stack, Text } from '@mantine/core';
-import { ApiError } from '@parish/client';
 import type { ImportProgress, ImportReport } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorText } from './error-text';
 import { FileDrop, type FileDropProps } from './file-drop';
 import { ImportSummary } from './import-summary';
+import { UploadError } from './upload-error';
 
 interface FileImportProps<Report> extends Omit<FileDropProps, 'onFile'> {
   send: (file: File, options: { dryRun: boolean }) => Promise<Report>;
@@ -86,20 +86,9 @@ export function FileImport<Report extends ImportReport>({
   return (
     <Stack gap="xs">
       <FileDrop {...drop} onFile={(file) => preview.mutate(file)} />
-      <ErrorText error={preview.error} />
-      {preview.isError && isBusy(preview.error) && (
-        <Group>
-          <Button variant="default" onClick={() => preview.mutate(preview.variables)}>
-            Try again
-          </Button>
-        </Group>
-      )}
+      <UploadError upload={preview} />
     </Stack>
   );
-}
-
-function isBusy(error: Error): boolean {
-  return error instanceof ApiError && error.code === 'busy';
 }
 
 function Working({ label, progress }: { label: string; progress?: ImportProgress }) {

@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
-import { ErrorText } from '../../ui/error-text';
+import { UploadError } from '../../ui/upload-error';
 import type { BlockProps } from './block-props';
 import { LimitedText } from './limited-text';
 
@@ -39,7 +39,7 @@ export function PhotoFields({ block, isNew, onChange }: BlockProps) {
           )}
         </FileButton>
       </Group>
-      <ErrorText error={upload.error} />
+      <UploadError upload={upload} />
       <LimitedText
         label="Description, for people who cannot see it"
         minRows={1}

@@ -5,6 +5,7 @@ import { useServices } from '../../../data/services';
 import { CroppedArt } from '../../../ui/cropped-art';
 import { ErrorText } from '../../../ui/error-text';
 import { FileDrop } from '../../../ui/file-drop';
+import { UploadError } from '../../../ui/upload-error';
 
 interface PictureFieldProps {
   picture: Picture | undefined;
@@ -20,7 +21,10 @@ const axes = [
 
 export function PictureField({ picture, onUploaded, onFocalChange, isMissing }: PictureFieldProps) {
   const { api } = useServices();
-  const upload = useMutation({ mutationFn: api.uploadLibraryPicture, onSuccess: onUploaded });
+  const upload = useMutation({
+    mutationFn: (file: File) => api.uploadLibraryPicture(file),
+    onSuccess: onUploaded,
+  });
 
   return (
     <Stack>
@@ -47,7 +51,8 @@ export function PictureField({ picture, onUploaded, onFocalChange, isMissing }: 
         onFile={(file) => upload.mutate(file)}
       />
       {upload.isPending && <Text role="status">Uploading…</Text>}
-      <ErrorText error={upload.error ?? (isMissing ? 'Choose a picture.' : null)} />
+      <UploadError upload={upload} />
+      {isMissing && !upload.isError && <ErrorText error="Choose a picture." />}
     </Stack>
   );
 }
