@@ -49,7 +49,11 @@ export function createTestDatabase(): Promise<string> {
 async function keepDroppingClosedClones(url: string) {
   for (;;) {
     await setTimeout(1000, undefined, { ref: false });
-    await dropClosedClones(url);
+
+    // PostgreSQL may have no connection to spare. The next round, or the teardown, drops the rest.
+    await dropClosedClones(url).catch((error: unknown) => {
+      console.warn('A test database was not dropped:', error);
+    });
   }
 }
 
