@@ -1,6 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import type { Context } from '../context';
 import { SettingsError } from '../settings';
+import { keepDeletingAbandonedUploads } from './abandoned-uploads';
 import type { Api } from './api';
 
 // A burst of connections overflows Node's 511, and each one that is dropped waits a second or more.
@@ -12,6 +13,7 @@ export async function serve(
   { settings, log, reportError, close }: Context,
 ): Promise<void> {
   await app.ready();
+  keepDeletingAbandonedUploads(log);
 
   closeWithGrace({ delay: 10_000, logger: log }, async ({ err, signal }) => {
     if (err) reportError(err);

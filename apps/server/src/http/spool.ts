@@ -6,13 +6,14 @@ import type { Readable } from 'node:stream';
 import { brokenOff } from './hang-up';
 
 export const silenceMilliseconds = 60_000;
+export const spoolPrefix = 'parish-upload-';
 
 /**
  * Writes a request's body to a temporary file, and gives its path. The caller deletes it.
  * `onChunk` hears each chunk's length first, and throws to refuse the rest.
  */
 export async function spool(body: Readable, onChunk: (bytes: number) => void): Promise<string> {
-  const path = resolve(tmpdir(), `parish-upload-${randomUUID()}`);
+  const path = resolve(tmpdir(), spoolPrefix + randomUUID());
   const silence = setTimeout(() => body.destroy(), silenceMilliseconds);
 
   async function* checkedChunks() {
