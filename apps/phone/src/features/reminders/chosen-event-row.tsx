@@ -9,6 +9,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { cancellationOf } from '../events/cancellation';
 import { hasStarted } from '../events/occurrences';
+import { useParishName } from '../favorites/use-favorites';
 import { chosenOccurrences } from './chosen-occurrences';
 import type { EventChoice } from './reminder-choices';
 import { useOccurrencesAround } from './use-occurrences-around';
@@ -21,6 +22,7 @@ export function ChosenEventRow({ choice }: { choice: EventChoice }) {
   const now = useNow();
   const today = useToday();
   const choose = useChooseReminders();
+  const parishNameOf = useParishName();
   const { parish, date } = choice;
   const query = useOccurrencesAround(parish.id, choice.eventId, date);
 
@@ -48,7 +50,7 @@ export function ChosenEventRow({ choice }: { choice: EventChoice }) {
             {dotted(date === null && t('reminders.repeating'), when())}
           </Text>
           <Text variant="caption" tone="accent">
-            {parish.name}
+            {parishNameOf({ parishId: parish.id, parishName: parish.name })}
           </Text>
         </View>
         <IconButton

@@ -1,4 +1,5 @@
 import type { Reminder } from '../../device/reminder-schedule';
+import { withDistinctNames } from '../favorites/distinct-names';
 import { holyDayReminders, readingsReminders } from './calendar-reminders';
 import { eventReminders } from './event-reminders';
 import type { Situation } from './situation';
@@ -7,13 +8,19 @@ import type { Situation } from './situation';
 const mostReminders = 48;
 
 /** What the phone should have scheduled, soonest first. */
-export function planReminders(situation: Situation): Reminder[] {
-  const { choices } = situation;
+export function planReminders(given: Situation): Reminder[] {
+  const situation = { ...given, favorites: withDistinctNames(given.favorites) };
+  const { choices, favorites } = situation;
+
+  const events = choices.events.map((choice) => ({
+    ...choice,
+    parish: favorites.find(({ id }) => id === choice.parish.id) ?? choice.parish,
+  }));
 
   const wanted = [
     ...(choices.holyDays ? holyDayReminders(situation) : []),
     ...(choices.readings ? readingsReminders(situation) : []),
-    ...choices.events.flatMap((choice) => eventReminders(choice, situation)),
+    ...events.flatMap((choice) => eventReminders(choice, situation)),
   ];
 
   // A date may be chosen both alone and with its series.

@@ -45,7 +45,7 @@ async function loadCompared(context: Context, parishIds: string[]): Promise<Comp
 
   const from = context.clock.now().toISOString().slice(0, 10);
   const week = await listOccurrences(context, { parishIds, from, to: addDays(from, 6) });
-  const masses = week.filter(({ category }) => category === 'mass');
+  const masses = week.filter(isParishMass);
 
   return parishes.map((parish) => {
     const own = masses.filter(({ parishId }) => parishId === parish.id);
