@@ -48,7 +48,7 @@ test('the preview of a long text is brought into view', async ({ openDesk }) => 
 
   await paste(page, `${schedule}${'\n'.repeat(9)}`);
 
-  await expect(page.getByRole('region', { name: 'Confession' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('group', { name: 'Saturday' })).toBeInViewport({ ratio: 1 });
 });
 
 test('the summary of what was read takes the focus', async ({ openDesk }) => {
@@ -105,7 +105,8 @@ test('a time is corrected in the preview', async ({ openDesk, admin, parish }) =
 test('a new time must have a day', async ({ openDesk }) => {
   const page = await openDesk('times');
 
-  await button(page.getByRole('region', { name: 'Mass' }), 'Add a time').click();
+  await button(page, 'Add a time on Monday').click();
+  await page.getByRole('checkbox', { name: 'Mon' }).uncheck();
   await page.getByLabel('Starts').fill('08:15');
   await button(page, 'Done').click();
 
@@ -143,7 +144,7 @@ test('a preview survives a reload', async ({ openDesk }) => {
 
   await page.reload();
 
-  await expect(page.getByRole('row', { name: /^Sunday 8:00/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Change Sunday 8:00/ })).toBeVisible();
 });
 
 test('a time that a colleague adds meanwhile is kept', async ({ openDesk, admin, parish }) => {
@@ -152,7 +153,7 @@ test('a time that a colleague adds meanwhile is kept', async ({ openDesk, admin,
   await admin.api.importSchedule(parish.id, 'Sat 5pm');
 
   await button(page, 'Save these times').click();
-  await page.getByRole('row', { name: /^Saturday 5:00/ }).waitFor();
+  await page.getByRole('button', { name: /^Change Saturday 5:00/ }).waitFor();
   await save(page);
 
   expect(await startsOf(admin, parish)).toEqual(['08:00', '17:00']);
@@ -168,4 +169,69 @@ test('the publisher keeps the times of a parish with no staff', async ({ given, 
   await save(page);
 
   expect(await startsOf(publisher, parish)).toEqual(['08:00']);
+});
+
+const rowsOf = async ({ api }, parish) =>
+  (await api.getSchedule(parish.id)).rows.sort((a, b) => a.start.localeCompare(b.start));
+
+test('an extra Mass in summer takes five actions', async ({ openDesk, admin, parish }) => {
+  const page = await openDesk('times');
+
+  await button(page, 'Add a time on Sunday').click();
+  await page.getByLabel('Starts').fill('19:00');
+  await page.getByLabel('Season').selectOption('June to August');
+  await button(page, 'Done').click();
+  await save(page);
+
+  expect(await rowsOf(admin, parish)).toMatchObject([{ start: '19:00', season: '06-01/08-31' }]);
+});
+
+test('a Mass at another hour in summer takes five actions', async ({ openDesk, admin, parish }) => {
+  await admin.api.importSchedule(parish.id, 'Sun 9am');
+  const page = await openDesk('times');
+
+  await page.getByRole('button', { name: /^Change Sunday/ }).click();
+  await page.getByLabel('Starts').fill('08:30');
+  await page.getByLabel('Season').selectOption('June to August');
+  await button(page, 'Done').click();
+  await save(page);
+
+  expect(await rowsOf(admin, parish)).toMatchObject([
+    { start: '08:30', season: '06-01/08-31' },
+    { start: '09:00', season: '09-01/05-31' },
+  ]);
+});
+
+test('a duplicate keeps the details of its original', async ({ openDesk, admin, parish }) => {
+  await admin.api.importSchedule(parish.id, 'Sun 9am (Spanish)');
+  const page = await openDesk('times');
+
+  await page.getByRole('button', { name: /^Change Sunday/ }).click();
+  await button(page, 'Duplicate').click();
+  await page.getByLabel('Starts').fill('13:00');
+  await button(page, 'Done').click();
+  await save(page);
+
+  expect(await rowsOf(admin, parish)).toMatchObject([
+    { start: '09:00', language: 'es' },
+    { start: '13:00', language: 'es' },
+  ]);
+});
+
+test('an arrow key moves to the next day’s time', async ({ openDesk, admin, parish }) => {
+  await admin.api.importSchedule(parish.id, 'Sun 9am; Mon 8am');
+  const page = await openDesk('times');
+
+  await page.getByRole('button', { name: /^Change Sunday/ }).press('ArrowRight');
+
+  await expect(page.getByRole('button', { name: /^Change Monday/ })).toBeFocused();
+});
+
+test('Perpetual Adoration is one tick', async ({ openDesk, admin, parish }) => {
+  const page = await openDesk('times');
+
+  await page.getByRole('checkbox', { name: 'Perpetual Adoration' }).check();
+  await save(page);
+
+  expect((await admin.api.getParish(parish.id)).perpetualAdoration).toHaveLength(1);
 });

@@ -120,10 +120,11 @@ export const illinoisParishes: SampleParish[] = [
       vigilMass('17:00'),
       sundayMass('07:30'),
       sundayMass('09:30'),
-      sundayMass('17:00', { title: 'Youth Mass' }),
+      sundayMass('17:00', { title: 'Youth Mass', season: '09-01/05-31' }),
+      sundayMass('19:00', { title: 'Youth Mass', season: '06-01/08-31' }),
       dailyMass('MO,TU,WE,TH,FR', '06:45'),
       confession('SA', '16:00'),
-      adoration(weekly('MO'), '07:15', { minutes: 12 * 60, location: 'Lakeside Chapel' }),
+      adoration('FREQ=DAILY', '00:00', { minutes: 24 * 60, location: 'Lakeside Chapel' }),
       gathering('Choir Practice', weekly('WE'), '19:00', {
         location: 'Choir Loft',
         notes: 'We could use more tenors.',

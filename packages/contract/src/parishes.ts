@@ -18,6 +18,17 @@ export const ParishSummary = z.object({
 });
 export type ParishSummary = z.infer<typeof ParishSummary>;
 
+/** Adoration that never stops. It is shown as a standing note, and is in no list of times. */
+const PerpetualAdoration = z.object({
+  /** Null at the parish's own address. */
+  churchId: Id.nullable(),
+  location: z.string().nullable(),
+  notes: z.string().nullable(),
+  since: LocalDate,
+  /** The coming dates that staff closed. */
+  closedDates: z.array(LocalDate),
+});
+
 // The defaults are for replies that a phone saved with 0.1.0.
 export const Parish = ParishSummary.extend({
   street: z.string(),
@@ -34,6 +45,7 @@ export const Parish = ParishSummary.extend({
   /** True when we know of no regular or Sunday Mass, which is not to say that it has none. */
   massTimesUnknown: z.boolean().default(false),
   standingNotes: z.array(StandingNote).default([]),
+  perpetualAdoration: z.array(PerpetualAdoration).default([]),
   hasStaff: z.boolean().default(true),
   /** The coming special days whose times staff have said are right as they stand. */
   confirmedDays: z.array(LocalDate),

@@ -44,3 +44,8 @@ export function isWholeYear(season: string): boolean {
 function hasRealDays(season: string): boolean {
   return Object.values(datesOfSeason(season)).every((date) => LocalDate.safeParse(date).success);
 }
+
+/** The seasons that an editor offers: the two usual ones, and the series' own. */
+export function seasonChoices(own: string | null): string[] {
+  return [...new Set([summer, restOfYear(summer), own ?? summer])];
+}

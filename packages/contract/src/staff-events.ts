@@ -3,6 +3,7 @@ import { eventCategories, EventDate, Occurrence } from './events';
 import { Id } from './fields';
 import { limits } from './limits';
 import { Rule } from './rule';
+import { Season } from './season';
 import { minutesBetween, WallTime } from './wall-time';
 
 const optionalText = (most: number) =>
@@ -44,6 +45,8 @@ export const EventFields = EventDetails.extend({
   start: WallTime,
   end: WallTime,
   rrule: OptionalRule,
+  /** Null for all year. An edit that leaves it out, as 0.1.0 does, keeps the event's season. */
+  season: Season.nullish(),
 });
 export type EventFields = z.infer<typeof EventFields>;
 
@@ -139,7 +142,7 @@ export type AffectedDate = z.infer<typeof AffectedDate>;
 
 export const AffectedDates = z.object({ dates: z.array(AffectedDate) });
 
-export const OccurrenceEdit = EventFields.omit({ rrule: true })
+export const OccurrenceEdit = EventFields.omit({ rrule: true, season: true })
   .extend({ cancelled: z.boolean(), version: Version })
   .partial()
   .refine(
@@ -153,7 +156,11 @@ export const OccurrenceParams = z.object({ id: Id, originalStart: WallTime });
 
 export const VersionQuery = z.object({ version: z.coerce.number().pipe(Version).optional() });
 
-export const NextStartsQuery = z.object({ start: WallTime, rrule: Rule });
+export const NextStartsQuery = z.object({
+  start: WallTime,
+  rrule: Rule,
+  season: Season.optional(),
+});
 export type NextStartsQuery = z.infer<typeof NextStartsQuery>;
 
 export const NextStarts = z.object({ starts: z.array(z.string()) });

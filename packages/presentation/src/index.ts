@@ -10,4 +10,5 @@ export * from './name-with-city';
 export * from './recurrence-words';
 export * from './schedule-rows';
 export * from './season-words';
+export * from './standing-notes';
 export * from './street-address';

@@ -1,8 +1,10 @@
 import { recurrenceOfRule, type EventFields, type Recurrence } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { capitalised } from './date-formats';
+import { dotted } from './dotted';
 import { inEnglish } from './recurrence-words-en';
 import { inSpanish } from './recurrence-words-es';
+import { describeSeason } from './season-words';
 
 const describers = { en: inEnglish, es: inSpanish };
 
@@ -11,11 +13,14 @@ export function describeRecurrence(recurrence: Recurrence, start: string, langua
   return capitalised(describers[language](recurrence, start.slice(0, 10)));
 }
 
-/** The same, from a saved event's rule. */
+/** The same, from a saved event's rule, with its season. */
 export function describeRule(
-  { rrule, start }: Pick<EventFields, 'rrule' | 'start'>,
+  { rrule, start, season }: Pick<EventFields, 'rrule' | 'start' | 'season'>,
   timezone: string,
   language: Language,
 ) {
-  return describeRecurrence(recurrenceOfRule(rrule, start, timezone), start, language);
+  return dotted(
+    describeRecurrence(recurrenceOfRule(rrule, start, timezone), start, language),
+    season && describeSeason(season, language),
+  );
 }

@@ -10,6 +10,7 @@ import { addDays, datesBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { formatWallTime, localeOf } from './date-formats';
 import { dotted } from './dotted';
+import { describeSeason } from './season-words';
 
 const wording = {
   en: { allDay: 'All day', until: 'Until', cancelled: 'cancelled' },
@@ -31,9 +32,9 @@ export function scheduleRows(
   language: Language,
 ): ScheduleRow[] {
   function lineFor(occurrence: Occurrence, date: string) {
-    const { title, church, cancelled } = occurrence;
+    const { title, church, season, cancelled } = occurrence;
     const time = laterDayLabel(occurrence, date, language) ?? startLabel(occurrence, language);
-    const line = dotted(time, title, church?.name);
+    const line = dotted(time, title, church?.name, season && describeSeason(season, language));
 
     return cancelled ? `${line} (${wording[language].cancelled})` : line;
   }

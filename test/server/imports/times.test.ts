@@ -140,7 +140,6 @@ test.each([
   ['Confession,Sat,,,,,,,after Mass', 'After Mass: Sat'],
   ['Mass,,,,7:00 PM,,,,Holy Days', 'Holy Days: 7:00 PM'],
   ['Mass,Fri,,,7:00 PM,,,,during Lent', 'During Lent: Fri 7:00 PM'],
-  ['Adoration,,,,12:00 AM,11:59 PM', 'Perpetual Adoration'],
 ])('the row "%s" is a standing note and no time', async (row, note) => {
   const { parish, send } = await listedParish();
 

@@ -1,3 +1,4 @@
+import type { DateStyle } from '@parish/presentation';
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -15,9 +16,9 @@ interface Props {
   onChange: (value: string) => void;
 }
 
-export function DateField(props: Props) {
+export function DateField({ dateStyle = 'full', ...props }: Props & { dateStyle?: DateStyle }) {
   const { DatePicker } = useServices().device;
-  const shown = useFormat().date(props.value, 'full');
+  const shown = useFormat().date(props.value, dateStyle);
 
   return <PickerField {...props} Picker={DatePicker} icon="calendar-outline" shown={shown} />;
 }

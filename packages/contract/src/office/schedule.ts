@@ -4,6 +4,7 @@ import { limits } from '../limits';
 import { weeksOfMonth } from '../recurrence';
 import { RegularTime, StandingNote } from '../regular-times';
 import { weekdays } from '../rule';
+import { Season } from '../season';
 import { ImportReport } from './imports';
 
 /** One time of day on one or more weekdays, such as Monday to Friday at 8:00. */
@@ -13,6 +14,8 @@ export const TimeRow = RegularTime.omit({ weekday: true, week: true }).extend({
   weekdays: z.array(z.enum(weekdays)).min(1, 'must have a day').max(weekdays.length),
   /** Empty for every week. */
   weeks: z.array(z.literal(weeksOfMonth)).max(weeksOfMonth.length),
+  /** Null for all year. */
+  season: Season.nullable().default(null),
   churchId: Id.nullable(),
 });
 export type TimeRow = z.infer<typeof TimeRow>;

@@ -1,8 +1,14 @@
 import type { Client } from '@parish/client';
-import type { Block, Bulletin, Edition, Occurrence, StandingNote } from '@parish/contract';
+import type { Block, Bulletin, Edition, Occurrence, Parish } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import { languages, type Language } from '@parish/liturgy/vocabulary';
-import { dayLabel, scheduleRows, standingNoteRows, timeCategoryNames } from '@parish/presentation';
+import {
+  dayLabel,
+  scheduleRows,
+  standingNoteRows,
+  standingNotesOf,
+  timeCategoryNames,
+} from '@parish/presentation';
 import { nextEditionFrom } from './next-edition';
 
 export interface ParishWeek {
@@ -13,22 +19,22 @@ export interface ParishWeek {
 interface Week {
   firstDay: string;
   occurrences: Occurrence[];
-  standingNotes: StandingNote[];
+  parish: Parish;
 }
 
 async function fetchWeek(api: Client, { parishId, firstDay }: ParishWeek): Promise<Week> {
-  const [{ occurrences }, { standingNotes }] = await Promise.all([
+  const [{ occurrences }, parish] = await Promise.all([
     api.listOccurrences({ parishIds: [parishId], from: firstDay, to: addDays(firstDay, 6) }),
     api.getParish(parishId),
   ]);
 
-  return { firstDay, occurrences, standingNotes };
+  return { firstDay, occurrences, parish };
 }
 
-function rowsOf({ firstDay, occurrences, standingNotes }: Week, language: Language) {
+function rowsOf({ firstDay, occurrences, parish }: Week, language: Language) {
   return [
     ...scheduleRows(occurrences, firstDay, language),
-    ...standingNoteRows(standingNotes, language),
+    ...standingNoteRows(standingNotesOf(parish, firstDay, language), language),
   ];
 }
 

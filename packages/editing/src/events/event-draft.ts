@@ -44,6 +44,7 @@ function blankForm(date: string): EventForm {
     category: 'mass',
     when: { allDay: false, start: `${date}T09:00`, end: `${date}T10:00` },
     recurrence: { kind: 'once' },
+    season: null,
     churchId: null,
     location: '',
     language: null,

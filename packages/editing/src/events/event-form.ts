@@ -7,6 +7,7 @@ import {
   recurrenceOfRule,
   Rule,
   ruleOfRecurrence,
+  Season,
   type EventFields,
 } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
@@ -25,6 +26,7 @@ export const EventForm = EventDetails.omit({ allDay: true }).extend({
   notes: z.string(),
   when: When,
   recurrence: Recurrence,
+  season: z.string().nullish(),
 });
 export type EventForm = z.infer<typeof EventForm>;
 
@@ -34,6 +36,7 @@ export const FinishedEventForm = EventForm.extend({
   notes: EventDetails.shape.notes.unwrap(),
   when: When.refine((when) => faultOfWhen(when) === undefined),
   recurrence: Recurrence.refine(isFinishedRecurrence),
+  season: Season.nullish(),
 });
 
 export function isFinishedRecurrence(recurrence: Recurrence): boolean {
@@ -60,6 +63,7 @@ export function formOfEvent(event: EventFields, timezone: string): EventForm {
     notes: notes ?? '',
     when: whenOf(event),
     recurrence: recurrenceOfRule(rrule, start, timezone),
+    season: event.season ?? null,
   };
 }
 
@@ -76,6 +80,7 @@ export function eventOfForm(form: EventForm): EventFields {
     notes: notes || null,
     ...timesOf(when),
     rrule: ruleOfRecurrence(recurrence),
+    season: recurrence.kind === 'once' ? null : (form.season ?? null),
   };
 }
 
@@ -98,6 +103,7 @@ export function mergeEventForms(base: EventForm, mine: EventForm, theirs: EventF
     notes: merged('notes'),
     when: merged('when'),
     recurrence: merged('recurrence'),
+    season: merged('season'),
   };
 }
 

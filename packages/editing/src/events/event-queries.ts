@@ -20,12 +20,15 @@ export function useNextStarts(
   parishId: string,
   start: string,
   recurrence: Recurrence,
+  season: string | null,
 ) {
   const rrule = ruleOfRecurrence(recurrence);
 
   return useQuery({
-    queryKey: ['me', 'next-starts', parishId, start, rrule],
-    queryFn: rrule ? () => api.previewStarts(parishId, { start, rrule }) : skipToken,
+    queryKey: ['me', 'next-starts', parishId, start, rrule, season],
+    queryFn: rrule
+      ? () => api.previewStarts(parishId, { start, rrule, ...(season && { season }) })
+      : skipToken,
     placeholderData: keepPreviousData,
   });
 }

@@ -16,5 +16,6 @@ export async function loadEditable(api: Client, target: EditTarget): Promise<Sta
     end: occurrence.end.slice(0, 16),
     churchId: occurrence.church?.id ?? null,
     rrule: null,
+    season: null,
   };
 }

@@ -36,6 +36,42 @@ export function marked<Thing extends object>(thing: Thing) {
   return { ...thing, key: crypto.randomUUID(), isRemoved };
 }
 
+export function newRow(fields: Partial<TimeRow>): DraftRow {
+  return marked({
+    category: 'mass',
+    eventId: null,
+    weekdays: [],
+    weeks: [],
+    season: null,
+    start: '',
+    end: null,
+    language: null,
+    churchId: null,
+    location: null,
+    notes: null,
+    ...fields,
+  });
+}
+
+export function duplicateOf(row: DraftRow): DraftRow {
+  return marked({ ...row, eventId: null, outcome: undefined });
+}
+
+/** Replaces the entry that has its key, or else adds it. */
+export function withEntry<Entry extends { key: string }>(entries: Entry[], entry: Entry): Entry[] {
+  const index = entries.findIndex(({ key }) => key === entry.key);
+
+  return index === -1 ? [...entries, entry] : entries.with(index, entry);
+}
+
+/** Adoration for the whole of every day. It is shown as a standing note, and not in the week. */
+export function isPerpetual({ category, weekdays, weeks, season, start, end }: TimeRow): boolean {
+  const isEveryDay = weekdays.length === 7 && weeks.length === 0 && season === null;
+  const isWholeDay = start === '00:00' && (end === '00:00' || end === '23:59');
+
+  return category === 'adoration' && isEveryDay && isWholeDay;
+}
+
 export function draftOf(base: Schedule): ScheduleDraft {
   return {
     base,

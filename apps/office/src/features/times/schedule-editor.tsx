@@ -1,13 +1,14 @@
 import { Alert, Button, Fieldset, Group, Stack, Text } from '@mantine/core';
-import { timeCategories, type Parish } from '@parish/contract';
+import type { Parish } from '@parish/contract';
 import type { Schedule } from '@parish/contract/office';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../data/services';
 import { ErrorText } from '../../ui/error-text';
 import { QueryState } from '../../ui/query-state';
-import { CategoryTimes } from './category-times';
+import { NotesSection } from './notes-section';
 import { PasteSection } from './paste-section';
 import { useScheduleEditor } from './use-schedule-editor';
+import { WeekSection } from './week-section';
 
 export function ScheduleEditor({ parishId }: { parishId: string }) {
   const { api } = useServices();
@@ -41,22 +42,15 @@ function LoadedEditor({ parish, schedule }: { parish: Parish; schedule: Schedule
           </Alert>
         )}
         <PasteSection editor={editor} />
-        {timeCategories.map((category) => (
-          <CategoryTimes
-            key={category}
-            category={category}
-            parish={parish}
-            draft={editor.draft}
-            onChange={editor.correct}
-          />
-        ))}
+        <WeekSection parish={parish} draft={editor.draft} onChange={editor.correct} />
+        <NotesSection parish={parish} draft={editor.draft} onChange={editor.correct} />
         <Group
           pos="sticky"
           bottom={0}
           py="sm"
           bg="var(--mantine-color-body)"
           wrap="nowrap"
-          style={{ borderTop: '1px solid var(--hairline)' }}
+          style={{ borderTop: '1px solid var(--hairline)', zIndex: 2 }}
         >
           <Button
             flex="none"

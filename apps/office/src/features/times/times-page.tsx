@@ -9,10 +9,12 @@ export function TimesPage() {
 
   return (
     <Page
+      wide
       title="Regular times"
       description={
         <>
-          What happens every week or month. Single dates, and series that end, are under{' '}
+          What happens every week or month, all year or for a season. Single dates, and series that
+          end, are under{' '}
           <Anchor component={Link} to="../events" inherit>
             Events
           </Anchor>

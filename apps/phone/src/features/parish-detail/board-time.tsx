@@ -1,9 +1,10 @@
 import type { Occurrence } from '@parish/contract';
 import { languages } from '@parish/liturgy/vocabulary';
-import { dotted, laterDayLabel } from '@parish/presentation';
+import { describeSeason, dotted, laterDayLabel } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
+import { useLanguage } from '../../i18n/use-language';
 import { useLanguage } from '../../i18n/use-language';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
@@ -22,6 +23,7 @@ interface Props {
 export function BoardTime({ occurrence, date, namesLanguage }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   const timesOf = useOccurrenceTimes();
   const laterDay = laterDayLabel(occurrence, date, useLanguage());
   const { title, category, start, localDate, allDay, routine, weekOfMonth, cancelled } = occurrence;
@@ -36,6 +38,7 @@ export function BoardTime({ occurrence, date, namesLanguage }: Props) {
     needsTitle && title,
     cancelled && cancellationOf(t, occurrence),
     weekOfMonth !== undefined && t(`times.weekOfMonth.${weekOfMonth}`, { weekday }),
+    occurrence.season && describeSeason(occurrence.season, language),
     namesLanguage && languageName(t, occurrence.language),
     occurrence.church?.name,
     occurrence.location,

@@ -1,11 +1,12 @@
 import { runningByDate, runsOn, type Occurrence, type Parish } from '@parish/contract';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
-import { dateInZone } from '@parish/presentation';
+import { dateInZone, standingNotesOf } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
+import { useLanguage } from '../../i18n/use-language';
 import { LinkedText } from '../../ui/linked-text';
 import { Ruled } from '../../ui/row';
 import { Section } from '../../ui/section';
@@ -30,6 +31,7 @@ export function NoticeBoard({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   const now = useNow();
 
   const firstDay = dateInZone(now, parish.timezone);
@@ -37,7 +39,7 @@ export function NoticeBoard({
   const coming = occurrences.filter(
     (each) => !each.occasion && (each.localDate >= firstDay || runsOn(each, firstDay)),
   );
-  const panels = boardPanels(coming, parish.standingNotes, week);
+  const panels = boardPanels(coming, standingNotesOf(parish, firstDay, language), week);
 
   if (panels.length === 0) return <NothingScheduledAt parishes={[parish]} />;
 

@@ -102,6 +102,11 @@ export const staffEvents: Catalogue['staffEvents'] = {
   until: 'Última fecha',
   count: 'Número de veces',
   customHint: 'Queda como está, a menos que elija otra forma de repetirlo.',
+  season: 'Temporada',
+  allYear: 'Todo el año',
+  seasonBegins: 'Primer día, cada año',
+  seasonEnds: 'Último día, cada año',
+  seasonError: 'Una temporada debe durar menos de un año.',
   recurrenceError:
     'Elija al menos un día y, si deja de repetirse tras varias veces, de 1 a {{limit}}.',
   nextDates: 'Próximas fechas',

@@ -40,6 +40,8 @@ import * as eventEnds from './038-event-ends';
 import * as occasions from './039-occasions';
 import * as guessedOccasions from './040-guessed-occasions';
 import * as specialDays from './041-special-days';
+import * as seasonsAndPerpetualAdoration from './042-seasons-and-perpetual-adoration';
+import * as perpetualAdorationNotes from './043-perpetual-adoration-notes';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -84,4 +86,6 @@ export const migrations: Record<string, Migration> = {
   '039-occasions': occasions,
   '040-guessed-occasions': guessedOccasions,
   '041-special-days': specialDays,
+  '042-seasons-and-perpetual-adoration': seasonsAndPerpetualAdoration,
+  '043-perpetual-adoration-notes': perpetualAdorationNotes,
 };

@@ -7,6 +7,7 @@
 .month {
   flex: 5 1 36rem;
   min-width: 0;
+  container-type: inline-size;
 }
 .panel {
   flex: 1 1 17rem;
@@ -62,4 +63,26 @@
   background: var(--accent);
   color: var(--raised);
   text-align: center;
+}
+
+.feast {
+  font-family: var(--mantine-font-family-headings);
+  line-height: 1.25;
+}
+
+.line {
+  display: flex;
+  align-items: center;
+  gap: 3px;
+}
+
+/* A narrow day has room for a mark and an hour. The day's panel has the rest. */
+@container (width < 34rem) {
+  .day {
+    padding: 2px;
+  }
+
+  .title {
+    display: none;
+  }
 }

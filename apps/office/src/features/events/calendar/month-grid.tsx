@@ -1,19 +1,19 @@
-import { Text, VisuallyHidden } from '@mantine/core';
-import { runsOn, type Occurrence } from '@parish/contract';
+import { VisuallyHidden } from '@mantine/core';
+import { runningOn, type Occurrence } from '@parish/contract';
 import { addDays, addMonths, monthOf, sundayOnOrBefore, weeksOfMonth } from '@parish/liturgy/dates';
 import { useRef, type KeyboardEvent } from 'react';
 import { flushSync } from 'react-dom';
 import { useParishToday } from '../../../data/use-parish-today';
-import { clockTime, dayName, monthName, weekdayName } from '../../../ui/dates';
+import { dayName, monthName, weekdayName } from '../../../ui/dates';
+import { CategoryKey } from '../category-mark';
 import classes from './calendar.module.css';
+import { DayLines } from './day-lines';
 
 interface Props {
   date: string;
   occurrences: Occurrence[];
   onChoose: (date: string) => void;
 }
-
-const linesInDay = 3;
 
 const moves: Partial<Record<string, (date: string) => string>> = {
   ArrowLeft: (date) => addDays(date, -1),
@@ -42,7 +42,7 @@ export function MonthGrid({ date, occurrences, onChoose }: Props) {
   }
 
   function cellOf(day: string) {
-    const onDay = occurrences.filter((each) => runsOn(each, day));
+    const onDay = runningOn(day, occurrences);
 
     return (
       <td
@@ -61,49 +61,30 @@ export function MonthGrid({ date, occurrences, onChoose }: Props) {
         <span aria-hidden className={classes.number}>
           {Number(day.slice(8))}
         </span>
-        {onDay.slice(0, linesInDay).map((each) => (
-          <Line key={each.eventId + each.originalStart} day={day} occurrence={each} />
-        ))}
-        {onDay.length > linesInDay && (
-          <Text size="xs" c="dimmed">
-            {onDay.length - linesInDay} more
-          </Text>
-        )}
+        <DayLines day={day} occurrences={onDay} />
       </td>
     );
   }
 
   return (
-    <table role="grid" aria-label={monthName(date)} className={classes.grid}>
-      <thead>
-        <tr>
-          {weeks[0]?.map((day) => (
-            <th key={day} scope="col" className="rubric">
-              {weekdayName(day)}
-            </th>
+    <>
+      <table role="grid" aria-label={monthName(date)} className={classes.grid}>
+        <thead>
+          <tr>
+            {weeks[0]?.map((day) => (
+              <th key={day} scope="col" className="rubric">
+                {weekdayName(day)}
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody>
+          {weeks.map((week) => (
+            <tr key={week[0]}>{week.map(cellOf)}</tr>
           ))}
-        </tr>
-      </thead>
-      <tbody>
-        {weeks.map((week) => (
-          <tr key={week[0]}>{week.map(cellOf)}</tr>
-        ))}
-      </tbody>
-    </table>
-  );
-}
-
-function Line({ day, occurrence }: { day: string; occurrence: Occurrence }) {
-  const { title, start, allDay, localDate, cancelled } = occurrence;
-  const briefTime = clockTime(start)
-    .replace(/:00|\s|M/g, '')
-    .toLowerCase();
-
-  return (
-    <Text size="xs" truncate title={title} td={cancelled ? 'line-through' : undefined}>
-      {!allDay && localDate === day && <b>{briefTime} </b>}
-      {title}
-      {cancelled && <VisuallyHidden>, cancelled</VisuallyHidden>}
-    </Text>
+        </tbody>
+      </table>
+      <CategoryKey />
+    </>
   );
 }

@@ -17,6 +17,7 @@ import { ErrorText } from '../../../ui/error-text';
 import { Section } from '../../../ui/section';
 import { ChooseOne } from './choices';
 import { PatternFields } from './pattern-fields';
+import { SeasonFields } from './season-fields';
 
 const choiceNames = {
   custom: 'By its own rule, kept as it is',
@@ -33,6 +34,10 @@ const unfinished = `Choose at least one day, an interval of 1 or more, and 1 to 
 
 export function RecurrenceFields({ control }: { control: Control<EventDraft> }) {
   const { value: recurrence, onChange } = useController({ control, name: 'recurrence' }).field;
+  const { value: season = null, onChange: setSeason } = useController({
+    control,
+    name: 'season',
+  }).field;
   const { start } = useWatch({ control, name: 'when' });
   const isFinished = isFinishedRecurrence(recurrence);
 
@@ -50,19 +55,26 @@ export function RecurrenceFields({ control }: { control: Control<EventDraft> }) 
       {'ending' in recurrence && (
         <PatternFields pattern={recurrence} firstDate={start.slice(0, 10)} onChange={onChange} />
       )}
+      {recurrence.kind !== 'once' && <SeasonFields season={season} onChange={setSeason} />}
       {!isFinished && <ErrorText error={unfinished} />}
       {isFinished && recurrence.kind !== 'once' && (
-        <Preview start={start} recurrence={recurrence} />
+        <Preview start={start} recurrence={recurrence} season={season} />
       )}
     </Section>
   );
 }
 
+interface PreviewProps {
+  start: string;
+  recurrence: Recurrence;
+  season: string | null;
+}
+
 /** The recurrence in words, and the dates that the server makes of it. */
-function Preview({ start, recurrence }: { start: string; recurrence: Recurrence }) {
+function Preview({ start, recurrence, season }: PreviewProps) {
   const { api } = useServices();
   const { parish } = useGrant();
-  const { data, error } = useNextStarts(api, parish.id, start, recurrence);
+  const { data, error } = useNextStarts(api, parish.id, start, recurrence, season);
 
   return (
     <Paper withBorder p="sm">

@@ -13,6 +13,7 @@ export function ParishTimesPage() {
     <QueryState query={details}>
       {(parish) => (
         <Page
+          wide
           title="Regular times"
           description="Once you save them, no directory import changes this parish’s times."
           back={{ to: '..', label: parish.name }}

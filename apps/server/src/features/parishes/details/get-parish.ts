@@ -5,8 +5,10 @@ import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { parishColumns } from './columns';
 import { selectChurches } from './select-churches';
+import { selectPerpetualAdoration } from './select-perpetual-adoration';
 
-export async function getParish({ db, clock }: Context, id: string): Promise<StaffParish> {
+export async function getParish(context: Context, id: string): Promise<StaffParish> {
+  const { db, clock } = context;
   const churches = selectChurches(db).where('parishId', '=', id);
   const confirmedDays = sql<string[]>`array(
     select date::text from special_days
@@ -35,6 +37,7 @@ export async function getParish({ db, clock }: Context, id: string): Promise<Sta
     .select(['timesConfirmedAt', 'timesListedAt'])
     .select([jsonArrayFrom(churches).as('churches'), confirmedDays.as('confirmedDays')])
     .select(jsonArrayFrom(standingNotes).as('standingNotes'))
+    .select(jsonArrayFrom(selectPerpetualAdoration(context, id)).as('perpetualAdoration'))
     .select([hasStaff.as('hasStaff'), massTimesUnknown.as('massTimesUnknown')])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found', 'No parish has this id'));

@@ -9,10 +9,10 @@ import { faultOfRule } from './rule-fault';
 export async function checkEvent(
   { db }: Context,
   { parishId, timezone }: { parishId: string; timezone: string },
-  { churchId, start, rrule = null }: NewEvent,
+  { churchId, start, rrule = null, season }: NewEvent,
 ): Promise<void> {
   await checkChurch(db, parishId, churchId);
-  checkRule({ localStart: start, rrule, timezone });
+  checkRule({ localStart: start, rrule, season, timezone });
 }
 
 export function checkRule(series: Series): void {

@@ -45,10 +45,10 @@ export async function loadComingSeries(context: Context, parishId: string) {
 export async function previewStarts(
   context: Context,
   parishId: string,
-  { start, rrule }: NextStartsQuery,
+  { start, rrule, season }: NextStartsQuery,
 ): Promise<string[]> {
   const { timezone } = await getParish(context, parishId);
-  const series = { localStart: start, rrule, timezone };
+  const series = { localStart: start, rrule, season, timezone };
   checkRule(series);
 
   return startsFromToday(context, series, previewedStarts);

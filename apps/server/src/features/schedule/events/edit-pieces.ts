@@ -9,7 +9,7 @@ export interface Edit {
   edited: StoredEvent;
 }
 
-const plainFields = EventDetails.keyof().options;
+const plainFields = [...EventDetails.keyof().options, 'season'] as const;
 
 const minutesInWeek = 7 * 24 * 60;
 

@@ -55,8 +55,10 @@ export async function expandEvents(
 }
 
 /** Equal for events with the same times. In a city, a hundred churches have Sundays at 9:00. */
-function scheduleKeyOf({ id, localStart, localEnd, rrule, timezone, changes }: ScheduledEvent) {
-  return changes.length > 0 ? id : [localStart, localEnd, rrule, timezone].join();
+function scheduleKeyOf(event: ScheduledEvent) {
+  const { id, localStart, localEnd, rrule, season, timezone, changes } = event;
+
+  return changes.length > 0 ? id : [localStart, localEnd, rrule, season, timezone].join();
 }
 
 /** Groups of those that start together, soonest first. A day is sorted only when it is reached. */

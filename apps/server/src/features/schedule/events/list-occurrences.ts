@@ -93,6 +93,7 @@ export function toOccurrence(event: ScheduledEvent, slot: Slot, churches: Church
     repeats: event.rrule !== null,
     routine,
     weekOfMonth: isAtUsualTime ? weekInRule(event, start) : undefined,
+    season: event.rrule && event.season ? event.season : undefined,
     ...dayStatusOf({ event, slot }, { category, occasion, allDay, routine }),
     church: churches.find(({ id }) => id === details.churchId) ?? null,
     location: details.location,

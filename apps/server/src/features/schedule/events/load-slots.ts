@@ -28,7 +28,8 @@ export async function loadSlots(
   span: Span,
   most: number = limits.occurrencesAtOnce,
 ) {
-  const events = await loadEvents(db, parishIds, span);
+  const loaded = await loadEvents(db, parishIds, span);
+  const events = loaded.filter(({ perpetual, changes }) => !perpetual || changes.length > 0);
   let found: EventSlot[] = [];
 
   for (const days of splitSpan(span, daysAtOnce)) {
@@ -40,7 +41,14 @@ export async function loadSlots(
 
   const firstDate = span.first.slice(0, 10);
 
-  return found.filter((each) => each.slot.start.date >= firstDate || runsInto(firstDate, each));
+  return found
+    .filter(isListed)
+    .filter((each) => each.slot.start.date >= firstDate || runsInto(firstDate, each));
+}
+
+/** Perpetual Adoration is a standing note. Only a cancelled or changed date of it is listed. */
+function isListed({ event, slot }: EventSlot): boolean {
+  return !event.perpetual || slot.change?.routine === false;
 }
 
 /** Far enough back for what may still be under way. The extra hour is for a change of the clocks. */

@@ -1,4 +1,10 @@
-import { millisecondsInMinute, toWallMinute, toWallTime, wallTimeOfUntil } from '@parish/contract';
+import {
+  isInSeason,
+  millisecondsInMinute,
+  toWallMinute,
+  toWallTime,
+  wallTimeOfUntil,
+} from '@parish/contract';
 import { LRUCache } from 'lru-cache';
 import { RRuleTemporal } from 'rrule-temporal';
 import { isWithin, spanOfDates, type Span } from './span';
@@ -7,6 +13,8 @@ export interface Series {
   localStart: string;
   /** An iCalendar rule, or null for an event that happens once. */
   rrule: string | null;
+  /** The part of each year in which the rule holds, if not all of it. */
+  season?: string | null;
   timezone: string;
 }
 
@@ -23,7 +31,10 @@ const rules = new LRUCache<string, RRuleTemporal>({
 });
 
 /** The wall minutes within the span at which an event starts, before any is cancelled or moved. */
-export function startsWithin({ localStart, rrule, timezone }: Series, span: Span): number[] {
+export function startsWithin(
+  { localStart, rrule, season, timezone }: Series,
+  span: Span,
+): number[] {
   if (rrule === null) return isWithin(localStart, span) ? [toWallMinute(localStart)] : [];
 
   const first = span.first > localStart ? span.first : localStart;
@@ -31,7 +42,8 @@ export function startsWithin({ localStart, rrule, timezone }: Series, span: Span
 
   return readRule(localStart, rrule, timezone)
     .between(new Date(`${first}Z`), new Date(`${span.last}Z`), true)
-    .map((time) => time.epochMilliseconds / millisecondsInMinute);
+    .map((time) => time.epochMilliseconds / millisecondsInMinute)
+    .filter((start) => !season || isInSeason(toWallTime(start), season));
 }
 
 export function startsOn(series: Series, date: string): string[] {

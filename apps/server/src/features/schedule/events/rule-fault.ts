@@ -12,6 +12,11 @@ export function faultOfRule(series: Series): RuleFault | undefined {
   const clash = series.rrule && clashOfParts(series.rrule);
   if (clash) return { code: 'bad_input', words: clash };
 
+  // A COUNT would be used up by the dates that are out of season.
+  if (series.season && series.rrule?.includes('COUNT=')) {
+    return { code: 'bad_input', words: 'must stop on a date, or never, to have a season' };
+  }
+
   try {
     if (nextStarts(series, series.localStart, 1).length === 0) {
       return { code: 'never_occurs', words: 'gives no date in its first five years' };

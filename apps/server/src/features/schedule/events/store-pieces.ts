@@ -63,5 +63,6 @@ function columnsOf(piece: StoredEvent) {
     localStart: piece.localStart,
     localEnd: piece.localEnd,
     rrule: piece.rrule,
+    season: piece.season,
   };
 }

@@ -17,6 +17,7 @@ import { detailsOf, toOccurrence } from '../events/list-occurrences';
 import { loadEvents, reachingBack } from '../events/load-slots';
 import { type Span, splitSpan } from '../events/span';
 import { periodOf } from './period';
+import { perpetualSlots } from './perpetual-adoration';
 import type { NearbySite } from './sites';
 import { type Found, withoutRepeats } from './without-repeats';
 
@@ -33,6 +34,9 @@ const openToLatecomers: EventCategory[] = ['confession', 'adoration'];
 // From Holy Thursday, which has no routine Mass, this reaches Easter Sunday.
 const daysAtOnce = 4;
 
+// Perpetual Adoration is always under way, so it sorts first and could fill a city's page.
+const mostChapels = 3;
+
 // A query's rows are read without giving way.
 const parishesAtOnce = 200;
 
@@ -45,25 +49,36 @@ export async function findSoonest(db: Database, sites: NearbySite[], search: Sea
   const events = await loadEventsAt(db, sites, span, search.category);
 
   const sitesById = new Map(sites.map((site) => [(site.church ?? site.parish).id, site]));
-  const soonest: NearbyOccurrence[] = [];
 
-  for await (const atOneTime of slotsInOrder(events, span)) {
-    const wanted = atOneTime
+  /** Those that the search wants, nearest first. */
+  async function offered(slots: EventSlot[]): Promise<NearbyOccurrence[]> {
+    const wanted = slots
       .flatMap((slot) => atItsSite(slot, sitesById) ?? [])
       .filter((found) => includes(found.occurrence) && isWanted(found, search));
+    const distinct = await withoutRepeats(wanted.sort(nearestFirst));
 
-    for (const { occurrence, site } of await withoutRepeats(wanted.sort(nearestFirst))) {
-      const { parish, distanceKm } = site;
-      if (occurrence.cancelled && !search.withCancelled) continue;
+    return distinct
+      .filter(({ occurrence }) => !occurrence.cancelled || search.withCancelled)
+      .map(({ occurrence, site: { parish, distanceKm } }) => {
+        const usualTimesOnly = occurrence.unconfirmed === true;
 
-      const usualTimesOnly = occurrence.unconfirmed === true;
-      soonest.push({ ...occurrence, parish, distanceKm, countsFor, usualTimesOnly });
-    }
+        return { ...occurrence, parish, distanceKm, countsFor, usualTimesOnly };
+      });
+  }
+
+  const timed = events.filter(({ perpetual }) => !perpetual);
+  const soonest: NearbyOccurrence[] = [];
+
+  for await (const atOneTime of slotsInOrder(timed, span)) {
+    soonest.push(...(await offered(atOneTime)));
     if (soonest.length >= search.enough) break;
 
     await giveWay();
   }
-  return soonest;
+
+  const chapels = (await offered(perpetualSlots(events, span))).slice(0, mostChapels);
+
+  return [...chapels.map((chapel) => ({ ...chapel, perpetual: true })), ...soonest];
 }
 
 async function loadEventsAt(

@@ -12,6 +12,7 @@ import type { TimeRow } from '@parish/contract/office';
 import { addDays } from '@parish/liturgy/dates';
 import { givesStart } from '../events/recurrence';
 import type { StoredEvent } from '../events/stored-event';
+import { wholeDay } from './perpetual-times';
 import { rowOf, type TimeGroup, timesOfRow } from './rows';
 import { firstDateOf, type GivenTime, type Time } from './time';
 
@@ -25,7 +26,7 @@ const forEver = { interval: 1, ending: { kind: 'never' } } as const;
 /** The fields of the event that gives these times from a date on. */
 export function eventOfTimes(group: TimeGroup, from: string) {
   const [first] = group;
-  const { category, start, language, churchId, location, notes } = first;
+  const { category, start, season, language, churchId, location, notes } = first;
   const [date = from] = group.map((time) => firstDateOf(time, from)).sort();
 
   return {
@@ -33,6 +34,7 @@ export function eventOfTimes(group: TimeGroup, from: string) {
     localStart: `${date}T${start}`,
     localEnd: endOn(date, first),
     rrule: ruleOfRecurrence(recurrenceOf(group)),
+    season,
     language,
     churchId,
     location,
@@ -66,6 +68,8 @@ export function withPlainEnd<Each extends GivenTime>(time: Each): Each {
 
 /** None, unless the event is a Mass, Confession or Adoration that repeats plainly and has no end. */
 export function regularTimesOf(event: StoredEvent): Time[] {
+  if (event.perpetual) return wholeDaysOf(event);
+
   const days = daysOf(recurrenceOfRule(event.rrule, event.localStart, event.timezone));
 
   return days ? timesOn(days, event) : [];
@@ -98,17 +102,31 @@ function daysOf(recurrence: Recurrence): Days | undefined {
 }
 
 function timesOn(days: Days, event: StoredEvent): Time[] {
-  const { id, category, localStart, localEnd, language, churchId, location, notes } = event;
+  const { category, localStart, localEnd } = event;
   const minutes = minutesBetween(localStart, localEnd);
   if (category === 'event' || event.allDay || minutes > 24 * 60) return [];
 
   const hours = { start: localStart.slice(11), end: minutes === 0 ? null : localEnd.slice(11) };
-  const details = { eventId: id, category, language, churchId, location, notes };
 
-  return timesOfRow({ ...days, ...hours, ...details }).map(withPlainEnd);
+  return timesOfRow({ ...days, ...hours, ...detailsOf(event), category }).map(withPlainEnd);
 }
 
-/** True if these events already have a time's next two dates. One could be a monthly event's. */
+/** Whether the event is hourly, daily or all-day. A directory's "to 23:59" stays as it was given. */
+function wholeDaysOf(event: StoredEvent): Time[] {
+  const days = { weekdays: [...weekdays], weeks: [] };
+  const hours = event.localEnd.endsWith('23:59') ? { ...wholeDay, end: '23:59' } : wholeDay;
+
+  return timesOfRow({ ...days, ...hours, ...detailsOf(event), category: 'adoration' });
+}
+
+function detailsOf({ id, season, language, churchId, location, notes }: StoredEvent) {
+  return { eventId: id, season, language, churchId, location, notes };
+}
+
+/**
+ * True if these events already have a time's next two dates. One could be a monthly event's.
+ * Seasons are ignored, so that the answer is the same in January as in July.
+ */
 export function isGivenBy(events: StoredEvent[], time: Time, today: string): boolean {
   const first = firstDateOf(time, today);
   const second = firstDateOf(time, addDays(first, 1));
@@ -117,6 +135,6 @@ export function isGivenBy(events: StoredEvent[], time: Time, today: string): boo
   );
 
   return [first, second].every((date) =>
-    alike.some((event) => givesStart(event, `${date}T${time.start}`)),
+    alike.some((event) => givesStart({ ...event, season: null }, `${date}T${time.start}`)),
   );
 }

@@ -8,6 +8,7 @@ import { recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { type Compared, compareNotes, compareTimes, countOutcomes, remaining } from './compare';
 import { isGivenBy } from './event-of-times';
+import { isCounted, withPerpetualTimes } from './perpetual-times';
 import { includes, placeTimes } from './place-times';
 import { groupTimes, rowOf } from './rows';
 import { storeSchedules } from './store-schedules';
@@ -27,7 +28,7 @@ export async function importSchedule(
   return changeParish(context, parishId, async (transaction) => {
     const keeper = await keeperOf(transaction, editor, parishId);
     const stored = await loadSchedule(transaction, parishId);
-    const { times, notes, outcomes } = compare(stored, written, keeper);
+    const { times, notes, outcomes } = compare(stored, withPerpetualTimes(written), keeper);
     const after = { stored, times: remaining(times), notes: remaining(notes) };
     checkLimits(after);
 
@@ -49,7 +50,8 @@ export async function importSchedule(
 
 /**
  * Under each heading that it has times for, a text replaces what somebody else listed. Its weekly
- * Mass also replaces anybody's monthly one at that hour, which would otherwise show twice.
+ * Mass also replaces anybody's monthly one at that hour, which would otherwise show twice. It
+ * replaces no seasonal time, since it may have been written for another part of the year.
  */
 function compare(stored: StoredSchedule, written: GivenSchedule, keeper: TimesKeeper) {
   const isMentioned = ({ category }: Time | StandingNote) =>
@@ -63,7 +65,7 @@ function compare(stored: StoredSchedule, written: GivenSchedule, keeper: TimesKe
   const all = compareTimes(
     stored.times,
     given,
-    (time) => (isMentioned(time) && isOthers(time)) || isIncludedIn(given, time),
+    (time) => !time.season && ((isMentioned(time) && isOthers(time)) || isIncludedIn(given, time)),
   );
   const notes = compareNotes(stored.notes, written.notes, (note) => isMentioned(note) && takesOver);
 
@@ -76,7 +78,7 @@ function compare(stored: StoredSchedule, written: GivenSchedule, keeper: TimesKe
   return {
     times: all.filter((time) => !isThere(time)),
     notes,
-    outcomes: all.map((time) => (isThere(time) ? 'unchanged' : time.outcome)),
+    outcomes: all.filter(isCounted).map((time) => (isThere(time) ? 'unchanged' : time.outcome)),
   };
 }
 

@@ -3,6 +3,7 @@ import type { ImportOutcome } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { compareNotes, compareTimes, remaining } from './compare';
+import { isCounted, withPerpetualTimes } from './perpetual-times';
 import { placeTimes } from './place-times';
 import { type NewSchedule, storeSchedules } from './store-schedules';
 import { loadSchedules, withDatedTimes } from './stored-schedule';
@@ -47,7 +48,9 @@ export async function listSchedules(context: Context, { schedules, dryRun }: Lis
 
   for (const stored of (await loadSchedules(context, parishIds)).map(withDatedTimes)) {
     const { parishId, timesKeeper } = stored;
-    const given = schedules.get(parishId) ?? { times: [], notes: [], replaces: [] };
+    const given = withPerpetualTimes(
+      schedules.get(parishId) ?? { times: [], notes: [], replaces: [] },
+    );
 
     const reason = reasonsToLeave[timesKeeper] ?? excessOf(given);
     if (reason) {
@@ -65,7 +68,7 @@ export async function listSchedules(context: Context, { schedules, dryRun }: Lis
     const notes = compareNotes(stored.notes, given.notes, ({ category }) => noted.has(category));
 
     accepted.push({ stored, times: remaining(times), notes: remaining(notes) });
-    outcomes.push(...times.map(({ outcome }) => outcome));
+    outcomes.push(...times.filter(isCounted).map(({ outcome }) => outcome));
     if ([...times, ...notes].some(isChange)) changedIds.push(parishId);
   }
 

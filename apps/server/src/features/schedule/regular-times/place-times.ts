@@ -12,7 +12,7 @@ const wordsForAnyChurch = new Set(
 /** Puts each time at one of the parish's churches, and leaves out those that repeat another. */
 export function placeTimes(site: Site, given: GivenTime[]): Time[] {
   const placed = given.map((time) =>
-    withPlainEnd({ ...time, ...placeOf(site, time), eventId: null }),
+    withPlainEnd({ ...time, ...placeOf(site, time), eventId: null, season: null }),
   );
 
   return withoutRepeats(placed);
@@ -59,6 +59,7 @@ export function withDetailsOf(time: Time, other: Time): Time {
     ...time,
     eventId: time.eventId ?? other.eventId,
     end: time.end ?? other.end,
+    season: time.season ?? other.season,
     language: time.language ?? other.language,
     churchId: time.churchId ?? other.churchId,
     location: time.location ?? other.location,
@@ -82,6 +83,7 @@ function mayBeOne(a: Time, b: Time): boolean {
 /** Every Friday's 8:00 Mass includes the First Friday's. */
 export function includes(wider: Time, time: Time): boolean {
   if (wider === time || wider.date || !isSameHour(wider, time)) return false;
+  if (wider.season && wider.season !== time.season) return false;
 
   const hasItsDates = time.date
     ? fallsOn(wider, time.date)

@@ -46,6 +46,7 @@ function newEvent({ parishId, timezone, today }: StoredSchedule, group: TimeGrou
     title: usualTitles[group[0].category],
     occasion: false,
     allDay: false,
+    perpetual: false,
     firstEventId: null,
     version: 1,
   };
@@ -63,10 +64,10 @@ function runsFrom({ localStart }: StoredEvent, times: Time[], today: string): st
 function rewritten(before: StoredEvent, times: Time[], from: string): WrittenEvent[] {
   return groupTimes(times).map((group, index) => {
     const fields = eventOfTimes(group, from);
-    const id = index === 0 ? before.id : randomUUID();
+    const identity = index === 0 ? {} : { id: randomUUID(), firstEventId: null };
 
     return {
-      event: { ...before, ...fields, id, version: before.version + 1 },
+      event: { ...before, ...fields, ...identity, version: before.version + 1 },
       times: group,
       before,
     };

@@ -29,9 +29,9 @@ function groupKeyOf(time: Time): string {
 
 /** What all the times of a row have in common. */
 function sharedFieldsOf(time: Time) {
-  const { eventId, category, start, end, language, churchId, location, notes } = time;
+  const { eventId, category, start, end, season, language, churchId, location, notes } = time;
 
-  return { eventId, category, start, end, language, churchId, location, notes };
+  return { eventId, category, start, end, season, language, churchId, location, notes };
 }
 
 function isSundayMass({ category, weekday, start }: Time): boolean {

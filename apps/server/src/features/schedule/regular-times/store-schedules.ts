@@ -70,7 +70,8 @@ export async function storeTimes(
 /** The rows are sent as one JSON parameter, which is far quicker than a parameter for each cell. */
 async function upsertEvents({ db, clock }: Context, events: StoredEvent[], keeper: TimesKeeper) {
   const columns = sql`
-    category, local_start, local_end, rrule, language, church_id, location, notes, version, updated_at
+    category, local_start, local_end, rrule, season, language, church_id, location, notes, version,
+    updated_at
   `;
   const rows = events.map(({ parishId, churchId, localStart, localEnd, ...event }) => ({
     ...event,

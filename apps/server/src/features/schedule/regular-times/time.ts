@@ -1,4 +1,10 @@
-import { limits, type RegularTime, type StandingNote, weekdayOf } from '@parish/contract';
+import {
+  isInSeason,
+  limits,
+  type RegularTime,
+  type StandingNote,
+  weekdayOf,
+} from '@parish/contract';
 import { addDays, monthOf, weekOfMonth } from '@parish/liturgy/dates';
 import { Refusal } from '../../../refusal';
 
@@ -22,6 +28,7 @@ export function isEmpty({ times, notes }: GivenSchedule): boolean {
 export interface Time extends GivenTime {
   eventId: string | null;
   churchId: string | null;
+  season: string | null;
 }
 
 export function startsTogether(a: GivenTime, b: GivenTime): boolean {
@@ -34,7 +41,7 @@ export function isSameHour(a: GivenTime, b: GivenTime): boolean {
 }
 
 export function isIdentical(a: Time, b: Time): boolean {
-  const details = ['end', 'language', 'churchId', 'location', 'notes'] as const;
+  const details = ['end', 'season', 'language', 'churchId', 'location', 'notes'] as const;
 
   return startsTogether(a, b) && details.every((name) => a[name] === b[name]);
 }
@@ -43,7 +50,7 @@ export function areIdentical(had: Time[], has: Time[]): boolean {
   return had.length === has.length && had.every((a) => has.some((b) => isIdentical(a, b)));
 }
 
-/** The first date of a time, on or after another. */
+/** The first date of a time, on or after another, whether or not it is in season. */
 export function firstDateOf({ date, weekday, week }: GivenTime, from: string): string {
   if (date) return date;
 
@@ -54,8 +61,8 @@ export function firstDateOf({ date, weekday, week }: GivenTime, from: string): s
   return first;
 }
 
-export function fallsOn(time: GivenTime, date: string): boolean {
-  return firstDateOf(time, date) === date;
+export function fallsOn(time: Time, date: string): boolean {
+  return firstDateOf(time, date) === date && (!time.season || isInSeason(date, time.season));
 }
 
 function isInWeek(date: string, week: RegularTime['week']): boolean {

@@ -13,7 +13,7 @@ export function sheetsOf(db: Database, parishId: string) {
     'events.csv': db
       .selectFrom('events')
       .select(['id', 'title', 'category', 'localStart as start', 'localEnd as end', 'allDay'])
-      .select(['rrule', 'churchId', 'location', 'language', 'notes', 'occasion'])
+      .select(['rrule', 'season', 'churchId', 'location', 'language', 'notes', 'occasion'])
       .where('parishId', '=', parishId)
       .orderBy('localStart'),
 

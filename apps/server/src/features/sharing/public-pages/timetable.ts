@@ -2,7 +2,7 @@ import { minutesBetween, runningByDate, type Occurrence, type Parish } from '@pa
 import { calendarDay } from '@parish/liturgy/calendar';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { dotted, laterDayLabel } from '@parish/presentation';
+import { describeSeason, dotted, laterDayLabel } from '@parish/presentation';
 import { html, type SafeHtml } from '../../../pages/html';
 import { formats } from './formats';
 import { asWritten } from './parts';
@@ -47,7 +47,8 @@ function entry(occurrence: Occurrence, date: string, language: Language): SafeHt
 
   const end = !laterDay && endOf(occurrence, language);
   const spoken = occurrence.language && format.language(occurrence.language);
-  const details = dotted(end && words.until(end), spoken, church?.name, location);
+  const season = occurrence.season && describeSeason(occurrence.season, language);
+  const details = dotted(end && words.until(end), season, spoken, church?.name, location);
   const warning = occurrence.unconfirmed ? html`<p class="warning">${words.usualTime}</p>` : null;
 
   return html`<dt>${time}</dt>

@@ -1,7 +1,7 @@
 import { wallTimeAt, type Parish } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { standingNoteRows } from '@parish/presentation';
+import { standingNoteRows, standingNotesOf } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { html, type SafeHtml } from '../../../pages/html';
 import { withLinks } from '../../../pages/with-links';
@@ -24,7 +24,7 @@ export async function weekSection(
     to: addDays(today, 6),
   });
   const days = timetable(parish, occurrences, today, language);
-  const notes = standingNotes(parish, language);
+  const notes = standingNotes(parish, today, language);
 
   // The page has already said that the times are not known.
   if (parish.massTimesUnknown && days.length === 0 && !notes) return null;
@@ -38,8 +38,8 @@ export async function weekSection(
   </section>`;
 }
 
-function standingNotes(parish: Parish, language: Language): SafeHtml | null {
-  const rows = standingNoteRows(parish.standingNotes, language);
+function standingNotes(parish: Parish, today: string, language: Language): SafeHtml | null {
+  const rows = standingNoteRows(standingNotesOf(parish, today, language), language);
   if (rows.length === 0) return null;
 
   const entries = rows.map(

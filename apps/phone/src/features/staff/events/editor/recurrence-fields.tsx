@@ -14,6 +14,7 @@ import { EndingFields } from './ending-fields';
 import { FieldGroup } from './field-group';
 import { PatternFields } from './pattern-fields';
 import { RecurrencePreview } from './recurrence-preview';
+import { SeasonFields } from './season-fields';
 
 export function RecurrenceFields({
   control,
@@ -24,6 +25,10 @@ export function RecurrenceFields({
 }) {
   const { t } = useTranslation();
   const { value: recurrence, onChange } = useController({ control, name: 'recurrence' }).field;
+  const { value: season = null, onChange: setSeason } = useController({
+    control,
+    name: 'season',
+  }).field;
   const { start } = useWatch({ control, name: 'when' });
   const isFinished = isFinishedRecurrence(recurrence);
 
@@ -45,13 +50,19 @@ export function RecurrenceFields({
           />
         </>
       )}
+      {recurrence.kind !== 'once' && <SeasonFields season={season} onChange={setSeason} />}
       {!isFinished && (
         <Notice icon="alert-circle-outline" tone="danger">
           {t('staffEvents.recurrenceError', { limit: limits.ruleCount })}
         </Notice>
       )}
       {isFinished && recurrence.kind !== 'once' && (
-        <RecurrencePreview parishId={parishId} start={start} recurrence={recurrence} />
+        <RecurrencePreview
+          parishId={parishId}
+          start={start}
+          recurrence={recurrence}
+          season={season}
+        />
       )}
     </FieldGroup>
   );

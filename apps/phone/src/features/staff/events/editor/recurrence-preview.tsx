@@ -16,10 +16,11 @@ interface Props {
   parishId: string;
   start: string;
   recurrence: Recurrence;
+  season: string | null;
 }
 
 /** The recurrence in words, and the dates that the server makes of it. */
-export function RecurrencePreview({ parishId, start, recurrence }: Props) {
+export function RecurrencePreview({ parishId, start, recurrence, season }: Props) {
   const { t } = useTranslation();
   const { api } = useServices();
   const theme = useTheme();
@@ -30,6 +31,7 @@ export function RecurrencePreview({ parishId, start, recurrence }: Props) {
     parishId,
     start,
     recurrence,
+    season,
   );
 
   return (

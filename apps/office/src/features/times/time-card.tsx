@@ -1,0 +1,53 @@
+import { Text, UnstyledButton } from '@mantine/core';
+import type { Parish } from '@parish/contract';
+import { dotted } from '@parish/presentation';
+import { categoryColours } from '../events/category-mark';
+import { categoryNames } from '../events/words';
+import type { DraftRow } from './draft';
+import { OutcomeBadge } from './entry-marks';
+import classes from './week.module.css';
+import { detailsOf, hoursOf, limitsOf } from './words';
+
+interface Props {
+  row: DraftRow;
+  dayName: string;
+  parish: Parish;
+  onClick: () => void;
+}
+
+export function TimeCard({ row, dayName, parish, onClick }: Props) {
+  const action = row.isRemoved ? 'Put back' : 'Change';
+  const kind = categoryNames[row.category];
+  const limits = limitsOf(row, dayName);
+  const details = detailsOf(row, parish);
+
+  return (
+    <UnstyledButton
+      className={classes.time}
+      style={{ '--category': categoryColours[row.category] }}
+      data-removed={row.isRemoved}
+      data-limited={limits !== ''}
+      aria-label={dotted(`${action} ${dayName} ${hoursOf(row)} ${kind}`, limits, details)}
+      onClick={onClick}
+    >
+      <Text span size="sm" fw={700} td={row.isRemoved ? 'line-through' : undefined}>
+        {hoursOf(row)}
+      </Text>
+      <Text span size="sm">
+        {kind}
+      </Text>
+      <Text span size="xs" fw={600}>
+        {limits}
+      </Text>
+      <Text span size="xs" c="dimmed" lineClamp={3}>
+        {details}
+      </Text>
+      <OutcomeBadge outcome={row.outcome} />
+      {row.isRemoved && (
+        <Text span size="sm" fw={600} c="var(--accent)">
+          {action}
+        </Text>
+      )}
+    </UnstyledButton>
+  );
+}
