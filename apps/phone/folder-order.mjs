@@ -33,5 +33,5 @@ export const phoneFolders = {
     'home',
     'offline',
   ],
-  'src/features/staff': ['events', 'checks', 'bulletins', 'groups', 'messages'],
+  'src/features/staff': ['events', 'special-days', 'checks', 'bulletins', 'groups', 'messages'],
 };

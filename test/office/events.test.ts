@@ -153,11 +153,10 @@ test('work on a date that a colleague has retimed can be saved as a new event', 
   await expect.poll(() => desk.calendar('2027-01-10')).toContain('01-10T09:00 Baptisms');
 });
 
-test('a whole day is cancelled by keyboard', async ({ page, desk }) => {
-  await press(button(page, 'Cancel the whole day'));
+test('a day of the calendar opens its sheet', async ({ page }) => {
+  await press(page.getByRole('link', { name: 'Change or close this day' }));
 
-  await expect(button(page, 'Restore the day')).toBeVisible();
-  expect(await desk.api.getCancelledDay(desk.parish.id, '2027-01-10')).toEqual({ count: 1 });
+  await expect(page.getByRole('checkbox', { name: 'Sunday Mass' })).toBeChecked();
 });
 
 test('a cancelled date offers a message that is already written', async ({ page }) => {
@@ -212,14 +211,14 @@ test('the kind of a series is corrected in its row', async ({ page, desk }) => {
 });
 
 test('the calendar has no serious access findings', async ({ page }) => {
-  await button(page, 'Cancel the whole day').waitFor();
+  await button(page, 'Cancel this date').waitFor();
 
   expect(await seriousFindings(page)).toEqual([]);
 });
 
 test('a cancelled day has no serious access findings', async ({ page }) => {
-  await press(button(page, 'Cancel the whole day'));
-  await button(page, 'Restore the day').waitFor();
+  await press(button(page, 'Cancel this date'));
+  await page.getByRole('link', { name: 'Tell the parish' }).waitFor();
 
   expect(await seriousFindings(page)).toEqual([]);
 });

@@ -21,7 +21,7 @@ const test = base.extend({
 const openChecks = (page) => page.getByRole('link', { name: 'Check now' }).click();
 
 test('the first page counts what there is to check', async ({ page }) => {
-  await expect(page.getByText('Your schedule has 5 things to check.')).toBeVisible();
+  await expect(page.getByText('Your schedule has 3 things to check.')).toBeVisible();
 });
 
 test('the schedule checks have no serious access findings', async ({ page }) => {
@@ -31,18 +31,21 @@ test('the schedule checks have no serious access findings', async ({ page }) => 
   expect(await seriousFindings(page)).toEqual([]);
 });
 
-test('saving a suggested liturgy settles its check', async ({ page }) => {
+test('saving a special day settles its check', async ({ page }) => {
   await openChecks(page);
-  await page.getByRole('link', { name: 'Add its time' }).first().click();
-  await expect(page.getByLabel('Title')).toHaveValue('Mass of the Lord’s Supper');
+  await page.getByRole('link', { name: 'Set its times' }).click();
 
   await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByText('Times saved').waitFor();
+  await page.goBack();
 
-  await expect(page.getByRole('link', { name: 'Add its time' })).toHaveCount(2);
+  await expect(page.getByRole('heading', { level: 3 })).toHaveText([
+    'Family Mass',
+    'Are they still right?',
+  ]);
 });
 
 for (const [check, answer] of [
-  ['Friday, March 26', 'Nothing to add'],
   ['Ends Sunday, March 21', 'Extend with no end date'],
   ['Ends Sunday, March 21', 'Let it end'],
   ['Your times', 'Confirm our times'],

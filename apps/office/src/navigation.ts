@@ -23,6 +23,7 @@ export const checklistItem: NavigationItem = {
 export const staffNavigation: NavigationItem[] = [
   { label: 'Bulletins', path: 'bulletins', icon: icons.IoNewspaperOutline },
   { label: 'Regular times', path: 'times', icon: icons.IoRepeatOutline },
+  { label: 'Special days', path: 'days', icon: icons.IoStarOutline },
   { label: 'Events', path: 'events', icon: icons.IoCalendarOutline },
   { label: 'Schedule checks', path: 'checks', icon: icons.IoCheckmarkCircleOutline },
   { label: 'Messages', path: 'messages', icon: icons.IoMailOutline },

@@ -12,6 +12,8 @@ import { DetailsPage } from './features/details/details-page';
 import { EditEventPage, NewEventPage } from './features/events/editor/editor-pages';
 import { EventsPage } from './features/events/events-page';
 import { CalendarImportPage } from './features/events/import/import-page';
+import { SheetPage } from './features/events/special-days/sheet-page';
+import { SpecialDaysPage } from './features/events/special-days/special-days-page';
 import { ExportPage } from './features/export/export-page';
 import { GroupPage } from './features/groups/group-page';
 import { GroupsPage } from './features/groups/groups-page';
@@ -38,6 +40,8 @@ const staffRoutes: RouteObject[] = [
   { path: 'events/new', Component: NewEventPage },
   { path: 'events/import', Component: CalendarImportPage },
   { path: 'events/:eventId', Component: EditEventPage },
+  { path: 'days', Component: SpecialDaysPage },
+  { path: 'days/:date', Component: SheetPage },
   { path: 'checks', Component: ChecksPage },
   { path: 'messages', Component: MessagesPage },
   { path: 'messages/new', Component: ComposerPage },

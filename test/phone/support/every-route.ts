@@ -39,7 +39,6 @@ export function pathOf(route: string, { parish, group, event, bulletin, message 
     '/events/[id]': `?parishId=${parish.id}&date=2027-01-10&time=09:00`,
     '/staff/[parishId]/events/[id]': '?originalStart=2027-01-10T09:00',
     '/staff/[parishId]/events/[id]/edit': '?scope=all',
-    '/staff/[parishId]/events/day': '?date=2027-01-10',
   };
 
   const path = route

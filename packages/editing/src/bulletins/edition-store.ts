@@ -1,6 +1,7 @@
 import type { Block, Bulletin } from '@parish/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
+import type { DraftStorage } from '../draft-storage';
 import { addBlock, moveBlock } from './block-edits';
 import { draftOf, hasChanges, type DraftBlock, type EditionDraft } from './edition-draft';
 import { mergeDraft } from './merge-draft';
@@ -13,15 +14,11 @@ export interface OpenEdition {
   store: EditionStore;
 }
 
-/** Where an app keeps one edition's unsaved work. */
-interface DraftStorage {
-  read: () => EditionDraft | undefined;
-  write: (draft: EditionDraft) => void;
-  remove: () => void;
-}
-
 /** Keeps unsaved work in `storage`, and merges in each newer version that the server sends. */
-export function useEditionStore(bulletin: Bulletin, storage: DraftStorage): EditionStore {
+export function useEditionStore(
+  bulletin: Bulletin,
+  storage: DraftStorage<EditionDraft>,
+): EditionStore {
   const [store] = useState(() => createStore(() => storage.read() ?? draftOf(bulletin)));
 
   const keep = useEffectEvent((draft: EditionDraft, before: EditionDraft) => {

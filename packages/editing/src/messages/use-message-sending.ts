@@ -1,10 +1,16 @@
 import type { Client } from '@parish/client';
-import type { NewMessage, SentMessage } from '@parish/contract';
+import { EventDate, type NewMessage, type SentMessage } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
+import { z } from 'zod';
+
+/** The special day's sheet from which a message was written. */
+export const ToldSheet = z.object({ sheetDate: EventDate, sheetVersion: z.string() });
+export type ToldSheet = z.infer<typeof ToldSheet>;
 
 interface Options {
   api: Client;
   parishId: string;
+  told: ToldSheet | undefined;
   /** Gives the draft a new id, so that it can be sent as a second message. */
   renewId: () => void;
   /** Called whenever the server answers, even if the composer was closed meanwhile. */
@@ -19,10 +25,17 @@ interface SendOutcome {
   wentOutEarlier: boolean;
 }
 
-export function useMessageSending({ api, parishId, renewId, onOutcome, close }: Options) {
+export function useMessageSending({ api, parishId, told, renewId, onOutcome, close }: Options) {
   const sending = useMutation({
     async mutationFn(draft: NewMessage): Promise<SendOutcome> {
       const sent = await api.sendMessage(parishId, draft);
+
+      // If this fails, Send can be pressed again: the message's id stops it going out twice.
+      if (told && sent.groupId === null) {
+        const telling = { messageId: sent.id, version: told.sheetVersion };
+
+        await api.recordTelling(parishId, told.sheetDate, telling);
+      }
 
       return { sent, wentOutEarlier: !isAsDrafted(sent, draft) };
     },

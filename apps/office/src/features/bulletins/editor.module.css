@@ -27,30 +27,6 @@
   gap: 8px;
 }
 
-.saveBar {
-  position: sticky;
-  bottom: 0;
-  z-index: 2;
-  padding: 12px 0;
-  border-top: 1px solid var(--outline);
-  background: var(--paper);
-}
-
-/* A control that takes the focus must not hide behind the bar. */
-html:has(.saveBar) {
-  scroll-padding-bottom: 6rem;
-}
-
-/* The bar's own buttons are in view already, so their focus must not move the page. */
-.saveBar button {
-  scroll-margin: 6rem 0 -6rem;
-}
-
-/* A toast must not cover them. */
-html:has(.saveBar) :global(.mantine-Notifications-root) {
-  margin-bottom: 10rem;
-}
-
 @media (max-width: 75em) {
   .preview {
     zoom: 0.78;

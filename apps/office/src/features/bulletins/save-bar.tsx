@@ -1,4 +1,4 @@
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import type { Bulletin } from '@parish/contract';
 import {
   hasChanges,
@@ -12,8 +12,8 @@ import { useStore } from 'zustand';
 import { useServices } from '../../data/services';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
+import { StickyBar } from '../../ui/sticky-bar';
 import { toast } from '../../ui/toast';
-import classes from './editor.module.css';
 import { bulletinKey, showAsSaved } from './queries';
 
 const problemWords: Record<EditionProblem, string> = {
@@ -68,7 +68,7 @@ export function SaveBar(edition: OpenEdition) {
   }
 
   return (
-    <Stack gap="xs" className={classes.saveBar}>
+    <StickyBar>
       <ErrorText error={problems.map((problem) => problemWords[problem]).join(' ')} />
       {draft.isMerged && (
         <Text role="alert" fw={600}>
@@ -95,6 +95,6 @@ export function SaveBar(edition: OpenEdition) {
           </Button>
         )}
       </Group>
-    </Stack>
+    </StickyBar>
   );
 }

@@ -9,20 +9,8 @@ import { dayName, fullDate } from '../../ui/dates';
 import { ErrorText } from '../../ui/error-text';
 import { Section } from '../../ui/section';
 import { useEventChange, useEventsPath } from '../events/event-queries';
+import { useSpecialDaysPath } from '../events/special-days/queries';
 import { timesOf } from '../events/words';
-
-const dayWords = {
-  usualTimesOnly: {
-    detail: () => 'No special Mass time is listed for this day.',
-    add: 'Add a Mass',
-    confirm: 'Our usual times are right',
-  },
-  missingLiturgy: {
-    detail: (liturgy: string) => `No time is listed for the ${liturgy}.`,
-    add: 'Add its time',
-    confirm: 'Nothing to add',
-  },
-};
 
 export function CheckEntry({ check }: { check: ScheduleCheck }) {
   if (check.kind === 'seriesEnding') return <EndingEntry {...check} />;
@@ -31,20 +19,17 @@ export function CheckEntry({ check }: { check: ScheduleCheck }) {
   return <DayEntry {...check} />;
 }
 
-function DayEntry({ kind, date, name, suggestion }: DayCheck) {
-  const { api } = useServices();
-  const { parish } = useGrant();
-  const editorPath = `${useEventsPath()}/new?${new URLSearchParams({ date, ...suggestion })}`;
-  const { detail, add, confirm } = dayWords[kind];
+function DayEntry({ date, name, newTimes }: DayCheck) {
+  const sheetPath = `${useSpecialDaysPath()}/${date}`;
+  const detail = newTimes
+    ? 'A regular time was added after you saved it, and is not confirmed.'
+    : 'Its times are not confirmed yet.';
 
   return (
-    <Entry rubric={dayName(date)} title={name} detail={detail(suggestion.title)}>
-      <Button component={Link} to={editorPath}>
-        {add}
+    <Entry rubric={dayName(date)} title={name} detail={detail}>
+      <Button component={Link} to={sheetPath}>
+        Set its times
       </Button>
-      <Answer variant="default" send={() => api.confirmDay(parish.id, date)} done="Day confirmed">
-        {confirm}
-      </Answer>
     </Entry>
   );
 }

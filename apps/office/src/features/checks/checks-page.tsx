@@ -14,6 +14,8 @@ export function ChecksPage() {
   const { parish } = useGrant();
   const checksQuery = useChecks();
   const reportsQuery = useReports();
+  // An earlier reply must not pass for an all-clear.
+  const failed = { data: undefined, error: checksQuery.error, refetch: checksQuery.refetch };
 
   return (
     <Page
@@ -34,7 +36,7 @@ export function ChecksPage() {
               </Section>
             )}
 
-            <QueryState query={checksQuery}>
+            <QueryState query={checksQuery.error ? failed : checksQuery}>
               {({ checks }) =>
                 checks.length + reports.length === 0 ? (
                   <EmptyState title="Nothing to check">

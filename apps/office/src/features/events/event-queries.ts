@@ -31,6 +31,16 @@ export function useFeeds() {
   });
 }
 
+export function useParishWithChurches() {
+  const { api } = useServices();
+  const { parish } = useGrant();
+
+  return useQuery({
+    queryKey: ['events', parish.id, 'parish'],
+    queryFn: () => api.getParish(parish.id),
+  });
+}
+
 /** The day in the page's address, or else today. */
 export function useChosenDate() {
   const today = useParishToday();

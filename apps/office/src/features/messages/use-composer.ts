@@ -1,5 +1,5 @@
 import { NewMessage } from '@parish/contract';
-import { useMessageSending } from '@parish/editing';
+import { ToldSheet, useMessageSending } from '@parish/editing';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';
 import { z } from 'zod';
@@ -48,6 +48,7 @@ export function useComposer(parishId: string) {
   const { sending, send } = useMessageSending({
     api,
     parishId,
+    told: ToldSheet.safeParse(Object.fromEntries(search)).data,
     renewId: () => setValue('id', newId()),
     onOutcome: ({ sent }) => queryClient.setQueryData(['messages', parishId, sent.id], sent),
     close({ id }) {

@@ -95,6 +95,12 @@ function Tasks({ parishId }: { parishId: string }) {
         detail={t('staffEvents.consoleDetail')}
         onPress={() => router.push(`/staff/${parishId}/events`)}
       />
+      <Row
+        icon="star-outline"
+        title={t('staffDays.title')}
+        detail={t('staffDays.consoleDetail')}
+        onPress={() => router.push(`/staff/${parishId}/days`)}
+      />
       <ChecksRow parishId={parishId} />
       <Row
         icon="people-outline"

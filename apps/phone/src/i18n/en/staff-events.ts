@@ -7,9 +7,6 @@ export const staffEvents = {
   showFrom: 'Two weeks from',
   later: 'Later dates',
   noSeries: 'Nothing repeats yet. Start with the Sunday Masses.',
-  wholeDay: 'Whole day',
-  dayAction: { cancel: 'Cancel day', restore: 'Restore day' },
-  spokenDayAction: { cancel: 'Cancel day: {{date}}', restore: 'Restore day: {{date}}' },
 
   movedFrom: 'Moved from {{date}}, {{time}}',
   change: 'Change',
@@ -34,15 +31,7 @@ export const staffEvents = {
   deleteWarning: 'Deleted dates leave the calendar. This cannot be undone.',
   deleted: 'Deleted',
 
-  cancelDay: 'Cancel everything on this day',
-  cancelDayHint:
-    'For snow or an emergency. Each time stays on the calendar, struck through, and you can undo it.',
-  dayCancelled_one:
-    '{{count}} event is cancelled. Parishioners are notified only if you tell them.',
-  dayCancelled_other:
-    '{{count}} events are cancelled. Parishioners are notified only if you tell them.',
   tellParish: 'Tell the parish',
-  restoreDay: 'Undo the cancellation',
 
   new: 'New event',
   edit: 'Edit event',

@@ -21,6 +21,7 @@ import { signIn } from './sign-in';
 import { staff } from './staff';
 import { staffBulletins } from './staff-bulletins';
 import { staffChecks } from './staff-checks';
+import { staffDays } from './staff-days';
 import { staffEvents } from './staff-events';
 import { staffGroups } from './staff-groups';
 import { staffMessages } from './staff-messages';
@@ -51,6 +52,7 @@ export const es: Catalogue = {
   staff,
   staffBulletins,
   staffChecks,
+  staffDays,
   staffEvents,
   staffGroups,
   staffMessages,

@@ -9,9 +9,6 @@ export const staffEvents: Catalogue['staffEvents'] = {
   showFrom: 'Dos semanas desde',
   later: 'Fechas posteriores',
   noSeries: 'Aún no hay nada que se repita. Empiece por las Misas dominicales.',
-  wholeDay: 'Día completo',
-  dayAction: { cancel: 'Cancelar día', restore: 'Restaurar día' },
-  spokenDayAction: { cancel: 'Cancelar día: {{date}}', restore: 'Restaurar día: {{date}}' },
 
   movedFrom: 'Antes: {{date, midSentence}}, {{time}}',
   change: 'Cambiar',
@@ -36,15 +33,7 @@ export const staffEvents: Catalogue['staffEvents'] = {
   deleteWarning: 'Las fechas eliminadas desaparecen del calendario. No se puede deshacer.',
   deleted: 'Eliminado',
 
-  cancelDay: 'Cancelar todo lo de este día',
-  cancelDayHint:
-    'Para una nevada o una emergencia. Cada horario queda tachado en el calendario, y puede deshacerlo.',
-  dayCancelled_one:
-    'Se canceló {{count}} evento. Los feligreses solo reciben un aviso si usted lo envía.',
-  dayCancelled_other:
-    'Se cancelaron {{count}} eventos. Los feligreses solo reciben un aviso si usted lo envía.',
   tellParish: 'Avisar a la parroquia',
-  restoreDay: 'Deshacer la cancelación',
 
   new: 'Nuevo evento',
   edit: 'Editar evento',

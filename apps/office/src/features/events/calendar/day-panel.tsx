@@ -1,13 +1,12 @@
 import { Button, Stack, Text, Title } from '@mantine/core';
 import type { Occurrence } from '@parish/contract';
-import { cancellationMessage } from '@parish/presentation';
-import { useQuery } from '@tanstack/react-query';
+import { awaitsConfirmation } from '@parish/editing';
 import { Link } from 'react-router';
-import { useServices } from '../../../data/services';
-import { useGrant } from '../../../data/use-grant';
 import { dayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
-import { useEventChange } from '../event-queries';
+import { useParishWithChurches } from '../event-queries';
+import { useDaySheet, useSpecialDaysPath } from '../special-days/queries';
+import { TellParishButton, ToldStatus } from '../special-days/tell-parish';
 import { OccurrenceRow } from './occurrence-row';
 
 interface Props {
@@ -16,23 +15,7 @@ interface Props {
 }
 
 export function DayPanel({ date, occurrences }: Props) {
-  const { api } = useServices();
-  const { parish } = useGrant();
-  const change = useEventChange();
-  const calledOff = occurrences.filter(({ cancelled }) => cancelled);
-  const announcement = new URLSearchParams(cancellationMessage(date, calledOff, 'en')).toString();
-
-  const cancelledDay = useQuery({
-    queryKey: ['events', parish.id, 'day', date],
-    queryFn: () => api.getCancelledDay(parish.id, date),
-    enabled: calledOff.length > 0,
-  });
-  const canRestore = calledOff.length > 0 && Boolean(cancelledDay.data?.count);
-
-  const cancel = () =>
-    change.mutate({ send: () => api.cancelDay(parish.id, date), done: 'Day cancelled' });
-  const restore = () =>
-    change.mutate({ send: () => api.restoreDay(parish.id, date), done: 'Day restored' });
+  const sheetPath = `${useSpecialDaysPath()}/${date}`;
 
   return (
     <Stack component="section" aria-label={dayName(date)} gap="sm">
@@ -46,27 +29,34 @@ export function DayPanel({ date, occurrences }: Props) {
         <OccurrenceRow key={each.eventId + each.originalStart} occurrence={each} />
       ))}
 
-      {calledOff.length > 0 && (
-        <>
-          <Text size="sm" c="dimmed">
-            Parishioners are notified of a cancellation only if you tell them.
-          </Text>
-          <Button component={Link} to={`/parishes/${parish.id}/messages/new?${announcement}`}>
-            Tell the parish
-          </Button>
-        </>
-      )}
-      {canRestore && (
-        <Button variant="default" onClick={restore}>
-          Restore the day
-        </Button>
-      )}
-      {calledOff.length < occurrences.length && (
-        <Button variant="default" onClick={cancel}>
-          Cancel the whole day
-        </Button>
-      )}
-      <ErrorText error={change.error ?? cancelledDay.error} />
+      <Button component={Link} to={sheetPath} variant="default">
+        Change or close this day
+      </Button>
+      {occurrences.some(({ cancelled }) => cancelled) && <TellOfCancellation date={date} />}
     </Stack>
+  );
+}
+
+function TellOfCancellation({ date }: { date: string }) {
+  const { data: sheet, error } = useDaySheet(date);
+  const parish = useParishWithChurches().data;
+  if (!sheet || !parish) return <ErrorText error={error} />;
+
+  // The message also says what is on, which nobody knows until the day is confirmed.
+  if (awaitsConfirmation(sheet)) {
+    return (
+      <Text size="sm" c="dimmed">
+        To tell the parish, first open this day and save its times.
+      </Text>
+    );
+  }
+
+  return (
+    <>
+      <TellParishButton sheet={sheet} parish={parish} />
+      <Text size="sm" c="dimmed">
+        <ToldStatus told={sheet.told} />
+      </Text>
+    </>
   );
 }

@@ -1,22 +1,16 @@
 import type { EventDraft } from '@parish/editing';
-import { useQuery } from '@tanstack/react-query';
 import { useController, type Control } from 'react-hook-form';
-import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { Section } from '../../../ui/section';
+import { useParishWithChurches } from '../event-queries';
 import { ChurchSelect, LanguageSelect } from './detail-selects';
 
 export function DetailFields({ control }: { control: Control<EventDraft> }) {
-  const { api } = useServices();
   const { parish } = useGrant();
   const { field: churchId } = useController({ control, name: 'churchId' });
   const { field: language } = useController({ control, name: 'language' });
-
-  const { data: churches = [] } = useQuery({
-    queryKey: ['events', parish.id, 'churches'],
-    queryFn: async () => (await api.getParish(parish.id)).churches,
-  });
+  const churches = useParishWithChurches().data?.churches ?? [];
 
   return (
     <Section title="Details">

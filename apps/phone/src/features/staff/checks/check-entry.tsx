@@ -32,38 +32,22 @@ export function CheckEntry({ parish, check }: Props<ScheduleCheck>) {
   return <DayEntry parish={parish} check={check} />;
 }
 
-function DayEntry({ parish, check: { kind, date, name, suggestion } }: Props<DayCheck>) {
+function DayEntry({ parish, check: { date, name, newTimes } }: Props<DayCheck>) {
   const { t } = useTranslation();
-  const { api } = useServices();
   const format = useFormat();
   const router = useRouter();
-  const add = t(`staffChecks.${kind}.add`);
-  const confirm = t(`staffChecks.${kind}.confirm`);
 
   return (
     <Entry
       rubric={format.date(date, 'day')}
       title={name}
-      detail={t(`staffChecks.${kind}.detail`, { title: suggestion.title })}
+      detail={t(newTimes ? 'staffChecks.newTimes' : 'staffChecks.dayUnconfirmed')}
     >
       <Button
         variant="outlined"
-        label={add}
-        spokenLabel={`${add}: ${name}`}
-        onPress={() =>
-          router.push({
-            pathname: '/staff/[parishId]/events/new',
-            params: { parishId: parish.id, ...suggestion },
-          })
-        }
-      />
-      <AnswerButton
-        variant="plain"
-        label={confirm}
-        spokenLabel={`${confirm}: ${name}`}
-        parishId={parish.id}
-        send={() => api.confirmDay(parish.id, date)}
-        done={t('staffChecks.dayConfirmed')}
+        label={t('staffChecks.setTimes')}
+        spokenLabel={`${t('staffChecks.setTimes')}: ${name}`}
+        onPress={() => router.push(`/staff/${parish.id}/days/${date}`)}
       />
     </Entry>
   );

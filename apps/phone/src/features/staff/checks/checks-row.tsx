@@ -10,7 +10,7 @@ export function ChecksRow({ parishId }: { parishId: string }) {
 
   return (
     <Row
-      icon={count > 0 ? 'alert-circle-outline' : 'checkmark-circle-outline'}
+      icon={count > 0 ? 'alert-circle-outline' : 'list-outline'}
       title={t('staffChecks.title')}
       detail={count > 0 ? t('staffChecks.count', { count }) : t('staffChecks.consoleDetail')}
       onPress={() => router.push(`/staff/${parishId}/checks`)}

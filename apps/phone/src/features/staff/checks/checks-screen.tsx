@@ -21,11 +21,15 @@ function Checks({ parish }: { parish: ParishSummary }) {
   const isOffline = useIsOffline();
   const query = useChecks(parish.id);
   const checks = query.data?.checks;
+  const isCurrent = !isOffline && !query.error;
 
   return (
     <Screen title={t('staffChecks.title')} onRefresh={query.refetch}>
       {!checks && <QueryFallback query={query} />}
-      {checks?.length === 0 && (
+      {checks?.length === 0 && !isCurrent && (
+        <EmptyState icon="cloud-offline-outline" message={t('staffChecks.notChecked')} />
+      )}
+      {checks?.length === 0 && isCurrent && (
         <EmptyState icon="checkmark-circle-outline" message={t('staffChecks.allClear')} />
       )}
       {isOffline && Boolean(checks?.length) && (

@@ -53,11 +53,7 @@ export function ComingList({ parish, actions, tabs }: Props) {
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : keyOf(entry))}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <StaffDayHeading
-            parishId={parish.id}
-            date={item}
-            isCancelled={byDate.get(item)?.every(({ cancelled }) => cancelled)}
-          />
+          <StaffDayHeading parishId={parish.id} date={item} />
         ) : (
           <StaffOccurrenceRow occurrence={item} />
         )
@@ -81,14 +77,12 @@ export function ComingList({ parish, actions, tabs }: Props) {
 interface DayProps {
   parishId: string;
   date: string;
-  isCancelled?: boolean;
 }
 
-function StaffDayHeading({ parishId, date, isCancelled }: DayProps) {
+function StaffDayHeading({ parishId, date }: DayProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const day = useFormat().date(date, 'day');
-  const action = isCancelled ? 'restore' : 'cancel';
 
   return (
     <View style={styles.day}>
@@ -96,9 +90,9 @@ function StaffDayHeading({ parishId, date, isCancelled }: DayProps) {
       <Button
         variant="plain"
         tone="faded"
-        label={t(`staffEvents.dayAction.${action}`)}
-        spokenLabel={t(`staffEvents.spokenDayAction.${action}`, { date: day })}
-        onPress={() => router.push(`/staff/${parishId}/events/day?date=${date}`)}
+        label={t('staffDays.openDay')}
+        spokenLabel={`${t('staffDays.openDay')}: ${day}`}
+        onPress={() => router.push(`/staff/${parishId}/days/${date}`)}
       />
     </View>
   );

@@ -30,16 +30,6 @@ export function useStaffOccurrence(parishId: string, id: string, originalStart: 
   });
 }
 
-export function useCancelledDay(parishId: string, date: string) {
-  const { api } = useServices();
-
-  return useQuery({
-    queryKey: [...staffEventsKey(parishId), 'day', date],
-    queryFn: () => api.getCancelledDay(parishId, date),
-    staleTime: 0,
-  });
-}
-
 /** Brings both the staff's screens and the parishioners' up to date. */
 export function refreshEvents({ queryClient }: Services, parishId: string) {
   return Promise.all([

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { NewMessage } from '@parish/contract';
-import { useMessageSending } from '@parish/editing';
+import { ToldSheet, useMessageSending } from '@parish/editing';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { useServices } from '../../../data/use-services';
 import { useErrorMessage } from '../../../i18n/use-error-message';
 import { refreshInbox } from '../../messages/use-inbox';
 import { useKeptDraft } from '../../account/use-kept-draft';
+import { sheetsKey } from '../special-days/queries';
 import { showAsSent } from './use-sent-messages';
 
 // The id is kept with the draft, so that Send after a lost reply or a crash makes no second message.
@@ -24,7 +25,8 @@ export function useComposer(parishId: string) {
   const router = useRouter();
   const errorMessage = useErrorMessage();
 
-  const suggestion = Suggestion.safeParse(useLocalSearchParams()).data;
+  const params = useLocalSearchParams();
+  const suggestion = Suggestion.safeParse(params).data;
   const { title = '', body = '' } = suggestion ?? {};
   const subject = suggestion ? `${parishId}/${suggestion.topic}` : parishId;
 
@@ -41,10 +43,12 @@ export function useComposer(parishId: string) {
   const { sending, send } = useMessageSending({
     api,
     parishId,
+    told: ToldSheet.safeParse(params).data,
     renewId: () => form.setValue('id', device.newId()),
     onOutcome({ sent, wentOutEarlier }) {
       showAsSent(services, sent);
       void refreshInbox(queryClient);
+      void queryClient.invalidateQueries({ queryKey: sheetsKey(parishId) });
       if (wentOutEarlier) return;
 
       forgetDraft();

@@ -1,0 +1,1 @@
+export { SheetScreen as default } from '../../../../features/staff/special-days/sheet-screen';

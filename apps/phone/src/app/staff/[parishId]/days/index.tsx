@@ -1,0 +1,1 @@
+export { SpecialDaysScreen as default } from '../../../../features/staff/special-days/special-days-screen';

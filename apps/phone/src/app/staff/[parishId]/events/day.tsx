@@ -1,1 +1,0 @@
-export { StaffDayScreen as default } from '../../../../features/staff/events/staff-day-screen';
