@@ -1,3 +1,4 @@
+import { isParishMass } from '@parish/contract';
 import {
   type ComparedParish,
   type Duplicates,
