@@ -19,6 +19,11 @@ const test = base.extend({
     await use({
       url,
       open: (path) => signedInPage({ token }, `/parishes/${parish.id}/${path}`),
+      importFile: () => api.importCalendar(parish.id, new Blob([officeCalendar])),
+      async moveMassTo(location) {
+        const [{ eventId }] = (await api.listOccurrences(january)).occurrences;
+        await api.editEvent(eventId, { ...(await api.getEvent(eventId)), location });
+      },
       follow: () => api.followFeed(parish.id, { url }),
       titles: async () =>
         (await api.listOccurrences(january)).occurrences.map(({ title }) => title),
@@ -31,7 +36,7 @@ async function press(page, name) {
   await page.keyboard.press('Enter');
 }
 
-async function chooseFile(page) {
+async function chooseFile(page, content = officeCalendar) {
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'Choose a file');
   await (
@@ -39,7 +44,7 @@ async function chooseFile(page) {
   ).setFiles({
     name: 'office.ics',
     mimeType: 'text/calendar',
-    buffer: Buffer.from(officeCalendar),
+    buffer: Buffer.from(content),
   });
 }
 
@@ -100,20 +105,74 @@ test('a wrong address is answered with the cause', async ({ desk }) => {
   await expect(page.getByRole('alert')).toContainText('error 404');
 });
 
-for (const [action, published] of [
-  ['Approve', true],
-  ['Decline', false],
-]) {
-  test(`one press of ${action} settles a held event`, async ({ desk }) => {
-    await desk.follow();
-    const page = await desk.open('events');
+test('one press of Approve publishes a held event', async ({ desk }) => {
+  await desk.follow();
+  const page = await desk.open('events');
 
-    await press(page, action);
+  await press(page, 'Approve');
 
-    await expect(page.getByRole('region', { name: 'Waiting for approval' })).toBeHidden();
-    expect((await desk.titles()).includes('Fish Fry')).toBe(published);
-  });
-}
+  await expect.poll(desk.titles).toContain('Fish Fry');
+});
+
+test('Decline asks before it turns a held event away', async ({ desk }) => {
+  await desk.follow();
+  const page = await desk.open('events');
+  await press(page, 'Decline');
+
+  await page.getByRole('button', { name: 'Decline for good' }).click();
+
+  await expect(page.getByRole('region', { name: 'Waiting for approval' })).toBeHidden();
+  expect(await desk.titles()).not.toContain('Fish Fry');
+});
+
+test('what has left a file is removed when staff tick the offer', async ({ desk }) => {
+  await desk.importFile();
+  const page = await desk.open('events/import');
+  await chooseFile(page, icalendar(sundayMass));
+
+  await page.getByLabel('Remove what is no longer in the file').check();
+  await press(page, 'Import');
+
+  await expect.poll(desk.titles).not.toContain('Fish Fry');
+});
+
+test("a preview shows staff's change beside the file's", async ({ desk }) => {
+  await desk.importFile();
+  await desk.moveMassTo('Hall');
+  const page = await desk.open('events/import');
+
+  await chooseFile(page, icalendar({ ...sundayMass, LOCATION: 'Crypt', EXDATE: 'none' }));
+
+  const table = page.getByRole('region', { name: 'Changed in both places' });
+  await expect(table.getByRole('cell')).toContainText(['Hall', 'Crypt']);
+  expect(await seriousFindings(page)).toEqual([]);
+});
+
+test("a followed calendar's disagreement is announced above the calendar", async ({
+  desk,
+  server,
+}) => {
+  await desk.follow();
+  await desk.moveMassTo('Hall');
+  server.feeds.set(desk.url, icalendar({ ...sundayMass, LOCATION: 'Crypt' }));
+  await desk.follow();
+  const page = await desk.open('events');
+
+  await page.getByRole('link', { name: 'Compare them' }).click();
+
+  await expect(page.getByRole('region', { name: 'Changed in both places' })).toContainText('Crypt');
+});
+
+test('a check that fails does not say that the calendar was checked', async ({ desk, server }) => {
+  await desk.follow();
+  server.feeds.delete(desk.url);
+  const page = await desk.open('events/import');
+
+  await press(page, 'Check now');
+
+  await expect(page.getByRole('alert')).toContainText('error 404');
+  expect(await page.getByText('Calendar checked').count()).toBe(0);
+});
 
 test('a feed that fails is announced above the calendar', async ({ desk, server }) => {
   await desk.follow();

@@ -28,7 +28,7 @@ test('an import into a small table does not scan it for each new event', async (
 
   const { rows } = await changeParish(server.context, parish.id, async (inside) => {
     for (const calendar of [read(many(10)), read(many(500))]) {
-      await applyPlan(inside, destination, await planImport(inside.db, destination, calendar));
+      await applyPlan(inside, destination, await planImport(inside, destination, calendar));
     }
 
     return sql<{ scanned: number }>`
@@ -46,7 +46,7 @@ test('600 changed events are all stored, in a few queries', async () => {
   const destination = { parishId: parish.id, feedId: null };
   const renamed = read(many(600, { SUMMARY: 'Soup Supper' }));
 
-  await applyPlan(context, destination, await planImport(context.db, destination, renamed));
+  await applyPlan(context, destination, await planImport(context, destination, renamed));
 
   expect((await occurrences()).map(({ title }) => title)).toEqual(Array(600).fill('Soup Supper'));
   expect(rowCounts.length).toBeLessThan(30);

@@ -41,7 +41,7 @@ export function ImportSummary({
 
       {columns.length > 0 && <ColumnsRead columns={columns} />}
       {skipped.length > 0 && <SkippedRows rows={skipped} rowLabel={rowLabel} />}
-      {leftOut.length > 0 && <LeftOutCells cells={leftOut} />}
+      {leftOut.length > 0 && <LeftOut parts={leftOut} rowLabel={rowLabel} />}
       {children}
     </Stack>
   );
@@ -67,17 +67,29 @@ function takeFocus(element: HTMLElement | null): void {
   element?.focus();
 }
 
-function LeftOutCells({ cells }: { cells: NonNullable<ImportReport['leftOut']> }) {
+interface LeftOutProps {
+  parts: NonNullable<ImportReport['leftOut']>;
+  rowLabel: string;
+}
+
+const sheetWords = { parts: 'Cells', part: 'Column', whole: 'row' };
+const calendarWords = { parts: 'Details', part: 'Detail', whole: 'event' };
+
+function LeftOut({ parts, rowLabel }: LeftOutProps) {
+  const words = rowLabel === 'Row' ? sheetWords : calendarWords;
+
   return (
     <>
       <div>
-        <Text fw={600}>Cells left out or questioned: {formatCount(cells.length)}</Text>
-        <Text c="dimmed">The rest of each row is kept.</Text>
+        <Text fw={600}>
+          {words.parts} left out or questioned: {formatCount(parts.length)}
+        </Text>
+        <Text c="dimmed">The rest of each {words.whole} is kept.</Text>
       </div>
       <ReportTable
-        label="Cells left out"
-        headings={['Row', 'Column', 'What is wrong']}
-        rows={cells.map(({ row, column, reason }) => [row, column, reason])}
+        label={`${words.parts} left out`}
+        headings={[rowLabel, words.part, 'What is wrong']}
+        rows={parts.map(({ row, column, reason }) => [row, column, reason])}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import { Done } from '@parish/contract';
 import {
   CalendarReport,
+  FeedCheck,
   Feeds,
   HeldEvents,
   type Approval,
@@ -14,16 +15,24 @@ interface Options extends ImportOptions {
   titles?: boolean;
 }
 
+interface FileOptions extends Options {
+  removeMissing?: boolean;
+}
+
 /** A longer time-out, since the server fetches the calendar from another site. */
 const whileFetching = { timeout: 120_000, totalTimeout: 120_000 };
 
 export function calendarImportRequests(send: Send) {
   return {
-    importCalendar: (parishId: string, file: Blob, { dryRun, titles }: Options = {}) =>
+    importCalendar: (
+      parishId: string,
+      file: Blob,
+      { dryRun, titles, removeMissing }: FileOptions = {},
+    ) =>
       send(path`/v1/parishes/${parishId}/events/import`, CalendarReport, {
         ...fileUpload(file),
         headers: { 'content-type': 'text/calendar' },
-        searchParams: { dryRun, titles },
+        searchParams: { dryRun, titles, removeMissing },
       }),
 
     listFeeds: (parishId: string) => send(path`/v1/parishes/${parishId}/followed-calendars`, Feeds),
@@ -37,7 +46,10 @@ export function calendarImportRequests(send: Send) {
       }),
 
     refreshFeed: (id: string) =>
-      send(path`/v1/followed-calendars/${id}/refresh`, Done, { ...whileFetching, method: 'post' }),
+      send(path`/v1/followed-calendars/${id}/refresh`, FeedCheck, {
+        ...whileFetching,
+        method: 'post',
+      }),
 
     unfollowFeed: (id: string, searchParams: { removeEvents?: boolean } = {}) =>
       send(path`/v1/followed-calendars/${id}`, Done, { method: 'delete', searchParams }),

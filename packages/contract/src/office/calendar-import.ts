@@ -11,11 +11,33 @@ export const calendarLimits = {
   changedDates: 150_000,
   changedDatesOfSeries: 10_000,
   feeds: 10,
+  disagreements: 100,
 } as const;
 
 export const CalendarImportQuery = ImportQuery.extend({ titles: z.stringbool().default(false) });
 
+export const CalendarFileQuery = CalendarImportQuery.extend({
+  removeMissing: z.stringbool().default(false),
+});
+
+export const EventSummary = StaffEvent.pick({
+  title: true,
+  location: true,
+  start: true,
+  end: true,
+  allDay: true,
+  rrule: true,
+});
+export type EventSummary = z.infer<typeof EventSummary>;
+
+/** Staff and the outside calendar changed the same thing, and staff's change was kept. */
+export const Disagreement = z.object({ here: EventSummary, there: EventSummary });
+export type Disagreement = z.infer<typeof Disagreement>;
+
 export const CalendarReport = ImportReport.extend({
+  /** Coming events that an earlier file of this calendar had. They stay, without `removeMissing`. */
+  missing: z.array(EventSummary).optional(),
+  disagreements: z.array(Disagreement).optional(),
   /** On request: what the new events are called, so that a private one is seen before it is public. */
   titles: z
     .array(
@@ -57,7 +79,10 @@ export const Feed = z.object({
 });
 export type Feed = z.infer<typeof Feed>;
 
-export const Feeds = z.object({ feeds: z.array(Feed) });
+export const Feeds = z.object({ feeds: z.array(Feed), disagreements: z.array(Disagreement) });
+
+export const FeedCheck = Feed.pick({ failure: true });
+export type FeedCheck = z.infer<typeof FeedCheck>;
 
 export const UnfollowQuery = z.object({ removeEvents: z.stringbool().default(false) });
 

@@ -9,7 +9,8 @@ import { HeldEvents } from './import/held-events';
 export function EventsPage() {
   const [, setSearch] = useSearchParams();
   const date = useChosenDate();
-  const failing = useFeeds().data?.feeds.filter(({ failure }) => failure) ?? [];
+  const { feeds = [], disagreements = [] } = useFeeds().data ?? {};
+  const failing = feeds.filter(({ failure }) => failure);
 
   return (
     <Page
@@ -34,6 +35,14 @@ export function EventsPage() {
           </Anchor>
         </Alert>
       ))}
+      {disagreements.length > 0 && (
+        <Alert title="A followed calendar disagrees with a change made here">
+          Parishioners see your change.{' '}
+          <Anchor component={Link} to="import" inherit>
+            Compare them
+          </Anchor>
+        </Alert>
+      )}
       <HeldEvents />
       <Calendar
         firstDate={date}

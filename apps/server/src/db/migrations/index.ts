@@ -42,6 +42,7 @@ import * as guessedOccasions from './040-guessed-occasions';
 import * as specialDays from './041-special-days';
 import * as seasonsAndPerpetualAdoration from './042-seasons-and-perpetual-adoration';
 import * as perpetualAdorationNotes from './043-perpetual-adoration-notes';
+import * as importedCalendars from './044-imported-calendars';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -88,4 +89,5 @@ export const migrations: Record<string, Migration> = {
   '041-special-days': specialDays,
   '042-seasons-and-perpetual-adoration': seasonsAndPerpetualAdoration,
   '043-perpetual-adoration-notes': perpetualAdorationNotes,
+  '044-imported-calendars': importedCalendars,
 };

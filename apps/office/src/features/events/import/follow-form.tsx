@@ -8,6 +8,7 @@ import { TextField } from '../../../ui/fields';
 import { ImportSummary } from '../../../ui/import-summary';
 import { useSchemaForm } from '../../../ui/use-schema-form';
 import { useEventChange } from '../event-queries';
+import { Disagreements } from './disagreements';
 import { NewTitles } from './new-titles';
 
 export function FollowForm() {
@@ -40,6 +41,7 @@ export function FollowForm() {
         rowLabel="Line"
         isPreview
       >
+        <Disagreements disagreements={preview.data.disagreements} />
         <NewTitles report={preview.data} />
         <ErrorText error={following.error} />
         <Group gap="sm">

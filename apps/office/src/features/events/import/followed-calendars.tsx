@@ -1,13 +1,16 @@
 import { Button, Group, Modal, Paper, Stack, Text } from '@mantine/core';
 import { wallTimeAt } from '@parish/contract';
 import type { Feed } from '@parish/contract/office';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { clockTime, dayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { Section } from '../../../ui/section';
-import { useEventChange, useFeeds } from '../event-queries';
+import { toast } from '../../../ui/toast';
+import { refreshEvents, useEventChange, useFeeds } from '../event-queries';
+import { Disagreements } from './disagreements';
 
 export function FollowedCalendars() {
   const { data, error } = useFeeds();
@@ -18,20 +21,28 @@ export function FollowedCalendars() {
       {data.feeds.map((feed) => (
         <FollowedCalendar key={feed.id} feed={feed} />
       ))}
+      <Disagreements disagreements={data.disagreements} />
     </Section>
   );
 }
 
 function FollowedCalendar({ feed }: { feed: Feed }) {
-  const { api } = useServices();
+  const { api, queryClient } = useServices();
   const { parish } = useGrant();
   const change = useEventChange();
   const [isAsking, setIsAsking] = useState(false);
   const label = feed.name ?? feed.host;
   const readAt = wallTimeAt(new Date(feed.readAt), parish.timezone);
 
-  const check = () =>
-    change.mutate({ send: () => api.refreshFeed(feed.id), done: 'Calendar checked' });
+  // A failure is stored with the calendar, and shown below from there.
+  const check = useMutation({
+    mutationFn: () => api.refreshFeed(feed.id),
+    onSuccess: ({ failure }) => {
+      if (!failure) toast('Calendar checked');
+    },
+    onSettled: () => refreshEvents(queryClient),
+  });
+  const failure = feed.failure && `${feed.failure} Its events stay as they last were.`;
 
   function stop(removeEvents: boolean) {
     setIsAsking(false);
@@ -49,16 +60,22 @@ function FollowedCalendar({ feed }: { feed: Feed }) {
           <Text size="sm" c="dimmed">
             Last read {dayName(readAt)}, {clockTime(readAt)}
           </Text>
-          <ErrorText
-            error={
-              change.error ?? (feed.failure && `${feed.failure} Its events stay as they last were.`)
-            }
-          />
+          {!check.isPending && <ErrorText error={change.error ?? check.error ?? failure} />}
         </Stack>
-        <Button variant="default" size="sm" loading={change.isPending} onClick={check}>
+        <Button
+          variant="default"
+          size="sm"
+          loading={check.isPending}
+          onClick={() => check.mutate()}
+        >
           Check now
         </Button>
-        <Button variant="subtle" size="sm" onClick={() => setIsAsking(true)}>
+        <Button
+          variant="subtle"
+          size="sm"
+          loading={change.isPending}
+          onClick={() => setIsAsking(true)}
+        >
           Stop following
         </Button>
       </Group>

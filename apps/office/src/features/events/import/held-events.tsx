@@ -5,6 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
+import { confirm } from '../../../ui/confirm';
 import { clockTime, fullDate } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { Section } from '../../../ui/section';
@@ -56,8 +57,16 @@ function HeldEventRow({ event }: { event: HeldEvent }) {
       send: () => api.approveEvent(id, Approval.parse({ category })),
       done: `Approved “${title}”`,
     });
-  const decline = () =>
-    change.mutate({ send: () => api.declineEvent(id), done: `Declined “${title}”` });
+
+  async function decline() {
+    const agreed = await confirm({
+      title: `Decline “${title}”?`,
+      message: 'It will never be shown or offered again, even if it changes in the calendar.',
+      confirmLabel: 'Decline for good',
+    });
+
+    if (agreed) change.mutate({ send: () => api.declineEvent(id), done: `Declined “${title}”` });
+  }
 
   return (
     <Paper withBorder p="sm" role="group" aria-label={title}>
@@ -81,7 +90,12 @@ function HeldEventRow({ event }: { event: HeldEvent }) {
           value={category}
           onChange={({ target }) => setCategory(target.value)}
         />
-        <Button variant="default" size="sm" disabled={change.isPending} onClick={decline}>
+        <Button
+          variant="default"
+          size="sm"
+          disabled={change.isPending}
+          onClick={() => void decline()}
+        >
           Decline
         </Button>
         <Button variant="light" size="sm" disabled={change.isPending} onClick={approve}>

@@ -1,20 +1,12 @@
 import { List, Text } from '@mantine/core';
-import { calendarLimits } from '@parish/contract/office';
-import { useServices } from '../../../data/services';
-import { useGrant } from '../../../data/use-grant';
-import { FileImport } from '../../../ui/file-import';
 import { Page } from '../../../ui/page';
 import { Section } from '../../../ui/section';
-import { refreshEvents } from '../event-queries';
+import { CalendarFileImport } from './calendar-file-import';
 import { FollowForm } from './follow-form';
 import { FollowedCalendars } from './followed-calendars';
 import { HeldEvents } from './held-events';
-import { NewTitles } from './new-titles';
 
 export function CalendarImportPage() {
-  const { api, queryClient } = useServices();
-  const { parish } = useGrant();
-
   return (
     <Page
       title="Import a calendar"
@@ -50,17 +42,7 @@ export function CalendarImportPage() {
           All the events in the preview become public at once. Import the file again whenever it
           changes.
         </Text>
-        <FileImport
-          kind="a calendar file (.ics)"
-          extensions={['.ics']}
-          megabytes={calendarLimits.megabytes}
-          rowLabel="Line"
-          send={(file, { dryRun }) =>
-            api.importCalendar(parish.id, file, { dryRun, titles: dryRun })
-          }
-          details={(report) => <NewTitles report={report} />}
-          onImported={() => refreshEvents(queryClient)}
-        />
+        <CalendarFileImport />
       </Section>
     </Page>
   );

@@ -1,60 +1,65 @@
-import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { inBatches } from '../../../files/in-batches';
 import { yieldListedTimes } from '../regular-times/yield-to-staff';
+import { batchesOf, countRows } from './batches';
+import { joinPieces } from './imported-pieces';
 import type { Destination } from './known-events';
-import type { Plan } from './plan-import';
+import type { Plan } from './plan';
+import type { Rewrite } from './plan-rewrites';
 import { publishEvents } from './publish-events';
 import type { SourceEvent } from './source-event';
 import { rememberSources } from './store-imported';
 import { holdAgain, updateEvents } from './update-events';
-
-const rowsInBatch = 500;
+import { withdrawEvents } from './withdraw-events';
 
 /** To be called within the transaction in which the plan was made. */
-export async function applyPlan(context: Context, destination: Destination, plan: Plan) {
+export async function applyPlan(context: Context, { parishId, feedId }: Destination, plan: Plan) {
   const { db } = context;
-  const { parishId, feedId } = destination;
-  const among = (keys: string[]) => sql<boolean>`parish_id = ${parishId} and key = any(${keys})`;
+  const { calendarId } = plan;
+  const destination = { parishId, feedId, calendarId };
 
-  for await (const keys of inBatches(plan.withdraw)) {
-    const leaving = db.selectFrom('importedEvents').select('eventId').where(among(keys));
+  await withdrawEvents(db, parishId, plan.withdraw);
 
-    await db.deleteFrom('events').where('id', 'in', leaving).execute();
-    await db.deleteFrom('importedEvents').where(among(keys)).execute();
-  }
   for await (const keys of inBatches(plan.adopt)) {
-    await db.updateTable('importedEvents').set({ feedId }).where(among(keys)).execute();
+    await db
+      .updateTable('importedEvents')
+      .set({ calendarId, ...(feedId && { feedId }) })
+      .where('parishId', '=', parishId)
+      .where('key', '=', anyOf(keys))
+      .execute();
   }
 
-  for (const batch of batchesOf(plan.update)) {
+  for (const batch of batchesOf(plan.rewrite, ({ pieces }) => countRows(pieces))) {
     await updateEvents(context, parishId, batch);
+    await rememberSources(db, destination, batch.flatMap(importedOf));
+  }
+  for (const batch of batchesOf(plan.holdAgain, rowsOf)) {
+    await holdAgain(context, destination, batch);
+  }
+  for (const batch of batchesOf([...plan.hold, ...plan.holdDates], rowsOf)) {
     await rememberSources(db, destination, batch);
   }
-  for (const batch of batchesOf(plan.holdAgain)) await holdAgain(context, destination, batch);
-  for (const batch of batchesOf([...plan.hold, ...plan.holdDates])) {
-    await rememberSources(db, destination, batch);
+  for (const batch of batchesOf(plan.publish, rowsOf)) {
+    await publishEvents(context, destination, batch);
   }
-  for (const batch of batchesOf(plan.publish)) await publishEvents(context, destination, batch);
 
+  await joinPieces(db, parishId, plan.publish);
   await yieldListedTimes(context, parishId);
 }
 
-/** Changed dates count towards a batch's size, since one event may have thousands. */
-function* batchesOf<Event extends { source: SourceEvent; base?: SourceEvent }>(events: Event[]) {
-  let batch: Event[] = [];
-  let rows = 0;
+function rowsOf({ source, base }: { source: SourceEvent; base?: SourceEvent }): number {
+  return 1 + Math.max(source.changes.length, base?.changes.length ?? 0);
+}
 
-  for (const event of events) {
-    batch.push(event);
-    rows += 1 + Math.max(event.source.changes.length, event.base?.changes.length ?? 0);
+function importedOf({ arriving, pieces }: Rewrite) {
+  return arriving.map((event) => {
+    const own = pieces.filter(({ key }) => key === event.key);
 
-    if (rows >= rowsInBatch) {
-      yield batch;
-      batch = [];
-      rows = 0;
-    }
-  }
-
-  if (batch.length > 0) yield batch;
+    return {
+      ...event,
+      eventId: own.find(({ isImported }) => isImported)?.eventId,
+      disagreements: own.flatMap(({ disagreements }) => disagreements),
+    };
+  });
 }

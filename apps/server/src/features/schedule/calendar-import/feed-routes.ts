@@ -2,6 +2,7 @@ import { Done, IdParams } from '@parish/contract';
 import {
   CalendarImportQuery,
   CalendarReport,
+  FeedCheck,
   Feeds,
   NewFeed,
   UnfollowQuery,
@@ -10,6 +11,7 @@ import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { hangUpSignal } from '../../../http/hang-up';
+import { listDisagreements } from './disagreements';
 import { followFeed, listFeeds, unfollowFeed } from './feeds';
 import { refreshFeed } from './refresh-feeds';
 
@@ -24,7 +26,10 @@ export function feedRoutes(api: Api, context: Context): void {
         response: { 200: Feeds },
       },
     },
-    async ({ params }) => ({ feeds: await listFeeds(context, params.id) }),
+    async ({ params }) => ({
+      feeds: await listFeeds(context, params.id),
+      disagreements: await listDisagreements(context, params.id),
+    }),
   );
 
   api.post(
@@ -54,13 +59,10 @@ export function feedRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Read a followed calendar now',
         params: IdParams,
-        response: { 200: Done },
+        response: { 200: FeedCheck },
       },
     },
-    async (request) => {
-      await refreshFeed(context, request.params.id);
-      return {};
-    },
+    ({ params }) => refreshFeed(context, params.id),
   );
 
   api.delete(

@@ -6,8 +6,10 @@ import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { applyPlan } from './apply-plan';
-import { type ImportOptions, readForParish, reportOf } from './import-calendar';
+import { type ImportOptions, readForParish } from './import-calendar';
 import { planImport } from './plan-import';
+import { reportOf } from './report-plan';
+import { withdrawEvents } from './withdraw-events';
 
 export type StoredFeed = Awaited<ReturnType<typeof findFeed>>;
 
@@ -56,13 +58,13 @@ export async function followFeed(
   if (options.dryRun) {
     const { destination } = await findDestination(context.db, parishId, url);
 
-    return reportOf(await planImport(context.db, destination, calendar), options);
+    return reportOf(await planImport(context, destination, calendar), options);
   }
 
   return changeParish(context, parishId, async (inside) => {
     const { db, clock } = inside;
     const { destination, isNew } = await findDestination(db, parishId, url);
-    const plan = await planImport(db, destination, calendar);
+    const plan = await planImport(inside, destination, calendar);
 
     if (isNew) {
       const now = clock.now();
@@ -91,7 +93,7 @@ async function findDestination(db: Database, parishId: string, url: string) {
   return { destination: { parishId, feedId: followed?.id ?? randomUUID() }, isNew: !followed };
 }
 
-/** Events that are not removed stay as if they had come from a file. */
+/** Events that are not removed stay as if they had come from a file. Typed ones always stay. */
 export async function unfollowFeed(
   context: Context,
   author: Author,
@@ -103,17 +105,16 @@ export async function unfollowFeed(
 
   await changeParish(context, parishId, async (inside) => {
     const { db } = inside;
-    const forgetting = db.deleteFrom('importedEvents').where('feedId', '=', id);
+    const imported = await db
+      .selectFrom('importedEvents')
+      .select(['key', 'eventId', 'held', 'wasTyped'])
+      .where('feedId', '=', id)
+      .execute();
+    const leaving = imported
+      .filter(({ eventId, held, wasTyped }) => held || (removeEvents && eventId && !wasTyped))
+      .map(({ key }) => key);
 
-    if (removeEvents) {
-      await db
-        .with('forgotten', () => forgetting.where('eventId', 'is not', null).returning('eventId'))
-        .deleteFrom('events')
-        .where('id', 'in', (query) => query.selectFrom('forgotten').select('eventId'))
-        .execute();
-    }
-
-    await forgetting.where('held', '=', true).execute();
+    await withdrawEvents(db, parishId, leaving);
     await db.deleteFrom('calendarFeeds').where('id', '=', id).execute();
     await recordActivity(inside, author, {
       parishId,

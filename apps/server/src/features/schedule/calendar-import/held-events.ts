@@ -1,4 +1,4 @@
-import { type EventCategory, wallTimeAt } from '@parish/contract';
+import type { EventCategory } from '@parish/contract';
 import type { Approval, HeldEvent } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
@@ -6,17 +6,17 @@ import { giveWay } from '../../../give-way';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
-import { getParish } from '../../parishes/details/get-parish';
 import { nextStarts } from '../events/recurrence';
 import { yieldListedTimes } from '../regular-times/yield-to-staff';
+import { joinPieces } from './imported-pieces';
 import { publishDate } from './publish-date';
 import { publishEvents } from './publish-events';
 import { HeldDate, seriesOf, SourceEvent } from './source-event';
+import { thisMorningAt } from './this-morning';
 
 /** Soonest first. Events with no future date are left out. */
 export async function listHeldEvents(context: Context, parishId: string): Promise<HeldEvent[]> {
-  const { timezone } = await getParish(context, parishId);
-  const thisMorning = `${wallTimeAt(context.clock.now(), timezone).slice(0, 10)}T00:00`;
+  const { thisMorning, timezone } = await thisMorningAt(context, parishId);
   const held = await selectHeld(context.db)
     .where('parishId', '=', parishId)
     .orderBy('id')
@@ -66,6 +66,7 @@ async function publishEvent(context: Context, held: Held, category: EventCategor
   const { id, parishId, feedId } = held;
 
   await publishEvents(context, { parishId, feedId }, [held]);
+  await joinPieces(db, parishId, [held]);
 
   const published = db.selectFrom('importedEvents').select('eventId').where('id', '=', id);
   await db.updateTable('events').set({ category }).where('id', '=', published).execute();

@@ -6,8 +6,9 @@ import { recordActivity, type Author } from '../../parishes/activity/record-acti
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { applyPlan } from './apply-plan';
-import { planImport, type Plan } from './plan-import';
+import { planImport } from './plan-import';
 import type { Calendar } from './reading/read-calendar';
+import { reportOf } from './report-plan';
 
 export interface ImportOptions {
   dryRun: boolean;
@@ -19,15 +20,17 @@ export async function importCalendar(
   author: Author,
   parishId: string,
   file: IncomingFile,
-  options: ImportOptions,
+  options: ImportOptions & { removeMissing: boolean },
 ): Promise<CalendarReport> {
   const calendar = await readForParish(context, parishId, file);
   const destination = { parishId, feedId: null };
 
-  if (options.dryRun) return reportOf(await planImport(context.db, destination, calendar), options);
+  if (options.dryRun) {
+    return reportOf(await planImport(context, destination, calendar, options), options);
+  }
 
   return changeParish(context, parishId, async (inside) => {
-    const plan = await planImport(inside.db, destination, calendar);
+    const plan = await planImport(inside, destination, calendar, options);
 
     await applyPlan(inside, destination, plan);
     await recordActivity(inside, author, { parishId, action: 'imported a calendar' });
@@ -46,27 +49,4 @@ export async function readForParish(
   const calendar = await context.fileReaders.read('calendar', file, { timezone, year });
 
   return { ...calendar, events: await unpackList(calendar.events) };
-}
-
-export function reportOf(plan: Plan, { titles }: ImportOptions): CalendarReport {
-  const held = [...plan.hold, ...plan.holdDates];
-
-  return {
-    added: plan.publish.length + plan.hold.length,
-    updated: plan.update.length + plan.holdAgain.length,
-    unchanged: plan.unchanged,
-    removed: plan.removed,
-    skipped: plan.skipped,
-    ...(titles && { titles: [...titlesOf(plan.publish, false), ...titlesOf(held, true)] }),
-  };
-}
-
-function titlesOf(events: Plan['publish'], held: boolean) {
-  const titles = new Map<string, NonNullable<CalendarReport['titles']>[number]>();
-
-  for (const { title, category } of events.map(({ source }) => source.fields)) {
-    titles.set(title, { title, category, held, count: (titles.get(title)?.count ?? 0) + 1 });
-  }
-
-  return [...titles.values()].sort((a, b) => a.title.localeCompare(b.title));
 }

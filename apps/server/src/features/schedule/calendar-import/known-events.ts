@@ -1,10 +1,12 @@
 // What the parish already has of a calendar's events.
 import type { EventFields } from '@parish/contract';
+import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
 import { inBatches } from '../../../files/in-batches';
 import { giveWay } from '../../../give-way';
 import type { Calendar, CalendarEvent } from './reading/read-calendar';
+import { SourceEvent } from './source-event';
 
 export interface Destination {
   parishId: string;
@@ -12,10 +14,12 @@ export interface Destination {
   feedId: string | null;
 }
 
+export const selectSplitFrom = sql<string | null>`source ->> 'splitFrom'`.as('splitFrom');
+
 export type Known = Awaited<ReturnType<typeof loadByKeys>>[number];
 
 /** By key, the rows of those among these events that were imported before. */
-export async function loadKnown(db: Database, parishId: string, events: CalendarEvent[]) {
+export async function loadKnown(db: Database, parishId: string, events: { key: string }[]) {
   const known = new Map<string, Known>();
 
   for await (const keys of inBatches(events.map(({ key }) => key))) {
@@ -29,7 +33,8 @@ function loadByKeys(db: Database, parishId: string, keys: string[]) {
   return db
     .selectFrom('importedEvents')
     .leftJoin('events', 'events.id', 'eventId')
-    .select(['key', 'feedId', 'eventId', 'held', 'approved', 'beforeHold', 'category as shownAs'])
+    .select(['key', 'feedId', 'calendarId', 'eventId', 'held', 'approved', 'beforeHold'])
+    .select('category as shownAs')
     .select((row) => row.cast<string | null>('source', 'text').as('sourceJson'))
     .where('importedEvents.parishId', '=', parishId)
     .where('key', '=', anyOf(keys))
@@ -39,6 +44,15 @@ function loadByKeys(db: Database, parishId: string, keys: string[]) {
 /** The event as it was last imported. */
 export function sourceOf({ sourceJson }: Known): unknown {
   return JSON.parse(sourceJson ?? 'null');
+}
+
+export function baseOf(known: Known): SourceEvent {
+  return SourceEvent.parse(sourceOf(known));
+}
+
+/** None for an event that is not on the parish's calendar. */
+export function earlierOf(known: Known | undefined) {
+  return known?.eventId ? [{ key: known.key, eventId: known.eventId, base: baseOf(known) }] : [];
 }
 
 /** Its row is never deleted, so that a later import does not bring the event back. */
@@ -57,7 +71,7 @@ export async function loadApprovedKeys(db: Database, parishId: string) {
   return new Set(approved.map(({ key }) => key));
 }
 
-/** A file may be one calendar of several, so only a feed removes the events that it lacks. */
+/** A file may be one calendar of several, so only a feed removes what it lacks unasked. */
 export async function loadLeaving(
   db: Database,
   { parishId, feedId }: Destination,
@@ -67,6 +81,7 @@ export async function loadLeaving(
   const candidates = await db
     .selectFrom('importedEvents')
     .select(['key', 'eventId', 'held'])
+    .select(selectSplitFrom)
     .where('parishId', '=', parishId)
     .where((row) => {
       const isWithheld = row('key', '=', anyOf([...withheld]));

@@ -1,164 +1,124 @@
-import { isDeepStrictEqual } from 'node:util';
-import { mentionsConfession } from '@parish/contract';
-import type { ImportReport } from '@parish/contract/office';
+import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { giveWay } from '../../../give-way';
+import type { Holdings } from './decide-event';
+import { comingDisagreements } from './disagreements';
 import {
   type Destination,
-  isTurnedAway,
+  earlierOf,
   type Known,
-  likenessOf,
   loadApprovedKeys,
   loadKnown,
   loadLeaving,
   loadLikenesses,
-  sourceOf,
 } from './known-events';
-import { looksLikeHome, looksPublic } from './looks-public';
-import type { Calendar, CalendarEvent } from './reading/read-calendar';
-import { setDatesAside } from './set-dates-aside';
-import { SourceEvent } from './source-event';
-
-export type Update = CalendarEvent & { eventId: string; base: SourceEvent };
-
-/** All that an import would do. A preview stops here. */
-export interface Plan {
-  publish: (CalendarEvent & { beforeHold?: unknown })[];
-  hold: CalendarEvent[];
-  /** Single dates of a series, whose own titles or places wait for approval. */
-  holdDates: CalendarEvent[];
-  update: Update[];
-  /** A feed's public events whose new titles or places need approval. */
-  holdAgain: Update[];
-  /** The keys of events that were imported from a file, and now come with the feed. */
-  adopt: string[];
-  /** The keys of events that leave the parish's calendar. */
-  withdraw: string[];
-  /** How many of those were public, and not only waiting. */
-  removed: number;
-  unchanged: number;
-  skipped: ImportReport['skipped'];
-}
+import { calendarIdOf, loadMissing } from './missing-events';
+import type { Plan } from './plan';
+import { planRewrites, type SeriesUpdate } from './plan-rewrites';
+import { planSeries } from './plan-series';
+import type { Calendar } from './reading/read-calendar';
+import { type EventAndDates, setDatesAside } from './set-dates-aside';
+import { thisMorningAt } from './this-morning';
+import { loadTypedEvents } from './typed-twins';
 
 export async function planImport(
-  db: Database,
+  context: Context,
   destination: Destination,
   calendar: Calendar,
+  { removeMissing = false } = {},
 ): Promise<Plan> {
+  const { db } = context;
   const { parishId, feedId } = destination;
+  const today = await thisMorningAt(context, parishId);
+  const { thisMorning } = today;
+
   const known = await loadKnown(db, parishId, calendar.events);
-  const approvedKeys = await loadApprovedKeys(db, parishId);
-
-  // A file may be an export of a calendar that is also followed.
-  const comesWithFeed = (key: string) => Boolean(feedId ?? known.get(key)?.feedId);
-  const entries = [];
-
-  for (const event of calendar.events) {
-    entries.push(
-      comesWithFeed(event.key)
-        ? setDatesAside(event, approvedKeys, known.get(event.key)?.shownAs)
-        : { event, dates: [] },
-    );
-    await giveWay();
-  }
-
+  const entries = await withDatesAside(db, destination, calendar, known);
   const datesAside = entries.flatMap(({ dates }) => dates);
   const knownDates = await loadKnown(db, parishId, datesAside);
 
-  const present = [...calendar.events, ...datesAside];
-  const leaving = await loadLeaving(db, destination, { ...calendar, events: present });
+  // A piece of a series that is still in the file leaves unasked, or its dates would show twice.
+  const absent = feedId ? [] : await loadMissing(db, parishId, calendar, known, thisMorning);
+  const { missing = [], replaced = [] } = Object.groupBy(absent, ({ splitFrom }) =>
+    splitFrom && known.has(splitFrom) ? 'replaced' : 'missing',
+  );
+  const unwanted = (removeMissing ? absent : replaced).map(({ key }) => key);
+  const leaving = await loadLeaving(db, destination, {
+    ...calendar,
+    events: [...calendar.events, ...datesAside],
+    withheld: new Set([...calendar.withheld, ...unwanted]),
+  });
 
   const newEvents = calendar.events.filter(({ key }) => !known.has(key));
-  const likenesses = await loadLikenesses(db, parishId, newEvents, leaving);
+  const holdings: Holdings = {
+    feedId,
+    known: new Map([...known, ...knownDates]),
+    likenesses: await loadLikenesses(db, parishId, newEvents, leaving),
+    typed: await loadTypedEvents(db, parishId, thisMorning),
+  };
 
   const plan: Plan = {
+    calendarId: calendarIdOf(calendar, known),
     publish: [],
     hold: [],
     holdDates: [],
-    update: [],
+    rewrite: [],
     holdAgain: [],
     adopt: [],
     withdraw: leaving.map(({ key }) => key),
     removed: leaving.filter(({ eventId }) => eventId).length,
     unchanged: 0,
+    missing,
+    disagreements: [],
     skipped: [...calendar.skipped],
+    leftOut: calendar.leftOut,
   };
 
-  for (const { event, dates } of entries) {
+  // A piece that leaves hands staff's changes to the pieces that take over its dates.
+  const leavingPieces = leaving.filter(({ splitFrom }) => splitFrom);
+  const knownLeaving = await loadKnown(db, parishId, leavingPieces);
+  const leavingBySeries = Map.groupBy(leavingPieces, ({ splitFrom }) => splitFrom);
+  const bySeries = Map.groupBy(entries, ({ event }) => event.source.splitFrom ?? event.key);
+  const updates: SeriesUpdate[] = [];
+
+  for (const [seriesKey, pieces] of bySeries) {
+    const update = planSeries(plan, pieces, holdings);
+
+    for (const { key } of leavingBySeries.get(seriesKey) ?? []) {
+      update?.earlier.push(...earlierOf(knownLeaving.get(key)));
+    }
+    if (update) updates.push(update);
     await giveWay();
-
-    const { key, row, source } = event;
-    const before = known.get(key);
-
-    const why = whySkipped(source, before, feedId, likenesses);
-    if (why) {
-      plan.skipped.push({ row, reason: `“${source.fields.title}” ${why}` });
-      continue;
-    }
-
-    for (const date of dates) {
-      if (feedId && isNews(date, knownDates.get(date.key))) plan.holdDates.push(date);
-    }
-
-    if (before?.eventId) {
-      if (feedId && !before.feedId) plan.adopt.push(key);
-      if (!isNews(event, before)) {
-        plan.unchanged += 1;
-        continue;
-      }
-
-      const update = {
-        ...event,
-        eventId: before.eventId,
-        base: SourceEvent.parse(sourceOf(before)),
-      };
-
-      if (comesWithFeed(key) && needsApprovalAgain(update, before)) plan.holdAgain.push(update);
-      else plan.update.push(update);
-    } else if (!feedId || isPublicWorship(source)) {
-      plan.publish.push({ ...event, beforeHold: before?.beforeHold });
-    } else if (isNews(event, before)) {
-      plan.hold.push(event);
-    } else {
-      plan.unchanged += 1;
-    }
   }
 
+  plan.rewrite = await planRewrites(db, parishId, updates);
+  plan.disagreements = comingDisagreements(
+    plan.rewrite.flatMap(({ pieces }) => pieces).flatMap(({ disagreements }) => disagreements),
+    today,
+  );
   plan.skipped.sort((a, b) => a.row - b.row);
   return plan;
 }
 
-function whySkipped(
-  { fields }: SourceEvent,
-  before: Known | undefined,
-  feedId: string | null,
-  likenesses: Set<string>,
-): string | undefined {
-  if (!before) return likenesses.has(likenessOf(fields)) ? 'is already on the calendar' : undefined;
-  if (isTurnedAway(before)) return 'was deleted or declined here';
+async function withDatesAside(
+  db: Database,
+  { parishId, feedId }: Destination,
+  { events }: Calendar,
+  known: Map<string, Known>,
+) {
+  const approvedKeys = await loadApprovedKeys(db, parishId);
+  const entries: EventAndDates[] = [];
 
-  const isAnotherFeeds = feedId && before.feedId && before.feedId !== feedId;
-  return isAnotherFeeds ? 'already comes with another followed calendar' : undefined;
-}
+  for (const event of events) {
+    const before = known.get(event.key);
 
-function isNews({ source }: CalendarEvent, before: Known | undefined): boolean {
-  if (!before) return true;
-
-  return !isTurnedAway(before) && !isDeepStrictEqual(sourceOf(before), source);
-}
-
-function isPublicWorship({ fields }: SourceEvent): boolean {
-  return (
-    fields.category !== 'event' && looksPublic(fields.title) && !looksLikeHome(fields.location)
-  );
-}
-
-function needsApprovalAgain({ base, source }: Update, { approved, shownAs }: Known): boolean {
-  const { title, location } = source.fields;
-  const isRenamed = title !== base.fields.title;
-  const isMovedToHome = location !== base.fields.location && looksLikeHome(location);
-  if (isPublicWorship(source) || !(isRenamed || isMovedToHome)) return false;
-
-  const wasPublishedUnseen = !approved && base.fields.category !== 'event';
-  return wasPublishedUnseen || shownAs === 'confession' || mentionsConfession(title);
+    // A file may be an export of a calendar that is also followed.
+    entries.push(
+      (feedId ?? before?.feedId)
+        ? setDatesAside(event, approvedKeys, before?.shownAs)
+        : { event, dates: [] },
+    );
+    await giveWay();
+  }
+  return entries;
 }

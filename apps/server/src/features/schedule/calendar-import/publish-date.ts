@@ -1,6 +1,7 @@
 import type { EventCategory } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { planRewrites } from './plan-rewrites';
 import { SourceEvent, type DateChange, type HeldDate } from './source-event';
 import { updateEvents } from './update-events';
 
@@ -26,9 +27,12 @@ export async function publishDate(
   const isCorrected = category !== fields.category;
   const shown = isCorrected ? { ...change, details: { ...change.details, category } } : change;
 
-  const update = { eventId: series.eventId, base, source: withChange(base, shown) };
+  const update = {
+    earlier: [{ key: seriesKey, eventId: series.eventId, base }],
+    arriving: [{ key: seriesKey, source: withChange(base, shown) }],
+  };
 
-  await updateEvents(context, parishId, [update]);
+  await updateEvents(context, parishId, await planRewrites(db, parishId, [update]));
   await db
     .updateTable('importedEvents')
     .set({ source: JSON.stringify(withChange(base, change)) })
@@ -36,9 +40,9 @@ export async function publishDate(
     .execute();
 }
 
-function withChange({ fields, changes }: SourceEvent, change: DateChange): SourceEvent {
+function withChange({ changes, ...event }: SourceEvent, change: DateChange): SourceEvent {
   const earlier = changes.filter(({ originalStart }) => originalStart < change.originalStart);
   const later = changes.filter(({ originalStart }) => originalStart > change.originalStart);
 
-  return { fields, changes: [...earlier, change, ...later] };
+  return { ...event, changes: [...earlier, change, ...later] };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../../../context';
 import { getParish } from '../../parishes/details/get-parish';
 import type { Destination } from './known-events';
-import { mergeEvent } from './merge-event';
+import { mergeSeries } from './merging/merge-series';
 import { BeforeHold, type SourceEvent } from './source-event';
 import { type Imported, rememberSources, type ShownEvent, storeEvents } from './store-imported';
 
@@ -25,13 +25,14 @@ export async function publishEvents(
 }
 
 async function withStaffChanges(
-  { source, beforeHold }: Imported,
+  { key, eventId, source, beforeHold }: Imported & { eventId: string },
   churches: { id: string }[],
 ): Promise<SourceEvent> {
   if (!beforeHold) return source;
 
   const { base, ours, timezone } = BeforeHold.parse(beforeHold);
-  const { fields, changes } = await mergeEvent({ base, ours, theirs: source }, timezone);
+  const ourPiece = { key, eventId, base, shown: ours, isStaffs: false };
+  const [{ fields, changes } = source] = await mergeSeries([ourPiece], [{ key, source }], timezone);
 
   // The church that staff chose may have been removed while the event waited.
   const church = churches.find(({ id }) => id === fields.churchId);

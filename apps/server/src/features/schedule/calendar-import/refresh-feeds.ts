@@ -1,3 +1,4 @@
+import type { FeedCheck } from '@parish/contract/office';
 import pLimit from 'p-limit';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
@@ -39,15 +40,16 @@ export async function refreshDueFeeds(context: Context): Promise<void> {
   await Promise.all(due.map(({ id }) => enqueue(() => claimAndRead(id).catch(reportError))));
 }
 
-export async function refreshFeed(context: Context, id: string): Promise<void> {
-  await readFeed(context, await findFeed(context.db, id));
+export async function refreshFeed(context: Context, id: string): Promise<FeedCheck> {
+  return readFeed(context, await findFeed(context.db, id));
 }
 
-async function readFeed(context: Context, feed: StoredFeed): Promise<void> {
+async function readFeed(context: Context, feed: StoredFeed): Promise<FeedCheck> {
   const { db, log } = context;
 
   try {
     await importFeed(context, feed);
+    return { failure: null };
   } catch (error) {
     // The calendar is not at fault, and to record a failure would be to wait again.
     if (isDatabaseTimeout(error)) throw error;
@@ -62,6 +64,7 @@ async function readFeed(context: Context, feed: StoredFeed): Promise<void> {
 
     await db.updateTable('calendarFeeds').set({ failure }).where('id', '=', feed.id).execute();
     await tellStaffOnce(context, feed);
+    return { failure };
   }
 }
 
@@ -78,6 +81,6 @@ async function importFeed(context: Context, { id, parishId, url }: StoredFeed) {
       .executeTakeFirst();
     if (!stillFollowed) return;
 
-    await applyPlan(inside, destination, await planImport(inside.db, destination, calendar));
+    await applyPlan(inside, destination, await planImport(inside, destination, calendar));
   });
 }

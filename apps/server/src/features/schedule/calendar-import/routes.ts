@@ -1,5 +1,5 @@
 import { IdParams } from '@parish/contract';
-import { CalendarImportQuery, calendarLimits, CalendarReport } from '@parish/contract/office';
+import { CalendarFileQuery, calendarLimits, CalendarReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
@@ -17,7 +17,7 @@ export function calendarImportRoutes(api: Api, context: Context): void {
         schema: {
           summary: 'Import the iCalendar file that is the body',
           params: IdParams,
-          querystring: CalendarImportQuery,
+          querystring: CalendarFileQuery,
           response: { 200: CalendarReport },
         },
       },

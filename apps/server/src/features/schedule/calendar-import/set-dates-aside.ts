@@ -1,13 +1,14 @@
-import {
-  addMinutes,
-  mentionsConfession,
-  minutesBetween,
-  type EventCategory,
-} from '@parish/contract';
+import { mentionsConfession, type EventCategory } from '@parish/contract';
 import { looksLikeHome, looksPublic } from './looks-public';
 import { keyOf } from './reading/gather-families';
 import type { CalendarEvent } from './reading/read-calendar';
-import { isUnchanged, type DateChange, type HeldDate } from './source-event';
+import { fieldsOfDate, isUnchanged, type DateChange, type HeldDate } from './source-event';
+
+/** An event, and those of its dates that wait for approval. */
+export interface EventAndDates {
+  event: CalendarEvent;
+  dates: CalendarEvent[];
+}
 
 /**
  * Takes each private-looking title or place off its date, to wait for approval by itself. Meanwhile
@@ -18,7 +19,7 @@ export function setDatesAside(
   event: CalendarEvent,
   approvedKeys: Set<string>,
   shownAs?: EventCategory | null,
-) {
+): EventAndDates {
   const isConfession = shownAs === 'confession' || mentionsConfession(event.source.fields.title);
   const changes: DateChange[] = [];
   const dates: CalendarEvent[] = [];
@@ -59,13 +60,5 @@ function withoutOwnWords(change: DateChange): DateChange {
 }
 
 function toHeldDate({ key, source: { fields } }: CalendarEvent, change: DateChange): HeldDate {
-  const start = change.movedStart ?? change.originalStart;
-  const end = change.movedEnd ?? addMinutes(start, minutesBetween(fields.start, fields.end));
-
-  return {
-    fields: { ...fields, ...change.details, start, end, rrule: null },
-    changes: [],
-    seriesKey: key,
-    change,
-  };
+  return { fields: fieldsOfDate(fields, change), changes: [], seriesKey: key, change };
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { EventDetails, EventFields } from '@parish/contract';
+import { addMinutes, EventDetails, EventFields, minutesBetween } from '@parish/contract';
 import { z } from 'zod';
 import type { Series } from '../events/recurrence';
 
@@ -46,4 +46,18 @@ export function isUnchanged(change: DateChange): boolean {
 
 export function seriesOf({ start, rrule }: EventFields, timezone: string): Series {
   return { localStart: start, rrule, timezone };
+}
+
+/** One date of a series, as an event of its own. */
+export function fieldsOfDate(fields: EventFields, change: DateChange): EventFields {
+  const start = change.movedStart ?? change.originalStart;
+  const end = change.movedEnd ?? addMinutes(start, minutesBetween(fields.start, fields.end));
+
+  return { ...fields, ...change.details, start, end, rrule: null };
+}
+
+export const dateOf = (wallTime: string) => wallTime.slice(0, 10);
+
+export function byStart(a: { fields: EventFields }, b: { fields: EventFields }): number {
+  return a.fields.start.localeCompare(b.fields.start);
 }

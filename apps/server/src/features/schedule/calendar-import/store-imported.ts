@@ -1,8 +1,10 @@
+import type { Disagreement } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { inBatches } from '../../../files/in-batches';
 import { giveWay } from '../../../give-way';
+import type { DayAnswers } from '../events/day-answers';
 import { endsByOf } from '../events/ends-by';
 import type { Destination } from './known-events';
 import type { DateChange, SourceEvent } from './source-event';
@@ -10,27 +12,30 @@ import type { DateChange, SourceEvent } from './source-event';
 /** An event as the parish's calendar is to show it. */
 export interface ShownEvent extends SourceEvent {
   eventId: string;
+  firstEventId?: string | null;
   timezone: string;
-  changes: (DateChange & { cancelledDays?: string[] })[];
+  changes: (DateChange & Partial<DayAnswers>)[];
 }
 
 export interface Imported {
   key: string;
   source: SourceEvent;
   beforeHold?: unknown;
+  wasTyped?: boolean;
+  disagreements?: Disagreement[];
 }
 
 /** Adds or rewrites one batch of events. A rewritten one must have no changed dates left. */
 export async function storeEvents({ db, clock }: Context, parishId: string, shown: ShownEvent[]) {
   const rows = [];
 
-  for (const { eventId, timezone, fields, changes } of shown) {
+  for (const { eventId, firstEventId = null, timezone, fields, changes } of shown) {
     const { start, end, ...details } = fields;
     const row = { ...details, id: eventId, parishId, localStart: start, localEnd: end };
     const movedEnds = changes.map(({ movedEnd }) => movedEnd);
     const endsBy = endsByOf({ ...row, timezone }, movedEnds);
 
-    rows.push({ ...row, endsBy, updatedAt: clock.now() });
+    rows.push({ ...row, firstEventId, endsBy, updatedAt: clock.now() });
     await giveWay();
   }
 
@@ -46,6 +51,8 @@ export async function storeEvents({ db, clock }: Context, parishId: string, show
         localEnd: row.ref('excluded.localEnd'),
         allDay: row.ref('excluded.allDay'),
         rrule: row.ref('excluded.rrule'),
+        season: row.ref('excluded.season'),
+        firstEventId: row.ref('excluded.firstEventId'),
         endsBy: row.ref('excluded.endsBy'),
         churchId: row.ref('excluded.churchId'),
         location: row.ref('excluded.location'),
@@ -75,17 +82,24 @@ export async function storeEvents({ db, clock }: Context, parishId: string, show
  */
 export async function rememberSources(
   db: Database,
-  destination: Destination,
+  destination: Destination & { calendarId?: string },
   imported: (Imported & { eventId?: string })[],
 ) {
-  const rows = imported.map(({ key, source, beforeHold, eventId = null }) => ({
-    ...destination,
-    key,
-    eventId,
-    held: eventId === null,
-    source: JSON.stringify(source),
-    beforeHold: beforeHold ? JSON.stringify(beforeHold) : null,
-  }));
+  const versionOf = (id: string) => db.selectFrom('events').select('version').where('id', '=', id);
+
+  const rows = imported.map(
+    ({ key, source, beforeHold, eventId, wasTyped, disagreements = [] }) => ({
+      ...destination,
+      key,
+      eventId: eventId ?? null,
+      held: !eventId,
+      wasTyped: wasTyped ?? false,
+      source: JSON.stringify(source),
+      beforeHold: beforeHold ? JSON.stringify(beforeHold) : null,
+      disagreements: JSON.stringify(disagreements),
+      disputedVersion: eventId && disagreements.length > 0 ? versionOf(eventId) : null,
+    }),
+  );
 
   await db
     .insertInto('importedEvents')
@@ -95,6 +109,8 @@ export async function rememberSources(
         eventId: row.ref('excluded.eventId'),
         held: row.ref('excluded.held'),
         source: row.ref('excluded.source'),
+        disagreements: row.ref('excluded.disagreements'),
+        disputedVersion: row.ref('excluded.disputedVersion'),
         beforeHold: row.fn.coalesce('excluded.beforeHold', 'importedEvents.beforeHold'),
         feedId: row.fn.coalesce('importedEvents.feedId', 'excluded.feedId'),
       })),

@@ -1,0 +1,58 @@
+import {
+  addMinutes,
+  endlessRule,
+  type EventFields,
+  minutesBetween,
+  partsOfRule,
+  recurrenceOfRule,
+  ruleOfRecurrence,
+  wallTimeOfUntil,
+} from '@parish/contract';
+import { addDays } from '@parish/liturgy/dates';
+import { lastCountedStart } from '../../events/recurrence';
+import { dateOf, seriesOf } from '../source-event';
+
+/** When an event happens, in parts that can each be changed without the others. */
+export interface Timing {
+  firstDate: string;
+  /** Null for an all-day event. */
+  time: string | null;
+  minutes: number;
+  /** The rule without its end, always spelt the same way. Null for an event that happens once. */
+  days: string | null;
+  /** Null for a series that never ends. */
+  lastDate: string | null;
+}
+
+export function timingOf(fields: EventFields, timezone: string): Timing {
+  const { start, end, allDay, rrule } = fields;
+
+  return {
+    firstDate: dateOf(start),
+    time: allDay ? null : start.slice(11),
+    minutes: minutesBetween(start, end),
+    days: rrule && ruleOfRecurrence(recurrenceOfRule(endlessRule(rrule), start, timezone)),
+    lastDate: lastDateOf(fields, timezone),
+  };
+}
+
+export function fieldsOfTiming({ firstDate, time, minutes, days, lastDate }: Timing) {
+  const start = `${firstDate}T${time ?? '00:00'}`;
+  const rrule = days && lastDate ? `${days};UNTIL=${lastDate.replaceAll('-', '')}` : days;
+
+  return { start, end: addMinutes(start, minutes), allDay: time === null, rrule };
+}
+
+function lastDateOf(fields: EventFields, timezone: string): string | null {
+  const parts = partsOfRule(fields.rrule ?? '');
+  if (parts.has('COUNT'))
+    return dateOf(lastCountedStart(seriesOf(fields, timezone)) ?? fields.start);
+
+  const until = parts.get('UNTIL');
+  if (!until) return null;
+
+  const last = wallTimeOfUntil(until, timezone);
+  const endsBeforeTheHour = last.slice(11) < fields.start.slice(11);
+
+  return addDays(dateOf(last), endsBeforeTheHour ? -1 : 0);
+}

@@ -1,0 +1,103 @@
+// Staff often type their Mass times first, and bring in the parish's calendar afterwards.
+import { type EventFields, plainTitle } from '@parish/contract';
+import type { Database } from '../../../db/database';
+import { givesStart, nextStarts } from '../events/recurrence';
+import { selectEvents, type StoredEvent, toStaffEvent } from '../events/stored-event';
+import { timingOf } from './merging/timing';
+import { seriesOf, type SourceEvent } from './source-event';
+
+export type TypedEvents = Awaited<ReturnType<typeof loadTypedEvents>>;
+
+/** Two weeks of a daily series. */
+const datesCompared = 14;
+
+/** The coming events that staff entered themselves, by their time of day. */
+export async function loadTypedEvents(db: Database, parishId: string, thisMorning: string) {
+  const importedSeries = db
+    .selectFrom('importedEvents')
+    .innerJoin('events', 'events.id', 'eventId')
+    .select(({ fn }) => fn.coalesce('firstEventId', 'events.id').as('id'))
+    .where('importedEvents.parishId', '=', parishId);
+
+  const events = await selectEvents(db)
+    .where('parishId', '=', parishId)
+    .where('endsBy', '>=', thisMorning)
+    .where('listed', '=', false)
+    .where(({ fn }) => fn.coalesce('firstEventId', 'events.id'), 'not in', importedSeries)
+    .execute();
+
+  return {
+    thisMorning,
+    byTime: Map.groupBy(events, ({ localStart }) => localStart.slice(11)),
+    /** Those that an event of the calendar has already been found to be. */
+    takenIds: new Set<string>(),
+    splitIds: new Set(
+      events.flatMap(({ id, firstEventId }) => (firstEventId ? [id, firstEventId] : [])),
+    ),
+  };
+}
+
+/** The typed event that is this very one: the same thing, at the same time, on the same days. */
+export function findTwin(typed: TypedEvents, fields: EventFields): StoredEvent | undefined {
+  return alikeAmong(typed, fields).find((event) => {
+    const { id, timezone } = event;
+    const [nextStart] = nextStarts(event, typed.thisMorning, 1);
+
+    return (
+      !typed.splitIds.has(id) &&
+      timingOf(toStaffEvent(event), timezone).days === timingOf(fields, timezone).days &&
+      nextStart !== undefined &&
+      givesStart(seriesOf(fields, timezone), nextStart)
+    );
+  });
+}
+
+/** Whether typed series give a series' dates in another way, as five days give "weekdays". */
+export function isGivenByTyped(typed: TypedEvents, fields: EventFields): boolean {
+  const alike = alikeAmong(typed, fields);
+  if (!alike[0] || !fields.rrule) return false;
+
+  const starts = nextStarts(seriesOf(fields, alike[0].timezone), typed.thisMorning, datesCompared);
+
+  return (
+    starts.length > 0 && starts.every((start) => alike.some((event) => givesStart(event, start)))
+  );
+}
+
+/**
+ * What a twin is merged from, as if it had been imported before. It takes the calendar's times, and
+ * a place or language that it lacks. It keeps the words that staff typed.
+ */
+export function baseOfTwin(twin: StoredEvent, fields: EventFields): SourceEvent {
+  const { start, end, rrule, season } = toStaffEvent(twin);
+  const location = twin.location && fields.location;
+  const language = twin.language && fields.language;
+
+  return { fields: { ...fields, start, end, rrule, season, location, language }, changes: [] };
+}
+
+function alikeAmong({ byTime, takenIds }: TypedEvents, fields: EventFields): StoredEvent[] {
+  return (byTime.get(fields.start.slice(11)) ?? []).filter((event) => {
+    const isSameWorship =
+      fields.category !== 'event' &&
+      event.category === fields.category &&
+      event.occasion === fields.occasion &&
+      event.churchId === null;
+
+    return (
+      !takenIds.has(event.id) &&
+      (isSameWorship || plainTitle(event.title) === plainTitle(fields.title)) &&
+      event.allDay === fields.allDay &&
+      (event.rrule === null) === (fields.rrule === null) &&
+      mayAgree(event.location, fields.location) &&
+      mayAgree(event.language, fields.language)
+    );
+  });
+}
+
+/** "Church" agrees with "Main Church", and with no place at all. */
+function mayAgree(one: string | null, other: string | null): boolean {
+  const [a, b] = [plainTitle(one ?? ''), plainTitle(other ?? '')];
+
+  return a.includes(b) || b.includes(a);
+}
