@@ -2,6 +2,7 @@ import { mentionsConfession, type EventCategory } from '@parish/contract';
 import { looksLikeHome, looksPublic } from './looks-public';
 import { keyOf } from './reading/gather-families';
 import type { CalendarEvent } from './reading/read-calendar';
+import { replacesMass } from './reading/read-title';
 import { fieldsOfDate, isUnchanged, type DateChange, type HeldDate } from './source-event';
 
 /** An event, and those of its dates that wait for approval. */
@@ -51,10 +52,10 @@ function privateWordsOf({ details }: DateChange, isConfession: boolean): string[
   return words;
 }
 
-/** A date that is no longer worship must not pass for its series' Mass, so it shows as cancelled. */
+/** What takes the place of a Mass must not pass for it, so that date shows as cancelled. */
 function withoutOwnWords(change: DateChange): DateChange {
-  const allDay = change.details?.allDay;
-  const cancelled = change.cancelled || change.details?.category === 'event';
+  const { allDay, category = 'mass', title = '' } = change.details ?? {};
+  const cancelled = change.cancelled || (category !== 'mass' && replacesMass(title));
 
   return { ...change, cancelled, details: allDay === undefined ? null : { allDay } };
 }

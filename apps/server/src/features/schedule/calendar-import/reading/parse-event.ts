@@ -21,8 +21,12 @@ export function usedLinesOf(lines: string[]): string[] {
     if (/^(BEGIN|END):VALARM/i.test(line)) isInAlarm = /^BEGIN/i.test(line);
     if (isInAlarm) continue;
 
+    // A line that is no property goes on from the one before, after a line break with no fold.
+    const previous = own.at(-1) ?? '';
+
     if (isProperty(line)) own.push(line);
-    else if (/^(SUMMARY|LOCATION)[;:]/i.test(own.at(-1) ?? '')) own.push(`${own.pop()} ${line}`);
+    else if (/^(SUMMARY|LOCATION)[;:]/i.test(previous)) own.push(`${own.pop()} ${line}`);
+    else if (/^(RRULE|RDATE|EXDATE)[;:]/i.test(previous)) own.push(`${own.pop()}${line}`);
   }
 
   return [...new Set(own.filter((line) => used.test(line) && !hasNoValue.test(line)))];

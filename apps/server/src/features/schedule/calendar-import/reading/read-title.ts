@@ -18,13 +18,20 @@ interface Notice {
 const clause = /(?:\d:\d|\b[-/]\b|[^-–—:;,()[\]*!¡|/])+/g;
 const punctuationAtEnds = /^[^\p{L}\d([“"]+|[^\p{L}\d)\]”"]+$/gu;
 
-const calledOff =
-  /\b(?:cancell?ed|postponed|suspended|called off|(?:cancelad|suspendid|pospuest|aplazad|postergad|anulad)[oa]s?|se (?:cancela|suspende|pospone|aplaza)n?)\b/i;
-const denial = /^(?:(?:there (?:is|will be) |hoy )?no(?: hay| habr[aá])?|sin) (?=\S)/i;
+const wordsThatCallOff = [
+  'cancell?(?:ed|ation)|^cancel$|postponed|suspended|called off|will not (?:be held|take place)',
+  '(?:cancelad|suspendid|pospuest|aplazad|postergad|anulad)[oa]s?',
+  'se (?:cancela|suspende|pospone|aplaza)n?',
+];
+const calledOff = new RegExp(`\\b(?:${wordsThatCallOff.join('|')})\\b`, 'i');
+const denial =
+  /^(?:(?:there (?:is|will be) |hoy )?no(?: hay| habr[aá]| se celebrar[aá])?|sin) (?=\S)/i;
 const notMeant =
-  /\b(if|unless|when|in case|may be|not|never|postponed from|cancell?ed (stamps|checks)|si|en caso|no (se|est[aá]) \w+)\b/i;
+  /\b(if|unless|when|in case|postponed from|cancell?ed (stamps|checks)|si|en caso)\b/i;
+const notMeantAfter = /\b(not|never|(not|may|might) be|for|of|no( est[aá])?) *$/i;
 
-const verbBefore = /(^| )(is|are|was|has been|have been|est[aá]n?|quedan?|fue|ha sido) *$/i;
+const clockTimeAtStart = /^\d{1,2}(:\d\d)? ?([ap]\.?m\b\.?)?( |$)/i;
+const verbBefore = /(^| )(is|are|was|will be|ha(s|ve) been|est[aá]n?|quedan?|fue|ha sido) *$/i;
 const article = /^(the|la|las|el|los) /i;
 const whenOrWhy =
   /(^| )(today|tonight|this|due to|because|for|until|to|hoy|est[ae]|por|debido|hasta|para)\b.*/i;
@@ -48,12 +55,12 @@ export function readTitle(written: string, { repeats = false, usualTitle = '' }:
     if (repeats && before && someDates.test(text)) continue;
     if (!subject) return { title: before || after || usualTitle || written, isCancelled: true };
 
-    if (before && mentions(before, subject) && !offersSomething(after)) {
-      return { title: before, isCancelled: true };
-    }
-    if (offersSomething(before) || offersSomething(after)) continue;
+    if (offersAnother(after, subject)) continue;
+    if (mentions(before, subject)) return { title: before, isCancelled: true };
+    if (offersAnother(before, '')) continue;
 
-    const isTheEvent = !before && (!onlyDenies || isWorship(subject));
+    const comesFirst = before.replace(clockTimeAtStart, '') === '';
+    const isTheEvent = comesFirst && (!onlyDenies || isWorship(subject));
     if (isTheEvent || mentions(usualTitle, subject)) return { title: subject, isCancelled: true };
   }
 
@@ -76,14 +83,17 @@ export function replacesMass(title: string): boolean {
 function noticeIn(text: string): Notice | undefined {
   if (notMeant.test(text)) return undefined;
 
-  const denied = denial.test(text) && subjectIn(text.replace(denial, ''));
+  const words = text.replace(clockTimeAtStart, '');
+  const denied = denial.test(words) && subjectIn(words.replace(denial, ''));
   if (denied) return { subject: denied, onlyDenies: true };
 
   const [before = '', after] = text.split(calledOff);
-  if (after === undefined) return undefined;
+  if (after === undefined || notMeantAfter.test(before)) return undefined;
 
   const subject = trimmed(before.replace(verbBefore, '')) || subjectIn(after);
-  return { subject, onlyDenies: false };
+
+  // Google writes "Canceled event: Mass".
+  return { subject: /^evento?$/i.test(subject) ? '' : subject, onlyDenies: false };
 }
 
 function subjectIn(words: string): string {
@@ -93,8 +103,13 @@ function subjectIn(words: string): string {
   return isOnlyDate && !isWorship(subject) ? '' : subject;
 }
 
-function offersSomething(text: string): boolean {
-  return isWorship(text) || inPlaceOfMass.test(plainTitle(text));
+/** "Mass cancelled, come to the 11:00 Mass" offers nothing at this hour. */
+function offersAnother(text: string, subject: string): boolean {
+  const category = categoryOfTitle(text);
+
+  return category === 'event'
+    ? inPlaceOfMass.test(plainTitle(text))
+    : category !== guessCategory(subject);
 }
 
 const isWorship = (text: string) => guessCategory(text) !== 'event';

@@ -72,6 +72,7 @@ test('a damaged change to one date does not cost the series', () => {
 
 test.each([
   'FREQ=WEEKLY;BYDAY=SA, SU;COUNT=2',
+  'FREQ=WEEKLY;\nBYDAY=SA,SU;COUNT=2',
   'freq=weekly;byday=sa,su;count=2;',
   'FREQ=WEEKLY;UNTIL=;BYDAY=SA,SU;X-NAME=1;COUNT=2',
 ])('the untidy rule %s is read', (rule) => {
