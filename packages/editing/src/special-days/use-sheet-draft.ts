@@ -1,5 +1,5 @@
 import type { DaySheet } from '@parish/contract';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { DraftStorage } from '../draft-storage';
 import { withAdded } from './draft-edits';
@@ -18,13 +18,21 @@ export function useSheetDraft(
   newId: () => string,
 ) {
   const [store] = useState(() => createStore(() => openDraft(sheet, storage.read(), newId)));
+  const open = useStore(store);
+  const hasChanges = changesSheet(sheet, open.draft);
+
+  // This also drops a draft that was saved though the reply was lost.
+  const forget = useEffectEvent(storage.remove);
+  useEffect(() => {
+    if (!hasChanges) forget();
+  }, [hasChanges]);
 
   function update(change: (draft: SheetDraft) => SheetDraft) {
-    const draft = change(store.getState().draft);
+    const before = store.getState().draft;
+    const draft = change(changesSheet(sheet, before) ? before : blankDraft(sheet));
 
     store.setState({ draft });
     if (changesSheet(sheet, draft)) storage.write(draft);
-    else storage.remove();
 
     return draft;
   }
@@ -41,7 +49,7 @@ export function useSheetDraft(
     else startAfresh(saved);
   }
 
-  return { ...useStore(store), update, markSaved, discard: () => startAfresh(sheet) };
+  return { ...open, hasChanges, update, markSaved, discard: () => startAfresh(sheet) };
 }
 
 function openDraft(sheet: DaySheet, kept: SheetDraft | undefined, newId: () => string): OpenDraft {

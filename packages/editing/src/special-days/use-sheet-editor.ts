@@ -6,13 +6,7 @@ import { withAdded, withClosed, withEdit, withRemoved, withTyped } from './draft
 import { newTime } from './new-time';
 import { problemOfDraft, saveSheet, type OpenSheet } from './save-sheet';
 import { awaitsConfirmation, daysOfSheet, type SheetDay, type SheetRow } from './sheet-days';
-import {
-  applyDraft,
-  changesSheet,
-  hasTypedText,
-  type SheetDraft,
-  type TimeEdit,
-} from './sheet-draft';
+import { applyDraft, hasTypedText, type SheetDraft, type TimeEdit } from './sheet-draft';
 import { readTypedTimes } from './typed-times';
 import { useSheetDraft } from './use-sheet-draft';
 
@@ -27,10 +21,13 @@ export type SheetEditor = ReturnType<typeof useSheetEditor>;
 
 export function useSheetEditor({ storage, newId, onOutcome, ...open }: Options) {
   const { sheet, language } = open;
-  const { draft, begunFrom, update, markSaved, discard } = useSheetDraft(sheet, storage, newId);
+  const { draft, begunFrom, hasChanges, update, markSaved, discard } = useSheetDraft(
+    sheet,
+    storage,
+    newId,
+  );
   // Faults are pointed out once Add or Save has met them, and not during typing.
   const [checked, setChecked] = useState<SheetDraft>();
-  const hasChanges = changesSheet(sheet, draft);
   const needsSaving = hasChanges || awaitsConfirmation(sheet);
 
   const saving = useMutation({
