@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { useLanguage } from '../../i18n/use-language';
-import { useLanguage } from '../../i18n/use-language';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { cancellationOf } from '../events/cancellation';
