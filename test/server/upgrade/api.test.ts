@@ -25,7 +25,24 @@ async function pictureAt(path) {
   return sharp(await response.bytes()).metadata();
 }
 
-test.each(replies)(
+// It now has a split series once, with its pieces inside.
+const seriesList = replies.find(({ subject }) => subject === 'the list of series');
+
+test('the list of series has every piece that it had before an upgrade', async () => {
+  const { events } = await clientOf('staff').listSeries(about.parish.id);
+
+  expect(events.flatMap((event) => event.pieces ?? event)).toMatchObject(
+    seriesList.reply.events.map(({ id, title, start, end, rrule }) => ({
+      id,
+      title,
+      start,
+      end,
+      rrule,
+    })),
+  );
+});
+
+test.each(replies.filter((each) => each !== seriesList))(
   '$subject reads as it did before an upgrade',
   async ({ caller, path, reply }) => {
     const response = await fetch(url + path, { headers: headers[caller] });

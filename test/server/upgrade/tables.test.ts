@@ -24,7 +24,8 @@ const movedColumns = {
 };
 
 // An upgrade corrects the zone of a parish near a border, which directory.test.ts checks too.
-const correctedColumns = { parishes: ['timezone', 'version'] };
+// It gives a split series a new version, which pieces.test.ts checks.
+const correctedColumns = { events: ['version'], parishes: ['timezone', 'version'] };
 
 // These gain a field, which occasions.test.ts checks.
 const extendedColumns = { imported_events: ['source', 'before_hold'] };

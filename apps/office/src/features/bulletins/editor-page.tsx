@@ -1,5 +1,7 @@
 import { Stack, Switch } from '@mantine/core';
 import { bulletinPagePath, type Bulletin, type Edition } from '@parish/contract';
+import { useRestoredEdition } from '@parish/editing';
+import { editionFieldWords } from '@parish/presentation';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { useStore } from 'zustand';
@@ -7,6 +9,7 @@ import { useParishToday } from '../../data/use-parish-today';
 import { Page } from '../../ui/page';
 import { PublicLink } from '../../ui/public-link';
 import { QueryState } from '../../ui/query-state';
+import { RestoredDraftNotice } from '../../ui/restored-draft-notice';
 import { Section } from '../../ui/section';
 import { BlockList } from './block-list';
 import classes from './editor.module.css';
@@ -31,6 +34,7 @@ export function BulletinEditorPage() {
 function Editor({ bulletin }: { bulletin: Bulletin }) {
   const store = useDraft(bulletin);
   const draft = useStore(store);
+  const restored = useRestoredEdition({ bulletin, store });
   const today = useParishToday();
   const date = draft.editionDate ?? today;
   const day = useLiturgicalDay(date);
@@ -52,6 +56,10 @@ function Editor({ bulletin }: { bulletin: Bulletin }) {
     >
       <div className={classes.columns}>
         <Stack gap="xl" className={classes.writing}>
+          <RestoredDraftNotice
+            restored={restored}
+            describe={(edition) => editionFieldWords(edition, 'en')}
+          />
           {bulletin.status === 'published' && (
             <PublicLink
               label="Public page, to share or print"

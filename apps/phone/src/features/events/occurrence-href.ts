@@ -15,6 +15,7 @@ export function occurrenceHref(occurrence: Occurrence, parish: ParishSummary): H
       region: parish.calendarRegion,
       massTime,
       eventId: occurrence.eventId,
+      originalStart: occurrence.originalStart,
       parishId: parish.id,
       // Only Christmas has a Mass during the Night. Any other day opens at its first tab.
       ...(massTime < nightEnds && { mass: 'night' }),
@@ -32,6 +33,7 @@ export function eventDetailHref(occurrence: Occurrence, parish: ParishSummary): 
       parishId: parish.id,
       date: occurrence.localDate,
       time: startTimeOf(occurrence),
+      originalStart: occurrence.originalStart,
     },
   };
 }

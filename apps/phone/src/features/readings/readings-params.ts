@@ -1,4 +1,4 @@
-import { Id, LocalDate } from '@parish/contract';
+import { Id, LocalDate, WallTime } from '@parish/contract';
 import { calendarRegions, masses } from '@parish/liturgy/vocabulary';
 import { useLocalSearchParams, type Href } from 'expo-router';
 import { z } from 'zod';
@@ -13,8 +13,9 @@ const ReadingsParams = z
     mass: z.enum(masses),
     /** When the Mass that was tapped begins, which tells whether it is a vigil. */
     massTime: z.iso.time(),
-    /** That Mass's event and parish, for the link to its reminder. */
+    /** Which Mass it is, for the link to its reminder. */
     eventId: Id,
+    originalStart: WallTime,
     parishId: Id,
   })
   .partial();

@@ -58,7 +58,7 @@ export function ReadingsScreen() {
 function MassReminderLink() {
   const { t } = useTranslation();
   const router = useRouter();
-  const { eventId: id, parishId, date, massTime: time } = useReadingsParams();
+  const { eventId: id, parishId, date, massTime: time, originalStart } = useReadingsParams();
 
   if (!id || !parishId || !time) return null;
 
@@ -66,7 +66,10 @@ function MassReminderLink() {
     <TextLink
       label={t('reminders.ofThisMass')}
       onPress={() =>
-        router.push({ pathname: '/events/[id]', params: { id, parishId, date, time } })
+        router.push({
+          pathname: '/events/[id]',
+          params: { id, parishId, date, time, originalStart },
+        })
       }
     />
   );

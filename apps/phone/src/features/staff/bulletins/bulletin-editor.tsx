@@ -1,11 +1,15 @@
 import type { Artwork, Bulletin, ParishSummary } from '@parish/contract';
+import { useRestoredEdition } from '@parish/editing';
+import { editionFieldWords } from '@parish/presentation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useLanguage } from '../../../i18n/use-language';
 import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
+import { RestoredDraftNotice } from '../../account/restored-draft-notice';
 import { useCalendarDay } from '../../liturgy/use-calendar-days';
 import { useParishToday } from '../events/use-parish-today';
 import { BlockList } from './block-list';
@@ -25,8 +29,10 @@ export function BulletinEditor({
   bulletin: Bulletin;
 }) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const today = useParishToday(parish);
   const store = useEditionDraft(bulletin);
+  const restored = useRestoredEdition({ bulletin, store });
   const editionDate = useStore(store, (draft) => draft.editionDate);
   const coverArtId = useStore(store, (draft) => draft.coverArtId);
   const isMerged = useStore(store, (draft) => draft.isMerged);
@@ -56,6 +62,10 @@ export function BulletinEditor({
           />
         }
       >
+        <RestoredDraftNotice
+          restored={restored}
+          describe={(edition) => editionFieldWords(edition, language)}
+        />
         <MastheadFields
           store={store}
           cover={cover}

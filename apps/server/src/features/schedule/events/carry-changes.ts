@@ -1,39 +1,7 @@
-import type { Database } from '../../../db/database';
 import { givesStart, startsOn, type Series } from './recurrence';
 import type { OccurrenceChange } from './schedule';
-import type { StoredEvent } from './stored-event';
 
 export const notMoved = { movedStart: null, movedEnd: null };
-
-/**
- * Hands a series' cancellations and moves, from `since` on, to the series that takes its place.
- * Each stays with its date, whatever the new time of day.
- */
-export async function carryChanges(
-  db: Database,
-  before: StoredEvent,
-  after: StoredEvent,
-  since = '-infinity',
-): Promise<void> {
-  const changes = await db
-    .deleteFrom('occurrenceChanges')
-    .where('eventId', '=', before.id)
-    .where('originalStart', '>=', since)
-    .returningAll()
-    .execute();
-
-  for (const change of changes.flatMap((each) => carriedChange(each, before, after) ?? [])) {
-    // New times for an event that happens once are meant for that very occurrence.
-    const isRetimed = before.localStart !== after.localStart || before.localEnd !== after.localEnd;
-    const isOnlyDate = after.rrule === null && change.originalStart === after.localStart;
-
-    await db
-      .insertInto('occurrenceChanges')
-      .values({ ...change, ...(isRetimed && isOnlyDate && notMoved), eventId: after.id })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
-}
 
 type Carried = Pick<OccurrenceChange, 'originalStart' | 'cancelled' | 'movedStart' | 'movedEnd'> & {
   daysOff?: string[];

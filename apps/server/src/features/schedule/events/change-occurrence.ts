@@ -12,11 +12,11 @@ import type { OccurrenceChanges } from '../../../db/tables';
 import type { Author } from '../../parishes/activity/record-activity';
 import { checkChurch } from '../../parishes/churches/churches';
 import { storeEndsBy } from './ends-by';
-import { getOccurrence, usualEndOf } from './get-occurrence';
+import { getOccurrence } from './get-occurrence';
 import { givesStart } from './recurrence';
 import { keepingAfterEdit } from './restore-date';
 import { reviseEvent } from './revise-event';
-import type { StoredEvent } from './stored-event';
+import { type StoredEvent, usualEndOf } from './stored-event';
 
 /**
  * `originalStart` is where the rule puts the occurrence. Times and details that the edit leaves out

@@ -53,5 +53,3 @@ async function findMovedStart(db: Database, id: string, originalStart: string) {
 function noOccurrenceAt(originalStart: string) {
   return new Refusal('no_such_occurrence', `This event has no occurrence at ${originalStart}`);
 }
-
-export { usualEndOf } from './stored-event';

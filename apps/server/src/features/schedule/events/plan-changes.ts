@@ -1,17 +1,16 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { AffectedDate } from '@parish/contract';
+import type { Selectable } from 'kysely';
+import type { OccurrenceChanges } from '../../../db/tables';
 import { carriedChange, notMoved } from './carry-changes';
-import {
-  type Change,
-  daysAnswerOf,
-  saysAnything,
-  withDaysAnswer,
-  withoutDaysAnswer,
-} from './days-answer';
+import { DayAnswers, noAnswers } from './day-answers';
 import { newDaysFor } from './new-days';
 import { endOf } from './piece-ends';
 import type { Rewrite } from './pieces';
 import { givesStart } from './recurrence';
 import { type StoredEvent, usualEndOf } from './stored-event';
+
+type Change = Selectable<OccurrenceChanges>;
 
 /** A change with the piece that had its date, and the piece that now covers that date. */
 interface Handover {
@@ -35,22 +34,20 @@ export function planChanges(changes: Change[], rewrite: Rewrite) {
   }
 
   for (const handover of handovers.filter(isAffected)) {
-    const own = withoutDaysAnswer(handover.change);
-    const { originalStart, cancelled, movedStart } = own;
-    const heir = newDaysFor(originalStart, handover.from, rewrite).find(({ start }) =>
+    const { change, from } = handover;
+    const { originalStart, cancelled, movedStart } = change;
+    const heir = newDaysFor(originalStart, from, rewrite).find(({ start }) =>
       affected.every(({ newStart }) => newStart !== start),
     );
     affected.push({ originalStart, cancelled, movedStart, newStart: heir?.start ?? null });
 
-    const left = onItsDate(
-      heir ? { ...handover, change: daysAnswerOf(handover.change) } : handover,
-    );
+    // A cancellation that is passed on does not also wait on its old date.
+    const left = onItsDate({ ...handover, change: { ...change, cancelled: cancelled && !heir } });
     if (left) byStart.set(left.originalStart, left);
     if (!heir) continue;
 
-    const passedOn = passedTo(heir.piece, heir.start, own);
-    const waiting = byStart.get(heir.start);
-    byStart.set(heir.start, waiting ? withDaysAnswer(passedOn, waiting) : passedOn);
+    const passedOn = passedTo(heir.piece, heir.start, change);
+    byStart.set(heir.start, withWaiting(passedOn, byStart.get(heir.start)));
   }
 
   return { changes: [...byStart.values()], affected };
@@ -65,7 +62,8 @@ function toHandover(change: Change, { before, after }: Rewrite): Handover | unde
 
 /** True of a date that staff changed by itself, and that the series now leaves. */
 function isAffected({ change, from, to }: Handover): boolean {
-  if (!saysAnything(withoutDaysAnswer(change))) return false;
+  const hasOwnTime = change.movedStart !== null && !change.routine;
+  if (!change.cancelled && !hasOwnTime && change.details === null) return false;
   if (from.rrule === null || !givesStart(from, change.originalStart)) return false;
 
   const carried = carriedChange(change, from, to);
@@ -75,7 +73,7 @@ function isAffected({ change, from, to }: Handover): boolean {
 
 function onItsDate({ change, from, to }: Handover): Change | undefined {
   const carried = carriedChange({ ...change, eventId: to.id }, from, to);
-  if (!carried) return undefined;
+  if (!carried) return onlyAnswersOf({ ...change, eventId: to.id });
 
   // New times for an event that happens once are meant for that very occurrence.
   const isRetimed = from.localStart !== to.localStart || from.localEnd !== to.localEnd;
@@ -88,4 +86,20 @@ function passedTo(piece: StoredEvent, start: string, change: Change): Change {
   const isUsual = change.movedStart === start && change.movedEnd === usualEndOf(piece, start);
 
   return { ...change, ...(isUsual && notMoved), eventId: piece.id, originalStart: start };
+}
+
+/** What staff said on a special day's sheet waits on its date, in case the series returns to it. */
+function onlyAnswersOf(change: Change): Change | undefined {
+  if (isDeepStrictEqual(DayAnswers.parse(change), noAnswers)) return undefined;
+
+  return { ...change, ...notMoved, details: null };
+}
+
+/** What waits on a date holds for whatever comes to take place on it. */
+function withWaiting(change: Change, waiting: Change | undefined): Change {
+  if (!waiting || change.movedStart) return change;
+
+  const cancelled = change.cancelled || waiting.cancelled;
+
+  return { ...change, ...DayAnswers.parse(waiting), cancelled };
 }

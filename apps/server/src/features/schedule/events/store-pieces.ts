@@ -28,7 +28,7 @@ export async function storePieces({ db, clock }: Context, rewrite: Rewrite): Pro
   await storeEndsBy(db, keptIds);
 }
 
-async function carryChanges(db: Database, rewrite: Rewrite): Promise<void> {
+export async function carryChanges(db: Database, rewrite: Rewrite): Promise<void> {
   const { changes } = planChanges(await loadChanges(db, rewrite.before), rewrite);
 
   await db

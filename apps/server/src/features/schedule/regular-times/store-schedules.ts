@@ -5,9 +5,9 @@ import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
 import type { TimesKeeper } from '../../../db/tables';
 import { inBatches } from '../../../files/in-batches';
-import { carryChanges } from '../events/carry-changes';
 import { storeEndsBy } from '../events/ends-by';
 import { markAllTimesConfirmed } from '../events/staff-times';
+import { carryChanges } from '../events/store-pieces';
 import type { StoredEvent } from '../events/stored-event';
 import { deleteEarlierPieces, editEarlierPieces } from './earlier-pieces';
 import { planEvents, type WrittenEvent } from './plan-events';
@@ -113,7 +113,7 @@ async function carryChangedDates(db: Database, written: WrittenEvent[]) {
       .where('eventId', '=', before.id)
       .where('originalStart', '=', anyOf(starts))
       .execute();
-    await carryChanges(db, { ...before, id: event.id }, event);
+    await carryChanges(db, { before: [{ ...before, id: event.id }], after: [event] });
   }
 }
 
