@@ -16,6 +16,7 @@ import { addSampleMessages } from './messages';
 import { addSamplePeople } from './people';
 import type { SampleParish } from './sample-parish';
 import { addSampleChecks } from './schedule-checks';
+import { addSampleSpecialDays } from './special-days';
 import type { SampleEvent } from './times';
 import { unclaimedParishes } from './unclaimed';
 import { westernParishes } from './west';
@@ -42,6 +43,7 @@ async function addSampleParishes(context: Context): Promise<void> {
       await addSampleParish(transaction, parish);
     }
     await addSampleChecks(transaction);
+    await addSampleSpecialDays(transaction);
 
     for (const parish of unclaimedParishes) await addUnclaimedParish(transaction, parish);
   });

@@ -47,7 +47,7 @@ export const Parish = ParishSummary.extend({
   standingNotes: z.array(StandingNote).default([]),
   perpetualAdoration: z.array(PerpetualAdoration).default([]),
   hasStaff: z.boolean().default(true),
-  /** The coming special days whose times staff have said are right as they stand. */
+  /** The coming days that staff have saved. Release 0.1.0's app warns of the other holy days. */
   confirmedDays: z.array(LocalDate),
   /** Given only for a parish that has closed. */
   closedAt: Instant.optional(),

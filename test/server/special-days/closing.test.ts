@@ -89,3 +89,14 @@ test.each([
 
   expect(occurrences.filter(({ eventId }) => eventId === event.id)).toHaveLength(count);
 });
+
+test('overnight Adoration that Saturday’s sheet cancelled does not return when Sunday reopens', async () => {
+  const overnight = { category: 'adoration', start: '2027-01-16T21:00', end: `${sunday}T06:00` };
+  const { save, on } = await deskWith({ ...overnight, rrule: 'FREQ=WEEKLY' });
+  await save('2027-01-16', { answer: { kept: false } });
+  await save(sunday, { closedDates: [sunday] });
+
+  await save(sunday, { closedDates: [] });
+
+  expect(await on(sunday)).toMatchObject([{ cancelled: true }]);
+});

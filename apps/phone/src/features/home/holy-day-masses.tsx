@@ -1,4 +1,10 @@
-import type { Occurrence, Parish, ParishSummary } from '@parish/contract';
+import {
+  isParishMass,
+  type Occurrence,
+  type Parish,
+  type ParishSummary,
+  runningOn,
+} from '@parish/contract';
 import { anticipatedMass } from '@parish/liturgy/calendar';
 import { addDays } from '@parish/liturgy/dates';
 import { type CalendarDay, eveningBegins } from '@parish/liturgy/vocabulary';
@@ -42,7 +48,12 @@ export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: Paris
   function whyNoMass() {
     if (masses.length > 0) return t('home.holyDay.over');
 
-    return details && keepsItsOwnTimes(details)
+    // A month that release 0.1.0 saved does not say which Masses count.
+    const hasOtherMass = runningOn(day.date, query.occurrences).some(
+      (each) => isParishMass(each) && !each.cancelled,
+    );
+
+    return details && keepsItsOwnTimes(details) && !hasOtherMass
       ? t('home.holyDay.noneListed')
       : t('home.holyDay.unknown');
   }

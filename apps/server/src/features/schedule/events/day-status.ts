@@ -1,39 +1,55 @@
 import { type Occurrence, toWallMinute, toWallTime } from '@parish/contract';
-import { noAnswers } from './day-answers';
+import { type DayAnswers, noAnswers } from './day-answers';
 import type { EventSlot } from './expand-events';
 import { countsByItsHour, type Feast, feastAround } from './feasts';
+import type { Slot } from './schedule';
 
-type FeastStatus = Pick<
+type DayStatus = Pick<
   Occurrence,
-  'cancelReason' | 'unconfirmed' | 'countsFor' | 'passionLiturgy'
+  'cancelled' | 'cancelReason' | 'cancelledDates' | 'unconfirmed' | 'countsFor' | 'passionLiturgy'
 >;
-
-type Details = Pick<Occurrence, 'category' | 'occasion' | 'allDay' | 'routine'>;
 
 const minutesInDay = 24 * 60;
 
 /** Whether an occurrence takes place, and what it is to the feast on which it falls. */
 export function dayStatusOf(
   found: EventSlot,
-  details: Details,
-): FeastStatus & Pick<Occurrence, 'cancelled' | 'cancelledDates'> {
+  { occasion, routine }: Pick<Occurrence, 'occasion' | 'routine'>,
+): DayStatus {
   const { event, slot } = found;
-  const feast = feastAround(slot.start.date, event.calendarRegion);
-  const status = feast && !details.occasion ? feastStatusOf(found, details, feast) : {};
+  const feast = occasion ? undefined : feastAround(slot.start.date, event.calendarRegion);
+  const answer = feast && answerOf(slot);
+  const counts = feast !== undefined && countsFor(feast, found);
+  const needsAnswer = routine && (counts || feast?.days.includes(slot.start.date));
 
+  const yields = yieldsToTriduum(found);
   const datesOff = datesOffOf(found);
   const isPartlyOff = datesOff.length > 0 && lastsSeveralDays(found);
-  const cancelled =
-    slot.change?.cancelled === true ||
-    status.cancelReason !== undefined ||
-    (datesOff.length > 0 && !isPartlyOff);
+  const isOffWithDay = datesOff.length > 0 && !isPartlyOff;
+  const cancelled = yields || isOffWithDay || slot.change?.cancelled === true;
 
   return {
-    ...status,
     cancelled,
+    cancelReason: yields ? 'triduum' : undefined,
     cancelledDates: isPartlyOff ? datesOff : undefined,
-    unconfirmed: cancelled ? undefined : status.unconfirmed,
+    unconfirmed: needsAnswer && !answer && !cancelled ? true : undefined,
+    countsFor: counts ? feast.date : undefined,
+    passionLiturgy: answer?.passionLiturgy ? true : undefined,
   };
+}
+
+/** No repeating Mass is said in the Triduum, unless staff keep it or give it a time of its own. */
+export function yieldsToTriduum(found: EventSlot): boolean {
+  const { event, slot } = found;
+  const { start, change } = slot;
+  const feast = feastAround(start.date, event.calendarRegion);
+  if (feast?.kind !== 'triduum' || start.date === feast.date) return false;
+  if (event.rrule === null || !isTimedMass(found) || change?.cancelled) return false;
+
+  const hasOwnTime = Boolean(change?.movedStart) && !change?.routine;
+  const isKept = answerOf(slot)?.daysOff.includes(start.date) === false;
+
+  return !hasOwnTime && !isKept;
 }
 
 /** More than 24 hours. What runs overnight is one sitting, and is on or off as a whole. */
@@ -66,25 +82,14 @@ function datesOffOf(found: EventSlot): string[] {
   return [...daysOff, ...closed].filter((date) => touches(found, date));
 }
 
-function feastStatusOf(found: EventSlot, details: Details, feast: Feast): FeastStatus {
-  const { start, change } = found.slot;
-  const answer = change?.answeredFor === start.date ? change : undefined;
-  const hasOwnTime = Boolean(change?.movedStart) && !change?.routine;
+function answerOf({ start, change }: Slot): DayAnswers | undefined {
+  return change?.answeredFor === start.date ? change : undefined;
+}
 
-  const counts =
-    isTimedMass(found) &&
-    (answer?.countsForFeast ?? countsByItsHour(feast, toWallTime(start.wallMinute)));
-  const needsAnswer = details.routine && (counts || feast.days.includes(start.date));
+function countsFor(feast: Feast, found: EventSlot): boolean {
+  if (!isTimedMass(found)) return false;
 
-  const isInTriduum = feast.kind === 'triduum' && start.date < feast.date;
-  const isRepeatedMass = details.category === 'mass' && found.event.rrule !== null && !hasOwnTime;
-  const isKept = answer !== undefined && !answer.daysOff.includes(start.date);
-  const yields = isInTriduum && isRepeatedMass && !isKept && !change?.cancelled;
+  const start = toWallTime(found.slot.start.wallMinute);
 
-  return {
-    cancelReason: yields ? 'triduum' : undefined,
-    unconfirmed: needsAnswer && !answer ? true : undefined,
-    countsFor: counts ? feast.date : undefined,
-    passionLiturgy: answer?.passionLiturgy ? true : undefined,
-  };
+  return answerOf(found.slot)?.countsForFeast ?? countsByItsHour(feast, start);
 }

@@ -94,7 +94,7 @@ export function toOccurrence(event: ScheduledEvent, slot: Slot, churches: Church
     routine,
     weekOfMonth: isAtUsualTime ? weekInRule(event, start) : undefined,
     season: event.rrule && event.season ? event.season : undefined,
-    ...dayStatusOf({ event, slot }, { category, occasion, allDay, routine }),
+    ...dayStatusOf({ event, slot }, { occasion, routine }),
     church: churches.find(({ id }) => id === details.churchId) ?? null,
     location: details.location,
     notes: details.notes,

@@ -7,6 +7,7 @@ import {
 } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { giveWay } from '../../../give-way';
+import { yieldsToTriduum } from '../events/day-status';
 import {
   type EventSlot,
   expandEvents,
@@ -53,6 +54,7 @@ export async function findSoonest(db: Database, sites: NearbySite[], search: Sea
   /** Those that the search wants, nearest first. */
   async function offered(slots: EventSlot[]): Promise<NearbyOccurrence[]> {
     const wanted = slots
+      .filter((slot) => search.withCancelled === true || !yieldsToTriduum(slot))
       .flatMap((slot) => atItsSite(slot, sitesById) ?? [])
       .filter((found) => includes(found.occurrence) && isWanted(found, search));
     const distinct = await withoutRepeats(wanted.sort(nearestFirst));
@@ -119,12 +121,11 @@ function atItsSite({ event, slot }: EventSlot, sitesById: Map<string, NearbySite
  * What a parish cancelled is kept at this step, so that it hides other listings of the same Mass.
  */
 function isWanted({ occurrence, site }: Found, search: Search): boolean {
-  const { category, language, after, withCancelled } = search;
+  const { category, language, after } = search;
 
   // Staff seldom name the language that everyone expects.
   const usualLanguage = site.parish.region === 'PR' ? 'es' : 'en';
 
-  if (occurrence.cancelReason === 'triduum' && !withCancelled) return false;
   if (isOffWhenReached(occurrence, after, site.parish.timezone)) return false;
   if (occurrence.occasion) return false;
   if (category && !countsAs(category, occurrence)) return false;

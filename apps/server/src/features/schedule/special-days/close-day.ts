@@ -2,14 +2,13 @@ import type { CancelledDay } from '@parish/contract';
 import type { Context } from '../../../context';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
-import { saveChange } from '../events/change-occurrence';
 import { lastsSeveralDays, touches } from '../events/day-status';
 import type { EventSlot } from '../events/expand-events';
 import { toOccurrence } from '../events/list-occurrences';
 import { loadSlots } from '../events/load-slots';
-import { markRevised } from '../events/revise-event';
 import { spanOfDates } from '../events/span';
 import { handTimesToStaff } from '../events/staff-times';
+import { saveAnswers } from './store-answers';
 import { storeDay } from './store-day';
 
 export async function getCancelledDay(
@@ -71,10 +70,9 @@ async function forgetAnswer(
 ) {
   if (!change?.[list].includes(date)) return;
 
-  await saveChange(context.db, {
+  await saveAnswers(context, {
     eventId: event.id,
     originalStart: change.originalStart,
     [list]: change[list].filter((each) => each !== date),
   });
-  await markRevised(context, event.id);
 }

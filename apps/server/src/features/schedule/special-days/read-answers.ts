@@ -1,5 +1,5 @@
 import { type AddedTime, type SheetTime, TimeAnswer } from '@parish/contract';
-import { lastsSeveralDays } from '../events/day-status';
+import { lastsSeveralDays, touches } from '../events/day-status';
 import type { Entry, StoredSheet } from './stored-sheet';
 
 /** An entry's rows on the sheet, with the answers by which it now stands. */
@@ -52,12 +52,17 @@ function rowDatesOf({ closedDates }: StoredSheet, entry: Entry): string[] {
 function keepingOf(entry: Entry, date: string, isClosed: boolean) {
   const { cancelled, cancelReason } = entry.occurrence;
   const { change } = entry.slot;
-  const isTicked = change?.daysOff.includes(date) === true;
+  const daysOff = change?.daysOff ?? [];
 
   if (lastsSeveralDays(entry)) {
-    return { kept: !cancelled && (isClosed || !isTicked), keptIfClosed: !cancelled && !isTicked };
+    const isOn = !cancelled && !daysOff.includes(date);
+
+    return { kept: isClosed ? !cancelled : isOn, keptIfClosed: isOn };
   }
   if (!isClosed) return { kept: !cancelled, keptIfClosed: false };
 
-  return { kept: !change?.cancelled && !isTicked && !cancelReason, keptIfClosed: !cancelled };
+  const isCancelledByStaff =
+    change?.cancelled === true || daysOff.some((day) => touches(entry, day));
+
+  return { kept: !isCancelledByStaff && !cancelReason, keptIfClosed: !cancelled };
 }

@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { TimeAnswer } from '@parish/contract';
 import { datesBetween } from '@parish/liturgy/dates';
+import type { Insertable } from 'kysely';
 import type { Context } from '../../../context';
+import type { OccurrenceChanges } from '../../../db/tables';
 import { saveChange } from '../events/change-occurrence';
 import { DayAnswers, noAnswers } from '../events/day-answers';
 import { lastsSeveralDays, touches } from '../events/day-status';
 import { goodFridayOf, massDatesOf } from '../events/feasts';
-import { markRevised } from '../events/revise-event';
 import type { Entry, StoredSheet } from './stored-sheet';
 
 export interface DatedAnswer extends TimeAnswer {
@@ -40,8 +41,17 @@ export async function storeAnswers(
   }
   if (isDeepStrictEqual(before, after)) return;
 
-  await saveChange(context.db, { eventId, originalStart, ...after });
-  await markRevised(context, eventId);
+  await saveAnswers(context, { eventId, originalStart, ...after });
+}
+
+/** An answer is no edit of its series: a time from the directory stays the directory's. */
+export async function saveAnswers({ db, clock }: Context, change: Insertable<OccurrenceChanges>) {
+  await saveChange(db, change);
+  await db
+    .updateTable('events')
+    .set({ updatedAt: clock.now() })
+    .where('id', '=', change.eventId)
+    .execute();
 }
 
 function keepingOfWhole(entry: Entry, stored: Stored, answer: DatedAnswer, isOn: boolean) {
