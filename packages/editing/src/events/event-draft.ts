@@ -1,4 +1,4 @@
-import { Id, WallTime, type EventSuggestion, type StaffEvent } from '@parish/contract';
+import { Id, WallTime, type StaffEvent } from '@parish/contract';
 import { z } from 'zod';
 import { EventForm, FinishedEventForm, formOfEvent, mergeEventForms } from './event-form';
 
@@ -24,16 +24,14 @@ export const FinishedDraft = EventDraft.extend(FinishedEventForm.shape);
 
 interface Opening {
   event: StaffEvent | undefined;
-  suggestion: EventSuggestion | undefined;
   date: string;
   timezone: string;
   newId: string;
 }
 
-/** What an editor opens with: the event, or else a schedule check's suggestion, or a blank date. */
-export function openingDraft({ event, suggestion, date, timezone, newId }: Opening): EventDraft {
-  const newForm = suggestion ? formOfSuggestion(suggestion) : blankForm(date);
-  const base = event ? formOfEvent(event, timezone) : newForm;
+/** What an editor opens with: the event, or else a blank date. */
+export function openingDraft({ event, date, timezone, newId }: Opening): EventDraft {
+  const base = event ? formOfEvent(event, timezone) : blankForm(date);
 
   return { ...base, base, newId, version: event?.version ?? firstVersion };
 }
@@ -50,10 +48,6 @@ function blankForm(date: string): EventForm {
     language: null,
     notes: '',
   };
-}
-
-function formOfSuggestion({ title, category, start, end }: EventSuggestion): EventForm {
-  return { ...blankForm(start.slice(0, 10)), title, category, when: { allDay: false, start, end } };
 }
 
 /** The draft with a colleague's changes added, ready to be saved over their version. */

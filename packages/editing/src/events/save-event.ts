@@ -49,7 +49,9 @@ export async function affectedDatesOf(
 ): Promise<AffectedDate[]> {
   const [before, after] = [eventOfForm(draft.base), eventOfForm(draft)];
   const hasNewDates =
-    after.rrule !== before.rrule || after.start.slice(0, 10) !== before.start.slice(0, 10);
+    after.rrule !== before.rrule ||
+    after.season !== before.season ||
+    after.start.slice(0, 10) !== before.start.slice(0, 10);
   if (target.scope === 'one' || before.rrule === null || !hasNewDates) return [];
 
   const originalStart = target.scope === 'following' ? target.originalStart : undefined;

@@ -6,7 +6,14 @@ import { withAdded, withClosed, withEdit, withRemoved, withTyped } from './draft
 import { newTime } from './new-time';
 import { problemOfDraft, saveSheet, type OpenSheet } from './save-sheet';
 import { awaitsConfirmation, daysOfSheet, type SheetDay, type SheetRow } from './sheet-days';
-import { applyDraft, hasTypedText, type SheetDraft, type TimeEdit } from './sheet-draft';
+import {
+  applyDraft,
+  blankDraft,
+  hasTypedText,
+  type SheetDraft,
+  type TimeEdit,
+} from './sheet-draft';
+import { sheetFieldWords } from './sheet-words';
 import { readTypedTimes } from './typed-times';
 import { useSheetDraft } from './use-sheet-draft';
 
@@ -26,6 +33,7 @@ export function useSheetEditor({ storage, newId, onOutcome, ...open }: Options) 
     storage,
     newId,
   );
+  const [openingDraft] = useState(draft);
   // Faults are pointed out once Add or Save has met them, and not during typing.
   const [checked, setChecked] = useState<SheetDraft>();
   const needsSaving = hasChanges || awaitsConfirmation(sheet);
@@ -101,7 +109,12 @@ export function useSheetEditor({ storage, newId, onOutcome, ...open }: Options) 
     lacksFeastMass: sheet.kind !== 'ordinary' && !hasFeastMass && !hasTypedText(draft),
     hasChanges,
     needsSaving,
-    begunFrom: hasChanges ? begunFrom : null,
+    isFromLastYear: hasChanges && begunFrom === 'lastYear',
+    restored:
+      hasChanges && begunFrom === 'keptDraft'
+        ? { saved: blankDraft(sheet), draft: openingDraft, discard }
+        : undefined,
+    describe: (each: SheetDraft) => sheetFieldWords(sheet, each, language),
     wasChangedMeanwhile: needsSaving && draft.version !== sheet.version,
     problem: checked === draft ? problemOfDraft(sheet, draft) : undefined,
     isSaving: saving.isPending,

@@ -5,6 +5,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../data/services';
 import { ErrorText } from '../../ui/error-text';
 import { QueryState } from '../../ui/query-state';
+import { RestoredDraftNotice } from '../../ui/restored-draft-notice';
+import { scheduleFieldWords } from './draft-words';
 import { NotesSection } from './notes-section';
 import { PasteSection } from './paste-section';
 import { useScheduleEditor } from './use-schedule-editor';
@@ -35,6 +37,10 @@ function LoadedEditor({ parish, schedule }: { parish: Parish; schedule: Schedule
     // The reply replaces the draft, so whatever was typed meanwhile would be lost.
     <Fieldset variant="unstyled" miw={0} disabled={editor.reading.isPending || editor.isSaving}>
       <Stack gap="xl">
+        <RestoredDraftNotice
+          restored={editor.restored}
+          describe={(draft) => scheduleFieldWords(draft, parish)}
+        />
         {isListed && (
           <Alert title="These times came from a directory">
             Correct them or paste your own. Saving tells parishioners that the parish has confirmed

@@ -3,7 +3,7 @@ import { isClash } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../data/services';
-import { useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
+import { useDiscardableDraft, useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
 import { confirm } from '../../ui/confirm';
 import { toast } from '../../ui/toast';
 import { useUnsavedWork } from '../../ui/unsaved-work';
@@ -20,8 +20,9 @@ const dropsCorrections = {
 
 export function useScheduleEditor(parishId: string, stored: Schedule) {
   const { api, queryClient } = useServices();
-  const restored = useRestoredDraft(ScheduleDraft);
-  const [draft, setDraft] = useState(() => restored ?? draftOf(stored));
+  const kept = useRestoredDraft(ScheduleDraft);
+  const [draft, setDraft] = useState(() => kept ?? draftOf(stored));
+  const restored = useDiscardableDraft(draftOf(stored), kept, setDraft);
 
   const hasWork = draft.text !== '' || hasChanges(draft);
   useUnsavedWork(hasWork);
@@ -54,6 +55,8 @@ export function useScheduleEditor(parishId: string, stored: Schedule) {
 
   return {
     draft,
+    // Saving gives the draft a new base.
+    restored: draft.base === kept?.base ? restored : undefined,
     type: (text: string) => setDraft({ ...draft, text }),
     correct: (changes: Partial<ScheduleDraft>) =>
       setDraft({ ...draft, ...changes, isCorrected: true }),

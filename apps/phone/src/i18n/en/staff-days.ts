@@ -7,10 +7,7 @@ export const staffDays = {
   openDay: 'Change or close',
 
   sheetTitle: 'Special day',
-  begunFrom: {
-    keptDraft: 'Your unsaved changes were restored.',
-    lastYear: 'Last year’s times are filled in. Look them over, then save.',
-  },
+  fromLastYear: 'Last year’s times are filled in. Look them over, then save.',
   eve: 'The evening before',
   closed: 'Closed all day',
   closedHint: 'Only what is ticked below takes place.',

@@ -9,10 +9,7 @@ export const staffDays: Catalogue['staffDays'] = {
   openDay: 'Cambiar o cerrar',
 
   sheetTitle: 'Día especial',
-  begunFrom: {
-    keptDraft: 'Se recuperaron sus cambios sin guardar.',
-    lastYear: 'Ya están puestos los horarios del año pasado. Revíselos y guarde.',
-  },
+  fromLastYear: 'Ya están puestos los horarios del año pasado. Revíselos y guarde.',
   eve: 'La víspera',
   closed: 'Cerrado todo el día',
   closedHint: 'Solo se celebra lo que está marcado abajo.',

@@ -1,18 +1,13 @@
 import { eventOfForm, type EventDraft } from '@parish/editing';
 import { describeRule, dotted, eventFieldWords, type RestoredDraft } from '@parish/presentation';
-import { useQuery } from '@tanstack/react-query';
-import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
 import { RestoredDraftNotice } from '../../../ui/restored-draft-notice';
+import { useParishWithChurches } from '../event-queries';
 import { categoryNames, languageName, timesOf } from '../words';
 
 export function RestoredEventNotice({ restored }: { restored: RestoredDraft<EventDraft> }) {
-  const { api } = useServices();
   const { parish } = useGrant();
-  const { data: churches = [] } = useQuery({
-    queryKey: ['events', parish.id, 'churches'],
-    queryFn: async () => (await api.getParish(parish.id)).churches,
-  });
+  const churches = useParishWithChurches().data?.churches ?? [];
 
   function describe(draft: EventDraft) {
     const event = eventOfForm(draft);

@@ -1,4 +1,4 @@
-import { type AffectedDate, EventSuggestion, type StaffEvent } from '@parish/contract';
+import type { AffectedDate, StaffEvent } from '@parish/contract';
 import {
   EventDraft,
   FinishedDraft,
@@ -8,7 +8,7 @@ import {
 } from '@parish/editing';
 import { affectedDatesQuestion } from '@parish/presentation';
 import { useWatch } from 'react-hook-form';
-import { useNavigate, useSearchParams } from 'react-router';
+import { useNavigate } from 'react-router';
 import { useServices } from '../../../data/services';
 import { useDiscardableDraft, useKeptDraft, useRestoredDraft } from '../../../data/tab-drafts';
 import { useGrant } from '../../../data/use-grant';
@@ -30,13 +30,9 @@ export function useEventEditor({ target, event }: Editing) {
   const navigate = useNavigate();
   const eventsPath = useEventsPath();
   const chosenDate = useChosenDate();
-  const [search] = useSearchParams();
 
-  // A schedule check puts its suggestion in the page's address.
-  const suggestion = EventSuggestion.safeParse(Object.fromEntries(search)).data;
   const untouched = openingDraft({
     event,
-    suggestion,
     date: chosenDate,
     timezone: parish.timezone,
     newId: newId(),
@@ -54,10 +50,7 @@ export function useEventEditor({ target, event }: Editing) {
     const date = target?.scope === 'all' && event?.rrule ? chosenDate : when.start.slice(0, 10);
 
     toast('Event saved');
-    void navigate(
-      suggestion ? `/parishes/${parish.id}/checks` : `${eventsPath}?date=${date}`,
-      afterSaving,
-    );
+    void navigate(`${eventsPath}?date=${date}`, afterSaving);
   }
 
   const onOutcome = () => refreshEvents(queryClient);

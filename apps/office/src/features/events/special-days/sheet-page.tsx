@@ -9,6 +9,7 @@ import { dayName } from '../../../ui/dates';
 import { NotFoundPage } from '../../../ui/error-pages';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
+import { RestoredDraftNotice } from '../../../ui/restored-draft-notice';
 import { toast } from '../../../ui/toast';
 import { refreshEvents, useParishWithChurches } from '../event-queries';
 import { DaySection } from './day-section';
@@ -17,10 +18,7 @@ import { SheetSaveBar } from './sheet-save-bar';
 
 const back = { to: '..', label: 'Special days' };
 
-const beginnings = {
-  keptDraft: 'Your unsaved changes were restored.',
-  lastYear: 'Last year’s times are filled in. Look them over, then save.',
-};
+const fromLastYear = 'Last year’s times are filled in. Look them over, then save.';
 
 export function SheetPage() {
   const date = EventDate.safeParse(useParams().date).data;
@@ -69,7 +67,8 @@ function Sheet({ date, sheet, parish }: { date: string; sheet: DaySheet; parish:
 
   return (
     <>
-      {editor.begunFrom && <Alert color="yellow" title={beginnings[editor.begunFrom]} />}
+      <RestoredDraftNotice restored={editor.restored} describe={editor.describe} />
+      {editor.isFromLastYear && <Alert color="yellow" title={fromLastYear} />}
       {editor.days.map((day) => (
         <DaySection key={day.date} editor={editor} day={day} parish={parish} />
       ))}

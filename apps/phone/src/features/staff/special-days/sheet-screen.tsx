@@ -10,6 +10,7 @@ import { Notice } from '../../../ui/notice';
 import { QueryFallback } from '../../../ui/query-fallback';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { RestoredDraftNotice } from '../../account/restored-draft-notice';
 import { useDraftStorage } from '../../account/use-draft-storage';
 import { refreshEvents } from '../events/event-queries';
 import { StaffOnlyScreen } from '../staff-only-screen';
@@ -74,10 +75,9 @@ function Sheet({ parish, date, sheet }: Props & { sheet: DaySheet }) {
       <Text role="heading" variant="display">
         {sheet.name ?? format.date(date, 'day')}
       </Text>
-      {editor.begunFrom && (
-        <Notice icon="information-circle-outline">
-          {t(`staffDays.begunFrom.${editor.begunFrom}`)}
-        </Notice>
+      <RestoredDraftNotice restored={editor.restored} describe={editor.describe} />
+      {editor.isFromLastYear && (
+        <Notice icon="information-circle-outline">{t('staffDays.fromLastYear')}</Notice>
       )}
       {editor.days.map((day) => (
         <DaySection key={day.date} editor={editor} day={day} parishId={parish.id} />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { EventSuggestion, ParishSummary, StaffEvent } from '@parish/contract';
+import type { ParishSummary, StaffEvent } from '@parish/contract';
 import {
   draftSubjectOf,
   EventDraft,
@@ -24,11 +24,9 @@ export interface Editing {
   /** Both are left out for a new event. */
   target?: EditTarget;
   event?: StaffEvent;
-  /** What a schedule check fills a new event with. It has a draft apart from any other. */
-  suggestion?: EventSuggestion;
 }
 
-export function useEventEditor({ parish, target, event, suggestion }: Editing) {
+export function useEventEditor({ parish, target, event }: Editing) {
   const { t } = useTranslation();
   const services = useServices();
   const { api, device } = services;
@@ -37,19 +35,17 @@ export function useEventEditor({ parish, target, event, suggestion }: Editing) {
   const confirm = useConfirm();
   const today = useParishToday(parish);
 
-  const subject = suggestion ? `suggested/${suggestion.start}` : draftSubjectOf(target);
   const form = useForm<EventDraft>({
     resolver: zodResolver(FinishedDraft),
     defaultValues: openingDraft({
       event,
-      suggestion,
       date: today,
       timezone: parish.timezone,
       newId: device.newId(),
     }),
   });
   const { forgetDraft, restored } = useKeptDraft({
-    name: `event/${parish.id}/${subject}.v1`,
+    name: `event/${parish.id}/${draftSubjectOf(target)}.v1`,
     schema: EventDraft,
     form,
   });
@@ -73,7 +69,7 @@ export function useEventEditor({ parish, target, event, suggestion }: Editing) {
     },
     close() {
       device.toast(t('staffEvents.saved'), 'done');
-      router.dismissTo(`/staff/${parish.id}/${suggestion ? 'checks' : 'events'}`);
+      router.dismissTo(`/staff/${parish.id}/events`);
     },
   });
 
