@@ -104,6 +104,19 @@ test('a saved Mass stays a Mass when it is renamed', async ({ page }) => {
   await expect(page.getByLabel('Kind')).toHaveValue('mass');
 });
 
+test('staff can mark as a funeral what its title does not name so', async ({ page, desk }) => {
+  await press(page.getByRole('link', { name: 'New event' }));
+  await page.getByLabel('Title').fill('Mass for Ann Lee');
+
+  await page.getByLabel('Funeral, wedding or quinceañera').check();
+  await press(page.getByRole('button', { name: 'Save' }));
+
+  const sunday = { parishIds: [desk.parish.id], from: '2027-01-10', to: '2027-01-10' };
+  await expect
+    .poll(async () => (await desk.api.listOccurrences(sunday)).occurrences)
+    .toContainEqual(expect.objectContaining({ title: 'Mass for Ann Lee', occasion: true }));
+});
+
 test('an event that runs overnight ends on the next day', async ({ page }) => {
   await press(page.getByRole('link', { name: 'New event' }));
 

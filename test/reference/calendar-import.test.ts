@@ -30,7 +30,8 @@ async function imported(name) {
     for (let from = first; from <= last; from = addDays(from, 365)) {
       const [to] = [addDays(from, 364), last].sort();
       found.push(
-        ...(await guest.listOccurrences({ parishIds: [parish.id], from, to })).occurrences,
+        ...(await guest.listOccurrences({ parishIds: [parish.id], from, to, begunEarlier: false }))
+          .occurrences,
       );
     }
     return found;

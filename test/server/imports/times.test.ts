@@ -83,6 +83,16 @@ test.each([
   expect(await february(parish)).toEqual(Array(count).fill('Fri 19:00 mass'));
 });
 
+test('a Mass on one date with the note "Funeral Mass" is one occasion, however often it is imported', async () => {
+  const { parish, send } = await listedParish();
+
+  await send('Mass,,,2027-02-09,10:00 AM,,,,Funeral Mass');
+  await send('Mass,,,2027-02-09,10:00 AM,,,,Funeral Mass');
+
+  const day = { parishIds: [parish.id], from: '2027-02-09', to: '2027-02-09' };
+  expect(await guest.listOccurrences(day)).toMatchObject({ occurrences: [{ occasion: true }] });
+});
+
 test('a coming date happens once', async () => {
   const { parish, send } = await listedParish();
 

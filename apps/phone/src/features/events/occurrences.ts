@@ -41,15 +41,3 @@ export function lastDateOf({ end, allDay }: Pick<Occurrence, 'end' | 'allDay'>) 
 
   return allDay ? addDays(endDate, -1) : endDate;
 }
-
-export function groupByDate(occurrences: Occurrence[]) {
-  const byDate = new Map<string, Occurrence[]>();
-
-  for (const occurrence of occurrences) {
-    const ofDate = byDate.get(occurrence.localDate) ?? [];
-    ofDate.push(occurrence);
-    byDate.set(occurrence.localDate, ofDate);
-  }
-
-  return byDate;
-}

@@ -26,7 +26,7 @@ export function DayPanel({ date, occurrences }: Props) {
         <Text c="dimmed">Nothing is scheduled. Choose New event to add something.</Text>
       )}
       {occurrences.map((each) => (
-        <OccurrenceRow key={each.eventId + each.originalStart} occurrence={each} />
+        <OccurrenceRow key={each.eventId + each.originalStart} occurrence={each} date={date} />
       ))}
 
       <Button component={Link} to={sheetPath} variant="default">

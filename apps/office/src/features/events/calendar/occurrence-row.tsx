@@ -8,13 +8,7 @@ import { useEventChange } from '../event-queries';
 import { categoryNames, timesOf } from '../words';
 import { ChangeMenu } from './change-menu';
 
-export function OccurrenceRow({
-  occurrence,
-  date = occurrence.localDate,
-}: {
-  occurrence: Occurrence;
-  date?: string;
-}) {
+export function OccurrenceRow({ occurrence, date }: { occurrence: Occurrence; date: string }) {
   const { api } = useServices();
   const { eventId, originalStart, start, title, category, cancelled, church, location } =
     occurrence;

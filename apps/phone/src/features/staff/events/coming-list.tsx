@@ -1,5 +1,5 @@
-import type { ParishSummary } from '@parish/contract';
-import { addDays, monthOf } from '@parish/liturgy/dates';
+import { runningByDate, type ParishSummary } from '@parish/contract';
+import { addDays, datesBetween, monthOf } from '@parish/liturgy/dates';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +11,8 @@ import { QueryFallback } from '../../../ui/query-fallback';
 import { ListScreen } from '../../../ui/screen';
 import { Rubric } from '../../../ui/section';
 import { space } from '../../../ui/theme';
+import { dayEntries, keyOfEntry } from '../../events/day-entries';
 import { NothingScheduled } from '../../events/nothing-scheduled';
-import { groupByDate, keyOf } from '../../events/occurrences';
 import { useOccurrences } from '../../events/use-occurrences';
 import { StaffOccurrenceRow } from './staff-occurrence-row';
 import { useParishToday } from './use-parish-today';
@@ -31,10 +31,7 @@ export function ComingList({ parish, actions, tabs }: Props) {
   const to = addDays(from, daysShown - 1);
   const query = useOccurrences([parish.id], [...new Set([from, to].map(monthOf))]);
 
-  const byDate = groupByDate(query.occurrences);
-  const entries = [...byDate]
-    .filter(([date]) => date >= from && date <= to)
-    .flatMap(([date, occurrences]) => [date, ...occurrences]);
+  const byDate = runningByDate(datesBetween(from, to), query.occurrences);
 
   return (
     <ListScreen
@@ -49,13 +46,13 @@ export function ComingList({ parish, actions, tabs }: Props) {
           <DateField label={t('staffEvents.showFrom')} value={from} onChange={setFrom} />
         </View>
       }
-      data={entries}
-      keyExtractor={(entry) => (typeof entry === 'string' ? entry : keyOf(entry))}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <StaffDayHeading parishId={parish.id} date={item} />
+      data={dayEntries([...byDate.keys()], byDate)}
+      keyExtractor={keyOfEntry}
+      renderItem={({ item: { date, occurrence } }) =>
+        occurrence ? (
+          <StaffOccurrenceRow occurrence={occurrence} date={date} />
         ) : (
-          <StaffOccurrenceRow occurrence={item} />
+          <StaffDayHeading parishId={parish.id} date={date} />
         )
       }
       ListEmptyComponent={query.isLoaded ? <NothingScheduled /> : undefined}

@@ -8,10 +8,10 @@ import { OccurrenceEntry } from '../../events/occurrence-entry';
 interface Props {
   occurrence: Occurrence;
   /** Which of its days the row stands for. */
-  date?: string;
+  date: string;
 }
 
-export function StaffOccurrenceRow({ occurrence, date = occurrence.localDate }: Props) {
+export function StaffOccurrenceRow({ occurrence, date }: Props) {
   const router = useRouter();
   const format = useFormat();
   const language = useLanguage();

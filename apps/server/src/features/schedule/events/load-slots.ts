@@ -1,18 +1,18 @@
 import {
+  addMinutes,
   eventCategories,
   type EventCategory,
   EventDetails,
   limits,
-  runsOn,
 } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
 import { loadClosedDates } from './closed-dates';
+import { touches } from './day-status';
 import { type EventSlot, expandEvents, type ScheduledEvent } from './expand-events';
 import { longestMinutesOf, type Schedule } from './schedule';
 import { type Span, splitSpan, startingEarlier } from './span';
 import { selectEvents } from './stored-event';
-import { formatZonedTime } from './zoned-time';
 
 const ChangedDetails = EventDetails.partial().nullable();
 
@@ -20,6 +20,9 @@ const ChangedDetails = EventDetails.partial().nullable();
 const daysAtOnce = 62;
 
 const longestEventMinutes = limits.eventLengthDays * 24 * 60;
+
+// A start that daylight saving skips is put off by an hour, and so is its end.
+const clockChangeMinutes = 60;
 
 /** All that runs at the open parishes on the span's dates, once each, with its event. */
 export async function loadSlots(
@@ -43,7 +46,7 @@ export async function loadSlots(
 
   return found
     .filter(isListed)
-    .filter((each) => each.slot.start.date >= firstDate || runsInto(firstDate, each));
+    .filter((each) => each.slot.start.date >= firstDate || touches(each, firstDate));
 }
 
 /** Perpetual Adoration is a standing note. Only a cancelled or changed date of it is listed. */
@@ -51,15 +54,9 @@ function isListed({ event, slot }: EventSlot): boolean {
   return !event.perpetual || slot.change?.routine === false;
 }
 
-/** Far enough back for what may still be under way. The extra hour is for a change of the clocks. */
+/** Far enough back for what may still be under way. */
 export function reachingBack(span: Span, schedule: Schedule): Span {
-  return startingEarlier(span, longestMinutesOf(schedule) + 60);
-}
-
-function runsInto(date: string, { event, slot }: EventSlot): boolean {
-  const times = { localDate: slot.start.date, end: formatZonedTime(slot.end) };
-
-  return runsOn({ ...event, ...slot.change?.details, ...times }, date);
+  return startingEarlier(span, longestMinutesOf(schedule) + clockChangeMinutes);
 }
 
 /** The open parishes' events that may run within the span, each with its changes there. */
@@ -76,7 +73,7 @@ export async function loadEvents(
   const events = await selectEvents(db)
     .select('calendarRegion')
     .where('parishId', '=', anyOf(parishIds))
-    .where('endsBy', '>=', first)
+    .where('endsBy', '>=', addMinutes(first, -clockChangeMinutes))
     .where('closedAt', 'is', null)
     .where(({ eb, and, or }) =>
       or([

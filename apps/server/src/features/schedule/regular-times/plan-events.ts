@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { guessOccasion } from '@parish/contract';
 import type { StoredEvent } from '../events/stored-event';
 import { eventOfTimes, usualTitles } from './event-of-times';
 import { groupTimes, type TimeGroup } from './rows';
@@ -38,13 +39,16 @@ export function planEvents(stored: StoredSchedule, times: Time[]) {
 }
 
 function newEvent({ parishId, timezone, today }: StoredSchedule, group: TimeGroup): StoredEvent {
+  const event = eventOfTimes(group, today);
+
   return {
-    ...eventOfTimes(group, today),
+    ...event,
     id: randomUUID(),
     parishId,
     timezone,
     title: usualTitles[group[0].category],
-    occasion: false,
+    // A directory lists a funeral as a Mass on one date, with a note.
+    occasion: event.rrule === null && guessOccasion(event.notes ?? ''),
     allDay: false,
     perpetual: false,
     firstEventId: null,

@@ -83,8 +83,8 @@ async function upsertEvents({ db, clock }: Context, events: StoredEvent[], keepe
   }));
 
   await sql`
-    insert into events (id, parish_id, title, listed, ${columns})
-    select id, parish_id, title, ${keeper !== 'staff'}, ${columns}
+    insert into events (id, parish_id, title, occasion, listed, ${columns})
+    select id, parish_id, title, occasion, ${keeper !== 'staff'}, ${columns}
     from json_populate_recordset(null::events, ${JSON.stringify(rows)})
     on conflict (id) do update set (${columns}) = (select ${columns} from (select excluded.*) as new)
   `.execute(db);

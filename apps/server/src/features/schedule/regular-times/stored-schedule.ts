@@ -38,7 +38,7 @@ export async function loadSchedules({ db, clock }: Context, parishIds: string[])
     .where('parishId', '=', anyOf(parishIds))
     .where('endsBy', '>=', startOfYesterday(clock))
     .where('category', '!=', 'event')
-    .where('occasion', '=', false)
+    .where((event) => event('occasion', '=', false).or('listed', '=', true))
     .where((event) => event('rrule', 'is not', null).or('listed', '=', true))
     .orderBy('events.id')
     .execute();
