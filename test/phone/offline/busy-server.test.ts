@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { favoritesInAccountOf } from '../support/account';
+import { answerAlert, favoritesInAccountOf } from '../support/account';
+import { openEditor } from '../support/bulletins';
 import { untilSaved } from '../support/offline';
 import { openApp, restartApp } from '../support/open-app';
 import { guestsPhone, signedInPhone } from '../support/phone';
@@ -104,4 +105,21 @@ test('a favorite that a busy server turned away reaches the account later', asyn
   await returnFromBackground();
 
   await waitFor(async () => expect(await favoritesInAccountOf(user)).toHaveLength(1));
+});
+
+test('a photo that a busy server turned away is sent again without being picked again', async () => {
+  const line = serverUnderLoad();
+  const draft = await given.draftBulletin(await given.parish(), { blocks: [] });
+  const { device } = await openEditor(draft, { fetch: line.fetch });
+  device.photos.answerWith(await given.photo());
+  await tap('button', 'Add to the end: Photo');
+  line.isBusy = true;
+  await tap('button', 'Choose a photo');
+  await waitFor(() => expect(device.alerts).toHaveLength(1));
+  device.photos.answerWith(undefined);
+
+  line.isBusy = false;
+  await answerAlert(device, 'Try again');
+
+  expect(await screen.findByRole('button', { name: 'Change the photo' })).toBeOnTheScreen();
 });
