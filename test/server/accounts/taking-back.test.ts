@@ -1,3 +1,4 @@
+import { addPublisher, removePublisher } from '@parish/server/features/people/staff/publishers';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 import { codesFrom, newEmail, newPhone, outcomesOf } from './codes';
@@ -228,4 +229,32 @@ test('codes that could not be sent do not use up an address’s five', async () 
   await outcomesOf(5, () => guest.requestCode({ phone }));
 
   expect(await guest.requestCode({ phone })).toHaveProperty('challengeId');
+});
+
+test('a former publisher’s phone does not sign in to her successor’s account', async () => {
+  const { email, phone } = await given.user({ phone: newPhone() });
+  await addPublisher(server.context, email);
+  await removePublisher(server.context, email);
+
+  await addPublisher(server.context, email);
+
+  expect(await signInAs({ phone })).toMatchObject({ isPublisher: false });
+});
+
+test('a session that a former publisher has opened ends when her address is added again', async () => {
+  const { email } = await given.publisher();
+  await removePublisher(server.context, email);
+  const { api } = await signInAs({ email });
+
+  await addPublisher(server.context, email);
+
+  await expect(api.getMe()).rejects.toMatchObject(signedOut);
+});
+
+test('a new publisher stays signed in, with her phone', async () => {
+  const { api, email, phone } = await given.user({ phone: newPhone() });
+
+  await addPublisher(server.context, email);
+
+  expect(await api.getMe()).toMatchObject({ phone });
 });

@@ -43,6 +43,7 @@ import * as specialDays from './041-special-days';
 import * as seasonsAndPerpetualAdoration from './042-seasons-and-perpetual-adoration';
 import * as perpetualAdorationNotes from './043-perpetual-adoration-notes';
 import * as importedCalendars from './044-imported-calendars';
+import * as formerPublishers from './045-former-publishers';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -90,4 +91,5 @@ export const migrations: Record<string, Migration> = {
   '042-seasons-and-perpetual-adoration': seasonsAndPerpetualAdoration,
   '043-perpetual-adoration-notes': perpetualAdorationNotes,
   '044-imported-calendars': importedCalendars,
+  '045-former-publishers': formerPublishers,
 };

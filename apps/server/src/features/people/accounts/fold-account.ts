@@ -52,6 +52,7 @@ export async function foldAccount(
     .set({
       displayName: sql`coalesce(display_name, ${other.displayName})`,
       isPublisher: sql`is_publisher or ${other.isPublisher}`,
+      isFormerPublisher: sql`is_former_publisher or ${other.isFormerPublisher}`,
     })
     .where('id', '=', userId)
     .execute();

@@ -22,10 +22,6 @@ export async function signOutIfUsed(transaction: Context, removed: Selectable<Gr
     .execute();
 }
 
-/**
- * When a former staff address is appointed again, only whoever now reads its mail may get in. The
- * former holder may have added her own phone, signed in again since, or kept an unused link.
- */
 export async function handOverIfFormerStaff(
   transaction: Context,
   { parishId, userId, email }: { parishId: string; userId: string; email: string },
@@ -36,8 +32,15 @@ export async function handOverIfFormerStaff(
     .where('userId', '=', userId)
     .returning('userId')
     .executeTakeFirst();
-  if (!former) return;
 
+  if (former) await handOver(transaction, userId, email);
+}
+
+/**
+ * When an address is appointed again, only whoever now reads its mail may get in. The former holder
+ * may have added her own phone, signed in again since, or kept an unused link.
+ */
+export async function handOver(transaction: Context, userId: string, email: string) {
   await endChallenges(transaction, email);
   await takeAddressOff(transaction, userId, 'phone');
   await endAllSessions(transaction, userId);

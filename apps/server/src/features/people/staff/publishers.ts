@@ -3,18 +3,33 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { reserveAccount } from '../accounts/reserve-account';
+import { handOver } from './hand-over';
 
-export async function addPublisher(context: Context, email: string): Promise<void> {
-  const id = await reserveAccount(context, email);
+export function addPublisher(context: Context, email: string): Promise<void> {
+  return inTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    const id = await reserveAccount(transaction, email);
 
-  await context.db.updateTable('users').set({ isPublisher: true }).where('id', '=', id).execute();
+    const { isFormerPublisher } = await db
+      .selectFrom('users')
+      .select('isFormerPublisher')
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    if (isFormerPublisher) await handOver(transaction, id, email);
+
+    await db
+      .updateTable('users')
+      .set({ isPublisher: true, isFormerPublisher: false })
+      .where('id', '=', id)
+      .execute();
+  });
 }
 
 export function removePublisher(context: Context, email: string): Promise<void> {
   return inTransaction(context, async (transaction) => {
     const removed = await transaction.db
       .updateTable('users')
-      .set({ isPublisher: false })
+      .set({ isPublisher: false, isFormerPublisher: true })
       .where('email', '=', email)
       .where('isPublisher', '=', true)
       .returning('id')
