@@ -16,3 +16,7 @@ export class Refusal extends Error {
 export function rowRefusal(row: number, fault: string): Refusal {
   return new Refusal('bad_input', `Row ${row}: ${fault}.`);
 }
+
+export function serverBusy(): Refusal {
+  return new Refusal('busy', 'The server is busy. Try again in a moment.');
+}

@@ -3,19 +3,17 @@ import { refusalStatuses, type ErrorReply } from '@parish/contract';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { isDatabaseTimeout } from '../db/timeout';
-import { Refusal } from '../refusal';
+import { Refusal, serverBusy } from '../refusal';
 
 const usualRetryAfterSeconds: Partial<Record<number, number>> = { 429: 600, 503: 2 };
 
-export function createErrorHandler({ log, reportError }: Context) {
+export function createErrorHandler({ reportError }: Context) {
   return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
-    const refusal = error instanceof Refusal ? error : refusalFromFastifyError(error);
+    const refusal = refusalOf(error, request) ?? refusalFromFastifyError(error);
 
     if (refusal) {
-      refuse(reply, refusal);
-    } else if (isDatabaseTimeout(error)) {
-      log.warn({ err: error, route: request.routeOptions.url }, 'a wait for the database ran out');
-      refuse(reply, new Refusal('busy', 'The server is busy. Try again in a moment.'));
+      const { code, message } = refusal;
+      void refusing(reply, refusal).send({ error: { code, message } });
     } else {
       reportError(error, request.routeOptions.url);
       send(reply, 500, { code: 'internal', message: 'Something went wrong on our side' });
@@ -54,18 +52,26 @@ function refusalFromFastifyError({ statusCode = 500, message }: FastifyError): R
   return new Refusal('bad_input', message);
 }
 
-export function setRetryAfter(reply: FastifyReply, { code, retryAfterSeconds }: Refusal): void {
-  const seconds = retryAfterSeconds ?? usualRetryAfterSeconds[refusalStatuses[code]];
+/** Undefined for a fault. A wait for the database that ran out is logged, and counts as `busy`. */
+export function refusalOf(error: unknown, request: FastifyRequest): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (!isDatabaseTimeout(error)) return undefined;
 
-  // The rate limiter has already said when its window ends.
-  if (seconds === undefined || reply.hasHeader('retry-after')) return;
-
-  void reply.header('retry-after', Math.ceil(seconds));
+  const route = request.routeOptions.url;
+  request.log.warn({ err: error, route }, 'a wait for the database ran out');
+  return serverBusy();
 }
 
-function refuse(reply: FastifyReply, refusal: Refusal): void {
-  setRetryAfter(reply, refusal);
-  send(reply, refusalStatuses[refusal.code], refusal);
+/** Gives the reply a refusal's status and Retry-After, for a body of any kind to follow. */
+export function refusing(reply: FastifyReply, { code, retryAfterSeconds }: Refusal): FastifyReply {
+  const status = refusalStatuses[code];
+  const seconds = retryAfterSeconds ?? usualRetryAfterSeconds[status];
+
+  // The rate limiter sets its own, for the end of its window.
+  if (seconds !== undefined && !reply.hasHeader('retry-after')) {
+    void reply.header('retry-after', seconds);
+  }
+  return reply.status(status);
 }
 
 function send(reply: FastifyReply, status: number, { code, message }: ErrorReply['error']): void {

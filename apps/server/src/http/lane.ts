@@ -1,4 +1,4 @@
-import { Refusal } from '../refusal';
+import { serverBusy } from '../refusal';
 
 interface LaneLimits {
   /** How many run at once. One network address may hold all but one of the places. */
@@ -75,7 +75,7 @@ export function createLane({ places, queueLength, waitSeconds }: LaneLimits): La
 
       join(waiter);
     });
-    if (!hasPlace) throw new Refusal('busy', 'The server is busy. Try again in a moment.');
+    if (!hasPlace) throw serverBusy();
 
     try {
       return await work();

@@ -1,11 +1,12 @@
 // Google Play requires that an account can be deleted without the app.
 import formbody from '@fastify/formbody';
-import { Id, NewChallenge, refusalStatuses, TypedCode } from '@parish/contract';
+import { Id, NewChallenge, TypedCode } from '@parish/contract';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import type { UserLanguage } from '../../../db/tables';
 import type { Api } from '../../../http/api';
+import { refusalOf, refusing } from '../../../http/errors';
 import { html, type SafeHtml } from '../../../pages/html';
 import { browserLanguageOf, sendPage } from '../../../pages/page';
 import { Refusal } from '../../../refusal';
@@ -97,12 +98,13 @@ function show(reply: FastifyReply, content: Content): FastifyReply {
 /** Handles a refusal by showing the form once more, under what went wrong. */
 function showAgain(reply: FastifyReply, form: Content) {
   return (error: unknown): FastifyReply => {
-    if (!(error instanceof Refusal)) throw error;
+    const refusal = refusalOf(error, reply.request);
+    if (!refusal) throw error;
 
     return show(
-      reply.status(refusalStatuses[error.code]),
+      refusing(reply, refusal),
       (words) => html`
-        <p class="notice" role="alert">${words.faults[error.code] ?? words.otherFault}</p>
+        <p class="notice" role="alert">${words.faults[refusal.code] ?? words.otherFault}</p>
         ${form(words)}
       `,
     );

@@ -1,12 +1,12 @@
 import { privacyPath } from '@parish/contract';
 import { languages } from '@parish/liturgy/vocabulary';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import { parishOf } from '../../../db/parish-of';
 import type { Api } from '../../../http/api';
-import { setRetryAfter } from '../../../http/errors';
+import { refusalOf, refusing } from '../../../http/errors';
 import { browserLanguageOf, sendCachedPage, sendPage } from '../../../pages/page';
-import { Refusal } from '../../../refusal';
 import { loadParishVersions } from '../../parishes/details/versions';
 import { busyPage, missingPage } from './advice-pages';
 import { bulletinPage } from './bulletin-page';
@@ -38,24 +38,28 @@ export function publicPageRoutes(api: Api, context: Context): void {
 
   for (const { path, subject, write } of sharedPages) {
     const schema = { hide: true, params, querystring };
+    const errorHandler = adviceOnRefusal(subject);
 
-    api.get(path, { config, schema }, async (request, reply) => {
+    api.get(path, { config, schema, errorHandler }, async (request, reply) => {
       const language = request.query.language ?? browserLanguageOf(request);
       const { id } = request.params;
       const parishId = subject === 'parish' ? id : parishOf(context.db, 'bulletins', id);
       const key = [id, language, await loadParishVersions(context.db, [parishId])];
 
-      try {
-        return await sendCachedPage(reply, key, () => write(context, id, language));
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        if (error.code === 'not_found')
-          return sendPage(reply.status(404), missingPage(subject, language));
-        if (error.code !== 'busy') throw error;
-
-        setRetryAfter(reply, error);
-        return sendPage(reply.status(503), busyPage(language));
-      }
+      return sendCachedPage(reply, key, () => write(context, id, language));
     });
   }
+}
+
+/** Answers with a page and not with JSON, also for an error in a hook. */
+function adviceOnRefusal(subject: 'parish' | 'bulletin') {
+  return (error: Error, request: FastifyRequest, reply: FastifyReply): void => {
+    const refusal = refusalOf(error, request);
+    if (refusal?.code !== 'busy' && refusal?.code !== 'not_found') throw error;
+
+    const language = querystring.parse(request.query).language ?? browserLanguageOf(request);
+    const page = refusal.code === 'busy' ? busyPage(language) : missingPage(subject, language);
+
+    void sendPage(refusing(reply, refusal), page);
+  };
 }
