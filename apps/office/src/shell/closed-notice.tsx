@@ -15,7 +15,7 @@ export function ClosedNotice() {
   if (!isClosed) return null;
 
   return (
-    <Alert title="This parish is marked as closed" maw="60rem" mb="xl">
+    <Alert title="This parish is marked as closed" maw="90rem" mb="xl">
       It is left out of search, and its times are not shown. If that is a mistake, ask the app’s
       publisher to reopen it.
     </Alert>

@@ -79,11 +79,8 @@ export function EventDetails({ occurrence, parish, occurrences }: Props) {
           </Text>
         </Section>
       )}
-      {isParishMass(occurrence) ? (
-        <MassLinks mass={occurrence} parish={parish} />
-      ) : (
-        <EventReminderToggles occurrence={occurrence} parish={parish} occurrences={occurrences} />
-      )}
+      {isParishMass(occurrence) && <MassLinks mass={occurrence} parish={parish} />}
+      <EventReminderToggles occurrence={occurrence} parish={parish} occurrences={occurrences} />
       {!cancelled && (
         <Button icon="calendar-outline" label={t('events.addToCalendar')} onPress={addToCalendar} />
       )}
