@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from '@parish/contract';
+import { beforeEach } from 'vitest';
 import { startEventsServer } from '../events/parish-office';
 
 export const dailyMass = { start: '2025-01-01T08:00', rrule: 'FREQ=DAILY' };
@@ -35,6 +36,9 @@ export function editOf(sheet, { answer = {}, ...fields } = {}) {
 
 export async function startSheetServer() {
   const server = await startEventsServer();
+
+  // Near me would take an earlier test's parish for a second listing of the same church.
+  beforeEach(() => server.given.noParishes());
 
   /** A parish's office with these events, and ways to open and save a date's sheet. */
   async function deskWith(...events) {
