@@ -32,6 +32,16 @@ test('Home offers the search beside a favorite, without asking for the position'
   expect(device.location.timesAsked()).toBe(0);
 });
 
+test('Perpetual Adoration opens its parish’s board, where it is a note', async () => {
+  await given.event(await given.parish(), { category: 'adoration', rrule: 'FREQ=HOURLY' });
+  await openNearby();
+  await tap('radio', 'Adoration');
+
+  await tap('button', /St\. Brendan · /);
+
+  expect(await screen.findByText(/^Perpetual Adoration/)).toBeVisible();
+});
+
 test('Masses are listed soonest first, with their distances', async () => {
   await given.event(await given.parish());
   await given.event(await given.parish({ name: 'St. Rita', lat: 39.87 }), {

@@ -1,6 +1,5 @@
-import { Text, UnstyledButton } from '@mantine/core';
+import { Text, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import type { Parish } from '@parish/contract';
-import { dotted } from '@parish/presentation';
 import { categoryColours } from '../events/category-mark';
 import { categoryNames } from '../events/words';
 import type { DraftRow } from './draft';
@@ -17,7 +16,6 @@ interface Props {
 
 export function TimeCard({ row, dayName, parish, onClick }: Props) {
   const action = row.isRemoved ? 'Put back' : 'Change';
-  const kind = categoryNames[row.category];
   const limits = limitsOf(row, dayName);
   const details = detailsOf(row, parish);
 
@@ -27,14 +25,14 @@ export function TimeCard({ row, dayName, parish, onClick }: Props) {
       style={{ '--category': categoryColours[row.category] }}
       data-removed={row.isRemoved}
       data-limited={limits !== ''}
-      aria-label={dotted(`${action} ${dayName} ${hoursOf(row)} ${kind}`, limits, details)}
       onClick={onClick}
     >
+      <VisuallyHidden>{`${action} ${dayName} `}</VisuallyHidden>
       <Text span size="sm" fw={700} td={row.isRemoved ? 'line-through' : undefined}>
         {hoursOf(row)}
       </Text>
       <Text span size="sm">
-        {kind}
+        {categoryNames[row.category]}
       </Text>
       <Text span size="xs" fw={600}>
         {limits}
@@ -44,7 +42,7 @@ export function TimeCard({ row, dayName, parish, onClick }: Props) {
       </Text>
       <OutcomeBadge outcome={row.outcome} />
       {row.isRemoved && (
-        <Text span size="sm" fw={600} c="var(--accent)">
+        <Text span aria-hidden size="sm" fw={600} c="var(--accent)">
           {action}
         </Text>
       )}

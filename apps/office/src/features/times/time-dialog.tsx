@@ -1,4 +1,4 @@
-import { Button, Checkbox, Group, TextInput } from '@mantine/core';
+import { Button, Checkbox, Group, SimpleGrid, TextInput } from '@mantine/core';
 import {
   isWholeYear,
   limits,
@@ -75,11 +75,11 @@ export function TimeDialog({ parish, rows, opened, onDone, onClose }: Props) {
             size="sm"
             onClick={() => onDone(withEntry(rows, { ...opened, isRemoved: true }))}
           >
-            Remove
+            {opened.weekdays.length > 1 ? `Remove on all ${opened.weekdays.length} days` : 'Remove'}
           </Button>
         </Group>
       )}
-      <Group grow align="end">
+      <SimpleGrid cols={{ base: 1, xs: 3 }}>
         <ChooseOne
           label="Kind"
           options={timeCategories}
@@ -101,7 +101,7 @@ export function TimeDialog({ parish, rows, opened, onDone, onClose }: Props) {
           value={row.end ?? ''}
           onChange={({ target }) => change({ end: target.value || null })}
         />
-      </Group>
+      </SimpleGrid>
       <ChooseMany
         label="Days"
         options={weekdays}

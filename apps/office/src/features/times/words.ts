@@ -1,13 +1,12 @@
 import type { Parish } from '@parish/contract';
 import type { TimeRow } from '@parish/contract/office';
-import { describeSeason, dotted } from '@parish/presentation';
-import { clockTime } from '../../ui/dates';
+import { describeSeason, dotted, formatWallClock } from '@parish/presentation';
 import { languageName, weekNames } from '../events/words';
 
 const list = new Intl.ListFormat('en');
 
 export function hoursOf({ start, end }: TimeRow): string {
-  const timeOfDay = (time: string) => clockTime(`2000-01-01T${time}`);
+  const timeOfDay = (time: string) => formatWallClock(`2000-01-01T${time}`, 'en-US');
   if (end === null) return timeOfDay(start);
 
   return `${timeOfDay(start)} – ${timeOfDay(end)}${end <= start ? ' the next day' : ''}`;

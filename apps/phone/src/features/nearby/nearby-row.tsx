@@ -1,6 +1,6 @@
 import { milesOf, type NearbyOccurrence } from '@parish/contract';
 import { addressOf, dotted } from '@parish/presentation';
-import { useRouter } from 'expo-router';
+import { useRouter, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../data/current-time';
@@ -30,10 +30,7 @@ export function NearbyRow({ occurrence }: { occurrence: NearbyOccurrence }) {
   return (
     <Ruled>
       <View style={styles.row}>
-        <Touchable
-          onPress={() => router.push(eventDetailHref(occurrence, parish))}
-          style={styles.words}
-        >
+        <Touchable onPress={() => router.push(hrefOf(occurrence))} style={styles.words}>
           <When occurrence={occurrence} />
           <Text>{dotted(church.name, t('parishes.miles', { miles: milesOf(distanceKm) }))}</Text>
           <Text variant="caption" tone="faded">
@@ -49,6 +46,13 @@ export function NearbyRow({ occurrence }: { occurrence: NearbyOccurrence }) {
       </View>
     </Ruled>
   );
+}
+
+/** Perpetual Adoration has no dates to open. It is a note on its parish's board. */
+function hrefOf(occurrence: NearbyOccurrence): Href {
+  const { perpetual, parish } = occurrence;
+
+  return perpetual ? `/parishes/${parish.id}` : eventDetailHref(occurrence, parish);
 }
 
 function When({ occurrence }: { occurrence: NearbyOccurrence }) {

@@ -76,13 +76,33 @@
   gap: 3px;
 }
 
-/* A narrow day has room for a mark and an hour. The day's panel has the rest. */
+/* A narrow day has room for the marks alone. The day's panel has the rest. */
 @container (width < 34rem) {
   .day {
     padding: 2px;
   }
 
-  .title {
-    display: none;
+  .number {
+    display: block;
+    width: 1.5rem;
+  }
+
+  .day .feast {
+    font: 600 0.625rem / 1.2 var(--mantine-font-family);
+    overflow-wrap: normal;
+  }
+
+  .line {
+    display: inline-flex;
+    gap: 1px;
+  }
+
+  .line[data-cancelled='true'] > span {
+    opacity: 0.4;
+    text-decoration: line-through;
+  }
+
+  .words {
+    width: 0;
   }
 }

@@ -32,7 +32,7 @@ export function Calendar({ firstDate, onChoose }: Props) {
     queryFn: () =>
       api.listOccurrences({
         parishIds: [parish.id],
-        from,
+        from: addDays(from, -6),
         to: addDays(to, 6),
       }),
   });

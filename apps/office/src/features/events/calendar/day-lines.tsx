@@ -1,15 +1,15 @@
 import { Text, VisuallyHidden } from '@mantine/core';
 import type { Occurrence } from '@parish/contract';
-import { calendarDay } from '@parish/liturgy/calendar';
+import { calendarDay, isHolyDay } from '@parish/liturgy/calendar';
+import type { CalendarDay } from '@parish/liturgy/vocabulary';
 import { light } from '@parish/presentation/palettes';
 import { useGrant } from '../../../data/use-grant';
 import { clockTime } from '../../../ui/dates';
 import { CategoryMark } from '../category-mark';
+import { categoryNames } from '../words';
 import classes from './calendar.module.css';
 
 const linesInDay = 3;
-
-const namedRanks = ['easter triduum', 'primary liturgical days', 'solemnity', 'feast'];
 
 /** What a day of the month shows. On a full day, the usual times give way to the unusual ones. */
 export function DayLines({ day, occurrences }: { day: string; occurrences: Occurrence[] }) {
@@ -35,17 +35,18 @@ export function DayLines({ day, occurrences }: { day: string; occurrences: Occur
 
 function Feast({ day }: { day: string }) {
   const { parish } = useGrant();
-  const celebration = calendarDay(day, parish.calendarRegion, 'en')?.celebrations[0];
-  if (!celebration || !namedRanks.includes(celebration.rank)) return null;
+  const liturgicalDay = calendarDay(day, parish.calendarRegion, 'en');
+  const title = liturgicalDay && feastNameOf(liturgicalDay);
+  if (!title) return null;
 
-  const { title, colour } = celebration;
+  const [{ colour }] = liturgicalDay.celebrations;
 
   return (
     <Text
       size="xs"
       fw={600}
       mb={2}
-      lineClamp={2}
+      lineClamp={3}
       c={light.liturgical[colour].ink}
       title={title}
       className={classes.feast}
@@ -55,18 +56,39 @@ function Feast({ day }: { day: string }) {
   );
 }
 
+/** Undefined for a weekday, a memorial and a Sunday in Ordinary Time. */
+function feastNameOf(day: CalendarDay): string | undefined {
+  const [{ title, rank }] = day.celebrations;
+
+  // The Missal's names for these are too long for a cell.
+  if (day.season === 'triduum' && day.weekday === 'thursday') return 'Holy Thursday';
+  if (day.season === 'triduum' && day.weekday === 'friday') return 'Good Friday';
+
+  const isFeast = ['easter triduum', 'solemnity', 'feast'].includes(rank) || isHolyDay(day);
+  const isGreatSunday = day.weekday === 'sunday' && rank !== 'sunday';
+
+  return isFeast || isGreatSunday ? title : undefined;
+}
+
 function Line({ day, occurrence }: { day: string; occurrence: Occurrence }) {
   const { title, category, start, allDay, localDate, cancelled } = occurrence;
   const briefTime = clockTime(start)
     .replace(/:00|\s|M/g, '')
     .toLowerCase();
+  const hasTime = !allDay && localDate === day;
+  const markSaysIt = hasTime && title === categoryNames[category];
 
   return (
-    <div className={classes.line} title={title}>
+    <div className={classes.line} title={title} data-cancelled={cancelled}>
       <CategoryMark category={category} />
-      <Text size="xs" truncate td={cancelled ? 'line-through' : undefined}>
-        {!allDay && localDate === day && <b>{briefTime} </b>}
-        <span className={classes.title}>{title}</span>
+      <Text
+        size="xs"
+        truncate
+        className={classes.words}
+        td={cancelled ? 'line-through' : undefined}
+      >
+        {hasTime && <b>{briefTime} </b>}
+        {markSaysIt ? <VisuallyHidden>{title}</VisuallyHidden> : title}
         {cancelled && <VisuallyHidden>, cancelled</VisuallyHidden>}
       </Text>
     </div>

@@ -1,0 +1,17 @@
+import { test } from './support/desk-test';
+import { expect } from './support/office-test';
+
+test('the month names a feast', async ({ openDesk }) => {
+  const page = await openDesk('events?date=2027-02-10');
+
+  await expect(page.getByRole('gridcell', { selected: true })).toContainText('Ash Wednesday');
+});
+
+test('a full day shows its single event', async ({ openDesk, admin, parish, given }) => {
+  await admin.api.importSchedule(parish.id, 'Sun 7am, 9am, 11am');
+  await given.event(parish, { title: 'Picnic', category: 'event', start: '2027-01-10T13:00' });
+
+  const page = await openDesk('events?date=2027-01-10');
+
+  await expect(page.getByRole('gridcell', { selected: true })).toContainText('Picnic');
+});
