@@ -44,6 +44,7 @@ import * as seasonsAndPerpetualAdoration from './042-seasons-and-perpetual-adora
 import * as perpetualAdorationNotes from './043-perpetual-adoration-notes';
 import * as importedCalendars from './044-imported-calendars';
 import * as formerPublishers from './045-former-publishers';
+import * as noCancelledDays from './046-no-cancelled-days';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -92,4 +93,5 @@ export const migrations: Record<string, Migration> = {
   '043-perpetual-adoration-notes': perpetualAdorationNotes,
   '044-imported-calendars': importedCalendars,
   '045-former-publishers': formerPublishers,
+  '046-no-cancelled-days': noCancelledDays,
 };
