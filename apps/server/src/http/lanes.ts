@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { createLane } from './lane';
 
 /**
- * Each kind of costly read waits only behind its own kind. The apps give up after ten seconds,
+ * Each kind of costly work waits only behind its own kind. The apps give up after ten seconds,
  * so what they ask for waits five at most.
  */
 function createLanes() {
@@ -17,6 +17,8 @@ function createLanes() {
     readingRanges: createLane({ places: 2, queueLength: 1_000, waitSeconds: 5 }),
     reports: createLane({ places: 3, queueLength: 50, waitSeconds: 5 }),
     exports: createLane({ places: 3, queueLength: 10, waitSeconds: 5 }),
+    // The apps wait a minute for a code.
+    codeRequests: createLane({ places: 2, queueLength: 1_000, waitSeconds: 10 }),
     // A browser does not ask again for a page or a picture, so these wait longer.
     publicPages: createLane({ places: 3, queueLength: 1_000, waitSeconds: 15 }),
     newPictureWidths: createLane({ places: 3, queueLength: 1_000, waitSeconds: 30 }),

@@ -10,7 +10,7 @@ import { refusalOf, refusing } from '../../../http/errors';
 import { html, type SafeHtml } from '../../../pages/html';
 import { browserLanguageOf, sendPage } from '../../../pages/page';
 import { Refusal } from '../../../refusal';
-import { sendCode, type Requester } from '../codes/send-code';
+import { sendCode, waitToBeRead, type Requester } from '../codes/send-code';
 import { deleteAccountByCode } from './delete-account';
 import { addressForm, codeForm, confirmationForm } from './deletion-forms';
 import { previewDeletionByCode } from './deletion-preview';
@@ -41,6 +41,7 @@ function addSteps(pages: Api, context: Context): void {
     '/delete-account',
     {
       config: { access: 'anyone' },
+      onRequest: waitToBeRead,
       schema: { hide: true, body: TypedAddress },
     },
     async (request, reply) => {

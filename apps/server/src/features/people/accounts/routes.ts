@@ -12,7 +12,7 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { sendCode } from '../codes/send-code';
+import { sendCode, waitToBeRead } from '../codes/send-code';
 import { removeAddress, verifyAddress } from './addresses';
 import { deleteAccount } from './delete-account';
 import { previewDeletion } from './deletion-preview';
@@ -63,6 +63,7 @@ export function accountRoutes(api: Api, context: Context): void {
     '/v1/me/addresses/challenges',
     {
       config: { access: 'signed-in' },
+      onRequest: waitToBeRead,
       schema: {
         summary: 'Send a code to a new email address or phone of mine',
         body: NewChallenge,

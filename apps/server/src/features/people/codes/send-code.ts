@@ -1,8 +1,10 @@
 import type { NewChallenge } from '@parish/contract';
+import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Context } from '../../../context';
 import type { AddressKind } from '../../../db/tables';
 import type { Outcome } from '../../../gateways/outcome';
+import { acceptConnectionsFirst } from '../../../http/accept-first';
 import { createLane } from '../../../http/lane';
 import { Refusal } from '../../../refusal';
 import { readAddress } from './address';
@@ -24,6 +26,14 @@ const lanes = { email: createLane(laneLimits), phone: createLane(laneLimits) };
 export interface Requester {
   ip: string;
   socket: { destroyed: boolean };
+}
+
+/**
+ * The `onRequest` hook of a route that sends codes. Hundreds may be asked for at once, so networks
+ * take turns even at having their requests read and checked.
+ */
+export function waitToBeRead(request: FastifyRequest): Promise<void> {
+  return request.inLane('codeRequests', () => acceptConnectionsFirst(request.server.server));
 }
 
 /**

@@ -3,7 +3,7 @@ import { endOtherSessions, endSession } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { sendCode } from '../codes/send-code';
+import { sendCode, waitToBeRead } from '../codes/send-code';
 import { signIn } from './sign-in';
 
 export function signInRoutes(api: Api, context: Context): void {
@@ -11,6 +11,7 @@ export function signInRoutes(api: Api, context: Context): void {
     '/v1/auth/challenges',
     {
       config: { access: 'anyone' },
+      onRequest: waitToBeRead,
       schema: {
         summary: 'Send a sign-in code to an email address or a phone',
         body: NewChallenge,
