@@ -38,7 +38,7 @@ export function createFileReaders(): FileReaders {
 
   function read<Result>(reader: ReaderName, file: IncomingFile, ...args: unknown[]) {
     const { source, parishId, signal } = file;
-    const sender = { address: parishId ?? 'publisher', hasHungUp: () => signal?.aborted ?? false };
+    const sender = { caller: parishId ?? 'publisher', hasHungUp: () => signal?.aborted ?? false };
     const result = lane(sender, () => runInProcess<Result>({ reader, source, args }, signal));
 
     // The lane notices a hang-up only when the file's turn comes.

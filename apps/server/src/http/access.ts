@@ -53,8 +53,8 @@ export function enforceAccessRules(api: FastifyInstance, context: Context): void
     if (!caller) throw await refusalWithoutSession(context, request);
     if (!rules[access](caller)) throw new Refusal('not_permitted', 'Not permitted');
 
-    if (access !== 'signed-in' && access !== 'publisher')
-      await noteUseOfGrant(context, request, caller);
+    const isForStaff = access !== 'signed-in' && access !== 'publisher';
+    if (isForStaff) await noteUseOfGrant(context, request, caller);
 
     request.caller = caller;
   });

@@ -17,7 +17,7 @@ function openLane(limits = {}) {
       fail: () => settleAfter(() => work.reject({ code: 'failed' })),
     };
 
-    lane({ address, hasHungUp: () => job.hasHungUp }, () => {
+    lane({ caller: address, hasHungUp: () => job.hasHungUp }, () => {
       job.state = 'running';
       return work.promise;
     }).then(

@@ -1,14 +1,15 @@
 import { serverBusy } from '../refusal';
 
 interface LaneLimits {
-  /** How many run at once. One network address may hold all but one of the places. */
+  /** How many run at once. One caller may hold all but one of the places. */
   places: number;
   queueLength: number;
   waitSeconds: number;
 }
 
 interface Applicant {
-  address: string;
+  /** Whose turn it uses, such as a network's or a parish's. */
+  caller: string;
   hasHungUp: () => boolean;
 }
 
@@ -20,27 +21,27 @@ interface Waiter extends Applicant {
 type Lane = <Result>(applicant: Applicant, work: () => Promise<Result>) => Promise<Result>;
 
 /**
- * Runs a few pieces of work at a time, and refuses as `busy` what would wait too long. Addresses
+ * Runs a few pieces of work at a time, and refuses as `busy` what would wait too long. Callers
  * take turns and have no fixed share of the queue, since one may be a whole congregation's Wi-Fi.
  */
 export function createLane({ places, queueLength, waitSeconds }: LaneLimits): Lane {
   const holders: string[] = [];
-  /** Each address's waiters. The address whose turn is next comes first. */
+  /** Each caller's waiters. The caller whose turn is next comes first. */
   const lines = new Map<string, Waiter[]>();
 
   function join(waiter: Waiter) {
-    lines.set(waiter.address, [...(lines.get(waiter.address) ?? []), waiter]);
+    lines.set(waiter.caller, [...(lines.get(waiter.caller) ?? []), waiter]);
     fillPlaces();
     trimQueue();
   }
 
   function leave(waiter: Waiter, hasPlace: boolean) {
-    const line = lines.get(waiter.address)?.filter((other) => other !== waiter) ?? [];
+    const line = lines.get(waiter.caller)?.filter((other) => other !== waiter) ?? [];
 
-    // Deleting an address before setting it sends it to the back.
-    if (hasPlace || line.length === 0) lines.delete(waiter.address);
-    if (line.length > 0) lines.set(waiter.address, line);
-    if (hasPlace) holders.push(waiter.address);
+    // Deleting a caller before setting it sends it to the back.
+    if (hasPlace || line.length === 0) lines.delete(waiter.caller);
+    if (line.length > 0) lines.set(waiter.caller, line);
+    if (hasPlace) holders.push(waiter.caller);
 
     clearTimeout(waiter.timer);
     waiter.settle(hasPlace);
@@ -48,18 +49,22 @@ export function createLane({ places, queueLength, waitSeconds }: LaneLimits): La
 
   function fillPlaces() {
     while (holders.length < places) {
-      const next = [...lines].find(([address]) => mayTakePlace(address))?.[1][0];
+      const next = nextWaiter();
       if (!next) return;
 
       leave(next, !next.hasHungUp());
     }
   }
 
-  function mayTakePlace(address: string) {
-    return holders.filter((holder) => holder === address).length < places - 1;
+  function nextWaiter(): Waiter | undefined {
+    for (const [caller, line] of lines) {
+      const placesHeld = holders.filter((holder) => holder === caller).length;
+      if (placesHeld < places - 1) return line[0];
+    }
+    return undefined;
   }
 
-  /** A queue that is too long loses the latest request of the address that has most in it. */
+  /** A queue that is too long loses the latest request of the caller that has most in it. */
   function trimQueue() {
     const all = [...lines.values()];
     if (all.reduce((sum, line) => sum + line.length, 0) <= queueLength) return;
@@ -80,7 +85,7 @@ export function createLane({ places, queueLength, waitSeconds }: LaneLimits): La
     try {
       return await work();
     } finally {
-      holders.splice(holders.indexOf(applicant.address), 1);
+      holders.splice(holders.indexOf(applicant.caller), 1);
       fillPlaces();
     }
   };

@@ -40,9 +40,9 @@ export function addLanes(api: FastifyInstance): void {
   function inLane<Result>(this: FastifyRequest, lane: LaneName, work: () => Promise<Result>) {
     const hasHungUp = () => this.socket.destroyed;
     // A closed connection has no address.
-    const address = hasHungUp() ? '' : normalizeIP(this.ip);
+    const caller = hasHungUp() ? '' : normalizeIP(this.ip);
 
-    return lanes[lane]({ address, hasHungUp }, work);
+    return lanes[lane]({ caller, hasHungUp }, work);
   }
 
   api.decorateRequest('inLane', inLane);

@@ -6,7 +6,7 @@ import type { LaneName } from './lanes';
 
 const stalledAfterMs = 15_000;
 
-/** The operating system takes a smaller reply off our hands at once. */
+/** A smaller reply fits in the socket's buffer, so it is not kept in memory. */
 const largeReplyBytes = 64 * 1024;
 const mostUnreadBytes = 48 * 1024 * 1024;
 

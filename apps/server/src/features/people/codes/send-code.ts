@@ -48,7 +48,7 @@ export async function sendCode(
 ): Promise<{ challengeId: string }> {
   const address = readAddress(context, typed);
   const networkHash = hashNetwork(context, requester.ip);
-  const applicant = { address: networkHash, hasHungUp: () => requester.socket.destroyed };
+  const applicant = { caller: networkHash, hasHungUp: () => requester.socket.destroyed };
 
   return lanes[address.kind](applicant, () =>
     openAndSend(context, { ...scope, ...address, language, networkHash }),
