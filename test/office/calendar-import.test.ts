@@ -1,4 +1,5 @@
 import { fishFry, icalendar, sundayMass } from '../support/icalendar';
+import { turnAwayOnce } from './support/busy-server';
 import { expect, seriousFindings, tabTo, test as base } from './support/office-test';
 
 const officeCalendar = icalendar(sundayMass, fishFry, {
@@ -68,8 +69,7 @@ test('a file that a busy server turned away is sent again without being chosen a
   desk,
 }) => {
   const page = await desk.open('events/import');
-  const json = { error: { code: 'busy', message: 'The server is busy. Try again in a moment.' } };
-  await page.route(/dryRun=true/, (route) => route.fulfill({ status: 503, json }), { times: 1 });
+  await turnAwayOnce(page, /dryRun=true/);
   await chooseFile(page);
 
   await page.getByRole('button', { name: 'Try again' }).click();
