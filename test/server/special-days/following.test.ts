@@ -40,3 +40,13 @@ test('a sheet’s cancellation does not follow a series to another weekday', asy
 
   expect(await calendar('2027-02-08', '2027-02-14')).toEqual(['02-11 08:00']);
 });
+
+test('a sheet’s cancellation holds when the series returns to its weekday', async () => {
+  const { api, event, calendar } = await answeredDesk(false);
+  const thursdays = { start: '2027-01-07T08:00', end: '2027-01-07T09:00' };
+  const { version } = await api.editEvent(event.id, { ...event, ...thursdays });
+
+  await api.editEvent(event.id, { ...event, version });
+
+  expect(await calendar('2027-02-08', '2027-02-14')).toEqual(['02-10 08:00 cancelled']);
+});

@@ -45,6 +45,7 @@ import * as perpetualAdorationNotes from './043-perpetual-adoration-notes';
 import * as importedCalendars from './044-imported-calendars';
 import * as formerPublishers from './045-former-publishers';
 import * as noCancelledDays from './046-no-cancelled-days';
+import * as wholeSeries from './047-whole-series';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -94,4 +95,5 @@ export const migrations: Record<string, Migration> = {
   '044-imported-calendars': importedCalendars,
   '045-former-publishers': formerPublishers,
   '046-no-cancelled-days': noCancelledDays,
+  '047-whole-series': wholeSeries,
 };
