@@ -29,10 +29,8 @@ async function imported(name) {
 
     for (let from = first; from <= last; from = addDays(from, 365)) {
       const [to] = [addDays(from, 364), last].sort();
-      found.push(
-        ...(await guest.listOccurrences({ parishIds: [parish.id], from, to, begunEarlier: false }))
-          .occurrences,
-      );
+      const year = await guest.listOccurrences({ parishIds: [parish.id], from, to });
+      found.push(...year.occurrences.filter(({ localDate }) => localDate >= from));
     }
     return found;
   }

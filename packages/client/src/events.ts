@@ -28,9 +28,9 @@ const dayPath = (parishId: string, date: string) =>
 
 export function eventRequests(send: Send) {
   return {
-    listOccurrences: ({ parishIds, from, to, begunEarlier = true }: OccurrencesQuery) =>
+    listOccurrences: ({ parishIds, from, to }: OccurrencesQuery) =>
       send('/v1/events', Occurrences, {
-        searchParams: { parishIds: parishIds.join(','), from, to, begunEarlier },
+        searchParams: { parishIds: parishIds.join(','), from, to },
       }),
 
     getCurrentDate: (parishId: string, searchParams: CurrentDateQuery) =>

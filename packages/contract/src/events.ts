@@ -130,10 +130,6 @@ export const OccurrencesQuery = z
       .pipe(z.array(Id).max(limits.favoriteParishes)),
     from: EventDate,
     to: EventDate,
-    begunEarlier: z
-      .stringbool()
-      .describe('Also what runs into from. The default is true, except for a phone app')
-      .optional(),
   })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before from' })
   .refine(({ from, to }) => daysBetween(from, to) <= limits.eventRangeDays, {

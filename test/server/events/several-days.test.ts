@@ -52,20 +52,6 @@ test('a cancelled date of a series is cancelled on its later days too', async ()
   expect(await guest.listOccurrences(monday)).toMatchObject({ occurrences: [{ cancelled: true }] });
 });
 
-test.each([
-  ['curl/8.5.0', '', 1],
-  ['okhttp/4.12.0', '&begunEarlier=true', 1],
-  ['okhttp/4.12.0', '', 0],
-  ['Parish/1 CFNetwork/3826.500.131 Darwin/24.5.0', '', 0],
-])('only the 0.1.0 app is spared last month’s festival: %s%s', async (agent, parameter, count) => {
-  const { parish } = await parishWith(festival);
-  const february = `${url}/v1/events?parishIds=${parish.id}&from=2027-02-01&to=2027-02-28`;
-
-  const reply = await fetch(february + parameter, { headers: { 'user-agent': agent } });
-
-  expect((await reply.json()).occurrences).toHaveLength(count);
-});
-
 test('the public page has a festival on each day that is left', async () => {
   const { parish } = await parishWith({
     ...festival,

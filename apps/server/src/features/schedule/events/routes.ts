@@ -8,7 +8,6 @@ import { sendStream } from '../../../http/slow-readers';
 import { Refusal } from '../../../refusal';
 import { currentParishIds } from '../../parishes/details/former-ids';
 import { loadParishVersions } from '../../parishes/details/versions';
-import { wantsBegunEarlier } from './begun-earlier';
 import { occurrenceRoutes } from './occurrence-routes';
 import { writeFewOccurrences, writeOccurrences } from './write-occurrences';
 
@@ -26,11 +25,7 @@ export function eventRoutes(api: Api, context: Context): void {
         response: { 200: Occurrences },
       },
     },
-    ({ query, headers }, reply) => {
-      const begunEarlier = query.begunEarlier ?? wantsBegunEarlier(headers['user-agent']);
-
-      return sendOccurrences(context, { ...query, begunEarlier }, reply);
-    },
+    ({ query }, reply) => sendOccurrences(context, query, reply),
   );
 
   occurrenceRoutes(api, context);

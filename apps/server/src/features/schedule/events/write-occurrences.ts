@@ -18,9 +18,8 @@ const Piece = z.compile(z.array(Occurrence));
 
 /** The JSON of `Occurrences`, in pieces. Too many are refused before the first piece is made. */
 export async function writeOccurrences({ db }: Context, reading: Reading, most?: number) {
-  const { currentIds, from, to, begunEarlier = true } = reading;
-  const running = await loadSlots(db, currentIds, spanOfDates(from, to), most);
-  const found = begunEarlier ? running : running.filter(({ slot }) => slot.start.date >= from);
+  const { currentIds, from, to } = reading;
+  const found = await loadSlots(db, currentIds, spanOfDates(from, to), most);
 
   return toJson(occurrencesInOrder(db, currentIds, found), reading);
 }
