@@ -248,6 +248,14 @@ describe.each([
     expect(await calendar('2027-01-07', '2027-01-08')).toEqual(['01-07 17:00', '01-08 17:00']);
   });
 
+  test('a series that was typed for only some of its days shows once', async () => {
+    const { bring, calendar } = await parishThatTyped(typedMass);
+
+    await bring({ ...mass, RRULE: 'FREQ=WEEKLY;BYDAY=TH,FR' });
+
+    expect(await calendar('2027-01-07', '2027-01-08')).toEqual(['01-07 17:00', '01-08 17:00']);
+  });
+
   test('a Mass at the same hour in another place is another Mass', async () => {
     const { bring, occurrences } = await parishThatTyped({ ...typedMass, location: 'Church' });
 
@@ -255,6 +263,18 @@ describe.each([
 
     expect(await occurrences('2027-01-07', '2027-01-07')).toHaveLength(2);
   });
+});
+
+test('editing a series does not revive a piece that the calendar left with no dates', async () => {
+  const { api, importEvents, firstEvent, calendar } = await importingParish();
+  await importEvents(mass);
+  const { id, version } = await firstEvent();
+  await api.deleteFollowing(id, '2027-01-14T17:00', version);
+  await importEvents(earlierPiece, laterPiece);
+
+  await api.editEvent(id, { ...(await firstEvent()), notes: 'Side door' });
+
+  expect(await calendar()).toEqual(['01-07 17:00']);
 });
 
 test('a typed Mass stays when its calendar is no longer followed', async () => {

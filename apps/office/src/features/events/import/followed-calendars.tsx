@@ -22,6 +22,11 @@ export function FollowedCalendars() {
         <FollowedCalendar key={feed.id} feed={feed} />
       ))}
       <Disagreements disagreements={data.disagreements} />
+      {data.disagreements.length > 0 && (
+        <Text size="sm" c="dimmed">
+          Each leaves this list when you save its event, changed or not.
+        </Text>
+      )}
     </Section>
   );
 }

@@ -23,7 +23,8 @@ export interface SeriesUpdate {
 
 export interface Rewrite {
   arriving: SeriesUpdate['arriving'];
-  pieces: (MergedPiece & ShownEvent & { outcome: 'added' | 'updated' | 'joined' | 'unchanged' })[];
+  /** A piece is `joined` if it only becomes part of its series, which staff would not notice. */
+  pieces: (MergedPiece & ShownEvent & { outcome: 'updated' | 'joined' | 'unchanged' })[];
 }
 
 /** Merges each update with staff's changes. It changes nothing and takes no lock. */
@@ -78,8 +79,7 @@ async function rewrite(
   function outcomeOf(piece: MergedPiece) {
     const before = ours.find(({ eventId }) => eventId === piece.eventId);
 
-    if (!before) return 'added';
-    if (!isSameEvent(before.shown, piece, timezone)) return 'updated';
+    if (!before || !isSameEvent(before.shown, piece, timezone)) return 'updated';
     return before.seriesId === seriesId ? 'unchanged' : 'joined';
   }
 

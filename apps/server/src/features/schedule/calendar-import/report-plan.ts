@@ -5,38 +5,30 @@ import type { Rewrite } from './plan-rewrites';
 export function reportOf(plan: Plan, { titles }: { titles: boolean }): CalendarReport {
   const { removed, skipped, leftOut, missing, disagreements } = plan;
   const held = [...plan.hold, ...plan.holdDates];
-  const rewritten = plan.rewrite.flatMap(({ arriving, pieces }) =>
-    arriving.map((event) => ({ ...event, outcome: outcomeOf(event.key, pieces) })),
-  );
-  const {
-    added = [],
-    updated = [],
-    unchanged = [],
-  } = Object.groupBy(rewritten, ({ outcome }) => outcome);
-  const published = [...plan.publish, ...added];
+  const rewritten = plan.rewrite.flatMap(({ arriving }) => arriving).length;
+  const updated = countUpdated(plan.rewrite);
 
   return {
-    added: published.length + plan.hold.length,
-    updated: updated.length + plan.holdAgain.length,
-    unchanged: plan.unchanged + unchanged.length,
+    added: plan.publish.length + plan.hold.length,
+    updated: updated + plan.holdAgain.length,
+    unchanged: plan.unchanged + rewritten - updated,
     removed,
     skipped,
     ...(leftOut.length > 0 && { leftOut }),
     ...(missing.length > 0 && { missing }),
     ...(disagreements.length > 0 && { disagreements }),
-    ...(titles && { titles: [...titlesOf(published, false), ...titlesOf(held, true)] }),
+    ...(titles && { titles: [...titlesOf(plan.publish, false), ...titlesOf(held, true)] }),
   };
 }
 
 /** An event of the calendar counts once, however many pieces staff have made of it. */
-function outcomeOf(key: string, pieces: Rewrite['pieces']) {
-  const outcomes = pieces.filter((piece) => piece.key === key).map(({ outcome }) => outcome);
+function countUpdated(rewrites: Rewrite[]): number {
+  const pieces = rewrites.flatMap(({ pieces }) => pieces);
 
-  if (outcomes.includes('added')) return 'added';
-  return outcomes.includes('updated') ? 'updated' : 'unchanged';
+  return new Set(pieces.filter(({ outcome }) => outcome === 'updated').map(({ key }) => key)).size;
 }
 
-function titlesOf(events: Rewrite['arriving'], held: boolean) {
+function titlesOf(events: Plan['publish'], held: boolean) {
   const titles = new Map<string, NonNullable<CalendarReport['titles']>[number]>();
 
   for (const { title, category } of events.map(({ source }) => source.fields)) {

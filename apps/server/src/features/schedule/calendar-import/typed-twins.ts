@@ -3,6 +3,7 @@ import { type EventFields, plainTitle } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { givesStart, nextStarts } from '../events/recurrence';
 import { selectEvents, type StoredEvent, toStaffEvent } from '../events/stored-event';
+import { loadStaffPieces } from './imported-pieces';
 import { timingOf } from './merging/timing';
 import { seriesOf, type SourceEvent } from './source-event';
 
@@ -13,18 +14,18 @@ const datesCompared = 14;
 
 /** The coming events that staff entered themselves, by their time of day. */
 export async function loadTypedEvents(db: Database, parishId: string, thisMorning: string) {
-  const importedSeries = db
-    .selectFrom('importedEvents')
-    .innerJoin('events', 'events.id', 'eventId')
-    .select(({ fn }) => fn.coalesce('firstEventId', 'events.id').as('id'))
-    .where('importedEvents.parishId', '=', parishId);
-
-  const events = await selectEvents(db)
+  const unimported = await selectEvents(db)
     .where('parishId', '=', parishId)
     .where('endsBy', '>=', thisMorning)
     .where('listed', '=', false)
-    .where(({ fn }) => fn.coalesce('firstEventId', 'events.id'), 'not in', importedSeries)
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('importedEvents').whereRef('eventId', '=', 'events.id'))),
+    )
     .execute();
+
+  const staffPieces = [...(await loadStaffPieces(db, parishId)).values()].flat();
+  const offImported = new Set(staffPieces.filter(({ key }) => key).map(({ eventId }) => eventId));
+  const events = unimported.filter(({ id }) => !offImported.has(id));
 
   return {
     thisMorning,
@@ -37,18 +38,25 @@ export async function loadTypedEvents(db: Database, parishId: string, thisMornin
   };
 }
 
-/** The typed event that is this very one: the same thing, at the same time, on the same days. */
+/** The typed event that is this very one: the same thing at the same time, on all or some of its days. */
 export function findTwin(typed: TypedEvents, fields: EventFields): StoredEvent | undefined {
-  return alikeAmong(typed, fields).find((event) => {
-    const { id, timezone } = event;
-    const [nextStart] = nextStarts(event, typed.thisMorning, 1);
+  function isGiven(event: StoredEvent, dates: number) {
+    const series = seriesOf(fields, event.timezone);
+    const starts = nextStarts(event, typed.thisMorning, dates);
 
-    return (
-      !typed.splitIds.has(id) &&
-      timingOf(toStaffEvent(event), timezone).days === timingOf(fields, timezone).days &&
-      nextStart !== undefined &&
-      givesStart(seriesOf(fields, timezone), nextStart)
-    );
+    return starts.length > 0 && starts.every((start) => givesStart(series, start));
+  }
+
+  const overlapping = alikeAmong(typed, fields).filter((event) => isGiven(event, 1));
+
+  return overlapping.find((event) => {
+    if (typed.splitIds.has(event.id)) return false;
+
+    const { days } = timingOf(toStaffEvent(event), event.timezone);
+    if (days === timingOf(fields, event.timezone).days) return true;
+
+    // Monday to Friday may grow to take in Saturday. A First Friday Mass is not the daily one.
+    return overlapping.length === 1 && days?.includes('WEEKLY') && isGiven(event, datesCompared);
   });
 }
 
