@@ -126,6 +126,21 @@ test('a colleague’s Mass is kept with this editor’s', async ({
   expect(await takingPlace('2027-12-24')).toEqual(['24T08:15', '24T16:00', '24T22:00']);
 });
 
+test('an event of several days stays on when one of them is closed', async ({
+  page,
+  given,
+  parish,
+  openDesk,
+}) => {
+  const times = { start: '2027-01-08T17:00', end: '2027-01-11T12:00' };
+  await given.event(parish, { title: 'Festival', category: 'event', ...times });
+  await openDesk('days/2027-01-10');
+
+  await press(page.getByRole('switch', { name: 'Closed all day' }), 'Space');
+
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/Festival/);
+});
+
 test('a closed day shows that the parish was told', async ({ page, openDesk }) => {
   await openDesk('days/2027-01-10');
 

@@ -30,7 +30,7 @@ test('five Christmas Masses are typed into two fields', async () => {
   await openApp({ device: await signedInPhone(await given.staff(parish)), at: '/staff' });
 
   await tap('button', /Special days/);
-  await tap('button', /Christmas.*December 25/);
+  await tap('button', /Christmas.*Dec 25/);
   await typeInto('Add times on December 24', '4pm, 6pm Spanish, midnight');
   await typeInto('Add times on December 25', '8am, 10:30am');
   await save();

@@ -3,13 +3,8 @@ import { AddedTime, limits, type DaySheet } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { isClash } from '../is-clash';
 import { awaitsConfirmation } from './sheet-days';
-import {
-  applyDraft,
-  changesSheet,
-  hasTypedText,
-  toSheetEdit,
-  type SheetDraft,
-} from './sheet-draft';
+import { applyDraft, changesSheet, toSheetEdit, type SheetDraft } from './sheet-draft';
+import { hasUnreadTimes } from './typed-times';
 
 export interface OpenSheet {
   api: Client;
@@ -27,7 +22,7 @@ export function isFitTitle(title: string): boolean {
 export function problemOfDraft(sheet: DaySheet, draft: SheetDraft): SheetProblem | undefined {
   const { added } = applyDraft(sheet, draft);
 
-  if (hasTypedText(draft)) return 'unread';
+  if (Object.values(draft.typed).some(hasUnreadTimes)) return 'unread';
   if (!added.every(({ title }) => isFitTitle(title))) return 'untitled';
 
   return added.length > limits.addedTimes ? 'tooMany' : undefined;

@@ -65,11 +65,13 @@ function rowsOn(
     .map((line) => {
       const isOn = closed ? line.keptIfClosed : line.kept;
       const isMass = line.category === 'mass';
-      const mayBeLiturgy = (isMass || line.category === 'event') && !line.allDay;
+      const hasHour = !line.allDay && line.start.startsWith(date);
+      const isWithinDay = hasHour && line.end.startsWith(date);
+      const mayBeLiturgy = isWithinDay && (isMass || line.category === 'event');
 
       return {
         ...line,
-        hasHour: !line.allDay && line.start.startsWith(date),
+        hasHour,
         isOn,
         mayCountForFeast: isOn && isMass && sheet.feastDates.includes(date),
         mayBePassionLiturgy: isOn && mayBeLiturgy && date === sheet.goodFriday,

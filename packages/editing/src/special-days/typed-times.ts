@@ -34,6 +34,10 @@ export function readTypedTimes(text: string) {
   return { times, unread };
 }
 
+export function hasUnreadTimes(text: string): boolean {
+  return readTypedTimes(text).unread.length > 0;
+}
+
 function readPiece(piece: string): TypedTime | undefined {
   const [, from, to, words = ''] = entry.exec(piece) ?? [];
   if (!from || anotherTime.test(words)) return undefined;

@@ -14,7 +14,7 @@ import {
   type TimeEdit,
 } from './sheet-draft';
 import { sheetFieldWords } from './sheet-words';
-import { readTypedTimes } from './typed-times';
+import { hasUnreadTimes, readTypedTimes } from './typed-times';
 import { useSheetDraft } from './use-sheet-draft';
 
 interface Options extends OpenSheet {
@@ -89,7 +89,7 @@ export function useSheetEditor({ storage, newId, onOutcome, ...open }: Options) 
   function typedFor({ date }: SheetDay) {
     const text = draft.typed[date] ?? '';
 
-    return { text, isUnread: text !== '' && text === checked?.typed[date] };
+    return { text, isUnread: text === checked?.typed[date] && hasUnreadTimes(text) };
   }
 
   /** The saved times that the next save deletes. */

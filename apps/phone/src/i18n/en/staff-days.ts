@@ -8,6 +8,8 @@ export const staffDays = {
 
   sheetTitle: 'Special day',
   fromLastYear: 'Last year’s times are filled in. Look them over, then save.',
+  hint: 'What is ticked takes place.',
+  continues: 'Continues',
   eve: 'The evening before',
   closed: 'Closed all day',
   closedHint: 'Only what is ticked below takes place.',

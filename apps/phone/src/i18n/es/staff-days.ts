@@ -10,6 +10,8 @@ export const staffDays: Catalogue['staffDays'] = {
 
   sheetTitle: 'Día especial',
   fromLastYear: 'Ya están puestos los horarios del año pasado. Revíselos y guarde.',
+  hint: 'Se celebra lo que está marcado.',
+  continues: 'Continúa',
   eve: 'La víspera',
   closed: 'Cerrado todo el día',
   closedHint: 'Solo se celebra lo que está marcado abajo.',

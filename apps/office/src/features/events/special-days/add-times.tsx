@@ -22,7 +22,7 @@ export function AddTimes({ editor, day }: { editor: SheetEditor; day: SheetDay }
         <TextInput
           flex={1}
           aria-label={`Add times on ${dayName(day.date)}`}
-          placeholder="Add times, as in 4pm, 6pm Spanish"
+          placeholder="Add: 4pm, 6pm Spanish"
           autoComplete="off"
           maxLength={limits.descriptionLength}
           value={text}

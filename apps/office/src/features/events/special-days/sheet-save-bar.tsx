@@ -8,9 +8,9 @@ import { mayDiscardWork } from '../../../ui/unsaved-work';
 import { TellParishButton, ToldStatus } from './tell-parish';
 
 const problemWords: Record<SheetProblem, string> = {
-  unread: 'Not saved yet. Correct or clear the times that could not be read.',
-  untitled: 'Not saved yet. Give each time a title.',
-  tooMany: `Not saved yet. A sheet can have ${limits.addedTimes} added times at most.`,
+  unread: 'Correct or clear the times that could not be read.',
+  untitled: 'Give each time a title.',
+  tooMany: `A sheet can have ${limits.addedTimes} added times at most.`,
 };
 
 export function SheetSaveBar({ editor, parish }: { editor: SheetEditor; parish: Parish }) {

@@ -17,6 +17,7 @@
 .times {
   flex: 999 1 28rem;
   min-width: 0;
+  container-type: inline-size;
 }
 
 .rows {
@@ -81,4 +82,20 @@
 
 .fields > :first-child {
   grid-column: 1 / -1;
+}
+
+@container (max-width: 36rem) {
+  .hour {
+    flex-basis: 4.75rem;
+    text-align: left;
+  }
+
+  .controls {
+    flex-basis: 100%;
+    padding-left: 32px;
+  }
+
+  .buttons {
+    margin-left: auto;
+  }
 }

@@ -3,7 +3,7 @@ import type { SpecialDay } from '@parish/contract';
 import { useState } from 'react';
 import { Link } from 'react-router';
 import { useParishToday } from '../../../data/use-parish-today';
-import { dayName, fullDate } from '../../../ui/dates';
+import { dayName, shortDay } from '../../../ui/dates';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
 import { Section } from '../../../ui/section';
@@ -54,8 +54,8 @@ function DayRow({ date, firstDate, name, closed, confirmed }: SpecialDay) {
         </Anchor>
       </Table.Th>
       <Table.Td c="dimmed">
-        {firstDate !== date && `${dayName(firstDate)} to `}
-        {fullDate(date)}
+        {firstDate !== date && `${shortDay(firstDate)} to `}
+        {shortDay(date)}, {date.slice(0, 4)}
       </Table.Td>
       <Table.Td ta="right" pr={0}>
         {closed && <Badge>Closed</Badge>}

@@ -10,8 +10,8 @@ import {
 import { dotted } from '@parish/presentation';
 import { useState } from 'react';
 import { IoClose, IoCreateOutline } from 'react-icons/io5';
-import { clockTime } from '../../../ui/dates';
-import { categoryNames, timesOf } from '../words';
+import { clockTime, shortDate } from '../../../ui/dates';
+import { categoryNames } from '../words';
 import { rowDetails } from './row-details';
 import classes from './sheet.module.css';
 import { TimeFields } from './time-fields';
@@ -27,13 +27,13 @@ export function TimeRow({ editor, day, row, parish }: Props) {
   const { title, category, origin, isOn } = row;
   const [isEditing, setIsEditing] = useState(false);
 
-  const hour = row.hasHour ? clockTime(row.start) : 'All day';
+  const withoutHour = row.allDay ? 'All day' : 'Continues';
+  const hour = row.hasHour ? clockTime(row.start) : withoutHour;
   const name = `${hour} ${title}`;
-  const hasSpan = category !== 'mass' && row.end !== row.start;
   const details = dotted(
     origin === 'regular' && 'Regular time',
     !title.includes(categoryNames[category]) && categoryNames[category],
-    hasSpan && timesOf(row),
+    endOf(row, day.date),
     ...rowDetails(row, parish),
   );
 
@@ -57,7 +57,7 @@ export function TimeRow({ editor, day, row, parish }: Props) {
         </span>
       </label>
 
-      <Group gap="sm" ml="auto">
+      <Group gap="sm" className={classes.controls}>
         {!isOn && (
           <Badge>{isCancelledOn(editor.sheet, row) ? 'Cancelled' : 'To be cancelled'}</Badge>
         )}
@@ -109,4 +109,12 @@ export function TimeRow({ editor, day, row, parish }: Props) {
       )}
     </li>
   );
+}
+
+function endOf({ category, allDay, start, end }: SheetRow, date: string) {
+  if (category === 'mass' || allDay || end === start) return undefined;
+
+  const day = end.startsWith(date) ? '' : `${shortDate(end)}, `;
+
+  return `until ${day}${clockTime(end)}`;
 }

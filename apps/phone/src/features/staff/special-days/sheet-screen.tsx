@@ -2,6 +2,7 @@ import { EventDate, type DaySheet, type ParishSummary } from '@parish/contract';
 import { SheetDraft, useSheetEditor } from '@parish/editing';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useServices } from '../../../data/use-services';
 import { useFormat } from '../../../i18n/use-format';
 import { useLanguage } from '../../../i18n/use-language';
@@ -72,9 +73,12 @@ function Sheet({ parish, date, sheet }: Props & { sheet: DaySheet }) {
 
   return (
     <>
-      <Text role="heading" variant="display">
-        {sheet.name ?? format.date(date, 'day')}
-      </Text>
+      <View>
+        <Text role="heading" variant="display">
+          {sheet.name ?? format.date(date, 'day')}
+        </Text>
+        <Text tone="faded">{t('staffDays.hint')}</Text>
+      </View>
       <RestoredDraftNotice restored={editor.restored} describe={editor.describe} />
       {editor.isFromLastYear && (
         <Notice icon="information-circle-outline">{t('staffDays.fromLastYear')}</Notice>

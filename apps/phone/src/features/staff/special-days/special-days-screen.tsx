@@ -16,7 +16,7 @@ import { useSpecialDays } from './queries';
 const icons = {
   closed: 'snow-outline',
   confirmed: 'checkmark-circle',
-  toPlan: 'ellipse-outline',
+  toPlan: 'calendar-outline',
 } as const;
 
 export function SpecialDaysScreen() {
@@ -34,6 +34,12 @@ function SpecialDays({ parish }: { parish: ParishSummary }) {
 
   const open = (date: string) => router.push(`/staff/${parish.id}/days/${date}`);
 
+  function datesOf({ firstDate, date }: SpecialDay) {
+    const last = format.date(date, 'shortDate');
+
+    return firstDate === date ? last : `${format.date(firstDate, 'shortMonthAndDay')} – ${last}`;
+  }
+
   return (
     <Screen title={t('staffDays.title')} onRefresh={query.refetch}>
       <DateField label={t('staffDays.anyDay')} value={today} onChange={open} />
@@ -44,7 +50,7 @@ function SpecialDays({ parish }: { parish: ParishSummary }) {
             key={day.date}
             icon={icons[statusOf(day)]}
             title={day.name ?? format.date(day.date, 'day')}
-            detail={dotted(format.date(day.date, 'date'), t(`staffDays.status.${statusOf(day)}`))}
+            detail={dotted(datesOf(day), t(`staffDays.status.${statusOf(day)}`))}
             onPress={() => open(day.date)}
           />
         ))}

@@ -34,7 +34,8 @@ export function TimeRow({ editor, day, row, parishId }: Props) {
   const { title, origin, isOn, mayCountForFeast, mayBePassionLiturgy } = row;
   const [isOpen, setIsOpen] = useState(!isFitTitle(title));
 
-  const hour = row.hasHour ? format.time(row.start) : t('events.allDay');
+  const withoutHour = t(row.allDay ? 'events.allDay' : 'staffDays.continues');
+  const hour = row.hasHour ? format.time(row.start) : withoutHour;
   const categoryName = t(`events.category.${row.category}`);
   const details = dotted(
     origin === 'regular' && t('staffDays.regular'),
