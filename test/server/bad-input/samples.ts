@@ -38,6 +38,7 @@ const usual = {
   end: `${sunday}T10:00`,
   after: `${sunday}T09:00:00Z`,
   rrule: 'FREQ=WEEKLY',
+  season: '12-01/02-28',
   language: 'en',
   email: newEmail,
   phone: leftOut,
