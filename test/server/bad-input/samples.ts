@@ -9,6 +9,7 @@ import { feedUrl, sunday } from './scene';
 
 const leftOut = undefined;
 const idOf = (thing) => async (scene) => (await scene[thing]()).id;
+const sheetOf = ({ caller, parish }) => caller.api.getDaySheet(parish.id, sunday);
 const proofOf = (proof) => ({
   challengeId: async (scene) => (await scene[proof]()).challengeId,
   code: async (scene) => (await scene[proof]()).code,
@@ -94,6 +95,17 @@ const particular = {
     start: '09:00',
     end: '10:00',
     version: async ({ caller, parish }) => (await caller.api.getSchedule(parish.id)).version,
+  },
+  'PUT /v1/parishes/:id/special-days': {
+    date: sunday,
+    'body.closedDates.0': sunday,
+    'body.added.0.id': () => randomUUID(),
+    version: async (scene) => {
+      await scene.event();
+
+      return (await sheetOf(scene)).version;
+    },
+    eventId: async (scene) => (await sheetOf(scene)).times[0].occurrence.eventId,
   },
   '/twilio/': { MessageStatus: 'failed', ErrorCode: '21610', Body: 'STOP', OptOutType: 'STOP' },
   '/unsubscribe/': { userId: ({ caller }) => caller.id, signature: (scene) => scene.signature() },
