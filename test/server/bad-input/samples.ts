@@ -59,6 +59,7 @@ const usual = {
   titles: leftOut,
   leaveGroups: true,
   removeEvents: true,
+  removeMissing: true,
   token: () => `ExponentPushToken[${randomUUID()}]`,
 };
 
