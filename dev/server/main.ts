@@ -27,6 +27,7 @@ const devDefaults = {
   LOG_LEVEL: 'warn',
   REQUESTS_PER_MINUTE: '1000000',
   SECRET_KEY: 'for development only, and no secret',
+  SMS_NUMBER: '+18885550100',
 };
 
 await runEntry(async () => {

@@ -60,6 +60,8 @@ const Settings = z.object({
   TWILIO_AUTH_TOKEN: z.string().min(1, 'must not be empty').optional(),
   TWILIO_MESSAGE_SENDER: TwilioSender.optional(),
   TWILIO_CODE_SENDER: TwilioSender.optional(),
+  // The number that people text to join, where TWILIO_MESSAGE_SENDER is not itself a number.
+  SMS_NUMBER: z.e164('must be a number like +12175550123').optional(),
 
   // A number typed without its country code is read as the first country's.
   SMS_COUNTRIES: listOf(z.enum(getCountries(), 'must list countries like US,CA')).prefault(

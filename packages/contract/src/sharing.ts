@@ -1,4 +1,5 @@
 export const privacyPath = '/privacy';
+export const termsPath = '/terms';
 
 export function parishPagePath(id: string): string {
   return `/parishes/${encodeURIComponent(id)}`;

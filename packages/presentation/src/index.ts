@@ -10,5 +10,6 @@ export * from './name-with-city';
 export * from './recurrence-words';
 export * from './schedule-rows';
 export * from './season-words';
+export * from './sms-consent';
 export * from './standing-notes';
 export * from './street-address';
