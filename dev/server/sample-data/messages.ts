@@ -50,6 +50,6 @@ export async function addSampleMessages(context: Context): Promise<void> {
     const message = { id: randomUUID(), groupId: isForChoir ? sender.choirId : null, ...words };
     const inThePast = { ...context, ...noSenders, clock: { now: () => sentAt } };
 
-    await sendMessage(inThePast, sender, sender.parishId, message);
+    await sendMessage(inThePast, { ...sender, scope: 'parish' }, sender.parishId, message);
   }
 }

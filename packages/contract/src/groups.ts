@@ -9,14 +9,17 @@ export const Group = z.object({
   parishId: Id,
   name: z.string(),
   description: z.string(),
+  /** Also true of a private group, so a group is open exactly when this is false. */
   byApproval: z.boolean(),
+  /** Only its members see it, and only staff or its leaders add to it. */
+  isPrivate: z.boolean().default(false),
   archived: z.boolean(),
 });
 export type Group = z.infer<typeof Group>;
 
 export const Groups = z.object({ groups: z.array(Group) });
 
-/** A group as its parish's staff see it. */
+/** A group as its leaders and its parish's staff see it. */
 export const StaffGroup = Group.extend({
   version: z.number().int(),
   memberCount: z.number().int(),
@@ -30,6 +33,7 @@ export const NewGroup = z.object({
   name: z.string().trim().min(1).max(limits.nameLength),
   description: z.string().trim().max(limits.descriptionLength).default(''),
   byApproval: z.boolean().default(false),
+  isPrivate: z.boolean().optional(),
 });
 export type NewGroup = z.input<typeof NewGroup>;
 
@@ -37,6 +41,8 @@ export type NewGroup = z.input<typeof NewGroup>;
 export const GroupEdit = NewGroup.extend({
   description: NewGroup.shape.description.unwrap(),
   byApproval: z.boolean(),
+  /** Left out, it stays as it is. */
+  isPrivate: z.boolean().optional(),
   archived: z.boolean(),
   /** The version that was edited. If it is no longer the latest, the edit is refused. */
   version: z.int32(),

@@ -53,8 +53,10 @@ const Tally = z.object({ pending: Count, delivered: Count, failed: Count });
 
 /** A message as its parish's staff see it, with what became of it. */
 export const SentMessage = Message.extend({
-  /** The sender's name, or the parish's where the sender has none or has left. */
+  /** The sender's name. Without one, a leader's address, or for staff the parish's name. */
   sentBy: z.string(),
+  /** The sender led the group and was not on the staff. */
+  byLeader: z.boolean().default(false),
   status: z.enum(['queued', 'sent', 'failed']),
   recipients: Count,
   read: Count,

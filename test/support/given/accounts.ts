@@ -65,6 +65,16 @@ export function accountBuilders(context: Context, baseUrl: string) {
       return staff;
     },
 
+    /** They have acted as the leader of these groups, but are in none of them. */
+    leader: async (groups: { id: string }[], fields: UserFields = {}) => {
+      const leader = await user(fields);
+      await db
+        .insertInto('groupLeaders')
+        .values(groups.map(({ id }) => ({ userId: leader.id, groupId: id, wasUsed: true })))
+        .execute();
+      return leader;
+    },
+
     noUsers: async () => {
       await db.deleteFrom('users').execute();
     },

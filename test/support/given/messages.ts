@@ -12,7 +12,7 @@ export function messageBuilders(context: Context) {
       parish: { id: string },
       { sentBy = null, ...fields }: Partial<NewMessage> & { sentBy?: string | null } = {},
     ) =>
-      sendMessage(context, { userId: sentBy }, parish.id, {
+      sendMessage(context, { userId: sentBy, scope: 'parish' }, parish.id, {
         id: randomUUID(),
         title: 'Snow day',
         body: 'The office is closed today.',

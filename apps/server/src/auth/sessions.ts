@@ -1,6 +1,7 @@
 import type { StaffRole } from '@parish/contract';
-import type { Expression } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Context } from '../context';
+import type { Scope } from './scope';
 import { createToken, hashToken } from './tokens';
 
 const day = 24 * 60 * 60 * 1000;
@@ -16,6 +17,8 @@ export interface Caller {
   role: StaffRole | null;
   /** Whether they have ever made a request as that parish's staff. */
   hasUsedGrant: boolean | null;
+  /** What they may act for in that parish. */
+  scope: Scope;
 }
 
 /** Resolves to the session's token, which is stored only as a hash. */
@@ -46,11 +49,13 @@ export async function resumeSession(
     )
     .select(['sessions.userId', 'tokenHash as sessionTokenHash', 'expiresAt'])
     .select(['users.isPublisher', 'grants.role', 'grants.wasUsed as hasUsedGrant'])
+    .select(ledGroupIds(parishId).as('groupIds'))
     .where('tokenHash', '=', hashToken(token))
     .executeTakeFirst();
   if (!session) return undefined;
 
-  const { expiresAt, ...caller } = session;
+  const { expiresAt, groupIds, ...user } = session;
+  const caller: Caller = { ...user, scope: user.role ? 'parish' : { groupIds } };
 
   // The phone signs out when its token is refused, so its pushes must end too.
   if (expiresAt <= now) {
@@ -69,6 +74,14 @@ export async function resumeSession(
       .execute();
   }
   return caller;
+}
+
+/** An archived group's leaders have no rights until it is brought back. */
+function ledGroupIds(parishId: Expression<string> | string | null) {
+  return sql<string[]>`array(
+    select led.id from group_leaders join groups led on led.id = group_id
+    where group_leaders.user_id = users.id and led.parish_id = ${parishId} and not led.archived
+  )`;
 }
 
 /** This also deletes the session's push tokens. */

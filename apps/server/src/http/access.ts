@@ -1,8 +1,10 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { isOfDeletedAccount } from '../auth/deleted-sessions';
+import { isInScope } from '../auth/scope';
 import { type Caller, resumeSession } from '../auth/sessions';
 import type { Context } from '../context';
+import { anyOf } from '../db/expressions';
 import { type OwnedTable, parishOf } from '../db/parish-of';
 import { Refusal } from '../refusal';
 
@@ -13,6 +15,10 @@ const rules = {
   publisher: ({ isPublisher }: Caller) => isPublisher,
   'staff-or-publisher': ({ role, isPublisher }: Caller) => role !== null || isPublisher,
   'admin-or-publisher': ({ role, isPublisher }: Caller) => role === 'admin' || isPublisher,
+  /** A leader of the group whose id is `params.id`. */
+  'staff-or-leader': ({ scope }: Caller, id: string | null) => isInScope(scope, id),
+  /** A leader of any of the parish's groups. The route must keep to the caller's `scope`. */
+  'staff-or-any-leader': ({ scope }: Caller) => scope === 'parish' || scope.groupIds.length > 0,
 };
 
 declare module 'fastify' {
@@ -51,10 +57,13 @@ export function enforceAccessRules(api: FastifyInstance, context: Context): void
 
     const caller = await findCaller(context, request);
     if (!caller) throw await refusalWithoutSession(context, request);
-    if (!rules[access](caller)) throw new Refusal('not_permitted', 'Not permitted');
+    if (!rules[access](caller, idOf(request))) throw new Refusal('not_permitted', 'Not permitted');
 
     const isForStaff = access !== 'signed-in' && access !== 'publisher';
-    if (isForStaff) await noteUseOfGrant(context, request, caller);
+    if (isForStaff) {
+      await noteUseOfGrant(context, request, caller);
+      await noteUseOfLeadership(context, caller);
+    }
 
     request.caller = caller;
   });
@@ -107,12 +116,29 @@ async function noteUseOfGrant(context: Context, request: FastifyRequest, caller:
     .execute();
 }
 
-function parishOfRequest({ db }: Context, { params, routeOptions }: FastifyRequest) {
+/** Removing a leader likewise signs them out only if they have acted as one. */
+async function noteUseOfLeadership({ db }: Context, { userId, scope }: Caller) {
+  if (scope === 'parish' || scope.groupIds.length === 0) return;
+
+  await db
+    .updateTable('groupLeaders')
+    .set({ wasUsed: true })
+    .where('userId', '=', userId)
+    .where('groupId', '=', anyOf(scope.groupIds))
+    .where('wasUsed', '=', false)
+    .execute();
+}
+
+function idOf({ params, routeOptions }: FastifyRequest): string | null {
   if (!routeOptions.url?.includes(':id')) return null;
 
-  const id = ParamsWithId.safeParse(params).data?.id;
+  return ParamsWithId.safeParse(params).data?.id ?? null;
+}
+
+function parishOfRequest({ db }: Context, request: FastifyRequest) {
+  const id = idOf(request);
   if (!id) return null;
 
-  const table = routeOptions.config.parishOf;
+  const table = request.routeOptions.config.parishOf;
   return table ? parishOf(db, table, id) : id;
 }

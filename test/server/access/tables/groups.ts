@@ -1,4 +1,10 @@
-import { closedToAllThree, openToAll, signedInOnly } from '../outcomes';
+import {
+  closedToAllThree,
+  openToAll,
+  openToAnyLeader,
+  openToItsLeader,
+  signedInOnly,
+} from '../outcomes';
 
 const subject = (given, parish) => given.group(parish);
 
@@ -7,10 +13,10 @@ export const table = {
   'GET /v1/me/memberships': signedInOnly,
   'PUT /v1/me/memberships/:id': { ...signedInOnly, subject },
   'DELETE /v1/me/memberships/:id': { ...signedInOnly, subject },
-  'GET /v1/parishes/:id/staff-groups': closedToAllThree,
+  'GET /v1/parishes/:id/staff-groups': openToAnyLeader,
   'POST /v1/parishes/:id/groups': closedToAllThree,
   'PATCH /v1/groups/:id': { ...closedToAllThree, subject },
-  'GET /v1/groups/:id/members': { ...closedToAllThree, subject },
-  'PUT /v1/groups/:id/members/:userId': { ...closedToAllThree, subject },
-  'DELETE /v1/groups/:id/members/:userId': { ...closedToAllThree, subject },
+  'GET /v1/groups/:id/members': { ...openToItsLeader, subject },
+  'PUT /v1/groups/:id/members/:userId': { ...openToItsLeader, subject },
+  'DELETE /v1/groups/:id/members/:userId': { ...openToItsLeader, subject },
 };

@@ -1,20 +1,17 @@
-import { closedToAllThree, openToAll, signedInOnly } from '../outcomes';
+import { closedToAllThree, openToAll, openToAnyLeader, outcomes, signedInOnly } from '../outcomes';
 
-const signedByTwilioOnly = {
-  guest: 'not permitted',
-  member: 'not permitted',
-  otherStaff: 'not permitted',
-};
+const signedByTwilioOnly = outcomes('not permitted', 'not permitted');
 
 export const table = {
   'GET /v1/me/messages': signedInOnly,
   'GET /v1/me/messages/:id': signedInOnly,
   'PUT /v1/me/messages/:id/read': signedInOnly,
   'GET /v1/me/unread': signedInOnly,
+  // Without a group in the query, it asks about the whole parish.
   'GET /v1/parishes/:id/reach': closedToAllThree,
-  'POST /v1/parishes/:id/messages': closedToAllThree,
-  'GET /v1/parishes/:id/messages': closedToAllThree,
-  'GET /v1/parishes/:id/messages/:messageId': closedToAllThree,
+  'POST /v1/parishes/:id/messages': openToAnyLeader,
+  'GET /v1/parishes/:id/messages': openToAnyLeader,
+  'GET /v1/parishes/:id/messages/:messageId': openToAnyLeader,
   'GET /unsubscribe/:messageId/:userId/:signature': openToAll,
   'POST /unsubscribe/:messageId/:userId/:signature': openToAll,
   'POST /unsubscribe/:messageId/:userId/:signature/undo': openToAll,

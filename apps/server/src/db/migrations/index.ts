@@ -46,6 +46,7 @@ import * as importedCalendars from './044-imported-calendars';
 import * as formerPublishers from './045-former-publishers';
 import * as noCancelledDays from './046-no-cancelled-days';
 import * as wholeSeries from './047-whole-series';
+import * as groupLeaders from './048-group-leaders';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -96,4 +97,5 @@ export const migrations: Record<string, Migration> = {
   '045-former-publishers': formerPublishers,
   '046-no-cancelled-days': noCancelledDays,
   '047-whole-series': wholeSeries,
+  '048-group-leaders': groupLeaders,
 };

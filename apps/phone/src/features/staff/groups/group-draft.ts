@@ -8,7 +8,7 @@ export const GroupDraft = z.object({
   /** The group as it was when the editing began, or null for a new one. */
   base: StaffGroup.nullable(),
 });
-export type GroupDraft = z.infer<typeof GroupDraft>;
+export type GroupDraft = z.input<typeof GroupDraft>;
 
 export function draftOf(group: StaffGroup | undefined): GroupDraft {
   if (!group) return { name: '', description: '', byApproval: false, base: null };

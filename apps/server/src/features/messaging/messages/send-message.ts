@@ -6,6 +6,7 @@ import {
   type SentMessage,
 } from '@parish/contract';
 import { sql } from 'kysely';
+import { checkScope, type Scope } from '../../../auth/scope';
 import type { Context } from '../../../context';
 import { rowCount } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
@@ -19,11 +20,13 @@ import { findSentMessage } from './sent-messages';
 /** The message, its inbox rows, its deliveries and their jobs commit together or not at all. */
 export async function sendMessage(
   context: Context,
-  author: Author,
+  author: Author & { scope: Scope },
   parishId: string,
   { id, groupId = null, title, body }: NewMessage,
 ): Promise<SentMessage> {
-  const earlier = await findSentMessage(context, parishId, id);
+  checkScope(author.scope, groupId);
+
+  const earlier = await findSentMessage(context, author.scope, parishId, id);
   if (earlier) return earlier;
 
   await checkAudience(context, { parishId, groupId });
@@ -38,6 +41,7 @@ export async function sendMessage(
         title,
         body,
         sentBy: author.userId,
+        byLeader: author.scope !== 'parish',
         sentAt: context.clock.now(),
       })
       .onConflict((conflict) => conflict.column('id').doNothing())
@@ -53,7 +57,7 @@ export async function sendMessage(
     });
   });
 
-  const sent = await findSentMessage(context, parishId, id);
+  const sent = await findSentMessage(context, author.scope, parishId, id);
   if (!sent) throw new Refusal('conflict', 'id is already in use');
   return sent;
 }
@@ -79,7 +83,8 @@ async function distribute(context: Context, message: Audience & { id: string; nu
     .execute();
 }
 
-export async function getReach(context: Context, audience: Audience): Promise<Reach> {
+export async function getReach(context: Context, scope: Scope, audience: Audience): Promise<Reach> {
+  checkScope(scope, audience.groupId);
   await checkAudience(context, audience);
 
   function reachedBy(channel: Channel) {

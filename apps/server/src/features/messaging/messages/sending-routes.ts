@@ -18,7 +18,7 @@ export function sendingRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/parishes/:id/reach',
     {
-      config: { access: 'staff' },
+      config: { access: 'staff-or-any-leader' },
       schema: {
         summary: 'How many people a message would reach on each channel',
         params: IdParams,
@@ -26,14 +26,17 @@ export function sendingRoutes(api: Api, context: Context): void {
         response: { 200: Reach },
       },
     },
-    ({ params, query }) =>
-      getReach(context, { parishId: params.id, groupId: query.groupId ?? null }),
+    (request) =>
+      getReach(context, callerOf(request).scope, {
+        parishId: request.params.id,
+        groupId: request.query.groupId ?? null,
+      }),
   );
 
   api.post(
     '/v1/parishes/:id/messages',
     {
-      config: { access: 'staff' },
+      config: { access: 'staff-or-any-leader' },
       schema: {
         summary: 'Send a message to the parish or to one group. A repeated id sends nothing new.',
         params: IdParams,
@@ -47,27 +50,30 @@ export function sendingRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/parishes/:id/messages',
     {
-      config: { access: 'staff' },
+      config: { access: 'staff-or-any-leader' },
       schema: {
-        summary: 'A page of what the parish has sent, newest first',
+        summary:
+          "A page of what the parish has sent, newest first. A leader gets only their groups'.",
         params: IdParams,
         querystring: PageQuery,
         response: { 200: SentMessages },
       },
     },
-    ({ params, query }) => listSentMessages(context, params.id, query),
+    (request) =>
+      listSentMessages(context, callerOf(request).scope, request.params.id, request.query),
   );
 
   api.get(
     '/v1/parishes/:id/messages/:messageId',
     {
-      config: { access: 'staff' },
+      config: { access: 'staff-or-any-leader' },
       schema: {
         summary: 'A sent message, and what became of it',
         params: SentMessageParams,
         response: { 200: SentMessage },
       },
     },
-    ({ params }) => getSentMessage(context, params.id, params.messageId),
+    (request) =>
+      getSentMessage(context, callerOf(request).scope, request.params.id, request.params.messageId),
   );
 }

@@ -1,5 +1,6 @@
 import type { Channel, PageQuery, SentMessage } from '@parish/contract';
 import { sql, type InferResult } from 'kysely';
+import { inScope, type Scope } from '../../../auth/scope';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { rowsPerPage, toPage } from '../../../db/paging';
@@ -8,8 +9,13 @@ import { selectMessages } from '../delivery/select-messages';
 
 type Tally = SentMessage['deliveries'][Channel];
 
-export async function listSentMessages({ db }: Context, parishId: string, { cursor }: PageQuery) {
-  let query = selectSent(db, parishId).orderBy('messages.number', 'desc').limit(rowsPerPage);
+export async function listSentMessages(
+  { db }: Context,
+  scope: Scope,
+  parishId: string,
+  { cursor }: PageQuery,
+) {
+  let query = selectSent(db, scope, parishId).orderBy('messages.number', 'desc').limit(rowsPerPage);
 
   if (cursor) query = query.where('messages.number', '<', Number(cursor));
 
@@ -17,26 +23,37 @@ export async function listSentMessages({ db }: Context, parishId: string, { curs
   return { messages: rows.map(toSentMessage), nextCursor };
 }
 
-export async function getSentMessage(context: Context, parishId: string, messageId: string) {
-  const message = await findSentMessage(context, parishId, messageId);
+export async function getSentMessage(
+  context: Context,
+  scope: Scope,
+  parishId: string,
+  messageId: string,
+) {
+  const message = await findSentMessage(context, scope, parishId, messageId);
   if (!message) throw new Refusal('not_found', 'There is no such message');
 
   return message;
 }
 
-export async function findSentMessage({ db }: Context, parishId: string, messageId: string) {
-  const row = await selectSent(db, parishId)
+export async function findSentMessage(
+  { db }: Context,
+  scope: Scope,
+  parishId: string,
+  messageId: string,
+) {
+  const row = await selectSent(db, scope, parishId)
     .where('messages.id', '=', messageId)
     .executeTakeFirst();
 
   return row && toSentMessage(row);
 }
 
-function selectSent(db: Database, parishId: string) {
+function selectSent(db: Database, scope: Scope, parishId: string) {
   return selectMessages(db)
     .leftJoin('users', 'users.id', 'messages.sentBy')
     .select([
       'users.displayName as senderName',
+      'messages.byLeader',
       countInInbox('messageId').as('recipients'),
       countInInbox('readAt').as('read'),
       tally('push').as('push'),
@@ -44,6 +61,7 @@ function selectSent(db: Database, parishId: string) {
       tally('sms').as('sms'),
     ])
     .where('messages.parishId', '=', parishId)
+    .where(inScope(scope, 'messages.groupId'))
     .where('messages.bulletinId', 'is', null);
 }
 

@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { z } from 'zod';
+import { inScope, type Scope } from '../../../auth/scope';
 import type { Context } from '../../../context';
 import { countRows } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
@@ -17,7 +18,15 @@ import { type Author, recordActivity } from '../../parishes/activity/record-acti
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 
-const groupColumns = ['id', 'parishId', 'name', 'description', 'byApproval', 'archived'] as const;
+const groupColumns = [
+  'id',
+  'parishId',
+  'name',
+  'description',
+  'byApproval',
+  'isPrivate',
+  'archived',
+] as const;
 
 const staffGroupColumns = [
   ...groupColumns,
@@ -36,15 +45,21 @@ export async function listGroups(context: Context, parishId: string): Promise<Gr
     .select(groupColumns)
     .where('parishId', '=', parishId)
     .where('archived', '=', false)
+    .where('isPrivate', '=', false)
     .orderBy(byName)
     .execute();
 }
 
-export function listStaffGroups({ db }: Context, parishId: string): Promise<StaffGroup[]> {
+export function listStaffGroups(
+  { db }: Context,
+  parishId: string,
+  scope: Scope,
+): Promise<StaffGroup[]> {
   return db
     .selectFrom('groups')
     .select(staffGroupColumns)
     .where('parishId', '=', parishId)
+    .where(inScope(scope, 'groups.id'))
     .orderBy('archived')
     .orderBy(byName)
     .execute();
@@ -73,7 +88,7 @@ export function createGroup(
 
     return db
       .insertInto('groups')
-      .values({ ...group, parishId })
+      .values({ ...group, parishId, byApproval: group.isPrivate === true || group.byApproval })
       .returning(staffGroupColumns)
       .executeTakeFirstOrThrow()
       .catch(refuseIfNameTaken);
@@ -89,9 +104,16 @@ export function editGroup(
   return inTransaction(context, async (transaction) => {
     const { db } = transaction;
 
+    const current = await db
+      .selectFrom('groups')
+      .select('isPrivate')
+      .where('id', '=', groupId)
+      .executeTakeFirstOrThrow();
+    const byApproval = (edit.isPrivate ?? current.isPrivate) || edit.byApproval;
+
     const saved = await db
       .updateTable('groups')
-      .set((group) => ({ ...edit, version: group('version', '+', 1) }))
+      .set((group) => ({ ...edit, byApproval, version: group('version', '+', 1) }))
       .where('id', '=', groupId)
       .where('version', '=', version)
       .returning('parishId')
@@ -103,7 +125,7 @@ export function editGroup(
     await recordActivity(transaction, author, { ...saved, action, subject: edit.name });
 
     // A group that no longer needs approval admits everyone who was waiting.
-    if (!edit.byApproval) {
+    if (!byApproval) {
       await db
         .updateTable('memberships')
         .set({ status: 'member' })

@@ -19,14 +19,17 @@ export function groupStaffRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/parishes/:id/staff-groups',
     {
-      config: { access: 'staff' },
+      config: { access: 'staff-or-any-leader' },
       schema: {
-        summary: "A parish's groups with their sizes, archived ones included",
+        summary:
+          "A parish's groups with their sizes, archived ones included. A leader gets only their own.",
         params: IdParams,
         response: { 200: StaffGroups },
       },
     },
-    async ({ params }) => ({ groups: await listStaffGroups(context, params.id) }),
+    async (request) => ({
+      groups: await listStaffGroups(context, request.params.id, callerOf(request).scope),
+    }),
   );
 
   api.post(
@@ -60,7 +63,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/groups/:id/members',
     {
-      config: { access: 'staff', parishOf: 'groups' },
+      config: { access: 'staff-or-leader', parishOf: 'groups' },
       schema: {
         summary: 'A page of those who are in a group or ask to join, by name only',
         params: IdParams,
@@ -74,7 +77,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
   api.put(
     '/v1/groups/:id/members/:userId',
     {
-      config: { access: 'staff', parishOf: 'groups' },
+      config: { access: 'staff-or-leader', parishOf: 'groups' },
       schema: { summary: 'Approve a request', params: PersonParams, response: { 200: Done } },
     },
     async (request) => {
@@ -91,7 +94,7 @@ export function groupStaffRoutes(api: Api, context: Context): void {
   api.delete(
     '/v1/groups/:id/members/:userId',
     {
-      config: { access: 'staff', parishOf: 'groups' },
+      config: { access: 'staff-or-leader', parishOf: 'groups' },
       schema: {
         summary: 'Remove a member, or decline a request',
         params: PersonParams,
