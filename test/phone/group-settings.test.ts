@@ -93,7 +93,7 @@ test('SMS says what turning it on agrees to', async () => {
 
   await openApp({ device: await signedInPhone(member), at });
 
-  expect(await screen.findByText(/Reply STOP to stop or HELP for help/)).toBeVisible();
+  expect(await screen.findByText(/Reply HELP for help or STOP to stop/)).toBeVisible();
 });
 
 test('after a STOP, SMS shows off and says to text START', async () => {

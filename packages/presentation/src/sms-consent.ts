@@ -14,7 +14,7 @@ export const smsConsent = {
   es: {
     agreement:
       'Al elegir mensajes de texto, acepta recibir noticias y avisos parroquiales de Parish Community por texto. La frecuencia varía. Pueden aplicarse tarifas de mensajes y datos. Responda HELP para obtener ayuda o STOP para cancelar.',
-    terms: 'Condiciones de los mensajes de texto',
+    terms: 'Condiciones',
     privacy: 'Privacidad',
   },
 } satisfies Record<Language, object>;

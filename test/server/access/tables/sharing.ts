@@ -5,4 +5,5 @@ export const table = {
   'GET /parishes/:id': openToAll,
   'GET /bulletins/:id': { ...openToAll, subject: (given, parish) => given.bulletin(parish) },
   'GET /privacy': openToAll,
+  'GET /terms': openToAll,
 };

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { TextLink } from '../../ui/text-link';
 import { ToggleRow } from '../../ui/toggle-row';
+import { SmsConsentNote } from './sms-consent-note';
 import { useBlockers } from './use-blockers';
 
 interface Props {
@@ -36,17 +37,17 @@ const ChannelToggle = memo(function ChannelToggle({ channel, isOn, onChange }: T
   const blockerOf = useBlockers();
 
   const blocker = blockerOf(channel);
-  const consent = channel === 'sms' ? t('channels.smsConsent') : undefined;
 
   return (
     <ToggleRow
       label={t(`channels.${channel}`)}
-      hint={blocker?.reason ?? consent}
+      hint={blocker?.reason}
       value={isOn && !blocker}
       disabled={blocker !== undefined}
       onChange={(value) => onChange({ [channel]: value })}
     >
       {blocker?.remedy && <TextLink {...blocker.remedy} />}
+      {channel === 'sms' && !blocker && <SmsConsentNote />}
     </ToggleRow>
   );
 });

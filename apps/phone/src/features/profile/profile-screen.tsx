@@ -3,12 +3,11 @@ import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
-import { useErrorToast } from '../../i18n/use-error-message';
-import { useLanguage } from '../../i18n/use-language';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { SignInPrompt } from '../account/sign-in-prompt';
+import { useOpenPage } from '../account/use-open-page';
 import { useUser } from '../account/use-user';
 import { addressKinds, type AddressKind } from '../sign-in/address-kinds';
 import { DeleteAccountButton } from './delete-account-button';
@@ -87,17 +86,14 @@ function RemindersRow() {
 
 function PrivacyRow() {
   const { t } = useTranslation();
-  const { device } = useServices();
-  const showError = useErrorToast();
-  const language = useLanguage();
-  const link = `${device.apiUrl}${privacyPath}?language=${language}`;
+  const openPage = useOpenPage();
 
   return (
     <Row
       icon="lock-closed-outline"
       title={t('profile.privacy')}
       detail={t('profile.privacyDetail')}
-      onPress={() => void device.links.open(link).catch(showError)}
+      onPress={() => openPage(privacyPath)}
     />
   );
 }

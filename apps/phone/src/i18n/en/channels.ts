@@ -10,6 +10,4 @@ export const channels = {
   verifyPhone: 'Verify your phone',
   addPhone: 'Add a phone number',
   smsStopped: 'You replied STOP. To get texts again, text START to the number that they came from.',
-  smsConsent:
-    'By turning this on you agree to get these messages by text. Frequency varies. Message and data rates may apply. Reply STOP to stop or HELP for help.',
 };

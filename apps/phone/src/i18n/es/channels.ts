@@ -13,6 +13,4 @@ export const channels: Catalogue['channels'] = {
   addPhone: 'Agregar un teléfono',
   smsStopped:
     'Usted respondió STOP. Para volver a recibir mensajes de texto, envíe START al número del que llegaban.',
-  smsConsent:
-    'Al activar esta opción, acepta recibir estos mensajes por texto. La frecuencia varía. Pueden aplicarse tarifas de mensajes y datos. Responda STOP para cancelar o HELP para obtener ayuda.',
 };

@@ -28,6 +28,13 @@ const en = {
       ],
     },
     {
+      heading: 'If you use texts',
+      paragraphs: [
+        'Mobile numbers and your consent to texts are not sold, and are not shared with third parties or affiliates for marketing or promotional purposes.',
+        'The server does not store what you text to us. It keeps a scrambled fingerprint of your number for a day, to limit automatic replies. A reply or confirmation is kept with your number until it is sent, for a day at most. The link in a long text is tied to your number, and works for 30 days.',
+      ],
+    },
+    {
       heading: 'If you are on a parish’s staff',
       paragraphs: [
         'Your role, whether you have used or lost it, what you write and upload, and a log of your changes are stored for the parish. The office keeps your sign-in and unsaved drafts in your browser. Times, published bulletins and their photographs are public.',
@@ -78,6 +85,13 @@ const es: typeof en = {
       heading: 'Si figura en la lista de una parroquia',
       paragraphs: [
         'Una parroquia puede importar su lista de contactos. Se guardan entonces su nombre, su correo y sus grupos, para que la parroquia pueda escribirle. La fecha de nacimiento sirve para excluir a los menores y no se guarda. Cada mensaje lleva un enlace para darse de baja.',
+      ],
+    },
+    {
+      heading: 'Si usa mensajes de texto',
+      paragraphs: [
+        'Los números de celular y su consentimiento para recibir mensajes de texto no se venden ni se comparten con terceros o afiliados con fines publicitarios o promocionales.',
+        'El servidor no guarda lo que usted nos escribe. Conserva un día una huella ilegible de su número, para limitar las respuestas automáticas. Una respuesta o confirmación se guarda con su número hasta que se envía, un día como máximo. El enlace de un mensaje largo va ligado a su número y sirve durante 30 días.',
       ],
     },
     {

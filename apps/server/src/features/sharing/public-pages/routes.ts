@@ -1,4 +1,4 @@
-import { privacyPath } from '@parish/contract';
+import { privacyPath, termsPath } from '@parish/contract';
 import { languages } from '@parish/liturgy/vocabulary';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -11,7 +11,7 @@ import { loadParishVersions } from '../../parishes/details/versions';
 import { busyPage, missingPage } from './advice-pages';
 import { bulletinPage } from './bulletin-page';
 import { parishPage } from './parish-page';
-import { privacyPage } from './privacy-page';
+import { privacyPage, termsPage } from './policy-pages';
 
 // Links get mangled as they are passed on, and a reader should never be answered in JSON.
 const params = z.object({
@@ -22,6 +22,11 @@ const params = z.object({
 });
 const querystring = z.object({ language: z.enum(languages).optional().catch(undefined) });
 
+const policyPages = [
+  { path: privacyPath, write: privacyPage },
+  { path: termsPath, write: termsPage },
+];
+
 const sharedPages = [
   { path: '/parishes/:id', subject: 'parish', write: parishPage },
   { path: '/bulletins/:id', subject: 'bulletin', write: bulletinPage },
@@ -30,11 +35,13 @@ const sharedPages = [
 export function publicPageRoutes(api: Api, context: Context): void {
   const config = { access: 'anyone' } as const;
 
-  api.get(privacyPath, { config, schema: { hide: true, querystring } }, (request, reply) => {
-    const language = request.query.language ?? browserLanguageOf(request);
+  for (const { path, write } of policyPages) {
+    api.get(path, { config, schema: { hide: true, querystring } }, (request, reply) => {
+      const language = request.query.language ?? browserLanguageOf(request);
 
-    return sendPage(reply, privacyPage(context.settings, language));
-  });
+      return sendPage(reply, write(context.settings, language));
+    });
+  }
 
   for (const { path, subject, write } of sharedPages) {
     const schema = { hide: true, params, querystring };
