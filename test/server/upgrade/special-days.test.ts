@@ -17,7 +17,8 @@ const releasedRows = sql`
     ('entered', ${sql.lit(stBrendan)}, 'Mass', 'mass', '2027-02-02T12:00', '2027-02-02T13:00', null, now()),
     ('retreat', ${sql.lit(stBrendan)}, 'Retreat', 'event', '2027-02-01T18:00', '2027-02-03T12:00', null, now()),
     ('passion', ${sql.lit(stBrendan)}, 'Santos Oficios', 'event', '2027-03-26T15:00', '2027-03-26T16:00', null, now()),
-    ('soup', ${sql.lit(stBrendan)}, 'Soup after the Good Friday liturgy', 'event', '2027-03-26T17:00', '2027-03-26T18:00', null, now());
+    ('soup', ${sql.lit(stBrendan)}, 'Soup after the Good Friday liturgy', 'event', '2027-03-26T17:00', '2027-03-26T18:00', null, now()),
+    ('chapel', ${sql.lit(stBrendan)}, 'Adoration', 'adoration', '2027-01-01T00:00', '2027-01-01T01:00', 'FREQ=HOURLY', now());
 
   insert into public.occurrence_changes (event_id, original_start, cancelled, cancelled_days)
   values
@@ -81,4 +82,8 @@ test('reopening a day that the release cancelled restores only what went with th
 
   expect(await occurrenceOf('daily', '2027-02-05')).toMatchObject({ cancelled: false });
   expect(await occurrenceOf('rosary', '2027-02-05')).toMatchObject({ cancelled: true });
+});
+
+test('after an upgrade, Perpetual Adoration is not among a confirmed day’s times', async () => {
+  expect(await occurrenceOf('chapel', '2027-12-08')).toBeUndefined();
 });

@@ -1,5 +1,6 @@
-import { calendarDay, calendarRange } from '@parish/liturgy/calendar';
+import { calendarDay, calendarRange, isHolyDay } from '@parish/liturgy/calendar';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
+import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import { type Kysely, sql } from 'kysely';
 import { RRuleTemporal } from 'rrule-temporal';
 
@@ -9,6 +10,14 @@ interface ConfirmedSeries {
   start: string;
   rrule: string;
   date: string;
+  /** True if an added liturgy answered for the day, and staff did not confirm it outright. */
+  implied: boolean;
+}
+
+interface AddedLiturgy {
+  parish: string;
+  region: CalendarRegion;
+  start: string;
 }
 
 // The titles by which Good Friday's liturgy was known until now.
@@ -55,7 +64,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ) as subject,
       coalesce(cancelled, false) as cancelled,
       coalesce(routine, false) as routine,
+      coalesce((details ->> 'occasion')::boolean, occasion) as occasion,
       moved_start is not null as moved,
+      passion_liturgy,
       all_day
     from events left join occurrence_changes on event_id = events.id
     where rrule is null or event_id is not null;
@@ -63,6 +74,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
   await closeCancelledDays(db);
   await answerTriduum(db, triduum);
+  await confirmAnsweredDays(db, triduum);
   await saveConfirmedDays(db, triduum);
 
   await sql`
@@ -111,12 +123,53 @@ async function answerTriduum(db: Kysely<unknown>, triduum: string[]) {
   `.execute(db);
 }
 
-async function saveConfirmedDays(db: Kysely<unknown>, triduum: string[]) {
+/** Until now, adding a Mass or Good Friday's liturgy answered for its day. A funeral is no answer. */
+async function confirmAnsweredDays(db: Kysely<unknown>, triduum: string[]) {
+  const { rows } = await sql<AddedLiturgy>`
+    select distinct parish_id as parish, calendar_region as region,
+      to_char(starts, 'YYYY-MM-DD"T"HH24:MI') as start
+    from entered join parishes on parishes.id = parish_id
+    where (category = 'mass' or passion_liturgy) and (rrule is null or (moved and not routine))
+      and not (cancelled or all_day or occasion)
+  `.execute(db);
+
+  const answered = rows.flatMap((row) =>
+    datesAnsweredBy(row).map((date) => ({ parish: row.parish, date })),
+  );
+
+  await sql`alter table confirmed_days add implied boolean not null default false`.execute(db);
   await sql`
     insert into confirmed_days
-    select parish_id, date - 1 from confirmed_days where to_char(date, 'MM-DD') = '12-25'
-    on conflict do nothing;
+    select parish, date, true
+    from json_to_recordset(${JSON.stringify(answered)}) as answered (parish text, date date)
+    on conflict do nothing
+  `.execute(db);
 
+  // Staff were never asked about Christmas Eve or Easter, which now share a sheet with another day.
+  await sql`
+    insert into confirmed_days
+    select parish_id, date - 1, implied from confirmed_days where to_char(date, 'MM-DD') = '12-25'
+    union all
+    select parish_id, date + 1, true from confirmed_days
+    where date = any(${triduum}::date[]) and extract(isodow from date) = 6
+    on conflict do nothing
+  `.execute(db);
+}
+
+function datesAnsweredBy({ region, start }: AddedLiturgy): string[] {
+  const day = calendarDay(start.slice(0, 10), region, 'en');
+  const next = day && calendarDay(addDays(day.date, 1), region, 'en');
+  if (!day || !next) return [];
+
+  const isEvening = start.slice(11) >= '16:00';
+  const isOfTriduum = day.season === 'triduum' && (isEvening || day.weekday === 'friday');
+  const isVigil = isEvening && next.obligation && isHolyDay(next);
+
+  return [...(isHolyDay(day) || isOfTriduum ? [day.date] : []), ...(isVigil ? [next.date] : [])];
+}
+
+async function saveConfirmedDays(db: Kysely<unknown>, triduum: string[]) {
+  await sql`
     insert into special_days (parish_id, date, saved_at)
     select parish_id, date, now() from confirmed_days
     on conflict (parish_id, date) do update set saved_at = excluded.saved_at;
@@ -124,15 +177,14 @@ async function saveConfirmedDays(db: Kysely<unknown>, triduum: string[]) {
 
   const { rows } = await sql<ConfirmedSeries>`
     select id, category, to_char(local_start, 'YYYYMMDD"T"HH24MISS') as start, rrule,
-      to_char(date, 'YYYY-MM-DD') as date
+      to_char(date, 'YYYY-MM-DD') as date, implied
     from events join confirmed_days using (parish_id)
     where rrule is not null and ends_by >= date - 1
   `.execute(db);
 
-  // A regular Mass was off in the Triduum even on a confirmed day.
   const kept = rows.flatMap((series) =>
     confirmedStarts(series)
-      .filter((start) => series.category !== 'mass' || !triduum.includes(start.slice(0, 10)))
+      .filter((start) => isKept(series, start, triduum))
       .map((start) => ({ id: series.id, start })),
   );
 
@@ -143,6 +195,19 @@ async function saveConfirmedDays(db: Kysely<unknown>, triduum: string[]) {
     on conflict (event_id, original_start) do update
     set answered_for = coalesce(occurrence_changes.answered_for, excluded.answered_for)
   `.execute(db);
+}
+
+function isKept({ category, implied }: ConfirmedSeries, start: string, triduum: string[]): boolean {
+  const isInTriduum = triduum.includes(start.slice(0, 10));
+
+  // A regular Mass was off in the Triduum even on a confirmed day.
+  if (isInTriduum && category === 'mass') return false;
+
+  // These seldom take place, so an added Mass does not vouch for them.
+  const isChristmasAfternoon = /-12-2[45]T/.test(start) && start.slice(11) >= '13:00';
+  const isUnlikely = isChristmasAfternoon || (isInTriduum && category === 'adoration');
+
+  return !(implied && isUnlikely);
 }
 
 /** Those on the confirmed day, and for a Mass those on the evening before. */

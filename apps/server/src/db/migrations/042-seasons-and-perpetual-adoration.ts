@@ -25,5 +25,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     ) stored;
 
     create index on events (parish_id) where perpetual;
+
+    -- A changed date of it is listed as a time. One that only fell on a confirmed or closed day is not.
+    delete from occurrence_changes using events
+    where id = event_id and perpetual
+      and not cancelled and moved_start is null and details is null and days_on = '{}';
   `.execute(db);
 }
