@@ -16,6 +16,8 @@ export const WallTime = z
   .overwrite((time) => time.slice(0, 16));
 
 export const millisecondsInMinute = 60_000;
+export const minutesInDay = 24 * 60;
+export const minutesInWeek = 7 * minutesInDay;
 
 export function toWallMinute(wallTime: string): number {
   return Date.parse(`${wallTime}Z`) / millisecondsInMinute;

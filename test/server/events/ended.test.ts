@@ -40,6 +40,15 @@ test.each([
   expect(await rowsLoaded(read, parish)).toBe(before);
 });
 
+test('a changed date that is over is not loaded for the month after it', async () => {
+  const { parish, event } = await officeWithEveningMass();
+  const before = await rowsLoaded(listJune, parish);
+
+  await given.cancelledOccurrence(event, '2027-05-26T18:00');
+
+  expect(await rowsLoaded(listJune, parish)).toBe(before);
+});
+
 test('a series whose later dates are deleted is not loaded for them', async () => {
   const { parish, api, event } = await officeWithEveningMass();
 

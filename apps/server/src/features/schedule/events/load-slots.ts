@@ -4,7 +4,9 @@ import {
   type EventCategory,
   EventDetails,
   limits,
+  minutesInDay,
 } from '@parish/contract';
+import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
 import { loadClosedDates } from './closed-dates';
@@ -19,7 +21,7 @@ const ChangedDetails = EventDetails.partial().nullable();
 // One series is expanded without giving way, and it may be hourly.
 const daysAtOnce = 62;
 
-const longestEventMinutes = limits.eventLengthDays * 24 * 60;
+const longestEventMinutes = limits.eventLengthDays * minutesInDay;
 
 // A start that daylight saving skips is put off by an hour, and so is its end.
 const clockChangeMinutes = 60;
@@ -63,17 +65,18 @@ export function reachingBack(span: Span, schedule: Schedule): Span {
 export async function loadEvents(
   db: Database,
   parishIds: string[],
-  { first, last }: Span,
+  asked: Span,
   categories: readonly EventCategory[] = eventCategories,
 ): Promise<ScheduledEvent[]> {
-  const sinceEarliestStart = startingEarlier({ first, last }, longestEventMinutes);
-  const changes = await loadChanges(db, parishIds, sinceEarliestStart);
-  const closedDates = await loadClosedDates(db, parishIds, sinceEarliestStart);
+  const span = startingEarlier(asked, clockChangeMinutes);
+  const { first, last } = span;
+  const changes = await loadChanges(db, parishIds, span);
+  const closedDates = await loadClosedDates(db, parishIds, startingEarlier(span, minutesInDay));
 
   const events = await selectEvents(db)
     .select('calendarRegion')
     .where('parishId', '=', anyOf(parishIds))
-    .where('endsBy', '>=', addMinutes(first, -clockChangeMinutes))
+    .where('endsBy', '>=', first)
     .where('closedAt', 'is', null)
     .where(({ eb, and, or }) =>
       or([
@@ -96,6 +99,9 @@ export async function loadEvents(
 
 /** By event: those that take a date out of the span, bring one into it or alter one in it. */
 async function loadChanges(db: Database, parishIds: string[], { first, last }: Span) {
+  const earliest = addMinutes(first, -longestEventMinutes);
+  const usualEnd = sql<string>`original_start + (local_end - local_start)`;
+
   const rows = await db
     .selectFrom('occurrenceChanges')
     .innerJoin('events', 'events.id', 'eventId')
@@ -103,7 +109,10 @@ async function loadChanges(db: Database, parishIds: string[], { first, last }: S
     .where('parishId', '=', anyOf(parishIds))
     .where('endsBy', '>=', first)
     .where(({ or, between }) =>
-      or([between('originalStart', first, last), between('movedStart', first, last)]),
+      or([
+        between('originalStart', earliest, last).and(usualEnd, '>=', first),
+        between('movedStart', earliest, last).and('movedEnd', '>=', first),
+      ]),
     )
     .execute();
 
