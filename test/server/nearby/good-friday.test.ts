@@ -69,8 +69,8 @@ test('a search for Confession does not find Good Friday’s liturgy', async () =
   expect(await titlesOnGoodFriday('confession')).toEqual([]);
 });
 
-test('a title alone names no liturgy', async () => {
+test('until staff answer, its title names the liturgy', async () => {
   await given.event(await given.parish(), passion);
 
-  expect(await titlesOnGoodFriday('mass')).toEqual([]);
+  expect(await titlesOnGoodFriday('mass')).toEqual([passion.title]);
 });

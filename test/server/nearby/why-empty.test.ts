@@ -1,7 +1,10 @@
+import { NearbyQuery } from '@parish/contract';
+import { findNearby } from '@parish/server/features/schedule/nearby/find-nearby';
 import { expect, test } from 'vitest';
+import { watchQueries } from '../../support/watch-queries';
 import { springfield, startNearbyServer } from './springfield';
 
-const { given, guest } = await startNearbyServer();
+const { given, guest, server } = await startNearbyServer();
 
 const saturdayVigil = { start: '2027-01-02T17:00', rrule: 'FREQ=WEEKLY' };
 
@@ -50,4 +53,19 @@ test('a search that finds a Mass gives no reason', async () => {
   await given.event(await given.parish(), saturdayVigil);
 
   expect(await whyEmpty()).toBeUndefined();
+});
+
+async function countQueries(query) {
+  const { context, rowCounts } = watchQueries(server.context);
+  await findNearby(context, NearbyQuery.parse({ place: '62704', category: 'mass', ...query }));
+
+  return rowCounts.length;
+}
+
+test('finding the reason takes at most one more query', async () => {
+  await given.event(await given.parish(), saturdayVigil);
+
+  const ofEmptySearch = await countQueries({ language: 'es', occasion: 'holy-day' });
+
+  expect(ofEmptySearch).toBe((await countQueries({})) + 1);
 });

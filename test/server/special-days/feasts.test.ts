@@ -175,3 +175,12 @@ test('the coming year’s list has a closed day and each feast, and says which a
     { firstDate: '2027-03-25', confirmed: false },
   ]);
 });
+
+test('staff can say that a title does not name Good Friday’s liturgy', async () => {
+  const { save, on } = await deskWith();
+  const veneration = { title: 'Veneration of the Cross', category: 'event' };
+
+  await save('2027-03-26', { added: [addedMass('2027-03-26T12:00', veneration)] });
+
+  expect((await on('2027-03-26'))[0].passionLiturgy).toBeUndefined();
+});

@@ -1,7 +1,12 @@
-import { type Occurrence, toWallMinute, toWallTime } from '@parish/contract';
+import {
+  looksLikePassionLiturgy,
+  type Occurrence,
+  toWallMinute,
+  toWallTime,
+} from '@parish/contract';
 import { type DayAnswers, noAnswers } from './day-answers';
 import type { EventSlot } from './expand-events';
-import { countsByItsHour, type Feast, feastAround } from './feasts';
+import { countsByItsHour, type Feast, feastAround, goodFridayOf } from './feasts';
 import type { Slot } from './schedule';
 
 type DayStatus = Pick<
@@ -9,18 +14,20 @@ type DayStatus = Pick<
   'cancelled' | 'cancelReason' | 'cancelledDates' | 'unconfirmed' | 'countsFor' | 'passionLiturgy'
 >;
 
+type Details = Pick<Occurrence, 'title' | 'category' | 'allDay' | 'occasion' | 'routine'>;
+
 const minutesInDay = 24 * 60;
 
 /** Whether an occurrence takes place, and what it is to the feast on which it falls. */
-export function dayStatusOf(
-  found: EventSlot,
-  { occasion, routine }: Pick<Occurrence, 'occasion' | 'routine'>,
-): DayStatus {
+export function dayStatusOf(found: EventSlot, details: Details): DayStatus {
+  const { occasion, routine } = details;
   const { event, slot } = found;
   const feast = occasion ? undefined : feastAround(slot.start.date, event.calendarRegion);
   const answer = feast && answerOf(slot);
   const counts = feast !== undefined && countsFor(feast, found);
   const needsAnswer = routine && (counts || feast?.days.includes(slot.start.date));
+  const isOnGoodFriday = feast && goodFridayOf(feast) === slot.start.date;
+  const isLiturgy = isOnGoodFriday && (answer?.passionLiturgy ?? mayBePassionLiturgy(details));
 
   const yields = yieldsToTriduum(found);
   const datesOff = datesOffOf(found);
@@ -34,7 +41,7 @@ export function dayStatusOf(
     cancelledDates: isPartlyOff ? datesOff : undefined,
     unconfirmed: needsAnswer && !answer && !cancelled ? true : undefined,
     countsFor: counts ? feast.date : undefined,
-    passionLiturgy: answer?.passionLiturgy ? true : undefined,
+    passionLiturgy: isLiturgy ? true : undefined,
   };
 }
 
@@ -92,4 +99,11 @@ function countsFor(feast: Feast, found: EventSlot): boolean {
   const start = toWallTime(found.slot.start.wallMinute);
 
   return answerOf(found.slot)?.countsForFeast ?? countsByItsHour(feast, start);
+}
+
+/** It is no Mass, though some parishes list it as one. */
+function mayBePassionLiturgy(details: Details): boolean {
+  if (details.routine || details.allDay) return false;
+
+  return details.category === 'mass' || looksLikePassionLiturgy(details);
 }

@@ -72,7 +72,7 @@ export function toOccurrence(event: ScheduledEvent, slot: Slot, churches: Church
   const start = formatZonedTime(slot.start);
   const end = formatZonedTime(slot.end);
   const isAtUsualTime = slot.originalMinute === slot.start.wallMinute;
-  const { category, occasion } = details;
+  const { title, category, occasion } = details;
   const routine = isRoutine(event, slot);
 
   // One date of an all-day series may have been moved to a time of day.
@@ -82,7 +82,7 @@ export function toOccurrence(event: ScheduledEvent, slot: Slot, churches: Church
     eventId: event.id,
     firstEventId: event.firstEventId ?? undefined,
     parishId: event.parishId,
-    title: details.title,
+    title,
     category,
     occasion: occasion || undefined,
     start,
@@ -94,7 +94,7 @@ export function toOccurrence(event: ScheduledEvent, slot: Slot, churches: Church
     routine,
     weekOfMonth: isAtUsualTime ? weekInRule(event, start) : undefined,
     season: event.rrule && event.season ? event.season : undefined,
-    ...dayStatusOf({ event, slot }, { occasion, routine }),
+    ...dayStatusOf({ event, slot }, { title, category, allDay, occasion, routine }),
     church: churches.find(({ id }) => id === details.churchId) ?? null,
     location: details.location,
     notes: details.notes,

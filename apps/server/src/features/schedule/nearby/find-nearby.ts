@@ -1,6 +1,7 @@
 import { limits, type Nearby, type NearbyOccurrence, type NearbyQuery } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Position } from '../../parishes/places/position';
+import { loadAreas } from './areas';
 import { findPlaces } from './places';
 import { findSites } from './sites';
 import { findSoonest } from './soonest';
@@ -25,21 +26,19 @@ async function findAround(context: Context, centre: Position, query: NearbyQuery
 
   const sites = await findSites(db, { ...centre, radiusKm: query.radiusKm });
 
-  // One area, unless the circle crosses the border of a time zone or a calendar region.
-  const areas = Map.groupBy(sites, ({ parish }) => `${parish.timezone} ${parish.calendarRegion}`);
-
   // One more than the page holds shows whether there is another page.
   const search = { ...query, after, enough: pageEnd + 1 };
+  const areas = await loadAreas(db, sites, search);
   const byArea: NearbyOccurrence[][] = [];
 
-  for (const area of areas.values()) byArea.push(await findSoonest(db, area, search));
+  for (const area of areas) byArea.push(await findSoonest(area, search));
 
   const found = byArea.flat().sort(soonestThenNearest);
   const hasMore = found.length > pageEnd && pageEnd <= limits.nearbyOffset;
 
   return {
     occurrences: found.slice(query.offset, pageEnd),
-    whyEmpty: found.length === 0 ? await whyEmpty(db, [...areas.values()], search) : undefined,
+    whyEmpty: found.length === 0 ? await whyEmpty(db, sites, areas, search) : undefined,
     next: hasMore ? { after: after.toISOString(), offset: pageEnd } : null,
   };
 }

@@ -15,7 +15,7 @@ import type { Span } from '../events/span';
 type Area = Pick<ParishSummary, 'timezone' | 'calendarRegion'>;
 
 /** The time that a search covers in one area. */
-interface Period {
+export interface Period {
   /** Where to look, on the area's clock. It has a margin, which `includes` takes off again. */
   span: Span;
   includes: (occurrence: Occurrence) => boolean;

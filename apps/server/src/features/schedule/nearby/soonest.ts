@@ -5,7 +5,6 @@ import {
   type Occurrence,
   wallTimeAt,
 } from '@parish/contract';
-import type { Database } from '../../../db/database';
 import { giveWay } from '../../../give-way';
 import { yieldsToTriduum } from '../events/day-status';
 import {
@@ -15,9 +14,9 @@ import {
   type ScheduledEvent,
 } from '../events/expand-events';
 import { detailsOf, toOccurrence } from '../events/list-occurrences';
-import { loadEvents, reachingBack } from '../events/load-slots';
+import { reachingBack } from '../events/load-slots';
 import { type Span, splitSpan } from '../events/span';
-import { periodOf } from './period';
+import type { LoadedArea } from './areas';
 import { perpetualSlots } from './perpetual-adoration';
 import type { NearbySite } from './sites';
 import { type Found, withoutRepeats } from './without-repeats';
@@ -38,17 +37,8 @@ const daysAtOnce = 4;
 // Perpetual Adoration is always under way, so it sorts first and could fill a city's page.
 const mostChapels = 3;
 
-// A query's rows are read without giving way.
-const parishesAtOnce = 200;
-
-/** The soonest occurrences at some churches that share a clock and a calendar. */
-export async function findSoonest(db: Database, sites: NearbySite[], search: Search) {
-  const period = sites[0] && periodOf(sites[0].parish, search);
-  if (!period) return [];
-
+export async function findSoonest({ sites, period, events }: LoadedArea, search: Search) {
   const { span, includes, countsFor } = period;
-  const events = await loadEventsAt(db, sites, span, search.category);
-
   const sitesById = new Map(sites.map((site) => [(site.church ?? site.parish).id, site]));
 
   /** Those that the search wants, nearest first. */
@@ -81,22 +71,6 @@ export async function findSoonest(db: Database, sites: NearbySite[], search: Sea
   const chapels = (await offered(perpetualSlots(events, span))).slice(0, mostChapels);
 
   return [...chapels.map((chapel) => ({ ...chapel, perpetual: true })), ...soonest];
-}
-
-async function loadEventsAt(
-  db: Database,
-  sites: NearbySite[],
-  span: Span,
-  category?: EventCategory,
-) {
-  const categories = category && [category];
-  const parishIds = [...new Set(sites.map(({ parish }) => parish.id))];
-  const batches: ScheduledEvent[][] = [];
-
-  while (parishIds.length > 0) {
-    batches.push(await loadEvents(db, parishIds.splice(0, parishesAtOnce), span, categories));
-  }
-  return batches.flat();
 }
 
 /** Groups of those that start together, soonest first. Later days are expanded only if asked for. */

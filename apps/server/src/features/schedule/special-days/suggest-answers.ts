@@ -1,6 +1,6 @@
-import { looksLikePassionLiturgy, type Occurrence, type SheetTime } from '@parish/contract';
+import type { Occurrence, SheetTime } from '@parish/contract';
 import { dayOfWeek } from '@parish/liturgy/dates';
-import { countsByItsHour, type Feast, goodFridayOf } from '../events/feasts';
+import { countsByItsHour, type Feast } from '../events/feasts';
 import type { LastYear } from './last-year';
 import { rowsOf } from './read-answers';
 import type { Entry, StoredSheet } from './stored-sheet';
@@ -32,17 +32,10 @@ function isSameTime(a: SheetTime, b: SheetTime): boolean {
   return a.date === b.date && keyOf(a.occurrence) === keyOf(b.occurrence);
 }
 
-function usualAnswer(feast: Feast, { occurrence, kept, countsForFeast }: SheetTime) {
-  const { localDate, routine, category } = occurrence;
+function usualAnswer(feast: Feast, row: SheetTime): SheetTime {
+  const isOff = row.occurrence.routine && isUsuallyOff(feast, row.occurrence);
 
-  // It is no Mass, though some parishes list it as one.
-  const mayBeLiturgy = category === 'mass' || looksLikePassionLiturgy(occurrence);
-
-  return {
-    kept: kept && !(routine && isUsuallyOff(feast, occurrence)),
-    countsForFeast,
-    passionLiturgy: localDate === goodFridayOf(feast) && !routine && mayBeLiturgy,
-  };
+  return isOff ? { ...row, kept: false } : row;
 }
 
 function isUsuallyOff(feast: Feast, { category, localDate, start }: Occurrence): boolean {
