@@ -53,6 +53,17 @@ test("a renamed Mass that is approved returns with staff's own changes", async (
   expect(await firstEvent()).toMatchObject({ title: 'Sunday Liturgy', notes: 'With incense' });
 });
 
+test('a split Mass is still one series once its new title is approved', async () => {
+  const { api, parish, anHourLater, firstEvent, held } = await parishFollowing(sundayMass);
+  const { event, following } = await api.getOccurrence((await firstEvent()).id, '2027-01-17T09:00');
+  await api.editFollowing(event.id, following.start, { ...event, ...following, notes: 'Sung' });
+  await anHourLater(icalendar({ ...sundayMass, SUMMARY: 'Sunday Liturgy' }));
+
+  await api.approveEvent((await held())[0].id, { category: 'mass' });
+
+  expect((await api.listSeries(parish.id)).events).toHaveLength(1);
+});
+
 test('an event that staff approved is not held again', async () => {
   const { api, anHourLater, held, occurrences } = await parishFollowing(fishFry);
   await api.approveEvent((await held())[0].id, { category: 'event' });
@@ -116,6 +127,18 @@ test('a feed that found every reader taken is not shown as failing', async () =>
   await anHourLater(icalendar(sundayMass));
 
   expect(await feeds()).toMatchObject([{ failure: null }]);
+});
+
+test('a feed that found every reader taken is read in the next round', async () => {
+  const { anHourLater, held } = await parishFollowing(sundayMass);
+  const read = vi.spyOn(server.context.fileReaders, 'read');
+  read.mockRejectedValue(new Refusal('busy', 'Busy'));
+  await anHourLater(icalendar(sundayMass, fishFry));
+  read.mockRestore();
+
+  await server.worker.refreshFeeds();
+
+  expect(await held()).toMatchObject([{ title: 'Fish Fry' }]);
 });
 
 test('a feed that works again is no longer shown as failing', async () => {

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { sundayMass } from '../../support/icalendar';
+import { icalendar, sundayMass } from '../../support/icalendar';
 import { startImportingServer } from '../calendar-import/importing-parish';
 import { editOf } from './sheet-desk';
 
-const { importingParish } = await startImportingServer();
+const { importingParish, parishFollowing } = await startImportingServer();
 
 const easter = '2027-03-28';
 
@@ -33,4 +33,15 @@ test.each([
   await importEvents(event);
 
   expect(await calendar()).toContain('01-10 09:00 cancelled');
+});
+
+test('a sheet’s cancellation outlasts a new title that waited for approval', async () => {
+  const { api, parish, anHourLater, held, calendar } = await parishFollowing(sundayMass);
+  const sheet = await api.getDaySheet(parish.id, '2027-01-17');
+  await api.saveDaySheet(parish.id, sheet.date, editOf(sheet, { answer: { kept: false } }));
+  await anHourLater(icalendar({ ...sundayMass, SUMMARY: 'Sunday Liturgy' }));
+
+  await api.approveEvent((await held())[0].id, { category: 'mass' });
+
+  expect(await calendar()).toContain('01-17 09:00 cancelled');
 });

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../../../context';
 import { getParish } from '../../parishes/details/get-parish';
 import type { Destination } from './known-events';
+import { withAnswers } from './merging/keep-answers';
 import { mergeSeries } from './merging/merge-series';
-import { BeforeHold, type SourceEvent } from './source-event';
+import { BeforeHold } from './source-event';
 import { type Imported, rememberSources, type ShownEvent, storeEvents } from './store-imported';
 
 /** Puts one batch of events on the parish's calendar. */
@@ -27,14 +28,19 @@ export async function publishEvents(
 async function withStaffChanges(
   { key, eventId, source, beforeHold }: Imported & { eventId: string },
   churches: { id: string }[],
-): Promise<SourceEvent> {
+): Promise<Omit<ShownEvent, 'eventId' | 'timezone'>> {
   if (!beforeHold) return source;
 
-  const { base, ours, timezone } = BeforeHold.parse(beforeHold);
+  const { base, ours, answered, seriesId, timezone } = BeforeHold.parse(beforeHold);
   const ourPiece = { key, eventId, base, shown: ours, isStaffs: false };
-  const [{ fields, changes } = source] = await mergeSeries([ourPiece], [{ key, source }], timezone);
+  const [merged = source] = await mergeSeries([ourPiece], [{ key, source }], timezone);
 
   // The church that staff chose may have been removed while the event waited.
-  const church = churches.find(({ id }) => id === fields.churchId);
-  return { fields: { ...fields, churchId: church?.id ?? null }, changes };
+  const church = churches.find(({ id }) => id === merged.fields.churchId);
+
+  return {
+    fields: { ...merged.fields, churchId: church?.id ?? null },
+    changes: withAnswers(merged, [{ shown: ours, answered }], timezone),
+    firstEventId: seriesId,
+  };
 }

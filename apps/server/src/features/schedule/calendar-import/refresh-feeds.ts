@@ -18,13 +18,13 @@ export async function refreshDueFeeds(context: Context): Promise<void> {
   const anHourAgo = minutesAgo(clock, 60);
   const due = await db
     .selectFrom('calendarFeeds')
-    .select('id')
+    .select(['id', 'triedAt'])
     .where('triedAt', '<=', anHourAgo)
     .orderBy('triedAt')
     .execute();
 
   // A long run may overlap the next, so each feed is claimed just before it is read.
-  async function claimAndRead(id: string) {
+  async function claimAndRead({ id, triedAt }: Pick<StoredFeed, 'id' | 'triedAt'>) {
     const feed = await db
       .updateTable('calendarFeeds')
       .set({ triedAt: clock.now() })
@@ -32,12 +32,20 @@ export async function refreshDueFeeds(context: Context): Promise<void> {
       .where('triedAt', '<=', anHourAgo)
       .returningAll()
       .executeTakeFirst();
+    if (!feed) return;
 
-    if (feed) await readFeed(context, feed);
+    try {
+      await readFeed(context, feed);
+    } catch (error) {
+      if (!isBusy(error)) throw error;
+
+      // It is due again in the next round.
+      await db.updateTable('calendarFeeds').set({ triedAt }).where('id', '=', id).execute();
+    }
   }
 
   const enqueue = pLimit(feedsAtOnce);
-  await Promise.all(due.map(({ id }) => enqueue(() => claimAndRead(id).catch(reportError))));
+  await Promise.all(due.map((feed) => enqueue(() => claimAndRead(feed).catch(reportError))));
 }
 
 export async function refreshFeed(context: Context, id: string): Promise<FeedCheck> {
@@ -54,7 +62,7 @@ async function readFeed(context: Context, feed: StoredFeed): Promise<FeedCheck> 
     // The calendar is not at fault, and to record a failure would be to wait again.
     if (isDatabaseTimeout(error)) throw error;
     // Nor is it at fault when every reader is taken.
-    if (error instanceof Refusal && error.code === 'busy') throw error;
+    if (isBusy(error)) throw error;
 
     const isTheirs = error instanceof Refusal;
     if (!isTheirs) context.reportError(error);
@@ -66,6 +74,10 @@ async function readFeed(context: Context, feed: StoredFeed): Promise<FeedCheck> 
     await tellStaffOnce(context, feed);
     return { failure };
   }
+}
+
+function isBusy(error: unknown): boolean {
+  return error instanceof Refusal && error.code === 'busy';
 }
 
 async function importFeed(context: Context, { id, parishId, url }: StoredFeed) {

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { addMinutes, EventDetails, EventFields, minutesBetween } from '@parish/contract';
 import { z } from 'zod';
+import { DayAnswers } from '../events/day-answers';
 import type { Series } from '../events/recurrence';
 
 export const DateChange = z.object({
@@ -26,8 +27,19 @@ export type SourceEvent = z.infer<typeof SourceEvent>;
 export const HeldDate = SourceEvent.extend({ seriesKey: z.string(), change: DateChange });
 export type HeldDate = z.infer<typeof HeldDate>;
 
+/** A date of which staff have said something on a special day's sheet. */
+const AnsweredDate = DateChange.omit({ details: true }).extend(DayAnswers.shape);
+export type AnsweredDate = z.infer<typeof AnsweredDate>;
+
 /** An event when it was held again: as last imported, and as it stood with staff's changes. */
-export const BeforeHold = z.object({ base: SourceEvent, ours: SourceEvent, timezone: z.string() });
+export const BeforeHold = z.object({
+  base: SourceEvent,
+  ours: SourceEvent,
+  timezone: z.string(),
+  // Release 0.1.0 stored neither of these.
+  answered: z.array(AnsweredDate).default([]),
+  seriesId: z.string().nullable().default(null),
+});
 
 export function unchanged(originalStart: string): DateChange {
   return {

@@ -37,12 +37,11 @@ export async function holdAgain(
 
   const held = events.map(({ key, source, base, eventId }) => {
     const event = stored.get(eventId);
+    if (!event) throw new Error('An event was deleted while its parish was locked');
 
-    return {
-      key,
-      source,
-      beforeHold: event && { base, ours: event.shown, timezone: event.timezone },
-    };
+    const { shown, answered, seriesId, timezone } = event;
+
+    return { key, source, beforeHold: { base, ours: shown, answered, seriesId, timezone } };
   });
 
   await rememberSources(db, destination, held);

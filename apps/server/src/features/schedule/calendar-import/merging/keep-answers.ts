@@ -1,12 +1,11 @@
 import { carriedChange } from '../../events/carry-changes';
 import { DayAnswers } from '../../events/day-answers';
 import { givesStart } from '../../events/recurrence';
-import { type DateChange, seriesOf, type SourceEvent, unchanged } from '../source-event';
+import { type AnsweredDate, seriesOf, type SourceEvent, unchanged } from '../source-event';
 
 export interface Answered {
   shown: SourceEvent;
-  /** The dates of which staff have said something on a special day's sheet. */
-  answered: (Omit<DateChange, 'details'> & DayAnswers)[];
+  answered: AnsweredDate[];
 }
 
 /** A merged piece's changed dates, with staff's answers for special days, which no calendar has. */
