@@ -1,9 +1,10 @@
+import { changeParish } from '@parish/server/features/parishes/details/change-parish';
 import { afterAll, expect, test } from 'vitest';
 import { icalendar, sundayMass } from '../../support/icalendar';
 import { startTestServer } from '../../support/test-server';
 import { weekOf } from './week';
 
-const { guest, given, stop } = await startTestServer();
+const { context, guest, given, stop } = await startTestServer();
 afterAll(stop);
 
 async function parishOffice() {
@@ -227,4 +228,12 @@ test('a text past the limit is refused', async () => {
   const { paste } = await parishOffice();
 
   await expect(paste('Sun 8am\n'.repeat(3_000))).rejects.toMatchObject({ status: 413 });
+});
+
+test('a schedule is previewed while its parish is locked', async () => {
+  const { parish, paste } = await parishOffice();
+
+  const report = await changeParish(context, parish.id, () => paste('Sun 9am', { dryRun: true }));
+
+  expect(report.added).toBe(1);
 });

@@ -24,28 +24,45 @@ export async function importSchedule(
   { dryRun }: { dryRun: boolean },
 ): Promise<ScheduleImport> {
   const written = await context.fileReaders.read('schedule', file);
+  const skipped = written.unread.map(({ line, text, reason }) => ({ row: line, text, reason }));
+
+  // A text of which nothing was read must not confirm the times that the parish had.
+  if (dryRun || isEmpty(written)) {
+    const { report } = await planImport(context, editor, parishId, written);
+
+    return { ...report, skipped };
+  }
 
   return changeParish(context, parishId, async (transaction) => {
-    const keeper = await keeperOf(transaction, editor, parishId);
-    const stored = await loadSchedule(transaction, parishId);
-    const { times, notes, outcomes } = compare(stored, withPerpetualTimes(written), keeper);
-    const after = { stored, times: remaining(times), notes: remaining(notes) };
-    checkLimits(after);
+    const { keeper, after, report } = await planImport(transaction, editor, parishId, written);
 
-    // A text of which nothing was read must not confirm the times that the parish had.
-    if (!dryRun && !isEmpty(written)) {
-      await storeSchedules(transaction, keeper, [after]);
-      await recordActivity(transaction, editor, { parishId, action: 'saved the regular times' });
-    }
+    await storeSchedules(transaction, keeper, [after]);
+    await recordActivity(transaction, editor, { parishId, action: 'saved the regular times' });
 
-    return {
-      ...countOutcomes(outcomes),
-      skipped: written.unread.map(({ line, text, reason }) => ({ row: line, text, reason })),
-      rows: rowsOf(times),
-      notes,
-      before: toSchedule(stored),
-    };
+    return { ...report, skipped };
   });
+}
+
+async function planImport(
+  context: Context,
+  editor: Caller,
+  parishId: string,
+  written: GivenSchedule,
+) {
+  const keeper: TimesKeeper = await keeperOf(context, editor, parishId);
+  const stored = await loadSchedule(context, parishId);
+  const { times, notes, outcomes } = compare(stored, withPerpetualTimes(written), keeper);
+  const after = { stored, times: remaining(times), notes: remaining(notes) };
+  checkLimits(after);
+
+  const report = {
+    ...countOutcomes(outcomes),
+    rows: rowsOf(times),
+    notes,
+    before: toSchedule(stored),
+  };
+
+  return { keeper, after, report };
 }
 
 /**
