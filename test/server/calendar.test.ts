@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../support/test-server';
 
-const { guest, stop } = await startTestServer();
+const { given, guest, stop } = await startTestServer();
 afterAll(stop);
 
 test('Christmas is a white holy day of obligation', async () => {
@@ -44,4 +44,12 @@ test('an unknown region is told which regions there are', async () => {
     status: 400,
     message: 'region must be one of: us, us-ascension-thursday, general',
   });
+});
+
+test('a month’s feasts leave out its memorials and its Sundays in Ordinary Time', async () => {
+  const { api } = await given.staff(await given.parish());
+
+  const { feasts } = await api.listFeasts('2027-09-01');
+
+  expect(feasts.map(({ date }) => date.slice(5))).toEqual(['09-08', '09-14', '09-21', '09-29']);
 });

@@ -27,6 +27,8 @@ const PerpetualAdoration = z.object({
   since: LocalDate,
   /** The coming dates that staff closed. */
   closedDates: z.array(LocalDate),
+  /** Holy Thursday to Holy Saturday of this year and the next, when it pauses. */
+  triduumDates: z.array(LocalDate),
 });
 
 // The defaults are for replies that a phone saved with 0.1.0.

@@ -1,5 +1,4 @@
 import type { Parish, StandingNote } from '@parish/contract';
-import { calendarDay } from '@parish/liturgy/calendar';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { dotted } from './dotted';
@@ -29,11 +28,10 @@ export function standingNotesOf(
   const words = wording[language];
   const lastDay = addDays(firstDay, 6);
   const week = datesBetween(firstDay, lastDay);
-  const hasTriduum = week.some((date) => calendarDay(date, 'general', 'en')?.season === 'triduum');
 
   const perpetual = parish.perpetualAdoration
     .filter(({ since }) => since <= lastDay)
-    .map(({ churchId, location, notes, since, closedDates }) =>
+    .map(({ churchId, location, notes, since, closedDates, triduumDates }) =>
       dotted(
         words.name,
         parish.churches.find(({ id }) => id === churchId)?.name,
@@ -43,7 +41,7 @@ export function standingNotesOf(
         ...week.map(
           (date) => closedDates.includes(date) && words.closedOn(dayLabel(date, language)),
         ),
-        hasTriduum && words.triduum,
+        week.some((date) => triduumDates.includes(date)) && words.triduum,
       ),
     );
 

@@ -1,10 +1,13 @@
-import { Schedule, ScheduleImport } from '@parish/contract/office';
+import { Feasts, type FeastsQuery, Schedule, ScheduleImport } from '@parish/contract/office';
 import { path } from '../path';
 import type { Send } from '../send';
 import { fileUpload, type ImportOptions } from './file-upload';
 
 export function scheduleRequests(send: Send) {
   return {
+    listFeasts: (date: string, query: FeastsQuery = {}) =>
+      send(path`/v1/calendar/${date}/feasts`, Feasts, { searchParams: query }),
+
     getSchedule: (parishId: string) => send(path`/v1/parishes/${parishId}/schedule`, Schedule),
 
     saveSchedule: (parishId: string, json: Schedule) =>

@@ -6,6 +6,7 @@ export * from './churches';
 export * from './contacts';
 export * from './directory';
 export * from './duplicates';
+export * from './feasts';
 export * from './imports';
 export * from './licensed-text';
 export * from './overview';

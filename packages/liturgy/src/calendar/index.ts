@@ -3,3 +3,4 @@ export { calendarDay } from './calendar-day';
 export { calendarRange } from './calendar-file';
 export { isHolyDay } from './holy-day';
 export { calendarRegionOfState } from './region-of-state';
+export { triduumDatesOf } from './triduum';

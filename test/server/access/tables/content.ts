@@ -7,6 +7,7 @@ export const table = {
   'GET /v1/openapi.json': openToAll,
   'GET /v1/channels': openToAll,
   'GET /v1/calendar/:date': openToAll,
+  'GET /v1/calendar/:date/feasts': openToAll,
   'GET /v1/readings': openToAll,
   'GET /v1/readings/:date': openToAll,
   'GET /v1/events': openToAll,

@@ -1,9 +1,7 @@
 import { Text, VisuallyHidden } from '@mantine/core';
 import type { Occurrence } from '@parish/contract';
-import { calendarDay, isHolyDay } from '@parish/liturgy/calendar';
-import type { CalendarDay } from '@parish/liturgy/vocabulary';
+import type { FeastDay } from '@parish/contract/office';
 import { light } from '@parish/presentation/palettes';
-import { useGrant } from '../../../data/use-grant';
 import { clockTime } from '../../../ui/dates';
 import { CategoryMark } from '../category-mark';
 import { categoryNames } from '../words';
@@ -11,8 +9,14 @@ import classes from './calendar.module.css';
 
 const linesInDay = 3;
 
+interface Props {
+  day: string;
+  feast: FeastDay | undefined;
+  occurrences: Occurrence[];
+}
+
 /** What a day of the month shows. On a full day, the usual times give way to the unusual ones. */
-export function DayLines({ day, occurrences }: { day: string; occurrences: Occurrence[] }) {
+export function DayLines({ day, feast, occurrences }: Props) {
   const isUsual = ({ routine, cancelled }: Occurrence) => routine && !cancelled;
   const unusualFirst = occurrences.toSorted((a, b) => Number(isUsual(a)) - Number(isUsual(b)));
   const hidden = unusualFirst.slice(linesInDay);
@@ -20,7 +24,7 @@ export function DayLines({ day, occurrences }: { day: string; occurrences: Occur
 
   return (
     <>
-      <Feast day={day} />
+      {feast && <Feast {...feast} />}
       {shown.map((each) => (
         <Line key={each.eventId + each.originalStart} day={day} occurrence={each} />
       ))}
@@ -33,14 +37,7 @@ export function DayLines({ day, occurrences }: { day: string; occurrences: Occur
   );
 }
 
-function Feast({ day }: { day: string }) {
-  const { parish } = useGrant();
-  const liturgicalDay = calendarDay(day, parish.calendarRegion, 'en');
-  const title = liturgicalDay && feastNameOf(liturgicalDay);
-  if (!title) return null;
-
-  const [{ colour }] = liturgicalDay.celebrations;
-
+function Feast({ title, colour }: FeastDay) {
   return (
     <Text
       size="xs"
@@ -54,20 +51,6 @@ function Feast({ day }: { day: string }) {
       {title}
     </Text>
   );
-}
-
-/** Undefined for a weekday, a memorial and a Sunday in Ordinary Time. */
-function feastNameOf(day: CalendarDay): string | undefined {
-  const [{ title, rank }] = day.celebrations;
-
-  // The Missal's names for these are too long for a cell.
-  if (day.season === 'triduum' && day.weekday === 'thursday') return 'Holy Thursday';
-  if (day.season === 'triduum' && day.weekday === 'friday') return 'Good Friday';
-
-  const isFeast = ['easter triduum', 'solemnity', 'feast'].includes(rank) || isHolyDay(day);
-  const isGreatSunday = day.weekday === 'sunday' && rank !== 'sunday';
-
-  return isFeast || isGreatSunday ? title : undefined;
 }
 
 function Line({ day, occurrence }: { day: string; occurrence: Occurrence }) {

@@ -8,6 +8,7 @@ import { dayName, monthName, weekdayName } from '../../../ui/dates';
 import { CategoryKey } from '../category-mark';
 import classes from './calendar.module.css';
 import { DayLines } from './day-lines';
+import { useFeasts } from './use-feasts';
 
 interface Props {
   date: string;
@@ -31,6 +32,7 @@ export function MonthGrid({ date, occurrences, onChoose }: Props) {
   const today = useParishToday();
   const chosenCell = useRef<HTMLTableCellElement>(null);
   const weeks = weeksOfMonth(monthOf(date));
+  const feasts = useFeasts(monthOf(date));
 
   function moveByKey(event: KeyboardEvent) {
     const move = moves[event.key];
@@ -43,6 +45,7 @@ export function MonthGrid({ date, occurrences, onChoose }: Props) {
 
   function cellOf(day: string) {
     const onDay = runningOn(day, occurrences);
+    const feast = feasts.find((each) => each.date === day);
 
     return (
       <td
@@ -61,7 +64,7 @@ export function MonthGrid({ date, occurrences, onChoose }: Props) {
         <span aria-hidden className={classes.number}>
           {Number(day.slice(8))}
         </span>
-        <DayLines day={day} occurrences={onDay} />
+        <DayLines day={day} feast={feast} occurrences={onDay} />
       </td>
     );
   }

@@ -1,3 +1,4 @@
+import { triduumDatesOf } from '@parish/liturgy/calendar';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 
@@ -12,10 +13,14 @@ export function selectPerpetualAdoration({ db, clock }: Context, parishId: strin
     order by date
   )`;
 
+  const year = clock.now().getUTCFullYear();
+  const triduumDates = sql<string[]>`${[year, year + 1].flatMap(triduumDatesOf)}::text[]`;
+
   return db
     .selectFrom('events')
     .select(['churchId', 'location', 'notes'])
     .select([sql<string>`local_start::date`.as('since'), closedDates.as('closedDates')])
+    .select(triduumDates.as('triduumDates'))
     .where('parishId', '=', parishId)
     .where('perpetual', 'is', true)
     .orderBy('churchId', (order) => order.nullsFirst())
