@@ -17,6 +17,18 @@ export const Group = z.object({
 });
 export type Group = z.infer<typeof Group>;
 
+export const groupKinds = ['open', 'byApproval', 'private'] as const;
+export type GroupKind = (typeof groupKinds)[number];
+
+export function groupKindOf(group: { byApproval: boolean; isPrivate?: boolean }): GroupKind {
+  if (group.isPrivate) return 'private';
+  return group.byApproval ? 'byApproval' : 'open';
+}
+
+export function groupKindFields(kind: GroupKind): Pick<Group, 'byApproval' | 'isPrivate'> {
+  return { byApproval: kind !== 'open', isPrivate: kind === 'private' };
+}
+
 export const Groups = z.object({ groups: z.array(Group) });
 
 /** A group as its leaders and its parish's staff see it. */

@@ -1,19 +1,35 @@
-import { GroupEdit, type StaffGroup } from '@parish/contract';
+import { Radio, Stack } from '@mantine/core';
+import {
+  GroupEdit,
+  groupKindFields,
+  groupKindOf,
+  groupKinds,
+  type GroupKind,
+  type StaffGroup,
+} from '@parish/contract';
+import { useWatch } from 'react-hook-form';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { CheckboxField, TextAreaField, TextField } from '../../ui/fields';
 import { FormDialog } from '../../ui/form-dialog';
 import { useVersionedForm } from '../../ui/use-versioned-form';
+import { kindWords } from './kind-words';
 import { refreshGroups } from './use-groups';
 
-const blank = { name: '', description: '', byApproval: false, archived: false, version: 1 };
+const blank = {
+  name: '',
+  description: '',
+  ...groupKindFields('open'),
+  archived: false,
+  version: 1,
+};
 
 /** Edits the group or, without one, creates one. */
 export function GroupDialog({ group, onClose }: { group?: StaffGroup; onClose: () => void }) {
   const { api, queryClient } = useServices();
   const { parish } = useGrant();
 
-  const { control, ...form } = useVersionedForm(GroupEdit, {
+  const { control, setValue, ...form } = useVersionedForm(GroupEdit, {
     initial: group ?? blank,
     save: (edit) => (group ? api.editGroup(group.id, edit) : api.createGroup(parish.id, edit)),
     loadLatest: async () => {
@@ -26,15 +42,36 @@ export function GroupDialog({ group, onClose }: { group?: StaffGroup; onClose: (
     },
   });
 
+  const [byApproval, isPrivate] = useWatch({ control, name: ['byApproval', 'isPrivate'] });
+
+  function chooseKind(kind: GroupKind) {
+    const fields = groupKindFields(kind);
+
+    setValue('byApproval', fields.byApproval, { shouldDirty: true });
+    setValue('isPrivate', fields.isPrivate, { shouldDirty: true });
+  }
+
   return (
     <FormDialog title={group ? 'Edit the group' : 'New group'} {...form} onClose={onClose}>
       <TextField control={control} name="name" label="Name" data-autofocus />
       <TextAreaField control={control} name="description" label="Description" />
-      <CheckboxField
-        control={control}
-        name="byApproval"
-        label="Staff approve each request to join"
-      />
+      <Radio.Group
+        label="Joining"
+        size="md"
+        value={groupKindOf({ byApproval, isPrivate })}
+        onChange={chooseKind}
+      >
+        <Stack gap="xs" mt="xs">
+          {groupKinds.map((kind) => (
+            <Radio
+              key={kind}
+              value={kind}
+              label={kindWords[kind].name}
+              description={kindWords[kind].meaning}
+            />
+          ))}
+        </Stack>
+      </Radio.Group>
       {group && (
         <CheckboxField
           control={control}

@@ -1,12 +1,13 @@
 import { Anchor, Badge, Button, Table, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import type { StaffGroup } from '@parish/contract';
+import { groupKindOf, type StaffGroup } from '@parish/contract';
 import { Link } from 'react-router';
 import { EmptyState } from '../../ui/empty-state';
 import { formatCount } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { GroupDialog } from './group-dialog';
+import { kindWords } from './kind-words';
 import { useGroups } from './use-groups';
 
 export function GroupsPage() {
@@ -66,7 +67,6 @@ function GroupTable({ groups }: { groups: StaffGroup[] }) {
   );
 }
 
-function joiningOf({ archived, byApproval }: StaffGroup): string {
-  if (archived) return 'Archived';
-  return byApproval ? 'By approval' : 'Open to all';
+function joiningOf(group: StaffGroup): string {
+  return group.archived ? 'Archived' : kindWords[groupKindOf(group)].name;
 }

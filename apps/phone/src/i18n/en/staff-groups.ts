@@ -9,7 +9,14 @@ export const staffGroups = {
   nameError: 'Give the group a name of up to {{limit}} characters.',
   description: 'Description',
   descriptionError: 'Keep the description to {{limit}} characters.',
-  byApprovalHint: 'Staff approve each person who asks to join. Suits youth and care ministries.',
+  joining: 'Joining',
+  kinds: { open: 'Open to all', byApproval: 'By approval', private: 'Private' },
+  kindHints: {
+    open: 'Anyone can join.',
+    byApproval:
+      'Staff or its leaders approve each person who asks to join. Suits youth and care ministries.',
+    private: 'Only its members see it. Staff or its leaders add them.',
+  },
   save: 'Save',
   saved: 'Group saved',
   editedMeanwhile:

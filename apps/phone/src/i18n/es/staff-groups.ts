@@ -11,8 +11,14 @@ export const staffGroups: Catalogue['staffGroups'] = {
   nameError: 'Póngale al grupo un nombre de hasta {{limit}} caracteres.',
   description: 'Descripción',
   descriptionError: 'La descripción puede tener hasta {{limit}} caracteres.',
-  byApprovalHint:
-    'El personal aprueba a cada persona que pide unirse. Conviene a la pastoral juvenil y a la de los enfermos.',
+  joining: 'Acceso',
+  kinds: { open: 'Abierto a todos', byApproval: 'Con aprobación', private: 'Privado' },
+  kindHints: {
+    open: 'Cualquiera puede unirse.',
+    byApproval:
+      'El personal o sus coordinadores aprueban a cada persona que pide unirse. Conviene a la pastoral juvenil y a la de los enfermos.',
+    private: 'Solo lo ven sus miembros. Los añaden el personal o sus coordinadores.',
+  },
   save: 'Guardar',
   saved: 'Grupo guardado',
   editedMeanwhile:

@@ -1,31 +1,33 @@
-import { StaffGroup } from '@parish/contract';
+import { groupKindFields, groupKindOf, StaffGroup } from '@parish/contract';
 import { z } from 'zod';
 
 export const GroupDraft = z.object({
   name: z.string(),
   description: z.string(),
   byApproval: z.boolean(),
+  isPrivate: z.boolean().optional(),
   /** The group as it was when the editing began, or null for a new one. */
   base: StaffGroup.nullable(),
 });
 export type GroupDraft = z.input<typeof GroupDraft>;
 
 export function draftOf(group: StaffGroup | undefined): GroupDraft {
-  if (!group) return { name: '', description: '', byApproval: false, base: null };
+  if (!group) return { name: '', description: '', ...groupKindFields('open'), base: null };
 
-  const { name, description, byApproval } = group;
+  const { name, description, byApproval, isPrivate } = group;
 
-  return { name, description, byApproval, base: group };
+  return { name, description, byApproval, isPrivate, base: group };
 }
 
 /** Keeps what this editor changed, and takes everything else from the other editor's version. */
 export function mergeDraft(draft: GroupDraft, theirs: StaffGroup): GroupDraft {
-  const { name, description, byApproval, base } = draft;
+  const { name, description, base } = draft;
+  const isKindUnchanged = base !== null && groupKindOf(draft) === groupKindOf(base);
 
   return {
     name: name === base?.name ? theirs.name : name,
     description: description === base?.description ? theirs.description : description,
-    byApproval: byApproval === base?.byApproval ? theirs.byApproval : byApproval,
+    ...groupKindFields(groupKindOf(isKindUnchanged ? theirs : draft)),
     base: theirs,
   };
 }

@@ -1,5 +1,5 @@
-import { limits, type StaffGroup } from '@parish/contract';
-import { Controller, useFormState } from 'react-hook-form';
+import { groupKindOf, limits, type StaffGroup } from '@parish/contract';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../../data/failures';
 import { Button } from '../../../ui/button';
@@ -9,10 +9,10 @@ import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
-import { ToggleRow } from '../../../ui/toggle-row';
 import { RestoredDraftNotice } from '../../account/restored-draft-notice';
 import { DiscardDraftButton } from '../discard-draft-button';
 import { OnlineOnly } from '../online-only';
+import { KindField } from './kind-field';
 import { useGroupEditor } from './use-group-editor';
 import { useGroupSummary } from './use-group-summary';
 
@@ -30,10 +30,10 @@ export function GroupEditor({ parishId, group }: { parishId: string; group?: Sta
     <Screen title={t(group ? 'staffGroups.editTitle' : 'staffGroups.new')}>
       <RestoredDraftNotice
         restored={restored}
-        describe={({ name, description, byApproval }) => ({
-          [t('staffGroups.name')]: name,
-          [t('staffGroups.description')]: description,
-          [t('groups.byApproval')]: t(byApproval ? 'common.yes' : 'common.no'),
+        describe={(draft) => ({
+          [t('staffGroups.name')]: draft.name,
+          [t('staffGroups.description')]: draft.description,
+          [t('staffGroups.joining')]: t(`staffGroups.kinds.${groupKindOf(draft)}`),
         })}
       />
       <FormField
@@ -50,18 +50,7 @@ export function GroupEditor({ parishId, group }: { parishId: string; group?: Sta
         invalid={t('staffGroups.descriptionError', { limit: limits.descriptionLength })}
         multiline
       />
-      <Controller
-        control={control}
-        name="byApproval"
-        render={({ field }) => (
-          <ToggleRow
-            label={t('groups.byApproval')}
-            hint={t('staffGroups.byApprovalHint')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <KindField control={control} />
       {saving.data?.theirs && <TheirVersion group={saving.data.theirs} />}
       {!isRefusal(saving.error, 'group_name_taken') && <ErrorNotice error={saving.error} />}
       <OnlineOnly>

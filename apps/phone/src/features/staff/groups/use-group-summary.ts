@@ -1,15 +1,15 @@
-import type { StaffGroup } from '@parish/contract';
+import { groupKindOf, type StaffGroup } from '@parish/contract';
 import { dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 
 export function useGroupSummary() {
   const { t } = useTranslation();
 
-  return ({ archived, memberCount, byApproval, requestCount }: StaffGroup) =>
+  return ({ archived, memberCount, byApproval, isPrivate, requestCount }: StaffGroup) =>
     dotted(
       archived && t('groups.archived'),
       t('staffGroups.memberCount', { count: memberCount }),
-      byApproval && t('groups.byApproval'),
+      byApproval && t(`staffGroups.kinds.${groupKindOf({ byApproval, isPrivate })}`),
       requestCount > 0 && t('staffGroups.requestCount', { count: requestCount }),
     );
 }
