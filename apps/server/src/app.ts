@@ -34,6 +34,7 @@ import { contactRoutes } from './features/people/contacts/routes';
 import { favoriteRoutes } from './features/people/favorites/routes';
 import { groupMemberRoutes } from './features/people/groups/member-routes';
 import { groupStaffRoutes } from './features/people/groups/staff-routes';
+import { leaderRoutes } from './features/people/leaders/routes';
 import { signInRoutes } from './features/people/sign-in/routes';
 import { staffRoutes } from './features/people/staff/routes';
 import { calendarImportRoutes } from './features/schedule/calendar-import/routes';
@@ -71,6 +72,7 @@ export async function createApp(context: Context): Promise<Api> {
   groupStaffRoutes(api, context);
   checklistRoutes(api, context);
   staffRoutes(api, context);
+  leaderRoutes(api, context);
 
   // Library
   imageRoutes(api, context);

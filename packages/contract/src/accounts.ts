@@ -5,7 +5,7 @@ import { Id } from './fields';
 import { limits } from './limits';
 import { ParishSummary } from './parishes';
 import { Instant } from './replies';
-import { Grant } from './staff';
+import { Grant, type StaffRole } from './staff';
 
 export const User = z.object({
   id: Id,
@@ -21,8 +21,29 @@ export const User = z.object({
   createdAt: Instant,
   isPublisher: z.boolean(),
   grants: z.array(Grant),
+  /** The groups that they lead, other than archived ones. */
+  ledGroups: z.array(z.object({ id: Id, parish: ParishSummary })).default([]),
 });
 export type User = z.infer<typeof User>;
+
+export interface ParishRole {
+  parish: ParishSummary;
+  role: StaffRole | 'leader';
+  /** Whom a new message is to at first: a leader's first group, or null for the whole parish. */
+  firstAudience: string | null;
+}
+
+/** One for each parish where the user is staff or leads a group. Being staff includes leading. */
+export function parishRolesOf({ grants, ledGroups }: User): ParishRole[] {
+  const roles: ParishRole[] = grants.map((grant) => ({ ...grant, firstAudience: null }));
+
+  for (const { id, parish } of ledGroups) {
+    const isListed = roles.some((role) => role.parish.id === parish.id);
+    if (!isListed) roles.push({ parish, role: 'leader', firstAudience: id });
+  }
+
+  return roles;
+}
 
 export const UserChanges = z
   .object({ displayName: z.string().trim().max(limits.nameLength), language: z.enum(languages) })

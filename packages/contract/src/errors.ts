@@ -26,6 +26,7 @@ export const refusalStatuses = {
   groups_full: 409,
   memberships_full: 409,
   staff_full: 409,
+  leaders_full: 409,
   address_taken: 409,
   can_fold: 409,
   last_address: 409,

@@ -2,6 +2,7 @@ export const limits = {
   favoriteParishes: 10,
   groupsPerParish: 500,
   groupsPerAccount: 100,
+  leadersPerGroup: 20,
   staffPerParish: 200,
   waitingClaimsPerAccount: 10,
   waitingClaimsPerParish: 20,

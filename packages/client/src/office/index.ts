@@ -6,6 +6,7 @@ import { checklistRequests } from './checklist';
 import { churchRequests } from './churches';
 import { contactRequests } from './contacts';
 import { duplicateRequests } from './duplicates';
+import { leaderRequests } from './leaders';
 import { parishDetailRequests } from './parish-details';
 import { publisherRequests } from './publisher';
 import { queueRequests } from './queues';
@@ -25,6 +26,7 @@ export function createOfficeClient(connection: Connection) {
     ...churchRequests(send),
     ...contactRequests(send),
     ...duplicateRequests(send),
+    ...leaderRequests(send),
     ...parishDetailRequests(send),
     ...publisherRequests(send),
     ...queueRequests(send),

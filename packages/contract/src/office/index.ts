@@ -8,6 +8,7 @@ export * from './directory';
 export * from './duplicates';
 export * from './feasts';
 export * from './imports';
+export * from './leaders';
 export * from './licensed-text';
 export * from './overview';
 export * from './paging';

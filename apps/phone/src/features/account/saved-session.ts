@@ -16,6 +16,7 @@ const SavedUser = z.object({
   createdAt: z.string(),
   isPublisher: z.boolean(),
   grants: z.array(z.object({ parish: SavedParish, role: z.enum(['admin', 'editor']) })),
+  ledGroups: z.array(z.object({ id: z.string(), parish: SavedParish })).default([]),
 });
 
 const SavedTokens = z.object({

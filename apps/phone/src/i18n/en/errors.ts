@@ -25,6 +25,7 @@ const refusals = {
   favorites_full: 'Remove one to add another',
   groups_full: 'This parish has no room for another group. Rename one that is no longer used.',
   memberships_full: 'You are in as many groups as you can be. Leave one to join another.',
+  leaders_full: 'This group has no room for another leader. Remove one first.',
   staff_full: 'This parish has no room for more staff. Remove someone first.',
   address_taken: 'That belongs to another account. Sign in to that account and remove it first.',
   can_fold: 'That belongs to another account, which can be combined with this one.',

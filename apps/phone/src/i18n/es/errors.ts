@@ -39,6 +39,7 @@ export const errors: Catalogue['errors'] = {
     favorites_full: 'Quite una para agregar otra',
     groups_full: 'En esta parroquia no cabe otro grupo. Cambie el nombre de uno que ya no se use.',
     memberships_full: 'Ya está en el máximo de grupos. Salga de uno para unirse a otro.',
+    leaders_full: 'Este grupo no admite más coordinadores. Quite primero a uno.',
     staff_full: 'En esta parroquia no cabe más personal. Primero quite a alguien.',
     address_taken: 'Ese dato es de otra cuenta. Inicie sesión en ella y quítelo primero.',
     can_fold: 'Ese dato es de otra cuenta, que se puede unir con esta.',

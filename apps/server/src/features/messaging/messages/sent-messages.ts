@@ -5,9 +5,16 @@ import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { rowsPerPage, toPage } from '../../../db/paging';
 import { Refusal } from '../../../refusal';
+import { authorName } from '../../parishes/activity/author-name';
 import { selectMessages } from '../delivery/select-messages';
 
 type Tally = SentMessage['deliveries'][Channel];
+
+// Staff speak for the parish, but a leader's message must never pass for the parish's own.
+const sentBy = sql<string>`case
+  when by_leader then coalesce(${authorName}, 'A deleted account')
+  else coalesce(users.display_name, parishes.name)
+end`;
 
 export async function listSentMessages(
   { db }: Context,
@@ -52,7 +59,7 @@ function selectSent(db: Database, scope: Scope, parishId: string) {
   return selectMessages(db)
     .leftJoin('users', 'users.id', 'messages.sentBy')
     .select([
-      'users.displayName as senderName',
+      sentBy.as('sentBy'),
       'messages.byLeader',
       countInInbox('messageId').as('recipients'),
       countInInbox('readAt').as('read'),
@@ -84,12 +91,11 @@ function tally(channel: Channel) {
 }
 
 function toSentMessage(row: InferResult<ReturnType<typeof selectSent>>[number]): SentMessage {
-  const { senderName, push, email, sms, ...message } = row;
+  const { push, email, sms, ...message } = row;
 
   return {
     ...message,
     sentAt: message.sentAt.toISOString(),
-    sentBy: senderName ?? message.parishName,
     status: statusOf([push, email, sms]),
     deliveries: { push, email, sms },
   };

@@ -1,15 +1,11 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { authorName } from './author-name';
 
 const pageSize = 50;
 
-// Someone without a name is known by the address under which this parish appointed them.
 const author = sql<string>`coalesce(
-  users.display_name,
-  (select users.email from grants
-    where user_id = users.id and parish_id = parishes.id and address_kind = 'email'),
-  (select subject from activity as staffing
-    where person_id = users.id and parish_id = parishes.id order by id desc limit 1),
+  ${authorName},
   case when users.is_publisher then 'The publisher' else parishes.name end
 )`;
 

@@ -11,6 +11,7 @@ export const foldedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   starredPrayers: ['prayerId'],
   memberships: ['groupId'],
   grants: ['parishId'],
+  groupLeaders: ['groupId'],
   formerStaff: ['parishId'],
   claims: ['parishId'],
   contacts: ['id'],
@@ -124,6 +125,12 @@ async function combineWhatBothHave({ db }: Context, otherId: string, userId: str
       was_used = mine.was_used or theirs.was_used
     from grants theirs
     where ${both} and theirs.parish_id = mine.parish_id
+  `.execute(db);
+
+  await sql`
+    update group_leaders mine set was_used = mine.was_used or theirs.was_used
+    from group_leaders theirs
+    where ${both} and theirs.group_id = mine.group_id
   `.execute(db);
 
   await sql`

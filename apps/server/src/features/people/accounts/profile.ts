@@ -1,6 +1,7 @@
 import type { User, UserChanges } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import { parishSummaryColumns } from '../../parishes/details/columns';
 
@@ -24,12 +25,32 @@ export async function getUser({ db }: Context, userId: string): Promise<User> {
     .orderBy('id')
     .execute();
 
+  const ledGroups = await listLedGroups(db, userId);
+
   return {
     ...user,
     phoneVerified: user.phone !== null,
     createdAt: user.createdAt.toISOString(),
     grants: grants.map(({ role, ...parish }) => ({ role, parish })),
+    ledGroups: ledGroups.map(({ groupId, ...parish }) => ({ id: groupId, parish })),
   };
+}
+
+function listLedGroups(db: Database, userId: string) {
+  const led = db
+    .selectFrom('groupLeaders')
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .select(['groupId', 'parishId', 'groups.name as groupName'])
+    .where('userId', '=', userId)
+    .where('archived', '=', false);
+
+  return db
+    .selectFrom('parishes')
+    .innerJoin(led.as('led'), 'led.parishId', 'parishes.id')
+    .select(['groupId', ...parishSummaryColumns])
+    .orderBy('name')
+    .orderBy('groupName')
+    .execute();
 }
 
 export async function updateUser(

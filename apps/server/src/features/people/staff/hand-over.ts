@@ -1,8 +1,7 @@
 // An address such as office@ passes from one secretary to the next, and its account with it.
-import type { Selectable } from 'kysely';
+// Here a group's leader counts as staff, since choir@ is passed on in the same way.
 import { endAllSessions } from '../../../auth/sessions';
 import type { Context } from '../../../context';
-import type { Grants } from '../../../db/tables';
 import { takeAddressOff } from '../accounts/addresses';
 import { endChallenges } from '../codes/challenges';
 
@@ -10,8 +9,10 @@ import { endChallenges } from '../codes/challenges';
  * Any admin can appoint any address and remove it again. So the holder of a removed grant is signed
  * out, and counts as former staff, only if they used it.
  */
-export async function signOutIfUsed(transaction: Context, removed: Selectable<Grants>) {
-  const { userId, parishId, wasUsed } = removed;
+export async function signOutIfUsed(
+  transaction: Context,
+  { parishId, userId, wasUsed }: { parishId: string; userId: string; wasUsed: boolean },
+) {
   if (!wasUsed) return;
 
   await endAllSessions(transaction, userId);
