@@ -16,8 +16,10 @@ export const serverFolders = {
   'src/features/people': [
     'codes',
     'single-mail',
+    'lists',
     'contacts',
     'accounts',
+    'choices',
     'sign-in',
     'favorites',
     'groups',

@@ -88,7 +88,7 @@ test('someone who left the duplicate is kept off the kept parish’s contact mai
 
   await merge(duplicate, kept);
 
-  expect(await rowsOf('optOuts', kept)).toMatchObject([{ userId: member.id }]);
+  expect(await rowsOf('parishChoices', kept)).toMatchObject([{ userId: member.id, hasLeft: true }]);
 });
 
 const claim = { name: 'Ana Ruiz', position: 'Secretary', phone: '217-555-0142' };

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createOfficeClient } from '@parish/client/office';
-import { parishDefaultChannels, type Channels, type StaffRole, type User } from '@parish/contract';
+import { type Channels, type StaffRole, type User } from '@parish/contract';
 import type { Context } from '@parish/server/context';
 import { startSession } from '@parish/server/auth/sessions';
 import { hashToken } from '@parish/server/auth/tokens';
+import { storeParishChoice } from '@parish/server/features/people/choices/choose-channels';
 
 type UserFields = Partial<
   Pick<User, 'email' | 'phone' | 'displayName' | 'language' | 'isPublisher'>
@@ -36,10 +37,8 @@ export function accountBuilders(context: Context, baseUrl: string) {
       .where('userId', '=', userId);
     const row = { userId, parishId: parish.id, position, addedAt: clock.now() };
 
-    await db
-      .insertInto('favorites')
-      .values({ ...row, ...parishDefaultChannels, ...channels })
-      .execute();
+    await db.insertInto('favorites').values(row).execute();
+    await storeParishChoice(context, userId, parish.id, { hasLeft: false, ...channels });
   }
 
   return {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { groupDefaultChannels, type Channels, type Group, type Membership } from '@parish/contract';
+import type { Channels, Group, Membership } from '@parish/contract';
 import type { Context } from '@parish/server/context';
 
 export function groupBuilders({ db, clock }: Context) {
@@ -20,13 +20,17 @@ export function groupBuilders({ db, clock }: Context) {
     membership: async (
       user: { id: string },
       group: { id: string },
-      fields: Partial<Channels & Pick<Membership, 'status'>> = {},
+      { status = 'member', ...channels }: Partial<Channels & Pick<Membership, 'status'>> = {},
     ) => {
-      const row = { userId: user.id, groupId: group.id, joinedAt: clock.now() };
+      const tie = { userId: user.id, groupId: group.id };
 
       await db
         .insertInto('memberships')
-        .values({ ...row, status: 'member', ...groupDefaultChannels, ...fields })
+        .values({ ...tie, status, joinedAt: clock.now() })
+        .execute();
+      await db
+        .insertInto('groupChoices')
+        .values({ ...tie, ...channels })
         .execute();
     },
 
@@ -38,7 +42,7 @@ export function groupBuilders({ db, clock }: Context) {
         hasSignedIn: true,
         createdAt: clock.now(),
       }));
-      const row = { groupId: group.id, joinedAt: clock.now(), ...groupDefaultChannels };
+      const row = { groupId: group.id, joinedAt: clock.now() };
 
       await db.insertInto('users').values(users).execute();
       await db

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { parishDefaultChannels, type NewMessage } from '@parish/contract';
+import type { NewMessage } from '@parish/contract';
 import type { Context } from '@parish/server/context';
 import { sendMessage } from '@parish/server/features/messaging/messages/send-message';
 
@@ -32,7 +32,7 @@ export function messageBuilders(context: Context) {
       await db.insertInto('users').values(users).execute();
       await db
         .insertInto('favorites')
-        .values(users.map(({ id }) => ({ userId: id, ...favorite, ...parishDefaultChannels })))
+        .values(users.map(({ id }) => ({ userId: id, ...favorite })))
         .execute();
       return users.map(({ email }) => email);
     },

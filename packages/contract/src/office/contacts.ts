@@ -5,7 +5,7 @@ const Contact = z.object({
   id: Id,
   /** Empty if no file gave one. */
   name: z.string(),
-  email: z.string(),
+  email: z.string().nullable(),
   unsubscribed: z.boolean(),
 });
 export type Contact = z.infer<typeof Contact>;

@@ -47,6 +47,7 @@ import * as formerPublishers from './045-former-publishers';
 import * as noCancelledDays from './046-no-cancelled-days';
 import * as wholeSeries from './047-whole-series';
 import * as groupLeaders from './048-group-leaders';
+import * as choices from './049-choices';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -98,4 +99,5 @@ export const migrations: Record<string, Migration> = {
   '046-no-cancelled-days': noCancelledDays,
   '047-whole-series': wholeSeries,
   '048-group-leaders': groupLeaders,
+  '049-choices': choices,
 };

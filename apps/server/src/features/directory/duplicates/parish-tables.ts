@@ -21,7 +21,7 @@ export const staffTables: { [Table in keyof DB]?: string } = {
  */
 export const movedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   favorites: ['userId'],
-  optOuts: ['userId'],
+  parishChoices: ['userId'],
   smsConsents: ['id'],
   activity: ['id'],
   images: ['id'],

@@ -13,6 +13,9 @@ const senders = { push: sendPushes, email: sendEmails, sms: sendTexts };
 const optedOut: Outcome = { status: 'refused', reason: 'Opted out before it was sent' };
 const withdrawn: Outcome = { status: 'refused', reason: 'The bulletin was withdrawn' };
 
+// A failure would tell the parish that the address once had an account.
+const suppressed: Outcome = { status: 'accepted' };
+
 /** Safe to run again: only what was sent but not yet recorded is then repeated. */
 export async function deliverBatch(context: Context, batch: Batch): Promise<void> {
   const notice = await selectMessages(context.db)
@@ -22,13 +25,14 @@ export async function deliverBatch(context: Context, batch: Batch): Promise<void
     .executeTakeFirst();
   if (!notice) return;
 
-  const { recipients, optedOutIds } = await loadRecipients(context, notice, batch);
+  const { recipients, optedOutIds, suppressedIds } = await loadRecipients(context, notice, batch);
 
   const isWithdrawn = notice.bulletinId !== null && notice.publishedAt === null;
   const sent = isWithdrawn
     ? recipients.map(({ userId }) => ({ userId, outcome: withdrawn }))
     : await senders[batch.channel](context, notice, recipients);
   const withheld = optedOutIds.map((userId) => ({ userId, outcome: optedOut }));
+  const dropped = suppressedIds.map((userId) => ({ userId, outcome: suppressed }));
 
-  await recordAttempts(context, batch, [...sent, ...withheld]);
+  await recordAttempts(context, batch, [...sent, ...withheld, ...dropped]);
 }

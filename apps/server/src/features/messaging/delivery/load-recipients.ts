@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { findWithdrawn } from '../../people/lists/withdrawn-addresses';
 import { selectAudience, type Audience } from './audience';
 import type { Recipient } from './notice';
 import type { Batch } from './queue-deliveries';
@@ -11,18 +12,29 @@ const address = sql<string | null>`case deliveries.channel
 const isChannelOn = sql<boolean>`case deliveries.channel
   when 'push' then audience.push when 'email' then audience.email when 'sms' then audience.sms end`;
 
-/** Splits a batch into those who may be sent to at this moment, and those who no longer may. */
-export async function loadRecipients({ db }: Context, audience: Audience, batch: Batch) {
-  const rows = await selectPending(db, audience, batch).execute();
+/**
+ * Splits a batch into those who may be sent to at this moment, those who no longer may, and those
+ * whom staff listed under a withdrawn address.
+ */
+export async function loadRecipients(context: Context, audience: Audience, batch: Batch) {
+  const rows = await selectPending(context.db, audience, batch).execute();
+
+  const unasked = rows.filter(({ askedForEmail }) => batch.channel === 'email' && !askedForEmail);
+  const withdrawn = await findWithdrawn(
+    context,
+    unasked.flatMap(({ to }) => to ?? []),
+  );
 
   const recipients: Recipient[] = [];
   const optedOutIds: string[] = [];
+  const suppressedIds: string[] = [];
 
   for (const { userId, language, to, isReachable } of rows) {
-    if (isReachable && to) recipients.push({ userId, language, to });
-    else optedOutIds.push(userId);
+    if (!isReachable || !to) optedOutIds.push(userId);
+    else if (withdrawn.has(to)) suppressedIds.push(userId);
+    else recipients.push({ userId, language, to });
   }
-  return { recipients, optedOutIds };
+  return { recipients, optedOutIds, suppressedIds };
 }
 
 function selectPending(
@@ -31,7 +43,13 @@ function selectPending(
   { messageId, channel, batch, attempts }: Batch,
 ) {
   const audience = selectAudience(db, { parishId, groupId });
-  const isReachable = db.selectFrom(audience.as('audience')).select(isChannelOn.as('isOn'));
+
+  // The limit makes PostgreSQL look up each of the batch, rather than build the whole audience.
+  const person = db
+    .selectFrom(audience.as('audience'))
+    .select([isChannelOn.as('isReachable'), 'askedForEmail'])
+    .where('audience.userId', '=', sql.ref<string>('deliveries.userId'))
+    .limit(1);
 
   return db
     .selectFrom('deliveries')
@@ -39,12 +57,9 @@ function selectPending(
     .leftJoin('devices', (join) =>
       join.onRef('devices.userId', '=', 'users.id').on('deliveries.channel', '=', 'push'),
     )
-    .select((eb) => [
-      'users.id as userId',
-      'users.language',
-      address.as('to'),
-      isReachable.where('audience.userId', '=', eb.ref('deliveries.userId')).as('isReachable'),
-    ])
+    .leftJoinLateral(person.as('person'), (join) => join.onTrue())
+    .select(['users.id as userId', 'users.language', address.as('to')])
+    .select(['isReachable', 'askedForEmail'])
     .where('messageId', '=', messageId)
     .where('channel', '=', channel)
     .where('batch', '=', batch)

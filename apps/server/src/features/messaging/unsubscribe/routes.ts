@@ -2,9 +2,10 @@ import type { FastifyReply } from 'fastify';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
 import { sendPage } from '../../../pages/page';
+import { chooseChannels } from '../../people/choices/choose-channels';
 import { Link, urlOfLink } from '../delivery/unsubscribe-links';
 import { brokenLinkPage, stepPage, type Step } from './pages';
-import { findSubscription, setEmail } from './subscriptions';
+import { findSubscription } from './subscriptions';
 
 const path = '/unsubscribe/:messageId/:userId/:signature';
 const schema = { hide: true, params: Link };
@@ -14,7 +15,10 @@ export function unsubscribeRoutes(api: Api, context: Context): void {
     const subscription = await findSubscription(context, link);
     if (!subscription) return sendPage(reply.status(404), brokenLinkPage);
 
-    if (step !== 'asking') await setEmail(context, subscription, step === 'subscribed');
+    if (step !== 'asking') {
+      const email = step === 'subscribed';
+      await chooseChannels(context, subscription.userId, subscription, { email });
+    }
 
     return sendPage(reply, stepPage(step, subscription, urlOfLink(context.settings, link)));
   }

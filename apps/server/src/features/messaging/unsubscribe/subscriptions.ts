@@ -1,7 +1,5 @@
 import type { Context } from '../../../context';
 import { currentUserId } from '../../people/accounts/fold-account';
-import { optIn, optOut } from '../../people/contacts/opt-outs';
-import type { Audience } from '../delivery/audience';
 import { selectMessages } from '../delivery/select-messages';
 import { isGenuine, type Link } from '../delivery/unsubscribe-links';
 
@@ -16,33 +14,4 @@ export async function findSubscription(context: Context, link: Link) {
     .executeTakeFirst();
 
   return found && isGenuine(context.settings, link, found) ? found : undefined;
-}
-
-/** Sets the same Email switch that the app shows for that parish or group. */
-export async function setEmail(
-  context: Context,
-  { userId, parishId, groupId }: Audience & { userId: string },
-  email: boolean,
-): Promise<void> {
-  const { db } = context;
-
-  if (groupId !== null) {
-    await db
-      .updateTable('memberships')
-      .set({ email })
-      .where((eb) => eb.and({ userId, groupId }))
-      .execute();
-    return;
-  }
-
-  const favorite = await db
-    .updateTable('favorites')
-    .set({ email })
-    .where((eb) => eb.and({ userId, parishId }))
-    .returning('userId')
-    .executeTakeFirst();
-
-  // A contact has no such switch.
-  if (email) await optIn(context, { userId, parishId });
-  else if (!favorite) await optOut(context, { userId, parishId }, 'unsubscribed');
 }

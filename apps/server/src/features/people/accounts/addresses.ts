@@ -40,13 +40,13 @@ export async function verifyAddress(
 
     if (holder?.hasSignedIn) checkFolding(holder, account, kind, fold);
     if (holder) {
-      await makeContactMember(transaction, address);
+      await makeContactMember(transaction, challenge);
       await foldAccount(transaction, holder, userId);
     }
 
     await transaction.db
       .updateTable('users')
-      .set(kind, address)
+      .set(kind === 'email' ? { email: address, emailDeadAt: null } : { phone: address })
       .where('id', '=', userId)
       .execute()
       .catch(refuseIfTakenMeanwhile);
@@ -83,8 +83,13 @@ export function takeAddressOff(context: Context, userId: string, kind: AddressKi
 
     // A number that is added later must not get texts without being asked.
     if (kind === 'phone') {
-      for (const table of ['favorites', 'memberships'] as const) {
-        await db.updateTable(table).set({ sms: false }).where('userId', '=', userId).execute();
+      for (const table of ['parishChoices', 'groupChoices'] as const) {
+        await db
+          .updateTable(table)
+          .set({ sms: null })
+          .where('userId', '=', userId)
+          .where('sms', '=', true)
+          .execute();
       }
     }
     return true;

@@ -1,4 +1,3 @@
-import type { Channels } from '@parish/contract';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
@@ -34,21 +33,4 @@ export function changeAccount<Result>(
 
     return result;
   });
-}
-
-/** A channel can be turned on only by someone who has verified an address for it. */
-export function changeChannels(
-  account: Account,
-  current: Channels,
-  changes: Partial<Channels>,
-): Channels {
-  const { push = current.push, email = current.email, sms = current.sms } = changes;
-
-  if (sms && !current.sms && !account.phone) {
-    throw new Refusal('verify_phone', 'Verify your phone');
-  }
-  if (email && !current.email && !account.email) {
-    throw new Refusal('verify_email', 'Verify your email');
-  }
-  return { push, email, sms };
 }

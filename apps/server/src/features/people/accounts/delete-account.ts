@@ -11,6 +11,8 @@ import {
   spendChallenge,
   type CodeProof,
 } from '../codes/challenges';
+import { withdrawAddress } from '../lists/withdrawn-addresses';
+import { eraseContacts } from './erase-contacts';
 
 export function deleteAccount(context: Context, userId: string): Promise<void> {
   return inTransaction(context, (transaction) => erase(transaction, userId));
@@ -47,7 +49,7 @@ export async function repeatAccountDeletions(context: Context): Promise<number> 
   for (const { id } of users) await deleteAccount(context, id);
 
   for (const addressHash of await listDeletions(imageStore, 'addresses')) {
-    await keepFromImports(context, addressHash);
+    await withdrawAddress(context, addressHash);
   }
 
   return users.length;
@@ -67,17 +69,18 @@ async function erase(transaction: Context, userId: string): Promise<void> {
     .forUpdate()
     .executeTakeFirst();
   const idHashes = await listIdHashes(transaction, userId);
+  const listedEmails = await eraseContacts(transaction, userId);
 
   await leaveOnlyCounts(transaction, userId);
   await markSessionsDeleted(transaction, userId);
   await db.deleteFrom('users').where('id', '=', userId).execute();
 
-  for (const address of [user?.email, user?.phone]) {
+  for (const address of new Set([user?.email, user?.phone, ...listedEmails])) {
     if (!address) continue;
     const addressHash = hashAddress(transaction, address);
 
     await endChallenges(transaction, address);
-    await keepFromImports(transaction, addressHash);
+    await withdrawAddress(transaction, addressHash);
     await recordDeletion(imageStore, 'addresses', addressHash);
   }
 
@@ -101,14 +104,6 @@ async function listIdHashes({ db }: Context, userId: string): Promise<string[]> 
 /** An id is random, so its hash needs no key, and still matches after SECRET_KEY is changed. */
 function hashOf(column: 'id' | 'formerId') {
   return sql<string>`encode(sha256(convert_to(${sql.ref(column)}, 'utf8')), 'hex')`;
-}
-
-async function keepFromImports({ db }: Context, addressHash: string): Promise<void> {
-  await db
-    .insertInto('deletedAddresses')
-    .values({ addressHash })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
 }
 
 /**

@@ -4,6 +4,7 @@ import type { Context } from '../../../context';
 import { moveRows } from '../../../db/move-rows';
 import type { DB, Users } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
+import { combinedChoices } from '../lists/noes';
 
 /** Each table whose rows follow their user, with the columns that tell one user's rows apart. */
 export const foldedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
@@ -15,7 +16,8 @@ export const foldedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   formerStaff: ['parishId'],
   claims: ['parishId'],
   contacts: ['id'],
-  optOuts: ['parishId'],
+  parishChoices: ['parishId'],
+  groupChoices: ['groupId'],
   inbox: ['messageId'],
   deliveries: ['messageId', 'channel'],
   pushTickets: ['id'],
@@ -97,26 +99,31 @@ async function placeFavoritesLast({ db }: Context, otherId: string, userId: stri
 
 /**
  * Where both accounts have a row for the same thing, the user's is kept. From the other it takes
- * the choice for a channel whose address it lacked, an approval, the higher role and a read mark. A
- * pending claim replaces one that was decided.
+ * a no, a choice that it had not made, an approval, the higher role and a read mark. A pending claim
+ * replaces one that was decided.
  */
 async function combineWhatBothHave({ db }: Context, otherId: string, userId: string) {
   const both = sql`mine.user_id = ${userId} and theirs.user_id = ${otherId}`;
-  const channels = sql`
-    email = case when me.email is null then theirs.email else mine.email end,
-    sms = case when me.phone is null then theirs.sms else mine.sms end`;
 
   await sql`
-    update favorites mine set ${channels}
-    from favorites theirs, users me
-    where ${both} and me.id = mine.user_id and theirs.parish_id = mine.parish_id
+    update parish_choices mine set ${combinedChoices}, mark = coalesce(mine.mark, theirs.mark)
+    from parish_choices theirs
+    where ${both} and theirs.parish_id = mine.parish_id
+  `.execute(db);
+
+  await sql`
+    update group_choices mine
+    set ${combinedChoices}, was_removed = mine.was_removed or theirs.was_removed
+    from group_choices theirs
+    where ${both} and theirs.group_id = mine.group_id
   `.execute(db);
 
   await sql`
     update memberships mine
-    set ${channels}, status = case when theirs.status = 'member' then 'member' else mine.status end
-    from memberships theirs, users me
-    where ${both} and me.id = mine.user_id and theirs.group_id = mine.group_id
+    set status = case when theirs.status = 'member' then 'member' else mine.status end,
+      copied_from = null
+    from memberships theirs
+    where ${both} and theirs.group_id = mine.group_id
   `.execute(db);
 
   await sql`

@@ -1,6 +1,7 @@
 import type { Context } from '../../../context';
-import type { Address } from '../codes/address';
+import { hashAddress, type Address } from '../codes/address';
 import { endChallenges } from '../codes/challenges';
+import { withdrawAddress } from '../lists/withdrawn-addresses';
 import { queueNotice } from '../single-mail/queue-mail';
 
 const wording = {
@@ -43,5 +44,6 @@ export async function giveUpAddress(transaction: Context, userId: string, former
     .executeTakeFirstOrThrow();
 
   await endChallenges(transaction, former.address);
+  await withdrawAddress(transaction, hashAddress(transaction, former.address));
   await queueNotice(transaction, { ...former, language }, wording[former.kind]);
 }

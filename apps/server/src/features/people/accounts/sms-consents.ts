@@ -13,12 +13,12 @@ export function listSmsSubscriptions({ db }: Context, userId: string): Promise<S
   const user = db.selectFrom('users').where('users.id', '=', userId).where('phone', 'is not', null);
 
   const toParishes = user
-    .innerJoin('favorites', 'favorites.userId', 'users.id')
+    .innerJoin('parishChoices', 'parishChoices.userId', 'users.id')
     .select(['phone', 'parishId', sql<string | null>`null`.as('groupId')])
     .where('sms', '=', true);
 
   const toGroups = user
-    .innerJoin('memberships', 'memberships.userId', 'users.id')
+    .innerJoin('groupChoices', 'groupChoices.userId', 'users.id')
     .innerJoin('groups', 'groups.id', 'groupId')
     .select(['phone', 'parishId', 'groupId'])
     .where('sms', '=', true);

@@ -1,37 +1,27 @@
-import { limits, parishDefaultChannels } from '@parish/contract';
+import { limits } from '@parish/contract';
 import type { Context } from '../../../context';
+import type { Address } from '../codes/address';
 
-/**
- * Call it just before an address is first claimed. The parishes that imported it become its
- * favorites, with email off where it had unsubscribed.
- */
-export async function makeContactMember({ db, clock }: Context, email: string): Promise<void> {
+/** Call it just before an address is first claimed. The parishes that list it become its favorites. */
+export async function makeContactMember({ db, clock }: Context, { kind, address }: Address) {
   const ties = await db
     .selectFrom('users')
-    .innerJoin('contacts', 'contacts.userId', 'users.id')
-    .leftJoin('optOuts', (join) =>
-      join
-        .onRef('optOuts.userId', '=', 'users.id')
-        .onRef('optOuts.parishId', '=', 'contacts.parishId'),
+    .innerJoin('contacts', (join) =>
+      join.on((eb) =>
+        eb('contacts.userId', '=', eb.ref('users.id')).or('contacts.phone', '=', address),
+      ),
     )
-    .select(['contacts.userId', 'contacts.parishId', 'optOuts.reason'])
-    .where('users.email', '=', email)
+    .select(['users.id as userId', 'contacts.parishId'])
+    .distinct()
+    .where(`users.${kind}`, '=', address)
     .where('users.hasSignedIn', '=', false)
     .limit(limits.favoriteParishes)
     .execute();
   if (ties.length === 0) return;
 
-  const favorites = ties.map(({ reason, ...tie }, position) => ({
-    ...tie,
-    ...parishDefaultChannels,
-    email: reason === null,
-    position,
-    addedAt: clock.now(),
-  }));
-
   await db
     .insertInto('favorites')
-    .values(favorites)
+    .values(ties.map((tie, position) => ({ ...tie, position, addedAt: clock.now() })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -4,17 +4,14 @@ import type { Context } from '../../../context';
 import { anyOf, countRows } from '../../../db/expressions';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
+import { removeContacts } from '../lists/contact-rows';
+import { isUnsubscribed } from '../lists/noes';
 
 /** Staff see what they imported and who unsubscribed from it, and nothing of anyone's account. */
 export function selectContacts({ db }: Pick<Context, 'db'>, parishId: string) {
-  const unsubscribed = sql<boolean>`exists (
-    select from opt_outs
-    where (user_id, parish_id) = (contacts.user_id, contacts.parish_id) and reason = 'unsubscribed'
-  )`;
-
   return db
     .selectFrom('contacts')
-    .select(['id', 'name', 'email', unsubscribed.as('unsubscribed')])
+    .select(['id', 'name', 'email', isUnsubscribed.as('unsubscribed')])
     .where('parishId', '=', parishId);
 }
 
@@ -42,27 +39,27 @@ export function removeContact(
   id: string,
 ): Promise<void> {
   return changeParish(context, parishId, async (transaction) => {
-    const removed = await transaction.db
-      .deleteFrom('contacts')
-      .where((eb) => eb.and({ parishId, id }))
-      .returning('id')
-      .executeTakeFirst();
+    const removed = await removeContacts(transaction, parishId, [id]);
 
-    if (removed)
+    if (removed > 0)
       await recordActivity(transaction, author, { parishId, action: 'removed a contact' });
   });
 }
 
-export async function removeContactsAt({ db }: Context, parishId: string, emails: string[]) {
-  await db
-    .deleteFrom('contacts')
-    .where('parishId', '=', parishId)
+export async function removeContactsAt(transaction: Context, parishId: string, emails: string[]) {
+  const contacts = await selectContacts(transaction, parishId)
     .where('email', '=', anyOf(emails))
     .execute();
+
+  await removeContacts(
+    transaction,
+    parishId,
+    contacts.map(({ id }) => id),
+  );
 }
 
 function mentions(text: string) {
   if (text === '') return sql<boolean>`true`;
 
-  return sql<boolean>`strpos(lower(unaccent(name || ' ' || email)), lower(unaccent(${text}))) > 0`;
+  return sql<boolean>`strpos(lower(unaccent(concat_ws(' ', name, email))), lower(unaccent(${text}))) > 0`;
 }

@@ -7,13 +7,19 @@ import { inTransaction } from '../../../db/in-transaction';
 /** For this long, the unsubscribe link in their last mail works, also against later imports. */
 const daysAfterLastMessage = 60;
 
+const holdsNo = sql`(has_left or not email)`;
+
 /** Erases the address of someone who never signed in, and whom no parish lists any longer. */
 export function forgetRemovedContacts(context: Context): Promise<void> {
   const longAgo = minutesAgo(context.clock, daysAfterLastMessage * 24 * 60);
   const isUnneeded = sql<boolean>`
-    not has_signed_in and not is_publisher
+    not has_signed_in and not is_publisher and email_dead_at is null
     and not exists (select from contacts where user_id = users.id)
-    and not exists (select from opt_outs where user_id = users.id)
+    and not exists (select from contacts where phone = users.phone)
+    and not exists (select from memberships where user_id = users.id)
+    and not exists (select from parish_choices where user_id = users.id and ${holdsNo})
+    and not exists (select from group_choices where user_id = users.id and (${holdsNo} or was_removed))
+    and not exists (select from stopped_numbers where user_id = users.id)
     and not exists (select from grants where user_id = users.id)
     and not exists (select from activity where person_id = users.id)
     and not exists (

@@ -8,8 +8,9 @@ import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
+import { addContacts } from '../lists/contact-rows';
+import { markAddresses } from '../lists/noes';
 import { removeContactsAt, selectContacts } from './contacts';
-import { unsubscribeContacts } from './opt-outs';
 import { type Plan, planImport } from './plan-import';
 import type { ContactList, ListedContact } from './read-contacts';
 
@@ -59,26 +60,12 @@ function reportOf({ add, rename, unchanged, remove, skipped }: Plan): ImportRepo
 
 /** To be called within the transaction in which the plan was made. */
 async function applyPlan(context: Context, parishId: string, plan: Plan): Promise<void> {
-  await addContacts(context, parishId, plan.add);
+  const added = plan.add.map(({ name, email }) => ({ name, email, phone: null }));
+
+  await addContacts(context, parishId, added, 'imported');
   await renameContacts(context, parishId, plan.rename);
-  await unsubscribeContacts(context, parishId, plan.unsubscribe);
+  await markAddresses(context, parishId, plan.unsubscribe, 'unsubscribed');
   await removeContactsAt(context, parishId, plan.remove);
-}
-
-async function addContacts({ db, clock }: Context, parishId: string, contacts: ListedContact[]) {
-  // Neighbouring parishes share people, so rows are locked in sorted order to avoid a deadlock. The
-  // update only takes the lock, which keeps a person from being erased before the next step.
-  await sql`
-    insert into users (email, has_signed_in, created_at)
-    select email, false, ${clock.now()} from ${asTable(contacts)} order by email
-    on conflict (email) do update set has_signed_in = users.has_signed_in where false
-  `.execute(db);
-
-  await sql`
-    insert into contacts (parish_id, user_id, name, email)
-    select ${parishId}, users.id, listed.name, email
-    from ${asTable(contacts)} join users using (email)
-  `.execute(db);
 }
 
 async function renameContacts({ db }: Context, parishId: string, contacts: ListedContact[]) {

@@ -1,8 +1,9 @@
 import type { ImportReport } from '@parish/contract/office';
+import type { NotNull } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { batchesOf, type PackedList, unpackList } from '../../../files/packed-list';
-import { hashAddress } from '../codes/address';
+import { findMarks } from '../lists/noes';
 import { selectContacts } from './contacts';
 import type { ContactList, ListedContact } from './read-contacts';
 
@@ -25,7 +26,7 @@ export async function planImport(
   const plan: Plan = {
     add: [],
     rename: [],
-    unsubscribe: await keepStored(context, parishId, list.unsubscribed),
+    unsubscribe: await unpackList(list.unsubscribed),
     remove: await keepStored(context, parishId, list.gone),
     unchanged: 0,
     skipped: await unpackList(list.skipped),
@@ -36,11 +37,11 @@ export async function planImport(
 
     const emails = batch.map(({ email }) => email);
     const storedByEmail = await findStored(context, parishId, emails);
-    const deleted = await findDeleted(context, emails);
+    const marks = await findMarks(context, parishId, emails);
 
     for (const contact of batch) {
       const before = storedByEmail.get(contact.email);
-      const isBarred = deleted.has(contact.email) || before?.unsubscribed;
+      const isBarred = marks.has(contact.email) || before?.unsubscribed;
 
       if (isBarred) plan.skipped.push({ row: contact.row, reason: 'Unsubscribed' });
       else if (!before) plan.add.push(contact);
@@ -67,21 +68,10 @@ async function keepStored(context: Context, parishId: string, emails: PackedList
 async function findStored(context: Context, parishId: string, emails: string[]) {
   const stored = await selectContacts(context, parishId)
     .where('email', '=', anyOf(emails))
+    .$narrowType<{ email: NotNull }>()
     .execute();
 
   return new Map(stored.map((contact) => [contact.email, contact]));
-}
-
-async function findDeleted(context: Context, emails: string[]) {
-  const emailsByHash = new Map(emails.map((email) => [hashAddress(context, email), email]));
-
-  const rows = await context.db
-    .selectFrom('deletedAddresses')
-    .select('addressHash')
-    .where('addressHash', '=', anyOf([...emailsByHash.keys()]))
-    .execute();
-
-  return new Set(rows.map(({ addressHash }) => emailsByHash.get(addressHash)));
 }
 
 /** A blank first or last name leaves a part of the name that we have, and changes nothing. */

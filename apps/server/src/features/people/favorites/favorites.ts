@@ -1,23 +1,25 @@
-import {
-  type Channels,
-  type Favorite,
-  hasRoomForFavorite,
-  parishDefaultChannels,
-} from '@parish/contract';
+import { type Channels, type Favorite, hasRoomForFavorite } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { parishSummaryColumns } from '../../parishes/details/columns';
 import { getParish } from '../../parishes/details/get-parish';
-import { changeAccount, changeChannels } from '../accounts/change-account';
-import { optOut } from '../contacts/opt-outs';
+import { changeAccount } from '../accounts/change-account';
+import { chooseChannels, storeParishChoice } from '../choices/choose-channels';
+import { leaveGroup } from '../choices/leave-group';
+import { parishChannels } from '../lists/channels';
 
 export async function listFavorites({ db }: Context, userId: string): Promise<Favorite[]> {
   const rows = await db
     .selectFrom('favorites')
-    .innerJoin('parishes', 'parishes.id', 'parishId')
-    .select([...parishSummaryColumns, 'street', 'push', 'email', 'sms'])
-    .where('userId', '=', userId)
+    .innerJoin('parishes', 'parishes.id', 'favorites.parishId')
+    .leftJoin('parishChoices', (join) =>
+      join
+        .onRef('parishChoices.parishId', '=', 'parishes.id')
+        .on('parishChoices.userId', '=', userId),
+    )
+    .select([...parishSummaryColumns, 'street', ...parishChannels])
+    .where('favorites.userId', '=', userId)
     .orderBy('position')
     .execute();
 
@@ -46,8 +48,9 @@ export function addFavorite(context: Context, userId: string, parishId: string):
     const position = Math.max(0, ...favorites.map((favorite) => favorite.position + 1));
     await db
       .insertInto('favorites')
-      .values({ userId, parishId, position, addedAt: clock.now(), ...parishDefaultChannels })
+      .values({ userId, parishId, position, addedAt: clock.now() })
       .execute();
+    await storeParishChoice(transaction, userId, parishId, { hasLeft: false });
   });
 }
 
@@ -64,18 +67,19 @@ export function removeFavorite(
       .deleteFrom('favorites')
       .where('userId', '=', userId)
       .where('parishId', '=', parishId)
-      .returning(['userId', 'parishId'])
+      .returning('parishId')
       .executeTakeFirst();
-    if (removed) await optOut(transaction, removed, 'left');
+    if (removed)
+      await storeParishChoice(transaction, userId, parishId, { hasLeft: true, sms: false });
+    if (!leaveGroups) return;
 
-    if (leaveGroups) {
-      const groupIds = db.selectFrom('groups').select('id').where('parishId', '=', parishId);
-      await db
-        .deleteFrom('memberships')
-        .where('userId', '=', userId)
-        .where('groupId', 'in', groupIds)
-        .execute();
-    }
+    const memberships = await db
+      .selectFrom('memberships')
+      .innerJoin('groups', 'groups.id', 'groupId')
+      .select('groupId')
+      .where((eb) => eb.and({ userId, parishId }))
+      .execute();
+    for (const { groupId } of memberships) await leaveGroup(transaction, userId, groupId);
   });
 }
 
@@ -103,16 +107,14 @@ export function setParishChannels(
   parishId: string,
   changes: Partial<Channels>,
 ): Promise<void> {
-  return changeAccount(context, userId, async (transaction, account) => {
+  return changeAccount(context, userId, async (transaction) => {
     const favorites = await listFavorites(transaction, userId);
     const favorite = favorites.find(({ id }) => id === parishId);
     if (!favorite) throw new Refusal('not_found', 'This parish is not one of your favorites');
 
-    await transaction.db
-      .updateTable('favorites')
-      .set(changeChannels(account, favorite.channels, changes))
-      .where('userId', '=', userId)
-      .where('parishId', '=', parishId)
-      .execute();
+    // Email is on by default even without an address, and sending that back is no choice.
+    const email = changes.email === favorite.channels.email ? undefined : changes.email;
+
+    await chooseChannels(transaction, userId, { parishId, groupId: null }, { ...changes, email });
   });
 }

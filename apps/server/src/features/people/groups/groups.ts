@@ -152,6 +152,7 @@ function refuseIfNameTaken(error: unknown): never {
 
 function countOf(status: MembershipStatus) {
   return sql<number>`(
-    select count(*)::integer from memberships where group_id = groups.id and status = ${status}
+    select count(*)::integer from memberships
+    where group_id = groups.id and status = ${status} and copied_from is null
   )`;
 }

@@ -2,8 +2,9 @@ import { Channels, Done, Groups, IdParams, Membership, Memberships } from '@pari
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
+import { leaveGroup } from '../choices/leave-group';
 import { listGroups } from './groups';
-import { endMembership, listMemberships, setMembership } from './memberships';
+import { listMemberships, setMembership } from './memberships';
 
 export function groupMemberRoutes(api: Api, context: Context): void {
   api.get(
@@ -46,7 +47,7 @@ export function groupMemberRoutes(api: Api, context: Context): void {
       schema: { summary: 'Leave a group', params: IdParams, response: { 200: Done } },
     },
     async (request) => {
-      await endMembership(context, callerOf(request).userId, request.params.id);
+      await leaveGroup(context, callerOf(request).userId, request.params.id);
       return {};
     },
   );

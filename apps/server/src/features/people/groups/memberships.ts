@@ -1,7 +1,9 @@
-import { type Channels, groupDefaultChannels, limits, type Membership } from '@parish/contract';
+import { type Channels, limits, type Membership } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { changeAccount, changeChannels } from '../accounts/change-account';
+import { changeAccount } from '../accounts/change-account';
+import { chooseChannels } from '../choices/choose-channels';
+import { selectGroupChannels } from '../lists/channels';
 
 /** An archived group keeps its members, unlisted, for the day when it is brought back. */
 export async function listMemberships(context: Context, userId: string): Promise<Membership[]> {
@@ -21,46 +23,43 @@ export function setMembership(
   groupId: string,
   changes: Partial<Channels>,
 ): Promise<Membership> {
-  return changeAccount(context, userId, async (transaction, account) => {
+  return changeAccount(context, userId, async (transaction) => {
     const { db, clock } = transaction;
 
     const group = await db
       .selectFrom('groups')
-      .select(['archived', 'byApproval'])
+      .select(['parishId', 'archived', 'byApproval'])
       .where('id', '=', groupId)
       .forShare()
       .executeTakeFirst();
     if (!group) throw new Refusal('not_found', 'No group has this id');
     if (group.archived) throw new Refusal('group_archived', 'This group has been archived');
 
-    const membership = selectMemberships(transaction, userId).where('groupId', '=', groupId);
+    const membership = selectMemberships(transaction, userId).where(
+      'memberships.groupId',
+      '=',
+      groupId,
+    );
     const current = await membership.executeTakeFirst();
     if (!current) await checkRoomForGroup(transaction, userId);
 
-    const channels = changeChannels(account, current ?? groupDefaultChannels, changes);
-    const status = group.byApproval ? 'requested' : 'member';
+    const before = await db
+      .updateTable('groupChoices')
+      .set({ hasLeft: false })
+      .where((eb) => eb.and({ userId, groupId }))
+      .returning('wasRemoved')
+      .executeTakeFirst();
+    const status = group.byApproval || before?.wasRemoved ? 'requested' : 'member';
 
     await db
       .insertInto('memberships')
-      .values({ userId, groupId, status, joinedAt: clock.now(), ...channels })
-      .onConflict((conflict) => conflict.columns(['userId', 'groupId']).doUpdateSet(channels))
+      .values({ userId, groupId, status, joinedAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
       .execute();
+    await chooseChannels(transaction, userId, { parishId: group.parishId, groupId }, changes);
 
     const saved = await membership.executeTakeFirstOrThrow();
     return { ...saved, joinedAt: saved.joinedAt.toISOString() };
-  });
-}
-
-/** Also withdraws or declines a request to join. Resolves to whether there was either. */
-export function endMembership(context: Context, userId: string, groupId: string): Promise<boolean> {
-  return changeAccount(context, userId, async ({ db }) => {
-    const { numDeletedRows } = await db
-      .deleteFrom('memberships')
-      .where('userId', '=', userId)
-      .where('groupId', '=', groupId)
-      .executeTakeFirstOrThrow();
-
-    return numDeletedRows > 0;
   });
 }
 
@@ -73,11 +72,9 @@ async function checkRoomForGroup(context: Context, userId: string): Promise<void
 }
 
 function selectMemberships({ db }: Context, userId: string) {
-  return db
-    .selectFrom('memberships')
-    .innerJoin('groups', 'groups.id', 'groupId')
-    .innerJoin('parishes', 'parishes.id', 'parishId')
-    .select(['userId', 'groupId', 'parishId', 'status', 'joinedAt', 'push', 'email', 'sms'])
+  return selectGroupChannels(db)
+    .innerJoin('parishes', 'parishes.id', 'groups.parishId')
+    .select(['memberships.userId', 'memberships.groupId', 'groups.parishId', 'status', 'joinedAt'])
     .select(['groups.name as groupName', 'parishes.name as parishName'])
-    .where('userId', '=', userId);
+    .where('memberships.userId', '=', userId);
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
-import { endMembership } from './memberships';
+import { removeFromGroup } from '../choices/leave-group';
 
 const pageSize = 100;
 
@@ -17,6 +17,7 @@ export async function listGroupMembers({ db }: Context, groupId: string, { curso
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'displayName', 'status', 'joinedAt'])
     .where('groupId', '=', groupId)
+    .where('copiedFrom', 'is', null)
     .orderBy(sql`status = 'member', lower(display_name), user_id`)
     .offset(offset)
     .limit(pageSize + 1)
@@ -62,7 +63,7 @@ export function removeGroupMember(
   userId: string,
 ): Promise<void> {
   return inTransaction(context, async (transaction) => {
-    const wasListed = await endMembership(transaction, userId, groupId);
+    const wasListed = await removeFromGroup(transaction, userId, groupId);
     if (!wasListed) return;
 
     await recordRosterChange(transaction, author, groupId, 'removed a member or a request from');

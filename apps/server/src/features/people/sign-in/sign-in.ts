@@ -20,7 +20,7 @@ export async function signIn(context: Context, proof: SignInProof): Promise<Sess
 
   return inTransaction(context, async (transaction) => {
     await spendAllChallenges(transaction, challenge);
-    await makeContactMember(transaction, challenge.address);
+    await makeContactMember(transaction, challenge);
     const userId = await claimAccount(transaction, challenge);
 
     return {
@@ -38,6 +38,7 @@ async function claimAccount({ db, clock }: Context, { kind, address, language }:
     .onConflict((conflict) =>
       conflict.column(kind).doUpdateSet({
         hasSignedIn: true,
+        ...(kind === 'email' && { emailDeadAt: null }),
         language: sql`case when users.has_signed_in then users.language else excluded.language end`,
       }),
     )

@@ -1,0 +1,95 @@
+// Every change to who is among a parish's contacts. Call these in a transaction.
+import { sql } from 'kysely';
+import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
+import type { ContactSource } from '../../../db/tables';
+import { addContactsToGroup, takeOutOfGroups } from './group-contacts';
+import { copyNoes } from './noes';
+import { reserveUsers } from './reserve-users';
+
+/** At least one of an email address in lower case and a mobile number in E.164. */
+interface Addresses {
+  email: string | null;
+  phone: string | null;
+}
+
+/** Returns those that were added. One whom the parish already has is passed over. */
+export async function addContacts(
+  transaction: Context,
+  parishId: string,
+  contacts: (Addresses & { name: string })[],
+  source: ContactSource,
+) {
+  const { db, clock } = transaction;
+  await reserveUsersFor(transaction, contacts);
+
+  const { rows } = await sql<Addresses & { id: string }>`
+    insert into contacts (parish_id, user_id, name, email, phone, source, added_at)
+    select ${parishId}, coalesce(by_email.id, by_phone.id), listed.*, ${source}, ${clock.now()}
+    from unnest(
+      ${contacts.map(({ name }) => name)}::text[],
+      ${contacts.map(({ email }) => email)}::text[],
+      ${contacts.map(({ phone }) => phone)}::text[]
+    ) as listed (name, email, phone)
+    left join users by_email on by_email.email = listed.email
+    left join users by_phone on by_phone.phone = listed.phone
+    on conflict do nothing
+    returning id, email, phone
+  `.execute(db);
+
+  return rows;
+}
+
+/** The contact keeps its groups and its noes. An agreement to texts stays with its number. */
+export async function readdressContact(transaction: Context, id: string, addresses: Addresses) {
+  const { db } = transaction;
+  const { email, phone } = addresses;
+  await reserveUsersFor(transaction, [addresses]);
+
+  const { parishId, userId: formerId } = await db
+    .selectFrom('contacts')
+    .select(['parishId', 'userId'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+
+  const holder = db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and(email ? { email } : { phone }));
+
+  // Her account may have moved to another email since. It stays hers if only the number is corrected.
+  const { userId } = await db
+    .updateTable('contacts')
+    .set({ email, phone, userId: sql`case when email = ${email} then user_id else ${holder} end` })
+    .where('id', '=', id)
+    .returning('userId')
+    .executeTakeFirstOrThrow();
+
+  if (userId !== formerId) await copyNoes(transaction, parishId, { from: formerId, to: userId });
+
+  for (const { groupId } of await takeOutOfGroups(transaction, parishId, [formerId])) {
+    await addContactsToGroup(transaction, groupId, [id]);
+  }
+}
+
+/** They also leave the groups that staff put them in. Resolves to how many there were. */
+export async function removeContacts(transaction: Context, parishId: string, ids: string[]) {
+  const removed = await transaction.db
+    .deleteFrom('contacts')
+    .where('parishId', '=', parishId)
+    .where('id', '=', anyOf(ids))
+    .returning('userId')
+    .execute();
+
+  const userIds = removed.map(({ userId }) => userId);
+  await takeOutOfGroups(transaction, parishId, userIds);
+
+  return removed.length;
+}
+
+async function reserveUsersFor(transaction: Context, contacts: Addresses[]) {
+  for (const kind of ['email', 'phone'] as const) {
+    const addresses = contacts.flatMap((contact) => contact[kind] ?? []);
+    await reserveUsers(transaction, kind, addresses);
+  }
+}

@@ -1,0 +1,93 @@
+import { sql, type NotNull } from 'kysely';
+import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
+import type { ContactMark } from '../../../db/tables';
+import { reserveUsers } from './reserve-users';
+
+/** For a query of `contacts`. It is true only of a no that the parish may know of. */
+export const isUnsubscribed = sql<boolean>`exists (
+  select from parish_choices
+  where (user_id, parish_id) = (contacts.user_id, contacts.parish_id)
+    and mark is not null and not parish_choices.email
+)`;
+
+/** The noes that the parish may know of, by email address, whether or not they are its contacts. */
+export async function findMarks({ db }: Context, parishId: string, emails: string[]) {
+  const rows = await db
+    .selectFrom('parishChoices')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['users.email', 'mark'])
+    .where('parishId', '=', parishId)
+    .where('users.email', '=', anyOf(emails))
+    .where('mark', 'is not', null)
+    .where('parishChoices.email', '=', false)
+    .$narrowType<{ email: NotNull; mark: NotNull }>()
+    .execute();
+
+  return new Map(rows.map(({ email, mark }) => [email, mark]));
+}
+
+/**
+ * Stops the mail of the parish and its groups to addresses that its own records mark. An address is
+ * marked once, so importing the same file again does not undo its owner's later yes.
+ */
+export async function markAddresses(
+  transaction: Context,
+  parishId: string,
+  emails: string[],
+  mark: ContactMark,
+): Promise<void> {
+  await reserveUsers(transaction, 'email', emails);
+
+  await sql`
+    with marked as (
+      insert into parish_choices (user_id, parish_id, email, mark)
+      select id, ${parishId}, false, ${mark} from users
+      where id in (
+        select id from users where email = any(${emails})
+        union
+        select user_id from contacts where parish_id = ${parishId} and email = any(${emails})
+      )
+      on conflict (user_id, parish_id) do update set email = false, mark = excluded.mark
+        where parish_choices.mark is null
+      returning user_id, parish_id
+    )
+    insert into group_choices (user_id, group_id, email)
+    select user_id, group_id, false
+    from marked join memberships using (user_id) join groups using (parish_id)
+    where groups.id = group_id
+    on conflict (user_id, group_id) do update set email = false
+  `.execute(transaction.db);
+}
+
+/** Where the other user has made choices of their own, those stand. */
+export async function copyNoes(
+  { db }: Context,
+  parishId: string,
+  { from, to }: { from: string; to: string },
+): Promise<void> {
+  await sql`
+    insert into parish_choices (user_id, parish_id, email, has_left, mark)
+    select ${to}, parish_id, nullif(email, true), has_left, case when not email then mark end
+    from parish_choices where user_id = ${from} and parish_id = ${parishId}
+    on conflict do nothing
+  `.execute(db);
+
+  await sql`
+    insert into group_choices (user_id, group_id, email, has_left)
+    select ${to}, group_id, nullif(email, true), has_left
+    from group_choices join groups on groups.id = group_id
+    where user_id = ${from} and parish_id = ${parishId}
+    on conflict do nothing
+  `.execute(db);
+}
+
+/**
+ * Assignments that join two rows of choices, `mine` and `theirs`. A no wins over a yes, and either
+ * over a null, which `least` passes over.
+ */
+export const combinedChoices = sql`
+  push = least(mine.push, theirs.push),
+  email = least(mine.email, theirs.email),
+  sms = least(mine.sms, theirs.sms),
+  has_left = mine.has_left or theirs.has_left`;
