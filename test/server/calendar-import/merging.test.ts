@@ -237,6 +237,14 @@ describe.each([
     expect(await calendar()).toEqual(laterFromThe21st);
   });
 
+  test('a Mass that was typed first keeps its season', async () => {
+    const { bring, calendar } = await parishThatTyped({ ...typedMass, season: '09-01/01-10' });
+
+    await bring(mass);
+
+    expect(await calendar()).toEqual(['01-07 17:00']);
+  });
+
   test('a series whose days were typed one by one shows once', async () => {
     const { bring, calendar } = await parishThatTyped(typedMass, {
       ...typedMass,

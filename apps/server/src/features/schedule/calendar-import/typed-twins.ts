@@ -74,14 +74,14 @@ export function isGivenByTyped(typed: TypedEvents, fields: EventFields): boolean
 
 /**
  * What a twin is merged from, as if it had been imported before. It takes the calendar's times, and
- * a place or language that it lacks. It keeps the words that staff typed.
+ * a place or language that it lacks. It keeps the words and season that staff typed.
  */
 export function baseOfTwin(twin: StoredEvent, fields: EventFields): SourceEvent {
-  const { start, end, rrule, season } = toStaffEvent(twin);
+  const { start, end, rrule } = toStaffEvent(twin);
   const location = twin.location && fields.location;
   const language = twin.language && fields.language;
 
-  return { fields: { ...fields, start, end, rrule, season, location, language }, changes: [] };
+  return { fields: { ...fields, start, end, rrule, location, language }, changes: [] };
 }
 
 function alikeAmong({ byTime, takenIds }: TypedEvents, fields: EventFields): StoredEvent[] {
