@@ -184,3 +184,33 @@ test('staff can say that a title does not name Good Friday’s liturgy', async (
 
   expect((await on('2027-03-26'))[0].passionLiturgy).toBeUndefined();
 });
+
+test('Good Friday’s liturgy is still that when it is cancelled and restored', async () => {
+  const { api, event, on } = await deskWith({ start: '2027-03-26T15:00' });
+  await api.editOccurrence(event.id, event.start, { cancelled: true });
+
+  await api.editOccurrence(event.id, event.start, { cancelled: false });
+
+  expect(await on('2027-03-26')).toMatchObject([{ passionLiturgy: true }]);
+});
+
+const mondayToSaturday = {
+  category: 'adoration',
+  start: '2027-01-04T09:00',
+  end: '2027-01-09T08:00',
+  rrule: 'FREQ=WEEKLY',
+};
+
+test('weekly Adoration that runs from Monday into the Triduum is unconfirmed', async () => {
+  const { on } = await deskWith(mondayToSaturday);
+
+  expect(await on('2027-03-26')).toMatchObject([{ unconfirmed: true }]);
+});
+
+test('saving the Triduum answers for Adoration that began on Monday', async () => {
+  const { save, on } = await deskWith(mondayToSaturday);
+
+  await save('2027-03-26');
+
+  expect((await on('2027-03-22'))[0].unconfirmed).toBeUndefined();
+});

@@ -4,9 +4,10 @@ import {
   toWallMinute,
   toWallTime,
 } from '@parish/contract';
+import { datesBetween } from '@parish/liturgy/dates';
 import { type DayAnswers, noAnswers } from './day-answers';
 import type { EventSlot } from './expand-events';
-import { countsByItsHour, type Feast, feastAround, goodFridayOf } from './feasts';
+import { countsByItsHour, type Feast, feastAround, feastOn, goodFridayOf } from './feasts';
 import type { Slot } from './schedule';
 
 type DayStatus = Pick<
@@ -23,9 +24,10 @@ export function dayStatusOf(found: EventSlot, details: Details): DayStatus {
   const { occasion, routine } = details;
   const { event, slot } = found;
   const feast = occasion ? undefined : feastAround(slot.start.date, event.calendarRegion);
-  const answer = feast && answerOf(slot);
+  const answer = answerOf(slot);
   const counts = feast !== undefined && countsFor(feast, found);
-  const needsAnswer = routine && (counts || feast?.days.includes(slot.start.date));
+  const isOnFeast = counts || feast?.days.includes(slot.start.date) === true;
+  const needsAnswer = routine && (isOnFeast || runsIntoFeast(found));
   const isOnGoodFriday = feast && goodFridayOf(feast) === slot.start.date;
   const isLiturgy = isOnGoodFriday && (answer?.passionLiturgy ?? mayBePassionLiturgy(details));
 
@@ -78,6 +80,16 @@ function isTimedMass({ event, slot }: EventSlot): boolean {
   const { category = event.category, allDay = event.allDay } = slot.change?.details ?? {};
 
   return category === 'mass' && !allDay;
+}
+
+function runsIntoFeast(found: EventSlot): boolean {
+  if (!lastsSeveralDays(found)) return false;
+
+  const { event, slot } = found;
+
+  return datesBetween(slot.start.date, slot.end.date).some(
+    (date) => touches(found, date) && feastOn(date, event.calendarRegion),
+  );
 }
 
 function datesOffOf(found: EventSlot): string[] {

@@ -25,6 +25,6 @@ export async function keepingAfterEdit(
     cancelled,
     daysOff: [],
     daysOn: await closedDatesDuring(db, parishId, before.start, end ?? before.end),
-    ...(isTriduumDate(localDate) && { answeredFor: localDate }),
+    ...(before.repeats && isTriduumDate(localDate) && { answeredFor: localDate }),
   };
 }
