@@ -1,3 +1,4 @@
+import { loadEditable } from '@parish/editing';
 import { expect, test } from 'vitest';
 import { startNearbyServer } from '../nearby/springfield';
 
@@ -73,4 +74,13 @@ test('weddings on Sundays make the Mass times neither known nor confirmed', asyn
     massTimesUnknown: true,
     timesConfirmedAt: null,
   });
+});
+
+test('a date that staff unmarked opens unmarked in its editor', async () => {
+  const { api, event } = await staffAdd({ title: 'Wedding', rrule: 'FREQ=WEEKLY' });
+  await api.editOccurrence(event.id, event.start, { cancelled: false, occasion: false });
+
+  const target = { scope: 'one', id: event.id, originalStart: event.start };
+
+  expect(await loadEditable(api, target)).toMatchObject({ occasion: false });
 });

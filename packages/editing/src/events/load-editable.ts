@@ -15,6 +15,7 @@ export async function loadEditable(api: Client, target: EditTarget): Promise<Sta
     start: occurrence.start.slice(0, 16),
     end: occurrence.end.slice(0, 16),
     churchId: occurrence.church?.id ?? null,
+    occasion: occurrence.occasion ?? false,
     rrule: null,
     season: null,
   };
