@@ -92,6 +92,13 @@ test.for([
   });
 });
 
+test('a parish with a special day is not merged away', async () => {
+  const { kept, duplicate } = await givenTwins();
+  await given.savedDay(duplicate, '2027-12-25');
+
+  await expect(merge(duplicate, kept)).rejects.toThrow('special days');
+});
+
 test('a parish is not merged into a closed one', async () => {
   const { kept, duplicate } = await givenTwins();
   await publisher.setParishClosed(kept.id, true);

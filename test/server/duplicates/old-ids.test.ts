@@ -91,3 +91,12 @@ test('closing the old id from a stale page does not close the kept parish', asyn
     status: 404,
   });
 });
+
+test('the old id shows a day that the kept parish has closed', async () => {
+  const { kept, duplicate } = await givenMerged();
+  await given.event(kept, { start: '2027-01-10T09:00' });
+
+  await (await given.staff(kept)).api.cancelDay(kept.id, '2027-01-10');
+
+  expect(await weekOf(duplicate)).toMatchObject([{ cancelled: true }]);
+});
