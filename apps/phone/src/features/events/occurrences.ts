@@ -12,9 +12,7 @@ export function startTimeOf(occurrence: Occurrence) {
 
 /** In time order, and once each: both months hold what runs from one into the next. */
 export function joinMonths(months: Occurrence[][]) {
-  const byDateOfEvent = new Map(
-    months.flat().map((each) => [`${each.eventId} ${each.originalStart}`, each]),
-  );
+  const byDateOfEvent = new Map(months.flat().map((each) => [keyOf(each), each]));
 
   return inTimeOrder([...byDateOfEvent.values()]);
 }

@@ -38,7 +38,7 @@ function massLines(date: string, situation: Situation) {
   if (!parish || !isLoaded(date) || !isLoaded(addDays(date, -1))) return [];
 
   const masses = joinMonths(months.map(({ occurrences }) => occurrences)).filter(
-    ({ countsFor, cancelled, occasion }) => countsFor === date && !cancelled && !occasion,
+    ({ countsFor, cancelled }) => countsFor === date && !cancelled,
   );
   if (masses.length === 0) return [];
 

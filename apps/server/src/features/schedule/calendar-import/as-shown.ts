@@ -1,8 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
 import { giveWay } from '../../../give-way';
-import { DayAnswers, noAnswers } from '../events/day-answers';
+import { hasAnswers } from '../events/day-answers';
+import { seriesIdOf } from '../events/pieces';
 import { selectEvents, toStaffEvent } from '../events/stored-event';
 import type { Answered } from './merging/keep-answers';
 import { SourceEvent } from './source-event';
@@ -26,13 +26,13 @@ export async function loadAsShown(db: Database, eventIds: string[]) {
   const stored = new Map<string, AsShown>();
 
   for (const event of events) {
-    const { id, firstEventId, timezone } = event;
+    const { id, timezone } = event;
     const rows = changesByEvent.get(id) ?? [];
 
     stored.set(id, {
       shown: SourceEvent.parse({ fields: toStaffEvent(event), changes: rows }),
-      answered: rows.filter((row) => !isDeepStrictEqual(DayAnswers.parse(row), noAnswers)),
-      seriesId: firstEventId ?? id,
+      answered: rows.filter(hasAnswers),
+      seriesId: seriesIdOf(event),
       timezone,
     });
     await giveWay();

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 
 /**
@@ -24,3 +25,7 @@ export const noAnswers: DayAnswers = {
   daysOff: [],
   daysOn: [],
 };
+
+export function hasAnswers(change: DayAnswers): boolean {
+  return !isDeepStrictEqual(DayAnswers.parse(change), noAnswers);
+}

@@ -1,5 +1,6 @@
 import {
   looksLikePassionLiturgy,
+  minutesInDay,
   type Occurrence,
   toWallMinute,
   toWallTime,
@@ -16,8 +17,6 @@ type DayStatus = Pick<
 >;
 
 type Details = Pick<Occurrence, 'title' | 'category' | 'allDay' | 'occasion' | 'routine'>;
-
-const minutesInDay = 24 * 60;
 
 /** Whether an occurrence takes place, and what it is to the feast on which it falls. */
 export function dayStatusOf(found: EventSlot, details: Details): DayStatus {

@@ -1,9 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { AffectedDate } from '@parish/contract';
 import type { Selectable } from 'kysely';
 import type { OccurrenceChanges } from '../../../db/tables';
 import { carriedChange, notMoved } from './carry-changes';
-import { DayAnswers, noAnswers } from './day-answers';
+import { DayAnswers, hasAnswers } from './day-answers';
 import { newDaysFor } from './new-days';
 import { endOf } from './piece-ends';
 import type { Rewrite } from './pieces';
@@ -90,7 +89,7 @@ function passedTo(piece: StoredEvent, start: string, change: Change): Change {
 
 /** What staff said on a special day's sheet waits on its date, in case the series returns to it. */
 function onlyAnswersOf(change: Change): Change | undefined {
-  if (isDeepStrictEqual(DayAnswers.parse(change), noAnswers)) return undefined;
+  if (!hasAnswers(change)) return undefined;
 
   return { ...change, ...notMoved, details: null };
 }

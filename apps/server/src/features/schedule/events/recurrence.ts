@@ -1,6 +1,7 @@
 import {
   isInSeason,
   millisecondsInMinute,
+  minutesInWeek,
   toWallMinute,
   toWallTime,
   wallTimeOfUntil,
@@ -17,8 +18,6 @@ export interface Series {
   season?: string | null;
   timezone: string;
 }
-
-const minutesInWeek = 7 * 24 * 60;
 
 /** Far enough to find a 29 February. */
 const minutesAhead = 5 * 366 * 24 * 60;

@@ -1,4 +1,4 @@
-import { millisecondsInMinute, toWallMinute, toWallTime } from '@parish/contract';
+import { millisecondsInMinute, minutesInDay, toWallMinute, toWallTime } from '@parish/contract';
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 
@@ -15,8 +15,6 @@ interface ZonedDay {
   midnight: ZonedTime;
   clocksChange: boolean;
 }
-
-const minutesInDay = 24 * 60;
 
 // Asking Temporal about every occurrence would cost more than expanding the rules,
 // so it is asked once about each day.

@@ -1,8 +1,6 @@
-import { type DaySheet, type DaySheetEdit, minutesBetween } from '@parish/contract';
+import { type DaySheet, type DaySheetEdit, minutesBetween, minutesInDay } from '@parish/contract';
 import { z } from 'zod';
 import { Refusal } from '../../../refusal';
-
-const minutesInDay = 24 * 60;
 
 /** Refuses what a schema cannot see, since it depends on the sheet. */
 export function checkEdit(sheet: DaySheet, edit: DaySheetEdit): void {

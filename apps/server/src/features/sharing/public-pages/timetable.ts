@@ -1,4 +1,10 @@
-import { minutesBetween, runningByDate, type Occurrence, type Parish } from '@parish/contract';
+import {
+  minutesBetween,
+  minutesInDay,
+  type Occurrence,
+  type Parish,
+  runningByDate,
+} from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
@@ -7,8 +13,6 @@ import { html, type SafeHtml } from '../../../pages/html';
 import { formats } from './formats';
 import { asWritten } from './parts';
 import { wording } from './wording';
-
-const minutesInDay = 24 * 60;
 
 /** For a week, each day under its date and its name in the Church's calendar. */
 export function timetable(

@@ -3,13 +3,10 @@ import {
   endlessRule,
   type EventFields,
   minutesBetween,
-  partsOfRule,
   recurrenceOfRule,
   ruleOfRecurrence,
-  wallTimeOfUntil,
 } from '@parish/contract';
-import { addDays } from '@parish/liturgy/dates';
-import { lastCountedStart } from '../../events/recurrence';
+import { endOf, noEnd } from '../../events/piece-ends';
 import { dateOf, seriesOf } from '../source-event';
 
 /** When an event happens, in parts that can each be changed without the others. */
@@ -44,15 +41,7 @@ export function fieldsOfTiming({ firstDate, time, minutes, days, lastDate }: Tim
 }
 
 function lastDateOf(fields: EventFields, timezone: string): string | null {
-  const parts = partsOfRule(fields.rrule ?? '');
-  if (parts.has('COUNT'))
-    return dateOf(lastCountedStart(seriesOf(fields, timezone)) ?? fields.start);
+  const end = endOf(seriesOf(fields, timezone));
 
-  const until = parts.get('UNTIL');
-  if (!until) return null;
-
-  const last = wallTimeOfUntil(until, timezone);
-  const endsBeforeTheHour = last.slice(11) < fields.start.slice(11);
-
-  return addDays(dateOf(last), endsBeforeTheHour ? -1 : 0);
+  return fields.rrule === null || end === noEnd ? null : dateOf(end);
 }

@@ -1,4 +1,4 @@
-import { addMinutes, limits, WallTime } from '@parish/contract';
+import { addMinutes, limits, minutesInDay, WallTime } from '@parish/contract';
 import ICAL from 'ical.js';
 import { z } from 'zod';
 import { readTitle } from './read-title';
@@ -15,8 +15,6 @@ export interface Moment {
 }
 
 export type Entry = ReturnType<typeof readEntry>;
-
-const minutesInDay = 24 * 60;
 
 export const parishTimeOf = ({ written, zone }: Moment) => zone(written);
 
