@@ -25,6 +25,7 @@ export function ImportSummary({
   children,
 }: ImportSummaryProps) {
   const { skipped, leftOut = [], columns = [], timesRead = 0, repeated = 0, noteRows = 0 } = report;
+  const { rows: hiddenRows = 0, sheets: hiddenSheets = 0 } = report.hidden ?? {};
 
   return (
     <Stack>
@@ -36,6 +37,12 @@ export function ImportSummary({
         {timesRead > 0 && <Text>Times read from its columns: {formatCount(timesRead)}</Text>}
         {repeated > 0 && <Text>Times that another row already gives: {formatCount(repeated)}</Text>}
         {noteRows > 0 && <Text>Rows read as standing notes: {formatCount(noteRows)}</Text>}
+        {hiddenRows > 0 && (
+          <Text>Rows hidden in Excel, and left out: {formatCount(hiddenRows)}</Text>
+        )}
+        {hiddenSheets > 0 && (
+          <Text>Sheets hidden in Excel, and left out: {formatCount(hiddenSheets)}</Text>
+        )}
         {isPreview && <Text c="dimmed">Nothing has been changed yet.</Text>}
       </Stack>
 

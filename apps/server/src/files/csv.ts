@@ -24,6 +24,11 @@ export function checkLineCount(text: string): void {
   }
 }
 
+/** Exports write `="01234"` so that Excel keeps the zero. It is not valid CSV until it is quoted. */
+export function quoteTextFormulas(text: string): string {
+  return text.replace(/(?<=^|[,;\t|])="([^"\r\n]*)"(?=$|[,;\t|])/gm, '"=""$1"""');
+}
+
 /** Lenient, because under the wrong delimiter every quoted cell looks broken. */
 export async function peekAtCsv(bytes: Uint8Array, delimiter: string, count: number) {
   const lenient = { relax_quotes: true, skip_records_with_error: true };

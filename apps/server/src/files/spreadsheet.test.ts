@@ -9,6 +9,8 @@ test.each([
   ['commas', 'name,city\n"Peña, Ana",Reno\n'],
   ['semicolons', '"name";"city"\nPeña, Ana;Reno\n'],
   ['no-break spaces', 'name,city\n"Peña,\u00A0Ana",Reno\n'],
+  ['text written as formulas', 'name,city\n="Peña, Ana",="Reno"\n'],
+  ['such formulas in quotes', 'name,city\n"=""Peña, Ana""","=""Reno"""\n'],
   ['tabs', 'name\tcity\nPeña, Ana\tReno\n'],
   ['a byte-order mark and Windows line ends', '\uFEFFname,city\r\n"Peña, Ana",Reno\r\n'],
   ['headings in capitals and another order', 'CITY , Name\nReno ,"Peña, Ana"'],

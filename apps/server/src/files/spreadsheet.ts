@@ -1,4 +1,4 @@
-import { limits } from '@parish/contract';
+import type { ImportReport } from '@parish/contract/office';
 import { Refusal, rowRefusal } from '../refusal';
 import {
   type ColumnReading,
@@ -7,9 +7,16 @@ import {
   placeColumns,
   type PlacedColumn,
 } from './columns';
-import { checkLineCount, delimiters, peekAtCsv, readCsv } from './csv';
-import { decodeText } from './decode-text';
-import { isOldOrLockedWorkbook, isWorkbook, readWorkbook } from './workbook';
+import {
+  cellAt,
+  countHidden,
+  type Header,
+  refuseSeveralSheets,
+  rowsBelow,
+  type Table,
+  type TableRow,
+  tablesIn,
+} from './tables';
 
 export interface SpreadsheetRow {
   /** As a spreadsheet shows it: blank rows count, and line breaks within a cell do not. */
@@ -22,29 +29,20 @@ export interface Spreadsheet {
   rows: SpreadsheetRow[];
   /** Every heading, in the file's order. */
   columns: ColumnReading[];
+  hidden: ImportReport['hidden'];
 }
 
 /** A column's name, or several of which one will do. */
 type RequiredColumn = string | string[];
 
-/** One way to read a file: a workbook's sheet, or a CSV file under one delimiter. */
-interface Table {
-  sheetName?: string;
-  firstRecords: string[][];
-  records: string[][] | AsyncIterable<string[]>;
-}
-
-interface Header {
-  table: Table;
-  row: number;
-  headings: string[];
+interface PlacedHeader extends Header {
   columns: PlacedColumn[];
 }
 
-const rowsSearchedForHeader = 20;
-const noBreakSpace = '\u00A0';
-
-/** The rows of a CSV or .xlsx file below its header: the first row to name every required column. */
+/**
+ * The rows of a CSV or .xlsx file below its header: the first row to name every required column.
+ * Rows and sheets that Excel hides are left out.
+ */
 export async function readSpreadsheet(
   bytes: Uint8Array,
   required: RequiredColumn[],
@@ -55,69 +53,37 @@ export async function readSpreadsheet(
   return rows;
 }
 
-/** The same rows, for an import that also reports how it read the columns. */
+/** The same rows, for an import that also reports how it read the file. */
 export async function readRowsAndColumns(
   bytes: Uint8Array,
   required: RequiredColumn[],
   known?: KnownColumns,
 ): Promise<Spreadsheet> {
-  if (bytes.length > limits.spreadsheetMegabytes * 1024 * 1024) {
-    throw new Refusal('too_large', `The file is larger than ${limits.spreadsheetMegabytes} MB.`);
-  }
-
-  const header = findHeader(await tablesIn(bytes), required, known);
+  const { tables, hiddenSheets } = await tablesIn(bytes);
+  const header = findHeader(tables, required, known);
   refuseRepeatedHeadings(header);
 
   const rows: SpreadsheetRow[] = [];
-  let row = 0;
+  let hiddenRows = 0;
 
-  for await (const record of header.table.records) {
-    row += 1;
-    if (row <= header.row || record.every(isBlank)) continue;
-
-    if (rows.length === limits.spreadsheetRows) {
-      throw new Refusal('too_large', `The file has more than ${limits.spreadsheetRows} rows.`);
-    }
-    rows.push({ row, cells: cellsUnder(header, record, row) });
-  }
-  return { rows, columns: describeColumns(header.headings, header.columns) };
-}
-
-async function tablesIn(bytes: Uint8Array): Promise<Table[]> {
-  if (isWorkbook(bytes)) {
-    const sheets = await readWorkbook(bytes);
-
-    return sheets.map(({ name, records }) => ({
-      sheetName: name,
-      firstRecords: records.slice(0, rowsSearchedForHeader),
-      records,
-    }));
+  for await (const tableRow of rowsBelow(header)) {
+    if (tableRow.isHidden) hiddenRows += 1;
+    else rows.push({ row: tableRow.row, cells: cellsUnder(header.columns, tableRow) });
   }
 
-  if (isOldOrLockedWorkbook(bytes)) {
-    throw new Refusal(
-      'bad_input',
-      'The file has a password or is an old .xls. Save it as .xlsx without a password.',
-    );
-  }
-
-  const text = decodeText(bytes, 'The file is not UTF-8 text. Save it as "CSV UTF-8" or .xlsx.');
-  checkLineCount(text);
-
-  return Promise.all(
-    delimiters.map(async (delimiter) => ({
-      firstRecords: await peekAtCsv(bytes, delimiter, rowsSearchedForHeader),
-      records: readCsv(bytes, delimiter),
-    })),
-  );
+  return {
+    rows,
+    columns: describeColumns(header.headings, header.columns),
+    hidden: countHidden(hiddenRows, hiddenSheets),
+  };
 }
 
 function findHeader(
   tables: Table[],
   required: RequiredColumn[],
   known: KnownColumns | undefined,
-): Header {
-  const headers: Header[] = [];
+): PlacedHeader {
+  const headers: PlacedHeader[] = [];
   const choices = required.map((names) => [names].flat());
   let fewestMissing = choices;
 
@@ -142,15 +108,11 @@ function findHeader(
     throw new Refusal('bad_input', `The file has no column headed: ${missing}.`);
   }
 
-  const sheetNames = new Set(headers.map(({ table }) => table.sheetName));
-  if (sheetNames.size > 1) {
-    const names = [...sheetNames].join(', ');
-    throw new Refusal('bad_input', `Several sheets hold a list: ${names}. Save each by itself.`);
-  }
+  refuseSeveralSheets(headers.map(({ table }) => table));
   return best;
 }
 
-function refuseRepeatedHeadings({ row, columns }: Header): void {
+function refuseRepeatedHeadings({ row, columns }: PlacedHeader): void {
   const seen = new Set<string>();
 
   for (const { heading } of columns) {
@@ -159,25 +121,13 @@ function refuseRepeatedHeadings({ row, columns }: Header): void {
   }
 }
 
-function cellsUnder(header: Header, record: string[], row: number): SpreadsheetRow['cells'] {
-  // In a CSV file this is an unquoted delimiter, which has shifted the cells after it.
-  if (!header.table.sheetName && !record.slice(header.headings.length).every(isBlank)) {
-    throw rowRefusal(row, 'it has more cells than the header has');
-  }
-
+function cellsUnder(columns: PlacedColumn[], tableRow: TableRow): SpreadsheetRow['cells'] {
   const cells: SpreadsheetRow['cells'] = {};
 
-  for (const { column, index } of header.columns) {
-    const value = record[index]?.trim();
-    if (!value || Object.hasOwn(cells, column)) continue;
-    if (value.includes('\0')) throw rowRefusal(row, 'it has a character that is not text');
-
-    cells[column] = value.replace(/\r\n?/g, '\n').replaceAll(noBreakSpace, ' ').normalize();
+  for (const { column, index } of columns) {
+    const value = cellAt(tableRow, index);
+    if (value && !Object.hasOwn(cells, column)) cells[column] = value;
   }
 
   return cells;
-}
-
-function isBlank(value: string): boolean {
-  return value.trim() === '';
 }

@@ -1,10 +1,11 @@
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import readXlsxFile, { type Row } from 'read-excel-file/universal';
 import { Refusal } from '../refusal';
+import { type Visibility, visibilityOfSheets } from './hidden-parts';
 import { hasTooManyCells } from './workbook-size';
 import { openZip, unpack } from './zip';
 
-interface Sheet {
+interface Sheet extends Visibility {
   name: string;
   records: string[][];
 }
@@ -29,8 +30,15 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   }
 
   try {
+    const visibility = visibilityOfSheets(parts);
     const sheets = await readXlsxFile(await repack(parts));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, records: data.map(toRecord) }));
+
+    return sheets.map(({ sheet, data }, index) => ({
+      name: sheet,
+      records: data.map(toRecord),
+      isHidden: visibility[index]?.isHidden ?? false,
+      hiddenRows: visibility[index]?.hiddenRows ?? new Set(),
+    }));
   } catch {
     throw new Refusal('bad_input', 'The file is not an Excel workbook. Save it as .xlsx or CSV.');
   }

@@ -22,6 +22,8 @@ export const ImportReport = z.object({
   leftOut: z
     .array(z.object({ row: z.number(), column: z.string(), reason: z.string() }))
     .optional(),
+  /** Rows and sheets that Excel hides, which are left out. Absent if there are none. */
+  hidden: z.object({ rows: z.number(), sheets: z.number() }).optional(),
   /** Each heading of the file, and the column that it was read as. Null if it was not read. */
   columns: z.array(z.object({ heading: z.string(), readAs: z.string().nullable() })).optional(),
 });

@@ -15,6 +15,7 @@ export interface DirectoryRow extends SpreadsheetRow {
 export interface DirectoryFile {
   rows: PackedList<DirectoryRow>;
   columns: ColumnReading[];
+  hidden: Spreadsheet['hidden'];
 }
 
 const requiredColumns = ['name', ['state', 'zip', 'street', 'latitude']];
@@ -26,7 +27,7 @@ export async function readDirectoryFile(bytes: Uint8Array): Promise<DirectoryFil
     ...textColumns,
   });
 
-  return { rows: packList(withTimes(sheet)), columns: sheet.columns };
+  return { rows: packList(withTimes(sheet)), columns: sheet.columns, hidden: sheet.hidden };
 }
 
 function* withTimes({ rows, columns }: Spreadsheet): Generator<DirectoryRow> {

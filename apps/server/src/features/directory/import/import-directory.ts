@@ -39,13 +39,22 @@ export function importDirectory(
 
 async function importRows(
   connections: Connections,
-  { rows, columns }: DirectoryFile,
+  { rows, columns, hidden }: DirectoryFile,
   dryRun: boolean,
   signal: AbortSignal | undefined,
 ) {
   const { outside } = connections;
   const run: DirectoryImport = {
-    report: { added: 0, updated: 0, unchanged: 0, timesRead: 0, skipped: [], leftOut: [], columns },
+    report: {
+      added: 0,
+      updated: 0,
+      unchanged: 0,
+      timesRead: 0,
+      skipped: [],
+      leftOut: [],
+      columns,
+      hidden,
+    },
     gazetteer: await loadGazetteer(outside.db),
   };
   const { report } = run;

@@ -20,7 +20,8 @@ import {
 
 /** What one import carries from step to step. */
 export interface DirectoryImport {
-  report: Required<Omit<ImportReport, 'removed' | 'repeated' | 'noteRows'>>;
+  report: ImportReport &
+    Required<Pick<ImportReport, 'unchanged' | 'timesRead' | 'leftOut' | 'columns'>>;
   gazetteer: Gazetteer;
 }
 

@@ -18,7 +18,7 @@ export async function importLicensedText(
   file: IncomingFile,
   { dryRun } = { dryRun: false },
 ): Promise<ImportReport> {
-  const rows = await fileReaders.read('licensedText', file);
+  const { rows, hidden } = await fileReaders.read('licensedText', file);
   const appointed = new Set(lectionaryPassages().map(passageKey));
 
   const passages: LicensedPassage[] = [];
@@ -51,6 +51,7 @@ export async function importLicensedText(
     updated,
     unchanged: passages.length - changed.length,
     skipped,
+    hidden,
   };
 }
 

@@ -4,7 +4,11 @@ import { parseCitation } from '@parish/liturgy/scripture';
 import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import { type PackedList, packList } from '../../../files/packed-list';
-import { readSpreadsheet, type SpreadsheetRow } from '../../../files/spreadsheet';
+import {
+  readRowsAndColumns,
+  type Spreadsheet,
+  type SpreadsheetRow,
+} from '../../../files/spreadsheet';
 import { Refusal, rowRefusal } from '../../../refusal';
 import { type CitedPassage, passageKey } from './cited-passages';
 
@@ -21,15 +25,21 @@ const LicensedCells = z.object({
 
 export type LicensedRow = z.infer<typeof LicensedCells> & { row: number };
 
+interface LicensedFile {
+  rows: PackedList<LicensedRow>;
+  hidden: Spreadsheet['hidden'];
+}
+
 /** Refuses the whole file at its first bad row. */
-export async function readLicensedText(bytes: Uint8Array): Promise<PackedList<LicensedRow>> {
-  const rows = (await readSpreadsheet(bytes, requiredColumns)).map(toLicensedRow);
+export async function readLicensedText(bytes: Uint8Array): Promise<LicensedFile> {
+  const sheet = await readRowsAndColumns(bytes, requiredColumns);
+  const rows = sheet.rows.map(toLicensedRow);
   if (rows.length === 0) throw new Refusal('bad_input', 'The file has no rows below its header.');
 
   refuseRepeatedPassages(rows);
   refuseSecondCopyrights(rows);
 
-  return packList(rows);
+  return { rows: packList(rows), hidden: sheet.hidden };
 }
 
 /** A file for the publisher to fill in. No citation holds a quotation mark to be escaped. */

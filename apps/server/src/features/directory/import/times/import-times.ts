@@ -64,5 +64,6 @@ async function importRows(
     skipped: skipped.sort((a, b) => a.row - b.row),
     leftOut: leftOut.sort((a, b) => a.row - b.row),
     columns: sheet.columns,
+    hidden: sheet.hidden,
   };
 }

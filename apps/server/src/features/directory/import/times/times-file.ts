@@ -18,6 +18,7 @@ export interface TimeRow {
 export interface TimeRows {
   rows: PackedList<TimeRow>;
   columns: ColumnReading[];
+  hidden: Spreadsheet['hidden'];
 }
 
 const requiredColumns = ['parishId', 'start', ['day', 'pattern', 'date']];
@@ -29,6 +30,7 @@ export async function readTimesFile(bytes: Uint8Array, firstDate: string): Promi
   return {
     rows: packList(readRows(sheet, describeFile(sheet, firstDate))),
     columns: sheet.columns,
+    hidden: sheet.hidden,
   };
 }
 
