@@ -12,7 +12,15 @@ export const serverFolders = {
     'sharing',
     'operations',
   ],
-  'src/features/parishes': ['activity', 'places', 'details', 'churches', 'likeness', 'search'],
+  'src/features/parishes': [
+    'activity',
+    'places',
+    'details',
+    'short-address',
+    'churches',
+    'likeness',
+    'search',
+  ],
   'src/features/people': [
     'codes',
     'single-mail',

@@ -27,6 +27,7 @@ import { churchRoutes } from './features/parishes/churches/routes';
 import { parishRoutes } from './features/parishes/details/routes';
 import { placeRoutes } from './features/parishes/places/routes';
 import { searchRoutes } from './features/parishes/search/routes';
+import { shortAddressRoutes } from './features/parishes/short-address/routes';
 import { deletionPageRoutes } from './features/people/accounts/deletion-page-routes';
 import { accountRoutes } from './features/people/accounts/routes';
 import { checklistRoutes } from './features/people/checklist/routes';
@@ -59,6 +60,7 @@ export async function createApp(context: Context): Promise<Api> {
   activityRoutes(api, context);
   placeRoutes(api, context);
   parishRoutes(api, context);
+  shortAddressRoutes(api, context);
   churchRoutes(api, context);
   searchRoutes(api, context);
 

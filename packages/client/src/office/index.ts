@@ -11,6 +11,7 @@ import { parishDetailRequests } from './parish-details';
 import { publisherRequests } from './publisher';
 import { queueRequests } from './queues';
 import { scheduleRequests } from './schedule';
+import { shortAddressRequests } from './short-address';
 import { uploadRequests } from './uploads';
 import { wordImportRequests } from './word-import';
 
@@ -31,6 +32,7 @@ export function createOfficeClient(connection: Connection) {
     ...publisherRequests(send),
     ...queueRequests(send),
     ...scheduleRequests(send),
+    ...shortAddressRequests(send),
     ...uploadRequests(send),
     ...wordImportRequests(send),
   };

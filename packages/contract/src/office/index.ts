@@ -16,5 +16,6 @@ export * from './parish-details';
 export * from './plain-message';
 export * from './queues';
 export * from './schedule';
+export * from './short-address';
 export * from './uploads';
 export * from './word-import';

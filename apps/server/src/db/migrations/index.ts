@@ -48,6 +48,7 @@ import * as noCancelledDays from './046-no-cancelled-days';
 import * as wholeSeries from './047-whole-series';
 import * as groupLeaders from './048-group-leaders';
 import * as choices from './049-choices';
+import * as shortNames from './050-short-names';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -100,4 +101,5 @@ export const migrations: Record<string, Migration> = {
   '047-whole-series': wholeSeries,
   '048-group-leaders': groupLeaders,
   '049-choices': choices,
+  '050-short-names': shortNames,
 };

@@ -10,6 +10,7 @@ import { recordActivity, type Author } from '../../parishes/activity/record-acti
 import { directoryKeyOf } from '../../parishes/details/directory-key';
 import { currentParishIds } from '../../parishes/details/former-ids';
 import { getParish } from '../../parishes/details/get-parish';
+import { retireShortName } from '../../parishes/details/short-names';
 import { tryBlockImports } from '../import/run-import';
 import { combineFavorites } from './combine-favorites';
 import { combineTimes } from './combine-times';
@@ -59,6 +60,7 @@ async function merge(transaction: Context, author: Author, pair: Pair) {
   await combineFavorites(db, duplicate.id, kept.id);
   await inheritDistinctions(db, duplicate.id, kept.id);
   await keepOutOfImports(db, pair);
+  await retireShortName(db, duplicate.id);
 
   for (const [table, key] of Object.entries(movedTables)) {
     await moveRows(db, { table, key, owner: 'parishId', from: duplicate.id, to: kept.id });

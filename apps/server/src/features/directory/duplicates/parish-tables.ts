@@ -29,6 +29,7 @@ export const movedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   claims: ['userId'],
   timeReports: ['id'],
   mergedParishes: ['formerId'],
+  shortNames: ['name'],
 };
 
 /** Each of these has a step of its own. */

@@ -4,6 +4,7 @@ import { anyOf } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 import { searchColumnsOf } from '../../../text/search-words';
 import { parishColumns, type ParishColumns } from '../../parishes/details/columns';
+import { giveShortNames } from '../../parishes/details/short-names';
 
 export type ParishFacts = Omit<ParishColumns, 'id'> & { positionGiven: boolean };
 
@@ -43,6 +44,9 @@ export async function saveParishes({ db }: Context, rows: ParishRow[]): Promise<
   `.execute(db);
 
   if (Number(numAffectedRows) < rows.length) throw editedMeanwhile();
+
+  const added = rows.filter(({ version }) => version === 1);
+  await giveShortNames(db, added);
 }
 
 export function editedMeanwhile(): Refusal {

@@ -3,12 +3,14 @@ import { calendarRegionOfState } from '@parish/liturgy/calendar';
 import { Temporal } from 'temporal-polyfill';
 import type { z } from 'zod';
 import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { searchColumnsOf } from '../../../text/search-words';
 import { stateCodeOf } from '../../../text/states';
 import { isAtCentreOfAnyZip } from '../places/zip-centres';
 import type { ParishColumns } from './columns';
 import { getParish } from './get-parish';
+import { giveShortNames } from './short-names';
 
 type Details = z.output<typeof ParishDetails>;
 
@@ -42,18 +44,16 @@ export async function addParish(context: Context, parish: NewParish): Promise<Pa
   const calendarRegion = parish.calendarRegion ?? calendarRegionOfState(parish.region);
   const positionGiven = !(await isAtCentreOfAnyZip(context.db, parish));
 
-  const { id } = await context.db
-    .insertInto('parishes')
-    .values({
-      ...parish,
-      ...searchColumnsOf(parish),
-      calendarRegion,
-      positionGiven,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  return inTransaction(context, async (transaction) => {
+    const { id } = await transaction.db
+      .insertInto('parishes')
+      .values({ ...parish, ...searchColumnsOf(parish), calendarRegion, positionGiven })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await giveShortNames(transaction.db, [{ ...parish, id }]);
 
-  return getParish(context, id);
+    return getParish(transaction, id);
+  });
 }
 
 export function readTimeZone(name: string): string {
