@@ -20,14 +20,18 @@ export const checklistItem: NavigationItem = {
   icon: icons.IoFlagOutline,
 };
 
+export const leaderNavigation: NavigationItem[] = [
+  { label: 'Messages', path: 'messages', icon: icons.IoMailOutline },
+  { label: 'Groups', path: 'groups', icon: icons.IoPeopleOutline },
+];
+
 export const staffNavigation: NavigationItem[] = [
   { label: 'Bulletins', path: 'bulletins', icon: icons.IoNewspaperOutline },
   { label: 'Regular times', path: 'times', icon: icons.IoRepeatOutline },
   { label: 'Special days', path: 'days', icon: icons.IoStarOutline },
   { label: 'Events', path: 'events', icon: icons.IoCalendarOutline },
   { label: 'Schedule checks', path: 'checks', icon: icons.IoCheckmarkCircleOutline },
-  { label: 'Messages', path: 'messages', icon: icons.IoMailOutline },
-  { label: 'Groups', path: 'groups', icon: icons.IoPeopleOutline },
+  ...leaderNavigation,
 ];
 
 export const adminNavigation: NavigationItem[] = [

@@ -23,14 +23,23 @@ import { SentMessagePage } from './features/messages/sent-message-page';
 import { LinkPage } from './features/sign-in/link-page';
 import { StaffPage } from './features/staff/staff-page';
 import { TimesPage } from './features/times/times-page';
-import { ParishArea, PublisherArea, AdminArea, FirstPage } from './shell/areas';
+import { ParishArea, PublisherArea, StaffArea, AdminArea, FirstPage } from './shell/areas';
 import { SignedIn } from './shell/signed-in';
 import { CrashPage, NotFoundPage } from './ui/error-pages';
 import { Loading } from './ui/loading';
 
+/** Under /office/parishes/:parishId, for its groups' leaders as well as its staff. */
+const leaderRoutes: RouteObject[] = [
+  { index: true, Component: FirstPage },
+  { path: 'messages', Component: MessagesPage },
+  { path: 'messages/new', Component: ComposerPage },
+  { path: 'messages/:messageId', Component: SentMessagePage },
+  { path: 'groups', Component: GroupsPage },
+  { path: 'groups/:groupId', Component: GroupPage },
+];
+
 /** Under /office/parishes/:parishId, for all of its staff. */
 const staffRoutes: RouteObject[] = [
-  { index: true, Component: FirstPage },
   { path: 'bulletins', Component: BulletinsPage },
   { path: 'bulletins/import', Component: WordImportPage },
   { path: 'bulletins/pictures', Component: PicturesPage },
@@ -43,11 +52,6 @@ const staffRoutes: RouteObject[] = [
   { path: 'days', Component: SpecialDaysPage },
   { path: 'days/:date', Component: SheetPage },
   { path: 'checks', Component: ChecksPage },
-  { path: 'messages', Component: MessagesPage },
-  { path: 'messages/new', Component: ComposerPage },
-  { path: 'messages/:messageId', Component: SentMessagePage },
-  { path: 'groups', Component: GroupsPage },
-  { path: 'groups/:groupId', Component: GroupPage },
 ];
 
 /** Under /office/parishes/:parishId, for its admins. */
@@ -81,7 +85,11 @@ export const routes: RouteObject[] = [
       {
         path: 'parishes/:parishId',
         Component: ParishArea,
-        children: [...staffRoutes, { Component: AdminArea, children: adminRoutes }],
+        children: [
+          ...leaderRoutes,
+          { Component: StaffArea, children: staffRoutes },
+          { Component: AdminArea, children: adminRoutes },
+        ],
       },
       { path: 'publisher', Component: PublisherArea, children: publisherRoutes },
       { path: '*', Component: NotFoundPage },

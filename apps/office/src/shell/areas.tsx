@@ -1,3 +1,4 @@
+import { parishRolesOf } from '@parish/contract';
 import { Navigate, Outlet, useParams } from 'react-router';
 import { useGrant } from '../data/use-grant';
 import { useUser } from '../data/use-user';
@@ -17,9 +18,9 @@ export function FirstPage() {
 
 export function ParishArea() {
   const { parishId } = useParams();
-  const isStaff = useUser().grants.some(({ parish }) => parish.id === parishId);
+  const hasRole = parishRolesOf(useUser()).some(({ parish }) => parish.id === parishId);
 
-  if (!isStaff) return <NotPermittedPage who="this parish’s staff" />;
+  if (!hasRole) return <NotPermittedPage who="this parish’s staff" />;
 
   // The key keeps what was typed for one parish from showing up at another.
   return (
@@ -28,6 +29,10 @@ export function ParishArea() {
       <Outlet key={parishId} />
     </>
   );
+}
+
+export function StaffArea() {
+  return useGrant().role === 'leader' ? <NotPermittedPage who="this parish’s staff" /> : <Outlet />;
 }
 
 export function AdminArea() {

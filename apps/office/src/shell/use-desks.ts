@@ -1,3 +1,4 @@
+import { parishRolesOf } from '@parish/contract';
 import { nameWithCity } from '@parish/presentation';
 import { matchPath, useLocation } from 'react-router';
 import { useUser } from '../data/use-user';
@@ -5,6 +6,7 @@ import { useChecklist } from '../features/checklist/use-checklist';
 import {
   adminNavigation,
   checklistItem,
+  leaderNavigation,
   publisherNavigation,
   staffNavigation,
   type NavigationItem,
@@ -18,18 +20,24 @@ interface Desk {
   adminOf?: string;
 }
 
-/** A user has a desk at each parish where they are staff, and one more if they are a publisher. */
+const navigationByRole = {
+  admin: [...staffNavigation, ...adminNavigation],
+  editor: staffNavigation,
+  leader: leaderNavigation,
+};
+
+/** A user has a desk at each parish where they have a role, and one more if they are a publisher. */
 export function useDesks() {
-  const { grants, isPublisher } = useUser();
+  const user = useUser();
   const { pathname } = useLocation();
 
-  const desks: Desk[] = grants.map(({ parish, role }) => ({
+  const desks: Desk[] = parishRolesOf(user).map(({ parish, role }) => ({
     name: nameWithCity(parish),
     path: `/parishes/${parish.id}`,
-    items: role === 'admin' ? [...staffNavigation, ...adminNavigation] : staffNavigation,
+    items: navigationByRole[role],
     adminOf: role === 'admin' ? parish.id : undefined,
   }));
-  if (isPublisher)
+  if (user.isPublisher)
     desks.push({ name: 'Publisher', path: '/publisher', items: publisherNavigation });
 
   const desk = desks.find(({ path }) => matchPath({ path, end: false }, pathname)) ?? desks[0];

@@ -1,12 +1,19 @@
 import type { Client } from '@parish/client';
-import type { StaffGroup } from '@parish/contract';
+import type { ParishRole, StaffGroup } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 
-/** `group` is undefined for the whole parish. A draft may be older than its group's archiving. */
-export function audienceOf(groups: StaffGroup[], groupId: string | null | undefined) {
+/**
+ * `group` is undefined for the whole parish. A draft may be older than its group's archiving, or
+ * than its writer's change from editor to leader.
+ */
+export function audienceOf(
+  groups: StaffGroup[],
+  groupId: string | null | undefined,
+  role: ParishRole['role'],
+) {
   const group = groups.find(({ id }) => id === groupId);
 
-  return { group, isAudienceGone: Boolean(groupId) && (!group || group.archived) };
+  return { group, isAudienceGone: groupId ? !group || group.archived : role === 'leader' };
 }
 
 export function useReach(api: Client, parishId: string, groupId: string | undefined) {

@@ -2,24 +2,31 @@ import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { StaffGroup } from '@parish/contract';
 import { Link, useParams } from 'react-router';
+import { useGrant } from '../../data/use-grant';
 import { NotFoundPage } from '../../ui/error-pages';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { ShowMore } from '../../ui/show-more';
 import { GroupDialog } from './group-dialog';
+import { Leaders } from './leaders';
 import { Roster } from './roster';
-import { useGroupMembers, useGroups } from './use-groups';
+import { useGroupMembers, useGroups, useLeaders } from './use-groups';
 
 export function GroupPage() {
   const { groupId = '' } = useParams();
   const query = useGroups();
   const members = useGroupMembers(groupId);
+  const leaders = useLeaders(groupId);
 
   return (
     <QueryState query={query}>
       {(groups) => {
         const group = groups.find(({ id }) => id === groupId);
-        return group ? <GroupView group={group} members={members} /> : <NotFoundPage />;
+        return group ? (
+          <GroupView group={group} members={members} leaders={leaders} />
+        ) : (
+          <NotFoundPage />
+        );
       }}
     </QueryState>
   );
@@ -28,16 +35,20 @@ export function GroupPage() {
 interface GroupViewProps {
   group: StaffGroup;
   members: ReturnType<typeof useGroupMembers>;
+  leaders: ReturnType<typeof useLeaders>;
 }
 
-function GroupView({ group, members }: GroupViewProps) {
+function GroupView({ group, members, leaders }: GroupViewProps) {
+  const isStaff = useGrant().role !== 'leader';
   const [isEditing, dialog] = useDisclosure();
 
   const actions = (
     <>
-      <Button variant="default" onClick={dialog.open}>
-        Edit
-      </Button>
+      {isStaff && (
+        <Button variant="default" onClick={dialog.open}>
+          Edit
+        </Button>
+      )}
       {!group.archived && (
         <Button component={Link} to={`/parishes/${group.parishId}/messages/new?group=${group.id}`}>
           Write to the group
@@ -55,6 +66,11 @@ function GroupView({ group, members }: GroupViewProps) {
       back={{ to: '..', label: 'Groups' }}
       actions={actions}
     >
+      {isStaff && (
+        <QueryState query={leaders}>
+          {(listed) => <Leaders group={group} leaders={listed} />}
+        </QueryState>
+      )}
       <QueryState query={members}>
         {(people) => <Roster group={group} people={people} />}
       </QueryState>

@@ -2,6 +2,7 @@ import { Anchor, Badge, Button, Table, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { groupKindOf, type StaffGroup } from '@parish/contract';
 import { Link } from 'react-router';
+import { useGrant } from '../../data/use-grant';
 import { EmptyState } from '../../ui/empty-state';
 import { formatCount } from '../../ui/numbers';
 import { Page } from '../../ui/page';
@@ -12,13 +13,18 @@ import { useGroups } from './use-groups';
 
 export function GroupsPage() {
   const query = useGroups();
+  const isStaff = useGrant().role !== 'leader';
   const [isCreating, dialog] = useDisclosure();
 
   return (
     <Page
       title="Groups"
-      description="People join groups in the app, and get the messages that you send to them."
-      actions={<Button onClick={dialog.open}>New group</Button>}
+      description={
+        isStaff
+          ? 'People join a group or are added to it, and get the messages that you send to it.'
+          : 'The groups that you lead.'
+      }
+      actions={isStaff && <Button onClick={dialog.open}>New group</Button>}
     >
       <QueryState query={query}>{(groups) => <GroupTable groups={groups} />}</QueryState>
       {isCreating && <GroupDialog onClose={dialog.close} />}

@@ -25,6 +25,18 @@ export function useGroupMembers(groupId: string) {
   });
 }
 
+/** Only staff may list them. */
+export function useLeaders(groupId: string) {
+  const { api } = useServices();
+
+  return useQuery({
+    queryKey: ['groups', 'leaders', groupId],
+    queryFn: () => api.listLeaders(groupId),
+    select: ({ leaders }) => leaders,
+    enabled: useGrant().role !== 'leader',
+  });
+}
+
 export function refreshGroups(queryClient: QueryClient) {
   return queryClient.invalidateQueries({ queryKey: ['groups'] });
 }

@@ -1,5 +1,5 @@
 import { Button, Group, SimpleGrid } from '@mantine/core';
-import { limits, type StaffGroup } from '@parish/contract';
+import { limits, type ParishRole, type StaffGroup } from '@parish/contract';
 import { audienceOf } from '@parish/editing';
 import { useGrant } from '../../data/use-grant';
 import { confirm } from '../../ui/confirm';
@@ -14,8 +14,6 @@ import { useGroups } from '../groups/use-groups';
 import { MessagePreviews } from './message-previews';
 import { useComposer, wholeParish } from './use-composer';
 
-const audienceGone = 'The group that you chose is archived. Choose who gets this message.';
-
 export function ComposerPage() {
   const query = useGroups();
 
@@ -27,17 +25,17 @@ export function ComposerPage() {
 }
 
 function Composer({ groups }: { groups: StaffGroup[] }) {
-  const { parish } = useGrant();
+  const { parish, role, firstAudience } = useGrant();
   const { control, handleSubmit, draft, restored, send, isSending, problem } = useComposer(
     parish.id,
+    firstAudience,
   );
 
-  const { group, isAudienceGone } = audienceOf(groups, draft.groupId);
-  const offered = groups.filter((each) => !each.archived || each === group);
-  const audiences = [
-    { value: wholeParish, label: 'Whole parish' },
-    ...offered.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const { group, isAudienceGone } = audienceOf(groups, draft.groupId, role);
+  const audiences = audienceChoices(groups, draft.groupId, role);
+  const audienceGone = group
+    ? 'The group that you chose is archived. Choose who gets this message.'
+    : 'Choose who gets this message.';
 
   const submit = handleSubmit(async (message) => {
     const agreed = await confirm({
@@ -85,4 +83,16 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
       />
     </SimpleGrid>
   );
+}
+
+function audienceChoices(groups: StaffGroup[], chosenId: string, role: ParishRole['role']) {
+  const choices = groups
+    .filter(({ id, archived }) => !archived || id === chosenId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+
+  if (role !== 'leader') choices.unshift({ value: wholeParish, label: 'Whole parish' });
+
+  // A select whose value is not among its options shows the first, as though it were chosen.
+  const isOffered = choices.some(({ value }) => value === chosenId);
+  return isOffered ? choices : [{ value: chosenId, label: 'Choose a group' }, ...choices];
 }

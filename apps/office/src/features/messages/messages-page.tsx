@@ -11,6 +11,7 @@ import { Page } from '../../ui/page';
 import { ParishTime } from '../../ui/parish-time';
 import { QueryState } from '../../ui/query-state';
 import { ShowMore } from '../../ui/show-more';
+import { senderOf } from './sender-of';
 
 export function MessagesPage() {
   const { api } = useServices();
@@ -40,10 +41,13 @@ export function MessagesPage() {
 }
 
 function MessageTable({ messages }: { messages: SentMessage[] }) {
+  const { role } = useGrant();
+
   if (messages.length === 0) {
     return (
       <EmptyState title="No messages sent yet">
-        Choose New message to write to the whole parish or to one group.
+        Choose New message to write to{' '}
+        {role === 'leader' ? 'your group' : 'the whole parish or to one group'}.
       </EmptyState>
     );
   }
@@ -76,7 +80,7 @@ function MessageRow({ message }: { message: SentMessage }) {
           {message.title}
         </Anchor>
         <Text size="sm" c="dimmed">
-          <ParishTime instant={message.sentAt} /> · {message.sentBy}
+          <ParishTime instant={message.sentAt} /> · {senderOf(message)}
         </Text>
       </Table.Td>
       <Table.Td>{message.groupName ?? 'Whole parish'}</Table.Td>

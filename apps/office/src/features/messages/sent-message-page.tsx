@@ -11,6 +11,7 @@ import { ParishTime } from '../../ui/parish-time';
 import { QueryState } from '../../ui/query-state';
 import { Section } from '../../ui/section';
 import { channelNames } from './channel-names';
+import { senderOf } from './sender-of';
 
 export function SentMessagePage() {
   const { api } = useServices();
@@ -28,7 +29,7 @@ export function SentMessagePage() {
 function Report({ message }: { message: SentMessage }) {
   const byline = (
     <>
-      Sent to {message.groupName ?? 'the whole parish'} by {message.sentBy} on{' '}
+      Sent to {message.groupName ?? 'the whole parish'} by {senderOf(message)} on{' '}
       <ParishTime instant={message.sentAt} />
     </>
   );

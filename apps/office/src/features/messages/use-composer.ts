@@ -25,7 +25,7 @@ const MessageForm = NewMessage.extend({
 const wentOutEarlier =
   'This message went out before your last changes. Press Send again to send this version as a second message.';
 
-export function useComposer(parishId: string) {
+export function useComposer(parishId: string, firstAudience: string | null) {
   const { api, queryClient, newId } = useServices();
   const navigate = useNavigate();
   const [search] = useSearchParams();
@@ -33,7 +33,7 @@ export function useComposer(parishId: string) {
   const kept = useRestoredDraft(MessageDraft);
   const offered = {
     id: newId(),
-    groupId: search.get('group') ?? wholeParish,
+    groupId: search.get('group') ?? firstAudience ?? wholeParish,
     title: search.get('title') ?? '',
     body: search.get('body') ?? '',
   };

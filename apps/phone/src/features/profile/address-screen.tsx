@@ -67,7 +67,7 @@ export function AddressScreen() {
 function Introduction({ user, kind }: { user: User; kind: AddressKind }) {
   const { t } = useTranslation();
   const address = shownAddress(user, kind);
-  const isStaff = user.grants.length > 0;
+  const isStaff = user.grants.length > 0 || user.ledGroups.length > 0;
 
   if (!address) return <Text tone="faded">{t(`profile.${kind}.why`)}</Text>;
 

@@ -1,14 +1,14 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui/icon-button';
-import { useUser } from '../account/use-user';
+import { useParishRoles } from './use-staff-parish';
 
 export function StaffConsoleButton() {
   const { t } = useTranslation();
   const router = useRouter();
-  const grants = useUser()?.grants ?? [];
+  const roles = useParishRoles();
 
-  if (grants.length === 0) return null;
+  if (roles.length === 0) return null;
 
   return (
     <IconButton icon="key-outline" label={t('staff.title')} onPress={() => router.push('/staff')} />

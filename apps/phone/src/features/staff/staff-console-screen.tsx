@@ -8,16 +8,17 @@ import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useUser } from '../account/use-user';
 import { useSelectedParish } from '../favorites/use-favorites';
 import { useParish } from '../parishes/use-parish';
 import { ChecksRow } from './checks/checks-row';
+import { LedGroups } from './groups/led-groups';
 import { useStaffGroups } from './groups/use-staff-groups';
 import { StaffOnlyScreen } from './staff-only-screen';
+import { useParishRoles } from './use-staff-parish';
 
 export function StaffConsoleScreen() {
   const { t } = useTranslation();
-  const grants = useUser()?.grants ?? [];
+  const grants = useParishRoles();
   const [chosenId, setChosenId] = useState(useSelectedParish()?.id);
   const grant = grants.find(({ parish }) => parish.id === chosenId) ?? grants[0];
 
@@ -45,7 +46,11 @@ export function StaffConsoleScreen() {
         <Text tone="faded">{dotted(placeOf(grant.parish), t(`staff.roles.${grant.role}`))}</Text>
       </View>
       <ClosedNotice parishId={grant.parish.id} />
-      <Tasks parishId={grant.parish.id} />
+      {grant.role === 'leader' ? (
+        <LeaderTasks parishId={grant.parish.id} />
+      ) : (
+        <StaffTasks parishId={grant.parish.id} />
+      )}
     </Screen>
   );
 }
@@ -63,7 +68,18 @@ function ClosedNotice({ parishId }: { parishId: string }) {
   );
 }
 
-function Tasks({ parishId }: { parishId: string }) {
+function LeaderTasks({ parishId }: { parishId: string }) {
+  const { t } = useTranslation();
+
+  return (
+    <View>
+      <MessageRows parishId={parishId} composeDetail={t('staff.leaderComposeDetail')} />
+      <LedGroups parishId={parishId} />
+    </View>
+  );
+}
+
+function StaffTasks({ parishId }: { parishId: string }) {
   const { t } = useTranslation();
   const router = useRouter();
   const groups = useStaffGroups(parishId).data?.groups.filter(({ archived }) => !archived) ?? [];
@@ -71,18 +87,7 @@ function Tasks({ parishId }: { parishId: string }) {
 
   return (
     <View>
-      <Row
-        icon="create-outline"
-        title={t('staffMessages.compose')}
-        detail={t('staff.composeDetail')}
-        onPress={() => router.push(`/staff/${parishId}/messages/new`)}
-      />
-      <Row
-        icon="paper-plane-outline"
-        title={t('staffMessages.sentTitle')}
-        detail={t('staff.sentDetail')}
-        onPress={() => router.push(`/staff/${parishId}/messages`)}
-      />
+      <MessageRows parishId={parishId} composeDetail={t('staff.composeDetail')} />
       <Row
         icon="newspaper-outline"
         title={t('bulletins.title')}
@@ -113,5 +118,27 @@ function Tasks({ parishId }: { parishId: string }) {
         onPress={() => router.push(`/staff/${parishId}/groups`)}
       />
     </View>
+  );
+}
+
+function MessageRows({ parishId, composeDetail }: { parishId: string; composeDetail: string }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  return (
+    <>
+      <Row
+        icon="create-outline"
+        title={t('staffMessages.compose')}
+        detail={composeDetail}
+        onPress={() => router.push(`/staff/${parishId}/messages/new`)}
+      />
+      <Row
+        icon="paper-plane-outline"
+        title={t('staffMessages.sentTitle')}
+        detail={t('staff.sentDetail')}
+        onPress={() => router.push(`/staff/${parishId}/messages`)}
+      />
+    </>
   );
 }

@@ -10,6 +10,7 @@ import { Rubric } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { OnlineOnly } from '../online-only';
+import { useStaffParish } from '../use-staff-parish';
 import { ArchiveButton } from './archive-button';
 import { MemberRow } from './member-row';
 import { MissingGroupScreen } from './missing-group-screen';
@@ -22,6 +23,7 @@ export function StaffGroupScreen() {
   const { parishId, id } = useLocalSearchParams<{ parishId: string; id: string }>();
   const groups = useStaffGroups(parishId);
   const members = useGroupMembers({ parishId, id });
+  const isStaff = useStaffParish() !== undefined;
   const summaryOf = useGroupSummary();
   const group = groups.data?.groups.find((each) => each.id === id);
 
@@ -31,15 +33,17 @@ export function StaffGroupScreen() {
     <ListScreen
       title={t('staffGroups.detailTitle')}
       actions={
-        <HeaderButton
-          label={t('staffGroups.edit')}
-          onPress={() =>
-            router.push({
-              pathname: '/staff/[parishId]/groups/[id]/edit',
-              params: { parishId, id },
-            })
-          }
-        />
+        isStaff && (
+          <HeaderButton
+            label={t('staffGroups.edit')}
+            onPress={() =>
+              router.push({
+                pathname: '/staff/[parishId]/groups/[id]/edit',
+                params: { parishId, id },
+              })
+            }
+          />
+        )
       }
       {...pagedList(members)}
       onRefresh={() => Promise.all([groups.refetch(), members.refetch()])}
@@ -57,9 +61,7 @@ export function StaffGroupScreen() {
             </Text>
           </View>
           {group.description !== '' && <Text>{group.description}</Text>}
-          <OnlineOnly>
-            <ArchiveButton group={group} />
-          </OnlineOnly>
+          <OnlineOnly>{isStaff && <ArchiveButton group={group} />}</OnlineOnly>
           <Rubric>{t('staffGroups.members')}</Rubric>
         </View>
       }

@@ -5,6 +5,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { QueryFallback } from '../../../ui/query-fallback';
 import { Row } from '../../../ui/row';
 import { ListScreen } from '../../../ui/screen';
+import { useStaffParish } from '../use-staff-parish';
 import { useGroupSummary } from './use-group-summary';
 import { useStaffGroups } from './use-staff-groups';
 
@@ -13,6 +14,7 @@ export function StaffGroupsScreen() {
   const router = useRouter();
   const { parishId } = useLocalSearchParams<{ parishId: string }>();
   const query = useStaffGroups(parishId);
+  const isStaff = useStaffParish() !== undefined;
   const summaryOf = useGroupSummary();
   const groups = query.data?.groups ?? [];
 
@@ -20,11 +22,13 @@ export function StaffGroupsScreen() {
     <ListScreen
       title={t('groups.title')}
       actions={
-        <IconButton
-          icon="add"
-          label={t('staffGroups.new')}
-          onPress={() => router.push(`/staff/${parishId}/groups/new`)}
-        />
+        isStaff && (
+          <IconButton
+            icon="add"
+            label={t('staffGroups.new')}
+            onPress={() => router.push(`/staff/${parishId}/groups/new`)}
+          />
+        )
       }
       onRefresh={query.refetch}
       data={[

@@ -1,4 +1,4 @@
-import { NewMessage, type ParishSummary } from '@parish/contract';
+import { NewMessage, type ParishRole } from '@parish/contract';
 import { audienceOf } from '@parish/editing';
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
@@ -13,21 +13,21 @@ import { DiscardDraftButton } from '../discard-draft-button';
 import { useStaffGroups } from '../groups/use-staff-groups';
 import { OnlineOnly } from '../online-only';
 import { StaffOnlyScreen } from '../staff-only-screen';
-import { useStaffParish } from '../use-staff-parish';
+import { useParishRole } from '../use-staff-parish';
 import { MessageFields } from './message-fields';
 import { MessagePreview } from './message-preview';
 import { useComposer } from './use-composer';
 
 export function ComposerScreen() {
-  const parish = useStaffParish();
+  const parishRole = useParishRole();
 
-  return parish ? <Composer parish={parish} /> : <StaffOnlyScreen />;
+  return parishRole ? <Composer {...parishRole} /> : <StaffOnlyScreen />;
 }
 
-function Composer({ parish }: { parish: ParishSummary }) {
+function Composer({ parish, role, firstAudience }: ParishRole) {
   const { t } = useTranslation();
   const { form, forgetDraft, restored, send, isSending, isSent, problem, forgetProblem } =
-    useComposer(parish.id);
+    useComposer(parish.id, firstAudience);
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const [isPreviewing, setIsPreviewing] = useState(false);
@@ -35,7 +35,7 @@ function Composer({ parish }: { parish: ParishSummary }) {
   const groupsQuery = useStaffGroups(parish.id);
   const groups = groupsQuery.data?.groups;
   const groupId = useWatch({ control, name: 'groupId' });
-  const { group, isAudienceGone } = audienceOf(groups ?? [], groupId);
+  const { group, isAudienceGone } = audienceOf(groups ?? [], groupId, role);
 
   const preview = form.handleSubmit(() => {
     forgetProblem();
@@ -89,7 +89,11 @@ function Composer({ parish }: { parish: ParishSummary }) {
           [t('staffMessages.body')]: message.body,
         })}
       />
-      <MessageFields control={control} groups={groups?.filter(({ archived }) => !archived) ?? []} />
+      <MessageFields
+        control={control}
+        groups={groups?.filter(({ archived }) => !archived) ?? []}
+        offersWholeParish={role !== 'leader'}
+      />
       {!groups && groupsQuery.error && <QueryFallback query={groupsQuery} />}
       {groups && isAudienceGone && (
         <Notice icon="people-outline">{t('staffMessages.audienceGone')}</Notice>

@@ -10,14 +10,15 @@ import { space } from '../../../ui/theme';
 interface Props {
   control: Control<NewMessage>;
   groups: Group[];
+  offersWholeParish: boolean;
 }
 
-export function MessageFields({ control, groups }: Props) {
+export function MessageFields({ control, groups, offersWholeParish }: Props) {
   const { t } = useTranslation();
 
   return (
     <>
-      <Audience control={control} groups={groups} />
+      <Audience control={control} groups={groups} offersWholeParish={offersWholeParish} />
       <FormField
         control={control}
         name="title"
@@ -38,14 +39,15 @@ export function MessageFields({ control, groups }: Props) {
   );
 }
 
-function Audience({ control, groups }: Props) {
+function Audience({ control, groups, offersWholeParish }: Props) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'groupId' });
+  const groupIds = groups.map(({ id }) => id);
 
   return (
     <ChooseOne
       label={t('staffMessages.audience')}
-      options={[null, ...groups.map(({ id }) => id)]}
+      options={offersWholeParish ? [null, ...groupIds] : groupIds}
       nameOf={(groupId) =>
         groups.find(({ id }) => id === groupId)?.name ?? t('staffMessages.wholeParish')
       }

@@ -27,13 +27,13 @@ export function SentMessageScreen() {
 
 function Report({ message }: { message: SentMessage }) {
   const { t } = useTranslation();
-  const { sentBy, read, recipients, deliveries } = message;
+  const { sentBy, byLeader, read, recipients, deliveries } = message;
 
   return (
     <>
       <MessageText message={message} />
       <Text variant="caption" tone="faded">
-        {t('staffMessages.sentBy', { name: sentBy })}
+        {t(byLeader ? 'staff.sentByLeader' : 'staffMessages.sentBy', { name: sentBy })}
       </Text>
       <Section title={t('staffMessages.delivery')}>
         <Line title={t('staffMessages.inApp')}>

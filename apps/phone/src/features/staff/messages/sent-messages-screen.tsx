@@ -47,7 +47,7 @@ function SentRow({ message }: { message: SentMessage }) {
   const { t } = useTranslation();
   const router = useRouter();
   const sent = useSentTime(message.sentAt);
-  const { id, parishId, groupName, title, read, recipients } = message;
+  const { id, parishId, groupName, title, sentBy, byLeader, read, recipients } = message;
 
   return (
     <Ruled>
@@ -56,7 +56,7 @@ function SentRow({ message }: { message: SentMessage }) {
         style={{ paddingVertical: space.m }}
       >
         <Text variant="label" tone="accent">
-          {dotted(groupName ?? t('staffMessages.wholeParish'), sent.brief)}
+          {dotted(groupName ?? t('staffMessages.wholeParish'), byLeader && sentBy, sent.brief)}
         </Text>
         <Text variant="title">{title}</Text>
         <TallyText tally={totalTally(message)} />

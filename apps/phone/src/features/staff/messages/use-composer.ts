@@ -18,7 +18,7 @@ const MessageDraft = NewMessage.extend({ title: z.string(), body: z.string() });
 /** Words that another screen offers. They have a draft of their own, so that none is overwritten. */
 const Suggestion = z.object({ topic: z.string(), title: z.string(), body: z.string() });
 
-export function useComposer(parishId: string) {
+export function useComposer(parishId: string, firstAudience: string | null) {
   const { t } = useTranslation();
   const services = useServices();
   const { api, device, queryClient } = services;
@@ -32,7 +32,7 @@ export function useComposer(parishId: string) {
 
   const form = useForm({
     resolver: zodResolver(NewMessage),
-    defaultValues: { id: device.newId(), groupId: null, title, body },
+    defaultValues: { id: device.newId(), groupId: firstAudience, title, body },
   });
   const { forgetDraft, restored } = useKeptDraft({
     name: `message/${subject}.v1`,
