@@ -70,6 +70,26 @@ test.each(['earlier', 'later'])(
   },
 );
 
+test.each([
+  ['earlier', hourAt('2027-01-05', 18)],
+  ['later', hourAt('2027-01-19', 19)],
+])('all dates go to Tuesday alike from the %s piece', async (name, tuesday) => {
+  const { pieces, editAll, calendar } = await officeWithSplitMass();
+
+  await editAll(pieces[name], tuesday);
+
+  expect(await calendar()).toEqual(['01-05 18:00', '01-12 18:00', '01-19 19:00', '01-26 19:00']);
+});
+
+test('a season that is given to all dates and taken back loses no piece', async () => {
+  const { pieces, editAll, calendar } = await officeWithSplitMass();
+  await editAll(pieces.later, { season: '06-01/08-31' });
+
+  await editAll(pieces.later, { season: null });
+
+  expect(await calendar()).toEqual(['01-06 18:00', '01-13 18:00', '01-20 19:00', '01-27 19:00']);
+});
+
 test('an earlier "this and following" reaches the later piece', async () => {
   const { editFromSecond, calendar } = await officeWithSplitMass();
 

@@ -1,4 +1,5 @@
 import { addMinutes, endlessRule, EventDetails, minutesBetween } from '@parish/contract';
+import { addDays, sundayOnOrAfter } from '@parish/liturgy/dates';
 import { endingAt, endingBy, endOf, noEnd, withoutOverlaps } from './piece-ends';
 import { dayFrom, firstDateOf, haveSameDays } from './series-days';
 import type { StoredEvent } from './stored-event';
@@ -57,16 +58,32 @@ function withEdit(piece: StoredEvent, edit: Edit): StoredEvent {
   };
 }
 
-function daysAfter(piece: StoredEvent, { opened, edited }: Edit) {
+function daysAfter(piece: StoredEvent, edit: Edit) {
+  const { opened, edited } = edit;
   const hasNewDays = !haveSameDays(opened, edited);
   const isOvertaken =
     opened.localStart < piece.localStart && firstDateOf(piece) < firstDateOf(edited);
   if (!hasNewDays && !isOvertaken) return { rrule: piece.rrule, firstDate: firstDateOf(piece) };
 
   const days = hasNewDays ? edited : piece;
-  const from = firstDateOf(isOvertaken ? edited : piece);
+  const ownFrom = movesWithinItsWeek(edit) ? startOfFirstWeek(piece) : firstDateOf(piece);
+  const from = isOvertaken ? firstDateOf(edited) : ownFrom;
 
   return { rrule: days.rrule && endlessRule(days.rrule), firstDate: dayFrom(days, from) ?? from };
+}
+
+/** True if staff moved a weekly time's first date to another day of that week, as all pieces then do. */
+function movesWithinItsWeek({ opened, edited }: Edit): boolean {
+  const first = firstDateOf(edited);
+  const isOnceAWeek = dayFrom(edited, addDays(first, 1)) === addDays(first, 7);
+  const isSameWeek = startOfFirstWeek(opened) === startOfFirstWeek(edited);
+
+  return isOnceAWeek && isSameWeek && first !== firstDateOf(opened);
+}
+
+/** A week runs from Monday to Sunday. */
+function startOfFirstWeek(piece: StoredEvent): string {
+  return addDays(sundayOnOrAfter(firstDateOf(piece)), -6);
 }
 
 function hoursAfter(piece: StoredEvent, { opened, edited }: Edit) {

@@ -68,7 +68,8 @@ export function withoutOverlaps(pieces: StoredEvent[]): StoredEvent[] {
     const [next] = kept;
     const cut = next ? endingBy(piece, addMinutes(handoverOf(piece, next), -1)) : piece;
 
-    if (nextStarts(cut, cut.localStart, 1).length > 0) kept.unshift(cut);
+    // A piece that is only out of season stays, since another season would bring its dates back.
+    if (nextStarts({ ...cut, season: null }, cut.localStart, 1).length > 0) kept.unshift(cut);
   }
   return kept;
 }
