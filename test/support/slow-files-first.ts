@@ -2,6 +2,7 @@ import { BaseSequencer, type TestSpecification } from 'vitest/node';
 
 const slowFiles = [
   '/bad-input/bad-input.test.ts',
+  '/schedule-model/schedule-model.test.ts',
   '/messages/crash.test.ts',
   '/entry-points.test.ts',
 ];
