@@ -104,7 +104,7 @@ test('unsaved times are restored after a reload', async ({ page, openDesk }) => 
 
   await page.reload();
 
-  await expect(page.getByText(/^Dec 7, 7:00\sPM Mass: takes place/)).toBeVisible();
+  await expect(page.getByText(/^Dec 7, 7:00\sPM Mass: scheduled/)).toBeVisible();
   await expect(page.getByRole('checkbox', { name: /7:00\sPM Mass/ })).toBeChecked();
 });
 

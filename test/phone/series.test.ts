@@ -24,7 +24,9 @@ async function abandonNewTime() {
 test('a restored draft says what it changes', async () => {
   await abandonNewTime();
 
-  expect(await screen.findByText(/restored\.\sTime: 7:00.PM.*\(was 6:00.PM[^)]*\)$/)).toBeVisible();
+  expect(
+    await screen.findByText(/restored\.\s• Time: 7:00.PM.*\(was 6:00.PM[^)]*\)$/),
+  ).toBeVisible();
 });
 
 test('a discarded time is not saved with a later note', async () => {

@@ -68,7 +68,7 @@ test('unsaved work is restored after a restart, and says so', async () => {
 
   await restartApp(device, { at: christmasAt(parish) });
 
-  expect(await screen.findByText(/restored\.\sDec 24, times to add: 4pm$/)).toBeVisible();
+  expect(await screen.findByText(/restored\.\s• Dec 24, times to add: 4pm$/)).toBeVisible();
   expect(screen.getByDisplayValue('4pm')).toBeVisible();
 });
 

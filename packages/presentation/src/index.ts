@@ -6,6 +6,7 @@ export * from './dotted';
 export * from './draft-differences';
 export * from './draft-words';
 export * from './message-previews';
+export * from './midnight';
 export * from './name-with-city';
 export * from './recurrence-words';
 export * from './schedule-rows';

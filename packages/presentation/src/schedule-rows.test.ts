@@ -40,6 +40,15 @@ test('a festival that is off for one day is marked on that day alone', () => {
   ]);
 });
 
+test.each([
+  ['en', '(Sunday night)'],
+  ['es', '(noche del domingo)'],
+])('a Mass at midnight names its night, in %s', (language, night) => {
+  const [row] = scheduleRows([at('2027-03-15T00:00')], sunday, language);
+
+  expect(row.value).toContain(night);
+});
+
 test('a funeral has no line', () => {
   expect(scheduleRows([at('2027-03-15T10:00', { occasion: true })], sunday, 'en')).toEqual([]);
 });

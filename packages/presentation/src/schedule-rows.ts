@@ -10,6 +10,7 @@ import { addDays, datesBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { formatWallTime, localeOf } from './date-formats';
 import { dotted } from './dotted';
+import { withNight } from './midnight';
 import { describeSeason } from './season-words';
 
 const wording = {
@@ -75,5 +76,7 @@ export function laterDayLabel({ localDate, end }: Occurrence, date: string, lang
 
 /** "8:00 AM", or "All day". */
 export function startLabel({ start, allDay }: Occurrence, language: Language): string {
-  return allDay ? wording[language].allDay : formatWallTime(start, 'time', localeOf(language));
+  if (allDay) return wording[language].allDay;
+
+  return withNight(formatWallTime(start, 'time', localeOf(language)), start, language);
 }

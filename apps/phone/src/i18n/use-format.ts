@@ -1,9 +1,12 @@
+import type { Occurrence } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import {
   formatDate,
   formatWallClock,
+  isMidnight,
   localeOf,
   timeInZone,
+  withNight,
   zoneName,
   type DateStyle,
 } from '@parish/presentation';
@@ -17,7 +20,16 @@ export function useFormat() {
   const { t } = useTranslation();
   const { device } = useServices();
   const today = useToday();
-  const locale = localeOf(useLanguage());
+  const language = useLanguage();
+  const locale = localeOf(language);
+  const tomorrow = addDays(today, 1);
+
+  function nearDay(date: string) {
+    if (date === today) return t('common.today');
+    if (date === tomorrow) return t('common.tomorrow');
+
+    return formatDate(date, 'shortDay', locale);
+  }
 
   /** The parish's zone, such as CDT, or undefined when the phone keeps the same time. */
   function foreignZone(dateTime: string, parishZone: string) {
@@ -36,17 +48,18 @@ export function useFormat() {
 
     phoneTime: (instant: string) => timeInZone(new Date(instant), device.locale.timeZone(), locale),
 
-    nearDay: (date: string) => {
-      if (date === today) return t('common.today');
-      if (date === addDays(today, 1)) return t('common.tomorrow');
+    nearDay,
 
-      return formatDate(date, 'shortDay', locale);
+    startDay: ({ start, localDate, allDay }: Occurrence) => {
+      const isTonight = localDate === tomorrow && isMidnight(start) && !allDay;
+
+      return isTonight ? t('common.tonight') : nearDay(localDate);
     },
 
     foreignZone,
 
     parishTime: (dateTime: string, parishZone: string) => {
-      const time = formatWallClock(dateTime, locale);
+      const time = withNight(formatWallClock(dateTime, locale), dateTime, language);
       const zone = foreignZone(dateTime, parishZone);
 
       return zone ? `${time} ${zone}` : time;

@@ -1,12 +1,13 @@
 import { limits, type DaySheet } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { formatDate, formatWallTime, localeOf } from '@parish/presentation';
+import { formatDate, formatWallTime, localeOf, withNight } from '@parish/presentation';
 import { daysOfSheet, type SheetDay, type SheetRow } from './sheet-days';
 
 const wording = {
   en: {
     times: (name: string) => `Times for ${name}`,
     allOff: (name: string) => `Cancelled: ${name}`,
+    noMass: (name: string) => `Mass is cancelled: ${name}`,
     on: 'Taking place:',
     off: 'Cancelled:',
     nothing: 'Nothing takes place on this day.',
@@ -15,6 +16,7 @@ const wording = {
   es: {
     times: (name: string) => `Horarios: ${name}`,
     allOff: (name: string) => `Cancelaciones: ${name}`,
+    noMass: (name: string) => `No hay misa: ${name}`,
     on: 'Se celebra:',
     off: 'Se cancela:',
     nothing: 'No hay actividades en esta fecha.',
@@ -35,8 +37,7 @@ export function sheetMessage(sheet: DaySheet, voice: Voice) {
   const rows = days.flatMap((day) => day.rows);
 
   const name = sheet.name ?? formatWallTime(sheet.date, 'day', localeOf(voice.language));
-  const isAllOff = rows.length > 0 && rows.every(({ isOn }) => !isOn);
-  const title = isAllOff ? words.allOff(name) : words.times(name);
+  const title = words[newsOf(rows)](name);
 
   const listed = [...rows].sort((a, b) => importanceOf(b) - importanceOf(a));
   const paragraphs = () => days.flatMap((day) => paragraphOf(day, listed, voice));
@@ -48,6 +49,14 @@ export function sheetMessage(sheet: DaySheet, voice: Voice) {
   }
 
   return { title: title.slice(0, limits.titleLength), body };
+}
+
+/** The title is all that many will read. */
+function newsOf(rows: SheetRow[]) {
+  const areOff = (some: SheetRow[]) => some.length > 0 && some.every(({ isOn }) => !isOn);
+  if (areOff(rows)) return 'allOff';
+
+  return areOff(rows.filter(({ category }) => category === 'mass')) ? 'noMass' : 'times';
 }
 
 /** In a message that is too long, the least important times give way. */
@@ -79,7 +88,7 @@ function lineOf(row: SheetRow, { language, detailsOf }: Voice) {
   const details = detailsOf(row).filter(Boolean).join(', ');
   const subject = details ? `${row.title} (${details})` : row.title;
   const hour = formatWallTime(row.start, 'time', localeOf(language));
-  const line = row.hasHour ? `${hour}: ${subject}` : subject;
+  const line = row.hasHour ? `${withNight(hour, row.start, language)}: ${subject}` : subject;
 
   // A no-break space or a curly apostrophe is outside the SMS alphabet, and doubles the segments.
   return line.replace(/\s/g, ' ').replaceAll('’', "'");

@@ -8,7 +8,7 @@ const wording = {
   en: {
     open: 'open',
     closed: 'closed',
-    on: 'takes place',
+    on: 'scheduled',
     off: 'cancelled',
     typed: 'times to add',
   },

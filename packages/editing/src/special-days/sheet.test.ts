@@ -111,8 +111,15 @@ describe('the message to the parish', () => {
       '8:00 AM: Christmas Mass',
       '',
       'Saturday, December 25',
-      '12:00 AM: Christmas Mass',
+      '12:00 AM (Friday night): Christmas Mass',
     ]);
+  });
+
+  test('says in its title that Mass is off, though a festival goes on', () => {
+    const festival = onEve('12:00', { category: 'event', title: 'Festival' });
+    const sheet = christmasWith(festival, onEve('16:00', { kept: false }));
+
+    expect(sheetMessage(sheet, voice).title).toBe('Mass is cancelled: Christmas');
   });
 
   test('keeps its Masses when other times must give way to the limit', () => {

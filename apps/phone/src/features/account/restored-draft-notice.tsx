@@ -30,7 +30,7 @@ export function RestoredDraftNotice<Values>({ restored, describe }: Props<Values
   return (
     <View>
       <Notice icon="create-outline">
-        {[t('common.draftRestored'), ...differences].join('\n')}
+        {[t('common.draftRestored'), ...differences.map((line) => `• ${line}`)].join('\n')}
       </Notice>
       <Button variant="plain" label={t('common.startOver')} onPress={() => void askThenDiscard()} />
     </View>

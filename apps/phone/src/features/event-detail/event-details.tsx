@@ -1,11 +1,12 @@
 import { isParishMass, type Occurrence, type Parish } from '@parish/contract';
-import { addressOf, dotted } from '@parish/presentation';
+import { addressOf, dotted, nightOf } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
 import type { CalendarEntry } from '../../device/device';
 import { useErrorToast } from '../../i18n/use-error-message';
 import { useFormat } from '../../i18n/use-format';
+import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
@@ -32,6 +33,7 @@ export function EventDetails({ occurrence, parish, occurrences }: Props) {
   const router = useRouter();
   const { device } = useServices();
   const format = useFormat();
+  const appLanguage = useLanguage();
   const showError = useErrorToast();
   const timesOf = useOccurrenceTimes();
   const { title, start, localDate, allDay, cancelled, language, location, notes } = occurrence;
@@ -52,6 +54,7 @@ export function EventDetails({ occurrence, parish, occurrences }: Props) {
         <Text style={cancelled && { textDecorationLine: 'line-through' }}>
           {dotted(
             timesOf(occurrence),
+            !allDay && nightOf(start, appLanguage),
             !allDay && format.foreignZone(start, parish.timezone),
             languageName(t, language),
           )}

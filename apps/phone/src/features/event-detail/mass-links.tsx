@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextLink } from '../../ui/text-link';
 import { occurrenceHref } from '../events/occurrence-href';
-import { startTimeOf } from '../events/occurrences';
+import { liturgicalTimeOf } from '../events/occurrences';
 import { VigilLink } from '../readings/vigil-link';
 
 export function MassLinks({ mass, parish }: { mass: Occurrence; parish: ParishSummary }) {
@@ -19,7 +19,7 @@ export function MassLinks({ mass, parish }: { mass: Occurrence; parish: ParishSu
       />
       <VigilLink
         date={mass.localDate}
-        massTime={startTimeOf(mass)}
+        massTime={liturgicalTimeOf(mass)}
         region={parish.calendarRegion}
       />
     </View>

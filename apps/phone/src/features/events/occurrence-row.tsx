@@ -6,7 +6,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { VigilLink } from '../readings/vigil-link';
 import { OccurrenceEntry } from './occurrence-entry';
 import { occurrenceHref } from './occurrence-href';
-import { startTimeOf } from './occurrences';
+import { liturgicalTimeOf } from './occurrences';
 import { useOccurrenceTimes } from './use-occurrence-times';
 
 interface Props {
@@ -46,7 +46,7 @@ export function OccurrenceRow({ occurrence, date, parish, namesParish, day, show
       {isMass && !occurrence.cancelled && (
         <VigilLink
           date={occurrence.localDate}
-          massTime={startTimeOf(occurrence)}
+          massTime={liturgicalTimeOf(occurrence)}
           region={parish.calendarRegion}
         />
       )}

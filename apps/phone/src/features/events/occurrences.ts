@@ -1,5 +1,6 @@
 import type { Occurrence } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
+import { eveningBegins } from '@parish/liturgy/vocabulary';
 
 export function keyOf(occurrence: Occurrence) {
   return `${occurrence.eventId} ${occurrence.originalStart}`;
@@ -8,6 +9,14 @@ export function keyOf(occurrence: Occurrence) {
 /** The wall-clock time of day at which it starts, as `17:30`. */
 export function startTimeOf(occurrence: Occurrence) {
   return occurrence.start.slice(11, 16);
+}
+
+/** The hour that decides a Mass's readings. Staff may count an afternoon Mass for the next day. */
+export function liturgicalTimeOf(mass: Occurrence) {
+  const { localDate, countsFor = localDate } = mass;
+  const isEarlyVigil = countsFor > localDate && startTimeOf(mass) < eveningBegins;
+
+  return isEarlyVigil ? eveningBegins : startTimeOf(mass);
 }
 
 /** In time order, and once each: both months hold what runs from one into the next. */

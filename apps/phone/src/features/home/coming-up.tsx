@@ -64,13 +64,16 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
         <Section title={t('home.comingUp')}>
           {rows.map((occurrence) => {
             const isUnderWay = hasStarted(occurrence, now) && !occurrence.cancelled;
+            const day = hasStarted(occurrence, now)
+              ? format.nearDay(dateOf(occurrence))
+              : format.startDay(occurrence);
 
             return (
               <FavoriteOccurrenceRow
                 key={keyOf(occurrence)}
                 occurrence={occurrence}
                 date={dateOf(occurrence)}
-                day={isUnderWay ? t('events.underWay') : format.nearDay(dateOf(occurrence))}
+                day={isUnderWay ? t('events.underWay') : day}
                 showsEnd={isUnderWay}
               />
             );
@@ -86,9 +89,15 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
   );
 }
 
-/** The next few occurrences. Cancelled ones are listed, but do not count toward the limit. */
+/**
+ * The next few that take place, with the cancellations among them. To keep the list short, only its
+ * first days show cancellations, but each of those shows all that the list passes over.
+ */
 function rowsOf(coming: Occurrence[]) {
   const takingPlace = coming.filter(({ cancelled }) => !cancelled).slice(0, rowCount);
+  const last = takingPlace[rowCount - 1];
+  const reached = last ? coming.slice(0, coming.indexOf(last) + 1) : coming;
+  const firstDays = coming.slice(0, rowCount).map(({ localDate }) => localDate);
 
-  return coming.filter((occurrence, index) => index < rowCount || takingPlace.includes(occurrence));
+  return reached.filter(({ cancelled, localDate }) => !cancelled || firstDays.includes(localDate));
 }

@@ -7,7 +7,7 @@ import {
 } from '@parish/contract';
 import { anticipatedMass } from '@parish/liturgy/calendar';
 import { addDays } from '@parish/liturgy/dates';
-import { type CalendarDay, eveningBegins } from '@parish/liturgy/vocabulary';
+import type { CalendarDay } from '@parish/liturgy/vocabulary';
 import { dotted } from '@parish/presentation';
 import { type Href, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ import { Chip, Chips } from '../../ui/chip';
 import { Text } from '../../ui/text';
 import { languageName } from '../events/language-name';
 import { occurrenceHref } from '../events/occurrence-href';
-import { hasEnded, keyOf, startTimeOf } from '../events/occurrences';
+import { hasEnded, keyOf, liturgicalTimeOf } from '../events/occurrences';
 import { UnconfirmedWarning } from '../events/unconfirmed-warning';
 import { useDayWithEve } from '../events/use-occurrences';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
@@ -39,8 +39,7 @@ export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: Paris
 
   /** A vigil is listed here as the feast's, so it opens the feast's readings and not its own day's. */
   function vigilHref(vigil: Occurrence) {
-    const time = startTimeOf(vigil) < eveningBegins ? eveningBegins : startTimeOf(vigil);
-    const anticipated = eve && anticipatedMass(eve, day, time);
+    const anticipated = eve && anticipatedMass(eve, day, liturgicalTimeOf(vigil));
 
     return readingsHref({ date: day.date, ...anticipated, region: parish.calendarRegion });
   }

@@ -31,7 +31,7 @@ export function NextMass({ mass, parish, namesParish }: Props) {
     <Section title={t('home.nextMass')}>
       <Touchable role="link" onPress={() => router.push(occurrenceHref(mass, parish))}>
         <Text variant="display">
-          {format.nearDay(mass.localDate)}, {format.parishTime(mass.start, parish.timezone)}
+          {format.startDay(mass)}, {format.parishTime(mass.start, parish.timezone)}
         </Text>
         {mass.unconfirmed && <UnconfirmedWarning />}
         {details !== '' && <Text tone="faded">{details}</Text>}

@@ -1,5 +1,5 @@
 import { milesOf, type NearbyOccurrence } from '@parish/contract';
-import { addressOf, dotted } from '@parish/presentation';
+import { addressOf, dotted, nightOf } from '@parish/presentation';
 import { useRouter, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { useNow } from '../../data/current-time';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
 import { useFormat } from '../../i18n/use-format';
+import { useLanguage } from '../../i18n/use-language';
 import { IconButton } from '../../ui/icon-button';
 import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';
@@ -58,6 +59,7 @@ function hrefOf(occurrence: NearbyOccurrence): Href {
 function When({ occurrence }: { occurrence: NearbyOccurrence }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   const timesOf = useOccurrenceTimes();
   const now = useNow();
   const { category, start, localDate, countsFor = localDate, parish } = occurrence;
@@ -66,12 +68,13 @@ function When({ occurrence }: { occurrence: NearbyOccurrence }) {
   const note = dotted(
     hasStarted(occurrence, now) && t('events.underWay'),
     countsFor !== localDate && t('nearby.vigil'),
+    !occurrence.allDay && !occurrence.perpetual && nightOf(start, language),
   );
 
   return (
     <View style={styles.when}>
       <Text variant="strong">
-        {dotted(format.nearDay(localDate), times, format.foreignZone(start, parish.timezone))}
+        {dotted(format.startDay(occurrence), times, format.foreignZone(start, parish.timezone))}
       </Text>
       {note !== '' && (
         <Text variant="label" tone="accent">

@@ -1,6 +1,6 @@
 import type { Occurrence } from '@parish/contract';
 import { languages } from '@parish/liturgy/vocabulary';
-import { describeSeason, dotted, laterDayLabel } from '@parish/presentation';
+import { describeSeason, dotted, laterDayLabel, nightOf } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
@@ -24,7 +24,7 @@ export function BoardTime({ occurrence, date, namesLanguage }: Props) {
   const format = useFormat();
   const language = useLanguage();
   const timesOf = useOccurrenceTimes();
-  const laterDay = laterDayLabel(occurrence, date, useLanguage());
+  const laterDay = laterDayLabel(occurrence, date, language);
   const { title, category, start, localDate, allDay, routine, weekOfMonth, cancelled } = occurrence;
 
   // Staff may write in another language than the reader's.
@@ -34,6 +34,7 @@ export function BoardTime({ occurrence, date, namesLanguage }: Props) {
   const needsTitle = !routine && !repeatsHeading;
   const weekday = format.date(localDate, 'weekday');
   const note = dotted(
+    !laterDay && !allDay && nightOf(start, language),
     needsTitle && title,
     cancelled && cancellationOf(t, occurrence),
     weekOfMonth !== undefined && t(`times.weekOfMonth.${weekOfMonth}`, { weekday }),

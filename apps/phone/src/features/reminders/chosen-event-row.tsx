@@ -35,7 +35,7 @@ export function ChosenEventRow({ choice }: { choice: EventChoice }) {
     if (!next) return query.isLoaded && t('reminders.nothingComing');
 
     return dotted(
-      format.nearDay(next.localDate),
+      format.startDay(next),
       next.allDay ? t('events.allDay') : format.parishTime(next.start, parish.timezone),
       next.cancelled && cancellationOf(t, next),
     );

@@ -48,6 +48,7 @@ function plan({ choices = { events: [everyTime] }, occurrences = [], ...rest }) 
     pending: [],
     announced: [],
     t,
+    language: 'en',
     locale: 'en-US',
     ...rest,
   });

@@ -58,6 +58,7 @@ function situationOf(services: ReminderServices, pending: Reminder[]): Situation
     pending,
     announced: readAnnounced(device.cache, now),
     t: i18n.t,
+    language,
     locale: localeOf(language),
   };
 }

@@ -1,4 +1,5 @@
 import type { Occurrence } from '@parish/contract';
+import type { Language } from '@parish/liturgy/vocabulary';
 import type { TFunction } from 'i18next';
 import type { SavedParish } from '../../data/saved-parish';
 import type { Reminder } from '../../device/reminder-schedule';
@@ -31,5 +32,6 @@ export interface Situation {
   /** Those that have shown, saying that an event is on, until it starts. */
   announced: Reminder[];
   t: TFunction;
+  language: Language;
   locale: string;
 }

@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Parish Community',
   today: 'Today',
+  tonight: 'Tonight',
   tomorrow: 'Tomorrow',
   done: 'Done',
   cancel: 'Cancel',

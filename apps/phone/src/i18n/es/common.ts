@@ -3,6 +3,7 @@ import type { Catalogue } from '../en';
 export const common: Catalogue['common'] = {
   appName: 'Parish Community',
   today: 'Hoy',
+  tonight: 'Esta noche',
   tomorrow: 'Mañana',
   done: 'Listo',
   cancel: 'Cancelar',

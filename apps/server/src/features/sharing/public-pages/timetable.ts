@@ -8,7 +8,7 @@ import {
 import { calendarDay } from '@parish/liturgy/calendar';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { describeSeason, dotted, laterDayLabel } from '@parish/presentation';
+import { describeSeason, dotted, laterDayLabel, nightOf } from '@parish/presentation';
 import { html, type SafeHtml } from '../../../pages/html';
 import { formats } from './formats';
 import { asWritten } from './parts';
@@ -49,10 +49,11 @@ function entry(occurrence: Occurrence, date: string, language: Language): SafeHt
       </dd>`;
   }
 
+  const night = !laterDay && !allDay && nightOf(start, language);
   const end = !laterDay && endOf(occurrence, language);
   const spoken = occurrence.language && format.language(occurrence.language);
   const season = occurrence.season && describeSeason(occurrence.season, language);
-  const details = dotted(end && words.until(end), season, spoken, church?.name, location);
+  const details = dotted(night, end && words.until(end), season, spoken, church?.name, location);
   const warning = occurrence.unconfirmed ? html`<p class="warning">${words.usualTime}</p>` : null;
 
   return html`<dt>${time}</dt>
