@@ -31,6 +31,7 @@ export const serverFolders = {
     'sign-in',
     'favorites',
     'groups',
+    'contact-import',
     'checklist',
     'staff',
   ],

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { readContacts } from '@parish/server/features/people/contacts/read-contacts';
-import { unpackList } from '@parish/server/files/packed-list';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
+import { readContactList } from '../support/contact-lists';
 import { csv, xlsx } from '../support/spreadsheets';
 import { referencePath } from './reference-table';
 
@@ -77,12 +76,36 @@ describe.each([
       const rows = people.map((person) => header.map((heading) => person[heading] ?? ''));
       const saved = await write([header, ...rows]);
 
-      const read = await readContacts(new Uint8Array(await saved.arrayBuffer()), '2027-01-07');
-      const contacts = await unpackList(read.contacts);
-      const skipped = await unpackList(read.skipped);
+      const { contacts, skipped } = await readContactList(saved);
 
-      expect(contacts).toEqual([{ row: 2, name: 'Ana Peña', email: 'ana@example.org' }]);
+      expect(contacts).toEqual([
+        { row: 2, name: 'Ana Peña', email: 'ana@example.org', phone: null, groups: [] },
+      ]);
       expect(skipped.map(({ reason }) => reason)).toEqual(changes.map(([, reason]) => reason));
     },
   );
+});
+
+function readFault(file) {
+  return readContactList(
+    new Blob([readFileSync(referencePath(`samples/contacts/faults/${file}`))]),
+  );
+}
+
+test.each([
+  ['do-not-contact.csv', ['al']],
+  ['email-preference.csv', ['al']],
+  ['no-header.csv', ['al', 'bea']],
+  ['two-email-columns.csv', ['al', 'bea']],
+  ['pasted-addresses.csv', ['al', 'bea', 'cy', 'cy2']],
+])('%s gives %j', async (file, people) => {
+  const { emails } = await readFault(file);
+
+  expect(emails).toEqual(people.map((person) => `${person}@example.org`));
+});
+
+test('both spouses of two-email-columns.csv are in both groups', async () => {
+  const { contacts } = await readFault('two-email-columns.csv');
+
+  expect(contacts).toMatchObject(Array(2).fill({ groups: ['Choir', 'Lectors'] }));
 });

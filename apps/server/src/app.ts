@@ -31,6 +31,7 @@ import { shortAddressRoutes } from './features/parishes/short-address/routes';
 import { deletionPageRoutes } from './features/people/accounts/deletion-page-routes';
 import { accountRoutes } from './features/people/accounts/routes';
 import { checklistRoutes } from './features/people/checklist/routes';
+import { contactImportRoutes } from './features/people/contact-import/routes';
 import { contactRoutes } from './features/people/contacts/routes';
 import { favoriteRoutes } from './features/people/favorites/routes';
 import { groupMemberRoutes } from './features/people/groups/member-routes';
@@ -66,6 +67,7 @@ export async function createApp(context: Context): Promise<Api> {
 
   // People
   contactRoutes(api, context);
+  contactImportRoutes(api, context);
   deletionPageRoutes(api, context);
   accountRoutes(api, context);
   signInRoutes(api, context);

@@ -5,7 +5,8 @@
 export const readers = {
   calendar: async () =>
     (await import('./features/schedule/calendar-import/calendar-file')).readCalendarFile,
-  contacts: async () => (await import('./features/people/contacts/read-contacts')).readContacts,
+  contacts: async () =>
+    (await import('./features/people/contact-import/read-contacts')).readContacts,
   directory: async () =>
     (await import('./features/directory/import/directory-file')).readDirectoryFile,
   licensedText: async () =>

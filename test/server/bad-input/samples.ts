@@ -115,7 +115,10 @@ const particular = {
   'POST /v1/publisher/images': { file: (scene) => scene.photo() },
   '/events/import': { file: icalendar(sundayMass, fishFry) },
   '/schedule/import': { file: 'Sat 4pm; Sun 8, 10:30 (Spanish)' },
-  '/contacts/import': { file: () => xlsx([['Email'], [newEmail()]]) },
+  '/contacts/import': {
+    file: () => xlsx([['Email'], [newEmail()]]),
+    corrections: JSON.stringify([{ index: 0, readAs: 'email' }]),
+  },
   'POST /v1/parishes/import': {
     file: csv('Name,Street,City,State,ZIP', 'St. Ann,1 Elm Street,Springfield,IL,62704'),
   },

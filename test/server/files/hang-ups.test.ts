@@ -1,6 +1,6 @@
 import { importDirectory } from '@parish/server/features/directory/import/import-directory';
 import { importTimes } from '@parish/server/features/directory/import/times/import-times';
-import { importContacts } from '@parish/server/features/people/contacts/import-contacts';
+import { importContacts } from '@parish/server/features/people/contact-import/import-contacts';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 

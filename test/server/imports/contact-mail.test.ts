@@ -97,6 +97,31 @@ test.each(['Deceased', 'Inactive', 'Unregistered'])(
   },
 );
 
+test.each(['Unsubscribed', 'Deceased'])(
+  'someone whom a file marked as %s, and who was never a contact, is skipped by the next',
+  async (status) => {
+    const [parish, email] = [await given.parish(), newEmail()];
+    await importInto(parish, email, status);
+
+    const { skipped } = await importInto(parish, email);
+
+    expect(skipped).toEqual([{ row: 2, reason: status }]);
+    expect(await copiesOfNextMessage(parish, email)).toBe(0);
+  },
+);
+
+test('someone whom a file put in a group gets its message by email, and no text', async () => {
+  const [parish, email, phone] = [await given.parish(), newEmail(), newPhone()];
+  const choir = await given.group(parish, { name: 'Choir' });
+  const { api } = await given.staff(parish);
+  await api.importContacts(parish.id, csv('Email,Mobile,Groups', `${email},${phone},Choir`));
+
+  await deliver(parish, { groupId: choir.id });
+
+  expect(emailsTo(email)).toHaveLength(1);
+  expect(textsTo(phone)).toEqual([]);
+});
+
 test('a widow still gets mail at the address that she shared', async () => {
   const { parish, email } = await givenContact();
   const { api } = await given.staff(parish);

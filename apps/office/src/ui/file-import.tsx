@@ -1,9 +1,10 @@
-import { Button, Group, Progress, Stack, Text } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import type { ImportProgress, ImportReport } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorText } from './error-text';
 import { FileDrop, type FileDropProps } from './file-drop';
+import { ImportProgressBar } from './import-progress-bar';
 import { ImportSummary } from './import-summary';
 import { UploadError } from './upload-error';
 
@@ -43,9 +44,9 @@ export function FileImport<Report extends ImportReport>({
   }
 
   if (preview.isPending)
-    return <Working progress={progress} label={`Reading ${preview.variables.name}…`} />;
+    return <ImportProgressBar progress={progress} label={`Reading ${preview.variables.name}…`} />;
   if (run.isPending)
-    return <Working progress={progress} label={`Importing ${run.variables.name}…`} />;
+    return <ImportProgressBar progress={progress} label={`Importing ${run.variables.name}…`} />;
 
   if (run.isSuccess) {
     return (
@@ -87,28 +88,6 @@ export function FileImport<Report extends ImportReport>({
     <Stack gap="xs">
       <FileDrop {...drop} onFile={(file) => preview.mutate(file)} />
       <UploadError upload={preview} />
-    </Stack>
-  );
-}
-
-function Working({ label, progress }: { label: string; progress?: ImportProgress }) {
-  const percent = progress?.total ? Math.round((100 * progress.done) / progress.total) : undefined;
-
-  return (
-    <Stack role="status" gap="sm" py="xl">
-      <Text>
-        {label} {percent !== undefined && <span aria-hidden>{percent}%</span>}
-      </Text>
-      <Progress.Root>
-        <Progress.Section
-          value={percent ?? 100}
-          aria-valuenow={percent}
-          animated
-          withAria={false}
-          role="progressbar"
-          aria-label={label}
-        />
-      </Progress.Root>
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ export * from './art';
 export * from './calendar-import';
 export * from './checklist';
 export * from './churches';
+export * from './contact-import';
 export * from './contacts';
 export * from './directory';
 export * from './duplicates';

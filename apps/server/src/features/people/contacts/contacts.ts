@@ -1,7 +1,7 @@
 import { type Contacts, type PageQuery, pageSize } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { anyOf, countRows } from '../../../db/expressions';
+import { countRows } from '../../../db/expressions';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { removeContacts } from '../lists/contact-rows';
@@ -44,18 +44,6 @@ export function removeContact(
     if (removed > 0)
       await recordActivity(transaction, author, { parishId, action: 'removed a contact' });
   });
-}
-
-export async function removeContactsAt(transaction: Context, parishId: string, emails: string[]) {
-  const contacts = await selectContacts(transaction, parishId)
-    .where('email', '=', anyOf(emails))
-    .execute();
-
-  await removeContacts(
-    transaction,
-    parishId,
-    contacts.map(({ id }) => id),
-  );
 }
 
 function mentions(text: string) {

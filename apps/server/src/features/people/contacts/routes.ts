@@ -1,17 +1,9 @@
-import { Done, IdParams, limits } from '@parish/contract';
-import {
-  ContactParams,
-  Contacts,
-  ImportQuery,
-  ImportReport,
-  PageQuery,
-} from '@parish/contract/office';
+import { Done, IdParams } from '@parish/contract';
+import { ContactParams, Contacts, PageQuery } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { fileOf, withFileBodies } from '../../../http/file-body';
 import { listContacts, removeContact } from './contacts';
-import { importContacts } from './import-contacts';
 
 export function contactRoutes(api: Api, context: Context): void {
   api.get(
@@ -39,27 +31,4 @@ export function contactRoutes(api: Api, context: Context): void {
       return {};
     },
   );
-
-  withFileBodies(api, { megabytes: limits.spreadsheetMegabytes }, (scope) => {
-    scope.post(
-      '/v1/parishes/:id/contacts/import',
-      {
-        config: { access: 'admin' },
-        schema: {
-          summary: 'Import contacts. The body is a CSV or .xlsx file.',
-          params: IdParams,
-          querystring: ImportQuery,
-          response: { 200: ImportReport },
-        },
-      },
-      (request) =>
-        importContacts(
-          context,
-          callerOf(request),
-          request.params.id,
-          fileOf(request),
-          request.query,
-        ),
-    );
-  });
 }

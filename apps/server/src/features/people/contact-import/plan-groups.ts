@@ -1,0 +1,115 @@
+import { limits } from '@parish/contract';
+import type { ContactReport } from '@parish/contract/office';
+import { sql } from 'kysely';
+import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
+import { inBatches } from '../../../files/in-batches';
+import type { ListedContact } from './gather-rows';
+import { groupKeyOf } from './group-names';
+
+export interface PlannedGroup {
+  /** Absent for a new group. */
+  id?: string;
+  name: string;
+  state: ContactReport['groups'][number]['state'];
+  /** The addresses of those who are to be put in it. */
+  emails: string[];
+}
+
+/** Archived ones come first, so that a live group of the same name replaces them in a map. */
+export function listGroupNames({ db }: Context, parishId: string) {
+  return db
+    .selectFrom('groups')
+    .select(['id', 'name', 'archived'])
+    .where('parishId', '=', parishId)
+    .orderBy('archived', 'desc')
+    .orderBy('id')
+    .execute();
+}
+
+/** Nothing is looked up about a new contact, since that would tell whether it has an account. */
+export async function planGroups(
+  context: Context,
+  parishId: string,
+  contacts: { added: ListedContact[]; kept: ListedContact[] },
+): Promise<{ groups: PlannedGroup[]; questions: string[] }> {
+  const stored = await listGroupNames(context, parishId);
+  const groups = await matchGroups([...contacts.added, ...contacts.kept], stored);
+
+  const room = limits.groupsPerParish - stored.length;
+  const newCount = groups.filter(({ state }) => state === 'new').length;
+  if (newCount > room) {
+    const question = `The file names ${newCount} new groups, and the parish has room for ${room}. Is each column of groups read rightly?`;
+    return { groups: [], questions: [question] };
+  }
+
+  const addedEmails = new Set(contacts.added.map(({ email }) => email));
+
+  for (const group of groups) {
+    if (group.state === 'archived') group.emails = [];
+    if (!group.id) continue;
+
+    const addable = await findAddable(context, parishId, group.id, group.emails);
+    const addableEmails = new Set(addable.map(({ email }) => email));
+    group.emails = group.emails.filter(
+      (email) => addedEmails.has(email) || addableEmails.has(email),
+    );
+  }
+
+  return { groups: groups.sort((a, b) => a.name.localeCompare(b.name)), questions: [] };
+}
+
+/** Those of the contacts who are not in the group, and neither left it nor were removed from it. */
+export function findAddable({ db }: Context, parishId: string, groupId: string, emails: string[]) {
+  return db
+    .selectFrom('contacts')
+    .select(['id', 'email'])
+    .where('parishId', '=', parishId)
+    .where('email', '=', anyOf(emails))
+    .where(
+      sql<boolean>`not exists (
+        select from memberships
+        where user_id = contacts.user_id and group_id = ${groupId} and status = 'member'
+      ) and not exists (
+        select from group_choices
+        where user_id = contacts.user_id and group_id = ${groupId} and (has_left or was_removed)
+      )`,
+    )
+    .execute();
+}
+
+type StoredGroups = Awaited<ReturnType<typeof listGroupNames>>;
+
+async function matchGroups(contacts: ListedContact[], stored: StoredGroups) {
+  const byName = new Map<string, PlannedGroup>();
+  const byKey = new Map<string, PlannedGroup>();
+
+  for (const { id, name, archived } of stored) {
+    const group: PlannedGroup = { id, name, state: archived ? 'archived' : 'existing', emails: [] };
+
+    // A parish may have both "Youth Group" and "Youth Ministry", which have one key.
+    if (!archived) byName.set(name.toLowerCase(), group);
+    byKey.set(groupKeyOf(name), group);
+  }
+
+  function groupNamed(name: string): PlannedGroup {
+    const key = groupKeyOf(name);
+    const group = byName.get(name.toLowerCase()) ??
+      byKey.get(key) ?? { name, state: 'new', emails: [] };
+
+    if (group.state === 'new') byKey.set(key, group);
+    return group;
+  }
+
+  const named = new Set<PlannedGroup>();
+
+  for await (const batch of inBatches(contacts)) {
+    for (const { email, groups } of batch) {
+      for (const group of new Set(groups.map(groupNamed))) {
+        group.emails.push(email);
+        named.add(group);
+      }
+    }
+  }
+  return [...named];
+}

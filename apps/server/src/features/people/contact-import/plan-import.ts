@@ -1,0 +1,137 @@
+import type { ImportReport } from '@parish/contract/office';
+import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
+import { batchesOf, type PackedList, unpackList } from '../../../files/packed-list';
+import { findMarks, isUnsubscribed } from '../lists/noes';
+import type { ListedContact } from './gather-rows';
+import type { ContactList } from './merge-rows';
+import { planGroups, type PlannedGroup } from './plan-groups';
+import type { LeftOut } from './read-row';
+
+interface ContactChanges {
+  added: ListedContact[];
+  /** Those whom the parish already has. */
+  kept: ListedContact[];
+  renamed: { id: string; name: string }[];
+  numbered: { id: string; phone: string }[];
+  /** The addresses of the kept contacts that gain a name or a number. */
+  changed: string[];
+  skipped: ImportReport['skipped'];
+  leftOut: LeftOut[];
+}
+
+/** All that an import would do. A preview stops here. */
+export interface Plan extends ContactChanges {
+  unsubscribed: string[];
+  deceased: string[];
+  removedIds: string[];
+  groups: PlannedGroup[];
+  questions: string[];
+}
+
+type StoredContact = Awaited<ReturnType<typeof findStored>>[number];
+
+const markWords = { unsubscribed: 'Unsubscribed', deceased: 'Deceased' };
+
+export async function planImport(
+  context: Context,
+  parishId: string,
+  list: ContactList,
+  signal?: AbortSignal,
+): Promise<Plan> {
+  const changes: ContactChanges = {
+    added: [],
+    kept: [],
+    renamed: [],
+    numbered: [],
+    changed: [],
+    skipped: await unpackList(list.skipped),
+    leftOut: await unpackList(list.leftOut),
+  };
+
+  for await (const batch of batchesOf(list.contacts)) {
+    signal?.throwIfAborted();
+    await planBatch(context, parishId, batch, changes);
+  }
+
+  changes.skipped.sort((a, b) => a.row - b.row);
+  changes.leftOut.sort((a, b) => a.row - b.row);
+
+  return {
+    ...changes,
+    ...(await planGroups(context, parishId, changes)),
+    unsubscribed: await unpackList(list.unsubscribed),
+    deceased: await unpackList(list.deceased),
+    removedIds: await findIds(context, parishId, list.gone),
+  };
+}
+
+async function planBatch(
+  context: Context,
+  parishId: string,
+  batch: ListedContact[],
+  changes: ContactChanges,
+) {
+  const emails = batch.map(({ email }) => email);
+  const stored = await findStored(context, parishId, emails);
+  const storedByEmail = new Map(stored.map((contact) => [contact.email, contact]));
+  const marks = await findMarks(context, parishId, emails);
+
+  for (const contact of batch) {
+    const before = storedByEmail.get(contact.email);
+    const mark = marks.get(contact.email) ?? (before?.unsubscribed ? 'unsubscribed' : undefined);
+
+    if (mark) changes.skipped.push({ row: contact.row, reason: markWords[mark] });
+    else if (before) planKept(contact, before, changes);
+    else changes.added.push(contact);
+  }
+}
+
+function planKept(contact: ListedContact, before: StoredContact, changes: ContactChanges): void {
+  const { row, name, email, phone } = contact;
+  changes.kept.push(contact);
+
+  if (isNewName(name, before.name)) {
+    changes.renamed.push({ id: before.id, name });
+    changes.changed.push(email);
+  }
+
+  if (phone === null || phone === before.phone) return;
+
+  // The number that we have may be the one that its owner gave, and gets texts at.
+  if (before.phone) {
+    changes.leftOut.push({
+      row,
+      column: 'Mobile number',
+      reason: 'The contact has another number, which is kept',
+    });
+    return;
+  }
+
+  changes.numbered.push({ id: before.id, phone });
+  changes.changed.push(email);
+}
+
+async function findIds(context: Context, parishId: string, emails: PackedList<string>) {
+  const ids: string[] = [];
+
+  for await (const batch of batchesOf(emails)) {
+    const stored = await findStored(context, parishId, batch);
+    ids.push(...stored.map(({ id }) => id));
+  }
+  return ids;
+}
+
+function findStored({ db }: Context, parishId: string, emails: string[]) {
+  return db
+    .selectFrom('contacts')
+    .select(['id', 'name', 'email', 'phone', isUnsubscribed.as('unsubscribed')])
+    .where('parishId', '=', parishId)
+    .where('email', '=', anyOf(emails))
+    .execute();
+}
+
+/** A blank first or last name leaves a part of the name that we have, and changes nothing. */
+function isNewName(listed: string, stored: string): boolean {
+  return listed !== '' && !` ${stored} `.includes(` ${listed} `);
+}
