@@ -1,4 +1,10 @@
-import { addMinutes, endlessRule, EventDetails, minutesBetween } from '@parish/contract';
+import {
+  addMinutes,
+  endlessRule,
+  EventDetails,
+  minutesBetween,
+  minutesInWeek,
+} from '@parish/contract';
 import { addDays, sundayOnOrAfter } from '@parish/liturgy/dates';
 import { endingAt, endingBy, endOf, noEnd, withoutOverlaps } from './piece-ends';
 import { dayFrom, firstDateOf, haveSameDays } from './series-days';
@@ -11,8 +17,6 @@ export interface Edit {
 }
 
 const plainFields = [...EventDetails.keyof().options, 'season'] as const;
-
-const minutesInWeek = 7 * 24 * 60;
 
 /** Gives every piece what the edit changed. In all else the pieces go on differing. */
 export function editPieces(pieces: StoredEvent[], edit: Edit): StoredEvent[] {
