@@ -57,7 +57,7 @@ export const serverFolders = {
     'feed',
     'nearby',
   ],
-  'src/features/messaging': ['channels', 'delivery', 'messages', 'unsubscribe'],
+  'src/features/messaging': ['channels', 'delivery', 'messages', 'unsubscribe', 'choices-page'],
   'src/features/bulletins': ['editions', 'word-import'],
   'src/features/directory': ['import', 'duplicates', 'claims', 'overview'],
   'src/features/sharing': ['links', 'public-pages', 'export'],

@@ -20,6 +20,7 @@ import { channelRoutes } from './features/messaging/channels/routes';
 import { twilioRoutes } from './features/messaging/delivery/twilio-routes';
 import { inboxRoutes } from './features/messaging/messages/inbox-routes';
 import { sendingRoutes } from './features/messaging/messages/sending-routes';
+import { choicesPageRoutes } from './features/messaging/choices-page/routes';
 import { unsubscribeRoutes } from './features/messaging/unsubscribe/routes';
 import { healthRoutes } from './features/operations/health/routes';
 import { activityRoutes } from './features/parishes/activity/routes';
@@ -106,6 +107,7 @@ export async function createApp(context: Context): Promise<Api> {
   inboxRoutes(api, context);
   sendingRoutes(api, context);
   unsubscribeRoutes(api, context);
+  choicesPageRoutes(api, context);
 
   // Bulletins
   bulletinReaderRoutes(api, context);

@@ -109,6 +109,10 @@ const particular = {
     eventId: async (scene) => (await sheetOf(scene)).times[0].occurrence.eventId,
   },
   '/twilio/': { MessageStatus: 'failed', ErrorCode: '21610', Body: 'STOP', OptOutType: 'STOP' },
+  '/choices/': {
+    userId: ({ caller }) => caller.id,
+    signature: (scene) => scene.choicesSignature(),
+  },
   '/unsubscribe/': { userId: ({ caller }) => caller.id, signature: (scene) => scene.signature() },
 
   'POST /v1/parishes/:id/images': { file: (scene) => scene.photo() },

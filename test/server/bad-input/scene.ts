@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { signLink } from '@parish/server/features/messaging/delivery/unsubscribe-links';
+import { signChoices } from '@parish/server/features/people/lists/choices-link';
 import { fishFry, icalendar } from '../../support/icalendar';
 import { codesFrom, newEmail, newPhone } from '../accounts/codes';
 
@@ -53,6 +54,9 @@ export async function createScene(server) {
 
       return signLink(settings, subject, caller.email).signature;
     },
+
+    choicesSignature: () =>
+      signChoices(settings, { parishId: parish.id, userId: caller.id, address: caller.email }),
 
     signInProof: once(() => codesFrom(server).askToSignIn({ email: newEmail() })),
     addressProof: once(() => codesFrom(server).askToAdd(caller, { email: newEmail() })),

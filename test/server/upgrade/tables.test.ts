@@ -6,8 +6,8 @@ import { createReleasedDatabase, readReleasedRows } from '../../support/upgraded
 // The first comes with the server, and the second held only the versions of cached replies.
 const tablesOfNoUser = ['zip_codes', 'bulletin_lists'];
 
-// special-days.test.ts follows this to its new place.
-const movedTables = ['confirmed_days'];
+// special-days.test.ts and choices.test.ts follow these to their new places.
+const movedTables = ['confirmed_days', 'deleted_addresses', 'opt_outs'];
 
 // PostgreSQL worked these out from other columns.
 const derivedColumns = {
@@ -16,8 +16,10 @@ const derivedColumns = {
   occurrence_changes: ['parish_id'],
 };
 
-// directory.test.ts, staff.test.ts and special-days.test.ts follow these to their new places.
+// The tests of choices, the directory, staff and special days follow these to their new places.
 const movedColumns = {
+  favorites: ['push', 'email', 'sms'],
+  memberships: ['push', 'email', 'sms'],
   parishes: ['directory_id', 'directory_key', 'staff_edited'],
   grants: ['appointed_email'],
   occurrence_changes: ['cancelled', 'cancelled_days'],

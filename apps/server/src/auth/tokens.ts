@@ -1,4 +1,4 @@
-import { createHmac, hash, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 
 export function createToken(): string {
   return randomBytes(32).toString('base64url');
@@ -12,4 +12,10 @@ export function hashToken(token: string): string {
 /** Codes and addresses are few enough to brute-force, so their hash needs a key. */
 export function hashWithKey(key: string, text: string): string {
   return createHmac('sha256', key).update(text).digest('base64url');
+}
+
+export function isSameSignature(given: string, expected: string): boolean {
+  const [a, b] = [Buffer.from(given), Buffer.from(expected)];
+
+  return a.length === b.length && timingSafeEqual(a, b);
 }

@@ -78,6 +78,19 @@ a.row:hover { text-decoration: underline; }
 .row small { display: block; font-weight: 400; }
 code { font-size: 0.8125rem; -webkit-user-select: all; user-select: all; }
 
+.choices fieldset { min-width: 0; margin: 20px 0 0; padding: 16px 0 0; border: 0; border-top: 1px solid var(--hairline); }
+.choices legend { float: left; width: 100%; padding: 0 0 10px; font: 600 1.2rem/1.3 Literata, Georgia, serif; }
+.choices legend + * { clear: both; }
+.choices fieldset small { display: block; font: 0.875rem/1.5 system-ui, sans-serif; }
+.choices label { display: flex; align-items: center; gap: 10px; min-height: 48px; padding: 4px 0; font-weight: 400; cursor: pointer; }
+.choices input { flex: none; width: 22px; height: 22px; min-height: 0; margin: 0; accent-color: var(--accent); }
+.choices .channels { display: flex; flex-wrap: wrap; gap: 8px; }
+.choices .channels label { flex: 1 0 auto; padding: 0 10px; border: 1px solid var(--hairline); border-radius: 4px; background: var(--raised); }
+.choices .leave { width: fit-content; margin-bottom: -12px; padding-left: 11px; color: var(--faded); font-size: 0.9375rem; }
+.choices .channels:has(+ .leave :checked) { text-decoration: line-through; }
+.choices .save { position: sticky; bottom: 0; margin-top: 12px; padding: 12px 0; background: var(--paper); }
+.choices button { width: 100%; }
+
 .day h3 { margin: 0; }
 .day h3::first-letter { text-transform: uppercase; }
 .day small { display: block; }

@@ -12,6 +12,8 @@ export const table = {
   'POST /v1/parishes/:id/messages': openToAnyLeader,
   'GET /v1/parishes/:id/messages': openToAnyLeader,
   'GET /v1/parishes/:id/messages/:messageId': openToAnyLeader,
+  'GET /choices/:parishId/:userId/:signature': openToAll,
+  'POST /choices/:parishId/:userId/:signature': openToAll,
   'GET /unsubscribe/:messageId/:userId/:signature': openToAll,
   'POST /unsubscribe/:messageId/:userId/:signature': openToAll,
   'POST /unsubscribe/:messageId/:userId/:signature/undo': openToAll,

@@ -3,6 +3,7 @@ import type { Context } from '../../../context';
 import type { Mail } from '../../../gateways/mailer';
 import { html, type SafeHtml } from '../../../pages/html';
 import { withLinks } from '../../../pages/with-links';
+import { choicesUrl } from '../../people/lists/choices-link';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
 import { signLink, urlOfLink } from './unsubscribe-links';
 import { wording } from './wording';
@@ -30,7 +31,8 @@ function compose(
   const fromName = audienceName(notice);
   const link = signLink(settings, { messageId: notice.id, userId }, to);
   const unsubscribeUrl = urlOfLink(settings, link);
-  const { unsubscribe, whyYouGetThis } = wording[language];
+  const ownChoicesUrl = choicesUrl(settings, { parishId: notice.parishId, userId, address: to });
+  const { choose, unsubscribe, whyYouGetThis } = wording[language];
   const why = whyYouGetThis(fromName);
 
   // Mail apps drop stylesheets.
@@ -41,7 +43,10 @@ function compose(
         <h1 style="font-size: 24px">${title}</h1>
         <p>${lines}</p>
         <hr />
-        <small>${why} <a href="${unsubscribeUrl}">${unsubscribe}</a></small>
+        <small
+          >${why} <a href="${ownChoicesUrl}">${choose}</a> ·
+          <a href="${unsubscribeUrl}">${unsubscribe}</a></small
+        >
       </body>
     </html>`;
 
@@ -49,7 +54,7 @@ function compose(
     to,
     fromName,
     subject: title,
-    text: `${body}\n\n-- \n${why}\n${unsubscribe}: ${unsubscribeUrl}`,
+    text: `${body}\n\n-- \n${why}\n${choose}: ${ownChoicesUrl}\n${unsubscribe}: ${unsubscribeUrl}`,
     html: String(page),
     unsubscribeUrl,
     purpose: 'message',

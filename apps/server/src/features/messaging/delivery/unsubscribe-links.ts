@@ -1,7 +1,6 @@
-import { timingSafeEqual } from 'node:crypto';
 import { Id } from '@parish/contract';
 import { z } from 'zod';
-import { hashWithKey } from '../../../auth/tokens';
+import { hashWithKey, isSameSignature } from '../../../auth/tokens';
 import type { Settings } from '../../../settings';
 
 /** The message tells which list is meant: its group's, or else its parish's. */
@@ -24,16 +23,10 @@ export function isGenuine(
   { messageId, userId, signature }: Link,
   { email, emailChanged }: { email: string | null; emailChanged: boolean },
 ): boolean {
-  if (isSame(signature, sign(settings, [messageId, userId, email]))) return true;
+  if (isSameSignature(signature, sign(settings, [messageId, userId, email]))) return true;
 
   // Mail from 0.1.0 is still in people's inboxes, and its links do not sign the mailbox.
-  return !emailChanged && isSame(signature, sign(settings, [messageId, userId]));
-}
-
-function isSame(given: string, expected: string): boolean {
-  const [a, b] = [Buffer.from(given), Buffer.from(expected)];
-
-  return a.length === b.length && timingSafeEqual(a, b);
+  return !emailChanged && isSameSignature(signature, sign(settings, [messageId, userId]));
 }
 
 function sign({ SECRET_KEY }: Settings, parts: (string | null)[]): string {

@@ -4,6 +4,7 @@ const en = {
   whyYouGetThis: (list: string) =>
     `You get these emails because you are on the mailing list of ${list}.`,
   newBulletin: 'New bulletin',
+  choose: 'Choose your groups and messages',
   unsubscribe: 'Unsubscribe',
 };
 
@@ -12,6 +13,7 @@ export const wording: Record<Language, typeof en> = {
   es: {
     whyYouGetThis: (list) => `Recibe estos correos porque está en la lista de correo de ${list}.`,
     newBulletin: 'Nuevo boletín',
+    choose: 'Elegir sus grupos y mensajes',
     unsubscribe: 'Cancelar la suscripción',
   },
 };

@@ -2,6 +2,7 @@ import type { Language } from '@parish/liturgy/vocabulary';
 import { audienceName } from '@parish/presentation';
 import { html } from '../../../pages/html';
 import type { Page } from '../../../pages/page';
+import { wording as mailWording } from '../delivery/wording';
 import { wording } from './wording';
 
 export type Step = 'asking' | 'unsubscribed' | 'subscribed';
@@ -10,13 +11,15 @@ export function stepPage(
   step: Step,
   subscription: { parishName: string; groupName: string | null; language: Language },
   link: string,
+  choicesLink: string,
 ): Page {
   const { language } = subscription;
   const { title, text, button } = wording[language][step];
   const action = step === 'unsubscribed' ? `${link}/undo` : link;
 
   const body = html`<p>${text(audienceName(subscription))}</p>
-    <form method="post" action="${action}"><button>${button}</button></form>`;
+    <form method="post" action="${action}"><button>${button}</button></form>
+    <p><a href="${choicesLink}">${mailWording[language].choose}</a></p>`;
   return { title, body, language };
 }
 

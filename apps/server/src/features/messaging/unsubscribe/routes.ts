@@ -3,6 +3,7 @@ import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
 import { sendPage } from '../../../pages/page';
 import { chooseChannels } from '../../people/choices/choose-channels';
+import { choicesUrl } from '../../people/lists/choices-link';
 import { Link, urlOfLink } from '../delivery/unsubscribe-links';
 import { brokenLinkPage, stepPage, type Step } from './pages';
 import { findSubscription } from './subscriptions';
@@ -20,7 +21,10 @@ export function unsubscribeRoutes(api: Api, context: Context): void {
       await chooseChannels(context, subscription.userId, subscription, { email });
     }
 
-    return sendPage(reply, stepPage(step, subscription, urlOfLink(context.settings, link)));
+    const { settings } = context;
+    const choicesLink = choicesUrl(settings, { ...subscription, address: subscription.email });
+
+    return sendPage(reply, stepPage(step, subscription, urlOfLink(settings, link), choicesLink));
   }
 
   void api.register((pages: Api, _options, done) => {

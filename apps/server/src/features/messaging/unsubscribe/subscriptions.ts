@@ -1,3 +1,4 @@
+import type { NotNull } from 'kysely';
 import type { Context } from '../../../context';
 import { currentUserId } from '../../people/accounts/fold-account';
 import { selectMessages } from '../delivery/select-messages';
@@ -11,6 +12,8 @@ export async function findSubscription(context: Context, link: Link) {
     .innerJoin('users', (join) => join.on('users.id', '=', userId))
     .select(['users.id as userId', 'users.language', 'users.email', 'emailChanged'])
     .where('messages.id', '=', link.messageId)
+    .where('users.email', 'is not', null)
+    .$narrowType<{ email: NotNull }>()
     .executeTakeFirst();
 
   return found && isGenuine(context.settings, link, found) ? found : undefined;

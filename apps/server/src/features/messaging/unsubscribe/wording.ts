@@ -18,7 +18,7 @@ const en = {
   },
   broken: {
     title: 'This link does not work',
-    text: 'It is incomplete, or its account was deleted or has another address. You can also turn emails off in the app.',
+    text: 'It is incomplete, or its account was deleted or has another address. Use the link in a newer message, or the app.',
   },
 };
 
@@ -42,7 +42,7 @@ export const wording: Record<Language, typeof en> = {
     },
     broken: {
       title: 'Este enlace no funciona',
-      text: 'Está incompleto, o la cuenta fue eliminada o tiene otra dirección. También puede desactivar los correos en la app.',
+      text: 'Está incompleto, o la cuenta fue eliminada o tiene otra dirección. Use el enlace de un mensaje más reciente, o la app.',
     },
   },
 };

@@ -26,7 +26,10 @@ export function chooseChannels(
       return;
     }
 
-    await storeParishChoice(transaction, userId, parishId, { push, email, sms });
+    // Someone who left the parish comes back by asking for its email.
+    const hasLeft = email ? false : undefined;
+
+    await storeParishChoice(transaction, userId, parishId, { push, email, sms, hasLeft });
     if (email === false) await markIfContact(transaction, userId, parishId);
   });
 }

@@ -8,7 +8,7 @@ import { Refusal } from '../../../refusal';
 import type { Address } from '../codes/address';
 import { addContacts } from '../lists/contact-rows';
 import { reserveUsers } from '../lists/reserve-users';
-import { storeParishChoice } from './choose-channels';
+import { chooseChannels } from './choose-channels';
 
 interface Newcomer extends Address {
   /** Empty if they gave none. */
@@ -26,8 +26,9 @@ export function joinParish(context: Context, parishId: string, newcomer: Newcome
     const userId = await describeUser(transaction, newcomer);
     await listAsContact(transaction, parishId, newcomer);
 
-    const choice = newcomer.kind === 'email' ? { email: true } : {};
-    await storeParishChoice(transaction, userId, parishId, { ...choice, hasLeft: false });
+    if (newcomer.kind === 'email') {
+      await chooseChannels(transaction, userId, { parishId, groupId: null }, { email: true });
+    }
 
     return userId;
   });

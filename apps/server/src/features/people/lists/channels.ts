@@ -11,12 +11,16 @@ export const parishChannels = [
 ] as const;
 
 /**
- * Someone whom staff put in a group gets its email, and its texts if they agreed to the parish's.
- * Pushes need the favorite, or their count would show that an address has an account.
+ * Someone whom staff put in a group gets its email if the parish has their address, and its texts if
+ * they agreed to the parish's. Pushes need the favorite, or their count would show who has an account.
  */
 const whenAddedByStaff = {
   push: sql`favorites.user_id is not null`,
-  email: sql`memberships.copied_from is null`,
+  email: sql`exists (
+    select from contacts
+    where (contacts.user_id, contacts.parish_id) = (memberships.user_id, groups.parish_id)
+      and contacts.email is not null
+  )`,
   sms: sql`parish_choices.sms is true`,
 };
 
