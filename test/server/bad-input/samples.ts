@@ -65,7 +65,7 @@ const usual = {
 
 /** For the routes whose name holds these words. Later lines win. `file` is the body of an upload. */
 const particular = {
-  '/art/:id': { 'params.id': idOf('artwork') },
+  '/art/:id': { 'params.id': idOf('artwork'), season: 'lent' },
   '/bulletins/:id': { 'params.id': idOf('bulletin') },
   'PUT /v1/bulletins/:id': { 'params.id': idOf('draft') },
   'DELETE /v1/bulletins/:id': { 'params.id': idOf('draft') },
