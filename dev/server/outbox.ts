@@ -1,3 +1,4 @@
+import type { Context } from '@parish/server/context';
 import type { Push } from '@parish/server/gateways/push-sender';
 import type { Api } from '@parish/server/http/api';
 import { html, type SafeHtml } from '@parish/server/pages/html';
@@ -5,6 +6,18 @@ import { sendPage } from '@parish/server/pages/page';
 import type { SentEmail } from '@parish/stand-ins/server/mail-sink';
 import type { SentText } from '@parish/stand-ins/server/memory-sms-sender';
 import type { Outbox } from '@parish/stand-ins/server/stand-in-senders';
+
+const textInForm = html`
+  <form id="text-us" method="post" action="/dev/outbox/texts">
+    <h3>Send a text in</h3>
+    <label
+      >From, with its +1
+      <input name="from" type="tel" value="+12175550199" pattern="[+].+" required
+    /></label>
+    <label>A parish’s keyword, or LEAVE, STOP, START or HELP <input name="body" required /></label>
+    <button>Send</button>
+  </form>
+`;
 
 export function outboxRoutes(api: Api, { emails, texts, pushes }: Outbox): void {
   api.get(
@@ -18,11 +31,41 @@ export function outboxRoutes(api: Api, { emails, texts, pushes }: Outbox): void 
       const body = html`
         <p>What would have been sent since the server started, oldest first.</p>
         ${showSection('Emails', emails.map(showEmail))} ${showSection('Texts', texts.map(showText))}
+        <section>${textInForm}</section>
         ${showSection('Pushes', pushes.map(showPush))}
       `;
       return sendPage(reply, { title: 'Outbox', body });
     },
   );
+}
+
+/** Takes the outbox's form, and calls the real webhook as Twilio would. */
+export function textInRoute(api: Api, { jobs }: Context, { inboundRequest }: Outbox): void {
+  void api.register((forms: Api, _options, done) => {
+    forms.addContentTypeParser(
+      'application/x-www-form-urlencoded',
+      { parseAs: 'string' },
+      (_request, form, parsed) => parsed(null, form),
+    );
+
+    forms.post(
+      '/dev/outbox/texts',
+      { config: { access: 'anyone' }, schema: { hide: true } },
+      async (request, reply) => {
+        const form = new URLSearchParams(String(request.body));
+        const text = inboundRequest(form.get('from') ?? '', form.get('body') ?? '');
+
+        const answer = await api.inject({ url: '/twilio/inbound', ...text });
+        if (answer.statusCode !== 200) return reply.status(answer.statusCode).send(answer.body);
+
+        // So that the page already shows the reply.
+        await jobs.drain();
+        return reply.redirect('/dev/outbox#text-us', 303);
+      },
+    );
+
+    done();
+  });
 }
 
 function showSection(name: string, entries: SafeHtml[]): SafeHtml {

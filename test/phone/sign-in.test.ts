@@ -23,7 +23,9 @@ test('a newcomer who signs in by email goes on to the finder', async () => {
 });
 
 test('a member who signs in by phone on a new install goes to their parish’s Home', async () => {
-  await given.member(await given.parish({ name: 'St. Brendan' }), { phone: '+12175550142' });
+  const parish = await given.parish({ name: 'St. Brendan' });
+  const member = await given.member(parish, { phone: '+12175550142' });
+  await member.api.declineSmsOffer();
   await openApp({ device: newPhone() });
 
   await tap('button', 'Sign in with phone');

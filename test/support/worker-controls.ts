@@ -1,6 +1,6 @@
 import { queues, type Jobs } from '@parish/server/jobs';
 
-const sendingQueues = [queues.deliveries, queues.singleMails];
+const sendingQueues = [queues.deliveries, queues.singleMails, queues.singleTexts];
 
 /** Lets a test hold, hurry and await the real worker, which otherwise sends as soon as it can. */
 export function createWorkerControls(jobs: Jobs) {

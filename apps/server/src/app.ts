@@ -17,7 +17,7 @@ import { prayerRoutes } from './features/library/prayers/routes';
 import { readingPublisherRoutes } from './features/library/readings/publisher-routes';
 import { readingRoutes } from './features/library/readings/routes';
 import { channelRoutes } from './features/messaging/channels/routes';
-import { twilioRoutes } from './features/messaging/delivery/twilio-routes';
+import { twilioRoutes } from './features/messaging/inbound-texts/twilio-routes';
 import { inboxRoutes } from './features/messaging/messages/inbox-routes';
 import { sendingRoutes } from './features/messaging/messages/sending-routes';
 import { choicesPageRoutes } from './features/messaging/choices-page/routes';

@@ -7,6 +7,7 @@ export type Jobs = PgBoss;
 export const queues = {
   deliveries: 'deliveries',
   singleMails: 'single-mails',
+  singleTexts: 'single-texts',
   pushReceipts: 'push-receipts',
   feeds: 'calendar-feeds',
   housekeeping: 'housekeeping',
@@ -64,6 +65,16 @@ export async function connectJobs(
     notify: true,
     heartbeatSeconds: 10,
     retryLimit: 80,
+    retryDelay: 15,
+    retryBackoff: true,
+    retryDelayMax: 3600,
+    deleteAfterSeconds: 3600,
+  });
+  // These end within a day, after which a reply would only puzzle its reader.
+  await jobs.createQueue(queues.singleTexts, {
+    notify: true,
+    heartbeatSeconds: 10,
+    retryLimit: 25,
     retryDelay: 15,
     retryBackoff: true,
     retryDelayMax: 3600,

@@ -68,6 +68,7 @@ const Settings = z.object({
     'US,PR,VI,GU,MP,AS',
   ),
   SMS_CODES_PER_DAY: wholeNumber(0, 1_000_000).default(2_000),
+  SMS_REPLIES_PER_DAY: wholeNumber(0, 1_000_000).default(2_000),
 
   // Who runs the service and how to reach them, for the privacy page.
   OPERATOR: z.string().trim().min(1, 'must not be empty').optional(),

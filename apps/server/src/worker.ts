@@ -5,6 +5,8 @@ import { batchSize, type Batch } from './features/messaging/delivery/queue-deliv
 import { clearExpired } from './features/operations/housekeeping/clear-expired';
 import type { QueuedMail } from './features/people/single-mail/queue-mail';
 import { sendQueuedMail } from './features/people/single-mail/send-mail';
+import type { SingleText } from './features/people/single-texts/queue-text';
+import { sendQueuedText } from './features/people/single-texts/send-text';
 import { refreshDueFeeds } from './features/schedule/calendar-import/refresh-feeds';
 import { queues } from './jobs';
 
@@ -47,6 +49,20 @@ export async function startWorker(context: Context): Promise<void> {
 
         // A finished job would be kept for an hour, and a notice's holds a former address.
         await jobs.deleteJob(queues.singleMails, id);
+      }
+    },
+  );
+
+  await jobs.work<SingleText>(
+    queues.singleTexts,
+    // A whole congregation may text the keyword in the same minute.
+    { localConcurrency: 3, burstWhenBatchFull: true, notifyPollingIntervalSeconds: 15 },
+    async (texts) => {
+      for (const { id, data } of texts) {
+        const isDeferred = await sendQueuedText(context, data).catch(reportAndFail);
+        if (isDeferred) throw new Error('The provider asked us to try again later.');
+
+        await jobs.deleteJob(queues.singleTexts, id);
       }
     },
   );

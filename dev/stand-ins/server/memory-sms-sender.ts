@@ -23,5 +23,23 @@ export function createMemorySmsSender(faults: Faults) {
     isGenuineCallback: ({ signature }) => signature === genuineSignature,
   };
 
-  return { sender, texts, genuineSignature, lastTextTo: (to: string) => lastTexts.get(to) };
+  /** The request that Twilio would make to the inbound webhook when someone texts us. */
+  function inboundRequest(from: string, body: string) {
+    return {
+      method: 'POST' as const,
+      headers: {
+        'content-type': 'application/x-www-form-urlencoded',
+        'x-twilio-signature': genuineSignature,
+      },
+      body: String(new URLSearchParams({ MessageSid: randomUUID(), From: from, Body: body })),
+    };
+  }
+
+  return {
+    sender,
+    texts,
+    genuineSignature,
+    inboundRequest,
+    lastTextTo: (to: string) => lastTexts.get(to),
+  };
 }

@@ -36,6 +36,7 @@ export async function startStandInSenders() {
       smsSignature: sms.genuineSignature,
       /** Has the `providerId` and `statusCallbackUrl` that a callback needs. */
       lastTextTo: sms.lastTextTo,
+      inboundRequest: sms.inboundRequest,
     },
 
     stop: async () => {

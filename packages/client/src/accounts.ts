@@ -4,6 +4,7 @@ import {
   DeletionPreview,
   Done,
   Session,
+  SmsOffer,
   User,
   type AddressProof,
   type DeviceRegistration,
@@ -32,6 +33,10 @@ export function accountRequests(send: Send) {
     getMe: () => send('/v1/me', User),
 
     updateMe: (json: UserChanges) => send('/v1/me', User, { method: 'patch', json }),
+
+    getSmsOffer: () => send('/v1/me/sms-offer', SmsOffer),
+
+    declineSmsOffer: () => send('/v1/me/sms-offer', Done, { method: 'delete' }),
 
     previewDeletion: () => send('/v1/me/deletion-preview', DeletionPreview),
 

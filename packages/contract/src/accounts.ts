@@ -53,6 +53,8 @@ export type UserChanges = z.infer<typeof UserChanges>;
 export const DeletionPreview = z.object({ parishesLeftWithoutAdmin: z.array(ParishSummary) });
 export type DeletionPreview = z.infer<typeof DeletionPreview>;
 
+export const SmsOffer = z.object({ isOpen: z.boolean() });
+
 export const NewChallenge = z
   .object({
     email: Email.optional(),

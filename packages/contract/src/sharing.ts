@@ -9,6 +9,13 @@ export function bulletinPagePath(id: string): string {
   return `/bulletins/${encodeURIComponent(id)}`;
 }
 
+export const messageLinkTokenLength = 12;
+
+/** Short, since it counts towards a text's length. */
+export function messageLinkPath(token: string): string {
+  return `/m/${token}`;
+}
+
 /** Outside the paths that the app claims, so that a link to it reaches a calendar. */
 export function parishFeedPath(id: string): string {
   return `/v1/parishes/${encodeURIComponent(id)}/calendar.ics`;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { pushPreview, smsSegments, smsText } from './message-previews';
+import { inGsmAlphabet, pushPreview, smsPreview, smsSegments, smsText } from './message-previews';
 
 const message = { parishName: 'St. Odo', title: 'Snow day', body: 'Stay home.' };
 const tail = '... read more in the app';
@@ -11,6 +11,26 @@ test('a short message is texted whole, with no tail', () => {
 
 test.each(['en', 'es'])('a long message in plain letters costs two segments in %s', (language) => {
   expect(smsSegments(smsText({ ...message, body: 'a'.repeat(1600) }, language))).toBe(2);
+});
+
+test.each(['en', 'es'])('a link ends a cut text in %s, inside the 300 characters', (language) => {
+  const link = 'https://parish.example.org/m/abcdefghijkl';
+
+  const text = smsText({ ...message, body: 'a'.repeat(1600) }, language, link);
+
+  expect(text.endsWith(` ${link}`)).toBe(true);
+  expect(text).toHaveLength(300);
+  expect(smsSegments(text)).toBe(2);
+});
+
+test('a short message has one preview, with or without the app', () => {
+  expect(smsPreview(message, 'en', 'https://parish.example.org').withoutApp).toBeUndefined();
+});
+
+test('only the characters that GSM-7 lacks are made plain', () => {
+  expect(inGsmAlphabet('St. Mary’s – Señora de Fátima y José')).toBe(
+    "St. Mary's - Señora de Fatima y José",
+  );
 });
 
 test('a long text is cut between characters, to 300 at most', () => {

@@ -26,6 +26,7 @@ beforeEach(async () => {
   await server.given.noUsers();
   await jobs.deleteQueuedJobs(queues.deliveries);
   await jobs.deleteQueuedJobs(queues.singleMails);
+  await jobs.deleteQueuedJobs(queues.singleTexts);
 
   for (const table of ['artworks', 'images', 'prayerEdits', 'challenges', 'parishVersions']) {
     await db.deleteFrom(table).execute();

@@ -22,6 +22,14 @@ export async function startMessagingServer(...options: Parameters<typeof startTe
     givenTexter: (parish: { id: string }) =>
       given.member(parish, { phone: newPhone(), channels: { email: false, sms: true } }),
 
+    /** Texts our number through the webhook, and waits for any reply. */
+    textUs: async (from: string, body: string) => {
+      const reply = await fetch(`${server.url}/twilio/inbound`, outbox.inboundRequest(from, body));
+      if (!reply.ok) throw new Error(`The webhook answered ${reply.status}`);
+
+      await worker.finish();
+    },
+
     /** Sends a message, and waits until each of its deliveries has been tried once. */
     deliver: async (...details: Parameters<typeof given.message>) => {
       const message = await given.message(...details);

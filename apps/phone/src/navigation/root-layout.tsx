@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { OfflineAnnouncement } from '../ui/offline-banner';
 import { useTheme } from '../ui/theme';
 import { ScreenRefresher } from './screen-refresher';
+import { SmsOfferOpener } from './sms-offer-opener';
 import { useStackOptions } from './use-stack-options';
 
 /** A screen that a link opens has the tabs behind it, so that Back leads somewhere. */
@@ -24,10 +25,12 @@ export function RootLayout() {
       <StatusBar style="auto" />
       <OfflineAnnouncement />
       <ScreenRefresher />
+      <SmsOfferOpener />
       <Stack screenOptions={useStackOptions()}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
         <Stack.Screen name="welcome" options={{ headerShown: false, animation: 'none' }} />
         <Stack.Screen name="switch-parish" options={{ presentation: 'modal' }} />
+        <Stack.Screen name="sms-offer" options={{ presentation: 'modal' }} />
       </Stack>
     </ThemeProvider>
   );

@@ -2,6 +2,8 @@ import { openToAll, signedInOnly } from '../outcomes';
 
 export const table = {
   'GET /v1/me': signedInOnly,
+  'GET /v1/me/sms-offer': signedInOnly,
+  'DELETE /v1/me/sms-offer': signedInOnly,
   'PATCH /v1/me': signedInOnly,
   'DELETE /v1/me': signedInOnly,
   'GET /v1/me/deletion-preview': signedInOnly,

@@ -6,4 +6,5 @@ export const table = {
   'GET /bulletins/:id': { ...openToAll, subject: (given, parish) => given.bulletin(parish) },
   'GET /privacy': openToAll,
   'GET /terms': openToAll,
+  'GET /m/:id': openToAll,
 };

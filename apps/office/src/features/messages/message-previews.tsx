@@ -1,7 +1,7 @@
 import { Paper, Stack, Text } from '@mantine/core';
 import type { Channel, Group, Reach } from '@parish/contract';
 import { useReach } from '@parish/editing';
-import { pushPreview, smsSegments, smsText } from '@parish/presentation';
+import { pushPreview, smsPreview } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
@@ -24,8 +24,7 @@ export function MessagePreviews({ group, title, body }: MessagePreviewsProps) {
 
   const words = { title, body, parishName: parish.name, groupName: group?.name };
   const push = pushPreview(words);
-  const sms = smsText(words, 'en');
-  const segments = smsSegments(sms);
+  const sms = smsPreview(words, 'en', window.location.origin);
 
   return (
     <Stack>
@@ -54,9 +53,17 @@ export function MessagePreviews({ group, title, body }: MessagePreviewsProps) {
       </Sample>
 
       <Sample channel="sms" reach={reach}>
-        <Text size="sm">{sms}</Text>
+        <Text size="sm">{sms.text}</Text>
+        {sms.withoutApp && (
+          <>
+            <Text size="sm" c="dimmed" mt="xs">
+              For someone without the app
+            </Text>
+            <Text size="sm">{sms.withoutApp}</Text>
+          </>
+        )}
         <Text size="sm" c="dimmed" mt="xs">
-          Each is billed as {segments === 1 ? 'one text' : `${segments} texts`}
+          Each is billed as {sms.segments === 1 ? 'one text' : `${sms.segments} texts`}
         </Text>
       </Sample>
     </Stack>

@@ -9,6 +9,8 @@ const Preferences = z.object({
   language: z.enum(languages).nullable(),
   readingScale: z.number(),
   calendarView: z.enum(['month', 'list']),
+  /** From a sign-in by phone until texts have been offered. */
+  smsOfferDue: z.boolean().default(false),
 });
 export type Preferences = z.infer<typeof Preferences>;
 
@@ -16,6 +18,12 @@ export function createPreferences(storage: KeyValueStore) {
   return createSavedStore(storage, {
     key: 'preferences.v1',
     schema: Preferences,
-    initial: { welcomed: false, language: null, readingScale: 1, calendarView: 'month' },
+    initial: {
+      welcomed: false,
+      language: null,
+      readingScale: 1,
+      calendarView: 'month',
+      smsOfferDue: false,
+    },
   });
 }

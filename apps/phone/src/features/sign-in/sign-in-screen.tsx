@@ -21,7 +21,7 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const navigation = useNavigation();
-  const { api, favorites, guestIntent } = useServices();
+  const { api, favorites, guestIntent, preferences } = useServices();
   const [welcomed] = usePreference('welcomed');
   const [cameFromWelcome] = useState(!welcomed);
   const signIn = useSignIn();
@@ -40,6 +40,7 @@ export function SignInScreen() {
 
   async function redeem(proof: SignInProof) {
     await signIn(proof);
+    preferences.setState({ smsOfferDue: kind === 'phone' });
     moveOn();
   }
 

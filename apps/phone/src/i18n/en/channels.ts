@@ -10,4 +10,14 @@ export const channels = {
   verifyPhone: 'Verify your phone',
   addPhone: 'Add a phone number',
   smsStopped: 'You replied STOP. To get texts again, text START to the number that they came from.',
+  smsWithoutApp: 'For someone without the app',
+  offer: {
+    title: 'Texts',
+    question_one: 'Get texts from your parish?',
+    question_other: 'Get texts from your parishes?',
+    why: 'Hear of a cancellation or a change without opening the app. You can change this in Profile.',
+    accept: 'Yes, text me',
+    decline: 'No, thanks',
+    accepted: 'We will confirm by text',
+  },
 };

@@ -13,4 +13,14 @@ export const channels: Catalogue['channels'] = {
   addPhone: 'Agregar un teléfono',
   smsStopped:
     'Usted respondió STOP. Para volver a recibir mensajes de texto, envíe START al número del que llegaban.',
+  smsWithoutApp: 'Para quien no tiene la aplicación',
+  offer: {
+    title: 'Mensajes de texto',
+    question_one: '¿Quiere mensajes de texto de su parroquia?',
+    question_other: '¿Quiere mensajes de texto de sus parroquias?',
+    why: 'Entérese de una cancelación o un cambio sin abrir la aplicación. Puede cambiarlo en Perfil.',
+    accept: 'Sí, quiero recibirlos',
+    decline: 'No, gracias',
+    accepted: 'Se lo confirmaremos por texto',
+  },
 };

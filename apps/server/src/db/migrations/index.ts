@@ -49,6 +49,7 @@ import * as wholeSeries from './047-whole-series';
 import * as groupLeaders from './048-group-leaders';
 import * as choices from './049-choices';
 import * as shortNames from './050-short-names';
+import * as texts from './051-texts';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -102,4 +103,5 @@ export const migrations: Record<string, Migration> = {
   '048-group-leaders': groupLeaders,
   '049-choices': choices,
   '050-short-names': shortNames,
+  '051-texts': texts,
 };

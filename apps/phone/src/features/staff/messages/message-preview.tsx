@@ -1,6 +1,6 @@
 import type { Channel, Group, NewMessage, ParishSummary, Reach } from '@parish/contract';
 import { useReach } from '@parish/editing';
-import { dotted, pushPreview, smsSegments, smsText } from '@parish/presentation';
+import { dotted, pushPreview, smsPreview } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,10 +20,10 @@ interface Props {
 
 export function MessagePreview({ parish, group, message }: Props) {
   const { t } = useTranslation();
-  const { api } = useServices();
+  const { api, device } = useServices();
   const words = { ...message, parishName: parish.name, groupName: group?.name };
   const push = pushPreview(words);
-  const sms = smsText(words, useLanguage());
+  const sms = smsPreview(words, useLanguage(), device.apiUrl);
 
   const reachQuery = useReach(api, parish.id, group?.id);
   const reach = reachQuery.data;
@@ -54,9 +54,17 @@ export function MessagePreview({ parish, group, message }: Props) {
         <Text>{message.body}</Text>
       </Sample>
       <Sample channel="sms" reach={reach}>
-        <Text variant="caption">{sms}</Text>
+        <Text variant="caption">{sms.text}</Text>
+        {sms.withoutApp !== undefined && (
+          <>
+            <Text variant="label" tone="faded">
+              {t('channels.smsWithoutApp')}
+            </Text>
+            <Text variant="caption">{sms.withoutApp}</Text>
+          </>
+        )}
         <Text variant="label" tone="faded">
-          {t('staffMessages.segments', { count: smsSegments(sms) })}
+          {t('staffMessages.segments', { count: sms.segments })}
         </Text>
       </Sample>
     </>

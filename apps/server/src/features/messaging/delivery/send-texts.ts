@@ -1,15 +1,19 @@
-import { smsText } from '@parish/presentation';
+import { isCutAsSms, smsText } from '@parish/presentation';
 import type { Context } from '../../../context';
+import { stopTexting } from '../../people/single-texts/stopped-numbers';
+import { createMessageLinks } from './message-links';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
-import { stopTexting } from './stopped-numbers';
 
-export function sendTexts(context: Context, notice: Notice, recipients: Recipient[]) {
+export async function sendTexts(context: Context, notice: Notice, recipients: Recipient[]) {
   const { smsSender, settings } = context;
+  const links = isCutAsSms(notice)
+    ? await createMessageLinks(context, notice.id, recipients)
+    : undefined;
 
   async function sendTo({ userId, language, to }: Recipient): Promise<Attempt> {
     const outcome = await smsSender?.send({
       to,
-      body: smsText(notice, language),
+      body: smsText(notice, language, links?.get(userId)),
       purpose: 'message',
       // The URL identifies the delivery, since a callback can come before we know Twilio's id for
       // it.

@@ -3,8 +3,11 @@ import { endExpiredSessions } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { deleteUnusedUploads } from '../../bulletins/editions/unused-uploads';
 import { forgetOldClaims } from '../../directory/claims/decide-claim';
+import { forgetOldMessageLinks } from '../../messaging/delivery/message-links';
+import { forgetOldInboundTexts } from '../../messaging/inbound-texts/receive-text';
 import { forgetOldChallenges } from '../../people/codes/challenge-limits';
 import { forgetRemovedContacts } from '../../people/contacts/forget-removed';
+import { forgetOldTextCounts } from '../../people/single-texts/text-limits';
 import { forgetOldReports } from '../../schedule/time-reports/waiting-reports';
 
 export async function clearExpired(context: Context): Promise<void> {
@@ -12,6 +15,9 @@ export async function clearExpired(context: Context): Promise<void> {
   await endExpiredSessions(context);
   await forgetDeletedSessions(context);
   await forgetRemovedContacts(context);
+  await forgetOldTextCounts(context);
+  await forgetOldInboundTexts(context);
+  await forgetOldMessageLinks(context);
   await forgetOldClaims(context);
   await forgetOldReports(context);
   await deleteUnusedUploads(context);

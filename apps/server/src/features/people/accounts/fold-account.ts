@@ -23,6 +23,7 @@ export const foldedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   pushTickets: ['id'],
   smsConsents: ['id'],
   stoppedNumbers: ['phone'],
+  messageLinks: ['tokenHash'],
   foldedAccounts: ['formerId'],
 };
 
@@ -56,6 +57,7 @@ export async function foldAccount(
       displayName: sql`coalesce(display_name, ${other.displayName})`,
       isPublisher: sql`is_publisher or ${other.isPublisher}`,
       isFormerPublisher: sql`is_former_publisher or ${other.isFormerPublisher}`,
+      declinedSmsOffer: sql`declined_sms_offer or ${other.declinedSmsOffer}`,
     })
     .where('id', '=', userId)
     .execute();

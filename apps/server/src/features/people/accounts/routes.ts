@@ -6,6 +6,7 @@ import {
   DeviceRegistration,
   Done,
   NewChallenge,
+  SmsOffer,
   User,
   UserChanges,
 } from '@parish/contract';
@@ -18,6 +19,7 @@ import { deleteAccount } from './delete-account';
 import { previewDeletion } from './deletion-preview';
 import { getUser, updateUser } from './profile';
 import { registerDevice } from './register-device';
+import { declineSmsOffer, isSmsOfferOpen } from './sms-offer';
 
 export function accountRoutes(api: Api, context: Context): void {
   api.get(
@@ -103,6 +105,27 @@ export function accountRoutes(api: Api, context: Context): void {
       const caller = callerOf(request);
       await removeAddress(context, caller, request.params.kind);
       return getUser(context, caller.userId);
+    },
+  );
+
+  api.get(
+    '/v1/me/sms-offer',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: 'Whether the app should offer me texts', response: { 200: SmsOffer } },
+    },
+    async (request) => ({ isOpen: await isSmsOfferOpen(context, callerOf(request).userId) }),
+  );
+
+  api.delete(
+    '/v1/me/sms-offer',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: 'Decline the offer of texts for good', response: { 200: Done } },
+    },
+    async (request) => {
+      await declineSmsOffer(context, callerOf(request).userId);
+      return {};
     },
   );
 

@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sql, type NotNull } from 'kysely';
+import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
+import { queueConfirmation } from '../single-texts/confirmation';
 
 /** A number that gets the texts of one group or, without a group, of a whole parish. */
 interface SmsSubscription {
@@ -26,7 +28,7 @@ export function listSmsSubscriptions({ db }: Context, userId: string): Promise<S
   return toParishes.unionAll(toGroups).$narrowType<{ phone: NotNull }>().execute();
 }
 
-/** Records each subscription that has ended or begun since `before` was listed. */
+/** Records each subscription that has ended or begun since `before`, and confirms those begun. */
 export async function recordSmsConsents(
   context: Context,
   userId: string,
@@ -35,11 +37,29 @@ export async function recordSmsConsents(
   const after = await listSmsSubscriptions(context, userId);
   const entry = { userId, recordedAt: context.clock.now() };
 
+  await confirmOnceADay(context, userId, without(after, before));
+
   const consents = [
     ...without(before, after).map((ended) => ({ ...entry, ...ended, consented: false })),
     ...without(after, before).map((begun) => ({ ...entry, ...begun, consented: true })),
   ];
   if (consents.length > 0) await context.db.insertInto('smsConsents').values(consents).execute();
+}
+
+/** One confirmation covers a parish and its groups, however often their switches are flipped. */
+async function confirmOnceADay(context: Context, userId: string, begun: SmsSubscription[]) {
+  const onePerParish = new Map(begun.map((list) => [list.parishId, list]));
+
+  for (const { phone, parishId } of onePerParish.values()) {
+    const earlierConsent = await context.db
+      .selectFrom('smsConsents')
+      .select('id')
+      .where((eb) => eb.and({ userId, phone, parishId, consented: true }))
+      .where('recordedAt', '>', minutesAgo(context.clock, 24 * 60))
+      .executeTakeFirst();
+
+    if (!earlierConsent) await queueConfirmation(context, phone, parishId);
+  }
 }
 
 function without(subscriptions: SmsSubscription[], others: SmsSubscription[]): SmsSubscription[] {

@@ -2,6 +2,7 @@ import type { Context } from '../../../context';
 import type { UserLanguage } from '../../../db/tables';
 import type { Outcome } from '../../../gateways/outcome';
 import { html } from '../../../pages/html';
+import { isStopped } from '../single-texts/stopped-numbers';
 import type { QueuedMail } from './queue-mail';
 
 const sender = 'Parish Community';
@@ -45,7 +46,7 @@ async function send(context: Context, mail: QueuedMail): Promise<Outcome | undef
     });
   }
 
-  if (!orText || !user.phone || (await hasTextedStop(context, user.phone))) return undefined;
+  if (!orText || !user.phone || (await isStopped(context, user.phone))) return undefined;
 
   const body = `${sender}: ${subject}. ${link ?? ''}`.trimEnd();
   return smsSender?.send({ to: user.phone, body, purpose: 'message' });
@@ -66,16 +67,6 @@ async function findRecipient({ db }: Context, mail: QueuedMail) {
     phone: kind === 'phone' ? address : null,
     language,
   };
-}
-
-async function hasTextedStop({ db }: Context, phone: string): Promise<boolean> {
-  const stop = await db
-    .selectFrom('stoppedNumbers')
-    .select('phone')
-    .where('phone', '=', phone)
-    .executeTakeFirst();
-
-  return stop !== undefined;
 }
 
 async function nameOf({ db }: Context, userId: string) {

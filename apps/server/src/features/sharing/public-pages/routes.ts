@@ -1,4 +1,4 @@
-import { privacyPath, termsPath } from '@parish/contract';
+import { messageLinkPath, privacyPath, termsPath } from '@parish/contract';
 import { languages } from '@parish/liturgy/vocabulary';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -10,6 +10,7 @@ import { browserLanguageOf, sendCachedPage, sendPage } from '../../../pages/page
 import { loadParishVersions } from '../../parishes/details/versions';
 import { busyPage, missingPage } from './advice-pages';
 import { bulletinPage } from './bulletin-page';
+import { expiredLinkPage, messagePage } from './message-page';
 import { parishPage } from './parish-page';
 import { privacyPage, termsPage } from './policy-pages';
 
@@ -42,6 +43,20 @@ export function publicPageRoutes(api: Api, context: Context): void {
       return sendPage(reply, write(context.settings, language));
     });
   }
+
+  api.get(
+    messageLinkPath(':id'),
+    { config, schema: { hide: true, params, querystring } },
+    async (request, reply) => {
+      const { language } = request.query;
+      const page = await messagePage(context, request.params.id, language);
+
+      void reply.header('x-robots-tag', 'noindex, nofollow');
+      if (page) return sendPage(reply, page);
+
+      return sendPage(reply.status(404), expiredLinkPage(language ?? browserLanguageOf(request)));
+    },
+  );
 
   for (const { path, subject, write } of sharedPages) {
     const schema = { hide: true, params, querystring };

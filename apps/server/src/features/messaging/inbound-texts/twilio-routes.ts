@@ -5,7 +5,8 @@ import { z } from 'zod';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
 import { Refusal } from '../../../refusal';
-import { InboundText, recordReply, recordStatus, StatusReport } from './twilio-callbacks';
+import { recordStatus, StatusReport } from '../delivery/text-status';
+import { InboundText, receiveText } from './receive-text';
 
 const Fields = z.record(z.string(), z.unknown()).catch({});
 
@@ -35,7 +36,7 @@ export function twilioRoutes(api: Api, context: Context): void {
       '/twilio/inbound',
       { config: { access: 'anyone' }, schema: { hide: true, body: InboundText } },
       async ({ body }, reply) => {
-        await recordReply(context, body);
+        await receiveText(context, body);
         return reply.type('text/xml').send('<Response/>');
       },
     );

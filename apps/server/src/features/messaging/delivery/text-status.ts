@@ -2,19 +2,12 @@ import { z } from 'zod';
 import type { Context } from '../../../context';
 import type { DeliveryState } from '../../../db/tables';
 import { currentUserId } from '../../people/accounts/fold-account';
-import { resumeTexting, stopTexting } from './stopped-numbers';
+import { stopTexting } from '../../people/single-texts/stopped-numbers';
 
 export const StatusReport = z.object({
   MessageStatus: z.string(),
   To: z.string().optional(),
   ErrorCode: z.string().max(10).optional(),
-});
-
-export const InboundText = z.object({
-  From: z.string(),
-  Body: z.string().default(''),
-  /** Twilio's own reading of the text, where the sender has keywords of its own. */
-  OptOutType: z.string().optional(),
 });
 
 const finalStates = new Map<string, DeliveryState>([
@@ -24,8 +17,6 @@ const finalStates = new Map<string, DeliveryState>([
 ]);
 
 const optedOutCode = '21610';
-const stopWords = ['STOP', 'STOPALL', 'UNSUBSCRIBE', 'CANCEL', 'END', 'QUIT', 'REVOKE', 'OPTOUT'];
-const startWords = ['START', 'UNSTOP', 'YES'];
 
 /** Reports repeat and come out of order, so the first final state stands. */
 export async function recordStatus(
@@ -46,15 +37,4 @@ export async function recordStatus(
     .execute();
 
   if (ErrorCode === optedOutCode && To) await stopTexting(context, To);
-}
-
-/** Twilio answers these words itself. Any other text is dropped unread. */
-export async function recordReply(
-  context: Context,
-  { From, Body, OptOutType }: z.infer<typeof InboundText>,
-): Promise<void> {
-  const word = (OptOutType ?? Body).replace(/[\s\p{P}]/gu, '').toUpperCase();
-
-  if (stopWords.includes(word)) await stopTexting(context, From);
-  if (startWords.includes(word)) await resumeTexting(context, From);
 }

@@ -1,0 +1,1 @@
+export { SmsOfferScreen as default } from '../features/channels/sms-offer-screen';
