@@ -68,6 +68,6 @@ export const serverFolders = {
   ],
   'src/features/bulletins': ['editions', 'word-import'],
   'src/features/directory': ['import', 'duplicates', 'claims', 'overview'],
-  'src/features/sharing': ['links', 'public-pages', 'export'],
+  'src/features/sharing': ['links', 'public-pages', 'join-page', 'export'],
   'src/features/operations': ['health', 'housekeeping'],
 };

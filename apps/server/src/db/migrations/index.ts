@@ -50,6 +50,7 @@ import * as groupLeaders from './048-group-leaders';
 import * as choices from './049-choices';
 import * as shortNames from './050-short-names';
 import * as texts from './051-texts';
+import * as joinForms from './052-join-forms';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -104,4 +105,5 @@ export const migrations: Record<string, Migration> = {
   '049-choices': choices,
   '050-short-names': shortNames,
   '051-texts': texts,
+  '052-join-forms': joinForms,
 };

@@ -24,6 +24,7 @@ export const foldedTables: { [Table in keyof DB]?: (keyof DB[Table])[] } = {
   smsConsents: ['id'],
   stoppedNumbers: ['phone'],
   messageLinks: ['tokenHash'],
+  joinForms: ['id'],
   foldedAccounts: ['formerId'],
 };
 

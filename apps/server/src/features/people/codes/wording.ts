@@ -15,6 +15,12 @@ const en = {
     instruction: 'Enter this code on the web page to delete your account.',
     text: (code: string) => `${code} deletes your Parish Community account. Do not share it.`,
   },
+  join: {
+    subject: (code: string) => `${code} is your code to join your parish’s list`,
+    instruction: 'Enter this code on the parish’s page to join its list.',
+    text: (code: string) =>
+      `${code} is your Parish Community code to join a parish. Do not share it.`,
+  },
   orOpenLink: 'Or open this link on the phone that has the app:',
   signIn: 'Sign in',
   closing:
@@ -36,6 +42,12 @@ const es: typeof en = {
     subject: (code) => `${code} es su código para eliminar su cuenta de Parish Community`,
     instruction: 'Escriba este código en la página web para eliminar su cuenta.',
     text: (code) => `La clave ${code} elimina su cuenta de Parish Community. No la comparta.`,
+  },
+  join: {
+    subject: (code) => `${code} es su código para unirse a la lista de su parroquia`,
+    instruction: 'Escriba este código en la página de la parroquia para unirse a su lista.',
+    text: (code) =>
+      `${code} es su clave de Parish Community para unirse a una parroquia. No la comparta.`,
   },
   orOpenLink: 'O abra este enlace en el teléfono que tiene la aplicación:',
   signIn: 'Iniciar sesión',
