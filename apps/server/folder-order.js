@@ -35,6 +35,7 @@ export const serverFolders = {
     'contact-import',
     'checklist',
     'staff',
+    'leaders',
   ],
   'src/features/library': [
     'images',
