@@ -9,6 +9,7 @@ import {
   type Channels,
   type GroupEdit,
   type NewGroup,
+  type NewGroupMember,
   type PageQuery,
 } from '@parish/contract';
 import { path } from './path';
@@ -38,6 +39,9 @@ export function groupRequests(send: Send) {
 
     listGroupMembers: (groupId: string, searchParams: PageQuery = {}) =>
       send(path`/v1/groups/${groupId}/members`, GroupMembers, { searchParams }),
+
+    addGroupMember: (groupId: string, json: NewGroupMember) =>
+      send(path`/v1/groups/${groupId}/members`, Done, { method: 'post', json }),
 
     approveGroupMember: (groupId: string, userId: string) =>
       send(path`/v1/groups/${groupId}/members/${userId}`, Done, { method: 'put' }),

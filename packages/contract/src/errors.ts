@@ -31,6 +31,7 @@ export const refusalStatuses = {
   can_fold: 409,
   last_address: 409,
   last_admin: 409,
+  left_group: 409,
   group_archived: 409,
   group_name_taken: 409,
   church_in_use: 409,

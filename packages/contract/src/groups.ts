@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Email } from './addresses';
 import { Channels } from './channels';
 import { Id } from './fields';
 import { limits } from './limits';
@@ -74,9 +75,19 @@ export const Membership = Channels.extend({
 });
 export type Membership = z.infer<typeof Membership>;
 
-export const Memberships = z.object({ memberships: z.array(Membership) });
+export const Memberships = z.object({
+  memberships: z.array(Membership),
+  /** The private groups that the user may see. No parish's public list has them. */
+  privateGroups: z.array(Group).default([]),
+});
 
-/** Staff see who is in a group by name only. */
+export const NewGroupMember = z.object({
+  name: z.string().trim().min(1).max(limits.nameLength),
+  email: Email,
+});
+export type NewGroupMember = z.infer<typeof NewGroupMember>;
+
+/** Staff and leaders see who is in a group by name only. */
 export const GroupMember = z.object({
   userId: Id,
   displayName: z.string().nullable(),

@@ -17,6 +17,7 @@ export const table = {
   'POST /v1/parishes/:id/groups': closedToAllThree,
   'PATCH /v1/groups/:id': { ...closedToAllThree, subject },
   'GET /v1/groups/:id/members': { ...openToItsLeader, subject },
+  'POST /v1/groups/:id/members': { ...openToItsLeader, subject },
   'PUT /v1/groups/:id/members/:userId': { ...openToItsLeader, subject },
   'DELETE /v1/groups/:id/members/:userId': { ...openToItsLeader, subject },
 };

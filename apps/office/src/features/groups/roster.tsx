@@ -1,4 +1,5 @@
 import { Button, Group, Table, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import type { GroupMember, StaffGroup } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../data/services';
@@ -6,6 +7,7 @@ import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { ParishTime } from '../../ui/parish-time';
 import { Section } from '../../ui/section';
+import { AddMemberDialog } from './add-member-dialog';
 import { refreshGroups } from './use-groups';
 
 interface RosterProps {
@@ -16,6 +18,13 @@ interface RosterProps {
 export function Roster({ group, people }: RosterProps) {
   const waiting = people.filter(({ status }) => status === 'requested');
   const members = people.filter(({ status }) => status === 'member');
+  const [isAdding, dialog] = useDisclosure();
+
+  const add = !group.archived && (
+    <Button variant="default" onClick={dialog.open}>
+      Add someone
+    </Button>
+  );
 
   return (
     <>
@@ -25,12 +34,18 @@ export function Roster({ group, people }: RosterProps) {
         </Section>
       )}
 
-      <Section title="Members">
+      <Section title="Members" actions={add}>
         {members.length > 0 ? (
           <People group={group} people={members} />
         ) : (
-          <Text c="dimmed">Nobody yet. People join in the app, under Messages, then Groups.</Text>
+          <Text c="dimmed">
+            Nobody yet.{' '}
+            {group.isPrivate
+              ? 'A private group has only those whom you add.'
+              : 'Add someone, or let people join in the app.'}
+          </Text>
         )}
+        {isAdding && <AddMemberDialog group={group} onClose={dialog.close} />}
       </Section>
     </>
   );

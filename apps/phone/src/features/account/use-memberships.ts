@@ -33,6 +33,16 @@ export function useMemberships() {
   return useQuery({ ...useMembershipsQuery(), select: (reply) => reply.memberships });
 }
 
+/** They come with the memberships, so that the phone forgets them at sign-out. */
+export function usePrivateGroups(parishId: string) {
+  const { data } = useQuery({
+    ...useMembershipsQuery(),
+    select: (reply) => reply.privateGroups.filter((group) => group.parishId === parishId),
+  });
+
+  return data ?? [];
+}
+
 /** A change shows at once. Only the server's answer is kept, so a refused one undoes itself. */
 export function useMembership(groupId: string) {
   const { api, queryClient } = useServices();
@@ -54,7 +64,7 @@ export function useMembership(groupId: string) {
 
         const others = reply.memberships.filter((each) => each.groupId !== groupId);
 
-        return { memberships: answer ? [...others, answer] : others };
+        return { ...reply, memberships: answer ? [...others, answer] : others };
       });
     },
     onError: showError,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/empty-state';
 import { QueryFallback } from '../../ui/query-fallback';
 import { ListScreen } from '../../ui/screen';
-import { useMemberships } from '../account/use-memberships';
+import { usePrivateGroups } from '../account/use-memberships';
 import { useServerChannels } from '../channels/use-server-channels';
 import { GroupRow } from './group-row';
 import { useGroups } from './use-groups';
@@ -13,16 +13,16 @@ export function GroupList({ parishId, heading }: { parishId: string; heading?: R
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const query = useGroups(parishId);
+  const privateGroups = usePrivateGroups(parishId);
 
-  // Start the queries that the rows need now, in parallel with the list.
-  useMemberships();
+  // Start the query that the rows need now, in parallel with the list.
   useServerChannels();
 
   return (
     <ListScreen
       title={t('groups.title')}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
-      data={query.data?.groups}
+      data={query.data && [...privateGroups, ...query.data.groups]}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <GroupRow group={item} />}
       ListHeaderComponent={heading}

@@ -1,4 +1,4 @@
-import { channels, type Group } from '@parish/contract';
+import { channels, groupKindOf, type Group } from '@parish/contract';
 import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
@@ -25,7 +25,12 @@ export const GroupRow = memo(function GroupRow({ group }: { group: Group }) {
         <View style={[styles.heading, !isCramped && styles.sideBySide]}>
           <View style={!isCramped && styles.words}>
             <Text variant="title">{group.name}</Text>
-            {!standing && group.byApproval && (
+            {group.isPrivate && (
+              <Text variant="label" tone="faded">
+                {t('groups.private')}
+              </Text>
+            )}
+            {!standing && groupKindOf(group) === 'byApproval' && (
               <Text variant="label" tone="faded">
                 {t('groups.byApproval')}
               </Text>

@@ -1,4 +1,4 @@
-import { groupDefaultChannels, type Group } from '@parish/contract';
+import { groupDefaultChannels, groupKindOf, type Group } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
@@ -9,6 +9,8 @@ import { useUser } from '../account/use-user';
 /** Where the user stands with a group, and what its one button says and does. */
 export function useGroupAction(group: Group) {
   const { id, name, byApproval } = group;
+  // Someone who sees a private group without being in it has been invited back.
+  const mustAsk = groupKindOf(group) === 'byApproval';
   const { t } = useTranslation();
   const { device, guestIntent } = useServices();
   const router = useRouter();
@@ -42,9 +44,9 @@ export function useGroupAction(group: Group) {
 
   function joinGroup() {
     if (!user) return void offerSignIn();
-    if (byApproval && !user.displayName) return void offerProfile();
+    if (mustAsk && !user.displayName) return void offerProfile();
 
-    join({ ...groupDefaultChannels, status: byApproval ? 'requested' : 'member' }, (answer) =>
+    join({ ...groupDefaultChannels, status: mustAsk ? 'requested' : 'member' }, (answer) =>
       device.toast(t(answer?.status === 'member' ? 'groups.joined' : 'groups.asked'), 'done'),
     );
   }
@@ -70,5 +72,5 @@ export function useGroupAction(group: Group) {
     return { standing, label: t('groups.withdraw'), act };
   }
 
-  return { standing, label: t(byApproval ? 'groups.ask' : 'groups.join'), act: joinGroup };
+  return { standing, label: t(mustAsk ? 'groups.ask' : 'groups.join'), act: joinGroup };
 }

@@ -32,6 +32,8 @@ const refusals = {
   last_address: 'You need an email or a phone to sign in with. Add the other first.',
   last_admin: 'A parish needs an admin. Appoint another first.',
   group_name_taken: 'This parish already has a group with this name.',
+  left_group:
+    'This person left the group, so only they can rejoin. They can now do so without approval.',
   group_archived: 'This group has been archived.',
   church_in_use: 'Events are held at this church. Move them first.',
   edited_meanwhile: 'Someone else changed this while you were editing.',

@@ -13,6 +13,7 @@ export const groups = {
   left: 'Left group',
   withdrawn: 'Request withdrawn',
   byApproval: 'By approval',
+  private: 'Private',
   awaitingApproval: 'Waiting for approval',
   archived: 'Archived',
   signInTitle: 'Sign in to join',

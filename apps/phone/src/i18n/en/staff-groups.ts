@@ -28,6 +28,11 @@ export const staffGroups = {
   requestCount_one: '{{count}} request to join',
   requestCount_other: '{{count}} requests to join',
   noMembers: 'Nobody has joined yet.',
+  addTitle: 'Add someone',
+  addHint:
+    'Add only someone who expects it. They will get the group’s and the parish’s emails until they choose otherwise.',
+  add: 'Add',
+  added: '{{name}} is in the group',
   unnamed: 'No name given',
   asksToJoin: 'Asks to join',
   approve: 'Approve',

@@ -46,6 +46,8 @@ export const errors: Catalogue['errors'] = {
     last_address: 'Necesita un correo o un teléfono para iniciar sesión. Primero agregue el otro.',
     last_admin: 'Una parroquia necesita un administrador. Primero nombre a otro.',
     group_name_taken: 'Esta parroquia ya tiene un grupo con este nombre.',
+    left_group:
+      'Esta persona dejó el grupo, y solo ella puede volver a unirse. Ya puede hacerlo sin aprobación.',
     group_archived: 'Este grupo está archivado.',
     church_in_use: 'Hay eventos en esta iglesia. Primero cámbielos de lugar.',
     edited_meanwhile: 'Otra persona cambió esto mientras usted lo editaba.',

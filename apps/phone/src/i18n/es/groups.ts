@@ -15,6 +15,7 @@ export const groups: Catalogue['groups'] = {
   left: 'Salió del grupo',
   withdrawn: 'Solicitud retirada',
   byApproval: 'Con aprobación',
+  private: 'Privado',
   awaitingApproval: 'En espera de aprobación',
   archived: 'Archivado',
   signInTitle: 'Inicie sesión para unirse',

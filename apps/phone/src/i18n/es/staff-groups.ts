@@ -30,6 +30,11 @@ export const staffGroups: Catalogue['staffGroups'] = {
   requestCount_one: '{{count}} solicitud',
   requestCount_other: '{{count}} solicitudes',
   noMembers: 'Aún no se ha unido nadie.',
+  addTitle: 'Añadir a alguien',
+  addHint:
+    'Añada solo a quien lo espere. Recibirá los correos del grupo y de la parroquia hasta que elija otra cosa.',
+  add: 'Añadir',
+  added: '{{name}} ya está en el grupo',
   unnamed: 'Sin nombre',
   asksToJoin: 'Pide unirse',
   approve: 'Aprobar',

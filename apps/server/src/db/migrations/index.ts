@@ -51,6 +51,7 @@ import * as choices from './049-choices';
 import * as shortNames from './050-short-names';
 import * as texts from './051-texts';
 import * as joinForms from './052-join-forms';
+import * as addedMembers from './053-added-members';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -106,4 +107,5 @@ export const migrations: Record<string, Migration> = {
   '050-short-names': shortNames,
   '051-texts': texts,
   '052-join-forms': joinForms,
+  '053-added-members': addedMembers,
 };

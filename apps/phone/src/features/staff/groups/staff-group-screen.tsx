@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { HeaderButton } from '../../../ui/header-button';
 import { pagedList } from '../../../ui/paged-list';
@@ -61,7 +62,17 @@ export function StaffGroupScreen() {
             </Text>
           </View>
           {group.description !== '' && <Text>{group.description}</Text>}
-          <OnlineOnly>{isStaff && <ArchiveButton group={group} />}</OnlineOnly>
+          <OnlineOnly>
+            {!group.archived && (
+              <Button
+                variant="outlined"
+                icon="person-add-outline"
+                label={t('staffGroups.addTitle')}
+                onPress={() => router.push(`/staff/${parishId}/groups/${id}/add`)}
+              />
+            )}
+            {isStaff && <ArchiveButton group={group} />}
+          </OnlineOnly>
           <Rubric>{t('staffGroups.members')}</Rubric>
         </View>
       }

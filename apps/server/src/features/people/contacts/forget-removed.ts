@@ -21,6 +21,7 @@ export function forgetRemovedContacts(context: Context): Promise<void> {
     and not exists (select from group_choices where user_id = users.id and (${holdsNo} or was_removed))
     and not exists (select from stopped_numbers where user_id = users.id)
     and not exists (select from grants where user_id = users.id)
+    and not exists (select from group_leaders where user_id = users.id)
     and not exists (select from activity where person_id = users.id)
     and not exists (
       select from deliveries join messages on messages.id = message_id

@@ -17,6 +17,7 @@ import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
+import { joinedOrInvitedGroupIds } from './visibility';
 
 const groupColumns = [
   'id',
@@ -46,6 +47,17 @@ export async function listGroups(context: Context, parishId: string): Promise<Gr
     .where('parishId', '=', parishId)
     .where('archived', '=', false)
     .where('isPrivate', '=', false)
+    .orderBy(byName)
+    .execute();
+}
+
+export function listPrivateGroups({ db }: Context, userId: string): Promise<Group[]> {
+  return db
+    .selectFrom('groups')
+    .select(groupColumns)
+    .where('id', 'in', joinedOrInvitedGroupIds(userId))
+    .where('isPrivate', '=', true)
+    .where('archived', '=', false)
     .orderBy(byName)
     .execute();
 }

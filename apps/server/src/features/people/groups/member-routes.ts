@@ -3,7 +3,7 @@ import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { leaveGroup } from '../choices/leave-group';
-import { listGroups } from './groups';
+import { listGroups, listPrivateGroups } from './groups';
 import { listMemberships, setMembership } from './memberships';
 
 export function groupMemberRoutes(api: Api, context: Context): void {
@@ -11,7 +11,11 @@ export function groupMemberRoutes(api: Api, context: Context): void {
     '/v1/parishes/:id/groups',
     {
       config: { access: 'anyone' },
-      schema: { summary: "A parish's groups", params: IdParams, response: { 200: Groups } },
+      schema: {
+        summary: "A parish's groups, other than private ones",
+        params: IdParams,
+        response: { 200: Groups },
+      },
     },
     async ({ params }) => ({ groups: await listGroups(context, params.id) }),
   );
@@ -22,7 +26,14 @@ export function groupMemberRoutes(api: Api, context: Context): void {
       config: { access: 'signed-in' },
       schema: { summary: 'My groups, and my requests to join', response: { 200: Memberships } },
     },
-    async (request) => ({ memberships: await listMemberships(context, callerOf(request).userId) }),
+    async (request) => {
+      const { userId } = callerOf(request);
+
+      return {
+        memberships: await listMemberships(context, userId),
+        privateGroups: await listPrivateGroups(context, userId),
+      };
+    },
   );
 
   api.put(

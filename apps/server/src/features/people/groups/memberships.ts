@@ -4,11 +4,13 @@ import { Refusal } from '../../../refusal';
 import { changeAccount } from '../accounts/change-account';
 import { chooseChannels } from '../choices/choose-channels';
 import { selectGroupChannels } from '../lists/channels';
+import { isVisibleTo } from './visibility';
 
 /** An archived group keeps its members, unlisted, for the day when it is brought back. */
 export async function listMemberships(context: Context, userId: string): Promise<Membership[]> {
   const rows = await selectMemberships(context, userId)
     .where('archived', '=', false)
+    .where(isVisibleTo(userId))
     .orderBy('parishes.name')
     .orderBy('groups.name')
     .execute();
@@ -30,6 +32,7 @@ export function setMembership(
       .selectFrom('groups')
       .select(['parishId', 'archived', 'byApproval'])
       .where('id', '=', groupId)
+      .where(isVisibleTo(userId))
       .forShare()
       .executeTakeFirst();
     if (!group) throw new Refusal('not_found', 'No group has this id');
@@ -44,13 +47,18 @@ export function setMembership(
     if (!current) await checkRoomForGroup(transaction, userId);
 
     const before = await db
-      .updateTable('groupChoices')
-      .set({ hasLeft: false })
+      .selectFrom('groupChoices')
+      .select(['wasRemoved', 'isInvited'])
       .where((eb) => eb.and({ userId, groupId }))
-      .returning('wasRemoved')
       .executeTakeFirst();
-    const status = group.byApproval || before?.wasRemoved ? 'requested' : 'member';
+    const needsApproval = (group.byApproval || before?.wasRemoved) && !before?.isInvited;
+    const status = needsApproval ? 'requested' : 'member';
 
+    await db
+      .updateTable('groupChoices')
+      .set({ hasLeft: false, isInvited: false })
+      .where((eb) => eb.and({ userId, groupId }))
+      .execute();
     await db
       .insertInto('memberships')
       .values({ userId, groupId, status, joinedAt: clock.now() })

@@ -5,8 +5,19 @@ import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { removeFromGroup } from '../choices/leave-group';
+import { getGroup } from './get-group';
 
 const pageSize = 100;
+
+// The name on an account is shown only for someone who joined by themselves. Otherwise adding an
+// address would reveal that it has an account, and whose.
+const rosterName = sql<string | null>`case
+  when added_by_staff then coalesce(entered_name, (
+    select nullif(max(contacts.name), '') from contacts
+    where contacts.user_id = users.id and contacts.parish_id = groups.parish_id
+  ))
+  else display_name
+end`;
 
 /** Those who wait for approval come first. The cursor counts the people on earlier pages. */
 export async function listGroupMembers({ db }: Context, groupId: string, { cursor }: PageQuery) {
@@ -15,10 +26,11 @@ export async function listGroupMembers({ db }: Context, groupId: string, { curso
   const rows = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'displayName', 'status', 'joinedAt'])
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .select(['userId', rosterName.as('displayName'), 'status', 'joinedAt'])
     .where('groupId', '=', groupId)
     .where('copiedFrom', 'is', null)
-    .orderBy(sql`status = 'member', lower(display_name), user_id`)
+    .orderBy(sql`status = 'member', lower(${rosterName}), user_id`)
     .offset(offset)
     .limit(pageSize + 1)
     .execute();
@@ -76,11 +88,7 @@ async function recordRosterChange(
   groupId: string,
   action: string,
 ) {
-  const { parishId, name } = await context.db
-    .selectFrom('groups')
-    .select(['parishId', 'name'])
-    .where('id', '=', groupId)
-    .executeTakeFirstOrThrow();
+  const { parishId, name } = await getGroup(context, groupId);
 
   await recordActivity(context, author, { parishId, action, subject: name });
 }

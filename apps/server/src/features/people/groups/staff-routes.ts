@@ -4,6 +4,7 @@ import {
   GroupMembers,
   IdParams,
   NewGroup,
+  NewGroupMember,
   PageQuery,
   PersonParams,
   StaffGroup,
@@ -12,6 +13,7 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
+import { addGroupMember } from './add-member';
 import { createGroup, editGroup, listStaffGroups } from './groups';
 import { approveGroupMember, listGroupMembers, removeGroupMember } from './roster';
 
@@ -72,6 +74,23 @@ export function groupStaffRoutes(api: Api, context: Context): void {
       },
     },
     ({ params, query }) => listGroupMembers(context, params.id, query),
+  );
+
+  api.post(
+    '/v1/groups/:id/members',
+    {
+      config: { access: 'staff-or-leader', parishOf: 'groups' },
+      schema: {
+        summary: 'Add someone by name and email, unless they left the group themselves',
+        params: IdParams,
+        body: NewGroupMember,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await addGroupMember(context, callerOf(request), request.params.id, request.body);
+      return {};
+    },
   );
 
   api.put(

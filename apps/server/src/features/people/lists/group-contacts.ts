@@ -4,7 +4,8 @@ import { anyOf } from '../../../db/expressions';
 
 /**
  * Puts contacts of the group's parish into it, and approves any who had asked. Call it in a
- * transaction. Those who left the group themselves stay out, and their ids are returned.
+ * transaction. Those who left the group themselves stay out, and their ids are returned. They
+ * may then rejoin without approval.
  */
 export async function addContactsToGroup(
   transaction: Context,
@@ -43,7 +44,15 @@ export async function addContactsToGroup(
 
   await copyToMobileNumbers(transaction, groupId, userIds);
 
-  return { leftIds: contacts.filter(({ hasLeft }) => hasLeft).map(({ id }) => id) };
+  const left = contacts.filter(({ hasLeft }) => hasLeft);
+  await db
+    .updateTable('groupChoices')
+    .set({ isInvited: true })
+    .where('groupId', '=', groupId)
+    .where('userId', '=', anyOf(left.map(({ userId }) => userId)))
+    .execute();
+
+  return { leftIds: left.map(({ id }) => id) };
 }
 
 /** Otherwise staff could mail someone who refused the parish's mail, by putting them in a group. */

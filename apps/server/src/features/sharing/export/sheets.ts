@@ -47,7 +47,7 @@ export function sheetsOf(db: Database, parishId: string) {
 
     'groups.csv': db
       .selectFrom('groups')
-      .select(['name', 'description', 'byApproval', 'archived'])
+      .select(['name', 'description', 'byApproval', 'archived', 'isPrivate'])
       .where('parishId', '=', parishId)
       .orderBy('name'),
 
