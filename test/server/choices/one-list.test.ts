@@ -151,3 +151,12 @@ test('deleting an account erases its number from the parish’s contacts', async
 
   expect(await storedText(context)).not.toContain(phone);
 });
+
+test('a new number does not end a group’s mail to someone who refused only the parish’s', async () => {
+  const { group, contact, email, ...office } = await givenContactInGroup();
+  await office.unsubscribe(email);
+
+  await office.correct(contact, { email, phone: newPhone() });
+
+  expect(await office.reachedBy(group)).toEqual([email]);
+});

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { newEmail } from '../accounts/codes';
 import { startListsServer } from './lists-server';
 
-const { given, givenOffice, newPhone, deliver } = await startListsServer();
+const { given, givenOffice, newPhone, deliver, askToAdd } = await startListsServer();
 
 async function givenAccount() {
   const member = await given.member(await given.parish(), { phone: newPhone() });
@@ -65,4 +65,13 @@ test('a no that was said before the parish had the address is not shown on the c
   await importRow(email);
 
   expect((await api.listContacts(parish.id)).contacts).toMatchObject([{ unsubscribed: false }]);
+});
+
+test('the new address of a contact who unsubscribed is previewed like any other', async () => {
+  const [{ importRow, unsubscribe }, user] = [await givenOffice(), await given.user()];
+  await importRow(user.email);
+  await unsubscribe(user.email);
+  const { email } = await user.api.verifyAddress(await askToAdd(user, { email: newEmail() }));
+
+  expect(await importRow(email, '', { dryRun: true })).toMatchObject({ added: 1, skipped: [] });
 });

@@ -52,6 +52,7 @@ import * as shortNames from './050-short-names';
 import * as texts from './051-texts';
 import * as joinForms from './052-join-forms';
 import * as addedMembers from './053-added-members';
+import * as markedEmails from './054-marked-emails';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -108,4 +109,5 @@ export const migrations: Record<string, Migration> = {
   '051-texts': texts,
   '052-join-forms': joinForms,
   '053-added-members': addedMembers,
+  '054-marked-emails': markedEmails,
 };

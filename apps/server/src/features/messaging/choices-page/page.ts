@@ -29,8 +29,8 @@ export function choicesPage(
     ${result && html`<p class="notice" role="status">${words.results[result]}</p>`}
     ${choices.lists.length === 0 ? html`<p class="centred">${words.onNoList}</p>` : null}
     ${hasChoices ? form(holder, choices, language) : null}
+    <small>${words.keepPrivate}</small>
     <footer>
-      <span>${words.keepPrivate}</span>
       <a href="?language=${other}" lang="${other}">${wording[other].languageName}</a>
     </footer>
   `;

@@ -109,7 +109,9 @@ async function combineWhatBothHave({ db }: Context, otherId: string, userId: str
   const both = sql`mine.user_id = ${userId} and theirs.user_id = ${otherId}`;
 
   await sql`
-    update parish_choices mine set ${combinedChoices}, mark = coalesce(mine.mark, theirs.mark)
+    update parish_choices mine
+    set ${combinedChoices}, mark = coalesce(mine.mark, theirs.mark),
+      marked_email = coalesce(mine.marked_email, theirs.marked_email)
     from parish_choices theirs
     where ${both} and theirs.parish_id = mine.parish_id
   `.execute(db);

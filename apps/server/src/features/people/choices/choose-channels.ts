@@ -1,10 +1,10 @@
-import type { Channels } from '@parish/contract';
-import { sql } from 'kysely';
+import type { Channel, Channels } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { changeAccount } from '../accounts/change-account';
 
-type Choice = Partial<Channels> & { hasLeft?: boolean };
+/** A null gives a channel its default again. */
+type Choice = Partial<Record<Channel, boolean | null>> & { hasLeft?: boolean };
 
 /**
  * Stores a person's own choice for a group or, without one, for the whole parish. A channel can be
@@ -66,12 +66,12 @@ export async function storeGroupChoice(
 async function markIfContact({ db }: Context, userId: string, parishId: string) {
   await db
     .updateTable('parishChoices')
-    .set({ mark: sql`coalesce(mark, 'unsubscribed')` })
-    .where((eb) => eb.and({ userId, parishId }))
-    .where(
-      'parishId',
-      'in',
-      db.selectFrom('contacts').select('parishId').where('userId', '=', userId),
-    )
+    .from('contacts')
+    .set((eb) => ({ mark: 'unsubscribed', markedEmail: eb.ref('contacts.email') }))
+    .where('parishChoices.userId', '=', userId)
+    .where('parishChoices.parishId', '=', parishId)
+    .where('contacts.userId', '=', userId)
+    .where('contacts.parishId', '=', parishId)
+    .where('contacts.email', 'is not', null)
     .execute();
 }

@@ -19,6 +19,13 @@ export function leaveGroup(context: Context, userId: string, groupId: string): P
  */
 export function removeFromGroup(context: Context, userId: string, groupId: string) {
   return changeAccount(context, userId, async (transaction) => {
+    const copies = await transaction.db
+      .selectFrom('memberships')
+      .select('userId')
+      .where((eb) => eb.and({ groupId, copiedFrom: userId }))
+      .execute();
+    for (const copy of copies) await removeFromGroup(transaction, copy.userId, groupId);
+
     const ended = await endMembership(transaction, userId, groupId);
 
     if (ended?.status === 'member') {

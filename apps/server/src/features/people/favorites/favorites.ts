@@ -70,7 +70,7 @@ export function removeFavorite(
       .returning('parishId')
       .executeTakeFirst();
     if (removed)
-      await storeParishChoice(transaction, userId, parishId, { hasLeft: true, sms: false });
+      await storeParishChoice(transaction, userId, parishId, { hasLeft: true, sms: null });
     if (!leaveGroups) return;
 
     const memberships = await db

@@ -65,11 +65,35 @@ export async function readdressContact(transaction: Context, id: string, address
     .returning('userId')
     .executeTakeFirstOrThrow();
 
-  if (userId !== formerId) await copyNoes(transaction, parishId, { from: formerId, to: userId });
+  const groupIds = await dropCopies(transaction, parishId, formerId);
 
-  for (const { groupId } of await takeOutOfGroups(transaction, parishId, [formerId])) {
-    await addContactsToGroup(transaction, groupId, [id]);
+  if (userId !== formerId) {
+    await copyNoes(transaction, parishId, { from: formerId, to: userId });
+    await takeOutOfGroups(transaction, parishId, [formerId]);
   }
+
+  for (const groupId of groupIds) await addContactsToGroup(transaction, groupId, [id]);
+}
+
+/** Takes a contact's number out of its groups. Resolves to all the groups that staff gave it. */
+async function dropCopies({ db }: Context, parishId: string, userId: string) {
+  const rows = await db
+    .selectFrom('memberships')
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .select('groupId')
+    .distinct()
+    .where((eb) => eb.and({ parishId, addedByStaff: true }))
+    .where((eb) => eb.or({ userId, copiedFrom: userId }))
+    .execute();
+  const groupIds = rows.map(({ groupId }) => groupId);
+
+  await db
+    .deleteFrom('memberships')
+    .where('copiedFrom', '=', userId)
+    .where('groupId', '=', anyOf(groupIds))
+    .execute();
+
+  return groupIds;
 }
 
 /** They also leave the groups that staff put them in. Resolves to how many there were. */

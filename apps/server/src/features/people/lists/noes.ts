@@ -1,5 +1,6 @@
 import { sql, type NotNull } from 'kysely';
 import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
 import type { ContactMark } from '../../../db/tables';
 import { reserveUsers } from './reserve-users';
@@ -11,20 +12,21 @@ export const isUnsubscribed = sql<boolean>`exists (
     and mark is not null and not parish_choices.email
 )`;
 
-/** The noes that the parish may know of, by email address, whether or not they are its contacts. */
-export async function findMarks({ db }: Context, parishId: string, emails: string[]) {
-  const rows = await db
+/** The noes that the parish may know of, under the address that it had, contacts or not. */
+export function selectMarks(db: Database, parishId: string) {
+  return db
     .selectFrom('parishChoices')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['users.email', 'mark'])
+    .select(['markedEmail as email', 'mark as status'])
     .where('parishId', '=', parishId)
-    .where('users.email', '=', anyOf(emails))
     .where('mark', 'is not', null)
     .where('parishChoices.email', '=', false)
-    .$narrowType<{ email: NotNull; mark: NotNull }>()
-    .execute();
+    .$narrowType<{ email: NotNull; status: NotNull }>();
+}
 
-  return new Map(rows.map(({ email, mark }) => [email, mark]));
+export async function findMarks({ db }: Context, parishId: string, emails: string[]) {
+  const rows = await selectMarks(db, parishId).where('markedEmail', '=', anyOf(emails)).execute();
+
+  return new Map(rows.map(({ email, status }) => [email, status]));
 }
 
 /**
@@ -40,16 +42,17 @@ export async function markAddresses(
   await reserveUsers(transaction, 'email', emails);
 
   await sql`
-    with marked as (
-      insert into parish_choices (user_id, parish_id, email, mark)
-      select id, ${parishId}, false, ${mark} from users
-      where id in (
-        select id from users where email = any(${emails})
-        union
-        select user_id from contacts where parish_id = ${parishId} and email = any(${emails})
-      )
-      on conflict (user_id, parish_id) do update set email = false, mark = excluded.mark
-        where parish_choices.mark is null
+    with holders as (
+      select id, email from users where email = any(${emails})
+      union
+      select user_id, email from contacts where parish_id = ${parishId} and email = any(${emails})
+    ),
+    marked as (
+      insert into parish_choices (user_id, parish_id, email, mark, marked_email)
+      select id, ${parishId}, false, ${mark}, min(email) from holders group by id
+      on conflict (user_id, parish_id) do update
+      set email = false, mark = excluded.mark, marked_email = excluded.marked_email
+      where parish_choices.marked_email is distinct from excluded.marked_email
       returning user_id, parish_id
     )
     insert into group_choices (user_id, group_id, email)
@@ -67,8 +70,8 @@ export async function copyNoes(
   { from, to }: { from: string; to: string },
 ): Promise<void> {
   await sql`
-    insert into parish_choices (user_id, parish_id, email, has_left, mark)
-    select ${to}, parish_id, nullif(email, true), has_left, case when not email then mark end
+    insert into parish_choices (user_id, parish_id, email, has_left, mark, marked_email)
+    select ${to}, parish_id, nullif(email, true), has_left, mark, marked_email
     from parish_choices where user_id = ${from} and parish_id = ${parishId}
     on conflict do nothing
   `.execute(db);

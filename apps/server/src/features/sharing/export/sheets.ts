@@ -1,6 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import type { Database } from '../../../db/database';
 import { selectContacts } from '../../people/contacts/contacts';
+import { selectMarks } from '../../people/lists/noes';
 
 /** The query behind each spreadsheet of an export. No parishioner's own data is among them. */
 export function sheetsOf(db: Database, parishId: string) {
@@ -9,6 +10,8 @@ export function sheetsOf(db: Database, parishId: string) {
       .selectFrom(selectContacts({ db }, parishId).as('contacts'))
       .select(['name', 'email', 'unsubscribed'])
       .orderBy('name'),
+
+    'do-not-mail.csv': selectMarks(db, parishId).orderBy('markedEmail'),
 
     'events.csv': db
       .selectFrom('events')
