@@ -18,13 +18,14 @@ const en = {
         'The server stores your email address, your phone number or both, your language, your name if you give one, and when the account was made. It stores your parishes, groups and starred prayers, when you added each, and how you want messages to arrive.',
         'It stores your sign-ins, and the notification token and system of each phone on which you allow notifications. For each message sent to you, it stores whether it arrived and when you read it in the app.',
         'It records each time that you turn texts on or off, with your number, and that you texted STOP, unsubscribed or left a parish. A sign-in code is stored scrambled, with the address that it went to until it is used or cleared away. A scrambled fingerprint of the network that asked for it is kept for a day, to limit floods.',
-        'An address that you change or remove is kept until it has been told so, even if you delete your account meanwhile. That takes moments, or up to four days if the notice cannot be sent.',
+        'An address that you change or remove is kept until it has been told so, even if you delete your account meanwhile. That takes moments, or up to four days if the notice cannot be sent. A scrambled fingerprint of it stays, so that no parish’s list brings it mail.',
       ],
     },
     {
       heading: 'If a parish has you on its list',
       paragraphs: [
-        'A parish can import its own contact list. Your name, email address and groups are then stored, so that the parish can write to you. A birth date in the list is used to leave children out, and is not stored. Each message has a link to unsubscribe.',
+        'A parish can enter or import its own contacts. Your name, email address, mobile number and groups are then stored, with how and when you came on to its list, so that it can write to you. A birth date in the list is used to leave children out, and is not stored. Each email has links to choose your groups and to unsubscribe.',
+        'Your choices are kept with your address even after you leave the list, so that no later list undoes them. So is the fact that you left a group or were removed from it, that mail cannot reach your address, or that the parish’s records marked you as unsubscribed or deceased.',
       ],
     },
     {
@@ -51,7 +52,7 @@ const en = {
     {
       heading: 'Deleting it',
       paragraphs: [
-        'Your account is kept until you delete it, in Profile or with the link below. That erases it at once, with your entries in parishes’ lists. A scrambled fingerprint of each address stays, so that no imported list adds you again. One of each sign-in stays for up to 400 days, so that your other phones learn of the deletion and clear their reminders. What you wrote for a parish stays with the parish, no longer tied to you.',
+        'Your account is kept until you delete it, in Profile or with the link below. That erases it at once, with your entries in parishes’ lists. A scrambled fingerprint of each address stays, so that you get no mail if a parish lists it again. One of each sign-in stays for up to 400 days, so that your other phones learn of the deletion and clear their reminders. What you wrote for a parish stays with the parish, no longer tied to you.',
         'Each message that was sent to you keeps its counts: that it had one more recipient, by which ways it went, whether it arrived and whether it was read. Who you were, when you read it and why it failed are erased.',
         'A backup made earlier still holds your account, for as long as that backup is kept. A fingerprint of the account’s random number also stays, so that the account can be erased again if a backup is restored.',
       ],
@@ -78,13 +79,14 @@ const es: typeof en = {
         'El servidor guarda su correo electrónico, su teléfono o ambos, su idioma, su nombre si lo da y cuándo se creó la cuenta. Guarda sus parroquias, grupos y oraciones favoritas, cuándo los añadió y cómo desea recibir los mensajes.',
         'Guarda sus sesiones, y el identificador de notificaciones y el sistema de cada teléfono en el que las permita. De cada mensaje que se le envía, guarda si llegó y cuándo lo leyó en la aplicación.',
         'Registra cada vez que activa o desactiva los mensajes de texto, con su número, y si envió STOP, se dio de baja o dejó una parroquia. El código de acceso se guarda de forma ilegible, con la dirección a la que se envió hasta que se usa o se borra. Una huella ilegible de la red desde la que se pidió se guarda un día, para limitar el exceso de solicitudes.',
-        'Una dirección que cambie o quite se conserva hasta que se le avisa, aunque entretanto elimine su cuenta. Son unos instantes, o hasta cuatro días si el aviso no se puede enviar.',
+        'Una dirección que cambie o quite se conserva hasta que se le avisa, aunque entretanto elimine su cuenta. Son unos instantes, o hasta cuatro días si el aviso no se puede enviar. Queda una huella ilegible, para que ninguna lista parroquial le envíe correos.',
       ],
     },
     {
       heading: 'Si figura en la lista de una parroquia',
       paragraphs: [
-        'Una parroquia puede importar su lista de contactos. Se guardan entonces su nombre, su correo y sus grupos, para que la parroquia pueda escribirle. La fecha de nacimiento sirve para excluir a los menores y no se guarda. Cada mensaje lleva un enlace para darse de baja.',
+        'Una parroquia puede anotar o importar sus contactos. Se guardan entonces su nombre, su correo, su celular y sus grupos, y cómo y cuándo llegó a la lista, para que la parroquia pueda escribirle. La fecha de nacimiento sirve para excluir a los menores y no se guarda. Cada correo lleva enlaces para elegir sus grupos y para darse de baja.',
+        'Sus preferencias se conservan con su dirección aunque deje la lista, para que ninguna lista posterior las deshaga. También se conserva que salió de un grupo o le quitaron de él, que el correo no llega a su dirección, o que los registros de la parroquia indicaban una baja o un fallecimiento.',
       ],
     },
     {
@@ -111,7 +113,7 @@ const es: typeof en = {
     {
       heading: 'Cómo eliminarlo',
       paragraphs: [
-        'Su cuenta se conserva hasta que la elimine, en Perfil o con el enlace de abajo. Se borra al instante, junto con sus datos en las listas de las parroquias. Queda una huella ilegible de cada dirección, para que ninguna lista importada vuelva a añadirle. Queda otra de cada sesión, hasta 400 días, para que sus otros teléfonos sepan de la eliminación y borren sus recordatorios. Lo que escribió para una parroquia se queda en ella, ya sin vínculo con usted.',
+        'Su cuenta se conserva hasta que la elimine, en Perfil o con el enlace de abajo. Se borra al instante, junto con sus datos en las listas de las parroquias. Queda una huella ilegible de cada dirección, para que no reciba correos si una parroquia vuelve a anotarla. Queda otra de cada sesión, hasta 400 días, para que sus otros teléfonos sepan de la eliminación y borren sus recordatorios. Lo que escribió para una parroquia se queda en ella, ya sin vínculo con usted.',
         'Cada mensaje que se le envió conserva sus cifras: que tuvo un destinatario más, por qué medios salió, si llegó y si se leyó. Se borra quién era usted, cuándo lo leyó y por qué falló.',
         'Una copia de seguridad anterior sigue conteniendo su cuenta mientras se conserve esa copia. Queda también una huella del número aleatorio de la cuenta, para poder borrarla de nuevo si se restaura una copia.',
       ],
