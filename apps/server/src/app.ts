@@ -50,6 +50,7 @@ import { seriesRoutes } from './features/schedule/series/routes';
 import { specialDayRoutes } from './features/schedule/special-days/routes';
 import { timeReportRoutes } from './features/schedule/time-reports/routes';
 import { exportRoutes } from './features/sharing/export/routes';
+import { joinPageRoutes } from './features/sharing/join-page/routes';
 import { linkRoutes } from './features/sharing/links/routes';
 import { publicPageRoutes } from './features/sharing/public-pages/routes';
 import { createApi, type Api } from './http/api';
@@ -123,6 +124,7 @@ export async function createApp(context: Context): Promise<Api> {
   // Sharing
   linkRoutes(api, context);
   publicPageRoutes(api, context);
+  joinPageRoutes(api, context);
   exportRoutes(api, context);
 
   // Operations

@@ -8,6 +8,8 @@ const TwilioSender = z
     'must be a number like +12175550123, or the SID of a Messaging Service',
   );
 
+const StorePage = z.url({ protocol: /^https$/, error: 'must look like https://host/path' });
+
 const Settings = z.object({
   DATABASE_URL: z
     .string('is required')
@@ -72,6 +74,10 @@ const Settings = z.object({
 
   // Who runs the service and how to reach them, for the privacy page.
   OPERATOR: z.string().trim().min(1, 'must not be empty').optional(),
+
+  // The app's pages in the two stores, to which the join page leads.
+  APP_STORE_URL: StorePage.optional(),
+  GOOGLE_PLAY_URL: StorePage.optional(),
 
   APPLE_TEAM_ID: z
     .string()

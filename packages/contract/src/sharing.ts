@@ -5,6 +5,11 @@ export function parishPagePath(id: string): string {
   return `/parishes/${encodeURIComponent(id)}`;
 }
 
+/** The one page that another site may frame. */
+export function embeddedTimesPath(id: string): string {
+  return `/embed/parishes/${encodeURIComponent(id)}`;
+}
+
 export function bulletinPagePath(id: string): string {
   return `/bulletins/${encodeURIComponent(id)}`;
 }

@@ -108,6 +108,18 @@ const particular = {
     },
     eventId: async (scene) => (await sheetOf(scene)).times[0].occurrence.eventId,
   },
+  'PUT /v1/parishes/:id/short-address': { shortName: () => `st${randomUUID()}` },
+  '/:shortName': {
+    shortName: (scene) => scene.shortName(),
+    by: 'email',
+    agreesToTexts: 'yes',
+    'body.groupId': () => [],
+  },
+  '/join/:formId': {
+    formId: idOf('joinForm'),
+    code: async (scene) => (await scene.joinForm()).code,
+    key: async (scene) => (await scene.joinForm()).finish(),
+  },
   '/twilio/': { MessageStatus: 'failed', ErrorCode: '21610', Body: 'STOP', OptOutType: 'STOP' },
   '/choices/': {
     userId: ({ caller }) => caller.id,

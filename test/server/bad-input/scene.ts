@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { signLink } from '@parish/server/features/messaging/delivery/unsubscribe-links';
 import { signChoices } from '@parish/server/features/people/lists/choices-link';
+import { getShortName } from '@parish/server/features/parishes/details/short-names';
 import { fishFry, icalendar } from '../../support/icalendar';
 import { codesFrom, newEmail, newPhone } from '../accounts/codes';
+import { visitorOf } from '../join/visitor';
 
 export const sunday = '2027-01-17';
 export const feedUrl = 'https://calendar.invalid/basic.ics';
@@ -58,6 +60,8 @@ export async function createScene(server) {
     choicesSignature: () =>
       signChoices(settings, { parishId: parish.id, userId: caller.id, address: caller.email }),
 
+    shortName: () => getShortName(context.db, parish.id),
+    joinForm: once(() => askToJoin(server, parish)),
     signInProof: once(() => codesFrom(server).askToSignIn({ email: newEmail() })),
     addressProof: once(() => codesFrom(server).askToAdd(caller, { email: newEmail() })),
     deletionProof: once(() => askToDelete(server, caller)),
@@ -70,6 +74,18 @@ async function askToDelete(server, { email }) {
   const [, challengeId] = /name="challengeId" value="([^"]+)"/.exec(await page.text());
 
   return { challengeId, code: codesFrom(server).lastCodeTo({ email }) };
+}
+
+/** `finish` gives the code, and resolves to the key of the last page. */
+async function askToJoin(server, parish) {
+  const { sendDetails, sendCode, lastCodeTo } = visitorOf(server);
+  const lastPartOf = ({ url }) => new URL(url).pathname.split('/').at(-1);
+
+  const email = newEmail();
+  const page = await sendDetails(parish, { email });
+  const code = lastCodeTo({ email });
+
+  return { id: lastPartOf(page), code, finish: async () => lastPartOf(await sendCode(page, code)) };
 }
 
 function once(build) {

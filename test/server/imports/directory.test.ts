@@ -1,6 +1,7 @@
 import { ParishEdit } from '@parish/contract/office';
 import { changeParish } from '@parish/server/features/parishes/details/change-parish';
 import { editParish } from '@parish/server/features/parishes/details/edit-parish';
+import { findParishIdByShortName } from '@parish/server/features/parishes/details/short-names';
 import { noAuthor } from '@parish/stand-ins/server/no-author';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { isWaitingForLock } from '../../support/locks';
@@ -248,4 +249,10 @@ test('an import ends though more saves wait for it than there are connections', 
   const [report] = await Promise.all([importing, ...saves]);
 
   expect(report).toMatchObject({ added: 2_000, updated: 1 });
+});
+
+test('an imported parish has a short address', async () => {
+  await send(',St. Ann,1 Elm Street,Springfield,IL,62704,,');
+
+  expect(await findParishIdByShortName(context.db, 'stannspringfield')).toBeDefined();
 });

@@ -21,6 +21,7 @@ function createLanes() {
     codeRequests: createLane({ places: 2, queueLength: 1_000, waitSeconds: 10 }),
     // A browser does not ask again for a page or a picture, so these wait longer.
     publicPages: createLane({ places: 3, queueLength: 1_000, waitSeconds: 15 }),
+    joining: createLane({ places: 4, queueLength: 1_000, waitSeconds: 50 }),
     newPictureWidths: createLane({ places: 3, queueLength: 1_000, waitSeconds: 30 }),
   };
 }

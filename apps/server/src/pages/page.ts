@@ -4,7 +4,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { UserLanguage } from '../db/tables';
 import { html, type SafeHtml } from './html';
 import { type Preview, previewTags } from './preview';
-import { stylesheet } from './stylesheet';
+import { embeddedStylesheet, stylesheet } from './stylesheet';
 
 export interface Page {
   /** Names the browser's tab, and heads the page. */
@@ -18,23 +18,26 @@ export interface Page {
   preview?: Preview;
 }
 
-const styleElement = `<style>${stylesheet}</style>`;
+const pageHeaders = headersFor(stylesheet, ["frame-ancestors 'none'"]);
+const embeddedHeaders = headersFor(embeddedStylesheet, []);
 
-// A page may use our one stylesheet and our pictures, and send a form back to us. It runs no script.
-const contentSecurityPolicy = [
-  "default-src 'none'",
-  `style-src 'sha256-${createHash('sha256').update(stylesheet).digest('base64')}'`,
-  "img-src 'self'",
-  "form-action 'self'",
-  "base-uri 'none'",
-  "frame-ancestors 'none'",
-].join('; ');
+/** A page may use its one stylesheet and our pictures, and send a form back to us. It runs no script. */
+function headersFor(styles: string, otherDirectives: string[]) {
+  const directives = [
+    "default-src 'none'",
+    `style-src 'sha256-${createHash('sha256').update(styles).digest('base64')}'`,
+    "img-src 'self'",
+    "form-action 'self'",
+    "base-uri 'none'",
+    ...otherDirectives,
+  ];
 
-const pageHeaders = {
-  'content-type': 'text/html; charset=utf-8',
-  'content-security-policy': contentSecurityPolicy,
-  vary: 'accept-language',
-};
+  return {
+    'content-type': 'text/html; charset=utf-8',
+    'content-security-policy': directives.join('; '),
+    vary: 'accept-language',
+  };
+}
 
 export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
   return reply
@@ -52,6 +55,18 @@ export function sendCachedPage(reply: FastifyReply, key: unknown[], write: () =>
   });
 }
 
+/** As `sendCachedPage`, but any site may frame it. So it must hold no form and nothing private. */
+export function sendEmbeddedPage(reply: FastifyReply, key: unknown[], write: () => Promise<Page>) {
+  reply.raw.removeHeader('x-frame-options');
+
+  return reply.sendCached({
+    key,
+    lane: 'publicPages',
+    headers: { ...embeddedHeaders, 'cache-control': 'no-cache' },
+    load: async () => String(layOutEmbedded(await write())),
+  });
+}
+
 function layOut({ title, body, language = 'en', masthead, colour, preview }: Page): SafeHtml {
   const heading = masthead ? html`<header>${masthead}</header>` : html`<h1>${title}</h1>`;
 
@@ -61,12 +76,35 @@ function layOut({ title, body, language = 'en', masthead, colour, preview }: Pag
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        ${preview && previewTags(title, preview)} ${html.raw`${styleElement}`}
+        ${preview && previewTags(title, preview)} ${styleElement(stylesheet)}
       </head>
       <body>
         <main>${heading} ${body}</main>
       </body>
     </html>`;
+}
+
+/** The site around it has the heading. Its links open a new tab, since no other page may be framed. */
+function layOutEmbedded({ title, body, language }: Page): SafeHtml {
+  return html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title}</title>
+        <base target="_blank" />
+        ${styleElement(embeddedStylesheet)}
+      </head>
+      <body>
+        <main>${body}</main>
+      </body>
+    </html>`;
+}
+
+function styleElement(styles: string): SafeHtml {
+  const element = `<style>${styles}</style>`;
+
+  return html.raw`${element}`;
 }
 
 /** For a page whose reader we don't know. Browsers list the preferred language first. */

@@ -91,6 +91,20 @@ code { font-size: 0.8125rem; -webkit-user-select: all; user-select: all; }
 .choices .save { position: sticky; bottom: 0; margin-top: 12px; padding: 12px 0; background: var(--paper); }
 .choices button { width: 100%; }
 
+.language { position: absolute; top: -24px; right: -8px; padding: 10px 8px; font-weight: 600; }
+.join fieldset { min-width: 0; margin: 0 0 12px; padding: 0; border: 0; }
+.join legend { padding: 0; font-weight: 600; }
+.join summary { padding: 10px 0; color: var(--accent); cursor: pointer; }
+.join button, .join .button { width: 100%; margin-bottom: 12px; text-align: center; }
+.join .quiet { border: 1px solid var(--faded); background: none; color: inherit; }
+.join [aria-invalid] { border: 2px solid var(--danger); }
+.join .choice { display: flex; align-items: center; gap: 12px; min-height: 44px; font-weight: 400; }
+.join .choice input { flex: none; width: 24px; min-height: 24px; margin: 0; accent-color: var(--accent); }
+.join .side-by-side .choice { display: inline-flex; margin-right: 32px; }
+.by-phone > input { margin-bottom: 4px; }
+.by-phone p { margin-top: 0; line-height: 1.2; }
+form:has([value=email]:checked) .by-phone, form:has([value=phone]:checked) .by-email { display: none; }
+
 .day h3 { margin: 0; }
 .day h3::first-letter { text-transform: uppercase; }
 .day small { display: block; }
@@ -135,4 +149,18 @@ th { width: 38%; padding-right: 12px; text-align: left; }
   h2, h3, figure, tr, .notice, .day, .row, .colophon { break-inside: avoid; }
   .colophon { break-before: avoid; }
 }
+`;
+
+/** Always light, since a parish's site seldom follows its reader into dark mode. Days fill its width. */
+export const embeddedStylesheet = `
+${stylesheet}
+${rulesFor(light)}
+:root { color-scheme: light; --paper: white; }
+body { font-size: 1rem; }
+main { max-width: none; padding: 12px; }
+section {
+  display: grid; grid-template-columns: repeat(auto-fill, minmax(min(17rem, 100%), 1fr));
+  column-gap: 32px; margin: 0 0 32px;
+}
+section > :not(article) { grid-column: 1 / -1; }
 `;

@@ -9,9 +9,11 @@ import { forgetOldChallenges } from '../../people/codes/challenge-limits';
 import { forgetRemovedContacts } from '../../people/contacts/forget-removed';
 import { forgetOldTextCounts } from '../../people/single-texts/text-limits';
 import { forgetOldReports } from '../../schedule/time-reports/waiting-reports';
+import { forgetOldJoinForms } from '../../sharing/join-page/join-forms';
 
 export async function clearExpired(context: Context): Promise<void> {
   await forgetOldChallenges(context);
+  await forgetOldJoinForms(context);
   await endExpiredSessions(context);
   await forgetDeletedSessions(context);
   await forgetRemovedContacts(context);

@@ -1,18 +1,17 @@
 import { messageLinkPath, privacyPath, termsPath } from '@parish/contract';
-import { languages } from '@parish/liturgy/vocabulary';
-import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import { parishOf } from '../../../db/parish-of';
 import type { Api } from '../../../http/api';
-import { refusalOf, refusing } from '../../../http/errors';
-import { browserLanguageOf, sendCachedPage, sendPage } from '../../../pages/page';
+import { sendCachedPage, sendEmbeddedPage, sendPage } from '../../../pages/page';
 import { loadParishVersions } from '../../parishes/details/versions';
-import { busyPage, missingPage } from './advice-pages';
+import { adviceOnRefusal, LanguageQuery, languageOf } from './advice-pages';
 import { bulletinPage } from './bulletin-page';
+import { embeddedTimesPage } from './embedded-times';
 import { expiredLinkPage, messagePage } from './message-page';
 import { parishPage } from './parish-page';
 import { privacyPage, termsPage } from './policy-pages';
+import { wording } from './wording';
 
 // Links get mangled as they are passed on, and a reader should never be answered in JSON.
 const params = z.object({
@@ -21,7 +20,7 @@ const params = z.object({
     .regex(/^[\w-]+$/)
     .catch(''),
 });
-const querystring = z.object({ language: z.enum(languages).optional().catch(undefined) });
+const querystring = LanguageQuery;
 
 const policyPages = [
   { path: privacyPath, write: privacyPage },
@@ -38,7 +37,7 @@ export function publicPageRoutes(api: Api, context: Context): void {
 
   for (const { path, write } of policyPages) {
     api.get(path, { config, schema: { hide: true, querystring } }, (request, reply) => {
-      const language = request.query.language ?? browserLanguageOf(request);
+      const language = languageOf(request);
 
       return sendPage(reply, write(context.settings, language));
     });
@@ -54,16 +53,17 @@ export function publicPageRoutes(api: Api, context: Context): void {
       void reply.header('x-robots-tag', 'noindex, nofollow');
       if (page) return sendPage(reply, page);
 
-      return sendPage(reply.status(404), expiredLinkPage(language ?? browserLanguageOf(request)));
+      return sendPage(reply.status(404), expiredLinkPage(languageOf(request)));
     },
   );
 
   for (const { path, subject, write } of sharedPages) {
     const schema = { hide: true, params, querystring };
-    const errorHandler = adviceOnRefusal(subject);
+    // A draft gets the same words as an unknown id, so that nobody learns that it exists.
+    const errorHandler = adviceOnRefusal((language) => wording[language].missing[subject]);
 
     api.get(path, { config, schema, errorHandler }, async (request, reply) => {
-      const language = request.query.language ?? browserLanguageOf(request);
+      const language = languageOf(request);
       const { id } = request.params;
       const parishId = subject === 'parish' ? id : parishOf(context.db, 'bulletins', id);
       const key = [id, language, await loadParishVersions(context.db, [parishId])];
@@ -71,17 +71,20 @@ export function publicPageRoutes(api: Api, context: Context): void {
       return sendCachedPage(reply, key, () => write(context, id, language));
     });
   }
-}
 
-/** Answers with a page and not with JSON, also for an error in a hook. */
-function adviceOnRefusal(subject: 'parish' | 'bulletin') {
-  return (error: Error, request: FastifyRequest, reply: FastifyReply): void => {
-    const refusal = refusalOf(error, request);
-    if (refusal?.code !== 'busy' && refusal?.code !== 'not_found') throw error;
+  api.get(
+    '/embed/parishes/:id',
+    {
+      config,
+      schema: { hide: true, params, querystring },
+      errorHandler: adviceOnRefusal((language) => wording[language].missing.parish),
+    },
+    async (request, reply) => {
+      const language = languageOf(request);
+      const { id } = request.params;
+      const key = [id, language, await loadParishVersions(context.db, [id])];
 
-    const language = querystring.parse(request.query).language ?? browserLanguageOf(request);
-    const page = refusal.code === 'busy' ? busyPage(language) : missingPage(subject, language);
-
-    void sendPage(refusing(reply, refusal), page);
-  };
+      return sendEmbeddedPage(reply, key, () => embeddedTimesPage(context, id, language));
+    },
+  );
 }

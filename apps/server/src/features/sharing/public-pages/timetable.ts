@@ -6,7 +6,7 @@ import {
   runningByDate,
 } from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
-import { addDays, datesBetween } from '@parish/liturgy/dates';
+import { addDays } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { describeSeason, dotted, laterDayLabel, nightOf } from '@parish/presentation';
 import { html, type SafeHtml } from '../../../pages/html';
@@ -14,16 +14,14 @@ import { formats } from './formats';
 import { asWritten } from './parts';
 import { wording } from './wording';
 
-/** For a week, each day under its date and its name in the Church's calendar. */
+/** Each day under its date and its name in the Church's calendar. */
 export function timetable(
   parish: Parish,
   occurrences: Occurrence[],
-  today: string,
+  dates: string[],
   language: Language,
 ): SafeHtml[] {
-  const week = datesBetween(today, addDays(today, 6));
-
-  return [...runningByDate(week, occurrences)].map(([date, ofDay]) => {
+  return [...runningByDate(dates, occurrences)].map(([date, ofDay]) => {
     const day = calendarDay(date, parish.calendarRegion, language);
 
     return html`<article class="day">

@@ -1,5 +1,5 @@
 import { wallTimeAt, type Parish } from '@parish/contract';
-import { addDays } from '@parish/liturgy/dates';
+import { addDays, datesBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { standingNoteRows, standingNotesOf } from '@parish/presentation';
 import type { Context } from '../../../context';
@@ -18,12 +18,9 @@ export async function weekSection(
 ): Promise<SafeHtml | null> {
   const words = wording[language];
 
-  const occurrences = await listOccurrences(context, {
-    parishIds: [parish.id],
-    from: today,
-    to: addDays(today, 6),
-  });
-  const days = timetable(parish, occurrences, today, language);
+  const to = addDays(today, 6);
+  const occurrences = await listOccurrences(context, { parishIds: [parish.id], from: today, to });
+  const days = timetable(parish, occurrences, datesBetween(today, to), language);
   const notes = standingNotes(parish, today, language);
 
   // The page has already said that the times are not known.

@@ -1,0 +1,297 @@
+import { setClosed } from '@parish/server/features/directory/import/entries';
+import { clearExpired } from '@parish/server/features/operations/housekeeping/clear-expired';
+import { listSmsSubscriptions } from '@parish/server/features/people/accounts/sms-consents';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { startTestServer } from '../../support/test-server';
+import { newEmail, newPhone } from '../accounts/codes';
+import { visitorOf } from './visitor';
+
+const appStore = 'https://apps.example.org/parish';
+const server = await startTestServer({ APP_STORE_URL: appStore, PROCESS_ROLE: 'api' });
+const { given, context, clock, outbox } = server;
+afterAll(server.stop);
+
+const { open, addressOf, sendDetails, sendCode, lastCodeTo, resend, join } = visitorOf(server);
+
+const mailsTo = (email) => outbox.emails.filter(({ to }) => to === email);
+const skipMinutes = (minutes) => clock.set(new Date(clock.now().getTime() + minutes * 60_000));
+
+async function givenParish(fields) {
+  const parish = await given.parish(fields);
+  const { api } = await given.staff(parish);
+  const contacts = async () => (await api.listContacts(parish.id)).contacts;
+
+  return { parish, api, contacts };
+}
+
+function switchOff(sender) {
+  const kept = context[sender];
+  context[sender] = undefined;
+
+  onTestFinished(() => {
+    context[sender] = kept;
+  });
+}
+
+describe('the form', () => {
+  test.each([
+    ['Alton', '/StAnnAlton'],
+    ['Pekin', '/st ann pekin'],
+    ['Salem', '/stannsalem/'],
+  ])('of St. Ann in %s opens at %s', async (city, path) => {
+    await givenParish({ name: 'St. Ann', city });
+
+    expect((await open(server.url + path)).text).toContain('Send me a code');
+  });
+
+  test('is in Spanish when asked, with a way back to English', async () => {
+    const { parish } = await givenParish();
+
+    const { text } = await open(`${await addressOf(parish)}?language=es`);
+
+    expect(text).toMatch(/language=en.*English.*Enviarme un código/s);
+  });
+
+  test('offers only the open groups', async () => {
+    const { parish } = await givenParish();
+    await given.group(parish, { name: 'Choir' });
+    await given.group(parish, { name: 'Youth', byApproval: true });
+
+    const { text } = await open(await addressOf(parish));
+
+    expect(text.match(/Choir|Youth/g)).toEqual(['Choir']);
+  });
+
+  test.each([
+    ['smsSender', 'type="email"'],
+    ['mailer', 'type="tel"'],
+  ])('of a server with no %s asks only for %s', async (sender, field) => {
+    const { parish } = await givenParish();
+    switchOff(sender);
+
+    const { text } = await open(await addressOf(parish));
+
+    expect(text.match(/type="(tel|email)"/g)).toEqual([field]);
+  });
+
+  test('keeps what was typed beside a mistake, as text', async () => {
+    const { parish } = await givenParish();
+
+    const { text } = await sendDetails(parish, { name: '"><b>Rosa', email: 'rosa@' });
+
+    expect(text).toMatch(/value="&quot;&gt;&lt;b&gt;Rosa".*Enter an email address.*value="rosa@"/s);
+  });
+
+  test('sends no code to a number without an agreement to texts', async () => {
+    const { parish } = await givenParish();
+    const phone = newPhone();
+
+    const { text } = await sendDetails(parish, { phone, agreesToTexts: undefined });
+
+    expect(text).toContain('Check this box');
+    expect(lastCodeTo({ phone })).toBeUndefined();
+  });
+
+  test('answers a known and an unknown address alike', async () => {
+    const { parish } = await givenParish();
+    const answerTo = async (email) =>
+      (await sendDetails(parish, { email })).text
+        .replace(email, '')
+        .replaceAll(/join\/[\w-]+/g, '');
+
+    expect(await answerTo((await given.member(parish)).email)).toBe(await answerTo(newEmail()));
+  });
+});
+
+describe('nobody can join', () => {
+  test('at an address that no parish has', async () => {
+    const page = await open(`${server.url}/stnobody`);
+
+    expect(page).toMatchObject({ status: 404, text: expect.stringContaining('against the card') });
+  });
+
+  test('a parish with no staff', async () => {
+    const page = await sendDetails(await given.parish(), { email: newEmail() });
+
+    expect(page).toMatchObject({ status: 409, text: expect.stringContaining('no list to join') });
+  });
+
+  test('a closed parish', async () => {
+    const { parish } = await givenParish();
+    await setClosed(context, noAuthor, parish.id, true);
+
+    expect((await open(await addressOf(parish))).text).toContain('has closed');
+  });
+});
+
+describe('joining', () => {
+  test('makes the person a contact', async () => {
+    const { parish, contacts } = await givenParish();
+    const email = newEmail();
+
+    await join(parish, { name: 'Rosa Vega', email });
+
+    expect(await contacts()).toMatchObject([{ name: 'Rosa Vega', email }]);
+  });
+
+  test('needs the right code', async () => {
+    const { parish, contacts } = await givenParish();
+
+    await sendCode(await sendDetails(parish, { email: newEmail() }), 'wrong');
+
+    expect(await contacts()).toEqual([]);
+  });
+
+  test('by number starts the texts of the parish and the chosen groups', async () => {
+    const { parish } = await givenParish();
+    const choir = await given.group(parish);
+    const { id, phone } = await given.user({ phone: newPhone() });
+
+    await join(parish, { phone, groupId: choir.id });
+
+    const lists = await listSmsSubscriptions(context, id);
+    expect(lists).toMatchObject([{ groupId: null }, { groupId: choir.id }]);
+  });
+
+  test('gives the email of the chosen groups, if they are open', async () => {
+    const { parish } = await givenParish();
+    const choir = await given.group(parish);
+    const youth = await given.group(parish, { name: 'Youth', byApproval: true });
+    const { email, api } = await given.user();
+
+    await join(parish, { email, groupId: [choir.id, youth.id] });
+
+    const { memberships } = await api.listMemberships();
+    expect(memberships).toMatchObject([{ groupId: choir.id, email: true }]);
+  });
+
+  test('leaves an account its name', async () => {
+    const { parish } = await givenParish();
+    const { email, api } = await given.user({ displayName: 'Rosario' });
+
+    await join(parish, { name: 'Rosa Vega', email });
+
+    expect(await api.getMe()).toMatchObject({ displayName: 'Rosario' });
+  });
+
+  test('opens no session', async () => {
+    const { parish } = await givenParish();
+    const sessions = context.db.selectFrom('sessions').selectAll();
+    const before = await sessions.execute();
+
+    await join(parish, { email: newEmail() });
+
+    expect(await sessions.execute()).toHaveLength(before.length);
+  });
+
+  test('ends with the ways to the app and to the person’s choices', async () => {
+    const { parish } = await givenParish();
+
+    const { text } = await join(parish, { email: newEmail() });
+
+    expect(text).toContain(appStore);
+    expect(text).toContain('/choices/');
+  });
+
+  test('ends on a page that the form’s address alone does not open', async () => {
+    const { parish } = await givenParish();
+    const { url } = await join(parish, { email: newEmail() });
+
+    expect(await open(url.replace(/welcome\/.*/, 'welcome/guess'))).toMatchObject({ status: 404 });
+  });
+
+  test('twice makes one contact', async () => {
+    const { parish, contacts } = await givenParish();
+    const phone = newPhone();
+
+    await join(parish, { phone });
+    await join(parish, { phone });
+
+    expect(await contacts()).toHaveLength(1);
+  });
+});
+
+describe('a slip', () => {
+  test('the right code still works after a wrong one', async () => {
+    const { parish } = await givenParish();
+    const email = newEmail();
+    const again = await sendCode(await sendDetails(parish, { email }), 'wrong');
+
+    expect((await sendCode(again, lastCodeTo({ email }))).text).toContain('Welcome, Rosa Vega');
+  });
+
+  test('a double tap on the form sends one code', async () => {
+    const { parish } = await givenParish();
+    const details = { nonce: 'one-form', email: newEmail() };
+
+    await Promise.all([sendDetails(parish, details), sendDetails(parish, details)]);
+
+    expect(mailsTo(details.email)).toHaveLength(1);
+  });
+
+  test('a double tap on the code is welcomed both times', async () => {
+    const { parish } = await givenParish();
+    const email = newEmail();
+    const page = await sendDetails(parish, { email });
+    const code = lastCodeTo({ email });
+
+    const answers = await Promise.all([sendCode(page, code), sendCode(page, code)]);
+
+    expect(answers.map(({ text }) => text.includes('Welcome'))).toEqual([true, true]);
+  });
+
+  test('a name corrected after Back is the one kept', async () => {
+    const { parish, contacts } = await givenParish();
+    const details = { nonce: 'one-form', email: newEmail() };
+    await sendDetails(parish, { ...details, name: 'Rsoa' });
+
+    await join(parish, { ...details, name: 'Rosa' });
+
+    expect(await contacts()).toMatchObject([{ name: 'Rosa' }]);
+  });
+
+  test('changing the address keeps the name and the groups', async () => {
+    const { parish } = await givenParish();
+    const choir = await given.group(parish);
+    const { url } = await sendDetails(parish, { email: newEmail(), groupId: choir.id });
+
+    const { text } = await open(url.replace('?', '/details?'));
+
+    expect(text).toMatch(new RegExp(`value="Rosa Vega".*value="${choir.id}"\\s+checked`, 's'));
+  });
+
+  test.each([
+    ['first', 0],
+    ['second', 1],
+  ])('after a resend, the %s code works', async (_, index) => {
+    const { parish } = await givenParish();
+    const email = newEmail();
+    const page = await sendDetails(parish, { email });
+    skipMinutes(1);
+    await resend(page);
+
+    const { text } = await sendCode(page, mailsTo(email)[index].subject.slice(0, 6));
+
+    expect(text).toContain('Welcome');
+  });
+});
+
+test('an unfinished form is erased after an hour', async () => {
+  const { parish } = await givenParish();
+  await sendDetails(parish, { email: newEmail() });
+  skipMinutes(60);
+
+  await clearExpired(context);
+
+  expect(await context.db.selectFrom('joinForms').selectAll().execute()).toEqual([]);
+});
+
+test('300 people on one network join at once', { timeout: 120_000 }, async () => {
+  const { parish } = await givenParish();
+  const people = Array.from({ length: 150 }, () => [{ email: newEmail() }, { phone: newPhone() }]);
+
+  const pages = await Promise.all(people.flat().map((person) => join(parish, person)));
+
+  expect(pages.filter(({ text }) => text.includes('Welcome'))).toHaveLength(300);
+});
