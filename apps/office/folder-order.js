@@ -12,6 +12,7 @@ export const officeFolders = {
     'times',
     'time-reports',
     'checks',
+    'invite',
     'checklist',
     'bulletins',
     'groups',

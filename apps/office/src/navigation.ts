@@ -32,6 +32,7 @@ export const staffNavigation: NavigationItem[] = [
   { label: 'Events', path: 'events', icon: icons.IoCalendarOutline },
   { label: 'Schedule checks', path: 'checks', icon: icons.IoCheckmarkCircleOutline },
   ...leaderNavigation,
+  { label: 'Pew card and website', path: 'invite', icon: icons.IoQrCodeOutline },
 ];
 
 export const adminNavigation: NavigationItem[] = [

@@ -17,6 +17,7 @@ import { SpecialDaysPage } from './features/events/special-days/special-days-pag
 import { ExportPage } from './features/export/export-page';
 import { GroupPage } from './features/groups/group-page';
 import { GroupsPage } from './features/groups/groups-page';
+import { InvitePage } from './features/invite/invite-page';
 import { ComposerPage } from './features/messages/composer-page';
 import { MessagesPage } from './features/messages/messages-page';
 import { SentMessagePage } from './features/messages/sent-message-page';
@@ -52,6 +53,7 @@ const staffRoutes: RouteObject[] = [
   { path: 'days', Component: SpecialDaysPage },
   { path: 'days/:date', Component: SheetPage },
   { path: 'checks', Component: ChecksPage },
+  { path: 'invite', Component: InvitePage },
 ];
 
 /** Under /office/parishes/:parishId, for its admins. */

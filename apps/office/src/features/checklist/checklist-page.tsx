@@ -1,5 +1,4 @@
 import { Button, Stack } from '@mantine/core';
-import { parishPagePath } from '@parish/contract';
 import { addressOf, dotted } from '@parish/presentation';
 import { Link, useNavigate } from 'react-router';
 import { useGrant } from '../../data/use-grant';
@@ -8,6 +7,7 @@ import { Page } from '../../ui/page';
 import { PublicLink } from '../../ui/public-link';
 import { QueryState } from '../../ui/query-state';
 import { useParishDetails } from '../details/use-parish-details';
+import { useShortAddress } from '../invite/use-short-address';
 import { useReports } from '../time-reports/use-reports';
 import { Step } from './step';
 import { useChecklist, useChecklistAnswer } from './use-checklist';
@@ -99,16 +99,26 @@ function DetailsStep({ isDone }: { isDone: boolean }) {
 
 function LinkStep({ isDone }: { isDone: boolean }) {
   const { id } = useGrant().parish;
+  const address = useShortAddress(id);
   const share = useChecklistAnswer(id, 'linkShared');
 
   return (
     <Step
       isDone={isDone}
-      title="Share the parish’s link"
-      detail="Put it in the printed bulletin and on your website. It works without the app."
+      title="Share the parish’s address"
+      detail="People join your list there, without the app. Put it in the pews and the bulletin."
     >
-      <PublicLink label="Public page" path={parishPagePath(id)} onCopy={() => share.mutate()} />
-      <ErrorText error={share.error} />
+      {address.data && (
+        <PublicLink
+          label="Join page"
+          path={`/${address.data.shortName}`}
+          onCopy={() => share.mutate()}
+        />
+      )}
+      <Button component={Link} to="../invite" variant="default" onClick={() => share.mutate()}>
+        Print pew cards
+      </Button>
+      <ErrorText error={address.error ?? share.error} />
     </Step>
   );
 }
