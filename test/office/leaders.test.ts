@@ -22,6 +22,16 @@ test('an admin appoints a leader', async ({ choir, openDesk }) => {
   await expect(page.getByRole('region', { name: 'Leaders' })).toContainText('choir@example.org');
 });
 
+test('staff make a group private', async ({ choir, openDesk }) => {
+  const page = await openDesk(`groups/${choir.id}`);
+
+  await button(page, 'Edit').click();
+  await page.getByRole('radio', { name: 'Private' }).check();
+  await button(page, 'Save').click();
+
+  await expect(page.getByText('A private group has only those whom you add')).toBeVisible();
+});
+
 test('an admin removes a leader', async ({ given, choir, openDesk }) => {
   await given.leader([choir]);
   const page = await openDesk(`groups/${choir.id}`);

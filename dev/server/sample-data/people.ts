@@ -13,6 +13,7 @@ import { addSampleQueues } from './queues';
 export const sampleAccounts = {
   member: 'member@example.org',
   staff: 'staff@example.org',
+  leader: 'leader@example.org',
   publisher: 'publisher@example.org',
 };
 
@@ -39,9 +40,15 @@ const groups = [
     description: 'For high school students and their parents.',
     byApproval: true,
   },
+  {
+    name: 'Grief Support',
+    description: 'For those who have lost someone. We meet on first Mondays.',
+    byApproval: true,
+    isPrivate: true,
+  },
 ];
 
-/** Gives each parish its groups, and St. Mary of the Prairie an admin and a member who sings. */
+/** Gives each parish its groups, and St. Mary of the Prairie an admin, a singer and a choir leader. */
 export async function addSamplePeople(context: Context): Promise<void> {
   const { db } = context;
 
@@ -54,6 +61,7 @@ export async function addSamplePeople(context: Context): Promise<void> {
   if (!stMary || anyUser) return;
 
   const memberId = await addParishioner(context, sampleAccounts.member, 'Teresa Novak', stMary.id);
+  const leaderId = await addParishioner(context, sampleAccounts.leader, 'Clare Dunn', stMary.id);
   await addAdmin(context, sampleAccounts.staff, stMary.id);
   await addPublisher(context, sampleAccounts.publisher);
   await addSampleQueues(context);
@@ -64,6 +72,7 @@ export async function addSamplePeople(context: Context): Promise<void> {
       const { id } = await createGroup(context, noAuthor, parish.id, group);
       if (parish.id === stMary.id && group === choir) {
         await setMembership(context, memberId, id, {});
+        await db.insertInto('groupLeaders').values({ userId: leaderId, groupId: id }).execute();
       }
     }
   }

@@ -126,6 +126,19 @@ test('a private group is shown only to its members', async () => {
   expect(page).not.toContain('Grief support');
 });
 
+test('a private group is offered to someone who left it and is invited back', async () => {
+  const { parish, link, member } = await givenMailedMember();
+  const council = await given.group(parish, { name: 'Council', byApproval: true, isPrivate: true });
+  const { api: leader } = await given.leader([council]);
+  await given.membership(member, council);
+  await member.api.leaveGroup(council.id);
+
+  const adding = leader.addGroupMember(council.id, { name: 'Ann', email: member.email });
+
+  await expect(adding).rejects.toMatchObject({ code: 'left_group' });
+  expect(await open(link)).toContain('Council');
+});
+
 test('a link cannot join another parish’s group', async () => {
   const { link, member } = await givenMailedMember();
   const elsewhere = await given.group(await given.parish());

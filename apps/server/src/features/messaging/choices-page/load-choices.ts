@@ -1,6 +1,7 @@
 import type { Channel, Channels } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { isVisibleTo, joinedOrInvitedGroupIds } from '../../people/groups/visibility';
 import { selectGroupChannels } from '../../people/lists/channels';
 import { selectParishList } from '../../people/lists/select-lists';
 import type { LinkHolder } from './link-holder';
@@ -47,7 +48,7 @@ async function loadGroupLists({ db }: Context, holder: LinkHolder): Promise<List
     .where('memberships.userId', '=', holder.userId)
     .where('groups.parishId', '=', holder.parishId)
     .where('archived', '=', false)
-    .where((eb) => eb('status', '=', 'member').or('isPrivate', '=', false))
+    .where(isVisibleTo(holder.userId))
     .orderBy(sql`lower(groups.name)`)
     .execute();
 
@@ -60,7 +61,7 @@ async function loadGroupLists({ db }: Context, holder: LinkHolder): Promise<List
   }));
 }
 
-/** A group is not open to someone whom staff removed from it. */
+/** A group is not open to someone whom staff removed from it. Any is open to one invited back. */
 function loadOpenGroups({ db }: Context, { userId, parishId }: LinkHolder) {
   const joined = db.selectFrom('memberships').select('groupId').where('userId', '=', userId);
   const removedFrom = db
@@ -71,7 +72,8 @@ function loadOpenGroups({ db }: Context, { userId, parishId }: LinkHolder) {
   return db
     .selectFrom('groups')
     .select(['id', 'name', 'description'])
-    .where((eb) => eb.and({ parishId, archived: false, byApproval: false }))
+    .where((eb) => eb.and({ parishId, archived: false }))
+    .where((eb) => eb('byApproval', '=', false).or('id', 'in', joinedOrInvitedGroupIds(userId)))
     .where('id', 'not in', joined.union(removedFrom))
     .orderBy(sql`lower(name)`)
     .execute();

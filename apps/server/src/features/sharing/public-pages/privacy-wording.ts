@@ -45,7 +45,7 @@ const en = {
     {
       heading: 'Who else sees it',
       paragraphs: [
-        'A parish’s staff see the list that they imported, who is in their groups or asks to join, and how their messages were delivered and read.',
+        'A parish’s staff see the list that they imported, who is in their groups or asks to join, and how their messages were delivered and read. A group’s leaders see the same of their group, by name only, and can add you to it. Staff see who leads a group and all that a leader sends.',
         'An email goes through a mail provider, a text through Twilio, and a notification through Expo and then Apple or Google. Each gets the message and where to deliver it. Reports of faults may go to Sentry, with the model and system of the phone but not your account. Whoever hosts the server may keep network logs and backups.',
       ],
     },
@@ -106,7 +106,7 @@ const es: typeof en = {
     {
       heading: 'Quién más lo ve',
       paragraphs: [
-        'El personal de una parroquia ve la lista que importó, quién está en sus grupos o pide unirse, y cómo se entregaron y leyeron sus mensajes.',
+        'El personal de una parroquia ve la lista que importó, quién está en sus grupos o pide unirse, y cómo se entregaron y leyeron sus mensajes. Los coordinadores de un grupo ven lo mismo de su grupo, solo por nombre, y pueden añadirle a él. El personal ve quién coordina un grupo y todo lo que envía.',
         'Un correo pasa por un proveedor de correo, un mensaje de texto por Twilio, y una notificación por Expo y luego por Apple o Google. Cada uno recibe el mensaje y su destino. Los informes de fallos pueden ir a Sentry, con el modelo y el sistema del teléfono, pero sin su cuenta. Quien aloja el servidor puede conservar registros de red y copias de seguridad.',
       ],
     },
