@@ -64,6 +64,7 @@ export const serverFolders = {
     'delivery',
     'inbound-texts',
     'messages',
+    'reach',
     'unsubscribe',
     'choices-page',
   ],

@@ -21,6 +21,7 @@ import { twilioRoutes } from './features/messaging/inbound-texts/twilio-routes';
 import { inboxRoutes } from './features/messaging/messages/inbox-routes';
 import { sendingRoutes } from './features/messaging/messages/sending-routes';
 import { choicesPageRoutes } from './features/messaging/choices-page/routes';
+import { reachRoutes } from './features/messaging/reach/routes';
 import { unsubscribeRoutes } from './features/messaging/unsubscribe/routes';
 import { healthRoutes } from './features/operations/health/routes';
 import { activityRoutes } from './features/parishes/activity/routes';
@@ -35,6 +36,7 @@ import { checklistRoutes } from './features/people/checklist/routes';
 import { contactImportRoutes } from './features/people/contact-import/routes';
 import { contactRoutes } from './features/people/contacts/routes';
 import { favoriteRoutes } from './features/people/favorites/routes';
+import { groupContactRoutes } from './features/people/groups/contact-routes';
 import { groupMemberRoutes } from './features/people/groups/member-routes';
 import { groupStaffRoutes } from './features/people/groups/staff-routes';
 import { leaderRoutes } from './features/people/leaders/routes';
@@ -70,6 +72,8 @@ export async function createApp(context: Context): Promise<Api> {
   // People
   contactRoutes(api, context);
   contactImportRoutes(api, context);
+  groupContactRoutes(api, context);
+  reachRoutes(api, context);
   deletionPageRoutes(api, context);
   accountRoutes(api, context);
   signInRoutes(api, context);

@@ -10,6 +10,7 @@ export const queues = {
   singleTexts: 'single-texts',
   pushReceipts: 'push-receipts',
   feeds: 'calendar-feeds',
+  reach: 'reach',
   housekeeping: 'housekeeping',
 };
 
@@ -82,6 +83,7 @@ export async function connectJobs(
   });
   await jobs.createQueue(queues.pushReceipts, { policy: 'exclusive', retryLimit: 0 });
   await jobs.createQueue(queues.feeds, { policy: 'exclusive', retryLimit: 0 });
+  await jobs.createQueue(queues.reach, { policy: 'exclusive', retryLimit: 0 });
   await jobs.createQueue(queues.housekeeping, { policy: 'exclusive', retryLimit: 0 });
 
   return jobs;

@@ -2,6 +2,7 @@ import type { Context } from './context';
 import { deliverBatch } from './features/messaging/delivery/deliver-batch';
 import { readPushReceipts } from './features/messaging/delivery/push-receipts';
 import { batchSize, type Batch } from './features/messaging/delivery/queue-deliveries';
+import { recordReach } from './features/messaging/reach/reach-history';
 import { clearExpired } from './features/operations/housekeeping/clear-expired';
 import type { QueuedMail } from './features/people/single-mail/queue-mail';
 import { sendQueuedMail } from './features/people/single-mail/send-mail';
@@ -75,6 +76,11 @@ export async function startWorker(context: Context): Promise<void> {
   await jobs.schedule(queues.feeds, '*/5 * * * *');
   await jobs.work(queues.feeds, { pollingIntervalSeconds: 30 }, () =>
     refreshDueFeeds(context).catch(reportAndFail),
+  );
+
+  await jobs.schedule(queues.reach, '7 * * * *');
+  await jobs.work(queues.reach, { pollingIntervalSeconds: 30 }, () =>
+    recordReach(context).catch(reportAndFail),
   );
 
   await jobs.schedule(queues.housekeeping, '17 * * * *');

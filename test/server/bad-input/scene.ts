@@ -29,6 +29,13 @@ export async function createScene(server) {
     bulletin: () => given.bulletin(parish),
     church: () => given.church(parish),
     claim: () => given.claim(parish),
+    contact: () =>
+      caller.api.addContact(parish.id, {
+        id: randomUUID(),
+        name: '',
+        email: newEmail(),
+        phone: null,
+      }),
     devotional: () => given.devotional(sunday),
     draft: () => given.draftBulletin(parish),
     event: () => given.event(parish, { rrule: 'FREQ=WEEKLY;COUNT=2' }),

@@ -43,7 +43,15 @@ test("the contacts are those that the parish imported, and none of the app's mem
   const files = await exportOf(parish);
 
   expect(rowsOf(files['contacts.csv'])).toEqual([
-    { name: 'José Peña', email: 'jose@example.org', unsubscribed: 'no' },
+    {
+      name: 'José Peña',
+      email: 'jose@example.org',
+      mobile: '',
+      unsubscribed: 'no',
+      groups: '',
+      source: 'imported',
+      addedAt: expect.any(String),
+    },
   ]);
 });
 

@@ -16,6 +16,7 @@ export * from './paging';
 export * from './parish-details';
 export * from './plain-message';
 export * from './queues';
+export * from './reach';
 export * from './schedule';
 export * from './short-address';
 export * from './uploads';

@@ -53,6 +53,7 @@ import * as texts from './051-texts';
 import * as joinForms from './052-join-forms';
 import * as addedMembers from './053-added-members';
 import * as markedEmails from './054-marked-emails';
+import * as contactEditsAndReach from './055-contact-edits-and-reach';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -110,4 +111,5 @@ export const migrations: Record<string, Migration> = {
   '052-join-forms': joinForms,
   '053-added-members': addedMembers,
   '054-marked-emails': markedEmails,
+  '055-contact-edits-and-reach': contactEditsAndReach,
 };

@@ -41,7 +41,7 @@ export const combinedTables: (keyof DB)[] = [
 ];
 
 /** These mean nothing without the parish's staff, and go with it. */
-export const droppedTables: (keyof DB)[] = ['checklists', 'joinForms'];
+export const droppedTables: (keyof DB)[] = ['checklists', 'joinForms', 'reachCounts'];
 
 const kindsOfStaffWork = [
   ...Object.entries(staffTables).map(

@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { changeAccount } from '../accounts/change-account';
 import { storeGroupChoice } from './choose-channels';
 
@@ -33,6 +35,42 @@ export function removeFromGroup(context: Context, userId: string, groupId: strin
     }
     return ended?.status;
   });
+}
+
+/** Does for many members what `removeFromGroup` does for one. Call it in a transaction. */
+export async function removeMembersFromGroup(
+  transaction: Context,
+  userIds: string[],
+  groupId: string,
+): Promise<void> {
+  const { db } = transaction;
+
+  const copies = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('groupId', '=', groupId)
+    .where('copiedFrom', '=', anyOf(userIds))
+    .execute();
+  const everyone = [...userIds, ...copies.map(({ userId }) => userId)];
+
+  // These go one at a time, so that the end of each agreement to texts is logged.
+  const withTexts = await db
+    .selectFrom('groupChoices')
+    .select('userId')
+    .where((eb) => eb.and({ groupId, sms: true }))
+    .where('userId', '=', anyOf(everyone))
+    .execute();
+  for (const { userId } of withTexts) await removeFromGroup(transaction, userId, groupId);
+
+  await sql`
+    with removed as (
+      delete from memberships where group_id = ${groupId} and user_id = any(${everyone})
+      returning user_id, group_id
+    )
+    insert into group_choices (user_id, group_id, was_removed)
+    select user_id, group_id, true from removed
+    on conflict (user_id, group_id) do update set was_removed = true
+  `.execute(db);
 }
 
 /** An agreement to the group's texts ends with the membership. */

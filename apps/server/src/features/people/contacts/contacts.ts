@@ -1,53 +1,75 @@
-import { type Contacts, type PageQuery, pageSize } from '@parish/contract/office';
+// Staff see what a contact has chosen at their own parish, and nothing of anyone's account.
+import { type Contact, type Contacts, type ContactsQuery, pageSize } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { countRows } from '../../../db/expressions';
-import { type Author, recordActivity } from '../../parishes/activity/record-activity';
-import { changeParish } from '../../parishes/details/change-parish';
-import { removeContacts } from '../lists/contact-rows';
+import { Refusal } from '../../../refusal';
 import { isUnsubscribed } from '../lists/noes';
+import { byContactName, findContacts } from './find-contacts';
 
-/** Staff see what they imported and who unsubscribed from it, and nothing of anyone's account. */
-export function selectContacts({ db }: Pick<Context, 'db'>, parishId: string) {
-  return db
-    .selectFrom('contacts')
-    .select(['id', 'name', 'email', isUnsubscribed.as('unsubscribed')])
-    .where('parishId', '=', parishId);
-}
+const fromOwnGroups = sql`
+  from memberships join groups on groups.id = group_id
+  where user_id = contacts.user_id and groups.parish_id = contacts.parish_id
+    and status = 'member' and copied_from is null and not archived`;
+
+const groups = sql<Contact['groups']>`array(
+  select json_build_object('id', groups.id, 'name', groups.name) ${fromOwnGroups}
+  order by lower(groups.name)
+)`;
+
+/** For a query of `contacts`. */
+export const groupNames = sql<string | null>`(
+  select string_agg(groups.name, '; ' order by lower(groups.name)) ${fromOwnGroups}
+)`;
+
+const getsTexts = sql<boolean>`exists (
+  select from users
+  where users.phone = contacts.phone
+    and not exists (select from stopped_numbers where phone = users.phone)
+    and contacts.parish_id in (
+      select parish_id from parish_choices where user_id = users.id and sms
+      union all
+      select parish_id
+      from group_choices join memberships using (user_id, group_id) join groups on groups.id = group_id
+      where user_id = users.id and sms and status = 'member'
+    )
+)`;
 
 export async function listContacts(
   context: Context,
   parishId: string,
-  { q, page }: PageQuery,
+  { page, ...search }: ContactsQuery,
 ): Promise<Contacts> {
-  const matching = selectContacts(context, parishId).where(mentions(q));
-  const contacts = await matching
-    .orderBy(sql`nullif(lower(name), '')`)
-    .orderBy('email')
+  const matching = findContacts(context.db, parishId, { search });
+
+  const rows = await matching
+    .select('id')
+    .orderBy(byContactName)
     .limit(pageSize)
     .offset((page - 1) * pageSize)
     .execute();
+  const ids = rows.map(({ id }) => id);
 
-  return { contacts, total: await countRows(matching) };
+  return { contacts: await loadContacts(context, parishId, ids), total: await countRows(matching) };
 }
 
-/** An unsubscribe outlives the contact, so that removing and importing again does not undo it. */
-export function removeContact(
-  context: Context,
-  author: Author,
+export async function getContact(context: Context, parishId: string, id: string): Promise<Contact> {
+  const [contact] = await loadContacts(context, parishId, [id]);
+  if (!contact) throw new Refusal('not_found', 'This person is no longer among the contacts');
+
+  return contact;
+}
+
+export async function loadContacts(
+  { db }: Context,
   parishId: string,
-  id: string,
-): Promise<void> {
-  return changeParish(context, parishId, async (transaction) => {
-    const removed = await removeContacts(transaction, parishId, [id]);
+  contactIds: string[],
+): Promise<Contact[]> {
+  const rows = await findContacts(db, parishId, { contactIds })
+    .select(['id', 'name', 'email', 'phone', 'source', 'addedAt', 'version'])
+    .select([isUnsubscribed.as('unsubscribed'), getsTexts.as('getsTexts'), groups.as('groups')])
+    .orderBy(byContactName)
+    .execute();
 
-    if (removed > 0)
-      await recordActivity(transaction, author, { parishId, action: 'removed a contact' });
-  });
-}
-
-function mentions(text: string) {
-  if (text === '') return sql<boolean>`true`;
-
-  return sql<boolean>`strpos(lower(unaccent(concat_ws(' ', name, email))), lower(unaccent(${text}))) > 0`;
+  return rows.map((row) => ({ ...row, addedAt: row.addedAt.toISOString() }));
 }

@@ -1,4 +1,5 @@
 // Every change to who is among a parish's contacts. Call these in a transaction.
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
@@ -17,20 +18,21 @@ interface Addresses {
 export async function addContacts(
   transaction: Context,
   parishId: string,
-  contacts: (Addresses & { name: string })[],
+  contacts: (Addresses & { id?: string; name: string })[],
   source: ContactSource,
 ) {
   const { db, clock } = transaction;
   await reserveUsersFor(transaction, contacts);
 
   const { rows } = await sql<Addresses & { id: string }>`
-    insert into contacts (parish_id, user_id, name, email, phone, source, added_at)
+    insert into contacts (parish_id, user_id, id, name, email, phone, source, added_at)
     select ${parishId}, coalesce(by_email.id, by_phone.id), listed.*, ${source}, ${clock.now()}
     from unnest(
+      ${contacts.map(({ id }) => id ?? randomUUID())}::text[],
       ${contacts.map(({ name }) => name)}::text[],
       ${contacts.map(({ email }) => email)}::text[],
       ${contacts.map(({ phone }) => phone)}::text[]
-    ) as listed (name, email, phone)
+    ) as listed (id, name, email, phone)
     left join users by_email on by_email.email = listed.email
     left join users by_phone on by_phone.phone = listed.phone
     on conflict do nothing

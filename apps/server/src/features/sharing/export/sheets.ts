@@ -1,17 +1,25 @@
 import { stringify } from 'csv-stringify/sync';
 import type { Database } from '../../../db/database';
-import { selectContacts } from '../../people/contacts/contacts';
-import { selectMarks } from '../../people/lists/noes';
+import { groupNames } from '../../people/contacts/contacts';
+import { isUnsubscribed, selectMarks } from '../../people/lists/noes';
 
 /** The query behind each spreadsheet of an export. No parishioner's own data is among them. */
 export function sheetsOf(db: Database, parishId: string) {
   return {
     'contacts.csv': db
-      .selectFrom(selectContacts({ db }, parishId).as('contacts'))
-      .select(['name', 'email', 'unsubscribed'])
+      .selectFrom('contacts')
+      .select(['name', 'email', 'phone as mobile', isUnsubscribed.as('unsubscribed')])
+      .select([groupNames.as('groups'), 'source', 'addedAt'])
+      .where('parishId', '=', parishId)
       .orderBy('name'),
 
     'do-not-mail.csv': selectMarks(db, parishId).orderBy('markedEmail'),
+
+    'reach.csv': db
+      .selectFrom('reachCounts')
+      .select(['date', 'people', 'push as app', 'email', 'sms as text'])
+      .where('parishId', '=', parishId)
+      .orderBy('date'),
 
     'events.csv': db
       .selectFrom('events')

@@ -1,0 +1,49 @@
+import type { ContactSearch, ContactSelection } from '@parish/contract/office';
+import { sql } from 'kysely';
+import type { Database } from '../../../db/database';
+import { anyOf } from '../../../db/expressions';
+
+/** Those without a name come last. */
+export const byContactName = sql`nullif(lower(contacts.name), ''), contacts.email, contacts.phone`;
+
+/** A query of the parish's contacts that the selection names, with no columns chosen. */
+export function findContacts(db: Database, parishId: string, selection: ContactSelection) {
+  const contacts = db.selectFrom('contacts').where('contacts.parishId', '=', parishId);
+
+  return 'contactIds' in selection
+    ? contacts.where('contacts.id', '=', anyOf(selection.contactIds))
+    : contacts.where((eb) => eb.and(conditionsOf(selection.search)));
+}
+
+export function isInGroup(groupId: string) {
+  return sql<boolean>`exists (
+    select from memberships
+    where user_id = contacts.user_id and group_id = ${groupId}
+      and status = 'member' and copied_from is null
+  )`;
+}
+
+function conditionsOf({ q, groupId }: ContactSearch) {
+  const conditions = [];
+
+  if (q) conditions.push(mentions(q));
+  if (groupId) conditions.push(isOwnGroup(groupId), isInGroup(groupId));
+
+  return conditions;
+}
+
+/** Otherwise a search would show which contacts are in another parish's group. */
+function isOwnGroup(groupId: string) {
+  return sql<boolean>`contacts.parish_id = (select parish_id from groups where id = ${groupId})`;
+}
+
+function mentions(text: string) {
+  const inWords = sql<boolean>`strpos(
+    lower(unaccent(concat_ws(' ', contacts.name, contacts.email))), lower(unaccent(${text}))
+  ) > 0`;
+
+  const digits = text.replaceAll(/[\s()+.-]/g, '');
+  if (!/^\d+$/.test(digits)) return inWords;
+
+  return sql<boolean>`(${inWords} or strpos(contacts.phone, ${digits}) > 0)`;
+}
