@@ -91,7 +91,10 @@ function readHour(text: string): string {
 
 /** The later days of a long event begin at 00:00. */
 function daysOf({ title, start, end }) {
-  return datesFrom(start.slice(0, 10), end.slice(0, 10)).map((date, index) => ({
+  const endsAtMidnight = end.slice(11, 16) === '00:00';
+  const lastDay = addDays(end.slice(0, 10), endsAtMidnight ? -1 : 0);
+
+  return datesFrom(start.slice(0, 10), lastDay).map((date, index) => ({
     date,
     name: `${date} ${index === 0 ? start.slice(11, 16) : '00:00'} ${title}`,
   }));
