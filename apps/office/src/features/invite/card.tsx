@@ -13,6 +13,7 @@ export interface CardProps {
 export function Card({ parishName, address: { url, shortName, textNumber } }: CardProps) {
   const { host } = new URL(url);
   const written = `${host}/${shortName}`;
+  const nameSize = `max(3.8cqw, ${sizeToFit(parishName, 6.4, 36)})`;
   const keyword = <strong>{shortName.toUpperCase()}</strong>;
   const number = <strong>{textNumber}</strong>;
 
@@ -23,29 +24,29 @@ export function Card({ parishName, address: { url, shortName, textNumber } }: Ca
           <path d="M0 8h46M74 8h46" strokeWidth={0.5} />
           <path d="M60 0v16M54.5 5.5h11" strokeWidth={1.5} />
         </svg>
-        <p className={classes.parish} style={{ fontSize: sizeToFit(parishName, 6.4, 36) }}>
+        <p className={classes.parish} style={{ fontSize: nameSize }}>
           {parishName}
         </p>
 
         <div className={classes.languages}>
           <p>
             <em>Stay in touch</em>
-            Get parish news and changes to Mass times. Point your camera at the code.
+            Scan the code for parish news and Mass changes.
           </p>
           <p lang="es">
             <em>Siga en contacto</em>
-            Reciba avisos y cambios en las Misas. Apunte su cámara al código.
+            Escanee el código y reciba avisos y cambios de Misa.
           </p>
         </div>
 
         <QrCode text={url} className={classes.code} />
-        <p className={classes.address} style={{ fontSize: sizeToFit(written, 4.4, 30) }}>
+        <p className={classes.address} style={{ fontSize: sizeToFit(written, 4.4, 28) }}>
           {written}
         </p>
 
         {textNumber && (
           <>
-            <div style={{ fontSize: sizeToFit(shortName, 3, 21) }}>
+            <div style={{ fontSize: sizeToFit(shortName, 3, 19) }}>
               <p>
                 Or text {keyword} to {number}
               </p>

@@ -23,7 +23,7 @@ export function EmbedSection({ origin }: { origin: string }) {
         Paste this into an HTML or Embed block on your website. It shows the week’s times, and the
         special days and cancellations to come, and follows what you enter here.
       </Text>
-      <Code p="sm" fz="sm" style={{ overflowWrap: 'anywhere' }}>
+      <Code bg="var(--raised)" p="sm" fz="sm" style={{ overflowWrap: 'anywhere' }}>
         {snippet}
       </Code>
       <Group align="flex-end">

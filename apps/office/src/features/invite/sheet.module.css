@@ -60,8 +60,7 @@
   display: grid;
   grid-template-columns: 1fr 1fr;
   gap: 3cqw;
-  font-size: 2.9cqw;
-  text-wrap: balance;
+  font-size: 2.8cqw;
 }
 
 .languages em {
@@ -82,6 +81,10 @@
 
 .smallPrint {
   font: 1.95cqw / 1.2 var(--mantine-font-family);
+}
+
+.sheet:not([data-quartered]) .smallPrint {
+  font-size: 1.4cqw;
 }
 
 .printed {
