@@ -1,6 +1,7 @@
 import { setClosed } from '@parish/server/features/directory/import/entries';
 import { clearExpired } from '@parish/server/features/operations/housekeeping/clear-expired';
 import { listSmsSubscriptions } from '@parish/server/features/people/accounts/sms-consents';
+import { stopTexting } from '@parish/server/features/people/single-texts/stopped-numbers';
 import { noAuthor } from '@parish/stand-ins/server/no-author';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
@@ -201,6 +202,14 @@ describe('joining', () => {
     expect(await open(url.replace(/welcome\/.*/, 'welcome/guess'))).toMatchObject({ status: 404 });
   });
 
+  test('from a number that sent STOP says how to get texts again', async () => {
+    const { parish } = await givenParish();
+    const phone = newPhone();
+    await stopTexting(context, phone);
+
+    expect((await join(parish, { phone })).text).toContain('text START');
+  });
+
   test('twice makes one contact', async () => {
     const { parish, contacts } = await givenParish();
     const phone = newPhone();
@@ -219,6 +228,14 @@ describe('a slip', () => {
     const again = await sendCode(await sendDetails(parish, { email }), 'wrong');
 
     expect((await sendCode(again, lastCodeTo({ email }))).text).toContain('Welcome, Rosa Vega');
+  });
+
+  test('a browser may keep a refused form, to show it again on Back', async () => {
+    const { parish } = await givenParish();
+
+    const { headers } = await sendDetails(parish, { email: 'rosa@' });
+
+    expect(headers.get('cache-control')).toBe('private, no-cache');
   });
 
   test('a double tap on the form sends one code', async () => {

@@ -1,8 +1,11 @@
 import { findParishIdByShortName } from '@parish/server/features/parishes/details/short-names';
+import { isReservedWord } from '@parish/server/text/reserved-words';
 import { expect, test } from 'vitest';
 import { startPublishersDesk } from '../duplicates/publishers-desk';
+import { recordRoutes } from '../record-routes';
 
-const { server, given, merge } = await startPublishersDesk();
+const { server: desk, routes } = await recordRoutes(startPublishersDesk);
+const { server, given, merge } = desk;
 
 const ownerOf = (typed) => findParishIdByShortName(server.context.db, typed);
 
@@ -66,6 +69,12 @@ test.each(['STOP', 'Opt out', 'office', 'privacy', 'ab', '123456', '教会'])(
     await expect(change(word)).rejects.toMatchObject({ code: 'bad_input' });
   },
 );
+
+test('no word that begins one of the server’s paths can be an address', () => {
+  const words = routes.map(({ url }) => url.split('/')[1]).filter((word) => /^\w{3,}$/.test(word));
+
+  expect(words.filter((word) => !isReservedWord(word))).toEqual([]);
+});
 
 test('a parish cannot collect more than ten addresses', async () => {
   const { change } = await givenAdmin();

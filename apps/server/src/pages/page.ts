@@ -16,6 +16,8 @@ export interface Page {
   colour?: LiturgicalColour;
   /** Only for a page that is meant to be passed on, and so holds nothing private. */
   preview?: Preview;
+  /** Lets the browser keep a private page. Otherwise Back to a form's answer shows an error. */
+  isKeptForBack?: boolean;
 }
 
 const pageHeaders = headersFor(stylesheet, ["frame-ancestors 'none'"]);
@@ -41,8 +43,14 @@ function headersFor(styles: string, otherDirectives: string[]) {
 
 export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
   return reply
-    .headers({ ...pageHeaders, 'cache-control': page.preview ? 'no-cache' : 'no-store' })
+    .headers({ ...pageHeaders, 'cache-control': cacheControlOf(page) })
     .send(String(layOut(page)));
+}
+
+function cacheControlOf({ preview, isKeptForBack }: Page): string {
+  if (isKeptForBack) return 'private, no-cache';
+
+  return preview ? 'no-cache' : 'no-store';
 }
 
 /** For a page that is the same for everyone. `key` is as for `sendCached`. */

@@ -42,7 +42,7 @@ export function codePage(
       </a>
     </section>`;
 
-  return stepPage(invitation, language, { title: words.code, path, body });
+  return stepPage(invitation, language, { title: words.code, path, body, isKeptForBack: true });
 }
 
 export function writtenAddress({ kind, address }: Address): string {

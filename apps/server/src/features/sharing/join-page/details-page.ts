@@ -45,7 +45,7 @@ export function detailsPage(invitation: Invitation, form: Form): Page {
       <button>${words.sendCode}</button>
     </form>`;
 
-  return stepPage(invitation, language, { title: words.join, path, body });
+  return stepPage(invitation, language, { title: words.join, path, body, isKeptForBack: true });
 }
 
 function field(name: keyof typeof inputAttributes, form: Form): SafeHtml {

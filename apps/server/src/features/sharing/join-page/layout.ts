@@ -11,6 +11,7 @@ interface Step {
   /** Where the step can be loaded again, for the link to the other language. */
   path: string;
   body: SafeHtml;
+  isKeptForBack?: boolean;
 }
 
 /** Every step has the parish's name above it. Where nobody can join, the reason takes its place. */
@@ -30,6 +31,7 @@ export function stepPage(invitation: Invitation, language: Language, step: Step)
   return {
     title: obstacle ? parish.name : `${step.title} · ${parish.name}`,
     language,
+    isKeptForBack: step.isKeptForBack,
     masthead: html`${languageSwitch(step.path, language)}
       <h1>${parish.name}</h1>
       <p class="aside">${placeOf(parish)}</p>`,
