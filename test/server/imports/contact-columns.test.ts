@@ -57,6 +57,12 @@ test('addresses that may be children’s are asked about', async () => {
   expect(questions).toEqual(['Which column holds the email addresses?']);
 });
 
+test('a control character is not kept in a name', async () => {
+  const { contacts } = await read('Name,Email', `Ana\u001BRuiz,${ana}`);
+
+  expect(contacts).toMatchObject([{ name: 'Ana Ruiz' }]);
+});
+
 test('each spouse has their own name', async () => {
   const { contacts } = await read(
     'First Name,Spouse First Name,Last Name,Email,Spouse Email',

@@ -38,6 +38,7 @@ test.each([
 test.each([
   ['Do Not Contact', 'Email'],
   ['Do Not Mail', 'X'],
+  ['Do Not Call/Contact', 'X'],
   ['Privacy', 'Yes'],
   ['Opt In/Out', 'Y'],
   ['Not OK to email', 'Yes'],

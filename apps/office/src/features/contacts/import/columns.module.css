@@ -2,7 +2,6 @@
   margin: 0;
   padding: 0;
   list-style: none;
-  border-bottom: 1px solid var(--hairline);
 }
 
 .column {

@@ -12,6 +12,8 @@ import { reserveUsers } from '../lists/reserve-users';
 import { findAddable, type PlannedGroup } from './plan-groups';
 import type { Plan } from './plan-import';
 
+const manyContacts = 10_000;
+
 /** To be called within the transaction in which the plan was made. */
 export async function applyPlan(
   transaction: Context,
@@ -24,6 +26,12 @@ export async function applyPlan(
   for await (const batch of inBatches(plan.added)) {
     await addContacts(transaction, parishId, batch, 'imported');
   }
+
+  // With stale statistics, each later batch would scan all of the parish's contacts.
+  if (plan.added.length >= manyContacts) {
+    await sql`analyze (skip_locked) users, contacts`.execute(transaction.db);
+  }
+
   for await (const batch of inBatches(plan.renamed)) await renameContacts(transaction, batch);
   for await (const batch of inBatches(plan.numbered)) await giveFirstNumbers(transaction, batch);
 
@@ -73,10 +81,9 @@ async function fillGroup(
   const newGroup = NewGroup.parse({ name, isPrivate: true });
   const groupId = id ?? (await createGroup(transaction, author, parishId, newGroup)).id;
 
-  for await (const batch of inBatches(emails)) {
-    const contacts = await findAddable(transaction, parishId, groupId, batch);
-    const contactIds = contacts.map((contact) => contact.id);
+  const contacts = await findAddable(transaction, parishId, groupId, emails);
 
-    await addContactsToGroup(transaction, groupId, contactIds);
+  for await (const batch of inBatches(contacts.map((contact) => contact.id))) {
+    await addContactsToGroup(transaction, groupId, batch);
   }
 }

@@ -14,6 +14,11 @@ const parsers = [english.casual, english.GB, spanish.casual];
 /** A birth date is unclear only if one way to read it makes an adult and another a child. */
 export function ageGroupOf(birthDate: string, today: string): 'adult' | 'child' | 'unclear' {
   const thisYear = Number(today.slice(0, 4));
+
+  // Parsing is slow, and the year alone settles most dates.
+  const year = /^\d{4}(?=-\d\d-\d\d$)|(?<=^\d\d?\/\d\d?\/)[12]\d{3}$/.exec(birthDate)?.[0];
+  if (Number(year) < thisYear - adultAge) return 'adult';
+
   const lastAdultBirthday = `${thisYear - adultAge}${today.slice(4)}`;
   const dates = possibleDates(birthDate, thisYear);
 

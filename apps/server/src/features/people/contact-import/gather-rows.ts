@@ -66,17 +66,18 @@ export async function gatherRows(
     const gone = reasonGone(contactRow);
     const tooYoung = reasonOfAge(contactRow, today);
     const isDeceased = gone === 'Deceased';
+    const isUnsubscribed = saysUnsubscribed(contactRow);
 
     // A no or a death counts even in a hidden row.
-    if (saysUnsubscribed(contactRow)) addAll(gathered.addresses.unsubscribed, emails);
+    if (isUnsubscribed) addAll(gathered.addresses.unsubscribed, emails);
     if (isDeceased) addAll(gathered.addresses.deceased, emails);
     if (!isDeceased && !tooYoung) addAll(gathered.addresses.livingAdult, emails);
     if (gone && !isHidden) addAll(gathered.addresses.gone, emails);
 
     if (isHidden) gathered.hiddenRows += 1;
 
-    const fault =
-      gone ?? tooYoung ?? faultOfAddresses(contactRow, emails) ?? reasonOfAnswers(contactRow);
+    const refusal = isUnsubscribed ? 'Unsubscribed' : reasonOfAnswers(contactRow);
+    const fault = gone ?? tooYoung ?? faultOfAddresses(contactRow, emails) ?? refusal;
     const reason = isHidden ? 'Hidden in Excel' : fault;
     if (reason) {
       gathered.skipped.push({ row, reason });

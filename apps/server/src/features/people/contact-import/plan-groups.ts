@@ -1,6 +1,5 @@
 import { limits } from '@parish/contract';
 import type { ContactReport } from '@parish/contract/office';
-import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { inBatches } from '../../../files/in-batches';
@@ -60,22 +59,35 @@ export async function planGroups(
 }
 
 /** Those of the contacts who are not in the group, and neither left it nor were removed from it. */
-export function findAddable({ db }: Context, parishId: string, groupId: string, emails: string[]) {
-  return db
+export async function findAddable(
+  { db }: Context,
+  parishId: string,
+  groupId: string,
+  emails: string[],
+) {
+  const contacts = await db
     .selectFrom('contacts')
-    .select(['id', 'email'])
+    .select(['id', 'userId', 'email'])
     .where('parishId', '=', parishId)
     .where('email', '=', anyOf(emails))
-    .where(
-      sql<boolean>`not exists (
-        select from memberships
-        where user_id = contacts.user_id and group_id = ${groupId} and status = 'member'
-      ) and not exists (
-        select from group_choices
-        where user_id = contacts.user_id and group_id = ${groupId} and (has_left or was_removed)
-      )`,
-    )
     .execute();
+
+  const formerMembers = db
+    .selectFrom('groupChoices')
+    .select('userId')
+    .where('groupId', '=', groupId)
+    .where((eb) => eb.or({ hasLeft: true, wasRemoved: true }));
+
+  // Not a join, which is quadratic while PostgreSQL takes a newly filled group to be empty.
+  const settled = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where((eb) => eb.and({ groupId, status: 'member', copiedFrom: null }))
+    .unionAll(formerMembers)
+    .execute();
+
+  const settledIds = new Set(settled.map(({ userId }) => userId));
+  return contacts.filter(({ userId }) => !settledIds.has(userId));
 }
 
 type StoredGroups = Awaited<ReturnType<typeof listGroupNames>>;

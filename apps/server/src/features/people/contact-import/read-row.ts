@@ -133,5 +133,8 @@ function withLastName(firstName = '', lastName = ''): string {
 }
 
 function tidyName(name: string): string {
-  return name.replace(/\s+/g, ' ').trim().slice(0, limits.nameLength);
+  return name
+    .replace(/[\s\p{Control}]+/gu, ' ')
+    .trim()
+    .slice(0, limits.nameLength);
 }

@@ -54,7 +54,7 @@ export function reasonOfAge(row: ContactRow, today: string): string | undefined 
 export function reasonOfAnswers({ answers }: ContactRow): string | undefined {
   const answer = answers.find(({ meaning }) => meaning === 'skip');
 
-  return answer && `No yes under “${answer.heading}”`;
+  return answer && `Left out by the column “${answer.heading}”`;
 }
 
 function hasStatus(row: ContactRow, words: RegExp): boolean {

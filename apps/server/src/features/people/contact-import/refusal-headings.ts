@@ -42,8 +42,9 @@ const unclear =
 /** "Do Not Call" and "Photo Consent" say nothing of email. */
 export function isAboutSomethingElse(heading: string): boolean {
   const words = wordsOf(heading);
+  const coversEmail = email.test(words) || /\b(or|call) contact|contact (or|call)\b/.test(words);
 
-  return otherSubject.test(words) && (!email.test(words) || /publish|directory/.test(words));
+  return otherSubject.test(words) && (!coversEmail || /publish|directory/.test(words));
 }
 
 /** Undefined for a heading that does not look like a refusal. */
