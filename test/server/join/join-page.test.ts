@@ -54,6 +54,12 @@ describe('the form', () => {
     expect(text).toMatch(/language=en.*English.*Enviarme un código/s);
   });
 
+  test('is linked from the parish’s page', async () => {
+    const { parish } = await givenParish({ name: 'St. Ann', city: 'Quincy' });
+
+    expect((await open(`${server.url}/parishes/${parish.id}`)).text).toContain('/stannquincy');
+  });
+
   test('offers only the open groups', async () => {
     const { parish } = await givenParish();
     await given.group(parish, { name: 'Choir' });

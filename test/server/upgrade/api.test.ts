@@ -149,3 +149,9 @@ test('a calendar that was followed before an upgrade brings nothing twice', asyn
 
   expect(report).toMatchObject({ added: 0, updated: 0, removed: 0, unchanged: 4 });
 });
+
+test('a parish from before an upgrade has a join page', async () => {
+  const address = await clientOf('staff').getShortAddress(about.parish.id);
+
+  expect(await (await fetch(`${url}/${address.shortName}`)).text()).toContain('Send me a code');
+});

@@ -101,8 +101,9 @@ code { font-size: 0.8125rem; -webkit-user-select: all; user-select: all; }
 .join .choice { display: flex; align-items: center; gap: 12px; min-height: 44px; font-weight: 400; }
 .join .choice input { flex: none; width: 24px; min-height: 24px; margin: 0; accent-color: var(--accent); }
 .join .side-by-side .choice { display: inline-flex; margin-right: 32px; }
-.by-phone > input { margin-bottom: 4px; }
-.by-phone p { margin-top: 0; line-height: 1.2; }
+.join strong { display: inline-block; }
+.by-phone > input { margin-bottom: 8px; }
+.by-phone p { margin-top: 4px; line-height: 1.2; }
 form:has([value=email]:checked) .by-phone, form:has([value=phone]:checked) .by-email { display: none; }
 
 .day h3 { margin: 0; }

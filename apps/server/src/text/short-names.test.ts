@@ -7,6 +7,7 @@ test.each([
   ['Saint Mary’s Catholic Church', 'Austin', 'stmaryaustin'],
   ['St. John the Baptist', 'Saint Paul', 'stjohnstpaul'],
   ['Church of the Holy Family', 'Waco', 'holyfamilywaco'],
+  ['Cathedral Basilica of St. Louis', 'Tyler', 'stlouistyler'],
   ['Christ the King (Latin Mass)', 'Dallas', 'christthekingdallas'],
   ['Our Lady of Perpetual Help', 'San Antonio', 'ourladysanantonio'],
   ['Parroquia San José Obrero', 'Cañon City', 'sanjosecanoncity'],

@@ -7,6 +7,7 @@ type Named = Pick<Parish, 'name' | 'city' | 'region'>;
 const saints = ['saint', 'saints', 'sainte', 'st', 'sts', 'ste', 'ss'];
 const spanishSaints = ['san', 'santa', 'santo'];
 const unspoken = ['roman', 'catholic', 'church', 'parish', 'iglesia', 'catolica', 'parroquia'];
+const buildings = ['basilica', 'cathedral', 'chapel', 'mission', 'shrine', 'capilla', 'mision'];
 const connectives = ['the', 'of', 'and', 'in', 'at', 'de', 'del', 'la'];
 
 /** Enough for "christtheking" and "nuestrasenora". */
@@ -31,7 +32,7 @@ export function suggestShortName({ name, city, region }: Named, attempt: number)
 
 function spokenName(name: string): string {
   const words = wordsOf(name.replace(/['’]s\b|[(,].*/gi, ''))
-    .filter((word) => !unspoken.includes(word))
+    .filter((word) => !unspoken.includes(word) && !buildings.includes(word))
     .map(shortenSaint);
   const title = withoutOuterConnectives(words);
 

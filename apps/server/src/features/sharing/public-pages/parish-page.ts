@@ -17,6 +17,7 @@ import { html, type SafeHtml } from '../../../pages/html';
 import type { Page } from '../../../pages/page';
 import { findLatestBulletin } from '../../bulletins/editions/read-bulletins';
 import { getParish } from '../../parishes/details/get-parish';
+import { getShortName } from '../../parishes/details/short-names';
 import { formats } from './formats';
 import { footer, linkRow, openAppButton, previewImage } from './parts';
 import { unknownTimesSections } from './unknown-times';
@@ -39,6 +40,7 @@ export async function parishPage(context: Context, id: string, language: Languag
         parish.massTimesUnknown ? await unknownTimesSections(context, parish, language) : null,
         await weekSection(context, parish, today, language),
         bulletin,
+        parish.hasStaff ? joinSection(await getShortName(context.db, id), language) : null,
         contactSection(parish, language),
         subscribeSection(settings.PUBLIC_URL + parishFeedPath(id), language),
       ];
@@ -62,6 +64,15 @@ function bulletinSection({ id, title, editionDate }: BulletinSummary, language: 
   return html`<section class="screen-only">
     <h2 class="rubric">${wording[language].latestBulletin}</h2>
     ${linkRow(bulletinPagePath(id), title, editionDate && formats[language].date(editionDate))}
+  </section>`;
+}
+
+function joinSection(shortName: string, language: Language): SafeHtml {
+  const words = wording[language];
+
+  return html`<section class="screen-only">
+    <h2 class="rubric">${words.stayInTouch}</h2>
+    ${linkRow(`/${shortName}?language=${language}`, words.join)}
   </section>`;
 }
 

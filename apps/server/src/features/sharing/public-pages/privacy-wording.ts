@@ -25,6 +25,7 @@ const en = {
       heading: 'If a parish has you on its list',
       paragraphs: [
         'A parish can enter or import its own contacts. Your name, email address, mobile number and groups are then stored, with how and when you came on to its list, so that it can write to you. A birth date in the list is used to leave children out, and is not stored. Each email has links to choose your groups and to unsubscribe.',
+        'If you join on a parish’s page, its staff see the name and the email address or number that you give. The form itself is erased within two hours, finished or not.',
         'Your choices are kept with your address even after you leave the list, so that no later list undoes them. So is the fact that you left a group or were removed from it, that mail cannot reach your address, or that the parish’s records marked you as unsubscribed or deceased.',
       ],
     },
@@ -86,6 +87,7 @@ const es: typeof en = {
       heading: 'Si figura en la lista de una parroquia',
       paragraphs: [
         'Una parroquia puede anotar o importar sus contactos. Se guardan entonces su nombre, su correo, su celular y sus grupos, y cómo y cuándo llegó a la lista, para que la parroquia pueda escribirle. La fecha de nacimiento sirve para excluir a los menores y no se guarda. Cada correo lleva enlaces para elegir sus grupos y para darse de baja.',
+        'Si se une desde la página de una parroquia, su personal ve el nombre y el correo o número que indique. El formulario se borra en un máximo de dos horas, lo haya terminado o no.',
         'Sus preferencias se conservan con su dirección aunque deje la lista, para que ninguna lista posterior las deshaga. También se conserva que salió de un grupo o le quitaron de él, que el correo no llega a su dirección, o que los registros de la parroquia indicaban una baja o un fallecimiento.',
       ],
     },
