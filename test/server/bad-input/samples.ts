@@ -136,6 +136,7 @@ const particular = {
   '/contacts/import': {
     file: () => xlsx([['Email'], [newEmail()]]),
     corrections: JSON.stringify([{ index: 0, readAs: 'email' }]),
+    ask: false,
   },
   'POST /v1/parishes/import': {
     file: csv('Name,Street,City,State,ZIP', 'St. Ann,1 Elm Street,Springfield,IL,62704'),
