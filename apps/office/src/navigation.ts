@@ -36,7 +36,7 @@ export const staffNavigation: NavigationItem[] = [
 ];
 
 export const adminNavigation: NavigationItem[] = [
-  { label: 'Contacts', path: 'contacts', icon: icons.IoAtOutline },
+  { label: 'People', path: 'contacts', icon: icons.IoAtOutline },
   { label: 'Parish details', path: 'details', icon: icons.IoHomeOutline },
   { label: 'Staff', path: 'staff', icon: icons.IoKeyOutline },
   { label: 'Activity', path: 'activity', icon: icons.IoTimeOutline },

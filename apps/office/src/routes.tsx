@@ -7,6 +7,7 @@ import { WordImportPage } from './features/bulletins/word-import-page';
 import { ChecklistPage } from './features/checklist/checklist-page';
 import { ChecksPage } from './features/checks/checks-page';
 import { ContactsPage } from './features/contacts/contacts-page';
+import { GroupContactsPage } from './features/contacts/group-contacts-page';
 import { ImportContactsPage } from './features/contacts/import-contacts-page';
 import { DetailsPage } from './features/details/details-page';
 import { EditEventPage, NewEventPage } from './features/events/editor/editor-pages';
@@ -61,6 +62,7 @@ const adminRoutes: RouteObject[] = [
   { path: 'start', Component: ChecklistPage },
   { path: 'contacts', Component: ContactsPage },
   { path: 'contacts/import', Component: ImportContactsPage },
+  { path: 'groups/:groupId/contacts', Component: GroupContactsPage },
   { path: 'details', Component: DetailsPage },
   { path: 'staff', Component: StaffPage },
   { path: 'activity', Component: ActivityPage },

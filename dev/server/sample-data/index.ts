@@ -9,6 +9,7 @@ import { saveChange } from '@parish/server/features/schedule/events/change-occur
 import { startsWithin } from '@parish/server/features/schedule/events/recurrence';
 import { noAuthor } from '@parish/stand-ins/server/no-author';
 import { addSampleBulletins } from './bulletins';
+import { addSampleContacts } from './contacts';
 import { addSampleDevotionals } from './devotionals';
 import { easternParishes } from './east';
 import { illinoisParishes } from './illinois';
@@ -28,6 +29,8 @@ export async function loadSampleData(context: Context): Promise<void> {
   await addSampleMessages(context);
   await addSampleBulletins(context);
   await addSampleDevotionals(context);
+  // Last, so that the sample messages are not mailed to them all.
+  await addSampleContacts(context);
 }
 
 async function addSampleParishes(context: Context): Promise<void> {

@@ -7,5 +7,6 @@ export const weekdayName = inEnglish('shortWeekday');
 export const dayName = inEnglish('day');
 export const shortDay = inEnglish('shortDay');
 export const shortDate = inEnglish('shortMonthAndDay');
+export const dateWithYear = inEnglish('shortDate');
 export const fullDate = inEnglish('full');
 export const clockTime = inEnglish('time');

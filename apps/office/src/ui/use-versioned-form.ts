@@ -20,7 +20,10 @@ export function useVersionedForm<Input extends { version: number }, Output>(
   schema: z.ZodType<Output, Input>,
   { initial, save, loadLatest, onSaved }: NoInfer<Editing<Input, Output>>,
 ) {
-  const { control, handleSubmit, reset, setValue, formState } = useSchemaForm(schema, initial);
+  const { control, handleSubmit, reset, setError, setValue, formState } = useSchemaForm(
+    schema,
+    initial,
+  );
 
   const saving = useMutation({
     mutationFn: save,
@@ -41,6 +44,7 @@ export function useVersionedForm<Input extends { version: number }, Output>(
   return {
     control,
     reset,
+    setError,
     setValue,
     hasWork: Object.keys(formState.dirtyFields).length > 0,
     isSaving: saving.isPending,

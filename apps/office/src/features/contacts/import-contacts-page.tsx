@@ -7,7 +7,7 @@ export function ImportContactsPage() {
   return (
     <Page
       title="Import contacts"
-      back={{ to: '..', label: 'Contacts' }}
+      back={{ to: '..', label: 'People' }}
       description="Use an export from ParishSOFT, Planning Center or Mailchimp just as it is, or any spreadsheet of email addresses. You can check how each column is read before anything changes."
     >
       <ContactFileImport />

@@ -21,9 +21,7 @@ export function ExportPage() {
     >
       <Section title="In the ZIP file">
         <List spacing="xs">
-          <List.Item>
-            Imported contacts, events, groups and sent messages, as spreadsheets
-          </List.Item>
+          <List.Item>Contacts, reach, events, groups and sent messages, as spreadsheets</List.Item>
           <List.Item>The parish’s details and every bulletin, drafts too, as JSON files</List.Item>
           <List.Item>The pictures that staff uploaded, and the bulletins’ covers</List.Item>
         </List>

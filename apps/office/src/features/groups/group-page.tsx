@@ -39,7 +39,8 @@ interface GroupViewProps {
 }
 
 function GroupView({ group, members, leaders }: GroupViewProps) {
-  const isStaff = useGrant().role !== 'leader';
+  const { role } = useGrant();
+  const isStaff = role !== 'leader';
   const [isEditing, dialog] = useDisclosure();
 
   const actions = (
@@ -47,6 +48,11 @@ function GroupView({ group, members, leaders }: GroupViewProps) {
       {isStaff && (
         <Button variant="default" onClick={dialog.open}>
           Edit
+        </Button>
+      )}
+      {role === 'admin' && !group.archived && (
+        <Button variant="default" component={Link} to="contacts">
+          Choose from contacts
         </Button>
       )}
       {!group.archived && (

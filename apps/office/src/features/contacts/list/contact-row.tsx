@@ -1,0 +1,114 @@
+import { Badge, Button, Checkbox, Group, Table, Text } from '@mantine/core';
+import { wallTimeAt } from '@parish/contract';
+import type { Contact } from '@parish/contract/office';
+import { useMutation } from '@tanstack/react-query';
+import { useServices } from '../../../data/services';
+import { useGrant } from '../../../data/use-grant';
+import { confirm } from '../../../ui/confirm';
+import { dateWithYear } from '../../../ui/dates';
+import { ErrorText } from '../../../ui/error-text';
+import { toast } from '../../../ui/toast';
+import { refreshContacts } from '../refresh-contacts';
+import { addressOf, formatPhone, nameOf } from '../words';
+import classes from './contact-table.module.css';
+
+const sourceWords: Record<Contact['source'], string> = {
+  imported: 'Imported',
+  entered: 'Entered by hand',
+  'join-page': 'Joined on the web',
+  text: 'Joined by text',
+};
+
+interface ContactRowProps {
+  contact: Contact;
+  isTicked: boolean;
+  onTick: (isTicked: boolean) => void;
+  onEdit: () => void;
+}
+
+export function ContactRow({ contact, isTicked, onTick, onEdit }: ContactRowProps) {
+  const { api, queryClient } = useServices();
+  const { parish } = useGrant();
+  const name = nameOf(contact);
+  const addresses = [contact.email, contact.phone && formatPhone(contact.phone)];
+  const addedOn = dateWithYear(wallTimeAt(new Date(contact.addedAt), parish.timezone));
+
+  const removal = useMutation({
+    mutationFn: () => api.removeContact(parish.id, contact.id),
+    onSuccess: () => {
+      toast(`Removed ${name}`);
+      onTick(false);
+      return refreshContacts(queryClient);
+    },
+  });
+
+  async function askToRemove() {
+    const agreed = await confirm({
+      title: 'Remove this contact?',
+      message: `${name} will get no more messages, except of what they follow in the app and of groups that they joined themselves. Take them off your own list too, or the next import adds them again.`,
+      confirmLabel: 'Remove',
+    });
+    if (agreed) removal.mutate();
+  }
+
+  return (
+    <Table.Tr>
+      <Table.Td>
+        <Checkbox
+          size="md"
+          aria-label={`Select ${name}`}
+          checked={isTicked}
+          onChange={(event) => onTick(event.currentTarget.checked)}
+        />
+      </Table.Td>
+      <Table.Th scope="row" fw={600}>
+        {name}
+        <Text size="sm">
+          {addresses.filter((address) => address && address !== name).join(' · ')}
+        </Text>
+        <Text size="sm" c="dimmed">
+          {sourceWords[contact.source]}, {addedOn}
+        </Text>
+        <ErrorText error={removal.error} />
+      </Table.Th>
+      <Table.Td>
+        <Channels contact={contact} />
+      </Table.Td>
+      <Table.Td maw="14rem">
+        <Text size="sm">{contact.groups.map((group) => group.name).join(', ')}</Text>
+      </Table.Td>
+      <Table.Td>
+        <Group className={classes.actions} justify="flex-end" gap="xs" wrap="nowrap">
+          <Button
+            variant="subtle"
+            size="compact-md"
+            aria-label={`Edit ${addressOf(contact)}`}
+            onClick={onEdit}
+          >
+            Edit
+          </Button>
+          <Button
+            variant="subtle"
+            size="compact-md"
+            aria-label={`Remove ${addressOf(contact)}`}
+            loading={removal.isPending}
+            onClick={() => void askToRemove()}
+          >
+            Remove
+          </Button>
+        </Group>
+      </Table.Td>
+    </Table.Tr>
+  );
+}
+
+function Channels({ contact: { email, phone, unsubscribed, getsTexts } }: { contact: Contact }) {
+  return (
+    <Group gap={4}>
+      {email && !unsubscribed && <Badge color="green">Email</Badge>}
+      {email && unsubscribed && <Badge color="yellow">Unsubscribed</Badge>}
+      {getsTexts && <Badge color="green">Texts</Badge>}
+      {phone && !getsTexts && <Badge variant="default">No texts</Badge>}
+    </Group>
+  );
+}
