@@ -27,10 +27,10 @@ export function ContactTable({ contacts, selection, onEdit }: ContactTableProps)
               onChange={() => selection.tick(ids, !isPageTicked)}
             />
           </Table.Td>
-          <Table.Th>Name</Table.Th>
-          <Table.Th visibleFrom="md">Gets</Table.Th>
-          <Table.Th visibleFrom="md">Groups</Table.Th>
-          <Table.Th visibleFrom="md">
+          <Table.Th scope="col">Name</Table.Th>
+          <Table.Th scope="col" visibleFrom="md">Gets</Table.Th>
+          <Table.Th scope="col" visibleFrom="md">Groups</Table.Th>
+          <Table.Th scope="col" visibleFrom="md">
             <VisuallyHidden>Actions</VisuallyHidden>
           </Table.Th>
         </Table.Tr>
