@@ -19,13 +19,15 @@ export async function addSampleContacts(context: Context): Promise<void> {
     .where('parishes.name', '=', 'St. Mary of the Prairie')
     .where('groups.name', '=', 'Food Pantry')
     .executeTakeFirst();
-  const anyImported = await db
+  if (!pantry) return;
+
+  const anyContact = await db
     .selectFrom('contacts')
     .select('id')
-    .where('source', '=', 'imported')
+    .where('parishId', '=', pantry.parishId)
     .limit(1)
     .executeTakeFirst();
-  if (!pantry || anyImported) return;
+  if (anyContact) return;
 
   const contacts = await addContacts(context, pantry.parishId, inventContacts(), 'imported');
   const volunteerIds = contacts.filter((_, index) => index % 5 === 0).map(({ id }) => id);

@@ -28,8 +28,12 @@ export function ContactTable({ contacts, selection, onEdit }: ContactTableProps)
             />
           </Table.Td>
           <Table.Th scope="col">Name</Table.Th>
-          <Table.Th scope="col" visibleFrom="md">Gets</Table.Th>
-          <Table.Th scope="col" visibleFrom="md">Groups</Table.Th>
+          <Table.Th scope="col" visibleFrom="md">
+            Gets
+          </Table.Th>
+          <Table.Th scope="col" visibleFrom="md">
+            Groups
+          </Table.Th>
           <Table.Th scope="col" visibleFrom="md">
             <VisuallyHidden>Actions</VisuallyHidden>
           </Table.Th>
