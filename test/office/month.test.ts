@@ -1,4 +1,5 @@
-import { test } from './support/desk-test';
+import { turnAway } from './support/busy-server';
+import { button, test } from './support/desk-test';
 import { expect } from './support/office-test';
 
 test('the month names a feast', async ({ openDesk }) => {
@@ -14,4 +15,13 @@ test('a full day shows its single event', async ({ openDesk, admin, parish, give
   const page = await openDesk('events?date=2027-01-10');
 
   await expect(page.getByRole('gridcell', { selected: true })).toContainText('Picnic');
+});
+
+test('a month that could not load is not drawn as empty', async ({ page, openDesk }) => {
+  await turnAway(page, /v1\/events\?/);
+
+  await openDesk('events');
+
+  await button(page, 'Try again').waitFor();
+  await expect(page.getByRole('grid')).toBeHidden();
 });

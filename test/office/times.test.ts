@@ -235,3 +235,44 @@ test('Perpetual Adoration is one tick', async ({ openDesk, admin, parish }) => {
 
   expect((await admin.api.getParish(parish.id)).perpetualAdoration).toHaveLength(1);
 });
+
+test('removing a time asks about a date of it that was moved', async ({
+  openDesk,
+  given,
+  parish,
+}) => {
+  const mass = await given.event(parish, { start: '2027-01-03T09:00', rrule: 'FREQ=WEEKLY' });
+  await given.movedOccurrence(mass, '2027-01-17T09:00', '2027-01-17T11:00');
+  const page = await openDesk('times');
+
+  await page.getByRole('button', { name: /^Change Sunday/ }).click();
+  await button(page, 'Remove').click();
+  await button(page, 'Save these times').click();
+
+  await expect(page.getByRole('dialog')).toContainText(/Jan 17.*It will leave the calendar/);
+});
+
+test('an hour that has not begun shows the present one too', async ({
+  openDesk,
+  given,
+  parish,
+  admin,
+}) => {
+  const mass = await given.event(parish, { start: '2027-01-03T09:00', rrule: 'FREQ=WEEKLY' });
+  const later = { start: '2027-01-24T10:00', end: '2027-01-24T11:00' };
+  await admin.api.editFollowing(mass.id, '2027-01-24T09:00', { ...mass, ...later });
+
+  const page = await openDesk('times');
+
+  await expect(page.getByText(/From Jan 24\. Now 9:00.AM/)).toBeVisible();
+});
+
+test('the event editor says that endless Adoration is a standing note', async ({ openDesk }) => {
+  const page = await openDesk('events/new');
+
+  await page.getByLabel('Title').fill('Adoration');
+  await page.getByLabel('All day').check();
+  await page.getByLabel('How often').selectOption('Daily');
+
+  await expect(page.getByText('This is Perpetual Adoration')).toBeVisible();
+});

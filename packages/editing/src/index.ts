@@ -15,6 +15,7 @@ export * from './events/event-draft';
 export * from './events/event-form';
 export * from './events/event-queries';
 export * from './events/load-editable';
+export * from './events/perpetual-adoration';
 export * from './events/repeat-choices';
 export * from './events/save-event';
 export * from './events/use-category-field';

@@ -22,6 +22,7 @@ function days(pattern: Pattern, firstDate: string): string {
     case 'weekly': {
       const names = list(pattern.weekdays.map(dayName));
       if (interval > 1) return `${every(interval, 'week')} on ${names}`;
+      if (pattern.weekdays.length === 7) return 'every day';
 
       return pattern.weekdays.join() === 'MO,TU,WE,TH,FR' ? 'every weekday' : `every ${names}`;
     }

@@ -31,6 +31,7 @@ function days(pattern: Pattern, firstDate: string): string {
     case 'weekly': {
       const names = list(pattern.weekdays.map(dayName));
       if (interval > 1) return `cada ${interval} semanas, el ${names}`;
+      if (pattern.weekdays.length === 7) return 'cada día';
 
       return pattern.weekdays.join() === 'MO,TU,WE,TH,FR' ? 'de lunes a viernes' : `cada ${names}`;
     }

@@ -1,3 +1,4 @@
+import { AffectedDates } from '@parish/contract';
 import { Feasts, type FeastsQuery, Schedule, ScheduleImport } from '@parish/contract/office';
 import { path } from '../path';
 import type { Send } from '../send';
@@ -12,6 +13,12 @@ export function scheduleRequests(send: Send) {
 
     saveSchedule: (parishId: string, json: Schedule) =>
       send(path`/v1/parishes/${parishId}/schedule`, Schedule, { method: 'put', json }),
+
+    listLostMoves: (parishId: string, json: Schedule) =>
+      send(path`/v1/parishes/${parishId}/schedule/lost-moves`, AffectedDates, {
+        method: 'post',
+        json,
+      }),
 
     importSchedule: (parishId: string, text: string, options?: ImportOptions) =>
       send(

@@ -1,5 +1,6 @@
+import type { Client } from '@parish/client';
 import { EventDate } from '@parish/contract';
-import { useMutation, useQuery, type QueryClient } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useSearchParams } from 'react-router';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
@@ -18,6 +19,13 @@ export function useEventChange() {
     mutationFn: ({ send }: { send: () => Promise<unknown>; done: string }) => send(),
     onSuccess: (_, { done }) => toast(done),
     onSettled: () => refreshEvents(queryClient),
+  });
+}
+
+export function seriesQuery(api: Client, parishId: string) {
+  return queryOptions({
+    queryKey: ['events', parishId, 'series'],
+    queryFn: () => api.listSeries(parishId),
   });
 }
 

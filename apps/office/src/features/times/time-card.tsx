@@ -1,5 +1,6 @@
 import { Text, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import type { Parish } from '@parish/contract';
+import { dotted } from '@parish/presentation';
 import { categoryColours } from '../events/category-mark';
 import { categoryNames } from '../events/words';
 import type { DraftRow } from './draft';
@@ -10,13 +11,14 @@ import { detailsOf, hoursOf, limitsOf } from './words';
 interface Props {
   row: DraftRow;
   dayName: string;
+  comingChange: string | undefined;
   parish: Parish;
   onClick: () => void;
 }
 
-export function TimeCard({ row, dayName, parish, onClick }: Props) {
+export function TimeCard({ row, dayName, comingChange, parish, onClick }: Props) {
   const action = row.isRemoved ? 'Put back' : 'Change';
-  const limits = limitsOf(row, dayName);
+  const limits = dotted(limitsOf(row, dayName), comingChange);
   const details = detailsOf(row, parish);
 
   return (

@@ -7,6 +7,7 @@ import { useDiscardableDraft, useKeptDraft, useRestoredDraft } from '../../data/
 import { confirm } from '../../ui/confirm';
 import { toast } from '../../ui/toast';
 import { useUnsavedWork } from '../../ui/unsaved-work';
+import { confirmDates } from '../events/confirm-dates';
 import { draftOf, draftOfText, hasChanges, rebased, ScheduleDraft, scheduleOf } from './draft';
 
 const clashWords =
@@ -33,9 +34,20 @@ export function useScheduleEditor(parishId: string, stored: Schedule) {
     onSuccess: (preview, text) => setDraft(draftOfText(text, preview)),
   });
 
+  /** Resolves to undefined if staff decide not to save after all. */
+  async function send() {
+    const schedule = scheduleOf(draft);
+    const { dates } = await api.listLostMoves(parishId, schedule);
+    if (dates.length > 0 && !(await confirmDates(dates))) return undefined;
+
+    return api.saveSchedule(parishId, schedule);
+  }
+
   const saving = useMutation({
-    mutationFn: () => api.saveSchedule(parishId, scheduleOf(draft)),
+    mutationFn: send,
     onSuccess: async (saved) => {
+      if (!saved) return;
+
       setDraft(draftOf(saved));
       reading.reset();
       toast('Times saved');

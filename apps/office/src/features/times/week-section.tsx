@@ -7,6 +7,7 @@ import { Section } from '../../ui/section';
 import { isPerpetual, newRow, withEntry, type DraftRow, type ScheduleDraft } from './draft';
 import { TimeCard } from './time-card';
 import { TimeDialog } from './time-dialog';
+import { useComingChanges } from './use-coming-changes';
 import classes from './week.module.css';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 
 export function WeekSection({ parish, draft: { rows }, onChange }: Props) {
   const [openRow, setOpenRow] = useState<DraftRow>();
+  const comingChangeOf = useComingChanges(parish);
   const timed = rows
     .filter((row) => !isPerpetual(row))
     .sort((a, b) => a.start.localeCompare(b.start));
@@ -44,6 +46,7 @@ export function WeekSection({ parish, draft: { rows }, onChange }: Props) {
             key={row.key}
             row={row}
             dayName={name}
+            comingChange={comingChangeOf(row)}
             parish={parish}
             onClick={() => choose(row)}
           />

@@ -52,6 +52,9 @@ export const staffEvents = {
       'An event can last {{limit}} days at most. To hold it again and again, make it repeat.',
   },
   parishTime: 'Times are the parish’s own ({{zone}}).',
+  perpetual: 'Perpetual, shown as a standing note',
+  perpetualHint:
+    'This is Perpetual Adoration. It shows as a standing note beside your times, and “near me” finds it. It is not listed in the calendar.',
   repeats: 'Repeats',
   repeat: {
     once: 'Once',

@@ -54,6 +54,9 @@ export const staffEvents: Catalogue['staffEvents'] = {
       'Un evento puede durar {{limit}} días como máximo. Para tenerlo una y otra vez, haga que se repita.',
   },
   parishTime: 'Las horas son las de la parroquia ({{zone}}).',
+  perpetual: 'Perpetua: aparece como nota fija',
+  perpetualHint:
+    'Esto es adoración perpetua. Aparece como nota fija junto a sus horarios y en “cerca de mí”, pero no en el calendario.',
   repeats: 'Se repite',
   repeat: {
     once: 'Una vez',

@@ -68,6 +68,7 @@
 .feast {
   font-family: var(--mantine-font-family-headings);
   line-height: 1.25;
+  hyphens: auto;
 }
 
 .line {

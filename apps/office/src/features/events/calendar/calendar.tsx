@@ -46,6 +46,20 @@ export function Calendar({ firstDate, onChoose }: Props) {
 
   const turn = (months: number) => choose(`${addMonths(month, months)}-01`);
 
+  // An empty month would say that there is no Mass. While one loads, it stays to keep the focus.
+  const hasFailed = query.isLoadingError;
+  const panel = (
+    <QueryState query={query}>
+      {({ occurrences }) => (
+        <DayPanel
+          key={date}
+          date={date}
+          occurrences={occurrences.filter((each) => runsOn(each, date))}
+        />
+      )}
+    </QueryState>
+  );
+
   return (
     <div className={classes.calendar}>
       <Stack gap="sm" className={classes.month}>
@@ -73,23 +87,19 @@ export function Calendar({ firstDate, onChoose }: Props) {
             <IoChevronForward />
           </ActionIcon>
         </Group>
-        <MonthGrid date={date} occurrences={query.data?.occurrences ?? []} onChoose={choose} />
-        <Text size="sm" c="dimmed">
-          Arrow keys move between days, and Page Up and Page Down between months.
-        </Text>
+        {hasFailed ? (
+          panel
+        ) : (
+          <>
+            <MonthGrid date={date} occurrences={query.data?.occurrences ?? []} onChoose={choose} />
+            <Text size="sm" c="dimmed">
+              Arrow keys move between days, and Page Up and Page Down between months.
+            </Text>
+          </>
+        )}
       </Stack>
 
-      <div className={classes.panel}>
-        <QueryState query={query}>
-          {({ occurrences }) => (
-            <DayPanel
-              key={date}
-              date={date}
-              occurrences={occurrences.filter((each) => runsOn(each, date))}
-            />
-          )}
-        </QueryState>
-      </div>
+      {!hasFailed && <div className={classes.panel}>{panel}</div>}
     </div>
   );
 }

@@ -5,7 +5,7 @@ import { useServices } from '../../../data/services';
 import { clockTime, dayName } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { useEventChange } from '../event-queries';
-import { categoryNames, timesOf } from '../words';
+import { categoryNames, languageName, timesOf } from '../words';
 import { ChangeMenu } from './change-menu';
 
 export function OccurrenceRow({ occurrence, date }: { occurrence: Occurrence; date: string }) {
@@ -32,7 +32,12 @@ export function OccurrenceRow({ occurrence, date }: { occurrence: Occurrence; da
         {title}
       </Text>
       <Text size="sm" c="dimmed">
-        {dotted(categoryNames[category], church?.name, location)}
+        {dotted(
+          !title.includes(categoryNames[category]) && categoryNames[category],
+          occurrence.language && languageName(occurrence.language),
+          church?.name,
+          location,
+        )}
       </Text>
       {occurrence.cancelReason === 'triduum' && (
         <Text size="sm" c="dimmed">

@@ -1,6 +1,6 @@
 import { Anchor, NativeSelect, Table, Text } from '@mantine/core';
 import { EventDetails, type StaffEvent } from '@parish/contract';
-import { laterPieces } from '@parish/editing';
+import { formOfEvent, isPerpetualAdoration, laterPieces } from '@parish/editing';
 import { describeRule } from '@parish/presentation';
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
@@ -10,16 +10,13 @@ import { EmptyState } from '../../../ui/empty-state';
 import { ErrorText } from '../../../ui/error-text';
 import { QueryState } from '../../../ui/query-state';
 import { Section } from '../../../ui/section';
-import { useEventChange } from '../event-queries';
+import { seriesQuery, useEventChange } from '../event-queries';
 import { categoryOptions, describePiece, timesOf } from '../words';
 
 export function SeriesTable() {
   const { api } = useServices();
   const { parish } = useGrant();
-  const query = useQuery({
-    queryKey: ['events', parish.id, 'series'],
-    queryFn: () => api.listSeries(parish.id),
-  });
+  const query = useQuery(seriesQuery(api, parish.id));
 
   return (
     <Section title="Repeating events">
@@ -38,7 +35,7 @@ export function SeriesTable() {
                 <Table.Tr>
                   <Table.Th>Event</Table.Th>
                   <Table.Th>Repeats</Table.Th>
-                  <Table.Th>Time</Table.Th>
+                  <Table.Th w="12rem">Time</Table.Th>
                   <Table.Th w="11rem">Kind</Table.Th>
                 </Table.Tr>
               </Table.Thead>
@@ -59,6 +56,7 @@ function SeriesRow({ event }: { event: StaffEvent }) {
   const { api } = useServices();
   const { parish } = useGrant();
   const change = useEventChange();
+  const isPerpetual = isPerpetualAdoration(formOfEvent(event, parish.timezone));
 
   function correct(chosen: string) {
     const category = EventDetails.shape.category.parse(chosen);
@@ -80,8 +78,12 @@ function SeriesRow({ event }: { event: StaffEvent }) {
           </Text>
         ))}
       </Table.Td>
-      <Table.Td>{describeRule(event, parish.timezone, 'en')}</Table.Td>
-      <Table.Td>{timesOf(event)}</Table.Td>
+      <Table.Td>
+        {isPerpetual
+          ? 'Perpetual, shown as a standing note'
+          : describeRule(event, parish.timezone, 'en')}
+      </Table.Td>
+      <Table.Td>{isPerpetual ? 'All day' : timesOf(event)}</Table.Td>
       <Table.Td>
         <NativeSelect
           size="sm"

@@ -1,8 +1,9 @@
-import { Paper, Text } from '@mantine/core';
+import { Alert, Paper, Text } from '@mantine/core';
 import { limits, type Recurrence } from '@parish/contract';
 import {
   choiceOf,
   isFinishedRecurrence,
+  isPerpetualAdoration,
   recurrenceFor,
   repeatChoices,
   useNextStarts,
@@ -38,7 +39,9 @@ export function RecurrenceFields({ control }: { control: Control<EventDraft> }) 
     control,
     name: 'season',
   }).field;
-  const { start } = useWatch({ control, name: 'when' });
+  const [category, when] = useWatch({ control, name: ['category', 'when'] });
+  const { start } = when;
+  const isPerpetual = isPerpetualAdoration({ category, when, recurrence, season });
   const isFinished = isFinishedRecurrence(recurrence);
 
   return (
@@ -57,7 +60,13 @@ export function RecurrenceFields({ control }: { control: Control<EventDraft> }) 
       )}
       {recurrence.kind !== 'once' && <SeasonFields season={season} onChange={setSeason} />}
       {!isFinished && <ErrorText error={unfinished} />}
-      {isFinished && recurrence.kind !== 'once' && (
+      {isPerpetual && (
+        <Alert title="This is Perpetual Adoration">
+          It shows as a standing note beside your times, and “near me” finds it. It is not listed in
+          the calendar.
+        </Alert>
+      )}
+      {isFinished && !isPerpetual && recurrence.kind !== 'once' && (
         <Preview start={start} recurrence={recurrence} season={season} />
       )}
     </Section>

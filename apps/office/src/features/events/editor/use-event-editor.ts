@@ -1,4 +1,4 @@
-import type { AffectedDate, StaffEvent } from '@parish/contract';
+import type { StaffEvent } from '@parish/contract';
 import {
   EventDraft,
   FinishedDraft,
@@ -6,16 +6,15 @@ import {
   useEventSaving,
   type EditTarget,
 } from '@parish/editing';
-import { affectedDatesQuestion } from '@parish/presentation';
 import { useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import { useServices } from '../../../data/services';
 import { useDiscardableDraft, useKeptDraft, useRestoredDraft } from '../../../data/tab-drafts';
 import { useGrant } from '../../../data/use-grant';
-import { confirm } from '../../../ui/confirm';
 import { toast } from '../../../ui/toast';
 import { afterSaving, useUnsavedWork } from '../../../ui/unsaved-work';
 import { useSchemaForm } from '../../../ui/use-schema-form';
+import { confirmDates } from '../confirm-dates';
 import { refreshEvents, useChosenDate, useEventsPath } from '../event-queries';
 
 /** Both are left out for a new event. */
@@ -67,10 +66,4 @@ export function useEventEditor({ target, event }: Editing) {
   });
 
   return { form, restored, ...saving };
-}
-
-function confirmDates(dates: AffectedDate[]) {
-  const question = affectedDatesQuestion(dates, 'en');
-
-  return confirm({ ...question, confirmLabel: 'Save', cancelLabel: 'Keep editing' });
 }

@@ -1,5 +1,5 @@
-import type { ParishSummary } from '@parish/contract';
-import { laterPieces } from '@parish/editing';
+import type { ParishSummary, StaffEvent } from '@parish/contract';
+import { formOfEvent, isPerpetualAdoration, laterPieces } from '@parish/editing';
 import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { QueryFallback } from '../../../ui/query-fallback';
 import { Row } from '../../../ui/row';
 import { ListScreen } from '../../../ui/screen';
+import { languageName } from '../../events/language-name';
 import { editorHref } from './editor-href';
 import { useSeries } from './event-queries';
 import { useEventWords } from './use-event-words';
@@ -24,6 +25,11 @@ export function SeriesList({ parish, actions, tabs }: Props) {
   const query = useSeries(parish.id);
   const words = useEventWords(parish);
 
+  const whenOf = (event: StaffEvent) =>
+    isPerpetualAdoration(formOfEvent(event, parish.timezone))
+      ? t('staffEvents.perpetual')
+      : dotted(words.recurrence(event), words.times(event));
+
   return (
     <ListScreen
       title={t('staffEvents.title')}
@@ -36,7 +42,7 @@ export function SeriesList({ parish, actions, tabs }: Props) {
         <Row
           title={event.title}
           detail={[
-            dotted(words.recurrence(event), words.times(event), words.place(event)),
+            dotted(whenOf(event), languageName(t, event.language), words.place(event)),
             ...laterPieces(event).map(words.piece),
           ].join('\n')}
           onPress={() => router.push(editorHref(parish.id, { scope: 'all', id: event.id }))}

@@ -1,4 +1,4 @@
-import { IdParams } from '@parish/contract';
+import { AffectedDates, IdParams, limits } from '@parish/contract';
 import { ImportQuery, Schedule, ScheduleEdit, ScheduleImport } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
@@ -6,6 +6,7 @@ import type { Api } from '../../../http/api';
 import { fileOf, withFileBodies } from '../../../http/file-body';
 import { getSchedule, saveSchedule } from './edit-schedule';
 import { importSchedule } from './import-schedule';
+import { listLostMoves } from './lost-moves';
 
 export function regularTimeRoutes(api: Api, context: Context): void {
   api.get(
@@ -33,6 +34,22 @@ export function regularTimeRoutes(api: Api, context: Context): void {
       },
     },
     (request) => saveSchedule(context, callerOf(request), request.params.id, request.body),
+  );
+
+  api.post(
+    '/v1/parishes/:id/schedule/lost-moves',
+    {
+      config: { access: 'staff-or-publisher' },
+      schema: {
+        summary: `The moved dates that replacing them would drop, up to ${limits.affectedDates}. It saves nothing`,
+        params: IdParams,
+        body: ScheduleEdit,
+        response: { 200: AffectedDates },
+      },
+    },
+    async (request) => ({
+      dates: await listLostMoves(context, callerOf(request), request.params.id, request.body),
+    }),
   );
 
   withFileBodies(api, { megabytes: 1, noun: 'schedule' }, (scope) => {

@@ -2,6 +2,7 @@ import { limits } from '@parish/contract';
 import {
   choiceOf,
   isFinishedRecurrence,
+  isPerpetualAdoration,
   recurrenceFor,
   repeatChoices,
   type EventDraft,
@@ -29,7 +30,9 @@ export function RecurrenceFields({
     control,
     name: 'season',
   }).field;
-  const { start } = useWatch({ control, name: 'when' });
+  const [category, when] = useWatch({ control, name: ['category', 'when'] });
+  const { start } = when;
+  const isPerpetual = isPerpetualAdoration({ category, when, recurrence, season });
   const isFinished = isFinishedRecurrence(recurrence);
 
   return (
@@ -56,7 +59,10 @@ export function RecurrenceFields({
           {t('staffEvents.recurrenceError', { limit: limits.ruleCount })}
         </Notice>
       )}
-      {isFinished && recurrence.kind !== 'once' && (
+      {isPerpetual && (
+        <Notice icon="information-circle-outline">{t('staffEvents.perpetualHint')}</Notice>
+      )}
+      {isFinished && !isPerpetual && recurrence.kind !== 'once' && (
         <RecurrencePreview
           parishId={parishId}
           start={start}
