@@ -5,6 +5,8 @@ export * from './dial-url';
 export * from './dotted';
 export * from './draft-differences';
 export * from './draft-words';
+export * from './event-titles';
+export * from './language-names';
 export * from './message-previews';
 export * from './midnight';
 export * from './name-with-city';

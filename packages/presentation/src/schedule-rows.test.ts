@@ -49,6 +49,18 @@ test.each([
   expect(row.value).toContain(night);
 });
 
+test.each([
+  ['Mass', 'en', 'Mass (Spanish)'],
+  ['Mass', 'es', 'Misa (Español)'],
+  ['Spanish Mass', 'en', 'Spanish Mass'],
+])('“%s”, said in Spanish, is listed in %s as “%s”', (title, language, listed) => {
+  const mass = at('2027-03-14T12:30', { title, category: 'mass', language: 'es' });
+
+  const [row] = scheduleRows([mass], sunday, language);
+
+  expect(row.value.split(' · ')[1]).toBe(listed);
+});
+
 test('a funeral has no line', () => {
   expect(scheduleRows([at('2027-03-15T10:00', { occasion: true })], sunday, 'en')).toEqual([]);
 });

@@ -4,12 +4,12 @@ import {
   type Occurrence,
   type ScheduleRow,
   type StandingNote,
-  type TimeCategory,
 } from '@parish/contract';
 import { addDays, datesBetween } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { formatWallTime, localeOf } from './date-formats';
 import { dotted } from './dotted';
+import { timeCategoryNames, titleWithLanguage } from './event-titles';
 import { withNight } from './midnight';
 import { describeSeason } from './season-words';
 
@@ -17,11 +17,6 @@ const wording = {
   en: { allDay: 'All day', until: 'Until', cancelled: 'cancelled' },
   es: { allDay: 'Todo el día', until: 'Termina:', cancelled: 'se cancela' },
 } satisfies Record<Language, object>;
-
-export const timeCategoryNames = {
-  en: { mass: 'Mass', confession: 'Confession', adoration: 'Adoration' },
-  es: { mass: 'Misa', confession: 'Confesión', adoration: 'Adoración' },
-} satisfies Record<Language, Record<TimeCategory, string>>;
 
 /**
  * From occurrences in time order, a row for each day of the week, with a line for each that runs
@@ -33,7 +28,8 @@ export function scheduleRows(
   language: Language,
 ): ScheduleRow[] {
   function lineFor(occurrence: Occurrence, date: string) {
-    const { title, church, season, cancelled } = occurrence;
+    const { church, season, cancelled } = occurrence;
+    const title = titleWithLanguage(occurrence, language);
     const time = laterDayLabel(occurrence, date, language) ?? startLabel(occurrence, language);
     const line = dotted(time, title, church?.name, season && describeSeason(season, language));
 

@@ -1,5 +1,5 @@
 import { isParishMass, type Occurrence, type Parish } from '@parish/contract';
-import { addressOf, dotted, nightOf } from '@parish/presentation';
+import { addressOf, dotted, nightOf, titleIn } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
@@ -36,7 +36,7 @@ export function EventDetails({ occurrence, parish, occurrences }: Props) {
   const appLanguage = useLanguage();
   const showError = useErrorToast();
   const timesOf = useOccurrenceTimes();
-  const { title, start, localDate, allDay, cancelled, language, location, notes } = occurrence;
+  const { start, localDate, allDay, cancelled, language, location, notes } = occurrence;
   const church = occurrence.church ?? parish;
 
   function addToCalendar() {
@@ -46,7 +46,7 @@ export function EventDetails({ occurrence, parish, occurrences }: Props) {
   return (
     <>
       <Text role="heading" variant="display">
-        {title}
+        {titleIn(occurrence, appLanguage)}
       </Text>
       <CancellationNotice occurrence={occurrence} />
       <Section title={t('events.when')}>

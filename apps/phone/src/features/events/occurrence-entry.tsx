@@ -1,8 +1,9 @@
 import type { Occurrence } from '@parish/contract';
-import { dotted } from '@parish/presentation';
+import { dotted, titleIn } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../i18n/use-language';
 import { Icon, type IconName } from '../../ui/icon';
 import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';
@@ -35,7 +36,8 @@ export function OccurrenceEntry({
 }: Props) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { title, category, allDay, cancelled, language, church, location } = occurrence;
+  const title = titleIn(occurrence, useLanguage());
+  const { category, allDay, cancelled, language, church, location } = occurrence;
 
   const categoryName = t(`events.category.${category}`);
   const details = dotted(

@@ -1,5 +1,5 @@
 import { milesOf, type NearbyOccurrence } from '@parish/contract';
-import { addressOf, dotted, nightOf } from '@parish/presentation';
+import { addressOf, dotted, nightOf, titleIn } from '@parish/presentation';
 import { useRouter, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +25,8 @@ export function NearbyRow({ occurrence }: { occurrence: NearbyOccurrence }) {
   const router = useRouter();
   const { device } = useServices();
   const showError = useErrorToast();
-  const { parish, title, distanceKm, language, location } = occurrence;
+  const title = titleIn(occurrence, useLanguage());
+  const { parish, distanceKm, language, location } = occurrence;
   const church = occurrence.church ?? parish;
 
   return (

@@ -1,5 +1,5 @@
 import type { Occurrence, Parish } from '@parish/contract';
-import { addressOf } from '@parish/presentation';
+import { addressOf, titleWithLanguage } from '@parish/presentation';
 import ical, {
   escape,
   foldLines,
@@ -79,7 +79,7 @@ async function loadRevisions({ db }: Context, occurrences: Occurrence[]) {
 }
 
 function toEvent(occurrence: Occurrence, parish: Parish): ICalEventData {
-  const { eventId, originalStart, start, end, allDay, title, location, notes } = occurrence;
+  const { eventId, originalStart, start, end, allDay, location, notes } = occurrence;
   const church = occurrence.church ?? parish;
   const place = [location, church.name, addressOf(church)].filter(Boolean).join(', ');
   const description = [occurrence.unconfirmed && unconfirmedNote, notes].filter(Boolean).join('\n');
@@ -89,7 +89,7 @@ function toEvent(occurrence: Occurrence, parish: Parish): ICalEventData {
     allDay,
     start: new Date(allDay ? start.slice(0, 10) : start),
     end: new Date(allDay ? end.slice(0, 10) : end),
-    summary: withoutControls(title),
+    summary: withoutControls(titleWithLanguage(occurrence, 'en')),
     location: withoutControls(place),
     description: description ? withoutControls(description) : null,
     status: occurrence.unconfirmed ? ICalEventStatus.TENTATIVE : null,
