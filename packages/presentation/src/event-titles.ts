@@ -1,5 +1,5 @@
 import type { Occurrence, TimeCategory } from '@parish/contract';
-import { languages, type Language } from '@parish/liturgy/vocabulary';
+import type { Language } from '@parish/liturgy/vocabulary';
 import { languageNames } from './language-names';
 
 export const timeCategoryNames = {
@@ -7,11 +7,11 @@ export const timeCategoryNames = {
   es: { mass: 'Misa', confession: 'Confesión', adoration: 'Adoración' },
 } satisfies Record<Language, Record<TimeCategory, string>>;
 
-/** A pasted or listed time is titled only by its category, which can be put in the reader's language. */
+/** A pasted or listed time is titled with its category's English name, which can be translated. */
 export function titleIn({ title, category }: Occurrence, language: Language): string {
   if (category === 'event') return title;
 
-  const isBare = languages.some((each) => title === timeCategoryNames[each][category]);
+  const isBare = title === timeCategoryNames.en[category];
 
   return isBare ? timeCategoryNames[language][category] : title;
 }

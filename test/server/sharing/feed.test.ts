@@ -121,15 +121,15 @@ test('the feed of a closed parish is empty', async () => {
 test('an hourly series gives two weeks, and leaves the Masses their year', async () => {
   const { parish } = await officeWithEveningMass();
   await given.event(parish, {
-    title: 'Holy Hour',
-    category: 'adoration',
+    title: 'Rosary',
+    category: 'event',
     start: '2026-01-01T00:00',
     rrule: 'FREQ=HOURLY',
   });
 
   const events = await eventsOf(parish);
 
-  expect(events.filter(({ summary }) => summary === 'Holy Hour')).toHaveLength(14 * 24);
+  expect(events.filter(({ summary }) => summary === 'Rosary')).toHaveLength(14 * 24);
   expect(events.at(-1).startDate.year).toBe(2028);
 });
 

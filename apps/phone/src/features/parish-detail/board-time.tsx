@@ -1,5 +1,6 @@
 import type { Occurrence } from '@parish/contract';
-import { describeSeason, dotted, laterDayLabel, nightOf, titleIn } from '@parish/presentation';
+import { languages } from '@parish/liturgy/vocabulary';
+import { describeSeason, dotted, laterDayLabel, nightOf } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
@@ -24,10 +25,12 @@ export function BoardTime({ occurrence, date, namesLanguage }: Props) {
   const language = useLanguage();
   const timesOf = useOccurrenceTimes();
   const laterDay = laterDayLabel(occurrence, date, language);
-  const { category, start, localDate, allDay, routine, weekOfMonth, cancelled } = occurrence;
+  const { title, category, start, localDate, allDay, routine, weekOfMonth, cancelled } = occurrence;
 
-  const title = titleIn(occurrence, language);
-  const repeatsHeading = title === t(`events.category.${category}`);
+  // Staff may write in another language than the reader's.
+  const repeatsHeading = languages.some(
+    (lng) => title === t(`events.category.${category}`, { lng }),
+  );
   const needsTitle = !routine && !repeatsHeading;
   const weekday = format.date(localDate, 'weekday');
   const note = dotted(

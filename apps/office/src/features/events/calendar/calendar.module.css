@@ -68,7 +68,6 @@
 .feast {
   font-family: var(--mantine-font-family-headings);
   line-height: 1.25;
-  hyphens: auto;
 }
 
 .line {

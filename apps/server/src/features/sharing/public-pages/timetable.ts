@@ -8,7 +8,7 @@ import {
 import { calendarDay } from '@parish/liturgy/calendar';
 import { addDays } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { describeSeason, dotted, laterDayLabel, nightOf } from '@parish/presentation';
+import { describeSeason, dotted, laterDayLabel, nightOf, titleIn } from '@parish/presentation';
 import { html, type SafeHtml } from '../../../pages/html';
 import { formats } from './formats';
 import { asWritten } from './parts';
@@ -33,7 +33,8 @@ export function timetable(
 }
 
 function entry(occurrence: Occurrence, date: string, language: Language): SafeHtml {
-  const { start, allDay, title, church, location, notes, cancelled, cancelReason } = occurrence;
+  const { start, allDay, church, location, notes, cancelled, cancelReason } = occurrence;
+  const title = titleIn(occurrence, language);
   const words = wording[language];
   const format = formats[language];
   const laterDay = laterDayLabel(occurrence, date, language);
