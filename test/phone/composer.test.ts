@@ -93,6 +93,7 @@ test('the preview shows a long message as SMS cuts it, with its segments', async
   await preview('Snow. '.repeat(100));
 
   expect(await screen.findByText(/read more in the app$/)).toBeVisible();
+  expect(screen.getByText(/read more: http\S+$/)).toBeVisible();
   expect(screen.getByText('2 SMS segments each')).toBeVisible();
 });
 

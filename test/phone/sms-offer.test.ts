@@ -40,7 +40,7 @@ test('a no to the offer is kept in the account', async () => {
 test('a newcomer is offered texts, with their terms, after picking a first parish', async () => {
   await given.parish({ name: 'St. Zenobius' });
   const device = await signInByPhone('+12175550172');
-  await typeInto(/Search|name/i, 'Zenobius');
+  await typeInto('Name, city or ZIP', 'Zenobius');
   await tap('button', /Favorite St. Zenobius/);
   await tap('button', 'Done');
 

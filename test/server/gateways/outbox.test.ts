@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { outboxRoutes } from '@parish/dev-server/outbox';
+import { outboxRoutes, textInRoute } from '@parish/dev-server/outbox';
+import { twilioRoutes } from '@parish/server/features/messaging/inbound-texts/twilio-routes';
 import { createApi } from '@parish/server/http/api';
 import { expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
@@ -10,8 +11,14 @@ async function startOutbox() {
 
   const api = await createApi(context);
   outboxRoutes(api, outbox);
+  textInRoute(api, context, outbox);
+  twilioRoutes(api, context);
 
-  return { context, read: (accept) => api.inject({ url: '/dev/outbox', headers: { accept } }) };
+  return {
+    api,
+    context,
+    read: (accept) => api.inject({ url: '/dev/outbox', headers: { accept } }),
+  };
 }
 
 async function pageAfterTexting(body) {
@@ -58,6 +65,19 @@ test("a page's policy admits its own stylesheet and no script", async () => {
   expect(page.headers['content-security-policy']).toContain(
     `default-src 'none'; style-src 'sha256-${hash}';`,
   );
+});
+
+test("a text sent in by the page's form is answered on the page", async () => {
+  const { api, read } = await startOutbox();
+
+  await api.inject({
+    method: 'POST',
+    url: '/dev/outbox/texts',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+    body: String(new URLSearchParams({ from: '+12175550123', body: 'HELP' })),
+  });
+
+  expect((await read('text/html')).body).toContain('To +12175550123');
 });
 
 test('the server itself has no outbox', async () => {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { startMessagingServer } from './messaging-server';
 
-const { url, given, clock, context, deliver, textsTo, givenTexter, newPhone } =
+const { url, given, clock, context, worker, deliver, textsTo, givenTexter, newPhone } =
   await startMessagingServer();
 
 const longBody = `${'Classes are cancelled. '.repeat(30)}Bring <b>boots</b>.`;
@@ -76,4 +76,13 @@ test('a link stops working after 30 days', async () => {
   clock.skipDays(30);
 
   expect((await fetch(link)).status).toBe(404);
+});
+
+test('housekeeping erases the number of a link that has expired', async () => {
+  await textSomeoneWithoutApp();
+  clock.skipDays(30);
+
+  await worker.keepHouse();
+
+  expect(await context.db.selectFrom('messageLinks').select('phone').execute()).toEqual([]);
 });

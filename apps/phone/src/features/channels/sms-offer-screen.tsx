@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../data/use-services';
@@ -15,21 +15,27 @@ import { SmsConsentNote } from './sms-consent-note';
 export function SmsOfferScreen() {
   const { t } = useTranslation();
   const router = useRouter();
+  const navigation = useNavigation();
   const { api, device, favorites } = useServices();
   const user = useUser();
   const parishes = useFavorites();
   const declining = useMutation({ mutationFn: api.declineSmsOffer, retry: 5 });
 
+  // A second tap must not close the screen behind this one.
+  function close() {
+    if (navigation.isFocused()) router.back();
+  }
+
   function accept() {
     for (const { id } of parishes) favorites.setChannels(id, { sms: true });
 
     device.toast(t('channels.offer.accepted'), 'done');
-    router.back();
+    close();
   }
 
   function decline() {
     declining.mutate();
-    router.back();
+    close();
   }
 
   if (!user?.phoneVerified || parishes.length === 0) return <NotFoundScreen />;
