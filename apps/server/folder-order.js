@@ -23,9 +23,9 @@ export const serverFolders = {
   ],
   'src/features/people': [
     'codes',
-    'single-mail',
     'lists',
     'single-texts',
+    'single-mail',
     'contacts',
     'accounts',
     'choices',

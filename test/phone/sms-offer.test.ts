@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { openApp } from './support/open-app';
 import { newPhone } from './support/phone';
 import { given, server } from './support/server';
