@@ -25,10 +25,10 @@ test('the code for the website shows the times there', async ({ given, parish, o
   const page = await openDesk('invite');
   const snippet = await page.getByText('<iframe').innerText();
 
-  await page.goto('about:blank');
-  await page.setContent(snippet);
+  const website = await page.context().newPage();
+  await website.setContent(snippet);
 
-  await expect(page.frameLocator('iframe').getByText('Family Mass')).toBeVisible();
+  await expect(website.frameLocator('iframe').getByText('Family Mass')).toBeVisible();
 });
 
 test('axe finds nothing serious on the join page', async ({ openDesk }) => {
