@@ -1,4 +1,4 @@
-import { Badge, Button, Checkbox, Group, Table, Text } from '@mantine/core';
+import { Badge, Button, Checkbox, Flex, Group, Table, Text } from '@mantine/core';
 import { wallTimeAt } from '@parish/contract';
 import type { Contact } from '@parish/contract/office';
 import { useMutation } from '@tanstack/react-query';
@@ -30,7 +30,9 @@ export function ContactRow({ contact, isTicked, onTick, onEdit }: ContactRowProp
   const { api, queryClient } = useServices();
   const { parish } = useGrant();
   const name = nameOf(contact);
-  const addresses = [contact.email, contact.phone && formatPhone(contact.phone)];
+  const addresses = [contact.email, contact.phone && formatPhone(contact.phone)].filter(
+    (address) => address && address !== name,
+  );
   const addedOn = dateWithYear(wallTimeAt(new Date(contact.addedAt), parish.timezone));
 
   const removal = useMutation({
@@ -45,7 +47,7 @@ export function ContactRow({ contact, isTicked, onTick, onEdit }: ContactRowProp
   async function askToRemove() {
     const agreed = await confirm({
       title: 'Remove this contact?',
-      message: `${name} will get no more messages, except of what they follow in the app and of groups that they joined themselves. Take them off your own list too, or the next import adds them again.`,
+      message: `${name} will get no more messages, unless they follow the parish in the app or joined a group themselves. Take them off your own list too, or the next import adds them again.`,
       confirmLabel: 'Remove',
     });
     if (agreed) removal.mutate();
@@ -63,9 +65,13 @@ export function ContactRow({ contact, isTicked, onTick, onEdit }: ContactRowProp
       </Table.Td>
       <Table.Th scope="row" fw={600}>
         {name}
-        <Text size="sm">
-          {addresses.filter((address) => address && address !== name).join(' · ')}
-        </Text>
+        <Flex wrap="wrap" columnGap="sm">
+          {addresses.map((address) => (
+            <Text key={address} size="sm">
+              {address}
+            </Text>
+          ))}
+        </Flex>
         <Text size="sm" c="dimmed">
           {sourceWords[contact.source]}, {addedOn}
         </Text>

@@ -21,7 +21,10 @@ export function reportAddition(outcome: GroupAddition, groupName: string): void 
     title: `${contactCount(leftCount)} not added`,
     children: (
       <Stack gap="sm">
-        <Text>They left {groupName} themselves, so only they can rejoin it.</Text>
+        <Text>
+          They left {groupName} themselves, so only they can rejoin it. They can now do so without
+          approval.
+        </Text>
         <List fw={600}>
           {left.map((contact) => (
             <List.Item key={contact.id}>{nameOf(contact)}</List.Item>

@@ -15,6 +15,6 @@ export function reachRoutes(api: Api, context: Context): void {
         response: { 200: ReachHistory },
       },
     },
-    ({ params }) => getReachHistory(context, params.id),
+    (request) => request.inLane('reports', () => getReachHistory(context, request.params.id)),
   );
 }

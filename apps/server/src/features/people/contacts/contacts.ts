@@ -42,15 +42,16 @@ export async function listContacts(
 ): Promise<Contacts> {
   const matching = findContacts(context.db, parishId, { search });
 
-  const rows = await matching
+  const onPage = matching
     .select('id')
     .orderBy(byContactName)
     .limit(pageSize)
-    .offset((page - 1) * pageSize)
-    .execute();
+    .offset((page - 1) * pageSize);
+
+  const [rows, total] = await Promise.all([onPage.execute(), countRows(matching)]);
   const ids = rows.map(({ id }) => id);
 
-  return { contacts: await loadContacts(context, parishId, ids), total: await countRows(matching) };
+  return { contacts: await loadContacts(context, parishId, ids), total };
 }
 
 export async function getContact(context: Context, parishId: string, id: string): Promise<Contact> {

@@ -25,7 +25,8 @@ export function contactRoutes(api: Api, context: Context): void {
         response: { 200: Contacts },
       },
     },
-    ({ params, query }) => listContacts(context, params.id, query),
+    (request) =>
+      request.inLane('reports', () => listContacts(context, request.params.id, request.query)),
   );
 
   api.post(
