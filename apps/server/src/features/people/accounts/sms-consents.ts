@@ -35,15 +35,35 @@ export async function recordSmsConsents(
   before: SmsSubscription[],
 ): Promise<void> {
   const after = await listSmsSubscriptions(context, userId);
-  const entry = { userId, recordedAt: context.clock.now() };
+  const ended = without(before, after);
+  const begun = without(after, before);
 
-  await confirmOnceADay(context, userId, without(after, before));
+  await confirmOnceADay(context, userId, begun);
 
-  const consents = [
-    ...without(before, after).map((ended) => ({ ...entry, ...ended, consented: false })),
-    ...without(after, before).map((begun) => ({ ...entry, ...begun, consented: true })),
-  ];
-  if (consents.length > 0) await context.db.insertInto('smsConsents').values(consents).execute();
+  for (const list of ended) await record(context, userId, list, false);
+  for (const list of begun) await record(context, userId, list, true);
+}
+
+/** One `changeAccount` may run inside another, and both then see the same change. */
+async function record(
+  { db, clock }: Context,
+  userId: string,
+  list: SmsSubscription,
+  consented: boolean,
+) {
+  const latest = await db
+    .selectFrom('smsConsents')
+    .select('consented')
+    .where((eb) => eb.and({ userId, ...list }))
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (latest?.consented === consented) return;
+
+  await db
+    .insertInto('smsConsents')
+    .values({ userId, ...list, consented, recordedAt: clock.now() })
+    .execute();
 }
 
 /** One confirmation covers a parish and its groups, however often their switches are flipped. */
