@@ -63,6 +63,12 @@ test('a control character is not kept in a name', async () => {
   expect(contacts).toMatchObject([{ name: 'Ana Ruiz' }]);
 });
 
+test('a first and last name are preferred to a mailing name', async () => {
+  const { contacts } = await read('Mailing Name,First,Last,Email', `Mrs. A. Ruiz,Ana,Ruiz,${ana}`);
+
+  expect(contacts).toMatchObject([{ name: 'Ana Ruiz' }]);
+});
+
 test('each spouse has their own name', async () => {
   const { contacts } = await read(
     'First Name,Spouse First Name,Last Name,Email,Spouse Email',

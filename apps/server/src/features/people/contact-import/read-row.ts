@@ -24,7 +24,7 @@ export interface ContactRow {
 }
 
 export type LeftOut = NonNullable<ImportReport['leftOut']>[number];
-export type ReportFault = (column: string, reason: string) => void;
+type ReportFault = (column: string, reason: string) => void;
 
 export function readRow(tableRow: TableRow, columns: Column[], groupKeys: Set<string>): ContactRow {
   const row: ContactRow = { cells: [], answers: [], tags: [] };
@@ -118,6 +118,7 @@ function nameIn(row: ContactRow): string {
   const [firstName] = textsOf(row, 'firstName');
   const [lastName] = textsOf(row, 'lastName');
 
+  if (firstName && lastName) return withLastName(firstName, lastName);
   if (name?.includes(' ')) return name;
   return withLastName(firstName ?? name, lastName);
 }
