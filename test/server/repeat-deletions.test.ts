@@ -43,7 +43,17 @@ test('so is an account that had been folded into the deleted one', async () => {
   const user = await given.user();
   const folded = await given.user({ email: null, phone: newPhone() });
   await undoneByRestore(async (lost) => {
-    await foldAccount(lost, { ...folded, displayName: null, isPublisher: false }, user.id);
+    await foldAccount(
+      lost,
+      {
+        ...folded,
+        displayName: null,
+        isPublisher: false,
+        isFormerPublisher: false,
+        declinedSmsOffer: false,
+      },
+      user.id,
+    );
     await deleteAccount(lost, user.id);
   });
 
@@ -68,7 +78,7 @@ test('someone who came and left after the backup is kept from imports again', as
 
   await repeatDeletions();
 
-  const kept = await context.db.selectFrom('deletedAddresses').selectAll().execute();
+  const kept = await context.db.selectFrom('withdrawnAddresses').selectAll().execute();
   expect(kept).toContainEqual({ addressHash: hashAddress(context, email) });
 });
 

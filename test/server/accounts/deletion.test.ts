@@ -56,7 +56,7 @@ test('a keyed hash of the address stays, for imports to avoid', async () => {
 
   await api.deleteMe();
 
-  const kept = await context.db.selectFrom('deletedAddresses').selectAll().execute();
+  const kept = await context.db.selectFrom('withdrawnAddresses').selectAll().execute();
   expect(kept).toContainEqual({ addressHash: hashAddress(context, email) });
 });
 

@@ -2,6 +2,7 @@
 import { groupDefaultChannels, parishDefaultChannels } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
+import { lookUpBy } from './look-up-by';
 
 /** For a query that has left-joined `parishChoices`. */
 export const parishChannels = [
@@ -16,10 +17,8 @@ export const parishChannels = [
  */
 const whenAddedByStaff = {
   push: sql`favorites.user_id is not null`,
-  email: sql`exists (
-    select from contacts
-    where (contacts.user_id, contacts.parish_id) = (memberships.user_id, groups.parish_id)
-      and contacts.email is not null
+  email: sql`groups.parish_id in (
+    select parish_id from contacts where user_id = memberships.user_id and email is not null
   )`,
   sms: sql`parish_choices.sms is true`,
 };
@@ -36,23 +35,22 @@ function groupChannel(channel: keyof typeof whenAddedByStaff) {
 
 /** Memberships, joined to their groups, with the three channels selected. */
 export function selectGroupChannels(db: Database) {
+  const theirs = lookUpBy('memberships.userId');
+  const groupChoices = db.selectFrom('groupChoices').selectAll().$call(theirs);
+  const parishChoices = db.selectFrom('parishChoices').selectAll().$call(theirs);
+  const favorites = db.selectFrom('favorites').selectAll().$call(theirs);
+
   return db
     .selectFrom('memberships')
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
-    .leftJoin('groupChoices', (join) =>
-      join
-        .onRef('groupChoices.userId', '=', 'memberships.userId')
-        .onRef('groupChoices.groupId', '=', 'memberships.groupId'),
+    .leftJoinLateral(groupChoices.as('groupChoices'), (join) =>
+      join.onRef('groupChoices.groupId', '=', 'groups.id'),
     )
-    .leftJoin('parishChoices', (join) =>
-      join
-        .onRef('parishChoices.userId', '=', 'memberships.userId')
-        .onRef('parishChoices.parishId', '=', 'groups.parishId'),
+    .leftJoinLateral(parishChoices.as('parishChoices'), (join) =>
+      join.onRef('parishChoices.parishId', '=', 'groups.parishId'),
     )
-    .leftJoin('favorites', (join) =>
-      join
-        .onRef('favorites.userId', '=', 'memberships.userId')
-        .onRef('favorites.parishId', '=', 'groups.parishId'),
+    .leftJoinLateral(favorites.as('favorites'), (join) =>
+      join.onRef('favorites.parishId', '=', 'groups.parishId'),
     )
     .select([
       groupChannel('push').as('push'),

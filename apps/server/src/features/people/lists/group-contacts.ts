@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
+import { lookUpBy } from './look-up-by';
 
 /**
  * Puts contacts of the group's parish into it, and approves any who had asked. Call it in a
@@ -14,12 +15,11 @@ export async function addContactsToGroup(
 ): Promise<{ leftIds: string[] }> {
   const { db, clock } = transaction;
 
+  const choices = db.selectFrom('groupChoices').selectAll().$call(lookUpBy('contacts.userId'));
   const contacts = await db
     .selectFrom('contacts')
     .innerJoin('groups', 'groups.parishId', 'contacts.parishId')
-    .leftJoin('groupChoices', (join) =>
-      join.onRef('groupChoices.userId', '=', 'contacts.userId').on('groupId', '=', groupId),
-    )
+    .leftJoinLateral(choices.as('choices'), (join) => join.on('groupId', '=', groupId))
     .select(['contacts.id', 'contacts.userId', 'hasLeft'])
     .where('groups.id', '=', groupId)
     .where('contacts.id', '=', anyOf(contactIds))
