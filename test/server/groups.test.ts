@@ -77,7 +77,7 @@ test('leaving ends only that membership', async () => {
 
 test('in a group by approval, asking twice is still only asking', async () => {
   const { group } = await groupWithEditor({ byApproval: true });
-  const { api } = await given.user();
+  const { api } = await given.user({ displayName: 'Ann Lee' });
   await api.setMembership(group.id);
 
   const membership = await api.setMembership(group.id, { email: true, status: 'member' });
@@ -87,7 +87,7 @@ test('in a group by approval, asking twice is still only asking', async () => {
 
 test('an approved member stays one after changing a channel', async () => {
   const { group, editor } = await groupWithEditor({ byApproval: true });
-  const user = await given.user();
+  const user = await given.user({ displayName: 'Ann Lee' });
   await user.api.setMembership(group.id);
   await editor.api.approveGroupMember(group.id, user.id);
 
@@ -98,7 +98,7 @@ test('an approved member stays one after changing a channel', async () => {
 
 test('staff can decline a request', async () => {
   const { group, editor } = await groupWithEditor({ byApproval: true });
-  const user = await given.user();
+  const user = await given.user({ displayName: 'Ann Lee' });
   await user.api.setMembership(group.id);
 
   await editor.api.removeGroupMember(group.id, user.id);
@@ -185,7 +185,7 @@ test("an archived group is no longer among its members' groups", async () => {
 
 test('an archived group cannot be joined', async () => {
   const { group } = await groupWithEditor({ archived: true });
-  const { api } = await given.user();
+  const { api } = await given.user({ displayName: 'Ann Lee' });
 
   await expect(api.setMembership(group.id)).rejects.toMatchObject({ code: 'group_archived' });
 });

@@ -1,6 +1,11 @@
 import { queues, type Jobs } from '@parish/server/jobs';
 
-const sendingQueues = [queues.deliveries, queues.singleMails, queues.singleTexts];
+const sendingQueues = [
+  queues.deliveries,
+  queues.requestAnswers,
+  queues.singleMails,
+  queues.singleTexts,
+];
 
 /** Lets a test hold, hurry and await the real worker, which otherwise sends as soon as it can. */
 export function createWorkerControls(jobs: Jobs) {
@@ -33,6 +38,12 @@ export function createWorkerControls(jobs: Jobs) {
     refreshFeeds: async () => {
       await finish();
       await jobs.send(queues.feeds);
+      await finish();
+    },
+
+    announceRequests: async () => {
+      await finish();
+      await jobs.send(queues.requestAnnouncements);
       await finish();
     },
 

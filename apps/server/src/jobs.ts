@@ -8,6 +8,8 @@ export const queues = {
   deliveries: 'deliveries',
   singleMails: 'single-mails',
   singleTexts: 'single-texts',
+  requestAnswers: 'request-answers',
+  requestAnnouncements: 'request-announcements',
   pushReceipts: 'push-receipts',
   feeds: 'calendar-feeds',
   reach: 'reach',
@@ -81,6 +83,15 @@ export async function connectJobs(
     retryDelayMax: 3600,
     deleteAfterSeconds: 3600,
   });
+  await jobs.createQueue(queues.requestAnswers, {
+    notify: true,
+    heartbeatSeconds: 10,
+    retryLimit: 25,
+    retryBackoff: true,
+    retryDelayMax: 3600,
+    deleteAfterSeconds: 3600,
+  });
+  await jobs.createQueue(queues.requestAnnouncements, { policy: 'exclusive', retryLimit: 0 });
   await jobs.createQueue(queues.pushReceipts, { policy: 'exclusive', retryLimit: 0 });
   await jobs.createQueue(queues.feeds, { policy: 'exclusive', retryLimit: 0 });
   await jobs.createQueue(queues.reach, { policy: 'exclusive', retryLimit: 0 });

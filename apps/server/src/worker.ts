@@ -4,6 +4,9 @@ import { readPushReceipts } from './features/messaging/delivery/push-receipts';
 import { batchSize, type Batch } from './features/messaging/delivery/queue-deliveries';
 import { recordReach } from './features/messaging/reach/reach-history';
 import { clearExpired } from './features/operations/housekeeping/clear-expired';
+import { announceRequests } from './features/people/groups/announce-requests';
+import { sendAnswer } from './features/people/groups/send-answer';
+import type { RequestAnswer } from './features/people/lists/request-answers';
 import type { QueuedMail } from './features/people/single-mail/queue-mail';
 import { sendQueuedMail } from './features/people/single-mail/send-mail';
 import type { SingleText } from './features/people/single-texts/queue-text';
@@ -66,6 +69,19 @@ export async function startWorker(context: Context): Promise<void> {
         await jobs.deleteJob(queues.singleTexts, id);
       }
     },
+  );
+
+  await jobs.work<RequestAnswer>(
+    queues.requestAnswers,
+    { burstWhenBatchFull: true, notifyPollingIntervalSeconds: 15 },
+    async (answers) => {
+      for (const { data } of answers) await sendAnswer(context, data).catch(reportAndFail);
+    },
+  );
+
+  await jobs.schedule(queues.requestAnnouncements, '*/5 * * * *');
+  await jobs.work(queues.requestAnnouncements, { pollingIntervalSeconds: 30 }, () =>
+    announceRequests(context).catch(reportAndFail),
   );
 
   await jobs.schedule(queues.pushReceipts, '*/5 * * * *');

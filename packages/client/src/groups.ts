@@ -6,6 +6,7 @@ import {
   Memberships,
   StaffGroup,
   StaffGroups,
+  UnfavoritePreview,
   type Channels,
   type GroupEdit,
   type NewGroup,
@@ -24,6 +25,18 @@ export function groupRequests(send: Send) {
     /** Joins the group, or changes how its messages arrive. */
     setMembership: (groupId: string, json: Partial<Channels> = {}) =>
       send(path`/v1/me/memberships/${groupId}`, Membership, { method: 'put', json }),
+
+    setGroupChannels: (groupId: string, json: Partial<Channels>) =>
+      send(path`/v1/me/memberships/${groupId}/channels`, Membership, { method: 'put', json }),
+
+    withdrawRequest: (groupId: string) =>
+      send(path`/v1/me/memberships/${groupId}/request`, Done, { method: 'delete' }),
+
+    /** It gives up soon, because a tapped star is waiting for it. */
+    previewUnfavorite: (parishId: string) =>
+      send(path`/v1/me/favorites/${parishId}/removal-preview`, UnfavoritePreview, {
+        totalTimeout: 2_000,
+      }),
 
     leaveGroup: (groupId: string) =>
       send(path`/v1/me/memberships/${groupId}`, Done, { method: 'delete' }),
@@ -45,6 +58,9 @@ export function groupRequests(send: Send) {
 
     approveGroupMember: (groupId: string, userId: string) =>
       send(path`/v1/groups/${groupId}/members/${userId}`, Done, { method: 'put' }),
+
+    declineRequest: (groupId: string, userId: string) =>
+      send(path`/v1/groups/${groupId}/members/${userId}/request`, Done, { method: 'delete' }),
 
     removeGroupMember: (groupId: string, userId: string) =>
       send(path`/v1/groups/${groupId}/members/${userId}`, Done, { method: 'delete' }),

@@ -81,6 +81,8 @@ export const Memberships = z.object({
   privateGroups: z.array(Group).default([]),
 });
 
+export const UnfavoritePreview = z.object({ hasGroups: z.boolean() });
+
 export const NewGroupMember = z.object({
   name: z.string().trim().min(1).max(limits.nameLength),
   email: Email,

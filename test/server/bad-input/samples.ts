@@ -86,6 +86,8 @@ const particular = {
   '/images/:id': { 'params.id': usual.imageId },
   '/images/:imageId': { imageId: idOf('upload') },
   '/memberships/:id': { 'params.id': idOf('group'), email: true },
+  '/memberships/:id/channels': { 'params.id': idOf('joinedGroup') },
+  '/members/:userId/request': { userId: idOf('asker') },
   '/merge': { 'params.id': idOf('otherParish') },
   '/messages/:id': { 'params.id': idOf('message') },
   'prayers/:id': { 'params.id': idOf('prayer') },

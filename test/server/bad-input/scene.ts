@@ -51,6 +51,17 @@ export async function createScene(server) {
       return colleague;
     },
 
+    asker: async () => {
+      const asker = await given.user();
+      await given.membership(asker, await group(), { status: 'requested' });
+      return asker;
+    },
+
+    joinedGroup: once(async () => {
+      await given.membership(caller, await group());
+      return group();
+    }),
+
     heldEvent: async () => {
       await caller.api.refreshFeed((await given.feed(parish)).id);
 

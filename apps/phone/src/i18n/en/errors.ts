@@ -32,6 +32,9 @@ const refusals = {
   last_address: 'You need an email or a phone to sign in with. Add the other first.',
   last_admin: 'A parish needs an admin. Appoint another first.',
   group_name_taken: 'This parish already has a group with this name.',
+  name_required: 'The parish needs to know who is asking.',
+  not_in_group: 'You are no longer in this group.',
+  already_approved: 'This request has already been approved.',
   left_group:
     'This person left the group, so only they can rejoin. They can now do so without approval.',
   group_archived: 'This group has been archived.',

@@ -46,6 +46,9 @@ export const errors: Catalogue['errors'] = {
     last_address: 'Necesita un correo o un teléfono para iniciar sesión. Primero agregue el otro.',
     last_admin: 'Una parroquia necesita un administrador. Primero nombre a otro.',
     group_name_taken: 'Esta parroquia ya tiene un grupo con este nombre.',
+    name_required: 'La parroquia necesita saber quién lo pide.',
+    not_in_group: 'Usted ya no está en este grupo.',
+    already_approved: 'Esta solicitud ya fue aprobada.',
     left_group:
       'Esta persona dejó el grupo, y solo ella puede volver a unirse. Ya puede hacerlo sin aprobación.',
     group_archived: 'Este grupo está archivado.',

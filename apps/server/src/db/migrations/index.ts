@@ -54,6 +54,7 @@ import * as joinForms from './052-join-forms';
 import * as addedMembers from './053-added-members';
 import * as markedEmails from './054-marked-emails';
 import * as contactEditsAndReach from './055-contact-edits-and-reach';
+import * as requestsAndNewcomers from './056-requests-and-newcomers';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -112,4 +113,5 @@ export const migrations: Record<string, Migration> = {
   '053-added-members': addedMembers,
   '054-marked-emails': markedEmails,
   '055-contact-edits-and-reach': contactEditsAndReach,
+  '056-requests-and-newcomers': requestsAndNewcomers,
 };

@@ -16,6 +16,7 @@ export const ChoicesForm = z.object({
   wasOn: Ticked,
   join: Ticked,
   leave: Ticked,
+  withdraw: Ticked,
 });
 export type ChoicesForm = z.infer<typeof ChoicesForm>;
 

@@ -55,9 +55,10 @@ function form(holder: LinkHolder, { lists, openGroups }: Choices, language: Lang
 function listFields(words: Words, list: List): SafeHtml {
   const { groupId, groupName, isWaiting, offered } = list;
 
+  const wayOut = isWaiting ? 'withdraw' : 'leave';
   const leaveBox = html`<label class="leave">
-    <input type="checkbox" name="leave" value="${groupId}" />
-    ${isWaiting ? words.withdraw : words.leave}
+    <input type="checkbox" name="${wayOut}" value="${groupId}" />
+    ${words[wayOut]}
   </label>`;
 
   return html`<fieldset>

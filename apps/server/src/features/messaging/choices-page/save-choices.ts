@@ -19,10 +19,11 @@ export function saveChoices(context: Context, holder: LinkHolder, form: ChoicesF
     const choices = await loadChoices(transaction, holder);
 
     for (const list of choices.lists) {
-      const { groupId } = list;
+      const { groupId, isWaiting } = list;
+      const endedIds = isWaiting ? form.withdraw : form.leave;
       const changes = changesTo(list, form);
 
-      if (groupId && form.leave.includes(groupId)) {
+      if (groupId && endedIds.includes(groupId)) {
         await leaveGroup(transaction, userId, groupId);
       } else if (Object.keys(changes).length > 0) {
         await chooseChannels(transaction, userId, { parishId, groupId }, changes);
@@ -49,12 +50,15 @@ function changesTo({ groupId, offered }: List, { on, wasOn }: ChoicesForm): Part
   return changes;
 }
 
-function isAllOffered({ lists, openGroups }: Choices, { on, wasOn, join }: ChoicesForm): boolean {
+function isAllOffered({ lists, openGroups }: Choices, form: ChoicesForm): boolean {
+  const { on, wasOn, join, withdraw } = form;
+  const joinedIds = lists.filter(({ isWaiting }) => !isWaiting).map(({ groupId }) => groupId);
   const boxes = lists.flatMap(({ groupId, offered }) => offered.map((one) => boxOf(groupId, one)));
   const groupIds = [...lists.map(({ groupId }) => groupId), ...openGroups.map(({ id }) => id)];
 
   return (
     on.every((box) => wasOn.includes(box) || boxes.includes(box)) &&
-    join.every((id) => groupIds.includes(id))
+    join.every((id) => groupIds.includes(id)) &&
+    withdraw.every((id) => !joinedIds.includes(id))
   );
 }

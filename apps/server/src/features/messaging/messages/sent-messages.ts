@@ -73,7 +73,10 @@ function selectSent(db: Database, scope: Scope, parishId: string) {
 }
 
 function countInInbox(column: 'messageId' | 'readAt') {
-  return sql<number>`(select count(${sql.ref(column)})::int from inbox where message_id = messages.id)`;
+  return sql<number>`(
+    select count(${sql.ref(column)})::int from inbox
+    where message_id = messages.id and not is_backfilled
+  )`;
 }
 
 // Providers do not always send a final status, so "accepted" counts as delivered. A delivery that

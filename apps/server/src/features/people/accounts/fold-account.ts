@@ -152,7 +152,9 @@ async function combineWhatBothHave({ db }: Context, otherId: string, userId: str
   `.execute(db);
 
   await sql`
-    update inbox mine set read_at = coalesce(mine.read_at, theirs.read_at)
+    update inbox mine
+    set read_at = coalesce(mine.read_at, theirs.read_at),
+      is_backfilled = mine.is_backfilled and theirs.is_backfilled
     from inbox theirs
     where ${both} and theirs.message_id = mine.message_id
   `.execute(db);

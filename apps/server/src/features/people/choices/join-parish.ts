@@ -6,6 +6,7 @@ import { countRows } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import type { Address } from '../codes/address';
+import { backfillInbox } from '../lists/backfill-inbox';
 import { addContacts } from '../lists/contact-rows';
 import { reserveUsers } from '../lists/reserve-users';
 import { chooseChannels } from './choose-channels';
@@ -25,6 +26,7 @@ export function joinParish(context: Context, parishId: string, newcomer: Newcome
   return inTransaction(context, async (transaction) => {
     const userId = await describeUser(transaction, newcomer);
     await listAsContact(transaction, parishId, newcomer);
+    await backfillInbox(transaction, userId, parishId);
 
     if (newcomer.kind === 'email') {
       await chooseChannels(transaction, userId, { parishId, groupId: null }, { email: true });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
+import { Refusal } from '../../../refusal';
 import { changeAccount } from '../accounts/change-account';
 import { storeGroupChoice } from './choose-channels';
 
@@ -13,6 +14,27 @@ export function leaveGroup(context: Context, userId: string, groupId: string): P
     await storeGroupChoice(transaction, userId, groupId, { hasLeft: true });
     if (ended.copiedFrom) await leaveGroup(transaction, ended.copiedFrom, groupId);
   });
+}
+
+export function withdrawRequest(context: Context, userId: string, groupId: string): Promise<void> {
+  return changeAccount(context, userId, async (transaction) => {
+    await refuseIfApproved(transaction, userId, groupId);
+    await leaveGroup(transaction, userId, groupId);
+  });
+}
+
+/** For whoever ends a request from a screen that may be old. Call it within `changeAccount`. */
+export async function refuseIfApproved({ db }: Context, userId: string, groupId: string) {
+  const membership = await db
+    .selectFrom('memberships')
+    .select('status')
+    .where((eb) => eb.and({ userId, groupId }))
+    .forUpdate()
+    .executeTakeFirst();
+
+  if (membership?.status === 'member') {
+    throw new Refusal('already_approved', 'This request has already been approved');
+  }
 }
 
 /**

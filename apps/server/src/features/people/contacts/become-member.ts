@@ -1,6 +1,7 @@
 import { limits } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Address } from '../codes/address';
+import { backfillInbox } from '../lists/backfill-inbox';
 import { findWithdrawn } from '../lists/withdrawn-addresses';
 
 /**
@@ -39,4 +40,6 @@ export async function makeContactMember(context: Context, { kind, address }: Add
     .values(ties.map((tie, position) => ({ ...tie, position, addedAt: clock.now() })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+
+  for (const { userId, parishId } of ties) await backfillInbox(context, userId, parishId);
 }

@@ -7,6 +7,7 @@ import { getParish } from '../../parishes/details/get-parish';
 import { changeAccount } from '../accounts/change-account';
 import { chooseChannels, storeParishChoice } from '../choices/choose-channels';
 import { leaveGroup } from '../choices/leave-group';
+import { backfillInbox } from '../lists/backfill-inbox';
 import { parishChannels } from '../lists/channels';
 
 export async function listFavorites({ db }: Context, userId: string): Promise<Favorite[]> {
@@ -51,6 +52,7 @@ export function addFavorite(context: Context, userId: string, parishId: string):
       .values({ userId, parishId, position, addedAt: clock.now() })
       .execute();
     await storeParishChoice(transaction, userId, parishId, { hasLeft: false });
+    await backfillInbox(transaction, userId, parishId);
   });
 }
 
@@ -73,14 +75,19 @@ export function removeFavorite(
       await storeParishChoice(transaction, userId, parishId, { hasLeft: true, sms: null });
     if (!leaveGroups) return;
 
-    const memberships = await db
-      .selectFrom('memberships')
-      .innerJoin('groups', 'groups.id', 'groupId')
-      .select('groupId')
-      .where((eb) => eb.and({ userId, parishId }))
-      .execute();
+    const memberships = await listMembershipsAt(transaction, userId, parishId);
     for (const { groupId } of memberships) await leaveGroup(transaction, userId, groupId);
   });
+}
+
+/** Requests and archived groups count too, since either may yet bring messages. */
+export function listMembershipsAt({ db }: Context, userId: string, parishId: string) {
+  return db
+    .selectFrom('memberships')
+    .innerJoin('groups', 'groups.id', 'groupId')
+    .select('groupId')
+    .where((eb) => eb.and({ userId, parishId }))
+    .execute();
 }
 
 export function orderFavorites(

@@ -1,10 +1,18 @@
-import { Channels, Favorites, FavoritesOrder, IdParams, UnfavoriteQuery } from '@parish/contract';
+import {
+  Channels,
+  Favorites,
+  FavoritesOrder,
+  IdParams,
+  UnfavoritePreview,
+  UnfavoriteQuery,
+} from '@parish/contract';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import {
   addFavorite,
   listFavorites,
+  listMembershipsAt,
   orderFavorites,
   removeFavorite,
   setParishChannels,
@@ -45,6 +53,23 @@ export function favoriteRoutes(api: Api, context: Context): void {
       const { userId } = callerOf(request);
       await addFavorite(context, userId, request.params.id);
       return favoritesOf(userId);
+    },
+  );
+
+  api.get(
+    '/v1/me/favorites/:id/removal-preview',
+    {
+      config: { access: 'signed-in' },
+      schema: {
+        summary: 'Whether I have groups to leave with this favorite',
+        params: IdParams,
+        response: { 200: UnfavoritePreview },
+      },
+    },
+    async (request) => {
+      const { userId } = callerOf(request);
+      const memberships = await listMembershipsAt(context, userId, request.params.id);
+      return { hasGroups: memberships.length > 0 };
     },
   );
 

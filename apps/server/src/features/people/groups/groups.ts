@@ -17,6 +17,7 @@ import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
+import { approveRequests } from '../lists/request-answers';
 import { joinedOrInvitedGroupIds } from './visibility';
 
 const groupColumns = [
@@ -118,7 +119,7 @@ export function editGroup(
 
     const current = await db
       .selectFrom('groups')
-      .select('isPrivate')
+      .select(['byApproval', 'isPrivate'])
       .where('id', '=', groupId)
       .executeTakeFirstOrThrow();
     const byApproval = (edit.isPrivate ?? current.isPrivate) || edit.byApproval;
@@ -136,15 +137,7 @@ export function editGroup(
     const action = edit.archived ? 'archived the group' : 'changed the group';
     await recordActivity(transaction, author, { ...saved, action, subject: edit.name });
 
-    // A group that no longer needs approval admits everyone who was waiting.
-    if (!byApproval) {
-      await db
-        .updateTable('memberships')
-        .set({ status: 'member' })
-        .where('groupId', '=', groupId)
-        .where('status', '=', 'requested')
-        .execute();
-    }
+    if (current.byApproval && !byApproval) await admitThoseWaiting(transaction, groupId);
 
     return db
       .selectFrom('groups')
@@ -152,6 +145,25 @@ export function editGroup(
       .where('id', '=', groupId)
       .executeTakeFirstOrThrow();
   });
+}
+
+/** Someone whom staff removed needs their approval even in an open group. */
+async function admitThoseWaiting(transaction: Context, groupId: string) {
+  const { db } = transaction;
+
+  const removed = db
+    .selectFrom('groupChoices')
+    .select('userId')
+    .where((eb) => eb.and({ groupId, wasRemoved: true }));
+  const waiting = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where((eb) => eb.and({ groupId, status: 'requested' }))
+    .where('userId', 'not in', removed)
+    .execute();
+
+  const userIds = waiting.map(({ userId }) => userId);
+  await approveRequests(transaction, groupId, userIds);
 }
 
 function refuseIfNameTaken(error: unknown): never {

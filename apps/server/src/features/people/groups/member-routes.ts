@@ -2,9 +2,9 @@ import { Channels, Done, Groups, IdParams, Membership, Memberships } from '@pari
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { leaveGroup } from '../choices/leave-group';
+import { leaveGroup, withdrawRequest } from '../choices/leave-group';
 import { listGroups, listPrivateGroups } from './groups';
-import { listMemberships, setMembership } from './memberships';
+import { listMemberships, setGroupChannels, setMembership } from './memberships';
 
 export function groupMemberRoutes(api: Api, context: Context): void {
   api.get(
@@ -49,6 +49,37 @@ export function groupMemberRoutes(api: Api, context: Context): void {
     },
     (request) =>
       setMembership(context, callerOf(request).userId, request.params.id, request.body ?? {}),
+  );
+
+  api.put(
+    '/v1/me/memberships/:id/channels',
+    {
+      config: { access: 'signed-in' },
+      schema: {
+        summary: "Choose how a group's messages arrive, without ever joining it",
+        params: IdParams,
+        body: Channels.partial(),
+        response: { 200: Membership },
+      },
+    },
+    (request) =>
+      setGroupChannels(context, callerOf(request).userId, request.params.id, request.body),
+  );
+
+  api.delete(
+    '/v1/me/memberships/:id/request',
+    {
+      config: { access: 'signed-in' },
+      schema: {
+        summary: 'Withdraw my request, unless it has been approved',
+        params: IdParams,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await withdrawRequest(context, callerOf(request).userId, request.params.id);
+      return {};
+    },
   );
 
   api.delete(

@@ -1,4 +1,4 @@
-import { type Channels, limits, type Membership } from '@parish/contract';
+import { type Channels, type Group, limits, type Membership } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { changeAccount } from '../accounts/change-account';
@@ -10,7 +10,6 @@ import { isVisibleTo } from './visibility';
 export async function listMemberships(context: Context, userId: string): Promise<Membership[]> {
   const rows = await selectMemberships(context, userId)
     .where('archived', '=', false)
-    .where(isVisibleTo(userId))
     .orderBy('parishes.name')
     .orderBy('groups.name')
     .execute();
@@ -26,11 +25,9 @@ export function setMembership(
   changes: Partial<Channels>,
 ): Promise<Membership> {
   return changeAccount(context, userId, async (transaction) => {
-    const { db, clock } = transaction;
-
-    const group = await db
+    const group = await transaction.db
       .selectFrom('groups')
-      .select(['parishId', 'archived', 'byApproval'])
+      .select(['id', 'archived', 'byApproval'])
       .where('id', '=', groupId)
       .where(isVisibleTo(userId))
       .forShare()
@@ -38,37 +35,70 @@ export function setMembership(
     if (!group) throw new Refusal('not_found', 'No group has this id');
     if (group.archived) throw new Refusal('group_archived', 'This group has been archived');
 
-    const membership = selectMemberships(transaction, userId).where(
-      'memberships.groupId',
-      '=',
-      groupId,
-    );
-    const current = await membership.executeTakeFirst();
-    if (!current) await checkRoomForGroup(transaction, userId);
+    const current = await findMembership(transaction, userId, groupId);
+    if (!current) await beginMembership(transaction, userId, group);
 
-    const before = await db
-      .selectFrom('groupChoices')
-      .select(['wasRemoved', 'isInvited'])
-      .where((eb) => eb.and({ userId, groupId }))
-      .executeTakeFirst();
-    const needsApproval = (group.byApproval || before?.wasRemoved) && !before?.isInvited;
-    const status = needsApproval ? 'requested' : 'member';
-
-    await db
-      .updateTable('groupChoices')
-      .set({ hasLeft: false, isInvited: false })
-      .where((eb) => eb.and({ userId, groupId }))
-      .execute();
-    await db
-      .insertInto('memberships')
-      .values({ userId, groupId, status, joinedAt: clock.now() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    await chooseChannels(transaction, userId, { parishId: group.parishId, groupId }, changes);
-
-    const saved = await membership.executeTakeFirstOrThrow();
-    return { ...saved, joinedAt: saved.joinedAt.toISOString() };
+    return setGroupChannels(transaction, userId, groupId, changes);
   });
+}
+
+/** It never joins, so a screen left open cannot bring back someone who is out of the group. */
+export function setGroupChannels(
+  context: Context,
+  userId: string,
+  groupId: string,
+  changes: Partial<Channels>,
+): Promise<Membership> {
+  return changeAccount(context, userId, async (transaction) => {
+    const membership = await findMembership(transaction, userId, groupId);
+    if (!membership) throw new Refusal('not_in_group', 'You are not in this group');
+
+    await chooseChannels(transaction, userId, membership, changes);
+
+    return { ...membership, ...changes, joinedAt: membership.joinedAt.toISOString() };
+  });
+}
+
+async function beginMembership(
+  transaction: Context,
+  userId: string,
+  { id: groupId, byApproval }: Pick<Group, 'id' | 'byApproval'>,
+) {
+  const { db, clock } = transaction;
+  await checkRoomForGroup(transaction, userId);
+
+  const before = await db
+    .selectFrom('groupChoices')
+    .select(['wasRemoved', 'isInvited'])
+    .where((eb) => eb.and({ userId, groupId }))
+    .executeTakeFirst();
+  const needsApproval = (byApproval || before?.wasRemoved) && !before?.isInvited;
+  const status = needsApproval ? 'requested' : 'member';
+
+  // A request keeps its name, in case the account's is cleared while it waits.
+  const enteredName = needsApproval ? await requireName(transaction, userId) : null;
+
+  await db
+    .updateTable('groupChoices')
+    .set({ hasLeft: false, isInvited: false })
+    .where((eb) => eb.and({ userId, groupId }))
+    .execute();
+  await db
+    .insertInto('memberships')
+    .values({ userId, groupId, status, enteredName, joinedAt: clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+async function requireName({ db }: Context, userId: string): Promise<string> {
+  const { displayName } = await db
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (!displayName) throw new Refusal('name_required', 'Give your name before you ask to join');
+
+  return displayName;
 }
 
 async function checkRoomForGroup(context: Context, userId: string): Promise<void> {
@@ -79,10 +109,15 @@ async function checkRoomForGroup(context: Context, userId: string): Promise<void
   }
 }
 
+function findMembership(context: Context, userId: string, groupId: string) {
+  return selectMemberships(context, userId).where('groups.id', '=', groupId).executeTakeFirst();
+}
+
 function selectMemberships({ db }: Context, userId: string) {
   return selectGroupChannels(db)
     .innerJoin('parishes', 'parishes.id', 'groups.parishId')
     .select(['memberships.userId', 'memberships.groupId', 'groups.parishId', 'status', 'joinedAt'])
     .select(['groups.name as groupName', 'parishes.name as parishName'])
-    .where('memberships.userId', '=', userId);
+    .where('memberships.userId', '=', userId)
+    .where(isVisibleTo(userId));
 }

@@ -4,7 +4,9 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
-import { removeFromGroup } from '../choices/leave-group';
+import { changeAccount } from '../accounts/change-account';
+import { refuseIfApproved, removeFromGroup } from '../choices/leave-group';
+import { approveRequests, queueAnswers } from '../lists/request-answers';
 import { getGroup } from './get-group';
 
 const pageSize = 100;
@@ -16,7 +18,7 @@ const rosterName = sql<string | null>`case
     select nullif(max(contacts.name), '') from contacts
     where contacts.user_id = users.id and contacts.parish_id = groups.parish_id
   ))
-  else display_name
+  else coalesce(display_name, entered_name)
 end`;
 
 /** Those who wait for approval come first. The cursor counts the people on earlier pages. */
@@ -49,7 +51,7 @@ export function approveGroupMember(
   groupId: string,
   userId: string,
 ): Promise<void> {
-  return inTransaction(context, async (transaction) => {
+  return changeAccount(context, userId, async (transaction) => {
     const membership = await transaction.db
       .selectFrom('memberships')
       .select('status')
@@ -59,12 +61,20 @@ export function approveGroupMember(
     if (!membership) throw new Refusal('not_found', 'This person has not asked to join');
     if (membership.status === 'member') return;
 
-    await transaction.db
-      .updateTable('memberships')
-      .set({ status: 'member' })
-      .where((eb) => eb.and({ groupId, userId }))
-      .execute();
+    await approveRequests(transaction, groupId, [userId]);
     await recordRosterChange(transaction, author, groupId, 'approved a request to join');
+  });
+}
+
+export function declineRequest(
+  context: Context,
+  author: Author,
+  groupId: string,
+  userId: string,
+): Promise<void> {
+  return changeAccount(context, userId, async (transaction) => {
+    await refuseIfApproved(transaction, userId, groupId);
+    await removeGroupMember(transaction, author, groupId, userId);
   });
 }
 
@@ -75,9 +85,12 @@ export function removeGroupMember(
   userId: string,
 ): Promise<void> {
   return inTransaction(context, async (transaction) => {
-    const wasListed = await removeFromGroup(transaction, userId, groupId);
-    if (!wasListed) return;
+    const endedStatus = await removeFromGroup(transaction, userId, groupId);
+    if (!endedStatus) return;
 
+    if (endedStatus === 'requested') {
+      await queueAnswers(transaction, [{ userId, groupId, decision: 'declined' }]);
+    }
     await recordRosterChange(transaction, author, groupId, 'removed a member or a request from');
   });
 }

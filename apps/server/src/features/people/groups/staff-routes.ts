@@ -15,7 +15,7 @@ import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { addGroupMember } from './add-member';
 import { createGroup, editGroup, listStaffGroups } from './groups';
-import { approveGroupMember, listGroupMembers, removeGroupMember } from './roster';
+import { approveGroupMember, declineRequest, listGroupMembers, removeGroupMember } from './roster';
 
 export function groupStaffRoutes(api: Api, context: Context): void {
   api.get(
@@ -106,6 +106,22 @@ export function groupStaffRoutes(api: Api, context: Context): void {
         request.params.id,
         request.params.userId,
       );
+      return {};
+    },
+  );
+
+  api.delete(
+    '/v1/groups/:id/members/:userId/request',
+    {
+      config: { access: 'staff-or-leader', parishOf: 'groups' },
+      schema: {
+        summary: 'Decline a request, unless it has been approved',
+        params: PersonParams,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      await declineRequest(context, callerOf(request), request.params.id, request.params.userId);
       return {};
     },
   );
