@@ -55,6 +55,7 @@ import * as addedMembers from './053-added-members';
 import * as markedEmails from './054-marked-emails';
 import * as contactEditsAndReach from './055-contact-edits-and-reach';
 import * as requestsAndNewcomers from './056-requests-and-newcomers';
+import * as membershipIndex from './057-membership-index';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -114,4 +115,5 @@ export const migrations: Record<string, Migration> = {
   '054-marked-emails': markedEmails,
   '055-contact-edits-and-reach': contactEditsAndReach,
   '056-requests-and-newcomers': requestsAndNewcomers,
+  '057-membership-index': membershipIndex,
 };
