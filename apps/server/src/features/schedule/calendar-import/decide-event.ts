@@ -80,7 +80,11 @@ function decideNew(
 
     return { action: 'joinTwin', earlier };
   }
-  if (likenesses.has(likenessOf(fields)) || isGivenByTyped(typed, fields)) {
+
+  // A series that cancels a date is needed, so that the typed time is called off with it.
+  const cancelsDate = source.changes.some(({ cancelled }) => cancelled);
+
+  if (likenesses.has(likenessOf(fields)) || (!cancelsDate && isGivenByTyped(typed, fields))) {
     return { action: 'skip', why: 'is already on the calendar' };
   }
   return { action: isPublic ? 'publish' : 'hold' };

@@ -1,6 +1,7 @@
 // Staff often type their Mass times first, and bring in the parish's calendar afterwards.
 import { type EventFields, plainTitle } from '@parish/contract';
 import type { Database } from '../../../db/database';
+import { mayAgree } from '../events/compare-words';
 import { givesStart, nextStarts } from '../events/recurrence';
 import { selectEvents, type StoredEvent, toStaffEvent } from '../events/stored-event';
 import { loadStaffPieces } from './imported-pieces';
@@ -101,11 +102,4 @@ function alikeAmong({ byTime, takenIds }: TypedEvents, fields: EventFields): Sto
       mayAgree(event.language, fields.language)
     );
   });
-}
-
-/** "Church" agrees with "Main Church", and with no place at all. */
-function mayAgree(one: string | null, other: string | null): boolean {
-  const [a, b] = [plainTitle(one ?? ''), plainTitle(other ?? '')];
-
-  return a.includes(b) || b.includes(a);
 }

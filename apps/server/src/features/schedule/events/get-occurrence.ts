@@ -2,10 +2,13 @@ import type { StaffOccurrence } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
-import { listOccurrences } from './list-occurrences';
+import { listChurches } from '../../parishes/churches/churches';
+import { toOccurrence } from './list-occurrences';
+import { loadSlotsWithCopies } from './load-slots';
 import { withSeriesEnd } from './piece-ends';
 import { loadPieces, toStaffSeries } from './pieces';
 import { givesStart } from './recurrence';
+import { spanOfDates } from './span';
 import { pieceFrom } from './split-series';
 import { findEvent, type StoredEvent } from './stored-event';
 
@@ -18,10 +21,12 @@ export async function getOccurrence(
   const movedStart = await findMovedStart(context.db, id, originalStart);
 
   const date = (movedStart ?? originalStart).slice(0, 10);
-  const day = await listOccurrences(context, { parishIds: [event.parishId], from: date, to: date });
-  const occurrence = day.find(
-    (each) => each.eventId === id && each.originalStart === originalStart,
-  );
+  const day = await loadSlotsWithCopies(context.db, [event.parishId], spanOfDates(date, date));
+  const churches = await listChurches(context.db, [event.parishId]);
+  const occurrence = day
+    .filter((each) => each.event.id === id)
+    .map((each) => toOccurrence(each.event, each.slot, churches))
+    .find((each) => each.originalStart === originalStart);
   if (!occurrence) throw noOccurrenceAt(originalStart);
 
   const pieces = await loadPieces(context.db, event);

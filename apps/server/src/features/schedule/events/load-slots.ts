@@ -15,6 +15,7 @@ import { type EventSlot, expandEvents, type ScheduledEvent } from './expand-even
 import { longestMinutesOf, type Schedule } from './schedule';
 import { type Span, splitSpan, startingEarlier } from './span';
 import { selectEvents } from './stored-event';
+import { withoutCopies } from './without-copies';
 
 const ChangedDetails = EventDetails.partial().nullable();
 
@@ -27,7 +28,11 @@ const longestEventMinutes = limits.eventLengthDays * minutesInDay;
 const clockChangeMinutes = 60;
 
 /** All that runs at the open parishes on the span's dates, once each, with its event. */
-export async function loadSlots(
+export async function loadSlots(db: Database, parishIds: string[], span: Span, most?: number) {
+  return withoutCopies(await loadSlotsWithCopies(db, parishIds, span, most));
+}
+
+export async function loadSlotsWithCopies(
   db: Database,
   parishIds: string[],
   span: Span,
@@ -73,8 +78,10 @@ export async function loadEvents(
   const changes = await loadChanges(db, parishIds, span);
   const closedDates = await loadClosedDates(db, parishIds, startingEarlier(span, minutesInDay));
 
+  const imported = sql<boolean>`exists (select from imported_events where event_id = events.id)`;
+
   const events = await selectEvents(db)
-    .select('calendarRegion')
+    .select(['calendarRegion', imported.as('imported')])
     .where('parishId', '=', anyOf(parishIds))
     .where('endsBy', '>=', first)
     .where('closedAt', 'is', null)

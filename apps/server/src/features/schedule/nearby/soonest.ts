@@ -16,6 +16,7 @@ import {
 import { detailsOf, toOccurrence } from '../events/list-occurrences';
 import { reachingBack } from '../events/load-slots';
 import { type Span, splitSpan } from '../events/span';
+import { withoutCopies } from '../events/without-copies';
 import type { LoadedArea } from './areas';
 import { perpetualSlots } from './perpetual-adoration';
 import type { NearbySite } from './sites';
@@ -80,7 +81,7 @@ async function* slotsInOrder(events: ScheduledEvent[], span: Span): AsyncGenerat
       index === 0 ? reachingBack(days, event) : days,
     );
 
-    yield* groupByStart(slots);
+    yield* groupByStart(withoutCopies(slots));
   }
 }
 
