@@ -2,6 +2,7 @@ import type { EventCategory } from '@parish/contract';
 import type { Approval, HeldEvent } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import { anyOf } from '../../../db/expressions';
 import { giveWay } from '../../../give-way';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
@@ -63,13 +64,12 @@ export function approveEvent(
 
 async function publishEvent(context: Context, held: Held, category: EventCategory) {
   const { db } = context;
-  const { id, parishId, feedId } = held;
+  const { parishId, feedId } = held;
 
-  await publishEvents(context, { parishId, feedId }, [held]);
+  const ids = await publishEvents(context, { parishId, feedId }, [held]);
   await joinPieces(db, parishId, [held]);
 
-  const published = db.selectFrom('importedEvents').select('eventId').where('id', '=', id);
-  await db.updateTable('events').set({ category }).where('id', '=', published).execute();
+  await db.updateTable('events').set({ category }).where('id', '=', anyOf(ids)).execute();
   await yieldListedTimes(context, parishId);
 }
 

@@ -4,43 +4,56 @@ import { getParish } from '../../parishes/details/get-parish';
 import type { Destination } from './known-events';
 import { withAnswers } from './merging/keep-answers';
 import { mergeSeries } from './merging/merge-series';
-import { BeforeHold } from './source-event';
+import { BeforeHold, byStart } from './source-event';
 import { type Imported, rememberSources, type ShownEvent, storeEvents } from './store-imported';
 
-/** Puts one batch of events on the parish's calendar. */
+/** Puts one batch of events on the parish's calendar, and gives the ids of all their pieces. */
 export async function publishEvents(
   context: Context,
   destination: Destination,
   imported: Imported[],
-): Promise<void> {
+): Promise<string[]> {
   const { churches, timezone } = await getParish(context, destination.parishId);
-  const published = imported.map((each) => ({ ...each, eventId: randomUUID() }));
+  const published = [];
   const shown: ShownEvent[] = [];
 
-  for (const each of published) {
-    shown.push({ ...(await withStaffChanges(each, churches)), eventId: each.eventId, timezone });
+  for (const each of imported) {
+    const pieces = await withStaffChanges(each, churches);
+
+    shown.push(...pieces.map((piece) => ({ ...piece, timezone })));
+    published.push({ ...each, eventId: pieces.find(({ isImported }) => isImported)?.eventId });
   }
 
   await storeEvents(context, destination.parishId, shown);
   await rememberSources(context.db, destination, published);
+
+  return shown.map(({ eventId }) => eventId);
 }
 
+/** The event, and any pieces that staff had split off it before it was held. */
 async function withStaffChanges(
-  { key, eventId, source, beforeHold }: Imported & { eventId: string },
+  { key, source, beforeHold }: Imported,
   churches: { id: string }[],
-): Promise<Omit<ShownEvent, 'eventId' | 'timezone'>> {
-  if (!beforeHold) return source;
+): Promise<(Omit<ShownEvent, 'timezone'> & { isImported: boolean })[]> {
+  const eventId = randomUUID();
+  if (!beforeHold) return [{ ...source, eventId, isImported: true }];
 
-  const { base, ours, answered, seriesId, timezone } = BeforeHold.parse(beforeHold);
-  const ourPiece = { key, eventId, base, shown: ours, isStaffs: false };
-  const [merged = source] = await mergeSeries([ourPiece], [{ key, source }], timezone);
+  const { base, ours, answered, staffPieces, seriesId, timezone } = BeforeHold.parse(beforeHold);
+  const ourPieces = [
+    { key, eventId, base, shown: ours, answered, isStaffs: false },
+    ...staffPieces.map((piece) => ({ ...piece, key, base, isStaffs: true })),
+  ].sort((a, b) => byStart(a.shown, b.shown));
+  const merged = await mergeSeries(ourPieces, [{ key, source }], timezone);
 
-  // The church that staff chose may have been removed while the event waited.
-  const church = churches.find(({ id }) => id === merged.fields.churchId);
+  return merged.map((piece) => {
+    // The church that staff chose may have been removed while the event waited.
+    const church = churches.find(({ id }) => id === piece.fields.churchId);
 
-  return {
-    fields: { ...merged.fields, churchId: church?.id ?? null },
-    changes: withAnswers(merged, [{ shown: ours, answered }], timezone),
-    firstEventId: seriesId,
-  };
+    return {
+      ...piece,
+      fields: { ...piece.fields, churchId: church?.id ?? null },
+      changes: withAnswers(piece, ourPieces, timezone),
+      firstEventId: seriesId,
+    };
+  });
 }

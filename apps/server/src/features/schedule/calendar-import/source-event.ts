@@ -36,7 +36,10 @@ export const BeforeHold = z.object({
   base: SourceEvent,
   ours: SourceEvent,
   timezone: z.string(),
-  // Release 0.1.0 stored neither of these.
+  // Release 0.1.0 stored none of these.
+  staffPieces: z
+    .array(z.object({ eventId: z.string(), shown: SourceEvent, answered: z.array(AnsweredDate) }))
+    .default([]),
   answered: z.array(AnsweredDate).default([]),
   seriesId: z.string().nullable().default(null),
 });

@@ -3,6 +3,7 @@ import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { handTimesToStaff } from '../events/staff-times';
 import { loadAsShown } from './as-shown';
+import { loadStaffPieces } from './imported-pieces';
 import type { Destination } from './known-events';
 import type { Plan } from './plan';
 import type { Rewrite } from './plan-rewrites';
@@ -32,16 +33,23 @@ export async function holdAgain(
   destination: Destination,
   events: Plan['holdAgain'],
 ) {
-  const ids = events.map(({ eventId }) => eventId);
+  const splitOff = await loadStaffPieces(db, destination.parishId);
+  const pieces = events.flatMap(({ key }) => splitOff.get(key) ?? []);
+  const ids = [...events, ...pieces].map(({ eventId }) => eventId);
   const stored = await loadAsShown(db, ids);
 
-  const held = events.map(({ key, source, base, eventId }) => {
+  function asShown(eventId: string) {
     const event = stored.get(eventId);
     if (!event) throw new Error('An event was deleted while its parish was locked');
 
-    const { shown, answered, seriesId, timezone } = event;
+    return { ...event, eventId };
+  }
 
-    return { key, source, beforeHold: { base, ours: shown, answered, seriesId, timezone } };
+  const held = events.map(({ key, source, base, eventId }) => {
+    const { shown: ours, answered, seriesId, timezone } = asShown(eventId);
+    const staffPieces = (splitOff.get(key) ?? []).map((piece) => asShown(piece.eventId));
+
+    return { key, source, beforeHold: { base, ours, answered, seriesId, timezone, staffPieces } };
   });
 
   await rememberSources(db, destination, held);
