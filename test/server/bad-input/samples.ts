@@ -101,7 +101,7 @@ const particular = {
     end: '10:00',
     version: async ({ caller, parish }) => (await caller.api.getSchedule(parish.id)).version,
   },
-  '/schedule/lost-moves': { start: '09:00', end: '10:00', version: 'any' },
+  '/schedule/affected-dates': { start: '09:00', end: '10:00', version: 'any' },
   'PUT /v1/parishes/:id/special-days': {
     date: sunday,
     'body.closedDates.0': sunday,

@@ -14,8 +14,8 @@ export function scheduleRequests(send: Send) {
     saveSchedule: (parishId: string, json: Schedule) =>
       send(path`/v1/parishes/${parishId}/schedule`, Schedule, { method: 'put', json }),
 
-    listLostMoves: (parishId: string, json: Schedule) =>
-      send(path`/v1/parishes/${parishId}/schedule/lost-moves`, AffectedDates, {
+    listDatesAffectedBySchedule: (parishId: string, json: Schedule) =>
+      send(path`/v1/parishes/${parishId}/schedule/affected-dates`, AffectedDates, {
         method: 'post',
         json,
       }),

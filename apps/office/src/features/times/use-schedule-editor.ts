@@ -37,7 +37,7 @@ export function useScheduleEditor(parishId: string, stored: Schedule) {
   /** Resolves to undefined if staff decide not to save after all. */
   async function send() {
     const schedule = scheduleOf(draft);
-    const { dates } = await api.listLostMoves(parishId, schedule);
+    const { dates } = await api.listDatesAffectedBySchedule(parishId, schedule);
     if (dates.length > 0 && !(await confirmDates(dates))) return undefined;
 
     return api.saveSchedule(parishId, schedule);

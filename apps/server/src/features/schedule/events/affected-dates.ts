@@ -17,11 +17,17 @@ export async function listAffectedDates(
     : await planAllDates(context, event, fields);
 
   const { affected } = planChanges(await loadChanges(context.db, plan.before), plan);
-  const today = wallTimeAt(context.clock.now(), event.timezone).slice(0, 10);
+
+  return datesToAskAbout(context, affected, event.timezone);
+}
+
+export function datesToAskAbout({ clock }: Context, affected: AffectedDate[], timezone: string) {
+  const today = wallTimeAt(clock.now(), timezone).slice(0, 10);
 
   return affected
     .filter((date) =>
       [date.originalStart, date.movedStart, date.newStart].some((start) => start && start >= today),
     )
+    .sort((a, b) => a.originalStart.localeCompare(b.originalStart))
     .slice(0, limits.affectedDates);
 }

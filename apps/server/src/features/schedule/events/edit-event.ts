@@ -29,9 +29,9 @@ export function deleteEvent(
 ): Promise<void> {
   const revision = { id, version, action: 'deleted the event' };
 
-  return reviseEvent(context, author, revision, async (inside, event) =>
-    storePieces(inside, { before: await loadPieces(inside.db, event), after: [] }),
-  );
+  return reviseEvent(context, author, revision, async (inside, event) => {
+    await storePieces(inside, { before: await loadPieces(inside.db, event), after: [] });
+  });
 }
 
 export async function storeEdit(context: Context, plan: PlannedEdit): Promise<StaffEvent> {

@@ -1,3 +1,4 @@
+import type { AffectedDate } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
@@ -8,7 +9,10 @@ import type { Rewrite } from './pieces';
 import type { StoredEvent } from './stored-event';
 
 /** Replaces a series' pieces, and hands its changed dates to the new ones. */
-export async function storePieces({ db, clock }: Context, rewrite: Rewrite): Promise<void> {
+export async function storePieces(
+  { db, clock }: Context,
+  rewrite: Rewrite,
+): Promise<AffectedDate[]> {
   const keptIds = rewrite.after.map(({ id }) => id);
   const goneIds = rewrite.before.map(({ id }) => id).filter((id) => !keptIds.includes(id));
 
@@ -23,13 +27,16 @@ export async function storePieces({ db, clock }: Context, rewrite: Rewrite): Pro
       .execute();
   }
 
-  await carryChanges(db, rewrite);
+  const affected = await carryChanges(db, rewrite);
   await db.deleteFrom('events').where('id', '=', anyOf(goneIds)).execute();
   await storeEndsBy(db, keptIds);
+
+  return affected;
 }
 
-export async function carryChanges(db: Database, rewrite: Rewrite): Promise<void> {
-  const { changes } = planChanges(await loadChanges(db, rewrite.before), rewrite);
+/** Gives the changed dates that the series has left. */
+export async function carryChanges(db: Database, rewrite: Rewrite): Promise<AffectedDate[]> {
+  const { changes, affected } = planChanges(await loadChanges(db, rewrite.before), rewrite);
 
   await db
     .deleteFrom('occurrenceChanges')
@@ -39,6 +46,8 @@ export async function carryChanges(db: Database, rewrite: Rewrite): Promise<void
   for await (const batch of inBatches(changes)) {
     await db.insertInto('occurrenceChanges').values(batch).execute();
   }
+
+  return affected;
 }
 
 export function loadChanges(db: Database, pieces: StoredEvent[]) {

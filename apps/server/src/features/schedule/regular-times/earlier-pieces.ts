@@ -1,5 +1,6 @@
 // Of a series that was split, only the last piece has no end, so it alone is a row of the regular
 // times. What is done to that row is meant for the whole series.
+import type { AffectedDate } from '@parish/contract';
 import type { Context } from '../../../context';
 import { editPieces } from '../events/edit-pieces';
 import { loadPieces } from '../events/pieces';
@@ -8,15 +9,18 @@ import { storePieces } from '../events/store-pieces';
 import type { StoredEvent } from '../events/stored-event';
 import type { WrittenEvent } from './plan-events';
 
-export async function deleteEarlierPieces(context: Context, deleted: StoredEvent[]) {
-  for (const event of deleted.filter(({ firstEventId }) => firstEventId !== null)) {
-    const pieces = await loadPieces(context.db, event);
+export async function withEarlierPieces({ db }: Context, events: StoredEvent[]) {
+  const pieces = [...events];
 
-    await storePieces(context, { before: allBut(event, pieces), after: [] });
+  for (const event of events.filter(({ firstEventId }) => firstEventId !== null)) {
+    pieces.push(...allBut(event, await loadPieces(db, event)));
   }
+  return pieces;
 }
 
 export async function editEarlierPieces(context: Context, written: WrittenEvent[]) {
+  const affected: AffectedDate[] = [];
+
   for (const { before, event } of written) {
     if (!before?.firstEventId) continue;
 
@@ -27,9 +31,10 @@ export async function editEarlierPieces(context: Context, written: WrittenEvent[
     const pieces = await loadPieces(context.db, before);
     const after = allBut(event, editPieces(pieces, { opened: before, edited: event }));
 
-    await storePieces(context, { before: allBut(event, pieces), after });
+    affected.push(...(await storePieces(context, { before: allBut(event, pieces), after })));
     await advanceVersions(context, after);
   }
+  return affected;
 }
 
 function allBut(last: StoredEvent, pieces: StoredEvent[]): StoredEvent[] {

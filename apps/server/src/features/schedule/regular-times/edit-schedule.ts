@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { AffectedDate } from '@parish/contract';
 import type { Schedule } from '@parish/contract/office';
 import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
@@ -24,7 +25,7 @@ export async function saveSchedule(
   editor: Caller,
   parishId: string,
   { rows, notes, version }: Schedule,
-): Promise<Schedule> {
+): Promise<{ saved: Schedule; affected: AffectedDate[] }> {
   const entered = rows.flatMap(timesOfRow).map(withPlainEnd);
   checkLimits({ times: entered, notes });
   const times = distinct(entered);
@@ -37,7 +38,7 @@ export async function saveSchedule(
     // A retry after a lost reply is not a conflict.
     if (version !== before.version) {
       const isSaved = areIdentical(stored.times, times) && isDeepStrictEqual(stored.notes, notes);
-      if (isSaved) return before;
+      if (isSaved) return { saved: before, affected: [] };
 
       throw new Refusal('edited_meanwhile', 'Someone else has just changed these times');
     }
@@ -46,10 +47,10 @@ export async function saveSchedule(
       await checkChurch(transaction.db, parishId, churchId);
     }
 
-    await storeSchedules(transaction, keeper, [{ stored, times, notes }]);
+    const affected = await storeSchedules(transaction, keeper, [{ stored, times, notes }]);
     await recordActivity(transaction, editor, { parishId, action: 'saved the regular times' });
 
-    return toSchedule(await loadSchedule(transaction, parishId));
+    return { saved: toSchedule(await loadSchedule(transaction, parishId)), affected };
   });
 }
 

@@ -6,7 +6,7 @@ import type { Api } from '../../../http/api';
 import { fileOf, withFileBodies } from '../../../http/file-body';
 import { getSchedule, saveSchedule } from './edit-schedule';
 import { importSchedule } from './import-schedule';
-import { listLostMoves } from './lost-moves';
+import { listDatesAffectedBySchedule } from './affected-dates';
 
 export function regularTimeRoutes(api: Api, context: Context): void {
   api.get(
@@ -33,11 +33,16 @@ export function regularTimeRoutes(api: Api, context: Context): void {
         response: { 200: Schedule },
       },
     },
-    (request) => saveSchedule(context, callerOf(request), request.params.id, request.body),
+    async (request) => {
+      const { params, body } = request;
+      const { saved } = await saveSchedule(context, callerOf(request), params.id, body);
+
+      return saved;
+    },
   );
 
   api.post(
-    '/v1/parishes/:id/schedule/lost-moves',
+    '/v1/parishes/:id/schedule/affected-dates',
     {
       config: { access: 'staff-or-publisher' },
       schema: {
@@ -48,7 +53,12 @@ export function regularTimeRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => ({
-      dates: await listLostMoves(context, callerOf(request), request.params.id, request.body),
+      dates: await listDatesAffectedBySchedule(
+        context,
+        callerOf(request),
+        request.params.id,
+        request.body,
+      ),
     }),
   );
 

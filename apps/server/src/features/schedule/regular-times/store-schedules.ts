@@ -1,4 +1,4 @@
-import type { StandingNote } from '@parish/contract';
+import type { AffectedDate, StandingNote } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
@@ -7,9 +7,9 @@ import type { TimesKeeper } from '../../../db/tables';
 import { inBatches } from '../../../files/in-batches';
 import { storeEndsBy } from '../events/ends-by';
 import { markAllTimesConfirmed } from '../events/staff-times';
-import { carryChanges } from '../events/store-pieces';
+import { carryChanges, loadChanges } from '../events/store-pieces';
 import type { StoredEvent } from '../events/stored-event';
-import { deleteEarlierPieces, editEarlierPieces } from './earlier-pieces';
+import { editEarlierPieces, withEarlierPieces } from './earlier-pieces';
 import { planEvents, type WrittenEvent } from './plan-events';
 import type { StoredSchedule } from './stored-schedule';
 import { fallsOn, type Time } from './time';
@@ -25,11 +25,11 @@ export async function storeSchedules(
   context: Context,
   keeper: TimesKeeper,
   schedules: NewSchedule[],
-): Promise<void> {
+): Promise<AffectedDate[]> {
   const { db, clock } = context;
   const parishIds = schedules.map(({ stored }) => stored.parishId);
 
-  await storeTimes(context, keeper, schedules);
+  const affected = await storeTimes(context, keeper, schedules);
   await replaceNotes(db, parishIds, schedules);
 
   if (keeper === 'staff') {
@@ -41,13 +41,16 @@ export async function storeSchedules(
       .where('id', '=', anyOf(parishIds))
       .execute();
   }
+
+  return affected;
 }
 
+/** Gives the changed dates that their series have left. */
 export async function storeTimes(
   context: Context,
   keeper: TimesKeeper,
   schedules: Omit<NewSchedule, 'notes'>[],
-): Promise<void> {
+): Promise<AffectedDate[]> {
   const { db } = context;
   const plans = schedules.map(({ stored, times }) => planEvents(stored, times));
   const written = plans.flatMap((plan) => plan.written);
@@ -58,13 +61,31 @@ export async function storeTimes(
     .flatMap(({ stored }) => stored.events)
     .filter(({ id }) => deletedIds.includes(id));
 
-  await deleteEarlierPieces(context, deleted);
-  await editEarlierPieces(context, written);
+  const ofDeleted = await deleteEvents(db, await withEarlierPieces(context, deleted));
+  const ofEarlierPieces = await editEarlierPieces(context, written);
 
-  await db.deleteFrom('events').where('id', '=', anyOf(deletedIds)).execute();
   await upsertEvents(context, events, keeper);
-  await carryChangedDates(db, written);
+  const ofWritten = await carryChangedDates(db, written);
   await storeEndsBy(db, writtenIds);
+
+  return [...ofDeleted, ...ofEarlierPieces, ...ofWritten];
+}
+
+/** Gives the moved dates that go with them. A cancelled date loses nothing. */
+async function deleteEvents(db: Database, events: StoredEvent[]): Promise<AffectedDate[]> {
+  const ids = events.map(({ id }) => id);
+  const changes = await loadChanges(db, events);
+
+  await db.deleteFrom('events').where('id', '=', anyOf(ids)).execute();
+
+  return changes
+    .filter(({ cancelled, movedStart, routine }) => movedStart && !cancelled && !routine)
+    .map(({ originalStart, movedStart }) => ({
+      originalStart,
+      movedStart,
+      cancelled: false,
+      newStart: null,
+    }));
 }
 
 /** The rows are sent as one JSON parameter, which is far quicker than a parameter for each cell. */
@@ -97,6 +118,7 @@ async function carryChangedDates(db: Database, written: WrittenEvent[]) {
     .select(['eventId', 'originalStart'])
     .where('eventId', '=', anyOf(written.flatMap(({ before }) => before?.id ?? [])))
     .execute();
+  const affected: AffectedDate[] = [];
 
   // The event that kept its id comes last, once those split from it have taken their dates.
   for (const { event, times, before } of written.toReversed()) {
@@ -113,8 +135,11 @@ async function carryChangedDates(db: Database, written: WrittenEvent[]) {
       .where('eventId', '=', before.id)
       .where('originalStart', '=', anyOf(starts))
       .execute();
-    await carryChanges(db, { before: [{ ...before, id: event.id }], after: [event] });
+
+    const rewrite = { before: [{ ...before, id: event.id }], after: [event] };
+    affected.push(...(await carryChanges(db, rewrite)));
   }
+  return affected;
 }
 
 async function replaceNotes(db: Database, parishIds: string[], schedules: NewSchedule[]) {
