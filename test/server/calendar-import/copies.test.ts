@@ -68,8 +68,9 @@ test('a separate entry calls off a date of its own calendar’s series', async (
 });
 
 test('near me leaves out a Mass that a calendar called off', async () => {
+  await given.noParishes();
   const { api, parish, importEvents, mass } = await parishThatTyped();
-  const { latitude: lat, longitude: lng } = parish;
+  const { lat, lng } = parish;
   const search = async () =>
     (await api.findNearby({ lat, lng, after: `${sunday}:00-06:00`, days: 1 })).occurrences.filter(
       ({ eventId }) => eventId === mass.id,

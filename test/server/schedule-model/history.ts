@@ -22,7 +22,7 @@ import {
 import { addMassOnSheet, answerSheet, closeDay, reopenDay } from './actions/special-days';
 import { feasts, inSameWeek, weekdays } from './dates';
 import type { Desk } from './desk';
-import type { Model } from './model';
+import { hasImportedCopy, type Model } from './model';
 
 const arrivals = [addWeeklyMass, addWeekdayMass, addConfession, importNewMass];
 const commonActions = [changeHour, changeWeekday, moveDate, cancelDate, restoreDate, answerSheet];
@@ -75,8 +75,13 @@ export async function play({ busyWeeks, firstSteps, laterSteps }, desk: Desk, st
     const number = story.length + 1;
     const pick = (items) => items[Math.floor((items.length * percent) / 100)];
 
-    const step = action(model, { ...choices, number, busyDates, date: busyDates[day], pick });
-    if (!step) continue;
+    const chosen = { ...choices, number, busyDates, date: busyDates[day], pick };
+
+    const trial = structuredClone(model);
+    action(trial, chosen)?.inModel();
+
+    const step = action(model, chosen);
+    if (!step || hasImportedCopy(trial)) continue;
 
     story.push(`${number}. ${step.words}.`);
     await step.atDesk(desk);

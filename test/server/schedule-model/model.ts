@@ -64,6 +64,17 @@ export function isOnCalendar(time: Time): boolean {
   return isInSeason(time) && !isAfterItsSeries(time);
 }
 
+/** An imported Mass at the time of a typed series is shown as one, which the model does not describe. */
+export function hasImportedCopy({ times, file }: Model): boolean {
+  const startOf = (time: Time) => `${dateOf(time)} ${hourOf(time)}`;
+  const isImported = (time: Time) => file.some(({ series }) => series === time.series);
+  const importedStarts = new Set(times.filter(isImported).map(startOf));
+
+  return times
+    .filter((time) => time.kind === 'mass' && time.series && !isImported(time))
+    .some((time) => importedStarts.has(startOf(time)));
+}
+
 export function statusOf(model: Model, time: Time): 'on' | 'off' | 'unconfirmed' {
   if (model.closedDates.has(dateOf(time))) return isKeptIfClosed(time) ? 'on' : 'off';
   if (!isKept(time)) return 'off';

@@ -9,7 +9,7 @@ import type { StoredEvent } from './stored-event';
 export interface ScheduledEvent extends StoredEvent {
   changes: OccurrenceChange[];
   calendarRegion: CalendarRegion;
-  /** Whether it follows an outside calendar. */
+  /** Whether its series follows an outside calendar. */
   imported: boolean;
   /** Of its parish, as far as they bear on the dates that were loaded. */
   closedDates: string[];

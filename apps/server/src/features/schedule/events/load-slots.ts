@@ -78,7 +78,9 @@ export async function loadEvents(
   const changes = await loadChanges(db, parishIds, span);
   const closedDates = await loadClosedDates(db, parishIds, startingEarlier(span, minutesInDay));
 
-  const imported = sql<boolean>`exists (select from imported_events where event_id = events.id)`;
+  const imported = sql<boolean>`exists (
+    select from imported_events where event_id in (events.id, events.first_event_id)
+  )`;
 
   const events = await selectEvents(db)
     .select(['calendarRegion', imported.as('imported')])
