@@ -1,4 +1,4 @@
-import type { Occurrence } from '@parish/contract';
+import { isInSeason, minutesBetween, type Occurrence, weekdayOf } from '@parish/contract';
 import { addDays, addMonths, daysBetween, monthOf } from '@parish/liturgy/dates';
 import type { EventChoice } from './reminder-choices';
 
@@ -78,7 +78,12 @@ export function findChosenDate(chosen: ChosenDate, series: Occurrence[]) {
 /** Those of its parish's occurrences, which come in time order, that a choice is about. */
 export function chosenOccurrences(choice: EventChoice, occurrences: Occurrence[]) {
   const own = wholeSeriesOf(choice.eventId, occurrences);
-  const series = [...own, ...replacementOf(choice, own, occurrences)];
+  const alike = occurrences.filter((each) => mayContinue(choice, each));
+  const series = [
+    ...own,
+    ...replacementOf(own, alike),
+    ...alike.filter((each) => isOtherSeasonOf(own, each) && isOnChosenWeekday(choice, each)),
+  ];
   if (choice.date === null) return oneADay(series, choice.time);
 
   const found = findChosenDate({ ...choice, date: choice.date }, series);
@@ -92,26 +97,60 @@ export function wholeSeriesOf(eventId: string, occurrences: Occurrence[]) {
   return known ? occurrences.filter((each) => seriesIdOf(each) === seriesIdOf(known)) : [];
 }
 
-/**
- * An imported calendar ends a series and starts another without linking the two. The new one is
- * known by having the same title, being new since the choice, and starting after the old one's end.
- */
-function replacementOf(choice: EventChoice, own: Occurrence[], occurrences: Occurrence[]) {
-  const lastDate = own.at(-1)?.localDate ?? '';
-  const alongside = occurrences.filter(({ localDate }) => localDate <= lastDate);
-  const otherIds = [...choice.namesakeIds, ...alongside.map(seriesIdOf)];
-  const isNew = (each: Occurrence) => !otherIds.some((id) => belongsTo(each, id));
+/** Of the parish's other series with its title, those that will never take an occurrence's place. */
+export function namesakeIdsOf(occurrence: Occurrence, occurrences: Occurrence[]) {
+  const own = wholeSeriesOf(occurrence.eventId, occurrences);
+  const ids = occurrences
+    .filter((each) => each.title === occurrence.title && !isOtherSeasonOf(own, each))
+    .map(seriesIdOf);
 
-  return occurrences.filter((each) => each.repeats && each.title === choice.title && isNew(each));
+  return [...new Set(ids)].filter((id) => id !== seriesIdOf(occurrence));
 }
 
-/** Where a rule gives several starts a day, the one at the chosen time, or else the first. */
+export function weekdaysOf({ eventId }: Occurrence, occurrences: Occurrence[]) {
+  const own = wholeSeriesOf(eventId, occurrences);
+
+  return [...new Set(own.map(({ originalStart }) => weekdayOf(originalStart)))];
+}
+
+function mayContinue({ title, namesakeIds }: EventChoice, other: Occurrence) {
+  return other.repeats && other.title === title && !namesakeIds.some((id) => belongsTo(other, id));
+}
+
+/**
+ * An imported calendar ends a series and starts another without linking the two. The new one is
+ * known by starting after the old one's end.
+ */
+function replacementOf(own: Occurrence[], alike: Occurrence[]) {
+  const lastDate = own.at(-1)?.localDate ?? '';
+  const alongside = new Set(alike.filter(({ localDate }) => localDate <= lastDate).map(seriesIdOf));
+
+  return alike.filter((each) => !each.season && !alongside.has(seriesIdOf(each)));
+}
+
+/** A Mass's summer hour is a series of its own, whose season has none of that Mass's dates. */
+function isOtherSeasonOf(own: Occurrence[], { season }: Occurrence) {
+  return (
+    season !== undefined &&
+    own.every((each) => each.season !== undefined && !isInSeason(originalDateOf(each), season))
+  );
+}
+
+function isOnChosenWeekday({ weekdays }: EventChoice, { originalStart }: Occurrence) {
+  return weekdays?.includes(weekdayOf(originalStart)) ?? true;
+}
+
+/** Of several starts on one day, the one nearest to the chosen time. */
 function oneADay(series: Occurrence[], time: string) {
   const byDate = new Map<string, Occurrence>();
+  const minutesAway = (each: Occurrence) =>
+    Math.abs(minutesBetween(`${originalDateOf(each)}T${time}`, each.originalStart));
 
   for (const occurrence of series) {
     const date = originalDateOf(occurrence);
-    if (!byDate.has(date) || originalTimeOf(occurrence) === time) byDate.set(date, occurrence);
+    const rival = byDate.get(date);
+
+    if (!rival || minutesAway(occurrence) < minutesAway(rival)) byDate.set(date, occurrence);
   }
 
   return [...byDate.values()];

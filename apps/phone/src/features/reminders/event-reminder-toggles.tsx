@@ -9,9 +9,11 @@ import { keyOf } from '../events/occurrences';
 import {
   chosenOccurrences,
   freeDatesAround,
+  namesakeIdsOf,
   originalDateOf,
   originalTimeOf,
   seriesIdOf,
+  weekdaysOf,
 } from './chosen-occurrences';
 import { PermissionNotice } from './permission-notice';
 import { reminderTimeOf } from './reminder-times';
@@ -46,17 +48,12 @@ export function EventReminderToggles({ occurrence, parish, occurrences }: Props)
     : t(`reminders.lead.minutes${minutesBefore}`);
 
   function add(date: string | null) {
-    const { title } = occurrence;
-    const eventId = seriesIdOf(occurrence);
-    const idsWithTitle = new Set(
-      occurrences.filter((each) => each.title === title).map(seriesIdOf),
-    );
-
     choose.addEvent({
       parish: SavedParish.parse(parish),
-      eventId,
-      title,
-      namesakeIds: [...idsWithTitle].filter((id) => id !== eventId),
+      eventId: seriesIdOf(occurrence),
+      title: occurrence.title,
+      namesakeIds: namesakeIdsOf(occurrence, occurrences),
+      weekdays: weekdaysOf(occurrence, occurrences),
       date,
       time: originalTimeOf(occurrence),
       ...freeDatesAround(occurrence, occurrences, today),

@@ -11,12 +11,14 @@ const EventChoice = z.object({
   /** The first event of its series. */
   eventId: z.string(),
   title: z.string(),
-  /** The parish's other series that had this title when it was chosen. */
+  /** The parish's other series that had this title when it was chosen, but for its other season. */
   namesakeIds: z.array(z.string()),
   /** The date on which its rule puts it, or null for every time. */
   date: z.iso.date().nullable(),
   /** The time of day at which its rule put it. */
   time: z.string(),
+  /** The days of its series, on which its other season is looked for. 0.1.0 did not save them. */
+  weekdays: z.array(z.string()).optional(),
   /** The dates within which it is followed if its series changes day. 0.1.0 did not save them. */
   earliest: z.iso.date().optional(),
   latest: z.iso.date().optional(),
