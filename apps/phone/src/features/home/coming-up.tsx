@@ -1,4 +1,11 @@
-import { asSeenOn, isParishMass, type Occurrence, type ParishSummary } from '@parish/contract';
+import {
+  asSeenOn,
+  isParishMass,
+  minutesBetween,
+  minutesInDay,
+  type Occurrence,
+  type ParishSummary,
+} from '@parish/contract';
 import { dateInZone } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -41,9 +48,14 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
   const coming = query.occurrences
     .filter((occurrence) => !hasEnded(occurrence, now))
     .map((occurrence) => asSeenOn(dateOf(occurrence), occurrence));
-  const nextMass = coming.find(
-    (each) => isParishMass(each) && !each.allDay && !each.cancelled && !hasStarted(each, now),
-  );
+
+  // Where we do not know the regular Masses, a single one is unlikely to be the next.
+  const unknownIds = details.parishes.filter((each) => each.massTimesUnknown).map(({ id }) => id);
+  const nextMass = coming
+    .filter(({ parishId }) => !unknownIds.includes(parishId))
+    .find(
+      (each) => isParishMass(each) && !each.allDay && !each.cancelled && !hasStarted(each, now),
+    );
   const nextMassParish = parishes.find(({ id }) => id === nextMass?.parishId);
 
   const rows = rowsOf(coming);
@@ -63,7 +75,10 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
       {!(isEmpty && isExplained) && (
         <Section title={t('home.comingUp')}>
           {rows.map((occurrence) => {
-            const isUnderWay = hasStarted(occurrence, now) && !occurrence.cancelled;
+            const isUnderWay =
+              hasStarted(occurrence, now) &&
+              !occurrence.cancelled &&
+              !isOnLaterDay(occurrence, dateOf(occurrence));
             const day = hasStarted(occurrence, now)
               ? format.nearDay(dateOf(occurrence))
               : format.startDay(occurrence);
@@ -87,6 +102,11 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
       )}
     </>
   );
+}
+
+/** An event of several days may shut for the night, and we do not know when it opens again. */
+function isOnLaterDay({ start, end, localDate }: Occurrence, date: string) {
+  return date > localDate && minutesBetween(start.slice(0, 16), end.slice(0, 16)) > minutesInDay;
 }
 
 /**
