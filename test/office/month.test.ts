@@ -8,6 +8,18 @@ test('the month names a feast', async ({ openDesk }) => {
   await expect(page.getByRole('gridcell', { selected: true })).toContainText('Ash Wednesday');
 });
 
+for (const width of [1024, 1280, 1440]) {
+  test(`a feast’s long word fits its day in a window ${width} wide`, async ({ page, openDesk }) => {
+    await page.setViewportSize({ width, height: 900 });
+    await openDesk('events?date=2027-02-02');
+
+    const feast = page.getByRole('gridcell', { selected: true }).getByText(/Presentation/);
+
+    await expect(feast).toHaveCSS('overflow-wrap', 'normal');
+    expect(await feast.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+  });
+}
+
 test('a full day shows its single event', async ({ openDesk, admin, parish, given }) => {
   await admin.api.importSchedule(parish.id, 'Sun 7am, 9am, 11am');
   await given.event(parish, { title: 'Picnic', category: 'event', start: '2027-01-10T13:00' });

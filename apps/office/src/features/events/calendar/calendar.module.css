@@ -65,9 +65,12 @@
   text-align: center;
 }
 
-.feast {
+/* It shrinks with the month, so that a day holds a word such as "Presentation". */
+.day .feast {
   font-family: var(--mantine-font-family-headings);
+  font-size: clamp(0.625rem, 1.75cqi, var(--mantine-font-size-xs));
   line-height: 1.25;
+  overflow-wrap: normal;
 }
 
 .line {
@@ -89,7 +92,6 @@
 
   .day .feast {
     font: 600 0.625rem / 1.2 var(--mantine-font-family);
-    overflow-wrap: normal;
   }
 
   .line {
