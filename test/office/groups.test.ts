@@ -90,3 +90,13 @@ test('a group can be archived', async ({ given, parish, openDesk }) => {
 
   await expect(page.getByText('This group is archived')).toBeVisible();
 });
+
+test('opening a group says that those who wait are let in', async ({ given, parish, openDesk }) => {
+  const group = await givenRequest(given, parish);
+  const page = await openDesk(`groups/${group.id}`);
+
+  await button(page, 'Edit').click();
+  await page.getByRole('radio', { name: /^Open/ }).check();
+
+  await expect(page.getByRole('alert')).toContainText('waiting for approval (1 now)');
+});

@@ -147,3 +147,21 @@ test('cancelling the question about groups keeps the favorite', async () => {
 
   expect(screen.getByRole('button', { name: star })).toBeSelected();
 });
+
+test.each([
+  ['joined on another phone', { archived: false }],
+  ['archived', { archived: true }],
+])('removing a favorite asks about a group that was %s', async (_, fields) => {
+  const parish = await given.parish({ name: 'St. Clare' });
+  const member = await given.member(parish);
+  const device = await signedInPhone(member);
+  await openApp({ device, at: `/parishes/${parish.id}` });
+  await screen.findByRole('button', { name: star, selected: true });
+  await given.membership(member, await given.group(parish, fields));
+
+  await tap('button', star);
+
+  await waitFor(() =>
+    expect(device.alerts).toMatchObject([{ title: 'Also leave the groups of St. Clare?' }]),
+  );
+});

@@ -25,6 +25,7 @@ test('leaving a group does not draw another group’s row again', async () => {
   await screen.findByRole('button', { name: 'Leave: Lectors' });
   await tap('button', 'Join: Choir');
   await waitFor(() => expect(device.toasts).toContain('Joined group'));
+  device.clock.set('2027-01-07T09:00:05-06:00');
   onLectorsRender.mockClear();
 
   await tap('button', 'Leave: Choir');

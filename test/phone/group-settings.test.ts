@@ -14,7 +14,7 @@ async function groupMember(fields = {}) {
   const member = await given.member(parish, fields);
   await given.membership(member, group);
 
-  return { member, at: `/groups/${group.id}` };
+  return { member, group, at: `/groups/${group.id}` };
 }
 
 function textFrom(From, Body) {
@@ -57,6 +57,17 @@ test('a toggle that cannot be saved goes back with a word', async () => {
 
   await waitFor(() => expect(device.toasts).toEqual([expect.stringMatching(/^No connection/)]));
   await waitFor(() => expect(isSwitchOn('Email')).toBe(false));
+});
+
+test('a toggle on a screen left open does not rejoin the group', async () => {
+  const { member, group, at } = await groupMember();
+  await openApp({ device: await signedInPhone(member), at });
+  await screen.findByLabelText('Email');
+  await member.api.leaveGroup(group.id);
+
+  await setSwitch('Email', true);
+
+  expect(await screen.findByText('You are not in this group.')).toBeVisible();
 });
 
 test('with permission denied, push shows off', async () => {

@@ -4,7 +4,7 @@ import { textsMatching } from './support/on-screen';
 import { openApp, restartApp } from './support/open-app';
 import { signedInPhone } from './support/phone';
 import { given } from './support/server';
-import { returnFromBackground, setAirplaneMode, tap } from './support/user';
+import { openTab, returnFromBackground, setAirplaneMode, tap } from './support/user';
 
 async function openInbox(member, settings = {}) {
   return openApp({ device: await signedInPhone(member, settings), at: '/messages' });
@@ -211,6 +211,18 @@ test('a message sent while the app was in the background is there on return', as
   await given.message(parish, { title: 'Roads are clear' });
 
   await returnFromBackground();
+
+  expect(await screen.findByText('Roads are clear')).toBeVisible();
+});
+
+test('opening the Messages tab shows what was sent a moment ago', async () => {
+  const { parish, member } = await memberWithMessage();
+  await openInbox(member);
+  await screen.findByText('Snow day');
+  await openTab(/^Pray/);
+  await given.message(parish, { title: 'Roads are clear' });
+
+  await openTab(/^Messages/);
 
   expect(await screen.findByText('Roads are clear')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { z } from 'zod';
 import { useServices } from '../data/use-services';
+import { membershipsKey } from '../features/account/use-memberships';
 import { refreshBulletins } from '../features/bulletins/use-bulletins';
 import { refreshOccurrences } from '../features/events/use-occurrences';
 import { refreshInbox } from '../features/messages/use-inbox';
@@ -23,6 +24,7 @@ export function PushListener() {
       device.push.watchArrivals(() => {
         void refreshInbox(queryClient);
         void refreshBulletins(queryClient);
+        void queryClient.invalidateQueries({ queryKey: membershipsKey });
         // The message may be that a Mass is cancelled.
         void refreshOccurrences(queryClient);
       }),
@@ -41,15 +43,23 @@ export function PushListener() {
   return null;
 }
 
-// A bulletin's push carries the bulletin's id in `messageId`.
-const Push = z.object({ type: z.enum(['message', 'bulletin']), messageId: Id });
+const Push = z.discriminatedUnion('type', [
+  // A bulletin's push carries the bulletin's id in `messageId`.
+  z.object({ type: z.enum(['message', 'bulletin']), messageId: Id }),
+  z.object({ type: z.literal('group'), parishId: Id }),
+]);
 
 /** The screen that a push opens. A newer server may send types that this app does not know. */
 function pushHref(payload: unknown) {
-  const push = Push.safeParse(payload);
-  if (!push.success) return undefined;
+  const push = Push.safeParse(payload).data;
+  if (!push) return undefined;
 
-  const { type, messageId: id } = push.data;
-
-  return type === 'bulletin' ? (`/bulletins/${id}` as const) : (`/messages/${id}` as const);
+  switch (push.type) {
+    case 'message':
+      return `/messages/${push.messageId}` as const;
+    case 'bulletin':
+      return `/bulletins/${push.messageId}` as const;
+    case 'group':
+      return { pathname: '/parishes/[id]/groups', params: { id: push.parishId } } as const;
+  }
 }

@@ -1,4 +1,4 @@
-import { Radio, Stack } from '@mantine/core';
+import { Alert, Radio, Stack } from '@mantine/core';
 import {
   GroupEdit,
   groupKindFields,
@@ -72,6 +72,12 @@ export function GroupDialog({ group, onClose }: { group?: StaffGroup; onClose: (
           ))}
         </Stack>
       </Radio.Group>
+      {group?.byApproval && !byApproval && (
+        <Alert color="yellow">
+          Saving lets in everyone who is waiting for approval ({group.requestCount} now), except
+          anyone who was removed before.
+        </Alert>
+      )}
       {group && (
         <CheckboxField
           control={control}

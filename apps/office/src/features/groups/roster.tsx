@@ -74,7 +74,10 @@ function PersonRow({ group, person }: { group: StaffGroup; person: GroupMember }
     onSuccess: () => refreshGroups(queryClient),
   });
   const remove = useMutation({
-    mutationFn: () => api.removeGroupMember(group.id, person.userId),
+    mutationFn: () =>
+      isWaiting
+        ? api.declineRequest(group.id, person.userId)
+        : api.removeGroupMember(group.id, person.userId),
     onSuccess: () => refreshGroups(queryClient),
   });
 

@@ -1,5 +1,5 @@
 import { Memberships, type Channels, type Membership } from '@parish/contract';
-import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQuery, type MutateOptions } from '@tanstack/react-query';
 import { savedQuery } from '../../data/saved-query';
 import { useServices } from '../../data/use-services';
 import { useErrorToast } from '../../i18n/use-error-message';
@@ -76,8 +76,8 @@ export function useMembership(groupId: string) {
   return {
     standing,
 
-    join: (expected: Standing, onSuccess: (answer: Membership | null) => void) =>
-      change.mutate({ expected, request: () => api.setMembership(groupId) }, { onSuccess }),
+    join: (expected: Standing, options: MutateOptions<Membership | null, unknown, Change>) =>
+      change.mutate({ expected, request: () => api.setMembership(groupId) }, options),
 
     leave: (onSuccess: () => void) =>
       change.mutate(
@@ -85,10 +85,16 @@ export function useMembership(groupId: string) {
         { onSuccess },
       ),
 
+    withdraw: (onSuccess: () => void) =>
+      change.mutate(
+        { expected: null, request: () => api.withdrawRequest(groupId).then(() => null) },
+        { onSuccess },
+      ),
+
     setChannels: (changes: Partial<Channels>) =>
       change.mutate({
         expected: standing && { ...standing, ...changes },
-        request: () => api.setMembership(groupId, changes),
+        request: () => api.setGroupChannels(groupId, changes),
       }),
   };
 }

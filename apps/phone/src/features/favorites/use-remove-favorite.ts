@@ -1,20 +1,19 @@
 import type { ParishSummary } from '@parish/contract';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/use-services';
-import { useMemberships } from '../account/use-memberships';
 
 /** Removes a favorite, asking first about that parish's groups. Resolves to false if called off. */
 export function useRemoveFavorite() {
   const { t } = useTranslation();
-  const { favorites, session, device } = useServices();
-  const memberships = useMemberships();
+  const { api, favorites, session, device } = useServices();
 
+  /** Only the server knows of archived groups and other phones. With no answer, it may be so. */
   async function mayBeInGroupsOf(parish: ParishSummary) {
     if (!session.isSignedIn()) return false;
 
-    const known = memberships.data ?? (await memberships.refetch()).data;
+    const preview = await api.previewUnfavorite(parish.id).catch(() => undefined);
 
-    return !known || known.some(({ parishId }) => parishId === parish.id);
+    return preview?.hasGroups ?? true;
   }
 
   function askAboutGroups({ name }: ParishSummary) {

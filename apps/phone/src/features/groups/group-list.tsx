@@ -1,10 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefreshOnFocus } from '../../data/use-refresh-on-focus';
 import { EmptyState } from '../../ui/empty-state';
 import { QueryFallback } from '../../ui/query-fallback';
 import { ListScreen } from '../../ui/screen';
-import { usePrivateGroups } from '../account/use-memberships';
+import { membershipsKey, usePrivateGroups } from '../account/use-memberships';
 import { useServerChannels } from '../channels/use-server-channels';
 import { GroupRow } from './group-row';
 import { useGroups } from './use-groups';
@@ -14,6 +15,8 @@ export function GroupList({ parishId, heading }: { parishId: string; heading?: R
   const queryClient = useQueryClient();
   const query = useGroups(parishId);
   const privateGroups = usePrivateGroups(parishId);
+
+  useRefreshOnFocus(membershipsKey);
 
   // Start the query that the rows need now, in parallel with the list.
   useServerChannels();

@@ -10,6 +10,7 @@ import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space, useIsCramped } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useSingleTap } from '../../ui/use-single-tap';
 import type { Standing } from '../account/use-memberships';
 import { useBlockers } from '../channels/use-blockers';
 import { useGroupAction } from './use-group-action';
@@ -18,6 +19,7 @@ export const GroupRow = memo(function GroupRow({ group }: { group: Group }) {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
   const { standing, label, act } = useGroupAction(group);
+  const onPress = useSingleTap(act);
 
   return (
     <Ruled>
@@ -46,7 +48,7 @@ export const GroupRow = memo(function GroupRow({ group }: { group: Group }) {
             tone={standing ? 'faded' : 'accent'}
             label={label}
             spokenLabel={t('groups.actionOn', { action: label, name: group.name })}
-            onPress={act}
+            onPress={onPress}
           />
         </View>
         {group.description !== '' && (

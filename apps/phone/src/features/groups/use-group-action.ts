@@ -1,6 +1,7 @@
 import { groupDefaultChannels, groupKindOf, type Group } from '@parish/contract';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../data/failures';
 import { useServices } from '../../data/use-services';
 import { useConfirm } from '../../ui/use-confirm';
 import { useMembership } from '../account/use-memberships';
@@ -15,7 +16,7 @@ export function useGroupAction(group: Group) {
   const { device, guestIntent } = useServices();
   const router = useRouter();
   const user = useUser();
-  const { standing, join, leave } = useMembership(id);
+  const { standing, join, leave, withdraw } = useMembership(id);
   const confirm = useConfirm();
 
   async function offerSignIn() {
@@ -31,23 +32,25 @@ export function useGroupAction(group: Group) {
     router.push('/sign-in');
   }
 
-  async function offerProfile() {
-    const agreed = await confirm({
-      title: t('groups.nameTitle'),
-      message: t('groups.nameNeeded'),
-      action: t('groups.nameAction'),
-      isDestructive: false,
-    });
-
-    if (agreed) router.push('/profile');
-  }
+  const askForName = () => router.push({ pathname: '/groups/[id]/ask', params: { id } });
 
   function joinGroup() {
     if (!user) return void offerSignIn();
-    if (mustAsk && !user.displayName) return void offerProfile();
+    if (mustAsk && !user.displayName) return askForName();
 
-    join({ ...groupDefaultChannels, status: mustAsk ? 'requested' : 'member' }, (answer) =>
-      device.toast(t(answer?.status === 'member' ? 'groups.joined' : 'groups.asked'), 'done'),
+    const status = mustAsk ? 'requested' : 'member';
+
+    join(
+      { ...groupDefaultChannels, status },
+      {
+        onSuccess(answer) {
+          device.toast(t(answer?.status === 'member' ? 'groups.joined' : 'groups.asked'), 'done');
+        },
+        // Someone whom staff removed must ask even for an open group.
+        onError(error) {
+          if (isRefusal(error, 'name_required')) askForName();
+        },
+      },
     );
   }
 
@@ -67,7 +70,7 @@ export function useGroupAction(group: Group) {
   }
 
   if (standing?.status === 'requested') {
-    const act = () => leave(() => device.toast(t('groups.withdrawn'), 'done'));
+    const act = () => withdraw(() => device.toast(t('groups.withdrawn'), 'done'));
 
     return { standing, label: t('groups.withdraw'), act };
   }

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefreshOnFocus } from '../../data/use-refresh-on-focus';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { HeaderButton } from '../../ui/header-button';
@@ -14,7 +15,7 @@ import { FindYourParish } from '../favorites/find-your-parish';
 import { useOwnParishes } from '../favorites/use-own-parishes';
 import { InboxFilters } from './inbox-filters';
 import { MessageRow } from './message-row';
-import { refreshInbox, useInbox } from './use-inbox';
+import { inboxKey, refreshInbox, unreadKey, useInbox } from './use-inbox';
 import { useSenders } from './use-senders';
 
 export function InboxScreen() {
@@ -36,6 +37,9 @@ function Inbox() {
   const [senderId, setSenderId] = useState<string>();
   const sender = senders.find(({ id }) => id === senderId);
   const inbox = useInbox(sender?.filter ?? {});
+
+  useRefreshOnFocus(inboxKey);
+  useRefreshOnFocus(unreadKey);
 
   return (
     <ListScreen

@@ -11,6 +11,8 @@ export const staffGroups = {
   descriptionError: 'Keep the description to {{limit}} characters.',
   joining: 'Joining',
   kinds: { open: 'Open to all', byApproval: 'By approval', private: 'Private' },
+  opening:
+    'Saving lets in everyone who is waiting for approval ({{waiting}} now), except anyone who was removed before.',
   kindHints: {
     open: 'Anyone can join.',
     byApproval:

@@ -13,6 +13,8 @@ export const staffGroups: Catalogue['staffGroups'] = {
   descriptionError: 'La descripción puede tener hasta {{limit}} caracteres.',
   joining: 'Acceso',
   kinds: { open: 'Abierto a todos', byApproval: 'Con aprobación', private: 'Privado' },
+  opening:
+    'Al guardar entrarán todos los que esperan aprobación (ahora {{waiting}}), salvo quienes fueron quitados antes.',
   kindHints: {
     open: 'Cualquiera puede unirse.',
     byApproval:

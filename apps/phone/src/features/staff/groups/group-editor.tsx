@@ -1,5 +1,5 @@
 import { groupKindOf, limits, type StaffGroup } from '@parish/contract';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../../data/failures';
 import { Button } from '../../../ui/button';
@@ -21,6 +21,7 @@ export function GroupEditor({ parishId, group }: { parishId: string; group?: Sta
   const { form, forgetDraft, restored, saving, save } = useGroupEditor(parishId, group);
   const { control } = form;
   const { isDirty, errors } = useFormState({ control });
+  const byApproval = useWatch({ control, name: 'byApproval' });
   const nameError =
     errors.name?.type === 'taken'
       ? t('errors.refusals.group_name_taken')
@@ -51,6 +52,11 @@ export function GroupEditor({ parishId, group }: { parishId: string; group?: Sta
         multiline
       />
       <KindField control={control} />
+      {group?.byApproval && !byApproval && (
+        <Notice icon="people-outline">
+          {t('staffGroups.opening', { waiting: group.requestCount })}
+        </Notice>
+      )}
       {saving.data?.theirs && <TheirVersion group={saving.data.theirs} />}
       {!isRefusal(saving.error, 'group_name_taken') && <ErrorNotice error={saving.error} />}
       <OnlineOnly>

@@ -23,11 +23,15 @@ export function MemberRow({ group, member }: { group: StaffGroup; member: GroupM
   const isRequest = member.status === 'requested';
   const decisions: Decision[] = isRequest ? ['decline', 'approve'] : ['remove'];
 
+  const { api } = services;
+  const requests = {
+    approve: api.approveGroupMember,
+    decline: api.declineRequest,
+    remove: api.removeGroupMember,
+  };
+
   const { mutate, isPending } = useMutation({
-    mutationFn: (decision: Decision) =>
-      decision === 'approve'
-        ? services.api.approveGroupMember(group.id, member.userId)
-        : services.api.removeGroupMember(group.id, member.userId),
+    mutationFn: (decision: Decision) => requests[decision](group.id, member.userId),
     onError: useErrorToast(),
     onSettled: () => refreshGroups(services, group.parishId),
   });

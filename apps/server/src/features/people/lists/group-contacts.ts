@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { lookUpBy } from './look-up-by';
+import { approveRequests } from './request-answers';
 
 /**
  * Puts contacts of the group's parish into it, and approves any who had asked. Call it in a
@@ -27,20 +28,13 @@ export async function addContactsToGroup(
   const userIds = contacts.filter(({ hasLeft }) => !hasLeft).map(({ userId }) => userId);
 
   await extendParishNoes(transaction, groupId, userIds);
+  await approveRequests(transaction, groupId, userIds);
 
   await sql`
     insert into memberships (user_id, group_id, status, joined_at, added_by_staff)
     select id, ${groupId}, 'member', ${clock.now()}, true from users where id = any(${userIds})
     on conflict (user_id, group_id) do update set status = 'member', copied_from = null
   `.execute(db);
-
-  await db
-    .updateTable('groupChoices')
-    .set({ wasRemoved: false })
-    .where('groupId', '=', groupId)
-    .where('userId', '=', anyOf(userIds))
-    .where('wasRemoved', '=', true)
-    .execute();
 
   await copyToMobileNumbers(transaction, groupId, userIds);
 

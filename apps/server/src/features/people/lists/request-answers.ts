@@ -10,7 +10,10 @@ export interface RequestAnswer {
   decision: 'approved' | 'declined';
 }
 
-/** Lets in and tells those of these people who are waiting. Call it in a transaction. */
+/**
+ * Forgets that staff removed any of these people, and lets in and tells those who are waiting.
+ * Call it in a transaction.
+ */
 export async function approveRequests(transaction: Context, groupId: string, userIds: string[]) {
   const { db } = transaction;
 

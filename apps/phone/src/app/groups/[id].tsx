@@ -1,1 +1,0 @@
-export { GroupSettingsScreen as default } from '../../features/groups/group-settings-screen';

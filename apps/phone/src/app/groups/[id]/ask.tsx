@@ -1,0 +1,1 @@
+export { AskToJoinScreen as default } from '../../../features/groups/ask-to-join-screen';

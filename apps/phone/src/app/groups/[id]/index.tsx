@@ -1,0 +1,1 @@
+export { GroupSettingsScreen as default } from '../../../features/groups/group-settings-screen';
