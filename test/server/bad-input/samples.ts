@@ -126,6 +126,7 @@ const particular = {
     key: async (scene) => (await scene.joinForm()).finish(),
   },
   '/twilio/': { MessageStatus: 'failed', ErrorCode: '21610', Body: 'STOP', OptOutType: 'STOP' },
+  '/m/': { 'params.id': (scene) => scene.messageToken() },
   '/choices/': {
     userId: ({ caller }) => caller.id,
     signature: (scene) => scene.choicesSignature(),

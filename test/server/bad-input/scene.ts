@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createMessageLinks } from '@parish/server/features/messaging/delivery/message-links';
 import { signLink } from '@parish/server/features/messaging/delivery/unsubscribe-links';
 import { signChoices } from '@parish/server/features/people/lists/choices-link';
 import { getShortName } from '@parish/server/features/parishes/details/short-names';
@@ -77,6 +78,15 @@ export async function createScene(server) {
 
     choicesSignature: () =>
       signChoices(settings, { parishId: parish.id, userId: caller.id, address: caller.email }),
+
+    messageToken: async () => {
+      const { id, phone, api } = await given.user({ phone: newPhone() });
+      await api.signOut();
+
+      const recipient = { userId: id, to: phone, language: 'en' };
+      const links = await createMessageLinks(context, (await message()).id, [recipient]);
+      return links.get(id).split('/').at(-1);
+    },
 
     shortName: () => getShortName(context.db, parish.id),
     joinForm: once(() => askToJoin(server, parish)),
