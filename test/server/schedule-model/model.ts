@@ -53,7 +53,7 @@ const evening = '16:00';
 
 export const titleOf = (time: Time) => time.ownTitle ?? time.title;
 export const dateOf = (time: Time) => (time.movedTo ?? time).date;
-export const hourOf = (time: Time) => (time.movedTo ?? time).hour;
+const hourOf = (time: Time) => (time.movedTo ?? time).hour;
 export const nameOf = (time: Time) => `${dateOf(time)} ${hourOf(time)} ${titleOf(time)}`;
 
 export function timesOnCalendar(model: Model): Time[] {
