@@ -8,7 +8,7 @@ const server = await createServer({
   server: {
     port: Number(OFFICE_PORT),
     strictPort: true,
-    proxy: { '^/(v1|parishes|bulletins|privacy)': `http://localhost:${PORT}` },
+    proxy: { '^/(?!office|$)': `http://localhost:${PORT}` },
   },
 });
 
