@@ -54,6 +54,29 @@ describe('the form', () => {
     expect(text).toMatch(/language=en.*English.*Enviarme un código/s);
   });
 
+  test('keeps what was typed when the language is switched', async () => {
+    const { parish } = await givenParish();
+    const email = newEmail();
+
+    const page = await sendDetails(parish, { email, switchesLanguage: 'yes' });
+
+    expect(page.text).toContain(`value="${email}"`);
+    expect(mailsTo(email)).toEqual([]);
+  });
+
+  test('suggests email to someone whose text does not come', async () => {
+    const { parish } = await givenParish();
+
+    expect((await sendDetails(parish, { phone: newPhone() })).text).toContain('join by email');
+  });
+
+  test('suggests no email where none can be sent', async () => {
+    const { parish } = await givenParish();
+    switchOff('mailer');
+
+    expect((await sendDetails(parish, { phone: newPhone() })).text).not.toContain('join by email');
+  });
+
   test('is linked from the parish’s page', async () => {
     const { parish } = await givenParish({ name: 'St. Ann', city: 'Quincy' });
 

@@ -91,7 +91,11 @@ code { font-size: 0.8125rem; -webkit-user-select: all; user-select: all; }
 .choices .save { position: sticky; bottom: 0; margin-top: 12px; padding: 12px 0; background: var(--paper); }
 .choices button { width: 100%; }
 
-.language { position: absolute; top: -24px; right: -8px; padding: 10px 8px; font-weight: 600; }
+.language {
+  position: absolute; top: -24px; right: -8px; min-height: 0; padding: 10px 8px;
+  background: none; color: var(--accent); font-weight: 600; text-decoration: underline;
+}
+.for-enter { position: absolute; min-height: 0; padding: 0; }
 .join fieldset { min-width: 0; margin: 0 0 12px; padding: 0; border: 0; }
 .join legend { padding: 0; font-weight: 600; }
 .join summary { padding: 10px 0; color: var(--accent); cursor: pointer; }

@@ -6,7 +6,7 @@ import type { Address } from '../../people/codes/address';
 import type { Invitation } from './invitation';
 import type { JoinForm } from './join-forms';
 import { inLanguage, stepPage } from './layout';
-import { wording } from './wording';
+import { suggestingEmail, wording } from './wording';
 
 export function codePage(
   invitation: Invitation,
@@ -16,6 +16,10 @@ export function codePage(
 ): Page {
   const words = wording[language];
   const path = `/join/${form.id}`;
+  const advice =
+    form.kind === 'phone'
+      ? suggestingEmail(words.codeAdvice.phone, invitation, language)
+      : words.codeAdvice.email;
 
   const body = html`${notice}
     <p>${words.codeSentTo} <strong>${writtenAddress(form)}</strong>.</p>
@@ -33,7 +37,7 @@ export function codePage(
     </form>
     <section>
       <h2 class="rubric">${words.noCode}</h2>
-      <p>${words.codeAdvice[form.kind]}</p>
+      <p>${advice}</p>
       <form method="post" action="${inLanguage(`${path}/resend`, language)}">
         <button class="quiet">${words.resend}</button>
       </form>

@@ -122,7 +122,7 @@ function showAgain(reply: FastifyReply, invitation: Invitation, form: JoinForm) 
     if (!refusal) throw error;
 
     const language = languageOf(reply.request);
-    const notice = faultNotice(describeFault(refusal.code, language));
+    const notice = faultNotice(describeFault(refusal.code, invitation, language));
 
     return sendPage(refusing(reply, refusal), codePage(invitation, form, language, notice));
   };

@@ -20,6 +20,8 @@ interface Form {
 /** More would push the button far down a phone's screen, so the rest are folded away. */
 const groupsShown = 6;
 
+const formId = 'details';
+
 const inputAttributes = {
   name: html`type="text" autocomplete="name" autocapitalize="words" maxlength="${limits.nameLength}"`,
   phone: html`type="tel" autocomplete="tel" maxlength="30"`,
@@ -35,7 +37,7 @@ export function detailsPage(invitation: Invitation, form: Form): Page {
   // The browser checks nothing, since a mistake in the hidden field would block the form unseen.
   const body = html`<p class="centred">${words.invitation}</p>
     ${faultNotice(form.fault)}
-    <form method="post" action="${inLanguage(path, language)}" novalidate>
+    <form id="${formId}" method="post" action="${inLanguage(path, language)}" novalidate>
       <input type="hidden" name="nonce" value="${typed.nonce}" />
       ${field('name', form)} ${kindChoice(kinds, form)}
       ${kinds.includes('phone') ? phoneFields(form) : null}
@@ -45,7 +47,13 @@ export function detailsPage(invitation: Invitation, form: Form): Page {
       <button>${words.sendCode}</button>
     </form>`;
 
-  return stepPage(invitation, language, { title: words.join, path, body, isKeptForBack: true });
+  return stepPage(invitation, language, {
+    title: words.join,
+    path,
+    formId,
+    body,
+    isKeptForBack: true,
+  });
 }
 
 function field(name: keyof typeof inputAttributes, form: Form): SafeHtml {

@@ -51,6 +51,9 @@ export function detailsRoutes(pages: Api, context: Context): void {
       const invitation = await request.inLane('joining', () => findInvitation(context, shortName));
 
       const typed = request.body;
+      if (typed.switchesLanguage)
+        return sendPage(reply, detailsPage(invitation, { language, typed }));
+
       const mistakes = findMistakes(typed);
       if (mistakes.length > 0) {
         return sendPage(reply.status(400), detailsPage(invitation, { language, typed, mistakes }));
@@ -63,7 +66,7 @@ export function detailsRoutes(pages: Api, context: Context): void {
         const refusal = refusalOf(error, request);
         if (!refusal) throw error;
 
-        const fault = describeFault(refusal.code, language);
+        const fault = describeFault(refusal.code, invitation, language);
         const page = detailsPage(invitation, { language, typed, fault });
         return sendPage(refusing(reply, refusal), page);
       }

@@ -13,6 +13,8 @@ export const TypedDetails = z.object({
   phone: Field,
   email: Field,
   agreesToTexts: z.literal('yes').optional(),
+  /** Sent by the button for the other language, which only shows the form again. */
+  switchesLanguage: z.literal('yes').optional(),
   // A form sends one ticked box as a value, and several as a list.
   groupId: z
     .union([Id.transform((id) => [id]), z.array(Id).max(limits.groupsPerParish)])

@@ -10,6 +10,8 @@ interface Step {
   title: string;
   /** Where the step can be loaded again, for the link to the other language. */
   path: string;
+  /** The step's form, if what is typed in it must be carried to the other language. */
+  formId?: string;
   body: SafeHtml;
   isKeptForBack?: boolean;
 }
@@ -32,7 +34,7 @@ export function stepPage(invitation: Invitation, language: Language, step: Step)
     title: obstacle ? parish.name : `${step.title} · ${parish.name}`,
     language,
     isKeptForBack: step.isKeptForBack,
-    masthead: html`${languageSwitch(step.path, language)}
+    masthead: html`${languageSwitch(step.path, language, obstacle ? undefined : step.formId)}
       <h1>${parish.name}</h1>
       <p class="aside">${placeOf(parish)}</p>`,
     body: html`<div class="join">${reason ?? step.body}</div>`,
@@ -47,10 +49,23 @@ export function faultNotice(text: string | undefined): SafeHtml | null {
   return text ? html`<p class="notice warning" role="alert">${text}</p>` : null;
 }
 
-function languageSwitch(path: string, language: Language): SafeHtml {
+function languageSwitch(path: string, language: Language, formId?: string): SafeHtml {
   const other = language === 'en' ? 'es' : 'en';
+  const url = inLanguage(path, other);
+  const name = wording[other].languageName;
 
-  return html`<a class="language" href="${inLanguage(path, other)}" lang="${other}">
-    ${wording[other].languageName}
-  </a>`;
+  if (!formId) return html`<a class="language" href="${url}" lang="${other}">${name}</a>`;
+
+  // Enter presses a form's first button, so one that sends the form as usual has to come first.
+  return html`<button class="for-enter" form="${formId}" tabindex="-1" aria-hidden="true"></button>
+    <button
+      class="language"
+      form="${formId}"
+      formaction="${url}"
+      name="switchesLanguage"
+      value="yes"
+      lang="${other}"
+    >
+      ${name}
+    </button>`;
 }

@@ -1,5 +1,6 @@
 import type { RefusalCode } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
+import type { Invitation } from './invitation';
 
 const en = {
   languageName: 'English',
@@ -15,7 +16,7 @@ const en = {
     name: 'Enter your name.',
     phone: 'Enter your mobile number, with its area code.',
     email: 'Enter an email address, like name@example.com.',
-    agreesToTexts: 'Check this box to agree to texts, or join by email.',
+    agreesToTexts: 'To join by text, check this box.',
   },
   howToReach: 'How should the parish reach you?',
   by: { phone: 'By text', email: 'By email' },
@@ -29,9 +30,10 @@ const en = {
   code: 'Six-digit code',
   noCode: 'No code yet?',
   codeAdvice: {
-    phone: 'A text needs a signal, which can be weak inside a church. Email works on Wi-Fi.',
+    phone: 'A text needs a signal, which can be weak inside a church.',
     email: 'It can take a minute. Look in your junk mail too.',
   },
+  emailInstead: 'You can join by email instead.',
   resend: 'Send another code',
   resent: 'A code is on its way. It can take a minute.',
   alreadyJoined: 'You have joined already. There is nothing more to do.',
@@ -82,7 +84,7 @@ const es: typeof en = {
     name: 'Escriba su nombre.',
     phone: 'Escriba su número de celular, con el código de área.',
     email: 'Escriba un correo electrónico, como nombre@example.com.',
-    agreesToTexts: 'Marque esta casilla para aceptar los mensajes de texto, o únase por correo.',
+    agreesToTexts: 'Para unirse por texto, marque esta casilla.',
   },
   howToReach: '¿Cómo quiere recibir los avisos?',
   by: { phone: 'Por texto', email: 'Por correo' },
@@ -96,9 +98,10 @@ const es: typeof en = {
   code: 'Código de seis dígitos',
   noCode: '¿No llega el código?',
   codeAdvice: {
-    phone: 'Un texto necesita señal, que puede ser débil en la iglesia. El correo llega por wifi.',
+    phone: 'Un texto necesita señal, que puede ser débil en la iglesia.',
     email: 'Puede tardar un minuto. Revise también el correo no deseado.',
   },
+  emailInstead: 'También puede unirse por correo.',
   resend: 'Enviar otro código',
   resent: 'Hay un código en camino. Puede tardar un minuto.',
   alreadyJoined: 'Ya se ha unido. No tiene que hacer nada más.',
@@ -146,12 +149,12 @@ const faults: Record<Language, Partial<Record<RefusalCode, string>> & { other: s
     wrong_code: 'That code is not right. Check it and try again.',
     code_expired: 'That code no longer works. Send yourself another, below.',
     bad_phone: en.mistakes.phone,
-    country_not_served: 'We cannot text numbers in that country. Join by email instead.',
+    country_not_served: 'We cannot text numbers in that country.',
     address_refused: 'A code cannot be delivered there. Check the number or email.',
     too_often: 'Too many codes were asked for. Try again in ten minutes.',
     too_many_wrong_codes: 'Too many wrong codes were tried. Try again tomorrow.',
     too_many_codes_on_network: 'This network has asked for too many codes. Try with Wi-Fi off.',
-    no_more_texts_today: 'We can text no more codes today. Join by email instead.',
+    no_more_texts_today: 'We can text no more codes today.',
     too_large: 'The parish’s list is full. Please tell the parish office.',
     memberships_full: 'You are in too many groups. Go back and choose fewer.',
     other: 'That did not work just now. Try again in a moment.',
@@ -160,18 +163,31 @@ const faults: Record<Language, Partial<Record<RefusalCode, string>> & { other: s
     wrong_code: 'Ese código no es correcto. Revíselo e inténtelo de nuevo.',
     code_expired: 'Ese código ya no sirve. Pida otro más abajo.',
     bad_phone: es.mistakes.phone,
-    country_not_served: 'No podemos enviar textos a ese país. Únase por correo.',
+    country_not_served: 'No podemos enviar textos a ese país.',
     address_refused: 'No se puede entregar un código ahí. Revise el número o el correo.',
     too_often: 'Se han pedido demasiados códigos. Inténtelo en diez minutos.',
     too_many_wrong_codes: 'Se han probado demasiados códigos incorrectos. Inténtelo mañana.',
     too_many_codes_on_network: 'Esta red ha pedido demasiados códigos. Inténtelo sin wifi.',
-    no_more_texts_today: 'Hoy no podemos enviar más códigos por texto. Únase por correo.',
+    no_more_texts_today: 'Hoy no podemos enviar más códigos por texto.',
     too_large: 'La lista de la parroquia está llena. Avise a la oficina parroquial.',
     memberships_full: 'Está en demasiados grupos. Vuelva atrás y elija menos.',
     other: 'No se pudo completar. Inténtelo de nuevo en un momento.',
   },
 };
 
-export function describeFault(code: RefusalCode, language: Language): string {
-  return faults[language][code] ?? faults[language].other;
+const faultsOfTextsOnly: RefusalCode[] = ['country_not_served', 'no_more_texts_today'];
+
+export function describeFault(
+  code: RefusalCode,
+  invitation: Invitation,
+  language: Language,
+): string {
+  const fault = faults[language][code] ?? faults[language].other;
+
+  return faultsOfTextsOnly.includes(code) ? suggestingEmail(fault, invitation, language) : fault;
+}
+
+/** A server may be set up to send no mail, and then the advice stands alone. */
+export function suggestingEmail(advice: string, { kinds }: Invitation, language: Language): string {
+  return kinds.includes('email') ? `${advice} ${wording[language].emailInstead}` : advice;
 }
