@@ -8,11 +8,10 @@ import { addContacts, removeContacts } from '../lists/contact-rows';
 import { giveFirstNumbers } from '../lists/first-numbers';
 import { addContactsToGroup } from '../lists/group-contacts';
 import { markAddresses } from '../lists/noes';
+import { refreshStatistics } from '../lists/refresh-statistics';
 import { reserveUsers } from '../lists/reserve-users';
 import { findAddable, type PlannedGroup } from './plan-groups';
 import type { Plan } from './plan-import';
-
-const manyContacts = 10_000;
 
 /** To be called within the transaction in which the plan was made. */
 export async function applyPlan(
@@ -26,11 +25,7 @@ export async function applyPlan(
   for await (const batch of inBatches(plan.added)) {
     await addContacts(transaction, parishId, batch, 'imported');
   }
-
-  // With stale statistics, each later batch would scan all of the parish's contacts.
-  if (plan.added.length >= manyContacts) {
-    await sql`analyze (skip_locked) users, contacts`.execute(transaction.db);
-  }
+  await refreshStatistics(transaction, ['users', 'contacts'], plan.added.length);
 
   for await (const batch of inBatches(plan.renamed)) await renameContacts(transaction, batch);
   for await (const batch of inBatches(plan.numbered)) await giveFirstNumbers(transaction, batch);
@@ -46,6 +41,9 @@ export async function applyPlan(
   }
 
   for (const group of plan.groups) await fillGroup(transaction, author, parishId, group);
+
+  const places = plan.groups.reduce((sum, { emails }) => sum + emails.length, 0);
+  await refreshStatistics(transaction, ['memberships'], places);
 }
 
 /** Not in batches: two parishes' imports avoid a deadlock only if each locks its people in one order. */

@@ -11,6 +11,7 @@ import { changeParish } from '../../parishes/details/change-parish';
 import { removeMembersFromGroup } from '../choices/leave-group';
 import { byContactName, findContacts, isInGroup } from '../contacts/find-contacts';
 import { addContactsToGroup } from '../lists/group-contacts';
+import { refreshStatistics } from '../lists/refresh-statistics';
 import { getGroup, getLiveGroup } from './get-group';
 
 export async function addSelectedContacts(
@@ -35,6 +36,8 @@ export async function addSelectedContacts(
 
     const alreadyIn = selected.filter(({ isMember }) => isMember).length;
     const added = selected.length - alreadyIn - leftIds.length;
+    await refreshStatistics(transaction, ['memberships'], added);
+
     if (added > 0) {
       const action = `added ${contactCount(added)} to`;
       await recordActivity(transaction, author, { parishId, action, subject: name });
