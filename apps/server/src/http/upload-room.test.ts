@@ -46,3 +46,11 @@ test('a released upload no longer counts', () => {
 
   expect(() => room.open(ann).take(100)).not.toThrow();
 });
+
+test('a refused upload leaves its room to the others at once', () => {
+  const { room, annsUpload } = halfFullRoom();
+
+  expect(() => annsUpload.take(1)).toThrow('busy');
+
+  expect(() => room.open(ann).take(100)).not.toThrow();
+});

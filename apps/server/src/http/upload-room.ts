@@ -15,7 +15,7 @@ interface Sender {
 export interface UploadSpace {
   /** Refuses as `busy` if so many more bytes would not fit now. It reserves nothing. */
   checkFits: (bytes: number) => void;
-  /** The same check, for bytes that have arrived. They count until `release`. */
+  /** The same check, for bytes that have arrived. They count until `release` or a refusal. */
   take: (bytes: number) => void;
   release: () => void;
 }
@@ -42,6 +42,9 @@ export function createUploadRoom({ totalBytes, shareBytes }: RoomLimits) {
 
     function checkFits(bytes: number) {
       if (bytes <= freeBytesFor(sender)) return;
+
+      // Its file takes a moment to delete, in which all the uploads beside it would be refused too.
+      uploads.delete(upload);
 
       throw new Refusal('busy', 'The server is busy with other files. Try again in a moment.', {
         retryAfterSeconds: 10,
