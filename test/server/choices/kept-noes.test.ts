@@ -171,3 +171,14 @@ test('a dead address is not mailed after it is removed and imported again', asyn
 
   expect(await office.reachedBy()).toEqual([]);
 });
+
+test('a death stops the groups’ mail of a contact who had refused only the parish’s', async () => {
+  const [{ group, ...office }, email] = [await givenOffice(), newEmail()];
+  await office.importRow(email);
+  await office.unsubscribe(email);
+  await given.membership(await signInAs({ email }), group, { email: true });
+
+  await office.importRow(email, 'Deceased');
+
+  expect(await office.reachedBy(group)).toEqual([]);
+});

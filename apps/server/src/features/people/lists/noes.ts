@@ -17,6 +17,7 @@ export function selectMarks(db: Database, parishId: string) {
   return db
     .selectFrom('parishChoices')
     .select(['markedEmail as email', 'mark as status'])
+    .distinct()
     .where('parishId', '=', parishId)
     .where('mark', 'is not', null)
     .where('parishChoices.email', '=', false)
@@ -30,8 +31,8 @@ export async function findMarks({ db }: Context, parishId: string, emails: strin
 }
 
 /**
- * Stops the mail of the parish and its groups to addresses that its own records mark. An address is
- * marked once, so importing the same file again does not undo its owner's later yes.
+ * Stops the mail of the parish and its groups to addresses that its own records mark. An address gets
+ * each mark once, so importing the same file again does not undo its owner's later yes.
  */
 export async function markAddresses(
   transaction: Context,
@@ -53,6 +54,7 @@ export async function markAddresses(
       on conflict (user_id, parish_id) do update
       set email = false, mark = excluded.mark, marked_email = excluded.marked_email
       where parish_choices.marked_email is distinct from excluded.marked_email
+        or (parish_choices.mark = 'unsubscribed' and excluded.mark = 'deceased')
       returning user_id, parish_id
     )
     insert into group_choices (user_id, group_id, email)
