@@ -182,3 +182,16 @@ test('a death stops the groups’ mail of a contact who had refused only the par
 
   expect(await office.reachedBy(group)).toEqual([]);
 });
+
+test('someone who left a group by her email cannot be put back by her number', async () => {
+  const { api, parish, group, ...office } = await givenOffice();
+  const { id, email, phone } = await office.enter({ email: newEmail(), phone: newPhone() });
+  await office.agreeToTexts(phone);
+  await office.putInGroup({ id });
+  await (await signInAs({ email })).api.leaveGroup(group.id);
+
+  await api.removeContact(parish.id, id);
+  await office.putInGroup(await office.enter({ phone }));
+
+  expect(await office.reachedBy(group)).toEqual([]);
+});

@@ -5,9 +5,12 @@ import { Refusal } from '../../../refusal';
 import { changeAccount } from '../accounts/change-account';
 import { storeGroupChoice } from './choose-channels';
 
-/** Also withdraws a request to join. Staff cannot put the person back. */
+/** Also withdraws a request to join. Staff cannot put back the person's email or their number. */
 export function leaveGroup(context: Context, userId: string, groupId: string): Promise<void> {
   return changeAccount(context, userId, async (transaction) => {
+    const copyIds = await listCopyHolderIds(transaction, [userId], groupId);
+    for (const copyId of copyIds) await leaveGroup(transaction, copyId, groupId);
+
     const ended = await endMembership(transaction, userId, groupId);
     if (!ended) return;
 
@@ -43,12 +46,8 @@ export async function refuseIfApproved({ db }: Context, userId: string, groupId:
  */
 export function removeFromGroup(context: Context, userId: string, groupId: string) {
   return changeAccount(context, userId, async (transaction) => {
-    const copies = await transaction.db
-      .selectFrom('memberships')
-      .select('userId')
-      .where((eb) => eb.and({ groupId, copiedFrom: userId }))
-      .execute();
-    for (const copy of copies) await removeFromGroup(transaction, copy.userId, groupId);
+    const copyIds = await listCopyHolderIds(transaction, [userId], groupId);
+    for (const copyId of copyIds) await removeFromGroup(transaction, copyId, groupId);
 
     const ended = await endMembership(transaction, userId, groupId);
 
@@ -67,13 +66,7 @@ export async function removeMembersFromGroup(
 ): Promise<void> {
   const { db } = transaction;
 
-  const copies = await db
-    .selectFrom('memberships')
-    .select('userId')
-    .where('groupId', '=', groupId)
-    .where('copiedFrom', '=', anyOf(userIds))
-    .execute();
-  const everyone = [...userIds, ...copies.map(({ userId }) => userId)];
+  const everyone = [...userIds, ...(await listCopyHolderIds(transaction, userIds, groupId))];
 
   // These go one at a time, so that the end of each agreement to texts is logged.
   const withTexts = await db
@@ -93,6 +86,18 @@ export async function removeMembersFromGroup(
     select user_id, group_id, true from removed
     on conflict (user_id, group_id) do update set was_removed = true
   `.execute(db);
+}
+
+/** The users of these people's mobile numbers, whose memberships are copies of theirs. */
+async function listCopyHolderIds({ db }: Context, userIds: string[], groupId: string) {
+  const copies = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('groupId', '=', groupId)
+    .where('copiedFrom', '=', anyOf(userIds))
+    .execute();
+
+  return copies.map(({ userId }) => userId);
 }
 
 /** An agreement to the group's texts ends with the membership. */
