@@ -160,3 +160,14 @@ test('a new number does not end a group’s mail to someone who refused only the
 
   expect(await office.reachedBy(group)).toEqual([email]);
 });
+
+test('deleting an account does not take a spouse who shares its number off the list', async () => {
+  const { group, email, phone, enter, reachedBy } = await givenContactInGroup();
+  const husband = await given.user();
+  await husband.api.verifyAddress(await askToAdd(husband, { phone }));
+  await enter({ email: husband.email, phone });
+
+  await husband.api.deleteMe();
+
+  expect([...(await reachedBy()), ...(await reachedBy(group))]).toEqual([email, email]);
+});
