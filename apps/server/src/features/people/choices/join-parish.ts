@@ -1,12 +1,10 @@
-import { limits } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
-import { countRows } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
-import { Refusal } from '../../../refusal';
 import type { Address } from '../codes/address';
 import { backfillInbox } from '../lists/backfill-inbox';
+import { checkRoomForContact } from '../lists/contact-limit';
 import { addContacts } from '../lists/contact-rows';
 import { reserveUsers } from '../lists/reserve-users';
 import { chooseChannels } from './choose-channels';
@@ -67,10 +65,7 @@ async function listAsContact(transaction: Context, parishId: string, newcomer: N
     .executeTakeFirst();
   if (listed) return;
 
-  const count = await countRows(db.selectFrom('contacts').where('parishId', '=', parishId));
-  if (count >= limits.contactsPerParish) {
-    throw new Refusal('too_large', 'This parish’s list is full');
-  }
+  await checkRoomForContact(transaction, parishId);
 
   const contact = { name, email: null, phone: null, [kind]: address };
   await addContacts(transaction, parishId, [contact], source);

@@ -1,12 +1,12 @@
-import { limits, wallTimeAt } from '@parish/contract';
+import { wallTimeAt } from '@parish/contract';
 import type { ContactImportQuery, ContactReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { countRows } from '../../../db/expressions';
 import type { IncomingFile } from '../../../files/incoming-file';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
+import { checkContactCount, countContacts } from '../lists/contact-limit';
 import { applyPlan } from './apply-plan';
 import type { RowSettings } from './gather-rows';
 import { groupKeyOf } from './group-names';
@@ -79,19 +79,10 @@ async function planWithinLimit(
   checkContactCount(list.contacts.length);
 
   const plan = await planImport(context, parishId, list, signal);
-  const before = await countRows(
-    context.db.selectFrom('contacts').where('parishId', '=', parishId),
-  );
+  const before = await countContacts(context, parishId);
   checkContactCount(before + plan.added.length - plan.removedIds.length);
 
   return plan;
-}
-
-function checkContactCount(count: number): void {
-  if (count <= limits.contactsPerParish) return;
-
-  const most = limits.contactsPerParish.toLocaleString('en-US');
-  throw new Refusal('too_large', `A parish can have ${most} contacts at most.`);
 }
 
 function countsOf({ added, kept, changed, removedIds, skipped, leftOut, groups }: Plan) {

@@ -1,11 +1,10 @@
-import { limits } from '@parish/contract';
 import type { Contact, ContactDetails, ContactEdit, NewContact } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { countRows } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { readAddress } from '../codes/address';
+import { checkRoomForContact } from '../lists/contact-limit';
 import { addContacts, readdressContact, removeContacts } from '../lists/contact-rows';
 import { getContact, loadContacts } from './contacts';
 
@@ -22,7 +21,7 @@ export function enterContact(
 
     const details = { ...typed, phone: readPhone(transaction, typed.phone) };
     await checkAddressFree(transaction, parishId, id, details);
-    await checkRoom(transaction, parishId);
+    await checkRoomForContact(transaction, parishId);
 
     const [added] = await addContacts(transaction, parishId, [{ id, ...details }], 'entered');
     if (!added) throw new Refusal('conflict', 'This contact’s id or address is already in use');
@@ -104,12 +103,4 @@ async function checkAddressFree(
 
   const holder = other.name ? `another contact, ${other.name}` : 'another contact';
   throw new Refusal('address_taken', `${field} already belongs to ${holder}`);
-}
-
-async function checkRoom({ db }: Context, parishId: string) {
-  const count = await countRows(db.selectFrom('contacts').where('parishId', '=', parishId));
-  if (count < limits.contactsPerParish) return;
-
-  const most = limits.contactsPerParish.toLocaleString('en-US');
-  throw new Refusal('too_large', `A parish can have ${most} contacts at most.`);
 }

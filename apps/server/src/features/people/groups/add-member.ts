@@ -1,9 +1,9 @@
-import { limits, type NewGroupMember } from '@parish/contract';
+import type { NewGroupMember } from '@parish/contract';
 import type { Context } from '../../../context';
-import { countRows } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
+import { checkContactCount, countContacts } from '../lists/contact-limit';
 import { addContacts } from '../lists/contact-rows';
 import { addContactsToGroup } from '../lists/group-contacts';
 import { getLiveGroup } from './get-group';
@@ -48,15 +48,12 @@ export async function addGroupMember(
 }
 
 async function findOrAddContact(transaction: Context, parishId: string, person: NewGroupMember) {
-  const contacts = transaction.db.selectFrom('contacts').where('parishId', '=', parishId);
-
   await addContacts(transaction, parishId, [{ ...person, phone: null }], 'entered');
-  if ((await countRows(contacts)) > limits.contactsPerParish) {
-    throw new Refusal('too_large', 'This parish’s list is full');
-  }
+  checkContactCount(await countContacts(transaction, parishId));
 
-  return contacts
+  return transaction.db
+    .selectFrom('contacts')
     .select(['id', 'userId', 'name'])
-    .where('email', '=', person.email)
+    .where((eb) => eb.and({ parishId, email: person.email }))
     .executeTakeFirstOrThrow();
 }
