@@ -15,8 +15,8 @@ const releasedRows = sql`
   values ('ann', 'St. Ann', '', '', 'IL', '', 39.8, -89.6, 'America/Chicago', 'us', '', '');
 
   insert into users (id, email, has_signed_in, created_at)
-  select id, id || '@example.org', id in ('member', 'quiet', 'left'), '2026-03-01Z'
-  from unnest(array['member', 'quiet', 'left', 'listed', 'unsubscribed']) as id;
+  select id, id || '@example.org', id not in ('listed', 'unsubscribed'), '2026-03-01Z'
+  from unnest(array['member', 'quiet', 'left', 'listed', 'unsubscribed', 'unlisted']) as id;
 
   insert into favorites (user_id, parish_id, position, push, email, sms, added_at) values
     ('member', 'ann', 0, true, true, false, now()),
@@ -29,10 +29,11 @@ const releasedRows = sql`
   values ('member', 'choir', 'member', false, true, true, now());
 
   insert into contacts (parish_id, user_id, name, email)
-  select 'ann', id, id, email from users where id <> 'member';
+  select 'ann', id, id, email from users where id not in ('member', 'unlisted');
 
   insert into opt_outs (user_id, parish_id, reason) values
-    ('member', 'ann', 'left'), ('left', 'ann', 'left'), ('unsubscribed', 'ann', 'unsubscribed');
+    ('member', 'ann', 'left'), ('left', 'ann', 'left'),
+    ('unsubscribed', 'ann', 'unsubscribed'), ('unlisted', 'ann', 'unsubscribed');
 
   insert into deleted_addresses values (${sql.lit(deletedHash)});
 `;
@@ -89,4 +90,13 @@ test('an account that was deleted before an upgrade is not mailed after it', asy
   await api.importContacts(parish.id, csv('Email', 'deleted@example.org'));
 
   expect(await mailedBy(parish)).toEqual([]);
+});
+
+test('an upgrade does not show a parish the address of a former member who unsubscribed', async () => {
+  const { api } = await given.staff({ id: 'ann' });
+  const file = csv('Email', 'unlisted@example.org');
+
+  const preview = await api.importContacts('ann', file, { dryRun: true });
+
+  expect(preview).toMatchObject({ added: 1, skipped: [] });
 });
