@@ -61,7 +61,7 @@ async function agreeToTexts({ db }: Context, parishId: string, phones: string[])
 
 /** Grows by a step each week, up to nearly today's real counts. */
 async function inventHistory(context: Context, parishId: string) {
-  const now = await countReach(context, parishId);
+  const now = await countReach(context, { parishId, groupId: null });
   const today = context.clock.now().toISOString().slice(0, 10);
 
   const days = Array.from({ length: daysOfHistory }, (_, index) => {

@@ -59,3 +59,15 @@ test('the first count of each day is kept, by the parish’s own calendar', asyn
     { date: '2027-01-05', people: 1 },
   ]);
 });
+
+test('the composer counts each of a group’s people once, and only if they would get it', async () => {
+  const { api, parish, group, add, agreeToTexts, putInGroup } = await givenOffice();
+  const byBoth = await add({ phone: newPhone() });
+  await agreeToTexts(byBoth.phone);
+  await putInGroup(byBoth);
+  await putInGroup(await add({ email: null, phone: newPhone() }));
+
+  const reach = await api.getReach(parish.id, { groupId: group.id });
+
+  expect(reach).toEqual({ people: 1, push: 0, email: 1, sms: 1 });
+});

@@ -14,8 +14,8 @@ export const staffMessages = {
   sent: 'Message sent',
   earlierSent:
     'This message went out before your last changes. Press Send again to send this version as a second message.',
-  inboxReach_one: '{{count, number}} person will find it in Messages.',
-  inboxReach_other: '{{count, number}} people will find it in Messages.',
+  totalReach_one: 'This goes to {{count, number}} person.',
+  totalReach_other: 'This goes to {{count, number}} people.',
   people_one: '{{count, number}} person',
   people_other: '{{count, number}} people',
   segments_one: '{{count}} SMS segment each',

@@ -16,8 +16,8 @@ export const staffMessages: Catalogue['staffMessages'] = {
   sent: 'Mensaje enviado',
   earlierSent:
     'Este mensaje salió antes de sus últimos cambios. Toque Enviar otra vez para mandar esta versión como un segundo mensaje.',
-  inboxReach_one: '{{count, number}} persona lo encontrará en Mensajes.',
-  inboxReach_other: '{{count, number}} personas lo encontrarán en Mensajes.',
+  totalReach_one: 'Llegará a {{count, number}} persona.',
+  totalReach_other: 'Llegará a {{count, number}} personas.',
   people_one: '{{count, number}} persona',
   people_other: '{{count, number}} personas',
   segments_one: '{{count}} segmento de SMS por persona',

@@ -35,7 +35,7 @@ export function MessagePreview({ parish, group, message }: Props) {
           {group?.name ?? t('staffMessages.wholeParish')}
         </Text>
         {reach ? (
-          <Text tone="faded">{t('staffMessages.inboxReach', { count: reach.people })}</Text>
+          <Text tone="faded">{t('staffMessages.totalReach', { count: reach.people })}</Text>
         ) : (
           <QueryFallback query={reachQuery} />
         )}

@@ -36,7 +36,9 @@ export function selectAudience(db: Database, { parishId, groupId }: Audience) {
 
       return [
         'users.id as userId',
+        'users.phone',
         'listed.askedForEmail',
+        'listed.readsInbox',
         and([ref('listed.push'), exists(devices)]).as('push'),
         and([ref('listed.email'), hasMailbox]).as('email'),
         and([ref('listed.sms'), eb('users.phone', 'is not', null), not(exists(stops))]).as('sms'),

@@ -1,14 +1,7 @@
-import {
-  type Channel,
-  channels,
-  type NewMessage,
-  type Reach,
-  type SentMessage,
-} from '@parish/contract';
+import { channels, type NewMessage, type SentMessage } from '@parish/contract';
 import { sql } from 'kysely';
 import { checkScope, type Scope } from '../../../auth/scope';
 import type { Context } from '../../../context';
-import { rowCount } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
@@ -81,24 +74,4 @@ async function distribute(context: Context, message: Audience & { id: string; nu
     .columns(['userId', 'messageId', 'messageNumber'])
     .expression(rows)
     .execute();
-}
-
-export async function getReach(context: Context, scope: Scope, audience: Audience): Promise<Reach> {
-  checkScope(scope, audience.groupId);
-  await checkAudience(context, audience);
-
-  function reachedBy(channel: Channel) {
-    const isAvailable = availableChannels(context)[channel];
-    return sql<number>`count(*) filter (where ${isAvailable} and ${sql.ref(channel)})::int`;
-  }
-
-  return context.db
-    .selectFrom(selectAudience(context.db, audience).as('audience'))
-    .select([
-      rowCount.as('people'),
-      reachedBy('push').as('push'),
-      reachedBy('email').as('email'),
-      reachedBy('sms').as('sms'),
-    ])
-    .executeTakeFirstOrThrow();
 }

@@ -2,8 +2,6 @@ import {
   IdParams,
   NewMessage,
   PageQuery,
-  Reach,
-  ReachQuery,
   SentMessage,
   SentMessageParams,
   SentMessages,
@@ -11,28 +9,10 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { getReach, sendMessage } from './send-message';
+import { sendMessage } from './send-message';
 import { getSentMessage, listSentMessages } from './sent-messages';
 
 export function sendingRoutes(api: Api, context: Context): void {
-  api.get(
-    '/v1/parishes/:id/reach',
-    {
-      config: { access: 'staff-or-any-leader' },
-      schema: {
-        summary: 'How many people a message would reach on each channel',
-        params: IdParams,
-        querystring: ReachQuery,
-        response: { 200: Reach },
-      },
-    },
-    (request) =>
-      getReach(context, callerOf(request).scope, {
-        parishId: request.params.id,
-        groupId: request.query.groupId ?? null,
-      }),
-  );
-
   api.post(
     '/v1/parishes/:id/messages',
     {

@@ -20,7 +20,7 @@ export async function getReachHistory(context: Context, parishId: string): Promi
     .orderBy('date')
     .execute();
 
-  return { today: { date, ...(await countReach(context, parishId)) }, earlier };
+  return { today: { date, ...(await countReach(context, { parishId, groupId: null })) }, earlier };
 }
 
 /** Run every hour, this counts each parish that has staff once a day, soon after its midnight. */
@@ -43,9 +43,10 @@ export async function recordReach(context: Context): Promise<void> {
     const date = todayIn(context, timezone);
     if (lastCounted === date) continue;
 
+    const reach = await countReach(context, { parishId: id, groupId: null });
     await db
       .insertInto('reachCounts')
-      .values({ parishId: id, date, ...(await countReach(context, id)) })
+      .values({ parishId: id, date, ...reach })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }

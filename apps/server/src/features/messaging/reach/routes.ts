@@ -1,10 +1,30 @@
-import { IdParams } from '@parish/contract';
+import { IdParams, Reach, ReachQuery } from '@parish/contract';
 import { ReachHistory } from '@parish/contract/office';
 import type { Context } from '../../../context';
+import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
+import { getReach } from './count-reach';
 import { getReachHistory } from './reach-history';
 
 export function reachRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/parishes/:id/reach',
+    {
+      config: { access: 'staff-or-any-leader' },
+      schema: {
+        summary: 'How many people a message would reach on each channel',
+        params: IdParams,
+        querystring: ReachQuery,
+        response: { 200: Reach },
+      },
+    },
+    (request) =>
+      getReach(context, callerOf(request).scope, {
+        parishId: request.params.id,
+        groupId: request.query.groupId ?? null,
+      }),
+  );
+
   api.get(
     '/v1/parishes/:id/reach/history',
     {

@@ -1,6 +1,6 @@
 // One row for each person on a list, with the channels that they have on. `isCounted` is false for
 // someone who is to get nothing, not even an inbox row. `askedForEmail` is false if only staff's
-// listing brings them mail.
+// listing brings them mail. `readsInbox` is false if only staff's listing gives them an inbox row.
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { parishChannels, selectGroupChannels } from './channels';
@@ -25,6 +25,7 @@ export function selectParishList(db: Database, parishId: string) {
     .select([
       'userId',
       'isMember',
+      'isMember as readsInbox',
       'askedForEmail',
       sql<boolean>`push and is_member`.as('push'),
       sql<boolean>`email and may_be_mailed`.as('email'),
@@ -59,7 +60,12 @@ function selectTies(db: Database, parishId: string) {
 
 export function selectGroupList(db: Database, groupId: string) {
   const people = selectGroupChannels(db)
-    .select(['memberships.userId', 'copiedFrom', 'groupChoices.email as chosenEmail'])
+    .select([
+      'memberships.userId',
+      'addedByStaff',
+      'copiedFrom',
+      'groupChoices.email as chosenEmail',
+    ])
     .select(sql<boolean>`favorites.user_id is not null`.as('isMember'))
     .where('memberships.groupId', '=', groupId)
     .where('status', '=', 'member');
@@ -69,6 +75,7 @@ export function selectGroupList(db: Database, groupId: string) {
     .select([
       'userId',
       'isMember',
+      sql<boolean>`is_member or not added_by_staff`.as('readsInbox'),
       sql<boolean>`is_member or chosen_email is true`.as('askedForEmail'),
       'push',
       'email',
