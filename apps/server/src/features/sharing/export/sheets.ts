@@ -62,6 +62,15 @@ export function sheetsOf(db: Database, parishId: string) {
       .where('parishId', '=', parishId)
       .orderBy('name'),
 
+    'leaders.csv': db
+      .selectFrom('groupLeaders')
+      .innerJoin('groups', 'groups.id', 'groupId')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['groups.name as group', 'email'])
+      .where('parishId', '=', parishId)
+      .orderBy('groups.name')
+      .orderBy('email'),
+
     'messages.csv': db
       .selectFrom('messages')
       .leftJoin('groups', 'groups.id', 'groupId')
