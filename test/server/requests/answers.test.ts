@@ -81,16 +81,26 @@ test('someone with the app and no email gets a push, and no text', async () => {
   expect([...pushesTo(token), ...textsTo(asker.phone)]).toMatchObject([{ body: approval }]);
 });
 
-test('someone with only a number gets a text', async () => {
+test('someone with only a number gets a text, if she agreed to texts', async () => {
+  const { asker, group, approve } = await givenRequest(byPhoneAlone());
+  await asker.api.setMembership(group.id, { sms: true });
+
+  await approve();
+
+  expect(textsTo(asker.phone).map(({ body }) => body)).toContain(`Parish Community: ${approval}.`);
+});
+
+test('a number that never agreed to texts gets no answer', async () => {
   const { asker, approve } = await givenRequest(byPhoneAlone());
 
   await approve();
 
-  expect(textsTo(asker.phone)).toMatchObject([{ body: `Parish Community: ${approval}.` }]);
+  expect(textsTo(asker.phone)).toEqual([]);
 });
 
 test('a number that sent STOP gets no answer', async () => {
-  const { asker, approve } = await givenRequest(byPhoneAlone());
+  const { asker, group, approve } = await givenRequest(byPhoneAlone());
+  await asker.api.setMembership(group.id, { sms: true });
   await textUs(asker.phone, 'STOP');
   const before = textsTo(asker.phone);
 

@@ -1,20 +1,21 @@
 import type { Context } from '../../../context';
 import type { Push } from '../../../gateways/push-sender';
+import { listSmsSubscriptions } from '../accounts/sms-consents';
 import type { RequestAnswer } from '../lists/request-answers';
 import { queueMail } from '../single-mail/queue-mail';
 import { queueText } from '../single-texts/queue-text';
 import { answerWording } from './request-wording';
 
 /**
- * Tells the person in one way: by email, or else by push, or else by text. Email comes first because
- * a push to a deleted app is accepted and then lost.
+ * Tells the person in one way: by email, or else by push, or else by text if they agreed to any of
+ * the parish's. Email comes first because a push to a deleted app is accepted and then lost.
  */
 export async function sendAnswer(context: Context, { userId, groupId, decision }: RequestAnswer) {
   const request = await context.db
     .selectFrom('users')
     .innerJoin('groups', (join) => join.on('groups.id', '=', groupId))
     .innerJoin('parishes', 'parishes.id', 'groups.parishId')
-    .select(['users.email', 'users.emailDeadAt', 'users.phone', 'users.language'])
+    .select(['users.email', 'users.emailDeadAt', 'users.language'])
     .select(['groups.parishId', 'isPrivate', 'groups.name as group', 'parishes.name as parish'])
     .where('users.id', '=', userId)
     .executeTakeFirst();
@@ -29,11 +30,15 @@ export async function sendAnswer(context: Context, { userId, groupId, decision }
   const { subject } = wording[request.language];
   const data = { type: 'group', parishId: request.parishId };
   const wasPushed = await push(context, userId, { title: request.parish, body: subject, data });
-  if (wasPushed || !request.phone) return;
+  if (wasPushed) return;
+
+  const subscriptions = await listSmsSubscriptions(context, userId);
+  const agreement = subscriptions.find(({ parishId }) => parishId === request.parishId);
+  if (!agreement) return;
 
   await queueText(context, {
     kind: 'reply',
-    to: request.phone,
+    to: agreement.phone,
     body: `Parish Community: ${subject}.`,
   });
 }
