@@ -2,7 +2,7 @@ import { limits } from '@parish/contract';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../support/test-server';
 
-const { url, given, guest, stop } = await startTestServer();
+const { url, context, given, guest, stop } = await startTestServer();
 afterAll(stop);
 
 async function groupWithEditor(fields = {}) {
@@ -236,6 +236,19 @@ test("a group past the account's limit cannot be joined", async () => {
   const joining = api.setMembership((await given.group(await given.parish())).id);
 
   await expect(joining).rejects.toMatchObject({ code: 'memberships_full' });
+});
+
+test("groups that staff gave do not count towards the account's limit", async () => {
+  const { id, api } = await userInMostGroups();
+  await context.db
+    .updateTable('memberships')
+    .set({ addedByStaff: true })
+    .where('userId', '=', id)
+    .execute();
+
+  const joined = await api.setMembership((await given.group(await given.parish())).id);
+
+  expect(joined.status).toBe('member');
 });
 
 test("someone in the most groups allowed can still change a group's channels", async () => {

@@ -101,8 +101,11 @@ async function requireName({ db }: Context, userId: string): Promise<string> {
   return displayName;
 }
 
+/** Groups that staff gave do not count, or one parish could keep someone from joining any. */
 async function checkRoomForGroup(context: Context, userId: string): Promise<void> {
-  const memberships = await listMemberships(context, userId);
+  const memberships = await selectMemberships(context, userId)
+    .where((eb) => eb.and({ archived: false, addedByStaff: false }))
+    .execute();
 
   if (memberships.length >= limits.groupsPerAccount) {
     throw new Refusal('memberships_full', 'Leave a group to join another');
