@@ -195,3 +195,26 @@ test('someone who left a group by her email cannot be put back by her number', a
 
   expect(await office.reachedBy(group)).toEqual([]);
 });
+
+test('putting a spouse with the same number in a group does not mail someone who unsubscribed', async () => {
+  const { group, ...office } = await givenOffice();
+  const { email, phone } = await given.user({ phone: newPhone() });
+  await office.enter({ email, phone });
+  await office.unsubscribe(email);
+
+  await office.putInGroup(await office.enter({ email: newEmail(), phone }));
+
+  expect(await office.reachedBy(group)).not.toContain(email);
+});
+
+test('adding the email of a contact who unsubscribed does not start her groups’ mail', async () => {
+  const { parish, group, ...office } = await givenOffice();
+  const { email, phone } = await given.member(parish, { phone: newPhone() });
+  const contact = await office.enter({ phone });
+  await office.putInGroup(contact);
+  await office.unsubscribe(email);
+
+  await office.correct(contact, { email, phone });
+
+  expect(await office.reachedBy(group)).toEqual([]);
+});

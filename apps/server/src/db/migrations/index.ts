@@ -56,6 +56,7 @@ import * as markedEmails from './054-marked-emails';
 import * as contactEditsAndReach from './055-contact-edits-and-reach';
 import * as requestsAndNewcomers from './056-requests-and-newcomers';
 import * as membershipIndex from './057-membership-index';
+import * as addedWithEmail from './058-added-with-email';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -116,4 +117,5 @@ export const migrations: Record<string, Migration> = {
   '055-contact-edits-and-reach': contactEditsAndReach,
   '056-requests-and-newcomers': requestsAndNewcomers,
   '057-membership-index': membershipIndex,
+  '058-added-with-email': addedWithEmail,
 };

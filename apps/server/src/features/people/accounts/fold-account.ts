@@ -126,6 +126,7 @@ async function combineWhatBothHave({ db }: Context, otherId: string, userId: str
   await sql`
     update memberships mine
     set status = case when theirs.status = 'member' then 'member' else mine.status end,
+      added_with_email = mine.added_with_email or theirs.added_with_email,
       copied_from = null
     from memberships theirs
     where ${both} and theirs.group_id = mine.group_id

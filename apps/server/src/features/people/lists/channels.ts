@@ -12,14 +12,12 @@ export const parishChannels = [
 ] as const;
 
 /**
- * Someone whom staff put in a group gets its email if the parish has their address, and its texts if
+ * Someone whom staff put in a group gets its email if the parish had their address, and its texts if
  * they agreed to the parish's. Pushes need the favorite, or their count would show who has an account.
  */
 const whenAddedByStaff = {
   push: sql`favorites.user_id is not null`,
-  email: sql`groups.parish_id in (
-    select parish_id from contacts where user_id = memberships.user_id and email is not null
-  )`,
+  email: sql`memberships.added_with_email`,
   sms: sql`parish_choices.sms is true`,
 };
 

@@ -14,7 +14,7 @@ export async function addContactsToGroup(
   groupId: string,
   contactIds: string[],
 ): Promise<{ leftIds: string[] }> {
-  const { db, clock } = transaction;
+  const { db } = transaction;
 
   const choices = db.selectFrom('groupChoices').selectAll().$call(lookUpBy('contacts.userId'));
   const contacts = await db
@@ -22,20 +22,20 @@ export async function addContactsToGroup(
     .innerJoin('groups', 'groups.parishId', 'contacts.parishId')
     .leftJoinLateral(choices.as('choices'), (join) => join.on('groupId', '=', groupId))
     .select(['contacts.id', 'contacts.userId', 'hasLeft'])
+    .select(
+      sql<string | null>`(select id from users where phone = contacts.phone)`.as('numberUserId'),
+    )
     .where('groups.id', '=', groupId)
     .where('contacts.id', '=', anyOf(contactIds))
     .execute();
-  const userIds = contacts.filter(({ hasLeft }) => !hasLeft).map(({ userId }) => userId);
 
-  await extendParishNoes(transaction, groupId, userIds);
+  const addable = contacts.filter(({ hasLeft }) => !hasLeft);
+  const userIds = addable.map(({ userId }) => userId);
+  const numberUserIds = addable.flatMap(({ numberUserId }) => numberUserId ?? []);
+
+  await extendParishNoes(transaction, groupId, [...userIds, ...numberUserIds]);
   await approveRequests(transaction, groupId, userIds);
-
-  await sql`
-    insert into memberships (user_id, group_id, status, joined_at, added_by_staff)
-    select id, ${groupId}, 'member', ${clock.now()}, true from users where id = any(${userIds})
-    on conflict (user_id, group_id) do update set status = 'member', copied_from = null
-  `.execute(db);
-
+  await storeMemberships(transaction, groupId, userIds);
   await copyToMobileNumbers(transaction, groupId, userIds);
 
   const left = contacts.filter(({ hasLeft }) => hasLeft);
@@ -49,7 +49,10 @@ export async function addContactsToGroup(
   return { leftIds: left.map(({ id }) => id) };
 }
 
-/** Otherwise staff could mail someone who refused the parish's mail, by putting them in a group. */
+/**
+ * Otherwise staff could mail someone who refused the parish's mail, by putting them in a group. It
+ * passes over members for whom being added again starts nothing.
+ */
 async function extendParishNoes({ db }: Context, groupId: string, userIds: string[]) {
   await sql`
     insert into group_choices (user_id, group_id, push, email)
@@ -57,10 +60,27 @@ async function extendParishNoes({ db }: Context, groupId: string, userIds: strin
     from parish_choices join groups using (parish_id)
     where groups.id = ${groupId} and user_id = any(${userIds})
       and (has_left or not email or not push)
-      and user_id not in (select user_id from memberships where group_id = ${groupId})
+      and user_id not in (
+        select user_id from memberships
+        where group_id = ${groupId} and (added_with_email or not added_by_staff)
+      )
     on conflict (user_id, group_id) do update
     set push = coalesce(excluded.push, group_choices.push),
       email = coalesce(excluded.email, group_choices.email)
+  `.execute(db);
+}
+
+async function storeMemberships({ db, clock }: Context, groupId: string, userIds: string[]) {
+  const isListedByEmail = sql`groups.parish_id in (
+    select parish_id from contacts where user_id = users.id and email is not null
+  )`;
+
+  await sql`
+    insert into memberships (user_id, group_id, status, joined_at, added_by_staff, added_with_email)
+    select users.id, groups.id, 'member', ${clock.now()}, true, ${isListedByEmail}
+    from users, groups where users.id = any(${userIds}) and groups.id = ${groupId}
+    on conflict (user_id, group_id) do update
+    set status = 'member', copied_from = null, added_with_email = excluded.added_with_email
   `.execute(db);
 }
 
