@@ -1,3 +1,4 @@
+import { joinParish } from '@parish/server/features/people/choices/join-parish';
 import { expect, test } from 'vitest';
 import { newEmail } from '../accounts/codes';
 import { storedText } from '../accounts/stored-text';
@@ -170,4 +171,16 @@ test('deleting an account does not take a spouse who shares its number off the l
   await husband.api.deleteMe();
 
   expect([...(await reachedBy()), ...(await reachedBy(group))]).toEqual([email, email]);
+});
+
+test('a husband who joins with the address that his wife gave up gets the parish’s mail, and not her group’s', async () => {
+  const { parish, group, email: shared, reachedBy } = await givenContactInGroup();
+  const wife = await signInAs({ email: shared });
+  const { email: hers } = await wife.api.verifyAddress(await askToAdd(wife, { email: newEmail() }));
+  const husband = { name: 'Luis Ruiz', language: 'en', source: 'join-page' };
+
+  await joinParish(context, parish.id, { ...husband, kind: 'email', address: shared });
+
+  expect((await reachedBy()).sort()).toEqual([shared, hers].sort());
+  expect(await reachedBy(group)).toEqual([hers]);
 });

@@ -5,7 +5,7 @@ import { inTransaction } from '../../../db/in-transaction';
 import type { Address } from '../codes/address';
 import { backfillInbox } from '../lists/backfill-inbox';
 import { checkRoomForContact } from '../lists/contact-limit';
-import { addContacts } from '../lists/contact-rows';
+import { addContacts, passContactTo } from '../lists/contact-rows';
 import { reserveUsers } from '../lists/reserve-users';
 import { chooseChannels } from './choose-channels';
 
@@ -24,6 +24,7 @@ export function joinParish(context: Context, parishId: string, newcomer: Newcome
   return inTransaction(context, async (transaction) => {
     const userId = await describeUser(transaction, newcomer);
     await listAsContact(transaction, parishId, newcomer);
+    await passContactTo(transaction, userId, parishId, newcomer.address);
     await backfillInbox(transaction, userId, parishId);
 
     if (newcomer.kind === 'email') {

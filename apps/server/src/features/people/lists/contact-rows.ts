@@ -98,6 +98,34 @@ async function dropCopies({ db }: Context, parishId: string, userId: string) {
   return groupIds;
 }
 
+/**
+ * A contact follows its account to a new address, until someone else proves the one that the parish
+ * has. The former account stays in its groups, under the same name.
+ */
+export async function passContactTo(
+  { db }: Context,
+  userId: string,
+  parishId: string,
+  address: string,
+): Promise<void> {
+  const contact = await db
+    .selectFrom('contacts')
+    .select(['id', 'userId', 'name'])
+    .where('parishId', '=', parishId)
+    .where((eb) => eb('email', '=', address).or(eb.and({ email: null, phone: address })))
+    .where('userId', '!=', userId)
+    .executeTakeFirst();
+  if (!contact) return;
+
+  await db
+    .updateTable('memberships')
+    .set({ enteredName: contact.name || null })
+    .where((eb) => eb.and({ userId: contact.userId, addedByStaff: true, enteredName: null }))
+    .where('groupId', 'in', db.selectFrom('groups').select('id').where('parishId', '=', parishId))
+    .execute();
+  await db.updateTable('contacts').set({ userId }).where('id', '=', contact.id).execute();
+}
+
 /** They also leave the groups that staff put them in. Resolves to how many there were. */
 export async function removeContacts(transaction: Context, parishId: string, ids: string[]) {
   const removed = await transaction.db
