@@ -62,6 +62,14 @@ test('someone who is let in by opening the group is told', async () => {
   expect(await subjectsTo(asker)).toEqual([approval]);
 });
 
+test('someone who is waiting, and whom staff add by email, is told', async () => {
+  const { group, staff, asker } = await givenRequest();
+
+  await staff.addGroupMember(group.id, { name: 'Ann Lee', email: asker.email });
+
+  expect(await subjectsTo(asker)).toEqual([approval]);
+});
+
 test('a member who is removed gets no answer to a request', async () => {
   const { group, staff } = await givenRequest();
   const member = await given.user();
