@@ -64,6 +64,12 @@ const usual = {
   token: () => `ExponentPushToken[${randomUUID()}]`,
 };
 
+const regularTimes = {
+  start: '09:00',
+  end: '10:00',
+  version: async ({ caller, parish }) => (await caller.api.getSchedule(parish.id)).version,
+};
+
 /** For the routes whose name holds these words. Later lines win. `file` is the body of an upload. */
 const particular = {
   '/art/:id': { 'params.id': idOf('artwork'), season: 'lent' },
@@ -96,12 +102,8 @@ const particular = {
   'POST /v1/auth/sessions': proofOf('signInProof'),
   'POST /v1/me/addresses': proofOf('addressProof'),
   '/delete-account': { address: newEmail, ...proofOf('deletionProof') },
-  'PUT /v1/parishes/:id/schedule': {
-    start: '09:00',
-    end: '10:00',
-    version: async ({ caller, parish }) => (await caller.api.getSchedule(parish.id)).version,
-  },
-  '/schedule/affected-dates': { start: '09:00', end: '10:00', version: 'any' },
+  'PUT /v1/parishes/:id/schedule': regularTimes,
+  '/schedule/affected-dates': regularTimes,
   'PUT /v1/parishes/:id/special-days': {
     date: sunday,
     'body.closedDates.0': sunday,
