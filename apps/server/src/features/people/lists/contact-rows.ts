@@ -24,17 +24,21 @@ export async function addContacts(
   const { db, clock } = transaction;
   await reserveUsersFor(transaction, contacts);
 
+  // Not joins, which would scan all users for each batch of an import.
+  const userId = sql`coalesce(
+    (select id from users where email = listed.email),
+    (select id from users where phone = listed.phone)
+  )`;
+
   const { rows } = await sql<Addresses & { id: string }>`
     insert into contacts (parish_id, user_id, id, name, email, phone, source, added_at)
-    select ${parishId}, coalesce(by_email.id, by_phone.id), listed.*, ${source}, ${clock.now()}
+    select ${parishId}, ${userId}, listed.*, ${source}, ${clock.now()}
     from unnest(
       ${contacts.map(({ id }) => id ?? randomUUID())}::text[],
       ${contacts.map(({ name }) => name)}::text[],
       ${contacts.map(({ email }) => email)}::text[],
       ${contacts.map(({ phone }) => phone)}::text[]
     ) as listed (id, name, email, phone)
-    left join users by_email on by_email.email = listed.email
-    left join users by_phone on by_phone.phone = listed.phone
     on conflict do nothing
     returning id, email, phone
   `.execute(db);
