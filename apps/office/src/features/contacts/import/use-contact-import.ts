@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
+import { refreshContacts } from '../refresh-contacts';
 
 interface Upload {
   file: File;
@@ -33,11 +34,7 @@ export function useContactImport() {
   const run = useMutation({
     mutationFn: (upload: Upload) =>
       api.importContacts(parish.id, upload.file, { corrections: upload.corrections }),
-    onSuccess: () =>
-      Promise.all([
-        queryClient.invalidateQueries({ queryKey: ['contacts', parish.id] }),
-        queryClient.invalidateQueries({ queryKey: ['groups'] }),
-      ]),
+    onSuccess: () => refreshContacts(queryClient),
   });
 
   function startOver() {
