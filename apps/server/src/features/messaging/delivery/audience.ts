@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
@@ -14,16 +13,9 @@ export interface Audience {
 export function selectAudience(db: Database, { parishId, groupId }: Audience) {
   const listed = groupId === null ? selectParishList(db, parishId) : selectGroupList(db, groupId);
 
-  // The offset keeps this a look-up for each person, for the reason that `lookUpBy` gives.
-  const user = db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', sql.ref<string>('listed.userId'))
-    .offset(0);
-
   return db
     .selectFrom(listed.as('listed'))
-    .crossJoinLateral(user.as('users'))
+    .innerJoin('users', 'users.id', 'listed.userId')
     .where('listed.isCounted', '=', true)
     .select(({ eb, and, not, exists, ref, selectFrom }) => {
       const devices = selectFrom('devices')

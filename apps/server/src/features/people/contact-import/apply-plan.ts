@@ -34,6 +34,7 @@ export async function applyPlan(
     for await (const batch of inBatches(plan[mark])) {
       await markAddresses(transaction, parishId, batch, mark);
     }
+    await refreshStatistics(transaction, ['parishChoices', 'groupChoices'], plan[mark].length);
   }
 
   for await (const batch of inBatches(plan.removedIds)) {

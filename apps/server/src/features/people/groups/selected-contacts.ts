@@ -36,7 +36,7 @@ export async function addSelectedContacts(
 
     const alreadyIn = selected.filter(({ isMember }) => isMember).length;
     const added = selected.length - alreadyIn - leftIds.length;
-    await refreshStatistics(transaction, ['memberships'], added);
+    await refreshStatistics(transaction, ['memberships', 'groupChoices'], added);
 
     if (added > 0) {
       const action = `added ${contactCount(added)} to`;

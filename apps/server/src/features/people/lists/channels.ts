@@ -2,7 +2,6 @@
 import { groupDefaultChannels, parishDefaultChannels } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
-import { lookUpBy } from './look-up-by';
 
 /** For a query that has left-joined `parishChoices`. */
 export const parishChannels = [
@@ -33,22 +32,23 @@ function groupChannel(channel: keyof typeof whenAddedByStaff) {
 
 /** Memberships, joined to their groups, with the three channels selected. */
 export function selectGroupChannels(db: Database) {
-  const theirs = lookUpBy('memberships.userId');
-  const groupChoices = db.selectFrom('groupChoices').selectAll().$call(theirs);
-  const parishChoices = db.selectFrom('parishChoices').selectAll().$call(theirs);
-  const favorites = db.selectFrom('favorites').selectAll().$call(theirs);
-
   return db
     .selectFrom('memberships')
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
-    .leftJoinLateral(groupChoices.as('groupChoices'), (join) =>
-      join.onRef('groupChoices.groupId', '=', 'groups.id'),
+    .leftJoin('groupChoices', (join) =>
+      join
+        .onRef('groupChoices.userId', '=', 'memberships.userId')
+        .onRef('groupChoices.groupId', '=', 'memberships.groupId'),
     )
-    .leftJoinLateral(parishChoices.as('parishChoices'), (join) =>
-      join.onRef('parishChoices.parishId', '=', 'groups.parishId'),
+    .leftJoin('parishChoices', (join) =>
+      join
+        .onRef('parishChoices.userId', '=', 'memberships.userId')
+        .onRef('parishChoices.parishId', '=', 'groups.parishId'),
     )
-    .leftJoinLateral(favorites.as('favorites'), (join) =>
-      join.onRef('favorites.parishId', '=', 'groups.parishId'),
+    .leftJoin('favorites', (join) =>
+      join
+        .onRef('favorites.userId', '=', 'memberships.userId')
+        .onRef('favorites.parishId', '=', 'groups.parishId'),
     )
     .select([
       groupChannel('push').as('push'),

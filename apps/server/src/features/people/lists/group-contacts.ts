@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
-import { lookUpBy } from './look-up-by';
 import { approveRequests } from './request-answers';
 
 /**
@@ -16,11 +15,12 @@ export async function addContactsToGroup(
 ): Promise<{ leftIds: string[] }> {
   const { db } = transaction;
 
-  const choices = db.selectFrom('groupChoices').selectAll().$call(lookUpBy('contacts.userId'));
   const contacts = await db
     .selectFrom('contacts')
     .innerJoin('groups', 'groups.parishId', 'contacts.parishId')
-    .leftJoinLateral(choices.as('choices'), (join) => join.on('groupId', '=', groupId))
+    .leftJoin('groupChoices', (join) =>
+      join.onRef('groupChoices.userId', '=', 'contacts.userId').on('groupId', '=', groupId),
+    )
     .select(['contacts.id', 'contacts.userId', 'hasLeft'])
     .select(
       sql<string | null>`(select id from users where phone = contacts.phone)`.as('numberUserId'),

@@ -10,7 +10,7 @@ const manyRows = 500;
  */
 export async function refreshStatistics(
   { db }: Context,
-  tables: ('users' | 'contacts' | 'memberships')[],
+  tables: ('users' | 'contacts' | 'memberships' | 'parishChoices' | 'groupChoices')[],
   addedRows: number,
 ): Promise<void> {
   if (addedRows < manyRows) return;

@@ -4,14 +4,13 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { parishChannels, selectGroupChannels } from './channels';
-import { lookUpBy } from './look-up-by';
 
 export function selectParishList(db: Database, parishId: string) {
-  const choices = db.selectFrom('parishChoices').selectAll().$call(lookUpBy('ties.userId'));
-
   const people = db
     .selectFrom(selectTies(db, parishId).as('ties'))
-    .leftJoinLateral(choices.as('parishChoices'), (join) => join.on('parishId', '=', parishId))
+    .leftJoin('parishChoices', (join) =>
+      join.onRef('parishChoices.userId', '=', 'ties.userId').on('parishId', '=', parishId),
+    )
     .select(['ties.userId', 'isMember', ...parishChannels])
     .select([
       sql<boolean>`is_member or parish_choices.email is true`.as('askedForEmail'),
