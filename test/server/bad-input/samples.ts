@@ -120,6 +120,7 @@ const particular = {
     shortName: (scene) => scene.shortName(),
     by: 'email',
     agreesToTexts: 'yes',
+    switchesLanguage: () => undefined,
     'body.groupId': () => [],
   },
   '/join/:formId': {
