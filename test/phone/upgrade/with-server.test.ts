@@ -1,6 +1,6 @@
 /** @jest-environment ./test/phone/upgrade/environment.mjs */
 import { createClient } from '@parish/client';
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import about from '../../releases/0.1.0/about.json';
 import { favoritesInAccountOf, starsInAccountOf } from '../support/account';
 import { pathOf } from '../support/every-route';
@@ -66,6 +66,9 @@ test('changes that an ended session left before an update are sent at the next s
 test('an edit of an event that was begun before an update can be saved after it', async () => {
   const { api } = userWith(about.tokens.staff);
   await openUpdatedApp(saved.staff, '/staff/[parishId]/events/[id]/edit');
+  // The draft is of one piece of a split series, so the first Save merges in the series' own end.
+  await tap('button', 'Save');
+  await screen.findByText(/Your changes are kept above/);
 
   await tap('button', 'Save');
 
