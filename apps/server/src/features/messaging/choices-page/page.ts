@@ -43,11 +43,12 @@ function form(holder: LinkHolder, { lists, openGroups }: Choices, language: Lang
   const howTheyCome = holder.address === holder.email ? words.joinByEmail : words.joinByText;
 
   // Without autocomplete="off", Firefox would put old ticks back on a reloaded page.
+  // The terms of texts come first, where the Save bar cannot cover them.
   return html`<form class="choices" method="post" action="?language=${language}" autocomplete="off">
     ${holder.hasStopped ? html`<p class="notice">${words.stopped}</p>` : null}
+    ${holder.phone ? smsConsentNote(language) : null}
     ${lists.map((list) => listFields(words, list))}
     ${openGroups.length > 0 ? openGroupFields(words, openGroups, howTheyCome) : null}
-    ${holder.phone ? smsConsentNote(language) : null}
     <div class="save"><button>${words.save}</button></div>
   </form>`;
 }
