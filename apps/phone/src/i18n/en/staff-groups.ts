@@ -30,6 +30,7 @@ export const staffGroups = {
   requestCount_one: '{{count}} request to join',
   requestCount_other: '{{count}} requests to join',
   noMembers: 'Nobody has joined yet.',
+  write: 'Write to the group',
   addTitle: 'Add someone',
   addHint:
     'Add only someone who expects it. They will get the group’s and the parish’s emails until they choose otherwise.',

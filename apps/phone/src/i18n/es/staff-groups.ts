@@ -32,6 +32,7 @@ export const staffGroups: Catalogue['staffGroups'] = {
   requestCount_one: '{{count}} solicitud',
   requestCount_other: '{{count}} solicitudes',
   noMembers: 'Aún no se ha unido nadie.',
+  write: 'Escribir al grupo',
   addTitle: 'Añadir a alguien',
   addHint:
     'Añada solo a quien lo espere. Recibirá los correos del grupo y de la parroquia hasta que elija otra cosa.',

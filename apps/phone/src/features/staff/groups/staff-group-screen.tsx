@@ -64,12 +64,19 @@ export function StaffGroupScreen() {
           {group.description !== '' && <Text>{group.description}</Text>}
           <OnlineOnly>
             {!group.archived && (
-              <Button
-                variant="outlined"
-                icon="person-add-outline"
-                label={t('staffGroups.addTitle')}
-                onPress={() => router.push(`/staff/${parishId}/groups/${id}/add`)}
-              />
+              <>
+                <Button
+                  icon="create-outline"
+                  label={t('staffGroups.write')}
+                  onPress={() => router.push(`/staff/${parishId}/messages/new?groupId=${id}`)}
+                />
+                <Button
+                  variant="outlined"
+                  icon="person-add-outline"
+                  label={t('staffGroups.addTitle')}
+                  onPress={() => router.push(`/staff/${parishId}/groups/${id}/add`)}
+                />
+              </>
             )}
             {isStaff && <ArchiveButton group={group} />}
           </OnlineOnly>

@@ -18,6 +18,9 @@ const MessageDraft = NewMessage.extend({ title: z.string(), body: z.string() });
 /** Words that another screen offers. They have a draft of their own, so that none is overwritten. */
 const Suggestion = z.object({ topic: z.string(), title: z.string(), body: z.string() });
 
+/** The group whose screen led here. It too has a draft of its own. */
+const Addressee = z.object({ groupId: z.string() });
+
 export function useComposer(parishId: string, firstAudience: string | null) {
   const { t } = useTranslation();
   const services = useServices();
@@ -28,11 +31,13 @@ export function useComposer(parishId: string, firstAudience: string | null) {
   const params = useLocalSearchParams();
   const suggestion = Suggestion.safeParse(params).data;
   const { title = '', body = '' } = suggestion ?? {};
-  const subject = suggestion ? `${parishId}/${suggestion.topic}` : parishId;
+  const groupId = Addressee.safeParse(params).data?.groupId;
+  const topic = suggestion?.topic ?? groupId;
+  const subject = topic ? `${parishId}/${topic}` : parishId;
 
   const form = useForm({
     resolver: zodResolver(NewMessage),
-    defaultValues: { id: device.newId(), groupId: firstAudience, title, body },
+    defaultValues: { id: device.newId(), groupId: groupId ?? firstAudience, title, body },
   });
   const { forgetDraft, restored } = useKeptDraft({
     name: `message/${subject}.v1`,
