@@ -32,5 +32,5 @@ export async function findLinkHolder(context: Context, link: z.infer<typeof Choi
       address &&
       isSameSignature(link.signature, signChoices(context.settings, { ...link, address })),
   );
-  return address ? { ...holder, address } : undefined;
+  return address ? { ...holder, address, wasMailed: address === holder.email } : undefined;
 }

@@ -11,7 +11,7 @@ export interface List {
   groupId: string | null;
   groupName: string | null;
   isWaiting: boolean;
-  /** The channels by which it could reach this person. */
+  /** The channels that have a box on the page. */
   offered: Channel[];
   channels: Channels;
 }
@@ -37,7 +37,9 @@ async function loadParishList({ db }: Context, holder: LinkHolder): Promise<List
   if (!row) return undefined;
 
   const { isMember, ...channels } = row;
-  const offered = channelsOf(holder).filter((channel) => channel !== 'push' || isMember);
+  const offered = offeredChannels(holder, channels).filter(
+    (channel) => channel !== 'push' || isMember,
+  );
 
   return { groupId: null, groupName: null, isWaiting: false, offered, channels };
 }
@@ -56,7 +58,7 @@ async function loadGroupLists({ db }: Context, holder: LinkHolder): Promise<List
     groupId,
     groupName,
     isWaiting: status === 'requested',
-    offered: channelsOf(holder),
+    offered: offeredChannels(holder, channels),
     channels,
   }));
 }
@@ -79,11 +81,13 @@ function loadOpenGroups({ db }: Context, { userId, parishId }: LinkHolder) {
     .execute();
 }
 
-function channelsOf({ email, phone, hasDevice }: LinkHolder): Channel[] {
+/** Mail gets forwarded, and only the person can agree to texts. So a mailed link can only end them. */
+function offeredChannels(holder: LinkHolder, current: Channels): Channel[] {
+  const { email, phone, hasDevice, wasMailed } = holder;
   const channels: Channel[] = [];
 
   if (email) channels.push('email');
-  if (phone) channels.push('sms');
+  if (phone && (current.sms || !wasMailed)) channels.push('sms');
   if (hasDevice) channels.push('push');
 
   return channels;

@@ -40,14 +40,16 @@ export function choicesPage(
 
 function form(holder: LinkHolder, { lists, openGroups }: Choices, language: Language): SafeHtml {
   const words = wording[language];
-  const howTheyCome = holder.address === holder.email ? words.joinByEmail : words.joinByText;
+  const howTheyCome = holder.wasMailed ? words.joinByEmail : words.joinByText;
+  const aboutTexts = holder.wasMailed
+    ? html`<p><small>${words.textsInApp}</small></p>`
+    : smsConsentNote(language);
 
   // Without autocomplete="off", Firefox would put old ticks back on a reloaded page.
   // The terms of texts come first, where the Save bar cannot cover them.
   return html`<form class="choices" method="post" action="?language=${language}" autocomplete="off">
     ${holder.hasStopped ? html`<p class="notice">${words.stopped}</p>` : null}
-    ${holder.phone ? smsConsentNote(language) : null}
-    ${lists.map((list) => listFields(words, list))}
+    ${holder.phone ? aboutTexts : null} ${lists.map((list) => listFields(words, list))}
     ${openGroups.length > 0 ? openGroupFields(words, openGroups, howTheyCome) : null}
     <div class="save"><button>${words.save}</button></div>
   </form>`;

@@ -31,7 +31,7 @@ export function saveChoices(context: Context, holder: LinkHolder, form: ChoicesF
     }
 
     // A group's messages come the way that the link did.
-    const channel = holder.address === holder.email ? { email: true } : { sms: true };
+    const channel = holder.wasMailed ? { email: true } : { sms: true };
     for (const { id } of choices.openGroups) {
       if (form.join.includes(id)) await setMembership(transaction, userId, id, channel);
     }
