@@ -21,7 +21,8 @@ const NamedContact = z.object({
 export type NamedContact = z.infer<typeof NamedContact>;
 
 export const Contact = NamedContact.extend({
-  source: z.enum(['imported', 'entered', 'join-page', 'text']),
+  /** A `group` contact was added on a roster, and does not get the whole parish's mail. */
+  source: z.enum(['imported', 'entered', 'join-page', 'text', 'group']),
   addedAt: z.iso.datetime(),
   unsubscribed: z.boolean(),
   /** The number's owner agreed to texts from this parish or one of its groups, and has sent no STOP. */

@@ -35,8 +35,8 @@ export function AddMemberDialog({ group, onClose }: { group: StaffGroup; onClose
       onClose={onClose}
     >
       <Text>
-        Add only someone who expects it. They will get the group’s and the parish’s emails until
-        they choose otherwise.
+        Add only someone who expects it. They will get this group’s emails, but not the whole
+        parish’s.
       </Text>
       <TextField control={control} name="name" label="Name" autoComplete="off" data-autofocus />
       <TextField control={control} name="email" label="Email" type="email" autoComplete="off" />

@@ -33,7 +33,7 @@ export const staffGroups = {
   write: 'Write to the group',
   addTitle: 'Add someone',
   addHint:
-    'Add only someone who expects it. They will get the group’s and the parish’s emails until they choose otherwise.',
+    'Add only someone who expects it. They will get this group’s emails, but not the whole parish’s.',
   add: 'Add',
   added: '{{name}} is in the group',
   unnamed: 'No name given',

@@ -35,7 +35,7 @@ export const staffGroups: Catalogue['staffGroups'] = {
   write: 'Escribir al grupo',
   addTitle: 'Añadir a alguien',
   addHint:
-    'Añada solo a quien lo espere. Recibirá los correos del grupo y de la parroquia hasta que elija otra cosa.',
+    'Añada solo a quien lo espere. Recibirá los correos de este grupo, pero no los de toda la parroquia.',
   add: 'Añadir',
   added: '{{name}} ya está en el grupo',
   unnamed: 'Sin nombre',

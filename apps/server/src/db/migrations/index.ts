@@ -57,6 +57,7 @@ import * as contactEditsAndReach from './055-contact-edits-and-reach';
 import * as requestsAndNewcomers from './056-requests-and-newcomers';
 import * as membershipIndex from './057-membership-index';
 import * as addedWithEmail from './058-added-with-email';
+import * as groupContacts from './059-group-contacts';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -118,4 +119,5 @@ export const migrations: Record<string, Migration> = {
   '056-requests-and-newcomers': requestsAndNewcomers,
   '057-membership-index': membershipIndex,
   '058-added-with-email': addedWithEmail,
+  '059-group-contacts': groupContacts,
 };

@@ -17,6 +17,7 @@ const sourceWords: Record<Contact['source'], string> = {
   entered: 'Entered by hand',
   'join-page': 'Joined on the web',
   text: 'Joined by text',
+  group: 'Added for group emails only',
 };
 
 interface ContactRowProps {

@@ -5,7 +5,7 @@ import { inTransaction } from '../../../db/in-transaction';
 import type { Address } from '../codes/address';
 import { backfillInbox } from '../lists/backfill-inbox';
 import { checkRoomForContact } from '../lists/contact-limit';
-import { addContacts, passContactTo } from '../lists/contact-rows';
+import { addContacts, listForWholeParish, passContactTo } from '../lists/contact-rows';
 import { reserveUsers } from '../lists/reserve-users';
 import { chooseChannels } from './choose-channels';
 
@@ -28,6 +28,7 @@ export function joinParish(context: Context, parishId: string, newcomer: Newcome
     await backfillInbox(transaction, userId, parishId);
 
     if (newcomer.kind === 'email') {
+      await listForWholeParish(transaction, parishId, [newcomer.address], newcomer.source);
       await chooseChannels(transaction, userId, { parishId, groupId: null }, { email: true });
     }
 

@@ -4,7 +4,7 @@ import type { Context } from '../../../context';
 import { inBatches } from '../../../files/in-batches';
 import type { Author } from '../../parishes/activity/record-activity';
 import { createGroup } from '../groups/groups';
-import { addContacts, removeContacts } from '../lists/contact-rows';
+import { addContacts, listForWholeParish, removeContacts } from '../lists/contact-rows';
 import { giveFirstNumbers } from '../lists/first-numbers';
 import { addContactsToGroup } from '../lists/group-contacts';
 import { markAddresses } from '../lists/noes';
@@ -27,6 +27,7 @@ export async function applyPlan(
   }
   await refreshStatistics(transaction, ['users', 'contacts'], plan.added.length);
 
+  await listForWholeParish(transaction, parishId, plan.fromGroups, 'imported');
   for await (const batch of inBatches(plan.renamed)) await renameContacts(transaction, batch);
   for await (const batch of inBatches(plan.numbered)) await giveFirstNumbers(transaction, batch);
 

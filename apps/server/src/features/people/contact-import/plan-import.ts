@@ -14,7 +14,9 @@ interface ContactChanges {
   kept: ListedContact[];
   renamed: { id: string; name: string }[];
   numbered: { id: string; phone: string }[];
-  /** The addresses of the kept contacts that gain a name or a number. */
+  /** The emails of those who until now were listed only for a group. */
+  fromGroups: string[];
+  /** The addresses of the kept contacts that change in any of those three ways. */
   changed: string[];
   skipped: ImportReport['skipped'];
   leftOut: LeftOut[];
@@ -44,6 +46,7 @@ export async function planImport(
     kept: [],
     renamed: [],
     numbered: [],
+    fromGroups: [],
     changed: [],
     skipped: await unpackList(list.skipped),
     leftOut: await unpackList(list.leftOut),
@@ -96,6 +99,11 @@ function planKept(contact: ListedContact, before: StoredContact, changes: Contac
     changes.changed.push(email);
   }
 
+  if (before.source === 'group') {
+    changes.fromGroups.push(email);
+    changes.changed.push(email);
+  }
+
   if (phone === null || phone === before.phone) return;
 
   // The number that we have may be the one that its owner gave, and gets texts at.
@@ -125,7 +133,7 @@ async function findIds(context: Context, parishId: string, emails: PackedList<st
 function findStored({ db }: Context, parishId: string, emails: string[]) {
   return db
     .selectFrom('contacts')
-    .select(['id', 'name', 'email', 'phone', isUnsubscribed.as('unsubscribed')])
+    .select(['id', 'name', 'email', 'phone', 'source', isUnsubscribed.as('unsubscribed')])
     .where('parishId', '=', parishId)
     .where('email', '=', anyOf(emails))
     .execute();

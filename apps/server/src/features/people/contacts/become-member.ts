@@ -6,7 +6,7 @@ import { findWithdrawn } from '../lists/withdrawn-addresses';
 
 /**
  * Call it just before an address is first claimed. The parishes that list it become its favorites,
- * unless its owner has left them or once withdrew the address.
+ * unless it is listed only for a group, or its owner has left them or once withdrew the address.
  */
 export async function makeContactMember(context: Context, { kind, address }: Address) {
   const { db, clock } = context;
@@ -30,6 +30,7 @@ export async function makeContactMember(context: Context, { kind, address }: Add
     .distinct()
     .where(`users.${kind}`, '=', address)
     .where('users.hasSignedIn', '=', false)
+    .where('contacts.source', '!=', 'group')
     .where('hasLeft', 'is not', true)
     .limit(limits.favoriteParishes)
     .execute();

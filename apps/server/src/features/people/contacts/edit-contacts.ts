@@ -5,7 +5,12 @@ import { type Author, recordActivity } from '../../parishes/activity/record-acti
 import { changeParish } from '../../parishes/details/change-parish';
 import { readAddress } from '../codes/address';
 import { checkRoomForContact } from '../lists/contact-limit';
-import { addContacts, readdressContact, removeContacts } from '../lists/contact-rows';
+import {
+  addContacts,
+  listForWholeParish,
+  readdressContact,
+  removeContacts,
+} from '../lists/contact-rows';
 import { getContact, loadContacts } from './contacts';
 
 export function enterContact(
@@ -18,6 +23,17 @@ export function enterContact(
     // The first reply was lost, and the form may have been corrected since.
     const [existing] = await loadContacts(transaction, parishId, [id]);
     if (existing) return editContact(transaction, author, parishId, id, { ...typed, version: 1 });
+
+    const emails = typed.email ? [typed.email] : [];
+    const [groupMember] = await listForWholeParish(transaction, parishId, emails, 'entered');
+    if (groupMember) {
+      const edit = {
+        ...typed,
+        phone: typed.phone ?? groupMember.phone,
+        version: groupMember.version,
+      };
+      return editContact(transaction, author, parishId, groupMember.id, edit);
+    }
 
     const details = { ...typed, phone: readPhone(transaction, typed.phone) };
     await checkAddressFree(transaction, parishId, id, details);

@@ -8,7 +8,10 @@ import { addContacts } from '../lists/contact-rows';
 import { addContactsToGroup } from '../lists/group-contacts';
 import { getLiveGroup } from './get-group';
 
-/** The person also becomes one of the parish's contacts, so that staff know whom a leader writes to. */
+/**
+ * The person is listed among the contacts, so that staff know whom a leader writes to, but does not
+ * get the whole parish's mail by it.
+ */
 export async function addGroupMember(
   context: Context,
   author: Author,
@@ -48,7 +51,7 @@ export async function addGroupMember(
 }
 
 async function findOrAddContact(transaction: Context, parishId: string, person: NewGroupMember) {
-  await addContacts(transaction, parishId, [{ ...person, phone: null }], 'entered');
+  await addContacts(transaction, parishId, [{ ...person, phone: null }], 'group');
   checkContactCount(await countContacts(transaction, parishId));
 
   return transaction.db

@@ -46,6 +46,22 @@ export async function addContacts(
   return rows;
 }
 
+/** Those of these contacts who were added only for a group now get the whole parish's mail. */
+export function listForWholeParish(
+  { db, clock }: Context,
+  parishId: string,
+  emails: string[],
+  source: ContactSource,
+) {
+  return db
+    .updateTable('contacts')
+    .set({ source, addedAt: clock.now() })
+    .where((eb) => eb.and({ parishId, source: 'group' }))
+    .where('email', '=', anyOf(emails))
+    .returning(['id', 'phone', 'version'])
+    .execute();
+}
+
 /** The contact keeps its groups and its noes. An agreement to texts stays with its number. */
 export async function readdressContact(transaction: Context, id: string, addresses: Addresses) {
   const { db } = transaction;

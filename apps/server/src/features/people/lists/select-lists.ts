@@ -42,9 +42,12 @@ function selectTies(db: Database, parishId: string) {
   const emails = contacts.where('email', 'is not', null);
   const numbers = contacts.innerJoin('users', 'users.phone', 'contacts.phone');
 
+  // Someone added for a group is tied too, so that they can ask for the whole parish's mail.
+  const byEmailOrGroup = sql<string>`case source when 'group' then 'group' else 'email' end`;
+
   const ties = favorites
     .select(['userId', by('favorite')])
-    .unionAll(emails.select(['userId', by('email')]))
+    .unionAll(emails.select(['userId', byEmailOrGroup.as('tie')]))
     .unionAll(numbers.select(['users.id as userId', by('number')]));
 
   return db
