@@ -1,5 +1,6 @@
 // A parish's schedule as a secretary would keep it on paper, with every date written out.
-// It follows docs/staff/times.md. It must import nothing from the product, or it would share its faults.
+// It follows times.md and special-days.md, in docs/staff.
+// It must import nothing from the product, or it would share its faults.
 import { christmas, type Feast, feasts, triduum } from './dates';
 
 /** One date of a series, a single event, or one day of a festival. */
