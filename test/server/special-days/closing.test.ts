@@ -27,6 +27,16 @@ test.each([true, false])('closing and reopening leaves a time with kept: %s', as
   expect(await on(sunday)).toMatchObject([{ cancelled: !kept }]);
 });
 
+test('a time that was kept on a closed day is off when the day is closed again', async () => {
+  const { save, on } = await deskWith(dailyMass);
+  await save(sunday, { closedDates: [sunday], answer: { keptIfClosed: true } });
+  await save(sunday, { closedDates: [] });
+
+  await save(sunday, { closedDates: [sunday] });
+
+  expect(await on(sunday)).toMatchObject([{ cancelled: true }]);
+});
+
 test('snow on a saved feast loses none of its answers', async () => {
   const { api, parish, save, open } = await deskWith(dailyMass);
   const saved = await save('2027-12-08');

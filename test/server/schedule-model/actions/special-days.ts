@@ -87,6 +87,11 @@ function saveClosedDates(model: Model, words: string, date: string, closed: Set<
     inModel() {
       confirmAsShown(sheet);
       model.closedDates = closed;
+
+      // A day that is closed a second time starts again with nothing kept.
+      for (const { answer } of model.times) {
+        if (answer && !closed.has(answer.date)) delete answer.keptIfClosed;
+      }
     },
   };
 }
