@@ -1,5 +1,4 @@
 import { NewGroup } from '@parish/contract';
-import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { inBatches } from '../../../files/in-batches';
 import type { Author } from '../../parishes/activity/record-activity';
@@ -9,6 +8,7 @@ import { giveFirstNumbers } from '../lists/first-numbers';
 import { addContactsToGroup } from '../lists/group-contacts';
 import { markAddresses } from '../lists/noes';
 import { refreshStatistics } from '../lists/refresh-statistics';
+import { renameContacts } from '../lists/rename-contacts';
 import { reserveUsers } from '../lists/reserve-users';
 import { findAddable, type PlannedGroup } from './plan-groups';
 import type { Plan } from './plan-import';
@@ -29,7 +29,9 @@ export async function applyPlan(
 
   await listForWholeParish(transaction, parishId, plan.fromGroups, 'imported');
   for await (const batch of inBatches(plan.renamed)) await renameContacts(transaction, batch);
-  for await (const batch of inBatches(plan.numbered)) await giveFirstNumbers(transaction, batch);
+  for await (const batch of inBatches(plan.numbered)) {
+    await giveFirstNumbers(transaction, parishId, batch);
+  }
 
   for (const mark of ['unsubscribed', 'deceased'] as const) {
     for await (const batch of inBatches(plan[mark])) {
@@ -58,17 +60,6 @@ async function reserveEveryone(
 
   await reserveUsers(transaction, 'email', emails);
   await reserveUsers(transaction, 'phone', phones);
-}
-
-async function renameContacts({ db }: Context, contacts: Plan['renamed']) {
-  await sql`
-    update contacts set name = listed.name
-    from unnest(
-      ${contacts.map(({ id }) => id)}::text[],
-      ${contacts.map(({ name }) => name)}::text[]
-    ) as listed (id, name)
-    where contacts.id = listed.id
-  `.execute(db);
 }
 
 async function fillGroup(

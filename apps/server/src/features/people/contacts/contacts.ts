@@ -5,12 +5,12 @@ import type { Context } from '../../../context';
 import { countRows } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 import { isUnsubscribed } from '../lists/noes';
-import { byContactName, findContacts } from './find-contacts';
+import { byContactName, contactMemberships, findContacts } from './find-contacts';
 
 const fromOwnGroups = sql`
-  from memberships join groups on groups.id = group_id
-  where user_id = contacts.user_id and groups.parish_id = contacts.parish_id
-    and status = 'member' and copied_from is null and not archived`;
+  from groups
+  where groups.id in (select group_id from ${contactMemberships} held where contact_id = contacts.id)
+    and groups.parish_id = contacts.parish_id and not archived`;
 
 const groups = sql<Contact['groups']>`array(
   select json_build_object('id', groups.id, 'name', groups.name) ${fromOwnGroups}

@@ -15,11 +15,25 @@ export function findContacts(db: Database, parishId: string, selection: ContactS
     : contacts.where((eb) => eb.and(conditionsOf(selection.search)));
 }
 
+/**
+ * A table of each contact's memberships, at any parish. What their mobile number joined counts too,
+ * unless that number's user is another contact's, such as a spouse's.
+ */
+export const contactMemberships = sql<{ contactId: string; userId: string; groupId: string }>`(
+  select listed.id as contact_id, user_id, group_id
+  from contacts listed join memberships using (user_id)
+  where status = 'member' and copied_from is null
+  union all
+  select listed.id, users.id, group_id
+  from contacts listed join users using (phone) join memberships on memberships.user_id = users.id
+  where status = 'member' and not added_by_staff and not exists (
+    select from contacts other where (other.user_id, other.parish_id) = (users.id, listed.parish_id)
+  )
+)`;
+
 export function isInGroup(groupId: string) {
-  return sql<boolean>`exists (
-    select from memberships
-    where user_id = contacts.user_id and group_id = ${groupId}
-      and status = 'member' and copied_from is null
+  return sql<boolean>`contacts.id in (
+    select contact_id from ${contactMemberships} held where group_id = ${groupId}
   )`;
 }
 

@@ -9,7 +9,12 @@ import { inBatches } from '../../../files/in-batches';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { removeMembersFromGroup } from '../choices/leave-group';
-import { byContactName, findContacts, isInGroup } from '../contacts/find-contacts';
+import {
+  byContactName,
+  contactMemberships,
+  findContacts,
+  isInGroup,
+} from '../contacts/find-contacts';
 import { addContactsToGroup } from '../lists/group-contacts';
 import { refreshStatistics } from '../lists/refresh-statistics';
 import { getGroup, getLiveGroup } from './get-group';
@@ -63,20 +68,22 @@ export async function removeSelectedContacts(
 
   return changeParish(context, parishId, async (transaction) => {
     const members = await findContacts(transaction.db, parishId, selection)
-      .select('userId')
-      .where(isInGroup(groupId))
+      .innerJoin(contactMemberships.as('held'), 'held.contactId', 'contacts.id')
+      .select(['contacts.id', 'held.userId'])
+      .where('held.groupId', '=', groupId)
       .execute();
+    const removed = new Set(members.map(({ id }) => id)).size;
 
     for await (const batch of inBatches(members.map(({ userId }) => userId))) {
       await removeMembersFromGroup(transaction, batch, groupId);
     }
 
-    if (members.length > 0) {
-      const action = `took ${contactCount(members.length)} out of`;
+    if (removed > 0) {
+      const action = `took ${contactCount(removed)} out of`;
       await recordActivity(transaction, author, { parishId, action, subject: name });
     }
 
-    return { removed: members.length };
+    return { removed };
   });
 }
 

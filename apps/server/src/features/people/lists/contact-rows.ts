@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import type { ContactSource } from '../../../db/tables';
+import { absorbNumberOnlyContacts } from './absorb-numbers';
 import { addContactsToGroup, takeOutOfGroups } from './group-contacts';
 import { copyNoes } from './noes';
 import { reserveUsers } from './reserve-users';
@@ -42,6 +43,9 @@ export async function addContacts(
     on conflict do nothing
     returning id, email, phone
   `.execute(db);
+
+  const addedIds = rows.map(({ id }) => id);
+  await absorbNumberOnlyContacts(transaction, parishId, addedIds);
 
   return rows;
 }
@@ -90,9 +94,11 @@ export async function readdressContact(transaction: Context, id: string, address
   const groupIds = await dropCopies(transaction, parishId, formerId);
 
   if (userId !== formerId) {
-    await copyNoes(transaction, parishId, { from: formerId, to: userId });
+    await copyNoes(transaction, parishId, [{ from: formerId, to: userId }]);
     await takeOutOfGroups(transaction, parishId, [formerId]);
   }
+
+  await absorbNumberOnlyContacts(transaction, parishId, [id]);
 
   for (const groupId of groupIds) await addContactsToGroup(transaction, groupId, [id]);
 }

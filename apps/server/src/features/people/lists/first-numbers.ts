@@ -1,12 +1,14 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
+import { absorbNumberOnlyContacts } from './absorb-numbers';
 import { addContactsToGroup } from './group-contacts';
 import { reserveUsers } from './reserve-users';
 
 /** Does for many contacts what `readdressContact` does, where each had an email and no number. */
 export async function giveFirstNumbers(
   transaction: Context,
+  parishId: string,
   contacts: { id: string; phone: string }[],
 ) {
   const { db } = transaction;
@@ -19,6 +21,7 @@ export async function giveFirstNumbers(
     from unnest(${ids}::text[], ${phones}::text[]) as listed (id, phone)
     where contacts.id = listed.id
   `.execute(db);
+  await absorbNumberOnlyContacts(transaction, parishId, ids);
 
   const groups = await db
     .selectFrom('contacts')

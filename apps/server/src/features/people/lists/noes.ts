@@ -69,20 +69,25 @@ export async function markAddresses(
 export async function copyNoes(
   { db }: Context,
   parishId: string,
-  { from, to }: { from: string; to: string },
+  userIds: { from: string; to: string }[],
 ): Promise<void> {
+  const moves = sql`unnest(
+    ${userIds.map(({ from }) => from)}::text[],
+    ${userIds.map(({ to }) => to)}::text[]
+  ) as moves (user_id, to_id)`;
+
   await sql`
     insert into parish_choices (user_id, parish_id, email, has_left, mark, marked_email)
-    select ${to}, parish_id, nullif(email, true), has_left, mark, marked_email
-    from parish_choices where user_id = ${from} and parish_id = ${parishId}
+    select to_id, parish_id, nullif(email, true), has_left, mark, marked_email
+    from parish_choices join ${moves} using (user_id) where parish_id = ${parishId}
     on conflict do nothing
   `.execute(db);
 
   await sql`
     insert into group_choices (user_id, group_id, email, has_left)
-    select ${to}, group_id, nullif(email, true), has_left
-    from group_choices join groups on groups.id = group_id
-    where user_id = ${from} and parish_id = ${parishId}
+    select to_id, group_id, nullif(email, true), has_left
+    from group_choices join ${moves} using (user_id) join groups on groups.id = group_id
+    where parish_id = ${parishId}
     on conflict do nothing
   `.execute(db);
 }
