@@ -46,7 +46,7 @@ export async function applyPlan(
 
   for (const group of plan.groups) await fillGroup(transaction, author, parishId, group);
 
-  const places = plan.groups.reduce((sum, { emails }) => sum + emails.length, 0);
+  const places = plan.groups.reduce((sum, { addresses }) => sum + addresses.length, 0);
   await refreshStatistics(transaction, ['memberships'], places);
 }
 
@@ -55,7 +55,7 @@ async function reserveEveryone(
   transaction: Context,
   { added, numbered, unsubscribed, deceased }: Plan,
 ) {
-  const emails = [...added.map(({ email }) => email), ...unsubscribed, ...deceased];
+  const emails = [...added.flatMap(({ email }) => email ?? []), ...unsubscribed, ...deceased];
   const phones = [...added, ...numbered].flatMap(({ phone }) => phone ?? []);
 
   await reserveUsers(transaction, 'email', emails);
@@ -66,13 +66,13 @@ async function fillGroup(
   transaction: Context,
   author: Author,
   parishId: string,
-  { id, name, emails }: PlannedGroup,
+  { id, name, addresses }: PlannedGroup,
 ) {
   // A new group is private, so that a list such as "Bereavement" is not published.
   const newGroup = NewGroup.parse({ name, isPrivate: true });
   const groupId = id ?? (await createGroup(transaction, author, parishId, newGroup)).id;
 
-  const contacts = await findAddable(transaction, parishId, groupId, emails);
+  const contacts = await findAddable(transaction, parishId, groupId, addresses);
 
   for await (const batch of inBatches(contacts.map((contact) => contact.id))) {
     await addContactsToGroup(transaction, groupId, batch);

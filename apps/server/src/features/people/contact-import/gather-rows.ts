@@ -11,19 +11,15 @@ import {
   emailCellsOf,
   groupsIn,
   type LeftOut,
+  mobileIn,
   peopleIn,
+  type Person,
   quote,
   readRow,
 } from './read-row';
 import { reasonGone, reasonOfAge, reasonOfAnswers, saysUnsubscribed } from './reason-to-skip';
 
-export interface ListedContact {
-  row: number;
-  name: string;
-  email: string;
-  phone: string | null;
-  groups: string[];
-}
+export type ListedContact = Person & { row: number; groups: string[] };
 
 export interface RowSettings {
   today: string;
@@ -61,7 +57,9 @@ export async function gatherRows(
     const { row, isHidden } = tableRow;
     const contactRow = readRow(tableRow, preferredFirst, groupKeys);
     const emails = emailCellsOf(contactRow).flatMap(({ text }) => addressesIn(text));
-    countAddresses(emails.length);
+    const onlyNumber = emails.length === 0 ? mobileIn(contactRow, country) : null;
+    const addresses = onlyNumber ? [onlyNumber] : emails;
+    countAddresses(addresses.length);
 
     const gone = reasonGone(contactRow);
     const tooYoung = reasonOfAge(contactRow, today);
@@ -72,12 +70,12 @@ export async function gatherRows(
     if (isUnsubscribed) addAll(gathered.addresses.unsubscribed, emails);
     if (isDeceased) addAll(gathered.addresses.deceased, emails);
     if (!isDeceased && !tooYoung) addAll(gathered.addresses.livingAdult, emails);
-    if (gone && !isHidden) addAll(gathered.addresses.gone, emails);
+    if (gone && !isHidden) addAll(gathered.addresses.gone, addresses);
 
     if (isHidden) gathered.hiddenRows += 1;
 
     const refusal = isUnsubscribed ? 'Unsubscribed' : reasonOfAnswers(contactRow);
-    const fault = gone ?? tooYoung ?? faultOfAddresses(contactRow, emails) ?? refusal;
+    const fault = gone ?? tooYoung ?? faultOfAddresses(contactRow, addresses) ?? refusal;
     const reason = isHidden ? 'Hidden in Excel' : fault;
     if (reason) {
       gathered.skipped.push({ row, reason });
@@ -111,15 +109,15 @@ function nothingGathered(): GatheredRows {
   };
 }
 
-function faultOfAddresses(row: ContactRow, emails: string[]): string | undefined {
-  if (emails.length > 0) return undefined;
+function faultOfAddresses(row: ContactRow, addresses: string[]): string | undefined {
+  if (addresses.length > 0) return undefined;
 
   const [cell] = emailCellsOf(row);
   return cell ? `${quote(cell.text)} is not an email address` : 'No email address';
 }
 
-function addAll(set: Set<string>, emails: string[]): void {
-  for (const email of emails) set.add(email);
+function addAll(set: Set<string>, addresses: string[]): void {
+  for (const address of addresses) set.add(address);
 }
 
 function createCounter(most: number, things: string) {

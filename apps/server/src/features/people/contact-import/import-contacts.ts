@@ -13,6 +13,7 @@ import { groupKeyOf } from './group-names';
 import type { ContactList } from './merge-rows';
 import { listGroupNames } from './plan-groups';
 import { type Plan, planImport } from './plan-import';
+import { addressOf } from './read-row';
 
 const nothingCounted = { added: 0, updated: 0, skipped: [], groups: [] };
 
@@ -86,8 +87,8 @@ async function planWithinLimit(
 }
 
 function countsOf({ added, kept, changed, removedIds, skipped, leftOut, groups }: Plan) {
-  const changedEmails = new Set([...changed, ...groups.flatMap(({ emails }) => emails)]);
-  const updated = kept.filter(({ email }) => changedEmails.has(email)).length;
+  const changedAddresses = new Set([...changed, ...groups.flatMap(({ addresses }) => addresses)]);
+  const updated = kept.filter((contact) => changedAddresses.has(addressOf(contact))).length;
 
   return {
     added: added.length,
@@ -96,6 +97,6 @@ function countsOf({ added, kept, changed, removedIds, skipped, leftOut, groups }
     removed: removedIds.length,
     skipped,
     leftOut,
-    groups: groups.map(({ name, state, emails }) => ({ name, state, added: emails.length })),
+    groups: groups.map(({ name, state, addresses }) => ({ name, state, added: addresses.length })),
   };
 }

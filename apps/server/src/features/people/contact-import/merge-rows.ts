@@ -2,10 +2,10 @@ import { limits } from '@parish/contract';
 import type { ImportReport } from '@parish/contract/office';
 import { type PackedList, packList } from '../../../files/packed-list';
 import type { GatheredRows, ListedContact } from './gather-rows';
-import type { LeftOut } from './read-row';
+import { addressOf, type LeftOut } from './read-row';
 
 export interface ContactList {
-  /** Each address that may be mailed, once. */
+  /** Each address that may be mailed, and each number that goes with none of them, once. */
   contacts: PackedList<ListedContact>;
   unsubscribed: PackedList<string>;
   deceased: PackedList<string>;
@@ -18,12 +18,14 @@ export interface ContactList {
 /** Settles the addresses that several rows share. A no counts for all of them. */
 export function mergeRows({ people, addresses, skipped, leftOut }: GatheredRows): ContactList {
   const contacts = new Map<string, ListedContact>();
+  const byNumber = new Map<string, ListedContact>();
 
-  for (const person of people) {
-    const { row, email, groups } = person;
-    const earlier = contacts.get(email);
+  // Rows with an email go first, so that a number alone finds the contact that has it.
+  for (const person of people.toSorted((a, b) => Number(!a.email) - Number(!b.email))) {
+    const { row, email, phone, groups } = person;
+    const earlier = email === null ? byNumber.get(phone) : contacts.get(email);
 
-    if (addresses.unsubscribed.has(email)) {
+    if (email && addresses.unsubscribed.has(email)) {
       skipped.push({ row, reason: 'Unsubscribed' });
     } else if (earlier) {
       earlier.groups = [...new Set([...earlier.groups, ...groups])].slice(
@@ -32,13 +34,14 @@ export function mergeRows({ people, addresses, skipped, leftOut }: GatheredRows)
       );
       skipped.push({ row, reason: `Shares the address of row ${earlier.row}` });
     } else {
-      contacts.set(email, person);
+      contacts.set(addressOf(person), person);
+      if (phone) byNumber.set(phone, person);
     }
   }
 
   // An address is kept while anyone who shares it, such as a widow, is still in the parish.
   const deceased = [...addresses.deceased].filter((email) => !addresses.livingAdult.has(email));
-  const gone = [...addresses.gone].filter((email) => !contacts.has(email));
+  const gone = [...addresses.gone].filter((address) => !contacts.has(address));
 
   return {
     contacts: packList(contacts.values()),

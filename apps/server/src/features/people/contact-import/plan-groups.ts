@@ -1,10 +1,11 @@
 import { limits } from '@parish/contract';
 import type { ContactReport } from '@parish/contract/office';
 import type { Context } from '../../../context';
-import { anyOf } from '../../../db/expressions';
 import { inBatches } from '../../../files/in-batches';
 import type { ListedContact } from './gather-rows';
 import { groupKeyOf } from './group-names';
+import { addressOf } from './read-row';
+import { selectByAddress } from './select-by-address';
 
 export interface PlannedGroup {
   /** Absent for a new group. */
@@ -12,7 +13,7 @@ export interface PlannedGroup {
   name: string;
   state: ContactReport['groups'][number]['state'];
   /** The addresses of those who are to be put in it. */
-  emails: string[];
+  addresses: string[];
 }
 
 /** Archived ones come first, so that a live group of the same name replaces them in a map. */
@@ -42,16 +43,16 @@ export async function planGroups(
     return { groups: [], questions: [question] };
   }
 
-  const addedEmails = new Set(contacts.added.map(({ email }) => email));
+  const addedAddresses = new Set(contacts.added.map(addressOf));
 
   for (const group of groups) {
-    if (group.state === 'archived') group.emails = [];
+    if (group.state === 'archived') group.addresses = [];
     if (!group.id) continue;
 
-    const addable = await findAddable(context, parishId, group.id, group.emails);
-    const addableEmails = new Set(addable.map(({ email }) => email));
-    group.emails = group.emails.filter(
-      (email) => addedEmails.has(email) || addableEmails.has(email),
+    const addable = await findAddable(context, parishId, group.id, group.addresses);
+    const addableAddresses = new Set(addable.map(({ address }) => address));
+    group.addresses = group.addresses.filter(
+      (address) => addedAddresses.has(address) || addableAddresses.has(address),
     );
   }
 
@@ -63,14 +64,9 @@ export async function findAddable(
   { db }: Context,
   parishId: string,
   groupId: string,
-  emails: string[],
+  addresses: string[],
 ) {
-  const contacts = await db
-    .selectFrom('contacts')
-    .select(['id', 'userId', 'email'])
-    .where('parishId', '=', parishId)
-    .where('email', '=', anyOf(emails))
-    .execute();
+  const contacts = await selectByAddress(db, parishId, addresses).select('userId').execute();
 
   const formerMembers = db
     .selectFrom('groupChoices')
@@ -97,7 +93,12 @@ async function matchGroups(contacts: ListedContact[], stored: StoredGroups) {
   const byKey = new Map<string, PlannedGroup>();
 
   for (const { id, name, archived } of stored) {
-    const group: PlannedGroup = { id, name, state: archived ? 'archived' : 'existing', emails: [] };
+    const group: PlannedGroup = {
+      id,
+      name,
+      state: archived ? 'archived' : 'existing',
+      addresses: [],
+    };
 
     // A parish may have both "Youth Group" and "Youth Ministry", which have one key.
     if (!archived) byName.set(name.toLowerCase(), group);
@@ -107,7 +108,7 @@ async function matchGroups(contacts: ListedContact[], stored: StoredGroups) {
   function groupNamed(name: string): PlannedGroup {
     const key = groupKeyOf(name);
     const group = byName.get(name.toLowerCase()) ??
-      byKey.get(key) ?? { name, state: 'new', emails: [] };
+      byKey.get(key) ?? { name, state: 'new', addresses: [] };
 
     if (group.state === 'new') byKey.set(key, group);
     return group;
@@ -116,9 +117,9 @@ async function matchGroups(contacts: ListedContact[], stored: StoredGroups) {
   const named = new Set<PlannedGroup>();
 
   for await (const batch of inBatches(contacts)) {
-    for (const { email, groups } of batch) {
-      for (const group of new Set(groups.map(groupNamed))) {
-        group.emails.push(email);
+    for (const contact of batch) {
+      for (const group of new Set(contact.groups.map(groupNamed))) {
+        group.addresses.push(addressOf(contact));
         named.add(group);
       }
     }

@@ -6,7 +6,8 @@ import { findMarks, isUnsubscribed } from '../lists/noes';
 import type { ListedContact } from './gather-rows';
 import type { ContactList } from './merge-rows';
 import { planGroups, type PlannedGroup } from './plan-groups';
-import type { LeftOut } from './read-row';
+import { addressOf, type LeftOut } from './read-row';
+import { selectByAddress } from './select-by-address';
 
 interface ContactChanges {
   added: ListedContact[];
@@ -34,6 +35,7 @@ export interface Plan extends ContactChanges {
 type StoredContact = Awaited<ReturnType<typeof findStored>>[number];
 
 const markWords = { unsubscribed: 'Unsubscribed', deceased: 'Deceased' };
+const numberTaken = 'No email address, and a contact already has this number';
 
 export async function planImport(
   context: Context,
@@ -75,33 +77,38 @@ async function planBatch(
   batch: ListedContact[],
   changes: ContactChanges,
 ) {
-  const emails = batch.map(({ email }) => email);
-  const stored = await findStored(context, parishId, emails);
-  const storedByEmail = new Map(stored.map((contact) => [contact.email, contact]));
-  const marks = await findMarks(context, parishId, emails);
+  const addresses = batch.map(addressOf);
+  const stored = await findStored(context, parishId, addresses);
+  const storedByAddress = new Map(stored.map((contact) => [contact.address, contact]));
+  const marks = await findMarks(context, parishId, addresses);
+  const takenNumbers = await findTakenNumbers(context, parishId, addresses);
 
   for (const contact of batch) {
-    const before = storedByEmail.get(contact.email);
-    const mark = marks.get(contact.email) ?? (before?.unsubscribed ? 'unsubscribed' : undefined);
+    const { row } = contact;
+    const address = addressOf(contact);
+    const before = storedByAddress.get(address);
+    const mark = marks.get(address) ?? (before?.unsubscribed ? 'unsubscribed' : undefined);
 
-    if (mark) changes.skipped.push({ row: contact.row, reason: markWords[mark] });
+    if (mark) changes.skipped.push({ row, reason: markWords[mark] });
     else if (before) planKept(contact, before, changes);
+    else if (takenNumbers.has(address)) changes.skipped.push({ row, reason: numberTaken });
     else changes.added.push(contact);
   }
 }
 
 function planKept(contact: ListedContact, before: StoredContact, changes: ContactChanges): void {
-  const { row, name, email, phone } = contact;
+  const { row, name, phone } = contact;
+  const address = addressOf(contact);
   changes.kept.push(contact);
 
   if (isNewName(name, before.name)) {
     changes.renamed.push({ id: before.id, name });
-    changes.changed.push(email);
+    changes.changed.push(address);
   }
 
   if (before.source === 'group') {
-    changes.fromGroups.push(email);
-    changes.changed.push(email);
+    changes.fromGroups.push(address);
+    changes.changed.push(address);
   }
 
   if (phone === null || phone === before.phone) return;
@@ -117,26 +124,34 @@ function planKept(contact: ListedContact, before: StoredContact, changes: Contac
   }
 
   changes.numbered.push({ id: before.id, phone });
-  changes.changed.push(email);
+  changes.changed.push(address);
 }
 
-async function findIds(context: Context, parishId: string, emails: PackedList<string>) {
+async function findIds(context: Context, parishId: string, addresses: PackedList<string>) {
   const ids: string[] = [];
 
-  for await (const batch of batchesOf(emails)) {
+  for await (const batch of batchesOf(addresses)) {
     const stored = await findStored(context, parishId, batch);
     ids.push(...stored.map(({ id }) => id));
   }
   return ids;
 }
 
-function findStored({ db }: Context, parishId: string, emails: string[]) {
-  return db
-    .selectFrom('contacts')
-    .select(['id', 'name', 'email', 'phone', 'source', isUnsubscribed.as('unsubscribed')])
-    .where('parishId', '=', parishId)
-    .where('email', '=', anyOf(emails))
+function findStored({ db }: Context, parishId: string, addresses: string[]) {
+  return selectByAddress(db, parishId, addresses)
+    .select(['name', 'phone', 'source', isUnsubscribed.as('unsubscribed')])
     .execute();
+}
+
+async function findTakenNumbers({ db }: Context, parishId: string, addresses: string[]) {
+  const contacts = await db
+    .selectFrom('contacts')
+    .select('phone')
+    .where('parishId', '=', parishId)
+    .where('phone', '=', anyOf(addresses))
+    .execute();
+
+  return new Set(contacts.map(({ phone }) => phone));
 }
 
 /** A blank first or last name leaves a part of the name that we have, and changes nothing. */

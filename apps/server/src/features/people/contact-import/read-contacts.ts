@@ -21,7 +21,7 @@ export async function readContacts(
   const { tables, hiddenSheets } = await tablesIn(bytes);
   const header = findList(tables);
 
-  const guesses = guessUses(await surveyColumns(header), settings.groupKeys);
+  const guesses = guessUses(await surveyColumns(header, corrections), settings.groupKeys);
   const columns = correctColumns(guesses, corrections);
   const reading = { columns: columns.map(describeColumn), questions: questionsAbout(columns) };
   if (reading.questions.length > 0) return reading;

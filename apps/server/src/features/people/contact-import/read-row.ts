@@ -23,6 +23,10 @@ export interface ContactRow {
   tags: Omit<Cell, 'readAs'>[];
 }
 
+export type Person =
+  | { name: string; email: string; phone: string | null }
+  | { name: string; email: null; phone: string };
+
 export type LeftOut = NonNullable<ImportReport['leftOut']>[number];
 type ReportFault = (column: string, reason: string) => void;
 
@@ -53,12 +57,15 @@ export function emailCellsOf({ cells }: ContactRow): Cell[] {
   return cells.filter(({ readAs }) => isEmailUse(readAs));
 }
 
-/** One for each address that is to be mailed. The row's mobile number goes to the first. */
+/**
+ * One for each address that is to be mailed. The row's mobile number goes to the first, and is a
+ * person by itself if there is none.
+ */
 export function peopleIn(
   row: ContactRow,
   country: CountryCode | undefined,
   reportFault: ReportFault,
-) {
+): Person[] {
   const main = textsOf(row, 'email').flatMap(addressesIn);
   const spares = textsOf(row, 'spareEmail').map(addressesIn);
   const own = [main, ...spares].find((addresses) => addresses.length > 0) ?? [];
@@ -71,12 +78,18 @@ export function peopleIn(
   }
 
   const phone = mobileIn(row, country, reportFault);
+  if (phone && emails.size === 0) return [{ email: null, name: tidyName(nameIn(row)), phone }];
 
   return [...emails].map((email, position) => ({
     email,
     name: tidyName(own.includes(email) ? nameIn(row) : spouseNameIn(row)),
     phone: position === 0 ? phone : null,
   }));
+}
+
+/** What tells a contact apart: its email, or else its mobile number. */
+export function addressOf(person: Person): string {
+  return person.email ?? person.phone;
 }
 
 export function groupsIn({ tags }: ContactRow, reportFault: ReportFault): string[] {
@@ -98,10 +111,10 @@ export function quote(text: string): string {
   return `"${text.slice(0, 100)}"`;
 }
 
-function mobileIn(
+export function mobileIn(
   { cells }: ContactRow,
   country: CountryCode | undefined,
-  reportFault: ReportFault,
+  reportFault?: ReportFault,
 ) {
   const cell = cells.find(({ readAs, text }) => readAs === 'mobile' && isMarked(text));
   if (!cell) return null;
@@ -109,7 +122,7 @@ function mobileIn(
   const number = parsePhoneNumberFromString(cell.text, country);
   if (number?.isValid()) return number.number;
 
-  reportFault(cell.heading, `${quote(cell.text)} is not a whole phone number`);
+  reportFault?.(cell.heading, `${quote(cell.text)} is not a whole phone number`);
   return null;
 }
 

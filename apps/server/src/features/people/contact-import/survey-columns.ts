@@ -1,7 +1,8 @@
-import { contactFileLimits } from '@parish/contract/office';
+import { type ColumnCorrection, contactFileLimits } from '@parish/contract/office';
 import { cellAt, type Header, rowsBelow } from '../../../files/tables';
 import { addressesIn, withoutAddresses } from './addresses';
 import { mentionsRefusal } from './cells';
+import { useOfHeading } from './headings';
 
 /** What a column holds, hidden rows included. */
 export interface ColumnSurvey {
@@ -10,7 +11,7 @@ export interface ColumnSurvey {
   heading: string;
   samples: string[];
   hasAddresses: boolean;
-  /** Each value, with the number of its rows. Only rows that have an address count. */
+  /** Each value, with the number of its rows. Only rows that have an email or a mobile count. */
   values: Map<string, number>;
   /** The same, for the cells that mention a refusal. */
   refusals: Map<string, number>;
@@ -21,11 +22,20 @@ export const anyOtherValue = '(anything else)';
 
 const samplesShown = 3;
 
-export async function surveyColumns(header: Header): Promise<ColumnSurvey[]> {
+export async function surveyColumns(
+  header: Header,
+  corrections: ColumnCorrection[],
+): Promise<ColumnSurvey[]> {
   const surveys = header.headings.map(emptySurvey);
+  const mobileColumns = [
+    ...surveys.filter(({ heading }) => useOfHeading(heading) === 'mobile'),
+    ...corrections.filter(({ readAs }) => readAs === 'mobile'),
+  ];
 
   for await (const tableRow of rowsBelow(header)) {
-    const hasAddress = tableRow.record.some((cell) => cell.includes('@'));
+    const hasAddress =
+      tableRow.record.some((cell) => cell.includes('@')) ||
+      mobileColumns.some(({ index }) => cellAt(tableRow, index) !== '');
 
     for (const survey of surveys) {
       const cell = cellAt(tableRow, survey.index);
