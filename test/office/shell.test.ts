@@ -31,6 +31,20 @@ test('a code with a hyphen in it signs in', async ({ page, server, admin }) => {
   await expect(page.getByRole('navigation')).toContainText('St. Brendan');
 });
 
+test('a sign-in says that it is the office’s, and not the app’s', async ({
+  page,
+  server,
+  admin,
+}) => {
+  await page.goto((await codesFrom(server).askForLink(admin.email)).link);
+  await page.getByRole('link', { name: 'open the office' }).click();
+  const request = page.waitForRequest(/\/v1\/auth\/sessions/);
+
+  await button(page, 'Sign in').click();
+
+  expect((await request).url()).toContain('client=office');
+});
+
 test('the emailed link leads into the office', async ({ page, server, admin }) => {
   const { link } = await codesFrom(server).askForLink(admin.email);
 

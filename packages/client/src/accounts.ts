@@ -10,6 +10,7 @@ import {
   type DeviceRegistration,
   type NewChallenge,
   type SignInProof,
+  type SignInQuery,
   type UserChanges,
 } from '@parish/contract';
 import type { Send } from './send';
@@ -24,7 +25,8 @@ export function accountRequests(send: Send) {
     requestCode: (json: NewChallenge) =>
       send('/v1/auth/challenges', Challenge, { method: 'post', json, ...codeTimeouts }),
 
-    signIn: (json: SignInProof) => send('/v1/auth/sessions', Session, { method: 'post', json }),
+    signIn: (json: SignInProof, searchParams?: SignInQuery) =>
+      send('/v1/auth/sessions', Session, { method: 'post', json, searchParams }),
 
     signOut: () => send('/v1/auth/sessions/current', Done, { method: 'delete' }),
 

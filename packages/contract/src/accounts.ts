@@ -81,6 +81,9 @@ export const SignInProof = z.union(
 );
 export type SignInProof = z.infer<typeof SignInProof>;
 
+export const SignInQuery = z.object({ client: z.enum(['app', 'office']).default('app') });
+export type SignInQuery = z.infer<typeof SignInQuery>;
+
 export const Session = z.object({ token: z.string(), user: User });
 export type Session = z.infer<typeof Session>;
 

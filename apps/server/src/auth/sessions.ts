@@ -22,13 +22,17 @@ export interface Caller {
 }
 
 /** Resolves to the session's token, which is stored only as a hash. */
-export async function startSession({ db, clock }: Context, userId: string): Promise<string> {
+export async function startSession(
+  { db, clock }: Context,
+  userId: string,
+  { isOffice = false } = {},
+): Promise<string> {
   const token = createToken();
   const expiresAt = new Date(clock.now().getTime() + sessionLife);
 
   await db
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId, expiresAt })
+    .values({ tokenHash: hashToken(token), userId, expiresAt, isOffice })
     .execute();
   return token;
 }

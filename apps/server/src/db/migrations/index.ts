@@ -58,6 +58,7 @@ import * as requestsAndNewcomers from './056-requests-and-newcomers';
 import * as membershipIndex from './057-membership-index';
 import * as addedWithEmail from './058-added-with-email';
 import * as groupContacts from './059-group-contacts';
+import * as officeSessions from './060-office-sessions';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -120,4 +121,5 @@ export const migrations: Record<string, Migration> = {
   '057-membership-index': membershipIndex,
   '058-added-with-email': addedWithEmail,
   '059-group-contacts': groupContacts,
+  '060-office-sessions': officeSessions,
 };

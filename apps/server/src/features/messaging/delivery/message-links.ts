@@ -12,7 +12,7 @@ const lifetimeMinutes = 30 * 24 * 60;
 /** No hyphen or underscore, which phones drop from the end of a link. Twelve make 71 bits. */
 const alphabet = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 
-/** Makes a link for each recipient who is signed in nowhere. Resolves to the URLs by user id. */
+/** Makes a link for each recipient who is not signed in to the app. Resolves to the URLs by user id. */
 export async function createMessageLinks(
   { db, clock, settings }: Context,
   messageId: string,
@@ -22,6 +22,7 @@ export async function createMessageLinks(
     .selectFrom('sessions')
     .select('userId')
     .where('userId', '=', anyOf(recipients.map(({ userId }) => userId)))
+    .where('isOffice', '=', false)
     .where('expiresAt', '>', clock.now())
     .execute();
 

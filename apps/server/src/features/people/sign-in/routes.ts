@@ -1,4 +1,4 @@
-import { Challenge, Done, NewChallenge, Session, SignInProof } from '@parish/contract';
+import { Challenge, Done, NewChallenge, Session, SignInProof, SignInQuery } from '@parish/contract';
 import { endOtherSessions, endSession } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
@@ -27,13 +27,14 @@ export function signInRoutes(api: Api, context: Context): void {
       config: { access: 'anyone' },
       schema: {
         summary: 'Exchange a code or a link for a session',
+        querystring: SignInQuery,
         body: SignInProof,
         response: { 200: Session },
       },
     },
-    ({ body }, reply) => {
+    ({ body, query }, reply) => {
       void reply.header('cache-control', 'no-store');
-      return signIn(context, body);
+      return signIn(context, body, query);
     },
   );
 

@@ -1,4 +1,4 @@
-import type { Session, SignInProof } from '@parish/contract';
+import type { Session, SignInProof, SignInQuery } from '@parish/contract';
 import { sql } from 'kysely';
 import { startSession } from '../../../auth/sessions';
 import type { Context } from '../../../context';
@@ -12,7 +12,11 @@ import {
 } from '../codes/challenges';
 import { makeContactMember } from '../contacts/become-member';
 
-export async function signIn(context: Context, proof: SignInProof): Promise<Session> {
+export async function signIn(
+  context: Context,
+  proof: SignInProof,
+  { client }: SignInQuery,
+): Promise<Session> {
   const challenge =
     'linkToken' in proof
       ? await findChallengeByLink(context, proof.linkToken)
@@ -24,7 +28,7 @@ export async function signIn(context: Context, proof: SignInProof): Promise<Sess
     const userId = await claimAccount(transaction, challenge);
 
     return {
-      token: await startSession(transaction, userId),
+      token: await startSession(transaction, userId, { isOffice: client === 'office' }),
       user: await getUser(transaction, userId),
     };
   });
