@@ -45,7 +45,7 @@ test('a message cannot be sent to an archived group', async ({
 
   const page = await openDesk(`messages/new?group=${choir.id}`);
 
-  await expect(page.getByRole('alert')).toContainText('Choose who gets this message');
+  await expect(page.getByRole('alert').getByText('Choose who gets this message')).toBeVisible();
   await expect(button(page, 'Send')).toBeDisabled();
 });
 

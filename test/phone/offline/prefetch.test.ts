@@ -53,6 +53,7 @@ test('a parish that was starred but never opened shows its Mass times with no si
   await typeInto(/name, city/i, 'Brendan');
   await tap('button', /^Favorite/);
   await untilSaved(device, 'parish', parish.id);
+  await untilSaved(device, 'occurrences', parish.id, '2027-02');
 
   await reopenWithNoSignal(device, { at: `/parishes/${parish.id}` });
 
