@@ -20,6 +20,10 @@ export interface EventSlot {
   slot: Slot;
 }
 
+export function detailsOf(event: StoredEvent, { change }: Slot) {
+  return change?.details ? { ...event, ...change.details } : event;
+}
+
 // A slot is one step. An ordinary parish's month has fewer, and so never waits among long work.
 const stepsAtOnce = 500;
 const stepsForEachEvent = 5;

@@ -12,7 +12,7 @@ import type { Database } from '../../../db/database';
 import { giveWay } from '../../../give-way';
 import { listChurches } from '../../parishes/churches/churches';
 import { dayStatusOf } from './day-status';
-import { type EventSlot, groupByStart, type ScheduledEvent } from './expand-events';
+import { detailsOf, type EventSlot, groupByStart, type ScheduledEvent } from './expand-events';
 import { loadSlots } from './load-slots';
 import type { Slot } from './schedule';
 import { spanOfDates } from './span';
@@ -61,10 +61,6 @@ export async function* occurrencesInOrder(
     }
   }
   if (piece.length > 0) yield piece;
-}
-
-export function detailsOf(event: StoredEvent, { change }: Slot) {
-  return change?.details ? { ...event, ...change.details } : event;
 }
 
 export function toOccurrence(event: ScheduledEvent, slot: Slot, churches: Church[]): Occurrence {

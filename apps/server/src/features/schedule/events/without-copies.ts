@@ -2,7 +2,7 @@
 // days in another way, or in an entry such as "No 8:00 Mass".
 import { plainTitle } from '@parish/contract';
 import { yieldsToTriduum } from './day-status';
-import type { EventSlot } from './expand-events';
+import { detailsOf, type EventSlot } from './expand-events';
 import { addsNothingTo, mayAgree } from './compare-words';
 
 // Each is compared with each. No real parish starts more than this at one time.
@@ -27,7 +27,7 @@ function hiddenAmong(atOneTime: EventSlot[]): EventSlot[] {
     const same = [regular, ...atOneTime.filter((other) => isCopy(other, regular))];
 
     // A time with no place cannot be both the Mass in the church and the one in the hall.
-    const places = same.map((each) => detailsOf(each).location);
+    const places = same.map(({ event, slot }) => detailsOf(event, slot).location);
     if (!places.every((one) => places.every((other) => mayAgree(one, other)))) return [];
 
     const shown = same.find(isCalledOff) ?? regular;
@@ -51,8 +51,8 @@ function isCopy(entry: EventSlot, regular: EventSlot): boolean {
 
 /** A single entry with a title of its own, such as "Christmas Mass", may replace the regular one. */
 function isSameThing(entry: EventSlot, regular: EventSlot): boolean {
-  const theirs = detailsOf(entry);
-  const ours = detailsOf(regular);
+  const theirs = detailsOf(entry.event, entry.slot);
+  const ours = detailsOf(regular.event, regular.slot);
 
   const isSameWorship =
     theirs.category !== 'event' &&
@@ -67,10 +67,6 @@ function isSameThing(entry: EventSlot, regular: EventSlot): boolean {
     (theirs.language ?? ours.language ?? 'en') === (ours.language ?? 'en') &&
     mayAgree(theirs.location, ours.location)
   );
-}
-
-function detailsOf({ event, slot }: EventSlot) {
-  return { ...event, ...slot.change?.details };
 }
 
 /** Not by a closed day, on which staff may have kept the regular time. */

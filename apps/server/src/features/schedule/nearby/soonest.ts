@@ -8,12 +8,13 @@ import {
 import { giveWay } from '../../../give-way';
 import { yieldsToTriduum } from '../events/day-status';
 import {
+  detailsOf,
   type EventSlot,
   expandEvents,
   groupByStart,
   type ScheduledEvent,
 } from '../events/expand-events';
-import { detailsOf, toOccurrence } from '../events/list-occurrences';
+import { toOccurrence } from '../events/list-occurrences';
 import { reachingBack } from '../events/load-slots';
 import { type Span, splitSpan } from '../events/span';
 import { withoutCopies } from '../events/without-copies';

@@ -5,7 +5,7 @@ import { Refusal } from '../../../refusal';
 import type { Author } from '../../parishes/activity/record-activity';
 import { addEvent } from '../events/add-event';
 import { deleteEvent, editEvent } from '../events/edit-event';
-import { detailsOf } from '../events/list-occurrences';
+import { detailsOf } from '../events/expand-events';
 import { toStaffEvent } from '../events/stored-event';
 import { isAdded, rowsOf, toAddedTime } from './read-answers';
 import type { Entry, StoredSheet } from './stored-sheet';
