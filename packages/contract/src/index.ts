@@ -21,6 +21,7 @@ export * from './images';
 export * from './limits';
 export * from './messages';
 export * from './nearby';
+export * from './new-message';
 export * from './parish-search';
 export * from './parishes';
 export * from './passion-title';

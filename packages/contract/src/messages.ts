@@ -1,16 +1,6 @@
 import { z } from 'zod';
 import { Id } from './fields';
-import { limits } from './limits';
 import { Instant } from './replies';
-
-export const NewMessage = z.object({
-  /** Made by the sender, so that a repeated request sends nothing new. */
-  id: z.uuid('must be a UUID'),
-  groupId: Id.nullish(),
-  title: z.string().trim().min(1).max(limits.titleLength),
-  body: z.string().trim().min(1).max(limits.messageLength),
-});
-export type NewMessage = z.infer<typeof NewMessage>;
 
 const Message = z.object({
   id: Id,

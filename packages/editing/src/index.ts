@@ -24,6 +24,7 @@ export * from './events/use-occasion-field';
 export * from './events/use-when-field';
 export * from './is-clash';
 export * from './messages/audience';
+export * from './messages/message-form';
 export * from './messages/sent-messages';
 export * from './messages/use-message-sending';
 export * from './special-days/new-time';

@@ -1,16 +1,16 @@
 import { Button, Group, SimpleGrid } from '@mantine/core';
-import { limits, type ParishRole, type StaffGroup } from '@parish/contract';
+import type { ParishRole, StaffGroup } from '@parish/contract';
 import { audienceOf } from '@parish/editing';
 import { useGrant } from '../../data/use-grant';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
-import { SelectField, TextAreaField, TextField } from '../../ui/fields';
+import { SelectField } from '../../ui/fields';
 import { Form } from '../../ui/form';
-import { formatCount } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { RestoredDraftNotice } from '../../ui/restored-draft-notice';
 import { useGroups } from '../groups/use-groups';
+import { MessageFields } from './message-fields';
 import { MessagePreviews } from './message-previews';
 import { useComposer, wholeParish } from './use-composer';
 
@@ -32,7 +32,7 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
   );
 
   const { group, isAudienceGone } = audienceOf(groups, draft.groupId, role);
-  const audiences = audienceChoices(groups, draft.groupId, role);
+  const audiences = audienceChoices(groups, draft.groupId ?? wholeParish, role);
   const audienceGone = group
     ? 'The group that you chose is archived. Choose who gets this message.'
     : 'Choose who gets this message.';
@@ -53,21 +53,14 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
         <RestoredDraftNotice
           restored={restored}
           describe={({ groupId, title, body }) => ({
-            'Send to': audiences.find(({ value }) => value === groupId)?.label ?? '',
+            'Send to':
+              audiences.find(({ value }) => value === (groupId ?? wholeParish))?.label ?? '',
             Title: title,
             Message: body,
           })}
         />
         <SelectField control={control} name="groupId" label="Send to" data={audiences} />
-        <TextField control={control} name="title" label="Title" />
-        <TextAreaField
-          control={control}
-          name="body"
-          label="Message"
-          minRows={9}
-          description={`${formatCount(draft.body.trim().length)} of ${formatCount(limits.messageLength)} characters`}
-          inputWrapperOrder={['label', 'input', 'error', 'description']}
-        />
+        <MessageFields control={control} />
         <ErrorText error={isAudienceGone ? audienceGone : problem} />
         <Group>
           <Button type="submit" loading={isSending} disabled={isAudienceGone}>

@@ -1,26 +1,19 @@
-import { NewMessage } from '@parish/contract';
-import { ToldSheet, useMessageSending } from '@parish/editing';
+import {
+  FinishedMessageForm,
+  KeptMessageForm,
+  MessageForm,
+  newMessageForm,
+  ToldSheet,
+  useMessageSending,
+} from '@parish/editing';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';
-import { z } from 'zod';
 import { useServices } from '../../data/services';
 import { useDiscardableDraft, useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
 import { afterSaving, useUnsavedWork } from '../../ui/unsaved-work';
 import { useSchemaForm } from '../../ui/use-schema-form';
 
 export const wholeParish = '';
-
-const MessageDraft = z.object({
-  /** It outlasts a failed attempt, so that Send after a lost reply makes no second message. */
-  id: z.string(),
-  groupId: z.string(),
-  title: z.string(),
-  body: z.string(),
-});
-
-const MessageForm = NewMessage.extend({
-  groupId: z.string().transform((choice) => (choice === wholeParish ? null : choice)),
-});
 
 const wentOutEarlier =
   'This message went out before your last changes. Press Send again to send this version as a second message.';
@@ -30,17 +23,20 @@ export function useComposer(parishId: string, firstAudience: string | null) {
   const navigate = useNavigate();
   const [search] = useSearchParams();
 
-  const kept = useRestoredDraft(MessageDraft);
-  const offered = {
+  const kept = useRestoredDraft(KeptMessageForm);
+  const offered = newMessageForm({
     id: newId(),
-    groupId: search.get('group') ?? firstAudience ?? wholeParish,
+    groupId: search.get('group') ?? firstAudience,
     title: search.get('title') ?? '',
     body: search.get('body') ?? '',
-  };
-  const { control, handleSubmit, reset, setValue } = useSchemaForm(MessageForm, kept ?? offered);
+  });
+  const { control, handleSubmit, reset, setValue } = useSchemaForm(
+    FinishedMessageForm,
+    kept ?? offered,
+  );
   const restored = useDiscardableDraft(offered, kept, reset);
 
-  const draft = MessageDraft.parse(useWatch({ control }));
+  const draft = MessageForm.parse(useWatch({ control }));
   const hasWork = draft.title !== '' || draft.body !== '';
   useUnsavedWork(hasWork);
   useKeptDraft(draft, hasWork);

@@ -1,4 +1,5 @@
-import { limits, type Group, type NewMessage } from '@parish/contract';
+import { limits, type Group } from '@parish/contract';
+import type { MessageForm } from '@parish/editing';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +9,7 @@ import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 
 interface Props {
-  control: Control<NewMessage>;
+  control: Control<MessageForm>;
   groups: Group[];
   offersWholeParish: boolean;
 }

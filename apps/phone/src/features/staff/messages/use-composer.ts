@@ -1,6 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { NewMessage } from '@parish/contract';
-import { ToldSheet, useMessageSending } from '@parish/editing';
+import {
+  FinishedMessageForm,
+  KeptMessageForm,
+  newMessageForm,
+  ToldSheet,
+  useMessageSending,
+} from '@parish/editing';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,9 +16,6 @@ import { refreshInbox } from '../../messages/use-inbox';
 import { useKeptDraft } from '../../account/use-kept-draft';
 import { sheetsKey } from '../special-days/queries';
 import { showAsSent } from './use-sent-messages';
-
-// The id is kept with the draft, so that Send after a lost reply or a crash makes no second message.
-const MessageDraft = NewMessage.extend({ title: z.string(), body: z.string() });
 
 /** Words that another screen offers. They have a draft of their own, so that none is overwritten. */
 const Suggestion = z.object({ topic: z.string(), title: z.string(), body: z.string() });
@@ -36,12 +38,17 @@ export function useComposer(parishId: string, firstAudience: string | null) {
   const subject = topic ? `${parishId}/${topic}` : parishId;
 
   const form = useForm({
-    resolver: zodResolver(NewMessage),
-    defaultValues: { id: device.newId(), groupId: groupId ?? firstAudience, title, body },
+    resolver: zodResolver(FinishedMessageForm),
+    defaultValues: newMessageForm({
+      id: device.newId(),
+      groupId: groupId ?? firstAudience,
+      title,
+      body,
+    }),
   });
   const { forgetDraft, restored } = useKeptDraft({
     name: `message/${subject}.v1`,
-    schema: MessageDraft,
+    schema: KeptMessageForm,
     form,
   });
 
