@@ -1,6 +1,7 @@
-import { isCutAsSms, smsText } from '@parish/presentation';
+import { isCutAsSms } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { stopTexting } from '../../people/single-texts/stopped-numbers';
+import { composeText } from './compose-text';
 import { createMessageLinks } from './message-links';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
 
@@ -13,7 +14,7 @@ export async function sendTexts(context: Context, notice: Notice, recipients: Re
   async function sendTo({ userId, language, to }: Recipient): Promise<Attempt> {
     const outcome = await smsSender?.send({
       to,
-      body: smsText(notice, language, links?.get(userId)),
+      body: composeText(notice, language, links?.get(userId)),
       purpose: 'message',
       // The URL identifies the delivery, since a callback can come before we know Twilio's id for
       // it.
