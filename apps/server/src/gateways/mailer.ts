@@ -5,6 +5,8 @@ export interface Mail {
   to: string;
   /** Shown beside the operator's own address. */
   fromName: string;
+  /** Bare addresses. Without any, a reply goes to the operator's. */
+  replyTo?: string[];
   subject: string;
   text: string;
   html: string;

@@ -51,6 +51,7 @@ function compose(mail: Mail, fromAddress: string): SendMailOptions {
   const message = {
     from: { name: mail.fromName, address: fromAddress },
     to: { name: '', address: mail.to },
+    replyTo: mail.replyTo?.map((address) => ({ name: '', address })),
     subject: mail.subject,
     text: mail.text,
     html: mail.html,

@@ -59,6 +59,7 @@ import * as membershipIndex from './057-membership-index';
 import * as addedWithEmail from './058-added-with-email';
 import * as groupContacts from './059-group-contacts';
 import * as officeSessions from './060-office-sessions';
+import * as sendingsAndReplies from './061-sendings-and-replies';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -122,4 +123,5 @@ export const migrations: Record<string, Migration> = {
   '058-added-with-email': addedWithEmail,
   '059-group-contacts': groupContacts,
   '060-office-sessions': officeSessions,
+  '061-sendings-and-replies': sendingsAndReplies,
 };

@@ -45,9 +45,10 @@ async function announce(context: Context, { id: bulletinId, parishId, title }: B
   if (!context.pushSender) return;
 
   const sentAt = context.clock.now();
+  const id = randomUUID();
   const message = await context.db
     .insertInto('messages')
-    .values({ id: randomUUID(), bulletinId, parishId, title, body: '', sentAt })
+    .values({ id, sendingId: id, bulletinId, parishId, title, body: '', sentAt })
     .returning(['id', 'parishId', 'groupId'])
     .executeTakeFirstOrThrow();
 

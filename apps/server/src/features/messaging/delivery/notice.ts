@@ -9,6 +9,8 @@ export interface Notice extends Audience {
   groupName: string | null;
   title: string;
   body: string;
+  /** Empty if the parish has given no address. */
+  replyTo: string[];
   /** Set when this is the push that announces a bulletin. */
   bulletinId: string | null;
 }

@@ -1,4 +1,5 @@
 import type { Database } from '../../../db/database';
+import { replyTo } from '../../parishes/details/reply-to';
 
 /** What members and staff alike are told of a message. */
 export function selectMessages(db: Database) {
@@ -16,5 +17,6 @@ export function selectMessages(db: Database) {
       'messages.title',
       'messages.body',
       'messages.sentAt',
+      replyTo.as('replyTo'),
     ]);
 }

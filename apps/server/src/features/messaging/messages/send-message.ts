@@ -29,6 +29,7 @@ export async function sendMessage(
       .insertInto('messages')
       .values({
         id,
+        sendingId: id,
         parishId,
         groupId,
         title,
