@@ -13,6 +13,7 @@ export * from './errors';
 export * from './events';
 export * from './favorites';
 export * from './fields';
+export * from './flyers';
 export * from './groups';
 export * from './guess-category';
 export * from './guess-language';

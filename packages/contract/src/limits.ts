@@ -38,6 +38,7 @@ export const limits = {
   draftsPerParish: 200,
   daysAhead: 365,
   flyerPages: 4,
+  flyerMegabytes: 20,
   bulletinBlocks: 200,
   blockTextLength: 10_000,
   scheduleRows: 100,
