@@ -39,6 +39,7 @@ export const serverFolders = {
   ],
   'src/features/library': [
     'images',
+    'pdf',
     'art',
     'bible',
     'content-folder',
@@ -61,6 +62,7 @@ export const serverFolders = {
   ],
   'src/features/messaging': [
     'channels',
+    'flyers',
     'delivery',
     'inbound-texts',
     'messages',

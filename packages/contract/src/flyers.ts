@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { Id } from './fields';
 import { Picture } from './images';
 
 /** A flyer is one picture, or one for each page of a PDF. */

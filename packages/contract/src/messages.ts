@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Id } from './fields';
+import { FlyerPage } from './flyers';
 import { Instant } from './replies';
 
 const Message = z.object({
@@ -10,6 +11,7 @@ const Message = z.object({
   groupName: z.string().nullable(),
   title: z.string(),
   body: z.string(),
+  flyer: z.array(FlyerPage).default([]),
   sentAt: Instant,
 });
 

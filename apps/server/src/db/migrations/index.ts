@@ -60,6 +60,7 @@ import * as addedWithEmail from './058-added-with-email';
 import * as groupContacts from './059-group-contacts';
 import * as officeSessions from './060-office-sessions';
 import * as sendingsAndReplies from './061-sendings-and-replies';
+import * as flyers from './062-flyers';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -124,4 +125,5 @@ export const migrations: Record<string, Migration> = {
   '059-group-contacts': groupContacts,
   '060-office-sessions': officeSessions,
   '061-sendings-and-replies': sendingsAndReplies,
+  '062-flyers': flyers,
 };

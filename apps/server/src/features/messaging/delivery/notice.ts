@@ -1,3 +1,4 @@
+import type { FlyerPage } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Outcome } from '../../../gateways/outcome';
 import type { Audience } from './audience';
@@ -9,6 +10,7 @@ export interface Notice extends Audience {
   groupName: string | null;
   title: string;
   body: string;
+  flyer: FlyerPage[];
   /** Empty if the parish has given no address. */
   replyTo: string[];
   /** Set when this is the push that announces a bulletin. */

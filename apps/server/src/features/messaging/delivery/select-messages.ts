@@ -1,5 +1,6 @@
 import type { Database } from '../../../db/database';
 import { replyTo } from '../../parishes/details/reply-to';
+import { flyerOfMessage } from '../flyers/flyer-pages';
 
 /** What members and staff alike are told of a message. */
 export function selectMessages(db: Database) {
@@ -17,6 +18,7 @@ export function selectMessages(db: Database) {
       'messages.title',
       'messages.body',
       'messages.sentAt',
+      flyerOfMessage.as('flyer'),
       replyTo.as('replyTo'),
     ]);
 }
