@@ -2,6 +2,7 @@ import { addDays } from '@parish/liturgy/dates';
 import type { Context } from '@parish/server/context';
 import { countReach } from '@parish/server/features/messaging/reach/count-reach';
 import { addContacts } from '@parish/server/features/people/lists/contact-rows';
+import { markEmailDead } from '@parish/server/features/people/lists/dead-addresses';
 import { addContactsToGroup } from '@parish/server/features/people/lists/group-contacts';
 
 const firstNames = ['Agnes', 'Bernard', 'Carmen', 'Dominic', 'Inés', 'Joseph', 'Linh', 'Monica'];
@@ -35,6 +36,7 @@ export async function addSampleContacts(context: Context): Promise<void> {
 
   await addContactsToGroup(context, pantry.id, volunteerIds);
   await agreeToTexts(context, pantry.parishId, phones.slice(4));
+  await markEmailDead(context, 'a.kowalski@example.org', 'bounced');
   await inventHistory(context, pantry.parishId);
 }
 

@@ -1,5 +1,8 @@
 import type { Outcome } from './outcome';
 
+/** Amazon SES reports all of a mail's headers, and Postmark only those with this prefix. */
+export const referenceHeader = 'X-PM-Metadata-Reference';
+
 export interface Mail {
   /** One bare address. */
   to: string;
@@ -12,6 +15,8 @@ export interface Mail {
   html: string;
   /** A POST to this unsubscribes, with no sign-in. Mail apps offer it as a button. */
   unsubscribeUrl?: string;
+  /** Comes back in the provider's reports of a delivery or a bounce. */
+  reference?: string;
   /** A code never waits behind messages. */
   purpose: 'code' | 'message';
 }

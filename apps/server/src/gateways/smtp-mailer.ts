@@ -1,6 +1,6 @@
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import { z } from 'zod';
-import type { Mail, Mailer } from './mailer';
+import { referenceHeader, type Mail, type Mailer } from './mailer';
 import type { Outcome } from './outcome';
 
 interface SmtpAccount {
@@ -55,6 +55,7 @@ function compose(mail: Mail, fromAddress: string): SendMailOptions {
     subject: mail.subject,
     text: mail.text,
     html: mail.html,
+    headers: mail.reference ? { [referenceHeader]: mail.reference } : undefined,
   };
   if (!mail.unsubscribeUrl) return message;
 

@@ -25,6 +25,8 @@ export const Contact = NamedContact.extend({
   source: z.enum(['imported', 'entered', 'join-page', 'text', 'group']),
   addedAt: z.iso.datetime(),
   unsubscribed: z.boolean(),
+  /** Why the address is no longer mailed: it was refused as unknown, bounced, or reported spam. */
+  emailDeadCause: z.enum(['unknown', 'bounced', 'complained']).nullable(),
   /** The number's owner agreed to texts from this parish or one of its groups, and has sent no STOP. */
   getsTexts: z.boolean(),
   groups: z.array(z.object({ id: Id, name: z.string() })),
@@ -37,7 +39,10 @@ export type Contacts = z.infer<typeof Contacts>;
 
 export const ContactParams = IdParams.extend({ contactId: Id });
 
-export const ContactsQuery = PageQuery.extend({ groupId: Id.optional() });
+export const ContactsQuery = PageQuery.extend({
+  groupId: Id.optional(),
+  only: z.enum(['dead-email']).optional(),
+});
 export type ContactsQuery = z.infer<typeof ContactsQuery>;
 
 const ContactSearch = ContactsQuery.omit({ page: true }).strict();

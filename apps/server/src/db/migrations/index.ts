@@ -61,6 +61,7 @@ import * as groupContacts from './059-group-contacts';
 import * as officeSessions from './060-office-sessions';
 import * as sendingsAndReplies from './061-sendings-and-replies';
 import * as flyers from './062-flyers';
+import * as deadAddresses from './063-dead-addresses';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -126,4 +127,5 @@ export const migrations: Record<string, Migration> = {
   '060-office-sessions': officeSessions,
   '061-sendings-and-replies': sendingsAndReplies,
   '062-flyers': flyers,
+  '063-dead-addresses': deadAddresses,
 };

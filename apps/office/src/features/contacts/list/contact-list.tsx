@@ -1,6 +1,6 @@
 import { NativeSelect } from '@mantine/core';
 import type { StaffGroup } from '@parish/contract';
-import type { Contact, PageQuery } from '@parish/contract/office';
+import type { Contact, ContactSearch, PageQuery } from '@parish/contract/office';
 import { useState } from 'react';
 import { useServices } from '../../../data/services';
 import { useGrant } from '../../../data/use-grant';
@@ -17,30 +17,32 @@ export function ContactList({ targetGroup }: { targetGroup?: StaffGroup }) {
   const { api } = useServices();
   const { parish } = useGrant();
   const groups = useGroups().data?.filter(({ archived }) => !archived) ?? [];
-  const [groupId, setGroupId] = useState('');
+  const [shown, setShown] = useState('');
   const [edited, setEdited] = useState<Contact>();
   const selectionIn = useSelection();
 
   async function load({ q, page }: PageQuery): Promise<FoundContacts> {
-    const search = { q, groupId: groupId || undefined };
+    const search: ContactSearch =
+      shown === 'dead-email' ? { q, only: shown } : { q, groupId: shown || undefined };
 
     return { ...(await api.listContacts(parish.id, { ...search, page })), search };
   }
 
-  const filter = groups.length > 0 && (
+  const filter = (
     <NativeSelect
       label="Show"
       w="14rem"
       data={[
         { value: '', label: 'Everyone' },
+        { value: 'dead-email', label: 'Email stopped' },
         ...groups.map(({ id, name }) => ({ value: id, label: name })),
       ]}
-      value={groupId}
-      onChange={(event) => setGroupId(event.currentTarget.value)}
+      value={shown}
+      onChange={(event) => setShown(event.currentTarget.value)}
     />
   );
 
-  const empty = groupId === '' && (
+  const empty = shown === '' && (
     <EmptyState title="No contacts yet">
       Import the list that you already keep, and your first message reaches everyone on it, with or
       without the app.
@@ -50,7 +52,7 @@ export function ContactList({ targetGroup }: { targetGroup?: StaffGroup }) {
   return (
     <>
       <PagedList
-        queryKey={['contacts', parish.id, groupId]}
+        queryKey={['contacts', parish.id, shown]}
         load={load}
         searchLabel="Search by name, email or number"
         noun={{ one: 'contact', many: 'contacts' }}

@@ -20,6 +20,12 @@ const sourceWords: Record<Contact['source'], string> = {
   group: 'Added for group emails only',
 };
 
+const deadEmailWords = {
+  unknown: 'There is no such mailbox. Check the spelling, or ask for a new address.',
+  bounced: 'Email to this address bounced. Check the spelling, or ask for a new address.',
+  complained: 'They reported an email from Parish Community as spam.',
+};
+
 interface ContactRowProps {
   contact: Contact;
   isTicked: boolean;
@@ -73,6 +79,7 @@ export function ContactRow({ contact, isTicked, onTick, onEdit }: ContactRowProp
             </Text>
           ))}
         </Flex>
+        {contact.emailDeadCause && <Text size="sm">{deadEmailWords[contact.emailDeadCause]}</Text>}
         <Text size="sm" c="dimmed">
           {sourceWords[contact.source]}, {addedOn}
         </Text>
@@ -109,10 +116,13 @@ export function ContactRow({ contact, isTicked, onTick, onEdit }: ContactRowProp
   );
 }
 
-function Channels({ contact: { email, phone, unsubscribed, getsTexts } }: { contact: Contact }) {
+function Channels({ contact }: { contact: Contact }) {
+  const { email, phone, unsubscribed, emailDeadCause, getsTexts } = contact;
+
   return (
     <Group gap={4}>
-      {email && !unsubscribed && <Badge color="green">Email</Badge>}
+      {email && !unsubscribed && !emailDeadCause && <Badge color="green">Email</Badge>}
+      {emailDeadCause && <Badge color="red">Email stopped</Badge>}
       {email && unsubscribed && <Badge color="yellow">Unsubscribed</Badge>}
       {getsTexts && <Badge color="green">Texts</Badge>}
       {phone && !getsTexts && <Badge variant="default">No texts</Badge>}

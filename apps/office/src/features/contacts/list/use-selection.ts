@@ -17,7 +17,10 @@ export function useSelection() {
   }
 
   return function selectionIn({ contacts, total, search }: FoundContacts) {
-    const isAll = wholeSearch?.q === search.q && wholeSearch.groupId === search.groupId;
+    const isAll =
+      wholeSearch?.q === search.q &&
+      wholeSearch.groupId === search.groupId &&
+      wholeSearch.only === search.only;
     const ids = isAll ? contacts.map(({ id }) => id) : tickedIds;
     const request: ContactSelection = isAll ? { search } : { contactIds: ids };
 

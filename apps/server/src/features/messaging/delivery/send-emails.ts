@@ -1,5 +1,6 @@
 import type { Context } from '../../../context';
 import { choicesUrl } from '../../people/lists/choices-link';
+import { markEmailDead } from '../../people/lists/dead-addresses';
 import { prepareEmail } from './compose-email';
 import { loadLetterhead } from './letterhead';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
@@ -15,8 +16,12 @@ export async function sendEmails(context: Context, notice: Notice, recipients: R
       choicesUrl: choicesUrl(settings, { parishId, userId, address: to }),
       unsubscribeUrl: urlOfLink(settings, signLink(settings, { messageId, userId }, to)),
     };
-    const outcome = await mailer?.send(compose({ to, language, links }));
+    const outcome = await mailer?.send({
+      ...compose({ to, language, links }),
+      reference: messageId,
+    });
 
+    if (outcome?.status === 'refused' && outcome.gone) await markEmailDead(context, to, 'unknown');
     return { userId, outcome: outcome ?? channelOff };
   }
 

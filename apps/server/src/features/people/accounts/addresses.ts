@@ -8,6 +8,7 @@ import type { AddressKind, Users } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
 import { findChallengeByCode, spendChallenge } from '../codes/challenges';
 import { makeContactMember } from '../contacts/become-member';
+import { provedEmail } from '../lists/dead-addresses';
 import { changeAccount, type Account } from './change-account';
 import { foldAccount } from './fold-account';
 import { giveUpAddress } from './give-up-address';
@@ -46,7 +47,7 @@ export async function verifyAddress(
 
     await transaction.db
       .updateTable('users')
-      .set(kind === 'email' ? { email: address, emailDeadAt: null } : { phone: address })
+      .set(kind === 'email' ? { email: address, ...provedEmail(context) } : { phone: address })
       .where('id', '=', userId)
       .execute()
       .catch(refuseIfTakenMeanwhile);

@@ -6,6 +6,7 @@ import type { Address } from '../codes/address';
 import { backfillInbox } from '../lists/backfill-inbox';
 import { checkRoomForContact } from '../lists/contact-limit';
 import { addContacts, listForWholeParish, passContactTo } from '../lists/contact-rows';
+import { provedEmail } from '../lists/dead-addresses';
 import { reserveUsers } from '../lists/reserve-users';
 import { chooseChannels } from './choose-channels';
 
@@ -45,7 +46,7 @@ async function describeUser(transaction: Context, { kind, address, name, languag
     .set({
       displayName: sql`coalesce(display_name, nullif(${name}, ''))`,
       language: sql`case when has_signed_in then language else ${language} end`,
-      ...(kind === 'email' && { emailDeadAt: null }),
+      ...(kind === 'email' && provedEmail(transaction)),
     })
     .where(kind, '=', address)
     .returning('id')

@@ -5,7 +5,7 @@ import type { Context } from '../../../context';
 import { countRows } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 import { isUnsubscribed } from '../lists/noes';
-import { byContactName, contactMemberships, findContacts } from './find-contacts';
+import { byContactName, contactMemberships, emailDeadCause, findContacts } from './find-contacts';
 
 const fromOwnGroups = sql`
   from groups
@@ -69,6 +69,7 @@ export async function loadContacts(
   const rows = await findContacts(db, parishId, { contactIds })
     .select(['id', 'name', 'email', 'phone', 'source', 'addedAt', 'version'])
     .select([isUnsubscribed.as('unsubscribed'), getsTexts.as('getsTexts'), groups.as('groups')])
+    .select(emailDeadCause.as('emailDeadCause'))
     .orderBy(byContactName)
     .execute();
 

@@ -1,10 +1,15 @@
-import type { ContactSearch, ContactSelection } from '@parish/contract/office';
+import type { Contact, ContactSearch, ContactSelection } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
 
 /** Those without a name come last. */
 export const byContactName = sql`nullif(lower(contacts.name), ''), contacts.email, contacts.phone`;
+
+/** For a query of `contacts`. By the address, since its user may have moved to another. */
+export const emailDeadCause = sql<Contact['emailDeadCause']>`(
+  select email_dead_cause from users where users.email = contacts.email
+)`;
 
 /** A query of the parish's contacts that the selection names, with no columns chosen. */
 export function findContacts(db: Database, parishId: string, selection: ContactSelection) {
@@ -37,11 +42,12 @@ export function isInGroup(groupId: string) {
   )`;
 }
 
-function conditionsOf({ q, groupId }: ContactSearch) {
+function conditionsOf({ q, groupId, only }: ContactSearch) {
   const conditions = [];
 
   if (q) conditions.push(mentions(q));
   if (groupId) conditions.push(isOwnGroup(groupId), isInGroup(groupId));
+  if (only === 'dead-email') conditions.push(sql<boolean>`${emailDeadCause} is not null`);
 
   return conditions;
 }

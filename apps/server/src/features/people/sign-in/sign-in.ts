@@ -11,6 +11,7 @@ import {
   type Challenge,
 } from '../codes/challenges';
 import { makeContactMember } from '../contacts/become-member';
+import { provedEmail } from '../lists/dead-addresses';
 
 export async function signIn(
   context: Context,
@@ -35,14 +36,17 @@ export async function signIn(
 }
 
 /** Finds or makes the address's account. A first sign-in also sets its language. */
-async function claimAccount({ db, clock }: Context, { kind, address, language }: Challenge) {
+async function claimAccount(context: Context, { kind, address, language }: Challenge) {
+  const { db, clock } = context;
+  const proof = kind === 'email' ? provedEmail(context) : {};
+
   const { id } = await db
     .insertInto('users')
-    .values({ [kind]: address, language, hasSignedIn: true, createdAt: clock.now() })
+    .values({ [kind]: address, language, hasSignedIn: true, createdAt: clock.now(), ...proof })
     .onConflict((conflict) =>
       conflict.column(kind).doUpdateSet({
         hasSignedIn: true,
-        ...(kind === 'email' && { emailDeadAt: null }),
+        ...proof,
         language: sql`case when users.has_signed_in then users.language else excluded.language end`,
       }),
     )
