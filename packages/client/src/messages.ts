@@ -1,6 +1,9 @@
 import {
+  type Addressing,
+  audienceKey,
   Inbox,
   InboxMessage,
+  OwnAudiences,
   Reach,
   SentMessage,
   SentMessages,
@@ -23,8 +26,12 @@ export function messageRequests(send: Send) {
 
     countUnread: () => send('/v1/me/unread', UnreadCounts),
 
-    getReach: (parishId: string, searchParams: { groupId?: string } = {}) =>
-      send(path`/v1/parishes/${parishId}/reach`, Reach, { searchParams }),
+    listOwnAudiences: () => send('/v1/me/audiences', OwnAudiences),
+
+    getReach: (parishId: string, { groupId, alsoTo }: Addressing = {}) =>
+      send(path`/v1/parishes/${parishId}/reach`, Reach, {
+        searchParams: { groupId: groupId ?? undefined, alsoTo: alsoTo?.map(audienceKey).join() },
+      }),
 
     sendMessage: (parishId: string, json: NewMessage) =>
       send(path`/v1/parishes/${parishId}/messages`, SentMessage, { method: 'post', json }),

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './addresses';
 export * from './art';
+export * from './audiences';
 export * from './blocks';
 export * from './bulletins';
 export * from './calendar';

@@ -26,7 +26,11 @@ export type PageQuery = z.infer<typeof PageQuery>;
 export const InboxQuery = PageQuery.extend({ parishId: Id.optional(), groupId: Id.optional() });
 export type InboxQuery = z.infer<typeof InboxQuery>;
 
-export const InboxMessage = Message.extend({ readAt: Instant.nullable() });
+export const InboxMessage = Message.extend({
+  readAt: Instant.nullable(),
+  /** The addresses to which a reply goes. Empty if the parish has given none. */
+  replyTo: z.array(z.string()).default([]),
+});
 export type InboxMessage = z.infer<typeof InboxMessage>;
 
 export const Inbox = z.object({
@@ -62,8 +66,6 @@ export const SentMessages = z.object({
   messages: z.array(SentMessage),
   nextCursor: z.string().nullable(),
 });
-
-export const ReachQuery = z.object({ groupId: Id.optional() });
 
 /** How many people an audience has, and how many of them each channel would reach. */
 export const Reach = z.object({ people: Count, push: Count, email: Count, sms: Count });

@@ -1,7 +1,7 @@
 import type { StaffRole } from '@parish/contract';
-import { type Expression, sql } from 'kysely';
+import type { Expression } from 'kysely';
 import type { Context } from '../context';
-import type { Scope } from './scope';
+import { ledGroupIds, type Scope } from './scope';
 import { createToken, hashToken } from './tokens';
 
 const day = 24 * 60 * 60 * 1000;
@@ -78,14 +78,6 @@ export async function resumeSession(
       .execute();
   }
   return caller;
-}
-
-/** An archived group's leaders have no rights until it is brought back. */
-function ledGroupIds(parishId: Expression<string> | string | null) {
-  return sql<string[]>`array(
-    select led.id from group_leaders join groups led on led.id = group_id
-    where group_leaders.user_id = users.id and led.parish_id = ${parishId} and not led.archived
-  )`;
 }
 
 /** This also deletes the session's push tokens. */

@@ -1,10 +1,9 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { isOfDeletedAccount } from '../auth/deleted-sessions';
-import { isInScope } from '../auth/scope';
+import { isInScope, noteUseOfScope } from '../auth/scope';
 import { type Caller, resumeSession } from '../auth/sessions';
 import type { Context } from '../context';
-import { anyOf } from '../db/expressions';
 import { type OwnedTable, parishOf } from '../db/parish-of';
 import { Refusal } from '../refusal';
 
@@ -60,9 +59,8 @@ export function enforceAccessRules(api: FastifyInstance, context: Context): void
     if (!rules[access](caller, idOf(request))) throw new Refusal('not_permitted', 'Not permitted');
 
     const isForStaff = access !== 'signed-in' && access !== 'publisher';
-    if (isForStaff) {
-      await noteUseOfGrant(context, request, caller);
-      await noteUseOfLeadership(context, caller);
+    if (isForStaff && !caller.hasUsedGrant) {
+      await noteUseOfScope(context.db, caller, parishOfRequest(context, request));
     }
 
     request.caller = caller;
@@ -102,31 +100,6 @@ async function refusalWithoutSession(context: Context, request: FastifyRequest):
 
 function tokenOf({ headers }: FastifyRequest): string | undefined {
   return /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
-}
-
-/** Removing a grant signs its holder out only if they have used it. */
-async function noteUseOfGrant(context: Context, request: FastifyRequest, caller: Caller) {
-  if (!caller.role || caller.hasUsedGrant) return;
-
-  await context.db
-    .updateTable('grants')
-    .set({ wasUsed: true })
-    .where('userId', '=', caller.userId)
-    .where('parishId', '=', parishOfRequest(context, request))
-    .execute();
-}
-
-/** Removing a leader likewise signs them out only if they have acted as one. */
-async function noteUseOfLeadership({ db }: Context, { userId, scope }: Caller) {
-  if (scope === 'parish' || scope.groupIds.length === 0) return;
-
-  await db
-    .updateTable('groupLeaders')
-    .set({ wasUsed: true })
-    .where('userId', '=', userId)
-    .where('groupId', '=', anyOf(scope.groupIds))
-    .where('wasUsed', '=', false)
-    .execute();
 }
 
 function idOf({ params, routeOptions }: FastifyRequest): string | null {

@@ -1,5 +1,5 @@
 import type { Client } from '@parish/client';
-import type { ParishRole, StaffGroup } from '@parish/contract';
+import type { Addressing, ParishRole, StaffGroup } from '@parish/contract';
 import { useQuery } from '@tanstack/react-query';
 
 /**
@@ -16,10 +16,10 @@ export function audienceOf(
   return { group, isAudienceGone: groupId ? !group || group.archived : role === 'leader' };
 }
 
-export function useReach(api: Client, parishId: string, groupId: string | undefined) {
+export function useReach(api: Client, parishId: string, { groupId, alsoTo }: Addressing) {
   return useQuery({
-    queryKey: ['me', 'reach', parishId, groupId],
-    queryFn: () => api.getReach(parishId, { groupId }),
+    queryKey: ['me', 'reach', parishId, groupId, alsoTo],
+    queryFn: () => api.getReach(parishId, { groupId, alsoTo }),
     staleTime: 0,
   });
 }

@@ -7,6 +7,7 @@ export const table = {
   'GET /v1/me/messages/:id': signedInOnly,
   'PUT /v1/me/messages/:id/read': signedInOnly,
   'GET /v1/me/unread': signedInOnly,
+  'GET /v1/me/audiences': signedInOnly,
   // Without a group in the query, it asks about the whole parish.
   'GET /v1/parishes/:id/reach': closedToAllThree,
   'POST /v1/parishes/:id/messages': openToAnyLeader,

@@ -71,6 +71,7 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
 
       <MessagePreviews
         group={group}
+        alsoTo={draft.alsoTo}
         title={draft.title.trim() || 'Your title'}
         body={draft.body.trim() || 'Your message'}
       />

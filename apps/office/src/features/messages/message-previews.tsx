@@ -1,5 +1,5 @@
 import { Paper, Stack, Text } from '@mantine/core';
-import type { Channel, Group, Reach } from '@parish/contract';
+import type { Audience, Channel, Group, Reach } from '@parish/contract';
 import { useReach } from '@parish/editing';
 import { pushPreview, smsPreview } from '@parish/presentation';
 import type { ReactNode } from 'react';
@@ -13,14 +13,15 @@ import { channelNames } from './channel-names';
 interface MessagePreviewsProps {
   /** Undefined for the whole parish. */
   group: Group | undefined;
+  alsoTo?: Audience[];
   title: string;
   body: string;
 }
 
-export function MessagePreviews({ group, title, body }: MessagePreviewsProps) {
+export function MessagePreviews({ group, alsoTo, title, body }: MessagePreviewsProps) {
   const { api } = useServices();
   const { parish } = useGrant();
-  const { data: reach, error } = useReach(api, parish.id, group?.id);
+  const { data: reach, error } = useReach(api, parish.id, { groupId: group?.id, alsoTo });
 
   const words = { title, body, parishName: parish.name, groupName: group?.name };
   const push = pushPreview(words);

@@ -7,7 +7,11 @@ import { space } from '../../ui/theme';
 import { useParishName } from '../favorites/use-favorites';
 import { useSentTime } from './use-sent-time';
 
-export function MessageText({ message }: { message: Omit<InboxMessage, 'flyer' | 'readAt'> }) {
+export function MessageText({
+  message,
+}: {
+  message: Omit<InboxMessage, 'flyer' | 'readAt' | 'replyTo'>;
+}) {
   const parishNameOf = useParishName();
   const sent = useSentTime(message.sentAt);
 

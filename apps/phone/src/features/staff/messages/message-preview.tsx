@@ -25,7 +25,7 @@ export function MessagePreview({ parish, group, message }: Props) {
   const push = pushPreview(words);
   const sms = smsPreview(words, useLanguage(), device.apiUrl);
 
-  const reachQuery = useReach(api, parish.id, group?.id);
+  const reachQuery = useReach(api, parish.id, message);
   const reach = reachQuery.data;
 
   return (

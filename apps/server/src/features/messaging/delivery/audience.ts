@@ -1,6 +1,9 @@
+import { type Addressing, audiencesOf } from '@parish/contract';
+import { isInScope, type Scope, scopeOf } from '../../../auth/scope';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
+import type { Author } from '../../parishes/activity/record-activity';
 import { selectGroupList, selectParishList } from '../../people/lists/select-lists';
 
 /** A whole parish, or one of its groups. */
@@ -8,6 +11,9 @@ export interface Audience {
   parishId: string;
   groupId: string | null;
 }
+
+/** `scope` is theirs in the parish in which the message is written. */
+export type Sender = Author & { scope: Scope };
 
 /** Everyone in an audience as of now, and for each channel whether it may be used to reach them. */
 export function selectAudience(db: Database, { parishId, groupId }: Audience) {
@@ -38,17 +44,39 @@ export function selectAudience(db: Database, { parishId, groupId }: Audience) {
     });
 }
 
-/** Refuses a group that is another parish's, or is archived. */
-export async function checkAudience({ db }: Context, { parishId, groupId }: Audience) {
-  if (groupId === null) return;
+/** Resolves to each audience once, with the sender's scope there, if they may write to them all. */
+export async function checkAudiences(
+  { db }: Context,
+  sender: Sender,
+  parishId: string,
+  addressing: Addressing,
+): Promise<(Audience & { scope: Scope })[]> {
+  const notPermitted = new Refusal('not_permitted', 'Not permitted');
+  const checked = [];
 
-  const group = await db
-    .selectFrom('groups')
-    .select('archived')
-    .where('id', '=', groupId)
-    .where('parishId', '=', parishId)
-    .executeTakeFirst();
+  for (const audience of audiencesOf(parishId, addressing)) {
+    const scope =
+      audience.parishId === parishId
+        ? sender.scope
+        : await scopeOf(db, sender.userId, audience.parishId);
+    if (!isInScope(scope, audience.groupId)) throw notPermitted;
 
-  if (!group) throw new Refusal('not_found', 'This parish has no such group');
-  if (group.archived) throw new Refusal('group_archived', 'This group has been archived');
+    checked.push({ ...audience, scope });
+  }
+
+  for (const [index, audience] of checked.entries()) {
+    if (audience.groupId === null) continue;
+
+    const group = await db
+      .selectFrom('groups')
+      .select('archived')
+      .where('id', '=', audience.groupId)
+      .where('parishId', '=', audience.parishId)
+      .executeTakeFirst();
+
+    if (!group && index > 0) throw notPermitted;
+    if (!group) throw new Refusal('not_found', 'This parish has no such group');
+    if (group.archived) throw new Refusal('group_archived', 'This group has been archived');
+  }
+  return checked;
 }

@@ -2,6 +2,7 @@ import type { Channel } from '@parish/contract';
 import { sql } from 'kysely';
 import { fromKysely } from 'pg-boss';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { queues } from '../../../jobs';
 import { selectAudience, type Audience } from './audience';
 
@@ -17,25 +18,40 @@ export interface Batch {
   attempts: number;
 }
 
-/** Call it in the transaction that stores the message. The audience never leaves PostgreSQL. */
+/**
+ * Call it in the transaction that stores the message. The audience never leaves PostgreSQL.
+ * Whoever has a copy from another audience of the same sending is left out.
+ */
 export async function queueDeliveries(
   context: Context,
   message: Audience & { id: string },
   channel: Channel,
+  idsInSending: string[] = [],
 ): Promise<void> {
   const { db } = context;
 
   // The lock skips an account that is being deleted, which would break the foreign key.
   const audience = selectAudience(db, message).forKeyShare('users');
-  const rows = db
+  const haveCopy = db
+    .selectFrom('deliveries')
+    .select('userId')
+    .where('messageId', '=', anyOf(idsInSending))
+    .where('channel', '=', channel)
+    .$narrowType<{ userId: string }>();
+  const recipients = db
     .selectFrom(audience.as('audience'))
+    .select('userId')
+    .where(channel, '=', true)
+    .except(haveCopy);
+
+  const rows = db
+    .selectFrom(recipients.as('recipients'))
     .select([
       'userId',
       sql.val(message.id).as('messageId'),
       sql.val(channel).as('channel'),
       sql`(row_number() over () - 1) / ${batchSize}`.as('batch'),
-    ])
-    .where(channel, '=', true);
+    ]);
 
   const { numInsertedOrUpdatedRows } = await db
     .insertInto('deliveries')

@@ -1,5 +1,5 @@
 import type { Inbox, InboxQuery } from '@parish/contract';
-import type { InferResult } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { rowCount } from '../../../db/expressions';
@@ -14,12 +14,24 @@ export async function listInbox(
 ): Promise<Inbox> {
   let query = selectInbox(db, userId).orderBy('inbox.messageNumber', 'desc').limit(rowsPerPage);
 
-  if (parishId) query = query.where('messages.parishId', '=', parishId);
-  if (groupId) query = query.where('messages.groupId', '=', groupId);
+  if (parishId) query = query.where(wasSentTo('parishId', parishId));
+  if (groupId) query = query.where(wasSentTo('groupId', groupId));
   if (cursor) query = query.where('inbox.messageNumber', '<', Number(cursor));
 
   const { rows, nextCursor } = toPage(await query.execute());
   return { messages: rows.map(toInboxMessage), nextCursor };
+}
+
+/** A message to several audiences is found under each, but not under a group that its reader is not in. */
+function wasSentTo(column: 'parishId' | 'groupId', id: string) {
+  return sql<boolean>`exists (
+    select from messages sent
+    where sent.sending_id = messages.sending_id and ${sql.ref(`sent.${column}`)} = ${id} and (
+      sent.id = messages.id or sent.group_id is null or sent.group_id in (
+        select group_id from memberships where user_id = inbox.user_id and status = 'member'
+      )
+    )
+  )`;
 }
 
 export async function getInboxMessage({ db }: Context, userId: string, messageId: string) {

@@ -1,78 +1,65 @@
-import { channels, type NewMessage, type SentMessage } from '@parish/contract';
-import { sql } from 'kysely';
-import { checkScope, type Scope } from '../../../auth/scope';
+import { randomUUID } from 'node:crypto';
+import type { NewMessage, SentMessage } from '@parish/contract';
+import { noteUseOfScope } from '../../../auth/scope';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
-import { type Author, recordActivity } from '../../parishes/activity/record-activity';
-import { availableChannels } from '../channels/available-channels';
-import { type Audience, checkAudience, selectAudience } from '../delivery/audience';
-import { queueDeliveries } from '../delivery/queue-deliveries';
+import { recordActivity } from '../../parishes/activity/record-activity';
+import { checkAudiences, type Sender } from '../delivery/audience';
+import { attachFlyer, checkFlyer } from '../flyers/flyer-pages';
+import { distribute } from './distribute';
 import { findSentMessage } from './sent-messages';
 
-/** The message, its inbox rows, its deliveries and their jobs commit together or not at all. */
+/** A row for each audience, the inbox rows, the deliveries and their jobs all commit together. */
 export async function sendMessage(
   context: Context,
-  author: Author & { scope: Scope },
+  sender: Sender,
   parishId: string,
-  { id, groupId = null, title, body }: NewMessage,
+  message: NewMessage,
 ): Promise<SentMessage> {
-  checkScope(author.scope, groupId);
-
-  const earlier = await findSentMessage(context, author.scope, parishId, id);
+  const earlier = await findSentMessage(context, sender.scope, parishId, message.id);
   if (earlier) return earlier;
 
-  await checkAudience(context, { parishId, groupId });
+  await inTransaction(context, (transaction) => send(transaction, sender, parishId, message));
 
-  await inTransaction(context, async (transaction) => {
-    const message = await transaction.db
-      .insertInto('messages')
-      .values({
-        id,
-        sendingId: id,
-        parishId,
-        groupId,
-        title,
-        body,
-        sentBy: author.userId,
-        byLeader: author.scope !== 'parish',
-        sentAt: context.clock.now(),
-      })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returning(['id', 'number', 'parishId', 'groupId'])
-      .executeTakeFirst();
-    if (!message) return;
-
-    await distribute(transaction, message);
-    await recordActivity(transaction, author, {
-      parishId,
-      action: 'sent the message',
-      subject: title,
-    });
-  });
-
-  const sent = await findSentMessage(context, author.scope, parishId, id);
+  const sent = await findSentMessage(context, sender.scope, parishId, message.id);
   if (!sent) throw new Refusal('conflict', 'id is already in use');
   return sent;
 }
 
-// Inbox rows are written last, so that someone who joins meanwhile gets no push for a message that
-// they lack.
-async function distribute(context: Context, message: Audience & { id: string; number: number }) {
-  const { db } = context;
-  const available = availableChannels(context);
+/** Does nothing if the id is in use. */
+async function send(transaction: Context, sender: Sender, parishId: string, message: NewMessage) {
+  const { db, clock } = transaction;
+  const { id: sendingId, title, body, flyer = [] } = message;
+  const { userId } = sender;
+  const shared = { sendingId, title, body, sentBy: userId, sentAt: clock.now() };
 
-  for (const channel of channels) {
-    if (available[channel]) await queueDeliveries(context, message, channel);
+  const audiences = await checkAudiences(transaction, sender, parishId, message);
+  await checkFlyer(db, parishId, flyer);
+
+  const rows = [];
+  for (const [index, { scope, ...audience }] of audiences.entries()) {
+    const id = index === 0 ? sendingId : randomUUID();
+    const row = await db
+      .insertInto('messages')
+      .values({ ...shared, ...audience, id, byLeader: scope !== 'parish' })
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returning(['id', 'number', 'parishId', 'groupId'])
+      .executeTakeFirst();
+    if (!row) return;
+
+    await attachFlyer(db, id, flyer);
+    rows.push(row);
   }
+  await distribute(transaction, rows);
 
-  const rows = db
-    .selectFrom(selectAudience(db, message).forKeyShare('users').as('audience'))
-    .select(['userId', sql.val(message.id).as('id'), sql.val(message.number).as('number')]);
-
-  await db
-    .insertInto('inbox')
-    .columns(['userId', 'messageId', 'messageNumber'])
-    .expression(rows)
-    .execute();
+  const scopes = new Map(audiences.map((audience) => [audience.parishId, audience.scope]));
+  for (const [id, scope] of scopes) {
+    if (userId) await noteUseOfScope(db, { userId, scope }, id);
+    await recordActivity(transaction, sender, {
+      parishId: id,
+      action: 'sent the message',
+      subject: title,
+    });
+  }
 }

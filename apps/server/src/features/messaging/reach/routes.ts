@@ -1,12 +1,25 @@
-import { IdParams, Reach, ReachQuery } from '@parish/contract';
+import { IdParams, OwnAudiences, Reach, ReachQuery } from '@parish/contract';
 import { ReachHistory } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { getReach } from './count-reach';
+import { listOwnAudiences } from './own-audiences';
 import { getReachHistory } from './reach-history';
 
 export function reachRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/me/audiences',
+    {
+      config: { access: 'signed-in' },
+      schema: {
+        summary: 'The parishes and groups to which the caller may write',
+        response: { 200: OwnAudiences },
+      },
+    },
+    async (request) => ({ audiences: await listOwnAudiences(context, callerOf(request).userId) }),
+  );
+
   api.get(
     '/v1/parishes/:id/reach',
     {
@@ -18,11 +31,7 @@ export function reachRoutes(api: Api, context: Context): void {
         response: { 200: Reach },
       },
     },
-    (request) =>
-      getReach(context, callerOf(request).scope, {
-        parishId: request.params.id,
-        groupId: request.query.groupId ?? null,
-      }),
+    (request) => getReach(context, callerOf(request), request.params.id, request.query),
   );
 
   api.get(

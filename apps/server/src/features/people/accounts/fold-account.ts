@@ -37,6 +37,7 @@ export async function foldAccount(
   const { db } = transaction;
 
   await placeFavoritesLast(transaction, other.id, userId);
+  await matchInboxRows(transaction, other.id, userId);
   await combineWhatBothHave(transaction, other.id, userId);
 
   for (const [table, key] of Object.entries(foldedTables)) {
@@ -98,6 +99,18 @@ async function placeFavoritesLast({ db }: Context, otherId: string, userId: stri
     .set((favorite) => ({ position: favorite('position', '+', firstFree) }))
     .where('userId', '=', otherId)
     .execute();
+}
+
+/** Two accounts that got one message through different audiences have the same message. */
+async function matchInboxRows({ db }: Context, otherId: string, userId: string) {
+  await sql`
+    update inbox theirs set message_id = mine.message_id
+    from inbox mine
+    join messages my_copy on my_copy.id = mine.message_id
+    join messages their_copy on their_copy.sending_id = my_copy.sending_id
+    where mine.user_id = ${userId} and theirs.user_id = ${otherId}
+      and theirs.message_id = their_copy.id
+  `.execute(db);
 }
 
 /**
