@@ -7,6 +7,7 @@ import { eventRequests } from './events';
 import { favoriteRequests } from './favorites';
 import { groupRequests } from './groups';
 import { imageRequests } from './images';
+import { messageDraftRequests } from './message-drafts';
 import { messageRequests } from './messages';
 import { nearbyRequests } from './nearby';
 import { parishRequests } from './parishes';
@@ -33,6 +34,7 @@ export function createClient(connection: Connection) {
     ...groupRequests(send),
     ...imageRequests(send, connection.baseUrl),
     ...messageRequests(send),
+    ...messageDraftRequests(send),
     ...nearbyRequests(send),
     ...parishRequests(send),
     ...prayerRequests(send),

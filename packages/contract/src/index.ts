@@ -21,6 +21,7 @@ export * from './guess-language';
 export * from './guess-occasion';
 export * from './images';
 export * from './limits';
+export * from './message-drafts';
 export * from './messages';
 export * from './nearby';
 export * from './new-message';

@@ -62,6 +62,7 @@ import * as officeSessions from './060-office-sessions';
 import * as sendingsAndReplies from './061-sendings-and-replies';
 import * as flyers from './062-flyers';
 import * as deadAddresses from './063-dead-addresses';
+import * as messageDrafts from './064-message-drafts';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -128,4 +129,5 @@ export const migrations: Record<string, Migration> = {
   '061-sendings-and-replies': sendingsAndReplies,
   '062-flyers': flyers,
   '063-dead-addresses': deadAddresses,
+  '064-message-drafts': messageDrafts,
 };

@@ -41,7 +41,12 @@ export const combinedTables: (keyof DB)[] = [
 ];
 
 /** These mean nothing without the parish's staff, and go with it. */
-export const droppedTables: (keyof DB)[] = ['checklists', 'joinForms', 'reachCounts'];
+export const droppedTables: (keyof DB)[] = [
+  'checklists',
+  'joinForms',
+  'messageDrafts',
+  'reachCounts',
+];
 
 const kindsOfStaffWork = [
   ...Object.entries(staffTables).map(
