@@ -1,6 +1,17 @@
 /** Within each list, a folder may import only those before it. Lint checks this. */
 export const serverFolders = {
-  src: ['text', 'db', 'gateways', 'files', 'pages', 'auth', 'http', 'features', 'commands'],
+  src: [
+    'text',
+    'db',
+    'gateways',
+    'pacing',
+    'files',
+    'pages',
+    'auth',
+    'http',
+    'features',
+    'commands',
+  ],
   'src/features': [
     'parishes',
     'people',

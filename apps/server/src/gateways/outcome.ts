@@ -5,7 +5,19 @@
 export type Outcome =
   /** The provider accepted it. It may not have been delivered yet. */
   | { status: 'accepted'; providerId?: string }
-  /** Trying again cannot help. `gone` marks a number that opted out, or a dead push token. */
+  /** Trying again cannot help. `gone` marks an unknown address, a STOP, or a dead push token. */
   | { status: 'refused'; reason: string; gone?: boolean }
-  /** Worth trying again later. */
-  | { status: 'deferred'; reason: string };
+  /** A passing fault of this one recipient, such as a full mailbox. It spends one of their tries. */
+  | { status: 'deferred'; reason: string }
+  | ChannelFault;
+
+/** The provider would have said the same for any recipient, so nobody's try is spent. */
+export interface ChannelFault {
+  status: 'unavailable';
+  /**
+   * `throttled`: we are sending too fast. `down`: it does not answer, has a fault of its own, or our
+   * quota is spent. `rejected`: it refuses our sender or our credentials.
+   */
+  cause: 'throttled' | 'down' | 'rejected';
+  reason: string;
+}

@@ -63,6 +63,7 @@ import * as sendingsAndReplies from './061-sendings-and-replies';
 import * as flyers from './062-flyers';
 import * as deadAddresses from './063-dead-addresses';
 import * as messageDrafts from './064-message-drafts';
+import * as deliveryLine from './065-delivery-line';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -130,4 +131,5 @@ export const migrations: Record<string, Migration> = {
   '062-flyers': flyers,
   '063-dead-addresses': deadAddresses,
   '064-message-drafts': messageDrafts,
+  '065-delivery-line': deliveryLine,
 };

@@ -6,7 +6,12 @@ import { channelOff, type Attempt, type Notice, type Recipient } from './notice'
 import { forgetDevice, keepTickets, type Ticket } from './push-receipts';
 import { wording } from './wording';
 
-const merit: Record<Outcome['status'], number> = { refused: 0, deferred: 1, accepted: 2 };
+const merit: Record<Outcome['status'], number> = {
+  refused: 0,
+  deferred: 1,
+  unavailable: 2,
+  accepted: 3,
+};
 
 /** A person's outcome is the best of their devices', so that a retry never repeats a push. */
 export async function sendPushes(context: Context, notice: Notice, recipients: Recipient[]) {

@@ -1,0 +1,58 @@
+import type { Context } from '../../../context';
+import type { HoldCause } from '../../../db/tables';
+import { queueMail } from '../../people/single-mail/queue-mail';
+
+interface HeldMessage {
+  id: string;
+  parishId: string;
+  title: string;
+  sentBy: string | null;
+}
+
+const why = {
+  late: {
+    en: 'It had not gone to everyone 12 hours after it was due, and may now be out of date.',
+    es: 'No se había enviado a todos 12 horas después de lo previsto, y puede que ya no esté al día.',
+  },
+  dead_addresses: {
+    en: 'Many of its email addresses do not exist. Mailing such a list can get the parish’s email treated as spam.',
+    es: 'Muchas de sus direcciones de correo no existen. Escribir a una lista así puede hacer que el correo de la parroquia se trate como spam.',
+  },
+};
+
+/** Mails the message's sender and the parish's admins. */
+export async function tellStaffOfHold(
+  transaction: Context,
+  { id, parishId, title, sentBy }: HeldMessage,
+  cause: HoldCause,
+): Promise<void> {
+  const admins = await transaction.db
+    .selectFrom('grants')
+    .select('userId')
+    .where('parishId', '=', parishId)
+    .where('role', '=', 'admin')
+    .execute();
+
+  const userIds = new Set(admins.map(({ userId }) => userId));
+  if (sentBy) userIds.add(sentBy);
+
+  const wording = {
+    en: {
+      subject: `“${title}” has not gone to everyone`,
+      paragraphs: [
+        `We have put the message “${title}” on hold. ${why[cause].en}`,
+        'Open it to send it to the rest, or to stop it.',
+      ],
+    },
+    es: {
+      subject: `«${title}» no se ha enviado a todos`,
+      paragraphs: [
+        `Hemos puesto en espera el mensaje «${title}». ${why[cause].es}`,
+        'Ábralo para enviarlo a los demás o para detenerlo.',
+      ],
+    },
+  };
+  const mail = { wording, officePath: `/parishes/${parishId}/messages/${id}`, orText: true };
+
+  for (const userId of userIds) await queueMail(transaction, userId, mail);
+}
