@@ -9,6 +9,7 @@ export const readers = {
     (await import('./features/people/contact-import/read-contacts')).readContacts,
   directory: async () =>
     (await import('./features/directory/import/directory-file')).readDirectoryFile,
+  flyer: async () => (await import('./features/messaging/flyers/read-flyer')).readFlyer,
   licensedText: async () =>
     (await import('./features/library/readings/licensed-text-file')).readLicensedText,
   picture: async () => (await import('./features/library/images/prepare-image')).prepareImage,

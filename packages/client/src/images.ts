@@ -1,4 +1,4 @@
-import { Artworks, imageWidthFor, Picture, type ArtKind } from '@parish/contract';
+import { Artworks, Flyer, imageWidthFor, Picture, type ArtKind } from '@parish/contract';
 import { path } from './path';
 import type { Send } from './send';
 
@@ -15,12 +15,20 @@ export function imageRequests(send: Send, baseUrl: string) {
 
     /** Takes the bytes of a JPEG, PNG, WebP or GIF file. */
     uploadImage: (parishId: string, bytes: Uint8Array<ArrayBuffer>) =>
-      send(path`/v1/parishes/${parishId}/images`, Picture, {
-        method: 'post',
-        body: bytes,
-        headers: { 'content-type': 'application/octet-stream' },
-        timeout: uploadMilliseconds,
-        totalTimeout: uploadMilliseconds,
-      }),
+      send(path`/v1/parishes/${parishId}/images`, Picture, uploading(bytes)),
+
+    /** Takes the bytes of a PDF or of a picture. */
+    uploadFlyer: (parishId: string, bytes: Uint8Array<ArrayBuffer>) =>
+      send(path`/v1/parishes/${parishId}/flyers`, Flyer, uploading(bytes)),
+  };
+}
+
+function uploading(bytes: Uint8Array<ArrayBuffer>) {
+  return {
+    method: 'post',
+    body: bytes,
+    headers: { 'content-type': 'application/octet-stream' },
+    timeout: uploadMilliseconds,
+    totalTimeout: uploadMilliseconds,
   };
 }

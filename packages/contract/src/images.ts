@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { Id } from './fields';
 
-/** The only widths, in pixels, in which the server keeps a picture. */
-const imageWidths = [160, 320, 640, 960, 1280, 1920] as const;
+/** In pixels. Only a PDF's page that lies on its side is wider, for the sake of its small print. */
+export const widestImage = 1920;
+export const longestImageSide = 3840;
 
-export const widestImage = Math.max(...imageWidths);
+/** The only widths in which the server keeps a picture. It enlarges none. */
+const imageWidths = [160, 320, 640, 960, 1280, widestImage, longestImageSide];
 
 export const Picture = z.object({
   id: Id,
@@ -26,11 +28,13 @@ export const ImageQuery = z.object({
     .regex(/^[1-9]\d{0,4}$/, 'must be a whole number of pixels')
     .transform(Number)
     .default(widestImage),
+  /** JPEG is for email, since some mail programs cannot show WebP. */
+  format: z.enum(['webp', 'jpeg']).default('webp'),
 });
 
 /** The narrowest kept width that is sharp when shown this many pixels wide. */
 export function imageWidthFor(pixels: number): number {
-  return imageWidths.find((width) => width >= pixels) ?? widestImage;
+  return imageWidths.find((width) => width >= pixels) ?? longestImageSide;
 }
 
 export function imagePath(id: string): string {

@@ -1,7 +1,13 @@
 import { limits, widestImage } from '@parish/contract';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { Refusal } from '../../../refusal';
+
+export interface Pixels {
+  rgba: Uint8Array;
+  width: number;
+  height: number;
+}
 
 const formats = ['jpeg', 'png', 'webp', 'gif'];
 const previewWidth = 400;
@@ -32,8 +38,16 @@ export async function checkHeader(bytes: Uint8Array): Promise<void> {
 }
 
 /** The copy that we keep: upright, in sRGB, and with none of the file's tags, such as GPS. */
-export async function encodeMaster(bytes: Uint8Array) {
-  const { data, info } = await decode(bytes, widestImage)
+export function encodeMaster(bytes: Uint8Array) {
+  return toMaster(decode(bytes, widestImage));
+}
+
+export function encodeDrawing({ rgba, width, height }: Pixels) {
+  return toMaster(sharp(rgba, { raw: { width, height, channels: 4 } }).removeAlpha());
+}
+
+async function toMaster(picture: Sharp) {
+  const { data, info } = await picture
     // Optimised coding would hold the whole picture in memory.
     .jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
@@ -42,8 +56,12 @@ export async function encodeMaster(bytes: Uint8Array) {
   return { jpeg: data, width: info.width, height: info.height, thumbhash: await thumbhashOf(data) };
 }
 
-export function encodeVariant(master: Uint8Array, width: number): Promise<Buffer> {
-  return sharp(master).resize({ width, withoutEnlargement: true }).webp().toBuffer();
+export function encodeVariant(
+  master: Uint8Array,
+  width: number,
+  format: 'webp' | 'jpeg',
+): Promise<Buffer> {
+  return sharp(master).resize({ width, withoutEnlargement: true }).toFormat(format).toBuffer();
 }
 
 export function encodePreview(bytes: Uint8Array): Promise<Buffer> {

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { checkHeader, encodeMaster, encodePreview } from './encode';
+import { checkHeader, encodeDrawing, encodeMaster, encodePreview, type Pixels } from './encode';
 
 export type PreparedImage = Awaited<ReturnType<typeof prepareImage>>;
 
@@ -8,7 +8,18 @@ export async function prepareImage(bytes: Uint8Array, parishId: string | null) {
   await checkHeader(bytes);
   const { jpeg, ...facts } = await encodeMaster(bytes);
 
-  return { id: imageIdFor(parishId, bytes), parishId, jpeg, facts };
+  return { id: imageIdFor(parishId, bytes), parishId, jpeg, facts, words: '' };
+}
+
+/** The same for a picture that we drew, such as a PDF's page, with the words that it shows. */
+export async function prepareDrawing(
+  pixels: Pixels,
+  words: string,
+  parishId: string,
+): Promise<PreparedImage> {
+  const { jpeg, ...facts } = await encodeDrawing(pixels);
+
+  return { id: imageIdFor(parishId, jpeg), parishId, jpeg, facts, words };
 }
 
 /** A small copy as a `data:` address. It refuses what `prepareImage` would. */

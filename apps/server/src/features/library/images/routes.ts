@@ -4,7 +4,7 @@ import type { Api } from '../../../http/api';
 import { withFileBodies } from '../../../http/file-body';
 import { Refusal } from '../../../refusal';
 import { storeUploadedImage } from './store-image';
-import { getImage, getVariant } from './variants';
+import { getImage, getVariant, makeJpeg } from './variants';
 
 const uploadsPerMinute = 60;
 
@@ -19,7 +19,7 @@ export function imageRoutes(api: Api, context: Context): void {
       // Everyone on a church's Wi-Fi loads the same covers at once, from one address.
       config: { access: 'anyone', rateLimit: false },
       schema: {
-        summary: 'A picture as WebP, in the narrowest kept width that is at least `width`',
+        summary: 'A picture, in the narrowest kept width that is at least `width`',
         params: IdParams,
         querystring: ImageQuery,
       },
@@ -28,16 +28,17 @@ export function imageRoutes(api: Api, context: Context): void {
       // Outside the cache, so that every process stops serving a picture once it is taken down.
       const image = await getImage(context, params.id);
       const width = imageWidthFor(Math.min(query.width, image.width));
+      const isWebp = query.format === 'webp';
 
       return reply.sendCached({
-        key: [image.id, width],
+        key: [image.id, width, query.format],
         headers: {
-          'content-type': 'image/webp',
+          'content-type': `image/${query.format}`,
           'cache-control': image.parishId ? uploadCaching : libraryCaching,
           'cross-origin-resource-policy': 'cross-origin',
         },
-        lane: image.madeWidths.includes(width) ? undefined : 'newPictureWidths',
-        load: () => getVariant(context, image, width),
+        lane: isWebp && image.madeWidths.includes(width) ? undefined : 'newPictureWidths',
+        load: () => (isWebp ? getVariant(context, image, width) : makeJpeg(context, image, width)),
       });
     },
   );

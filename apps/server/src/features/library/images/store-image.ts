@@ -10,12 +10,17 @@ export function masterKey(imageId: string): string {
 
 /** Stores a parish's upload or, with no parish, a library picture. The same file is stored once. */
 export async function storeUploadedImage(context: Context, file: IncomingFile): Promise<Picture> {
-  const image = await context.fileReaders.read('picture', file, file.parishId);
+  return storePreparedImage(
+    context,
+    await context.fileReaders.read('picture', file, file.parishId),
+  );
+}
 
+export async function storePreparedImage(context: Context, image: PreparedImage): Promise<Picture> {
   return (await reuseImage(context, image.id)) ?? addImage(context, image);
 }
 
-/** The same for the operator's own content, which is decoded in this process, and only if new. */
+/** Stores the operator's own content, which is decoded in this process, and only if new. */
 export async function storeImage(
   context: Context,
   parishId: string | null,
@@ -55,12 +60,21 @@ export async function putMaster({ db, imageStore }: Context, { id, jpeg }: Prepa
   await db.deleteFrom('imageVariants').where('imageId', '=', id).execute();
 }
 
-export async function recordImage({ db, clock }: Context, { id, parishId, facts }: PreparedImage) {
+export async function recordImage({ db, clock }: Context, image: PreparedImage) {
+  const { id, parishId, facts, words } = image;
   const now = clock.now();
 
   const row = await db
     .insertInto('images')
-    .values({ id, parishId, ...facts, ...usualFocalPoint(facts), createdAt: now, lastUsedAt: now })
+    .values({
+      id,
+      parishId,
+      words,
+      ...facts,
+      ...usualFocalPoint(facts),
+      createdAt: now,
+      lastUsedAt: now,
+    })
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ lastUsedAt: now }))
     .returning(pictureColumns)
     .executeTakeFirstOrThrow();

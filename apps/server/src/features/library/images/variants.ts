@@ -35,6 +35,11 @@ export async function getVariant(context: Context, image: StoredImage, width: nu
   return writeVariant(context, image.id, width);
 }
 
+/** It is not stored, since an email is mostly opened within a day or two. */
+export async function makeJpeg({ imageStore }: Context, image: StoredImage, width: number) {
+  return encodeVariant(await imageStore.getBytes(masterKey(image.id)), width, 'jpeg');
+}
+
 // A second request, on any copy of the server, waits at the insert until the first has committed.
 async function makeVariant(context: Context, imageId: string, width: number) {
   await inTransaction(context, async ({ db }) => {
@@ -51,7 +56,7 @@ async function makeVariant(context: Context, imageId: string, width: number) {
 
 async function writeVariant({ imageStore }: Context, imageId: string, width: number) {
   const master = await imageStore.getBytes(masterKey(imageId));
-  const variant = await encodeVariant(master, width);
+  const variant = await encodeVariant(master, width, 'webp');
 
   await imageStore.put(variantKey(imageId, width), variant, { contentType: 'image/webp' });
   return variant;

@@ -1,0 +1,32 @@
+import { limits } from '@parish/contract';
+import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+/** What a font gives if it does not say which letters it draws, and what symbol fonts give. */
+const unreadable = /[\p{Control}\p{Private_Use}\p{Surrogate}\ufffd]/gu;
+
+/** A page's first words in the file's own order, to describe its picture. Empty if they are garbled. */
+export async function pageWords(page: PDFPageProxy): Promise<string> {
+  const { items } = await page.getTextContent();
+  const pieces = items.filter((item) => 'str' in item);
+
+  let text = '';
+  for (const [index, { str, hasEOL }] of pieces.entries()) {
+    // Words with a shadow or an outline are written twice.
+    const isShadow = str.length > 3 && str === pieces[index - 1]?.str;
+
+    if (!isShadow) text += str;
+    if (hasEOL) text += ' ';
+  }
+
+  const readable = text.replace(unreadable, '');
+  if (readable.length < text.length * 0.9) return '';
+
+  return cutAtWord(readable.replace(/\s+/g, ' ').trim());
+}
+
+function cutAtWord(words: string): string {
+  if (words.length <= limits.descriptionLength) return words;
+
+  const start = words.slice(0, limits.descriptionLength - 1).toWellFormed();
+  return `${start.replace(/ \S*$/, '')}…`;
+}
