@@ -23,6 +23,7 @@ export const illinoisParishes: SampleParish[] = [
     lat: 39.7739,
     lng: -89.6851,
     phone: '(217) 555-0142',
+    email: 'office@stmary.example.org',
     website: 'https://stmary.example.org',
     givingUrl: 'https://stmary.example.org/give',
     events: [

@@ -19,6 +19,7 @@ export const sampleAccounts = {
 
 const choir = {
   name: 'Choir',
+  email: 'music@stmary.example.org',
   description: 'We sing at Sunday Mass and rehearse on Thursday evenings. No audition.',
   byApproval: false,
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Email } from './addresses';
+import { Email, EmailOrNone } from './addresses';
 import { Channels } from './channels';
 import { Id } from './fields';
 import { limits } from './limits';
@@ -34,6 +34,8 @@ export const Groups = z.object({ groups: z.array(Group) });
 
 /** A group as its leaders and its parish's staff see it. */
 export const StaffGroup = Group.extend({
+  /** Replies go here as well as to the parish. */
+  email: z.string().nullable().default(null),
   version: z.number().int(),
   memberCount: z.number().int(),
   requestCount: z.number().int(),
@@ -47,6 +49,8 @@ export const NewGroup = z.object({
   description: z.string().trim().max(limits.descriptionLength).default(''),
   byApproval: z.boolean().default(false),
   isPrivate: z.boolean().optional(),
+  /** An edit that leaves it out keeps it. */
+  email: EmailOrNone.optional(),
 });
 export type NewGroup = z.input<typeof NewGroup>;
 

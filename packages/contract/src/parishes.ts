@@ -1,5 +1,6 @@
 import { calendarRegions } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
+import { EmailOrNone } from './addresses';
 import { Church, ChurchDetails } from './churches';
 import { Id, LocalDate } from './fields';
 import { limits } from './limits';
@@ -37,6 +38,8 @@ export const Parish = ParishSummary.extend({
   lat: z.number(),
   lng: z.number(),
   phone: z.string().nullable(),
+  /** Where replies go. */
+  email: z.string().nullable().default(null),
   website: z.string().nullable(),
   givingUrl: z.string().nullable(),
   churches: z.array(Church),
@@ -79,6 +82,8 @@ export const ParishDetails = ChurchDetails.extend({
   /** Follows from the state unless it is given. */
   calendarRegion: z.enum(calendarRegions).optional(),
   phone: OptionalText.pipe(z.string().max(30).nullable()),
+  /** Where replies go. An edit that leaves it out keeps it. */
+  email: EmailOrNone.optional(),
   website: OptionalText.pipe(WebAddress.nullable()),
   givingUrl: OptionalText.pipe(WebAddress.nullable()),
 });

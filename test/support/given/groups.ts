@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Channels, Group, Membership } from '@parish/contract';
+import type { Channels, Membership, StaffGroup } from '@parish/contract';
 import type { Context } from '@parish/server/context';
 
 export function groupBuilders({ db, clock }: Context) {
   return {
-    group: (parish: { id: string }, fields: Partial<Group> = {}) =>
+    group: (parish: { id: string }, fields: Partial<StaffGroup> = {}) =>
       db
         .insertInto('groups')
         .values({

@@ -1,4 +1,10 @@
-import { PlaceCheck, StaffParish, type ParishEdit, type PlaceQuery } from '@parish/contract/office';
+import {
+  PlaceCheck,
+  StaffParish,
+  type ParishEdit,
+  type ParishEmail,
+  type PlaceQuery,
+} from '@parish/contract/office';
 import { z } from 'zod';
 import { path } from '../path';
 import type { Send } from '../send';
@@ -9,6 +15,9 @@ export function parishDetailRequests(send: Send) {
 
     editParish: (id: string, json: ParishEdit) =>
       send(path`/v1/parishes/${id}/details`, StaffParish, { method: 'put', json }),
+
+    setParishEmail: (id: string, json: ParishEmail) =>
+      send(path`/v1/parishes/${id}/email`, StaffParish, { method: 'put', json }),
 
     checkPlace: (searchParams: PlaceQuery) =>
       send('/v1/parishes/place-check', PlaceCheck, { searchParams }),

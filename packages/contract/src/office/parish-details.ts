@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Email } from '../addresses';
 import { Latitude, Longitude } from '../fields';
 import { Parish, ParishDetails } from '../parishes';
 import { StaffChurch } from './churches';
@@ -16,6 +17,9 @@ export const ParishEdit = ParishDetails.extend({
   version: z.int32(),
 });
 export type ParishEdit = z.input<typeof ParishEdit>;
+
+export const ParishEmail = z.object({ email: Email });
+export type ParishEmail = z.infer<typeof ParishEmail>;
 
 export const PlaceQuery = ParishDetails.pick({ city: true, region: true, postalCode: true }).extend(
   {

@@ -1,4 +1,4 @@
-import { Button, Stack } from '@mantine/core';
+import { Box, Button, Stack } from '@mantine/core';
 import { addressOf, dotted } from '@parish/presentation';
 import { Link, useNavigate } from 'react-router';
 import { useGrant } from '../../data/use-grant';
@@ -6,6 +6,7 @@ import { ErrorText } from '../../ui/error-text';
 import { Page } from '../../ui/page';
 import { PublicLink } from '../../ui/public-link';
 import { QueryState } from '../../ui/query-state';
+import { EmailPrompt } from '../details/email-prompt';
 import { useParishDetails } from '../details/use-parish-details';
 import { useShortAddress } from '../invite/use-short-address';
 import { useReports } from '../time-reports/use-reports';
@@ -81,7 +82,13 @@ function DetailsStep({ isDone }: { isDone: boolean }) {
   const check = useChecklistAnswer(id, 'detailsChecked');
 
   const detail = parish
-    ? dotted(addressOf(parish), parish.phone ?? 'No phone', parish.website, parish.timezone)
+    ? dotted(
+        addressOf(parish),
+        parish.phone ?? 'No phone',
+        parish.email,
+        parish.website,
+        parish.timezone,
+      )
     : 'Its address, phone and time zone.';
 
   return (
@@ -93,6 +100,11 @@ function DetailsStep({ isDone }: { isDone: boolean }) {
       )}
       <PageButton path="details">Correct them</PageButton>
       <ErrorText error={check.error} />
+      {parish?.email === null && (
+        <Box w="100%">
+          <EmailPrompt parishId={id} />
+        </Box>
+      )}
     </Step>
   );
 }

@@ -11,6 +11,7 @@ import { useVersionedForm } from '../../ui/use-versioned-form';
 import { AddressPrompt } from './address-prompt';
 import { calendarChoices, timeZoneChoices } from './choices';
 import { confirmPlace } from './confirm-place';
+import { emailField } from './email-prompt';
 import { PositionHint } from './position-hint';
 
 /** For the parish's admins and for the publisher. */
@@ -47,6 +48,7 @@ export function DetailsForm({ parish }: { parish: StaffParish }) {
         <TextField control={control} name="website" label="Website" inputMode="url" />
         <TextField control={control} name="givingUrl" label="Giving page" inputMode="url" />
       </SimpleGrid>
+      <TextField control={control} name="email" {...emailField} />
       <SimpleGrid cols={{ base: 1, sm: 2 }}>
         <SelectField
           control={control}

@@ -19,6 +19,7 @@ import { refreshGroups } from './use-groups';
 const blank = {
   name: '',
   description: '',
+  email: '',
   ...groupKindFields('open'),
   archived: false,
   version: 1,
@@ -55,6 +56,13 @@ export function GroupDialog({ group, onClose }: { group?: StaffGroup; onClose: (
     <FormDialog title={group ? 'Edit the group' : 'New group'} {...form} onClose={onClose}>
       <TextField control={control} name="name" label="Name" data-autofocus />
       <TextAreaField control={control} name="description" label="Description" />
+      <TextField
+        control={control}
+        name="email"
+        label="Email for replies"
+        description="Optional. Members see it. Replies always go to the parish’s email too, so this one is used only if the parish has one."
+        type="email"
+      />
       <Radio.Group
         label="Joining"
         size="md"

@@ -11,6 +11,7 @@ import { TextLink } from '../../ui/text-link';
 import { SignInPrompt } from '../account/sign-in-prompt';
 import { useUser } from '../account/use-user';
 import { MessageText } from './message-text';
+import { ReplyButton } from './reply-button';
 import { inboxKey, messageKey } from './use-inbox';
 
 export function MessageScreen() {
@@ -45,6 +46,7 @@ function OpenedMessage({ message }: { message: InboxMessage }) {
   return (
     <>
       <MessageText message={message} />
+      {message.replyTo.length > 0 && <ReplyButton message={message} />}
       {groupId !== null && (
         <TextLink
           label={t('groups.settingsTitle')}

@@ -9,6 +9,10 @@ export const staffGroups = {
   nameError: 'Give the group a name of up to {{limit}} characters.',
   description: 'Description',
   descriptionError: 'Keep the description to {{limit}} characters.',
+  email: 'Email for replies',
+  emailError: 'Enter an email address, or leave this empty.',
+  emailHint:
+    'Optional. Members see it. Replies always go to the parish’s email too, so this one is used only if the parish has one.',
   joining: 'Joining',
   kinds: { open: 'Open to all', byApproval: 'By approval', private: 'Private' },
   opening:

@@ -11,6 +11,10 @@ export const staffGroups: Catalogue['staffGroups'] = {
   nameError: 'Póngale al grupo un nombre de hasta {{limit}} caracteres.',
   description: 'Descripción',
   descriptionError: 'La descripción puede tener hasta {{limit}} caracteres.',
+  email: 'Correo para las respuestas',
+  emailError: 'Escriba un correo electrónico o déjelo en blanco.',
+  emailHint:
+    'Opcional. Los miembros lo ven. Las respuestas siempre llegan también al correo de la parroquia, así que este solo se usa si ella tiene uno.',
   joining: 'Acceso',
   kinds: { open: 'Abierto a todos', byApproval: 'Con aprobación', private: 'Privado' },
   opening:

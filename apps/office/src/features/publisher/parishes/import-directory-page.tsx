@@ -10,7 +10,7 @@ const columns = {
   'Latitude, Longitude': 'Where they are blank, the middle of the ZIP or town is used.',
   ID: 'Your own, to know a parish again. Without it, the name, street and ZIP must match.',
   'Time zone': 'Such as America/Chicago. Where it is blank, it follows from the position.',
-  'Phone, Website': 'Optional. Of several in a cell, the first is kept.',
+  'Phone, Email, Website': 'Optional, and public. Of several in a cell, the first is kept.',
   'Sunday Masses, Weekday Masses, Confessions, Adoration':
     'Optional. Times as a parish writes them, such as “8, 10:30 (Spanish)”. Mass Times, Saturday Vigil and Holy Days are read too.',
 };

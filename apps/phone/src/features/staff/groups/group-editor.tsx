@@ -1,6 +1,7 @@
 import { groupKindOf, limits, type StaffGroup } from '@parish/contract';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { isRefusal } from '../../../data/failures';
 import { Button } from '../../../ui/button';
 import { ErrorNotice } from '../../../ui/error-notice';
@@ -9,6 +10,7 @@ import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
 import { RestoredDraftNotice } from '../../account/restored-draft-notice';
 import { DiscardDraftButton } from '../discard-draft-button';
 import { OnlineOnly } from '../online-only';
@@ -34,6 +36,7 @@ export function GroupEditor({ parishId, group }: { parishId: string; group?: Sta
         describe={(draft) => ({
           [t('staffGroups.name')]: draft.name,
           [t('staffGroups.description')]: draft.description,
+          [t('staffGroups.email')]: draft.email ?? '',
           [t('staffGroups.joining')]: t(`staffGroups.kinds.${groupKindOf(draft)}`),
         })}
       />
@@ -57,6 +60,20 @@ export function GroupEditor({ parishId, group }: { parishId: string; group?: Sta
           {t('staffGroups.opening', { waiting: group.requestCount })}
         </Notice>
       )}
+      <View style={{ gap: space.xs }}>
+        <FormField
+          control={control}
+          name="email"
+          label={t('staffGroups.email')}
+          invalid={t('staffGroups.emailError')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <Text variant="caption" tone="faded">
+          {t('staffGroups.emailHint')}
+        </Text>
+      </View>
       {saving.data?.theirs && <TheirVersion group={saving.data.theirs} />}
       {!isRefusal(saving.error, 'group_name_taken') && <ErrorNotice error={saving.error} />}
       <OnlineOnly>
@@ -79,6 +96,7 @@ function TheirVersion({ group }: { group: StaffGroup }) {
           {group.name}
         </Text>
         {group.description !== '' && <Text selectable>{group.description}</Text>}
+        {group.email !== null && <Text selectable>{group.email}</Text>}
         <Text variant="caption" tone="faded">
           {summaryOf(group)}
         </Text>

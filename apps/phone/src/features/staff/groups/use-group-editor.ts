@@ -14,6 +14,7 @@ import { refreshGroups, staffGroupsQuery } from './use-staff-groups';
 const FinishedDraft = GroupDraft.extend({
   name: NewGroup.shape.name,
   description: NewGroup.shape.description.unwrap(),
+  email: NewGroup.shape.email,
 });
 
 export function useGroupEditor(parishId: string, group: StaffGroup | undefined) {

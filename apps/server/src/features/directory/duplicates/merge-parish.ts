@@ -91,7 +91,15 @@ async function keepOutOfImports(db: Database, { duplicate, kept }: Pair) {
     .execute();
 }
 
-const optionalFields = ['street', 'city', 'postalCode', 'phone', 'website', 'givingUrl'] as const;
+const optionalFields = [
+  'street',
+  'city',
+  'postalCode',
+  'phone',
+  'email',
+  'website',
+  'givingUrl',
+] as const;
 
 /** Fills the kept parish's blanks, and puts it on the map if only the duplicate has a true position. */
 async function combineDetails(db: Database, { duplicate, kept }: Pair): Promise<void> {

@@ -73,6 +73,7 @@ export function toRow({ id, facts, version }: ListedParish) {
     timezone: facts.timezone,
     calendar_region: facts.calendarRegion,
     phone: facts.phone,
+    email: facts.email,
     website: facts.website,
     giving_url: facts.givingUrl,
     search_name: searchName,

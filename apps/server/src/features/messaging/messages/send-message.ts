@@ -6,6 +6,7 @@ import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { recordActivity } from '../../parishes/activity/record-activity';
 import { checkAudiences, type Sender } from '../delivery/audience';
+import { beginSending } from '../delivery/stop';
 import { attachFlyer, checkFlyer } from '../flyers/flyer-pages';
 import { distribute } from './distribute';
 import { findSentMessage } from './sent-messages';
@@ -35,6 +36,9 @@ async function send(transaction: Context, sender: Sender, parishId: string, mess
   const shared = { sendingId, title, body, sentBy: userId, sentAt: clock.now() };
 
   const audiences = await checkAudiences(transaction, sender, parishId, message);
+  const scopes = new Map(audiences.map((audience) => [audience.parishId, audience.scope]));
+
+  await beginSending(transaction, [...scopes.keys()]);
   await checkFlyer(db, parishId, flyer);
 
   const rows = [];
@@ -53,7 +57,6 @@ async function send(transaction: Context, sender: Sender, parishId: string, mess
   }
   await distribute(transaction, rows);
 
-  const scopes = new Map(audiences.map((audience) => [audience.parishId, audience.scope]));
   for (const [id, scope] of scopes) {
     if (userId) await noteUseOfScope(db, { userId, scope }, id);
     await recordActivity(transaction, sender, {

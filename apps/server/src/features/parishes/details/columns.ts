@@ -18,6 +18,7 @@ export const parishColumns = [
   'lat',
   'lng',
   'phone',
+  'email',
   'website',
   'givingUrl',
 ] as const;

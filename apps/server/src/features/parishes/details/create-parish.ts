@@ -35,7 +35,7 @@ export function readRegion({ region, calendarRegion }: Details): string {
   );
 }
 
-type OptionalField = 'id' | 'calendarRegion' | 'phone' | 'website' | 'givingUrl';
+type OptionalField = 'id' | 'calendarRegion' | 'phone' | 'email' | 'website' | 'givingUrl';
 
 export type NewParish = Omit<ParishColumns, OptionalField> &
   Partial<Pick<ParishColumns, OptionalField>>;

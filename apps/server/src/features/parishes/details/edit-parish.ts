@@ -29,6 +29,7 @@ export function editParish(
       region: readRegion({ ...before, ...typed }),
       timezone: readTimeZone(typed.timezone),
       calendarRegion: typed.calendarRegion ?? before.calendarRegion,
+      email: typed.email === undefined ? before.email : typed.email,
     };
     const details = { ...written, ...(await placeAfterEdit(transaction.db, before, written)) };
     const changed = ParishDetails.keyof().options.filter((name) => details[name] !== before[name]);
@@ -47,7 +48,7 @@ export function editParish(
         ...details,
         ...searchColumnsOf(details),
         version: version + 1,
-        editedFields: sql`array(select distinct unnest(edited_fields || ${marked}::text[]))`,
+        editedFields: withEdited(marked),
       })
       .where('id', '=', id)
       .execute();
@@ -65,6 +66,27 @@ export function editParish(
     });
     return getParish(transaction, id);
   });
+}
+
+/** Unlike `editParish`, it does not need a complete postal address. */
+export function setParishEmail(context: Context, author: Author, id: string, email: string) {
+  return changeParish(context, id, async (transaction) => {
+    await transaction.db
+      .updateTable('parishes')
+      .set({ email, version: sql`version + 1`, editedFields: withEdited(['email']) })
+      .where('id', '=', id)
+      .execute();
+
+    await recordActivity(transaction, author, {
+      parishId: id,
+      action: 'set the parish’s email',
+    });
+    return getParish(transaction, id);
+  });
+}
+
+function withEdited(fields: string[]) {
+  return sql<string[]>`array(select distinct unnest(edited_fields || ${fields}::text[]))`;
 }
 
 type Typed = Pick<StaffParish, 'postalCode' | 'lat' | 'lng' | 'timezone'>;

@@ -1,10 +1,10 @@
 import { IdParams, Parish, ParishDetails } from '@parish/contract';
-import { ParishEdit, StaffParish } from '@parish/contract/office';
+import { ParishEdit, ParishEmail, StaffParish } from '@parish/contract/office';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { createParish } from './create-parish';
-import { editParish } from './edit-parish';
+import { editParish, setParishEmail } from './edit-parish';
 import { getParish } from './get-parish';
 import { loadParishVersions } from './versions';
 
@@ -56,5 +56,19 @@ export function parishRoutes(api: Api, context: Context): void {
       },
     },
     (request) => editParish(context, callerOf(request), request.params.id, request.body),
+  );
+
+  api.put(
+    '/v1/parishes/:id/email',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Set the address to which replies go',
+        params: IdParams,
+        body: ParishEmail,
+        response: { 200: StaffParish },
+      },
+    },
+    (request) => setParishEmail(context, callerOf(request), request.params.id, request.body.email),
   );
 }

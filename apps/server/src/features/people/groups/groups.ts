@@ -32,6 +32,7 @@ const groupColumns = [
 
 const staffGroupColumns = [
   ...groupColumns,
+  'email',
   'version',
   countOf('member').as('memberCount'),
   countOf('requested').as('requestCount'),

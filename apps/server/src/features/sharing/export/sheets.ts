@@ -58,7 +58,7 @@ export function sheetsOf(db: Database, parishId: string) {
 
     'groups.csv': db
       .selectFrom('groups')
-      .select(['name', 'description', 'byApproval', 'archived', 'isPrivate'])
+      .select(['name', 'description', 'byApproval', 'archived', 'isPrivate', 'email'])
       .where('parishId', '=', parishId)
       .orderBy('name'),
 
