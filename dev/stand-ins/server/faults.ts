@@ -1,6 +1,6 @@
 import type { Outcome } from '@parish/server/gateways/outcome';
 
-type Fault = Exclude<Outcome, { status: 'accepted' }>;
+export type Fault = Exclude<Outcome, { status: 'accepted' }>;
 
 /** Decides how the stand-ins answer for each address, number or token. Left alone, they accept. */
 export function createFaults() {

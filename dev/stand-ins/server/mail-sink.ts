@@ -3,7 +3,7 @@ import type { Socket } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
-import type { Faults } from './faults';
+import type { Fault, Faults } from './faults';
 
 export interface SentEmail {
   to: string;
@@ -33,8 +33,7 @@ export async function startMailSink(faults: Faults) {
 
       const fault = faults.attempt(address);
       if (fault) {
-        const responseCode = fault.status === 'refused' ? 550 : 451;
-        reply(Object.assign(new Error(`<${address}>: ${fault.reason}`), { responseCode }));
+        reply(smtpError(replyFor(fault, address)));
         return;
       }
 
@@ -78,6 +77,24 @@ export async function startMailSink(faults: Faults) {
       await once(listener.close(), 'close');
     },
   };
+}
+
+/** What makes smtp-server give this reply, such as "550 5.1.1 User unknown". */
+export function smtpError(reply: string): Error {
+  return Object.assign(new Error(reply.slice(4)), { responseCode: Number(reply.slice(0, 3)) });
+}
+
+const channelFaultReplies = {
+  throttled: '454 Throttling failure: Maximum sending rate exceeded',
+  down: '451 Temporary service failure',
+  rejected: '553 5.7.1 Sender address rejected',
+};
+
+function replyFor(fault: Fault, address: string): string {
+  if (fault.status === 'unavailable') return channelFaultReplies[fault.cause];
+  if (fault.status === 'deferred') return `451 <${address}>: ${fault.reason}`;
+
+  return `550 ${fault.gone ? '5.1.1' : '5.2.1'} <${address}>: ${fault.reason}`;
 }
 
 async function readEmail(stream: NodeJS.ReadableStream): Promise<Omit<SentEmail, 'to'>> {

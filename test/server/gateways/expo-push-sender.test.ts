@@ -82,7 +82,8 @@ test('the longest push fits in 4,096 bytes', async () => {
 test.each([
   ['DeviceNotRegistered', { status: 'refused', gone: true }],
   ['MessageTooBig', { status: 'refused' }],
-  ['InvalidCredentials', { status: 'refused' }],
+  ['InvalidCredentials', { status: 'unavailable', cause: 'rejected' }],
+  ['ExpoError', { status: 'unavailable', cause: 'down' }],
   ['MessageRateExceeded', { status: 'deferred' }],
   ['ProviderError', { status: 'deferred' }],
 ])('a ticket that says %s gives %o', async (error, outcome) => {
@@ -106,14 +107,14 @@ test('a token that gets a whole request refused does not hold up the others', as
 });
 
 test.each([
-  [429, { errors: [{ code: 'TOO_MANY_REQUESTS', message: 'Slow down' }] }],
-  [401, { errors: [{ code: 'UNAUTHORIZED', message: 'Wrong access token' }] }],
-  [502, '<h1>Bad Gateway</h1>'],
-])('HTTP %i defers every push of the request', async (status, reply) => {
+  [429, 'throttled', { errors: [{ code: 'TOO_MANY_REQUESTS', message: 'Slow down' }] }],
+  [401, 'rejected', { errors: [{ code: 'UNAUTHORIZED', message: 'Wrong access token' }] }],
+  [502, 'down', '<h1>Bad Gateway</h1>'],
+])('HTTP %i says for every push that the channel is %s', async (status, cause, reply) => {
   expo.answer(() => [status, reply]);
-  const deferred = { status: 'deferred', reason: `Expo HTTP ${status}` };
+  const fault = { status: 'unavailable', cause, reason: `Expo HTTP ${status}` };
 
-  expect(await sender.send(pushesTo(['a', 'b']))).toEqual([deferred, deferred]);
+  expect(await sender.send(pushesTo(['a', 'b']))).toEqual([fault, fault]);
 });
 
 test('receipts tell what arrived and which tokens are dead, and leave out the unready', async () => {
@@ -136,17 +137,17 @@ test('there are no receipts while Expo is down', async () => {
   expect(await sender.receipts(['ticket'])).toEqual(new Map());
 });
 
-test('a push is deferred when the connection breaks', async () => {
+test('Expo is down when the connection breaks', async () => {
   expo.hangUp();
 
   expect(await sender.send([push])).toEqual([
-    { status: 'deferred', reason: 'Expo did not answer' },
+    { status: 'unavailable', cause: 'down', reason: 'Expo did not answer' },
   ]);
 });
 
-test('a push is deferred when Expo never answers', async () => {
+test('Expo is down when it never answers', async () => {
   expo.staySilent();
   const impatient = createExpoPushSender({ accessToken: 'access-token', timeoutMs: 50 });
 
-  expect(await impatient.send([push])).toMatchObject([{ status: 'deferred' }]);
+  expect(await impatient.send([push])).toMatchObject([{ cause: 'down' }]);
 });

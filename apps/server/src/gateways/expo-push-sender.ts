@@ -7,6 +7,7 @@ import {
 } from 'expo-server-sdk';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
+import { channelFaultOfHttpStatus } from './http-fault';
 import type { Outcome } from './outcome';
 import type { Push, PushSender } from './push-sender';
 
@@ -103,10 +104,14 @@ function outcomeOfError({ details }: ExpoPushErrorReceipt): Outcome {
   switch (details?.error) {
     case 'DeviceNotRegistered':
       return { status: 'refused', reason, gone: true };
+    // The rate is that of one device, and Apple's or Google's error may be about one token.
     case 'MessageRateExceeded':
-    case 'ExpoError':
     case 'ProviderError':
       return { status: 'deferred', reason };
+    case 'ExpoError':
+      return { status: 'unavailable', cause: 'down', reason };
+    case 'InvalidCredentials':
+      return { status: 'unavailable', cause: 'rejected', reason };
     default:
       return { status: 'refused', reason };
   }
@@ -116,9 +121,13 @@ const ErrorReply = z.object({ statusCode: z.number() });
 
 function outcomeOfFailedRequest(error: unknown): Outcome {
   const reply = ErrorReply.safeParse(error);
-  if (!reply.success) return { status: 'deferred', reason: 'Expo did not answer' };
+  if (!reply.success) {
+    return { status: 'unavailable', cause: 'down', reason: 'Expo did not answer' };
+  }
 
-  // Only a 400 is about these pushes. The rest are about Expo, or about the operator's account.
   const { statusCode } = reply.data;
-  return { status: statusCode === 400 ? 'refused' : 'deferred', reason: `Expo HTTP ${statusCode}` };
+  const reason = `Expo HTTP ${statusCode}`;
+  if (statusCode !== 400) return channelFaultOfHttpStatus(statusCode, reason);
+
+  return { status: 'refused', reason };
 }

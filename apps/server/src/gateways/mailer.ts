@@ -1,7 +1,7 @@
 import type { Outcome } from './outcome';
 
 /** Amazon SES reports all of a mail's headers, and Postmark only those with this prefix. */
-export const referenceHeader = 'X-PM-Metadata-Reference';
+export const referenceHeader = 'X-PM-Metadata-reference';
 
 export interface Mail {
   /** One bare address. */

@@ -1,7 +1,7 @@
 import { createTransport, type SendMailOptions } from 'nodemailer';
-import { z } from 'zod';
 import { referenceHeader, type Mail, type Mailer } from './mailer';
-import type { Outcome } from './outcome';
+import { outcomeOfSmtpFailure } from './smtp-outcome';
+import { createPace, millisecondsBetweenMessages } from './smtp-pace';
 
 interface SmtpAccount {
   url: string;
@@ -12,9 +12,12 @@ interface SmtpAccount {
 
 export function createSmtpMailer({ url, fromAddress, codeTimeoutMs }: SmtpAccount): Mailer {
   const pools = { code: createPool(url, 4), message: createPool(url, 10) };
+  const waitForTurn = createPace(millisecondsBetweenMessages(url));
 
   return {
     async send(mail) {
+      if (mail.purpose === 'message') await waitForTurn();
+
       const message = compose(mail, fromAddress);
       const signal = mail.purpose === 'code' ? AbortSignal.timeout(codeTimeoutMs) : undefined;
 
@@ -22,7 +25,7 @@ export function createSmtpMailer({ url, fromAddress, codeTimeoutMs }: SmtpAccoun
         const { messageId } = await pools[mail.purpose].sendMail({ ...message, signal });
         return { status: 'accepted', providerId: messageId };
       } catch (error) {
-        return outcomeOfFailure(error);
+        return outcomeOfSmtpFailure(error);
       }
     },
 
@@ -43,6 +46,9 @@ function createPool(url: string, maxConnections: number) {
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,
     socketTimeout: 120_000,
+    // Otherwise nodemailer changes the capitals that Postmark documents.
+    normalizeHeaderKey: (key) =>
+      key.toLowerCase() === referenceHeader.toLowerCase() ? referenceHeader : key,
   });
 }
 
@@ -60,28 +66,4 @@ function compose(mail: Mail, fromAddress: string): SendMailOptions {
   if (!mail.unsubscribeUrl) return message;
 
   return { ...message, list: { unsubscribe: mail.unsubscribeUrl, unsubscribePost: true } };
-}
-
-const SmtpFailure = z
-  .object({ code: z.string(), command: z.string(), response: z.string(), permanent: z.boolean() })
-  .partial()
-  .catch({});
-
-function outcomeOfFailure(error: unknown): Outcome {
-  const { code = 'failure', command, response = '', permanent } = SmtpFailure.parse(error);
-
-  if (code === 'EENVELOPE' && command === 'API') {
-    return { status: 'refused', reason: 'Not an email address' };
-  }
-
-  // Only the reply's numbers are kept, such as 550 5.1.1. Its words often quote the address.
-  const replyCode = /^\d{3}([ -]\d\.\d+\.\d+)?/.exec(response)?.[0].replace('-', ' ');
-
-  // A refused password or sender, a missing sign-in (530) or a spent quota (5.4.5) says nothing
-  // against this mail, which can go once the operator has mended the fault.
-  const isAboutAccount = /^530|5\.4\.5$/.test(replyCode ?? '');
-  const isAboutThisMail = (command === 'RCPT TO' || command === 'DATA') && !isAboutAccount;
-  const isRefused = isAboutThisMail && permanent;
-
-  return { status: isRefused ? 'refused' : 'deferred', reason: `SMTP ${replyCode ?? code}` };
 }

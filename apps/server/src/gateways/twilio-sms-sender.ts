@@ -1,7 +1,9 @@
 import twilio from 'twilio';
 import { z } from 'zod';
+import { channelFaultOfHttpStatus } from './http-fault';
 import type { Outcome } from './outcome';
 import type { Sms, SmsSender } from './sms-sender';
+import { channelFaultOfTwilioCode, optedOutCode } from './twilio-errors';
 
 interface TwilioAccount {
   apiUrl: string;
@@ -13,7 +15,6 @@ interface TwilioAccount {
 }
 
 const codeLifetimeSeconds = 600;
-const optedOutErrorCode = 21610;
 
 export function createTwilioSmsSender(account: TwilioAccount): SmsSender {
   // A client has a limited number of connections, which a broadcast can fill.
@@ -52,13 +53,17 @@ const ErrorReply = z.object({ status: z.number(), code: z.number().optional() })
 
 function outcomeOfFailure(error: unknown): Outcome {
   const reply = ErrorReply.safeParse(error);
-  if (!reply.success) return { status: 'deferred', reason: 'Twilio did not answer' };
+  if (!reply.success) {
+    return { status: 'unavailable', cause: 'down', reason: 'Twilio did not answer' };
+  }
 
   // Twilio's own wording quotes the number.
   const { status, code } = reply.data;
   const reason = code ? `Twilio ${code}` : `Twilio HTTP ${status}`;
 
-  // Only a 400 is about this text. The rest are about Twilio, or about the operator's account.
-  if (status !== 400) return { status: 'deferred', reason };
-  return { status: 'refused', reason, gone: code === optedOutErrorCode };
+  const channelFault = code && channelFaultOfTwilioCode(code);
+  if (channelFault) return channelFault;
+  if (status !== 400) return channelFaultOfHttpStatus(status, reason);
+
+  return { status: 'refused', reason, gone: code === optedOutCode };
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import type { DeliveryState } from '../../../db/tables';
+import { channelFaultOfTwilioCode, optedOutCode } from '../../../gateways/twilio-errors';
+import { pauseChannel } from '../../../pacing/channel-faults';
 import { currentUserId } from '../../people/accounts/fold-account';
 import { stopTexting } from '../../people/single-texts/stopped-numbers';
 
@@ -16,7 +18,7 @@ const finalStates = new Map<string, DeliveryState>([
   ['failed', 'failed'],
 ]);
 
-const optedOutCode = '21610';
+const pauseSeconds = 5 * 60;
 
 /** Reports repeat and come out of order, so the first final state stands. */
 export async function recordStatus(
@@ -28,13 +30,21 @@ export async function recordStatus(
   if (!state) return;
 
   const userId = await currentUserId(context, sent.userId);
+  const hasOptedOut = Number(ErrorCode) === optedOutCode;
+  const failure = hasOptedOut ? 'said_no' : 'refused';
+  const reason = `Twilio ${ErrorCode ?? MessageStatus}`;
 
-  await context.db
+  const changed = await context.db
     .updateTable('deliveries')
-    .set({ state, reason: state === 'failed' ? `Twilio ${ErrorCode ?? MessageStatus}` : null })
+    .set(state === 'failed' ? { state, failure, reason } : { state, reason: null })
     .where((eb) => eb.and({ userId, messageId: sent.messageId, channel: 'sms' }))
     .where('state', 'in', ['pending', 'accepted'])
-    .execute();
+    .returning('state')
+    .executeTakeFirst();
 
-  if (ErrorCode === optedOutCode && To) await stopTexting(context, To);
+  if (hasOptedOut && To) await stopTexting(context, To);
+
+  // Twilio accepts a text from an unregistered number, and says only here that none can arrive.
+  const channelFault = channelFaultOfTwilioCode(Number(ErrorCode));
+  if (changed && channelFault) await pauseChannel(context, 'sms', channelFault, pauseSeconds);
 }

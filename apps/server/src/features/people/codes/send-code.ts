@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { NewChallenge } from '@parish/contract';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
@@ -6,6 +7,7 @@ import type { AddressKind } from '../../../db/tables';
 import type { Outcome } from '../../../gateways/outcome';
 import { acceptConnectionsFirst } from '../../../http/accept-first';
 import { createLane } from '../../../http/lane';
+import { pauseChannel } from '../../../pacing/channel-faults';
 import { Refusal } from '../../../refusal';
 import { readAddress } from './address';
 import {
@@ -21,6 +23,8 @@ import { hashNetwork } from './network';
 // ask at once. Each process has its own connections, so the lanes need not be shared.
 const laneLimits = { places: 4, queueLength: 500, waitSeconds: 50 };
 const lanes = { email: createLane(laneLimits), phone: createLane(laneLimits) };
+
+const whenThrottled = { tries: 80, millisecondsApart: 100, secondsWithoutMessages: 2 };
 
 /** The connection on which a code is asked for. A Fastify request is one. */
 export interface Requester {
@@ -60,7 +64,8 @@ async function openAndSend(context: Context, request: ChallengeRequest) {
   const send = senderFor(context, kind);
 
   const { id, ...secrets } = await openChallenge(context, request);
-  const outcome = await send({ to: address, purpose, language, ...secrets });
+  const notice = { to: address, purpose, language, ...secrets };
+  const outcome = await sendAheadOfMessages(context, kind, () => send(notice));
   if (outcome.status === 'accepted') return { challengeId: id };
 
   await discardChallenge(context, id);
@@ -68,6 +73,24 @@ async function openAndSend(context: Context, request: ChallengeRequest) {
   throw outcome.status === 'refused'
     ? new Refusal('address_refused', 'A code cannot be delivered there. Check the address')
     : new Refusal('unavailable', 'The code could not be sent just now. Try again');
+}
+
+/** A code that the provider throttles stops every worker's messages, and takes the room they leave. */
+async function sendAheadOfMessages(
+  context: Context,
+  kind: AddressKind,
+  send: () => Promise<Outcome>,
+) {
+  const channel = kind === 'email' ? 'email' : 'sms';
+
+  for (let tries = 1; ; tries++) {
+    const outcome = await send();
+    const isThrottled = outcome.status === 'unavailable' && outcome.cause === 'throttled';
+    if (!isThrottled || tries === whenThrottled.tries) return outcome;
+
+    await pauseChannel(context, channel, outcome, whenThrottled.secondsWithoutMessages);
+    await setTimeout(whenThrottled.millisecondsApart);
+  }
 }
 
 function senderFor(

@@ -1,0 +1,28 @@
+import { setTimeout } from 'node:timers/promises';
+
+const shareForMessages = 0.8;
+
+/**
+ * Reads `rateLimit` and `rateDelta` from SMTP_URL, as nodemailer names them. Its own limiter spends
+ * a whole period's allowance at the period's start, which leaves the provider no room for a code.
+ */
+export function millisecondsBetweenMessages(url: string): number {
+  const { searchParams } = new URL(url);
+  const limit = Number(searchParams.get('rateLimit'));
+  const periodMs = Number(searchParams.get('rateDelta')) || 1000;
+
+  return limit > 0 ? periodMs / (limit * shareForMessages) : 0;
+}
+
+/** Gives a function that lets its callers through one at a time, this far apart. */
+export function createPace(gapMs: number): () => Promise<void> {
+  let nextTurn = 0;
+
+  return async function waitForTurn() {
+    const now = performance.now();
+    const turn = Math.max(now, nextTurn);
+    nextTurn = turn + gapMs;
+
+    if (turn > now) await setTimeout(turn - now);
+  };
+}
