@@ -76,6 +76,7 @@ export const serverFolders = {
     'flyers',
     'delivery',
     'inbound-texts',
+    'mail-reports',
     'messages',
     'reach',
     'unsubscribe',

@@ -18,7 +18,7 @@ import { startStandInSenders } from '@parish/stand-ins/server/stand-in-senders';
 import { loadContent } from './content';
 import { createDatabaseIfMissing } from './databases';
 import { devEnvironment } from './environment';
-import { outboxRoutes, textInRoute } from './outbox';
+import { outboxRoutes, outboxFormRoutes } from './outbox';
 import { loadSampleData } from './sample-data';
 import { sampleAccounts } from './sample-data/people';
 
@@ -73,7 +73,7 @@ await runEntry(async () => {
   });
 
   outboxRoutes(app, standIns.outbox);
-  textInRoute(app, context, standIns.outbox);
+  outboxFormRoutes(app, context, standIns.outbox);
 
   // Emailed links lead here, but in development Vite serves the office.
   app.get('/office*', { config: { access: 'anyone' }, schema: { hide: true } }, ({ url }, reply) =>

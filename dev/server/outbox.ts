@@ -1,4 +1,6 @@
 import type { Context } from '@parish/server/context';
+import { recordMailReport } from '@parish/server/features/messaging/mail-reports/record-mail-report';
+import { referenceHeader } from '@parish/server/gateways/mailer';
 import type { Push } from '@parish/server/gateways/push-sender';
 import type { Api } from '@parish/server/http/api';
 import { html, type SafeHtml } from '@parish/server/pages/html';
@@ -39,8 +41,12 @@ export function outboxRoutes(api: Api, { emails, texts, pushes }: Outbox): void 
   );
 }
 
-/** Takes the outbox's form, and calls the real webhook as Twilio would. */
-export function textInRoute(api: Api, { jobs }: Context, { inboundRequest }: Outbox): void {
+/** Takes the outbox's forms, which play the providers: a text comes in, or an email bounces. */
+export function outboxFormRoutes(
+  api: Api,
+  context: Context,
+  { emails, inboundRequest }: Outbox,
+): void {
   void api.register((forms: Api, _options, done) => {
     forms.addContentTypeParser(
       'application/x-www-form-urlencoded',
@@ -59,8 +65,26 @@ export function textInRoute(api: Api, { jobs }: Context, { inboundRequest }: Out
         if (answer.statusCode !== 200) return reply.status(answer.statusCode).send(answer.body);
 
         // So that the page already shows the reply.
-        await jobs.drain();
+        await context.jobs.drain();
         return reply.redirect('/dev/outbox#text-us', 303);
+      },
+    );
+
+    forms.post(
+      '/dev/outbox/bounces',
+      { config: { access: 'anyone' }, schema: { hide: true } },
+      async (request, reply) => {
+        const form = new URLSearchParams(String(request.body));
+        const email = emails[Number(form.get('index'))];
+        if (!email) return reply.status(404).send('The outbox has no such email');
+
+        await recordMailReport(context, {
+          event: 'hard-bounce',
+          to: email.to,
+          at: context.clock.now(),
+          reference: email.headers[referenceHeader.toLowerCase()],
+        });
+        return reply.redirect('/dev/outbox', 303);
       },
     );
 
@@ -75,11 +99,14 @@ function showSection(name: string, entries: SafeHtml[]): SafeHtml {
   `;
 }
 
-function showEmail({ to, subject, text }: SentEmail): SafeHtml {
+function showEmail({ to, subject, text }: SentEmail, index: number): SafeHtml {
   return html`
     <small>To ${to}</small>
     <h3>${subject}</h3>
     ${showBody(text)}
+    <form method="post" action="/dev/outbox/bounces">
+      <button name="index" value="${index}">Bounce it</button>
+    </form>
   `;
 }
 

@@ -18,6 +18,7 @@ import { readingPublisherRoutes } from './features/library/readings/publisher-ro
 import { readingRoutes } from './features/library/readings/routes';
 import { channelRoutes } from './features/messaging/channels/routes';
 import { twilioRoutes } from './features/messaging/inbound-texts/twilio-routes';
+import { mailReportRoutes } from './features/messaging/mail-reports/routes';
 import { inboxRoutes } from './features/messaging/messages/inbox-routes';
 import { sendingRoutes } from './features/messaging/messages/sending-routes';
 import { choicesPageRoutes } from './features/messaging/choices-page/routes';
@@ -109,6 +110,7 @@ export async function createApp(context: Context): Promise<Api> {
   // Messaging
   channelRoutes(api, context);
   twilioRoutes(api, context);
+  mailReportRoutes(api, context);
   inboxRoutes(api, context);
   sendingRoutes(api, context);
   unsubscribeRoutes(api, context);

@@ -57,6 +57,14 @@ const Settings = z.object({
     })
     .optional(),
   MAIL_FROM: z.email('must be a bare address, like parish@example.org').optional(),
+  // The mail provider gives it with each report of a bounce. It has to fit in a URL as it is.
+  MAIL_REPORTS_PASSWORD: z
+    .string()
+    .regex(
+      /^[\w-]{32,}$/,
+      'must be at least 32 letters and digits. Make one with: openssl rand -hex 32',
+    )
+    .optional(),
 
   TWILIO_ACCOUNT_SID: z.string().startsWith('AC', 'must start with AC').optional(),
   TWILIO_AUTH_TOKEN: z.string().min(1, 'must not be empty').optional(),

@@ -6,6 +6,7 @@ const settings = {
   // No worker runs, so only a request changes a table.
   PROCESS_ROLE: 'api',
   REQUESTS_PER_MINUTE: '1000000',
+  MAIL_REPORTS_PASSWORD: 'p'.repeat(32),
   APPLE_TEAM_ID: 'ABCDE12345',
   ANDROID_CERT_FINGERPRINTS: Array(32).fill('AB').join(':'),
 };

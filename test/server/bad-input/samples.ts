@@ -129,6 +129,14 @@ const particular = {
     key: async (scene) => (await scene.joinForm()).finish(),
   },
   '/twilio/': { MessageStatus: 'failed', ErrorCode: '21610', Body: 'STOP', OptOutType: 'STOP' },
+  '/mail-reports/ses': { Type: 'Notification', Message: '{}' },
+  '/mail-reports/postmark': {
+    Type: 'HardBounce',
+    Email: ({ caller }) => caller.email,
+    reference: idOf('message'),
+    BouncedAt: `${sunday}T09:00:00Z`,
+    DeliveredAt: leftOut,
+  },
   '/m/': { 'params.id': (scene) => scene.messageToken() },
   '/choices/': {
     userId: ({ caller }) => caller.id,

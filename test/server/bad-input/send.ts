@@ -1,14 +1,16 @@
-export async function send({ url, outbox }, route, request) {
+export async function send({ url, outbox, settings }, route, request) {
   const { token, params, querystring, contentType = contentTypeOf(route, request) } = request;
   const path = route.pattern
     .replace('*', 'any/screen')
     .replaceAll(/:(\w+)/g, (_, name) => encodeURIComponent(asText(params[name]).toWellFormed()));
 
+  const mailProvider = `Basic ${btoa(`reports:${settings.MAIL_REPORTS_PASSWORD}`)}`;
+
   const response = await fetch(`${url}${path}?${asForm(querystring)}`, {
     method: route.method,
     body: bodyOf(route, request),
     headers: {
-      authorization: `Bearer ${token}`,
+      authorization: path.startsWith('/mail-reports/') ? mailProvider : `Bearer ${token}`,
       'content-type': contentType,
       'x-twilio-signature': outbox.smsSignature,
     },

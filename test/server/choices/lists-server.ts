@@ -9,8 +9,8 @@ import { codesFrom } from '../accounts/codes';
 import { startMessagingServer } from '../messages/messaging-server';
 
 /** A messaging server that builds parishes, each with a group and the acts of its office. */
-export async function startListsServer() {
-  const server = await startMessagingServer();
+export async function startListsServer(environment = {}) {
+  const server = await startMessagingServer(environment);
   const { given, context, deliver, outbox, emailsTo } = server;
 
   async function givenOffice() {

@@ -7,8 +7,8 @@ export function newContact(details = {}) {
 }
 
 /** A lists server whose offices also keep their contacts through the API. */
-export async function startContactsServer() {
-  const server = await startListsServer();
+export async function startContactsServer(environment = {}) {
+  const server = await startListsServer(environment);
 
   async function givenOffice() {
     const office = await server.givenOffice();

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { outboxRoutes, textInRoute } from '@parish/dev-server/outbox';
+import { outboxRoutes, outboxFormRoutes } from '@parish/dev-server/outbox';
 import { twilioRoutes } from '@parish/server/features/messaging/inbound-texts/twilio-routes';
 import { createApi } from '@parish/server/http/api';
 import { expect, onTestFinished, test } from 'vitest';
@@ -11,7 +11,7 @@ async function startOutbox() {
 
   const api = await createApi(context);
   outboxRoutes(api, outbox);
-  textInRoute(api, context, outbox);
+  outboxFormRoutes(api, context, outbox);
   twilioRoutes(api, context);
 
   return {

@@ -83,7 +83,7 @@ export const ContactReport = ImportReport.extend({
 });
 export type ContactReport = z.infer<typeof ContactReport>;
 
-function parseJson(text: string, context: z.RefinementCtx): unknown {
+export function parseJson(text: string, context: z.RefinementCtx): unknown {
   try {
     return JSON.parse(text);
   } catch {

@@ -1,6 +1,7 @@
 import { closedToAllThree, openToAll, openToAnyLeader, outcomes, signedInOnly } from '../outcomes';
 
 const signedByTwilioOnly = outcomes('not permitted', 'not permitted');
+const byPasswordOnly = outcomes('told to sign in', 'told to sign in');
 
 export const table = {
   'GET /v1/me/messages': signedInOnly,
@@ -20,4 +21,6 @@ export const table = {
   'POST /unsubscribe/:messageId/:userId/:signature/undo': openToAll,
   'POST /twilio/status/:messageId/:userId': signedByTwilioOnly,
   'POST /twilio/inbound': signedByTwilioOnly,
+  'POST /mail-reports/ses': byPasswordOnly,
+  'POST /mail-reports/postmark': byPasswordOnly,
 };
