@@ -85,7 +85,7 @@ export async function copyNoes(
 
   await sql`
     insert into group_choices (user_id, group_id, email, has_left)
-    select to_id, group_id, nullif(email, true), has_left
+    select to_id, group_id, nullif(group_choices.email, true), has_left
     from group_choices join ${moves} using (user_id) join groups on groups.id = group_id
     where parish_id = ${parishId}
     on conflict do nothing
