@@ -26,6 +26,7 @@ export * from './is-clash';
 export * from './messages/audience';
 export * from './messages/message-form';
 export * from './messages/sent-messages';
+export * from './messages/use-flyer-field';
 export * from './messages/use-message-sending';
 export * from './special-days/new-time';
 export * from './special-days/save-sheet';

@@ -145,6 +145,7 @@ const particular = {
   '/unsubscribe/': { userId: ({ caller }) => caller.id, signature: (scene) => scene.signature() },
 
   'POST /v1/parishes/:id/images': { file: (scene) => scene.photo() },
+  'POST /v1/parishes/:id/flyers': { file: (scene) => scene.photo() },
   'POST /v1/publisher/images': { file: (scene) => scene.photo() },
   '/events/import': { file: icalendar(sundayMass, fishFry) },
   '/schedule/import': { file: 'Sat 4pm; Sun 8, 10:30 (Spanish)' },

@@ -18,15 +18,19 @@ interface Size {
   edgeToEdge?: boolean;
   /** Crops toward the focal point. Without it, the whole picture shows. */
   aspectRatio?: number;
+  /** Loads the file that zooming needs, so that a picture once seen also zooms without a signal. */
+  fullSize?: boolean;
 }
 
 interface Props extends Size {
   picture: ServedPicture;
   /** What a screen reader says. It passes over a picture that has none. */
   description?: string;
+  /** False keeps every pixel in memory, for a picture that is being zoomed. */
+  allowDownscaling?: boolean;
 }
 
-export function Picture({ picture, description, ...size }: Props) {
+export function Picture({ picture, description, allowDownscaling = true, ...size }: Props) {
   const theme = useTheme();
   const urlOf = usePictureUrl(size);
   const isOffline = useIsOffline();
@@ -43,6 +47,7 @@ export function Picture({ picture, description, ...size }: Props) {
         placeholder={{ thumbhash: picture.thumbhash }}
         placeholderContentFit="cover"
         contentPosition={{ left: `${picture.focalX * 100}%`, top: `${picture.focalY * 100}%` }}
+        allowDownscaling={allowDownscaling}
         transition={150}
         accessible={Boolean(description)}
         accessibilityRole="image"
@@ -58,7 +63,7 @@ export function Picture({ picture, description, ...size }: Props) {
 }
 
 /** Gives the address from which a `Picture` of this size loads. */
-export function usePictureUrl({ width, edgeToEdge, aspectRatio }: Size) {
+export function usePictureUrl({ width, edgeToEdge, aspectRatio, fullSize }: Size) {
   const { api } = useServices();
   const screen = useWindowDimensions();
 
@@ -70,6 +75,8 @@ export function usePictureUrl({ width, edgeToEdge, aspectRatio }: Size) {
   const crop = edgeToEdge && aspectRatio ? coverShape : aspectRatio;
 
   return (picture: ServedPicture) => {
+    if (fullSize) return api.pictureUrl(picture, picture.width);
+
     // A wide picture overflows the sides of a taller frame, so it needs more pixels.
     const zoom = crop ? Math.max(picture.width / picture.height / crop, 1) : 1;
 

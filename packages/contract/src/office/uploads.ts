@@ -7,6 +7,8 @@ export const Upload = z.object({
   uploadedAt: Instant,
   /** Of the drafts and published editions that show it, newest first. */
   editionTitles: z.array(z.string()),
+  /** Of the messages, sent or not, whose flyer it is in. */
+  messageTitles: z.array(z.string()),
 });
 export type Upload = z.infer<typeof Upload>;
 

@@ -28,7 +28,7 @@ export function PicturesPage() {
         {(uploads) =>
           uploads.length === 0 ? (
             <EmptyState title="No pictures">
-              Photos that you add to an edition appear here.
+              An edition’s photos and a message’s flyer appear here.
             </EmptyState>
           ) : (
             <SimpleGrid
@@ -51,7 +51,7 @@ export function PicturesPage() {
   );
 }
 
-function UploadCard({ picture, uploadedAt, editionTitles }: Upload) {
+function UploadCard({ picture, uploadedAt, editionTitles, messageTitles }: Upload) {
   const { api, queryClient } = useServices();
   const { parish } = useGrant();
   const captionId = useId();
@@ -68,7 +68,7 @@ function UploadCard({ picture, uploadedAt, editionTitles }: Upload) {
     const hasAgreed = await confirm({
       title: 'Take this picture down?',
       message:
-        'It leaves every edition at once, with its caption, and cannot be brought back. An edition with nothing else in it is withdrawn.',
+        'It leaves every edition and message at once, with its caption, and cannot be brought back. An edition with nothing else in it is withdrawn.',
       confirmLabel: 'Take down',
     });
     if (hasAgreed) takingDown.mutate();
@@ -86,7 +86,7 @@ function UploadCard({ picture, uploadedAt, editionTitles }: Upload) {
         bg="var(--hairline)"
       />
       <div id={captionId}>
-        <Text fw={600}>{whereShown(editionTitles)}</Text>
+        <Text fw={600}>{whereShown([...editionTitles, ...messageTitles])}</Text>
         <Text c="dimmed">
           Uploaded <ParishTime instant={uploadedAt} />
         </Text>
@@ -106,7 +106,7 @@ function UploadCard({ picture, uploadedAt, editionTitles }: Upload) {
 }
 
 function whereShown([newest, ...others]: string[]): string {
-  if (newest === undefined) return 'In no edition';
+  if (newest === undefined) return 'In no edition or message';
 
   const inNewest = `In “${newest || 'Untitled'}”`;
   return others.length === 0 ? inNewest : `${inNewest} and ${others.length} more`;

@@ -3,6 +3,7 @@ import type { MessageForm } from '@parish/editing';
 import { useWatch, type Control } from 'react-hook-form';
 import { TextAreaField, TextField } from '../../ui/fields';
 import { formatCount } from '../../ui/numbers';
+import { FlyerField } from './flyer-field';
 
 export function MessageFields({ control }: { control: Control<MessageForm> }) {
   const { length } = useWatch({ control, name: 'body' }).trim();
@@ -18,6 +19,7 @@ export function MessageFields({ control }: { control: Control<MessageForm> }) {
         description={`${formatCount(length)} of ${formatCount(limits.messageLength)} characters`}
         inputWrapperOrder={['label', 'input', 'error', 'description']}
       />
+      <FlyerField control={control} />
     </>
   );
 }

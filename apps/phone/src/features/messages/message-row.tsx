@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/icon';
+import { Picture } from '../../ui/picture';
 import { Ruled } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
@@ -19,11 +20,18 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Inbox
   const sent = useSentTime(message.sentAt);
   const sender = dotted(message.groupName, parishNameOf(message));
   const isUnread = message.readAt === null;
+  const [flyerPage] = message.flyer;
 
   return (
     <Ruled>
       <Touchable
-        aria-label={dotted(isUnread && t('messages.unread'), message.title, sender, sent.brief)}
+        aria-label={dotted(
+          isUnread && t('messages.unread'),
+          message.title,
+          flyerPage && t('flyers.title'),
+          sender,
+          sent.brief,
+        )}
         onPress={() => router.push(`/messages/${message.id}`)}
         style={styles.row}
       >
@@ -38,10 +46,15 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Inbox
             {sent.brief}
           </Text>
         </View>
-        <Text variant={isUnread ? 'title' : 'reading'}>{message.title}</Text>
-        <Text variant="caption" tone="faded" numberOfLines={2}>
-          {message.body.replace(/\s+/g, ' ')}
-        </Text>
+        <View style={styles.content}>
+          <View style={styles.words}>
+            <Text variant={isUnread ? 'title' : 'reading'}>{message.title}</Text>
+            <Text variant="caption" tone="faded" numberOfLines={2}>
+              {message.body.replace(/\s+/g, ' ')}
+            </Text>
+          </View>
+          {flyerPage && <Picture picture={flyerPage} width={52} aspectRatio={3 / 4} />}
+        </View>
       </Touchable>
     </Ruled>
   );
@@ -55,5 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.m,
   },
+  content: { flexDirection: 'row', gap: space.m },
+  words: { flex: 1, gap: space.xs },
   sender: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.xs },
 });

@@ -5,13 +5,10 @@ import { LinkedText } from '../../ui/linked-text';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useParishName } from '../favorites/use-favorites';
+import { Flyer } from './flyer';
 import { useSentTime } from './use-sent-time';
 
-export function MessageText({
-  message,
-}: {
-  message: Omit<InboxMessage, 'flyer' | 'readAt' | 'replyTo'>;
-}) {
+export function MessageText({ message }: { message: Omit<InboxMessage, 'readAt' | 'replyTo'> }) {
   const parishNameOf = useParishName();
   const sent = useSentTime(message.sentAt);
 
@@ -29,6 +26,7 @@ export function MessageText({
         </Text>
       </View>
       <LinkedText variant="reading">{message.body}</LinkedText>
+      {message.flyer.length > 0 && <Flyer pages={message.flyer} />}
     </>
   );
 }

@@ -15,7 +15,7 @@ const refusals = {
   overlaps_earlier_dates: 'Choose a first date after the earlier dates, which stay as they are.',
   unknown_church: 'That church is no longer part of the parish. Choose another.',
   unknown_picture:
-    'A photo in this edition has been taken down, or is no longer kept. Choose another, or remove it.',
+    'A photo or flyer here has been taken down, or is no longer kept. Choose another, or remove it.',
   bad_image: 'That picture could not be read. It may be damaged. Choose another.',
   bulletin_incomplete: 'A bulletin needs a title, a date, a cover and at least one block.',
   account_deleted: 'This account was deleted.',

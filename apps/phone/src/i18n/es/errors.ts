@@ -28,8 +28,7 @@ export const errors: Catalogue['errors'] = {
     overlaps_earlier_dates:
       'Elija una primera fecha posterior a las anteriores, que quedan como están.',
     unknown_church: 'Esa iglesia ya no es parte de la parroquia. Elija otra.',
-    unknown_picture:
-      'Una foto de esta edición se retiró o ya no se conserva. Elija otra o quítela.',
+    unknown_picture: 'Una de las imágenes se retiró o ya no se conserva. Elija otra o quítela.',
     bad_image: 'No se pudo leer esa imagen. Puede estar dañada. Elija otra.',
     bulletin_incomplete: 'Un boletín necesita título, fecha, portada y al menos un bloque.',
     account_deleted: 'Esta cuenta se eliminó.',

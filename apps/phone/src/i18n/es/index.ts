@@ -7,11 +7,13 @@ import { devotional } from './devotional';
 import { errors } from './errors';
 import { events } from './events';
 import { favorites } from './favorites';
+import { flyers } from './flyers';
 import { groups } from './groups';
 import { home } from './home';
 import { liturgy } from './liturgy';
 import { messages } from './messages';
 import { nearby } from './nearby';
+import { pages } from './pages';
 import { parishes } from './parishes';
 import { prayers } from './prayers';
 import { profile } from './profile';
@@ -38,11 +40,13 @@ export const es: Catalogue = {
   errors,
   events,
   favorites,
+  flyers,
   groups,
   home,
   liturgy,
   messages,
   nearby,
+  pages,
   parishes,
   prayers,
   profile,

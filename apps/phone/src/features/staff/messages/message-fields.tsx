@@ -7,6 +7,7 @@ import { ChooseOne } from '../../../ui/choices';
 import { FormField } from '../../../ui/form-field';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
+import { FlyerField } from './flyer-field';
 
 interface Props {
   control: Control<MessageForm>;
@@ -36,6 +37,7 @@ export function MessageFields({ control, groups, offersWholeParish }: Props) {
         />
         <BodyLength control={control} />
       </View>
+      <FlyerField control={control} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { Uploads } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { pictureColumns, toPicture } from '../../library/images/pictures';
+import { flyerTitles } from '../../messaging/flyers/flyer-uses';
 
 const pageSize = 24;
 
@@ -17,7 +18,7 @@ const editionTitles = sql<string[]>`array(
   order by number desc
 )`;
 
-/** Newest first, with those that no edition shows. The cursor counts the uploads already listed. */
+/** Newest first, with those that nothing shows. The cursor counts the uploads already listed. */
 export async function listUploads(
   { db }: Context,
   parishId: string,
@@ -36,16 +37,22 @@ export async function listUploads(
   // The page is chosen first, or the editions would be searched for each skipped upload too.
   const rows = await db
     .selectFrom(page.as('images'))
-    .select([...pictureColumns, 'createdAt', editionTitles.as('editions')])
+    .select([
+      ...pictureColumns,
+      'createdAt',
+      editionTitles.as('editions'),
+      flyerTitles.as('messages'),
+    ])
     .orderBy('createdAt', 'desc')
     .orderBy('id')
     .execute();
 
   return {
-    uploads: rows.slice(0, pageSize).map(({ createdAt, editions, ...picture }) => ({
+    uploads: rows.slice(0, pageSize).map(({ createdAt, editions, messages, ...picture }) => ({
       picture: toPicture(picture),
       uploadedAt: createdAt.toISOString(),
       editionTitles: editions,
+      messageTitles: messages,
     })),
     nextCursor: rows.length > pageSize ? String(offset + pageSize) : null,
   };

@@ -121,7 +121,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'Take an upload out of every edition, and delete it',
+        summary: 'Take an upload out of every edition and flyer, and delete it',
         params: IdParams.extend({ imageId: Id }),
         response: { 200: Done },
       },

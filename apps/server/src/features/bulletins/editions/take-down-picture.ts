@@ -7,6 +7,7 @@ import { inTransaction } from '../../../db/in-transaction';
 import { listDeletions, recordDeletion } from '../../../gateways/deletion-records';
 import { Refusal } from '../../../refusal';
 import { deleteImage } from '../../library/images/store-image';
+import { isInFlyer, removeFromDraftFlyers } from '../../messaging/flyers/flyer-uses';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeBulletin, recordBulletinActivity, writeNextVersion } from './change-bulletin';
 import { showsImage } from './list-uploads';
@@ -15,7 +16,7 @@ import { withdrawBulletin } from './publish-bulletin';
 /** A picture's id and when it was taken down. A stray file, such as .DS_Store, does not match. */
 const recordName = /^([\da-f]{32})\.(\d+)$/;
 
-/** Takes one of a parish's uploads out of every edition, and deletes it. */
+/** Takes one of a parish's uploads out of every edition and flyer, and deletes it. */
 export function takeDownPicture(
   context: Context,
   author: Author,
@@ -33,13 +34,14 @@ export function takeDownPicture(
     for (const edition of await findEditionsShowing(db, imageId)) {
       await removeFromEdition(transaction, author, edition.id, imageId);
     }
+    await removeFromDraftFlyers(db, parishId, imageId);
 
     await recordActivity(transaction, author, { parishId, action: 'took down a picture' });
     await deleteForGood(transaction, imageId);
   });
 }
 
-/** Deletes those of these uploads that no edition shows. */
+/** Deletes those of these uploads that no edition or flyer shows. */
 export async function takeDownUnlessShown(
   transaction: Context,
   parishId: string,
@@ -49,7 +51,9 @@ export async function takeDownUnlessShown(
 
   for (const { id } of await lockUploads(db, parishId, ids)) {
     const editions = await findEditionsShowing(db, id);
-    if (editions.length === 0) await deleteForGood(transaction, id);
+    const isShown = editions.length > 0 || (await isInFlyer(db, id));
+
+    if (!isShown) await deleteForGood(transaction, id);
   }
 }
 

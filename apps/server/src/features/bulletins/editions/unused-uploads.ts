@@ -4,6 +4,7 @@ import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
 import { deleteImage } from '../../library/images/store-image';
+import { isInFlyer } from '../../messaging/flyers/flyer-uses';
 import { showsImage } from './list-uploads';
 
 // An unsaved draft on a phone may refer to an upload. After this long, its session has expired.
@@ -50,7 +51,7 @@ async function reviewOldestUpload(transaction: Context): Promise<boolean> {
   if (!upload) return false;
 
   const { id } = upload;
-  if (await mayBeInUse(db, id)) {
+  if ((await mayBeInEdition(db, id)) || (await isInFlyer(db, id))) {
     await db.updateTable('images').set({ lastUsedAt: clock.now() }).where('id', '=', id).execute();
   } else {
     await deleteImage(transaction, id);
@@ -59,7 +60,7 @@ async function reviewOldestUpload(transaction: Context): Promise<boolean> {
 }
 
 /** An edition shows it, or it could be in the unsaved work on a draft that is still open. */
-async function mayBeInUse(db: Database, id: string): Promise<boolean> {
+async function mayBeInEdition(db: Database, id: string): Promise<boolean> {
   const isOlderDraft = sql<boolean>`(published_at is null and bulletins.created_at <= last_used_at)`;
 
   const edition = await db

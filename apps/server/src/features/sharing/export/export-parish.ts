@@ -43,7 +43,13 @@ async function* filesOf(context: Context, parishId: string) {
     .innerJoin('artworks', 'artworks.id', 'coverArtId')
     .select('imageId as id');
   const uploads = db.selectFrom('images').select('id').where('parishId', '=', parishId);
-  const pictures = await uploads.union(covers).execute();
+  // A message to several parishes has the uploads of only one.
+  const flyers = db
+    .selectFrom('flyerPages')
+    .innerJoin('messages', 'messages.id', 'messageId')
+    .select('imageId as id')
+    .where('parishId', '=', parishId);
+  const pictures = await uploads.union(covers).union(flyers).execute();
 
   for (const { id, number } of await bulletins.select(['id', 'number']).execute()) {
     const bulletin = await getBulletin(context, id);

@@ -1,7 +1,13 @@
 import { stringify } from 'csv-stringify/sync';
+import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { groupNames } from '../../people/contacts/contacts';
 import { isUnsubscribed, selectMarks } from '../../people/lists/noes';
+
+const flyerFiles = sql<string | null>`(
+  select string_agg('pictures/' || image_id || '.jpg', ' ' order by position)
+  from flyer_pages where message_id = messages.id
+)`;
 
 /** The query behind each spreadsheet of an export. No parishioner's own data is among them. */
 export function sheetsOf(db: Database, parishId: string) {
@@ -74,7 +80,7 @@ export function sheetsOf(db: Database, parishId: string) {
     'messages.csv': db
       .selectFrom('messages')
       .leftJoin('groups', 'groups.id', 'groupId')
-      .select(['sentAt', 'groups.name as group', 'title', 'body'])
+      .select(['sentAt', 'groups.name as group', 'title', 'body', flyerFiles.as('flyer')])
       .where('messages.parishId', '=', parishId)
       .where('bulletinId', 'is', null)
       .orderBy('number'),

@@ -7,6 +7,7 @@ import type { Page } from '../../../pages/page';
 import { findMessageLink } from '../../messaging/delivery/message-links';
 import { selectMessages } from '../../messaging/delivery/select-messages';
 import { choicesUrl } from '../../people/lists/choices-link';
+import { flyerFigures } from './flyer-figures';
 import { formats } from './formats';
 import { asWritten, footer, linkRow } from './parts';
 
@@ -60,7 +61,9 @@ export async function messagePage(
     masthead: html`<p class="rubric">${audienceName(message)}</p>
       <h1>${title}</h1>
       <p class="aside">${dotted(day, time)}</p>`,
-    body: html`<section>${asWritten(message.body)}</section>
+    body: html`<section>
+        ${asWritten(message.body)} ${flyerFigures(message.flyer, language)}
+      </section>
       ${linkRow(choices, words.choices, words.choicesDetail)}
       ${linkRow(parishPagePath(parishId), message.parishName, words.parishDetail)}
       ${footer(language)}`,
