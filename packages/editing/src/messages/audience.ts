@@ -1,5 +1,14 @@
 import type { Client } from '@parish/client';
-import type { Addressing, ParishRole, StaffGroup } from '@parish/contract';
+import {
+  type Addressing,
+  audienceKey,
+  audiencesOf,
+  limits,
+  type OwnAudience,
+  type ParishRole,
+  type StaffGroup,
+} from '@parish/contract';
+import { audienceName, nameWithCity } from '@parish/presentation';
 import { useQuery } from '@tanstack/react-query';
 
 /**
@@ -22,4 +31,45 @@ export function useReach(api: Client, parishId: string, { groupId, alsoTo }: Add
     queryFn: () => api.getReach(parishId, { groupId, alsoTo }),
     staleTime: 0,
   });
+}
+
+export type Audiences = ReturnType<typeof useAudiences>;
+
+/** What a composer shows of a message's further audiences, each by its key, and of replies. */
+export function useAudiences(api: Client, parishId: string, addressing: Addressing) {
+  const query = useQuery({
+    queryKey: ['me', 'audiences'],
+    queryFn: () => api.listOwnAudiences(),
+    staleTime: 0,
+  });
+  const own = query.data?.audiences ?? [];
+  const names = new Map(own.map((each) => [audienceKey(each), nameAmong(own, each, parishId)]));
+
+  const [firstKey, ...furtherKeys] = audiencesOf(parishId, addressing).map(audienceKey);
+  const chosen = own.filter((each) => [firstKey, ...furtherKeys].includes(audienceKey(each)));
+  const unanswerable = chosen.filter(({ replyTo }) => replyTo.length === 0);
+
+  // One that a colleague chose, or that has been archived, is offered until it is taken off.
+  const offeredKeys = new Set([...names.keys(), ...furtherKeys]);
+  const isFull = furtherKeys.length >= limits.furtherAudiences;
+
+  return {
+    query,
+    furtherKeys,
+    offeredKeys: isFull ? furtherKeys : [...offeredKeys].filter((key) => key !== firstKey),
+    /** Undefined if the sender cannot write to it. */
+    nameOf: (key: string) => names.get(key),
+    isOneGone: query.isSuccess && furtherKeys.some((key) => !names.has(key)),
+    replyTo: [...new Set(chosen.flatMap(({ replyTo }) => replyTo))],
+    parishesWithoutEmail: [...new Map(unanswerable.map((each) => [each.parishId, each])).values()],
+  };
+}
+
+/** A group at home needs only its own name. Two parishes of one name are told apart by city. */
+function nameAmong(own: OwnAudience[], audience: OwnAudience, homeId: string): string {
+  const { parishId, parishName: name, city, groupName } = audience;
+  if (parishId === homeId && groupName) return groupName;
+
+  const hasNamesake = own.some((other) => other.parishName === name && other.parishId !== parishId);
+  return audienceName({ groupName, parishName: hasNamesake ? nameWithCity({ name, city }) : name });
 }

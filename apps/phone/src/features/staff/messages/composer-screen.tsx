@@ -1,9 +1,10 @@
 import { NewMessage, type ParishRole } from '@parish/contract';
-import { audienceOf } from '@parish/editing';
+import { audienceOf, useAudiences } from '@parish/editing';
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../data/use-services';
 import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 import { QueryFallback } from '../../../ui/query-fallback';
@@ -16,6 +17,7 @@ import { StaffOnlyScreen } from '../staff-only-screen';
 import { useParishRole } from '../use-staff-parish';
 import { MessageFields } from './message-fields';
 import { MessagePreview } from './message-preview';
+import { RepliesNote } from './replies-note';
 import { useComposer } from './use-composer';
 
 export function ComposerScreen() {
@@ -34,7 +36,8 @@ function Composer({ parish, role, firstAudience }: ParishRole) {
 
   const groupsQuery = useStaffGroups(parish.id);
   const groups = groupsQuery.data?.groups;
-  const groupId = useWatch({ control, name: 'groupId' });
+  const [groupId, alsoTo] = useWatch({ control, name: ['groupId', 'alsoTo'] });
+  const audiences = useAudiences(useServices().api, parish.id, { groupId, alsoTo });
   const { group, isAudienceGone } = audienceOf(groups ?? [], groupId, role);
 
   const preview = form.handleSubmit(() => {
@@ -54,6 +57,7 @@ function Composer({ parish, role, firstAudience }: ParishRole) {
           group={group}
           message={NewMessage.parse(form.getValues())}
         />
+        <RepliesNote audiences={audiences} />
         {problem !== null && (
           <Notice icon="alert-circle-outline" tone="danger">
             {problem}
@@ -93,6 +97,7 @@ function Composer({ parish, role, firstAudience }: ParishRole) {
         control={control}
         groups={groups?.filter(({ archived }) => !archived) ?? []}
         offersWholeParish={role !== 'leader'}
+        audiences={audiences}
       />
       {!groups && groupsQuery.error && <QueryFallback query={groupsQuery} />}
       {groups && isAudienceGone && (
@@ -101,7 +106,7 @@ function Composer({ parish, role, firstAudience }: ParishRole) {
       <OnlineOnly>
         <Button
           label={t('staffMessages.preview')}
-          disabled={isAudienceGone}
+          disabled={isAudienceGone || audiences.isOneGone}
           onPress={() => void preview()}
         />
       </OnlineOnly>

@@ -1,5 +1,5 @@
 import { limits, type Group } from '@parish/contract';
-import type { MessageForm } from '@parish/editing';
+import type { Audiences, MessageForm } from '@parish/editing';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,19 +8,22 @@ import { FormField } from '../../../ui/form-field';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { FlyerField } from './flyer-field';
+import { FurtherAudiences } from './further-audiences';
 
 interface Props {
   control: Control<MessageForm>;
   groups: Group[];
   offersWholeParish: boolean;
+  audiences: Audiences;
 }
 
-export function MessageFields({ control, groups, offersWholeParish }: Props) {
+export function MessageFields({ control, groups, offersWholeParish, audiences }: Props) {
   const { t } = useTranslation();
 
   return (
     <>
       <Audience control={control} groups={groups} offersWholeParish={offersWholeParish} />
+      <FurtherAudiences control={control} audiences={audiences} />
       <FormField
         control={control}
         name="title"
@@ -42,7 +45,7 @@ export function MessageFields({ control, groups, offersWholeParish }: Props) {
   );
 }
 
-function Audience({ control, groups, offersWholeParish }: Props) {
+function Audience({ control, groups, offersWholeParish }: Omit<Props, 'audiences'>) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'groupId' });
   const groupIds = groups.map(({ id }) => id);
