@@ -57,9 +57,9 @@ test('someone who takes texts from both parishes gets one', async () => {
 
 test('a contact of both parishes gets one email', async () => {
   const { odo, ita, pastor, send } = await givenTwoParishes();
-  const contact = { name: 'Ann', email: `${randomUUID()}@example.org` };
-  await pastor.api.addContact(odo.id, contact);
-  await pastor.api.addContact(ita.id, contact);
+  const contact = { name: 'Ann', phone: '', email: `${randomUUID()}@example.org` };
+  await pastor.api.addContact(odo.id, { ...contact, id: randomUUID() });
+  await pastor.api.addContact(ita.id, { ...contact, id: randomUUID() });
 
   await send();
 

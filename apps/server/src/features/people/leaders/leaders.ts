@@ -14,7 +14,7 @@ import { nameIfMemberOf } from '../staff/select-staff';
 import { invitationWording } from './invitation-wording';
 
 export function listLeaders(context: Context, groupId: string): Promise<Leader[]> {
-  return selectLeaders(context, groupId).orderBy('email').execute();
+  return selectLeaders(context, groupId).orderBy('users.email').execute();
 }
 
 /** Appointing someone again changes nothing, and sends no second invitation. */
@@ -94,6 +94,11 @@ function selectLeaders({ db }: Context, groupId: string) {
     .selectFrom('groupLeaders')
     .innerJoin('users', 'users.id', 'userId')
     .innerJoin('groups', 'groups.id', 'groupId')
-    .select(['userId', 'groupId', 'email', nameIfMemberOf('groups.parishId').as('displayName')])
+    .select([
+      'userId',
+      'groupId',
+      'users.email',
+      nameIfMemberOf('groups.parishId').as('displayName'),
+    ])
     .where('groupId', '=', groupId);
 }

@@ -56,10 +56,11 @@ export async function addContactsToGroup(
 async function extendParishNoes({ db }: Context, groupId: string, userIds: string[]) {
   await sql`
     insert into group_choices (user_id, group_id, push, email)
-    select user_id, groups.id, nullif(push, true), case when has_left or not email then false end
+    select user_id, groups.id, nullif(push, true),
+      case when has_left or not parish_choices.email then false end
     from parish_choices join groups using (parish_id)
     where groups.id = ${groupId} and user_id = any(${userIds})
-      and (has_left or not email or not push)
+      and (has_left or not parish_choices.email or not push)
       and user_id not in (
         select user_id from memberships
         where group_id = ${groupId} and (added_with_email or not added_by_staff)

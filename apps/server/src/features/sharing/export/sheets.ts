@@ -72,10 +72,10 @@ export function sheetsOf(db: Database, parishId: string) {
       .selectFrom('groupLeaders')
       .innerJoin('groups', 'groups.id', 'groupId')
       .innerJoin('users', 'users.id', 'userId')
-      .select(['groups.name as group', 'email'])
+      .select(['groups.name as group', 'users.email'])
       .where('parishId', '=', parishId)
       .orderBy('groups.name')
-      .orderBy('email'),
+      .orderBy('users.email'),
 
     'messages.csv': db
       .selectFrom('messages')
