@@ -1,4 +1,5 @@
 import type { Language } from '@parish/liturgy/vocabulary';
+import { shorten } from './shorten';
 
 /** A draft that an editor opened with, in place of what is saved. */
 export interface RestoredDraft<Values> {
@@ -29,15 +30,15 @@ function differenceOf(before: string, after: string, language: Language): string
   const words = wording[language];
 
   if (after === '') return words.removed;
-  if (before === '') return shortened(after);
-  if (shortened(before) === shortened(after)) return words.changed;
+  if (before === '') return firstLine(after);
+  if (firstLine(before) === firstLine(after)) return words.changed;
 
-  return `${shortened(after)} (${words.was} ${shortened(before)})`;
+  return `${firstLine(after)} (${words.was} ${firstLine(before)})`;
 }
 
 /** Only the first line shows, so a later one may hold what is compared but not read, such as an id. */
-function shortened(text: string): string {
+function firstLine(text: string): string {
   const [line = ''] = text.trim().split('\n');
 
-  return line.length > longestShown ? `${line.slice(0, longestShown)}…` : line;
+  return shorten(line, longestShown);
 }

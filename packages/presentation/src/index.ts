@@ -13,6 +13,7 @@ export * from './name-with-city';
 export * from './recurrence-words';
 export * from './schedule-rows';
 export * from './season-words';
+export * from './shorten';
 export * from './sms-consent';
 export * from './standing-notes';
 export * from './street-address';

@@ -1,6 +1,6 @@
 import { limits, type DaySheet } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { formatDate, formatWallTime, localeOf, withNight } from '@parish/presentation';
+import { clip, formatDate, formatWallTime, localeOf, withNight } from '@parish/presentation';
 import { daysOfSheet, type SheetDay, type SheetRow } from './sheet-days';
 
 const wording = {
@@ -48,7 +48,7 @@ export function sheetMessage(sheet: DaySheet, voice: Voice) {
     body = [...paragraphs(), words.more].join('\n\n');
   }
 
-  return { title: title.slice(0, limits.titleLength), body };
+  return { title: clip(title, limits.titleLength), body };
 }
 
 /** The title is all that many will read. */

@@ -1,5 +1,6 @@
 import { limits, ParishDetails } from '@parish/contract';
 import { type CalendarRegion, calendarRegions } from '@parish/liturgy/vocabulary';
+import { shorten } from '@parish/presentation';
 import { findPhoneNumbersInText } from 'libphonenumber-js';
 import { Refusal } from '../../../refusal';
 import { stateCodeOf } from '../../../text/states';
@@ -28,8 +29,10 @@ export function isPlaceholder(text: string): boolean {
 export function readName(text: string): Reading<string> {
   if (text.length <= limits.titleLength) return { value: text };
 
-  const wholeWords = tidy(text.slice(0, limits.titleLength - 1).replace(/ \S*$/, ''));
-  return { value: `${wholeWords}…`, fault: `Cut to ${limits.titleLength} characters` };
+  return {
+    value: shorten(text, limits.titleLength),
+    fault: `Cut to ${limits.titleLength} characters`,
+  };
 }
 
 export function readLine(text: string): Reading<string> {

@@ -1,5 +1,6 @@
 import { limits } from '@parish/contract';
 import type { ColumnUse, ImportReport, Meaning } from '@parish/contract/office';
+import { clip } from '@parish/presentation';
 import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { cellAt, type TableRow } from '../../../files/tables';
 import { addressesIn } from './addresses';
@@ -147,8 +148,5 @@ function withLastName(firstName = '', lastName = ''): string {
 }
 
 function tidyName(name: string): string {
-  return name
-    .replace(/[\s\p{Control}]+/gu, ' ')
-    .trim()
-    .slice(0, limits.nameLength);
+  return clip(name.replace(/[\s\p{Control}]+/gu, ' ').trim(), limits.nameLength);
 }

@@ -1,4 +1,5 @@
 import { type ColumnCorrection, contactFileLimits } from '@parish/contract/office';
+import { shorten } from '@parish/presentation';
 import { cellAt, type Header, rowsBelow } from '../../../files/tables';
 import { addressesIn, withoutAddresses } from './addresses';
 import { mentionsRefusal } from './cells';
@@ -55,7 +56,7 @@ export async function surveyColumns(
 export function valueOf(cell: string): string {
   const isDate = /^(?!00)\d{1,4}([-/.])\d\d?\1\d{1,4}(\b|T)/.test(cell);
 
-  return isDate ? anyDate : shorten(cell);
+  return isDate ? anyDate : shorten(cell, contactFileLimits.valueLength);
 }
 
 export function isRefusal(cell: string): boolean {
@@ -76,7 +77,7 @@ function emptySurvey(heading: string, index: number): ColumnSurvey {
 function addSample(samples: string[], cell: string): void {
   if (cell === '' || samples.length === samplesShown) return;
 
-  const sample = shorten(cell);
+  const sample = shorten(cell, contactFileLimits.valueLength);
   if (!samples.includes(sample)) samples.push(sample);
 }
 
@@ -86,10 +87,4 @@ function countValue(counts: Map<string, number>, cell: string): void {
   const key = hasRoom ? value : anyOtherValue;
 
   counts.set(key, (counts.get(key) ?? 0) + 1);
-}
-
-function shorten(cell: string): string {
-  const { valueLength } = contactFileLimits;
-
-  return cell.length > valueLength ? `${cell.slice(0, valueLength).toWellFormed()}…` : cell;
 }

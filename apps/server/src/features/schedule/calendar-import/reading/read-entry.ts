@@ -1,4 +1,5 @@
 import { addMinutes, limits, minutesInDay, WallTime } from '@parish/contract';
+import { clip } from '@parish/presentation';
 import ICAL from 'ical.js';
 import { z } from 'zod';
 import { readTitle } from './read-title';
@@ -70,7 +71,7 @@ export function readEntry(component: ICAL.Component, findZone: FindZone, usualTi
 
 /** An event is cancelled by its status or by its title, which then loses the words that say so. */
 export function titleOf(component: ICAL.Component, usualTitle?: string) {
-  const { title, isCancelled } = readTitle(shortened(textOf(component, 'summary')), {
+  const { title, isCancelled } = readTitle(clip(textOf(component, 'summary'), limits.titleLength), {
     repeats: component.hasProperty('rrule') && !component.hasProperty('recurrence-id'),
     usualTitle,
   });
@@ -79,7 +80,7 @@ export function titleOf(component: ICAL.Component, usualTitle?: string) {
 }
 
 function locationOf(component: ICAL.Component): string {
-  const location = shortened(textOf(component, 'location'));
+  const location = clip(textOf(component, 'location'), limits.titleLength);
   if (location.includes('\uFFFD')) throw new Unreadable('Its place is not UTF-8 text');
 
   return location;
@@ -108,14 +109,6 @@ export function textOf(component: ICAL.Component, name: string): string {
   return text
     .normalize()
     .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-}
-
-/** A cut through an emoji would leave half of it, which PostgreSQL refuses. */
-function shortened(text: string): string {
-  return text
-    .slice(0, limits.titleLength)
-    .replace(/\p{Surrogate}$/u, '')
     .trim();
 }
 

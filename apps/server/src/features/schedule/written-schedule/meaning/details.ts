@@ -1,4 +1,5 @@
 import { limits, type RegularTime } from '@parish/contract';
+import { clip } from '@parish/presentation';
 import { standsAlone, type Clause } from '../clauses/clause';
 import { has, is, unbracketed, wording, type Phrase } from '../phrases/phrase';
 import { aboutTheTime, isSideNote } from './days';
@@ -36,11 +37,10 @@ export function detailsOf(
     language: code ?? null,
     location:
       location && !mainChurch.test(location)
-        ? capitalized(location).slice(0, limits.titleLength).trim()
+        ? clip(capitalized(location).trim(), limits.titleLength)
         : null,
     notes:
-      capitalized(notes.filter(Boolean).join('; ')).slice(0, limits.descriptionLength).trim() ||
-      null,
+      clip(capitalized(notes.filter(Boolean).join('; ')).trim(), limits.descriptionLength) || null,
   };
 }
 
