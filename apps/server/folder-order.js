@@ -7,6 +7,7 @@ export const serverFolders = {
     'pacing',
     'files',
     'pages',
+    'emails',
     'auth',
     'http',
     'features',

@@ -20,6 +20,7 @@ import { channelRoutes } from './features/messaging/channels/routes';
 import { twilioRoutes } from './features/messaging/inbound-texts/twilio-routes';
 import { mailReportRoutes } from './features/messaging/mail-reports/routes';
 import { inboxRoutes } from './features/messaging/messages/inbox-routes';
+import { messagePreviewRoutes } from './features/messaging/messages/preview-routes';
 import { sendingRoutes } from './features/messaging/messages/sending-routes';
 import { choicesPageRoutes } from './features/messaging/choices-page/routes';
 import { reachRoutes } from './features/messaging/reach/routes';
@@ -112,6 +113,7 @@ export async function createApp(context: Context): Promise<Api> {
   twilioRoutes(api, context);
   mailReportRoutes(api, context);
   inboxRoutes(api, context);
+  messagePreviewRoutes(api, context);
   sendingRoutes(api, context);
   unsubscribeRoutes(api, context);
   choicesPageRoutes(api, context);

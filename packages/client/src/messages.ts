@@ -4,11 +4,13 @@ import {
   Inbox,
   InboxMessage,
   OwnAudiences,
+  MessagePreview,
   Reach,
   SentMessage,
   SentMessages,
   UnreadCounts,
   type InboxQuery,
+  type MessageToPreview,
   type NewMessage,
   type PageQuery,
 } from '@parish/contract';
@@ -31,6 +33,12 @@ export function messageRequests(send: Send) {
     getReach: (parishId: string, { groupId, alsoTo }: Addressing = {}) =>
       send(path`/v1/parishes/${parishId}/reach`, Reach, {
         searchParams: { groupId: groupId ?? undefined, alsoTo: alsoTo?.map(audienceKey).join() },
+      }),
+
+    previewMessage: (parishId: string, json: MessageToPreview) =>
+      send(path`/v1/parishes/${parishId}/message-preview`, MessagePreview, {
+        method: 'post',
+        json,
       }),
 
     sendMessage: (parishId: string, json: NewMessage) =>

@@ -4,6 +4,7 @@ import { EmailOrNone } from './addresses';
 import { Church, ChurchDetails } from './churches';
 import { Id, LocalDate } from './fields';
 import { limits } from './limits';
+import { ParishColour } from './parish-colours';
 import { StandingNote } from './regular-times';
 import { Instant } from './replies';
 
@@ -86,5 +87,7 @@ export const ParishDetails = ChurchDetails.extend({
   email: EmailOrNone.optional(),
   website: OptionalText.pipe(WebAddress.nullable()),
   givingUrl: OptionalText.pipe(WebAddress.nullable()),
+  /** An edit that leaves it out keeps it. */
+  colour: ParishColour.optional(),
 });
 export type ParishDetails = z.input<typeof ParishDetails>;

@@ -27,6 +27,7 @@ export * from './messages/audience';
 export * from './messages/message-form';
 export * from './messages/sent-messages';
 export * from './messages/use-flyer-field';
+export * from './messages/use-message-preview';
 export * from './messages/use-message-sending';
 export * from './special-days/new-time';
 export * from './special-days/save-sheet';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { dark, light } from './palettes';
+import { dark, light, parishPalette } from './palettes';
 
 // The ratios and the formula are those of WCAG 2, level AA.
 const leastForText = 4.5;
@@ -57,5 +57,15 @@ describe.each(Object.entries({ light, dark }))('in the %s theme', (_name, palett
     const marks = [outline, ...Object.values(palette.category)];
 
     expect(pairsBelow(leastForMarks, marks, [paper, raised])).toEqual([]);
+  });
+});
+
+describe.each(Object.entries(parishPalette))('a parish’s %s', (_name, { cloth, inkOnDark }) => {
+  test('is readable on light paper, and under words of that colour', () => {
+    expect(pairsBelow(leastForText, [cloth], [light.paper, light.raised])).toEqual([]);
+  });
+
+  test('is readable on dark paper, and under words of that colour', () => {
+    expect(pairsBelow(leastForText, [inkOnDark], [dark.paper, dark.raised])).toEqual([]);
   });
 });

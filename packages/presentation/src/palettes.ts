@@ -1,4 +1,4 @@
-import type { EventCategory } from '@parish/contract';
+import type { EventCategory, ParishColour } from '@parish/contract';
 import type { LiturgicalColour } from '@parish/liturgy/vocabulary';
 
 interface Vestment {
@@ -62,4 +62,14 @@ export const dark: Palette = {
     gold: { cloth: '#D2A63C', edge: '#D2A63C', ink: '#E3C57F', tint: '#453612' },
   },
   category: { mass: '#86B4F2', confession: '#C9A0F0', adoration: '#E5BC55', event: '#ABADB3' },
+};
+
+/** `cloth` is a ground for light words in either theme, and is itself readable on light paper. */
+export const parishPalette: Record<ParishColour, { cloth: string; inkOnDark: string }> = {
+  burgundy: { cloth: '#7B1E2B', inkOnDark: '#F0A3A8' },
+  blue: { cloth: '#1F4178', inkOnDark: '#A3C1F2' },
+  teal: { cloth: '#14575E', inkOnDark: '#8CCFD2' },
+  green: { cloth: '#285733', inkOnDark: '#97CC9D' },
+  violet: { cloth: '#52317A', inkOnDark: '#C6ACEB' },
+  bronze: { cloth: '#6B4A16', inkOnDark: '#E3C57F' },
 };

@@ -1,6 +1,6 @@
-import { smsSegments } from '@parish/presentation';
 import { getShortName } from '@parish/server/features/parishes/details/short-names';
 import { expect, test } from 'vitest';
+import { smsCost } from '../../../apps/server/src/text/sms-encoding';
 import { startMessagingServer } from './messaging-server';
 
 const server = await startMessagingServer();
@@ -54,7 +54,7 @@ test('UNIRSE is confirmed in Spanish, in two segments whatever the accents', asy
   await textUs(phone, `unirse ${parish.keyword}`);
 
   expect(lastTextTo(phone)).toContain('La parroquia ve su teléfono');
-  expect(smsSegments(lastTextTo(phone))).toBe(2);
+  expect(smsCost(lastTextTo(phone)).segments).toBe(2);
 });
 
 test('a webhook that arrives twice at once is answered once', async () => {

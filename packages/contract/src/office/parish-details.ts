@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { Email } from '../addresses';
 import { Latitude, Longitude } from '../fields';
+import { ParishColour } from '../parish-colours';
 import { Parish, ParishDetails } from '../parishes';
 import { StaffChurch } from './churches';
 
 export const StaffParish = Parish.extend({
   churches: z.array(StaffChurch),
+  colour: ParishColour,
   /** False where the position is only the centre of the parish's ZIP or town. */
   positionGiven: z.boolean(),
   version: z.number().int(),

@@ -11,6 +11,7 @@ export const table = {
   'GET /v1/me/audiences': signedInOnly,
   // Without a group in the query, it asks about the whole parish.
   'GET /v1/parishes/:id/reach': closedToAllThree,
+  'POST /v1/parishes/:id/message-preview': openToAnyLeader,
   'POST /v1/parishes/:id/messages': openToAnyLeader,
   'GET /v1/parishes/:id/messages': openToAnyLeader,
   'GET /v1/parishes/:id/messages/:messageId': openToAnyLeader,

@@ -10,6 +10,7 @@ import { useUnsavedWork } from '../../ui/unsaved-work';
 import { useVersionedForm } from '../../ui/use-versioned-form';
 import { AddressPrompt } from './address-prompt';
 import { calendarChoices, timeZoneChoices } from './choices';
+import { ColourField } from './colour-field';
 import { confirmPlace } from './confirm-place';
 import { emailField } from './email-prompt';
 import { PositionHint } from './position-hint';
@@ -68,6 +69,7 @@ export function DetailsForm({ parish }: { parish: StaffParish }) {
       <PositionHint>
         {!parish.positionGiven && 'Until you enter them, they and the time zone follow the ZIP.'}
       </PositionHint>
+      <ColourField control={control} />
 
       <ErrorText error={error} />
       <Group>

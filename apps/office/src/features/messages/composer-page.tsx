@@ -74,6 +74,7 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
         alsoTo={draft.alsoTo}
         title={draft.title.trim() || 'Your title'}
         body={draft.body.trim() || 'Your message'}
+        flyer={draft.flyer}
       />
     </SimpleGrid>
   );

@@ -1,7 +1,16 @@
-import { Paper, Stack, Text } from '@mantine/core';
-import type { Audience, Channel, Group, Reach } from '@parish/contract';
-import { useReach } from '@parish/editing';
-import { pushPreview, smsPreview } from '@parish/presentation';
+import { Box, Divider, Paper, Stack, Text } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
+import {
+  limits,
+  type Audience,
+  type BilledText,
+  type Channel,
+  type Group,
+  type Reach,
+  type TextPreview,
+} from '@parish/contract';
+import { costlyCharactersOf, useMessagePreview, useReach } from '@parish/editing';
+import { clip } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
@@ -9,6 +18,7 @@ import { ErrorText } from '../../ui/error-text';
 import { formatCount } from '../../ui/numbers';
 import { Section } from '../../ui/section';
 import { channelNames } from './channel-names';
+import { EmailFrame } from './email-frame';
 
 interface MessagePreviewsProps {
   /** Undefined for the whole parish. */
@@ -16,58 +26,101 @@ interface MessagePreviewsProps {
   alsoTo?: Audience[];
   title: string;
   body: string;
+  flyer: string[];
 }
 
-export function MessagePreviews({ group, alsoTo, title, body }: MessagePreviewsProps) {
+const typingPauseMs = 400;
+
+export function MessagePreviews({ group, alsoTo, title, body, flyer }: MessagePreviewsProps) {
   const { api } = useServices();
   const { parish } = useGrant();
   const { data: reach, error } = useReach(api, parish.id, { groupId: group?.id, alsoTo });
 
-  const words = { title, body, parishName: parish.name, groupName: group?.name };
-  const push = pushPreview(words);
-  const sms = smsPreview(words, 'en', window.location.origin);
+  // The form reports a text that is too long. Meanwhile the preview shows what fits.
+  const [debouncedTitle] = useDebouncedValue(clip(title, limits.titleLength), typingPauseMs);
+  const [debouncedBody] = useDebouncedValue(clip(body, limits.messageLength), typingPauseMs);
+  const preview = useMessagePreview(api, parish.id, {
+    groupId: group?.id,
+    title: debouncedTitle,
+    body: debouncedBody,
+    flyer,
+    language: 'en',
+  });
+  const { push, sms, email } = preview.data ?? {};
 
   return (
     <Stack>
       <Text role="status" ff="heading" fz="xl">
         {reach ? `This goes to ${people(reach.people)}` : 'How it will look'}
       </Text>
-      <ErrorText error={error} />
+      <ErrorText error={error ?? preview.error} />
 
-      <Sample channel="push" reach={reach}>
-        <Text size="sm" fw={600}>
-          {push.title}
-        </Text>
-        <Text size="sm" lineClamp={4}>
-          {push.body}
-        </Text>
-      </Sample>
-
-      <Sample channel="email" reach={reach}>
-        <Text size="sm" c="dimmed">
-          {parish.name}
-        </Text>
-        <Text fw={600} mb="xs">
-          {title}
-        </Text>
-        <Text>{body}</Text>
-      </Sample>
-
-      <Sample channel="sms" reach={reach}>
-        <Text size="sm">{sms.text}</Text>
-        {sms.withoutApp && (
-          <>
-            <Text size="sm" c="dimmed" mt="xs">
-              For someone without the app
+      {push && (
+        <Sample channel="push" reach={reach}>
+          <Box p="sm">
+            <Text size="sm" fw={600}>
+              {push.title}
             </Text>
-            <Text size="sm">{sms.withoutApp}</Text>
-          </>
-        )}
-        <Text size="sm" c="dimmed" mt="xs">
-          Each is billed as {sms.segments === 1 ? 'one text' : `${sms.segments} texts`}
-        </Text>
-      </Sample>
+            <Text size="sm" lineClamp={4}>
+              {push.body}
+            </Text>
+          </Box>
+        </Sample>
+      )}
+
+      {sms && (
+        <Sample channel="sms" reach={reach}>
+          <Texts sms={sms} />
+        </Sample>
+      )}
+
+      {email && (
+        <Sample channel="email" reach={reach}>
+          <Box p="sm">
+            <Text size="sm" c="dimmed">
+              From: {email.fromName}
+            </Text>
+            <Text fw={600}>{email.subject}</Text>
+          </Box>
+          <Divider />
+          <EmailFrame html={email.html} />
+        </Sample>
+      )}
     </Stack>
+  );
+}
+
+function Texts({ sms }: { sms: TextPreview }) {
+  const characters = costlyCharactersOf(sms);
+
+  return (
+    <Stack p="sm" gap={4}>
+      <TextWithCost {...sms.withApp} />
+      {sms.withoutApp && (
+        <>
+          <Text size="sm" fw={600} mt="sm">
+            For someone without the app
+          </Text>
+          <TextWithCost {...sms.withoutApp} />
+        </>
+      )}
+      {characters && (
+        <Text size="sm" c="dimmed" mt="sm">
+          Carriers charge more for a text that has any of these: {characters}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+function TextWithCost({ body, segments }: BilledText) {
+  return (
+    <>
+      <Text size="sm">{body}</Text>
+      <Text size="sm" c="dimmed">
+        Each is billed as {segments === 1 ? 'one text' : `${segments} texts`}
+      </Text>
+    </>
   );
 }
 
@@ -89,7 +142,7 @@ function Sample({ channel, reach, children }: SampleProps) {
         )
       }
     >
-      <Paper withBorder p="sm" bg="var(--raised)" style={{ whiteSpace: 'pre-wrap' }}>
+      <Paper withBorder bg="var(--raised)" style={{ whiteSpace: 'pre-wrap', overflow: 'hidden' }}>
         {children}
       </Paper>
     </Section>

@@ -11,6 +11,7 @@ export const channels = {
   addPhone: 'Add a phone number',
   smsStopped: 'You replied STOP. To get texts again, text START to the number that they came from.',
   smsWithoutApp: 'For someone without the app',
+  costlyCharacters: 'Carriers charge more for a text that has any of these: {{characters}}',
   offer: {
     title: 'Texts',
     question_one: 'Get texts from your parish?',

@@ -14,6 +14,7 @@ export const channels: Catalogue['channels'] = {
   smsStopped:
     'Usted respondió STOP. Para volver a recibir mensajes de texto, envíe START al número del que llegaban.',
   smsWithoutApp: 'Para quien no tiene la aplicación',
+  costlyCharacters: 'Un SMS cuesta más si lleva alguno de estos caracteres: {{characters}}',
   offer: {
     title: 'Mensajes de texto',
     question_one: '¿Quiere mensajes de texto de su parroquia?',

@@ -64,6 +64,7 @@ import * as flyers from './062-flyers';
 import * as deadAddresses from './063-dead-addresses';
 import * as messageDrafts from './064-message-drafts';
 import * as deliveryLine from './065-delivery-line';
+import * as parishColours from './066-parish-colours';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -132,4 +133,5 @@ export const migrations: Record<string, Migration> = {
   '063-dead-addresses': deadAddresses,
   '064-message-drafts': messageDrafts,
   '065-delivery-line': deliveryLine,
+  '066-parish-colours': parishColours,
 };

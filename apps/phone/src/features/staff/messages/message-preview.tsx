@@ -1,6 +1,14 @@
-import type { Channel, Group, NewMessage, ParishSummary, Reach } from '@parish/contract';
-import { useReach } from '@parish/editing';
-import { dotted, pushPreview, smsPreview } from '@parish/presentation';
+import type {
+  BilledText,
+  Channel,
+  Group,
+  NewMessage,
+  ParishSummary,
+  Reach,
+  TextPreview,
+} from '@parish/contract';
+import { costlyCharactersOf, useMessagePreview, useReach } from '@parish/editing';
+import { dotted } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +18,7 @@ import { QueryFallback } from '../../../ui/query-fallback';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { radius, space, useTheme } from '../../../ui/theme';
+import { EmailSample } from './email-sample';
 
 interface Props {
   parish: ParishSummary;
@@ -20,10 +29,12 @@ interface Props {
 
 export function MessagePreview({ parish, group, message }: Props) {
   const { t } = useTranslation();
-  const { api, device } = useServices();
-  const words = { ...message, parishName: parish.name, groupName: group?.name };
-  const push = pushPreview(words);
-  const sms = smsPreview(words, useLanguage(), device.apiUrl);
+  const { api } = useServices();
+  const language = useLanguage();
+
+  const { groupId, title, body, flyer } = message;
+  const preview = useMessagePreview(api, parish.id, { groupId, title, body, flyer, language });
+  const { push, sms, email } = preview.data ?? {};
 
   const reachQuery = useReach(api, parish.id, message);
   const reach = reachQuery.data;
@@ -40,33 +51,64 @@ export function MessagePreview({ parish, group, message }: Props) {
           <QueryFallback query={reachQuery} />
         )}
       </View>
-      <Sample channel="push" reach={reach}>
-        <Text variant="label">{push.title}</Text>
-        <Text variant="caption" numberOfLines={4}>
-          {push.body}
-        </Text>
-      </Sample>
-      <Sample channel="email" reach={reach}>
-        <Text variant="caption" tone="faded">
-          {parish.name}
-        </Text>
-        <Text variant="strong">{message.title}</Text>
-        <Text>{message.body}</Text>
-      </Sample>
-      <Sample channel="sms" reach={reach}>
-        <Text variant="caption">{sms.text}</Text>
-        {sms.withoutApp !== undefined && (
-          <>
-            <Text variant="label" tone="faded">
-              {t('channels.smsWithoutApp')}
+      {reach && !preview.data && <QueryFallback query={preview} />}
+      {push && (
+        <Sample channel="push" reach={reach}>
+          <View style={styles.words}>
+            <Text variant="label">{push.title}</Text>
+            <Text variant="caption" numberOfLines={4}>
+              {push.body}
             </Text>
-            <Text variant="caption">{sms.withoutApp}</Text>
-          </>
-        )}
-        <Text variant="label" tone="faded">
-          {t('staffMessages.segments', { count: sms.segments })}
+          </View>
+        </Sample>
+      )}
+      {sms && (
+        <Sample channel="sms" reach={reach}>
+          <Texts sms={sms} />
+        </Sample>
+      )}
+      {email && (
+        <Sample channel="email" reach={reach}>
+          <EmailSample email={email} parishName={parish.name} groupName={group?.name} body={body} />
+        </Sample>
+      )}
+    </>
+  );
+}
+
+function Texts({ sms }: { sms: TextPreview }) {
+  const { t } = useTranslation();
+  const characters = costlyCharactersOf(sms);
+
+  return (
+    <View style={styles.words}>
+      <TextWithCost {...sms.withApp} />
+      {sms.withoutApp && (
+        <>
+          <Text variant="label" style={styles.apart}>
+            {t('channels.smsWithoutApp')}
+          </Text>
+          <TextWithCost {...sms.withoutApp} />
+        </>
+      )}
+      {characters !== '' && (
+        <Text variant="caption" tone="faded" style={styles.apart}>
+          {t('channels.costlyCharacters', { characters })}
         </Text>
-      </Sample>
+      )}
+    </View>
+  );
+}
+
+function TextWithCost({ body, segments }: BilledText) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Text variant="caption">{body}</Text>
+      <Text variant="label" tone="faded">
+        {t('staffMessages.segments', { count: segments })}
+      </Text>
     </>
   );
 }
@@ -92,5 +134,7 @@ function Sample({ channel, reach, children }: SampleProps) {
 }
 
 const styles = StyleSheet.create({
-  sample: { gap: space.xs, borderWidth: 1, borderRadius: radius, padding: space.m },
+  sample: { borderWidth: 1, borderRadius: radius, overflow: 'hidden' },
+  words: { gap: space.xs, padding: space.m },
+  apart: { marginTop: space.m },
 });

@@ -1,8 +1,9 @@
+import { longestImageSide, type FlyerPage } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { audienceName } from '@parish/presentation';
+import { audienceName, dotted, shorten } from '@parish/presentation';
+import { linkRows, note, noteLink, picture, prose, type Block } from '../../../emails/blocks';
+import { layOutEmail, type Letter } from '../../../emails/layout';
 import type { Mail } from '../../../gateways/mailer';
-import { html } from '../../../pages/html';
-import { withLinks } from '../../../pages/with-links';
 import type { Letterhead } from './letterhead';
 import type { Notice } from './notice';
 import { wording } from './wording';
@@ -17,43 +18,92 @@ interface Reader {
   links?: { choicesUrl: string; unsubscribeUrl: string };
 }
 
+const flyerWidth = 1280;
+const descriptionLength = 500;
+
 /** Does once what is the same for everyone. The result composes one reader's mail. */
-export function prepareEmail(notice: NoticeContent, letterhead: Letterhead) {
-  const { title, body } = notice;
-  const fromName = audienceName(notice);
-  // Outlook ignores white-space.
-  const lines = body.split('\n').map((line) => html`${withLinks(line)}<br />`);
+export function prepareEmail(content: NoticeContent, letterhead: Letterhead) {
+  const letters = {
+    en: writeLetter(content, letterhead, 'en'),
+    es: writeLetter(content, letterhead, 'es'),
+  };
 
-  return ({ to, language, links }: Reader): Mail => {
-    const { choose, unsubscribe, whyYouGetThis } = wording[language];
-    const why = whyYouGetThis(fromName);
-    const linksAsText = links
-      ? [`${choose}: ${links.choicesUrl}`, `${unsubscribe}: ${links.unsubscribeUrl}`]
-      : [];
-
-    // Mail apps drop stylesheets.
-    const page = html`<!doctype html>
-      <html lang="${language}">
-        <body style="max-width: 600px; font: 17px/1.5 Georgia, serif; overflow-wrap: break-word">
-          <p>${fromName}</p>
-          <h1 style="font-size: 24px">${title}</h1>
-          <p>${lines}</p>
-          <hr />
-          <small
-            >${letterhead.address}<br />${why} <a href="${links?.choicesUrl}">${choose}</a> ·
-            <a href="${links?.unsubscribeUrl}">${unsubscribe}</a></small
-          >
-        </body>
-      </html>`;
+  return (reader: Reader): Mail => {
+    const letter = letters[reader.language];
 
     return {
-      to,
-      fromName,
-      subject: title,
-      text: [`${body}\n\n-- `, letterhead.address, why, ...linksAsText].join('\n'),
-      html: String(page),
-      unsubscribeUrl: links?.unsubscribeUrl,
+      ...layOutEmail({ ...letter, footer: [...letter.footer, ...waysOut(reader)] }),
+      to: reader.to,
+      fromName: audienceName(content),
+      replyTo: content.replyTo,
+      unsubscribeUrl: reader.links?.unsubscribeUrl,
       purpose: 'message',
     };
   };
+}
+
+/** What we add below the parish's own words. */
+export function closingOf(content: NoticeContent, letterhead: Letterhead, language: Language) {
+  const { address, phone, timesUrl, bulletinUrl } = letterhead;
+  const words = wording[language];
+
+  const links = [{ label: words.times, url: `${timesUrl}?language=${language}` }];
+  if (bulletinUrl)
+    links.push({ label: words.bulletin, url: `${bulletinUrl}?language=${language}` });
+
+  return {
+    replyNote: content.replyTo.length > 0 ? words.youCanReply : null,
+    links,
+    footerLines: [
+      dotted(content.parishName, address, phone),
+      words.whyYouGetThis(audienceName(content)),
+    ],
+  };
+}
+
+function writeLetter(content: NoticeContent, letterhead: Letterhead, language: Language): Letter {
+  const { parishName, groupName, title, body, flyer } = content;
+  const { colour, serverUrl } = letterhead;
+  const { replyNote, links, footerLines } = closingOf(content, letterhead, language);
+
+  return {
+    language,
+    sender: parishName,
+    colour,
+    subject: title,
+    previewLine: body,
+    rubric: groupName,
+    title,
+    blocks: [
+      prose(body),
+      ...flyerPictures(flyer, serverUrl, language),
+      ...(replyNote ? [note(replyNote)] : []),
+      linkRows(links, colour),
+    ],
+    footer: footerLines.map(note),
+  };
+}
+
+function flyerPictures(pages: FlyerPage[], serverUrl: string, language: Language): Block[] {
+  const { openFlyer, openPage } = wording[language];
+
+  return pages.map(({ url, width, description }, index) =>
+    picture({
+      source: `${serverUrl}${url}?format=jpeg&width=${flyerWidth}`,
+      width,
+      description: shorten(description, descriptionLength),
+      label: pages.length === 1 ? openFlyer : openPage(index + 1),
+      url: `${serverUrl}${url}?format=jpeg&width=${longestImageSide}`,
+    }),
+  );
+}
+
+function waysOut({ language, links }: Reader): Block[] {
+  const { choose, unsubscribe } = wording[language];
+  if (!links) return [note(choose), note(unsubscribe)];
+
+  return [
+    noteLink({ label: choose, url: links.choicesUrl }),
+    noteLink({ label: unsubscribe, url: links.unsubscribeUrl }),
+  ];
 }

@@ -1,10 +1,14 @@
-import { bulletinPagePath, parishPagePath } from '@parish/contract';
+import { bulletinPagePath, parishPagePath, type ParishColour } from '@parish/contract';
 import { addressOf } from '@parish/presentation';
 import type { Context } from '../../../context';
 
 /** What every email of a parish carries, besides its name. */
 export interface Letterhead {
+  colour: ParishColour;
   address: string;
+  phone: string | null;
+  /** What a picture's path follows. */
+  serverUrl: string;
   timesUrl: string;
   /** Null until the parish has published a bulletin. */
   bulletinUrl: string | null;
@@ -25,12 +29,16 @@ export async function loadLetterhead(
 
   const parish = await db
     .selectFrom('parishes')
-    .select(['street', 'city', 'region', 'postalCode', latestBulletin.as('bulletinId')])
+    .select(['colour', 'street', 'city', 'region', 'postalCode', 'phone'])
+    .select(latestBulletin.as('bulletinId'))
     .where('id', '=', parishId)
     .executeTakeFirstOrThrow();
 
   return {
+    colour: parish.colour,
     address: addressOf(parish),
+    phone: parish.phone,
+    serverUrl: settings.PUBLIC_URL,
     timesUrl: settings.PUBLIC_URL + parishPagePath(parishId),
     bulletinUrl: parish.bulletinId && settings.PUBLIC_URL + bulletinPagePath(parish.bulletinId),
   };

@@ -1,13 +1,12 @@
-import { isCutAsSms } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { stopTexting } from '../../people/single-texts/stopped-numbers';
-import { composeText } from './compose-text';
+import { composeText, leavesSomethingOut } from './compose-text';
 import { createMessageLinks } from './message-links';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
 
 export async function sendTexts(context: Context, notice: Notice, recipients: Recipient[]) {
   const { smsSender, settings } = context;
-  const links = isCutAsSms(notice)
+  const links = leavesSomethingOut(notice)
     ? await createMessageLinks(context, notice.id, recipients)
     : undefined;
 

@@ -29,6 +29,7 @@ export function editParish(
       region: readRegion({ ...before, ...typed }),
       timezone: readTimeZone(typed.timezone),
       calendarRegion: typed.calendarRegion ?? before.calendarRegion,
+      colour: typed.colour ?? before.colour,
       email: typed.email === undefined ? before.email : typed.email,
     };
     const details = { ...written, ...(await placeAfterEdit(transaction.db, before, written)) };

@@ -33,7 +33,7 @@ export async function getParish(context: Context, id: string): Promise<StaffPari
 
   const parish = await db
     .selectFrom('parishes')
-    .select([...parishColumns, 'positionGiven', 'closedAt', 'version'])
+    .select([...parishColumns, 'colour', 'positionGiven', 'closedAt', 'version'])
     .select(['timesConfirmedAt', 'timesListedAt'])
     .select([jsonArrayFrom(churches).as('churches'), confirmedDays.as('confirmedDays')])
     .select(jsonArrayFrom(standingNotes).as('standingNotes'))

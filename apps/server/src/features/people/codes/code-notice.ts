@@ -1,7 +1,8 @@
 import type { ChallengePurpose, UserLanguage } from '../../../db/tables';
+import { button, largeCode, note, paragraph } from '../../../emails/blocks';
+import { layOutEmail, theService } from '../../../emails/layout';
 import type { Mail } from '../../../gateways/mailer';
 import type { Sms } from '../../../gateways/sms-sender';
-import { html } from '../../../pages/html';
 import { wording } from './wording';
 
 export interface CodeNotice {
@@ -23,28 +24,22 @@ export function writeCodeMail(
   const words = wording[language];
   const { subject, instruction } = words[purpose];
 
-  const link = linkToken && `${publicUrl}/sign-in/link?token=${linkToken}`;
-  const linkInText = link ? [`${words.orOpenLink}\n${link}`] : [];
-  const linkInHtml = link
-    ? html`<p>${words.orOpenLink} <a href="${link}">${words.signIn}</a></p>`
-    : '';
+  const blocks = [paragraph(instruction), largeCode(code)];
+  if (linkToken) {
+    const link = { label: words.signIn, url: `${publicUrl}/sign-in/link?token=${linkToken}` };
 
-  const page = html`<!doctype html>
-    <html lang="${language}">
-      <body style="font: 17px/1.5 system-ui, sans-serif">
-        <p>${instruction}</p>
-        <p style="font-size: 32px; font-weight: 600; letter-spacing: 4px">${code}</p>
-        ${linkInHtml}
-        <p>${words.closing}</p>
-      </body>
-    </html>`;
+    blocks.push(paragraph(words.orOpenLink), button(link, theService.colour));
+  }
 
-  return {
-    to,
-    fromName: 'Parish Community',
+  const parts = layOutEmail({
+    ...theService,
+    language,
     subject: subject(code),
-    text: [instruction, code, ...linkInText, words.closing].join('\n\n'),
-    html: String(page),
-    purpose: 'code',
-  };
+    previewLine: instruction,
+    title: words.yourCode,
+    blocks: [...blocks, note(words.closing)],
+    footer: [],
+  });
+
+  return { ...parts, to, fromName: theService.sender, purpose: 'code' };
 }

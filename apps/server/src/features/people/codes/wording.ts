@@ -21,6 +21,7 @@ const en = {
     text: (code: string) =>
       `${code} is your Parish Community code to join a parish. Do not share it.`,
   },
+  yourCode: 'Your code',
   orOpenLink: 'Or open this link on the phone that has the app:',
   signIn: 'Sign in',
   closing:
@@ -49,6 +50,7 @@ const es: typeof en = {
     text: (code) =>
       `${code} es su clave de Parish Community para unirse a una parroquia. No la comparta.`,
   },
+  yourCode: 'Su código',
   orOpenLink: 'O abra este enlace en el teléfono que tiene la aplicación:',
   signIn: 'Iniciar sesión',
   closing:

@@ -1,16 +1,10 @@
 import type { Context } from '../../../context';
-import type { UserLanguage } from '../../../db/tables';
+import { theService } from '../../../emails/layout';
 import type { Outcome } from '../../../gateways/outcome';
-import { html } from '../../../pages/html';
+import { withPlainPunctuation } from '../../../text/sms-encoding';
 import { isStopped } from '../single-texts/stopped-numbers';
+import { composeSingleMail } from './compose-mail';
 import type { QueuedMail } from './queue-mail';
-
-const sender = 'Parish Community';
-
-const atTheRequestOf = {
-  en: (name: string) => `Sent at the request of ${name}.`,
-  es: (name: string) => `Enviado a petición de ${name}.`,
-};
 
 /** Resolves to whether it is worth trying again later. */
 export async function sendQueuedMail(context: Context, mail: QueuedMail): Promise<boolean> {
@@ -34,21 +28,14 @@ async function send(context: Context, mail: QueuedMail): Promise<Outcome | undef
 
   if (user.email) {
     const requester = requestedBy && (await nameOf(context, requestedBy));
-    const closing = requester ? atTheRequestOf[user.language](requester) : sender;
+    const { email: to, language } = user;
 
-    return mailer?.send({
-      to: user.email,
-      fromName: sender,
-      subject,
-      text: [...paragraphs, link, closing].filter(Boolean).join('\n\n'),
-      html: toHtml(paragraphs, link, closing, user.language),
-      purpose: 'message',
-    });
+    return mailer?.send(composeSingleMail({ to, language, subject, paragraphs, link, requester }));
   }
 
   if (!orText || !user.phone || (await isStopped(context, user.phone))) return undefined;
 
-  const body = `${sender}: ${subject}. ${link ?? ''}`.trimEnd();
+  const body = withPlainPunctuation(`${theService.sender}: ${subject}. ${link ?? ''}`).trimEnd();
   return smsSender?.send({ to: user.phone, body, purpose: 'message' });
 }
 
@@ -77,22 +64,4 @@ async function nameOf({ db }: Context, userId: string) {
     .executeTakeFirst();
 
   return user?.displayName ?? user?.email;
-}
-
-function toHtml(
-  paragraphs: string[],
-  link: string | undefined,
-  closing: string,
-  language: UserLanguage,
-): string {
-  const page = html`<!doctype html>
-    <html lang="${language}">
-      <body style="font: 17px/1.5 system-ui, sans-serif">
-        ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
-        ${link ? html`<p><a href="${link}">${link}</a></p>` : null}
-        <p>${closing}</p>
-      </body>
-    </html>`;
-
-  return String(page);
 }

@@ -1,9 +1,9 @@
 // Confirmations and replies, which the service itself texts to one number.
-import { inGsmAlphabet } from '@parish/presentation';
 import { fromKysely } from 'pg-boss';
 import type { Context } from '../../../context';
 import type { SingleTextKind } from '../../../db/tables';
 import { queues } from '../../../jobs';
+import { inGsmAlphabet } from '../../../text/sms-encoding';
 import { countText, hasRoomFor } from './text-limits';
 
 export interface SingleText {
