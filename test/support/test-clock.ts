@@ -4,6 +4,8 @@ export function createTestClock() {
 
   return {
     now: () => now,
+    /** Never fires. The worker's controls do that work when a test asks. */
+    every: () => () => undefined,
     set(instant: string | Date) {
       now = new Date(instant);
     },
@@ -12,3 +14,5 @@ export function createTestClock() {
     },
   };
 }
+
+export type TestClock = ReturnType<typeof createTestClock>;

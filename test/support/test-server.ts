@@ -92,7 +92,7 @@ export async function startTestServer(
     outbox: standIns.outbox,
     /** The calendar that each followed address gives. */
     feeds,
-    worker: createWorkerControls(jobs),
+    worker: createWorkerControls(context, clock),
     guest: createClient({ baseUrl: url, fetch }),
     given: createGiven(context, url),
 

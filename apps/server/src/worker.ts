@@ -1,7 +1,12 @@
 import type { Context } from './context';
-import { deliverBatch } from './features/messaging/delivery/deliver-batch';
+import { holdLateMessages } from './features/messaging/delivery/holds';
 import { readPushReceipts } from './features/messaging/delivery/push-receipts';
-import { batchSize, type Batch } from './features/messaging/delivery/queue-deliveries';
+import {
+  turnsPerChannel,
+  turnsPerWorker,
+  type Turn,
+} from './features/messaging/delivery/queue-deliveries';
+import { takeTurn, wakeChannels } from './features/messaging/delivery/turns';
 import { recordReach } from './features/messaging/reach/reach-history';
 import { clearExpired } from './features/operations/housekeeping/clear-expired';
 import { announceRequests } from './features/people/groups/announce-requests';
@@ -14,11 +19,6 @@ import { sendQueuedText } from './features/people/single-texts/send-text';
 import { refreshDueFeeds } from './features/schedule/calendar-import/refresh-feeds';
 import { queues } from './jobs';
 
-/** At most this many deliveries can be sent twice after a crash. */
-const maxInFlight = 50;
-
-const batchesAtOnce = Math.floor(maxInFlight / batchSize);
-
 /** Works until the context is closed. Any number of processes may do so at once. */
 export async function startWorker(context: Context): Promise<void> {
   const { jobs, reportError } = context;
@@ -29,19 +29,31 @@ export async function startWorker(context: Context): Promise<void> {
     throw new Error('The job failed. Its cause is in the log.');
   }
 
-  await jobs.work<Batch>(
+  function repeat(seconds: number, work: (context: Context) => Promise<void>) {
+    // Only a warning, since it would be reported every second while the database is away.
+    const warn = (err: unknown) => {
+      context.log.warn({ err }, 'the deliveries could not be checked');
+    };
+    const stop = context.clock.every(seconds, () => work(context).catch(warn));
+
+    jobs.once('stopped', stop);
+  }
+
+  await jobs.work<Turn>(
     queues.deliveries,
     {
-      localConcurrency: batchesAtOnce,
-      // A job's group is its channel, so a provider that hangs leaves room for the others.
-      localGroupConcurrency: batchesAtOnce - 1,
+      localConcurrency: turnsPerWorker,
+      // A job's group is its channel.
+      localGroupConcurrency: turnsPerChannel,
       burstWhenBatchFull: true,
       notifyPollingIntervalSeconds: 5,
     },
-    async (batches) => {
-      for (const { data } of batches) await deliverBatch(context, data).catch(reportAndFail);
+    async (turns) => {
+      for (const turn of turns) await takeTurn(context, turn).catch(reportAndFail);
     },
   );
+  repeat(1, wakeChannels);
+  repeat(15, holdLateMessages);
 
   await jobs.work<QueuedMail>(
     queues.singleMails,

@@ -48,7 +48,7 @@ export async function addSampleMessages(context: Context): Promise<void> {
   for (const { hoursAgo, isForChoir, ...words } of messages) {
     const sentAt = new Date(context.clock.now().getTime() - hoursAgo * 3_600_000);
     const message = { id: randomUUID(), groupId: isForChoir ? sender.choirId : null, ...words };
-    const inThePast = { ...context, ...noSenders, clock: { now: () => sentAt } };
+    const inThePast = { ...context, ...noSenders, clock: { ...context.clock, now: () => sentAt } };
 
     await sendMessage(inThePast, { ...sender, scope: 'parish' }, sender.parishId, message);
   }

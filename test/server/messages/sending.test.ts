@@ -107,6 +107,8 @@ test.each(['pgboss.job', 'deliveries', 'inbox'])(
     const { parish, staff } = await givenParishWithPeople();
     const message = draft();
     const table = sql.table(name);
+    await worker.finish();
+    const jobsBefore = await context.jobs.findJobs('deliveries');
     await sql`alter table ${table} add constraint broken check (false) not valid`.execute(
       context.db,
     );
@@ -115,9 +117,7 @@ test.each(['pgboss.job', 'deliveries', 'inbox'])(
     await expect(staff.api.sendMessage(parish.id, message)).rejects.toThrow();
 
     expect((await staff.api.listSentMessages(parish.id)).messages).toEqual([]);
-    expect(await context.jobs.findJobs('deliveries', { data: { messageId: message.id } })).toEqual(
-      [],
-    );
+    expect(await context.jobs.findJobs('deliveries')).toEqual(jobsBefore);
   },
 );
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Bulletin } from '@parish/contract';
 import type { Context } from '../../../context';
 import { queueDeliveries } from '../../messaging/delivery/queue-deliveries';
+import { beginSending } from '../../messaging/delivery/stop';
 import type { Author } from '../../parishes/activity/record-activity';
 import {
   changeBulletin,
@@ -23,6 +24,7 @@ export function publishBulletin(
 
     if (version !== undefined) checkVersion(bulletin, version);
     checkComplete(bulletin);
+    await beginSending(transaction, [bulletin.parishId]);
 
     if (!bulletin.announced) await announce(transaction, bulletin);
     await recordBulletinActivity(transaction, author, bulletin, 'published the bulletin');

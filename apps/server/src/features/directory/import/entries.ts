@@ -2,6 +2,7 @@ import type { DirectoryEntry } from '@parish/contract/office';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { stopParishMessages } from '../../messaging/delivery/stop';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { parishSummaryColumns, staffCount } from '../../parishes/details/columns';
@@ -22,6 +23,8 @@ export function setClosed(
   return changeParish(context, id, async (transaction) => {
     const entry = await getEntry(transaction, id);
     if (entry.closed === closed) return entry;
+
+    if (closed) await stopParishMessages(transaction, id);
 
     await transaction.db
       .updateTable('parishes')

@@ -1,8 +1,12 @@
 import type { Context } from '../../../context';
 import type { Outcome } from '../../../gateways/outcome';
+import { adjustPace, isRecipientsOwn, reserveSends, type Pace } from '../../../pacing/pace';
+import { holdIfManyAreDead } from './holds';
+import type { Batch, Claimed } from './line';
 import { loadRecipients } from './load-recipients';
-import type { Batch } from './queue-deliveries';
-import { recordAttempts } from './record-attempts';
+import type { Notice, Recipient } from './notice';
+import { findOvertaken } from './order';
+import { judge, recordVerdicts, withhold, type Verdict } from './record-attempts';
 import { selectMessages } from './select-messages';
 import { sendEmails } from './send-emails';
 import { sendPushes } from './send-pushes';
@@ -10,29 +14,97 @@ import { sendTexts } from './send-texts';
 
 const senders = { push: sendPushes, email: sendEmails, sms: sendTexts };
 
-const optedOut: Outcome = { status: 'refused', reason: 'Opted out before it was sent' };
-const withdrawn: Outcome = { status: 'refused', reason: 'The bulletin was withdrawn' };
-
 // A failure would tell the parish that the address once had an account.
 const suppressed: Outcome = { status: 'accepted' };
 
 /** Safe to run again: only what was sent but not yet recorded is then repeated. */
-export async function deliverBatch(context: Context, batch: Batch): Promise<void> {
+export async function deliverBatch(context: Context, batch: Batch, pace: Pace): Promise<void> {
+  const verdicts = await sendOrWithhold(context, batch, pace);
+
+  await recordVerdicts(context, batch, verdicts);
+
+  if (batch.channel === 'email' && verdicts.some(({ failure }) => failure === 'dead_address')) {
+    await holdIfManyAreDead(context, batch.messageId);
+  }
+}
+
+async function sendOrWithhold(context: Context, batch: Batch, pace: Pace): Promise<Verdict[]> {
+  const { deliveries, channel } = batch;
+
   const notice = await selectMessages(context.db)
     .leftJoin('bulletins', 'bulletins.id', 'messages.bulletinId')
-    .select(['messages.bulletinId', 'bulletins.publishedAt'])
+    .select(['messages.bulletinId', 'bulletins.publishedAt', 'stoppedAt', 'resumedAt'])
     .where('messages.id', '=', batch.messageId)
     .executeTakeFirst();
-  if (!notice) return;
-
-  const { recipients, optedOutIds, suppressedIds } = await loadRecipients(context, notice, batch);
+  if (!notice) return [];
 
   const isWithdrawn = notice.bulletinId !== null && notice.publishedAt === null;
-  const sent = isWithdrawn
-    ? recipients.map(({ userId }) => ({ userId, outcome: withdrawn }))
-    : await senders[batch.channel](context, notice, recipients);
-  const withheld = optedOutIds.map((userId) => ({ userId, outcome: optedOut }));
-  const dropped = suppressedIds.map((userId) => ({ userId, outcome: suppressed }));
+  if (isWithdrawn) return deliveries.map((delivery) => withhold(delivery, 'withdrawn'));
+  if (notice.stoppedAt) return deliveries.map((delivery) => withhold(delivery, 'stopped'));
 
-  await recordAttempts(context, batch, [...sent, ...withheld, ...dropped]);
+  const { recipients, optedOutIds, suppressedIds } = await loadRecipients(context, notice, batch);
+  const backInLine = deliveries.filter(({ attempts }) => notice.resumedAt !== null || attempts > 0);
+  const overtakenIds = await findOvertaken(context, batch, idsOf(backInLine));
+
+  const verdicts: Verdict[] = [];
+  const toSend: Claimed[] = [];
+
+  for (const delivery of deliveries) {
+    if (optedOutIds.includes(delivery.userId)) {
+      verdicts.push(withhold(delivery, 'said_no'));
+    } else if (overtakenIds.includes(delivery.userId)) {
+      verdicts.push(withhold(delivery, 'overtaken'));
+    } else if (suppressedIds.includes(delivery.userId)) {
+      verdicts.push(judge(context.clock, channel, delivery, suppressed));
+    } else {
+      toSend.push(delivery);
+    }
+  }
+
+  const sent = await send(context, notice, { ...batch, deliveries: toSend }, recipients, pace);
+  return [...verdicts, ...sent];
+}
+
+/** Sends to as many as the channel has room for. The others get no verdict. */
+async function send(
+  context: Context,
+  notice: Notice,
+  { channel, deliveries }: Batch,
+  recipients: Recipient[],
+  pace: Pace,
+): Promise<Verdict[]> {
+  const wanted = deliveries.length;
+  const room = pace === 'full' ? wanted : await reserveSends(context, channel, wanted);
+  if (room === 0) return [];
+
+  const goingIds = idsOf(deliveries.slice(0, room));
+  const going = recipients.filter(({ userId }) => goingIds.includes(userId));
+  const attempts = await senders[channel](context, notice, going);
+
+  const verdicts: Verdict[] = [];
+  const aboutChannel: Outcome[] = [];
+
+  for (const delivery of deliveries) {
+    const outcome = attempts.find(({ userId }) => userId === delivery.userId)?.outcome;
+    if (!outcome) continue;
+
+    const isOwn = isRecipientsOwn(outcome, delivery.reason, pace);
+    if (!isOwn) aboutChannel.push(outcome);
+
+    verdicts.push(judge(context.clock, channel, delivery, isOwn ? asOwnFault(outcome) : outcome));
+  }
+
+  await adjustPace(context, channel, pace, aboutChannel);
+  return verdicts;
+}
+
+/** Only a rejection spends a try. Silence or throttling may yet prove to be the provider's. */
+function asOwnFault(outcome: Outcome): Outcome {
+  const isRejection = outcome.status === 'unavailable' && outcome.cause === 'rejected';
+
+  return isRejection ? { status: 'deferred', reason: outcome.reason } : outcome;
+}
+
+function idsOf(deliveries: Claimed[]): string[] {
+  return deliveries.map(({ userId }) => userId);
 }

@@ -23,7 +23,7 @@ export async function holdLateMessages(context: Context): Promise<void> {
   const late = await context.db
     .selectFrom('deliveries')
     .innerJoin('messages', 'messages.id', 'deliveries.messageId')
-    .select(['messages.id', 'messages.bulletinId'])
+    .select(['messages.id', 'messages.bulletinId', 'messages.stoppedAt'])
     .distinct()
     .where('state', '=', 'pending')
     .where('dueAt', 'is not', null)
@@ -31,10 +31,12 @@ export async function holdLateMessages(context: Context): Promise<void> {
     .where(isLate(context.clock))
     .execute();
 
-  for (const { id, bulletinId } of late) {
-    // A bulletin's push has no report on which staff could answer.
-    if (bulletinId) await stopMessage(context, id);
-    else await holdMessage(context, id, 'late');
+  for (const { id, bulletinId, stoppedAt } of late) {
+    // A bulletin's push has no report on which staff could answer, and a stop was their answer.
+    const isForStaff = bulletinId === null && stoppedAt === null;
+
+    if (isForStaff) await holdMessage(context, id, 'late');
+    else await stopMessage(context, id);
   }
 }
 
@@ -59,7 +61,7 @@ export async function holdIfManyAreDead(context: Context, messageId: string): Pr
 }
 
 /** Does nothing to a message that is already held, is stopped, or has all gone. */
-export function holdMessage(context: Context, messageId: string, cause: HoldCause): Promise<void> {
+function holdMessage(context: Context, messageId: string, cause: HoldCause): Promise<void> {
   return inTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
     const unsent = db

@@ -3,8 +3,8 @@ import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { findWithdrawn } from '../../people/lists/withdrawn-addresses';
 import { selectAudience, type Audience } from './audience';
+import type { Batch } from './line';
 import type { Recipient } from './notice';
-import type { Batch } from './queue-deliveries';
 
 const address = sql<string | null>`case deliveries.channel
   when 'push' then devices.token when 'email' then users.email when 'sms' then users.phone end`;
@@ -17,7 +17,7 @@ const isChannelOn = sql<boolean>`case deliveries.channel
  * whom staff listed under a withdrawn address.
  */
 export async function loadRecipients(context: Context, audience: Audience, batch: Batch) {
-  const rows = await selectPending(context.db, audience, batch).execute();
+  const rows = await selectClaimed(context.db, audience, batch).execute();
 
   const unasked = rows.filter(({ askedForEmail }) => batch.channel === 'email' && !askedForEmail);
   const withdrawn = await findWithdrawn(
@@ -37,10 +37,10 @@ export async function loadRecipients(context: Context, audience: Audience, batch
   return { recipients, optedOutIds, suppressedIds };
 }
 
-function selectPending(
+function selectClaimed(
   db: Database,
   { parishId, groupId }: Audience,
-  { messageId, channel, batch, attempts }: Batch,
+  { jobId, messageId, channel, number }: Batch,
 ) {
   const audience = selectAudience(db, { parishId, groupId });
 
@@ -62,7 +62,6 @@ function selectPending(
     .select(['isReachable', 'askedForEmail'])
     .where('messageId', '=', messageId)
     .where('channel', '=', channel)
-    .where('batch', '=', batch)
-    .where('attempts', '=', attempts)
-    .where('state', '=', 'pending');
+    .where('batch', '=', number)
+    .where('claimedBy', '=', jobId);
 }

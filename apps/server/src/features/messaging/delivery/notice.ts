@@ -30,4 +30,8 @@ export interface Attempt {
 }
 
 /** For a worker that lacks a channel which the API has. The operator may yet mend its settings. */
-export const channelOff: Outcome = { status: 'deferred', reason: 'The channel is not set up' };
+export const channelOff: Outcome = {
+  status: 'unavailable',
+  cause: 'down',
+  reason: 'The channel is not set up',
+};

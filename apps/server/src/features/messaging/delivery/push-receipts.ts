@@ -1,11 +1,10 @@
 import { sql, type Selectable } from 'kysely';
-import { minutesAgo } from '../../../clock';
+import { minutesAgo, secondsFromNow } from '../../../clock';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import type { PushTickets } from '../../../db/tables';
 import type { Outcome } from '../../../gateways/outcome';
-import { queueBatches, type Batch } from './queue-deliveries';
-import { retryDelaysInSeconds } from './record-attempts';
+import { failureOf, retryDelaysInSeconds } from './record-attempts';
 
 // Expo has a receipt ready in about a quarter of an hour, and keeps it for a day.
 const minutesUntilReady = 15;
@@ -90,41 +89,30 @@ async function applyReceipt(context: Context, ticket: Selectable<PushTickets>, r
     await delivery.set({ state: 'delivered' }).execute();
   } else {
     const failed = await delivery
-      .set({ state: 'failed', reason: receipt.reason })
+      .set({ state: 'failed', reason: receipt.reason, failure: failureOf('push', receipt) })
       .where((eb) => eb.not(eb.exists(otherTickets)))
-      .returning(['messageId', 'channel', 'attempts'])
+      .returning('attempts')
       .executeTakeFirst();
 
-    if (failed && receipt.status === 'deferred') await retryAlone(context, { ...failed, userId });
+    if (failed && receipt.status !== 'refused') await retryLater(context, ticket, failed.attempts);
   }
 
   if (receipt.status === 'refused' && receipt.gone) await forgetDevice(context, token, sentAt);
   await db.deleteFrom('pushTickets').where('id', '=', id).execute();
 }
 
-/**
- * Tries one delivery again, if it has retries left. It moves to a batch of its own, since a retry
- * of its old batch may be waiting, and the two jobs would both send it.
- */
-async function retryAlone(
-  context: Context,
-  { userId, messageId, channel, attempts }: Omit<Batch, 'batch'> & { userId: string },
+/** Puts the delivery back in line, if it has retries left. */
+async function retryLater(
+  { db, clock }: Context,
+  { userId, messageId }: Selectable<PushTickets>,
+  attempts: number,
 ): Promise<void> {
   const delay = retryDelaysInSeconds[attempts - 1];
   if (delay === undefined) return;
 
-  const { lastBatch } = await context.db
-    .selectFrom('deliveries')
-    .select((eb) => eb.fn.max('batch').as('lastBatch'))
-    .where((eb) => eb.and({ messageId, channel }))
-    .executeTakeFirstOrThrow();
-  const batch = lastBatch + 1;
-
-  await context.db
+  await db
     .updateTable('deliveries')
-    .set({ state: 'pending', batch })
-    .where((eb) => eb.and({ userId, messageId, channel }))
+    .set({ state: 'pending', failure: null, dueAt: secondsFromNow(clock, delay) })
+    .where((eb) => eb.and({ userId, messageId, channel: 'push' }))
     .execute();
-
-  await queueBatches(context, [{ messageId, channel, batch, attempts }], delay);
 }

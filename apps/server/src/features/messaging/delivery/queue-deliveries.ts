@@ -8,14 +8,17 @@ import { selectAudience, type Audience } from './audience';
 
 export const batchSize = 10;
 
-const jobsPerStatement = 250;
+/** At most this many deliveries can be sent twice after a worker's crash. */
+const maxInFlight = 50;
 
-/** A job: those deliveries of one batch that are still pending after so many attempts. */
-export interface Batch {
-  messageId: string;
+export const turnsPerWorker = maxInFlight / batchSize;
+
+/** One fewer for each channel, so that a provider that hangs leaves room for the others. */
+export const turnsPerChannel = turnsPerWorker - 1;
+
+/** A job: send what is due on this channel, for a moment. */
+export interface Turn {
   channel: Channel;
-  batch: number;
-  attempts: number;
 }
 
 /**
@@ -50,38 +53,32 @@ export async function queueDeliveries(
       'userId',
       sql.val(message.id).as('messageId'),
       sql.val(channel).as('channel'),
+      sql.val(context.clock.now()).as('dueAt'),
       sql`(row_number() over () - 1) / ${batchSize}`.as('batch'),
     ]);
 
   const { numInsertedOrUpdatedRows } = await db
     .insertInto('deliveries')
-    .columns(['userId', 'messageId', 'channel', 'batch'])
+    .columns(['userId', 'messageId', 'channel', 'dueAt', 'batch'])
     .expression(rows)
     .executeTakeFirstOrThrow();
 
-  const batchCount = Math.ceil(Number(numInsertedOrUpdatedRows) / batchSize);
-  const batchAt = (batch: number) => ({ messageId: message.id, channel, batch, attempts: 0 });
-
-  for (let first = 0; first < batchCount; first += jobsPerStatement) {
-    const length = Math.min(jobsPerStatement, batchCount - first);
-    const batches = Array.from({ length }, (_, index) => batchAt(first + index));
-    await queueBatches(context, batches);
-  }
+  await queueTurnsFor(context, channel, Number(numInsertedOrUpdatedRows));
 }
 
-export async function queueBatches(
-  { db, jobs }: Context,
-  batches: Batch[],
-  delaySeconds = 0,
-): Promise<void> {
-  const newJobs = batches.map((data) => ({
-    data,
-    startAfter: delaySeconds,
-    // Every message's first batch goes before any message's second, so that a small parish
-    // never waits for the end of a large one's broadcast.
-    priority: -data.batch,
-    group: { id: data.channel },
-  }));
+export function queueTurnsFor(context: Context, channel: Channel, deliveryCount: number) {
+  return queueTurns(
+    context,
+    channel,
+    Math.min(Math.ceil(deliveryCount / batchSize), turnsPerChannel),
+  );
+}
 
-  await jobs.insert(queues.deliveries, newJobs, { db: fromKysely(db) });
+export async function queueTurns({ db, jobs }: Context, channel: Channel, count: number) {
+  if (count === 0) return;
+
+  const data: Turn = { channel };
+  const turns = Array.from({ length: count }, () => ({ data, group: { id: channel } }));
+
+  await jobs.insert(queues.deliveries, turns, { db: fromKysely(db) });
 }

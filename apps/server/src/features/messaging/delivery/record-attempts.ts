@@ -1,64 +1,93 @@
 import { sql } from 'kysely';
+import { secondsFromNow, type Clock } from '../../../clock';
 import type { Context } from '../../../context';
-import { inTransaction } from '../../../db/in-transaction';
-import type { DeliveryState } from '../../../db/tables';
+import type { Channel, DeliveryFailure, DeliveryState } from '../../../db/tables';
 import type { Outcome } from '../../../gateways/outcome';
-import type { Attempt } from './notice';
-import { queueBatches, type Batch } from './queue-deliveries';
+import { releaseClaims, type Batch, type Claimed } from './line';
 
-// The first retry catches a dropped connection, and the last outlasts a half-hour outage.
 export const retryDelaysInSeconds = [20, 4 * 60, 40 * 60];
 
-interface Verdict {
-  userId: string;
+// Under a minute, so that everything goes soon after its provider is back.
+const longestSetbackInSeconds = 45;
+
+/** A delivery as it is to be stored. */
+export interface Verdict extends Claimed {
   state: DeliveryState;
-  reason: string | null;
+  failure?: DeliveryFailure;
+  dueAt?: Date;
 }
 
-/** Stores what became of a batch and, in the same transaction, queues its retry if it needs one. */
-export async function recordAttempts(context: Context, batch: Batch, attempts: Attempt[]) {
-  const retryDelay = retryDelaysInSeconds[batch.attempts];
-  const verdicts = attempts.map(({ userId, outcome }) => ({
-    userId,
-    ...judge(outcome, retryDelay !== undefined),
-  }));
+export function withhold(delivery: Claimed, failure: DeliveryFailure): Verdict {
+  return { ...delivery, state: 'failed', failure, reason: null };
+}
 
-  if (verdicts.some(({ state }) => state === 'pending')) {
-    const retry = { ...batch, attempts: batch.attempts + 1 };
+export function judge(
+  clock: Clock,
+  channel: Channel,
+  delivery: Claimed,
+  outcome: Outcome,
+): Verdict {
+  const reason = outcome.status === 'accepted' ? null : outcome.reason;
+  const tried = { ...delivery, reason, attempts: delivery.attempts + 1 };
 
-    await inTransaction(context, async (transaction) => {
-      await storeVerdicts(transaction, batch, verdicts);
-      await queueBatches(transaction, [retry], retryDelay);
-    });
-  } else {
-    await storeVerdicts(context, batch, verdicts);
+  switch (outcome.status) {
+    case 'accepted':
+      return { ...tried, state: 'accepted' };
+
+    case 'refused':
+      return { ...tried, state: 'failed', failure: failureOf(channel, outcome) };
+
+    case 'deferred': {
+      const delay = retryDelaysInSeconds[delivery.attempts];
+      if (delay === undefined) return { ...tried, state: 'failed', failure: 'no_answer' };
+
+      return { ...tried, state: 'pending', dueAt: secondsFromNow(clock, delay) };
+    }
+
+    case 'unavailable': {
+      const setbacks = delivery.setbacks + 1;
+      const dueAt = secondsFromNow(clock, Math.min(2 ** setbacks, longestSetbackInSeconds));
+
+      return { ...delivery, reason, setbacks, state: 'pending', dueAt };
+    }
   }
-
-  const reasons = verdicts.flatMap(({ reason }) => reason ?? []);
-  if (reasons.length > 0) context.log.warn({ ...batch, reasons }, 'some deliveries did not go');
 }
 
-function judge(outcome: Outcome, mayRetry: boolean): Omit<Verdict, 'userId'> {
-  if (outcome.status === 'accepted') return { state: 'accepted', reason: null };
+export function failureOf(channel: Channel, outcome: Outcome): DeliveryFailure {
+  if (outcome.status !== 'refused') return 'no_answer';
+  if (!outcome.gone) return 'refused';
 
-  const willRetry = outcome.status === 'deferred' && mayRetry;
-  return { state: willRetry ? 'pending' : 'failed', reason: outcome.reason };
+  return channel === 'sms' ? 'said_no' : 'dead_address';
 }
 
-// Only pending rows change, since a provider's status callback can arrive before its reply. If the
-// account was folded into another during the send, the delivery is now under that account.
-async function storeVerdicts({ db }: Context, batch: Batch, verdicts: Verdict[]) {
-  await sql`
+/** Ends the batch's claims. A delivery that has no verdict goes back in line as it was. */
+export async function recordVerdicts(context: Context, batch: Batch, verdicts: Verdict[]) {
+  const { jobId, messageId, channel } = batch;
+
+  // Only pending rows change, since a provider's status callback can arrive before its reply. If
+  // the account was folded into another during the send, the delivery is now under that account.
+  const { numAffectedRows } = await sql`
     update deliveries
-    set state = verdict.state, reason = verdict.reason, attempts = attempts + 1
-    from json_to_recordset(${JSON.stringify(verdicts)})
-      as verdict("userId" text, state delivery_state, reason text)
+    set state = verdict.state, reason = verdict.reason, failure = verdict.failure,
+      attempts = verdict.attempts, setbacks = verdict.setbacks, due_at = verdict."dueAt",
+      claimed_by = null
+    from json_to_recordset(${JSON.stringify(verdicts)}) as verdict(
+      "userId" text, state delivery_state, reason text, failure delivery_failure,
+      attempts integer, setbacks integer, "dueAt" timestamptz
+    )
     left join folded_accounts as folded on folded.former_id = verdict."userId"
-    where message_id = ${batch.messageId}
-      and channel = ${batch.channel}
-      and batch = ${batch.batch}
-      and attempts = ${batch.attempts}
+    where message_id = ${messageId}
+      and channel = ${channel}
+      and batch = ${batch.number}
+      and claimed_by = ${jobId}
       and deliveries.user_id = coalesce(folded.user_id, verdict."userId")
       and deliveries.state = 'pending'
-  `.execute(db);
+  `.execute(context.db);
+
+  if (Number(numAffectedRows) < batch.deliveries.length) await releaseClaims(context, jobId, batch);
+
+  const reasons = verdicts.flatMap(({ reason }) => reason ?? []);
+  if (reasons.length > 0) {
+    context.log.warn({ messageId, channel, reasons }, 'some deliveries did not go');
+  }
 }

@@ -1,6 +1,6 @@
 import type { Context } from '../../../context';
 import type { HoldCause } from '../../../db/tables';
-import { queueMail } from '../../people/single-mail/queue-mail';
+import { queueMail, type SingleMail } from '../../people/single-mail/queue-mail';
 
 interface HeldMessage {
   id: string;
@@ -20,11 +20,36 @@ const why = {
   },
 };
 
-/** Mails the message's sender and the parish's admins. */
 export async function tellStaffOfHold(
   transaction: Context,
   { id, parishId, title, sentBy }: HeldMessage,
   cause: HoldCause,
+): Promise<void> {
+  const wording = {
+    en: {
+      subject: `“${title}” has not gone to everyone`,
+      paragraphs: [
+        `We have put the message “${title}” on hold. ${why[cause].en}`,
+        'Open it to send it to the rest, or to stop it.',
+      ],
+    },
+    es: {
+      subject: `“${title}” no se ha enviado a todos`,
+      paragraphs: [
+        `Hemos puesto en espera el mensaje “${title}”. ${why[cause].es}`,
+        'Ábralo para enviarlo a los demás o para detenerlo.',
+      ],
+    },
+  };
+  const mail = { wording, officePath: `/parishes/${parishId}/messages/${id}`, orText: true };
+
+  await mailSenderAndAdmins(transaction, { parishId, sentBy }, mail);
+}
+
+export async function mailSenderAndAdmins(
+  transaction: Context,
+  { parishId, sentBy }: Pick<HeldMessage, 'parishId' | 'sentBy'>,
+  mail: SingleMail,
 ): Promise<void> {
   const admins = await transaction.db
     .selectFrom('grants')
@@ -35,24 +60,6 @@ export async function tellStaffOfHold(
 
   const userIds = new Set(admins.map(({ userId }) => userId));
   if (sentBy) userIds.add(sentBy);
-
-  const wording = {
-    en: {
-      subject: `“${title}” has not gone to everyone`,
-      paragraphs: [
-        `We have put the message “${title}” on hold. ${why[cause].en}`,
-        'Open it to send it to the rest, or to stop it.',
-      ],
-    },
-    es: {
-      subject: `«${title}» no se ha enviado a todos`,
-      paragraphs: [
-        `Hemos puesto en espera el mensaje «${title}». ${why[cause].es}`,
-        'Ábralo para enviarlo a los demás o para detenerlo.',
-      ],
-    },
-  };
-  const mail = { wording, officePath: `/parishes/${parishId}/messages/${id}`, orText: true };
 
   for (const userId of userIds) await queueMail(transaction, userId, mail);
 }

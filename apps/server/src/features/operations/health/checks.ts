@@ -1,8 +1,23 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import { queues } from '../../../jobs';
+import { selectChannelFaults } from '../../../pacing/channel-faults';
 import { Refusal } from '../../../refusal';
+
+export const Readiness = z.object({
+  status: z.string(),
+  channelFaults: z.array(
+    z.object({
+      channel: z.string(),
+      state: z.enum(['slowed', 'waiting']),
+      cause: z.string(),
+      reason: z.string(),
+      since: z.string(),
+      lastSeenAt: z.string(),
+    }),
+  ),
+});
+type Readiness = z.infer<typeof Readiness>;
 
 export const QueueDepths = z.object({
   queues: z.array(
@@ -36,12 +51,22 @@ export async function getQueueDepths(context: Context): Promise<QueueDepths> {
   };
 }
 
-export async function checkReadiness({ db, log }: Context) {
+/** A provider's fault leaves the server ready, since another copy would meet the same one. */
+export async function checkReadiness(context: Context): Promise<Readiness> {
   try {
-    await sql`select 1`.execute(db);
-    return { status: 'ok' };
+    const faults = await selectChannelFaults(context).orderBy('channel').execute();
+
+    return {
+      status: 'ok',
+      channelFaults: faults.map((fault) => ({
+        ...fault,
+        state: fault.cause === 'throttled' ? 'slowed' : 'waiting',
+        since: fault.since.toISOString(),
+        lastSeenAt: fault.lastSeenAt.toISOString(),
+      })),
+    };
   } catch (error) {
-    log.error({ err: error }, 'health check failed');
+    context.log.error({ err: error }, 'health check failed');
     throw new Refusal('unavailable', 'The database cannot be reached');
   }
 }

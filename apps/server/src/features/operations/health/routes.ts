@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
-import { checkReadiness, getQueueDepths, QueueDepths } from './checks';
+import { checkReadiness, getQueueDepths, QueueDepths, Readiness } from './checks';
 
 const Health = z.object({ status: z.string() });
 
@@ -12,8 +12,9 @@ export function healthRoutes(api: Api, context: Context): void {
       config: { access: 'anyone', rateLimit: false },
       logLevel: 'warn',
       schema: {
-        summary: 'Whether this copy of the server is ready to serve',
-        response: { 200: Health },
+        summary:
+          'Whether this copy of the server is ready, and which channels are slowed or waiting',
+        response: { 200: Readiness },
       },
     },
     () => checkReadiness(context),

@@ -120,7 +120,8 @@ async function leaveOnlyCounts({ db }: Context, userId: string): Promise<void> {
 
   await db
     .updateTable('deliveries')
-    .set({ reason: null, attempts: 0, batch: 0 })
+    .set({ reason: null, failure: null, attempts: 0, setbacks: 0, batch: 0 })
+    .set({ dueAt: null, claimedBy: null })
     .where('userId', '=', userId)
     .execute();
 }

@@ -1,0 +1,56 @@
+// The rows of `deliveries` say what is left to send. A job only gives a worker a turn at a channel.
+import { channels } from '@parish/contract';
+import type { Job } from 'pg-boss';
+import { secondsFromNow } from '../../../clock';
+import type { Context } from '../../../context';
+import { queues } from '../../../jobs';
+import { readPace } from '../../../pacing/pace';
+import { deliverBatch } from './deliver-batch';
+import { claimBatch, hasDeliveriesDue, releaseClaims } from './line';
+import { queueTurns, turnsPerChannel, type Turn } from './queue-deliveries';
+
+// A turn is short, so that channels share a worker, and one that is stopping soon has none left.
+const longestTurn = { batches: 10, seconds: 1 };
+
+export async function takeTurn(context: Context, job: Job<Turn>): Promise<void> {
+  const { clock } = context;
+  const { channel } = job.data;
+  const endsAt = secondsFromNow(clock, longestTurn.seconds);
+
+  // pg-boss runs a job again, under the same id, if it threw or its worker died.
+  if (job.retryCount > 0) await releaseClaims(context, job.id);
+
+  for (let count = 0; count < longestTurn.batches && clock.now() < endsAt; count++) {
+    const pace = await readPace(context, channel);
+    if (pace === 'paused') return;
+
+    const batch = await claimBatch(context, {
+      jobId: job.id,
+      channel,
+      isProbe: pace === 'probing',
+    });
+    if (!batch) return;
+
+    await deliverBatch(context, batch, pace);
+  }
+
+  await queueTurns(context, channel, 1);
+}
+
+/** Queues turns for whatever has come due, such as a retry, or a channel whose pause is over. */
+export async function wakeChannels(context: Context): Promise<void> {
+  for (const channel of channels) {
+    if (!(await hasDeliveriesDue(context, channel))) continue;
+
+    const pace = await readPace(context, channel);
+    if (pace === 'paused') continue;
+
+    const turns = await context.jobs.findJobs(queues.deliveries, {
+      data: { channel },
+      queued: true,
+    });
+    if (turns.some(({ state }) => state === 'created')) continue;
+
+    await queueTurns(context, channel, pace === 'probing' ? 1 : turnsPerChannel);
+  }
+}
