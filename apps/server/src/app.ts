@@ -17,6 +17,7 @@ import { prayerRoutes } from './features/library/prayers/routes';
 import { readingPublisherRoutes } from './features/library/readings/publisher-routes';
 import { readingRoutes } from './features/library/readings/routes';
 import { channelRoutes } from './features/messaging/channels/routes';
+import { flyerRoutes } from './features/messaging/flyers/routes';
 import { twilioRoutes } from './features/messaging/inbound-texts/twilio-routes';
 import { mailReportRoutes } from './features/messaging/mail-reports/routes';
 import { inboxRoutes } from './features/messaging/messages/inbox-routes';
@@ -115,6 +116,7 @@ export async function createApp(context: Context): Promise<Api> {
   inboxRoutes(api, context);
   messagePreviewRoutes(api, context);
   sendingRoutes(api, context);
+  flyerRoutes(api, context);
   unsubscribeRoutes(api, context);
   choicesPageRoutes(api, context);
 

@@ -12,6 +12,7 @@ export const table = {
   // Without a group in the query, it asks about the whole parish.
   'GET /v1/parishes/:id/reach': closedToAllThree,
   'POST /v1/parishes/:id/message-preview': openToAnyLeader,
+  'POST /v1/parishes/:id/flyers': openToAnyLeader,
   'POST /v1/parishes/:id/messages': openToAnyLeader,
   'GET /v1/parishes/:id/messages': openToAnyLeader,
   'GET /v1/parishes/:id/messages/:messageId': openToAnyLeader,

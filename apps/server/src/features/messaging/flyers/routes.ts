@@ -4,7 +4,7 @@ import type { Api } from '../../../http/api';
 import { fileOf, withFileBodies } from '../../../http/file-body';
 import { uploadFlyer } from './upload-flyer';
 
-const uploadsPerMinute = 20;
+const uploadsPerMinute = 60;
 
 export function flyerRoutes(api: Api, context: Context): void {
   withFileBodies(api, { megabytes: limits.flyerMegabytes, noun: 'flyer' }, (scope) => {

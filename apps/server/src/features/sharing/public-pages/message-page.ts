@@ -30,7 +30,7 @@ const wording = {
   },
 };
 
-/** The whole of a message that was cut to fit in a text. Undefined if the link does not work. */
+/** The whole of a message that did not fit in a text. Undefined if the link does not work. */
 export async function messagePage(
   context: Context,
   token: string,
