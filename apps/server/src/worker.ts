@@ -11,13 +11,12 @@ import { recordReach } from './features/messaging/reach/reach-history';
 import { clearExpired } from './features/operations/housekeeping/clear-expired';
 import { announceRequests } from './features/people/groups/announce-requests';
 import { sendAnswer } from './features/people/groups/send-answer';
-import type { RequestAnswer } from './features/people/lists/request-answers';
-import type { QueuedMail } from './features/people/single-mail/queue-mail';
 import { sendQueuedMail } from './features/people/single-mail/send-mail';
-import type { SingleText } from './features/people/single-texts/queue-text';
 import { sendQueuedText } from './features/people/single-texts/send-text';
 import { refreshDueFeeds } from './features/schedule/calendar-import/refresh-feeds';
+import type { Outcome } from './gateways/outcome';
 import { queues } from './jobs';
+import { settleJob, type SingleSend } from './pacing/single-sends';
 
 /** Works until the context is closed. Any number of processes may do so at once. */
 export async function startWorker(context: Context): Promise<void> {
@@ -39,6 +38,23 @@ export async function startWorker(context: Context): Promise<void> {
     jobs.once('stopped', stop);
   }
 
+  async function workOnSingles<Data extends SingleSend>(
+    queue: string,
+    send: (context: Context, data: Data) => Promise<Outcome | undefined>,
+    { atOnce, hoursWorthSending }: { atOnce: number; hoursWorthSending: number },
+  ) {
+    await jobs.work<Data>(
+      queue,
+      { localConcurrency: atOnce, burstWhenBatchFull: true, notifyPollingIntervalSeconds: 15 },
+      async (singles) => {
+        for (const job of singles) {
+          const outcome = await send(context, job.data).catch(reportAndFail);
+          await settleJob(context, job, outcome, hoursWorthSending);
+        }
+      },
+    );
+  }
+
   await jobs.work<Turn>(
     queues.deliveries,
     {
@@ -55,41 +71,10 @@ export async function startWorker(context: Context): Promise<void> {
   repeat(1, wakeChannels);
   repeat(15, holdLateMessages);
 
-  await jobs.work<QueuedMail>(
-    queues.singleMails,
-    { burstWhenBatchFull: true, notifyPollingIntervalSeconds: 15 },
-    async (mails) => {
-      for (const { id, data } of mails) {
-        const isDeferred = await sendQueuedMail(context, data).catch(reportAndFail);
-        if (isDeferred) throw new Error('The provider asked us to try again later.');
-
-        // A finished job would be kept for an hour, and a notice's holds a former address.
-        await jobs.deleteJob(queues.singleMails, id);
-      }
-    },
-  );
-
-  await jobs.work<SingleText>(
-    queues.singleTexts,
-    // A whole congregation may text the keyword in the same minute.
-    { localConcurrency: 3, burstWhenBatchFull: true, notifyPollingIntervalSeconds: 15 },
-    async (texts) => {
-      for (const { id, data } of texts) {
-        const isDeferred = await sendQueuedText(context, data).catch(reportAndFail);
-        if (isDeferred) throw new Error('The provider asked us to try again later.');
-
-        await jobs.deleteJob(queues.singleTexts, id);
-      }
-    },
-  );
-
-  await jobs.work<RequestAnswer>(
-    queues.requestAnswers,
-    { burstWhenBatchFull: true, notifyPollingIntervalSeconds: 15 },
-    async (answers) => {
-      for (const { data } of answers) await sendAnswer(context, data).catch(reportAndFail);
-    },
-  );
+  await workOnSingles(queues.singleMails, sendQueuedMail, { atOnce: 1, hoursWorthSending: 72 });
+  // A whole congregation may text the keyword in the same minute.
+  await workOnSingles(queues.singleTexts, sendQueuedText, { atOnce: 3, hoursWorthSending: 24 });
+  await workOnSingles(queues.requestAnswers, sendAnswer, { atOnce: 1, hoursWorthSending: 72 });
 
   await jobs.schedule(queues.requestAnnouncements, '*/5 * * * *');
   await jobs.work(queues.requestAnnouncements, { pollingIntervalSeconds: 30 }, () =>

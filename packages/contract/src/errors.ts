@@ -37,6 +37,7 @@ export const refusalStatuses = {
   left_group: 409,
   not_in_group: 409,
   already_approved: 409,
+  parish_closed: 409,
   group_archived: 409,
   group_name_taken: 409,
   church_in_use: 409,

@@ -21,3 +21,10 @@ export interface ChannelFault {
   cause: 'throttled' | 'down' | 'rejected';
   reason: string;
 }
+
+const merit = { refused: 0, deferred: 1, unavailable: 2, accepted: 3 };
+
+/** What became of a push to one person, given what became of it on each of their devices. */
+export function bestOutcome(outcomes: Outcome[]): Outcome {
+  return outcomes.reduce((best, next) => (merit[next.status] > merit[best.status] ? next : best));
+}

@@ -108,3 +108,10 @@ export function isRecipientsOwn(outcome: Outcome, lastReason: string | null, pac
 
   return pace === 'full' || (pace === 'slowed' && outcome.cause !== 'throttled');
 }
+
+/** Only a rejection spends a try. Silence or throttling may yet prove to be the provider's. */
+export function asOwnFault(outcome: Outcome): Outcome {
+  const isRejection = outcome.status === 'unavailable' && outcome.cause === 'rejected';
+
+  return isRejection ? { status: 'deferred', reason: outcome.reason } : outcome;
+}

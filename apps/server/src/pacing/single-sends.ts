@@ -5,7 +5,7 @@ import { minutesAgo } from '../clock';
 import type { Context } from '../context';
 import { inTransaction } from '../db/in-transaction';
 import type { Outcome } from '../gateways/outcome';
-import { adjustPace, isRecipientsOwn, readPace, reserveSends } from './pace';
+import { adjustPace, asOwnFault, isRecipientsOwn, readPace, reserveSends } from './pace';
 
 /** Part of a job's data. */
 export interface SingleSend {
@@ -28,10 +28,11 @@ export async function sendAtPace(
   if (pace !== 'full' && (await reserveSends(context, channel, 1)) === 0) return notYet;
 
   const outcome = await send();
+  if (outcome.status !== 'accepted') context.log.warn({ channel, ...outcome }, 'a send did not go');
 
-  if (!isRecipientsOwn(outcome, putOff?.reason ?? null, pace)) {
-    await adjustPace(context, channel, pace, [outcome]);
-  }
+  if (isRecipientsOwn(outcome, putOff?.reason ?? null, pace)) return asOwnFault(outcome);
+
+  await adjustPace(context, channel, pace, [outcome]);
   return outcome;
 }
 

@@ -37,6 +37,7 @@ const refusals = {
   already_approved: 'This request has already been approved.',
   left_group:
     'This person left the group, so only they can rejoin. They can now do so without approval.',
+  parish_closed: 'This parish is closed, and can send nothing.',
   group_archived: 'This group has been archived.',
   church_in_use: 'Events are held at this church. Move them first.',
   edited_meanwhile: 'Someone else changed this while you were editing.',

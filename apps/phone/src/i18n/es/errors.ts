@@ -50,6 +50,7 @@ export const errors: Catalogue['errors'] = {
     already_approved: 'Esta solicitud ya fue aprobada.',
     left_group:
       'Esta persona dejó el grupo, y solo ella puede volver a unirse. Ya puede hacerlo sin aprobación.',
+    parish_closed: 'Esta parroquia está cerrada y no puede enviar nada.',
     group_archived: 'Este grupo está archivado.',
     church_in_use: 'Hay eventos en esta iglesia. Primero cámbielos de lugar.',
     edited_meanwhile: 'Otra persona cambió esto mientras usted lo editaba.',

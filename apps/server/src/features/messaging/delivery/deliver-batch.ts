@@ -1,6 +1,12 @@
 import type { Context } from '../../../context';
 import type { Outcome } from '../../../gateways/outcome';
-import { adjustPace, isRecipientsOwn, reserveSends, type Pace } from '../../../pacing/pace';
+import {
+  adjustPace,
+  asOwnFault,
+  isRecipientsOwn,
+  reserveSends,
+  type Pace,
+} from '../../../pacing/pace';
 import { holdIfManyAreDead } from './holds';
 import type { Batch, Claimed } from './line';
 import { loadRecipients } from './load-recipients';
@@ -96,13 +102,6 @@ async function send(
 
   await adjustPace(context, channel, pace, aboutChannel);
   return verdicts;
-}
-
-/** Only a rejection spends a try. Silence or throttling may yet prove to be the provider's. */
-function asOwnFault(outcome: Outcome): Outcome {
-  const isRejection = outcome.status === 'unavailable' && outcome.cause === 'rejected';
-
-  return isRejection ? { status: 'deferred', reason: outcome.reason } : outcome;
 }
 
 function idsOf(deliveries: Claimed[]): string[] {

@@ -1,17 +1,10 @@
 import type { Language } from '@parish/liturgy/vocabulary';
 import { pushPreview } from '@parish/presentation';
 import type { Context } from '../../../context';
-import type { Outcome } from '../../../gateways/outcome';
+import { bestOutcome } from '../../../gateways/outcome';
 import { channelOff, type Attempt, type Notice, type Recipient } from './notice';
 import { forgetDevice, keepTickets, type Ticket } from './push-receipts';
 import { wording } from './wording';
-
-const merit: Record<Outcome['status'], number> = {
-  refused: 0,
-  deferred: 1,
-  unavailable: 2,
-  accepted: 3,
-};
 
 /** A person's outcome is the best of their devices', so that a retry never repeats a push. */
 export async function sendPushes(context: Context, notice: Notice, recipients: Recipient[]) {
@@ -30,9 +23,8 @@ export async function sendPushes(context: Context, notice: Notice, recipients: R
     }
     if (outcome.status === 'refused' && outcome.gone) await forgetDevice(context, token, sentAt);
 
-    const best = attempts.get(userId)?.outcome;
-    if (!best || merit[outcome.status] > merit[best.status])
-      attempts.set(userId, { userId, outcome });
+    const soFar = attempts.get(userId)?.outcome ?? outcome;
+    attempts.set(userId, { userId, outcome: bestOutcome([soFar, outcome]) });
   }
 
   await keepTickets(context, { messageId: notice.id, sentAt }, tickets);

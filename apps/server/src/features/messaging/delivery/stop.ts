@@ -55,7 +55,7 @@ export async function beginSending(transaction: Context, parishIds: string[]): P
     .where('closedAt', 'is not', null)
     .executeTakeFirst();
 
-  if (closed) throw new Refusal('conflict', `${closed.name} is closed, and can send nothing`);
+  if (closed) throw new Refusal('parish_closed', `${closed.name} is closed, and can send nothing`);
 }
 
 function lockSending({ db }: Context, parishId: string): Promise<void> {

@@ -1,5 +1,7 @@
 import type { Context } from '../../../context';
+import { bestOutcome, type Outcome } from '../../../gateways/outcome';
 import type { Push } from '../../../gateways/push-sender';
+import { sendAtPace, type SingleSend } from '../../../pacing/single-sends';
 import { listSmsSubscriptions } from '../accounts/sms-consents';
 import type { RequestAnswer } from '../lists/request-answers';
 import { queueMail } from '../single-mail/queue-mail';
@@ -9,8 +11,14 @@ import { answerWording } from './request-wording';
 /**
  * Tells the person in one way: by email, or else by push, or else by text if they agreed to any of
  * the parish's. Email comes first because a push to a deleted app is accepted and then lost.
+ * Resolves to the push channel's fault, if the answer must wait for it.
  */
-export async function sendAnswer(context: Context, { userId, groupId, decision }: RequestAnswer) {
+export async function sendAnswer(
+  context: Context,
+  answer: RequestAnswer & SingleSend,
+): Promise<Outcome | undefined> {
+  const { userId, groupId, decision } = answer;
+
   const request = await context.db
     .selectFrom('users')
     .innerJoin('groups', (join) => join.on('groups.id', '=', groupId))
@@ -29,8 +37,9 @@ export async function sendAnswer(context: Context, { userId, groupId, decision }
 
   const { subject } = wording[request.language];
   const data = { type: 'group', parishId: request.parishId };
-  const wasPushed = await push(context, userId, { title: request.parish, body: subject, data });
-  if (wasPushed) return;
+  const pushed = await push(context, answer, { title: request.parish, body: subject, data });
+  if (pushed?.status === 'accepted') return;
+  if (pushed?.status === 'unavailable') return pushed;
 
   const subscriptions = await listSmsSubscriptions(context, userId);
   const agreement = subscriptions.find(({ parishId }) => parishId === request.parishId);
@@ -43,15 +52,22 @@ export async function sendAnswer(context: Context, { userId, groupId, decision }
   });
 }
 
-/** Resolves to whether it was accepted for any of the person's devices. */
-async function push({ db, pushSender }: Context, userId: string, content: Omit<Push, 'to'>) {
+async function push(
+  context: Context,
+  answer: RequestAnswer & SingleSend,
+  content: Omit<Push, 'to'>,
+) {
+  const { db, pushSender } = context;
+
   const devices = await db
     .selectFrom('devices')
     .select('token')
-    .where('userId', '=', userId)
+    .where('userId', '=', answer.userId)
     .execute();
-  if (!pushSender || devices.length === 0) return false;
+  if (!pushSender || devices.length === 0) return undefined;
 
-  const outcomes = await pushSender.send(devices.map(({ token }) => ({ ...content, to: token })));
-  return outcomes.some(({ status }) => status === 'accepted');
+  const pushes = devices.map(({ token }) => ({ ...content, to: token }));
+  return sendAtPace(context, 'push', answer, async () =>
+    bestOutcome(await pushSender.send(pushes)),
+  );
 }

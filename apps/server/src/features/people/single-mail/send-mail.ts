@@ -1,22 +1,17 @@
 import type { Context } from '../../../context';
 import { theService } from '../../../emails/layout';
 import type { Outcome } from '../../../gateways/outcome';
+import { sendAtPace, type SingleSend } from '../../../pacing/single-sends';
 import { withPlainPunctuation } from '../../../text/sms-encoding';
 import { isStopped } from '../single-texts/stopped-numbers';
 import { composeSingleMail } from './compose-mail';
 import type { QueuedMail } from './queue-mail';
 
-/** Resolves to whether it is worth trying again later. */
-export async function sendQueuedMail(context: Context, mail: QueuedMail): Promise<boolean> {
-  const outcome = await send(context, mail);
-  if (!outcome || outcome.status === 'accepted') return false;
-
-  context.log.warn(outcome, 'a single mail was not sent');
-  return outcome.status === 'deferred';
-}
-
 /** Resolves to nothing when there is no way to reach them. */
-async function send(context: Context, mail: QueuedMail): Promise<Outcome | undefined> {
+export async function sendQueuedMail(
+  context: Context,
+  mail: QueuedMail & SingleSend,
+): Promise<Outcome | undefined> {
   const { mailer, smsSender, settings } = context;
   const { wording, officePath, requestedBy, orText } = mail;
 
@@ -26,24 +21,26 @@ async function send(context: Context, mail: QueuedMail): Promise<Outcome | undef
   const { subject, paragraphs } = wording[user.language];
   const link = officePath && `${settings.PUBLIC_URL}/office${officePath}`;
 
-  if (user.email) {
+  if (mailer && user.email && !user.emailDeadAt) {
     const requester = requestedBy && (await nameOf(context, requestedBy));
     const { email: to, language } = user;
+    const email = composeSingleMail({ to, language, subject, paragraphs, link, requester });
 
-    return mailer?.send(composeSingleMail({ to, language, subject, paragraphs, link, requester }));
+    return sendAtPace(context, 'email', mail, () => mailer.send(email));
   }
 
-  if (!orText || !user.phone || (await isStopped(context, user.phone))) return undefined;
+  const to = user.phone;
+  if (!smsSender || !orText || !to || (await isStopped(context, to))) return undefined;
 
   const body = withPlainPunctuation(`${theService.sender}: ${subject}. ${link ?? ''}`).trimEnd();
-  return smsSender?.send({ to: user.phone, body, purpose: 'message' });
+  return sendAtPace(context, 'sms', mail, () => smsSender.send({ to, body, purpose: 'message' }));
 }
 
 async function findRecipient({ db }: Context, mail: QueuedMail) {
   if ('userId' in mail) {
     return db
       .selectFrom('users')
-      .select(['email', 'phone', 'language'])
+      .select(['email', 'emailDeadAt', 'phone', 'language'])
       .where('id', '=', mail.userId)
       .executeTakeFirst();
   }
@@ -51,6 +48,7 @@ async function findRecipient({ db }: Context, mail: QueuedMail) {
   const { kind, address, language } = mail.formerAddress;
   return {
     email: kind === 'email' ? address : null,
+    emailDeadAt: null,
     phone: kind === 'phone' ? address : null,
     language,
   };
