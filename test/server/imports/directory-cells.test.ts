@@ -128,3 +128,13 @@ test("a parish abroad is not held to the United States' states and ZIPs", async 
     { region: 'Jalisco', timezone: 'America/Mexico_City' },
   ]);
 });
+
+test.each([
+  ['Office@Example.org', 'office@example.org'],
+  ['mailto:office@example.org; pastor@example.org', 'office@example.org'],
+  ['see website', null],
+])('the email %s is kept as %s', async (cell, email) => {
+  await api.importDirectory(csv('Name,ZIP,E-mail', `St. Ann,76701,${cell}`));
+
+  expect(await allParishes()).toMatchObject([{ email }]);
+});

@@ -1,4 +1,4 @@
-import { limits, ParishDetails } from '@parish/contract';
+import { Email, limits, ParishDetails } from '@parish/contract';
 import { type CalendarRegion, calendarRegions } from '@parish/liturgy/vocabulary';
 import { shorten } from '@parish/presentation';
 import { findPhoneNumbersInText } from 'libphonenumber-js';
@@ -111,6 +111,21 @@ export function readPhone(text: string): Reading<string> {
 /** Without its country, a number abroad cannot be told from other text. */
 export function readForeignPhone(text: string): Reading<string> {
   return fitsPhoneField(text) ? { value: text } : unreadable(text, 'a phone number');
+}
+
+/** The first address. */
+export function readEmail(text: string): Reading<string> {
+  const words = text
+    .replace(/mailto:/gi, '')
+    .split(/[ ,;|<>()]+/, mostWordsSearched)
+    .filter(Boolean);
+
+  for (const word of words) {
+    const value = Email.safeParse(word).data;
+
+    if (value) return words.length > 1 ? partOf(text, value) : { value };
+  }
+  return unreadable(text, 'an email address');
 }
 
 /** The first address, with a doubled or mistyped "http://" put right. */

@@ -7,6 +7,7 @@ import {
   isPlaceholder,
   readCalendarRegion,
   readDegrees,
+  readEmail,
   readForeignPhone,
   readId,
   readLatitude,
@@ -45,6 +46,7 @@ export const directoryColumns = {
   timeZone: ['tz'],
   calendarRegion: [],
   phone: ['phone number', 'telephone', 'tel'],
+  email: ['email address', 'e-mail', 'parish email', 'office email'],
   website: ['url', 'web', 'web address', 'website url'],
   givingUrl: ['giving link'],
 };
@@ -113,6 +115,7 @@ export function readListing({ row, cells: rawCells, times }: DirectoryRow, gazet
     timezone: read('timeZone', readZone),
     calendarRegion,
     phone: read('phone', isAbroad ? readForeignPhone : readPhone),
+    email: read('email', readEmail),
     website: read('website', readWebAddress),
     givingUrl: read('givingUrl', readWebAddress),
     faults,

@@ -55,7 +55,7 @@ export function mergeListing(
     timezone: choose('timezone', listing.timezone ?? zoneThere) ?? zoneThere,
     calendarRegion: calendarRegion ?? usualCalendar,
     phone: choose('phone', listing.phone) ?? null,
-    email: choose('email') ?? null,
+    email: choose('email', listing.email) ?? null,
     website: choose('website', listing.website) ?? null,
     givingUrl: choose('givingUrl', listing.givingUrl) ?? null,
   };
