@@ -79,6 +79,7 @@ export const serverFolders = {
     'inbound-texts',
     'mail-reports',
     'messages',
+    'drafts',
     'reach',
     'unsubscribe',
     'choices-page',

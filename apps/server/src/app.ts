@@ -18,6 +18,7 @@ import { readingPublisherRoutes } from './features/library/readings/publisher-ro
 import { readingRoutes } from './features/library/readings/routes';
 import { channelRoutes } from './features/messaging/channels/routes';
 import { flyerRoutes } from './features/messaging/flyers/routes';
+import { draftRoutes } from './features/messaging/drafts/routes';
 import { twilioRoutes } from './features/messaging/inbound-texts/twilio-routes';
 import { mailReportRoutes } from './features/messaging/mail-reports/routes';
 import { inboxRoutes } from './features/messaging/messages/inbox-routes';
@@ -116,6 +117,7 @@ export async function createApp(context: Context): Promise<Api> {
   inboxRoutes(api, context);
   messagePreviewRoutes(api, context);
   sendingRoutes(api, context);
+  draftRoutes(api, context);
   flyerRoutes(api, context);
   unsubscribeRoutes(api, context);
   choicesPageRoutes(api, context);

@@ -9,6 +9,7 @@ export * from './event-titles';
 export * from './language-names';
 export * from './message-previews';
 export * from './midnight';
+export * from './missed-causes';
 export * from './name-with-city';
 export * from './recurrence-words';
 export * from './schedule-rows';

@@ -7,6 +7,7 @@ import { eventBuilders } from './events';
 import { groupBuilders } from './groups';
 import { licensedReadingBuilders } from './licensed-readings';
 import { listedTimeBuilders } from './listed-times';
+import { messageDraftBuilders } from './message-drafts';
 import { messageBuilders } from './messages';
 import { parishBuilders } from './parishes';
 import { prayerBuilders } from './prayers';
@@ -22,6 +23,7 @@ export function createGiven(context: Context, baseUrl: string) {
     ...groupBuilders(context),
     ...licensedReadingBuilders(context),
     ...listedTimeBuilders(context),
+    ...messageDraftBuilders,
     ...messageBuilders(context),
     ...parishBuilders(context),
     ...prayerBuilders(context),

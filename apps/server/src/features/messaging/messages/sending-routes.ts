@@ -1,6 +1,5 @@
 import {
   IdParams,
-  NewMessage,
   PageQuery,
   SentMessage,
   SentMessageParams,
@@ -9,24 +8,9 @@ import {
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
-import { sendMessage } from './send-message';
 import { getSentMessage, listSentMessages } from './sent-messages';
 
 export function sendingRoutes(api: Api, context: Context): void {
-  api.post(
-    '/v1/parishes/:id/messages',
-    {
-      config: { access: 'staff-or-any-leader' },
-      schema: {
-        summary: 'Send a message to the parish or to one group. A repeated id sends nothing new.',
-        params: IdParams,
-        body: NewMessage,
-        response: { 200: SentMessage },
-      },
-    },
-    (request) => sendMessage(context, callerOf(request), request.params.id, request.body),
-  );
-
   api.get(
     '/v1/parishes/:id/messages',
     {

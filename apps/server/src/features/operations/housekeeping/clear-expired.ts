@@ -4,6 +4,7 @@ import type { Context } from '../../../context';
 import { deleteUnusedUploads } from '../../bulletins/editions/unused-uploads';
 import { forgetOldClaims } from '../../directory/claims/decide-claim';
 import { forgetOldMessageLinks } from '../../messaging/delivery/message-links';
+import { forgetDeletedDrafts } from '../../messaging/drafts/edit-drafts';
 import { forgetOldInboundTexts } from '../../messaging/inbound-texts/receive-text';
 import { forgetOldChallenges } from '../../people/codes/challenge-limits';
 import { forgetRemovedContacts } from '../../people/contacts/forget-removed';
@@ -20,6 +21,7 @@ export async function clearExpired(context: Context): Promise<void> {
   await forgetOldTextCounts(context);
   await forgetOldInboundTexts(context);
   await forgetOldMessageLinks(context);
+  await forgetDeletedDrafts(context);
   await forgetOldClaims(context);
   await forgetOldReports(context);
   await deleteUnusedUploads(context);
