@@ -20,6 +20,7 @@ import { GroupPage } from './features/groups/group-page';
 import { GroupsPage } from './features/groups/groups-page';
 import { InvitePage } from './features/invite/invite-page';
 import { ComposerPage } from './features/messages/composer-page';
+import { DraftPage } from './features/messages/draft-page';
 import { MessagesPage } from './features/messages/messages-page';
 import { SentMessagePage } from './features/messages/sent-message-page';
 import { LinkPage } from './features/sign-in/link-page';
@@ -35,6 +36,7 @@ const leaderRoutes: RouteObject[] = [
   { index: true, Component: FirstPage },
   { path: 'messages', Component: MessagesPage },
   { path: 'messages/new', Component: ComposerPage },
+  { path: 'messages/drafts/:draftId', Component: DraftPage },
   { path: 'messages/:messageId', Component: SentMessagePage },
   { path: 'groups', Component: GroupsPage },
   { path: 'groups/:groupId', Component: GroupPage },

@@ -1,4 +1,4 @@
-import { Audience, NewMessage } from '@parish/contract';
+import { Audience, DraftContent, MessageDraft, NewMessage } from '@parish/contract';
 import { z } from 'zod';
 
 /** What a composer holds, finished or not. */
@@ -15,21 +15,28 @@ export const MessageForm = z.object({
   body: z.string(),
   flyer: z.array(z.string()),
   sendAt: z.string().nullable(),
+  /** The shared draft as the composer last knew it, or null if it knows of none. */
+  base: MessageDraft.nullable(),
+  /** What has been sent to the server since, without an answer that it was stored. */
+  tries: z.array(DraftContent),
 });
 export type MessageForm = z.infer<typeof MessageForm>;
 
-const { alsoTo, flyer, sendAt } = MessageForm.shape;
+const { alsoTo, flyer, sendAt, base, tries } = MessageForm.shape;
 
 /** A form as a phone or a browser kept it, perhaps before these fields existed. */
 export const KeptMessageForm = MessageForm.extend({
   alsoTo: alsoTo.default([]),
   flyer: flyer.default([]),
   sendAt: sendAt.default(null),
+  base: base.default(null),
+  tries: tries.default([]),
 });
 
 export const FinishedMessageForm = MessageForm.extend({
   title: NewMessage.shape.title,
   body: NewMessage.shape.body,
+  sendAt: DraftContent.shape.sendAt,
 });
 
 export function newMessageForm(

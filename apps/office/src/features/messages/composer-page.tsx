@@ -1,5 +1,5 @@
-import { Button, Group, SimpleGrid } from '@mantine/core';
-import type { ParishRole, StaffGroup } from '@parish/contract';
+import { SimpleGrid } from '@mantine/core';
+import type { MessageDraft, ParishRole, StaffGroup } from '@parish/contract';
 import { audienceOf } from '@parish/editing';
 import { useGrant } from '../../data/use-grant';
 import { confirm } from '../../ui/confirm';
@@ -10,6 +10,10 @@ import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { RestoredDraftNotice } from '../../ui/restored-draft-notice';
 import { useGroups } from '../groups/use-groups';
+import { ComposerActions } from './drafts/composer-actions';
+import { DraftStatusNotice } from './drafts/composer-notices';
+import { SendLaterField } from './drafts/send-later-field';
+import { sendTimeWords } from './drafts/send-time';
 import { MessageFields } from './message-fields';
 import { MessagePreviews } from './message-previews';
 import { useComposer, wholeParish } from './use-composer';
@@ -24,12 +28,11 @@ export function ComposerPage() {
   );
 }
 
-function Composer({ groups }: { groups: StaffGroup[] }) {
-  const { parish, role, firstAudience } = useGrant();
-  const { control, handleSubmit, draft, restored, send, isSending, problem } = useComposer(
-    parish.id,
-    firstAudience,
-  );
+export function Composer({ groups, saved }: { groups: StaffGroup[]; saved?: MessageDraft }) {
+  const { role } = useGrant();
+  const { form, restored, composer } = useComposer(saved);
+  const { control } = form;
+  const draft = composer.values;
 
   const { group, isAudienceGone } = audienceOf(groups, draft.groupId, role);
   const audiences = audienceChoices(groups, draft.groupId ?? wholeParish, role);
@@ -37,36 +40,29 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
     ? 'The group that you chose is archived. Choose who gets this message.'
     : 'Choose who gets this message.';
 
-  const submit = handleSubmit(async (message) => {
-    const agreed = await confirm({
-      title: `Send to ${group?.name ?? 'the whole parish'}?`,
-      message: 'A message cannot be changed or taken back once it is sent.',
-      confirmLabel: 'Send now',
-      cancelLabel: 'Keep editing',
-    });
-    if (agreed) send(message);
+  const submit = form.handleSubmit(async ({ sendAt }) => {
+    if (await confirmSending(group?.name ?? 'the whole parish', sendAt)) composer.send();
   });
 
   return (
     <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xl">
       <Form onSubmit={submit}>
+        <DraftStatusNotice draft={draft.base} />
         <RestoredDraftNotice
           restored={restored}
-          describe={({ groupId, title, body }) => ({
+          describe={({ groupId, title, body, sendAt }) => ({
             'Send to':
               audiences.find(({ value }) => value === (groupId ?? wholeParish))?.label ?? '',
             Title: title,
             Message: body,
+            'Send later': sendAt ? sendTimeWords(sendAt) : '',
           })}
         />
         <SelectField control={control} name="groupId" label="Send to" data={audiences} />
         <MessageFields control={control} />
-        <ErrorText error={isAudienceGone ? audienceGone : problem} />
-        <Group>
-          <Button type="submit" loading={isSending} disabled={isAudienceGone}>
-            Send
-          </Button>
-        </Group>
+        <SendLaterField control={control} />
+        {isAudienceGone && <ErrorText error={audienceGone} />}
+        <ComposerActions composer={composer} canSend={!isAudienceGone} />
       </Form>
 
       <MessagePreviews
@@ -78,6 +74,17 @@ function Composer({ groups }: { groups: StaffGroup[] }) {
       />
     </SimpleGrid>
   );
+}
+
+function confirmSending(audience: string, sendAt: string | null) {
+  return confirm({
+    title: `Send to ${audience}?`,
+    message: sendAt
+      ? `It will go on ${sendTimeWords(sendAt)}. You can change or cancel it until then.`
+      : 'A message cannot be changed or taken back once it is sent.',
+    confirmLabel: sendAt ? 'Schedule' : 'Send now',
+    cancelLabel: 'Keep editing',
+  });
 }
 
 function audienceChoices(groups: StaffGroup[], chosenId: string, role: ParishRole['role']) {

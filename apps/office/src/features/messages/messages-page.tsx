@@ -10,7 +10,9 @@ import { formatCount } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { ParishTime } from '../../ui/parish-time';
 import { QueryState } from '../../ui/query-state';
+import { Section } from '../../ui/section';
 import { ShowMore } from '../../ui/show-more';
+import { DraftList } from './drafts/draft-list';
 import { senderOf } from './sender-of';
 
 export function MessagesPage() {
@@ -34,7 +36,10 @@ export function MessagesPage() {
         </Button>
       }
     >
-      <QueryState query={query}>{(messages) => <MessageTable messages={messages} />}</QueryState>
+      <DraftList />
+      <Section title="Sent">
+        <QueryState query={query}>{(messages) => <MessageTable messages={messages} />}</QueryState>
+      </Section>
       <ShowMore query={query} />
     </Page>
   );
@@ -57,7 +62,7 @@ function MessageTable({ messages }: { messages: SentMessage[] }) {
       <Table.Thead>
         <Table.Tr>
           <Table.Th w="50%">Message</Table.Th>
-          <Table.Th>To</Table.Th>
+          <Table.Th w="22%">To</Table.Th>
           <Table.Th>Delivery</Table.Th>
         </Table.Tr>
       </Table.Thead>

@@ -1,64 +1,70 @@
+import type { MessageDraft } from '@parish/contract';
 import {
   FinishedMessageForm,
+  formOfDraft,
+  hasUnsavedMessage,
   KeptMessageForm,
-  MessageForm,
   newMessageForm,
   ToldSheet,
-  useMessageSending,
+  useMessageComposer,
 } from '@parish/editing';
-import { useWatch } from 'react-hook-form';
 import { useNavigate, useSearchParams } from 'react-router';
 import { useServices } from '../../data/services';
 import { useDiscardableDraft, useKeptDraft, useRestoredDraft } from '../../data/tab-drafts';
+import { useGrant } from '../../data/use-grant';
+import { toast } from '../../ui/toast';
 import { afterSaving, useUnsavedWork } from '../../ui/unsaved-work';
 import { useSchemaForm } from '../../ui/use-schema-form';
 
 export const wholeParish = '';
 
-const wentOutEarlier =
-  'This message went out before your last changes. Press Send again to send this version as a second message.';
+const toasts = {
+  scheduled: 'Message scheduled',
+  saved: 'Draft saved',
+  cancelled: 'It will not be sent, and is a draft again',
+  deleted: 'Message deleted',
+};
 
-export function useComposer(parishId: string, firstAudience: string | null) {
+/** `saved` is undefined for a new message. */
+export function useComposer(saved: MessageDraft | undefined) {
   const { api, queryClient, newId } = useServices();
+  const { parish, firstAudience } = useGrant();
   const navigate = useNavigate();
   const [search] = useSearchParams();
 
   const kept = useRestoredDraft(KeptMessageForm);
-  const offered = newMessageForm({
-    id: newId(),
-    groupId: search.get('group') ?? firstAudience,
-    title: search.get('title') ?? '',
-    body: search.get('body') ?? '',
-  });
-  const { control, handleSubmit, reset, setValue } = useSchemaForm(
-    FinishedMessageForm,
-    kept ?? offered,
-  );
-  const restored = useDiscardableDraft(offered, kept, reset);
+  const offered = saved
+    ? formOfDraft(saved)
+    : newMessageForm({
+        id: newId(),
+        groupId: search.get('group') ?? firstAudience,
+        title: search.get('title') ?? '',
+        body: search.get('body') ?? '',
+      });
+  const form = useSchemaForm(FinishedMessageForm, kept ?? offered);
+  const restored = useDiscardableDraft(offered, kept, form.reset);
 
-  const draft = MessageForm.parse(useWatch({ control }));
-  const hasWork = draft.title !== '' || draft.body !== '';
-  useUnsavedWork(hasWork);
-  useKeptDraft(draft, hasWork);
-
-  const { sending, send } = useMessageSending({
+  const composer = useMessageComposer({
     api,
-    parishId,
+    parish,
+    form,
     told: ToldSheet.safeParse(Object.fromEntries(search)).data,
-    renewId: () => setValue('id', newId()),
-    onOutcome: ({ sent }) => queryClient.setQueryData(['messages', parishId, sent.id], sent),
-    close({ id }) {
-      void navigate(`/parishes/${parishId}/messages/${id}`, { ...afterSaving, replace: true });
+    newId,
+    onFinished(done) {
+      if (done.kind !== 'sent') toast(toasts[done.kind]);
+      else queryClient.setQueryData(['messages', parish.id, done.message.id], done.message);
+    },
+    close(done) {
+      const list = `/parishes/${parish.id}/messages`;
+      const next = done.kind === 'sent' ? `${list}/${done.message.id}` : list;
+
+      void navigate(next, { ...afterSaving, replace: true });
     },
   });
 
-  return {
-    control,
-    handleSubmit,
-    draft,
-    restored,
-    send,
-    isSending: sending.isPending,
-    problem: sending.data?.wentOutEarlier ? wentOutEarlier : sending.error,
-  };
+  const hasWork = hasUnsavedMessage(composer.values);
+  useUnsavedWork(hasWork);
+  useKeptDraft(composer.values, hasWork);
+
+  return { form, restored, composer };
 }

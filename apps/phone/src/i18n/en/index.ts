@@ -10,6 +10,7 @@ import { flyers } from './flyers';
 import { groups } from './groups';
 import { home } from './home';
 import { liturgy } from './liturgy';
+import { later, messageDrafts } from './message-drafts';
 import { messages } from './messages';
 import { nearby } from './nearby';
 import { pages } from './pages';
@@ -59,6 +60,8 @@ export const en = {
   staffEvents,
   staffGroups,
   staffMessages,
+  messageDrafts,
+  later,
   tabs,
   times,
   welcome,

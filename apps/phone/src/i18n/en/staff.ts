@@ -13,6 +13,6 @@ export const staff = {
   composeDetail: 'To the whole parish or to one group',
   leaderComposeDetail: 'To a group that you lead. The parish’s staff see it too.',
   sentByLeader: 'Sent by {{name}}, group leader',
-  sentDetail: 'How many were delivered and read',
+  sentDetail: 'What is waiting to go, and how the rest went',
   groupsDetail: 'Create, edit and approve requests',
 };

@@ -11,6 +11,7 @@ import { flyers } from './flyers';
 import { groups } from './groups';
 import { home } from './home';
 import { liturgy } from './liturgy';
+import { later, messageDrafts } from './message-drafts';
 import { messages } from './messages';
 import { nearby } from './nearby';
 import { pages } from './pages';
@@ -60,6 +61,8 @@ export const es: Catalogue = {
   staffEvents,
   staffGroups,
   staffMessages,
+  messageDrafts,
+  later,
   tabs,
   times,
   welcome,

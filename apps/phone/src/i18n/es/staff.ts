@@ -15,6 +15,6 @@ export const staff: Catalogue['staff'] = {
   composeDetail: 'A toda la parroquia o a un grupo',
   leaderComposeDetail: 'A un grupo que usted coordina. El personal de la parroquia también lo ve.',
   sentByLeader: 'Enviado por {{name}}, de la coordinación del grupo',
-  sentDetail: 'Cuántos se entregaron y se leyeron',
+  sentDetail: 'Los mensajes por enviar, y cómo les fue a los demás',
   groupsDetail: 'Crear, editar y aprobar solicitudes',
 };

@@ -1,8 +1,8 @@
-import { NewMessage, type ParishRole } from '@parish/contract';
-import { audienceOf, useAudiences } from '@parish/editing';
+import type { MessageDraft, ParishRole } from '@parish/contract';
+import { audienceOf, contentOf, useAudiences } from '@parish/editing';
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/use-services';
 import { Button } from '../../../ui/button';
@@ -12,9 +12,13 @@ import { Screen } from '../../../ui/screen';
 import { RestoredDraftNotice } from '../../account/restored-draft-notice';
 import { DiscardDraftButton } from '../discard-draft-button';
 import { useStaffGroups } from '../groups/use-staff-groups';
+import { LaterField } from '../later-field';
 import { OnlineOnly } from '../online-only';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useParishRole } from '../use-staff-parish';
+import { DraftButtons, SendButtons } from './drafts/composer-buttons';
+import { DraftStatusNotice, ReplyNotices } from './drafts/composer-notices';
+import { useDraftWords } from './drafts/use-draft-words';
 import { MessageFields } from './message-fields';
 import { MessagePreview } from './message-preview';
 import { RepliesNote } from './replies-note';
@@ -26,27 +30,36 @@ export function ComposerScreen() {
   return parishRole ? <Composer {...parishRole} /> : <StaffOnlyScreen />;
 }
 
-function Composer({ parish, role, firstAudience }: ParishRole) {
+export function Composer({
+  parish,
+  role,
+  firstAudience,
+  saved,
+}: ParishRole & { saved?: MessageDraft }) {
   const { t } = useTranslation();
-  const { form, forgetDraft, restored, send, isSending, isSent, problem, forgetProblem } =
-    useComposer(parish.id, firstAudience);
+  const { when } = useDraftWords();
+  const { form, forgetDraft, restored, composer } = useComposer(parish, firstAudience, saved);
   const { control } = form;
   const { isDirty } = useFormState({ control });
+  const { field: sendAt } = useController({ control, name: 'sendAt' });
   const [isPreviewing, setIsPreviewing] = useState(false);
 
   const groupsQuery = useStaffGroups(parish.id);
   const groups = groupsQuery.data?.groups;
-  const [groupId, alsoTo] = useWatch({ control, name: ['groupId', 'alsoTo'] });
+  const { groupId, alsoTo, base } = composer.values;
   const audiences = useAudiences(useServices().api, parish.id, { groupId, alsoTo });
   const { group, isAudienceGone } = audienceOf(groups ?? [], groupId, role);
 
   const preview = form.handleSubmit(() => {
-    forgetProblem();
+    composer.forgetReplies();
     setIsPreviewing(true);
   });
 
   // Going back from the preview returns to the form, until the message is on its way.
-  usePreventRemove(isPreviewing && !isSending && !isSent, () => setIsPreviewing(false));
+  const isSending = composer.pending === 'send';
+  usePreventRemove(isPreviewing && !isSending && !composer.isFinished, () =>
+    setIsPreviewing(false),
+  );
 
   if (isPreviewing) {
     return (
@@ -55,21 +68,12 @@ function Composer({ parish, role, firstAudience }: ParishRole) {
         <MessagePreview
           parish={parish}
           group={group}
-          message={NewMessage.parse(form.getValues())}
+          message={{ ...composer.values, ...contentOf(composer.values) }}
         />
         <RepliesNote audiences={audiences} />
-        {problem !== null && (
-          <Notice icon="alert-circle-outline" tone="danger">
-            {problem}
-          </Notice>
-        )}
+        <ReplyNotices composer={composer} />
         <OnlineOnly>
-          <Button
-            icon="paper-plane"
-            label={t('staffMessages.send')}
-            busy={isSending}
-            onPress={() => void send()}
-          />
+          <SendButtons composer={composer} />
         </OnlineOnly>
         <Button
           variant="plain"
@@ -82,7 +86,8 @@ function Composer({ parish, role, firstAudience }: ParishRole) {
   }
 
   return (
-    <Screen key="fields" title={t('staffMessages.compose')}>
+    <Screen key="fields" title={t(base ? 'messageDrafts.edit' : 'staffMessages.compose')}>
+      <DraftStatusNotice draft={base} />
       <RestoredDraftNotice
         restored={restored}
         describe={(message) => ({
@@ -91,6 +96,7 @@ function Composer({ parish, role, firstAudience }: ParishRole) {
             t('staffMessages.wholeParish'),
           [t('staffMessages.title')]: message.title,
           [t('staffMessages.body')]: message.body,
+          [t('messageDrafts.sendLater')]: message.sendAt ? when(message.sendAt) : '',
         })}
       />
       <MessageFields
@@ -99,18 +105,26 @@ function Composer({ parish, role, firstAudience }: ParishRole) {
         offersWholeParish={role !== 'leader'}
         audiences={audiences}
       />
+      <LaterField
+        label={t('messageDrafts.sendLater')}
+        value={sendAt.value}
+        onChange={sendAt.onChange}
+        timezone={parish.timezone}
+      />
       {!groups && groupsQuery.error && <QueryFallback query={groupsQuery} />}
       {groups && isAudienceGone && (
         <Notice icon="people-outline">{t('staffMessages.audienceGone')}</Notice>
       )}
+      <ReplyNotices composer={composer} />
       <OnlineOnly>
         <Button
           label={t('staffMessages.preview')}
-          disabled={isAudienceGone || audiences.isOneGone}
+          disabled={isAudienceGone || audiences.isOneGone || composer.isBusy}
           onPress={() => void preview()}
         />
+        <DraftButtons composer={composer} />
       </OnlineOnly>
-      {isDirty && <DiscardDraftButton forgetDraft={forgetDraft} />}
+      {isDirty && !base && <DiscardDraftButton forgetDraft={forgetDraft} />}
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useSentTime } from '../../messages/use-sent-time';
+import { DraftList, useMessageDrafts } from './drafts/draft-list';
 import { TallyText } from './tally-text';
 import { useSentMessages } from './use-sent-messages';
 
@@ -21,6 +22,7 @@ export function SentMessagesScreen() {
   const router = useRouter();
   const { parishId } = useLocalSearchParams<{ parishId: string }>();
   const query = useSentMessages(parishId);
+  const draftsQuery = useMessageDrafts(parishId);
 
   const noneSent = (
     <EmptyState icon="paper-plane-outline" message={t('staffMessages.noneSent')}>
@@ -35,6 +37,10 @@ export function SentMessagesScreen() {
     <ListScreen
       title={t('staffMessages.sentTitle')}
       {...pagedList(query)}
+      onRefresh={() => Promise.all([query.refetch(), draftsQuery.refetch()])}
+      ListHeaderComponent={
+        <DraftList parishId={parishId} drafts={draftsQuery.data?.drafts ?? []} />
+      }
       data={query.data?.pages.flatMap((page) => page.messages)}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <SentRow message={item} />}

@@ -1,0 +1,1 @@
+export { DraftScreen as default } from '../../../../../features/staff/messages/draft-screen';
