@@ -84,6 +84,7 @@ export const westernParishes: SampleParish[] = [
     phone: '(541) 555-0192',
     website: 'https://tworivers.example.org',
     givingUrl: 'https://tworivers.example.org/give',
+    colour: 'blue',
     events: [
       vigilMass('17:30'),
       sundayMass('09:30'),

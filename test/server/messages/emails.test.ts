@@ -101,7 +101,7 @@ test('a reader who sees no pictures is given a link to the flyer, in their langu
 
   const { text } = await emailOf(parish, { flyer: [page.id] }, { language: 'es' });
 
-  expect(text).toContain(`Abrir el volante: ${url}${page.url}`);
+  expect(text).toContain(`Volante\nAbrir en tamaño completo: ${url}${page.url}`);
 });
 
 test('the longest message makes under 8 kB of HTML', async () => {

@@ -27,14 +27,18 @@ export function prose(text: string): Block {
 }
 
 function asParagraph(words: SafeHtml): SafeHtml {
-  // Outlook ignores white-space.
-  const lines = html.raw`${String(words).replace(/\r?\n/g, '<br>')}`;
+  return html`<p dir="auto" style="${styles.paragraph}">${withBreaks(words)}</p>`;
+}
 
-  return html`<p dir="auto" style="${styles.paragraph}">${lines}</p>`;
+/** Outlook ignores white-space. */
+function withBreaks(words: SafeHtml): SafeHtml {
+  return html.raw`${String(words).replace(/\r?\n/g, '<br>\n')}`;
 }
 
 export function note(text: string): Block {
-  return { text, html: html`<p class="note" style="${styles.note}">${text}</p>` };
+  const lines = withBreaks(html`${text}`);
+
+  return { text, html: html`<p class="note" style="${styles.note}">${lines}</p>` };
 }
 
 export function noteLink({ label, url }: Link): Block {
@@ -85,7 +89,7 @@ interface Picture extends Link {
   /** A JPEG or a PNG. Outlook for Windows shows no WebP. */
   source: string;
   width: number;
-  /** What the picture says, if that is known. It stands in for a picture that is blocked. */
+  /** It stands in for a picture that is blocked. */
   description: string;
 }
 
@@ -94,13 +98,13 @@ export function picture({ source, width, description, label, url }: Picture): Bl
   const caption = noteLink({ label, url });
 
   return {
-    text: [caption.text, description].filter(Boolean).join('\n'),
+    text: `${description}\n${caption.text}`,
     html: html`<p style="margin:0 0 8px">
         <a href="${url}" style="text-decoration:none">
           <img
             src="${source}"
             width="${Math.min(width, columnWidth)}"
-            alt="${description || label}"
+            alt="${description}"
             style="${styles.picture}"
           />
         </a>

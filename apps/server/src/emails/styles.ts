@@ -25,7 +25,8 @@ export const styles = {
   picture: 'display:block;max-width:100%;height:auto;border:0;font-size:16px;line-height:24px',
   note: `margin:0 0 12px;color:${light.faded};${sans};font-size:14px;line-height:21px`,
   quietLink: `color:${light.faded}`,
-  row: `padding:12px 0;border-top:1px solid ${light.hairline};${sans};font-size:16px;line-height:22px`,
+  // Outlook for Windows pads a cell, but not a link.
+  row: `mso-padding-alt:12px 0;border-top:1px solid ${light.hairline};${sans};font-size:16px;line-height:22px`,
   footer: `padding:20px ${margin}px 0`,
   buttonLabel: `display:block;padding:12px 32px;color:${light.raised};${sans};font-size:16px;line-height:24px;font-weight:700;text-decoration:none`,
 };
@@ -36,8 +37,7 @@ export function colouredStyles(colour: ParishColour) {
   return {
     masthead: `padding:32px ${margin}px 20px;background:${cloth};border-bottom:3px solid ${gold};color:${light.raised};${serif};font-size:22px;line-height:28px`,
     rubric: `margin:0;color:${cloth};${sans};font-size:13px;line-height:20px;font-weight:700;letter-spacing:1.5px;text-transform:uppercase`,
-    rowLink: `display:block;color:${cloth};font-weight:700;text-decoration:none`,
-    // Outlook for Windows pads a cell, but not a link.
+    rowLink: `display:block;padding:12px 0;color:${cloth};font-weight:700;text-decoration:none`,
     button: `background:${cloth};border-radius:4px;mso-padding-alt:12px 32px`,
   };
 }

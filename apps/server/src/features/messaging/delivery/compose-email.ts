@@ -55,7 +55,7 @@ export function closingOf(content: NoticeContent, letterhead: Letterhead, langua
     replyNote: content.replyTo.length > 0 ? words.youCanReply : null,
     links,
     footerLines: [
-      dotted(content.parishName, address, phone),
+      [content.parishName, address, phone].filter(Boolean).join('\n'),
       words.whyYouGetThis(audienceName(content)),
     ],
   };
@@ -85,17 +85,19 @@ function writeLetter(content: NoticeContent, letterhead: Letterhead, language: L
 }
 
 function flyerPictures(pages: FlyerPage[], serverUrl: string, language: Language): Block[] {
-  const { openFlyer, openPage } = wording[language];
+  const { flyer, flyerPage, openFullSize } = wording[language];
 
-  return pages.map(({ url, width, description }, index) =>
-    picture({
+  return pages.map(({ url, width, description }, index) => {
+    const name = pages.length === 1 ? flyer : flyerPage(index + 1);
+
+    return picture({
       source: `${serverUrl}${url}?format=jpeg&width=${flyerWidth}`,
       width,
-      description: shorten(description, descriptionLength),
-      label: pages.length === 1 ? openFlyer : openPage(index + 1),
+      description: dotted(name, shorten(description, descriptionLength)),
+      label: openFullSize,
       url: `${serverUrl}${url}?format=jpeg&width=${longestImageSide}`,
-    }),
-  );
+    });
+  });
 }
 
 function waysOut({ language, links }: Reader): Block[] {

@@ -38,7 +38,8 @@ export function readRegion({ region, calendarRegion }: Details): string {
 type OptionalField = 'id' | 'calendarRegion' | 'phone' | 'email' | 'website' | 'givingUrl';
 
 export type NewParish = Omit<ParishColumns, OptionalField> &
-  Partial<Pick<ParishColumns, OptionalField>>;
+  Partial<Pick<ParishColumns, OptionalField>> &
+  Pick<Details, 'colour'>;
 
 export async function addParish(context: Context, parish: NewParish): Promise<Parish> {
   const calendarRegion = parish.calendarRegion ?? calendarRegionOfState(parish.region);
