@@ -56,6 +56,7 @@ export function useAudiences(api: Client, parishId: string, addressing: Addressi
   return {
     query,
     furtherKeys,
+    furtherNames: furtherKeys.flatMap((key) => names.get(key) ?? []),
     offeredKeys: isFull ? furtherKeys : [...offeredKeys].filter((key) => key !== firstKey),
     /** Undefined if the sender cannot write to it. */
     nameOf: (key: string) => names.get(key),

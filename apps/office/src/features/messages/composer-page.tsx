@@ -1,6 +1,7 @@
-import { SimpleGrid } from '@mantine/core';
+import { SimpleGrid, Stack } from '@mantine/core';
 import type { MessageDraft, ParishRole, StaffGroup } from '@parish/contract';
-import { audienceOf } from '@parish/editing';
+import { audienceOf, useAudiences } from '@parish/editing';
+import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
@@ -14,8 +15,10 @@ import { ComposerActions } from './drafts/composer-actions';
 import { DraftStatusNotice } from './drafts/composer-notices';
 import { SendLaterField } from './drafts/send-later-field';
 import { sendTimeWords } from './drafts/send-time';
+import { FurtherAudiences } from './further-audiences';
 import { MessageFields } from './message-fields';
 import { MessagePreviews } from './message-previews';
+import { RepliesNote } from './replies-note';
 import { useComposer, wholeParish } from './use-composer';
 
 export function ComposerPage() {
@@ -29,19 +32,22 @@ export function ComposerPage() {
 }
 
 export function Composer({ groups, saved }: { groups: StaffGroup[]; saved?: MessageDraft }) {
-  const { role } = useGrant();
+  const { parish, role } = useGrant();
   const { form, restored, composer } = useComposer(saved);
   const { control } = form;
   const draft = composer.values;
 
   const { group, isAudienceGone } = audienceOf(groups, draft.groupId, role);
-  const audiences = audienceChoices(groups, draft.groupId ?? wholeParish, role);
+  const audiences = useAudiences(useServices().api, parish.id, draft);
+  const choices = audienceChoices(groups, draft.groupId ?? wholeParish, role);
   const audienceGone = group
     ? 'The group that you chose is archived. Choose who gets this message.'
     : 'Choose who gets this message.';
 
   const submit = form.handleSubmit(async ({ sendAt }) => {
-    if (await confirmSending(group?.name ?? 'the whole parish', sendAt)) composer.send();
+    const names = [group?.name ?? 'the whole parish', ...audiences.furtherNames];
+
+    if (await confirmSending(names, sendAt)) composer.send();
   });
 
   return (
@@ -51,34 +57,37 @@ export function Composer({ groups, saved }: { groups: StaffGroup[]; saved?: Mess
         <RestoredDraftNotice
           restored={restored}
           describe={({ groupId, title, body, sendAt }) => ({
-            'Send to':
-              audiences.find(({ value }) => value === (groupId ?? wholeParish))?.label ?? '',
+            'Send to': choices.find(({ value }) => value === (groupId ?? wholeParish))?.label ?? '',
             Title: title,
             Message: body,
             'Send later': sendAt ? sendTimeWords(sendAt) : '',
           })}
         />
-        <SelectField control={control} name="groupId" label="Send to" data={audiences} />
+        <SelectField control={control} name="groupId" label="Send to" data={choices} />
+        <FurtherAudiences control={control} audiences={audiences} />
         <MessageFields control={control} />
         <SendLaterField control={control} />
         {isAudienceGone && <ErrorText error={audienceGone} />}
-        <ComposerActions composer={composer} canSend={!isAudienceGone} />
+        <ComposerActions composer={composer} canSend={!isAudienceGone && !audiences.isOneGone} />
       </Form>
 
-      <MessagePreviews
-        group={group}
-        alsoTo={draft.alsoTo}
-        title={draft.title.trim() || 'Your title'}
-        body={draft.body.trim() || 'Your message'}
-        flyer={draft.flyer}
-      />
+      <Stack miw={0}>
+        <RepliesNote audiences={audiences} />
+        <MessagePreviews
+          group={group}
+          alsoTo={draft.alsoTo}
+          title={draft.title.trim() || 'Your title'}
+          body={draft.body.trim() || 'Your message'}
+          flyer={draft.flyer}
+        />
+      </Stack>
     </SimpleGrid>
   );
 }
 
-function confirmSending(audience: string, sendAt: string | null) {
+function confirmSending(audienceNames: string[], sendAt: string | null) {
   return confirm({
-    title: `Send to ${audience}?`,
+    title: `Send to ${new Intl.ListFormat('en-US').format(audienceNames)}?`,
     message: sendAt
       ? `It will go on ${sendTimeWords(sendAt)}. You can change or cancel it until then.`
       : 'A message cannot be changed or taken back once it is sent.',

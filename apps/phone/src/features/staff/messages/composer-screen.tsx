@@ -68,6 +68,7 @@ export function Composer({
         <MessagePreview
           parish={parish}
           group={group}
+          furtherNames={audiences.furtherNames}
           message={{ ...composer.values, ...contentOf(composer.values) }}
         />
         <RepliesNote audiences={audiences} />

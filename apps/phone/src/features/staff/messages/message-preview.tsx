@@ -24,10 +24,11 @@ interface Props {
   parish: ParishSummary;
   /** Undefined for the whole parish. */
   group: Group | undefined;
+  furtherNames: string[];
   message: NewMessage;
 }
 
-export function MessagePreview({ parish, group, message }: Props) {
+export function MessagePreview({ parish, group, furtherNames, message }: Props) {
   const { t } = useTranslation();
   const { api } = useServices();
   const language = useLanguage();
@@ -45,6 +46,11 @@ export function MessagePreview({ parish, group, message }: Props) {
         <Text role="heading" variant="display">
           {group?.name ?? t('staffMessages.wholeParish')}
         </Text>
+        {furtherNames.map((name) => (
+          <Text key={name} variant="strong">
+            {`+ ${name}`}
+          </Text>
+        ))}
         {reach ? (
           <Text tone="faded">{t('staffMessages.totalReach', { count: reach.people })}</Text>
         ) : (
