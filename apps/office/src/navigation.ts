@@ -53,4 +53,5 @@ export const publisherNavigation: NavigationItem[] = [
   { label: 'Claims', path: 'claims', icon: icons.IoKeyOutline, queue: 'claims' },
   { label: 'Reported times', path: 'reports', icon: icons.IoAlertCircleOutline, queue: 'reports' },
   { label: 'Invitations', path: 'invitations', icon: icons.IoMailOutline },
+  { label: 'Sending', path: 'sending', icon: icons.IoPaperPlaneOutline },
 ];

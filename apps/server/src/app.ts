@@ -16,6 +16,7 @@ import { prayerPublisherRoutes } from './features/library/prayers/publisher-rout
 import { prayerRoutes } from './features/library/prayers/routes';
 import { readingPublisherRoutes } from './features/library/readings/publisher-routes';
 import { readingRoutes } from './features/library/readings/routes';
+import { allowanceRoutes } from './features/messaging/allowances/routes';
 import { channelRoutes } from './features/messaging/channels/routes';
 import { flyerRoutes } from './features/messaging/flyers/routes';
 import { draftRoutes } from './features/messaging/drafts/routes';
@@ -26,6 +27,7 @@ import { messagePreviewRoutes } from './features/messaging/messages/preview-rout
 import { sendingRoutes } from './features/messaging/messages/sending-routes';
 import { choicesPageRoutes } from './features/messaging/choices-page/routes';
 import { reachRoutes } from './features/messaging/reach/routes';
+import { messageReportRoutes, outgoingRoutes } from './features/messaging/reports/routes';
 import { unsubscribeRoutes } from './features/messaging/unsubscribe/routes';
 import { healthRoutes } from './features/operations/health/routes';
 import { activityRoutes } from './features/parishes/activity/routes';
@@ -117,6 +119,9 @@ export async function createApp(context: Context): Promise<Api> {
   inboxRoutes(api, context);
   messagePreviewRoutes(api, context);
   sendingRoutes(api, context);
+  messageReportRoutes(api, context);
+  outgoingRoutes(api, context);
+  allowanceRoutes(api, context);
   draftRoutes(api, context);
   flyerRoutes(api, context);
   unsubscribeRoutes(api, context);

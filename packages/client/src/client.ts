@@ -15,6 +15,7 @@ import { prayerRequests } from './prayers';
 import { readingRequests } from './readings';
 import { scheduleCheckRequests } from './schedule-checks';
 import { createSend, type Connection } from './send';
+import { sendingRequests } from './sending';
 import { specialDayRequests } from './special-days';
 import { staffRequests } from './staff';
 import { timeReportRequests } from './time-reports';
@@ -34,6 +35,7 @@ export function createClient(connection: Connection) {
     ...groupRequests(send),
     ...imageRequests(send, connection.baseUrl),
     ...messageRequests(send),
+    ...sendingRequests(send),
     ...messageDraftRequests(send),
     ...nearbyRequests(send),
     ...parishRequests(send),

@@ -46,6 +46,7 @@ export const refusalStatuses = {
   already_sent: 409,
   draft_gone: 409,
   drafts_full: 409,
+  over_allowance: 409,
   conflict: 409,
   too_large: 413,
   too_many_pixels: 413,

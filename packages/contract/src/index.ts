@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './addresses';
+export * from './allowances';
 export * from './art';
 export * from './audiences';
 export * from './blocks';

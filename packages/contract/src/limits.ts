@@ -49,6 +49,7 @@ export const limits = {
   devotionalRangeDays: 400,
   passageLength: 40_000,
   contactsPerParish: 100_000,
+  largestAllowance: 10_000_000,
   spreadsheetMegabytes: 40,
   spreadsheetRows: 250_000,
   timesPerFile: 400_000,

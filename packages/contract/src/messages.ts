@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { channels } from './channels';
 import { Id } from './fields';
 import { FlyerPage } from './flyers';
 import { Instant } from './replies';
@@ -45,7 +46,12 @@ export const UnreadCounts = z.object({
 
 const Count = z.number().int();
 
-const Tally = z.object({ pending: Count, delivered: Count, failed: Count });
+/** `delivered` counts what the provider took. Staff are shown it as "sent". */
+export const Tally = z.object({ pending: Count, delivered: Count, failed: Count });
+export type Tally = z.infer<typeof Tally>;
+
+const HoldCause = z.enum(['late', 'dead_addresses']);
+export type HoldCause = z.infer<typeof HoldCause>;
 
 /** A message as its parish's staff see it, with what became of it. */
 export const SentMessage = Message.extend({
@@ -53,10 +59,24 @@ export const SentMessage = Message.extend({
   sentBy: z.string(),
   /** The sender led the group and was not on the staff. */
   byLeader: z.boolean().default(false),
+  /** Its further audiences in this parish. The counts include them. */
+  alsoTo: z.array(Message.pick({ groupId: true, groupName: true })).default([]),
+  /** The names of the other parishes to which it went. Each has a report of its own. */
+  otherParishes: z.array(z.string()).default([]),
+  /** Its audiences in all parishes. */
+  audienceCount: Count.default(1),
+  /** `queued` while any copy waits, held or not. Then `failed` if more failed than were sent. */
   status: z.enum(['queued', 'sent', 'failed']),
+  heldFor: HoldCause.nullable().default(null),
+  stopped: z.boolean().default(false),
+  /** The channels on which its copies wait for the provider. */
+  waitingFor: z.array(z.enum(channels)).default([]),
+  /** How many could read it in the app. */
   recipients: Count,
   read: Count,
   deliveries: z.object({ push: Tally, email: Tally, sms: Tally }),
+  /** The texts that a carrier has reported as delivered. */
+  textsDelivered: Count.default(0),
 });
 export type SentMessage = z.infer<typeof SentMessage>;
 

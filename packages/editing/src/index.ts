@@ -30,6 +30,7 @@ export * from './messages/draft-changes';
 export * from './messages/draft-queries';
 export * from './messages/message-form';
 export * from './messages/sent-messages';
+export * from './messages/use-allowance-problems';
 export * from './messages/use-flyer-field';
 export * from './messages/use-message-preview';
 export * from './messages/use-message-composer';

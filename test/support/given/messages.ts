@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { NewMessage } from '@parish/contract';
 import type { Context } from '@parish/server/context';
+import { holdMessage } from '@parish/server/features/messaging/delivery/holds';
 import { sendMessage } from '@parish/server/features/messaging/messages/send-message';
 
 export function messageBuilders(context: Context) {
@@ -18,6 +19,9 @@ export function messageBuilders(context: Context) {
         body: 'The office is closed today.',
         ...fields,
       }),
+
+    /** Pause the worker before the message is sent, so that some of it is left to hold. */
+    hold: (message: { id: string }) => holdMessage(context, message.id, 'late'),
 
     /** Many members at once, whom only email reaches. Resolves to their addresses. */
     crowd: async (parish: { id: string }, size: number) => {

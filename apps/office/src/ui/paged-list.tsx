@@ -13,6 +13,8 @@ import { QueryState } from './query-state';
 interface PagedListProps<Reply> {
   queryKey: string[];
   load: (query: PageQuery) => Promise<Reply>;
+  /** In milliseconds, for a list that changes by itself. */
+  refetchInterval?: number;
   searchLabel: string;
   noun: { one: string; many: string };
   /** A control beside the search field. What it chooses belongs in `queryKey`. */
@@ -26,6 +28,7 @@ interface PagedListProps<Reply> {
 export function PagedList<Reply extends { total: number }>({
   queryKey,
   load,
+  refetchInterval,
   searchLabel,
   noun,
   filter,
@@ -47,6 +50,7 @@ export function PagedList<Reply extends { total: number }>({
     queryKey: [...queryKey, q, page],
     queryFn: () => load({ q, page }),
     placeholderData: keepPreviousData,
+    refetchInterval,
   });
   const total = query.data?.total ?? 0;
   const lastPage = Math.max(1, Math.ceil(total / pageSize));

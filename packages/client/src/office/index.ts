@@ -7,6 +7,7 @@ import { churchRequests } from './churches';
 import { contactRequests } from './contacts';
 import { duplicateRequests } from './duplicates';
 import { leaderRequests } from './leaders';
+import { messageReportRequests } from './message-reports';
 import { parishDetailRequests } from './parish-details';
 import { publisherRequests } from './publisher';
 import { queueRequests } from './queues';
@@ -28,6 +29,7 @@ export function createOfficeClient(connection: Connection) {
     ...contactRequests(send),
     ...duplicateRequests(send),
     ...leaderRequests(send),
+    ...messageReportRequests(send),
     ...parishDetailRequests(send),
     ...publisherRequests(send),
     ...queueRequests(send),

@@ -18,6 +18,7 @@ export * from './plain-message';
 export * from './queues';
 export * from './reach';
 export * from './schedule';
+export * from './sending';
 export * from './short-address';
 export * from './uploads';
 export * from './word-import';

@@ -19,6 +19,7 @@ import { PrayersPage } from './prayers/prayers-page';
 import { ClaimsPage } from './queues/claims-page';
 import { InvitationsPage } from './queues/invitations-page';
 import { ReportsPage } from './queues/reports-page';
+import { OutgoingPage } from './sending/outgoing-page';
 
 const routes: RouteObject[] = [
   { path: 'devotionals', Component: PlannerPage },
@@ -44,6 +45,7 @@ const routes: RouteObject[] = [
   { path: 'claims', Component: ClaimsPage },
   { path: 'reports', Component: ReportsPage },
   { path: 'invitations', Component: InvitationsPage },
+  { path: 'sending', Component: OutgoingPage },
   { path: 'duplicates', Component: DuplicatesPage },
   { path: '*', Component: NotFoundPage },
 ];

@@ -47,6 +47,8 @@ const refusals = {
   draft_gone: 'This draft has been deleted, or is no longer yours to change.',
   drafts_full: 'The parish has too many drafts. Delete some first.',
   bulletin_published: 'This edition has been published. Withdraw it first.',
+  over_allowance:
+    'Nothing was sent. This would pass the parish’s allowance of people to email. Ask the publisher to raise it.',
   conflict: 'That clashes with something already saved.',
   too_large: 'That is too large to send.',
   too_many_pixels: 'That picture is too large. Choose a smaller one.',

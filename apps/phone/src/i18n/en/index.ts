@@ -27,6 +27,7 @@ import { staffDays } from './staff-days';
 import { staffEvents } from './staff-events';
 import { staffGroups } from './staff-groups';
 import { staffMessages } from './staff-messages';
+import { staffReports } from './staff-reports';
 import { tabs } from './tabs';
 import { times } from './times';
 import { welcome } from './welcome';
@@ -62,6 +63,7 @@ export const en = {
   staffMessages,
   messageDrafts,
   later,
+  staffReports,
   tabs,
   times,
   welcome,

@@ -60,6 +60,8 @@ export const errors: Catalogue['errors'] = {
     draft_gone: 'Este borrador se eliminó, o usted ya no puede cambiarlo.',
     drafts_full: 'La parroquia tiene demasiados borradores. Primero elimine algunos.',
     bulletin_published: 'Esta edición ya se publicó. Primero retírela.',
+    over_allowance:
+      'No se envió nada. Esto superaría el cupo de destinatarios de correo de la parroquia. Pida a la editorial que lo aumente.',
     conflict: 'Eso choca con algo que ya está guardado.',
     too_large: 'Es demasiado grande para enviarlo.',
     too_many_pixels: 'Esa imagen es demasiado grande. Elija una más pequeña.',

@@ -28,6 +28,7 @@ import { staffDays } from './staff-days';
 import { staffEvents } from './staff-events';
 import { staffGroups } from './staff-groups';
 import { staffMessages } from './staff-messages';
+import { staffReports } from './staff-reports';
 import { tabs } from './tabs';
 import { times } from './times';
 import { welcome } from './welcome';
@@ -63,6 +64,7 @@ export const es: Catalogue = {
   staffMessages,
   messageDrafts,
   later,
+  staffReports,
   tabs,
   times,
   welcome,

@@ -65,6 +65,7 @@ import * as deadAddresses from './063-dead-addresses';
 import * as messageDrafts from './064-message-drafts';
 import * as deliveryLine from './065-delivery-line';
 import * as parishColours from './066-parish-colours';
+import * as allowancesAndReaders from './067-allowances-and-readers';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -134,4 +135,5 @@ export const migrations: Record<string, Migration> = {
   '064-message-drafts': messageDrafts,
   '065-delivery-line': deliveryLine,
   '066-parish-colours': parishColours,
+  '067-allowances-and-readers': allowancesAndReaders,
 };

@@ -10,6 +10,7 @@ import { DetailsForm } from '../../details/details-form';
 import { useParishDetails } from '../../details/use-parish-details';
 import { ParishStaff } from '../../staff/parish-staff';
 import { staffQuery } from '../../staff/use-staff';
+import { AllowanceSection } from '../sending/allowance-section';
 import { Closing } from './closing';
 
 export function ParishPage() {
@@ -44,6 +45,7 @@ export function ParishPage() {
           <Section title="Details">
             <QueryState query={details}>{(loaded) => <DetailsForm parish={loaded} />}</QueryState>
           </Section>
+          <AllowanceSection parishId={id} />
         </Page>
       )}
     </QueryState>

@@ -10,6 +10,7 @@ import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { MessageText } from '../../messages/message-text';
+import { SendingStatus } from './sending-status';
 import { TallyText } from './tally-text';
 import { useSentMessage } from './use-sent-messages';
 
@@ -28,13 +29,23 @@ export function SentMessageScreen() {
 function Report({ message }: { message: SentMessage }) {
   const { t } = useTranslation();
   const { sentBy, byLeader, read, recipients, deliveries } = message;
+  const alsoTo = [
+    ...message.alsoTo.map(({ groupName }) => groupName ?? t('staffMessages.wholeParish')),
+    ...message.otherParishes,
+  ];
 
   return (
     <>
+      <SendingStatus message={message} />
       <MessageText message={message} />
       <Text variant="caption" tone="faded">
         {t(byLeader ? 'staff.sentByLeader' : 'staffMessages.sentBy', { name: sentBy })}
       </Text>
+      {alsoTo.length > 0 && (
+        <Text variant="caption" tone="faded">
+          {t('staffReports.alsoTo', { names: alsoTo.join(', ') })}
+        </Text>
+      )}
       <Section title={t('staffMessages.delivery')}>
         <Line title={t('staffMessages.inApp')}>
           <Text variant="caption" tone="faded">

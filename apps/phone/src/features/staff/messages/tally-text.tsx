@@ -1,4 +1,4 @@
-import type { Tally } from '@parish/editing';
+import type { Tally } from '@parish/contract';
 import { dotted } from '@parish/presentation';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../ui/text';
@@ -9,9 +9,9 @@ export function TallyText({ tally: { delivered, failed, pending } }: { tally: Ta
   return (
     <Text variant="caption" tone={failed > 0 ? 'danger' : 'faded'}>
       {dotted(
-        t('staffMessages.delivered', { total: delivered }),
-        t('staffMessages.failed', { total: failed }),
-        pending > 0 && t('staffMessages.pending', { total: pending }),
+        t('staffReports.sent', { total: delivered }),
+        pending > 0 && t('staffReports.toGo', { total: pending }),
+        failed > 0 && t('staffReports.missed', { total: failed }),
       )}
     </Text>
   );

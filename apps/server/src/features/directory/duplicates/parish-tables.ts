@@ -42,6 +42,7 @@ export const combinedTables: (keyof DB)[] = [
 
 /** These mean nothing without the parish's staff, and go with it. */
 export const droppedTables: (keyof DB)[] = [
+  'allowances',
   'checklists',
   'joinForms',
   'messageDrafts',

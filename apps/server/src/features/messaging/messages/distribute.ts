@@ -8,8 +8,15 @@ import { queueDeliveries } from '../delivery/queue-deliveries';
 
 type StoredMessage = Audience & { id: string; number: number };
 
-/** Gives everyone in the audiences of one sending a copy on each of their channels, and an inbox row. */
-export async function distribute(transaction: Context, messages: StoredMessage[]): Promise<void> {
+/**
+ * Gives everyone in the audiences of one sending a copy on each of their channels, and an inbox row.
+ * `outOfTexts` holds the ids of the parishes whose texts must not go.
+ */
+export async function distribute(
+  transaction: Context,
+  messages: StoredMessage[],
+  outOfTexts: Set<string>,
+): Promise<void> {
   const available = availableChannels(transaction);
   const ids = messages.map(({ id }) => id);
 
@@ -17,6 +24,7 @@ export async function distribute(transaction: Context, messages: StoredMessage[]
     for (const channel of channels) {
       if (available[channel]) await queueDeliveries(transaction, message, channel, ids);
     }
+    if (outOfTexts.has(message.parishId)) await withholdTexts(transaction, message.id);
   }
 
   // Last, so that someone who joins meanwhile gets no push for a message that they lack.
@@ -24,6 +32,15 @@ export async function distribute(transaction: Context, messages: StoredMessage[]
     const otherIds = ids.filter((id) => id !== message.id);
     await fillInboxes(transaction, message, otherIds);
   }
+}
+
+/** They are stored as failed, so that the report names whom they missed. */
+async function withholdTexts({ db }: Context, messageId: string) {
+  await db
+    .updateTable('deliveries')
+    .set({ state: 'failed', failure: 'over_allowance', dueAt: null })
+    .where((eb) => eb.and({ messageId, channel: 'sms' }))
+    .execute();
 }
 
 /** A push names the message that it opens, so whoever gets one has that message in their inbox. */
@@ -44,13 +61,23 @@ async function fillInboxes({ db }: Context, message: StoredMessage, otherIds: st
     .selectFrom(selectAudience(db, message).forKeyShare('users').as('audience'))
     .select('userId')
     .except([haveAnother, arePushedAnother]);
+
+  // An account alone does not count, or the report would tell which contacts have one.
+  const hasApp = sql<boolean>`exists (
+    select from favorites where user_id = readers.user_id and parish_id = ${message.parishId}
+  ) or exists (
+    select from memberships join users on users.id = user_id
+    where user_id = readers.user_id and group_id = ${message.groupId}
+      and has_signed_in and not added_by_staff
+  )`;
   const rows = db
     .selectFrom(readers.as('readers'))
-    .select(['userId', sql.val(message.id).as('id'), sql.val(message.number).as('number')]);
+    .select(['userId', sql.val(message.id).as('id'), sql.val(message.number).as('number')])
+    .select(hasApp.as('hasApp'));
 
   await db
     .insertInto('inbox')
-    .columns(['userId', 'messageId', 'messageNumber'])
+    .columns(['userId', 'messageId', 'messageNumber', 'hasApp'])
     .expression(rows)
     .execute();
 }

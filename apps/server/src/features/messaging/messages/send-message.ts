@@ -5,6 +5,7 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { recordActivity } from '../../parishes/activity/record-activity';
+import { checkAllowances } from '../allowances/check-allowances';
 import { checkAudiences, type Sender } from '../delivery/audience';
 import { beginSending } from '../delivery/stop';
 import { attachFlyer, checkFlyer } from '../flyers/flyer-pages';
@@ -55,7 +56,9 @@ async function send(transaction: Context, sender: Sender, parishId: string, mess
     await attachFlyer(db, id, flyer);
     rows.push(row);
   }
-  await distribute(transaction, rows);
+
+  const outOfTexts = await checkAllowances(transaction, rows);
+  await distribute(transaction, rows, outOfTexts);
 
   for (const [id, scope] of scopes) {
     if (userId) await noteUseOfScope(db, { userId, scope }, id);

@@ -168,6 +168,7 @@ async function combineWhatBothHave({ db }: Context, otherId: string, userId: str
   await sql`
     update inbox mine
     set read_at = coalesce(mine.read_at, theirs.read_at),
+      has_app = mine.has_app or theirs.has_app,
       is_backfilled = mine.is_backfilled and theirs.is_backfilled
     from inbox theirs
     where ${both} and theirs.message_id = mine.message_id

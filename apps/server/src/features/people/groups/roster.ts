@@ -13,7 +13,7 @@ const pageSize = 100;
 
 // The name on an account is shown only for someone who joined by themselves. Otherwise adding an
 // address would reveal that it has an account, and whose.
-const rosterName = sql<string | null>`case
+export const rosterName = sql<string | null>`case
   when added_by_staff then coalesce(entered_name, (
     select nullif(max(contacts.name), '') from contacts
     where contacts.user_id = users.id and contacts.parish_id = groups.parish_id

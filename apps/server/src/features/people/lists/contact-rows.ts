@@ -95,12 +95,31 @@ export async function readdressContact(transaction: Context, id: string, address
 
   if (userId !== formerId) {
     await copyNoes(transaction, parishId, [{ from: formerId, to: userId }]);
+    await moveMissedEmails(transaction, parishId, { from: formerId, to: userId });
     await takeOutOfGroups(transaction, parishId, [formerId]);
   }
 
   await absorbNumberOnlyContacts(transaction, parishId, [id]);
 
   for (const groupId of groupIds) await addContactsToGroup(transaction, groupId, [id]);
+}
+
+/** The new address can then be sent what the old one missed, unless it has had its own copy. */
+async function moveMissedEmails(
+  { db }: Context,
+  parishId: string,
+  { from, to }: { from: string; to: string },
+) {
+  await sql`
+    update deliveries set user_id = ${to}
+    from messages
+    where messages.id = message_id and parish_id = ${parishId}
+      and user_id = ${from} and channel = 'email' and state = 'failed'
+      and sending_id not in (
+        select sending_id from deliveries join messages on messages.id = message_id
+        where user_id = ${to} and channel = 'email'
+      )
+  `.execute(db);
 }
 
 /** Takes a contact's number out of its groups. Resolves to all the groups that staff gave it. */
