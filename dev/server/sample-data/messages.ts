@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '@parish/server/context';
+import { saveDraft } from '@parish/server/features/messaging/drafts/edit-drafts';
+import { submitMessage } from '@parish/server/features/messaging/drafts/submit-message';
 import { sendMessage } from '@parish/server/features/messaging/messages/send-message';
 import { sampleAccounts } from './people';
 
@@ -52,4 +54,22 @@ export async function addSampleMessages(context: Context): Promise<void> {
 
     await sendMessage(inThePast, { ...sender, scope: 'parish' }, sender.parishId, message);
   }
+
+  await addDrafts(context, sender.userId, sender.parishId);
+}
+
+async function addDrafts(context: Context, userId: string, parishId: string) {
+  const author = { userId, scope: 'parish' } as const;
+  const nextWeek = new Date(context.clock.now().getTime() + 7 * 24 * 3_600_000);
+
+  await submitMessage(context, author, parishId, {
+    id: randomUUID(),
+    title: 'Coffee and doughnuts on Sunday',
+    body: 'Stay a while after the morning Masses, and meet the families who are new this year.',
+    sendAt: `${nextWeek.toISOString().slice(0, 10)}T09:00`,
+  });
+
+  const words = { title: 'Lectors wanted', body: 'Training is on (ask Father for the date).' };
+  const draft = { ...words, groupId: null, alsoTo: [], flyer: [], sendAt: null, version: 0 };
+  await saveDraft(context, author, { parishId, id: randomUUID() }, draft);
 }

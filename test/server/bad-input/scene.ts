@@ -41,6 +41,7 @@ export async function createScene(server) {
     draft: () => given.draftBulletin(parish),
     event: () => given.event(parish, { rrule: 'FREQ=WEEKLY;COUNT=2' }),
     feed: () => given.feed(parish),
+    messageDraft: () => given.messageDraft(parish, caller),
     otherParish: () => given.parish(),
     photo: () => given.photo(),
     prayer: () => given.prayer({ title: randomUUID() }),

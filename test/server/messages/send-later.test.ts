@@ -1,5 +1,6 @@
 import { sendDueMessages } from '@parish/server/features/messaging/drafts/send-due-messages';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { startWorker } from '@parish/server/worker';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { startMessagingServer } from './messaging-server';
 
 const { given, context, clock, worker, emailsTo } = await startMessagingServer();
@@ -93,12 +94,15 @@ describe('its time', () => {
     expect(await inboxOf(member)).toMatchObject([{ sentAt: '2027-01-08T15:00:00.000Z' }]);
   });
 
-  test('it still goes when the server was away for under an hour', async () => {
+  test('a worker that starts within the hour after its time sends it', async () => {
     const { member } = await givenScheduled();
+    const every = vi.fn(() => () => undefined);
+    clock.set('2027-01-08T14:59:00Z');
 
-    await lookAt('2027-01-08T14:59:00Z');
+    await startWorker({ ...context, clock: { ...clock, every } });
+    for (const [, repeatedWork] of every.mock.calls) await repeatedWork();
 
-    expect(emailsTo(member.email)).toHaveLength(1);
+    expect(await inboxOf(member)).toHaveLength(1);
   });
 
   test.each([
@@ -229,7 +233,7 @@ describe('a message that cannot go', () => {
 
   test('it does not go once its sender’s account is deleted', async () => {
     const { parish, admin, sender } = await givenScheduled();
-    await sender.api.deleteAccount();
+    await sender.api.deleteMe();
 
     await lookAt(dueTime);
 

@@ -1,10 +1,8 @@
 import { Audience, DraftContent, MessageDraft, NewMessage } from '@parish/contract';
 import { z } from 'zod';
 
-/** What a composer holds, finished or not. */
-export const MessageForm = z.object({
-  /** It outlasts a failed attempt, so that Send after a lost reply makes no second message. */
-  id: z.string(),
+/** Finished or not, and perhaps over a limit. */
+const TypedContent = z.object({
   /** Null for the whole parish, which a browser's select gives as an empty string. */
   groupId: z
     .string()
@@ -15,10 +13,16 @@ export const MessageForm = z.object({
   body: z.string(),
   flyer: z.array(z.string()),
   sendAt: z.string().nullable(),
+});
+
+/** What a composer holds. */
+export const MessageForm = TypedContent.extend({
+  /** It outlasts a failed attempt, so that Send after a lost reply makes no second message. */
+  id: z.string(),
   /** The shared draft as the composer last knew it, or null if it knows of none. */
   base: MessageDraft.nullable(),
   /** What has been sent to the server since, without an answer that it was stored. */
-  tries: z.array(DraftContent),
+  tries: z.array(TypedContent),
 });
 export type MessageForm = z.infer<typeof MessageForm>;
 

@@ -14,6 +14,8 @@ const graceMinutes = 60;
 const causes: Partial<Record<RefusalCode, MissedCause>> = {
   group_archived: 'group_archived',
   not_permitted: 'sender_removed',
+  parish_closed: 'parish_closed',
+  over_allowance: 'over_allowance',
 };
 
 interface Scheduled {
@@ -21,7 +23,6 @@ interface Scheduled {
   version: number;
   sendAt: string;
   timezone: string;
-  closedAt: Date | null;
 }
 
 /** Any number of workers may run this at once. */
@@ -29,7 +30,7 @@ export async function sendDueMessages(context: Context): Promise<void> {
   const scheduled = await context.db
     .selectFrom('messageDrafts as drafts')
     .innerJoin('parishes', 'parishes.id', 'drafts.parishId')
-    .select(['drafts.id', 'drafts.version', 'sendAt', 'timezone', 'closedAt'])
+    .select(['drafts.id', 'drafts.version', 'sendAt', 'timezone'])
     .where('status', '=', 'scheduled')
     .where('sendAt', '<=', latestWallTime(context.clock))
     .orderBy('sendAt')
@@ -56,8 +57,6 @@ async function sendIfDue(context: Context, message: Scheduled) {
 
 /** It goes with the rights that its sender has now. Resolves to the cause if it is refused. */
 async function trySending(context: Context, message: Scheduled): Promise<MissedCause | undefined> {
-  if (message.closedAt) return 'parish_closed';
-
   try {
     await ifStillScheduled(context, message, async (transaction, draft) => {
       const { savedById: userId, parishId } = draft;

@@ -6,6 +6,7 @@ import { recordActivity } from '../../parishes/activity/record-activity';
 import { getParish } from '../../parishes/details/get-parish';
 import { checkDueTime } from '../../schedule/events/due-times';
 import { checkAudiences, type Sender } from '../delivery/audience';
+import { beginSending } from '../delivery/stop';
 import { sendMessage } from '../messages/send-message';
 import { findSentMessage } from '../messages/sent-messages';
 import { checkNotSent, checkUnchanged, storeDraft } from './edit-drafts';
@@ -59,7 +60,10 @@ async function schedule(
   const { id, groupId = null, alsoTo = [], title, body, flyer = [], sendAt } = message;
   const { timezone } = await getParish(transaction, parishId);
 
-  await checkAudiences(transaction, sender, parishId, message);
+  const audiences = await checkAudiences(transaction, sender, parishId, message);
+  const parishIds = audiences.map((audience) => audience.parishId);
+
+  await beginSending(transaction, parishIds);
   await checkNotSent(transaction, id);
   checkDueTime(transaction.clock, sendAt, timezone);
 

@@ -77,6 +77,14 @@ export function sheetsOf(db: Database, parishId: string) {
       .orderBy('groups.name')
       .orderBy('users.email'),
 
+    'message-drafts.csv': db
+      .selectFrom('messageDrafts')
+      .leftJoin('groups', 'groups.id', 'groupId')
+      .select(['savedAt', 'status', 'sendAt', 'groups.name as group', 'title', 'body'])
+      .where('messageDrafts.parishId', '=', parishId)
+      .where('status', '!=', 'deleted')
+      .orderBy('savedAt'),
+
     'messages.csv': db
       .selectFrom('messages')
       .leftJoin('groups', 'groups.id', 'groupId')
