@@ -225,7 +225,7 @@ test('an unknown word is told how to join', async () => {
 
   await textUs(phone, 'Thank you Father');
 
-  expect(lastTextTo(phone)).toContain('Nobody reads replies here. To join a parish');
+  expect(lastTextTo(phone)).toContain('Nobody will read that text. To join a parish');
 });
 
 test('a number gets three replies a day to unknown words', async () => {

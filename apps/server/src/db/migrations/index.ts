@@ -66,6 +66,7 @@ import * as messageDrafts from './064-message-drafts';
 import * as deliveryLine from './065-delivery-line';
 import * as parishColours from './066-parish-colours';
 import * as allowancesAndReaders from './067-allowances-and-readers';
+import * as textAnswers from './068-text-answers';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -136,4 +137,5 @@ export const migrations: Record<string, Migration> = {
   '065-delivery-line': deliveryLine,
   '066-parish-colours': parishColours,
   '067-allowances-and-readers': allowancesAndReaders,
+  '068-text-answers': textAnswers,
 };

@@ -1,5 +1,6 @@
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { getParish } from '../../parishes/details/get-parish';
 import { getShortName } from '../../parishes/details/short-names';
 import { listSmsSubscriptions } from '../../people/accounts/sms-consents';
 import { chooseChannels } from '../../people/choices/choose-channels';
@@ -73,14 +74,4 @@ async function turnTextsOff(transaction: Context, userId: string, parishId: stri
 
 async function keywordOf({ db }: Context, parishId: string): Promise<string> {
   return (await getShortName(db, parishId)).toUpperCase();
-}
-
-function getParish({ db }: Context, parishId: string) {
-  const staff = db.selectFrom('grants').select('userId').where('parishId', '=', parishId);
-
-  return db
-    .selectFrom('parishes')
-    .select(({ exists }) => ['name', 'closedAt', exists(staff).as('hasStaff')])
-    .where('id', '=', parishId)
-    .executeTakeFirstOrThrow();
 }

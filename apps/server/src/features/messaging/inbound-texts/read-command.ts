@@ -32,6 +32,9 @@ const twilioStopWords = [
   'optout',
 ];
 
+/** People type a keyword with spaces, as in "St Mary Springfield". */
+const wordsInKeyword = 3;
+
 /** Forgives case, accents, spaces and punctuation. A text with no verb is taken for a keyword. */
 export function readCommand(text: string): Command {
   const words = wordsOf(text);
@@ -44,6 +47,25 @@ export function readCommand(text: string): Command {
   if (!verb) return { action: 'join', keyword: whole };
 
   return { action: verb.action, keyword: rest.join(''), language: verb.language };
+}
+
+/** Whether a text that names no parish is meant for a person, as "Leave the key with Ann" is. */
+export function isConversation(text: string): boolean {
+  const [first = '', ...rest] = wordsOf(text);
+  const verb = verbs.find((each) => each.words.includes(first));
+
+  switch (verb?.action) {
+    case undefined:
+      return text.trim() !== '';
+    case 'stop':
+      return false;
+    case 'help':
+      return rest.length > 0;
+    case 'join':
+    case 'leave':
+    case 'start':
+      return rest.length > wordsInKeyword;
+  }
 }
 
 export function isTwilioStopWord(text: string): boolean {

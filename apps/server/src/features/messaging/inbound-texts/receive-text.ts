@@ -9,8 +9,9 @@ import { findParishIdByShortName } from '../../parishes/details/short-names';
 import { queueConfirmation } from '../../people/single-texts/confirmation';
 import { isStopped, resumeTexting, stopTexting } from '../../people/single-texts/stopped-numbers';
 import { askWhichToLeave, joinByText, leaveByText } from './keywords';
-import { isTwilioStopWord, readCommand } from './read-command';
-import { findTexter, listTextingParishIds, replyTo, type Texter } from './texter';
+import { passOn } from './pass-on';
+import { isConversation, isTwilioStopWord, readCommand } from './read-command';
+import { findTexter, hint, listTextingParishIds, replyTo, type Texter } from './texter';
 import { wording } from './wording';
 
 export const InboundText = z.object({
@@ -22,7 +23,7 @@ export const InboundText = z.object({
 });
 type InboundText = z.infer<typeof InboundText>;
 
-/** Acts on a text once, and queues any reply. Its words are not stored. */
+/** Acts on a text once, and queues any reply. Its words are kept only until passed on. */
 export async function receiveText(context: Context, text: InboundText): Promise<void> {
   const number = parsePhoneNumberFromString(text.From);
   if (!number) return;
@@ -46,17 +47,22 @@ async function obey(transaction: Context, phone: string, { Body, OptOutType }: I
   const texter = await findTexter(transaction, phone, language);
   const parishId = await findParishIdByShortName(transaction.db, keyword);
 
+  if (action === 'start' && (await isStopped(transaction, phone)))
+    return resume(transaction, texter);
+
+  // An operator may give Twilio more words for HELP. "Yes", which it takes for START, is an answer.
+  const isAnswer = !parishId && OptOutType !== 'HELP' && isConversation(Body);
+  if (isAnswer) return passOn(transaction, texter, Body);
+
   switch (action) {
     case 'join':
+    case 'start':
       return parishId ? joinByText(transaction, texter, parishId) : hint(transaction, texter);
     case 'leave':
       return leave(transaction, texter, keyword ? parishId : await onlyParish(transaction, texter));
     case 'stop':
       // "Stop texting me" counts as a stop, though Twilio lets it pass.
       return parishId ? leaveByText(transaction, texter, parishId) : stop(transaction, texter);
-    case 'start':
-      if (await isStopped(transaction, phone)) return resume(transaction, texter);
-      return parishId ? joinByText(transaction, texter, parishId) : hint(transaction, texter);
     case 'help':
       if (!OptOutType) await help(transaction, texter);
   }
@@ -93,10 +99,6 @@ function help(transaction: Context, texter: Texter): Promise<void> {
   const termsUrl = transaction.settings.PUBLIC_URL + termsPath;
 
   return replyTo(transaction, texter, wording[texter.language].help(termsUrl));
-}
-
-function hint(transaction: Context, texter: Texter): Promise<void> {
-  return replyTo(transaction, texter, wording[texter.language].hint, 'hint');
 }
 
 /** Records the text's id, and resolves to whether it was recorded before. */

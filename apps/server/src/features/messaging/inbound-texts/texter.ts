@@ -3,6 +3,7 @@ import type { Context } from '../../../context';
 import type { SingleTextKind } from '../../../db/tables';
 import { listSmsSubscriptions } from '../../people/accounts/sms-consents';
 import { queueText } from '../../people/single-texts/queue-text';
+import { wording } from './wording';
 
 /** Whoever sent us a text. */
 export interface Texter {
@@ -40,4 +41,9 @@ export function replyTo(
   kind: SingleTextKind = 'reply',
 ): Promise<void> {
   return queueText(transaction, { kind, to: phone, body: `Parish Community: ${words}` });
+}
+
+/** For a text that we can neither obey nor pass on. */
+export function hint(transaction: Context, texter: Texter): Promise<void> {
+  return replyTo(transaction, texter, wording[texter.language].hint, 'hint');
 }

@@ -9,7 +9,14 @@ const en = {
     `Which parish? Reply ${keywords.map((keyword) => `LEAVE ${keyword}`).join(' or ')}, or STOP to stop all.`,
   nothingToLeave: 'You get no texts from any parish.',
   stopped: 'You will get no more texts from any parish. Reply START to have them again.',
-  hint: 'Nobody reads replies here. To join a parish, text the keyword on its card. Reply HELP for help, STOP to stop.',
+  passedOn: (recipient: string) => `We are emailing your text to ${recipient}.`,
+  groupAndParish: (group: string, parish: string) => `${group} and ${parish}`,
+  withNumber: 'The parish can see your number.',
+  withoutNumber: 'They cannot see your number, so say how to reach you.',
+  ifUrgent: 'If it is urgent, phone them.',
+  tooMany: (parish: string) =>
+    `That text was not passed on, as you have sent several today. Please phone ${parish}.`,
+  hint: 'Nobody will read that text. To join a parish, text the keyword on its card. Reply HELP for help, STOP to stop.',
   help: (termsUrl: string) =>
     `Parish news and notices. Text a parish's keyword to join it, LEAVE to leave it, or STOP to stop all. Msg frequency varies. Msg & data rates may apply. Help: ${termsUrl}`,
 };
@@ -24,7 +31,14 @@ const es: typeof en = {
     `¿Qué parroquia? Responda ${keywords.map((keyword) => `SALIR ${keyword}`).join(' o ')}, o STOP para cancelar todas.`,
   nothingToLeave: 'No recibe mensajes de ninguna parroquia.',
   stopped: 'Ha cancelado los mensajes de todas las parroquias. Responda START para volver.',
-  hint: 'Nadie lee las respuestas. Para unirse a una parroquia, mande su palabra clave. HELP para ayuda, STOP para cancelar.',
+  passedOn: (recipient) => `Vamos a enviar su mensaje por correo a ${recipient}.`,
+  groupAndParish: (group, parish) => `${group} y a ${parish}`,
+  withNumber: 'La parroquia ve su teléfono.',
+  withoutNumber: 'No ven su teléfono: si espera respuesta, indique sus datos.',
+  ifUrgent: 'Si es urgente, llame.',
+  tooMany: (parish) =>
+    `Ese mensaje no fue enviado, porque hoy ya ha mandado varios. Llame a ${parish}.`,
+  hint: 'Nadie va a leer ese mensaje. Para unirse a una parroquia, mande su palabra clave. HELP para ayuda, STOP para cancelar.',
   help: (termsUrl) =>
     `Avisos parroquiales. Mande la palabra clave de una parroquia para unirse, SALIR para dejarla o STOP para cancelar todo. Frecuencia variable. Pueden aplicarse tarifas de mensajes y datos. Ayuda: ${termsUrl}`,
 };

@@ -5,6 +5,7 @@ import { deleteUnusedUploads } from '../../bulletins/editions/unused-uploads';
 import { forgetOldClaims } from '../../directory/claims/decide-claim';
 import { forgetOldMessageLinks } from '../../messaging/delivery/message-links';
 import { forgetDeletedDrafts } from '../../messaging/drafts/edit-drafts';
+import { forgetOldAnswers } from '../../messaging/inbound-texts/pass-on';
 import { forgetOldInboundTexts } from '../../messaging/inbound-texts/receive-text';
 import { forgetOldChallenges } from '../../people/codes/challenge-limits';
 import { forgetRemovedContacts } from '../../people/contacts/forget-removed';
@@ -20,6 +21,7 @@ export async function clearExpired(context: Context): Promise<void> {
   await forgetRemovedContacts(context);
   await forgetOldTextCounts(context);
   await forgetOldInboundTexts(context);
+  await forgetOldAnswers(context);
   await forgetOldMessageLinks(context);
   await forgetDeletedDrafts(context);
   await forgetOldClaims(context);

@@ -2,6 +2,7 @@ import type { Context } from '../../../context';
 import { bestOutcome, type Outcome } from '../../../gateways/outcome';
 import type { Push } from '../../../gateways/push-sender';
 import { sendAtPace, type SingleSend } from '../../../pacing/single-sends';
+import { findReplyTo } from '../../parishes/details/reply-to';
 import { listSmsSubscriptions } from '../accounts/sms-consents';
 import type { RequestAnswer } from '../lists/request-answers';
 import { queueMail } from '../single-mail/queue-mail';
@@ -31,7 +32,13 @@ export async function sendAnswer(
 
   const wording = answerWording[decision](request);
   if (context.mailer && request.email && !request.emailDeadAt) {
-    await queueMail(context, userId, { wording });
+    // A group's own address is for its members.
+    const audience = {
+      parishId: request.parishId,
+      groupId: decision === 'approved' ? groupId : null,
+    };
+
+    await queueMail(context, userId, { wording, replyTo: await findReplyTo(context.db, audience) });
     return;
   }
 

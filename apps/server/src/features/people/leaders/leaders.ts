@@ -6,6 +6,7 @@ import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
+import { findReplyTo } from '../../parishes/details/reply-to';
 import { reserveAccount } from '../accounts/reserve-account';
 import { getGroup, getLiveGroup } from '../groups/get-group';
 import { queueMail } from '../single-mail/queue-mail';
@@ -53,6 +54,7 @@ export async function appointLeader(
       wording: invitationWording(name, nameWithCity(parish)),
       officePath: `/parishes/${parishId}/groups/${groupId}`,
       requestedBy: author.userId ?? undefined,
+      replyTo: await findReplyTo(transaction.db, { parishId, groupId: null }),
     });
 
     return selectLeaders(transaction, groupId)

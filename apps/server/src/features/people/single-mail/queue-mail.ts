@@ -11,14 +11,16 @@ export interface SingleMail {
   officePath?: string;
   /** The id of the user whom the mail names as having asked for it. */
   requestedBy?: string;
+  /** For mail in a parish's name. */
+  replyTo?: string[];
   /** Someone with no email gets the subject and link as a text. Not for a parish's news. */
   orText?: boolean;
 }
 
-type FormerAddress = Address & { language: UserLanguage };
+type BareAddress = Address & { language: UserLanguage };
 
 /** A user's address is looked up at the send, so a deleted account leaves nothing in the queue. */
-export type QueuedMail = SingleMail & ({ userId: string } | { formerAddress: FormerAddress });
+export type QueuedMail = SingleMail & ({ userId: string } | { to: BareAddress });
 
 /** Call it within the change's own transaction, so that both are kept or neither. */
 export async function queueMail(
@@ -31,13 +33,13 @@ export async function queueMail(
   await jobs.send(queues.singleMails, queued, { db: fromKysely(db) });
 }
 
-/** For an address that has just left its account. The queue holds it until it is sent. */
+/** For an address that is no account's, such as a parish's. The queue holds it until it is sent. */
 export async function queueNotice(
   { db, jobs }: Context,
-  formerAddress: FormerAddress,
+  to: BareAddress,
   wording: SingleMail['wording'],
 ): Promise<void> {
-  const queued: QueuedMail = { wording, orText: true, formerAddress };
+  const queued: QueuedMail = { wording, orText: true, to };
 
   await jobs.send(queues.singleMails, queued, { db: fromKysely(db) });
 }

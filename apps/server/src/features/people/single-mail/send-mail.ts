@@ -13,7 +13,7 @@ export async function sendQueuedMail(
   mail: QueuedMail & SingleSend,
 ): Promise<Outcome | undefined> {
   const { mailer, smsSender, settings } = context;
-  const { wording, officePath, requestedBy, orText } = mail;
+  const { wording, officePath, requestedBy, replyTo, orText } = mail;
 
   const user = await findRecipient(context, mail);
   if (!user) return undefined;
@@ -26,7 +26,7 @@ export async function sendQueuedMail(
     const { email: to, language } = user;
     const email = composeSingleMail({ to, language, subject, paragraphs, link, requester });
 
-    return sendAtPace(context, 'email', mail, () => mailer.send(email));
+    return sendAtPace(context, 'email', mail, () => mailer.send({ ...email, replyTo }));
   }
 
   const to = user.phone;
@@ -45,7 +45,7 @@ async function findRecipient({ db }: Context, mail: QueuedMail) {
       .executeTakeFirst();
   }
 
-  const { kind, address, language } = mail.formerAddress;
+  const { kind, address, language } = mail.to;
   return {
     email: kind === 'email' ? address : null,
     emailDeadAt: null,

@@ -7,6 +7,7 @@ import { type Author, recordActivity } from '../../parishes/activity/record-acti
 import { changeParish } from '../../parishes/details/change-parish';
 import { listedParish } from '../../parishes/details/columns';
 import { getParish } from '../../parishes/details/get-parish';
+import { findReplyTo } from '../../parishes/details/reply-to';
 import { matchesWords } from '../../parishes/search/by-words';
 import { queueMail } from '../single-mail/queue-mail';
 import { invitationWording } from './invitation-wording';
@@ -33,6 +34,7 @@ export async function inviteStaff(
     wording: invitationWording(nameWithCity(parish), member.role),
     officePath: `/parishes/${parishId}`,
     requestedBy: author.userId ?? undefined,
+    replyTo: await findReplyTo(transaction.db, { parishId, groupId: null }),
   });
   return member;
 }

@@ -33,7 +33,8 @@ const en = {
       heading: 'If you use texts',
       paragraphs: [
         'Mobile numbers and your consent to texts are not sold, and are not shared with third parties or affiliates for marketing or promotional purposes.',
-        'The server does not store what you text to us. It keeps a scrambled fingerprint of your number for a day, to limit automatic replies. A reply or confirmation is kept with your number until it is sent, for a day at most. The link in a long text is tied to your number, and works for 30 days.',
+        'If you answer a text, your words and your name are emailed to the parish, and to the group, that last texted you. Your number goes only to a parish that has it on its list. The server keeps that email until it is sent, for up to four days.',
+        'The server keeps scrambled fingerprints of your number and your answers for a day, to limit automatic replies. A reply or confirmation is kept with your number until it is sent, for a day at most. The link in a long text is tied to your number, and works for 30 days.',
       ],
     },
     {
@@ -95,7 +96,8 @@ const es: typeof en = {
       heading: 'Si usa mensajes de texto',
       paragraphs: [
         'Los números de celular y su consentimiento para recibir mensajes de texto no se venden ni se comparten con terceros o afiliados con fines publicitarios o promocionales.',
-        'El servidor no guarda lo que usted nos escribe. Conserva un día una huella ilegible de su número, para limitar las respuestas automáticas. Una respuesta o confirmación se guarda con su número hasta que se envía, un día como máximo. El enlace de un mensaje largo va ligado a su número y sirve durante 30 días.',
+        'Si responde a un mensaje de texto, sus palabras y su nombre se envían por correo a la parroquia, y al grupo, que le escribió por última vez. Su número solo llega a una parroquia que ya lo tiene en su lista. El servidor guarda ese correo hasta enviarlo, cuatro días como máximo.',
+        'El servidor conserva un día huellas ilegibles de su número y de sus respuestas, para limitar las respuestas automáticas. Una respuesta o confirmación se guarda con su número hasta que se envía, un día como máximo. El enlace de un mensaje largo va ligado a su número y sirve durante 30 días.',
       ],
     },
     {

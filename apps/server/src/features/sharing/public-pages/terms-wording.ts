@@ -28,7 +28,7 @@ const en = {
     {
       heading: 'Help',
       paragraphs: [
-        'Reply HELP at any time. Nobody reads other replies, so phone or write to your parish instead. If you give up your number, reply STOP first.',
+        'Reply HELP at any time. Other replies are emailed to the parish that last texted you. If it is urgent, phone instead. If you give up your number, reply STOP first.',
       ],
     },
   ],
@@ -65,7 +65,7 @@ const es: typeof en = {
     {
       heading: 'Ayuda',
       paragraphs: [
-        'Responda HELP o AYUDA cuando quiera. Nadie lee las demás respuestas, así que llame o escriba a su parroquia. Si va a dejar su número, responda antes STOP.',
+        'Responda HELP o AYUDA cuando quiera. Las demás respuestas se envían por correo a la última parroquia que le escribió. Si es urgente, llame. Si va a dejar su número, responda antes STOP.',
       ],
     },
   ],
