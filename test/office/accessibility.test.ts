@@ -16,7 +16,7 @@ async function fillDesk({ given, parish, admin }) {
 
 const pages = [
   { path: 'messages', shows: 'Snow day' },
-  { path: 'messages/:message', shows: 'Read in the app' },
+  { path: 'messages/:message', shows: 'Opened emails are not tracked' },
   { path: 'groups', shows: '1 waiting' },
   { path: 'groups/:group', shows: 'Tom Walsh' },
   { path: 'contacts', shows: 'Luis Vega' },

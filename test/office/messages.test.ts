@@ -3,7 +3,7 @@ import { loseNextReply, send, writeMessage } from './support/composer';
 import { button, test } from './support/desk-test';
 import { expect } from './support/office-test';
 
-test('a message sent by keyboard is reported as delivered', async ({ given, parish, openDesk }) => {
+test('a message sent by keyboard is reported as sent', async ({ given, parish, openDesk }) => {
   await given.crowd(parish, 3);
   const page = await openDesk('messages');
 

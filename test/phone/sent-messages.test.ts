@@ -31,7 +31,7 @@ test('staff see how many deliveries succeeded and failed', async () => {
 
   await openSentMessages(parish);
 
-  expect(await screen.findByText('1 delivered · 1 failed')).toBeVisible();
+  expect(await screen.findByText('1 sent · 1 missed')).toBeVisible();
 });
 
 test('a sent message’s report follows its deliveries as they go out', async () => {
@@ -40,9 +40,9 @@ test('a sent message’s report follows its deliveries as they go out', async ()
   await server.worker.pause();
   const message = await given.message(parish);
   await openSentMessages(parish, `/${message.id}`);
-  await screen.findByText(/1 on the way/);
+  await screen.findByText('Sending');
 
   await server.worker.finish();
 
-  expect(await screen.findByText('1 delivered · 0 failed')).toBeVisible();
+  expect(await screen.findByText('Sent')).toBeVisible();
 });

@@ -13,6 +13,7 @@ import { addSampleContacts } from './contacts';
 import { addSampleDevotionals } from './devotionals';
 import { easternParishes } from './east';
 import { illinoisParishes } from './illinois';
+import { addSampleMessageReports } from './message-reports';
 import { addSampleMessages } from './messages';
 import { addSamplePeople } from './people';
 import type { SampleParish } from './sample-parish';
@@ -29,8 +30,9 @@ export async function loadSampleData(context: Context): Promise<void> {
   await addSampleMessages(context);
   await addSampleBulletins(context);
   await addSampleDevotionals(context);
-  // Last, so that the sample messages are not mailed to them all.
+  // After the sample messages, so that those are not mailed to them all.
   await addSampleContacts(context);
+  await addSampleMessageReports(context);
 }
 
 async function addSampleParishes(context: Context): Promise<void> {

@@ -11,6 +11,7 @@ import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { RestoredDraftNotice } from '../../ui/restored-draft-notice';
 import { useGroups } from '../groups/use-groups';
+import { AllowanceNotices } from './allowance-notices';
 import { ComposerActions } from './drafts/composer-actions';
 import { DraftStatusNotice } from './drafts/composer-notices';
 import { SendLaterField } from './drafts/send-later-field';
@@ -68,6 +69,7 @@ export function Composer({ groups, saved }: { groups: StaffGroup[]; saved?: Mess
         <MessageFields control={control} />
         <SendLaterField control={control} />
         {isAudienceGone && <ErrorText error={audienceGone} />}
+        <AllowanceNotices parishId={parish.id} message={draft} />
         <ComposerActions composer={composer} canSend={!isAudienceGone && !audiences.isOneGone} />
       </Form>
 

@@ -1,18 +1,19 @@
 import { Anchor, Button, Table, Text } from '@mantine/core';
 import type { SentMessage } from '@parish/contract';
-import { totalTally } from '@parish/editing';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { EmptyState } from '../../ui/empty-state';
-import { formatCount } from '../../ui/numbers';
 import { Page } from '../../ui/page';
 import { ParishTime } from '../../ui/parish-time';
 import { QueryState } from '../../ui/query-state';
 import { Section } from '../../ui/section';
 import { ShowMore } from '../../ui/show-more';
 import { DraftList } from './drafts/draft-list';
+import { DeliverySummary } from './report/delivery-summary';
+import { HeldBanners } from './report/held-banners';
+import { audienceWords } from './report/words';
 import { senderOf } from './sender-of';
 
 export function MessagesPage() {
@@ -24,6 +25,8 @@ export function MessagesPage() {
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.messages),
+    refetchInterval: ({ state }) =>
+      state.data?.pages[0]?.messages.some(({ status }) => status === 'queued') ? 10_000 : false,
   });
 
   return (
@@ -36,6 +39,7 @@ export function MessagesPage() {
         </Button>
       }
     >
+      <HeldBanners messages={query.data ?? []} />
       <DraftList />
       <Section title="Sent">
         <QueryState query={query}>{(messages) => <MessageTable messages={messages} />}</QueryState>
@@ -76,8 +80,6 @@ function MessageTable({ messages }: { messages: SentMessage[] }) {
 }
 
 function MessageRow({ message }: { message: SentMessage }) {
-  const { delivered, pending, failed } = totalTally(message);
-
   return (
     <Table.Tr>
       <Table.Td>
@@ -88,19 +90,9 @@ function MessageRow({ message }: { message: SentMessage }) {
           <ParishTime instant={message.sentAt} /> · {senderOf(message)}
         </Text>
       </Table.Td>
-      <Table.Td>{message.groupName ?? 'Whole parish'}</Table.Td>
+      <Table.Td>{audienceWords(message)}</Table.Td>
       <Table.Td>
-        {formatCount(delivered)} delivered
-        {pending > 0 && (
-          <Text size="sm" c="dimmed">
-            {formatCount(pending)} on the way
-          </Text>
-        )}
-        {failed > 0 && (
-          <Text size="sm" c="red">
-            {formatCount(failed)} failed
-          </Text>
-        )}
+        <DeliverySummary message={message} />
       </Table.Td>
     </Table.Tr>
   );

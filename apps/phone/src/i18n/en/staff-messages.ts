@@ -32,7 +32,4 @@ export const staffMessages = {
   delivery: 'Delivery',
   inApp: 'In the app',
   readBy: 'Read by {{read, number}} of {{recipients, number}}',
-  delivered: '{{total, number}} delivered',
-  failed: '{{total, number}} failed',
-  pending: '{{total, number}} on the way',
 };

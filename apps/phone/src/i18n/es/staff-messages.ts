@@ -34,7 +34,4 @@ export const staffMessages: Catalogue['staffMessages'] = {
   delivery: 'Entrega',
   inApp: 'En la aplicación',
   readBy: 'Leído por {{read, number}} de {{recipients, number}}',
-  delivered: 'Entregados: {{total, number}}',
-  failed: 'Fallidos: {{total, number}}',
-  pending: 'En camino: {{total, number}}',
 };

@@ -16,6 +16,7 @@ import { LaterField } from '../later-field';
 import { OnlineOnly } from '../online-only';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useParishRole } from '../use-staff-parish';
+import { AllowanceNotices } from './allowance-notices';
 import { DraftButtons, SendButtons } from './drafts/composer-buttons';
 import { DraftStatusNotice, ReplyNotices } from './drafts/composer-notices';
 import { useDraftWords } from './drafts/use-draft-words';
@@ -72,6 +73,7 @@ export function Composer({
           message={{ ...composer.values, ...contentOf(composer.values) }}
         />
         <RepliesNote audiences={audiences} />
+        <AllowanceNotices parishId={parish.id} message={composer.values} />
         <ReplyNotices composer={composer} />
         <OnlineOnly>
           <SendButtons composer={composer} />

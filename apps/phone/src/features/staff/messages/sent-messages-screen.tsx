@@ -1,5 +1,4 @@
 import type { SentMessage } from '@parish/contract';
-import { totalTally } from '@parish/editing';
 import { dotted } from '@parish/presentation';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +13,7 @@ import { space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useSentTime } from '../../messages/use-sent-time';
 import { DraftList, useMessageDrafts } from './drafts/draft-list';
-import { TallyText } from './tally-text';
+import { ProgressSummary } from './sending-status';
 import { useSentMessages } from './use-sent-messages';
 
 export function SentMessagesScreen() {
@@ -53,7 +52,10 @@ function SentRow({ message }: { message: SentMessage }) {
   const { t } = useTranslation();
   const router = useRouter();
   const sent = useSentTime(message.sentAt);
-  const { id, parishId, groupName, title, sentBy, byLeader, read, recipients } = message;
+  const { id, parishId, title, sentBy, byLeader, read, recipients } = message;
+  const audiences = [message, ...message.alsoTo].map(
+    ({ groupName }) => groupName ?? t('staffMessages.wholeParish'),
+  );
 
   return (
     <Ruled>
@@ -62,10 +64,10 @@ function SentRow({ message }: { message: SentMessage }) {
         style={{ paddingVertical: space.m }}
       >
         <Text variant="label" tone="accent">
-          {dotted(groupName ?? t('staffMessages.wholeParish'), byLeader && sentBy, sent.brief)}
+          {dotted(audiences.join(', '), byLeader && sentBy, sent.brief)}
         </Text>
         <Text variant="title">{title}</Text>
-        <TallyText tally={totalTally(message)} />
+        <ProgressSummary message={message} />
         <Text variant="caption" tone="faded">
           {t('staffMessages.readBy', { read, recipients })}
         </Text>
