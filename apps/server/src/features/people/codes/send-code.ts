@@ -24,7 +24,7 @@ import { hashNetwork } from './network';
 const laneLimits = { places: 4, queueLength: 500, waitSeconds: 50 };
 const lanes = { email: createLane(laneLimits), phone: createLane(laneLimits) };
 
-const whenThrottled = { tries: 80, millisecondsApart: 100, secondsWithoutMessages: 2 };
+const whenThrottled = { tries: 80, millisecondsApart: 100, pauseSeconds: 1 };
 
 /** The connection on which a code is asked for. A Fastify request is one. */
 export interface Requester {
@@ -88,7 +88,8 @@ async function sendAheadOfMessages(
     const isThrottled = outcome.status === 'unavailable' && outcome.cause === 'throttled';
     if (!isThrottled || tries === whenThrottled.tries) return outcome;
 
-    await pauseChannel(context, channel, outcome, whenThrottled.secondsWithoutMessages);
+    // Only once, so that a code that is always throttled does not keep messages waiting.
+    if (tries === 1) await pauseChannel(context, channel, outcome, whenThrottled.pauseSeconds);
     await setTimeout(whenThrottled.millisecondsApart);
   }
 }
