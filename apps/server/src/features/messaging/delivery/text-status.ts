@@ -36,6 +36,7 @@ export async function recordStatus(
 
   const changed = await context.db
     .updateTable('deliveries')
+    .set({ claimedBy: null })
     .set(state === 'failed' ? { state, failure, reason } : { state, reason: null })
     .where((eb) => eb.and({ userId, messageId: sent.messageId, channel: 'sms' }))
     .where('state', 'in', ['pending', 'accepted'])

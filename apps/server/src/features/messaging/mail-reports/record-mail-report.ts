@@ -40,6 +40,7 @@ function updateDelivery({ db }: Context, messageId: string, email: string, at: D
 
   return db
     .updateTable('deliveries')
+    .set({ claimedBy: null })
     .where((eb) => eb.and({ messageId, channel: 'email' }))
     .where('userId', '=', user)
     .where('state', '!=', 'failed')
