@@ -61,7 +61,7 @@ export async function holdIfManyAreDead(context: Context, messageId: string): Pr
 }
 
 /** Does nothing to a message that is already held, is stopped, or has all gone. */
-function holdMessage(context: Context, messageId: string, cause: HoldCause): Promise<void> {
+export function holdMessage(context: Context, messageId: string, cause: HoldCause): Promise<void> {
   return inTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
     const unsent = db
