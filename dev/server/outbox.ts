@@ -8,6 +8,9 @@ import { sendPage } from '@parish/server/pages/page';
 import type { SentEmail } from '@parish/stand-ins/server/mail-sink';
 import type { SentText } from '@parish/stand-ins/server/memory-sms-sender';
 import type { Outbox } from '@parish/stand-ins/server/stand-in-senders';
+import { z } from 'zod';
+
+const EmailParams = z.object({ index: z.coerce.number() });
 
 const textInForm = html`
   <form id="text-us" method="post" action="/dev/outbox/texts">
@@ -37,6 +40,23 @@ export function outboxRoutes(api: Api, { emails, texts, pushes }: Outbox): void 
         ${showSection('Pushes', pushes.map(showPush))}
       `;
       return sendPage(reply, { title: 'Outbox', body });
+    },
+  );
+
+  api.get(
+    '/dev/outbox/emails/:index',
+    { config: { access: 'anyone' }, schema: { hide: true, params: EmailParams } },
+    ({ params }, reply) => {
+      const email = emails[params.index];
+      if (!email) return reply.status(404).send('The outbox has no such email');
+
+      return reply
+        .type('text/html; charset=utf-8')
+        .header(
+          'content-security-policy',
+          "default-src 'none'; style-src 'unsafe-inline'; img-src *",
+        )
+        .send(email.html);
     },
   );
 }
@@ -102,7 +122,7 @@ function showSection(name: string, entries: SafeHtml[]): SafeHtml {
 function showEmail({ to, subject, text }: SentEmail, index: number): SafeHtml {
   return html`
     <small>To ${to}</small>
-    <h3>${subject}</h3>
+    <h3><a href="/dev/outbox/emails/${index}">${subject}</a></h3>
     ${showBody(text)}
     <form method="post" action="/dev/outbox/bounces">
       <button name="index" value="${index}">Bounce it</button>

@@ -27,7 +27,7 @@ async function send() {
 }
 
 async function sendWithoutHearingBack(parish) {
-  const composer = await openComposer(parish, { fetch: losingFirstReplyTo('POST') });
+  const composer = await openComposer(parish, { fetch: losingFirstReplyTo('POST', /\/messages$/) });
   await preview();
   await tap('button', 'Send');
   await screen.findByText(/^No connection/);
@@ -85,6 +85,14 @@ test('the preview says how many people each channel reaches', async () => {
   expect(await screen.findByText('Push · 1 person')).toBeVisible();
   expect(screen.getByText('Email · 2 people')).toBeVisible();
   expect(screen.getByText('SMS · 0 people')).toBeVisible();
+});
+
+test('the preview shows the email with the parish’s address', async () => {
+  await openComposer(await given.parish({ street: '12 Elm St' }));
+
+  await preview();
+
+  expect(await screen.findByText(/12 Elm St/)).toBeVisible();
 });
 
 test('the preview shows a long message as SMS cuts it, with its segments', async () => {

@@ -20,13 +20,13 @@ export async function neverAnsweringChanges(request, init) {
   throw new Error('The test is over');
 }
 
-/** The server carries out the first request with this method, but its reply never arrives. */
-export function losingFirstReplyTo(method: string) {
+/** The server carries out the first request that matches, but its reply never arrives. */
+export function losingFirstReplyTo(method: string, address = /./) {
   let hasLostOne = false;
 
   return async (request, init) => {
     const response = await globalThis.nodeFetch(request, init);
-    if (hasLostOne || request.method !== method) return response;
+    if (hasLostOne || request.method !== method || !address.test(request.url)) return response;
 
     hasLostOne = true;
     throw new TypeError('Network request failed');

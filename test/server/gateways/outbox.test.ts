@@ -86,3 +86,13 @@ test('the server itself has no outbox', async () => {
 
   expect((await fetch(`${url}/dev/outbox`)).status).toBe(404);
 });
+
+test('an email can be opened as its reader would see it', async () => {
+  const { api, context } = await startOutbox();
+  const email = { to: 'ann@example.org', subject: 'Hi', text: 'Hello', html: '<p>Hello</p>' };
+  await context.mailer.send({ ...email, fromName: 'St. Odo', purpose: 'message' });
+
+  const { body } = await api.inject('/dev/outbox/emails/0');
+
+  expect(body).toContain('<p>Hello</p>');
+});

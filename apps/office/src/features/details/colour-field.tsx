@@ -21,7 +21,12 @@ export function ColourField<Output>({
   const { field } = useController({ control, name: 'colour' });
 
   return (
-    <Radio.Group label="Color of your emails" value={field.value} onChange={field.onChange}>
+    <Radio.Group
+      size="md"
+      label="Color of your emails"
+      value={field.value}
+      onChange={field.onChange}
+    >
       <Group mt="xs" gap="xs">
         {ParishColour.options.map((colour) => (
           <Radio.Card key={colour} value={colour} w="auto" p="xs" bg="var(--raised)">
