@@ -1,6 +1,7 @@
 import { sendDueMessages } from '@parish/server/features/messaging/drafts/send-due-messages';
 import { startWorker } from '@parish/server/worker';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { csv } from '../../support/spreadsheets';
 import { startMessagingServer } from './messaging-server';
 
 const { given, context, clock, worker, emailsTo } = await startMessagingServer();
@@ -247,6 +248,17 @@ describe('a message that cannot go', () => {
     await lookAt(dueTime);
 
     expect(await draftsOf(admin, parish)).toMatchObject([{ missed: { cause: 'parish_closed' } }]);
+  });
+
+  test('it does not go over the parish’s allowance', async () => {
+    const { parish, admin } = await givenScheduled();
+    await admin.api.importContacts(parish.id, csv('Email', 'ann@example.org', 'bo@example.org'));
+    const publisher = await given.publisher();
+    await publisher.api.setAllowance(parish.id, { contacts: 1, texts: 0 });
+
+    await lookAt(dueTime);
+
+    expect(await draftsOf(admin, parish)).toMatchObject([{ missed: { cause: 'over_allowance' } }]);
   });
 
   test('it does not go once its group is archived', async () => {

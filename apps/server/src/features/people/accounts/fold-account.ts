@@ -49,6 +49,11 @@ export async function foldAccount(
   }
 
   await db.updateTable('messages').set({ sentBy: userId }).where('sentBy', '=', other.id).execute();
+  await db
+    .updateTable('messageDrafts')
+    .set({ savedBy: userId })
+    .where('savedBy', '=', other.id)
+    .execute();
   for (const column of ['authorId', 'personId'] as const) {
     await db.updateTable('activity').set(column, userId).where(column, '=', other.id).execute();
   }
