@@ -3,6 +3,7 @@ import type { Context } from '@parish/server/context';
 import { saveDraft } from '@parish/server/features/messaging/drafts/edit-drafts';
 import { submitMessage } from '@parish/server/features/messaging/drafts/submit-message';
 import { sendMessage } from '@parish/server/features/messaging/messages/send-message';
+import { storeSampleFlyer } from './flyer';
 import { sampleAccounts } from './people';
 
 const messages = [
@@ -10,6 +11,12 @@ const messages = [
     hoursAgo: 200,
     title: 'Welcome to our parish app',
     body: 'Mass times, the daily readings and news from the parish are now in one place. Join a group to hear from it, and choose how its messages reach you.',
+  },
+  {
+    hoursAgo: 120,
+    hasFlyer: true,
+    title: 'Pancake breakfast',
+    body: 'The youth group is cooking. Bring a neighbor, and stay for the raffle.',
   },
   {
     hoursAgo: 75,
@@ -47,9 +54,15 @@ export async function addSampleMessages(context: Context): Promise<void> {
 
   const noSenders = { mailer: undefined, smsSender: undefined, pushSender: undefined };
 
-  for (const { hoursAgo, isForChoir, ...words } of messages) {
+  for (const { hoursAgo, isForChoir, hasFlyer, ...words } of messages) {
     const sentAt = new Date(context.clock.now().getTime() - hoursAgo * 3_600_000);
-    const message = { id: randomUUID(), groupId: isForChoir ? sender.choirId : null, ...words };
+    const flyer = hasFlyer ? [await storeSampleFlyer(context, sender.parishId)] : [];
+    const message = {
+      id: randomUUID(),
+      groupId: isForChoir ? sender.choirId : null,
+      flyer,
+      ...words,
+    };
     const inThePast = { ...context, ...noSenders, clock: { ...context.clock, now: () => sentAt } };
 
     await sendMessage(inThePast, { ...sender, scope: 'parish' }, sender.parishId, message);

@@ -17,6 +17,9 @@ interface ReaderLimits {
 // Windows has no signals. There, a process that has filled its heap exits with this code.
 const abortedExitCode = 134;
 
+// Without this, glibc holds on to freed blocks of up to 32 MB, such as a drawn page.
+const allocatorSettings = { MALLOC_MMAP_THRESHOLD_: String(1024 * 1024) };
+
 /**
  * Runs each task in a child process of `entry`, which calls `serveReaders`. Unlike a thread, a
  * process can be killed in native code, and gives all of its memory back. The caller limits how
@@ -74,7 +77,7 @@ function startProcess(entry: string, megabytes: number): ChildProcess {
     execArgv: [...loader, ...heap],
     cwd: dirname(entry),
     // A reader needs none of the server's settings, and so gets none of its secrets.
-    env: {},
+    env: allocatorSettings,
     serialization: 'advanced',
   });
 

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { setSourceMapsSupport } from 'node:module';
 import { extname } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { Refusal } from '../refusal';
@@ -13,6 +14,9 @@ const watchdogFile = new URL(`reader-watchdog${extname(import.meta.filename)}`, 
 /** The child's side of `createReaderPool`. The process ends when the server does. */
 export function serveReaders(readers: Readers): void {
   new Worker(watchdogFile, { workerData: process.argv[2], execArgv: [] }).unref();
+
+  // Node would keep the libraries' source maps in memory too, and those of PDF.js are large.
+  setSourceMapsSupport(true, { nodeModules: false });
 
   // These may be sent to the server's whole process group, while it still finishes its requests.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);

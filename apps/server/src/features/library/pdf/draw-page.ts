@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { Refusal } from '../../../refusal';
 import type { Pixels } from '../images/encode';
 import { pdfjsFolder } from './pdfjs-files';
-import { damagedPdf } from './read-pages';
+import { damagedPdf, type PdfPage } from './read-pages';
 
 /** Any narrower, and the page is a strip on which nothing could be read. */
 const shortestSide = 320;
@@ -22,12 +22,12 @@ for (const family of ['sans-serif', 'serif', 'monospace']) {
 }
 
 /** A letter past Latin Extended-A, such as a Vietnamese or a Korean one. */
-const letterWithNoStandIn = /(?![\0-\u017f])\p{Letter}/u;
+const letterWithNoSubstitute = /(?![\0-\u017f])\p{Letter}/u;
 
 const LoadedFont = z.object({ missingFile: z.boolean() });
 
 /** Upright and on white. A letter page gets 225 pixels to the inch, whichever way it lies. */
-export async function drawPage(page: PDFPageProxy): Promise<Pixels> {
+export async function drawPage({ page, text }: PdfPage): Promise<Pixels> {
   const viewport = page.getViewport({ scale: scaleFor(page) });
   const width = Math.round(viewport.width);
   const height = Math.round(viewport.height);
@@ -40,7 +40,7 @@ export async function drawPage(page: PDFPageProxy): Promise<Pixels> {
   await page.render({ canvas, viewport }).promise;
 
   checkPictures(page);
-  await checkFonts(page);
+  checkFonts({ page, text });
 
   return { rgba: canvas.data(), width, height };
 }
@@ -59,14 +59,11 @@ function checkPictures({ objs, commonObjs }: PDFPageProxy): void {
   if ([...objs, ...commonObjs].some(([, object]) => object === null)) throw damagedPdf();
 }
 
-async function checkFonts(page: PDFPageProxy): Promise<void> {
-  const { items } = await page.getTextContent();
+function checkFonts({ page, text }: PdfPage): void {
+  for (const { str, fontName } of text) {
+    if (!letterWithNoSubstitute.test(str) || !page.commonObjs.has(fontName)) continue;
 
-  for (const item of items) {
-    if (!('str' in item) || !letterWithNoStandIn.test(item.str)) continue;
-    if (!page.commonObjs.has(item.fontName)) continue;
-
-    if (LoadedFont.safeParse(page.commonObjs.get(item.fontName)).data?.missingFile) {
+    if (LoadedFont.safeParse(page.commonObjs.get(fontName)).data?.missingFile) {
       throw new Refusal(
         'bad_input',
         `Page ${page.pageNumber} needs a font that is not in the PDF. Save it again with its fonts embedded.`,

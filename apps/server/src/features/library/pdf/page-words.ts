@@ -1,14 +1,11 @@
 import { limits } from '@parish/contract';
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PdfPage } from './read-pages';
 
 /** What a font gives if it does not say which letters it draws, and what symbol fonts give. */
 const unreadable = /[\p{Control}\p{Private_Use}\p{Surrogate}\ufffd]/gu;
 
 /** A page's first words in the file's own order, to describe its picture. Empty if they are garbled. */
-export async function pageWords(page: PDFPageProxy): Promise<string> {
-  const { items } = await page.getTextContent();
-  const pieces = items.filter((item) => 'str' in item);
-
+export function pageWords({ text: pieces }: PdfPage): string {
   let text = '';
   for (const [index, { str, hasEOL }] of pieces.entries()) {
     // Words with a shadow or an outline are written twice.

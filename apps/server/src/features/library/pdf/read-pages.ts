@@ -5,8 +5,15 @@ import {
   type PDFPageProxy,
   VerbosityLevel,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { TextItem } from 'pdfjs-dist/types/src/display/api';
 import { Refusal } from '../../../refusal';
 import { pdfjsFolder } from './pdfjs-files';
+
+export interface PdfPage {
+  page: PDFPageProxy;
+  /** In the file's own order, which need not be the order of reading. */
+  text: TextItem[];
+}
 
 /** A whole file ends with "%%EOF", but some programs add a little after it. */
 const tailLength = 4_096;
@@ -23,16 +30,16 @@ export function isPdf(bytes: Buffer): boolean {
 export async function readPages<Result>(
   bytes: Buffer,
   mostPages: number,
-  readPage: (page: PDFPageProxy) => Promise<Result>,
+  readPage: (page: PdfPage) => Promise<Result>,
 ): Promise<Result[]> {
   // PDF.js would open what is left of a download that broke off.
   if (!bytes.subarray(-tailLength).includes('%%EOF')) throw damagedPdf();
 
-  // Drawing never reports a broken page. Reading its text strictly does.
+  // Drawing never reports a broken page, so a first pass reads only the text, and strictly.
   await withDocument(bytes, { stopAtErrors: true }, (document) => {
     checkLength(document, mostPages);
 
-    return mapPages(document, async (page) => void (await page.getTextContent()));
+    return mapPages(document, () => Promise.resolve());
   });
 
   return withDocument(bytes, { stopAtErrors: false }, (document) => mapPages(document, readPage));
@@ -83,12 +90,15 @@ async function withDocument<Result>(
 
 async function mapPages<Result>(
   document: PDFDocumentProxy,
-  readPage: (page: PDFPageProxy) => Promise<Result>,
+  readPage: (page: PdfPage) => Promise<Result>,
 ): Promise<Result[]> {
   const results: Result[] = [];
 
   for (let number = 1; number <= document.numPages; number++) {
-    results.push(await readPage(await document.getPage(number)));
+    const page = await document.getPage(number);
+    const { items } = await page.getTextContent();
+
+    results.push(await readPage({ page, text: items.filter((item) => 'str' in item) }));
     await document.cleanup();
   }
   return results;

@@ -14,7 +14,7 @@ export async function readFlyer(bytes: Buffer, parishId: string): Promise<Prepar
   if (!isPdf(bytes)) return [await readPicture(bytes, parishId)];
 
   return readPages(bytes, limits.flyerPages, async (page) =>
-    prepareDrawing(await drawPage(page), await pageWords(page), parishId),
+    prepareDrawing(await drawPage(page), pageWords(page), parishId),
   );
 }
 
