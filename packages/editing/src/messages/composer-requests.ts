@@ -1,5 +1,6 @@
 import { ApiError, type Client } from '@parish/client';
 import {
+  audiencesOf,
   wallTimeAt,
   type DraftContent,
   type MessageDraft,
@@ -86,13 +87,26 @@ async function send(
 }
 
 function wentAsWritten(sent: SentMessage, written: DraftContent, { timezone }: ParishSummary) {
-  const { groupId, title, body, flyer, sendAt } = written;
+  const { title, body, flyer, sendAt } = written;
 
   return (
-    sent.groupId === groupId &&
+    hasSameAudiences(sent, written) &&
     sent.title === title &&
     sent.body === body &&
     sent.flyer.map(({ id }) => id).join() === flyer.join() &&
     (sendAt === null || sendAt <= wallTimeAt(new Date(sent.sentAt), timezone))
+  );
+}
+
+/** A report names only its own parish's audiences, so any others are compared by number. */
+function hasSameAudiences(sent: SentMessage, written: DraftContent) {
+  const audiences = audiencesOf(sent.parishId, written);
+  const own = audiences.filter(({ parishId }) => parishId === sent.parishId);
+  const groupIdsOf = (list: { groupId: string | null }[]) =>
+    list.map(({ groupId }) => groupId).join();
+
+  return (
+    audiences.length === sent.audienceCount &&
+    groupIdsOf(own) === groupIdsOf([sent, ...sent.alsoTo])
   );
 }
