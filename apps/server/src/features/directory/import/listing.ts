@@ -46,7 +46,7 @@ export const directoryColumns = {
   timeZone: ['tz'],
   calendarRegion: [],
   phone: ['phone number', 'telephone', 'tel'],
-  email: ['email address', 'e-mail', 'parish email', 'office email'],
+  email: ['email address', 'parish email', 'office email'],
   website: ['url', 'web', 'web address', 'website url'],
   givingUrl: ['giving link'],
 };

@@ -13,7 +13,7 @@ const en = {
   groupAndParish: (group: string, parish: string) => `${group} and ${parish}`,
   withNumber: 'The parish can see your number.',
   withoutNumber: 'They cannot see your number, so say how to reach you.',
-  ifUrgent: 'If it is urgent, phone them.',
+  ifUrgent: 'If it is urgent, phone them. Reply STOP to stop.',
   tooMany: (parish: string) =>
     `That text was not passed on, as you have sent several today. Please phone ${parish}.`,
   hint: 'Nobody will read that text. To join a parish, text the keyword on its card. Reply HELP for help, STOP to stop.',
@@ -35,7 +35,7 @@ const es: typeof en = {
   groupAndParish: (group, parish) => `${group} y a ${parish}`,
   withNumber: 'La parroquia ve su teléfono.',
   withoutNumber: 'No ven su teléfono: si espera respuesta, indique sus datos.',
-  ifUrgent: 'Si es urgente, llame.',
+  ifUrgent: 'Si es urgente, llame. STOP para cancelar.',
   tooMany: (parish) =>
     `Ese mensaje no fue enviado, porque hoy ya ha mandado varios. Llame a ${parish}.`,
   hint: 'Nadie va a leer ese mensaje. Para unirse a una parroquia, mande su palabra clave. HELP para ayuda, STOP para cancelar.',
