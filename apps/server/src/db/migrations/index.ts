@@ -67,6 +67,7 @@ import * as deliveryLine from './065-delivery-line';
 import * as parishColours from './066-parish-colours';
 import * as allowancesAndReaders from './067-allowances-and-readers';
 import * as textAnswers from './068-text-answers';
+import * as pendingByPerson from './069-pending-by-person';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -138,4 +139,5 @@ export const migrations: Record<string, Migration> = {
   '066-parish-colours': parishColours,
   '067-allowances-and-readers': allowancesAndReaders,
   '068-text-answers': textAnswers,
+  '069-pending-by-person': pendingByPerson,
 };

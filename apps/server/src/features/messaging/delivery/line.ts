@@ -24,7 +24,7 @@ export interface Claimed {
 
 // Every message's first batch goes before any message's second, so that a small parish never waits
 // for the end of a large one's broadcast.
-const place = sql`deliveries.batch + deliveries.setbacks`;
+const place = sql<number>`deliveries.batch + deliveries.setbacks`;
 
 export async function hasDeliveriesDue(context: Context, channel: Channel): Promise<boolean> {
   const first = await selectDue(context, channel).orderBy(place).limit(1).executeTakeFirst();
@@ -38,12 +38,16 @@ export async function claimBatch(
   { jobId, channel, isProbe }: { jobId: string; channel: Channel; isProbe: boolean },
 ): Promise<Batch | undefined> {
   const unlocked = selectDue(context, channel).forNoKeyUpdate('deliveries').skipLocked();
-  const first = unlocked.orderBy(isProbe ? 'deliveries.setbacks' : place).limit(1);
+  const first = unlocked
+    .select(place.as('place'))
+    .orderBy(isProbe ? 'deliveries.setbacks' : place)
+    .limit(1);
   const itsBatch = unlocked
     .where('deliveries.messageId', '=', sql<string>`(select message_id from first)`)
-    .where('deliveries.batch', '=', sql<number>`(select batch from first)`);
+    .where('deliveries.batch', '=', sql<number>`(select batch from first)`)
+    .where(place, '=', sql<number>`(select place from first)`);
 
-  const rows = await context.db
+  const deliveries = await context.db
     .with('first', () => first)
     .with('chosen', () => itsBatch)
     .updateTable('deliveries')
@@ -51,17 +55,15 @@ export async function claimBatch(
     .set({ claimedBy: jobId })
     .whereRef('deliveries.userId', '=', 'chosen.userId')
     .whereRef('deliveries.messageId', '=', 'chosen.messageId')
+    .whereRef('deliveries.batch', '=', 'chosen.batch')
     .where('deliveries.channel', '=', channel)
     .returning(['chosen.messageId', 'chosen.batch', 'chosen.userId'])
     .returning(['attempts', 'setbacks', 'reason'])
     .$narrowType<{ userId: string }>()
     .execute();
 
-  const [row] = rows;
-  if (!row) return undefined;
-
-  const deliveries = rows.toSorted((one, other) => one.setbacks - other.setbacks);
-  return { jobId, messageId: row.messageId, channel, number: row.batch, deliveries };
+  const [one] = deliveries;
+  return one && { jobId, messageId: one.messageId, channel, number: one.batch, deliveries };
 }
 
 /** Puts back in line whatever the job has claimed and not recorded. */

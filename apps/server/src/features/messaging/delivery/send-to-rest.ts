@@ -1,8 +1,7 @@
 import { channels } from '@parish/contract';
-import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
-import { batchSize, queueTurnsFor } from './queue-deliveries';
+import { queueTurnsFor } from './queue-deliveries';
 import { beginSending } from './stop';
 
 /** Ends a message's hold or stop, and puts its pending deliveries in line with all their tries. */
@@ -25,19 +24,15 @@ export function sendToRest(context: Context, messageId: string): Promise<void> {
       .execute();
 
     for (const channel of channels) {
-      const { numAffectedRows } = await sql`
-        update deliveries
-        set batch = rest.batch, due_at = ${clock.now()},
-          attempts = 0, setbacks = 0, reason = null, failure = null
-        from (
-          select user_id, (row_number() over () - 1) / ${batchSize} as batch from deliveries
-          where message_id = ${messageId} and channel = ${channel} and state = 'pending'
-        ) as rest
-        where message_id = ${messageId} and channel = ${channel}
-          and deliveries.user_id = rest.user_id and state = 'pending' and claimed_by is null
-      `.execute(db);
+      const { numUpdatedRows } = await db
+        .updateTable('deliveries')
+        .set({ dueAt: clock.now(), attempts: 0, setbacks: 0, reason: null, failure: null })
+        .where((eb) => eb.and({ messageId, channel, state: 'pending' }))
+        .where('userId', 'is not', null)
+        .where('claimedBy', 'is', null)
+        .executeTakeFirstOrThrow();
 
-      await queueTurnsFor(transaction, channel, Number(numAffectedRows));
+      await queueTurnsFor(transaction, channel, Number(numUpdatedRows));
     }
   });
 }
