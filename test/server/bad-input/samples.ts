@@ -19,6 +19,7 @@ const proofOf = (proof) => ({
 const usual = {
   'params.id': ({ parish }) => parish.id,
   'querystring.parishIds': ({ parish }) => parish.id,
+  'querystring.alsoTo': ({ parish }) => parish.id,
   'body.parishIds.0': ({ parish }) => parish.id,
   parishId: ({ parish }) => parish.id,
   artworkId: idOf('artwork'),
