@@ -16,13 +16,13 @@ export function millisecondsBetweenMessages(url: string): number {
 
 /** Gives a function that lets its callers through one at a time, this far apart. */
 export function createPace(gapMs: number): () => Promise<void> {
-  let nextTurn = 0;
+  let nextTurn = Promise.resolve();
 
-  return async function waitForTurn() {
-    const now = performance.now();
-    const turn = Math.max(now, nextTurn);
-    nextTurn = turn + gapMs;
+  // Each wait begins when the last has ended, so a process that stalls sends no burst afterwards.
+  return function waitForTurn() {
+    const turn = nextTurn;
+    if (gapMs > 0) nextTurn = turn.then(() => setTimeout(gapMs));
 
-    if (turn > now) await setTimeout(turn - now);
+    return turn;
   };
 }
