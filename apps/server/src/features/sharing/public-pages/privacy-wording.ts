@@ -16,7 +16,7 @@ const en = {
       heading: 'With an account',
       paragraphs: [
         'The server stores your email address, your phone number or both, your language, your name if you give one, and when the account was made. It stores your parishes, groups and starred prayers, when you added each, and how you want messages to arrive.',
-        'It stores your sign-ins, and the notification token and system of each phone on which you allow notifications. For each message sent to you, it stores whether it arrived and when you read it in the app.',
+        'It stores your sign-ins, when you last proved your email address, and the notification token and system of each phone on which you allow notifications. For each message sent to you, it stores whether it arrived and when you read it in the app.',
         'It records each time that you turn texts on or off, with your number, and that you texted STOP, unsubscribed or left a parish. A sign-in code is stored scrambled, with the address that it went to until it is used or cleared away. A scrambled fingerprint of the network that asked for it is kept for a day, to limit floods.',
         'An address that you change or remove is kept until it has been told so, even if you delete your account meanwhile. That takes moments, or up to four days if the notice cannot be sent. A scrambled fingerprint of it stays, so that no parish’s list brings it mail.',
       ],
@@ -26,7 +26,7 @@ const en = {
       paragraphs: [
         'A parish can enter or import its own contacts. Your name, email address, mobile number and groups are then stored, with how and when you came on to its list, so that it can write to you. A birth date in the list is used to leave children out, and is not stored. Each email has links to choose your groups and to unsubscribe.',
         'If you join on a parish’s page, its staff see the name and the email address or number that you give. The form itself is erased within two hours, finished or not. If you text its keyword, they see your number.',
-        'Your choices are kept with your address even after you leave the list, so that no later list undoes them. So is the fact that you left a group or were removed from it, that mail cannot reach your address, or that the parish’s records marked you as unsubscribed or deceased.',
+        'Your choices are kept with your address even after you leave the list, so that no later list undoes them. So is the fact that you left a group or were removed from it, that mail cannot reach your address or was reported by you as spam, or that the parish’s records marked you as unsubscribed or deceased.',
       ],
     },
     {
@@ -47,7 +47,7 @@ const en = {
     {
       heading: 'Who else sees it',
       paragraphs: [
-        'A parish’s staff see its list of contacts, which of them unsubscribed or get its texts, who is in their groups or asks to join, and how their messages were delivered and read. A group’s leaders see the same of their group, by name only, and can add you to it. Staff see who leads a group and all that a leader sends.',
+        'A parish’s staff see its list of contacts, which of them unsubscribed, cannot be emailed and why, or get its texts, who is in their groups or asks to join, and how their messages were delivered and read. A group’s leaders see the same of their group, by name only, and can add you to it. Staff see who leads a group and all that a leader sends.',
         'An email goes through a mail provider, a text through Twilio, and a notification through Expo and then Apple or Google. Each gets the message and where to deliver it. Reports of faults may go to Sentry, with the model and system of the phone but not your account. Whoever hosts the server may keep network logs and backups.',
       ],
     },
@@ -79,7 +79,7 @@ const es: typeof en = {
       heading: 'Con cuenta',
       paragraphs: [
         'El servidor guarda su correo electrónico, su teléfono o ambos, su idioma, su nombre si lo da y cuándo se creó la cuenta. Guarda sus parroquias, grupos y oraciones favoritas, cuándo los añadió y cómo desea recibir los mensajes.',
-        'Guarda sus sesiones, y el identificador de notificaciones y el sistema de cada teléfono en el que las permita. De cada mensaje que se le envía, guarda si llegó y cuándo lo leyó en la aplicación.',
+        'Guarda sus sesiones, cuándo confirmó su correo por última vez, y el identificador de notificaciones y el sistema de cada teléfono en el que las permita. De cada mensaje que se le envía, guarda si llegó y cuándo lo leyó en la aplicación.',
         'Registra cada vez que activa o desactiva los mensajes de texto, con su número, y si envió STOP, se dio de baja o dejó una parroquia. El código de acceso se guarda de forma ilegible, con la dirección a la que se envió hasta que se usa o se borra. Una huella ilegible de la red desde la que se pidió se guarda un día, para limitar el exceso de solicitudes.',
         'Una dirección que cambie o quite se conserva hasta que se le avisa, aunque entretanto elimine su cuenta. Son unos instantes, o hasta cuatro días si el aviso no se puede enviar. Queda una huella ilegible, para que ninguna lista parroquial le envíe correos.',
       ],
@@ -89,7 +89,7 @@ const es: typeof en = {
       paragraphs: [
         'Una parroquia puede anotar o importar sus contactos. Se guardan entonces su nombre, su correo, su celular y sus grupos, y cómo y cuándo llegó a la lista, para que la parroquia pueda escribirle. La fecha de nacimiento sirve para excluir a los menores y no se guarda. Cada correo lleva enlaces para elegir sus grupos y para darse de baja.',
         'Si se une desde la página de una parroquia, su personal ve el nombre y el correo o número que indique. El formulario se borra en un máximo de dos horas, lo haya terminado o no. Si envía su palabra clave por mensaje de texto, el personal ve su número.',
-        'Sus preferencias se conservan con su dirección aunque deje la lista, para que ninguna lista posterior las deshaga. También se conserva que salió de un grupo o le quitaron de él, que el correo no llega a su dirección, o que los registros de la parroquia indicaban una baja o un fallecimiento.',
+        'Sus preferencias se conservan con su dirección aunque deje la lista, para que ninguna lista posterior las deshaga. También se conserva que salió de un grupo o le quitaron de él, que el correo no llega a su dirección o usted lo marcó como spam, o que los registros de la parroquia indicaban una baja o un fallecimiento.',
       ],
     },
     {
@@ -110,7 +110,7 @@ const es: typeof en = {
     {
       heading: 'Quién más lo ve',
       paragraphs: [
-        'El personal de una parroquia ve su lista de contactos, cuáles se dieron de baja o reciben sus mensajes de texto, quién está en sus grupos o pide unirse, y cómo se entregaron y leyeron sus mensajes. Los coordinadores de un grupo ven lo mismo de su grupo, solo por nombre, y pueden añadirle a él. El personal ve quién coordina un grupo y todo lo que envía.',
+        'El personal de una parroquia ve su lista de contactos, cuáles se dieron de baja, no pueden recibir correo y por qué, o reciben sus mensajes de texto, quién está en sus grupos o pide unirse, y cómo se entregaron y leyeron sus mensajes. Los coordinadores de un grupo ven lo mismo de su grupo, solo por nombre, y pueden añadirle a él. El personal ve quién coordina un grupo y todo lo que envía.',
         'Un correo pasa por un proveedor de correo, un mensaje de texto por Twilio, y una notificación por Expo y luego por Apple o Google. Cada uno recibe el mensaje y su destino. Los informes de fallos pueden ir a Sentry, con el modelo y el sistema del teléfono, pero sin su cuenta. Quien aloja el servidor puede conservar registros de red y copias de seguridad.',
       ],
     },
