@@ -42,13 +42,30 @@ test('a message is scheduled for the time that was picked', async () => {
   expect(await drafts()).toMatchObject([{ status: 'scheduled', sendAt: '2027-01-08T17:30' }]);
 });
 
-test('more typing after a lost reply to Save is saved, with no colleague blamed', async () => {
-  const settings = { fetch: losingFirstReplyTo('PUT') };
-  const { drafts } = await openMessages(await given.parish(), '/new', settings);
+test('a save that the client repeats after a lost reply blames no colleague', async () => {
+  await openMessages(await given.parish(), '/new', { fetch: losingFirstReplyTo('PUT') });
+  await typeInto('Title', 'Fish fry');
+
+  await tap('button', 'Save draft');
+
+  expect(await screen.findByRole('button', { name: /^Fish fry/ })).toBeVisible();
+});
+
+test('more typing after a save that was never answered is saved in the same draft', async () => {
+  let losesReplies = true;
+  async function fetch(request, init) {
+    const response = await globalThis.nodeFetch(request, init);
+    const isSave = request.method === 'PUT' && request.url.includes('message-drafts');
+    if (isSave && losesReplies) throw new TypeError('Network request failed');
+
+    return response;
+  }
+  const { drafts } = await openMessages(await given.parish(), '/new', { fetch });
   await typeInto('Title', 'Fish');
   await tap('button', 'Save draft');
   await screen.findByText(/^No connection/);
 
+  losesReplies = false;
   await typeInto('Title', 'Fish fry');
   await tap('button', 'Save draft');
 

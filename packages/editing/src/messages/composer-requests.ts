@@ -50,11 +50,12 @@ export async function requestAction(
     if (code !== 'edited_meanwhile') throw error;
   }
 
-  // The newer version may be this composer's own, if the reply to an earlier try was lost.
+  // The newer version may be this composer's own, if a reply was lost.
   const latest = await api.getMessageDraft(parish.id, form.id);
-  if (form.tries.some((tried) => isSameContent(tried, latest))) {
-    return requestAction(api, parish, action, { ...form, base: latest, tries: [] });
-  }
+  const isOwn = form.tries.some(
+    (tried) => tried.status === latest.status && isSameContent(tried, latest),
+  );
+  if (isOwn) return requestAction(api, parish, action, { ...form, base: latest });
 
   return { kind: 'clashed', draft: latest, theirWords: displacedWords(form, latest) };
 }

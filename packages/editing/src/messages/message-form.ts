@@ -21,8 +21,8 @@ export const MessageForm = TypedContent.extend({
   id: z.string(),
   /** The shared draft as the composer last knew it, or null if it knows of none. */
   base: MessageDraft.nullable(),
-  /** What has been sent to the server since, without an answer that it was stored. */
-  tries: z.array(TypedContent),
+  /** What the composer has tried to store since, without hearing that it was stored. */
+  tries: z.array(TypedContent.extend({ status: MessageDraft.shape.status })),
 });
 export type MessageForm = z.infer<typeof MessageForm>;
 

@@ -31,6 +31,8 @@ interface Options {
   close: (success: ComposerSuccess) => void;
 }
 
+const statusAfter = { send: 'scheduled', save: 'draft', delete: 'deleted' } as const;
+
 export type MessageComposer = ReturnType<typeof useMessageComposer>;
 
 export function useMessageComposer({ api, parish, form, told, newId, onFinished, close }: Options) {
@@ -41,9 +43,9 @@ export function useMessageComposer({ api, parish, form, told, newId, onFinished,
 
   async function request(action: ComposerAction) {
     const asked = readForm();
-    form.setValue('tries', [...asked.tries, contentOf(asked)]);
+    form.setValue('tries', [...asked.tries, { ...contentOf(asked), status: statusAfter[action] }]);
 
-    const outcome = await requestAction(api, parish, action, asked);
+    const outcome = await requestAction(api, parish, action, readForm());
 
     // If this fails, Send can be pressed again: the message's id stops it going out twice.
     if (told && 'message' in outcome && outcome.message.groupId === null) {
