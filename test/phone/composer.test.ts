@@ -102,7 +102,7 @@ test('the preview shows a long message as SMS cuts it, with its segments', async
 
   expect(await screen.findByText(/read more in the app$/)).toBeVisible();
   expect(screen.getByText(/read more: http\S+$/)).toBeVisible();
-  expect(screen.getByText('2 SMS segments each')).toBeVisible();
+  expect(screen.getAllByText('2 SMS segments each')).toHaveLength(2);
 });
 
 test('Send after a lost reply and a crash makes one message', async () => {
