@@ -25,6 +25,7 @@ export const officeFolders = {
     'prayers',
     'lectionary',
     'duplicates',
+    'sending',
     'parishes',
     'queues',
   ],
