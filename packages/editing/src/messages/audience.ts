@@ -42,7 +42,8 @@ export function useAudiences(api: Client, parishId: string, addressing: Addressi
     queryFn: () => api.listOwnAudiences(),
     staleTime: 0,
   });
-  const own = query.data?.audiences ?? [];
+  const rank = (audience: OwnAudience) => (audience.parishId === parishId ? 0 : 1);
+  const own = [...(query.data?.audiences ?? [])].sort((one, other) => rank(one) - rank(other));
   const names = new Map(own.map((each) => [audienceKey(each), nameAmong(own, each, parishId)]));
 
   const [firstKey, ...furtherKeys] = audiencesOf(parishId, addressing).map(audienceKey);

@@ -12,7 +12,7 @@ export function RepliesNote({ audiences }: { audiences: Audiences }) {
 
   return (
     <>
-      {replyTo.length > 0 && (
+      {replyTo.length > 0 && parishesWithoutEmail.length === 0 && (
         <Text size="sm" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
           Replies go to {list.format(replyTo)}.
         </Text>

@@ -8,7 +8,7 @@ export function RepliesNote({ audiences }: { audiences: Audiences }) {
 
   return (
     <>
-      {replyTo.length > 0 && (
+      {replyTo.length > 0 && parishesWithoutEmail.length === 0 && (
         <Text variant="caption" tone="faded">
           {t('staffMessages.repliesGoTo', { addresses: replyTo.join(', ') })}
         </Text>
