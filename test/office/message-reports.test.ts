@@ -12,7 +12,12 @@ test('a dead address is corrected from the report, and then gets the message', a
   openDesk,
 }) => {
   const email = newEmail();
-  await admin.api.addContact(parish.id, { id: randomUUID(), name: 'Tom Weber', email });
+  await admin.api.addContact(parish.id, {
+    id: randomUUID(),
+    name: 'Tom Weber',
+    email,
+    phone: null,
+  });
   server.outbox.reportGone(email);
   const message = await given.message(parish);
   await server.worker.finish();

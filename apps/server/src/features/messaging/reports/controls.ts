@@ -1,6 +1,7 @@
 // Each of these is safe to repeat: a second call finds nothing left to do, and logs nothing.
 import { isInScope, scopeOf } from '../../../auth/scope';
 import type { Context } from '../../../context';
+import { anyOf } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
@@ -66,14 +67,15 @@ export function sendToMissed(
     await checkAllowances(transaction, parts);
 
     const resent = new Set<Part>();
-    for (const { part, isSendable } of await listSendable(transaction, parishId, parts)) {
-      const { numUpdatedRows } = await transaction.db
+    for (const { part, channel, userIds } of await listSendable(transaction, parishId, parts)) {
+      await transaction.db
         .updateTable('deliveries')
         .set({ state: 'pending' })
-        .where(isSendable)
-        .executeTakeFirstOrThrow();
+        .where((eb) => eb.and({ messageId: part.id, channel, state: 'failed' }))
+        .where('userId', '=', anyOf(userIds))
+        .execute();
 
-      if (numUpdatedRows > 0) resent.add(part);
+      resent.add(part);
     }
 
     for (const { id } of resent) await sendToRest(transaction, id);

@@ -1,9 +1,7 @@
 // Which of a message's failed copies "Send to those it missed" would send.
-import { channels } from '@parish/contract';
-import { sql } from 'kysely';
+import { type Channel, channels } from '@parish/contract';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
-import { countRows } from '../../../db/expressions';
 import { countRecentTexts, loadAllowance } from '../allowances/allowances';
 import { availableChannels } from '../channels/available-channels';
 import { selectAudience } from '../delivery/audience';
@@ -22,34 +20,42 @@ export function reasonNotToResend({ clock }: Context, parts: Part[]): string | u
   return undefined;
 }
 
-/** For each part and channel, a condition on `deliveries`: it failed, and may now be sent. */
+/** For each part and channel with any: those whose copy failed, and who can now be reached there. */
 export async function listSendable(context: Context, parishId: string, parts: Part[]) {
-  const { db } = context;
-  const usable = await listUsableChannels(context, parishId);
+  const sendable = [];
 
-  return parts.flatMap((part) =>
-    usable.map((channel) => {
-      const reachable = db
-        .selectFrom(selectAudience(db, part).as('audience'))
-        .select('userId')
-        .where(channel, '=', true);
-
-      const isSendable = sql<boolean>`message_id = ${part.id} and channel = ${channel}
-        and state = 'failed' and failure is distinct from 'overtaken' and user_id in ${reachable}`;
-
-      return { part, isSendable };
-    }),
-  );
+  for (const channel of await listUsableChannels(context, parishId)) {
+    for (const part of parts) {
+      const userIds = await findSendable(context, part, channel);
+      if (userIds.length > 0) sendable.push({ part, channel, userIds });
+    }
+  }
+  return sendable;
 }
 
 export async function countSendable(context: Context, parishId: string, parts: Part[]) {
   if (reasonNotToResend(context, parts)) return 0;
 
-  let count = 0;
-  for (const { isSendable } of await listSendable(context, parishId, parts)) {
-    count += await countRows(context.db.selectFrom('deliveries').where(isSendable));
-  }
-  return count;
+  const sendable = await listSendable(context, parishId, parts);
+  return sendable.reduce((sum, { userIds }) => sum + userIds.length, 0);
+}
+
+async function findSendable({ db }: Context, part: Part, channel: Channel): Promise<string[]> {
+  const failed = db
+    .selectFrom('deliveries')
+    .select('userId')
+    .where((eb) => eb.and({ messageId: part.id, channel, state: 'failed' }))
+    .where('failure', 'is distinct from', 'overtaken')
+    .$narrowType<{ userId: string }>();
+
+  const rows = await db
+    .selectFrom(selectAudience(db, part).as('audience'))
+    .select('userId')
+    .where(channel, '=', true)
+    .intersect(failed)
+    .execute();
+
+  return rows.map(({ userId }) => userId);
 }
 
 async function listUsableChannels(context: Context, parishId: string) {
