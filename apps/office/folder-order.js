@@ -25,7 +25,6 @@ export const officeFolders = {
     'prayers',
     'lectionary',
     'duplicates',
-    'sending',
     'parishes',
     'queues',
   ],

@@ -18,8 +18,8 @@ import { PrayerPage } from './prayers/prayer-page';
 import { PrayersPage } from './prayers/prayers-page';
 import { ClaimsPage } from './queues/claims-page';
 import { InvitationsPage } from './queues/invitations-page';
+import { OutgoingPage } from './queues/outgoing-page';
 import { ReportsPage } from './queues/reports-page';
-import { OutgoingPage } from './sending/outgoing-page';
 
 const routes: RouteObject[] = [
   { path: 'devotionals', Component: PlannerPage },

@@ -10,7 +10,7 @@ import { DetailsForm } from '../../details/details-form';
 import { useParishDetails } from '../../details/use-parish-details';
 import { ParishStaff } from '../../staff/parish-staff';
 import { staffQuery } from '../../staff/use-staff';
-import { AllowanceSection } from '../sending/allowance-section';
+import { AllowanceSection } from './allowance-section';
 import { Closing } from './closing';
 
 export function ParishPage() {

@@ -47,11 +47,13 @@ function Report({ message }: { message: SentMessage }) {
         </Text>
       )}
       <Section title={t('staffMessages.delivery')}>
-        <Line title={t('staffMessages.inApp')}>
-          <Text variant="caption" tone="faded">
-            {t('staffMessages.readBy', { read, recipients })}
-          </Text>
-        </Line>
+        {recipients > 0 && (
+          <Line title={t('staffMessages.inApp')}>
+            <Text variant="caption" tone="faded">
+              {t('staffMessages.readBy', { read, recipients })}
+            </Text>
+          </Line>
+        )}
         {channels.map((channel) => (
           <Line key={channel} title={t(`channels.${channel}`)}>
             <TallyText tally={deliveries[channel]} />

@@ -68,9 +68,11 @@ function SentRow({ message }: { message: SentMessage }) {
         </Text>
         <Text variant="title">{title}</Text>
         <ProgressSummary message={message} />
-        <Text variant="caption" tone="faded">
-          {t('staffMessages.readBy', { read, recipients })}
-        </Text>
+        {recipients > 0 && (
+          <Text variant="caption" tone="faded">
+            {t('staffMessages.readBy', { read, recipients })}
+          </Text>
+        )}
       </Touchable>
     </Ruled>
   );

@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
-import { anyOf, countRows, rowCount } from '../../../db/expressions';
+import { anyOf, rowCount } from '../../../db/expressions';
 import { rosterName } from '../../people/groups/roster';
 import { isMissed } from '../messages/tallies';
 import { getOwnParts, type Part } from './parts';
@@ -56,18 +56,17 @@ export async function listMissed(
     .offset((page - 1) * pageSize)
     .execute();
 
-  const others = await misses
-    .select(['channel', 'reason', rowCount.as('count')])
-    .where((eb) => eb.not(isNamed))
-    .groupBy(['channel', 'reason'])
+  const counts = await misses
+    .select(['channel', 'reason', isNamed.as('isNamed'), rowCount.as('count')])
+    .groupBy(['channel', 'reason', 'isNamed'])
     .orderBy('channel')
     .orderBy('reason')
     .execute();
 
   return {
     people,
-    total: await countRows(misses.where(isNamed)),
-    others,
+    total: counts.filter((row) => row.isNamed).reduce((sum, { count }) => sum + count, 0),
+    others: counts.filter((row) => !row.isNamed),
     sendable: await countSendable(context, parishId, parts),
   };
 }

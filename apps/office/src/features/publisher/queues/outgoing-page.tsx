@@ -11,7 +11,7 @@ import { PagedList } from '../../../ui/paged-list';
 import { toast } from '../../../ui/toast';
 import { tallyWords } from '../../messages/report/delivery-summary';
 import { LocalDate } from '../local-date';
-import { ParishLink } from '../queues/parish-link';
+import { ParishLink } from './parish-link';
 
 const queryKey = ['publisher', 'outgoing'];
 
