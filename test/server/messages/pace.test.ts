@@ -137,6 +137,18 @@ test('of several workers that would probe at once, only one may', async () => {
   expect(shares.toSorted()).toEqual([0, 0, 0, 1]);
 });
 
+test('a short pause does not cut a longer one short', async () => {
+  const { parish } = await givenCrowd(1);
+  const provider = scriptMail(server, () => accepted);
+  await pauseChannel(context, 'email', throttled, 3);
+  await pauseChannel(context, 'email', throttled, 1);
+
+  await deliver(parish);
+  await worker.skipSeconds(2);
+
+  expect(provider.offered).toEqual([]);
+});
+
 test('pushes go while email waits', async () => {
   const { parish } = await givenCrowd(1);
   scriptMail(server, () => down);

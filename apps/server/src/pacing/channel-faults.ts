@@ -1,6 +1,7 @@
 // A channel whose provider throttles us is slowed. One that is down, or rejects us, waits and sends
 // one probe at a time. The fault is a row, so that every worker keeps the same pace.
 import type { Channel } from '@parish/contract';
+import { sql } from 'kysely';
 import { secondsFromNow } from '../clock';
 import type { Context } from '../context';
 import type { ChannelFault } from '../gateways/outcome';
@@ -20,7 +21,7 @@ export function selectChannelFaults({ db, clock }: Context) {
     .where((eb) => eb('cause', '!=', 'throttled').or('lastSeenAt', '>', lately));
 }
 
-/** Nothing but sign-in codes goes for so many seconds. The channel is then slowed, or probes. */
+/** Nothing but sign-in codes goes for at least so long. The channel is then slowed, or probes. */
 export async function pauseChannel(
   context: Context,
   channel: Channel,
@@ -41,10 +42,11 @@ export async function pauseChannel(
     nextSendAt: secondsFromNow(context.clock, seconds),
     perSecond: earlier?.perSecond ?? firstPerSecond,
   };
+  const nextSendAt = sql<Date>`greatest(channel_faults.next_send_at, excluded.next_send_at)`;
 
   await context.db
     .insertInto('channelFaults')
     .values({ channel, ...fault })
-    .onConflict((conflict) => conflict.column('channel').doUpdateSet(fault))
+    .onConflict((conflict) => conflict.column('channel').doUpdateSet({ ...fault, nextSendAt }))
     .execute();
 }
