@@ -142,6 +142,21 @@ describe.each(Object.entries({ ses, postmark }))('from %s', (provider, reports) 
   });
 });
 
+test('a message that is still going is held once many of its mails have bounced', async () => {
+  const parish = await server.given.parish();
+  const [slow, ...dead] = await server.given.crowd(parish, 26);
+  server.outbox.defer(slow, 1);
+  await deliver(parish);
+
+  for (const to of dead) {
+    const reference = emailsTo(to)[0].headers['x-pm-metadata-reference'];
+    await post('ses', ses.hardBounce({ to, reference }));
+  }
+  await server.worker.skipMinutes(1);
+
+  expect(emailsTo(slow)).toEqual([]);
+});
+
 test('late word of a delivery does not undo a bounce', async () => {
   const { mail, delivery } = await givenMailedContact();
   await post('ses', ses.hardBounce(mail));
