@@ -20,12 +20,18 @@ export function FlyerField({ control }: { control: Control<MessageForm> }) {
   });
 
   return (
-    <Input.Wrapper label="Flyer (optional)" labelElement="div" role="group" aria-label="Flyer">
+    <Input.Wrapper
+      label="Flyer"
+      description={`Optional. A PDF can have up to ${limits.flyerPages} pages.`}
+      labelElement="div"
+      role="group"
+      aria-label="Flyer"
+    >
       <Stack gap="sm" mt={4}>
         {upload.isPending && <ImportProgressBar label={`Adding ${upload.variables.name}…`} />}
         {!upload.isPending && pageIds.length === 0 && (
           <FileDrop
-            kind={`a picture or a PDF of 1 to ${limits.flyerPages} pages`}
+            kind="a PDF or a picture"
             extensions={['.pdf', '.jpg', '.jpeg', '.png', '.webp', '.gif']}
             megabytes={limits.flyerMegabytes}
             onFile={upload.mutate}

@@ -9,6 +9,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { keepInFrame, slackAt, zoomAbout, type Layout, type Zoom } from './zoom';
 
 const wholePage = { scale: 1, x: 0, y: 0 };
+// Zooming in and out again can leave the scale a hair above 1.
+const leastZoom = 1.02;
 const doubleTapScale = 2.5;
 const swipeDistance = 60;
 
@@ -54,7 +56,7 @@ export function useZoom(layout: Layout, onSwipe: (step: number) => void) {
     averageTouches: true,
     onActivate: () => {
       'worklet';
-      isSwipe.set(scale.get() === 1);
+      isSwipe.set(scale.get() < leastZoom);
     },
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
@@ -81,7 +83,7 @@ export function useZoom(layout: Layout, onSwipe: (step: number) => void) {
     maxDistance: 30,
     onActivate: (tap) => {
       'worklet';
-      glideTo(scale.get() > 1 ? wholePage : zoomedAt(doubleTapScale, tap.x, tap.y));
+      glideTo(scale.get() >= leastZoom ? wholePage : zoomedAt(doubleTapScale, tap.x, tap.y));
     },
   });
 
