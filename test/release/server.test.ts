@@ -8,10 +8,12 @@ import { promisify } from 'node:util';
 import { createClient } from '@parish/client';
 import { createScratchDatabase, dropScratchDatabase } from '@parish/dev-server/databases';
 import { environmentWithoutProviders } from '@parish/dev-server/environment';
+import { createReaderPool } from '@parish/server/files/reader-pool';
 import { createFaults } from '@parish/stand-ins/server/faults';
 import { startMailSink } from '@parish/stand-ins/server/mail-sink';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { readAddress } from '../../bench/listener';
+import { pdf } from '../support/pdf';
 import { requiredSettings } from '../support/required-settings';
 
 const steps = [
@@ -104,4 +106,22 @@ test('the release mails a sign-in code', async () => {
   expect(sink.emails).toMatchObject([
     { to: 'maria@example.org', subject: expect.stringMatching(/\d{6}/) },
   ]);
+});
+
+test('the release has what it needs to draw a PDF', async () => {
+  const entry = join(folder, 'apps/server/dist/reader-main.js');
+  const read = createReaderPool(entry, {
+    seconds: 90,
+    megabytes: 768,
+    idleSeconds: 0,
+    idleMegabytes: 0,
+  });
+
+  const pages = await read({
+    reader: 'flyer',
+    source: pdf([{ text: 'Fish fry' }]),
+    args: ['parish'],
+  });
+
+  expect(pages).toMatchObject([{ words: 'Fish fry' }]);
 });

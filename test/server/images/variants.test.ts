@@ -93,3 +93,16 @@ test.each(['0', '-5', 'wide', ''])('a width of "%s" is refused', async (width) =
 
   expect((await response.json()).error.message).toBe('width must be a whole number of pixels');
 });
+
+test('an email gets a JPEG, even after the app has had the same width as WebP', async () => {
+  const address = guest.pictureUrl(await givenPicture(), 320);
+  await fetch(address);
+
+  const response = await fetch(`${address}&format=jpeg`);
+
+  expect(response.headers.get('content-type')).toBe('image/jpeg');
+  expect(await sharp(await response.arrayBuffer()).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 320,
+  });
+});
