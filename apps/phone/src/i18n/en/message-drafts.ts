@@ -13,6 +13,7 @@ export const messageDrafts = {
   draft: 'Draft',
   onlyHere: 'Unsaved changes to a draft that was sent or deleted',
   scheduledFor: 'Scheduled: {{when}}',
+  goesAsSaved: 'If you change it, preview and schedule it again.',
   didNotGo: 'Did not go: {{when}}',
   sendLater: 'Send later',
   schedule: 'Schedule: {{when}}',

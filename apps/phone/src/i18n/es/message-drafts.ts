@@ -15,6 +15,7 @@ export const messageDrafts: Catalogue['messageDrafts'] = {
   draft: 'Borrador',
   onlyHere: 'Cambios sin guardar de un borrador que se envió o se eliminó',
   scheduledFor: 'Programado: {{when}}',
+  goesAsSaved: 'Si lo cambia, vuelva a programarlo desde la vista previa.',
   didNotGo: 'No se envió: {{when}}',
   sendLater: 'Enviar más tarde',
   schedule: 'Programar: {{when}}',

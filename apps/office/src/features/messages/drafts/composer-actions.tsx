@@ -2,6 +2,7 @@ import { Button, Group } from '@mantine/core';
 import { isBlankMessage, type MessageComposer } from '@parish/editing';
 import { confirm } from '../../../ui/confirm';
 import { ErrorText } from '../../../ui/error-text';
+import { StickyBar } from '../../../ui/sticky-bar';
 import { SurpriseNotice, TestResultNotice } from './composer-notices';
 
 interface ComposerActionsProps {
@@ -26,10 +27,10 @@ export function ComposerActions({ composer, canSend }: ComposerActionsProps) {
   }
 
   return (
-    <>
+    <StickyBar>
       {surprise && <SurpriseNotice surprise={surprise} />}
       <ErrorText error={composer.error} />
-
+      {testResult && <TestResultNotice result={testResult} />}
       <Group gap="sm">
         <Button type="submit" loading={pending === 'send'} disabled={!canSend || isBusy}>
           {values.sendAt === null ? 'Send' : laterLabel}
@@ -62,8 +63,6 @@ export function ComposerActions({ composer, canSend }: ComposerActionsProps) {
           </Button>
         )}
       </Group>
-
-      {testResult && <TestResultNotice result={testResult} />}
-    </>
+    </StickyBar>
   );
 }

@@ -1,4 +1,4 @@
-import { Alert, Paper, Stack, Text } from '@mantine/core';
+import { Alert, Stack, Text, Textarea } from '@mantine/core';
 import type { Channel, MessageDraft, TestResult } from '@parish/contract';
 import type { ComposerSurprise } from '@parish/editing';
 import { missedCauseWords } from '@parish/presentation';
@@ -18,7 +18,7 @@ export function DraftStatusNotice({ draft }: { draft: MessageDraft | null }) {
   if (draft?.status !== 'scheduled' || !draft.sendAt) return null;
 
   return (
-    <Alert role="status" title={`Scheduled for ${sendTimeWords(draft.sendAt)}`}>
+    <Alert role="status" variant="default" title={`Scheduled for ${sendTimeWords(draft.sendAt)}`}>
       It will go as it was last saved, unless you save changes or cancel it before then.
     </Alert>
   );
@@ -44,9 +44,12 @@ export function SurpriseNotice({ surprise }: { surprise: ComposerSurprise }) {
           {theirWords.length > 0 && ' Where you both wrote, they had:'}
         </Text>
         {theirWords.length > 0 && (
-          <Paper withBorder p="sm" style={{ whiteSpace: 'pre-wrap' }}>
-            {theirWords.join('\n\n')}
-          </Paper>
+          <Textarea
+            aria-label="What they wrote"
+            readOnly
+            rows={3}
+            value={theirWords.join('\n\n')}
+          />
         )}
       </Stack>
     </Alert>

@@ -13,7 +13,7 @@ export function SendButtons({ composer }: { composer: MessageComposer }) {
   return (
     <>
       <Button
-        icon={sendAt ? 'time-outline' : 'paper-plane'}
+        icon={sendAt ? undefined : 'paper-plane'}
         label={
           sendAt ? t('messageDrafts.schedule', { when: when(sendAt) }) : t('staffMessages.send')
         }

@@ -11,6 +11,7 @@ import { useDraftWords } from './use-draft-words';
 
 /** Says that the saved message is scheduled, or that it was and did not go. */
 export function DraftStatusNotice({ draft }: { draft: MessageDraft | null }) {
+  const { t } = useTranslation();
   const language = useLanguage();
   const { statusOf } = useDraftWords();
 
@@ -20,7 +21,11 @@ export function DraftStatusNotice({ draft }: { draft: MessageDraft | null }) {
     return <Problem>{`${statusOf(draft)}\n${why}`}</Problem>;
   }
 
-  return draft?.status === 'scheduled' && <Notice icon="time-outline">{statusOf(draft)}</Notice>;
+  if (draft?.status !== 'scheduled') return null;
+
+  return (
+    <Notice icon="time-outline">{`${statusOf(draft)}\n${t('messageDrafts.goesAsSaved')}`}</Notice>
+  );
 }
 
 /** What came of the last button that was pressed. */
