@@ -1,7 +1,7 @@
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import { referenceHeader, type Mail, type Mailer } from './mailer';
 import { outcomeOfSmtpFailure } from './smtp-outcome';
-import { createPace, millisecondsBetweenMessages } from './smtp-pace';
+import { createRateLimiter, millisecondsBetweenMessages } from './smtp-rate-limit';
 
 interface SmtpAccount {
   url: string;
@@ -12,7 +12,7 @@ interface SmtpAccount {
 
 export function createSmtpMailer({ url, fromAddress, codeTimeoutMs }: SmtpAccount): Mailer {
   const pools = { code: createPool(url, 4), message: createPool(url, 10) };
-  const waitForTurn = createPace(millisecondsBetweenMessages(url));
+  const waitForTurn = createRateLimiter(millisecondsBetweenMessages(url));
 
   return {
     async send(mail) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Bulletin } from '@parish/contract';
 import type { Context } from '../../../context';
 import { queueDeliveries } from '../../messaging/delivery/queue-deliveries';
-import { beginSending } from '../../messaging/delivery/stop';
+import { beginSending } from '../../messaging/delivery/begin-sending';
 import type { Author } from '../../parishes/activity/record-activity';
 import {
   changeBulletin,

@@ -2,13 +2,14 @@ import {
   type Addressing,
   allowanceDays,
   type AllowanceProblem,
+  type Audience,
   type Channel,
 } from '@parish/contract';
 import type { Context } from '../../../context';
 import { countRows } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 import { availableChannels } from '../channels/available-channels';
-import { type Audience, checkAudiences, selectAudience, type Sender } from '../delivery/audience';
+import { checkAudiences, selectAudience, type Sender } from '../delivery/audience';
 import { countRecentTexts, loadAllowance, selectRecentCopies } from './allowances';
 
 /** Those of a message's audiences that are in one parish. There is at least one. */

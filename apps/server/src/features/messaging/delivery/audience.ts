@@ -1,16 +1,10 @@
-import { type Addressing, audiencesOf } from '@parish/contract';
+import { type Addressing, type Audience, audiencesOf } from '@parish/contract';
 import { isInScope, type Scope, scopeOf } from '../../../auth/scope';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import type { Author } from '../../parishes/activity/record-activity';
 import { selectGroupList, selectParishList } from '../../people/lists/select-lists';
-
-/** A whole parish, or one of its groups. */
-export interface Audience {
-  parishId: string;
-  groupId: string | null;
-}
 
 /** `scope` is theirs in the parish in which the message is written. */
 export type Sender = Author & { scope: Scope };

@@ -7,12 +7,12 @@ import {
   reserveSends,
   type Pace,
 } from '../../../pacing/pace';
+import type { Batch, Claimed } from './claims';
 import { holdIfManyAreDead } from './holds';
-import type { Batch, Claimed } from './line';
 import { loadRecipients } from './load-recipients';
 import type { Notice, Recipient } from './notice';
 import { findOvertaken } from './order';
-import { judge, recordVerdicts, withhold, type Verdict } from './record-attempts';
+import { afterAttempt, recordAttempts, withheld, type DeliveryUpdate } from './record-attempts';
 import { selectMessages } from './select-messages';
 import { sendEmails } from './send-emails';
 import { sendPushes } from './send-pushes';
@@ -25,16 +25,20 @@ const suppressed: Outcome = { status: 'accepted' };
 
 /** Safe to run again: only what was sent but not yet recorded is then repeated. */
 export async function deliverBatch(context: Context, batch: Batch, pace: Pace): Promise<void> {
-  const verdicts = await sendOrWithhold(context, batch, pace);
+  const updates = await sendOrWithhold(context, batch, pace);
 
-  await recordVerdicts(context, batch, verdicts);
+  await recordAttempts(context, batch, updates);
 
-  if (batch.channel === 'email' && verdicts.some(({ failure }) => failure === 'dead_address')) {
+  if (batch.channel === 'email' && updates.some(({ failure }) => failure === 'dead_address')) {
     await holdIfManyAreDead(context, batch.messageId);
   }
 }
 
-async function sendOrWithhold(context: Context, batch: Batch, pace: Pace): Promise<Verdict[]> {
+async function sendOrWithhold(
+  context: Context,
+  batch: Batch,
+  pace: Pace,
+): Promise<DeliveryUpdate[]> {
   const { deliveries, channel } = batch;
 
   const notice = await selectMessages(context.db)
@@ -45,40 +49,40 @@ async function sendOrWithhold(context: Context, batch: Batch, pace: Pace): Promi
   if (!notice) return [];
 
   const isWithdrawn = notice.bulletinId !== null && notice.publishedAt === null;
-  if (isWithdrawn) return deliveries.map((delivery) => withhold(delivery, 'withdrawn'));
-  if (notice.stoppedAt) return deliveries.map((delivery) => withhold(delivery, 'stopped'));
+  if (isWithdrawn) return deliveries.map((delivery) => withheld(delivery, 'withdrawn'));
+  if (notice.stoppedAt) return deliveries.map((delivery) => withheld(delivery, 'stopped'));
 
   const { recipients, optedOutIds, suppressedIds } = await loadRecipients(context, notice, batch);
   const backInLine = deliveries.filter(({ attempts }) => notice.resumedAt !== null || attempts > 0);
   const overtakenIds = await findOvertaken(context, batch, idsOf(backInLine));
 
-  const verdicts: Verdict[] = [];
+  const updates: DeliveryUpdate[] = [];
   const toSend: Claimed[] = [];
 
   for (const delivery of deliveries) {
     if (optedOutIds.includes(delivery.userId)) {
-      verdicts.push(withhold(delivery, 'said_no'));
+      updates.push(withheld(delivery, 'said_no'));
     } else if (overtakenIds.includes(delivery.userId)) {
-      verdicts.push(withhold(delivery, 'overtaken'));
+      updates.push(withheld(delivery, 'overtaken'));
     } else if (suppressedIds.includes(delivery.userId)) {
-      verdicts.push(judge(context.clock, channel, delivery, suppressed));
+      updates.push(afterAttempt(context.clock, channel, delivery, suppressed));
     } else {
       toSend.push(delivery);
     }
   }
 
   const sent = await send(context, notice, { ...batch, deliveries: toSend }, recipients, pace);
-  return [...verdicts, ...sent];
+  return [...updates, ...sent];
 }
 
-/** Sends to as many as the channel has room for. The others get no verdict. */
+/** Sends to as many as the channel has room for. The others get no update. */
 async function send(
   context: Context,
   notice: Notice,
   { channel, deliveries }: Batch,
   recipients: Recipient[],
   pace: Pace,
-): Promise<Verdict[]> {
+): Promise<DeliveryUpdate[]> {
   const wanted = deliveries.length;
   const room = pace === 'full' ? wanted : await reserveSends(context, channel, wanted);
   if (room === 0) return [];
@@ -87,7 +91,7 @@ async function send(
   const going = recipients.filter(({ userId }) => goingIds.includes(userId));
   const attempts = await senders[channel](context, notice, going);
 
-  const verdicts: Verdict[] = [];
+  const updates: DeliveryUpdate[] = [];
   const aboutChannel: Outcome[] = [];
 
   for (const delivery of deliveries) {
@@ -97,11 +101,13 @@ async function send(
     const isOwn = isRecipientsOwn(outcome, delivery.reason, pace);
     if (!isOwn) aboutChannel.push(outcome);
 
-    verdicts.push(judge(context.clock, channel, delivery, isOwn ? asOwnFault(outcome) : outcome));
+    updates.push(
+      afterAttempt(context.clock, channel, delivery, isOwn ? asOwnFault(outcome) : outcome),
+    );
   }
 
   await adjustPace(context, channel, pace, aboutChannel);
-  return verdicts;
+  return updates;
 }
 
 function idsOf(deliveries: Claimed[]): string[] {

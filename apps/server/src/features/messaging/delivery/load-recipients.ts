@@ -1,9 +1,10 @@
+import type { Audience } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { findWithdrawn } from '../../people/lists/withdrawn-addresses';
-import { selectAudience, type Audience } from './audience';
-import type { Batch } from './line';
+import { selectAudience } from './audience';
+import type { Batch } from './claims';
 import type { Recipient } from './notice';
 
 const address = sql<string | null>`case deliveries.channel

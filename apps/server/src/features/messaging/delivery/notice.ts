@@ -1,7 +1,6 @@
-import type { FlyerPage } from '@parish/contract';
+import type { Audience, FlyerPage } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Outcome } from '../../../gateways/outcome';
-import type { Audience } from './audience';
 
 /** What is being delivered. */
 export interface Notice extends Audience {

@@ -1,10 +1,10 @@
-import type { Channel } from '@parish/contract';
+import type { Audience, Channel } from '@parish/contract';
 import { sql } from 'kysely';
 import { fromKysely } from 'pg-boss';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { queues } from '../../../jobs';
-import { selectAudience, type Audience } from './audience';
+import { selectAudience } from './audience';
 
 export const batchSize = 10;
 

@@ -1,8 +1,8 @@
 import { channels } from '@parish/contract';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
+import { beginSending } from './begin-sending';
 import { queueTurnsFor } from './queue-deliveries';
-import { beginSending } from './stop';
 
 /** Ends a message's hold or stop, and puts its pending deliveries in line with all their tries. */
 export function sendToRest(context: Context, messageId: string): Promise<void> {

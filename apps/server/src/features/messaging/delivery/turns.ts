@@ -6,7 +6,7 @@ import type { Context } from '../../../context';
 import { queues } from '../../../jobs';
 import { readPace } from '../../../pacing/pace';
 import { deliverBatch } from './deliver-batch';
-import { claimBatch, hasDeliveriesDue, releaseClaims } from './line';
+import { claimBatch, hasDeliveriesDue, releaseClaims } from './claims';
 import { queueTurns, turnsPerChannel, type Turn } from './queue-deliveries';
 
 // A turn is short, so that channels share a worker, and one that is stopping soon has none left.

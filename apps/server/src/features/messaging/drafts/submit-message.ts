@@ -6,7 +6,7 @@ import { recordActivity } from '../../parishes/activity/record-activity';
 import { getParish } from '../../parishes/details/get-parish';
 import { checkDueTime } from '../../schedule/events/due-times';
 import { checkAudiences, type Sender } from '../delivery/audience';
-import { beginSending } from '../delivery/stop';
+import { beginSending } from '../delivery/begin-sending';
 import { sendMessage } from '../messages/send-message';
 import { findSentMessage } from '../messages/sent-messages';
 import { checkNotSent, checkUnchanged, storeDraft } from './edit-drafts';

@@ -1,5 +1,5 @@
+import type { Audience } from '@parish/contract';
 import type { Context } from '../../../context';
-import type { Audience } from '../delivery/audience';
 
 export interface LastText extends Audience {
   /** Undefined if it was the confirmation that their texts had begun. */

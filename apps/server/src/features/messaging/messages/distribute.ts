@@ -1,9 +1,9 @@
-import { channels } from '@parish/contract';
+import { type Audience, channels } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { availableChannels } from '../channels/available-channels';
-import { type Audience, selectAudience } from '../delivery/audience';
+import { selectAudience } from '../delivery/audience';
 import { queueDeliveries } from '../delivery/queue-deliveries';
 
 type StoredMessage = Audience & { id: string; number: number };

@@ -7,7 +7,7 @@ import { Refusal } from '../../../refusal';
 import { recordActivity } from '../../parishes/activity/record-activity';
 import { checkAllowances } from '../allowances/check-allowances';
 import { checkAudiences, type Sender } from '../delivery/audience';
-import { beginSending } from '../delivery/stop';
+import { beginSending } from '../delivery/begin-sending';
 import { attachFlyer, checkFlyer } from '../flyers/flyer-pages';
 import { distribute } from './distribute';
 import { findSentMessage } from './sent-messages';

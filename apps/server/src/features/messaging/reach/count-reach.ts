@@ -1,9 +1,15 @@
-import { type Addressing, type Channel, channels, type Reach } from '@parish/contract';
+import {
+  type Addressing,
+  type Audience,
+  type Channel,
+  channels,
+  type Reach,
+} from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { availableChannels } from '../channels/available-channels';
-import { type Audience, checkAudiences, selectAudience, type Sender } from '../delivery/audience';
+import { checkAudiences, selectAudience, type Sender } from '../delivery/audience';
 
 export async function getReach(
   context: Context,

@@ -15,7 +15,7 @@ export function millisecondsBetweenMessages(url: string): number {
 }
 
 /** Gives a function that lets its callers through one at a time, this far apart. */
-export function createPace(gapMs: number): () => Promise<void> {
+export function createRateLimiter(gapMs: number): () => Promise<void> {
   let nextTurn = Promise.resolve();
 
   // Each wait begins when the last has ended, so a process that stalls sends no burst afterwards.

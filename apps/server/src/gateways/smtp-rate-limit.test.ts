@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { millisecondsBetweenMessages } from './smtp-pace';
+import { millisecondsBetweenMessages } from './smtp-rate-limit';
 
 test('messages leave a fifth of the rate limit to codes', () => {
   expect(millisecondsBetweenMessages('smtp://localhost?rateLimit=10')).toBe(1000 / 8);
