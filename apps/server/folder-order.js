@@ -86,7 +86,7 @@ export const serverFolders = {
     'unsubscribe',
     'choices-page',
   ],
-  'src/features/bulletins': ['editions', 'word-import'],
+  'src/features/bulletins': ['editions', 'pieces', 'word', 'page-layout', 'pdf', 'import'],
   'src/features/directory': ['import', 'duplicates', 'claims', 'overview'],
   'src/features/sharing': ['links', 'public-pages', 'join-page', 'export'],
   'src/features/operations': ['health', 'housekeeping'],

@@ -16,7 +16,6 @@ export const readers = {
   schedule: async () =>
     (await import('./features/schedule/regular-times/schedule-file')).readScheduleFile,
   times: async () => (await import('./features/directory/import/times/times-file')).readTimesFile,
-  word: async () => (await import('./features/bulletins/word-import/read-word')).readWord,
-  wordPreview: async () =>
-    (await import('./features/bulletins/word-import/read-word')).readWordPreview,
+  word: async () => (await import('./features/bulletins/word/read-word')).readWord,
+  wordPreview: async () => (await import('./features/bulletins/word/read-word')).readWordPreview,
 };

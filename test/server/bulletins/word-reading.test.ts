@@ -1,6 +1,6 @@
 import { limits, NewBulletin } from '@parish/contract';
-import { readEdition } from '@parish/server/features/bulletins/word-import/read-word';
-import { openWordFile } from '@parish/server/features/bulletins/word-import/word-file';
+import { readEdition } from '@parish/server/features/bulletins/word/read-word';
+import { openWordFile } from '@parish/server/features/bulletins/word/word-file';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {

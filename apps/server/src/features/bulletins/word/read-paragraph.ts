@@ -1,6 +1,6 @@
 import type { XmlElement } from '@rgrove/parse-xml';
+import type { Line, Look } from '../pieces/pieces';
 import type { NextMarker } from './list-markers';
-import type { Line, Look } from './pieces';
 import type { Styles } from './styles';
 import { childrenOf } from './xml';
 

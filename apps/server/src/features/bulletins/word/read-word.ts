@@ -1,11 +1,10 @@
+import { posix } from 'node:path';
 import { imagePath } from '@parish/contract';
 import { Refusal } from '../../../refusal';
 import { type PreparedImage, prepareImage, previewImage } from '../../library/images/prepare-image';
-import { checkMayFit, fitBlocks } from './fit-blocks';
-import { guessMasthead, withoutMasthead } from './masthead';
-import { type AddressOf, placePictures } from './place-pictures';
+import { type AddressOf, placePictures } from '../pieces/place-pictures';
+import { toEdition } from '../pieces/to-edition';
 import { readDocument } from './read-document';
-import { toBlocks } from './to-blocks';
 import { openWordFile, type WordFile } from './word-file';
 
 /** Its pictures are small copies within the report. */
@@ -29,7 +28,11 @@ export async function readWord(bytes: Buffer, parishName: string, parishId: stri
 async function readReport(bytes: Buffer, parishName: string, addressOf: AddressOf) {
   const file = await openWordFile(bytes);
   const edition = readEdition(file, parishName);
-  const { blocks, skipped } = await placePictures(file, edition.blocks, addressOf);
+  const { blocks, skipped } = await placePictures(
+    edition.blocks,
+    (path) => pictureAt(file, path),
+    addressOf,
+  );
 
   if (blocks.length === 0 && edition.title === '') {
     throw new Refusal('bad_input', 'The document has no text, and no picture that can be shown.');
@@ -38,11 +41,21 @@ async function readReport(bytes: Buffer, parishName: string, addressOf: AddressO
 }
 
 export function readEdition(file: WordFile, parishName: string) {
-  const pieces = readDocument(file);
-  checkMayFit(pieces);
+  return toEdition(readDocument(file), parishName);
+}
 
-  const masthead = guessMasthead(pieces, parishName);
-  const blocks = fitBlocks(toBlocks(withoutMasthead(pieces, masthead)));
+function pictureAt(file: WordFile, path = ''): Uint8Array {
+  const remedy = 'Save it as a PNG or JPEG, and add it as a photo.';
 
-  return { title: masthead.title, editionDate: masthead.editionDate, blocks };
+  const bytes = file.get(path);
+  if (!bytes) {
+    const message = `It is a chart, an embedded file or a link to a picture. ${remedy}`;
+    throw new Refusal('bad_image', message);
+  }
+
+  const format = posix.extname(path).slice(1).toUpperCase();
+  if (['EMF', 'WMF', 'BMP', 'TIF', 'TIFF'].includes(format)) {
+    throw new Refusal('bad_image', `The app cannot show ${format} pictures. ${remedy}`);
+  }
+  return bytes;
 }

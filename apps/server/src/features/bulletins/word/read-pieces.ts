@@ -1,7 +1,7 @@
 import type { XmlElement } from '@rgrove/parse-xml';
-import { plainLine, tidy, type Piece } from './pieces';
+import { plainLine, tidy, type Piece } from '../pieces/pieces';
+import { piecesOfTable } from '../pieces/tables';
 import { readParagraph, shownChildren, type Surroundings } from './read-paragraph';
-import { piecesOfTable } from './tables';
 import { findAll } from './xml';
 
 /** Everything within an element. One that we do not know is looked into, so its text is kept. */

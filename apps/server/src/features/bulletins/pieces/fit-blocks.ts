@@ -1,9 +1,13 @@
 import { limits, type Block } from '@parish/contract';
+import { Refusal } from '../../../refusal';
 import type { Piece } from './pieces';
-import { tooLong } from './word-file';
 
 // An editor must be able to send the draft back within the API's limit of 1 MiB.
 const mostBytes = 900_000;
+
+export function tooLong(): Refusal {
+  return new Refusal('too_large', 'The document is too long for one edition. Split it in two.');
+}
 
 /** Refuses early any text that would be over the limit even if half of it were whitespace. */
 export function checkMayFit(pieces: Piece[]): void {

@@ -4,6 +4,7 @@ import { parseXml, type XmlElement } from '@rgrove/parse-xml';
 import { decodeText } from '../../../files/decode-text';
 import { openZip, unpack } from '../../../files/zip';
 import { Refusal } from '../../../refusal';
+import { tooLong } from '../pieces/fit-blocks';
 import { childrenOf } from './xml';
 
 /** A .docx is a zip of parts. These are their bytes, by path. */
@@ -65,10 +66,6 @@ function complaintAbout(bytes: Buffer): string | undefined {
 
 export function notWord(): Refusal {
   return new Refusal('bad_input', `This is not a Word document. ${saveAsDocx}`);
-}
-
-export function tooLong(): Refusal {
-  return new Refusal('too_large', 'The document is too long for one edition. Split it in two.');
 }
 
 function isMarkup(path: string): boolean {

@@ -1,5 +1,5 @@
+import { plainLine, type Piece } from '../pieces/pieces';
 import { createListMarkers } from './list-markers';
-import { plainLine, type Piece } from './pieces';
 import type { Surroundings } from './read-paragraph';
 import { readPieces } from './read-pieces';
 import { readStyles } from './styles';

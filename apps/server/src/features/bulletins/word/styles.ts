@@ -1,5 +1,5 @@
 import type { XmlElement } from '@rgrove/parse-xml';
-import type { Line, Look } from './pieces';
+import type { Line, Look } from '../pieces/pieces';
 import { child, findAll, setting } from './xml';
 
 // What Word uses when a document names no size: 10 points.
