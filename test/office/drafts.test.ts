@@ -17,8 +17,10 @@ test('a message survives a reload', async ({ openDesk }) => {
 test('a message survives the end of a session', async ({ server, admin, openDesk }) => {
   const page = await openDesk('messages/new');
   await writeMessage(page);
+  await expect(page.getByRole('region', { name: 'Text' })).toContainText('closed today');
   await admin.api.signOut();
   await send(page);
+  await button(page, 'Email me a code').waitFor();
 
   await page.getByRole('textbox', { name: 'Email' }).fill(admin.email);
   await button(page, 'Email me a code').click();
