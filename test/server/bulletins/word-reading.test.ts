@@ -16,7 +16,10 @@ import {
 } from '../../support/word-document';
 
 const editionOf = async (body, related = []) =>
-  readEdition(await openWordFile(wordDocument(body, related)), 'St. Odo');
+  readEdition(await openWordFile(wordDocument(body, related)), {
+    name: 'St. Odo',
+    today: '2027-03-10',
+  });
 const blocksOf = async (body, related = []) => (await editionOf(body, related)).blocks;
 const textsOf = async (body, related = []) =>
   (await blocksOf(body, related)).map(({ text }) => text);

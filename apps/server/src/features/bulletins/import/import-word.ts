@@ -3,12 +3,12 @@ import { inTransaction } from '../../../db/in-transaction';
 import type { IncomingFile } from '../../../files/incoming-file';
 import { hasMaster, putMaster, recordImage } from '../../library/images/store-image';
 import type { Author } from '../../parishes/activity/record-activity';
-import { getParish } from '../../parishes/details/get-parish';
 import { createBulletin } from '../editions/edit-bulletins';
+import { getPublisher } from './get-publisher';
 
 export async function previewWord(context: Context, parishId: string, file: IncomingFile) {
-  const parish = await getParish(context, parishId);
-  const report = await context.fileReaders.read('wordPreview', file, parish.name);
+  const publisher = await getPublisher(context, parishId);
+  const report = await context.fileReaders.read('wordPreview', file, publisher);
 
   return { ...report, bulletinId: null };
 }
@@ -20,10 +20,10 @@ export async function importWord(
   file: IncomingFile,
   id?: string,
 ) {
-  const parish = await getParish(context, parishId);
+  const publisher = await getPublisher(context, parishId);
 
   // Reading can take long, so it is done before the transaction takes a connection.
-  const { report, images } = await context.fileReaders.read('word', file, parish.name, parishId);
+  const { report, images } = await context.fileReaders.read('word', file, publisher, parishId);
 
   const { title, editionDate, blocks } = report;
   const edition = { id, title, editionDate, coverArtId: null, blocks };

@@ -4,6 +4,13 @@ import { datesIn, isOnlyDate } from './dates';
 import { tidy, type Line, type Piece } from './pieces';
 import { beginsTimes } from './schedule-lines';
 
+/** The parish whose bulletin it is. */
+export interface Publisher {
+  name: string;
+  /** By the parish's clock. */
+  today: string;
+}
+
 /** What the reader prints above an edition's blocks. */
 interface Masthead {
   parishName: string;
@@ -17,7 +24,7 @@ const celebration =
 const issueNumber = /(\b(vol|volume|volumen|issue|number|no|nº|núm|número)\.?|#) ?\d+/gi;
 
 /** The title and date, where the first lines state them plainly. */
-export function guessMasthead(pieces: Piece[], parishName: string): Masthead {
+export function guessMasthead(pieces: Piece[], { name: parishName }: Publisher): Masthead {
   const lines = openingLines(pieces);
   const phrases = lines.flatMap(phrasesOf);
   const styled = lines.find(({ role, text }) => role === 'title' && !isSameName(text, parishName));

@@ -2,21 +2,22 @@ import { posix } from 'node:path';
 import { imagePath } from '@parish/contract';
 import { Refusal } from '../../../refusal';
 import { type PreparedImage, prepareImage, previewImage } from '../../library/images/prepare-image';
+import type { Publisher } from '../pieces/masthead';
 import { type AddressOf, placePictures } from '../pieces/place-pictures';
 import { toEdition } from '../pieces/to-edition';
 import { readDocument } from './read-document';
 import { openWordFile, type WordFile } from './word-file';
 
 /** Its pictures are small copies within the report. */
-export function readWordPreview(bytes: Buffer, parishName: string) {
-  return readReport(bytes, parishName, previewImage);
+export function readWordPreview(bytes: Buffer, publisher: Publisher) {
+  return readReport(bytes, publisher, previewImage);
 }
 
 /** Its pictures come beside the report, ready to be stored. */
-export async function readWord(bytes: Buffer, parishName: string, parishId: string) {
+export async function readWord(bytes: Buffer, publisher: Publisher, parishId: string) {
   const images = new Map<string, PreparedImage>();
 
-  const report = await readReport(bytes, parishName, async (picture) => {
+  const report = await readReport(bytes, publisher, async (picture) => {
     const image = await prepareImage(picture, parishId);
     images.set(image.id, image);
     return imagePath(image.id);
@@ -25,9 +26,9 @@ export async function readWord(bytes: Buffer, parishName: string, parishId: stri
   return { report, images: [...images.values()] };
 }
 
-async function readReport(bytes: Buffer, parishName: string, addressOf: AddressOf) {
+async function readReport(bytes: Buffer, publisher: Publisher, addressOf: AddressOf) {
   const file = await openWordFile(bytes);
-  const edition = readEdition(file, parishName);
+  const edition = readEdition(file, publisher);
   const { blocks, skipped } = await placePictures(
     edition.blocks,
     (path) => pictureAt(file, path),
@@ -40,8 +41,8 @@ async function readReport(bytes: Buffer, parishName: string, addressOf: AddressO
   return { ...edition, blocks, added: blocks.length, updated: 0, skipped };
 }
 
-export function readEdition(file: WordFile, parishName: string) {
-  return toEdition(readDocument(file), parishName);
+export function readEdition(file: WordFile, publisher: Publisher) {
+  return toEdition(readDocument(file), publisher);
 }
 
 function pictureAt(file: WordFile, path = ''): Uint8Array {

@@ -1,0 +1,10 @@
+import { dateInZone } from '@parish/presentation';
+import type { Context } from '../../../context';
+import { getParish } from '../../parishes/details/get-parish';
+import type { Publisher } from '../pieces/masthead';
+
+export async function getPublisher(context: Context, parishId: string): Promise<Publisher> {
+  const { name, timezone } = await getParish(context, parishId);
+
+  return { name, today: dateInZone(context.clock.now(), timezone) };
+}
