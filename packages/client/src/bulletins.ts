@@ -22,6 +22,10 @@ export function bulletinRequests(send: Send) {
     listStaffBulletins: (parishId: string, searchParams: PageQuery = {}) =>
       send(path`/v1/parishes/${parishId}/staff-bulletins`, Bulletins, { searchParams }),
 
+    /** For an editor: it has every page, and what is set aside. */
+    getStaffBulletin: (parishId: string, id: string) =>
+      send(path`/v1/parishes/${parishId}/staff-bulletins/${id}`, Bulletin),
+
     createBulletin: (parishId: string, json: NewBulletin = {}) =>
       send(path`/v1/parishes/${parishId}/bulletins`, Bulletin, { method: 'post', json }),
 

@@ -21,6 +21,8 @@ export const Block = z.object({
   description: z.string().optional(),
   /** What `imageUrl` names. The server adds it to replies and ignores it in requests. */
   picture: Picture.optional(),
+  /** The number of the PDF's page that it came from. */
+  page: z.number().int().optional(),
 });
 export type Block = z.infer<typeof Block>;
 
@@ -33,6 +35,8 @@ const NewScheduleRow = z.object({
   value: z.string().max(limits.scheduleValueLength),
 });
 
+export const PageNumber = z.int32().min(1).max(limits.bulletinPages);
+
 export const NewBlock = z.object({
   type: Block.shape.type,
   title: absentIfNull(z.string().max(limits.titleLength)),
@@ -40,7 +44,10 @@ export const NewBlock = z.object({
   rows: absentIfNull(z.array(NewScheduleRow).max(limits.scheduleRows)),
   imageUrl: absentIfNull(z.string().max(limits.descriptionLength)),
   description: absentIfNull(z.string().max(limits.descriptionLength)),
+  page: absentIfNull(PageNumber),
 });
+
+export const NewBlocks = z.array(NewBlock).max(limits.bulletinBlocks);
 
 /** False for a block that was added and left blank, which a reader should not draw. */
 export function hasContent({ type, title, text, rows = [], imageUrl }: Block): boolean {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Artwork } from './art';
-import { Block, NewBlock } from './blocks';
+import { Block, NewBlocks } from './blocks';
+import { BulletinPage, NewPages } from './bulletin-pages';
 import { Id, LocalDate } from './fields';
 import { limits } from './limits';
 import { Instant } from './replies';
@@ -30,7 +31,11 @@ export const Bulletins = z.object({
 });
 export type Bulletins = z.infer<typeof Bulletins>;
 
-export const Bulletin = BulletinSummary.extend({ blocks: z.array(Block) });
+export const Bulletin = BulletinSummary.extend({
+  blocks: z.array(Block),
+  /** Empty unless it came from a PDF. */
+  pages: z.array(BulletinPage).default([]),
+});
 export type Bulletin = z.infer<typeof Bulletin>;
 
 const Title = z.string().trim().max(limits.titleLength);
@@ -40,8 +45,6 @@ const EditionDate = LocalDate.refine(
   'must be in the years 1900 to 2199',
 );
 
-const NewBlocks = z.array(NewBlock).max(limits.bulletinBlocks);
-
 export const NewBulletin = z.object({
   /** Made by the sender, so that a repeated request makes no second draft. */
   id: z.uuid('must be a UUID').optional(),
@@ -49,6 +52,7 @@ export const NewBulletin = z.object({
   editionDate: EditionDate.nullable().default(null),
   coverArtId: Id.nullable().default(null),
   blocks: NewBlocks.default([]),
+  pages: NewPages.optional(),
 });
 export type NewBulletin = z.input<typeof NewBulletin>;
 
@@ -58,6 +62,8 @@ export const BulletinEdit = z.object({
   editionDate: EditionDate.nullable(),
   coverArtId: Id.nullable(),
   blocks: NewBlocks,
+  /** If it is absent, the pages stay as they are. */
+  pages: NewPages.optional(),
   /** The version that was edited. If it is no longer the latest, the edit is refused. */
   version: z.int32(),
 });

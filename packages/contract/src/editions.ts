@@ -1,8 +1,11 @@
 import { hasContent } from './blocks';
+import type { WrittenPage } from './bulletin-pages';
 import type { Bulletin } from './bulletins';
 
 /** The part of a bulletin that staff write. */
-export type Edition = Pick<Bulletin, 'title' | 'editionDate' | 'coverArtId' | 'blocks'>;
+export type Edition = Pick<Bulletin, 'title' | 'editionDate' | 'coverArtId' | 'blocks'> & {
+  pages?: WrittenPage[];
+};
 
 export type BulletinPart = 'title' | 'editionDate' | 'cover' | 'blocks';
 

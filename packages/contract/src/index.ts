@@ -4,6 +4,7 @@ export * from './allowances';
 export * from './art';
 export * from './audiences';
 export * from './blocks';
+export * from './bulletin-pages';
 export * from './bulletins';
 export * from './calendar';
 export * from './channels';

@@ -37,6 +37,7 @@ const usual = {
   userId: idOf('colleague'),
   imageId: async (scene) => (await scene.artwork()).picture.id,
   imageUrl: null,
+  bulletinId: idOf('draft'),
   photoId: null,
   cursor: leftOut,
   version: 1,

@@ -1,6 +1,7 @@
 import { createClient } from '../client';
 import { createSend, type Connection } from '../send';
 import { activityRequests } from './activity';
+import { bulletinImportRequests } from './bulletin-import';
 import { calendarImportRequests } from './calendar-import';
 import { checklistRequests } from './checklist';
 import { churchRequests } from './churches';
@@ -23,6 +24,7 @@ export function createOfficeClient(connection: Connection) {
   return {
     ...createClient(connection),
     ...activityRequests(send),
+    ...bulletinImportRequests(send),
     ...calendarImportRequests(send),
     ...checklistRequests(send),
     ...churchRequests(send),

@@ -13,6 +13,7 @@ export const table = {
   'GET /v1/parishes/:id/bulletins': openToAll,
   'GET /v1/bulletins/:id': { ...openToAll, subject: published },
   'GET /v1/parishes/:id/staff-bulletins': closedToAllThree,
+  'GET /v1/parishes/:id/staff-bulletins/:bulletinId': closedToAllThree,
   'POST /v1/parishes/:id/bulletins': closedToAllThree,
   'POST /v1/parishes/:id/bulletins/import': closedToAllThree,
   'PUT /v1/bulletins/:id': { ...closedToAllThree, subject: draft },

@@ -68,6 +68,7 @@ import * as parishColours from './066-parish-colours';
 import * as allowancesAndReaders from './067-allowances-and-readers';
 import * as textAnswers from './068-text-answers';
 import * as pendingByPerson from './069-pending-by-person';
+import * as bulletinPages from './070-bulletin-pages';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -140,4 +141,5 @@ export const migrations: Record<string, Migration> = {
   '067-allowances-and-readers': allowancesAndReaders,
   '068-text-answers': textAnswers,
   '069-pending-by-person': pendingByPerson,
+  '070-bulletin-pages': bulletinPages,
 };

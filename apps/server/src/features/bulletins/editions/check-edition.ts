@@ -1,14 +1,19 @@
 import {
   type Block,
+  type BulletinPage,
   type BulletinPart,
   type Edition,
   imageIdIn,
   missingParts,
+  type Picture,
+  type WrittenPage,
 } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import { hasArtwork } from '../../library/art/library';
 import { findUsablePictures } from '../../library/images/pictures';
+
+type PictureAt = (imageUrl: string) => Picture | undefined;
 
 const partNames: Record<BulletinPart, string> = {
   title: 'a title',
@@ -32,32 +37,62 @@ export async function checkedColumns(db: Database, parishId: string, edition: Ed
   if (coverArtId && !(await hasArtwork(db, coverArtId))) {
     throw new Refusal('bad_input', 'coverArtId must name a cover in the art library');
   }
-  const blocks = await withPictures(db, parishId, edition.blocks);
 
-  return { title, editionDate, coverArtId, blocks: JSON.stringify(blocks) };
+  const pictures = await findUsablePictures(db, parishId, pictureIdsOf(edition));
+  const picturesById = new Map(pictures.map((picture) => [picture.id, picture]));
+  const pictureAt: PictureAt = (imageUrl) => picturesById.get(imageIdIn(imageUrl) ?? '');
+
+  const blocks = edition.blocks.map((block) => withPicture(block, pictureAt));
+  checkPictures(blocks);
+  const pages = (edition.pages ?? []).flatMap((page) => pageWithPictures(page, pictureAt) ?? []);
+
+  return {
+    title,
+    editionDate,
+    coverArtId,
+    blocks: JSON.stringify(blocks),
+    pages: JSON.stringify(pages),
+  };
+}
+
+/** Those of its blocks, of its pages, and of what its pages have set aside. */
+export function pictureIdsOf({ blocks, pages = [] }: Edition): string[] {
+  const setAside = pages.flatMap((page) => page.setAside);
+
+  return [...blocks, ...pages, ...setAside].flatMap(
+    ({ imageUrl = '' }) => imageIdIn(imageUrl) ?? [],
+  );
 }
 
 // A picture's size and placeholder never change, so its block keeps them and reading needs no join.
-async function withPictures(db: Database, parishId: string, blocks: Block[]): Promise<Block[]> {
-  const ids = blocks.map(({ imageUrl = '' }) => imageIdIn(imageUrl));
-  const pictures = await findUsablePictures(
-    db,
-    parishId,
-    ids.filter((id) => id !== undefined),
+function withPicture(block: Block, pictureAt: PictureAt): Block {
+  if (!block.imageUrl) return block;
+
+  const picture = pictureAt(block.imageUrl);
+  return { ...block, imageUrl: picture?.url ?? block.imageUrl, picture };
+}
+
+/** A picture that has been taken down is dropped, since no editor offers a way to replace it here. */
+function pageWithPictures(page: WrittenPage, pictureAt: PictureAt): BulletinPage | undefined {
+  const picture = pictureAt(page.imageUrl);
+  const setAside = page.setAside
+    .map((block) => withPicture(block, pictureAt))
+    .filter((block) => !lacksPicture(block));
+
+  return picture && { ...page, imageUrl: picture.url, picture, setAside };
+}
+
+function checkPictures(blocks: Block[]): void {
+  const index = blocks.findIndex(lacksPicture);
+  if (index === -1) return;
+
+  throw new Refusal(
+    'unknown_picture',
+    `The photo in block ${index + 1} has been taken down, or is not this parish's. ` +
+      `Choose another, or remove the block (blocks.${index}.imageUrl).`,
   );
+}
 
-  return blocks.map((block, index) => {
-    if (!block.imageUrl) return block;
-
-    const picture = pictures.find(({ id }) => id === ids[index]);
-    if (!picture) {
-      throw new Refusal(
-        'unknown_picture',
-        `The photo in block ${index + 1} has been taken down, or is not this parish's. ` +
-          `Choose another, or remove the block (blocks.${index}.imageUrl).`,
-      );
-    }
-
-    return { ...block, imageUrl: picture.url, picture };
-  });
+function lacksPicture({ imageUrl, picture }: Block): boolean {
+  return Boolean(imageUrl) && !picture;
 }

@@ -10,7 +10,8 @@ import {
   recordBulletinActivity,
   writeNextVersion,
 } from './change-bulletin';
-import { checkComplete, checkedColumns } from './check-edition';
+import { checkComplete, checkedColumns, pictureIdsOf } from './check-edition';
+import { keepPages } from './pages';
 import { getBulletin } from './read-bulletins';
 import { takeDownUnlessShown } from './take-down-picture';
 import { noteRemovedUploads } from './unused-uploads';
@@ -48,9 +49,11 @@ export function saveBulletin(
   context: Context,
   author: Author,
   id: string,
-  { version, ...edition }: Edition & { version: number },
+  { version, ...edit }: Edition & { version: number },
 ): Promise<Bulletin> {
   return changeBulletin(context, id, async (transaction, bulletin) => {
+    const edition = keepPages(edit, bulletin);
+
     // A retry after a lost reply is not a conflict.
     if (saysTheSame(bulletin, edition)) return bulletin;
 
@@ -86,10 +89,6 @@ export function deleteDraft(context: Context, author: Author, id: string): Promi
     await recordBulletinActivity(transaction, author, bulletin, 'deleted the draft bulletin');
     await takeDownUnlessShown(transaction, bulletin.parishId, pictureIdsOf(bulletin));
   });
-}
-
-function pictureIdsOf({ blocks }: Bulletin): string[] {
-  return blocks.flatMap(({ picture }) => picture?.id ?? []);
 }
 
 // Parsing drops what the server added, and puts the fields in one order.

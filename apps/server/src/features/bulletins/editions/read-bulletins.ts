@@ -1,4 +1,11 @@
-import type { Block, Bulletin, Bulletins, BulletinSummary, PageQuery } from '@parish/contract';
+import type {
+  Block,
+  Bulletin,
+  BulletinPage,
+  Bulletins,
+  BulletinSummary,
+  PageQuery,
+} from '@parish/contract';
 import { type InferResult, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../../context';
@@ -7,6 +14,7 @@ import { rowsPerPage, toPage } from '../../../db/paging';
 import { Refusal } from '../../../refusal';
 import { selectArt, toArtwork } from '../../library/art/library';
 import { getParish } from '../../parishes/details/get-parish';
+import { pagesForReaders } from './pages';
 
 type Listing = PageQuery & { withDrafts: boolean };
 
@@ -24,11 +32,22 @@ export function noSuchBulletin(): Refusal {
 /** It finds drafts too. The route decides who may see one. */
 export async function getBulletin({ db }: Context, id: string): Promise<Bulletin> {
   const row = await selectSummaries(db)
-    .select(sql<Block[]>`blocks`.as('blocks'))
+    .select([sql<Block[]>`blocks`.as('blocks'), sql<BulletinPage[]>`pages`.as('pages')])
     .where('bulletins.id', '=', id)
     .executeTakeFirstOrThrow(noSuchBulletin);
 
-  return { ...toSummary(row), blocks: row.blocks };
+  return { ...toSummary(row), blocks: row.blocks, pages: row.pages };
+}
+
+export async function getStaffBulletin(
+  context: Context,
+  parishId: string,
+  id: string,
+): Promise<Bulletin> {
+  const bulletin = await getBulletin(context, id);
+  if (bulletin.parishId !== parishId) throw noSuchBulletin();
+
+  return bulletin;
 }
 
 export async function isPublished(db: Database, id: string): Promise<boolean> {
@@ -45,7 +64,7 @@ export async function getPublishedBulletin(context: Context, id: string): Promis
   const bulletin = await getBulletin(context, id);
   if (bulletin.status !== 'published') throw noSuchBulletin();
 
-  return bulletin;
+  return { ...bulletin, pages: pagesForReaders(bulletin) };
 }
 
 export async function listBulletins(

@@ -16,7 +16,7 @@ import type { Api } from '../../../http/api';
 import { createBulletin, deleteDraft, saveBulletin } from './edit-bulletins';
 import { listUploads } from './list-uploads';
 import { publishBulletin, withdrawBulletin } from './publish-bulletin';
-import { listBulletins } from './read-bulletins';
+import { getStaffBulletin, listBulletins } from './read-bulletins';
 import { takeDownPicture } from './take-down-picture';
 
 export function bulletinStaffRoutes(api: Api, context: Context): void {
@@ -32,6 +32,19 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
       },
     },
     ({ params, query }) => listBulletins(context, params.id, { ...query, withDrafts: true }),
+  );
+
+  api.get(
+    '/v1/parishes/:id/staff-bulletins/:bulletinId',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: 'An edition to edit, with the pages and blocks that readers are not shown',
+        params: IdParams.extend({ bulletinId: Id }),
+        response: { 200: Bulletin },
+      },
+    },
+    ({ params }) => getStaffBulletin(context, params.id, params.bulletinId),
   );
 
   api.post(

@@ -43,6 +43,7 @@ export const combinedTables: (keyof DB)[] = [
 /** These mean nothing without the parish's staff, and go with it. */
 export const droppedTables: (keyof DB)[] = [
   'allowances',
+  'bulletinImports',
   'checklists',
   'joinForms',
   'messageDrafts',

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { Block, NewBlocks, PageNumber } from './blocks';
+import { Picture } from './images';
+import { limits } from './limits';
+
+export const pageChoices = ['text', 'picture', 'leftOut'] as const;
+export type PageChoice = (typeof pageChoices)[number];
+
+/** A page of the PDF that an edition came from. Its blocks carry its number as their `page`. */
+export const BulletinPage = z.object({
+  number: z.number().int(),
+  /** The whole page, as it was printed. */
+  imageUrl: z.string(),
+  picture: Picture,
+  /** Shown as its picture, a page is one image block with the page's `imageUrl`. */
+  shownAs: z.enum(pageChoices),
+  /** Its blocks, while it is not shown as text. Empty if its text is unreadable, and for readers. */
+  setAside: z.array(Block),
+});
+export type BulletinPage = z.infer<typeof BulletinPage>;
+
+/** A page as staff send it. The server adds the `picture`. */
+export type WrittenPage = Omit<BulletinPage, 'picture'>;
+
+const NewPage = z.object({
+  number: PageNumber,
+  imageUrl: z.string().max(limits.descriptionLength),
+  shownAs: BulletinPage.shape.shownAs,
+  setAside: NewBlocks,
+});
+
+export const NewPages = z
+  .array(NewPage)
+  .max(limits.bulletinPages)
+  .refine(
+    (pages) => new Set(pages.map(({ number }) => number)).size === pages.length,
+    'must each have another number',
+  );
