@@ -2,8 +2,11 @@
 import { sql } from 'kysely';
 import { minutesAgo, type Clock } from '../../../clock';
 import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
+import { anyOf } from '../../../db/expressions';
 import { inTransaction } from '../../../db/in-transaction';
 import type { HoldCause } from '../../../db/tables';
+import { lockSending } from './begin-sending';
 import { stopMessage } from './stop';
 import { tellStaffOfHold } from './tell-staff';
 
@@ -42,20 +45,22 @@ export async function holdLateMessages(context: Context): Promise<void> {
 
 /** Call it once a delivery has failed as `dead_address`. Staff are asked once for each message. */
 export async function holdIfManyAreDead(context: Context, messageId: string): Promise<void> {
-  const { dead, tried } = await context.db
+  // One without a reason was known to be dead already, and was never offered to the provider.
+  const wasFoundDead = sql`failure = 'dead_address' and reason is not null`;
+
+  const { dead, tried, wasReleased } = await context.db
     .selectFrom('deliveries')
     .innerJoin('messages', 'messages.id', 'deliveries.messageId')
     .select([
-      sql<number>`count(*) filter (where failure = 'dead_address')::int`.as('dead'),
-      sql<number>`count(*)::int`.as('tried'),
+      sql<number>`count(*) filter (where ${wasFoundDead})::int`.as('dead'),
+      sql<number>`count(*) filter (where state != 'pending')::int`.as('tried'),
+      sql<boolean>`bool_or(goes_despite_dead_addresses)`.as('wasReleased'),
     ])
-    .where('messageId', '=', messageId)
+    .where('messageId', 'in', selectPartIds(context.db, messageId))
     .where('channel', '=', 'email')
-    .where('state', '!=', 'pending')
-    .where('goesDespiteDeadAddresses', '=', false)
     .executeTakeFirstOrThrow();
 
-  if (dead >= manyDead.count && dead >= tried * manyDead.share) {
+  if (!wasReleased && dead >= manyDead.count && dead >= tried * manyDead.share) {
     await holdMessage(context, messageId, 'dead_addresses');
   }
 }
@@ -64,32 +69,49 @@ export async function holdIfManyAreDead(context: Context, messageId: string): Pr
 export function holdMessage(context: Context, messageId: string, cause: HoldCause): Promise<void> {
   return inTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
-    const unsent = db
+
+    const message = await db
+      .selectFrom('messages')
+      .select(['id', 'parishId', 'title', 'sentBy'])
+      .where('id', '=', messageId)
+      .executeTakeFirstOrThrow();
+    await lockSending(transaction, [message.parishId]);
+
+    const unfinished = db
       .selectFrom('deliveries')
-      .select('userId')
-      .where('messageId', '=', messageId)
+      .select('messageId')
+      .where('messageId', 'in', selectPartIds(db, messageId))
       .where('state', '=', 'pending')
       .where('userId', 'is not', null);
 
     const held = await db
       .updateTable('messages')
       .set({ heldAt: clock.now(), holdCause: cause })
-      .where('id', '=', messageId)
+      .where('id', 'in', unfinished)
       .where('heldAt', 'is', null)
       .where('stoppedAt', 'is', null)
-      .where((eb) => eb.exists(unsent))
-      .returning(['id', 'parishId', 'title', 'sentBy'])
-      .executeTakeFirst();
-    if (!held) return;
+      .returning('id')
+      .execute();
+    if (held.length === 0) return;
 
     await db
       .updateTable('deliveries')
       .set({ dueAt: null })
-      .where('messageId', '=', messageId)
+      .where('messageId', '=', anyOf(held.map(({ id }) => id)))
       .where('state', '=', 'pending')
       .where('claimedBy', 'is', null)
       .execute();
 
-    await tellStaffOfHold(transaction, held, cause);
+    await tellStaffOfHold(transaction, message, cause);
   });
+}
+
+/** The message's row for each of its audiences in the same parish, which are held together. */
+function selectPartIds(db: Database, messageId: string) {
+  return db
+    .selectFrom('messages as named')
+    .innerJoin('messages as part', 'part.sendingId', 'named.sendingId')
+    .select('part.id')
+    .whereRef('part.parishId', '=', 'named.parishId')
+    .where('named.id', '=', messageId);
 }
