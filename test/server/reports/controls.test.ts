@@ -1,4 +1,8 @@
+import { inTransaction } from '@parish/server/db/in-transaction';
+import { stopOutgoing } from '@parish/server/features/messaging/reports/outgoing';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 import { expect, test } from 'vitest';
+import { isWaitingForLock } from '../../support/locks';
 import { startListsServer } from '../choices/lists-server';
 
 const { given, givenOffice, context, deliver, worker, emailsTo } = await startListsServer();
@@ -148,4 +152,18 @@ test('staff cannot undo the publisher’s Stop by sending to those it missed', a
   await (await given.publisher()).api.stopOutgoing(message.id);
 
   await expect(api.sendToMissed(parish.id, message.id)).rejects.toMatchObject({ code: 'conflict' });
+});
+
+test('the publisher’s Stop stands when staff release the message at the same moment', async () => {
+  const { api, parish, message } = await givenGoingMessage();
+  await given.hold(message);
+  let releasing;
+
+  await inTransaction(context, async (transaction) => {
+    await stopOutgoing(transaction, noAuthor, message.id);
+    releasing = api.releaseMessage(parish.id, message.id);
+    await expect.poll(() => isWaitingForLock(context.db), { timeout: 30_000 }).toBe(true);
+  });
+
+  expect(await releasing).toMatchObject({ stopped: true });
 });

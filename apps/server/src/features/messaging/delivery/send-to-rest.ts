@@ -4,7 +4,7 @@ import { inTransaction } from '../../../db/in-transaction';
 import { beginSending } from './begin-sending';
 import { queueTurnsFor } from './queue-deliveries';
 
-/** Ends a message's hold or stop, and puts its pending deliveries in line with all their tries. */
+/** Ends a message's hold, and puts its pending deliveries in line with all their tries. */
 export function sendToRest(context: Context, messageId: string): Promise<void> {
   return inTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
@@ -18,7 +18,7 @@ export function sendToRest(context: Context, messageId: string): Promise<void> {
 
     await db
       .updateTable('messages')
-      .set({ heldAt: null, holdCause: null, stoppedAt: null, resumedAt: clock.now() })
+      .set({ heldAt: null, holdCause: null, resumedAt: clock.now() })
       .set(holdCause === 'dead_addresses' ? { goesDespiteDeadAddresses: true } : {})
       .where('id', '=', messageId)
       .execute();

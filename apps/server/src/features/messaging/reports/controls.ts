@@ -7,7 +7,7 @@ import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { checkAllowances } from '../allowances/check-allowances';
 import type { Sender } from '../delivery/audience';
-import { beginSending } from '../delivery/begin-sending';
+import { beginSending, lockSending } from '../delivery/begin-sending';
 import { sendToRest } from '../delivery/send-to-rest';
 import { stopMessage } from '../delivery/stop';
 import { getSentMessage } from '../messages/sent-messages';
@@ -33,7 +33,9 @@ export function stopSending(context: Context, sender: Sender, parishId: string, 
 
 export async function stopParts(transaction: Context, author: Author, parts: Part[]) {
   const going = parts.filter(({ isUnfinished, stoppedAt }) => isUnfinished && !stoppedAt);
+  const parishIds = going.map(({ parishId }) => parishId);
 
+  await lockSending(transaction, parishIds);
   for (const { id } of going) await stopMessage(transaction, id);
   await recordInEachParish(transaction, author, going, 'stopped the message');
 }
