@@ -43,6 +43,18 @@ test('an admin is told whom a message missed, at which address and why', async (
   ]);
 });
 
+test('an address that an earlier message found dead is not said to have opted out', async () => {
+  const { api, parish, enter } = await givenOffice();
+  outbox.reportGone((await enter({ email: newEmail() })).email);
+  await worker.pause();
+  await given.message(parish);
+
+  const second = await deliver(parish);
+
+  const { people } = await api.listMissed(parish.id, second.id);
+  expect(people).toMatchObject([{ reason: 'dead_address' }]);
+});
+
 test('a missed text names the contact who has that number', async () => {
   const { api, parish, enter, agreeToTexts } = await givenOffice();
   const { phone } = await enter({ email: newEmail(), phone: newPhone() });
@@ -197,6 +209,21 @@ test('a corrected address gets the message', async () => {
   await correct(contact, { email });
 
   await sendToMissed();
+
+  expect(emailsTo(email)).toHaveLength(1);
+});
+
+test('an address that is corrected while the message is held gets it with the rest', async () => {
+  const { api, parish, enter, correct } = await givenOffice();
+  const contact = await enter({ email: newEmail() });
+  await worker.pause();
+  const message = await given.message(parish);
+  await given.hold(message);
+  const email = newEmail();
+  await correct(contact, { email });
+
+  await api.releaseMessage(parish.id, message.id);
+  await worker.finish();
 
   expect(emailsTo(email)).toHaveLength(1);
 });

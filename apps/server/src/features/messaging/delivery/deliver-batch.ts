@@ -52,7 +52,7 @@ async function sendOrWithhold(
   if (isWithdrawn) return deliveries.map((delivery) => withheld(delivery, 'withdrawn'));
   if (notice.stoppedAt) return deliveries.map((delivery) => withheld(delivery, 'stopped'));
 
-  const { recipients, optedOutIds, suppressedIds } = await loadRecipients(context, notice, batch);
+  const { recipients, unreachable, suppressedIds } = await loadRecipients(context, notice, batch);
   const backInLine = deliveries.filter(({ attempts }) => notice.resumedAt !== null || attempts > 0);
   const overtakenIds = await findOvertaken(context, batch, idsOf(backInLine));
 
@@ -60,8 +60,10 @@ async function sendOrWithhold(
   const toSend: Claimed[] = [];
 
   for (const delivery of deliveries) {
-    if (optedOutIds.includes(delivery.userId)) {
-      updates.push(withheld(delivery, 'said_no'));
+    const failure = unreachable.get(delivery.userId);
+
+    if (failure) {
+      updates.push(withheld(delivery, failure));
     } else if (overtakenIds.includes(delivery.userId)) {
       updates.push(withheld(delivery, 'overtaken'));
     } else if (suppressedIds.includes(delivery.userId)) {

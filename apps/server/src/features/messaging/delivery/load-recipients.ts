@@ -2,6 +2,7 @@ import type { Audience } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
+import type { DeliveryFailure } from '../../../db/tables';
 import { findWithdrawn } from '../../people/lists/withdrawn-addresses';
 import { selectAudience } from './audience';
 import type { Batch } from './claims';
@@ -27,15 +28,16 @@ export async function loadRecipients(context: Context, audience: Audience, batch
   );
 
   const recipients: Recipient[] = [];
-  const optedOutIds: string[] = [];
+  const unreachable = new Map<string, DeliveryFailure>();
   const suppressedIds: string[] = [];
 
-  for (const { userId, language, to, isReachable } of rows) {
-    if (!isReachable || !to) optedOutIds.push(userId);
+  for (const { userId, language, to, isReachable, emailDeadAt } of rows) {
+    if (batch.channel === 'email' && emailDeadAt) unreachable.set(userId, 'dead_address');
+    else if (!isReachable || !to) unreachable.set(userId, 'said_no');
     else if (withdrawn.has(to)) suppressedIds.push(userId);
     else recipients.push({ userId, language, to });
   }
-  return { recipients, optedOutIds, suppressedIds };
+  return { recipients, unreachable, suppressedIds };
 }
 
 function selectClaimed(
@@ -60,7 +62,7 @@ function selectClaimed(
     )
     .leftJoinLateral(person.as('person'), (join) => join.onTrue())
     .select(['users.id as userId', 'users.language', address.as('to')])
-    .select(['isReachable', 'askedForEmail'])
+    .select(['isReachable', 'askedForEmail', 'users.emailDeadAt'])
     .where('messageId', '=', messageId)
     .where('channel', '=', channel)
     .where('batch', '=', number)

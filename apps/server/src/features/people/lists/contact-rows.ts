@@ -95,7 +95,7 @@ export async function readdressContact(transaction: Context, id: string, address
 
   if (userId !== formerId) {
     await copyNoes(transaction, parishId, [{ from: formerId, to: userId }]);
-    await moveMissedEmails(transaction, parishId, { from: formerId, to: userId });
+    await moveUnsentEmails(transaction, parishId, { from: formerId, to: userId });
     await takeOutOfGroups(transaction, parishId, [formerId]);
   }
 
@@ -104,17 +104,23 @@ export async function readdressContact(transaction: Context, id: string, address
   for (const groupId of groupIds) await addContactsToGroup(transaction, groupId, [id]);
 }
 
-/** The new address can then be sent what the old one missed, unless it has had its own copy. */
-async function moveMissedEmails(
+/**
+ * The new address can then be sent what the old one missed or still awaits, unless it has a copy of
+ * its own. Someone who has signed in keeps what they await, since they may be a member.
+ */
+async function moveUnsentEmails(
   { db }: Context,
   parishId: string,
   { from, to }: { from: string; to: string },
 ) {
+  const isAwaited = sql`state = 'pending' and claimed_by is null
+    and not (select has_signed_in from users where id = ${from})`;
+
   await sql`
     update deliveries set user_id = ${to}
     from messages
     where messages.id = message_id and parish_id = ${parishId}
-      and user_id = ${from} and channel = 'email' and state = 'failed'
+      and user_id = ${from} and channel = 'email' and (state = 'failed' or (${isAwaited}))
       and sending_id not in (
         select sending_id from deliveries join messages on messages.id = message_id
         where user_id = ${to} and channel = 'email'
