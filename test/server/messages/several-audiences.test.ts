@@ -12,6 +12,12 @@ const draft = (fields) => ({ id: randomUUID(), title: 'Fish fry', body: 'At six.
 const inboxOf = async (user, filter = {}) => (await user.api.listInbox(filter)).messages;
 const notPermitted = { status: 403, message: 'Not permitted' };
 
+async function fold({ id }, kept) {
+  const user = context.db.selectFrom('users').selectAll().where('id', '=', id);
+
+  await foldAccount(context, await user.executeTakeFirstOrThrow(), kept.id);
+}
+
 async function givenTwoParishes() {
   const odo = await given.parish({ name: 'St. Odo', email: 'odo@example.org' });
   const ita = await given.parish({ name: 'St. Ita', email: 'ita@example.org' });
@@ -53,6 +59,18 @@ test('someone who takes texts from both parishes gets one', async () => {
   await send();
 
   expect(textsTo(texter.phone)).toHaveLength(1);
+});
+
+test('a text comes from the second parish when the first has used up its own', async () => {
+  const { odo, ita, send } = await givenTwoParishes();
+  const texter = await givenTexter(odo);
+  await given.favorite(texter, ita, { sms: true });
+  const publisher = await given.publisher();
+  await publisher.api.setAllowance(odo.id, { contacts: 100, texts: 0 });
+
+  await send();
+
+  expect(textsTo(texter.phone)).toMatchObject([{ body: expect.stringMatching(/^St\. Ita/) }]);
 });
 
 test('a contact of both parishes gets one email', async () => {
@@ -197,17 +215,25 @@ test('a newcomer to both parishes finds the message once', async () => {
 test('two accounts that each got it have it once when they become one', async () => {
   const { odo, ita, send } = await givenTwoParishes();
   const kept = await given.member(odo);
-  const { id } = await given.member(ita);
+  const other = await given.member(ita);
   await send();
-  const other = await context.db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
 
-  await foldAccount(context, other, kept.id);
+  await fold(other, kept);
 
   expect(await inboxOf(kept)).toHaveLength(1);
+});
+
+test('two accounts that become one before it goes are mailed once', async () => {
+  const { odo, ita, pastor } = await givenTwoParishes();
+  const kept = await given.member(odo);
+  const other = await given.member(ita);
+  await worker.pause();
+  await pastor.api.sendMessage(odo.id, draft({ alsoTo: [whole(ita)] }));
+
+  await fold(other, kept);
+  await worker.finish();
+
+  expect(emailsTo(kept.email)).toHaveLength(1);
 });
 
 test('the reach counts each person once', async () => {

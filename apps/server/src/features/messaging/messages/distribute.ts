@@ -19,13 +19,17 @@ export async function distribute(
 ): Promise<void> {
   const available = availableChannels(transaction);
   const ids = messages.map(({ id }) => id);
+  const withTexts = messages.filter(({ parishId }) => !outOfTexts.has(parishId));
+  const withoutTexts = messages.filter(({ parishId }) => outOfTexts.has(parishId));
 
-  for (const message of messages) {
-    for (const channel of channels) {
-      if (available[channel]) await queueDeliveries(transaction, message, channel, ids);
-    }
-    if (outOfTexts.has(message.parishId)) await withholdTexts(transaction, message.id);
+  for (const channel of channels) {
+    if (!available[channel]) continue;
+
+    // A person's copy comes from the first audience that has them.
+    const inOrder = channel === 'sms' ? [...withTexts, ...withoutTexts] : messages;
+    for (const message of inOrder) await queueDeliveries(transaction, message, channel, ids);
   }
+  for (const { id } of withoutTexts) await withholdTexts(transaction, id);
 
   // Last, so that someone who joins meanwhile gets no push for a message that they lack.
   for (const message of messages) {

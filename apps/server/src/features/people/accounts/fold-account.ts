@@ -37,7 +37,7 @@ export async function foldAccount(
   const { db } = transaction;
 
   await placeFavoritesLast(transaction, other.id, userId);
-  await matchInboxRows(transaction, other.id, userId);
+  await matchCopies(transaction, other.id, userId);
   await combineWhatBothHave(transaction, other.id, userId);
 
   for (const [table, key] of Object.entries(foldedTables)) {
@@ -107,7 +107,7 @@ async function placeFavoritesLast({ db }: Context, otherId: string, userId: stri
 }
 
 /** Two accounts that got one message through different audiences have the same message. */
-async function matchInboxRows({ db }: Context, otherId: string, userId: string) {
+async function matchCopies({ db }: Context, otherId: string, userId: string) {
   await sql`
     update inbox theirs set message_id = mine.message_id
     from inbox mine
@@ -115,6 +115,15 @@ async function matchInboxRows({ db }: Context, otherId: string, userId: string) 
     join messages their_copy on their_copy.sending_id = my_copy.sending_id
     where mine.user_id = ${userId} and theirs.user_id = ${otherId}
       and theirs.message_id = their_copy.id
+  `.execute(db);
+
+  await sql`
+    update deliveries theirs set message_id = mine.message_id
+    from deliveries mine
+    join messages my_copy on my_copy.id = mine.message_id
+    join messages their_copy on their_copy.sending_id = my_copy.sending_id
+    where mine.user_id = ${userId} and theirs.user_id = ${otherId}
+      and theirs.message_id = their_copy.id and theirs.channel = mine.channel
   `.execute(db);
 }
 
