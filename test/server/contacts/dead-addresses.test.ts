@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { newEmail } from '../accounts/codes';
 import { startContactsServer } from './contacts-server';
 
-const { givenOffice, deliver, outbox, worker, signInAs } = await startContactsServer();
+const { given, givenOffice, deliver, outbox, worker, signInAs } = await startContactsServer();
 
 /** A contact whose address was refused as unknown once, and would be accepted now. */
 async function givenDeadContact() {
@@ -19,6 +19,18 @@ test('an address that was refused as unknown is not mailed again', async () => {
   const { reachedBy } = await givenDeadContact();
 
   expect(await reachedBy()).toEqual([]);
+});
+
+test('an address whose invitation was refused as unknown is shown as dead', async () => {
+  const { add, list, parish } = await givenOffice();
+  const { email } = await add();
+  const publisher = await given.publisher();
+  outbox.reportGone(email);
+
+  await publisher.api.appointStaff(parish.id, { email, role: 'editor' });
+  await worker.finish();
+
+  expect(await list()).toMatchObject([{ emailDeadCause: 'unknown' }]);
 });
 
 test('staff can list the contacts whose email has stopped, with why', async () => {

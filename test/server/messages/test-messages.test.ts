@@ -1,8 +1,10 @@
+import { markEmailDead } from '@parish/server/features/people/lists/dead-addresses';
 import { expect, test } from 'vitest';
 import { startMessagingServer } from './messaging-server';
 
+const server = await startMessagingServer();
 const { given, worker, deliver, newPhone, textUs, givenTexter, emailsTo, textsTo, pushesTo } =
-  await startMessagingServer();
+  server;
 
 const words = { title: 'Snow day', body: 'The office is closed today.' };
 
@@ -51,6 +53,13 @@ test('a number that texted STOP gets no test', async () => {
   await textUs(sender.phone, 'STOP');
 
   expect(await sendTest()).toEqual({ sent: ['email'], failed: [] });
+});
+
+test('an address that is dead gets no test', async () => {
+  const { sender, sendTest } = await givenSender();
+  await markEmailDead(server.context, sender.email, 'complained');
+
+  expect(await sendTest()).toEqual({ sent: ['sms'], failed: ['email'] });
 });
 
 test('a leader cannot test a message to the whole parish', async () => {

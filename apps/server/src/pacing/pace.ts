@@ -1,4 +1,4 @@
-// Every send but a sign-in code's reads the pace, reserves its share, and reports what came of it.
+// Every send by a worker reads the pace, reserves its share, and reports what came of it.
 import type { Channel } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../context';

@@ -1,8 +1,9 @@
 import { channels, type TestMessage, type TestResult } from '@parish/contract';
-import type { Language } from '@parish/liturgy/vocabulary';
 import { pushPreview } from '@parish/presentation';
+import type { Selectable } from 'kysely';
 import type { Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
+import type { Users } from '../../../db/tables';
 import type { Outcome } from '../../../gateways/outcome';
 import { isStopped } from '../../people/single-texts/stopped-numbers';
 import { prepareEmail, type NoticeContent } from '../delivery/compose-email';
@@ -15,7 +16,7 @@ const marks = { en: 'TEST: ', es: 'PRUEBA: ' };
 interface Test {
   parishId: string;
   content: NoticeContent;
-  user: { id: string; email: string | null; phone: string | null; language: Language };
+  user: Selectable<Users>;
 }
 
 /** Goes straight to the providers, so that nothing is stored and a failure is known at once. */
@@ -28,7 +29,7 @@ export async function sendTest(
   const content = await contentOfDraft(context, caller, parishId, message);
   const user = await context.db
     .selectFrom('users')
-    .select(['id', 'email', 'phone', 'language'])
+    .selectAll()
     .where('id', '=', caller.userId)
     .executeTakeFirstOrThrow();
 
@@ -66,6 +67,7 @@ async function pushTest({ db, pushSender }: Context, { content, user }: Test): P
 async function mailTest(context: Context, { parishId, content, user }: Test): Promise<Outcome[]> {
   const { email, language } = user;
   if (!context.mailer || !email) return [];
+  if (user.emailDeadAt) return [{ status: 'refused', reason: 'The address is dead' }];
 
   const compose = prepareEmail(content, await loadLetterhead(context, parishId));
   const mail = compose({ to: email, language });

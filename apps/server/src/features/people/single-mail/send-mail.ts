@@ -3,6 +3,7 @@ import { theService } from '../../../emails/layout';
 import type { Outcome } from '../../../gateways/outcome';
 import { sendAtPace, type SingleSend } from '../../../pacing/single-sends';
 import { withPlainPunctuation } from '../../../text/sms-encoding';
+import { markEmailDead } from '../lists/dead-addresses';
 import { isStopped } from '../single-texts/stopped-numbers';
 import { composeSingleMail } from './compose-mail';
 import type { QueuedMail } from './queue-mail';
@@ -26,7 +27,12 @@ export async function sendQueuedMail(
     const { email: to, language } = user;
     const email = composeSingleMail({ to, language, subject, paragraphs, link, requester });
 
-    return sendAtPace(context, 'email', mail, () => mailer.send({ ...email, replyTo }));
+    const outcome = await sendAtPace(context, 'email', mail, () =>
+      mailer.send({ ...email, replyTo }),
+    );
+
+    if (outcome.status === 'refused' && outcome.gone) await markEmailDead(context, to, 'unknown');
+    return outcome;
   }
 
   const to = user.phone;
