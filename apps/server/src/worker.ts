@@ -6,7 +6,7 @@ import {
   turnsPerWorker,
   type Turn,
 } from './features/messaging/delivery/queue-deliveries';
-import { takeTurn, wakeChannels } from './features/messaging/delivery/turns';
+import { releaseOrphanedClaims, takeTurn, wakeChannels } from './features/messaging/delivery/turns';
 import { sendDueMessages } from './features/messaging/drafts/send-due-messages';
 import { recordReach } from './features/messaging/reach/reach-history';
 import { clearExpired } from './features/operations/housekeeping/clear-expired';
@@ -71,6 +71,7 @@ export async function startWorker(context: Context): Promise<void> {
   );
   repeat(1, wakeChannels);
   repeat(15, holdLateMessages);
+  repeat(60, releaseOrphanedClaims);
   repeat(3, sendDueMessages);
 
   await workOnSingles(queues.singleMails, sendQueuedMail, { atOnce: 1, hoursWorthSending: 72 });

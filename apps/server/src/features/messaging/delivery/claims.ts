@@ -66,6 +66,18 @@ export async function claimBatch(
   return one && { jobId, messageId: one.messageId, channel, number: one.batch, deliveries };
 }
 
+export async function listClaimingJobIds({ db }: Context): Promise<string[]> {
+  const claims = await db
+    .selectFrom('deliveries')
+    .select('claimedBy')
+    .distinct()
+    .where('state', '=', 'pending')
+    .where('dueAt', 'is not', null)
+    .execute();
+
+  return claims.flatMap(({ claimedBy }) => claimedBy ?? []);
+}
+
 /** Puts back in line whatever the job has claimed and not recorded. */
 export async function releaseClaims({ db }: Context, jobId: string, batch?: Batch): Promise<void> {
   const claims = db

@@ -78,7 +78,9 @@ export async function queueTurns({ db, jobs }: Context, channel: Channel, count:
   if (count === 0) return;
 
   const data: Turn = { channel };
-  const turns = Array.from({ length: count }, () => ({ data, group: { id: channel } }));
+  // On this kind of queue, a key limits nothing. It serves to find the channel's turns.
+  const turn = { data, singletonKey: channel, group: { id: channel } };
+  const turns = Array.from({ length: count }, () => turn);
 
   await jobs.insert(queues.deliveries, turns, { db: fromKysely(db) });
 }

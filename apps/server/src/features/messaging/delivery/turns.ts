@@ -6,7 +6,7 @@ import type { Context } from '../../../context';
 import { queues } from '../../../jobs';
 import { readPace } from '../../../pacing/pace';
 import { deliverBatch } from './deliver-batch';
-import { claimBatch, hasDeliveriesDue, releaseClaims } from './claims';
+import { claimBatch, hasDeliveriesDue, listClaimingJobIds, releaseClaims } from './claims';
 import { queueTurns, turnsPerChannel, type Turn } from './queue-deliveries';
 
 // A turn is short, so that channels share a worker, and one that is stopping soon has none left.
@@ -45,12 +45,21 @@ export async function wakeChannels(context: Context): Promise<void> {
     const pace = await readPace(context, channel);
     if (pace === 'paused') continue;
 
-    const turns = await context.jobs.findJobs(queues.deliveries, {
-      data: { channel },
-      queued: true,
-    });
+    const turns = await context.jobs.findJobs(queues.deliveries, { key: channel, queued: true });
     if (turns.some(({ state }) => state === 'created')) continue;
 
     await queueTurns(context, channel, pace === 'probing' ? 1 : turnsPerChannel);
+  }
+}
+
+/**
+ * A claim can outlast its job, as when a worker that was given up for dead claims again and then
+ * dies. No retry would free it, and its people's later messages would wait behind it for ever.
+ */
+export async function releaseOrphanedClaims(context: Context): Promise<void> {
+  for (const id of await listClaimingJobIds(context)) {
+    const [job] = await context.jobs.findJobs(queues.deliveries, { id });
+
+    if (job?.state !== 'active' && job?.state !== 'retry') await releaseClaims(context, id);
   }
 }
