@@ -1,20 +1,14 @@
 // An answer to a text is emailed to the parish, and to the group, that sent the text.
-import { hashWithKey } from '../../../auth/tokens';
-import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import { getParish } from '../../parishes/details/get-parish';
 import { findReplyTo } from '../../parishes/details/reply-to';
-import { hashAddress } from '../../people/codes/address';
 import { getGroup } from '../../people/groups/get-group';
 import { queueNotice } from '../../people/single-mail/queue-mail';
+import { countAnswer } from './answer-limit';
 import { type Answer, answerWording } from './answer-wording';
 import { findLastText, type LastText } from './last-text';
 import { hint, replyTo, type Texter } from './texter';
 import { wording } from './wording';
-
-const minutesInADay = 24 * 60;
-
-const answersPerNumber = 5;
 
 export async function passOn(transaction: Context, texter: Texter, words: string): Promise<void> {
   const last = texter.userId ? await findLastText(transaction, texter.userId) : undefined;
@@ -100,33 +94,4 @@ async function describeWriter({ db }: Context, { phone }: Texter, parishId: stri
 
   const names = contacts.map(({ name }) => name).filter(Boolean);
   return { name: names.length > 0 ? names.join(' / ') : displayName, phone };
-}
-
-/** An automatic responder repeats itself, so ignoring a repeat ends an exchange with it. */
-async function countAnswer(context: Context, { phone }: Texter, last: LastText, words: string) {
-  const { db, clock, settings } = context;
-  const phoneHash = hashAddress(context, phone);
-  const wordsHash = hashWithKey(settings.SECRET_KEY, JSON.stringify([phone, last, words]));
-
-  const recent = await db
-    .selectFrom('textAnswers')
-    .select('wordsHash')
-    .where('phoneHash', '=', phoneHash)
-    .where('receivedAt', '>', minutesAgo(clock, minutesInADay))
-    .execute();
-  if (recent.some((answer) => answer.wordsHash === wordsHash)) return 'repeated';
-  if (recent.length >= answersPerNumber) return 'too many';
-
-  await db
-    .insertInto('textAnswers')
-    .values({ phoneHash, wordsHash, receivedAt: clock.now() })
-    .execute();
-  return 'counted';
-}
-
-export async function forgetOldAnswers({ db, clock }: Context): Promise<void> {
-  await db
-    .deleteFrom('textAnswers')
-    .where('receivedAt', '<=', minutesAgo(clock, minutesInADay))
-    .execute();
 }

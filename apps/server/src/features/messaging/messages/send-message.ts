@@ -19,9 +19,6 @@ export async function sendMessage(
   parishId: string,
   message: NewMessage,
 ): Promise<SentMessage> {
-  const earlier = await findSentMessage(context, sender.scope, parishId, message.id);
-  if (earlier) return earlier;
-
   await inTransaction(context, (transaction) => send(transaction, sender, parishId, message));
 
   const sent = await findSentMessage(context, sender.scope, parishId, message.id);

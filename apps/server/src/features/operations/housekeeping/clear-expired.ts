@@ -5,7 +5,7 @@ import { deleteUnusedUploads } from '../../bulletins/editions/unused-uploads';
 import { forgetOldClaims } from '../../directory/claims/decide-claim';
 import { forgetOldMessageLinks } from '../../messaging/delivery/message-links';
 import { forgetDeletedDrafts } from '../../messaging/drafts/edit-drafts';
-import { forgetOldAnswers } from '../../messaging/inbound-texts/pass-on';
+import { forgetOldAnswers } from '../../messaging/inbound-texts/answer-limit';
 import { forgetOldInboundTexts } from '../../messaging/inbound-texts/receive-text';
 import { forgetOldChallenges } from '../../people/codes/challenge-limits';
 import { forgetRemovedContacts } from '../../people/contacts/forget-removed';
