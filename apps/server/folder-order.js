@@ -67,6 +67,7 @@ export const serverFolders = {
     'series',
     'calendar-import',
     'special-days',
+    'intentions',
     'checks',
     'time-reports',
     'feed',

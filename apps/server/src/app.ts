@@ -52,6 +52,7 @@ import { calendarImportRoutes } from './features/schedule/calendar-import/routes
 import { scheduleCheckRoutes } from './features/schedule/checks/routes';
 import { eventRoutes } from './features/schedule/events/routes';
 import { parishFeedRoutes } from './features/schedule/feed/routes';
+import { intentionRoutes } from './features/schedule/intentions/routes';
 import { nearbyRoutes } from './features/schedule/nearby/routes';
 import { regularTimeRoutes } from './features/schedule/regular-times/routes';
 import { seriesRoutes } from './features/schedule/series/routes';
@@ -107,6 +108,7 @@ export async function createApp(context: Context): Promise<Api> {
   seriesRoutes(api, context);
   calendarImportRoutes(api, context);
   specialDayRoutes(api, context);
+  intentionRoutes(api, context);
   scheduleCheckRoutes(api, context);
   timeReportRoutes(api, context);
   parishFeedRoutes(api, context);

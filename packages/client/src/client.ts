@@ -7,6 +7,7 @@ import { eventRequests } from './events';
 import { favoriteRequests } from './favorites';
 import { groupRequests } from './groups';
 import { imageRequests } from './images';
+import { waitingIntentionRequests } from './intentions';
 import { messageDraftRequests } from './message-drafts';
 import { messageRequests } from './messages';
 import { nearbyRequests } from './nearby';
@@ -42,6 +43,7 @@ export function createClient(connection: Connection) {
     ...prayerRequests(send),
     ...readingRequests(send),
     ...scheduleCheckRequests(send),
+    ...waitingIntentionRequests(send),
     ...specialDayRequests(send),
     ...staffRequests(send),
     ...timeReportRequests(send),

@@ -60,6 +60,8 @@ export const Occurrence = z.object({
   countsFor: LocalDate.optional(),
   /** True of what staff have named as Good Friday's liturgy. */
   passionLiturgy: z.boolean().optional(),
+  /** What a Mass is offered for. Near me leaves it out. */
+  intention: z.string().optional(),
   /** Null at the parish's own address. */
   church: Church.nullable(),
   location: z.string().nullable(),

@@ -22,6 +22,7 @@ export * from './guess-category';
 export * from './guess-language';
 export * from './guess-occasion';
 export * from './images';
+export * from './intentions';
 export * from './limits';
 export * from './message-drafts';
 export * from './message-preview';

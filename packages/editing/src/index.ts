@@ -22,6 +22,7 @@ export * from './events/use-category-field';
 export * from './events/use-event-saving';
 export * from './events/use-occasion-field';
 export * from './events/use-when-field';
+export * from './intentions/use-intention-moves';
 export * from './is-clash';
 export * from './later-time';
 export * from './messages/audience';

@@ -6,6 +6,7 @@ export * from './dotted';
 export * from './draft-differences';
 export * from './draft-words';
 export * from './event-titles';
+export * from './intention-lines';
 export * from './language-names';
 export * from './message-previews';
 export * from './midnight';

@@ -10,6 +10,7 @@ import type { Language } from '@parish/liturgy/vocabulary';
 import { formatWallTime, localeOf } from './date-formats';
 import { dotted } from './dotted';
 import { timeCategoryNames, titleWithLanguage } from './event-titles';
+import { intentionLine } from './intention-lines';
 import { withNight } from './midnight';
 import { describeSeason } from './season-words';
 
@@ -20,7 +21,7 @@ const wording = {
 
 /**
  * From occurrences in time order, a row for each day of the week, with a line for each that runs
- * on it. A funeral or a wedding has no line.
+ * on it, and one for each Mass's intention. A funeral or a wedding has no line.
  */
 export function scheduleRows(
   occurrences: Occurrence[],
@@ -28,12 +29,14 @@ export function scheduleRows(
   language: Language,
 ): ScheduleRow[] {
   function lineFor(occurrence: Occurrence, date: string) {
-    const { church, season, cancelled } = occurrence;
+    const { church, season, cancelled, intention } = occurrence;
     const title = titleWithLanguage(occurrence, language);
     const time = laterDayLabel(occurrence, date, language) ?? startLabel(occurrence, language);
     const line = dotted(time, title, church?.name, season && describeSeason(season, language));
 
-    return cancelled ? `${line} (${wording[language].cancelled})` : line;
+    if (cancelled) return `${line} (${wording[language].cancelled})`;
+
+    return intention ? `${line}\n${intentionLine(intention, language)}` : line;
   }
 
   const week = datesBetween(firstDay, addDays(firstDay, 6));

@@ -16,7 +16,10 @@ export function addSecurityHeaders(api: FastifyInstance): void {
     xXssProtection: false,
   });
 
-  api.addHook('onRequest', (request, reply, next) =>
-    setHeaders(request.raw, reply.raw, () => next()),
-  );
+  api.addHook('onRequest', (request, reply, next) => {
+    // Mass intentions, bulletins and pictures of their pages name the sick and the dead.
+    if (request.url.startsWith('/v1/')) reply.raw.setHeader('x-robots-tag', 'noindex');
+
+    setHeaders(request.raw, reply.raw, () => next());
+  });
 }

@@ -7,6 +7,7 @@ import { checklistRequests } from './checklist';
 import { churchRequests } from './churches';
 import { contactRequests } from './contacts';
 import { duplicateRequests } from './duplicates';
+import { intentionRequests } from './intentions';
 import { leaderRequests } from './leaders';
 import { messageReportRequests } from './message-reports';
 import { parishDetailRequests } from './parish-details';
@@ -30,6 +31,7 @@ export function createOfficeClient(connection: Connection) {
     ...churchRequests(send),
     ...contactRequests(send),
     ...duplicateRequests(send),
+    ...intentionRequests(send),
     ...leaderRequests(send),
     ...messageReportRequests(send),
     ...parishDetailRequests(send),

@@ -10,6 +10,7 @@ export * from './directory';
 export * from './duplicates';
 export * from './feasts';
 export * from './imports';
+export * from './intentions';
 export * from './leaders';
 export * from './licensed-text';
 export * from './overview';

@@ -69,6 +69,7 @@ import * as allowancesAndReaders from './067-allowances-and-readers';
 import * as textAnswers from './068-text-answers';
 import * as pendingByPerson from './069-pending-by-person';
 import * as bulletinPages from './070-bulletin-pages';
+import * as massIntentions from './071-mass-intentions';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -142,4 +143,5 @@ export const migrations: Record<string, Migration> = {
   '068-text-answers': textAnswers,
   '069-pending-by-person': pendingByPerson,
   '070-bulletin-pages': bulletinPages,
+  '071-mass-intentions': massIntentions,
 };

@@ -13,6 +13,7 @@ export const staffTables: { [Table in keyof DB]?: string } = {
   calendarFeeds: 'followed calendars',
   importedEvents: 'imported events',
   specialDays: 'special days',
+  massIntentions: 'Mass intentions',
 };
 
 /**

@@ -4,7 +4,7 @@ import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
-import { changeParish } from '../../parishes/details/change-parish';
+import { changeSchedule } from '../events/change-schedule';
 import { applyPlan } from './apply-plan';
 import { type ImportOptions, readForParish } from './import-calendar';
 import { planImport } from './plan-import';
@@ -61,7 +61,7 @@ export async function followFeed(
     return reportOf(await planImport(context, destination, calendar), options);
   }
 
-  return changeParish(context, parishId, async (inside) => {
+  return changeSchedule(context, parishId, async (inside) => {
     const { db, clock } = inside;
     const { destination, isNew } = await findDestination(db, parishId, url);
     const plan = await planImport(inside, destination, calendar);
@@ -103,7 +103,7 @@ export async function unfollowFeed(
   const feed = await findFeed(context.db, id);
   const { parishId } = feed;
 
-  await changeParish(context, parishId, async (inside) => {
+  await changeSchedule(context, parishId, async (inside) => {
     const { db } = inside;
     const imported = await db
       .selectFrom('importedEvents')

@@ -6,7 +6,7 @@ import { anyOf } from '../../../db/expressions';
 import { giveWay } from '../../../give-way';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
-import { changeParish } from '../../parishes/details/change-parish';
+import { changeSchedule } from '../events/change-schedule';
 import { nextStarts } from '../events/recurrence';
 import { yieldListedTimes } from '../regular-times/yield-to-staff';
 import { joinPieces } from './imported-pieces';
@@ -111,7 +111,7 @@ async function decide(
 
   const { parishId } = await findHeld(context.db);
 
-  await changeParish(context, parishId, async (inside) => {
+  await changeSchedule(context, parishId, async (inside) => {
     const held = await findHeld(inside.db);
 
     await decision(inside, { ...held, source: HeldDate.or(SourceEvent).parse(held.source) });

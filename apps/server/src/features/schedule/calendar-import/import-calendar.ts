@@ -3,8 +3,8 @@ import type { Context } from '../../../context';
 import type { IncomingFile } from '../../../files/incoming-file';
 import { unpackList } from '../../../files/packed-list';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
-import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
+import { changeSchedule } from '../events/change-schedule';
 import { applyPlan } from './apply-plan';
 import { planImport } from './plan-import';
 import type { Calendar } from './reading/read-calendar';
@@ -29,7 +29,7 @@ export async function importCalendar(
     return reportOf(await planImport(context, destination, calendar, options), options);
   }
 
-  return changeParish(context, parishId, async (inside) => {
+  return changeSchedule(context, parishId, async (inside) => {
     const plan = await planImport(inside, destination, calendar, options);
 
     await applyPlan(inside, destination, plan);

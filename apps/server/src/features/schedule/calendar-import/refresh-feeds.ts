@@ -4,7 +4,7 @@ import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
 import { isDatabaseTimeout } from '../../../db/timeout';
 import { Refusal } from '../../../refusal';
-import { changeParish } from '../../parishes/details/change-parish';
+import { changeSchedule } from '../events/change-schedule';
 import { applyPlan } from './apply-plan';
 import { fetchCalendar, findFeed, type StoredFeed } from './feeds';
 import { planImport } from './plan-import';
@@ -84,7 +84,7 @@ async function importFeed(context: Context, { id, parishId, url }: StoredFeed) {
   const calendar = await fetchCalendar(context, parishId, url);
   const destination = { parishId, feedId: id };
 
-  await changeParish(context, parishId, async (inside) => {
+  await changeSchedule(context, parishId, async (inside) => {
     const stillFollowed = await inside.db
       .updateTable('calendarFeeds')
       .set({ name: calendar.name, readAt: inside.clock.now(), failure: null, staffTold: false })

@@ -4,9 +4,9 @@ import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
-import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
 import { saveChange } from './change-occurrence';
+import { changeSchedule } from './change-schedule';
 import { checkEvent } from './check-event';
 import { closedDatesDuring } from './closed-dates';
 import { storeEndsBy } from './ends-by';
@@ -26,7 +26,7 @@ export async function addEvent(
   const { timezone } = await getParish(context, parishId);
   await checkEvent(context, { parishId, timezone }, event);
 
-  await changeParish(context, parishId, async (inside) => {
+  await changeSchedule(context, parishId, async (inside) => {
     const { db, clock } = inside;
     const isNew = await db
       .insertInto('events')

@@ -1,10 +1,11 @@
-import type { StaffOccurrence } from '@parish/contract';
+import { massKeyOf, type StaffOccurrence, takesIntention } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import { listChurches } from '../../parishes/churches/churches';
 import { toOccurrence } from './list-occurrences';
 import { loadSlotsWithCopies } from './load-slots';
+import { loadIntentionTexts } from './masses';
 import { withSeriesEnd } from './piece-ends';
 import { loadPieces, toStaffSeries } from './pieces';
 import { givesStart } from './recurrence';
@@ -21,13 +22,17 @@ export async function getOccurrence(
   const movedStart = await findMovedStart(context.db, id, originalStart);
 
   const date = (movedStart ?? originalStart).slice(0, 10);
-  const day = await loadSlotsWithCopies(context.db, [event.parishId], spanOfDates(date, date));
+  const span = spanOfDates(date, date);
+  const day = await loadSlotsWithCopies(context.db, [event.parishId], span);
   const churches = await listChurches(context.db, [event.parishId]);
   const occurrence = day
     .filter((each) => each.event.id === id)
     .map((each) => toOccurrence(each.event, each.slot, churches))
     .find((each) => each.originalStart === originalStart);
   if (!occurrence) throw noOccurrenceAt(originalStart);
+
+  const intentions = await loadIntentionTexts(context.db, [event.parishId], span);
+  if (takesIntention(occurrence)) occurrence.intention = intentions.get(massKeyOf(occurrence));
 
   const pieces = await loadPieces(context.db, event);
   const { localStart, localEnd, rrule } = withSeriesEnd(pieceFrom(event, originalStart), pieces);

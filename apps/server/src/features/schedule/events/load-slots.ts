@@ -36,9 +36,16 @@ export async function loadSlotsWithCopies(
   db: Database,
   parishIds: string[],
   span: Span,
+  most?: number,
+) {
+  return slotsWithin(await loadEvents(db, parishIds, span), span, most);
+}
+
+export async function slotsWithin(
+  loaded: ScheduledEvent[],
+  span: Span,
   most: number = limits.occurrencesAtOnce,
 ) {
-  const loaded = await loadEvents(db, parishIds, span);
   const events = loaded.filter(({ perpetual, changes }) => !perpetual || changes.length > 0);
   let found: EventSlot[] = [];
 

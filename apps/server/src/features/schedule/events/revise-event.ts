@@ -2,7 +2,7 @@ import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
 import { Refusal } from '../../../refusal';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
-import { changeParish } from '../../parishes/details/change-parish';
+import { changeSchedule } from './change-schedule';
 import { storeEndsBy } from './ends-by';
 import { loadPieces } from './pieces';
 import { handTimesToStaff } from './staff-times';
@@ -21,7 +21,7 @@ export async function reviseEvent<Result>(
 ): Promise<Result> {
   const { parishId } = await findEvent(context.db, id);
 
-  return changeParish(context, parishId, async (inside) => {
+  return changeSchedule(context, parishId, async (inside) => {
     const event = await findEvent(inside.db, id);
     if (version !== undefined && version !== event.version) {
       throw new Refusal('edited_meanwhile', 'Someone else has just changed this event');

@@ -1,9 +1,10 @@
-import { Occurrence, type OccurrencesQuery } from '@parish/contract';
+import { massKeyOf, Occurrence, type OccurrencesQuery, takesIntention } from '@parish/contract';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { occurrencesInOrder } from './list-occurrences';
 import { loadSlots } from './load-slots';
+import { loadIntentionTexts } from './masses';
 import { spanOfDates } from './span';
 
 interface Reading extends OccurrencesQuery {
@@ -19,9 +20,11 @@ const Piece = z.compile(z.array(Occurrence));
 /** The JSON of `Occurrences`, in pieces. Too many are refused before the first piece is made. */
 export async function writeOccurrences({ db }: Context, reading: Reading, most?: number) {
   const { currentIds, from, to } = reading;
-  const found = await loadSlots(db, currentIds, spanOfDates(from, to), most);
+  const span = spanOfDates(from, to);
+  const found = await loadSlots(db, currentIds, span, most);
+  const intentions = await loadIntentionTexts(db, currentIds, span);
 
-  return toJson(occurrencesInOrder(db, currentIds, found), reading);
+  return toJson(occurrencesInOrder(db, currentIds, found), intentions, reading);
 }
 
 /** The same in one piece. It refuses as `too_large` what is better not held in memory. */
@@ -37,14 +40,21 @@ export async function writeFewOccurrences(context: Context, reading: Reading): P
   return Buffer.concat(pieces);
 }
 
-async function* toJson(pieces: AsyncIterable<Occurrence[]>, { parishIds, currentIds }: Reading) {
+async function* toJson(
+  pieces: AsyncIterable<Occurrence[]>,
+  intentions: Map<string, string>,
+  { parishIds, currentIds }: Reading,
+) {
   let separator = '';
 
   yield Buffer.from('{"occurrences":[');
 
   for await (const piece of pieces) {
-    // A phone shows only occurrences whose `parishId` is among its favorites.
     for (const occurrence of piece) {
+      const intention = intentions.get(massKeyOf(occurrence));
+      if (intention && takesIntention(occurrence)) occurrence.intention = intention;
+
+      // A phone shows only occurrences whose `parishId` is among its favorites.
       const askedId = parishIds[currentIds.indexOf(occurrence.parishId)];
       if (askedId) occurrence.parishId = askedId;
     }

@@ -6,7 +6,7 @@ import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { recordActivity } from '../../parishes/activity/record-activity';
 import { checkChurch } from '../../parishes/churches/churches';
-import { changeParish } from '../../parishes/details/change-parish';
+import { changeSchedule } from '../events/change-schedule';
 import { withPlainEnd } from './event-of-times';
 import { timesOfRow } from './rows';
 import { storeSchedules } from './store-schedules';
@@ -30,7 +30,7 @@ export async function saveSchedule(
   checkLimits({ times: entered, notes });
   const times = distinct(entered);
 
-  return changeParish(context, parishId, async (transaction) => {
+  return changeSchedule(context, parishId, async (transaction) => {
     const keeper = await keeperOf(transaction, editor, parishId);
     const stored = await loadSchedule(transaction, parishId);
     const before = toSchedule(stored);

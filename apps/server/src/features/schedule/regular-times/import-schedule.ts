@@ -5,7 +5,7 @@ import type { Context } from '../../../context';
 import type { TimesKeeper } from '../../../db/tables';
 import type { IncomingFile } from '../../../files/incoming-file';
 import { recordActivity } from '../../parishes/activity/record-activity';
-import { changeParish } from '../../parishes/details/change-parish';
+import { changeSchedule } from '../events/change-schedule';
 import { type Compared, compareNotes, compareTimes, countOutcomes, remaining } from './compare';
 import { isGivenBy } from './event-of-times';
 import { isCounted, withPerpetualTimes } from './perpetual-times';
@@ -33,7 +33,7 @@ export async function importSchedule(
     return { ...report, skipped };
   }
 
-  return changeParish(context, parishId, async (transaction) => {
+  return changeSchedule(context, parishId, async (transaction) => {
     const { keeper, after, report } = await planImport(transaction, editor, parishId, written);
 
     await storeSchedules(transaction, keeper, [after]);

@@ -1,8 +1,8 @@
 import type { EventEdit, NewEvent, StaffEvent } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Author } from '../../parishes/activity/record-activity';
-import { changeParish } from '../../parishes/details/change-parish';
 import { addEvent } from '../events/add-event';
+import { changeSchedule } from '../events/change-schedule';
 import { editEvent } from '../events/edit-event';
 import { findEvent } from '../events/stored-event';
 import { isGivenBy } from '../regular-times/event-of-times';
@@ -11,7 +11,7 @@ import { storeTimes } from '../regular-times/store-schedules';
 import { loadSchedule } from '../regular-times/stored-schedule';
 
 export function addTypedEvent(context: Context, author: Author, parishId: string, event: NewEvent) {
-  return changeParish(context, parishId, async (inside) => {
+  return changeSchedule(context, parishId, async (inside) => {
     const saved = await addEvent(inside, author, parishId, event);
     await removeListedRepeats(inside, saved);
 
@@ -27,7 +27,7 @@ export async function editTypedEvent(
 ) {
   const { parishId } = await findEvent(context.db, id);
 
-  return changeParish(context, parishId, async (inside) => {
+  return changeSchedule(context, parishId, async (inside) => {
     const saved = await editEvent(inside, author, id, edit);
     await removeListedRepeats(inside, saved);
 

@@ -1,7 +1,7 @@
 import type { CancelledDay } from '@parish/contract';
 import type { Context } from '../../../context';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
-import { changeParish } from '../../parishes/details/change-parish';
+import { changeSchedule } from '../events/change-schedule';
 import { lastsSeveralDays, touches } from '../events/day-status';
 import type { EventSlot } from '../events/expand-events';
 import { toOccurrence } from '../events/list-occurrences';
@@ -29,7 +29,7 @@ export function setDayClosed(
   date: string,
   closed: boolean,
 ): Promise<CancelledDay> {
-  return changeParish(context, parishId, async (inside) => {
+  return changeSchedule(context, parishId, async (inside) => {
     for (const found of await loadDay(inside, parishId, date)) {
       if (closed) await forgetAnswer(inside, found, 'daysOn', date);
       else if (returnsWithDay(found, date)) await forgetAnswer(inside, found, 'daysOff', date);

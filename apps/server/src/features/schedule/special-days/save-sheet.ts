@@ -2,8 +2,8 @@ import type { DaySheet, DaySheetEdit } from '@parish/contract';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
-import { changeParish } from '../../parishes/details/change-parish';
 import { getParish } from '../../parishes/details/get-parish';
+import { changeSchedule } from '../events/change-schedule';
 import { handTimesToStaff } from '../events/staff-times';
 import { checkEdit, keyOfRow } from './check-edit';
 import { getSheet, showSheet } from './get-sheet';
@@ -20,7 +20,7 @@ export function saveSheet(
   date: string,
   edit: DaySheetEdit,
 ): Promise<void> {
-  return changeParish(context, parishId, async (inside) => {
+  return changeSchedule(context, parishId, async (inside) => {
     const { db, clock } = inside;
     const parish = await getParish(inside, parishId);
     const before = await loadSheet(db, parish, date);
@@ -57,7 +57,7 @@ export function saveSheet(
 
 /** Saves a sheet with all that is on left on, which is what release 0.1.0's app asks for. */
 export function confirmDay(context: Context, author: Author, parishId: string, date: string) {
-  return changeParish(context, parishId, async (inside) => {
+  return changeSchedule(context, parishId, async (inside) => {
     const { version, days, times, added } = await getSheet(inside, parishId, date, 'en');
 
     await saveSheet(inside, author, parishId, date, {

@@ -56,6 +56,12 @@ export function sheetsOf(db: Database, parishId: string) {
       .where('parishId', '=', parishId)
       .orderBy('date'),
 
+    'mass-intentions.csv': db
+      .selectFrom('massIntentions')
+      .select(['start', 'title', 'churchId', 'text', 'waiting', 'eventId'])
+      .where('parishId', '=', parishId)
+      .orderBy('start'),
+
     'time-reports.csv': db
       .selectFrom('timeReports')
       .select(['reportedAt', 'text', 'doneAt'])

@@ -7,7 +7,7 @@ import {
 } from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { addressOf } from '@parish/presentation';
+import { addressOf, withoutIntentionLines } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { html, type SafeHtml } from '../../../pages/html';
 import type { Page } from '../../../pages/page';
@@ -85,6 +85,6 @@ function blockOf({ type, title, text, rows = [], picture, description }: Block) 
 function scheduleRow({ label, value }: ScheduleRow): SafeHtml {
   return html`<tr>
     <th scope="row">${label}</th>
-    <td class="as-written">${withLinks(value)}</td>
+    <td class="as-written">${withLinks(withoutIntentionLines(value))}</td>
   </tr>`;
 }

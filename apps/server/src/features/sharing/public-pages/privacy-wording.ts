@@ -30,6 +30,12 @@ const en = {
       ],
     },
     {
+      heading: 'If a Mass is offered for you',
+      paragraphs: [
+        'A Mass intention is stored as the parish typed it, until the parish clears it. Anyone can read it in the app and in the bulletin. It is left out of the parish’s web page and calendar feed, and search engines are asked not to list bulletins. To have a name removed, ask the parish.',
+      ],
+    },
+    {
       heading: 'If you use texts',
       paragraphs: [
         'Mobile numbers and your consent to texts are not sold, and are not shared with third parties or affiliates for marketing or promotional purposes.',
@@ -90,6 +96,12 @@ const es: typeof en = {
         'Una parroquia puede anotar o importar sus contactos. Se guardan entonces su nombre, su correo, su celular y sus grupos, y cómo y cuándo llegó a la lista, para que la parroquia pueda escribirle. La fecha de nacimiento sirve para excluir a los menores y no se guarda. Cada correo lleva enlaces para elegir sus grupos y para darse de baja.',
         'Si se une desde la página de una parroquia, su personal ve el nombre y el correo o número que indique. El formulario se borra en un máximo de dos horas, lo haya terminado o no. Si envía su palabra clave por mensaje de texto, el personal ve su número.',
         'Sus preferencias se conservan con su dirección aunque deje la lista, para que ninguna lista posterior las deshaga. También se conserva que salió de un grupo o le quitaron de él, que el correo no llega a su dirección o usted lo marcó como spam, o que los registros de la parroquia indicaban una baja o un fallecimiento.',
+      ],
+    },
+    {
+      heading: 'Si se ofrece una Misa por usted',
+      paragraphs: [
+        'Una intención de Misa se guarda tal como la escribió la parroquia, hasta que esta la borre. Cualquiera puede leerla en la aplicación y en el boletín. No figura en la página web de la parroquia ni en su calendario de suscripción, y se pide a los buscadores que no muestren los boletines. Para retirar un nombre, pídalo a la parroquia.',
       ],
     },
     {

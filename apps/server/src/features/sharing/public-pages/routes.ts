@@ -68,6 +68,9 @@ export function publicPageRoutes(api: Api, context: Context): void {
       const parishId = subject === 'parish' ? id : parishOf(context.db, 'bulletins', id);
       const key = [id, language, await loadParishVersions(context.db, [parishId])];
 
+      // A bulletin may name the sick and the dead anywhere in its text.
+      if (subject === 'bulletin') void reply.header('x-robots-tag', 'noindex');
+
       return sendCachedPage(reply, key, () => write(context, id, language));
     });
   }
