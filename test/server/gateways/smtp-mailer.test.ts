@@ -102,6 +102,7 @@ test('a wrong password is our own fault', async () => {
     status: 'unavailable',
     cause: 'rejected',
     reason: 'SMTP 535',
+    isCertain: true,
   });
 });
 

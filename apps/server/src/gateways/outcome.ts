@@ -20,6 +20,8 @@ export interface ChannelFault {
    */
   cause: 'throttled' | 'down' | 'rejected';
   reason: string;
+  /** The reply names our sender or account, so it is never put down to a recipient. */
+  isCertain?: boolean;
 }
 
 const merit = { refused: 0, deferred: 1, unavailable: 2, accepted: 3 };

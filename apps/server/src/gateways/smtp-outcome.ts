@@ -41,7 +41,7 @@ export function outcomeOfSmtpFailure(error: unknown): Outcome {
   const reason = `SMTP ${numbers ?? code}`;
 
   const cause = channelFaultOf(reply, command);
-  if (cause) return { status: 'unavailable', cause, reason };
+  if (cause) return { status: 'unavailable', cause, reason, isCertain: namesUs(reply) };
   if (reply.startsWith('4')) return { status: 'deferred', reason };
 
   const gone = command === 'RCPT TO' && signs.unknownAddress.test(reply);
@@ -58,11 +58,15 @@ function channelFaultOf(reply: string, command: string | undefined) {
   if (shows('spentQuota')) return 'down';
   if (shows('throttling') && isTemporary) return 'throttled';
   if (shows('serverFault')) return 'down';
-  if (shows('ourSender') || shows('ourConnection') || shows('noWayOut')) return 'rejected';
+  if (namesUs(reply) || shows('noWayOut')) return 'rejected';
 
   if (command === 'RCPT TO' && !shows('policy')) return undefined;
   if (command === 'DATA' && shows('content')) return undefined;
 
   // Taking an unknown reply for our own fault only delays mail. The opposite mistake loses it.
   return isTemporary ? 'down' : 'rejected';
+}
+
+function namesUs(reply: string): boolean {
+  return signs.ourSender.test(reply) || signs.ourConnection.test(reply);
 }

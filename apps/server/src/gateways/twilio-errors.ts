@@ -35,6 +35,7 @@ export function channelFaultOfTwilioCode(code: number): ChannelFault | undefined
   const reason = `Twilio ${code}`;
 
   if (throttlingCodes.has(code)) return { status: 'unavailable', cause: 'throttled', reason };
-  if (codesOfOurAccount.has(code)) return { status: 'unavailable', cause: 'rejected', reason };
-  return undefined;
+  if (!codesOfOurAccount.has(code)) return undefined;
+
+  return { status: 'unavailable', cause: 'rejected', reason, isCertain: true };
 }

@@ -39,7 +39,7 @@ export function reserveSends(context: Context, channel: Channel, wanted: number)
     const now = context.clock.now().getTime();
     if (fault.nextSendAt.getTime() > now) return 0;
 
-    // Workers are woken once a second, so they may use that second's share at once, and no more.
+    // A worker that comes late may make up for one second, and no more.
     const start = Math.max(fault.nextSendAt.getTime(), now - 1000);
     const gap = fault.cause === 'throttled' ? 1000 / fault.perSecond : secondsBetweenProbes * 1000;
     const count = Math.min(wanted, 1 + Math.floor((now - start) / gap));
@@ -104,7 +104,8 @@ async function endProbe({ db, clock }: Context, channel: Channel, wasAccepted: b
  * recipient gets the same reply again, while the channel has no such fault.
  */
 export function isRecipientsOwn(outcome: Outcome, lastReason: string | null, pace: Pace): boolean {
-  if (outcome.status !== 'unavailable' || outcome.reason !== lastReason) return false;
+  if (outcome.status !== 'unavailable' || outcome.isCertain) return false;
+  if (outcome.reason !== lastReason) return false;
 
   return pace === 'full' || (pace === 'slowed' && outcome.cause !== 'throttled');
 }
