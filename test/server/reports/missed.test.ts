@@ -156,6 +156,15 @@ test('sending to those it missed leaves out whoever has it', async () => {
   expect(emailsTo(reached.email)).toHaveLength(1);
 });
 
+test('sending to those it missed leaves out whoever has had a later message', async () => {
+  const { parish, contact, sendToMissed } = await givenMiss();
+  await deliver(parish, { title: 'Correction' });
+
+  await sendToMissed();
+
+  expect(emailsTo(contact.email)).toMatchObject([{ subject: 'Correction' }]);
+});
+
 test('three presses, two of them at once, send one copy', async () => {
   const { contact, sendToMissed } = await givenMiss();
 
