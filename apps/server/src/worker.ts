@@ -6,7 +6,12 @@ import {
   turnsPerWorker,
   type Turn,
 } from './features/messaging/delivery/queue-deliveries';
-import { releaseOrphanedClaims, takeTurn, wakeChannels } from './features/messaging/delivery/turns';
+import {
+  releaseOrphanedClaims,
+  takeTurn,
+  wakeChannels,
+  wakeSlowedChannels,
+} from './features/messaging/delivery/turns';
 import { sendDueMessages } from './features/messaging/drafts/send-due-messages';
 import { recordReach } from './features/messaging/reach/reach-history';
 import { clearExpired } from './features/operations/housekeeping/clear-expired';
@@ -70,6 +75,7 @@ export async function startWorker(context: Context): Promise<void> {
     },
   );
   repeat(1, wakeChannels);
+  repeat(0.2, wakeSlowedChannels);
   repeat(15, holdLateMessages);
   repeat(60, releaseOrphanedClaims);
   repeat(3, sendDueMessages);

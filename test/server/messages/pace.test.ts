@@ -1,3 +1,5 @@
+import { secondsFromNow } from '@parish/server/clock';
+import { wakeSlowedChannels } from '@parish/server/features/messaging/delivery/turns';
 import { queueMail } from '@parish/server/features/people/single-mail/queue-mail';
 import { pauseChannel } from '@parish/server/pacing/channel-faults';
 import { reserveSends } from '@parish/server/pacing/pace';
@@ -50,6 +52,19 @@ describe('a provider that throttles', { timeout: 120_000 }, () => {
     await passSeconds(10);
 
     expect(provider.offered.length - offeredAtFirst).toBeLessThanOrEqual(35);
+  });
+
+  test('is sent each fifth of a second’s share as it comes due', async () => {
+    const { parish } = await givenCrowd(20);
+    const provider = scriptMail(server, () => accepted);
+    await pauseChannel(context, 'email', throttled, 0.1);
+    await deliver(parish);
+    clock.set(secondsFromNow(clock, 0.2));
+
+    await wakeSlowedChannels(context);
+    await context.jobs.drain();
+
+    expect(provider.taken).toHaveLength(2);
   });
 
   test('shows in health as slowed', async () => {

@@ -1,9 +1,10 @@
 // The rows of `deliveries` say what is left to send. A job only gives a worker a turn at a channel.
-import { channels } from '@parish/contract';
+import { type Channel, channels } from '@parish/contract';
 import type { Job } from 'pg-boss';
 import { secondsFromNow } from '../../../clock';
 import type { Context } from '../../../context';
 import { queues } from '../../../jobs';
+import { selectChannelFaults } from '../../../pacing/channel-faults';
 import { readPace } from '../../../pacing/pace';
 import { deliverBatch } from './deliver-batch';
 import { claimBatch, hasDeliveriesDue, listClaimingJobIds, releaseClaims } from './claims';
@@ -39,17 +40,26 @@ export async function takeTurn(context: Context, job: Job<Turn>): Promise<void> 
 
 /** Queues turns for whatever has come due, such as a retry, or a channel whose pause is over. */
 export async function wakeChannels(context: Context): Promise<void> {
-  for (const channel of channels) {
-    if (!(await hasDeliveriesDue(context, channel))) continue;
+  for (const channel of channels) await wakeChannel(context, channel);
+}
 
-    const pace = await readPace(context, channel);
-    if (pace === 'paused') continue;
+/** Call it several times a second. A provider would throttle a second's share sent in one burst. */
+export async function wakeSlowedChannels(context: Context): Promise<void> {
+  const slowed = await selectChannelFaults(context).where('cause', '=', 'throttled').execute();
 
-    const turns = await context.jobs.findJobs(queues.deliveries, { key: channel, queued: true });
-    if (turns.some(({ state }) => state === 'created')) continue;
+  for (const { channel } of slowed) await wakeChannel(context, channel);
+}
 
-    await queueTurns(context, channel, pace === 'probing' ? 1 : turnsPerChannel);
-  }
+async function wakeChannel(context: Context, channel: Channel): Promise<void> {
+  if (!(await hasDeliveriesDue(context, channel))) return;
+
+  const pace = await readPace(context, channel);
+  if (pace === 'paused') return;
+
+  const turns = await context.jobs.findJobs(queues.deliveries, { key: channel, queued: true });
+  if (turns.some(({ state }) => state === 'created')) return;
+
+  await queueTurns(context, channel, pace === 'full' ? turnsPerChannel : 1);
 }
 
 /**
