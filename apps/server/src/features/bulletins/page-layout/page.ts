@@ -14,7 +14,8 @@ export interface Run extends Box {
   /** In points. */
   size: number;
   isBold: boolean;
-  /** In degrees, clockwise. Level text has 0. */
+  isItalic: boolean;
+  /** In degrees, clockwise. The run's box is measured with the page turned until the run is level. */
   angle: number;
 }
 

@@ -1,15 +1,100 @@
-import { type Piece, plainLine } from '../pieces/pieces';
-import type { PageContent, Reading } from './page';
+import { plainLine } from '../pieces/pieces';
+import { cleanRuns } from './clean-runs';
+import { closeGaps } from './close-gaps';
+import { faultOf, unreadable } from './faults';
+import { boundsOf, turn } from './geometry';
+import { vocabularyOf } from './hyphens';
+import { type Figure, type TextLine, usualSize } from './items';
+import { joinRuns } from './join-runs';
+import type { PageContent, PageReading, Picture, Reading } from './page';
+import { readLines } from './read-lines';
+import { findRunningHeads, marginLines } from './running-heads';
+import type { Usage } from './to-pieces';
 
+interface TurnedText {
+  angle: number;
+  lines: TextLine[];
+}
+
+interface Page extends PageContent {
+  /** The level ones, in the file's order. */
+  lines: TextLine[];
+  turned: TurnedText[];
+}
+
+/** Later steps compare lines with each other. A full page of a bulletin has about 200. */
+const mostLines = 1_000;
+
+/** Reads all pages at once, since running heads and whole words are known from the other pages. */
 export function readLayout(contents: PageContent[]): Reading {
-  return {
-    runningHeads: [],
-    pages: contents.map(({ runs, pictures }) => ({
-      fault: runs.length === 0 ? 'noText' : undefined,
-      pieces: [
-        ...runs.filter(({ text }) => text.trim()).map(({ text }) => plainLine(text)),
-        ...pictures.map(({ part }): Piece => ({ kind: 'drawing', description: '', part })),
-      ],
-    })),
+  const pages = contents.map(withLines);
+  const lines = pages.flatMap(allLines);
+  const heads = findRunningHeads(pages);
+  const usage = {
+    vocabulary: vocabularyOf(lines.map(({ text }) => text)),
+    bodySize: usualSize(lines),
   };
+
+  return {
+    runningHeads: [...new Set(readable(pages.flatMap(marginLines)).map(({ text }) => text))],
+    pages: pages.map((page, index) => {
+      const body = page.lines.filter((line) => !heads.has(line));
+
+      return readPage({ ...page, lines: body }, index === 0, usage);
+    }),
+  };
+}
+
+function withLines(content: PageContent): Page {
+  const groups = [...Map.groupBy(content.runs, ({ angle }) => angle)].map(([angle, runs]) => ({
+    angle,
+    lines: closeGaps(joinRuns(cleanRuns(runs))),
+  }));
+
+  return {
+    ...content,
+    lines: groups.find(({ angle }) => angle === 0)?.lines ?? [],
+    turned: groups.filter(({ angle }) => angle !== 0),
+  };
+}
+
+function allLines(page: Page): TextLine[] {
+  return [page, ...page.turned].flatMap(({ lines }) => lines);
+}
+
+function readPage(page: Page, isFirst: boolean, usage: Usage): PageReading {
+  const lines = allLines(page);
+
+  if (lines.length > mostLines) {
+    const texts = readable(lines).map(({ text }) => text);
+    return { fault: 'grid', pieces: [plainLine(texts.join(' '))] };
+  }
+
+  const insets = [
+    ...page.pictures.map(pictureInset),
+    ...page.turned.map((text) => turnedInset(text, usage)),
+  ];
+  return {
+    fault: faultOf(page, lines, isFirst),
+    pieces: readLines(readable(page.lines), insets, usage),
+  };
+}
+
+function readable(lines: TextLine[]): TextLine[] {
+  return lines
+    .map((line) => ({ ...line, text: line.text.replaceAll(unreadable, '').trim() }))
+    .filter(({ text }) => /[^\s•_=*~-]/.test(text));
+}
+
+function pictureInset({ part, ...box }: Picture): Figure {
+  return { ...box, kind: 'inset', pieces: [{ kind: 'drawing', description: '', part }] };
+}
+
+/** Turned text is read by itself, and placed where it begins. */
+function turnedInset({ angle, lines }: TurnedText, usage: Usage): Figure {
+  const { left, top } = boundsOf(lines);
+  const { x, y } = turn(left, top, angle);
+  const pieces = readLines(readable(lines), [], usage);
+
+  return { kind: 'inset', left: x, top: y, right: x + 1, bottom: y + 1, pieces };
 }

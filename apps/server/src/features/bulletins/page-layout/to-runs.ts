@@ -1,4 +1,7 @@
 import type { TextItem } from 'pdfjs-dist/types/src/display/api';
+import { plainCharacters } from './characters';
+import { turn } from './geometry';
+import { createRespacer } from './letter-spacing';
 import type { Run } from './page';
 
 interface Viewport {
@@ -11,29 +14,47 @@ type Item = Pick<TextItem, 'str' | 'width' | 'fontName'> & { transform: number[]
 /** The share of a font's size that lies above the baseline. */
 const ascent = 0.8;
 
-/** `nameOfFont` gives the name in the file, such as "ABCDEF+Arial-BoldMT", for PDF.js's own. */
+/** In points. Smaller text cannot be seen. */
+const smallestSize = 2;
+
+/**
+ * `nameOfFont` gives the name in the file, such as "ABCDEF+Arial-BoldMT", for PDF.js's own.
+ * `drawnText` is the page's glyphs in the order in which they are drawn.
+ */
 export function toRuns(
   items: Item[],
   viewport: Viewport,
   nameOfFont: (fontName: string) => string,
+  drawnText = '',
 ): Run[] {
-  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = viewport.transform;
+  const respace = createRespacer(drawnText);
 
-  return items.map(({ str, width, transform, fontName }) => {
-    const [, , , size = 0, x = 0, y = 0] = transform;
-    const left = a * x + c * y + e;
-    const top = b * x + d * y + f - ascent * size;
-    const isBold = /bold/i.test(nameOfFont(fontName));
+  const runs = items.map((item) => {
+    const font = nameOfFont(item.fontName);
 
     return {
-      text: str,
-      size,
-      isBold,
-      angle: 0,
-      left,
-      top,
-      right: left + width,
-      bottom: top + size,
+      ...placeOf(item, viewport),
+      text: plainCharacters(respace(item.str), font),
+      isBold: /bold|black|heavy|demi|-bd/i.test(font),
+      isItalic: /italic|oblique/i.test(font),
     };
   });
+  return runs.filter(({ text, size }) => text !== '' && size >= smallestSize);
+}
+
+function placeOf({ transform, width }: Item, viewport: Viewport) {
+  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = viewport.transform;
+  const [alongX = 1, alongY = 0, upX = 0, upY = 1, x = 0, y = 0] = transform;
+
+  const radians = Math.atan2(b * alongX + d * alongY, a * alongX + c * alongY);
+  const angle = (Math.round((radians * 180) / Math.PI) + 360) % 360;
+  const start = turn(a * x + c * y + e, b * x + d * y + f, -angle);
+
+  // Measured square to the baseline, so that slanting a font does not enlarge it.
+  const height = Math.abs(alongX * upY - alongY * upX) / Math.hypot(alongX, alongY);
+  const scale = Math.hypot(a, b);
+  const size = Math.round(height * scale * 10) / 10;
+  const top = start.y - ascent * size;
+
+  return { angle, size, left: start.x, right: start.x + width * scale, top, bottom: top + size };
 }

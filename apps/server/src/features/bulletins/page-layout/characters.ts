@@ -1,0 +1,20 @@
+const symbolFont = /wingdings|webdings|dingbats|symbol(mt)?$/i;
+
+/** Office reports Calibri's ligatures as these unrelated letters. */
+const calibriLigatures: Record<string, string> = { Ɵ: 'ti', Ʃ: 'tt', Ō: 'ft', ƞ: 'tf', ƫ: 'tti' };
+
+/** Spells out ligatures and symbol fonts, and drops characters that have no shape. */
+export function plainCharacters(text: string, font: string): string {
+  return withoutSymbols(text, font)
+    .replaceAll(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'))
+    .replaceAll(/[ƟƩƞƫ]|(?<=\p{Ll}|^)Ō/gu, (letter) => calibriLigatures[letter] ?? letter)
+    .replaceAll(/[\u200b\u2060\ufeff]|\u00ad(?!$)/g, '')
+    .replaceAll(/[\u00ad\u2010\u2011]/g, '-')
+    .replaceAll(/\p{Zs}+/gu, ' ')
+    .normalize('NFC')
+    .trim();
+}
+
+function withoutSymbols(text: string, font: string): string {
+  return symbolFont.test(font) ? text.replaceAll(/\p{Co}/gu, '•') : text;
+}

@@ -1,0 +1,96 @@
+import { boundsOf, isBeneath, middleOf, sharedHeight } from './geometry';
+import { isNextLine, type TextLine } from './items';
+
+export type Cell = TextLine[];
+
+/** Cells from left to right. A line that is in no table is a row of one cell. */
+export type Row = Cell[];
+
+/** With more lines, it is a column of the page. */
+const mostCellLines = 6;
+const centringTolerance = 0.2;
+const widestHeadingGap = 2.5;
+const plainlyLarger = 1.15;
+
+/** A table is written cell after cell, so a step to the right in the file's order reveals a row. */
+export function findRows(lines: TextLine[]): Row[] {
+  const rows: Row[] = [];
+  let loose: TextLine[] = [];
+  let next = 0;
+
+  for (const [index, line] of lines.entries()) {
+    if (index < next) continue;
+    loose.push(line);
+
+    const others = cellsAfter(lines, index);
+    const first = others.length > 0 ? firstCell(loose, others) : [];
+    if (first.length === 0 || areSeparateBoxes([first, ...others], lines)) continue;
+
+    rows.push(...loose.slice(0, -first.length).map((above) => [[above]]), [first, ...others]);
+    loose = [];
+    next = index + 1 + others.flat().length;
+  }
+  return [...rows, ...loose.map((line) => [[line]])];
+}
+
+/** The cells that follow a line in the file, each to the right of the one before. */
+function cellsAfter(lines: TextLine[], index: number): Cell[] {
+  const cells: Cell[] = [];
+  let row = boundsOf(lines.slice(index, index + 1));
+  let start = index + 1;
+
+  for (;;) {
+    const cell = cellAt(lines.slice(start, start + mostCellLines + 1), row.right);
+    const [first] = cell;
+    if (!first || cell.length > mostCellLines) return cells;
+
+    const isBeside = first.top < row.bottom && first.top > row.top - mostCellLines * first.size;
+    if (!isBeside) return cells;
+
+    cells.push(cell);
+    row = boundsOf([row, ...cell]);
+    start += cell.length;
+  }
+}
+
+function cellAt(lines: TextLine[], leftEdge: number): Cell {
+  const end = lines.findIndex((line, index) => {
+    const above = lines[index - 1];
+
+    return line.left < leftEdge || (above !== undefined && !isNextLine(above, line));
+  });
+
+  return end < 0 ? lines : lines.slice(0, end);
+}
+
+/** The last of the loose lines that are aligned with the other cells, at the top or the middle. */
+function firstCell(loose: TextLine[], others: Cell[]): Cell {
+  const row = boundsOf(others.flat());
+  const stack: Cell = [];
+
+  for (const line of loose.slice(-mostCellLines).reverse()) {
+    const [below] = stack;
+    if (line.right > row.left || (below && !isNextLine(line, below))) break;
+
+    stack.unshift(line);
+    const offCentre = Math.abs(middleOf(boundsOf(stack)) - middleOf(row));
+    if (offCentre < centringTolerance * line.size) return stack;
+  }
+
+  const beside = stack.filter((line) => middleOf(line) > row.top);
+  return sharedHeight(boundsOf(beside), row) > 0 ? beside : [];
+}
+
+/** The headings of two columns may follow each other in the file, far from the text beneath them. */
+function areSeparateBoxes(row: Row, lines: TextLine[]): boolean {
+  const beneath = row.map((cell) => {
+    const last = cell.at(-1);
+    const below =
+      last && lines.filter((line) => isBeneath(line, last, widestHeadingGap * last.size));
+    const [nearest] = below?.sort((a, b) => a.top - b.top) ?? [];
+
+    return last && nearest && last.size > nearest.size * plainlyLarger ? nearest : undefined;
+  });
+
+  return !beneath.includes(undefined) && new Set(beneath).size === row.length;
+}
