@@ -1,4 +1,4 @@
-import { hasContent } from './blocks';
+import { hasContent, type Block } from './blocks';
 import type { WrittenPage } from './bulletin-pages';
 import type { Bulletin } from './bulletins';
 
@@ -7,7 +7,7 @@ export type Edition = Pick<Bulletin, 'title' | 'editionDate' | 'coverArtId' | 'b
   pages?: WrittenPage[];
 };
 
-export type BulletinPart = 'title' | 'editionDate' | 'cover' | 'blocks';
+export type BulletinPart = 'title' | 'editionDate' | 'cover' | 'blocks' | 'week';
 
 /** What an edition still needs before it can be published, in the editor's order. */
 export function missingParts({ title, editionDate, coverArtId, blocks }: Edition): BulletinPart[] {
@@ -17,6 +17,12 @@ export function missingParts({ title, editionDate, coverArtId, blocks }: Edition
   if (!editionDate) missing.push('editionDate');
   if (!coverArtId) missing.push('cover');
   if (!blocks.some(hasContent)) missing.push('blocks');
+  if (blocks.some((block) => listsAnotherWeek(block, editionDate))) missing.push('week');
 
   return missing;
+}
+
+/** Whether a schedule was filled from the calendar for a date that the edition no longer has. */
+export function listsAnotherWeek({ week }: Block, editionDate: string | null): boolean {
+  return week !== undefined && editionDate !== null && week.firstDay !== editionDate;
 }

@@ -1,8 +1,16 @@
-import { Block, type Bulletin, type Edition } from '@parish/contract';
+import {
+  Block,
+  BulletinPage,
+  limits,
+  type Bulletin,
+  type Edition,
+  type ScheduleRow,
+  type WrittenPage,
+} from '@parish/contract';
 import { z } from 'zod';
 
 /** The key stays with a block while it is edited and moved. The server never keeps it. */
-const DraftBlock = Block.extend({ key: z.string() });
+export const DraftBlock = Block.extend({ key: z.string() });
 export type DraftBlock = z.infer<typeof DraftBlock>;
 
 const Written = z.object({
@@ -10,57 +18,90 @@ const Written = z.object({
   editionDate: z.string().nullable(),
   coverArtId: z.string().nullable(),
   blocks: z.array(DraftBlock),
+  pages: z.array(BulletinPage).default([]),
 });
+type Written = z.infer<typeof Written>;
 
 export const EditionDraft = Written.extend({
+  /** Says where the work belongs once the server's draft has been deleted. */
+  parishId: z.string().optional(),
+  /** The id that the work is saved under if the server's draft has been deleted. */
+  spareId: z.string().optional(),
   /** What the server held when these changes began. */
   base: Written.extend({ version: z.number() }),
+  /** What has been sent since then, any of which the server may hold if its reply was lost. */
+  tries: z.array(Written).default([]),
   /** True once a colleague's changes have been mixed with unsaved ones. */
   isMerged: z.boolean(),
 });
 export type EditionDraft = z.infer<typeof EditionDraft>;
 
+export function writtenOf({ title, editionDate, coverArtId, blocks, pages }: Written): Written {
+  return { title, editionDate, coverArtId, blocks, pages };
+}
+
 export function draftOf(bulletin: Bulletin): EditionDraft {
-  const { title, editionDate, coverArtId, version } = bulletin;
+  const { parishId, version } = bulletin;
   const blocks = bulletin.blocks.map((block, index) => ({ ...block, key: `${version}.${index}` }));
-  const written = { title, editionDate, coverArtId, blocks };
+  const written = writtenOf({ ...bulletin, blocks });
 
-  return { ...written, base: { ...written, version }, isMerged: false };
+  return { ...written, parishId, base: { ...written, version }, tries: [], isMerged: false };
 }
 
-function contentOf({ type, title, text, rows, imageUrl, description }: Block) {
-  const cells = rows?.map(({ label, value }) => [label, value]);
-
-  return JSON.stringify([type, title, text, cells, imageUrl, description]);
+export function hasChanges(draft: EditionDraft): boolean {
+  return !isSameEdition(draft, draft.base);
 }
 
-export function isSameBlock(a: Block, b: Block) {
-  return contentOf(a) === contentOf(b);
+export function isEditionFull({ blocks }: EditionDraft): boolean {
+  return blocks.length >= limits.bulletinBlocks;
 }
 
-export function isSameEdition(a: Edition, b: Edition) {
+/** The base or the try that says the same as `edition`. With none, a colleague has changed it. */
+export function findOwnVersion({ base, tries }: EditionDraft, edition: Edition) {
+  return [base, ...tries].find((own) => isSameEdition(own, edition));
+}
+
+/** The draft as it is about to be sent. */
+export function withTry(draft: EditionDraft, newId: () => string) {
+  const tries = findOwnVersion(draft, draft) ? draft.tries : [...draft.tries, writtenOf(draft)];
+
+  return { ...draft, tries, spareId: draft.spareId ?? newId(), isMerged: false };
+}
+
+export function isSameEdition(a: Edition, b: Edition): boolean {
   return (
     a.title.trim() === b.title.trim() &&
     a.editionDate === b.editionDate &&
     a.coverArtId === b.coverArtId &&
-    a.blocks.map(contentOf).join() === b.blocks.map(contentOf).join()
+    isSameList(isSameBlock, a.blocks, b.blocks) &&
+    isSameList(isSamePage, a.pages, b.pages)
   );
 }
 
-export function hasChanges(draft: EditionDraft) {
-  return !isSameEdition(draft, draft.base);
+export function isSamePage(a: WrittenPage, b: WrittenPage): boolean {
+  return (
+    a.number === b.number &&
+    a.shownAs === b.shownAs &&
+    isSameList(isSameBlock, a.setAside, b.setAside)
+  );
 }
 
-/** The base for further changes, once the server holds this draft. Its blocks keep their keys. */
-export function baseAfterSaving(sent: EditionDraft, { version }: Bulletin): EditionDraft['base'] {
-  const { title, editionDate, coverArtId, blocks } = sent;
+const plainFields = ['type', 'title', 'text', 'imageUrl', 'description', 'page'] as const;
 
-  return { title, editionDate, coverArtId, blocks, version };
+export function isSameBlock(a: Block, b: Block): boolean {
+  return (
+    plainFields.every((field) => a[field] === b[field]) &&
+    a.week?.firstDay === b.week?.firstDay &&
+    isSameList(isSameRow, a.rows, b.rows)
+  );
 }
 
-/** One's own withdrawal must not be taken for a colleague's change, nor hide one. */
-export function baseAfterWithdrawing(base: EditionDraft['base'], { version }: Bulletin) {
-  const isOnlyChange = version === base.version + 1;
+function isSameRow(a: ScheduleRow, b: ScheduleRow): boolean {
+  return a.label === b.label && a.value === b.value;
+}
 
-  return isOnlyChange ? { ...base, version } : base;
+function isSameList<Item>(isSame: (a: Item, b: Item) => boolean, a: Item[] = [], b: Item[] = []) {
+  if (a.length !== b.length) return false;
+
+  return a.every((item, index) => b[index] !== undefined && isSame(item, b[index]));
 }

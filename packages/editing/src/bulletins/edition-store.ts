@@ -2,9 +2,16 @@ import type { Block, Bulletin } from '@parish/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import type { DraftStorage } from '../draft-storage';
-import { addBlock, moveBlock } from './block-edits';
+import { addBlock, moveBlock, removeBlock, replaceBlock } from './block-edits';
 import { draftOf, hasChanges, type DraftBlock, type EditionDraft } from './edition-draft';
 import { mergeDraft } from './merge-draft';
+import {
+  canJoinBlocks,
+  changeBlockType,
+  joinBlocks,
+  splitBlock,
+  type WordBlockType,
+} from './tidying';
 
 export type EditionStore = StoreApi<EditionDraft>;
 
@@ -19,7 +26,11 @@ export function useEditionStore(
   bulletin: Bulletin,
   storage: DraftStorage<EditionDraft>,
 ): EditionStore {
-  const [store] = useState(() => createStore(() => storage.read() ?? draftOf(bulletin)));
+  const [store] = useState(() => {
+    const draft = storage.read() ?? draftOf(bulletin);
+
+    return createStore<EditionDraft>(() => ({ ...draft, parishId: bulletin.parishId }));
+  });
 
   const keep = useEffectEvent((draft: EditionDraft, before: EditionDraft) => {
     if (hasChanges(draft)) storage.write(draft);
@@ -42,11 +53,46 @@ export function blockEditsOf(store: EditionStore) {
     store.setState(({ blocks }) => ({ blocks: change(blocks) }));
   }
 
+  function replace(key: string, replacements: (block: DraftBlock) => DraftBlock[]) {
+    edit((blocks) => blocks.flatMap((block) => (block.key === key ? replacements(block) : block)));
+  }
+
+  /** Returns the upper block as it was. The joined block has its key. */
+  function joinToAbove(key: string) {
+    const { blocks } = store.getState();
+    const index = blocks.findIndex((block) => block.key === key);
+    const [above, below] = [blocks[index - 1], blocks[index]];
+    if (!above || !below || !canJoinBlocks(above, below)) return undefined;
+
+    const joined = { ...joinBlocks(above, below), key: above.key };
+    edit(() => removeBlock(replaceBlock(blocks, index - 1, joined), index));
+
+    return above;
+  }
+
+  /** The lower half gets `newKey`. */
+  function split(key: string, cursor: number, newKey: string) {
+    replace(key, (block) => {
+      const [upper, lower] = splitBlock(block, cursor) ?? [];
+
+      return upper && lower
+        ? [
+            { ...upper, key },
+            { ...lower, key: newKey },
+          ]
+        : [block];
+    });
+  }
+
   return {
+    joinToAbove,
+    split,
     add: (block: DraftBlock, index: number) => edit((blocks) => addBlock(blocks, block, index)),
     move: (from: number, to: number) => edit((blocks) => moveBlock(blocks, from, to)),
-    remove: (key: string) => edit((blocks) => blocks.filter((block) => block.key !== key)),
+    remove: (key: string) => replace(key, () => []),
     change: (key: string, changes: Partial<Block>) =>
-      edit((blocks) => blocks.map((each) => (each.key === key ? { ...each, ...changes } : each))),
+      replace(key, (block) => [{ ...block, ...changes }]),
+    changeType: (key: string, type: WordBlockType) =>
+      replace(key, (block) => [{ ...changeBlockType(block, type), key }]),
   };
 }

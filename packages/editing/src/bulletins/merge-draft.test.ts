@@ -8,6 +8,7 @@ const saved = (texts, fields = {}) => ({
   editionDate: '2027-01-03',
   coverArtId: null,
   blocks: texts.map((text) => ({ type: 'paragraph', text })),
+  pages: [],
   version: 2,
   ...fields,
 });

@@ -1,30 +1,70 @@
-import type { Bulletin } from '@parish/contract';
+import type { Bulletin, BulletinPage } from '@parish/contract';
 import { addBlock } from './block-edits';
 import {
   draftOf,
+  findOwnVersion,
   isSameBlock,
   isSameEdition,
+  isSamePage,
   type DraftBlock,
   type EditionDraft,
 } from './edition-draft';
 
 /** Keeps what this editor changed, and takes everything else from the other editor's version. */
 export function mergeDraft(mine: EditionDraft, saved: Bulletin): EditionDraft {
-  const { base } = mine;
+  const own = findOwnVersion(mine, saved);
+  if (own) return { ...mine, base: { ...own, version: saved.version } };
+
+  const { base, tries } = mine;
   const theirs = draftOf(saved).base;
-  const theirBlocks = withKnownKeys(theirs.blocks, [...mine.blocks, ...base.blocks]);
+  const known = [mine, base, ...tries].flatMap(({ blocks }) => blocks);
+  const theirBlocks = withKnownKeys(theirs.blocks, known);
+
+  const blocks = mergeBlocks(base.blocks, mine.blocks, theirBlocks);
+  const pages = mergePages(base.pages, mine.pages, theirs.pages);
 
   const merged = {
     title: mine.title === base.title ? theirs.title : mine.title,
     editionDate: mine.editionDate === base.editionDate ? theirs.editionDate : mine.editionDate,
     coverArtId: mine.coverArtId === base.coverArtId ? theirs.coverArtId : mine.coverArtId,
-    blocks: mergeBlocks(base.blocks, mine.blocks, theirBlocks),
+    ...followPageChoices(blocks, pages),
   };
 
   return {
+    ...mine,
     ...merged,
     base: { ...theirs, blocks: theirBlocks },
+    tries: [],
     isMerged: !isSameEdition(merged, theirs),
+  };
+}
+
+function mergePages(base: BulletinPage[], mine: BulletinPage[], theirs: BulletinPage[]) {
+  const changed = mine.filter((page) => !base.some((old) => isSamePage(old, page)));
+
+  return theirs.map((page) => changed.find(({ number }) => number === page.number) ?? page);
+}
+
+/** One editor's change to a block must not bring back a page that the other left out. */
+function followPageChoices(blocks: DraftBlock[], pages: BulletinPage[]) {
+  function isHiddenBy(page: BulletinPage, block: DraftBlock) {
+    if (block.page !== page.number) return false;
+    if (page.shownAs === 'text') return block.imageUrl === page.imageUrl;
+
+    return page.shownAs === 'leftOut' || block.type !== 'image';
+  }
+
+  function withHiddenBlocks(page: BulletinPage): BulletinPage {
+    const hidden = blocks.filter(
+      (each) => isHiddenBy(page, each) && each.imageUrl !== page.imageUrl,
+    );
+
+    return { ...page, setAside: [...page.setAside, ...hidden] };
+  }
+
+  return {
+    blocks: blocks.filter((block) => !pages.some((page) => isHiddenBy(page, block))),
+    pages: pages.map(withHiddenBlocks),
   };
 }
 

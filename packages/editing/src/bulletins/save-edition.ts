@@ -1,33 +1,49 @@
 import { ApiError, type Client } from '@parish/client';
 import type { Bulletin } from '@parish/contract';
-import { isSameEdition, type EditionDraft } from './edition-draft';
+import { findOwnVersion, writtenOf, type EditionDraft } from './edition-draft';
+import { findEdition } from './find-edition';
 
-/**
- * Saves an editor's work. If a colleague has deleted the draft, the work becomes a new one with
- * `spareId`, which must be the same for each try so that a lost reply makes no twin.
- */
+export interface EditionSave {
+  /** False if the edition's words or status are not as the editor last knew them. */
+  isSaved: boolean;
+  /** What the server holds now. */
+  latest: Bulletin;
+}
+
+// A deleted draft belongs to no parish, so nobody is permitted to save it.
+const changedOrDeleted = ['edited_meanwhile', 'not_permitted', 'not_found'];
+
+/** Saves an editor's work. If the draft has been deleted, the work becomes a new one. */
 export async function saveEdition(
   api: Client,
-  { id, parishId }: Bulletin,
-  { title, editionDate, coverArtId, blocks, base }: EditionDraft,
-  spareId: string,
-): Promise<Bulletin> {
-  const edition = { title, editionDate, coverArtId, blocks };
+  { id, parishId, status }: Bulletin,
+  draft: EditionDraft & { spareId: string },
+): Promise<EditionSave> {
+  async function saveOver(target: { id: string; version: number }) {
+    const edit = { ...writtenOf(draft), version: target.version };
+
+    return { isSaved: true, latest: await api.saveBulletin(target.id, edit) };
+  }
+
+  async function saveAsNew() {
+    // An earlier try may have made the new draft, and a colleague may since have taken it up.
+    const spare = await findEdition(api, { id: draft.spareId, parishId });
+    if (spare?.status === 'draft' && findOwnVersion(draft, spare)) return saveOver(spare);
+
+    const edition = { ...writtenOf(draft), id: spare ? undefined : draft.spareId };
+    return { isSaved: true, latest: await api.createBulletin(parishId, edition) };
+  }
 
   try {
-    return await api.saveBulletin(id, { ...edition, version: base.version });
+    return await saveOver({ id, version: draft.base.version });
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-
-    // A deleted draft belongs to no parish, so nobody is permitted to save it.
-    const mayBeDeleted = error.code === 'not_permitted' || error.code === 'not_found';
-    if (mayBeDeleted) return api.createBulletin(parishId, { ...edition, id: spareId });
-    if (error.code !== 'edited_meanwhile') throw error;
-
-    // The newer version may be this very one, if the reply to an earlier try was lost.
-    const latest = await api.getBulletin(id);
-    if (!isSameEdition(latest, edition)) throw error;
-
-    return latest;
+    if (!(error instanceof ApiError && changedOrDeleted.includes(error.code))) throw error;
   }
+
+  const latest = await findEdition(api, { id, parishId });
+  if (!latest) return saveAsNew();
+
+  // The newer version may be this editor's own, if a reply was lost.
+  const isAsKnown = latest.status === status && findOwnVersion(draft, latest) !== undefined;
+  return isAsKnown ? saveOver(latest) : { isSaved: false, latest };
 }

@@ -1,17 +1,25 @@
 import type { Client } from '@parish/client';
-import { missingParts, NewBulletin, type Bulletin, type BulletinPart } from '@parish/contract';
+import {
+  missingParts,
+  NewBulletin,
+  type Block,
+  type Bulletin,
+  type BulletinPart,
+} from '@parish/contract';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { isClash } from '../is-clash';
-import { baseAfterSaving } from './edition-draft';
+import { hasChanges, withTry, writtenOf, type EditionDraft } from './edition-draft';
 import type { OpenEdition } from './edition-store';
-import { saveEdition } from './save-edition';
+import { recoverLostReply } from './find-edition';
+import { saveEdition, type EditionSave } from './save-edition';
 
 export type SaveIntent = 'save' | 'publish';
 
-/** A part that is missing, or a field that breaks its rule. */
-export type EditionProblem = BulletinPart | 'invalid';
+/** A part that is missing, a photo block with no photo, or a field that breaks its rule. */
+export type EditionProblem = BulletinPart | 'photo' | 'invalid';
 
 /** An edition cannot be saved while a mutation with this key runs. */
 export const photoUploadKey = ['photo-upload'];
@@ -20,11 +28,11 @@ interface Options {
   api: Client;
   newId: () => string;
   confirmPublishing: () => Promise<boolean>;
-  /** Puts the server's copy in the app's cache. */
+  /** Puts the server's copy in the app's cache. The store merges a colleague's as it arrives. */
   showAsSaved: (saved: Bulletin) => void;
-  /** Fetches the edition again. The store merges a colleague's version as it arrives. */
+  /** Fetches the edition again. */
   reload: () => Promise<unknown>;
-  /** Called if the editor is still open. `saved` has another id if a colleague deleted the draft. */
+  /** Called if the editor is still open. `saved` has another id if the draft was deleted. */
   onDone: (saved: Bulletin, intent: SaveIntent) => void;
 }
 
@@ -32,52 +40,90 @@ export function useEditionSaving(
   { bulletin, store }: OpenEdition,
   { api, newId, confirmPublishing, showAsSaved, reload, onDone }: Options,
 ) {
-  const draft = useStore(store);
+  const isChanged = useStore(store, hasChanges);
+  const isMerged = useStore(store, (draft) => draft.isMerged);
   const isSendingPhoto = useIsMutating({ mutationKey: photoUploadKey }) > 0;
-  const [spareId] = useState(newId);
-  const [tried, setTried] = useState<SaveIntent>();
+  const [refusedIntent, setRefusedIntent] = useState<SaveIntent>();
+  const problems = useStore(
+    store,
+    useShallow((draft) => (refusedIntent ? problemsOf(draft, bulletin, refusedIntent) : [])),
+  );
+
+  async function save(): Promise<EditionSave> {
+    const sent = withTry(store.getState(), newId);
+    store.setState(sent);
+
+    const { isSaved, latest } = await saveEdition(api, bulletin, sent);
+    const { base } = store.getState();
+    const hasMergedLater = latest.id === bulletin.id && base.version > latest.version;
+    if (isSaved && !hasMergedLater) {
+      store.setState({ base: { ...writtenOf(sent), version: latest.version }, tries: [] });
+    }
+
+    showAsSaved(latest);
+    return { isSaved, latest };
+  }
+
+  async function publish(saved: Bulletin): Promise<EditionSave> {
+    const latest = await api
+      .publishBulletin(saved.id, { version: saved.version })
+      .catch((error: unknown) =>
+        recoverLostReply(api, saved, error, ({ status }) => status === 'published'),
+      );
+
+    showAsSaved(latest);
+    return { isSaved: true, latest };
+  }
 
   const saving = useMutation({
     async mutationFn(intent: SaveIntent) {
-      store.setState({ isMerged: false });
+      const outcome = await save();
+      const isSameDraft = outcome.isSaved && outcome.latest.id === bulletin.id;
 
-      const sent = store.getState();
-      const saved = await saveEdition(api, bulletin, sent, spareId);
-      store.setState({ base: baseAfterSaving(sent, saved) });
-      if (intent === 'save' || saved.id !== bulletin.id) return saved;
-
-      // The save stands even if publishing fails.
-      showAsSaved(saved);
-      return api.publishBulletin(saved.id, { version: saved.version });
+      return intent === 'publish' && isSameDraft ? publish(outcome.latest) : outcome;
     },
-    onSuccess: (saved) => showAsSaved(saved),
-    async onError(error) {
-      if (isClash(error)) await reload();
-    },
+    // A request that failed may still have been carried out.
+    onError: () => void reload(),
   });
 
-  function problemsFor(intent: SaveIntent): EditionProblem[] {
-    const mustBeWhole = intent === 'publish' || bulletin.status !== 'draft';
-    const missing = mustBeWhole ? missingParts(draft) : [];
-
-    return NewBulletin.safeParse(draft).success ? missing : [...missing, 'invalid'];
-  }
-
   async function attempt(intent: SaveIntent) {
-    setTried(intent);
-    if (saving.isPending || problemsFor(intent).length > 0) return;
+    const hasProblems = problemsOf(store.getState(), bulletin, intent).length > 0;
+    setRefusedIntent(hasProblems ? intent : undefined);
+    if (saving.isPending || hasProblems) return;
 
     if (intent === 'save' || (await confirmPublishing())) {
-      saving.mutate(intent, { onSuccess: onDone });
+      saving.mutate(intent, {
+        onSuccess: ({ isSaved, latest }) => isSaved && onDone(latest, intent),
+      });
     }
   }
 
   return {
     attempt,
-    problems: tried ? problemsFor(tried) : [],
+    problems,
     pendingIntent: saving.isPending ? saving.variables : undefined,
     isSendingPhoto,
+    isChanged,
+    isMerged,
+    /** True if nothing was done because the editor was out of date, which it no longer is. */
+    wasOutOfDate: saving.data?.isSaved === false && !isMerged,
     // An editor has its own notice for a clash that was merged.
-    error: draft.isMerged && isClash(saving.error) ? null : saving.error,
+    error: isMerged && isClash(saving.error) ? null : saving.error,
   };
+}
+
+function problemsOf(draft: EditionDraft, { status }: Bulletin, intent: SaveIntent) {
+  const problems: EditionProblem[] = [];
+
+  if (intent === 'publish' || status !== 'draft') {
+    problems.push(...missingParts(draft));
+    if (draft.blocks.some(lacksPhoto)) problems.push('photo');
+  }
+  if (!NewBulletin.safeParse(draft).success) problems.push('invalid');
+
+  return problems;
+}
+
+export function lacksPhoto({ type, imageUrl }: Block): boolean {
+  return type === 'image' && !imageUrl;
 }

@@ -3,7 +3,8 @@ import type { Bulletin } from '@parish/contract';
 import { sundayOnOrAfter } from '@parish/liturgy/dates';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { nextEditionWithItsWeek } from './week-schedule';
+import { recoverLostReply } from './find-edition';
+import { nextEditionWithItsWeek } from './next-edition';
 
 export interface NewEditionOptions {
   api: Client;
@@ -28,10 +29,12 @@ export function useNewEdition(
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
       const edition = earlierId
-        ? await nextEditionWithItsWeek(api, await api.getBulletin(earlierId), today)
+        ? await nextEditionWithItsWeek(api, await api.getStaffBulletin(parishId, earlierId), today)
         : { editionDate: sundayOnOrAfter(today) };
 
-      return api.createBulletin(parishId, { ...edition, id });
+      return api
+        .createBulletin(parishId, { ...edition, id })
+        .catch((failure: unknown) => recoverLostReply(api, { id, parishId }, failure, () => true));
     },
     onSuccess(draft) {
       showAsSaved(draft);

@@ -1,8 +1,13 @@
 import type { Client } from '@parish/client';
-import { hasContent, type Block } from '@parish/contract';
+import { listsAnotherWeek, NewBulletin, type Block, type ScheduleWeek } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { useMutation } from '@tanstack/react-query';
-import { fetchWeekRows, type ParishWeek } from './week-schedule';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { fillSchedule, losesTypedRows, moveSchedule } from './calendar-schedule';
+import type { DraftBlock, EditionDraft } from './edition-draft';
+import type { OpenEdition } from './edition-store';
+import { fetchWeek, fetchWeekRows, rowsOfWeek, type ParishWeek } from './week-schedule';
 
 interface Options {
   api: Client;
@@ -12,18 +17,58 @@ interface Options {
   confirmReplacing: () => Promise<boolean>;
 }
 
-/** Fills a schedule block from the calendar. An empty week leaves the block as it is. */
+/** Fills a schedule block from the calendar. An empty week replaces no schedule typed by hand. */
 export function useScheduleFilling({ api, week, block, onChange, confirmReplacing }: Options) {
   const { mutate, data, isPending, error } = useMutation({
-    mutationFn: (language: Language) => fetchWeekRows(api, week, language),
-    onSuccess(rows) {
-      if (rows.length > 0) onChange({ rows });
+    mutationFn: ({ firstDay, language }: ScheduleWeek) =>
+      fetchWeekRows(api, { ...week, firstDay }, language),
+    onSuccess(rows, filled) {
+      if (rows.length > 0 || block.week) onChange(fillSchedule(block, filled, rows));
     },
   });
 
   async function fill(language: Language) {
-    if (!hasContent(block) || (await confirmReplacing())) mutate(language);
+    const filled = { firstDay: week.firstDay, language };
+    const kept = fillSchedule(block, filled, []).rows;
+
+    if (!losesTypedRows(block, kept) || (await confirmReplacing())) mutate(filled);
   }
 
   return { fill, isPending, error, isWeekEmpty: data?.length === 0 };
+}
+
+/**
+ * Moves each schedule from the calendar to the edition's date as that changes. While one is left in
+ * another week, the edition cannot be published.
+ */
+export function useSchedulesFollowingDate({ bulletin, store }: OpenEdition, api: Client): void {
+  const { parishId } = bulletin;
+  const firstDay = useStore(store, weekToFetch);
+
+  const { data: calendar } = useQuery({
+    queryKey: ['me', 'edition-week', parishId, firstDay],
+    queryFn: firstDay ? () => fetchWeek(api, { parishId, firstDay }) : skipToken,
+    gcTime: 0,
+  });
+
+  useEffect(() => {
+    if (!calendar) return;
+
+    const moved = (block: DraftBlock): DraftBlock => {
+      if (!block.week || block.week.firstDay === calendar.firstDay) return block;
+
+      const week = { ...block.week, firstDay: calendar.firstDay };
+      return { ...block, ...moveSchedule(block, week, rowsOfWeek(calendar, week.language)) };
+    };
+
+    store.setState(({ blocks }) => ({ blocks: blocks.map(moved) }));
+  }, [calendar, store]);
+}
+
+function weekToFetch({ editionDate, blocks }: EditionDraft): string | null {
+  const isNeeded = blocks.some((block) => listsAnotherWeek(block, editionDate));
+
+  return isNeeded && NewBulletin.shape.editionDate.safeParse(editionDate).success
+    ? editionDate
+    : null;
 }

@@ -2,13 +2,16 @@ import type { Client } from '@parish/client';
 import type { Bulletin } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { baseAfterWithdrawing, draftOf, hasChanges } from './edition-draft';
+import { draftOf, hasChanges } from './edition-draft';
 import type { OpenEdition } from './edition-store';
+import { findEdition, recoverLostReply } from './find-edition';
 
 interface Options {
   api: Client;
   onWithdrawn: (draft: Bulletin) => void;
   onDeleted: () => void;
+  /** Fetches the edition again. */
+  reload: () => Promise<unknown>;
   /** Called once the draft is deleted, if the editor is still open. */
   close: () => void;
 }
@@ -16,21 +19,34 @@ interface Options {
 /** Discarding one's changes, withdrawing a published edition and deleting a draft. */
 export function useTakingBack(
   { bulletin, store }: OpenEdition,
-  { api, onWithdrawn, onDeleted, close }: Options,
+  { api, onWithdrawn, onDeleted, reload, close }: Options,
 ) {
   const isChanged = useStore(store, hasChanges);
   const discardChanges = () => store.setState(draftOf(bulletin));
 
+  // A request that failed may still have been carried out.
+  const onError = () => void reload();
+
   const withdrawing = useMutation({
-    mutationFn: () => api.withdrawBulletin(bulletin.id),
-    onSuccess(draft) {
-      store.setState(({ base }) => ({ base: baseAfterWithdrawing(base, draft) }));
-      onWithdrawn(draft);
-    },
+    mutationFn: () =>
+      api
+        .withdrawBulletin(bulletin.id)
+        .catch((error: unknown) =>
+          recoverLostReply(api, bulletin, error, ({ status }) => status === 'draft'),
+        ),
+    onError,
+    onSuccess: (draft) => onWithdrawn(draft),
   });
 
   const deleting = useMutation({
-    mutationFn: () => api.deleteDraftBulletin(bulletin.id),
+    async mutationFn() {
+      try {
+        await api.deleteDraftBulletin(bulletin.id);
+      } catch (error) {
+        if (await findEdition(api, bulletin)) throw error;
+      }
+    },
+    onError,
     onSuccess() {
       discardChanges();
       onDeleted();

@@ -5,11 +5,13 @@ import { PhotoFields } from './photo-fields';
 import { ScheduleFields } from './schedule-fields';
 
 export function BlockFields(props: BlockProps) {
-  const { block, isNew, onChange } = props;
+  const { block, isNew, caret, onChange, onCursor } = props;
   const text = {
     value: block.text,
     limit: limits.blockTextLength,
+    caret,
     onChange: (typed: string) => onChange({ text: typed }),
+    onCursor: block.type === 'schedule' ? () => onCursor(0) : onCursor,
   };
   const headline = (
     <LimitedText
@@ -18,6 +20,7 @@ export function BlockFields(props: BlockProps) {
       value={block.title}
       limit={limits.titleLength}
       onChange={(title) => onChange({ title })}
+      onCursor={() => onCursor(0)}
     />
   );
 

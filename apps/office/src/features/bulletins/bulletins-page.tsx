@@ -1,4 +1,4 @@
-import { Anchor, Badge, Box, Button, Group, Stack, Text } from '@mantine/core';
+import { Alert, Anchor, Badge, Box, Button, Group, Stack, Text } from '@mantine/core';
 import type { BulletinSummary } from '@parish/contract';
 import { useNewEdition, type NewEditionOptions } from '@parish/editing';
 import { Link, useNavigate } from 'react-router';
@@ -14,8 +14,8 @@ import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { ShowMore } from '../../ui/show-more';
 import { ChecksBanner } from '../checks/checks-banner';
+import { keptEditions } from './kept-editions';
 import { showAsSaved, useEditions, useLastPublished } from './queries';
-import { hasKeptWork } from './use-draft';
 
 export function BulletinsPage() {
   const { api, queryClient, newId } = useServices();
@@ -24,6 +24,12 @@ export function BulletinsPage() {
   const today = useParishToday();
   const editions = useEditions(parish.id);
   const last = useLastPublished(parish.id);
+  const kept = keptEditions(useUser().id);
+
+  // Work on a draft that a colleague has deleted has no row of its own.
+  const unlisted = kept.filter(
+    ({ id, parishId }) => parishId === parish.id && editions.data?.every((each) => each.id !== id),
+  );
 
   const options: NewEditionOptions = {
     api,
@@ -59,6 +65,13 @@ export function BulletinsPage() {
     <Page title="Bulletins" actions={actions}>
       <ChecksBanner />
       <ErrorText error={blank.error ?? copy.error} />
+      {unlisted.map(({ id, title }) => (
+        <Alert key={id} role="status" title="This browser has unsaved work">
+          <Anchor component={Link} to={id}>
+            {title || 'Untitled'}
+          </Anchor>
+        </Alert>
+      ))}
       <QueryState query={editions}>
         {(bulletins) =>
           bulletins.length === 0 ? (
@@ -68,7 +81,11 @@ export function BulletinsPage() {
           ) : (
             <Stack component="ul" aria-label="Editions" gap="sm" m={0} p={0}>
               {bulletins.map((bulletin) => (
-                <EditionRow key={bulletin.id} bulletin={bulletin} />
+                <EditionRow
+                  key={bulletin.id}
+                  bulletin={bulletin}
+                  isUnsaved={kept.some(({ id }) => id === bulletin.id)}
+                />
               ))}
             </Stack>
           )
@@ -79,9 +96,8 @@ export function BulletinsPage() {
   );
 }
 
-function EditionRow({ bulletin }: { bulletin: BulletinSummary }) {
+function EditionRow({ bulletin, isUnsaved }: { bulletin: BulletinSummary; isUnsaved: boolean }) {
   const { id, title, editionDate, cover, status } = bulletin;
-  const user = useUser();
 
   return (
     <Group component="li" pb="sm" style={{ borderBottom: '1px solid var(--hairline)' }}>
@@ -94,7 +110,7 @@ function EditionRow({ bulletin }: { bulletin: BulletinSummary }) {
         </Anchor>
         <Text c="dimmed">{editionDate ? fullDate(editionDate) : 'No date yet'}</Text>
       </Box>
-      {hasKeptWork(user.id, id) && <Badge size="lg">Unsaved changes</Badge>}
+      {isUnsaved && <Badge size="lg">Unsaved changes</Badge>}
       <Badge size="lg" color={status === 'draft' ? 'yellow' : 'green'}>
         {status === 'draft' ? 'Draft' : 'Published'}
       </Badge>

@@ -1,11 +1,22 @@
-import { Stack, Switch } from '@mantine/core';
-import { bulletinPagePath, type Bulletin, type Edition } from '@parish/contract';
-import { useRestoredEdition } from '@parish/editing';
+import { Alert, Stack, Switch } from '@mantine/core';
+import { bulletinPagePath, type Artwork, type Bulletin } from '@parish/contract';
+import {
+  useEditionStore,
+  useEditionToOpen,
+  useRestoredEdition,
+  useSchedulesFollowingDate,
+  type DraftStorage,
+  type EditionDraft,
+  type EditionStore,
+} from '@parish/editing';
 import { editionFieldWords } from '@parish/presentation';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { useStore } from 'zustand';
+import { useServices } from '../../data/services';
+import { useGrant } from '../../data/use-grant';
 import { useParishToday } from '../../data/use-parish-today';
+import { useUser } from '../../data/use-user';
 import { Page } from '../../ui/page';
 import { PublicLink } from '../../ui/public-link';
 import { QueryState } from '../../ui/query-state';
@@ -13,39 +24,53 @@ import { RestoredDraftNotice } from '../../ui/restored-draft-notice';
 import { Section } from '../../ui/section';
 import { BlockList } from './block-list';
 import classes from './editor.module.css';
+import { editionStorage } from './kept-editions';
 import { MastheadFields } from './masthead-fields';
 import { PhonePreview } from './phone-preview';
 import { useBulletin, useCovers, useLiturgicalDay } from './queries';
 import { SaveBar } from './save-bar';
 import { TakeBackButtons } from './take-back-buttons';
-import { useDraft } from './use-draft';
 
 export function BulletinEditorPage() {
   const { bulletinId = '' } = useParams();
-  const query = useBulletin(bulletinId);
+
+  return <EditorLoader key={bulletinId} id={bulletinId} />;
+}
+
+function EditorLoader({ id }: { id: string }) {
+  const { parish } = useGrant();
+  const query = useBulletin(id);
+  const storage = editionStorage(useUser().id, id);
+  const { bulletin, isDeleted } = useEditionToOpen({ id, parish, query, storage });
 
   return (
-    <QueryState query={query}>
-      {(bulletin) => <Editor key={bulletin.id} bulletin={bulletin} />}
+    <QueryState query={{ data: bulletin, error: query.error, refetch: query.refetch }}>
+      {(opened) => <Editor bulletin={opened} storage={storage} isDeleted={isDeleted} />}
     </QueryState>
   );
 }
 
-function Editor({ bulletin }: { bulletin: Bulletin }) {
-  const store = useDraft(bulletin);
-  const draft = useStore(store);
+interface EditorProps {
+  bulletin: Bulletin;
+  storage: DraftStorage<EditionDraft>;
+  isDeleted: boolean;
+}
+
+function Editor({ bulletin, storage, isDeleted }: EditorProps) {
+  const store = useEditionStore(bulletin, storage);
   const restored = useRestoredEdition({ bulletin, store });
+  useSchedulesFollowingDate({ bulletin, store }, useServices().api);
+
   const today = useParishToday();
-  const date = draft.editionDate ?? today;
+  const date = useStore(store, (draft) => draft.editionDate) ?? today;
+  const coverArtId = useStore(store, (draft) => draft.coverArtId);
   const day = useLiturgicalDay(date);
   const library = useCovers().data?.artworks ?? [];
-  const [wantsTheirs, setWantsTheirs] = useState(false);
   const [activeIndex, setActiveIndex] = useState<number>();
 
   // The edition's own cover shows before the library has loaded.
   const covers = bulletin.cover ? [bulletin.cover, ...library] : library;
-  const coverOf = ({ coverArtId }: Edition) => covers.find(({ id }) => id === coverArtId);
-  const previewed = draft.isMerged && wantsTheirs ? draft.base : draft;
+  const cover = covers.find(({ id }) => id === coverArtId);
 
   return (
     <Page
@@ -56,6 +81,11 @@ function Editor({ bulletin }: { bulletin: Bulletin }) {
     >
       <div className={classes.columns}>
         <Stack gap="xl" className={classes.writing}>
+          {isDeleted && (
+            <Alert role="status" title="This draft has been deleted">
+              Save to keep what is here as a new draft.
+            </Alert>
+          )}
           <RestoredDraftNotice
             restored={restored}
             describe={(edition) => editionFieldWords(edition, 'en')}
@@ -68,7 +98,7 @@ function Editor({ bulletin }: { bulletin: Bulletin }) {
           )}
           <Section title="Front page">
             <Stack gap="sm" onFocus={() => setActiveIndex(undefined)}>
-              <MastheadFields store={store} cover={coverOf(draft)} day={day} />
+              <MastheadFields store={store} cover={cover} day={day} />
             </Stack>
           </Section>
           <Section title="Content">
@@ -77,17 +107,34 @@ function Editor({ bulletin }: { bulletin: Bulletin }) {
           <SaveBar bulletin={bulletin} store={store} />
         </Stack>
 
-        <Stack gap="sm" className={classes.preview}>
-          {draft.isMerged && (
-            <Switch
-              label="See their version"
-              checked={wantsTheirs}
-              onChange={({ target }) => setWantsTheirs(target.checked)}
-            />
-          )}
-          <PhonePreview edition={previewed} activeIndex={activeIndex} cover={coverOf(previewed)} />
-        </Stack>
+        <LivePreview store={store} covers={covers} activeIndex={activeIndex} />
       </div>
     </Page>
+  );
+}
+
+interface LivePreviewProps {
+  store: EditionStore;
+  covers: Artwork[];
+  activeIndex: number | undefined;
+}
+
+function LivePreview({ store, covers, activeIndex }: LivePreviewProps) {
+  const draft = useStore(store);
+  const [wantsTheirs, setWantsTheirs] = useState(false);
+  const previewed = draft.isMerged && wantsTheirs ? draft.base : draft;
+  const cover = covers.find(({ id }) => id === previewed.coverArtId);
+
+  return (
+    <Stack gap="sm" className={classes.preview}>
+      {draft.isMerged && (
+        <Switch
+          label="See their version"
+          checked={wantsTheirs}
+          onChange={({ target }) => setWantsTheirs(target.checked)}
+        />
+      )}
+      <PhonePreview edition={previewed} activeIndex={activeIndex} cover={cover} />
+    </Stack>
   );
 }

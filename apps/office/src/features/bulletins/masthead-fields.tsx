@@ -13,7 +13,8 @@ interface MastheadFieldsProps {
 }
 
 export function MastheadFields({ store, cover, day }: MastheadFieldsProps) {
-  const { title, editionDate } = useStore(store);
+  const title = useStore(store, (draft) => draft.title);
+  const editionDate = useStore(store, (draft) => draft.editionDate);
   const suggestion = day?.celebrations[0].title;
   const dateFault = NewBulletin.shape.editionDate.safeParse(editionDate).error?.issues[0];
 

@@ -1,3 +1,4 @@
+import { UnreachableError } from '@parish/client';
 import type { Bulletin } from '@parish/contract';
 import { useInfiniteQuery, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useServices } from '../../data/services';
@@ -42,8 +43,14 @@ export const bulletinKey = (id: string) => ['bulletin', id];
 
 export function useBulletin(id: string) {
   const { api } = useServices();
+  const { parish } = useGrant();
 
-  return useQuery({ queryKey: bulletinKey(id), queryFn: () => api.getBulletin(id) });
+  return useQuery({
+    queryKey: bulletinKey(id),
+    queryFn: () => api.getStaffBulletin(parish.id, id),
+    // Until the server answers, the editor cannot know what became of a request whose reply was lost.
+    refetchInterval: ({ state }) => state.error instanceof UnreachableError && 5_000,
+  });
 }
 
 export function useCovers() {

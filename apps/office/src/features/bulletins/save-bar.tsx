@@ -1,19 +1,18 @@
 import { Button, Group, Text } from '@mantine/core';
 import type { Bulletin } from '@parish/contract';
 import {
-  hasChanges,
   useEditionSaving,
   type EditionProblem,
   type OpenEdition,
   type SaveIntent,
 } from '@parish/editing';
 import { useNavigate } from 'react-router';
-import { useStore } from 'zustand';
 import { useServices } from '../../data/services';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { StickyBar } from '../../ui/sticky-bar';
 import { toast } from '../../ui/toast';
+import { useUnsavedWork } from '../../ui/unsaved-work';
 import { bulletinKey, showAsSaved } from './queries';
 
 const problemWords: Record<EditionProblem, string> = {
@@ -21,14 +20,21 @@ const problemWords: Record<EditionProblem, string> = {
   editionDate: 'The edition date is missing.',
   cover: 'The cover is missing.',
   blocks: 'The content is missing. Add at least one block.',
+  week: 'A schedule lists another week. Fill it from the calendar again.',
+  photo: 'A photo is missing. Choose it again, or remove its block.',
   invalid: 'Correct the fields that are marked.',
+};
+
+const leavePhotoQuestion = {
+  title: 'Leave without the photo?',
+  message: 'It is still being sent. Your other changes are kept in this browser.',
+  confirmLabel: 'Leave',
 };
 
 export function SaveBar(edition: OpenEdition) {
   const { api, queryClient, newId } = useServices();
   const navigate = useNavigate();
-  const { bulletin, store } = edition;
-  const draft = useStore(store);
+  const { bulletin } = edition;
   const isDraft = bulletin.status === 'draft';
 
   const confirmPublishing = () =>
@@ -42,7 +48,7 @@ export function SaveBar(edition: OpenEdition) {
 
   function onDone(saved: Bulletin, intent: SaveIntent) {
     if (saved.id !== bulletin.id) {
-      toast('Someone deleted this draft, so yours was saved as a new one.');
+      toast('This draft had been deleted, so yours was saved as a new one.');
       void navigate(`../${saved.id}`, { relative: 'path', replace: true });
     } else if (intent === 'publish') {
       toast('Bulletin published');
@@ -51,7 +57,7 @@ export function SaveBar(edition: OpenEdition) {
     }
   }
 
-  const { attempt, problems, pendingIntent, isSendingPhoto, error } = useEditionSaving(edition, {
+  const saving = useEditionSaving(edition, {
     api,
     newId,
     confirmPublishing,
@@ -59,18 +65,27 @@ export function SaveBar(edition: OpenEdition) {
     reload: () => queryClient.invalidateQueries({ queryKey: bulletinKey(bulletin.id) }),
     onDone,
   });
+  const { attempt, problems, pendingIntent, isSendingPhoto, error } = saving;
+
+  useUnsavedWork(isSendingPhoto, leavePhotoQuestion);
 
   function progress() {
     if (pendingIntent) return 'Saving…';
     if (isSendingPhoto) return 'A photo is still being sent.';
 
-    return hasChanges(draft) ? 'Not saved yet, but kept in this browser' : 'All changes are saved';
+    return saving.isChanged ? 'Not saved yet, but kept in this browser' : 'All changes are saved';
   }
 
   return (
     <StickyBar>
       <ErrorText error={problems.map((problem) => problemWords[problem]).join(' ')} />
-      {draft.isMerged && (
+      {saving.wasOutOfDate && (
+        <Text role="alert" fw={600}>
+          This page was out of date. The edition is now {isDraft ? 'a draft' : 'published'}. Look it
+          over, then try again.
+        </Text>
+      )}
+      {saving.isMerged && (
         <Text role="alert" fw={600}>
           Someone else changed this edition. Their changes have been added to yours, and where you
           both changed a block, both versions are kept. Look it over, then save again.

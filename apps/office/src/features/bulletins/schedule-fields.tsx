@@ -1,6 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
-import { isWrittenRow, limits, type ScheduleRow } from '@parish/contract';
-import { removeBlock, replaceBlock, useScheduleFilling } from '@parish/editing';
+import { isWrittenRow, limits, listsAnotherWeek, type ScheduleRow } from '@parish/contract';
+import { editRow, removeBlock, replaceBlock, useScheduleFilling } from '@parish/editing';
 import { useState } from 'react';
 import { IoClose } from 'react-icons/io5';
 import { useServices } from '../../data/services';
@@ -15,7 +15,7 @@ import { LimitedText } from './limited-text';
 
 const replaceQuestion = {
   title: 'Replace these rows?',
-  message: 'The calendar’s times take their place.',
+  message: 'The calendar’s times take the place of what was typed in them.',
   confirmLabel: 'Replace',
 };
 const removeQuestion = {
@@ -24,7 +24,7 @@ const removeQuestion = {
   confirmLabel: 'Remove',
 };
 
-export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
+export function ScheduleFields({ block, firstDay, onChange, onCursor }: BlockProps) {
   const { api } = useServices();
   const { parish } = useGrant();
   const { rows = [] } = block;
@@ -58,7 +58,7 @@ export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
         </div>
       )}
       {rows.map((row, index) => (
-        <div key={index} className={classes.scheduleRow}>
+        <div key={index} className={classes.scheduleRow} onFocus={() => onCursor(index)}>
           <LimitedText
             label={`Row ${index + 1}: day or name`}
             hideLabel
@@ -66,7 +66,9 @@ export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
             autoFocus={index === addedIndex}
             value={row.label}
             limit={limits.titleLength}
-            onChange={(label) => onChange({ rows: replaceBlock(rows, index, { ...row, label }) })}
+            onChange={(label) =>
+              onChange({ rows: replaceBlock(rows, index, editRow(row, { label })) })
+            }
           />
           <LimitedText
             label={`Row ${index + 1}: details`}
@@ -74,7 +76,9 @@ export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
             minRows={1}
             value={row.value}
             limit={limits.scheduleValueLength}
-            onChange={(value) => onChange({ rows: replaceBlock(rows, index, { ...row, value }) })}
+            onChange={(value) =>
+              onChange({ rows: replaceBlock(rows, index, editRow(row, { value })) })
+            }
           />
           <IconButton
             icon={IoClose}
@@ -104,6 +108,11 @@ export function ScheduleFields({ block, firstDay, onChange }: BlockProps) {
         {isWeekEmpty ? 'The calendar has nothing in' : 'Filling takes'} the week from{' '}
         {fullDate(firstDay)}.
       </Text>
+      {listsAnotherWeek(block, firstDay) && (
+        <Text size="sm" fw={600}>
+          These rows are for another week.
+        </Text>
+      )}
       <ErrorText error={error} />
     </>
   );

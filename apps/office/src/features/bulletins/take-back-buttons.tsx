@@ -5,7 +5,7 @@ import { useServices } from '../../data/services';
 import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { toast } from '../../ui/toast';
-import { refreshEditions, showAsSaved } from './queries';
+import { bulletinKey, refreshEditions, showAsSaved } from './queries';
 
 export function TakeBackButtons(edition: OpenEdition) {
   const { api, queryClient } = useServices();
@@ -21,6 +21,7 @@ export function TakeBackButtons(edition: OpenEdition) {
       refreshEditions(queryClient);
       toast('Draft deleted');
     },
+    reload: () => queryClient.invalidateQueries({ queryKey: bulletinKey(edition.bulletin.id) }),
     close: () => void navigate('..', { relative: 'path', replace: true }),
   });
 

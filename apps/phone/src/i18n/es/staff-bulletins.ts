@@ -37,6 +37,10 @@ export const staffBulletins: Catalogue['staffBulletins'] = {
   close: 'Cerrar',
   remove: 'Quitar',
   removeTitle: '¿Quitar este bloque?',
+  changeTo: 'Convertir en',
+  join: 'Unir al de arriba',
+  split: 'Dividir en el cursor',
+  placeCursor: 'Toque primero donde debe empezar el segundo bloque.',
   blockTitle: 'Encabezado',
   text: 'Texto',
 
@@ -44,12 +48,16 @@ export const staffBulletins: Catalogue['staffBulletins'] = {
   changePhoto: 'Cambiar la foto',
   photoFailed: 'No se agregó la foto',
   photoOnItsWay: 'Todavía se está enviando una foto.',
+  leavePhotoTitle: '¿Salir sin la foto?',
+  leave: 'Salir',
+  noPhoto: 'Aún no tiene foto',
   caption: 'Pie de foto',
   description: 'Descripción, para quienes no pueden verla',
 
   fillSchedule: 'Llenar con el calendario',
   fillDetail: 'La semana que empieza el {{date, midSentence}}',
   emptyWeek: 'El calendario no tiene nada esa semana.',
+  anotherWeek: 'Estas filas son de otra semana.',
   replace: 'Reemplazar',
   replaceTitle: '¿Reemplazar estas filas con las del calendario?',
   rowLabel: 'Fila {{place}}: día o nombre',
@@ -69,6 +77,8 @@ export const staffBulletins: Catalogue['staffBulletins'] = {
     editionDate: 'Falta la fecha de la edición.',
     cover: 'Falta la portada.',
     blocks: 'Falta el contenido. Agregue al menos un bloque.',
+    week: 'Un horario es de otra semana. Vuelva a llenarlo desde el calendario.',
+    photo: 'Falta una foto. Elíjala de nuevo o quite su bloque.',
   },
   publish: 'Publicar',
   publishTitle: '¿Publicar esta edición?',
@@ -91,5 +101,13 @@ export const staffBulletins: Catalogue['staffBulletins'] = {
     'Otra persona cambió esta edición. Sus cambios se sumaron a los de usted y, donde ambos cambiaron un bloque, se conservan las dos versiones. Revísela y guarde de nuevo.',
   theirVersion: 'La otra versión',
   seeTheirs: 'Ver la otra versión',
-  savedAsNew: 'Alguien eliminó este borrador, así que el suyo se guardó como uno nuevo.',
+  outOfDate: {
+    draft:
+      'Esta pantalla no estaba al día. La edición es ahora un borrador. Revísela e inténtelo de nuevo.',
+    published:
+      'Esta pantalla no estaba al día. La edición ya está publicada. Revísela e inténtelo de nuevo.',
+  },
+  deletedMeanwhile:
+    'Este borrador se eliminó. Guarde para conservar lo que hay aquí como un borrador nuevo.',
+  savedAsNew: 'Este borrador se había eliminado, así que el suyo se guardó como uno nuevo.',
 };

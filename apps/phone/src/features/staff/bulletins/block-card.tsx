@@ -1,4 +1,5 @@
 import { hasContent, NewBlock, type Block } from '@parish/contract';
+import { lacksPhoto } from '@parish/editing';
 import { dotted } from '@parish/presentation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -75,6 +76,11 @@ export function BlockCard({
               numberOfLines={2}
             >
               {excerpt}
+            </Text>
+          )}
+          {!isOpen && lacksPhoto(block) && (
+            <Text variant="caption" tone="danger">
+              {t('staffBulletins.noPhoto')}
             </Text>
           )}
           {!isOpen && !NewBlock.safeParse(block).success && (

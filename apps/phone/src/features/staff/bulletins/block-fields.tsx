@@ -32,7 +32,7 @@ export function BlockFields({ week, ...fields }: BlockFieldsProps & { week: Pari
           <BlockTextField {...title} />
           <FillScheduleButton {...fields} week={week} />
           <ScheduleRowFields {...fields} />
-          <BlockTextField {...text} label={t('staffBulletins.note')} />
+          <BlockTextField {...text} label={t('staffBulletins.note')} multiline />
         </>
       );
   }

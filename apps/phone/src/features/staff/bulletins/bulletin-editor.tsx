@@ -1,9 +1,16 @@
 import type { Artwork, Bulletin, ParishSummary } from '@parish/contract';
-import { useRestoredEdition } from '@parish/editing';
+import {
+  useEditionStore,
+  useRestoredEdition,
+  useSchedulesFollowingDate,
+  type DraftStorage,
+  type EditionDraft,
+} from '@parish/editing';
 import { editionFieldWords } from '@parish/presentation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useServices } from '../../../data/use-services';
 import { useLanguage } from '../../../i18n/use-language';
 import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';
@@ -18,21 +25,23 @@ import { EditionPreview } from './edition-preview';
 import { MastheadFields } from './masthead-fields';
 import { SaveButtons } from './save-buttons';
 import { TakeBackButtons } from './take-back-buttons';
-import { useEditionDraft } from './use-edition-draft';
 import { useArtLibrary } from './use-staff-bulletins';
 
-export function BulletinEditor({
-  parish,
-  bulletin,
-}: {
+interface Props {
   parish: ParishSummary;
   bulletin: Bulletin;
-}) {
+  storage: DraftStorage<EditionDraft>;
+  isDeleted: boolean;
+}
+
+export function BulletinEditor({ parish, bulletin, storage, isDeleted }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useParishToday(parish);
-  const store = useEditionDraft(bulletin);
+  const store = useEditionStore(bulletin, storage);
   const restored = useRestoredEdition({ bulletin, store });
+  useSchedulesFollowingDate({ bulletin, store }, useServices().api);
+
   const editionDate = useStore(store, (draft) => draft.editionDate);
   const coverArtId = useStore(store, (draft) => draft.coverArtId);
   const isMerged = useStore(store, (draft) => draft.isMerged);
@@ -62,6 +71,7 @@ export function BulletinEditor({
           />
         }
       >
+        {isDeleted && <Notice icon="trash-outline">{t('staffBulletins.deletedMeanwhile')}</Notice>}
         <RestoredDraftNotice
           restored={restored}
           describe={(edition) => editionFieldWords(edition, language)}
@@ -72,7 +82,7 @@ export function BulletinEditor({
           suggestedTitle={day?.celebrations[0].title}
           onChooseCover={() => setSheet('covers')}
         />
-        <BlockList store={store} week={{ parishId: parish.id, firstDay: date }} />
+        <BlockList store={store} parishId={parish.id} firstDay={date} />
         {isMerged && (
           <>
             <Notice icon="people-outline">{t('staffBulletins.editedMeanwhile')}</Notice>

@@ -1,3 +1,5 @@
+import type { ParishSummary } from '@parish/contract';
+import { useEditionToOpen } from '@parish/editing';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -7,19 +9,30 @@ import { Screen } from '../../../ui/screen';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
 import { BulletinEditor } from './bulletin-editor';
+import { useEditionStorage } from './use-edition-draft';
 import { staffBulletinQuery, useArtLibrary } from './use-staff-bulletins';
 
 export function EditBulletinScreen() {
-  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const parish = useStaffParish();
-  const query = useQuery(staffBulletinQuery(useServices(), id));
+
+  return parish ? <EditorLoader key={id} parish={parish} id={id} /> : <StaffOnlyScreen />;
+}
+
+function EditorLoader({ parish, id }: { parish: ParishSummary; id: string }) {
+  const { t } = useTranslation();
+  const query = useQuery(staffBulletinQuery(useServices(), { id, parishId: parish.id }));
+  const storage = useEditionStorage(id);
+  const { bulletin, isDeleted } = useEditionToOpen({ id, parish, query, storage });
 
   // The editor shows the cover's art, which need not wait for the edition.
   useArtLibrary();
 
-  if (!parish) return <StaffOnlyScreen />;
-  if (query.data) return <BulletinEditor key={id} parish={parish} bulletin={query.data} />;
+  if (bulletin) {
+    return (
+      <BulletinEditor parish={parish} bulletin={bulletin} storage={storage} isDeleted={isDeleted} />
+    );
+  }
 
   return (
     <Screen title={t('bulletins.readerTitle')}>

@@ -1,3 +1,4 @@
+import { listsAnotherWeek } from '@parish/contract';
 import { useScheduleFilling, type ParishWeek } from '@parish/editing';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/use-services';
@@ -43,6 +44,9 @@ export function FillScheduleButton({
       <Text variant="caption" tone="faded" style={{ textAlign: 'center' }}>
         {t('staffBulletins.fillDetail', { date: format.date(week.firstDay, 'day') })}
       </Text>
+      {listsAnotherWeek(block, week.firstDay) && (
+        <Notice icon="calendar-outline">{t('staffBulletins.anotherWeek')}</Notice>
+      )}
       {isWeekEmpty && <Notice icon="calendar-outline">{t('staffBulletins.emptyWeek')}</Notice>}
       <ErrorNotice error={error} />
     </OnlineOnly>

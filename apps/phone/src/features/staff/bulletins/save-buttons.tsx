@@ -8,7 +8,8 @@ import { useSaving } from './use-saving';
 
 export function SaveButtons({ edition }: { edition: OpenEdition }) {
   const { t } = useTranslation();
-  const { attempt, problems, pendingIntent, isSendingPhoto, error } = useSaving(edition);
+  const { attempt, problems, pendingIntent, isSendingPhoto, wasOutOfDate, error } =
+    useSaving(edition);
   const isDraft = edition.bulletin.status === 'draft';
 
   const wordsFor = (problem: EditionProblem) =>
@@ -25,6 +26,11 @@ export function SaveButtons({ edition }: { edition: OpenEdition }) {
       {problems.length > 0 && (
         <Notice icon="alert-circle-outline" tone="danger">
           {problems.map(wordsFor).join('\n')}
+        </Notice>
+      )}
+      {wasOutOfDate && (
+        <Notice icon="alert-circle-outline">
+          {t(`staffBulletins.outOfDate.${isDraft ? 'draft' : 'published'}`)}
         </Notice>
       )}
       <ErrorNotice error={error} />

@@ -1,5 +1,5 @@
 import { isWrittenRow, limits, type ScheduleRow } from '@parish/contract';
-import { addBlock, removeBlock, replaceBlock } from '@parish/editing';
+import { addBlock, editRow, removeBlock, replaceBlock } from '@parish/editing';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/button';
@@ -9,7 +9,7 @@ import { space } from '../../../ui/theme';
 import { useConfirm } from '../../../ui/use-confirm';
 import type { BlockFieldsProps } from './block-text-field';
 
-export function ScheduleRowFields({ block: { rows = [] }, onChange }: BlockFieldsProps) {
+export function ScheduleRowFields({ block: { rows = [] }, onChange, onCursor }: BlockFieldsProps) {
   const { t } = useTranslation();
 
   return (
@@ -19,6 +19,7 @@ export function ScheduleRowFields({ block: { rows = [] }, onChange }: BlockField
           key={index}
           place={index + 1}
           row={row}
+          onFocus={() => onCursor(index)}
           onChange={(changed) => onChange({ rows: replaceBlock(rows, index, changed) })}
           onRemove={() => onChange({ rows: removeBlock(rows, index) })}
         />
@@ -38,10 +39,11 @@ interface RowProps {
   place: number;
   row: ScheduleRow;
   onChange: (row: ScheduleRow) => void;
+  onFocus: () => void;
   onRemove: () => void;
 }
 
-function RowFields({ place, row, onChange, onRemove }: RowProps) {
+function RowFields({ place, row, onChange, onFocus, onRemove }: RowProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
 
@@ -64,7 +66,8 @@ function RowFields({ place, row, onChange, onRemove }: RowProps) {
           <TextField
             label={t('staffBulletins.rowLabel', { place })}
             value={row.label}
-            onChangeText={(label) => onChange({ ...row, label })}
+            onChangeText={(label) => onChange(editRow(row, { label }))}
+            onFocus={onFocus}
             error={errorFor(row.label, limits.titleLength)}
           />
         </View>
@@ -79,7 +82,8 @@ function RowFields({ place, row, onChange, onRemove }: RowProps) {
         scrollEnabled={false}
         label={t('staffBulletins.rowValue', { place })}
         value={row.value}
-        onChangeText={(value) => onChange({ ...row, value })}
+        onChangeText={(value) => onChange(editRow(row, { value }))}
+        onFocus={onFocus}
         error={errorFor(row.value, limits.scheduleValueLength)}
       />
     </View>

@@ -7,7 +7,7 @@ import { useServices } from '../../../data/use-services';
 import { Button } from '../../../ui/button';
 import { ErrorNotice } from '../../../ui/error-notice';
 import { useConfirm } from '../../../ui/use-confirm';
-import { refreshLists, showAsSaved } from './use-staff-bulletins';
+import { refreshLists, showAsSaved, staffBulletinQuery } from './use-staff-bulletins';
 
 /** Discard, withdraw and delete. */
 export function TakeBackButtons({ edition }: { edition: OpenEdition }) {
@@ -16,6 +16,7 @@ export function TakeBackButtons({ edition }: { edition: OpenEdition }) {
   const services = useServices();
   const isOnline = !useIsOffline();
   const { status } = edition.bulletin;
+  const { queryKey } = staffBulletinQuery(services, edition.bulletin);
 
   const takingBack = useTakingBack(edition, {
     api: services.api,
@@ -24,6 +25,7 @@ export function TakeBackButtons({ edition }: { edition: OpenEdition }) {
       services.device.toast(t('staffBulletins.withdrawn'), 'done');
     },
     onDeleted: () => refreshLists(services),
+    reload: () => services.queryClient.invalidateQueries({ queryKey }),
     close: () => router.back(),
   });
 

@@ -1,31 +1,46 @@
-import type { Bulletin } from '@parish/contract';
-import { EditionDraft, hasChanges, useEditionStore, type EditionStore } from '@parish/editing';
+import { hasChanges } from '@parish/editing';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { readSaved } from '../../../data/read-saved';
+import { useCallback, useEffect, useState } from 'react';
+import { reportDamagedValues } from '../../../data/damaged-values';
 import { useServices } from '../../../data/use-services';
-import { useDraftStorage } from '../../account/use-draft-storage';
+import type { Device } from '../../../device/device';
 import { useDraftKey } from '../../account/use-kept-draft';
+import { editionStorage } from './edition-storage';
 
-const draftName = (bulletinId: string) => `bulletin/${bulletinId}.v1` as const;
+const folder = 'bulletin/';
+const ending = '.v1';
 
-/** Keeps unsaved work on the phone. */
-export function useEditionDraft(bulletin: Bulletin): EditionStore {
-  return useEditionStore(bulletin, useDraftStorage(draftName(bulletin.id), EditionDraft));
+export function useEditionStorage(bulletinId: string) {
+  const { device, i18n } = useServices();
+  const key = useDraftKey(folder + bulletinId + ending);
+  const [storage] = useState(() => editionStorage(device, key));
+
+  useEffect(() => reportDamagedValues(device, i18n.t('errors.damagedValue')), [device, i18n]);
+
+  return storage;
 }
 
-/** Whether this phone holds changes that the server lacks. It looks again as the editor closes. */
-export function useHasUnsavedWork(bulletinId: string): boolean {
-  const { storage } = useServices().device;
-  const key = useDraftKey(draftName(bulletinId));
-  const [hasWork, setHasWork] = useState(false);
+/** The editions on which this phone holds unsaved work. It looks again as an editor closes. */
+export function useKeptEditions() {
+  const { device } = useServices();
+  const prefix = useDraftKey(folder);
+  const [editions, setEditions] = useState<ReturnType<typeof readEditions>>([]);
 
-  useFocusEffect(
-    useCallback(() => {
-      const draft = readSaved(storage, key, EditionDraft);
-      setHasWork(draft !== undefined && hasChanges(draft));
-    }, [storage, key]),
-  );
+  useFocusEffect(useCallback(() => setEditions(readEditions(device, prefix)), [device, prefix]));
 
-  return hasWork;
+  return editions;
+}
+
+function readEditions(device: Device, prefix: string) {
+  const keys = device.storage
+    .keys()
+    .filter((key) => key.startsWith(prefix) && key.endsWith(ending));
+
+  return keys.flatMap((key) => {
+    const draft = editionStorage(device, key).read();
+    if (!draft || !hasChanges(draft)) return [];
+
+    const { parishId, title } = draft;
+    return { id: key.slice(prefix.length, -ending.length), parishId, title };
+  });
 }

@@ -1,6 +1,6 @@
 import type { Bulletin } from '@parish/contract';
 import { hasChanges, useEditionSaving, type OpenEdition, type SaveIntent } from '@parish/editing';
-import { useRouter } from 'expo-router';
+import { usePreventRemove, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/use-services';
 import { useConfirm } from '../../../ui/use-confirm';
@@ -14,7 +14,7 @@ export function useSaving(edition: OpenEdition) {
   const services = useServices();
   const { api, device, queryClient } = services;
   const { bulletin, store } = edition;
-  const { queryKey } = staffBulletinQuery(services, bulletin.id);
+  const { queryKey } = staffBulletinQuery(services, bulletin);
 
   const confirmPublishing = () =>
     confirm({
@@ -51,7 +51,7 @@ export function useSaving(edition: OpenEdition) {
     });
   }
 
-  return useEditionSaving(edition, {
+  const saving = useEditionSaving(edition, {
     api,
     newId: device.newId,
     confirmPublishing,
@@ -59,4 +59,18 @@ export function useSaving(edition: OpenEdition) {
     reload: () => queryClient.invalidateQueries({ queryKey }),
     onDone,
   });
+
+  async function askThenLeave(leave: () => void) {
+    const question = {
+      title: t('staffBulletins.leavePhotoTitle'),
+      message: t('staffBulletins.photoOnItsWay'),
+      action: t('staffBulletins.leave'),
+    };
+
+    if (await confirm(question)) leave();
+  }
+
+  usePreventRemove(saving.isSendingPhoto, ({ repeat }) => void askThenLeave(repeat));
+
+  return saving;
 }

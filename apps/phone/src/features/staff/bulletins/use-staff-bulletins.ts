@@ -18,12 +18,15 @@ export function useStaffBulletins(parishId: string) {
   });
 }
 
-export function staffBulletinQuery({ api, device }: Services, id: string) {
+export function staffBulletinQuery(
+  { api, device }: Services,
+  { id, parishId }: Pick<Bulletin, 'id' | 'parishId'>,
+) {
   return {
     ...savedQuery(device.cache, {
       queryKey: ['me', 'staff-bulletin', id],
       schema: Bulletin,
-      fetch: () => api.getBulletin(id),
+      fetch: () => api.getStaffBulletin(parishId, id),
     }),
     staleTime: 0,
   };
@@ -43,7 +46,7 @@ export function refreshLists({ queryClient }: Services) {
 }
 
 export function showAsSaved(services: Services, bulletin: Bulletin) {
-  const { queryKey } = staffBulletinQuery(services, bulletin.id);
+  const { queryKey } = staffBulletinQuery(services, bulletin);
 
   services.queryClient.setQueryData(queryKey, bulletin);
   // Only a fetch replaces the copy that is saved on the phone.

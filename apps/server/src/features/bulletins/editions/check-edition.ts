@@ -20,6 +20,7 @@ const partNames: Record<BulletinPart, string> = {
   editionDate: 'an edition date',
   cover: 'a cover',
   blocks: 'at least one block with content',
+  week: 'its schedules filled for its own date',
 };
 
 export function checkComplete(edition: Edition): void {
