@@ -1,7 +1,7 @@
 import type { Context } from './context';
 import { bulletinReaderRoutes } from './features/bulletins/editions/reader-routes';
 import { bulletinStaffRoutes } from './features/bulletins/editions/staff-routes';
-import { wordImportRoutes } from './features/bulletins/import/routes';
+import { bulletinImportRoutes } from './features/bulletins/import/routes';
 import { claimRoutes } from './features/directory/claims/routes';
 import { followMerges } from './features/directory/duplicates/follow-merges';
 import { duplicateRoutes } from './features/directory/duplicates/routes';
@@ -132,7 +132,7 @@ export async function createApp(context: Context): Promise<Api> {
   // Bulletins
   bulletinReaderRoutes(api, context);
   bulletinStaffRoutes(api, context);
-  wordImportRoutes(api, context);
+  bulletinImportRoutes(api, context);
 
   // Directory
   directoryRoutes(api, context);

@@ -37,9 +37,11 @@ export function createFileReaders(): FileReaders {
   const lane = createLane(queueLimits);
 
   function read<Result>(reader: ReaderName, file: IncomingFile, ...args: unknown[]) {
-    const { source, parishId, signal } = file;
+    const { source, parishId, signal, onProgress } = file;
     const sender = { caller: parishId ?? 'publisher', hasHungUp: () => signal?.aborted ?? false };
-    const result = lane(sender, () => runInProcess<Result>({ reader, source, args }, signal));
+    const result = lane(sender, () =>
+      runInProcess<Result>({ reader, source, args }, signal, onProgress),
+    );
 
     // The lane notices a hang-up only when the file's turn comes.
     return pTimeout(result, { milliseconds: Infinity, signal });

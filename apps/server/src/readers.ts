@@ -1,8 +1,20 @@
+import type { Destination } from './features/bulletins/import/read-bulletin';
+import type { Publisher } from './features/bulletins/pieces/masthead';
+import type { ReportProgress } from './files/incoming-file';
+
 /**
  * What a reader process can run. A reader takes a file's bytes and plain data, and returns plain
  * data. It has no `Context`. Each is loaded when it is first needed, so that a process starts soon.
  */
 export const readers = {
+  bulletin: async (reportProgress: ReportProgress) => {
+    const { readBulletin } = await import('./features/bulletins/import/read-bulletin');
+
+    return (bytes: Buffer, publisher: Publisher, destination: Destination) =>
+      readBulletin(bytes, publisher, destination, reportProgress);
+  },
+  bulletinPreview: async () =>
+    (await import('./features/bulletins/import/read-bulletin')).readBulletinPreview,
   calendar: async () =>
     (await import('./features/schedule/calendar-import/calendar-file')).readCalendarFile,
   contacts: async () =>
@@ -16,6 +28,4 @@ export const readers = {
   schedule: async () =>
     (await import('./features/schedule/regular-times/schedule-file')).readScheduleFile,
   times: async () => (await import('./features/directory/import/times/times-file')).readTimesFile,
-  word: async () => (await import('./features/bulletins/word/read-word')).readWord,
-  wordPreview: async () => (await import('./features/bulletins/word/read-word')).readWordPreview,
 };

@@ -1,3 +1,10 @@
+export interface Progress {
+  done: number;
+  total: number;
+}
+
+export type ReportProgress = (progress: Progress) => void;
+
 /** A file that someone has brought, on its way to a reader. */
 export interface IncomingFile {
   /** Its path on this machine, or its bytes. */
@@ -6,4 +13,6 @@ export interface IncomingFile {
   parishId: string | null;
   /** Aborts when the sender hangs up. A job or a command has none. */
   signal?: AbortSignal;
+  /** Hears from a reader that says how far it has come. */
+  onProgress?: ReportProgress;
 }

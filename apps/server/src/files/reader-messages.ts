@@ -1,5 +1,5 @@
 import type { RefusalCode } from '@parish/contract';
-import type { IncomingFile } from './incoming-file';
+import type { IncomingFile, Progress } from './incoming-file';
 
 /** What the server sends to a reader process. */
 export interface ReadTask<Args = unknown[]> {
@@ -17,3 +17,6 @@ export interface ReadAnswer<Result> {
   /** The memory that the process holds now. */
   megabytes: number;
 }
+
+/** A reader may report its progress any number of times before it answers. */
+export type ReaderMessage<Result> = ReadAnswer<Result> | { progress: Progress };

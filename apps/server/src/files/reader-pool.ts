@@ -2,7 +2,8 @@ import { type ChildProcess, fork } from 'node:child_process';
 import { dirname } from 'node:path';
 import pTimeout from 'p-timeout';
 import { Refusal } from '../refusal';
-import type { ReadAnswer, ReadOutcome, ReadTask } from './reader-messages';
+import type { ReportProgress } from './incoming-file';
+import type { ReadAnswer, ReaderMessage, ReadOutcome, ReadTask } from './reader-messages';
 
 interface ReaderLimits {
   /** For one file. */
@@ -44,10 +45,14 @@ export function createReaderPool(entry: string, limits: ReaderLimits) {
     idleTimers.set(child, timer.unref());
   }
 
-  return async <Result>(task: ReadTask, signal?: AbortSignal): Promise<Result> => {
+  return async <Result>(
+    task: ReadTask,
+    signal?: AbortSignal,
+    onProgress?: ReportProgress,
+  ): Promise<Result> => {
     const child = takeProcess();
 
-    const { outcome, megabytes } = await pTimeout(sendTask<Result>(child, task), {
+    const { outcome, megabytes } = await pTimeout(sendTask<Result>(child, task, onProgress), {
       milliseconds: limits.seconds * 1_000,
       message: new Refusal('too_large', 'The file takes too long to read. Try a smaller one.'),
       signal,
@@ -88,7 +93,11 @@ function startProcess(entry: string, megabytes: number): ChildProcess {
   return child;
 }
 
-function sendTask<Result>(child: ChildProcess, task: ReadTask): Promise<ReadAnswer<Result>> {
+function sendTask<Result>(
+  child: ChildProcess,
+  task: ReadTask,
+  onProgress?: ReportProgress,
+): Promise<ReadAnswer<Result>> {
   return new Promise((resolve, reject) => {
     function onExit(code: number | null, signal: string | null) {
       const ranOutOfMemory =
@@ -98,12 +107,17 @@ function sendTask<Result>(child: ChildProcess, task: ReadTask): Promise<ReadAnsw
       else reject(new Error(`The reader '${task.reader}' exited with ${signal ?? String(code)}`));
     }
 
-    child.on('error', reject).on('exit', onExit);
-    child.once('message', (answer: ReadAnswer<Result>) => {
-      child.off('error', reject).off('exit', onExit);
-      resolve(answer);
-    });
+    function onMessage(message: ReaderMessage<Result>) {
+      if ('progress' in message) {
+        onProgress?.(message.progress);
+        return;
+      }
 
+      child.off('error', reject).off('exit', onExit).off('message', onMessage);
+      resolve(message);
+    }
+
+    child.on('error', reject).on('exit', onExit).on('message', onMessage);
     child.send(task);
   });
 }

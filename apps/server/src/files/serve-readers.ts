@@ -3,10 +3,11 @@ import { setSourceMapsSupport } from 'node:module';
 import { extname } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { Refusal } from '../refusal';
-import type { ReadAnswer, ReadOutcome, ReadTask } from './reader-messages';
+import type { ReportProgress } from './incoming-file';
+import type { ReaderMessage, ReadOutcome, ReadTask } from './reader-messages';
 
 type Reader = (bytes: Buffer, ...args: never[]) => unknown;
-type Readers = Record<string, () => Promise<Reader>>;
+type Readers = Record<string, (reportProgress: ReportProgress) => Promise<Reader>>;
 
 // It is a .ts file beside this one, and a .js file once both are built.
 const watchdogFile = new URL(`reader-watchdog${extname(import.meta.filename)}`, import.meta.url);
@@ -31,7 +32,7 @@ async function runTask(
   { reader, source, args }: ReadTask<never[]>,
 ): Promise<ReadOutcome<unknown>> {
   try {
-    const read = await readers[reader]?.();
+    const read = await readers[reader]?.((progress) => send({ progress }));
     if (!read) throw new Error(`There is no reader '${reader}'`);
 
     const bytes = typeof source === 'string' ? await readFile(source) : source;
@@ -44,10 +45,9 @@ async function runTask(
 }
 
 function sendAnswer(outcome: ReadOutcome<unknown>): void {
-  const answer: ReadAnswer<unknown> = {
-    outcome,
-    megabytes: process.memoryUsage.rss() / 1024 / 1024,
-  };
+  send({ outcome, megabytes: process.memoryUsage.rss() / 1024 / 1024 });
+}
 
-  process.send?.(answer);
+function send(message: ReaderMessage<unknown>): void {
+  process.send?.(message);
 }

@@ -31,5 +31,5 @@ export async function deleteAbandonedUploads(folder: string): Promise<void> {
 async function deleteIfAbandoned(path: string): Promise<void> {
   const { mtimeMs } = await stat(path);
 
-  if (Date.now() - mtimeMs > abandonedAfterMilliseconds) await rm(path);
+  if (Date.now() - mtimeMs > abandonedAfterMilliseconds) await rm(path, { recursive: true });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { resolve } from 'node:path';
 import type { Readable } from 'node:stream';
@@ -39,5 +39,19 @@ export async function spool(body: Readable, onChunk: (bytes: number) => void): P
     throw error;
   } finally {
     clearTimeout(silence);
+  }
+}
+
+/** Lends `work` a temporary folder for what is made from an upload. */
+export async function withSpoolFolder<Result>(
+  work: (folder: string) => Promise<Result>,
+): Promise<Result> {
+  const folder = await mkdtemp(resolve(tmpdir(), spoolPrefix));
+
+  try {
+    return await work(folder);
+  } finally {
+    // A reader that is being stopped may still add a file.
+    await rm(folder, { recursive: true, force: true, maxRetries: 3 });
   }
 }

@@ -13,9 +13,12 @@ export const BulletinImportQuery = ImportQuery.extend({ id: NewBulletin.shape.id
 export const BulletinImportReport = ImportReport.extend({
   /** Null in a preview, whose pictures are not stored and have `data:` addresses. */
   bulletinId: Id.nullable(),
+  /** Empty and null if the file states none. The draft then has the coming Sunday and its name. */
   title: Bulletin.shape.title,
   editionDate: Bulletin.shape.editionDate,
   blocks: Block.array(),
+  /** Words that a Word document strikes out, which are left out of the draft. */
+  struckOut: z.array(z.string()).optional(),
 });
 export type BulletinImportReport = z.infer<typeof BulletinImportReport>;
 

@@ -16,6 +16,7 @@ export const table = {
   'GET /v1/parishes/:id/staff-bulletins/:bulletinId': closedToAllThree,
   'POST /v1/parishes/:id/bulletins': closedToAllThree,
   'POST /v1/parishes/:id/bulletins/import': closedToAllThree,
+  'GET /v1/parishes/:id/bulletin-imports/:bulletinId': closedToAllThree,
   'PUT /v1/bulletins/:id': { ...closedToAllThree, subject: draft },
   'POST /v1/bulletins/:id/publish': { ...closedToAllThree, subject: draft },
   'POST /v1/bulletins/:id/withdraw': { ...closedToAllThree, subject: published },

@@ -20,14 +20,13 @@ export function checkMayFit(pieces: Piece[]): void {
 }
 
 /** Brings blocks within an edition's limits. It gives up structure where it must, but never text. */
-export function fitBlocks(blocks: Block[]): Block[] {
+export function fitBlocks(blocks: Block[], most: number = limits.bulletinBlocks): Block[] {
   if (Buffer.byteLength(JSON.stringify(blocks)) > mostBytes) throw tooLong();
 
   let fitted = blocks.flatMap(splitBlock);
-  if (fitted.length > limits.bulletinBlocks) fitted = joinParagraphs(fitted);
-  if (fitted.length > limits.bulletinBlocks)
-    fitted = joinParagraphs(fitted.map(headingAsParagraph));
-  if (fitted.length > limits.bulletinBlocks) throw tooLong();
+  if (fitted.length > most) fitted = joinParagraphs(fitted);
+  if (fitted.length > most) fitted = joinParagraphs(fitted.map(headingAsParagraph));
+  if (fitted.length > most) throw tooLong();
 
   return fitted;
 }
@@ -60,8 +59,9 @@ function joinParagraphs(blocks: Block[]): Block[] {
     const last = joined.at(-1);
     const text = [last?.text, block.text].join('\n\n');
     const areParagraphs = last?.type === 'paragraph' && block.type === 'paragraph';
+    const fits = text.length <= limits.blockTextLength;
 
-    if (areParagraphs && text.length <= limits.blockTextLength) last.text = text;
+    if (areParagraphs && last.page === block.page && fits) last.text = text;
     else joined.push({ ...block });
   }
   return joined;

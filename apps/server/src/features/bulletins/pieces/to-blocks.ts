@@ -1,11 +1,10 @@
 import { limits, type Block, type ScheduleRow } from '@parish/contract';
-import { isHeading, usualLook } from './headings';
-import { tidy, type Line, type Piece } from './pieces';
+import { isHeading } from './headings';
+import { tidy, type Line, type Look, type Piece } from './pieces';
 import { fitsRow, withTypedRows } from './schedule-lines';
 
 /** An image block's `imageUrl` is, for now, the picture's path within the file. */
-export function toBlocks(document: Piece[]): Block[] {
-  const usual = usualLook(document.filter((piece) => piece.kind === 'line'));
+export function toBlocks(document: Piece[], usual: Look): Block[] {
   const pieces = withTypedRows(document);
   const blocks: Block[] = [];
 

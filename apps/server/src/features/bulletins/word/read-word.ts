@@ -1,32 +1,12 @@
 import { posix } from 'node:path';
-import { imagePath } from '@parish/contract';
 import { Refusal } from '../../../refusal';
-import { type PreparedImage, prepareImage, previewImage } from '../../library/images/prepare-image';
 import type { Publisher } from '../pieces/masthead';
 import { type AddressOf, placePictures } from '../pieces/place-pictures';
 import { toEdition } from '../pieces/to-edition';
 import { readDocument } from './read-document';
 import { openWordFile, type WordFile } from './word-file';
 
-/** Its pictures are small copies within the report. */
-export function readWordPreview(bytes: Buffer, publisher: Publisher) {
-  return readReport(bytes, publisher, previewImage);
-}
-
-/** Its pictures come beside the report, ready to be stored. */
-export async function readWord(bytes: Buffer, publisher: Publisher, parishId: string) {
-  const images = new Map<string, PreparedImage>();
-
-  const report = await readReport(bytes, publisher, async (picture) => {
-    const image = await prepareImage(picture, parishId);
-    images.set(image.id, image);
-    return imagePath(image.id);
-  });
-
-  return { report, images: [...images.values()] };
-}
-
-async function readReport(bytes: Buffer, publisher: Publisher, addressOf: AddressOf) {
+export async function readWord(bytes: Buffer, publisher: Publisher, addressOf: AddressOf) {
   const file = await openWordFile(bytes);
   const edition = readEdition(file, publisher);
   const { blocks, skipped } = await placePictures(

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { checkHeader, encodeDrawing, encodeMaster, encodePreview, type Pixels } from './encode';
 
 export type PreparedImage = Awaited<ReturnType<typeof prepareImage>>;
+export type ImageRecord = Omit<PreparedImage, 'jpeg'>;
 
 /** The slow part of storing a picture. It needs no database connection, and stores nothing. */
 export async function prepareImage(bytes: Uint8Array, parishId: string | null) {
@@ -28,6 +29,12 @@ export async function previewImage(bytes: Uint8Array): Promise<string> {
   const small = await encodePreview(bytes);
 
   return `data:image/webp;base64,${small.toString('base64')}`;
+}
+
+export async function previewDrawing(pixels: Pixels): Promise<string> {
+  const { jpeg } = await encodeDrawing(pixels);
+
+  return previewImage(jpeg);
 }
 
 // The id is a hash of the content, so an address never shows another picture.

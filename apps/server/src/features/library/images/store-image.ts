@@ -2,7 +2,7 @@ import type { Picture } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { IncomingFile } from '../../../files/incoming-file';
 import { pictureColumns, toPicture } from './pictures';
-import { imageIdFor, type PreparedImage, prepareImage } from './prepare-image';
+import { imageIdFor, type ImageRecord, type PreparedImage, prepareImage } from './prepare-image';
 
 export function masterKey(imageId: string): string {
   return `${imageId}/master.jpg`;
@@ -60,7 +60,7 @@ export async function putMaster({ db, imageStore }: Context, { id, jpeg }: Prepa
   await db.deleteFrom('imageVariants').where('imageId', '=', id).execute();
 }
 
-export async function recordImage({ db, clock }: Context, image: PreparedImage) {
+export async function recordImage({ db, clock }: Context, image: ImageRecord) {
   const { id, parishId, facts, words } = image;
   const now = clock.now();
 

@@ -1,11 +1,20 @@
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
-import { longestImageSide, widestImage } from '@parish/contract';
+import { longestImageSide } from '@parish/contract';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFOperatorList } from 'pdfjs-dist/types/src/display/api';
 import { z } from 'zod';
 import { Refusal } from '../../../refusal';
 import type { Pixels } from '../images/encode';
+import { marksOf, type PageMarks } from './page-marks';
 import { pdfjsFolder } from './pdfjs-files';
 import { damagedPdf, type PdfPage } from './read-pages';
+
+export interface DrawnPage extends Pixels, PageMarks {
+  pixelsPerPoint: number;
+}
+
+/** A letter page gets 188 pixels to the inch, whichever way it lies, which is enough for small print. */
+const usualSide = 1_600;
 
 /** Any narrower, and the page is a strip on which nothing could be read. */
 const shortestSide = 320;
@@ -24,10 +33,10 @@ for (const family of ['sans-serif', 'serif', 'monospace']) {
 /** A letter past Latin Extended-A, such as a Vietnamese or a Korean one. */
 const letterWithNoSubstitute = /(?![\0-\u017f])\p{Letter}/u;
 
-const LoadedFont = z.object({ missingFile: z.boolean() });
+const LoadedFont = z.object({ name: z.string().optional(), missingFile: z.boolean().optional() });
 
-/** Upright and on white. A letter page gets 225 pixels to the inch, whichever way it lies. */
-export async function drawPage({ page, text }: PdfPage): Promise<Pixels> {
+/** Upright and on white. */
+export async function drawPage({ page, text }: PdfPage): Promise<DrawnPage> {
   const viewport = page.getViewport({ scale: scaleFor(page) });
   const width = Math.round(viewport.width);
   const height = Math.round(viewport.height);
@@ -37,21 +46,39 @@ export async function drawPage({ page, text }: PdfPage): Promise<Pixels> {
   }
 
   const canvas = createCanvas(width, height);
-  await page.render({ canvas, viewport }).promise;
+  let operators: PDFOperatorList = { fnArray: [], argsArray: [] };
+
+  await page.render({
+    canvas,
+    viewport,
+    recordImages: true,
+    recordOperations: true,
+    // `getOperatorList` would decode the page's images again, and number its operators differently.
+    operationsFilter(_index, drawnOperators) {
+      operators = drawnOperators;
+      return true;
+    },
+  }).promise;
 
   checkPictures(page);
   checkFonts({ page, text });
 
-  return { rgba: canvas.data(), width, height };
+  const rgba = canvas.data();
+  // This frees the canvas's memory without waiting for the garbage collector.
+  canvas.width = 1;
+
+  return { rgba, width, height, pixelsPerPoint: viewport.scale, ...marksOf(page, operators) };
+}
+
+/** By the `fontName` of a piece of text, once its page has been drawn. */
+export function fontOf({ commonObjs }: PDFPageProxy, fontName: string) {
+  return commonObjs.has(fontName) ? LoadedFont.safeParse(commonObjs.get(fontName)).data : undefined;
 }
 
 function scaleFor(page: PDFPageProxy): number {
   const { width, height } = page.getViewport({ scale: 1 });
 
-  return Math.min(
-    widestImage / Math.min(width, height),
-    longestImageSide / Math.max(width, height),
-  );
+  return Math.min(usualSide / Math.min(width, height), longestImageSide / Math.max(width, height));
 }
 
 /** PDF.js keeps null for a picture that it could not decode, and leaves a gap on the page. */
@@ -61,9 +88,7 @@ function checkPictures({ objs, commonObjs }: PDFPageProxy): void {
 
 function checkFonts({ page, text }: PdfPage): void {
   for (const { str, fontName } of text) {
-    if (!letterWithNoSubstitute.test(str) || !page.commonObjs.has(fontName)) continue;
-
-    if (LoadedFont.safeParse(page.commonObjs.get(fontName)).data?.missingFile) {
+    if (letterWithNoSubstitute.test(str) && fontOf(page, fontName)?.missingFile) {
       throw new Refusal(
         'bad_input',
         `Page ${page.pageNumber} needs a font that is not in the PDF. Save it again with its fonts embedded.`,

@@ -21,16 +21,11 @@ const tailLength = 4_096;
 /** PDF.js gives these names to every fault that it finds in a file. */
 const damageNames = ['InvalidPDFException', 'UnknownErrorException'];
 
-/** PDF viewers accept a header anywhere in the first kilobyte. */
-export function isPdf(bytes: Buffer): boolean {
-  return bytes.subarray(0, 1_024).includes('%PDF-');
-}
-
 /** Hands `readPage` one page at a time, and frees each before the next. For a reader process. */
 export async function readPages<Result>(
   bytes: Buffer,
   mostPages: number,
-  readPage: (page: PdfPage) => Promise<Result>,
+  readPage: (page: PdfPage, pageCount: number) => Promise<Result>,
 ): Promise<Result[]> {
   // PDF.js would open what is left of a download that broke off.
   if (!bytes.subarray(-tailLength).includes('%%EOF')) throw damagedPdf();
@@ -90,15 +85,16 @@ async function withDocument<Result>(
 
 async function mapPages<Result>(
   document: PDFDocumentProxy,
-  readPage: (page: PdfPage) => Promise<Result>,
+  readPage: (page: PdfPage, pageCount: number) => Promise<Result>,
 ): Promise<Result[]> {
   const results: Result[] = [];
 
   for (let number = 1; number <= document.numPages; number++) {
     const page = await document.getPage(number);
     const { items } = await page.getTextContent();
+    const text = items.filter((item) => 'str' in item);
 
-    results.push(await readPage({ page, text: items.filter((item) => 'str' in item) }));
+    results.push(await readPage({ page, text }, document.numPages));
     await document.cleanup();
   }
   return results;

@@ -6,8 +6,9 @@ import {
   prepareImage,
 } from '../../library/images/prepare-image';
 import { drawPage } from '../../library/pdf/draw-page';
+import { isPdf } from '../../library/pdf/is-pdf';
 import { pageWords } from '../../library/pdf/page-words';
-import { isPdf, readPages } from '../../library/pdf/read-pages';
+import { readPages } from '../../library/pdf/read-pages';
 
 /** A flyer's pictures, ready to store. It runs in a reader process. */
 export async function readFlyer(bytes: Buffer, parishId: string): Promise<PreparedImage[]> {

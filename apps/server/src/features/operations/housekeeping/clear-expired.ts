@@ -2,6 +2,7 @@ import { forgetDeletedSessions } from '../../../auth/deleted-sessions';
 import { endExpiredSessions } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { deleteUnusedUploads } from '../../bulletins/editions/unused-uploads';
+import { forgetBrokenOffImports } from '../../bulletins/import/progress';
 import { forgetOldClaims } from '../../directory/claims/decide-claim';
 import { forgetOldMessageLinks } from '../../messaging/delivery/message-links';
 import { forgetDeletedDrafts } from '../../messaging/drafts/edit-drafts';
@@ -26,5 +27,6 @@ export async function clearExpired(context: Context): Promise<void> {
   await forgetDeletedDrafts(context);
   await forgetOldClaims(context);
   await forgetOldReports(context);
+  await forgetBrokenOffImports(context);
   await deleteUnusedUploads(context);
 }

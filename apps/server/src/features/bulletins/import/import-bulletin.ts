@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Bulletin, Edition } from '@parish/contract';
+import type { Context } from '../../../context';
+import { inTransaction } from '../../../db/in-transaction';
+import type { IncomingFile } from '../../../files/incoming-file';
+import { withSpoolFolder } from '../../../http/spool';
+import type { ImageRecord } from '../../library/images/prepare-image';
+import { hasMaster, putMaster, recordImage } from '../../library/images/store-image';
+import type { Author } from '../../parishes/activity/record-activity';
+import { pictureIdsOf } from '../editions/check-edition';
+import { recordCutouts } from '../editions/cutouts';
+import { createBulletin } from '../editions/edit-bulletins';
+import { getPublisher } from './get-publisher';
+import { withProgress } from './progress';
+import { withSuggestions } from './suggestions';
+
+interface NewDraft {
+  id: string;
+  parishId: string;
+  edition: Edition;
+  images: ImageRecord[];
+  /** Where the images' files are. */
+  folder: string;
+}
+
+export async function previewImport(context: Context, parishId: string, file: IncomingFile) {
+  const publisher = await getPublisher(context, parishId);
+  const report = await context.fileReaders.read('bulletinPreview', file, publisher);
+
+  return { ...report, bulletinId: null };
+}
+
+/** The report has the title and the date only as the file states them. */
+export async function importBulletin(
+  context: Context,
+  author: Author,
+  parishId: string,
+  file: IncomingFile,
+  id: string = randomUUID(),
+) {
+  const publisher = await getPublisher(context, parishId);
+
+  return withSpoolFolder((folder) =>
+    withProgress(context, { parishId, bulletinId: id }, async (onProgress) => {
+      // Reading can take long, so it is done before the transaction takes a connection.
+      const { report, images } = await context.fileReaders.read(
+        'bulletin',
+        { ...file, onProgress },
+        publisher,
+        { parishId, folder },
+      );
+
+      const edition = await withSuggestions(context, parishId, report);
+      const draft = await storeDraft(context, author, { id, parishId, edition, images, folder });
+
+      return { ...report, blocks: draft.blocks, bulletinId: id };
+    }),
+  );
+}
+
+function storeDraft(
+  context: Context,
+  author: Author,
+  { id, parishId, edition, images, folder }: NewDraft,
+): Promise<Bulletin> {
+  const usedIds = new Set(pictureIdsOf(edition));
+  const used = images.filter((image) => usedIds.has(image.id));
+
+  return inTransaction(context, async (transaction) => {
+    for (const image of used) await recordImage(transaction, image);
+    const draft = await createBulletin(transaction, author, parishId, { ...edition, id });
+    await recordCutouts(transaction.db, draft);
+
+    // The files are written last, since a rollback would not delete them.
+    for (const image of used) {
+      if (await hasMaster(transaction, image.id)) continue;
+
+      await putMaster(transaction, { ...image, jpeg: await readFile(join(folder, image.id)) });
+    }
+
+    return draft;
+  });
+}
