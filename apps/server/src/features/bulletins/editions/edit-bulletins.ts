@@ -11,6 +11,7 @@ import {
   writeNextVersion,
 } from './change-bulletin';
 import { checkComplete, checkedColumns, pictureIdsOf } from './check-edition';
+import { withoutPagesOfRemovedPhotos } from './cutouts';
 import { keepPages } from './pages';
 import { getBulletin } from './read-bulletins';
 import { takeDownUnlessShown } from './take-down-picture';
@@ -52,7 +53,7 @@ export function saveBulletin(
   { version, ...edit }: Edition & { version: number },
 ): Promise<Bulletin> {
   return changeBulletin(context, id, async (transaction, bulletin) => {
-    const edition = keepPages(edit, bulletin);
+    let edition = keepPages(edit, bulletin);
 
     // A retry after a lost reply is not a conflict.
     if (saysTheSame(bulletin, edition)) return bulletin;
@@ -60,6 +61,7 @@ export function saveBulletin(
     checkVersion(bulletin, version);
     if (bulletin.status === 'published') {
       checkComplete(edition);
+      edition = await withoutPagesOfRemovedPhotos(transaction.db, bulletin, edition);
       await recordBulletinActivity(transaction, author, bulletin, 'corrected the bulletin');
     }
 

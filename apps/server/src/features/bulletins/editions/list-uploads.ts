@@ -7,9 +7,15 @@ import { flyerTitles } from '../../messaging/flyers/flyer-uses';
 
 const pageSize = 24;
 
-/** For a query of both `bulletins` and `images`. */
-export const showsImage = sql<boolean>`bulletins.blocks @> jsonb_build_array(
+const oneWithImage = sql`jsonb_build_array(
   jsonb_build_object('picture', jsonb_build_object('id', images.id))
+)`;
+
+/** For a query of both `bulletins` and `images`. What a page has set aside counts too. */
+export const showsImage = sql<boolean>`(
+  bulletins.blocks @> ${oneWithImage}
+  or bulletins.pages @> ${oneWithImage}
+  or bulletins.pages @> jsonb_build_array(jsonb_build_object('setAside', ${oneWithImage}))
 )`;
 
 const editionTitles = sql<string[]>`array(

@@ -10,13 +10,14 @@ import { deleteImage } from '../../library/images/store-image';
 import { isInFlyer, removeFromDraftFlyers } from '../../messaging/flyers/flyer-uses';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
 import { changeBulletin, recordBulletinActivity, writeNextVersion } from './change-bulletin';
+import { findPagePicturesShowing, type TakenDown, withoutPicture } from './cutouts';
 import { showsImage } from './list-uploads';
 import { withdrawBulletin } from './publish-bulletin';
 
 /** A picture's id and when it was taken down. A stray file, such as .DS_Store, does not match. */
 const recordName = /^([\da-f]{32})\.(\d+)$/;
 
-/** Takes one of a parish's uploads out of every edition and flyer, and deletes it. */
+/** Takes an upload out of every edition and flyer, and deletes it. So go the pages that it is on. */
 export function takeDownPicture(
   context: Context,
   author: Author,
@@ -31,13 +32,19 @@ export function takeDownPicture(
     const [upload] = await lockUploads(db, parishId, [imageId]);
     if (!upload) return checkIsGone(db, imageId);
 
-    for (const edition of await findEditionsShowing(db, imageId)) {
-      await removeFromEdition(transaction, author, edition.id, imageId);
-    }
-    await removeFromDraftFlyers(db, parishId, imageId);
+    const pageIds = await findPagePicturesShowing(db, parishId, [imageId]);
+    await lockUploads(db, parishId, pageIds);
+    const ids = [...pageIds, imageId];
 
+    for (const edition of await findEditionsShowing(db, ids)) {
+      await removeFromEdition(transaction, author, edition.id, { imageId, pageIds });
+    }
     await recordActivity(transaction, author, { parishId, action: 'took down a picture' });
-    await deleteForGood(transaction, imageId);
+
+    for (const id of ids) {
+      await removeFromDraftFlyers(db, parishId, id);
+      await deleteForGood(transaction, id);
+    }
   });
 }
 
@@ -50,7 +57,7 @@ export async function takeDownUnlessShown(
   const { db } = transaction;
 
   for (const { id } of await lockUploads(db, parishId, ids)) {
-    const editions = await findEditionsShowing(db, id);
+    const editions = await findEditionsShowing(db, [id]);
     const isShown = editions.length > 0 || (await isInFlyer(db, id));
 
     if (!isShown) await deleteForGood(transaction, id);
@@ -92,12 +99,19 @@ async function deleteForGood(transaction: Context, id: string): Promise<void> {
   await deleteImage(transaction, id);
 }
 
-/** The whole block goes, since its caption may name who is in the picture. */
-function removeFromEdition(context: Context, author: Author, bulletinId: string, imageId: string) {
+function removeFromEdition(
+  context: Context,
+  author: Author,
+  bulletinId: string,
+  takenDown: TakenDown,
+) {
   return changeBulletin(context, bulletinId, async (transaction, bulletin) => {
-    const blocks = bulletin.blocks.filter(({ picture }) => picture?.id !== imageId);
+    const { blocks, pages } = withoutPicture(bulletin, takenDown);
 
-    await writeNextVersion(transaction, bulletin, { blocks: JSON.stringify(blocks) });
+    await writeNextVersion(transaction, bulletin, {
+      blocks: JSON.stringify(blocks),
+      pages: JSON.stringify(pages),
+    });
     await recordBulletinActivity(
       transaction,
       author,
@@ -116,12 +130,13 @@ async function checkIsGone(db: Database, id: string): Promise<void> {
   if (image) throw new Refusal('not_permitted', 'A parish can take down only its own uploads');
 }
 
-function findEditionsShowing(db: Database, imageId: string) {
+function findEditionsShowing(db: Database, imageIds: string[]) {
   return db
     .selectFrom('images')
     .innerJoin('bulletins', 'bulletins.parishId', 'images.parishId')
     .select('bulletins.id')
-    .where('images.id', '=', imageId)
+    .distinct()
+    .where('images.id', '=', anyOf(imageIds))
     .where(showsImage)
     .execute();
 }
