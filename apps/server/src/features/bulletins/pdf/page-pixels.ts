@@ -32,6 +32,12 @@ export function isBlank(page: PagePixels, box: Box): boolean {
   return true;
 }
 
+export function isOneColour(page: PagePixels, box: Box): boolean {
+  const { darkest, lightest } = patchAt(page, box);
+
+  return lightest <= darkest;
+}
+
 export function* patchesOf(page: PagePixels, box: Box): Generator<Patch> {
   for (let top = box.top; top + patchPoints <= box.bottom; top += patchPoints) {
     for (let left = box.left; left + patchPoints <= box.right; left += patchPoints) {
@@ -40,7 +46,7 @@ export function* patchesOf(page: PagePixels, box: Box): Generator<Patch> {
   }
 }
 
-/** Every second pixel is enough, and its green stands for its tone. */
+/** Every second pixel is enough. */
 function patchAt(page: PagePixels, box: Box): Patch {
   const { left, top, right, bottom } = inPixels(page, box);
   let darkest = 255;
@@ -48,13 +54,17 @@ function patchAt(page: PagePixels, box: Box): Patch {
 
   for (let y = top; y < bottom; y += 2) {
     for (let x = left; x < right; x += 2) {
-      const green = page.rgba[offsetOf(page, x, y) + 1] ?? 0;
+      const tone = toneAt(page, offsetOf(page, x, y));
 
-      darkest = Math.min(darkest, green);
-      lightest = Math.max(lightest, green);
+      darkest = Math.min(darkest, tone);
+      lightest = Math.max(lightest, tone);
     }
   }
   return { ...box, darkest, lightest };
+}
+
+function toneAt({ rgba }: Pixels, offset: number): number {
+  return ((rgba[offset] ?? 0) + (rgba[offset + 1] ?? 0) + (rgba[offset + 2] ?? 0)) / 3;
 }
 
 function inPixels({ width, height, pixelsPerPoint }: PagePixels, box: Box): Box {

@@ -2,11 +2,11 @@ import type { Pixels } from '../../library/images/encode';
 import { drawPage, fontOf } from '../../library/pdf/draw-page';
 import { pageWords } from '../../library/pdf/page-words';
 import type { PdfPage } from '../../library/pdf/read-pages';
-import type { PageContent, Picture } from '../page-layout/page';
+import type { PageContent, Picture, Run } from '../page-layout/page';
 import { toRuns } from '../page-layout/to-runs';
 import { areaOf, isMostlyWithin } from './boxes';
 import { findPictures } from './find-pictures';
-import { cutOut, isBlank } from './page-pixels';
+import { cutOut, isBlank, isOneColour, type PagePixels } from './page-pixels';
 
 /** Encodes a picture, hands it on, and gives the address that will show it. */
 export type AddressOfDrawing = (pixels: Pixels, words: string) => Promise<string>;
@@ -40,7 +40,10 @@ export async function readPage(
   const imageUrl = await addressOf(drawn, words);
 
   // Fonts are known only once the page has been drawn.
-  const runs = toRuns(text, viewport, (id) => fontOf(page, id)?.name ?? '');
+  const nameOfFont = (id: string) => fontOf(page, id)?.name ?? '';
+  const runs = toRuns(text, viewport, nameOfFont, drawn.letters).filter(
+    (run) => !isUnseen(drawn, run),
+  );
   const boxes = runs.length === 0 ? [] : findPictures(drawn, runs);
 
   const isScan =
@@ -64,4 +67,9 @@ export async function readPage(
     isBlank: isBlank(drawn, wholePage),
     isOnePicture,
   };
+}
+
+/** Such as last week's notice, which is still in the file under a white box. */
+function isUnseen(page: PagePixels, run: Run): boolean {
+  return /[\p{Letter}\d]/u.test(run.text) && isOneColour(page, run);
 }

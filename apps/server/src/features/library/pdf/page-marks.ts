@@ -20,6 +20,8 @@ export interface PageMarks {
   /** As far as each is seen, after clipping. */
   images: Box[];
   shapes: Shape[];
+  /** The letters as they were drawn, with no spaces but the file's own. */
+  letters: string;
   /** A scanner lays the text that it has recognized over the scan, unseen. */
   hasHiddenText: boolean;
 }
@@ -32,6 +34,7 @@ const Bounds = z.custom<
   Record<'minX' | 'minY' | 'maxX' | 'maxY', Edge> & { isEmpty: (index: number) => boolean }
 >();
 const PathArguments = z.custom<[paint: number, path: [ArrayLike<number> | null]]>();
+const TextArguments = z.custom<[glyphsAndGaps: ({ unicode: string } | number)[]]>();
 const TextMode = z.tuple([z.number()]);
 
 const invisibleTextMode = 3;
@@ -55,7 +58,21 @@ export function marksOf(page: PDFPageProxy, operators: PDFOperatorList): PageMar
       TextMode.parse(operators.argsArray[index])[0] === invisibleTextMode,
   );
 
-  return { images: imagesOf(page), shapes: shapesOf(page, operators), hasHiddenText };
+  return {
+    images: imagesOf(page),
+    shapes: shapesOf(page, operators),
+    letters: lettersOf(operators),
+    hasHiddenText,
+  };
+}
+
+function lettersOf({ fnArray, argsArray }: PDFOperatorList): string {
+  return fnArray
+    .flatMap((operator, index) =>
+      operator === OPS.showText ? TextArguments.parse(argsArray[index])[0] : [],
+    )
+    .map((glyph) => (typeof glyph === 'number' ? '' : glyph.unicode))
+    .join('');
 }
 
 function imagesOf(page: PDFPageProxy): Box[] {

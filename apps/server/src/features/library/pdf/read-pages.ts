@@ -64,6 +64,8 @@ async function withDocument<Result>(
     // A copy, since PDF.js takes over the memory that it is given.
     data: new Uint8Array(bytes),
     stopAtErrors,
+    // A font's name tells whether it is bold.
+    fontExtraProperties: true,
     cMapUrl: pdfjsFolder('cmaps'),
     standardFontDataUrl: pdfjsFolder('standard_fonts'),
     wasmUrl: pdfjsFolder('wasm'),
