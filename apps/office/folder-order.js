@@ -8,6 +8,7 @@ export const officeFolders = {
     'activity',
     'export',
     'events',
+    'intentions',
     'times',
     'time-reports',
     'checks',

@@ -27,6 +27,7 @@ export const leaderNavigation: NavigationItem[] = [
 
 export const staffNavigation: NavigationItem[] = [
   { label: 'Bulletins', path: 'bulletins', icon: icons.IoNewspaperOutline },
+  { label: 'Mass intentions', path: 'intentions', icon: icons.IoFlameOutline },
   { label: 'Regular times', path: 'times', icon: icons.IoRepeatOutline },
   { label: 'Special days', path: 'days', icon: icons.IoStarOutline },
   { label: 'Events', path: 'events', icon: icons.IoCalendarOutline },

@@ -18,6 +18,7 @@ import { SpecialDaysPage } from './features/events/special-days/special-days-pag
 import { ExportPage } from './features/export/export-page';
 import { GroupPage } from './features/groups/group-page';
 import { GroupsPage } from './features/groups/groups-page';
+import { IntentionsPage } from './features/intentions/intentions-page';
 import { InvitePage } from './features/invite/invite-page';
 import { ComposerPage } from './features/messages/composer-page';
 import { DraftPage } from './features/messages/draft-page';
@@ -48,6 +49,7 @@ const staffRoutes: RouteObject[] = [
   { path: 'bulletins/import', Component: WordImportPage },
   { path: 'bulletins/pictures', Component: PicturesPage },
   { path: 'bulletins/:bulletinId', Component: BulletinEditorPage },
+  { path: 'intentions', Component: IntentionsPage },
   { path: 'times', Component: TimesPage },
   { path: 'events', Component: EventsPage },
   { path: 'events/new', Component: NewEventPage },

@@ -13,6 +13,7 @@ import { addSampleContacts } from './contacts';
 import { addSampleDevotionals } from './devotionals';
 import { easternParishes } from './east';
 import { illinoisParishes } from './illinois';
+import { addSampleIntentions } from './intentions';
 import { addSampleMessageReports } from './message-reports';
 import { addSampleMessages } from './messages';
 import { addSamplePeople } from './people';
@@ -49,6 +50,7 @@ async function addSampleParishes(context: Context): Promise<void> {
     }
     await addSampleChecks(transaction);
     await addSampleSpecialDays(transaction);
+    await addSampleIntentions(transaction);
 
     for (const parish of unclaimedParishes) await addUnclaimedParish(transaction, parish);
   });

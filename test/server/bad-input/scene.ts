@@ -53,6 +53,13 @@ export async function createScene(server) {
       return colleague;
     },
 
+    waitingIntention: async () => {
+      const { id, start, version } = await given.event(parish, { start: '2027-01-12T07:00' });
+      await caller.api.saveIntention(id, start, { text: 'For the sick' });
+      await caller.api.deleteEvent(id, version);
+      return (await caller.api.listWaitingIntentions(parish.id)).intentions[0];
+    },
+
     asker: async () => {
       const asker = await given.user();
       await given.membership(asker, await group(), { status: 'requested' });

@@ -20,6 +20,7 @@ export const christmas = {
 };
 const ashWednesday = { date: '2028-03-01', days: ['2028-03-01'] };
 export const triduum = ['2028-04-13', '2028-04-14', '2028-04-15'];
+export const goodFriday = triduum[1];
 const easter = { date: '2028-04-16', days: [...triduum, '2028-04-16'], eve: '2028-04-15' };
 
 export const feasts: Feast[] = [immaculateConception, christmas, ashWednesday, easter];

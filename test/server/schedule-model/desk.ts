@@ -41,6 +41,14 @@ export function deskOf(api, parishId: string) {
       await api.editOccurrence(eventId, originalStart, { cancelled });
     },
 
+    async book(time: Time, text: string) {
+      const { eventId, originalStart } = await find(time);
+
+      await api.saveIntention(eventId, originalStart, { text });
+    },
+
+    waitingIntentions: async () => (await api.listWaitingIntentions(parishId)).intentions,
+
     async editSeries(time: Time, scope, changes) {
       const { id, originalStart, form } = await openEditor(time, scope);
 

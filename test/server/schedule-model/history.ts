@@ -4,6 +4,7 @@ import { importNewHour, importNewMass, importNewTitle, importRemovedDate } from 
 import {
   addFestival,
   addFuneral,
+  bookIntentions,
   cancelDate,
   moveDate,
   renameDate,
@@ -63,6 +64,11 @@ export const histories = fc.noBias(
     laterSteps: stepsOf([...allActions, ...commonActions], 25),
   }),
 );
+
+/** The same history, in which the Masses get intentions as soon as the first have arrived. */
+export function withIntentions(history) {
+  return { ...history, firstSteps: [...history.firstSteps, { action: bookIntentions }] };
+}
 
 /** Adds each step's words to `story` before it is taken, so that a refused step is told too. */
 export async function play({ busyWeeks, firstSteps, laterSteps }, desk: Desk, story: string[]) {

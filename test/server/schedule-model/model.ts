@@ -16,6 +16,7 @@ export interface Time {
   ownTitle?: string;
   movedTo?: { date: string; hour: string };
   cancelled?: boolean;
+  intention?: string;
 
   /** What staff said of it on a day's sheet. That holds only while it is on that day. */
   answer?: Answer;

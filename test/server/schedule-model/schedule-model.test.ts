@@ -4,9 +4,9 @@ import { crc32 } from 'node:zlib';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
-import { timezone } from './dates';
+import { goodFriday, timezone } from './dates';
 import { deskOf } from './desk';
-import { histories, play } from './history';
+import { histories, play, withIntentions } from './history';
 import { countsFor, nameOf, statusOf, timesOnCalendar } from './model';
 import { readApi, readFeed, readNearMe, readPage } from './views';
 
@@ -26,6 +26,12 @@ const feastLines = (times) =>
   times
     .filter((time) => takesPlace(time) && time.countsFor)
     .map((time) => `${time.name}: counts for ${time.countsFor}`)
+    .toSorted();
+const isOffered = (time) => takesPlace(time) && time.intention;
+const intentionLines = (times) =>
+  times
+    .filter(isOffered)
+    .map(({ name, intention }) => `${name}: ${intention}`)
     .toSorted();
 
 test('the API gives every time, and the feast that it counts for', options, ({ task }) =>
@@ -57,14 +63,35 @@ test('the feed has the times that take place', options, ({ task }) =>
   }),
 );
 
+test('an intention is with its Mass, or else waits for staff', options, ({ task }) =>
+  afterAnyHistory(
+    task.name,
+    async (parish, expected, { model, desk }) => {
+      // A Mass that is moved to Good Friday is taken for that day's liturgy.
+      const offered = expected.filter(isOffered).filter(({ name }) => !name.startsWith(goodFriday));
+      const waiting = model.times
+        .flatMap(({ intention }) => intention ?? [])
+        .filter((text) => offered.every(({ intention }) => intention !== text));
+
+      expect(intentionLines(await readApi(server, parish))).toEqual(intentionLines(offered));
+      expect((await desk.waitingIntentions()).map(({ text }) => text).toSorted()).toEqual(
+        waiting.toSorted(),
+      );
+    },
+    histories.map(withIntentions),
+  ),
+);
+
 /** A test's name goes into its seed, so that each view is tried on other histories. */
-async function afterAnyHistory(testName: string, check) {
-  const property = fc.asyncProperty(histories, async (history) => {
+async function afterAnyHistory(testName: string, check, tried = histories) {
+  const property = fc.asyncProperty(tried, async (history) => {
     const { parish, desk } = await newParish();
     const story: string[] = [];
 
     try {
-      await check(parish, expectedTimes(await play(history, desk, story)));
+      const model = await play(history, desk, story);
+
+      await check(parish, expectedTimes(model), { model, desk });
     } catch (cause) {
       throw new Error(['It differs from the model after:', ...story].join('\n'), { cause });
     }
@@ -98,5 +125,6 @@ function expectedTimes(model) {
     kind: time.kind,
     status: statusOf(model, time),
     countsFor: countsFor(time),
+    intention: time.intention,
   }));
 }

@@ -20,6 +20,7 @@ export async function readApi({ guest }: TestServer, parish) {
         name,
         status: statusFrom({ off: cancelled || cancelledDates.includes(date), unconfirmed }),
         countsFor,
+        intention: event.intention,
       })),
   );
 }

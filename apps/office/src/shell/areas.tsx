@@ -2,6 +2,7 @@ import { parishRolesOf } from '@parish/contract';
 import { Navigate, Outlet, useParams } from 'react-router';
 import { useGrant } from '../data/use-grant';
 import { useUser } from '../data/use-user';
+import { WaitingIntentionsDialog } from '../features/intentions/waiting-dialog';
 import { Loading } from '../ui/loading';
 import { NoDeskPage, NotPermittedPage } from '../ui/error-pages';
 import { ClosedNotice } from './closed-notice';
@@ -32,7 +33,14 @@ export function ParishArea() {
 }
 
 export function StaffArea() {
-  return useGrant().role === 'leader' ? <NotPermittedPage who="this parish’s staff" /> : <Outlet />;
+  if (useGrant().role === 'leader') return <NotPermittedPage who="this parish’s staff" />;
+
+  return (
+    <>
+      <Outlet />
+      <WaitingIntentionsDialog />
+    </>
+  );
 }
 
 export function AdminArea() {

@@ -1,4 +1,4 @@
-import { addDays } from '../dates';
+import { addDays, goodFriday } from '../dates';
 import { anHourFrom } from '../desk';
 import {
   change,
@@ -61,6 +61,24 @@ export const restoreDate: Action = (model, choices) => {
 
       if (!isKept(time)) giveAnswer(time, { kept: true });
       if (model.closedDates.has(dateOf(time))) giveAnswer(time, { keptIfClosed: true });
+    },
+  };
+};
+
+export const bookIntentions: Action = (model, choices) => {
+  const free = datesOfSeries(model, choices).filter(
+    (time) => time.kind === 'mass' && !time.intention && statusOf(model, time) !== 'off',
+  );
+  const masses = free.filter((time) => dateOf(time) !== goodFriday);
+  const textOf = (time: Time) => `For ${nameOf(time)}`;
+
+  return {
+    words: 'Give each free Mass of the busy weeks an intention',
+    async atDesk(desk) {
+      for (const time of masses) await desk.book(time, textOf(time));
+    },
+    inModel() {
+      for (const time of masses) time.intention = textOf(time);
     },
   };
 };

@@ -64,6 +64,13 @@ export function EventDetails({ occurrence, parish, occurrences }: Props) {
           <TimesSource parish={parish} />
         )}
       </Section>
+      {occurrence.intention !== undefined && !cancelled && (
+        <Section title={t('events.intention')}>
+          <Text variant="reading" selectable>
+            {occurrence.intention}
+          </Text>
+        </Section>
+      )}
       <Section title={t('events.where')}>
         <Text variant="title">{church.name}</Text>
         {occurrence.church && <Text tone="faded">{parish.name}</Text>}

@@ -37,7 +37,7 @@ export function OccurrenceEntry({
   const { t } = useTranslation();
   const theme = useTheme();
   const title = titleIn(occurrence, useLanguage());
-  const { category, allDay, cancelled, language, church, location } = occurrence;
+  const { category, allDay, cancelled, language, church, location, intention } = occurrence;
 
   const categoryName = t(`events.category.${category}`);
   const details = dotted(
@@ -64,6 +64,9 @@ export function OccurrenceEntry({
               </Text>
             )}
             {occurrence.unconfirmed && <UnconfirmedWarning />}
+            {intention !== undefined && !cancelled && (
+              <Text variant="caption">{t('events.offeredFor', { intention })}</Text>
+            )}
             {details !== '' && (
               <Text variant="caption" tone="faded">
                 {details}

@@ -20,6 +20,8 @@ export const events = {
   when: 'When',
   where: 'Where',
   notes: 'Notes',
+  intention: 'Intention',
+  offeredFor: 'Intention: {{intention}}',
   readings: 'Readings of the day',
   aboutParish: 'All times and contact details',
   noHolyDayTimes: 'No times are listed for this day. Ask the parish.',

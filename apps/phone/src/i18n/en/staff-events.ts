@@ -8,6 +8,13 @@ export const staffEvents = {
   later: 'Later dates',
   noSeries: 'Nothing repeats yet. Start with the Sunday Masses.',
 
+  intentionsWaiting_one: 'An intention needs another Mass',
+  intentionsWaiting_other: '{{count}} intentions need another Mass',
+  intentionsHint: 'To choose a different Mass, open Mass intentions in the office.',
+  intentionWas: 'Was {{mass}}',
+  moveIntention: 'Move to {{mass}}',
+  intentionMoved: 'Intention moved',
+
   movedFrom: 'Moved from {{date}}, {{time}}',
   change: 'Change',
   changeEvent: 'Change this event',

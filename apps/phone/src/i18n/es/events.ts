@@ -21,6 +21,8 @@ export const events: Catalogue['events'] = {
   when: 'Cuándo',
   where: 'Dónde',
   notes: 'Notas',
+  intention: 'Intención',
+  offeredFor: 'Intención: {{intention}}',
   readings: 'Lecturas del día',
   aboutParish: 'Horarios y datos de contacto',
   noHolyDayTimes: 'No hay horarios publicados para este día. Consulte a la parroquia.',

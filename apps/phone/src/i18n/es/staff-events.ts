@@ -10,6 +10,13 @@ export const staffEvents: Catalogue['staffEvents'] = {
   later: 'Fechas posteriores',
   noSeries: 'Aún no hay nada que se repita. Empiece por las Misas dominicales.',
 
+  intentionsWaiting_one: 'Una intención necesita otra Misa',
+  intentionsWaiting_other: '{{count}} intenciones necesitan otra Misa',
+  intentionsHint: 'Para elegir una Misa distinta, abra «Mass intentions» en la oficina web.',
+  intentionWas: 'Antes: {{mass}}',
+  moveIntention: 'Pasar al {{mass}}',
+  intentionMoved: 'Intención trasladada',
+
   movedFrom: 'Antes: {{date, midSentence}}, {{time}}',
   change: 'Cambiar',
   changeEvent: 'Cambiar este evento',

@@ -39,6 +39,7 @@ export function OccurrenceRow({ occurrence, date }: { occurrence: Occurrence; da
           location,
         )}
       </Text>
+      {occurrence.intention && <Text size="sm">Intention: {occurrence.intention}</Text>}
       {occurrence.cancelReason === 'triduum' && (
         <Text size="sm" c="dimmed">
           No routine Mass is said in the Easter Triduum. Change or restore this date if it does take

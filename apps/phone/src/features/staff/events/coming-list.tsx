@@ -20,12 +20,12 @@ import { useParishToday } from './use-parish-today';
 interface Props {
   parish: ParishSummary;
   actions: ReactNode;
-  tabs: ReactNode;
+  header: ReactNode;
 }
 
 const daysShown = 14;
 
-export function ComingList({ parish, actions, tabs }: Props) {
+export function ComingList({ parish, actions, header }: Props) {
   const { t } = useTranslation();
   const [from, setFrom] = useState(useParishToday(parish));
   const to = addDays(from, daysShown - 1);
@@ -42,7 +42,7 @@ export function ComingList({ parish, actions, tabs }: Props) {
       onRefresh={query.refetch}
       ListHeaderComponent={
         <View style={styles.header}>
-          {tabs}
+          {header}
           <DateField label={t('staffEvents.showFrom')} value={from} onChange={setFrom} />
         </View>
       }

@@ -15,6 +15,7 @@ import { DeleteEventButton, DeleteFollowingButton } from './delete-buttons';
 import { editorHref } from './editor-href';
 import { refreshEvents } from './event-queries';
 import { TellParishButton } from './tell-parish-button';
+import { WaitingIntentions } from './waiting-intentions';
 
 export function OccurrenceActions({ event, occurrence }: StaffOccurrence) {
   const { t } = useTranslation();
@@ -68,6 +69,7 @@ function CancelOrRestore({ occurrence }: { occurrence: Occurrence }) {
   return (
     <View style={{ gap: space.s }}>
       <ErrorNotice error={change.error} />
+      {cancelled && <WaitingIntentions parishId={parishId} dates={[occurrence.localDate]} />}
       {cancelled && (
         <TellParishButton
           parishId={parishId}

@@ -16,10 +16,10 @@ import { useEventWords } from './use-event-words';
 interface Props {
   parish: ParishSummary;
   actions: ReactNode;
-  tabs: ReactElement;
+  header: ReactElement;
 }
 
-export function SeriesList({ parish, actions, tabs }: Props) {
+export function SeriesList({ parish, actions, header }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const query = useSeries(parish.id);
@@ -35,7 +35,7 @@ export function SeriesList({ parish, actions, tabs }: Props) {
       title={t('staffEvents.title')}
       actions={actions}
       onRefresh={query.refetch}
-      ListHeaderComponent={tabs}
+      ListHeaderComponent={header}
       data={query.data?.events}
       keyExtractor={({ id }) => id}
       renderItem={({ item: event }) => (

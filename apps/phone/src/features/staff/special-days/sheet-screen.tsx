@@ -14,6 +14,7 @@ import { Text } from '../../../ui/text';
 import { RestoredDraftNotice } from '../../account/restored-draft-notice';
 import { useDraftStorage } from '../../account/use-draft-storage';
 import { refreshEvents } from '../events/event-queries';
+import { WaitingIntentions } from '../events/waiting-intentions';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
 import { DaySection } from './day-section';
@@ -87,6 +88,7 @@ function Sheet({ parish, date, sheet }: Props & { sheet: DaySheet }) {
         <DaySection key={day.date} editor={editor} day={day} parishId={parish.id} />
       ))}
       {editor.lacksFeastMass && <Text variant="strong">{t('staffDays.noFeastMass')}</Text>}
+      <WaitingIntentions parishId={parish.id} dates={editor.days.map((day) => day.date)} />
       {editor.needsSaving ? (
         <SaveActions editor={editor} />
       ) : (
