@@ -1,11 +1,4 @@
-import {
-  DaySheet,
-  Done,
-  SpecialDays,
-  type DaySheetEdit,
-  type DaySheetQuery,
-  type Telling,
-} from '@parish/contract';
+import { DaySheet, SpecialDays, type DaySheetEdit, type DaySheetQuery } from '@parish/contract';
 import { path } from './path';
 import type { Send } from './send';
 
@@ -26,8 +19,5 @@ export function specialDayRequests(send: Send) {
       json: DaySheetEdit,
       searchParams: DaySheetQuery = {},
     ) => send(sheetPath(parishId, date), DaySheet, { method: 'put', json, searchParams }),
-
-    recordTelling: (parishId: string, date: string, json: Telling) =>
-      send(`${sheetPath(parishId, date)}/telling`, Done, { method: 'put', json }),
   };
 }

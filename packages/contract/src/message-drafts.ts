@@ -4,6 +4,7 @@ import { Id } from './fields';
 import { limits } from './limits';
 import { NewMessage } from './new-message';
 import { Instant } from './replies';
+import { ToldSheet } from './special-days';
 import { WallTime } from './wall-time';
 
 /** A message, finished or not. */
@@ -20,12 +21,16 @@ export type DraftContent = z.infer<typeof DraftContent>;
 /** The version from which a change began. A draft that has never been saved is version 0. */
 const DraftVersion = z.int32().min(0);
 
-export const DraftEdit = DraftContent.extend({ version: DraftVersion });
+/** Marked as told once the message goes to the whole parish. A draft keeps it if it is left out. */
+const told = ToldSheet.optional();
+
+export const DraftEdit = DraftContent.extend({ version: DraftVersion, told });
 export type DraftEdit = z.infer<typeof DraftEdit>;
 
 export const SubmittedMessage = NewMessage.extend({
   /** Sends or schedules this in place of the draft that has its id. */
   draftVersion: DraftVersion.optional(),
+  told,
 });
 export type SubmittedMessage = z.infer<typeof SubmittedMessage>;
 

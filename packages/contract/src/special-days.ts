@@ -89,9 +89,9 @@ export type DaySheetEdit = z.infer<typeof DaySheetEdit>;
 export const DaySheetQuery = LiturgyQuery.pick({ language: true });
 export type DaySheetQuery = z.input<typeof DaySheetQuery>;
 
-/** A message that was sent, and the version of the sheet from which it was written. */
-export const Telling = z.object({ messageId: Id, version: SheetVersion });
-export type Telling = z.infer<typeof Telling>;
+/** The sheet from which a message was written, at the version that it then had. */
+export const ToldSheet = z.object({ sheetDate: EventDate, sheetVersion: SheetVersion });
+export type ToldSheet = z.infer<typeof ToldSheet>;
 
 /** A feast's sheet, or an ordinary day that staff have saved or closed. */
 export const SpecialDay = DaySheet.pick({ date: true, kind: true, name: true }).extend({

@@ -79,9 +79,10 @@ test('an added time cannot take the id of another parish’s event', async () =>
 });
 
 async function tell({ api, parish }, { version }) {
-  const id = randomUUID();
-  await api.sendMessage(parish.id, { id, title: 'Holy day', body: 'Mass is at 8:00.' });
-  await api.recordTelling(parish.id, holyDay, { messageId: id, version });
+  const message = { id: randomUUID(), title: 'Holy day', body: 'Mass is at 8:00.' };
+  const told = { sheetDate: holyDay, sheetVersion: version };
+
+  await api.submitMessage(parish.id, { ...message, told });
 }
 
 test.each([
@@ -94,13 +95,4 @@ test.each([
   const { told } = await desk.save(holyDay, { answer: { kept } });
 
   expect(told).toEqual({ at: expect.any(String), changedSince });
-});
-
-test('only a message that was sent tells the parish', async () => {
-  const { api, parish } = await deskWith();
-  const telling = { messageId: randomUUID(), version: 'any' };
-
-  await expect(api.recordTelling(parish.id, holyDay, telling)).rejects.toMatchObject({
-    code: 'not_found',
-  });
 });

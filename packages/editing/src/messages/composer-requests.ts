@@ -6,6 +6,7 @@ import {
   type MessageDraft,
   type ParishSummary,
   type SentMessage,
+  type ToldSheet,
 } from '@parish/contract';
 import { contentOf, displacedWords, hasUnsavedMessage, isSameContent } from './draft-changes';
 import type { MessageForm } from './message-form';
@@ -26,6 +27,8 @@ export type ComposerSurprise =
 
 export type ComposerOutcome = ComposerSuccess | ComposerSurprise;
 
+type Submission = MessageForm & { told: ToldSheet | undefined };
+
 export function isSurprise(outcome: ComposerOutcome): outcome is ComposerSurprise {
   return ['clashed', 'sentOtherwise', 'alreadySent', 'gone'].includes(outcome.kind);
 }
@@ -34,7 +37,7 @@ export async function requestAction(
   api: Client,
   parish: ParishSummary,
   action: ComposerAction,
-  form: MessageForm,
+  form: Submission,
 ): Promise<ComposerOutcome> {
   try {
     if (action === 'send') return await send(api, parish, form);
@@ -63,9 +66,9 @@ export async function requestAction(
 async function save(
   api: Client,
   parish: ParishSummary,
-  form: MessageForm,
+  form: Submission,
 ): Promise<ComposerOutcome> {
-  const edit = { ...contentOf(form), version: form.base?.version ?? 0 };
+  const edit = { ...contentOf(form), told: form.told, version: form.base?.version ?? 0 };
   const draft = await api.saveMessageDraft(parish.id, form.id, edit);
 
   return { kind: form.base?.status === 'scheduled' ? 'cancelled' : 'saved', draft };
@@ -74,10 +77,11 @@ async function save(
 async function send(
   api: Client,
   parish: ParishSummary,
-  form: MessageForm,
+  form: Submission,
 ): Promise<ComposerOutcome> {
+  const { id, told, base } = form;
   const content = contentOf(form);
-  const message = { ...content, id: form.id, draftVersion: form.base?.version ?? 0 };
+  const message = { ...content, id, told, draftVersion: base?.version ?? 0 };
 
   const reply = await api.submitMessage(parish.id, message);
   if (!('sentAt' in reply)) return { kind: 'scheduled', draft: reply };

@@ -1,8 +1,7 @@
 import type { Client } from '@parish/client';
-import { DraftContent, EventDate, type ParishSummary } from '@parish/contract';
+import { DraftContent, type ParishSummary, type ToldSheet } from '@parish/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
 import {
   isSurprise,
   requestAction,
@@ -14,10 +13,6 @@ import { contentOf, hasUnsavedMessage, mergeMessageForm } from './draft-changes'
 import { messageDraftsKey } from './draft-queries';
 import { MessageForm } from './message-form';
 import { useIsUploadingFlyer } from './use-flyer-field';
-
-/** The special day's sheet from which a message was written. */
-export const ToldSheet = z.object({ sheetDate: EventDate, sheetVersion: z.string() });
-export type ToldSheet = z.infer<typeof ToldSheet>;
 
 interface Options {
   api: Client;
@@ -41,19 +36,11 @@ export function useMessageComposer({ api, parish, form, told, newId, onFinished,
   const isUploading = useIsUploadingFlyer();
   const readForm = () => MessageForm.parse(form.getValues());
 
-  async function request(action: ComposerAction) {
+  function request(action: ComposerAction) {
     const asked = readForm();
     form.setValue('tries', [...asked.tries, { ...contentOf(asked), status: statusAfter[action] }]);
 
-    const outcome = await requestAction(api, parish, action, readForm());
-
-    // If this fails, Send can be pressed again: the message's id stops it going out twice.
-    if (told && 'message' in outcome && outcome.message.groupId === null) {
-      const telling = { messageId: outcome.message.id, version: told.sheetVersion };
-
-      await api.recordTelling(parish.id, told.sheetDate, telling);
-    }
-    return outcome;
+    return requestAction(api, parish, action, { ...readForm(), told });
   }
 
   const acting = useMutation({

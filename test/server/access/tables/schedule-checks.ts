@@ -7,7 +7,6 @@ export const table = {
   'GET /v1/parishes/:id/special-days': closedToAllThree,
   'GET /v1/parishes/:id/special-days/:date': closedToAllThree,
   'PUT /v1/parishes/:id/special-days/:date': closedToAllThree,
-  'PUT /v1/parishes/:id/special-days/:date/telling': closedToAllThree,
   'PUT /v1/events/:id/confirmed-endings/:lastDate': {
     ...closedToAllThree,
     subject: (given, parish) => given.event(parish),

@@ -1,11 +1,10 @@
-import type { MessageDraft } from '@parish/contract';
+import { ToldSheet, type MessageDraft } from '@parish/contract';
 import {
   FinishedMessageForm,
   formOfDraft,
   hasUnsavedMessage,
   KeptMessageForm,
   newMessageForm,
-  ToldSheet,
   useMessageComposer,
 } from '@parish/editing';
 import { useNavigate, useSearchParams } from 'react-router';

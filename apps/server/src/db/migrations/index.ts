@@ -70,6 +70,7 @@ import * as textAnswers from './068-text-answers';
 import * as pendingByPerson from './069-pending-by-person';
 import * as bulletinPages from './070-bulletin-pages';
 import * as massIntentions from './071-mass-intentions';
+import * as toldSheets from './072-told-sheets';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -144,4 +145,5 @@ export const migrations: Record<string, Migration> = {
   '069-pending-by-person': pendingByPerson,
   '070-bulletin-pages': bulletinPages,
   '071-mass-intentions': massIntentions,
+  '072-told-sheets': toldSheets,
 };

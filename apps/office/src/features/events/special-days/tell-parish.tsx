@@ -1,6 +1,6 @@
 import { Button, Text } from '@mantine/core';
-import type { DaySheet, Parish } from '@parish/contract';
-import { sheetMessage, type ToldSheet } from '@parish/editing';
+import type { DaySheet, Parish, ToldSheet } from '@parish/contract';
+import { sheetMessage } from '@parish/editing';
 import { Link } from 'react-router';
 import { ParishTime } from '../../../ui/parish-time';
 import { rowDetails } from './row-details';

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { MessageDraft, ParishSummary } from '@parish/contract';
+import { ToldSheet, type MessageDraft, type ParishSummary } from '@parish/contract';
 import {
   FinishedMessageForm,
   formOfDraft,
   KeptMessageForm,
   newMessageForm,
-  ToldSheet,
   useMessageComposer,
 } from '@parish/editing';
 import { useLocalSearchParams, useRouter } from 'expo-router';

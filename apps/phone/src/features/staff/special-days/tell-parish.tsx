@@ -1,5 +1,5 @@
-import { wallTimeAt, type DaySheet, type ParishSummary } from '@parish/contract';
-import { sheetMessage, type ToldSheet } from '@parish/editing';
+import { wallTimeAt, type DaySheet, type ParishSummary, type ToldSheet } from '@parish/contract';
+import { sheetMessage } from '@parish/editing';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/use-format';

@@ -1,4 +1,4 @@
-import { limits, minutesInDay, type DraftContent, type DraftEdit } from '@parish/contract';
+import { limits, minutesInDay, type DraftEdit } from '@parish/contract';
 import { isInScope } from '../../../auth/scope';
 import { minutesAgo } from '../../../clock';
 import type { Context } from '../../../context';
@@ -100,7 +100,7 @@ export async function checkNotSent({ db }: Context, id: string): Promise<void> {
 export async function storeDraft(
   transaction: Context,
   author: Sender,
-  draft: DraftKey & DraftContent & { status: 'draft' | 'scheduled' },
+  draft: DraftKey & Omit<DraftEdit, 'version'> & { status: 'draft' | 'scheduled' },
   earlier: StoredDraft | undefined,
 ) {
   const { db, clock } = transaction;

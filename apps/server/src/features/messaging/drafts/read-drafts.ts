@@ -1,4 +1,4 @@
-import { MessageDraft } from '@parish/contract';
+import { MessageDraft, ToldSheet } from '@parish/contract';
 import type { InferResult } from 'kysely';
 import { isInScope } from '../../../auth/scope';
 import type { Context } from '../../../context';
@@ -7,7 +7,7 @@ import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import type { Sender } from '../delivery/audience';
 
-export type StoredDraft = MessageDraft & { savedById: string | null };
+export type StoredDraft = MessageDraft & { savedById: string | null; told?: ToldSheet };
 
 /** Those that did not go come first, then the scheduled by their time, then the latest saved. */
 export async function listDrafts({ db }: Context, reader: Sender, parishId: string) {
@@ -68,6 +68,7 @@ function selectDrafts(db: Database) {
 
 function toDraft(row: InferResult<ReturnType<typeof selectDrafts>>[number]): StoredDraft {
   const shown = { ...row, savedBy: row.displayName, savedAt: row.savedAt.toISOString() };
+  const told = row.told ? ToldSheet.parse(row.told) : undefined;
 
-  return { ...MessageDraft.parse(shown), savedById: row.savedBy };
+  return { ...MessageDraft.parse(shown), savedById: row.savedBy, told };
 }

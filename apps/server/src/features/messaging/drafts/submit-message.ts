@@ -1,10 +1,11 @@
-import type { MessageDraft, NewMessage, SentMessage, SubmittedMessage } from '@parish/contract';
+import type { MessageDraft, SentMessage, SubmittedMessage } from '@parish/contract';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
 import { recordActivity } from '../../parishes/activity/record-activity';
 import { getParish } from '../../parishes/details/get-parish';
 import { checkDueTime } from '../../schedule/events/due-times';
+import { recordTelling } from '../../schedule/special-days/record-telling';
 import { checkAudiences, type Sender } from '../delivery/audience';
 import { beginSending } from '../delivery/begin-sending';
 import { sendMessage } from '../messages/send-message';
@@ -33,7 +34,7 @@ export function submitMessage(
 
     return sendAt
       ? schedule(transaction, sender, parishId, { ...message, sendAt }, draft)
-      : sendInPlaceOfDraft(transaction, sender, parishId, message);
+      : sendInPlaceOfDraft(transaction, sender, parishId, { told: draft?.told, ...message });
   });
 }
 
@@ -42,10 +43,11 @@ export async function sendInPlaceOfDraft(
   transaction: Context,
   sender: Sender,
   parishId: string,
-  message: NewMessage,
+  { told, ...message }: SubmittedMessage,
 ): Promise<SentMessage> {
   const sent = await sendMessage(transaction, sender, parishId, message);
   await transaction.db.deleteFrom('messageDrafts').where('id', '=', message.id).execute();
+  if (told) await recordTelling(transaction, sent, told);
 
   return sent;
 }
@@ -54,10 +56,10 @@ async function schedule(
   transaction: Context,
   sender: Sender,
   parishId: string,
-  message: NewMessage & { sendAt: string },
+  message: SubmittedMessage & { sendAt: string },
   earlier: StoredDraft | undefined,
 ) {
-  const { id, groupId = null, alsoTo = [], title, body, flyer = [], sendAt } = message;
+  const { id, groupId = null, alsoTo = [], title, body, flyer = [], sendAt, told } = message;
   const { timezone } = await getParish(transaction, parishId);
 
   const audiences = await checkAudiences(transaction, sender, parishId, message);
@@ -74,6 +76,6 @@ async function schedule(
     subject: title,
   });
 
-  const draft = { id, parishId, groupId, alsoTo, title, body, flyer, sendAt };
+  const draft = { id, parishId, groupId, alsoTo, title, body, flyer, sendAt, told };
   return storeDraft(transaction, sender, { ...draft, status: 'scheduled' }, earlier);
 }

@@ -1,28 +1,24 @@
-import type { Telling } from '@parish/contract';
+import type { SentMessage, ToldSheet } from '@parish/contract';
 import type { Context } from '../../../context';
-import { Refusal } from '../../../refusal';
 import { getParish } from '../../parishes/details/get-parish';
 import { feastOn } from '../events/feasts';
 import { storeDay } from './store-day';
 
+/** A message that went only to groups has not told the parish. */
 export async function recordTelling(
   context: Context,
-  parishId: string,
-  date: string,
-  { messageId, version }: Telling,
+  message: SentMessage,
+  { sheetDate, sheetVersion }: ToldSheet,
 ): Promise<void> {
+  const { parishId, alsoTo, sentAt } = message;
+  if ([message, ...alsoTo].every(({ groupId }) => groupId !== null)) return;
+
   const { calendarRegion } = await getParish(context, parishId);
-  const { sentAt } = await context.db
-    .selectFrom('messages')
-    .select('sentAt')
-    .where('id', '=', messageId)
-    .where('parishId', '=', parishId)
-    .executeTakeFirstOrThrow(() => new Refusal('not_found', 'This parish sent no such message'));
 
   await storeDay(context.db, {
     parishId,
-    date: feastOn(date, calendarRegion)?.date ?? date,
+    date: feastOn(sheetDate, calendarRegion)?.date ?? sheetDate,
     toldAt: sentAt,
-    toldVersion: version,
+    toldVersion: sheetVersion,
   });
 }

@@ -6,7 +6,6 @@ import {
   IdParams,
   ParishDayParams,
   SpecialDays,
-  Telling,
 } from '@parish/contract';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
@@ -14,7 +13,6 @@ import type { Api } from '../../../http/api';
 import { closingRoutes } from './closing-routes';
 import { getSheet } from './get-sheet';
 import { listSpecialDays } from './list-days';
-import { recordTelling } from './record-telling';
 import { confirmDay, saveSheet } from './save-sheet';
 
 export function specialDayRoutes(api: Api, context: Context): void {
@@ -68,23 +66,6 @@ export function specialDayRoutes(api: Api, context: Context): void {
       await saveSheet(context, callerOf(request), id, date, request.body);
 
       return getSheet(context, id, date, request.query.language);
-    },
-  );
-
-  api.put(
-    '/v1/parishes/:id/special-days/:date/telling',
-    {
-      config: { access: 'staff' },
-      schema: {
-        summary: "Record that a message told the parish of a date's sheet",
-        params: ParishDayParams,
-        body: Telling,
-        response: { 200: Done },
-      },
-    },
-    async ({ params, body }) => {
-      await recordTelling(context, params.id, params.date, body);
-      return {};
     },
   );
 
