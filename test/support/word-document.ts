@@ -29,6 +29,19 @@ export const bold = (text: string) => paragraphOf(run(text, '<w:b/>'));
 export const listItem = (text: string) =>
   paragraphOf(run(text), '<w:numPr><w:ilvl w:val="0"/><w:numId w:val="1"/></w:numPr>');
 
+/** These begin a cell's content. */
+export const spanning = (columns: number) => `<w:tcPr><w:gridSpan w:val="${columns}"/></w:tcPr>`;
+export const mergedWithAbove = '<w:tcPr><w:vMerge/></w:tcPr>';
+
+/** Ends a section. Each of its headers and footers has its type for an id. */
+export function section(margins: Related[], properties = '') {
+  const references = margins.map(
+    ({ id, type }) => `<w:${type}Reference w:type="${id}" r:id="${id}"/>`,
+  );
+
+  return paragraphOf('', `<w:sectPr>${references.join('')}${properties}</w:sectPr>`);
+}
+
 export function table(rows: string[][]) {
   const cellsOf = (cells: string[]) => cells.map((cell) => `<w:tc>${cell}</w:tc>`).join('');
 

@@ -4,7 +4,7 @@ import { getParish } from '../../parishes/details/get-parish';
 import type { Publisher } from '../pieces/masthead';
 
 export async function getPublisher(context: Context, parishId: string): Promise<Publisher> {
-  const { name, timezone } = await getParish(context, parishId);
+  const { name, timezone, calendarRegion } = await getParish(context, parishId);
 
-  return { name, today: dateInZone(context.clock.now(), timezone) };
+  return { name, calendarRegion, today: dateInZone(context.clock.now(), timezone) };
 }

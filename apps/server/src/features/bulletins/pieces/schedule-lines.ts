@@ -1,22 +1,46 @@
 import { limits, type ScheduleRow } from '@parish/contract';
+import { monthName, weekdayName } from './date-words';
 import { tidy, type Piece } from './pieces';
 
 const time = /\b\d{1,2}:[0-5]\d|\b\d{1,2}\s?[ap]\.?\s?m\b|\b(noon|midnight|mediodía)\b/i;
-const weekday =
-  /^((sun|mon|tues|wednes|thurs|fri|satur|week)days?|sun|mon|tues?|wed|thu(rs?)?|fri|sat|domingos?|lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bados?)\b/i;
+const weekday = new RegExp(`^${weekdayName}`, 'iu');
 
-// A column gap: a tab, dot leaders or a run of spaces. Two spaces after a sentence, or an ellipsis,
-// do not count.
-const gap = /\t|\.{4,}|(?: ?\. ){3,}\.?|[…_·]{2,}\.*|-{4,}|\s{3,}|(?<![.!?,;])\s{2}/;
+// "Monday, March 15", "Mon - Fri" or "Sábado 16 de enero".
+const dayWord = String.raw`${weekdayName}|${monthName}|\d{1,4}(st|nd|rd|th)?\b|(de|a|y|to|and|thru|through|vigil|vigilia)\b`;
+const onlyDay = new RegExp(`^${weekdayName}([\\s,.:&/(–—-]+(${dayWord}))*[.)]?$`, 'iu');
+const hourAfterWeekday = new RegExp(`(?<=${weekdayName}\\.?|\\d),? \\d{1,2}( to| a)?$`, 'iu');
+
+// A column gap: a tab, dot leaders or a run of spaces. An ellipsis does not count.
+const wideGap = /\t|\.{4,}|(?: ?\. ){3,}\.?|[…_·]{2,}\.*|-{4,}|\s{3,}/;
+// Two spaces are a gap too, but not after a sentence or before a word that goes on with one.
+const anyGap = new RegExp(String.raw`${wideGap.source}|(?<![.!?,;])\s{2}(?!\p{Ll})`, 'u');
+const sentenceEnd = /\p{Ll}{3}[.!?]\s*$/u;
+
 const longestLine = 300;
-const longestDay = 40;
+const longestDay = 80;
 
 export function tellsTime(text: string): boolean {
   return time.test(text);
 }
 
+export function startsWithTime(text: string): boolean {
+  return text.trim().search(time) === 0;
+}
+
+export function startsWithWeekday(text: string): boolean {
+  return weekday.test(text.trim());
+}
+
 export function tellsWhen(text: string): boolean {
-  return tellsTime(text) || weekday.test(text.trim());
+  return tellsTime(text) || startsWithWeekday(text);
+}
+
+/** The words before the first time, if they only name a day. */
+export function leadingDay(text: string): string | undefined {
+  const [beforeTime = ''] = text.slice(0, longestLine).split(time);
+  const day = beforeTime.replace(/[\s,:–—-]+$/, '').trim();
+
+  return onlyDay.test(day) ? day : undefined;
 }
 
 export function fitsRow({ label, value }: ScheduleRow): boolean {
@@ -43,7 +67,7 @@ function bodyText(piece: Piece | undefined): string {
 /** Whether a list of times begins here, in a table or as typed lines. */
 export function beginsTimes(piece: Piece | undefined, below: Piece | undefined): boolean {
   const text = piece?.kind === 'row' ? `${piece.label} ${piece.value}` : lineText(piece);
-  const isDayWithTime = weekday.test(text.trim()) && tellsTime(text);
+  const isDayWithTime = startsWithWeekday(text) && tellsTime(text);
 
   return (
     startsWithTime(text) || isDayWithTime || dayAboveTimes(text, lineText(below)) !== undefined
@@ -54,29 +78,39 @@ function lineText(piece: Piece | undefined): string {
   return piece?.kind === 'line' ? piece.text : '';
 }
 
-function startsWithTime(text: string): boolean {
-  return text.trim().search(time) === 0;
-}
-
 /** A day on a line of its own. The lines beneath it fill its row. */
 function dayAboveTimes(text: string, below: string): ScheduleRow | undefined {
   const label = tidy(text);
   const isDay = label.length <= longestDay && weekday.test(label) && !time.test(label);
+  if (!isDay || sentenceEnd.test(label)) return undefined;
 
-  return isDay && startsWithTime(below) ? { label, value: '' } : undefined;
+  return startsWithTime(below) ? { label, value: '' } : undefined;
 }
 
 function rowOf(text: string, above: Piece | undefined): ScheduleRow | undefined {
   if (text.length > longestLine || !tellsWhen(text)) return undefined;
 
-  const columns = text.split(gap).map(tidy).filter(Boolean);
+  const isSentence = sentenceEnd.test(text);
+  const columns = text
+    .split(isSentence ? wideGap : anyGap)
+    .map(tidy)
+    .filter(Boolean);
   const [label = '', ...rest] = columns;
 
   const isUnderSameDay = above?.kind === 'row' && !time.test(above.label) && startsWithTime(text);
   if (isUnderSameDay) return { label: '', value: columns.join(' · ') };
   if (rest.length > 0) return { label, value: rest.join(' · ') };
 
-  // "Saturday Vigil: 5:00 PM"
+  const isDayLeftBlank = /\t *$/.test(text) && leadingDay(label) === label;
+  if (isDayLeftBlank) return { label, value: '' };
+
+  // "Saturday Vigil Mass: 5:00 PM"
   const [, days, times] = /^([^:]{1,30}): (\d.*)$/.exec(label) ?? [];
-  return days && times && weekday.test(days) ? { label: days, value: times } : undefined;
+  if (days && times && weekday.test(days)) return { label: days, value: times };
+
+  // "Monday, March 15 - 8:00 AM". In "Saturday 3-4 PM", the number begins the hours.
+  const day = leadingDay(label)?.replace(hourAfterWeekday, '');
+  if (!day || !tellsTime(label) || isSentence) return undefined;
+
+  return { label: day, value: label.slice(day.length).replace(/^[\s,:–—-]+/, '') };
 }

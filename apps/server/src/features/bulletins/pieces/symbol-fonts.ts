@@ -31,5 +31,7 @@ export function signFor(font: string, code: number): string {
 
 /** What a text shows when it is set in a symbol font. */
 export function signsFor(font: string, text: string): string {
-  return text.replaceAll(/[!-\u00ff\uf020-\uf0ff]/g, (key) => signFor(font, key.charCodeAt(0)));
+  return text.replaceAll(/[!-~\u00a1-\u00ff\uf020-\uf0ff]/g, (key) =>
+    signFor(font, key.charCodeAt(0)),
+  );
 }

@@ -1,5 +1,6 @@
-import { plainLine, type Piece } from '../pieces/pieces';
+import type { Piece } from '../pieces/pieces';
 import { createListMarkers } from './list-markers';
+import { shownMargins } from './margins';
 import type { Surroundings } from './read-paragraph';
 import { readPieces } from './read-pieces';
 import { readStyles } from './styles';
@@ -8,9 +9,10 @@ import { childrenOf } from './xml';
 
 const pageNumber = /^(page |página |[-–] ?)?\d{1,2}( (of|de) \d{1,2}| ?[-–])?$/i;
 
-/** The headers, the body, the notes and the footers, in that order. */
-export function readDocument(file: WordFile): Piece[] {
-  const mainPath = relationshipsOf(file, '').find(({ type }) => type === 'officeDocument')?.target;
+/** The pieces are the headers, the body, the notes and the footers, in that order. */
+export function readDocument(file: WordFile): { pieces: Piece[]; struckOut: string[] } {
+  const topParts = relationshipsOf(file, '');
+  const mainPath = topParts.find(({ type }) => type === 'officeDocument')?.target;
   const document = readPart(file, mainPath);
   if (!mainPath || document?.name !== 'w:document') throw notWord();
 
@@ -18,6 +20,15 @@ export function readDocument(file: WordFile): Piece[] {
   const styles = readStyles(readPart(file, pathsOf('styles')[0]));
   const nextMarker = createListMarkers(readPart(file, pathsOf('numbering')[0]));
   const noteMarks = new Map<string, string>();
+  const struckOut: string[] = [];
+
+  const aroundBody = surroundingsOf(mainPath);
+  const statisticsPath = topParts.find(({ type }) => /^extended-?properties$/i.test(type))?.target;
+  const setup = {
+    document,
+    settings: readPart(file, pathsOf('settings')[0]),
+    statistics: readPart(file, statisticsPath),
+  };
 
   function pathsOf(wanted: string) {
     return [...new Set(related.filter(({ type }) => type === wanted).map(({ target }) => target))];
@@ -37,6 +48,7 @@ export function readDocument(file: WordFile): Piece[] {
       styles,
       nextMarker,
       noteMark,
+      reportStruckOut: (passage) => struckOut.push(passage),
       targetOf: (id = '') => targets.get(id),
       readPart: (other) => readPart(file, other),
     };
@@ -44,7 +56,8 @@ export function readDocument(file: WordFile): Piece[] {
 
   /** First, odd and even pages often repeat one header. */
   function readMargins(type: 'header' | 'footer') {
-    const margins = pathsOf(type).map((path) =>
+    const paths = shownMargins(type, setup).flatMap((id) => aroundBody.targetOf(id) ?? []);
+    const margins = paths.map((path) =>
       readPieces(readPart(file, path), surroundingsOf(path)).flatMap(withoutPageNumber),
     );
 
@@ -55,21 +68,26 @@ export function readDocument(file: WordFile): Piece[] {
     const around = surroundingsOf(path);
 
     return childrenOf(readPart(file, path)).flatMap((note) => {
+      // Its place in the text was deleted or struck out.
+      if (!noteMarks.has(`${note.name}${note.attributes['w:id']}`)) return [];
+
       const pieces = readPieces(note, around);
       const [first, ...rest] = pieces;
       if (first?.kind !== 'line') return pieces;
 
       const mark = noteMark(note.name, note.attributes['w:id']);
-      return [plainLine(`${mark} ${first.text.trim()}`), ...rest];
+      return [{ ...first, text: `${mark} ${first.text.trim()}` }, ...rest];
     });
   }
 
-  return [
+  const pieces = [
     ...readMargins('header'),
-    ...readPieces(document, surroundingsOf(mainPath)),
+    ...readPieces(document, aroundBody),
     ...[...pathsOf('footnotes'), ...pathsOf('endnotes')].flatMap(readNotes),
     ...readMargins('footer'),
   ];
+
+  return { pieces, struckOut: struckOut.filter(Boolean) };
 }
 
 function withoutPageNumber(piece: Piece): Piece[] {

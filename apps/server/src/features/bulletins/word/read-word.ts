@@ -1,10 +1,15 @@
 import { posix } from 'node:path';
+import { shorten } from '@parish/presentation';
 import { Refusal } from '../../../refusal';
 import type { Publisher } from '../pieces/masthead';
 import { type AddressOf, placePictures } from '../pieces/place-pictures';
 import { toEdition } from '../pieces/to-edition';
 import { readDocument } from './read-document';
 import { openWordFile, type WordFile } from './word-file';
+
+// How much struck-out text the report lists.
+const mostPassages = 50;
+const longestPassage = 200;
 
 export async function readWord(bytes: Buffer, publisher: Publisher, addressOf: AddressOf) {
   const file = await openWordFile(bytes);
@@ -22,7 +27,10 @@ export async function readWord(bytes: Buffer, publisher: Publisher, addressOf: A
 }
 
 export function readEdition(file: WordFile, publisher: Publisher) {
-  return toEdition(readDocument(file), publisher);
+  const { pieces, struckOut } = readDocument(file);
+  const listed = struckOut.slice(0, mostPassages).map((text) => shorten(text, longestPassage));
+
+  return { ...toEdition(pieces, publisher), struckOut: listed };
 }
 
 function pictureAt(file: WordFile, path = ''): Uint8Array {

@@ -1,6 +1,6 @@
 import type { XmlElement } from '@rgrove/parse-xml';
 import type { Line, Look } from '../pieces/pieces';
-import { child, findAll, setting } from './xml';
+import { child, findAll, isOn, setting } from './xml';
 
 // What Word uses when a document names no size: 10 points.
 const unstatedSize = 20;
@@ -37,8 +37,14 @@ export function readStyles(root: XmlElement | undefined) {
     return isOn(nearest(ownersOf(run, paragraph), 'w:rPr', 'w:vanish'));
   }
 
-  function fontOf(run: XmlElement, paragraph: XmlElement): string | undefined {
-    return nearest(ownersOf(run, paragraph), 'w:rPr', 'w:rFonts')?.attributes['w:ascii'];
+  function isStruckOut(run: XmlElement, paragraph: XmlElement): boolean {
+    const owners = ownersOf(run, paragraph);
+
+    return ['w:strike', 'w:dstrike'].some((name) => isOn(nearest(owners, 'w:rPr', name)));
+  }
+
+  function fontOf(run: XmlElement, paragraph: XmlElement): string {
+    return nearest(ownersOf(run, paragraph), 'w:rPr', 'w:rFonts')?.attributes['w:ascii'] ?? '';
   }
 
   function lookOf(run: XmlElement, paragraph: XmlElement): Look {
@@ -66,7 +72,7 @@ export function readStyles(root: XmlElement | undefined) {
     return nearest([paragraph, ...lineage(styleIdOf(paragraph))], 'w:pPr', 'w:numPr');
   }
 
-  return { isHidden, fontOf, lookOf, roleOf, listOf };
+  return { isHidden, isStruckOut, fontOf, lookOf, roleOf, listOf };
 }
 
 function styleIdOf(paragraph: XmlElement): string {
@@ -75,8 +81,4 @@ function styleIdOf(paragraph: XmlElement): string {
 
 function nearest(owners: XmlElement[], group: string, property: string) {
   return owners.map((owner) => child(child(owner, group), property)).find(Boolean);
-}
-
-function isOn(toggle: XmlElement | undefined): boolean {
-  return toggle !== undefined && !['0', 'false', 'off'].includes(toggle.attributes['w:val'] ?? '');
 }

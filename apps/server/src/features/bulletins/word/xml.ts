@@ -19,3 +19,7 @@ export function findAll(parent: XmlElement | undefined, name: string): XmlElemen
     element.name === name ? [element] : findAll(element, name),
   );
 }
+
+export function isOn(toggle: XmlElement | undefined): boolean {
+  return toggle !== undefined && !['0', 'false', 'off'].includes(toggle.attributes['w:val'] ?? '');
+}
