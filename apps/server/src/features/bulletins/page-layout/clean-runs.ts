@@ -1,12 +1,9 @@
+import { withPlainCapitals } from './drop-capitals';
 import { widthOf } from './geometry';
-import { usualSize } from './items';
 import type { Run } from './page';
 
 const furthestShadow = 0.2;
 const leaders = /(?:[.·] ?){5,}|(?:… ?){2,}\.*/g;
-
-const smallestDropCapital = 1.8;
-const mostDropCapitals = 20;
 
 /** Undoes what a page's design did to its text: shadows, dot leaders and drop capitals. */
 export function cleanRuns(runs: Run[]): Run[] {
@@ -44,32 +41,4 @@ function splitAtLeaders(run: Run): Run[] {
     left: placeOf(index),
     right: placeOf(index + text.length),
   }));
-}
-
-/** Sets each drop capital like the first of the lines beside it. */
-function withPlainCapitals(runs: Run[]): Run[] {
-  const smallest = smallestDropCapital * usualSize(runs);
-  const capitals = runs.filter(
-    ({ text, size }) => size >= smallest && /^[“"¡¿]?\p{Lu}$/u.test(text),
-  );
-  if (capitals.length > mostDropCapitals) return runs;
-
-  return runs.map((run) => {
-    const first = capitals.includes(run) ? firstRunBeside(run, runs) : undefined;
-
-    return first ? { ...first, text: run.text, left: run.left, right: first.left } : run;
-  });
-}
-
-function firstRunBeside(capital: Run, runs: Run[]): Run | undefined {
-  const beside = runs.filter(
-    (run) =>
-      capital.size >= smallestDropCapital * run.size &&
-      Math.abs(run.left - capital.right) < run.size &&
-      run.left > capital.left &&
-      run.top > capital.top - run.size / 2 &&
-      run.top < capital.bottom,
-  );
-
-  return beside.sort((a, b) => a.top - b.top)[0];
 }

@@ -1,17 +1,14 @@
+import { isGarbled } from './garbled';
 import { heightOf, isLevel, widthOf } from './geometry';
 import { isSameSize, lengthOf, type TextLine } from './items';
 import { pairsOf, shareOf, sum } from './lists';
 import type { PageContent, PageFault } from './page';
 import { contactDetail, startsMidSentence, startsWithDay } from './wording';
 
-/** Control characters, private-use characters and the mark for an unknown one. */
-export const unreadable = /[\p{Cc}\p{Co}\p{Cn}\p{Cs}\ufffd]/gu;
-
 const fewestCharacters = 20;
 
 /** A page that is mostly pictures and has less text than this has its words in the pictures. */
 const fewestCharactersOnPictures = 150;
-const mostGarbledCharacters = 7;
 
 const fewestDaysInGrid = 24;
 const fewestWeekdaysInGrid = 5;
@@ -28,8 +25,7 @@ export function faultOf(
   lines: TextLine[],
   isFirst: boolean,
 ): PageFault | undefined {
-  if (lengthOf(lines.filter(({ text }) => isGarbled(text))) > mostGarbledCharacters)
-    return 'garbled';
+  if (isGarbled(lines.map(({ text }) => text))) return 'garbled';
   if (lacksText(page, lines)) return 'noText';
   if (isMonthGrid(lines)) return 'grid';
 
@@ -41,24 +37,6 @@ function lacksText({ width, height, pictures }: PageContent, lines: TextLine[]):
   const isMostlyPictures = pictured > (width * height) / 2;
 
   return lengthOf(lines) < (isMostlyPictures ? fewestCharactersOnPictures : fewestCharacters);
-}
-
-/** A font with a wrong table of characters gives signs, or letters that spell nothing. */
-function isGarbled(text: string): boolean {
-  const words = text.split(' ').filter((word) => word.length > 2 && !contactDetail.test(word));
-  if (words.some((word) => word.slice(1).search(unreadable) >= 0)) return true;
-
-  const nonsense = words.filter(isNonsense).join('');
-  const unknown = text.match(unreadable) ?? [];
-  return nonsense.length + unknown.length > Math.max(text.length / 3, mostGarbledCharacters);
-}
-
-function isNonsense(word: string): boolean {
-  const hasNoVowels = /[b-df-hj-np-tv-xz]{6}|^[b-df-hj-np-tv-xz]{5}$/i.test(word);
-  const hasSignsWithin = /\p{L}[\\^`{}[\]<>=#$%¤¦¨¬¯±¶¸]+\p{L}/u.test(word);
-  const isAllAccents = /[\u00a1-\u024f]{5}/.test(word);
-
-  return hasNoVowels || hasSignsWithin || isAllAccents;
 }
 
 function isMonthGrid(lines: TextLine[]): boolean {
@@ -76,13 +54,13 @@ function isAdvertisements({ pictures }: PageContent, lines: TextLine[]): boolean
   const prose = lines.filter(
     ({ text }) => text.length >= shortestProseLine && startsMidSentence(text),
   );
-  if (lines.length < fewestAdvertisementLines || prose.length > lines.length / 6) return false;
+  if (lines.length < fewestAdvertisementLines || prose.length > lines.length / 4) return false;
 
   const contacts = lines.filter(({ text }) => contactDetail.test(text)).length;
   const trades = lines.filter(({ text }) => trade.test(text)).length;
   if (contacts >= fewestAdvertisers && trades >= fewestAdvertisers / 2) return true;
 
-  const isMotley = shareOf(pairsOf(lines), ([one, next]) => !isSameSize(one, next)) > 1 / 2;
+  const isMotley = shareOf(pairsOf(lines), ([one, next]) => !isSameSize(one, next)) > 1 / 3;
   const sizes = new Set(lines.map(({ size }) => size)).size;
   return (
     isMotley &&

@@ -1,5 +1,5 @@
-import { boundsOf, isBeneath, middleOf, sharedHeight } from './geometry';
-import { isNextLine, type TextLine } from './items';
+import { boundsOf, isBeneath, isLevel, middleOf, sharedWidth } from './geometry';
+import { isNextLine, type TextLine, usualSize } from './items';
 
 export type Cell = TextLine[];
 
@@ -8,7 +8,7 @@ export type Row = Cell[];
 
 /** With more lines, it is a column of the page. */
 const mostCellLines = 6;
-const centringTolerance = 0.2;
+const alignmentTolerance = 0.3;
 const widestHeadingGap = 2.5;
 const plainlyLarger = 1.15;
 
@@ -45,12 +45,24 @@ function cellsAfter(lines: TextLine[], index: number): Cell[] {
     if (!first || cell.length > mostCellLines) return cells;
 
     const isBeside = first.top < row.bottom && first.top > row.top - mostCellLines * first.size;
-    if (!isBeside) return cells;
+    const before = cells.at(-1);
+    if (!isBeside || (before && !areAligned(before, cell))) return cells;
+
+    const gap = { ...first, left: row.right, right: first.left };
+    if (lines.some((line) => isLevel(line, gap) && sharedWidth(line, gap) > 0)) return cells;
 
     cells.push(cell);
     row = boundsOf([row, ...cell]);
     start += cell.length;
   }
+}
+
+/** A row's cells share their top, their middle or their bottom. */
+function areAligned(cell: Cell, other: Cell): boolean {
+  const [a, b] = [boundsOf(cell), boundsOf(other)];
+  const offsets = [a.top - b.top, middleOf(a) - middleOf(b), a.bottom - b.bottom];
+
+  return offsets.some((offset) => Math.abs(offset) < alignmentTolerance * usualSize(cell));
 }
 
 function cellAt(lines: TextLine[], leftEdge: number): Cell {
@@ -74,11 +86,11 @@ function firstCell(loose: TextLine[], others: Cell[]): Cell {
 
     stack.unshift(line);
     const offCentre = Math.abs(middleOf(boundsOf(stack)) - middleOf(row));
-    if (offCentre < centringTolerance * line.size) return stack;
+    if (offCentre < alignmentTolerance * line.size) return stack;
   }
 
   const beside = stack.filter((line) => middleOf(line) > row.top);
-  return sharedHeight(boundsOf(beside), row) > 0 ? beside : [];
+  return others.some((cell) => areAligned(beside, cell)) ? beside : [];
 }
 
 /** The headings of two columns may follow each other in the file, far from the text beneath them. */

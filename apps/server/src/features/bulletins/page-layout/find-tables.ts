@@ -5,7 +5,7 @@ import { boundsOf, columnsOf, isBeneath, sharedWidth } from './geometry';
 import { type Item, type TextLine, usualSize } from './items';
 import { chunkWhile, median, shareOf } from './lists';
 import type { Box } from './page';
-import { startsMidSentence } from './wording';
+import { startsMidSentence, startsWithTime } from './wording';
 
 type ReadCell = (lines: TextLine[]) => Piece[];
 
@@ -70,14 +70,18 @@ function columnOf(cell: Cell, columns: Box[]): number {
   return shares.indexOf(Math.max(...shares));
 }
 
-/** A table that is no schedule, such as a staff directory, keeps each short row on one line. */
+/**
+ * A table that is no schedule, such as a staff directory, keeps each short row on one line. So does
+ * a list of times, which is later put under the day above it.
+ */
 function readGrid(grid: Row[], readCell: ReadCell): Piece[] {
   const cells = grid.map((row) => row.map(readCell));
   const pieces = piecesOfTable(cells);
 
+  const listsTimes = grid.every(([first]) => startsWithTime(first?.[0]?.text ?? ''));
   const isSchedule = pieces.some(({ kind }) => kind === 'row');
   const holdsNotices = shareOf(cells.flat(), (cell) => cell.length > 1) > 1 / 3;
-  if (isSchedule || holdsNotices) return pieces;
+  if (!listsTimes && (isSchedule || holdsNotices)) return pieces;
 
   return cells.map((row, index) => {
     const texts = row.flat().flatMap((piece) => (piece.kind === 'line' ? [piece.text] : []));

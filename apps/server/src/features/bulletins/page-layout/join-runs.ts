@@ -7,7 +7,7 @@ import { isBullet } from './wording';
 
 type NumberedRun = Run & { order: number };
 
-const narrowestSpace = 0.13;
+const narrowestSpace = 0.16;
 const widestSpace = 0.4;
 const deepestOverlap = 0.5;
 const widestBulletGap = 3;
@@ -84,11 +84,18 @@ function textOf(runs: Run[]): string {
     const before = runs[index - 1];
     if (!before) return isBullet(run.text) ? '• ' : run.text;
 
+    if (areCents(before, run)) return `.${run.text}`;
+
     const isApart =
       run.left - before.right - tracking > narrowestSpace * Math.max(before.size, run.size);
     return isApart || lacksSpace(before, run) ? ` ${run.text}` : run.text;
   });
   return parts.join('').replace('  ', ' ').trim();
+}
+
+/** A price may have small raised cents in place of a point. */
+function areCents(before: Run, after: Run): boolean {
+  return /\$\d+$/.test(before.text) && /^\d\d$/.test(after.text) && !isSameSize(before, after);
 }
 
 /** Some programs count a closing space in a run's width, so that two words seem to touch. */

@@ -22,7 +22,7 @@ export function createRespacer(drawnText: string) {
   return function respace(text: string): string {
     const letters = text.replaceAll(/\s/g, '');
 
-    if (!isLetterSpaced(text.split(' '))) {
+    if (!isLetterSpaced(text.split(' ')) && !/^\S \S$/.test(text)) {
       if (drawnLetters.startsWith(letters, passed)) passed += letters.length;
       return text;
     }

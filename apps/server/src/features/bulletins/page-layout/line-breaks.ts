@@ -16,32 +16,51 @@ import {
 /** What a group of evenly spaced lines is, judged by all its lines. */
 type Genre = 'prose' | 'entries' | 'unknown';
 
-const shortestProseLine = 38;
+const shortestOpenPhrase = 24;
 const narrowestIndent = 0.8;
-const fewestVerses = 3;
+const fewestListLines = 3;
 
-/** Groups evenly spaced lines, and parts them only where the writer broke the line. */
+/** Takes evenly spaced lines, and parts them only where the writer broke the line. */
 export function splitAtTypedBreaks(lines: MeasuredLine[]): MeasuredLine[][] {
   const genre = genreOf(lines);
+  const listed = unmarkedItems(lines);
 
-  return chunkWhile(lines, (above, below) => wraps(above, below, genre));
+  return chunkWhile(lines, (above, below) =>
+    wraps(above, below, listed.has(above) ? 'entries' : genre),
+  );
+}
+
+/** Bullets that are drawn as shapes leave no text, only indented lines after a colon. */
+function unmarkedItems(lines: MeasuredLine[]): Set<MeasuredLine> {
+  const items = new Set<MeasuredLine>();
+
+  for (const [above, below] of pairsOf(lines)) {
+    const opensList = above.text.endsWith(':') && isIndented(above, below);
+
+    if (opensList || (items.has(above) && !isIndented(below, above))) items.add(below);
+  }
+  return items;
 }
 
 function genreOf(lines: MeasuredLine[]): Genre {
   const entries = lines.filter(startsLikeEntry);
+  const boldEntries = lines.filter((line) => line.startsBold && startsEntry(line.text));
   if (entries.length > 1 && entries.length >= lines.length / 3) return 'entries';
+  if (boldEntries.length >= fewestListLines) return 'entries';
 
   const breaks = pairsOf(lines).filter(([above, below]) => looksAlike(above, below));
   const isProse = shareOf(breaks, ([above, below]) => readsOn(above, below)) >= 1 / 3;
   if (isProse) return 'prose';
 
   // Verse, an address or a list of names: no line reads on into the next.
-  return breaks.length >= fewestVerses ? 'entries' : 'unknown';
+  return breaks.length >= fewestListLines ? 'entries' : 'unknown';
 }
 
 function wraps(above: MeasuredLine, below: MeasuredLine, genre: Genre): boolean {
   if (!isSameSize(above, below) || !isNearlyFull(above, below)) return false;
   if (startsListItem(below.text) && !endsWithNumber(above, below, genre)) return false;
+  if (genre === 'entries' && startsEntry(below.text) && !breaksWithinEntry(above, below))
+    return false;
   if (endsMidSentence(above.text)) return true;
   if (!looksAlike(above, below)) return false;
   if (startsMidSentence(below.text)) return true;
@@ -51,12 +70,23 @@ function wraps(above: MeasuredLine, below: MeasuredLine, genre: Genre): boolean 
 
   if (endsSentence(above.text)) {
     const startsAfresh = isIndented(above, below) || (below.startsBold && !above.endsBold);
-    return genre === 'prose' && isFull(above, below) && !startsAfresh;
+    return isFull(above, below) && !startsAfresh && !above.text.endsWith(':');
   }
   if (genre === 'prose') return isFull(above, below) || above.room < widthOf(above) / 8;
 
-  const isLong = above.text.length >= shortestProseLine || startsListItem(above.text);
-  return isLong && isFull(above, below) && !contactDetail.test(lastWord(above.text));
+  return isFull(above, below) && (isOpenPhrase(above) || startsListItem(above.text));
+}
+
+/** "Rosary on Monday at / 7:00 PM" */
+function breaksWithinEntry(above: MeasuredLine, below: MeasuredLine): boolean {
+  return above.endsBold === below.startsBold && /( (at|on|from|las?|el)|\S-)$/.test(above.text);
+}
+
+/** Running words that stop short, unlike a name, an address or a line that ends with a time. */
+function isOpenPhrase({ text }: MeasuredLine): boolean {
+  const isClosed = /([\d.)]|\d ?[ap]m)$/i.test(text) || contactDetail.test(lastWord(text));
+
+  return text.length >= shortestOpenPhrase && / \p{Ll}.* \p{Ll}/u.test(text) && !isClosed;
 }
 
 /** "… on March / 14. All are welcome" is no numbered list. */
@@ -93,11 +123,9 @@ function startsLikeEntry(line: MeasuredLine): boolean {
 }
 
 function hangsFromEntry(above: MeasuredLine, below: MeasuredLine): boolean {
-  return startsListItem(above.text)
-    ? isIndented(above, below)
-    : startsLikeEntry(above) &&
-        above.text.length >= shortestProseLine &&
-        !/[\d.]$|[ap]m$/i.test(above.text);
+  if (startsListItem(above.text)) return isIndented(above, below);
+
+  return startsLikeEntry(above) && isOpenPhrase(above);
 }
 
 function isIndented(above: MeasuredLine, below: MeasuredLine): boolean {

@@ -43,6 +43,6 @@ export interface PageReading {
 
 export interface Reading {
   pages: PageReading[];
-  /** Headers and footers that were taken off the pages. They may tell the title and the date. */
+  /** Headers and footers, which may tell the title and the date. Those that repeat are on no page. */
   runningHeads: string[];
 }

@@ -2,63 +2,83 @@ import { tellsTime } from '../pieces/schedule-lines';
 import { isBeneath, isLevel } from './geometry';
 import { isSameSize, type TextLine } from './items';
 import { chunkWhile, shareOf } from './lists';
-import { startsMidSentence, startsWithDay, startsWithValue } from './wording';
+import { startsMidSentence, startsWithDay, startsWithTime, startsWithValue } from './wording';
+
+interface Pair {
+  label: TextLine;
+  value: TextLine;
+}
 
 const widestRowGap = 2;
-const longestLabel = 32;
 const furthestValue = 20;
+const longestLabel = 32;
 
 /**
  * A schedule may be made of one text box of labels and another of values. This moves each value to
  * just after its label, where a table would have it.
  */
 export function pairLists(lines: TextLine[]): TextLine[] {
-  const lists = chunkWhile(
-    lines,
-    (above, below) =>
-      isSameSize(above, below) && isBeneath(below, above, widestRowGap * above.size),
-  );
-  const orders = new Map<TextLine, number>();
+  const lists = chunkWhile(lines, areOneList);
+  const labelByValue = new Map<TextLine, TextLine>();
 
   for (const values of lists) {
-    const labels = values.map((value) => nearestOnLeft(value, lines));
-    if (!arePaired(labels, values)) continue;
+    const pairs = values.flatMap((value) => pairOf(value, lines));
+    const [first] = pairs;
+    if (!first || first.value !== values[0]) continue;
 
-    let order = 0;
-    for (const [index, value] of values.entries()) {
-      const label = labels[index];
+    const labels = lists.find((list) => list.includes(first.label)) ?? [];
+    if (!arePaired(pairs, labels, values)) continue;
 
-      if (label) order = orders.get(label) ?? label.order;
-      orders.set(value, order);
+    // A value's second line has no label beside it, and stays with the first.
+    let { label } = first;
+    for (const value of values) {
+      label = pairs.find((pair) => pair.value === value)?.label ?? label;
+      labelByValue.set(value, label);
     }
   }
 
-  const orderOf = (line: TextLine) => orders.get(line) ?? line.order;
-  return lines.toSorted(
-    (a, b) => orderOf(a) - orderOf(b) || Number(orders.has(a)) - Number(orders.has(b)),
-  );
+  const byLabel = Map.groupBy(lines, (line) => labelByValue.get(line));
+  const after = (label: TextLine | undefined): TextLine[] =>
+    (byLabel.get(label) ?? []).flatMap((line) => [line, ...after(line)]);
+
+  return after(undefined);
 }
 
-function nearestOnLeft(value: TextLine, lines: TextLine[]): TextLine | undefined {
+function areOneList(above: TextLine, below: TextLine): boolean {
+  return isSameSize(above, below) && isBeneath(below, above, widestRowGap * above.size);
+}
+
+function pairOf(value: TextLine, lines: TextLine[]): Pair[] {
   const reach = value.left - furthestValue * value.size;
-
-  return lines
+  const [label] = lines
     .filter((line) => line.right < value.left && line.right > reach && isLevel(line, value))
-    .sort((a, b) => b.right - a.right)[0];
+    .sort((a, b) => b.right - a.right);
+
+  return label ? [{ label, value }] : [];
 }
 
-function arePaired(beside: (TextLine | undefined)[], values: TextLine[]): boolean {
-  const labels = beside.filter((label) => label !== undefined).map(({ text }) => text);
-  const areLabels = labels.every(
-    (text) => text.length <= longestLabel && !tellsTime(text) && !startsMidSentence(text),
+function arePaired(pairs: Pair[], labels: TextLine[], values: TextLine[]): boolean {
+  const areBrief = pairs.every(
+    ({ label, value }) =>
+      label.text.length <= longestLabel &&
+      !startsMidSentence(label.text) &&
+      !startsMidSentence(value.text),
   );
-  if (!beside[0] || labels.length < 2 || !areLabels) return false;
+  if (!areBrief || values.some(awaitsValue)) return false;
 
-  const texts = values.map(({ text }) => text);
-  const awaitsValue = (text: string) => startsWithDay(text) || text.endsWith(':');
+  const areValues = shareOf(values, ({ text }) => startsWithValue(text)) > 2 / 3;
+  if (pairs.length === 1) return areValues && labels.length === 1 && labels.every(isBareLabel);
 
-  return (
-    shareOf(texts, startsWithValue) > 2 / 3 ||
-    (labels.every(awaitsValue) && !texts.some(awaitsValue))
-  );
+  const areTimes = labels.every(({ text }) => startsWithTime(text));
+  if (areTimes) return !areValues && labels.length === pairs.length;
+
+  return pairs.every(({ label }) => !tellsTime(label.text) && (areValues || awaitsValue(label)));
+}
+
+function isBareLabel(line: TextLine): boolean {
+  return awaitsValue(line) && !tellsTime(line.text);
+}
+
+function awaitsValue({ text }: TextLine): boolean {
+  return startsWithDay(text) || text.endsWith(':');
 }

@@ -1,6 +1,6 @@
-import { isBeneath, middleOf, overlaps } from './geometry';
+import { middleOf, overlaps } from './geometry';
 import { type Figure, type Frame, isSameSize, isText, lengthOf } from './items';
-import { looksAlike, readsOn, splitAtTypedBreaks } from './line-breaks';
+import { looksAlike, readsOn } from './line-breaks';
 import { isFull, isNearlyFull, measure, type MeasuredLine } from './line-room';
 import { chunkWhile, pairsOf } from './lists';
 import { endsSentence, startsEntry } from './wording';
@@ -50,12 +50,9 @@ export function toPassages(frames: Frame[]): Passage[] {
 }
 
 function splitAtSpace(lines: MeasuredLine[]): MeasuredLine[][] {
-  const near = chunkWhile(lines, (above, below) =>
-    isBeneath(
-      { ...below, left: above.left, right: above.right },
-      above,
-      widestLeading * below.size,
-    ),
+  const near = chunkWhile(
+    lines,
+    (above, below) => below.top - above.bottom <= widestLeading * below.size,
   );
 
   return near.flatMap((group) => {

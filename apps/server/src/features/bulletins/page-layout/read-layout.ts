@@ -1,14 +1,17 @@
 import { plainLine } from '../pieces/pieces';
+import { hasCoverOnRight } from './booklet';
 import { cleanRuns } from './clean-runs';
 import { closeGaps } from './close-gaps';
-import { faultOf, unreadable } from './faults';
+import { faultOf } from './faults';
+import { withoutUnreadable } from './garbled';
 import { boundsOf, turn } from './geometry';
 import { vocabularyOf } from './hyphens';
 import { type Figure, type TextLine, usualSize } from './items';
 import { joinRuns } from './join-runs';
-import type { PageContent, PageReading, Picture, Reading } from './page';
+import type { Box, PageContent, PageReading, Picture, Reading } from './page';
+import { mendPageBreaks } from './page-breaks';
 import { readLines } from './read-lines';
-import { findRunningHeads, marginLines } from './running-heads';
+import { findRunningHeads, headerOf } from './running-heads';
 import type { Usage } from './to-pieces';
 
 interface TurnedText {
@@ -35,14 +38,15 @@ export function readLayout(contents: PageContent[]): Reading {
     bodySize: usualSize(lines),
   };
 
-  return {
-    runningHeads: [...new Set(readable(pages.flatMap(marginLines)).map(({ text }) => text))],
-    pages: pages.map((page, index) => {
-      const body = page.lines.filter((line) => !heads.has(line));
+  const readings = pages.map((page, index) => {
+    const body = page.lines.filter((line) => !heads.has(line));
 
-      return readPage({ ...page, lines: body }, index === 0, usage);
-    }),
-  };
+    return readPage({ ...page, lines: body }, index === 0, usage);
+  });
+  mendPageBreaks(readings, usage.vocabulary);
+
+  const inMargins = readable([...pages.flatMap(headerOf), ...heads]);
+  return { pages: readings, runningHeads: [...new Set(inMargins.map(({ text }) => text))] };
 }
 
 function withLines(content: PageContent): Page {
@@ -74,15 +78,18 @@ function readPage(page: Page, isFirst: boolean, usage: Usage): PageReading {
     ...page.pictures.map(pictureInset),
     ...page.turned.map((text) => turnedInset(text, usage)),
   ];
-  return {
-    fault: faultOf(page, lines, isFirst),
-    pieces: readLines(readable(page.lines), insets, usage),
-  };
+  const fold = isFirst && hasCoverOnRight(page, page.lines) ? page.width / 2 : -Infinity;
+  const sides = [({ left }: Box) => left >= fold, ({ left }: Box) => left < fold];
+  const pieces = sides.flatMap((isOnSide) =>
+    readLines(readable(page.lines).filter(isOnSide), insets.filter(isOnSide), usage),
+  );
+
+  return { fault: faultOf(page, lines, isFirst), pieces };
 }
 
 function readable(lines: TextLine[]): TextLine[] {
   return lines
-    .map((line) => ({ ...line, text: line.text.replaceAll(unreadable, '').trim() }))
+    .map((line) => ({ ...line, text: withoutUnreadable(line.text) }))
     .filter(({ text }) => /[^\s•_=*~-]/.test(text));
 }
 

@@ -37,8 +37,13 @@ export function findRunningHeads(pages: Page[]): Set<TextLine> {
   return new Set([...repeated, ...numbers]);
 }
 
+/** A header may tell the title or the date, even one that no other page repeats. */
+export function headerOf(page: Page): TextLine[] {
+  return marginLines(page).filter(({ top }) => top < page.height / 2);
+}
+
 /** The first and the last line of a page, where they stand apart in its margin. */
-export function marginLines({ height, lines }: Page): TextLine[] {
+function marginLines({ height, lines }: Page): TextLine[] {
   const strips = stripsOf(lines);
   const isInMargin = ({ top, bottom }: TextLine) =>
     bottom < marginShare * height || top > (1 - marginShare) * height;

@@ -3,9 +3,9 @@ import { joinLines, type Vocabulary } from './hyphens';
 import { type Frame, lengthOf, usualSize } from './items';
 import { looksAlike, splitAtTypedBreaks } from './line-breaks';
 import { isFull, type MeasuredLine } from './line-room';
-import { chunkWhile } from './lists';
+import { chunkWhile, pairsOf } from './lists';
 import { toPassages } from './passages';
-import { endsSentence, startsEntry, startsListItem } from './wording';
+import { endsSentence, isInCapitals, startsEntry, startsListItem } from './wording';
 
 /** What is known of the whole bulletin. */
 export interface Usage {
@@ -17,6 +17,7 @@ type Paragraph = MeasuredLine[];
 
 const headingScale = 1.2;
 const displayScale = 1.5;
+const mostHeadingLines = 3;
 const mostHeadingsInARow = 2;
 
 /** After more characters than this, a typed break starts a paragraph and not just a line. */
@@ -31,46 +32,58 @@ export function toPieces(frames: Frame[], usage: Usage): Piece[] {
 }
 
 function readPassage(lines: MeasuredLine[], usage: Usage): Line[] {
-  const paragraphs = chunkWhile(splitAtTypedBreaks(lines), (above, below) =>
-    areOneHeading(above.at(-1), below[0], usage),
-  ).map((parts) => parts.flat());
+  const byLook = chunkWhile(splitAtTypedBreaks(lines), haveOneLook).map((alike) =>
+    isOneHeading(alike.flat(), usage) ? [alike.flat()] : alike,
+  );
+  const paragraphs = byLook.flat();
 
   // Many lines in one look are a notice or a list, however bold, and not so many headings.
-  const plain = new Set(
-    chunkWhile(
-      paragraphs,
-      ([above], [below]) =>
-        !!above && !!below && looksAlike(above, below) && above.isBold === below.isBold,
-    )
-      .filter((alike) => alike.length > mostHeadingsInARow)
-      .flat(),
-  );
+  const listed = byLook.filter((alike) => alike.length > mostHeadingsInARow).flat();
+  const plain = new Set([...listed, ...boldNames(paragraphs)]);
 
   return paragraphs.map((paragraph, index) => {
     const above = paragraphs[index - 1];
-    const line = toLine(paragraph, usage);
     const followsLineBreak =
       above !== undefined && Math.max(lengthOf(above), lengthOf(paragraph)) <= longestEntry;
 
     const isPlain = plain.has(paragraph) && usualSize(paragraph) < displayScale * usage.bodySize;
     const look = isPlain ? { isBold: false, size: halfPoints(usage.bodySize) } : {};
 
-    return { ...line, ...look, followsLineBreak };
+    return { ...toLine(paragraph, usage), ...look, followsLineBreak };
   });
 }
 
-function areOneHeading(
-  above: MeasuredLine | undefined,
-  below: MeasuredLine | undefined,
-  { bodySize }: Usage,
-): boolean {
-  if (!above || !below || above.size < headingScale * bodySize) return false;
-  if (!above.isBold && above.size < displayScale * bodySize) return false;
+function haveOneLook([above]: Paragraph, [below]: Paragraph): boolean {
+  if (!above || !below) return false;
 
-  const areSeparate =
-    endsSentence(above.text) ||
-    [above, below].some(({ text }) => startsEntry(text) || startsListItem(text));
-  return looksAlike(above, below) && isFull(above, below) && !areSeparate;
+  return looksAlike(above, below) && above.isBold === below.isBold;
+}
+
+/** Whether lines in one look are a heading that was too long for its column. */
+function isOneHeading(lines: MeasuredLine[], { bodySize }: Usage): boolean {
+  if (lines.length > mostHeadingLines) return false;
+
+  return pairsOf(lines).every(([above, below]) => {
+    if (!isFull(above, below) || endsSentence(above.text)) return false;
+    if (above.size >= displayScale * bodySize) return !/\d/.test(below.text);
+
+    const isEntry = [above, below].some(({ text }) => startsEntry(text) || startsListItem(text));
+    const isLarge = above.size >= headingScale * bodySize;
+    const standsOut = above.isBold || (isLarge && isInCapitals(above.text));
+
+    return standsOut && !isEntry && (isLarge || !below.text.includes(' '));
+  });
+}
+
+/** A staff directory has a bold name above each short entry, in the entry's own size. */
+function boldNames(paragraphs: Paragraph[]): Paragraph[] {
+  const isBold = (paragraph: Paragraph) => paragraph.every((line) => line.isBold);
+  const names = pairsOf(paragraphs)
+    .filter(([name, entry]) => isBold(name) && !isBold(entry) && entry.length === 1)
+    .filter(([name, entry]) => usualSize(name) === usualSize(entry))
+    .map(([name]) => name);
+
+  return names.length > mostHeadingsInARow ? names : [];
 }
 
 function toLine(paragraph: Paragraph, { vocabulary }: Usage): Line {

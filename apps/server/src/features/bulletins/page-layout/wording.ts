@@ -15,7 +15,7 @@ export const contactDetail = /\d{3}[-. ]\d{4}\b|\w@\w|www\.|\w\.(com|org|net)\b/
 
 /** A lone shape, arrow or tick. A cross is none, since it marks the name of someone who has died. */
 export function isBullet(text: string): boolean {
-  return /^[•·∙‣⁃■-◿☐-☒♦✓✔❑-❖➔-➿⬛-⬯⮚-⮟\p{Co}]$/u.test(text);
+  return /^[•·∙‣⁃■-◿☐-☒♦✓✔❑-❖➔-➿⬛-⬯⮚-⮟→]$/u.test(text);
 }
 
 export function isListNumber(text: string): boolean {
@@ -39,7 +39,11 @@ export function startsWithDay(text: string): boolean {
 
 /** A time, a sum of money or a phone number. */
 export function startsWithValue(text: string): boolean {
-  return /^(\d{1,2}(:\d\d| ?[ap]\.?m\b)|[-(]?\$ ?\d|\(?\d{3}\)?[-. ]\d{3})/i.test(text);
+  return startsWithTime(text) || /^([-(]?\$ ?\d|\(?\d{3}\)?[-. ]\d{3})/.test(text);
+}
+
+export function startsWithTime(text: string): boolean {
+  return /^\d{1,2}(:\d\d| ?[ap]\.? ?m\b)/i.test(text);
 }
 
 export function startsMidSentence(text: string): boolean {
