@@ -1,5 +1,5 @@
 import { boundsOf, isBeneath, isLevel, middleOf, sharedWidth } from './geometry';
-import { isNextLine, type TextLine, usualSize } from './items';
+import { isNextLine, standsOut, type TextLine, usualSize } from './items';
 
 export type Cell = TextLine[];
 
@@ -24,11 +24,12 @@ export function findRows(lines: TextLine[]): Row[] {
 
     const others = cellsAfter(lines, index);
     const first = others.length > 0 ? firstCell(loose, others) : [];
-    if (first.length === 0 || areSeparateBoxes([first, ...others], lines)) continue;
+    const end = index + 1 + others.flat().length;
+    if (first.length === 0 || areSeparateBoxes([first, ...others], lines[end], lines)) continue;
 
     rows.push(...loose.slice(0, -first.length).map((above) => [[above]]), [first, ...others]);
     loose = [];
-    next = index + 1 + others.flat().length;
+    next = end;
   }
   return [...rows, ...loose.map((line) => [[line]])];
 }
@@ -93,16 +94,22 @@ function firstCell(loose: TextLine[], others: Cell[]): Cell {
   return others.some((cell) => areAligned(beside, cell)) ? beside : [];
 }
 
-/** The headings of two columns may follow each other in the file, far from the text beneath them. */
-function areSeparateBoxes(row: Row, lines: TextLine[]): boolean {
-  const beneath = row.map((cell) => {
-    const last = cell.at(-1);
-    const below =
-      last && lines.filter((line) => isBeneath(line, last, widestHeadingGap * last.size));
-    const [nearest] = below?.sort((a, b) => a.top - b.top) ?? [];
+/**
+ * Two boxes that stand side by side, each under its heading, may follow each other in the file. A
+ * table's header differs in that the row beneath it comes next.
+ */
+function areSeparateBoxes(row: Row, next: TextLine | undefined, lines: TextLine[]): boolean {
+  const bodies = row.map(([heading]) => {
+    if (!heading) return undefined;
 
-    return last && nearest && last.size > nearest.size * plainlyLarger ? nearest : undefined;
+    const [body] = lines
+      .filter((line) => isBeneath(line, heading, widestHeadingGap * heading.size))
+      .sort((a, b) => a.top - b.top);
+    if (!body || !standsOut(heading, body)) return undefined;
+
+    const isHeader = next && isLevel(next, body) && heading.size < plainlyLarger * body.size;
+    return isHeader ? undefined : body;
   });
 
-  return !beneath.includes(undefined) && new Set(beneath).size === row.length;
+  return !bodies.includes(undefined) && new Set(bodies).size === row.length;
 }

@@ -41,6 +41,11 @@ export function isSameSize(one: { size: number }, other: { size: number }): bool
   return Math.abs(one.size - other.size) <= sizeTolerance * Math.max(one.size, other.size);
 }
 
+/** Whether a line could be the heading of another. */
+export function standsOut(heading: TextLine, line: TextLine): boolean {
+  return isSameSize(heading, line) ? heading.isBold && !line.isBold : heading.size > line.size;
+}
+
 /** Whether two lines are as close as those of a paragraph. */
 export function isNextLine(above: TextLine, below: TextLine): boolean {
   return isBeneath(below, above, widestLeading * Math.min(above.size, below.size));

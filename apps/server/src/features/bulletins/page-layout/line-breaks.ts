@@ -23,27 +23,27 @@ const fewestListLines = 3;
 /** Takes evenly spaced lines, and parts them only where the writer broke the line. */
 export function splitAtTypedBreaks(lines: MeasuredLine[]): MeasuredLine[][] {
   const genre = genreOf(lines);
-  const listed = unmarkedItems(lines);
 
   return chunkWhile(lines, (above, below) =>
-    wraps(above, below, listed.has(above) ? 'entries' : genre),
+    wraps(above, below, above.isListed ? 'entries' : genre),
   );
 }
 
 /** Bullets that are drawn as shapes leave no text, only indented lines after a colon. */
-function unmarkedItems(lines: MeasuredLine[]): Set<MeasuredLine> {
-  const items = new Set<MeasuredLine>();
-
+export function markListed(lines: MeasuredLine[]): void {
   for (const [above, below] of pairsOf(lines)) {
     const opensList = above.text.endsWith(':') && isIndented(above, below);
 
-    if (opensList || (items.has(above) && !isIndented(below, above))) items.add(below);
+    below.isListed = opensList || (above.isListed && Math.abs(below.left - above.left) < 1);
   }
-  return items;
 }
 
 function genreOf(lines: MeasuredLine[]): Genre {
-  const entries = lines.filter(startsLikeEntry);
+  const entries = lines.filter((line, index) => {
+    const above = lines[index - 1];
+
+    return startsLikeEntry(line) && !(above && readsOn(above, line));
+  });
   const boldEntries = lines.filter((line) => line.startsBold && startsEntry(line.text));
   if (entries.length > 1 && entries.length >= lines.length / 3) return 'entries';
   if (boldEntries.length >= fewestListLines) return 'entries';

@@ -6,6 +6,8 @@ import { firstWord } from './wording';
 export interface MeasuredLine extends TextLine {
   /** In points: how much more would have fitted on the line. */
   room: number;
+  /** It is in a list whose bullets are not text. */
+  isListed: boolean;
 }
 
 /** A word's width is only estimated from its length, so the estimate is given this much more. */
@@ -25,7 +27,7 @@ export function measure(line: TextLine, frame: Box, obstacles: Box[]): MeasuredL
   const after = Math.min(frame.right, ...onRight) - line.right;
 
   const isCentred = Math.abs(before - after) < line.size;
-  return { ...line, room: isCentred ? before + after : after };
+  return { ...line, isListed: false, room: isCentred ? before + after : after };
 }
 
 /** Whether the next line's first word would not have fitted on this one. */

@@ -1,6 +1,6 @@
 import { middleOf, overlaps } from './geometry';
 import { type Figure, type Frame, isSameSize, isText, lengthOf } from './items';
-import { looksAlike, readsOn } from './line-breaks';
+import { looksAlike, markListed, readsOn } from './line-breaks';
 import { isFull, isNearlyFull, measure, type MeasuredLine } from './line-room';
 import { chunkWhile, pairsOf } from './lists';
 import { endsSentence, startsEntry } from './wording';
@@ -29,6 +29,7 @@ export function toPassages(frames: Frame[]): Passage[] {
     const items = frame.items.map((item) => (isText(item) ? measure(item, frame, within) : item));
     const lines = items.filter((item) => item.kind === 'text');
     const starts = new Set(splitAtSpace(lines).map(([first]) => first));
+    markListed(lines);
 
     for (const item of items) {
       if (item.kind !== 'text') {

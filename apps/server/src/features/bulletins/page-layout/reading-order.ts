@@ -1,5 +1,5 @@
 import { boundsOf, columnsOf, heightOf, isLevel, stripsOf, widthOf } from './geometry';
-import { type Frame, isSameSize, isText, type TextLine } from './items';
+import { type Frame, isText, standsOut } from './items';
 
 /** Frames that overlap are trimmed by these shares of their size, until a gap shows. */
 const trims = [0, 0.03, 0.1, 0.25, 0.45];
@@ -78,8 +78,4 @@ function headsSection(strip: Frame[], above: Frame[], below: Frame[]): boolean {
 
   const startsColumns = second !== undefined && isText(second) && isLevel(first, second);
   return startsColumns && standsOut(heading, second);
-}
-
-function standsOut(heading: TextLine, line: TextLine): boolean {
-  return isSameSize(heading, line) ? heading.isBold && !line.isBold : heading.size > line.size;
 }

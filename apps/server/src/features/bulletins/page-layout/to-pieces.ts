@@ -71,7 +71,9 @@ function isOneHeading(lines: MeasuredLine[], { bodySize }: Usage): boolean {
     const isLarge = above.size >= headingScale * bodySize;
     const standsOut = above.isBold || (isLarge && isInCapitals(above.text));
 
-    return standsOut && !isEntry && (isLarge || !below.text.includes(' '));
+    return (
+      standsOut && !isEntry && (isLarge || isInCapitals(above.text) || !below.text.includes(' '))
+    );
   });
 }
 
