@@ -8,6 +8,12 @@ test.each([
   ['Sign up at https://example.org/picnic.', 'https://example.org/picnic'],
   ['(see www.example.org)', 'http://www.example.org'],
   ['Write to Ann <ann@example.org>', 'mailto:ann@example.org'],
+  ['Visit StMary.Org today', 'http://StMary.Org'],
+  ['Visit stmary.church today', 'http://stmary.church'],
+  ['Visit www.diocesi.it today', 'http://www.diocesi.it'],
+  ['Sign up at forms.gle/a1B2', 'http://forms.gle/a1B2'],
+  ['See example.org.It has the times', 'http://example.org'],
+  ['Ask ann@example.org.In May we meet', 'mailto:ann@example.org'],
   ['Call (217) 555-0142 today', 'tel:2175550142'],
 ])('"%s" links to %s', (text, url) => {
   expect(urlsIn(text)).toEqual([url]);
@@ -15,6 +21,11 @@ test.each([
 
 test.each([
   'Jn 3:16-18',
+  'Thanks to all.It was good',
+  'thanks to all.it was good',
+  'THANKS TO ALL.IT WAS GOOD',
+  'Come early.Church opens at 8',
+  'Gracias a todos.Es un honor',
   'Mass at 10:30 a.m. on 2027-01-10',
   'javascript:alert(1)',
   'otherapp://pay',

@@ -1,4 +1,4 @@
-import { Autolinker } from 'autolinker';
+import { Autolinker, type Match } from 'autolinker';
 
 interface Span {
   text: string;
@@ -7,10 +7,17 @@ interface Span {
 
 const openable = /^(https?|mailto|tel):/i;
 
+// Hundreds of ordinary words, such as "it", "in" and "family", can end a web address too.
+const usualEnding = /\.(com|org|net|edu|gov)(\.[a-z]{2})?$/i;
+const otherEnding = /\.(church|info|app|io|co|tv|fm|us|ca|mx|uk|ie|va)$/;
+const endingWithPath = /^[^/]+\.[a-z]+\/./;
+const sentenceAfterAddress = /(\.(?:com|org|net|edu|gov))\.(?=[A-Z][a-z])/g;
+
 /** Cuts a text into spans. Those that are web addresses, emails or phone numbers have a URL. */
 export function findLinks(text: string): Span[] {
   // Autolinker reads HTML, and would skip <office@example.org> as a tag.
-  const matches = Autolinker.parse(text.replace(/[<>]/g, ' '));
+  const searched = text.replace(/[<>]/g, ' ').replace(sentenceAfterAddress, '$1 ');
+  const matches = Autolinker.parse(searched).filter((match) => !isMissingSpace(match));
   const spans: Span[] = [];
   let end = 0;
 
@@ -26,4 +33,12 @@ export function findLinks(text: string): Span[] {
   }
 
   return [...spans, { text: text.slice(end) }];
+}
+
+/** Whether what looks like a web address is only two sentences run together: "Thanks to all.It was". */
+function isMissingSpace(match: Match): boolean {
+  if (match.type !== 'url' || match.getUrlMatchType() === 'scheme') return false;
+
+  const signsOfAddress = [/^www\./i, usualEnding, otherEnding, endingWithPath];
+  return !signsOfAddress.some((sign) => sign.test(match.getMatchedText()));
 }

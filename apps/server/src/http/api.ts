@@ -23,6 +23,8 @@ export async function createApi(context: Context) {
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUSTED_PROXIES,
+    // A link often gains a slash as it is passed on.
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: sendError,
     clientErrorHandler: sendConnectionError,
     // Ends a request that trickles in, and so never counts as silent.

@@ -26,21 +26,19 @@ const options = {
 } as const;
 
 export function detailsRoutes(pages: Api, context: Context): void {
-  for (const path of ['/:shortName', '/:shortName/']) {
-    pages.get(path, options, async (request, reply) => {
-      const language = languageOf(request);
-      const { shortName } = request.params;
-      const invitation = await request.inLane('joining', () => findInvitation(context, shortName));
+  pages.get('/:shortName', options, async (request, reply) => {
+    const language = languageOf(request);
+    const { shortName } = request.params;
+    const invitation = await request.inLane('joining', () => findInvitation(context, shortName));
 
-      const typed = TypedDetails.parse({ nonce: createToken(), by: 'phone' });
-      const preview = {
-        url: `${context.settings.PUBLIC_URL}/${invitation.shortName}`,
-        description: wording[language].invitation,
-      };
+    const typed = TypedDetails.parse({ nonce: createToken(), by: 'phone' });
+    const preview = {
+      url: `${context.settings.PUBLIC_URL}/${invitation.shortName}`,
+      description: wording[language].invitation,
+    };
 
-      return sendPage(reply, { ...detailsPage(invitation, { language, typed }), preview });
-    });
-  }
+    return sendPage(reply, { ...detailsPage(invitation, { language, typed }), preview });
+  });
 
   pages.post(
     '/:shortName',
