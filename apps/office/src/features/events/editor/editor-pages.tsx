@@ -1,6 +1,7 @@
 import { EditTarget, useEditableEvent } from '@parish/editing';
 import { useParams, useSearchParams } from 'react-router';
 import { useServices } from '../../../data/services';
+import { useGrant } from '../../../data/use-grant';
 import { NotFoundPage } from '../../../ui/error-pages';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
@@ -19,6 +20,7 @@ export function NewEventPage() {
 
 export function EditEventPage() {
   const { api } = useServices();
+  const { parish } = useGrant();
   const date = useChosenDate();
   const [search] = useSearchParams();
   const target = EditTarget.safeParse({
@@ -27,8 +29,9 @@ export function EditEventPage() {
   }).data;
 
   const query = useEditableEvent(api, target);
+  const isOfAnotherParish = query.data !== undefined && query.data.parishId !== parish.id;
 
-  if (!target) return <NotFoundPage />;
+  if (!target || isOfAnotherParish) return <NotFoundPage />;
 
   return (
     <Page title="Edit event" back={{ to: `..?date=${date}`, label: 'Events' }}>

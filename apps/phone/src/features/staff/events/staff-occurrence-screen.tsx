@@ -42,6 +42,8 @@ function OneDate({
   // The summary needs the parish's churches, which need not wait for the event.
   useParish(parish.id);
 
+  if (query.data && query.data.event.parishId !== parish.id) return <NotFoundScreen />;
+
   return (
     <Screen title={t(`events.category.${category}`)} onRefresh={query.refetch}>
       {query.data ? (

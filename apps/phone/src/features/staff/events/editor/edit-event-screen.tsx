@@ -28,6 +28,7 @@ function EditEvent({ parish, target }: { parish: ParishSummary; target: EditTarg
   useParish(parish.id);
 
   const query = useEditableEvent(api, target);
+  if (query.data && query.data.parishId !== parish.id) return <NotFoundScreen />;
   if (query.data) return <EventEditor parish={parish} target={target} event={query.data} />;
 
   return (
