@@ -1,5 +1,5 @@
 import { errors } from '@parish/phone/src/i18n/en/errors';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { answerAlert } from './support/account';
 import { addressOfPicture, openEditor, paragraphs } from './support/bulletins';
 import { given, server } from './support/server';
@@ -146,4 +146,33 @@ test('text that is too long is kept whole, and saving says so', async () => {
 
   expect(await screen.findByText(/^Something is too long/)).toBeVisible();
   expect(screen.getByLabelText('Text').props.value).toBe(letter);
+});
+
+test('a block’s type is changed', async () => {
+  const { savedBlocks } = await editDraft({ blocks: paragraphs('News') });
+
+  await tap('button', /News$/);
+  await tap('button', 'Change to: Heading');
+
+  expect(await savedBlocks()).toEqual([{ type: 'heading', text: 'News' }]);
+});
+
+test('a block is joined to the one above', async () => {
+  const { savedBlocks } = await editDraft({ blocks: paragraphs('Dear', 'friends') });
+
+  await tap('button', /friends$/);
+  await tap('button', 'Join to the one above');
+
+  expect(await savedBlocks()).toEqual(paragraphs('Dear friends'));
+});
+
+test('a block is split at the cursor', async () => {
+  const { savedBlocks } = await editDraft({ blocks: paragraphs('One Two') });
+  await tap('button', /Two$/);
+
+  const nativeEvent = { selection: { start: 3, end: 3 } };
+  await fireEvent(screen.getByLabelText('Text'), 'selectionChange', { nativeEvent });
+  await tap('button', 'Split at the cursor');
+
+  expect(await savedBlocks()).toEqual(paragraphs('One', 'Two'));
 });

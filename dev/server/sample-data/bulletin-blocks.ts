@@ -49,7 +49,15 @@ export function sampleBlocks({
   return [
     { type: 'heading', text: words.letterHeading },
     { type: 'paragraph', text: letter.join('\n\n') },
-    { type: 'schedule', title: words.weekTitle, rows: scheduleRows(occurrences, sunday, language) },
+    {
+      type: 'schedule',
+      title: words.weekTitle,
+      week: { firstDay: sunday, language },
+      rows: scheduleRows(occurrences, sunday, language).map((row) => ({
+        ...row,
+        origin: 'calendar',
+      })),
+    },
     { type: 'heading', text: words.newsHeading },
     ...news.map((item): Block => ({ type: 'announcement', ...item })),
     { type: 'image', imageUrl: artwork.imageUrl, text: artwork.credit, description: artwork.title },

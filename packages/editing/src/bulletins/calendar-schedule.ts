@@ -11,7 +11,9 @@ export function editRow(row: ScheduleRow, changes: Partial<ScheduleRow>): Schedu
 /** The calendar's rows, then those that staff added. The first filling replaces every row. */
 export function fillSchedule(block: Block, week: ScheduleWeek, fresh: ScheduleRow[]) {
   const added = block.week ? lastingRows(block, block.week.firstDay, week.firstDay) : [];
-  const filled = fresh.map((row): ScheduleRow => ({ origin: 'calendar', ...row }));
+  const filled = fresh.map((row): ScheduleRow =>
+    row.origin ? row : { ...row, origin: 'calendar' },
+  );
 
   return { week, rows: [...filled, ...added] };
 }

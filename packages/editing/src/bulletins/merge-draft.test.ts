@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { draftOf } from './edition-draft';
+import { draftOf, withTry } from './edition-draft';
 import { mergeDraft } from './merge-draft';
 
 const saved = (texts, fields = {}) => ({
@@ -57,4 +57,47 @@ test('whatever either editor wrote is there exactly once', () => {
     }),
     { seed: 1 },
   );
+});
+
+function typedAfterLostReply() {
+  const withNew = (draft, text) => ({
+    ...draft,
+    blocks: [...draft.base.blocks, { type: 'paragraph', text, key: 'new' }],
+  });
+
+  return withNew(
+    withTry(withNew(opened(), 'Dear'), () => 'spare'),
+    'Dear friends',
+  );
+}
+
+test('my own save, whose reply was lost, is not taken for a colleague’s', () => {
+  const mine = typedAfterLostReply();
+
+  const draft = mergeDraft(mine, saved(['a', 'b', 'c', 'Dear']));
+
+  expect(draft).toMatchObject({ blocks: mine.blocks, isMerged: false, base: { version: 2 } });
+});
+
+test('my paragraph is not doubled when a colleague saved on top of my lost save', () => {
+  const { blocks } = mergeDraft(typedAfterLostReply(), saved(['a2', 'b', 'c', 'Dear']));
+
+  expect(blocks.map(({ text }) => text)).toEqual(['a2', 'b', 'c', 'Dear friends']);
+});
+
+test('their change to a page that I left out is set aside with that page', () => {
+  const page = { number: 1, imageUrl: '/v1/images/page', shownAs: 'text', setAside: [] };
+  const onPage = (text) => [{ type: 'paragraph', text, page: 1 }];
+  const mine = {
+    ...draftOf(saved([], { blocks: onPage('a'), pages: [page], version: 1 })),
+    blocks: [],
+    pages: [{ ...page, shownAs: 'leftOut', setAside: onPage('a') }],
+  };
+
+  const draft = mergeDraft(mine, saved([], { blocks: onPage('a2'), pages: [page] }));
+
+  expect(draft).toMatchObject({
+    blocks: [],
+    pages: [{ setAside: [{ text: 'a' }, { text: 'a2' }] }],
+  });
 });

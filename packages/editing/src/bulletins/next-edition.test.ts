@@ -23,3 +23,23 @@ test.each([
 ])('on %s, the edition after that of 3 January is dated %s', (today, date) => {
   expect(nextEditionFrom(edition, today).editionDate).toBe(date);
 });
+
+test('the next edition has neither the last one’s printed pages nor their numbers', () => {
+  const pages = [{ number: 2, imageUrl: '/v1/images/page', shownAs: 'picture', setAside: [] }];
+  const blocks = [
+    { type: 'paragraph', text: 'Welcome.', page: 1 },
+    { type: 'image', imageUrl: '/v1/images/page', page: 2 },
+  ];
+
+  const next = nextEditionFrom({ ...edition, blocks, pages }, '2027-01-07');
+
+  expect([next.blocks, next.pages]).toEqual([edition.blocks, undefined]);
+});
+
+test('the next edition has none of the last one’s intentions', () => {
+  const blocks = [{ type: 'schedule', rows: [{ label: 'Sunday', value: '8:00\nIntention: Ann' }] }];
+
+  const next = nextEditionFrom({ ...edition, blocks }, '2027-01-07');
+
+  expect(next.blocks[0].rows).toEqual([{ label: 'Sunday', value: '8:00' }]);
+});

@@ -2,13 +2,13 @@ import type { Client } from '@parish/client';
 import type { Block, Bulletin, Edition, ScheduleRow } from '@parish/contract';
 import { addDays, datesBetween, daysBetween, sundayOnOrAfter } from '@parish/liturgy/dates';
 import { languages } from '@parish/liturgy/vocabulary';
-import { dayLabel, timeCategoryNames } from '@parish/presentation';
+import { dayLabel, timeCategoryNames, withoutIntentionLines } from '@parish/presentation';
 import { fillSchedule, lastingRows } from './calendar-schedule';
 import { fetchWeek, rowsOfWeek } from './week-schedule';
 
 /**
- * The same blocks on the same weekday, in the first later week that has not passed. The title, cover
- * and printed pages are left behind, so that last Sunday's cannot go out again by oversight.
+ * The same blocks on the same weekday, in the first later week that has not passed. The title, cover,
+ * printed pages and intentions are left behind, so that last Sunday's cannot go out again by oversight.
  */
 export function nextEditionFrom(last: Edition, today: string) {
   const editionDate = last.editionDate
@@ -17,7 +17,12 @@ export function nextEditionFrom(last: Edition, today: string) {
 
   const blocks = last.blocks
     .filter((block) => !last.pages?.some(({ imageUrl }) => imageUrl === block.imageUrl))
-    .map((block): Block => ({ ...block, page: undefined }));
+    .map((block): Block => ({
+      ...block,
+      page: undefined,
+      text: block.text && withoutIntentionLines(block.text),
+      rows: block.rows?.map((row) => ({ ...row, value: withoutIntentionLines(row.value) })),
+    }));
 
   return { title: '', editionDate, coverArtId: null, blocks };
 }

@@ -1,5 +1,6 @@
 // No word is lost here, and nothing is cut to fit: the editors mark what has become too long.
 import { isWrittenRow, limits, type Block, type ScheduleRow } from '@parish/contract';
+import { withoutIntentionLines } from '@parish/presentation';
 
 /** The types that hold only words, and so can be changed, joined and split. */
 export const wordBlockTypes = ['heading', 'paragraph', 'announcement', 'schedule'] as const;
@@ -123,7 +124,8 @@ const startsWithTime = new RegExp(`^${time}`, 'i');
 const labelledLine = new RegExp(`^(.{1,40}?)(?::\\s|:$|\\t|\\s(?=${time}))(.*)$`, 'i');
 
 function rowOf(line: string): ScheduleRow | undefined {
-  const [, label, value = ''] = labelledLine.exec(line.trim()) ?? [];
+  // An intention belongs to the Mass above it.
+  const [, label, value = ''] = labelledLine.exec(withoutIntentionLines(line).trim()) ?? [];
   if (label === undefined || startsWithTime.test(line.trim())) return undefined;
 
   return { label: label.trim(), value: value.trim() };

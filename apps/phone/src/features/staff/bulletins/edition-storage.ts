@@ -40,9 +40,10 @@ export function editionStorage(
     if (whole && typing) {
       storage.set(typingKey, JSON.stringify({ ...typing, copyId: whole.copyId }));
     } else {
-      whole = { draft, copyId: newId() };
-      storage.set(key, JSON.stringify({ ...draft, copyId: whole.copyId }));
+      const copyId = newId();
+      storage.set(key, JSON.stringify({ ...draft, copyId }));
       storage.remove(typingKey);
+      whole = { draft, copyId };
     }
   }
 
