@@ -5,14 +5,17 @@ const calibriLigatures: Record<string, string> = { Ɵ: 'ti', Ʃ: 'tt', Ō: 'ft',
 
 /** Spells out ligatures and symbol fonts, and drops characters that have no shape. */
 export function plainCharacters(text: string, font: string): string {
-  return withoutSymbols(text, font)
-    .replaceAll(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'))
+  return withoutLigatures(withoutSymbols(text, font))
     .replaceAll(/[ƟƩƞƫ]|(?<=\p{Ll}|^)Ō/gu, (letter) => calibriLigatures[letter] ?? letter)
     .replaceAll(/[\u200b\u2060\ufeff]|\u00ad(?!$)/g, '')
     .replaceAll(/[\u00ad\u2010\u2011]/g, '-')
     .replaceAll(/[\t\p{Zs}]+/gu, ' ')
     .normalize('NFC')
     .trim();
+}
+
+export function withoutLigatures(text: string): string {
+  return text.replaceAll(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'));
 }
 
 function withoutSymbols(text: string, font: string): string {

@@ -21,14 +21,14 @@ export function closeGaps(parts: TextLine[]): TextLine[] {
     if (line.length === 1) return line;
 
     const neighbours = [lines[index - 1] ?? [], lines[index + 1] ?? []];
-    const tabStops = neighbours.flatMap(tabStopsOf);
+    const tabStops = new Set(neighbours.flatMap(tabStopsOf));
     if (isJustified(line, neighbours)) return merge(line);
 
     const cells = chunkWhile(line, (before, after) => {
       if (before === line[0] && isListNumber(before.text)) return true;
       if (before.text === '$') return true;
 
-      const isAtTabStop = tabStops.some((stop) => isAligned(stop, after.left));
+      const isAtTabStop = tabStops.has(Math.round(after.left));
       return gapBetween(before, after) <= widestWordGap && !isAtTabStop;
     });
     return cells.flatMap(merge);
@@ -50,7 +50,7 @@ function isAligned(one: number, other: number): boolean {
 function tabStopsOf(line: TextLine[]): number[] {
   return pairsOf(line)
     .filter(([before, after]) => gapBetween(before, after) > widestWordGap)
-    .map(([, after]) => after.left);
+    .flatMap(([, { left }]) => [Math.floor(left), Math.ceil(left)]);
 }
 
 /** Justifying a line widens all its spaces alike, until it ends where its neighbours do. */

@@ -99,6 +99,8 @@ function firstCell(loose: TextLine[], others: Cell[]): Cell {
  * table's header differs in that the row beneath it comes next.
  */
 function areSeparateBoxes(row: Row, next: TextLine | undefined, lines: TextLine[]): boolean {
+  const returnsLeft = next !== undefined && next.left < boundsOf(row[0] ?? []).right;
+
   const bodies = row.map(([heading]) => {
     if (!heading) return undefined;
 
@@ -107,7 +109,7 @@ function areSeparateBoxes(row: Row, next: TextLine | undefined, lines: TextLine[
       .sort((a, b) => a.top - b.top);
     if (!body || !standsOut(heading, body)) return undefined;
 
-    const isHeader = next && isLevel(next, body) && heading.size < plainlyLarger * body.size;
+    const isHeader = returnsLeft && isLevel(next, body) && heading.size < plainlyLarger * body.size;
     return isHeader ? undefined : body;
   });
 

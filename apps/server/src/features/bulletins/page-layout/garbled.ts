@@ -6,6 +6,10 @@ const unreadable = /[\p{Cc}\p{Co}\p{Cn}\p{Cs}\ufffd]/gu;
 /** One or two odd words may be names or abbreviations. */
 const fewestNonsenseWords = 3;
 
+/** About two letters in five are vowels in real text. */
+const leastVowelShare = 0.2;
+const fewestLettersToJudge = 25;
+
 export function withoutUnreadable(text: string): string {
   return text.replaceAll(unreadable, '').trim();
 }
@@ -23,9 +27,18 @@ function hasSpoiledWord(line: string): boolean {
 }
 
 function nonsenseIn(line: string): string[] {
-  const nonsense = line.split(' ').filter((word) => isNonsense(word) && !contactDetail.test(word));
+  const words = line.split(' ').filter((word) => !contactDetail.test(word));
+  const long = words.filter((word) => /^([a-z]{5,}|[A-Z]{6,})$/.test(word));
+  if (lacksVowels(long.join(''))) return long;
 
+  const nonsense = words.filter(isNonsense);
   return nonsense.join('').length > line.length / 4 ? nonsense : [];
+}
+
+function lacksVowels(letters: string): boolean {
+  const vowels = letters.match(/[aeiouy]/gi) ?? [];
+
+  return letters.length >= fewestLettersToJudge && vowels.length < leastVowelShare * letters.length;
 }
 
 function isNonsense(word: string): boolean {

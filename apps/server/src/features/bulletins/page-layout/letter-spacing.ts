@@ -1,7 +1,11 @@
+import { withoutLigatures } from './characters';
 import { shareOf } from './lists';
 
 const fewestLetters = 3;
 const leastShareAlone = 0.6;
+
+/** In characters. Text that is drawn off the page is not reported, and has to be passed over. */
+const furthestSkip = 5_000;
 
 /** Whether most of these parts of a line are single characters. */
 export function isLetterSpaced(parts: string[]): boolean {
@@ -11,26 +15,30 @@ export function isLetterSpaced(parts: string[]): boolean {
 }
 
 /**
- * PDF.js reports a letter-spaced heading as "M A S S T I M E S". The drawn glyphs have only the
- * spaces that were typed, so the result looks each text up there, in the file's order.
+ * PDF.js takes any small gap for a space, and reports a letter-spaced heading as "M A S S T I M E S".
+ * The drawn glyphs have the spaces that were typed, so the result looks each text up there, in turn.
  */
-export function createRespacer(drawnText: string) {
-  const places = [...drawnText.matchAll(/\S/g)].map(({ index }) => index);
-  const drawnLetters = drawnText.replaceAll(/\s/g, '');
+export function createRespacer(glyphs: string) {
+  const drawn = withoutLigatures(glyphs);
+  const places = [...drawn.matchAll(/\S/g)].map(({ index }) => index);
+  const drawnLetters = drawn.replaceAll(/\s/g, '');
   let passed = 0;
 
   return function respace(text: string): string {
     const letters = text.replaceAll(/\s/g, '');
+    const skipped = drawnLetters.slice(passed, passed + furthestSkip).indexOf(letters);
+    if (skipped < 0) return text;
 
-    if (!isLetterSpaced(text.split(' ')) && !/^\S \S$/.test(text)) {
-      if (drawnLetters.startsWith(letters, passed)) passed += letters.length;
-      return text;
-    }
-
-    const start = drawnLetters.indexOf(letters, passed);
-    if (start < 0) return text;
-
+    const start = passed + skipped;
     passed = start + letters.length;
-    return drawnText.slice(places[start], places[passed]).trim();
+
+    const typed = drawn.slice(places[start], places[passed]).trim().split(/\s+/);
+    const reported = text.split(' ');
+
+    // Some programs draw no spaces at all, and only leave gaps.
+    const drawsSpaces = typed.length > reported.length / 2;
+    const isSpread = isLetterSpaced(reported) || /^\S \S$/.test(text);
+
+    return letters !== '' && (drawsSpaces || isSpread) ? typed.join(' ') : text;
   };
 }

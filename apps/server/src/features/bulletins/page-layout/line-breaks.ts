@@ -24,9 +24,11 @@ const fewestListLines = 3;
 export function splitAtTypedBreaks(lines: MeasuredLine[]): MeasuredLine[][] {
   const genre = genreOf(lines);
 
-  return chunkWhile(lines, (above, below) =>
-    wraps(above, below, above.isListed ? 'entries' : genre),
-  );
+  return chunkWhile(lines, (above, below) => {
+    if (genre === 'prose' && above !== lines[0] && isEmphasisWithin(above, below)) return true;
+
+    return wraps(above, below, above.isListed ? 'entries' : genre);
+  });
 }
 
 /** Bullets that are drawn as shapes leave no text, only indented lines after a colon. */
@@ -75,6 +77,18 @@ function wraps(above: MeasuredLine, below: MeasuredLine, genre: Genre): boolean 
   if (genre === 'prose') return isFull(above, below) || above.room < widthOf(above) / 8;
 
   return isFull(above, below) && (isOpenPhrase(above) || startsListItem(above.text));
+}
+
+/** A bold phrase within a sentence may fill a whole line, and is then no heading. */
+function isEmphasisWithin(above: MeasuredLine, below: MeasuredLine): boolean {
+  const mayBeHeading = !isSameSize(above, below) || isInCapitals(above.text);
+
+  return (
+    !mayBeHeading &&
+    isFull(above, below) &&
+    startsMidSentence(below.text) &&
+    !startsListItem(below.text)
+  );
 }
 
 /** "Rosary on Monday at / 7:00 PM" */

@@ -11,10 +11,16 @@ interface Page {
 const marginShare = 0.1;
 const narrowestGap = 0.4;
 
+/** In points. A larger date or Sunday is the heading of an article. */
+const largestHead = 12;
+
 const pageNumber =
   /^[-–— ]*((page|p[aá]g(ina|\.)?|p\.) ?)?\d{1,2}( ?(of|de|\/) ?\d{1,2})?[-–— ]*$/i;
 
-/** The page numbers, and the headers and footers that repeat. */
+const onlyDate = /^(\p{L}+\.? \d{1,2}(st|nd|rd|th)?,|\d{1,2} (de )?\p{L}+( de)?) \d{4}$/iu;
+const onlySunday = /^(the )?\S+ (sunday (of|in)|domingo del?) \p{L}+( \p{L}+)?$/iu;
+
+/** Page numbers, headers and footers that repeat, and later pages' headers that name the edition. */
 export function findRunningHeads(pages: Page[]): Set<TextLine> {
   const candidates = pages.flatMap((page, index) =>
     marginLines(page).map((line) => ({ line, page: index + 1 })),
@@ -34,7 +40,14 @@ export function findRunningHeads(pages: Page[]): Set<TextLine> {
     .flatMap((lines) => lines.filter(({ text }, index) => index > 0 || !contactDetail.test(text)));
   const numbers = candidates.map(({ line }) => line).filter(({ text }) => pageNumber.test(text));
 
-  return new Set([...repeated, ...numbers]);
+  const names = pages
+    .slice(1)
+    .flatMap(headerOf)
+    .filter(
+      ({ text, size }) => size <= largestHead && (onlyDate.test(text) || onlySunday.test(text)),
+    );
+
+  return new Set([...repeated, ...numbers, ...names]);
 }
 
 /** A header may tell the title or the date, even one that no other page repeats. */
