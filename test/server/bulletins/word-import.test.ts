@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { strToU8, zipSync } from 'fflate';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../support/test-server';
-import { media, paragraph, picture, wordDocument } from '../../support/word-document';
+import {
+  media,
+  paragraph,
+  paragraphOf,
+  picture,
+  run,
+  wordDocument,
+} from '../../support/word-document';
 
 const { given, context, stop } = await startTestServer();
 afterEach(() => vi.restoreAllMocks());
@@ -14,7 +21,7 @@ async function givenSecretary() {
 
   return {
     api,
-    send: (bytes, options = {}) => api.importWordBulletin(parish.id, new Blob([bytes]), options),
+    send: (bytes, options = {}) => api.importBulletin(parish.id, new Blob([bytes]), options),
     drafts: async () => (await api.listStaffBulletins(parish.id)).bulletins,
     pictures: () =>
       context.db.selectFrom('images').select('id').where('parishId', '=', parish.id).execute(),
@@ -48,6 +55,15 @@ test('a preview stores nothing', async () => {
 
   expect(report).toMatchObject({ added: 2, bulletinId: null });
   expect([await drafts(), await pictures()]).toEqual([[], []]);
+});
+
+test('a preview lists the words that were struck out', async () => {
+  const { send } = await givenSecretary();
+  const document = wordDocument([paragraphOf(run('Bingo', '<w:strike/>')), paragraph('Welcome')]);
+
+  const { struckOut } = await send(document, { dryRun: true });
+
+  expect(struckOut).toEqual(['Bingo']);
 });
 
 test('an import that is repeated after a lost reply makes one draft', async () => {
@@ -125,8 +141,11 @@ const compoundFile = (stream) =>
 test.each([
   ['a .doc', compoundFile('WordDocument'), 'older Office format'],
   ['an encrypted document', compoundFile('EncryptedPackage'), 'password'],
-  ['a PDF', '%PDF-1.7', 'This is a PDF'],
-  ['another kind of zip', zipSync({ 'content.xml': strToU8('<a/>') }), 'not a Word document'],
+  [
+    'another kind of zip',
+    zipSync({ 'content.xml': strToU8('<a/>') }),
+    'not a PDF or a Word document',
+  ],
   ['a file that was cut short', wordDocument([paragraph('News')]).subarray(0, 200), 'damaged'],
   ['broken markup', wordDocument(['<w:p>']), 'damaged'],
   ['a blank document', wordDocument([paragraph(' ')]), 'no text'],

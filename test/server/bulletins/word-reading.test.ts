@@ -113,6 +113,12 @@ test('a day on its own line labels the times beneath it', async () => {
   ]);
 });
 
+test('a day without a Mass keeps its row', async () => {
+  const [{ rows }] = await blocksOf([bold('Thursday:'), paragraph('No Mass')]);
+
+  expect(rows).toEqual([{ label: 'Thursday', value: 'No Mass' }]);
+});
+
 function numberingIn(format) {
   return part(
     'numbering',

@@ -131,6 +131,18 @@ test('a time that is merged across all the days is on each', async () => {
   ]);
 });
 
+test('days that share the top with another column still name their times', async () => {
+  const rows = await rowsOf([grid('Church|Sunday|Confession', 'St. Anne|9:00|Sat 3:00')]);
+
+  expect(rows).toEqual([['St. Anne', 'Sunday: 9:00\nConfession: Sat 3:00']]);
+});
+
+test('a table of times belongs to the day on the line above it', async () => {
+  const rows = await rowsOf([bold('Sunday'), grid('9:00|Vocations', '11:00|The parish')]);
+
+  expect(rows).toEqual([['Sunday', '9:00 · Vocations\n11:00 · The parish']]);
+});
+
 test('a first day without a Mass is not taken for a header', async () => {
   const rows = await rowsOf([grid('Monday|No Mass|Office closed', 'Tuesday|8:00|Vocations')]);
 
@@ -205,7 +217,7 @@ test('the roles still hold beneath a banner', async () => {
     table([cells('Mass', 'Lector', 'Usher'), banner, cells('9:00', '', 'Ben')]),
   ]);
 
-  expect(rows).toEqual([['9:00', 'Usher: Ben']]);
+  expect(rows).toEqual([['Sunday', '9:00 · Usher: Ben']]);
 });
 
 test('articles side by side each follow their heading', async () => {

@@ -3,6 +3,7 @@ import { monthName, weekdayName } from './date-words';
 import { tidy, type Piece } from './pieces';
 
 const time = /\b\d{1,2}:[0-5]\d|\b\d{1,2}\s?[ap]\.?\s?m\b|\b(noon|midnight|mediodía)\b/i;
+const noMass = /^(no (\S+ )?mass|no hay misa|sin misa)\b/i;
 const weekday = new RegExp(`^${weekdayName}`, 'iu');
 
 // "Monday, March 15", "Mon - Fri" or "Sábado 16 de enero".
@@ -50,41 +51,61 @@ export function fitsRow({ label, value }: ScheduleRow): boolean {
 /** Makes rows of the lines that were typed to look like a table of days or times. */
 export function withTypedRows(pieces: Piece[]): Piece[] {
   const found: Piece[] = [];
+  let isUnderDayLine = false;
 
   for (const [index, piece] of pieces.entries()) {
     const text = bodyText(piece);
-    const row = rowOf(text, found.at(-1)) ?? dayAboveTimes(text, bodyText(pieces[index + 1]));
+    const typed = rowOf(text, found.at(-1));
+    const day = typed ? undefined : dayAboveTimes(text, wholeText(pieces[index + 1]));
+    const entry: ScheduleRow | undefined = isUnderDayLine ? entryOf(piece) : undefined;
+    isUnderDayLine = day !== undefined || entry !== undefined;
 
-    found.push(row && fitsRow(row) ? { kind: 'row', ...row } : piece);
+    const row = typed ?? day ?? entry ?? (piece.kind === 'row' ? piece : undefined);
+    found.push(
+      row && fitsRow(row)
+        ? { kind: 'row', label: row.label.replace(/:$/, ''), value: row.value }
+        : piece,
+    );
   }
   return found;
 }
 
-function bodyText(piece: Piece | undefined): string {
-  return piece?.kind === 'line' && piece.role === 'body' ? piece.text : '';
+function bodyText(piece: Piece): string {
+  return piece.kind === 'line' && piece.role === 'body' ? piece.text : '';
+}
+
+function wholeText(piece: Piece | undefined): string {
+  if (piece?.kind === 'row') return [piece.label, piece.value].filter(Boolean).join(' · ');
+
+  return piece?.kind === 'line' ? piece.text : '';
 }
 
 /** Whether a list of times begins here, in a table or as typed lines. */
 export function beginsTimes(piece: Piece | undefined, below: Piece | undefined): boolean {
-  const text = piece?.kind === 'row' ? `${piece.label} ${piece.value}` : lineText(piece);
+  const text = wholeText(piece);
   const isDayWithTime = startsWithWeekday(text) && tellsTime(text);
 
   return (
-    startsWithTime(text) || isDayWithTime || dayAboveTimes(text, lineText(below)) !== undefined
+    startsWithTime(text) || isDayWithTime || dayAboveTimes(text, wholeText(below)) !== undefined
   );
 }
 
-function lineText(piece: Piece | undefined): string {
-  return piece?.kind === 'line' ? piece.text : '';
-}
-
-/** A day on a line of its own. The lines beneath it fill its row. */
+/** A day on a line of its own. The lines or table rows beneath it fill its row. */
 function dayAboveTimes(text: string, below: string): ScheduleRow | undefined {
   const label = tidy(text);
   const isDay = label.length <= longestDay && weekday.test(label) && !time.test(label);
-  if (!isDay || sentenceEnd.test(label)) return undefined;
 
-  return startsWithTime(below) ? { label, value: '' } : undefined;
+  return isDay && !sentenceEnd.test(label) && isEntry(below) ? { label, value: '' } : undefined;
+}
+
+function isEntry(text: string): boolean {
+  return startsWithTime(text) || noMass.test(text.trim());
+}
+
+function entryOf(piece: Piece): ScheduleRow | undefined {
+  const value = piece.kind === 'row' ? wholeText(piece) : tidy(bodyText(piece));
+
+  return isEntry(value) ? { label: '', value } : undefined;
 }
 
 function rowOf(text: string, above: Piece | undefined): ScheduleRow | undefined {

@@ -72,8 +72,10 @@ export function namesColumns(row: Row, below: Row = []): boolean {
 
   const areRoles = filled(names).length > 1 && filled(names).every(isRole);
   const isBolder = row.every(standsOut) && !below.every(standsOut);
-
-  return (
-    corner.length === 0 || areRoles || (!isDay(corner) && (isBolder || row.some(isColumnWord)))
+  const hasDayOverTime = row.some(
+    (cell, column) => isDay(cell) && startsWithTime(textOf(below[column])),
   );
+
+  if (corner.length === 0 || areRoles) return true;
+  return !isDay(corner) && (isBolder || hasDayOverTime || row.some(isColumnWord));
 }

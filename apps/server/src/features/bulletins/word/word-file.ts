@@ -54,9 +54,6 @@ function tagsIn(file: WordFile): number {
 function complaintAbout(bytes: Buffer): string | undefined {
   if (bytes.toString('latin1', 0, 2) === 'PK') return undefined;
 
-  if (bytes.toString('latin1', 0, 4) === '%PDF') {
-    return 'This is a PDF. Choose the Word document (.docx) that it was made from.';
-  }
   if (bytes.toString('hex', 0, 4) !== compoundFile) return notWord().message;
 
   return bytes.includes('EncryptedPackage', 0, 'utf16le')
@@ -65,7 +62,7 @@ function complaintAbout(bytes: Buffer): string | undefined {
 }
 
 export function notWord(): Refusal {
-  return new Refusal('bad_input', `This is not a Word document. ${saveAsDocx}`);
+  return new Refusal('bad_input', `This is not a PDF or a Word document. ${saveAsDocx}`);
 }
 
 function isMarkup(path: string): boolean {
