@@ -1,4 +1,5 @@
 import type { Context } from './context';
+import { bulletinCopyRoutes } from './features/bulletins/copies/routes';
 import { bulletinReaderRoutes } from './features/bulletins/editions/reader-routes';
 import { bulletinStaffRoutes } from './features/bulletins/editions/staff-routes';
 import { bulletinImportRoutes } from './features/bulletins/import/routes';
@@ -132,6 +133,7 @@ export async function createApp(context: Context): Promise<Api> {
   // Bulletins
   bulletinReaderRoutes(api, context);
   bulletinStaffRoutes(api, context);
+  bulletinCopyRoutes(api, context);
   bulletinImportRoutes(api, context);
 
   // Directory

@@ -1,4 +1,5 @@
 import type { Context } from './context';
+import { publishDueBulletins } from './features/bulletins/editions/publish-due';
 import { holdLateMessages } from './features/messaging/delivery/holds';
 import { readPushReceipts } from './features/messaging/delivery/push-receipts';
 import {
@@ -79,6 +80,7 @@ export async function startWorker(context: Context): Promise<void> {
   repeat(15, holdLateMessages);
   repeat(60, releaseOrphanedClaims);
   repeat(3, sendDueMessages);
+  repeat(3, publishDueBulletins);
 
   await workOnSingles(queues.singleMails, sendQueuedMail, { atOnce: 1, hoursWorthSending: 72 });
   // A whole congregation may text the keyword in the same minute.

@@ -5,6 +5,7 @@ import {
   type BulletinEdit,
   type NewBulletin,
   type PageQuery,
+  type Publishing,
 } from '@parish/contract';
 import { path } from './path';
 import type { Send } from './send';
@@ -33,10 +34,11 @@ export function bulletinRequests(send: Send) {
     saveBulletin: (id: string, json: BulletinEdit) =>
       send(path`/v1/bulletins/${id}`, Bulletin, { method: 'put', json }),
 
-    publishBulletin: (id: string, json: { version?: number } = {}) =>
+    /** Now or at a set time. It also emails an edition that is already published. */
+    publishBulletin: (id: string, json: Publishing = {}) =>
       send(path`/v1/bulletins/${id}/publish`, Bulletin, { method: 'post', json }),
 
-    /** Makes a published edition a draft again. */
+    /** Makes a published or scheduled edition a plain draft. */
     withdrawBulletin: (id: string) =>
       send(path`/v1/bulletins/${id}/withdraw`, Bulletin, { method: 'post' }),
 

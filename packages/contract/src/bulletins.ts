@@ -5,6 +5,7 @@ import { BulletinPage, NewPages } from './bulletin-pages';
 import { Id, LocalDate } from './fields';
 import { limits } from './limits';
 import { Instant } from './replies';
+import { WallTime } from './wall-time';
 
 export const BulletinSummary = z.object({
   id: Id,
@@ -19,6 +20,10 @@ export const BulletinSummary = z.object({
   publishedAt: Instant.nullable(),
   /** True once members have been told of it. They are never told twice. */
   announced: z.boolean(),
+  /** For a draft that will be published at a time on the parish's clock, and perhaps emailed then. */
+  schedule: z.object({ publishAt: WallTime, email: z.boolean() }).nullable().default(null),
+  /** The id of the sent message that emailed it. It is never emailed twice. */
+  emailId: Id.nullable().default(null),
   updatedAt: Instant,
   /** Goes up at each save, publishing and withdrawal. */
   version: z.number().int(),
@@ -69,5 +74,22 @@ export const BulletinEdit = z.object({
 });
 export type BulletinEdit = z.input<typeof BulletinEdit>;
 
-/** With a version, nobody publishes a colleague's changes unseen. */
-export const Publishing = z.object({ version: z.int32().optional() }).nullish();
+export const Publishing = z.object({
+  /** With a version, nobody publishes a colleague's changes unseen. */
+  version: z.int32().optional(),
+  /** Whether to email it to the parish's list, unless that has been done. */
+  email: z.boolean().optional(),
+  /** Without a time, it is published now. */
+  publishAt: WallTime.nullish(),
+});
+export type Publishing = z.infer<typeof Publishing>;
+
+/** Whether a request to publish would find nothing left to do. */
+export function isPublishedAs(
+  { status, schedule, emailId }: BulletinSummary,
+  { publishAt, email = false }: Publishing,
+): boolean {
+  if (!publishAt) return status === 'published' && (!email || emailId !== null);
+
+  return status === 'published' || (schedule?.publishAt === publishAt && schedule.email === email);
+}

@@ -46,6 +46,7 @@ export const limits = {
   flyerMegabytes: 20,
   bulletinBlocks: 1_000,
   bulletinPages: 80,
+  bulletinCopies: 20,
   blockTextLength: 10_000,
   scheduleRows: 100,
   scheduleValueLength: 3_000,

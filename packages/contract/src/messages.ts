@@ -59,6 +59,8 @@ export const SentMessage = Message.extend({
   sentBy: z.string(),
   /** The sender led the group and was not on the staff. */
   byLeader: z.boolean().default(false),
+  /** It is the email of an edition, and has no body of its own. */
+  isBulletin: z.boolean().default(false),
   /** Its further audiences in this parish. The counts include them. */
   alsoTo: z.array(Message.pick({ groupId: true, groupName: true })).default([]),
   /** The names of the other parishes to which it went. Each has a report of its own. */

@@ -31,7 +31,7 @@ function asParagraph(words: SafeHtml): SafeHtml {
 }
 
 /** Outlook ignores white-space. */
-function withBreaks(words: SafeHtml): SafeHtml {
+export function withBreaks(words: SafeHtml): SafeHtml {
   return html.raw`${String(words).replace(/\r?\n/g, '<br>\n')}`;
 }
 

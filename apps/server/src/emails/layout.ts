@@ -44,7 +44,7 @@ export function layOutEmail(letter: Letter): Pick<Mail, 'subject' | 'text' | 'ht
 
 /** It has no masthead or title, which would only repeat the From and Subject lines above it. */
 function plainTextOf({ blocks, footer }: Letter): string {
-  const content = blocks.map(({ text }) => text).join('\n\n');
+  const content = blocks.flatMap(({ text }) => text || []).join('\n\n');
   const signature = footer.map(({ text }) => text).join('\n');
 
   return signature ? `${content}\n\n-- \n${signature}` : content;

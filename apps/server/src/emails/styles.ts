@@ -21,6 +21,12 @@ export const styles = {
   content: `padding:0 ${margin}px 12px;background:${light.raised};color:${light.ink};${serif};font-size:18px;line-height:28px`,
   title: `margin:8px 0 20px;${serif};font-size:28px;line-height:34px;font-weight:400`,
   paragraph: 'margin:0 0 20px',
+  subheading: 'margin:0 0 8px;font-size:18px;line-height:26px',
+  box: `padding:16px 16px 0;background:${light.paper};border-top:2px solid ${gold}`,
+  table: `margin:0 0 20px;${sans};font-size:15px;line-height:22px`,
+  cell: `padding:8px 8px 8px 0;border-top:1px solid ${light.hairline}`,
+  figure: 'margin:0 0 20px;table-layout:fixed',
+  caption: `margin:8px 0 0;color:${light.faded};${sans};font-size:13px;line-height:18px`,
   code: `margin:0 0 20px;${sans};font-size:36px;line-height:44px;font-weight:700;letter-spacing:6px`,
   picture: 'display:block;max-width:100%;height:auto;border:0;font-size:16px;line-height:24px',
   note: `margin:0 0 12px;color:${light.faded};${sans};font-size:14px;line-height:21px`,
@@ -37,6 +43,7 @@ export function colouredStyles(colour: ParishColour) {
   return {
     masthead: `padding:32px ${margin}px 20px;background:${cloth};border-bottom:3px solid ${gold};color:${light.raised};${serif};font-size:22px;line-height:28px`,
     rubric: `margin:0;color:${cloth};${sans};font-size:13px;line-height:20px;font-weight:700;letter-spacing:1.5px;text-transform:uppercase`,
+    heading: `margin:32px 0 12px;color:${cloth};font-size:23px;line-height:29px;font-weight:400`,
     rowLink: `display:block;padding:12px 0;color:${cloth};font-weight:700;text-decoration:none`,
     button: `background:${cloth};border-radius:4px;mso-padding-alt:12px 32px`,
   };

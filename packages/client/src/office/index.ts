@@ -1,6 +1,7 @@
 import { createClient } from '../client';
 import { createSend, type Connection } from '../send';
 import { activityRequests } from './activity';
+import { bulletinCopyRequests } from './bulletin-copies';
 import { bulletinImportRequests } from './bulletin-import';
 import { calendarImportRequests } from './calendar-import';
 import { checklistRequests } from './checklist';
@@ -25,6 +26,7 @@ export function createOfficeClient(connection: Connection) {
   return {
     ...createClient(connection),
     ...activityRequests(send),
+    ...bulletinCopyRequests(send),
     ...bulletinImportRequests(send),
     ...calendarImportRequests(send),
     ...checklistRequests(send),

@@ -1,5 +1,6 @@
 export * from './activity';
 export * from './art';
+export * from './bulletin-copies';
 export * from './bulletin-import';
 export * from './calendar-import';
 export * from './checklist';

@@ -18,6 +18,7 @@ export const missReasons = [
   'over_allowance',
   'overtaken',
   'stopped',
+  'withdrawn',
 ] as const;
 export type MissReason = (typeof missReasons)[number];
 

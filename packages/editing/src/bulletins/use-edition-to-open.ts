@@ -41,6 +41,8 @@ function rememberedDraft(
     status: 'draft',
     publishedAt: null,
     announced: false,
+    schedule: null,
+    emailId: null,
     updatedAt: new Date(0).toISOString(),
   };
 }

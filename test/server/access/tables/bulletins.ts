@@ -19,6 +19,7 @@ export const table = {
   'GET /v1/parishes/:id/bulletin-imports/:bulletinId': closedToAllThree,
   'PUT /v1/bulletins/:id': { ...closedToAllThree, subject: draft },
   'POST /v1/bulletins/:id/publish': { ...closedToAllThree, subject: draft },
+  'POST /v1/bulletins/:id/copies': { ...closedToAllThree, subject: draft },
   'POST /v1/bulletins/:id/withdraw': { ...closedToAllThree, subject: published },
   'DELETE /v1/bulletins/:id': { ...closedToAllThree, subject: draft },
 };

@@ -71,6 +71,7 @@ import * as pendingByPerson from './069-pending-by-person';
 import * as bulletinPages from './070-bulletin-pages';
 import * as massIntentions from './071-mass-intentions';
 import * as toldSheets from './072-told-sheets';
+import * as bulletinPublishing from './073-bulletin-publishing';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -146,4 +147,5 @@ export const migrations: Record<string, Migration> = {
   '070-bulletin-pages': bulletinPages,
   '071-mass-intentions': massIntentions,
   '072-told-sheets': toldSheets,
+  '073-bulletin-publishing': bulletinPublishing,
 };

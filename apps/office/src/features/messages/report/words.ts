@@ -44,6 +44,7 @@ export function explainMiss({ channel, reason }: Miss): string {
     overtaken:
       'A later message had already reached them, and this one would have been out of order.',
     stopped: 'The message was stopped before their turn.',
+    withdrawn: 'The bulletin was withdrawn before their turn.',
   };
 
   return explanations[reason];

@@ -56,11 +56,12 @@ export function saveBulletin(
     let edition = keepPages(edit, bulletin);
 
     // A retry after a lost reply is not a conflict.
-    if (saysTheSame(bulletin, edition)) return bulletin;
+    if (writtenText(bulletin) === writtenText(edition)) return bulletin;
 
     checkVersion(bulletin, version);
+    if (bulletin.status === 'published' || bulletin.schedule) checkComplete(edition);
+
     if (bulletin.status === 'published') {
-      checkComplete(edition);
       edition = await withoutPagesOfRemovedPhotos(transaction.db, bulletin, edition);
       await recordBulletinActivity(transaction, author, bulletin, 'corrected the bulletin');
     }
@@ -93,7 +94,7 @@ export function deleteDraft(context: Context, author: Author, id: string): Promi
   });
 }
 
-// Parsing drops what the server added, and puts the fields in one order.
-function saysTheSame(one: Edition, other: Edition): boolean {
-  return JSON.stringify(WrittenParts.parse(one)) === JSON.stringify(WrittenParts.parse(other));
+/** For comparing editions. Parsing drops what the server added, and puts the fields in one order. */
+export function writtenText(edition: Edition): string {
+  return JSON.stringify(WrittenParts.parse(edition));
 }

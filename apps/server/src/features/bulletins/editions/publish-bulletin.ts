@@ -1,9 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import type { Bulletin } from '@parish/contract';
+import { isPublishedAs, type Bulletin, type Publishing } from '@parish/contract';
 import type { Context } from '../../../context';
-import { queueDeliveries } from '../../messaging/delivery/queue-deliveries';
 import { beginSending } from '../../messaging/delivery/begin-sending';
+import { withdrawEmail } from '../../messaging/delivery/stop';
 import type { Author } from '../../parishes/activity/record-activity';
+import { getParish } from '../../parishes/details/get-parish';
+import { checkDueTime } from '../../schedule/events/due-times';
 import {
   changeBulletin,
   checkVersion,
@@ -11,48 +12,81 @@ import {
   writeNextVersion,
 } from './change-bulletin';
 import { checkComplete } from './check-edition';
+import { checkMayEmail, emailEdition, pushEdition } from './send-notices';
 
-/** The edition goes public and its push is queued together, or not at all. */
+export const unscheduled = { publishAt: null, emailWhenDue: false, scheduledBy: null };
+
+/**
+ * Publishes an edition, sets its time, or emails one that is already public. It goes public and its
+ * notices are queued together, or not at all. `dueAt` is for an edition whose time has passed.
+ */
 export function publishBulletin(
   context: Context,
   author: Author,
   id: string,
-  version?: number,
+  publishing: Publishing = {},
+  dueAt = context.clock.now(),
 ): Promise<Bulletin> {
+  const { version, publishAt, email = false } = publishing;
+
   return changeBulletin(context, id, async (transaction, bulletin) => {
-    if (bulletin.status === 'published') return bulletin;
+    // A retry after a lost reply is not a conflict.
+    if (isPublishedAs(bulletin, publishing)) return bulletin;
 
     if (version !== undefined) checkVersion(bulletin, version);
-    checkComplete(bulletin);
+    if (bulletin.status === 'draft') checkComplete(bulletin);
     await beginSending(transaction, [bulletin.parishId]);
 
-    if (!bulletin.announced) await announce(transaction, bulletin);
-    await recordBulletinActivity(transaction, author, bulletin, 'published the bulletin');
+    if (publishAt) return schedule(transaction, author, bulletin, { publishAt, email });
 
-    const publishedAt = context.clock.now();
-    return writeNextVersion(transaction, bulletin, { publishedAt, announced: true });
+    if (bulletin.status === 'draft') await goPublic(transaction, author, bulletin, dueAt);
+    if (email) await emailEdition(transaction, author, bulletin, dueAt);
+
+    return writeNextVersion(transaction, bulletin, {});
   });
 }
 
+/** Makes a published or scheduled edition a plain draft. */
 export function withdrawBulletin(context: Context, author: Author, id: string): Promise<Bulletin> {
   return changeBulletin(context, id, async (transaction, bulletin) => {
-    if (bulletin.status === 'draft') return bulletin;
+    const { status, parishId, emailId } = bulletin;
+    if (status === 'draft' && !bulletin.schedule) return bulletin;
 
-    await recordBulletinActivity(transaction, author, bulletin, 'withdrew the bulletin');
-    return writeNextVersion(transaction, bulletin, { publishedAt: null });
+    if (emailId) await withdrawEmail(transaction, { id: emailId, parishId });
+
+    const action = status === 'draft' ? 'unscheduled the bulletin' : 'withdrew the bulletin';
+    await recordBulletinActivity(transaction, author, bulletin, action);
+
+    return writeNextVersion(transaction, bulletin, { ...unscheduled, publishedAt: null });
   });
 }
 
-async function announce(context: Context, { id: bulletinId, parishId, title }: Bulletin) {
-  if (!context.pushSender) return;
+async function goPublic(transaction: Context, author: Author, bulletin: Bulletin, dueAt: Date) {
+  await transaction.db
+    .updateTable('bulletins')
+    .set({ ...unscheduled, publishedAt: transaction.clock.now(), announced: true })
+    .where('id', '=', bulletin.id)
+    .execute();
 
-  const sentAt = context.clock.now();
-  const id = randomUUID();
-  const message = await context.db
-    .insertInto('messages')
-    .values({ id, sendingId: id, bulletinId, parishId, title, body: '', sentAt })
-    .returning(['id', 'parishId', 'groupId'])
-    .executeTakeFirstOrThrow();
+  await pushEdition(transaction, author, bulletin, dueAt);
+  await recordBulletinActivity(transaction, author, bulletin, 'published the bulletin');
+}
 
-  await queueDeliveries(context, message, 'push');
+async function schedule(
+  transaction: Context,
+  author: Author,
+  bulletin: Bulletin,
+  { publishAt, email }: NonNullable<Bulletin['schedule']>,
+) {
+  const { timezone } = await getParish(transaction, bulletin.parishId);
+  checkDueTime(transaction.clock, publishAt, timezone);
+
+  if (email && !bulletin.emailId) await checkMayEmail(transaction, bulletin);
+  await recordBulletinActivity(transaction, author, bulletin, 'scheduled the bulletin');
+
+  return writeNextVersion(transaction, bulletin, {
+    publishAt,
+    emailWhenDue: email,
+    scheduledBy: author.userId,
+  });
 }

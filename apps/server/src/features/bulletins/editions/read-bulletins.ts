@@ -17,6 +17,7 @@ import { getParish } from '../../parishes/details/get-parish';
 import { pagesForReaders } from './pages';
 
 type Listing = PageQuery & { withDrafts: boolean };
+type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
 
 const byDate = [sql`edition_date`, sql`number`];
 const draftsThenByDate = [
@@ -105,6 +106,11 @@ function selectPage(db: Database, parishId: string, { cursor, withDrafts }: List
 
 function selectSummaries(db: Database) {
   const cover = selectArt(db).where('artworks.id', '=', sql<string>`bulletins.cover_art_id`);
+  const email = db
+    .selectFrom('messages')
+    .select('messages.id')
+    .where('bulletinId', '=', sql<string>`bulletins.id`)
+    .where('kind', '=', 'bulletin_email');
 
   return db
     .selectFrom('bulletins')
@@ -120,17 +126,21 @@ function selectSummaries(db: Database) {
       jsonObjectFrom(cover).as('cover'),
       'publishedAt',
       'announced',
+      'publishAt',
+      'emailWhenDue',
+      email.as('emailId'),
       'bulletins.updatedAt',
       'bulletins.version',
     ]);
 }
 
-function toSummary(row: InferResult<ReturnType<typeof selectSummaries>>[number]): BulletinSummary {
+function toSummary({ publishAt, emailWhenDue, ...row }: SummaryRow): BulletinSummary {
   return {
     ...row,
     cover: row.cover && toArtwork(row.cover),
     status: row.publishedAt ? 'published' : 'draft',
     publishedAt: row.publishedAt?.toISOString() ?? null,
+    schedule: publishAt ? { publishAt, email: emailWhenDue } : null,
     updatedAt: row.updatedAt.toISOString(),
   };
 }

@@ -80,14 +80,14 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
     {
       config: { access: 'staff', parishOf: 'bulletins' },
       schema: {
-        summary: 'Publish a draft. Members get a push the first time.',
+        summary:
+          'Publish an edition, now or at a set time. It is pushed once, and emailed once if asked.',
         params: IdParams,
-        body: Publishing,
+        body: Publishing.nullish(),
         response: { 200: Bulletin },
       },
     },
-    (request) =>
-      publishBulletin(context, callerOf(request), request.params.id, request.body?.version),
+    (request) => publishBulletin(context, callerOf(request), request.params.id, request.body ?? {}),
   );
 
   api.post(
@@ -95,7 +95,7 @@ export function bulletinStaffRoutes(api: Api, context: Context): void {
     {
       config: { access: 'staff', parishOf: 'bulletins' },
       schema: {
-        summary: 'Make a published edition a draft again',
+        summary: 'Make a published or scheduled edition a plain draft',
         params: IdParams,
         response: { 200: Bulletin },
       },

@@ -52,7 +52,10 @@ export function hasMaster({ imageStore }: Context, id: string): Promise<boolean>
   return imageStore.exists(masterKey(id));
 }
 
-export async function putMaster({ db, imageStore }: Context, { id, jpeg }: PreparedImage) {
+export async function putMaster(
+  { db, imageStore }: Context,
+  { id, jpeg }: { id: string; jpeg: Uint8Array },
+) {
   await imageStore.put(masterKey(id), jpeg, { contentType: 'image/jpeg' });
 
   // If a known image's master was missing, the store is new or was emptied, and lacks the variants

@@ -9,7 +9,7 @@ import type { Notice } from './notice';
 import { wording } from './wording';
 
 /** What a notice says, which is known before it is sent. */
-export type NoticeContent = Omit<Notice, 'id' | 'parishId' | 'groupId' | 'bulletinId'>;
+export type NoticeContent = Omit<Notice, 'id' | 'parishId' | 'groupId' | 'kind' | 'bulletinId'>;
 
 interface Reader {
   to: string;
@@ -18,15 +18,16 @@ interface Reader {
   links?: { choicesUrl: string; unsubscribeUrl: string };
 }
 
-const flyerWidth = 1280;
+const pictureWidth = 1280;
 const descriptionLength = 500;
 
-/** Does once what is the same for everyone. The result composes one reader's mail. */
 export function prepareEmail(content: NoticeContent, letterhead: Letterhead) {
-  const letters = {
-    en: writeLetter(content, letterhead, 'en'),
-    es: writeLetter(content, letterhead, 'es'),
-  };
+  return prepareLetters(content, (language) => writeLetter(content, letterhead, language));
+}
+
+/** Does once what is the same for everyone. The result composes one reader's mail. */
+export function prepareLetters(content: NoticeContent, write: (language: Language) => Letter) {
+  const letters = { en: write('en'), es: write('es') };
 
   return (reader: Reader): Mail => {
     const letter = letters[reader.language];
@@ -85,19 +86,28 @@ function writeLetter(content: NoticeContent, letterhead: Letterhead, language: L
 }
 
 function flyerPictures(pages: FlyerPage[], serverUrl: string, language: Language): Block[] {
-  const { flyer, flyerPage, openFullSize } = wording[language];
+  const { flyer, flyerPage } = wording[language];
 
-  return pages.map(({ url, width, description }, index) => {
+  return pages.map((page, index) => {
     const name = pages.length === 1 ? flyer : flyerPage(index + 1);
 
-    return picture({
-      source: `${serverUrl}${url}?format=jpeg&width=${flyerWidth}`,
-      width,
-      description: dotted(name, shorten(description, descriptionLength)),
-      label: openFullSize,
-      url: `${serverUrl}${url}?format=jpeg&width=${longestImageSide}`,
-    });
+    return pagePicture(page, name, serverUrl, language);
   });
+}
+
+/** A printed page, whose small print needs a way to enlarge it. */
+export function pagePicture(page: FlyerPage, name: string, serverUrl: string, language: Language) {
+  return picture({
+    source: pictureSource(serverUrl, page),
+    width: page.width,
+    description: dotted(name, shorten(page.description, descriptionLength)),
+    label: wording[language].openFullSize,
+    url: pictureSource(serverUrl, page, longestImageSide),
+  });
+}
+
+export function pictureSource(serverUrl: string, { url }: { url: string }, width = pictureWidth) {
+  return `${serverUrl}${url}?format=jpeg&width=${width}`;
 }
 
 function waysOut({ language, links }: Reader): Block[] {

@@ -43,12 +43,12 @@ async function sendOrWithhold(
 
   const notice = await selectMessages(context.db)
     .leftJoin('bulletins', 'bulletins.id', 'messages.bulletinId')
-    .select(['messages.bulletinId', 'bulletins.publishedAt', 'stoppedAt', 'resumedAt'])
+    .select(['kind', 'bulletinId', 'bulletins.publishedAt', 'stoppedAt', 'resumedAt'])
     .where('messages.id', '=', batch.messageId)
     .executeTakeFirst();
   if (!notice) return [];
 
-  const isWithdrawn = notice.bulletinId !== null && notice.publishedAt === null;
+  const isWithdrawn = notice.kind !== 'message' && notice.publishedAt === null;
   if (isWithdrawn) return deliveries.map((delivery) => withheld(delivery, 'withdrawn'));
   if (notice.stoppedAt) return deliveries.map((delivery) => withheld(delivery, 'stopped'));
 

@@ -8,7 +8,7 @@ import { inTransaction } from '../../../db/in-transaction';
 import type { HoldCause } from '../../../db/tables';
 import { lockSending } from './begin-sending';
 import { stopMessage } from './stop';
-import { tellStaffOfHold } from './tell-staff';
+import { tellStaffOfDroppedPush, tellStaffOfHold } from './tell-staff';
 
 const hoursUntilLate = 12;
 
@@ -26,7 +26,7 @@ export async function holdLateMessages(context: Context): Promise<void> {
   const late = await context.db
     .selectFrom('deliveries')
     .innerJoin('messages', 'messages.id', 'deliveries.messageId')
-    .select(['messages.id', 'messages.bulletinId', 'messages.stoppedAt'])
+    .select(['messages.id', 'messages.kind', 'messages.stoppedAt'])
     .distinct()
     .where('state', '=', 'pending')
     .where('dueAt', 'is not', null)
@@ -34,13 +34,29 @@ export async function holdLateMessages(context: Context): Promise<void> {
     .where(isLate(context.clock))
     .execute();
 
-  for (const { id, bulletinId, stoppedAt } of late) {
-    // A bulletin's push has no report on which staff could answer, and a stop was their answer.
-    const isForStaff = bulletinId === null && stoppedAt === null;
-
-    if (isForStaff) await holdMessage(context, id, 'late');
-    else await stopMessage(context, id);
+  for (const { id, kind, stoppedAt } of late) {
+    // Staff who have stopped a message are not asked about it again.
+    if (stoppedAt) await stopMessage(context, id);
+    else if (kind === 'bulletin_push') await dropPush(context, id);
+    else await holdMessage(context, id, 'late');
   }
+}
+
+/** A bulletin's push has no report on which staff could answer, so they are only told. */
+function dropPush(context: Context, messageId: string): Promise<void> {
+  return inTransaction(context, async (transaction) => {
+    const push = await transaction.db
+      .selectFrom('messages')
+      .select(['parishId', 'title', 'sentBy'])
+      .where('id', '=', messageId)
+      .where('stoppedAt', 'is', null)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!push) return;
+
+    await stopMessage(transaction, messageId);
+    await tellStaffOfDroppedPush(transaction, push);
+  });
 }
 
 /** Call it once a delivery has failed as `dead_address`. Staff are asked once for each message. */
@@ -72,7 +88,7 @@ export function holdMessage(context: Context, messageId: string, cause: HoldCaus
 
     const message = await db
       .selectFrom('messages')
-      .select(['id', 'parishId', 'title', 'sentBy'])
+      .select(['id', 'kind', 'parishId', 'title', 'sentBy'])
       .where('id', '=', messageId)
       .executeTakeFirstOrThrow();
     await lockSending(transaction, [message.parishId]);

@@ -1,5 +1,6 @@
 import type { Audience, FlyerPage } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
+import type { MessageKind } from '../../../db/tables';
 import type { Outcome } from '../../../gateways/outcome';
 
 /** What is being delivered. */
@@ -12,7 +13,8 @@ export interface Notice extends Audience {
   flyer: FlyerPage[];
   /** Empty if the parish has given no address. */
   replyTo: string[];
-  /** Set when this is the push that announces a bulletin. */
+  kind: MessageKind;
+  /** Set for a bulletin's push or email. */
   bulletinId: string | null;
 }
 

@@ -1,4 +1,5 @@
 // On each channel, a person gets a parish's messages in the order in which they were sent.
+// A bulletin waits for earlier messages, but nothing waits for a bulletin.
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
@@ -17,6 +18,7 @@ export const followsUnsentMessage = sql<boolean>`exists (
   where other.user_id = deliveries.user_id
     and other.channel = deliveries.channel
     and other.state = 'pending'
+    and other_message.kind = 'message'
     and other_message.number < messages.number
     and (other_message.held_at is null or other.claimed_by is not null)
     and (other_message.parish_id = messages.parish_id or ${sharesAParish})
@@ -42,7 +44,8 @@ export async function findOvertaken(
       eb('other.state', 'in', ['accepted', 'delivered']).or('other.claimedBy', 'is not', null),
     )
     .whereRef('otherMessage.number', '>', 'messages.number')
-    .where('otherMessage.bulletinId', 'is', null)
+    .where('otherMessage.kind', '=', 'message')
+    .where('messages.kind', '=', 'message')
     .where(sharesAParish)
     .$narrowType<{ userId: string }>()
     .execute();

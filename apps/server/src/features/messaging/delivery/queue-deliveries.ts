@@ -3,10 +3,14 @@ import { sql } from 'kysely';
 import { fromKysely } from 'pg-boss';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
+import type { MessageKind } from '../../../db/tables';
 import { queues } from '../../../jobs';
 import { selectAudience } from './audience';
 
 export const batchSize = 10;
+
+/** Past any message's last batch, so that a bulletin is behind every message in the line. */
+const firstBatchOfBulletin = 1_000_000;
 
 /** At most this many deliveries can be sent twice after a worker's crash. */
 const maxInFlight = 50;
@@ -27,7 +31,7 @@ export interface Turn {
  */
 export async function queueDeliveries(
   context: Context,
-  message: Audience & { id: string },
+  message: Audience & { id: string; kind: MessageKind },
   channel: Channel,
   idsInSending: string[] = [],
 ): Promise<void> {
@@ -47,6 +51,7 @@ export async function queueDeliveries(
     .where(channel, '=', true)
     .except(haveCopy);
 
+  const firstBatch = message.kind === 'message' ? 0 : firstBatchOfBulletin;
   const rows = db
     .selectFrom(recipients.as('recipients'))
     .select([
@@ -54,7 +59,7 @@ export async function queueDeliveries(
       sql.val(message.id).as('messageId'),
       sql.val(channel).as('channel'),
       sql.val(context.clock.now()).as('dueAt'),
-      sql`(row_number() over () - 1) / ${batchSize}`.as('batch'),
+      sql`${firstBatch} + (row_number() over () - 1) / ${batchSize}`.as('batch'),
     ]);
 
   const { numInsertedOrUpdatedRows } = await db

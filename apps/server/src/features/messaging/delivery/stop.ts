@@ -1,5 +1,7 @@
 import type { Context } from '../../../context';
+import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
+import type { DeliveryFailure } from '../../../db/tables';
 import { lockSending } from './begin-sending';
 
 /** Fails what has not gone. What a provider is being handed at this moment may still arrive. */
@@ -12,14 +14,28 @@ export function stopMessage(context: Context, messageId: string): Promise<void> 
       .where('stoppedAt', 'is', null)
       .execute();
 
-    await db
-      .updateTable('deliveries')
-      .set({ state: 'failed', failure: 'stopped', dueAt: null })
-      .where('messageId', '=', messageId)
-      .where('state', '=', 'pending')
-      .where('claimedBy', 'is', null)
-      .execute();
+    await failUnsent(db, messageId, 'stopped');
   });
+}
+
+/**
+ * Call it in the transaction that withdraws an edition. Unlike a stop it is not final: once the
+ * edition is public again, staff can send its email to those whom it missed.
+ */
+export async function withdrawEmail(
+  transaction: Context,
+  { id, parishId }: { id: string; parishId: string },
+): Promise<void> {
+  const { db } = transaction;
+  await lockSending(transaction, [parishId]);
+
+  await db
+    .updateTable('messages')
+    .set({ heldAt: null, holdCause: null })
+    .where('id', '=', id)
+    .execute();
+
+  await failUnsent(db, id, 'withdrawn');
 }
 
 /** Call it in the transaction that closes the parish. */
@@ -37,4 +53,14 @@ export async function stopParishMessages(transaction: Context, parishId: string)
     .execute();
 
   for (const { id } of going) await stopMessage(transaction, id);
+}
+
+async function failUnsent(db: Database, messageId: string, failure: DeliveryFailure) {
+  await db
+    .updateTable('deliveries')
+    .set({ state: 'failed', failure, dueAt: null })
+    .where('messageId', '=', messageId)
+    .where('state', '=', 'pending')
+    .where('claimedBy', 'is', null)
+    .execute();
 }

@@ -1,9 +1,10 @@
 import type { Context } from '../../../context';
-import type { HoldCause } from '../../../db/tables';
+import type { HoldCause, MessageKind } from '../../../db/tables';
 import { queueMail, type SingleMail } from '../../people/single-mail/queue-mail';
 
 interface HeldMessage {
   id: string;
+  kind: MessageKind;
   parishId: string;
   title: string;
   sentBy: string | null;
@@ -22,26 +23,54 @@ const why = {
 
 export async function tellStaffOfHold(
   transaction: Context,
-  { id, parishId, title, sentBy }: HeldMessage,
+  { id, kind, parishId, title, sentBy }: HeldMessage,
   cause: HoldCause,
 ): Promise<void> {
+  const what =
+    kind === 'message'
+      ? { en: 'the message', es: 'el mensaje' }
+      : { en: 'the email of the bulletin', es: 'el correo del boletín' };
+
   const wording = {
     en: {
       subject: `“${title}” has not gone to everyone`,
       paragraphs: [
-        `We have put the message “${title}” on hold. ${why[cause].en}`,
+        `We have put ${what.en} “${title}” on hold. ${why[cause].en}`,
         'Open it to send it to the rest, or to stop it.',
       ],
     },
     es: {
       subject: `“${title}” no se ha enviado a todos`,
       paragraphs: [
-        `Hemos puesto en espera el mensaje “${title}”. ${why[cause].es}`,
+        `Hemos puesto en espera ${what.es} “${title}”. ${why[cause].es}`,
         'Ábralo para enviarlo a los demás o para detenerlo.',
       ],
     },
   };
   const mail = { wording, officePath: `/parishes/${parishId}/messages/${id}`, orText: true };
+
+  await mailSenderAndAdmins(transaction, { parishId, sentBy }, mail);
+}
+
+export async function tellStaffOfDroppedPush(
+  transaction: Context,
+  { parishId, title, sentBy }: Omit<HeldMessage, 'id' | 'kind'>,
+): Promise<void> {
+  const wording = {
+    en: {
+      subject: `Not everyone was notified of “${title}”`,
+      paragraphs: [
+        `The notification of the bulletin “${title}” had not reached every phone 12 hours after it was due, so we have sent no more. The edition itself is not affected.`,
+      ],
+    },
+    es: {
+      subject: `No se avisó a todos de “${title}”`,
+      paragraphs: [
+        `La notificación del boletín “${title}” no había llegado a todos los teléfonos 12 horas después de lo previsto, así que no enviamos más. Esto no afecta a la edición.`,
+      ],
+    },
+  };
+  const mail = { wording, officePath: `/parishes/${parishId}/bulletins` };
 
   await mailSenderAndAdmins(transaction, { parishId, sentBy }, mail);
 }

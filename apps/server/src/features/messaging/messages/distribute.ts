@@ -2,11 +2,12 @@ import { type Audience, channels } from '@parish/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import { anyOf } from '../../../db/expressions';
+import type { MessageKind } from '../../../db/tables';
 import { availableChannels } from '../channels/available-channels';
 import { selectAudience } from '../delivery/audience';
 import { queueDeliveries } from '../delivery/queue-deliveries';
 
-type StoredMessage = Audience & { id: string; number: number };
+type StoredMessage = Audience & { id: string; number: number; kind: MessageKind };
 
 /**
  * Gives everyone in the audiences of one sending a copy on each of their channels, and an inbox row.

@@ -46,7 +46,7 @@ async function send(transaction: Context, sender: Sender, parishId: string, mess
       .insertInto('messages')
       .values({ ...shared, ...audience, id, byLeader: scope !== 'parish' })
       .onConflict((conflict) => conflict.column('id').doNothing())
-      .returning(['id', 'number', 'parishId', 'groupId'])
+      .returning(['id', 'number', 'kind', 'parishId', 'groupId'])
       .executeTakeFirst();
     if (!row) return;
 

@@ -94,6 +94,7 @@ function selectSent(db: Database, scope: Scope, parishId: string) {
     .select(['messages.byLeader', 'parts.alsoTo', 'parts.heldFor', 'parts.stopped'])
     .select([
       sentBy.as('sentBy'),
+      sql<boolean>`messages.kind = 'bulletin_email'`.as('isBulletin'),
       audienceCount.as('audienceCount'),
       otherParishes.as('otherParishes'),
       countInInbox('messageId').as('recipients'),
@@ -105,7 +106,7 @@ function selectSent(db: Database, scope: Scope, parishId: string) {
     ])
     .where('messages.parishId', '=', parishId)
     .where(inScope(scope, 'messages.groupId'))
-    .where('messages.bulletinId', 'is', null);
+    .where('messages.kind', '!=', 'bulletin_push');
 }
 
 /** For a query of `messages`: one row that sums up the rows of the same sending. */

@@ -53,7 +53,7 @@ function selectUnfinished(db: Database) {
       sql<string[]>`array_agg(distinct part.id)`.as('ids'),
     ])
     .where('going.id', 'in', toGo)
-    .where('going.bulletinId', 'is', null)
+    .where('going.kind', '!=', 'bulletin_push')
     .groupBy(['part.sendingId', 'part.parishId']);
 }
 

@@ -1,10 +1,15 @@
 // A part is one audience's row of a message.
+import { sql } from 'kysely';
 import { isInScope, type Scope } from '../../../auth/scope';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { isToGo } from '../messages/tallies';
 
 export type Part = Awaited<ReturnType<typeof listParts>>[number];
+
+const isWithdrawn = sql<boolean>`kind = 'bulletin_email' and not exists (
+  select from bulletins where bulletins.id = bulletin_id and published_at is not null
+)`;
 
 /** Every part of the message, in any parish. There are none if there is no such message. */
 export function listParts({ db }: Context, messageId: string) {
@@ -13,6 +18,7 @@ export function listParts({ db }: Context, messageId: string) {
   return db
     .selectFrom('messages')
     .select(['id', 'parishId', 'groupId', 'title', 'sentAt', 'heldAt', 'stoppedAt'])
+    .select(isWithdrawn.as('isWithdrawn'))
     .select(({ exists, selectFrom }) => {
       const toGo = selectFrom('deliveries')
         .select('userId')
@@ -22,7 +28,7 @@ export function listParts({ db }: Context, messageId: string) {
       return exists(toGo).as('isUnfinished');
     })
     .where('sendingId', '=', sendingId)
-    .where('bulletinId', 'is', null)
+    .where('kind', '!=', 'bulletin_push')
     .orderBy('number')
     .execute();
 }

@@ -14,6 +14,7 @@ export function reasonNotToResend({ clock }: Context, parts: Part[]): string | u
 
   // A stop is final. Otherwise staff could undo the publisher's.
   if (parts.some(({ stoppedAt }) => stoppedAt)) return 'This message was stopped';
+  if (parts.some(({ isWithdrawn }) => isWithdrawn)) return 'This bulletin has been withdrawn';
   if (parts.some(({ heldAt }) => heldAt)) return 'This message is held. Send it to the rest first.';
   if (parts.some(({ sentAt }) => sentAt < longAgo)) return 'This message is too old to send again';
 

@@ -54,6 +54,11 @@ export async function foldAccount(
     .set({ savedBy: userId })
     .where('savedBy', '=', other.id)
     .execute();
+  await db
+    .updateTable('bulletins')
+    .set({ scheduledBy: userId })
+    .where('scheduledBy', '=', other.id)
+    .execute();
   for (const column of ['authorId', 'personId'] as const) {
     await db.updateTable('activity').set(column, userId).where(column, '=', other.id).execute();
   }

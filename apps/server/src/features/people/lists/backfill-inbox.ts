@@ -18,7 +18,7 @@ export async function backfillInbox({ db, clock }: Context, userId: string, pari
     .select([sql.val(userId).as('userId'), 'id', 'number', sql.lit(true).as('isBackfilled')])
     .where('parishId', '=', parishId)
     .where('groupId', 'is', null)
-    .where('bulletinId', 'is', null)
+    .where('kind', '=', 'message')
     .where('sentAt', '>=', minutesAgo(clock, minutesInAFortnight))
     .where(({ not, exists }) => not(exists(throughAnotherAudience)));
 

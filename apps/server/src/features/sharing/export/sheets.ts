@@ -96,7 +96,7 @@ export function sheetsOf(db: Database, parishId: string) {
       .leftJoin('groups', 'groups.id', 'groupId')
       .select(['sentAt', 'groups.name as group', 'title', 'body', flyerFiles.as('flyer')])
       .where('messages.parishId', '=', parishId)
-      .where('bulletinId', 'is', null)
+      .where('kind', '=', 'message')
       .orderBy('number'),
   };
 }
