@@ -21,6 +21,8 @@ const abortedExitCode = 134;
 // Without this, glibc holds on to freed blocks of up to 32 MB, such as a drawn page.
 const allocatorSettings = { MALLOC_MMAP_THRESHOLD_: String(1024 * 1024) };
 
+const sourceHook = new URL('reader-source-hook.ts', import.meta.url);
+
 /**
  * Runs each task in a child process of `entry`, which calls `serveReaders`. Unlike a thread, a
  * process can be killed in native code, and gives all of its memory back. The caller limits how
@@ -73,7 +75,9 @@ export function needsTooMuchMemory(): Refusal {
 }
 
 function startProcess(entry: string, megabytes: number): ChildProcess {
-  const loader = entry.endsWith('.ts') ? ['--import', 'tsx'] : ['--enable-source-maps'];
+  const loader = entry.endsWith('.ts')
+    ? ['--import', 'tsx', '--import', sourceHook.href]
+    : ['--enable-source-maps'];
 
   // With a heap below the limit, V8 collects its garbage before the watchdog counts it.
   const heap = [`--max-old-space-size=${Math.round(megabytes / 2)}`, '--max-semi-space-size=16'];

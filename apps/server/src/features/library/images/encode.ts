@@ -38,22 +38,33 @@ export async function checkHeader(bytes: Uint8Array): Promise<void> {
 }
 
 /** The copy that we keep: upright, in sRGB, and with none of the file's tags, such as GPS. */
-export function encodeMaster(bytes: Uint8Array) {
-  return toMaster(decode(bytes, widestImage));
-}
-
-export function encodeDrawing({ rgba, width, height }: Pixels) {
-  return toMaster(sharp(rgba, { raw: { width, height, channels: 4 } }).removeAlpha());
-}
-
-async function toMaster(picture: Sharp) {
-  const { data, info } = await picture
+export async function encodeMaster(bytes: Uint8Array) {
+  const { data, info } = await decode(bytes, widestImage)
     // Optimised coding would hold the whole picture in memory.
     .jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
     .catch(refuseAsUnreadable);
+  const small = sharp(data).resize(100, 100, { fit: 'inside' });
 
-  return { jpeg: data, width: info.width, height: info.height, thumbhash: await thumbhashOf(data) };
+  return {
+    jpeg: data,
+    width: info.width,
+    height: info.height,
+    thumbhash: await thumbhashOf(small),
+  };
+}
+
+/** It is cheaper than `encodeMaster`, since a PDF may give hundreds of pictures. */
+export async function encodeDrawing({ rgba, width, height }: Pixels) {
+  const drawing = () => sharp(rgba, { raw: { width, height, channels: 4 } });
+
+  const jpeg = await drawing()
+    .removeAlpha()
+    .jpeg({ quality: 88, optimiseCoding: false })
+    .toBuffer();
+  const sample = drawing().resize(48, 48, { fit: 'inside', kernel: 'nearest' });
+
+  return { jpeg, width, height, thumbhash: await thumbhashOf(sample) };
 }
 
 export function encodeVariant(
@@ -78,12 +89,8 @@ function decode(bytes: Uint8Array, width: number) {
   return fitted.flatten({ background: 'white' });
 }
 
-async function thumbhashOf(master: Uint8Array): Promise<string> {
-  const { data, info } = await sharp(master)
-    .resize(100, 100, { fit: 'inside' })
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+async function thumbhashOf(small: Sharp): Promise<string> {
+  const { data, info } = await small.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
 
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }

@@ -97,7 +97,8 @@ async function mapPages<Result>(
     const text = items.filter((item) => 'str' in item);
 
     results.push(await readPage({ page, text }, document.numPages));
-    await document.cleanup();
+    // Fonts stay with the document, since the next page has the same ones.
+    page.cleanup();
   }
   return results;
 }
