@@ -29,11 +29,13 @@
 
 .mass {
   display: flex;
-  flex-wrap: wrap;
-  align-content: center;
-  align-items: baseline;
-  column-gap: 8px;
+  flex-direction: column;
+  justify-content: center;
   min-height: 42px;
+}
+
+.mass p {
+  line-height: 1.3;
 }
 
 .closed {

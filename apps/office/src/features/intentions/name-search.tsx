@@ -31,7 +31,13 @@ export function NameSearch({ onChoose }: { onChoose: (intention: Intention) => v
   }
 
   return (
-    <Combobox store={combobox} width={360} position="bottom-end" onOptionSubmit={choose}>
+    <Combobox
+      store={combobox}
+      width={360}
+      position="bottom-end"
+      withinPortal={false}
+      onOptionSubmit={choose}
+    >
       <Combobox.Target>
         <TextInput
           label="Find a name"

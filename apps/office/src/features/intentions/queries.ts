@@ -16,12 +16,14 @@ export function weekQuery(api: OfficeClient, parishId: string, monday: string) {
   });
 }
 
+export const waitingKey = (parishId: string) => ['events', parishId, 'waiting-intentions'];
+
 export function useWaitingIntentions() {
   const { api } = useServices();
   const { parish } = useGrant();
 
   return useQuery({
-    queryKey: ['events', parish.id, 'waiting-intentions'],
+    queryKey: waitingKey(parish.id),
     queryFn: () => api.listWaitingIntentions(parish.id),
     // A colleague's cancellation must not open a dialog over what is being typed.
     refetchOnWindowFocus: false,

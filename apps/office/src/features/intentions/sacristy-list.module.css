@@ -2,6 +2,7 @@
   display: none;
   color: black;
   font: 12pt / 1.25 var(--mantine-font-family-headings);
+  text-rendering: geometricPrecision;
 }
 
 .printed h1 {
@@ -43,6 +44,10 @@
 .printed tbody th {
   padding: 9pt 0 2pt;
   border-bottom: 1pt solid black;
+}
+
+.printed th small {
+  margin-left: 6pt;
 }
 
 .printed td {

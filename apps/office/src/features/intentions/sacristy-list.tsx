@@ -1,6 +1,6 @@
 import { massKeyOf } from '@parish/contract';
 import type { IntentionWeek } from '@parish/contract/office';
-import { startLabel } from '@parish/presentation';
+import { dotted, startLabel } from '@parish/presentation';
 import { createPortal } from 'react-dom';
 import { useGrant } from '../../data/use-grant';
 import { useParishToday } from '../../data/use-parish-today';
@@ -39,7 +39,8 @@ export function SacristyList({ monday, week }: { monday: string; week: Intention
               {masses.map((mass) => (
                 <tr key={massKeyOf(mass)}>
                   <td>
-                    {startLabel(mass, 'en')} <small>{massDetails(mass)}</small>
+                    {startLabel(mass, 'en')}{' '}
+                    <small>{dotted(massDetails(mass), mass.unconfirmed && 'not confirmed')}</small>
                   </td>
                   <td>{mass.cancelled ? <em>Cancelled</em> : mass.intention}</td>
                   <td />

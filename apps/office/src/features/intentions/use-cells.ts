@@ -1,10 +1,12 @@
-import { useMap } from '@mantine/hooks';
 import { limits, massKeyOf, type Occurrence } from '@parish/contract';
 import type { IntentionWeek } from '@parish/contract/office';
+import { isClash } from '@parish/editing';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useServices } from '../../data/services';
 import { useUnsavedWork } from '../../ui/unsaved-work';
-import { mondayOf, weekQuery } from './queries';
+import { mondayOf, waitingKey, weekQuery } from './queries';
 
 /** What was typed for one Mass, until the server has it. */
 export interface CellEdit {
@@ -21,45 +23,62 @@ export type Cells = ReturnType<typeof useCells>;
 /** The grid's edits. They belong to the page, so that turning the week loses none. */
 export function useCells() {
   const { api, queryClient } = useServices();
-  const edits = useMap<string, CellEdit>();
-  const savedTexts = useMap<string, string | undefined>();
+  // A store and not state, because a paste types and saves many cells before the next render.
+  const [store] = useState(() => createStore(() => ({ edits: new Map<string, CellEdit>() })));
+  const { edits } = useStore(store);
+  const [savedTexts, setSavedTexts] = useState<Record<string, string>>({});
   useUnsavedWork(edits.size > 0);
+
+  const editOf = (mass: Occurrence) => store.getState().edits.get(massKeyOf(mass));
+
+  function keep(edit: CellEdit) {
+    store.setState((state) => ({ edits: new Map(state.edits).set(massKeyOf(edit.mass), edit) }));
+  }
+
+  function discard(mass: Occurrence) {
+    const remaining = new Map(store.getState().edits);
+
+    remaining.delete(massKeyOf(mass));
+    store.setState({ edits: remaining });
+  }
 
   const weekKeyOf = ({ parishId, localDate }: Occurrence) =>
     weekQuery(api, parishId, mondayOf(localDate)).queryKey;
-  const isLatest = (edit: CellEdit) => edits.get(massKeyOf(edit.mass)) === edit;
+  const isLatest = (edit: CellEdit) => editOf(edit.mass) === edit;
 
   const { mutate: send } = useMutation({
     // One at a time, so that a cell's second text cannot overtake its first.
     scope: { id: 'intentions' },
     mutationFn: ({ mass, text, replaces }: CellEdit) =>
       api.saveIntention(mass.eventId, mass.originalStart, { text, replaces }),
-    async onSuccess(saved, edit) {
+    onSuccess(saved, edit) {
       const queryKey = weekKeyOf(edit.mass);
 
-      await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, (week) => week && withMass(week, saved));
-      savedTexts.set(massKeyOf(saved), saved.intention);
-      if (isLatest(edit)) edits.delete(massKeyOf(saved));
+      setSavedTexts((texts) => ({ ...texts, [massKeyOf(saved)]: saved.intention ?? '' }));
+      if (isLatest(edit)) discard(saved);
+
+      // This replaces any read that began before the save, and brings in colleagues' changes.
+      void queryClient.invalidateQueries({ queryKey });
+      void queryClient.invalidateQueries({ queryKey: waitingKey(saved.parishId) });
     },
-    onError(error, edit) {
-      if (isLatest(edit)) edits.set(massKeyOf(edit.mass), { ...edit, status: 'failed', error });
-      void queryClient.invalidateQueries({ queryKey: weekKeyOf(edit.mass) });
+    async onError(error, edit) {
+      const refreshing = queryClient.invalidateQueries({ queryKey: weekKeyOf(edit.mass) });
+
+      // A clash is shown with the colleague's text.
+      if (isClash(error)) await refreshing;
+      if (isLatest(edit)) keep({ ...edit, status: 'failed', error });
     },
   });
 
   function type(mass: Occurrence, text: string) {
-    const replaces = edits.get(massKeyOf(mass))?.replaces ?? [mass.intention ?? ''];
+    const replaces = editOf(mass)?.replaces ?? [mass.intention ?? ''];
 
-    edits.set(massKeyOf(mass), { mass, text, replaces, status: 'typing' });
-  }
-
-  function discard(mass: Occurrence) {
-    edits.delete(massKeyOf(mass));
+    keep({ mass, text, replaces, status: 'typing' });
   }
 
   function save(mass: Occurrence) {
-    const edit = edits.get(massKeyOf(mass));
+    const edit = editOf(mass);
     if (!edit || edit.status === 'saving') return;
 
     const { text, replaces } = edit;
@@ -67,12 +86,12 @@ export function useCells() {
     if (replaces.every((each) => each === text)) {
       discard(mass);
     } else if (text.length > limits.intentionLength) {
-      edits.set(massKeyOf(mass), { mass, text, replaces, status: 'failed' });
+      keep({ mass, text, replaces, status: 'failed' });
     } else {
       const known = [...new Set([...replaces, text])].slice(0, limits.replacedIntentions);
       const sent: CellEdit = { mass, text, replaces: known, status: 'saving' };
 
-      edits.set(massKeyOf(mass), sent);
+      keep(sent);
       send(sent);
     }
   }
@@ -81,10 +100,9 @@ export function useCells() {
     type,
     save,
     discard,
-    editOf: (mass: Occurrence) => edits.get(massKeyOf(mass)),
-    textOf: (mass: Occurrence) => edits.get(massKeyOf(mass))?.text ?? mass.intention ?? '',
-    isJustSaved: (mass: Occurrence) =>
-      savedTexts.has(massKeyOf(mass)) && savedTexts.get(massKeyOf(mass)) === mass.intention,
+    editOf,
+    textOf: (mass: Occurrence) => editOf(mass)?.text ?? mass.intention ?? '',
+    isJustSaved: (mass: Occurrence) => savedTexts[massKeyOf(mass)] === (mass.intention ?? ''),
     unsaved: [...edits.values()].filter(({ status }) => status !== 'saving'),
   };
 }
