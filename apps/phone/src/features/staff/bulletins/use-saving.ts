@@ -1,6 +1,7 @@
 import type { Bulletin } from '@parish/contract';
 import { hasChanges, useEditionSaving, type OpenEdition, type SaveIntent } from '@parish/editing';
 import { usePreventRemove, useRouter } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/use-services';
 import { useConfirm } from '../../../ui/use-confirm';
@@ -15,6 +16,7 @@ export function useSaving(edition: OpenEdition) {
   const { api, device, queryClient } = services;
   const { bulletin, store } = edition;
   const { queryKey } = staffBulletinQuery(services, bulletin);
+  const [isLeaving, setIsLeaving] = useState(false);
 
   const confirmPublishing = () =>
     confirm({
@@ -67,10 +69,13 @@ export function useSaving(edition: OpenEdition) {
       action: t('staffBulletins.leave'),
     };
 
-    if (await confirm(question)) leave();
+    if (!(await confirm(question))) return;
+
+    setIsLeaving(true);
+    leave();
   }
 
-  usePreventRemove(saving.isSendingPhoto, ({ repeat }) => void askThenLeave(repeat));
+  usePreventRemove(saving.isSendingPhoto && !isLeaving, ({ repeat }) => void askThenLeave(repeat));
 
   return saving;
 }
