@@ -143,6 +143,29 @@ test('a table of times belongs to the day on the line above it', async () => {
   expect(rows).toEqual([['Sunday', '9:00 · Vocations\n11:00 · The parish']]);
 });
 
+test.each([
+  ['tabs', ['Saturday\t\tSunday', '4:00\t9:00']],
+  ['spaces', ['Saturday     Sunday', '4:00         9:00']],
+  ['an indent', ['\tSaturday\tSunday', '\t4:00\t9:00']],
+])('days that are typed across with %s head their times', async (_means, lines) => {
+  expect(await rowsOf(cells(...lines))).toEqual([
+    ['Saturday', '4:00'],
+    ['Sunday', '9:00'],
+  ]);
+});
+
+test('in a rota that is typed with tabs, a name keeps its role', async () => {
+  const rows = await rowsOf(cells('Mass\tLector\tUsher', '9:00\t\tBen'));
+
+  expect(rows).toEqual([['9:00', 'Usher: Ben']]);
+});
+
+test('a time on the line after a table is not put on its last day', async () => {
+  const rows = await rowsOf([grid('Sunday|9:00'), paragraph('7:00 Holy Hour each Thursday')]);
+
+  expect(rows).toEqual([['Sunday', '9:00']]);
+});
+
 test('a first day without a Mass is not taken for a header', async () => {
   const rows = await rowsOf([grid('Monday|No Mass|Office closed', 'Tuesday|8:00|Vocations')]);
 

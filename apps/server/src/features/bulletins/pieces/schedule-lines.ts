@@ -55,7 +55,10 @@ export function withTypedRows(pieces: Piece[]): Piece[] {
 
   for (const [index, piece] of pieces.entries()) {
     const text = bodyText(piece);
-    const typed = rowOf(text, found.at(-1));
+
+    // A time that follows a table is not on that table's last day.
+    const followsTable = pieces[index - 1]?.kind === 'row' && !isUnderDayLine;
+    const typed: ScheduleRow | undefined = rowOf(text, followsTable ? undefined : found.at(-1));
     const day = typed ? undefined : dayAboveTimes(text, wholeText(pieces[index + 1]));
     const entry: ScheduleRow | undefined = isUnderDayLine ? entryOf(piece) : undefined;
     isUnderDayLine = day !== undefined || entry !== undefined;

@@ -24,7 +24,12 @@ const longestEntry = 120;
  * A merged cell is the same array at each place that it covers.
  */
 export function piecesOfTable(table: Row[]): Piece[] {
-  const written = table.filter((row) => filled(row).length > 0);
+  const usedColumns = new Set(
+    table.flatMap((row) => row.flatMap((cell, column) => (cell.length > 0 ? [column] : []))),
+  );
+  const written = table
+    .map((row) => row.filter((_, column) => usedColumns.has(column)))
+    .filter((row) => filled(row).length > 0);
 
   return sideBySide(written).flatMap(oneAboveAnother).flatMap(readPart);
 }

@@ -4,6 +4,7 @@ import { piecesOfTable } from '../pieces/tables';
 import { joinLeadIns, type LeadIn } from './lead-ins';
 import { readGrid } from './read-grid';
 import { readParagraph, shownChildren, type Surroundings } from './read-paragraph';
+import { withTypedTables } from './typed-tables';
 import { findAll } from './xml';
 
 type Item = Piece | LeadIn;
@@ -14,7 +15,7 @@ export function readPieces(
   around: Surroundings,
   altText = '',
 ): Piece[] {
-  return joinLeadIns(readItems(parent, around, altText));
+  return withTypedTables(joinLeadIns(readItems(parent, around, altText)));
 }
 
 function readItems(parent: XmlElement | undefined, around: Surroundings, altText = ''): Item[] {
@@ -67,7 +68,7 @@ function readCells(table: XmlElement, around: Surroundings): Piece[][][] {
   for (const row of readGrid(table)) {
     for (const cell of new Set(row.filter((cell) => !piecesByCell.has(cell)))) {
       const items = readItems(cell, around);
-      piecesByCell.set(cell, joinLeadIns(items));
+      piecesByCell.set(cell, withTypedTables(joinLeadIns(items)));
 
       const [first] = items;
       if (cell === row[0] && first) struckDay = first.kind === 'struckDay' ? first.text : undefined;
