@@ -13,11 +13,21 @@ async function massOfferedForRose() {
   return { parish, event };
 }
 
+test('the Calendar shows an intention with its Mass', async () => {
+  const { parish } = await massOfferedForRose();
+  await openApp({ device: guestsPhone({ favorites: [parish] }), at: '/calendar' });
+
+  await tap('button', 'List');
+
+  expect(await screen.findByRole('button', { name: /Evening Mass.*Rose Delaney/s })).toBeVisible();
+});
+
 test('a Mass’s card shows its intention', async () => {
   const { parish } = await massOfferedForRose();
   await openApp({ device: guestsPhone({ favorites: [parish] }) });
 
   await tap('button', /Tomorrow.*6:00/s);
+  await tap('link', 'Reminder and directions');
 
   expect(await screen.findByRole('heading', { name: 'Intention' })).toBeVisible();
   expect(screen.getByText('† Rose Delaney')).toBeVisible();

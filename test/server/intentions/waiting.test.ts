@@ -85,6 +85,17 @@ test('a fulfilled intention stays on record, and does not wait, when its series 
   expect(days[0].withoutMass).toMatchObject([{ text: 'Said', waiting: false }]);
 });
 
+test('a fulfilled intention whose Mass was deleted can be removed', async () => {
+  const { api, parish, event, book } = await bookedParish(halfHourAt('2026-12-30T18:00'));
+  await book('2026-12-30T18:00', 'Said');
+  await api.deleteEvent(event.id, event.version);
+  const { intentions } = await api.findIntentions(parish.id, 'Said');
+
+  await api.removeIntention(parish.id, intentions[0].id);
+
+  expect(await api.findIntentions(parish.id, 'Said')).toEqual({ intentions: [] });
+});
+
 test('each waiting intention is offered a free Mass of its own', async () => {
   const { api, parish, book, waiting } = await parishWithWaitingIntention();
   await book('2027-01-13T18:00', 'Earlier');
@@ -144,7 +155,7 @@ test('an intention cannot be moved to another parish’s Mass', async () => {
 test('a waiting intention can be removed', async () => {
   const { api, parish, intention, waiting } = await parishWithWaitingIntention();
 
-  await api.removeWaitingIntention(parish.id, intention.id);
+  await api.removeIntention(parish.id, intention.id);
 
   expect(await waiting()).toEqual([]);
 });
@@ -153,7 +164,7 @@ test('an intention that a colleague has placed is not removed', async () => {
   const { api, parish, intention, move } = await parishWithWaitingIntention();
   await move();
 
-  await expect(api.removeWaitingIntention(parish.id, intention.id)).rejects.toMatchObject({
+  await expect(api.removeIntention(parish.id, intention.id)).rejects.toMatchObject({
     status: 409,
   });
 });

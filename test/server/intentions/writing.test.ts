@@ -132,6 +132,16 @@ test.each([
   },
 );
 
+test('a schedule that became a paragraph has no intention on the public page', async () => {
+  const blocks = [{ type: 'paragraph', text: `6:00 PM · Evening Mass\nIntention: ${rose}` }];
+  const bulletin = await given.bulletin(await given.parish(), { blocks });
+
+  const page = await (await fetch(`${server.url}/bulletins/${bulletin.id}`)).text();
+
+  expect(page).toContain('Evening Mass');
+  expect(page).not.toContain('Delaney');
+});
+
 test.each(['/bulletins/', '/v1/bulletins/'])(
   'search engines are asked not to list %s',
   async (path) => {

@@ -20,7 +20,7 @@ export function intentionRequests(send: Send) {
     listFreeMasses: (parishId: string, searchParams: FreeMassesQuery = {}) =>
       send(path`/v1/parishes/${parishId}/free-masses`, Occurrences, { searchParams }),
 
-    removeWaitingIntention: (parishId: string, id: string) =>
-      send(path`/v1/parishes/${parishId}/waiting-intentions/${id}`, Done, { method: 'delete' }),
+    removeIntention: (parishId: string, id: string) =>
+      send(path`/v1/parishes/${parishId}/intentions/${id}`, Done, { method: 'delete' }),
   };
 }

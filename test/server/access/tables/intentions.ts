@@ -10,5 +10,5 @@ export const table = {
   'GET /v1/parishes/:id/free-masses': closedToAllThree,
   'GET /v1/parishes/:id/waiting-intentions': closedToAllThree,
   'POST /v1/parishes/:id/waiting-intentions/moves': closedToAllThree,
-  'DELETE /v1/parishes/:id/waiting-intentions/:intentionId': closedToAllThree,
+  'DELETE /v1/parishes/:id/intentions/:intentionId': closedToAllThree,
 };

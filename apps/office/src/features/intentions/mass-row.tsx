@@ -107,7 +107,7 @@ export function ClosedRow({
           {details}
         </Text>
       </div>
-      <Text c="dimmed" className={classes.closed}>
+      <Text component="div" c="dimmed" className={classes.closed}>
         {children}
       </Text>
     </div>

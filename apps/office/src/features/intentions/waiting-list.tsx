@@ -5,17 +5,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
-import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { toast } from '../../ui/toast';
-import { refreshEvents, useEventChange } from '../events/event-queries';
+import { refreshEvents } from '../events/event-queries';
+import { RemoveButton } from './remove-button';
 import { intentionsMassName, massName } from './words';
 
 /** Asks where each intention goes whose Mass was cancelled or deleted. */
 export function WaitingList({ intentions }: { intentions: WaitingIntention[] }) {
   const { api, queryClient } = useServices();
   const { parish } = useGrant();
-  const removal = useEventChange();
   const moves = useIntentionMoves({
     api,
     parishId: parish.id,
@@ -24,23 +23,9 @@ export function WaitingList({ intentions }: { intentions: WaitingIntention[] }) 
   });
   const offered = intentions.filter(({ offer }) => offer);
 
-  async function remove({ id, text }: WaitingIntention) {
-    const agreed = await confirm({
-      title: 'Remove this intention?',
-      message: `“${text}” will have no Mass here. Remove it if it is said elsewhere.`,
-      confirmLabel: 'Remove',
-    });
-    if (!agreed) return;
-
-    removal.mutate({
-      send: () => api.removeWaitingIntention(parish.id, id),
-      done: 'Intention removed',
-    });
-  }
-
   return (
     <Stack gap="sm">
-      <ErrorText error={moves.error ?? removal.error} />
+      <ErrorText error={moves.error} />
       {offered.length > 1 && (
         <Button w="fit-content" loading={moves.isPending} onClick={() => moves.mutate(offered)}>
           Move all {offered.length} to their next free Mass
@@ -52,7 +37,6 @@ export function WaitingList({ intentions }: { intentions: WaitingIntention[] }) 
           intention={intention}
           isBusy={moves.isPending}
           onMove={(offer) => moves.mutate([{ ...intention, offer }])}
-          onRemove={() => void remove(intention)}
         />
       ))}
     </Stack>
@@ -63,10 +47,9 @@ interface CardProps {
   intention: WaitingIntention;
   isBusy: boolean;
   onMove: (mass: Occurrence) => void;
-  onRemove: () => void;
 }
 
-function WaitingCard({ intention, isBusy, onMove, onRemove }: CardProps) {
+function WaitingCard({ intention, isBusy, onMove }: CardProps) {
   const { api } = useServices();
   const { parish } = useGrant();
   const [from, setFrom] = useState<string>();
@@ -122,9 +105,7 @@ function WaitingCard({ intention, isBusy, onMove, onRemove }: CardProps) {
             Choose another Mass
           </Button>
         )}
-        <Button size="sm" variant="subtle" onClick={onRemove}>
-          Remove
-        </Button>
+        <RemoveButton intention={intention} />
       </Group>
     </Paper>
   );

@@ -1,5 +1,5 @@
 import { Text, Title } from '@mantine/core';
-import { massKeyOf, type Occurrence } from '@parish/contract';
+import { type Intention, massKeyOf, type Occurrence } from '@parish/contract';
 import type { IntentionWeek } from '@parish/contract/office';
 import { dotted } from '@parish/presentation';
 import { useRef } from 'react';
@@ -7,6 +7,7 @@ import { useParishToday } from '../../data/use-parish-today';
 import { clockTime, shortDay } from '../../ui/dates';
 import classes from './grid.module.css';
 import { ClosedRow, MassRow } from './mass-row';
+import { RemoveButton } from './remove-button';
 import type { Cells } from './use-cells';
 import { massDetails } from './words';
 
@@ -73,11 +74,8 @@ export function WeekGrid({ week, cells, focus, onLeave, onPaste }: Props) {
                 />
               ),
             )}
-            {withoutMass.map(({ id, start, title, churchName, text, waiting }) => (
-              <ClosedRow key={id} time={clockTime(start)} details={dotted(title, churchName)}>
-                No longer in the calendar. “{text}”{' '}
-                {waiting ? 'needs another Mass.' : 'was its intention.'}
-              </ClosedRow>
+            {withoutMass.map((intention) => (
+              <RowWithoutMass key={intention.id} intention={intention} />
             ))}
             {masses.length + withoutMass.length === 0 && (
               <Text c="dimmed" py="xs">
@@ -88,5 +86,16 @@ export function WeekGrid({ week, cells, focus, onLeave, onPaste }: Props) {
         </div>
       ))}
     </div>
+  );
+}
+
+function RowWithoutMass({ intention }: { intention: Intention }) {
+  const { start, title, churchName, text, waiting } = intention;
+
+  return (
+    <ClosedRow time={clockTime(start)} details={dotted(title, churchName)}>
+      No longer in the calendar. “{text}” {waiting ? 'needs another Mass.' : 'was its intention.'}
+      {!waiting && <RemoveButton intention={intention} />}
+    </ClosedRow>
   );
 }

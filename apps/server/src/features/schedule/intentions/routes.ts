@@ -23,11 +23,7 @@ import type { Api } from '../../../http/api';
 import { listFreeMasses } from './free-masses';
 import { findIntentions, getIntentionWeek } from './read-intentions';
 import { saveIntention } from './save-intention';
-import {
-  listWaitingIntentions,
-  moveIntentions,
-  removeWaitingIntention,
-} from './waiting-intentions';
+import { listWaitingIntentions, moveIntentions, removeIntention } from './waiting-intentions';
 
 export function intentionRoutes(api: Api, context: Context): void {
   api.put(
@@ -129,11 +125,11 @@ function waitingIntentionRoutes(api: Api, context: Context): void {
   );
 
   api.delete(
-    '/v1/parishes/:id/waiting-intentions/:intentionId',
+    '/v1/parishes/:id/intentions/:intentionId',
     {
       config: { access: 'staff' },
       schema: {
-        summary: 'Remove a waiting intention, such as one that is said elsewhere',
+        summary: 'Remove an intention whose Mass was cancelled or deleted',
         params: IdParams.extend({ intentionId: Id }),
         response: { 200: Done },
       },
@@ -141,7 +137,7 @@ function waitingIntentionRoutes(api: Api, context: Context): void {
     async (request) => {
       const { id, intentionId } = request.params;
 
-      await removeWaitingIntention(context, callerOf(request), id, intentionId);
+      await removeIntention(context, callerOf(request), id, intentionId);
       return {};
     },
   );

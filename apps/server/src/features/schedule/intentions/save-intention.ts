@@ -53,11 +53,12 @@ export async function checkTakesIntention(context: Context, mass: Occurrence): P
 
 async function write(context: Context, mass: Occurrence, text: string) {
   const { parishId } = mass;
+  const row = { ...massColumnsOf(mass), parishId, text };
 
   await context.db
     .insertInto('massIntentions')
-    .values({ ...massColumnsOf(mass), parishId, text })
-    .onConflict((conflict) => conflict.columns(['eventId', 'originalStart']).doUpdateSet({ text }))
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['eventId', 'originalStart']).doUpdateSet(row))
     .execute();
 
   // From now on, neither a directory import nor a merge may replace this Mass.

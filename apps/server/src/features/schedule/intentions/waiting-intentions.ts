@@ -12,7 +12,8 @@ import { Refusal } from '../../../refusal';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
 import { changeParish } from '../../parishes/details/change-parish';
 import { getOccurrence } from '../events/get-occurrence';
-import { massColumnsOf } from '../events/masses';
+import { loadMasses, massColumnsOf } from '../events/masses';
+import { spanOfDates } from '../events/span';
 import { loadFreeMasses } from './free-masses';
 import { selectIntentions } from './read-intentions';
 import { checkTakesIntention } from './save-intention';
@@ -95,7 +96,7 @@ async function moveIntention(
   });
 }
 
-export function removeWaitingIntention(
+export function removeIntention(
   context: Context,
   author: Author,
   parishId: string,
@@ -104,12 +105,16 @@ export function removeWaitingIntention(
   return changeParish(context, parishId, async (transaction) => {
     const intention = await findIntention(transaction, parishId, id);
     if (!intention) return;
-    if (!intention.waiting) throw placedMeanwhile();
+
+    const date = intention.start.slice(0, 10);
+    const masses = await loadMasses(transaction.db, parishId, spanOfDates(date, date));
+    const mass = masses.find((each) => massKeyOf(each) === massKeyOf(intention));
+    if (mass && !mass.cancelled) throw placedMeanwhile();
 
     await transaction.db.deleteFrom('massIntentions').where('id', '=', id).execute();
     await recordActivity(transaction, author, {
       parishId,
-      action: `removed the intention on ${intention.start.slice(0, 10)} for`,
+      action: `removed the intention on ${date} for`,
       subject: intention.title,
     });
   });

@@ -61,7 +61,9 @@ export async function bulletinPage(
   };
 }
 
-function blockOf({ type, title, text, rows = [], picture, description }: Block) {
+function blockOf(block: Block) {
+  const { type, title, rows = [], picture, description } = block;
+  const text = block.text && withoutIntentionLines(block.text);
   const heading = title && html`<h3>${title}</h3>`;
 
   switch (type) {
