@@ -71,6 +71,13 @@ test('a sentence runs on into the next column', () => {
   ]);
 });
 
+test('an article in two columns is finished before the boxes beneath it', () => {
+  const columns = [...article('One', 50, 100).slice(0, -1), ...article('onward', 320, 100)];
+  const boxes = [...article('Two', 50, 206), ...article('Three', 320, 206)];
+
+  expect(firstWords(read([...columns, ...boxes]))).toEqual(['One', 'Two', 'Three']);
+});
+
 test('a picture is read at its place in its column', () => {
   const runs = [
     ...article('One', 50, 100),

@@ -33,6 +33,14 @@ test('a letter-spaced heading gets the spaces that were typed', () => {
   expect(runOf('M A S S T I M E S', { drawn: 'WelcomeMASS TIMESSunday' })?.text).toBe('MASS TIMES');
 });
 
+test('kerning does not split a word', () => {
+  expect(runOf('feel qual ified', { drawn: 'feel qualified' })?.text).toBe('feel qualified');
+});
+
+test('a narrow tab stays a space', () => {
+  expect(runOf('1. Take a card', { drawn: '1.Take a card' })?.text).toBe('1. Take a card');
+});
+
 test('words stay apart in a file that draws no spaces', () => {
   expect(runOf('All are welcome', { drawn: 'Allarewelcome' })?.text).toBe('All are welcome');
 });

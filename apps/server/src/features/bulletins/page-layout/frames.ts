@@ -1,9 +1,13 @@
 import { boundsOf, isBeneath, overlaps, sharedHeight, sharedWidth, widthOf } from './geometry';
 import { type Figure, type Frame, isNextLine, isSameSize, isText, type Item } from './items';
 import { chunkWhile } from './lists';
+import { endsSentence, startsMidSentence } from './wording';
 
 /** In points. */
 const widestParagraphGap = 26;
+
+/** As a share of its frame's width. */
+const shortestFullLine = 0.85;
 
 export function toFrame(items: Item[]): Frame {
   return { ...boundsOf(items), items };
@@ -28,10 +32,19 @@ export function toFrames(items: Item[], insets: Figure[]): Frame[] {
       (other) => overlaps(other, joined) && !overlaps(other, frame) && !overlaps(other, paragraph),
     );
 
-    if (coversAnother) frames.push(paragraph);
+    if (coversAnother || breaksOff(frame)) frames.push(paragraph);
     else frames.splice(-1, 1, { ...joined, items: [...frame.items, ...paragraph.items] });
   }
   return frames;
+}
+
+/** Whether a frame ends with a full line of prose, in the middle of a sentence. */
+export function breaksOff({ items }: Frame): boolean {
+  const [above, last] = items.slice(-2);
+  if (!above || !last || !isText(above) || !isText(last) || endsSentence(last.text)) return false;
+
+  const isProse = [above, last].some(({ text }) => startsMidSentence(text));
+  return isProse && widthOf(last) > shortestFullLine * widthOf(boundsOf(items));
 }
 
 function areOneParagraph(above: Item, below: Item): boolean {

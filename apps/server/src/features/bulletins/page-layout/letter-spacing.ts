@@ -32,13 +32,19 @@ export function createRespacer(glyphs: string) {
     const start = passed + skipped;
     passed = start + letters.length;
 
-    const typed = drawn.slice(places[start], places[passed]).trim().split(/\s+/);
-    const reported = text.split(' ');
+    const typed = drawn.slice(places[start], places[passed]).trim();
+    const isSpread = isLetterSpaced(text.split(' ')) || /^\S \S$/.test(text);
 
-    // Some programs draw no spaces at all, and only leave gaps.
-    const drawsSpaces = typed.length > reported.length / 2;
-    const isSpread = isLetterSpaced(reported) || /^\S \S$/.test(text);
-
-    return letters !== '' && (drawsSpaces || isSpread) ? typed.join(' ') : text;
+    return isSpread || hasStraySpace(text, typed) ? typed : text;
   };
+}
+
+/** Kerning can split a word. Other spaces that were not typed are tabs, or gaps in place of spaces. */
+function hasStraySpace(reported: string, typed: string): boolean {
+  const at = reported.split('').findIndex((character, index) => character !== typed[index]);
+  const isOnlyDifference = reported.slice(0, at) + reported.slice(at + 1) === typed;
+
+  return (
+    isOnlyDifference && typed.includes(' ') && /\p{Ll} \p{Ll}/u.test(reported.slice(at - 1, at + 2))
+  );
 }

@@ -20,6 +20,9 @@ const shortestOpenPhrase = 24;
 const narrowestIndent = 0.8;
 const fewestListLines = 3;
 
+/** Prose may fall short of its margin by this share of a line, whatever word comes next. */
+const raggedShare = 1 / 8;
+
 /** Takes evenly spaced lines, and parts them only where the writer broke the line. */
 export function splitAtTypedBreaks(lines: MeasuredLine[]): MeasuredLine[][] {
   const genre = genreOf(lines);
@@ -58,25 +61,36 @@ function genreOf(lines: MeasuredLine[]): Genre {
   return breaks.length >= fewestListLines ? 'entries' : 'unknown';
 }
 
+/** Whether a line broke only for want of room. The strongest evidence comes first. */
 function wraps(above: MeasuredLine, below: MeasuredLine, genre: Genre): boolean {
   if (!isSameSize(above, below) || !isNearlyFull(above, below)) return false;
-  if (startsListItem(below.text) && !endsWithNumber(above, below, genre)) return false;
-  if (genre === 'entries' && startsEntry(below.text) && !breaksWithinEntry(above, below))
-    return false;
+  if (startsNewItem(above, below, genre)) return false;
   if (endsMidSentence(above.text)) return true;
   if (!looksAlike(above, below)) return false;
-  if (startsMidSentence(below.text)) return true;
+
+  return startsMidSentence(below.text) || wrapsBeforeCapital(above, below, genre);
+}
+
+function startsNewItem(above: MeasuredLine, below: MeasuredLine, genre: Genre): boolean {
+  if (startsListItem(below.text)) return !endsWithNumber(above, below, genre);
+
+  return genre === 'entries' && startsEntry(below.text) && !breaksWithinEntry(above, below);
+}
+
+/** A capital or a digit may begin a new line, or be a name or a date within a sentence. */
+function wrapsBeforeCapital(above: MeasuredLine, below: MeasuredLine, genre: Genre): boolean {
   if (genre !== 'prose' && startsLikeEntry(below)) return false;
   if (isRunOfNames(above)) return true;
-  if (genre === 'entries') return isFull(above, below) && hangsFromEntry(above, below);
 
-  if (endsSentence(above.text)) {
-    const startsAfresh = isIndented(above, below) || (below.startsBold && !above.endsBold);
-    return isFull(above, below) && !startsAfresh && !above.text.endsWith(':');
-  }
-  if (genre === 'prose') return isFull(above, below) || above.room < widthOf(above) / 8;
+  const isOpen = !endsSentence(above.text);
+  if (genre === 'prose' && isOpen && above.room < raggedShare * widthOf(above)) return true;
+  if (!isFull(above, below)) return false;
 
-  return isFull(above, below) && (isOpenPhrase(above) || startsListItem(above.text));
+  if (genre === 'entries') return hangsFromEntry(above, below);
+  if (isOpen) return genre === 'prose' || isOpenPhrase(above) || startsListItem(above.text);
+
+  const startsAfresh = isIndented(above, below) || (below.startsBold && !above.endsBold);
+  return !startsAfresh && !above.text.endsWith(':');
 }
 
 /** A bold phrase within a sentence may fill a whole line, and is then no heading. */

@@ -1,5 +1,7 @@
+import { breaksOff } from './frames';
 import { boundsOf, columnsOf, heightOf, isLevel, stripsOf, widthOf } from './geometry';
 import { type Frame, isText, standsOut } from './items';
+import { startsMidSentence } from './wording';
 
 /** Frames that overlap are trimmed by these shares of their size, until a gap shows. */
 const trims = [0, 0.03, 0.1, 0.25, 0.45];
@@ -47,13 +49,25 @@ function sectionsOf<Part extends Frame>(frames: Part[]): Part[][] {
     const section = sections.at(-1);
     const below = strips[index + 1] ?? [];
 
-    if (section && sharesGutter(section, strip) && !headsSection(strip, section, below)) {
+    const isOpen = section !== undefined && !isWholeArticle(section);
+
+    if (isOpen && sharesGutter(section, strip) && !headsSection(strip, section, below)) {
       section.push(...strip);
     } else {
       sections.push([...strip]);
     }
   }
   return sections;
+}
+
+/** If a sentence runs from the foot of the first column to the top of the second, they end here. */
+function isWholeArticle(section: Frame[]): boolean {
+  const [first = [], second = []] = columnsOf(section);
+  const [foot] = first.toSorted((a, b) => b.bottom - a.bottom);
+  const [head] = second.toSorted((a, b) => a.top - b.top);
+  const opening = head?.items.find(isText);
+
+  return foot !== undefined && breaksOff(foot) && startsMidSentence(opening?.text ?? '');
 }
 
 function sharesGutter(section: Frame[], strip: Frame[]): boolean {
