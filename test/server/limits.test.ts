@@ -57,7 +57,7 @@ test('a small Word file of very many tags is refused', async () => {
   const { parish, api } = await office();
   const file = new Blob([wordDocument([paragraph('Welcome'), '<w:p/>'.repeat(200_000)])]);
 
-  await expect(api.importWordBulletin(parish.id, file)).rejects.toThrow('too long');
+  await expect(api.importBulletin(parish.id, file)).rejects.toThrow('too long');
 });
 
 test('a workbook of too many rows is refused before it is read', async () => {

@@ -44,7 +44,7 @@ export const limits = {
   daysAhead: 365,
   flyerPages: 4,
   flyerMegabytes: 20,
-  bulletinBlocks: 1_000,
+  bulletinBlocks: 2_000,
   bulletinPages: 80,
   bulletinCopies: 20,
   blockTextLength: 10_000,

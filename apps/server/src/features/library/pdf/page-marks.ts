@@ -26,6 +26,12 @@ export interface PageMarks {
   hasHiddenText: boolean;
 }
 
+interface Operation {
+  operator: number;
+  box: Box;
+  points: number;
+}
+
 type Edge = (index: number) => number;
 
 // PDF.js declares no types for these. Their coordinates are fractions of the page.
@@ -50,8 +56,15 @@ const stencils = [
   OPS.paintImageMaskXObjectRepeat,
 ];
 
+/** PDF.js draws a row of small or equal images as one, and leaves those out of its images. */
+const imageGroups = [OPS.paintImageXObjectRepeat, OPS.paintInlineImageXObjectGroup];
+
 /** For a page that was drawn with `recordImages` and `recordOperations`. */
 export function marksOf(page: PDFPageProxy, operators: PDFOperatorList): PageMarks {
+  const operations = operationsOf(page, operators);
+  const groups = operations.filter(({ operator }) => imageGroups.includes(operator));
+  const shapes = operations.filter(({ points }) => points > 0);
+
   const hasHiddenText = operators.fnArray.some(
     (operator, index) =>
       operator === OPS.setTextRenderingMode &&
@@ -59,8 +72,8 @@ export function marksOf(page: PDFPageProxy, operators: PDFOperatorList): PageMar
   );
 
   return {
-    images: imagesOf(page),
-    shapes: shapesOf(page, operators),
+    images: [...imagesOf(page), ...groups.map(({ box }) => box)],
+    shapes: shapes.map(({ box, points }) => ({ ...box, points })),
     letters: lettersOf(operators),
     hasHiddenText,
   };
@@ -96,24 +109,23 @@ function imagesOf(page: PDFPageProxy): Box[] {
   return boxes.filter(({ left, top, right, bottom }) => left < right && top < bottom);
 }
 
-function shapesOf(page: PDFPageProxy, { fnArray, argsArray }: PDFOperatorList): Shape[] {
+function operationsOf(page: PDFPageProxy, { fnArray, argsArray }: PDFOperatorList): Operation[] {
   const { width, height } = page.getViewport({ scale: 1 });
   const bounds = Bounds.parse(page.recordedBBoxes);
-  const shapes: Shape[] = [];
+  const operations: Operation[] = [];
 
   for (const [index, operator] of fnArray.entries()) {
-    const points = pointsDrawnBy(operator, argsArray[index]);
-    if (points === 0 || bounds.isEmpty(index)) continue;
+    if (bounds.isEmpty(index)) continue;
 
-    shapes.push({
-      points,
+    const box = {
       left: bounds.minX(index) * width,
       top: bounds.minY(index) * height,
       right: (bounds.maxX(index) - boundsStep) * width,
       bottom: (bounds.maxY(index) - boundsStep) * height,
-    });
+    };
+    operations.push({ operator, box, points: pointsDrawnBy(operator, argsArray[index]) });
   }
-  return shapes;
+  return operations;
 }
 
 function pointsDrawnBy(operator: number, args: unknown): number {
