@@ -16,7 +16,7 @@ import {
   IoArrowUp,
   IoChevronDown,
   IoCutOutline,
-  IoReturnUpBack,
+  IoGitMergeOutline,
   IoTrashOutline,
 } from 'react-icons/io5';
 import { useStore } from 'zustand';
@@ -138,7 +138,7 @@ export const BlockEditor = memo(function BlockEditor(props: BlockEditorProps) {
         <Group gap={0}>
           {canJoin && (
             <IconButton
-              icon={IoReturnUpBack}
+              icon={IoGitMergeOutline}
               label={`Join ${name} to the one above`}
               onClick={join}
             />

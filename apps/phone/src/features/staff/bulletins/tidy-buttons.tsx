@@ -46,7 +46,7 @@ export function TidyButtons({ store, block, cursor, canJoin, isFull, onOpen }: P
       <Chips>
         {canJoin && (
           <Chip
-            leading={<Icon name="return-up-back" size={16} />}
+            leading={<Icon name="git-merge-outline" size={16} />}
             label={t('staffBulletins.join')}
             onPress={() => onOpen(edits.joinToAbove(block.key)?.key)}
           />
