@@ -50,6 +50,26 @@ test('a held message leads from the list to its answer', async ({
   await expect(page.getByRole('row', { name: 'Email 1 0 0' })).toBeVisible();
 });
 
+test('a leader learns that the group’s copies went with the whole parish’s', async ({
+  given,
+  parish,
+  admin,
+  signedInPage,
+}) => {
+  const choir = await given.group(parish);
+  const alsoTo = [{ parishId: parish.id, groupId: choir.id }];
+  await admin.api.sendMessage(parish.id, {
+    id: randomUUID(),
+    title: 'Snow',
+    body: 'Stay home.',
+    alsoTo,
+  });
+
+  const page = await signedInPage(await given.leader([choir]), `/parishes/${parish.id}/messages`);
+
+  await expect(page.getByRole('row', { name: 'Snow' })).toContainText('with its other audiences');
+});
+
 test('the composer says that a message is over the allowance', async ({
   given,
   parish,

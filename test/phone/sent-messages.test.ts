@@ -31,7 +31,7 @@ test('staff see how many deliveries succeeded and failed', async () => {
 
   await openSentMessages(parish);
 
-  expect(await screen.findByText('1 sent · 1 missed')).toBeVisible();
+  expect(await screen.findByText('1 copy sent · 1 missed')).toBeVisible();
 });
 
 test('a sent message’s report follows its deliveries as they go out', async () => {

@@ -6,6 +6,7 @@ import { useGrant } from '../../data/use-grant';
 import { Page } from '../../ui/page';
 import { ParishTime } from '../../ui/parish-time';
 import { QueryState } from '../../ui/query-state';
+import { Section } from '../../ui/section';
 import { ChannelCounts } from './report/channel-counts';
 import { MissedSection } from './report/missed-section';
 import { StatusPanel } from './report/status-panel';
@@ -32,13 +33,15 @@ function Report({ message }: { message: SentMessage }) {
   return (
     <Page title={message.title} description={byline} back={{ to: '..', label: 'Messages' }}>
       <StatusPanel message={message} />
-
-      <Text ff="heading" size="lg" maw="42rem" style={{ whiteSpace: 'pre-wrap' }}>
-        {message.body}
-      </Text>
-      <SentFlyer pages={message.flyer} />
-
       {totalTally(message).failed > 0 && <MissedSection message={message} />}
+
+      <Section title="What it said">
+        <Text ff="heading" size="lg" maw="42rem" style={{ whiteSpace: 'pre-wrap' }}>
+          {message.body}
+        </Text>
+        <SentFlyer pages={message.flyer} />
+      </Section>
+
       <ChannelCounts message={message} />
     </Page>
   );

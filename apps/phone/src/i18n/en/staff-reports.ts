@@ -9,7 +9,8 @@ export const staffReports = {
     missedMost: 'Mostly not sent',
     missedAll: 'Not sent',
   },
-  sent: '{{total, number}} sent',
+  sent_one: '{{count, number}} copy sent',
+  sent_other: '{{count, number}} copies sent',
   toGo: '{{total, number}} to go',
   missed: '{{total, number}} missed',
   heldFor: {
@@ -28,9 +29,9 @@ export const staffReports = {
   stopQuestion: 'Stop this message?',
   drop: 'Drop it',
   dropQuestion: 'Drop this message?',
-  stopsHere: 'No more copies will go, and it cannot be started again.',
+  stopsHere: 'No more copies will go, and it cannot be started again. It stays in the app’s inbox.',
   stopsEverywhere:
-    'No more copies will go, here or at the other parishes that you work for. It cannot be started again.',
+    'No more copies will go, here or at the other parishes that you work for. It cannot be started again, and stays in the app’s inbox.',
   sendNoMore: 'Send no more',
   release: 'Send to the rest',
   allowance: {

@@ -11,7 +11,8 @@ export const staffReports: Catalogue['staffReports'] = {
     missedMost: 'No llegó a la mayoría',
     missedAll: 'No se envió',
   },
-  sent: 'Enviados: {{total, number}}',
+  sent_one: '{{count, number}} copia enviada',
+  sent_other: '{{count, number}} copias enviadas',
   toGo: 'Pendientes: {{total, number}}',
   missed: 'No llegaron: {{total, number}}',
   heldFor: {
@@ -30,9 +31,9 @@ export const staffReports: Catalogue['staffReports'] = {
   stopQuestion: '¿Detener este mensaje?',
   drop: 'Descartarlo',
   dropQuestion: '¿Descartar este mensaje?',
-  stopsHere: 'No saldrán más copias y no se podrá reanudar.',
+  stopsHere: 'No saldrán más copias y no se podrá reanudar. Seguirá visible en la aplicación.',
   stopsEverywhere:
-    'No saldrán más copias, ni aquí ni en las otras parroquias donde usted trabaja. No se podrá reanudar.',
+    'No saldrán más copias, ni aquí ni en las otras parroquias donde usted trabaja. No se podrá reanudar, y seguirá visible en la aplicación.',
   sendNoMore: 'No enviar más',
   release: 'Enviar a los demás',
   allowance: {

@@ -3,6 +3,7 @@ import { channels, type SentMessage } from '@parish/contract';
 import { formatCount } from '../../../ui/numbers';
 import { Section } from '../../../ui/section';
 import { channelNames } from '../channel-names';
+import { hasUnreportedAudiences } from './words';
 
 export function ChannelCounts({ message }: { message: SentMessage }) {
   const { deliveries, textsDelivered, read, recipients } = message;
@@ -41,6 +42,8 @@ export function ChannelCounts({ message }: { message: SentMessage }) {
         “Sent” means that the provider took it. Opened emails are not tracked.
         {textsDelivered > 0 &&
           ` Carriers report ${formatCount(textsDelivered)} of the texts as delivered.`}
+        {hasUnreportedAudiences(message) &&
+          ' Someone who is also in another of its audiences may be counted there instead.'}
       </Text>
     </Section>
   );

@@ -3,6 +3,7 @@ import type { SentMessage, Tally } from '@parish/contract';
 import { type Progress, progressOf, totalTally } from '@parish/editing';
 import { dotted } from '@parish/presentation';
 import { formatCount } from '../../../ui/numbers';
+import { hasUnreportedAudiences } from './words';
 
 const badges: Record<Progress, BadgeProps> = {
   held: { children: 'Held', color: 'red', variant: 'filled' },
@@ -20,17 +21,24 @@ export function DeliverySummary({ message }: { message: SentMessage }) {
     <>
       <Badge {...badges[progressOf(message)]} />
       <Text size="sm" c="dimmed">
-        {tallyWords(totalTally(message))}
+        {deliveryWords(message)}
       </Text>
     </>
   );
 }
 
-export function tallyWords({ delivered, pending, failed }: Tally): string {
-  if (delivered + pending + failed === 0) return 'To the app’s inbox only';
+export function deliveryWords(message: SentMessage): string {
+  const tally = totalTally(message);
+  if (tally.delivered + tally.pending + tally.failed > 0) return tallyWords(tally);
 
+  return hasUnreportedAudiences(message)
+    ? 'Any copies went with its other audiences'
+    : 'To the app’s inbox only';
+}
+
+export function tallyWords({ delivered, pending, failed }: Tally): string {
   return dotted(
-    `${formatCount(delivered)} sent`,
+    delivered === 1 ? '1 copy sent' : `${formatCount(delivered)} copies sent`,
     pending > 0 && `${formatCount(pending)} to go`,
     failed > 0 && `${formatCount(failed)} missed`,
   );

@@ -1,10 +1,10 @@
 import { Alert, Button, Group, Stack, Text } from '@mantine/core';
 import type { HoldCause, SentMessage } from '@parish/contract';
-import { type Progress, progressOf, totalTally, useSendingControl } from '@parish/editing';
+import { type Progress, progressOf, useSendingControl } from '@parish/editing';
 import { useServices } from '../../../data/services';
 import { confirm } from '../../../ui/confirm';
 import { ErrorText } from '../../../ui/error-text';
-import { tallyWords } from './delivery-summary';
+import { deliveryWords } from './delivery-summary';
 import { showReport } from './use-report';
 import { waitingWords } from './words';
 
@@ -24,7 +24,7 @@ export function StatusPanel({ message }: { message: SentMessage }) {
           <Text role="status" ff="heading" fz="xl" fw={600}>
             {title}
           </Text>
-          <Text>{tallyWords(totalTally(message))}</Text>
+          <Text>{deliveryWords(message)}</Text>
           {advice && <Text>{advice}</Text>}
         </Stack>
         {message.status === 'queued' && <Controls message={message} />}
@@ -44,7 +44,11 @@ function describe(message: SentMessage) {
       advice: 'Nothing is lost. The rest will go by themselves, so there is no need to send again.',
     },
     sending: { color: 'violet', title: 'Sending' },
-    stopped: { color: 'yellow', title: 'Stopped', advice: 'What had not gone will not go.' },
+    stopped: {
+      color: 'yellow',
+      title: 'Stopped',
+      advice: 'No more copies will go. It is still in the app’s inbox.',
+    },
     sent: { color: 'green', title: 'Sent' },
     missedSome: { color: 'yellow', title: 'Sent, but it missed some' },
     missedMost: { color: 'red', title: 'Mostly not sent' },
@@ -65,7 +69,7 @@ function Controls({ message }: { message: SentMessage }) {
 
     const agreed = await confirm({
       title: message.heldFor ? 'Drop this message?' : 'Stop this message?',
-      message: `No more copies will go${elsewhere}. It cannot be started again, and those already sent cannot be taken back.`,
+      message: `No more copies will go${elsewhere}. It cannot be started again. Copies already sent cannot be taken back, and it stays in the app’s inbox.`,
       confirmLabel: 'Send no more',
     });
     if (agreed) control.mutate('stop');

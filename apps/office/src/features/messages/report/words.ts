@@ -5,8 +5,14 @@ const formatList = (items: string[]) => new Intl.ListFormat('en-US').format(item
 
 export function audienceWords({ groupName, alsoTo, otherParishes }: SentMessage): string {
   const groupNames = [groupName, ...alsoTo.map((audience) => audience.groupName)];
+  const here = formatList(groupNames.map((name) => name ?? 'Whole parish'));
 
-  return formatList([...groupNames.map((name) => name ?? 'Whole parish'), ...otherParishes]);
+  return otherParishes.length > 0 ? `${here} (also at ${formatList(otherParishes)})` : here;
+}
+
+/** Such as another parish, or for a leader the rest of this one. */
+export function hasUnreportedAudiences({ audienceCount, alsoTo }: SentMessage): boolean {
+  return audienceCount > alsoTo.length + 1;
 }
 
 const providerKinds: Record<Channel, string> = {

@@ -9,7 +9,7 @@ export function TallyText({ tally: { delivered, failed, pending } }: { tally: Ta
   return (
     <Text variant="caption" tone={failed > 0 ? 'danger' : 'faded'}>
       {dotted(
-        t('staffReports.sent', { total: delivered }),
+        t('staffReports.sent', { count: delivered }),
         pending > 0 && t('staffReports.toGo', { total: pending }),
         failed > 0 && t('staffReports.missed', { total: failed }),
       )}
