@@ -1,4 +1,4 @@
-import { send, writeMessage } from './support/composer';
+import { loseNextReply, send, writeMessage } from './support/composer';
 import { button, test } from './support/desk-test';
 import { expect } from './support/office-test';
 
@@ -14,6 +14,25 @@ test('a message also goes to a group that was added', async ({ given, parish, op
 
   await expect(page.getByRole('heading', { name: 'Snow day', level: 1 })).toBeVisible();
   expect((await singer.api.listInbox()).messages).toHaveLength(1);
+});
+
+test('a group that was added after a lost reply is not reported as sent to', async ({
+  given,
+  parish,
+  openDesk,
+}) => {
+  await given.group(parish, { name: 'Choir' });
+  const page = await openDesk('messages/new');
+  await loseNextReply(page);
+  await writeMessage(page);
+  await send(page);
+  await page.getByText('The server did not answer').waitFor();
+
+  await page.getByRole('combobox', { name: 'Also to' }).click();
+  await page.getByRole('listbox').getByRole('option', { name: 'Choir' }).click();
+  await send(page);
+
+  await expect(page.getByText('This message went out before your last changes')).toBeVisible();
 });
 
 test('the composer asks an admin for the parish’s email, and keeps what they wrote', async ({

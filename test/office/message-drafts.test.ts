@@ -15,6 +15,18 @@ test('a message is scheduled by the parish’s clock', async ({ openDesk }) => {
   await expect(page.getByRole('row', { name: 'Snow day' })).toContainText(/Sun, Jan 10, 7:30\sAM/);
 });
 
+test('scheduling for a time that has passed leads to the date', async ({ openDesk }) => {
+  const page = await openDesk('messages/new');
+  await writeMessage(page);
+  await page.getByLabel('Send later').check();
+  await page.getByLabel('Date').fill('2027-01-01');
+
+  await button(page, 'Schedule').click();
+
+  await expect(page.getByLabel('Date')).toBeFocused();
+  await expect(page.getByRole('alert')).toHaveText('That time has passed.');
+});
+
 test('a cancelled message is listed as a draft', async ({ given, parish, admin, openDesk }) => {
   await given.scheduledMessage(parish, admin);
   const page = await openDesk('messages');
@@ -38,7 +50,7 @@ test('where both rewrote a draft, the second sees both texts', async ({
 
   await button(page, 'Save draft').click();
 
-  await expect(page.getByRole('alert', { name: 'Ben Okafor' })).toContainText('Friday at five.');
+  await expect(page.getByLabel('What Ben Okafor wrote')).toHaveValue('Friday at five.');
   await expect(page.getByLabel('Message', { exact: true })).toHaveValue('Friday at six.');
 });
 

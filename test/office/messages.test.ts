@@ -58,7 +58,7 @@ test('sending again after a lost reply makes no second message', async ({
   await loseNextReply(page);
   await writeMessage(page);
   await send(page);
-  await expect(page.getByRole('alert')).toContainText('could not be reached');
+  await expect(page.getByRole('alert')).toContainText('nobody gets it twice');
 
   await send(page);
 

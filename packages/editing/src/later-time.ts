@@ -1,4 +1,4 @@
-import { wallTimeAt } from '@parish/contract';
+import { WallTime, wallTimeAt } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 
 interface Options {
@@ -9,10 +9,16 @@ interface Options {
   timezone: string;
 }
 
+/** False for now, and for a time that is only half typed. */
+export function hasTimePassed(value: string | null, now: Date, timezone: string): boolean {
+  const time = WallTime.safeParse(value);
+
+  return time.success && time.data < wallTimeAt(now, timezone);
+}
+
 /** The behaviour of a field that puts something off until a date and a time. */
 export function laterTimeField({ value, onChange, now, timezone }: Options) {
-  const parishNow = wallTimeAt(now, timezone);
-  const today = parishNow.slice(0, 10);
+  const today = wallTimeAt(now, timezone).slice(0, 10);
   const [date = '', time = ''] = value?.split('T') ?? [];
 
   return {
@@ -20,7 +26,7 @@ export function laterTimeField({ value, onChange, now, timezone }: Options) {
     date,
     time,
     isOn: value !== null,
-    hasPassed: date !== '' && time !== '' && `${date}T${time}` < parishNow,
+    hasPassed: hasTimePassed(value, now, timezone),
     setIsOn: (isOn: boolean) => onChange(isOn ? `${addDays(today, 1)}T09:00` : null),
     setDate: (chosen: string) => onChange(`${chosen}T${time}`),
     setTime: (chosen: string) => onChange(`${date}T${chosen}`),

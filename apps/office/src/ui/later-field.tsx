@@ -1,6 +1,7 @@
 import { Checkbox, Group, Stack, Text, TextInput } from '@mantine/core';
 import { laterTimeField } from '@parish/editing';
 import { timeInZone } from '@parish/presentation';
+import type { Ref } from 'react';
 import { useClock } from '../data/clock';
 import { useGrant } from '../data/use-grant';
 import { ErrorText } from './error-text';
@@ -12,9 +13,11 @@ interface LaterFieldProps {
   value: string | null;
   onChange: (value: string | null) => void;
   isInvalid: boolean;
+  /** Lets a form move the focus here. */
+  dateRef?: Ref<HTMLInputElement>;
 }
 
-export function LaterField({ label, value, onChange, isInvalid }: LaterFieldProps) {
+export function LaterField({ label, value, onChange, isInvalid, dateRef }: LaterFieldProps) {
   const { timezone } = useGrant().parish;
   const now = useClock().now();
   const later = laterTimeField({ value, onChange, now, timezone });
@@ -31,6 +34,7 @@ export function LaterField({ label, value, onChange, isInvalid }: LaterFieldProp
         <>
           <Group>
             <TextInput
+              ref={dateRef}
               type="date"
               label="Date"
               min={later.today}
@@ -47,8 +51,8 @@ export function LaterField({ label, value, onChange, isInvalid }: LaterFieldProp
           <Text size="sm" c="dimmed">
             By the parish’s clock, which now shows {timeInZone(now, timezone, 'en-US')}.
           </Text>
-          {isInvalid && <ErrorText error="Choose a date and a time." />}
-          {!isInvalid && later.hasPassed && <ErrorText error="That time has passed." />}
+          {isInvalid && !later.hasPassed && <ErrorText error="Choose a date and a time." />}
+          {later.hasPassed && <ErrorText error="That time has passed." />}
         </>
       )}
     </Stack>

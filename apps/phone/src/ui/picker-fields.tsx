@@ -79,7 +79,7 @@ function PickerField({ label, value, onChange, Picker, icon, shown }: PickerFiel
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, gap: space.xs },
+  field: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

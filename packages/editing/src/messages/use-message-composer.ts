@@ -1,4 +1,4 @@
-import type { Client } from '@parish/client';
+import { UnreachableError, type Client } from '@parish/client';
 import { DraftContent, type ParishSummary, type ToldSheet } from '@parish/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
@@ -95,6 +95,8 @@ export function useMessageComposer({ api, parish, form, told, newId, onFinished,
     surprise: acting.data?.surprise,
     testResult: testing.data,
     error: testing.error ?? acting.error,
+    /** Only the reply may have been lost, in which case the message is sent or scheduled. */
+    isSendInDoubt: acting.variables === 'send' && acting.error instanceof UnreachableError,
     forgetReplies: () => {
       acting.reset();
       testing.reset();

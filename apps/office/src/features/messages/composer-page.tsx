@@ -1,6 +1,7 @@
 import { SimpleGrid, Stack } from '@mantine/core';
 import type { MessageDraft, ParishRole, StaffGroup } from '@parish/contract';
-import { audienceOf, useAudiences } from '@parish/editing';
+import { audienceOf, hasTimePassed, useAudiences } from '@parish/editing';
+import { useClock } from '../../data/clock';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { confirm } from '../../ui/confirm';
@@ -13,9 +14,11 @@ import { RestoredDraftNotice } from '../../ui/restored-draft-notice';
 import { useGroups } from '../groups/use-groups';
 import { AllowanceNotices } from './allowance-notices';
 import { ComposerActions } from './drafts/composer-actions';
-import { DraftStatusNotice } from './drafts/composer-notices';
+import { DraftStatusNotice, TheirWords } from './drafts/composer-notices';
+import { DeleteDraftButton } from './drafts/delete-draft-button';
 import { SendLaterField } from './drafts/send-later-field';
 import { sendTimeWords } from './drafts/send-time';
+import { FlyerField } from './flyer-field';
 import { FurtherAudiences } from './further-audiences';
 import { MessageFields } from './message-fields';
 import { MessagePreviews } from './message-previews';
@@ -34,6 +37,7 @@ export function ComposerPage() {
 
 export function Composer({ groups, saved }: { groups: StaffGroup[]; saved?: MessageDraft }) {
   const { parish, role } = useGrant();
+  const clock = useClock();
   const { form, restored, composer } = useComposer(saved);
   const { control } = form;
   const draft = composer.values;
@@ -46,6 +50,11 @@ export function Composer({ groups, saved }: { groups: StaffGroup[]; saved?: Mess
     : 'Choose who gets this message.';
 
   const submit = form.handleSubmit(async ({ sendAt }) => {
+    if (hasTimePassed(sendAt, clock.now(), parish.timezone)) {
+      form.setError('sendAt', { type: 'passed' }, { shouldFocus: true });
+      return;
+    }
+
     const names = [group?.name ?? 'the whole parish', ...audiences.furtherNames];
 
     if (await confirmSending(names, sendAt)) composer.send();
@@ -54,7 +63,7 @@ export function Composer({ groups, saved }: { groups: StaffGroup[]; saved?: Mess
   return (
     <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xl">
       <Form onSubmit={submit}>
-        <DraftStatusNotice draft={draft.base} />
+        <DraftStatusNotice composer={composer} />
         <RestoredDraftNotice
           restored={restored}
           describe={({ groupId, title, body, sendAt }) => ({
@@ -65,11 +74,14 @@ export function Composer({ groups, saved }: { groups: StaffGroup[]; saved?: Mess
           })}
         />
         <SelectField control={control} name="groupId" label="Send to" data={choices} />
-        <FurtherAudiences control={control} audiences={audiences} />
-        <MessageFields control={control} />
-        <SendLaterField control={control} />
         {isAudienceGone && <ErrorText error={audienceGone} />}
+        <FurtherAudiences control={control} audiences={audiences} />
         <AllowanceNotices parishId={parish.id} message={draft} />
+        <MessageFields control={control} />
+        <TheirWords surprise={composer.surprise} />
+        <FlyerField control={control} />
+        <SendLaterField control={control} />
+        {draft.base && <DeleteDraftButton composer={composer} />}
         <ComposerActions composer={composer} canSend={!isAudienceGone && !audiences.isOneGone} />
       </Form>
 

@@ -21,6 +21,7 @@ export function FlyerField({ control }: { control: Control<MessageForm> }) {
 
   return (
     <Input.Wrapper
+      size="md"
       label="Flyer"
       description={`Optional. A PDF can have up to ${limits.flyerPages} pages.`}
       labelElement="div"

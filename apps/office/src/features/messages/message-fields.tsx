@@ -3,7 +3,6 @@ import type { MessageForm } from '@parish/editing';
 import { useWatch, type Control } from 'react-hook-form';
 import { TextAreaField, TextField } from '../../ui/fields';
 import { formatCount } from '../../ui/numbers';
-import { FlyerField } from './flyer-field';
 
 export function MessageFields({ control }: { control: Control<MessageForm> }) {
   const { length } = useWatch({ control, name: 'body' }).trim();
@@ -15,11 +14,10 @@ export function MessageFields({ control }: { control: Control<MessageForm> }) {
         control={control}
         name="body"
         label="Message"
-        minRows={9}
+        minRows={5}
         description={`${formatCount(length)} of ${formatCount(limits.messageLength)} characters`}
         inputWrapperOrder={['label', 'input', 'error', 'description']}
       />
-      <FlyerField control={control} />
     </>
   );
 }

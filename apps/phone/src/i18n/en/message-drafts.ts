@@ -22,6 +22,8 @@ export const messageDrafts = {
   delete: 'Delete message',
   deleteTitle: 'Delete this message?',
   deleteDetail: 'It will go to nobody, and your colleagues will no longer see it.',
+  sendInDoubt:
+    'No answer came, but the message may have gone through. Check your signal and try again: nobody gets it twice.',
   sendTest: 'Send me a test',
   testSent: 'A test went to you alone: {{channels}}.',
   testFailed: 'The test could not go by: {{channels}}.',

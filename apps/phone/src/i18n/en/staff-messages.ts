@@ -2,7 +2,7 @@ export const staffMessages = {
   compose: 'New message',
   audience: 'Send to',
   wholeParish: 'Whole parish',
-  audienceGone: 'The group that you chose is not listed. Choose who gets this message.',
+  audienceGone: 'This is addressed to people you cannot write to. Choose who gets this message.',
   addAudiences: 'Send to others too',
   alsoTo: 'Also to',
   oneCopy: 'Someone who is in several gets one copy.',

@@ -24,6 +24,8 @@ export const messageDrafts: Catalogue['messageDrafts'] = {
   delete: 'Eliminar mensaje',
   deleteTitle: '¿Eliminar este mensaje?',
   deleteDetail: 'No se enviará a nadie, y sus colegas dejarán de verlo.',
+  sendInDoubt:
+    'No hubo respuesta, pero puede que el mensaje se haya aceptado. Revise su señal e inténtelo de nuevo: nadie lo recibirá dos veces.',
   sendTest: 'Enviarme una prueba',
   testSent: 'Se envió una prueba solo a usted: {{channels}}.',
   testFailed: 'No se pudo enviar la prueba por: {{channels}}.',

@@ -4,7 +4,8 @@ export const staffMessages: Catalogue['staffMessages'] = {
   compose: 'Nuevo mensaje',
   audience: 'Enviar a',
   wholeParish: 'Toda la parroquia',
-  audienceGone: 'El grupo que eligió no está en la lista. Elija quién recibe este mensaje.',
+  audienceGone:
+    'Va dirigido a personas a quienes usted no puede escribir. Elija quién recibe este mensaje.',
   addAudiences: 'Enviar también a otros',
   alsoTo: 'También a',
   oneCopy: 'Quien esté en varios recibe una sola copia.',

@@ -1,13 +1,15 @@
-import { Alert, Stack, Text, Textarea } from '@mantine/core';
-import type { Channel, MessageDraft, TestResult } from '@parish/contract';
-import type { ComposerSurprise } from '@parish/editing';
+import { Alert, Button, Stack, Text, Textarea } from '@mantine/core';
+import type { Channel, TestResult } from '@parish/contract';
+import type { ComposerSurprise, MessageComposer } from '@parish/editing';
 import { missedCauseWords } from '@parish/presentation';
 import { ErrorText } from '../../../ui/error-text';
 import { channelNames } from '../channel-names';
 import { sendTimeWords } from './send-time';
 
 /** Says that the saved message is scheduled, or that it was and did not go. */
-export function DraftStatusNotice({ draft }: { draft: MessageDraft | null }) {
+export function DraftStatusNotice({ composer }: { composer: MessageComposer }) {
+  const draft = composer.values.base;
+
   if (draft?.missed) {
     return (
       <Alert color="red" title={`This did not go on ${sendTimeWords(draft.missed.sendAt)}`}>
@@ -19,7 +21,17 @@ export function DraftStatusNotice({ draft }: { draft: MessageDraft | null }) {
 
   return (
     <Alert role="status" variant="default" title={`Scheduled for ${sendTimeWords(draft.sendAt)}`}>
-      It will go as it was last saved, unless you save changes or cancel it before then.
+      <Stack gap="xs" align="flex-start">
+        It will go as it was last saved.
+        <Button
+          variant="default"
+          loading={composer.pending === 'save'}
+          disabled={composer.isBusy}
+          onClick={() => void composer.save()}
+        >
+          Cancel sending
+        </Button>
+      </Stack>
     </Alert>
   );
 }
@@ -38,21 +50,25 @@ export function SurpriseNotice({ surprise }: { surprise: ComposerSurprise }) {
 
   return (
     <Alert title={`${draft.savedBy ?? 'A colleague'} changed this message while you had it open`}>
-      <Stack gap="xs">
-        <Text size="sm">
-          Your changes are kept, with theirs added. Check the message, then try again.
-          {theirWords.length > 0 && ' Where you both wrote, they had:'}
-        </Text>
-        {theirWords.length > 0 && (
-          <Textarea
-            aria-label="What they wrote"
-            readOnly
-            rows={3}
-            value={theirWords.join('\n\n')}
-          />
-        )}
-      </Stack>
+      Your changes are kept, with theirs added. Check the message, then try again.
+      {theirWords.length > 0 && ' Where you both wrote, their words are under yours.'}
     </Alert>
+  );
+}
+
+/** What a colleague wrote in the fields that this editor also changed. */
+export function TheirWords({ surprise }: { surprise: ComposerSurprise | undefined }) {
+  if (surprise?.kind !== 'clashed' || surprise.theirWords.length === 0) return null;
+
+  return (
+    <Textarea
+      label={`What ${surprise.draft.savedBy ?? 'a colleague'} wrote, which will not be sent`}
+      variant="filled"
+      readOnly
+      autosize
+      minRows={2}
+      value={surprise.theirWords.join('\n\n')}
+    />
   );
 }
 

@@ -4,13 +4,15 @@ import { LaterField } from '../../../ui/later-field';
 
 export function SendLaterField({ control }: { control: Control<MessageForm> }) {
   const { field, fieldState } = useController({ control, name: 'sendAt' });
+  const { value, onChange, ref } = field;
 
   return (
     <LaterField
       label="Send later"
-      value={field.value}
-      onChange={field.onChange}
+      value={value}
+      onChange={onChange}
       isInvalid={fieldState.invalid}
+      dateRef={ref}
     />
   );
 }

@@ -1,9 +1,10 @@
 import type { MessageDraft, ParishRole } from '@parish/contract';
-import { audienceOf, contentOf, useAudiences } from '@parish/editing';
+import { audienceOf, contentOf, hasTimePassed, useAudiences } from '@parish/editing';
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '../../../data/current-time';
 import { useServices } from '../../../data/use-services';
 import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
@@ -43,6 +44,7 @@ export function Composer({
   const { control } = form;
   const { isDirty } = useFormState({ control });
   const { field: sendAt } = useController({ control, name: 'sendAt' });
+  const hasPassed = hasTimePassed(sendAt.value, useNow(), parish.timezone);
   const [isPreviewing, setIsPreviewing] = useState(false);
 
   const groupsQuery = useStaffGroups(parish.id);
@@ -50,6 +52,7 @@ export function Composer({
   const { groupId, alsoTo, base } = composer.values;
   const audiences = useAudiences(useServices().api, parish.id, { groupId, alsoTo });
   const { group, isAudienceGone } = audienceOf(groups ?? [], groupId, role);
+  const isAnyAudienceGone = isAudienceGone || audiences.isOneGone;
 
   const preview = form.handleSubmit(() => {
     composer.forgetReplies();
@@ -115,14 +118,14 @@ export function Composer({
         timezone={parish.timezone}
       />
       {!groups && groupsQuery.error && <QueryFallback query={groupsQuery} />}
-      {groups && isAudienceGone && (
+      {groups && isAnyAudienceGone && (
         <Notice icon="people-outline">{t('staffMessages.audienceGone')}</Notice>
       )}
       <ReplyNotices composer={composer} />
       <OnlineOnly>
         <Button
           label={t('staffMessages.preview')}
-          disabled={isAudienceGone || audiences.isOneGone || composer.isBusy}
+          disabled={isAnyAudienceGone || hasPassed || composer.isBusy}
           onPress={() => void preview()}
         />
         <DraftButtons composer={composer} />

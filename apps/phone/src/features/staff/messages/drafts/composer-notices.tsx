@@ -30,13 +30,16 @@ export function DraftStatusNotice({ draft }: { draft: MessageDraft | null }) {
 
 /** What came of the last button that was pressed. */
 export function ReplyNotices({ composer }: { composer: MessageComposer }) {
+  const { t } = useTranslation();
   const errorMessage = useErrorMessage();
-  const { surprise, error, testResult } = composer;
+  const { surprise, error, isSendInDoubt, testResult } = composer;
 
   return (
     <>
       {surprise && <SurpriseNotice surprise={surprise} />}
-      {error && <Problem>{errorMessage(error)}</Problem>}
+      {error && (
+        <Problem>{isSendInDoubt ? t('messageDrafts.sendInDoubt') : errorMessage(error)}</Problem>
+      )}
       {testResult && <TestResultNotice result={testResult} />}
     </>
   );
