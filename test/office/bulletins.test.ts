@@ -1,4 +1,3 @@
-import { bold, media, paragraph, picture, wordDocument } from '../support/word-document';
 import { turnAwayOnce } from './support/busy-server';
 import { expect, seriousFindings, tabTo, test as officeTest } from './support/office-test';
 
@@ -105,7 +104,7 @@ test('someone who leaves while a new edition is being made stays where they went
     leaving.promise.then(() => route.continue()),
   );
   await button(page, 'New edition').click();
-  await page.getByRole('link', { name: 'Import from Word' }).click();
+  await page.getByRole('link', { name: 'Pictures' }).click();
   await button(page, 'New edition').waitFor({ state: 'detached' });
 
   const made = page.waitForEvent('requestfinished', (request) => request.method() === 'POST');
@@ -304,63 +303,4 @@ test('work on a draft that a colleague deleted is saved as a new one', async ({
   expect((await desk.colleague.listStaffBulletins(desk.parish.id)).bulletins).toMatchObject([
     { title: 'Mine' },
   ]);
-});
-
-const wordBulletin = wordDocument(
-  [
-    bold('Fifth Sunday of Lent'),
-    paragraph('March 14, 2027'),
-    picture('crest.emf'),
-    paragraph('MASS TIMES'),
-    paragraph('Sunday\t8:00 AM'),
-  ],
-  [media('crest.emf', Buffer.from('EMF'))],
-);
-
-async function previewWordBulletin(desk) {
-  const page = await desk.open('import');
-
-  await chooseFile(button(page, 'Choose a file'), 'lent.docx', wordBulletin);
-  await preview(page).waitFor();
-}
-
-test("a Word bulletin's preview shows its blocks", async ({ page, desk }) => {
-  await previewWordBulletin(desk);
-
-  await expect(preview(page).getByRole('heading', { name: 'MASS TIMES' })).toBeVisible();
-});
-
-test("a Word bulletin's preview says what is skipped", async ({ page, desk }) => {
-  await previewWordBulletin(desk);
-
-  await expect(page.getByText('cannot show EMF pictures')).toBeVisible();
-});
-
-test("a Word bulletin's preview counts blocks", async ({ page, desk }) => {
-  await previewWordBulletin(desk);
-
-  await expect(page.getByText(/^A draft of/)).toHaveText('A draft of 2 blocks');
-});
-
-test("a Word bulletin's preview has no serious axe findings", async ({ page, desk }) => {
-  await previewWordBulletin(desk);
-
-  expect(await seriousFindings(page)).toEqual([]);
-});
-
-test('an imported Word bulletin opens as a draft', async ({ page, desk }) => {
-  await previewWordBulletin(desk);
-
-  await press(button(page, 'Import'));
-
-  await expect(page.getByLabel('Title')).toHaveValue('Fifth Sunday of Lent');
-  await expect(page.getByLabel('Row 1: details')).toHaveValue('8:00 AM');
-});
-
-test('a PDF is refused with its cause', async ({ page, desk }) => {
-  await desk.open('import');
-
-  await chooseFile(button(page, 'Choose a file'), 'lent.pdf', Buffer.from('%PDF-1.7'));
-
-  await expect(page.getByRole('alert')).toContainText('This is a PDF');
 });

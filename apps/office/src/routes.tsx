@@ -3,7 +3,6 @@ import { ActivityPage } from './features/activity/activity-page';
 import { BulletinsPage } from './features/bulletins/bulletins-page';
 import { BulletinEditorPage } from './features/bulletins/editor-page';
 import { PicturesPage } from './features/bulletins/pictures-page';
-import { WordImportPage } from './features/bulletins/word-import-page';
 import { ChecklistPage } from './features/checklist/checklist-page';
 import { ChecksPage } from './features/checks/checks-page';
 import { ContactsPage } from './features/contacts/contacts-page';
@@ -46,7 +45,6 @@ const leaderRoutes: RouteObject[] = [
 /** Under /office/parishes/:parishId, for all of its staff. */
 const staffRoutes: RouteObject[] = [
   { path: 'bulletins', Component: BulletinsPage },
-  { path: 'bulletins/import', Component: WordImportPage },
   { path: 'bulletins/pictures', Component: PicturesPage },
   { path: 'bulletins/:bulletinId', Component: BulletinEditorPage },
   { path: 'intentions', Component: IntentionsPage },

@@ -18,7 +18,7 @@ export interface Connection {
 
 type RequestOptions = Pick<
   Options,
-  'method' | 'searchParams' | 'json' | 'body' | 'timeout' | 'totalTimeout'
+  'method' | 'searchParams' | 'json' | 'body' | 'timeout' | 'totalTimeout' | 'signal' | 'fetch'
 > & { headers?: Record<string, string>; readAs?: 'json' | 'blob' };
 
 export type Send = <Reply>(

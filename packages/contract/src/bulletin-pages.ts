@@ -6,6 +6,9 @@ import { limits } from './limits';
 export const pageChoices = ['text', 'picture', 'leftOut'] as const;
 export type PageChoice = (typeof pageChoices)[number];
 
+const PageReason = z.enum(['blank', 'noText', 'garbled', 'onePicture', 'advertisements', 'grid']);
+export type PageReason = z.infer<typeof PageReason>;
+
 /** A page of the PDF that an edition came from. Its blocks carry its number as their `page`. */
 export const BulletinPage = z.object({
   number: z.number().int(),
@@ -14,7 +17,9 @@ export const BulletinPage = z.object({
   picture: Picture,
   /** Shown as its picture, a page is one image block with the page's `imageUrl`. */
   shownAs: z.enum(pageChoices),
-  /** Its blocks, while it is not shown as text. Empty if its text is unreadable, and for readers. */
+  /** Why the import did not show it as text. */
+  reason: PageReason.optional(),
+  /** Those of its blocks that `shownAs` does not show. Empty for readers. */
   setAside: z.array(Block),
 });
 export type BulletinPage = z.infer<typeof BulletinPage>;
@@ -26,6 +31,7 @@ const NewPage = z.object({
   number: PageNumber,
   imageUrl: z.string().max(limits.descriptionLength),
   shownAs: BulletinPage.shape.shownAs,
+  reason: BulletinPage.shape.reason,
   setAside: NewBlocks,
 });
 

@@ -1,4 +1,5 @@
 export * from './affected-dates';
+export * from './block-layout';
 export * from './cancellation-message';
 export * from './date-formats';
 export * from './dial-url';

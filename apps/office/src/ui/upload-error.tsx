@@ -1,5 +1,5 @@
 import { Button, Group } from '@mantine/core';
-import { ApiError } from '@parish/client';
+import { ApiError, UnreachableError } from '@parish/client';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { ErrorText } from './error-text';
 
@@ -7,7 +7,7 @@ interface UploadErrorProps<Reply> {
   upload: UseMutationResult<Reply, Error, File>;
 }
 
-/** Says why a file was not taken. If the server was only busy, it offers to send it again. */
+/** Says why a file was not taken. If the server was busy or out of reach, it offers another try. */
 export function UploadError<Reply>({ upload }: UploadErrorProps<Reply>) {
   if (!upload.isError) return null;
 
@@ -17,7 +17,7 @@ export function UploadError<Reply>({ upload }: UploadErrorProps<Reply>) {
   return (
     <Group gap="sm">
       <ErrorText error={error} />
-      {wasBusy && (
+      {(wasBusy || error instanceof UnreachableError) && (
         <Button variant="default" onClick={() => upload.mutate(file)}>
           Try again
         </Button>

@@ -3,16 +3,25 @@ import { path } from '../path';
 import type { Send } from '../send';
 import { fileUpload, type ImportOptions } from './file-upload';
 
+interface BulletinImportOptions extends ImportOptions {
+  /** For the draft. With it, a repeat makes no second one. */
+  id?: string;
+  signal?: AbortSignal;
+  /** In place of the connection's, such as one that reports the upload's progress. */
+  fetch?: typeof fetch;
+}
+
 export function bulletinImportRequests(send: Send) {
   return {
-    /** A PDF or a Word document. With an `id` for the draft, a repeat makes no second one. */
+    /** A PDF or a Word document. */
     importBulletin: (
       parishId: string,
       file: Blob,
-      { dryRun, id }: ImportOptions & { id?: string } = {},
+      { dryRun, id, ...transport }: BulletinImportOptions = {},
     ) =>
       send(path`/v1/parishes/${parishId}/bulletins/import`, BulletinImportReport, {
         ...fileUpload(file),
+        ...transport,
         searchParams: { dryRun, id },
       }),
 

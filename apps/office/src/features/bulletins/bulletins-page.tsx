@@ -14,6 +14,7 @@ import { Page } from '../../ui/page';
 import { QueryState } from '../../ui/query-state';
 import { ShowMore } from '../../ui/show-more';
 import { ChecksBanner } from '../checks/checks-banner';
+import { BulletinDrop } from './bulletin-drop';
 import { keptEditions } from './kept-editions';
 import { showAsSaved, useEditions, useLastPublished } from './queries';
 
@@ -47,9 +48,6 @@ export function BulletinsPage() {
       <Button variant="default" component={Link} to="pictures">
         Pictures
       </Button>
-      <Button variant="default" component={Link} to="import">
-        Import from Word
-      </Button>
       {last && (
         <Button variant="default" loading={copy.isPending} onClick={copy.start}>
           Start from the last edition
@@ -72,11 +70,12 @@ export function BulletinsPage() {
           </Anchor>
         </Alert>
       ))}
+      <BulletinDrop key={parish.id} />
       <QueryState query={editions}>
         {(bulletins) =>
           bulletins.length === 0 ? (
             <EmptyState title="No editions yet">
-              Import this week’s bulletin from Word, or write a new edition here.
+              Drop in this week’s bulletin, or write a new edition here.
             </EmptyState>
           ) : (
             <Stack component="ul" aria-label="Editions" gap="sm" m={0} p={0}>

@@ -1,4 +1,4 @@
-import { Alert, Stack, Switch } from '@mantine/core';
+import { Alert, Stack, Switch, Tabs } from '@mantine/core';
 import { bulletinPagePath, type Artwork, type Bulletin } from '@parish/contract';
 import {
   useEditionStore,
@@ -24,8 +24,10 @@ import { RestoredDraftNotice } from '../../ui/restored-draft-notice';
 import { Section } from '../../ui/section';
 import { BlockList } from './block-list';
 import classes from './editor.module.css';
+import { ImportNotices } from './import-notices';
 import { editionStorage } from './kept-editions';
 import { MastheadFields } from './masthead-fields';
+import { PagesView } from './pages-view';
 import { PhonePreview } from './phone-preview';
 import { useBulletin, useCovers, useLiturgicalDay } from './queries';
 import { SaveBar } from './save-bar';
@@ -68,9 +70,26 @@ function Editor({ bulletin, storage, isDeleted }: EditorProps) {
   const library = useCovers().data?.artworks ?? [];
   const [activeIndex, setActiveIndex] = useState<number>();
 
+  const hasPages = useStore(store, (draft) => draft.pages.length > 0);
+  const [tab, setTab] = useState<string | null>('pages');
+  const showsPages = hasPages && tab === 'pages';
+
   // The edition's own cover shows before the library has loaded.
   const covers = bulletin.cover ? [bulletin.cover, ...library] : library;
   const cover = covers.find(({ id }) => id === coverArtId);
+
+  const fields = (
+    <Stack gap="xl">
+      <Section title="Front page">
+        <Stack gap="sm" onFocus={() => setActiveIndex(undefined)}>
+          <MastheadFields store={store} cover={cover} day={day} />
+        </Stack>
+      </Section>
+      <Section title="Content">
+        <BlockList store={store} firstDay={date} onEnter={setActiveIndex} />
+      </Section>
+    </Stack>
+  );
 
   return (
     <Page
@@ -80,7 +99,8 @@ function Editor({ bulletin, storage, isDeleted }: EditorProps) {
       actions={<TakeBackButtons bulletin={bulletin} store={store} />}
     >
       <div className={classes.columns}>
-        <Stack gap="xl" className={classes.writing}>
+        <Stack gap="xl" className={showsPages ? classes.pages : classes.writing}>
+          {bulletin.status === 'draft' && <ImportNotices />}
           {isDeleted && (
             <Alert role="status" title="This draft has been deleted">
               Save to keep what is here as a new draft.
@@ -96,18 +116,28 @@ function Editor({ bulletin, storage, isDeleted }: EditorProps) {
               path={bulletinPagePath(bulletin.id)}
             />
           )}
-          <Section title="Front page">
-            <Stack gap="sm" onFocus={() => setActiveIndex(undefined)}>
-              <MastheadFields store={store} cover={cover} day={day} />
-            </Stack>
-          </Section>
-          <Section title="Content">
-            <BlockList store={store} firstDay={date} onEnter={setActiveIndex} />
-          </Section>
+          {hasPages ? (
+            <Tabs value={tab} onChange={setTab} keepMounted={false}>
+              <Tabs.List mb="xl">
+                <Tabs.Tab value="pages" fz="md">
+                  Check the pages
+                </Tabs.Tab>
+                <Tabs.Tab value="text" fz="md">
+                  Edit the text
+                </Tabs.Tab>
+              </Tabs.List>
+              <Tabs.Panel value="pages">
+                <PagesView store={store} cover={cover} day={day} />
+              </Tabs.Panel>
+              <Tabs.Panel value="text">{fields}</Tabs.Panel>
+            </Tabs>
+          ) : (
+            fields
+          )}
           <SaveBar bulletin={bulletin} store={store} />
         </Stack>
 
-        <LivePreview store={store} covers={covers} activeIndex={activeIndex} />
+        {!showsPages && <LivePreview store={store} covers={covers} activeIndex={activeIndex} />}
       </div>
     </Page>
   );

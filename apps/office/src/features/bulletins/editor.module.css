@@ -10,6 +10,12 @@
   min-width: 0;
 }
 
+/* Wide enough for a printed page beside a phone. */
+.pages {
+  flex: 0 1 66rem;
+  min-width: 0;
+}
+
 .preview {
   position: sticky;
   top: 20px;

@@ -83,6 +83,13 @@
   line-height: 29px;
 }
 
+div:has(> .heading) + div > .heading {
+  padding-top: 8px;
+  color: var(--ink);
+  font-size: 19px;
+  line-height: 26px;
+}
+
 .paragraph {
   padding-top: 12px;
 }
@@ -109,7 +116,16 @@
 
 .photo img {
   display: block;
+  max-width: 100%;
+  margin: 0 auto;
+}
+
+.photo[data-small='false'] img {
   width: 100%;
+}
+
+.photo[data-small='true'] {
+  text-align: center;
 }
 
 .photo figcaption {
@@ -130,9 +146,18 @@
 .schedule dl div {
   display: grid;
   grid-template-columns: 1fr 2fr;
-  gap: 12px;
+  column-gap: 12px;
   padding: 12px 0;
   border-bottom: 1px solid var(--hairline);
+}
+
+.schedule [data-layout='figures'] div {
+  grid-template-columns: 1fr auto;
+}
+
+.schedule [data-layout='stacked'] div,
+.schedule dl div:has(dd:empty) {
+  grid-template-columns: 1fr;
 }
 
 .schedule dt {

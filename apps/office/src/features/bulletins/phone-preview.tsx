@@ -1,16 +1,15 @@
 import { Box } from '@mantine/core';
-import { hasContent, isWrittenRow, type Artwork, type Block, type Edition } from '@parish/contract';
+import { hasContent, type Artwork, type Edition } from '@parish/contract';
 import { light } from '@parish/presentation/palettes';
-import { useEffect, useRef } from 'react';
-import { useServices } from '../../data/services';
+import { useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { useGrant } from '../../data/use-grant';
 import { useParishToday } from '../../data/use-parish-today';
 import { CroppedArt } from '../../ui/cropped-art';
 import { fullDate } from '../../ui/dates';
 import classes from './phone-preview.module.css';
+import { phoneWidth, PreviewBlock } from './preview-block';
 import { useLiturgicalDay } from './queries';
 
-const phoneWidth = 390;
 const spaceAboveActive = 160;
 const coverShapes = { tallest: 8 / 9, widest: 9 / 8 };
 
@@ -19,7 +18,6 @@ interface PhonePreviewProps {
   cover?: Artwork;
   /** The block that is being edited, which is scrolled into view. With none, the top shows. */
   activeIndex?: number;
-  maxHeight?: string;
 }
 
 /** An edition as the app's reader draws it. */
@@ -27,12 +25,8 @@ export function PhonePreview({
   edition: { title, editionDate, blocks },
   cover,
   activeIndex,
-  maxHeight,
 }: PhonePreviewProps) {
   const { parish } = useGrant();
-  const today = useParishToday();
-  const day = useLiturgicalDay(editionDate ?? today);
-  const { ink, cloth, edge } = light.liturgical[day?.celebrations[0].colour ?? 'gold'];
   const screen = useRef<HTMLElement>(null);
   const activeBlock = useRef<HTMLDivElement>(null);
 
@@ -42,17 +36,8 @@ export function PhonePreview({
   }, [activeIndex]);
 
   return (
-    <Box
-      component="section"
-      ref={screen}
-      mah={maxHeight}
-      aria-label="Preview on a phone"
-      tabIndex={0}
-      className={classes.phone}
-      w={phoneWidth}
-      style={{ '--accent': ink }}
-    >
-      {cover && <Cover artwork={cover} cloth={cloth} edge={edge} />}
+    <PhoneScreen ref={screen} label="Preview on a phone" editionDate={editionDate}>
+      {cover && <Cover artwork={cover} />}
       <header>
         <p className={classes.rubric}>{parish.name}</p>
         <h2>{title || 'Untitled'}</h2>
@@ -61,15 +46,43 @@ export function PhonePreview({
       <Ornament />
       {blocks.map((block, index) => (
         <div key={index} ref={index === activeIndex ? activeBlock : undefined}>
-          {hasContent(block) && <BlockView block={block} />}
+          {hasContent(block) && <PreviewBlock block={block} />}
         </div>
       ))}
       {blocks.some(hasContent) && <Ornament />}
+    </PhoneScreen>
+  );
+}
+
+interface PhoneScreenProps {
+  label: string;
+  /** Gives the screen its liturgical colour. */
+  editionDate: string | null;
+  ref?: Ref<HTMLElement>;
+  children: ReactNode;
+}
+
+export function PhoneScreen({ label, editionDate, ref, children }: PhoneScreenProps) {
+  const today = useParishToday();
+  const day = useLiturgicalDay(editionDate ?? today);
+  const { ink, cloth, edge } = light.liturgical[day?.celebrations[0].colour ?? 'gold'];
+
+  return (
+    <Box
+      component="section"
+      ref={ref}
+      aria-label={label}
+      tabIndex={0}
+      className={classes.phone}
+      w={phoneWidth}
+      style={{ '--accent': ink, '--cloth': cloth, '--edge': edge }}
+    >
+      {children}
     </Box>
   );
 }
 
-function Cover({ artwork, cloth, edge }: { artwork: Artwork; cloth: string; edge: string }) {
+function Cover({ artwork }: { artwork: Artwork }) {
   const { picture, title, credit } = artwork;
   const shape = Math.min(picture.width / picture.height, coverShapes.widest);
 
@@ -84,7 +97,12 @@ function Cover({ artwork, cloth, edge }: { artwork: Artwork; cloth: string; edge
       <figcaption>
         {credit}
         <svg aria-hidden width={28} height={56}>
-          <path d="M1 0v54l13-11 13 11V0" fill={cloth} stroke={edge} strokeWidth={2} />
+          <path
+            d="M1 0v54l13-11 13 11V0"
+            fill="var(--cloth)"
+            stroke="var(--edge)"
+            strokeWidth={2}
+          />
         </svg>
       </figcaption>
     </figure>
@@ -99,48 +117,4 @@ function Ornament() {
       </svg>
     </div>
   );
-}
-
-function BlockView({ block }: { block: Block }) {
-  const { api } = useServices();
-  const { title, text, rows = [], picture, imageUrl, description = '' } = block;
-
-  switch (block.type) {
-    case 'heading':
-      return <h3 className={classes.heading}>{text}</h3>;
-    case 'paragraph':
-      return <p className={classes.paragraph}>{text}</p>;
-    case 'announcement':
-      return (
-        <div className={classes.announcement}>
-          {title && <h3>{title}</h3>}
-          {text && <p>{text}</p>}
-        </div>
-      );
-    case 'image':
-      return (
-        <figure className={classes.photo}>
-          <img
-            src={picture ? api.pictureUrl(picture, phoneWidth * devicePixelRatio) : imageUrl}
-            alt={description || 'Photo'}
-          />
-          {text && <figcaption className={classes.aside}>{text}</figcaption>}
-        </figure>
-      );
-    case 'schedule':
-      return (
-        <div className={classes.schedule}>
-          {title && <h3 className={classes.rubric}>{title}</h3>}
-          <dl>
-            {rows.filter(isWrittenRow).map(({ label, value }, index) => (
-              <div key={index}>
-                <dt>{label}</dt>
-                <dd>{value}</dd>
-              </div>
-            ))}
-          </dl>
-          {text && <p className={classes.aside}>{text}</p>}
-        </div>
-      );
-  }
 }

@@ -23,6 +23,8 @@ interface NewDraft {
   images: ImageRecord[];
   /** Where the images' files are. */
   folder: string;
+  /** Aborts if staff cancel the import. */
+  signal?: AbortSignal;
 }
 
 export async function previewImport(context: Context, parishId: string, file: IncomingFile) {
@@ -53,7 +55,14 @@ export async function importBulletin(
       );
 
       const edition = await withSuggestions(context, parishId, report);
-      const draft = await storeDraft(context, author, { id, parishId, edition, images, folder });
+      const draft = await storeDraft(context, author, {
+        id,
+        parishId,
+        edition,
+        images,
+        folder,
+        signal: file.signal,
+      });
 
       return { ...report, blocks: draft.blocks, bulletinId: id };
     }),
@@ -63,7 +72,7 @@ export async function importBulletin(
 function storeDraft(
   context: Context,
   author: Author,
-  { id, parishId, edition, images, folder }: NewDraft,
+  { id, parishId, edition, images, folder, signal }: NewDraft,
 ): Promise<Bulletin> {
   const usedIds = new Set(pictureIdsOf(edition));
   const used = images.filter((image) => usedIds.has(image.id));
@@ -72,6 +81,7 @@ function storeDraft(
     for (const image of used) await recordImage(transaction, image);
     const draft = await createBulletin(transaction, author, parishId, { ...edition, id });
     await recordCutouts(transaction.db, draft);
+    signal?.throwIfAborted();
 
     // The files are written last, since a rollback would not delete them.
     for (const image of used) {

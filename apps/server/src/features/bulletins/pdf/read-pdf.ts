@@ -1,4 +1,10 @@
-import { type Block, limits, type PageChoice, type WrittenPage } from '@parish/contract';
+import {
+  type Block,
+  limits,
+  type PageChoice,
+  type PageReason,
+  type WrittenPage,
+} from '@parish/contract';
 import type { ReportProgress } from '../../../files/incoming-file';
 import { Refusal } from '../../../refusal';
 import { readPages } from '../../library/pdf/read-pages';
@@ -39,28 +45,38 @@ function editionOf(printed: PrintedPage[], publisher: Publisher) {
   for (const [index, page] of printed.entries()) {
     const { number, imageUrl } = page;
     const textBlocks = asText.blocks.filter((block) => block.page === number);
-    const shownAs = bestChoice(page, layout.pages[index], textBlocks);
+    const reason = reasonAgainstText(page, layout.pages[index], textBlocks);
+    const shownAs = choiceFor(reason);
+    const description = reason === 'garbled' ? '' : page.words;
 
     if (shownAs === 'text') blocks.push(...textBlocks);
-    if (shownAs === 'picture')
-      blocks.push({ type: 'image', imageUrl, description: page.words, page: number });
+    if (shownAs === 'picture') blocks.push({ type: 'image', imageUrl, description, page: number });
 
-    pages.push({ number, imageUrl, shownAs, setAside: shownAs === 'text' ? [] : textBlocks });
+    const setAside = shownAs === 'text' ? [] : textBlocks;
+    pages.push({ number, imageUrl, shownAs, reason, setAside });
   }
 
   return { title: asText.title, editionDate: asText.editionDate, blocks, pages };
 }
 
-function bestChoice(
+function reasonAgainstText(
   page: PrintedPage,
   reading: PageReading | undefined,
   blocks: Block[],
-): PageChoice {
-  if (page.isBlank) return 'leftOut';
-  if (page.isOnePicture || page.words === '' || reading?.fault === 'garbled') return 'picture';
+): PageReason | undefined {
+  if (page.isBlank) return 'blank';
+  if (reading?.fault === 'garbled') return 'garbled';
+  if (page.words === '') return page.runs.length === 0 ? 'noText' : 'garbled';
+  if (page.isOnePicture) return 'onePicture';
 
   const hasOnlyRunningHeads = reading?.pieces.length === 0;
-  if (hasOnlyRunningHeads) return 'leftOut';
+  if (hasOnlyRunningHeads) return 'blank';
 
-  return reading?.fault || blocks.length === 0 ? 'picture' : 'text';
+  return reading?.fault ?? (blocks.length === 0 ? 'noText' : undefined);
+}
+
+function choiceFor(reason: PageReason | undefined): PageChoice {
+  if (reason === undefined) return 'text';
+
+  return reason === 'blank' ? 'leftOut' : 'picture';
 }
