@@ -166,6 +166,15 @@ test('a time on the line after a table is not put on its last day', async () => 
   expect(rows).toEqual([['Sunday', '9:00']]);
 });
 
+test('a first day with two times is not taken for a header', async () => {
+  const rows = await rowsOf([grid('Sunday|9:00|11:00', 'Holy Days|As announced|')]);
+
+  expect(rows).toEqual([
+    ['Sunday', '9:00 · 11:00'],
+    ['Holy Days', 'As announced'],
+  ]);
+});
+
 test('a first day without a Mass is not taken for a header', async () => {
   const rows = await rowsOf([grid('Monday|No Mass|Office closed', 'Tuesday|8:00|Vocations')]);
 

@@ -32,7 +32,11 @@ function headsByDay(row: Row, below: Row): boolean {
 
 /** "Sat 5:00 | Sun 8:00" above the names of those who serve. */
 function headsByTime(row: Row, below: Row): boolean {
-  return filled(row).filter(hasTime).length > 1 && textOf(below[0]) !== '' && !below.some(isWhen);
+  const [corner = []] = row;
+  const isRota =
+    hasTime(corner) || corner.length === 0 || isColumnWord(corner) || isRole(below[0] ?? []);
+
+  return isRota && filled(row).filter(hasTime).length > 1 && !below.some(isWhen);
 }
 
 /** "Lectors | Ushers" */
