@@ -152,7 +152,8 @@ function readEntries(entries: Row[], names: Row, separator: string): Piece[] {
   });
 
   // The corner, and the name of an empty column, are in no row. They stay if they say anything.
-  const used = entries.flatMap((entry) =>
+  const fitting = entries.filter((entry) => fitsRow(rowOf(entry, names, separator)));
+  const used = fitting.flatMap((entry) =>
     valuesOf(entry).flatMap((cell) => namesOf(cell, entry, names)),
   );
   const [corner = [], ...unused] = [...new Set(names)].map((name) =>

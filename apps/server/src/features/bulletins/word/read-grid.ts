@@ -3,6 +3,8 @@ import { child, findAll, setting } from './xml';
 
 // Word's own limit.
 const mostColumns = 63;
+// A longer cell that is merged down its rows is an article beside them, and no part of each.
+const longestRepeated = 300;
 
 /** A table's cells by row and column. A merged cell is at each place that it covers. */
 export function readGrid(table: XmlElement): (XmlElement | undefined)[][] {
@@ -22,7 +24,8 @@ export function readGrid(table: XmlElement): (XmlElement | undefined)[][] {
       const properties = child(cell, 'w:tcPr');
       const merge = child(properties, 'w:vMerge');
       const isPartOfAbove = merge !== undefined && merge.attributes['w:val'] !== 'restart';
-      const shown = isPartOfAbove ? (grid.at(-1)?.[places.length] ?? cell) : cell;
+      const above = isPartOfAbove ? grid.at(-1)?.[places.length] : undefined;
+      const shown = above && above.text.length <= longestRepeated ? above : cell;
 
       cover(setting(properties, 'w:gridSpan') ?? '1', shown);
     }
