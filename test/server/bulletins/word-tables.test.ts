@@ -175,6 +175,16 @@ test('a first day with two times is not taken for a header', async () => {
   ]);
 });
 
+test('an article that is merged down beside the days is read once', async () => {
+  const article = Array(3).fill(sentence).join(' ');
+
+  const rows = await rowsOf([
+    table([cells('Monday', '8:00', article), [...cells('Tuesday', '7:00'), mergedWithAbove]]),
+  ]);
+
+  expect(rows.at(-1)).toEqual(['Tuesday', '7:00']);
+});
+
 test('a first day without a Mass is not taken for a header', async () => {
   const rows = await rowsOf([grid('Monday|No Mass|Office closed', 'Tuesday|8:00|Vocations')]);
 

@@ -4,6 +4,7 @@ import { subjectsOf } from '../pieces/table-headers';
 import { piecesOfTable } from '../pieces/tables';
 
 const gap = /\t\s*|\s{3,}/;
+const longestLine = 300;
 
 /** Reads as a table the lines that are set in columns beneath a row of days or roles. */
 export function withTypedTables(pieces: Piece[]): Piece[] {
@@ -11,7 +12,11 @@ export function withTypedTables(pieces: Piece[]): Piece[] {
   let lines: Line[] = [];
 
   for (const piece of pieces) {
-    if (piece.kind === 'line' && gap.test(piece.text.trimEnd())) {
+    if (
+      piece.kind === 'line' &&
+      piece.text.length <= longestLine &&
+      gap.test(piece.text.trimEnd())
+    ) {
       lines.push(piece);
     } else {
       found.push(readLines(lines), [piece]);
