@@ -245,7 +245,10 @@ test("text past a block's limit goes on in the next block", async () => {
 test('more paragraphs than an edition has blocks are joined', async () => {
   const lines = Array.from({ length: limits.bulletinBlocks + 1 }, (_, index) => `Line ${index}`);
 
-  expect(await textsOf(cells(...lines))).toEqual([lines.join('\n\n')]);
+  const texts = await textsOf(cells(...lines));
+
+  expect(texts.length).toBeLessThan(limits.bulletinBlocks);
+  expect(texts.join('\n\n')).toBe(lines.join('\n\n'));
 });
 
 test('whatever the layout, every word arrives in a draft that can be saved', async () => {

@@ -5,7 +5,9 @@ export function childrenOf(parent: XmlElement | undefined): XmlElement[] {
 }
 
 export function child(parent: XmlElement | undefined, name: string): XmlElement | undefined {
-  return childrenOf(parent).find((element) => element.name === name);
+  return parent?.children.find(
+    (node): node is XmlElement => node instanceof XmlElement && node.name === name,
+  );
 }
 
 /** Word writes a setting as `<w:sz w:val="24"/>`. */
