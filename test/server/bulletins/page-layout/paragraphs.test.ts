@@ -85,6 +85,12 @@ test('a heading of two lines is one heading', () => {
   });
 });
 
+test('a notice in capitals is not a row of headings', () => {
+  const runs = box(50, 100, ['FISH FRY', 'PARISH HALL', 'ADULTS $12', 'ALL WELCOME']);
+
+  expect(blocksOf(runs).map(({ type }) => type)).toEqual(['paragraph']);
+});
+
 test('the bold names of a staff directory are not headings', () => {
   const runs = ['Ann Lee', 'Tom Ruiz', 'Joan Cole'].flatMap((name, index) => [
     run(name, 50, 100 + 24 * index, bold),

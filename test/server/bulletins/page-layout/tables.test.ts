@@ -67,6 +67,12 @@ test('times and intentions go under the day above them', () => {
   ]);
 });
 
+test('an indented line stays with the Mass above it', () => {
+  const runs = [run('8:00 AM † Ann Lee', 50, 100), run('— The Ruiz family and friends', 90, 112)];
+
+  expect(read(runs)).toEqual(['8:00 AM † Ann Lee — The Ruiz family and friends']);
+});
+
 test('a directory keeps each name on the line of its office', () => {
   const runs = [...row(100, ['Bookkeeper', 'Ann Lee']), ...row(112, ['Custodian', 'Tom Ruiz'])];
 

@@ -34,7 +34,11 @@ test('a letter-spaced heading gets the spaces that were typed', () => {
 });
 
 test('kerning does not split a word', () => {
-  expect(runOf('feel qual ified', { drawn: 'feel qualified' })?.text).toBe('feel qualified');
+  expect(runOf('feel qual i-', { drawn: 'feel quali-' })?.text).toBe('feel quali-');
+});
+
+test('the gap between two justified words stays a space', () => {
+  expect(runOf('and go to Mass', { drawn: 'and goto Mass' })?.text).toBe('and go to Mass');
 });
 
 test('a narrow tab stays a space', () => {

@@ -100,6 +100,9 @@ function areCents(before: Run, after: Run): boolean {
 
 /** Some programs count a closing space in a run's width, so that two words seem to touch. */
 function lacksSpace(before: Run, after: Run): boolean {
+  const seam = `${before.text.slice(-3)}|${after.text.slice(0, 2)}`;
+  if (/\p{Ll}{3}\|\p{Lu}\p{L}|\p{Lu}{3}\|\p{Ll}{2}|[,;]\|\p{L}/u.test(seam)) return true;
+
   const changesStyle =
     before.isBold !== after.isBold ||
     before.isItalic !== after.isItalic ||

@@ -32,19 +32,14 @@ export function createRespacer(glyphs: string) {
     const start = passed + skipped;
     passed = start + letters.length;
 
-    const typed = drawn.slice(places[start], places[passed]).trim();
-    const isSpread = isLetterSpaced(text.split(' ')) || /^\S \S$/.test(text);
-
-    return isSpread || hasStraySpace(text, typed) ? typed : text;
+    return mayHaveFalseSpaces(text) ? drawn.slice(places[start], places[passed]).trim() : text;
   };
 }
 
-/** Kerning can split a word. Other spaces that were not typed are tabs, or gaps in place of spaces. */
-function hasStraySpace(reported: string, typed: string): boolean {
-  const at = reported.split('').findIndex((character, index) => character !== typed[index]);
-  const isOnlyDifference = reported.slice(0, at) + reported.slice(at + 1) === typed;
+/** In other text, a space that was not typed is a tab, or the gap between two justified words. */
+function mayHaveFalseSpaces(text: string): boolean {
+  const isSpreadPair = /^(\p{Lu} \p{Lu}|\d \d|\S [,.])$/u.test(text);
+  const isKernedBeforeHyphen = /\p{Ll} \p{Ll}-$/u.test(text);
 
-  return (
-    isOnlyDifference && typed.includes(' ') && /\p{Ll} \p{Ll}/u.test(reported.slice(at - 1, at + 2))
-  );
+  return isLetterSpaced(text.split(' ')) || isSpreadPair || isKernedBeforeHyphen;
 }

@@ -11,6 +11,8 @@ import {
   startsEntry,
   startsListItem,
   startsMidSentence,
+  startsWithDay,
+  startsWithTime,
 } from './wording';
 
 /** What a group of evenly spaced lines is, judged by all its lines. */
@@ -27,11 +29,20 @@ const raggedShare = 1 / 8;
 export function splitAtTypedBreaks(lines: MeasuredLine[]): MeasuredLine[][] {
   const genre = genreOf(lines);
 
-  return chunkWhile(lines, (above, below) => {
+  const paragraphs = chunkWhile(lines, (above, below) => {
     if (genre === 'prose' && above !== lines[0] && isEmphasisWithin(above, below)) return true;
 
     return wraps(above, below, above.isListed ? 'entries' : genre);
   });
+  return chunkWhile(paragraphs, areOneMass).map((parts) => parts.flat());
+}
+
+/** "8:00 AM † Ann Lee / — from her family" is one entry, wherever its line was broken. */
+function areOneMass([entry]: MeasuredLine[], [next]: MeasuredLine[]): boolean {
+  if (!entry || !next || !startsWithTime(entry.text) || next.isBold) return false;
+  if (startsWithTime(next.text) || startsWithDay(next.text)) return false;
+
+  return isIndented(entry, next) || /^[-–—†+\p{Ll}]/u.test(next.text);
 }
 
 /** Bullets that are drawn as shapes leave no text, only indented lines after a colon. */

@@ -1,11 +1,11 @@
 import { type Line, type Piece, plainLine } from '../pieces/pieces';
 import { joinLines, type Vocabulary } from './hyphens';
-import { type Frame, lengthOf, usualSize } from './items';
+import { type Frame, lengthOf, standsOut, usualSize } from './items';
 import { looksAlike, splitAtTypedBreaks } from './line-breaks';
 import { isFull, type MeasuredLine } from './line-room';
 import { chunkWhile, pairsOf } from './lists';
 import { toPassages } from './passages';
-import { endsSentence, isInCapitals, startsEntry, startsListItem } from './wording';
+import { endsSentence, isInCapitals, startsEntry, startsListItem, startsWithTime } from './wording';
 
 /** What is known of the whole bulletin. */
 export interface Usage {
@@ -37,8 +37,7 @@ function readPassage(lines: MeasuredLine[], usage: Usage): Line[] {
   );
   const paragraphs = byLook.flat();
 
-  // Many lines in one look are a notice or a list, however bold, and not so many headings.
-  const listed = byLook.filter((alike) => alike.length > mostHeadingsInARow).flat();
+  const listed = byLook.filter((_, index) => !mayBeHeadings(byLook, index, usage)).flat();
   const plain = new Set([...listed, ...boldNames(paragraphs)]);
 
   return paragraphs.map((paragraph, index) => {
@@ -46,11 +45,20 @@ function readPassage(lines: MeasuredLine[], usage: Usage): Line[] {
     const followsLineBreak =
       above !== undefined && Math.max(lengthOf(above), lengthOf(paragraph)) <= longestEntry;
 
-    const isPlain = plain.has(paragraph) && usualSize(paragraph) < displayScale * usage.bodySize;
-    const look = isPlain ? { isBold: false, size: halfPoints(usage.bodySize) } : {};
-
-    return { ...toLine(paragraph, usage), ...look, followsLineBreak };
+    return { ...toLine(paragraph, usage), followsLineBreak, isNoHeading: plain.has(paragraph) };
   });
+}
+
+/** Among close-set lines, headings are few in a row, and stand out from their neighbours. */
+function mayBeHeadings(byLook: Paragraph[][], index: number, { bodySize }: Usage): boolean {
+  const alike = byLook[index] ?? [];
+  const [line] = alike.flat();
+  if (!line || line.size >= displayScale * bodySize) return true;
+  if (alike.length > mostHeadingsInARow) return false;
+  if (startsWithTime(line.text) && !line.isBold) return false;
+
+  const [neighbour] = (byLook[index + 1] ?? byLook[index - 1] ?? []).flat();
+  return !neighbour || standsOut(line, neighbour) || isInCapitals(line.text);
 }
 
 function haveOneLook([above]: Paragraph, [below]: Paragraph): boolean {

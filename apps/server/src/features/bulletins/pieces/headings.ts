@@ -16,6 +16,7 @@ export function usualLook(lines: Line[]): Look {
 
 /** Few bulletins use Word's heading styles. A short line that stands out serves as one. */
 export function isHeading(line: Line, usual: Look): boolean {
+  if (line.isNoHeading) return false;
   if (line.role !== 'body') return line.role !== 'listItem';
 
   const text = tidy(line.text);

@@ -13,6 +13,8 @@ export interface Line extends Look {
   text: string;
   role: 'title' | 'heading' | 'listItem' | 'body';
   followsLineBreak: boolean;
+  /** Its neighbours on a printed page show that it is none, whatever its look. */
+  isNoHeading?: boolean;
 }
 
 export interface Drawing {
