@@ -35,14 +35,18 @@ export async function startWorker(context: Context): Promise<void> {
     throw new Error('The job failed. Its cause is in the log.');
   }
 
+  const stops: (() => void)[] = [];
+  jobs.once('stopped', () => {
+    for (const stop of stops) stop();
+  });
+
   function repeat(seconds: number, work: (context: Context) => Promise<void>) {
     // Only a warning, since it would be reported every second while the database is away.
     const warn = (err: unknown) => {
       context.log.warn({ err }, 'the deliveries could not be checked');
     };
-    const stop = context.clock.every(seconds, () => work(context).catch(warn));
 
-    jobs.once('stopped', stop);
+    stops.push(context.clock.every(seconds, () => work(context).catch(warn)));
   }
 
   async function workOnSingles<Data extends SingleSend>(

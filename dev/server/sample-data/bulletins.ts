@@ -5,6 +5,7 @@ import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '@parish/server/context';
 import { createBulletin } from '@parish/server/features/bulletins/editions/edit-bulletins';
 import { publishBulletin } from '@parish/server/features/bulletins/editions/publish-bulletin';
+import { publishDueBulletins } from '@parish/server/features/bulletins/editions/publish-due';
 import { listArt } from '@parish/server/features/library/art/library';
 import { getParish } from '@parish/server/features/parishes/details/get-parish';
 import { listOccurrences } from '@parish/server/features/schedule/events/list-occurrences';
@@ -19,10 +20,15 @@ const languageByParish: Record<string, Language> = {
   'St. Bede the Venerable': 'en',
 };
 
-/** Publishes whichever of the last five Sundays' editions are missing, so that one is always current. */
+/**
+ * Publishes whichever of the last five Sundays' editions are missing, so that one is always current.
+ * A parish with staff also has the next one scheduled.
+ */
 export async function addSampleBulletins(context: Context): Promise<void> {
   const { db, clock } = context;
   const library = await listArt(context, 'art');
+  const withoutPush = { ...context, pushSender: undefined };
+  await publishDueBulletins(withoutPush);
 
   // An edition comes out on the Friday before its Sunday.
   const latest = sundayOnOrBefore(addDays(clock.now().toISOString().slice(0, 10), 2));
@@ -43,14 +49,23 @@ export async function addSampleBulletins(context: Context): Promise<void> {
       .where('parishId', '=', parish.id)
       .execute();
 
-    for (const sunday of sundays) {
-      const exists = editions.some(({ editionDate }) => editionDate === sunday);
-      if (!exists) await addEdition(context, { parish, language, library }, sunday);
+    const staff = await db
+      .selectFrom('grants')
+      .select('userId')
+      .where('parishId', '=', parish.id)
+      .executeTakeFirst();
+
+    for (const sunday of staff ? [...sundays, addDays(latest, 7)] : sundays) {
+      if (editions.some(({ editionDate }) => editionDate === sunday)) continue;
+
+      const draft = await addDraft(context, { parish, language, library }, sunday);
+      const publishAt = sunday > latest ? `${addDays(sunday, -2)}T06:00` : null;
+      if (draft) await publishBulletin(withoutPush, staff ?? noAuthor, draft.id, { publishAt });
     }
   }
 }
 
-async function addEdition(
+async function addDraft(
   context: Context,
   { parish, language, library }: { parish: Parish; language: Language; library: Artwork[] },
   sunday: string,
@@ -59,13 +74,13 @@ async function addEdition(
   const turn = daysBetween('2000-01-02', sunday) / 7 + parish.name.length;
   const day = calendarDay(sunday, parish.calendarRegion, language);
   const [cover, inside] = fittingArt(library, parish, sunday, turn);
-  if (!day || !cover) return;
+  if (!day || !cover) return undefined;
 
   const week = { parishIds: [parish.id], from: sunday, to: addDays(sunday, 6) };
   const occurrences = await listOccurrences(context, week);
   const artwork = inside ?? cover;
 
-  const { id } = await createBulletin(context, noAuthor, parish.id, {
+  return createBulletin(context, noAuthor, parish.id, {
     title: day.celebrations[0].title,
     editionDate: sunday,
     coverArtId: cover.id,
@@ -79,7 +94,6 @@ async function addEdition(
       turn,
     }),
   });
-  await publishBulletin({ ...context, pushSender: undefined }, noAuthor, id);
 }
 
 /** Art whose subject is the day's feast, then the rest of its season's. */

@@ -5,6 +5,7 @@ export * from './bulletins/edition-draft';
 export * from './bulletins/edition-store';
 export * from './bulletins/next-edition';
 export * from './bulletins/page-choice';
+export * from './bulletins/publishing';
 export * from './bulletins/save-edition';
 export * from './bulletins/tidying';
 export * from './bulletins/use-edition-saving';

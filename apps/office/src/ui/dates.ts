@@ -10,3 +10,5 @@ export const shortDate = inEnglish('shortMonthAndDay');
 export const dateWithYear = inEnglish('shortDate');
 export const fullDate = inEnglish('full');
 export const clockTime = inEnglish('time');
+
+export const dateAndTime = (time: string) => `${fullDate(time)} at ${clockTime(time)}`;

@@ -1,5 +1,6 @@
 // The blocks of an email that is read like a page, such as a bulletin.
-import type { ParishColour } from '@parish/contract';
+import type { ParishColour, ScheduleRow } from '@parish/contract';
+import { scheduleLayoutOf, sharpWidthOf } from '@parish/presentation';
 import { html } from '../pages/html';
 import { withLinks } from '../pages/with-links';
 import { layoutTable, withBreaks, type Block } from './blocks';
@@ -39,14 +40,29 @@ export function boxed(block: Block): Block {
   };
 }
 
-export function labelledRows(rows: { label: string; value: string }[]): Block {
-  const cells = rows.map(
-    ({ label, value }) =>
-      html`<tr valign="top">
-        <th scope="row" align="left" width="32%" class="row" style="${styles.cell}">${label}</th>
-        <td class="row" style="${styles.cell}">${withBreaks(withLinks(value))}</td>
-      </tr>`,
-  );
+export function labelledRows(rows: ScheduleRow[]): Block {
+  const layout = scheduleLayoutOf(rows);
+  const labelWidth = layout === 'figures' ? '65%' : '35%';
+
+  const cells = rows.map(({ label, value }) => {
+    const lines = withBreaks(withLinks(value));
+
+    if (layout === 'stacked') {
+      return html`<tr>
+        <td class="row" style="${styles.cell}">
+          <b>${label}</b>
+          <div>${lines}</div>
+        </td>
+      </tr>`;
+    }
+
+    return html`<tr valign="top">
+      <th scope="row" align="left" width="${labelWidth}" class="row" style="${styles.cell}">
+        ${label}
+      </th>
+      <td class="row" style="${styles.cell}">${lines}</td>
+    </tr>`;
+  });
 
   return {
     text: rows
@@ -68,7 +84,8 @@ interface Figure {
 }
 
 export function figure({ source, width, height, description = '', caption = '' }: Figure): Block {
-  const shownWidth = Math.ceil(Math.min(width, columnWidth, (tallestFigure * width) / height));
+  const widthAtTallest = Math.ceil((tallestFigure * width) / height);
+  const shownWidth = Math.min(sharpWidthOf({ width }), columnWidth, widthAtTallest);
 
   return {
     text: caption,

@@ -13,7 +13,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { isClash } from '../is-clash';
 import { hasChanges, withTry, writtenOf, type EditionDraft } from './edition-draft';
 import type { OpenEdition } from './edition-store';
-import { recoverLostReply } from './find-edition';
+import { publishEdition, type PublishingChoice } from './publishing';
 import { saveEdition, type EditionSave } from './save-edition';
 
 export type SaveIntent = 'save' | 'publish';
@@ -27,7 +27,8 @@ export const photoUploadKey = ['photo-upload'];
 interface Options {
   api: Client;
   newId: () => string;
-  confirmPublishing: () => Promise<boolean>;
+  /** Resolves to undefined if the user backs out. */
+  confirmPublishing: () => Promise<PublishingChoice | undefined>;
   /** Puts the server's copy in the app's cache. The store merges a colleague's as it arrives. */
   showAsSaved: (saved: Bulletin) => void;
   /** Fetches the edition again. */
@@ -64,23 +65,19 @@ export function useEditionSaving(
     return { isSaved, latest };
   }
 
-  async function publish(saved: Bulletin): Promise<EditionSave> {
-    const latest = await api
-      .publishBulletin(saved.id, { version: saved.version })
-      .catch((error: unknown) =>
-        recoverLostReply(api, saved, error, ({ status }) => status === 'published'),
-      );
+  async function publish(saved: Bulletin, choice: PublishingChoice): Promise<EditionSave> {
+    const latest = await publishEdition(api, saved, choice);
 
     showAsSaved(latest);
     return { isSaved: true, latest };
   }
 
   const saving = useMutation({
-    async mutationFn(intent: SaveIntent) {
+    async mutationFn({ choice }: { intent: SaveIntent; choice?: PublishingChoice }) {
       const outcome = await save();
       const isSameDraft = outcome.isSaved && outcome.latest.id === bulletin.id;
 
-      return intent === 'publish' && isSameDraft ? publish(outcome.latest) : outcome;
+      return choice && isSameDraft ? publish(outcome.latest, choice) : outcome;
     },
     // A request that failed may still have been carried out.
     onError: () => void reload(),
@@ -91,17 +88,19 @@ export function useEditionSaving(
     setRefusedIntent(hasProblems ? intent : undefined);
     if (saving.isPending || hasProblems) return;
 
-    if (intent === 'save' || (await confirmPublishing())) {
-      saving.mutate(intent, {
-        onSuccess: ({ isSaved, latest }) => isSaved && onDone(latest, intent),
-      });
-    }
+    const choice = intent === 'publish' ? await confirmPublishing() : undefined;
+    if (intent === 'publish' && !choice) return;
+
+    saving.mutate(
+      { intent, choice },
+      { onSuccess: ({ isSaved, latest }) => isSaved && onDone(latest, intent) },
+    );
   }
 
   return {
     attempt,
     problems,
-    pendingIntent: saving.isPending ? saving.variables : undefined,
+    pendingIntent: saving.isPending ? saving.variables.intent : undefined,
     isSendingPhoto,
     isChanged,
     isMerged,
@@ -112,10 +111,10 @@ export function useEditionSaving(
   };
 }
 
-function problemsOf(draft: EditionDraft, { status }: Bulletin, intent: SaveIntent) {
+function problemsOf(draft: EditionDraft, { status, schedule }: Bulletin, intent: SaveIntent) {
   const problems: EditionProblem[] = [];
 
-  if (intent === 'publish' || status !== 'draft') {
+  if (intent === 'publish' || status === 'published' || schedule) {
     problems.push(...missingParts(draft));
     if (draft.blocks.some(lacksPhoto)) problems.push('photo');
   }

@@ -5,10 +5,12 @@ import { useStore } from 'zustand';
 import { draftOf, hasChanges } from './edition-draft';
 import type { OpenEdition } from './edition-store';
 import { findEdition, recoverLostReply } from './find-edition';
+import { stageOf } from './publishing';
 
 interface Options {
   api: Client;
-  onWithdrawn: (draft: Bulletin) => void;
+  /** `wasPublic` is also true if a scheduled edition's time came first. */
+  onWithdrawn: (draft: Bulletin, wasPublic: boolean) => void;
   onDeleted: () => void;
   /** Fetches the edition again. */
   reload: () => Promise<unknown>;
@@ -16,7 +18,7 @@ interface Options {
   close: () => void;
 }
 
-/** Discarding one's changes, withdrawing a published edition and deleting a draft. */
+/** Discarding one's changes, withdrawing a published or scheduled edition, and deleting a draft. */
 export function useTakingBack(
   { bulletin, store }: OpenEdition,
   { api, onWithdrawn, onDeleted, reload, close }: Options,
@@ -32,10 +34,14 @@ export function useTakingBack(
       api
         .withdrawBulletin(bulletin.id)
         .catch((error: unknown) =>
-          recoverLostReply(api, bulletin, error, ({ status }) => status === 'draft'),
+          recoverLostReply(api, bulletin, error, (latest) => stageOf(latest) === 'draft'),
         ),
     onError,
-    onSuccess: (draft) => onWithdrawn(draft),
+    onSuccess(draft) {
+      const wasJustAnnounced = draft.announced && !bulletin.announced;
+
+      onWithdrawn(draft, bulletin.status === 'published' || wasJustAnnounced);
+    },
   });
 
   const deleting = useMutation({

@@ -16,6 +16,7 @@ import { ShowMore } from '../../ui/show-more';
 import { ChecksBanner } from '../checks/checks-banner';
 import { BulletinDrop } from './bulletin-drop';
 import { keptEditions } from './kept-editions';
+import { StageBadge } from './publication-status';
 import { showAsSaved, useEditions, useLastPublished } from './queries';
 
 export function BulletinsPage() {
@@ -96,7 +97,7 @@ export function BulletinsPage() {
 }
 
 function EditionRow({ bulletin, isUnsaved }: { bulletin: BulletinSummary; isUnsaved: boolean }) {
-  const { id, title, editionDate, cover, status } = bulletin;
+  const { id, title, editionDate, cover } = bulletin;
 
   return (
     <Group component="li" pb="sm" style={{ borderBottom: '1px solid var(--hairline)' }}>
@@ -110,9 +111,7 @@ function EditionRow({ bulletin, isUnsaved }: { bulletin: BulletinSummary; isUnsa
         <Text c="dimmed">{editionDate ? fullDate(editionDate) : 'No date yet'}</Text>
       </Box>
       {isUnsaved && <Badge size="lg">Unsaved changes</Badge>}
-      <Badge size="lg" color={status === 'draft' ? 'yellow' : 'green'}>
-        {status === 'draft' ? 'Draft' : 'Published'}
-      </Badge>
+      <StageBadge bulletin={bulletin} />
     </Group>
   );
 }

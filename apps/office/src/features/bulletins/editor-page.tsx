@@ -1,6 +1,7 @@
 import { Alert, Stack, Switch, Tabs } from '@mantine/core';
-import { bulletinPagePath, type Artwork, type Bulletin } from '@parish/contract';
+import type { Artwork, Bulletin } from '@parish/contract';
 import {
+  stageOf,
   useEditionStore,
   useEditionToOpen,
   useRestoredEdition,
@@ -9,7 +10,7 @@ import {
   type EditionDraft,
   type EditionStore,
 } from '@parish/editing';
-import { editionFieldWords } from '@parish/presentation';
+import { capitalised, editionFieldWords } from '@parish/presentation';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { useStore } from 'zustand';
@@ -18,17 +19,18 @@ import { useGrant } from '../../data/use-grant';
 import { useParishToday } from '../../data/use-parish-today';
 import { useUser } from '../../data/use-user';
 import { Page } from '../../ui/page';
-import { PublicLink } from '../../ui/public-link';
 import { QueryState } from '../../ui/query-state';
 import { RestoredDraftNotice } from '../../ui/restored-draft-notice';
 import { Section } from '../../ui/section';
 import { BlockList } from './block-list';
+import { CopyButton } from './copy-dialog';
 import classes from './editor.module.css';
 import { ImportNotices } from './import-notices';
 import { editionStorage } from './kept-editions';
 import { MastheadFields } from './masthead-fields';
 import { PagesView } from './pages-view';
 import { PhonePreview } from './phone-preview';
+import { PublicationStatus } from './publication-status';
 import { useBulletin, useCovers, useLiturgicalDay } from './queries';
 import { SaveBar } from './save-bar';
 import { TakeBackButtons } from './take-back-buttons';
@@ -94,9 +96,14 @@ function Editor({ bulletin, storage, isDeleted }: EditorProps) {
   return (
     <Page
       wide
-      title={bulletin.status === 'draft' ? 'Draft bulletin' : 'Published bulletin'}
+      title={`${capitalised(stageOf(bulletin))} bulletin`}
       back={{ to: '..', label: 'Bulletins' }}
-      actions={<TakeBackButtons bulletin={bulletin} store={store} />}
+      actions={
+        <>
+          <CopyButton bulletin={bulletin} store={store} />
+          <TakeBackButtons bulletin={bulletin} store={store} />
+        </>
+      }
     >
       <div className={classes.columns}>
         <Stack gap="xl" className={showsPages ? classes.pages : classes.writing}>
@@ -110,12 +117,7 @@ function Editor({ bulletin, storage, isDeleted }: EditorProps) {
             restored={restored}
             describe={(edition) => editionFieldWords(edition, 'en')}
           />
-          {bulletin.status === 'published' && (
-            <PublicLink
-              label="Public page, to share or print"
-              path={bulletinPagePath(bulletin.id)}
-            />
-          )}
+          <PublicationStatus bulletin={bulletin} store={store} />
           {hasPages ? (
             <Tabs value={tab} onChange={setTab} keepMounted={false}>
               <Tabs.List mb="xl">

@@ -48,8 +48,12 @@ export function useBulletin(id: string) {
   return useQuery({
     queryKey: bulletinKey(id),
     queryFn: () => api.getStaffBulletin(parish.id, id),
-    // Until the server answers, the editor cannot know what became of a request whose reply was lost.
-    refetchInterval: ({ state }) => state.error instanceof UnreachableError && 5_000,
+    refetchInterval({ state }) {
+      // Until the server answers, the editor cannot know what became of a request whose reply was lost.
+      if (state.error instanceof UnreachableError) return 5_000;
+
+      return state.data?.schedule ? 15_000 : false;
+    },
   });
 }
 

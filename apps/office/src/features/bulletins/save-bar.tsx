@@ -1,6 +1,7 @@
 import { Button, Group, Text } from '@mantine/core';
 import type { Bulletin } from '@parish/contract';
 import {
+  stageOf,
   useEditionSaving,
   type EditionProblem,
   type OpenEdition,
@@ -8,11 +9,11 @@ import {
 } from '@parish/editing';
 import { useNavigate } from 'react-router';
 import { useServices } from '../../data/services';
-import { confirm } from '../../ui/confirm';
 import { ErrorText } from '../../ui/error-text';
 import { StickyBar } from '../../ui/sticky-bar';
 import { toast } from '../../ui/toast';
 import { useUnsavedWork } from '../../ui/unsaved-work';
+import { usePublishDialog } from './publish-dialog';
 import { bulletinKey, showAsSaved } from './queries';
 
 const problemWords: Record<EditionProblem, string> = {
@@ -25,6 +26,12 @@ const problemWords: Record<EditionProblem, string> = {
   invalid: 'Correct the fields that are marked.',
 };
 
+const saveWords = {
+  draft: { label: 'Save draft', done: 'Draft saved' },
+  scheduled: { label: 'Save changes', done: 'Changes saved' },
+  published: { label: 'Save correction', done: 'Correction saved' },
+};
+
 const leavePhotoQuestion = {
   title: 'Leave without the photo?',
   message: 'It is still being sent. Your other changes are kept in this browser.',
@@ -35,32 +42,25 @@ export function SaveBar(edition: OpenEdition) {
   const { api, queryClient, newId } = useServices();
   const navigate = useNavigate();
   const { bulletin } = edition;
-  const isDraft = bulletin.status === 'draft';
-
-  const confirmPublishing = () =>
-    confirm({
-      title: 'Publish this edition?',
-      message: bulletin.announced
-        ? 'Anyone can read it again. Members get no second notification.'
-        : 'Anyone can read it, and members get a notification.',
-      confirmLabel: 'Publish',
-    });
+  const stage = stageOf(bulletin);
+  const publishing = usePublishDialog(bulletin);
 
   function onDone(saved: Bulletin, intent: SaveIntent) {
     if (saved.id !== bulletin.id) {
       toast('This draft had been deleted, so yours was saved as a new one.');
       void navigate(`../${saved.id}`, { relative: 'path', replace: true });
     } else if (intent === 'publish') {
-      toast('Bulletin published');
+      publishing.reset();
+      toast(saved.schedule ? 'Bulletin scheduled' : 'Bulletin published');
     } else {
-      toast(saved.status === 'draft' ? 'Draft saved' : 'Correction saved');
+      toast(saveWords[stageOf(saved)].done);
     }
   }
 
   const saving = useEditionSaving(edition, {
     api,
     newId,
-    confirmPublishing,
+    confirmPublishing: publishing.ask,
     showAsSaved: (saved) => showAsSaved(queryClient, saved),
     reload: () => queryClient.invalidateQueries({ queryKey: bulletinKey(bulletin.id) }),
     onDone,
@@ -81,8 +81,8 @@ export function SaveBar(edition: OpenEdition) {
       <ErrorText error={problems.map((problem) => problemWords[problem]).join(' ')} />
       {saving.wasOutOfDate && (
         <Text role="alert" fw={600}>
-          This page was out of date. The edition is now {isDraft ? 'a draft' : 'published'}. Look it
-          over, then try again.
+          This page was out of date. The edition is now {stage === 'draft' ? 'a draft' : stage}.
+          Look it over, then try again.
         </Text>
       )}
       {saving.isMerged && (
@@ -97,19 +97,29 @@ export function SaveBar(edition: OpenEdition) {
         <Text c="dimmed" size="sm" mr="auto">
           {progress()}
         </Text>
+        {stage === 'scheduled' && (
+          <Button
+            variant="default"
+            disabled={isSendingPhoto}
+            onClick={() => void attempt('publish')}
+          >
+            Change the time or email
+          </Button>
+        )}
         <Button
-          variant={isDraft ? 'default' : 'filled'}
+          variant={stage === 'draft' ? 'default' : 'filled'}
           disabled={isSendingPhoto}
           onClick={() => void attempt('save')}
         >
-          {isDraft ? 'Save draft' : 'Save correction'}
+          {saveWords[stage].label}
         </Button>
-        {isDraft && (
+        {stage === 'draft' && (
           <Button disabled={isSendingPhoto} onClick={() => void attempt('publish')}>
             Publish
           </Button>
         )}
       </Group>
+      {publishing.dialog}
     </StickyBar>
   );
 }

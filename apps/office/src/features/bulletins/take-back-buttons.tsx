@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { useTakingBack, type OpenEdition } from '@parish/editing';
+import { stageOf, useTakingBack, type OpenEdition } from '@parish/editing';
 import { useNavigate } from 'react-router';
 import { useServices } from '../../data/services';
 import { confirm } from '../../ui/confirm';
@@ -10,12 +10,13 @@ import { bulletinKey, refreshEditions, showAsSaved } from './queries';
 export function TakeBackButtons(edition: OpenEdition) {
   const { api, queryClient } = useServices();
   const navigate = useNavigate();
+  const stage = stageOf(edition.bulletin);
 
   const { isChanged, discardChanges, withdraw, deleteDraft, error } = useTakingBack(edition, {
     api,
-    onWithdrawn(draft) {
+    onWithdrawn(draft, wasPublic) {
       showAsSaved(queryClient, draft);
-      toast('Bulletin withdrawn');
+      toast(wasPublic ? 'Bulletin withdrawn' : 'Bulletin unscheduled');
     },
     onDeleted() {
       refreshEditions(queryClient);
@@ -36,14 +37,23 @@ export function TakeBackButtons(edition: OpenEdition) {
           onAgreed={discardChanges}
         />
       )}
-      {edition.bulletin.status === 'draft' ? (
+      {stage === 'scheduled' && (
+        <AskingButton
+          label="Unschedule"
+          title="Unschedule this edition?"
+          message="It stays a draft until you publish it."
+          onAgreed={withdraw}
+        />
+      )}
+      {stage === 'draft' && (
         <AskingButton
           label="Delete draft"
           title="Delete this draft?"
           message="It is deleted for all staff, with the photos that no other edition has, and cannot be brought back."
           onAgreed={deleteDraft}
         />
-      ) : (
+      )}
+      {stage === 'published' && (
         <AskingButton
           label="Withdraw"
           title="Withdraw this edition?"

@@ -5,6 +5,7 @@ import { useClock } from '../../data/clock';
 import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { confirm } from '../../ui/confirm';
+import { dateAndTime } from '../../ui/dates';
 import { ErrorText } from '../../ui/error-text';
 import { SelectField } from '../../ui/fields';
 import { Form } from '../../ui/form';
@@ -17,7 +18,6 @@ import { ComposerActions } from './drafts/composer-actions';
 import { DraftStatusNotice, TheirWords } from './drafts/composer-notices';
 import { DeleteDraftButton } from './drafts/delete-draft-button';
 import { SendLaterField } from './drafts/send-later-field';
-import { sendTimeWords } from './drafts/send-time';
 import { FlyerField } from './flyer-field';
 import { FurtherAudiences } from './further-audiences';
 import { MessageFields } from './message-fields';
@@ -70,7 +70,7 @@ export function Composer({ groups, saved }: { groups: StaffGroup[]; saved?: Mess
             'Send to': choices.find(({ value }) => value === (groupId ?? wholeParish))?.label ?? '',
             Title: title,
             Message: body,
-            'Send later': sendAt ? sendTimeWords(sendAt) : '',
+            'Send later': sendAt ? dateAndTime(sendAt) : '',
           })}
         />
         <SelectField control={control} name="groupId" label="Send to" data={choices} />
@@ -103,7 +103,7 @@ function confirmSending(audienceNames: string[], sendAt: string | null) {
   return confirm({
     title: `Send to ${new Intl.ListFormat('en-US').format(audienceNames)}?`,
     message: sendAt
-      ? `It will go on ${sendTimeWords(sendAt)}. You can change or cancel it until then.`
+      ? `It will go on ${dateAndTime(sendAt)}. You can change or cancel it until then.`
       : 'A message cannot be changed or taken back once it is sent.',
     confirmLabel: sendAt ? 'Schedule' : 'Send now',
     cancelLabel: 'Keep editing',

@@ -2,9 +2,9 @@ import { Alert, Button, Stack, Text, Textarea } from '@mantine/core';
 import type { Channel, TestResult } from '@parish/contract';
 import type { ComposerSurprise, MessageComposer } from '@parish/editing';
 import { missedCauseWords } from '@parish/presentation';
+import { dateAndTime } from '../../../ui/dates';
 import { ErrorText } from '../../../ui/error-text';
 import { channelNames } from '../channel-names';
-import { sendTimeWords } from './send-time';
 
 /** Says that the saved message is scheduled, or that it was and did not go. */
 export function DraftStatusNotice({ composer }: { composer: MessageComposer }) {
@@ -12,7 +12,7 @@ export function DraftStatusNotice({ composer }: { composer: MessageComposer }) {
 
   if (draft?.missed) {
     return (
-      <Alert color="red" title={`This did not go on ${sendTimeWords(draft.missed.sendAt)}`}>
+      <Alert color="red" title={`This did not go on ${dateAndTime(draft.missed.sendAt)}`}>
         {missedCauseWords[draft.missed.cause].en} Send it now, choose a new time or delete it.
       </Alert>
     );
@@ -20,7 +20,7 @@ export function DraftStatusNotice({ composer }: { composer: MessageComposer }) {
   if (draft?.status !== 'scheduled' || !draft.sendAt) return null;
 
   return (
-    <Alert role="status" variant="default" title={`Scheduled for ${sendTimeWords(draft.sendAt)}`}>
+    <Alert role="status" variant="default" title={`Scheduled for ${dateAndTime(draft.sendAt)}`}>
       <Stack gap="xs" align="flex-start">
         It will go as it was last saved.
         <Button

@@ -3,7 +3,10 @@ import type { Miss } from '@parish/contract/office';
 
 const formatList = (items: string[]) => new Intl.ListFormat('en-US').format(items);
 
-export function audienceWords({ groupName, alsoTo, otherParishes }: SentMessage): string {
+export function audienceWords(message: SentMessage): string {
+  const { isBulletin, groupName, alsoTo, otherParishes } = message;
+  if (isBulletin) return 'Email list (bulletin)';
+
   const groupNames = [groupName, ...alsoTo.map((audience) => audience.groupName)];
   const here = formatList(groupNames.map((name) => name ?? 'Whole parish'));
 

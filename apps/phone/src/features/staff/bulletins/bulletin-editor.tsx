@@ -25,6 +25,7 @@ import { EditionPreview } from './edition-preview';
 import { MastheadFields } from './masthead-fields';
 import { SaveButtons } from './save-buttons';
 import { TakeBackButtons } from './take-back-buttons';
+import { usePublishingWords } from './use-publishing-words';
 import { useArtLibrary } from './use-staff-bulletins';
 
 interface Props {
@@ -37,6 +38,7 @@ interface Props {
 export function BulletinEditor({ parish, bulletin, storage, isDeleted }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const words = usePublishingWords();
   const today = useParishToday(parish);
   const store = useEditionStore(bulletin, storage);
   const restored = useRestoredEdition({ bulletin, store });
@@ -72,6 +74,7 @@ export function BulletinEditor({ parish, bulletin, storage, isDeleted }: Props) 
         }
       >
         {isDeleted && <Notice icon="trash-outline">{t('staffBulletins.deletedMeanwhile')}</Notice>}
+        {bulletin.schedule && <Notice icon="time-outline">{words.stage(bulletin)}</Notice>}
         <RestoredDraftNotice
           restored={restored}
           describe={(edition) => editionFieldWords(edition, language)}
@@ -93,7 +96,7 @@ export function BulletinEditor({ parish, bulletin, storage, isDeleted }: Props) 
             />
           </>
         )}
-        <SaveButtons edition={{ bulletin, store }} />
+        <SaveButtons edition={{ bulletin, store }} timezone={parish.timezone} />
         <TakeBackButtons edition={{ bulletin, store }} />
       </Screen>
       {sheet === 'covers' && (

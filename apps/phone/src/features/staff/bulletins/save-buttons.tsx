@@ -1,16 +1,28 @@
-import type { EditionProblem, OpenEdition, SaveIntent } from '@parish/editing';
+import {
+  stageOf,
+  usePublishingChoice,
+  type EditionProblem,
+  type OpenEdition,
+  type SaveIntent,
+} from '@parish/editing';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
 import { ErrorNotice } from '../../../ui/error-notice';
 import { Notice } from '../../../ui/notice';
 import { OnlineOnly } from '../online-only';
+import { EmailButton } from './email-button';
+import { PublishingFields } from './publishing-fields';
 import { useSaving } from './use-saving';
 
-export function SaveButtons({ edition }: { edition: OpenEdition }) {
+export function SaveButtons({ edition, timezone }: { edition: OpenEdition; timezone: string }) {
   const { t } = useTranslation();
-  const { attempt, problems, pendingIntent, isSendingPhoto, wasOutOfDate, error } =
-    useSaving(edition);
-  const isDraft = edition.bulletin.status === 'draft';
+  const { bulletin } = edition;
+  const { choice, change } = usePublishingChoice(bulletin);
+  const { attempt, problems, pendingIntent, isSendingPhoto, wasOutOfDate, error } = useSaving(
+    edition,
+    choice,
+  );
+  const stage = stageOf(bulletin);
 
   const wordsFor = (problem: EditionProblem) =>
     problem === 'invalid' ? t('staffBulletins.tooLong') : t(`staffBulletins.missing.${problem}`);
@@ -30,23 +42,35 @@ export function SaveButtons({ edition }: { edition: OpenEdition }) {
       )}
       {wasOutOfDate && (
         <Notice icon="alert-circle-outline">
-          {t(`staffBulletins.outOfDate.${isDraft ? 'draft' : 'published'}`)}
+          {t(`staffBulletins.outOfDate.${bulletin.status}`)}
         </Notice>
       )}
       <ErrorNotice error={error} />
       {isSendingPhoto && <Notice icon="image-outline">{t('staffBulletins.photoOnItsWay')}</Notice>}
       <OnlineOnly>
-        {isDraft ? (
+        {stage === 'published' ? (
           <>
-            <Button label={t('staffBulletins.publish')} {...buttonFor('publish')} />
-            <Button
-              variant="outlined"
-              label={t('staffBulletins.saveDraft')}
-              {...buttonFor('save')}
-            />
+            <Button label={t('staffBulletins.saveCorrection')} {...buttonFor('save')} />
+            <EmailButton edition={edition} />
           </>
         ) : (
-          <Button label={t('staffBulletins.saveCorrection')} {...buttonFor('save')} />
+          <>
+            <PublishingFields
+              bulletin={bulletin}
+              timezone={timezone}
+              choice={choice}
+              onChange={change}
+            />
+            <Button
+              label={t(
+                choice.publishAt ? 'staffBulletins.saveAndSchedule' : 'staffBulletins.publish',
+              )}
+              {...buttonFor('publish')}
+            />
+          </>
+        )}
+        {stage === 'draft' && (
+          <Button variant="outlined" label={t('staffBulletins.saveDraft')} {...buttonFor('save')} />
         )}
       </OnlineOnly>
     </>

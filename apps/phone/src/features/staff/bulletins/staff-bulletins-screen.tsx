@@ -12,6 +12,7 @@ import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
 import { NewEditionButtons } from './new-edition-buttons';
 import { useKeptEditions } from './use-edition-draft';
+import { usePublishingWords } from './use-publishing-words';
 import { useStaffBulletins } from './use-staff-bulletins';
 
 export function StaffBulletinsScreen() {
@@ -71,7 +72,7 @@ function Editions({ parish }: { parish: ParishSummary }) {
 function StaffEditionRow({ edition, isUnsaved }: { edition: BulletinSummary; isUnsaved: boolean }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const status = t(`staffBulletins.status.${edition.status}`);
+  const status = usePublishingWords().stage(edition);
 
   return (
     <EditionRow

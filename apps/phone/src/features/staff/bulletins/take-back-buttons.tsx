@@ -1,4 +1,4 @@
-import { useTakingBack, type OpenEdition } from '@parish/editing';
+import { stageOf, useTakingBack, type OpenEdition } from '@parish/editing';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,14 +15,14 @@ export function TakeBackButtons({ edition }: { edition: OpenEdition }) {
   const router = useRouter();
   const services = useServices();
   const isOnline = !useIsOffline();
-  const { status } = edition.bulletin;
+  const stage = stageOf(edition.bulletin);
   const { queryKey } = staffBulletinQuery(services, edition.bulletin);
 
   const takingBack = useTakingBack(edition, {
     api: services.api,
-    onWithdrawn(draft) {
+    onWithdrawn(draft, wasPublic) {
       showAsSaved(services, draft);
-      services.device.toast(t('staffBulletins.withdrawn'), 'done');
+      services.device.toast(t(`staffBulletins.${wasPublic ? 'withdrawn' : 'unscheduled'}`), 'done');
     },
     onDeleted: () => refreshLists(services),
     reload: () => services.queryClient.invalidateQueries({ queryKey }),
@@ -39,7 +39,7 @@ export function TakeBackButtons({ edition }: { edition: OpenEdition }) {
           onConfirm={takingBack.discardChanges}
         />
       )}
-      {isOnline && status === 'draft' && (
+      {isOnline && stage === 'draft' && (
         <AskingButton
           label={t('staffBulletins.delete')}
           question={{
@@ -50,7 +50,18 @@ export function TakeBackButtons({ edition }: { edition: OpenEdition }) {
           onConfirm={takingBack.deleteDraft}
         />
       )}
-      {isOnline && status === 'published' && (
+      {isOnline && stage === 'scheduled' && (
+        <AskingButton
+          label={t('staffBulletins.unschedule')}
+          question={{
+            title: t('staffBulletins.unscheduleTitle'),
+            message: t('staffBulletins.unscheduleDetail'),
+          }}
+          busy={takingBack.isPending}
+          onConfirm={takingBack.withdraw}
+        />
+      )}
+      {isOnline && stage === 'published' && (
         <AskingButton
           label={t('staffBulletins.withdraw')}
           question={{

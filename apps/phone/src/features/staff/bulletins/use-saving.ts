@@ -1,41 +1,59 @@
 import type { Bulletin } from '@parish/contract';
-import { hasChanges, useEditionSaving, type OpenEdition, type SaveIntent } from '@parish/editing';
+import {
+  hasChanges,
+  stageOf,
+  useEditionSaving,
+  type OpenEdition,
+  type PublishingChoice,
+  type SaveIntent,
+} from '@parish/editing';
 import { usePreventRemove, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../data/use-services';
 import { useConfirm } from '../../../ui/use-confirm';
 import { bulletinKey } from '../../bulletins/use-bulletins';
+import { usePublishingWords } from './use-publishing-words';
 import { showAsSaved, staffBulletinQuery } from './use-staff-bulletins';
 
-export function useSaving(edition: OpenEdition) {
+export function useSaving(edition: OpenEdition, choice: PublishingChoice) {
   const { t } = useTranslation();
   const router = useRouter();
   const confirm = useConfirm();
   const services = useServices();
+  const words = usePublishingWords();
   const { api, device, queryClient } = services;
   const { bulletin, store } = edition;
   const { queryKey } = staffBulletinQuery(services, bulletin);
   const [isLeaving, setIsLeaving] = useState(false);
 
-  const confirmPublishing = () =>
-    confirm({
-      title: t('staffBulletins.publishTitle'),
-      message: t(`staffBulletins.${bulletin.announced ? 'republishDetail' : 'publishDetail'}`),
-      action: t('staffBulletins.publish'),
+  async function confirmPublishing() {
+    const { email, publishAt } = choice;
+    const detail = t(`staffBulletins.${bulletin.announced ? 'republishDetail' : 'publishDetail'}`);
+
+    const agreed = await confirm({
+      title: publishAt
+        ? t('staffBulletins.scheduleTitle', { when: words.when(publishAt) })
+        : t('staffBulletins.publishTitle'),
+      message: email ? `${detail} ${t('staffBulletins.alsoEmailed')}` : detail,
+      action: t(publishAt ? 'staffBulletins.schedule' : 'staffBulletins.publish'),
       isDestructive: false,
     });
+
+    return agreed ? choice : undefined;
+  }
 
   function onDone(saved: Bulletin, intent: SaveIntent) {
     if (saved.id !== bulletin.id) return moveToNewDraft(saved);
 
-    const outcome = intent === 'publish' ? 'published' : (`saved.${saved.status}` as const);
+    const wentPublic = intent === 'publish' && saved.status === 'published';
+    const outcome = wentPublic ? 'published' : (`saved.${stageOf(saved)}` as const);
     device.toast(t(`staffBulletins.${outcome}`), 'done');
 
     const wasTypedInMeanwhile = hasChanges(store.getState());
     if (wasTypedInMeanwhile) return;
 
-    if (intent === 'publish') moveToReader(saved);
+    if (wentPublic) moveToReader(saved);
     else router.back();
   }
 

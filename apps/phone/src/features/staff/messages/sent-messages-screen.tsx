@@ -56,6 +56,7 @@ function SentRow({ message }: { message: SentMessage }) {
   const audiences = [message, ...message.alsoTo].map(
     ({ groupName }) => groupName ?? t('staffMessages.wholeParish'),
   );
+  const to = message.isBulletin ? t('staffBulletins.byEmail') : audiences.join(', ');
 
   return (
     <Ruled>
@@ -64,7 +65,7 @@ function SentRow({ message }: { message: SentMessage }) {
         style={{ paddingVertical: space.m }}
       >
         <Text variant="label" tone="accent">
-          {dotted(audiences.join(', '), byLeader && sentBy, sent.brief)}
+          {dotted(to, byLeader && sentBy, sent.brief)}
         </Text>
         <Text variant="title">{title}</Text>
         <ProgressSummary message={message} />
