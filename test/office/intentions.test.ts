@@ -1,4 +1,4 @@
-import { turnAwayOnce } from './support/busy-server';
+import { turnAway } from './support/busy-server';
 import { button, test as deskTest } from './support/desk-test';
 import { expect } from './support/office-test';
 
@@ -69,10 +69,12 @@ test('a pasted column asks before it replaces an intention', async ({ openGrid, 
 
 test('a failed save keeps its text for another try', async ({ openGrid, stored }) => {
   const page = await openGrid();
-  await turnAwayOnce(page, /\/intention$/);
+  await turnAway(page, /\/intention$/);
 
   await cell(page, 11).focus();
   await typeLine(page, 'Ann');
+  await page.getByText('Not saved').waitFor();
+  await page.unrouteAll();
   await button(page, 'Try again').click();
 
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
