@@ -17,7 +17,6 @@ import { queueRequests } from './queues';
 import { scheduleRequests } from './schedule';
 import { shortAddressRequests } from './short-address';
 import { uploadRequests } from './uploads';
-import { wordImportRequests } from './word-import';
 
 /** The phone's client, plus the requests that only the office makes and the phone never bundles. */
 export function createOfficeClient(connection: Connection) {
@@ -42,6 +41,5 @@ export function createOfficeClient(connection: Connection) {
     ...scheduleRequests(send),
     ...shortAddressRequests(send),
     ...uploadRequests(send),
-    ...wordImportRequests(send),
   };
 }

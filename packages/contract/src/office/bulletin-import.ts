@@ -7,6 +7,13 @@ import { ImportQuery, ImportReport } from './imports';
 /** For a PDF and a Word document alike. */
 export const bulletinFileMegabytes = 40;
 
+export const wordLimits = {
+  unpackedMegabytes: 100,
+  markupMegabytes: 10,
+  markupTags: 200_000,
+  pictures: 90,
+} as const;
+
 export const BulletinImportQuery = ImportQuery.extend({ id: NewBulletin.shape.id });
 
 /** `added` counts blocks. A PDF's pages come with the draft. */

@@ -24,4 +24,3 @@ export * from './schedule';
 export * from './sending';
 export * from './short-address';
 export * from './uploads';
-export * from './word-import';
