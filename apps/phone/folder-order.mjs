@@ -30,6 +30,7 @@ export const phoneFolders = {
     'sign-in',
     'profile',
     'staff',
+    'pray',
     'home',
     'offline',
   ],

@@ -6,6 +6,7 @@ export const prayers: Catalogue['prayers'] = {
   searchHint: 'Un nombre o una frase',
   noneFound: 'Ninguna oración tiene esas palabras. Pruebe con su nombre o con una frase.',
   all: 'Todas las oraciones',
+  ways: 'Formas de orar',
   starred: 'Destacadas',
   noneStarred: 'Toque la estrella de una oración para tenerla aquí, a la mano.',
   star: 'Destacar {{title}}',

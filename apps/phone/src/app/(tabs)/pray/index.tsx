@@ -1,1 +1,1 @@
-export { PrayScreen as default } from '../../../features/prayers/pray-screen';
+export { PrayScreen as default } from '../../../features/pray/pray-screen';

@@ -9,9 +9,10 @@ import { Section } from '../../ui/section';
 import { TextField } from '../../ui/text-field';
 import { usePrefetchedPictures } from '../../ui/use-prefetched-pictures';
 import { DevotionalTeaser } from '../devotional/devotional-teaser';
-import { PrayerRow } from './prayer-row';
-import { StarredRow } from './starred-row';
-import { usePrayers } from './use-prayers';
+import { PrayerRow } from '../prayers/prayer-row';
+import { StarredRow } from '../prayers/starred-row';
+import { usePrayers } from '../prayers/use-prayers';
+import { WaysToPray } from './ways-to-pray';
 
 export function PrayScreen() {
   const { t } = useTranslation();
@@ -41,6 +42,7 @@ export function PrayScreen() {
       {typed.trim() === '' ? (
         <>
           <DevotionalTeaser />
+          <WaysToPray />
           <StarredRow prayers={prayers} />
           <Section title={t('prayers.all')}>{rows}</Section>
         </>
