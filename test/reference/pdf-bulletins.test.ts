@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Block } from '@parish/contract';
-import { cutPassage, parseCitation } from '@parish/liturgy/scripture';
+import { joinVerses, parseCitation, versesCited } from '@parish/liturgy/scripture';
 import { readBibleFolder } from '@parish/server/features/library/bible/read-bible-folder';
 import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -49,7 +49,7 @@ describe.each(samples)('$file', ({ file, pages, passages }) => {
   });
 
   test.each(passages)('%s reads on, in whole words', (citation) => {
-    const passage = wordsOf(cutPassage(parseCitation(citation), bible));
+    const passage = wordsOf(joinVerses(versesCited(parseCitation(citation), bible).flat()));
 
     const read = longestReading(passage, wordsOf(textOf(edition.blocks)));
 

@@ -1,4 +1,4 @@
-import { findBook, hasOneChapter, type BookId } from './books';
+import { books, findBook, hasOneChapter, type BookId } from './books';
 
 export interface CitedVerse {
   /** A number, or a letter from A to F for one of the Greek additions to Esther. */
@@ -53,6 +53,13 @@ export function citationKey(text: string): string {
   const ranges = citation.ranges.map(({ book, from, to }) => `${book} ${place(from)}-${place(to)}`);
 
   return (citation.adapted ? 'cf. ' : '') + ranges.join(', ');
+}
+
+/** Such as `Is 58:9a`. */
+export function verseName(book: BookId, { chapter, verse, part }: CitedVerse): string {
+  const abbreviation = books.find(({ id }) => id === book)?.abbreviation ?? book;
+
+  return `${abbreviation} ${chapter}:${verse}${part}`;
 }
 
 /** An item that names no book carries on from the one before it. */

@@ -1,3 +1,10 @@
 export { books, type BookId } from './books';
-export { citationKey, parseCitation, type Citation } from './citation';
-export { chaptersCited, cutPassage, type BibleExcerpt, type BibleVerse } from './passage';
+export { citationKey, parseCitation, verseName, type Citation } from './citation';
+export {
+  chaptersCited,
+  joinVerses,
+  versesCited,
+  type BibleExcerpt,
+  type BibleVerse,
+  type PassageVerse,
+} from './passage';

@@ -17,25 +17,31 @@ export interface Span {
   to: Place;
 }
 
+interface CitedSpan extends Span {
+  /** The same two ends, in the lectionary's numbering. */
+  cited: { from: CitedVerse; to: CitedVerse };
+}
+
 /** Where our Bibles have the verses that the lectionary cites, or null where that is not known. */
-export function locate({ book, from, to }: CitedRange): Span[] | null {
+export function locate({ book, from, to }: CitedRange): CitedSpan[] | null {
   if (from.chapter !== to.chapter) {
     const first = locateVerse(book, from);
     const last = locateVerse(book, to);
 
-    return first && last && [{ from: first.from, to: last.to }];
+    return first && last && [{ from: first.from, to: last.to, cited: { from, to } }];
   }
 
   // Verse by verse, because within a chapter the two may not even agree on the order.
-  const spans: Span[] = [];
+  const spans: CitedSpan[] = [];
   const firstVerse = Math.max(from.verse, headingVerses(book, from.chapter) + 1);
 
   for (let verse = firstVerse; verse <= to.verse; verse++) {
     const part = [from, to].find((end) => end.verse === verse)?.part ?? '';
-    const span = locateVerse(book, { chapter: from.chapter, verse, part });
+    const cited = { chapter: from.chapter, verse, part };
+    const span = locateVerse(book, cited);
     if (!span) return null;
 
-    spans.push(span);
+    spans.push({ ...span, cited: { from: cited, to: cited } });
   }
 
   return spans;

@@ -1,5 +1,5 @@
 import type { BookId } from './books';
-import type { Citation, CitedRange } from './citation';
+import { verseName, type Citation, type CitedRange } from './citation';
 import { locate, type Place } from './numbering';
 import { versesNotRead } from './renumberings';
 
@@ -12,6 +12,13 @@ export interface BibleVerse {
   separator: string;
   /** Empty where the translators keep a verse's number and leave out its words. */
   text: string;
+}
+
+export interface PassageVerse extends Pick<BibleVerse, 'separator' | 'text'> {
+  /** In our Bibles' numbering: `PSA 51:1`. */
+  place: string;
+  /** As the lectionary cites it: `Ps 51:3a`. Empty inside a range that runs into another chapter. */
+  cited: string;
 }
 
 /** Each book's verses, in order. It need hold only the chapters that `chaptersCited` names. */
@@ -31,57 +38,59 @@ export function chaptersCited(citation: Citation): { book: BookId; chapter: numb
 }
 
 /**
- * A citation's text, each of its ranges a paragraph or stanza. Part of a verse gives the whole
- * verse, once. Null if the Bible lacks any of it, since half a reading would pass for the whole.
+ * The whole verses under each of a citation's ranges. Null if the Bible lacks any of them, since half
+ * a reading would pass for the whole.
  */
-export function cutPassage(citation: Citation, bible: BibleExcerpt): string | null {
-  const printed = new Set<BibleVerse>();
-  const paragraphs: string[] = [];
+export function versesCited(citation: Citation, bible: BibleExcerpt): PassageVerse[][] | null {
+  const ranges: PassageVerse[][] = [];
 
   for (const range of citation.ranges) {
     const verses = versesIn(range, bible.get(range.book) ?? []);
     if (!verses) return null;
 
-    let paragraph = '';
-    for (const verse of verses) {
-      if (!printed.has(verse)) paragraph += verse.separator + verse.text;
-      printed.add(verse);
-    }
-
-    if (paragraph) paragraphs.push(withQuotationsClosed(paragraph.trim()));
+    if (verses.length > 0) ranges.push(verses);
   }
 
-  return paragraphs.length > 0 ? paragraphs.join('\n\n') : null;
+  return ranges.length > 0 ? ranges : null;
 }
 
-function versesIn(range: CitedRange, book: BibleVerse[]): BibleVerse[] | null {
+/** Keeps the lines and paragraphs between the verses. */
+export function joinVerses(verses: PassageVerse[]): string {
+  return verses
+    .map(({ separator, text }) => separator + text)
+    .join('')
+    .trim();
+}
+
+function versesIn(range: CitedRange, book: BibleVerse[]): PassageVerse[] | null {
   const spans = locate(range);
   if (!spans) return null;
 
-  const verses: BibleVerse[] = [];
+  // Two of the lectionary's verses may be one of ours, which then has the later one's name.
+  const names = new Map<BibleVerse, string>();
 
   for (const span of spans) {
     const first = book.findIndex((verse) => isAt(verse, span.from));
     const last = book.findIndex((verse) => isAt(verse, span.to));
     if (first === -1 || last === -1) return null;
 
-    verses.push(...book.slice(first, last + 1));
+    for (const verse of book.slice(first, last + 1)) {
+      if (verse === book[first]) names.set(verse, verseName(range.book, span.cited.from));
+      else if (verse === book[last]) names.set(verse, verseName(range.book, span.cited.to));
+      else names.set(verse, '');
+    }
   }
 
-  return verses.filter(
-    ({ chapter, verse, text }) => text && !versesNotRead.has(`${range.book} ${chapter}:${verse}`),
-  );
+  return [...names]
+    .map(([{ chapter, verse, separator, text }, cited]) => ({
+      place: `${range.book} ${chapter}:${verse}`,
+      cited,
+      separator,
+      text,
+    }))
+    .filter(({ place, text }) => text && !versesNotRead.has(place));
 }
 
 function isAt({ chapter, verse, through }: BibleVerse, place: Place): boolean {
   return chapter === place.chapter && verse <= place.verse && place.verse <= through;
-}
-
-/** A passage often begins or ends in the middle of a speech. */
-function withQuotationsClosed(paragraph: string): string {
-  // Spanish begins each further paragraph of a speech with a closing mark.
-  const text = paragraph.replace(/^[”’»]+/, '');
-  const marks = text.match(/[“”]/g) ?? [];
-
-  return (marks.at(0) === '”' ? '“' : '') + text + (marks.at(-1) === '“' ? '”' : '');
 }

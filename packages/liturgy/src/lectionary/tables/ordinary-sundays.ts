@@ -518,7 +518,7 @@ export const ordinarySundays: Sundays = {
       gospel: 'Mt 18:21-35',
     },
     B: {
-      first: 'Is 50:5-9a',
+      first: 'Is 50:4c-9a',
       psalm: { citation: 'Ps 116:1-2, 3-4, 5-6, 8-9', response: 'Ps 116:9' },
       second: 'Jas 2:14-18',
       acclamation: 'Gal 6:14',

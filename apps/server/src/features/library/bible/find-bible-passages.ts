@@ -1,6 +1,5 @@
 import {
   chaptersCited,
-  cutPassage,
   parseCitation,
   type BibleExcerpt,
   type BibleVerse,
@@ -9,24 +8,30 @@ import {
 import type { Language } from '@parish/liturgy/vocabulary';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
+import { passageText, type BiblePassage } from './passage-text';
 
-/** The text under each citation. One that this language's Bible lacks is left out. */
+/** Looks up a passage's text, which is undefined if this language's Bible lacks it. */
+export type BibleTextOf = (passage: BiblePassage) => string | undefined;
+
 export async function findBiblePassages(
   db: Database,
   language: Language,
-  citations: string[],
-): Promise<Map<string, string>> {
-  const parsed = new Map(citations.map((written) => [written, parseCitation(written)]));
-  const understood = [...parsed.values()].filter((citation) => citation !== null);
-  const excerpt = await readExcerpt(db, language, understood);
+  passages: BiblePassage[],
+): Promise<BibleTextOf> {
+  const citations = passages.flatMap((passage) => parseCitation(inBible(passage).citation) ?? []);
+  const excerpt = await readExcerpt(db, language, citations);
 
-  const passages = new Map<string, string>();
-  for (const [written, citation] of parsed) {
-    const text = citation && cutPassage(citation, excerpt);
-    if (text) passages.set(written, text);
-  }
+  const keyOf = ({ form, citation }: BiblePassage) => `${form} ${citation}`;
+  const texts = new Map(
+    passages.map((passage) => [keyOf(passage), passageText(inBible(passage), excerpt, language)]),
+  );
 
-  return passages;
+  return (passage) => texts.get(keyOf(passage));
+}
+
+/** The lectionary cites the acclamation "This is my beloved Son" by its number in the Vulgate. */
+function inBible(passage: BiblePassage): BiblePassage {
+  return passage.citation === 'Mk 9:6' ? { ...passage, citation: 'Mk 9:7' } : passage;
 }
 
 async function readExcerpt(

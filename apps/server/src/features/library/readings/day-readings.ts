@@ -1,7 +1,7 @@
 import type { DayReadings, Passage, Reading, Translation } from '@parish/contract';
 import type { AppointedPassage, AppointedReading, AppointedSet } from '@parish/liturgy/lectionary';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { citedPassages, passageUseOf } from './cited-passages';
+import { citedPassages, passageAtMass } from './cited-passages';
 import { hymnCredits, hymnPassage } from './sequence-hymns';
 import type { WordingOf } from './wordings';
 
@@ -63,7 +63,7 @@ function toPassage(
   kind: Reading['kind'],
   wordingOf: WordingOf,
 ): Passage {
-  const wording = wordingOf({ citation, use: passageUseOf(kind) });
+  const wording = wordingOf(passageAtMass(citation, kind));
   const passage = {
     citation,
     text: wording?.text ?? null,
@@ -71,7 +71,7 @@ function toPassage(
   };
   if (!response) return passage;
 
-  const refrain = wordingOf({ citation: response, use: 'response' });
+  const refrain = wordingOf(passageAtMass(response, 'response'));
 
   return { ...passage, response: { citation: response, text: refrain?.text ?? null } };
 }

@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
-import { listedWords } from '../bible/sung-words';
+import { acclamations } from '../bible/cuts/acclamations';
+import { refrains } from '../bible/cuts/refrains';
 import { lectionaryPassages } from './lectionary-passages';
+
+const listedWords = { response: refrains, acclamation: acclamations };
 
 test.each(['response', 'acclamation'] as const)(
   'every listed %s is sung at some Mass',

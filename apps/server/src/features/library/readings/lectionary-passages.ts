@@ -3,7 +3,7 @@ import { datesBetween } from '@parish/liturgy/dates';
 import { appointedReadings } from '@parish/liturgy/lectionary';
 import { calendarRegions } from '@parish/liturgy/vocabulary';
 import { getCalendarDay } from '../calendar/get-calendar-day';
-import { citedPassages, passageKey, type CitedPassage } from './cited-passages';
+import { citedPassages, passageKey, type CitedPassage, type PassageAtMass } from './cited-passages';
 
 let passages: CitedPassage[] | undefined;
 
@@ -16,22 +16,25 @@ export function lectionaryPassages(): CitedPassage[] {
 }
 
 function gatherPassages(): CitedPassage[] {
-  // Gathered by spelling first, so that a citation is parsed once and not for each of its dates.
-  const bySpelling = new Map<string, CitedPassage>();
+  // A few passages are spelled in two ways.
+  const byKey = new Map(passagesAsSpelled().map((passage) => [passageKey(passage), passage]));
+
+  return [...byKey.values()];
+}
+
+/** Each passage, once for every way in which the lectionary spells and uses it. */
+export function passagesAsSpelled(): PassageAtMass[] {
+  const bySpelling = new Map<string, PassageAtMass>();
 
   for (const date of datesBetween(calendarRange.first, calendarRange.last)) {
     for (const region of calendarRegions) {
       const sets = appointedReadings(getCalendarDay(date, region, 'en'), region);
 
       for (const passage of citedPassages(sets)) {
-        bySpelling.set(`${passage.use} ${passage.citation}`, passage);
+        bySpelling.set(`${passage.form} ${passage.citation}`, passage);
       }
     }
   }
 
-  // A few passages are spelled in two ways.
-  const byKey = new Map<string, CitedPassage>();
-  for (const passage of bySpelling.values()) byKey.set(passageKey(passage), passage);
-
-  return [...byKey.values()];
+  return [...bySpelling.values()];
 }

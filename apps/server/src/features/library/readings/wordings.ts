@@ -3,8 +3,7 @@ import { citationKey } from '@parish/liturgy/scripture';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Database } from '../../../db/database';
 import { findBiblePassages } from '../bible/find-bible-passages';
-import { sungWordsIn } from '../bible/sung-words';
-import type { CitedPassage } from './cited-passages';
+import type { PassageAtMass } from './cited-passages';
 
 /** eBible.org gives its Bibles away, and asks only that an altered text not carry their names. */
 const bibleCredits: Record<Language, Translation> = {
@@ -25,23 +24,22 @@ interface Wording {
   translation: Translation;
 }
 
-export type WordingOf = (passage: CitedPassage) => Wording | undefined;
+export type WordingOf = (passage: PassageAtMass) => Wording | undefined;
 
 /** The best text at hand for each passage: licensed, else the language's Bible, else the English. */
 export async function loadWordings(
   db: Database,
   language: Language,
-  passages: CitedPassage[],
+  passages: PassageAtMass[],
 ): Promise<WordingOf> {
   const citations = [...new Set(passages.map(({ citation }) => citation))];
-  const bibleCitations = citations.map(citationInBible);
 
   const [licensed, inBible] = await Promise.all([
     findLicensedPassages(db, language, citations),
-    findBiblePassages(db, language, bibleCitations),
+    findBiblePassages(db, language, passages),
   ]);
 
-  const lacking = bibleCitations.filter((citation) => !inBible.has(citation));
+  const lacking = passages.filter((passage) => inBible(passage) === undefined);
   const inEnglish = language === 'en' ? inBible : await findBiblePassages(db, 'en', lacking);
 
   return (passage) => {
@@ -52,7 +50,7 @@ export async function loadWordings(
       return { text: row.text, translation };
     }
 
-    return fromBible(passage, inBible, language) ?? fromBible(passage, inEnglish, 'en');
+    return fromBible(inBible(passage), language) ?? fromBible(inEnglish(passage), 'en');
   };
 }
 
@@ -65,22 +63,6 @@ export function findLicensedPassages(db: Database, language: Language, citations
     .execute();
 }
 
-/** The lectionary cites the acclamation "This is my beloved Son" by its number in the Vulgate. */
-function citationInBible(citation: string): string {
-  return citation === 'Mk 9:6' ? 'Mk 9:7' : citation;
-}
-
-function fromBible(
-  passage: CitedPassage,
-  texts: Map<string, string>,
-  language: Language,
-): Wording | undefined {
-  const citation = citationInBible(passage.citation);
-  const verses = texts.get(citation);
-  if (verses === undefined) return undefined;
-
-  return {
-    text: passage.use === 'reading' ? verses : sungWordsIn(verses, passage.use, citation, language),
-    translation: bibleCredits[language],
-  };
+function fromBible(text: string | undefined, language: Language): Wording | undefined {
+  return text === undefined ? undefined : { text, translation: bibleCredits[language] };
 }

@@ -1,12 +1,7 @@
-import type { Language } from '@parish/liturgy/vocabulary';
+import type { Cuts } from './cut';
 
-/**
- * The first and last words, in our Bibles, of each refrain that is less than its verse. A "+" joins
- * two parts. The letter in "Ps 27:8b" cannot tell this: it counts the lines of another translation.
- * Give several words at each end, so that another edition's verse is left whole and not cut wrongly.
- * Model-labelled, from memory of the refrains at Mass.
- */
-export const refrainWords: Record<string, Record<Language, string>> = {
+/** Each refrain that is less than its verses. */
+export const refrains: Cuts = {
   'Ex 15:1b': { en: 'I will sing … gloriously', es: 'Le cantaré al … victoria gloriosa' },
   'Dt 32:9a': { en: 'the LORD’s … people', es: 'la porción … pueblo' },
   'Dt 32:39c': { en: 'I kill … alive', es: 'Yo mato … vivir' },

@@ -1,7 +1,7 @@
-import type { Language } from '@parish/liturgy/vocabulary';
+import type { Cuts } from './cut';
 
-/** As `refrainWords`, for each Gospel acclamation whose verses say much more than is sung. */
-export const acclamationWords: Record<string, Record<Language, string>> = {
+/** Each Gospel acclamation whose verses say much more than is sung. */
+export const acclamations: Cuts = {
   '1 Sm 3:9; Jn 6:68c': {
     en: 'Speak … hears + You have … life',
     es: 'Habla … escucha + Tú tienes … eterna',
