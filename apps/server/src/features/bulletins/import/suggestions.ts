@@ -18,7 +18,8 @@ export async function withSuggestions(
   const date = editionDate ?? sundayOnOrAfter(dateInZone(context.clock.now(), timezone));
 
   const day = dayCelebrated(date, calendarRegion);
-  const cover = day && coverFor(day, await listArt(context, 'art'), calendarRegion);
+  const library = await listArt(context, 'art');
+  const cover = day ? coverFor(day, library, calendarRegion) : library[0];
 
   return {
     title: title || (day?.celebrations[0].title ?? ''),

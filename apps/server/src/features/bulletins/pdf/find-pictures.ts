@@ -15,7 +15,7 @@ import {
 import { isBlank, patchesOf } from './page-pixels';
 
 /** Anything shorter is a bullet or an icon, and anything thinner a rule. */
-const smallestImage = { length: 40, thickness: 14 };
+const smallestImage = { length: 36, thickness: 14 };
 const smallestDrawing = { length: 40, thickness: 8 };
 
 const stripTolerance = 1.5;
