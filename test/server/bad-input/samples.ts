@@ -38,7 +38,7 @@ const usual = {
   'body.flyer.0': idOf('upload'),
   userId: idOf('colleague'),
   imageId: async (scene) => (await scene.artwork()).picture.id,
-  imageUrl: null,
+  imageUrl: async (scene) => (await scene.artwork()).imageUrl,
   bulletinId: idOf('draft'),
   photoId: null,
   cursor: leftOut,
