@@ -1,5 +1,5 @@
 import { daysBetween } from '@parish/liturgy/dates';
-import { masses, readingKinds } from '@parish/liturgy/vocabulary';
+import { commons, masses, readingKinds } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import { LiturgyQuery, LocalDate } from './fields';
 import { limits } from './limits';
@@ -28,8 +28,10 @@ export const ReadingSet = z.object({
   celebrationId: z.string(),
   celebrationTitle: z.string(),
   mass: z.enum(masses),
-  /** True for an optional memorial with no readings of its own, which takes the weekday's. */
+  /** True for a saint who is only commemorated, and so takes the weekday's readings. */
   fromWeekday: z.boolean(),
+  /** The Common that the readings were chosen from, for a saint who has none appointed. */
+  common: z.enum(commons).optional(),
   /** In the order they are read. */
   readings: z.array(Reading),
   /** The hymn before the acclamation at Easter and Pentecost. It is cited by its Latin title. */

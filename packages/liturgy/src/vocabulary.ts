@@ -49,6 +49,10 @@ export const masses = [
 ] as const;
 export type Mass = (typeof masses)[number];
 
+/** The Lectionary's lists of readings for any saint of one kind. */
+export const commons = ['mary', 'martyrs', 'pastors', 'virgins', 'holy-men-and-women'] as const;
+export type Common = (typeof commons)[number];
+
 export interface Celebration {
   /** The same in every year, region and language. The lectionary is keyed by it. */
   id: string;

@@ -3,7 +3,7 @@ import type { AppointedSet } from './appointed';
 import { sundayCycle } from './cycles';
 import { feastReadings } from './feast-days';
 import { lentenOptions } from './lenten-options';
-import { optionalMemorialReadings, weekdayOrMemorialReadings } from './memorials';
+import { memorialOptions, optionalMemorialReadings, weekdayOrMemorialReadings } from './memorials';
 import { inReadingOrder } from './reading-order';
 import { sequenceAt } from './sequences';
 import { sundayReadings } from './sundays';
@@ -15,7 +15,12 @@ import { weekdayReadings } from './weekdays';
 /** The day's usual Mass, then its other Masses, then one for each celebration that is optional. */
 export function appointedReadings(day: CalendarDay, region: CalendarRegion): AppointedSet[] {
   const [own, ...optional] = day.celebrations;
-  const ownMasses = [usualMass(day, region), ...(otherMasses[own.id] ?? []), ...lentenOptions(day)];
+  const ownMasses = [
+    usualMass(day, region),
+    ...(otherMasses[own.id] ?? []),
+    ...lentenOptions(day),
+    ...memorialOptions(own),
+  ];
 
   return [
     ...ownMasses.map((mass) => ownSet(day, mass)),
@@ -48,6 +53,7 @@ function ownSet(day: CalendarDay, { mass, readings }: NamedMass): AppointedSet {
     celebration: day.celebrations[0],
     mass,
     fromWeekday: false,
+    common: 'common' in readings ? readings.common : undefined,
     readings: inReadingOrder(readings),
     sequence: sequenceAt(day, mass),
   };
@@ -61,5 +67,11 @@ function optionalSet(
   const ownReadings = optionalMemorialReadings(celebration, day, region);
   const readings = inReadingOrder(ownReadings ?? weekdayReadings(day, region));
 
-  return { celebration, mass: 'day', fromWeekday: !ownReadings, readings };
+  return {
+    celebration,
+    mass: 'day',
+    fromWeekday: !ownReadings,
+    common: ownReadings?.common,
+    readings,
+  };
 }

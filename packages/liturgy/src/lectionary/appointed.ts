@@ -1,4 +1,4 @@
-import type { Celebration, Mass, ReadingKind } from '../vocabulary';
+import type { Celebration, Common, Mass, ReadingKind } from '../vocabulary';
 
 export interface AppointedPassage {
   /** One passage. "cf. " marks an adapted verse. Empty for an acclamation with no known verse. */
@@ -23,8 +23,9 @@ export interface AppointedSequence {
 export interface AppointedSet {
   celebration: Celebration;
   mass: Mass;
-  /** True for an optional memorial with no readings of its own, which takes the weekday's. */
+  /** True for a saint who is only commemorated, and so takes the weekday's readings. */
   fromWeekday: boolean;
+  common?: Common;
   /** In the order they are read. */
   readings: AppointedReading[];
   sequence?: AppointedSequence;

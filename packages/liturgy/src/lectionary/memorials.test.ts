@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { calendarRange } from '../calendar';
+import { datesBetween } from '../dates';
 import { citations, setsOn } from './test-lookups';
 
 describe('an obligatory memorial', () => {
@@ -6,6 +8,21 @@ describe('an obligatory memorial', () => {
     const [usual] = setsOn('2027-01-28');
 
     expect(citations(usual, 'gospel')).toEqual(['Mk 4:21-25']);
+  });
+
+  test("Saint Elizabeth Ann Seton's Common follows the weekday's readings", () => {
+    const sets = setsOn('2027-01-04').map((set) => [set.common, citations(set, 'gospel')[0]]);
+
+    expect(sets).toEqual([
+      [undefined, 'Mt 4:12-17, 23-25'],
+      ['holy-men-and-women', 'Mk 10:13-16'],
+    ]);
+  });
+
+  test("Saint Peter Claver's own readings follow the weekday's", () => {
+    const [, own] = setsOn('2027-09-09');
+
+    expect(citations(own, 'gospel')).toEqual(['Mt 25:31-40']);
   });
 
   test('Saint Martha replaces only the Gospel', () => {
@@ -43,22 +60,30 @@ describe('an optional memorial', () => {
     ]);
   });
 
-  test("one without readings takes the weekday's and says so", () => {
-    const [weekday, memorial] = setsOn('2027-01-16');
+  test('Mary on Saturday has readings from her Common', () => {
+    const [, memorial] = setsOn('2027-01-16');
 
     expect(memorial).toMatchObject({
       celebration: { id: 'saturday_memorial_of_mary' },
-      fromWeekday: true,
-      readings: weekday?.readings,
+      fromWeekday: false,
+      common: 'mary',
     });
   });
 
-  test("Saint Junípero Serra, of whom no reading tells, takes the weekday's", () => {
-    const serra = setsOn('2026-07-01').find(
-      (set) => set.celebration.id === 'junipero_serra_priest',
-    );
+  test("Saint Junípero Serra has a missionary's Gospel from the Common of Pastors", () => {
+    const [, serra] = setsOn('2026-07-01');
 
-    expect(citations(serra, 'gospel')).toEqual(['Mt 8:28-34']);
+    expect(serra?.common).toBe('pastors');
+    expect(citations(serra, 'gospel')[0]).toBe('Mt 28:16-20');
+  });
+
+  test("only a commemoration is left with the weekday's readings", { timeout: 60_000 }, () => {
+    const ranks = datesBetween(calendarRange.first, calendarRange.last)
+      .flatMap((date) => setsOn(date))
+      .filter((set) => set.fromWeekday)
+      .map((set) => set.celebration.rank);
+
+    expect(new Set(ranks)).toEqual(new Set(['commemoration']));
   });
 
   test("Saint Patrick, being in Lent, takes the weekday's readings", () => {

@@ -1,10 +1,21 @@
 import type { CalendarDay, CalendarRegion, Celebration } from '../vocabulary';
 import { feastReadings } from './feast-days';
-import type { Readings } from './table-types';
+import type { NamedMass, Readings } from './table-types';
+import { fromTheCommons } from './tables/commons';
 import { optionalMemorials } from './tables/optional-memorials';
 import { properOnMemorials } from './tables/proper-memorials';
 import { unitedStatesOptions } from './tables/united-states';
 import { weekdayReadings } from './weekdays';
+
+/** These are obligatory only in the United States. */
+const unitedStatesMemorials = [
+  'elizabeth_ann_seton_religious',
+  'john_nepomucene_neumann_bishop',
+  'kateri_tekakwitha_virgin',
+  'peter_claver_priest',
+  'john_de_brebeuf_isaac_jogues_priests_and_companions_martyrs',
+  'frances_xavier_cabrini_virgin',
+];
 
 /** A memorial keeps the weekday's readings, except any that tell of its own saint. */
 export function weekdayOrMemorialReadings(
@@ -34,5 +45,16 @@ export function optionalMemorialReadings(
   if (id in properOnMemorials) return weekdayOrMemorialReadings(celebration, day, region);
 
   // One region's feast can be another's optional memorial, as Our Lady of Guadalupe is.
-  return optionalMemorials[id] ?? unitedStatesOptions[id] ?? feastReadings(celebration, day);
+  return saintsReadings(id) ?? unitedStatesOptions[id] ?? feastReadings(celebration, day);
+}
+
+/** The bishops print the weekday's readings for these saints, but a priest may choose the saint's. */
+export function memorialOptions({ id }: Celebration): NamedMass[] {
+  const readings = saintsReadings(id);
+
+  return readings && unitedStatesMemorials.includes(id) ? [{ mass: 'optional', readings }] : [];
+}
+
+function saintsReadings(id: string): Readings | undefined {
+  return optionalMemorials[id] ?? fromTheCommons[id];
 }

@@ -1,4 +1,4 @@
-import type { Mass, Weekday } from '../vocabulary';
+import type { Common, Mass, Weekday } from '../vocabulary';
 import type { SundayCycle } from './cycles';
 
 export type Passage = string | { citation: string; response?: string; shorterForm?: boolean };
@@ -22,6 +22,8 @@ export interface Readings extends Lesson, Gospel {
   /** The Gospel that is read before Palm Sunday's procession. */
   procession?: Choice;
   second?: Choice;
+  /** The Common that these were chosen from. */
+  common?: Common;
 }
 
 /** The vigils of Easter and Pentecost, which have several lessons before the epistle. */

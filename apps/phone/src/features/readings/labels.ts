@@ -13,6 +13,7 @@ export function setNote(t: TFunction, set: ReadingSet) {
   if (set.celebrationId === 'holy_saturday') return t('readings.easterVigil');
   if (set.mass === 'vigil' || set.mass === 'extended-vigil') return t('readings.eveningBefore');
   if (set.fromWeekday) return t('readings.fromWeekday');
+  if (set.common) return t('readings.fromCommon', { common: t(`readings.common.${set.common}`) });
 
   return undefined;
 }

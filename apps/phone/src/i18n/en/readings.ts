@@ -23,6 +23,14 @@ export const readings = {
     optional: 'Optional readings',
   },
   fromWeekday: 'This celebration takes the weekday’s readings.',
+  fromCommon: 'From the {{common}}. The priest may choose others from it, or the weekday’s.',
+  common: {
+    mary: 'Common of the Blessed Virgin Mary',
+    martyrs: 'Common of Martyrs',
+    pastors: 'Common of Pastors',
+    virgins: 'Common of Virgins',
+    'holy-men-and-women': 'Common of Holy Men and Women',
+  },
   easterVigil: 'There is no Mass during the day. These are the readings of the Easter Vigil.',
   eveningBefore: 'This Mass is celebrated on the evening before.',
   outsideCalendar:

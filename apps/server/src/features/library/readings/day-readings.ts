@@ -22,6 +22,7 @@ export function toDayReadings(day: AppointedDay, wordingOf: WordingOf): DayReadi
       celebrationTitle: set.celebration.title,
       mass: set.mass,
       fromWeekday: set.fromWeekday,
+      common: set.common,
       readings: toReadings(set.readings, day.acclamation, wordingOf),
       sequence: set.sequence && {
         ...hymnPassage(set.sequence.hymn, day.language),
