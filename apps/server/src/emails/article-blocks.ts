@@ -7,7 +7,10 @@ import { layoutTable, withBreaks, type Block } from './blocks';
 import { colouredStyles, columnWidth, styles } from './styles';
 
 /** A taller picture would push the words off the first screen. */
-const tallestFigure = 400;
+const tallestFigure = 420;
+
+/** In characters. An email's column on a phone is narrower than the app's. */
+const longestLineBesideLabel = 24;
 
 export function heading(text: string, colour: ParishColour): Block {
   return {
@@ -42,12 +45,17 @@ export function boxed(block: Block): Block {
 
 export function labelledRows(rows: ScheduleRow[]): Block {
   const layout = scheduleLayoutOf(rows);
+  const isStacked =
+    layout === 'stacked' ||
+    rows
+      .flatMap(({ value }) => value.split('\n'))
+      .some(({ length }) => length > longestLineBesideLabel);
   const labelWidth = layout === 'figures' ? '65%' : '35%';
 
   const cells = rows.map(({ label, value }) => {
     const lines = withBreaks(withLinks(value));
 
-    if (layout === 'stacked') {
+    if (isStacked) {
       return html`<tr>
         <td class="row" style="${styles.cell}">
           <b>${label}</b>

@@ -87,7 +87,7 @@ function CopyDialog({ bulletin, store, others, onClose }: Props) {
       </Checkbox.Group>
 
       {blocks.some(({ type }) => type === 'schedule') && (
-        <Alert role="note">
+        <Alert role="note" variant="default">
           Its schedules are copied as they are, with the times of {parishName}.
         </Alert>
       )}

@@ -33,7 +33,11 @@ export function PublicationStatus(edition: OpenEdition) {
 
   if (schedule) {
     return (
-      <Alert role="status" title={`Scheduled for ${dateAndTime(schedule.publishAt)}`}>
+      <Alert
+        role="status"
+        variant="default"
+        title={`Scheduled for ${dateAndTime(schedule.publishAt)}`}
+      >
         It will be published {schedule.email && !emailId && 'and emailed '}as it was last saved.
         Until then, only staff can see it.
       </Alert>

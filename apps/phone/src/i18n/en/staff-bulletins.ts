@@ -6,7 +6,11 @@ export const staffBulletins = {
   untitled: 'Untitled',
   status: { draft: 'Draft', published: 'Published' },
   unsaved: 'Unsaved changes',
-  editTitle: { draft: 'Draft bulletin', published: 'Correct bulletin' },
+  editTitle: {
+    draft: 'Draft bulletin',
+    scheduled: 'Scheduled bulletin',
+    published: 'Correct bulletin',
+  },
 
   title: 'Title',
   useTitle: 'Use “{{title}}”',

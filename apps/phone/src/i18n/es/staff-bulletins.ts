@@ -8,7 +8,7 @@ export const staffBulletins: Catalogue['staffBulletins'] = {
   untitled: 'Sin título',
   status: { draft: 'Borrador', published: 'Publicado' },
   unsaved: 'Cambios sin guardar',
-  editTitle: { draft: 'Borrador', published: 'Corrección' },
+  editTitle: { draft: 'Borrador', scheduled: 'Programado', published: 'Corrección' },
 
   title: 'Título',
   useTitle: 'Usar “{{title}}”',

@@ -1,5 +1,6 @@
 import type { Artwork, Bulletin, ParishSummary } from '@parish/contract';
 import {
+  stageOf,
   useEditionStore,
   useRestoredEdition,
   useSchedulesFollowingDate,
@@ -9,6 +10,7 @@ import {
 import { editionFieldWords } from '@parish/presentation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../../data/use-services';
 import { useLanguage } from '../../../i18n/use-language';
@@ -16,6 +18,7 @@ import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
+import { space } from '../../../ui/theme';
 import { RestoredDraftNotice } from '../../account/restored-draft-notice';
 import { useCalendarDay } from '../../liturgy/use-calendar-days';
 import { useParishToday } from '../events/use-parish-today';
@@ -64,7 +67,7 @@ export function BulletinEditor({ parish, bulletin, storage, isDeleted }: Props) 
   return (
     <>
       <Screen
-        title={t(`staffBulletins.editTitle.${bulletin.status}`)}
+        title={t(`staffBulletins.editTitle.${stageOf(bulletin)}`)}
         actions={
           <IconButton
             icon="eye-outline"
@@ -74,7 +77,11 @@ export function BulletinEditor({ parish, bulletin, storage, isDeleted }: Props) 
         }
       >
         {isDeleted && <Notice icon="trash-outline">{t('staffBulletins.deletedMeanwhile')}</Notice>}
-        {bulletin.schedule && <Notice icon="time-outline">{words.stage(bulletin)}</Notice>}
+        {bulletin.schedule && (
+          <View style={{ marginBottom: space.l }}>
+            <Notice icon="time-outline">{words.stage(bulletin)}</Notice>
+          </View>
+        )}
         <RestoredDraftNotice
           restored={restored}
           describe={(edition) => editionFieldWords(edition, language)}
