@@ -95,6 +95,7 @@ export const renumberings: Renumbering[] = [
   { book: 'PSA', chapter: 2, verses: [11, 11], part: 'd', startAt: [2, 12] },
   { book: 'PSA', chapter: 13, verses: [6, 6], startAt: [13, 5], splitInTwo: true },
   { book: 'ISA', chapter: 63, verses: [19, 19], part: 'b', startAt: [64, 1] },
+  { book: 'LUK', chapter: 7, verses: [18, 18], part: 'b', startAt: [7, 19] },
 
   // Tobit survives in a longer and a shorter form. The lectionary has the one, our Bibles the other.
   { book: 'TOB', chapter: 6, verses: [1, 1], startAt: [5, 22] },

@@ -36,7 +36,7 @@ function cutToForm(passage: BiblePassage, ranges: PassageVerse[][], language: La
 
   switch (passage.form) {
     case 'reading':
-      return readingText(ranges, language);
+      return readingText(citation, ranges, language);
     case 'psalm':
       return psalmText(ranges, language);
     case 'response':

@@ -48,7 +48,8 @@ function partKept(text: string, part: string): string | undefined {
     if (!span) return undefined;
 
     const words = unread.slice(span.start, span.end);
-    kept += /(?:[.:] |“)$/.test(kept) ? withCapital(words) : words;
+    const beginsSentence = /(?:[.:] |[“‘])$/.test(kept);
+    kept += beginsSentence ? withCapital(words) : words;
     unread = unread.slice(span.end);
   }
 
