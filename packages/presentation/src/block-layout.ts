@@ -1,6 +1,8 @@
 // The app, the office's preview of it and the public page lay a bulletin out by the same rules.
 import type { Picture, ScheduleRow } from '@parish/contract';
 
+export type ScheduleLayout = 'columns' | 'figures' | 'stacked';
+
 const fewestPixelsPerPoint = 1.5;
 
 // In characters.
@@ -14,7 +16,7 @@ export function sharpWidthOf({ width }: Pick<Picture, 'width'>): number {
 }
 
 /** Short figures leave most of the row to their labels. Long values go under theirs. */
-export function scheduleLayoutOf(rows: ScheduleRow[]): 'columns' | 'figures' | 'stacked' {
+export function scheduleLayoutOf(rows: ScheduleRow[]): ScheduleLayout {
   const label = longest(rows.map((row) => row.label));
   const line = longest(rows.flatMap(({ value }) => value.split('\n')));
 

@@ -20,7 +20,12 @@ export async function openEditor(bulletin, settings = {}) {
 
 /** The address from which the picture with this description loads. */
 export async function addressOfPicture(description: string) {
-  return (await screen.findByLabelText(description)).props.source[0].uri;
+  const labelled = await screen.findByLabelText(description);
+  const [image] = labelled.queryAll(({ props }) => props.source !== undefined, {
+    includeSelf: true,
+  });
+
+  return image.props.source[0].uri;
 }
 
 export async function pullToRefresh() {

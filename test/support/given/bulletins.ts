@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { Edition } from '@parish/contract';
+import type { Block, Edition, PageChoice, WrittenPage } from '@parish/contract';
 import type { Context } from '@parish/server/context';
 import { createBulletin } from '@parish/server/features/bulletins/editions/edit-bulletins';
 import { publishBulletin } from '@parish/server/features/bulletins/editions/publish-bulletin';
@@ -51,8 +51,28 @@ export function bulletinBuilders(context: Context) {
     });
   }
 
+  /** The content of an edition from a PDF, with a page for each choice. Page 2 says "News 2". */
+  async function pdfPages(parish: { id: string }, ...choices: PageChoice[]) {
+    const blocks: Block[] = [];
+    const pages: WrittenPage[] = [];
+
+    for (const [index, shownAs] of choices.entries()) {
+      const page = index + 1;
+      const { url: imageUrl } = await storeImage(context, parish.id, await photo());
+      const text: Block = { type: 'paragraph', text: `News ${page}`, page };
+
+      if (shownAs === 'text') blocks.push(text);
+      if (shownAs === 'picture')
+        blocks.push({ type: 'image', imageUrl, description: text.text, page });
+      pages.push({ number: page, imageUrl, shownAs, setAside: shownAs === 'text' ? [] : [text] });
+    }
+
+    return { blocks, pages };
+  }
+
   return {
     photo,
+    pdfPages,
     artwork,
     draftBulletin,
 

@@ -28,9 +28,20 @@ interface Props extends Size {
   description?: string;
   /** False keeps every pixel in memory, for a picture that is being zoomed. */
   allowDownscaling?: boolean;
+  /** In points. Draws it narrower and centred, from the same file. */
+  shrunkTo?: number;
+  /** A smaller file that the phone already has, which shows until this one arrives. */
+  placeholderUrl?: string;
 }
 
-export function Picture({ picture, description, allowDownscaling = true, ...size }: Props) {
+export function Picture({
+  picture,
+  description,
+  allowDownscaling = true,
+  shrunkTo,
+  placeholderUrl,
+  ...size
+}: Props) {
   const theme = useTheme();
   const urlOf = usePictureUrl(size);
   const isOffline = useIsOffline();
@@ -44,7 +55,7 @@ export function Picture({ picture, description, allowDownscaling = true, ...size
         onError={() => setHasFailed(true)}
         source={{ uri: urlOf(picture) }}
         recyclingKey={picture.id}
-        placeholder={{ thumbhash: picture.thumbhash }}
+        placeholder={placeholderUrl ? { uri: placeholderUrl } : { thumbhash: picture.thumbhash }}
         placeholderContentFit="cover"
         contentPosition={{ left: `${picture.focalX * 100}%`, top: `${picture.focalY * 100}%` }}
         allowDownscaling={allowDownscaling}
@@ -53,7 +64,8 @@ export function Picture({ picture, description, allowDownscaling = true, ...size
         accessibilityRole="image"
         accessibilityLabel={description}
         style={{
-          width: '100%',
+          width: shrunkTo ?? '100%',
+          alignSelf: 'center',
           aspectRatio: size.aspectRatio ?? picture.width / picture.height,
           backgroundColor: theme.hairline,
         }}

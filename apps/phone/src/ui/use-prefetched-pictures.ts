@@ -7,17 +7,29 @@ import { coverShape, usePictureUrl } from './picture';
 interface Pictures {
   cropped: Picture[];
   whole?: Picture[];
+  /** Pictures to zoom into. They are the largest, so they go last. */
+  fullSize?: Picture[];
 }
 
 /**
  * Downloads pictures that run edge to edge, so that even unseen ones show without a signal.
  * They go one at a time, to leave bandwidth for the screen.
  */
-export function usePrefetchedPictures({ cropped, whole = [] }: Pictures, onAllKept?: () => void) {
+export function usePrefetchedPictures(
+  { cropped, whole = [], fullSize = [] }: Pictures,
+  onAllKept?: () => void,
+) {
   const { device } = useServices();
   const croppedUrlOf = usePictureUrl({ edgeToEdge: true, aspectRatio: coverShape });
   const wholeUrlOf = usePictureUrl({ edgeToEdge: true });
-  const urls = [...new Set([...cropped.map(croppedUrlOf), ...whole.map(wholeUrlOf)])];
+  const fullSizeUrlOf = usePictureUrl({ fullSize: true });
+  const urls = [
+    ...new Set([
+      ...cropped.map(croppedUrlOf),
+      ...whole.map(wholeUrlOf),
+      ...fullSize.map(fullSizeUrlOf),
+    ]),
+  ];
 
   // The list is new at each render. As a string, it changes only when the pictures do.
   const wanted = urls.join();

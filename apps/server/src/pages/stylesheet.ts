@@ -121,7 +121,14 @@ s { color: var(--faded); }
 .warning { color: var(--danger); font-weight: 600; }
 
 figure { margin: 20px -20px; }
-img { display: block; width: 100%; height: auto; max-height: 36rem; object-fit: contain; }
+img { display: block; max-width: 100%; height: auto; max-height: 36rem; margin: 0 auto; object-fit: contain; }
+.photo { display: block; text-decoration: none; }
+.whole-page { display: block; margin-bottom: 20px; column-span: all; font-family: system-ui, sans-serif; }
+.whole-page figure { margin-bottom: 8px; }
+.whole-page img { max-height: none; }
+.whole-page small { color: inherit; }
+.thumbnails { display: grid; grid-template-columns: repeat(4, 1fr); gap: 12px; align-items: start; }
+.thumbnails img { border: 1px solid var(--hairline); }
 figcaption {
   padding: 8px 20px 0; color: var(--faded); font: 0.8125rem/1.4 system-ui, sans-serif;
   text-align: center;
@@ -131,12 +138,17 @@ figcaption {
 .ornament svg { stroke: var(--accent); stroke-width: 2; }
 .edition { font-family: Literata, Georgia, serif; }
 .edition h2 { margin: 1.4em 0 0.4em; color: var(--accent); font-size: 1.35em; }
+.edition h2 + h2 { margin-top: 0; color: inherit; font-size: 1.1em; }
 .edition h3 { margin: 1.2em 0 0.4em; font-size: 1.1em; }
 .edition .notice { margin: 1em 0; border-left: 4px solid var(--edge); }
 .edition .notice > * { margin: 0.4em 0; }
 table { width: 100%; margin: 0.5em 0 1em; border-collapse: collapse; font-size: 0.94em; }
 th, td { padding: 0.5em 0; border-top: 1px solid var(--hairline); vertical-align: top; }
 th { width: 38%; padding-right: 12px; text-align: left; }
+.figures th { width: auto; }
+.figures td { text-align: right; white-space: pre; }
+.stacked th { display: block; width: auto; padding: 0.5em 0 0; }
+.stacked td { display: block; padding-top: 0; border: 0; }
 
 @page { margin: 16mm; @bottom-center { content: counter(page); font: 9pt Georgia, serif; } }
 @media print {
@@ -147,6 +159,7 @@ th { width: 38%; padding-right: 12px; text-align: left; }
   a { color: inherit; text-decoration: none; }
   figure { margin: 1em 0; }
   img { max-height: 80mm; }
+  .whole-page img { max-height: 235mm; }
   .edition { columns: 2; column-gap: 10mm; column-rule: 1px solid var(--hairline); line-height: 1.4; }
   .edition > :first-child { margin-top: 0; }
   .edition p { margin: 0.5em 0; }

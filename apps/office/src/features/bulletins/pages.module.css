@@ -21,7 +21,7 @@
   opacity: 0.35;
 }
 
-@container (min-width: 46rem) {
+@container (min-width: 40rem) {
   .row {
     grid-template-columns: minmax(0, 1fr) 390px;
   }
@@ -31,5 +31,15 @@
     contain: size;
     min-height: 28rem;
     max-height: none;
+  }
+}
+
+@container (40rem <= width < 52rem) {
+  .row {
+    grid-template-columns: minmax(0, 1fr) calc(390px * 0.78);
+  }
+
+  .row[data-choice] > section {
+    zoom: 0.78;
   }
 }

@@ -40,7 +40,7 @@ export function ChecklistPage() {
             <Step
               isDone={done.bulletin}
               title="Publish your first bulletin"
-              detail="Bring in this week’s Word file, or write a short one here."
+              detail="Bring in this week’s PDF or Word file, or write a short one here."
             >
               <PageButton path="bulletins">Open bulletins</PageButton>
             </Step>

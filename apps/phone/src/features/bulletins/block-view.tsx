@@ -1,16 +1,26 @@
-import type { Block } from '@parish/contract';
-import { useTranslation } from 'react-i18next';
+import type { Block, BulletinPage } from '@parish/contract';
 import { StyleSheet, View } from 'react-native';
 import { LinkedText } from '../../ui/linked-text';
-import { Picture } from '../../ui/picture';
 import { Text } from '../../ui/text';
 import { space, useTheme } from '../../ui/theme';
+import { PictureBlock } from './picture-block';
 import { ScheduleTable } from './schedule-table';
 
-export function BlockView({ block }: { block: Block }) {
+interface Props {
+  block: Block;
+  above: Block | undefined;
+  pages: BulletinPage[];
+  onEnlarge: (imageUrl: string) => void;
+}
+
+export function BlockView({ block, above, pages, onEnlarge }: Props) {
   switch (block.type) {
     case 'heading':
-      return (
+      return above?.type === 'heading' ? (
+        <Text role="heading" variant="title" style={styles.subheading}>
+          {block.text}
+        </Text>
+      ) : (
         <Text role="heading" variant="headline" tone="accent" style={styles.heading}>
           {block.text}
         </Text>
@@ -22,29 +32,12 @@ export function BlockView({ block }: { block: Block }) {
         </LinkedText>
       );
     case 'image':
-      return <Photo block={block} />;
+      return <PictureBlock block={block} pages={pages} onEnlarge={onEnlarge} />;
     case 'schedule':
       return <ScheduleTable block={block} />;
     case 'announcement':
       return <Announcement block={block} />;
   }
-}
-
-function Photo({ block: { picture, description = '', text } }: { block: Block }) {
-  const { t } = useTranslation();
-
-  return (
-    <View style={styles.photo}>
-      {picture && (
-        <Picture edgeToEdge picture={picture} description={description || t('bulletins.photo')} />
-      )}
-      {text ? (
-        <LinkedText variant="aside" tone="faded">
-          {text}
-        </LinkedText>
-      ) : null}
-    </View>
-  );
 }
 
 function Announcement({ block: { title, text } }: { block: Block }) {
@@ -65,8 +58,8 @@ function Announcement({ block: { title, text } }: { block: Block }) {
 
 const styles = StyleSheet.create({
   heading: { paddingTop: space.xl },
+  subheading: { paddingTop: space.s },
   paragraph: { paddingTop: space.m },
-  photo: { gap: space.s, paddingTop: space.l, paddingBottom: space.s },
   announcement: {
     gap: space.s,
     marginTop: space.l,

@@ -1,12 +1,13 @@
 import {
   bulletinPagePath,
   hasContent,
+  type Block,
   type Bulletin,
   type BulletinSummary,
 } from '@parish/contract';
 import { dotted } from '@parish/presentation';
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../data/use-services';
@@ -21,6 +22,7 @@ import { space } from '../../ui/theme';
 import { usePrefetchedPictures } from '../../ui/use-prefetched-pictures';
 import { BlockView } from './block-view';
 import { EditionAccent } from './edition-accent';
+import { EnlargedPicture } from './enlarged-picture';
 import { Masthead } from './masthead';
 import { useBulletin } from './use-bulletins';
 
@@ -54,20 +56,67 @@ interface ReaderProps {
 function Reader({ bulletin, onRefresh, onSaved }: ReaderProps) {
   const { t } = useTranslation();
   const router = useRouter();
+  const [enlargedUrl, setEnlargedUrl] = useState<string>();
+  const pageInView = useRef<number>(undefined);
 
-  const cropped = bulletin.cover ? [bulletin.cover.picture] : [];
-  const whole = bulletin.blocks.flatMap((block) => block.picture ?? []);
-  usePrefetchedPictures({ cropped, whole }, onSaved);
+  const { pages } = bulletin;
+  const blocks = bulletin.blocks.filter(hasContent);
+  usePrefetchedPictures(picturesOf(bulletin), onSaved);
+
+  const notePageInView = useCallback(({ viewableItems }: { viewableItems: { item: Block }[] }) => {
+    pageInView.current = viewableItems[0]?.item.page;
+  }, []);
+
+  function openPageInView() {
+    const page = pages.find(({ number }) => number === pageInView.current) ?? pages[0];
+
+    setEnlargedUrl(page?.imageUrl);
+  }
+
+  const actions = (
+    <>
+      {pages.length > 0 && (
+        <IconButton
+          icon="documents-outline"
+          label={t('bulletins.seeThisPage')}
+          onPress={openPageInView}
+        />
+      )}
+      {bulletin.status === 'published' && <ShareBulletinButton bulletin={bulletin} />}
+    </>
+  );
+
+  const header = (
+    <>
+      <Masthead {...bulletin} />
+      {pages.length > 0 && (
+        <Button
+          variant="plain"
+          icon="documents-outline"
+          label={t('bulletins.seePages')}
+          onPress={() => setEnlargedUrl(pages[0]?.imageUrl)}
+        />
+      )}
+    </>
+  );
 
   return (
     <EditionAccent date={bulletin.editionDate}>
       <ListScreen
         title={t('bulletins.readerTitle')}
-        actions={bulletin.status === 'published' && <ShareBulletinButton bulletin={bulletin} />}
+        actions={actions}
         onRefresh={onRefresh}
-        ListHeaderComponent={<Masthead {...bulletin} />}
-        data={bulletin.blocks.filter(hasContent)}
-        renderItem={({ item }) => <BlockView block={item} />}
+        ListHeaderComponent={header}
+        data={blocks}
+        renderItem={({ item, index }) => (
+          <BlockView
+            block={item}
+            above={blocks[index - 1]}
+            pages={pages}
+            onEnlarge={setEnlargedUrl}
+          />
+        )}
+        onViewableItemsChanged={notePageInView}
         ListFooterComponent={
           <View style={{ gap: space.m, paddingTop: space.m }}>
             <Ornament />
@@ -84,8 +133,25 @@ function Reader({ bulletin, onRefresh, onSaved }: ReaderProps) {
           </View>
         }
       />
+      {enlargedUrl !== undefined && (
+        <EnlargedPicture
+          blocks={blocks}
+          pages={pages}
+          imageUrl={enlargedUrl}
+          onClose={() => setEnlargedUrl(undefined)}
+        />
+      )}
     </EditionAccent>
   );
+}
+
+function picturesOf({ cover, blocks, pages }: Bulletin) {
+  const printed = pages.map(({ picture }) => picture);
+  const photos = blocks
+    .flatMap(({ picture }) => picture ?? [])
+    .filter((photo) => printed.every(({ id }) => id !== photo.id));
+
+  return { cropped: cover ? [cover.picture] : [], whole: photos, fullSize: printed };
 }
 
 function ShareBulletinButton({ bulletin }: { bulletin: BulletinSummary }) {

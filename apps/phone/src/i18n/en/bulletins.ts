@@ -9,5 +9,8 @@ export const bulletins = {
   allEditionsOf: 'All editions from {{parish}}',
   savedOffline: 'Saved offline',
   photo: 'Photo',
+  printedPage: 'A picture of the printed page',
+  seePages: 'See the printed pages',
+  seeThisPage: 'See this page as printed',
   share: 'Share',
 };

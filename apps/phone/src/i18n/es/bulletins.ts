@@ -11,5 +11,8 @@ export const bulletins: Catalogue['bulletins'] = {
   allEditionsOf: 'Todas las ediciones de {{parish}}',
   savedOffline: 'Disponible sin conexión',
   photo: 'Foto',
+  printedPage: 'Una imagen de la página impresa',
+  seePages: 'Ver las páginas impresas',
+  seeThisPage: 'Ver esta página tal como se imprimió',
   share: 'Compartir',
 };

@@ -17,7 +17,7 @@ import { layOut } from './zoom';
 interface Props {
   /** What the pages are, such as "Flyer". */
   title: string;
-  pages: (ServedPicture & { description: string })[];
+  pages: (ServedPicture & { description: string; placeholderUrl?: string })[];
   firstIndex: number;
   onClose: () => void;
 }
@@ -101,6 +101,7 @@ function Pages({ title, pages, firstIndex, onClose }: Props) {
                 picture={page}
                 description={page.description || title}
                 width={layout.fitted.width}
+                placeholderUrl={page.placeholderUrl}
                 fullSize
                 allowDownscaling={false}
               />

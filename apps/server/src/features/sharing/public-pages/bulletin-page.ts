@@ -3,17 +3,19 @@ import {
   hasContent,
   parishPagePath,
   type Block,
+  type BulletinPage,
   type ScheduleRow,
 } from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { addressOf, withoutIntentionLines } from '@parish/presentation';
+import { addressOf, scheduleLayoutOf, withoutIntentionLines } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { html, type SafeHtml } from '../../../pages/html';
 import type { Page } from '../../../pages/page';
 import { withLinks } from '../../../pages/with-links';
-import { getBulletin, noSuchBulletin } from '../../bulletins/editions/read-bulletins';
+import { getPublishedBulletin, noSuchBulletin } from '../../bulletins/editions/read-bulletins';
 import { getParish } from '../../parishes/details/get-parish';
+import { pictureBlock, printedPages } from './bulletin-pictures';
 import { formats } from './formats';
 import { asWritten, figure, footer, openAppButton, previewImage } from './parts';
 import { wording } from './wording';
@@ -27,8 +29,11 @@ export async function bulletinPage(
   id: string,
   language: Language,
 ): Promise<Page> {
-  const { status, parishId, title, editionDate, cover, blocks } = await getBulletin(context, id);
-  if (status !== 'published' || editionDate === null) throw noSuchBulletin();
+  const { parishId, title, editionDate, cover, blocks, pages } = await getPublishedBulletin(
+    context,
+    id,
+  );
+  if (editionDate === null) throw noSuchBulletin();
 
   const parish = await getParish(context, parishId);
   const date = formats[language].date(editionDate);
@@ -48,7 +53,10 @@ export async function bulletinPage(
       <p class="aside">${date}</p>
       ${cover && figure(cover.picture, cover.title, cover.credit)}`,
     body: html`${ornament}
-      <div class="edition">${blocks.filter(hasContent).map(blockOf)}</div>
+      <div class="edition">
+        ${blocks.filter(hasContent).map((block) => blockOf(block, pages, language))}
+      </div>
+      ${printedPages(pages, language)}
       <div class="colophon centred">
         ${ornament}
         <p class="rubric">${parish.name}</p>
@@ -61,8 +69,8 @@ export async function bulletinPage(
   };
 }
 
-function blockOf(block: Block) {
-  const { type, title, rows = [], picture, description } = block;
+function blockOf(block: Block, pages: BulletinPage[], language: Language) {
+  const { type, title, rows = [] } = block;
   const text = block.text && withoutIntentionLines(block.text);
   const heading = title && html`<h3>${title}</h3>`;
 
@@ -72,12 +80,12 @@ function blockOf(block: Block) {
     case 'paragraph':
       return asWritten(text);
     case 'image':
-      return picture && figure(picture, description, text);
+      return pictureBlock(block, pages, language);
     case 'announcement':
       return html`<div class="notice">${heading} ${asWritten(text)}</div>`;
     case 'schedule':
       return html`${heading}
-        <table>
+        <table class="${scheduleLayoutOf(rows)}">
           ${rows.map(scheduleRow)}
         </table>
         ${asWritten(text)}`;

@@ -1,7 +1,7 @@
 import type { FlyerPage } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { html, type SafeHtml } from '../../../pages/html';
-import { figure } from './parts';
+import { figure, fullSizeUrl } from './parts';
 
 const undescribed = { en: 'Flyer', es: 'Volante' };
 
@@ -9,7 +9,7 @@ const undescribed = { en: 'Flyer', es: 'Volante' };
 export function flyerFigures(pages: FlyerPage[], language: Language): SafeHtml[] {
   return pages.map(
     (page) =>
-      html`<a href="${page.url}?width=${page.width}">
+      html`<a href="${fullSizeUrl(page)}">
         ${figure(page, page.description || undescribed[language])}
       </a>`,
   );

@@ -1,5 +1,6 @@
 import { privacyPath, type Artwork, type Picture } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { sharpWidthOf } from '@parish/presentation';
 import { html, type SafeHtml } from '../../../pages/html';
 import type { Preview } from '../../../pages/preview';
 import { withLinks } from '../../../pages/with-links';
@@ -44,18 +45,24 @@ export function asWritten(text: string | null | undefined): SafeHtml | null {
 
 export function figure(picture: Picture, description = '', caption = ''): SafeHtml {
   const sources = offeredWidths.map((width) => `${picture.url}?width=${width} ${width}w`);
+  const shownWidth = sharpWidthOf(picture);
 
   return html`<figure>
     <img
       src="${picture.url}?width=960"
       srcset="${sources.join(', ')}"
       sizes="min(100vw, 38rem)"
-      width="${picture.width}"
-      height="${picture.height}"
+      width="${shownWidth}"
+      height="${Math.round((shownWidth * picture.height) / picture.width)}"
       alt="${description}"
     />
     ${caption && html`<figcaption>${caption}</figcaption>`}
   </figure>`;
+}
+
+/** A browser zooms a picture that it opens on its own. */
+export function fullSizeUrl({ url, width }: Picture): string {
+  return `${url}?width=${width}`;
 }
 
 export function previewImage({ PUBLIC_URL }: Settings, cover?: Artwork | null): Preview['image'] {
