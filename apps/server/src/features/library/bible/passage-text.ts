@@ -8,6 +8,8 @@ import {
 import type { Language } from '@parish/liturgy/vocabulary';
 import { acclamations } from './cuts/acclamations';
 import { refrains } from './cuts/refrains';
+import { withMarksAtGaps } from './marks-at-gaps';
+import { withPunctuationPaired } from './paired-punctuation';
 import { psalmText } from './psalm-text';
 import { withQuotationsPaired } from './quotation-marks';
 import { readingText } from './reading-text';
@@ -28,7 +30,9 @@ export function passageText(
   const ranges = citation && versesCited(citation, bible);
   if (!ranges) return undefined;
 
-  return withQuotationsPaired(cutToForm(passage, ranges, language));
+  const text = cutToForm(passage, withMarksAtGaps(ranges, bible, language), language);
+
+  return withQuotationsPaired(withPunctuationPaired(text, language), language);
 }
 
 function cutToForm(passage: BiblePassage, ranges: PassageVerse[][], language: Language): string {
