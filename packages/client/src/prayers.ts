@@ -2,6 +2,7 @@ import {
   Done,
   EditablePrayer,
   EditablePrayers,
+  PrayerChanges,
   Prayers,
   StarredPrayers,
   type NewPrayer,
@@ -16,6 +17,9 @@ export function prayerRequests(send: Send) {
   return {
     listPrayers: (searchParams: PrayersQuery = {}) =>
       send('/v1/prayers', Prayers, { searchParams }),
+
+    getPrayerChanges: (searchParams: PrayersQuery = {}) =>
+      send('/v1/prayers/changes', PrayerChanges, { searchParams }),
 
     listStarredPrayers: () => send('/v1/me/starred-prayers', StarredPrayers),
 

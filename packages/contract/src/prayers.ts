@@ -1,3 +1,4 @@
+import { occasions } from '@parish/liturgy/occasions';
 import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import { Artwork } from './art';
@@ -5,20 +6,39 @@ import { Id, LiturgyQuery, requiredText } from './fields';
 import { limits } from './limits';
 import { Instant } from './replies';
 
+export const Occasions = z.array(z.enum(occasions)).max(occasions.length);
+
 export const Prayer = z.object({
   /** The same in every language. */
   id: Id,
   title: z.string(),
-  /** Plain text: a line break ends a line, a blank line a stanza or paragraph. */
+  /**
+   * Plain text: a line break ends a line, a blank line a stanza or paragraph. "V." starts a
+   * versicle, and "R." a response.
+   */
   text: z.string(),
   artworkId: Id.nullable(),
   /** Null also when the library lacks the painting that `artworkId` names. */
   artwork: Artwork.nullable(),
   sortKey: z.string(),
+  occasions: Occasions,
 });
 export type Prayer = z.infer<typeof Prayer>;
 
 export const Prayers = z.object({ prayers: z.array(Prayer) });
+
+/**
+ * What a phone lays over the prayers that came with the app. What is optional here is missing
+ * from the whole list that a phone saved before its update.
+ */
+export const PrayerChanges = z.object({
+  /** Those that the publisher added or edited. */
+  prayers: z.array(Prayer.partial({ occasions: true })),
+  removedIds: z.array(Id).default([]),
+  /** Those of the library that the app's own tables name. */
+  paintings: z.array(Artwork).default([]),
+});
+export type PrayerChanges = z.infer<typeof PrayerChanges>;
 
 export const PrayersQuery = LiturgyQuery.pick({ language: true });
 export type PrayersQuery = z.input<typeof PrayersQuery>;
@@ -40,6 +60,8 @@ const PrayerFields = z.object({
   title: requiredText(limits.titleLength),
   text: requiredText(limits.prayerLength),
   artworkId: Id.nullable(),
+  /** Left out, they stay as they were. */
+  occasions: Occasions.optional(),
 });
 
 export const NewPrayer = PrayerFields.extend({

@@ -22,10 +22,10 @@ beforeEach(async () => {
   await context.db.deleteFrom('prayerEdits').execute();
 });
 
-test('an empty database serves over forty prayers', async () => {
+test('an empty database serves over a hundred prayers', async () => {
   const prayers = await prayersAMinuteLater();
 
-  expect(prayers.length).toBeGreaterThan(40);
+  expect(prayers.length).toBeGreaterThan(100);
 });
 
 test('the alphabet begins with the four Acts', async () => {
@@ -130,4 +130,37 @@ test('a painting that is not in the library is refused', async () => {
   const editing = api.editPrayer(hope, { ...newWording, artworkId: 'unknown' });
 
   await expect(editing).rejects.toMatchObject({ code: 'bad_input' });
+});
+
+test('the publisher chooses a prayer’s occasions', async () => {
+  const { api } = await given.publisher();
+
+  await api.editPrayer(hope, { ...newWording, occasions: ['need', 'sick'] });
+
+  expect((await hopeAMinuteLater()).occasions).toEqual(['need', 'sick']);
+});
+
+test('the publisher can take a prayer out of every occasion', async () => {
+  const { api } = await given.publisher();
+
+  await api.editPrayer(hope, { ...newWording, occasions: [] });
+
+  expect((await hopeAMinuteLater()).occasions).toEqual([]);
+});
+
+test('an edit that names no occasions keeps the traditional ones', async () => {
+  const { api } = await given.publisher();
+
+  await api.editPrayer(hope, newWording);
+
+  expect((await hopeAMinuteLater()).occasions).toEqual(['essentials', 'morning']);
+});
+
+test('a second edit that names no occasions keeps those of the first', async () => {
+  const { api } = await given.publisher();
+  await api.editPrayer(hope, { ...newWording, occasions: ['need'] });
+
+  await api.editPrayer(hope, { ...newWording, version: 1 });
+
+  expect((await hopeAMinuteLater()).occasions).toEqual(['need']);
 });

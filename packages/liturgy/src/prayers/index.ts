@@ -1,3 +1,11 @@
-export { alphabetically, searchPrayers, sortKeyOf } from './alphabet';
+export { alphabetically, sortKeyOf } from './alphabet';
+export { readPrayerLine, withoutMarks, type PrayerLine } from './responses';
 export { mysteriesOn } from './rosary';
-export { isTraditionalPrayer, traditionalPrayers } from './traditional-prayers';
+export { searchPrayers } from './search';
+export {
+  bundledArtworkIds,
+  isTraditionalPrayer,
+  traditionalOccasions,
+  traditionalPrayers,
+  traditionalWording,
+} from './traditional-prayers';

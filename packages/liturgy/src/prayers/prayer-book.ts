@@ -1,51 +1,51 @@
-/** Each traditional prayer with its painting. Stars refer to the ids, so an id never changes. */
-export const prayerBook = [
-  { id: 'act-of-contrition', artworkId: 'art-lent-return-of-the-prodigal-son' },
-  { id: 'act-of-faith', artworkId: 'art-easter-incredulity-of-saint-thomas' },
-  { id: 'act-of-hope', artworkId: 'art-ordinary-return-of-the-dove-to-the-ark' },
-  { id: 'act-of-love', artworkId: 'art-ordinary-good-samaritan' },
-  { id: 'angel-of-god', artworkId: 'art-ordinary-guardian-angel' },
-  { id: 'angelus', artworkId: 'art-ordinary-angelus' },
-  { id: 'anima-christi', artworkId: 'art-triduum-last-supper' },
-  { id: 'apostles-creed', artworkId: 'art-ordinary-adoration-of-the-trinity' },
-  { id: 'before-a-crucifix', artworkId: 'art-triduum-christ-crucified' },
-  { id: 'come-holy-spirit', artworkId: 'art-easter-pentecost' },
-  { id: 'confiteor', artworkId: 'art-lent-return-of-the-prodigal-son' },
-  { id: 'de-profundis', artworkId: 'art-lent-christ-in-the-wilderness' },
-  { id: 'direct-our-actions', artworkId: 'art-ordinary-saint-joseph-and-the-christ-child' },
-  { id: 'divine-praises', artworkId: 'art-lent-transfiguration' },
-  { id: 'eternal-rest', artworkId: 'art-ordinary-day-of-the-dead' },
-  { id: 'fatima-prayer', artworkId: 'art-easter-good-shepherd' },
-  { id: 'glory-be', artworkId: 'art-ordinary-holy-trinity' },
-  { id: 'grace-after-meals', artworkId: 'art-easter-supper-at-emmaus' },
-  { id: 'grace-before-meals', artworkId: 'art-easter-supper-at-emmaus' },
-  { id: 'hail-holy-queen', artworkId: 'art-ordinary-coronation-of-the-virgin' },
-  { id: 'hail-mary', artworkId: 'art-advent-annunciation' },
-  { id: 'jesus-mary-joseph', artworkId: 'art-christmas-holy-family-with-a-little-bird' },
-  { id: 'jesus-prayer', artworkId: 'art-ordinary-christ-blessing' },
-  { id: 'magnificat', artworkId: 'art-advent-visitation' },
-  { id: 'memorare', artworkId: 'art-ordinary-virgin-in-prayer' },
-  { id: 'miraculous-medal', artworkId: 'art-advent-immaculate-conception-of-los-venerables' },
-  { id: 'morning-offering', artworkId: 'art-ordinary-sacred-heart-of-jesus' },
-  { id: 'my-queen-my-mother', artworkId: 'art-ordinary-assumption-of-the-virgin' },
-  { id: 'nunc-dimittis', artworkId: 'art-christmas-adoration-of-the-magi' },
-  { id: 'o-sacrament-most-holy', artworkId: 'art-ordinary-saviour' },
-  { id: 'o-salutaris', artworkId: 'art-ordinary-saviour' },
-  { id: 'our-father', artworkId: 'art-ordinary-sermon-on-the-mount' },
-  { id: 'regina-caeli', artworkId: 'art-easter-resurrection' },
-  { id: 'rosary', artworkId: 'art-ordinary-virgin-and-child-with-a-rosary' },
-  { id: 'saint-joseph', artworkId: 'art-ordinary-saint-joseph-and-the-christ-child' },
-  { id: 'saint-michael', artworkId: 'art-ordinary-saint-michael-vanquishing-satan' },
-  { id: 'sign-of-the-cross', artworkId: 'art-triduum-christ-crucified' },
-  { id: 'spiritual-communion', artworkId: 'art-ordinary-saviour' },
-  { id: 'sub-tuum', artworkId: 'art-christmas-sistine-madonna' },
-  { id: 'suscipe', artworkId: 'art-ordinary-christ-blessing' },
-  { id: 'tantum-ergo', artworkId: 'art-triduum-last-supper' },
-  { id: 'visit-this-house', artworkId: 'art-ordinary-guardian-angel' },
-  { id: 'we-adore-thee', artworkId: 'art-lent-christ-carrying-the-cross' },
-] as const;
+import type { BookPrayer } from './book-prayer';
+import { adoration } from './book/adoration';
+import { angelsAndSaints } from './book/angels-and-saints';
+import { churchAndWorld } from './book/church-and-world';
+import { communion } from './book/communion';
+import { essentials } from './book/essentials';
+import { holySpirit } from './book/holy-spirit';
+import { homeAndWork } from './book/home-and-work';
+import { inNeed } from './book/in-need';
+import { marianHymns } from './book/marian-hymns';
+import { morningAndNight } from './book/morning-and-night';
+import { ourLady } from './book/our-lady';
+import { ourLord } from './book/our-lord';
+import { penance } from './book/penance';
+import { praise } from './book/praise';
+import { psalmsAndCanticles } from './book/psalms-and-canticles';
+import { seasons } from './book/seasons';
+import { sicknessAndDeath } from './book/sickness-and-death';
+import { titlesOfOurLady } from './book/titles-of-our-lady';
+import { litanyOfTheHolyName } from './litanies/holy-name';
+import { litanyOfLoreto } from './litanies/loreto';
+import { litanyOfTheSacredHeart } from './litanies/sacred-heart';
+import { litanyOfSaintJoseph } from './litanies/saint-joseph';
+import { litanyOfTheSaints } from './litanies/saints';
 
-type PrayerId = (typeof prayerBook)[number]['id'];
-
-/** One language's wording of every prayer. */
-export type Wordings = Record<PrayerId, { title: string; stanzas: string[] }>;
+/** Written down by a model, which translated where it knew no traditional wording. */
+export const prayerBook: BookPrayer[] = [
+  ...adoration,
+  ...angelsAndSaints,
+  ...churchAndWorld,
+  ...communion,
+  ...essentials,
+  ...holySpirit,
+  ...homeAndWork,
+  ...inNeed,
+  ...marianHymns,
+  ...morningAndNight,
+  ...ourLady,
+  ...ourLord,
+  ...penance,
+  ...praise,
+  ...psalmsAndCanticles,
+  ...seasons,
+  ...sicknessAndDeath,
+  ...titlesOfOurLady,
+  litanyOfTheHolyName,
+  litanyOfLoreto,
+  litanyOfTheSacredHeart,
+  litanyOfSaintJoseph,
+  litanyOfTheSaints,
+];

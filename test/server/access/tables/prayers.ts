@@ -2,6 +2,7 @@ import { closedToAllThree, openToAll, signedInOnly } from '../outcomes';
 
 export const table = {
   'GET /v1/prayers': openToAll,
+  'GET /v1/prayers/changes': openToAll,
   'GET /v1/me/starred-prayers': signedInOnly,
   'PUT /v1/me/starred-prayers/:id': signedInOnly,
   'DELETE /v1/me/starred-prayers/:id': signedInOnly,

@@ -1,5 +1,5 @@
 import { ReplyMismatchError } from '@parish/client';
-import { DayReadings, Occurrences, Parish, Prayers } from '@parish/contract';
+import { DayReadings, Occurrences, Parish, PrayerChanges } from '@parish/contract';
 import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import type { z } from 'zod';
 import { isRefusal } from '../../data/failures';
@@ -52,7 +52,7 @@ export async function prefetch(services: Services, signal: AbortSignal) {
   }
 
   const prayers = prayersQuery(services, content.language);
-  await attempt(() => prefetchQuery(services, prayers, Prayers, weekMs));
+  await attempt(() => prefetchQuery(services, prayers, PrayerChanges, weekMs));
 }
 
 async function prefetchReadings(

@@ -3,32 +3,41 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Chip, Chips } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
-import { Screen } from '../../ui/screen';
+import { ListScreen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { TextField } from '../../ui/text-field';
+import { space } from '../../ui/theme';
 import { usePrefetchedPictures } from '../../ui/use-prefetched-pictures';
 import { DevotionalTeaser } from '../devotional/devotional-teaser';
+import { OccasionList } from '../prayers/occasion-list';
 import { PrayerRow } from '../prayers/prayer-row';
 import { StarredRow } from '../prayers/starred-row';
 import { usePrayers } from '../prayers/use-prayers';
+import { prayerViews } from '../preferences/preferences-store';
+import { usePreference } from '../preferences/use-preference';
 import { WaysToPray } from './ways-to-pray';
 
 export function PrayScreen() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const { prayers } = usePrayers();
+  const { prayers, paintings } = usePrayers();
+  const [view, setView] = usePreference('prayerView');
   const [typed, setTyped] = useState('');
 
-  usePrefetchedPictures({ cropped: prayers.flatMap(({ artwork }) => artwork?.picture ?? []) });
+  usePrefetchedPictures({
+    cropped: [...prayers.map(({ artwork }) => artwork), ...paintings].flatMap(
+      (painting) => painting?.picture ?? [],
+    ),
+  });
 
-  const rows = searchPrayers(prayers, typed).map((prayer) => (
-    <PrayerRow key={prayer.id} prayer={prayer} />
-  ));
+  const isSearching = typed.trim() !== '';
+  const showsOccasions = view === 'occasions' && !isSearching;
 
   // The field is first, so that what it finds shows above the keyboard.
-  return (
-    <Screen title={t('tabs.pray')} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+  const header = (
+    <View style={{ gap: space.l, paddingBottom: space.xs }}>
       <TextField
         label={t('prayers.search')}
         placeholder={t('prayers.searchHint')}
@@ -39,17 +48,41 @@ export function PrayScreen() {
         returnKeyType="search"
         clearButtonMode="while-editing"
       />
-      {typed.trim() === '' ? (
+      {!isSearching && (
         <>
           <DevotionalTeaser />
           <WaysToPray />
           <StarredRow prayers={prayers} />
-          <Section title={t('prayers.all')}>{rows}</Section>
+          <Section title={t('prayers.all')}>
+            <Chips role="tablist">
+              {prayerViews.map((each) => (
+                <Chip
+                  key={each}
+                  role="tab"
+                  label={t(`prayers.views.${each}`)}
+                  selected={each === view}
+                  onPress={() => setView(each)}
+                />
+              ))}
+            </Chips>
+          </Section>
         </>
-      ) : (
-        <View>{rows}</View>
       )}
-      {rows.length === 0 && <EmptyState icon="search" message={t('prayers.noneFound')} />}
-    </Screen>
+    </View>
+  );
+
+  return (
+    <ListScreen
+      title={t('tabs.pray')}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      ListHeaderComponent={header}
+      data={showsOccasions ? [] : searchPrayers(prayers, typed)}
+      keyExtractor={(prayer) => prayer.id}
+      renderItem={({ item }) => <PrayerRow prayer={item} />}
+      ListEmptyComponent={
+        isSearching ? <EmptyState icon="search" message={t('prayers.noneFound')} /> : undefined
+      }
+      ListFooterComponent={showsOccasions ? <OccasionList /> : undefined}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { mysteriesOn } from '@parish/liturgy/prayers';
+import { mysteriesOn, traditionalWording, withoutMarks } from '@parish/liturgy/prayers';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,23 +10,28 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Frontispiece } from '../../ui/frontispiece';
 import { IconButton } from '../../ui/icon-button';
+import { Ornament } from '../../ui/ornament';
 import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
 import { Rubric } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { radius, space, useTheme } from '../../ui/theme';
+import { ToggleRow } from '../../ui/toggle-row';
 import { useCalendarRegion } from '../favorites/use-favorites';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
+import { usePreference } from '../preferences/use-preference';
 import { ReadingTools } from '../reading-tools/reading-tools';
-import { Stanzas } from '../reading-tools/stanzas';
 import { useKeepAwake } from '../reading-tools/use-keep-awake';
 import { PrayerStar } from './prayer-star';
+import { PrayerText } from './prayer-text';
 import { usePrayers } from './use-prayers';
 
 export function PrayerScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { device } = useServices();
+  const language = useLanguage();
+  const [praysInLatin, setPraysInLatin] = usePreference('praysInLatin');
   const showError = useErrorToast();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { prayers, query } = usePrayers();
@@ -53,7 +58,8 @@ export function PrayerScreen() {
   }
 
   const { title, text, artwork } = prayer;
-  const withoutVersicleMarks = text.replace(/^[VR]\. /gm, '');
+  const latin = traditionalWording(id, 'la');
+  const traditional = traditionalWording(id, language);
 
   function share() {
     device.share({ title, message: `${title}\n\n${text}` }).catch(showError);
@@ -73,9 +79,25 @@ export function PrayerScreen() {
       <Text role="heading" variant="display">
         {title}
       </Text>
-      <ReadingTools spoken={withoutVersicleMarks} />
+      <View>
+        <ReadingTools spoken={withoutMarks(text)} />
+        {latin && (
+          <ToggleRow label={t('prayers.inLatin')} value={praysInLatin} onChange={setPraysInLatin} />
+        )}
+      </View>
       {id === 'rosary' && <TodaysMysteries />}
-      <Stanzas text={text} />
+      {latin && praysInLatin && (
+        <View>
+          <PrayerText text={latin.text} />
+          <Ornament />
+        </View>
+      )}
+      <PrayerText text={text} />
+      {traditional?.text === text && (
+        <Text variant="aside" tone="faded">
+          {traditional.source ?? t('prayers.traditional')}
+        </Text>
+      )}
     </Screen>
   );
 }
@@ -91,7 +113,7 @@ function TodaysMysteries() {
     <View style={[styles.box, { backgroundColor: theme.tint }]}>
       <Rubric>{t('common.today')}</Rubric>
       <Text variant="title">{title}</Text>
-      <Stanzas text={text} />
+      <PrayerText text={text} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { Prayers, type Prayer } from '@parish/contract';
-import { traditionalPrayers } from '@parish/liturgy/prayers';
+import { PrayerChanges, type Prayer } from '@parish/contract';
+import { alphabetically, traditionalOccasions, traditionalPrayers } from '@parish/liturgy/prayers';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -8,24 +8,40 @@ import { useServices } from '../../data/use-services';
 import { useLanguage } from '../../i18n/use-language';
 import type { Services } from '../../services';
 
+const noChanges: PrayerChanges = { prayers: [], removedIds: [], paintings: [] };
+
 export function prayersQuery({ api, device }: Services, language: Language) {
   return savedQuery(device.cache, {
     queryKey: ['prayers', language],
-    schema: Prayers,
-    fetch: () => api.listPrayers({ language }),
+    schema: PrayerChanges,
+    fetch: () => api.getPrayerChanges({ language }),
   });
 }
 
-/** The prayers bundled with the app are shown until the publisher's have been fetched once. */
+/** The prayers that come with the app and, once fetched, the publisher's changes and paintings. */
 export function usePrayers() {
   const language = useLanguage();
   const query = useQuery(prayersQuery(useServices(), language));
-  const fetched = query.data?.prayers;
+  const changes = query.data ?? noChanges;
 
-  const prayers: Prayer[] = useMemo(
-    () => fetched ?? traditionalPrayers(language).map((prayer) => ({ ...prayer, artwork: null })),
-    [fetched, language],
-  );
+  const prayers = useMemo(() => prayersAfter(changes, language), [changes, language]);
 
-  return { prayers, query };
+  return { prayers, paintings: changes.paintings, query };
+}
+
+function prayersAfter(changes: PrayerChanges, language: Language): Prayer[] {
+  const changed = changes.prayers.map((prayer) => ({
+    ...prayer,
+    occasions: prayer.occasions ?? traditionalOccasions(prayer.id),
+  }));
+  const replacedIds = [...changes.removedIds, ...changed.map(({ id }) => id)];
+
+  const untouched = traditionalPrayers(language)
+    .filter(({ id }) => !replacedIds.includes(id))
+    .map((prayer) => ({
+      ...prayer,
+      artwork: changes.paintings.find(({ id }) => id === prayer.artworkId) ?? null,
+    }));
+
+  return alphabetically([...untouched, ...changed]);
 }

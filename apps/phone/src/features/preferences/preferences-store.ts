@@ -3,12 +3,16 @@ import { z } from 'zod';
 import { createSavedStore } from '../../data/saved-store';
 import type { KeyValueStore } from '../../device/device';
 
+export const prayerViews = ['alphabet', 'occasions'] as const;
+
 const Preferences = z.object({
   welcomed: z.boolean(),
   /** Null follows the phone. */
   language: z.enum(languages).nullable(),
   readingScale: z.number(),
   calendarView: z.enum(['month', 'list']),
+  prayerView: z.enum(prayerViews).default('alphabet'),
+  praysInLatin: z.boolean().default(false),
   /** From a sign-in by phone until texts have been offered. */
   smsOfferDue: z.boolean().default(false),
 });
@@ -23,6 +27,8 @@ export function createPreferences(storage: KeyValueStore) {
       language: null,
       readingScale: 1,
       calendarView: 'month',
+      prayerView: 'alphabet',
+      praysInLatin: false,
       smsOfferDue: false,
     },
   });

@@ -72,6 +72,7 @@ import * as bulletinPages from './070-bulletin-pages';
 import * as massIntentions from './071-mass-intentions';
 import * as toldSheets from './072-told-sheets';
 import * as bulletinPublishing from './073-bulletin-publishing';
+import * as prayerOccasions from './074-prayer-occasions';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -148,4 +149,5 @@ export const migrations: Record<string, Migration> = {
   '071-mass-intentions': massIntentions,
   '072-told-sheets': toldSheets,
   '073-bulletin-publishing': bulletinPublishing,
+  '074-prayer-occasions': prayerOccasions,
 };

@@ -1,5 +1,6 @@
-import { Grid, Stack, Text } from '@mantine/core';
+import { Checkbox, Grid, SimpleGrid, Stack, Text } from '@mantine/core';
 import { Id, PrayerEdit, type EditablePrayer } from '@parish/contract';
+import { occasionDetails, occasions } from '@parish/liturgy/occasions';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { useMutation } from '@tanstack/react-query';
 import { Controller } from 'react-hook-form';
@@ -61,6 +62,7 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
     title: '',
     text: '',
     artworkId: counterpart?.artwork?.id ?? null,
+    occasions: counterpart?.occasions ?? [],
     version: 0,
   };
   const form = useVersionedForm(PrayerForm, {
@@ -110,9 +112,34 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
                 control={control}
                 name="text"
                 label="Text"
-                description="Lines break where you break them. A blank line starts a new stanza."
+                description="Lines break where you break them. A blank line starts a new stanza. V. starts a versicle and R. a response, as in “Holy Mary, R. pray for us.”"
                 minRows={10}
                 lang={language}
+              />
+              <Controller
+                control={control}
+                name="occasions"
+                render={({ field }) => (
+                  <Checkbox.Group
+                    label="Occasions"
+                    description="The app lists it under each, as well as from A to Z."
+                    value={field.value ?? []}
+                    onChange={(ticked) =>
+                      field.onChange(occasions.filter((each) => ticked.includes(each)))
+                    }
+                  >
+                    <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="xs" mt="xs">
+                      {occasions.map((each) => (
+                        <Checkbox
+                          key={each}
+                          size="md"
+                          value={each}
+                          label={occasionDetails[each].name.en}
+                        />
+                      ))}
+                    </SimpleGrid>
+                  </Checkbox.Group>
+                )}
               />
               <EditorActions
                 noun="prayer"
@@ -153,6 +180,11 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
   );
 }
 
-function describePrayer({ title, text, artworkId }: z.infer<typeof PrayerDraft>) {
-  return { Title: title, Text: text, Painting: artworkId ? `a picture\n${artworkId}` : '' };
+function describePrayer(draft: z.infer<typeof PrayerDraft>) {
+  return {
+    Title: draft.title,
+    Text: draft.text,
+    Occasions: draft.occasions?.map((each) => occasionDetails[each].name.en).join('; ') ?? '',
+    Painting: draft.artworkId ? `a picture\n${draft.artworkId}` : '',
+  };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import {
   type EditablePrayer,
   limits,
@@ -93,9 +94,14 @@ export async function removePrayer(context: Context, key: PrayerParams): Promise
 
 function saysTheSame(
   prayer: EditablePrayer,
-  { title, text, artworkId }: Omit<PrayerEdit, 'version'>,
+  { title, text, artworkId, occasions = prayer.occasions }: Omit<PrayerEdit, 'version'>,
 ) {
-  return prayer.title === title && prayer.text === text && prayer.artworkId === artworkId;
+  return (
+    prayer.title === title &&
+    prayer.text === text &&
+    prayer.artworkId === artworkId &&
+    isDeepStrictEqual(prayer.occasions, occasions)
+  );
 }
 
 async function findPrayer(context: Context, { id, language }: PrayerParams) {

@@ -1,9 +1,16 @@
-import { Done, IdParams, Prayers, PrayersQuery, StarredPrayers } from '@parish/contract';
+import {
+  Done,
+  IdParams,
+  PrayerChanges,
+  Prayers,
+  PrayersQuery,
+  StarredPrayers,
+} from '@parish/contract';
 import type { Context } from '../../../context';
 import { callerOf } from '../../../http/access';
 import type { Api } from '../../../http/api';
 import { busyRoute, cdnHeaders } from '../../../http/reply-cache';
-import { listPrayers } from './list-prayers';
+import { getPrayerChanges, listPrayers } from './list-prayers';
 import { listStars, starPrayer, unstarPrayer } from './stars';
 
 export function prayerRoutes(api: Api, context: Context): void {
@@ -22,6 +29,24 @@ export function prayerRoutes(api: Api, context: Context): void {
         key: [query],
         headers: cdnHeaders,
         load: async () => ({ prayers: await listPrayers(context, query.language) }),
+      }),
+  );
+
+  api.get(
+    '/v1/prayers/changes',
+    {
+      ...busyRoute,
+      schema: {
+        summary: 'How the prayers differ from those that come with the app, and their paintings',
+        querystring: PrayersQuery,
+        response: { 200: PrayerChanges },
+      },
+    },
+    ({ query }, reply) =>
+      reply.sendCached({
+        key: [query],
+        headers: cdnHeaders,
+        load: () => getPrayerChanges(context, query.language),
       }),
   );
 

@@ -1,0 +1,1 @@
+export { OccasionScreen as default } from '../../features/prayers/occasion-screen';
