@@ -77,7 +77,7 @@ export type BulletinEdit = z.input<typeof BulletinEdit>;
 export const Publishing = z.object({
   /** With a version, nobody publishes a colleague's changes unseen. */
   version: z.int32().optional(),
-  /** Whether to email it to the parish's list, unless that has been done. */
+  /** Whether to email it to the parish's list, once. If absent, a scheduled edition keeps its choice. */
   email: z.boolean().optional(),
   /** Without a time, it is published now. */
   publishAt: WallTime.nullish(),

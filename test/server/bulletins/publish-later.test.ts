@@ -138,6 +138,15 @@ describe('until then', () => {
     expect(await api.getBulletin(id)).toMatchObject({ status: 'draft', schedule: null });
   });
 
+  test('published early by an app that knows nothing of emails, it is still emailed', async () => {
+    const { api, member, id } = await givenScheduled({ email: true });
+
+    await api.publishBulletin(id);
+    await worker.finish();
+
+    expect(subjectsTo(member)).toHaveLength(1);
+  });
+
   test('an edition that was published early and withdrawn does not come back', async () => {
     const { parish, api, id } = await givenScheduled();
     await api.publishBulletin(id);

@@ -27,11 +27,11 @@ export function publishBulletin(
   publishing: Publishing = {},
   dueAt = context.clock.now(),
 ): Promise<Bulletin> {
-  const { version, publishAt, email = false } = publishing;
-
   return changeBulletin(context, id, async (transaction, bulletin) => {
+    const { version, publishAt, email = bulletin.schedule?.email ?? false } = publishing;
+
     // A retry after a lost reply is not a conflict.
-    if (isPublishedAs(bulletin, publishing)) return bulletin;
+    if (isPublishedAs(bulletin, { publishAt, email })) return bulletin;
 
     if (version !== undefined) checkVersion(bulletin, version);
     if (bulletin.status === 'draft') checkComplete(bulletin);
