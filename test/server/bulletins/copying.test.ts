@@ -141,6 +141,15 @@ describe('copying again', () => {
     expect(await copy()).toMatchObject({ wasLeftAlone: true, title: 'Epiphany' });
   });
 
+  test('a copy that is copied to its own parish is left alone', async () => {
+    const { other, api, copy } = await givenSecretaryOfTwo();
+    const { id } = await copy({ publishing: {} });
+
+    const { copies } = await api.copyBulletin(id, { parishIds: [other.id], publishing: {} });
+
+    expect(copies).toMatchObject([{ id, wasLeftAlone: true }]);
+  });
+
   test('copying a copy back gives the first parish no second edition', async () => {
     const { home, api, original, copy } = await givenSecretaryOfTwo();
 

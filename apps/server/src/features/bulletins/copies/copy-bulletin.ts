@@ -66,11 +66,12 @@ async function copyToParish(
   const earlier = await lockEarlierCopy(transaction, originalId, parishId);
 
   if (earlier) {
+    const isSource = earlier.id === bulletin.id;
     const isEdited = digestOf(earlier) !== earlier.copiedDigest;
-    const isPlainDraft = earlier.status === 'draft' && !earlier.schedule;
-
     // Whoever asks for drafts does not mean to change what a parish publishes.
-    if (isEdited || (!publishing && !isPlainDraft)) return { ...earlier, wasLeftAlone: true };
+    const wouldGoPublic = !publishing && (earlier.status === 'published' || earlier.schedule);
+
+    if (isSource || isEdited || wouldGoPublic) return { ...earlier, wasLeftAlone: true };
   }
 
   const edition = await copyPictureRows(transaction, bulletin, uploads, parishId);
