@@ -51,6 +51,16 @@ test('what is saved as a draft does not go into an edition that has been publish
   expect(outcome).toMatchObject({ isSaved: false, latest: { title: 'Epiphany' } });
 });
 
+test('what is saved as a draft does not go into an edition that has been scheduled', async () => {
+  const { parish, api } = await givenEditor();
+  const draft = await given.draftBulletin(parish, { title: 'Epiphany' });
+  await api.publishBulletin(draft.id, { publishAt: '2027-01-09T16:00' });
+
+  const outcome = await saveTitles(api, draft, 'Half a thought');
+
+  expect(outcome).toMatchObject({ isSaved: false, latest: { title: 'Epiphany' } });
+});
+
 async function rowsAfter(schedule) {
   const { parish, api } = await givenEditor();
   const blocks = [{ type: 'schedule', ...schedule }];

@@ -2,9 +2,10 @@ import { ApiError, type Client } from '@parish/client';
 import type { Bulletin } from '@parish/contract';
 import { findOwnVersion, writtenOf, type EditionDraft } from './edition-draft';
 import { findEdition } from './find-edition';
+import { stageOf } from './publishing';
 
 export interface EditionSave {
-  /** False if the edition's words or status are not as the editor last knew them. */
+  /** False if the edition's words or stage are not as the editor last knew them. */
   isSaved: boolean;
   /** What the server holds now. */
   latest: Bulletin;
@@ -16,9 +17,11 @@ const changedOrDeleted = ['edited_meanwhile', 'not_permitted', 'not_found'];
 /** Saves an editor's work. If the draft has been deleted, the work becomes a new one. */
 export async function saveEdition(
   api: Client,
-  { id, parishId, status }: Bulletin,
+  known: Bulletin,
   draft: EditionDraft & { spareId: string },
 ): Promise<EditionSave> {
+  const { id, parishId } = known;
+
   async function saveOver(target: { id: string; version: number }) {
     const edit = { ...writtenOf(draft), version: target.version };
 
@@ -44,6 +47,6 @@ export async function saveEdition(
   if (!latest) return saveAsNew();
 
   // The newer version may be this editor's own, if a reply was lost.
-  const isAsKnown = latest.status === status && findOwnVersion(draft, latest) !== undefined;
+  const isAsKnown = stageOf(latest) === stageOf(known) && findOwnVersion(draft, latest);
   return isAsKnown ? saveOver(latest) : { isSaved: false, latest };
 }
