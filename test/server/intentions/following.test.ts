@@ -116,6 +116,22 @@ test('an intention passes to the imported copy that shows once the typed Mass is
   expect(await booked()).toEqual({ [wednesday]: rose });
 });
 
+test('a crowded calendar can be changed while an intention is three years ahead', async () => {
+  const { api, parish, book, editDate, occurrences } = await bookedParish();
+  const hourly = { start: '2027-01-06T18:15', end: '2027-01-06T18:45', rrule: 'FREQ=HOURLY' };
+  for (const title of ['Bells', 'Crypt tour', 'Nave tour', 'Rosary', 'Tower tour']) {
+    const { id } = await given.event(parish, { ...hourly, title, category: 'event' });
+    await api.editOccurrence(id, '2027-01-20T18:15', { cancelled: true });
+  }
+  await book('2029-12-12T18:00', 'Ann Lee');
+
+  await editDate(halfHourAt('2027-01-21T18:00'));
+
+  expect(await occurrences('2027-01-21', '2027-01-21')).toContainEqual(
+    expect.objectContaining({ intention: rose }),
+  );
+});
+
 test('an intention stays when a duplicate listing is merged into its parish', async () => {
   const { parish, booked } = await bookedParish();
   const publisher = await given.publisher();

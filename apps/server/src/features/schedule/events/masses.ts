@@ -2,6 +2,7 @@ import { massKeyOf, type Occurrence, takesIntention } from '@parish/contract';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
 import { listChurches } from '../../parishes/churches/churches';
+import type { ScheduledEvent } from './expand-events';
 import { toOccurrence } from './list-occurrences';
 import { loadEvents, slotsWithin } from './load-slots';
 import type { Span } from './span';
@@ -12,12 +13,23 @@ export async function loadMasses(db: Database, parishId: string, span: Span) {
   const events = await loadEvents(db, [parishId], span, ['mass']);
   const churches = await listChurches(db, [parishId]);
 
-  return withoutCopies(await slotsWithin(events, span))
+  return withoutCopies(await slotsWithin(events.filter(bearsOnMasses), span))
     .sort(
       (a, b) => a.slot.start.instant - b.slot.start.instant || a.event.id.localeCompare(b.event.id),
     )
     .map(({ event, slot }) => toOccurrence(event, slot, churches))
     .filter(takesIntention);
+}
+
+/**
+ * Every series with a changed date is loaded, and over years those can be too many to expand. A single
+ * entry of any category may call a Mass off.
+ */
+function bearsOnMasses({ category, rrule, changes }: ScheduledEvent): boolean {
+  const hasMass =
+    category === 'mass' || changes.some(({ details }) => details?.category === 'mass');
+
+  return hasMass || rrule === null;
 }
 
 /**
