@@ -1,9 +1,11 @@
+import { setClosed } from '@parish/server/features/directory/import/entries';
+import { noAuthor } from '@parish/stand-ins/server/no-author';
 import { expect, test } from 'vitest';
 import { fishFry, icalendar, sundayMass } from '../../support/icalendar';
 import { eveningMass } from '../events/parish-office';
 import { halfHourAt, rose, startIntentionsServer, wednesday } from './booked-parish';
 
-const { given, parishOffice, bookedParish } = await startIntentionsServer();
+const { server, given, parishOffice, bookedParish } = await startIntentionsServer();
 
 const moveOf = ({ id, offer }) => ({
   intentionId: id,
@@ -63,6 +65,16 @@ test('restoring a cancelled Mass restores its intention', async () => {
   await editDate({ cancelled: false });
 
   expect(await booked()).toEqual({ [wednesday]: rose });
+  expect(await waiting()).toEqual([]);
+});
+
+test('no intention waits once a closed parish has been reopened', async () => {
+  const { parish, waiting } = await bookedParish();
+  await setClosed(server.context, noAuthor, parish.id, true);
+  await given.event(parish);
+
+  await setClosed(server.context, noAuthor, parish.id, false);
+
   expect(await waiting()).toEqual([]);
 });
 

@@ -4,8 +4,8 @@ import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { stopParishMessages } from '../../messaging/delivery/stop';
 import { type Author, recordActivity } from '../../parishes/activity/record-activity';
-import { changeParish } from '../../parishes/details/change-parish';
 import { parishSummaryColumns, staffCount } from '../../parishes/details/columns';
+import { changeSchedule } from '../../schedule/events/change-schedule';
 
 export function getEntry(context: Context, id: string): Promise<DirectoryEntry> {
   return selectEntries(context)
@@ -20,7 +20,7 @@ export function setClosed(
   id: string,
   closed: boolean,
 ): Promise<DirectoryEntry> {
-  return changeParish(context, id, async (transaction) => {
+  return changeSchedule(context, id, async (transaction) => {
     const entry = await getEntry(transaction, id);
     if (entry.closed === closed) return entry;
 
