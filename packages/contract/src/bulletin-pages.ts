@@ -24,6 +24,21 @@ export const BulletinPage = z.object({
 });
 export type BulletinPage = z.infer<typeof BulletinPage>;
 
+/** Removing all of a page's blocks leaves that page out. */
+export function pageChoiceOf({ number, shownAs }: BulletinPage, blocks: Block[]): PageChoice {
+  return blocks.some(({ page }) => page === number) ? shownAs : 'leftOut';
+}
+
+/** Nothing that staff left out, replaced or set aside reaches readers. */
+export function pagesForReaders({ pages, blocks }: { pages: BulletinPage[]; blocks: Block[] }) {
+  const isShown = (page: BulletinPage) =>
+    page.shownAs === 'picture'
+      ? blocks.some(({ imageUrl }) => imageUrl === page.imageUrl)
+      : pageChoiceOf(page, blocks) === 'text';
+
+  return pages.filter(isShown).map((page): BulletinPage => ({ ...page, setAside: [] }));
+}
+
 /** A page as staff send it. The server adds the `picture`. */
 export type WrittenPage = Omit<BulletinPage, 'picture'>;
 

@@ -1,3 +1,4 @@
+import { afterSave, draftOf } from '@parish/editing';
 import { afterAll, expect, test } from 'vitest';
 import { pdf } from '../../support/pdf';
 import { imageAt, jpegImage, linesAt } from '../../support/pdf-content';
@@ -56,6 +57,14 @@ test('readers do not get a page whose picture was removed from the blocks', asyn
   await api.saveBulletin(bulletin.id, { ...bulletin, blocks: [paragraphOn(1)] });
 
   expect((await guest.getBulletin(bulletin.id)).pages).toMatchObject([{ number: 1 }]);
+});
+
+test('readers do not get a page whose text was all removed from the blocks', async () => {
+  const { api, bulletin } = await givenThreePages();
+
+  await api.saveBulletin(bulletin.id, { ...bulletin, blocks: bulletin.blocks.slice(1) });
+
+  expect((await guest.getBulletin(bulletin.id)).pages).toMatchObject([{ number: 2 }]);
 });
 
 test('an editor gets every page of a published edition', async () => {
@@ -149,4 +158,13 @@ test('a correction that removes a photo takes down the picture of its page', asy
   await api.saveBulletin(bulletin.id, { ...bulletin, blocks: bulletin.blocks.slice(1) });
 
   expect(await statusOf(page.picture)).toBe(404);
+});
+
+test('the editor no longer offers a page that its correction took down', async () => {
+  const { api, bulletin } = await givenPublishedPageWithPhoto();
+  const sent = draftOf({ ...bulletin, blocks: bulletin.blocks.slice(1) });
+
+  const saved = await api.saveBulletin(bulletin.id, { ...sent, version: bulletin.version });
+
+  expect(afterSave(sent, sent, saved)).toMatchObject({ pages: [], base: { pages: [] } });
 });

@@ -68,6 +68,14 @@ export function withTry(draft: EditionDraft, newId: () => string) {
   return { ...draft, tries, spareId: draft.spareId ?? newId(), isMerged: false };
 }
 
+/** The draft once `sent` has been saved. The server drops a page whose photo has been taken down. */
+export function afterSave(draft: EditionDraft, sent: Written, saved: Bulletin): EditionDraft {
+  const isKept = (page: BulletinPage) => saved.pages.some(({ number }) => number === page.number);
+  const base = { ...writtenOf(sent), pages: sent.pages.filter(isKept), version: saved.version };
+
+  return { ...draft, pages: draft.pages.filter(isKept), base, tries: [] };
+}
+
 export function isSameEdition(a: Edition, b: Edition): boolean {
   return (
     a.title.trim() === b.title.trim() &&

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { pageChoices } from '@parish/contract';
+import { pageChoiceOf, pageChoices } from '@parish/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isSameEdition } from './edition-draft';
-import { canShowAsText, pageChoiceOf, showPageAs } from './page-choice';
+import { canShowAsText, showPageAs } from './page-choice';
 
 /** "2a" is a paragraph of page 2. Any other text is one that staff added. */
 function draftWith(...texts) {

@@ -31,13 +31,6 @@ export function showPageAs(
   };
 }
 
-/** Removing the block that is a page's picture leaves that page out. */
-export function pageChoiceOf({ number, shownAs }: BulletinPage, blocks: Block[]): PageChoice {
-  const isRemoved = shownAs === 'picture' && blocks.every(({ page }) => page !== number);
-
-  return isRemoved ? 'leftOut' : shownAs;
-}
-
 export function canShowAsText(page: BulletinPage, blocks: Block[]): boolean {
   return blocksOf(page, blocks).some(({ imageUrl }) => imageUrl !== page.imageUrl);
 }

@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { isClash } from '../is-clash';
-import { hasChanges, withTry, writtenOf, type EditionDraft } from './edition-draft';
+import { afterSave, hasChanges, withTry, type EditionDraft } from './edition-draft';
 import type { OpenEdition } from './edition-store';
 import { publishEdition, type PublishingChoice } from './publishing';
 import { saveEdition, type EditionSave } from './save-edition';
@@ -57,9 +57,7 @@ export function useEditionSaving(
     const { isSaved, latest } = await saveEdition(api, bulletin, sent);
     const { base } = store.getState();
     const hasMergedLater = latest.id === bulletin.id && base.version > latest.version;
-    if (isSaved && !hasMergedLater) {
-      store.setState({ base: { ...writtenOf(sent), version: latest.version }, tries: [] });
-    }
+    if (isSaved && !hasMergedLater) store.setState((draft) => afterSave(draft, sent, latest));
 
     showAsSaved(latest);
     return { isSaved, latest };

@@ -1,13 +1,14 @@
 import { Group, SegmentedControl, Stack, Text, Title } from '@mantine/core';
 import {
   hasContent,
+  pageChoiceOf,
   pageChoices,
   type Block,
   type BulletinPage,
   type PageChoice,
   type PageReason,
 } from '@parish/contract';
-import { canShowAsText, pageChoiceOf } from '@parish/editing';
+import { canShowAsText } from '@parish/editing';
 import { useServices } from '../../data/services';
 import classes from './pages.module.css';
 import { PhoneScreen } from './phone-preview';

@@ -1,4 +1,4 @@
-import type { Bulletin } from '@parish/contract';
+import { pagesForReaders, type Bulletin } from '@parish/contract';
 import {
   hasChanges,
   stageOf,
@@ -58,8 +58,10 @@ export function useSaving(edition: OpenEdition, choice: PublishingChoice) {
   }
 
   function moveToReader(published: Bulletin) {
+    const pages = pagesForReaders(published);
+
     // A reader that had to load it would cover "Bulletin published" with "Saved offline".
-    queryClient.setQueryData(bulletinKey(published.id), published);
+    queryClient.setQueryData(bulletinKey(published.id), { ...published, pages });
     router.replace(`/bulletins/${published.id}`);
   }
 

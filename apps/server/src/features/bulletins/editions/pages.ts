@@ -1,22 +1,4 @@
-import {
-  type Block,
-  type Bulletin,
-  type BulletinPage,
-  type Edition,
-  NewBlock,
-} from '@parish/contract';
-
-/** Nothing that staff left out or set aside reaches readers. */
-export function pagesForReaders({ pages, blocks }: Bulletin): BulletinPage[] {
-  function isShown(page: BulletinPage) {
-    if (page.shownAs === 'picture')
-      return blocks.some(({ imageUrl }) => imageUrl === page.imageUrl);
-
-    return page.shownAs === 'text';
-  }
-
-  return pages.filter(isShown).map((page) => ({ ...page, setAside: [] }));
-}
+import { type Block, type Bulletin, type Edition, NewBlock } from '@parish/contract';
 
 /** An edit that says nothing of pages keeps them. A changed block is on the page of the one above. */
 export function keepPages(edit: Edition, saved: Bulletin): Edition {

@@ -1,10 +1,11 @@
-import type {
-  Block,
-  Bulletin,
-  BulletinPage,
-  Bulletins,
-  BulletinSummary,
-  PageQuery,
+import {
+  type Block,
+  type Bulletin,
+  type BulletinPage,
+  type Bulletins,
+  type BulletinSummary,
+  type PageQuery,
+  pagesForReaders,
 } from '@parish/contract';
 import { type InferResult, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -14,7 +15,6 @@ import { rowsPerPage, toPage } from '../../../db/paging';
 import { Refusal } from '../../../refusal';
 import { selectArt, toArtwork } from '../../library/art/library';
 import { getParish } from '../../parishes/details/get-parish';
-import { pagesForReaders } from './pages';
 
 type Listing = PageQuery & { withDrafts: boolean };
 type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
