@@ -38,6 +38,11 @@ test.each([
 });
 
 test.each([
+  [
+    'a further paragraph may quote another speaker',
+    '“Salió.\n\n“Dijo: “Vayan”. Y fueron”.',
+    '“Salió.\n\nDijo: ‘Vayan’. Y fueron”.',
+  ],
   ['angle marks are paired', 'Jesús dijo: «Síganme.', 'Jesús dijo: «Síganme.»'],
   ['a further paragraph loses its closing mark', '«Pidan.\n\n»Busquen».', '«Pidan.\n\nBusquen».'],
   ['a mark after an s is not an apostrophe', '“Son ‘dioses’ todos”.', '“Son ‘dioses’ todos”.'],

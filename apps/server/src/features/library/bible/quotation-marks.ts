@@ -45,25 +45,30 @@ function readQuotations(passage: string, language: Language) {
   const pieces = passage.replace(/^[”’»]+/gm, '').split(quotationMark[language]);
   const open: Quotation[] = [];
   let text = '';
+  let lastMarkAt = 0;
 
   for (const piece of pieces) {
     const closingMark = closingMarks.get(piece);
     const depth = open.findLastIndex((outer) => outer.closingMark === (closingMark ?? piece));
 
     if (closingMark) {
-      // English repeats the opening mark at each further paragraph, which would count as unpaired.
-      if (depth >= 0 && /[^,:\s]\n+$/.test(text)) continue;
+      // Each further paragraph of a speech repeats its opening mark, which would have no partner.
+      if (depth >= 0 && /[^,:\s]\n+$/.test(text)) {
+        lastMarkAt = text.length;
+        continue;
+      }
 
-      // A speech cannot begin just inside its like, so that one ended with its paragraph.
+      // A paragraph that does not repeat the mark, and has a speech of its own, is outside the last.
       const paragraphEnd = text.lastIndexOf('\n\n');
-      const inner = open.at(-1);
-      if (inner?.closingMark === closingMark && inner.start < paragraphEnd) {
+      if (open.at(-1)?.openingMark === piece && lastMarkAt < paragraphEnd) {
         text = closeAt(text, paragraphEnd, open.splice(depth));
       }
 
+      lastMarkAt = text.length;
       open.push({ openingMark: piece, closingMark, start: text.length });
       text += piece;
     } else if (depth >= 0) {
+      lastMarkAt = text.length;
       text = closeAt(text, text.length, open.splice(depth));
     } else if (piece === '”' || piece === '»') {
       text = withLastSpeechMarked(closeAt(text, text.length, open.splice(0)), piece);
