@@ -1,4 +1,4 @@
-import { draftOf, nextEditionWithItsWeek, saveEdition, withTry } from '@parish/editing';
+import { draftOf, nextEditionWithItsWeek, saveEdition, splitBlock, withTry } from '@parish/editing';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
@@ -89,6 +89,18 @@ test('an imported schedule leaves last week’s days behind', async () => {
   const rows = [{ label: 'Monday, January 4', value: '8:00 †Ann Lee' }, rosary];
 
   expect(await rowsAfter({ rows })).toEqual([rosary]);
+});
+
+test('a schedule that was split lists the next week once', async () => {
+  const { parish, api } = await givenEditor();
+  const rows = ['Monday', 'Friday'].map((label) => ({ label, value: '8:00', origin: 'calendar' }));
+  const blocks = splitBlock({ type: 'schedule', week, rows }, 1);
+  const last = await given.bulletin(parish, { editionDate: '2027-01-03', blocks });
+  await given.event(parish, { start: '2027-01-13T08:00' });
+
+  const next = await nextEditionWithItsWeek(api, last, '2027-01-07');
+
+  expect(next.blocks).toMatchObject([{ rows: [{ label: 'Wed, Jan 13' }] }, { rows: [] }]);
 });
 
 test('an edition whose schedule lists another week is not published', async () => {

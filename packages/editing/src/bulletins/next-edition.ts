@@ -4,7 +4,7 @@ import { addDays, datesBetween, daysBetween, sundayOnOrAfter } from '@parish/lit
 import { languages } from '@parish/liturgy/vocabulary';
 import { dayLabel, timeCategoryNames, withoutIntentionLines } from '@parish/presentation';
 import { fillSchedule, lastingRows } from './calendar-schedule';
-import { fetchWeek, rowsOfWeek } from './week-schedule';
+import { fetchWeek, freshRowsFor } from './week-schedule';
 
 /**
  * The same blocks on the same weekday, in the first later week that has not passed. The title, cover,
@@ -41,17 +41,19 @@ export async function nextEditionWithItsWeek(
   const lastDate = last.editionDate ?? firstDay;
   const calendar = await fetchWeek(api, { parishId: last.parishId, firstDay });
 
-  function renewed(schedule: Block): Block {
+  function renewed(schedule: Block, blocksAbove: Block[]): Block {
     if (!schedule.week) return { ...schedule, rows: lastingRows(schedule, lastDate, firstDay) };
 
     const { language } = schedule.week;
-    const fresh = rowsOfWeek(calendar, language);
+    const fresh = freshRowsFor(schedule, blocksAbove, calendar);
 
     return { ...schedule, ...fillSchedule(schedule, { firstDay, language }, fresh) };
   }
 
-  const blocks = next.blocks.map((block) =>
-    block.type === 'schedule' ? renewed(withKnownWeek(block, lastDate)) : block,
+  const blocks = next.blocks.map((block, index) =>
+    block.type === 'schedule'
+      ? renewed(withKnownWeek(block, lastDate), next.blocks.slice(0, index))
+      : block,
   );
 
   return { ...next, blocks };

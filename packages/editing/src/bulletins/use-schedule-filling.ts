@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { fillSchedule, losesTypedRows, moveSchedule } from './calendar-schedule';
 import type { DraftBlock, EditionDraft } from './edition-draft';
 import type { OpenEdition } from './edition-store';
-import { fetchWeek, fetchWeekRows, rowsOfWeek, type ParishWeek } from './week-schedule';
+import { fetchWeek, fetchWeekRows, freshRowsFor, type ParishWeek } from './week-schedule';
 
 interface Options {
   api: Client;
@@ -54,11 +54,13 @@ export function useSchedulesFollowingDate({ bulletin, store }: OpenEdition, api:
   useEffect(() => {
     if (!calendar) return;
 
-    const moved = (block: DraftBlock): DraftBlock => {
+    const moved = (block: DraftBlock, index: number, blocks: DraftBlock[]): DraftBlock => {
       if (!block.week || block.week.firstDay === calendar.firstDay) return block;
 
       const week = { ...block.week, firstDay: calendar.firstDay };
-      return { ...block, ...moveSchedule(block, week, rowsOfWeek(calendar, week.language)) };
+      const fresh = freshRowsFor(block, blocks.slice(0, index), calendar);
+
+      return { ...block, ...moveSchedule(block, week, fresh) };
     };
 
     store.setState(({ blocks }) => ({ blocks: blocks.map(moved) }));

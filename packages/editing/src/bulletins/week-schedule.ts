@@ -1,5 +1,5 @@
 import type { Client } from '@parish/client';
-import type { Occurrence, Parish } from '@parish/contract';
+import type { Block, Occurrence, Parish } from '@parish/contract';
 import { addDays } from '@parish/liturgy/dates';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { scheduleRows, standingNoteRows, standingNotesOf } from '@parish/presentation';
@@ -24,11 +24,20 @@ export async function fetchWeek(api: Client, { parishId, firstDay }: ParishWeek)
   return { firstDay, occurrences, parish };
 }
 
-export function rowsOfWeek({ firstDay, occurrences, parish }: Week, language: Language) {
+function rowsOfWeek({ firstDay, occurrences, parish }: Week, language: Language) {
   return [
     ...scheduleRows(occurrences, firstDay, language),
     ...standingNoteRows(standingNotesOf(parish, firstDay, language), language),
   ];
+}
+
+/** The lower half of a schedule that was split gets none, or the week would be listed twice. */
+export function freshRowsFor(schedule: Block, blocksAbove: Block[], week: Week) {
+  const language = schedule.week?.language;
+  const isLowerHalf =
+    !schedule.title && blocksAbove.some((block) => block.week?.language === language);
+
+  return language && !isLowerHalf ? rowsOfWeek(week, language) : [];
 }
 
 export async function fetchWeekRows(api: Client, week: ParishWeek, language: Language) {
