@@ -1,11 +1,11 @@
-import type { Publisher } from '@parish/server/features/bulletins/pieces/masthead';
+import type { IssuingParish } from '@parish/server/features/bulletins/pieces/masthead';
 import { readEdition } from '@parish/server/features/bulletins/word/read-word';
 import { openWordFile } from '@parish/server/features/bulletins/word/word-file';
 import { wordDocument } from './word-document';
 
 type Document = Parameters<typeof wordDocument>;
 
-export const stOdo: Publisher = { name: 'St. Odo', calendarRegion: 'us', today: '2027-03-10' };
+export const stOdo: IssuingParish = { name: 'St. Odo', calendarRegion: 'us', today: '2027-03-10' };
 
 export async function editionOf(...document: Document) {
   return readEdition(await openWordFile(wordDocument(...document)), stOdo);

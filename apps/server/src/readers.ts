@@ -1,5 +1,5 @@
 import type { Destination } from './features/bulletins/import/read-bulletin';
-import type { Publisher } from './features/bulletins/pieces/masthead';
+import type { IssuingParish } from './features/bulletins/pieces/masthead';
 import type { ReportProgress } from './files/incoming-file';
 
 /**
@@ -10,8 +10,8 @@ export const readers = {
   bulletin: async (reportProgress: ReportProgress) => {
     const { readBulletin } = await import('./features/bulletins/import/read-bulletin');
 
-    return (bytes: Buffer, publisher: Publisher, destination: Destination) =>
-      readBulletin(bytes, publisher, destination, reportProgress);
+    return (bytes: Buffer, parish: IssuingParish, destination: Destination) =>
+      readBulletin(bytes, parish, destination, reportProgress);
   },
   bulletinPreview: async () =>
     (await import('./features/bulletins/import/read-bulletin')).readBulletinPreview,

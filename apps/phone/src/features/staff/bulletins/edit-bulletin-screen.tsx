@@ -9,7 +9,7 @@ import { Screen } from '../../../ui/screen';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
 import { BulletinEditor } from './bulletin-editor';
-import { useEditionStorage } from './use-edition-draft';
+import { useEditionStorage } from './use-edition-storage';
 import { staffBulletinQuery, useArtLibrary } from './use-staff-bulletins';
 
 export function EditBulletinScreen() {

@@ -11,7 +11,7 @@ import { EditionRow } from '../../bulletins/edition-row';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
 import { NewEditionButtons } from './new-edition-buttons';
-import { useKeptEditions } from './use-edition-draft';
+import { useKeptEditions } from './use-edition-storage';
 import { usePublishingWords } from './use-publishing-words';
 import { useStaffBulletins } from './use-staff-bulletins';
 

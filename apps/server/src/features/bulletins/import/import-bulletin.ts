@@ -12,7 +12,7 @@ import type { Author } from '../../parishes/activity/record-activity';
 import { pictureIdsOf } from '../editions/check-edition';
 import { recordCutouts } from '../editions/cutouts';
 import { createBulletin } from '../editions/edit-bulletins';
-import { getPublisher } from './get-publisher';
+import { getIssuingParish } from './issuing-parish';
 import { withProgress } from './progress';
 import { withSuggestions } from './suggestions';
 
@@ -28,8 +28,8 @@ interface NewDraft {
 }
 
 export async function previewImport(context: Context, parishId: string, file: IncomingFile) {
-  const publisher = await getPublisher(context, parishId);
-  const report = await context.fileReaders.read('bulletinPreview', file, publisher);
+  const parish = await getIssuingParish(context, parishId);
+  const report = await context.fileReaders.read('bulletinPreview', file, parish);
 
   return { ...report, bulletinId: null };
 }
@@ -42,7 +42,7 @@ export async function importBulletin(
   file: IncomingFile,
   id: string = randomUUID(),
 ) {
-  const publisher = await getPublisher(context, parishId);
+  const parish = await getIssuingParish(context, parishId);
 
   return withSpoolFolder((folder) =>
     withProgress(context, { parishId, bulletinId: id }, async (onProgress) => {
@@ -50,11 +50,11 @@ export async function importBulletin(
       const { report, images } = await context.fileReaders.read(
         'bulletin',
         { ...file, onProgress },
-        publisher,
+        parish,
         { parishId, folder },
       );
 
-      const edition = await withSuggestions(context, parishId, report);
+      const edition = await withSuggestions(context, parish, report);
       const draft = await storeDraft(context, author, {
         id,
         parishId,

@@ -13,8 +13,8 @@ import {
 } from '../../library/images/prepare-image';
 import { isPdf } from '../../library/pdf/is-pdf';
 import type { AddressOfDrawing } from '../pdf/read-page';
-import type { Publisher } from '../pieces/masthead';
-import type { AddressOf } from '../pieces/place-pictures';
+import type { IssuingParish } from '../pieces/masthead';
+import type { AddressOf } from '../word/place-pictures';
 import { readWord } from '../word/read-word';
 
 export interface Destination {
@@ -25,7 +25,7 @@ export interface Destination {
 
 export async function readBulletin(
   bytes: Buffer,
-  publisher: Publisher,
+  parish: IssuingParish,
   { parishId, folder }: Destination,
   reportProgress: ReportProgress,
 ) {
@@ -38,7 +38,7 @@ export async function readBulletin(
     return imagePath(image.id);
   }
 
-  const report = await readReport(bytes, publisher, {
+  const report = await readReport(bytes, parish, {
     addressOf: async (picture) => handOn(await prepareImage(picture, parishId)),
     addressOfDrawing: async (pixels, words) =>
       handOn(await prepareDrawing(pixels, words, parishId)),
@@ -49,8 +49,8 @@ export async function readBulletin(
 }
 
 /** Its pictures are small copies within the report. */
-export function readBulletinPreview(bytes: Buffer, publisher: Publisher) {
-  return readReport(bytes, publisher, {
+export function readBulletinPreview(bytes: Buffer, parish: IssuingParish) {
+  return readReport(bytes, parish, {
     addressOf: previewImage,
     addressOfDrawing: previewDrawing,
     reportProgress: () => undefined,
@@ -63,11 +63,11 @@ interface Output {
   reportProgress: ReportProgress;
 }
 
-async function readReport(bytes: Buffer, publisher: Publisher, output: Output) {
-  if (!isPdf(bytes)) return { ...(await readWord(bytes, publisher, output.addressOf)), pages: [] };
+async function readReport(bytes: Buffer, parish: IssuingParish, output: Output) {
+  if (!isPdf(bytes)) return { ...(await readWord(bytes, parish, output.addressOf)), pages: [] };
 
   // PDF.js is large, so a Word document does not wait for it.
   const { readPdf } = await import('../pdf/read-pdf');
 
-  return readPdf(bytes, publisher, output.addressOfDrawing, output.reportProgress);
+  return readPdf(bytes, parish, output.addressOfDrawing, output.reportProgress);
 }

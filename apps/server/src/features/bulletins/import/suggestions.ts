@@ -2,20 +2,18 @@ import type { Artwork, Edition } from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
 import { addDays, datesBetween, daysBetween, sundayOnOrAfter } from '@parish/liturgy/dates';
 import type { CalendarDay, CalendarRegion } from '@parish/liturgy/vocabulary';
-import { dateInZone } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { plainWords, withoutFillers } from '../../../text/search-words';
 import { listArt } from '../../library/art/library';
-import { getParish } from '../../parishes/details/get-parish';
+import type { IssuingParish } from '../pieces/masthead';
 
 /** Adds a cover. Where the file states no date or title, it adds the coming Sunday and its name. */
 export async function withSuggestions(
   context: Context,
-  parishId: string,
+  { today, calendarRegion }: IssuingParish,
   { title, editionDate, blocks, pages }: Omit<Edition, 'coverArtId'>,
 ): Promise<Edition> {
-  const { timezone, calendarRegion } = await getParish(context, parishId);
-  const date = editionDate ?? sundayOnOrAfter(dateInZone(context.clock.now(), timezone));
+  const date = editionDate ?? sundayOnOrAfter(today);
 
   const day = dayCelebrated(date, calendarRegion);
   const library = await listArt(context, 'art');

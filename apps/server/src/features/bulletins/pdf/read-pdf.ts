@@ -10,14 +10,14 @@ import { Refusal } from '../../../refusal';
 import { readPages } from '../../library/pdf/read-pages';
 import type { PageReading } from '../page-layout/page';
 import { readLayout } from '../page-layout/read-layout';
-import type { Publisher } from '../pieces/masthead';
+import type { IssuingParish } from '../pieces/masthead';
 import { pagesToEdition } from '../pieces/to-edition';
 import { withoutLogos } from './logos';
 import { type AddressOfDrawing, type PrintedPage, readPage } from './read-page';
 
 export async function readPdf(
   bytes: Buffer,
-  publisher: Publisher,
+  parish: IssuingParish,
   addressOf: AddressOfDrawing,
   reportProgress: ReportProgress,
 ) {
@@ -28,16 +28,16 @@ export async function readPdf(
   });
   reportProgress({ done: printed.length, total: printed.length });
 
-  const edition = editionOf(printed, publisher);
+  const edition = editionOf(printed, parish);
   if (edition.blocks.length === 0) throw new Refusal('bad_input', 'The PDF’s pages are blank.');
 
   return { ...edition, added: edition.blocks.length, updated: 0, skipped: [] };
 }
 
-function editionOf(printed: PrintedPage[], publisher: Publisher) {
+function editionOf(printed: PrintedPage[], parish: IssuingParish) {
   const layout = readLayout(withoutLogos(printed));
   const pieces = layout.pages.map((page) => (page.fault === 'garbled' ? [] : page.pieces));
-  const asText = pagesToEdition(pieces, layout.runningHeads, publisher);
+  const asText = pagesToEdition(pieces, layout.runningHeads, parish);
 
   const blocks: Block[] = [];
   const pages: WrittenPage[] = [];

@@ -8,7 +8,7 @@ import { tidy, type Line, type Piece } from './pieces';
 import { beginsTimes } from './schedule-lines';
 
 /** The parish whose bulletin it is. */
-export interface Publisher {
+export interface IssuingParish {
   name: string;
   calendarRegion: CalendarRegion;
   /** By the parish's clock. */
@@ -17,7 +17,7 @@ export interface Publisher {
 
 /** What the reader prints above an edition's blocks. */
 interface Masthead {
-  publisher: Publisher;
+  parish: IssuingParish;
   title: string;
   editionDate: string | null;
 }
@@ -31,14 +31,14 @@ const issueNumber = /(\b(vol|volume|volumen|issue|number|no|nº|núm|número)\.?
 const churchName = /\b(church|parish)$|^(parroquia|iglesia)\b/i;
 
 /** The title and date as the first lines state them. Either can follow from the other. */
-export function guessMasthead(pieces: Piece[], publisher: Publisher): Masthead {
-  const { name, today, calendarRegion } = publisher;
+export function guessMasthead(pieces: Piece[], parish: IssuingParish): Masthead {
+  const { name, today, calendarRegion } = parish;
   const prominent = prominentLines(pieces);
 
   const phrases = firstLines(pieces, searchedLines)
     .filter(isCaption)
     .flatMap((line) =>
-      phrasesOf(line, publisher).map((each) => ({
+      phrasesOf(line, parish).map((each) => ({
         ...each,
         isProminent: prominent.includes(line),
       })),
@@ -60,7 +60,7 @@ export function guessMasthead(pieces: Piece[], publisher: Publisher): Masthead {
     styled.find((text) => !isSameName(text, name) && !churchName.test(text)) ??
     (day && titleOn(day.date, calendarRegion, day.language));
 
-  return { publisher, title: title ?? '', editionDate: day?.date ?? null };
+  return { parish, title: title ?? '', editionDate: day?.date ?? null };
 }
 
 /** Leaves out the opening lines, and the running heads, that say nothing but the masthead. */
@@ -78,12 +78,12 @@ export function withoutMasthead(pieces: Piece[], masthead: Masthead): Piece[] {
   });
 }
 
-function saysOnly({ publisher, title, editionDate }: Masthead, line: Line, prominent: Line[]) {
+function saysOnly({ parish, title, editionDate }: Masthead, line: Line, prominent: Line[]) {
   const place = prominent.indexOf(line);
   const neighbours = place < 0 ? [] : prominent.slice(Math.max(place - 1, 0), place + 2);
   if ([tidy(line.text), ...wrappedTitles(neighbours)].includes(title)) return true;
 
-  return phrasesOf(line, publisher).every(
+  return phrasesOf(line, parish).every(
     ({ words, dates }) =>
       ['', title.toLowerCase()].includes(words.toLowerCase()) &&
       (dates.length === 0 || dates.some(({ date, isOneDay }) => date === editionDate && isOneDay)),
@@ -121,7 +121,7 @@ function wrappedTitles(lines: Line[]): string[] {
   });
 }
 
-function phrasesOf(line: Line, { name, today }: Publisher) {
+function phrasesOf(line: Line, { name, today }: IssuingParish) {
   return columnsOf(line).map((column) => {
     const { dates, words } = splitDate(column, today);
 

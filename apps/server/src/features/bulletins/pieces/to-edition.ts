@@ -1,29 +1,29 @@
 import { limits } from '@parish/contract';
 import { checkMayFit, fitBlocks } from './fit-blocks';
 import { usualLook } from './headings';
-import { guessMasthead, type Publisher, withoutMasthead } from './masthead';
+import { guessMasthead, type IssuingParish, withoutMasthead } from './masthead';
 import { type Piece, plainLine } from './pieces';
 import { toBlocks } from './to-blocks';
 
-export function toEdition(pieces: Piece[], publisher: Publisher) {
+export function toEdition(pieces: Piece[], parish: IssuingParish) {
   checkMayFit(pieces);
 
-  const masthead = guessMasthead(pieces, publisher);
+  const masthead = guessMasthead(pieces, parish);
   const blocks = fitBlocks(toBlocks(withoutMasthead(pieces, masthead), usualLookOf(pieces)));
 
   return { title: masthead.title, editionDate: masthead.editionDate, blocks };
 }
 
 /** The same for a PDF. Each block has the number of its page. */
-export function pagesToEdition(pages: Piece[][], runningHeads: string[], publisher: Publisher) {
+export function pagesToEdition(pages: Piece[][], runningHeads: string[], parish: IssuingParish) {
   const pieces = pages.flat();
   checkMayFit(pieces);
 
   const front = pages.find((page) => page.some(({ kind }) => kind === 'line')) ?? [];
-  const onFront = guessMasthead(front, publisher);
+  const onFront = guessMasthead(front, parish);
   const inHeads = guessMasthead(
     runningHeads.map((text) => plainLine(text)),
-    publisher,
+    parish,
   );
   const title = onFront.title || inHeads.title;
   const editionDate = onFront.editionDate ?? inHeads.editionDate;

@@ -1,9 +1,9 @@
 import { posix } from 'node:path';
 import { shorten } from '@parish/presentation';
 import { Refusal } from '../../../refusal';
-import type { Publisher } from '../pieces/masthead';
-import { type AddressOf, placePictures } from '../pieces/place-pictures';
+import type { IssuingParish } from '../pieces/masthead';
 import { toEdition } from '../pieces/to-edition';
+import { type AddressOf, placePictures } from './place-pictures';
 import { readDocument } from './read-document';
 import { openWordFile, type WordFile } from './word-file';
 
@@ -11,9 +11,9 @@ import { openWordFile, type WordFile } from './word-file';
 const mostPassages = 50;
 const longestPassage = 200;
 
-export async function readWord(bytes: Buffer, publisher: Publisher, addressOf: AddressOf) {
+export async function readWord(bytes: Buffer, parish: IssuingParish, addressOf: AddressOf) {
   const file = await openWordFile(bytes);
-  const edition = readEdition(file, publisher);
+  const edition = readEdition(file, parish);
   const { blocks, skipped } = await placePictures(
     edition.blocks,
     (path) => pictureAt(file, path),
@@ -26,11 +26,11 @@ export async function readWord(bytes: Buffer, publisher: Publisher, addressOf: A
   return { ...edition, blocks, added: blocks.length, updated: 0, skipped };
 }
 
-export function readEdition(file: WordFile, publisher: Publisher) {
+export function readEdition(file: WordFile, parish: IssuingParish) {
   const { pieces, struckOut } = readDocument(file);
   const listed = struckOut.slice(0, mostPassages).map((text) => shorten(text, longestPassage));
 
-  return { ...toEdition(pieces, publisher), struckOut: listed };
+  return { ...toEdition(pieces, parish), struckOut: listed };
 }
 
 function pictureAt(file: WordFile, path = ''): Uint8Array {

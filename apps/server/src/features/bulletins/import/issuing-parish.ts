@@ -1,9 +1,9 @@
 import { dateInZone } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { getParish } from '../../parishes/details/get-parish';
-import type { Publisher } from '../pieces/masthead';
+import type { IssuingParish } from '../pieces/masthead';
 
-export async function getPublisher(context: Context, parishId: string): Promise<Publisher> {
+export async function getIssuingParish(context: Context, parishId: string): Promise<IssuingParish> {
   const { name, timezone, calendarRegion } = await getParish(context, parishId);
 
   return { name, calendarRegion, today: dateInZone(context.clock.now(), timezone) };
