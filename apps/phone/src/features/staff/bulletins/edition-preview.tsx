@@ -1,4 +1,4 @@
-import { hasContent, type Bulletin } from '@parish/contract';
+import { hasContent, pagesForReaders, type Bulletin } from '@parish/contract';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { space } from '../../../ui/theme';
@@ -17,7 +17,7 @@ interface Props {
 export function EditionPreview({ title, bulletin, onClose }: Props) {
   const [enlargedUrl, setEnlargedUrl] = useState<string>();
   const blocks = bulletin.blocks.filter(hasContent);
-  const pages = bulletin.pages.filter(({ shownAs }) => shownAs !== 'leftOut');
+  const pages = pagesForReaders(bulletin);
 
   return (
     <Sheet title={title} onClose={onClose}>

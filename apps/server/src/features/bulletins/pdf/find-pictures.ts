@@ -1,17 +1,9 @@
 // Finds what a page shows beside its text. Sizes are in points.
 import type { DrawnPage } from '../../library/pdf/draw-page';
 import type { Shape } from '../../library/pdf/page-marks';
+import { boundsOf, heightOf, widthOf } from '../page-layout/geometry';
 import type { Box, Run } from '../page-layout/page';
-import {
-  areaOf,
-  around,
-  heightOf,
-  isMostlyWithin,
-  joinBoxes,
-  sharedArea,
-  widened,
-  widthOf,
-} from './boxes';
+import { areaOf, isMostlyWithin, joinBoxes, sharedArea, widened } from './boxes';
 import { isBlank, patchesOf } from './page-pixels';
 
 /** Anything shorter is a bullet or an icon, and anything thinner a rule. */
@@ -94,7 +86,7 @@ function findDrawings(shapes: Shape[], text: Run[]): Box[] {
   const drawings = joinBoxes(
     marks,
     (one, other) =>
-      sharedArea(widened(one, gapWithinDrawing), other) > 0 && !holdsText(around(one, other)),
+      sharedArea(widened(one, gapWithinDrawing), other) > 0 && !holdsText(boundsOf([one, other])),
   );
 
   return drawings

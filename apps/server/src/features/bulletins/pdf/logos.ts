@@ -1,5 +1,5 @@
+import { heightOf, widthOf } from '../page-layout/geometry';
 import type { PageContent, Picture } from '../page-layout/page';
-import { heightOf, widthOf } from './boxes';
 
 /** The share of a page's height that a header or a footer may take. */
 const marginShare = 0.16;
