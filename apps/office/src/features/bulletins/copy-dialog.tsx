@@ -88,7 +88,7 @@ function CopyDialog({ bulletin, store, others, onClose }: Props) {
 
       {blocks.some(({ type }) => type === 'schedule') && (
         <Alert role="note" variant="default">
-          Its schedules are copied as they are, with the times of {parishName}.
+          Its schedules are copied as they are, with the times and Mass intentions of {parishName}.
         </Alert>
       )}
 
