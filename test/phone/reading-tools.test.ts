@@ -9,6 +9,14 @@ async function openAshWednesday() {
   return openApp({ at: '/readings/2027-02-10' });
 }
 
+const response = 'Keep my soul in peace, Lord, close to you.';
+
+async function openPsalmOfTwoStanzas() {
+  await given.licensedReading('Ps 131:1, 2, 3', 'One stanza.\n\nAnother.');
+
+  return openApp({ at: '/readings/2023-11-05' });
+}
+
 test('a reading shows the licensed text', async () => {
   await openAshWednesday();
 
@@ -42,6 +50,26 @@ test('"Read aloud" speaks the readings', async () => {
   expect(device.speech.spoken).toEqual([
     { text: expect.stringContaining('Turn to me with all your heart.'), language: 'en' },
   ]);
+});
+
+test('"Read aloud" repeats a psalm’s response after each stanza', async () => {
+  const device = await openPsalmOfTwoStanzas();
+
+  await tap('button', 'Read aloud');
+
+  expect(device.speech.spoken[0]?.text).toContain(
+    [response, 'One stanza.', response, 'Another.', response].join('\n\n'),
+  );
+});
+
+test('a shared psalm marks its response after each stanza', async () => {
+  const device = await openPsalmOfTwoStanzas();
+
+  await tap('button', 'Share Responsorial Psalm');
+
+  expect(device.shares[0]?.message).toContain(
+    `R. ${response}\n\nOne stanza.\n\nR. ${response}\n\nAnother.\n\nR. ${response}`,
+  );
 });
 
 test('the voice stops when another day is opened', async () => {

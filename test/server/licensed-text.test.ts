@@ -68,6 +68,23 @@ test('a refrain has its own wording', async () => {
   expect(await sundayReading('psalm')).toMatchObject({ response: { text: 'A refrain.' } });
 });
 
+test('a refrain that is not scripture is licensed under its Latin words', async () => {
+  await importRows('Custodi animam meam,response,en,A refrain.,Lectionary,© The bishops');
+
+  const { sets } = await server.guest.getReadings('2023-11-05');
+
+  expect(sets[0]?.readings[1]?.response?.text).toBe('A refrain.');
+});
+
+test('a licensed psalm keeps its own stanzas', async () => {
+  const text = 'one line,\n\nand another,\nand a third';
+  await importRows(`"Ps 131:1, 2, 3",,en,"${text}",Lectionary,© The bishops`);
+
+  const { sets } = await server.guest.getReadings('2023-11-05');
+
+  expect(sets[0]?.readings[1]?.text).toBe(text);
+});
+
 test('a citation may name its book in full', async () => {
   await importRows('Mark 1:7–11,,en,Licensed words.,Lectionary,© The bishops');
 

@@ -105,7 +105,7 @@ test.each([
 test('the Alleluia returns with the last psalm of the Easter Vigil', async () => {
   const { sets } = await guest.getReadings('2027-03-27');
 
-  expect(sets[0]?.readings.at(-2)?.response?.text).toBe('Alleluia, alleluia.');
+  expect(sets[0]?.readings.at(-2)?.response?.text).toBe('Alleluia, alleluia, alleluia.');
 });
 
 test.each([

@@ -4,6 +4,7 @@ import { datesBetween } from '../dates';
 import { parseCitation } from '../scripture';
 import { calendarRegions } from '../vocabulary';
 import { feastReadings } from './feast-days';
+import { latinResponses } from './latin-responses';
 import { citations, dayOn, setsOn } from './test-lookups';
 
 function gospelsOn(date: string) {
@@ -110,9 +111,19 @@ describe.each(calendarRegions)('every date of the %s calendar', { timeout: 60_00
       .flatMap((passage) => [passage.citation, passage.response]);
 
     const malformed = [...new Set(cited)].filter(
-      (citation) => citation && !parseCitation(citation),
+      (citation) => citation && !parseCitation(citation) && !latinResponses.has(citation),
     );
 
     expect(malformed).toEqual([]);
+  });
+
+  test('each psalm has a response', () => {
+    const withoutResponse = dates
+      .flatMap((date) => setsOn(date, region))
+      .flatMap((set) => set.readings.filter(({ kind }) => kind === 'psalm'))
+      .flatMap((psalm) => [psalm, ...psalm.alternatives])
+      .filter(({ response }) => !response);
+
+    expect(withoutResponse).toEqual([]);
   });
 });

@@ -3,7 +3,7 @@ import type { Celebration, Common, Mass, ReadingKind } from '../vocabulary';
 export interface AppointedPassage {
   /** One passage. "cf. " marks an adapted verse. Empty for an acclamation with no known verse. */
   citation: string;
-  /** The citation of a psalm's refrain, where it is known. */
+  /** The citation of a psalm's refrain, or its first words in Latin if it is not scripture. */
   response?: string;
 }
 

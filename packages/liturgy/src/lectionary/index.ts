@@ -5,3 +5,4 @@ export type {
   AppointedSet,
 } from './appointed';
 export { appointedReadings } from './appointed-readings';
+export { latinResponses } from './latin-responses';

@@ -93,7 +93,10 @@ export const renumberings: Renumbering[] = [
 
   // One verse of the lectionary is two in our Bibles, or a verse's last words open the next.
   { book: 'PSA', chapter: 2, verses: [11, 11], part: 'd', startAt: [2, 12] },
+  { book: 'PSA', chapter: 13, verses: [6, 6], part: 'ab', startAt: [13, 5] },
+  { book: 'PSA', chapter: 13, verses: [6, 6], part: 'c', startAt: [13, 6] },
   { book: 'PSA', chapter: 13, verses: [6, 6], startAt: [13, 5], splitInTwo: true },
+  { book: 'PSA', chapter: 95, verses: [8, 8], startAt: [95, 7], splitInTwo: true },
   { book: 'ISA', chapter: 63, verses: [19, 19], part: 'b', startAt: [64, 1] },
   { book: 'LUK', chapter: 7, verses: [18, 18], part: 'b', startAt: [7, 19] },
 
@@ -105,8 +108,8 @@ export const renumberings: Renumbering[] = [
   { book: 'TOB', chapter: 7, verses: [11, 11], startAt: [7, 11], splitInTwo: true },
   { book: 'TOB', chapter: 7, verses: [12, 17], startAt: [7, 13] },
   { book: 'TOB', chapter: 8, verses: [9, 9], part: 'a', startAt: [8, 8] },
-  { book: 'TOB', chapter: 13, verses: [7, 7], startAt: [13, 6], splitInTwo: true },
-  { book: 'TOB', chapter: 13, verses: [10, 10], startAt: [13, 8] },
+  { book: 'TOB', chapter: 13, verses: [7, 7], startAt: [13, 6] },
+  { book: 'TOB', chapter: 13, verses: [10, 10], startAt: [13, 7], splitInTwo: true },
 
   // The lectionary numbers Sirach as the New American Bible of 1970 did, not as its 2011 revision.
   { book: 'SIR', chapter: 3, verses: [19, 30], startAt: [3, 20] },

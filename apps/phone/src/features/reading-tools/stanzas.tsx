@@ -10,9 +10,13 @@ export function Stanzas({ text, ending }: { text: string; ending?: ReactNode }) 
 
   return (
     <View style={{ gap: space.m }}>
-      {text.split(/\n\s*\n/).map((stanza, index) => (
+      {stanzasOf(text).map((stanza, index) => (
         <Stanza key={index} text={stanza} scale={scale} ending={ending} />
       ))}
     </View>
   );
+}
+
+export function stanzasOf(text: string): string[] {
+  return text.split(/\n\s*\n/);
 }

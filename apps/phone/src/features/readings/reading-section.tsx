@@ -12,6 +12,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import type { Choice } from './parts-of-set';
 import { PassageText } from './passage-text';
+import { withResponses } from './with-responses';
 
 interface Props {
   heading: string;
@@ -37,7 +38,7 @@ export function ReadingSection({ heading, choices, passage, translation, onChoos
 
   function share() {
     const title = citation ? `${heading}: ${citation}` : heading;
-    const parts = [title, passage.response?.text, passage.text, translation?.notice];
+    const parts = [title, withResponses(passage, t('readings.responseMark')), translation?.notice];
 
     device.share({ title, message: parts.filter(Boolean).join('\n\n') }).catch(showError);
   }

@@ -8,6 +8,7 @@ import { ReadingTools } from '../reading-tools/reading-tools';
 import { setNote } from './labels';
 import { partsOfSet } from './parts-of-set';
 import { ReadingSection } from './reading-section';
+import { withResponses } from './with-responses';
 
 interface Props {
   set: ReadingSet;
@@ -32,7 +33,7 @@ export function ReadingSetView({ set, translations }: Props) {
       const book = spokenBook(passage.citation, language);
       const namesBook = book !== undefined && !heading.includes(book);
 
-      return [`${heading}.`, namesBook && `${book}.`, passage.response?.text, passage.text];
+      return [`${heading}.`, namesBook && `${book}.`, withResponses(passage)];
     })
     .filter(Boolean)
     .join('\n\n');

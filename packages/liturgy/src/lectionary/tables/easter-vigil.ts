@@ -41,7 +41,7 @@ const inEveryYear: Omit<LongVigil, 'gospel'> = {
     },
   ],
   second: 'Rom 6:3-11',
-  alleluiaPsalm: 'Ps 118:1-2, 16-17, 22-23',
+  alleluiaPsalm: { citation: 'Ps 118:1-2, 16-17, 22-23', response: 'Alleluia, alleluia, alleluia' },
 };
 
 export const easterVigil: Record<SundayCycle, LongVigil> = {

@@ -414,7 +414,7 @@ export const easterWeekdays: Weekdays<Readings> = {
     },
     wednesday: {
       first: 'Acts 17:15, 22-18:1',
-      psalm: 'Ps 148:1-2, 11-12, 13, 14',
+      psalm: { citation: 'Ps 148:1-2, 11-12, 13, 14', response: 'Pleni sunt caeli et terra' },
       acclamation: 'Jn 14:16',
       gospel: 'Jn 16:12-15',
     },

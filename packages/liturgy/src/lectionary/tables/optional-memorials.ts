@@ -40,7 +40,7 @@ export const optionalMemorials: Record<string, Readings> = {
   },
   angela_merici_virgin: {
     first: '1 Pt 4:7b-11',
-    psalm: 'Ps 148:1bc-2, 11-13a, 13c-14',
+    psalm: { citation: 'Ps 148:1bc-2, 11-13a, 13c-14', response: 'cf. Ps 148:12a, 13a' },
     acclamation: 'Mt 11:25',
     gospel: 'Mk 9:34b-37',
   },
@@ -93,7 +93,7 @@ export const optionalMemorials: Record<string, Readings> = {
   },
   casimir_of_poland: {
     first: 'Phil 3:8-14',
-    psalm: 'Ps 15:2-3ab, 3cd-4ab, 5',
+    psalm: { citation: 'Ps 15:2-3ab, 3cd-4ab, 5', response: 'cf. Ps 15:1b' },
     acclamation: 'Jn 13:34',
     gospel: 'Jn 15:9-17',
   },
@@ -253,7 +253,7 @@ export const optionalMemorials: Record<string, Readings> = {
   },
   mary_magdalene_de_pazzi_virgin: {
     first: '1 Cor 7:25-35',
-    psalm: 'Ps 148:1bc-2, 11-13a, 13c-14',
+    psalm: { citation: 'Ps 148:1bc-2, 11-13a, 13c-14', response: 'cf. Ps 148:12a, 13a' },
     acclamation: 'Jn 8:31b-32',
     gospel: 'Mk 3:31-35',
   },
@@ -313,7 +313,7 @@ export const optionalMemorials: Record<string, Readings> = {
   },
   romuald_of_ravenna_abbot: {
     first: 'Phil 3:8-14',
-    psalm: 'Ps 131:1bcde, 2, 3',
+    psalm: { citation: 'Ps 131:1bcde, 2, 3', response: 'Custodi animam meam' },
     acclamation: 'Mt 5:3',
     gospel: 'Lk 14:25-33',
   },
@@ -414,7 +414,7 @@ export const optionalMemorials: Record<string, Readings> = {
   },
   sharbel_makhluf_priest: {
     first: 'Sir 3:17-24',
-    psalm: 'Ps 15:2-3ab, 3cd-4ab, 5',
+    psalm: { citation: 'Ps 15:2-3ab, 3cd-4ab, 5', response: 'cf. Ps 15:1b' },
     acclamation: 'Mt 5:3',
     gospel: 'Mt 19:27-29',
   },
@@ -472,19 +472,19 @@ export const optionalMemorials: Record<string, Readings> = {
   },
   jane_frances_de_chantal_religious: {
     first: 'Prv 31:10-13, 19-20, 30-31',
-    psalm: 'Ps 131:1bcde, 2, 3',
+    psalm: { citation: 'Ps 131:1bcde, 2, 3', response: 'Custodi animam meam' },
     acclamation: 'Jn 8:31b-32',
     gospel: 'Mk 3:31-35',
   },
   john_eudes_priest: {
     first: 'Eph 3:14-19',
-    psalm: 'Ps 131:1bcde, 2, 3',
+    psalm: { citation: 'Ps 131:1bcde, 2, 3', response: 'Custodi animam meam' },
     acclamation: 'cf. Mt 11:25',
     gospel: 'Mt 11:25-30',
   },
   rose_of_lima_virgin: {
     first: '2 Cor 10:17-11:2',
-    psalm: 'Ps 148:1bc-2, 11-13a, 13c-14',
+    psalm: { citation: 'Ps 148:1bc-2, 11-13a, 13c-14', response: 'cf. Ps 148:12a, 13a' },
     acclamation: 'Jn 15:9b, 5b',
     gospel: 'Mt 13:44-46',
   },
@@ -640,7 +640,7 @@ export const optionalMemorials: Record<string, Readings> = {
   },
   martin_de_porres_religious: {
     first: 'Phil 4:4-9',
-    psalm: 'Ps 131:1bcde, 2, 3',
+    psalm: { citation: 'Ps 131:1bcde, 2, 3', response: 'Custodi animam meam' },
     acclamation: 'Jn 13:34',
     gospel: 'Mt 22:34-40',
   },
@@ -693,7 +693,7 @@ export const optionalMemorials: Record<string, Readings> = {
   },
   juan_diego_cuauhtlatoatzin: {
     first: '1 Cor 1:26-31',
-    psalm: 'Ps 131:1bcde, 2, 3',
+    psalm: { citation: 'Ps 131:1bcde, 2, 3', response: 'Custodi animam meam' },
     acclamation: 'cf. Mt 11:25',
     gospel: 'Mt 11:25-30',
   },

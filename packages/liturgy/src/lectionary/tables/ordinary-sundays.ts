@@ -673,7 +673,7 @@ export const ordinarySundays: Sundays = {
   31: {
     A: {
       first: 'Mal 1:14b-2:2b, 8-10',
-      psalm: 'Ps 131:1, 2, 3',
+      psalm: { citation: 'Ps 131:1, 2, 3', response: 'Custodi animam meam' },
       second: '1 Thes 2:7b-9, 13',
       acclamation: 'Mt 23:9b, 10b',
       gospel: 'Mt 23:1-12',

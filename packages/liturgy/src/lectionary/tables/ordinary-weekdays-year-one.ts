@@ -484,7 +484,7 @@ export const yearOneLessons: Weekdays<Lesson> = {
     },
     thursday: {
       first: 'Jos 3:7-10a, 11, 13-17',
-      psalm: 'Ps 114:1-2, 3-4, 5-6',
+      psalm: { citation: 'Ps 114:1-2, 3-4, 5-6', response: 'Alleluia' },
     },
     friday: {
       first: 'Jos 24:1-13',
@@ -788,7 +788,7 @@ export const yearOneLessons: Weekdays<Lesson> = {
     },
     tuesday: {
       first: 'Rom 12:5-16ab',
-      psalm: 'Ps 131:1bcde, 2, 3',
+      psalm: { citation: 'Ps 131:1bcde, 2, 3', response: 'Custodi animam meam' },
     },
     wednesday: {
       first: 'Rom 13:8-10',
@@ -875,15 +875,15 @@ export const yearOneLessons: Weekdays<Lesson> = {
     },
     thursday: {
       first: 'Dn 6:12-28',
-      psalm: 'Dn 3:68, 69, 70, 71, 72, 73, 74',
+      psalm: { citation: 'Dn 3:68, 69, 70, 71, 72, 73, 74', response: 'Dn 3:59b' },
     },
     friday: {
       first: 'Dn 7:2-14',
-      psalm: 'Dn 3:75, 76, 77, 78, 79, 80, 81',
+      psalm: { citation: 'Dn 3:75, 76, 77, 78, 79, 80, 81', response: 'Dn 3:59b' },
     },
     saturday: {
       first: 'Dn 7:15-27',
-      psalm: 'Dn 3:82, 83, 84, 85, 86, 87',
+      psalm: { citation: 'Dn 3:82, 83, 84, 85, 86, 87', response: 'Dn 3:59b' },
     },
   },
 };

@@ -128,7 +128,7 @@ export const yearTwoLessons: Weekdays<Lesson> = {
     },
     saturday: {
       first: '1 Kgs 12:26-32; 13:33-34',
-      psalm: { citation: 'Ps 106:6-7ab, 19-22, 21-22', response: 'Ps 106:4a' },
+      psalm: { citation: 'Ps 106:6-7ab, 19-20, 21-22', response: 'Ps 106:4a' },
     },
   },
   6: {
@@ -472,7 +472,7 @@ export const yearTwoLessons: Weekdays<Lesson> = {
   19: {
     monday: {
       first: 'Ez 1:2-5, 24-28c',
-      psalm: 'Ps 148:1-2, 11-12, 13, 14',
+      psalm: { citation: 'Ps 148:1-2, 11-12, 13, 14', response: 'Pleni sunt caeli et terra' },
     },
     tuesday: {
       first: 'Ez 2:8-3:4',
@@ -784,7 +784,7 @@ export const yearTwoLessons: Weekdays<Lesson> = {
   31: {
     monday: {
       first: 'Phil 2:1-4',
-      psalm: 'Ps 131:1bcde, 2, 3',
+      psalm: { citation: 'Ps 131:1bcde, 2, 3', response: 'Custodi animam meam' },
     },
     tuesday: {
       first: 'Phil 2:5-11',
@@ -882,7 +882,7 @@ export const yearTwoLessons: Weekdays<Lesson> = {
     },
     saturday: {
       first: 'Rv 22:1-7',
-      psalm: 'Ps 95:1-2, 3-5, 6-7ab',
+      psalm: { citation: 'Ps 95:1-2, 3-5, 6-7ab', response: 'Marana tha' },
     },
   },
 };

@@ -27,7 +27,7 @@ export const otherMasses: Record<string, NamedMass[]> = {
       mass: 'dawn',
       readings: {
         first: 'Is 62:11-12',
-        psalm: 'Ps 97:1, 6, 11-12',
+        psalm: { citation: 'Ps 97:1, 6, 11-12', response: 'Lux fulgebit hodie' },
         second: 'Ti 3:4-7',
         acclamation: 'Lk 2:14',
         gospel: 'Lk 2:15-20',

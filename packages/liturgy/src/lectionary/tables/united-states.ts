@@ -8,7 +8,7 @@ export const unitedStatesOptions: Record<string, Readings> = {
     psalm: [
       { citation: 'Ps 85:9ab, 10, 11-12, 13-14', response: 'cf. Ps 85:9b' },
       { citation: 'Ps 72:2, 3-4ab, 7-8, 12-13, 17', response: 'cf. Ps 72:7' },
-      'Ps 122:1-2, 3-4ab, 4cd-5, 6-7, 8-9',
+      { citation: 'Ps 122:1-2, 3-4ab, 4cd-5, 6-7, 8-9', response: 'Da pacem, Domine' },
     ],
     acclamation: ['Jn 14:27', 'Mt 5:9'],
     gospel: ['Jn 14:23-29', 'Mt 5:1-12a', 'Mt 5:38-48', 'Jn 20:19-23'],

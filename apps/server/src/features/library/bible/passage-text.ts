@@ -1,3 +1,4 @@
+import { latinResponses } from '@parish/liturgy/lectionary';
 import {
   joinVerses,
   parseCitation,
@@ -27,7 +28,9 @@ export function passageText(
   language: Language,
 ): string | undefined {
   const citation = parseCitation(passage.citation);
-  const ranges = citation && versesCited(citation, bible);
+  if (!citation) return latinResponses.get(passage.citation)?.[language];
+
+  const ranges = versesCited(citation, bible);
   if (!ranges) return undefined;
 
   const text = cutToForm(passage, withMarksAtGaps(ranges, bible, language), language);

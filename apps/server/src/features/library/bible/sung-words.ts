@@ -10,10 +10,10 @@ export function sungWordsIn(verse: string, cut: Cut | undefined): string {
 }
 
 /** A verse may be all of a speech, or only its start or end. */
-function withoutOuterQuotes(text: string): string {
+export function withoutOuterQuotes(text: string): string {
   return text.replace(/^“([^“”]*)$|^“?([^“”]*)”\.?$/, '$1$2');
 }
 
-function asSentence(words: string): string {
+export function asSentence(words: string): string {
   return withFullStop(withCapital(words));
 }

@@ -21,6 +21,12 @@ test.each(['I have anointed him,', 'and he heard me.', 'He said, “You are my s
   },
 );
 
+test('a refrain that is not scripture gives way to the verse before the Gospel', () => {
+  const response = { citation: 'Alleluia', text: 'Alleluia.' };
+
+  expect(scriptureLine([{ ...psalm, response }, acclamation]).citation).toBe('Jn 15:5');
+});
+
 test('with nothing else, the line is the psalm’s first sentence', () => {
   expect(scriptureLine([psalm])).toEqual({
     scripture: 'The heavens declare his glory.',

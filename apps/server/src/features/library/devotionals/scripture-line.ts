@@ -1,4 +1,5 @@
 import type { Reading } from '@parish/contract';
+import { parseCitation } from '@parish/liturgy/scripture';
 
 const longestLine = 220;
 
@@ -12,7 +13,7 @@ export function scriptureLine(readings: Reading[]): { scripture: string; citatio
   const gospel = readings.findLast(({ kind }) => kind === 'gospel');
 
   const lines = [psalm?.response, acclamation, psalm && openingOf(psalm)].flatMap((line) =>
-    line?.text && line.citation
+    line?.text && line.citation && parseCitation(line.citation)
       ? { scripture: line.text.replace(/\s+/g, ' '), citation: line.citation }
       : [],
   );

@@ -1,6 +1,6 @@
 import type { passageUses } from '@parish/contract/office';
-import type { AppointedSet } from '@parish/liturgy/lectionary';
-import { citationKey } from '@parish/liturgy/scripture';
+import { latinResponses, type AppointedSet } from '@parish/liturgy/lectionary';
+import { citationKey, parseCitation } from '@parish/liturgy/scripture';
 import type { ReadingKind } from '@parish/liturgy/vocabulary';
 import type { BiblePassage } from '../bible/passage-text';
 
@@ -11,6 +11,10 @@ export interface CitedPassage {
 
 /** Licensed text is filed by `use`, which counts a psalm as a reading. Ours is cut by `form`. */
 export type PassageAtMass = CitedPassage & BiblePassage;
+
+export function isCitation(text: string): boolean {
+  return parseCitation(text) !== null || latinResponses.has(text);
+}
 
 export function passageKey({ citation, use }: CitedPassage): string {
   return `${use} ${citationKey(citation)}`;

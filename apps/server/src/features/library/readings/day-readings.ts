@@ -38,13 +38,10 @@ function toReadings(
   acclamation: string,
   wordingOf: WordingOf,
 ): Reading[] {
-  return readings.map((reading, index) => {
-    // This is the acclamation, except at the Easter Vigil, where a psalm takes its place.
-    const greetsGospel = readings[index + 1]?.kind === 'gospel';
-
+  return readings.map((reading) => {
     const worded = (appointed: AppointedPassage) => {
       const passage = toPassage(appointed, reading.kind, wordingOf);
-      return greetsGospel ? withAcclamation(passage, acclamation) : passage;
+      return reading.kind === 'acclamation' ? withAcclamation(passage, acclamation) : passage;
     };
 
     return {

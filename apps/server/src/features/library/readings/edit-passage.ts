@@ -1,12 +1,13 @@
 import type { PassageEdit } from '@parish/contract/office';
-import { citationKey, parseCitation } from '@parish/liturgy/scripture';
+import { citationKey } from '@parish/liturgy/scripture';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { isCitation } from './cited-passages';
 import { updateCopyrights } from './import-licensed-text';
 
 /** The text belongs to the passage, so it changes on every day that has it. */
 export async function editPassage({ db }: Context, { replaces, ...edit }: PassageEdit) {
-  if (!parseCitation(edit.citation)) {
+  if (!isCitation(edit.citation)) {
     throw new Refusal('bad_input', 'citation must be written like "1 Sm 3:3b-10, 19"');
   }
 

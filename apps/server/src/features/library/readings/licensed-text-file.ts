@@ -1,6 +1,5 @@
 import { limits } from '@parish/contract';
 import { passageUses } from '@parish/contract/office';
-import { parseCitation } from '@parish/liturgy/scripture';
 import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import { type PackedList, packList } from '../../../files/packed-list';
@@ -10,12 +9,12 @@ import {
   type SpreadsheetRow,
 } from '../../../files/spreadsheet';
 import { Refusal, rowRefusal } from '../../../refusal';
-import { type CitedPassage, passageKey } from './cited-passages';
+import { type CitedPassage, isCitation, passageKey } from './cited-passages';
 
 const requiredColumns = ['citation', 'language', 'text', 'translation', 'copyright'];
 
 const LicensedCells = z.object({
-  citation: cell(200).refine(parseCitation, 'must be written like "1 Sm 3:3b-10, 19"'),
+  citation: cell(200).refine(isCitation, 'must be written like "1 Sm 3:3b-10, 19"'),
   use: oneOf(passageUses).default('reading'),
   language: oneOf(languages),
   text: cell(limits.passageLength),
