@@ -77,8 +77,12 @@ const config: ExpoConfig = {
       data: linkPaths.map((path) => ({ scheme: 'https', host, ...path })),
     })),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6E1B19' },
-    // Without it, Android 12 and later may hold a reminder back until its Mass has begun.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: [
+      // Without it, Android 12 and later may hold a reminder back until its Mass has begun.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      // For the beads of the Rosary. It shows no prompt.
+      'android.permission.VIBRATE',
+    ],
     // Expo's template and plugins add these. The "new event" sheet needs no permission.
     blockedPermissions: [
       'android.permission.READ_CALENDAR',
@@ -86,7 +90,6 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.VIBRATE',
     ],
   },
   plugins: [

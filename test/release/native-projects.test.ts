@@ -52,6 +52,7 @@ test('Android declares only the permissions that the app uses', async () => {
     'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.INTERNET',
     'android.permission.SCHEDULE_EXACT_ALARM',
+    'android.permission.VIBRATE',
   ]);
 });
 

@@ -1,23 +1,34 @@
-/** Goes on speaking until it is stopped. */
+import type { SpeechEnding } from '@parish/phone/src/device/device';
+
+/** Goes on speaking until it is stopped, or told to finish or to fail. */
 export function createStandInSpeech() {
   const spoken: { text: string; language: string }[] = [];
-  let finish: (() => void) | undefined;
+  let current: { resolve(ending: SpeechEnding): void; reject(error: Error): void } | undefined;
+
+  function end(ending: SpeechEnding) {
+    current?.resolve(ending);
+    current = undefined;
+  }
 
   return {
     spoken,
-    isSpeaking: () => finish !== undefined,
+    isSpeaking: () => current !== undefined,
 
     speak(text: string, language: string) {
+      end('stopped');
       spoken.push({ text, language });
 
-      return new Promise<void>((resolve) => {
-        finish = resolve;
+      return new Promise<SpeechEnding>((resolve, reject) => {
+        current = { resolve, reject };
       });
     },
 
-    stop() {
-      finish?.();
-      finish = undefined;
+    stop: () => end('stopped'),
+    finish: () => end('done'),
+
+    fail() {
+      current?.reject(new Error('The voice did not start'));
+      current = undefined;
     },
   };
 }

@@ -1,6 +1,6 @@
 import { calendarDay } from '@parish/liturgy/calendar';
 import type { CalendarSource } from '@parish/phone/src/device/calendar-source';
-import type { CalendarEntry, Device } from '@parish/phone/src/device/device';
+import type { CalendarEntry, Device, Haptic } from '@parish/phone/src/device/device';
 import { createStandInAlerts } from './alerts';
 import { createStandInBackgroundTask } from './background-task';
 import { createStandInClock } from './clock';
@@ -41,6 +41,7 @@ export function createStandInDevice({
   const openedLinks: string[] = [];
   const directions: string[] = [];
   const subscriptions: string[] = [];
+  const haptics: Haptic[] = [];
   const reportedErrors: unknown[] = [];
   let awakeHolds = 0;
 
@@ -79,6 +80,7 @@ export function createStandInDevice({
     backgroundTask: createStandInBackgroundTask(),
     newId: () => crypto.randomUUID(),
     speech: createStandInSpeech(),
+    haptic: (kind) => void haptics.push(kind),
     keepAwake() {
       awakeHolds += 1;
 
@@ -102,6 +104,7 @@ export function createStandInDevice({
     openedLinks,
     directions,
     subscriptions,
+    haptics,
     reportedErrors,
     isKeptAwake: () => awakeHolds > 0,
   };

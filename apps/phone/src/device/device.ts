@@ -1,3 +1,4 @@
+import type { Language } from '@parish/liturgy/vocabulary';
 import type { ComponentType } from 'react';
 import type { CalendarSource } from './calendar-source';
 import type { PushGateway } from './push-gateway';
@@ -35,6 +36,7 @@ export interface Device {
   /** A random UUID. */
   newId(): string;
   speech: Speech;
+  haptic(kind: Haptic): void;
   /** Keeps the screen lit until the returned function is called. */
   keepAwake(): () => void;
   /** Sends a crash report. */
@@ -109,10 +111,14 @@ export interface Links {
 }
 
 export interface Speech {
-  /** Reads a text of any length aloud. Resolves when it ends or is stopped. */
-  speak(text: string, language: string): Promise<void>;
+  /** Reads a text of any length aloud, in place of any other. Rejects if no voice starts. */
+  speak(text: string, language: Language): Promise<SpeechEnding>;
   stop(): void;
 }
+
+export type SpeechEnding = 'done' | 'stopped';
+
+export type Haptic = 'light' | 'firm' | 'double';
 
 /** A picker is open while it is mounted. A date is written as `2027-03-14`, and a time as `17:30`. */
 export interface PickerProps {

@@ -10,6 +10,7 @@ import { AndroidTimePicker } from './android-time-picker';
 import { backgroundTask } from './background-task';
 import { reportError } from './crash-reports';
 import { nativeFetch } from './fetch';
+import { haptic } from './haptics';
 import { IosDatePicker } from './ios-date-picker';
 import { IosTimePicker } from './ios-time-picker';
 import { keepAwake } from './keep-awake';
@@ -22,7 +23,7 @@ import { pickPhoto } from './pick-photo';
 import { createPushGateway } from './push';
 import { reminders } from './reminders';
 import { share } from './share';
-import { speech } from './speech';
+import { createSpeech } from './speech';
 import { openStore } from './store';
 import { toast } from './toast';
 
@@ -49,7 +50,8 @@ export function createNativeDevice(apiUrl: string): Device {
     reminders,
     backgroundTask,
     newId: randomUUID,
-    speech,
+    speech: createSpeech(),
+    haptic,
     keepAwake,
     reportError,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
