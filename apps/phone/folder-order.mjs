@@ -14,6 +14,7 @@ export const phoneFolders = {
     'liturgical-calendar',
     'devotional',
     'prayers',
+    'guided',
     'parishes',
     'events',
     'nearby',

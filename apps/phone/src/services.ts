@@ -14,6 +14,7 @@ import { removeReplies } from './data/saved-replies';
 import type { Device } from './device/device';
 import { createSession } from './features/account/session';
 import { createSyncedFavorites } from './features/favorites/synced-favorites';
+import { createPlaces } from './features/guided/places';
 import { createReadMarks } from './features/messages/read-marks';
 import { startPrefetching } from './features/offline/start-prefetching';
 import { createStars } from './features/prayers/stars';
@@ -93,6 +94,7 @@ export function createServices(phone: Device) {
     reminderChoices,
     favorites,
     stars,
+    prayerPlaces: createPlaces(device.storage),
     readMarks,
     guestIntent: createGuestIntent(),
   };

@@ -1,6 +1,6 @@
 // What a person does with the phone. Each step waits for its control to appear.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 // Not `userEvent.press`, which holds each press for 130 ms.
 export async function tap(role: string, name: string | RegExp) {
@@ -37,15 +37,18 @@ export async function setAirplaneMode(device, isOn: boolean) {
   await act(() => device.network.setConnected(!isOn));
 }
 
+export const returnFromBackground = () => changeAppState('active');
+export const leaveApp = () => changeAppState('background');
+
 /** The preset's AppState only records its listeners, so those not yet removed are called here. */
-export async function returnFromBackground() {
+async function changeAppState(state: AppStateStatus) {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
   const listening = calls.filter(
     ([event], index) => event === 'change' && results[index].value.remove.mock.calls.length === 0,
   );
 
   await act(() => {
-    for (const [, listener] of listening) listener('active');
+    for (const [, listener] of listening) listener(state);
   });
 }
 

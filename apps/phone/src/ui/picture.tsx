@@ -32,6 +32,7 @@ interface Props extends Size {
   shrunkTo?: number;
   /** A smaller file that the phone already has, which shows until this one arrives. */
   placeholderUrl?: string;
+  onError?: () => void;
 }
 
 export function Picture({
@@ -40,6 +41,7 @@ export function Picture({
   allowDownscaling = true,
   shrunkTo,
   placeholderUrl,
+  onError,
   ...size
 }: Props) {
   const theme = useTheme();
@@ -52,7 +54,10 @@ export function Picture({
       <Image
         // A new key makes a picture that failed try again when the signal returns.
         key={hasFailed && !isOffline ? 'retry' : 'first'}
-        onError={() => setHasFailed(true)}
+        onError={() => {
+          setHasFailed(true);
+          onError?.();
+        }}
         source={{ uri: urlOf(picture) }}
         recyclingKey={picture.id}
         placeholder={placeholderUrl ? { uri: placeholderUrl } : { thumbhash: picture.thumbhash }}

@@ -1,6 +1,7 @@
 import type { BookPrayer } from './book-prayer';
 import { adoration } from './book/adoration';
 import { angelsAndSaints } from './book/angels-and-saints';
+import { chaplet } from './book/chaplet';
 import { churchAndWorld } from './book/church-and-world';
 import { communion } from './book/communion';
 import { essentials } from './book/essentials';
@@ -27,6 +28,7 @@ import { litanyOfTheSaints } from './litanies/saints';
 export const prayerBook: BookPrayer[] = [
   ...adoration,
   ...angelsAndSaints,
+  ...chaplet,
   ...churchAndWorld,
   ...communion,
   ...essentials,

@@ -104,6 +104,7 @@ export function PrayerScreen() {
 
 function TodaysMysteries() {
   const { t } = useTranslation();
+  const router = useRouter();
   const theme = useTheme();
   const today = useToday();
   const day = useCalendarDay(today, useCalendarRegion());
@@ -114,6 +115,7 @@ function TodaysMysteries() {
       <Rubric>{t('common.today')}</Rubric>
       <Text variant="title">{title}</Text>
       <PrayerText text={text} />
+      <Button label={t('guided.withBeads')} onPress={() => router.navigate('/rosary')} />
     </View>
   );
 }

@@ -4,8 +4,14 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { usePreference } from '../preferences/use-preference';
 
+interface Props {
+  text: string;
+  /** False where a tap on the words has a use, since on Android selectable text takes the tap. */
+  selectable?: boolean;
+}
+
 /** A prayer at the size that the reader chose, with its responses set apart. */
-export function PrayerText({ text }: { text: string }) {
+export function PrayerText({ text, selectable = true }: Props) {
   const [scale] = usePreference('readingScale');
 
   return (
@@ -13,7 +19,7 @@ export function PrayerText({ text }: { text: string }) {
       {text.split(/\n\s*\n/).map((stanza, index) => (
         <View key={index} accessible style={styles.stanza}>
           {stanza.split('\n').map((line, index) => (
-            <Line key={index} line={readPrayerLine(line)} scale={scale} />
+            <Line key={index} line={readPrayerLine(line)} scale={scale} selectable={selectable} />
           ))}
         </View>
       ))}
@@ -21,12 +27,18 @@ export function PrayerText({ text }: { text: string }) {
   );
 }
 
-function Line({ line, scale }: { line: PrayerLine; scale: number }) {
+interface LineProps {
+  line: PrayerLine;
+  scale: number;
+  selectable: boolean;
+}
+
+function Line({ line, scale, selectable }: LineProps) {
   const words = (
     <Text
       variant="reading"
       scale={scale}
-      selectable
+      selectable={selectable}
       style={line.kind === 'response' && styles.response}
     >
       {line.words}

@@ -65,6 +65,8 @@ const refusals = {
 export const errors = {
   diskFull: 'Not saved. Free some space on this phone.',
   damagedValue: 'Something saved on this phone could not be read.',
+  noVoice:
+    'The phone’s voice is not answering. Close the app and open it again, or check the phone’s speech settings.',
   unreachable: 'No connection. Check your signal and try again.',
   mismatch: 'The app could not read the server’s reply. Check for an update.',
   unexpected: 'Something went wrong. Please try again.',

@@ -8,6 +8,7 @@ import { events } from './events';
 import { favorites } from './favorites';
 import { flyers } from './flyers';
 import { groups } from './groups';
+import { guided } from './guided';
 import { home } from './home';
 import { liturgy } from './liturgy';
 import { later, messageDrafts } from './message-drafts';
@@ -43,6 +44,7 @@ export const en = {
   favorites,
   flyers,
   groups,
+  guided,
   home,
   liturgy,
   messages,

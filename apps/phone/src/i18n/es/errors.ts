@@ -3,6 +3,8 @@ import type { Catalogue } from '../en';
 export const errors: Catalogue['errors'] = {
   diskFull: 'No se guardó. Libere espacio en este teléfono.',
   damagedValue: 'No se pudo leer algo guardado en este teléfono.',
+  noVoice:
+    'La voz del teléfono no responde. Cierre la aplicación y vuelva a abrirla, o revise los ajustes de voz del teléfono.',
   unreachable: 'No hay conexión. Revise su señal e inténtelo de nuevo.',
   mismatch: 'La aplicación no pudo leer la respuesta del servidor. Busque una actualización.',
   unexpected: 'Algo salió mal. Inténtelo de nuevo.',

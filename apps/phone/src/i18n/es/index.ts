@@ -9,6 +9,7 @@ import { events } from './events';
 import { favorites } from './favorites';
 import { flyers } from './flyers';
 import { groups } from './groups';
+import { guided } from './guided';
 import { home } from './home';
 import { liturgy } from './liturgy';
 import { later, messageDrafts } from './message-drafts';
@@ -44,6 +45,7 @@ export const es: Catalogue = {
   favorites,
   flyers,
   groups,
+  guided,
   home,
   liturgy,
   messages,

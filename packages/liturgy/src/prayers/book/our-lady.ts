@@ -2,6 +2,11 @@ import type { BookPrayer } from '../book-prayer';
 import { mysteryStanzas } from '../rosary';
 import { hailHolyQueen, hailMary, prayForUs } from '../shared-stanzas';
 
+const rosaryCollect = {
+  en: 'Let us pray. O God, whose only-begotten Son, by His life, death, and resurrection, has purchased for us the rewards of eternal life, grant, we beseech Thee, that meditating upon these mysteries of the most holy Rosary of the Blessed Virgin Mary, we may imitate what they contain and obtain what they promise. Through the same Christ our Lord. Amen.',
+  es: 'Oremos. Oh Dios, cuyo Hijo unigénito, con su vida, muerte y resurrección, nos alcanzó el premio de la vida eterna, concédenos que, meditando estos misterios del santísimo Rosario de la bienaventurada Virgen María, imitemos lo que contienen y alcancemos lo que prometen. Por el mismo Jesucristo, nuestro Señor. Amén.',
+};
+
 export const ourLady: BookPrayer[] = [
   {
     id: 'angelus',
@@ -62,7 +67,7 @@ export const ourLady: BookPrayer[] = [
         'After the fifth decade:',
         hailHolyQueen.en,
         prayForUs.en,
-        'Let us pray. O God, whose only-begotten Son, by His life, death, and resurrection, has purchased for us the rewards of eternal life, grant, we beseech Thee, that meditating upon these mysteries of the most holy Rosary of the Blessed Virgin Mary, we may imitate what they contain and obtain what they promise. Through the same Christ our Lord. Amen.',
+        rosaryCollect.en,
       ],
     },
     es: {
@@ -74,9 +79,16 @@ export const ourLady: BookPrayer[] = [
         'Después de la quinta decena:',
         hailHolyQueen.es,
         prayForUs.es,
-        'Oremos. Oh Dios, cuyo Hijo unigénito, con su vida, muerte y resurrección, nos alcanzó el premio de la vida eterna, concédenos que, meditando estos misterios del santísimo Rosario de la bienaventurada Virgen María, imitemos lo que contienen y alcancemos lo que prometen. Por el mismo Jesucristo, nuestro Señor. Amén.',
+        rosaryCollect.es,
       ],
     },
+  },
+  {
+    id: 'after-the-rosary',
+    artworkId: 'art-ordinary-virgin-and-child-with-a-rosary',
+    occasions: ['our-lady'],
+    en: { title: 'After the Rosary', stanzas: [rosaryCollect.en] },
+    es: { title: 'Después del Rosario', stanzas: [rosaryCollect.es] },
   },
   {
     id: 'memorare',

@@ -1,0 +1,1 @@
+export { ChapletScreen as default } from '../features/guided/guided-screen';

@@ -1,0 +1,1 @@
+export { RosaryScreen as default } from '../features/guided/guided-screen';

@@ -1,0 +1,1 @@
+export { StationsScreen as default } from '../features/guided/guided-screen';

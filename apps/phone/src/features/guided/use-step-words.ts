@@ -1,0 +1,27 @@
+import type { Step } from '@parish/liturgy/guided';
+import { traditionalWording, withoutMarks } from '@parish/liturgy/prayers';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/use-language';
+import { usePrayers } from '../prayers/use-prayers';
+
+export function useStepWords({ part, position, prayerId, count, times }: Step) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { prayers } = usePrayers();
+
+  // A devotion stays whole though the publisher removes one of its prayers from the library.
+  const findPrayer = (id: string) =>
+    prayers.find((prayer) => prayer.id === id) ?? traditionalWording(id, language);
+
+  const { title = '', text = '' } = (prayerId ? findPrayer(prayerId) : part.meditation) ?? {};
+  const name = title.replace(/ \(.*\)$/, '');
+  const announcement =
+    position === 0 && part.meditation ? `${part.name}. ${part.meditation.title}.\n` : '';
+
+  return {
+    label: times > 1 ? t('guided.counted', { name, number: count, times }) : name,
+    text,
+    citation: prayerId ? undefined : part.meditation?.citation,
+    spoken: announcement + withoutMarks(text),
+  };
+}
