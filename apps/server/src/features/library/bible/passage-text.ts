@@ -7,6 +7,7 @@ import {
   type PassageVerse,
 } from '@parish/liturgy/scripture';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { correctVerse } from './corrections';
 import { acclamations } from './cuts/acclamations';
 import { refrains } from './cuts/refrains';
 import { withMarksAtGaps } from './marks-at-gaps';
@@ -27,15 +28,27 @@ export function passageText(
   bible: BibleExcerpt,
   language: Language,
 ): string | undefined {
-  const citation = parseCitation(passage.citation);
-  if (!citation) return latinResponses.get(passage.citation)?.[language];
+  const ranges = versesBeforeCuts(passage.citation, bible, language);
+  if (!ranges) return latinResponses.get(passage.citation)?.[language];
 
-  const ranges = versesCited(citation, bible);
+  const text = cutToForm(passage, ranges, language);
+
+  return withPunctuationPaired(withQuotationsPaired(text, language), language);
+}
+
+/** The corrected verses under each range of a citation, which are what a cut must fit. */
+export function versesBeforeCuts(
+  cited: string,
+  bible: BibleExcerpt,
+  language: Language,
+): PassageVerse[][] | undefined {
+  const citation = parseCitation(cited);
+  const ranges = citation && versesCited(citation, bible);
   if (!ranges) return undefined;
 
-  const text = cutToForm(passage, withMarksAtGaps(ranges, bible, language), language);
+  const corrected = ranges.map((verses) => verses.map((verse) => correctVerse(verse, language)));
 
-  return withQuotationsPaired(withPunctuationPaired(text, language), language);
+  return withMarksAtGaps(corrected, bible, language);
 }
 
 function cutToForm(passage: BiblePassage, ranges: PassageVerse[][], language: Language): string {

@@ -99,7 +99,7 @@ export const acclamations: Cuts = {
     en: 'Blessed is he … Lord + Blessed is the … coming',
     es: 'Bendito el que … Señor + Bendito el reino … viene',
   },
-  'Lk 1:28': { en: 'Rejoice … women', es: '¡Alégrate … mujeres' },
+  'Lk 1:28': { en: 'Hail, full … women', es: '¡Alégrate … mujeres' },
   'Lk 1:38': { en: 'Behold … word', es: 'He aquí … palabra' },
   'Lk 2:10-11': { en: 'I bring … Lord', es: 'les traigo una … el Señor' },
   'Lk 2:19': { en: 'Mary kept all …', es: 'María guardaba todas …' },

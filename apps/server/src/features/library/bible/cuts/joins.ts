@@ -113,7 +113,7 @@ export const joins: Record<string, Cuts> = {
   'Ez 16:1-15, 60, 63': { 'Ez 16:60': { en: '… everlasting covenant with you[,]' } },
   'Dn 3:25, 34-43': { 'Dn 3:34': { en: '[“]Don’t utterly deliver …', es: '[“]Por favor, no …' } },
   'Dn 5:1-6, 13-14, 16-17, 23-28': {
-    'Dn 5:23': { en: '[You] have lifted up …', es: '[Usted] se puso al …' },
+    'Dn 5:23': { en: '[You] have lifted up …', es: '[Usted] se alzó contra …' },
   },
   'Zep 3:14-18a': { 'Zep 3:17': { en: '… you with singing[,]', es: '… ti con cánticos[,]' } },
   'Mt 9:35-10:1, 5a, 6-8': { 'Mt 10:6': { en: '[“]go to the …', es: '[“Vayan] a las ovejas …' } },

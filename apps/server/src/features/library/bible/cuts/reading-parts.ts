@@ -248,7 +248,7 @@ export const readingParts: Cuts = {
   'Rv 11:19a': { en: '… in his temple.', es: '… en su templo.' },
   'Rv 12:6a': { en: '… prepared by God', es: '… preparado por Dios' },
   'Rv 12:10ab': { en: '… Christ has come', es: '… de su Cristo' },
-  'Rv 12:12a': { en: '… dwell in them.', es: '… habitáis en ellos.' },
+  'Rv 12:12a': { en: '… dwell in them.', es: '… habitan en ellos.' },
   'Rv 14:4b': { en: 'These are those who follow …', es: 'Estos son los que siguen …' },
   'Rv 19:9a': { en: '… of the Lamb.', es: '… bodas del Cordero' },
   'Rv 21:5a': { en: '… all things new.', es: '… todas las cosas' },

@@ -455,7 +455,6 @@ export const refrains: Cuts = {
   'Jon 2:7': { en: 'you have brought … God', es: 'tú, Señor mi … del hoyo' },
   'Zec 8:23': { en: 'God is with [us]', es: 'Dios está con [nosotros]' },
   'Mt 4:4': { en: 'Man shall … mouth', es: 'no sólo … Dios' },
-  'Mt 5:3': { es: '[Dichosos] los pobres de … Cielos' },
   'Mk 16:15': { en: 'Go into … News', es: 'Vayan por todo … el evangelio' },
   'Lk 1:32b': { en: 'The Lord God … David', es: 'El Señor Dios … David' },
   'Lk 1:49': { en: 'he who … name', es: 'el que … nombre' },

@@ -132,7 +132,7 @@ export const john: Cuts = {
   'Jn 15:9': jesusToDisciples('Even as the …', 'Como el Padre …'),
   'Jn 15:12': jesusToDisciples('This is my …', 'Este es mi …'),
   'Jn 15:18': jesusToDisciples('If the world …', 'Si el mundo …'),
-  'Jn 15:26': jesusToDisciples('When the Counselor …', 'Cuando venga el …'),
+  'Jn 15:26': jesusToDisciples('When the Advocate …', 'Cuando venga el …'),
   'Jn 16:5': jesusToDisciples('now I am …', 'ahora me voy …'),
   'Jn 16:12': jesusToDisciples('I still have …', 'Todavía tengo muchas …'),
   'Jn 16:16': jesusToDisciples('A little while …', 'Un poco de …'),

@@ -222,5 +222,5 @@ export const lawAndHistory: Cuts = {
   },
   '1 Mc 2:15': { en: 'the king’s officers …' },
   '1 Mc 4:36': { en: 'Judas and his …' },
-  '2 Mc 7:1': { en: 'seven brothers and …', es: 'agarraron a siete …' },
+  '2 Mc 7:1': { en: 'seven brothers and …', es: 'arrestaron a siete …' },
 };

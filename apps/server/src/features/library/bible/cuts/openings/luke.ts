@@ -41,7 +41,7 @@ export const luke: Cuts = {
   },
   'Lk 4:31': {
     en: '[Jesus] came down … was teaching [the people] on the Sabbath day,',
-    es: '[Jesús bajó] a Capernaúm … de Galilea. [Enseñaba a la gente] en sábado,',
+    es: '[Jesús bajó] a Cafarnaúm … de Galilea. [Enseñaba a la gente] en sábado,',
   },
   'Lk 4:38': { en: '[Jesus] rose up from …', es: '[Jesús se] levantó de la …' },
   'Lk 5:1': {

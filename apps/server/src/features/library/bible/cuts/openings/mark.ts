@@ -13,7 +13,7 @@ export const mark: Cuts = {
   'Mk 1:14': { en: 'after John was …' },
   'Mk 1:21': {
     en: '[Jesus and his disciples] went into Capernaum …',
-    es: '[Jesús y sus discípulos fueron] a Cafarnaún, y …',
+    es: '[Jesús y sus discípulos fueron] a Cafarnaúm, y …',
   },
   'Mk 1:29': {
     en: 'when [Jesus and his disciples] had come out …',
