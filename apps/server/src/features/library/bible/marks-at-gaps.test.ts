@@ -30,3 +30,9 @@ test('a speech that runs through a gap stays one speech', () => {
 
   expect(text).toBe('He said, “Go.\n\nGreet no one.”');
 });
+
+test('a speech that breaks off at a gap ends with a full stop', () => {
+  const text = reading('Nm 1:1, 3', ['He said, “Go;', 'take nothing.”', 'They went.']);
+
+  expect(text).toBe('He said, “Go.”\n\nThey went.');
+});

@@ -1,6 +1,8 @@
 import { joinVerses, type BibleExcerpt, type PassageVerse } from '@parish/liturgy/scripture';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { correctVerse } from './corrections';
 import { closeAt, quotationsOpenAfter } from './quotation-marks';
+import { withFullStop } from './sentences';
 
 /** A speech that ends or begins in verses that a citation skips gets its mark beside the gap. */
 export function withMarksAtGaps(
@@ -21,7 +23,10 @@ export function withMarksAtGaps(
       if (verse === range[0] && !/^[“‘«]/.test(text)) {
         text = begun.map(({ openingMark }) => openingMark).join('') + text;
       }
-      if (verse === range.at(-1)) text = closeAt(text, text.length, ended);
+      if (verse === range.at(-1) && ended.length > 0) {
+        const sentence = withFullStop(text);
+        text = closeAt(sentence, sentence.length, ended);
+      }
 
       return { ...verse, text };
     });
@@ -37,7 +42,7 @@ function quotationsAcross(
 ) {
   if (!last || !next) return undefined;
 
-  const verses = chaptersOf([last, next], bible);
+  const verses = chaptersOf([last, next], bible, language);
   const start = verses.findIndex(({ place }) => place === last.place) + 1;
   const end = verses.findIndex(({ place }) => place === next.place);
   if (end <= start) return undefined;
@@ -52,7 +57,11 @@ function quotationsAcross(
 }
 
 /** Only these chapters, so that the text does not depend on what else the excerpt holds. */
-function chaptersOf(verses: PassageVerse[], bible: BibleExcerpt): PassageVerse[] {
+function chaptersOf(
+  verses: PassageVerse[],
+  bible: BibleExcerpt,
+  language: Language,
+): PassageVerse[] {
   const chapters = new Set(verses.map(({ place }) => place.replace(/:.*/, '')));
 
   return [...chapters].flatMap((name) => {
@@ -60,6 +69,7 @@ function chaptersOf(verses: PassageVerse[], bible: BibleExcerpt): PassageVerse[]
 
     return (bible.get(book) ?? [])
       .filter(({ chapter }) => chapter === Number(number))
-      .map((verse) => ({ ...verse, place: `${name}:${String(verse.verse)}`, cited: '' }));
+      .map((verse) => ({ ...verse, place: `${name}:${String(verse.verse)}`, cited: '' }))
+      .map((verse) => correctVerse(verse, language));
   });
 }

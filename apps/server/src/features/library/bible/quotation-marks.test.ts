@@ -25,6 +25,7 @@ test.each([
     '“David said,\n‘The Lord said,\n“Sit.”’”',
     '“David said,\n‘The Lord said,\n“Sit.”’”',
   ],
+  ['a speech within a speech is marked once if it is all', '“‘Be holy.', '“Be holy.”'],
   ['single marks with none around them become double', 'You say, ‘Why?’', 'You say, “Why?”'],
   ['an inner speech that began earlier loses its mark', '“Be holy.’”', '“Be holy.”'],
   [
@@ -43,6 +44,7 @@ test.each([
     '“Salió.\n\n“Dijo: “Vayan”. Y fueron”.',
     '“Salió.\n\nDijo: ‘Vayan’. Y fueron”.',
   ],
+  ['a further sentence loses its opening mark', '“Oigan. “Sepan”.', '“Oigan. Sepan”.'],
   ['angle marks are paired', 'Jesús dijo: «Síganme.', 'Jesús dijo: «Síganme.»'],
   ['a further paragraph loses its closing mark', '«Pidan.\n\n»Busquen».', '«Pidan.\n\nBusquen».'],
   ['a mark after an s is not an apostrophe', '“Son ‘dioses’ todos”.', '“Son ‘dioses’ todos”.'],

@@ -25,14 +25,22 @@ interface Quotation {
  */
 export function withQuotationsPaired(passage: string, language: Language): string {
   const { text, open } = readQuotations(passage, language);
+  const paired = closeAt(text, text.length, open);
   let depth = 0;
 
-  return closeAt(text, text.length, open).replace(quotationMark[language], (mark) => {
+  return withoutDoubledPairs(paired, language).replace(quotationMark[language], (mark) => {
     if ('“‘'.includes(mark)) return depth++ % 2 === 0 ? '“' : '‘';
     if ('”’'.includes(mark)) return --depth % 2 === 0 ? '”' : '’';
 
     return mark;
   });
+}
+
+/** A speech that is nothing but another speech needs only one pair of marks. */
+function withoutDoubledPairs(text: string, language: Language): string {
+  return text.replace(/“‘([^‘]*?)’”/g, (doubled, words: string) =>
+    words.match(quotationMark[language])?.includes('’') ? doubled : `“${words}”`,
+  );
 }
 
 /** The quotations that are still open at the end of a text, outermost first. */
@@ -52,8 +60,8 @@ function readQuotations(passage: string, language: Language) {
     const depth = open.findLastIndex((outer) => outer.closingMark === (closingMark ?? piece));
 
     if (closingMark) {
-      // Each further paragraph of a speech repeats its opening mark, which would have no partner.
-      if (depth >= 0 && /[^,:\s]\n+$/.test(text)) {
+      // A long speech repeats its opening mark between sentences, where it has no partner.
+      if (depth >= 0 && /[.!?’\n]\s+$/.test(text)) {
         lastMarkAt = text.length;
         continue;
       }

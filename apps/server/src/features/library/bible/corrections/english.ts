@@ -62,6 +62,14 @@ export const englishCorrections: Correction[] = [
     },
   },
   {
+    reason: 'The marks do not show where a speech starts and ends.',
+    changes: {
+      'JER 26:18': { '“‘Zion': 'Zion' },
+      'DAG 6:26': { '“for he is': 'for he is' },
+      'DAG 13:40': { 'testify these things.': 'testify these things.”' },
+    },
+  },
+  {
     reason: 'A lector would stumble over this word.',
     changes: {
       'WIS 2:23': { everlastingness: 'eternity' },
