@@ -48,7 +48,7 @@ test('a page without text is at fault', () => {
 test.each([
   ['control characters', '\u0001\u0002\u0003\u0004 \u0005\u0006'],
   ['private-use characters', '\ue001\ue002\ue003\ue004\ue005'],
-  ['a lost ligature', 'The parish of\u0000ce is open.'],
+  ['a lost ligature that two words would fit', 'Bring a \u0000le to the hall.'],
   ['letters that spell nothing', 'Wkh sdulvk fkxufk zhofrphv doo ylvlwruv'],
 ])('a page with %s is garbled', (_, text) => {
   expect(faultOf([notice, run(text, 50, 300)])).toBe('garbled');
@@ -62,6 +62,12 @@ test.each([
   'RCIA, CCD and USCCB news',
 ])('"%s" is not garbled', (text) => {
   expect(faultOf([notice, run(text, 50, 300)])).toBeUndefined();
+});
+
+test('a lost ligature is restored where only one word fits', () => {
+  const spoiled = page([run('O\u0000ce hours are di\u0000erent for sta\u0000.', 50, 300)]);
+
+  expect(readPages([spoiled])).toEqual([['Office hours are different for staff.']]);
 });
 
 test('a month’s calendar is a grid', () => {

@@ -99,3 +99,53 @@ test('the bold names of a staff directory are not headings', () => {
 
   expect(blocksOf(runs).map(({ type }) => type)).toEqual(['paragraph']);
 });
+
+test('a large heading that is not bold keeps its last word', () => {
+  const runs = box(50, 100, ['Bereavement', 'Group'], { size: 14 });
+
+  expect(read([...runs, ...box(300, 300, notice)])).toContain('Bereavement Group');
+});
+
+test('an address after a colon at the end of a full line stays in its sentence', () => {
+  const lines = [
+    'Please send the names of those who',
+    'are coming to the office by Friday:',
+    'office@example.org',
+  ];
+
+  expect(read(box(50, 100, lines))).toEqual([lines.join(' ')]);
+});
+
+function centred(lines: [text: string, size: number][]) {
+  return lines.map(([text, size], index) =>
+    run(text, 200 - (text.length * size) / 4, 100 + 24 * index, { size }),
+  );
+}
+
+function headingsOf(lines: [text: string, size: number][]) {
+  const blocks = blocksOf([...centred(lines), ...box(50, 500, notice)]);
+
+  return blocks.filter(({ type }) => type === 'heading').map(({ text }) => text);
+}
+
+test('a centred notice in large type has only its largest line for a heading', () => {
+  const headings = headingsOf([
+    ['Join Us', 14],
+    ['Parish Picnic', 20],
+    ['Miller Park', 16],
+    ['Games for All Ages', 14],
+  ]);
+
+  expect(headings).toEqual(['Parish Picnic']);
+});
+
+test('a heading between a centred notice and its own text stays a heading', () => {
+  const headings = headingsOf([
+    ['Parish Picnic', 20],
+    ['Miller Park', 16],
+    ['Choir', 14],
+    ['We need more tenors.', 10],
+  ]);
+
+  expect(headings).toEqual(['Parish Picnic', 'Choir']);
+});

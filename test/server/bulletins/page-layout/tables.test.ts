@@ -78,3 +78,24 @@ test('a directory keeps each name on the line of its office', () => {
 
   expect(blocksOf(runs)[0]?.text).toBe('Bookkeeper · Ann Lee\nCustodian · Tom Ruiz');
 });
+
+const names = ['Rev. John Cole', 'Ann Lee', 'Tom Ruiz'];
+
+test('a box of names beside a box of offices is one directory', () => {
+  const runs = [
+    ...box(50, 100, ['Pastor', 'Secretary', 'Music Director']),
+    ...box(150, 100, names),
+  ];
+
+  expect(read(runs)).toEqual([
+    'Pastor = Rev. John Cole',
+    'Secretary = Ann Lee',
+    'Music Director = Tom Ruiz',
+  ]);
+});
+
+test('two columns of names are not paired', () => {
+  const others = ['Joan Park', 'Luis Vega', 'Mary Tran'];
+
+  expect(read([...box(50, 100, others), ...box(150, 100, names)])).toEqual([...others, ...names]);
+});

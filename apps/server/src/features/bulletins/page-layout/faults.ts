@@ -1,9 +1,10 @@
+import { areAdvertisements } from './advertisements';
 import { isGarbled } from './garbled';
 import { heightOf, isLevel, widthOf } from './geometry';
-import { isSameSize, lengthOf, type TextLine } from './items';
-import { pairsOf, shareOf, sum } from './lists';
+import { lengthOf, type TextLine } from './items';
+import { sum } from './lists';
 import type { PageContent, PageFault } from './page';
-import { contactDetail, startsMidSentence, startsWithDay } from './wording';
+import { startsWithDay } from './wording';
 
 const fewestCharacters = 20;
 
@@ -12,12 +13,6 @@ const fewestCharactersOnPictures = 150;
 
 const fewestDaysInGrid = 24;
 const fewestWeekdaysInGrid = 5;
-
-const fewestAdvertisementLines = 20;
-const fewestAdvertisers = 6;
-const shortestProseLine = 35;
-const trade =
-  /\b(advertis\w+|attorneys?|auto|dental|dentist\w*|funeral home|heating|inc|insurance|insured|landscaping|llc|plumbing|realt\w+|restaurante?|roofing|abogados?|funeraria|seguros|estimates)\b|% off/i;
 
 /** Takes the page's lines in the file's order. */
 export function faultOf(
@@ -29,7 +24,7 @@ export function faultOf(
   if (lacksText(page, lines)) return 'noText';
   if (isMonthGrid(lines)) return 'grid';
 
-  return !isFirst && isAdvertisements(page, lines) ? 'advertisements' : undefined;
+  return !isFirst && areAdvertisements(lines, page.pictures) ? 'advertisements' : undefined;
 }
 
 function lacksText({ width, height, pictures }: PageContent, lines: TextLine[]): boolean {
@@ -46,25 +41,5 @@ function isMonthGrid(lines: TextLine[]): boolean {
   const names = lines.filter(({ text }) => startsWithDay(text) || /^\p{L}{1,3}\.?$/u.test(text));
   return names.some(
     (name) => names.filter((other) => isLevel(name, other)).length >= fewestWeekdaysInGrid,
-  );
-}
-
-/** Advertisements have little prose, and each has its own sizes of type, logo and phone number. */
-function isAdvertisements({ pictures }: PageContent, lines: TextLine[]): boolean {
-  const prose = lines.filter(
-    ({ text }) => text.length >= shortestProseLine && startsMidSentence(text),
-  );
-  if (lines.length < fewestAdvertisementLines || prose.length > lines.length / 4) return false;
-
-  const contacts = lines.filter(({ text }) => contactDetail.test(text)).length;
-  const trades = lines.filter(({ text }) => trade.test(text)).length;
-  if (contacts >= fewestAdvertisers && trades >= fewestAdvertisers / 2) return true;
-
-  const isMotley = shareOf(pairsOf(lines), ([one, next]) => !isSameSize(one, next)) > 1 / 3;
-  const sizes = new Set(lines.map(({ size }) => size)).size;
-  return (
-    isMotley &&
-    sizes >= 2 * fewestAdvertisers &&
-    Math.max(contacts, pictures.length) >= fewestAdvertisers
   );
 }

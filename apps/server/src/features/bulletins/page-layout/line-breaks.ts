@@ -6,6 +6,7 @@ import {
   contactDetail,
   endsMidSentence,
   endsSentence,
+  firstWord,
   isInCapitals,
   lastWord,
   startsEntry,
@@ -101,7 +102,8 @@ function wrapsBeforeCapital(above: MeasuredLine, below: MeasuredLine, genre: Gen
   if (isOpen) return genre === 'prose' || isOpenPhrase(above) || startsListItem(above.text);
 
   const startsAfresh = isIndented(above, below) || (below.startsBold && !above.endsBold);
-  return !startsAfresh && !above.text.endsWith(':');
+  const opensList = above.text.endsWith(':') && !contactDetail.test(firstWord(below.text));
+  return !startsAfresh && !opensList;
 }
 
 /** A bold phrase within a sentence may fill a whole line, and is then no heading. */

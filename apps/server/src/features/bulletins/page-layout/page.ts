@@ -22,6 +22,7 @@ export interface Run extends Box {
 export interface Picture extends Box {
   /** Comes back as the `part` of the picture's piece. */
   part: string;
+  description?: string;
 }
 
 export interface PageContent {

@@ -12,6 +12,7 @@ interface Pair {
 const widestRowGap = 2;
 const furthestValue = 20;
 const longestLabel = 32;
+const fewestOffices = 3;
 
 /**
  * A schedule may be made of one text box of labels and another of values. This moves each value to
@@ -27,7 +28,9 @@ export function pairLists(lines: TextLine[]): TextLine[] {
     if (!first || first.value !== values[0]) continue;
 
     const labels = lists.find((list) => list.includes(first.label)) ?? [];
-    if (!arePaired(pairs, labels, values)) continue;
+    const followsLabels = lists[lists.indexOf(labels) + 1] === values;
+    const isDirectory = followsLabels && areOfficesAndNames(pairs, labels, values);
+    if (!isDirectory && !arePaired(pairs, labels, values)) continue;
 
     // A value's second line has no label beside it, and stays with the first.
     let { label } = first;
@@ -73,6 +76,19 @@ function arePaired(pairs: Pair[], labels: TextLine[], values: TextLine[]): boole
   if (areTimes) return !areValues && labels.length === pairs.length;
 
   return pairs.every(({ label }) => !tellsTime(label.text) && (areValues || awaitsValue(label)));
+}
+
+/** Offices, such as "Pastor", are mostly one word, and names are never. */
+function areOfficesAndNames(pairs: Pair[], offices: TextLine[], names: TextLine[]): boolean {
+  const isTitle = ({ text }: TextLine) => text.length <= longestLabel && /^\p{Lu}\D*$/u.test(text);
+  const isOneWord = ({ text }: TextLine) => !text.includes(' ');
+
+  return (
+    pairs.length >= fewestOffices &&
+    [offices, names].every((list) => list.length === pairs.length && list.every(isTitle)) &&
+    shareOf(offices, isOneWord) >= 1 / 2 &&
+    !names.some(isOneWord)
+  );
 }
 
 function isBareLabel(line: TextLine): boolean {

@@ -1,17 +1,16 @@
 import { plainLine } from '../pieces/pieces';
 import { hasCoverOnRight } from './booklet';
-import { cleanRuns } from './clean-runs';
-import { closeGaps } from './close-gaps';
 import { faultOf } from './faults';
 import { withoutUnreadable } from './garbled';
 import { boundsOf, turn } from './geometry';
 import { vocabularyOf } from './hyphens';
 import { type Figure, type TextLine, usualSize } from './items';
-import { joinRuns } from './join-runs';
+import { withLostLigatures } from './lost-ligatures';
 import type { Box, PageContent, PageReading, Picture, Reading } from './page';
 import { mendPageBreaks } from './page-breaks';
 import { readLines } from './read-lines';
 import { findRunningHeads, headerOf } from './running-heads';
+import { toLines } from './to-lines';
 import type { Usage } from './to-pieces';
 
 interface TurnedText {
@@ -52,12 +51,12 @@ export function readLayout(contents: PageContent[]): Reading {
 function withLines(content: PageContent): Page {
   const groups = [...Map.groupBy(content.runs, ({ angle }) => angle)].map(([angle, runs]) => ({
     angle,
-    lines: closeGaps(joinRuns(cleanRuns(runs))),
+    lines: toLines(runs),
   }));
 
   return {
     ...content,
-    lines: groups.find(({ angle }) => angle === 0)?.lines ?? [],
+    lines: withLostLigatures(groups.find(({ angle }) => angle === 0)?.lines ?? []),
     turned: groups.filter(({ angle }) => angle !== 0),
   };
 }
@@ -93,8 +92,8 @@ function readable(lines: TextLine[]): TextLine[] {
     .filter(({ text }) => /[^\s•_=*~-]/.test(text));
 }
 
-function pictureInset({ part, ...box }: Picture): Figure {
-  return { ...box, kind: 'inset', pieces: [{ kind: 'drawing', description: '', part }] };
+function pictureInset({ part, description = '', ...box }: Picture): Figure {
+  return { ...box, kind: 'inset', pieces: [{ kind: 'drawing', description, part }] };
 }
 
 /** Turned text is read by itself, and placed where it begins. */

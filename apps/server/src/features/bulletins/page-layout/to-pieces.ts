@@ -4,6 +4,7 @@ import { type Frame, lengthOf, standsOut, usualSize } from './items';
 import { looksAlike, splitAtTypedBreaks } from './line-breaks';
 import { isFull, type MeasuredLine } from './line-room';
 import { chunkWhile, pairsOf } from './lists';
+import { noticeDetails } from './notices';
 import { toPassages } from './passages';
 import { endsSentence, isInCapitals, startsEntry, startsListItem, startsWithTime } from './wording';
 
@@ -25,16 +26,26 @@ const longestEntry = 140;
 
 /** Takes frames in reading order. */
 export function toPieces(frames: Frame[], usage: Usage): Piece[] {
-  return toPassages(frames).flatMap(({ lines, figures }) => [
-    ...readPassage(lines, usage),
+  const passages = toPassages(frames).map(({ lines, figures }) => ({
+    byLook: paragraphsByLook(lines, usage),
+    figures,
+  }));
+  const paragraphs = passages.flatMap(({ byLook }) => byLook.flat());
+  const details = noticeDetails(paragraphs, usage.bodySize);
+
+  return passages.flatMap(({ byLook, figures }) => [
+    ...readPassage(byLook, details, usage),
     ...figures.flatMap(({ pieces }) => pieces),
   ]);
 }
 
-function readPassage(lines: MeasuredLine[], usage: Usage): Line[] {
-  const byLook = chunkWhile(splitAtTypedBreaks(lines), haveOneLook).map((alike) =>
+function paragraphsByLook(lines: MeasuredLine[], usage: Usage): Paragraph[][] {
+  return chunkWhile(splitAtTypedBreaks(lines), haveOneLook).map((alike) =>
     isOneHeading(alike.flat(), usage) ? [alike.flat()] : alike,
   );
+}
+
+function readPassage(byLook: Paragraph[][], details: Set<Paragraph>, usage: Usage): Line[] {
   const paragraphs = byLook.flat();
 
   const listed = byLook.filter((_, index) => !mayBeHeadings(byLook, index, usage)).flat();
@@ -44,8 +55,9 @@ function readPassage(lines: MeasuredLine[], usage: Usage): Line[] {
     const above = paragraphs[index - 1];
     const followsLineBreak =
       above !== undefined && Math.max(lengthOf(above), lengthOf(paragraph)) <= longestEntry;
+    const isNoHeading = plain.has(paragraph) || details.has(paragraph);
 
-    return { ...toLine(paragraph, usage), followsLineBreak, isNoHeading: plain.has(paragraph) };
+    return { ...toLine(paragraph, usage), followsLineBreak, isNoHeading };
   });
 }
 
@@ -77,11 +89,9 @@ function isOneHeading(lines: MeasuredLine[], { bodySize }: Usage): boolean {
 
     const isEntry = [above, below].some(({ text }) => startsEntry(text) || startsListItem(text));
     const isLarge = above.size >= headingScale * bodySize;
-    const standsOut = above.isBold || (isLarge && isInCapitals(above.text));
+    const readsOn = isInCapitals(above.text) || !below.text.includes(' ');
 
-    return (
-      standsOut && !isEntry && (isLarge || isInCapitals(above.text) || !below.text.includes(' '))
-    );
+    return !isEntry && (isLarge ? above.isBold || readsOn : above.isBold && readsOn);
   });
 }
 

@@ -1,4 +1,5 @@
 import { limits } from '@parish/contract';
+import { shorten } from '@parish/presentation';
 import type { PdfPage } from './read-pages';
 
 /** What a font gives if it does not say which letters it draws, and what symbol fonts give. */
@@ -18,12 +19,5 @@ export function pageWords({ text: pieces }: PdfPage): string {
   const readable = text.replace(unreadable, '');
   if (readable.length < text.length * 0.9) return '';
 
-  return cutAtWord(readable.replace(/\s+/g, ' ').trim());
-}
-
-function cutAtWord(words: string): string {
-  if (words.length <= limits.descriptionLength) return words;
-
-  const start = words.slice(0, limits.descriptionLength - 1).toWellFormed();
-  return `${start.replace(/ \S*$/, '')}…`;
+  return shorten(readable.replace(/\s+/g, ' ').trim(), limits.descriptionLength);
 }
