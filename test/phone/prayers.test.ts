@@ -4,13 +4,20 @@ import { addressOfPicture } from './support/bulletins';
 import { openApp, restartApp } from './support/open-app';
 import { guestsPhone } from './support/phone';
 import { given } from './support/server';
-import { openTab, setAirplaneMode, tap, typeInto } from './support/user';
+import { openTab, setAirplaneMode, setSwitch, tap, typeInto } from './support/user';
 
 // The server keeps its first reply in memory, so the publisher's work comes before any test.
 beforeAll(async () => {
   const painting = await given.artwork({ title: 'The Road to Emmaus' });
 
-  await given.prayer({ title: 'Abide with Us', artworkId: painting.id });
+  await given.prayer({ title: 'Abide with Us', artworkId: painting.id, occasions: ['night'] });
+
+  const { api } = await given.publisher();
+  await api.removePrayer({ id: 'act-of-faith', language: 'en' });
+  await api.editPrayer(
+    { id: 'before-study', language: 'en' },
+    { title: 'Before Study', text: 'Teach me, Lord.', artworkId: null, version: 0 },
+  );
 });
 
 test('the prayers are there on a first launch with no signal', async () => {
@@ -82,4 +89,47 @@ test('a link to an unknown prayer says so', async () => {
   await openApp({ device: guestsPhone(), at: '/prayers/unknown' });
 
   expect(await screen.findByText('This prayer is not in the library.')).toBeVisible();
+});
+
+test('a prayer that the publisher removed leaves the list', async () => {
+  await openApp({ device: guestsPhone(), at: '/pray' });
+
+  await screen.findByText('Abide with Us');
+
+  expect(screen.queryByText('Act of Faith')).toBeNull();
+});
+
+test('an occasion lists the publisher’s prayers among the traditional ones', async () => {
+  await openApp({ device: guestsPhone(), at: '/pray' });
+
+  await tap('tab', 'By occasion');
+  await tap('button', /^At night/);
+
+  expect(await screen.findByText('Abide with Us')).toBeVisible();
+  expect(screen.getByText('Night Prayer')).toBeVisible();
+});
+
+test('a prayer is credited to its author', async () => {
+  await openApp({ device: guestsPhone(), at: '/prayers/before-communion' });
+
+  expect(await screen.findByText('Saint Thomas Aquinas')).toBeVisible();
+});
+
+test('a prayer that the publisher reworded is no longer credited to its author', async () => {
+  await openApp({ device: guestsPhone(), at: '/prayers/before-study' });
+
+  await screen.findByText('Teach me, Lord.');
+
+  expect(screen.queryByText(/Aquinas/)).toBeNull();
+});
+
+test('Latin, once switched on, shows on the next prayer after a restart', async () => {
+  const device = await openApp({ device: guestsPhone(), at: '/prayers/hail-mary' });
+  await setSwitch('In Latin', true);
+
+  await restartApp(device);
+  await openTab('Pray');
+  await tap('button', 'Anima Christi');
+
+  expect(await screen.findByText('Corpus Christi, salva me.')).toBeVisible();
 });

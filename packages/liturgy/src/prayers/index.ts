@@ -1,7 +1,7 @@
 export { alphabetically, sortKeyOf } from './alphabet';
 export { readPrayerLine, withoutMarks, type PrayerLine } from './responses';
 export { mysteriesOn } from './rosary';
-export { searchPrayers } from './search';
+export { indexPrayers, searchPrayers } from './search';
 export {
   bundledArtworkIds,
   isTraditionalPrayer,

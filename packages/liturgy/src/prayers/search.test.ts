@@ -1,8 +1,13 @@
 import { expect, test } from 'vitest';
-import { searchPrayers, traditionalPrayers } from '.';
+import { indexPrayers, searchPrayers, traditionalPrayers } from '.';
+
+const indexes = {
+  en: indexPrayers(traditionalPrayers('en')),
+  es: indexPrayers(traditionalPrayers('es')),
+};
 
 const idsFound = (typed: string, language: 'en' | 'es' = 'en') =>
-  searchPrayers(traditionalPrayers(language), typed).map(({ id }) => id);
+  searchPrayers(indexes[language], typed).map(({ id }) => id);
 
 test.each([
   ['contricion', 'es', 'act-of-contrition'],

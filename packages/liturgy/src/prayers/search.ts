@@ -29,40 +29,62 @@ const sameWords = new Map([
   ['thine', 'your'],
 ]);
 
+/** A prayer with all that it is found by, as plain words. */
+interface Entry<Prayer> {
+  prayer: Prayer;
+  title: string;
+  names: string[][];
+  occasionWords: string[];
+  sourceWords: string[];
+  /** Each starts with a space, so that a phrase is matched only from the start of a word. */
+  texts: string[];
+}
+
+/** This reads every text, which is too slow to repeat for each letter that is typed. */
+export function indexPrayers<Prayer extends Searchable>(prayers: Prayer[]): Entry<Prayer>[] {
+  return prayers.map((prayer) => {
+    const latin = traditionalWording(prayer.id, 'la')?.text ?? '';
+
+    return {
+      prayer,
+      title: wordsOf(prayer.title).join(' '),
+      names: namesOf(prayer).map(keyWordsOf),
+      occasionWords: occasionWordsOf(prayer),
+      sourceWords: sourceWordsOf(prayer),
+      texts: [prayer.text, latin].map((text) => ` ${wordsOf(withoutMarks(text)).join(' ')}`),
+    };
+  });
+}
+
 /** Best first. Prayers that match equally well keep their order. */
-export function searchPrayers<Prayer extends Searchable>(
-  prayers: Prayer[],
-  typed: string,
-): Prayer[] {
+export function searchPrayers<Prayer>(index: Entry<Prayer>[], typed: string): Prayer[] {
   const phrase = wordsOf(typed).join(' ');
   const words = keyWordsOf(typed).filter((word) => !isUnfinishedWordForPrayer(word, phrase));
-  if (words.length === 0) return prayers;
 
-  return prayers
-    .map((prayer) => ({ prayer, rank: rankOf(prayer, words, phrase) }))
+  return index
+    .map((entry) => ({ prayer: entry.prayer, rank: rankOf(entry, words, phrase) }))
     .filter(({ rank }) => rank !== -1)
     .sort((a, b) => a.rank - b.rank)
     .map(({ prayer }) => prayer);
 }
 
 /** The place of the best way in which the prayer matches, or -1. */
-function rankOf(prayer: Searchable, words: string[], phrase: string): number {
-  const names = namesOf(prayer).map(keyWordsOf);
-  const sourceWords = sourceWordsOf(prayer);
-  const latin = traditionalWording(prayer.id, 'la')?.text ?? '';
-  const texts = [prayer.text, latin].map((text) => ` ${wordsOf(withoutMarks(text)).join(' ')}`);
+function rankOf(entry: Entry<unknown>, words: string[], phrase: string): number {
+  const { title, names, occasionWords, sourceWords, texts } = entry;
 
   // Without its spaces, "Padre nuestro" is also found as "padrenuestro".
   const runTogether = words.join('');
+  const isNamed = names.some((name) => name.join('') === runTogether);
   const hasEveryWord = (known: string[]) =>
     words.every((word) => known.some((each) => each.startsWith(word)));
 
   return [
-    names.some((name) => name.join('') === runTogether),
+    isNamed && title.includes(phrase),
+    isNamed,
     names.some((name) => name.join('').startsWith(runTogether)),
     names.some(hasEveryWord),
     texts.some((text) => text.startsWith(` ${phrase}`)),
-    hasEveryWord([...names.flat(), ...occasionWordsOf(prayer)]),
+    hasEveryWord([...names.flat(), ...occasionWords]),
     words.every((word) => sourceWords.includes(word)),
     texts.some((text) => text.includes(` ${phrase}`)),
   ].indexOf(true);

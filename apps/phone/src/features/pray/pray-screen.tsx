@@ -1,6 +1,6 @@
-import { searchPrayers } from '@parish/liturgy/prayers';
+import { indexPrayers, searchPrayers } from '@parish/liturgy/prayers';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, Chips } from '../../ui/chip';
@@ -33,6 +33,8 @@ export function PrayScreen() {
   });
 
   const isSearching = typed.trim() !== '';
+  const index = useMemo(() => (isSearching ? indexPrayers(prayers) : []), [isSearching, prayers]);
+  const listed = isSearching ? searchPrayers(index, typed) : prayers;
   const showsOccasions = view === 'occasions' && !isSearching;
 
   // The field is first, so that what it finds shows above the keyboard.
@@ -76,7 +78,7 @@ export function PrayScreen() {
       title={t('tabs.pray')}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       ListHeaderComponent={header}
-      data={showsOccasions ? [] : searchPrayers(prayers, typed)}
+      data={showsOccasions ? [] : listed}
       keyExtractor={(prayer) => prayer.id}
       renderItem={({ item }) => <PrayerRow prayer={item} />}
       ListEmptyComponent={
