@@ -34,6 +34,7 @@ export function pathOf(route: string, { parish, group, event, bulletin, message 
     bulletins: bulletin.id,
     messages: message.id,
     prayers: 'hail-mary',
+    occasions: 'dead',
   };
   const searches = {
     '/events/[id]': `?parishId=${parish.id}&date=2027-01-10&time=09:00`,
