@@ -31,6 +31,14 @@ test('a feast’s vigil says that it belongs to the evening before', async () =>
   expect(await screen.findByText(/celebrated on the evening before/)).toBeVisible();
 });
 
+test('a saint’s readings say which Common they are from', async () => {
+  await openApp({ at: '/readings/2027-01-05' });
+
+  await tap('tab', 'Optional readings');
+
+  expect(await screen.findByText(/From the Common of Pastors/)).toBeVisible();
+});
+
 test('Holy Saturday says that its readings are the Easter Vigil’s', async () => {
   await openApp({ at: '/readings/2027-03-27' });
 

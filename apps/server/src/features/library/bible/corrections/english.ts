@@ -64,9 +64,13 @@ export const englishCorrections: Correction[] = [
   {
     reason: 'The marks do not show where a speech starts and ends.',
     changes: {
+      'ISA 35:4': { 'and save you.': 'and save you.”' },
       'JER 26:18': { '“‘Zion': 'Zion' },
+      'EZK 36:24': { '“‘“For': 'For' },
+      'EZK 37:24': { '“‘“My': 'My' },
       'DAG 6:26': { '“for he is': 'for he is' },
       'DAG 13:40': { 'testify these things.': 'testify these things.”' },
+      'MAT 6:9': { '“‘Our Father': '‘Our Father' },
     },
   },
   {

@@ -183,7 +183,7 @@ export const spanishCorrections: Correction[] = [
       'JDG 6:13': { 'contado, diciendo:': 'contado? Ellos decían:' },
       '1SA 1:11': { 'cortará el cabello': 'cortará el cabello”.' },
       '1SA 1:16': { 'angustia y dolor': 'angustia y dolor”.' },
-      '2SA 7:7': { 'de cedro?’”.': 'de cedro?’?”' },
+      '2SA 7:7': { ': ‘¿Por qué no me han': ', por qué no me habían', 'cedro?’': 'cedro?' },
       '2SA 12:13': {
         'He pecado contra el Señor confesó': '“He pecado contra el Señor”, confesó',
         'respondió: El Señor': 'respondió: “El Señor',
@@ -199,6 +199,8 @@ export const spanishCorrections: Correction[] = [
       'DAG 6:26': { '“porque él es': 'porque él es' },
       'MAT 1:23': { 'Emanuel”.\nque es, interpretado,': 'Emanuel”,\nque significa' },
       'MAT 4:6': { 'y,\nEn sus manos': 'y:\n‘En sus manos' },
+      'MAT 5:37': { '“Sí”': '‘Sí’', '“No”': '‘No’' },
+      'MAT 9:6': { 'pecados, le dijo': 'pecados”, le dijo' },
       'MAT 10:7': { '“El Reino de los Cielos está cerca”': '‘El Reino de los Cielos está cerca’.' },
       'MAT 21:29': { '“No quiero”': '‘No quiero’' },
       'MAT 22:37': { '“Ama al': '“‘Ama al', 'tu mente”.': 'tu mente’.' },
