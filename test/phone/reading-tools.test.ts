@@ -52,6 +52,12 @@ test('"Read aloud" speaks the readings', async () => {
   ]);
 });
 
+test('a psalm shows its response first and after each stanza', async () => {
+  await openPsalmOfTwoStanzas();
+
+  expect(await screen.findAllByLabelText(`Response: ${response}`)).toHaveLength(3);
+});
+
 test('"Read aloud" repeats a psalm’s response after each stanza', async () => {
   const device = await openPsalmOfTwoStanzas();
 
@@ -65,7 +71,7 @@ test('"Read aloud" repeats a psalm’s response after each stanza', async () => 
 test('a shared psalm marks its response after each stanza', async () => {
   const device = await openPsalmOfTwoStanzas();
 
-  await tap('button', 'Share Responsorial Psalm');
+  await tap('button', 'Share Psalm');
 
   expect(device.shares[0]?.message).toContain(
     `R. ${response}\n\nOne stanza.\n\nR. ${response}\n\nAnother.\n\nR. ${response}`,
