@@ -2,14 +2,21 @@ import type { PassageVerse } from '@parish/liturgy/scripture';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Correction } from './correction';
 import { englishCorrections } from './english';
-import { spanishCorrections } from './spanish';
+import { errorsInSpanish } from './errors-in-spanish';
 import { slangInDaniel } from './slang-in-daniel';
 import { slangInTobitAndMaccabees } from './slang-in-tobit-and-maccabees';
 import { slangInWisdomAndBaruch } from './slang-in-wisdom-and-baruch';
+import { spanishCorrections } from './spanish';
 
 export const corrections: Record<Language, Correction[]> = {
   en: englishCorrections,
-  es: [...spanishCorrections, slangInDaniel, slangInTobitAndMaccabees, slangInWisdomAndBaruch],
+  es: [
+    ...spanishCorrections,
+    ...errorsInSpanish,
+    slangInDaniel,
+    slangInTobitAndMaccabees,
+    slangInWisdomAndBaruch,
+  ],
 };
 
 export function correctVerse(verse: PassageVerse, language: Language): PassageVerse {
