@@ -36,6 +36,7 @@ const knownDifferences = {
   '2024-01-08 second':
     'A Monday Baptism has one reading, as on the site in 2023. Acts 10 is our alternative.',
   '2024-01-15 acclamation': 'The site prints Hb (Habakkuk, which has no chapter 4) for Heb.',
+  '2024-09-15 first': "The site prints Is 50:5-9a. The bishops' calendar has Is 50:4c-9a.",
   '2025-01-24 acclamation':
     'The site prints 2 Cor 5:19-21 for the verse that is 5:19 on other days.',
   '2025-04-20 acclamation': easterVerse,

@@ -23,6 +23,18 @@ test('a Sunday has its five readings in order, each with text', async () => {
   ]);
 });
 
+test('Easter’s first reading leaves out the part of a verse that it does not cite', async () => {
+  const first = await readingOn('2027-03-28', 'first');
+
+  expect(first?.text).toMatch(/^Peter opened his mouth and said, “You yourselves know/);
+});
+
+test('a Gospel that begins inside a speech names its speaker', async () => {
+  const gospel = await readingOn('2027-02-11', 'gospel');
+
+  expect(gospel?.text).toMatch(/^Jesus said to his disciples: “The Son of Man must suffer/);
+});
+
 test('a psalm begins below its heading', async () => {
   const psalm = await readingOn('2027-02-10', 'psalm');
 

@@ -18,20 +18,15 @@ export async function findBiblePassages(
   language: Language,
   passages: BiblePassage[],
 ): Promise<BibleTextOf> {
-  const citations = passages.flatMap((passage) => parseCitation(inBible(passage).citation) ?? []);
+  const citations = passages.flatMap((passage) => parseCitation(passage.citation) ?? []);
   const excerpt = await readExcerpt(db, language, citations);
 
   const keyOf = ({ form, citation }: BiblePassage) => `${form} ${citation}`;
   const texts = new Map(
-    passages.map((passage) => [keyOf(passage), passageText(inBible(passage), excerpt, language)]),
+    passages.map((passage) => [keyOf(passage), passageText(passage, excerpt, language)]),
   );
 
   return (passage) => texts.get(keyOf(passage));
-}
-
-/** The lectionary cites the acclamation "This is my beloved Son" by its number in the Vulgate. */
-function inBible(passage: BiblePassage): BiblePassage {
-  return passage.citation === 'Mk 9:6' ? { ...passage, citation: 'Mk 9:7' } : passage;
 }
 
 async function readExcerpt(

@@ -28,10 +28,11 @@ export function passageText(
   bible: BibleExcerpt,
   language: Language,
 ): string | undefined {
-  const ranges = versesBeforeCuts(passage.citation, bible, language);
-  if (!ranges) return latinResponses.get(passage.citation)?.[language];
+  const citation = plainCitation(passage.citation);
+  const ranges = versesBeforeCuts(citation, bible, language);
+  if (!ranges) return latinResponses.get(citation)?.[language];
 
-  const text = cutToForm(passage, ranges, language);
+  const text = cutToForm({ ...passage, citation }, ranges, language);
 
   return withPunctuationPaired(withQuotationsPaired(text, language), language);
 }
@@ -51,10 +52,17 @@ export function versesBeforeCuts(
   return withMarksAtGaps(corrected, bible, language);
 }
 
-function cutToForm(passage: BiblePassage, ranges: PassageVerse[][], language: Language): string {
-  const citation = passage.citation.replace('cf. ', '');
+function plainCitation(citation: string): string {
+  // The lectionary cites the acclamation "This is my beloved Son" by its number in the Vulgate.
+  return citation === 'Mk 9:6' ? 'Mk 9:7' : citation.replace('cf. ', '');
+}
 
-  switch (passage.form) {
+function cutToForm(
+  { citation, form }: BiblePassage,
+  ranges: PassageVerse[][],
+  language: Language,
+): string {
+  switch (form) {
     case 'reading':
       return readingText(citation, ranges, language);
     case 'psalm':

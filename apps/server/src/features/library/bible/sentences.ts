@@ -7,9 +7,9 @@ export function endsSentence(text: string): boolean {
   return /[.!?][”’»"')\s]*$/.test(text);
 }
 
-/** A full stop takes the place of a weaker mark. */
+/** A full stop takes the place of a weaker mark, also inside closing quotation marks. */
 export function withFullStop(text: string): string {
-  const words = text.replace(/[,;:—\s]+$/, '');
+  const words = text.replace(/[,;:—\s]+$/, '').replace(/[,;:—](?=[”’]+$)/, '.');
 
   return endsSentence(words) ? words : `${words}.`;
 }

@@ -70,6 +70,10 @@ export const spanishCorrections: Correction[] = [
     changes: { '1CO 6:9': { 'los homosexuales': 'los hombres que se acuestan con hombres' } },
   },
   {
+    reason: 'A speech lacks its opening mark.',
+    changes: { 'ZEC 2:13': { '¡Que toda la': '“¡Que toda la' } },
+  },
+  {
     reason: 'The "Amén" that copyists added to a book is not read.',
     changes: {
       'MAT 28:20': { ' Amén.': '' },

@@ -35,6 +35,7 @@ export const acclamations: Cuts = {
     en: 'I wait for the LORD + I hope in his word + there is loving … the LORD',
     es: 'Esperé yo al Señor + en su palabra he esperado + en el Señor hay misericordia',
   },
+  'Is 33:22': { en: 'the LORD is our judge …', es: 'el Señor es nuestro juez …' },
   'Is 40:9-10': {
     en: 'lift up … strength + the Lord GOD … mighty one',
     es: 'levanta con … voz + el Señor Dios … poder',
@@ -101,6 +102,7 @@ export const acclamations: Cuts = {
   },
   'Lk 1:28': { en: 'Hail, full … women', es: '¡Alégrate … mujeres' },
   'Lk 1:38': { en: 'Behold … word', es: 'He aquí … palabra' },
+  'Lk 1:76': { en: 'you, child, will be …', es: 'tú, niño, serás …' },
   'Lk 2:10-11': { en: 'I bring … Lord', es: 'les traigo una … el Señor' },
   'Lk 2:19': { en: 'Mary kept all …', es: 'María guardaba todas …' },
   'Lk 2:32': {
@@ -252,6 +254,8 @@ export const acclamations: Cuts = {
     es: 'Dios estaba en Cristo … consigo mismo, [y] a nosotros nos confió …',
   },
   '2 Cor 6:2b': { en: 'Behold, now … salvation', es: 'este es el … la salvación' },
+  '2 Cor 8:9': { en: 'you know the grace …', es: 'ustedes ya conocen …' },
+  'Gal 6:14': { en: 'far be it from me …' },
   'Eph 1:17-18': {
     en: '[May] the Father of glory [enlighten] the eyes of [our] hearts[, that we] may know [the] hope of his calling',
     es: '[Que] el Padre glorioso [nos ilumine] los ojos del entendimiento, para que [conozcamos] la esperanza a la que [nos] ha llamado',

@@ -45,6 +45,7 @@ export const joins: Record<string, Cuts> = {
       es: '[David entonó este lamento: “]¡Tu gloria, oh …',
     },
   },
+  '2 Sm 7:1-5, 8b-12, 14a, 16': { '2 Sm 7:5': { en: '… me to dwell in?', es: '… viva en ella?' } },
   '2 Sm 7:4-5a, 12-14a, 16': {
     '2 Sm 7:12': { en: '[“]When your days …', es: '[“]Cuando se acaben …' },
   },
@@ -101,7 +102,13 @@ export const joins: Record<string, Cuts> = {
   'Sir 24:1-2, 8-12': {
     'Sir 24:8': { en: '[She says: “]the Creator of …', es: '[Ella dice: “]el Creador de …' },
   },
-  'Is 7:10-14; 8:10': { 'Is 8:10': { en: 'for God is …', es: 'porque Dios está …' } },
+  'Is 7:10-14; 8:10c': {
+    'Is 7:14': { en: '… his name Immanuel[,]', es: '… por nombre Emanuel[,]' },
+  },
+  'Is 7:10-14; 8:10': {
+    'Is 7:14': { en: '… his name Immanuel[,]', es: '… por nombre Emanuel[,]' },
+    'Is 8:10': { en: 'for God is …', es: 'porque Dios está …' },
+  },
   'Is 38:1-6, 21-22, 7-8': {
     'Is 38:7': {
       en: '[Isaiah answered: “]This shall be …',
@@ -141,6 +148,7 @@ export const joins: Record<string, Cuts> = {
     'Jn 4:15': { en: '… here to draw.', es: '… aquí a sacarla[.]' },
   },
   'Jn 9:1, 6-9, 13-17, 34-38': { 'Jn 9:6': { en: 'he spat on …', es: 'escupió en el …' } },
+  'Jn 14:15-16, 23b-26': { 'Jn 14:16': { en: '… with you forever', es: '… ustedes para siempre' } },
   'Jn 20:1a, 2-8': { 'Jn 20:2': { en: 'ran and came …', es: 'corrió y vino …' } },
   'Acts 6:8-10; 7:54-59': {
     'Acts 7:54': {
@@ -172,6 +180,7 @@ export const joins: Record<string, Cuts> = {
       es: '[El Señor me dijo: “]Al ángel de …',
     },
   },
+  'Rv 3:14b, 20-22': { 'Rv 3:20': { en: '[“]Behold, I stand …', es: '[“]He aquí que …' } },
   'Rv 18:1-2, 21-23; 19:1-3, 9a': {
     'Rv 19:9a': { en: '[The angel] said to … the Lamb.', es: '[El ángel me] dijo … del Cordero' },
   },

@@ -1,4 +1,4 @@
-import type { Cuts } from './cut';
+import { whole, type Cuts } from './cut';
 
 /** Each refrain that is less than its verses. */
 export const refrains: Cuts = {
@@ -36,6 +36,7 @@ export const refrains: Cuts = {
   'Ps 13:6a': { en: 'I trust … kindness', es: 'yo confío en … gran amor' },
   'Ps 15:1a': { en: 'LORD … sanctuary?', es: 'Señor … santuario?' },
   'Ps 15:1b': { en: 'Who shall live … hill?', es: '¿Quién podrá vivir … monte santo?' },
+  'Ps 16:1b': { en: whole, es: whole },
   'Ps 16:5': { en: 'The LORD [is] my portion … cup', es: 'Señor, tú eres … mi copa' },
   'Ps 16:5a': { en: 'The LORD [is] my portion … cup', es: 'Señor, tú eres … mi copa' },
   'Ps 16:11a': { en: 'You will show … life', es: 'Me mostrarás … vida' },
@@ -70,6 +71,7 @@ export const refrains: Cuts = {
     es: '¡Ábranse, puertas eternas … la gloria!',
   },
   'Ps 24:8': { en: '… strong and mighty', es: '… fuerte y valiente!' },
+  'Ps 25:1b': { en: whole, es: whole },
   'Ps 25:4': { en: 'Show me … LORD', es: 'Muéstrame … caminos' },
   'Ps 25:4a': { en: 'Show me … LORD', es: 'Muéstrame … caminos' },
   'Ps 25:6a': { en: 'LORD … mercies', es: 'Acuérdate, Señor, de … gran amor' },
@@ -301,6 +303,7 @@ export const refrains: Cuts = {
   'Ps 106:1a': { en: 'Give thanks … good', es: 'Den gracias al … es bueno' },
   'Ps 106:1b': { en: 'Give thanks … good', es: 'Den gracias al … es bueno' },
   'Ps 106:4a': { en: 'Remember … people', es: 'Acuérdate … pueblo' },
+  'Ps 107:1b': { en: whole, es: whole },
   'Ps 109:26b': { en: 'Save me … kindness', es: 'Sálvame de acuerdo … amor inagotable' },
   'Ps 110:4b': { en: 'You are … Melchizedek', es: 'Tú eres … Melquisedec' },
   'Ps 111:2': { en: 'The LORD’s … great', es: 'Las obras del … son impresionantes' },
@@ -342,6 +345,7 @@ export const refrains: Cuts = {
   'Ps 119:68b': { en: 'Teach … statutes', es: 'enséñame tus decretos' },
   'Ps 119:77a': { en: 'Let your … live', es: 'Muéstrame tu compasión … siga viviendo' },
   'Ps 119:88': { en: '… your loving kindness', es: '… tu amor inagotable' },
+  'Ps 119:89a': { en: whole, es: '… palabra es eterna' },
   'Ps 119:97': { en: 'How I … law!', es: '¡Cuánto amo tu ley!' },
   'Ps 119:97a': { en: 'How I … law!', es: '¡Cuánto amo tu ley!' },
   'Ps 119:103a': { en: 'How sweet … taste', es: '¡Qué dulces son … mi paladar!' },
@@ -394,6 +398,7 @@ export const refrains: Cuts = {
   'Ps 141:2a': { en: 'Let my … incense', es: 'Que mi oración … el incienso' },
   'Ps 144:1': { en: 'Blessed … rock', es: 'Bendito … roca' },
   'Ps 144:1b': { en: 'Blessed … rock', es: 'Bendito … roca' },
+  'Ps 145:1b': { en: 'I will praise your name …', es: 'Alabaré tu nombre …' },
   'Ps 145:8a': { en: 'The LORD is gracious [and] merciful', es: 'El Señor es … y compasivo' },
   'Ps 145:12': {
     en: '[Your saints] make known [the] glory of [your] kingdom',

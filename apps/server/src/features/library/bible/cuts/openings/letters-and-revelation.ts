@@ -211,6 +211,7 @@ export const lettersAndRevelation: Cuts = {
   'Heb 10:19': { en: 'Having[,] brothers, boldness to …', es: 'hermanos, teniendo libertad …' },
   'Heb 10:32': { en: 'remember the former …', es: 'recuerden los días …' },
   'Heb 11:1': { en: 'faith is assurance …', es: 'la fe es …' },
+  'Heb 11:32': { es: '[¿Qué] más digo? Porque …' },
   'Heb 12:1': { en: 'let’s also, seeing …', es: 'nosotros también, teniendo …' },
   'Heb 12:4': { es: 'aún no han …' },
   'Heb 12:5': { es: 'han olvidado la …' },
@@ -232,6 +233,7 @@ export const lettersAndRevelation: Cuts = {
   },
   '1 Pt 1:17': { es: 'si invocan como …' },
   '1 Pt 1:18': { en: '[You know] that you were …', es: '[Ustedes saben] que han sido …' },
+  '1 Pt 2:2': { en: '[As] newborn babies, long …', es: '[Deseen] con ansias la …' },
   '1 Pt 2:4': {
     en: 'Come to [the Lord,] a living stone …',
     es: 'Acérquense [al Señor,] piedra viva, rechazada …',
