@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import { openApp, restartApp } from './support/open-app';
 import { guestsPhone } from './support/phone';
 import { given } from './support/server';
@@ -15,6 +15,9 @@ beforeAll(async () => {
   await api.editPrayer({ id: 'our-father', language: 'en' }, edit);
   await api.removePrayer({ id: 'fatima-prayer', language: 'en' });
 });
+
+const usualScreen = Dimensions.get('window');
+beforeEach(() => Dimensions.set({ window: usualScreen }));
 
 async function tapOn(times: number) {
   for (let count = 0; count < times; count += 1) {
@@ -110,6 +113,16 @@ test('VoiceOver is told each bead', async () => {
 
   const [said] = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.lastCall;
   expect(said).toMatch(/^Hail Mary, 2\sof\s10$/);
+});
+
+test('at twice the size of text, a bead’s prayer has the page to itself', async () => {
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } });
+  await openFirstMystery();
+
+  await tapOn(2);
+
+  expect(await screen.findByText(/^Hail Mary, full of grace/)).toBeVisible();
+  expect(screen.queryByText('First Luminous Mystery')).toBeNull();
 });
 
 test('the screen stays lit while praying', async () => {

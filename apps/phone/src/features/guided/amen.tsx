@@ -11,6 +11,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { usePrayers } from '../prayers/use-prayers';
 import { IllustratedPage } from './illustrated-page';
+import { Illustration } from './illustration';
 
 const oftenAdded: Partial<Record<Devotion, string>> = {
   rosary: 'litany-of-loreto',
@@ -32,7 +33,7 @@ export function Amen({ title, order, glass, devotion }: Props) {
 
   return (
     <Frame title={title}>
-      <IllustratedPage artworkId={order.artworkId} glass={glass}>
+      <IllustratedPage illustration={<Illustration artworkId={order.artworkId} glass={glass} />}>
         <Ornament />
         <LiveText role="heading" variant="display" style={styles.centred}>
           {t('guided.amen')}

@@ -17,6 +17,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { IllustratedPage } from './illustrated-page';
+import { Illustration } from './illustration';
 import { usePlace } from './use-place';
 import { useTodaysMysteries } from './use-todays-mysteries';
 
@@ -47,6 +48,7 @@ export function Cover({
   const place = usePlace(devotion);
   const todaysSet = useTodaysMysteries();
   const isRosary = devotion === 'rosary';
+  const startsOver = isRosary ? place?.set === set : place !== undefined;
 
   const contents = stepsOf(order).flatMap(({ part, position }, index) =>
     position === 0 && part.meditation
@@ -56,7 +58,7 @@ export function Cover({
 
   return (
     <Frame title={title}>
-      <IllustratedPage artworkId={order.artworkId} glass={glass}>
+      <IllustratedPage illustration={<Illustration artworkId={order.artworkId} glass={glass} />}>
         <View style={{ gap: space.l, paddingBottom: insets.bottom }}>
           <View style={{ gap: space.xs }}>
             {isRosary && (
@@ -89,7 +91,7 @@ export function Cover({
             )}
             <Button
               variant={place ? 'outlined' : 'filled'}
-              label={place ? t('guided.beginAgain') : t('guided.begin')}
+              label={startsOver ? t('guided.beginAgain') : t('guided.begin')}
               onPress={() => onBegin({ set, index: 0 })}
             />
             {children}

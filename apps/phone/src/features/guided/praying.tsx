@@ -1,30 +1,26 @@
 import { spellOutCitation } from '@parish/liturgy/book-names';
 import { stepsOfPart, type Order, type Step } from '@parish/liturgy/guided';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../data/use-services';
 import type { Haptic } from '../../device/device';
 import { useLanguage } from '../../i18n/use-language';
 import { IconButton } from '../../ui/icon-button';
-import { LiveText } from '../../ui/live-text';
 import { Frame } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { space, touchTarget, useTheme } from '../../ui/theme';
+import { space } from '../../ui/theme';
 import { PrayerText } from '../prayers/prayer-text';
 import { useKeepAwake } from '../reading-tools/use-keep-awake';
-import { Beads } from './beads';
+import { BeadBar } from './bead-bar';
 import { IllustratedPage } from './illustrated-page';
-import { Progress } from './progress';
+import { Illustration } from './illustration';
 import { useLeadingVoice } from './use-leading-voice';
 import { useStepWords } from './use-step-words';
 
 const breathMs = 600;
 const reflectionMs = 4000;
-
-// The bar does not scroll, so it must leave the prayer some room.
-const mostLabelGrowth = 1.4;
+const roomyHeight = 480;
 
 interface Props {
   title: string;
@@ -49,11 +45,13 @@ export function Praying({
 }: Props) {
   const { t } = useTranslation();
   const { device } = useServices();
-  const theme = useTheme();
-  const insets = useSafeAreaInsets();
   const language = useLanguage();
   const { label, text, citation, spoken } = useStepWords(step);
   const { part } = step;
+
+  // With little room, the picture and the heading show once, and then leave the page to the prayers.
+  const { height, fontScale } = useWindowDimensions();
+  const showsSubject = step.position === 0 || height / fontScale >= roomyHeight;
 
   useKeepAwake();
   useLeadingVoice({
@@ -75,9 +73,6 @@ export function Praying({
     onMove(index - 1);
   }
 
-  // A screen reader would talk over the voice.
-  const Label = isLeading ? Text : LiveText;
-
   return (
     <Frame
       title={title}
@@ -91,19 +86,23 @@ export function Praying({
       }
     >
       <IllustratedPage
-        artworkId={part.artworkId}
-        glass={glass}
-        number={part.number}
+        illustration={
+          showsSubject && (
+            <Illustration flexible artworkId={part.artworkId} glass={glass} number={part.number} />
+          )
+        }
         step={{ index, onTap: next }}
       >
-        <View accessible role="heading">
-          <Text variant="rubric" tone="accent">
-            {part.meditation ? part.name : order.title}
-          </Text>
-          <Text variant="headline">{part.meditation?.title ?? part.name}</Text>
-        </View>
+        {showsSubject && (
+          <View accessible role="heading">
+            <Text variant="rubric" tone="accent">
+              {part.meditation ? part.name : order.title}
+            </Text>
+            <Text variant="headline">{part.meditation?.title ?? part.name}</Text>
+          </View>
+        )}
         {/* Reanimated skips the fade for someone who has asked for reduced motion. */}
-        <Animated.View key={index} entering={FadeIn} style={styles.words}>
+        <Animated.View key={index} entering={FadeIn} style={{ gap: space.m }}>
           <PrayerText text={text} selectable={false} />
           {citation !== undefined && (
             <View>
@@ -122,26 +121,14 @@ export function Praying({
           )}
         </Animated.View>
       </IllustratedPage>
-      <Pressable
-        accessible={false}
-        android_disableSound
-        onPress={next}
-        style={{ backgroundColor: theme.raised, paddingBottom: insets.bottom }}
-      >
-        <Progress order={order} step={step} />
-        <Beads step={step} />
-        <View style={styles.controls}>
-          <View style={styles.back}>
-            {index > 0 && (
-              <IconButton icon="chevron-back" label={t('guided.previous')} onPress={back} />
-            )}
-          </View>
-          <Label variant="label" maxFontSizeMultiplier={mostLabelGrowth} style={styles.label}>
-            {label}
-          </Label>
-          <IconButton icon="chevron-forward" label={t('guided.next')} onPress={next} />
-        </View>
-      </Pressable>
+      <BeadBar
+        order={order}
+        step={step}
+        label={label}
+        isLeading={isLeading}
+        onBack={index > 0 ? back : undefined}
+        onNext={next}
+      />
     </Frame>
   );
 }
@@ -152,15 +139,3 @@ function hapticAfter({ part, position, count, times }: Step): Haptic {
 
   return position === stepsOfPart(part).length - 1 ? 'firm' : 'light';
 }
-
-const styles = StyleSheet.create({
-  words: { gap: space.m },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.s,
-    paddingBottom: space.xs,
-  },
-  back: { width: touchTarget },
-  label: { flex: 1, textAlign: 'center' },
-});

@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
 import { usePrayers } from '../prayers/use-prayers';
 
+// A sentence's lines run on, so that the Our Father fits under its painting without a scroll.
+const breakInSentence = /([,;])\n(?![VR]\. )/g;
+
 export function useStepWords({ part, position, prayerId, count, times }: Step) {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -20,7 +23,7 @@ export function useStepWords({ part, position, prayerId, count, times }: Step) {
 
   return {
     label: times > 1 ? t('guided.counted', { name, number: count, times }) : name,
-    text,
+    text: text.replace(breakInSentence, '$1 '),
     citation: prayerId ? undefined : part.meditation?.citation,
     spoken: announcement + withoutMarks(text),
   };
