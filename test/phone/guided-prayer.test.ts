@@ -8,7 +8,11 @@ import { leaveApp, setSwitch, tap } from './support/user';
 
 // The server keeps its first reply in memory, so the publisher's work comes before any test.
 beforeAll(async () => {
-  await given.artwork({ id: 'art-christmas-baptism-of-christ', credit: 'Piero della Francesca' });
+  await given.artwork({
+    id: 'art-christmas-baptism-of-christ',
+    title: 'The Baptism',
+    credit: 'Piero della Francesca',
+  });
 
   const { api } = await given.publisher();
   const edit = { title: 'Our Father', text: 'Our Father, as edited.', artworkId: null, version: 0 };
@@ -43,7 +47,7 @@ async function beLedFromFirstHailMary() {
 test('Pray offers the Rosary with the day’s mysteries', async () => {
   await openApp({ at: '/pray' });
 
-  await tap('button', /^Holy Rosary.*The Luminous Mysteries/);
+  await tap('button', /The Luminous Mysteries/);
 
   expect(await screen.findByRole('radio', { name: 'Luminous' })).toBeChecked();
 });
@@ -70,6 +74,14 @@ test('a mystery’s painting is credited', async () => {
   await openFirstMystery();
 
   expect(await screen.findByText('Piero della Francesca')).toBeVisible();
+});
+
+test('a painting that cannot be loaded is not credited', async () => {
+  await openFirstMystery();
+
+  await fireEvent(await screen.findByLabelText('The Baptism'), 'error', { nativeEvent: {} });
+
+  expect(screen.queryByText('Piero della Francesca')).toBeNull();
 });
 
 test('a tap on the words moves on, to the prayer as the publisher words it', async () => {

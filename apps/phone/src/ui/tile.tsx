@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { radius, space, useIsCramped, useTheme } from './theme';
 import { Touchable } from './touchable';
+
+// Any narrower, and a word such as "Misericordia" would break in half a row.
+const leastWidthForTwo = 350;
 
 interface Props {
   icon: IconName;
@@ -17,6 +20,8 @@ interface Props {
 export function Tile({ icon, title, detail, featured = false, onPress }: Props) {
   const theme = useTheme();
   const isCramped = useIsCramped();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsTwo = width / fontScale >= leastWidthForTwo;
 
   return (
     <Touchable
@@ -24,7 +29,7 @@ export function Tile({ icon, title, detail, featured = false, onPress }: Props) 
       style={[
         styles.tile,
         {
-          flexBasis: featured || isCramped ? '100%' : '40%',
+          flexBasis: featured || !fitsTwo ? '100%' : '40%',
           backgroundColor: featured ? theme.tint : theme.raised,
           borderColor: theme.hairline,
         },

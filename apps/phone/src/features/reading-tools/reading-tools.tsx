@@ -4,7 +4,6 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../data/use-services';
-import { useErrorToast } from '../../i18n/use-error-message';
 import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
@@ -62,8 +61,8 @@ export function ReadingTools({ spoken, language }: Props) {
 
 /** The voice stops when the text leaves the screen. */
 function useReadAloud(text: string, language: Language) {
-  const { speech } = useServices().device;
-  const showError = useErrorToast();
+  const { t } = useTranslation();
+  const { speech, toast } = useServices().device;
   const [isReading, setIsReading] = useState(false);
 
   useFocusEffect(useCallback(() => () => speech.stop(), [speech]));
@@ -72,7 +71,7 @@ function useReadAloud(text: string, language: Language) {
     setIsReading(true);
     speech
       .speak(text, language)
-      .catch(showError)
+      .catch(() => toast(t('errors.noVoice'), 'error'))
       .finally(() => setIsReading(false));
   }
 
