@@ -142,6 +142,7 @@ export const errorsInSpanish: Correction[] = [
       '2SA 24:14': { 'aprieto! respondió David.': 'aprieto! —respondió David—.' },
       '1KI 19:4': { '! exclamó.': '! —exclamó—.' },
       '1KI 21:20': { 'encontrado respondió Elías,': 'encontrado —respondió Elías—,' },
+      'PSA 68:32': { 'al Señor —': 'al Señor,' },
       'EZK 12:9': { 'rebelde: ‘¿Qué estás haciendo?’.': 'rebelde, qué estás haciendo?' },
       'DAG 6:26': { '“porque él es': 'porque él es' },
       'MAT 1:23': { 'Emanuel”.\nque es, interpretado,': 'Emanuel”,\nque significa' },
