@@ -68,6 +68,7 @@ export const serverFolders = {
     'calendar-import',
     'special-days',
     'intentions',
+    'bulletin-schedules',
     'checks',
     'time-reports',
     'feed',

@@ -20,3 +20,4 @@ export * from './shorten';
 export * from './sms-consent';
 export * from './standing-notes';
 export * from './street-address';
+export * from './week-rows';

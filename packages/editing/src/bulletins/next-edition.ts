@@ -2,9 +2,14 @@ import type { Client } from '@parish/client';
 import type { Block, Bulletin, Edition, ScheduleRow } from '@parish/contract';
 import { addDays, datesBetween, daysBetween, sundayOnOrAfter } from '@parish/liturgy/dates';
 import { languages } from '@parish/liturgy/vocabulary';
-import { dayLabel, timeCategoryNames, withoutIntentionLines } from '@parish/presentation';
+import {
+  freshRowsFor,
+  dayLabel,
+  timeCategoryNames,
+  withoutIntentionLines,
+} from '@parish/presentation';
 import { fillSchedule, lastingRows } from './calendar-schedule';
-import { fetchWeek, freshRowsFor } from './week-schedule';
+import { fetchWeek } from './week-schedule';
 
 /**
  * The same blocks on the same weekday, in the first later week that has not passed. The title, cover,

@@ -1,13 +1,14 @@
 import type { Client } from '@parish/client';
 import { listsAnotherWeek, NewBulletin, type Block, type ScheduleWeek } from '@parish/contract';
 import type { Language } from '@parish/liturgy/vocabulary';
+import { freshRowsFor } from '@parish/presentation';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { fillSchedule, losesTypedRows, moveSchedule } from './calendar-schedule';
 import type { DraftBlock, EditionDraft } from './edition-draft';
 import type { OpenEdition } from './edition-store';
-import { fetchWeek, fetchWeekRows, freshRowsFor, type ParishWeek } from './week-schedule';
+import { fetchWeek, fetchWeekRows, type ParishWeek } from './week-schedule';
 
 interface Options {
   api: Client;

@@ -86,9 +86,10 @@ function CopyDialog({ bulletin, store, others, onClose }: Props) {
         </Stack>
       </Checkbox.Group>
 
-      {blocks.some(({ type }) => type === 'schedule') && (
+      {blocks.some(({ type, week }) => type === 'schedule' && !week) && (
         <Alert role="note" variant="default">
-          Its schedules are copied as they are, with the times and Mass intentions of {parishName}.
+          A schedule that was typed or imported is copied as it is, with the times and Mass
+          intentions of {parishName}.
         </Alert>
       )}
 

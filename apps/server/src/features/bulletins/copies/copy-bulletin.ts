@@ -7,6 +7,7 @@ import type { Context } from '../../../context';
 import { takeAdvisoryLock } from '../../../db/advisory-lock';
 import { inTransaction } from '../../../db/in-transaction';
 import { Refusal } from '../../../refusal';
+import { withOwnTimes } from '../../schedule/bulletin-schedules/calendar-rows';
 import { checkVersion, recordBulletinActivity } from '../editions/change-bulletin';
 import { createBulletin, saveBulletin, writtenText } from '../editions/edit-bulletins';
 import { publishBulletin } from '../editions/publish-bulletin';
@@ -74,7 +75,8 @@ async function copyToParish(
     if (isSource || isEdited || wouldGoPublic) return { ...earlier, wasLeftAlone: true };
   }
 
-  const edition = await copyPictureRows(transaction, bulletin, uploads, parishId);
+  const blocks = await withOwnTimes(transaction, { parishId, blocks: bulletin.blocks });
+  const edition = await copyPictureRows(transaction, { ...bulletin, blocks }, uploads, parishId);
   let copy = earlier
     ? await saveBulletin(transaction, caller, earlier.id, { ...edition, version: earlier.version })
     : await createBulletin(transaction, caller, parishId, edition);

@@ -15,6 +15,7 @@ import { rowsPerPage, toPage } from '../../../db/paging';
 import { Refusal } from '../../../refusal';
 import { selectArt, toArtwork } from '../../library/art/library';
 import { getParish } from '../../parishes/details/get-parish';
+import { withCurrentTimes } from '../../schedule/bulletin-schedules/calendar-rows';
 
 type Listing = PageQuery & { withDrafts: boolean };
 type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
@@ -65,7 +66,8 @@ export async function getPublishedBulletin(context: Context, id: string): Promis
   const bulletin = await getBulletin(context, id);
   if (bulletin.status !== 'published') throw noSuchBulletin();
 
-  return { ...bulletin, pages: pagesForReaders(bulletin) };
+  const blocks = await withCurrentTimes(context, bulletin);
+  return { ...bulletin, blocks, pages: pagesForReaders(bulletin) };
 }
 
 export async function listBulletins(

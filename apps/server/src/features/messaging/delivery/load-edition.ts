@@ -3,11 +3,13 @@ import { sql, type NotNull } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../../context';
 import { selectArt, toArtwork } from '../../library/art/library';
+import { withCurrentTimes } from '../../schedule/bulletin-schedules/calendar-rows';
 
 export type MailedEdition = NonNullable<Awaited<ReturnType<typeof loadEdition>>>;
 
 /** A published edition as it now stands, so that the copies still to go have its corrections. */
-export async function loadEdition({ db }: Context, messageId: string) {
+export async function loadEdition(context: Context, messageId: string) {
+  const { db } = context;
   const cover = selectArt(db).where('artworks.id', '=', sql<string>`bulletins.cover_art_id`);
   const pageUrls = sql<string[]>`jsonb_path_query_array(pages, '$[*].imageUrl')`;
 
@@ -15,11 +17,12 @@ export async function loadEdition({ db }: Context, messageId: string) {
     .selectFrom('messages')
     .innerJoin('bulletins', 'bulletins.id', 'messages.bulletinId')
     .select(['bulletins.id', 'bulletins.title', 'editionDate', jsonObjectFrom(cover).as('cover')])
-    .select([sql<Block[]>`blocks`.as('blocks'), pageUrls.as('pageUrls')])
+    .select(['bulletins.parishId', sql<Block[]>`blocks`.as('blocks'), pageUrls.as('pageUrls')])
     .where('messages.id', '=', messageId)
     .where('publishedAt', 'is not', null)
     .$narrowType<{ editionDate: NotNull; cover: NotNull }>()
     .executeTakeFirst();
+  if (!row) return undefined;
 
-  return row && { ...row, cover: toArtwork(row.cover) };
+  return { ...row, cover: toArtwork(row.cover), blocks: await withCurrentTimes(context, row) };
 }

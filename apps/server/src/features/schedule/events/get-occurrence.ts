@@ -1,11 +1,11 @@
-import { massKeyOf, type StaffOccurrence, takesIntention } from '@parish/contract';
+import type { StaffOccurrence } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import { Refusal } from '../../../refusal';
 import { listChurches } from '../../parishes/churches/churches';
 import { toOccurrence } from './list-occurrences';
 import { loadSlotsWithCopies } from './load-slots';
-import { loadIntentionTexts } from './masses';
+import { intentionOf, loadIntentionTexts } from './masses';
 import { withSeriesEnd } from './piece-ends';
 import { loadPieces, toStaffSeries } from './pieces';
 import { givesStart } from './recurrence';
@@ -32,7 +32,7 @@ export async function getOccurrence(
   if (!occurrence) throw noOccurrenceAt(originalStart);
 
   const intentions = await loadIntentionTexts(context.db, [event.parishId], span);
-  if (takesIntention(occurrence)) occurrence.intention = intentions.get(massKeyOf(occurrence));
+  occurrence.intention = intentionOf(occurrence, intentions);
 
   const pieces = await loadPieces(context.db, event);
   const { localStart, localEnd, rrule } = withSeriesEnd(pieceFrom(event, originalStart), pieces);

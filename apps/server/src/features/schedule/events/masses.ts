@@ -60,3 +60,7 @@ export function massColumnsOf(mass: Occurrence) {
   };
 }
 export type MassColumns = ReturnType<typeof massColumnsOf>;
+
+export function intentionOf(occurrence: Occurrence, texts: Map<string, string>) {
+  return takesIntention(occurrence) ? texts.get(massKeyOf(occurrence)) : undefined;
+}

@@ -1,10 +1,10 @@
-import { massKeyOf, Occurrence, type OccurrencesQuery, takesIntention } from '@parish/contract';
+import { Occurrence, type OccurrencesQuery } from '@parish/contract';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { occurrencesInOrder } from './list-occurrences';
 import { loadSlots } from './load-slots';
-import { loadIntentionTexts } from './masses';
+import { intentionOf, loadIntentionTexts } from './masses';
 import { spanOfDates } from './span';
 
 interface Reading extends OccurrencesQuery {
@@ -51,8 +51,7 @@ async function* toJson(
 
   for await (const piece of pieces) {
     for (const occurrence of piece) {
-      const intention = intentions.get(massKeyOf(occurrence));
-      if (intention && takesIntention(occurrence)) occurrence.intention = intention;
+      occurrence.intention = intentionOf(occurrence, intentions);
 
       // A phone shows only occurrences whose `parishId` is among its favorites.
       const askedId = parishIds[currentIds.indexOf(occurrence.parishId)];
