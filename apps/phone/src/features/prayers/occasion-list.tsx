@@ -1,16 +1,17 @@
 import { occasionDetails, occasions } from '@parish/liturgy/occasions';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '../../i18n/use-language';
 import { Picture } from '../../ui/picture';
 import { Text } from '../../ui/text';
-import { space, useIsCramped, useTheme } from '../../ui/theme';
+import { space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { usePageWidth } from '../../ui/use-page-width';
 import { usePrayers } from './use-prayers';
 
-const widestCard = 220;
+// Room for a word as long as "arrepentimiento", and the gap.
+const narrowestColumn = 140;
 const border = 1;
 
 /** A card for each occasion that has a prayer, under its painting. */
@@ -19,12 +20,12 @@ export function OccasionList() {
   const router = useRouter();
   const theme = useTheme();
   const language = useLanguage();
-  const isCramped = useIsCramped();
+  const { fontScale } = useWindowDimensions();
   const pageWidth = usePageWidth();
   const { prayers, paintings } = usePrayers();
 
   const rowWidth = pageWidth - 2 * space.l;
-  const columns = isCramped ? 1 : Math.ceil(rowWidth / widestCard);
+  const columns = Math.max(Math.floor(rowWidth / (narrowestColumn * fontScale)), 1);
   const width = Math.floor((rowWidth - (columns - 1) * space.s) / columns);
 
   return (
@@ -44,7 +45,7 @@ export function OccasionList() {
               { width, backgroundColor: theme.raised, borderColor: theme.hairline },
             ]}
           >
-            {painting && !isCramped && (
+            {painting && columns > 1 && (
               <Picture picture={painting.picture} width={width - 2 * border} aspectRatio={3 / 2} />
             )}
             <View style={styles.words}>
