@@ -23,6 +23,7 @@ export const officeFolders = {
   'src/features/publisher': [
     'art',
     'devotionals',
+    'saints',
     'prayers',
     'lectionary',
     'duplicates',

@@ -56,6 +56,7 @@ export const serverFolders = {
     'bible',
     'content-folder',
     'calendar',
+    'saints',
     'readings',
     'devotionals',
     'prayers',

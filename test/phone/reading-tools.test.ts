@@ -87,6 +87,18 @@ test('the voice stops when another day is opened', async () => {
   expect(device.speech.isSpeaking()).toBe(false);
 });
 
+test.each([
+  ['form of a reading', '2027-02-02', /^Shorter form/],
+  ['celebration', '2027-01-07', /^Saint Raymond/],
+])('the voice stops when another %s is chosen', async (_what, date, tab) => {
+  const device = await openApp({ at: `/readings/${date}` });
+  await tap('button', 'Read aloud');
+
+  await tap('tab', tab);
+
+  expect(device.speech.isSpeaking()).toBe(false);
+});
+
 test('the screen stays lit while the readings are open', async () => {
   const device = await openApp();
 

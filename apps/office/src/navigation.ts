@@ -46,6 +46,7 @@ export const adminNavigation: NavigationItem[] = [
 
 export const publisherNavigation: NavigationItem[] = [
   { label: 'Devotionals', path: 'devotionals', icon: icons.IoSunnyOutline },
+  { label: 'Saints and feasts', path: 'saints', icon: icons.IoStarOutline },
   { label: 'Prayers', path: 'prayers', icon: icons.IoFlameOutline },
   { label: 'Art and photos', path: 'art', icon: icons.IoImagesOutline },
   { label: 'Lectionary text', path: 'lectionary', icon: icons.IoBookOutline },

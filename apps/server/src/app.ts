@@ -17,6 +17,7 @@ import { prayerPublisherRoutes } from './features/library/prayers/publisher-rout
 import { prayerRoutes } from './features/library/prayers/routes';
 import { readingPublisherRoutes } from './features/library/readings/publisher-routes';
 import { readingRoutes } from './features/library/readings/routes';
+import { saintPublisherRoutes } from './features/library/saints/publisher-routes';
 import { allowanceRoutes } from './features/messaging/allowances/routes';
 import { channelRoutes } from './features/messaging/channels/routes';
 import { flyerRoutes } from './features/messaging/flyers/routes';
@@ -102,6 +103,7 @@ export async function createApp(context: Context): Promise<Api> {
   devotionalRoutes(api, context);
   prayerPublisherRoutes(api, context);
   prayerRoutes(api, context);
+  saintPublisherRoutes(api, context);
 
   // Schedule
   eventRoutes(api, context);

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Artwork } from './art';
 import { Id, LocalDate, requiredText } from './fields';
 import { limits } from './limits';
+import { SaintOfDay } from './saints';
 
 export const Devotional = z.object({
   date: LocalDate,
@@ -15,11 +16,13 @@ export const Devotional = z.object({
   /** Empty on a missed day when the server has no Bible. */
   scripture: z.string(),
   citation: z.string(),
-  /** Empty on a missed day. */
+  /** On a missed day, the texts of its saints and feasts, or empty if it has none. */
   reflection: z.string(),
   /** Null when the library has no picture to offer. */
   photoUrl: z.string().nullable(),
   photo: Artwork.nullable(),
+  /** As in the day's readings, so that Home need not fetch those. */
+  saints: z.array(SaintOfDay).optional(),
 });
 export type Devotional = z.infer<typeof Devotional>;
 

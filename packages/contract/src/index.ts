@@ -41,6 +41,7 @@ export * from './recurrence-of-rule';
 export * from './regular-times';
 export * from './replies';
 export * from './rule';
+export * from './saints';
 export * from './schedule-checks';
 export * from './season';
 export * from './sharing';

@@ -53,6 +53,7 @@ export const limits = {
   prayersPerLanguage: 500,
   prayerLength: 20_000,
   reflectionLength: 10_000,
+  saintTextLength: 1_000,
   devotionalRangeDays: 400,
   passageLength: 40_000,
   contactsPerParish: 100_000,

@@ -3,6 +3,7 @@ import { commons, masses, readingKinds } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import { LiturgyQuery, LocalDate } from './fields';
 import { limits } from './limits';
+import { SaintOfDay } from './saints';
 
 export const Passage = z.object({
   /** Empty for an acclamation that is not scripture. */
@@ -53,6 +54,8 @@ export const DayReadings = z.object({
   /** The day's usual Mass comes first. */
   sets: z.array(ReadingSet),
   translations: z.array(Translation),
+  /** In the order of the day's celebrations. Readings that 0.1.0 saved have none. */
+  saints: z.array(SaintOfDay).optional(),
 });
 export type DayReadings = z.infer<typeof DayReadings>;
 

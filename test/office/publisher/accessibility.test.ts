@@ -3,6 +3,8 @@ import { expect, seriousFindings, test } from '../support/office-test';
 
 const pages = [
   { path: 'devotionals/2028-08-06', shows: 'Save devotional' },
+  { path: 'saints', shows: 'Next kept' },
+  { path: 'saints/monica_of_hippo', shows: 'Save text' },
   { path: 'prayers', shows: 'Act of Hope' },
   { path: 'prayers/act-of-hope/es', shows: 'In English' },
   { path: 'art', shows: 'Fra Angelico' },

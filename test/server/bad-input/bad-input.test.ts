@@ -28,7 +28,14 @@ beforeEach(async () => {
   await jobs.deleteQueuedJobs(queues.singleMails);
   await jobs.deleteQueuedJobs(queues.singleTexts);
 
-  for (const table of ['artworks', 'images', 'prayerEdits', 'challenges', 'parishVersions']) {
+  for (const table of [
+    'artworks',
+    'images',
+    'prayerEdits',
+    'saintCorrections',
+    'challenges',
+    'parishVersions',
+  ]) {
     await db.deleteFrom(table).execute();
   }
 });

@@ -108,6 +108,7 @@ const particular = {
   '/members/:userId/request': { userId: idOf('asker') },
   '/merge': { 'params.id': idOf('otherParish') },
   '/messages/:id': { 'params.id': idOf('message') },
+  '/saints/:id': { 'params.id': 'monica_of_hippo', version: 0 },
   'prayers/:id': { 'params.id': idOf('prayer') },
   'POST /v1/publisher/prayers': { id: leftOut },
   'PUT /v1/publisher/licensed-text': { replaces: null },

@@ -57,12 +57,11 @@ test('a devotional shows as its date begins at UTC+14', async () => {
   expect(await guest.getDevotional('2027-01-10')).toMatchObject({ theme: 'Beloved' });
 });
 
-test('a missed day has its celebration and a line of its scripture, and no reflection', async () => {
+test('a missed day has its celebration and a line of its scripture', async () => {
   expect(await guest.getDevotional('2026-04-05')).toMatchObject({
     theme: expect.stringContaining('Easter'),
     scripture: expect.stringContaining('This is the day'),
     citation: 'Ps 118:24',
-    reflection: '',
   });
 });
 
@@ -107,9 +106,9 @@ test.each([0, 1])(
 
 test('a deleted devotional leaves a missed day', async () => {
   const { api } = await given.publisher();
-  await given.devotional('2027-01-02');
+  await given.devotional('2026-12-02');
 
-  await api.deleteDevotional('2027-01-02');
+  await api.deleteDevotional('2026-12-02');
 
-  expect(await guest.getDevotional('2027-01-02')).toMatchObject({ reflection: '' });
+  expect(await guest.getDevotional('2026-12-02')).toMatchObject({ reflection: '' });
 });

@@ -14,6 +14,7 @@ import { messageReportRequests } from './message-reports';
 import { parishDetailRequests } from './parish-details';
 import { publisherRequests } from './publisher';
 import { queueRequests } from './queues';
+import { saintRequests } from './saints';
 import { scheduleRequests } from './schedule';
 import { shortAddressRequests } from './short-address';
 import { uploadRequests } from './uploads';
@@ -38,6 +39,7 @@ export function createOfficeClient(connection: Connection) {
     ...parishDetailRequests(send),
     ...publisherRequests(send),
     ...queueRequests(send),
+    ...saintRequests(send),
     ...scheduleRequests(send),
     ...shortAddressRequests(send),
     ...uploadRequests(send),

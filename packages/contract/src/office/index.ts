@@ -20,6 +20,7 @@ export * from './parish-details';
 export * from './plain-message';
 export * from './queues';
 export * from './reach';
+export * from './saints';
 export * from './schedule';
 export * from './sending';
 export * from './short-address';

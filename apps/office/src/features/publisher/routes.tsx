@@ -20,10 +20,14 @@ import { ClaimsPage } from './queues/claims-page';
 import { InvitationsPage } from './queues/invitations-page';
 import { OutgoingPage } from './queues/outgoing-page';
 import { ReportsPage } from './queues/reports-page';
+import { SaintPage } from './saints/saint-page';
+import { SaintsPage } from './saints/saints-page';
 
 const routes: RouteObject[] = [
   { path: 'devotionals', Component: PlannerPage },
   { path: 'devotionals/:date', Component: DevotionalPage },
+  { path: 'saints', Component: SaintsPage },
+  { path: 'saints/:saintId', Component: SaintPage },
   { path: 'prayers', Component: PrayersPage },
   { path: 'prayers/new', element: <PrayerPage language="en" /> },
   { path: 'prayers/:prayerId/en', element: <PrayerPage language="en" /> },

@@ -1,1 +1,1 @@
-export { ReadingsScreen as default } from '../../features/readings/readings-screen';
+export { MassReadingsScreen as default } from '../../features/event-detail/mass-readings-screen';

@@ -19,6 +19,7 @@ export function DevotionalTeaser() {
   const router = useRouter();
   const isCramped = useIsCramped();
   const { data } = useDevotional(useToday());
+  const hasOwnTheme = data && data.theme !== data.celebration;
 
   return (
     <Section title={t('devotional.daily')}>
@@ -27,7 +28,7 @@ export function DevotionalTeaser() {
           <Picture picture={data.photo.picture} width={photoSize} aspectRatio={1} />
         )}
         <View style={styles.words}>
-          <Text variant="title">{data?.reflection ? data.theme : t('devotional.invitation')}</Text>
+          <Text variant="title">{hasOwnTheme ? data.theme : t('devotional.invitation')}</Text>
           {data && (
             <Text variant="aside" tone="faded" numberOfLines={2}>
               {data.scripture || spellOutCitation(data.citation, data.language)}

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextLink } from '../../ui/text-link';
-import { occurrenceHref } from '../events/occurrence-href';
+import { occurrenceHref, openedMassOf } from '../events/occurrence-href';
 import { liturgicalTimeOf } from '../events/occurrences';
 import { VigilLink } from '../readings/vigil-link';
 
@@ -21,6 +21,7 @@ export function MassLinks({ mass, parish }: { mass: Occurrence; parish: ParishSu
         date={mass.localDate}
         massTime={liturgicalTimeOf(mass)}
         region={parish.calendarRegion}
+        openedMass={openedMassOf(mass, parish)}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import { isParishMass, type Occurrence, type ParishSummary } from '@parish/contract';
 import type { Href } from 'expo-router';
-import { readingsHref } from '../readings/readings-params';
+import { readingsHref, type OpenedMass } from '../readings/readings-params';
 import { startTimeOf } from './occurrences';
 
 const nightEnds = '04:00';
@@ -14,15 +14,19 @@ export function occurrenceHref(occurrence: Occurrence, parish: ParishSummary): H
       date: occurrence.localDate,
       region: parish.calendarRegion,
       massTime,
-      eventId: occurrence.eventId,
-      originalStart: occurrence.originalStart,
-      parishId: parish.id,
+      ...openedMassOf(occurrence, parish),
       // Only Christmas has a Mass during the Night. Any other day opens at its first tab.
       ...(massTime < nightEnds && { mass: 'night' }),
     });
   }
 
   return eventDetailHref(occurrence, parish);
+}
+
+export function openedMassOf(mass: Occurrence, parish: ParishSummary): OpenedMass {
+  const { eventId, originalStart, localDate } = mass;
+
+  return { parishId: parish.id, eventId, originalStart, massDate: localDate };
 }
 
 export function eventDetailHref(occurrence: Occurrence, parish: ParishSummary): Href {

@@ -5,7 +5,7 @@ import { useFormat } from '../../i18n/use-format';
 import { useLanguage } from '../../i18n/use-language';
 import { VigilLink } from '../readings/vigil-link';
 import { OccurrenceEntry } from './occurrence-entry';
-import { occurrenceHref } from './occurrence-href';
+import { occurrenceHref, openedMassOf } from './occurrence-href';
 import { liturgicalTimeOf } from './occurrences';
 import { useOccurrenceTimes } from './use-occurrence-times';
 
@@ -48,6 +48,7 @@ export function OccurrenceRow({ occurrence, date, parish, namesParish, day, show
           date={occurrence.localDate}
           massTime={liturgicalTimeOf(occurrence)}
           region={parish.calendarRegion}
+          openedMass={openedMassOf(occurrence, parish)}
         />
       )}
     </OccurrenceEntry>

@@ -16,7 +16,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Chip, Chips } from '../../ui/chip';
 import { Text } from '../../ui/text';
 import { languageName } from '../events/language-name';
-import { occurrenceHref } from '../events/occurrence-href';
+import { occurrenceHref, openedMassOf } from '../events/occurrence-href';
 import { hasEnded, keyOf, liturgicalTimeOf } from '../events/occurrences';
 import { UnconfirmedWarning } from '../events/unconfirmed-warning';
 import { useDayWithEve } from '../events/use-occurrences';
@@ -41,7 +41,12 @@ export function HolyDayMasses({ day, parish }: { day: CalendarDay; parish: Paris
   function vigilHref(vigil: Occurrence) {
     const anticipated = eve && anticipatedMass(eve, day, liturgicalTimeOf(vigil));
 
-    return readingsHref({ date: day.date, ...anticipated, region: parish.calendarRegion });
+    return readingsHref({
+      date: day.date,
+      ...anticipated,
+      region: parish.calendarRegion,
+      ...openedMassOf(vigil, parish),
+    });
   }
 
   function whyNoMass() {

@@ -17,6 +17,7 @@ import { StaffConsoleButton } from '../staff/staff-console-button';
 import { ComingUp } from './coming-up';
 import { HolyDayNotices } from './holy-day-notices';
 import { LatestBulletin } from './latest-bulletin';
+import { SaintOfTheDay } from './saint-of-the-day';
 import { TodayCard } from './today-card';
 
 export function HomeScreen() {
@@ -54,6 +55,7 @@ export function HomeScreen() {
           <FindYourParish />
           <HolyDayNotices parishes={parishes} />
           <NearbyLink />
+          <SaintOfTheDay />
           <DevotionalTeaser />
         </>
       ) : (
@@ -61,6 +63,7 @@ export function HomeScreen() {
           <ParishSwitcher />
           <ComingUp parishes={parishes} />
           <NearbyLink />
+          <SaintOfTheDay />
           <DevotionalTeaser />
           {parishes.map((parish) => (
             <LatestBulletin key={parish.id} parish={parish} isAmongSeveral={parishes.length > 1} />

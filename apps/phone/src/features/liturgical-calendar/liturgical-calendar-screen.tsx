@@ -1,3 +1,4 @@
+import { limits } from '@parish/contract';
 import { calendarRange } from '@parish/liturgy/calendar';
 import { datesBetween, monthOf, monthRange } from '@parish/liturgy/dates';
 import { useIsFetching } from '@tanstack/react-query';
@@ -8,12 +9,15 @@ import { View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { MonthGrid } from '../../ui/month-grid';
 import { MonthStepper } from '../../ui/month-stepper';
-import { ListScreen } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
+import { TextField } from '../../ui/text-field';
 import { space, useIsCramped } from '../../ui/theme';
+import { useDebouncedText } from '../../ui/use-debounced-text';
 import { useCalendarDays } from '../liturgy/use-calendar-days';
 import { readingsHref, useReadingsParams } from '../readings/readings-params';
 import { LiturgicalDayCell, PlainDayCell } from './liturgical-day-cell';
 import { LiturgicalDayRow } from './liturgical-day-row';
+import { SearchResults } from './search-results';
 
 export function LiturgicalCalendarScreen() {
   const { t } = useTranslation();
@@ -21,6 +25,9 @@ export function LiturgicalCalendarScreen() {
   const isCramped = useIsCramped();
   const { date: openedAt, region } = useReadingsParams();
   const [month, setMonth] = useState(monthOf(openedAt));
+  const [typed, setTyped] = useState('');
+  const searchText = useDebouncedText(typed);
+  const isSearching = searchText !== '';
 
   const { from, to } = monthRange(month);
   const daysByDate = useCalendarDays(datesBetween(from, to), region);
@@ -43,24 +50,39 @@ export function LiturgicalCalendarScreen() {
   }
 
   return (
-    <ListScreen
-      title={t('liturgy.calendarTitle')}
-      ListHeaderComponent={
-        <View style={{ gap: space.s, paddingBottom: space.l }}>
-          <MonthStepper month={month} range={calendarRange} onChange={setMonth} />
-          {!isCramped && <MonthGrid month={month} renderDay={renderDay} />}
-        </View>
-      }
-      data={days}
-      keyExtractor={(day) => day.date}
-      renderItem={({ item }) => (
-        <LiturgicalDayRow day={item} onPress={() => openReadings(item.date)} />
+    <Screen title={t('liturgy.calendarTitle')}>
+      <TextField
+        label={t('liturgy.search.label')}
+        placeholder={t('liturgy.search.hint')}
+        role="searchbox"
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={limits.searchMaxLength}
+        autoCorrect={false}
+        returnKeyType="search"
+        clearButtonMode="always"
+      />
+      {isSearching ? (
+        <SearchResults text={searchText} region={region} />
+      ) : (
+        <>
+          <View style={{ gap: space.s }}>
+            <MonthStepper month={month} range={calendarRange} onChange={setMonth} />
+            {!isCramped && <MonthGrid month={month} renderDay={renderDay} />}
+          </View>
+          <View>
+            {days.map((day) => (
+              <LiturgicalDayRow key={day.date} day={day} onPress={() => openReadings(day.date)} />
+            ))}
+            {days.length === 0 && !isAskingServer && (
+              <EmptyState
+                icon="calendar-clear-outline"
+                message={t('liturgy.calendarUnavailable')}
+              />
+            )}
+          </View>
+        </>
       )}
-      ListEmptyComponent={
-        isAskingServer ? undefined : (
-          <EmptyState icon="calendar-clear-outline" message={t('liturgy.calendarUnavailable')} />
-        )
-      }
-    />
+    </Screen>
   );
 }

@@ -20,6 +20,8 @@ const solemnitiesAmongPrincipalDays = [
   'pentecost_sunday',
 ];
 
+const nationalHolidays = ['independence_day', 'thanksgiving_day'];
+
 /**
  * The rank as a missal prints it. The calendar's ranks settle precedence, so its highest ones mix
  * solemnities, Sundays and weekdays, and All Souls stands among the solemnities without being one.
@@ -27,6 +29,7 @@ const solemnitiesAmongPrincipalDays = [
 export function rankName(celebration: Celebration, day: CalendarDay) {
   if (celebration.id === 'commemoration_of_all_the_faithful_departed') return 'commemoration';
   if (solemnitiesAmongPrincipalDays.includes(celebration.id)) return 'solemnity';
+  if (nationalHolidays.includes(celebration.id)) return 'optionalMass';
 
   const name = rankNames.get(celebration.rank);
   if (name) return name;

@@ -24,7 +24,6 @@ export function ReadingTools({ spoken, language }: Props) {
   const { t } = useTranslation();
   const theme = useTheme();
   const appLanguage = useLanguage();
-  const { isReading, toggle } = useReadAloud(spoken, language ?? appLanguage);
   const [scale, setScale] = usePreference('readingScale');
 
   const smaller = scales.findLast((step) => step < scale) ?? scale;
@@ -32,12 +31,8 @@ export function ReadingTools({ spoken, language }: Props) {
 
   return (
     <View style={[styles.tools, { borderColor: theme.hairline }]}>
-      <Button
-        variant="plain"
-        icon={isReading ? 'stop-circle-outline' : 'volume-medium-outline'}
-        label={isReading ? t('readings.stopReading') : t('readings.readAloud')}
-        onPress={toggle}
-      />
+      {/* A new key stops the voice when the text on the screen is no longer what it is reading. */}
+      <ReadAloudButton key={spoken} text={spoken} language={language ?? appLanguage} />
       <View style={styles.sizes}>
         <IconButton
           icon="remove"
@@ -60,7 +55,7 @@ export function ReadingTools({ spoken, language }: Props) {
 }
 
 /** The voice stops when the text leaves the screen. */
-function useReadAloud(text: string, language: Language) {
+function ReadAloudButton({ text, language }: { text: string; language: Language }) {
   const { t } = useTranslation();
   const { speech, toast } = useServices().device;
   const [isReading, setIsReading] = useState(false);
@@ -75,7 +70,14 @@ function useReadAloud(text: string, language: Language) {
       .finally(() => setIsReading(false));
   }
 
-  return { isReading, toggle: isReading ? () => speech.stop() : start };
+  return (
+    <Button
+      variant="plain"
+      icon={isReading ? 'stop-circle-outline' : 'volume-medium-outline'}
+      label={isReading ? t('readings.stopReading') : t('readings.readAloud')}
+      onPress={isReading ? () => speech.stop() : start}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

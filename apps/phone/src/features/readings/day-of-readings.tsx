@@ -13,6 +13,7 @@ import { Text } from '../../ui/text';
 import { AccentContext, space, useTheme } from '../../ui/theme';
 import { CelebrationHeading } from '../liturgy/celebration-heading';
 import { useCalendarDay } from '../liturgy/use-calendar-days';
+import { usePreference } from '../preferences/use-preference';
 import { setLabel } from './labels';
 import { ReadingSetView } from './reading-set-view';
 
@@ -20,15 +21,16 @@ interface Props {
   date: string;
   region: CalendarRegion;
   query: UseQueryResult<DayReadings>;
-  initialMass: Mass | undefined;
+  initialTab: { celebrationId?: string; mass?: Mass };
 }
 
 /** One day's heading, its tabs where it has several celebrations or Masses, and the readings. */
-export function DayOfReadings({ date, region, query, initialMass }: Props) {
+export function DayOfReadings({ date, region, query, initialTab }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const todaysColour = use(AccentContext);
   const day = useCalendarDay(date, region);
+  const [scale] = usePreference('readingScale');
   const [chosenTab, setChosenTab] = useState<number>();
 
   if (date < calendarRange.first || date > calendarRange.last) {
@@ -39,13 +41,17 @@ export function DayOfReadings({ date, region, query, initialMass }: Props) {
     );
   }
 
-  const { sets = [], translations = [] } = query.data ?? {};
-  const set =
-    chosenTab === undefined
-      ? (sets.find(({ mass }) => mass === initialMass) ?? sets[0])
-      : sets[chosenTab];
-  const celebration =
-    day?.celebrations.find(({ id }) => id === set?.celebrationId) ?? day?.celebrations[0];
+  const { sets = [], translations = [], saints = [] } = query.data ?? {};
+  const initialSet = sets.find(
+    ({ celebrationId, mass }) =>
+      celebrationId === initialTab.celebrationId || mass === initialTab.mass,
+  );
+  const set = chosenTab === undefined ? (initialSet ?? sets[0]) : sets[chosenTab];
+  const saint = saints.find(({ celebrationId }) => celebrationId === set?.celebrationId);
+
+  // Until the readings load, which they may not with no signal, the heading is the one asked for.
+  const shownId = set?.celebrationId ?? initialTab.celebrationId;
+  const celebration = day?.celebrations.find(({ id }) => id === shownId) ?? day?.celebrations[0];
 
   return (
     <AccentContext value={celebration?.colour ?? todaysColour}>
@@ -71,6 +77,11 @@ export function DayOfReadings({ date, region, query, initialMass }: Props) {
             />
           ))}
         </Chips>
+      )}
+      {saint && (
+        <Text variant="aside" scale={scale} selectable>
+          {saint.text}
+        </Text>
       )}
       {set ? (
         <ReadingSetView key={sets.indexOf(set)} set={set} translations={translations} />

@@ -5,18 +5,25 @@ import { z } from 'zod';
 import { useToday } from '../../data/current-time';
 import { useCalendarRegion } from '../favorites/use-favorites';
 
+/** The Mass that the readings were opened from. A vigil's date is the day before theirs. */
+const OpenedMass = z.object({
+  parishId: Id,
+  eventId: Id,
+  originalStart: WallTime,
+  massDate: LocalDate,
+});
+export type OpenedMass = z.infer<typeof OpenedMass>;
+
 const ReadingsParams = z
   .object({
     date: LocalDate,
     region: z.enum(calendarRegions),
-    /** The tab to open at. */
+    /** Either of these chooses the tab to open at. */
+    celebrationId: z.string(),
     mass: z.enum(masses),
     /** When the Mass that was tapped begins, which tells whether it is a vigil. */
     massTime: z.iso.time(),
-    /** Which Mass it is, for the link to its reminder. */
-    eventId: Id,
-    originalStart: WallTime,
-    parishId: Id,
+    ...OpenedMass.shape,
   })
   .partial();
 type ReadingsParams = z.infer<typeof ReadingsParams>;
@@ -31,4 +38,8 @@ export function useReadingsParams() {
   const params = ReadingsParams.catch({}).parse(useLocalSearchParams());
 
   return { ...defaults, ...params };
+}
+
+export function useOpenedMass() {
+  return OpenedMass.safeParse(useLocalSearchParams()).data;
 }

@@ -1,20 +1,21 @@
 import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBrowsedDate } from '../../data/use-browsed-date';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { TextLink } from '../../ui/text-link';
 import { useKeepAwake } from '../reading-tools/use-keep-awake';
 import { DayOfReadings } from './day-of-readings';
 import { DayStepper } from './day-stepper';
-import { useReadingsParams } from './readings-params';
+import { useOpenedMass, useReadingsParams } from './readings-params';
 import { useReadings } from './use-readings';
 import { EveOfFeastLink, VigilLink } from './vigil-link';
 
-export function ReadingsScreen() {
+export function ReadingsScreen({ massHeading }: { massHeading?: ReactNode }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { date: openedAt, region, mass, massTime } = useReadingsParams();
+  const { date: openedAt, region, celebrationId, mass, massTime } = useReadingsParams();
+  const openedMass = useOpenedMass();
 
   const [browsedDate, browseTo] = useBrowsedDate();
   const date = browsedDate ?? openedAt;
@@ -37,40 +38,19 @@ export function ReadingsScreen() {
       onRefresh={query.refetch}
     >
       <DayStepper date={date} onChange={browseTo} />
+      {date === openedAt && massHeading}
       {date === openedAt && massTime !== undefined ? (
-        <VigilLink date={date} massTime={massTime} region={region} />
+        <VigilLink date={date} massTime={massTime} region={region} openedMass={openedMass} />
       ) : (
         <EveOfFeastLink date={date} region={region} />
       )}
-      {date === openedAt && <MassReminderLink />}
       <DayOfReadings
         key={`${date} ${region}`}
         date={date}
         region={region}
         query={query}
-        initialMass={date === openedAt ? mass : undefined}
+        initialTab={date === openedAt ? { celebrationId, mass } : {}}
       />
     </Screen>
-  );
-}
-
-/** Tapping a Mass opens its readings, so its details and reminders are linked from here. */
-function MassReminderLink() {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const { eventId: id, parishId, date, massTime: time, originalStart } = useReadingsParams();
-
-  if (!id || !parishId || !time) return null;
-
-  return (
-    <TextLink
-      label={t('reminders.ofThisMass')}
-      onPress={() =>
-        router.push({
-          pathname: '/events/[id]',
-          params: { id, parishId, date, time, originalStart },
-        })
-      }
-    />
   );
 }

@@ -1,5 +1,8 @@
 export const home = {
   todaysReadings: 'Today’s readings',
+  saintOfTheDay_one: 'Saint of the day',
+  saintOfTheDay_other: 'Saints of the day',
+  feastOfTheDay: 'Today in the Church',
   nextMass: 'Next Mass',
   comingUp: 'Coming up',
   holyDay: {

@@ -1,6 +1,16 @@
 export const liturgy = {
   calendarTitle: 'Liturgical Calendar',
   calendarUnavailable: 'This month’s feasts and colors could not be loaded. Try again later.',
+  search: {
+    label: 'Find a saint or feast',
+    hint: 'St. Patrick, Easter next year…',
+    moved: 'Moved from its usual date, {{date}}.',
+    displaced: 'On {{date}}, it gives way to “{{title}}”.',
+    more: 'There are more. Add a word to narrow the search.',
+    nothingFound:
+      'Nothing was found. Try another name. The calendar runs from {{first}} to {{last}}, and not every saint has a day in it.',
+  },
+  easterVigil: 'The Easter Vigil begins after nightfall.',
   season: {
     advent: 'Advent',
     christmas: 'Christmas Time',
@@ -25,6 +35,7 @@ export const liturgy = {
     feast: 'Feast',
     memorial: 'Memorial',
     optionalMemorial: 'Optional memorial',
+    optionalMass: 'Optional Mass',
     commemoration: 'Commemoration',
     weekday: 'Weekday',
   },

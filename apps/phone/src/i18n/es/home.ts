@@ -2,6 +2,9 @@ import type { Catalogue } from '../en';
 
 export const home: Catalogue['home'] = {
   todaysReadings: 'Lecturas de hoy',
+  saintOfTheDay_one: 'Santo del día',
+  saintOfTheDay_other: 'Santos del día',
+  feastOfTheDay: 'Hoy en la Iglesia',
   nextMass: 'Próxima Misa',
   comingUp: 'Lo que viene',
   holyDay: {

@@ -4,6 +4,16 @@ export const liturgy: Catalogue['liturgy'] = {
   calendarTitle: 'Calendario litúrgico',
   calendarUnavailable:
     'No se pudieron cargar las fiestas y los colores de este mes. Inténtelo más tarde.',
+  search: {
+    label: 'Buscar un santo o una fiesta',
+    hint: 'San José, Pascua, Guadalupe…',
+    moved: 'Se traslada de su fecha habitual, el {{date}}.',
+    displaced: 'El {{date}} cede su lugar a «{{title}}».',
+    more: 'Hay más resultados. Agregue una palabra para precisar la búsqueda.',
+    nothingFound:
+      'No se encontró nada. Pruebe con otro nombre. El calendario va de {{first}} a {{last}}, y no todos los santos tienen un día en él.',
+  },
+  easterVigil: 'La Vigilia Pascual comienza al caer la noche.',
   season: {
     advent: 'Adviento',
     christmas: 'Tiempo de Navidad',
@@ -28,6 +38,7 @@ export const liturgy: Catalogue['liturgy'] = {
     feast: 'Fiesta',
     memorial: 'Memoria',
     optionalMemorial: 'Memoria libre',
+    optionalMass: 'Misa opcional',
     commemoration: 'Conmemoración',
     weekday: 'Feria',
   },

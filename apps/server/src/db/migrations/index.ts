@@ -73,6 +73,7 @@ import * as massIntentions from './071-mass-intentions';
 import * as toldSheets from './072-told-sheets';
 import * as bulletinPublishing from './073-bulletin-publishing';
 import * as prayerOccasions from './074-prayer-occasions';
+import * as saintCorrections from './075-saint-corrections';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -150,4 +151,5 @@ export const migrations: Record<string, Migration> = {
   '072-told-sheets': toldSheets,
   '073-bulletin-publishing': bulletinPublishing,
   '074-prayer-occasions': prayerOccasions,
+  '075-saint-corrections': saintCorrections,
 };

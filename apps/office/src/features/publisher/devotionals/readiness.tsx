@@ -27,7 +27,7 @@ export function Readiness() {
       {daysReady === 0
         ? 'Today has no devotional. '
         : `They run out after ${dayName(addDays(firstGap, -1))}. `}
-      On a day without one, readers get only the celebration and a line of scripture.{' '}
+      On a day without one, readers get only a line of scripture and the day’s saint, if it has one.{' '}
       <Anchor component={Link} to={firstGap} inherit>
         Write the next one
       </Anchor>

@@ -1,4 +1,4 @@
-import type { Artwork, Devotional } from '@parish/contract';
+import type { Artwork, Devotional, SaintOfDay } from '@parish/contract';
 import { daysBetween } from '@parish/liturgy/dates';
 import type { CalendarDay, Season } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
@@ -6,6 +6,7 @@ import { Refusal } from '../../../refusal';
 import { listArt, selectArt, toArtwork } from '../art/library';
 import { getCalendarDay } from '../calendar/get-calendar-day';
 import { getReadings, type Reader } from '../readings/get-readings';
+import { loadSaints } from '../saints/saints-of-day';
 import { scriptureLine } from './scripture-line';
 import { listDevotionals } from './written-devotionals';
 
@@ -22,8 +23,17 @@ export async function getDevotional(
     throw new Refusal('not_found', 'This day has not begun yet');
   }
 
-  const [written] = await listDevotionals(context, { from: date, to: date });
-  if (!written) return startingPoint(context, date, reader);
+  const [[written], saintsOn] = await Promise.all([
+    listDevotionals(context, { from: date, to: date }),
+    loadSaints(context.db, [date], reader),
+  ]);
+  const saints = saintsOn(date);
+
+  if (!written) {
+    const start = await startingPoint(context, date, reader);
+
+    return { ...start, reflection: reflectionFrom(saints, start.theme), saints };
+  }
 
   const translated = written[reader.language];
   const photo =
@@ -38,7 +48,15 @@ export async function getDevotional(
     ...(translated ?? written.en),
     photoUrl: photo?.imageUrl ?? null,
     photo,
+    saints,
   };
+}
+
+/** A paragraph for each. One that the theme does not name begins with its title. */
+function reflectionFrom(saints: SaintOfDay[], theme: string): string {
+  return saints
+    .map(({ title, text }) => (title === theme ? text : `${title}. ${text}`))
+    .join('\n\n');
 }
 
 /** The default line and picture, which the publisher edits and an unwritten day shows. */

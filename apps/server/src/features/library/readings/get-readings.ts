@@ -4,6 +4,7 @@ import { appointedReadings } from '@parish/liturgy/lectionary';
 import type { CalendarDay, CalendarRegion, Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { getCalendarDay } from '../calendar/get-calendar-day';
+import { loadSaints } from '../saints/saints-of-day';
 import { citedPassages } from './cited-passages';
 import { type AppointedDay, toDayReadings } from './day-readings';
 import { loadWordings } from './wordings';
@@ -29,20 +30,27 @@ export async function getReadings(
   reader: Reader,
 ): Promise<DayReadings> {
   const day = appointedDay(date, reader);
-  const wordingOf = await loadWordings(db, reader.language, citedPassages(day.sets));
+  const [wordingOf, saintsOn] = await Promise.all([
+    loadWordings(db, reader.language, citedPassages(day.sets)),
+    loadSaints(db, [date], reader),
+  ]);
 
-  return toDayReadings(day, wordingOf);
+  return { ...toDayReadings(day, wordingOf), saints: saintsOn(date) };
 }
 
 export async function listReadings(
   { db }: Context,
   { from, to, ...reader }: Reader & { from: string; to: string },
 ): Promise<DayReadings[]> {
-  const days = datesBetween(from, to).map((date) => appointedDay(date, reader));
+  const dates = datesBetween(from, to);
+  const days = dates.map((date) => appointedDay(date, reader));
   const passages = days.flatMap((day) => citedPassages(day.sets));
-  const wordingOf = await loadWordings(db, reader.language, passages);
+  const [wordingOf, saintsOn] = await Promise.all([
+    loadWordings(db, reader.language, passages),
+    loadSaints(db, dates, reader),
+  ]);
 
-  return days.map((day) => toDayReadings(day, wordingOf));
+  return days.map((day) => ({ ...toDayReadings(day, wordingOf), saints: saintsOn(day.date) }));
 }
 
 function appointedDay(date: string, { region, language }: Reader): AppointedDay {
