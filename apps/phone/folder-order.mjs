@@ -19,6 +19,8 @@ export const phoneFolders = {
     'events',
     'nearby',
     'reminders',
+    'novenas',
+    'confession',
     'event-detail',
     'parish-calendar',
     'bulletins',

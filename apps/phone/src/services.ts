@@ -17,6 +17,7 @@ import { createSyncedFavorites } from './features/favorites/synced-favorites';
 import { createPlaces } from './features/guided/places';
 import { createReadMarks } from './features/messages/read-marks';
 import { startPrefetching } from './features/offline/start-prefetching';
+import { createBegunNovenas } from './features/prayers/begun-novenas';
 import { createStars } from './features/prayers/stars';
 import { createPreferences } from './features/preferences/preferences-store';
 import { syncAccountLanguage } from './features/preferences/sync-account-language';
@@ -61,6 +62,7 @@ export function createServices(phone: Device) {
   const stars = createStars(device.storage, account);
   const readMarks = createReadMarks(device, session.api, queryClient);
   const reminderChoices = createReminderChoices(device.storage);
+  const novenas = createBegunNovenas(device.storage);
 
   function forgetPrivateData(user: User | null): void {
     forgetPrivateQueries(queryClient, device.cache);
@@ -73,6 +75,7 @@ export function createServices(phone: Device) {
   /** Clears what outlasts a session. Even public replies show which parishes someone followed. */
   function finishDeletion(): void {
     reminderChoices.setState(noReminders);
+    novenas.clear();
     forgetUnsentWork(device.storage);
     removeReplies(device.cache, device.cache.keys());
 
@@ -94,6 +97,7 @@ export function createServices(phone: Device) {
     reminderChoices,
     favorites,
     stars,
+    novenas,
     prayerPlaces: createPlaces(device.storage),
     readMarks,
     guestIntent: createGuestIntent(),

@@ -34,6 +34,7 @@ export function pathOf(route: string, { parish, group, event, bulletin, message 
     bulletins: bulletin.id,
     messages: message.id,
     prayers: 'hail-mary',
+    novenas: 'saint-joseph',
     occasions: 'dead',
   };
   const searches = {

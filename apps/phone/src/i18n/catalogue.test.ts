@@ -17,7 +17,17 @@ const keys = Object.keys(english);
 const placeholdersOf = (text) => (text.match(/(?<={{)\w+/g) ?? []).sort().join();
 const hasWords = (text) => /\p{L}/u.test(text.replace(/{{.*?}}/g, ''));
 
-const alikeInBoth = ['Parish Community', 'SMS', '{{miles}}\u00A0mi', 'R.', 'Aa', 'No'];
+const alikeInBoth = [
+  'Parish Community',
+  'SMS',
+  '{{miles}}\u00A0mi',
+  'R.',
+  'Aa',
+  'No',
+  'Novena',
+  'Novenas',
+  'Re: {{title}}',
+];
 
 test('Spanish has the same keys as English', () => {
   expect(Object.keys(spanish).sort()).toEqual([...keys].sort());

@@ -1,5 +1,6 @@
 import { usualRadiusKm } from '@parish/contract';
 import type { CalendarRegion } from '@parish/liturgy/vocabulary';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +21,7 @@ import { FilterChips } from './filter-chips';
 import { NearbyRow } from './nearby-row';
 import { NothingFound } from './nothing-found';
 import { PlaceField } from './place-field';
-import { useNearby, type Filters } from './use-nearby';
+import { nearbyCategories, useNearby, type Filters } from './use-nearby';
 import { useSearchOrigin } from './use-search-origin';
 import { WhichPlace } from './which-place';
 
@@ -28,7 +29,11 @@ export function NearbyScreen() {
   const { t } = useTranslation();
   const now = useNow();
   const searchOrigin = useSearchOrigin();
-  const [filters, setFilters] = useState<Filters>({ category: 'mass', radiusKm: usualRadiusKm });
+  const params = useLocalSearchParams<{ category?: string }>();
+  const [filters, setFilters] = useState<Filters>({
+    category: nearbyCategories.find((each) => each === params.category) ?? 'mass',
+    radiusKm: usualRadiusKm,
+  });
   const search = useNearby(searchOrigin.origin, filters);
 
   const pages = search.data?.pages ?? [];

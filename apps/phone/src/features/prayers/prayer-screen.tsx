@@ -15,6 +15,7 @@ import { QueryFallback } from '../../ui/query-fallback';
 import { Screen } from '../../ui/screen';
 import { Rubric } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { TextLink } from '../../ui/text-link';
 import { radius, space, useTheme } from '../../ui/theme';
 import { ToggleRow } from '../../ui/toggle-row';
 import { useCalendarRegion } from '../favorites/use-favorites';
@@ -98,6 +99,7 @@ export function PrayerScreen() {
           {traditional.source ?? t('prayers.traditional')}
         </Text>
       )}
+      <TextLink label={t('novenas.prayAsNovena')} onPress={() => router.push(`/novenas/${id}`)} />
     </Screen>
   );
 }

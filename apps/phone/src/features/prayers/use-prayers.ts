@@ -19,9 +19,9 @@ export function prayersQuery({ api, device }: Services, language: Language) {
 }
 
 /** The prayers that come with the app and, once fetched, the publisher's changes and paintings. */
-export function usePrayers() {
+export function usePrayers({ savedOnly = false } = {}) {
   const language = useLanguage();
-  const query = useQuery(prayersQuery(useServices(), language));
+  const query = useQuery({ ...prayersQuery(useServices(), language), enabled: !savedOnly });
   const changes = query.data ?? noChanges;
 
   const prayers = useMemo(() => prayersAfter(changes, language), [changes, language]);

@@ -1,6 +1,7 @@
 import { wallTimeAt } from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
 import { addDays } from '@parish/liturgy/dates';
+import { novenas } from '@parish/liturgy/novenas';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createI18n } from '../../i18n/create-i18n';
@@ -36,6 +37,7 @@ function plan({ choices = { events: [everyTime] }, occurrences = [], ...rest }) 
     now: new Date('2027-01-07T09:00-06:00'),
     timeZone: 'America/Chicago',
     choices: { ...allOff, ...choices },
+    novenas: [],
     favorites: [parish],
     calendar: (date, region) => calendarDay(date, region, 'en'),
     months: ['2027-01', '2027-02'].map((month) => ({
@@ -428,4 +430,13 @@ test('the readings come at the chosen hour in any zone, also when the clocks cha
     }),
     { seed: 1 },
   );
+});
+
+test('ten novenas at once stay within what iOS keeps, and each has its next reminder', () => {
+  const begun = { startsOn: '2027-01-07', prayedOn: [], reminderTime: '19:00' };
+
+  const reminders = plan({ choices: {}, novenas: novenas.map(({ id }) => ({ id, ...begun })) });
+
+  expect(reminders).toHaveLength(48);
+  expect(timesOf(reminders).filter((time) => time === '2027-01-07T19:00')).toHaveLength(10);
 });

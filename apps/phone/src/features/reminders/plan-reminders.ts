@@ -2,6 +2,7 @@ import type { Reminder } from '../../device/reminder-schedule';
 import { withDistinctNames } from '../favorites/distinct-names';
 import { holyDayReminders, readingsReminders } from './calendar-reminders';
 import { eventReminders } from './event-reminders';
+import { novenaReminders } from './novena-reminders';
 import type { Situation } from './situation';
 
 // iOS keeps 64 for an app.
@@ -10,7 +11,7 @@ const mostReminders = 48;
 /** What the phone should have scheduled, soonest first. */
 export function planReminders(given: Situation): Reminder[] {
   const situation = { ...given, favorites: withDistinctNames(given.favorites) };
-  const { choices, favorites } = situation;
+  const { choices, favorites, novenas } = situation;
 
   const events = choices.events.map((choice) => ({
     ...choice,
@@ -21,6 +22,7 @@ export function planReminders(given: Situation): Reminder[] {
     ...(choices.holyDays ? holyDayReminders(situation) : []),
     ...(choices.readings ? readingsReminders(situation) : []),
     ...events.flatMap((choice) => eventReminders(choice, situation)),
+    ...novenas.flatMap((novena) => novenaReminders(novena, situation)),
   ];
 
   // A date may be chosen both alone and with its series.

@@ -36,7 +36,7 @@ export async function reconcile(services: ReminderServices, { afresh }: { afresh
 }
 
 function situationOf(services: ReminderServices, pending: Reminder[]): Situation {
-  const { device, reminderChoices, favorites, i18n } = services;
+  const { device, reminderChoices, novenas, favorites, i18n } = services;
   const { parishes, selectedId } = favorites.store.getState();
   const language = languageOf(i18n);
   const choices = reminderChoices.getState();
@@ -46,6 +46,7 @@ function situationOf(services: ReminderServices, pending: Reminder[]): Situation
     now,
     timeZone: device.locale.timeZone(),
     choices,
+    novenas: novenas.store.getState().begun,
     favorites: [
       ...parishes.filter(({ id }) => id === selectedId),
       ...parishes.filter(({ id }) => id !== selectedId),

@@ -5,6 +5,7 @@ import type { Device } from '../../device/device';
 import { appLanguage } from '../../i18n/app-language';
 import { createI18n } from '../../i18n/create-i18n';
 import { createFavorites } from '../favorites/favorites-store';
+import { createBegunNovenas } from '../prayers/begun-novenas';
 import { createPreferences } from '../preferences/preferences-store';
 import { createPushPermission } from '../push/push-permission';
 import { fetchNeededQueries } from './needed-queries';
@@ -28,6 +29,7 @@ export async function refreshWithoutScreens(phone: Device) {
     i18n: createI18n(appLanguage(language, device.locale.languageTags())),
     favorites: createFavorites(device.storage),
     reminderChoices: createReminderChoices(device.storage),
+    novenas: createBegunNovenas(device.storage),
     pushPermission: createPushPermission(device),
   };
 

@@ -8,6 +8,7 @@ import { EventLink } from './event-link';
 const Payload = z.discriminatedUnion('type', [
   z.object({ type: z.literal('holy-day') }),
   z.object({ type: z.literal('readings'), date: LocalDate, region: z.enum(calendarRegions) }),
+  z.object({ type: z.literal('novena'), novenaId: z.string() }),
   EventLink.extend({ type: z.literal('event'), eventId: Id }),
 ]);
 
@@ -18,6 +19,7 @@ export function reminderHref(payload: unknown): Href | undefined {
 
   if (data.type === 'holy-day') return '/holy-day';
   if (data.type === 'readings') return readingsHref({ date: data.date, region: data.region });
+  if (data.type === 'novena') return { pathname: '/novenas/[id]', params: { id: data.novenaId } };
 
   return { pathname: '/events/[id]', params: { id: data.eventId, ...EventLink.parse(data) } };
 }

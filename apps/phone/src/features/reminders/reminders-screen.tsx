@@ -6,6 +6,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { ToggleRow } from '../../ui/toggle-row';
 import { ChosenEventRow } from './chosen-event-row';
+import { NovenaRows } from './novena-rows';
 import { PermissionNotice } from './permission-notice';
 import { leadsInMinutes } from './reminder-choices';
 import { useChooseReminders, useReminderChoices } from './use-reminder-choices';
@@ -39,6 +40,7 @@ export function RemindersScreen() {
           onChange={(readingsTime) => choose.setTiming({ readingsTime })}
         />
       )}
+      <NovenaRows />
       <Section title={t('reminders.events')}>
         <ChooseOne
           options={leadsInMinutes}

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { SavedParish } from '../../data/saved-parish';
 import type { Reminder } from '../../device/reminder-schedule';
 import type { Calendar } from '../liturgy/phones-calendar';
+import type { BegunNovena } from '../prayers/begun-novenas';
 import type { ReminderChoices } from './reminder-choices';
 
 export interface LoadedMonth {
@@ -20,6 +21,7 @@ export interface Situation {
   /** The phone's. */
   timeZone: string;
   choices: ReminderChoices;
+  novenas: BegunNovena[];
   /** The first is the one whose calendar Readings follows. */
   favorites: SavedParish[];
   calendar: Calendar;

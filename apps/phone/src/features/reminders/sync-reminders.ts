@@ -1,3 +1,4 @@
+import { reminderDatesOf } from '@parish/liturgy/novenas';
 import { AppState } from 'react-native';
 import type { Services } from '../../services';
 import { fetchNeededQueries, watchNeededQueries } from './needed-queries';
@@ -58,6 +59,7 @@ export function syncReminders(services: Services) {
     () => queries.stop(),
     () => device.backgroundTask.define(() => refreshWithoutScreens(device)),
     reminderChoices.subscribe(schedule),
+    services.novenas.store.subscribe(schedule),
     services.favorites.store.subscribe(schedule),
     services.pushPermission.store.subscribe(schedule),
     currentTime.subscribe((now, before) => {
@@ -72,8 +74,16 @@ export function syncReminders(services: Services) {
   };
 }
 
-function wantsReminders({ reminderChoices, pushPermission }: Services) {
+function wantsReminders({ reminderChoices, novenas, currentTime, pushPermission }: Services) {
   const { holyDays, readings, events } = reminderChoices.getState();
+  const { today } = currentTime.getState();
+  const { begun } = novenas.store.getState();
+  const hasNovena = begun.some(
+    (novena) => novena.reminderTime !== null && reminderDatesOf(novena, today).length > 0,
+  );
 
-  return pushPermission.store.getState().isAllowed && (holyDays || readings || events.length > 0);
+  return (
+    pushPermission.store.getState().isAllowed &&
+    (holyDays || readings || hasNovena || events.length > 0)
+  );
 }

@@ -22,6 +22,8 @@ export function useChooseReminders() {
   }
 
   return {
+    askPermission,
+
     turn(kind: 'holyDays' | 'readings', isOn: boolean) {
       reminderChoices.setState({ [kind]: isOn });
       if (isOn) askPermission();

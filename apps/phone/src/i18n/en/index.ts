@@ -2,6 +2,7 @@ import { bulletins } from './bulletins';
 import { channels } from './channels';
 import { claims } from './claims';
 import { common } from './common';
+import { confession } from './confession';
 import { devotional } from './devotional';
 import { errors } from './errors';
 import { events } from './events';
@@ -14,6 +15,7 @@ import { liturgy } from './liturgy';
 import { later, messageDrafts } from './message-drafts';
 import { messages } from './messages';
 import { nearby } from './nearby';
+import { novenas } from './novenas';
 import { pages } from './pages';
 import { parishes } from './parishes';
 import { prayers } from './prayers';
@@ -38,6 +40,7 @@ export const en = {
   channels,
   claims,
   common,
+  confession,
   devotional,
   errors,
   events,
@@ -49,6 +52,7 @@ export const en = {
   liturgy,
   messages,
   nearby,
+  novenas,
   pages,
   parishes,
   prayers,

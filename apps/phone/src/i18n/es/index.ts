@@ -3,6 +3,7 @@ import { bulletins } from './bulletins';
 import { channels } from './channels';
 import { claims } from './claims';
 import { common } from './common';
+import { confession } from './confession';
 import { devotional } from './devotional';
 import { errors } from './errors';
 import { events } from './events';
@@ -15,6 +16,7 @@ import { liturgy } from './liturgy';
 import { later, messageDrafts } from './message-drafts';
 import { messages } from './messages';
 import { nearby } from './nearby';
+import { novenas } from './novenas';
 import { pages } from './pages';
 import { parishes } from './parishes';
 import { prayers } from './prayers';
@@ -39,6 +41,7 @@ export const es: Catalogue = {
   channels,
   claims,
   common,
+  confession,
   devotional,
   errors,
   events,
@@ -50,6 +53,7 @@ export const es: Catalogue = {
   liturgy,
   messages,
   nearby,
+  novenas,
   pages,
   parishes,
   prayers,

@@ -1,0 +1,1 @@
+export { ChildrensExaminationScreen as default } from '../../features/confession/examination-screen';

@@ -1,0 +1,1 @@
+export { AdultsExaminationScreen as default } from '../../features/confession/examination-screen';

@@ -1,0 +1,1 @@
+export { ConfessionScreen as default } from '../../features/confession/confession-screen';

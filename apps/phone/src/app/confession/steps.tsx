@@ -1,0 +1,1 @@
+export { StepsScreen as default } from '../../features/confession/steps-screen';

@@ -1,0 +1,1 @@
+export { NovenaScreen as default } from '../../features/novenas/novena-screen';

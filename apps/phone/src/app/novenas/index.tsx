@@ -1,0 +1,1 @@
+export { NovenasScreen as default } from '../../features/novenas/novenas-screen';

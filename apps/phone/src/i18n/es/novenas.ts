@@ -1,0 +1,42 @@
+import type { Catalogue } from '../en';
+
+export const novenas: Catalogue['novenas'] = {
+  title: 'Novenas',
+  detailTitle: 'Novena',
+  about: 'Nueve días de oración, para preparar una fiesta o confiar a Dios una necesidad.',
+  yours: 'Sus novenas',
+  beginOne: 'Comience una novena',
+  customarily: 'Desde el {{date, midSentence}}, o cualquier día',
+  anyPrayer: 'Cualquier oración puede ser una novena. Ábrala y elija «Rezar como novena».',
+  prayAsNovena: 'Rezar como novena',
+  aboutOnePrayer: 'Rece esta oración durante nueve días, por una intención suya.',
+  beginToday: 'Comenzar hoy',
+  beginOn: 'Comenzar el {{date, midSentence}}',
+  catchUpFrom: 'Ponerme al día desde el {{date, midSentence}}',
+  beginsOn: 'Comienza el {{date, midSentence}}',
+  dayOfNine: 'Día {{day}} de 9',
+  dayPrayed: 'Día {{day}} rezado',
+  complete: 'Nueve días rezados',
+  stages: {
+    waiting: 'La oración del primer día estará aquí cuando comience.',
+    upToDate: 'Es todo por hoy. Vuelva mañana.',
+    behind: 'La novena no se pierde por faltar un día. Continúe mañana, o repóngalo ahora.',
+    complete:
+      'Ha completado su novena. Dé gracias y deje su intención en manos de Dios, que escucha toda oración y responde a su modo y a su tiempo.',
+  },
+  nameIntention: 'Diga en silencio su intención.',
+  chaplet: 'Rezar la coronilla completa',
+  usualPrayers: 'Rece un padrenuestro, un avemaría y un gloria.',
+  mark: 'Ya recé el día {{day}}',
+  catchUp: 'Rezar ahora el día {{day}}',
+  undo: 'Desmarcar el día {{day}}',
+  close: 'Cerrar esta novena',
+  stop: 'Dejar esta novena',
+  stopQuestion: '¿Dejar esta novena?',
+  stopMessage:
+    'Se borran los días rezados y el recordatorio. Puede comenzar de nuevo cuando quiera.',
+  remindMe: 'Recordármelo cada día',
+  reminderTime: 'Hora del recordatorio',
+  noReminder: 'Sin recordatorio',
+  reminder: 'Día {{day}} de su novena',
+};

@@ -1,0 +1,2 @@
+export { examinationForAdults } from './adults';
+export { examinationForChildren } from './children';
