@@ -19,6 +19,8 @@ export const readers = {
     (await import('./features/schedule/calendar-import/calendar-file')).readCalendarFile,
   contacts: async () =>
     (await import('./features/people/contact-import/read-contacts')).readContacts,
+  devotionals: async () =>
+    (await import('./features/library/devotionals/import/devotional-file')).readDevotionalFile,
   directory: async () =>
     (await import('./features/directory/import/directory-file')).readDirectoryFile,
   flyer: async () => (await import('./features/messaging/flyers/read-flyer')).readFlyer,

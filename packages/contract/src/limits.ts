@@ -55,6 +55,7 @@ export const limits = {
   reflectionLength: 10_000,
   saintTextLength: 1_000,
   devotionalRangeDays: 400,
+  devotionalsPerFile: 1_500,
   passageLength: 40_000,
   contactsPerParish: 100_000,
   largestAllowance: 10_000_000,

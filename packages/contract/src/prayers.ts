@@ -48,10 +48,18 @@ export const StarredPrayers = z.object({
   stars: z.array(z.object({ prayerId: Id, starredAt: Instant })),
 });
 
-export const EditablePrayer = Prayer.extend({ version: z.number().int() });
+export const EditablePrayer = Prayer.extend({
+  version: z.number().int(),
+  /** A traditional prayer's own wording, where the publisher has changed it. */
+  original: Prayer.pick({ title: true, text: true }).optional(),
+});
 export type EditablePrayer = z.infer<typeof EditablePrayer>;
 
-export const EditablePrayers = z.object({ prayers: z.array(EditablePrayer) });
+export const EditablePrayers = z.object({
+  prayers: z.array(EditablePrayer),
+  /** Those that can be restored. */
+  removed: z.array(Prayer.pick({ id: true, title: true, text: true })),
+});
 
 export const PrayerParams = z.object({ id: Id, language: z.enum(languages) });
 export type PrayerParams = z.infer<typeof PrayerParams>;

@@ -15,6 +15,10 @@ const pages = [
 ];
 
 const imports = [
+  {
+    path: 'devotionals/import',
+    file: 'Date,Scripture,Citation,Reflection\n2/3/2033,Be still.,Ps 46:11,Rest.',
+  },
   { path: 'parishes/import', file: 'Name,City,State,ZIP\nSt. Ita,Waco,TX,76701\nSt. Odo,,TX,' },
   {
     path: 'lectionary/import',

@@ -30,3 +30,28 @@ test('the publisher imports licensed text by keyboard', async ({ given, signedIn
 
   await expect(page.getByText('1 added, 0 updated, 0 skipped')).toBeVisible();
 });
+
+test('the publisher removes a passage by keyboard', async ({ given, signedInPage }) => {
+  await given.licensedReading('Mt 2:13-18', 'Out of Egypt');
+  const page = await signedInPage(await given.publisher(), '/publisher/lectionary/2027-12-28');
+
+  await press(page.getByRole('button', { name: 'Remove Mt 2:13-18' }));
+  await press(page.getByRole('button', { name: 'Remove', exact: true }));
+
+  await expect(page.getByRole('row', { name: 'Mt 2:13-18' })).toContainText('Lacking');
+});
+
+test('the publisher downloads the sheet of what is lacking', async ({ given, signedInPage }) => {
+  const page = await signedInPage(
+    await given.publisher(),
+    '/publisher/lectionary/import?language=es',
+  );
+  await page.getByLabel('From').fill('2040-12-01');
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download the sheet' }).click();
+
+  expect((await download).suggestedFilename()).toBe(
+    'Lacking lectionary text, Spanish, from 2040-12-01.xlsx',
+  );
+});

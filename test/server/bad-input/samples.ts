@@ -111,6 +111,9 @@ const particular = {
   '/saints/:id': { 'params.id': 'monica_of_hippo', version: 0 },
   'prayers/:id': { 'params.id': idOf('prayer') },
   'POST /v1/publisher/prayers': { id: leftOut },
+  // Near the calendar's end, a sheet is short.
+  '/devotionals/template': { from: '2040-12-31' },
+  '/licensed-text/lacking': { from: '2040-12-31' },
   'PUT /v1/publisher/licensed-text': { replaces: null },
   'POST /v1/auth/sessions': proofOf('signInProof'),
   'POST /v1/me/addresses': proofOf('addressProof'),
@@ -171,6 +174,9 @@ const particular = {
     file: csv('Name,Street,City,State,ZIP', 'St. Ann,1 Elm Street,Springfield,IL,62704'),
   },
   '/times/import': { file: ({ parish }) => csv('Parish ID,Day,Time', `${parish.id},Sun,9:00 AM`) },
+  '/devotionals/import': {
+    file: csv('Date,Scripture,Citation,Reflection', `${sunday},Be still.,Ps 46:11,Rest.`),
+  },
   '/licensed-text/import': {
     file: csv('citation,language,text,translation,copyright', 'Mt 3:13-17,en,Words,Ours,© Us'),
   },

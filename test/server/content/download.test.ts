@@ -55,8 +55,8 @@ test('a downloaded folder is one that the importer loads', async () => {
   await download();
 
   expect(await importContent(context, folder)).toEqual([
-    'art: 40 in the library',
-    'photos: 24 in the library',
+    'art: 40 in the manifest',
+    'photos: 24 in the manifest',
     'bible/en: 1 of 73 books, imported',
     'bible/es: 1 of 73 books, imported',
   ]);

@@ -1,31 +1,20 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { importContent } from '@parish/server/features/library/content-folder/import-content';
-import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../support/test-server';
+import { loadShelf } from './shelf';
 
 const { context, given, guest, stop } = await startTestServer();
 afterAll(stop);
 beforeEach(async () => {
   await given.noParishes();
   await context.db.deleteFrom('artworks').execute();
+  await context.db.deleteFrom('loadedArtworks').execute();
 });
 
 const tall = await given.photo({ width: 60, height: 90 });
 const magi = { file: 'magi.jpg', title: 'The Magi', artist: 'Giotto' };
 
-async function importShelf(rows, { shelf = 'art', files = { 'magi.jpg': tall } } = {}) {
-  const folder = await mkdtemp(join(tmpdir(), 'content-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-
-  const manifest = [Object.keys(rows[0]), ...rows.map(Object.values)].join('\n');
-  await mkdir(join(folder, shelf));
-  for (const [name, bytes] of Object.entries({ ...files, 'manifest.csv': manifest })) {
-    await writeFile(join(folder, shelf, name), bytes);
-  }
-
-  return importContent(context, folder);
+function importShelf(rows, { shelf = 'art', files = { 'magi.jpg': tall } } = {}) {
+  return loadShelf(context, rows, files, shelf);
 }
 
 const library = async (kind) => (await guest.listArt({ kind })).artworks;

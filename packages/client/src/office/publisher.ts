@@ -1,21 +1,36 @@
-import { Done, Picture, type ReadingsRangeQuery } from '@parish/contract';
+import { Done, Picture, type PrayerParams, type ReadingsRangeQuery } from '@parish/contract';
 import {
   Coverage,
+  DevotionalImportReport,
   DirectoryEntry,
   EditableArtwork,
   ImportProgress,
   ImportReport,
+  LicensedTextReport,
   Overview,
   Place,
   type ArtworkEdit,
   type OverviewQuery,
   type PassageEdit,
+  type PassageQuery,
+  type SheetQuery,
 } from '@parish/contract/office';
+import { z } from 'zod';
 import { path } from '../path';
 import type { Send } from '../send';
 import { fileUpload, type ImportOptions } from './file-upload';
 
+const sheetMilliseconds = 60_000;
+
 export function publisherRequests(send: Send) {
+  const downloadSheet = (address: string, searchParams: SheetQuery) =>
+    send(address, z.instanceof(Blob), {
+      searchParams,
+      readAs: 'blob',
+      timeout: sheetMilliseconds,
+      totalTimeout: sheetMilliseconds,
+    });
+
   return {
     listDirectory: (searchParams: Partial<OverviewQuery> = {}) =>
       send('/v1/publisher/parishes', Overview, { searchParams }),
@@ -53,7 +68,22 @@ export function publisherRequests(send: Send) {
     savePassage: (json: PassageEdit) =>
       send('/v1/publisher/licensed-text', Done, { method: 'put', json }),
 
+    removePassage: (searchParams: PassageQuery) =>
+      send('/v1/publisher/licensed-text', Done, { method: 'delete', searchParams }),
+
+    downloadLackingText: (query: SheetQuery) =>
+      downloadSheet('/v1/publisher/licensed-text/lacking', query),
+
     importLicensedText: (file: Blob, options?: ImportOptions) =>
-      send('/v1/publisher/licensed-text/import', ImportReport, fileUpload(file, options)),
+      send('/v1/publisher/licensed-text/import', LicensedTextReport, fileUpload(file, options)),
+
+    downloadDevotionalTemplate: (query: SheetQuery) =>
+      downloadSheet('/v1/publisher/devotionals/template', query),
+
+    importDevotionals: (file: Blob, options?: ImportOptions) =>
+      send('/v1/publisher/devotionals/import', DevotionalImportReport, fileUpload(file, options)),
+
+    restorePrayer: ({ id, language }: PrayerParams) =>
+      send(path`/v1/publisher/prayers/${id}/${language}/restore`, Done, { method: 'post' }),
   };
 }

@@ -1,4 +1,9 @@
 import { z } from 'zod';
+import { LiturgyQuery, LocalDate } from '../fields';
+
+/** For a sheet to fill in and import: its language, and its first day. */
+export const SheetQuery = LiturgyQuery.pick({ language: true }).extend({ from: LocalDate });
+export type SheetQuery = z.infer<typeof SheetQuery>;
 
 export const ImportQuery = z.object({ dryRun: z.stringbool().default(false) });
 

@@ -7,6 +7,7 @@ export * from './checklist';
 export * from './churches';
 export * from './contact-import';
 export * from './contacts';
+export * from './devotional-import';
 export * from './directory';
 export * from './duplicates';
 export * from './feasts';

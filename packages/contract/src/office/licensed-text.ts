@@ -2,6 +2,7 @@ import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
 import { LocalDate, requiredText } from '../fields';
 import { limits } from '../limits';
+import { ImportReport } from './imports';
 
 /** The lectionary words one verse differently as a reading, a psalm's refrain and an acclamation. */
 export const passageUses = ['reading', 'response', 'acclamation'] as const;
@@ -26,10 +27,18 @@ export const Coverage = z.object({
 });
 export type Coverage = z.infer<typeof Coverage>;
 
-export const PassageEdit = CitedPassage.extend({
+export const PassageQuery = CitedPassage.extend({ language: z.enum(languages) });
+export type PassageQuery = z.infer<typeof PassageQuery>;
+
+export const PassageEdit = PassageQuery.extend({
   ...LicensedWording.shape,
-  language: z.enum(languages),
   /** The text from which the editor started, or null if there was none. */
   replaces: z.string().nullable(),
 });
 export type PassageEdit = z.infer<typeof PassageEdit>;
+
+export const LicensedTextReport = ImportReport.extend({
+  /** What the file's passages are credited to, once its blank cells are filled. */
+  licences: z.array(Licence.extend({ language: z.enum(languages), passages: z.number() })),
+});
+export type LicensedTextReport = z.infer<typeof LicensedTextReport>;

@@ -13,5 +13,7 @@ export const table = {
   'DELETE /v1/publisher/art/:id': closedToAllThree,
   'GET /v1/publisher/licensed-text': closedToAllThree,
   'PUT /v1/publisher/licensed-text': closedToAllThree,
+  'DELETE /v1/publisher/licensed-text': closedToAllThree,
+  'GET /v1/publisher/licensed-text/lacking': closedToAllThree,
   'POST /v1/publisher/licensed-text/import': closedToAllThree,
 };

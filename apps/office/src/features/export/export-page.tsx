@@ -4,6 +4,7 @@ import { useServices } from '../../data/services';
 import { useGrant } from '../../data/use-grant';
 import { ErrorText } from '../../ui/error-text';
 import { Page } from '../../ui/page';
+import { saveFile } from '../../ui/save-file';
 import { Section } from '../../ui/section';
 
 export function ExportPage() {
@@ -41,13 +42,4 @@ export function ExportPage() {
       </Group>
     </Page>
   );
-}
-
-function saveFile(content: Blob, name: string): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(content);
-  link.download = name;
-  link.click();
-
-  URL.revokeObjectURL(link.href);
 }

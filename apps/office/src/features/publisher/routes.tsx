@@ -3,6 +3,7 @@ import { NotFoundPage } from '../../ui/error-pages';
 import { ArtworkPage, NewArtworkPage } from './art/artwork-page';
 import { LibraryPage } from './art/library-page';
 import { DevotionalPage } from './devotionals/devotional-page';
+import { ImportDevotionalsPage } from './devotionals/import-devotionals-page';
 import { PlannerPage } from './devotionals/planner-page';
 import { DuplicatesPage } from './duplicates/duplicates-page';
 import { CoveragePage } from './lectionary/coverage-page';
@@ -25,6 +26,7 @@ import { SaintsPage } from './saints/saints-page';
 
 const routes: RouteObject[] = [
   { path: 'devotionals', Component: PlannerPage },
+  { path: 'devotionals/import', Component: ImportDevotionalsPage },
   { path: 'devotionals/:date', Component: DevotionalPage },
   { path: 'saints', Component: SaintsPage },
   { path: 'saints/:saintId', Component: SaintPage },

@@ -74,6 +74,7 @@ import * as toldSheets from './072-told-sheets';
 import * as bulletinPublishing from './073-bulletin-publishing';
 import * as prayerOccasions from './074-prayer-occasions';
 import * as saintCorrections from './075-saint-corrections';
+import * as publishersEdits from './076-publishers-edits';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -152,4 +153,5 @@ export const migrations: Record<string, Migration> = {
   '073-bulletin-publishing': bulletinPublishing,
   '074-prayer-occasions': prayerOccasions,
   '075-saint-corrections': saintCorrections,
+  '076-publishers-edits': publishersEdits,
 };

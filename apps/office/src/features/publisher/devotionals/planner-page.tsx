@@ -1,4 +1,13 @@
-import { ActionIcon, Group, Stack, Table, Text, Title, VisuallyHidden } from '@mantine/core';
+import {
+  ActionIcon,
+  Button,
+  Group,
+  Stack,
+  Table,
+  Text,
+  Title,
+  VisuallyHidden,
+} from '@mantine/core';
 import { LocalDate, type EditableDevotional } from '@parish/contract';
 import { light as palette } from '@parish/presentation/palettes';
 import { calendarDay } from '@parish/liturgy/calendar';
@@ -25,6 +34,11 @@ export function PlannerPage() {
     <Page
       title="Devotionals"
       description="Choose a day to write from its celebration and scripture."
+      actions={
+        <Button component={Link} to="import">
+          Import devotionals
+        </Button>
+      }
       wide
     >
       <Readiness />

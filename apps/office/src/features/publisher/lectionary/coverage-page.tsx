@@ -40,7 +40,7 @@ export function CoveragePage() {
       title="Lectionary text"
       description="Where a passage lacks its licensed text, readers get a public-domain Bible and a note that the wording at Mass differs."
       actions={
-        <Button component={Link} to="import">
+        <Button component={Link} to={`import?language=${reader.language}`}>
           Import text
         </Button>
       }

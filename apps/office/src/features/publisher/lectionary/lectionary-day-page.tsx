@@ -7,6 +7,7 @@ import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
 import { languageNames } from '../language-names';
 import { PassageEditor } from './passage-editor';
+import { RemovePassageButton } from './remove-passage-button';
 import { useCoverage, useReader } from './use-coverage';
 
 const namesOfUses = {
@@ -35,7 +36,7 @@ export function LectionaryDayPage() {
               <Table.Tr>
                 <Table.Th w="30%">Passage</Table.Th>
                 <Table.Th>Licensed text</Table.Th>
-                <Table.Th w="6rem">
+                <Table.Th w="12rem">
                   <VisuallyHidden>Actions</VisuallyHidden>
                 </Table.Th>
               </Table.Tr>
@@ -85,6 +86,7 @@ function PassageRow({
         )}
       </Table.Td>
       <Table.Td ta="right">
+        {wording && <RemovePassageButton citation={citation} use={use} />}
         <Button
           variant="subtle"
           size="compact-md"

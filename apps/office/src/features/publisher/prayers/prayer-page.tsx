@@ -1,4 +1,4 @@
-import { Checkbox, Grid, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Button, Checkbox, Grid, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { Id, PrayerEdit, type EditablePrayer } from '@parish/contract';
 import { occasionDetails, occasions } from '@parish/liturgy/occasions';
 import type { Language } from '@parish/liturgy/vocabulary';
@@ -71,7 +71,7 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
     loadLatest,
     onSaved: () => finish('Saved the prayer'),
   });
-  const { control, hasWork, isSaving, error, onSubmit } = form;
+  const { control, setValue, hasWork, isSaving, error, onSubmit } = form;
   useUnsavedWork(hasWork);
   const restored = useKeptEdit(form, PrayerDraft, initial);
 
@@ -88,6 +88,13 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
 
   async function remove() {
     if (saved) await api.removePrayer({ id: saved.id, language });
+  }
+
+  function fillInOriginal() {
+    if (!saved?.original) return;
+
+    setValue('title', saved.original.title, { shouldDirty: true, shouldValidate: true });
+    setValue('text', saved.original.text, { shouldDirty: true, shouldValidate: true });
   }
 
   async function loadLatest() {
@@ -116,6 +123,16 @@ function PrayerEditor({ language, saved, counterpart }: PrayerEditorProps) {
                 minRows={10}
                 lang={language}
               />
+              {saved?.original && (
+                <Group gap="sm">
+                  <Button variant="default" onClick={fillInOriginal}>
+                    Use the traditional wording
+                  </Button>
+                  <Text c="dimmed" size="sm">
+                    It replaces the title and text above, for you to save.
+                  </Text>
+                </Group>
+              )}
               <Controller
                 control={control}
                 name="occasions"

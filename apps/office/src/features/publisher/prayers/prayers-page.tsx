@@ -1,13 +1,12 @@
-import { Anchor, Button, Table } from '@mantine/core';
+import { Anchor, Button, Table, Tabs } from '@mantine/core';
 import type { EditablePrayer } from '@parish/contract';
 import { languages, type Language } from '@parish/liturgy/vocabulary';
 import { Link } from 'react-router';
 import { Page } from '../../../ui/page';
 import { QueryState } from '../../../ui/query-state';
 import { languageNames } from '../language-names';
-import { usePrayers } from './use-prayers';
-
-type Library = Record<Language, EditablePrayer[]>;
+import { RemovedPrayers, RestoreButton } from './removed-prayers';
+import { usePrayers, type Library } from './use-prayers';
 
 export function PrayersPage() {
   return (
@@ -20,7 +19,22 @@ export function PrayersPage() {
         </Button>
       }
     >
-      <QueryState query={usePrayers()}>{(library) => <PrayerTable library={library} />}</QueryState>
+      <QueryState query={usePrayers()}>
+        {(library) => (
+          <Tabs defaultValue="present" keepMounted={false}>
+            <Tabs.List mb="md">
+              <Tabs.Tab value="present">In the app</Tabs.Tab>
+              <Tabs.Tab value="removed">Removed ({library.removed.length})</Tabs.Tab>
+            </Tabs.List>
+            <Tabs.Panel value="present">
+              <PrayerTable library={library} />
+            </Tabs.Panel>
+            <Tabs.Panel value="removed">
+              <RemovedPrayers prayers={library.removed} />
+            </Tabs.Panel>
+          </Tabs>
+        )}
+      </QueryState>
     </Page>
   );
 }
@@ -72,6 +86,11 @@ function PrayerLink({
         {version.title}
       </Anchor>
     );
+
+  const removed = library.removed.find(
+    (each) => each.id === prayer.id && each.language === language,
+  );
+  if (removed) return <RestoreButton prayer={removed} />;
 
   return (
     <Anchor component={Link} to={to} c="dimmed" aria-label={`Add a translation of ${prayer.title}`}>

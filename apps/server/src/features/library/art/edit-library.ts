@@ -63,9 +63,11 @@ async function checkNoClash(transaction: Context, id: string, edit: ArtworkEdit)
 }
 
 /** The picture's file stays, because a bulletin may show it among its blocks. */
-export async function removeArtwork({ db }: Context, id: string): Promise<void> {
+export async function removeArtwork(context: Context, id: string): Promise<void> {
   try {
-    await db.deleteFrom('artworks').where('id', '=', id).execute();
+    await changeLibrary(context, ({ db }) =>
+      db.deleteFrom('artworks').where('id', '=', id).execute(),
+    );
   } catch (error) {
     const isCover = error instanceof pg.DatabaseError && error.code === foreignKeyViolation;
     if (!isCover) throw error;

@@ -13,3 +13,7 @@ export function getCalendarDay(
   const { first, last } = calendarRange;
   throw new Refusal('not_found', `date must be within the calendar, from ${first} to ${last}`);
 }
+
+export function checkWithinCalendar(date: string): void {
+  getCalendarDay(date, 'us', 'en');
+}

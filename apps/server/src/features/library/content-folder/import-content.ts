@@ -5,10 +5,11 @@ import { books } from '@parish/liturgy/scripture';
 import { languages } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
-import { changeLibrary, type NewArtwork, saveArtwork } from '../art/library';
+import { changeLibrary, type NewArtwork } from '../art/library';
 import { readBibleFolder } from '../bible/read-bible-folder';
 import { storeBible } from '../bible/store-bible';
 import { storeImage, usualFocalPoint } from '../images/store-image';
+import { loadArtwork } from './load-artwork';
 import { readManifest } from './manifest';
 import { type Shelf, shelves } from './shelves';
 
@@ -37,11 +38,14 @@ export async function importContent(context: Context, folder: string): Promise<s
   for (const shelf of itsShelves) {
     const stored = await storeShelf(context, folder, shelf);
     artworks.push(...stored);
-    report.push(`${shelf.name}: ${stored.length} in the library`);
+    report.push(`${shelf.name}: ${stored.length} in the manifest`);
   }
 
   await changeLibrary(context, async (transaction) => {
-    for (const artwork of artworks) await saveArtwork(transaction, artwork);
+    for (const artwork of artworks) {
+      const remark = await loadArtwork(transaction, artwork);
+      if (remark) report.push(`${artwork.id}: ${remark}`);
+    }
   });
 
   for (const { language, bible } of bibles) {

@@ -4,6 +4,7 @@ import { join, parse } from 'node:path';
 import { seasons } from '@parish/liturgy/vocabulary';
 import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
+import { describeFaults } from '../../../files/cell-schemas';
 import { readSpreadsheet, type SpreadsheetRow } from '../../../files/spreadsheet';
 import { rowRefusal } from '../../../refusal';
 import type { Shelf, StarterPicture } from './shelves';
@@ -39,10 +40,7 @@ export async function readManifest(bytes: Uint8Array, { kind, makerColumn, start
 
   return rows.map(({ row, cells }) => {
     const { data, error } = Cells.safeParse(underPlainHeadings(cells));
-    if (error) {
-      const faults = error.issues.map(({ path, message }) => `${path.join()} ${message}`);
-      throw rowRefusal(row, faults.join('; '));
-    }
+    if (error) throw rowRefusal(row, describeFaults(error));
 
     const { file, title, season = null, subject = null } = data;
     const artist = cells[makerColumn];

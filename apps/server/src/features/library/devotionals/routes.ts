@@ -6,12 +6,18 @@ import {
   Done,
   EditableDevotional,
   EditableDevotionals,
+  limits,
   LiturgyQuery,
 } from '@parish/contract';
+import { DevotionalImportReport, ImportQuery, SheetQuery } from '@parish/contract/office';
 import type { Context } from '../../../context';
+import { workbookType } from '../../../files/write-workbook';
 import type { Api } from '../../../http/api';
+import { fileOf, withFileBodies } from '../../../http/file-body';
 import { busyRoute, cdnHeaders } from '../../../http/reply-cache';
 import { getDevotional, startingPoint } from './get-devotional';
+import { devotionalTemplate } from './import/devotional-template';
+import { importDevotionals } from './import/import-devotionals';
 import { deleteDevotional, listDevotionals, saveDevotional } from './written-devotionals';
 
 export function devotionalRoutes(api: Api, context: Context): void {
@@ -86,4 +92,37 @@ export function devotionalRoutes(api: Api, context: Context): void {
       return {};
     },
   );
+
+  api.get(
+    '/v1/publisher/devotionals/template',
+    {
+      config: { access: 'publisher' },
+      schema: {
+        summary: 'An .xlsx file of a year of devotionals, to fill in and import',
+        querystring: SheetQuery,
+      },
+    },
+    async (request, reply) => {
+      const workbook = await request.inLane('reports', () =>
+        devotionalTemplate(context, request.query),
+      );
+
+      return reply.type(workbookType).send(workbook);
+    },
+  );
+
+  withFileBodies(api, { megabytes: limits.spreadsheetMegabytes }, (scope) => {
+    scope.post(
+      '/v1/publisher/devotionals/import',
+      {
+        config: { access: 'publisher' },
+        schema: {
+          summary: 'Import devotionals. The body is a CSV or .xlsx file.',
+          querystring: ImportQuery,
+          response: { 200: DevotionalImportReport },
+        },
+      },
+      (request) => importDevotionals(context, fileOf(request), request.query),
+    );
+  });
 }

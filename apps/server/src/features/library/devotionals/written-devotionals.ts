@@ -2,7 +2,7 @@ import { type DevotionalEdit, type DevotionalsQuery, EditableDevotional } from '
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { hasArtwork } from '../art/library';
-import { getCalendarDay } from '../calendar/get-calendar-day';
+import { checkWithinCalendar } from '../calendar/get-calendar-day';
 
 export async function listDevotionals(
   { db }: Context,
@@ -51,8 +51,4 @@ export async function deleteDevotional({ db }: Context, date: string): Promise<v
   checkWithinCalendar(date);
 
   await db.deleteFrom('devotionals').where('date', '=', date).execute();
-}
-
-function checkWithinCalendar(date: string) {
-  getCalendarDay(date, 'us', 'en');
 }

@@ -7,6 +7,7 @@ import {
   type PrayerEdit,
   type PrayerParams,
 } from '@parish/contract';
+import { traditionalWording } from '@parish/liturgy/prayers';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -63,13 +64,21 @@ export async function editPrayer(
   const before = await getPrayer(context, key);
   if (fields.artworkId !== before.artworkId) await checkPainting(context, fields.artworkId);
 
+  // Traditional words are not copied, so that a correction to the prayer book still reaches them.
+  const traditional = traditionalWording(key.id, key.language);
+  const edit = {
+    ...fields,
+    title: fields.title === traditional?.title ? null : fields.title,
+    text: fields.text === traditional?.text ? null : fields.text,
+  };
+
   await context.db
     .insertInto('prayerEdits')
-    .values({ ...key, ...fields })
+    .values({ ...key, ...edit })
     .onConflict((conflict) =>
       conflict
         .columns(['id', 'language'])
-        .doUpdateSet({ ...fields, version: nextVersion })
+        .doUpdateSet({ ...edit, version: nextVersion })
         .where('prayerEdits.version', '=', version),
     )
     .returning('id')
@@ -80,16 +89,38 @@ export async function editPrayer(
   return getPrayer(context, key);
 }
 
+/** Its wording and people's stars stay, so that it can be restored. */
 export async function removePrayer(context: Context, key: PrayerParams): Promise<void> {
-  const { title, text, artworkId } = await getPrayer(context, key);
+  const { artworkId } = await getPrayer(context, key);
 
   await context.db
     .insertInto('prayerEdits')
-    .values({ ...key, title, text, artworkId, removed: true })
+    .values({ ...key, artworkId, removed: true })
     .onConflict((conflict) =>
       conflict.columns(['id', 'language']).doUpdateSet({ removed: true, version: nextVersion }),
     )
     .execute();
+}
+
+export async function restorePrayer(context: Context, key: PrayerParams): Promise<void> {
+  // A retry after a lost reply finds it restored.
+  if (await findPrayer(context, key)) return;
+
+  await inTransaction(context, async (transaction) => {
+    await checkRoom(transaction, key.language);
+
+    await transaction.db
+      .updateTable('prayerEdits')
+      .set({ removed: false, version: nextVersion })
+      .where('id', '=', key.id)
+      .where('language', '=', key.language)
+      .returning('id')
+      .executeTakeFirstOrThrow(noSuchPrayer);
+  });
+}
+
+function noSuchPrayer() {
+  return new Refusal('not_found', 'There is no such prayer in that language');
 }
 
 function saysTheSame(
@@ -112,7 +143,7 @@ async function findPrayer(context: Context, { id, language }: PrayerParams) {
 
 async function getPrayer(context: Context, key: PrayerParams) {
   const prayer = await findPrayer(context, key);
-  if (!prayer) throw new Refusal('not_found', 'There is no such prayer in that language');
+  if (!prayer) throw noSuchPrayer();
 
   return prayer;
 }

@@ -6,9 +6,11 @@ import {
   sortKeyOf,
   traditionalOccasions,
   traditionalPrayers,
+  traditionalWording,
 } from '@parish/liturgy/prayers';
 import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
+import type { PrayerEdits } from '../../../db/tables';
 import { Refusal } from '../../../refusal';
 import { listArt } from '../art/library';
 
@@ -24,16 +26,17 @@ export async function listPrayers(context: Context, language: Language): Promise
 
   const untouched = traditionalPrayers(language)
     .filter(({ id }) => !edits.some((edit) => edit.id === id))
-    .map((prayer) => ({ ...prayer, version: 0 }));
+    .map((prayer) => ({ ...prayer, version: 0, original: undefined }));
   const edited = edits
     .filter(({ removed }) => !removed)
     .map((edit) => ({
       ...edit,
+      ...wordingOf(edit, language),
       occasions: Occasions.parse(edit.occasions ?? traditionalOccasions(edit.id)),
     }));
 
   const prayers = [...untouched, ...edited].map(
-    ({ id, title, text, artworkId, occasions, version }) => ({
+    ({ id, title, text, artworkId, occasions, version, original }) => ({
       id,
       title,
       text,
@@ -42,10 +45,37 @@ export async function listPrayers(context: Context, language: Language): Promise
       sortKey: sortKeyOf(title, language),
       occasions,
       version,
+      original,
     }),
   );
 
   return alphabetically(prayers);
+}
+
+export async function listRemovedPrayers({ db }: Context, language: Language) {
+  const edits = await db
+    .selectFrom('prayerEdits')
+    .select(['id', 'title', 'text'])
+    .where('language', '=', language)
+    .where('removed', '=', true)
+    .execute();
+
+  const prayers = edits.map((edit) => {
+    const { title, text } = wordingOf(edit, language);
+    return { id: edit.id, title, text, sortKey: sortKeyOf(title, language) };
+  });
+
+  return alphabetically(prayers);
+}
+
+/** The publisher's title and text where there are any, and else the traditional ones. */
+function wordingOf(edit: Pick<PrayerEdits, 'id' | 'title' | 'text'>, language: Language) {
+  const traditional = traditionalWording(edit.id, language);
+  const title = edit.title ?? traditional?.title ?? '';
+  const text = edit.text ?? traditional?.text ?? '';
+  const isReworded = title !== traditional?.title || text !== traditional.text;
+
+  return { title, text, original: isReworded ? traditional : undefined };
 }
 
 export async function getPrayerChanges(

@@ -9,8 +9,8 @@ import {
 } from '@parish/contract';
 import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
-import { addPrayer, editPrayer, removePrayer } from './edit-prayers';
-import { listPrayers } from './list-prayers';
+import { addPrayer, editPrayer, removePrayer, restorePrayer } from './edit-prayers';
+import { listPrayers, listRemovedPrayers } from './list-prayers';
 
 export function prayerPublisherRoutes(api: Api, context: Context): void {
   api.get(
@@ -18,12 +18,15 @@ export function prayerPublisherRoutes(api: Api, context: Context): void {
     {
       config: { access: 'publisher' },
       schema: {
-        summary: 'The prayers as they stand now, with their versions',
+        summary: 'The prayers as they stand now, with their versions, and those that were removed',
         querystring: PrayersQuery,
         response: { 200: EditablePrayers },
       },
     },
-    async ({ query }) => ({ prayers: await listPrayers(context, query.language) }),
+    async ({ query }) => ({
+      prayers: await listPrayers(context, query.language),
+      removed: await listRemovedPrayers(context, query.language),
+    }),
   );
 
   api.post(
@@ -65,6 +68,22 @@ export function prayerPublisherRoutes(api: Api, context: Context): void {
     },
     async ({ params }) => {
       await removePrayer(context, params);
+      return {};
+    },
+  );
+
+  api.post(
+    '/v1/publisher/prayers/:id/:language/restore',
+    {
+      config: { access: 'publisher' },
+      schema: {
+        summary: 'Bring back a removed prayer as it was, with its stars',
+        params: PrayerParams,
+        response: { 200: Done },
+      },
+    },
+    async ({ params }) => {
+      await restorePrayer(context, params);
       return {};
     },
   );

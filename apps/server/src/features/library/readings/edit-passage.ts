@@ -1,4 +1,4 @@
-import type { PassageEdit } from '@parish/contract/office';
+import type { PassageEdit, PassageQuery } from '@parish/contract/office';
 import { citationKey } from '@parish/liturgy/scripture';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
@@ -7,11 +7,7 @@ import { updateCopyrights } from './import-licensed-text';
 
 /** The text belongs to the passage, so it changes on every day that has it. */
 export async function editPassage({ db }: Context, { replaces, ...edit }: PassageEdit) {
-  if (!isCitation(edit.citation)) {
-    throw new Refusal('bad_input', 'citation must be written like "1 Sm 3:3b-10, 19"');
-  }
-
-  const passage = { ...edit, citation: citationKey(edit.citation) };
+  const passage = { ...edit, citation: storedCitation(edit.citation) };
 
   await db.transaction().execute(async (transaction) => {
     const saved = await transaction
@@ -29,4 +25,21 @@ export async function editPassage({ db }: Context, { replaces, ...edit }: Passag
 
     await updateCopyrights(transaction, [passage]);
   });
+}
+
+export async function removePassage({ db }: Context, { citation, use, language }: PassageQuery) {
+  await db
+    .deleteFrom('licensedPassages')
+    .where('language', '=', language)
+    .where('citation', '=', storedCitation(citation))
+    .where('use', '=', use)
+    .execute();
+}
+
+function storedCitation(citation: string): string {
+  if (!isCitation(citation)) {
+    throw new Refusal('bad_input', 'citation must be written like "1 Sm 3:3b-10, 19"');
+  }
+
+  return citationKey(citation);
 }

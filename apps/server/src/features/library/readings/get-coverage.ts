@@ -2,10 +2,10 @@ import type { ReadingsRangeQuery } from '@parish/contract';
 import type { Coverage } from '@parish/contract/office';
 import { datesBetween } from '@parish/liturgy/dates';
 import { appointedReadings } from '@parish/liturgy/lectionary';
-import type { Language } from '@parish/liturgy/vocabulary';
 import type { Context } from '../../../context';
 import { getCalendarDay } from '../calendar/get-calendar-day';
 import { citedPassages, passageKey } from './cited-passages';
+import { findUsualLicence } from './licences';
 import { findLicensedPassages } from './wordings';
 
 /** Each day's passages, with the licensed text of those that have it. */
@@ -33,17 +33,6 @@ export async function getCoverage(
         wording: wordings.get(passageKey(passage)) ?? null,
       })),
     })),
-    usualLicence: (await findUsualLicence(context, language)) ?? null,
+    usualLicence: (await findUsualLicence(context.db, language)) ?? null,
   };
-}
-
-function findUsualLicence({ db }: Context, language: Language) {
-  return db
-    .selectFrom('licensedPassages')
-    .select(['translation', 'copyright'])
-    .where('language', '=', language)
-    .groupBy(['translation', 'copyright'])
-    .orderBy(db.fn.countAll(), 'desc')
-    .limit(1)
-    .executeTakeFirst();
 }

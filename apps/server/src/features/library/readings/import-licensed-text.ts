@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { ImportReport } from '@parish/contract/office';
+import type { LicensedTextReport } from '@parish/contract/office';
 import { citationKey } from '@parish/liturgy/scripture';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
@@ -8,6 +8,7 @@ import type { IncomingFile } from '../../../files/incoming-file';
 import { batchesOf } from '../../../files/packed-list';
 import { passageKey } from './cited-passages';
 import { lectionaryPassages } from './lectionary-passages';
+import { listLicences } from './licences';
 import type { LicensedRow } from './licensed-text-file';
 
 type LicensedPassage = Omit<LicensedRow, 'row'>;
@@ -17,12 +18,13 @@ export async function importLicensedText(
   { db, fileReaders }: Context,
   file: IncomingFile,
   { dryRun } = { dryRun: false },
-): Promise<ImportReport> {
-  const { rows, hidden } = await fileReaders.read('licensedText', file);
+): Promise<LicensedTextReport> {
+  const licences = await listLicences(db);
+  const { rows, columns, hidden } = await fileReaders.read('licensedText', file, licences);
   const appointed = new Set(lectionaryPassages().map(passageKey));
 
   const passages: LicensedPassage[] = [];
-  const skipped: ImportReport['skipped'] = [];
+  const skipped: LicensedTextReport['skipped'] = [];
 
   for await (const batch of batchesOf(rows)) {
     for (const { row, ...passage } of batch) {
@@ -51,8 +53,22 @@ export async function importLicensedText(
     updated,
     unchanged: passages.length - changed.length,
     skipped,
+    licences: countByLicence(passages),
+    columns,
     hidden,
   };
+}
+
+function countByLicence(passages: LicensedPassage[]): LicensedTextReport['licences'] {
+  const counts = new Map<string, LicensedTextReport['licences'][number]>();
+
+  for (const { language, translation, copyright } of passages) {
+    const key = `${language} ${translation}`;
+    const before = counts.get(key)?.passages ?? 0;
+    counts.set(key, { language, translation, copyright, passages: before + 1 });
+  }
+
+  return [...counts.values()];
 }
 
 function keyOf({ language, citation, use }: { language: string; citation: string; use: string }) {

@@ -1,7 +1,7 @@
 import { limits } from '@parish/contract';
 import { passageUses } from '@parish/contract/office';
-import { languages } from '@parish/liturgy/vocabulary';
 import { z } from 'zod';
+import { describeFaults, LanguageCell, textCell } from '../../../files/cell-schemas';
 import { type PackedList, packList } from '../../../files/packed-list';
 import {
   readRowsAndColumns,
@@ -10,35 +10,59 @@ import {
 } from '../../../files/spreadsheet';
 import { Refusal, rowRefusal } from '../../../refusal';
 import { type CitedPassage, isCitation, passageKey } from './cited-passages';
+import { licenceFiller } from './fill-licences';
+import type { StoredLicence } from './licences';
 
-const requiredColumns = ['citation', 'language', 'text', 'translation', 'copyright'];
+const knownColumns = {
+  citation: ['cita'],
+  use: ['uso'],
+  language: ['idioma'],
+  text: ['texto'],
+  translation: ['traducción'],
+  copyright: ['copyright line'],
+};
 
-const LicensedCells = z.object({
-  citation: cell(200).refine(isCitation, 'must be written like "1 Sm 3:3b-10, 19"'),
-  use: oneOf(passageUses).default('reading'),
-  language: oneOf(languages),
-  text: cell(limits.passageLength),
-  translation: cell(200),
-  copyright: cell(2000),
+const PassageCells = z.object({
+  citation: textCell(200).refine(isCitation, 'must be written like "1 Sm 3:3b-10, 19"'),
+  use: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(passageUses, `must be one of: ${passageUses.join(', ')}`))
+    .default('reading'),
+  text: textCell(limits.passageLength),
 });
 
-export type LicensedRow = z.infer<typeof LicensedCells> & { row: number };
+const LicenceCells = z
+  .object({ language: LanguageCell, translation: textCell(200), copyright: textCell(2000) })
+  .partial();
 
-interface LicensedFile {
+export type LicensedRow = z.infer<typeof PassageCells> &
+  Required<z.infer<typeof LicenceCells>> & { row: number };
+
+interface LicensedFile extends Omit<Spreadsheet, 'rows'> {
   rows: PackedList<LicensedRow>;
-  hidden: Spreadsheet['hidden'];
 }
 
-/** Refuses the whole file at its first bad row. */
-export async function readLicensedText(bytes: Uint8Array): Promise<LicensedFile> {
-  const sheet = await readRowsAndColumns(bytes, requiredColumns);
-  const rows = sheet.rows.map(toLicensedRow);
-  if (rows.length === 0) throw new Refusal('bad_input', 'The file has no rows below its header.');
+/** Passes over the rows that have no text, and refuses the whole file at its first bad row. */
+export async function readLicensedText(
+  bytes: Uint8Array,
+  stored: StoredLicence[],
+): Promise<LicensedFile> {
+  const sheet = await readRowsAndColumns(bytes, ['citation', 'language', 'text'], knownColumns);
+  const filled = sheet.rows.filter(({ cells }) => cells.text);
+  if (filled.length === 0) throw new Refusal('bad_input', 'No row of the file has any text.');
 
+  const fillLicence = licenceFiller(
+    sheet.rows.map((row) => readCells(LicenceCells, row)),
+    stored,
+  );
+  const rows = filled.map((row) => ({
+    ...readCells(PassageCells, row),
+    ...fillLicence(readCells(LicenceCells, row)),
+  }));
   refuseRepeatedPassages(rows);
-  refuseSecondCopyrights(rows);
 
-  return { rows: packList(rows), hidden: sheet.hidden };
+  return { ...sheet, rows: packList(rows) };
 }
 
 /** A file for the publisher to fill in. No citation holds a quotation mark to be escaped. */
@@ -48,12 +72,11 @@ export function licensedTextTemplate(passages: CitedPassage[]): string {
   return `citation,use,language,text,translation,copyright\n${rows.join('')}`;
 }
 
-function toLicensedRow({ row, cells }: SpreadsheetRow): LicensedRow {
-  const result = LicensedCells.safeParse(cells);
-  if (result.success) return { row, ...result.data };
+function readCells<Cells>(schema: z.ZodType<Cells>, { row, cells }: SpreadsheetRow) {
+  const result = schema.safeParse(cells);
+  if (!result.success) throw rowRefusal(row, describeFaults(result.error));
 
-  const faults = result.error.issues.map(({ path, message }) => `${path.join()} ${message}`);
-  throw rowRefusal(row, faults.join('; '));
+  return { row, ...result.data };
 }
 
 function refuseRepeatedPassages(rows: LicensedRow[]): void {
@@ -66,28 +89,4 @@ function refuseRepeatedPassages(rows: LicensedRow[]): void {
 
     firstRows.set(key, row);
   }
-}
-
-function refuseSecondCopyrights(rows: LicensedRow[]): void {
-  const copyrights = new Map<string, string>();
-
-  for (const { row, translation, copyright } of rows) {
-    const earlier = copyrights.get(translation) ?? copyright;
-    if (earlier !== copyright) {
-      throw rowRefusal(row, `the rows above give "${translation}" another copyright line`);
-    }
-
-    copyrights.set(translation, copyright);
-  }
-}
-
-function cell(maxLength: number) {
-  return z.string('is blank').max(maxLength, `is over ${String(maxLength)} characters long`);
-}
-
-function oneOf<Word extends string>(words: readonly Word[]) {
-  return z
-    .string('is blank')
-    .toLowerCase()
-    .pipe(z.enum(words, `must be one of: ${words.join(', ')}`));
 }

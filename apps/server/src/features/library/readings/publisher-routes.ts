@@ -1,11 +1,20 @@
 import { Done, limits, ReadingsRangeQuery } from '@parish/contract';
-import { Coverage, ImportQuery, ImportReport, PassageEdit } from '@parish/contract/office';
+import {
+  Coverage,
+  ImportQuery,
+  LicensedTextReport,
+  PassageEdit,
+  PassageQuery,
+  SheetQuery,
+} from '@parish/contract/office';
 import type { Context } from '../../../context';
+import { workbookType } from '../../../files/write-workbook';
 import type { Api } from '../../../http/api';
 import { fileOf, withFileBodies } from '../../../http/file-body';
-import { editPassage } from './edit-passage';
+import { editPassage, removePassage } from './edit-passage';
 import { getCoverage } from './get-coverage';
 import { importLicensedText } from './import-licensed-text';
+import { lackingTextSheet } from './lacking-text-sheet';
 
 export function readingPublisherRoutes(api: Api, context: Context): void {
   api.get(
@@ -33,6 +42,40 @@ export function readingPublisherRoutes(api: Api, context: Context): void {
     },
   );
 
+  api.delete(
+    '/v1/publisher/licensed-text',
+    {
+      config: { access: 'publisher' },
+      schema: {
+        summary: "Remove one passage's licensed text, so that the public-domain text shows",
+        querystring: PassageQuery,
+        response: { 200: Done },
+      },
+    },
+    async ({ query }) => {
+      await removePassage(context, query);
+      return {};
+    },
+  );
+
+  api.get(
+    '/v1/publisher/licensed-text/lacking',
+    {
+      config: { access: 'publisher' },
+      schema: {
+        summary: 'An .xlsx file of the passages that lack licensed text, the soonest needed first',
+        querystring: SheetQuery,
+      },
+    },
+    async (request, reply) => {
+      const workbook = await request.inLane('reports', () =>
+        lackingTextSheet(context, request.query),
+      );
+
+      return reply.type(workbookType).send(workbook);
+    },
+  );
+
   withFileBodies(api, { megabytes: limits.spreadsheetMegabytes }, (scope) => {
     scope.post(
       '/v1/publisher/licensed-text/import',
@@ -41,7 +84,7 @@ export function readingPublisherRoutes(api: Api, context: Context): void {
         schema: {
           summary: 'Import licensed text. The body is a CSV or .xlsx file.',
           querystring: ImportQuery,
-          response: { 200: ImportReport },
+          response: { 200: LicensedTextReport },
         },
       },
       (request) => importLicensedText(context, fileOf(request), request.query),
