@@ -47,6 +47,8 @@ const config: ExpoConfig = {
       ios: {
         NSCalendarsUsageDescription:
           'Su calendario se usa para agregar los eventos parroquiales que usted elija.',
+        NSCameraUsageDescription:
+          'La cámara solo se usa si usted toma una foto para el boletín de su parroquia.',
         NSContactsUsageDescription:
           'Solo se usan si invita a alguien a un evento que agregue a su calendario.',
         NSLocationWhenInUseUsageDescription:
@@ -110,9 +112,9 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        // Never shown, but the App Store wants it of any app that links the photo library.
+        // Neither is shown, but the App Store refuses a build without them: the picker links both APIs.
         photosPermission: 'The photos that you choose are added to your parish’s bulletin.',
-        cameraPermission: false,
+        cameraPermission: 'The camera is used only if you take a photo for your parish’s bulletin.',
         microphonePermission: false,
       },
     ],

@@ -26,11 +26,14 @@ const androidManifest = () =>
     join(copy, 'android/app/src/main/AndroidManifest.xml'),
   );
 
-test('iOS declares only the permissions that the app uses', () => {
-  const permissions = Object.keys(infoPlist()).filter((key) => key.includes('UsageDescription'));
+const iosPermissions = () =>
+  Object.keys(infoPlist()).filter((key) => key.includes('UsageDescription'));
 
-  expect(permissions.sort()).toEqual([
+test('iOS declares only the permissions that the app uses', () => {
+  expect(iosPermissions().sort()).toEqual([
     'NSCalendarsUsageDescription',
+    // Never asked for. The App Store wants it because the picker links the camera.
+    'NSCameraUsageDescription',
     'NSContactsUsageDescription',
     // For development builds: expo-dev-client has Xcode strip it from a release.
     'NSLocalNetworkUsageDescription',
@@ -38,6 +41,17 @@ test('iOS declares only the permissions that the app uses', () => {
     // Never asked for. The App Store wants it because the picker links the photo library.
     'NSPhotoLibraryUsageDescription',
   ]);
+});
+
+test('each reason that a release gives for a permission is also in Spanish', () => {
+  const spanish = readFileSync(
+    join(copy, 'ios/ParishCommunity/Supporting/es.lproj/InfoPlist.strings'),
+    'utf8',
+  );
+
+  const untranslated = iosPermissions().filter((key) => !spanish.includes(key));
+
+  expect(untranslated).toEqual(['NSLocalNetworkUsageDescription']);
 });
 
 test('Android declares only the permissions that the app uses', async () => {

@@ -58,6 +58,7 @@ test.each([
   ['REQUESTS_PER_MINUTE', '0'],
   ['TRUSTED_PROXIES', 'loopback, everyone'],
   ['SMS_COUNTRIES', 'US, Canada'],
+  ['REVIEWER_CODE', '1234'],
   ['APPLE_TEAM_ID', 'org.example.app'],
   ['ANDROID_CERT_FINGERPRINTS', '14:6D:E9'],
 ])('%s=%s is refused by name', (name, value) => {

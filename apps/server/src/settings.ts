@@ -86,6 +86,11 @@ const Settings = z.object({
   // The app's pages in the two stores, to which the join page leads.
   APP_STORE_URL: StorePage.optional(),
   GOOGLE_PLAY_URL: StorePage.optional(),
+  // The stores' reviewers sign in with it. Without it they cannot.
+  REVIEWER_CODE: z
+    .string()
+    .regex(/^\d{6}$/, 'must be six digits')
+    .optional(),
 
   APPLE_TEAM_ID: z
     .string()

@@ -18,6 +18,12 @@ test('the code in an email signs its owner in', async () => {
   expect(await api.getMe()).toMatchObject({ email, phone: null, phoneVerified: false });
 });
 
+test('the app stores’ reviewer has no fixed code unless the operator sets one', async () => {
+  const { code } = await askToSignIn({ email: 'reviewer@parish.invalid' });
+
+  expect(lastMailTo('reviewer@parish.invalid').subject).toContain(code);
+});
+
 test('the code in a text signs its owner in, with the phone verified', async () => {
   const phone = newPhone();
 

@@ -1,6 +1,7 @@
 import type { AddressProof } from '@parish/contract';
 import type { Selectable } from 'kysely';
 import pg from 'pg';
+import { refuseReviewer } from '../../../auth/reviewer';
 import { endOtherSessions, type Caller } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
@@ -29,6 +30,7 @@ export async function verifyAddress(
   const { kind, address } = challenge;
 
   await changeAccount(context, userId, async (transaction, account) => {
+    refuseReviewer(account.email);
     await spendChallenge(transaction, challenge);
 
     const holder = await transaction.db

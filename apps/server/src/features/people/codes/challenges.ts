@@ -41,9 +41,12 @@ export interface CodeProof {
 }
 
 /** Resolves to the secrets to send, of which only hashes are stored. */
-export async function openChallenge(context: Context, challenge: ChallengeRequest) {
+export async function openChallenge(
+  context: Context,
+  challenge: ChallengeRequest,
+  code = randomCode(),
+) {
   const id = randomUUID();
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
   const hasLink = challenge.purpose === 'sign-in' && challenge.kind === 'email';
   const linkToken = hasLink ? createToken() : undefined;
   const addressHash = hashAddress(context, challenge.address);
@@ -155,6 +158,10 @@ function selectOpenChallenges(context: Context) {
     .where('wrongCodes', '<', wrongCodesAllowed)
     .where('createdAt', '>', minutesAgo(context.clock, minutesToAnswer))
     .$narrowType<{ address: NotNull }>();
+}
+
+function randomCode(): string {
+  return String(randomInt(1_000_000)).padStart(6, '0');
 }
 
 function hashCode({ settings }: Context, { challengeId, code }: CodeProof): string {

@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import type { NewChallenge } from '@parish/contract';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
+import { reviewerEmail } from '../../../auth/reviewer';
 import type { Context } from '../../../context';
 import type { AddressKind } from '../../../db/tables';
 import type { Outcome } from '../../../gateways/outcome';
@@ -62,6 +63,12 @@ export async function sendCode(
 async function openAndSend(context: Context, request: ChallengeRequest) {
   const { kind, address, purpose, language } = request;
   const send = senderFor(context, kind);
+
+  const { REVIEWER_CODE } = context.settings;
+  if (REVIEWER_CODE && address === reviewerEmail && purpose === 'sign-in') {
+    const { id } = await openChallenge(context, request, REVIEWER_CODE);
+    return { challengeId: id };
+  }
 
   const { id, ...secrets } = await openChallenge(context, request);
   const notice = { to: address, purpose, language, ...secrets };

@@ -1,3 +1,4 @@
+import { refuseReviewer } from '../../../auth/reviewer';
 import { endAllSessions } from '../../../auth/sessions';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/in-transaction';
@@ -7,6 +8,8 @@ import { handOver } from './hand-over';
 
 export function addPublisher(context: Context, email: string): Promise<void> {
   return inTransaction(context, async (transaction) => {
+    refuseReviewer(email);
+
     const { db } = transaction;
     const id = await reserveAccount(transaction, email);
 
