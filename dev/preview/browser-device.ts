@@ -34,7 +34,6 @@ export function createBrowserDevice(apiUrl: string): Device {
     links: {
       open: (url) => tell('A phone opens this link', url),
       openDirections: (address) => tell('A phone opens its maps', address),
-      subscribeToCalendar: (feedUrl) => tell('A phone has its calendar subscribe', feedUrl),
       openSettings: () => tell('A phone opens its Settings', 'Notifications'),
     },
     push: createBrowserPush(standIn.push),

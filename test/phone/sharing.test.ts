@@ -1,15 +1,31 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { openApp } from './support/open-app';
 import { given, server } from './support/server';
-import { tap } from './support/user';
+import { answerAlert, tap } from './support/user';
 
-test('"Subscribe" hands the parish’s feed to the phone’s calendar', async () => {
+afterEach(() => jest.restoreAllMocks());
+
+test('"Subscribe" hands the parish’s feed to an iPhone’s calendar', async () => {
   const { id } = await given.parish();
   const device = await openApp({ at: `/parishes/${id}` });
 
   await tap('button', /Subscribe/);
 
-  expect(device.subscriptions).toEqual([`${server.url}/v1/parishes/${id}/calendar.ics`]);
+  const { host } = new URL(server.url);
+  expect(device.openedLinks).toEqual([`webcal://${host}/v1/parishes/${id}/calendar.ics`]);
+});
+
+test('"Subscribe" on Android offers to send a link to open on a computer', async () => {
+  const { id } = await given.parish();
+  const device = await openApp({ at: `/parishes/${id}` });
+  await screen.findByRole('button', { name: /Subscribe/ });
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await tap('button', /Subscribe/);
+  await answerAlert(device, 'Send myself the link');
+
+  expect(device.shares[0].message).toMatch(/on a computer.*\nhttps:\/\/calendar.google.com/);
 });
 
 test('"Share" on a parish sends the link to its public page', async () => {

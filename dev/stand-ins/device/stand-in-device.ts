@@ -40,7 +40,6 @@ export function createStandInDevice({
   const toasts: string[] = [];
   const openedLinks: string[] = [];
   const directions: string[] = [];
-  const subscriptions: string[] = [];
   const haptics: Haptic[] = [];
   const reportedErrors: unknown[] = [];
   let awakeHolds = 0;
@@ -72,7 +71,6 @@ export function createStandInDevice({
     links: {
       open: recordIn(openedLinks),
       openDirections: recordIn(directions),
-      subscribeToCalendar: recordIn(subscriptions),
       openSettings: () => recordIn(openedLinks)('app-settings:'),
     },
     push: createStandInPush(`ExponentPushToken[${crypto.randomUUID()}]`),
@@ -103,7 +101,6 @@ export function createStandInDevice({
     toasts,
     openedLinks,
     directions,
-    subscriptions,
     haptics,
     reportedErrors,
     isKeptAwake: () => awakeHolds > 0,

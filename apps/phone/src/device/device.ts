@@ -104,8 +104,6 @@ export interface Links {
   open(url: string): Promise<void>;
   /** Opens the phone's maps app with directions to a street address. */
   openDirections(address: string): Promise<void>;
-  /** Has the phone's usual calendar offer to follow an iCalendar feed. */
-  subscribeToCalendar(feedUrl: string): Promise<void>;
   /** Opens this app's page in the phone's Settings. */
   openSettings(): Promise<void>;
 }

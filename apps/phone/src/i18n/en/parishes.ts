@@ -29,6 +29,12 @@ export const parishes = {
   keepTimes: 'Keep these times',
   subscribe: 'Subscribe',
   subscribeDetail: 'See them in your own calendar. A change can take a day to show there.',
+  subscribeOnComputer: {
+    title: 'Google Calendar subscribes only on a computer',
+    steps:
+      'Open the link on a computer and choose Add. Then, on your phone, turn on Sync for the new calendar in Google Calendar’s settings.',
+    send: 'Send myself the link',
+  },
   share: 'Share',
   shareDetail: 'Send a link that opens with or without the app.',
   timesAt: 'Mass times at {{parish}}',

@@ -32,6 +32,12 @@ export const parishes: Catalogue['parishes'] = {
   subscribe: 'Suscribirse',
   subscribeDetail:
     'Véalos en su propio calendario. Un cambio puede tardar un día en aparecer allí.',
+  subscribeOnComputer: {
+    title: 'Google Calendar requiere una computadora',
+    steps:
+      'Abra el enlace en una computadora y elija Agregar. Luego, en su teléfono, active la sincronización del nuevo calendario en los ajustes de Google Calendar.',
+    send: 'Enviarme el enlace',
+  },
   share: 'Compartir',
   shareDetail: 'Envíe un enlace que se abre con o sin la aplicación.',
   timesAt: 'Horarios de Misa de {{parish}}',

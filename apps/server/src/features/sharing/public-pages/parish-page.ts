@@ -101,7 +101,7 @@ function subscribeSection(feedUrl: string, language: Language): SafeHtml {
   return html`<section class="screen-only">
     <h2 class="rubric">${words.subscribe}</h2>
     ${linkRow(appleCalendarLink(feedUrl), words.appleCalendar)}
-    ${linkRow(googleCalendarLink(feedUrl), words.googleCalendar)}
+    ${linkRow(googleCalendarLink(feedUrl), words.googleCalendar, words.googleNeedsComputer)}
     <p class="row"><small>${words.otherCalendars}</small> <code>${feedUrl}</code></p>
   </section>`;
 }

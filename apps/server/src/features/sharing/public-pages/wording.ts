@@ -35,6 +35,8 @@ const en = {
   subscribe: 'In your own calendar',
   appleCalendar: 'Subscribe in Apple Calendar',
   googleCalendar: 'Subscribe in Google Calendar',
+  googleNeedsComputer:
+    'Do this on a computer, since Google’s phone app cannot. Then turn on Sync in that app’s settings.',
   otherCalendars: 'In Outlook or another calendar, subscribe to this address:',
   parishTimes: (parish: string) => `Mass times at ${parish}`,
   busy: { title: 'The server is busy', advice: 'Reload this page in a moment.' },
@@ -87,6 +89,8 @@ const es: typeof en = {
   subscribe: 'En su propio calendario',
   appleCalendar: 'Suscribirse en Calendario de Apple',
   googleCalendar: 'Suscribirse en Google Calendar',
+  googleNeedsComputer:
+    'Hágalo en una computadora, pues la aplicación de Google no puede. Luego active la sincronización en sus ajustes.',
   otherCalendars: 'En Outlook u otro calendario, suscríbase a esta dirección:',
   parishTimes: (parish) => `Horarios de Misa de ${parish}`,
   busy: { title: 'El servidor está ocupado', advice: 'Vuelva a cargar esta página en un momento.' },
