@@ -109,14 +109,17 @@ test('coming readings that were saved over a week ago are fetched again', async 
   expect(line.paths(runsOfDays).at(-1)).toContain('from=2027-01-15&to=2027-01-29');
 });
 
-test('readings leave the phone once they are over two weeks old', async () => {
-  const device = await toppedUpPhone();
-
+test('an older day’s readings, seen once, outlast the next top-up', async () => {
+  const device = await openApp({ at: '/readings/2026-12-08' });
+  await screen.findByText('Luke 1:26-38');
   device.clock.set('2027-01-08T15:00Z');
   await restartApp(device);
   await untilSaved(device, 'readings', '2027-01-22', 'us', 'en');
 
-  expect(device.cache.keys()).not.toContain('readings/2026-12-24/us/en');
+  await setAirplaneMode(device, true);
+  await restartApp(device, { at: '/readings/2026-12-08' });
+
+  expect(screen.getByText('Luke 1:26-38')).toBeVisible();
 });
 
 test('a damaged day is fetched again before anyone needs it', async () => {

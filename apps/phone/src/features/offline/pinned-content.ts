@@ -25,7 +25,6 @@ export function pinnedContent(services: Services) {
 
   return {
     today,
-    firstDate,
     dates: datesBetween(firstDate, lastDate),
     regions: [...regions],
     language,

@@ -4,15 +4,7 @@ import type { CalendarRegion } from '@parish/liturgy/vocabulary';
 import type { z } from 'zod';
 import { isRefusal } from '../../data/failures';
 import type { savedQuery } from '../../data/saved-query';
-import {
-  readPinned,
-  readReply,
-  removeReplies,
-  replyKey,
-  replyKeysUnder,
-  savePinned,
-  saveReplies,
-} from '../../data/saved-replies';
+import { readPinned, readReply, replyKey, savePinned, saveReplies } from '../../data/saved-replies';
 import type { Device } from '../../device/device';
 import type { Services } from '../../services';
 import { monthQuery } from '../events/use-occurrences';
@@ -45,7 +37,6 @@ export async function prefetch(services: Services, signal: AbortSignal) {
   for (const region of content.regions) {
     await attempt(() => prefetchReadings(services, content, region));
   }
-  removeReadingsBefore(services.device, content.firstDate);
 
   for (const parishId of content.parishIds) {
     await attempt(() => prefetchParish(services, content, parishId));
@@ -122,11 +113,4 @@ function markPrefetched({ cache, clock }: Device, ...keys: string[]) {
   for (const key of keys) pinned[key] = clock.now().getTime();
 
   savePinned(cache, pinned);
-}
-
-function removeReadingsBefore({ cache }: Device, date: string) {
-  const firstKept = replyKey(['readings', date]);
-  const past = replyKeysUnder(cache, ['readings']).filter((key) => key < firstKept);
-
-  removeReplies(cache, past);
 }
