@@ -5,11 +5,22 @@ import { given } from '../support/server';
 import { setAirplaneMode } from '../support/user';
 
 test('airplane mode brings the "Showing saved content" banner', async () => {
-  const device = await openApp();
+  const device = await openApp({ at: '/readings/2027-02-10' });
+  await screen.findByText('Joel 2:12-18');
 
   await setAirplaneMode(device, true);
 
   expect(screen.getByText('Showing saved content')).toBeVisible();
+});
+
+test('a screen with nothing saved says that there is no connection, without the banner', async () => {
+  const device = guestsPhone();
+  await setAirplaneMode(device, true);
+
+  await openApp({ device, at: '/readings/2027-02-10' });
+
+  expect(await screen.findByText(/^No connection/)).toBeVisible();
+  expect(screen.queryByText('Showing saved content')).toBeNull();
 });
 
 test('Mass times seen once are on Home after a restart with no signal', async () => {

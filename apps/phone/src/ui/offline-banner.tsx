@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useHasMismatch, useShowsSavedContent } from '../data/connection';
+import { useHasMismatch, useIsOffline, useShowsSavedContent } from '../data/connection';
 import { Icon } from './icon';
 import { Text } from './text';
 import { space, useTheme } from './theme';
@@ -32,9 +32,12 @@ export function OfflineBanner() {
   );
 }
 
-/** Every open screen has a banner, so the root tells VoiceOver, once. */
+/** The root tells VoiceOver once, in words that are true of any screen. */
 export function OfflineAnnouncement() {
-  useAnnouncement(useBanner()?.text);
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+
+  useAnnouncement(isOffline ? t('errors.unreachable') : undefined);
 
   return null;
 }

@@ -10,6 +10,8 @@ interface ScreenProps {
   title: string;
   /** Controls at the end of the native header. */
   actions?: ReactNode;
+  /** Whether the screen draws a reply that is kept on the phone. Only then can it have the banner. */
+  hasSavedContent?: boolean;
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -17,13 +19,14 @@ interface ScreenProps {
 export function Screen({
   title,
   actions,
+  hasSavedContent,
   onRefresh,
   children,
 }: ScreenProps & { children: ReactNode }) {
   const scrolling = useScrolling(onRefresh);
 
   return (
-    <Frame title={title} actions={actions}>
+    <Frame title={title} actions={actions} hasSavedContent={hasSavedContent}>
       <KeyboardAwareScrollView bottomOffset={space.xl} {...scrolling}>
         <View style={{ gap: space.l }}>{children}</View>
       </KeyboardAwareScrollView>
@@ -40,15 +43,20 @@ const rowsOnTallestScreen = 20;
 export function ListScreen<Item>({
   title,
   actions,
+  hasSavedContent,
   onRefresh,
   ...list
 }: ScreenProps & Omit<FlatListProps<Item>, 'onRefresh'>) {
   const scrolling = useScrolling(onRefresh);
 
   return (
-    <Frame title={title} actions={actions}>
+    <Frame title={title} actions={actions} hasSavedContent={hasSavedContent}>
       <FlatList
         keyboardDismissMode="on-drag"
+        // Otherwise the last rows under a search field would stay behind the keyboard.
+        renderScrollComponent={(props) => (
+          <KeyboardAwareScrollView bottomOffset={space.xl} {...props} />
+        )}
         initialNumToRender={rowsOnTallestScreen}
         {...scrolling}
         {...list}
@@ -58,7 +66,12 @@ export function ListScreen<Item>({
 }
 
 /** The header and the offline banner, over a body that does its own scrolling. */
-export function Frame({ title, actions, children }: ScreenProps & { children: ReactNode }) {
+export function Frame({
+  title,
+  actions,
+  hasSavedContent,
+  children,
+}: ScreenProps & { children: ReactNode }) {
   const headerRight = () => <View style={{ flexDirection: 'row' }}>{actions}</View>;
   // A phone on its side has its notch, or its buttons, beside the page.
   const { left, right } = useSafeAreaInsets();
@@ -66,7 +79,7 @@ export function Frame({ title, actions, children }: ScreenProps & { children: Re
   return (
     <View style={{ flex: 1, paddingLeft: left, paddingRight: right }}>
       <Stack.Screen options={{ title, headerRight: actions ? headerRight : undefined }} />
-      <OfflineBanner />
+      {hasSavedContent && <OfflineBanner />}
       {children}
     </View>
   );

@@ -21,6 +21,7 @@ export function BulletinListScreen() {
   return (
     <ListScreen
       title={t('bulletins.title')}
+      hasSavedContent={query.data !== undefined}
       {...pagedList(query)}
       ListHeaderComponent={latest && <Rubric>{parishNameOf(latest)}</Rubric>}
       data={editions}

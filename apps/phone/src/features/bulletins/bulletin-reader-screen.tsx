@@ -104,6 +104,7 @@ function Reader({ bulletin, onRefresh, onSaved }: ReaderProps) {
     <EditionAccent date={bulletin.editionDate}>
       <ListScreen
         title={t('bulletins.readerTitle')}
+        hasSavedContent
         actions={actions}
         onRefresh={onRefresh}
         ListHeaderComponent={header}

@@ -12,6 +12,7 @@ import { Frame } from '../../ui/screen';
 import { space, useIsCramped } from '../../ui/theme';
 import { usePageWidth } from '../../ui/use-page-width';
 import { DevotionalPage } from './devotional-page';
+import { useDevotional } from './use-devotional';
 
 export function DevotionalScreen() {
   const today = useToday();
@@ -34,6 +35,7 @@ function DevotionalPager({ today }: { today: string }) {
   const [height, setHeight] = useState<number>();
 
   const firstDate = addDays(today, -daysBack);
+  const openDevotional = useDevotional(addDays(firstDate, open));
 
   function turnTo(page: number) {
     setOpen(page);
@@ -47,6 +49,7 @@ function DevotionalPager({ today }: { today: string }) {
   return (
     <Frame
       title={t('devotional.title')}
+      hasSavedContent={openDevotional.data !== undefined}
       actions={
         open < daysBack && (
           <HeaderButton label={t('common.today')} onPress={() => turnTo(daysBack)} />

@@ -38,6 +38,7 @@ function EventDetail({ id, ...link }: EventLink & { id: string }) {
   return (
     <Screen
       title={t(`events.category.${occurrence?.category ?? 'event'}`)}
+      hasSavedContent={occurrence !== undefined && parish.data !== undefined}
       onRefresh={query.refetch}
     >
       {body()}

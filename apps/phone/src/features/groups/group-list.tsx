@@ -24,6 +24,7 @@ export function GroupList({ parishId, heading }: { parishId: string; heading?: R
   return (
     <ListScreen
       title={t('groups.title')}
+      hasSavedContent={query.data !== undefined}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       data={query.data && [...privateGroups, ...query.data.groups]}
       keyExtractor={({ id }) => id}

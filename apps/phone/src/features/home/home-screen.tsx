@@ -29,6 +29,7 @@ export function HomeScreen() {
   return (
     <Screen
       title={t('common.appName')}
+      hasSavedContent={parishes.length > 0}
       actions={
         <>
           <StaffConsoleButton />

@@ -44,6 +44,7 @@ function Inbox() {
   return (
     <ListScreen
       title={t('messages.title')}
+      hasSavedContent={inbox.data !== undefined}
       actions={<GroupsButton />}
       {...pagedList(inbox)}
       onRefresh={() => refreshInbox(queryClient)}

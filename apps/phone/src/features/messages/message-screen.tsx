@@ -19,17 +19,24 @@ export function MessageScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useUser();
 
+  if (user) return <Message id={id} />;
+
   return (
     <Screen title={t('messages.detailTitle')}>
-      {user ? <Message id={id} /> : <SignInPrompt message={t('messages.signIn')} />}
+      <SignInPrompt message={t('messages.signIn')} />
     </Screen>
   );
 }
 
 function Message({ id }: { id: string }) {
+  const { t } = useTranslation();
   const { query, message } = useMessage(id);
 
-  return message ? <OpenedMessage message={message} /> : <QueryFallback query={query} />;
+  return (
+    <Screen title={t('messages.detailTitle')} hasSavedContent={message !== undefined}>
+      {message ? <OpenedMessage message={message} /> : <QueryFallback query={query} />}
+    </Screen>
+  );
 }
 
 function OpenedMessage({ message }: { message: InboxMessage }) {

@@ -89,6 +89,7 @@ export function ParishCalendarScreen() {
   return (
     <ListScreen
       title={t('tabs.calendar')}
+      hasSavedContent={query.isLoaded || query.occurrences.length > 0}
       actions={
         !isCramped && (
           <HeaderButton label={t(`events.${otherView}View`)} onPress={() => setView(otherView)} />

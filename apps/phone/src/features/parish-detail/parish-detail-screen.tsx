@@ -50,6 +50,7 @@ export function ParishDetailScreen() {
   return (
     <Screen
       title={t('parishes.detailTitle')}
+      hasSavedContent
       actions={<FavoriteStar parish={parish} />}
       onRefresh={() => Promise.all(queries.map((query) => query.refetch()))}
     >

@@ -76,6 +76,7 @@ export function PrayScreen() {
   return (
     <ListScreen
       title={t('tabs.pray')}
+      hasSavedContent
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       ListHeaderComponent={header}
       data={showsOccasions ? [] : listed}

@@ -69,6 +69,7 @@ export function PrayerScreen() {
   return (
     <Screen
       title={t('prayers.detailTitle')}
+      hasSavedContent
       actions={
         <>
           <IconButton icon="share-outline" label={t('prayers.share', { title })} onPress={share} />

@@ -26,6 +26,7 @@ export function ReadingsScreen({ massHeading }: { massHeading?: ReactNode }) {
   return (
     <Screen
       title={t('tabs.readings')}
+      hasSavedContent={query.data !== undefined}
       actions={
         <IconButton
           icon="calendar-number-outline"

@@ -51,6 +51,7 @@ function Editions({ parish }: { parish: ParishSummary }) {
   return (
     <ListScreen
       title={t('bulletins.title')}
+      hasSavedContent={query.data !== undefined}
       {...pagedList(query)}
       ListHeaderComponent={header}
       data={editions}

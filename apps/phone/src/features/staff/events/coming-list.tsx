@@ -38,6 +38,7 @@ export function ComingList({ parish, actions, header }: Props) {
       // Each fortnight has its own key, so that it starts scrolled to the top.
       key={from}
       title={t('staffEvents.title')}
+      hasSavedContent={query.isLoaded || query.occurrences.length > 0}
       actions={actions}
       onRefresh={query.refetch}
       ListHeaderComponent={

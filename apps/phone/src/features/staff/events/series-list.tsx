@@ -33,6 +33,7 @@ export function SeriesList({ parish, actions, header }: Props) {
   return (
     <ListScreen
       title={t('staffEvents.title')}
+      hasSavedContent={query.data !== undefined}
       actions={actions}
       onRefresh={query.refetch}
       ListHeaderComponent={header}

@@ -21,6 +21,7 @@ export function StaffGroupsScreen() {
   return (
     <ListScreen
       title={t('groups.title')}
+      hasSavedContent={query.data !== undefined}
       actions={
         isStaff && (
           <IconButton

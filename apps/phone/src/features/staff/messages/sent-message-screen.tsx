@@ -20,7 +20,11 @@ export function SentMessageScreen() {
   const query = useSentMessage(parishId, id);
 
   return (
-    <Screen title={t('staffMessages.sentDetailTitle')} onRefresh={query.refetch}>
+    <Screen
+      title={t('staffMessages.sentDetailTitle')}
+      hasSavedContent={query.data !== undefined}
+      onRefresh={query.refetch}
+    >
       {query.data ? <Report message={query.data} /> : <QueryFallback query={query} />}
     </Screen>
   );

@@ -35,6 +35,7 @@ export function SentMessagesScreen() {
   return (
     <ListScreen
       title={t('staffMessages.sentTitle')}
+      hasSavedContent={query.data !== undefined}
       {...pagedList(query)}
       onRefresh={() => Promise.all([query.refetch(), draftsQuery.refetch()])}
       ListHeaderComponent={
