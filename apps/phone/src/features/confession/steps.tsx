@@ -25,7 +25,11 @@ export function Steps({ sins }: { sins: string[] }) {
         <PrayerText text={t('confession.steps.begin.words')} />
       </Step>
       <Step name="confess">
-        <PrayerText text={[...sins, t('confession.steps.confess.words')].join('\n\n')} />
+        {/* Not selectable, so that the list cannot reach the clipboard. */}
+        <PrayerText
+          selectable={false}
+          text={[...sins, t('confession.steps.confess.words')].join('\n\n')}
+        />
       </Step>
       <Step name="listen" />
       <Step name="sorrow">

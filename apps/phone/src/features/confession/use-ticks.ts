@@ -21,8 +21,10 @@ export function useTicks() {
       message: t('confession.leaveMessage'),
       action: t('confession.leave'),
     });
+    if (!isSure) return;
 
-    if (isSure) leave();
+    setTicked([]);
+    leave();
   }
 
   usePreventRemove(ticked.length > 0, ({ repeat }) => void askThenLeave(repeat));

@@ -35,7 +35,7 @@ export const confession = {
     begin: {
       title: '1. Begin',
       advice:
-        'Make the Sign of the Cross. Say about how long it has been, or that this is your first confession.',
+        'Make the Sign of the Cross. Say roughly how long it has been, or that this is your first confession.',
       words: 'Bless me, Father, for I have sinned. It has been … since my last confession.',
     },
     confess: {
