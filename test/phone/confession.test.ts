@@ -57,7 +57,7 @@ describe('the guide', () => {
     await openApp({ device });
 
     await openTab('Pray');
-    await tap('button', /Confession$/);
+    await tap('button', /^\W*Confession$/);
     await tap('button', /What to say/);
 
     expect(await screen.findByText(/^O my God, I am heartily sorry/)).toBeVisible();

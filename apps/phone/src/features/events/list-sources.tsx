@@ -17,7 +17,11 @@ export function ListSources({ parishes, listed }: { parishes: Parish[]; listed: 
   return (
     <View style={{ gap: space.xs, paddingTop: space.s }}>
       {sources.map((parish) => (
-        <TimesSource key={parish.id} parish={parish} namesParish={showsAll} />
+        <TimesSource
+          key={parish.id}
+          parish={parish}
+          namesParish={showsAll || parishes.length > 1}
+        />
       ))}
     </View>
   );

@@ -8,6 +8,7 @@ const en = {
       heading: 'Without an account',
       paragraphs: [
         'You can read times, readings, prayers and bulletins without signing in. Your parishes, starred prayers and reminders are then kept on your phone alone. These public pages set no cookie.',
+        'Even when you are signed in, your novenas are kept on your phone alone, and what you check in an examination of conscience is never saved or sent.',
         'Your position, or the place that you type, is sent to the server to answer that one search. The server does not store or log it. It holds your network address briefly in memory, to limit floods of requests, and does not log that either.',
         'A report of wrong times is stored with its time, and with nothing about who sent it. Only the parish’s staff and the publisher can read it. It is erased 90 days after they have dealt with it.',
       ],
@@ -77,6 +78,7 @@ const es: typeof en = {
       heading: 'Sin cuenta',
       paragraphs: [
         'Puede leer horarios, lecturas, oraciones y boletines sin iniciar sesión. Sus parroquias, oraciones favoritas y recordatorios se guardan entonces solo en su teléfono. Estas páginas públicas no usan cookies.',
+        'Aunque inicie sesión, sus novenas se guardan solo en su teléfono, y lo que marca en un examen de conciencia nunca se guarda ni se envía.',
         'Su ubicación, o el lugar que escriba, se envía al servidor para responder a esa búsqueda. El servidor no la guarda ni la registra. Retiene brevemente en memoria su dirección de red, para limitar el exceso de solicitudes, y tampoco la registra.',
         'Un aviso de horarios incorrectos se guarda con su hora, y sin ningún dato de quien lo envió. Solo pueden leerlo el personal de la parroquia y la editorial. Se borra 90 días después de que lo atiendan.',
       ],
