@@ -70,7 +70,7 @@ function useSaints(date: string) {
 }
 
 const styles = StyleSheet.create({
-  saint: { gap: space.xs, paddingVertical: space.xs },
+  saint: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.m },
   name: {
     flexDirection: 'row',
     alignItems: 'center',
