@@ -1,3 +1,4 @@
+import { bulletinFileMegabytes } from '@parish/contract/office';
 import { pdf } from '../support/pdf';
 import { bold, media, paragraph, picture, wordDocument } from '../support/word-document';
 import { expect, seriousFindings, test as officeTest } from './support/office-test';
@@ -116,6 +117,21 @@ test('a PDF with a password is refused with its cause', async ({ page, desk }) =
   await desk.drop(pdf([{}], { password: 'secret' }));
 
   await expect(page.getByRole('alert')).toContainText('needs a password');
+});
+
+test('a file that is too large replaces the refusal of the one before', async ({ page, desk }) => {
+  await desk.drop(pdf([{}], { password: 'secret' }));
+  await page.getByRole('alert').waitFor();
+
+  await desk.drop(Buffer.alloc(bulletinFileMegabytes * 1024 * 1024 + 1));
+
+  await expect(page.getByRole('alert')).toHaveText([/is larger than/]);
+});
+
+test('an old bulletin’s draft asks for its date to be checked', async ({ page, desk }) => {
+  await desk.drop(wordDocument([paragraph('March 8, 2026'), paragraph('All are welcome.')]));
+
+  await expect(page.getByRole('status', { name: 'Check the date' })).toContainText('has passed');
 });
 
 const wordBulletin = wordDocument(

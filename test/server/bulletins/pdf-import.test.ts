@@ -54,6 +54,15 @@ test('the title and the date are read from the front page', async () => {
   expect(report).toMatchObject({ title: 'Third Sunday of Lent', editionDate: '2027-02-28' });
 });
 
+test('a bulletin from before the calendar’s years still gets a title', async () => {
+  const { draftOf } = await givenSecretary();
+  const content = linesAt(72, 700, ['November 6, 2016'], 24) + pageOf(welcome).content;
+
+  const draft = await draftOf(pdf([{ content }]));
+
+  expect(draft).toMatchObject({ title: 'Parish Bulletin', editionDate: '2016-11-06' });
+});
+
 test('a page with no text is shown as its picture', async () => {
   const { draftOf } = await givenSecretary();
 

@@ -11,17 +11,24 @@ export interface FileDropProps {
   extensions: string[];
   megabytes: number;
   onFile: (file: File) => void;
+  /** Lets the caller clear what it says of an earlier file. */
+  onRefused: () => void;
 }
 
-export function FileDrop({ kind, extensions, megabytes, onFile }: FileDropProps) {
+export function FileDrop({ kind, extensions, megabytes, onFile, onRefused }: FileDropProps) {
   const openChooser = useRef<() => void>(null);
   const [refusal, setRefusal] = useState<string>();
+
+  function refuse(reason: string) {
+    setRefusal(reason);
+    onRefused();
+  }
 
   function take([file]: File[]) {
     if (!file) return;
 
     if (file.size > megabytes * 1024 * 1024) {
-      setRefusal(`${file.name} is larger than ${megabytes} MB.`);
+      refuse(`${file.name} is larger than ${megabytes} MB.`);
     } else {
       setRefusal(undefined);
       onFile(file);
@@ -39,7 +46,7 @@ export function FileDrop({ kind, extensions, megabytes, onFile }: FileDropProps)
         useFsAccessApi={false}
         inputProps={{ accept: extensions.join(','), 'aria-label': 'File' }}
         onDrop={take}
-        onReject={() => setRefusal('Drop one file at a time.')}
+        onReject={() => refuse('Drop one file at a time.')}
       >
         <Stack align="center" ta="center" gap="sm" py="sm">
           <IoDocumentTextOutline size={32} color="var(--accent)" aria-hidden />

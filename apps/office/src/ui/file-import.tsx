@@ -8,7 +8,7 @@ import { ImportProgressBar } from './import-progress-bar';
 import { ImportSummary } from './import-summary';
 import { UploadError } from './upload-error';
 
-interface FileImportProps<Report> extends Omit<FileDropProps, 'onFile'> {
+interface FileImportProps<Report> extends Omit<FileDropProps, 'onFile' | 'onRefused'> {
   send: (file: File, options: { dryRun: boolean }) => Promise<Report>;
   /** Refresh here whatever the import changed. */
   onImported: (report: Report) => unknown;
@@ -86,7 +86,7 @@ export function FileImport<Report extends ImportReport>({
 
   return (
     <Stack gap="xs">
-      <FileDrop {...drop} onFile={(file) => preview.mutate(file)} />
+      <FileDrop {...drop} onFile={(file) => preview.mutate(file)} onRefused={preview.reset} />
       <UploadError upload={preview} />
     </Stack>
   );

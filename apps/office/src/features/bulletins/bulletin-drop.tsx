@@ -35,6 +35,7 @@ export function BulletinDrop() {
         extensions={['.pdf', '.docx']}
         megabytes={bulletinFileMegabytes}
         onFile={(file) => upload.mutate(file)}
+        onRefused={upload.reset}
       />
       <UploadError upload={upload} />
     </Stack>

@@ -1,6 +1,12 @@
 import { Alert, List } from '@mantine/core';
 import { BulletinImportReport } from '@parish/contract/office';
+import { daysBetween } from '@parish/liturgy/dates';
 import { useLocation } from 'react-router';
+import { useParishToday } from '../../data/use-parish-today';
+import { fullDate } from '../../ui/dates';
+
+const mostDaysBehind = 6;
+const mostDaysAhead = 28;
 
 /** The part of an import's report that the draft does not hold. It comes as the location's state. */
 export const ImportNotes = BulletinImportReport.pick({
@@ -10,16 +16,18 @@ export const ImportNotes = BulletinImportReport.pick({
 });
 
 export function ImportNotices() {
+  const today = useParishToday();
   const notes = ImportNotes.safeParse(useLocation().state).data;
   if (!notes) return null;
 
   const { editionDate, skipped, struckOut = [] } = notes;
+  const dateWarning = dateWarningOf(editionDate, today);
 
   return (
     <>
-      {editionDate === null && (
+      {dateWarning && (
         <Alert role="status" color="yellow" title="Check the date">
-          No date was found in the file, so the draft was given the coming Sunday’s.
+          {dateWarning}
         </Alert>
       )}
       <ListNotice title="Struck out in the document, so left out" items={struckOut} />
@@ -29,6 +37,17 @@ export function ImportNotices() {
       />
     </>
   );
+}
+
+/** Readers see the edition with the latest date first, so a wrong file or a mistyped year matters. */
+function dateWarningOf(date: string | null, today: string): string | undefined {
+  if (!date) return 'No date was found in the file, so the draft was given the coming Sunday’s.';
+
+  const daysAhead = daysBetween(today, date);
+  const dated = `The file is dated ${fullDate(date)}`;
+  if (daysAhead < -mostDaysBehind) return `${dated}, which has passed.`;
+
+  return daysAhead > mostDaysAhead ? `${dated}, which is more than four weeks away.` : undefined;
 }
 
 function ListNotice({ title, items }: { title: string; items: string[] }) {

@@ -36,6 +36,7 @@ export function FlyerField({ control }: { control: Control<MessageForm> }) {
             extensions={['.pdf', '.jpg', '.jpeg', '.png', '.webp', '.gif']}
             megabytes={limits.flyerMegabytes}
             onFile={upload.mutate}
+            onRefused={upload.reset}
           />
         )}
         {pageIds.length > 0 && (

@@ -45,6 +45,7 @@ export function ContactFileImport() {
         extensions={['.csv', '.xlsx']}
         megabytes={limits.spreadsheetMegabytes}
         onFile={(file) => read.mutate(file)}
+        onRefused={read.reset}
       />
       <UploadError upload={read} />
     </Stack>

@@ -49,6 +49,7 @@ export function PictureField({ picture, onUploaded, onFocalChange, isMissing }: 
         extensions={['.jpg', '.jpeg', '.png', '.webp']}
         megabytes={limits.imageMegabytes}
         onFile={(file) => upload.mutate(file)}
+        onRefused={upload.reset}
       />
       {upload.isPending && <Text role="status">Uploading…</Text>}
       <UploadError upload={upload} />

@@ -7,6 +7,9 @@ import { plainWords, withoutFillers } from '../../../text/search-words';
 import { listArt } from '../../library/art/library';
 import type { IssuingParish } from '../pieces/masthead';
 
+/** For a date outside the years of the Church's calendar. */
+const titleForAnyDay = 'Parish Bulletin';
+
 /** Adds a cover. Where the file states no date or title, it adds the coming Sunday and its name. */
 export async function withSuggestions(
   context: Context,
@@ -17,10 +20,10 @@ export async function withSuggestions(
 
   const day = dayCelebrated(date, calendarRegion);
   const library = await listArt(context, 'art');
-  const cover = day ? coverFor(day, library, calendarRegion) : library[0];
+  const cover = day ? coverFor(day, library, calendarRegion) : coverForAnyDay(library);
 
   return {
-    title: title || (day?.celebrations[0].title ?? ''),
+    title: title || (day?.celebrations[0].title ?? titleForAnyDay),
     editionDate: date,
     coverArtId: cover?.id ?? null,
     blocks,
@@ -35,6 +38,10 @@ function dayCelebrated(date: string, region: CalendarRegion) {
   return day?.celebrations[0].rank === 'solemnity'
     ? day
     : calendarDay(sundayOnOrAfter(date), region, 'en');
+}
+
+function coverForAnyDay(library: Artwork[]) {
+  return library.find(({ season }) => season === 'ordinary') ?? library[0];
 }
 
 /** A painting of the day's feast, or else one of the season's, another each week. */

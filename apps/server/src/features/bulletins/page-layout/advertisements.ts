@@ -15,6 +15,10 @@ interface Area extends Box {
 const fewestLines = 20;
 const fewestAdvertisers = 6;
 const shortestProseLine = 35;
+
+/** In points. Anything smaller is an advertiser's small print. */
+const smallestProse = 7;
+
 const trade =
   /\b(advertis\w+|attorneys?|auto|dental|dentist\w*|funeral home|heating|inc|insurance|insured|landscaping|llc|plumbing|realt\w+|restaurante?|roofing|abogados?|funeraria|seguros|estimates)\b|% off/i;
 
@@ -53,8 +57,8 @@ export function findAdvertisements(runs: Run[], pictures: Box[]): Area | undefin
     .find((area) => areAdvertisements(area.lines, area.pictures));
 }
 
-function isProse({ text }: TextLine): boolean {
-  return text.length >= shortestProseLine && startsMidSentence(text);
+function isProse({ text, size }: TextLine): boolean {
+  return size >= smallestProse && text.length >= shortestProseLine && startsMidSentence(text);
 }
 
 function isLine(box: Box): box is TextLine {

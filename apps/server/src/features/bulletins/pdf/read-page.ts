@@ -1,16 +1,13 @@
-import { limits } from '@parish/contract';
-import { shorten } from '@parish/presentation';
 import type { Pixels } from '../../library/images/encode';
 import { drawPage, fontOf } from '../../library/pdf/draw-page';
 import { pageWords } from '../../library/pdf/page-words';
 import type { PdfPage } from '../../library/pdf/read-pages';
-import { findAdvertisements } from '../page-layout/advertisements';
-import { withoutUnreadable } from '../page-layout/garbled';
-import type { Box, PageContent, Picture, Run } from '../page-layout/page';
+import type { PageContent, Picture, Run } from '../page-layout/page';
 import { toRuns } from '../page-layout/to-runs';
-import { areaOf, isMostlyWithin, widened } from './boxes';
+import { areaOf, isMostlyWithin } from './boxes';
+import { cutOutPictures } from './cut-out-pictures';
 import { findPictures } from './find-pictures';
-import { cutOut, isBlank, isOneColour, type PagePixels } from './page-pixels';
+import { isBlank, isOneColour, type PagePixels } from './page-pixels';
 
 /** Encodes a picture, hands it on, and gives the address that will show it. */
 export type AddressOfDrawing = (pixels: Pixels, words: string) => Promise<string>;
@@ -26,7 +23,6 @@ export interface PrintedPage extends PageContent {
 }
 
 const mostPictures = 40;
-const advertisementsMarginPoints = 4;
 
 /** A picture that fills this much of a page, with the text over it, is the page. */
 const posterShare = 0.8;
@@ -56,45 +52,26 @@ export async function readPage(
   const isPoster = boxes.some((box) => areaOf(box) > areaOf(wholePage) * posterShare);
   const isOnePicture = isScan || isPoster || boxes.length > mostPictures;
 
-  const content = isOnePicture
-    ? { runs, pictures: [] }
-    : await cutOutPictures(drawn, runs, boxes, addressOf);
+  const { cutouts, textLeft } = isOnePicture
+    ? { cutouts: [], textLeft: runs }
+    : await cutOutPictures(pdfPage, drawn, runs, boxes);
+
+  const pictures: Picture[] = [];
+  for (const { box, pixels, description } of cutouts) {
+    pictures.push({ ...box, description, part: await addressOf(pixels, description) });
+  }
 
   return {
     number: page.pageNumber,
     width,
     height,
-    ...content,
+    runs: textLeft,
+    pictures,
     imageUrl,
     words,
     isBlank: isBlank(drawn, wholePage),
     isOnePicture,
   };
-}
-
-/** Advertisements beside an article are one picture, since their text reads as fragments. */
-async function cutOutPictures(
-  page: PagePixels,
-  runs: Run[],
-  boxes: Box[],
-  addressOf: AddressOfDrawing,
-) {
-  const advertisements = findAdvertisements(runs, boxes);
-  const isAdvertised = (box: Box) => advertisements && isMostlyWithin(box, advertisements);
-
-  const cutouts = boxes.filter((box) => !isAdvertised(box)).map((box) => ({ box, words: '' }));
-  if (advertisements) {
-    const texts = advertisements.lines.map(({ text }) => withoutUnreadable(text));
-    const box = widened(advertisements, advertisementsMarginPoints);
-
-    cutouts.push({ box, words: shorten(texts.join(' '), limits.descriptionLength) });
-  }
-
-  const pictures: Picture[] = [];
-  for (const { box, words } of cutouts) {
-    pictures.push({ ...box, description: words, part: await addressOf(cutOut(page, box), words) });
-  }
-  return { runs: runs.filter((run) => run.angle !== 0 || !isAdvertised(run)), pictures };
 }
 
 /** Such as last week's notice, which is still in the file under a white box. */

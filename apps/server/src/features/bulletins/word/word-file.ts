@@ -18,7 +18,7 @@ export interface Relationship {
   target: string;
 }
 
-const saveAsDocx = 'In Word, choose Save As and then Word Document (.docx).';
+const howToSave = 'Choose Save As, and then PDF or Word Document (.docx).';
 const damaged = 'The file is damaged. Open it, and save a new copy.';
 
 // Both a .doc and an encrypted .docx are "compound files", which begin with these bytes.
@@ -58,11 +58,11 @@ function complaintAbout(bytes: Buffer): string | undefined {
 
   return bytes.includes('EncryptedPackage', 0, 'utf16le')
     ? 'This document is protected by a password. Save a copy without one.'
-    : `This is in an older Office format, such as .doc or .pub. ${saveAsDocx}`;
+    : `This is in an older Office format, such as .doc or .pub. ${howToSave}`;
 }
 
 export function notWord(): Refusal {
-  return new Refusal('bad_input', `This is not a PDF or a Word document. ${saveAsDocx}`);
+  return new Refusal('bad_input', `This is not a PDF or a Word document. ${howToSave}`);
 }
 
 function isMarkup(path: string): boolean {

@@ -1,7 +1,7 @@
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import { longestImageSide } from '@parish/contract';
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { PDFOperatorList } from 'pdfjs-dist/types/src/display/api';
+import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFOperatorList, RenderParameters } from 'pdfjs-dist/types/src/display/api';
 import { z } from 'zod';
 import { Refusal } from '../../../refusal';
 import type { Pixels } from '../images/encode';
@@ -37,6 +37,31 @@ const LoadedFont = z.object({ name: z.string().optional(), missingFile: z.boolea
 
 /** Upright and on white. */
 export async function drawPage({ page, text }: PdfPage): Promise<DrawnPage> {
+  let operators: PDFOperatorList = { fnArray: [], argsArray: [] };
+
+  const pixels = await render(page, {
+    recordImages: true,
+    recordOperations: true,
+    // `getOperatorList` would decode the page's images again, and number its operators differently.
+    operationsFilter(_index, drawnOperators) {
+      operators = drawnOperators;
+      return true;
+    },
+  });
+
+  checkPictures(page);
+  checkFonts({ page, text });
+
+  return { ...pixels, ...marksOf(page, operators) };
+}
+
+export function drawWithoutText({ page }: PdfPage) {
+  return render(page, {
+    operationsFilter: (index, { fnArray }) => fnArray[index] !== OPS.showText,
+  });
+}
+
+async function render(page: PDFPageProxy, options: Omit<RenderParameters, 'canvas' | 'viewport'>) {
   const viewport = page.getViewport({ scale: scaleFor(page) });
   const width = Math.round(viewport.width);
   const height = Math.round(viewport.height);
@@ -46,28 +71,13 @@ export async function drawPage({ page, text }: PdfPage): Promise<DrawnPage> {
   }
 
   const canvas = createCanvas(width, height);
-  let operators: PDFOperatorList = { fnArray: [], argsArray: [] };
-
-  await page.render({
-    canvas,
-    viewport,
-    recordImages: true,
-    recordOperations: true,
-    // `getOperatorList` would decode the page's images again, and number its operators differently.
-    operationsFilter(_index, drawnOperators) {
-      operators = drawnOperators;
-      return true;
-    },
-  }).promise;
-
-  checkPictures(page);
-  checkFonts({ page, text });
+  await page.render({ ...options, canvas, viewport }).promise;
 
   const rgba = canvas.data();
   // This frees the canvas's memory without waiting for the garbage collector.
   canvas.width = 1;
 
-  return { rgba, width, height, pixelsPerPoint: viewport.scale, ...marksOf(page, operators) };
+  return { rgba, width, height, pixelsPerPoint: viewport.scale };
 }
 
 /** By the `fontName` of a piece of text, once its page has been drawn. */
