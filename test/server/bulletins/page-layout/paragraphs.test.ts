@@ -149,3 +149,7 @@ test('a heading between a centred notice and its own text stays a heading', () =
 
   expect(headings).toEqual(['Parish Picnic', 'Choir']);
 });
+
+test('a quotation in large type is no heading', () => {
+  expect(headingsOf([['“Come, follow me.”', 18]])).toEqual([]);
+});

@@ -28,9 +28,7 @@ export function pairLists(lines: TextLine[]): TextLine[] {
     if (!first || first.value !== values[0]) continue;
 
     const labels = lists.find((list) => list.includes(first.label)) ?? [];
-    const followsLabels = lists[lists.indexOf(labels) + 1] === values;
-    const isDirectory = followsLabels && areOfficesAndNames(pairs, labels, values);
-    if (!isDirectory && !arePaired(pairs, labels, values)) continue;
+    if (!arePaired(pairs, labels, values) && !areOfficesAndNames(pairs, labels, values)) continue;
 
     // A value's second line has no label beside it, and stays with the first.
     let { label } = first;

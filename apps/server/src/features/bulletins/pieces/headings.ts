@@ -20,7 +20,7 @@ export function isHeading(line: Line, usual: Look): boolean {
   if (line.role !== 'body') return line.role !== 'listItem';
 
   const text = tidy(line.text);
-  const isSentence = /\p{Ll}{3}[.,;][”"]?$/u.test(text);
+  const isSentence = /(\p{Ll}{3}[.,;]|\p{Ll}[.,;][”"])$/u.test(text);
   if (text.length > longestHeading || isSentence || !/\p{L}{2}/u.test(text)) return false;
 
   return (
