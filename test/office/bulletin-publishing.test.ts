@@ -56,6 +56,7 @@ test('a published edition is emailed, and leads to its report', async ({ page, d
   await page.getByRole('link', { name: 'See the report' }).click();
 
   await expect(page.getByText('Email list (bulletin)')).toBeVisible();
+  await expect(page.getByText('The edition’s opening')).toBeVisible();
 });
 
 test('an edition is copied to her other parish and published there', async ({

@@ -51,3 +51,7 @@ test.each(['Sunday 10:30', 'January 10:30 Mass', 'Jan 20', 'Room 11', 'Janet 11'
     expect(lastingRows(schedule(mass(label)), '2027-01-10', '2027-01-17')).toEqual([mass(label)]);
   },
 );
+
+test('a printed week’s closing Sunday does not last into a week after it', () => {
+  expect(lastingRows(schedule(mass('Sunday, January 17')), '2027-01-10', '2027-01-24')).toEqual([]);
+});

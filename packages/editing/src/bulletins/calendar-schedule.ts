@@ -40,8 +40,8 @@ export function lastingRows({ rows = [] }: Block, oldFirstDay: string, newFirstD
   const added = rows.filter(({ origin }) => !origin);
   if (newFirstDay <= oldFirstDay) return added;
 
-  // A printed week often begins with the vigil.
-  const oldWeek = datesBetween(addDays(oldFirstDay, -1), addDays(oldFirstDay, 6));
+  // A printed week often begins with the vigil, and ends with the next Sunday.
+  const oldWeek = datesBetween(addDays(oldFirstDay, -1), addDays(oldFirstDay, 7));
   const passedDays = oldWeek.filter((date) => date < newFirstDay).map(patternOfDate);
 
   return added.filter(({ label }) => !passedDays.some((pattern) => pattern.test(label)));

@@ -37,7 +37,7 @@ function Report({ message }: { message: SentMessage }) {
 
       <Section title="What it said">
         <Text ff="heading" size="lg" maw="42rem" style={{ whiteSpace: 'pre-wrap' }}>
-          {message.body}
+          {message.isBulletin ? 'The edition’s opening, with a link to the rest.' : message.body}
         </Text>
         <SentFlyer pages={message.flyer} />
       </Section>

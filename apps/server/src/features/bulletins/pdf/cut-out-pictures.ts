@@ -10,8 +10,8 @@ import { cutOut, type PagePixels } from './page-pixels';
 
 const advertisementsMarginPoints = 4;
 
-/** A run's box is a little larger than its letters, so this share of it does not count. */
-const slack = 0.05;
+/** A run's box is a little larger than its letters, by up to this share of their size. */
+const slack = 0.15;
 
 /** Advertisements beside an article become one picture, since their text reads as fragments. */
 export async function cutOutPictures(page: PdfPage, drawn: PagePixels, runs: Run[], boxes: Box[]) {
@@ -39,7 +39,8 @@ export async function cutOutPictures(page: PdfPage, drawn: PagePixels, runs: Run
 }
 
 function crossesEdge(run: Run, photo: Box): boolean {
-  const shareWithin = sharedArea(run, photo) / areaOf(run);
+  const letters = widened(run, -slack * run.size);
+  const within = sharedArea(letters, photo);
 
-  return shareWithin > slack && shareWithin < 1 - slack;
+  return within > 0 && within < areaOf(letters);
 }
