@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { bulletinFileMegabytes } from '@parish/contract/office';
 import { pdf } from '../support/pdf';
 import { bold, media, paragraph, picture, wordDocument } from '../support/word-document';
@@ -120,10 +121,13 @@ test('a PDF with a password is refused with its cause', async ({ page, desk }) =
 });
 
 test('a file that is too large replaces the refusal of the one before', async ({ page, desk }) => {
+  // Playwright is slow to hand a large buffer to the browser.
+  const large = test.info().outputPath('large.pdf');
+  await writeFile(large, Buffer.alloc(bulletinFileMegabytes * 1024 * 1024 + 1));
   await desk.drop(pdf([{}], { password: 'secret' }));
   await page.getByRole('alert').waitFor();
 
-  await desk.drop(Buffer.alloc(bulletinFileMegabytes * 1024 * 1024 + 1));
+  await page.getByLabel('File', { exact: true }).setInputFiles(large);
 
   await expect(page.getByRole('alert')).toHaveText([/is larger than/]);
 });
