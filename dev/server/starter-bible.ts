@@ -29,6 +29,9 @@ const irregularFileNames: Partial<Record<BookId, string>> = {
   ACT: 'acts',
 };
 
+/** The package sets nested quotation marks apart, so a line could break between them. */
+const spaceBetweenMarks = /(?<=[“‘]) (?=[“‘])|(?<=[”’]) (?=[”’])/g;
+
 /** Leaves alone an English Bible that is already there, since that may be a whole one. */
 export async function loadStarterBible(db: Database): Promise<void> {
   if (await hasBible(db, 'en')) return;
@@ -55,7 +58,7 @@ function versesOf(pieces: Piece[]): BibleVerse[] {
     if (!('verseNumber' in piece)) continue;
 
     const { chapterNumber: chapter, verseNumber: verse } = piece;
-    const text = piece.value.replace(/\s+/g, ' ').trim();
+    const text = piece.value.replace(/\s+/g, ' ').replace(spaceBetweenMarks, '').trim();
     const current = verses.at(-1);
 
     if (current?.chapter === chapter && current.verse === verse) {

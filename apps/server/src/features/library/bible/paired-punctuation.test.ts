@@ -22,17 +22,3 @@ test('a Spanish exclamation that lost its end closes with its sentence', () => {
 test('an English question needs no opening mark', () => {
   expect(withPunctuationPaired('Whom shall I fear?', 'en')).toBe('Whom shall I fear?');
 });
-
-test('the dashes around a Spanish aside touch its words', () => {
-  expect(withPunctuationPaired('Vienen días — dice el Señor — de paz.', 'es')).toBe(
-    'Vienen días —dice el Señor— de paz.',
-  );
-});
-
-test('a Spanish speech on a new line follows a colon', () => {
-  expect(withPunctuationPaired('María dijo,\n“Mi alma”.', 'es')).toBe('María dijo:\n“Mi alma”.');
-});
-
-test('a Spanish full stop follows the closing marks', () => {
-  expect(withPunctuationPaired('“Digan: ‘Paz.’”', 'es')).toBe('“Digan: ‘Paz’”.');
-});

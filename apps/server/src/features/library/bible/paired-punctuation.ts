@@ -5,18 +5,7 @@ export function withPunctuationPaired(passage: string, language: Language): stri
   const text = unpairedIn(passage, '(', ')').reduceRight(without, passage);
   if (language === 'en') return text;
 
-  return withSpeechSetOff(withBothEnds(withBothEnds(text, '¿', '?'), '¡', '!'));
-}
-
-/**
- * Spanish puts a colon before a speech, the full stop after its closing mark, and no space inside
- * the dashes of "—dice el Señor—". Our Bible often follows English instead.
- */
-function withSpeechSetOff(text: string): string {
-  return text
-    .replace(/\b(dijo|decía|diciendo|escrito),?(?=\n+[“‘])/g, '$1:')
-    .replace(/(?<!\.)\.([”’»]+)\.?/g, '$1.')
-    .replace(/(?<= )— ([^—\n]+) —/g, '—$1—');
+  return withBothEnds(withBothEnds(text, '¿', '?'), '¡', '!');
 }
 
 /** The missing mark goes at the other end of the sentence. */

@@ -16,6 +16,7 @@ import { psalmText } from './psalm-text';
 import { withQuotationsPaired } from './quotation-marks';
 import { readingText } from './reading-text';
 import { sungWordsIn } from './sung-words';
+import { withUsualTypography } from './typography';
 
 export interface BiblePassage {
   citation: string;
@@ -33,8 +34,9 @@ export function passageText(
   if (!ranges) return latinResponses.get(citation)?.[language];
 
   const text = cutToForm({ ...passage, citation }, ranges, language);
+  const paired = withPunctuationPaired(withQuotationsPaired(text, language), language);
 
-  return withPunctuationPaired(withQuotationsPaired(text, language), language);
+  return withUsualTypography(paired, language);
 }
 
 /** The corrected verses under each range of a citation, which are what a cut must fit. */
