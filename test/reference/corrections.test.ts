@@ -8,8 +8,8 @@ import { readWholeBibles } from './whole-bibles';
 const bibles = await readWholeBibles();
 
 const notForTheAmbo = {
-  en: /know her sexually|urinat|Yahweh|Selah|[\d\\|]/,
-  es: /sexualmente|Jechoniah|Yahvé|vosotros|vuestr|nomás|ahorita|\bchance\b|\bonda\b|[\d\\|']/,
+  en: /know her sexually|urinat|only born|Baptizer|Yahweh|Selah|[\d\\|]/,
+  es: /sexualmente|Jechoniah|día de reposo|Yahvé|vosotros|vuestr|nomás|ahorita|\bchance\b|\bonda\b|[\d\\|']/,
 };
 
 test.each(languages)('every correction of a verse finds its words in the %s Bible', (language) => {

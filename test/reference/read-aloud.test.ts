@@ -58,6 +58,12 @@ describe.each(languages)('in %s', (language) => {
     expect(readings.filter(({ text }) => unnamedSubject[language].test(text))).toEqual([]);
   });
 
+  test('no reading has the words that name its speaker inside the speech', () => {
+    expect(readings.filter(({ text }) => /^“(?:The Lord GOD says|Así dice)/.test(text))).toEqual(
+      [],
+    );
+  });
+
   test('every passage ends a sentence', () => {
     expect(texts.filter(({ text }) => !/[.!?][”’»)]*$/.test(text))).toEqual([]);
   });

@@ -54,6 +54,12 @@ test('a speech follows its speaker across a gap', () => {
   );
 });
 
+test('a speech that resumes after a gap stays one speech', () => {
+  const verses = { 'Lk 21:28': 'He said, “Lift up your heads.”', 'Lk 21:34': '“Be careful.”' };
+
+  expect(read('Lk 21:28, 34', verses)).toBe('He said, “Lift up your heads.\n\nBe careful.”');
+});
+
 test('a sentence runs on across a gap', () => {
   const verses = { 'Lk 3:34': 'He was the son of Jacob,', 'Lk 3:38': 'the son of Adam.' };
 

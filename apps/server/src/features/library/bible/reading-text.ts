@@ -36,6 +36,11 @@ function withOpening([verse, ...others]: PassageVerse[], language: Language): Pa
 
 /** A gap in the citation begins a paragraph, unless a sentence runs across it. */
 function readOn(before: string, after: string): string {
+  // With no new speaker named, a listener hears two speeches as one.
+  if (/”\.?$/.test(before) && /^“(?!‘)/.test(after)) {
+    return readOn(before.replace(/”(?=\.?$)/, ''), after.slice(1));
+  }
+
   const carriesOnSentence = !endsSentence(before) && /^\p{Ll}/u.test(after);
   const opensSpeech = /[,:]$/.test(before) && /^[“‘]/.test(after);
   if (carriesOnSentence || opensSpeech) return `${before} ${after}`;

@@ -1,6 +1,15 @@
 import type { Correction } from './correction';
 
 const church = { assembly: 'Church', assemblies: 'churches' };
+const heaven = { 'the sky': 'heaven' };
+const ark = { 'the ship': 'the ark' };
+const tribulation = { oppression: 'tribulation' };
+const gospelNames = {
+  Arimathaea: 'Arimathea',
+  Baptizer: 'Baptist',
+  Bethsphage: 'Bethphage',
+  Zacharias: 'Zechariah',
+};
 
 export const englishCorrections: Correction[] = [
   {
@@ -42,10 +51,31 @@ export const englishCorrections: Correction[] = [
   {
     reason: 'The Church prays and teaches with other words here.',
     changes: {
+      GEN: ark,
+      MAT: {
+        'will have been bound': 'will be bound',
+        'will have been released': 'will be released',
+      },
+      'MAT 13': tribulation,
+      'MAT 24': tribulation,
+      MRK: tribulation,
+      'MRK 9:2': { 'changed into another form in front of': 'transfigured before' },
+      LUK: { 'feeding trough': 'manger', 'only born': 'only' },
       'LUK 1:28': { 'Rejoice, you highly favored one': 'Hail, full of grace' },
-      JHN: { Counselor: 'Advocate' },
+      'LUK 2:14': { 'peace, good will toward men': 'peace to men of good will' },
+      'LUK 11:28': { 'On the contrary': 'Rather' },
+      'LUK 17': ark,
+      JHN: { Counselor: 'Advocate', 'only born': 'only begotten' },
+      'JHN 20:23': { 'have been forgiven': 'are forgiven', 'have been retained': 'are retained' },
+      ROM: tribulation,
+      '1CO 5:7': { ' in our place': '' },
+      '1CO 11:24': { 'is broken for you': 'is for you' },
+      'HEB 11': { 'a ship': 'an ark', 'only born': 'only' },
+      '1PE 3': ark,
       '1PE 3:15': { 'sanctify the Lord God': 'sanctify Christ as Lord' },
       '1JN 2:1': { 'a Counselor': 'an Advocate' },
+      '1JN 4': { 'only born': 'only begotten' },
+      'REV 7:14': { 'great suffering': 'great tribulation' },
     },
   },
   {
@@ -66,19 +96,97 @@ export const englishCorrections: Correction[] = [
     changes: {
       'ISA 35:4': { 'and save you.': 'and save you.”' },
       'JER 26:18': { '“‘Zion': 'Zion' },
+      'EZK 17:24': { '“‘I, the': 'I, the' },
       'EZK 36:24': { '“‘“For': 'For' },
       'EZK 37:24': { '“‘“My': 'My' },
       'DAG 6:26': { '“for he is': 'for he is' },
       'DAG 13:40': { 'testify these things.': 'testify these things.”' },
       'MAT 6:9': { '“‘Our Father': '‘Our Father' },
+      'MRK 3:30': { '—because they': 'He said this because they' },
+      'JHN 3:36': { 'on him.”': 'on him.' },
+      'GAL 2:21': { 'nothing!”': 'nothing!' },
+      'JAS 2:3': { 'footstool”': 'footstool,”' },
     },
   },
   {
     reason: 'A lector would stumble over this word.',
     changes: {
+      '1SA 3:3': { 'had laid down': 'had lain down' },
+      'PSA 116:16': { 'servant girl': 'handmaid' },
       'WIS 2:23': { everlastingness: 'eternity' },
       'DAG 13:54': { 'companying together': 'together', mastick: 'mastic' },
       'MAT 27:46': { 'lima sabachthani': 'lema sabachthani' },
+      'MRK 6:8': { wallet: 'bag' },
+      LUK: { wallet: 'bag' },
+      'LUK 2:17': { 'publicized widely': 'made known' },
+      'LUK 24:28': { 'acted like': 'acted as if' },
+      JHN: { 'stood in the middle': 'stood among them', 'would have been here': 'had been here' },
+      'JHN 2:17': { 'eat me up': 'consume me' },
+      'JHN 5:20': { 'has affection for': 'loves' },
+      'JHN 9:3': { 'parents, but that': 'parents, but it was so that' },
+      'JHN 11:3': { 'for whom you have great affection': 'whom you love' },
+      'JHN 11:36': { 'much affection he had for': 'he loved' },
+      'JHN 13:4': { 'wrapped a towel': 'wrapped it' },
+      'JHN 21': { 'have affection for': 'love' },
+    },
+  },
+  {
+    reason: 'This Bible says "the sky" also where God and his angels are.',
+    changes: {
+      'GEN 19:24': heaven,
+      'GEN 21:17': heaven,
+      'GEN 22:11': heaven,
+      'GEN 22:15': heaven,
+      'EXO 16:4': heaven,
+      'PSA 78:24': heaven,
+      'MAT 26:64': heaven,
+      'MAT 28:2': heaven,
+      'MRK 1:11': heaven,
+      'MRK 14:62': heaven,
+      'LUK 2:15': heaven,
+      'LUK 9:16': heaven,
+      'LUK 9:54': heaven,
+      'JHN 12:28': heaven,
+      'ACT 1': heaven,
+      'ACT 2': heaven,
+      'ACT 9:3': heaven,
+      'ACT 22:6': heaven,
+      'REV 18:1': heaven,
+    },
+  },
+  {
+    reason: 'A name is not the one that Catholics know.',
+    changes: {
+      'ISA 62:4': { Hephzibah: 'My Delight', Beulah: 'Married' },
+      MAT: gospelNames,
+      MRK: gospelNames,
+      LUK: gospelNames,
+      JHN: gospelNames,
+    },
+  },
+  {
+    reason: 'A listener could not tell who speaks.',
+    changes: {
+      'GEN 22:2': { 'He said': 'God said' },
+      'GEN 22:7': {
+        'He said, “Here I am': 'Abraham said, “Here I am',
+        'He said, “Here is': 'Isaac said, “Here is',
+      },
+      'GEN 22:12': { 'He said': 'The angel said' },
+      'ISA 7:13': { 'He said': 'Isaiah said' },
+      'JHN 13:6': { 'He said to him': 'Peter said to him' },
+      'JHN 21': {
+        'He said to him, “Yes': 'Peter said to him, “Yes',
+        'He said to him, “Feed': 'Jesus said to him, “Feed',
+        'He said to him, “Tend': 'Jesus said to him, “Tend',
+      },
+    },
+  },
+  {
+    reason: 'The sentence runs on into a verse that is not read.',
+    changes: {
+      'MRK 9:43': { 'unquenchable fire,': 'unquenchable fire.' },
+      'MRK 9:45': { 'quenched—': 'quenched.' },
     },
   },
 ];

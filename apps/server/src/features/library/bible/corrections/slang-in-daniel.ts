@@ -145,7 +145,12 @@ export const slangInDaniel: Correction = {
       'a tu pueblo lo van a salvar—a todos los que salgan apuntados':
         'se salvará tu pueblo: todos los que estén inscritos',
     },
-    'DAG 12:2': { 'la pura vergüenza': 'la vergüenza' },
+    'DAG 12:2': {
+      'la pura vergüenza': 'la vergüenza',
+      'A muchos de los que ya están dormidos en la tierra los van a despertar, a unos':
+        'Muchos de los que duermen en el polvo de la tierra despertarán, unos',
+      'y a otros': 'y otros',
+    },
     'DAG 13': {
       líderes: 'ancianos',
       'echaron puras mentiras': 'dieron falso testimonio',

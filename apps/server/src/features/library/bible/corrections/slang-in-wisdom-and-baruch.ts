@@ -4,6 +4,9 @@ export const slangInWisdomAndBaruch: Correction = {
   reason: 'These two books were drafted in street slang.',
   changes: {
     'WIS 1:3': { 'porque los pensamientos chuecos': 'Los pensamientos torcidos' },
+    'WIS 1:13': {
+      'le da gusto ver cuando alguien pierde la vida': 'se complace en que perezcan los vivientes',
+    },
     'WIS 2:12': { 'nos cae mal': 'nos incomoda' },
     'WIS 2:16': {
       'le saca la vuelta a nuestros caminos como si estuviéramos sucios':
@@ -30,6 +33,11 @@ export const slangInWisdomAndBaruch: Correction = {
       'le cayó bien a Dios, Dios lo quiso mucho': 'agradó a Dios, Dios lo amó',
       'puros pecadores': 'pecadores',
     },
+    'WIS 4:12': {
+      'lo llamativo de hacer cosas malas no te deja ver las cosas buenas':
+        'la fascinación del mal oscurece el bien',
+    },
+    'WIS 4:14': { 'su forma de ser': 'su alma', 'se apuró': 'se apresuró' },
     'WIS 6:5': { 'les va a caer encima': 'vendrá sobre ustedes' },
     'WIS 6:9': { 'no metan la pata': 'no caigan' },
     'WIS 6:12': {
@@ -39,6 +47,7 @@ export const slangInWisdomAndBaruch: Correction = {
     'WIS 6:14': { 'no va a batallar': 'no se fatigará', 'la va a encontrar': 'la encontrará' },
     'WIS 6:15': { 'rápido se va a quitar de': 'pronto quedará libre de' },
     'WIS 6:16': { 'valen la pena para estar con ella': 'son dignos de ella' },
+    'WIS 7:8': { 'más que los puestos de poder y los': 'a los cetros y a los' },
     'WIS 7:9': { 'preciosa carísima': 'preciosa', puñito: 'puñado' },
     'WIS 7:10': { 'estar sano y verme bien': 'a la salud y la belleza' },
     'WIS 7:11': { 'puras cosas buenas': 'todos los bienes' },
@@ -116,8 +125,12 @@ export const slangInWisdomAndBaruch: Correction = {
     'BAR 3:13': { 'te la hubieras pasado tranquilo y': 'habrías vivido' },
     'BAR 3:15': { 'se ha metido a': 'ha entrado en' },
     'BAR 3:32': { 'se sabe todo': 'todo lo sabe', arregló: 'estableció' },
-    'BAR 3:33': { 'muerta de miedo': 'temblando' },
-    'BAR 3:34': { 'Aquí andamos': 'Aquí estamos', 'bien contentas': 'con alegría' },
+    'BAR 3:33': { 'muerta de miedo': 'temblando', 'se va rápido': 'va' },
+    'BAR 3:34': {
+      'Aquí andamos': 'Aquí estamos',
+      'bien contentas': 'con alegría',
+      'se pusieron felices': 'se alegraron',
+    },
     'BAR 3:35': { 'Nadie le llega ni a los talones': 'Ningún otro se le puede comparar' },
     'BAR 3:36': { 'para saber las cosas, y se lo pasó': 'del conocimiento, y se lo dio' },
     'BAR 4:1': {

@@ -50,8 +50,9 @@ export const acclamations: Cuts = {
   },
   'Am 5:14': {
     en: '… and so the LORD [will] be with you',
-    es: '[Busquen] el bien y no el mal, para que [vivan,] y así el Señor [estará con ustedes]',
+    es: '… y así el Señor [estará] con ustedes',
   },
+  'Mt 1:21': { en: '[Mary] shall give birth … their sins', es: '[María] dará a luz … sus pecados' },
   'Mt 1:23': { en: 'the virgin … Immanuel', es: 'la virgen … Emanuel' },
   'Mt 2:2': { en: 'we saw his star … worship him', es: 'hemos visto su estrella … adorarle' },
   'Mt 4:4': { en: 'Man shall … mouth', es: 'no sólo … Dios' },
@@ -62,18 +63,14 @@ export const acclamations: Cuts = {
     en: 'Jesus [preached] the Good News of the Kingdom, and [healed] every sickness …',
     es: 'Jesús [predicaba] la Buena Nueva del Reino y [curaba] toda dolencia …',
   },
-  'Mt 5:3': { es: '[Dichosos] los pobres de … Cielos' },
-  'Mt 5:8': { es: '[Dichosos] los puros de … Dios' },
-  'Mt 5:9': { es: '[Dichosos] los pacificadores … Dios' },
-  'Mt 5:10': { es: '[Dichosos] los que han sido … Cielos' },
   'Mt 5:12a': { en: 'Rejoice … reward in heaven', es: 'Alégrense … en el cielo' },
-  'Mt 8:17': { en: 'He took … diseases', es: 'Él tomó nuestras … nuestras enfermedades' },
+  'Mt 8:17': {
+    en: '[Christ] took our … diseases',
+    es: '[Cristo] tomó nuestras … nuestras enfermedades',
+  },
   'Mt 11:25': { en: 'I thank … infants', es: 'Te alabo, Padre … como niños' },
   'Mt 11:29ab': { en: 'Take my yoke … in heart', es: 'Pónganse mi yugo … de corazón' },
-  'Mt 16:18': {
-    en: 'you are Peter … build my [Church,] and the gates … against it',
-    es: 'tú eres Pedro … podrán vencer',
-  },
+  'Mt 16:18': { en: 'you are Peter … against it', es: 'tú eres Pedro … podrán vencer' },
   'Mt 17:5': { en: 'This is … to him', es: 'Este es mi … complazco. Escúchenlo' },
   'Mt 17:5c': { en: 'This is … to him', es: 'Este es mi … complazco. Escúchenlo' },
   'Mt 23:9b, 10b': {
@@ -133,8 +130,8 @@ export const acclamations: Cuts = {
   },
   'Lk 11:28': { en: 'blessed … keep it', es: 'bienaventurados … guardan' },
   'Lk 19:38; 2:14': {
-    en: 'Blessed … Lord + Glory to … men',
-    es: 'Bendito … Señor + Gloria a … hombres',
+    en: 'Blessed … Lord + Glory to … good will',
+    es: 'Bendito … Señor + Gloria a … voluntad',
   },
   'Lk 21:28': { en: 'look up and … is near', es: 'levanten su cabeza … está cerca' },
   'Lk 21:36': {
@@ -142,10 +139,13 @@ export const acclamations: Cuts = {
     es: 'Velen [en] todo tiempo … por dignos [de] estar en pie … del Hombre',
   },
   'Lk 24:32': { en: 'Weren’t … us?', es: '¿No ardía … Escrituras?' },
-  'Lk 24:46, 26': { en: 'it was necessary … third day', es: 'fue necesario … tercer día' },
+  'Lk 24:46, 26': {
+    en: 'it was necessary … third day[,] and to enter into his glory',
+    es: 'fue necesario … tercer día[,] y que entrara en su gloria',
+  },
   'Jn 1:7; Lk 1:17': {
-    en: '[John] came as a witness … the light',
-    es: '[Juan] vino como testigo … la luz',
+    en: '[John] came as a witness … the light[, and] prepare a people [for] the Lord',
+    es: '[Juan] vino como testigo … la luz [y] preparar un pueblo … el Señor',
   },
   'Jn 1:14a, 12a': {
     en: '… among us + as many as received … God’s children',
@@ -231,7 +231,7 @@ export const acclamations: Cuts = {
     es: 'que todos sean uno … yo en ti, [para] que el mundo … has enviado',
   },
   'Jn 20:29': { en: 'Because … and have believed', es: 'Porque … han creído' },
-  'Jn 21:17': { en: 'Lord, you … for you', es: 'Señor, tú … afecto' },
+  'Jn 21:17': { en: 'Lord, you … love you', es: 'Señor, tú … te quiero' },
   'Acts 16:14b': {
     en: '[Lord, open our hearts] to listen to [your Son]',
     es: '[Ábrenos] el corazón[, Señor, para escuchar a tu Hijo]',
@@ -304,6 +304,10 @@ export const acclamations: Cuts = {
   'Heb 4:12': {
     en: 'the word of God is living and active, [and] is able to discern …',
     es: 'la palabra de Dios es viva y eficaz, [y] es capaz de discernir …',
+  },
+  'Jas 1:18': {
+    en: 'Of his own will [the Father] gave birth …',
+    es: 'Por su propia voluntad [el Padre] nos hizo nacer …',
   },
   'Jas 1:21bc': { en: 'receive with humility …', es: 'reciban con humildad …' },
   '1 Pt 1:25': {

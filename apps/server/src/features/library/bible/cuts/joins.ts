@@ -1,6 +1,6 @@
 import type { Cuts } from './cut';
 
-/** By reading, the cuts that let it read on where its citation skips verses. */
+/** By reading, the cuts that it alone needs, mostly to read on where its citation skips verses. */
 export const joins: Record<string, Cuts> = {
   'Gn 2:4b-9, 15-17': { 'Gn 2:5': { en: '[no] plant of the …' } },
   'Gn 22:1-2, 9a, 10-13, 15-18': { 'Gn 22:10': { es: 'Entonces [Abraham] extendió la mano …' } },
@@ -71,6 +71,10 @@ export const joins: Record<string, Cuts> = {
       en: '[The Chaldeans] burned God’s house …',
       es: '[El ejército de los caldeos] le prendió fuego …',
     },
+    '2 Chr 36:20': {
+      en: '[Their king] carried those who …',
+      es: '… de la espada, [el rey de los caldeos] se los llevó …',
+    },
   },
   'Neh 8:1-4a, 5-6, 7b-12': {
     'Neh 8:8': {
@@ -117,10 +121,25 @@ export const joins: Record<string, Cuts> = {
   },
   'Is 43:18-19, 21-22, 24b-25': { 'Is 43:21': { en: '[This is] the people which …' } },
   'Is 45:1, 4-6': { 'Is 45:4': { en: '[“]For Jacob my …', es: '[“]Por amor a …' } },
+  'Is 56:1-3a, 6-8': {
+    'Is 56:6': {
+      en: '[The LORD says: “]the foreigners who …',
+      es: '[Así dice el Señor: “]a los extranjeros …',
+    },
+  },
+  'Is 61:1-3a, 6a, 8b-9': {
+    'Is 61:8b': {
+      en: '[The LORD says: “]I will give them …',
+      es: '[Así dice el Señor: “Con] fidelidad les daré …',
+    },
+  },
   'Ez 16:1-15, 60, 63': { 'Ez 16:60': { en: '… everlasting covenant with you[,]' } },
   'Dn 3:25, 34-43': { 'Dn 3:34': { en: '[“]Don’t utterly deliver …', es: '[“]Por favor, no …' } },
   'Dn 5:1-6, 13-14, 16-17, 23-28': {
     'Dn 5:23': { en: '[You] have lifted up …', es: '[Usted] se alzó contra …' },
+  },
+  'Hos 10:1-3, 7-8, 12': {
+    'Hos 10:12': { en: 'Sow to yourselves …', es: 'Siembren para ustedes …' },
   },
   'Zep 3:14-18a': { 'Zep 3:17': { en: '… you with singing[,]', es: '… ti con cánticos[,]' } },
   'Mt 9:35-10:1, 5a, 6-8': { 'Mt 10:6': { en: '[“]go to the …', es: '[“Vayan] a las ovejas …' } },
@@ -168,11 +187,25 @@ export const joins: Record<string, Cuts> = {
   'Acts 20:17-18a, 28-32, 36': {
     'Acts 20:28': { en: '[“]Take heed + to yourselves and …', es: '[“]Cuiden de sí …' },
   },
+  '1 Cor 15:20-27': { '1 Cor 15:27': { en: '… under his feet.', es: '… bajo sus pies' } },
   '2 Thes 2:1-3a, 14-17': {
     '2 Thes 2:14': { en: '[God] called you through …', es: '[Dios] los llamó mediante …' },
   },
   'Heb 4:14-16; 5:7-9': {
     'Heb 5:7': { en: '[Christ,] in the days …', es: '[Cristo,] en los días …' },
+  },
+  'Heb 7:23-28': {
+    'Heb 7:24': {
+      en: 'But [Jesus,] because he lives …',
+      es: 'pero [Jesús,] por cuanto permanece …',
+    },
+  },
+  'Heb 10:11-14, 18': {
+    'Heb 10:12': { en: 'but [Christ,] when he had …' },
+    'Heb 10:18': {
+      en: 'Now where [sins are forgiven,] there is no …',
+      es: 'Pues donde hay perdón de [los pecados,] no hay más …',
+    },
   },
   'Rv 1:1-4; 2:1-5': {
     'Rv 2:1': {

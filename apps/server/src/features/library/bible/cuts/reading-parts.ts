@@ -48,7 +48,7 @@ export const readingParts: Cuts = {
   'Jgs 11:39a': { en: '… he had vowed.', es: '… que había hecho.' },
   'Jgs 13:25a': { en: '… to move him', es: '… manifestarse en él' },
   'Ru 1:14b': { en: 'Orpah kissed her …', es: 'Orfa besó a …' },
-  '1 Sm 3:3b': { en: 'Samuel had laid … [and]', es: 'Samuel + estaba durmiendo … de Dios.' },
+  '1 Sm 3:3b': { en: 'Samuel had lain … [and]', es: 'Samuel + estaba durmiendo … de Dios.' },
   '1 Sm 8:22a': { en: '… them a king.', es: '… dales un rey' },
   '1 Sm 16:1b': {
     en: '… said to Samuel, [“]Fill your horn …',
@@ -150,6 +150,7 @@ export const readingParts: Cuts = {
   'Mt 17:9a': { en: '… from the mountain,', es: 'Mientras bajaban del monte,' },
   'Mt 20:16a': { en: '… the first last.', es: '… serán los últimos.' },
   'Mk 3:19': { en: '… also betrayed him.', es: '… también lo traicionó.' },
+  'Mk 6:6': { en: '… of their unbelief.', es: '… incredulidad de ellos.' },
   'Mk 9:34b': { en: 'they had disputed …', es: 'habían discutido entre …' },
   'Mk 12:28b': {
     en: '… the scribes came [to Jesus and] asked him …',

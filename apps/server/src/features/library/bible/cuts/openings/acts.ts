@@ -58,7 +58,7 @@ export const acts: Cuts = {
   'Acts 8:1b': { es: '[Aquel] día se desató …' },
   'Acts 8:26': { en: 'an angel of …' },
   'Acts 9:1': { en: 'Saul, still breathing …', es: 'Saulo seguía respirando …' },
-  'Acts 9:31': { en: 'the churches throughout …', es: 'la iglesia disfrutaba …' },
+  'Acts 9:31': { en: 'the churches throughout …', es: 'la Iglesia disfrutaba …' },
   'Acts 10:34': { es: 'Pedro tomó la …' },
   'Acts 10:34a': { es: 'Pedro tomó la …' },
   'Acts 11:1': { en: 'the apostles and …' },

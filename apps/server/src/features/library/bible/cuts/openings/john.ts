@@ -10,7 +10,7 @@ import {
 
 export const john: Cuts = {
   'Jn 1:29': {
-    en: '[John the Baptizer] saw Jesus coming …',
+    en: '[John the Baptist] saw Jesus coming …',
     es: '[Juan el Bautista] vio a Jesús …',
   },
   'Jn 1:35': { en: 'John was standing …', es: 'Juan estaba de …' },
@@ -20,7 +20,7 @@ export const john: Cuts = {
   'Jn 3:7b': jesusToNicodemus('You must be …', 'Tienen que nacer …'),
   'Jn 3:13': jesusToNicodemus('No one has …', 'Nadie ha subido …'),
   'Jn 3:14': jesusToNicodemus('As Moses lifted …', 'Como Moisés levantó …'),
-  'Jn 3:16': { en: 'God so loved …', es: 'tanto amó Dios …' },
+  'Jn 3:16': jesusToNicodemus('God so loved …', 'tanto amó Dios …'),
   'Jn 3:22': { en: 'Jesus came with …', es: 'Jesús vino con …' },
   'Jn 4:5': { en: '[Jesus] came to a …', es: '[Jesús] llegó a una …' },
   'Jn 4:43': {

@@ -59,7 +59,7 @@ export const lawAndHistory: Cuts = {
   'Ex 16:2': { es: 'en el desierto …' },
   'Ex 17:3': {
     en: '… thirsty for water [in the wilderness;] so the people …',
-    es: '[En el desierto,] la gente estaba …',
+    es: '[En el desierto,] la gente tenía sed …',
   },
   'Ex 17:8': { en: 'Amalek came and …' },
   'Ex 19:2': {
@@ -84,7 +84,7 @@ export const lawAndHistory: Cuts = {
   'Nm 24:2': { es: 'Al alzar [Balaam] la vista y …' },
   'Dt 4:1': mosesToPeople('Now, Israel, listen …', 'Ahora[,] Israel, escucha los …'),
   'Dt 4:32': mosesToPeople('ask now of …', 'pregunta ahora de …'),
-  'Dt 5:12': mosesToPeople('Observe the Sabbath …', 'Observa el día …'),
+  'Dt 5:12': mosesToPeople('Observe the Sabbath …', 'Observa el sábado …'),
   'Dt 6:2': mosesToPeople(
     'fear the LORD …',
     '[Teme] al Señor … Dios, y [guarda] todos sus … tu vida, + para que tus …',

@@ -5,7 +5,7 @@ export const luke: Cuts = {
   'Lk 1:26': { en: 'in the sixth …' },
   'Lk 1:57': { en: 'the time that …' },
   'Lk 1:67': {
-    en: '[Zacharias, the father of John,] was filled with …',
+    en: '[Zechariah, the father of John,] was filled with …',
     es: '[Zacarías, el padre de Juan,] fue lleno del …',
   },
   'Lk 2:1': { en: 'in those days …' },
@@ -27,7 +27,7 @@ export const luke: Cuts = {
   },
   'Lk 3:1': { en: 'in the fifteenth …' },
   'Lk 3:10': {
-    en: 'The multitudes asked [John the Baptizer, “]What then must …',
+    en: 'The multitudes asked [John the Baptist, “]What then must …',
     es: 'Las multitudes le preguntaron [a Juan el Bautista: “]¿Qué debemos hacer …',
   },
   'Lk 4:16': { en: '[Jesus] came to Nazareth …', es: '[Jesús llegó] a Nazaret, donde …' },
@@ -60,7 +60,7 @@ export const luke: Cuts = {
   },
   'Lk 6:1': {
     en: 'on the … the first, [Jesus] was going through …',
-    es: 'un día de reposo [Jesús] iba por los …',
+    es: 'un sábado [Jesús] iba por los …',
   },
   'Lk 6:6': {
     en: '[On a Sabbath, Jesus] entered into the …',

@@ -3,7 +3,7 @@ import { jesusToDisciples } from './speakers';
 
 export const mark: Cuts = {
   'Mk 1:7': {
-    en: '[John the Baptizer] preached, saying …',
+    en: '[John the Baptist] preached, saying …',
     es: '[Juan el Bautista predicaba] diciendo …',
   },
   'Mk 1:12': {
@@ -69,7 +69,7 @@ export const mark: Cuts = {
     es: 'El rey Herodes oyó [hablar de Jesús, pues su nombre] se había hecho …',
   },
   'Mk 6:17': {
-    en: 'Herod himself … arrested John [the Baptizer] and bound him …',
+    en: 'Herod himself … arrested John [the Baptist] and bound him …',
     es: 'el mismo … a Juan [el Bautista] y lo había …',
   },
   'Mk 6:45': {

@@ -119,7 +119,7 @@ export const matthew: Cuts = {
     es: '… a su pueblo, [Jesús] se puso a …',
   },
   'Mt 14:13': {
-    en: 'when Jesus heard [of the death of John the Baptizer,] he withdrew from …',
+    en: 'when Jesus heard [of the death of John the Baptist,] he withdrew from …',
     es: 'Cuando Jesús se enteró [de la muerte de Juan el Bautista,] subió a una …',
   },
   'Mt 14:22': {
