@@ -75,6 +75,7 @@ import * as bulletinPublishing from './073-bulletin-publishing';
 import * as prayerOccasions from './074-prayer-occasions';
 import * as saintCorrections from './075-saint-corrections';
 import * as publishersEdits from './076-publishers-edits';
+import * as respelledCitations from './077-respelled-citations';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -154,4 +155,5 @@ export const migrations: Record<string, Migration> = {
   '074-prayer-occasions': prayerOccasions,
   '075-saint-corrections': saintCorrections,
   '076-publishers-edits': publishersEdits,
+  '077-respelled-citations': respelledCitations,
 };
