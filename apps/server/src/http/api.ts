@@ -4,6 +4,7 @@ import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } 
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { enforceAccessRules } from './access';
+import { compressReads } from './compression';
 import { createErrorHandler, sendConnectionError, sendNoSuchRoute } from './errors';
 import { addUploadRoom } from './file-body';
 import { addLanes } from './lanes';
@@ -58,7 +59,9 @@ export async function createApi(context: Context) {
       'x-ratelimit-reset': false,
     },
   });
-  await api.register(etag, { hashFn: hashForEtag });
+  // Weak, since a reply has the same tag however it is compressed.
+  await api.register(etag, { hashFn: hashForEtag, weak: true });
+  await compressReads(api);
 
   await publishOpenApi(api);
 

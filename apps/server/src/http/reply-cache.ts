@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../clock';
+import { compress, type Encoding, encodingFor } from './compression';
 import type { LaneName } from './lanes';
 
 interface CachedReply {
@@ -12,6 +13,11 @@ interface CachedReply {
   /** Where a costly `load` waits its turn. A reply that is kept, or is being loaded, does not wait. */
   lane?: LaneName;
   headers?: Record<string, string>;
+}
+
+interface KeptReply {
+  body: Uint8Array;
+  etag: string;
 }
 
 declare module 'fastify' {
@@ -33,11 +39,7 @@ export function hashForEtag(body: string | Uint8Array): string {
 
 export function cacheReplies(api: FastifyInstance, clock: Clock): void {
   const loading = new Set<string>();
-  const replies = new LRUCache<
-    string,
-    { body: Uint8Array; etag: string },
-    () => Promise<Uint8Array>
-  >({
+  const replies = new LRUCache<string, KeptReply, () => Promise<KeptReply>>({
     max: 20_000,
     maxSize: 64 * 1024 * 1024,
     maxEntrySize: 4 * 1024 * 1024,
@@ -47,28 +49,35 @@ export function cacheReplies(api: FastifyInstance, clock: Clock): void {
     perf: { now: () => clock.now().getTime() },
     // A reply that is evicted while it loads still goes to those who wait for it.
     ignoreFetchAbort: true,
-    fetchMethod: async (id, _stale, { context: write }) => {
+    fetchMethod: (id, _stale, { context: write }) => {
       loading.add(id);
-      const body = await write().finally(() => loading.delete(id));
 
-      return { body, etag: `"${hashForEtag(body)}"` };
+      return write().finally(() => loading.delete(id));
     },
   });
 
-  api.decorateReply('sendCached', async function ({ key, load, lane, headers }: CachedReply) {
-    const id = JSON.stringify([this.routeOptions.url, key]);
+  api.decorateReply('sendCached', async function ({ key, load, lane, headers = {} }: CachedReply) {
+    const type = headers['content-type'] ?? 'application/json; charset=utf-8';
+    const isText = !type.startsWith('image/');
+    const encoding = isText ? encodingFor(this.request) : null;
+
+    const id = JSON.stringify([this.routeOptions.url, key, encoding]);
     const fetchReply = () =>
-      replies.forceFetch(id, { context: async () => bytesOf(this, await load()) });
+      replies.forceFetch(id, { context: async () => pack(bytesOf(this, await load()), encoding) });
 
     const mustWait = lane !== undefined && !replies.has(id) && !loading.has(id);
     const { body, etag } = await (mustWait ? this.request.inLane(lane, fetchReply) : fetchReply());
 
-    await this.headers({
-      'content-type': 'application/json; charset=utf-8',
-      etag,
-      ...headers,
-    }).send(body);
+    void this.headers(headers).type(type).header('etag', etag);
+    if (isText) void this.header('vary', [headers.vary, 'accept-encoding'].filter(Boolean).join());
+    if (encoding) void this.header('content-encoding', encoding);
+
+    await this.send(body);
   });
+}
+
+function pack(bytes: Uint8Array, encoding: Encoding | null): KeptReply {
+  return { body: encoding ? compress(bytes, encoding) : bytes, etag: `W/"${hashForEtag(bytes)}"` };
 }
 
 function bytesOf(reply: FastifyReply, content: object | string): Uint8Array {
