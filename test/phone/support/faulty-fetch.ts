@@ -70,6 +70,7 @@ export function watchedLine() {
 
       const response = await globalThis.nodeFetch(request, init);
       record.isAnswered = true;
+      record.status = response.status;
 
       return response;
     },

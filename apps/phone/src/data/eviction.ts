@@ -12,6 +12,7 @@ const reserved = [
   { roots: ['devotional', 'devotionals'], replies: 70, bytes: megabyte },
   { roots: ['prayers'], replies: 4, bytes: 2 * megabyte },
   { roots: ['me'], replies: 200, bytes: 2 * megabyte },
+  { roots: ['received'], replies: 80, bytes: 3 * megabyte },
 ];
 
 function bucketOf({ key }: Entry) {

@@ -1,5 +1,6 @@
 import { createClient } from '@parish/client';
 import type { Session, User } from '@parish/contract';
+import { conditionalFetch } from '../../data/conditional-fetch';
 import { isRefusal, isTemporary } from '../../data/failures';
 import type { Device } from '../../device/device';
 import { createTokenStore, createUserStore } from './saved-session';
@@ -23,16 +24,18 @@ export function createSession(
   const tokens = createTokenStore(device);
   const server = { baseUrl: device.apiUrl, fetch: device.fetch };
 
+  const currentToken = () => tokens.get().current ?? undefined;
   const reportedMismatches = new Set<string>();
 
   const api = createClient({
     ...server,
+    fetch: conditionalFetch(device, currentToken),
     onRead,
     onMismatch(error) {
       if (!reportedMismatches.has(error.message)) device.reportError(error);
       reportedMismatches.add(error.message);
     },
-    token: () => tokens.get().current ?? undefined,
+    token: currentToken,
     onTokenRefused(token, refusal) {
       if (token !== tokens.get().current) return;
 

@@ -1,4 +1,5 @@
 import { createClient } from '@parish/client';
+import { conditionalFetch } from '../../data/conditional-fetch';
 import { createQueryClient } from '../../data/connection';
 import { withSafeWrites } from '../../data/safe-writes';
 import type { Device } from '../../device/device';
@@ -24,7 +25,7 @@ export async function refreshWithoutScreens(phone: Device) {
 
   const services: ReminderServices = {
     device,
-    api: createClient({ baseUrl: device.apiUrl, fetch: device.fetch }),
+    api: createClient({ baseUrl: device.apiUrl, fetch: conditionalFetch(device) }),
     queryClient: createQueryClient(),
     i18n: createI18n(appLanguage(language, device.locale.languageTags())),
     favorites: createFavorites(device.storage),
