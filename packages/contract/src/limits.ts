@@ -8,6 +8,8 @@ export const limits = {
   waitingClaimsPerParish: 20,
   waitingReportsPerParish: 100,
   churchesPerParish: 50,
+  clergyPerParish: 20,
+  officeHoursLength: 300,
   searchMinLength: 2,
   searchMaxLength: 100,
   searchResults: 25,

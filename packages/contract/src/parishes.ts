@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { EmailOrNone } from './addresses';
 import { Church, ChurchDetails } from './churches';
 import { Id, LocalDate } from './fields';
+import { Picture } from './images';
 import { limits } from './limits';
 import { ParishColour } from './parish-colours';
 import { StandingNote } from './regular-times';
@@ -43,6 +44,13 @@ export const Parish = ParishSummary.extend({
   email: z.string().nullable().default(null),
   website: z.string().nullable(),
   givingUrl: z.string().nullable(),
+  livestreamUrl: z.string().nullable().default(null),
+  /** Reaches a priest at any hour, for someone who is gravely ill. */
+  sickCallPhone: z.string().nullable().default(null),
+  /** As staff wrote them, with their line breaks. */
+  officeHours: z.string().nullable().default(null),
+  clergy: z.array(z.object({ name: z.string(), role: z.string() })).default([]),
+  photo: Picture.nullable().default(null),
   churches: z.array(Church),
   /** When staff last said that the times are right. */
   timesConfirmedAt: Instant.nullable(),
@@ -63,7 +71,7 @@ export type Parish = z.infer<typeof Parish>;
 const Line = z.string().trim().min(1).max(limits.titleLength);
 
 /** People leave the scheme out, as in `stmary.org`. */
-const WebAddress = z
+export const WebAddress = z
   .string()
   .max(2_000)
   .refine((text) => !/^[^/]*@/.test(text), 'must be a web address, not an email address')

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { Email } from '../addresses';
-import { Latitude, Longitude } from '../fields';
+import { Id, Latitude, Longitude, requiredText } from '../fields';
+import { limits } from '../limits';
 import { ParishColour } from '../parish-colours';
-import { Parish, ParishDetails } from '../parishes';
+import { Parish, ParishDetails, WebAddress } from '../parishes';
 import { StaffChurch } from './churches';
 
 export const StaffParish = Parish.extend({
@@ -14,7 +15,38 @@ export const StaffParish = Parish.extend({
 });
 export type StaffParish = z.infer<typeof StaffParish>;
 
+const TextOrNone = z
+  .string()
+  .trim()
+  .nullable()
+  .transform((text) => (text === '' ? null : text));
+
+const Dialable = z
+  .string()
+  .max(30)
+  .refine((text) => text.replace(/\D/g, '').length >= 7, 'must be a phone number');
+
+const Cleric = z.object({
+  name: requiredText(limits.nameLength),
+  /** Such as "Pastor". It may be blank. */
+  role: z.string().trim().max(limits.nameLength),
+});
+
+/** One of the parish's uploads, and what a crop of it should keep. */
+const ParishPhoto = z.object({
+  id: Id,
+  focalX: z.number().min(0).max(1),
+  focalY: z.number().min(0).max(1),
+});
+export type ParishPhoto = z.infer<typeof ParishPhoto>;
+
+/** An edit keeps each of these optional fields that it leaves out. */
 export const ParishEdit = ParishDetails.extend({
+  livestreamUrl: TextOrNone.pipe(WebAddress.nullable()).optional(),
+  sickCallPhone: TextOrNone.pipe(Dialable.nullable()).optional(),
+  officeHours: TextOrNone.pipe(z.string().max(limits.officeHoursLength).nullable()).optional(),
+  clergy: z.array(Cleric).max(limits.clergyPerParish).optional(),
+  photo: ParishPhoto.nullable().optional(),
   /** The version that was edited. If it is no longer the latest, the edit is refused. */
   version: z.int32(),
 });

@@ -9,6 +9,7 @@ export const Upload = z.object({
   editionTitles: z.array(z.string()),
   /** Of the messages, sent or not, whose flyer it is in. */
   messageTitles: z.array(z.string()),
+  isParishPhoto: z.boolean(),
 });
 export type Upload = z.infer<typeof Upload>;
 

@@ -19,6 +19,13 @@ export function useOpenLink() {
   return (url: string) => void device.links.open(url).catch(showError);
 }
 
+export function useOpenDirections() {
+  const { device } = useServices();
+  const showError = useErrorToast();
+
+  return (address: string) => void device.links.openDirections(address).catch(showError);
+}
+
 /** Call and Website, where the parish has them. */
 export function useWaysToAsk({ phone, website }: Parish) {
   const { t } = useTranslation();

@@ -20,7 +20,12 @@ export const parishes = {
   directions: 'Directions',
   call: 'Call',
   website: 'Website',
-  give: 'Give online',
+  give: 'Give',
+  watch: 'Watch',
+  email: 'Email',
+  sickCalls: 'Urgent sick calls',
+  clergy: 'Clergy',
+  officeHours: 'Office hours',
   closedByName: '{{name}} has closed, and has no more Masses or events.',
   closedForStaff:
     'This parish is marked as closed, so it is left out of search and its times are not shown. If that is a mistake, ask the app’s publisher to reopen it.',

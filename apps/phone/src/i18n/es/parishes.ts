@@ -22,7 +22,12 @@ export const parishes: Catalogue['parishes'] = {
   directions: 'Cómo llegar',
   call: 'Llamar',
   website: 'Sitio web',
-  give: 'Donar en línea',
+  give: 'Donar',
+  watch: 'En vivo',
+  email: 'Correo electrónico',
+  sickCalls: 'Urgencias de enfermos',
+  clergy: 'Clero',
+  officeHours: 'Horario de oficina',
   closedByName: '{{name}} cerró y ya no tiene Misas ni eventos.',
   closedForStaff:
     'Esta parroquia figura como cerrada, así que no aparece en las búsquedas ni se muestran sus horarios. Si es un error, pida a los responsables de la aplicación que la reabran.',

@@ -76,6 +76,7 @@ import * as prayerOccasions from './074-prayer-occasions';
 import * as saintCorrections from './075-saint-corrections';
 import * as publishersEdits from './076-publishers-edits';
 import * as respelledCitations from './077-respelled-citations';
+import * as parishFaces from './078-parish-faces';
 
 /** They run in the order of their names, and only forward. After a change: `npm run db:types`. */
 export const migrations: Record<string, Migration> = {
@@ -156,4 +157,5 @@ export const migrations: Record<string, Migration> = {
   '075-saint-corrections': saintCorrections,
   '076-publishers-edits': publishersEdits,
   '077-respelled-citations': respelledCitations,
+  '078-parish-faces': parishFaces,
 };

@@ -24,6 +24,8 @@ const editionTitles = sql<string[]>`array(
   order by number desc
 )`;
 
+const isParishPhoto = sql<boolean>`exists (select from parishes where photo_id = images.id)`;
+
 /** Newest first, with those that nothing shows. The cursor counts the uploads already listed. */
 export async function listUploads(
   { db }: Context,
@@ -48,18 +50,22 @@ export async function listUploads(
       'createdAt',
       editionTitles.as('editions'),
       flyerTitles.as('messages'),
+      isParishPhoto.as('isPhoto'),
     ])
     .orderBy('createdAt', 'desc')
     .orderBy('id')
     .execute();
 
   return {
-    uploads: rows.slice(0, pageSize).map(({ createdAt, editions, messages, ...picture }) => ({
-      picture: toPicture(picture),
-      uploadedAt: createdAt.toISOString(),
-      editionTitles: editions,
-      messageTitles: messages,
-    })),
+    uploads: rows
+      .slice(0, pageSize)
+      .map(({ createdAt, editions, messages, isPhoto, ...picture }) => ({
+        picture: toPicture(picture),
+        uploadedAt: createdAt.toISOString(),
+        editionTitles: editions,
+        messageTitles: messages,
+        isParishPhoto: isPhoto,
+      })),
     nextCursor: rows.length > pageSize ? String(offset + pageSize) : null,
   };
 }

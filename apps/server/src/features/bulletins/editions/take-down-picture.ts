@@ -9,6 +9,7 @@ import { Refusal } from '../../../refusal';
 import { deleteImage } from '../../library/images/store-image';
 import { isInFlyer, removeFromDraftFlyers } from '../../messaging/flyers/flyer-uses';
 import { recordActivity, type Author } from '../../parishes/activity/record-activity';
+import { isParishPhoto, removeIfPhoto } from '../../parishes/details/photo';
 import { changeBulletin, recordBulletinActivity, writeNextVersion } from './change-bulletin';
 import { findPagePicturesShowing, type TakenDown, withoutPicture } from './cutouts';
 import { showsImage } from './list-uploads';
@@ -17,7 +18,7 @@ import { withdrawBulletin } from './publish-bulletin';
 /** A picture's id and when it was taken down. A stray file, such as .DS_Store, does not match. */
 const recordName = /^([\da-f]{32})\.(\d+)$/;
 
-/** Takes an upload out of every edition and flyer, and deletes it. So go the pages that it is on. */
+/** Takes an upload out of all that shows it, and deletes it. So go the pages that it is on. */
 export function takeDownPicture(
   context: Context,
   author: Author,
@@ -27,7 +28,8 @@ export function takeDownPicture(
   return inTransaction(context, async (transaction) => {
     const { db } = transaction;
 
-    // A save locks its edition and then its pictures. The same order here avoids a deadlock.
+    // A save locks its parish or edition, then its pictures. The same order here avoids a deadlock.
+    await removeIfPhoto(db, parishId, imageId);
     await lockEditions(db, parishId);
     const [upload] = await lockUploads(db, parishId, [imageId]);
     if (!upload) return checkIsGone(db, imageId);
@@ -48,7 +50,7 @@ export function takeDownPicture(
   });
 }
 
-/** Deletes those of these uploads that no edition or flyer shows. */
+/** Deletes those of these uploads that nothing shows. */
 export async function takeDownUnlessShown(
   transaction: Context,
   parishId: string,
@@ -58,7 +60,8 @@ export async function takeDownUnlessShown(
 
   for (const { id } of await lockUploads(db, parishId, ids)) {
     const editions = await findEditionsShowing(db, [id]);
-    const isShown = editions.length > 0 || (await isInFlyer(db, id));
+    const isShown =
+      editions.length > 0 || (await isInFlyer(db, id)) || (await isParishPhoto(db, id));
 
     if (!isShown) await deleteForGood(transaction, id);
   }

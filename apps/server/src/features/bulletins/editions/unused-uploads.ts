@@ -5,6 +5,7 @@ import type { Database } from '../../../db/database';
 import { inTransaction } from '../../../db/in-transaction';
 import { deleteImage } from '../../library/images/store-image';
 import { isInFlyer } from '../../messaging/flyers/flyer-uses';
+import { isParishPhoto } from '../../parishes/details/photo';
 import { showsImage } from './list-uploads';
 
 // An unsaved draft on a phone may refer to an upload. After this long, its session has expired.
@@ -51,7 +52,10 @@ async function reviewOldestUpload(transaction: Context): Promise<boolean> {
   if (!upload) return false;
 
   const { id } = upload;
-  if ((await mayBeInEdition(db, id)) || (await isInFlyer(db, id))) {
+  const isInUse =
+    (await mayBeInEdition(db, id)) || (await isInFlyer(db, id)) || (await isParishPhoto(db, id));
+
+  if (isInUse) {
     await db.updateTable('images').set({ lastUsedAt: clock.now() }).where('id', '=', id).execute();
   } else {
     await deleteImage(transaction, id);

@@ -56,6 +56,7 @@ async function merge(transaction: Context, author: Author, pair: Pair) {
   if (kept.closedAt) throw new Refusal('conflict', `${kept.name} is closed. Reopen it first`);
 
   await combineDetails(db, pair);
+  await combineClergy(db, pair);
   await combineTimes(transaction, pair);
   await combineFavorites(db, duplicate.id, kept.id);
   await inheritDistinctions(db, duplicate.id, kept.id);
@@ -99,6 +100,10 @@ const optionalFields = [
   'email',
   'website',
   'givingUrl',
+  'livestreamUrl',
+  'sickCallPhone',
+  'officeHours',
+  'photoId',
 ] as const;
 
 /** Fills the kept parish's blanks, and puts it on the map if only the duplicate has a true position. */
@@ -116,5 +121,18 @@ async function combineDetails(db: Database, { duplicate, kept }: Pair): Promise<
     .set({ ...gained, ...searchColumnsOf({ ...kept, ...gained }) })
     .set({ lat, lng, positionGiven, timezone, version: kept.version + 1 })
     .where('id', '=', kept.id)
+    .execute();
+}
+
+/** Two listings of one parish name the same people, so the lists are not joined. */
+async function combineClergy(db: Database, { duplicate, kept }: Pair): Promise<void> {
+  const clergy = JSON.stringify(duplicate.clergy);
+  if (clergy === '[]') return;
+
+  await db
+    .updateTable('parishes')
+    .set({ clergy, version: kept.version + 1 })
+    .where('id', '=', kept.id)
+    .where('clergy', '=', '[]')
     .execute();
 }

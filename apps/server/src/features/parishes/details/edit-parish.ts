@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ParishDetails } from '@parish/contract';
 import type { ParishEdit, StaffParish } from '@parish/contract/office';
 import { sql } from 'kysely';
@@ -14,13 +15,16 @@ import { changeParish } from './change-parish';
 import { readRegion, readTimeZone } from './create-parish';
 import { directoryKeyOf } from './directory-key';
 import { getParish } from './get-parish';
+import { setPhoto } from './photo';
+
+type Edit = z.output<typeof ParishEdit>;
 
 /** A field that staff or the publisher change is marked, and no directory import overwrites it. */
 export function editParish(
   context: Context,
   author: Author,
   id: string,
-  { version, ...typed }: z.output<typeof ParishEdit>,
+  { version, photo, ...typed }: Edit,
 ): Promise<StaffParish> {
   return changeParish(context, id, async (transaction) => {
     const before = await getParish(transaction, id);
@@ -36,7 +40,7 @@ export function editParish(
     const changed = ParishDetails.keyof().options.filter((name) => details[name] !== before[name]);
 
     // A retry after a lost reply is not a conflict.
-    if (changed.length === 0) return before;
+    if (changed.length === 0 && keepsFace(before, { ...typed, photo })) return before;
     if (version !== before.version) {
       throw new Refusal('edited_meanwhile', 'Someone else has just changed this parish');
     }
@@ -48,11 +52,14 @@ export function editParish(
       .set({
         ...details,
         ...searchColumnsOf(details),
+        clergy: JSON.stringify(typed.clergy ?? before.clergy),
         version: version + 1,
         editedFields: withEdited(marked),
       })
       .where('id', '=', id)
       .execute();
+
+    if (photo !== undefined) await setPhoto(transaction, id, photo);
 
     // A directory may still list the parish as it was.
     await transaction.db
@@ -84,6 +91,20 @@ export function setParishEmail(context: Context, author: Author, id: string, ema
     });
     return getParish(transaction, id);
   });
+}
+
+/** A parish's face is what no directory lists. A part that the edit leaves out is kept. */
+function keepsFace(before: StaffParish, edit: Omit<Edit, 'version'>): boolean {
+  const { photo } = before;
+  const stored = {
+    ...before,
+    photo: photo && { id: photo.id, focalX: photo.focalX, focalY: photo.focalY },
+  };
+  const parts = ['photo', 'clergy', 'officeHours', 'sickCallPhone', 'livestreamUrl'] as const;
+
+  return parts.every(
+    (part) => edit[part] === undefined || isDeepStrictEqual(edit[part], stored[part]),
+  );
 }
 
 function withEdited(fields: string[]) {

@@ -1,6 +1,7 @@
+import { imagePath } from '@parish/contract';
 import type { StaffParish } from '@parish/contract/office';
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
 import { parishColumns } from './columns';
@@ -20,6 +21,10 @@ export async function getParish(context: Context, id: string): Promise<StaffPari
     .select(['category', 'text'])
     .where('parishId', '=', id)
     .orderBy('position');
+  const photo = db
+    .selectFrom('images')
+    .select(['id', 'width', 'height', 'thumbhash', 'focalX', 'focalY'])
+    .where('id', '=', sql.ref<string>('parishes.photoId'));
   const hasStaff = sql<boolean>`exists (select from grants where parish_id = parishes.id)`;
 
   // Some calendars give each Sunday's Mass as a single event. A single one on a weekday does not
@@ -34,7 +39,9 @@ export async function getParish(context: Context, id: string): Promise<StaffPari
   const parish = await db
     .selectFrom('parishes')
     .select([...parishColumns, 'colour', 'positionGiven', 'closedAt', 'version'])
-    .select(['timesConfirmedAt', 'timesListedAt'])
+    .select(['timesConfirmedAt', 'timesListedAt', 'livestreamUrl', 'sickCallPhone', 'officeHours'])
+    .select(sql.ref<StaffParish['clergy']>('clergy').as('clergy'))
+    .select(jsonObjectFrom(photo).as('photo'))
     .select([jsonArrayFrom(churches).as('churches'), confirmedDays.as('confirmedDays')])
     .select(jsonArrayFrom(standingNotes).as('standingNotes'))
     .select(jsonArrayFrom(selectPerpetualAdoration(context, id)).as('perpetualAdoration'))
@@ -44,6 +51,7 @@ export async function getParish(context: Context, id: string): Promise<StaffPari
 
   return {
     ...parish,
+    photo: parish.photo && { ...parish.photo, url: imagePath(parish.photo.id) },
     timesConfirmedAt: parish.timesConfirmedAt?.toISOString() ?? null,
     timesListedAt: parish.timesListedAt?.toISOString() ?? null,
     closedAt: parish.closedAt?.toISOString(),
