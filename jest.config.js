@@ -2,7 +2,7 @@ import expoPreset from 'jest-expo/jest-preset.js';
 import { workerCount } from './test/support/worker-count.ts';
 
 // The preset's first pattern lists the packages to compile. These also ship only ES modules.
-const esModules = ['ky/', '@sentry/'];
+const esModules = ['burnt/', 'ky/', '@sentry/'];
 const [packagesToSkip, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
 // The router ships compiled. native-libraries.ts gives it the one value that Babel would write in.
@@ -13,7 +13,8 @@ const everyTest = ['<rootDir>/test/{acceptance,phone}/**/*.test.{ts,tsx}'];
 // Add any test of code that differs by platform.
 const alsoOnAndroid = [
   '<rootDir>/test/acceptance/*.test.ts',
-  '<rootDir>/test/phone/{accessibility,crash-reports,native-device}.test.ts',
+  '<rootDir>/test/phone/{accessibility,crash-reports}.test.ts',
+  '<rootDir>/test/phone/native/{dialogs,notifications,pickers,speech}.test.{ts,tsx}',
 ];
 
 // Compiles for Hermes, as Metro does. The preset would compile for an older engine, which is slower.

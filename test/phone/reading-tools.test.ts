@@ -78,6 +78,16 @@ test('a shared psalm marks its response after each stanza', async () => {
   );
 });
 
+test('a voice that fails is reported, and can be tried again', async () => {
+  const device = await openAshWednesday();
+  await tap('button', 'Read aloud');
+
+  device.speech.fail();
+
+  expect(await screen.findByRole('button', { name: 'Read aloud' })).toBeVisible();
+  expect(device.toasts).toEqual([expect.stringContaining('voice is not answering')]);
+});
+
 test('the voice stops when another day is opened', async () => {
   const device = await openAshWednesday();
   await tap('button', 'Read aloud');

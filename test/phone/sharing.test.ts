@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { answerAlert } from './support/account';
 import { openApp } from './support/open-app';
 import { given, server } from './support/server';
-import { answerAlert, tap } from './support/user';
+import { tap } from './support/user';
 
 afterEach(() => jest.restoreAllMocks());
 

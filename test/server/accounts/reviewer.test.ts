@@ -1,5 +1,5 @@
 import { createClient } from '@parish/client';
-import { addPublisher } from '@parish/server/src/features/people/staff/publishers';
+import { addPublisherCommand } from '@parish/server/commands/publishers';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startTestServer } from '../../support/test-server';
 import { codesFrom, newEmail, newPhone, outcomesOf, withWrongCode } from './codes';
@@ -13,7 +13,7 @@ const { askToAdd, lastMailTo } = codesFrom(server);
 afterAll(server.stop);
 
 // The tests share one address, whose limits last a day.
-beforeEach(() => void clock.set(new Date(clock.now().getTime() + 25 * 3_600_000).toISOString()));
+beforeEach(() => clock.skipDays(2));
 
 const proofFor = async (address) => ({ ...(await guest.requestCode({ email: address })), code });
 
@@ -60,5 +60,7 @@ test('the reviewer’s account takes nobody’s phone', async () => {
 });
 
 test('the reviewer cannot be made a publisher', async () => {
-  await expect(addPublisher(context, email)).rejects.toMatchObject({ code: 'not_permitted' });
+  await expect(addPublisherCommand.run(context, email)).rejects.toMatchObject({
+    code: 'not_permitted',
+  });
 });

@@ -12,6 +12,8 @@ export function AndroidDatePicker({ labels, onPick, onCancel, ...dates }: DatePi
       negativeButton: { label: labels.cancel },
       onValueChange: (_event, picked) => onPick(fromPickerDate(picked)),
       onDismiss: onCancel,
+      // The library swallows a failure to open, and the field would go on waiting for the dialog.
+      onError: onCancel,
     });
   });
 

@@ -12,6 +12,8 @@ export function AndroidTimePicker({ value, labels, onPick, onCancel }: PickerPro
       negativeButton: { label: labels.cancel },
       onValueChange: (_event, picked) => onPick(fromPickerTime(picked)),
       onDismiss: onCancel,
+      // The library swallows a failure to open, and the field would go on waiting for the dialog.
+      onError: onCancel,
     });
   });
 

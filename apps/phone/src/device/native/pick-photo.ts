@@ -12,8 +12,13 @@ export const pickPhoto: Device['pickPhoto'] = async () => {
   const uri = assets?.[0]?.uri;
   if (uri === undefined) return undefined;
 
-  const photo = await ImageManipulator.manipulate(uri, bounds).renderAsync();
+  const loading = ImageManipulator.manipulate(uri, bounds);
+  const photo = await loading.renderAsync();
   const jpeg = await photo.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+
+  // Both hold the decoded photo, which would otherwise stay in memory until garbage is collected.
+  loading.release();
+  photo.release();
 
   return new File(jpeg.uri).bytes();
 };
