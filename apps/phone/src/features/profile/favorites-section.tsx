@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
 import { useServices } from '../../data/use-services';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
@@ -11,7 +12,6 @@ import { Rubric } from '../../ui/section';
 import { space } from '../../ui/theme';
 import { useFavorites, useLeftOverFavorites } from '../favorites/use-favorites';
 import { useRemoveFavorite } from '../favorites/use-remove-favorite';
-import { DraggableRows } from './draggable-rows';
 import { FavoriteRow } from './favorite-row';
 
 export function FavoritesSection() {
@@ -22,17 +22,6 @@ export function FavoritesSection() {
   const leftOver = useLeftOverFavorites();
   const removeFavorite = useRemoveFavorite();
   const [isEditing, setIsEditing] = useState(false);
-
-  const rows = parishes.map((parish) => {
-    const remove = () => removeFavorite(parish);
-    const content = (
-      <FavoriteRow parish={parish} onRemove={remove}>
-        {isEditing && <EditButtons parish={parish} onRemove={() => void remove()} />}
-      </FavoriteRow>
-    );
-
-    return { id: parish.id, content };
-  });
 
   return (
     <View>
@@ -46,7 +35,24 @@ export function FavoritesSection() {
           />
         )}
       </View>
-      <DraggableRows rows={rows} onReorder={(ids) => favorites.order(ids)} />
+      <Sortable.Grid
+        customHandle
+        activeItemScale={1.02}
+        dragActivationDelay={0}
+        enableActiveItemSnap={false}
+        overDrag="vertical"
+        data={parishes}
+        onDragEnd={({ data }) => favorites.order(data.map(({ id }) => id))}
+        renderItem={({ item: parish }) => {
+          const remove = () => removeFavorite(parish);
+
+          return (
+            <FavoriteRow parish={parish} onRemove={remove}>
+              {isEditing && <EditButtons parish={parish} onRemove={() => void remove()} />}
+            </FavoriteRow>
+          );
+        }}
+      />
       {leftOver.length > 0 && (
         <Row
           icon="alert-circle-outline"
