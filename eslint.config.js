@@ -140,7 +140,7 @@ export default defineConfig(
     files: [
       'apps/phone/**/*.{ts,tsx}',
       'packages/{client,contract,editing,presentation}/src/**/*.{ts,tsx}',
-      'packages/liturgy/src/{vocabulary.ts,dates.ts,{calendar,prayers}/**/*.ts,scripture/*book*.ts}',
+      'packages/liturgy/src/{vocabulary.ts,dates.ts,plain-words.ts,{calendar,prayers}/**/*.ts,scripture/*book*.ts}',
     ],
     ignores: tests,
     rules: {

@@ -1,3 +1,4 @@
+import { withoutAccents } from '@parish/liturgy/plain-words';
 import type { EventCategory } from './events';
 import { subjectOfTitle } from './title-subject';
 
@@ -39,5 +40,5 @@ export function mentionsConfession(title: string): boolean {
 
 /** In lower case and without accents. */
 export function plainTitle(title: string): string {
-  return title.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+  return withoutAccents(title).toLowerCase();
 }

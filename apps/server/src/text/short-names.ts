@@ -1,6 +1,7 @@
 // A parish's short name is the end of its short address, and its keyword for joining by text.
 import { randomInt } from 'node:crypto';
 import type { Parish } from '@parish/contract';
+import { withoutAccents } from '@parish/liturgy/plain-words';
 
 type Named = Pick<Parish, 'name' | 'city' | 'region'>;
 
@@ -43,10 +44,7 @@ function spokenName(name: string): string {
 }
 
 function wordsOf(text: string): string[] {
-  const plain = text
-    .normalize('NFKD')
-    .replace(/\p{Mark}/gu, '')
-    .toLowerCase();
+  const plain = withoutAccents(text).toLowerCase();
 
   return plain.match(/[a-z\d]+/g) ?? [];
 }

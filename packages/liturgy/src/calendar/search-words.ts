@@ -1,4 +1,4 @@
-import { plainWords } from '../prayers/alphabet';
+import { plainWords } from '../plain-words';
 
 const ignoredWords = new Set(
   [

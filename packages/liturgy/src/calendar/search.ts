@@ -78,7 +78,7 @@ function findFrom(
   if (!next || !day || !celebration) return undefined;
 
   // A saint is also missing from the years before he or she was added to the calendar.
-  const leftOutOn = calendarDay(next.leftOutOn ?? '', region, language);
+  const leftOutOn = next.leftOutOn ? calendarDay(next.leftOutOn, region, language) : undefined;
   const isOutranked = leftOutOn && leftOutOn.celebrations[0].rank_num < ranks.weekday;
 
   return {

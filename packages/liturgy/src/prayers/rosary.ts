@@ -28,7 +28,9 @@ const onSundaysOf: Partial<Record<Season, MysterySet>> = { advent: 'joyful', len
 
 /** The week of Rosarium Virginis Mariae, 38, with the older custom for Sundays of Advent and Lent. */
 export function mysterySetOn(date: string, season: Season): MysterySet {
-  return [onSundaysOf[season], ...fromMonday][dayOfWeek(date)] ?? 'glorious';
+  const onSunday = onSundaysOf[season] ?? 'glorious';
+
+  return fromMonday[dayOfWeek(date) - 1] ?? onSunday;
 }
 
 export function mysteriesOn(date: string, season: Season, language: Language) {

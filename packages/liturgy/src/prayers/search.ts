@@ -1,4 +1,4 @@
-import { plainWords } from './alphabet';
+import { plainWords } from '../plain-words';
 import { occasionDetails, type Occasion } from './occasions';
 import { withoutMarks } from './responses';
 import { findInBook, traditionalWording } from './traditional-prayers';

@@ -14,3 +14,8 @@ export const prayForUs = {
   es: 'V. Ruega por nosotros, Santa Madre de Dios.\nR. Para que seamos dignos de alcanzar las promesas de nuestro Señor Jesucristo.',
   la: 'V. Ora pro nobis, sancta Dei Génetrix.\nR. Ut digni efficiámur promissiónibus Christi.',
 };
+
+export const collectOfSaintJoseph = {
+  en: 'O God, who in Thine ineffable providence didst vouchsafe to choose blessed Joseph to be the spouse of Thy most holy Mother, grant, we beseech Thee, that we may be worthy to have him for our intercessor in heaven, whom we venerate as our protector on earth. Who livest and reignest, world without end. Amen.',
+  es: 'Oh Dios, que con inefable providencia te dignaste elegir al bienaventurado José por esposo de tu santísima Madre, te rogamos nos concedas tener como intercesor en el cielo al que veneramos como protector en la tierra. Tú que vives y reinas por los siglos de los siglos. Amén.',
+};

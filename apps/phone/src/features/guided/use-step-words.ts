@@ -1,7 +1,6 @@
 import type { Step } from '@parish/liturgy/guided';
-import { traditionalWording, withoutMarks } from '@parish/liturgy/prayers';
+import { withoutMarks } from '@parish/liturgy/prayers';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../i18n/use-language';
 import { usePrayers } from '../prayers/use-prayers';
 
 // A sentence's lines run on, so that the Our Father fits under its painting without a scroll.
@@ -9,14 +8,9 @@ const breakInSentence = /([,;])\n(?![VR]\. )/g;
 
 export function useStepWords({ part, position, prayerId, count, times }: Step) {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { prayers } = usePrayers();
+  const { wordingOf } = usePrayers();
 
-  // A devotion stays whole though the publisher removes one of its prayers from the library.
-  const findPrayer = (id: string) =>
-    prayers.find((prayer) => prayer.id === id) ?? traditionalWording(id, language);
-
-  const { title = '', text = '' } = (prayerId ? findPrayer(prayerId) : part.meditation) ?? {};
+  const { title = '', text = '' } = (prayerId ? wordingOf(prayerId) : part.meditation) ?? {};
   const name = title.replace(/ \(.*\)$/, '');
   const announcement =
     position === 0 && part.meditation ? `${part.name}. ${part.meditation.title}.\n` : '';

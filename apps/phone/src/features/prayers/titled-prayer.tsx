@@ -1,18 +1,10 @@
-import { traditionalWording } from '@parish/liturgy/prayers';
-import { useLanguage } from '../../i18n/use-language';
 import { Section } from '../../ui/section';
 import { PrayerText } from './prayer-text';
 import { usePrayers } from './use-prayers';
 
-/**
- * A prayer as part of another page, with the publisher's saved edits. The page needs it, so one that
- * was removed from the book shows in its traditional words.
- */
+/** A prayer as part of another page. It sends no request, since Confession's pages show it. */
 export function TitledPrayer({ id }: { id: string }) {
-  const language = useLanguage();
-  const { prayers } = usePrayers({ savedOnly: true });
-  const prayer = prayers.find((each) => each.id === id) ?? traditionalWording(id, language);
-
+  const prayer = usePrayers({ savedOnly: true }).wordingOf(id);
   if (!prayer) return null;
 
   return (

@@ -1,5 +1,10 @@
 import { PrayerChanges, type Prayer } from '@parish/contract';
-import { alphabetically, traditionalOccasions, traditionalPrayers } from '@parish/liturgy/prayers';
+import {
+  alphabetically,
+  traditionalOccasions,
+  traditionalPrayers,
+  traditionalWording,
+} from '@parish/liturgy/prayers';
 import type { Language } from '@parish/liturgy/vocabulary';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -26,7 +31,11 @@ export function usePrayers({ savedOnly = false } = {}) {
 
   const prayers = useMemo(() => prayersAfter(changes, language), [changes, language]);
 
-  return { prayers, paintings: changes.paintings, query };
+  /** For a page that needs the prayer even if the publisher has removed it from the book. */
+  const wordingOf = (id: string) =>
+    prayers.find((prayer) => prayer.id === id) ?? traditionalWording(id, language);
+
+  return { prayers, paintings: changes.paintings, query, wordingOf };
 }
 
 function prayersAfter(changes: PrayerChanges, language: Language): Prayer[] {

@@ -1,4 +1,5 @@
 import type { BookPrayer } from '../book-prayer';
+import { collectOfSaintJoseph } from '../shared-stanzas';
 
 export const angelsAndSaints: BookPrayer[] = [
   {
@@ -61,15 +62,11 @@ export const angelsAndSaints: BookPrayer[] = [
     occasions: ['saints', 'work-and-travel'],
     en: {
       title: 'Saint Joseph',
-      stanzas: [
-        'O God, who in Thine ineffable providence didst vouchsafe to choose blessed Joseph to be the spouse of Thy most holy Mother, grant, we beseech Thee, that we may be worthy to have him for our intercessor in heaven, whom we venerate as our protector on earth. Who livest and reignest, world without end. Amen.',
-      ],
+      stanzas: [collectOfSaintJoseph.en],
     },
     es: {
       title: 'San José',
-      stanzas: [
-        'Oh Dios, que con inefable providencia te dignaste elegir al bienaventurado José por esposo de tu santísima Madre, te rogamos nos concedas tener como intercesor en el cielo al que veneramos como protector en la tierra. Tú que vives y reinas por los siglos de los siglos. Amén.',
-      ],
+      stanzas: [collectOfSaintJoseph.es],
     },
   },
   {

@@ -1,4 +1,5 @@
 import type { BookPrayer } from '../book-prayer';
+import { collectOfSaintJoseph } from '../shared-stanzas';
 import { answered, christHearUs, kyrie, lambOfGod, trinity } from './parts';
 
 export const litanyOfSaintJoseph: BookPrayer = {
@@ -54,7 +55,7 @@ export const litanyOfSaintJoseph: BookPrayer = {
       ]),
       lambOfGod.en,
       'V. He made him the lord of His house.\nR. And ruler of all His possessions.',
-      'Let us pray. O God, who in Thine ineffable providence didst vouchsafe to choose blessed Joseph to be the spouse of Thy most holy Mother, grant, we beseech Thee, that we may be worthy to have him for our intercessor in heaven, whom we venerate as our protector on earth. Who livest and reignest, world without end. Amen.',
+      `Let us pray. ${collectOfSaintJoseph.en}`,
     ],
   },
   es: {
@@ -105,7 +106,7 @@ export const litanyOfSaintJoseph: BookPrayer = {
       ]),
       lambOfGod.es,
       'V. Lo constituyó señor de su casa.\nR. Y príncipe de toda su posesión.',
-      'Oremos. Oh Dios, que con inefable providencia te dignaste elegir al bienaventurado José por esposo de tu santísima Madre, te rogamos nos concedas tener como intercesor en el cielo al que veneramos como protector en la tierra. Tú que vives y reinas por los siglos de los siglos. Amén.',
+      `Oremos. ${collectOfSaintJoseph.es}`,
     ],
   },
 };

@@ -1,3 +1,4 @@
+import { withoutAccents } from '@parish/liturgy/plain-words';
 import type { Language } from '@parish/liturgy/vocabulary';
 
 export interface Command {
@@ -73,7 +74,7 @@ export function isTwilioStopWord(text: string): boolean {
 }
 
 function wordsOf(text: string): string[] {
-  const plain = text.normalize('NFKD').replace(/\p{Mark}/gu, '');
+  const plain = withoutAccents(text).toLowerCase();
 
-  return plain.toLowerCase().match(/[a-z\d]+/g) ?? [];
+  return plain.match(/[a-z\d]+/g) ?? [];
 }

@@ -1,3 +1,4 @@
+import { withoutAccents } from '@parish/liturgy/plain-words';
 import { bareWords } from '../../../files/columns';
 
 const wordsForYes = ['yes', 'y', 'true', 't', 'x', '1', 'on', 'checked', 'si', 's', 'verdadero'];
@@ -13,11 +14,10 @@ const refusalPhrases = [
 
 /** "DoNotE-mail", "DO_NOT_EMAIL" and "Don’t email" all give "do not email". */
 export function wordsOf(text: string): string {
-  return text
+  return withoutAccents(text)
     .replace(/([a-z])([A-Z\d])/g, '$1 $2')
-    .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{Mark}'’]/gu, '')
+    .replace(/['’]/g, '')
     .replace(/[^\p{Letter}\d]+/gu, ' ')
     .replace(/\be mail/g, 'email')
     .replace(/\b(dont\b|donot) ?/g, 'do not ')
