@@ -1,3 +1,4 @@
+import { removeArtwork } from '@parish/server/features/library/art/edit-library';
 import { imageIdFor } from '@parish/server/features/library/images/prepare-image';
 import { sql } from 'kysely';
 import sharp from 'sharp';
@@ -13,6 +14,7 @@ const scans = {
   edited: await scanOf('red'),
   untouched: await scanOf('green'),
   removed: await scanOf('blue'),
+  unwanted: await scanOf('black'),
 };
 const imageOf = (name) => sql.lit(imageIdFor(null, scans[name]));
 
@@ -21,11 +23,12 @@ const releasedRows = sql`
 
   insert into public.images (id, width, height, thumbhash, focal_x, focal_y, created_at, last_used_at)
   select id, 60, 60, '', 0.5, 0.3, now(), now()
-  from (values (${imageOf('edited')}), (${imageOf('untouched')}), (${imageOf('removed')})) as scans (id);
+  from unnest(array[${sql.join(Object.keys(scans).map(imageOf))}]) as id;
 
   insert into public.artworks (id, kind, title, artist, credit, image_id, version) values
     ('art-edited', 'art', 'Her title', 'Giotto', 'Giotto.', ${imageOf('edited')}, 2),
-    ('art-untouched', 'art', 'Old title', 'Giotto', 'Giotto.', ${imageOf('untouched')}, 1);
+    ('art-untouched', 'art', 'Old title', 'Giotto', 'Giotto.', ${imageOf('untouched')}, 1),
+    ('art-unwanted', 'art', 'Old title', 'Giotto', 'Giotto.', ${imageOf('unwanted')}, 1);
 `;
 
 const { context, guest, stop } = await startUpgradedServer(releasedRows);
@@ -49,6 +52,12 @@ test('a painting that was never edited follows the manifest after an upgrade', a
 
 test('a painting that was removed before an upgrade stays out', async () => {
   expect(await titleAfterLoading('removed')).toBeUndefined();
+});
+
+test('a painting that was removed between an upgrade and the next load stays out', async () => {
+  await removeArtwork(context, 'art-unwanted');
+
+  expect(await titleAfterLoading('unwanted')).toBeUndefined();
 });
 
 test('a painting that is new to the folder is loaded after an upgrade', async () => {

@@ -65,13 +65,27 @@ async function checkNoClash(transaction: Context, id: string, edit: ArtworkEdit)
 /** The picture's file stays, because a bulletin may show it among its blocks. */
 export async function removeArtwork(context: Context, id: string): Promise<void> {
   try {
-    await changeLibrary(context, ({ db }) =>
-      db.deleteFrom('artworks').where('id', '=', id).execute(),
-    );
+    await changeLibrary(context, async ({ db }) => {
+      await keepOutOfLaterLoads(db, id);
+      await db.deleteFrom('artworks').where('id', '=', id).execute();
+    });
   } catch (error) {
     const isCover = error instanceof pg.DatabaseError && error.code === foreignKeyViolation;
     if (!isCover) throw error;
 
     throw new Refusal('conflict', 'This is the cover of a bulletin, so it can only be replaced');
   }
+}
+
+/** A load leaves out a missing artwork only if it has a record of it, and 0.1.0 kept no records. */
+async function keepOutOfLaterLoads(db: Database, id: string): Promise<void> {
+  const artwork = await selectArt(db).where('artworks.id', '=', id).executeTakeFirst();
+  if (!artwork) return;
+
+  const { title, artist, credit, season, subject, imageId, focalX, focalY } = artwork;
+  await db
+    .insertInto('loadedArtworks')
+    .values({ id, title, artist, credit, season, subject, imageId, focalX, focalY })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
