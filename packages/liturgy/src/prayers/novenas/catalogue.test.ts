@@ -14,6 +14,14 @@ test('every prayer of a novena is in the book', () => {
   expect(prayerIds.filter((id) => !isTraditionalPrayer(id))).toEqual([]);
 });
 
+test('a prayer that leads to a novena is said in it', () => {
+  const lacking = novenas.filter(
+    ({ id, prayerIds }) => isTraditionalPrayer(id) && !prayerIds.includes(id),
+  );
+
+  expect(lacking.map(({ id }) => id)).toEqual([]);
+});
+
 test('every painting of a novena is one that the phone keeps', () => {
   expect(novenas.filter(({ artworkId }) => !bundledArtworkIds.has(artworkId))).toEqual([]);
 });

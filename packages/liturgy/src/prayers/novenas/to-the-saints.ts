@@ -84,7 +84,7 @@ export const toTheSaints: Novena[] = [
     id: 'saint-joseph',
     artworkId: 'art-ordinary-saint-joseph-and-the-christ-child',
     start: { monthAndDay: '03-10' },
-    prayerIds: ['to-thee-blessed-joseph'],
+    prayerIds: ['to-thee-blessed-joseph', 'saint-joseph'],
     en: {
       title: 'Saint Joseph',
       about:
