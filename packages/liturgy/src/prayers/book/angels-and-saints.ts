@@ -135,7 +135,7 @@ export const angelsAndSaints: BookPrayer[] = [
     otherNames: ['Hopeless Cases', 'Lost Causes', 'Casos difíciles y desesperados'],
     en: {
       title: 'Saint Jude Thaddeus',
-      source: 'Roman Missal, for Saints Simon and Jude',
+      source: 'After the older Roman Missal, for Saints Simon and Jude',
       stanzas: [
         'V. Pray for us, Saint Jude, Apostle of the Lord.\nR. That we may be made worthy of the promises of Christ.',
         'Let us pray. O God, who through Thy blessed Apostles Simon and Jude hast granted us to come to the knowledge of Thy name, grant that we may celebrate their everlasting glory by advancing in virtue, and by celebrating it may advance the more. Through Christ our Lord. Amen.',
@@ -143,7 +143,7 @@ export const angelsAndSaints: BookPrayer[] = [
     },
     es: {
       title: 'San Judas Tadeo',
-      source: 'Misal Romano, fiesta de los santos Simón y Judas',
+      source: 'Según el antiguo Misal Romano, fiesta de los santos Simón y Judas',
       stanzas: [
         'V. Ruega por nosotros, San Judas Tadeo, Apóstol del Señor.\nR. Para que seamos dignos de alcanzar las promesas de nuestro Señor Jesucristo.',
         'Oremos. Oh Dios, que por medio de tus bienaventurados Apóstoles Simón y Judas nos concediste llegar al conocimiento de tu nombre: haz que celebremos su gloria eterna adelantando en la virtud, y que adelantemos al celebrarla. Por Jesucristo, nuestro Señor. Amén.',
@@ -157,14 +157,14 @@ export const angelsAndSaints: BookPrayer[] = [
     otherNames: ['For Mothers and Grandmothers', 'Por las madres y las abuelas'],
     en: {
       title: 'Saint Anne',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'O God, who didst vouchsafe to bestow on blessed Anne the grace to be the mother of the Mother of Thine only-begotten Son, mercifully grant that we who keep her memory may be helped by her patronage with Thee. Through the same Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'Santa Ana',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Oh Dios, que te dignaste conceder a Santa Ana la gracia de ser madre de la Madre de tu Hijo unigénito: concédenos propicio que, pues celebramos su memoria, nos ayude ante Ti su patrocinio. Por el mismo Jesucristo, nuestro Señor. Amén.',
       ],

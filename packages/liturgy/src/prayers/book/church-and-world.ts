@@ -28,14 +28,14 @@ export const churchAndWorld: BookPrayer[] = [
     otherNames: ['For the Holy Father', 'Por el Santo Padre'],
     en: {
       title: 'For the Pope',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'O God, the Shepherd and Ruler of all the faithful, look down in mercy upon Thy servant, whom Thou hast been pleased to set as pastor over Thy Church. Grant him, we beseech Thee, by word and example to profit those over whom he is set, that together with the flock committed to his care he may attain to life everlasting. Through Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'Por el Papa',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Oh Dios, Pastor y guía de todos los fieles, mira propicio a tu siervo, a quien has querido poner como pastor al frente de tu Iglesia. Concédele, te rogamos, aprovechar con la palabra y el ejemplo a los que gobierna, para que llegue a la vida eterna junto con la grey que le ha sido confiada. Por Jesucristo, nuestro Señor. Amén.',
       ],
@@ -55,7 +55,7 @@ export const churchAndWorld: BookPrayer[] = [
     ],
     en: {
       title: 'For Priests and All the Clergy',
-      source: 'Matthew 9:37–38, and the Roman Missal',
+      source: 'Matthew 9:37–38, and the older Roman Missal',
       stanzas: [
         'The harvest indeed is great, but the laborers are few. Pray ye therefore the Lord of the harvest, that He send forth laborers into His harvest.',
         'Let us pray. Almighty and everlasting God, by whose Spirit the whole body of the Church is sanctified and governed, hear our supplications for all its orders, that by the gift of Thy grace all, in their several degrees, may faithfully serve Thee. Through Christ our Lord. Amen.',
@@ -63,7 +63,7 @@ export const churchAndWorld: BookPrayer[] = [
     },
     es: {
       title: 'Por los sacerdotes y todo el clero',
-      source: 'Mateo 9, 37–38, y el Misal Romano',
+      source: 'Mateo 9, 37–38, y el antiguo Misal Romano',
       stanzas: [
         'La mies es verdaderamente mucha, mas los obreros son pocos. Rueguen, pues, al dueño de la mies que envíe obreros a su mies.',
         'Oremos. Dios omnipotente y eterno, cuyo Espíritu santifica y gobierna todo el cuerpo de la Iglesia: escucha nuestras súplicas por todos sus órdenes, para que, con el don de tu gracia, todos te sirvan fielmente, cada uno en su grado. Por Jesucristo, nuestro Señor. Amén.',
@@ -77,7 +77,7 @@ export const churchAndWorld: BookPrayer[] = [
     otherNames: ['Da pacem', 'In Time of War', 'En tiempo de guerra'],
     en: {
       title: 'For Peace',
-      source: 'Roman Breviary',
+      source: 'After the older Roman Breviary',
       stanzas: [
         'Give peace, O Lord, in our days; for there is none other that fighteth for us, but only Thou, our God.',
         'Let us pray. O God, from whom are holy desires, right counsels, and just works, give to Thy servants that peace which the world cannot give, that, our hearts being devoted to the keeping of Thy commandments, and the fear of enemies being taken away, our times, by Thy protection, may be peaceful. Through Christ our Lord. Amen.',
@@ -85,7 +85,7 @@ export const churchAndWorld: BookPrayer[] = [
     },
     es: {
       title: 'Por la paz',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'Da la paz, Señor, en nuestros días, porque no hay otro que pelee por nosotros sino Tú, Dios nuestro.',
         'Oremos. Oh Dios, de quien proceden los santos deseos, los rectos consejos y las obras justas: da a tus siervos aquella paz que el mundo no puede dar, para que, entregados nuestros corazones a tus mandamientos y alejado el temor de los enemigos, sean tranquilos nuestros tiempos bajo tu protección. Por Jesucristo, nuestro Señor. Amén.',

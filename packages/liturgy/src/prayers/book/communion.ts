@@ -103,7 +103,7 @@ export const communion: BookPrayer[] = [
     occasions: ['mass', 'adoration'],
     en: {
       title: 'O Sacred Banquet',
-      source: 'Roman Breviary',
+      source: 'After the older Roman Breviary',
       stanzas: [
         'O sacred banquet, in which Christ is received, the memory of His Passion is renewed, the mind is filled with grace, and a pledge of future glory is given to us.',
         'V. Thou hast given them bread from heaven.\nR. Containing in itself all sweetness.',
@@ -112,7 +112,7 @@ export const communion: BookPrayer[] = [
     },
     es: {
       title: 'Oh sagrado banquete',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'Oh sagrado banquete, en el que se recibe a Cristo, se renueva la memoria de su Pasión, el alma se llena de gracia y se nos da una prenda de la gloria futura.',
         'V. Les diste pan del cielo.\nR. Que contiene en sí todo deleite.',

@@ -93,7 +93,7 @@ export const holySpirit: BookPrayer[] = [
     },
     es: {
       title: 'Secuencia de Pentecostés',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Ven, Espíritu Santo,\ny envía desde el cielo\nun rayo de tu luz.\nVen, Padre de los pobres;\nven, dador de los dones;\nven, luz de los corazones.',
         'Consolador óptimo,\ndulce huésped del alma,\ndulce refrigerio.\nDescanso en el trabajo,\nfrescura en el ardor,\nconsuelo en el llanto.',
@@ -120,14 +120,14 @@ export const holySpirit: BookPrayer[] = [
     otherNames: ['For Purity', 'Por la pureza'],
     en: {
       title: 'For a Clean Heart',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'O God, to whom every heart is open and every will speaketh, and from whom no secret is hidden, purify the thoughts of our hearts by the inpouring of the Holy Spirit, that we may perfectly love Thee and worthily praise Thee. Through Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'Por un corazón limpio',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Oh Dios, a quien todo corazón está patente y toda voluntad habla, y para quien no hay secreto escondido: purifica, por la infusión del Espíritu Santo, los pensamientos de nuestro corazón, para que merezcamos amarte perfectamente y alabarte dignamente. Por Jesucristo, nuestro Señor. Amén.',
       ],

@@ -62,14 +62,14 @@ export const homeAndWork: BookPrayer[] = [
     otherNames: ['Holy Family', 'Sagrada Familia'],
     en: {
       title: 'For the Family',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'O Lord Jesus Christ, who, being subject to Mary and Joseph, didst hallow the life of the home with ineffable virtues, grant that, by the help of them both, we may be taught by the example of Thy Holy Family, and may attain to its everlasting fellowship. Who livest and reignest, world without end. Amen.',
       ],
     },
     es: {
       title: 'Por la familia',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Señor Jesucristo, que, sujeto a María y a José, consagraste la vida del hogar con inefables virtudes: haz que, con el auxilio de ambos, aprendamos de los ejemplos de tu Sagrada Familia y alcancemos su eterna compañía. Tú que vives y reinas por los siglos de los siglos. Amén.',
       ],
@@ -102,14 +102,14 @@ export const homeAndWork: BookPrayer[] = [
     otherNames: ['For Loved Ones', 'Por los seres queridos'],
     en: {
       title: 'For Relatives and Friends',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'O God, who by the grace of the Holy Spirit hast poured the gifts of charity into the hearts of Thy faithful, grant to Thy servants and handmaids, for whom we entreat Thy mercy, health of mind and body, that they may love Thee with all their strength, and with all their love may do what is pleasing to Thee. Through Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'Por los parientes y amigos',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Oh Dios, que por la gracia del Espíritu Santo infundiste los dones de la caridad en los corazones de tus fieles: da a tus siervos y siervas, por quienes imploramos tu clemencia, salud de alma y cuerpo, para que te amen con todas sus fuerzas y cumplan con todo amor lo que te agrada. Por Jesucristo, nuestro Señor. Amén.',
       ],
@@ -148,14 +148,14 @@ export const homeAndWork: BookPrayer[] = [
     otherNames: ['Before a Meeting', 'Antes de una reunión'],
     en: {
       title: 'Before Work',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'Direct, we beseech Thee, O Lord, our actions by Thy holy inspirations, and carry them on by Thy gracious assistance, that every prayer and work of ours may begin always from Thee, and by Thee be happily ended. Through Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'Antes del trabajo',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Te rogamos, Señor, que prevengas nuestras acciones con tu inspiración y las acompañes con tu auxilio, para que toda nuestra oración y obra comience siempre en Ti, y por Ti comenzada, llegue a su fin. Por Jesucristo, nuestro Señor. Amén.',
       ],
@@ -205,7 +205,7 @@ export const homeAndWork: BookPrayer[] = [
     ],
     en: {
       title: 'Before a Journey',
-      source: 'Roman Breviary',
+      source: 'After the older Roman Breviary',
       stanzas: [
         'May the almighty and merciful Lord direct us in the way of peace and prosperity; and may the Angel Raphael accompany us on the way, that we may return to our home in peace, safety, and joy.',
         'Let us pray. Hear, we beseech Thee, O Lord, our supplications, and dispose the way of Thy servants in the blessedness of Thy salvation, that amidst all the changes of this our life and pilgrimage we may ever be protected by Thy help. Through Christ our Lord. Amen.',
@@ -214,7 +214,7 @@ export const homeAndWork: BookPrayer[] = [
     },
     es: {
       title: 'Antes de un viaje',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'El Señor omnipotente y misericordioso nos dirija por el camino de la paz y de la prosperidad, y el Ángel Rafael nos acompañe en el camino, para que volvamos a nuestro hogar con paz, salud y alegría.',
         'Oremos. Atiende, Señor, nuestras súplicas, y dispón el camino de tus siervos en la prosperidad de tu salvación, para que, entre todas las mudanzas de este viaje y de esta vida, nos proteja siempre tu auxilio. Por Jesucristo, nuestro Señor. Amén.',

@@ -34,14 +34,14 @@ export const inNeed: BookPrayer[] = [
     occasions: ['need'],
     en: {
       title: 'In Any Trouble',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'Despise not, O Almighty God, Thy people who cry to Thee in their affliction; but for the glory of Thy name be appeased, and help them in their tribulation. Through Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'En cualquier tribulación',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'No desprecies, Dios omnipotente, a tu pueblo que clama a Ti en la aflicción; antes bien, por la gloria de tu nombre, socorre aplacado a los atribulados. Por Jesucristo, nuestro Señor. Amén.',
       ],
@@ -54,14 +54,14 @@ export const inNeed: BookPrayer[] = [
     otherNames: ['To Forgive', 'Para perdonar'],
     en: {
       title: 'For Our Enemies',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'O God, the lover and guardian of peace and charity, give to all our enemies peace and true charity; grant them the remission of all their sins, and by Thy power deliver us from their snares. Through Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'Por los enemigos',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Oh Dios, que amas y guardas la paz y la caridad: da a todos nuestros enemigos paz y caridad verdadera, concédeles el perdón de todos sus pecados y líbranos con tu poder de sus asechanzas. Por Jesucristo, nuestro Señor. Amén.',
       ],
@@ -74,14 +74,14 @@ export const inNeed: BookPrayer[] = [
     otherNames: ['For Rain', 'Farmers', 'Para pedir la lluvia'],
     en: {
       title: 'In Time of Drought',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'O God, in whom we live, and move, and have our being, grant us seasonable rain, that, being sufficiently helped in our present needs, we may with more confidence seek the things that are eternal. Through Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'En tiempo de sequía',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Oh Dios, en quien vivimos, nos movemos y somos: concédenos la lluvia oportuna, para que, ayudados suficientemente con los bienes presentes, busquemos con más confianza los eternos. Por Jesucristo, nuestro Señor. Amén.',
       ],

@@ -70,7 +70,7 @@ export const marianHymns: BookPrayer[] = [
     },
     es: {
       title: 'Madre del Redentor (Alma Redemptoris Mater)',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'Santa Madre del Redentor, puerta del cielo siempre abierta,\nestrella del mar, socorre al pueblo que cae y procura levantarse.\nTú que, ante el asombro de la naturaleza,\nengendraste a tu santo Creador,\nVirgen antes y después, que de labios de Gabriel recibiste aquel saludo,\nten piedad de los pecadores.',
       ],
@@ -96,7 +96,7 @@ export const marianHymns: BookPrayer[] = [
     },
     es: {
       title: 'Salve, Reina de los cielos (Ave Regina caelorum)',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'Salve, Reina de los cielos;\nsalve, Señora de los ángeles;\nsalve, raíz; salve, puerta,\npor quien nació la luz al mundo.',
         'Alégrate, Virgen gloriosa,\nhermosa sobre todas;\nsalve, oh bellísima,\ny ruega a Cristo por nosotros.',
@@ -130,7 +130,7 @@ export const marianHymns: BookPrayer[] = [
     },
     es: {
       title: 'Salve, Estrella del mar (Ave maris stella)',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'Salve, Estrella del mar,\nsanta Madre de Dios\ny siempre Virgen,\nfeliz puerta del cielo.',
         'Tú que recibiste aquel Ave\nde labios de Gabriel,\nafiánzanos en la paz,\nmudando el nombre de Eva.',

@@ -26,7 +26,7 @@ export const morningAndNight: BookPrayer[] = [
     otherNames: ['On Waking', 'Al despertar'],
     en: {
       title: 'At the Beginning of the Day',
-      source: 'Roman Breviary',
+      source: 'After the older Roman Breviary',
       stanzas: [
         'O Lord God Almighty, who hast brought us to the beginning of this day, defend us in the same by Thy power, that this day we may fall into no sin, but that all our thoughts, words, and works may be directed to the doing of what is just in Thy sight. Through Christ our Lord. Amen.',
         'May the Lord bless us, and defend us from all evil, and bring us to life everlasting. Amen.',
@@ -34,7 +34,7 @@ export const morningAndNight: BookPrayer[] = [
     },
     es: {
       title: 'Al comenzar el día',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'Señor, Dios omnipotente, que nos has hecho llegar al principio de este día: sálvanos hoy con tu poder, para que no caigamos en ningún pecado, sino que todos nuestros pensamientos, palabras y obras se dirijan a cumplir tu justicia. Por Jesucristo, nuestro Señor. Amén.',
         'El Señor nos bendiga, nos guarde de todo mal y nos lleve a la vida eterna. Amén.',
@@ -78,14 +78,14 @@ export const morningAndNight: BookPrayer[] = [
     ],
     en: {
       title: 'Night Prayer',
-      source: 'Roman Breviary',
+      source: 'After the older Roman Breviary',
       stanzas: [
         'Visit, we beseech Thee, O Lord, this dwelling, and drive far from it all the snares of the enemy; let Thy holy angels dwell herein to preserve us in peace, and may Thy blessing be upon us always. Through Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'Oración de la noche',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'Visita, te rogamos, Señor, esta morada, y aleja de ella todas las asechanzas del enemigo; habiten en ella tus santos ángeles para guardarnos en paz, y tu bendición sea siempre sobre nosotros. Por Jesucristo, nuestro Señor. Amén.',
       ],
@@ -107,7 +107,7 @@ export const morningAndNight: BookPrayer[] = [
     },
     es: {
       title: 'Antes que la luz termine',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'Antes que la luz termine,\nte pedimos, Creador de todo,\nque con tu acostumbrada clemencia\nseas nuestro amparo y custodia.',
         'Huyan lejos los malos sueños\ny los fantasmas de la noche;\nreprime a nuestro enemigo,\npara que nada manche nuestros cuerpos.',
@@ -122,7 +122,7 @@ export const morningAndNight: BookPrayer[] = [
     otherNames: ['Protect Us, Lord', 'Into Thy Hands', 'En tus manos'],
     en: {
       title: 'Save Us, O Lord, While Waking',
-      source: 'Roman Breviary',
+      source: 'After the older Roman Breviary',
       stanzas: [
         'V. Into Thy hands, O Lord, I commend my spirit.\nR. Thou hast redeemed us, O Lord, God of truth.',
         'Save us, O Lord, while waking, and guard us while sleeping, that we may watch with Christ, and rest in peace.',
@@ -131,7 +131,7 @@ export const morningAndNight: BookPrayer[] = [
     },
     es: {
       title: 'Sálvanos, Señor, despiertos',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'V. En tus manos, Señor, encomiendo mi espíritu.\nR. Tú nos has redimido, Señor, Dios de la verdad.',
         'Sálvanos, Señor, despiertos; guárdanos dormidos, para que velemos con Cristo y descansemos en paz.',

@@ -212,14 +212,14 @@ export const ourLady: BookPrayer[] = [
     otherNames: ['Sancta Maria, succurre miseris'],
     en: {
       title: 'Holy Mary, Help the Helpless',
-      source: 'Roman Breviary',
+      source: 'After the older Roman Breviary',
       stanzas: [
         'Holy Mary, be thou a help to the helpless, a strength to the fearful, a comfort to the sorrowful; pray for the people, plead for the clergy, make intercession for all women vowed to God; may all who keep thy holy remembrance feel the might of thine assistance. Amen.',
       ],
     },
     es: {
       title: 'Santa María, socorre a los desvalidos',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'Santa María, socorre a los desvalidos, ayuda a los de poco ánimo, consuela a los que lloran; ruega por el pueblo, aboga por el clero, intercede por las mujeres consagradas a Dios; sientan tu auxilio todos los que celebran tu santa memoria. Amén.',
       ],

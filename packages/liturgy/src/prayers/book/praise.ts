@@ -8,7 +8,7 @@ export const praise: BookPrayer[] = [
     otherNames: ['Ambrosian Hymn'],
     en: {
       title: 'We Praise Thee, O God (Te Deum)',
-      source: 'Roman Breviary',
+      source: 'After the older Roman Breviary',
       stanzas: [
         'We praise Thee, O God: we acknowledge Thee to be the Lord.\nAll the earth doth worship Thee, the Father everlasting.\nTo Thee all angels cry aloud, the heavens and all the powers therein.\nTo Thee cherubim and seraphim continually do cry:\nHoly, holy, holy, Lord God of Sabaoth.\nHeaven and earth are full of the majesty of Thy glory.',
         'The glorious choir of the apostles praise Thee.\nThe admirable company of the prophets praise Thee.\nThe white-robed army of martyrs praise Thee.\nThe holy Church throughout all the world doth acknowledge Thee:\nthe Father of an infinite majesty;\nThine adorable, true, and only Son;\nalso the Holy Ghost, the Comforter.',
@@ -18,7 +18,7 @@ export const praise: BookPrayer[] = [
     },
     es: {
       title: 'A Ti, oh Dios, te alabamos (Te Deum)',
-      source: 'Breviario Romano',
+      source: 'Según el antiguo Breviario Romano',
       stanzas: [
         'A Ti, oh Dios, te alabamos; a Ti, Señor, te confesamos.\nA Ti, eterno Padre, te venera toda la tierra.\nA Ti todos los ángeles, a Ti los cielos y todas las potestades,\na Ti los querubines y serafines te aclaman sin cesar:\nSanto, santo, santo, Señor Dios de los ejércitos.\nLlenos están los cielos y la tierra de la majestad de tu gloria.',
         'A Ti el glorioso coro de los apóstoles,\na Ti la venerable multitud de los profetas,\na Ti te alaba el blanco ejército de los mártires.\nA Ti la santa Iglesia te confiesa por toda la redondez de la tierra:\nPadre de inmensa majestad,\ny a tu adorable, verdadero y único Hijo,\ny también al Espíritu Santo Consolador.',
@@ -111,14 +111,14 @@ export const praise: BookPrayer[] = [
     otherNames: ['Thanksgiving', 'Gratitude', 'Dar gracias'],
     en: {
       title: 'In Thanksgiving',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'O God, whose mercies are without number, and the treasure of whose goodness is infinite, we give thanks to Thy most gracious majesty for the gifts Thou hast bestowed upon us, evermore beseeching Thy clemency, that as Thou grantest the petitions of them that ask Thee, Thou wilt never forsake them, but wilt prepare them for the rewards to come. Through Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'En acción de gracias',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Oh Dios, cuyas misericordias no tienen número y cuya bondad es un tesoro infinito: damos gracias a tu piadosísima majestad por los dones recibidos, y suplicamos siempre a tu clemencia que, pues concedes lo que te piden, no abandones a los que te ruegan, sino que los dispongas para los premios venideros. Por Jesucristo, nuestro Señor. Amén.',
       ],

@@ -8,7 +8,7 @@ export const seasons: BookPrayer[] = [
     otherNames: ['Advent Wreath', 'Corona de Adviento', 'Rorate caeli'],
     en: {
       title: 'In Advent',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'V. Drop down dew, ye heavens, from above, and let the clouds rain the Just One.\nR. Let the earth be opened, and bud forth a Savior.',
         'Let us pray. Stir up Thy power, we beseech Thee, O Lord, and come, that by Thy protection we may be rescued from the threatening dangers of our sins, and by Thy deliverance be saved. Who livest and reignest, world without end. Amen.',
@@ -16,7 +16,7 @@ export const seasons: BookPrayer[] = [
     },
     es: {
       title: 'En Adviento',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'V. Destilen, cielos, el rocío de lo alto, y lluevan las nubes al Justo.\nR. Ábrase la tierra y brote el Salvador.',
         'Oremos. Despierta, Señor, tu poder y ven, para que con tu protección seamos librados de los peligros con que nos amenazan nuestros pecados, y con tu auxilio seamos salvos. Tú que vives y reinas por los siglos de los siglos. Amén.',
@@ -30,7 +30,7 @@ export const seasons: BookPrayer[] = [
     otherNames: ['Antífonas mayores'],
     en: {
       title: 'The O Antiphons',
-      source: 'Roman Breviary: one for each day from December 17 to 23',
+      source: 'After the older Roman Breviary: one for each day from December 17 to 23',
       stanzas: [
         'O Wisdom, that camest out of the mouth of the Most High, reaching from end to end, and ordering all things mightily and sweetly: come and teach us the way of prudence.',
         'O Adonai, and Leader of the house of Israel, who didst appear to Moses in the fire of the burning bush, and didst give him the law on Sinai: come and redeem us with an outstretched arm.',
@@ -43,7 +43,7 @@ export const seasons: BookPrayer[] = [
     },
     es: {
       title: 'Antífonas de la O',
-      source: 'Breviario Romano: una para cada día, del 17 al 23 de diciembre',
+      source: 'Según el antiguo Breviario Romano: una para cada día, del 17 al 23 de diciembre',
       stanzas: [
         'Oh Sabiduría, que saliste de la boca del Altísimo, que alcanzas de un confín al otro y lo dispones todo con fuerza y suavidad: ven a enseñarnos el camino de la prudencia.',
         'Oh Adonai, Caudillo de la casa de Israel, que te apareciste a Moisés en el fuego de la zarza y le diste la ley en el Sinaí: ven a redimirnos con brazo extendido.',
@@ -130,7 +130,7 @@ export const seasons: BookPrayer[] = [
     },
     es: {
       title: 'Secuencia de Pascua',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'A la Víctima pascual\nofrezcan alabanzas los cristianos.\nEl Cordero redimió a las ovejas;\nCristo, inocente,\nreconcilió con el Padre a los pecadores.',
         'La muerte y la vida lucharon\nen duelo admirable;\nel Señor de la vida, que murió,\nreina vivo.',

@@ -8,14 +8,14 @@ export const sicknessAndDeath: BookPrayer[] = [
     otherNames: ['For Healing', 'Sanación', 'Por la salud'],
     en: {
       title: 'For the Sick',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'Almighty and everlasting God, the eternal salvation of them that believe, hear us on behalf of Thy servants who are sick, for whom we implore the help of Thy mercy, that, their health being restored, they may give thanks to Thee in Thy Church. Through Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'Por los enfermos',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Dios omnipotente y eterno, salud perpetua de los creyentes: escúchanos en favor de tus siervos enfermos, por quienes imploramos el auxilio de tu misericordia, para que, recobrada la salud, te den gracias en tu Iglesia. Por Jesucristo, nuestro Señor. Amén.',
       ],
@@ -71,7 +71,7 @@ export const sicknessAndDeath: BookPrayer[] = [
     ],
     en: {
       title: 'For the Dying',
-      source: 'Roman Ritual',
+      source: 'After the older Roman Ritual',
       stanzas: [
         'Go forth, O Christian soul, out of this world, in the name of God the Father Almighty, who created thee; in the name of Jesus Christ, the Son of the living God, who suffered for thee; in the name of the Holy Spirit, who was poured out upon thee.',
         'In the name of the glorious and holy Virgin Mary, Mother of God; in the name of blessed Joseph, her spouse; in the name of the angels and archangels; in the name of the patriarchs and prophets, of the holy apostles and evangelists, of the holy martyrs and confessors, of the holy virgins, and of all the saints of God.',
@@ -80,7 +80,7 @@ export const sicknessAndDeath: BookPrayer[] = [
     },
     es: {
       title: 'Por los agonizantes',
-      source: 'Ritual Romano',
+      source: 'Según el antiguo Ritual Romano',
       stanzas: [
         'Sal, alma cristiana, de este mundo, en el nombre de Dios Padre omnipotente, que te creó; en el nombre de Jesucristo, Hijo de Dios vivo, que padeció por ti; en el nombre del Espíritu Santo, que en ti fue derramado.',
         'En el nombre de la gloriosa y santa Virgen María, Madre de Dios; en el nombre del bienaventurado José, su esposo; en el nombre de los ángeles y arcángeles; en el nombre de los patriarcas y profetas, de los santos apóstoles y evangelistas, de los santos mártires y confesores, de las santas vírgenes y de todos los santos de Dios.',
@@ -95,7 +95,7 @@ export const sicknessAndDeath: BookPrayer[] = [
     otherNames: ['Subvenite', 'Saints of God'],
     en: {
       title: 'At the Moment of Death',
-      source: 'Roman Ritual',
+      source: 'After the older Roman Ritual',
       stanzas: [
         'Come to the aid of this soul, ye saints of God; come forth to meet it, ye angels of the Lord, receiving it, and offering it in the sight of the Most High.',
         'May Christ, who has called thee, receive thee, and may the angels lead thee into the bosom of Abraham. Amen.',
@@ -103,7 +103,7 @@ export const sicknessAndDeath: BookPrayer[] = [
     },
     es: {
       title: 'Al momento de la muerte',
-      source: 'Ritual Romano',
+      source: 'Según el antiguo Ritual Romano',
       stanzas: [
         'Vengan en ayuda de esta alma, santos de Dios; salgan a su encuentro, ángeles del Señor. Recíbanla y preséntenla ante el Altísimo.',
         'Cristo, que te llamó, te reciba, y los ángeles te conduzcan al seno de Abraham. Amén.',
@@ -155,14 +155,14 @@ export const sicknessAndDeath: BookPrayer[] = [
     ],
     en: {
       title: 'For the Faithful Departed',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'O God, the Creator and Redeemer of all the faithful, grant to the souls of Thy servants departed the remission of all their sins, that through pious supplications they may obtain the pardon which they have always desired. Who livest and reignest, world without end. Amen.',
       ],
     },
     es: {
       title: 'Por los fieles difuntos',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Oh Dios, Creador y Redentor de todos los fieles: concede a las almas de tus siervos y siervas la remisión de todos sus pecados, para que por nuestras piadosas súplicas alcancen el perdón que siempre desearon. Tú que vives y reinas por los siglos de los siglos. Amén.',
       ],
@@ -175,14 +175,14 @@ export const sicknessAndDeath: BookPrayer[] = [
     otherNames: ['Father and Mother', 'Padre y madre'],
     en: {
       title: 'For Parents Who Have Died',
-      source: 'Roman Missal',
+      source: 'After the older Roman Missal',
       stanzas: [
         'O God, who hast commanded us to honor our father and our mother, in Thy mercy have pity on the souls of my father and mother, and forgive them their trespasses; and make me to see them again in the joy of everlasting brightness. Through Christ our Lord. Amen.',
       ],
     },
     es: {
       title: 'Por los padres difuntos',
-      source: 'Misal Romano',
+      source: 'Según el antiguo Misal Romano',
       stanzas: [
         'Oh Dios, que nos mandaste honrar al padre y a la madre: apiádate clemente de las almas de mi padre y de mi madre, perdona sus pecados, y haz que yo los vea en el gozo de la eterna claridad. Por Jesucristo, nuestro Señor. Amén.',
       ],
@@ -195,7 +195,7 @@ export const sicknessAndDeath: BookPrayer[] = [
     otherNames: ['Burial', 'Entierro'],
     en: {
       title: 'May the Angels Lead Thee (In Paradisum)',
-      source: 'Roman Ritual',
+      source: 'After the older Roman Ritual',
       stanzas: [
         'May the angels lead thee into paradise; may the martyrs receive thee at thy coming, and lead thee into the holy city, Jerusalem.',
         'May the choir of angels receive thee, and with Lazarus, who once was poor, mayest thou have eternal rest.',
@@ -203,7 +203,7 @@ export const sicknessAndDeath: BookPrayer[] = [
     },
     es: {
       title: 'Al paraíso te lleven los ángeles (In paradisum)',
-      source: 'Ritual Romano',
+      source: 'Según el antiguo Ritual Romano',
       stanzas: [
         'Al paraíso te lleven los ángeles; a tu llegada te reciban los mártires, y te conduzcan a la ciudad santa de Jerusalén.',
         'El coro de los ángeles te reciba, y con Lázaro, pobre en otro tiempo, tengas el descanso eterno.',

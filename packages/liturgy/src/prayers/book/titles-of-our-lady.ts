@@ -9,7 +9,7 @@ export const titlesOfOurLady: BookPrayer[] = [
     otherNames: ['Virgen de Guadalupe', 'Virgin of Guadalupe', 'Guadalupana', 'Tepeyac'],
     en: {
       title: 'Our Lady of Guadalupe',
-      source: 'The Raccolta, and the Mass of her feast',
+      source: 'The Raccolta, and the older Mass of her feast',
       stanzas: [
         'Our Lady of Guadalupe, mystical rose, make intercession for holy Church, protect the Sovereign Pontiff, help all those who invoke thee in their necessities; and since thou art the ever Virgin Mary and Mother of the true God, obtain for us from thy most holy Son the grace of keeping our faith, sweet hope in the midst of the bitterness of life, burning charity, and the precious gift of final perseverance.',
         prayForUs.en,
@@ -18,7 +18,7 @@ export const titlesOfOurLady: BookPrayer[] = [
     },
     es: {
       title: 'Nuestra Señora de Guadalupe',
-      source: 'La Raccolta y la Misa de su fiesta',
+      source: 'La Raccolta y la antigua Misa de su fiesta',
       stanzas: [
         'Nuestra Señora de Guadalupe, rosa mística, intercede por la santa Iglesia, protege al Soberano Pontífice, ampara a todos los que te invocan en sus necesidades; y pues eres la siempre Virgen María, Madre del verdadero Dios, alcánzanos de tu Hijo santísimo la conservación de la fe, una dulce esperanza en medio de las amarguras de la vida, una caridad ardiente y el don precioso de la perseverancia final.',
         prayForUs.es,

@@ -121,7 +121,7 @@ export const mysteries: Record<MysterySet, Meditation[]> = {
       },
       es: {
         title: 'La institución de la Eucaristía',
-        text: 'Jesús tomó el pan y dio gracias, y lo partió y les dio, diciendo: “Esto es mi cuerpo, que por ustedes es dado; hagan esto en memoria de mí”.',
+        text: 'Jesús tomó el pan, dio gracias, lo partió y se lo dio, diciendo: “Esto es mi cuerpo, que es entregado por ustedes; hagan esto en memoria de mí”.',
       },
     },
   ],
@@ -134,7 +134,7 @@ export const mysteries: Record<MysterySet, Meditation[]> = {
       },
       es: {
         title: 'La oración en el huerto',
-        text: 'Jesús, puesto de rodillas, oró diciendo: “Padre, si quieres, aparta de mí esta copa; pero no se haga mi voluntad, sino la tuya”.',
+        text: 'Jesús, puesto de rodillas, oró diciendo: “Padre, si quieres, aparta de mí este cáliz; pero no se haga mi voluntad, sino la tuya”.',
       },
     },
     {

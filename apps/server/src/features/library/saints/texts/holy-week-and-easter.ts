@@ -20,8 +20,8 @@ export const holyWeekAndEaster = {
     es: 'La noche antes de morir, Jesús lavó los pies a sus discípulos y les dio su Cuerpo y su Sangre bajo los signos del pan y del vino. La Misa de esta tarde abre el Triduo Pascual y da gracias por la Eucaristía, el sacerdocio y el mandamiento del amor. Después los fieles velan con él, como pidió en Getsemaní.',
   },
   friday_of_the_passion_of_the_lord: {
-    en: 'Today Jesus was crucified and gave up his life for the salvation of the world. No Mass is celebrated: the Church listens to Saint John’s Passion, prays for all people, venerates the cross and receives Communion. It is a day of fasting, of silence and of gratitude for so great a love.',
-    es: 'Hoy Jesús fue crucificado y entregó su vida por la salvación del mundo. No se celebra la Misa: la Iglesia escucha la Pasión según san Juan, ora por todos, adora la cruz y recibe la Comunión. Es día de ayuno, de silencio y de gratitud por un amor tan grande.',
+    en: 'Today Jesus was crucified and gave up his life for the salvation of the world. No Mass is celebrated: the Church listens to Saint John’s Passion, prays for all people, venerates the cross and receives Communion. It is a day of fasting and abstinence, of silence and of gratitude for so great a love.',
+    es: 'Hoy Jesús fue crucificado y entregó su vida por la salvación del mundo. No se celebra la Misa: la Iglesia escucha la Pasión según san Juan, ora por todos, adora la cruz y recibe la Comunión. Es día de ayuno y abstinencia, de silencio y de gratitud por un amor tan grande.',
   },
   holy_saturday: {
     en: 'All day the Church waits in silence at the tomb of the Lord, who has gone down among the dead. After nightfall the Easter Vigil begins, with new fire, the paschal candle and the long story of God’s saving deeds. Then the Alleluia returns, new Christians are baptized, and we celebrate Christ risen from the dead.',

@@ -17,7 +17,7 @@ export const january = {
   },
   raymond_of_penyafort_priest: {
     en: 'Raymond was a Catalan teacher of law who joined the Dominicans in middle life. He put the Church’s laws in order for Pope Gregory IX, wrote a guide for confessors and for a time led his order. He died in Barcelona in 1275, at a great age, and is the patron of canon lawyers.',
-    es: 'Raimundo fue un profesor de derecho catalán que se hizo dominico en la madurez. Ordenó las leyes de la Iglesia por encargo del papa Gregorio IX, escribió una guía para confesores y dirigió su orden por un tiempo. Murió muy anciano en Barcelona, en 1275, y es patrono de los canonistas.',
+    es: 'Raimundo fue un catalán, profesor de derecho, que se hizo dominico en la madurez. Ordenó las leyes de la Iglesia por encargo del papa Gregorio IX, escribió una guía para confesores y dirigió su orden por un tiempo. Murió muy anciano en Barcelona, en 1275, y es patrono de los canonistas.',
   },
   hilary_of_poitiers_bishop: {
     en: 'Hilary, a married man of Poitiers, found the God he was seeking by reading the Scriptures, and became the city’s bishop about 350. Exiled to the East for defending the divinity of Christ, he used those years to write his great work on the Trinity. He came home to restore the faith of Gaul and to guide the young Martin of Tours.',
