@@ -23,6 +23,8 @@ function newerServer() {
     },
 
     async fetch(request, init) {
+      // A server whose replies had changed would not know the old ETags.
+      request.headers.delete('if-none-match');
       const response = await globalThis.nodeFetch(request, init);
 
       return new Response(rewrite(await response.text()), response);

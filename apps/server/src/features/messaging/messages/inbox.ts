@@ -62,6 +62,8 @@ export function countUnread({ db }: Context, userId: string) {
     .where('userId', '=', userId)
     .where('readAt', 'is', null)
     .groupBy(['parishId', 'groupId'])
+    .orderBy('parishId')
+    .orderBy('groupId')
     .execute();
 }
 
