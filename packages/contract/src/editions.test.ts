@@ -20,8 +20,14 @@ test.each([
   { type: 'heading' },
   { type: 'paragraph', text: ' \n' },
   { type: 'announcement', title: '', text: '' },
-  { type: 'schedule', title: 'This week', rows: [{ label: '', value: ' ' }] },
+  { type: 'schedule', title: '', rows: [{ label: '', value: ' ' }] },
   { type: 'image', text: 'A caption' },
 ])('a blank $type block does not count', (block) => {
   expect(missingParts({ ...edition, blocks: [block] })).toEqual(['blocks']);
+});
+
+test('a schedule with a note and no rows counts', () => {
+  const blocks = [{ type: 'schedule', text: 'No weekday Masses this week', rows: [] }];
+
+  expect(missingParts({ ...edition, blocks })).toEqual([]);
 });

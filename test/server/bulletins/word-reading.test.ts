@@ -11,7 +11,6 @@ import {
   run,
   table,
   textBox,
-  wordDocument,
 } from '../../support/word-document';
 
 const cells = (...texts) => texts.map(paragraph);

@@ -4,7 +4,7 @@ import { dotted, titleWithLanguage } from '@parish/presentation';
 import { clockTime, dateWithYear, shortDate, weekdayName } from '../../ui/dates';
 
 /** "Sun, Jan 10, 2027, 9:00 AM". Intentions are often taken a year ahead. */
-export function startName(start: string): string {
+function startName(start: string): string {
   return `${weekdayName(start)}, ${dateWithYear(start)}, ${clockTime(start)}`;
 }
 

@@ -1,5 +1,5 @@
 import { breaksOff } from './frames';
-import { boundsOf, columnsOf, heightOf, isLevel, stripsOf, widthOf } from './geometry';
+import { columnsOf, heightOf, isLevel, stripsOf, widthOf } from './geometry';
 import { type Frame, isText, standsOut } from './items';
 import { startsMidSentence } from './wording';
 
