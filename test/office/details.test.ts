@@ -99,3 +99,49 @@ test('a church that has events says why it stays', async ({ given, parish, openD
 
   await expect(page.getByRole('alert')).toContainText('Move it first');
 });
+
+test('clergy are saved in the order shown', async ({ server, parish, admin, openDesk }) => {
+  const deacon = { name: 'Deacon Luis Vega', role: '' };
+  await admin.api.editParish(parish.id, { ...parish, clergy: [deacon], version: 1 });
+  const page = await openDesk('details');
+
+  await button(page, 'Add a priest or deacon').click();
+  const added = page.getByRole('group', { name: 'Priest or deacon 2' });
+  await added.getByLabel('Title and name').fill('Rev. Paul Okoye');
+  await button(added, 'Move up').click();
+  await button(page, 'Save details').click();
+
+  await expect(page.getByText('Details saved')).toBeVisible();
+  const { clergy } = await server.guest.getParish(parish.id);
+  expect(clergy).toEqual([{ name: 'Rev. Paul Okoye', role: '' }, deacon]);
+});
+
+test('a new photograph and priest outlast a clash', async ({ server, parish, admin, openDesk }) => {
+  const page = await openDesk('details');
+  const buffer = Buffer.from(await server.given.photo());
+  const file = { name: 'church.jpg', mimeType: 'image/jpeg', buffer };
+  await page.locator('input[type=file]').setInputFiles(file);
+  await page.getByRole('slider', { name: 'Keep in view, top to bottom' }).press('End');
+  await button(page, 'Add a priest or deacon').click();
+  await page.getByLabel('Title and name').fill('Rev. Paul Okoye');
+  await admin.api.editParish(parish.id, { ...parish, officeHours: 'Mornings', version: 1 });
+
+  await button(page, 'Save details').click();
+  await expect(page.getByRole('alert')).toContainText('Someone else');
+  await button(page, 'Save details').click();
+
+  await expect(page.getByText('Details saved')).toBeVisible();
+  expect(await server.guest.getParish(parish.id)).toMatchObject({
+    photo: { focalY: 1 },
+    clergy: [{ name: 'Rev. Paul Okoye' }],
+    officeHours: 'Mornings',
+  });
+});
+
+test('the position and the calendar are out of a secretary’s way', async ({ openDesk }) => {
+  const page = await openDesk('details');
+
+  await expect(button(page, /Wrong place on the map/)).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Latitude' })).toBeHidden();
+  await expect(page.getByRole('combobox', { name: 'Liturgical calendar' })).toBeHidden();
+});

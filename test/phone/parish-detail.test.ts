@@ -77,7 +77,21 @@ test('"Call" dials the parish’s number', async () => {
   const parish = await given.parishWithKnownTimes({ phone: '(217) 555-0142' });
   const device = await openApp({ at: `/parishes/${parish.id}` });
 
-  await tap('button', /Call/);
+  await tap('button', `Call · ${parish.name}`);
 
   expect(device.openedLinks).toEqual(['tel:2175550142']);
+});
+
+test.each([
+  [/^Give/, { givingUrl: 'https://example.org/give' }, 'https://example.org/give'],
+  [/^Watch/, { livestreamUrl: 'https://example.org/live' }, 'https://example.org/live'],
+  [/Urgent sick calls/, { sickCallPhone: '(217) 555-0199' }, 'tel:2175550199'],
+  [/Email/, { email: 'office@example.org' }, 'mailto:office@example.org'],
+])('the button %s opens what the parish gave', async (name, details, link) => {
+  const parish = await given.parishWithKnownTimes(details);
+  const device = await openApp({ at: `/parishes/${parish.id}` });
+
+  await tap('button', name);
+
+  expect(device.openedLinks).toEqual([link]);
 });

@@ -12,6 +12,7 @@ import { addSampleBulletins } from './bulletins';
 import { addSampleContacts } from './contacts';
 import { addSampleDevotionals } from './devotionals';
 import { easternParishes } from './east';
+import { addSampleFaces } from './faces';
 import { illinoisParishes } from './illinois';
 import { addSampleIntentions } from './intentions';
 import { addSampleMessageReports } from './message-reports';
@@ -48,6 +49,7 @@ async function addSampleParishes(context: Context): Promise<void> {
     for (const parish of [...illinoisParishes, ...easternParishes, ...westernParishes]) {
       await addSampleParish(transaction, parish);
     }
+    await addSampleFaces(transaction);
     await addSampleChecks(transaction);
     await addSampleSpecialDays(transaction);
     await addSampleIntentions(transaction);

@@ -13,6 +13,7 @@ export * from './message-previews';
 export * from './midnight';
 export * from './missed-causes';
 export * from './name-with-city';
+export * from './parish-photo';
 export * from './recurrence-words';
 export * from './schedule-rows';
 export * from './season-words';

@@ -3,7 +3,7 @@ import type { Picture } from '@parish/contract';
 import { useServices } from '../data/services';
 
 interface CroppedArtProps {
-  picture: Picture;
+  picture: Pick<Picture, 'url' | 'focalX' | 'focalY'>;
   /** About how wide it is drawn. */
   width: number;
   aspectRatio: number;

@@ -65,6 +65,14 @@ header::before, header::after {
 }
 header::before { width: 26px; height: 60px; background: var(--edge); }
 header::after { width: 22px; height: 56px; background: var(--cloth); }
+header:has(.portrait)::before, header:has(.portrait)::after { left: 20px; }
+.portrait { margin: -76px -20px 20px; background: var(--raised); color: var(--accent); }
+.portrait svg { display: block; width: 100%; }
+.actions { display: flex; flex-wrap: wrap; gap: 8px; margin: 20px 0; }
+.actions a {
+  flex: 1 0 auto; padding: 12px 8px; border: 1px solid var(--hairline); border-radius: 4px;
+  background: var(--raised); font-weight: 600; text-align: center; text-decoration: none;
+}
 footer {
   display: flex; flex-wrap: wrap; align-items: center; gap: 0 12px; margin-top: 32px;
   border-top: 1px solid var(--hairline); color: var(--faded); font-size: 0.8125rem;

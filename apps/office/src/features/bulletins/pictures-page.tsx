@@ -51,10 +51,11 @@ export function PicturesPage() {
   );
 }
 
-function UploadCard({ picture, uploadedAt, editionTitles, messageTitles }: Upload) {
+function UploadCard({ picture, uploadedAt, editionTitles, messageTitles, isParishPhoto }: Upload) {
   const { api, queryClient } = useServices();
   const { parish } = useGrant();
   const captionId = useId();
+  const titles = [...editionTitles, ...messageTitles];
 
   const takingDown = useMutation({
     mutationFn: () => api.takeDownPicture(parish.id, picture.id),
@@ -68,7 +69,7 @@ function UploadCard({ picture, uploadedAt, editionTitles, messageTitles }: Uploa
     const hasAgreed = await confirm({
       title: 'Take this picture down?',
       message:
-        'It leaves every edition and message at once, with its caption, and cannot be brought back. An edition with nothing else in it is withdrawn.',
+        'It leaves every edition, message and page at once, with its caption, and cannot be brought back. An edition with nothing else in it is withdrawn.',
       confirmLabel: 'Take down',
     });
     if (hasAgreed) takingDown.mutate();
@@ -86,7 +87,8 @@ function UploadCard({ picture, uploadedAt, editionTitles, messageTitles }: Uploa
         bg="var(--hairline)"
       />
       <div id={captionId}>
-        <Text fw={600}>{whereShown([...editionTitles, ...messageTitles])}</Text>
+        {isParishPhoto && <Text fw={600}>The parish’s photograph</Text>}
+        <Text fw={600}>{whereShown(titles)}</Text>
         <Text c="dimmed">
           Uploaded <ParishTime instant={uploadedAt} />
         </Text>

@@ -1,4 +1,4 @@
-import { placeOf } from '@parish/presentation';
+import { addressOf } from '@parish/presentation';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,12 +14,14 @@ import { useComingOccurrences } from '../events/use-occurrences';
 import { FavoriteStar } from '../favorites/favorite-star';
 import { NearestMasses } from '../nearby/nearest-masses';
 import { useNearestMasses } from '../nearby/use-nearest-masses';
+import { ParishActions } from '../parishes/parish-actions';
 import { hasTimesSource, TimesSource } from '../parishes/times-source';
 import { UnknownTimesCallout } from '../parishes/unknown-times';
 import { useParish } from '../parishes/use-parish';
 import { Corrections } from './corrections';
 import { monthlyTimeDays, NoticeBoard } from './notice-board';
 import { ParishContact } from './parish-contact';
+import { ParishPicture } from './parish-picture';
 import { ParishSharing } from './parish-sharing';
 
 export function ParishDetailScreen() {
@@ -44,27 +46,31 @@ export function ParishDetailScreen() {
   }
 
   const { closedAt, massTimesUnknown } = parish;
-  const hasTimes = !closedAt && (!massTimesUnknown || hasTimesSource(parish));
+  const hasTimes = !massTimesUnknown || hasTimesSource(parish);
   const queries = [parishQuery, withMonthlyTimes, ...(massTimesUnknown ? [nearest] : [])];
 
   return (
     <Screen
-      title={t('parishes.detailTitle')}
+      title={parish.name}
       hasSavedContent
       actions={<FavoriteStar parish={parish} />}
       onRefresh={() => Promise.all(queries.map((query) => query.refetch()))}
     >
+      <ParishPicture parish={parish} />
       <View>
         <Text role="heading" variant="display">
           {parish.name}
         </Text>
-        <Text tone="faded">{placeOf(parish)}</Text>
-        {hasTimes && <TimesSource parish={parish} />}
+        <Text selectable tone="faded">
+          {addressOf(parish)}
+        </Text>
       </View>
       {closedAt ? (
         <ClosedParish parishId={parish.id} />
       ) : (
         <>
+          <ParishActions parish={parish} />
+          {hasTimes && <TimesSource parish={parish} />}
           {massTimesUnknown && <UnknownTimesCallout parish={parish} />}
           {coming.isLoaded ? (
             <NoticeBoard parish={parish} occurrences={withMonthlyTimes.occurrences} />
@@ -72,11 +78,11 @@ export function ParishDetailScreen() {
             <QueryFallback query={coming} />
           )}
           {massTimesUnknown && <NearestMasses parish={parish} query={nearest} />}
-          <ParishContact parish={parish} />
-          <Corrections parish={parish} claim={claim} />
           <ParishBulletinsLink parishId={parish.id} />
           <ParishGroupsLink parishId={parish.id} />
+          <ParishContact parish={parish} />
           <ParishSharing parish={parish} />
+          <Corrections parish={parish} claim={claim} />
         </>
       )}
     </Screen>

@@ -10,13 +10,13 @@ import { useServices } from '../../../data/services';
 import { TextAreaField, TextField } from '../../../ui/fields';
 import { Form } from '../../../ui/form';
 import { Page } from '../../../ui/page';
+import { PictureField } from '../../../ui/picture-field';
 import { QueryState } from '../../../ui/query-state';
 import { useUnsavedWork } from '../../../ui/unsaved-work';
 import { useVersionedForm } from '../../../ui/use-versioned-form';
 import { EditorActions } from '../editor-actions';
 import { useReturnTo } from '../use-return-to';
 import { kindNames } from './kind-names';
-import { PictureField } from './picture-field';
 
 const seasonNames: Record<Season, string> = {
   advent: 'Advent',
@@ -94,6 +94,8 @@ function ArtworkEditor({ kind, saved }: { kind: ArtKind; saved?: EditableArtwork
       <Form onSubmit={onSubmit}>
         <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xl">
           <PictureField
+            aspectRatio={3 / 2}
+            send={(file) => api.uploadLibraryPicture(file)}
             picture={picture && { ...picture, focalX, focalY }}
             onUploaded={takeUpload}
             onFocalChange={(axis, value) => setValue(axis, value, { shouldDirty: true })}

@@ -43,7 +43,9 @@ export function ParishPage() {
         >
           <ParishStaff parishId={id} />
           <Section title="Details">
-            <QueryState query={details}>{(loaded) => <DetailsForm parish={loaded} />}</QueryState>
+            <QueryState query={details}>
+              {(loaded) => <DetailsForm parish={loaded} forPublisher />}
+            </QueryState>
           </Section>
           <AllowanceSection parishId={id} />
         </Page>

@@ -6,12 +6,10 @@ import {
   parishPagePath,
   wallTimeAt,
   type BulletinSummary,
-  type Church,
-  type Parish,
 } from '@parish/contract';
 import { calendarDay } from '@parish/liturgy/calendar';
 import type { Language } from '@parish/liturgy/vocabulary';
-import { addressOf, dialUrl, placeOf } from '@parish/presentation';
+import { addressOf } from '@parish/presentation';
 import type { Context } from '../../../context';
 import { html, type SafeHtml } from '../../../pages/html';
 import type { Page } from '../../../pages/page';
@@ -19,6 +17,7 @@ import { findLatestBulletin } from '../../bulletins/editions/read-bulletins';
 import { getParish } from '../../parishes/details/get-parish';
 import { getShortName } from '../../parishes/details/short-names';
 import { formats } from './formats';
+import { contactSections, parishActions, parishMasthead } from './parish-face';
 import { footer, linkRow, openAppButton, previewImage } from './parts';
 import { unknownTimesSections } from './unknown-times';
 import { weekSection } from './week-section';
@@ -33,15 +32,17 @@ export async function parishPage(context: Context, id: string, language: Languag
   const today = wallTimeAt(clock.now(), parish.timezone).slice(0, 10);
   const latest = await findLatestBulletin(context, id);
   const bulletin = latest && bulletinSection(latest, language);
+  const shown = parish.photo ? { picture: parish.photo, title: parish.name } : latest?.cover;
 
   const sections = parish.closedAt
     ? [html`<p class="notice">${words.closed}</p>`, bulletin]
     : [
+        parishActions(parish, language),
         parish.massTimesUnknown ? await unknownTimesSections(context, parish, language) : null,
         await weekSection(context, parish, today, language),
         bulletin,
         parish.hasStaff ? joinSection(await getShortName(context.db, id), language) : null,
-        contactSection(parish, language),
+        ...contactSections(parish, language),
         subscribeSection(settings.PUBLIC_URL + parishFeedPath(id), language),
       ];
 
@@ -52,10 +53,9 @@ export async function parishPage(context: Context, id: string, language: Languag
     preview: {
       url: settings.PUBLIC_URL + path,
       description: parish.closedAt ? words.closed : words.timesAt(addressOf(parish)),
-      image: previewImage(settings, latest?.cover),
+      image: previewImage(settings, shown),
     },
-    masthead: html`<h1>${parish.name}</h1>
-      <p class="aside">${placeOf(parish)}</p>`,
+    masthead: parishMasthead(parish),
     body: html`${sections} ${openAppButton(path, language)} ${footer(language)}`,
   };
 }
@@ -74,25 +74,6 @@ function joinSection(shortName: string, language: Language): SafeHtml {
     <h2 class="rubric">${words.stayInTouch}</h2>
     ${linkRow(`/${shortName}?language=${language}`, words.join)}
   </section>`;
-}
-
-function contactSection(parish: Parish, language: Language): SafeHtml {
-  const words = wording[language];
-  const { churches, phone, website, givingUrl } = parish;
-
-  return html`<section>
-    <h2 class="rubric">${words.visit}</h2>
-    ${[parish, ...churches].map(directionsRow)} ${phone && linkRow(dialUrl(phone), phone)}
-    ${website && linkRow(website, words.website, new URL(website).hostname)}
-    ${givingUrl && linkRow(givingUrl, words.give, new URL(givingUrl).hostname)}
-  </section>`;
-}
-
-function directionsRow(church: Church): SafeHtml {
-  const address = addressOf(church);
-  const link = `https://www.google.com/maps/dir/?api=1&destination=${encodeURIComponent(address)}`;
-
-  return linkRow(link, church.name, address);
 }
 
 function subscribeSection(feedUrl: string, language: Language): SafeHtml {

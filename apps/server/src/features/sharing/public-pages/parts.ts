@@ -65,7 +65,10 @@ export function fullSizeUrl({ url, width }: Picture): string {
   return `${url}?width=${width}`;
 }
 
-export function previewImage({ PUBLIC_URL }: Settings, cover?: Artwork | null): Preview['image'] {
+export function previewImage(
+  { PUBLIC_URL }: Settings,
+  cover?: Pick<Artwork, 'picture' | 'title'> | null,
+): Preview['image'] {
   if (!cover) return undefined;
 
   return { url: `${PUBLIC_URL}${cover.picture.url}?width=${previewWidth}`, alt: cover.title };

@@ -1,17 +1,18 @@
 import { Slider, Stack, Text } from '@mantine/core';
 import { limits, type Picture } from '@parish/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useServices } from '../../../data/services';
-import { CroppedArt } from '../../../ui/cropped-art';
-import { ErrorText } from '../../../ui/error-text';
-import { FileDrop } from '../../../ui/file-drop';
-import { UploadError } from '../../../ui/upload-error';
+import { CroppedArt } from './cropped-art';
+import { ErrorText } from './error-text';
+import { FileDrop } from './file-drop';
+import { UploadError } from './upload-error';
 
 interface PictureFieldProps {
-  picture: Picture | undefined;
+  picture: Pick<Picture, 'url' | 'focalX' | 'focalY'> | undefined;
+  aspectRatio: number;
+  send: (file: File) => Promise<Picture>;
   onUploaded: (picture: Picture) => void;
   onFocalChange: (axis: 'focalX' | 'focalY', value: number) => void;
-  isMissing: boolean;
+  isMissing?: boolean;
 }
 
 const axes = [
@@ -19,16 +20,19 @@ const axes = [
   { field: 'focalY', label: 'Keep in view, top to bottom' },
 ] as const;
 
-export function PictureField({ picture, onUploaded, onFocalChange, isMissing }: PictureFieldProps) {
-  const { api } = useServices();
-  const upload = useMutation({
-    mutationFn: (file: File) => api.uploadLibraryPicture(file),
-    onSuccess: onUploaded,
-  });
+export function PictureField({
+  picture,
+  aspectRatio,
+  send,
+  onUploaded,
+  onFocalChange,
+  isMissing,
+}: PictureFieldProps) {
+  const upload = useMutation({ mutationFn: send, onSuccess: onUploaded });
 
   return (
     <Stack>
-      {picture && <CroppedArt picture={picture} width={480} aspectRatio={3 / 2} />}
+      {picture && <CroppedArt picture={picture} width={480} aspectRatio={aspectRatio} />}
       {picture &&
         axes.map(({ field, label }) => (
           <div key={field}>
