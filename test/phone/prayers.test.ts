@@ -60,6 +60,19 @@ test('a search in Spanish needs no accents', async () => {
   expect(screen.queryByText('Acto de fe')).toBeNull();
 });
 
+test.each([
+  ['way of the cross', /Stations of the Cross/, 'Jesus is condemned to death'],
+  ['examination of conscience', /Going to Confession/, 'Examine your conscience'],
+  ['st jude novena', /Novena: Saint Jude/, 'Begin today'],
+])('a search for "%s" leads to that way to pray', async (typed, result, shown) => {
+  await openApp({ device: guestsPhone(), at: '/pray' });
+  await typeInto('Search prayers', typed);
+
+  await tap('button', result);
+
+  expect(await screen.findByText(shown)).toBeVisible();
+});
+
 test('a prayer is shared as its title and text', async () => {
   const device = await openApp({ device: guestsPhone(), at: '/prayers/jesus-prayer' });
 

@@ -51,7 +51,8 @@ export const occasionDetails: Record<Occasion, OccasionDetails> = {
   home: {
     name: { en: 'Meals, home and family', es: 'La mesa, el hogar y la familia' },
     artworkId: 'art-christmas-holy-family-with-a-little-bird',
-    otherWords: 'house children casa hijos comida',
+    otherWords:
+      'house children mom dad baby pregnant pregnancy casa hijos mamá bebé embarazo comida bendecir',
   },
   'work-and-travel': {
     name: { en: 'Work, study and travel', es: 'Trabajo, estudio y viajes' },
@@ -77,18 +78,19 @@ export const occasionDetails: Record<Occasion, OccasionDetails> = {
     name: { en: 'In time of need', es: 'En la necesidad' },
     artworkId: 'art-easter-good-shepherd',
     otherWords:
-      'trouble help fear anxiety strength protection ayuda miedo angustia fortaleza protección',
+      'trouble help fear afraid worry anxiety strength protection ayuda miedo ansiedad angustia fortaleza protección',
   },
   sick: {
     name: { en: 'For the sick and dying', es: 'Por los enfermos y moribundos' },
     artworkId: 'art-ordinary-good-samaritan',
-    otherWords: 'sickness illness healing hospital surgery enfermedad salud sanación',
+    otherWords:
+      'sickness illness healing hospital surgery cancer enfermedad enferma salud sanación operación cirugía',
   },
   dead: {
     name: { en: 'For the dead', es: 'Por los difuntos' },
     artworkId: 'art-ordinary-day-of-the-dead',
     otherWords:
-      'deceased departed death funeral wake grief muertos muerte fallecidos velorio duelo',
+      'deceased departed death died funeral wake grief muertos muerte murió falleció fallecidos velorio duelo',
   },
   thanksgiving: {
     name: { en: 'Praise and thanksgiving', es: 'Alabanza y acción de gracias' },

@@ -48,6 +48,10 @@ test.each([
   ['St Joseph', 'en', 'saint-joseph'],
   ['litany of saints', 'en', 'litany-of-the-saints'],
   ['lost things', 'en', 'saint-anthony'],
+  ["St Michael's prayer", 'en', 'saint-michael'],
+  ['how do I say the Angelus', 'en', 'angelus'],
+  ['cómo se reza el ángelus', 'es', 'angelus'],
+  ['prayer for a sick friend', 'en', 'for-the-sick'],
 ] as const)('searching for "%s" (%s) finds %s first', (typed, language, id) => {
   expect(idsFound(typed, language)[0]).toBe(id);
 });
@@ -62,6 +66,14 @@ test.each(['en', 'es'] as const)('each title in %s finds its own prayer first', 
 
 test('an occasion finds its prayers', () => {
   expect(idsFound('funeral')).toEqual(expect.arrayContaining(['eternal-rest', 'in-paradisum']));
+});
+
+test.each([
+  ['someone who died', 'en', 'eternal-rest'],
+  ['bendecir la mesa', 'es', 'grace-before-meals'],
+  ['latin', 'en', 'hail-mary'],
+] as const)('what "%s" (%s) finds includes %s', (typed, language, id) => {
+  expect(idsFound(typed, language)).toContain(id);
 });
 
 test('an author finds his prayers', () => {

@@ -8,6 +8,8 @@ interface Searchable {
   title: string;
   text: string;
   occasions: Occasion[];
+  /** For an entry that is not in the prayer book, which has these for its own prayers. */
+  otherNames?: string[];
 }
 
 // "The prayer to Saint Michael" and "Saint Michael prayer" ask for the same thing.
@@ -16,7 +18,14 @@ const smallWords = {
   en: ['a', 'an', 'and', 'at', 'for', 'in', 'my', 'o', 'of', 'oh', 'the', 'to'],
   es: ['al', 'de', 'del', 'el', 'en', 'la', 'las', 'los', 'mi', 'para', 'por', 'un', 'una', 'y'],
 };
-const ignoredWords = new Set([...wordsForPrayer, ...smallWords.en, ...smallWords.es]);
+// "How to say the Rosary" asks for the Rosary, and "for a friend who is sick" for the sick.
+const askingWords = {
+  en: ['how', 'do', 'say', 'when', 'i', 'am', 'im', 'who', 'is', 'has', 'someone', 'friend'],
+  es: ['como', 'se', 'reza', 'rezar', 'cuando', 'mis', 'alguien', 'que', 'amigo', 'amiga'],
+};
+const ignoredWords = new Set(
+  [wordsForPrayer, smallWords.en, smallWords.es, askingWords.en, askingWords.es].flat(),
+);
 
 // The prayers say "Thee" and "Thy" where many people remember "you" and "your".
 const sameWords = new Map([
@@ -49,7 +58,7 @@ export function indexPrayers<Prayer extends Searchable>(prayers: Prayer[]): Entr
       prayer,
       title: wordsOf(prayer.title).join(' '),
       names: namesOf(prayer).map(keyWordsOf),
-      occasionWords: occasionWordsOf(prayer),
+      occasionWords: [...occasionWordsOf(prayer), ...(latin ? ['latin'] : [])],
       sourceWords: sourceWordsOf(prayer),
       texts: [prayer.text, latin].map((text) => ` ${wordsOf(withoutMarks(text)).join(' ')}`),
     };
@@ -91,13 +100,13 @@ function rankOf(entry: Entry<unknown>, words: string[], phrase: string): number 
 }
 
 /** "Our Father (The Lord’s Prayer)" is also known by each of its halves. */
-function namesOf({ id, title }: Searchable): string[] {
+function namesOf({ id, title, otherNames = [] }: Searchable): string[] {
   const inBook = findInBook(id);
   const titles = [title, inBook?.en.title, inBook?.es.title, inBook?.la?.title];
 
   return [
     ...titles.flatMap((each) => (each ? [each, ...each.split('(')] : [])),
-    ...(inBook?.otherNames ?? []),
+    ...(inBook?.otherNames ?? otherNames),
   ];
 }
 
@@ -126,6 +135,9 @@ function wordsOf(text: string): string[] {
     .map((word) => sameWords.get(word) ?? word);
 }
 
+/** Without a final s, "Michael's" is "Michael" and "novenas" is "novena". */
 function keyWordsOf(text: string): string[] {
-  return wordsOf(text).filter((word) => word !== '' && !ignoredWords.has(word));
+  return wordsOf(text)
+    .filter((word) => word !== '' && !ignoredWords.has(word))
+    .map((word) => word.replace(/(...)s$/, '$1'));
 }

@@ -85,12 +85,13 @@ export function Cover({
           <View style={{ gap: space.s }}>
             {place && (
               <Button
+                variant={startsOver ? 'filled' : 'outlined'}
                 label={t('guided.goOn', { part: place.partName })}
                 onPress={() => onBegin(place)}
               />
             )}
             <Button
-              variant={place ? 'outlined' : 'filled'}
+              variant={startsOver ? 'outlined' : 'filled'}
               label={startsOver ? t('guided.beginAgain') : t('guided.begin')}
               onPress={() => onBegin({ set, index: 0 })}
             />

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLanguage } from '../../i18n/use-language';
 import { Chip, Chips } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { ListScreen } from '../../ui/screen';
@@ -17,10 +18,13 @@ import { StarredRow } from '../prayers/starred-row';
 import { usePrayers } from '../prayers/use-prayers';
 import { prayerViews } from '../preferences/preferences-store';
 import { usePreference } from '../preferences/use-preference';
+import { searchableWays } from './searchable-ways';
+import { WayRow } from './way-row';
 import { WaysToPray } from './ways-to-pray';
 
 export function PrayScreen() {
   const { t } = useTranslation();
+  const language = useLanguage();
   const queryClient = useQueryClient();
   const { prayers, paintings } = usePrayers();
   const [view, setView] = usePreference('prayerView');
@@ -33,7 +37,10 @@ export function PrayScreen() {
   });
 
   const isSearching = typed.trim() !== '';
-  const index = useMemo(() => (isSearching ? indexPrayers(prayers) : []), [isSearching, prayers]);
+  const index = useMemo(
+    () => (isSearching ? indexPrayers([...searchableWays(t, language), ...prayers]) : []),
+    [isSearching, prayers, t, language],
+  );
   const listed = isSearching ? searchPrayers(index, typed) : prayers;
   const showsOccasions = view === 'occasions' && !isSearching;
 
@@ -80,8 +87,10 @@ export function PrayScreen() {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       ListHeaderComponent={header}
       data={showsOccasions ? [] : listed}
-      keyExtractor={(prayer) => prayer.id}
-      renderItem={({ item }) => <PrayerRow prayer={item} />}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) =>
+        'href' in item ? <WayRow way={item} /> : <PrayerRow prayer={item} />
+      }
       ListEmptyComponent={
         isSearching ? <EmptyState icon="search" message={t('prayers.noneFound')} /> : undefined
       }

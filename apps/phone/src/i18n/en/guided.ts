@@ -14,6 +14,7 @@ export const guided = {
     glorious: 'Wednesday and Sunday',
   },
   withBeads: 'Pray it bead by bead',
+  byStations: 'Pray them station by station',
   begin: 'Begin',
   beginAgain: 'Begin again',
   beginAt: 'Or begin at',

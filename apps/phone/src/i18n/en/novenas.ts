@@ -1,6 +1,8 @@
 export const novenas = {
   title: 'Novenas',
   detailTitle: 'Novena',
+  named: 'Novena: {{title}}',
+  nineDays: 'Nine days of prayer',
   about: 'Nine days of prayer, to prepare for a feast or to bring a need to God with trust.',
   yours: 'Your novenas',
   beginOne: 'Begin a novena',

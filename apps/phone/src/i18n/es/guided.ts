@@ -16,6 +16,7 @@ export const guided: Catalogue['guided'] = {
     glorious: 'Miércoles y domingo',
   },
   withBeads: 'Rezarlo cuenta por cuenta',
+  byStations: 'Rezarlo estación por estación',
   begin: 'Comenzar',
   beginAgain: 'Comenzar de nuevo',
   beginAt: 'O comience en',

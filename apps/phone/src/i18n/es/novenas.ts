@@ -3,6 +3,8 @@ import type { Catalogue } from '../en';
 export const novenas: Catalogue['novenas'] = {
   title: 'Novenas',
   detailTitle: 'Novena',
+  named: 'Novena: {{title}}',
+  nineDays: 'Nueve días de oración',
   about: 'Nueve días de oración, para preparar una fiesta o confiar a Dios una necesidad.',
   yours: 'Sus novenas',
   beginOne: 'Comience una novena',
