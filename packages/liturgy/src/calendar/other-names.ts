@@ -1,3 +1,5 @@
+const holyWeek = ['Holy Week', 'Semana Santa'];
+
 /** What people call a celebration besides its titles, in either language. Model-written. */
 export const otherNames: Partial<Record<string, string[]>> = {
   advent_1_sunday: ['Advent', 'Adviento'],
@@ -15,9 +17,12 @@ export const otherNames: Partial<Record<string, string[]>> = {
   presentation_of_the_lord: ['Candlemas', 'Candelaria', 'Virgen de la Candelaria'],
   ash_wednesday: ['Lent', 'Ashes', 'Cuaresma'],
   lent_4_sunday: ['Laetare Sunday'],
-  palm_sunday_of_the_passion_of_the_lord: ['Holy Week', 'Semana Santa'],
-  holy_wednesday: ['Spy Wednesday'],
+  palm_sunday_of_the_passion_of_the_lord: holyWeek,
+  holy_monday: holyWeek,
+  holy_tuesday: holyWeek,
+  holy_wednesday: [...holyWeek, 'Spy Wednesday'],
   thursday_of_the_lords_supper: [
+    ...holyWeek,
     'Maundy Thursday',
     'Last Supper',
     'Triduum',
@@ -25,8 +30,8 @@ export const otherNames: Partial<Record<string, string[]>> = {
     'Última Cena',
     'Triduo Pascual',
   ],
-  friday_of_the_passion_of_the_lord: ['Viernes Santo'],
-  holy_saturday: ['Easter Vigil', 'Vigilia Pascual', 'Sábado de Gloria'],
+  friday_of_the_passion_of_the_lord: [...holyWeek, 'Viernes Santo'],
+  holy_saturday: [...holyWeek, 'Easter Vigil', 'Vigilia Pascual', 'Sábado de Gloria'],
   easter_sunday: ['Easter', 'Easter Sunday', 'Pascua', 'Domingo de Pascua'],
   easter_time_4_sunday: ['Good Shepherd Sunday', 'Domingo del Buen Pastor'],
   ascension_of_the_lord: ['Ascension Thursday', 'Ascension Sunday', 'Jueves de la Ascensión'],

@@ -34,6 +34,10 @@ export function keyWordsOf(text: string): string[] {
     .filter((word) => word !== '');
 }
 
+export function asksForHolyDays(typed: string): boolean {
+  return /holy ?day|obliga|precepto|de guardar/.test(plainWords(typed));
+}
+
 export function yearAskedFor(typed: string, today: string): number | undefined {
   const words = plainWords(typed);
   const thisYear = Number(today.slice(0, 4));

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { datesBetween } from '../dates';
 import { calendarRegions, languages } from '../vocabulary';
 import { searchCalendar } from './search';
 
@@ -40,6 +41,20 @@ test('today’s celebration is found today, and not next year', () => {
 
 test('a result is titled in the reader’s language, whichever was typed', () => {
   expect(search('patrick', { language: 'es' })[0].celebration.title).toBe('San Patricio, obispo');
+});
+
+// In this year the Assumption is a Sunday, All Saints a Monday and January 1 a Saturday.
+test.each(['holy days of obligation', 'next holy day', 'días de precepto'])(
+  '"%s" lists the coming year’s weekdays of obligation',
+  (typed) => {
+    expect(search(typed).map(({ day }) => day.date)).toEqual(['2027-12-08', '2027-12-25']);
+  },
+);
+
+test.each(['holy week', 'semana santa'])('"%s" lists all seven days', (typed) => {
+  expect(search(typed).map(({ day }) => day.date)).toEqual(
+    datesBetween('2027-03-21', '2027-03-27'),
+  );
 });
 
 test('a date follows the region', () => {

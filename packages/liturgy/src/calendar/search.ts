@@ -1,11 +1,12 @@
-import { daysBetween } from '../dates';
+import { addDays, datesBetween, daysBetween } from '../dates';
 import type { CalendarDay, CalendarRegion, Celebration, Language } from '../vocabulary';
 import { calendarDay } from './calendar-day';
 import { datesOfCelebrations, everyCelebration } from './every-celebration';
+import { isHolyDay } from './holy-day';
 import { nextDate } from './next-date';
 import { otherNames } from './other-names';
 import { rankNames, ranks } from './ranks';
-import { keyWordsOf, yearAskedFor } from './search-words';
+import { asksForHolyDays, keyWordsOf, yearAskedFor } from './search-words';
 
 interface Searcher {
   today: string;
@@ -31,6 +32,7 @@ export function searchCalendar(typed: string, searcher: Searcher): FoundCelebrat
   const year = yearAskedFor(typed, today);
   const from = year === undefined ? today : `${year}-01-01`;
   if (!calendarDay(from, region, language)) return [];
+  if (asksForHolyDays(typed)) return holyDaysOfObligationFrom(from, searcher);
 
   const words = keyWordsOf(typed);
   const datesById = datesOfCelebrations(region);
@@ -48,6 +50,14 @@ export function searchCalendar(typed: string, searcher: Searcher): FoundCelebrat
   return matches
     .sort((a, b) => a.closeness - b.closeness || daysBetween(b.found.day.date, a.found.day.date))
     .map(({ found }) => found);
+}
+
+/** A year of them. Only Christmas is listed when it falls on a Sunday. */
+function holyDaysOfObligationFrom(from: string, { region, language }: Searcher) {
+  return datesBetween(from, addDays(from, 364))
+    .flatMap((date) => calendarDay(date, region, language) ?? [])
+    .filter((day) => day.obligation && isHolyDay(day))
+    .map((day) => ({ day, celebration: day.celebrations[0] }));
 }
 
 /** The place of the best way in which a celebration matches, or -1. */

@@ -51,6 +51,7 @@ test.each([
   ["St Michael's prayer", 'en', 'saint-michael'],
   ['how do I say the Angelus', 'en', 'angelus'],
   ['cómo se reza el ángelus', 'es', 'angelus'],
+  ['before surgery', 'en', 'for-the-sick'],
   ['prayer for a sick friend', 'en', 'for-the-sick'],
 ] as const)('searching for "%s" (%s) finds %s first', (typed, language, id) => {
   expect(idsFound(typed, language)[0]).toBe(id);

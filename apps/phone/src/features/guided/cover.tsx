@@ -48,7 +48,7 @@ export function Cover({
   const place = usePlace(devotion);
   const todaysSet = useTodaysMysteries();
   const isRosary = devotion === 'rosary';
-  const startsOver = isRosary ? place?.set === set : place !== undefined;
+  const isUnderWay = isRosary ? place?.set === set : place !== undefined;
 
   const contents = stepsOf(order).flatMap(({ part, position }, index) =>
     position === 0 && part.meditation
@@ -85,14 +85,14 @@ export function Cover({
           <View style={{ gap: space.s }}>
             {place && (
               <Button
-                variant={startsOver ? 'filled' : 'outlined'}
+                variant={isUnderWay ? 'filled' : 'outlined'}
                 label={t('guided.goOn', { part: place.partName })}
                 onPress={() => onBegin(place)}
               />
             )}
             <Button
-              variant={startsOver ? 'outlined' : 'filled'}
-              label={startsOver ? t('guided.beginAgain') : t('guided.begin')}
+              variant={isUnderWay ? 'outlined' : 'filled'}
+              label={isUnderWay ? t('guided.beginAgain') : t('guided.begin')}
               onPress={() => onBegin({ set, index: 0 })}
             />
             {children}

@@ -5,7 +5,13 @@ export const sicknessAndDeath: BookPrayer[] = [
     id: 'for-the-sick',
     artworkId: 'art-ordinary-good-samaritan',
     occasions: ['sick'],
-    otherNames: ['For Healing', 'Sanación', 'Por la salud'],
+    otherNames: [
+      'For Healing',
+      'Before Surgery',
+      'Sanación',
+      'Por la salud',
+      'Antes de una operación',
+    ],
     en: {
       title: 'For the Sick',
       source: 'After the older Roman Missal',
