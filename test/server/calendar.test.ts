@@ -28,21 +28,21 @@ test('titles come in the language asked for', async () => {
 test.each(['2027-02-30', '2027-2-3', 'tomorrow'])('%s is refused as a date', async (date) => {
   await expect(guest.getCalendarDay(date)).rejects.toMatchObject({
     status: 400,
-    message: 'date must be a real date, written like 2027-03-14',
+    message: 'The date must be a real date, written like 2027-03-14',
   });
 });
 
 test('a date outside the calendar is told which dates there are', async () => {
   await expect(guest.getCalendarDay('1999-12-25')).rejects.toMatchObject({
     status: 404,
-    message: 'date must be within the calendar, from 2020-01-01 to 2040-12-31',
+    message: 'The date must be within the calendar, from 2020-01-01 to 2040-12-31',
   });
 });
 
 test('an unknown region is told which regions there are', async () => {
   await expect(guest.getCalendarDay('2027-05-06', { region: 'mars' })).rejects.toMatchObject({
     status: 400,
-    message: 'region must be one of: us, us-ascension-thursday, general',
+    message: 'The state or region must be one of: us, us-ascension-thursday, general',
   });
 });
 

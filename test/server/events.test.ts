@@ -140,11 +140,11 @@ test('dates 400 days apart are allowed', async () => {
 });
 
 test.each([
-  ['2027-01-01', '2028-02-06', 'to must be at most 400 days after from'],
-  ['2027-01-02', '2027-01-01', 'to must not be before from'],
-  ['2027-02-30', '2027-03-01', 'from must be a real date, written like 2027-03-14'],
-  ['2027-01-01', 'soon', 'to must be a real date, written like 2027-03-14'],
-  ['0000-12-31', '2027-01-01', 'from must be in the years 1980 to 2199'],
+  ['2027-01-01', '2028-02-06', 'The last date must be at most 400 days after the first date'],
+  ['2027-01-02', '2027-01-01', 'The last date must not be before the first date'],
+  ['2027-02-30', '2027-03-01', 'The first date must be a real date, written like 2027-03-14'],
+  ['2027-01-01', 'soon', 'The last date must be a real date, written like 2027-03-14'],
+  ['0000-12-31', '2027-01-01', 'The first date must be in the years 1980 to 2199'],
 ])('the range from %s to %s is refused: %s', async (from, to, message) => {
   await expect(list([{ id: 'any' }], from, to)).rejects.toMatchObject({ status: 400, message });
 });
@@ -154,6 +154,6 @@ test('more than ten parishes are refused', async () => {
 
   await expect(list(eleven, '2027-01-10')).rejects.toMatchObject({
     status: 400,
-    message: 'parishIds must have at most 10 items',
+    message: 'The parishes must have at most 10 items',
   });
 });

@@ -19,7 +19,7 @@ test('a blank name is told that it needs one character', async () => {
 
   const creating = api.createGroup(parish.id, { name: ' ' });
 
-  await expect(creating).rejects.toThrow(/^name must have at least 1 character$/);
+  await expect(creating).rejects.toThrow(/^The name must have at least 1 character$/);
 });
 
 test("a new group cannot take another's name, whatever its capitals", async () => {

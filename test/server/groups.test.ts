@@ -128,7 +128,9 @@ test('an edit that forgets byApproval does not open the group', async () => {
 
   const editing = editor.api.editGroup(group.id, { ...group, byApproval: undefined });
 
-  await expect(editing).rejects.toMatchObject({ message: 'byApproval is required' });
+  await expect(editing).rejects.toMatchObject({
+    message: 'The choice to approve members is required',
+  });
 });
 
 test('staff see requests first, then members by name', async () => {

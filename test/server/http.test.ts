@@ -44,9 +44,15 @@ test.each([
 });
 
 test.each([
-  ['{"blocks":[{}]}', 'blocks.0.text is required'],
-  ['{"blocks":[{"text":"\\u0000"}]}', 'blocks.0.text has a character that is not text'],
-  ['{"blocks":[{"text":"\\ud83d"}]}', 'blocks.0.text has a character that is not text'],
+  ['{"blocks":[{}]}', 'The text of item 1 of the contents is required'],
+  [
+    '{"blocks":[{"text":"\\u0000"}]}',
+    'The text of item 1 of the contents has a character that is not text',
+  ],
+  [
+    '{"blocks":[{"text":"\\ud83d"}]}',
+    'The text of item 1 of the contents has a character that is not text',
+  ],
   ['', 'The request must be of type object'],
   ['{"blocks":[],"__proto__":{}}', expect.stringContaining('not valid JSON')],
   ['{"blocks":', expect.stringContaining('not valid JSON')],

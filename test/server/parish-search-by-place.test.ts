@@ -193,10 +193,10 @@ test('five digits that are no ZIP find nothing', async () => {
 });
 
 test.each([
-  [{ lat: 999, lng: 0 }, 'lat must be a number from -90 to 90'],
-  [{ lat: '', lng: 0 }, 'lat must be a number from -90 to 90'],
-  [{ lat: 0, lng: 'west' }, 'lng must be a number from -180 to 180'],
-  [{ lat: 40 }, 'The request must have both lat and lng, or neither'],
+  [{ lat: 999, lng: 0 }, 'The latitude must be a number from -90 to 90'],
+  [{ lat: '', lng: 0 }, 'The latitude must be a number from -90 to 90'],
+  [{ lat: 0, lng: 'west' }, 'The longitude must be a number from -180 to 180'],
+  [{ lat: 40 }, 'The request must have both a latitude and a longitude, or neither'],
 ])('the position %o is refused: %s', async (query, message) => {
   await expect(search(query)).rejects.toMatchObject({ status: 400, message });
 });

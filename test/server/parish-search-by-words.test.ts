@@ -190,11 +190,11 @@ test('any text is answered without an error', async () => {
 });
 
 test.each([
-  ['S', 'q must have at least 2 characters'],
-  [' S ', 'q must have at least 2 characters'],
-  ['S'.repeat(101), 'q must have at most 100 characters'],
-  ['St\0Mary', 'q has a character that is not text'],
-  [undefined, 'The request must have q, or lat and lng'],
+  ['S', 'The search must have at least 2 characters'],
+  [' S ', 'The search must have at least 2 characters'],
+  ['S'.repeat(101), 'The search must have at most 100 characters'],
+  ['St\0Mary', 'The search has a character that is not text'],
+  [undefined, 'The request must have words to search for, or a position'],
 ])('the search %j is refused: %s', async (q, message) => {
   await expect(search(q)).rejects.toMatchObject({ status: 400, code: 'bad_input', message });
 });

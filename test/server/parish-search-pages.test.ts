@@ -46,6 +46,6 @@ test('a cursor past the end gives an empty last page', async () => {
 test('a cursor that no page gave is refused', async () => {
   await expect(guest.searchParishes({ q: 'springfield', cursor: '-1' })).rejects.toMatchObject({
     status: 400,
-    message: 'cursor must be the nextCursor of an earlier page',
+    message: 'The place in the list must be one that an earlier page gave',
   });
 });

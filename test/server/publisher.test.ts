@@ -78,7 +78,7 @@ test("a parish's own upload cannot be put in the library", async () => {
     version: 1,
   });
 
-  await expect(saving).rejects.toThrow('imageId must be a picture uploaded to the library');
+  await expect(saving).rejects.toThrow('The picture must be one uploaded to the library');
 });
 
 test('an edited passage is what readers get', async () => {

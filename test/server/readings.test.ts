@@ -157,8 +157,8 @@ test('a range gives each day as a request for that day would', async () => {
 });
 
 test.each([
-  ['2026-12-31', 'to must not be before from'],
-  ['2027-02-02', 'to must be at most 31 days after from'],
+  ['2026-12-31', 'The last date must not be before the first date'],
+  ['2027-02-02', 'The last date must be at most 31 days after the first date'],
 ])('a range from 2027-01-01 to %s is refused', async (to, message) => {
   await expect(guest.listReadings({ from: '2027-01-01', to })).rejects.toMatchObject({
     status: 400,

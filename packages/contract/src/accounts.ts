@@ -77,7 +77,7 @@ const CodeProof = z.object({ challengeId: Id, code: Code });
 
 export const SignInProof = z.union(
   [CodeProof, z.object({ linkToken: z.string().min(1).max(200) })],
-  'must have challengeId and a six-digit code, or linkToken',
+  'must have a six-digit code and the request for it, or a sign-in link',
 );
 export type SignInProof = z.infer<typeof SignInProof>;
 

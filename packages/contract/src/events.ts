@@ -133,10 +133,13 @@ export const OccurrencesQuery = z
     from: EventDate,
     to: EventDate,
   })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before from' })
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    error: 'must not be before the first date',
+  })
   .refine(({ from, to }) => daysBetween(from, to) <= limits.eventRangeDays, {
     path: ['to'],
-    error: `must be at most ${limits.eventRangeDays} days after from`,
+    error: `must be at most ${limits.eventRangeDays} days after the first date`,
   });
 export type OccurrencesQuery = z.infer<typeof OccurrencesQuery>;
 

@@ -19,7 +19,7 @@ const Message = z.object({
 export const PageQuery = z.object({
   cursor: z
     .string()
-    .regex(/^\d{1,9}$/, 'must be the nextCursor of an earlier page')
+    .regex(/^\d{1,9}$/, 'must be one that an earlier page gave')
     .optional(),
 });
 export type PageQuery = z.infer<typeof PageQuery>;

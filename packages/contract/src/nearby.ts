@@ -56,11 +56,11 @@ export const NearbyQuery = z
     offset: z.coerce.number().int().min(0).max(limits.nearbyOffset).default(0),
   })
   .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
-    error: 'must have both lat and lng, or neither',
+    error: 'must have both a latitude and a longitude, or neither',
     abort: true,
   })
   .refine(({ place, lat }) => (place === undefined) !== (lat === undefined), {
-    error: 'must have either lat and lng, or place',
+    error: 'must have either a position or a place’s name',
   });
 export type NearbyQuery = z.infer<typeof NearbyQuery>;
 

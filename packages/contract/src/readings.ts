@@ -63,9 +63,12 @@ export const ReadingsRange = z.object({ days: z.array(DayReadings) });
 
 /** Both dates are included. */
 export const ReadingsRangeQuery = LiturgyQuery.extend({ from: LocalDate, to: LocalDate })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before from' })
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    error: 'must not be before the first date',
+  })
   .refine(({ from, to }) => daysBetween(from, to) <= limits.readingsRangeDays, {
     path: ['to'],
-    error: `must be at most ${String(limits.readingsRangeDays)} days after from`,
+    error: `must be at most ${String(limits.readingsRangeDays)} days after the first date`,
   });
 export type ReadingsRangeQuery = z.input<typeof ReadingsRangeQuery>;

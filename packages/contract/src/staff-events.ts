@@ -74,9 +74,9 @@ export const StaffOccurrence = z.object({
 export type StaffOccurrence = z.infer<typeof StaffOccurrence>;
 
 const timeFaults = {
-  endsBeforeStart: 'must not be before start',
-  tooLong: `must be at most ${limits.eventLengthDays} days after start`,
-  notWholeDays: 'must be a later midnight than start, for an all-day event',
+  endsBeforeStart: 'must not be before the start',
+  tooLong: `must be at most ${limits.eventLengthDays} days after the start`,
+  notWholeDays: 'must be a later midnight than the start, for an all-day event',
 };
 
 interface Times {
@@ -147,7 +147,7 @@ export const OccurrenceEdit = EventFields.omit({ rrule: true, season: true })
   .partial()
   .refine(
     ({ cancelled, start, end }) => (start || end ? start && end : cancelled !== undefined),
-    'must have cancelled, or both start and end',
+    'must have a cancellation, or both a start and an end',
   )
   .superRefine(checkTimes);
 export type OccurrenceEdit = z.infer<typeof OccurrenceEdit>;

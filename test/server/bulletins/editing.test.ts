@@ -69,13 +69,13 @@ test.each([
   const { parish, api } = await givenEditor();
   const blocks = [{ type: 'heading' }, { type: 'image', imageUrl: await givenUrl() }];
 
-  await expect(api.createBulletin(parish.id, { blocks })).rejects.toThrow('blocks.1.imageUrl');
+  await expect(api.createBulletin(parish.id, { blocks })).rejects.toThrow('in block 2');
 });
 
 test('a cover from outside the library is refused', async () => {
   const { parish, api } = await givenEditor();
 
-  await expect(api.createBulletin(parish.id, { coverArtId: 'x' })).rejects.toThrow('coverArtId');
+  await expect(api.createBulletin(parish.id, { coverArtId: 'x' })).rejects.toThrow('The cover');
 });
 
 test('a create that is sent twice at once makes one draft', async () => {

@@ -17,9 +17,9 @@ test('a contact’s addresses are stored in one form, however they were typed', 
 });
 
 test.each([
-  [{ email: '', phone: '' }, 'email is needed if there is no mobile number'],
-  [{ email: 'ana@' }, 'email must be an email address'],
-  [{ phone: '555-0142' }, 'phone must be a phone number'],
+  [{ email: '', phone: '' }, 'The email is needed if there is no mobile number'],
+  [{ email: 'ana@' }, 'The email must be an email address'],
+  [{ phone: '555-0142' }, 'The phone must be a phone number'],
 ])('%j is refused: %s', async (details, message) => {
   const { add } = await givenOffice();
 

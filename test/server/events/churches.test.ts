@@ -66,7 +66,7 @@ test('half a position is refused', async () => {
 
   const adding = admin.addChurch(parish.id, { ...church, lng: null });
 
-  await expect(adding).rejects.toThrow('lng must be given with the latitude');
+  await expect(adding).rejects.toThrow('The longitude must be given with the latitude');
 });
 
 test('a church that was placed by its ZIP follows a corrected ZIP', async () => {

@@ -31,11 +31,11 @@ test.each([
 });
 
 test.each([
-  [{ rrule: 'every sunday' }, 'rrule must be a rule like'],
-  [{ rrule: 'FREQ=WEEKLY;BYDAY=XX' }, 'rrule must not have BYDAY=XX'],
-  [{ rrule: 'FREQ=DAILY\nEXDATE:20270107' }, 'rrule must not have'],
-  [{ rrule: 'FREQ=DAILY;INTERVAL=0' }, 'rrule must not have INTERVAL=0'],
-  [{ rrule: 'FREQ=DAILY;UNTIL=20270231' }, 'rrule must not have UNTIL'],
+  [{ rrule: 'every sunday' }, 'The repeat rule must be a rule like'],
+  [{ rrule: 'FREQ=WEEKLY;BYDAY=XX' }, 'The repeat rule must not have BYDAY=XX'],
+  [{ rrule: 'FREQ=DAILY\nEXDATE:20270107' }, 'The repeat rule must not have'],
+  [{ rrule: 'FREQ=DAILY;INTERVAL=0' }, 'The repeat rule must not have INTERVAL=0'],
+  [{ rrule: 'FREQ=DAILY;UNTIL=20270231' }, 'The repeat rule must not have UNTIL'],
   [{ rrule: 'FREQ=DAILY;COUNT=2;UNTIL=20280101' }, 'both COUNT and UNTIL'],
   [{ rrule: 'FREQ=MINUTELY' }, 'more often than hourly'],
   [{ rrule: 'FREQ=HOURLY;BYMINUTE=0,30' }, 'more often than hourly'],
@@ -44,11 +44,11 @@ test.each([
   [{ rrule: 'FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30' }, 'gives no date'],
   [{ rrule: 'FREQ=HOURLY;INTERVAL=24;BYHOUR=3' }, 'gives no date'],
   [{ rrule: 'FREQ=DAILY;UNTIL=20260101' }, 'gives no date'],
-  [{ end: '2027-01-06T17:00' }, 'end must not be before start'],
-  [{ end: '2127-01-06T19:00' }, 'end must be at most 60 days after start'],
+  [{ end: '2027-01-06T17:00' }, 'The end must not be before the start'],
+  [{ end: '2127-01-06T19:00' }, 'The end must be at most 60 days after the start'],
   [{ start: '2027-01-06T18:00Z' }, "start must be a time on the parish's clock"],
-  [{ start: '2026-02-30T18:00' }, 'start must be on a real date'],
-  [{ allDay: true }, 'end must be a later midnight'],
+  [{ start: '2026-02-30T18:00' }, 'The start must be on a real date'],
+  [{ allDay: true }, 'The end must be a later midnight'],
 ])('an event with %j is refused, saying "%s"', async (fields, words) => {
   const { parish, api } = await parishOffice();
 

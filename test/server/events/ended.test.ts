@@ -111,7 +111,7 @@ test('the editor is told of a rule whose parts clash', async () => {
   const query = { start: eveningMass.start, rrule: 'FREQ=MONTHLY;BYWEEKNO=20' };
 
   await expect(api.previewStarts(parish.id, query)).rejects.toMatchObject({
-    message: 'rrule must be yearly to have BYWEEKNO',
+    message: 'The repeat rule must be yearly to have BYWEEKNO',
   });
 });
 

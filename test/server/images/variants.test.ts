@@ -91,7 +91,7 @@ test('an unknown picture is not found, and that is not cached', async () => {
 test.each(['0', '-5', 'wide', ''])('a width of "%s" is refused', async (width) => {
   const response = await fetch(`${url}/v1/images/any?width=${width}`);
 
-  expect((await response.json()).error.message).toBe('width must be a whole number of pixels');
+  expect((await response.json()).error.message).toBe('The width must be a whole number of pixels');
 });
 
 test('an email gets a JPEG, even after the app has had the same width as WebP', async () => {

@@ -65,7 +65,7 @@ test('a message that arrives between two pages shifts nothing', async () => {
 test.each(['yesterday', '99999999999'])('the cursor %s is refused by name', async (cursor) => {
   const user = await given.user();
 
-  await expect(user.api.listInbox({ cursor })).rejects.toThrow(/^cursor must be/);
+  await expect(user.api.listInbox({ cursor })).rejects.toThrow(/^The place in the list must be/);
 });
 
 test('a member with every channel off still gets the message', async () => {

@@ -62,7 +62,7 @@ test("the id of another parish's message is refused, and tells nothing of it", a
 
   await expect(sending).rejects.toMatchObject({
     code: 'conflict',
-    message: 'id is already in use',
+    message: 'This ID is already in use',
   });
 });
 
@@ -98,7 +98,7 @@ test('a body of 1,601 characters is refused by name', async () => {
 
   const sending = staff.api.sendMessage(parish.id, draft({ body: 'a'.repeat(1601) }));
 
-  await expect(sending).rejects.toThrow('body must have at most 1600 characters');
+  await expect(sending).rejects.toThrow('The message must have at most 1600 characters');
 });
 
 test.each(['pgboss.job', 'deliveries', 'inbox'])(

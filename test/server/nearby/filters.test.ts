@@ -54,15 +54,15 @@ test.each([
 });
 
 test.each([
-  [{ lat: 91 }, /lat/],
+  [{ lat: 91 }, /latitude/],
   [{ lng: undefined }, /both lat and lng/],
-  [{ place: 'Peoria' }, /either lat and lng, or place/],
+  [{ place: 'Peoria' }, /either a position or a place’s name/],
   [{ category: 'bingo' }, /category/],
-  [{ after: '2027-01-07' }, /after must be an instant/],
-  [{ after: '9999-12-31T00:00:00Z' }, /after must be in the years/],
-  [{ radiusKm: 201 }, /radiusKm/],
+  [{ after: '2027-01-07' }, /The earliest time must be an instant/],
+  [{ after: '9999-12-31T00:00:00Z' }, /The earliest time must be in the years/],
+  [{ radiusKm: 201 }, /distance/],
   [{ days: 32 }, /days/],
-  [{ limit: 201 }, /limit/],
+  [{ limit: 201 }, /number of results/],
 ])('%j is refused, and the message says why', async (query, message) => {
   await expect(nearby(query)).rejects.toThrow(message);
 });

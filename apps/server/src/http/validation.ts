@@ -2,6 +2,7 @@ import { plainMessage } from '@parish/contract/office';
 import type { FastifySchemaCompiler, FastifySerializerCompiler } from 'fastify';
 import { z } from 'zod';
 import { Refusal } from '../refusal';
+import { describeField } from './field-names';
 
 /** Parses one part of a request with its schema. A refusal names the fields that are wrong. */
 export const validateRequest: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
@@ -20,16 +21,16 @@ export const validateRequest: FastifySchemaCompiler<z.ZodType> = ({ schema }) =>
 };
 
 function describeIssue({ path, message }: z.core.$ZodIssue): string {
-  return `${path.join('.') || 'The request'} ${message}`;
+  return `${describeField(path)} ${message}`;
 }
 
 /** PostgreSQL fails on a NUL in any text, and on half of a surrogate pair in JSON. */
-function findUnstorableText(value: unknown, path: string[]): string[] | undefined {
+function findUnstorableText(value: unknown, path: PropertyKey[]): PropertyKey[] | undefined {
   if (typeof value === 'string') return /[\0\p{Surrogate}]/u.test(value) ? path : undefined;
   if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return undefined;
 
   for (const [key, child] of Object.entries(value)) {
-    const found = findUnstorableText(child, [...path, key]);
+    const found = findUnstorableText(child, [...path, Array.isArray(value) ? Number(key) : key]);
     if (found) return found;
   }
   return undefined;

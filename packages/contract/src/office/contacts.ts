@@ -81,7 +81,7 @@ export const ContactSelection = z.union(
     z.strictObject({ contactIds: z.array(Id).min(1).max(contactLimits.idsAtOnce) }),
     z.strictObject({ search: ContactSearch }),
   ],
-  'must have either contactIds or search',
+  'must have either chosen contacts or a search',
 );
 export type ContactSelection = z.infer<typeof ContactSelection>;
 

@@ -34,11 +34,11 @@ export function ContactDialog({ contact, onClose }: { contact?: Contact; onClose
       : api.addContact(parish.id, { ...edit, id });
   }
 
-  /** The server's message about one field begins with that field's name. */
+  /** The server's message about one field begins "The email" or "The phone". */
   function showBesideField(error: unknown): undefined {
     if (!(error instanceof ApiError)) throw error;
 
-    const [field, ...words] = error.message.split(' ');
+    const [, field, ...words] = error.message.split(' ');
     if (field !== 'email' && field !== 'phone') throw error;
 
     setError(field, { message: words.join(' ') }, { shouldFocus: true });

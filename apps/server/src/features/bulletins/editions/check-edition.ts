@@ -36,7 +36,7 @@ export async function checkedColumns(db: Database, parishId: string, edition: Ed
   const { title, editionDate, coverArtId } = edition;
 
   if (coverArtId && !(await hasArtwork(db, coverArtId))) {
-    throw new Refusal('bad_input', 'coverArtId must name a cover in the art library');
+    throw new Refusal('bad_input', 'The cover must be a picture in the art library');
   }
 
   const pictures = await findUsablePictures(db, parishId, pictureIdsOf(edition));
@@ -90,7 +90,7 @@ function checkPictures(blocks: Block[]): void {
   throw new Refusal(
     'unknown_picture',
     `The photo in block ${index + 1} has been taken down, or is not this parish's. ` +
-      `Choose another, or remove the block (blocks.${index}.imageUrl).`,
+      'Choose another, or remove the block.',
   );
 }
 

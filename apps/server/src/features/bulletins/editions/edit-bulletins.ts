@@ -40,7 +40,7 @@ export async function createBulletin(
 
   const bulletin = await getBulletin(context, id);
   if (isNew) return bulletin;
-  if (bulletin.parishId !== parishId) throw new Refusal('conflict', 'id is already in use');
+  if (bulletin.parishId !== parishId) throw new Refusal('conflict', 'This ID is already in use');
 
   // A retry after a lost reply, which may carry further edits.
   return saveBulletin(context, author, id, { ...edition, version: 1 });

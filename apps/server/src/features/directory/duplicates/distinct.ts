@@ -10,7 +10,7 @@ export async function setDistinct(
   otherId: string,
   distinct: boolean,
 ): Promise<void> {
-  if (id === otherId) throw new Refusal('bad_input', 'otherId must be another parish');
+  if (id === otherId) throw new Refusal('bad_input', 'A parish cannot be told apart from itself');
   await getParish(context, id);
   await getParish(context, otherId);
 

@@ -25,7 +25,8 @@ export function mergeParish(
   duplicateId: string,
   keptId: string,
 ): Promise<Parish> {
-  if (duplicateId === keptId) throw new Refusal('bad_input', 'keptId must be another parish');
+  if (duplicateId === keptId)
+    throw new Refusal('bad_input', 'A parish cannot be merged into itself');
 
   return inTransaction(context, async (transaction) => {
     const { db } = transaction;

@@ -42,7 +42,7 @@ async function libraryPictureOf(db: Database, { imageId, focalX, focalY }: Artwo
     .where('id', '=', imageId)
     .where('parishId', 'is', null)
     .executeTakeFirst();
-  if (!image) throw new Refusal('bad_input', 'imageId must be a picture uploaded to the library');
+  if (!image) throw new Refusal('bad_input', 'The picture must be one uploaded to the library');
 
   return toPicture({ ...image, focalX, focalY });
 }

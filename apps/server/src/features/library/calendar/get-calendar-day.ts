@@ -11,7 +11,7 @@ export function getCalendarDay(
   if (day) return day;
 
   const { first, last } = calendarRange;
-  throw new Refusal('not_found', `date must be within the calendar, from ${first} to ${last}`);
+  throw new Refusal('not_found', `The date must be within the calendar, from ${first} to ${last}`);
 }
 
 export function checkWithinCalendar(date: string): void {

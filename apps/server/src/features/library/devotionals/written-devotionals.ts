@@ -26,7 +26,7 @@ export async function saveDevotional(
 ): Promise<EditableDevotional> {
   checkWithinCalendar(date);
   if (fields.photoId !== null && !(await hasArtwork(db, fields.photoId))) {
-    throw new Refusal('bad_input', 'photoId must be a picture in the library');
+    throw new Refusal('bad_input', 'The photograph must be a picture in the library');
   }
 
   const add = db

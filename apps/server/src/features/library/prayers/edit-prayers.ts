@@ -166,6 +166,6 @@ async function checkPainting(context: Context, artworkId: string | null) {
 
   const paintings = await listArt(context, 'art');
   if (!paintings.some(({ id }) => id === artworkId)) {
-    throw new Refusal('bad_input', 'artworkId must be a painting in the library');
+    throw new Refusal('bad_input', 'The picture must be a painting in the library');
   }
 }

@@ -38,7 +38,7 @@ export async function removePassage({ db }: Context, { citation, use, language }
 
 function storedCitation(citation: string): string {
   if (!isCitation(citation)) {
-    throw new Refusal('bad_input', 'citation must be written like "1 Sm 3:3b-10, 19"');
+    throw new Refusal('bad_input', 'The citation must be written like "1 Sm 3:3b-10, 19"');
   }
 
   return citationKey(citation);

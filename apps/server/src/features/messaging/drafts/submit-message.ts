@@ -27,7 +27,8 @@ export function submitMessage(
     if (sent) return sent;
 
     if (draft && draftVersion === undefined) {
-      if (!mayOpen(sender, parishId, draft)) throw new Refusal('conflict', 'id is already in use');
+      if (!mayOpen(sender, parishId, draft))
+        throw new Refusal('conflict', 'This ID is already in use');
       return draft;
     }
     checkUnchanged(sender, parishId, draft, draftVersion ?? 0);

@@ -22,7 +22,7 @@ export async function sendMessage(
   await inTransaction(context, (transaction) => send(transaction, sender, parishId, message));
 
   const sent = await findSentMessage(context, sender.scope, parishId, message.id);
-  if (!sent) throw new Refusal('conflict', 'id is already in use');
+  if (!sent) throw new Refusal('conflict', 'This ID is already in use');
   return sent;
 }
 

@@ -28,7 +28,7 @@ export async function checkChurch(db: Database, parishId: string, churchId?: str
     .where('parishId', '=', parishId)
     .forKeyShare()
     .executeTakeFirstOrThrow(
-      () => new Refusal('unknown_church', "churchId must be one of this parish's churches"),
+      () => new Refusal('unknown_church', "The church must be one of this parish's churches"),
     );
 }
 

@@ -31,7 +31,7 @@ export function readRegion({ region, calendarRegion }: Details): string {
 
   throw new Refusal(
     'bad_input',
-    'region must be a state, such as Texas or TX, unless calendarRegion is general',
+    'The state must be one such as Texas or TX, unless the parish follows the General Roman Calendar',
   );
 }
 
@@ -58,7 +58,10 @@ export async function addParish(context: Context, parish: NewParish): Promise<Pa
 }
 
 export function readTimeZone(name: string): string {
-  const refusal = new Refusal('bad_input', 'timezone must name a place, such as America/Chicago');
+  const refusal = new Refusal(
+    'bad_input',
+    'The time zone must name a place, such as America/Chicago',
+  );
 
   // "EST" and "-05:00" are zones too, but would put every Mass an hour out all summer.
   if (!name.includes('/')) throw refusal;

@@ -84,7 +84,7 @@ async function sendDeletionCode(
 ) {
   const address = typed.includes('@') ? { email: typed } : { phone: typed };
   const request = NewChallenge.safeParse({ ...address, language }).data;
-  if (!request) throw new Refusal('bad_input', 'address must be an email address or a phone');
+  if (!request) throw new Refusal('bad_input', 'The address must be an email address or a phone');
 
   return sendCode(context, requester, { purpose: 'delete-account' }, request);
 }

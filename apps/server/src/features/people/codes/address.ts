@@ -16,11 +16,11 @@ export function readAddress(context: Context, { email, phone = '' }: NewChalleng
 
   const countries = context.settings.SMS_COUNTRIES;
   const number = parsePhoneNumberFromString(phone, countries[0]);
-  if (!number?.isValid()) throw new Refusal('bad_phone', 'phone must be a phone number');
+  if (!number?.isValid()) throw new Refusal('bad_phone', 'The phone must be a phone number');
 
   // The country and not the prefix: +1 includes Caribbean numbers that earn fraudsters money.
   if (!number.country || !countries.includes(number.country)) {
-    throw new Refusal('country_not_served', 'phone is in a country to which we send no texts');
+    throw new Refusal('country_not_served', 'The phone is in a country to which we send no texts');
   }
   return { kind: 'phone', address: number.number };
 }

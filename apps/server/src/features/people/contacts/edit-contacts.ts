@@ -118,5 +118,5 @@ async function checkAddressFree(
   if (!other) return;
 
   const holder = other.name ? `another contact, ${other.name}` : 'another contact';
-  throw new Refusal('address_taken', `${field} already belongs to ${holder}`);
+  throw new Refusal('address_taken', `The ${field} already belongs to ${holder}`);
 }

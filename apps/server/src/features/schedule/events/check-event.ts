@@ -17,5 +17,5 @@ export async function checkEvent(
 
 export function checkRule(series: Series): void {
   const fault = faultOfRule(series);
-  if (fault) throw new Refusal(fault.code, `rrule ${fault.words}`);
+  if (fault) throw new Refusal(fault.code, `The repeat rule ${fault.words}`);
 }

@@ -58,7 +58,7 @@ export async function planFollowing(
 
   await checkEvent(context, event, toStaffEvent(edited));
   if (earlier.some((piece) => nextStarts(piece, handoverOf(piece, edited), 1).length > 0)) {
-    throw new Refusal('overlaps_earlier_dates', 'start must be after the dates that stay');
+    throw new Refusal('overlaps_earlier_dates', 'The start must be after the dates that stay');
   }
 
   const following = editPieces([opened, ...later], { opened, edited });

@@ -11,7 +11,7 @@ export function checkEdit(sheet: DaySheet, edit: DaySheetEdit): void {
   );
 
   if (edit.closedDates.some((date) => !days.includes(date))) {
-    throw new Refusal('bad_input', `closedDates must be among ${days.join(', ')}`);
+    throw new Refusal('bad_input', `The closed days must be among ${days.join(', ')}`);
   }
 
   const stray = edit.times.find((time) => !rows.has(keyOfRow(time)));
@@ -23,15 +23,15 @@ export function checkEdit(sheet: DaySheet, edit: DaySheetEdit): void {
   }
 
   for (const [index, { id, start, end }] of edit.added.entries()) {
-    const refusal = (fault: string) => new Refusal('bad_input', `added.${index}.${fault}`);
+    const refusal = (fault: string) => new Refusal('bad_input', `Added time ${index + 1} ${fault}`);
     const isNew = sheet.added.every((time) => time.id !== id);
     const minutes = minutesBetween(start, end);
 
-    if (isNew && !z.uuid().safeParse(id).success) throw refusal('id must be a UUID');
-    if (edit.added.findIndex((time) => time.id === id) < index) throw refusal('id is given twice');
-    if (!dates.includes(start.slice(0, 10))) throw refusal(`start must be on ${dates.join(', ')}`);
+    if (isNew && !z.uuid().safeParse(id).success) throw refusal('must have a UUID as its ID');
+    if (edit.added.findIndex((time) => time.id === id) < index) throw refusal('is given twice');
+    if (!dates.includes(start.slice(0, 10))) throw refusal(`must start on ${dates.join(', ')}`);
     if (minutes < 0 || minutes > minutesInDay) {
-      throw refusal('end must be within the 24 hours after start');
+      throw refusal('must end within the 24 hours after it starts');
     }
   }
 }
