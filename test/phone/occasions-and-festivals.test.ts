@@ -30,7 +30,7 @@ async function closeWithEverythingOff(parish, date) {
 test('a funeral is not the next Mass', async () => {
   await openHomeOf(await parishWithFuneral());
 
-  expect(await screen.findByRole('link', { name: /^Tomorrow, 8:00/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^Tomorrow, 8:00/ })).toBeVisible();
 });
 
 test('a funeral opens its own details, and not the day’s readings', async () => {

@@ -19,7 +19,7 @@ function openOnAshWednesday(parish, at) {
 test('Home warns of an unconfirmed next Mass', async () => {
   await openOnAshWednesday(await parishWithDailyMass(), '/');
 
-  expect(await screen.findByRole('link', { name: /^Today, 6:00.*not confirmed/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^Today, 6:00.*not confirmed/ })).toBeVisible();
 });
 
 test('the Calendar warns of an unconfirmed Mass', async () => {

@@ -23,6 +23,8 @@ export const Devotional = z.object({
   photo: Artwork.nullable(),
   /** As in the day's readings, so that Home need not fetch those. */
   saints: z.array(SaintOfDay).optional(),
+  /** The painting of the day's feast or season, which opens Home. Null when the library has none. */
+  painting: Artwork.nullish(),
 });
 export type Devotional = z.infer<typeof Devotional>;
 

@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { Id, Latitude, Longitude } from './fields';
 import { limits } from './limits';
 import { PageQuery } from './messages';
-import { ParishSummary } from './parishes';
+import { Parish, ParishSummary } from './parishes';
 
 export const FoundParish = ParishSummary.extend({
+  street: z.string(),
   /** The one of the parish's other churches that was found. `distanceKm` is then to that church. */
-  church: ParishSummary.pick({ name: true, city: true, region: true }).optional(),
+  church: Parish.pick({ name: true, street: true, city: true, region: true }).optional(),
   distanceKm: z.number().optional(),
 });
 export type FoundParish = z.infer<typeof FoundParish>;

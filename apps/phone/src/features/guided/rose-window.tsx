@@ -40,30 +40,37 @@ export function RoseWindow({ glass, number, height }: Props) {
 
   return (
     <View aria-hidden style={[styles.layer, { backgroundColor: wall, backgroundImage: glow }]}>
-      <View style={[styles.rim, { width: size, height: size }]}>
-        {angles.map((angle) => (
-          <View key={angle} style={[styles.layer, turned(angle)]}>
-            <View style={[styles.pane, styles.petal, { backgroundColor: glass }]} />
-            <View style={[styles.pane, styles.bud]} />
-            <View style={[styles.layer, turned(15)]}>
-              <View style={[styles.pane, styles.roundel]} />
-            </View>
+      <Rose glass={glass} number={number} size={size} />
+    </View>
+  );
+}
+
+/** The round window without its wall, `size` points across. */
+export function Rose({ glass, number, size }: Omit<Props, 'height'> & { size: number }) {
+  return (
+    <View style={[styles.rim, { width: size, height: size }]}>
+      {angles.map((angle) => (
+        <View key={angle} style={[styles.layer, turned(angle)]}>
+          <View style={[styles.pane, styles.petal, { backgroundColor: glass }]} />
+          <View style={[styles.pane, styles.bud]} />
+          <View style={[styles.layer, turned(15)]}>
+            <View style={[styles.pane, styles.roundel]} />
           </View>
-        ))}
-        <View style={[styles.centre, { backgroundColor: glass }]}>
-          {number === undefined ? (
-            <Cross size={size * 0.16} colour={gold} />
-          ) : (
-            <Text
-              variant="title"
-              scale={size / usualSize}
-              allowFontScaling={false}
-              style={styles.numeral}
-            >
-              {numerals[number - 1]}
-            </Text>
-          )}
         </View>
+      ))}
+      <View style={[styles.centre, { backgroundColor: glass }]}>
+        {number === undefined ? (
+          <Cross size={size * 0.16} colour={gold} />
+        ) : (
+          <Text
+            variant="title"
+            scale={size / usualSize}
+            allowFontScaling={false}
+            style={styles.numeral}
+          >
+            {numerals[number - 1]}
+          </Text>
+        )}
       </View>
     </View>
   );

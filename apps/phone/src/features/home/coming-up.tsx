@@ -8,6 +8,7 @@ import {
 } from '@parish/contract';
 import { dateInZone } from '@parish/presentation';
 import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/current-time';
 import { useFormat } from '../../i18n/use-format';
@@ -27,7 +28,14 @@ import { NextMass } from './next-mass';
 
 const rowCount = 3;
 
-export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
+interface Props {
+  parishes: ParishSummary[];
+  /** Goes straight under the next Mass. */
+  children: ReactNode;
+}
+
+/** The next Mass, set large, and then the rest of the next three events. */
+export function ComingUp({ parishes, children }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const format = useFormat();
@@ -58,7 +66,8 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
     );
   const nextMassParish = parishes.find(({ id }) => id === nextMass?.parishId);
 
-  const rows = rowsOf(coming);
+  const nextFew = rowsOf(coming);
+  const rows = nextFew.filter((occurrence) => occurrence !== nextMass);
   const isEmpty = query.isLoaded && coming.length === 0;
   const isExplained =
     details.isLoaded &&
@@ -69,6 +78,7 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
       {nextMass && nextMassParish && (
         <NextMass mass={nextMass} parish={nextMassParish} namesParish={parishes.length > 1} />
       )}
+      {children}
       <ClosedParishes parishes={details.parishes} />
       <UnknownTimes parishes={details.parishes} isAmongSeveral={parishes.length > 1} />
       <HolyDayNotices parishes={parishes} />
@@ -96,7 +106,7 @@ export function ComingUp({ parishes }: { parishes: ParishSummary[] }) {
           {!query.isLoaded && coming.length < rowCount && <QueryFallback query={query} />}
           {isEmpty && !details.isLoaded && <QueryFallback query={details} />}
           {isEmpty && details.isLoaded && <NothingScheduledAt parishes={details.parishes} />}
-          <ListSources parishes={details.parishes} listed={rows} />
+          <ListSources parishes={details.parishes} listed={nextFew} />
           <TextLink label={t('home.fullCalendar')} onPress={() => router.navigate('/calendar')} />
         </Section>
       )}

@@ -1,4 +1,3 @@
-import type { ParishSummary } from '@parish/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
+import { space } from '../../ui/theme';
 import { DevotionalTeaser } from '../devotional/devotional-teaser';
 import { FindYourParish } from '../favorites/find-your-parish';
 import { ParishSwitcher } from '../favorites/parish-switcher';
@@ -19,12 +18,14 @@ import { HolyDayNotices } from './holy-day-notices';
 import { LatestBulletin } from './latest-bulletin';
 import { SaintOfTheDay } from './saint-of-the-day';
 import { TodayCard } from './today-card';
+import { FavoriteActions, YourParishes } from './your-parishes';
 
 export function HomeScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const queryClient = useQueryClient();
   const parishes = useShownParishes();
+  const onlyParish = parishes.length === 1 ? parishes[0] : undefined;
 
   return (
     <Screen
@@ -47,12 +48,13 @@ export function HomeScreen() {
       }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
-      <View>
+      <View style={{ gap: space.xs }}>
         <TodayCard />
-        <UnreadMessages />
+        {parishes.length > 0 && <ParishSwitcher />}
       </View>
       {parishes.length === 0 ? (
         <>
+          <UnreadMessages />
           <FindYourParish />
           <HolyDayNotices parishes={parishes} />
           <NearbyLink />
@@ -61,15 +63,17 @@ export function HomeScreen() {
         </>
       ) : (
         <>
-          <ParishSwitcher />
-          <ComingUp parishes={parishes} />
-          <NearbyLink />
+          <ComingUp parishes={parishes}>
+            {onlyParish && <FavoriteActions parishId={onlyParish.id} />}
+            <UnreadMessages />
+          </ComingUp>
+          {parishes.map((parish) => (
+            <LatestBulletin key={parish.id} parish={parish} isAmongSeveral={!onlyParish} />
+          ))}
           <SaintOfTheDay />
           <DevotionalTeaser />
-          {parishes.map((parish) => (
-            <LatestBulletin key={parish.id} parish={parish} isAmongSeveral={parishes.length > 1} />
-          ))}
-          <ParishLinks parishes={parishes} />
+          <NearbyLink />
+          <YourParishes parishes={parishes} />
         </>
       )}
     </Screen>
@@ -89,23 +93,5 @@ function UnreadMessages() {
       title={t('messages.unreadCount', { count })}
       onPress={() => router.navigate('/messages')}
     />
-  );
-}
-
-function ParishLinks({ parishes }: { parishes: ParishSummary[] }) {
-  const { t } = useTranslation();
-  const router = useRouter();
-
-  return (
-    <Section title={t('home.yourParishes', { count: parishes.length })}>
-      {parishes.map((parish) => (
-        <Row
-          key={parish.id}
-          title={parish.name}
-          detail={t('home.parishDetails')}
-          onPress={() => router.push(`/parishes/${parish.id}`)}
-        />
-      ))}
-    </Section>
   );
 }

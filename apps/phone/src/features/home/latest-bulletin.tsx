@@ -2,13 +2,13 @@ import type { ParishSummary } from '@parish/contract';
 import { dotted } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { ArtCredit, Picture } from '../../ui/picture';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
-import { space } from '../../ui/theme';
+import { space, useIsCramped } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useBulletins } from '../bulletins/use-bulletins';
 
@@ -18,10 +18,13 @@ interface Props {
   isAmongSeveral: boolean;
 }
 
+const coverWidth = 128;
+
 export function LatestBulletin({ parish, isAmongSeveral }: Props) {
   const { t } = useTranslation();
   const router = useRouter();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const { data } = useBulletins(parish.id);
   const latest = data?.pages[0]?.bulletins[0];
 
@@ -41,17 +44,15 @@ export function LatestBulletin({ parish, isAmongSeveral }: Props) {
     <Section title={dotted(t('bulletins.readerTitle'), isAmongSeveral && parish.name)}>
       <Touchable
         onPress={() => router.push(`/bulletins/${id}`)}
-        style={{ gap: space.s, paddingTop: space.xs }}
+        style={[styles.edition, !isCramped && styles.sideBySide]}
       >
-        {cover && (
-          <>
-            <Picture edgeToEdge picture={cover.picture} aspectRatio={4 / 3} />
-            <ArtCredit artwork={cover} />
-          </>
-        )}
-        <View>
-          <Text variant="headline">{title}</Text>
-          {editionDate !== null && <Text tone="faded">{format.date(editionDate, 'full')}</Text>}
+        {cover && <Picture picture={cover.picture} width={coverWidth} aspectRatio={4 / 5} />}
+        <View style={styles.words}>
+          <Text variant="title">{title}</Text>
+          {editionDate !== null && (
+            <Text variant="caption">{format.date(editionDate, 'full')}</Text>
+          )}
+          {cover && <ArtCredit artwork={cover} />}
         </View>
       </Touchable>
       <TextLink
@@ -65,3 +66,9 @@ export function LatestBulletin({ parish, isAmongSeveral }: Props) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  edition: { columnGap: space.l, rowGap: space.s, paddingTop: space.xs },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  words: { flexShrink: 1, gap: space.xs },
+});

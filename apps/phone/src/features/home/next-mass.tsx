@@ -1,15 +1,19 @@
 import type { Occurrence, ParishSummary } from '@parish/contract';
-import { dotted, nightOf } from '@parish/presentation';
+import { dotted, nightOf, titleIn } from '@parish/presentation';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { useLanguage } from '../../i18n/use-language';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { languageName } from '../events/language-name';
-import { occurrenceHref } from '../events/occurrence-href';
+import { occurrenceHref, openedMassOf } from '../events/occurrence-href';
+import { liturgicalTimeOf } from '../events/occurrences';
 import { UnconfirmedWarning } from '../events/unconfirmed-warning';
+import { VigilLink } from '../readings/vigil-link';
 
 interface Props {
   mass: Occurrence;
@@ -23,6 +27,7 @@ export function NextMass({ mass, parish, namesParish }: Props) {
   const format = useFormat();
   const language = useLanguage();
   const zone = format.foreignZone(mass.start, parish.timezone);
+  const title = titleIn(mass, language);
   const details = dotted(
     nightOf(mass.start, language),
     namesParish && parish.name,
@@ -33,14 +38,30 @@ export function NextMass({ mass, parish, namesParish }: Props) {
 
   return (
     <Section title={t('home.nextMass')}>
-      <Touchable role="link" onPress={() => router.push(occurrenceHref(mass, parish))}>
+      <Touchable onPress={() => router.push(occurrenceHref(mass, parish))}>
         <Text variant="display">
           {format.startDay(mass)}, {format.time(mass.start)}
           {zone !== undefined && ` ${zone}`}
         </Text>
         {mass.unconfirmed && <UnconfirmedWarning />}
-        {details !== '' && <Text tone="faded">{details}</Text>}
+        <View style={styles.details}>
+          {title !== t('events.category.mass') && <Text>{title}</Text>}
+          {details !== '' && <Text tone="faded">{details}</Text>}
+        </View>
+        {mass.intention !== undefined && (
+          <Text variant="caption">{t('events.offeredFor', { intention: mass.intention })}</Text>
+        )}
       </Touchable>
+      <VigilLink
+        date={mass.localDate}
+        massTime={liturgicalTimeOf(mass)}
+        region={parish.calendarRegion}
+        openedMass={openedMassOf(mass, parish)}
+      />
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+});

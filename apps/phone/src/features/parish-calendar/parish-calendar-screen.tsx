@@ -27,6 +27,7 @@ import { useParishes } from '../parishes/use-parish';
 import { usePreference } from '../preferences/use-preference';
 import { CategoryFilter } from './category-filter';
 import { DayHeading } from './day-heading';
+import { MonthLegend } from './month-legend';
 import { ScheduleDayCell } from './schedule-day-cell';
 
 export function ParishCalendarScreen() {
@@ -49,7 +50,7 @@ export function ParishCalendarScreen() {
   // The grid lists the chosen day. The list has what is left of the month.
   const { from, to } = monthRange(month);
   const dates = showsGrid ? [date] : datesBetween(openingDateOf(month, today), to);
-  const calendarDays = useCalendarDays(dates, useCalendarRegion());
+  const calendarDays = useCalendarDays(datesBetween(from, to), useCalendarRegion());
 
   if (parishIds.length === 0) {
     return (
@@ -59,8 +60,8 @@ export function ParishCalendarScreen() {
     );
   }
 
-  const isWanted = (category: EventCategory) =>
-    categories.length === 0 || categories.includes(category);
+  const isFiltered = categories.length > 0;
+  const isWanted = (category: EventCategory) => !isFiltered || categories.includes(category);
   const wanted = query.occurrences.filter(({ category }) => isWanted(category));
   const byDate = runningByDate(datesBetween(from, to), wanted);
 
@@ -114,6 +115,8 @@ export function ParishCalendarScreen() {
               renderDay={(day) => (
                 <ScheduleDayCell
                   date={day}
+                  day={calendarDays.get(day)}
+                  marksEveryTime={isFiltered}
                   occurrences={byDate.get(day) ?? []}
                   selected={day === date}
                   onPress={() => setChosenDate(day)}
@@ -121,6 +124,7 @@ export function ParishCalendarScreen() {
               )}
             />
           )}
+          {showsGrid && <MonthLegend marksEveryTime={isFiltered} />}
         </View>
       }
       data={dayEntries(headed, byDate)}

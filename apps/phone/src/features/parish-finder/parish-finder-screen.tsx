@@ -116,9 +116,9 @@ function FoundParishRow({ parish }: { parish: FoundParish }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { church, distanceKm } = parish;
-  const where = church
-    ? t('parishes.otherChurchFound', { name: church.name, place: placeOf(church) })
-    : placeOf(parish);
+  const site = church ?? parish;
+  const place = [site.street, placeOf(site)].filter(Boolean).join(', ');
+  const where = church ? t('parishes.otherChurchFound', { name: church.name, place }) : place;
   const distance = distanceKm !== undefined && t('parishes.miles', { miles: milesOf(distanceKm) });
 
   return (

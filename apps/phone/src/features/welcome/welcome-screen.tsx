@@ -3,44 +3,54 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/button';
-import { Ribbon } from '../../ui/ribbon';
+import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { space, useIsCramped, useTheme } from '../../ui/theme';
+import { space, useIsCramped } from '../../ui/theme';
+import { usePageWidth } from '../../ui/use-page-width';
+import { ChurchWindows, windowsShape } from './church-windows';
 import { useEnterApp } from './use-enter-app';
 
 const roomyHeight = 660;
 
+const purposes = [
+  { name: 'times', icon: 'time-outline' },
+  { name: 'readings', icon: 'book-outline' },
+  { name: 'news', icon: 'newspaper-outline' },
+] as const;
+
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const router = useRouter();
-  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const enterApp = useEnterApp();
   const { height } = useWindowDimensions();
+  const innerWidth = usePageWidth() - 2 * space.l;
+  const isCramped = useIsCramped();
 
-  // On a short screen the ribbons shrink, so that the buttons fit.
-  const isTight = useIsCramped() || height < roomyHeight;
-  const ribbonScale = isTight ? 0.55 : 1;
+  // On a short screen the words shrink, so that the buttons fit.
+  const isTight = isCramped || height < roomyHeight;
+  const pictureHeight = Math.min(height / (isCramped ? 5 : 3), innerWidth / windowsShape);
 
   return (
     <ScrollView
       style={{ marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }}
-      contentContainerStyle={[styles.page, { paddingBottom: space.xl + insets.bottom }]}
+      contentContainerStyle={[styles.page, { paddingBottom: space.l + insets.bottom }]}
     >
-      <View style={[styles.ribbons, { borderColor: theme.liturgical.gold.edge }]}>
-        <Ribbon colour="violet" length={130 * ribbonScale} />
-        <Ribbon colour="white" length={185 * ribbonScale} />
-        <Ribbon colour="green" length={150 * ribbonScale} />
-        <Ribbon colour="red" length={205 * ribbonScale} />
-        <Ribbon colour="rose" length={115 * ribbonScale} />
-      </View>
-      <View style={styles.words}>
-        <Text role="heading" variant="display" scale={isTight ? 1 : 1.25}>
+      <View style={[styles.opening, { gap: isTight ? space.s : space.l }]}>
+        <ChurchWindows height={pictureHeight} />
+        <Text role="heading" variant="display" scale={isTight ? 1 : 1.25} style={styles.name}>
           {t('common.appName')}
         </Text>
-        <Text variant="reading" tone="faded">
-          {t('welcome.promise')}
-        </Text>
+        <View style={[styles.purposes, { gap: isTight ? space.xs : space.m }]}>
+          {purposes.map(({ name, icon }) => (
+            <View key={name} style={styles.purpose}>
+              {!isCramped && <Icon name={icon} size={20} />}
+              <Text variant="reading" scale={isTight ? 0.8 : 1}>
+                {t(`welcome.purposes.${name}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
       </View>
       <Button label={t('welcome.continueAsGuest')} onPress={enterApp} />
       <Button
@@ -61,6 +71,8 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: space.m, padding: space.l },
-  ribbons: { flexDirection: 'row', gap: space.m, borderTopWidth: 3, paddingLeft: space.l },
-  words: { flexGrow: 1, justifyContent: 'center', gap: space.m, paddingVertical: space.l },
+  opening: { flexGrow: 1, justifyContent: 'center' },
+  name: { textAlign: 'center' },
+  purposes: { alignSelf: 'center', maxWidth: '100%' },
+  purpose: { flexDirection: 'row', alignItems: 'center', gap: space.m },
 });

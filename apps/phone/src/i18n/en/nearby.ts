@@ -8,6 +8,8 @@ export const nearby = {
   placeLabel: 'City or ZIP',
   myPosition: 'My location',
   useMyPosition: 'Use my location',
+  filters: 'Filters',
+  filtersInUse: 'Filters ({{inUse}})',
   soonest: 'Soonest',
   occasion: { sunday: 'This Sunday', 'holy-day': 'Next holy day' },
   anyLanguage: 'Any language',

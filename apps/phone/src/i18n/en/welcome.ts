@@ -1,5 +1,9 @@
 export const welcome = {
-  promise: 'Mass times, the day’s readings and news from your parish, even without a signal.',
+  purposes: {
+    times: 'Mass times, wherever you are',
+    readings: 'Readings and prayers, even offline',
+    news: 'Your parish’s bulletin and news',
+  },
   signInByEmail: 'Sign in with email',
   signInByPhone: 'Sign in with phone',
   continueAsGuest: 'Continue as a guest',

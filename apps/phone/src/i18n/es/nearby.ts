@@ -10,6 +10,8 @@ export const nearby: Catalogue['nearby'] = {
   placeLabel: 'Ciudad o código postal',
   myPosition: 'Mi ubicación',
   useMyPosition: 'Usar mi ubicación',
+  filters: 'Filtros',
+  filtersInUse: 'Filtros ({{inUse}})',
   soonest: 'Lo más pronto',
   occasion: { sunday: 'Este domingo', 'holy-day': 'Día de precepto' },
   anyLanguage: 'Cualquier idioma',

@@ -1,7 +1,11 @@
 import type { Catalogue } from '../en';
 
 export const welcome: Catalogue['welcome'] = {
-  promise: 'Horarios de Misa, las lecturas del día y noticias de su parroquia, aun sin señal.',
+  purposes: {
+    times: 'Horarios de Misa, donde esté',
+    readings: 'Lecturas y oraciones sin conexión',
+    news: 'Boletín y avisos de su parroquia',
+  },
   signInByEmail: 'Entrar con mi correo',
   signInByPhone: 'Entrar con mi teléfono',
   continueAsGuest: 'Continuar sin cuenta',

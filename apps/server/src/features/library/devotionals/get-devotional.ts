@@ -7,6 +7,7 @@ import { listArt, selectArt, toArtwork } from '../art/library';
 import { getCalendarDay } from '../calendar/get-calendar-day';
 import { getReadings, type Reader } from '../readings/get-readings';
 import { loadSaints } from '../saints/saints-of-day';
+import { paintingOfDay } from './painting-of-day';
 import { scriptureLine } from './scripture-line';
 import { listDevotionals } from './written-devotionals';
 
@@ -23,16 +24,18 @@ export async function getDevotional(
     throw new Refusal('not_found', 'This day has not begun yet');
   }
 
-  const [[written], saintsOn] = await Promise.all([
+  const [[written], saintsOn, paintings] = await Promise.all([
     listDevotionals(context, { from: date, to: date }),
     loadSaints(context.db, [date], reader),
+    listArt(context, 'art'),
   ]);
   const saints = saintsOn(date);
+  const painting = paintingOfDay(paintings, getCalendarDay(date, reader.region, 'en'));
 
   if (!written) {
     const start = await startingPoint(context, date, reader);
 
-    return { ...start, reflection: reflectionFrom(saints, start.theme), saints };
+    return { ...start, reflection: reflectionFrom(saints, start.theme), saints, painting };
   }
 
   const translated = written[reader.language];
@@ -49,6 +52,7 @@ export async function getDevotional(
     photoUrl: photo?.imageUrl ?? null,
     photo,
     saints,
+    painting,
   };
 }
 

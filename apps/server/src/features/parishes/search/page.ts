@@ -55,12 +55,12 @@ export async function readPage(
   const parishes = new Map<string, FoundParish>();
 
   for (const row of rows.slice(0, limits.searchResults)) {
-    const { id, parish, distanceKm, wasListed, ...church } = row;
+    const { id, parish, distanceKm, wasListed, street, ...church } = row;
     if (wasListed || parishes.has(parish.id)) continue;
 
     parishes.set(parish.id, {
       ...parish,
-      church: id === parish.id ? undefined : church,
+      church: id === parish.id ? undefined : { ...church, street: street ?? '' },
       distanceKm: distanceKm ?? undefined,
     });
   }
@@ -78,7 +78,12 @@ function readSites({ db, offset }: Search, sites: Sites, from: Position | undefi
   const parish = db
     .selectFrom('parishes')
     .select(parishSummaryColumns)
+    .select('street')
     .where('id', '=', sql.ref<string>('parishId'));
+  const churchStreet = db
+    .selectFrom('churches')
+    .select('street')
+    .where('id', '=', sql.ref<string>('searchSites.id'));
   const distanceKm: RawBuilder<number | null> = from ? distanceKmFrom(from) : sql.lit(null);
   const earlierPages = sites.select('parishId').limit(offset);
   const wasListed =
@@ -86,7 +91,7 @@ function readSites({ db, offset }: Search, sites: Sites, from: Position | undefi
 
   return sites
     .select(['id', 'name', 'city', 'region', jsonObjectFrom(parish).as('parish')])
-    .select([distanceKm.as('distanceKm'), wasListed.as('wasListed')])
+    .select([churchStreet.as('street'), distanceKm.as('distanceKm'), wasListed.as('wasListed')])
     .$narrowType<Record<'name' | 'city' | 'region' | 'parish', NotNull>>()
     .offset(offset)
     .limit(limits.searchResults + 1)
