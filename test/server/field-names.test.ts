@@ -1,6 +1,4 @@
 import { globSync, readFileSync } from 'node:fs';
-import * as contract from '@parish/contract';
-import * as officeContract from '@parish/contract/office';
 import { describeField, fieldNames } from '@parish/server/http/field-names';
 import { afterAll, expect, test } from 'vitest';
 import { z } from 'zod';
@@ -23,10 +21,10 @@ function fieldsIn(jsonSchema) {
 }
 
 test('every field of the contract’s requests has a name that people know', () => {
-  const inContract = new Set(Object.values({ ...contract, ...officeContract }));
   const fields = routes
+    .filter(({ url }) => url.startsWith('/v1/'))
     .flatMap(({ schema = {} }) => [schema.params, schema.querystring, schema.body])
-    .filter((part) => inContract.has(part))
+    .filter(Boolean)
     .flatMap((part) => fieldsIn(z.toJSONSchema(part, { io: 'input' })));
 
   expect(Object.keys(fieldNames).sort()).toEqual([...new Set(fields)].sort());

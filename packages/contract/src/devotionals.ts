@@ -54,9 +54,12 @@ export const EditableDevotionals = z.object({ devotionals: z.array(EditableDevot
 /** Both dates are included. */
 export const DevotionalsQuery = z
   .object({ from: LocalDate, to: LocalDate })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before from' })
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    error: 'must not be before the first date',
+  })
   .refine(({ from, to }) => daysBetween(from, to) <= limits.devotionalRangeDays, {
     path: ['to'],
-    error: `must be at most ${String(limits.devotionalRangeDays)} days after from`,
+    error: `must be at most ${String(limits.devotionalRangeDays)} days after the first date`,
   });
 export type DevotionalsQuery = z.infer<typeof DevotionalsQuery>;

@@ -30,8 +30,11 @@ export const ParishSearchQuery = PageQuery.extend({
   nearParishId: Id.describe('Without lat and lng, matches near this parish come first').optional(),
 })
   .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
-    error: 'must have both lat and lng, or neither',
+    error: 'must have both a latitude and a longitude, or neither',
     abort: true,
   })
-  .refine(({ q, lat }) => q !== undefined || lat !== undefined, 'must have q, or lat and lng');
+  .refine(
+    ({ q, lat }) => q !== undefined || lat !== undefined,
+    'must have words to search for, or a position',
+  );
 export type ParishSearchQuery = z.infer<typeof ParishSearchQuery>;

@@ -55,7 +55,7 @@ test.each([
 
 test.each([
   [{ lat: 91 }, /latitude/],
-  [{ lng: undefined }, /both lat and lng/],
+  [{ lng: undefined }, /both a latitude and a longitude/],
   [{ place: 'Peoria' }, /either a position or a place’s name/],
   [{ category: 'bingo' }, /category/],
   [{ after: '2027-01-07' }, /The earliest time must be an instant/],
