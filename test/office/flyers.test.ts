@@ -15,7 +15,7 @@ test('a PDF is sent as a flyer', async ({ openDesk }) => {
 
   await choose(page, pdf([{ text: 'Fish fry' }, { text: 'Menu' }]));
   // A reader process has to start and load PDF.js first.
-  await button(page, 'Remove the flyer').waitFor({ timeout: 45_000 });
+  await button(page, 'Remove the flyer').waitFor();
   await send(page);
 
   await button(page, 'Take the flyer down').waitFor();
