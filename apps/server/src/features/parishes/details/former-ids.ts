@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { anyOf } from '../../../db/expressions';
 
@@ -10,4 +11,9 @@ export async function currentParishIds(db: Database, ids: string[]): Promise<str
     .execute();
 
   return ids.map((id) => merges.find(({ formerId }) => formerId === id)?.parishId ?? id);
+}
+
+/** The same for one id, as part of another query. */
+export function currentParishId(id: string) {
+  return sql<string>`coalesce((select parish_id from merged_parishes where former_id = ${id}), ${id})`;
 }

@@ -6,7 +6,7 @@ import type { Context } from '../../../context';
 import type { Api } from '../../../http/api';
 import { sendStream } from '../../../http/slow-readers';
 import { Refusal } from '../../../refusal';
-import { currentParishIds } from '../../parishes/details/former-ids';
+import { currentParishId } from '../../parishes/details/former-ids';
 import { loadParishVersions } from '../../parishes/details/versions';
 import { occurrenceRoutes } from './occurrence-routes';
 import { writeFewOccurrences, writeOccurrences } from './write-occurrences';
@@ -33,14 +33,13 @@ export function eventRoutes(api: Api, context: Context): void {
 
 /** A reply's size shows only as it is made. One that proves too large to cache is streamed. */
 async function sendOccurrences(context: Context, query: OccurrencesQuery, reply: FastifyReply) {
-  const currentIds = await currentParishIds(context.db, query.parishIds);
-  const reading = { ...query, currentIds };
+  const versions = await loadParishVersions(context.db, query.parishIds.map(currentParishId));
 
   try {
     await reply.sendCached({
-      key: [query, await loadParishVersions(context.db, currentIds)],
+      key: [query, versions],
       lane: daysBetween(query.from, query.to) > everydayRangeDays ? 'longTimes' : 'times',
-      load: () => writeFewOccurrences(context, reading),
+      load: () => writeFewOccurrences(context, query),
     });
   } catch (error) {
     if (!(error instanceof Refusal && error.code === 'too_large')) throw error;
@@ -49,7 +48,7 @@ async function sendOccurrences(context: Context, query: OccurrencesQuery, reply:
       lane: 'streamedTimes',
       type: 'application/json; charset=utf-8',
       secondsToRead: 60,
-      open: async () => Readable.from(await writeOccurrences(context, reading)),
+      open: async () => Readable.from(await writeOccurrences(context, query)),
     });
   }
 }

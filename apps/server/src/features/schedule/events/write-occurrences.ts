@@ -2,6 +2,7 @@ import { Occurrence, type OccurrencesQuery } from '@parish/contract';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import { Refusal } from '../../../refusal';
+import { currentParishIds } from '../../parishes/details/former-ids';
 import { occurrencesInOrder } from './list-occurrences';
 import { loadSlots } from './load-slots';
 import { intentionOf, loadIntentionTexts } from './masses';
@@ -18,21 +19,24 @@ const mostBytesInMemory = 4 * 1024 * 1024;
 const Piece = z.compile(z.array(Occurrence));
 
 /** The JSON of `Occurrences`, in pieces. Too many are refused before the first piece is made. */
-export async function writeOccurrences({ db }: Context, reading: Reading, most?: number) {
-  const { currentIds, from, to } = reading;
-  const span = spanOfDates(from, to);
+export async function writeOccurrences({ db }: Context, query: OccurrencesQuery, most?: number) {
+  const currentIds = await currentParishIds(db, query.parishIds);
+  const span = spanOfDates(query.from, query.to);
   const found = await loadSlots(db, currentIds, span, most);
   const intentions = await loadIntentionTexts(db, currentIds, span);
 
-  return toJson(occurrencesInOrder(db, currentIds, found), intentions, reading);
+  return toJson(occurrencesInOrder(db, currentIds, found), intentions, { ...query, currentIds });
 }
 
 /** The same in one piece. It refuses as `too_large` what is better not held in memory. */
-export async function writeFewOccurrences(context: Context, reading: Reading): Promise<Buffer> {
+export async function writeFewOccurrences(
+  context: Context,
+  query: OccurrencesQuery,
+): Promise<Buffer> {
   const pieces: Buffer[] = [];
   let bytes = 0;
 
-  for await (const piece of await writeOccurrences(context, reading, mostOccurrencesInMemory)) {
+  for await (const piece of await writeOccurrences(context, query, mostOccurrencesInMemory)) {
     pieces.push(piece);
     bytes += piece.length;
     if (bytes > mostBytesInMemory) throw new Refusal('too_large', 'These dates hold too much text');
