@@ -57,8 +57,8 @@ button, .button {
 section { margin: 32px 0; }
 
 header { position: relative; padding-top: 44px; text-align: center; }
-header h1, header p { margin: 8px 0; }
-header h1 { font-size: clamp(1.75rem, 8vw, 2.5rem); text-wrap: balance; }
+header h1, header p { margin: 8px 0; text-wrap: balance; }
+header h1 { font-size: clamp(1.75rem, 8vw, 2.5rem); }
 header::before, header::after {
   content: ''; position: absolute; top: -32px; left: 50%; translate: -50%;
   clip-path: polygon(0 0, 100% 0, 100% 100%, 50% 82%, 0 100%);
@@ -68,7 +68,7 @@ header::after { width: 22px; height: 56px; background: var(--cloth); }
 header:has(.portrait)::before, header:has(.portrait)::after { left: 20px; }
 .portrait { margin: -76px -20px 20px; background: var(--raised); color: var(--accent); }
 .portrait svg { display: block; width: 100%; }
-.actions { display: flex; flex-wrap: wrap; gap: 8px; margin: 20px 0; }
+.actions { display: flex; flex-wrap: wrap; gap: 8px; margin: 20px 0; font-size: 0.875rem; }
 .actions a {
   flex: 1 0 auto; padding: 12px 8px; border: 1px solid var(--hairline); border-radius: 4px;
   background: var(--raised); font-weight: 600; text-align: center; text-decoration: none;

@@ -46,7 +46,7 @@ export function ParishDetailScreen() {
   }
 
   const { closedAt, massTimesUnknown } = parish;
-  const hasTimes = !massTimesUnknown || hasTimesSource(parish);
+  const hasTimes = !closedAt && (!massTimesUnknown || hasTimesSource(parish));
   const queries = [parishQuery, withMonthlyTimes, ...(massTimesUnknown ? [nearest] : [])];
 
   return (
@@ -64,13 +64,13 @@ export function ParishDetailScreen() {
         <Text selectable tone="faded">
           {addressOf(parish)}
         </Text>
+        {hasTimes && <TimesSource parish={parish} />}
       </View>
       {closedAt ? (
         <ClosedParish parishId={parish.id} />
       ) : (
         <>
           <ParishActions parish={parish} />
-          {hasTimes && <TimesSource parish={parish} />}
           {massTimesUnknown && <UnknownTimesCallout parish={parish} />}
           {coming.isLoaded ? (
             <NoticeBoard parish={parish} occurrences={withMonthlyTimes.occurrences} />
