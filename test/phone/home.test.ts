@@ -84,7 +84,8 @@ test('the coming events reach into the next month', async () => {
 test('Home opens on the day’s painting, with its credit', async () => {
   await given.artwork({ season: 'christmas', credit: 'The Holy Night, Correggio.' });
 
-  await openApp();
+  // A day of its own, since the server keeps each day's reply from one test to the next.
+  await openApp({ device: guestsPhone({ now: '2027-01-05T09:00-06:00' }) });
 
   expect(await screen.findByText('The Holy Night, Correggio.')).toBeVisible();
 });

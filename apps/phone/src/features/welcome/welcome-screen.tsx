@@ -44,7 +44,7 @@ export function WelcomeScreen() {
         <View style={[styles.purposes, { gap: isTight ? space.xs : space.m }]}>
           {purposes.map(({ name, icon }) => (
             <View key={name} style={styles.purpose}>
-              {!isCramped && <Icon name={icon} size={20} />}
+              <Icon name={icon} size={20} />
               <Text variant="reading" scale={isTight ? 0.8 : 1}>
                 {t(`welcome.purposes.${name}`)}
               </Text>
