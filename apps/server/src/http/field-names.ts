@@ -11,6 +11,7 @@ export const fieldNames: Record<string, string> = {
   ask: 'the choice to be asked',
   blocks: 'the contents',
   body: 'the message',
+  bulletinId: 'the bulletin',
   byApproval: 'the choice to approve members',
   calendarRegion: 'the liturgical calendar',
   cancelled: 'the cancellation',
