@@ -43,18 +43,18 @@ test.each([
 });
 
 test.each([
-  ['name', ' '],
-  ['region', 'Texsa'],
-  ['lat', 91],
-  ['timezone', 'America/Amarillo'],
-  ['timezone', 'EST'],
-  ['timezone', '-06:00'],
-  ['website', 'javascript:alert(1)'],
-  ['website', 'ask the office'],
-  ['website', 'office@example.org'],
-  ['givingUrl', 'ftp://example.org'],
-])('the %s "%s" is refused by name', async (field, value) => {
-  const refusal = { status: 400, message: expect.stringContaining(`${field} must`) };
+  ['name', { name: ' ' }],
+  ['state', { region: 'Texsa' }],
+  ['latitude', { lat: 91 }],
+  ['time zone', { timezone: 'America/Amarillo' }],
+  ['time zone', { timezone: 'EST' }],
+  ['time zone', { timezone: '-06:00' }],
+  ['website', { website: 'javascript:alert(1)' }],
+  ['website', { website: 'ask the office' }],
+  ['website', { website: 'office@example.org' }],
+  ['giving page', { givingUrl: 'ftp://example.org' }],
+])('the %s in %j is refused by name', async (name, fields) => {
+  const refusal = { status: 400, message: expect.stringContaining(`The ${name} must`) };
 
-  await expect(create({ [field]: value })).rejects.toMatchObject(refusal);
+  await expect(create(fields)).rejects.toMatchObject(refusal);
 });
