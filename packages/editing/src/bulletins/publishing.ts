@@ -1,9 +1,9 @@
 import type { Client } from '@parish/client';
 import { isPublishedAs, type Bulletin, type BulletinSummary } from '@parish/contract';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { useReach } from '../messages/audience';
+import { reachQuery } from '../messages/audience';
 import { hasChanges } from './edition-draft';
 import type { OpenEdition } from './edition-store';
 import { recoverLostReply } from './find-edition';
@@ -33,7 +33,7 @@ export function usePublishingChoice({ schedule, emailId }: Bulletin) {
 
 /** How many people an edition's email would reach. Undefined until the server has said. */
 export function useEmailReach(api: Client, parishId: string): number | undefined {
-  return useReach(api, parishId, {}).data?.email;
+  return useQuery(reachQuery(api, parishId, {})).data?.email;
 }
 
 export function publishEdition(api: Client, saved: Bulletin, choice: PublishingChoice) {

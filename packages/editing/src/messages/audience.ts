@@ -25,12 +25,15 @@ export function audienceOf(
   return { group, isAudienceGone: groupId ? !group || group.archived : role === 'leader' };
 }
 
-export function useReach(api: Client, parishId: string, { groupId, alsoTo }: Addressing) {
-  return useQuery({
+export function reachQuery(api: Client, parishId: string, { groupId, alsoTo }: Addressing) {
+  return {
     queryKey: ['me', 'reach', parishId, groupId, alsoTo],
     queryFn: () => api.getReach(parishId, { groupId, alsoTo }),
-    staleTime: 0,
-  });
+  };
+}
+
+export function useReach(api: Client, parishId: string, addressing: Addressing) {
+  return useQuery({ ...reachQuery(api, parishId, addressing), staleTime: 0 });
 }
 
 export type Audiences = ReturnType<typeof useAudiences>;

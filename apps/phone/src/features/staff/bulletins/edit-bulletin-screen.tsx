@@ -1,5 +1,5 @@
 import type { ParishSummary } from '@parish/contract';
-import { useEditionToOpen } from '@parish/editing';
+import { useEditionToOpen, useEmailReach } from '@parish/editing';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -21,12 +21,14 @@ export function EditBulletinScreen() {
 
 function EditorLoader({ parish, id }: { parish: ParishSummary; id: string }) {
   const { t } = useTranslation();
-  const query = useQuery(staffBulletinQuery(useServices(), { id, parishId: parish.id }));
+  const services = useServices();
+  const query = useQuery(staffBulletinQuery(services, { id, parishId: parish.id }));
   const storage = useEditionStorage(id);
   const { bulletin, isDeleted } = useEditionToOpen({ id, parish, query, storage });
 
-  // The editor shows the cover's art, which need not wait for the edition.
+  // The editor shows the cover's art and the email's reach, which need not wait for the edition.
   useArtLibrary();
+  useEmailReach(services.api, parish.id);
 
   if (bulletin) {
     return (

@@ -21,15 +21,19 @@ interface Props {
 
 const mostShown = 3;
 
+export function useWaitingIntentions(parishId: string) {
+  const { api } = useServices();
+
+  return useQuery({
+    queryKey: [...staffEventsKey(parishId), 'waiting-intentions'],
+    queryFn: () => api.listWaitingIntentions(parishId),
+  });
+}
+
 /** Asks where each intention goes whose Mass was cancelled or deleted. */
 export function WaitingIntentions({ parishId, dates }: Props) {
   const { t } = useTranslation();
-  const { api } = useServices();
-  const { data } = useQuery({
-    queryKey: [...staffEventsKey(parishId), 'waiting-intentions'],
-    queryFn: () => api.listWaitingIntentions(parishId),
-    staleTime: 0,
-  });
+  const { data } = useWaitingIntentions(parishId);
 
   const waiting = (data?.intentions ?? []).filter(
     ({ start }) => !dates || dates.includes(start.slice(0, 10)),

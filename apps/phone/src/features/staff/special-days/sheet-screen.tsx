@@ -14,7 +14,7 @@ import { Text } from '../../../ui/text';
 import { RestoredDraftNotice } from '../../account/restored-draft-notice';
 import { useDraftStorage } from '../../account/use-draft-storage';
 import { refreshEvents } from '../events/event-queries';
-import { WaitingIntentions } from '../events/waiting-intentions';
+import { useWaitingIntentions, WaitingIntentions } from '../events/waiting-intentions';
 import { StaffOnlyScreen } from '../staff-only-screen';
 import { useStaffParish } from '../use-staff-parish';
 import { DaySection } from './day-section';
@@ -39,6 +39,9 @@ export function SheetScreen() {
 function SheetLoader({ parish, date }: Props) {
   const { t } = useTranslation();
   const query = useDaySheet(parish.id, date);
+
+  // The sheet shows these, which need not wait for it.
+  useWaitingIntentions(parish.id);
 
   return (
     <Screen title={t('staffDays.sheetTitle')} onRefresh={query.refetch}>
