@@ -101,7 +101,7 @@ test('a closed day shows that the parish was told', async () => {
   await tap('button', 'Tell the parish');
   await screen.findByDisplayValue(/Cancelled:\s6:00 PM: Evening Mass/);
   await tap('button', 'Preview');
-  await tap('button', /^Send/);
+  await tap('button', 'Send');
   await waitFor(() => expect(device.toasts).toHaveLength(2));
   await act(() => router.back());
 
