@@ -183,8 +183,8 @@ export default defineConfig(
     },
   },
   {
-    name: 'the mocks that native libraries ship',
-    files: ['test/phone/support/native-libraries.ts'],
+    name: 'the mocks of libraries’ native code',
+    files: ['test/phone/support/native-{libraries,modules}.ts'],
     rules: { 'no-restricted-properties': 'off' },
   },
 );
