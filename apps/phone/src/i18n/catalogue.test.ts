@@ -26,6 +26,7 @@ const alikeInBoth = [
   'No',
   'Novena',
   'Novenas',
+  'Novena: {{title}}',
   'Re: {{title}}',
 ];
 

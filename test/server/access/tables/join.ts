@@ -5,7 +5,6 @@ export const table = {
   'PUT /v1/parishes/:id/short-address': closedToAllThree,
 
   'GET /:shortName': openToAll,
-  'GET /:shortName/': openToAll,
   'POST /:shortName': openToAll,
   'GET /join/:formId': openToAll,
   'POST /join/:formId': openToAll,
